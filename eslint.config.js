@@ -1,0 +1,57 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+/** Each layer may import only from the layers after it. */
+const LAYERS = ["app", "components", "hooks", "context", "lib", "constants"];
+const NON_PRODUCT_DIRECTORIES = ["dev", "test", "benchmarks"];
+
+function restrictImports(files, forbiddenDirectories) {
+  const patterns = [
+    {
+      regex: `^@/(${forbiddenDirectories.join("|")})/`,
+      message: `Imports point one way: ${LAYERS.join(" -> ")}.`,
+    },
+    { regex: "^\\.\\.?/", message: "Import through the @/ alias." },
+  ];
+  return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+module.exports = defineConfig([
+  globalIgnores([
+    "**/.expo",
+    "**/dist",
+    "server",
+    "screenshots",
+    "test-results",
+    "lib/api/schema.ts",
+  ]),
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      // The type checker reports these, without parsing every dependency again.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["test/**"],
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        { allowExpressions: true },
+      ],
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  restrictImports(["index.ts"], NON_PRODUCT_DIRECTORIES),
+  ...LAYERS.map((layer, index) =>
+    restrictImports(
+      [`${layer}/**`],
+      [...LAYERS.slice(0, index), ...NON_PRODUCT_DIRECTORIES],
+    ),
+  ),
+]);
