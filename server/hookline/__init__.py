@@ -1,0 +1,1 @@
+"""The Hookline API server."""

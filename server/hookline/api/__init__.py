@@ -1,0 +1,1 @@
+"""What every route shares: blueprints, schema types and the error format."""

@@ -1,0 +1,36 @@
+"""Blueprint factories. The blueprint decides who may call its routes.
+
+The check runs before request validation, so a caller without access learns nothing
+about a route's input.
+"""
+
+from flask_openapi3.blueprint import APIBlueprint
+from flask_openapi3.models.tag import Tag
+
+from hookline.api.errors import ErrorResponse
+from hookline.auth.authentication import authenticate_request, get_current_user
+from hookline.users.access import require_manager
+
+SECURITY_SCHEME_NAME = "bearer_token"
+
+
+def create_public_blueprint(name: str) -> APIBlueprint:
+    return APIBlueprint(name, __name__, abp_tags=[Tag(name=name)])
+
+
+def create_authenticated_blueprint(name: str) -> APIBlueprint:
+    blueprint = APIBlueprint(
+        name,
+        __name__,
+        abp_tags=[Tag(name=name)],
+        abp_security=[{SECURITY_SCHEME_NAME: []}],
+        abp_responses={401: ErrorResponse, 403: ErrorResponse, 404: ErrorResponse},
+    )
+    blueprint.before_request(authenticate_request)
+    return blueprint
+
+
+def create_manager_blueprint(name: str) -> APIBlueprint:
+    blueprint = create_authenticated_blueprint(name)
+    blueprint.before_request(lambda: require_manager(get_current_user()))
+    return blueprint

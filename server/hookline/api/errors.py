@@ -1,0 +1,93 @@
+"""The error format of every response and rejected operation."""
+
+from http import HTTPStatus
+from typing import Literal
+
+from pydantic import ValidationError
+
+from hookline.api.schema_types import ResponseSchema
+
+ErrorCode = Literal[
+    "account_locked",
+    "already_recovered",
+    "assignment_closed",
+    "assignment_on_hold",
+    "deletion_not_allowed",
+    "duplicate_case_number",
+    "duplicate_id",
+    "duplicate_value",
+    "forbidden",
+    "internal_error",
+    "invalid_code",
+    "invalid_credentials",
+    "invalid_image",
+    "invalid_request",
+    "invalid_spreadsheet",
+    "invalid_status_transition",
+    "last_active_manager",
+    "limit_exceeded",
+    "not_found",
+    "rate_limited",
+    "recovery_requirements_missing",
+    "report_submitted",
+    "request_too_large",
+    "service_unavailable",
+    "unauthenticated",
+    "validation_failed",
+]
+
+
+class ErrorResponse(ResponseSchema):
+    """`message` and the values of `fields` are technical; the app words `code`."""
+
+    code: ErrorCode
+    message: str
+    fields: dict[str, str]
+
+
+class ApiError(Exception):
+    """Ends a request with `status`, or rejects the operation that raised it."""
+
+    def __init__(
+        self,
+        code: ErrorCode,
+        message: str,
+        *,
+        fields: dict[str, str] | None = None,
+        status: HTTPStatus = HTTPStatus.UNPROCESSABLE_ENTITY,
+    ) -> None:
+        super().__init__(message)
+        self.body = ErrorResponse(code=code, message=message, fields=fields or {})
+        self.status = status
+
+
+class NotFoundError(ApiError):
+    def __init__(self, table: str, record_id: str) -> None:
+        message = f"{table} has no visible record with id {record_id}"
+        super().__init__("not_found", message, status=HTTPStatus.NOT_FOUND)
+
+
+class ForbiddenError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__("forbidden", message, status=HTTPStatus.FORBIDDEN)
+
+
+class UnauthenticatedError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__("unauthenticated", message, status=HTTPStatus.UNAUTHORIZED)
+
+
+class InvalidFieldsError(ApiError):
+    def __init__(self, fields: dict[str, str]) -> None:
+        message = "; ".join(f"{name}: {reason}" for name, reason in fields.items())
+        super().__init__("validation_failed", message, fields=fields)
+
+
+def convert_validation_error(error: ValidationError) -> InvalidFieldsError:
+    """Name each invalid field by its dotted path, such as `damage_items.0.area`."""
+    return InvalidFieldsError(
+        {
+            ".".join(map(str, detail["loc"])) or "body": detail["msg"]
+            for detail in error.errors(include_input=False)
+        }
+    )

@@ -1,0 +1,43 @@
+"""Base classes and field types that the request and response schemas share."""
+
+from datetime import UTC, datetime
+from typing import Annotated
+
+from pydantic import (
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
+
+from hookline import limits
+
+
+class RequestSchema(BaseModel):
+    """Input. Fields that the server derives, such as `agent_id`, are ignored."""
+
+    model_config = ConfigDict(str_strip_whitespace=True, allow_inf_nan=False)
+
+
+class ResponseSchema(BaseModel):
+    model_config = ConfigDict(from_attributes=True)
+
+
+RecordId = Annotated[
+    str, StringConstraints(pattern=r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")
+]
+# Any time that a wrong phone clock can produce is accepted; the bounds are MySQL's.
+DeviceTime = Annotated[
+    AwareDatetime,
+    Field(gt=datetime(1001, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
+]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+Identifier = Annotated[str, Field(max_length=limits.MAX_IDENTIFIER_LENGTH)]
+RequiredIdentifier = Annotated[Identifier, Field(min_length=1)]
+Name = Annotated[str, Field(max_length=limits.MAX_NAME_LENGTH)]
+RequiredName = Annotated[Name, Field(min_length=1)]
+Address = Annotated[str, Field(max_length=limits.MAX_ADDRESS_LENGTH)]
+RequiredAddress = Annotated[Address, Field(min_length=1)]
+Note = Annotated[str, Field(max_length=limits.MAX_NOTE_LENGTH)]

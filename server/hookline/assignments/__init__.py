@@ -1,0 +1,1 @@
+"""Assignments: fields, status moves, conflicts and visibility."""

@@ -1,0 +1,118 @@
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field, with_config
+from typing_extensions import TypedDict
+
+from hookline import limits
+from hookline.api.schema_types import (
+    Identifier,
+    Latitude,
+    Longitude,
+    Note,
+    RecordId,
+    RequestSchema,
+    RequiredAddress,
+    RequiredIdentifier,
+    RequiredName,
+    ResponseSchema,
+)
+from hookline.assignments.models import AssetType, AssignmentStatus, CloseReason
+from hookline.clock import get_current_time
+
+
+def normalize_vin(value: object) -> object:
+    return value.strip().upper() if isinstance(value, str) else value
+
+
+def validate_year(year: int) -> int:
+    max_year = get_current_time().year + 1
+    if year > max_year:
+        raise ValueError(f"year must be at most {max_year}, got {year}")
+    return year
+
+
+Vin = Annotated[
+    str, Field(pattern=r"^[A-HJ-NPR-Z0-9]{17}$"), BeforeValidator(normalize_vin)
+]
+Year = Annotated[int, Field(ge=limits.MIN_YEAR), AfterValidator(validate_year)]
+Plate = Annotated[str, Field(max_length=limits.MAX_PLATE_LENGTH)]
+
+
+class AssignmentPayload(RequestSchema):
+    case_number: RequiredIdentifier
+    client_name: RequiredName
+    debtor_name: RequiredName
+    address: RequiredAddress
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    asset_type: AssetType
+    make: Identifier = ""
+    model: Identifier = ""
+    year: Year | None = None
+    vin: Vin | None = None
+    serial_number: Identifier | None = None
+    plate: Plate | None = None
+    colour: Identifier | None = None
+    notes: Note = ""
+    agent_id: RecordId | None = None
+
+
+@with_config(RequestSchema.model_config | ConfigDict(extra="forbid"))
+class AssignmentChanges(TypedDict, total=False):
+    """Only the fields that the user changed. `status_note` goes on the status event."""
+
+    case_number: RequiredIdentifier
+    client_name: RequiredName
+    debtor_name: RequiredName
+    address: RequiredAddress
+    lat: Latitude | None
+    lng: Longitude | None
+    asset_type: AssetType
+    make: Identifier
+    model: Identifier
+    year: Year | None
+    vin: Vin | None
+    serial_number: Identifier | None
+    plate: Plate | None
+    colour: Identifier | None
+    notes: Note
+    agent_id: RecordId | None
+    status: AssignmentStatus
+    status_note: Note
+    close_reason: CloseReason
+
+
+class AssignmentPath(RequestSchema):
+    assignment_id: str
+
+
+class AssignmentRecord(ResponseSchema):
+    id: str
+    company_id: str
+    case_number: str
+    client_name: str
+    debtor_name: str
+    address: str
+    lat: float | None
+    lng: float | None
+    zip_lat: float | None
+    zip_lng: float | None
+    asset_type: AssetType
+    make: str
+    model: str
+    year: int | None
+    vin: str | None
+    serial_number: str | None
+    plate: str | None
+    colour: str | None
+    notes: str
+    agent_id: str | None
+    status: AssignmentStatus
+    close_reason: CloseReason | None
+    version: int
+    created_at: datetime
+    updated_at: datetime
+    updated_by: str
+    closed_at: datetime | None
+    change_sequence: int

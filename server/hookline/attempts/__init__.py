@@ -1,0 +1,1 @@
+"""Attempts to locate an asset."""

@@ -1,0 +1,7 @@
+"""The server's clock."""
+
+from datetime import UTC, datetime
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)

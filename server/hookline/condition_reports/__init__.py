@@ -1,0 +1,1 @@
+"""Condition reports and their damage items."""

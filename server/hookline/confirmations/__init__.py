@@ -1,0 +1,1 @@
+"""Confirmations that an assignment is still active."""

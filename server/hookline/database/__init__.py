@@ -1,0 +1,1 @@
+"""SQLAlchemy set-up, column types and the transaction boundary."""

@@ -1,0 +1,1 @@
+"""Alerts that tell an agent to stop working an assignment."""

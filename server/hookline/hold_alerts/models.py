@@ -1,0 +1,45 @@
+from typing import Literal
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
+
+from hookline.database.base import TABLE_OPTIONS, Base, create_company_foreign_key
+from hookline.database.column_types import (
+    AddressColumn,
+    IdColumn,
+    IdentifierColumn,
+    NoteColumn,
+    PlateColumn,
+    PrimaryKeyColumn,
+    SequenceColumn,
+    ServerTimeColumn,
+    TimestampColumn,
+)
+
+HoldAlertReason = Literal["on_hold", "closed", "deleted", "reassigned"]
+
+
+class HoldAlert(Base):
+    """Copies what it shows, so that it outlives the assignment on the agent's phone."""
+
+    __tablename__ = "hold_alerts"
+    __table_args__ = (
+        create_company_foreign_key("agent_id", "users"),
+        create_company_foreign_key("assignment_id", "assignments"),
+        Index(None, "company_id", "change_sequence"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn]
+    agent_id: Mapped[IdColumn]
+    assignment_id: Mapped[IdColumn]
+    reason: Mapped[HoldAlertReason]
+    case_number: Mapped[IdentifierColumn]
+    asset_summary: Mapped[AddressColumn]
+    plate: Mapped[PlateColumn]
+    note: Mapped[NoteColumn]
+    created_at: Mapped[ServerTimeColumn]
+    acknowledged_at: Mapped[TimestampColumn | None]
+    sms_sent_at: Mapped[TimestampColumn | None]
+    change_sequence: Mapped[SequenceColumn]

@@ -1,0 +1,1 @@
+"""Photo records and their files."""

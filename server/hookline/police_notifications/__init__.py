@@ -1,0 +1,1 @@
+"""Records that the police were told of a recovery."""

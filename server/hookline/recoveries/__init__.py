@@ -1,0 +1,1 @@
+"""Recoveries and the recovery gate."""

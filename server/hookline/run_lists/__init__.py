@@ -1,0 +1,1 @@
+"""Run lists and their stops."""

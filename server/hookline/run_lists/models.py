@@ -1,0 +1,52 @@
+import datetime as dt
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from hookline.database.base import TABLE_OPTIONS, Base, create_company_foreign_key
+from hookline.database.column_types import (
+    IdColumn,
+    NameColumn,
+    PrimaryKeyColumn,
+    SequenceColumn,
+    ServerTimeColumn,
+)
+
+
+class RunStop(Base):
+    __tablename__ = "run_stops"
+    __table_args__ = (
+        UniqueConstraint("run_list_id", "assignment_id"),
+        create_company_foreign_key("run_list_id", "run_lists"),
+        create_company_foreign_key("assignment_id", "assignments"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn]
+    run_list_id: Mapped[IdColumn]
+    assignment_id: Mapped[IdColumn]
+    position: Mapped[int]
+    done: Mapped[bool] = mapped_column(default=False)
+
+
+class RunList(Base):
+    __tablename__ = "run_lists"
+    __table_args__ = (
+        UniqueConstraint("company_id", "id"),
+        create_company_foreign_key("agent_id", "users"),
+        Index(None, "company_id", "change_sequence"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn]
+    agent_id: Mapped[IdColumn]
+    name: Mapped[NameColumn]
+    date: Mapped[dt.date]
+    created_at: Mapped[ServerTimeColumn]
+    change_sequence: Mapped[SequenceColumn]
+
+    stops: Mapped[list[RunStop]] = relationship(
+        order_by=RunStop.position, cascade="all, delete-orphan"
+    )

@@ -1,0 +1,1 @@
+"""The sync protocol: change counter, pull, push and live updates."""

@@ -1,0 +1,1 @@
+"""Hook and release events."""

@@ -1,0 +1,1 @@
+"""Comparisons of a scanned or typed VIN with the assignment's."""
