@@ -10,3 +10,8 @@ def create_json_response(
     body: BaseModel, status: HTTPStatus = HTTPStatus.OK
 ) -> Response:
     return Response(body.model_dump_json(), status, mimetype="application/json")
+
+
+def describe_file_response(media_type: str) -> dict[str, object]:
+    """Describe a binary response body for a route's `responses`."""
+    return {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}

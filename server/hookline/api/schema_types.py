@@ -8,8 +8,11 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     Field,
+    InstanceOf,
     StringConstraints,
+    WithJsonSchema,
 )
+from werkzeug.datastructures import FileStorage
 
 from hookline import limits
 
@@ -41,3 +44,7 @@ RequiredName = Annotated[Name, Field(min_length=1)]
 Address = Annotated[str, Field(max_length=limits.MAX_ADDRESS_LENGTH)]
 RequiredAddress = Annotated[Address, Field(min_length=1)]
 Note = Annotated[str, Field(max_length=limits.MAX_NOTE_LENGTH)]
+# flask-openapi3's own file type also accepts a text field.
+UploadedFile = Annotated[
+    InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})
+]

@@ -1,14 +1,23 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field
 
 from hookline import limits
-from hookline.api.schema_types import DeviceTime, Latitude, Longitude, ResponseSchema
+from hookline.api.schema_types import (
+    DeviceTime,
+    Latitude,
+    Longitude,
+    RecordId,
+    RequestSchema,
+    ResponseSchema,
+    UploadedFile,
+)
 from hookline.assignments.child_schemas import EvidencePayload, EvidenceRecord
 from hookline.photos.models import CaptureSource, PhotoType, UploadState
 
 Caption = Annotated[str, Field(max_length=limits.MAX_CAPTION_LENGTH)]
+PhotoSize = Literal["thumbnail", "full"]
 
 
 class PhotoPayload(EvidencePayload):
@@ -35,6 +44,19 @@ class PhotoRecord(EvidenceRecord):
     lng: float | None
     upload_state: UploadState
     remote_id: str | None
+
+
+class PhotoPath(RequestSchema):
+    photo_id: str
+
+
+class PhotoQuery(RequestSchema):
+    size: PhotoSize = "full"
+
+
+class PhotoUploadForm(RequestSchema):
+    photo_id: RecordId
+    file: UploadedFile
 
 
 class PhotoUploadResponse(ResponseSchema):

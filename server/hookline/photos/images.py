@@ -1,0 +1,98 @@
+"""Validate, orient and resize JPEG images. All of it is CPU-bound."""
+
+from dataclasses import dataclass
+from hashlib import sha256
+from io import BytesIO
+from math import ceil
+
+from PIL import ExifTags, Image
+
+from hookline import limits
+from hookline.api.errors import ApiError
+
+JPEG_QUALITY = 80
+THUMBNAIL_EDGE_PIXELS = 480
+DISPLAYABLE_MODES = ("RGB", "L")
+
+# ImageOps.exif_transpose also rewrites the other EXIF tags, and fails on invalid ones.
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+
+class InvalidImageError(ApiError):
+    def __init__(self, reason: str) -> None:
+        super().__init__("invalid_image", f"file {reason}", fields={"file": reason})
+
+
+@dataclass(frozen=True)
+class ProcessedImage:
+    full: bytes
+    thumbnail: bytes
+    sha256: str
+
+
+def process_image(content: bytes) -> ProcessedImage:
+    """Return the files to store. A conforming JPEG is kept byte for byte."""
+    try:
+        full = content
+        if not is_conforming_jpeg(content):
+            full = resize_jpeg(content, limits.MAX_PHOTO_EDGE_PIXELS)
+        # Decodes every scan, so it also detects a truncated conforming file.
+        thumbnail = resize_jpeg(full, THUMBNAIL_EDGE_PIXELS)
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidImageError("must be a complete JPEG image") from error
+    return ProcessedImage(full, thumbnail, sha256(full).hexdigest())
+
+
+def is_conforming_jpeg(content: bytes) -> bool:
+    image = open_jpeg(content)
+    return (
+        get_transposition(image) is None
+        and max(image.size) <= limits.MAX_PHOTO_EDGE_PIXELS
+        and image.mode in DISPLAYABLE_MODES
+    )
+
+
+def resize_jpeg(
+    content: bytes, max_edge_pixels: int, quality: int = JPEG_QUALITY
+) -> bytes:
+    """Re-encode `content` upright, with a long edge of at most `max_edge_pixels`."""
+    image = open_jpeg(content)
+    transposition = get_transposition(image)
+    icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
+    scale = max_edge_pixels / max(image.size)
+    # Lets the decoder skip the detail that the resize would discard.
+    image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
+    image = image.convert("RGB")
+    image.thumbnail((max_edge_pixels, max_edge_pixels))
+    if transposition is not None:
+        image = image.transpose(transposition)
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality, optimize=True, icc_profile=icc_profile)
+    return output.getvalue()
+
+
+def open_jpeg(content: bytes) -> Image.Image:
+    """Read the header only, and refuse too many pixels before any is decoded."""
+    pixel_limit_reason = f"must have at most {limits.MAX_PHOTO_PIXEL_COUNT} pixels"
+    try:
+        image = Image.open(BytesIO(content), formats=["JPEG"])
+    except Image.DecompressionBombError as error:
+        raise InvalidImageError(pixel_limit_reason) from error
+    if image.width * image.height > limits.MAX_PHOTO_PIXEL_COUNT:
+        raise InvalidImageError(
+            f"{pixel_limit_reason}, got {image.width}x{image.height}"
+        )
+    return image
+
+
+def get_transposition(image: Image.Image) -> Image.Transpose | None:
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    return TRANSPOSITIONS_BY_ORIENTATION.get(orientation)

@@ -1,0 +1,53 @@
+"""Attach an uploaded file to its photo record, exactly once."""
+
+from hookline.api.errors import ApiError
+from hookline.blocking import run_in_thread_pool
+from hookline.database.column_types import generate_id
+from hookline.database.transaction import begin_transaction
+from hookline.photos.access import get_authored_photo, get_photo_assignment
+from hookline.photos.images import process_image
+from hookline.photos.storage import (
+    convert_storage_errors,
+    delete_photo_files,
+    get_photo_paths,
+    write_photo_files,
+)
+from hookline.sync.company_transaction import begin_company_transaction
+from hookline.users.models import User
+
+
+def store_photo_file(user: User, photo_id: str, content: bytes) -> str:
+    """Return the photo's `remote_id`. A repeat gets that of the first upload."""
+    # Ending the transaction frees the database connection during the image work.
+    with begin_transaction():
+        photo = get_authored_photo(user, photo_id)
+    if photo.remote_id is not None:
+        return photo.remote_id
+
+    image = run_in_thread_pool(process_image, content)
+    remote_id = generate_id()
+    paths = get_photo_paths(user.company_id, remote_id)
+    with convert_storage_errors():
+        run_in_thread_pool(write_photo_files, paths, image)
+
+    # After a database error the commit may have succeeded, so the files stay.
+    try:
+        stored_remote_id = record_upload(user, photo_id, remote_id, image.sha256)
+    except ApiError:
+        delete_photo_files(paths)
+        raise
+    if stored_remote_id != remote_id:
+        delete_photo_files(paths)
+    return stored_remote_id
+
+
+def record_upload(user: User, photo_id: str, remote_id: str, sha256: str) -> str:
+    """Return `remote_id`, or that of an overlapping upload that committed first."""
+    with begin_company_transaction(user.company_id) as transaction:
+        photo = get_authored_photo(user, photo_id)
+        if photo.remote_id is None:
+            photo.remote_id = remote_id
+            photo.sha256 = sha256
+            photo.upload_state = "done"
+            transaction.mark_changed(get_photo_assignment(photo))
+        return photo.remote_id
