@@ -1,0 +1,30 @@
+/** Short names for the generated types of the sync protocol. */
+import type { components } from "@/lib/api/schema";
+
+export type Schemas = components["schemas"];
+
+export type Company = Schemas["CompanyRecord"];
+export type User = Schemas["UserRecord"];
+export type Assignment = Schemas["AssignmentAggregate"];
+export type AssignmentStatus = Assignment["status"];
+export type AssetType = Assignment["asset_type"];
+export type CloseReason = NonNullable<Assignment["close_reason"]>;
+export type StatusEvent = Schemas["StatusEventRecord"];
+export type TimelineNote = Schemas["TimelineNoteRecord"];
+export type Attempt = Schemas["AttemptRecord"];
+export type Photo = Schemas["PhotoRecord"];
+export type ConditionReport = Schemas["ConditionReportRecord"];
+export type DamageItem = Schemas["DamageItemRecord"];
+export type Signature = Schemas["SignatureRecord"];
+export type Recovery = Schemas["RecoveryRecord"];
+export type AssignmentConfirmation = Schemas["AssignmentConfirmationRecord"];
+export type TowEvent = Schemas["TowEventRecord"];
+export type VinVerification = Schemas["VinVerificationRecord"];
+export type PoliceNotification = Schemas["PoliceNotificationRecord"];
+export type RunList = Schemas["RunListAggregate"];
+export type RunStop = Schemas["RunStopRecord"];
+export type HoldAlert = Schemas["HoldAlertRecord"];
+
+export type SyncOperation = Schemas["SyncOperation"];
+export type ErrorResponse = Schemas["ErrorResponse"];
+export type ErrorCode = ErrorResponse["code"];

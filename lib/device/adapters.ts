@@ -1,0 +1,99 @@
+/** What the app needs from its device. The entry point hands in an implementation. */
+import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
+import type { CreateAxiosDefaults } from "axios";
+
+export type Unsubscribe = () => void;
+
+export type KeyValueStorage = Pick<
+  AsyncStorageStatic,
+  | "getItem"
+  | "setItem"
+  | "removeItem"
+  | "getAllKeys"
+  | "multiGet"
+  | "multiSet"
+  | "multiRemove"
+>;
+
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+/** A multipart file: React Native reads `uri` itself, other runtimes need a Blob. */
+export type UploadFile = { uri: string; name: string; type: string } | Blob;
+
+/** Photo files in the document directory. Every path is relative to it. */
+export interface PhotoFileStore {
+  /** Stores an upright JPEG whose long edge is at most `maxEdgePx`. */
+  saveJpeg(sourceUri: string, path: string, maxEdgePx: number): Promise<void>;
+  resolveUri(path: string): string;
+  getUploadFile(path: string): Promise<UploadFile>;
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(path: string): Promise<void>;
+  /** Removes cached images and temporary files. */
+  clearCaches(): Promise<void>;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export type LocationResult =
+  | { status: "found"; coordinates: Coordinates }
+  | { status: "denied" }
+  | { status: "unavailable" };
+
+export interface LocationService {
+  /** May never settle; callers apply their own timeout. */
+  getPosition(options: { canPrompt: boolean }): Promise<LocationResult>;
+}
+
+export interface PickedDocument {
+  name: string;
+  byteCount: number | null;
+  file: UploadFile;
+}
+
+export interface SharedDocument {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface DocumentService {
+  /** Resolves to null when the user cancels. */
+  pickSpreadsheet(): Promise<PickedDocument | null>;
+  shareDocument(document: SharedDocument): Promise<void>;
+}
+
+export interface DateTimePickerProps {
+  mode: "date" | "datetime";
+  title: string;
+  value: Date;
+  maximumDate?: Date;
+  onConfirm(value: Date): void;
+  onCancel(): void;
+}
+
+/** The adapters that sessions and sync use. None of them needs React Native. */
+export interface SyncAdapters {
+  apiBaseUrl: string;
+  httpAdapter: CreateAxiosDefaults["adapter"];
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  photoFiles: PhotoFileStore;
+  generateId(): string;
+  subscribeToNetworkChanges(listener: () => void): Unsubscribe;
+  subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
+  subscribeToLiveUpdates(token: string, listener: () => void): Unsubscribe;
+}
+
+export interface Adapters extends SyncAdapters {
+  location: LocationService;
+  documents: DocumentService;
+  /** Shows the platform's picker for as long as it is mounted. */
+  DateTimePicker: React.ComponentType<DateTimePickerProps>;
+}

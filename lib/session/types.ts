@@ -1,0 +1,64 @@
+import type { AxiosInstance } from "axios";
+import type { StoreApi } from "zustand";
+
+import type { Assignment, Schemas } from "@/lib/api/types";
+import type { Unsubscribe } from "@/lib/device/adapters";
+import type { OfflineState } from "@/lib/store/types";
+import type { OperationInput, SyncEvent } from "@/lib/sync/types";
+
+/** Unfinished form input of one user, by a key such as `attempt:<assignment id>`. */
+export interface DraftStore {
+  getDraft<Values>(key: string): Values | undefined;
+  saveDraft(key: string, values: unknown): Promise<void>;
+  deleteDraft(key: string): Promise<void>;
+}
+
+/** Everything that belongs to the signed-in user. */
+export interface UserSession {
+  token: string;
+  /** Authenticated client for the calls that need a connection. */
+  api: AxiosInstance;
+  store: StoreApi<OfflineState>;
+  drafts: DraftStore;
+
+  /** Resolves once the operations are stored, and rejects if they could not be. */
+  enqueueOperations(inputs: OperationInput[]): Promise<void>;
+  /** Stores the resized file, queues its record and upload, and returns its id. */
+  addPhoto(
+    sourceUri: string,
+    payload: Schemas["PhotoPayload"],
+  ): Promise<string>;
+  retryOperation(operationId: string): Promise<void>;
+  discardOperation(operationId: string): Promise<void>;
+  discardUnreadableOperation(storageKey: string): Promise<void>;
+  retryPhotoUpload(photoId: string): void;
+  discardPhotoUpload(photoId: string): Promise<void>;
+
+  /** Ends any backoff, and resolves after one push and pull, successful or not. */
+  syncNow(): Promise<void>;
+  /** Stores a response's aggregate, unless the phone has a newer one or none. */
+  storeNewerAssignment(assignment: Assignment): Promise<void>;
+  subscribeToSyncEvents(listener: (event: SyncEvent) => void): Unsubscribe;
+}
+
+export type SessionState =
+  | { status: "loading" }
+  /** `expiredUsername` is set when the session ended without a sign-out. */
+  | { status: "signed_out"; expiredUsername: string | null }
+  | { status: "signed_in"; session: UserSession };
+
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  /** Client for the routes that take no token. */
+  publicApi: AxiosInstance;
+  /** Opens the stored session, if there is a usable one. */
+  restoreSession(): Promise<void>;
+  /** Takes the answer of a sign-in or an accepted invitation. */
+  startSession(login: Schemas["LoginResponse"]): Promise<void>;
+  /** Erases the user's data on this phone, unsent items included. */
+  signOut(): Promise<void>;
+  /** Restarts the idle timeout. Cheap enough to call on every touch. */
+  recordActivity(): void;
+  /** Stops timers and requests, and changes nothing that is stored. */
+  dispose(): void;
+}
