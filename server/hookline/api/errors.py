@@ -77,6 +77,12 @@ class UnauthenticatedError(ApiError):
         super().__init__("unauthenticated", message, status=HTTPStatus.UNAUTHORIZED)
 
 
+class InvalidCodeError(ApiError):
+    def __init__(self) -> None:
+        reason = "is wrong, expired or already used"
+        super().__init__("invalid_code", f"code {reason}", fields={"code": reason})
+
+
 class InvalidFieldsError(ApiError):
     def __init__(self, fields: dict[str, str]) -> None:
         message = "; ".join(f"{name}: {reason}" for name, reason in fields.items())
