@@ -43,6 +43,16 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_table(
+        "unknown_usernames",
+        sa.Column("username_hash", sa.String(length=64), nullable=False),
+        sa.Column("failed_logins", sa.Integer(), nullable=False),
+        sa.Column("last_failed_login_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("locked_until", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("username_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
         "users",
         sa.Column(
             "id",
@@ -63,9 +73,10 @@ def upgrade() -> None:
         ),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("password_hash", sa.String(length=255), nullable=False),
-        sa.Column("failed_logins", sa.Integer(), nullable=False),
-        sa.Column("locked_until", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("change_sequence", mysql.BIGINT(), nullable=False),
+        sa.Column("failed_logins", sa.Integer(), nullable=False),
+        sa.Column("last_failed_login_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("locked_until", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_users_company_id")
         ),
@@ -244,6 +255,77 @@ def upgrade() -> None:
         "assignments",
         ["company_id", "closed_at"],
         unique=False,
+    )
+    op.create_table(
+        "invitations",
+        sa.Column(
+            "id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "company_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.String(length=120), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("phone", sa.String(length=32), nullable=False),
+        sa.Column(
+            "role", sa.Enum("agent", "manager", native_enum=False), nullable=False
+        ),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column(
+            "sent_by",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "sent_by"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_invitations_company_id_sent_by"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invitations_code_hash")),
+        sa.UniqueConstraint(
+            "company_id", "email", name=op.f("uq_invitations_company_id_email")
+        ),
+        sa.UniqueConstraint(
+            "company_id", "phone", name=op.f("uq_invitations_company_id_phone")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
+        "password_reset_codes",
+        sa.Column(
+            "id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "company_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "user_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "user_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_password_reset_codes_company_id_user_id"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_table(
         "run_lists",
@@ -1199,8 +1281,11 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("tombstones")
     op.drop_table("run_lists")
+    op.drop_table("password_reset_codes")
+    op.drop_table("invitations")
     op.drop_table("assignments")
     op.drop_table("applied_operations")
     op.drop_table("users")
+    op.drop_table("unknown_usernames")
     op.drop_table("companies")
     op.drop_table("change_counters")
