@@ -1,0 +1,42 @@
+const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
+
+const ALIASES = {
+  "^@/(.*)$": "<rootDir>/$1",
+  // Only axios's Node build has the `http` adapter that reaches a real server.
+  "^axios$": require.resolve("axios"),
+};
+const SHARED_OPTIONS = {
+  modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist"],
+};
+
+function createPhoneProject(displayName, preset) {
+  // Jest accepts `watchPlugins` only outside a project.
+  const { watchPlugins, ...projectOptions } = preset;
+  return {
+    ...projectOptions,
+    ...SHARED_OPTIONS,
+    displayName,
+    testMatch: ["<rootDir>/test/{screens,acceptance,device}/**/*.test.tsx"],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...ALIASES },
+    setupFilesAfterEnv: ["<rootDir>/test/support/setUpPhoneTests.ts"],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  globalSetup: "<rootDir>/test/support/realServer/globalSetup.ts",
+  globalTeardown: "<rootDir>/test/support/realServer/globalTeardown.ts",
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...SHARED_OPTIONS,
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/test/e2e/"],
+      moduleNameMapper: ALIASES,
+    },
+    createPhoneProject("ios", getIOSPreset()),
+    createPhoneProject("android", getAndroidPreset()),
+  ],
+};
