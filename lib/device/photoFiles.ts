@@ -1,0 +1,56 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
+
+import type { PhotoFileStore } from "@/lib/device/adapters";
+import { SHARED_DOCUMENTS_DIRECTORY_NAME } from "@/lib/device/documents";
+import { encodeJpeg } from "@/lib/device/encodeJpeg";
+
+/** The cache directory also holds loaded fonts, so only these parts are deleted. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  "Camera",
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+  SHARED_DOCUMENTS_DIRECTORY_NAME,
+];
+
+function resolveFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const photoFileStore: PhotoFileStore = {
+  async saveJpeg(sourceUri, path, maxEdgePx) {
+    const encodedFile = new File(await encodeJpeg(sourceUri, maxEdgePx));
+    const destination = resolveFile(path);
+    destination.parentDirectory.create({
+      intermediates: true,
+      idempotent: true,
+    });
+    await encodedFile.move(destination, { overwrite: true });
+  },
+
+  resolveUri: (path) => resolveFile(path).uri,
+
+  async getUploadFile(path) {
+    const file = resolveFile(path);
+    // React Native would report a missing file as a network error.
+    if (!file.exists) throw new Error(`photo file does not exist: ${path}`);
+    return { uri: file.uri, name: file.name, type: "image/jpeg" };
+  },
+
+  deleteFile: async (path) => deleteIfPresent(resolveFile(path)),
+
+  deleteDirectory: async (path) =>
+    deleteIfPresent(new Directory(Paths.document, path)),
+
+  async clearCaches() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      deleteIfPresent(new Directory(Paths.cache, name));
+    }
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};
