@@ -1,0 +1,70 @@
+import { formatISO, parseISO } from "date-fns";
+import { useState, type ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+
+import { Field, type BoundFieldProps } from "@/components/form/Field";
+import { PickerButton } from "@/components/form/PickerButton";
+import { useAdapters } from "@/context/AdaptersContext";
+import type { DateTimePickerProps } from "@/lib/device/adapters";
+import { formatDateTime, formatDay } from "@/lib/format/dates";
+
+type DateTimeFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
+  Values,
+  Output
+> &
+  Pick<DateTimePickerProps, "mode" | "maximumDate">;
+
+/** Its value is "2027-01-08" in `date` mode and an ISO timestamp in `datetime` mode. */
+export function DateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  mode,
+  maximumDate,
+}: DateTimeFieldProps<Values, Output>): ReactNode {
+  const { DateTimePicker } = useAdapters();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const date = parseISO(value);
+  const isDateOnly = mode === "date";
+
+  function confirmDate(newDate: Date): void {
+    setIsOpen(false);
+    onChange(
+      isDateOnly
+        ? formatISO(newDate, { representation: "date" })
+        : newDate.toISOString(),
+    );
+  }
+
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      focusRef={ref}
+    >
+      <PickerButton
+        label={label}
+        icon={isDateOnly ? "calendar" : "time"}
+        valueText={isDateOnly ? formatDay(date) : formatDateTime(date)}
+        hasError={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateTimePicker
+          mode={mode}
+          title={label}
+          value={date}
+          maximumDate={maximumDate}
+          onConfirm={confirmDate}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from "react";
+import type { Control, FieldPath, FieldValues } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { Row } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { ScrollToViewContext } from "@/context/ScrollContext";
+
+/** The props that bind a field to a react-hook-form form. */
+export interface BoundFieldProps<
+  Values extends FieldValues,
+  Output,
+  Name extends FieldPath<Values> = FieldPath<Values>,
+> {
+  control: Control<Values, unknown, Output>;
+  name: Name;
+  label: string;
+  hint?: string;
+}
+
+interface FieldProps extends PropsWithChildren {
+  label: string;
+  hint?: string;
+  warning?: string;
+  error?: string;
+  /** Takes `field.ref`, so that the form scrolls here for its first error. */
+  focusRef?: Ref<{ focus(): void }>;
+}
+
+/** A label above an input, and its error, warning or hint below it. */
+export function Field({
+  label,
+  hint,
+  warning,
+  error,
+  focusRef,
+  children,
+}: FieldProps): ReactNode {
+  const scrollToView = useContext(ScrollToViewContext);
+  const viewRef = useRef<View>(null);
+  useImperativeHandle(
+    focusRef,
+    () => ({
+      focus: () => {
+        if (viewRef.current) scrollToView?.(viewRef.current);
+      },
+    }),
+    [scrollToView],
+  );
+
+  const problem = error ?? warning;
+  const tone = error ? "danger" : "warning";
+  return (
+    <View
+      ref={viewRef}
+      collapsable={false}
+      testID={`field:${label}`}
+      style={styles.field}
+    >
+      <Text variant="label">{label}</Text>
+      {children}
+      {problem ? (
+        <Row gap={6} align="flex-start" role="alert" aria-live="polite">
+          <Icon
+            name={error ? "alert-circle" : "warning"}
+            size={17}
+            color={tone}
+          />
+          <Text variant="captionStrong" color={tone}>
+            {problem}
+          </Text>
+        </Row>
+      ) : null}
+      {hint && !problem ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

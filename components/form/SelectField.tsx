@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from "react";
+import {
+  useController,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+} from "react-hook-form";
+
+import { Field, type BoundFieldProps } from "@/components/form/Field";
+import { PickerButton } from "@/components/form/PickerButton";
+import type { IconName } from "@/components/ui/Icon";
+import { OptionSheet, type SheetOption } from "@/components/ui/OptionSheet";
+
+interface SelectFieldProps<
+  Values extends FieldValues,
+  Output,
+  Name extends FieldPath<Values>,
+> extends BoundFieldProps<Values, Output, Name> {
+  options: SheetOption<FieldPathValue<Values, Name>>[];
+  icon?: IconName;
+  placeholder?: string;
+}
+
+/** One choice among many, made in a sheet. */
+export function SelectField<
+  Values extends FieldValues,
+  Output,
+  Name extends FieldPath<Values>,
+>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  ...buttonProps
+}: SelectFieldProps<Values, Output, Name>): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      focusRef={ref}
+    >
+      <PickerButton
+        label={label}
+        valueText={options.find((option) => option.value === value)?.label}
+        hasError={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+        {...buttonProps}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          selectedValue={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+
+import { Row } from "@/components/ui/Flex";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  isSelected?: boolean;
+  role?: "radio" | "checkbox" | "button";
+  icon?: IconName;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = "radio",
+  icon,
+  accessibilityLabel = label,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? "onPrimary" : "text";
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === "button" ? undefined : isSelected}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row
+        gap={6}
+        justify="center"
+        style={[styles.chip, isSelected && styles.selected]}
+      >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="captionStrong" color={color}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  target: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    justifyContent: "center",
+  },
+  chip: {
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.small,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

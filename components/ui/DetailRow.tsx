@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Row } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/theme";
+
+export interface LabelledValue {
+  label: string;
+  value: string | null;
+  /** A plate, VIN or serial number, in which zero must differ from the letter O. */
+  isIdentifier?: boolean;
+}
+
+export const MISSING_VALUE_TEXT = "—";
+
+/** A label and its value on one line of a `ListCard`; a long value wraps below. */
+export function DetailRow({
+  label,
+  value,
+  isIdentifier,
+}: LabelledValue): ReactNode {
+  return (
+    <Row justify="space-between" wrap style={styles.row} accessible>
+      <Text variant="caption">{label}</Text>
+      <Text variant={isIdentifier ? "identifier" : "bodyStrong"} selectable>
+        {value || MISSING_VALUE_TEXT}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    rowGap: 2,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.gap,
+  },
+});

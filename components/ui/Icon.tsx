@@ -1,0 +1,23 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactNode } from "react";
+
+import type { ColorName } from "@/constants/theme";
+import { useTheme } from "@/context/ThemeContext";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the text or control beside it carries the meaning. */
+export function Icon({
+  name,
+  size = 20,
+  color = "text",
+}: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,122 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Column } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { SIZES, SPACING, type ColorName } from "@/constants/theme";
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function RowContent({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+}: RowContentProps): ReactNode {
+  return (
+    <>
+      {leading}
+      <Column gap={1} fill>
+        <Text variant="bodyStrong" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Column>
+      {trailing}
+    </>
+  );
+}
+
+function getRowLabel({ title, subtitle }: RowContentProps): string {
+  return subtitle ? `${title}, ${subtitle}` : title;
+}
+
+/** A row that shows a chevron when it can be tapped and has no `trailing` content. */
+export function ListRow({
+  onPress,
+  ...content
+}: RowContentProps & { onPress?(): void }): ReactNode {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      accessibilityLabel={getRowLabel(content)}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent
+        {...content}
+        trailing={
+          content.trailing ?? (
+            <Icon name="chevron-forward" size={16} color="secondaryText" />
+          )
+        }
+      />
+    </Touchable>
+  );
+}
+
+interface SelectableRowProps extends RowContentProps {
+  role: "radio" | "checkbox";
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function SelectableRow({
+  role,
+  isSelected,
+  onPress,
+  ...content
+}: SelectableRowProps): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      accessibilityLabel={getRowLabel(content)}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <SelectionMark isSelected={isSelected} />
+    </Touchable>
+  );
+}
+
+export function SelectionMark({
+  isSelected,
+}: {
+  isSelected: boolean;
+}): ReactNode {
+  return (
+    <Icon
+      name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+      size={24}
+      color={isSelected ? "text" : "neutralFill"}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    minHeight: SIZES.control,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Row } from "@/components/ui/Flex";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { RADII, type Tone } from "@/constants/theme";
+import { useTheme } from "@/context/ThemeContext";
+
+export interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Pill({ label, tone = "neutral", icon }: PillProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row
+      gap={5}
+      style={[styles.pill, { backgroundColor: colors[`${tone}Surface`] }]}
+    >
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <Text variant="badge" color={tone}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: RADII.pill },
+});

@@ -1,0 +1,140 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Column, Row } from "@/components/ui/Flex";
+import { IconButton } from "@/components/ui/IconButton";
+import { IsOnSurfaceContext } from "@/components/ui/InputFrame";
+import { Overlay } from "@/components/ui/Overlay";
+import { Text } from "@/components/ui/Text";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+
+const ENTRANCE_DURATION_MS = 180;
+const ENTRANCE_DISTANCE = 80;
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  /** A row of buttons that stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. Its content scrolls. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <Overlay onRequestClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRANCE_DISTANCE);
+  const entranceStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+
+  useEffect(
+    () => offset.set(withTiming(0, { duration: ENTRANCE_DURATION_MS })),
+    [offset],
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.backdrop, { paddingTop: insets.top + SPACING.large }]}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          { paddingBottom: Math.max(insets.bottom, SPACING.screen) },
+          entranceStyle,
+        ]}
+      >
+        <Row style={styles.header}>
+          <Column gap={2} fill>
+            <Text variant="title" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          </Column>
+          <IconButton
+            icon="close"
+            variant="secondary"
+            accessibilityLabel="Dismiss"
+            onPress={onClose}
+          />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <IsOnSurfaceContext value={true}>{children}</IsOnSurfaceContext>
+        </ScrollView>
+        {footer ? (
+          <Row gap={10} wrap style={styles.footer}>
+            {footer}
+          </Row>
+        ) : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    backgroundColor: colors.backdrop,
+  },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: SIZES.maxContentWidth,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    padding: SPACING.gap,
+    paddingLeft: SPACING.screen,
+    paddingBottom: SPACING.tiny,
+  },
+  title: { fontSize: 20, lineHeight: 25 },
+  content: {
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: SPACING.small,
+  },
+  footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap },
+}));

@@ -1,0 +1,87 @@
+import { useState, type ReactNode, type Ref } from "react";
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from "react-native";
+
+import { InputFrame, type InputFrameProps } from "@/components/ui/InputFrame";
+import { FONTS, MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
+import { useTheme } from "@/context/ThemeContext";
+import { createStylesHook } from "@/hooks/createStylesHook";
+
+export interface TextInputProps
+  extends
+    Omit<NativeTextInputProps, "style">,
+    Omit<InputFrameProps, "isFocused"> {
+  accessibilityLabel: string;
+  /** A plate, VIN or code: capitals, no autocorrect, and a slashed zero. */
+  isIdentifier?: boolean;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextInput({
+  accessibilityLabel,
+  icon,
+  trailing,
+  hasError,
+  isIdentifier,
+  onFocus,
+  onBlur,
+  ...props
+}: TextInputProps): ReactNode {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <InputFrame
+      icon={icon}
+      trailing={trailing}
+      hasError={hasError}
+      isFocused={isFocused}
+    >
+      <NativeTextInput
+        aria-label={accessibilityLabel}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.secondaryText}
+        cursorColor={colors.text}
+        {...(isIdentifier && {
+          autoCapitalize: "characters",
+          autoCorrect: false,
+        })}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          isIdentifier && Boolean(props.value) && styles.identifier,
+        ]}
+        {...props}
+      />
+    </InputFrame>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.gap,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    // The frame's border shows focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: "top" },
+  identifier: { fontFamily: FONTS.identifier },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import {
+  MISSING_VALUE_TEXT,
+  type LabelledValue,
+} from "@/components/ui/DetailRow";
+import { Row } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { RADII } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+
+/** Inset label and value cells. They wrap rather than cut a plate short. */
+export function ValueCells({ cells }: { cells: LabelledValue[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap={6} align="stretch" wrap>
+      {cells.map(({ label, value, isIdentifier }) => (
+        <View key={label} style={styles.cell}>
+          <Text variant="label">{label}</Text>
+          <Text variant={isIdentifier ? "identifier" : "bodyStrong"}>
+            {value || MISSING_VALUE_TEXT}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  cell: {
+    flexGrow: 1,
+    minWidth: "30%",
+    maxWidth: "100%",
+    paddingHorizontal: 9,
+    paddingVertical: 6,
+    borderRadius: RADII.cell,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,47 @@
+/** Dates and times in the users' words, in the phone's time zone. */
+import {
+  differenceInMinutes,
+  format,
+  isThisYear,
+  isToday,
+  isTomorrow,
+  isYesterday,
+} from "date-fns";
+import { minutesInDay, minutesInHour } from "date-fns/constants";
+
+import { formatCount } from "@/lib/format/text";
+
+/** A Date, epoch milliseconds or an ISO timestamp. Pass a date-only string through `parseISO`. */
+type Instant = Date | number | string;
+
+/** "11:42 PM" */
+export function formatTime(instant: Instant): string {
+  return format(instant, "h:mm a");
+}
+
+/** "Today", "Yesterday", "Tomorrow", "Jan 6" or "Dec 30, 2026" */
+export function formatDay(instant: Instant): string {
+  if (isToday(instant)) return "Today";
+  if (isYesterday(instant)) return "Yesterday";
+  if (isTomorrow(instant)) return "Tomorrow";
+  return format(instant, isThisYear(instant) ? "MMM d" : "MMM d, yyyy");
+}
+
+/** "Yesterday, 2:15 AM" */
+export function formatDateTime(instant: Instant): string {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
+/** "42 min", "3 hours" or "2 days" */
+export function formatDuration(minuteCount: number): string {
+  if (minuteCount < 2 * minutesInHour) return `${minuteCount} min`;
+  if (minuteCount < 2 * minutesInDay)
+    return formatCount(Math.floor(minuteCount / minutesInHour), "hour");
+  return formatCount(Math.floor(minuteCount / minutesInDay), "day");
+}
+
+/** "just now" or "42 min ago" */
+export function formatTimeAgo(instant: Instant, nowMs: number): string {
+  const minuteCount = differenceInMinutes(nowMs, instant);
+  return minuteCount < 1 ? "just now" : `${formatDuration(minuteCount)} ago`;
+}
