@@ -1,0 +1,22 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useIsManager } from "@/hooks/useOfflineState";
+import { useStackOptions } from "@/hooks/useStackOptions";
+
+export const unstable_settings = { anchor: "index" };
+
+export default function StackLayout(): ReactNode {
+  const isManager = useIsManager();
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={isManager}>
+        <Stack.Screen name="(manager)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isManager}>
+        <Stack.Screen name="(agent)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+
+import { PlainStack } from "@/components/navigation/PlainStack";
+import { OverlayHost } from "@/components/root/OverlayHost";
+import { QueryProvider } from "@/components/root/QueryProvider";
+
+export const unstable_settings = { anchor: "sign-in" };
+
+export default function SignedOutLayout(): ReactNode {
+  return (
+    <QueryProvider>
+      <OverlayHost>
+        <PlainStack />
+      </OverlayHost>
+    </QueryProvider>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { StatusPill } from "@/components/assignments/StatusPill";
+import { Column, Row } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { ValueCells } from "@/components/ui/ValueCells";
+import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
+import type { Assignment } from "@/lib/api/types";
+import {
+  describeAsset,
+  getDebtorSurname,
+  getVinSuffix,
+} from "@/lib/assignments/labels";
+import { joinDetails } from "@/lib/format/text";
+
+/** What identifies an assignment at a glance; the content of a list card. */
+export function AssignmentSummary({
+  assignment,
+}: {
+  assignment: Assignment;
+}): ReactNode {
+  const { hasLargeText } = useLayout();
+  const { vin, serial_number } = assignment;
+  const identifierCell =
+    !vin && serial_number
+      ? { label: "Serial ends", value: getVinSuffix(serial_number) }
+      : { label: "VIN ends", value: vin && getVinSuffix(vin) };
+
+  return (
+    <>
+      <Row
+        gap={SPACING.small}
+        align="flex-start"
+        style={hasLargeText && styles.stacked}
+      >
+        <Column gap={0} fill={!hasLargeText}>
+          <Text variant="title" numberOfLines={2}>
+            {describeAsset(assignment)}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {joinDetails(
+              assignment.case_number,
+              getDebtorSurname(assignment.debtor_name),
+            )}
+          </Text>
+        </Column>
+        <StatusPill status={assignment.status} />
+      </Row>
+      <ValueCells
+        cells={[
+          { label: "Plate", value: assignment.plate, isIdentifier: true },
+          { ...identifierCell, isIdentifier: true },
+          { label: "Colour", value: assignment.colour },
+        ]}
+      />
+      <Row gap={6}>
+        <Icon name="location" size={15} color="secondaryText" />
+        <Text variant="caption" numberOfLines={2}>
+          {assignment.address}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ stacked: { flexDirection: "column" } });

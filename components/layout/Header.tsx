@@ -1,0 +1,99 @@
+import { useNavigation } from "expo-router";
+import { DrawerActions } from "expo-router/react-navigation";
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Row } from "@/components/ui/Flex";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { SIZES, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useLayout } from "@/hooks/useLayout";
+
+export interface HeaderProps {
+  title: string;
+  /** `menu` for the drawer's destinations, `close` for forms, otherwise `back`. */
+  navigationButton?: "menu" | "back" | "close";
+  accessory?: ReactNode;
+}
+
+function NavigationButton({
+  kind,
+}: {
+  kind: HeaderProps["navigationButton"];
+}): ReactNode {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { isTablet } = useLayout();
+
+  if (kind === "close") {
+    return (
+      <IconButton
+        icon="close"
+        variant="secondary"
+        accessibilityLabel="Close"
+        onPress={goBack}
+      />
+    );
+  }
+  if (kind === "menu") {
+    return isTablet ? null : (
+      <IconButton
+        icon="menu"
+        variant="secondary"
+        accessibilityLabel="Open menu"
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon="chevron-back"
+      variant="secondary"
+      accessibilityLabel="Go back"
+      onPress={goBack}
+    />
+  );
+}
+
+export function Header({
+  title,
+  navigationButton,
+  accessory,
+}: HeaderProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Row
+      gap={SPACING.tiny}
+      style={[styles.header, { paddingTop: insets.top + 6 }]}
+    >
+      <NavigationButton kind={navigationButton} />
+      <Text
+        variant="title"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <Row gap={0} style={styles.accessory}>
+        {accessory}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: {
+    paddingHorizontal: SPACING.gap,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  title: { flex: 1, marginLeft: SPACING.tiny, fontSize: 18 },
+  accessory: { minHeight: SIZES.touchTarget },
+}));

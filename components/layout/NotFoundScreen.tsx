@@ -1,0 +1,31 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+
+interface NotFoundScreenProps {
+  title: string;
+  message: string;
+}
+
+export function NotFoundScreen({
+  title,
+  message,
+}: NotFoundScreenProps): ReactNode {
+  const router = useRouter();
+  return (
+    <Screen title={title}>
+      <ScrollContent>
+        <EmptyState icon="help-circle" title="Not found" message={message}>
+          <Button
+            label="Go to Assignments"
+            onPress={() => router.dismissTo("/assignments")}
+          />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Header, type HeaderProps } from "@/components/layout/Header";
+import { FooterHeightContext } from "@/components/layout/ScrollContent";
+import { SyncBadge } from "@/components/sync/SyncBadge";
+import { Row } from "@/components/ui/Flex";
+import { SIZES, SPACING } from "@/constants/theme";
+import { UserSessionContext } from "@/context/SessionContext";
+import { createStylesHook } from "@/hooks/createStylesHook";
+
+interface ScreenProps
+  extends PropsWithChildren, Omit<HeaderProps, "accessory"> {
+  /** Replaces the sync badge. */
+  badge?: ReactNode;
+  /** An `IconButton` after the badge. */
+  headerAction?: ReactNode;
+  /** The main actions: a row of buttons within a thumb's reach, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The frame of every screen. Its child is a `ScrollContent` or a list. */
+export function Screen({
+  badge,
+  headerAction,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isSignedIn = useContext(UserSessionContext) !== null;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerPadding = Math.max(insets.bottom, SPACING.gap);
+
+  return (
+    <View style={styles.screen}>
+      <Header
+        {...headerProps}
+        accessory={
+          <>
+            {badge ?? (isSignedIn && <SyncBadge />)}
+            {headerAction}
+          </>
+        }
+      />
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View
+          style={[styles.content, !footer && { paddingBottom: insets.bottom }]}
+        >
+          {children}
+        </View>
+      </FooterHeightContext>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: footerPadding - SPACING.gap }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: footerPadding }]}
+        >
+          <Row gap={10} wrap style={styles.footerButtons}>
+            {footer}
+          </Row>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  footer: {
+    alignItems: "center",
+    paddingTop: SPACING.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  footerButtons: {
+    width: "100%",
+    maxWidth: SIZES.maxContentWidth,
+    paddingHorizontal: SPACING.screen,
+  },
+}));

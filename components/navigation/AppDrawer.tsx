@@ -1,0 +1,32 @@
+import { Drawer } from "expo-router/drawer";
+import type { ReactNode } from "react";
+
+import { DrawerMenu } from "@/components/navigation/DrawerMenu";
+import { SIZES } from "@/constants/theme";
+import { useTheme } from "@/context/ThemeContext";
+import { useLayout } from "@/hooks/useLayout";
+
+/** Wraps the whole stack, so that on a tablet it stays open beside every screen. */
+export function AppDrawer(): ReactNode {
+  const { colors } = useTheme();
+  const { isTablet, contentWidth } = useLayout();
+  return (
+    <Drawer
+      drawerContent={(props) => <DrawerMenu {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: isTablet ? "permanent" : "front",
+        drawerStyle: {
+          width: Math.min(SIZES.drawerWidth, contentWidth - SIZES.touchTarget),
+          borderRightColor: colors.border,
+          borderTopRightRadius: 0,
+          borderBottomRightRadius: 0,
+        },
+        overlayColor: colors.backdrop,
+        overlayAccessibilityLabel: "Close menu",
+        // The left edge belongs to the back gesture; a swipe still closes the drawer.
+        swipeEdgeWidth: 0,
+      }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { COLORS } from "@/constants/theme";
+import { ColorSchemeContext } from "@/context/ThemeContext";
+
+/** Replaces the whole app, providers included, after a render error. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <ColorSchemeContext value="dark">
+      <View style={styles.screen}>
+        <EmptyState
+          icon="warning"
+          tone="warning"
+          title="Something went wrong"
+          message="Everything you saved is still on this phone, and will be sent when Hookline reopens."
+        >
+          <Button label="Reopen Hookline" icon="refresh" onPress={retry} />
+        </EmptyState>
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.dark.background },
+});

@@ -1,0 +1,39 @@
+import { useFonts } from "expo-font";
+import { Stack } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactNode } from "react";
+
+import { FONT_ASSETS } from "@/constants/fonts";
+import { useSessionState } from "@/context/SessionContext";
+import { useTheme } from "@/context/ThemeContext";
+import { useStackOptions } from "@/hooks/useStackOptions";
+
+/** Keeps the splash screen up until it knows whether to open Sign In or the app. */
+export function RootNavigator(): ReactNode {
+  const { scheme } = useTheme();
+  const stackOptions = useStackOptions();
+  const { status } = useSessionState();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady =
+    status !== "loading" && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <Stack screenOptions={{ ...stackOptions, animation: "fade" }}>
+        <Stack.Protected guard={status === "signed_in"}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === "signed_out"}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useSession } from "@/context/SessionContext";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { getRequestFailure } from "@/lib/api/requestFailure";
+import type { Assignment } from "@/lib/api/types";
+import { fetchAssignment } from "@/lib/assignments/assignmentRequests";
+
+export type AssignmentLookup =
+  | { status: "found"; assignment: Assignment }
+  | { status: "loading" }
+  | { status: "not_found" }
+  | { status: "failed"; error: unknown; retry(): void };
+
+/** Finds an assignment on the phone, else on the server, which keeps old closed ones. */
+export function useAssignment(assignmentId: string): AssignmentLookup {
+  const { api } = useSession();
+  const storedAssignment = useOfflineState((state) =>
+    state.assignments.get(assignmentId),
+  );
+  const query = useQuery({
+    // The key changes when the assignment leaves the phone, so that an answer from
+    // before a reassignment is never shown after it.
+    queryKey: [
+      "assignment",
+      assignmentId,
+      { isStored: Boolean(storedAssignment) },
+    ],
+    queryFn: () => fetchAssignment(api, assignmentId),
+    enabled: !storedAssignment,
+    gcTime: 0,
+  });
+
+  if (storedAssignment)
+    return { status: "found", assignment: storedAssignment };
+  if (query.isPending) return { status: "loading" };
+  if (query.isSuccess) return { status: "found", assignment: query.data };
+  if (getRequestFailure(query.error).code === "not_found")
+    return { status: "not_found" };
+  return {
+    status: "failed",
+    error: query.error,
+    retry: () => void query.refetch(),
+  };
+}

@@ -1,0 +1,21 @@
+import { useCallback } from "react";
+
+import {
+  useOverlayStore,
+  type ConfirmationPrompt,
+} from "@/context/OverlayContext";
+
+/** Returns `requestConfirmation`, which resolves to the user's answer. */
+export function useConfirmation(): (
+  prompt: ConfirmationPrompt,
+) => Promise<boolean> {
+  const store = useOverlayStore();
+  return useCallback(
+    (prompt) =>
+      new Promise((resolve) => {
+        store.getState().confirmation?.resolve(false);
+        store.setState({ confirmation: { ...prompt, resolve } });
+      }),
+    [store],
+  );
+}

@@ -1,0 +1,65 @@
+import { useRef, useState } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+import { useSession } from "@/context/SessionContext";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useDraftForm, type DraftFormOptions } from "@/hooks/useDraftForm";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useLocalWrite } from "@/hooks/useSave";
+
+interface FormScreenOptions<
+  Input extends FieldValues,
+  Output extends FieldValues,
+> extends DraftFormOptions<Input, Output> {
+  /** Writes to the phone, normally with `session.enqueueOperations`. */
+  saveValues(values: Output): Promise<unknown>;
+  successMessage: string;
+  /** Leaves the screen. Defaults to going back. */
+  onSaved?(values: Output): void;
+}
+
+interface FormScreen<Input extends FieldValues, Output extends FieldValues> {
+  form: UseFormReturn<Input, unknown, Output>;
+  submitForm(): Promise<void>;
+}
+
+/** A screen that saves one form offline: draft, discard prompt, single save, toast. */
+export function useFormScreen<
+  Input extends FieldValues,
+  Output extends FieldValues,
+>({
+  saveValues,
+  successMessage,
+  onSaved,
+  ...draftOptions
+}: FormScreenOptions<Input, Output>): FormScreen<Input, Output> {
+  const { drafts } = useSession();
+  const goBack = useGoBack();
+  const runLocalWrite = useLocalWrite();
+  const isSavedRef = useRef(false);
+  const [isRestoredDraft] = useState(
+    () => drafts.getDraft(draftOptions.draftKey) !== undefined,
+  );
+  const form = useDraftForm(draftOptions);
+  const allowLeaving = useDiscardPrompt(
+    form.formState.isDirty || isRestoredDraft,
+    deleteDraft,
+  );
+
+  function deleteDraft(): Promise<void> {
+    return drafts.deleteDraft(draftOptions.draftKey);
+  }
+
+  async function saveAndLeave(values: Output): Promise<void> {
+    // The button stays pressable while the screen animates away.
+    if (isSavedRef.current) return;
+    if (!(await runLocalWrite(() => saveValues(values), successMessage)))
+      return;
+    isSavedRef.current = true;
+    allowLeaving();
+    (onSaved ?? goBack)(values);
+    await deleteDraft();
+  }
+
+  return { form, submitForm: () => form.handleSubmit(saveAndLeave)() };
+}

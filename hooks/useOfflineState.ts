@@ -1,0 +1,27 @@
+import { useStore } from "zustand";
+
+import { useSession } from "@/context/SessionContext";
+import type { User } from "@/lib/api/types";
+import type { OfflineState } from "@/lib/store/types";
+
+/**
+ * Renders again only when the selected value changes. `selector` must return a
+ * stored reference or a primitive; derive arrays from its result with `useMemo`.
+ */
+export function useOfflineState<Value>(
+  selector: (state: OfflineState) => Value,
+): Value {
+  return useStore(useSession().store, selector);
+}
+
+export function useCurrentUser(): User {
+  return useOfflineState((state) => state.user);
+}
+
+export function useIsManager(): boolean {
+  return useOfflineState((state) => state.user.role === "manager");
+}
+
+export function useIsOffline(): boolean {
+  return useOfflineState((state) => state.connectionState === "offline");
+}

@@ -1,0 +1,53 @@
+import { useCallback, useRef } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import { useToast } from "@/hooks/useToast";
+import type { OperationInput } from "@/lib/sync/types";
+
+const SAVE_FAILURE_MESSAGE =
+  "Not saved. Your phone may be out of space. Free some up and try again.";
+
+/**
+ * Returns `runLocalWrite`, which resolves to whether `write` finished. It reports
+ * the outcome in a toast, and ignores a second call while one is running.
+ */
+export function useLocalWrite(): (
+  write: () => Promise<unknown>,
+  successMessage?: string,
+) => Promise<boolean> {
+  const showToast = useToast();
+  const isWritingRef = useRef(false);
+
+  return useCallback(
+    async (write, successMessage) => {
+      if (isWritingRef.current) return false;
+      isWritingRef.current = true;
+      try {
+        await write();
+      } catch (error) {
+        console.warn("local write failed", error);
+        showToast({ message: SAVE_FAILURE_MESSAGE, tone: "danger" });
+        return false;
+      } finally {
+        isWritingRef.current = false;
+      }
+      if (successMessage) showToast({ message: successMessage });
+      return true;
+    },
+    [showToast],
+  );
+}
+
+/** Returns `saveOperations`, which queues operations through `useLocalWrite`. */
+export function useSaveOperations(): (
+  inputs: OperationInput[],
+  successMessage?: string,
+) => Promise<boolean> {
+  const session = useSession();
+  const runLocalWrite = useLocalWrite();
+  return useCallback(
+    (inputs, successMessage) =>
+      runLocalWrite(() => session.enqueueOperations(inputs), successMessage),
+    [runLocalWrite, session],
+  );
+}

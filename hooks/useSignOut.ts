@@ -1,0 +1,33 @@
+import { useSession, useSessionManager } from "@/context/SessionContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { formatCount } from "@/lib/format/text";
+import { countUnsentItems } from "@/lib/sync/queueCounts";
+
+/** Returns `signOut`, which asks first and names what would be lost. */
+export function useSignOut(): () => Promise<void> {
+  const sessionManager = useSessionManager();
+  const { store } = useSession();
+  const requestConfirmation = useConfirmation();
+
+  return async function signOut() {
+    const unsentCount = countUnsentItems(store.getState());
+    const isConfirmed = await requestConfirmation(
+      unsentCount > 0
+        ? {
+            title: `${formatCount(unsentCount, "item")} not sent yet`,
+            message:
+              "Signing out erases unsent photos and changes from this phone for good. Stay signed in, and they go out as soon as you have a signal.",
+            confirmLabel: "Erase and sign out",
+            cancelLabel: "Stay signed in",
+            isDestructive: true,
+          }
+        : {
+            title: "Sign out?",
+            message:
+              "Everything you saved has been sent. You’ll need a signal to sign in again.",
+            confirmLabel: "Sign out",
+          },
+    );
+    if (isConfirmed) await sessionManager.signOut();
+  };
+}

@@ -1,0 +1,71 @@
+/** An assignment's values in the users' words. */
+import type {
+  AssetType,
+  Assignment,
+  AssignmentStatus,
+  CloseReason,
+} from "@/lib/api/types";
+
+export const VIN_SUFFIX_LENGTH = 6;
+
+const NAME_SUFFIX_PATTERN = /,?\s+(jr|sr|ii|iii|iv)\.?$/i;
+const BUSINESS_SUFFIX_PATTERN = /\s(llc|inc|co|corp|ltd)\.?$/i;
+
+export const STATUS_LABELS: Record<AssignmentStatus, string> = {
+  Open: "Open",
+  Located: "Located",
+  Recovered: "Recovered",
+  OnHold: "On hold",
+  Closed: "Closed",
+};
+
+export const ASSET_TYPE_LABELS: Record<AssetType, string> = {
+  car: "Car",
+  truck: "Truck",
+  motorcycle: "Motorcycle",
+  boat: "Boat",
+  equipment: "Equipment",
+  other: "Other",
+};
+
+export const CLOSE_REASON_LABELS: Record<CloseReason, string> = {
+  cancelled_by_client: "Cancelled by client",
+  paid: "Paid",
+  bankruptcy: "Bankruptcy",
+  not_found: "Not found",
+  other: "Other",
+};
+
+/** "2019 Ford F-150", or the asset type when make and model are unknown. */
+export function describeAsset({
+  year,
+  make,
+  model,
+  asset_type,
+}: Pick<Assignment, "year" | "make" | "model" | "asset_type">): string {
+  const name = `${make} ${model}`.trim() || ASSET_TYPE_LABELS[asset_type];
+  return year ? `${year} ${name}` : name;
+}
+
+/** The surname in "Ana Delgado Jr." or "Delgado, Ana". A business keeps its whole name. */
+export function getDebtorSurname(debtorName: string): string {
+  if (BUSINESS_SUFFIX_PATTERN.test(debtorName)) return debtorName;
+  const name = debtorName.replace(NAME_SUFFIX_PATTERN, "");
+  const commaIndex = name.indexOf(",");
+  return commaIndex > 0
+    ? name.slice(0, commaIndex)
+    : name.slice(name.lastIndexOf(" ") + 1);
+}
+
+export function getVinSuffix(vin: string): string {
+  return vin.slice(-VIN_SUFFIX_LENGTH);
+}
+
+/** Splits "418 Alder Court, Mesa, AZ 85204" at its first comma. */
+export function splitAddress(address: string): {
+  street: string;
+  locality: string;
+} {
+  const [street = "", ...localityParts] = address.split(",");
+  return { street, locality: localityParts.join(",").trim() };
+}
