@@ -3,10 +3,12 @@
 from importlib.metadata import version
 from pathlib import Path
 
+from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from hookline.api.blueprints import SECURITY_SCHEME_NAME
 from hookline.api.error_handlers import (
@@ -14,7 +16,12 @@ from hookline.api.error_handlers import (
     register_error_handlers,
 )
 from hookline.api.errors import ErrorResponse
+from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
+from hookline.commands import COMMANDS
 from hookline.database.base import db
+from hookline.database.engine import ENGINE_OPTIONS
+from hookline.jobs.celery_app import register_jobs
+from hookline.rate_limits import register_rate_limits
 from hookline.routing import BLUEPRINTS
 from hookline.settings import Settings
 
@@ -32,20 +39,29 @@ def create_app(settings: Settings) -> OpenAPI:
         static_folder=None,
     )
     app.extensions["settings"] = settings
+    app.request_class = LimitedJsonRequest
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.database_url.get_secret_value(),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            # Under REPEATABLE READ, the authentication query makes later reads stale.
-            "isolation_level": "READ COMMITTED",
-            # Keeps debtor details out of logged exceptions.
-            "hide_parameters": True,
-        },
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
+        COMPRESS_ALGORITHM="gzip",
+        COMPRESS_MIMETYPES=["application/json"],
     )
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
+    Compress(app)
     register_error_handlers(app)
+    register_rate_limits(app, settings)
+    register_jobs(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
+    for command in COMMANDS:
+        app.cli.add_command(command)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented hook
+        app.wsgi_app,
+        x_for=settings.trusted_proxy_count,
+        x_proto=settings.trusted_proxy_count,
+    )
     return app

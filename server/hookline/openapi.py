@@ -13,9 +13,10 @@ from hookline.settings import Settings
 def generate_openapi_json() -> str:
     # Building the document opens no connection and no file.
     settings = Settings(
-        database_url=SecretStr("mysql+pymysql://"),
+        database_url=SecretStr("mysql+pymysql:///hookline"),
         secret_key=SecretStr(secrets.token_urlsafe()),
         media_directory=Path(),
+        redis_url=None,
     )
     return json.dumps(create_app(settings).api_doc, indent=2, sort_keys=True)
 

@@ -1,11 +1,21 @@
 """The API's blueprints."""
 
 from hookline.auth import routes as auth_routes
+from hookline.companies import routes as company_routes
+from hookline.health import routes as health_routes
+from hookline.invitations import routes as invitation_routes
+from hookline.password_reset import routes as password_reset_routes
 from hookline.photos import routes as photo_routes
 from hookline.sync import routes as sync_routes
 
 BLUEPRINTS = [
     auth_routes.public_blueprint,
+    auth_routes.blueprint,
+    company_routes.blueprint,
+    health_routes.blueprint,
+    invitation_routes.public_blueprint,
+    invitation_routes.blueprint,
+    password_reset_routes.blueprint,
     photo_routes.blueprint,
     sync_routes.blueprint,
 ]

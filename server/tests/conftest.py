@@ -4,32 +4,34 @@ No application context stays open, so each request has its own database session,
 in production. Use `with app.app_context()` to read or change rows directly.
 """
 
-import secrets
-
 import flask_migrate
 import pytest
 
+from dev.server.message_senders import InMemoryMessageSender
+from dev.server.time_shift import shift_company_timestamps
 from hookline.app import create_app
 from hookline.database.base import db
-from hookline.settings import Settings
+from hookline.jobs.celery_app import get_celery_app
+from hookline.messaging.senders import MessageSenders, register_message_senders
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,
     create_user_fixture,
 )
+from tests.support.settings import create_test_settings
 
 
 @pytest.fixture(scope="session")
 def migrated_app(tmp_path_factory):
     with create_temporary_database() as database_url:
         app = create_app(
-            Settings(
+            create_test_settings(
                 database_url=database_url,
-                secret_key=secrets.token_urlsafe(),
                 media_directory=tmp_path_factory.mktemp("media"),
             )
         )
+        get_celery_app(app).conf.task_always_eager = True
         with app.app_context():
             flask_migrate.upgrade()
         yield app
@@ -42,6 +44,41 @@ def app(migrated_app):
     yield migrated_app
     with migrated_app.app_context():
         delete_all_rows(db.engine)
+
+
+@pytest.fixture
+def create_app_variant(app):
+    """Build another application on the same database, with some settings replaced."""
+    variants = []
+
+    def create_variant(app_factory=create_app, **fields):
+        settings = create_test_settings(**dict(app.extensions["settings"]) | fields)
+        variants.append(app_factory(settings))
+        return variants[-1]
+
+    yield create_variant
+    for variant in variants:
+        with variant.app_context():
+            db.engine.dispose()
+
+
+@pytest.fixture
+def sent_messages(app):
+    """The e-mail and text messages sent so far. Queued jobs run inside the request."""
+    sender = InMemoryMessageSender()
+    register_message_senders(app, MessageSenders(mail=sender, sms=sender))
+    return sender.messages
+
+
+@pytest.fixture
+def advance_time(app, company):
+    """Age every row of the `company` fixture by a timedelta."""
+
+    def shift_timestamps(duration):
+        with app.app_context():
+            shift_company_timestamps(company.id, int(duration.total_seconds()))
+
+    return shift_timestamps
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.models.tag import Tag
 
 from hookline.api.errors import ErrorResponse
+from hookline.api.request_limits import limit_public_request_size
 from hookline.auth.authentication import authenticate_request, get_current_user
 from hookline.users.access import require_manager
 
@@ -15,7 +16,9 @@ SECURITY_SCHEME_NAME = "bearer_token"
 
 
 def create_public_blueprint(name: str) -> APIBlueprint:
-    return APIBlueprint(name, __name__, abp_tags=[Tag(name=name)])
+    blueprint = APIBlueprint(name, __name__, abp_tags=[Tag(name=name)])
+    blueprint.before_request(limit_public_request_size)
+    return blueprint
 
 
 def create_authenticated_blueprint(name: str) -> APIBlueprint:

@@ -5,6 +5,7 @@ from http import HTTPStatus
 from flask import Flask, Response, current_app
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from hookline.api.errors import ApiError, ErrorCode, convert_validation_error
@@ -32,9 +33,10 @@ def handle_http_exception(error: HTTPException) -> Response:
     return handle_api_error(ApiError(code, str(error.description), status=status))
 
 
-def handle_database_error(error: OperationalError) -> Response:
-    """Answer 503 to a deadlock, lock timeout or lost connection, so phones retry."""
-    current_app.logger.warning("database unavailable: %s", error.orig)
+def handle_database_error(error: OperationalError | PoolTimeoutError) -> Response:
+    """Answer 503 to a deadlock, timeout or lost connection, so phones retry."""
+    cause = error.orig if isinstance(error, OperationalError) else error
+    current_app.logger.warning("database unavailable: %s", cause)
     return handle_api_error(
         ApiError(
             "service_unavailable",
@@ -48,3 +50,4 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(OperationalError, handle_database_error)
+    app.register_error_handler(PoolTimeoutError, handle_database_error)

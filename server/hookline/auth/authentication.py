@@ -1,7 +1,7 @@
 """Authenticate a request by its bearer token."""
 
-from flask import g
-from flask_jwt_extended import get_jwt_identity, verify_jwt_in_request
+from flask import g, request
+from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 
@@ -10,13 +10,35 @@ from hookline.auth.sessions import load_session_user
 from hookline.users.models import User
 
 
-def authenticate_request() -> None:
+def decode_session_id(token: str) -> str | None:
+    """Return the session that `token` names, or None if this server did not sign it."""
     try:
-        is_preflight_request = verify_jwt_in_request() is None
-    except (JWTExtendedException, PyJWTError) as error:
-        raise UnauthenticatedError("the bearer token is missing or invalid") from error
-    if not is_preflight_request:
-        g.current_user = load_session_user(get_jwt_identity())
+        session_id: str = decode_token(token)["sub"]
+    except (JWTExtendedException, PyJWTError):
+        return None
+    return session_id
+
+
+def find_request_session_id() -> str | None:
+    if "session_id" not in g:
+        header = request.authorization
+        token = header.token if header and header.type == "bearer" else None
+        g.session_id = decode_session_id(token) if token else None
+    session_id: str | None = g.session_id
+    return session_id
+
+
+def get_current_session_id() -> str:
+    session_id = find_request_session_id()
+    if session_id is None:
+        raise UnauthenticatedError("the bearer token is missing or invalid")
+    return session_id
+
+
+def authenticate_request() -> None:
+    # Flask answers OPTIONS itself, without calling the route.
+    if request.method != "OPTIONS":
+        g.current_user = load_session_user(get_current_session_id())
 
 
 def get_current_user() -> User:

@@ -1,5 +1,6 @@
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
+from hookline.auth.keyed_hashes import KeyedHashColumn
 from hookline.database.base import TABLE_OPTIONS, Base, create_company_foreign_key
 from hookline.database.column_types import (
     IdColumn,
@@ -7,6 +8,7 @@ from hookline.database.column_types import (
     ServerTimeColumn,
     TimestampColumn,
 )
+from hookline.users.models import LockoutState
 
 
 class UserSession(Base):
@@ -21,3 +23,15 @@ class UserSession(Base):
     created_at: Mapped[ServerTimeColumn]
     last_seen_at: Mapped[ServerTimeColumn]
     revoked_at: Mapped[TimestampColumn | None]
+
+
+class UnknownUsername(LockoutState, Base):
+    """Locks a username without an account, so that sign-in reveals no usernames.
+
+    The name is hashed because it can be a password typed into the wrong field.
+    """
+
+    __tablename__ = "unknown_usernames"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    username_hash: Mapped[KeyedHashColumn] = mapped_column(primary_key=True)

@@ -1,17 +1,17 @@
 from datetime import datetime
+from typing import Annotated
 
-from pydantic import BaseModel, Field
+from pydantic import StringConstraints
 
 from hookline.api.errors import ErrorResponse
-from hookline.api.schema_types import RequiredIdentifier, ResponseSchema
+from hookline.api.schema_types import RequestSchema, RequiredIdentifier, ResponseSchema
+from hookline.users.field_types import NewPassword, Password
 from hookline.users.schemas import UserRecord
 
-MAX_PASSWORD_LENGTH = 128
 
-
-class LoginRequest(BaseModel):
-    username: RequiredIdentifier
-    password: str = Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)
+class LoginRequest(RequestSchema):
+    username: Annotated[RequiredIdentifier, StringConstraints(to_lower=True)]
+    password: Password
 
 
 class LoginResponse(ResponseSchema):
@@ -21,3 +21,8 @@ class LoginResponse(ResponseSchema):
 
 class AccountLockedResponse(ErrorResponse):
     locked_until: datetime
+
+
+class PasswordChangeRequest(RequestSchema):
+    current_password: Password
+    new_password: NewPassword

@@ -18,7 +18,15 @@ from hookline.database.column_types import (
 UserRole = Literal["agent", "manager"]
 
 
-class User(Base):
+class LockoutState:
+    """The columns that count wrong passwords."""
+
+    failed_logins: Mapped[int] = mapped_column(default=0)
+    last_failed_login_at: Mapped[TimestampColumn | None]
+    locked_until: Mapped[TimestampColumn | None]
+
+
+class User(LockoutState, Base):
     __tablename__ = "users"
     __table_args__ = (
         UniqueConstraint("company_id", "id"),
@@ -37,6 +45,4 @@ class User(Base):
     role: Mapped[UserRole]
     active: Mapped[bool] = mapped_column(default=True)
     password_hash: Mapped[str] = mapped_column(String(255))
-    failed_logins: Mapped[int] = mapped_column(default=0)
-    locked_until: Mapped[TimestampColumn | None]
     change_sequence: Mapped[SequenceColumn]

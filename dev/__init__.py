@@ -1,0 +1,1 @@
+"""Development tooling. No product code imports it."""

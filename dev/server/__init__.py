@@ -1,0 +1,1 @@
+"""The development server: the product's API with in-process stand-ins."""

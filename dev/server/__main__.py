@@ -1,0 +1,15 @@
+"""Start the development server: `npm run dev:server`."""
+
+try:
+    from gevent import monkey
+
+    # gunicorn's gevent worker also patches before it imports the application.
+    monkey.patch_all()
+
+    from dev.server.cli import run_dev_server
+except ModuleNotFoundError as error:
+    raise SystemExit(
+        f"The Python module {error.name} is missing. Run: poetry -C server install"
+    ) from None
+
+run_dev_server()

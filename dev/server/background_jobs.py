@@ -1,0 +1,24 @@
+"""Run the Celery worker and scheduler inside the server's process."""
+
+from threading import Thread
+
+from celery import Celery
+from celery.beat import Scheduler, Service
+
+BROKER_POLL_INTERVAL_SECONDS = 0.1
+
+
+def start_background_jobs(celery: Celery) -> None:
+    """Start daemon threads, which end with the process, as the in-memory queue does."""
+    celery.conf.broker_transport_options = {
+        "polling_interval": BROKER_POLL_INTERVAL_SECONDS
+    }
+    worker = celery.WorkController(
+        pool_cls="solo",
+        without_gossip=True,
+        without_heartbeat=True,
+        without_mingle=True,
+    )
+    scheduler = Service(celery, scheduler_cls=Scheduler)
+    Thread(target=worker.start, daemon=True).start()
+    Thread(target=scheduler.start, daemon=True).start()

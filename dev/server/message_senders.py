@@ -1,0 +1,36 @@
+"""Stand-ins for the SMTP server and the SMS gateway."""
+
+import logging
+
+from pydantic import BaseModel
+
+from hookline.messaging.delivery import MessageChannel
+
+logger = logging.getLogger(__name__)
+
+
+class SentMessage(BaseModel):
+    channel: MessageChannel
+    recipient: str
+    body: str
+
+
+class InMemoryMessageSender:
+    """A MailSender and SmsSender that logs each message and keeps it in memory."""
+
+    def __init__(self) -> None:
+        self.messages: list[SentMessage] = []
+
+    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        self._record_message("email", recipient, body)
+
+    def send_sms(self, recipient: str, body: str) -> None:
+        self._record_message("mobile", recipient, body)
+
+    def _record_message(
+        self, channel: MessageChannel, recipient: str, body: str
+    ) -> None:
+        logger.info("Message to %s: %s", recipient, body)
+        self.messages.append(
+            SentMessage(channel=channel, recipient=recipient, body=body)
+        )

@@ -1,0 +1,61 @@
+"""Routes with which the app's test suites set up and inspect the server."""
+
+from http import HTTPStatus
+from ipaddress import ip_address
+
+from flask import Response, abort, request
+from flask_openapi3.blueprint import APIBlueprint
+from pydantic import BaseModel, Field, RootModel
+
+from dev.server.generated_companies import (
+    GeneratedCompanyRequest,
+    create_generated_company,
+)
+from dev.server.message_senders import InMemoryMessageSender, SentMessage
+from dev.server.time_shift import shift_company_timestamps
+from hookline.api.responses import create_json_response
+from hookline.api.schema_types import RecordId
+
+MAX_SHIFT_SECONDS = 10 * 365 * 24 * 60 * 60
+
+
+class CompanyPath(BaseModel):
+    company_id: RecordId
+
+
+class TimeShiftRequest(BaseModel):
+    seconds: int = Field(gt=0, le=MAX_SHIFT_SECONDS)
+
+
+class MessageQuery(BaseModel):
+    recipient: str | None = None
+
+
+def require_loopback_caller() -> None:
+    if not request.remote_addr or not ip_address(request.remote_addr).is_loopback:
+        abort(HTTPStatus.NOT_FOUND)
+
+
+def create_dev_blueprint(message_sender: InMemoryMessageSender) -> APIBlueprint:
+    blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", doc_ui=False)
+    blueprint.before_request(require_loopback_caller)
+
+    @blueprint.post("/companies")
+    def generate_company(body: GeneratedCompanyRequest) -> Response:
+        return create_json_response(create_generated_company(body))
+
+    @blueprint.post("/companies/<company_id>/shift-time")
+    def shift_time(path: CompanyPath, body: TimeShiftRequest) -> Response:
+        shift_company_timestamps(path.company_id, body.seconds)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+    @blueprint.get("/messages")
+    def list_messages(query: MessageQuery) -> Response:
+        messages = [
+            message
+            for message in message_sender.messages
+            if query.recipient in (None, message.recipient)
+        ]
+        return create_json_response(RootModel[list[SentMessage]](messages))
+
+    return blueprint

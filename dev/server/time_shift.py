@@ -1,0 +1,30 @@
+"""Simulate the passing of time for one company."""
+
+from sqlalchemy import func, text, update
+
+from hookline.database.base import Base, db
+from hookline.database.column_types import UtcDateTime
+from hookline.database.transaction import begin_transaction
+
+
+def shift_company_timestamps(company_id: str, seconds: int) -> None:
+    """Move every stored timestamp of the company `seconds` into the past.
+
+    No record is marked as changed, so a phone sees the new times after a full sync.
+    """
+    with begin_transaction():
+        for table in Base.metadata.tables.values():
+            company_column = table.c.get(
+                "id" if table.name == "companies" else "company_id"
+            )
+            shifted_values = {
+                column: func.timestampadd(text("SECOND"), -seconds, column)
+                for column in table.columns
+                if isinstance(column.type, UtcDateTime)
+            }
+            if company_column is not None and shifted_values:
+                db.session.execute(
+                    update(table)
+                    .where(company_column == company_id)
+                    .values(shifted_values)
+                )

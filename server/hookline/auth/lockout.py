@@ -1,0 +1,83 @@
+"""Lock an account after too many wrong passwords."""
+
+from datetime import datetime, timedelta
+from http import HTTPStatus
+
+from sqlalchemy import delete, or_
+from sqlalchemy.dialects.mysql import insert
+
+from hookline.api.errors import ApiError
+from hookline.auth.keyed_hashes import compute_keyed_hash
+from hookline.auth.models import UnknownUsername
+from hookline.auth.schemas import AccountLockedResponse
+from hookline.clock import get_current_time
+from hookline.database.base import db
+from hookline.database.transaction import begin_transaction
+from hookline.users.models import LockoutState, User
+from hookline.users.service import lock_user_row
+
+MAX_FAILED_LOGINS = 5
+LOCKOUT_DURATION = timedelta(minutes=15)
+FAILED_LOGIN_RETENTION = timedelta(hours=24)
+
+
+class AccountLockedError(ApiError):
+    def __init__(self, locked_until: datetime) -> None:
+        message = f"the account is locked after {MAX_FAILED_LOGINS} wrong passwords"
+        super().__init__("account_locked", message, status=HTTPStatus.LOCKED)
+        self.body = AccountLockedResponse(
+            **self.body.model_dump(), locked_until=locked_until
+        )
+
+
+def count_password_attempt(username: str, user: User | None) -> datetime | None:
+    """Count an attempt as failed, and return `locked_until` if it was the last one.
+
+    The count commits before the password is checked, so concurrent guesses share the
+    limit and no lock or connection is held during hashing. The caller follows a
+    correct password with `clear_lockout`.
+    """
+    with begin_transaction():
+        state = _lock_lockout_row(username, user)
+        now = get_current_time()
+        if state.locked_until and state.locked_until > now:
+            raise AccountLockedError(state.locked_until)
+        failure_age = now - (state.last_failed_login_at or now)
+        if state.locked_until or failure_age >= FAILED_LOGIN_RETENTION:
+            clear_lockout(state)
+
+        state.failed_logins += 1
+        state.last_failed_login_at = now
+        if state.failed_logins >= MAX_FAILED_LOGINS:
+            state.locked_until = now + LOCKOUT_DURATION
+    return state.locked_until
+
+
+def clear_lockout(state: LockoutState) -> None:
+    state.failed_logins = 0
+    state.last_failed_login_at = None
+    state.locked_until = None
+
+
+def purge_unknown_usernames() -> None:
+    cutoff = get_current_time() - FAILED_LOGIN_RETENTION
+    failed_at = UnknownUsername.last_failed_login_at
+    with begin_transaction():
+        db.session.execute(
+            delete(UnknownUsername).where(or_(failed_at.is_(None), failed_at < cutoff))
+        )
+
+
+def _lock_lockout_row(username: str, user: User | None) -> LockoutState:
+    # Inserted for a known username too, so that both kinds take the same time.
+    username_hash = compute_keyed_hash("unknown_username", username)
+    db.session.execute(
+        insert(UnknownUsername)
+        .values(username_hash=username_hash)
+        .on_duplicate_key_update(username_hash=username_hash)
+    )
+    if user:
+        return lock_user_row(user.id)
+    return db.session.get_one(
+        UnknownUsername, username_hash, with_for_update=True, populate_existing=True
+    )

@@ -1,0 +1,70 @@
+"""End sessions, and delete the ones that have ended."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy.orm import aliased
+
+from hookline.auth.models import UserSession
+from hookline.auth.sessions import SESSION_IDLE_TIMEOUT
+from hookline.clock import get_current_time
+from hookline.database.base import db
+from hookline.database.transaction import begin_transaction
+from hookline.users.models import User
+
+
+def disconnect_revoked_sessions(session_ids: Sequence[str]) -> None:
+    pass
+
+
+def end_session(session_id: str) -> None:
+    with begin_transaction():
+        session_ids = _revoke_sessions(UserSession.id == session_id)
+    disconnect_revoked_sessions(session_ids)
+
+
+def end_all_sessions() -> int:
+    with begin_transaction():
+        session_ids = _revoke_sessions()
+    disconnect_revoked_sessions(session_ids)
+    return len(session_ids)
+
+
+def revoke_user_sessions(
+    user: User, *, kept_session_id: str | None = None
+) -> Sequence[str]:
+    """Revoke in the caller's transaction; return the ids to disconnect after it."""
+    return _revoke_sessions(
+        UserSession.company_id == user.company_id,
+        UserSession.user_id == user.id,
+        UserSession.id != kept_session_id,
+    )
+
+
+def purge_expired_sessions() -> None:
+    """Each user's latest session stays, because it holds their last sync time."""
+    later_session = aliased(UserSession)
+    with begin_transaction():
+        session_ids = db.session.scalars(
+            select(UserSession.id).where(
+                UserSession.last_seen_at < get_current_time() - SESSION_IDLE_TIMEOUT,
+                exists().where(
+                    later_session.company_id == UserSession.company_id,
+                    later_session.user_id == UserSession.user_id,
+                    later_session.last_seen_at > UserSession.last_seen_at,
+                ),
+            )
+        ).all()
+        db.session.execute(delete(UserSession).where(UserSession.id.in_(session_ids)))
+
+
+def _revoke_sessions(*conditions: ColumnElement[bool]) -> Sequence[str]:
+    session_ids = db.session.scalars(
+        select(UserSession.id).where(UserSession.revoked_at.is_(None), *conditions)
+    ).all()
+    db.session.execute(
+        update(UserSession)
+        .where(UserSession.id.in_(session_ids))
+        .values(revoked_at=get_current_time())
+    )
+    return session_ids

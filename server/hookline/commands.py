@@ -1,0 +1,67 @@
+"""The operator's `flask` commands."""
+
+import click
+from flask.cli import with_appcontext
+from pydantic import ValidationError
+
+from hookline.api.errors import convert_validation_error
+from hookline.api.schema_types import RequiredName
+from hookline.auth.passwords import hash_password
+from hookline.auth.revocation import end_all_sessions
+from hookline.companies.models import DEFAULT_TIME_ZONE, Company
+from hookline.companies.schemas import TimeZoneName
+from hookline.companies.service import create_company
+from hookline.users.field_types import NewPassword, Username
+from hookline.users.models import User
+from hookline.users.schemas import ContactDetails
+from hookline.users.service import DuplicateValueError
+
+
+class CreateCompanyOptions(ContactDetails):
+    name: RequiredName
+    time_zone: TimeZoneName
+    username: Username
+    password: NewPassword
+
+
+@click.command("create-company")
+@click.option("--name", prompt="Company name")
+@click.option("--time-zone", prompt="Time zone", default=DEFAULT_TIME_ZONE)
+@click.option("--display-name", prompt="Manager's name")
+@click.option("--email", prompt="Manager's e-mail address")
+@click.option("--phone", prompt="Manager's mobile number")
+@click.option("--username", prompt="Manager's username")
+@with_appcontext
+def run_create_company(**arguments: str) -> None:
+    """Create a company and its first manager."""
+    # Not an option, which would leave it in the shell history and the process list.
+    password = click.prompt("Password", hide_input=True, confirmation_prompt=True)
+    try:
+        options = CreateCompanyOptions(**arguments, password=password)
+    except ValidationError as error:
+        raise click.ClickException(str(convert_validation_error(error))) from error
+
+    manager = User(
+        username=options.username,
+        display_name=options.display_name,
+        email=options.email,
+        phone=options.phone,
+        role="manager",
+        password_hash=hash_password(options.password),
+    )
+    company = Company(name=options.name, time_zone=options.time_zone)
+    try:
+        create_company(company, [manager])
+    except DuplicateValueError as error:
+        raise click.ClickException(str(error)) from error
+    click.echo(f"Created {company.name} with the manager {manager.username}.")
+
+
+@click.command("revoke-sessions")
+@with_appcontext
+def run_revoke_sessions() -> None:
+    """Sign every user out. Run it after restoring a backup."""
+    click.echo(f"Sessions revoked: {end_all_sessions()}")
+
+
+COMMANDS = [run_create_company, run_revoke_sessions]

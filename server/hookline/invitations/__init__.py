@@ -1,0 +1,1 @@
+"""Invitations, through which every user but the first joins a company."""

@@ -1,0 +1,73 @@
+"""The Celery application: its broker, tasks and schedule."""
+
+from datetime import timedelta
+from functools import wraps
+
+from celery import Celery
+from flask import Flask
+from sqlalchemy.exc import OperationalError
+
+from hookline.auth.lockout import purge_unknown_usernames
+from hookline.auth.revocation import purge_expired_sessions
+from hookline.invitations.service import purge_expired_invitations
+from hookline.jobs.queue import Job, get_task_name
+from hookline.messaging.delivery import deliver_message
+from hookline.messaging.senders import DeliveryError
+from hookline.password_reset.service import issue_reset_codes, purge_reset_codes
+from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
+
+PURGE_INTERVAL = timedelta(hours=1)
+MAX_RETRY_COUNT = 20
+MAX_RETRY_DELAY_SECONDS = 300
+
+QUEUED_JOBS: list[Job] = [deliver_message, issue_reset_codes]
+SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
+    purge_expired_invitations: PURGE_INTERVAL,
+    purge_expired_sessions: PURGE_INTERVAL,
+    purge_reset_codes: PURGE_INTERVAL,
+    purge_unknown_usernames: PURGE_INTERVAL,
+}
+
+
+def register_jobs(app: Flask, settings: Settings) -> None:
+    celery = Celery("hookline", set_as_current=False)
+    celery.conf.update(
+        broker_url=settings.get_redis_url() or "memory://",
+        broker_connection_max_retries=None,
+        # A request that cannot queue its job fails at once, and the user retries.
+        task_publish_retry=False,
+        broker_transport_options={
+            "max_retries": 0,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        task_ignore_result=True,
+    )
+    for job in QUEUED_JOBS:
+        celery.task(
+            name=get_task_name(job),
+            shared=False,
+            autoretry_for=(DeliveryError, OperationalError),
+            max_retries=MAX_RETRY_COUNT,
+            retry_backoff=True,
+            retry_backoff_max=MAX_RETRY_DELAY_SECONDS,
+        )(_wrap_in_app_context(app, job))
+    for job, interval in SCHEDULED_JOB_INTERVALS.items():
+        name = get_task_name(job)
+        celery.task(name=name, shared=False)(_wrap_in_app_context(app, job))
+        celery.conf.beat_schedule[name] = {"task": name, "schedule": interval}
+    app.extensions["celery"] = celery
+
+
+def get_celery_app(app: Flask) -> Celery:
+    celery: Celery = app.extensions["celery"]
+    return celery
+
+
+def _wrap_in_app_context(app: Flask, job: Job) -> Job:
+    @wraps(job)
+    def run_job(*arguments: str) -> None:
+        with app.app_context():
+            job(*arguments)
+
+    return run_job

@@ -1,0 +1,37 @@
+"""The interfaces through which messages leave. An entry point supplies both."""
+
+from dataclasses import dataclass
+from typing import Protocol
+
+from flask import Flask, current_app
+
+SEND_TIMEOUT_SECONDS = 10
+
+
+class DeliveryError(Exception):
+    """A message was not accepted. The text is logged, so it quotes none of it."""
+
+
+class MailSender(Protocol):
+    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        """Send a plain-text e-mail, or raise DeliveryError."""
+
+
+class SmsSender(Protocol):
+    def send_sms(self, recipient: str, body: str) -> None:
+        """Send `body` to the E.164 number `recipient`, or raise DeliveryError."""
+
+
+@dataclass(frozen=True)
+class MessageSenders:
+    mail: MailSender
+    sms: SmsSender
+
+
+def register_message_senders(app: Flask, senders: MessageSenders) -> None:
+    app.extensions["message_senders"] = senders
+
+
+def get_message_senders() -> MessageSenders:
+    senders: MessageSenders = current_app.extensions["message_senders"]
+    return senders

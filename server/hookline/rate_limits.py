@@ -1,0 +1,54 @@
+"""Request rate limits.
+
+They bound load and bulk guessing. The limits on one account's password and codes are
+in MySQL, and hold without Redis.
+"""
+
+from flask import Flask
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+from hookline.auth import routes as auth_routes
+from hookline.auth.authentication import find_request_session_id
+from hookline.health import routes as health_routes
+from hookline.invitations import routes as invitation_routes
+from hookline.password_reset import routes as password_reset_routes
+from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
+
+# Per session, or per IP address for a request without a valid token.
+REQUEST_RATE = "3000 per minute"
+INVITATION_SENDING_RATE = "200 per hour"
+# Per IP address and route; a whole office shares one address.
+SIGN_IN_RATE = "120 per minute"
+CODE_RATE = "100 per 10 minutes"
+
+
+def get_caller_key() -> str:
+    return find_request_session_id() or get_remote_address()
+
+
+def register_rate_limits(app: Flask, settings: Settings) -> None:
+    limiter = Limiter(
+        get_caller_key,
+        app=app,
+        enabled=settings.rate_limits_enabled,
+        application_limits=[REQUEST_RATE],
+        storage_uri=settings.get_redis_url() or "memory://",
+        storage_options={
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        in_memory_fallback_enabled=True,
+        # Only the first request that Redis fails falls back. This logs the error of
+        # those already in flight, and lets them proceed.
+        swallow_errors=True,
+    )
+    for blueprint, rate in [
+        (auth_routes.public_blueprint, SIGN_IN_RATE),
+        (password_reset_routes.blueprint, CODE_RATE),
+        (invitation_routes.public_blueprint, CODE_RATE),
+    ]:
+        limiter.limit(rate, key_func=get_remote_address)(blueprint)
+    limiter.limit(INVITATION_SENDING_RATE, methods=["POST"])(
+        invitation_routes.blueprint
+    )
