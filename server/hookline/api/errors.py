@@ -27,6 +27,7 @@ ErrorCode = Literal[
     "last_active_manager",
     "limit_exceeded",
     "not_found",
+    "nothing_to_report",
     "rate_limited",
     "recovery_requirements_missing",
     "report_submitted",
