@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
+import { LOGO_EYE, LOGO_HOOK, LOGO_TILE_RADIUS } from "@/constants/logo";
 import { COLORS } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 
@@ -12,24 +13,16 @@ export function Logo({ size = 88 }: { size?: number }): ReactNode {
       <Rect
         width={100}
         height={100}
-        rx={26}
+        rx={LOGO_TILE_RADIUS}
         fill={scheme === "dark" ? COLORS.dark.inset : COLORS.light.primary}
       />
       <Path
-        d="M54 33v12c0 7 13 8 13 20a16.5 16.5 0 0 1-33 0v-5"
+        {...LOGO_HOOK}
         fill="none"
         stroke={COLORS.dark.text}
-        strokeWidth={6.5}
         strokeLinecap="round"
       />
-      <Circle
-        cx={54}
-        cy={24}
-        r={7.5}
-        fill="none"
-        stroke={COLORS.dark.warning}
-        strokeWidth={6}
-      />
+      <Circle {...LOGO_EYE} fill="none" stroke={COLORS.dark.warning} />
     </Svg>
   );
 }
