@@ -17,6 +17,8 @@ export interface QueuedOperation {
   state: "pending" | "rejected";
   attempts: number;
   last_error: RequestFailure | null;
+  /** Set on a photo's record, so that one write queues both it and its upload. */
+  has_photo_file?: boolean;
 }
 
 /** A photo whose file is still only on this phone. */

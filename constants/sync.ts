@@ -1,0 +1,29 @@
+const SECOND_MS = 1000;
+const MINUTE_MS = 60 * SECOND_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Part of every storage key. Raise it, with a migration, when a stored shape changes. */
+export const STORAGE_FORMAT_VERSION = 1;
+
+export const PULL_INTERVAL_MS = 3 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+export const INITIAL_RETRY_DELAYS_MS = [
+  5 * SECOND_MS,
+  30 * SECOND_MS,
+  2 * MINUTE_MS,
+];
+export const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+/** Responses with status 500 after which an operation counts as rejected. */
+export const MAX_INTERNAL_ERROR_COUNT = 5;
+export const CLOCK_OFFSET_TOLERANCE_MS = SECOND_MS;
+
+export const CLOSED_ASSIGNMENT_RETENTION_MS = 30 * DAY_MS;
+export const RETENTION_CHECK_INTERVAL_MS = HOUR_MS;
+export const ATTEMPT_DELETION_WINDOW_MS = 24 * HOUR_MS;
+
+export const SESSION_IDLE_TIMEOUT_MS = 12 * HOUR_MS;
+export const ACTIVITY_SAVE_INTERVAL_MS = MINUTE_MS;
+
+export const PHOTO_MAX_EDGE_PX = 2048;
+export const THUMBNAIL_MAX_EDGE_PX = 480;

@@ -1,0 +1,38 @@
+import axios, { type AxiosInstance, CanceledError } from "axios";
+
+import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
+import { getRequestFailure } from "@/lib/api/requestFailure";
+import type { SyncAdapters } from "@/lib/device/adapters";
+
+type HttpAdapters = Pick<SyncAdapters, "apiBaseUrl" | "httpAdapter">;
+
+/** Once `signal` aborts, no request of the client resolves. */
+export function createApiClient(
+  { apiBaseUrl, httpAdapter }: HttpAdapters,
+  { signal, token }: { signal?: AbortSignal; token?: string } = {},
+): AxiosInstance {
+  const client = axios.create({
+    baseURL: apiBaseUrl,
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    signal,
+  });
+  // A request's own signal replaces the client's, so the response is checked too.
+  client.interceptors.response.use((response) => {
+    if (signal?.aborted) throw new CanceledError();
+    return response;
+  });
+  return client;
+}
+
+/** Calls `listener` when the server refuses the client's token. */
+export function interceptUnauthenticated(
+  client: AxiosInstance,
+  listener: () => void,
+): void {
+  client.interceptors.response.use(undefined, (error: unknown) => {
+    if (getRequestFailure(error).code === "unauthenticated") listener();
+    throw error;
+  });
+}

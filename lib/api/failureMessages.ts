@@ -1,0 +1,61 @@
+import { getRequestFailure } from "@/lib/api/requestFailure";
+import { RECOVERY_REQUIREMENT_LABELS } from "@/lib/recoveries/recoveryGate";
+import type { RequestFailure } from "@/lib/sync/types";
+
+const FAILURE_MESSAGES: Record<RequestFailure["code"], string> = {
+  account_locked:
+    "This account is locked for 15 minutes. Try again later, or reset your password.",
+  already_recovered: "This asset is already marked recovered.",
+  assignment_closed: "This assignment was closed. Do not recover.",
+  assignment_on_hold: "This assignment is on hold. Do not recover.",
+  deletion_not_allowed:
+    "This is part of the record and can no longer be deleted.",
+  duplicate_case_number: "Another assignment already has this case number.",
+  duplicate_id: "This clashes with something already saved. Enter it again.",
+  duplicate_value: "One of these details is already in use.",
+  forbidden: "Your account isn't allowed to do this. Ask your manager.",
+  internal_error: "Something went wrong on the server. Try again.",
+  invalid_code: "That code is wrong or has expired.",
+  invalid_credentials: "Username or password is incorrect",
+  invalid_image: "This photo can't be read. Take it again.",
+  invalid_request:
+    "The server didn't understand this. Update the app and try again.",
+  invalid_spreadsheet:
+    "This file can't be read. Save it as CSV or Excel (.xlsx) and try again.",
+  invalid_status_transition:
+    "The assignment's current status doesn't allow this.",
+  last_active_manager: "Your company needs at least one active manager.",
+  limit_exceeded:
+    "The limit for these has been reached, so no more can be added.",
+  network_error: "Can't reach the server. Check your signal and try again.",
+  not_found: "Not found. It may have been reassigned or deleted.",
+  rate_limited: "Too many tries. Wait a few minutes and try again.",
+  recovery_requirements_missing: "This recovery is missing evidence.",
+  report_submitted: "This report was already submitted and can't be changed.",
+  request_too_large: "This is too large to send.",
+  service_unavailable:
+    "The server is unavailable right now. Try again shortly.",
+  unauthenticated: "Your session has ended. Sign in again.",
+  validation_failed: "Some details weren't accepted. Check them and try again.",
+};
+
+function describeMissingRequirements(failure: RequestFailure): string {
+  const labels = Object.entries(RECOVERY_REQUIREMENT_LABELS)
+    .filter(([requirement]) => requirement in failure.fields)
+    .map(([, label]) => label);
+  return labels.length > 0
+    ? `This recovery still needs ${labels.join(", ")}.`
+    : FAILURE_MESSAGES.recovery_requirements_missing;
+}
+
+export function describeFailure(failure: RequestFailure): string {
+  if (failure.code === "recovery_requirements_missing") {
+    return describeMissingRequirements(failure);
+  }
+  // A newer server may send a code that this build does not know.
+  return FAILURE_MESSAGES[failure.code] ?? FAILURE_MESSAGES.invalid_request;
+}
+
+export function describeRequestError(error: unknown): string {
+  return describeFailure(getRequestFailure(error));
+}

@@ -1,0 +1,97 @@
+/** The sync routes. Each body is checked, since a Wi-Fi login page also answers 200. */
+import { type AxiosInstance, toFormData } from "axios";
+
+import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
+import { hasArrayFields, isJsonObject } from "@/lib/api/jsonShape";
+import type { Schemas } from "@/lib/api/types";
+import type { UploadFile } from "@/lib/device/adapters";
+
+const CHANGE_SET_FIELDS = [
+  "assignments",
+  "run_lists",
+  "hold_alerts",
+  "tombstones",
+];
+
+export async function fetchChanges(
+  api: AxiosInstance,
+  since: number,
+): Promise<Schemas["PullResponse"]> {
+  const { data } = await api.get<Schemas["PullResponse"]>("/sync", {
+    params: { since },
+  });
+  if (
+    !hasArrayFields(data, [...CHANGE_SET_FIELDS, "users"]) ||
+    !Number.isInteger(data.cursor)
+  ) {
+    throw new Error("GET /sync returned a body that is not a PullResponse");
+  }
+  return data;
+}
+
+export async function postOperations(
+  api: AxiosInstance,
+  request: Schemas["PushRequest"],
+): Promise<Schemas["PushResponse"]> {
+  const { data } = await api.post<Schemas["PushResponse"]>(
+    "/sync/ops",
+    request,
+  );
+  if (!hasArrayFields(data, [...CHANGE_SET_FIELDS, "results"])) {
+    throw new Error(
+      "POST /sync/ops returned a body that is not a PushResponse",
+    );
+  }
+  const firstOperationId = request.operations[0]?.id;
+  if (!data.results.some(({ id }) => id === firstOperationId)) {
+    throw new Error(
+      `POST /sync/ops returned no result for operation ${firstOperationId}`,
+    );
+  }
+  return data;
+}
+
+interface PhotoFileRequest {
+  photoId: string;
+  file: UploadFile;
+  /** Also aborted here, when the upload makes no progress for REQUEST_TIMEOUT_MS. */
+  abortController: AbortController;
+  onProgress(fraction: number): void;
+}
+
+/** Returns the photo's `remote_id`. */
+export async function postPhotoFile(
+  api: AxiosInstance,
+  { photoId, file, abortController, onProgress }: PhotoFileRequest,
+): Promise<string> {
+  const startTimer = (): ReturnType<typeof setTimeout> =>
+    setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  let timer = startTimer();
+  let isSettled = false;
+  try {
+    const { data } = await api.postForm<Schemas["PhotoUploadResponse"]>(
+      "/photos",
+      toFormData({ photo_id: photoId, file }, new FormData()),
+      {
+        timeout: 0,
+        signal: abortController.signal,
+        onUploadProgress: ({ progress }) => {
+          // axios throttles these events, so the last one may follow the response.
+          if (isSettled) return;
+          clearTimeout(timer);
+          timer = startTimer();
+          onProgress(progress ?? 0);
+        },
+      },
+    );
+    if (!isJsonObject(data) || typeof data.remote_id !== "string") {
+      throw new Error(
+        `POST /photos returned no remote_id for photo ${photoId}`,
+      );
+    }
+    return data.remote_id;
+  } finally {
+    isSettled = true;
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,72 @@
+/** The evidence that Mark Recovered requires. The server enforces the same gate. */
+import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
+import type {
+  Assignment,
+  ConditionReport,
+  Schemas,
+  Signature,
+} from "@/lib/api/types";
+
+/** Named as in the `fields` of the server's `recovery_requirements_missing`. */
+export type RecoveryRequirement = "photos" | "report_id" | "agent_signature_id";
+
+type RecoveryLinks = Pick<
+  Schemas["RecoveryPayload"],
+  "report_id" | "agent_signature_id"
+>;
+
+export const RECOVERY_REQUIREMENT_LABELS: Record<RecoveryRequirement, string> =
+  {
+    photos: `at least ${MIN_RECOVERY_PHOTO_COUNT} photos`,
+    report_id: "a submitted condition report",
+    agent_signature_id: "the agent's signature",
+  };
+
+/** Signature images do not count. Photos that are not yet uploaded do. */
+export function countAssetPhotos(assignment: Assignment): number {
+  return assignment.photos.filter(({ photo_type }) => photo_type === "asset")
+    .length;
+}
+
+export function getSubmittedReports(assignment: Assignment): ConditionReport[] {
+  return assignment.condition_reports.filter(
+    ({ state }) => state === "submitted",
+  );
+}
+
+export function getAgentSignatures(assignment: Assignment): Signature[] {
+  return assignment.signatures.filter(
+    ({ signer_role }) => signer_role === "agent",
+  );
+}
+
+/** The newest submitted report and agent's signature. */
+export function getDefaultRecoveryLinks(assignment: Assignment): RecoveryLinks {
+  return {
+    report_id: getSubmittedReports(assignment).at(-1)?.id,
+    agent_signature_id: getAgentSignatures(assignment).at(-1)?.id,
+  };
+}
+
+export function getMissingRecoveryRequirements(
+  assignment: Assignment,
+  links: RecoveryLinks = getDefaultRecoveryLinks(assignment),
+): RecoveryRequirement[] {
+  const missingRequirements: RecoveryRequirement[] = [];
+  if (countAssetPhotos(assignment) < MIN_RECOVERY_PHOTO_COUNT) {
+    missingRequirements.push("photos");
+  }
+  if (
+    !getSubmittedReports(assignment).some(({ id }) => id === links.report_id)
+  ) {
+    missingRequirements.push("report_id");
+  }
+  if (
+    !getAgentSignatures(assignment).some(
+      ({ id }) => id === links.agent_signature_id,
+    )
+  ) {
+    missingRequirements.push("agent_signature_id");
+  }
+  return missingRequirements;
+}

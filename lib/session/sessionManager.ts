@@ -1,0 +1,208 @@
+import { createStore } from "zustand/vanilla";
+
+import { createApiClient } from "@/lib/api/client";
+import {
+  getRequestFailure,
+  isTransientFailure,
+} from "@/lib/api/requestFailure";
+import type { Schemas, User } from "@/lib/api/types";
+import type { SyncAdapters } from "@/lib/device/adapters";
+import {
+  getRemainingIdleMs,
+  type IdleTimer,
+  startIdleTimer,
+} from "@/lib/session/idleTimer";
+import {
+  deleteSessionRecord,
+  deleteToken,
+  loadSessionRecord,
+  loadToken,
+  saveSessionRecord,
+  saveToken,
+  type SessionRecord,
+} from "@/lib/session/storedSession";
+import type { SessionManager, SessionState } from "@/lib/session/types";
+import { startUserSession } from "@/lib/session/userSession";
+import {
+  type LocalDatabase,
+  openLocalDatabase,
+} from "@/lib/store/localDatabase";
+import { createSerialExecutor } from "@/lib/store/serialExecutor";
+
+interface ActiveSession {
+  token: string;
+  abortController: AbortController;
+  idleTimer: IdleTimer;
+}
+
+interface SessionCredentials {
+  record: SessionRecord;
+  token: string;
+  isTokenSaved: boolean;
+}
+
+export function createSessionManager(adapters: SyncAdapters): SessionManager {
+  const store = createStore<SessionState>(() => ({ status: "loading" }));
+  const runExclusively = createSerialExecutor();
+  let activeSession: ActiveSession | null = null;
+  // It outlives an expired session, so that a save which finishes late is not missed.
+  let openDatabase: LocalDatabase | null = null;
+  // Replaced by `dispose`, since React may run an effect again after its cleanup.
+  let disposalController = new AbortController();
+
+  async function getDatabase(user: User): Promise<LocalDatabase> {
+    if (openDatabase?.store.getState().user.id !== user.id) {
+      openDatabase = await openLocalDatabase(adapters, user);
+    }
+    return openDatabase;
+  }
+
+  function stopSession(): void {
+    activeSession?.abortController.abort();
+    activeSession = null;
+  }
+
+  function publishSignedOut(expiredUsername: string | null): void {
+    store.setState({ status: "signed_out", expiredUsername }, true);
+  }
+
+  function activateSession(
+    database: LocalDatabase,
+    { record, token, isTokenSaved }: SessionCredentials,
+  ): void {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+
+    function expireSession(): void {
+      if (signal.aborted) return;
+      stopSession();
+      publishSignedOut(record.user.username);
+      void runExclusively(() => deleteToken(adapters));
+    }
+
+    function saveActivityTime(lastActivityAtMs: number): void {
+      void runExclusively(async () => {
+        if (!isTokenSaved || signal.aborted) return;
+        await saveSessionRecord(adapters, {
+          ...record,
+          last_activity_at_ms: lastActivityAtMs,
+        });
+      });
+    }
+
+    const idleTimer = startIdleTimer({
+      adapters,
+      signal,
+      initialActivityAtMs: record.last_activity_at_ms,
+      saveActivityTime,
+      onTimeout: expireSession,
+    });
+    const session = startUserSession({
+      adapters,
+      database,
+      token,
+      signal,
+      onUnauthenticated: expireSession,
+    });
+    activeSession = { token, abortController, idleTimer };
+    store.setState({ status: "signed_in", session }, true);
+  }
+
+  async function restoreSession(disposalSignal: AbortSignal): Promise<void> {
+    if (activeSession) return;
+    const [record, token] = await Promise.all([
+      loadSessionRecord(adapters),
+      loadToken(adapters),
+    ]);
+    if (
+      !record ||
+      !token ||
+      getRemainingIdleMs(record.last_activity_at_ms) <= 0
+    ) {
+      // The iOS keychain keeps a token after the app is uninstalled.
+      if (token) await deleteToken(adapters);
+      publishSignedOut(record?.user.username ?? null);
+      return;
+    }
+    try {
+      const database = await getDatabase(record.user);
+      if (!disposalSignal.aborted)
+        activateSession(database, { record, token, isTokenSaved: true });
+    } catch (error) {
+      console.warn(
+        `Cannot open the stored data of user ${record.user.id}`,
+        error,
+      );
+      publishSignedOut(record.user.username);
+    }
+  }
+
+  async function startSession(
+    { token, user }: Schemas["LoginResponse"],
+    disposalSignal: AbortSignal,
+  ): Promise<void> {
+    if (activeSession) {
+      stopSession();
+      publishSignedOut(null);
+    }
+    const database = await getDatabase(user);
+    await database.confirmed.startFullSync();
+    database.confirmed.users.upsertRecord(user);
+
+    // In this order, no interruption pairs one user's record with another's token.
+    const record = { user, last_activity_at_ms: Date.now() };
+    await deleteSessionRecord(adapters);
+    const isTokenSaved = await saveToken(adapters, token);
+    if (isTokenSaved) await saveSessionRecord(adapters, record);
+    if (!disposalSignal.aborted)
+      activateSession(database, { record, token, isTokenSaved });
+  }
+
+  /** Without a connection, the server ends the session at its own idle timeout. */
+  async function revokeToken(token: string): Promise<void> {
+    try {
+      await createApiClient(adapters, {
+        token,
+        signal: disposalController.signal,
+      }).post("/auth/logout");
+    } catch (error) {
+      const failure = getRequestFailure(error);
+      if (!isTransientFailure(failure))
+        console.warn(`POST /auth/logout failed: ${failure.message}`);
+    }
+  }
+
+  async function signOut(): Promise<void> {
+    if (activeSession) void revokeToken(activeSession.token);
+    stopSession();
+    try {
+      await deleteToken(adapters);
+      await deleteSessionRecord(adapters);
+      await openDatabase?.eraseAll();
+    } finally {
+      openDatabase = null;
+      publishSignedOut(null);
+    }
+    await adapters.photoFiles.clearCaches();
+  }
+
+  return {
+    store,
+    publicApi: createApiClient(adapters),
+    restoreSession: () => {
+      const { signal } = disposalController;
+      return runExclusively(() => restoreSession(signal));
+    },
+    startSession: (login) => {
+      const { signal } = disposalController;
+      return runExclusively(() => startSession(login, signal));
+    },
+    signOut: () => runExclusively(signOut),
+    recordActivity: () => activeSession?.idleTimer.recordActivity(),
+    dispose: () => {
+      stopSession();
+      disposalController.abort();
+      disposalController = new AbortController();
+    },
+  };
+}

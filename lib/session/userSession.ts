@@ -1,0 +1,81 @@
+import { createApiClient, interceptUnauthenticated } from "@/lib/api/client";
+import type { SyncAdapters } from "@/lib/device/adapters";
+import type { UserSession } from "@/lib/session/types";
+import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { QueueCommands } from "@/lib/sync/queueCommands";
+import { startSyncEngine } from "@/lib/sync/syncEngine";
+
+interface UserSessionOptions {
+  adapters: SyncAdapters;
+  database: LocalDatabase;
+  token: string;
+  /** Ends the session's requests. A form that is closing can still save locally. */
+  signal: AbortSignal;
+  onUnauthenticated(): void;
+}
+
+export function startUserSession({
+  adapters,
+  database,
+  token,
+  signal,
+  onUnauthenticated,
+}: UserSessionOptions): UserSession {
+  const api = createApiClient(adapters, { token, signal });
+  interceptUnauthenticated(api, onUnauthenticated);
+  const commands = new QueueCommands(database, () => adapters.generateId());
+  const engine = startSyncEngine({ adapters, database, api, token, signal });
+  const { confirmed, queue } = database;
+
+  async function syncAfter<Result>(
+    localWrite: Promise<Result>,
+  ): Promise<Result> {
+    const result = await localWrite;
+    engine.requestSync();
+    return result;
+  }
+
+  return {
+    token,
+    api,
+    store: database.store,
+    drafts: database.drafts,
+
+    enqueueOperations: (inputs) =>
+      syncAfter(commands.enqueueOperations(inputs)),
+    addPhoto: (sourceUri, payload) =>
+      syncAfter(commands.addPhoto(sourceUri, payload)),
+    retryOperation: async (operationId) => {
+      await commands.retryOperation(operationId);
+      void engine.syncNow();
+    },
+    discardOperation: (operationId) =>
+      syncAfter(commands.discardOperation(operationId)),
+    discardUnreadableOperation: (storageKey) =>
+      database.updateQueue(() => queue.removeUnreadableKey(storageKey)),
+    retryPhotoUpload: engine.retryPhotoUpload,
+    discardPhotoUpload: (photoId) =>
+      syncAfter(commands.discardPhotoUpload(photoId)),
+
+    syncNow: engine.syncNow,
+    storeNewerAssignment: async (assignment) => {
+      // Without this check, a late response would bring back a reassigned assignment.
+      const current = confirmed.assignments.records.get(assignment.id);
+      if (
+        signal.aborted ||
+        !current ||
+        current.change_sequence >= assignment.change_sequence
+      )
+        return;
+      confirmed.assignments.replaceRecord(assignment);
+      database.publishState();
+      // The next pull brings the same record and saves it.
+      await confirmed
+        .saveChanges()
+        .catch((error: unknown) =>
+          console.warn(`Cannot save assignment ${assignment.id}`, error),
+        );
+    },
+    subscribeToSyncEvents: engine.subscribeToSyncEvents,
+  };
+}

@@ -1,0 +1,143 @@
+import { CLOSED_ASSIGNMENT_RETENTION_MS } from "@/constants/sync";
+import type {
+  Assignment,
+  Company,
+  HoldAlert,
+  RunList,
+  Schemas,
+  User,
+} from "@/lib/api/types";
+import { RecordTable } from "@/lib/store/recordTable";
+import { createSerialExecutor } from "@/lib/store/serialExecutor";
+import type { UserStorage } from "@/lib/store/userStorage";
+
+type ChangeSet = Omit<Schemas["PushResponse"], "results">;
+
+/** What the server has confirmed, and the pull cursor that it corresponds to. */
+export class ConfirmedRecords {
+  readonly assignments: RecordTable<Assignment>;
+  readonly run_lists: RecordTable<RunList>;
+  readonly hold_alerts: RecordTable<HoldAlert>;
+  readonly users: RecordTable<User>;
+  readonly companies: RecordTable<Company>;
+
+  private readonly tables;
+  private readonly runExclusively = createSerialExecutor();
+  private currentCursor = 0;
+  private savedCursor = 0;
+
+  constructor(private readonly storage: UserStorage) {
+    this.assignments = new RecordTable(storage, "assignments", [
+      "attempts",
+      "photos",
+    ]);
+    this.run_lists = new RecordTable(storage, "run_lists", ["stops"]);
+    this.hold_alerts = new RecordTable(storage, "hold_alerts");
+    this.users = new RecordTable(storage, "users");
+    this.companies = new RecordTable(storage, "companies");
+    this.tables = [
+      this.hold_alerts,
+      this.assignments,
+      this.run_lists,
+      this.users,
+      this.companies,
+    ];
+  }
+
+  get cursor(): number {
+    return this.currentCursor;
+  }
+
+  get hasUnsavedChanges(): boolean {
+    return this.tables.some((table) => table.hasUnsavedChanges);
+  }
+
+  private get hasStaleRecords(): boolean {
+    return this.tables.some((table) => table.hasStaleRecords);
+  }
+
+  async loadRecords(storedCursor: number | null): Promise<void> {
+    await Promise.all(this.tables.map((table) => table.loadRecords()));
+    this.currentCursor = this.savedCursor = storedCursor ?? 0;
+    if (storedCursor === null || this.hasStaleRecords)
+      await this.startFullSync();
+  }
+
+  /** The current records stay visible until the last page of the full sync. */
+  startFullSync(): Promise<void> {
+    this.currentCursor = 0;
+    for (const table of this.tables) table.markAllStale();
+    return this.runExclusively(async () => {
+      await this.storage.removeEntries("metadata", ["cursor"]);
+      this.savedCursor = 0;
+    });
+  }
+
+  applyChangeSet(changeSet: ChangeSet): void {
+    for (const { table, record_id } of changeSet.tombstones)
+      this[table].removeRecord(record_id);
+    for (const record of changeSet.assignments)
+      this.assignments.upsertRecord(record);
+    for (const record of changeSet.run_lists)
+      this.run_lists.upsertRecord(record);
+    for (const record of changeSet.hold_alerts)
+      this.hold_alerts.upsertRecord(record);
+  }
+
+  applyPullPage(page: Schemas["PullResponse"]): void {
+    this.applyChangeSet(page);
+    for (const user of page.users) this.users.upsertRecord(user);
+    if (page.company) this.companies.upsertRecord(page.company);
+    if (!page.has_more) {
+      for (const table of this.tables) table.removeStaleRecords();
+    }
+    this.currentCursor = page.cursor;
+  }
+
+  /** Shows the result of an upload before the next pull brings it. */
+  markPhotoUploaded(
+    assignmentId: string,
+    photoId: string,
+    remoteId: string,
+  ): void {
+    const assignment = this.assignments.records.get(assignmentId);
+    if (!assignment) return;
+    this.assignments.replaceRecord({
+      ...assignment,
+      photos: assignment.photos.map((photo) =>
+        photo.id === photoId
+          ? { ...photo, upload_state: "done", remote_id: remoteId }
+          : photo,
+      ),
+    });
+  }
+
+  removeExpiredAssignments(serverNowMs: number): void {
+    const cutoffMs = serverNowMs - CLOSED_ASSIGNMENT_RETENTION_MS;
+    for (const { id, closed_at } of this.assignments.records.values()) {
+      if (closed_at !== null && Date.parse(closed_at) < cutoffMs)
+        this.assignments.removeRecord(id);
+    }
+  }
+
+  /**
+   * Saves the records, then the cursor. With no changed record it writes nothing: an
+   * older cursor yields the same records. No cursor is saved while stale records
+   * remain, so that an interrupted full sync starts again.
+   */
+  saveChanges(): Promise<void> {
+    return this.runExclusively(async () => {
+      const cursor = this.hasStaleRecords ? 0 : this.currentCursor;
+      const changedTables = this.tables.filter(
+        (table) => table.hasUnsavedChanges,
+      );
+      for (const table of changedTables) await table.saveChanges();
+
+      const isCursorNeeded = changedTables.length > 0 || this.savedCursor === 0;
+      if (isCursorNeeded && cursor !== 0 && cursor !== this.savedCursor) {
+        await this.storage.saveEntries("metadata", [["cursor", cursor]]);
+        this.savedCursor = cursor;
+      }
+    });
+  }
+}

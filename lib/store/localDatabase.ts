@@ -1,0 +1,129 @@
+import { shallow } from "zustand/vanilla/shallow";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { User } from "@/lib/api/types";
+import type { SyncAdapters } from "@/lib/device/adapters";
+import type { DraftStore } from "@/lib/session/types";
+import { ConfirmedRecords } from "@/lib/store/confirmedRecords";
+import { loadDraftStore } from "@/lib/store/draftStore";
+import { OperationQueue } from "@/lib/store/operationQueue";
+import { computeRecordViews } from "@/lib/store/recordViews";
+import {
+  createSerialExecutor,
+  type SerialExecutor,
+} from "@/lib/store/serialExecutor";
+import type { OfflineState } from "@/lib/store/types";
+import { UploadQueue } from "@/lib/store/uploadQueue";
+import { UserStorage } from "@/lib/store/userStorage";
+
+/** Everything that the phone stores for one user, and the state derived from it. */
+export interface LocalDatabase {
+  deviceId: string;
+  store: StoreApi<OfflineState>;
+  confirmed: ConfirmedRecords;
+  queue: OperationQueue;
+  uploadQueue: UploadQueue;
+  drafts: DraftStore;
+  /** Brings the store up to date with the records and queues, in one update. */
+  publishState(changes?: Partial<OfflineState>): void;
+  /** Runs a task that changes the queue, with no other beside it, then publishes. */
+  updateQueue: SerialExecutor;
+  saveLastSyncTime(): Promise<void>;
+  eraseAll(): Promise<void>;
+}
+
+function parseNumber(value: unknown): number | null {
+  return typeof value === "number" ? value : null;
+}
+
+/** These values only refine behaviour, so a full storage must not stop the app. */
+async function saveMetadata(
+  storage: UserStorage,
+  values: Record<string, unknown>,
+): Promise<void> {
+  try {
+    await storage.saveEntries("metadata", Object.entries(values));
+  } catch (error) {
+    console.warn(`Cannot save ${Object.keys(values).join(", ")}`, error);
+  }
+}
+
+export async function openLocalDatabase(
+  adapters: SyncAdapters,
+  user: User,
+): Promise<LocalDatabase> {
+  const storage = await UserStorage.openStorage(adapters.storage, user.id);
+  const metadataEntries = await storage.loadEntries("metadata");
+  const metadata = new Map(metadataEntries.map(({ id, value }) => [id, value]));
+
+  const storedDeviceId = metadata.get("device_id");
+  const deviceId =
+    typeof storedDeviceId === "string" ? storedDeviceId : adapters.generateId();
+  if (deviceId !== storedDeviceId)
+    await saveMetadata(storage, { device_id: deviceId });
+
+  const confirmed = new ConfirmedRecords(storage);
+  const queue = new OperationQueue(storage);
+  const uploadQueue = new UploadQueue(storage, adapters.photoFiles, user.id);
+  const [drafts] = await Promise.all([
+    loadDraftStore(storage),
+    confirmed.loadRecords(parseNumber(metadata.get("cursor"))),
+    queue.loadOperations(),
+    uploadQueue.loadUploads(),
+  ]);
+  await uploadQueue.applyOperations(queue.operations);
+
+  const lastSyncedAtMs = parseNumber(metadata.get("last_synced_at_ms"));
+  const store = createStore<OfflineState>(() => ({
+    user,
+    company: null,
+    users: new Map(confirmed.users.records),
+    assignments: new Map(confirmed.assignments.records),
+    runLists: new Map(confirmed.run_lists.records),
+    holdAlerts: new Map(confirmed.hold_alerts.records),
+    queuedOperations: queue.operations,
+    nextRetryAtMs: null,
+    unreadableOperationKeys: queue.unreadableKeys,
+    photoUploads: uploadQueue.uploads,
+    connectionState: "connecting",
+    hasCompletedFirstSync: lastSyncedAtMs !== null,
+    lastSyncedAtMs,
+    serverClockOffsetMs:
+      parseNumber(metadata.get("server_clock_offset_ms")) ?? 0,
+  }));
+
+  function publishState(changes: Partial<OfflineState> = {}): void {
+    const state = { ...store.getState(), ...changes };
+    const nextState: OfflineState = {
+      ...state,
+      ...computeRecordViews(state, confirmed, queue),
+      queuedOperations: queue.operations,
+      unreadableOperationKeys: queue.unreadableKeys,
+      photoUploads: uploadQueue.uploads,
+    };
+    if (!shallow(store.getState(), nextState)) store.setState(nextState);
+  }
+  publishState();
+
+  const runExclusively = createSerialExecutor();
+  return {
+    deviceId,
+    store,
+    confirmed,
+    queue,
+    uploadQueue,
+    drafts,
+    publishState,
+    updateQueue: (task) =>
+      runExclusively(() => task().finally(() => publishState())),
+    saveLastSyncTime: () =>
+      saveMetadata(storage, {
+        last_synced_at_ms: store.getState().lastSyncedAtMs,
+        server_clock_offset_ms: store.getState().serverClockOffsetMs,
+      }),
+    eraseAll: async () => {
+      await storage.eraseAll();
+      await uploadQueue.deleteAllFiles();
+    },
+  };
+}

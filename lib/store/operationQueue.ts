@@ -1,0 +1,142 @@
+import { isJsonObject } from "@/lib/api/jsonShape";
+import type { SyncOperation } from "@/lib/api/types";
+import type { UserStorage } from "@/lib/store/userStorage";
+import type { QueuedOperation, RequestFailure } from "@/lib/sync/types";
+
+/** A retry changes the operation's id but not this one, so it is one atomic write. */
+function getStorageId({ sequence, operation }: QueuedOperation): string {
+  return `${sequence}-${operation.record_id}`;
+}
+
+function isQueuedOperation(value: unknown): value is QueuedOperation {
+  if (!isJsonObject(value) || !isJsonObject(value.operation)) return false;
+  const { id, record_id, op, payload } = value.operation;
+  return (
+    typeof value.sequence === "number" &&
+    (value.state === "pending" || value.state === "rejected") &&
+    typeof id === "string" &&
+    typeof record_id === "string" &&
+    (op === "delete" || isJsonObject(payload))
+  );
+}
+
+/** The stored operations in replay order. A change takes effect once it is saved. */
+export class OperationQueue {
+  operations: readonly QueuedOperation[] = [];
+  unreadableKeys: readonly string[] = [];
+  private changedOperations: SyncOperation[] = [];
+  private lastSequence = 0;
+
+  constructor(private readonly storage: UserStorage) {}
+
+  async loadOperations(): Promise<void> {
+    const operations: QueuedOperation[] = [];
+    const unreadableKeys = [
+      ...this.storage.listOtherFormatKeys("operations"),
+      ...this.storage.listOtherFormatKeys("uploads"),
+    ];
+    for (const { key, value } of await this.storage.loadEntries("operations")) {
+      if (isQueuedOperation(value)) operations.push(value);
+      else unreadableKeys.push(key);
+    }
+    operations.sort((first, second) => first.sequence - second.sequence);
+    this.unreadableKeys = unreadableKeys;
+    this.lastSequence = operations.at(-1)?.sequence ?? 0;
+    this.setOperations(operations, operations);
+  }
+
+  findOperation(operationId: string): QueuedOperation | undefined {
+    return this.operations.find(
+      ({ operation }) => operation.id === operationId,
+    );
+  }
+
+  getPendingOperations(): QueuedOperation[] {
+    return this.operations.filter(({ state }) => state === "pending");
+  }
+
+  async appendOperations(
+    entries: Omit<QueuedOperation, "sequence">[],
+  ): Promise<QueuedOperation[]> {
+    const appended = entries.map((entry) => ({
+      ...entry,
+      sequence: ++this.lastSequence,
+    }));
+    try {
+      await this.saveOperations(appended);
+    } catch (error) {
+      // multiSet is not atomic on iOS, and no part of a failed save may be sent later.
+      await this.storage.removeEntries(
+        "operations",
+        appended.map(getStorageId),
+      );
+      throw error;
+    }
+    this.setOperations([...this.operations, ...appended], appended);
+    return appended;
+  }
+
+  /** Replaces the operations that have the same `sequence`. */
+  async replaceOperations(replacements: QueuedOperation[]): Promise<void> {
+    await this.saveOperations(replacements);
+    const replacementsBySequence = new Map(
+      replacements.map((queued) => [queued.sequence, queued]),
+    );
+    this.setOperations(
+      this.operations.map(
+        (queued) => replacementsBySequence.get(queued.sequence) ?? queued,
+      ),
+      replacements,
+    );
+  }
+
+  async removeOperations(removed: QueuedOperation[]): Promise<void> {
+    await this.storage.removeEntries("operations", removed.map(getStorageId));
+    const removedSequences = new Set(removed.map(({ sequence }) => sequence));
+    this.setOperations(
+      this.operations.filter(({ sequence }) => !removedSequences.has(sequence)),
+      removed,
+    );
+  }
+
+  /** Kept in memory only: the backoff starts again when the app does. */
+  recordFailedAttempt(
+    operationIds: ReadonlySet<string>,
+    failure: RequestFailure,
+  ): void {
+    this.operations = this.operations.map((queued) =>
+      operationIds.has(queued.operation.id) && queued.state === "pending"
+        ? { ...queued, attempts: queued.attempts + 1, last_error: failure }
+        : queued,
+    );
+  }
+
+  async removeUnreadableKey(storageKey: string): Promise<void> {
+    if (!this.unreadableKeys.includes(storageKey)) return;
+    await this.storage.removeKeys([storageKey]);
+    this.unreadableKeys = this.unreadableKeys.filter(
+      (key) => key !== storageKey,
+    );
+  }
+
+  /** Returns the operations added, replaced or removed since the previous call. */
+  takeChangedOperations(): SyncOperation[] {
+    return this.changedOperations.splice(0);
+  }
+
+  private saveOperations(operations: QueuedOperation[]): Promise<void> {
+    return this.storage.saveEntries(
+      "operations",
+      operations.map((queued) => [getStorageId(queued), queued]),
+    );
+  }
+
+  private setOperations(
+    operations: QueuedOperation[],
+    changed: QueuedOperation[],
+  ): void {
+    if (changed.length === 0) return;
+    this.operations = operations;
+    for (const { operation } of changed) this.changedOperations.push(operation);
+  }
+}

@@ -1,0 +1,158 @@
+/** Operations that append evidence to an assignment. */
+import type { Assignment, Schemas } from "@/lib/api/types";
+import {
+  isFieldWorkAllowed,
+  isRecoverable,
+} from "@/lib/assignments/statusRules";
+import { getMissingRecoveryRequirements } from "@/lib/recoveries/recoveryGate";
+import { changeStatus } from "@/lib/store/pending/assignmentOperations";
+import {
+  appendIfAbsent,
+  excludeRecord,
+  getEvidenceFields,
+  hasRecord,
+} from "@/lib/store/pending/childRecords";
+import type { OperationContext } from "@/lib/store/pending/types";
+
+export function createAttempt(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreateAttemptOperation"],
+  context: OperationContext,
+): Assignment {
+  if (hasRecord(assignment.attempts, record_id)) return assignment;
+  const attempt = {
+    note: "",
+    lat: null,
+    lng: null,
+    location_text: "",
+    photo_id: null,
+    ...payload,
+    id: record_id,
+    agent_id: context.user.id,
+    received_at: context.timestamp,
+  };
+  const updated = {
+    ...assignment,
+    attempts: [...assignment.attempts, attempt],
+  };
+  return payload.result === "asset_located" && assignment.status === "Open"
+    ? changeStatus(updated, "Located", context)
+    : updated;
+}
+
+export function deleteAttempt(
+  assignment: Assignment,
+  attemptId: string,
+): Assignment {
+  return {
+    ...assignment,
+    attempts: excludeRecord(assignment.attempts, attemptId),
+  };
+}
+
+export function createSignature(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreateSignatureOperation"],
+  context: OperationContext,
+): Assignment {
+  return {
+    ...assignment,
+    signatures: appendIfAbsent(assignment.signatures, {
+      ...payload,
+      ...getEvidenceFields(record_id, context),
+    }),
+  };
+}
+
+export function createRecovery(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreateRecoveryOperation"],
+  context: OperationContext,
+): Assignment {
+  const { report_id, agent_signature_id } = payload;
+  if (!isRecoverable(assignment) || !report_id || !agent_signature_id)
+    return assignment;
+  if (getMissingRecoveryRequirements(assignment, payload).length > 0)
+    return assignment;
+  const recovery = {
+    location_text: "",
+    lat: null,
+    lng: null,
+    tow_reference: "",
+    ...payload,
+    ...getEvidenceFields(record_id, context),
+    report_id,
+    agent_signature_id,
+  };
+  return changeStatus({ ...assignment, recovery }, "Recovered", context);
+}
+
+export function createPhoneConfirmation(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreatePhoneConfirmationOperation"],
+  context: OperationContext,
+): Assignment {
+  return {
+    ...assignment,
+    assignment_confirmations: appendIfAbsent(
+      assignment.assignment_confirmations,
+      {
+        ...payload,
+        ...getEvidenceFields(record_id, context),
+        method: "phone",
+        result: "active",
+        voided_at: isFieldWorkAllowed(assignment) ? null : context.timestamp,
+      },
+    ),
+  };
+}
+
+export function createTowEvent(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreateTowEventOperation"],
+  context: OperationContext,
+): Assignment {
+  return {
+    ...assignment,
+    tow_events: appendIfAbsent(assignment.tow_events, {
+      lat: null,
+      lng: null,
+      location_text: "",
+      confirmation_id: null,
+      release_reason: "",
+      ...payload,
+      ...getEvidenceFields(record_id, context),
+    }),
+  };
+}
+
+export function createVinVerification(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreateVinVerificationOperation"],
+  context: OperationContext,
+): Assignment {
+  return {
+    ...assignment,
+    vin_verifications: appendIfAbsent(assignment.vin_verifications, {
+      ...payload,
+      ...getEvidenceFields(record_id, context),
+      is_match: payload.expected_vin.endsWith(payload.observed_vin),
+    }),
+  };
+}
+
+export function createPoliceNotification(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreatePoliceNotificationOperation"],
+  context: OperationContext,
+): Assignment {
+  return {
+    ...assignment,
+    police_notifications: appendIfAbsent(assignment.police_notifications, {
+      officer: "",
+      reference: "",
+      ...payload,
+      ...getEvidenceFields(record_id, context),
+    }),
+  };
+}

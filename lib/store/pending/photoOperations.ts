@@ -1,0 +1,60 @@
+import type { Assignment, Schemas } from "@/lib/api/types";
+import {
+  appendIfAbsent,
+  excludeRecord,
+  getEvidenceFields,
+} from "@/lib/store/pending/childRecords";
+import type { OperationContext } from "@/lib/store/pending/types";
+
+export function createPhoto(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreatePhotoOperation"],
+  context: OperationContext,
+): Assignment {
+  return {
+    ...assignment,
+    photos: appendIfAbsent(assignment.photos, {
+      caption: "",
+      photo_type: "asset",
+      capture_source: "camera",
+      lat: null,
+      lng: null,
+      ...payload,
+      ...getEvidenceFields(record_id, context),
+      report_id: null,
+      upload_state: "queued",
+      remote_id: null,
+    }),
+  };
+}
+
+export function updatePhoto(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["UpdatePhotoOperation"],
+): Assignment {
+  return {
+    ...assignment,
+    photos: assignment.photos.map((photo) =>
+      photo.id === record_id ? { ...photo, caption: payload.caption } : photo,
+    ),
+  };
+}
+
+export function deletePhoto(
+  assignment: Assignment,
+  photoId: string,
+): Assignment {
+  const unlinkPhoto = <Row extends { photo_id: string | null }>(
+    record: Row,
+  ): Row =>
+    record.photo_id === photoId ? { ...record, photo_id: null } : record;
+  return {
+    ...assignment,
+    photos: excludeRecord(assignment.photos, photoId),
+    attempts: assignment.attempts.map(unlinkPhoto),
+    condition_reports: assignment.condition_reports.map((report) => ({
+      ...report,
+      damage_items: report.damage_items.map(unlinkPhoto),
+    })),
+  };
+}

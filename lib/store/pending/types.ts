@@ -1,0 +1,10 @@
+import type { User } from "@/lib/api/types";
+
+/** What the server would take from the request when it applies an operation. */
+export interface OperationContext {
+  user: User;
+  /** Also the id of a status event that the operation causes. */
+  operationId: string;
+  /** Stands in for the server's time, as ISO 8601. */
+  timestamp: string;
+}

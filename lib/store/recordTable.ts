@@ -1,0 +1,107 @@
+import { hasArrayFields, isSameJson } from "@/lib/api/jsonShape";
+import type { Collection, UserStorage } from "@/lib/store/userStorage";
+
+export interface SyncedRecord {
+  id: string;
+  change_sequence?: number;
+}
+
+/**
+ * The server's records of one table. A change takes effect in memory and is saved
+ * afterwards, so that a hold reaches the screen even when storage is full.
+ */
+export class RecordTable<Row extends SyncedRecord> {
+  private readonly rows = new Map<string, Row>();
+  private readonly unsavedIds = new Set<string>();
+  private changedIds = new Set<string>();
+  /** The records from before a full sync that the server has not sent again yet. */
+  private staleIds = new Set<string>();
+
+  constructor(
+    private readonly storage: UserStorage,
+    private readonly collection: Collection,
+    private readonly arrayFieldNames: readonly (keyof Row & string)[] = [],
+  ) {}
+
+  get records(): ReadonlyMap<string, Row> {
+    return this.rows;
+  }
+
+  get hasStaleRecords(): boolean {
+    return this.staleIds.size > 0;
+  }
+
+  get hasUnsavedChanges(): boolean {
+    return this.unsavedIds.size > 0;
+  }
+
+  /** An unreadable record counts as stale, so a full sync replaces or removes it. */
+  async loadRecords(): Promise<void> {
+    for (const { id, value } of await this.storage.loadEntries(
+      this.collection,
+    )) {
+      if (this.isRow(value, id)) this.rows.set(id, value);
+      else this.staleIds.add(id);
+    }
+  }
+
+  upsertRecord(record: Row): void {
+    const current = this.rows.get(record.id);
+    // A restored backup lowers change_sequence, so a stale record's proves nothing.
+    const wasStale = this.staleIds.delete(record.id);
+    const isOutdated =
+      !wasStale &&
+      (record.change_sequence ?? 0) < (current?.change_sequence ?? 0);
+    if (isOutdated || isSameJson(current, record)) return;
+    this.replaceRecord(record);
+  }
+
+  replaceRecord(record: Row): void {
+    this.rows.set(record.id, record);
+    this.markChanged(record.id);
+  }
+
+  removeRecord(id: string): void {
+    const wasStale = this.staleIds.delete(id);
+    if (this.rows.delete(id) || wasStale) this.markChanged(id);
+  }
+
+  markAllStale(): void {
+    this.staleIds = new Set([...this.staleIds, ...this.rows.keys()]);
+  }
+
+  removeStaleRecords(): void {
+    for (const id of [...this.staleIds]) this.removeRecord(id);
+  }
+
+  /** Returns the ids that changed since the previous call. */
+  takeChangedIds(): Set<string> {
+    const ids = this.changedIds;
+    this.changedIds = new Set();
+    return ids;
+  }
+
+  async saveChanges(): Promise<void> {
+    const entries = [...this.unsavedIds].map(
+      (id): [string, Row | undefined] => [id, this.rows.get(id)],
+    );
+    const removedIds = entries.filter(([, row]) => !row).map(([id]) => id);
+    await this.storage.removeEntries(this.collection, removedIds);
+    await this.storage.saveEntries(
+      this.collection,
+      entries.filter(([, row]) => row),
+    );
+    for (const [id, savedRow] of entries) {
+      if (this.rows.get(id) === savedRow) this.unsavedIds.delete(id);
+    }
+  }
+
+  private markChanged(id: string): void {
+    this.changedIds.add(id);
+    this.unsavedIds.add(id);
+  }
+
+  private isRow(value: unknown, id: string): value is Row {
+    return hasArrayFields(value, this.arrayFieldNames) && value.id === id;
+  }
+}

@@ -1,0 +1,171 @@
+/** Derives what screens show, recomputing only the aggregates that changed. */
+import { isSameJson } from "@/lib/api/jsonShape";
+import type { RunList } from "@/lib/api/types";
+import type { ConfirmedRecords } from "@/lib/store/confirmedRecords";
+import type { OperationQueue } from "@/lib/store/operationQueue";
+import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
+import { applyHoldAlertOperation } from "@/lib/store/pending/holdAlertOperations";
+import {
+  applyRunListOperation,
+  reconcileRunStops,
+} from "@/lib/store/pending/runListOperations";
+import type { OperationContext } from "@/lib/store/pending/types";
+import type { OfflineState } from "@/lib/store/types";
+import { getAggregateId, getAggregateTable } from "@/lib/sync/operationRules";
+import type { QueuedOperation } from "@/lib/sync/types";
+
+type RecordViews = Pick<
+  OfflineState,
+  "user" | "company" | "users" | "assignments" | "runLists" | "holdAlerts"
+>;
+
+/** Returns `views` itself unless the content of a record differs. */
+function updateViews<Row>(
+  views: ReadonlyMap<string, Row>,
+  changedIds: Iterable<string>,
+  computeView: (id: string) => Row | undefined,
+): ReadonlyMap<string, Row> {
+  let updatedViews: Map<string, Row> | undefined;
+  for (const id of changedIds) {
+    const view = computeView(id);
+    if (isSameJson(views.get(id), view)) continue;
+    updatedViews ??= new Map(views);
+    if (view) updatedViews.set(id, view);
+    else updatedViews.delete(id);
+  }
+  return updatedViews ?? views;
+}
+
+function groupByAggregateId(
+  operations: QueuedOperation[],
+): Map<string, QueuedOperation[]> {
+  const groups = new Map<string, QueuedOperation[]>();
+  for (const queued of operations) {
+    const aggregateId = getAggregateId(queued.operation);
+    const group = groups.get(aggregateId);
+    if (group) group.push(queued);
+    else groups.set(aggregateId, [queued]);
+  }
+  return groups;
+}
+
+function findRunListsWithStops(
+  runLists: ReadonlyMap<string, RunList>,
+  assignmentIds: Set<string>,
+): RunList[] {
+  if (assignmentIds.size === 0) return [];
+  return [...runLists.values()].filter(({ stops }) =>
+    stops.some((stop) => assignmentIds.has(stop.assignment_id)),
+  );
+}
+
+/** Consumes the changes that `confirmed` and `queue` have recorded. */
+export function computeRecordViews(
+  previous: RecordViews,
+  confirmed: ConfirmedRecords,
+  queue: OperationQueue,
+): RecordViews {
+  const user = confirmed.users.records.get(previous.user.id) ?? previous.user;
+  const changedIds = {
+    assignments: confirmed.assignments.takeChangedIds(),
+    run_lists: confirmed.run_lists.takeChangedIds(),
+    hold_alerts: confirmed.hold_alerts.takeChangedIds(),
+  };
+  for (const operation of queue.takeChangedOperations()) {
+    changedIds[getAggregateTable(operation)].add(getAggregateId(operation));
+  }
+  const pendingOperations = queue.getPendingOperations();
+  const operationsByAggregateId = groupByAggregateId(pendingOperations);
+
+  function applyPendingOperations<Row>(
+    records: ReadonlyMap<string, Row>,
+    id: string,
+    applyOperation: (
+      row: Row | undefined,
+      operation: QueuedOperation["operation"],
+      context: OperationContext,
+    ) => Row | undefined,
+  ): Row | undefined {
+    return (operationsByAggregateId.get(id) ?? []).reduce(
+      (row, { operation, enqueued_at }) =>
+        applyOperation(row, operation, {
+          user,
+          operationId: operation.id,
+          timestamp: enqueued_at,
+        }),
+      records.get(id),
+    );
+  }
+
+  const confirmedAssignments = confirmed.assignments.records;
+  const assignments = updateViews(
+    previous.assignments,
+    changedIds.assignments,
+    (id) =>
+      applyPendingOperations(
+        confirmedAssignments,
+        id,
+        applyAssignmentOperation,
+      ),
+  );
+
+  // A stop depends on the status and agent of its assignment.
+  const movedAssignmentIds = new Set(
+    [...changedIds.assignments].filter((id) => {
+      const [before, after] = [
+        previous.assignments.get(id),
+        assignments.get(id),
+      ];
+      return (
+        before?.status !== after?.status || before?.agent_id !== after?.agent_id
+      );
+    }),
+  );
+  for (const { id } of findRunListsWithStops(
+    confirmed.run_lists.records,
+    movedAssignmentIds,
+  )) {
+    changedIds.run_lists.add(id);
+  }
+  for (const { operation } of pendingOperations) {
+    if (operation.table === "run_lists" && movedAssignmentIds.size > 0) {
+      changedIds.run_lists.add(operation.record_id);
+    }
+  }
+  const runLists = updateViews(
+    previous.runLists,
+    changedIds.run_lists,
+    (id) => {
+      // Stops are admitted by confirmed status, so one recovered offline stays listed.
+      const runList = applyPendingOperations(
+        confirmed.run_lists.records,
+        id,
+        (row, operation, context) =>
+          applyRunListOperation(row, operation, context, confirmedAssignments),
+      );
+      return (
+        runList &&
+        reconcileRunStops(runList, assignments, (assignmentId) =>
+          confirmedAssignments.has(assignmentId),
+        )
+      );
+    },
+  );
+
+  return {
+    user,
+    company: confirmed.companies.records.get(user.company_id) ?? null,
+    users: updateViews(previous.users, confirmed.users.takeChangedIds(), (id) =>
+      confirmed.users.records.get(id),
+    ),
+    assignments,
+    runLists,
+    holdAlerts: updateViews(previous.holdAlerts, changedIds.hold_alerts, (id) =>
+      applyPendingOperations(
+        confirmed.hold_alerts.records,
+        id,
+        applyHoldAlertOperation,
+      ),
+    ),
+  };
+}

@@ -1,0 +1,142 @@
+import { PHOTO_MAX_EDGE_PX, THUMBNAIL_MAX_EDGE_PX } from "@/constants/sync";
+import { isJsonObject } from "@/lib/api/jsonShape";
+import type { PhotoFileStore } from "@/lib/device/adapters";
+import type { UserStorage } from "@/lib/store/userStorage";
+import { getAggregateId } from "@/lib/sync/operationRules";
+import type { PhotoUpload, QueuedOperation } from "@/lib/sync/types";
+
+type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
+
+function isPhotoUpload(value: unknown): value is PhotoUpload {
+  return (
+    isJsonObject(value) &&
+    typeof value.photo_id === "string" &&
+    typeof value.local_uri === "string"
+  );
+}
+
+/** The photo files that the server does not have yet. */
+export class UploadQueue {
+  uploads: ReadonlyMap<string, PhotoUpload> = new Map();
+  private readonly directory: string;
+
+  constructor(
+    private readonly storage: UserStorage,
+    private readonly photoFiles: PhotoFileStore,
+    userId: string,
+  ) {
+    this.directory = `photos/${userId}`;
+  }
+
+  async loadUploads(): Promise<void> {
+    const entries = await this.storage.loadEntries("uploads");
+    // The photo's id is all that an upload needs, so an unreadable entry loses nothing.
+    this.uploads = new Map(
+      entries.map(({ id, value }) => [
+        id,
+        isPhotoUpload(value) ? value : this.createUpload(id, "", ""),
+      ]),
+    );
+  }
+
+  /** A stored photo record stands for its upload, and a stored deletion ends it. */
+  async applyOperations(operations: readonly QueuedOperation[]): Promise<void> {
+    const addedEntries = operations
+      .filter(({ has_photo_file }) => has_photo_file)
+      .map(({ operation, subject_label }): [string, PhotoUpload] => [
+        operation.record_id,
+        this.createUpload(
+          operation.record_id,
+          getAggregateId(operation),
+          subject_label,
+        ),
+      ]);
+    if (addedEntries.length > 0)
+      this.uploads = new Map([...this.uploads, ...addedEntries]);
+
+    for (const { operation } of operations) {
+      if (operation.table === "photos" && operation.op === "delete") {
+        await this.removeUpload(operation.record_id);
+      }
+    }
+  }
+
+  /** Changes the upload in memory. Does nothing once the upload is removed. */
+  updateUpload(photoId: string, changes: Partial<PhotoUpload>): void {
+    const upload = this.uploads.get(photoId);
+    if (upload)
+      this.uploads = new Map(this.uploads).set(photoId, {
+        ...upload,
+        ...changes,
+      });
+  }
+
+  saveUploads(photoIds: string[]): Promise<void> {
+    return this.storage.saveEntries(
+      "uploads",
+      photoIds
+        .filter((id) => this.uploads.has(id))
+        .map((id) => [id, this.uploads.get(id)]),
+    );
+  }
+
+  /** The files go last, so that no stored upload is ever without them. */
+  async removeUpload(photoId: string): Promise<void> {
+    if (!this.uploads.has(photoId)) return;
+    const remainingUploads = new Map(this.uploads);
+    remainingUploads.delete(photoId);
+    this.uploads = remainingUploads;
+    try {
+      await this.storage.removeEntries("uploads", [photoId]);
+      await this.deleteFiles(photoId);
+    } catch (error) {
+      // The upload or deletion itself succeeded, and must not be reported as failed.
+      console.warn(`Cannot remove the local copy of photo ${photoId}`, error);
+    }
+  }
+
+  async saveFiles(photoId: string, sourceUri: string): Promise<void> {
+    const { local_uri, local_thumbnail_uri } = this.getPhotoPaths(photoId);
+    await this.photoFiles.saveJpeg(sourceUri, local_uri, PHOTO_MAX_EDGE_PX);
+    await this.photoFiles.saveJpeg(
+      this.photoFiles.resolveUri(local_uri),
+      local_thumbnail_uri,
+      THUMBNAIL_MAX_EDGE_PX,
+    );
+  }
+
+  async deleteFiles(photoId: string): Promise<void> {
+    for (const path of Object.values(this.getPhotoPaths(photoId))) {
+      await this.photoFiles.deleteFile(path);
+    }
+  }
+
+  deleteAllFiles(): Promise<void> {
+    return this.photoFiles.deleteDirectory(this.directory);
+  }
+
+  private getPhotoPaths(photoId: string): PhotoPaths {
+    return {
+      local_uri: `${this.directory}/${photoId}.jpg`,
+      local_thumbnail_uri: `${this.directory}/${photoId}-thumbnail.jpg`,
+    };
+  }
+
+  private createUpload(
+    photoId: string,
+    assignmentId: string,
+    subjectLabel: string,
+  ): PhotoUpload {
+    return {
+      photo_id: photoId,
+      assignment_id: assignmentId,
+      subject_label: subjectLabel,
+      ...this.getPhotoPaths(photoId),
+      upload_state: "queued",
+      progress: 0,
+      attempts: 0,
+      last_error: null,
+      next_retry_at_ms: null,
+    };
+  }
+}

@@ -1,0 +1,114 @@
+import type { AxiosInstance } from "axios";
+
+import {
+  CLOCK_OFFSET_TOLERANCE_MS,
+  RETENTION_CHECK_INTERVAL_MS,
+} from "@/constants/sync";
+import { fetchChanges } from "@/lib/api/syncRequests";
+import type { Schemas } from "@/lib/api/types";
+import type { LocalDatabase } from "@/lib/store/localDatabase";
+
+export type PullResult = "complete" | "has_more" | "failed";
+
+/** Brings the server's changes into the local database, one page at a time. */
+export class ChangePuller {
+  private lastRetentionCheckAtMs = -Infinity;
+  private hasRestartedFullSync = false;
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly api: AxiosInstance,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  pullPage(): Promise<PullResult> {
+    const requestedAtMs = Date.now();
+    return fetchChanges(this.api, this.database.confirmed.cursor).then(
+      (page) =>
+        page.requires_full_sync
+          ? this.restartFullSync()
+          : this.storePage(page, requestedAtMs),
+      () => this.reportOffline(),
+    );
+  }
+
+  private reportOffline(): PullResult {
+    if (!this.signal.aborted)
+      this.database.publishState({ connectionState: "offline" });
+    return "failed";
+  }
+
+  private async restartFullSync(): Promise<PullResult> {
+    await this.database.confirmed
+      .startFullSync()
+      .catch((error: unknown) =>
+        console.warn("Cannot remove the stored cursor", error),
+      );
+    // A server that refuses its own cursors must not be asked in a tight loop.
+    if (this.hasRestartedFullSync) return this.reportOffline();
+    this.hasRestartedFullSync = true;
+    return "has_more";
+  }
+
+  private async storePage(
+    page: Schemas["PullResponse"],
+    requestedAtMs: number,
+  ): Promise<PullResult> {
+    const { confirmed, store, publishState } = this.database;
+    const serverNowMs = Date.parse(page.server_time);
+    const isComplete = !page.has_more;
+    const isFirstSync = !store.getState().hasCompletedFirstSync;
+
+    confirmed.applyPullPage(page);
+    if (isComplete) {
+      this.hasRestartedFullSync = false;
+      this.applyRetention(serverNowMs);
+    }
+    const hasChanges = confirmed.hasUnsavedChanges;
+    publishState({
+      connectionState: "online",
+      serverClockOffsetMs: this.estimateClockOffsetMs(
+        serverNowMs,
+        requestedAtMs,
+      ),
+      ...(isComplete && {
+        hasCompletedFirstSync: true,
+        lastSyncedAtMs: Date.now(),
+      }),
+    });
+
+    try {
+      await confirmed.saveChanges();
+      if (isComplete && (hasChanges || isFirstSync))
+        await this.database.saveLastSyncTime();
+    } catch (error) {
+      // The records stay marked as unsaved, and the next pull saves them.
+      console.warn(
+        `Cannot save the records up to cursor ${page.cursor}`,
+        error,
+      );
+    }
+    return isComplete ? "complete" : "has_more";
+  }
+
+  private applyRetention(serverNowMs: number): void {
+    if (serverNowMs - this.lastRetentionCheckAtMs < RETENTION_CHECK_INTERVAL_MS)
+      return;
+    this.lastRetentionCheckAtMs = serverNowMs;
+    this.database.confirmed.removeExpiredAssignments(serverNowMs);
+  }
+
+  /** Keeps the current offset while latency can explain the difference. */
+  private estimateClockOffsetMs(
+    serverNowMs: number,
+    requestedAtMs: number,
+  ): number {
+    const currentOffsetMs = this.database.store.getState().serverClockOffsetMs;
+    const latencyMs = Math.round((Date.now() - requestedAtMs) / 2);
+    const measuredOffsetMs = serverNowMs - (requestedAtMs + latencyMs);
+    return Math.abs(measuredOffsetMs - currentOffsetMs) >
+      latencyMs + CLOCK_OFFSET_TOLERANCE_MS
+      ? measuredOffsetMs
+      : currentOffsetMs;
+  }
+}

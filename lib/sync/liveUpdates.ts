@@ -1,0 +1,25 @@
+import { io } from "socket.io-client";
+
+import type { Unsubscribe } from "@/lib/device/adapters";
+
+/** Calls `listener` when a pull would bring something new. Events carry no records. */
+export function subscribeToLiveUpdates(
+  apiBaseUrl: string,
+  token: string,
+  listener: () => void,
+): Unsubscribe {
+  // socket.io reads a path in its first argument as a namespace.
+  const { origin, pathname } = new URL(apiBaseUrl);
+  const socket = io(origin, {
+    path: `${pathname.replace(/\/$/, "")}/socket.io`,
+    transports: ["websocket"],
+    auth: { token },
+    forceNew: true,
+  });
+  socket.on("changes_available", listener);
+  // Events that were emitted while the socket was down are not replayed.
+  socket.on("connect", listener);
+  return () => {
+    socket.disconnect();
+  };
+}

@@ -1,0 +1,190 @@
+import type { AxiosInstance } from "axios";
+
+import { MAX_OPERATIONS_PER_BATCH } from "@/constants/limits";
+import { MAX_INTERNAL_ERROR_COUNT } from "@/constants/sync";
+import {
+  getRequestFailure,
+  isTransientFailure,
+} from "@/lib/api/requestFailure";
+import { postOperations } from "@/lib/api/syncRequests";
+import type { Schemas, SyncOperation } from "@/lib/api/types";
+import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { getRemainingDelayMs, getRetryDelayMs } from "@/lib/sync/backoff";
+import { isSuperseded } from "@/lib/sync/operationRules";
+import type {
+  QueuedOperation,
+  RequestFailure,
+  SyncEvent,
+} from "@/lib/sync/types";
+
+type OperationResult = Omit<Schemas["OperationResult"], "error"> & {
+  error: RequestFailure | null;
+};
+
+/** Sends the queue in order, and decides when to try again after a failure. */
+export class OperationPusher {
+  private failureCount = 0;
+  /** After a failure, operations go one at a time until the server answers one. */
+  private batchSize = MAX_OPERATIONS_PER_BATCH;
+  private readonly internalErrorCounts = new Map<string, number>();
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly api: AxiosInstance,
+    private readonly signal: AbortSignal,
+    private readonly emitEvent: (event: SyncEvent) => void,
+  ) {}
+
+  /** Zero when a push is due, and Infinity when nothing is pending. */
+  getDelayMs(): number {
+    const { queue, store } = this.database;
+    if (!queue.operations.some(({ state }) => state === "pending"))
+      return Infinity;
+    const { nextRetryAtMs } = store.getState();
+    return nextRetryAtMs === null
+      ? 0
+      : getRemainingDelayMs(nextRetryAtMs, this.failureCount);
+  }
+
+  endBackoff(): void {
+    this.database.publishState({ nextRetryAtMs: null });
+  }
+
+  /** Sends at most one full batch, so that a long queue never delays a pull. */
+  async pushOperations(): Promise<void> {
+    if (this.getDelayMs() === Infinity && this.batchSize === 1)
+      this.resetFailures();
+    if (this.getDelayMs() === 0 && this.batchSize === 1) await this.pushBatch();
+    if (this.getDelayMs() === 0) await this.pushBatch();
+  }
+
+  private async pushBatch(): Promise<void> {
+    const operations = this.database.queue
+      .getPendingOperations()
+      .slice(0, this.batchSize)
+      .map(({ operation }) => operation);
+    try {
+      await postOperations(this.api, {
+        device_id: this.database.deviceId,
+        operations,
+      }).then(
+        (response) => this.handleResponse(response),
+        (error: unknown) =>
+          this.handleFailure(operations, getRequestFailure(error)),
+      );
+    } catch (error) {
+      // The operations stay queued, and the server answers a repeat with the same results.
+      console.warn(
+        `Cannot store the results of ${operations.length} operations`,
+        error,
+      );
+      this.startBackoff();
+    }
+  }
+
+  private async handleResponse(
+    response: Schemas["PushResponse"],
+  ): Promise<void> {
+    this.database.confirmed.applyChangeSet(response);
+    await this.database.confirmed.saveChanges();
+    await this.storeResults(response.results);
+    this.resetFailures();
+  }
+
+  private async handleFailure(
+    operations: SyncOperation[],
+    failure: RequestFailure,
+  ): Promise<void> {
+    if (this.signal.aborted) return;
+    this.batchSize = 1;
+    const soleOperation = operations.length === 1 ? operations[0] : undefined;
+    if (
+      soleOperation &&
+      this.recordSoleFailure(soleOperation.id, failure) === "permanent"
+    ) {
+      await this.storeResults([
+        { id: soleOperation.id, result: "rejected", error: failure },
+      ]);
+      this.resetFailures();
+      return;
+    }
+    // A refused batch says nothing about any one operation, so each is tried at once.
+    if (!isTransientFailure(failure)) return;
+    this.database.queue.recordFailedAttempt(
+      new Set(operations.map(({ id }) => id)),
+      failure,
+    );
+    this.startBackoff();
+  }
+
+  /** A 500 counts against an operation only while pulls show that the server works. */
+  private recordSoleFailure(
+    operationId: string,
+    failure: RequestFailure,
+  ): "permanent" | "transient" {
+    if (!isTransientFailure(failure)) return "permanent";
+    const isOnline =
+      this.database.store.getState().connectionState === "online";
+    if (failure.code !== "internal_error" || !isOnline) return "transient";
+    const errorCount = (this.internalErrorCounts.get(operationId) ?? 0) + 1;
+    this.internalErrorCounts.set(operationId, errorCount);
+    return errorCount < MAX_INTERNAL_ERROR_COUNT ? "transient" : "permanent";
+  }
+
+  private async storeResults(results: OperationResult[]): Promise<void> {
+    const { queue, uploadQueue, updateQueue } = this.database;
+    const events: SyncEvent[] = [];
+    await updateQueue(async () => {
+      const completed: QueuedOperation[] = [];
+      const rejected: QueuedOperation[] = [];
+      for (const { id, result, error } of results) {
+        // The user may have discarded the operation while it was in flight.
+        const queued = queue.findOperation(id);
+        if (!queued) continue;
+        if (result === "rejected") {
+          const queuedOperation: QueuedOperation = {
+            ...queued,
+            state: "rejected",
+            attempts: queued.attempts + 1,
+            last_error: error,
+          };
+          rejected.push(queuedOperation);
+          events.push({ type: "rejection", queuedOperation });
+        } else {
+          completed.push(queued);
+          if (result === "conflict")
+            events.push({ type: "conflict", queuedOperation: queued });
+        }
+      }
+
+      await queue.replaceOperations(rejected);
+      // An upload gets its own key before the operation that stood for it is removed.
+      await uploadQueue.saveUploads(
+        completed
+          .filter(({ has_photo_file }) => has_photo_file)
+          .map(({ operation }) => operation.record_id),
+      );
+      const superseded = queue.operations.filter(
+        (queued) =>
+          queued.state === "rejected" && isSuperseded(queued, completed),
+      );
+      await queue.removeOperations([...superseded, ...completed]);
+    });
+    events.forEach((event) => this.emitEvent(event));
+  }
+
+  private startBackoff(): void {
+    this.batchSize = 1;
+    this.failureCount += 1;
+    this.database.publishState({
+      nextRetryAtMs: Date.now() + getRetryDelayMs(this.failureCount),
+    });
+  }
+
+  private resetFailures(): void {
+    this.batchSize = MAX_OPERATIONS_PER_BATCH;
+    this.failureCount = 0;
+    this.internalErrorCounts.clear();
+    this.endBackoff();
+  }
+}

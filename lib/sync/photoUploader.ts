@@ -1,0 +1,175 @@
+import type { AxiosInstance } from "axios";
+
+import {
+  getRequestFailure,
+  isTransientFailure,
+} from "@/lib/api/requestFailure";
+import { postPhotoFile } from "@/lib/api/syncRequests";
+import type { PhotoFileStore, UploadFile } from "@/lib/device/adapters";
+import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { getRemainingDelayMs, getRetryDelayMs } from "@/lib/sync/backoff";
+import { isPhotoCreation } from "@/lib/sync/operationRules";
+import { isUploadRejected } from "@/lib/sync/queueCounts";
+import type { PhotoUpload, RequestFailure, SyncEvent } from "@/lib/sync/types";
+
+type UploadResult = { remoteId: string } | { failure: RequestFailure };
+
+function getUploadDelayMs(upload: PhotoUpload): number {
+  if (isUploadRejected(upload)) return Infinity;
+  return upload.next_retry_at_ms === null
+    ? 0
+    : getRemainingDelayMs(upload.next_retry_at_ms, upload.attempts);
+}
+
+/** Uploads the files of photos whose records the server has accepted. */
+export class PhotoUploader {
+  private abortController: AbortController | null = null;
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly api: AxiosInstance,
+    private readonly signal: AbortSignal,
+    private readonly emitEvent: (event: SyncEvent) => void,
+    private readonly photoFiles: PhotoFileStore,
+  ) {
+    signal.addEventListener("abort", () => this.abortController?.abort());
+  }
+
+  /** Zero when an upload is due, and Infinity when none can start. */
+  getDelayMs(): number {
+    return Math.min(...this.getEligibleUploads().map(getUploadDelayMs));
+  }
+
+  endBackoff(): void {
+    const { uploadQueue, publishState } = this.database;
+    for (const { photo_id, next_retry_at_ms } of uploadQueue.uploads.values()) {
+      if (next_retry_at_ms !== null)
+        uploadQueue.updateUpload(photo_id, { next_retry_at_ms: Date.now() });
+    }
+    publishState();
+  }
+
+  requeueUpload(photoId: string): void {
+    if (
+      this.database.uploadQueue.uploads.get(photoId)?.upload_state !== "failed"
+    )
+      return;
+    this.publishUpload(photoId, {
+      upload_state: "queued",
+      next_retry_at_ms: null,
+    });
+  }
+
+  async uploadNextPhoto(): Promise<void> {
+    const upload = this.getEligibleUploads().find(
+      (candidate) => getUploadDelayMs(candidate) === 0,
+    );
+    if (!upload) return;
+    this.publishUpload(upload.photo_id, {
+      upload_state: "uploading",
+      progress: 0,
+      next_retry_at_ms: null,
+    });
+    const result = await this.sendFile(upload);
+    if (this.signal.aborted) {
+      this.database.uploadQueue.updateUpload(upload.photo_id, upload);
+      return;
+    }
+    if ("remoteId" in result)
+      await this.completeUpload(upload, result.remoteId);
+    else await this.recordFailure(upload, result.failure);
+  }
+
+  /** Offline, a photo stays queued instead of failing. */
+  private getEligibleUploads(): PhotoUpload[] {
+    const { queue, uploadQueue, store } = this.database;
+    if (store.getState().connectionState !== "online") return [];
+    const unacceptedPhotoIds = new Set(
+      queue.operations
+        .filter(({ operation }) => isPhotoCreation(operation))
+        .map(({ operation }) => operation.record_id),
+    );
+    return [...uploadQueue.uploads.values()].filter(
+      ({ photo_id }) => !unacceptedPhotoIds.has(photo_id),
+    );
+  }
+
+  private async sendFile({
+    photo_id,
+    assignment_id,
+    local_uri,
+  }: PhotoUpload): Promise<UploadResult> {
+    // After a lost response, a pull may already have shown that the file arrived.
+    const assignment =
+      this.database.confirmed.assignments.records.get(assignment_id);
+    const knownRemoteId = assignment?.photos.find(
+      ({ id }) => id === photo_id,
+    )?.remote_id;
+    if (knownRemoteId) return { remoteId: knownRemoteId };
+
+    const abortController = new AbortController();
+    this.abortController = abortController;
+    let file: UploadFile;
+    try {
+      file = await this.photoFiles.getUploadFile(local_uri);
+    } catch (error) {
+      return {
+        failure: {
+          code: "invalid_image",
+          message: `cannot read ${local_uri}: ${String(error)}`,
+          fields: {},
+        },
+      };
+    }
+    try {
+      const remoteId = await postPhotoFile(this.api, {
+        photoId: photo_id,
+        file,
+        abortController,
+        onProgress: (progress) => this.publishUpload(photo_id, { progress }),
+      });
+      return { remoteId };
+    } catch (error) {
+      return { failure: getRequestFailure(error) };
+    }
+  }
+
+  private async completeUpload(
+    { photo_id, assignment_id }: PhotoUpload,
+    remoteId: string,
+  ): Promise<void> {
+    const { confirmed, uploadQueue, publishState } = this.database;
+    confirmed.markPhotoUploaded(assignment_id, photo_id, remoteId);
+    const removal = uploadQueue.removeUpload(photo_id);
+    // Screens switch to the server's copy before the local files disappear.
+    publishState();
+    await removal;
+  }
+
+  private async recordFailure(
+    upload: PhotoUpload,
+    failure: RequestFailure,
+  ): Promise<void> {
+    const { uploadQueue } = this.database;
+    const attempts = upload.attempts + 1;
+    this.publishUpload(upload.photo_id, {
+      upload_state: "failed",
+      progress: 0,
+      attempts,
+      last_error: failure,
+      next_retry_at_ms: isTransientFailure(failure)
+        ? Date.now() + getRetryDelayMs(attempts)
+        : null,
+    });
+    const failedUpload = uploadQueue.uploads.get(upload.photo_id);
+    if (failedUpload && isUploadRejected(failedUpload)) {
+      this.emitEvent({ type: "upload_rejection", upload: failedUpload });
+    }
+    await uploadQueue.saveUploads([upload.photo_id]);
+  }
+
+  private publishUpload(photoId: string, changes: Partial<PhotoUpload>): void {
+    this.database.uploadQueue.updateUpload(photoId, changes);
+    this.database.publishState();
+  }
+}

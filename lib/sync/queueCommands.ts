@@ -1,0 +1,180 @@
+/** The changes that a user makes to the queue. None of them needs a connection. */
+import type { Schemas } from "@/lib/api/types";
+import type { LocalDatabase } from "@/lib/store/localDatabase";
+import {
+  getAggregateId,
+  isPhotoCreation,
+  isRepeatedCreation,
+  isSuperseded,
+} from "@/lib/sync/operationRules";
+import type { OperationInput, QueuedOperation } from "@/lib/sync/types";
+
+export class QueueCommands {
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly generateId: () => string,
+  ) {}
+
+  enqueueOperations(inputs: OperationInput[]): Promise<void> {
+    // The copy is what storage will hold, and the caller can no longer mutate it.
+    const copiedInputs: OperationInput[] = JSON.parse(JSON.stringify(inputs));
+    return this.database.updateQueue(() => this.appendOperations(copiedInputs));
+  }
+
+  async addPhoto(
+    sourceUri: string,
+    payload: Schemas["PhotoPayload"],
+  ): Promise<string> {
+    const { uploadQueue, updateQueue } = this.database;
+    const photoId = this.generateId();
+    const input: OperationInput = {
+      table: "photos",
+      op: "create",
+      record_id: photoId,
+      payload: { ...payload },
+    };
+    try {
+      await uploadQueue.saveFiles(photoId, sourceUri);
+      await updateQueue(() =>
+        this.appendOperations([input], { has_photo_file: true }),
+      );
+    } catch (error) {
+      await uploadQueue.deleteFiles(photoId);
+      throw error;
+    }
+    return photoId;
+  }
+
+  /** Makes every rejected operation of the same aggregate pending again. */
+  retryOperation(operationId: string): Promise<void> {
+    const { queue, updateQueue } = this.database;
+    return updateQueue(async () => {
+      const target = queue.findOperation(operationId);
+      if (target?.state !== "rejected") return;
+      const aggregateId = getAggregateId(target.operation);
+      const related = queue.operations.filter(
+        ({ operation }) => getAggregateId(operation) === aggregateId,
+      );
+      const rejected = related.filter(({ state }) => state === "rejected");
+      const superseded = rejected.filter((queued) =>
+        isSuperseded(queued, related),
+      );
+
+      await queue.removeOperations(superseded);
+      await queue.replaceOperations(
+        rejected
+          .filter((queued) => !superseded.includes(queued))
+          .map((queued) => ({
+            ...queued,
+            // The server would answer the old id with the stored rejection.
+            operation: { ...queued.operation, id: this.generateId() },
+            state: "pending",
+            attempts: 0,
+            last_error: null,
+          })),
+      );
+    });
+  }
+
+  discardOperation(operationId: string): Promise<void> {
+    const { queue, updateQueue } = this.database;
+    return updateQueue(async () => {
+      const target = queue.findOperation(operationId);
+      if (!target) return;
+      const { operation } = target;
+      if (isPhotoCreation(operation))
+        await this.discardPhoto(operation.record_id, getAggregateId(operation));
+      else await queue.removeOperations([target]);
+    });
+  }
+
+  discardPhotoUpload(photoId: string): Promise<void> {
+    const { uploadQueue, updateQueue } = this.database;
+    return updateQueue(async () => {
+      const upload = uploadQueue.uploads.get(photoId);
+      if (upload) await this.discardPhoto(photoId, upload.assignment_id);
+    });
+  }
+
+  /** A record that the server may have is deleted there, or it would await its file. */
+  private async discardPhoto(
+    photoId: string,
+    assignmentId: string,
+  ): Promise<void> {
+    const { queue, uploadQueue, store } = this.database;
+    const photos = store.getState().assignments.get(assignmentId)?.photos ?? [];
+    if (
+      photos.some(({ id, remote_id }) => id === photoId && remote_id === null)
+    ) {
+      await this.appendOperations([
+        {
+          table: "photos",
+          op: "delete",
+          record_id: photoId,
+          payload: { assignment_id: assignmentId },
+        },
+      ]);
+      return;
+    }
+    await queue.removeOperations(
+      queue.operations.filter(
+        ({ operation }) => operation.record_id === photoId,
+      ),
+    );
+    await uploadQueue.removeUpload(photoId);
+  }
+
+  private async appendOperations(
+    inputs: OperationInput[],
+    attributes: Pick<QueuedOperation, "has_photo_file"> = {},
+  ): Promise<void> {
+    const { queue, uploadQueue } = this.database;
+    const lastPendingByRecordId = new Map(
+      queue
+        .getPendingOperations()
+        .map(({ operation }) => [operation.record_id, operation]),
+    );
+    const enqueuedAt = new Date().toISOString();
+    const appended = await queue.appendOperations(
+      inputs
+        .filter(
+          (input) =>
+            !isRepeatedCreation(
+              input,
+              lastPendingByRecordId.get(input.record_id),
+            ),
+        )
+        .map((input) => ({
+          operation: { ...input, id: this.generateId() },
+          enqueued_at: enqueuedAt,
+          subject_label: this.getSubjectLabel(input),
+          state: "pending",
+          attempts: 0,
+          last_error: null,
+          ...attributes,
+        })),
+    );
+    await uploadQueue.applyOperations(appended);
+  }
+
+  private getSubjectLabel(input: OperationInput): string {
+    if (input.table === "assignments" && input.op === "create")
+      return input.payload.case_number;
+    if (input.table === "run_lists" && input.op !== "delete")
+      return input.payload.name;
+
+    const { assignments, runLists, holdAlerts } =
+      this.database.store.getState();
+    const aggregateId = getAggregateId(input);
+    return (
+      assignments.get(aggregateId)?.case_number ??
+      runLists.get(aggregateId)?.name ??
+      holdAlerts.get(aggregateId)?.case_number ??
+      // A form may be saved after its assignment has left the phone.
+      [...holdAlerts.values()].find(
+        ({ assignment_id }) => assignment_id === aggregateId,
+      )?.case_number ??
+      ""
+    );
+  }
+}

@@ -1,0 +1,41 @@
+import type { PhotoFileStore } from "@/lib/device/adapters";
+
+/** A grey 8 x 8 JPEG, so that the real server accepts the upload. */
+const JPEG_BYTES = Buffer.from(
+  "/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAgGBgcGBQgHBwcJCQgKDBQNDAsLDBkSEw8UHRofHh0aHBwgJC4nICIsIxwcKDcpLDAxNDQ0Hyc5PTgyPC4zNDL/wAALCAAIAAgBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z",
+  "base64",
+);
+
+export class InMemoryPhotoFileStore implements PhotoFileStore {
+  /** By relative path. */
+  files = new Map<string, { sourceUri: string; maxEdgePx: number }>();
+  documentDirectory = "file:///documents";
+  clearCachesCallCount = 0;
+
+  async saveJpeg(sourceUri: string, path: string, maxEdgePx: number) {
+    this.files.set(path, { sourceUri, maxEdgePx });
+  }
+
+  resolveUri(path: string) {
+    return `${this.documentDirectory}/${path}`;
+  }
+
+  async getUploadFile(path: string) {
+    if (!this.files.has(path)) throw new Error(`no file at path ${path}`);
+    return new Blob([JPEG_BYTES], { type: "image/jpeg" });
+  }
+
+  async deleteFile(path: string) {
+    this.files.delete(path);
+  }
+
+  async deleteDirectory(directory: string) {
+    for (const path of this.files.keys()) {
+      if (path.startsWith(`${directory}/`)) this.files.delete(path);
+    }
+  }
+
+  async clearCaches() {
+    this.clearCachesCallCount += 1;
+  }
+}
