@@ -1,7 +1,10 @@
 """The API's blueprints."""
 
+from hookline.archive import routes as archive_routes
+from hookline.assignments import routes as assignment_routes
 from hookline.auth import routes as auth_routes
 from hookline.companies import routes as company_routes
+from hookline.confirmations import routes as confirmation_routes
 from hookline.health import routes as health_routes
 from hookline.invitations import routes as invitation_routes
 from hookline.password_reset import routes as password_reset_routes
@@ -9,9 +12,12 @@ from hookline.photos import routes as photo_routes
 from hookline.sync import routes as sync_routes
 
 BLUEPRINTS = [
+    archive_routes.blueprint,
+    assignment_routes.blueprint,
     auth_routes.public_blueprint,
     auth_routes.blueprint,
     company_routes.blueprint,
+    confirmation_routes.blueprint,
     health_routes.blueprint,
     invitation_routes.public_blueprint,
     invitation_routes.blueprint,

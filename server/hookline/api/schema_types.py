@@ -1,5 +1,6 @@
 """Base classes and field types that the request and response schemas share."""
 
+import re
 from datetime import UTC, datetime
 from typing import Annotated
 
@@ -27,9 +28,9 @@ class ResponseSchema(BaseModel):
     model_config = ConfigDict(from_attributes=True)
 
 
-RecordId = Annotated[
-    str, StringConstraints(pattern=r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")
-]
+RECORD_ID_PATTERN = r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$"
+
+RecordId = Annotated[str, StringConstraints(pattern=RECORD_ID_PATTERN)]
 # Any time that a wrong phone clock can produce is accepted; the bounds are MySQL's.
 DeviceTime = Annotated[
     AwareDatetime,
@@ -48,3 +49,8 @@ Note = Annotated[str, Field(max_length=limits.MAX_NOTE_LENGTH)]
 UploadedFile = Annotated[
     InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})
 ]
+
+
+def is_record_id(value: str) -> bool:
+    """Check an unvalidated id: MySQL refuses to compare an id with non-ASCII text."""
+    return re.fullmatch(RECORD_ID_PATTERN, value) is not None

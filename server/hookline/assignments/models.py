@@ -23,6 +23,13 @@ AssignmentStatus = Literal["Open", "Located", "Recovered", "OnHold", "Closed"]
 AssetType = Literal["car", "truck", "motorcycle", "boat", "equipment", "other"]
 CloseReason = Literal["cancelled_by_client", "paid", "bankruptcy", "not_found", "other"]
 
+# The statuses in which the asset may be recovered.
+ACTIVE_STATUSES: tuple[AssignmentStatus, ...] = ("Open", "Located")
+# The statuses in which a manager has forbidden that.
+WITHDRAWN_STATUSES: tuple[AssignmentStatus, ...] = ("OnHold", "Closed")
+
+MAX_SEARCH_TEXT_LENGTH = 255
+
 
 class Assignment(Base):
     __tablename__ = "assignments"
@@ -31,9 +38,19 @@ class Assignment(Base):
         UniqueConstraint("company_id", "reserved_case_number"),
         create_company_foreign_key("agent_id", "users"),
         create_company_foreign_key("updated_by", "users"),
-        Index(None, "company_id", "change_sequence"),
-        Index(None, "company_id", "agent_id", "change_sequence"),
-        Index(None, "company_id", "closed_at"),
+        # With closed_at in the index, a pull skips the archive without reading rows.
+        Index(None, "company_id", "change_sequence", "closed_at"),
+        Index(None, "company_id", "agent_id", "change_sequence", "closed_at"),
+        # Covers an archive search, which then reads no rows.
+        Index(
+            "ix_assignments_archive",
+            "company_id",
+            "closed_at",
+            "id",
+            "agent_id",
+            "deleted_at",
+            "search_text",
+        ),
         TABLE_OPTIONS,
     )
 
@@ -71,6 +88,12 @@ class Assignment(Base):
     closed_at: Mapped[TimestampColumn | None]
     deleted_at: Mapped[TimestampColumn | None]
     change_sequence: Mapped[SequenceColumn]
+    # The number of records in the aggregate, kept by assignments/children.py.
+    child_count: Mapped[int] = mapped_column(default=0)
+    # What an archive search matches; written when the assignment closes.
+    search_text: Mapped[str] = mapped_column(
+        String(MAX_SEARCH_TEXT_LENGTH, collation="utf8mb4_bin"), default=""
+    )
 
 
 class AssignmentRevision(Base):

@@ -34,3 +34,8 @@ class Attempt(Evidence):
     lng: Mapped[CoordinateColumn]
     location_text: Mapped[AddressColumn] = mapped_column(default="")
     photo_id: Mapped[IdColumn | None]
+
+    @property
+    def created_by(self) -> str:
+        """The author, under the name that all other evidence uses."""
+        return self.agent_id

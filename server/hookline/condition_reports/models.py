@@ -12,7 +12,6 @@ from hookline.database.column_types import (
     IdColumn,
     NameColumn,
     NoteColumn,
-    PrimaryKeyColumn,
     TimestampColumn,
 )
 
@@ -28,9 +27,9 @@ class DamageItem(Base):
         TABLE_OPTIONS,
     )
 
-    id: Mapped[PrimaryKeyColumn]
+    report_id: Mapped[IdColumn] = mapped_column(primary_key=True)
+    id: Mapped[IdColumn] = mapped_column(primary_key=True)
     company_id: Mapped[IdColumn]
-    report_id: Mapped[IdColumn]
     position: Mapped[int]
     area: Mapped[NameColumn]
     severity: Mapped[DamageSeverity]

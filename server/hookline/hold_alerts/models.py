@@ -1,8 +1,9 @@
 from typing import Literal
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
+from hookline.clock import get_current_time
 from hookline.database.base import TABLE_OPTIONS, Base, create_company_foreign_key
 from hookline.database.column_types import (
     AddressColumn,
@@ -27,6 +28,8 @@ class HoldAlert(Base):
         create_company_foreign_key("agent_id", "users"),
         create_company_foreign_key("assignment_id", "assignments"),
         Index(None, "company_id", "change_sequence"),
+        Index(None, "company_id", "agent_id", "change_sequence"),
+        Index(None, "created_at"),
         TABLE_OPTIONS,
     )
 
@@ -40,6 +43,8 @@ class HoldAlert(Base):
     plate: Mapped[PlateColumn]
     note: Mapped[NoteColumn]
     created_at: Mapped[ServerTimeColumn]
+    updated_at: Mapped[ServerTimeColumn] = mapped_column(onupdate=get_current_time)
     acknowledged_at: Mapped[TimestampColumn | None]
+    sms_attempted_at: Mapped[TimestampColumn | None]
     sms_sent_at: Mapped[TimestampColumn | None]
     change_sequence: Mapped[SequenceColumn]

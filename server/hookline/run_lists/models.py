@@ -3,6 +3,7 @@ import datetime as dt
 from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from hookline.clock import get_current_time
 from hookline.database.base import TABLE_OPTIONS, Base, create_company_foreign_key
 from hookline.database.column_types import (
     IdColumn,
@@ -16,16 +17,16 @@ from hookline.database.column_types import (
 class RunStop(Base):
     __tablename__ = "run_stops"
     __table_args__ = (
-        UniqueConstraint("run_list_id", "assignment_id"),
         create_company_foreign_key("run_list_id", "run_lists"),
         create_company_foreign_key("assignment_id", "assignments"),
         TABLE_OPTIONS,
     )
 
-    id: Mapped[PrimaryKeyColumn]
+    run_list_id: Mapped[IdColumn] = mapped_column(primary_key=True)
+    assignment_id: Mapped[IdColumn] = mapped_column(primary_key=True)
+    # Unique within its list only, so a stop carried to a new list may keep its id.
+    id: Mapped[IdColumn]
     company_id: Mapped[IdColumn]
-    run_list_id: Mapped[IdColumn]
-    assignment_id: Mapped[IdColumn]
     position: Mapped[int]
     done: Mapped[bool] = mapped_column(default=False)
 
@@ -36,6 +37,7 @@ class RunList(Base):
         UniqueConstraint("company_id", "id"),
         create_company_foreign_key("agent_id", "users"),
         Index(None, "company_id", "change_sequence"),
+        Index(None, "company_id", "agent_id", "change_sequence"),
         TABLE_OPTIONS,
     )
 
@@ -45,6 +47,7 @@ class RunList(Base):
     name: Mapped[NameColumn]
     date: Mapped[dt.date]
     created_at: Mapped[ServerTimeColumn]
+    updated_at: Mapped[ServerTimeColumn] = mapped_column(onupdate=get_current_time)
     change_sequence: Mapped[SequenceColumn]
 
     stops: Mapped[list[RunStop]] = relationship(

@@ -26,6 +26,18 @@ class ChangeCounter(Base):
 
     company_id: Mapped[IdColumn] = mapped_column(primary_key=True)
     value: Mapped[SequenceColumn]
+    # The last change to the company row or a user, which every phone receives.
+    company_wide_value: Mapped[SequenceColumn]
+
+
+class AgentChangeSequence(Base):
+    """The last change to an agent's own records, which keeps their idle pulls cheap."""
+
+    __tablename__ = "agent_change_sequences"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    agent_id: Mapped[IdColumn] = mapped_column(primary_key=True)
+    value: Mapped[SequenceColumn]
 
 
 class Tombstone(Base):

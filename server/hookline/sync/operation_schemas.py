@@ -146,6 +146,18 @@ class DeleteRunListOperation(Operation):
     op: Literal["delete"]
 
 
+EvidenceOperation = (
+    CreateAttemptOperation
+    | CreatePhotoOperation
+    | SaveConditionReportOperation
+    | CreateSignatureOperation
+    | CreateRecoveryOperation
+    | CreatePhoneConfirmationOperation
+    | CreateTowEventOperation
+    | CreateVinVerificationOperation
+    | CreatePoliceNotificationOperation
+)
+
 SyncOperation = TypeAliasType(
     "SyncOperation",
     CreateAssignmentOperation

@@ -1,6 +1,10 @@
 from flask import Response
 
 from hookline.api.blueprints import create_authenticated_blueprint
+from hookline.api.responses import create_json_response
+from hookline.auth.authentication import get_current_user
+from hookline.sync import push
+from hookline.sync.pull import pull_page
 from hookline.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
 
 blueprint = create_authenticated_blueprint("sync")
@@ -9,10 +13,10 @@ blueprint = create_authenticated_blueprint("sync")
 @blueprint.get("/sync", responses={200: PullResponse})
 def pull_changes(query: PullQuery) -> Response:
     """Return one page of the records that changed after `since`."""
-    raise NotImplementedError
+    return create_json_response(pull_page(get_current_user(), query.since))
 
 
 @blueprint.post("/sync/ops", responses={200: PushResponse})
 def push_operations(body: PushRequest) -> Response:
     """Apply operations in order, each exactly once."""
-    raise NotImplementedError
+    return create_json_response(push.push_operations(get_current_user(), body))

@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field, PlainValidator
+from pydantic import BaseModel, Field, PlainValidator
 
 from hookline import limits
 from hookline.api.errors import ErrorResponse
@@ -55,9 +55,12 @@ class OperationEnvelope(BaseModel):
     The rest is validated per operation, so an invalid one does not fail its batch.
     """
 
-    model_config = ConfigDict(extra="allow")
-
     id: RecordId
+    table: object = None
+    op: object = None
+    record_id: object = None
+    version: object = None
+    payload: object = None
 
 
 class PushRequest(RequestSchema):

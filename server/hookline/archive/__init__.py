@@ -1,0 +1,1 @@
+"""Search of the Closed assignments that phones no longer keep."""

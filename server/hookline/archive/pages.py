@@ -1,0 +1,51 @@
+"""List the assignments that were closed before the retention cutoff."""
+
+from sqlalchemy import ColumnElement, and_, or_
+
+from hookline.api.errors import InvalidFieldsError
+from hookline.archive.schemas import ArchivePage, ArchiveQuery
+from hookline.archive.search_filter import build_search_condition
+from hookline.assignments.access import (
+    find_visible_assignment,
+    select_visible_assignments,
+)
+from hookline.assignments.aggregates import load_assignment_aggregates
+from hookline.assignments.models import Assignment
+from hookline.database.base import db
+from hookline.sync.retention import get_retention_cutoff
+from hookline.users.models import User
+
+ARCHIVE_PAGE_SIZE = 25
+
+
+def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
+    statement = (
+        select_visible_assignments(user)
+        .with_only_columns(Assignment.id)
+        .where(
+            Assignment.closed_at <= get_retention_cutoff(),
+            build_search_condition(user.company_id, query.search),
+        )
+        .order_by(Assignment.closed_at.desc(), Assignment.id.desc())
+        .limit(ARCHIVE_PAGE_SIZE + 1)
+    )
+    if query.cursor is not None:
+        statement = statement.where(build_cursor_condition(user, query.cursor))
+    matching_ids = db.session.scalars(statement).all()
+    page_ids = matching_ids[:ARCHIVE_PAGE_SIZE]
+    aggregates = load_assignment_aggregates(user, page_ids)
+    return ArchivePage(
+        assignments=sorted(aggregates, key=lambda record: page_ids.index(record.id)),
+        next_cursor=page_ids[-1] if len(matching_ids) > ARCHIVE_PAGE_SIZE else None,
+    )
+
+
+def build_cursor_condition(user: User, cursor: str) -> ColumnElement[bool]:
+    """Continue after the assignment whose id is `cursor`; its sort key is final."""
+    last = find_visible_assignment(user, cursor)
+    if last is None or last.closed_at is None:
+        raise InvalidFieldsError({"cursor": f"must be a next_cursor, got {cursor}"})
+    return and_(
+        Assignment.closed_at <= last.closed_at,
+        or_(Assignment.closed_at < last.closed_at, Assignment.id < last.id),
+    )

@@ -1,0 +1,20 @@
+from pydantic import Field
+
+from hookline.api.schema_types import Name, RecordId, RequestSchema, ResponseSchema
+from hookline.assignments.aggregate_schema import AssignmentAggregate
+
+
+class ArchiveQuery(RequestSchema):
+    search: Name = Field(
+        default="", description="Part of a case number, VIN, plate or debtor name"
+    )
+    cursor: RecordId | None = Field(
+        default=None, description="The previous page's next_cursor"
+    )
+
+
+class ArchivePage(ResponseSchema):
+    """The most recently closed come first. `next_cursor` is null on the last page."""
+
+    assignments: list[AssignmentAggregate]
+    next_cursor: str | None

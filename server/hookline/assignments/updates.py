@@ -1,0 +1,116 @@
+"""Apply field edits, a reassignment and a manager's status change."""
+
+from hookline.api.errors import ApiError, InvalidFieldsError
+from hookline.assignments.children import has_children, require_child_capacity
+from hookline.assignments.models import Assignment, AssignmentStatus
+from hookline.assignments.revisions import increment_version
+from hookline.assignments.schemas import AssignmentChanges, AssignmentPayload
+from hookline.assignments.status_transitions import transition_status
+from hookline.assignments.validation import (
+    require_not_closed,
+    validate_agent_id,
+    validate_case_number,
+    validate_coordinates,
+)
+from hookline.assignments.withdrawal import withdraw_from_agent
+from hookline.assignments.zip_centroids import find_zip_centroid
+from hookline.recoveries.models import Recovery
+from hookline.run_lists.stops import remove_stops
+from hookline.sync.change_context import ChangeContext
+from hookline.timeline.entries import create_entry
+from hookline.timeline.notes import add_note
+
+EDITABLE_FIELDS = [
+    name for name in AssignmentPayload.model_fields if name != "agent_id"
+]
+
+
+def update_assignment(
+    context: ChangeContext, assignment: Assignment, changes: AssignmentChanges
+) -> None:
+    """Apply `changes` as one revision, or raise `ApiError` before any write.
+
+    The caller has checked the user's role and the version.
+    """
+    require_not_closed(assignment)
+    edits = {
+        field: value
+        for field, value in changes.items()
+        if field in EDITABLE_FIELDS and value != getattr(assignment, field)
+    }
+    agent_id = changes.get("agent_id", assignment.agent_id)
+    is_reassignment = agent_id != assignment.agent_id
+    to_status = resolve_target_status(assignment, changes)
+    if edits:
+        validate_edits(context, assignment, changes)
+    if is_reassignment:
+        validate_agent_id(context.user, agent_id)
+
+    if edits:
+        edit_fields(context, assignment, edits)
+    # The status goes before the agent, so that a hold alerts the agent at work on it.
+    if to_status is not None:
+        if to_status == "Closed":
+            assignment.close_reason = changes.get("close_reason")
+        transition_status(
+            context, assignment, to_status, changes.get("status_note", "")
+        )
+    if is_reassignment:
+        reassign_agent(context, assignment, agent_id)
+    if edits or to_status is not None or is_reassignment:
+        increment_version(context, assignment)
+
+
+def resolve_target_status(
+    assignment: Assignment, changes: AssignmentChanges
+) -> AssignmentStatus | None:
+    """Return the status that a hold, release or close leads to."""
+    requested_status = changes.get("status")
+    if requested_status is None or requested_status == "OnHold":
+        return requested_status
+    if requested_status == "Closed":
+        if "close_reason" not in changes and not has_children(assignment, Recovery):
+            raise InvalidFieldsError(
+                {"close_reason": "is required when the assignment has no recovery"}
+            )
+        return "Closed"
+    if requested_status == "Open" and assignment.status == "OnHold":
+        return "Recovered" if has_children(assignment, Recovery) else "Open"
+    message = f"an update cannot move status {assignment.status} to {requested_status}"
+    raise ApiError("invalid_status_transition", message, fields={"status": message})
+
+
+def validate_edits(
+    context: ChangeContext, assignment: Assignment, changes: AssignmentChanges
+) -> None:
+    require_child_capacity(assignment)
+    if "case_number" in changes:
+        validate_case_number(context.user, changes["case_number"], assignment.id)
+    if "lat" in changes or "lng" in changes:
+        validate_coordinates(
+            changes.get("lat", assignment.lat), changes.get("lng", assignment.lng)
+        )
+
+
+def edit_fields(
+    context: ChangeContext, assignment: Assignment, edits: dict[str, object]
+) -> None:
+    entries = []
+    for field, value in edits.items():
+        entries.append(create_entry(field, value, getattr(assignment, field)))
+        setattr(assignment, field, value)
+    if "address" in edits:
+        assignment.zip_lat, assignment.zip_lng = find_zip_centroid(assignment.address)
+    add_note(context, assignment, "field_edit", entries)
+
+
+def reassign_agent(
+    context: ChangeContext, assignment: Assignment, agent_id: str | None
+) -> None:
+    withdraw_from_agent(context, assignment, "reassigned")
+    if assignment.agent_id is not None:
+        remove_stops(context, assignment)
+        context.transaction.add_tombstone(assignment, is_deletion=False)
+    entry = create_entry("agent_id", agent_id, assignment.agent_id)
+    assignment.agent_id = agent_id
+    add_note(context, assignment, "reassignment", [entry])

@@ -1,0 +1,87 @@
+"""List which aggregates changed for a user, in commit order."""
+
+from typing import NamedTuple
+
+from sqlalchemy import Select, literal, or_, select, union_all
+
+from hookline.assignments.access import select_visible_assignments
+from hookline.assignments.models import Assignment
+from hookline.database.base import db
+from hookline.hold_alerts.access import select_visible_hold_alerts
+from hookline.hold_alerts.models import HoldAlert
+from hookline.run_lists.access import select_visible_run_lists
+from hookline.run_lists.models import RunList
+from hookline.sync.change_sets import AggregateKey
+from hookline.sync.models import Tombstone
+from hookline.sync.retention import get_retention_cutoff
+from hookline.users.models import User
+
+# Selects change_sequence, table name and record id.
+ChangeSelect = Select[int, str, str]
+
+
+class Change(NamedTuple):
+    sequence: int
+    key: AggregateKey
+
+
+def list_changes(user: User, since: int, until: int, *, limit: int) -> list[Change]:
+    """Return the first `limit` changes in `since` < change_sequence <= `until`."""
+    sources = [
+        select_assignment_changes(user),
+        select_run_list_changes(user),
+        select_hold_alert_changes(user),
+    ]
+    if since > 0:
+        sources.append(select_tombstone_changes(user))
+    pages = [
+        source.where(source.selected_columns.change_sequence.between(since + 1, until))
+        .order_by(source.selected_columns.change_sequence)
+        .limit(limit)
+        for source in sources
+    ]
+    statement = union_all(*pages).order_by("change_sequence").limit(limit)
+    return [
+        Change(sequence, AggregateKey(table, record_id))
+        for sequence, table, record_id in db.session.connection().execute(statement)
+    ]
+
+
+def select_assignment_changes(user: User) -> ChangeSelect:
+    cutoff = get_retention_cutoff()
+    return (
+        select_visible_assignments(user)
+        .where(or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff))
+        .with_only_columns(
+            Assignment.change_sequence, literal("assignments"), Assignment.id
+        )
+    )
+
+
+def select_run_list_changes(user: User) -> ChangeSelect:
+    cutoff = get_retention_cutoff()
+    return (
+        select_visible_run_lists(user)
+        .where(or_(RunList.date >= cutoff.date(), RunList.updated_at > cutoff))
+        .with_only_columns(RunList.change_sequence, literal("run_lists"), RunList.id)
+    )
+
+
+def select_hold_alert_changes(user: User) -> ChangeSelect:
+    cutoff = get_retention_cutoff()
+    return (
+        select_visible_hold_alerts(user)
+        .where(or_(HoldAlert.acknowledged_at.is_(None), HoldAlert.updated_at > cutoff))
+        .with_only_columns(
+            HoldAlert.change_sequence, literal("hold_alerts"), HoldAlert.id
+        )
+    )
+
+
+def select_tombstone_changes(user: User) -> ChangeSelect:
+    statement = select(
+        Tombstone.change_sequence, Tombstone.table, Tombstone.record_id
+    ).where(Tombstone.company_id == user.company_id)
+    if user.role == "manager":
+        return statement.where(Tombstone.is_deletion)
+    return statement.where(Tombstone.agent_id == user.id)

@@ -1,0 +1,66 @@
+"""The Socket.IO endpoint that tells phones when to pull."""
+
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+from gevent import monkey
+from socketio import Manager, RedisManager
+
+from hookline.api.errors import UnauthenticatedError
+from hookline.auth.authentication import decode_session_id
+from hookline.auth.sessions import load_session_user
+from hookline.sync.notifications import list_rooms
+
+# A phone sends nothing but its token.
+MAX_MESSAGE_BYTES = 4096
+
+
+class DisconnectingManager(Manager):
+    """Closing a room disconnects its sockets.
+
+    Socket.IO has no call that disconnects a room across workers, but it does forward
+    `close_room` to each of them.
+    """
+
+    def close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in self.get_participants(namespace, room):
+            self.server.disconnect(socket_id, namespace, ignore_queue=True)
+
+
+class DisconnectingRedisManager(RedisManager, DisconnectingManager):
+    """`RedisManager` forwards `close_room`; `DisconnectingManager` carries it out."""
+
+
+def accept_connection(auth: object = None) -> bool:
+    """Admit a socket whose `auth` holds the token of a live session."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    session_id = decode_session_id(token) if isinstance(token, str) else None
+    if session_id is None:
+        return False
+    try:
+        user = load_session_user(session_id)
+    except UnauthenticatedError:
+        return False
+    for room in list_rooms(user, session_id):
+        join_room(room)
+    return True
+
+
+def register_live_updates(app: Flask, message_queue_url: str | None) -> SocketIO:
+    """Serve /socket.io. Without `message_queue_url`, events stay in this process."""
+    socketio = SocketIO(
+        app,
+        async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
+        client_manager=(
+            DisconnectingRedisManager(message_queue_url, channel="hookline")
+            if message_queue_url
+            else DisconnectingManager()
+        ),
+        # Long polling would need sticky sessions.
+        transports=["websocket"],
+        # Android sends an Origin header that need not match the proxied host. No
+        # cookie authenticates a socket, so another origin gains nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+    )
+    socketio.on_event("connect", accept_connection)
+    return socketio

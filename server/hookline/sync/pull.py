@@ -1,0 +1,105 @@
+"""Answer a pull with one page of what changed after its cursor."""
+
+from typing import NamedTuple
+
+from sqlalchemy import bindparam, func, select
+
+from hookline.clock import get_current_time
+from hookline.companies.models import Company
+from hookline.companies.schemas import CompanyRecord
+from hookline.database.base import db
+from hookline.sync.change_log import list_changes
+from hookline.sync.change_sets import load_change_set
+from hookline.sync.models import AgentChangeSequence, ChangeCounter
+from hookline.sync.schemas import PullResponse
+from hookline.users.access import select_visible_users
+from hookline.users.models import User
+from hookline.users.schemas import UserRecord
+
+PULL_PAGE_SIZE = 250
+
+# Built once, because every phone runs it every three seconds.
+SEQUENCES_STATEMENT = (
+    select(
+        ChangeCounter.value,
+        ChangeCounter.company_wide_value,
+        func.coalesce(AgentChangeSequence.value, 0),
+    )
+    .outerjoin_from(
+        ChangeCounter,
+        AgentChangeSequence,
+        AgentChangeSequence.agent_id == bindparam("user_id"),
+    )
+    .where(ChangeCounter.company_id == bindparam("company_id"))
+)
+
+
+class LastSequences(NamedTuple):
+    any_change: int
+    company_wide_change: int
+    visible_change: int
+
+
+def pull_page(user: User, since: int) -> PullResponse:
+    """Return the changes in `since` < change_sequence <= cursor.
+
+    The counter is read first. A record that changes after that moves past the
+    cursor, so a later page has it.
+    """
+    last = read_last_sequences(user)
+    if since > last.any_change:
+        return create_empty_response(cursor=0, requires_full_sync=True)
+    if since > 0 and since >= last.visible_change:
+        return create_empty_response(cursor=since, requires_full_sync=False)
+
+    changes = list_changes(user, since, last.any_change, limit=PULL_PAGE_SIZE + 1)
+    page = changes[:PULL_PAGE_SIZE]
+    has_more = len(changes) > PULL_PAGE_SIZE
+    has_company_wide_change = since < last.company_wide_change
+    return PullResponse(
+        **dict(load_change_set(user, {change.key for change in page})),
+        cursor=page[-1].sequence if has_more else last.any_change,
+        has_more=has_more,
+        requires_full_sync=False,
+        server_time=get_current_time(),
+        company=load_changed_company(user, since) if has_company_wide_change else None,
+        users=load_changed_users(user, since) if has_company_wide_change else [],
+    )
+
+
+def read_last_sequences(user: User) -> LastSequences:
+    parameters = {"company_id": user.company_id, "user_id": user.id}
+    result = db.session.connection().execute(SEQUENCES_STATEMENT, parameters)
+    any_change, company_wide_change, own_change = result.one()
+    visible_change = (
+        any_change if user.role == "manager" else max(company_wide_change, own_change)
+    )
+    return LastSequences(any_change, company_wide_change, visible_change)
+
+
+def load_changed_company(user: User, since: int) -> CompanyRecord | None:
+    company = db.session.get_one(Company, user.company_id)
+    if company.change_sequence <= since:
+        return None
+    return CompanyRecord.model_validate(company)
+
+
+def load_changed_users(user: User, since: int) -> list[UserRecord]:
+    """Users are not paged, so that the first page can already show every name."""
+    statement = select_visible_users(user).where(User.change_sequence > since)
+    return [UserRecord.model_validate(row) for row in db.session.scalars(statement)]
+
+
+def create_empty_response(*, cursor: int, requires_full_sync: bool) -> PullResponse:
+    return PullResponse(
+        assignments=[],
+        run_lists=[],
+        hold_alerts=[],
+        tombstones=[],
+        cursor=cursor,
+        has_more=False,
+        requires_full_sync=requires_full_sync,
+        server_time=get_current_time(),
+        company=None,
+        users=[],
+    )

@@ -1,0 +1,13 @@
+"""How long finished records stay on phones."""
+
+from datetime import datetime, timedelta
+
+from hookline.clock import get_current_time
+
+# Far longer than the session idle timeout. A phone that was away this long has to
+# sign in and pull from zero, so it keeps no earlier state of a record left out.
+RETENTION_PERIOD = timedelta(days=30)
+
+
+def get_retention_cutoff() -> datetime:
+    return get_current_time() - RETENTION_PERIOD
