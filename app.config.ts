@@ -1,0 +1,96 @@
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { parseApiBaseUrl } from "./lib/device/apiBaseUrl";
+import { version } from "./package.json";
+
+const APPLICATION_ID = "com.hookline.app";
+const CAMERA_PURPOSE =
+  "Hookline uses the camera to photograph assets and scan VIN barcodes.";
+
+// A release with a wrong API address fails while it is bundled, not on a user's phone.
+if (process.env.NODE_ENV === "production") {
+  parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
+}
+
+const config: ExpoConfig = {
+  name: "Hookline",
+  slug: "hookline",
+  scheme: "hookline",
+  version,
+  platforms: ["ios", "android"],
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  experiments: { typedRoutes: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    icon: { light: "./assets/icon.png", dark: "./assets/icon-dark.png" },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#111111",
+    },
+    // The system's photo and document pickers need no storage permission.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+    ],
+  },
+  plugins: [
+    "expo-router",
+    "@react-native-community/datetimepicker",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 120,
+        backgroundColor: "#ECEAE4",
+        dark: {
+          image: "./assets/splash-icon-dark.png",
+          backgroundColor: "#121110",
+        },
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Hookline adds the photos you choose to an assignment.",
+        cameraPermission: CAMERA_PURPOSE,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Hookline records where attempts, photos and recoveries happen, and shows how far away your stops are.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "./plugins/withAsyncStorageSize.ts",
+    "./plugins/withDocumentsExcludedFromBackup.ts",
+  ],
+};
+
+export default config;

@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+
+interface DateTimePickerSheetProps extends PropsWithChildren {
+  title: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Frames a picker that has no dialog of its own. */
+export function DateTimePickerSheet({
+  title,
+  onConfirm,
+  onCancel,
+  children,
+}: DateTimePickerSheetProps): ReactNode {
+  return (
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={<Button label="Done" onPress={onConfirm} fill />}
+    >
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import type { DocumentService } from "@/lib/device/adapters";
+
+export const browserDocuments: DocumentService = {
+  async pickSpreadsheet() {
+    const { assets } = await getDocumentAsync({ base64: false });
+    const file = assets?.[0]?.file;
+    return file ? { name: file.name, byteCount: file.size, file } : null;
+  },
+
+  /** Downloads the document, in place of the share sheet. */
+  async shareDocument({ name, mimeType, bytes }) {
+    const link = document.createElement("a");
+    link.download = name;
+    link.href = URL.createObjectURL(
+      new Blob([bytes.slice()], { type: mimeType }),
+    );
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};

@@ -1,0 +1,43 @@
+import { del, entries, get, set } from "idb-keyval";
+
+import type { PhotoFileStore } from "@/lib/device/adapters";
+import { encodeJpeg } from "@/lib/device/encodeJpeg";
+
+/** Keeps photo files in IndexedDB, so that they survive a page reload. */
+export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
+  const storedFiles = await entries<string, Blob>();
+  const objectUrls = new Map(
+    storedFiles.map(([path, blob]) => [path, URL.createObjectURL(blob)]),
+  );
+
+  async function deleteFile(path: string): Promise<void> {
+    await del(path);
+    const objectUrl = objectUrls.get(path);
+    if (objectUrl) URL.revokeObjectURL(objectUrl);
+    objectUrls.delete(path);
+  }
+
+  return {
+    async saveJpeg(sourceUri, path, maxEdgePx) {
+      const response = await fetch(await encodeJpeg(sourceUri, maxEdgePx));
+      const blob = await response.blob();
+      await set(path, blob);
+      objectUrls.set(path, URL.createObjectURL(blob));
+    },
+    resolveUri: (path) => objectUrls.get(path) ?? "",
+    async getUploadFile(path) {
+      const blob = await get<Blob>(path);
+      if (!blob) throw new Error(`photo file does not exist: ${path}`);
+      return blob;
+    },
+    deleteFile,
+    async deleteDirectory(directoryPath) {
+      const paths = [...objectUrls.keys()].filter((path) =>
+        path.startsWith(`${directoryPath}/`),
+      );
+      await Promise.all(paths.map(deleteFile));
+    },
+    // The browser owns its image cache, and the preview writes no temporary files.
+    clearCaches: async () => {},
+  };
+}

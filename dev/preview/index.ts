@@ -1,0 +1,34 @@
+import "@expo/metro-runtime";
+
+import { registerApp } from "@/components/root/registerApp";
+import { BrowserDateTimePicker } from "@/dev/preview/BrowserDateTimePicker";
+import { browserDocuments } from "@/dev/preview/browserDocuments";
+import { loadBrowserPhotoFiles } from "@/dev/preview/browserPhotoFiles";
+import {
+  API_URL_STORAGE_KEY,
+  TOKEN_STORAGE_KEY,
+} from "@/dev/preview/storageKeys";
+import type { TokenStore } from "@/lib/device/adapters";
+import { parseApiBaseUrl } from "@/lib/device/apiBaseUrl";
+import { createPortableAdapters } from "@/lib/device/portableAdapters";
+
+const apiBaseUrl = parseApiBaseUrl(
+  localStorage.getItem(API_URL_STORAGE_KEY) ?? process.env.EXPO_PUBLIC_API_URL,
+  { isRelease: false },
+);
+
+const browserTokenStore: TokenStore = {
+  getToken: async () => localStorage.getItem(TOKEN_STORAGE_KEY),
+  setToken: async (token) => localStorage.setItem(TOKEN_STORAGE_KEY, token),
+  deleteToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
+};
+
+void loadBrowserPhotoFiles().then((photoFiles) =>
+  registerApp({
+    ...createPortableAdapters(apiBaseUrl),
+    tokenStore: browserTokenStore,
+    photoFiles,
+    documents: browserDocuments,
+    DateTimePicker: BrowserDateTimePicker,
+  }),
+);

@@ -1,0 +1,17 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [
+  "app",
+  "assets",
+  "components",
+  "constants",
+  "context",
+  "hooks",
+  "lib",
+  "node_modules",
+].map((name) => path.resolve(__dirname, "../..", name));
+
+module.exports = config;
