@@ -2,12 +2,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { setTimeout as sleep } from "node:timers/promises";
 
+import { waitUntilResponding } from "../../../dev/waitUntilResponding";
 import { listenOnLoopback } from "../listenOnLoopback";
 
 const START_TIMEOUT_MS = 180_000;
-const POLL_INTERVAL_MS = 200;
 
 export type TemporaryServer = Awaited<ReturnType<typeof startTemporaryServer>>;
 
@@ -16,13 +15,6 @@ async function findFreeUrl() {
   const url = await listenOnLoopback(server);
   await once(server.close(), "close");
   return url;
-}
-
-function isHealthy(url: string) {
-  return fetch(`${url}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
 }
 
 export async function startTemporaryServer({ isSeeded = false } = {}) {
@@ -45,13 +37,12 @@ export async function startTemporaryServer({ isSeeded = false } = {}) {
     await closed;
   }
 
-  const deadlineMs = Date.now() + START_TIMEOUT_MS;
-  while (!(await isHealthy(url))) {
-    if (serverProcess.exitCode !== null || Date.now() > deadlineMs) {
-      await stopServer();
-      throw new Error(`the server did not start at ${url}:\n${output}`);
-    }
-    await sleep(POLL_INTERVAL_MS);
+  const startController = new AbortController();
+  serverProcess.once("close", () => startController.abort());
+  setTimeout(() => startController.abort(), START_TIMEOUT_MS).unref();
+  if (!(await waitUntilResponding(`${url}/health`, startController.signal))) {
+    await stopServer();
+    throw new Error(`the server did not start at ${url}:\n${output}`);
   }
   return { url, stopServer };
 }
