@@ -1,0 +1,1 @@
+"""Export a list of assignments as an XLSX workbook."""

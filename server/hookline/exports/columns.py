@@ -1,0 +1,84 @@
+"""The exported columns, under headers that the import recognizes."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+
+from sqlalchemy import func, select
+from sqlalchemy.sql import SQLColumnExpression
+
+from hookline.assignments.models import Assignment
+from hookline.attempts.models import Attempt
+from hookline.recoveries.models import Recovery
+from hookline.users.models import User
+
+STATUS_LABELS = {"OnHold": "On hold"}
+ASSET_TYPE_LABELS = {
+    "car": "Car",
+    "truck": "Truck",
+    "motorcycle": "Motorcycle",
+    "boat": "Boat",
+    "equipment": "Equipment",
+    "other": "Other",
+}
+CLOSE_REASON_LABELS = {
+    "cancelled_by_client": "Cancelled by client",
+    "paid": "Paid",
+    "bankruptcy": "Bankruptcy",
+    "not_found": "Not found",
+    "other": "Other",
+}
+
+
+@dataclass(frozen=True)
+class ExportColumn:
+    header: str
+    width_characters: int
+    expression: SQLColumnExpression[object]
+    labels: Mapping[str, str] = field(default_factory=dict)
+
+
+def select_child_value(
+    model: type[Attempt | Recovery], expression: SQLColumnExpression[object]
+) -> SQLColumnExpression[object]:
+    return (
+        select(expression)
+        .where(model.company_id == Assignment.company_id)
+        .where(model.assignment_id == Assignment.id)
+        .scalar_subquery()
+    )
+
+
+AGENT_NAME = (
+    select(User.display_name).where(User.id == Assignment.agent_id).scalar_subquery()
+)
+ATTEMPT_COUNT = select_child_value(Attempt, func.count(Attempt.id))
+LAST_ATTEMPT_TIME = select_child_value(Attempt, func.max(Attempt.at))
+RECOVERY_TIME = select_child_value(Recovery, Recovery.recovered_at)
+STORAGE_DESTINATION = select_child_value(Recovery, Recovery.storage_destination)
+
+EXPORT_COLUMNS = [
+    ExportColumn("Case number", 18, Assignment.case_number),
+    ExportColumn("Status", 11, Assignment.status, STATUS_LABELS),
+    ExportColumn("Client", 26, Assignment.client_name),
+    ExportColumn("Debtor", 24, Assignment.debtor_name),
+    ExportColumn("Address", 44, Assignment.address),
+    ExportColumn("Asset type", 13, Assignment.asset_type, ASSET_TYPE_LABELS),
+    ExportColumn("Year", 8, Assignment.year),
+    ExportColumn("Make", 15, Assignment.make),
+    ExportColumn("Model", 18, Assignment.model),
+    ExportColumn("Colour", 11, Assignment.colour),
+    ExportColumn("VIN", 22, Assignment.vin),
+    ExportColumn("Serial number", 17, Assignment.serial_number),
+    ExportColumn("Plate", 11, Assignment.plate),
+    ExportColumn("Agent", 20, AGENT_NAME),
+    ExportColumn("Created", 22, Assignment.created_at),
+    ExportColumn("Attempts", 12, ATTEMPT_COUNT),
+    ExportColumn("Last attempt", 22, LAST_ATTEMPT_TIME),
+    ExportColumn("Recovered", 22, RECOVERY_TIME),
+    ExportColumn("Storage destination", 28, STORAGE_DESTINATION),
+    ExportColumn("Closed", 22, Assignment.closed_at),
+    ExportColumn("Close reason", 20, Assignment.close_reason, CLOSE_REASON_LABELS),
+    ExportColumn("Latitude", 12, Assignment.lat),
+    ExportColumn("Longitude", 13, Assignment.lng),
+    ExportColumn("Notes", 60, Assignment.notes),
+]

@@ -1,0 +1,26 @@
+import io
+
+from flask import Response, send_file
+
+from hookline.api.blueprints import create_manager_blueprint
+from hookline.api.responses import describe_file_response
+from hookline.auth.authentication import get_current_user
+from hookline.exports.schemas import AssignmentExportRequest
+from hookline.exports.service import create_export
+from hookline.exports.workbook import XLSX_MEDIA_TYPE
+
+blueprint = create_manager_blueprint("exports")
+
+
+@blueprint.post(
+    "/exports/assignments", responses={200: describe_file_response(XLSX_MEDIA_TYPE)}
+)
+def export_assignments(body: AssignmentExportRequest) -> Response:
+    """Return the visible assignments among `assignment_ids`, in that order, as XLSX."""
+    content = create_export(get_current_user(), body.assignment_ids)
+    return send_file(
+        io.BytesIO(content),
+        XLSX_MEDIA_TYPE,
+        as_attachment=True,
+        download_name="assignments.xlsx",
+    )

@@ -1,0 +1,39 @@
+"""Export the assignments that a user may see."""
+
+from collections.abc import Sequence
+from zoneinfo import ZoneInfo
+
+from hookline.assignments.access import select_visible_assignments
+from hookline.assignments.models import Assignment
+from hookline.blocking import run_in_thread_pool
+from hookline.companies.models import Company
+from hookline.database.base import db
+from hookline.exports.columns import EXPORT_COLUMNS
+from hookline.exports.workbook import build_workbook
+from hookline.users.models import User
+
+# Between queries, a gevent worker serves its other requests.
+ROWS_PER_QUERY = 200
+
+
+def load_export_rows(
+    user: User, assignment_ids: Sequence[str]
+) -> list[Sequence[object]]:
+    """Return a row for each distinct visible id, in the order of `assignment_ids`."""
+    distinct_ids = list(dict.fromkeys(assignment_ids))
+    statement = select_visible_assignments(user).with_only_columns(
+        Assignment.id, *(column.expression for column in EXPORT_COLUMNS)
+    )
+    rows: list[Sequence[object]] = []
+    for start in range(0, len(distinct_ids), ROWS_PER_QUERY):
+        batch_ids = distinct_ids[start : start + ROWS_PER_QUERY]
+        result = db.session.execute(statement.where(Assignment.id.in_(batch_ids)))
+        rows_by_id = {row.id: row[1:] for row in result}
+        rows += [rows_by_id[row_id] for row_id in batch_ids if row_id in rows_by_id]
+    return rows
+
+
+def create_export(user: User, assignment_ids: Sequence[str]) -> bytes:
+    time_zone = ZoneInfo(db.session.get_one(Company, user.company_id).time_zone)
+    rows = load_export_rows(user, assignment_ids)
+    return run_in_thread_pool(build_workbook, rows, time_zone)

@@ -1,0 +1,1 @@
+"""Create assignments from a CSV or XLSX file: upload, preview, confirm, import."""

@@ -1,0 +1,110 @@
+"""Undo what spreadsheets do to a value, or report that it cannot be undone."""
+
+import re
+
+from hookline import limits
+from hookline.assignments.models import AssetType
+from hookline.imports.fields import ImportField
+from hookline.imports.reader.sheets import UNCALCULATED_FORMULA
+from hookline.imports.schemas import IssueReason
+
+IDENTIFIER_FIELDS = {"case_number", "vin", "serial_number", "plate", "zip_code"}
+NAME_FIELDS = {"debtor_first_name", "debtor_last_name"}
+EMPTY_SYMBOLS = {"n/a", "-", "--", "—", "?", "\\n"}
+# Null and Na are also people's names, so these words stay in NAME_FIELDS.
+EMPTY_WORDS = {"na", "nan", "none", "null", "tbd", "unk", "unknown"}
+
+CELL_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|DIV/0!|[A-Z]+!|#{2,})")
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
+MONTH = "(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)"
+DATE_PATTERN = re.compile(
+    rf"\d{{4}}-(0[1-9]|1[0-2])-[0-3]\d( [\d:.]+)?|\d\d?-{MONTH}|{MONTH}-\d\d"
+)
+# Exports write ="00123" or '00123 to keep Excel from dropping the zeros.
+TEXT_GUARD_PATTERN = re.compile(r"=\"(.*)\"|'(\d[\d-]*)")
+FORMATTED_INTEGER_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?")
+ZIP_CODE_PATTERN = re.compile(r"(\d{3,5})(?:[- ]?(\d{4}))?")
+INACTIVE_STATUS_PATTERN = re.compile(
+    r"(?<!not )\b((on)?hold|closed?|cancel\w*|paid|bankrupt\w*|bk|recovered"
+    r"|repossessed|inactive|do not)\b",
+    re.IGNORECASE,
+)
+
+ASSET_TYPE_ALIASES: dict[AssetType, str] = {
+    "car": "car, auto, automobile, vehicle, passenger, sedan, coupe, hatchback, wagon,"
+    " convertible, suv, crossover, van, minivan",
+    "truck": "truck, pickup, pickup truck, box truck, semi, semi truck",
+    "motorcycle": "motorcycle, motorbike, bike, scooter, moped",
+    "boat": "boat, vessel, marine, watercraft, jet ski, pwc",
+    "equipment": "equipment, heavy equipment, machinery, forklift, excavator",
+    "other": "other, rv, motorhome, camper, trailer, atv, utv",
+}
+ASSET_TYPES_BY_ALIAS = {
+    alias: asset_type
+    for asset_type, aliases in ASSET_TYPE_ALIASES.items()
+    for alias in aliases.split(", ")
+}
+
+
+def restore_zip_code(text: str) -> str:
+    match = ZIP_CODE_PATTERN.fullmatch(text)
+    if match is None:
+        return text
+    return match[1].zfill(5) + (f"-{match[2]}" if match[2] else "")
+
+
+def expand_year(text: str) -> str:
+    """Expand two digits to the one year from MIN_YEAR on that ends in them."""
+    if len(text) != 2 or not text.isdecimal():
+        return text
+    return str(limits.MIN_YEAR + (int(text) - limits.MIN_YEAR) % 100)
+
+
+def normalize_value(field: ImportField, cell: str) -> str:
+    if field == "notes":
+        return cell
+    text = " ".join(cell.split())
+    if match := TEXT_GUARD_PATTERN.fullmatch(text):
+        text = (match[2] or match[1]).strip()
+    lowercase_text = text.lower()
+    if lowercase_text in EMPTY_SYMBOLS or (
+        lowercase_text in EMPTY_WORDS and field not in NAME_FIELDS
+    ):
+        return ""
+    if (field in IDENTIFIER_FIELDS or field == "year") and (
+        match := FORMATTED_INTEGER_PATTERN.fullmatch(text)
+    ):
+        text = match[1].replace(",", "")
+
+    match field:
+        case "zip_code":
+            return restore_zip_code(text)
+        case "year":
+            return expand_year(text)
+        case "lat" | "lng":
+            return text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+        case "asset_type":
+            return ASSET_TYPES_BY_ALIAS.get(lowercase_text, text)
+        case "vin" | "plate":
+            return text.upper()
+        case "state" if len(text) == 2:
+            return text.upper()
+        case _:
+            return text
+
+
+def find_value_issue(field: ImportField, text: str) -> IssueReason | None:
+    if text == UNCALCULATED_FORMULA:
+        return "uncalculated_formula"
+    if CELL_ERROR_PATTERN.fullmatch(text):
+        return "cell_error"
+    if field in IDENTIFIER_FIELDS and SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        return "scientific_notation"
+    if (field in IDENTIFIER_FIELDS or field == "model") and DATE_PATTERN.fullmatch(
+        text
+    ):
+        return "converted_to_date"
+    # Every imported order starts as Open, which would send an agent after this one.
+    if field == "status" and INACTIVE_STATUS_PATTERN.search(text.replace("_", " ")):
+        return "inactive_status"
+    return None

@@ -1,0 +1,94 @@
+"""Find duplicate case numbers.
+
+MySQL makes every comparison, so the result agrees with the unique index on assignments,
+whose collation ignores letter case and accents.
+"""
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.dialects.mysql import insert
+
+from hookline.assignments.access import select_visible_assignments
+from hookline.assignments.models import Assignment
+from hookline.database.base import db
+from hookline.imports.issues import create_issue
+from hookline.imports.models import ImportPreviewRow
+from hookline.imports.schemas import ImportRowIssue
+from hookline.users.models import User
+
+
+def mark_duplicates(import_id: str, issues_by_row: dict[int, ImportRowIssue]) -> None:
+    if not issues_by_row:
+        return
+    # The driver sends an upsert of many rows as one statement, but an UPDATE per row.
+    statement = insert(ImportPreviewRow)
+    db.session.execute(
+        statement.on_duplicate_key_update(
+            outcome=statement.inserted.outcome, issues=statement.inserted.issues
+        ),
+        [
+            {
+                "import_id": import_id,
+                "row_number": row_number,
+                "outcome": "duplicate",
+                "field_values": {},
+                "issues": [issue.model_dump()],
+            }
+            for row_number, issue in issues_by_row.items()
+        ],
+    )
+
+
+def mark_existing_case_numbers(
+    manager: User, import_id: str, row_condition: ColumnElement[bool]
+) -> set[int]:
+    """Mark the rows whose case number an assignment has, and return their numbers."""
+    matches = db.session.execute(
+        select_visible_assignments(manager)
+        .join(
+            ImportPreviewRow,
+            ImportPreviewRow.case_number == Assignment.reserved_case_number,
+        )
+        .where(ImportPreviewRow.import_id == import_id, row_condition)
+        .with_only_columns(
+            ImportPreviewRow.row_number, Assignment.case_number, Assignment.id
+        )
+    )
+    issues_by_row = {
+        row_number: create_issue(
+            "already_exists", "case_number", case_number, assignment_id=assignment_id
+        )
+        for row_number, case_number, assignment_id in matches
+    }
+    mark_duplicates(import_id, issues_by_row)
+    return set(issues_by_row)
+
+
+def mark_repeated_case_numbers(import_id: str) -> None:
+    """Of the new rows that share a case number, mark all but the first."""
+    rows = (
+        select(
+            ImportPreviewRow.row_number.label("own_row_number"),
+            ImportPreviewRow.case_number,
+            func.first_value(ImportPreviewRow.row_number)
+            .over(
+                partition_by=ImportPreviewRow.case_number,
+                order_by=ImportPreviewRow.row_number,
+            )
+            .label("first_row_number"),
+        )
+        .filter_by(import_id=import_id, outcome="new")
+        .subquery()
+    )
+    repeats = db.session.execute(
+        select(rows).where(rows.c.own_row_number > rows.c.first_row_number)
+    )
+    issues_by_row = {
+        row_number: create_issue(
+            "repeated_in_file",
+            "case_number",
+            case_number,
+            related_row_number=first_row_number,
+        )
+        for row_number, case_number, first_row_number in repeats
+    }
+    mark_duplicates(import_id, issues_by_row)

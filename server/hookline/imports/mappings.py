@@ -1,0 +1,126 @@
+"""Suggest a column mapping, and remember the confirmed one for each client."""
+
+import hashlib
+from collections import Counter
+from collections.abc import Sequence
+
+from sqlalchemy import select
+from sqlalchemy.dialects.mysql import insert
+
+from hookline.clock import get_current_time
+from hookline.database.base import db
+from hookline.imports.fields import normalize_header, suggest_column_fields
+from hookline.imports.models import RememberedMapping, SpreadsheetImport
+from hookline.imports.schemas import (
+    ImportFileResponse,
+    ImportMappingSuggestion,
+    ImportPreviewRequest,
+    ImportSheet,
+    ImportSheetLayout,
+)
+
+
+def get_column_keys(layout: ImportSheetLayout) -> list[str]:
+    """Identify columns by header and occurrence, so that their order is irrelevant."""
+    occurrence_counts: Counter[str] = Counter()
+    column_keys = []
+    for header in map(normalize_header, layout.headers):
+        occurrence_counts[header] += 1
+        column_keys.append(f"{header}:{occurrence_counts[header]}")
+    return column_keys
+
+
+def compute_header_digest(layout: ImportSheetLayout) -> str:
+    return hashlib.sha256(
+        " ".join(sorted(get_column_keys(layout))).encode()
+    ).hexdigest()
+
+
+def get_first_client_name(layout: ImportSheetLayout) -> str:
+    column_fields = suggest_column_fields(layout.headers, {})
+    if "client_name" not in column_fields:
+        return ""
+    sample_values = layout.columns[column_fields.index("client_name")].sample_values
+    return sample_values[0] if sample_values else ""
+
+
+def find_remembered_mappings(
+    company_id: str, layout: ImportSheetLayout, client_name: str
+) -> Sequence[RememberedMapping]:
+    """Return the client's mapping, or else the newest two for the same headers."""
+    primary_key = (company_id, client_name or get_first_client_name(layout))
+    if client_mapping := db.session.get(RememberedMapping, primary_key):
+        return [client_mapping]
+    return db.session.scalars(
+        select(RememberedMapping)
+        .filter_by(company_id=company_id, header_digest=compute_header_digest(layout))
+        .order_by(RememberedMapping.updated_at.desc())
+        .limit(2)
+    ).all()
+
+
+def suggest_mapping(
+    company_id: str, layout: ImportSheetLayout, client_name: str
+) -> ImportMappingSuggestion:
+    mappings = find_remembered_mappings(company_id, layout, client_name)
+    fields_by_column_key = mappings[0].fields_by_column_key if mappings else {}
+    remembered_fields = {
+        index: fields_by_column_key[column_key]
+        for index, column_key in enumerate(get_column_keys(layout))
+        if column_key in fields_by_column_key
+    }
+    column_fields = suggest_column_fields(layout.headers, remembered_fields)
+    # Headers that several clients use do not tell whose list this is.
+    if not client_name and len(mappings) == 1 and "client_name" not in column_fields:
+        client_name = mappings[0].client_name
+    return ImportMappingSuggestion(
+        column_fields=column_fields,
+        client_name=client_name or None,
+        default_asset_type=mappings[0].default_asset_type if mappings else None,
+        is_remembered=bool(remembered_fields),
+    )
+
+
+def rank_sheet(sheet: ImportSheet) -> tuple[bool, bool, int]:
+    field_count = len(set(sheet.suggestion.column_fields) - {None})
+    return (sheet.row_count > 0, not sheet.is_hidden, field_count)
+
+
+def describe_import(
+    spreadsheet_import: SpreadsheetImport, client_name: str = ""
+) -> ImportFileResponse:
+    company_id = spreadsheet_import.company_id
+    sheets = [
+        ImportSheet(
+            **dict(layout), suggestion=suggest_mapping(company_id, layout, client_name)
+        )
+        for layout in map(ImportSheetLayout.model_validate, spreadsheet_import.sheets)
+    ]
+    return ImportFileResponse(
+        id=spreadsheet_import.id,
+        expires_at=spreadsheet_import.expires_at,
+        sheets=sheets,
+        suggested_sheet_index=sheets.index(max(sheets, key=rank_sheet)),
+        headerless_sheet_names=spreadsheet_import.headerless_sheet_names,
+    )
+
+
+def save_mapping(
+    company_id: str,
+    client_name: str,
+    layout: ImportSheetLayout,
+    request: ImportPreviewRequest,
+) -> None:
+    values = {
+        "header_digest": compute_header_digest(layout),
+        "fields_by_column_key": dict(
+            zip(get_column_keys(layout), request.column_fields, strict=True)
+        ),
+        "default_asset_type": request.default_asset_type,
+        "updated_at": get_current_time(),
+    }
+    db.session.execute(
+        insert(RememberedMapping)
+        .values(company_id=company_id, client_name=client_name, **values)
+        .on_duplicate_key_update(**values)
+    )

@@ -1,0 +1,87 @@
+"""The form in which both file formats are read: sheets of numbered text rows."""
+
+import re
+import unicodedata
+from collections.abc import Iterable, Iterator
+from typing import NamedTuple
+
+from hookline import limits
+from hookline.imports.reader.refusals import SpreadsheetRefusedError, enforce_limit
+
+# Stands for a formula that has no saved result, in the style of an Excel error value.
+UNCALCULATED_FORMULA = "#FORMULA!"
+# Control characters other than whitespace, soft hyphens, and zero-width marks.
+INVISIBLE_CHARACTER_PATTERN = re.compile(
+    "[\x00-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]"
+)
+
+
+class SourceRow(NamedTuple):
+    """`row_number` is the one that a spreadsheet program shows."""
+
+    row_number: int
+    cells: list[str]
+
+
+class Sheet(NamedTuple):
+    name: str
+    is_hidden: bool
+    rows: Iterable[SourceRow]
+
+
+def normalize_cell(text: str) -> str:
+    """Remove what no one can see, and cut a value that is too long for any field."""
+    if not (text.isascii() and text.isprintable()):
+        text = INVISIBLE_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", text))
+        text = "\n".join(text.splitlines())
+    text = text.strip()
+    if len(text) > limits.MAX_NOTE_LENGTH:
+        # The ellipsis keeps the value over the limit, so validation still reports it.
+        return text[: limits.MAX_NOTE_LENGTH] + "…"
+    return text
+
+
+def normalize_rows(rows: Iterable[SourceRow]) -> Iterator[SourceRow]:
+    for row_number, raw_cells in rows:
+        enforce_limit(
+            "too_many_columns",
+            "column count",
+            len(raw_cells),
+            limits.MAX_IMPORT_COLUMNS,
+        )
+        cells = [normalize_cell(cell) for cell in raw_cells]
+        if any(cells):
+            yield SourceRow(row_number, cells)
+
+
+def collect_sheets(sheets: Iterable[Sheet]) -> list[Sheet]:
+    """Read the sheets that have content, stopping as soon as a limit is passed."""
+    collected_sheets = []
+    character_count = 0
+    row_count = 0
+    for sheet in sheets:
+        rows: list[SourceRow] = []
+        for row in normalize_rows(sheet.rows):
+            rows.append(row)
+            character_count += sum(map(len, row.cells))
+            if character_count > limits.MAX_IMPORT_CHARACTERS:
+                message = f"cells exceed {limits.MAX_IMPORT_CHARACTERS} characters"
+                raise SpreadsheetRefusedError("sheet_too_large", message)
+            # The exact count is checked later, when the header row is known.
+            if len(rows) > limits.MAX_IMPORT_HEADER_SEARCH_ROWS:
+                row_count += 1
+                enforce_row_limit(row_count)
+        if rows:
+            collected_sheets.append(sheet._replace(rows=rows))
+    if not collected_sheets:
+        raise SpreadsheetRefusedError("empty_file", "file has no cell with a value")
+    return collected_sheets
+
+
+def enforce_row_limit(row_count: int) -> None:
+    if row_count > limits.MAX_IMPORT_ROWS:
+        raise SpreadsheetRefusedError(
+            "too_many_rows",
+            f"file has more than {limits.MAX_IMPORT_ROWS} data rows",
+            limit=limits.MAX_IMPORT_ROWS,
+        )

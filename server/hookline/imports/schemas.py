@@ -1,0 +1,161 @@
+from datetime import datetime
+from typing import Literal
+
+from pydantic import Field
+
+from hookline import limits
+from hookline.api.errors import ErrorResponse
+from hookline.api.schema_types import (
+    Name,
+    RecordId,
+    RequestSchema,
+    ResponseSchema,
+    UploadedFile,
+)
+from hookline.assignments.models import AssetType
+from hookline.imports.fields import ColumnFields, ImportField
+from hookline.imports.models import RowOutcome
+from hookline.imports.reader.refusals import RefusalCause
+
+DEFAULT_PAGE_SIZE = 100
+MAX_PAGE_SIZE = 500
+
+IssueReason = Literal[
+    # Skipped rows
+    "above_header",
+    "repeated_header",
+    "total_row",
+    # Duplicate rows
+    "already_exists",
+    "repeated_in_file",
+    # Invalid rows
+    "cell_error",
+    "converted_to_date",
+    "different_header",
+    "extra_cells",
+    "inactive_status",
+    "invalid_coordinate",
+    "invalid_value",
+    "invalid_vin",
+    "invalid_year",
+    "missing_value",
+    "scientific_notation",
+    "too_long",
+    "uncalculated_formula",
+    "unknown_asset_type",
+]
+
+
+class SpreadsheetRefusalResponse(ErrorResponse):
+    """`limit` is the limit that the file passed; `row_number` is where it broke."""
+
+    cause: RefusalCause
+    limit: int | None
+    row_number: int | None
+
+
+class ImportUploadForm(RequestSchema):
+    file: UploadedFile = Field(
+        json_schema_extra={"maxLength": limits.MAX_IMPORT_FILE_BYTES}
+    )
+
+
+class ImportPath(RequestSchema):
+    import_id: str
+
+
+class ImportQuery(RequestSchema):
+    client_name: Name = Field(
+        default="", description="Suggest the mapping remembered for this client."
+    )
+
+
+class ImportColumn(ResponseSchema):
+    header: str
+    sample_values: list[str]
+
+
+class ImportSheetLayout(ResponseSchema):
+    name: str = Field(description="Empty for a CSV file.")
+    is_hidden: bool
+    header_row_number: int
+    row_count: int = Field(description="The rows with a value below the header.")
+    columns: list[ImportColumn]
+
+    @property
+    def headers(self) -> list[str]:
+        return [column.header for column in self.columns]
+
+
+class ImportMappingSuggestion(ResponseSchema):
+    column_fields: ColumnFields
+    client_name: str | None
+    default_asset_type: AssetType | None
+    is_remembered: bool
+
+
+class ImportSheet(ImportSheetLayout):
+    suggestion: ImportMappingSuggestion
+
+
+class ImportFileResponse(ResponseSchema):
+    id: str
+    expires_at: datetime
+    sheets: list[ImportSheet]
+    suggested_sheet_index: int
+    headerless_sheet_names: list[str] = Field(
+        description="Sheets that have content but no header, and cannot be imported."
+    )
+
+
+class ImportPreviewRequest(RequestSchema):
+    """`client_name` and `default_asset_type` apply to rows that have none."""
+
+    sheet_index: int = Field(ge=0)
+    column_fields: ColumnFields = Field(max_length=limits.MAX_IMPORT_COLUMNS)
+    client_name: Name | None = None
+    default_asset_type: AssetType | None = None
+
+
+class ImportConfirmationRequest(RequestSchema):
+    agent_id: RecordId | None = None
+
+
+class ImportCounts(ResponseSchema):
+    """Each batch moves rows out of `new_count`; the import is complete at 0."""
+
+    new_count: int
+    imported_count: int
+    duplicate_count: int
+    invalid_count: int
+    skipped_count: int
+
+
+class ImportRowsQuery(RequestSchema):
+    outcome: RowOutcome
+    after_row_number: int = Field(default=0, ge=0, lt=2**31)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class ImportRowIssue(ResponseSchema):
+    reason: IssueReason
+    field: ImportField | None = Field(description="Null for an issue of the whole row.")
+    value: str
+    max_length: int | None = Field(description="Set for `too_long`.")
+    related_row_number: int | None = Field(
+        description="Set for `repeated_in_file` and `different_header`."
+    )
+    assignment_id: str | None = Field(description="Set for `already_exists`.")
+
+
+class ImportRow(ResponseSchema):
+    row_number: int
+    field_values: dict[str, str] = Field(
+        description="The text of each assignment field that has a value."
+    )
+    issues: list[ImportRowIssue]
+
+
+class ImportRowsResponse(ResponseSchema):
+    rows: list[ImportRow]
+    has_more: bool

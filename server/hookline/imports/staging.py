@@ -1,0 +1,114 @@
+"""Keep an uploaded file's rows in the database between requests, for a limited time."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from sqlalchemy import delete, insert, select
+
+from hookline import limits
+from hookline.clock import get_current_time
+from hookline.database.base import db
+from hookline.database.transaction import begin_transaction
+from hookline.imports.access import get_visible_import, select_visible_imports
+from hookline.imports.layout import describe_sheet
+from hookline.imports.models import (
+    ImportSourceRow,
+    JsonObject,
+    SpreadsheetImport,
+    StagedRow,
+)
+from hookline.imports.reader.process import read_spreadsheet
+from hookline.imports.reader.refusals import SpreadsheetRefusedError
+from hookline.imports.reader.sheets import SourceRow, enforce_row_limit
+from hookline.imports.schemas import ImportSheetLayout
+from hookline.users.models import User
+
+IMPORT_LIFETIME = timedelta(hours=12)
+MAX_STAGED_IMPORTS_PER_USER = 5
+
+
+def insert_staged_rows(model: type[StagedRow], rows: Sequence[JsonObject]) -> None:
+    """Insert in batches, between which a gevent worker serves its other requests."""
+    for start in range(0, len(rows), limits.IMPORT_BATCH_SIZE):
+        db.session.execute(
+            insert(model).execution_options(render_nulls=True),
+            rows[start : start + limits.IMPORT_BATCH_SIZE],
+        )
+
+
+def validate_layouts(layouts: Sequence[ImportSheetLayout]) -> None:
+    if not layouts:
+        raise SpreadsheetRefusedError("no_header", "no sheet has a header row")
+    row_count = sum(layout.row_count for layout in layouts)
+    if row_count == 0:
+        raise SpreadsheetRefusedError("no_data_rows", "no row follows the header")
+    enforce_row_limit(row_count)
+
+
+def stage_file(user: User, content: bytes) -> SpreadsheetImport:
+    sheets = [(sheet, describe_sheet(sheet)) for sheet in read_spreadsheet(content)]
+    tables = [(sheet, layout) for sheet, layout in sheets if layout]
+    validate_layouts([layout for _, layout in tables])
+    spreadsheet_import = SpreadsheetImport(
+        company_id=user.company_id,
+        created_by=user.id,
+        expires_at=get_current_time() + IMPORT_LIFETIME,
+        sheets=[layout.model_dump() for _, layout in tables],
+        headerless_sheet_names=[sheet.name for sheet, layout in sheets if not layout],
+    )
+    with begin_transaction():
+        db.session.add(spreadsheet_import)
+    # A second transaction, because the insert above locks the user's row until commit.
+    with begin_transaction():
+        insert_staged_rows(
+            ImportSourceRow,
+            [
+                {
+                    "import_id": spreadsheet_import.id,
+                    "sheet_index": sheet_index,
+                    "row_number": row_number,
+                    "cells": cells,
+                }
+                for sheet_index, (sheet, _) in enumerate(tables)
+                for row_number, cells in sheet.rows
+            ],
+        )
+    delete_oldest_imports(user)
+    return spreadsheet_import
+
+
+def load_source_rows(import_id: str, sheet_index: int) -> list[SourceRow]:
+    rows = db.session.execute(
+        select(ImportSourceRow.row_number, ImportSourceRow.cells)
+        .filter_by(import_id=import_id, sheet_index=sheet_index)
+        .order_by(ImportSourceRow.row_number)
+    )
+    return [SourceRow(row_number, cells) for row_number, cells in rows]
+
+
+def delete_imports(spreadsheet_imports: Sequence[SpreadsheetImport]) -> None:
+    for spreadsheet_import in spreadsheet_imports:
+        with begin_transaction():
+            db.session.execute(
+                delete(SpreadsheetImport).filter_by(id=spreadsheet_import.id)
+            )
+
+
+def discard_import(user: User, import_id: str) -> None:
+    delete_imports([get_visible_import(user, import_id)])
+
+
+def delete_oldest_imports(user: User) -> None:
+    statement = (
+        select_visible_imports(user)
+        .order_by(SpreadsheetImport.expires_at.desc())
+        .offset(MAX_STAGED_IMPORTS_PER_USER)
+    )
+    delete_imports(db.session.scalars(statement).all())
+
+
+def purge_expired_imports() -> None:
+    statement = select(SpreadsheetImport).where(
+        SpreadsheetImport.expires_at <= get_current_time()
+    )
+    delete_imports(db.session.scalars(statement).all())
