@@ -1,0 +1,35 @@
+"""Create the companies and users of dev/accounts.json."""
+
+import json
+from pathlib import Path
+
+from dev.server.seed.data_files import PROFILES
+from hookline.auth.passwords import hash_password
+from hookline.companies.models import Company
+from hookline.companies.service import create_company
+from hookline.users.models import User
+
+ACCOUNTS_PATH = Path(__file__).parents[2] / "accounts.json"
+
+
+def create_accounts() -> list[User]:
+    accounts = json.loads(ACCOUNTS_PATH.read_text("utf-8"))
+    all_users = []
+    for name, settings in PROFILES["companies"].items():
+        users = [
+            build_user(account) for account in accounts if account["company"] == name
+        ]
+        create_company(Company(name=name, **settings), users)
+        all_users += users
+    return all_users
+
+
+def build_user(account: dict[str, str]) -> User:
+    username = account["username"]
+    return User(
+        username=username,
+        email=f"{username}@example.com",
+        role=account["role"],
+        password_hash=hash_password(account["password"]),
+        **PROFILES["users"][username],
+    )

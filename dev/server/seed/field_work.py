@@ -1,0 +1,167 @@
+"""What an agent records on one assignment."""
+
+import time_machine
+
+from dev.server.seed.data_files import TEXTS, SeedAssignment
+from dev.server.seed.device import SeedDevice
+from dev.server.seed.pictures import exterior, interior
+from dev.server.seed.pictures.signature import draw_signature
+from hookline.companies.models import Company
+from hookline.confirmations.server_confirmation import confirm_assignment
+from hookline.database.base import db
+from hookline.database.column_types import generate_id
+from hookline.signatures.models import SignerRole
+
+
+class FieldWork:
+    def __init__(self, assignment: SeedAssignment, device: SeedDevice) -> None:
+        self.device = device
+        self._assignment = assignment
+        self._fields = assignment.fields
+        self._random = assignment.random
+        self._clock = device.clock
+        self._position = {"lat": self._fields.lat, "lng": self._fields.lng}
+        self._odometer = self._random.randint(38_000, 126_000)
+        self._photo_ids_by_caption: dict[str, str] = {}
+        self._report_id: str | None = None
+
+    def log_attempt(self, result: str) -> None:
+        photo_id = None
+        if result == "asset_located" and self._assignment.body_style:
+            picture = exterior.draw_side_view(self._get_vehicle(), "left")
+            photo_id = self._add_photo("As found", picture)
+        self._add_record(
+            "attempts",
+            result=result,
+            note=self._random.choice(TEXTS["attempt_notes"][result]),
+            at=self._clock.time,
+            photo_id=photo_id,
+            **self._position,
+        )
+
+    def confirm_and_hook(self) -> None:
+        confirmation_id = generate_id()
+        with time_machine.travel(self._clock.advance_minutes(1).timestamp()):
+            confirm_assignment(self.device.user, self._assignment.id, confirmation_id)
+        self._add_record(
+            "vin_verifications",
+            method="scanned",
+            observed_vin=self._fields.vin,
+            expected_vin=self._fields.vin,
+            at=self._clock.advance_minutes(1),
+        )
+        self.add_tow_event("hooked", confirmation_id=confirmation_id)
+
+    def add_tow_event(self, event_type: str, **fields: str) -> None:
+        self._add_record(
+            "tow_events",
+            event_type=event_type,
+            at=self._clock.advance_minutes(3),
+            location_text=self._fields.address,
+            **self._position,
+            **fields,
+        )
+
+    def take_photos(self) -> None:
+        vehicle, fields = self._get_vehicle(), self._fields
+        description = f"{fields.year} {fields.make} {fields.model}"
+        pictures = {
+            "Front": exterior.draw_front_view(vehicle),
+            "Rear": exterior.draw_rear_view(vehicle),
+            "Left side": exterior.draw_side_view(vehicle, "left"),
+            "Right side": exterior.draw_side_view(vehicle, "right"),
+            "Odometer": interior.draw_odometer(self._odometer),
+            "VIN": interior.draw_vin_label(vehicle, fields.vin or "", description),
+            "Interior": interior.draw_cabin(vehicle),
+        }
+        for caption, picture in pictures.items():
+            self._photo_ids_by_caption[caption] = self._add_photo(caption, picture)
+
+    def save_draft_report(self) -> None:
+        self._add_record("condition_reports", odometer=self._odometer, fuel_pct=50)
+
+    def submit_report(self) -> None:
+        random = self._random
+        has_property = random.random() < 0.7
+        damage_items = [
+            item
+            | {
+                "id": generate_id(),
+                "photo_id": self._photo_ids_by_caption[item["caption"]],
+            }
+            for item in random.sample(TEXTS["damage_items"], random.randint(1, 3))
+        ]
+        attendant_name = random.choice(TEXTS["lot_attendants"])
+        self._report_id = self._add_record(
+            "condition_reports",
+            odometer=self._odometer,
+            fuel_pct=random.choice((25, 50, 75)),
+            keys_present=random.random() < 0.4,
+            personal_property=has_property,
+            property_list=random.choice(TEXTS["property_lists"])
+            if has_property
+            else "",
+            notes=random.choice(TEXTS["report_notes"]),
+            damage_items=damage_items,
+            signature_ids=[self._add_signature(attendant_name, "storage_lot")],
+            state="submitted",
+            submitted_at=self._clock.advance_minutes(3),
+        )
+
+    def mark_recovered(self) -> None:
+        agent = self.device.user
+        storage_lots = db.session.get_one(Company, agent.company_id).storage_lots
+        self._add_record(
+            "recoveries",
+            agent_signature_id=self._add_signature(agent.display_name, "agent"),
+            recovered_at=self._clock.advance_minutes(1),
+            location_text=self._fields.address,
+            storage_destination=self._random.choice(storage_lots),
+            tow_reference=TEXTS["agents"][agent.username]["tow_reference"],
+            report_id=self._report_id,
+            **self._position,
+        )
+
+    def notify_police(self) -> None:
+        _, city, _ = self._fields.address.split(", ")
+        self._add_record(
+            "police_notifications",
+            agency=f"{city} Police Department",
+            officer=self._random.choice(TEXTS["officers"]),
+            reference=f"RP-{self._random.randint(100_000, 999_999)}",
+            notified_at=self._clock.advance_minutes(7),
+        )
+
+    def _add_signature(self, signer_name: str, signer_role: SignerRole) -> str:
+        return self._add_record(
+            "signatures",
+            signer_name=signer_name,
+            signer_role=signer_role,
+            image_photo_id=self._add_photo(
+                "", draw_signature(signer_name), "signature"
+            ),
+            signed_at=self._clock.time,
+        )
+
+    def _add_photo(
+        self, caption: str, content: bytes, photo_type: str = "asset"
+    ) -> str:
+        photo_id = self._add_record(
+            "photos",
+            caption=caption,
+            photo_type=photo_type,
+            taken_at=self._clock.advance_minutes(0.7),
+            **self._position,
+        )
+        self.device.enqueue_upload(photo_id, content)
+        return photo_id
+
+    def _add_record(self, table: str, **fields: object) -> str:
+        payload = {"assignment_id": self._assignment.id, **fields}
+        return self.device.enqueue_create(table, payload)
+
+    def _get_vehicle(self) -> exterior.Vehicle:
+        body_style, fields = self._assignment.body_style, self._fields
+        if not (body_style and fields.colour and fields.plate):
+            raise ValueError(f"{fields.case_number} needs body_style, colour and plate")
+        return exterior.Vehicle(body_style, fields.colour, fields.plate)

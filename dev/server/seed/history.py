@@ -1,0 +1,130 @@
+"""Replay the `history` column of assignments.csv.
+
+A step is `action[=argument][@time]`. The time is `3d` (three days ago) or `40m`
+(forty minutes ago); a step without one follows the previous step.
+"""
+
+from sqlalchemy import select
+
+from dev.server.seed.clock import NIGHT_SHIFT_HOUR, OFFICE_HOUR
+from dev.server.seed.data_files import TEXTS, SeedAssignment
+from dev.server.seed.device import SeedDevice
+from dev.server.seed.field_work import FieldWork
+from hookline.assignments.access import get_visible_assignment
+from hookline.database.base import db
+from hookline.hold_alerts.models import HoldAlert
+
+MANAGER_USERNAME = "d.price"
+OFFICE_ACTIONS = ("close", "reassign", "release_hold")
+STALE_VERSION = 1
+
+
+class AssignmentHistory:
+    def __init__(
+        self, assignment: SeedAssignment, devices: dict[str, SeedDevice]
+    ) -> None:
+        self._assignment = assignment
+        self._devices = devices
+        self._manager_device = devices[MANAGER_USERNAME]
+        self._clock = self._manager_device.clock
+
+    def create_assignment(self) -> None:
+        assignment = self._assignment
+        if assignment.age_days:
+            self._set_time(f"{assignment.age_days}d", OFFICE_HOUR)
+        else:
+            self._clock.set_minutes_ago(assignment.random.uniform(60, 200))
+        if assignment.agent_username:
+            assignment.fields.agent_id = self._devices[
+                assignment.agent_username
+            ].user.id
+        self._manager_device.enqueue_create(
+            "assignments", assignment.fields, assignment.id
+        )
+        self._manager_device.flush_queue()
+
+    def replay_steps(self) -> None:
+        if not self._assignment.history:
+            return
+        work = FieldWork(
+            self._assignment, self._devices[self._assignment.agent_username]
+        )
+        for step in self._assignment.history:
+            command, _, time = step.partition("@")
+            action, _, argument = command.partition("=")
+            if time:
+                self._set_time(
+                    time, OFFICE_HOUR if action in OFFICE_ACTIONS else NIGHT_SHIFT_HOUR
+                )
+            self._apply_action(work, action, argument)
+            work.device.flush_queue()
+
+    def _apply_action(self, work: FieldWork, action: str, argument: str) -> None:
+        match action:
+            case "hook":
+                work.confirm_and_hook()
+            case "hook_offline":
+                work.add_tow_event("hooked")
+            case "release_hook":
+                work.add_tow_event("released", release_reason=TEXTS["release_reason"])
+            case "photograph":
+                work.take_photos()
+            case "draft_report":
+                work.save_draft_report()
+            case "document":
+                work.take_photos()
+                work.submit_report()
+            case "recover":
+                work.mark_recovered()
+            case "notify_police":
+                work.notify_police()
+            case "edit_stale_notes":
+                changes = {"notes": TEXTS["stale_note"]}
+                work.device.enqueue_update(
+                    "assignments", self._assignment.id, changes, STALE_VERSION
+                )
+            case "hold":
+                self._hold_assignment()
+            case "acknowledge":
+                self._acknowledge_alerts(work.device)
+            case "release_hold":
+                self._update_assignment(status="Open")
+            case "close":
+                reason = {"close_reason": argument} if argument else {}
+                self._update_assignment(status="Closed", **reason)
+                self._acknowledge_alerts(work.device)
+            case "reassign":
+                new_device = self._devices[argument]
+                self._update_assignment(agent_id=new_device.user.id)
+                self._acknowledge_alerts(work.device)
+                work.device = new_device
+            case attempt_result:
+                work.log_attempt(attempt_result)
+
+    def _set_time(self, time: str, start_hour: int) -> None:
+        count, unit = int(time[:-1]), time[-1]
+        if unit == "m":
+            self._clock.set_minutes_ago(count)
+        else:
+            self._clock.set_days_ago(
+                count, start_hour + self._assignment.random.uniform(0, 4)
+            )
+
+    def _hold_assignment(self) -> None:
+        note = self._assignment.random.choice(TEXTS["hold_notes"])
+        self._update_assignment(status="OnHold", status_note=note)
+
+    def _update_assignment(self, **changes: str) -> None:
+        device = self._manager_device
+        assignment = get_visible_assignment(device.user, self._assignment.id)
+        device.enqueue_update("assignments", assignment.id, changes, assignment.version)
+        device.flush_queue()
+
+    def _acknowledge_alerts(self, device: SeedDevice) -> None:
+        statement = select(HoldAlert.id).filter_by(
+            assignment_id=self._assignment.id, acknowledged_at=None
+        )
+        for alert_id in db.session.scalars(statement):
+            payload = {"acknowledged_at": self._clock.advance_minutes(0.3)}
+            device.enqueue_update("hold_alerts", alert_id, payload)
+        device.flush_queue()

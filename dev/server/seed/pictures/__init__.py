@@ -1,0 +1,1 @@
+"""Illustrations that stand in for the photos of the fictional company."""
