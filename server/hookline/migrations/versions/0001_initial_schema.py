@@ -10,6 +10,37 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "agent_change_sequences",
+        sa.Column(
+            "agent_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("value", mysql.BIGINT(), nullable=False),
+        sa.PrimaryKeyConstraint("agent_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
+        "archive_search_terms",
+        sa.Column(
+            "company_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "term", sa.String(length=12, collation="utf8mb4_bin"), nullable=False
+        ),
+        sa.Column(
+            "assignment_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("company_id", "term", "assignment_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
         "change_counters",
         sa.Column(
             "company_id",
@@ -17,6 +48,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("value", mysql.BIGINT(), nullable=False),
+        sa.Column("company_wide_value", mysql.BIGINT(), nullable=False),
         sa.PrimaryKeyConstraint("company_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_ci",
@@ -51,6 +83,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("username_hash"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
+        "import_mappings",
+        sa.Column(
+            "company_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("client_name", sa.String(length=120), nullable=False),
+        sa.Column("header_digest", sa.String(length=64), nullable=False),
+        sa.Column("fields_by_column_key", sa.JSON(), nullable=False),
+        sa.Column(
+            "default_asset_type",
+            sa.Enum(
+                "car",
+                "truck",
+                "motorcycle",
+                "boat",
+                "equipment",
+                "other",
+                native_enum=False,
+            ),
+            nullable=True,
+        ),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_import_mappings_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "client_name"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(
+        op.f("ix_import_mappings_company_id_header_digest"),
+        "import_mappings",
+        ["company_id", "header_digest"],
+        unique=False,
     )
     op.create_table(
         "users",
@@ -213,6 +282,12 @@ def upgrade() -> None:
         sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("deleted_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("change_sequence", mysql.BIGINT(), nullable=False),
+        sa.Column("child_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.String(length=255, collation="utf8mb4_bin"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["company_id", "agent_id"],
             ["users.company_id", "users.id"],
@@ -239,22 +314,61 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_index(
-        op.f("ix_assignments_company_id_agent_id_change_sequence"),
+        "ix_assignments_archive",
         "assignments",
-        ["company_id", "agent_id", "change_sequence"],
+        ["company_id", "closed_at", "id", "agent_id", "deleted_at", "search_text"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_assignments_company_id_change_sequence"),
+        op.f("ix_assignments_company_id_agent_id_change_sequence_closed_at"),
         "assignments",
-        ["company_id", "change_sequence"],
+        ["company_id", "agent_id", "change_sequence", "closed_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_assignments_company_id_closed_at"),
+        op.f("ix_assignments_company_id_change_sequence_closed_at"),
         "assignments",
-        ["company_id", "closed_at"],
+        ["company_id", "change_sequence", "closed_at"],
         unique=False,
+    )
+    op.create_table(
+        "imports",
+        sa.Column(
+            "id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "company_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_by",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("sheets", sa.JSON(), nullable=False),
+        sa.Column("headerless_sheet_names", sa.JSON(), nullable=False),
+        sa.Column("preview_request", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("is_confirmed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "agent_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "created_by"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_imports_company_id_created_by"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(
+        op.f("ix_imports_expires_at"), "imports", ["expires_at"], unique=False
     )
     op.create_table(
         "invitations",
@@ -347,6 +461,7 @@ def upgrade() -> None:
         sa.Column("name", sa.String(length=120), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("change_sequence", mysql.BIGINT(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id", "agent_id"],
@@ -359,6 +474,12 @@ def upgrade() -> None:
         ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(
+        op.f("ix_run_lists_company_id_agent_id_change_sequence"),
+        "run_lists",
+        ["company_id", "agent_id", "change_sequence"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_run_lists_company_id_change_sequence"),
@@ -612,7 +733,9 @@ def upgrade() -> None:
         sa.Column("plate", sa.String(length=16), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("acknowledged_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("sms_attempted_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("sms_sent_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("change_sequence", mysql.BIGINT(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -630,10 +753,77 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_index(
+        op.f("ix_hold_alerts_company_id_agent_id_change_sequence"),
+        "hold_alerts",
+        ["company_id", "agent_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_hold_alerts_company_id_change_sequence"),
         "hold_alerts",
         ["company_id", "change_sequence"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_hold_alerts_created_at"), "hold_alerts", ["created_at"], unique=False
+    )
+    op.create_table(
+        "import_preview_rows",
+        sa.Column(
+            "import_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "new", "imported", "duplicate", "invalid", "skipped", native_enum=False
+            ),
+            nullable=False,
+        ),
+        sa.Column("case_number", sa.String(length=64), nullable=True),
+        sa.Column("field_values", sa.JSON(), nullable=False),
+        sa.Column("issues", sa.JSON(), nullable=False),
+        sa.Column(
+            "sheet_row_number", sa.Integer(), autoincrement=False, nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["imports.id"],
+            name=op.f("fk_import_preview_rows_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "sheet_row_number"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(
+        op.f("ix_import_preview_rows_import_id_outcome_sheet_row_number"),
+        "import_preview_rows",
+        ["import_id", "outcome", "sheet_row_number"],
+        unique=False,
+    )
+    op.create_table(
+        "import_source_rows",
+        sa.Column(
+            "import_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("sheet_index", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("cells", sa.JSON(), nullable=False),
+        sa.Column(
+            "sheet_row_number", sa.Integer(), autoincrement=False, nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["imports.id"],
+            name=op.f("fk_import_source_rows_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "sheet_index", "sheet_row_number"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_table(
         "police_notifications",
@@ -682,22 +872,22 @@ def upgrade() -> None:
     op.create_table(
         "run_stops",
         sa.Column(
-            "id",
-            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
-            nullable=False,
-        ),
-        sa.Column(
-            "company_id",
-            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
-            nullable=False,
-        ),
-        sa.Column(
             "run_list_id",
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
             nullable=False,
         ),
         sa.Column(
             "assignment_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
+            "company_id",
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
             nullable=False,
         ),
@@ -713,12 +903,7 @@ def upgrade() -> None:
             ["run_lists.company_id", "run_lists.id"],
             name=op.f("fk_run_stops_company_id_run_list_id"),
         ),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint(
-            "run_list_id",
-            "assignment_id",
-            name=op.f("uq_run_stops_run_list_id_assignment_id"),
-        ),
+        sa.PrimaryKeyConstraint("run_list_id", "assignment_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_ci",
     )
@@ -1095,17 +1280,17 @@ def upgrade() -> None:
     op.create_table(
         "damage_items",
         sa.Column(
+            "report_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column(
             "id",
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
             nullable=False,
         ),
         sa.Column(
             "company_id",
-            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
-            nullable=False,
-        ),
-        sa.Column(
-            "report_id",
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
             nullable=False,
         ),
@@ -1132,7 +1317,7 @@ def upgrade() -> None:
             ["condition_reports.company_id", "condition_reports.id"],
             name=op.f("fk_damage_items_company_id_report_id"),
         ),
-        sa.PrimaryKeyConstraint("id"),
+        sa.PrimaryKeyConstraint("report_id", "id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_ci",
     )
@@ -1274,6 +1459,8 @@ def downgrade() -> None:
     op.drop_table("status_events")
     op.drop_table("run_stops")
     op.drop_table("police_notifications")
+    op.drop_table("import_source_rows")
+    op.drop_table("import_preview_rows")
     op.drop_table("hold_alerts")
     op.drop_table("condition_reports")
     op.drop_table("assignment_revisions")
@@ -1283,9 +1470,13 @@ def downgrade() -> None:
     op.drop_table("run_lists")
     op.drop_table("password_reset_codes")
     op.drop_table("invitations")
+    op.drop_table("imports")
     op.drop_table("assignments")
     op.drop_table("applied_operations")
     op.drop_table("users")
+    op.drop_table("import_mappings")
     op.drop_table("unknown_usernames")
     op.drop_table("companies")
     op.drop_table("change_counters")
+    op.drop_table("archive_search_terms")
+    op.drop_table("agent_change_sequences")
