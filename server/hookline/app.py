@@ -24,6 +24,7 @@ from hookline.jobs.celery_app import register_jobs
 from hookline.rate_limits import register_rate_limits
 from hookline.routing import BLUEPRINTS
 from hookline.settings import Settings
+from hookline.sync.live_updates import register_live_updates
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
@@ -55,6 +56,7 @@ def create_app(settings: Settings) -> OpenAPI:
     register_error_handlers(app)
     register_rate_limits(app, settings)
     register_jobs(app, settings)
+    register_live_updates(app, settings.get_redis_url())
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     for command in COMMANDS:

@@ -10,6 +10,7 @@ from hookline.invitations import routes as invitation_routes
 from hookline.password_reset import routes as password_reset_routes
 from hookline.photos import routes as photo_routes
 from hookline.sync import routes as sync_routes
+from hookline.team import routes as team_routes
 
 BLUEPRINTS = [
     archive_routes.blueprint,
@@ -24,4 +25,5 @@ BLUEPRINTS = [
     password_reset_routes.blueprint,
     photo_routes.blueprint,
     sync_routes.blueprint,
+    team_routes.blueprint,
 ]

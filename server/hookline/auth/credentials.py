@@ -12,11 +12,12 @@ from hookline.auth.lockout import (
     count_password_attempt,
 )
 from hookline.auth.passwords import hash_password, verify_password
-from hookline.auth.revocation import disconnect_revoked_sessions, revoke_user_sessions
+from hookline.auth.revocation import revoke_user_sessions
 from hookline.auth.schemas import LoginResponse
 from hookline.auth.sessions import create_session_token
 from hookline.database.base import db
 from hookline.database.transaction import begin_transaction
+from hookline.sync.notifications import disconnect_sessions
 from hookline.users.field_types import USERNAME_PATTERN
 from hookline.users.models import User
 from hookline.users.service import lock_user_row
@@ -59,7 +60,7 @@ def change_password(
         clear_lockout(user)
         user.password_hash = new_password_hash
         revoked_session_ids = revoke_user_sessions(user, kept_session_id=session_id)
-    disconnect_revoked_sessions(revoked_session_ids)
+    disconnect_sessions(revoked_session_ids)
 
 
 def _find_active_user(username: str) -> User | None:

@@ -10,24 +10,20 @@ from hookline.auth.sessions import SESSION_IDLE_TIMEOUT
 from hookline.clock import get_current_time
 from hookline.database.base import db
 from hookline.database.transaction import begin_transaction
+from hookline.sync.notifications import disconnect_sessions
 from hookline.users.models import User
-
-
-def disconnect_revoked_sessions(session_ids: Sequence[str]) -> None:
-    pass
 
 
 def end_session(session_id: str) -> None:
     with begin_transaction():
         session_ids = _revoke_sessions(UserSession.id == session_id)
-    disconnect_revoked_sessions(session_ids)
+    disconnect_sessions(session_ids)
 
 
 def end_all_sessions() -> int:
+    """For use while the server is stopped, so no socket needs disconnecting."""
     with begin_transaction():
-        session_ids = _revoke_sessions()
-    disconnect_revoked_sessions(session_ids)
-    return len(session_ids)
+        return len(_revoke_sessions())
 
 
 def revoke_user_sessions(

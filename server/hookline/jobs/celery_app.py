@@ -9,6 +9,11 @@ from sqlalchemy.exc import OperationalError
 
 from hookline.auth.lockout import purge_unknown_usernames
 from hookline.auth.revocation import purge_expired_sessions
+from hookline.hold_alerts.sms_escalation import (
+    SCAN_INTERVAL,
+    scan_hold_alerts,
+    send_hold_alert_sms,
+)
 from hookline.invitations.service import purge_expired_invitations
 from hookline.jobs.queue import Job, get_task_name
 from hookline.messaging.delivery import deliver_message
@@ -17,22 +22,25 @@ from hookline.password_reset.service import issue_reset_codes, purge_reset_codes
 from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
 
 PURGE_INTERVAL = timedelta(hours=1)
+# Discards the runs that accumulate while no worker is running.
+SCHEDULED_JOB_EXPIRY_SECONDS = 60
 MAX_RETRY_COUNT = 20
 MAX_RETRY_DELAY_SECONDS = 300
 
-QUEUED_JOBS: list[Job] = [deliver_message, issue_reset_codes]
+QUEUED_JOBS: list[Job] = [deliver_message, issue_reset_codes, send_hold_alert_sms]
 SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     purge_expired_invitations: PURGE_INTERVAL,
     purge_expired_sessions: PURGE_INTERVAL,
     purge_reset_codes: PURGE_INTERVAL,
     purge_unknown_usernames: PURGE_INTERVAL,
+    scan_hold_alerts: SCAN_INTERVAL,
 }
 
 
 def register_jobs(app: Flask, settings: Settings) -> None:
     celery = Celery("hookline", set_as_current=False)
     celery.conf.update(
-        broker_url=settings.get_redis_url() or "memory://",
+        broker_url=settings.get_redis_url() or "memory://localhost",
         broker_connection_max_retries=None,
         # A request that cannot queue its job fails at once, and the user retries.
         task_publish_retry=False,
@@ -55,7 +63,11 @@ def register_jobs(app: Flask, settings: Settings) -> None:
     for job, interval in SCHEDULED_JOB_INTERVALS.items():
         name = get_task_name(job)
         celery.task(name=name, shared=False)(_wrap_in_app_context(app, job))
-        celery.conf.beat_schedule[name] = {"task": name, "schedule": interval}
+        celery.conf.beat_schedule[name] = {
+            "task": name,
+            "schedule": interval,
+            "options": {"expires": SCHEDULED_JOB_EXPIRY_SECONDS},
+        }
     app.extensions["celery"] = celery
 
 

@@ -11,7 +11,7 @@ from hookline.api.errors import InvalidCodeError
 from hookline.auth.keyed_hashes import compute_keyed_hash
 from hookline.auth.lockout import clear_lockout
 from hookline.auth.passwords import hash_password
-from hookline.auth.revocation import disconnect_revoked_sessions, revoke_user_sessions
+from hookline.auth.revocation import revoke_user_sessions
 from hookline.clock import get_current_time
 from hookline.database.base import db
 from hookline.database.transaction import begin_transaction
@@ -19,6 +19,7 @@ from hookline.jobs.queue import enqueue_job
 from hookline.messaging.delivery import MessageChannel, OutgoingMessage, enqueue_message
 from hookline.password_reset.models import PasswordResetCode
 from hookline.password_reset.schemas import RESET_CODE_LENGTH, PasswordResetRequest
+from hookline.sync.notifications import disconnect_sessions
 from hookline.users.models import User
 from hookline.users.service import lock_user_row
 
@@ -55,7 +56,7 @@ def reset_password(request: PasswordResetRequest) -> User:
     # Raised after the commit, which stores the failed attempt.
     if user is None:
         raise InvalidCodeError
-    disconnect_revoked_sessions(revoked_session_ids)
+    disconnect_sessions(revoked_session_ids)
     return user
 
 

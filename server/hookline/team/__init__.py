@@ -1,0 +1,1 @@
+"""A manager's administration of the company's users."""

@@ -1,0 +1,82 @@
+"""Deactivate and reactivate users."""
+
+from http import HTTPStatus
+
+from hookline.api.errors import ApiError, InvalidFieldsError
+from hookline.assignments.models import Assignment
+from hookline.assignments.updates import update_assignment
+from hookline.assignments.validation import validate_agent_id
+from hookline.auth.revocation import revoke_user_sessions
+from hookline.database.base import db
+from hookline.invitations.service import revoke_invitations_sent_by
+from hookline.sync.change_context import ChangeContext
+from hookline.sync.company_transaction import begin_company_transaction
+from hookline.sync.notifications import disconnect_sessions
+from hookline.team.members import select_unfinished_assignments
+from hookline.team.schemas import DeactivationResponse, ReassignmentTarget
+from hookline.users.access import get_visible_user, select_visible_users
+from hookline.users.models import User
+
+# Other writes of the company proceed between batches.
+REASSIGNMENT_BATCH_SIZE = 50
+
+
+def deactivate_user(
+    manager: User, user_id: str, target: ReassignmentTarget | None
+) -> DeactivationResponse:
+    """Access ends first. Repeating an interrupted call finishes the reassignment."""
+    with begin_company_transaction(manager.company_id) as transaction:
+        user = get_visible_user(manager, user_id)
+        _require_other_active_manager(user)
+        if target:
+            _validate_target(user, target)
+        user.active = False
+        transaction.mark_changed(user)
+        revoked_session_ids = revoke_user_sessions(user)
+        # A manager could otherwise return through an invitation sent to themselves.
+        revoke_invitations_sent_by(user)
+    disconnect_sessions(revoked_session_ids)
+
+    reassigned_count = 0
+    while target and (batch_count := _reassign_batch(manager, user, target)):
+        reassigned_count += batch_count
+    return DeactivationResponse(user=user, reassigned_count=reassigned_count)
+
+
+def reactivate_user(manager: User, user_id: str) -> User:
+    with begin_company_transaction(manager.company_id) as transaction:
+        user = get_visible_user(manager, user_id)
+        user.active = True
+        transaction.mark_changed(user)
+    return user
+
+
+def _require_other_active_manager(user: User) -> None:
+    other_managers = select_visible_users(user).where(
+        User.role == "manager", User.active, User.id != user.id
+    )
+    if not db.session.scalar(other_managers.limit(1)):
+        raise ApiError(
+            "last_active_manager",
+            f"user {user.id} is the company's last active manager",
+            status=HTTPStatus.CONFLICT,
+        )
+
+
+def _validate_target(user: User, target: ReassignmentTarget) -> None:
+    if target.agent_id == user.id:
+        raise InvalidFieldsError({"agent_id": "must not name the deactivated user"})
+    validate_agent_id(user, target.agent_id)
+
+
+def _reassign_batch(manager: User, agent: User, target: ReassignmentTarget) -> int:
+    with begin_company_transaction(manager.company_id) as transaction:
+        assignments = db.session.scalars(
+            select_unfinished_assignments(manager)
+            .where(Assignment.agent_id == agent.id)
+            .limit(REASSIGNMENT_BATCH_SIZE)
+        ).all()
+        context = ChangeContext(transaction, manager)
+        for assignment in assignments:
+            update_assignment(context, assignment, {"agent_id": target.agent_id})
+    return len(assignments)

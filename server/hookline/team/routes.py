@@ -1,0 +1,49 @@
+from flask import Response
+
+from hookline.api.blueprints import create_manager_blueprint
+from hookline.api.errors import ErrorResponse
+from hookline.api.responses import create_json_response
+from hookline.auth.authentication import get_current_user
+from hookline.team.deactivation import deactivate_user, reactivate_user
+from hookline.team.members import list_team_members, update_contact_details
+from hookline.team.schemas import (
+    DeactivationRequest,
+    DeactivationResponse,
+    TeamMemberPath,
+    TeamResponse,
+)
+from hookline.users.schemas import ContactDetails, UserRecord
+
+blueprint = create_manager_blueprint("team")
+
+
+@blueprint.get("/team", responses={200: TeamResponse})
+def get_team() -> Response:
+    """List the company's users by name, active ones first."""
+    members = list_team_members(get_current_user())
+    return create_json_response(TeamResponse(members=members))
+
+
+@blueprint.put("/team/<user_id>", responses={200: UserRecord, 409: ErrorResponse})
+def update_team_member(path: TeamMemberPath, body: ContactDetails) -> Response:
+    """Replace a user's name, e-mail address and phone number."""
+    user = update_contact_details(get_current_user(), path.user_id, body)
+    return create_json_response(UserRecord.model_validate(user))
+
+
+@blueprint.post(
+    "/team/<user_id>/deactivate",
+    responses={200: DeactivationResponse, 409: ErrorResponse},
+)
+def deactivate_team_member(path: TeamMemberPath, body: DeactivationRequest) -> Response:
+    """End a user's access, and optionally reassign their unfinished assignments."""
+    return create_json_response(
+        deactivate_user(get_current_user(), path.user_id, body.reassignment)
+    )
+
+
+@blueprint.post("/team/<user_id>/reactivate", responses={200: UserRecord})
+def reactivate_team_member(path: TeamMemberPath) -> Response:
+    """Let a deactivated user sign in again."""
+    user = reactivate_user(get_current_user(), path.user_id)
+    return create_json_response(UserRecord.model_validate(user))

@@ -1,0 +1,22 @@
+"""The production worker and scheduler: `celery --app hookline.worker worker|beat`."""
+
+from hookline.app import create_app
+from hookline.jobs.celery_app import get_celery_app
+from hookline.messaging.senders import MessageSenders, register_message_senders
+from hookline.messaging.settings import MessagingSettings
+from hookline.messaging.sms_gateway import GatewaySmsSender
+from hookline.messaging.smtp import SmtpMailSender
+from hookline.settings import Settings, load_settings
+
+flask_app = create_app(load_settings(Settings))
+messaging_settings = load_settings(MessagingSettings)
+register_message_senders(
+    flask_app,
+    MessageSenders(
+        mail=SmtpMailSender(flask_app, messaging_settings),
+        sms=GatewaySmsSender(messaging_settings),
+    ),
+)
+
+app = get_celery_app(flask_app)
+app.set_default()

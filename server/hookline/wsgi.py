@@ -1,0 +1,8 @@
+"""The production application, for gunicorn and for `flask --app hookline.wsgi`."""
+
+from hookline.app import create_app
+from hookline.assignments.zip_centroids import preload_zip_centroids
+from hookline.settings import Settings, load_settings
+
+app = create_app(load_settings(Settings))
+preload_zip_centroids()
