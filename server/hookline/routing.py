@@ -5,7 +5,9 @@ from hookline.assignments import routes as assignment_routes
 from hookline.auth import routes as auth_routes
 from hookline.companies import routes as company_routes
 from hookline.confirmations import routes as confirmation_routes
+from hookline.exports import routes as export_routes
 from hookline.health import routes as health_routes
+from hookline.imports import routes as import_routes
 from hookline.invitations import routes as invitation_routes
 from hookline.password_reset import routes as password_reset_routes
 from hookline.photos import routes as photo_routes
@@ -19,7 +21,10 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     company_routes.blueprint,
     confirmation_routes.blueprint,
+    export_routes.blueprint,
     health_routes.blueprint,
+    import_routes.upload_blueprint,
+    import_routes.blueprint,
     invitation_routes.public_blueprint,
     invitation_routes.blueprint,
     password_reset_routes.blueprint,
