@@ -5,6 +5,7 @@ from hookline.assignments import routes as assignment_routes
 from hookline.auth import routes as auth_routes
 from hookline.companies import routes as company_routes
 from hookline.confirmations import routes as confirmation_routes
+from hookline.documents import routes as document_routes
 from hookline.exports import routes as export_routes
 from hookline.health import routes as health_routes
 from hookline.imports import routes as import_routes
@@ -28,6 +29,7 @@ BLUEPRINTS = [
     invitation_routes.public_blueprint,
     invitation_routes.blueprint,
     password_reset_routes.blueprint,
+    document_routes.blueprint,
     photo_routes.blueprint,
     sync_routes.blueprint,
     team_routes.blueprint,

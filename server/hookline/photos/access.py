@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from hookline.api.errors import ForbiddenError, NotFoundError
+from hookline.api.schema_types import is_record_id
 from hookline.assignments.access import select_visible_assignments
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
@@ -11,6 +12,8 @@ from hookline.users.models import User
 
 
 def get_visible_photo(user: User, photo_id: str) -> Photo:
+    if not is_record_id(photo_id):
+        raise NotFoundError("photos", photo_id)
     is_visible = (
         select_visible_assignments(user)
         .where(Assignment.id == Photo.assignment_id)

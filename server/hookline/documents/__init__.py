@@ -1,0 +1,1 @@
+"""The PDF documents of an assignment: recovery report and property inventory."""

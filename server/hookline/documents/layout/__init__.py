@@ -1,0 +1,1 @@
+"""Fonts, pages and blocks. Nothing here knows about assignments."""

@@ -1,0 +1,50 @@
+from io import BytesIO
+
+from flask import Response, send_file
+from flask_openapi3.types import ResponseDict
+from werkzeug.utils import secure_filename
+
+from hookline.api.blueprints import create_authenticated_blueprint
+from hookline.api.errors import ErrorResponse
+from hookline.api.responses import describe_file_response
+from hookline.assignments.schemas import AssignmentPath
+from hookline.auth.authentication import get_current_user
+from hookline.documents.service import (
+    PdfFile,
+    create_property_inventory,
+    create_recovery_report,
+)
+
+PDF_MEDIA_TYPE = "application/pdf"
+PDF_RESPONSES: ResponseDict = {
+    200: describe_file_response(PDF_MEDIA_TYPE),
+    409: ErrorResponse,
+    503: ErrorResponse,
+}
+
+blueprint = create_authenticated_blueprint("documents")
+
+
+@blueprint.get("/assignments/<assignment_id>/recovery-report", responses=PDF_RESPONSES)
+def download_recovery_report(path: AssignmentPath) -> Response:
+    """Return the client's report of a recovered assignment."""
+    return send_pdf(create_recovery_report(get_current_user(), path.assignment_id))
+
+
+@blueprint.get(
+    "/assignments/<assignment_id>/property-inventory", responses=PDF_RESPONSES
+)
+def download_property_inventory(path: AssignmentPath) -> Response:
+    """Return the debtor's property list, from the latest submitted report."""
+    return send_pdf(create_property_inventory(get_current_user(), path.assignment_id))
+
+
+def send_pdf(pdf_file: PdfFile) -> Response:
+    response = send_file(
+        BytesIO(pdf_file.content),
+        mimetype=PDF_MEDIA_TYPE,
+        as_attachment=True,
+        download_name=secure_filename(pdf_file.name),
+    )
+    response.headers["Cache-Control"] = "no-store"
+    return response

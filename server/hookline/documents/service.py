@@ -1,0 +1,85 @@
+"""Load an assignment's data, then render its document off the event loop."""
+
+from dataclasses import dataclass
+from http import HTTPStatus
+
+from sqlalchemy import select
+
+from hookline.api.errors import ApiError
+from hookline.assignments.aggregate_schema import AssignmentAggregate
+from hookline.assignments.aggregates import get_assignment_aggregate
+from hookline.blocking import run_in_thread_pool
+from hookline.clock import get_current_time
+from hookline.companies.models import Company
+from hookline.companies.schemas import CompanyRecord
+from hookline.database.base import db
+from hookline.database.transaction import begin_transaction
+from hookline.documents.property_inventory import render_property_inventory
+from hookline.documents.recovery_report import render_recovery_report
+from hookline.documents.source import DocumentSource, PhotoFile
+from hookline.photos.models import Photo
+from hookline.photos.storage import convert_storage_errors, get_photo_paths
+from hookline.users.access import select_visible_users
+from hookline.users.models import User
+
+
+@dataclass(frozen=True)
+class PdfFile:
+    name: str
+    content: bytes
+
+
+class NothingToReportError(ApiError):
+    def __init__(self, assignment_id: str, missing_record: str) -> None:
+        message = f"assignment {assignment_id} has no {missing_record}"
+        super().__init__("nothing_to_report", message, status=HTTPStatus.CONFLICT)
+
+
+def create_recovery_report(user: User, assignment_id: str) -> PdfFile:
+    source = load_document_source(user, assignment_id)
+    recovery = source.assignment.recovery
+    if recovery is None:
+        raise NothingToReportError(assignment_id, "recovery")
+    with convert_storage_errors():
+        content = run_in_thread_pool(render_recovery_report, source, recovery)
+    return PdfFile(f"recovery-report-{source.assignment.case_number}.pdf", content)
+
+
+def create_property_inventory(user: User, assignment_id: str) -> PdfFile:
+    source = load_document_source(user, assignment_id)
+    reports = source.get_submitted_reports()
+    if not reports:
+        raise NothingToReportError(assignment_id, "submitted condition report")
+    content = run_in_thread_pool(render_property_inventory, source, reports[-1])
+    return PdfFile(f"property-inventory-{source.assignment.case_number}.pdf", content)
+
+
+def load_document_source(user: User, assignment_id: str) -> DocumentSource:
+    # Ending the transaction frees the database connection during the rendering.
+    with begin_transaction():
+        assignment = get_assignment_aggregate(user, assignment_id)
+        company = db.session.get_one(Company, user.company_id)
+        return DocumentSource(
+            company=CompanyRecord.model_validate(company),
+            assignment=assignment,
+            user_names_by_id={
+                member.id: member.display_name
+                for member in db.session.scalars(select_visible_users(user))
+            },
+            photo_files_by_id=load_photo_files(assignment),
+            generated_at=get_current_time(),
+        )
+
+
+def load_photo_files(assignment: AssignmentAggregate) -> dict[str, PhotoFile]:
+    statement = select(Photo).filter_by(
+        company_id=assignment.company_id, assignment_id=assignment.id
+    )
+    return {
+        photo.id: PhotoFile(
+            path=get_photo_paths(photo.company_id, photo.remote_id).full,
+            sha256=photo.sha256,
+        )
+        for photo in db.session.scalars(statement)
+        if photo.remote_id and photo.sha256
+    }

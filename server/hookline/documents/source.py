@@ -1,0 +1,47 @@
+"""Everything that a document prints, detached from the database and from Flask."""
+
+from datetime import datetime
+from pathlib import Path
+from zoneinfo import ZoneInfo
+
+from pydantic import BaseModel
+
+from hookline.assignments.aggregate_schema import AssignmentAggregate
+from hookline.companies.schemas import CompanyRecord
+from hookline.condition_reports.schemas import ConditionReportRecord
+from hookline.photos.images import resize_jpeg
+
+# 1024 pixels print at over 300 dpi in the photo grid.
+EMBEDDED_EDGE_PIXELS = 1024
+EMBEDDED_JPEG_QUALITY = 72
+
+
+class PhotoFile(BaseModel):
+    path: Path
+    sha256: str
+
+
+class DocumentSource(BaseModel):
+    company: CompanyRecord
+    assignment: AssignmentAggregate
+    user_names_by_id: dict[str, str]
+    # Only the photos whose file has been uploaded.
+    photo_files_by_id: dict[str, PhotoFile]
+    generated_at: datetime
+
+    def get_submitted_reports(self) -> list[ConditionReportRecord]:
+        reports = self.assignment.condition_reports
+        return [report for report in reports if report.state == "submitted"]
+
+    def load_jpeg(self, photo_id: str) -> bytes | None:
+        photo_file = self.photo_files_by_id.get(photo_id)
+        if photo_file is None:
+            return None
+        content = photo_file.path.read_bytes()
+        return resize_jpeg(content, EMBEDDED_EDGE_PIXELS, EMBEDDED_JPEG_QUALITY)
+
+    def format_time(self, time: datetime) -> str:
+        """Return `time` in the company's time zone, as `Jan 8, 2027, 1:05 AM MST`."""
+        local = time.astimezone(ZoneInfo(self.company.time_zone))
+        hour = local.hour % 12 or 12
+        return f"{local:%b} {local.day}, {local.year}, {hour}:{local:%M %p %Z}"
