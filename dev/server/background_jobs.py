@@ -10,6 +10,7 @@ BROKER_POLL_INTERVAL_SECONDS = 0.1
 
 def start_background_jobs(celery: Celery) -> None:
     """Start daemon threads, which end with the process, as the in-memory queue does."""
+    celery.set_default()
     celery.conf.broker_transport_options = {
         "polling_interval": BROKER_POLL_INTERVAL_SECONDS
     }
