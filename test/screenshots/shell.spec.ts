@@ -1,0 +1,8 @@
+import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { expect, test } from "@/test/e2e/support/fixtures";
+
+test("unknown link", async ({ company, openPhone }) => {
+  const { page } = await openPhone(company.agent, "/no-such-screen");
+  await expect(page.getByText("Not found").first()).toBeVisible();
+  await captureScreen(page, "unknown-link", { allSizes: true });
+});
