@@ -239,3 +239,8 @@ def create_assignment(manager_client, agent=None, **fields):
 
 def get_note_values(note):
     return {entry["field"]: entry["value"] for entry in note["entries"]}
+
+
+def list_flagged_notes(client, assignment_id):
+    notes = fetch_assignment(client, assignment_id)["timeline_notes"]
+    return [note for note in notes if note["is_flagged"]]
