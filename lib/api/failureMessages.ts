@@ -29,6 +29,8 @@ const FAILURE_MESSAGES: Record<RequestFailure["code"], string> = {
     "The limit for these has been reached, so no more can be added.",
   network_error: "Can't reach the server. Check your signal and try again.",
   not_found: "Not found. It may have been reassigned or deleted.",
+  nothing_to_report:
+    "There is no submitted condition report or recovery to share yet.",
   rate_limited: "Too many tries. Wait a few minutes and try again.",
   recovery_requirements_missing: "This recovery is missing evidence.",
   report_submitted: "This report was already submitted and can't be changed.",

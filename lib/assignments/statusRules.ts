@@ -74,6 +74,8 @@ export function canDeleteAssignment(
     assignment.condition_reports,
     assignment.signatures,
     assignment.tow_events,
+    assignment.vin_verifications,
+    assignment.police_notifications,
   ];
   return (
     user.role === "manager" &&

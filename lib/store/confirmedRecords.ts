@@ -1,4 +1,4 @@
-import { CLOSED_ASSIGNMENT_RETENTION_MS } from "@/constants/sync";
+import { RECORD_RETENTION_MS } from "@/constants/sync";
 import type {
   Assignment,
   Company,
@@ -112,12 +112,21 @@ export class ConfirmedRecords {
     });
   }
 
-  removeExpiredAssignments(serverNowMs: number): void {
-    const cutoffMs = serverNowMs - CLOSED_ASSIGNMENT_RETENTION_MS;
-    for (const { id, closed_at } of this.assignments.records.values()) {
-      if (closed_at !== null && Date.parse(closed_at) < cutoffMs)
-        this.assignments.removeRecord(id);
-    }
+  /** The server leaves the same records out of a full sync. */
+  removeExpiredRecords(serverNowMs: number): void {
+    const isExpired = (timestamp: string | null): boolean =>
+      timestamp !== null &&
+      Date.parse(timestamp) < serverNowMs - RECORD_RETENTION_MS;
+    this.assignments.removeMatchingRecords(({ closed_at }) =>
+      isExpired(closed_at),
+    );
+    this.run_lists.removeMatchingRecords(
+      ({ date, created_at }) => isExpired(date) && isExpired(created_at),
+    );
+    this.hold_alerts.removeMatchingRecords(
+      ({ acknowledged_at, created_at }) =>
+        acknowledged_at !== null && isExpired(created_at),
+    );
   }
 
   /**

@@ -66,6 +66,12 @@ export class RecordTable<Row extends SyncedRecord> {
     if (this.rows.delete(id) || wasStale) this.markChanged(id);
   }
 
+  removeMatchingRecords(predicate: (record: Row) => boolean): void {
+    for (const record of this.rows.values()) {
+      if (predicate(record)) this.removeRecord(record.id);
+    }
+  }
+
   markAllStale(): void {
     this.staleIds = new Set([...this.staleIds, ...this.rows.keys()]);
   }

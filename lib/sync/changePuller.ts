@@ -95,7 +95,7 @@ export class ChangePuller {
     if (serverNowMs - this.lastRetentionCheckAtMs < RETENTION_CHECK_INTERVAL_MS)
       return;
     this.lastRetentionCheckAtMs = serverNowMs;
-    this.database.confirmed.removeExpiredAssignments(serverNowMs);
+    this.database.confirmed.removeExpiredRecords(serverNowMs);
   }
 
   /** Keeps the current offset while latency can explain the difference. */

@@ -56,7 +56,10 @@ export function changeStatus(
   { user, operationId, timestamp }: OperationContext,
   note = "",
 ): Assignment {
-  if (status === assignment.status) return assignment;
+  // A second hold moves nothing, so it is recorded only to keep a new note.
+  const hasNewNote =
+    note !== "" && note !== assignment.status_events.at(-1)?.note;
+  if (status === assignment.status && !hasNewNote) return assignment;
   const statusEvent = {
     id: operationId,
     assignment_id: assignment.id,
@@ -80,10 +83,10 @@ function voidConfirmations(
   return {
     ...assignment,
     assignment_confirmations: assignment.assignment_confirmations.map(
-      (confirmation) => ({
-        ...confirmation,
-        voided_at: confirmation.voided_at ?? timestamp,
-      }),
+      (confirmation) =>
+        confirmation.result === "active" && confirmation.voided_at === null
+          ? { ...confirmation, voided_at: timestamp }
+          : confirmation,
     ),
   };
 }
@@ -140,9 +143,14 @@ export function updateAssignment(
   if (assignment.status === "Closed") return assignment;
   const isStale =
     version < assignment.version && assignment.updated_by !== context.user.id;
-  const isStopRequest =
-    payload.status === "OnHold" || payload.status === "Closed";
-  if (isStale && !isStopRequest) return assignment;
+  if (isStale) {
+    const overridesConflict =
+      payload.status === "OnHold" ||
+      (payload.status === "Closed" && assignment.recovery === null);
+    return overridesConflict
+      ? applyRequestedStatus(assignment, payload, context)
+      : assignment;
+  }
   return applyRequestedStatus(
     applyFieldChanges(assignment, payload, context),
     payload,

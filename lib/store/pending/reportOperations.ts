@@ -1,30 +1,46 @@
-import type {
-  Assignment,
-  ConditionReport,
-  DamageItem,
-  Photo,
-  Schemas,
-} from "@/lib/api/types";
+import type { Assignment, ConditionReport, Schemas } from "@/lib/api/types";
 import {
   excludeRecord,
   getEvidenceFields,
 } from "@/lib/store/pending/childRecords";
 import type { OperationContext } from "@/lib/store/pending/types";
 
-/** A photo belongs to the first report that shows damage with it. */
-function linkPhotos(
-  photos: Photo[],
-  reportId: string,
-  damageItems: DamageItem[],
-): Photo[] {
-  return photos.map((photo) => {
-    if (photo.report_id !== null && photo.report_id !== reportId) return photo;
-    const isLinked = damageItems.some(({ photo_id }) => photo_id === photo.id);
-    const linkedReportId = isLinked ? reportId : null;
-    return linkedReportId === photo.report_id
-      ? photo
-      : { ...photo, report_id: linkedReportId };
-  });
+function getReportPhotoIds(
+  { signatures }: Assignment,
+  report: ConditionReport,
+): (string | null)[] {
+  return [
+    ...report.damage_items.map(({ photo_id }) => photo_id),
+    ...signatures
+      .filter(({ id }) => report.signature_ids.includes(id))
+      .map(({ image_photo_id }) => image_photo_id),
+  ];
+}
+
+/** A photo belongs to the first report that uses it, and submitted reports go first. */
+function replaceReports(
+  assignment: Assignment,
+  reports: ConditionReport[],
+): Assignment {
+  const owners = [
+    ...reports.filter(({ state }) => state === "submitted"),
+    ...reports.filter(({ state }) => state === "draft"),
+  ].map((report) => ({
+    reportId: report.id,
+    photoIds: getReportPhotoIds(assignment, report),
+  }));
+  return {
+    ...assignment,
+    condition_reports: reports,
+    photos: assignment.photos.map((photo) => {
+      const reportId =
+        owners.find(({ photoIds }) => photoIds.includes(photo.id))?.reportId ??
+        null;
+      return reportId === photo.report_id
+        ? photo
+        : { ...photo, report_id: reportId };
+    }),
+  };
 }
 
 export function saveReport(
@@ -38,7 +54,6 @@ export function saveReport(
 
   const isSubmitted = payload.state === "submitted";
   const report: ConditionReport = {
-    ...(storedReport ?? getEvidenceFields(record_id, context)),
     odometer: null,
     fuel_pct: null,
     keys_present: null,
@@ -48,6 +63,7 @@ export function saveReport(
     state: "draft",
     signature_ids: [],
     ...payload,
+    ...getEvidenceFields(record_id, context),
     submitted_at: isSubmitted
       ? (payload.submitted_at ?? context.timestamp)
       : null,
@@ -58,24 +74,25 @@ export function saveReport(
       report_id: record_id,
     })),
   };
-  return {
-    ...assignment,
-    condition_reports: storedReport
-      ? reports.map((other) => (other === storedReport ? report : other))
-      : [...reports, report],
-    photos: linkPhotos(assignment.photos, record_id, report.damage_items),
-  };
+  // A draft keeps its position and time. Submitting counts as receiving it anew.
+  return replaceReports(
+    assignment,
+    storedReport && !isSubmitted
+      ? reports.map((other) =>
+          other === storedReport
+            ? { ...report, received_at: other.received_at }
+            : other,
+        )
+      : [...excludeRecord(reports, record_id), report],
+  );
 }
 
 export function deleteReport(
   assignment: Assignment,
   reportId: string,
 ): Assignment {
-  const report = assignment.condition_reports.find(({ id }) => id === reportId);
-  if (report?.state !== "draft") return assignment;
-  return {
-    ...assignment,
-    condition_reports: excludeRecord(assignment.condition_reports, reportId),
-    photos: linkPhotos(assignment.photos, reportId, []),
-  };
+  const reports = assignment.condition_reports;
+  if (reports.find(({ id }) => id === reportId)?.state !== "draft")
+    return assignment;
+  return replaceReports(assignment, excludeRecord(reports, reportId));
 }

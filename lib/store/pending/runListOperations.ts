@@ -5,7 +5,7 @@ import type {
   Schemas,
   SyncOperation,
 } from "@/lib/api/types";
-import { isRunStopDone } from "@/lib/assignments/statusRules";
+import { isRecoverable, isRunStopDone } from "@/lib/assignments/statusRules";
 import type { OperationContext } from "@/lib/store/pending/types";
 
 type Assignments = ReadonlyMap<string, Assignment>;
@@ -31,18 +31,15 @@ function saveRunList(
     const storedStop = storedStops.get(assignment_id);
     const assignment = assignments.get(assignment_id);
     const canAdd =
-      assignment?.agent_id === user.id && !isRunStopDone(assignment);
+      assignment?.agent_id === user.id && isRecoverable(assignment);
     if (stops.has(assignment_id) || !(storedStop || canAdd)) continue;
-    stops.set(
+    stops.set(assignment_id, {
+      id,
+      run_list_id: record_id,
       assignment_id,
-      storedStop ?? {
-        id,
-        run_list_id: record_id,
-        assignment_id,
-        position,
-        done: false,
-      },
-    );
+      position,
+      done: storedStop?.done ?? false,
+    });
   }
   return {
     id: record_id,
