@@ -1,0 +1,274 @@
+/** POST /sync/ops. The records change through the app's own pure functions. */
+import type { Assignment, Schemas, SyncOperation } from "@/lib/api/types";
+import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
+import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
+import { createAssignment } from "@/lib/store/pending/assignmentOperations";
+import { applyHoldAlertOperation } from "@/lib/store/pending/holdAlertOperations";
+import { applyRunListOperation } from "@/lib/store/pending/runListOperations";
+import { getAggregateId, getAggregateTable } from "@/lib/sync/operationRules";
+import {
+  FakeApiError,
+  requireCondition,
+} from "@/test/fake-server/FakeApiError";
+import {
+  checkAssignmentFields,
+  checkAssignmentOperation,
+} from "@/test/fake-server/operationChecks";
+import { parseOperation } from "@/test/fake-server/requestSchemas";
+import {
+  addHoldAlertIfWithdrawn,
+  addTimelineNote,
+  listNoteEntries,
+  type PushContext,
+  updateRunStops,
+} from "@/test/fake-server/sideEffects";
+
+function getWorkAssignment(context: PushContext, operation: SyncOperation) {
+  const { database, user } = context;
+  const assignmentId = getAggregateId(operation);
+  const assignment = database.findVisibleAggregate(
+    user,
+    "assignments",
+    assignmentId,
+  );
+  if (assignment) return assignment;
+  const isFormerAgent = database.tables.assignments
+    .get(assignmentId)
+    ?.timeline_notes.some(
+      ({ kind, entries }) =>
+        kind === "reassignment" && entries[0]?.previous_value === user.id,
+    );
+  if (isFormerAgent)
+    addTimelineNote(context, operation, "former_agent_operation");
+  throw new FakeApiError("not_found");
+}
+
+function changeAssignment(
+  context: PushContext,
+  before: Assignment,
+  operation: SyncOperation,
+) {
+  const { database, user, deviceId, timestamp } = context;
+  checkAssignmentOperation(user, before, operation, Date.parse(timestamp));
+  const after = applyAssignmentOperation(before, operation, context);
+  if (!after) {
+    database.deleteAggregate("assignments", before);
+  } else if (
+    operation.table === "assignments" ||
+    after.status !== before.status
+  ) {
+    const version = before.version + 1;
+    const revision = {
+      version,
+      deviceId,
+      isRecovery: operation.table === "recoveries",
+    };
+    database.revisions.set(before.id, [
+      ...(database.revisions.get(before.id) ?? []),
+      revision,
+    ]);
+    database.saveAggregate("assignments", {
+      ...after,
+      version,
+      updated_at: timestamp,
+      updated_by: user.id,
+    });
+  } else {
+    database.saveAggregate("assignments", after);
+  }
+  addHoldAlertIfWithdrawn(context, before, after);
+  updateRunStops(context);
+}
+
+function applyUpdate(
+  context: PushContext,
+  operation: Schemas["UpdateAssignmentOperation"],
+) {
+  const { database, user, deviceId } = context;
+  const before = getWorkAssignment(context, operation);
+  const { status, status_note, close_reason, ...fields } = operation.payload;
+  requireCondition(before.status !== "Closed", "assignment_closed");
+  requireCondition(
+    user.role === "manager" ||
+      Object.keys(operation.payload).every((name) => name === "notes"),
+    "forbidden",
+  );
+
+  const unseenRevisions = (database.revisions.get(before.id) ?? []).filter(
+    (revision) =>
+      revision.version > operation.version && revision.deviceId !== deviceId,
+  );
+  if (unseenRevisions.length > 0) {
+    const overridesConflict =
+      status === "OnHold" ||
+      (status === "Closed" &&
+        !unseenRevisions.some(({ isRecovery }) => isRecovery));
+    if (overridesConflict) {
+      changeAssignment(context, before, {
+        ...operation,
+        version: before.version,
+        payload: { status, status_note, close_reason },
+      });
+      if (Object.keys(fields).length === 0) return "ok";
+    }
+    addTimelineNote(
+      context,
+      operation,
+      "conflict",
+      listNoteEntries(overridesConflict ? fields : operation.payload),
+    );
+    return "conflict";
+  }
+
+  checkAssignmentFields(database, before.id, fields);
+  changeAssignment(context, before, { ...operation, version: before.version });
+  const entries = Object.entries(fields)
+    .map(([field, value]) => ({
+      field,
+      value,
+      previous_value: Reflect.get(before, field),
+    }))
+    .filter(({ value, previous_value }) => value !== previous_value);
+  const edits = entries.filter(({ field }) => field !== "agent_id");
+  const reassignments = entries.filter(({ field }) => field === "agent_id");
+  if (edits.length > 0)
+    addTimelineNote(context, operation, "field_edit", edits);
+  if (reassignments.length > 0)
+    addTimelineNote(context, operation, "reassignment", reassignments);
+  return "ok";
+}
+
+function applyEvidenceOperation(
+  context: PushContext,
+  operation: SyncOperation,
+) {
+  const before = getWorkAssignment(context, operation);
+  try {
+    changeAssignment(context, before, operation);
+  } catch (error) {
+    if (
+      operation.table === "recoveries" &&
+      before.recovery?.created_by !== context.user.id
+    ) {
+      addTimelineNote(context, operation, "rejected_recovery");
+    }
+    throw error;
+  }
+  if (
+    operation.table === "tow_events" &&
+    operation.payload.event_type === "hooked" &&
+    !isFieldWorkAllowed(before)
+  ) {
+    addTimelineNote(context, operation, "late_tow_event");
+  }
+  const deletedAttempt =
+    operation.op === "delete" &&
+    before.attempts.find(({ id }) => id === operation.record_id);
+  if (deletedAttempt)
+    addTimelineNote(
+      context,
+      operation,
+      "deleted_attempt",
+      listNoteEntries(deletedAttempt),
+    );
+}
+
+function applyCreateOrDelete(
+  context: PushContext,
+  operation: Schemas["CreateAssignmentOperation" | "DeleteAssignmentOperation"],
+) {
+  const { database, user } = context;
+  requireCondition(user.role === "manager", "forbidden");
+  if (operation.op === "delete") {
+    changeAssignment(context, getWorkAssignment(context, operation), operation);
+  } else if (!database.tables.assignments.has(operation.record_id)) {
+    checkAssignmentFields(database, operation.record_id, operation.payload);
+    database.saveAggregate(
+      "assignments",
+      createAssignment(operation.record_id, operation.payload, context),
+    );
+  }
+}
+
+function changeRunList(context: PushContext, operation: SyncOperation) {
+  const { database, user } = context;
+  const before = database.tables.run_lists.get(operation.record_id);
+  requireCondition(user.role === "agent", "forbidden");
+  requireCondition(!before || before.agent_id === user.id, "not_found");
+  const after = applyRunListOperation(
+    before,
+    operation,
+    context,
+    database.tables.assignments,
+  );
+  if (after) database.saveAggregate("run_lists", after);
+  else if (before) database.deleteAggregate("run_lists", before);
+}
+
+function acknowledgeHoldAlert(
+  { database, user }: PushContext,
+  operation: SyncOperation,
+) {
+  const holdAlert = database.findVisibleAggregate(
+    user,
+    "hold_alerts",
+    operation.record_id,
+  );
+  requireCondition(holdAlert, "not_found");
+  requireCondition(holdAlert.agent_id === user.id, "forbidden");
+  database.saveAggregate(
+    "hold_alerts",
+    applyHoldAlertOperation(holdAlert, operation)!,
+  );
+}
+
+function applyOperation(
+  context: PushContext,
+  envelope: SyncOperation,
+): Schemas["OperationResult"] {
+  try {
+    const operation = parseOperation(envelope);
+    if (operation.table === "run_lists") changeRunList(context, operation);
+    else if (operation.table === "hold_alerts")
+      acknowledgeHoldAlert(context, operation);
+    else if (operation.table !== "assignments")
+      applyEvidenceOperation(context, operation);
+    else if (operation.op !== "update") applyCreateOrDelete(context, operation);
+    else
+      return {
+        id: envelope.id,
+        result: applyUpdate(context, operation),
+        error: null,
+      };
+    return { id: envelope.id, result: "ok", error: null };
+  } catch (error) {
+    if (!(error instanceof FakeApiError)) throw error;
+    return { id: envelope.id, result: "rejected", error: error.body };
+  }
+}
+
+export function pushOperations(
+  context: Omit<PushContext, "operationId">,
+  operations: SyncOperation[],
+): Schemas["PushResponse"] {
+  const { database, user } = context;
+  const initialSequence = database.sequence;
+  const results = operations.map((operation) => {
+    const result =
+      database.operationResults.get(operation.id) ??
+      applyOperation({ ...context, operationId: operation.id }, operation);
+    database.operationResults.set(operation.id, result);
+    return result;
+  });
+  const namedKeys = operations.map((operation) => ({
+    table: getAggregateTable(operation),
+    record_id: getAggregateId(operation),
+  }));
+  return {
+    ...database.loadChangeSet(user, [
+      ...namedKeys,
+      ...database.listChanges(user, initialSequence),
+    ]),
+    results,
+  };
+}

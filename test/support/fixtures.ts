@@ -1,0 +1,225 @@
+/** Fictional records in the shapes that the server sends. */
+import { randomUUID } from "node:crypto";
+
+import type {
+  Assignment,
+  Attempt,
+  Company,
+  ConditionReport,
+  HoldAlert,
+  Photo,
+  Recovery,
+  RunList,
+  Schemas,
+  Signature,
+  User,
+} from "@/lib/api/types";
+import { createAssignment } from "@/lib/store/pending/assignmentOperations";
+
+let fixtureCount = 0;
+
+function createEvidenceFields() {
+  return {
+    id: randomUUID(),
+    assignment_id: randomUUID(),
+    created_by: randomUUID(),
+    received_at: new Date().toISOString(),
+  };
+}
+
+export function createCompanyFixture(
+  overrides: Partial<Company> = {},
+): Company {
+  return {
+    id: randomUUID(),
+    name: "Example Recovery",
+    created_at: new Date().toISOString(),
+    office_phone: null,
+    address: "",
+    licence_number: "",
+    time_zone: "UTC",
+    storage_lots: [],
+    police_deadline_minutes: 60,
+    report_footer_text: "",
+    ...overrides,
+  };
+}
+
+export function createUserFixture(overrides: Partial<User> = {}): User {
+  const role = overrides.role ?? "agent";
+  const username = `${role}-${++fixtureCount}`;
+  return {
+    id: randomUUID(),
+    company_id: randomUUID(),
+    username,
+    display_name: `${role === "agent" ? "Agent" : "Manager"} ${fixtureCount}`,
+    email: `${username}@example.com`,
+    phone: `+1555${2_000_000 + fixtureCount}`,
+    role,
+    active: true,
+    ...overrides,
+  };
+}
+
+export function createAssignmentPayloadFixture(
+  overrides: Partial<Schemas["AssignmentPayload"]> = {},
+): Schemas["AssignmentPayload"] {
+  return {
+    case_number: `HL-${10_000 + ++fixtureCount}`,
+    client_name: "Example Auto Finance",
+    debtor_name: "Dana Whitfield",
+    address: "100 Example Street, Columbus, OH 43215",
+    asset_type: "car",
+    make: "Honda",
+    model: "Accord",
+    year: 2003,
+    vin: "1HGCM82633A004352",
+    ...overrides,
+  };
+}
+
+export function createAssignmentFixture(
+  overrides: Partial<Assignment> = {},
+): Assignment {
+  const context = {
+    user: createUserFixture({ role: "manager" }),
+    operationId: randomUUID(),
+    timestamp: new Date().toISOString(),
+  };
+  return {
+    ...createAssignment(
+      randomUUID(),
+      createAssignmentPayloadFixture(),
+      context,
+    ),
+    ...overrides,
+  };
+}
+
+export function createAttemptFixture(
+  overrides: Partial<Attempt> = {},
+): Attempt {
+  const { created_by, ...fields } = createEvidenceFields();
+  return {
+    ...fields,
+    agent_id: created_by,
+    result: "no_contact",
+    note: "",
+    at: fields.received_at,
+    lat: null,
+    lng: null,
+    location_text: "",
+    photo_id: null,
+    ...overrides,
+  };
+}
+
+export function createPhotoFixture(overrides: Partial<Photo> = {}): Photo {
+  return {
+    ...createEvidenceFields(),
+    report_id: null,
+    caption: "",
+    photo_type: "asset",
+    capture_source: "camera",
+    taken_at: new Date().toISOString(),
+    lat: null,
+    lng: null,
+    upload_state: "done",
+    remote_id: randomUUID(),
+    ...overrides,
+  };
+}
+
+export function createConditionReportFixture(
+  overrides: Partial<ConditionReport> = {},
+): ConditionReport {
+  return {
+    ...createEvidenceFields(),
+    odometer: 84_200,
+    fuel_pct: 50,
+    keys_present: false,
+    personal_property: false,
+    property_list: "",
+    notes: "",
+    state: "submitted",
+    submitted_at: overrides.state === "draft" ? null : new Date().toISOString(),
+    signature_ids: [],
+    damage_items: [],
+    ...overrides,
+  };
+}
+
+export function createSignatureFixture(
+  overrides: Partial<Signature> = {},
+): Signature {
+  return {
+    ...createEvidenceFields(),
+    signer_name: "Alex Agent",
+    signer_role: "agent",
+    image_photo_id: randomUUID(),
+    signed_at: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export function createRecoveryFixture(
+  overrides: Partial<Recovery> = {},
+): Recovery {
+  return {
+    ...createEvidenceFields(),
+    recovered_at: new Date().toISOString(),
+    location_text: "100 Example Street",
+    lat: null,
+    lng: null,
+    storage_destination: "Main lot",
+    tow_reference: "",
+    report_id: randomUUID(),
+    agent_signature_id: randomUUID(),
+    ...overrides,
+  };
+}
+
+/** `assignmentIds` become the stops, in that order. */
+export function createRunListFixture(
+  overrides: Partial<RunList> = {},
+  assignmentIds: string[] = [],
+): RunList {
+  const id = overrides.id ?? randomUUID();
+  const createdAt = new Date().toISOString();
+  return {
+    id,
+    agent_id: randomUUID(),
+    name: "Night run",
+    date: createdAt.slice(0, 10),
+    created_at: createdAt,
+    change_sequence: 0,
+    stops: assignmentIds.map((assignment_id, index) => ({
+      id: randomUUID(),
+      run_list_id: id,
+      assignment_id,
+      position: index + 1,
+      done: false,
+    })),
+    ...overrides,
+  };
+}
+
+export function createHoldAlertFixture(
+  overrides: Partial<HoldAlert> = {},
+): HoldAlert {
+  return {
+    id: randomUUID(),
+    agent_id: randomUUID(),
+    assignment_id: randomUUID(),
+    reason: "on_hold",
+    case_number: "HL-10000",
+    asset_summary: "2003 Honda Accord",
+    plate: null,
+    note: "",
+    created_at: new Date().toISOString(),
+    acknowledged_at: null,
+    sms_sent_at: null,
+    change_sequence: 0,
+    ...overrides,
+  };
+}
