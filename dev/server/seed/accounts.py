@@ -10,6 +10,7 @@ from hookline.companies.service import create_company
 from hookline.users.models import User
 
 ACCOUNTS_PATH = Path(__file__).parents[2] / "accounts.json"
+MANAGER_USERNAME = "d.price"
 
 
 def create_accounts() -> list[User]:

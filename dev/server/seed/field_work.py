@@ -62,7 +62,7 @@ class FieldWork:
             **fields,
         )
 
-    def take_photos(self) -> None:
+    def take_photos(self, *, is_locked: bool) -> None:
         vehicle, fields = self._get_vehicle(), self._fields
         description = f"{fields.year} {fields.make} {fields.model}"
         pictures = {
@@ -70,19 +70,21 @@ class FieldWork:
             "Rear": exterior.draw_rear_view(vehicle),
             "Left side": exterior.draw_side_view(vehicle, "left"),
             "Right side": exterior.draw_side_view(vehicle, "right"),
-            "Odometer": interior.draw_odometer(self._odometer),
-            "VIN": interior.draw_vin_label(vehicle, fields.vin or "", description),
-            "Interior": interior.draw_cabin(vehicle),
         }
+        if not is_locked:
+            pictures |= {
+                "Odometer": interior.draw_odometer(self._odometer),
+                "VIN": interior.draw_vin_label(vehicle, fields.vin or "", description),
+                "Interior": interior.draw_cabin(vehicle),
+            }
         for caption, picture in pictures.items():
             self._photo_ids_by_caption[caption] = self._add_photo(caption, picture)
 
     def save_draft_report(self) -> None:
         self._add_record("condition_reports", odometer=self._odometer, fuel_pct=50)
 
-    def submit_report(self) -> None:
+    def submit_report(self, *, is_locked: bool) -> None:
         random = self._random
-        has_property = random.random() < 0.7
         damage_items = [
             item
             | {
@@ -91,19 +93,20 @@ class FieldWork:
             }
             for item in random.sample(TEXTS["damage_items"], random.randint(1, 3))
         ]
-        attendant_name = random.choice(TEXTS["lot_attendants"])
+        signature_ids = []
+        if not is_locked:
+            attendant_name = random.choice(TEXTS["lot_attendants"])
+            signature_ids.append(self._add_signature(attendant_name, "storage_lot"))
         self._report_id = self._add_record(
             "condition_reports",
-            odometer=self._odometer,
-            fuel_pct=random.choice((25, 50, 75)),
-            keys_present=random.random() < 0.4,
-            personal_property=has_property,
-            property_list=random.choice(TEXTS["property_lists"])
-            if has_property
-            else "",
+            odometer=None if is_locked else self._odometer,
+            fuel_pct=None if is_locked else random.choice((25, 50, 75)),
+            keys_present=not is_locked,
+            personal_property=not is_locked,
+            property_list="" if is_locked else random.choice(TEXTS["property_lists"]),
             notes=random.choice(TEXTS["report_notes"]),
             damage_items=damage_items,
-            signature_ids=[self._add_signature(attendant_name, "storage_lot")],
+            signature_ids=signature_ids,
             state="submitted",
             submitted_at=self._clock.advance_minutes(3),
         )

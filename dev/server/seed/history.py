@@ -6,6 +6,7 @@ A step is `action[=argument][@time]`. The time is `3d` (three days ago) or `40m`
 
 from sqlalchemy import select
 
+from dev.server.seed.accounts import MANAGER_USERNAME
 from dev.server.seed.clock import NIGHT_SHIFT_HOUR, OFFICE_HOUR
 from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
@@ -14,7 +15,6 @@ from hookline.assignments.access import get_visible_assignment
 from hookline.database.base import db
 from hookline.hold_alerts.models import HoldAlert
 
-MANAGER_USERNAME = "d.price"
 OFFICE_ACTIONS = ("close", "reassign", "release_hold")
 STALE_VERSION = 1
 
@@ -28,24 +28,7 @@ class AssignmentHistory:
         self._manager_device = devices[MANAGER_USERNAME]
         self._clock = self._manager_device.clock
 
-    def create_assignment(self) -> None:
-        assignment = self._assignment
-        if assignment.age_days:
-            self._set_time(f"{assignment.age_days}d", OFFICE_HOUR)
-        else:
-            self._clock.set_minutes_ago(assignment.random.uniform(60, 200))
-        if assignment.agent_username:
-            assignment.fields.agent_id = self._devices[
-                assignment.agent_username
-            ].user.id
-        self._manager_device.enqueue_create(
-            "assignments", assignment.fields, assignment.id
-        )
-        self._manager_device.flush_queue()
-
     def replay_steps(self) -> None:
-        if not self._assignment.history:
-            return
         work = FieldWork(
             self._assignment, self._devices[self._assignment.agent_username]
         )
@@ -68,13 +51,14 @@ class AssignmentHistory:
             case "release_hook":
                 work.add_tow_event("released", release_reason=TEXTS["release_reason"])
             case "photograph":
-                work.take_photos()
+                work.take_photos(is_locked=True)
             case "draft_report":
                 work.save_draft_report()
-            case "document":
-                work.take_photos()
-                work.submit_report()
             case "recover":
+                is_locked = argument == "locked"
+                work.confirm_and_hook()
+                work.take_photos(is_locked=is_locked)
+                work.submit_report(is_locked=is_locked)
                 work.mark_recovered()
             case "notify_police":
                 work.notify_police()

@@ -1,6 +1,7 @@
 """A vehicle seen from the front, the rear and the sides."""
 
 from dataclasses import dataclass
+from functools import cache
 from typing import Literal
 
 from dev.server.seed.pictures.canvas import WIDTH, Box, Canvas, Point, darken_colour
@@ -66,6 +67,7 @@ class Vehicle:
     plate: str
 
 
+@cache
 def draw_side_view(vehicle: Vehicle, side: Literal["left", "right"]) -> bytes:
     shape, paint = BODY_SHAPES[vehicle.body_style], PAINT_COLOURS[vehicle.colour]
     belt_y, sill_y = shape.belt_y, shape.outline[0][1]
