@@ -14,6 +14,7 @@ from hookline.hold_alerts.sms_escalation import (
     scan_hold_alerts,
     send_hold_alert_sms,
 )
+from hookline.imports.staging import purge_expired_imports
 from hookline.invitations.service import purge_expired_invitations
 from hookline.jobs.queue import Job, get_task_name
 from hookline.messaging.delivery import deliver_message
@@ -29,6 +30,7 @@ MAX_RETRY_DELAY_SECONDS = 300
 
 QUEUED_JOBS: list[Job] = [deliver_message, issue_reset_codes, send_hold_alert_sms]
 SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
+    purge_expired_imports: PURGE_INTERVAL,
     purge_expired_invitations: PURGE_INTERVAL,
     purge_expired_sessions: PURGE_INTERVAL,
     purge_reset_codes: PURGE_INTERVAL,
