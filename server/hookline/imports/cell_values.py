@@ -24,6 +24,10 @@ DATE_PATTERN = re.compile(
 TEXT_GUARD_PATTERN = re.compile(r"=\"(.*)\"|'(\d[\d-]*)")
 FORMATTED_INTEGER_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?")
 ZIP_CODE_PATTERN = re.compile(r"(\d{3,5})(?:[- ]?(\d{4}))?")
+# The end of an address in a state whose ZIP codes start with 0, with that 0 missing.
+TRUNCATED_ZIP_CODE_PATTERN = re.compile(
+    r"\b((?:CT|MA|ME|NH|NJ|RI|VT),? )(?=\d{4}(-\d{4})?$)", re.IGNORECASE
+)
 INACTIVE_STATUS_PATTERN = re.compile(
     r"(?<!not )\b((on)?hold|closed?|cancel\w*|paid|bankrupt\w*|bk|recovered"
     r"|repossessed|inactive|do not)\b",
@@ -79,6 +83,8 @@ def normalize_value(field: ImportField, cell: str) -> str:
     match field:
         case "zip_code":
             return restore_zip_code(text)
+        case "address" | "city":
+            return TRUNCATED_ZIP_CODE_PATTERN.sub(r"\g<1>0", text)
         case "year":
             return expand_year(text)
         case "lat" | "lng":

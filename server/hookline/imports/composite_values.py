@@ -27,7 +27,7 @@ def join_parts(separator: str, *parts: str | None) -> str:
 def compose_debtor_name(values: Mapping[str, str]) -> str:
     full_name = values.get("debtor_name", "")
     last_name = values.get("debtor_last_name", "")
-    if full_name and last_name.casefold() in full_name.casefold():
+    if re.search(rf"\b{re.escape(last_name)}(?!\w)", full_name, re.IGNORECASE):
         return full_name
     # Beside a "Surname" column, a "Name" column holds the first name.
     first_name = values.get("debtor_first_name", full_name)

@@ -6,6 +6,7 @@ whose collation ignores letter case and accents.
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Mapped
 
 from hookline.assignments.access import select_visible_assignments
 from hookline.assignments.models import Assignment
@@ -39,15 +40,15 @@ def mark_duplicates(import_id: str, issues_by_row: dict[int, ImportRowIssue]) ->
 
 
 def mark_existing_case_numbers(
-    manager: User, import_id: str, row_condition: ColumnElement[bool]
+    manager: User,
+    import_id: str,
+    row_condition: ColumnElement[bool],
+    case_number_column: Mapped[str | None] = ImportPreviewRow.case_number,
 ) -> set[int]:
     """Mark the rows whose case number an assignment has, and return their numbers."""
     matches = db.session.execute(
         select_visible_assignments(manager)
-        .join(
-            ImportPreviewRow,
-            ImportPreviewRow.case_number == Assignment.reserved_case_number,
-        )
+        .join(ImportPreviewRow, case_number_column == Assignment.reserved_case_number)
         .where(ImportPreviewRow.import_id == import_id, row_condition)
         .with_only_columns(
             ImportPreviewRow.row_number, Assignment.case_number, Assignment.id

@@ -72,6 +72,8 @@ class ImportPreviewRow(StagedRow):
     outcome: Mapped[RowOutcome]
     # A column of its own, so that MySQL compares it as it compares assignments'.
     case_number: Mapped[IdentifierColumn | None]
+    # The cell's text, where normalization changed it: "100234.0" for "100234".
+    source_case_number: Mapped[IdentifierColumn | None]
     # The text of each `AssignmentPayload` field that has a value.
     field_values: Mapped[dict[str, str]] = mapped_column(JSON)
     # Serialized `ImportRowIssue`s.

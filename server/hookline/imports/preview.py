@@ -68,6 +68,10 @@ def validate_mapping(request: ImportPreviewRequest, column_count: int) -> None:
         raise InvalidFieldsError(errors)
 
 
+def get_comparable_case_number(text: str) -> str | None:
+    return text if 0 < len(text) <= limits.MAX_IDENTIFIER_LENGTH else None
+
+
 def build_preview_rows(
     import_id: str,
     source_rows: Sequence[SourceRow],
@@ -75,15 +79,19 @@ def build_preview_rows(
     request: ImportPreviewRequest,
 ) -> list[JsonObject]:
     preview_rows: list[JsonObject] = []
+    case_number_index = request.column_fields.index("case_number")
     for row in classify_rows(source_rows, layout, request):
         case_number = row.field_values.get("case_number", "")
-        is_comparable = 0 < len(case_number) <= limits.MAX_IDENTIFIER_LENGTH
+        row_number, cells = row.source
+        cell = cells[case_number_index] if case_number_index < len(cells) else ""
+        source_case_number = cell if row.field_values and cell != case_number else ""
         preview_rows.append(
             {
                 "import_id": import_id,
-                "row_number": row.row_number,
+                "row_number": row_number,
                 "outcome": row.outcome,
-                "case_number": case_number if is_comparable else None,
+                "case_number": get_comparable_case_number(case_number),
+                "source_case_number": get_comparable_case_number(source_case_number),
                 "field_values": row.field_values,
                 "issues": [issue.model_dump() for issue in row.issues],
             }
@@ -108,9 +116,11 @@ def create_preview(
         db.session.execute(delete(ImportPreviewRow).filter_by(import_id=import_id))
         insert_staged_rows(ImportPreviewRow, preview_rows)
         # An order that already exists needs no correction, even if its row is invalid.
-        mark_existing_case_numbers(
-            user, import_id, ImportPreviewRow.case_number.is_not(None)
-        )
+        for column in (
+            ImportPreviewRow.case_number,
+            ImportPreviewRow.source_case_number,
+        ):
+            mark_existing_case_numbers(user, import_id, column.is_not(None), column)
         mark_repeated_case_numbers(import_id)
         return count_outcomes(import_id)
 

@@ -25,7 +25,7 @@ SKIP_REASONS = {"above_header", "repeated_header", "total_row"}
 
 
 class ClassifiedRow(NamedTuple):
-    row_number: int
+    source: SourceRow
     outcome: RowOutcome
     field_values: dict[str, str]
     issues: list[ImportRowIssue]
@@ -79,14 +79,14 @@ def classify_rows(
     structure_issues = find_structure_issues(rows, header_row)
     classified_rows = []
     outcome: RowOutcome
-    for row_number, cells in rows:
-        if row_number == header_row.row_number:
+    for row in rows:
+        if row is header_row:
             continue
-        if issue := structure_issues.get(row_number):
+        if issue := structure_issues.get(row.row_number):
             outcome = "skipped" if issue.reason in SKIP_REASONS else "invalid"
-            classified_rows.append(ClassifiedRow(row_number, outcome, {}, [issue]))
+            classified_rows.append(ClassifiedRow(row, outcome, {}, [issue]))
             continue
-        field_values, issues = convert_row(cells, headers, request)
+        field_values, issues = convert_row(row.cells, headers, request)
         outcome = "invalid" if issues else "new"
-        classified_rows.append(ClassifiedRow(row_number, outcome, field_values, issues))
+        classified_rows.append(ClassifiedRow(row, outcome, field_values, issues))
     return classified_rows

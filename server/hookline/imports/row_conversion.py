@@ -5,7 +5,9 @@ from typing import get_args
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 
+from hookline.api.errors import InvalidFieldsError
 from hookline.assignments.schemas import AssignmentPayload
+from hookline.assignments.validation import validate_coordinates
 from hookline.imports.cell_values import find_value_issue, normalize_value
 from hookline.imports.composite_values import (
     compose_address,
@@ -82,15 +84,17 @@ def convert_error_details(details: ErrorDetails) -> ImportRowIssue:
 
 
 def validate_field_values(field_values: dict[str, str]) -> list[ImportRowIssue]:
-    issues = []
-    if ("lat" in field_values) != ("lng" in field_values):
-        missing_field: ImportField = "lng" if "lat" in field_values else "lat"
-        issues.append(create_issue("missing_value", missing_field, ""))
     try:
-        AssignmentPayload.model_validate(field_values)
+        payload = AssignmentPayload.model_validate(field_values)
+        validate_coordinates(payload.lat, payload.lng)
     except ValidationError as error:
-        issues += map(convert_error_details, error.errors())
-    return issues
+        return [convert_error_details(details) for details in error.errors()]
+    except InvalidFieldsError as error:
+        return [
+            create_issue("missing_value", FIELDS_BY_NAME[name], "")
+            for name in error.body.fields
+        ]
+    return []
 
 
 def convert_row(
