@@ -782,6 +782,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("case_number", sa.String(length=64), nullable=True),
+        sa.Column("source_case_number", sa.String(length=64), nullable=True),
         sa.Column("field_values", sa.JSON(), nullable=False),
         sa.Column("issues", sa.JSON(), nullable=False),
         sa.Column(
