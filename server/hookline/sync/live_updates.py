@@ -33,7 +33,9 @@ class DisconnectingRedisManager(RedisManager, DisconnectingManager):
 def accept_connection(auth: object = None) -> bool:
     """Admit a socket whose `auth` holds the token of a live session."""
     token = auth.get("token") if isinstance(auth, dict) else None
-    session_id = decode_session_id(token) if isinstance(token, str) else None
+    if not isinstance(token, str) or not token.isascii():
+        return False
+    session_id = decode_session_id(token)
     if session_id is None:
         return False
     try:
@@ -47,7 +49,8 @@ def accept_connection(auth: object = None) -> bool:
 
 def register_live_updates(app: Flask, message_queue_url: str | None) -> SocketIO:
     """Serve /socket.io. Without `message_queue_url`, events stay in this process."""
-    socketio = SocketIO(
+    # The stubs omit `transports`, which Flask-SocketIO passes on to Engine.IO.
+    socketio = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
         client_manager=(

@@ -1,0 +1,124 @@
+from datetime import timedelta
+
+import pytest
+
+from hookline.archive import pages, search_filter
+from tests.support.factories import create_signed_in_client
+from tests.support.operations import (
+    VALID_VIN,
+    build_close,
+    create_assignment,
+    push_accepted,
+)
+
+
+@pytest.fixture
+def archive_assignments(app, manager, manager_client, agent, advance_time):
+    """Create assignments closed 31 days ago, and return a signed-in manager client."""
+
+    def create_archived_assignments(*field_sets):
+        for fields in field_sets:
+            assignment_id = create_assignment(manager_client, agent, **fields)
+            push_accepted(manager_client, build_close(assignment_id))
+        advance_time(timedelta(days=31))
+        return create_signed_in_client(app, manager)
+
+    return create_archived_assignments
+
+
+def fetch_page(client, **query):
+    response = client.get("/archive/assignments", query_string=query)
+    assert response.status_code == 200, response.text
+    return response.json
+
+
+def list_case_numbers(page):
+    return [assignment["case_number"] for assignment in page["assignments"]]
+
+
+def test_archive_omits_active_and_recently_closed(archive_assignments, assignment_id):
+    client = archive_assignments({"case_number": "OLD"})
+    push_accepted(client, build_close(create_assignment(client)))
+
+    assert list_case_numbers(fetch_page(client)) == ["OLD"]
+
+
+def test_pages_continue_newest_first(monkeypatch, archive_assignments):
+    monkeypatch.setattr(pages, "ARCHIVE_PAGE_SIZE", 2)
+    client = archive_assignments(*[{"case_number": number} for number in "ABCD"])
+
+    first_page = fetch_page(client)
+    second_page = fetch_page(client, cursor=first_page["next_cursor"])
+
+    assert list_case_numbers(first_page) + list_case_numbers(second_page) == list(
+        "DCBA"
+    )
+    assert second_page["next_cursor"] is None
+
+
+@pytest.mark.parametrize("max_candidate_count", [500, -1], ids=["index", "scan"])
+def test_search_matches_identifiers_and_names(
+    monkeypatch, archive_assignments, max_candidate_count
+):
+    monkeypatch.setattr(search_filter, "MAX_CANDIDATE_COUNT", max_candidate_count)
+    client = archive_assignments(
+        {
+            "case_number": "HL-2041",
+            "vin": VALID_VIN,
+            "plate": "ABC 123",
+            "debtor_name": "José A. O'Neil-Ruiz",
+        },
+        {"case_number": "50%_X", "plate": "ABC 999", "debtor_name": "Whitlock, Dana"},
+    )
+    expected_by_search = {
+        "hl 2041": ["HL-2041"],
+        "l20": ["HL-2041"],
+        VALID_VIN.lower(): ["HL-2041"],
+        "2" + VALID_VIN[1:]: [],
+        "82633": ["HL-2041"],
+        "abc-123": ["HL-2041"],
+        "abc": ["50%_X", "HL-2041"],
+        "abc 2041": [],
+        "oneil, jose": ["HL-2041"],
+        "RUIZ": ["HL-2041"],
+        "dana whit": ["50%_X"],
+        "dana ruiz": [],
+        "%": ["50%_X"],
+        "_": ["50%_X"],
+        "hl_041": [],
+        "\\": [],
+        "🚚\x00": [],
+        ",": [],
+    }
+
+    assert {
+        search: list_case_numbers(fetch_page(client, search=search))
+        for search in expected_by_search
+    } == expected_by_search
+
+
+@pytest.mark.parametrize("search", ["", "old"])
+def test_archive_is_limited_to_visible_assignments(
+    app, archive_assignments, agent, other_agent, foreign_manager_client, search
+):
+    archive_assignments({"case_number": "OLD"})
+    clients = [
+        create_signed_in_client(app, agent),
+        create_signed_in_client(app, other_agent),
+        foreign_manager_client,
+    ]
+
+    results = [
+        list_case_numbers(fetch_page(client, search=search)) for client in clients
+    ]
+
+    assert results == [["OLD"], [], []]
+
+
+@pytest.mark.parametrize("cursor", ["é", "00000000-0000-0000-0000-000000000000"])
+def test_unknown_cursor_is_refused(manager_client, cursor):
+    response = manager_client.get(
+        "/archive/assignments", query_string={"cursor": cursor}
+    )
+
+    assert (response.status_code, list(response.json["fields"])) == (422, ["cursor"])

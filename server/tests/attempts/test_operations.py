@@ -1,0 +1,127 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.factories import create_signed_in_client
+from tests.support.operations import (
+    DEVICE_TIME,
+    build_attempt,
+    build_close,
+    build_delete,
+    build_photo,
+    create_assignment,
+    get_note_values,
+    list_results,
+    push_accepted,
+    push_operations,
+    push_rejected,
+)
+
+
+@pytest.mark.parametrize(
+    ("result", "expected_status"), [("asset_located", "Located"), ("refused", "Open")]
+)
+def test_only_a_located_asset_moves_the_status(
+    agent_client, assignment_id, result, expected_status
+):
+    body = push_accepted(agent_client, build_attempt(assignment_id, result=result))
+
+    assert body["assignments"][0]["status"] == expected_status
+
+
+@pytest.mark.parametrize("status", ["OnHold", "Closed"])
+def test_queued_attempt_is_kept_and_moves_no_status(
+    manager_client, agent_client, assignment_id, status
+):
+    push_accepted(manager_client, build_close(assignment_id, status=status))
+
+    body = push_accepted(
+        agent_client, build_attempt(assignment_id, result="asset_located")
+    )
+
+    [assignment] = body["assignments"]
+    assert (assignment["status"], len(assignment["attempts"])) == (status, 1)
+
+
+def test_attempts_keep_device_time_and_arrival_order(agent_client, assignment_id):
+    device_times = ["2031-05-01T00:00:00Z", "1970-01-01T00:00:00Z"]
+
+    body = push_accepted(
+        agent_client, *[build_attempt(assignment_id, at=at) for at in device_times]
+    )
+
+    assert [
+        attempt["at"] for attempt in body["assignments"][0]["attempts"]
+    ] == device_times
+
+
+def test_author_comes_from_the_session(agent_client, agent, other_agent, assignment_id):
+    body = push_accepted(
+        agent_client, build_attempt(assignment_id, agent_id=other_agent.id)
+    )
+
+    assert body["assignments"][0]["attempts"][0]["agent_id"] == agent.id
+
+
+def test_photo_must_belong_to_the_assignment(manager_client, assignment_id):
+    photo = build_photo(create_assignment(manager_client))
+    push_accepted(manager_client, photo)
+
+    error = push_rejected(
+        manager_client, build_attempt(assignment_id, photo_id=photo["record_id"])
+    )
+
+    assert list(error["fields"]) == ["photo_id"]
+
+
+def test_deleted_attempt_becomes_a_note_and_keeps_the_status(
+    agent_client, assignment_id
+):
+    attempt = build_attempt(assignment_id, result="asset_located", note="In garage")
+
+    [assignment] = push_accepted(agent_client, attempt, build_delete(attempt))[
+        "assignments"
+    ]
+
+    [note] = assignment["timeline_notes"]
+    assert (assignment["attempts"], assignment["status"]) == ([], "Located")
+    assert note["kind"] == "deleted_attempt"
+    assert get_note_values(note) == {
+        "result": "asset_located",
+        "note": "In garage",
+        "at": DEVICE_TIME,
+    }
+
+
+def test_second_deletion_adds_no_note(agent_client, assignment_id):
+    attempt = build_attempt(assignment_id)
+
+    body = push_accepted(
+        agent_client, attempt, build_delete(attempt), build_delete(attempt)
+    )
+
+    assert len(body["assignments"][0]["timeline_notes"]) == 1
+
+
+@pytest.mark.parametrize(
+    ("age_hours", "expected_result"), [(23, "ok"), (24, "rejected")]
+)
+def test_attempt_can_be_deleted_for_24_hours(
+    app, agent, agent_client, assignment_id, advance_time, age_hours, expected_result
+):
+    attempt = build_attempt(assignment_id)
+    push_accepted(agent_client, attempt)
+    advance_time(timedelta(hours=age_hours))
+
+    body = push_operations(create_signed_in_client(app, agent), build_delete(attempt))
+
+    assert list_results(body) == [expected_result]
+
+
+def test_only_the_author_deletes_an_attempt(
+    manager_client, agent_client, assignment_id
+):
+    attempt = build_attempt(assignment_id)
+    push_accepted(manager_client, attempt)
+
+    assert push_rejected(agent_client, build_delete(attempt))["code"] == "forbidden"

@@ -1,0 +1,204 @@
+"""Each worker is a real HTTP server on loopback, reached through a real websocket."""
+
+import json
+import os
+import socket
+from contextlib import ExitStack
+from threading import Thread
+
+import pytest
+import websocket
+from werkzeug.serving import make_server
+
+from hookline.auth.authentication import decode_session_id
+from hookline.auth.sessions import create_session_token
+from hookline.sync.notifications import disconnect_sessions
+from tests.support.factories import (
+    create_company_fixture,
+    create_signed_in_client,
+    create_user_fixture,
+)
+from tests.support.operations import (
+    build_assignment_update,
+    build_attempt,
+    create_assignment,
+    pull_changes,
+    push_accepted,
+    push_rejected,
+)
+
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
+RECEIVE_TIMEOUT_SECONDS = 10
+SILENCE_TIMEOUT_SECONDS = 0.3
+# Packets of the Socket.IO protocol, version 5.
+CONNECT_PREFIX = "40"
+DISCONNECT_PACKET = "41"
+CHANGES_AVAILABLE_PACKET = '42["changes_available"]'
+CONNECT_ERROR_PREFIX = "44"
+
+
+@pytest.fixture(scope="session")
+def unreachable_redis_url():
+    """The port refuses connections, and stays reserved while the listener retries."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield f"redis://127.0.0.1:{bound_socket.getsockname()[1]}"
+
+
+@pytest.fixture
+def exit_stack():
+    with ExitStack() as stack:
+        yield stack
+
+
+@pytest.fixture
+def open_socket(exit_stack):
+    """Serve an application, and return a socket that has sent `auth` to it."""
+
+    def send_connect_packet(worker_app, auth):
+        server = make_server("127.0.0.1", 0, worker_app, threaded=True)
+        Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
+        exit_stack.callback(server.shutdown)
+        connection = websocket.create_connection(
+            f"ws://127.0.0.1:{server.port}/socket.io/?EIO=4&transport=websocket",
+            timeout=RECEIVE_TIMEOUT_SECONDS,
+            # Android sends the public origin, which differs from the proxied host.
+            origin="https://api.example.com",
+        )
+        exit_stack.callback(connection.shutdown)
+        connection.recv()
+        connection.send(CONNECT_PREFIX + json.dumps(auth))
+        return connection
+
+    return send_connect_packet
+
+
+@pytest.fixture
+def connect_user(open_socket):
+    def open_authenticated_socket(worker_app, user, token=None):
+        connection = open_socket(
+            worker_app, {"token": token or create_token(worker_app, user)}
+        )
+        assert connection.recv().startswith(CONNECT_PREFIX)
+        return connection
+
+    return open_authenticated_socket
+
+
+def create_token(app, user):
+    with app.app_context():
+        return create_session_token(user)
+
+
+def disconnect_token(app, token):
+    with app.app_context():
+        disconnect_sessions([decode_session_id(token)])
+
+
+def assert_no_packet(connection):
+    connection.settimeout(SILENCE_TIMEOUT_SECONDS)
+    with pytest.raises(websocket.WebSocketTimeoutException):
+        connection.recv()
+    connection.settimeout(RECEIVE_TIMEOUT_SECONDS)
+
+
+@pytest.mark.parametrize(
+    "auth", [{}, {"token": "abc"}, {"token": 1}, {"token": "\ud83d"}, ["token"]]
+)
+def test_socket_without_a_valid_token_is_refused(app, open_socket, auth):
+    assert open_socket(app, auth).recv().startswith(CONNECT_ERROR_PREFIX)
+
+
+def test_socket_of_a_deactivated_user_is_refused(app, company, open_socket):
+    token = create_token(app, create_user_fixture(app, company, active=False))
+
+    assert open_socket(app, {"token": token}).recv().startswith(CONNECT_ERROR_PREFIX)
+
+
+def test_reassignment_notifies_managers_and_both_agents(
+    app, connect_user, manager, agent, other_agent, manager_client, assignment_id
+):
+    connections = [connect_user(app, user) for user in (manager, agent, other_agent)]
+
+    push_accepted(
+        manager_client, build_assignment_update(assignment_id, agent_id=other_agent.id)
+    )
+
+    assert [connection.recv() for connection in connections] == [
+        CHANGES_AVAILABLE_PACKET
+    ] * 3
+
+
+def test_unaffected_users_are_not_notified(
+    app, connect_user, other_agent, agent_client, assignment_id
+):
+    foreign_manager = create_user_fixture(app, create_company_fixture(app), "manager")
+    connections = [connect_user(app, user) for user in (other_agent, foreign_manager)]
+
+    push_accepted(agent_client, build_attempt(assignment_id))
+
+    for connection in connections:
+        assert_no_packet(connection)
+
+
+def test_rejected_operation_notifies_no_one(
+    app, connect_user, manager, agent_client, assignment_id
+):
+    connection = connect_user(app, manager)
+
+    push_rejected(agent_client, build_attempt(assignment_id, result="unknown"))
+
+    assert_no_packet(connection)
+
+
+def test_new_user_notifies_every_agent(app, connect_user, company, agent):
+    connection = connect_user(app, agent)
+
+    create_user_fixture(app, company)
+
+    assert connection.recv() == CHANGES_AVAILABLE_PACKET
+
+
+def test_only_the_named_session_is_disconnected(app, connect_user, agent):
+    token = create_token(app, agent)
+    named_connection = connect_user(app, agent, token)
+    other_connection = connect_user(app, agent)
+
+    disconnect_token(app, token)
+
+    assert named_connection.recv() == DISCONNECT_PACKET
+    assert_no_packet(other_connection)
+
+
+def test_event_reaches_another_worker(create_app_variant, connect_user, manager, agent):
+    connection = connect_user(create_app_variant(redis_url=REDIS_URL), agent)
+    writing_app = create_app_variant(redis_url=REDIS_URL)
+
+    create_assignment(create_signed_in_client(writing_app, manager), agent)
+
+    assert connection.recv() == CHANGES_AVAILABLE_PACKET
+
+
+def test_session_is_disconnected_on_another_worker(
+    create_app_variant, connect_user, app, agent
+):
+    token = create_token(app, agent)
+    connection = connect_user(create_app_variant(redis_url=REDIS_URL), agent, token)
+    assert_no_packet(connection)
+
+    disconnect_token(create_app_variant(redis_url=REDIS_URL), token)
+
+    assert connection.recv() == DISCONNECT_PACKET
+
+
+def test_write_succeeds_and_notifies_locally_without_redis(
+    create_app_variant, connect_user, unreachable_redis_url, manager, agent
+):
+    worker_app = create_app_variant(redis_url=unreachable_redis_url)
+    connection = connect_user(worker_app, agent)
+    client = create_signed_in_client(worker_app, manager)
+
+    create_assignment(client, agent)
+
+    assert len(pull_changes(client)["assignments"]) == 1
+    assert connection.recv() == CHANGES_AVAILABLE_PACKET
