@@ -1,0 +1,74 @@
+import {
+  createContractCompany,
+  SERVER_KINDS,
+} from "@/test/contract/contractClient";
+
+const ACCEPT_ANY_STATUS = { validateStatus: () => true };
+
+describe.each(SERVER_KINDS)("accounts on the %s server", (serverKind) => {
+  test("the fifth wrong password locks the account for 15 minutes", async () => {
+    const { publicApi, agent } = await createContractCompany(serverKind);
+    const { username } = agent.user;
+
+    const responses = [];
+    for (const password of [
+      ...Array(5).fill("incorrect-1"),
+      agent.user.password,
+    ]) {
+      responses.push(
+        await publicApi.post(
+          "/auth/login",
+          { username, password },
+          ACCEPT_ANY_STATUS,
+        ),
+      );
+    }
+
+    expect(responses.map(({ status }) => status)).toEqual([
+      401, 401, 401, 401, 423, 423,
+    ]);
+    const { code, locked_until } = responses.at(-1)!.data;
+    expect(code).toBe("account_locked");
+    expect((Date.parse(locked_until) - Date.now()) / 60_000).toBeCloseTo(15, 0);
+  });
+
+  test("a token is refused after sign-out", async () => {
+    const { agent } = await createContractCompany(serverKind);
+
+    await agent.api.post("/auth/logout");
+
+    await expect(agent.pullChanges()).rejects.toMatchObject({
+      response: { status: 401, data: { code: "unauthenticated" } },
+    });
+  });
+
+  test("a reset request does not reveal whether the account exists", async () => {
+    const { publicApi, agent } = await createContractCompany(serverKind);
+
+    for (const address of [agent.user.email, "unknown@example.com"]) {
+      expect(
+        await publicApi.post("/auth/reset/request", {
+          channel: "email",
+          address,
+        }),
+      ).toMatchObject({
+        status: 202,
+        data: { message: "If an account matches, a code was sent" },
+      });
+    }
+  });
+
+  test("a reset with a code that was never sent is refused", async () => {
+    const { publicApi, agent } = await createContractCompany(serverKind);
+    const request = {
+      channel: "email",
+      address: agent.user.email,
+      code: "000000",
+      new_password: "replacement-42",
+    };
+
+    expect(
+      await publicApi.post("/auth/reset/confirm", request, ACCEPT_ANY_STATUS),
+    ).toMatchObject({ status: 422, data: { code: "invalid_code" } });
+  });
+});

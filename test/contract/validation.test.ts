@@ -1,0 +1,82 @@
+import { MAX_NOTE_LENGTH, MAX_ODOMETER, MIN_YEAR } from "@/constants/limits";
+import {
+  createContractCompany,
+  SERVER_KINDS,
+} from "@/test/contract/contractClient";
+import {
+  buildAssignmentCreation,
+  buildAttemptCreation,
+  buildReportCreation,
+} from "@/test/support/operationInputs";
+
+const NEXT_YEAR = new Date().getUTCFullYear() + 1;
+
+describe.each(SERVER_KINDS)("validation on the %s server", (serverKind) => {
+  test.each([
+    [{ vin: "1HGCM82633A00435O" }, "validation_failed vin"],
+    [{ vin: "1HGCM82633A00435" }, "validation_failed vin"],
+    [{ vin: " 1hgcm82633a004352 " }, "ok"],
+    [{ vin: null }, "ok"],
+    [{ year: MIN_YEAR - 1 }, "validation_failed year"],
+    [{ year: NEXT_YEAR }, "ok"],
+    [{ year: NEXT_YEAR + 1 }, "validation_failed year"],
+    [{ debtor_name: "  " }, "validation_failed debtor_name"],
+  ])("an assignment with %j gives %s", async (fields, expectedOutcome) => {
+    const { manager } = await createContractCompany(serverKind);
+
+    expect(await manager.pushOperation(buildAssignmentCreation(fields))).toBe(
+      expectedOutcome,
+    );
+  });
+
+  test.each([
+    [{ odometer: MAX_ODOMETER, fuel_pct: 75 }, "ok"],
+    [{ odometer: MAX_ODOMETER + 1 }, "validation_failed odometer"],
+    [{ odometer: -1 }, "validation_failed odometer"],
+    [{ fuel_pct: 30 }, "validation_failed fuel_pct"],
+    [{ keys_present: null }, "validation_failed keys_present"],
+    [{ keys_present: null, state: "draft" as const }, "ok"],
+    [{ personal_property: null }, "validation_failed personal_property"],
+    [{ personal_property: true }, "validation_failed property_list"],
+  ])("a report with %j gives %s", async (fields, expectedOutcome) => {
+    const { agent, id } = await createContractCompany(serverKind);
+
+    expect(await agent.pushOperation(buildReportCreation(id, fields))).toBe(
+      expectedOutcome,
+    );
+  });
+
+  test("a case number is unique whatever its letter case and outer spaces", async () => {
+    const { manager, addAssignment } = await createContractCompany(serverKind);
+    await addAssignment({ case_number: "AB-1" });
+
+    const outcome = await manager.pushOperation(
+      buildAssignmentCreation({ case_number: " ab-1 " }),
+    );
+
+    expect(outcome).toBe("duplicate_case_number case_number");
+  });
+
+  test("emoji round-trip, and an over-long value in the middle of a batch is rejected alone", async () => {
+    const { agent, id } = await createContractCompany(serverKind);
+    const notes = [
+      "Gate locked 🔒",
+      "x".repeat(MAX_NOTE_LENGTH + 1),
+      "Dog in yard 🐕",
+    ];
+
+    const results = await agent.pushOperations(
+      notes.map((note) => buildAttemptCreation(id, { note })),
+    );
+
+    expect(results.map(({ result }) => result)).toEqual([
+      "ok",
+      "rejected",
+      "ok",
+    ]);
+    expect((await agent.getAssignment(id)).attempts).toMatchObject([
+      { note: notes[0] },
+      { note: notes[2] },
+    ]);
+  });
+});
