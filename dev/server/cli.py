@@ -15,13 +15,16 @@ from gevent.event import Event
 from gevent.pool import Pool
 from gevent.pywsgi import WSGIServer
 from pydantic import SecretStr
-from sqlalchemy import make_url
+from sqlalchemy import make_url, select
 from sqlalchemy.exc import OperationalError
 
 from dev.server.app import create_dev_app
 from dev.server.background_jobs import start_background_jobs
 from dev.server.database import create_database_if_missing, create_temporary_database
+from dev.server.seed import seed_database
 from dev.server.settings import DEV_SECRET_KEY, DevSettings
+from hookline.companies.models import Company
+from hookline.database.base import db
 from hookline.jobs.celery_app import get_celery_app
 from hookline.settings import Settings, load_settings
 
@@ -51,9 +54,8 @@ def run_dev_server(is_temporary: bool, needs_seed: bool) -> None:
         app = create_dev_app(prepare_storage(dev_settings, is_temporary, exit_stack))
         with app.app_context():
             flask_migrate.upgrade()
-            if needs_seed or not is_temporary:
-                from dev.server.seed import seed_database
-
+            is_empty = db.session.scalar(select(Company.id).limit(1)) is None
+            if is_empty and (needs_seed or not is_temporary):
                 seed_database()
         start_background_jobs(get_celery_app(app))
         host = LOOPBACK_HOST if is_temporary else dev_settings.api_host

@@ -10,7 +10,6 @@ from flask_limiter.util import get_remote_address
 
 from hookline.auth import routes as auth_routes
 from hookline.auth.authentication import find_request_session_id
-from hookline.health import routes as health_routes
 from hookline.invitations import routes as invitation_routes
 from hookline.password_reset import routes as password_reset_routes
 from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings

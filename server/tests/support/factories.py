@@ -6,12 +6,10 @@ from werkzeug.security import generate_password_hash
 
 from hookline.auth.sessions import create_session_token
 from hookline.companies.models import Company
-from hookline.database.base import db
-from hookline.database.column_types import generate_id
-from hookline.database.transaction import begin_transaction
+from hookline.companies.service import create_company
 from hookline.sync.company_transaction import begin_company_transaction
-from hookline.sync.models import ChangeCounter
 from hookline.users.models import User
+from hookline.users.service import add_user
 
 USER_PASSWORD = "fixture-password-1"
 # One iteration keeps the suite quick; production hashes use scrypt.
@@ -21,10 +19,9 @@ user_numbers = count(1)
 
 
 def create_company_fixture(app, **fields):
-    defaults = {"id": generate_id(), "name": "Fixture Recovery", "change_sequence": 1}
-    company = Company(**defaults | fields)
-    with app.app_context(), begin_transaction():
-        db.session.add_all([company, ChangeCounter(company_id=company.id, value=1)])
+    company = Company(**{"name": "Fixture Recovery"} | fields)
+    with app.app_context():
+        create_company(company, users=[])
     return company
 
 
@@ -39,8 +36,7 @@ def create_user_fixture(app, company, role="agent", **fields):
     }
     user = User(company_id=company.id, role=role, **defaults | fields)
     with app.app_context(), begin_company_transaction(company.id) as transaction:
-        db.session.add(user)
-        transaction.mark_changed(user)
+        add_user(transaction, user)
     return user
 
 

@@ -1,0 +1,63 @@
+"""Each way of ending a session closes its real websocket."""
+
+from threading import Thread
+
+import pytest
+import socketio
+from werkzeug.serving import make_server
+
+from tests.support.accounts import (
+    NEW_PASSWORD,
+    confirm_reset,
+    extract_reset_code,
+    request_reset,
+)
+from tests.support.factories import USER_PASSWORD, create_signed_in_client
+from tests.support.processes import wait_until
+
+
+@pytest.fixture
+def agent_socket(app, agent_client):
+    server = make_server("127.0.0.1", 0, app, threaded=True)
+    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+    token = agent_client.environ_base["HTTP_AUTHORIZATION"].removeprefix("Bearer ")
+    client = socketio.Client(reconnection=False, handle_sigint=False)
+    try:
+        client.connect(
+            f"http://127.0.0.1:{server.port}",
+            auth={"token": token},
+            transports=["websocket"],
+            wait_timeout=10,
+        )
+        yield client
+    finally:
+        client.disconnect()
+        server.shutdown()
+
+
+def test_sign_out_closes_the_socket(agent_client, agent_socket):
+    agent_client.post("/auth/logout")
+
+    assert wait_until(lambda: not agent_socket.connected)
+
+
+def test_deactivation_closes_the_socket(manager_client, agent, agent_socket):
+    manager_client.post(f"/team/{agent.id}/deactivate", json={})
+
+    assert wait_until(lambda: not agent_socket.connected)
+
+
+def test_password_change_on_another_phone_closes_the_socket(app, agent, agent_socket):
+    body = {"current_password": USER_PASSWORD, "new_password": NEW_PASSWORD}
+
+    create_signed_in_client(app, agent).post("/auth/password", json=body)
+
+    assert wait_until(lambda: not agent_socket.connected)
+
+
+def test_password_reset_closes_the_socket(app, agent, agent_socket, sent_messages):
+    request_reset(app, agent.email)
+
+    confirm_reset(app, agent.email, extract_reset_code(sent_messages[0].body))
+
+    assert wait_until(lambda: not agent_socket.connected)

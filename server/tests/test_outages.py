@@ -1,0 +1,82 @@
+"""The API's behaviour while MySQL or Redis is unavailable."""
+
+import pytest
+
+from hookline.database.base import db
+from hookline.database.engine import ENGINE_OPTIONS
+from tests.support.accounts import (
+    fail_sign_in,
+    request_reset,
+    send_invitation,
+    sign_in,
+)
+from tests.support.factories import create_signed_in_client
+from tests.support.operations import create_assignment, pull_changes
+from tests.support.processes import reserve_closed_port
+
+
+@pytest.fixture
+def app_without_redis(create_app_variant):
+    with reserve_closed_port() as port:
+        yield create_app_variant(
+            redis_url=f"redis://127.0.0.1:{port}", rate_limits_enabled=True
+        )
+
+
+def test_health_check_gets_503_without_the_database(create_app_variant):
+    with reserve_closed_port() as port:
+        database_url = f"mysql+pymysql://root@127.0.0.1:{port}/hookline"
+        client = create_app_variant(database_url=database_url).test_client()
+
+        response = client.get("/health")
+
+    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+
+
+def test_connection_closed_by_mysql_is_replaced(app, create_app_variant):
+    variant = create_app_variant()
+    with variant.app_context(), db.engine.connect() as connection:
+        connection_id = connection.exec_driver_sql("SELECT CONNECTION_ID()").scalar()
+    with app.app_context(), db.engine.connect() as connection:
+        connection.exec_driver_sql(f"KILL {connection_id}")
+
+    assert variant.test_client().get("/health").json == {"status": "ok"}
+
+
+def test_exhausted_pool_gets_503(create_app_variant, monkeypatch):
+    monkeypatch.setitem(ENGINE_OPTIONS, "pool_size", 1)
+    monkeypatch.setitem(ENGINE_OPTIONS, "pool_timeout", 0)
+    variant = create_app_variant()
+    with variant.app_context():
+        engine = db.engine
+
+    with engine.connect():
+        assert variant.test_client().get("/health").status_code == 503
+
+
+def test_sign_in_and_lockout_work_without_redis(app_without_redis, agent):
+    assert sign_in(app_without_redis, agent.username).status_code == 200
+    assert fail_sign_in(app_without_redis, agent.username, 5)[-1] == 423
+
+
+def test_sync_works_without_redis(app_without_redis, manager):
+    client = create_signed_in_client(app_without_redis, manager)
+
+    assignment_id = create_assignment(client)
+
+    assert pull_changes(client)["assignments"][0]["id"] == assignment_id
+
+
+def test_reset_request_gets_503_for_any_address_without_redis(app_without_redis, agent):
+    known_response = request_reset(app_without_redis, agent.email)
+    unknown_response = request_reset(app_without_redis, "unknown@example.com")
+
+    assert known_response.status_code == 503
+    assert known_response.json == unknown_response.json
+
+
+def test_invitation_is_not_stored_without_redis(app_without_redis, manager):
+    client = create_signed_in_client(app_without_redis, manager)
+
+    assert send_invitation(client).status_code == 503
+    assert client.get("/invitations").json == {"invitations": []}
