@@ -3,6 +3,7 @@
 from importlib.metadata import version
 from pathlib import Path
 
+import jwt
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
@@ -42,7 +43,7 @@ def create_app(settings: Settings) -> OpenAPI:
     app.extensions["settings"] = settings
     app.request_class = LimitedJsonRequest
     app.config.update(
-        SECRET_KEY=settings.secret_key.get_secret_value(),
+        JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.database_url.get_secret_value(),
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,

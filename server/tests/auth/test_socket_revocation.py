@@ -1,10 +1,7 @@
 """Each way of ending a session closes its real websocket."""
 
-from threading import Thread
-
 import pytest
 import socketio
-from werkzeug.serving import make_server
 
 from tests.support.accounts import (
     NEW_PASSWORD,
@@ -13,26 +10,19 @@ from tests.support.accounts import (
     request_reset,
 )
 from tests.support.factories import USER_PASSWORD, create_signed_in_client
-from tests.support.processes import wait_until
+from tests.support.processes import serve_wsgi_app, wait_until
 
 
 @pytest.fixture
 def agent_socket(app, agent_client):
-    server = make_server("127.0.0.1", 0, app, threaded=True)
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
     token = agent_client.environ_base["HTTP_AUTHORIZATION"].removeprefix("Bearer ")
     client = socketio.Client(reconnection=False, handle_sigint=False)
-    try:
+    with serve_wsgi_app(app) as url:
         client.connect(
-            f"http://127.0.0.1:{server.port}",
-            auth={"token": token},
-            transports=["websocket"],
-            wait_timeout=10,
+            url, auth={"token": token}, transports=["websocket"], wait_timeout=10
         )
         yield client
-    finally:
         client.disconnect()
-        server.shutdown()
 
 
 def test_sign_out_closes_the_socket(agent_client, agent_socket):

@@ -1,9 +1,12 @@
-"""Start processes on loopback, and wait for them."""
+"""Start processes and servers on loopback, and wait for them."""
 
 import socket
 import subprocess
 import time
 from contextlib import contextmanager
+from threading import Thread
+
+from werkzeug.serving import make_server
 
 WAIT_TIMEOUT_SECONDS = 90
 
@@ -44,3 +47,14 @@ def run_process(command, log_path, **options):
     finally:
         process.terminate()
         process.wait(WAIT_TIMEOUT_SECONDS)
+
+
+@contextmanager
+def serve_wsgi_app(wsgi_app):
+    """Yield the URL at which a thread serves `wsgi_app`."""
+    server = make_server("127.0.0.1", 0, wsgi_app, threaded=True)
+    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+    try:
+        yield f"http://127.0.0.1:{server.port}"
+    finally:
+        server.shutdown()

@@ -1,0 +1,97 @@
+"""The production processes, with their own Redis and message servers on loopback."""
+
+import os
+import subprocess
+import sys
+from contextlib import ExitStack, contextmanager
+
+import requests
+
+from tests.support.message_servers import (
+    GATEWAY_TOKEN,
+    run_sms_gateway,
+    run_smtp_server,
+)
+from tests.support.processes import (
+    WAIT_TIMEOUT_SECONDS,
+    find_free_port,
+    is_port_open,
+    run_process,
+    wait_until,
+)
+
+GUNICORN_COMMAND = [
+    sys.executable,
+    "-m",
+    "gunicorn",
+    "--config=python:hookline.gunicorn_config",
+]
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--app=hookline.worker"]
+FLASK_COMMAND = [sys.executable, "-m", "flask", "--app=hookline.wsgi"]
+
+
+class Deployment:
+    def __init__(self, settings, directory, exit_stack):
+        self._exit_stack = exit_stack
+        self._api_port = find_free_port()
+        self._redis_port = find_free_port()
+        self.log_path = directory / "processes.log"
+        self.mailbox = exit_stack.enter_context(run_smtp_server())
+        self.sms_gateway = exit_stack.enter_context(run_sms_gateway())
+        self._environment = os.environ | {
+            "DATABASE_URL": settings.database_url.get_secret_value(),
+            "SECRET_KEY": settings.secret_key.get_secret_value(),
+            "MEDIA_DIRECTORY": str(settings.media_directory),
+            "REDIS_URL": f"redis://127.0.0.1:{self._redis_port}",
+            "SMTP_HOST": "127.0.0.1",
+            "SMTP_PORT": str(self.mailbox.port),
+            "SMTP_SECURITY": "none",
+            "MAIL_FROM": "dispatch@example.com",
+            "SMS_GATEWAY_URL": self.sms_gateway.url,
+            "SMS_GATEWAY_TOKEN": GATEWAY_TOKEN,
+        }
+
+    def start_redis(self):
+        options = ["--bind", "127.0.0.1", "--port", str(self._redis_port), "--save", ""]
+        self.redis_process = subprocess.Popen(
+            ["redis-server", *options],
+            cwd=self.log_path.parent,
+            stdout=subprocess.DEVNULL,
+        )
+        wait_until(lambda: is_port_open(self._redis_port))
+
+    def stop_redis(self):
+        self.redis_process.terminate()
+        self.redis_process.wait()
+
+    def start_application(self):
+        self._start_process(
+            *GUNICORN_COMMAND, f"--bind=127.0.0.1:{self._api_port}", "--workers=1"
+        )
+        self._start_process(
+            *CELERY_COMMAND, "worker", "--concurrency=2", "--loglevel=DEBUG"
+        )
+        self._start_process(*CELERY_COMMAND, "beat")
+        wait_until(lambda: is_port_open(self._api_port))
+
+    def post_json(self, path, **body):
+        url = f"http://127.0.0.1:{self._api_port}{path}"
+        return requests.post(url, json=body, timeout=WAIT_TIMEOUT_SECONDS)
+
+    def _start_process(self, *command):
+        return self._exit_stack.enter_context(
+            run_process(
+                command, self.log_path, cwd=self.log_path.parent, env=self._environment
+            )
+        )
+
+
+@contextmanager
+def run_deployment(settings, directory):
+    """Yield a running `Deployment` on the database and secret key of `settings`."""
+    with ExitStack() as exit_stack:
+        deployment = Deployment(settings, directory, exit_stack)
+        deployment.start_redis()
+        exit_stack.callback(deployment.stop_redis)
+        deployment.start_application()
+        yield deployment
