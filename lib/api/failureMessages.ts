@@ -46,7 +46,7 @@ function describeMissingRequirements(failure: RequestFailure): string {
     .filter(([requirement]) => requirement in failure.fields)
     .map(([, label]) => label);
   return labels.length > 0
-    ? `This recovery still needs ${labels.join(", ")}.`
+    ? `This recovery still needs: ${labels.join(", ")}.`
     : FAILURE_MESSAGES.recovery_requirements_missing;
 }
 

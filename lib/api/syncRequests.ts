@@ -1,8 +1,8 @@
 /** The sync routes. Each body is checked, since a Wi-Fi login page also answers 200. */
 import { type AxiosInstance, toFormData } from "axios";
 
-import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
 import { hasArrayFields, isJsonObject } from "@/lib/api/jsonShape";
+import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
 import type { Schemas } from "@/lib/api/types";
 import type { UploadFile } from "@/lib/device/adapters";
 
@@ -17,7 +17,8 @@ export async function fetchChanges(
   api: AxiosInstance,
   since: number,
 ): Promise<Schemas["PullResponse"]> {
-  const { data } = await api.get<Schemas["PullResponse"]>("/sync", {
+  const { data } = await sendWithProgressTimeout<Schemas["PullResponse"]>(api, {
+    url: "/sync",
     params: { since },
   });
   if (
@@ -51,47 +52,24 @@ export async function postOperations(
   return data;
 }
 
-interface PhotoFileRequest {
-  photoId: string;
-  file: UploadFile;
-  /** Also aborted here, when the upload makes no progress for REQUEST_TIMEOUT_MS. */
-  abortController: AbortController;
-  onProgress(fraction: number): void;
-}
-
 /** Returns the photo's `remote_id`. */
 export async function postPhotoFile(
   api: AxiosInstance,
-  { photoId, file, abortController, onProgress }: PhotoFileRequest,
+  photoId: string,
+  file: UploadFile,
+  onProgress?: (fraction: number) => void,
 ): Promise<string> {
-  const startTimer = (): ReturnType<typeof setTimeout> =>
-    setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
-  let timer = startTimer();
-  let isSettled = false;
-  try {
-    const { data } = await api.postForm<Schemas["PhotoUploadResponse"]>(
-      "/photos",
-      toFormData({ photo_id: photoId, file }, new FormData()),
-      {
-        timeout: 0,
-        signal: abortController.signal,
-        onUploadProgress: ({ progress }) => {
-          // axios throttles these events, so the last one may follow the response.
-          if (isSettled) return;
-          clearTimeout(timer);
-          timer = startTimer();
-          onProgress(progress ?? 0);
-        },
-      },
-    );
-    if (!isJsonObject(data) || typeof data.remote_id !== "string") {
-      throw new Error(
-        `POST /photos returned no remote_id for photo ${photoId}`,
-      );
-    }
-    return data.remote_id;
-  } finally {
-    isSettled = true;
-    clearTimeout(timer);
+  const { data } = await sendWithProgressTimeout<
+    Schemas["PhotoUploadResponse"]
+  >(api, {
+    method: "post",
+    url: "/photos",
+    headers: { "Content-Type": "multipart/form-data" },
+    data: toFormData({ photo_id: photoId, file }, new FormData()),
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  });
+  if (!isJsonObject(data) || typeof data.remote_id !== "string") {
+    throw new Error(`POST /photos returned no remote_id for photo ${photoId}`);
   }
+  return data.remote_id;
 }

@@ -20,7 +20,7 @@ function isQueuedOperation(value: unknown): value is QueuedOperation {
   );
 }
 
-/** The stored operations in replay order. A change takes effect once it is saved. */
+/** The operations in replay order. An async method takes effect once it has saved. */
 export class OperationQueue {
   operations: readonly QueuedOperation[] = [];
   unreadableKeys: readonly string[] = [];
@@ -79,6 +79,10 @@ export class OperationQueue {
   /** Replaces the operations that have the same `sequence`. */
   async replaceOperations(replacements: QueuedOperation[]): Promise<void> {
     await this.saveOperations(replacements);
+    this.replaceInMemory(replacements);
+  }
+
+  replaceInMemory(replacements: QueuedOperation[]): void {
     const replacementsBySequence = new Map(
       replacements.map((queued) => [queued.sequence, queued]),
     );
@@ -92,6 +96,10 @@ export class OperationQueue {
 
   async removeOperations(removed: QueuedOperation[]): Promise<void> {
     await this.storage.removeEntries("operations", removed.map(getStorageId));
+    this.removeFromMemory(removed);
+  }
+
+  removeFromMemory(removed: QueuedOperation[]): void {
     const removedSequences = new Set(removed.map(({ sequence }) => sequence));
     this.setOperations(
       this.operations.filter(({ sequence }) => !removedSequences.has(sequence)),

@@ -7,19 +7,14 @@ import {
   isTransientFailure,
 } from "@/lib/api/requestFailure";
 import { postOperations } from "@/lib/api/syncRequests";
-import type { Schemas, SyncOperation } from "@/lib/api/types";
+import type { SyncOperation } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { getRemainingDelayMs, getRetryDelayMs } from "@/lib/sync/backoff";
-import { isSuperseded } from "@/lib/sync/operationRules";
-import type {
-  QueuedOperation,
-  RequestFailure,
-  SyncEvent,
-} from "@/lib/sync/types";
-
-type OperationResult = Omit<Schemas["OperationResult"], "error"> & {
-  error: RequestFailure | null;
-};
+import {
+  type OperationResult,
+  storeOperationResults,
+} from "@/lib/sync/operationResults";
+import type { RequestFailure, SyncEvent } from "@/lib/sync/types";
 
 /** Sends the queue in order, and decides when to try again after a failure. */
 export class OperationPusher {
@@ -63,32 +58,25 @@ export class OperationPusher {
       .getPendingOperations()
       .slice(0, this.batchSize)
       .map(({ operation }) => operation);
-    try {
-      await postOperations(this.api, {
-        device_id: this.database.deviceId,
-        operations,
-      }).then(
-        (response) => this.handleResponse(response),
-        (error: unknown) =>
-          this.handleFailure(operations, getRequestFailure(error)),
-      );
-    } catch (error) {
-      // The operations stay queued, and the server answers a repeat with the same results.
-      console.warn(
-        `Cannot store the results of ${operations.length} operations`,
-        error,
-      );
-      this.startBackoff();
-    }
+    await postOperations(this.api, {
+      device_id: this.database.deviceId,
+      operations,
+    }).then(
+      (response) => {
+        this.database.confirmed.applyChangeSet(response);
+        return this.handleResults(response.results);
+      },
+      (error: unknown) =>
+        this.handleFailure(operations, getRequestFailure(error)),
+    );
   }
 
-  private async handleResponse(
-    response: Schemas["PushResponse"],
-  ): Promise<void> {
-    this.database.confirmed.applyChangeSet(response);
-    await this.database.confirmed.saveChanges();
-    await this.storeResults(response.results);
+  private async handleResults(results: OperationResult[]): Promise<void> {
+    const events = await this.database.updateQueue(() =>
+      storeOperationResults(this.database, results),
+    );
     this.resetFailures();
+    events.forEach((event) => this.emitEvent(event));
   }
 
   private async handleFailure(
@@ -102,10 +90,9 @@ export class OperationPusher {
       soleOperation &&
       this.recordSoleFailure(soleOperation.id, failure) === "permanent"
     ) {
-      await this.storeResults([
+      await this.handleResults([
         { id: soleOperation.id, result: "rejected", error: failure },
       ]);
-      this.resetFailures();
       return;
     }
     // A refused batch says nothing about any one operation, so each is tried at once.
@@ -129,48 +116,6 @@ export class OperationPusher {
     const errorCount = (this.internalErrorCounts.get(operationId) ?? 0) + 1;
     this.internalErrorCounts.set(operationId, errorCount);
     return errorCount < MAX_INTERNAL_ERROR_COUNT ? "transient" : "permanent";
-  }
-
-  private async storeResults(results: OperationResult[]): Promise<void> {
-    const { queue, uploadQueue, updateQueue } = this.database;
-    const events: SyncEvent[] = [];
-    await updateQueue(async () => {
-      const completed: QueuedOperation[] = [];
-      const rejected: QueuedOperation[] = [];
-      for (const { id, result, error } of results) {
-        // The user may have discarded the operation while it was in flight.
-        const queued = queue.findOperation(id);
-        if (!queued) continue;
-        if (result === "rejected") {
-          const queuedOperation: QueuedOperation = {
-            ...queued,
-            state: "rejected",
-            attempts: queued.attempts + 1,
-            last_error: error,
-          };
-          rejected.push(queuedOperation);
-          events.push({ type: "rejection", queuedOperation });
-        } else {
-          completed.push(queued);
-          if (result === "conflict")
-            events.push({ type: "conflict", queuedOperation: queued });
-        }
-      }
-
-      await queue.replaceOperations(rejected);
-      // An upload gets its own key before the operation that stood for it is removed.
-      await uploadQueue.saveUploads(
-        completed
-          .filter(({ has_photo_file }) => has_photo_file)
-          .map(({ operation }) => operation.record_id),
-      );
-      const superseded = queue.operations.filter(
-        (queued) =>
-          queued.state === "rejected" && isSuperseded(queued, completed),
-      );
-      await queue.removeOperations([...superseded, ...completed]);
-    });
-    events.forEach((event) => this.emitEvent(event));
   }
 
   private startBackoff(): void {

@@ -23,17 +23,13 @@ function getUploadDelayMs(upload: PhotoUpload): number {
 
 /** Uploads the files of photos whose records the server has accepted. */
 export class PhotoUploader {
-  private abortController: AbortController | null = null;
-
   constructor(
     private readonly database: LocalDatabase,
     private readonly api: AxiosInstance,
     private readonly signal: AbortSignal,
     private readonly emitEvent: (event: SyncEvent) => void,
     private readonly photoFiles: PhotoFileStore,
-  ) {
-    signal.addEventListener("abort", () => this.abortController?.abort());
-  }
+  ) {}
 
   /** Zero when an upload is due, and Infinity when none can start. */
   getDelayMs(): number {
@@ -107,8 +103,6 @@ export class PhotoUploader {
     )?.remote_id;
     if (knownRemoteId) return { remoteId: knownRemoteId };
 
-    const abortController = new AbortController();
-    this.abortController = abortController;
     let file: UploadFile;
     try {
       file = await this.photoFiles.getUploadFile(local_uri);
@@ -122,12 +116,12 @@ export class PhotoUploader {
       };
     }
     try {
-      const remoteId = await postPhotoFile(this.api, {
-        photoId: photo_id,
+      const remoteId = await postPhotoFile(
+        this.api,
+        photo_id,
         file,
-        abortController,
-        onProgress: (progress) => this.publishUpload(photo_id, { progress }),
-      });
+        (progress) => this.publishUpload(photo_id, { progress }),
+      );
       return { remoteId };
     } catch (error) {
       return { failure: getRequestFailure(error) };

@@ -1,5 +1,6 @@
 /** The changes that a user makes to the queue. None of them needs a connection. */
 import type { Schemas } from "@/lib/api/types";
+import { canDeletePhoto } from "@/lib/assignments/statusRules";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import {
   getAggregateId,
@@ -102,10 +103,10 @@ export class QueueCommands {
     assignmentId: string,
   ): Promise<void> {
     const { queue, uploadQueue, store } = this.database;
-    const photos = store.getState().assignments.get(assignmentId)?.photos ?? [];
-    if (
-      photos.some(({ id, remote_id }) => id === photoId && remote_id === null)
-    ) {
+    const { user, assignments } = store.getState();
+    const assignment = assignments.get(assignmentId);
+    const photo = assignment?.photos.find(({ id }) => id === photoId);
+    if (assignment && photo && canDeletePhoto(user, assignment, photo)) {
       await this.appendOperations([
         {
           table: "photos",

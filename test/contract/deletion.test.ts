@@ -97,12 +97,11 @@ describe.each(SERVER_KINDS)("deletion on the %s server", (serverKind) => {
     const photoFiles = new InMemoryPhotoFileStore();
     await photoFiles.saveJpeg("file:///cache/shot.jpg", "shot.jpg", 2048);
     await agent.pushOperation(photo);
-    await postPhotoFile(agent.api, {
-      photoId: photo.record_id,
-      file: await photoFiles.getUploadFile("shot.jpg"),
-      abortController: new AbortController(),
-      onProgress: () => {},
-    });
+    await postPhotoFile(
+      agent.api,
+      photo.record_id,
+      await photoFiles.getUploadFile("shot.jpg"),
+    );
 
     expect(await agent.pushOperation(buildEvidenceDeletion(photo))).toBe(
       "deletion_not_allowed",

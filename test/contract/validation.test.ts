@@ -17,6 +17,7 @@ describe.each(SERVER_KINDS)("validation on the %s server", (serverKind) => {
     [{ vin: "1HGCM82633A00435" }, "validation_failed vin"],
     [{ vin: " 1hgcm82633a004352 " }, "ok"],
     [{ vin: null }, "ok"],
+    [{ lat: 39.96 }, "validation_failed lng"],
     [{ year: MIN_YEAR - 1 }, "validation_failed year"],
     [{ year: NEXT_YEAR }, "ok"],
     [{ year: NEXT_YEAR + 1 }, "validation_failed year"],

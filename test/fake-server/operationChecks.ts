@@ -37,8 +37,17 @@ function requireDeletable<Row extends { id: string }>(
 export function checkAssignmentFields(
   database: FakeCompanyDatabase,
   assignmentId: string,
-  { year, case_number, agent_id }: Schemas["AssignmentChanges"],
+  fields: Schemas["AssignmentChanges"],
 ) {
+  const { year, case_number, agent_id } = fields;
+  const { lat = null, lng = null } = {
+    ...database.tables.assignments.get(assignmentId),
+    ...fields,
+  };
+  requireValidField(
+    (lat === null) === (lng === null),
+    lat === null ? "lat" : "lng",
+  );
   requireValidField(!year || year <= new Date().getFullYear() + 1, "year");
   const isDuplicate =
     case_number &&

@@ -1,0 +1,67 @@
+import type { Schemas } from "@/lib/api/types";
+import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { isSuperseded } from "@/lib/sync/operationRules";
+import type {
+  QueuedOperation,
+  RequestFailure,
+  SyncEvent,
+} from "@/lib/sync/types";
+
+export type OperationResult = Omit<Schemas["OperationResult"], "error"> & {
+  error: RequestFailure | null;
+};
+
+/** Removes completed operations, marks rejected ones, and returns what to announce. */
+export async function storeOperationResults(
+  { confirmed, queue, uploadQueue }: LocalDatabase,
+  results: OperationResult[],
+): Promise<SyncEvent[]> {
+  const events: SyncEvent[] = [];
+  const completed: QueuedOperation[] = [];
+  const rejected: QueuedOperation[] = [];
+  for (const { id, result, error } of results) {
+    // The user may have discarded the operation while it was in flight.
+    const queued = queue.findOperation(id);
+    if (!queued) continue;
+    if (result === "rejected") {
+      const queuedOperation: QueuedOperation = {
+        ...queued,
+        state: "rejected",
+        attempts: queued.attempts + 1,
+        last_error: error,
+      };
+      rejected.push(queuedOperation);
+      events.push({ type: "rejection", queuedOperation });
+    } else {
+      completed.push(queued);
+      if (result === "conflict")
+        events.push({ type: "conflict", queuedOperation: queued });
+    }
+  }
+  const superseded = [...queue.operations, ...rejected].filter(
+    (queued) => queued.state === "rejected" && isSuperseded(queued, completed),
+  );
+  const removed = [...superseded, ...completed];
+
+  try {
+    await confirmed.saveChanges();
+    await queue.replaceOperations(rejected);
+    // An upload gets its own key before the operation that stood for it is removed.
+    await uploadQueue.saveUploads(
+      completed
+        .filter(({ has_photo_file }) => has_photo_file)
+        .map(({ operation }) => operation.record_id),
+    );
+    await queue.removeOperations(removed);
+  } catch (error) {
+    // A full phone must still send the rest of its queue and its photos. The stored
+    // operations are sent again after a restart, and get the same results.
+    console.warn(
+      `Cannot store the results of ${results.length} operations`,
+      error,
+    );
+    queue.replaceInMemory(rejected);
+    queue.removeFromMemory(removed);
+  }
+  return events;
+}
