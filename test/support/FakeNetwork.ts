@@ -115,6 +115,24 @@ export class FakeNetwork implements ServerConnection {
     };
   }
 
+  /** Each request to `url` takes `durationSeconds`, and reports progress every second. */
+  throttleTransfers(url: string, durationSeconds: number) {
+    return this.interceptRequests(url, async (config, forwardRequest) => {
+      const reportProgress =
+        config.onUploadProgress ?? config.onDownloadProgress;
+      for (let second = 1; second <= durationSeconds; second++) {
+        await new Promise((resolve) => setTimeout(resolve, 1000));
+        reportProgress?.({
+          loaded: second,
+          bytes: 1,
+          lengthComputable: true,
+          progress: second / durationSeconds,
+        });
+      }
+      return forwardRequest();
+    });
+  }
+
   getRequests(url: string) {
     return this.requests.filter((request) => request.url === url);
   }

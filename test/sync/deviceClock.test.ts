@@ -1,0 +1,65 @@
+import { buildAttemptCreation } from "@/test/support/operationInputs";
+import { createSyncedPhone } from "@/test/support/TestPhone";
+
+const DAY_MS = 86_400_000;
+
+beforeEach(() => jest.useFakeTimers());
+
+test("a clock set back by a day changes neither the order nor the retry", async () => {
+  const { server, phone, assignment } = await createSyncedPhone();
+  const restoreServer = phone.network.stubResponses("/sync/ops", 503);
+  await phone.session.enqueueOperations([
+    buildAttemptCreation(assignment.id, { note: "first" }),
+  ]);
+  await jest.advanceTimersByTimeAsync(0);
+  restoreServer();
+
+  jest.setSystemTime(Date.now() - DAY_MS);
+  server.clockOffsetMs = DAY_MS;
+  await phone.session.enqueueOperations([
+    buildAttemptCreation(assignment.id, { note: "second" }),
+  ]);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(server.getAssignment(assignment.id).attempts).toMatchObject([
+    { note: "first" },
+    { note: "second" },
+  ]);
+  expect(phone.state.serverClockOffsetMs).toBe(DAY_MS);
+});
+
+test.each([
+  [29, 1],
+  [31, 0],
+])(
+  "%i days after closing by server time, the phone keeps %i assignments",
+  async (ageDays, expectedCount) => {
+    const { server, phone, manager, assignment } = await createSyncedPhone();
+    server.updateAssignment(manager, assignment.id, {
+      status: "Closed",
+      close_reason: "paid",
+    });
+    await phone.session.syncNow();
+
+    server.clockOffsetMs = ageDays * DAY_MS;
+    await phone.session.syncNow();
+
+    expect(phone.state.assignments.size).toBe(expectedCount);
+    expect(phone.adapters.storage.findKeys(":assignments:")).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+test("past run lists and acknowledged alerts expire, and an unacknowledged alert does not", async () => {
+  const { server, phone, agent, assignment } = await createSyncedPhone();
+  server.addRunList(agent, [assignment.id]);
+  server.addHoldAlert(agent, { acknowledged_at: new Date().toISOString() });
+  const unacknowledgedAlert = server.addHoldAlert(agent);
+
+  server.clockOffsetMs = 31 * DAY_MS;
+  await phone.session.syncNow();
+
+  expect(phone.state.runLists.size).toBe(0);
+  expect([...phone.state.holdAlerts.values()]).toEqual([unacknowledgedAlert]);
+});

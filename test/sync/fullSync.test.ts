@@ -1,0 +1,81 @@
+import { FakeServer } from "@/test/fake-server/FakeServer";
+import { settleRequest } from "@/test/support/httpResponses";
+import { buildAttemptCreation } from "@/test/support/operationInputs";
+import { createSyncedPhone, TestPhone } from "@/test/support/TestPhone";
+
+beforeEach(() => jest.useFakeTimers());
+
+function failPagesAfterFirst(phone: TestPhone) {
+  return phone.network.interceptRequests("/sync", (config, forwardRequest) =>
+    config.params.since === 0
+      ? forwardRequest()
+      : settleRequest(config, 503, ""),
+  );
+}
+
+test("the first sync shows a page before the next one arrives", async () => {
+  const server = new FakeServer();
+  const { agent } = server.createCompany();
+  const [first] = [server.addAssignment(agent), server.addAssignment(agent)];
+  server.pullPageSize = 1;
+  const phone = new TestPhone(server);
+  failPagesAfterFirst(phone);
+
+  await phone.signIn(server.createLogin(agent));
+
+  expect([...phone.state.assignments.values()]).toEqual([first]);
+  expect(phone.state.hasCompletedFirstSync).toBe(false);
+});
+
+test("an interrupted full sync keeps the old records, and replaces them after a restart", async () => {
+  const { server, phone, manager, agent, otherAgent, assignment } =
+    await createSyncedPhone();
+  const newAssignments = [
+    server.addAssignment(agent),
+    server.addAssignment(agent),
+  ];
+  server.updateAssignment(manager, assignment.id, { agent_id: otherAgent.id });
+  server.pullPageSize = 1;
+  const restoreServer = failPagesAfterFirst(phone);
+  await phone.signIn(server.createLogin(agent));
+  expect(phone.state.assignments.has(assignment.id)).toBe(true);
+
+  restoreServer();
+  server.pullPageSize = 100;
+  await phone.restartApp();
+  await phone.session.syncNow();
+
+  expect([...phone.state.assignments.values()]).toEqual(newAssignments);
+  expect(phone.adapters.storage.findKeys(assignment.id)).toEqual([]);
+});
+
+test("after the server goes back in time, the phone takes its older records and keeps the queue", async () => {
+  const { server, phone, agent, assignment } = await createSyncedPhone();
+  phone.network.stubResponses("/sync/ops", 503);
+  await phone.session.enqueueOperations([buildAttemptCreation(assignment.id)]);
+  const database = server.getDatabase(agent);
+  database.sequence = 0;
+  database.saveAggregate("assignments", {
+    ...assignment,
+    notes: "From the backup",
+  });
+
+  await phone.session.syncNow();
+
+  expect(phone.state.assignments.get(assignment.id)?.notes).toBe(
+    "From the backup",
+  );
+  expect(phone.state.queuedOperations).toHaveLength(1);
+});
+
+test("a restart continues from the stored cursor", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.requests = [];
+
+  await phone.restartApp();
+  await phone.session.syncNow();
+
+  expect(phone.network.requests[0]?.params).toEqual({
+    since: assignment.change_sequence,
+  });
+});

@@ -1,0 +1,169 @@
+import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
+import {
+  countPendingItems,
+  countRejectedItems,
+  countUnsentItems,
+} from "@/lib/sync/queueCounts";
+import { FakeApiError } from "@/test/fake-server/FakeApiError";
+import {
+  buildAttemptCreation,
+  buildEvidenceDeletion,
+} from "@/test/support/operationInputs";
+import { createSyncedPhone } from "@/test/support/TestPhone";
+
+beforeEach(() => jest.useFakeTimers());
+
+test("offline, a photo stays queued as one item, with its own copy of the file", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.isOffline = true;
+
+  const photoId = await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  const upload = phone.state.photoUploads.get(photoId)!;
+  expect(upload.upload_state).toBe("queued");
+  expect(countPendingItems(phone.state)).toBe(1);
+  expect(phone.adapters.photoFiles.files.get(upload.local_uri)?.maxEdgePx).toBe(
+    2048,
+  );
+});
+
+test("a photo uploads after an update moves the app's directory", async () => {
+  const { server, phone, assignment } = await createSyncedPhone();
+  const { photoFiles, storage } = phone.adapters;
+  phone.network.isOffline = true;
+  await phone.addPhoto(assignment.id);
+  expect([...storage.values.values()].join()).not.toContain("file://");
+
+  photoFiles.documentDirectory = "file:///moved";
+  await phone.restartApp();
+  phone.network.isOffline = false;
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(server.getAssignment(assignment.id).photos).toMatchObject([
+    { upload_state: "done" },
+  ]);
+  expect(photoFiles.files.size).toBe(0);
+});
+
+test("a photo shows as done as soon as its upload ends", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+
+  await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.state.photoUploads.size).toBe(0);
+  expect(phone.state.assignments.get(assignment.id)?.photos).toMatchObject([
+    { upload_state: "done" },
+  ]);
+});
+
+test("700 KB over a 100 kbit/s link finishes, and operations continue meanwhile", async () => {
+  const { server, phone, assignment } = await createSyncedPhone();
+  phone.network.throttleTransfers("/photos", 56);
+  const photoId = await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(28_000);
+
+  await phone.session.enqueueOperations([
+    buildAttemptCreation(assignment.id, { result: "asset_located" }),
+  ]);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(server.getAssignment(assignment.id).status).toBe("Located");
+  expect(phone.state.photoUploads.get(photoId)).toMatchObject({
+    upload_state: "uploading",
+    progress: 0.5,
+  });
+
+  await jest.advanceTimersByTimeAsync(28_000);
+  expect(countUnsentItems(phone.state)).toBe(0);
+});
+
+test("a stalled upload fails after the timeout, and is retried unasked", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  const restoreServer = phone.network.interceptRequests(
+    "/photos",
+    () => new Promise(() => {}),
+  );
+  const photoId = await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  expect(phone.state.photoUploads.get(photoId)?.upload_state).toBe("failed");
+
+  restoreServer();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(countUnsentItems(phone.state)).toBe(0);
+});
+
+test("a Wi-Fi login page does not count as an upload", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.stubResponses("/photos", 200, "<html>Accept the terms</html>");
+
+  await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(countPendingItems(phone.state)).toBe(1);
+  expect(phone.adapters.photoFiles.files.size).toBe(2);
+});
+
+test("after a lost response, the file is not sent again", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.loseNextResponse("/photos");
+
+  await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(countUnsentItems(phone.state)).toBe(0);
+  expect(phone.network.getRequests("/photos")).toHaveLength(1);
+});
+
+test("a refused upload is announced, and stays failed across a restart until Retry", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  const restoreServer = phone.network.stubResponses(
+    "/photos",
+    422,
+    new FakeApiError("invalid_image").body,
+  );
+  const photoId = await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(0);
+  restoreServer();
+  await phone.restartApp();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(phone.events).toMatchObject([{ type: "upload_rejection" }]);
+  expect(countRejectedItems(phone.state)).toBe(1);
+
+  phone.session.retryPhotoUpload(photoId);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(countUnsentItems(phone.state)).toBe(0);
+});
+
+test("deleting an unsent photo removes its upload and files for good", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.isOffline = true;
+  const record_id = await phone.addPhoto(assignment.id);
+
+  await phone.session.enqueueOperations([
+    buildEvidenceDeletion({
+      table: "photos",
+      record_id,
+      payload: { assignment_id: assignment.id },
+    }),
+  ]);
+  await phone.restartApp();
+
+  expect(phone.state.photoUploads.size).toBe(0);
+  expect(phone.adapters.photoFiles.files.size).toBe(0);
+});
+
+test("discarding an upload also deletes its record on the server", async () => {
+  const { server, phone, assignment } = await createSyncedPhone();
+  phone.network.stubResponses("/photos", 503);
+  const photoId = await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(0);
+
+  await phone.session.discardPhotoUpload(photoId);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.getAssignment(assignment.id).photos).toEqual([]);
+  expect(countUnsentItems(phone.state)).toBe(0);
+});

@@ -1,0 +1,64 @@
+import { countUnsentItems } from "@/lib/sync/queueCounts";
+import { buildAttemptCreation } from "@/test/support/operationInputs";
+import { createSyncedPhone, TestPhone } from "@/test/support/TestPhone";
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Runs a shift, and copies the phone's disk just before write number `killIndex`. */
+async function runShiftUntilKilled(killIndex: number) {
+  const { server, phone, manager, agent, otherAgent, assignment } =
+    await createSyncedPhone();
+  const reassigned = server.addAssignment(agent);
+  await phone.session.syncNow();
+  const { storage, photoFiles, tokenStore } = phone.adapters;
+  const restartedPhone = new TestPhone(server);
+  let writeCount = 0;
+  storage.onBeforeWrite = () => {
+    if (writeCount++ !== killIndex) return;
+    restartedPhone.adapters.storage.values = new Map(storage.values);
+    restartedPhone.adapters.photoFiles.files = new Map(photoFiles.files);
+    restartedPhone.adapters.tokenStore.token = tokenStore.token;
+    phone.sessionManager.dispose();
+  };
+
+  const savedIds: string[] = [];
+  const recordSave = (id: string) =>
+    writeCount <= killIndex && savedIds.push(id);
+  server.updateAssignment(manager, reassigned.id, { agent_id: otherAgent.id });
+  for (const result of ["no_contact", "asset_located"] as const) {
+    const photo_id = await phone.addPhoto(assignment.id);
+    recordSave(photo_id);
+    const attempt = buildAttemptCreation(assignment.id, { result, photo_id });
+    await phone.session.enqueueOperations([attempt]);
+    recordSave(attempt.record_id);
+  }
+  await jest.advanceTimersByTimeAsync(3000);
+  return { server, assignment, restartedPhone, savedIds, writeCount };
+}
+
+test("a kill between any two storage writes loses no saved change and no photo file", async () => {
+  const { writeCount } = await runShiftUntilKilled(Infinity);
+  expect(writeCount).toBeGreaterThan(15);
+
+  for (let killIndex = 0; killIndex < writeCount; killIndex++) {
+    const { server, assignment, restartedPhone, savedIds } =
+      await runShiftUntilKilled(killIndex);
+
+    await restartedPhone.restartApp();
+    await jest.advanceTimersByTimeAsync(3000);
+
+    const serverAssignment = server.getAssignment(assignment.id);
+    const { photos, attempts } = serverAssignment;
+    expect([...photos, ...attempts].map(({ id }) => id)).toEqual(
+      expect.arrayContaining(savedIds),
+    );
+    expect(
+      photos.filter(({ upload_state }) => upload_state !== "done"),
+    ).toEqual([]);
+    expect([...restartedPhone.state.assignments.values()]).toEqual([
+      serverAssignment,
+    ]);
+    expect(restartedPhone.state.holdAlerts.size).toBe(1);
+    expect(countUnsentItems(restartedPhone.state)).toBe(0);
+  }
+});
