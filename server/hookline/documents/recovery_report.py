@@ -20,6 +20,7 @@ from hookline.documents.source import DocumentSource
 from hookline.recoveries.schemas import RecoveryRecord
 
 TITLE = "Recovery report"
+ADDRESS_SPAN = 1.45
 
 
 def render_recovery_report(source: DocumentSource, recovery: RecoveryRecord) -> bytes:
@@ -63,7 +64,7 @@ def draw_assignment(document: Document, source: DocumentSource) -> None:
         [
             Field("Client", assignment.client_name),
             Field("Debtor", assignment.debtor_name),
-            Field("Address on the order", assignment.address),
+            Field("Address on the order", assignment.address, column_span=ADDRESS_SPAN),
         ],
     )
 
@@ -78,7 +79,11 @@ def draw_recovery(
         [
             Field("Recovered at", source.format_time(recovery.recovered_at)),
             Field("Recovered by", source.user_names_by_id[recovery.created_by]),
-            Field("Tow reference", recovery.tow_reference or "None"),
+            Field(
+                "Tow reference",
+                recovery.tow_reference or "None",
+                column_span=ADDRESS_SPAN,
+            ),
         ],
     )
     draw_fields(
@@ -88,7 +93,8 @@ def draw_recovery(
                 "Location",
                 recovery.location_text or position or "Not recorded",
                 detail=position if recovery.location_text else "",
+                column_span=2,
             ),
-            Field("Stored at", recovery.storage_destination, column_span=2),
+            Field("Stored at", recovery.storage_destination, column_span=ADDRESS_SPAN),
         ],
     )

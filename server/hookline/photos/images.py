@@ -1,9 +1,9 @@
 """Validate, orient and resize JPEG images. All of it is CPU-bound."""
 
+import struct
 from dataclasses import dataclass
 from hashlib import sha256
 from io import BytesIO
-from math import ceil
 
 from PIL import ExifTags, Image
 
@@ -67,11 +67,11 @@ def resize_jpeg(
     image = open_jpeg(content)
     transposition = get_transposition(image)
     icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
-    scale = max_edge_pixels / max(image.size)
+    scale = min(max_edge_pixels / max(image.size), 1)
+    width, height = (max(round(edge * scale), 1) for edge in image.size)
     # Lets the decoder skip the detail that the resize would discard.
-    image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
-    image = image.convert("RGB")
-    image.thumbnail((max_edge_pixels, max_edge_pixels))
+    image.draft(None, (width, height))
+    image = image.convert("RGB").resize((width, height))
     if transposition is not None:
         image = image.transpose(transposition)
     output = BytesIO()
@@ -94,5 +94,9 @@ def open_jpeg(content: bytes) -> Image.Image:
 
 
 def get_transposition(image: Image.Image) -> Image.Transpose | None:
-    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (IndexError, SyntaxError, struct.error):
+        # Viewers also show an image with an unreadable EXIF block as it is stored.
+        return None
     return TRANSPOSITIONS_BY_ORIENTATION.get(orientation)

@@ -2,7 +2,7 @@ from flask import Response, request
 
 from hookline import limits
 from hookline.api.blueprints import create_authenticated_blueprint
-from hookline.api.errors import ErrorResponse
+from hookline.api.errors import ErrorResponse, InvalidFieldsError
 from hookline.api.responses import create_json_response, describe_file_response
 from hookline.auth.authentication import get_current_user
 from hookline.photos.access import get_visible_photo
@@ -21,6 +21,9 @@ blueprint = create_authenticated_blueprint("photos")
 @blueprint.before_request
 def limit_request_size() -> None:
     request.max_content_length = limits.MAX_PHOTO_UPLOAD_BYTES
+    # flask-openapi3 parses form text as JSON, where deep nesting overflows the stack.
+    if len(request.form.get("photo_id", "")) > limits.MAX_IDENTIFIER_LENGTH:
+        raise InvalidFieldsError({"photo_id": "must be a UUID"})
 
 
 @blueprint.post(

@@ -16,7 +16,7 @@ from hookline.documents.layout.theme import TextStyle
 # character once its font is selected, whereas it can contain the default, "{nb}".
 PAGE_COUNT_ALIAS = "\ue000"
 PAGE_NUMBER_WIDTH = 70
-FOOTER_Y = theme.PAGE_HEIGHT - 42
+FOOTER_Y = theme.PAGE_HEIGHT - 36
 
 
 class Box(NamedTuple):

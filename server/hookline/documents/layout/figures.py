@@ -75,5 +75,3 @@ def draw_image(document: Document, figure: Figure, frame: FrameStyle, box: Box) 
         document.draw_centered_text(
             Paragraph("Not received yet", MISSING_IMAGE_STYLE), box
         )
-    document.set_draw_color(theme.BORDER)
-    document.rect(*box)

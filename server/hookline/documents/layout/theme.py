@@ -5,7 +5,7 @@ from dataclasses import dataclass
 PAGE_WIDTH = 612
 PAGE_HEIGHT = 792
 MARGIN = 44
-BOTTOM_MARGIN = 58
+BOTTOM_MARGIN = 48
 CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 CONTENT_RIGHT = PAGE_WIDTH - MARGIN
 GAP = 10
@@ -37,11 +37,12 @@ class TextStyle:
     weight: int = 400
     colour: str = INK
     letter_spacing: float = 0
+    line_spacing: float = 1.35
     is_monospace: bool = False
 
     @property
     def line_height(self) -> float:
-        return self.size * 1.35
+        return self.size * self.line_spacing
 
 
 TITLE = TextStyle(24, weight=700)
@@ -50,7 +51,9 @@ VALUE = TextStyle(10.5, weight=600)
 BODY = TextStyle(10)
 DETAIL = TextStyle(9.5, colour=SECONDARY_INK)
 CAPTION = TextStyle(8, colour=SECONDARY_INK)
-LABEL = TextStyle(7, weight=700, colour=SECONDARY_INK, letter_spacing=0.7)
+LABEL = TextStyle(
+    7, weight=700, colour=SECONDARY_INK, letter_spacing=0.7, line_spacing=1.7
+)
 # The monospace font has a slashed zero, so a plate or VIN cannot be misread.
 IDENTIFIER = TextStyle(11, is_monospace=True)
 CHECKSUM = TextStyle(6.5, colour=SECONDARY_INK, is_monospace=True)

@@ -1,0 +1,217 @@
+from hashlib import sha256
+
+import pytest
+
+from tests.support.documents import download_pdf, download_text, recover_assignment
+from tests.support.images import (
+    create_jpeg,
+    create_oriented_jpeg,
+    is_upright,
+    upload_photo,
+)
+from tests.support.operations import (
+    VALID_VIN,
+    build_attempt,
+    build_phone_confirmation,
+    build_police_notification,
+    build_report,
+    build_tow_event,
+    build_vin_verification,
+    create_assignment,
+    push_accepted,
+)
+
+# The builders' device time, 03:15 UTC on January 8, in Phoenix.
+LOCAL_TIME = "Jan 7, 2027, 8:15 PM MST"
+
+
+def test_has_the_company_heading_and_footer(agent_client, assignment_id):
+    recover_assignment(agent_client, assignment_id)
+
+    text = download_text(agent_client, assignment_id)
+
+    assert text.startswith(
+        "Fixture Recovery 12 Depot Rd, Phoenix (602) 555-0100 · Licence RA-1234"
+    )
+    assert "Releases by appointment only." in text
+
+
+def test_identifies_the_order_and_vehicle(manager_client):
+    assignment_id = create_assignment(
+        manager_client, case_number="27-001", vin=VALID_VIN, plate="CKT 4821"
+    )
+    recover_assignment(manager_client, assignment_id)
+
+    text = download_text(manager_client, assignment_id)
+
+    for expected in (
+        "27-001",
+        "2019 Ford F-150",
+        VALID_VIN,
+        "CKT 4821",
+        "Mesa Credit Union",
+        "Dana Whitlock",
+    ):
+        assert expected in text
+
+
+def test_times_are_in_the_company_time_zone(agent_client, assignment_id):
+    recover_assignment(agent_client, assignment_id)
+
+    assert f"RECOVERED AT {LOCAL_TIME}" in download_text(agent_client, assignment_id)
+
+
+@pytest.mark.parametrize(
+    ("build_record", "fields", "expected"),
+    [
+        (build_phone_confirmation, {}, "Order confirmed active By phone with Lena"),
+        (build_vin_verification, {}, f"VIN matched Scanned {VALID_VIN}"),
+        (build_vin_verification, {"observed_vin": "999999"}, "VIN did not match"),
+        (build_tow_event, {}, "On hook, order not confirmed"),
+        (
+            build_police_notification,
+            {"reference": "77"},
+            "Police notified Mesa Police · Ref. 77",
+        ),
+        (build_attempt, {"note": "Lights off"}, "No contact Lights off"),
+    ],
+)
+def test_lists_each_recorded_step(
+    agent_client, assignment_id, build_record, fields, expected
+):
+    push_accepted(agent_client, build_record(assignment_id, **fields))
+    recover_assignment(agent_client, assignment_id)
+
+    assert f"{LOCAL_TIME} {expected}" in download_text(agent_client, assignment_id)
+
+
+def test_says_that_the_hook_was_confirmed(agent_client, assignment_id):
+    confirmation = build_phone_confirmation(assignment_id)
+    hook = build_tow_event(assignment_id, confirmation_id=confirmation["record_id"])
+    push_accepted(agent_client, confirmation, hook)
+    recover_assignment(agent_client, assignment_id)
+
+    assert "On hook, order confirmed" in download_text(agent_client, assignment_id)
+
+
+def test_names_the_steps_that_were_not_recorded(agent_client, assignment_id):
+    push_accepted(agent_client, build_tow_event(assignment_id))
+    recover_assignment(agent_client, assignment_id)
+
+    text = download_text(agent_client, assignment_id)
+
+    assert "Not recorded: order confirmation, police notification." in text
+
+
+@pytest.mark.parametrize(
+    ("reading", "expected"),
+    [
+        (0, "ODOMETER 0 mi FUEL 0%"),
+        (None, "ODOMETER Could not be read FUEL Could not be read"),
+    ],
+)
+def test_tells_zero_from_an_unreadable_gauge(
+    agent_client, assignment_id, reading, expected
+):
+    report = {"odometer": reading, "fuel_pct": reading}
+    recover_assignment(agent_client, assignment_id, condition_reports=report)
+
+    assert expected in download_text(agent_client, assignment_id)
+
+
+def test_omits_the_property_list(agent_client, assignment_id):
+    report = {"personal_property": True, "property_list": "Insulin pen"}
+    recover_assignment(agent_client, assignment_id, condition_reports=report)
+
+    text = download_text(agent_client, assignment_id)
+
+    assert "Listed separately" in text
+    assert "Insulin" not in text
+
+
+def test_omits_the_internal_notes(manager_client):
+    assignment_id = create_assignment(manager_client, notes="This client pays late")
+    recover_assignment(manager_client, assignment_id)
+
+    assert "pays late" not in download_text(manager_client, assignment_id)
+
+
+@pytest.mark.parametrize(
+    ("state", "is_included"), [("submitted", True), ("draft", False)]
+)
+def test_includes_a_later_report_once_submitted(
+    agent_client, assignment_id, state, is_included
+):
+    recover_assignment(agent_client, assignment_id)
+    push_accepted(
+        agent_client, build_report(assignment_id, state=state, odometer=48_210)
+    )
+
+    text = download_text(agent_client, assignment_id)
+
+    assert "84,210 mi" in text
+    assert ("48,210 mi" in text) == is_included
+
+
+def test_photo_has_caption_time_source_position_and_sha256(agent_client, assignment_id):
+    photo = {"caption": "Front", "capture_source": "gallery", "lat": 33.4, "lng": 0}
+    photo_id, *_ = recover_assignment(agent_client, assignment_id, photos=photo)
+    upload_photo(agent_client, photo_id, create_jpeg())
+
+    text = download_text(agent_client, assignment_id)
+
+    assert f"1. Front {LOCAL_TIME} Gallery · 33.40000, 0.00000" in text
+    assert sha256(create_jpeg()).hexdigest() in text.replace(" ", "")
+
+
+def test_names_the_photos_that_have_not_arrived(agent_client, assignment_id):
+    photo_ids = recover_assignment(agent_client, assignment_id)
+    for photo_id in photo_ids[::2]:
+        upload_photo(agent_client, photo_id, create_jpeg())
+
+    text = download_text(agent_client, assignment_id)
+
+    assert "Still to arrive from the agent's phone: photo 2, photo 4." in text
+
+
+def test_rotated_photo_is_upright(agent_client, assignment_id):
+    photo_id, *_ = recover_assignment(agent_client, assignment_id)
+    upload_photo(agent_client, photo_id, create_oriented_jpeg(6))
+
+    pdf = download_pdf(agent_client, assignment_id)
+
+    [embedded_file] = [image for page in pdf.pages for image in page.images]
+    assert is_upright(embedded_file.image)
+
+
+def test_unmounted_media_directory_answers_503(
+    app, agent_client, assignment_id, tmp_path, monkeypatch
+):
+    photo_id, *_ = recover_assignment(agent_client, assignment_id)
+    upload_photo(agent_client, photo_id, create_jpeg())
+    monkeypatch.setattr(app.extensions["settings"], "media_directory", tmp_path)
+
+    response = agent_client.get(f"/assignments/{assignment_id}/recovery-report")
+
+    assert response.status_code == 503
+
+
+def test_signature_has_signer_role_and_time(agent_client, assignment_id):
+    recover_assignment(agent_client, assignment_id)
+
+    assert f"Ray Ortiz Agent {LOCAL_TIME}" in download_text(agent_client, assignment_id)
+
+
+def test_every_page_is_numbered(agent_client, assignment_id):
+    recover_assignment(agent_client, assignment_id)
+
+    pages = download_pdf(agent_client, assignment_id).pages
+
+    assert len(pages) > 1
+    for number, page in enumerate(pages, start=1):
+        assert page.extract_text().split()[-4:] == [
+            "Page",
+            str(number),
+            "of",
+            str(len(pages)),
+        ]

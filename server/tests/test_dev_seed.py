@@ -1,0 +1,94 @@
+"""The development seed, as its users see it. It runs once for the whole module."""
+
+import json
+from datetime import UTC, datetime, timedelta
+from typing import get_args
+
+import pytest
+from sqlalchemy import func, select
+
+from dev.server.seed import seed_database
+from dev.server.seed.accounts import ACCOUNTS_PATH
+from hookline.assignments.models import Assignment, AssignmentStatus
+from hookline.database.base import Base, db
+from hookline.database.column_types import UtcDateTime
+from hookline.hold_alerts.models import HoldAlert
+from hookline.photos.models import Photo
+from hookline.police_notifications.models import PoliceNotification
+from hookline.recoveries.models import Recovery
+from hookline.timeline.models import TimelineNote
+from hookline.users.models import User
+from tests.support.database import delete_all_rows
+
+ACCOUNTS = json.loads(ACCOUNTS_PATH.read_text())
+
+
+@pytest.fixture(scope="module")
+def seeded_app(migrated_app):
+    with migrated_app.app_context():
+        seed_database()
+    yield migrated_app
+    with migrated_app.app_context():
+        delete_all_rows(db.engine)
+
+
+@pytest.fixture
+def session(seeded_app):
+    with seeded_app.app_context():
+        yield db.session
+
+
+@pytest.mark.parametrize("account", ACCOUNTS, ids=lambda account: account["username"])
+def test_account_signs_in(seeded_app, account):
+    response = seeded_app.test_client().post("/auth/login", json=account)
+
+    assert response.json["user"]["role"] == account["role"]
+
+
+def test_has_every_status(session):
+    assert set(session.scalars(select(Assignment.status))) == set(
+        get_args(AssignmentStatus)
+    )
+
+
+def test_has_assignments_closed_over_30_days_ago(session):
+    oldest_closed_at = session.scalar(select(func.min(Assignment.closed_at)))
+
+    assert oldest_closed_at < datetime.now(UTC) - timedelta(days=30)
+
+
+def test_every_photo_has_its_file(session):
+    assert set(session.scalars(select(Photo.upload_state))) == {"done"}
+
+
+def test_has_one_conflict_note_and_one_flagged_note(session):
+    notes = session.scalars(select(TimelineNote)).all()
+
+    assert sum(note.kind == "conflict" for note in notes) == 1
+    assert sum(note.is_flagged for note in notes) == 1
+
+
+def test_one_police_notification_is_due(session):
+    notified_ids = select(PoliceNotification.assignment_id)
+    statement = select(Recovery).where(Recovery.assignment_id.not_in(notified_ids))
+
+    [recovery] = session.scalars(statement)
+
+    assert recovery.recovered_at > datetime.now(UTC) - timedelta(hours=1)
+
+
+def test_only_one_agent_has_an_unacknowledged_alert(session):
+    [alert] = session.scalars(select(HoldAlert).filter_by(acknowledged_at=None))
+
+    assert session.get_one(User, alert.agent_id).username == "t.rivera"
+
+
+def test_no_history_is_in_the_future(session):
+    latest_times = [
+        session.scalar(select(func.max(column)))
+        for table in Base.metadata.tables.values()
+        for column in table.columns
+        if "assignment_id" in table.columns and isinstance(column.type, UtcDateTime)
+    ]
+
+    assert max(filter(None, latest_times)) <= datetime.now(UTC)
