@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+
+interface CameraDeniedStateProps extends PropsWithChildren {
+  /** Says what the camera is for, and what works without it. */
+  message: string;
+  onRequestAccess(): void;
+}
+
+export function CameraDeniedState({
+  message,
+  onRequestAccess,
+  children,
+}: CameraDeniedStateProps): ReactNode {
+  return (
+    <EmptyState
+      icon="camera-outline"
+      title="Camera access is off"
+      message={message}
+    >
+      <Button label="Open settings" icon="settings" onPress={onRequestAccess} />
+      {children}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,166 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { Field, type BoundFieldProps } from "@/components/form/Field";
+import { IconButton } from "@/components/ui/IconButton";
+import { InputFrame } from "@/components/ui/InputFrame";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { TextInput } from "@/components/ui/TextInput";
+import { SPACING } from "@/constants/theme";
+import { useTheme } from "@/context/ThemeContext";
+import {
+  useDeviceLocation,
+  type DeviceLocation,
+} from "@/hooks/useDeviceLocation";
+import type { Coordinates } from "@/lib/device/adapters";
+import { formatCoordinates } from "@/lib/format/text";
+import {
+  describeLocation,
+  EMPTY_LOCATION,
+  getCoordinates,
+  type LocationValue,
+} from "@/lib/location/locationValue";
+
+const LOCATING_TEXT = "Finding your location…";
+
+const TEXT_INPUT_HINTS: Record<DeviceLocation["status"], string | undefined> = {
+  locating: undefined,
+  found: undefined,
+  denied: "Location is off for Hookline, so type where you are.",
+  unavailable: "No GPS signal, so type where you are.",
+};
+
+/** Holds a `LocationValue`. GPS fills it only while it is empty, or on the user's request. */
+export function LocationField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: BoundFieldProps<Values, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const location: LocationValue = value;
+  const { status, coordinates, refreshLocation } = useDeviceLocation({
+    canPrompt: true,
+  });
+  const [acceptsFix, setAcceptsFix] = useState(
+    describeLocation(location) === "",
+  );
+  const [shouldFocusInput, setShouldFocusInput] = useState(false);
+  const storedCoordinates = getCoordinates(location);
+  const needsFix = acceptsFix && storedCoordinates === null;
+
+  useEffect(() => {
+    if (needsFix && coordinates)
+      onChange({ ...EMPTY_LOCATION, ...coordinates });
+  }, [coordinates, needsFix, onChange]);
+
+  function switchToTextInput(): void {
+    setAcceptsFix(false);
+    setShouldFocusInput(true);
+    onChange({ ...location, lat: null, lng: null });
+  }
+
+  function switchToGps(): void {
+    refreshLocation();
+    setAcceptsFix(true);
+    setShouldFocusInput(false);
+  }
+
+  function changeText(text: string): void {
+    setAcceptsFix(false);
+    onChange({ ...EMPTY_LOCATION, location_text: text });
+  }
+
+  if (
+    storedCoordinates ||
+    (needsFix && (status === "locating" || status === "found"))
+  ) {
+    return (
+      <Field
+        label={label}
+        hint={hint}
+        error={fieldState.error?.message}
+        focusRef={ref}
+      >
+        <GpsPosition
+          coordinates={storedCoordinates}
+          onEdit={switchToTextInput}
+        />
+      </Field>
+    );
+  }
+  return (
+    <Field
+      label={label}
+      hint={TEXT_INPUT_HINTS[status] ?? hint}
+      error={fieldState.error?.message}
+    >
+      <TextInput
+        ref={ref}
+        accessibilityLabel={label}
+        icon="location"
+        placeholder="Address or cross streets"
+        autoCapitalize="words"
+        autoFocus={shouldFocusInput}
+        returnKeyType="done"
+        value={location.location_text}
+        hasError={fieldState.invalid}
+        onFocus={() => setAcceptsFix(false)}
+        onChangeText={changeText}
+        onBlur={onBlur}
+        trailing={
+          <IconButton
+            icon="locate"
+            accessibilityLabel="Use GPS"
+            onPress={switchToGps}
+          />
+        }
+      />
+    </Field>
+  );
+}
+
+interface GpsPositionProps {
+  /** Null while the lookup runs. */
+  coordinates: Coordinates | null;
+  onEdit(): void;
+}
+
+function GpsPosition({ coordinates, onEdit }: GpsPositionProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <InputFrame
+      icon="locate"
+      trailing={
+        <>
+          {coordinates ? (
+            <Pill label="GPS" tone="success" />
+          ) : (
+            <ActivityIndicator color={colors.secondaryText} />
+          )}
+          <IconButton
+            icon="create-outline"
+            accessibilityLabel="Type the location instead"
+            onPress={onEdit}
+          />
+        </>
+      }
+    >
+      <Text
+        color={coordinates ? "text" : "secondaryText"}
+        style={styles.position}
+      >
+        {coordinates ? formatCoordinates(coordinates) : LOCATING_TEXT}
+      </Text>
+    </InputFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { flex: 1, paddingVertical: SPACING.gap },
+});

@@ -1,0 +1,31 @@
+import { useCameraPermissions } from "expo-camera";
+import { useEffect } from "react";
+
+import { useAdapters } from "@/context/AdaptersContext";
+import { openAppSettings } from "@/lib/device/externalLinks";
+
+export interface CameraPermission {
+  status: "checking" | "granted" | "denied";
+  /** Opens the app's settings, where a denied permission is granted. */
+  requestAccess(): void;
+}
+
+/** Prompts on mount, and reads the permission again when the user returns from Settings. */
+export function useCameraPermission(): CameraPermission {
+  const { subscribeToAppState } = useAdapters();
+  const [permission, , reloadPermission] = useCameraPermissions({
+    request: true,
+  });
+
+  useEffect(
+    () =>
+      subscribeToAppState((isForeground) => {
+        if (isForeground) void reloadPermission();
+      }),
+    [reloadPermission, subscribeToAppState],
+  );
+
+  const requestAccess = (): void => void openAppSettings();
+  if (!permission) return { status: "checking", requestAccess };
+  return { status: permission.granted ? "granted" : "denied", requestAccess };
+}

@@ -1,0 +1,51 @@
+/** Where something happened: GPS coordinates or typed text, named as in the payloads. */
+import { z } from "zod";
+
+import { MAX_ADDRESS_LENGTH } from "@/constants/limits";
+import type { Coordinates } from "@/lib/device/adapters";
+import { formatCoordinates } from "@/lib/format/text";
+
+export interface LocationValue {
+  lat: number | null;
+  lng: number | null;
+  location_text: string;
+}
+
+export const EMPTY_LOCATION: LocationValue = {
+  lat: null,
+  lng: null,
+  location_text: "",
+};
+
+export function getCoordinates({
+  lat,
+  lng,
+}: Pick<LocationValue, "lat" | "lng">): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** The typed text, else the coordinates, else an empty string. */
+export function describeLocation(location: LocationValue): string {
+  const coordinates = getCoordinates(location);
+  return (
+    location.location_text ||
+    (coordinates ? formatCoordinates(coordinates) : "")
+  );
+}
+
+/** The rules refine the whole object, so that their errors belong to the one field. */
+export const locationSchema = z
+  .object({
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    location_text: z.string().trim(),
+  })
+  .refine(
+    ({ location_text }) => location_text.length <= MAX_ADDRESS_LENGTH,
+    `Use at most ${MAX_ADDRESS_LENGTH} characters`,
+  );
+
+export const requiredLocationSchema = locationSchema.refine(
+  (location) => describeLocation(location) !== "",
+  "Enter the address or nearest cross streets",
+);
