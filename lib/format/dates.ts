@@ -19,17 +19,28 @@ export function formatTime(instant: Instant): string {
   return format(instant, "h:mm a");
 }
 
+function formatDate(instant: Instant): string {
+  return format(instant, isThisYear(instant) ? "MMM d" : "MMM d, yyyy");
+}
+
 /** "Today", "Yesterday", "Tomorrow", "Jan 6" or "Dec 30, 2026" */
 export function formatDay(instant: Instant): string {
   if (isToday(instant)) return "Today";
   if (isYesterday(instant)) return "Yesterday";
   if (isTomorrow(instant)) return "Tomorrow";
-  return format(instant, isThisYear(instant) ? "MMM d" : "MMM d, yyyy");
+  return formatDate(instant);
 }
 
 /** "Yesterday, 2:15 AM" */
 export function formatDateTime(instant: Instant): string {
   return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
+/** For use inside a sentence: "at 11:42 PM" today, otherwise "on Jan 6 at 2:15 AM". */
+export function formatTimePhrase(instant: Instant): string {
+  const timePhrase = `at ${formatTime(instant)}`;
+  if (isToday(instant)) return timePhrase;
+  return `on ${formatDate(instant)} ${timePhrase}`;
 }
 
 /** "42 min", "3 hours" or "2 days" */

@@ -1,0 +1,16 @@
+import type { Assignment, TowEvent } from "@/lib/api/types";
+
+/** The hook that no release has followed, whether or not a recovery has. */
+export function getUnreleasedTowEvent({
+  tow_events,
+}: Pick<Assignment, "tow_events">): TowEvent | null {
+  const latestEvent = tow_events.at(-1);
+  return latestEvent?.event_type === "hooked" ? latestEvent : null;
+}
+
+/** The hook of an asset that is on hook now: neither released nor recovered. */
+export function getActiveTowEvent(
+  assignment: Pick<Assignment, "tow_events" | "recovery">,
+): TowEvent | null {
+  return assignment.recovery ? null : getUnreleasedTowEvent(assignment);
+}
