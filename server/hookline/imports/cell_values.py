@@ -23,6 +23,7 @@ DATE_PATTERN = re.compile(
 # Exports write ="00123" or '00123 to keep Excel from dropping the zeros.
 TEXT_GUARD_PATTERN = re.compile(r"=\"(.*)\"|'(\d[\d-]*)")
 FORMATTED_INTEGER_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?")
+ACCOUNTING_NEGATIVE_PATTERN = re.compile(r"\(([\d.]+)\)|([\d.]+)-")
 ZIP_CODE_PATTERN = re.compile(r"(\d{3,5})(?:[- ]?(\d{4}))?")
 # The end of an address in a state whose ZIP codes start with 0, with that 0 missing.
 TRUNCATED_ZIP_CODE_PATTERN = re.compile(
@@ -57,6 +58,12 @@ def restore_zip_code(text: str) -> str:
     return match[1].zfill(5) + (f"-{match[2]}" if match[2] else "")
 
 
+def normalize_coordinate(text: str) -> str:
+    text = text.replace(",", ".").replace("\N{MINUS SIGN}", "-").removesuffix("°")
+    match = ACCOUNTING_NEGATIVE_PATTERN.fullmatch(text)
+    return f"-{match[1] or match[2]}" if match else text
+
+
 def expand_year(text: str) -> str:
     """Expand two digits to the one year from MIN_YEAR on that ends in them."""
     if len(text) != 2 or not text.isdecimal():
@@ -88,7 +95,7 @@ def normalize_value(field: ImportField, cell: str) -> str:
         case "year":
             return expand_year(text)
         case "lat" | "lng":
-            return text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+            return normalize_coordinate(text)
         case "asset_type":
             return ASSET_TYPES_BY_ALIAS.get(lowercase_text, text)
         case "vin" | "plate":

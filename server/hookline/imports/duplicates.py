@@ -22,7 +22,7 @@ def mark_duplicates(import_id: str, issues_by_row: dict[int, ImportRowIssue]) ->
         return
     # The driver sends an upsert of many rows as one statement, but an UPDATE per row.
     statement = insert(ImportPreviewRow)
-    db.session.execute(
+    db.session.connection().execute(
         statement.on_duplicate_key_update(
             outcome=statement.inserted.outcome, issues=statement.inserted.issues
         ),

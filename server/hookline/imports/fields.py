@@ -56,7 +56,8 @@ HEADER_ALIASES: dict[ImportField, str] = {
     "year": "year, model year",
     "make": "make, manufacturer",
     "model": "model",
-    "vin": "vin, vehicle identification, identification, full vin, vin serial",
+    "vin": "vin, vehicle identification, identification, full vin, vin serial,"
+    " vehicle identification number vin",
     "serial_number": "serial, hin, hull",
     "plate": "license plate, licence plate, plate, lic plate, tag, license tag",
     "colour": "color, colour, exterior color",

@@ -30,8 +30,8 @@ MAX_STAGED_IMPORTS_PER_USER = 5
 def insert_staged_rows(model: type[StagedRow], rows: Sequence[JsonObject]) -> None:
     """Insert in batches, between which a gevent worker serves its other requests."""
     for start in range(0, len(rows), limits.IMPORT_BATCH_SIZE):
-        db.session.execute(
-            insert(model).execution_options(render_nulls=True),
+        db.session.connection().execute(
+            insert(model),
             rows[start : start + limits.IMPORT_BATCH_SIZE],
         )
 

@@ -4,20 +4,44 @@ import csv
 import io
 from collections.abc import Iterator
 
+import chardet
 import clevercsv
 
 from hookline import limits
 from hookline.imports.reader.refusals import SpreadsheetRefusedError
 from hookline.imports.reader.sheets import SourceRow
 
+# Windows-1252 is the only Latin code page here. A few accented names cannot tell it
+# from the others, and with them as candidates "Peña" is read as "Peńa".
+ENCODINGS = [
+    *("utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "utf-32"),
+    *("cp1252", "cp1251", "cp1253", "cp932", "cp949", "gb18030"),
+]
 DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 16_000
+
+
+def decode_text(content: bytes) -> str:
+    detection = chardet.detect(
+        content,
+        max_bytes=len(content) + 1,
+        include_encodings=ENCODINGS,
+        no_match_encoding=None,
+    )
+    if detection["encoding"] is None:
+        message = f"file must be CSV or XLSX, got {detection['mime_type']}"
+        raise SpreadsheetRefusedError("unsupported_format", message)
+    # Mainframe exports pad values with NUL, which CleverCSV does not accept.
+    return content.decode(detection["encoding"]).replace("\0", "")
 
 
 def read_csv_rows(text: str) -> Iterator[SourceRow]:
     sample = text.strip()[:DIALECT_SAMPLE_LENGTH]
     if not sample:
         return
+    if sample.startswith("<"):
+        message = "file must be CSV or XLSX, got HTML or XML"
+        raise SpreadsheetRefusedError("unsupported_format", message)
     dialect = clevercsv.Sniffer().sniff(sample, DELIMITERS)
     if dialect is None or not dialect.delimiter:
         message = f"columns must be separated by one of {DELIMITERS}"

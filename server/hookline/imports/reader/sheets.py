@@ -33,7 +33,7 @@ def normalize_cell(text: str) -> str:
     """Remove what no one can see, and cut a value that is too long for any field."""
     if not (text.isascii() and text.isprintable()):
         text = INVISIBLE_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", text))
-        text = "\n".join(text.splitlines())
+        text = "\n".join(text.splitlines()).replace("\N{NO-BREAK SPACE}", " ")
     text = text.strip()
     if len(text) > limits.MAX_NOTE_LENGTH:
         # The ellipsis keeps the value over the limit, so validation still reports it.

@@ -16,7 +16,12 @@ from python_calamine import (
 
 from hookline import limits
 from hookline.imports.reader.refusals import SpreadsheetRefusedError, enforce_limit
-from hookline.imports.reader.sheets import UNCALCULATED_FORMULA, Sheet, SourceRow
+from hookline.imports.reader.sheets import (
+    UNCALCULATED_FORMULA,
+    Sheet,
+    SourceRow,
+    enforce_row_limit,
+)
 from hookline.imports.reader.xlsx_cell_details import (
     MAX_EXACT_NUMBER,
     CellDetails,
@@ -70,6 +75,13 @@ def validate_archive(archive: ZipFile) -> None:
     )
 
 
+def validate_sheet_height(sheet: CalamineSheet) -> None:
+    """Refuse a sheet that is clearly too long before any slower step reads it."""
+    if sheet.height > limits.MAX_IMPORT_ROWS:
+        row_count = sum(map(any, sheet.iter_rows()))
+        enforce_row_limit(row_count - limits.MAX_IMPORT_HEADER_SEARCH_ROWS)
+
+
 def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
     try:
         with ZipFile(io.BytesIO(content)) as archive:
@@ -81,16 +93,25 @@ def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
             len(workbook.sheet_names),
             limits.MAX_IMPORT_SHEETS,
         )
+        sheets = [
+            (
+                metadata,
+                workbook.get_sheet_by_name(metadata.name, load_merged_cells=False),
+            )
+            for metadata in workbook.sheets_metadata
+            if metadata.typ == SheetTypeEnum.WorkSheet
+        ]
+        for _, sheet in sheets:
+            validate_sheet_height(sheet)
         details_by_sheet = read_cell_details(content)
-        for metadata in workbook.sheets_metadata:
-            if metadata.typ != SheetTypeEnum.WorkSheet:
-                continue
-            sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
+        for metadata, sheet in sheets:
             yield Sheet(
                 metadata.name,
                 is_hidden=metadata.visible != SheetVisibleEnum.Visible,
                 rows=read_sheet_rows(sheet, details_by_sheet[metadata.name]),
             )
     except (BadZipFile, CalamineError, zlib.error) as error:
+        if "Cell limit exceeded" in str(error):
+            raise SpreadsheetRefusedError("sheet_too_large", str(error)) from error
         message = f"workbook cannot be read: {type(error).__name__}"
         raise SpreadsheetRefusedError("damaged_file", message) from error

@@ -1,0 +1,193 @@
+import io
+from datetime import UTC, datetime
+
+import openpyxl
+import pytest
+from python_calamine import CalamineWorkbook
+from sqlalchemy import update
+
+from hookline import limits
+from hookline.assignments.models import Assignment
+from hookline.attempts.models import Attempt
+from hookline.database.base import db
+from hookline.database.column_types import generate_id
+from hookline.database.transaction import begin_transaction
+from tests.support.factories import (
+    create_company_fixture,
+    create_signed_in_client,
+    create_user_fixture,
+)
+from tests.support.spreadsheets import (
+    ImportDriver,
+    build_csv,
+    create_rows,
+    load_assignments,
+    preview_file,
+)
+
+WINTER_TIME = datetime(2027, 1, 8, 3, 30, tzinfo=UTC)
+SUMMER_TIME = datetime(2026, 7, 8, 3, 30, tzinfo=UTC)
+
+
+@pytest.fixture
+def assignment_ids(app, manager_client):
+    preview_file(manager_client, build_csv(create_rows(3))).import_rows()
+    return [assignment.id for assignment in load_assignments(app)]
+
+
+def set_fields(app, assignment_id, **fields):
+    with app.app_context(), begin_transaction():
+        db.session.execute(
+            update(Assignment).filter_by(id=assignment_id).values(fields)
+        )
+
+
+def request_export(client, assignment_ids):
+    return client.post("/exports/assignments", json={"assignment_ids": assignment_ids})
+
+
+def export_rows(client, assignment_ids):
+    content = request_export(client, assignment_ids).data
+    workbook = CalamineWorkbook.from_filelike(io.BytesIO(content))
+    header, *rows = workbook.get_sheet_by_index(0, load_merged_cells=False).to_python()
+    return [dict(zip(header, row, strict=True)) for row in rows]
+
+
+def test_rows_follow_the_requested_order_once_each(manager_client, assignment_ids):
+    first_id, _, last_id = assignment_ids
+
+    rows = export_rows(manager_client, [last_id, first_id, last_id])
+
+    assert [row["Case number"] for row in rows] == ["A-3", "A-1"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "header", "expected_value"),
+    [
+        ({"status": "OnHold"}, "Status", "On hold"),
+        ({"asset_type": "motorcycle"}, "Asset type", "Motorcycle"),
+        (
+            {"close_reason": "cancelled_by_client"},
+            "Close reason",
+            "Cancelled by client",
+        ),
+        ({"case_number": "001234567890123456"}, "Case number", "001234567890123456"),
+        ({"year": 2019}, "Year", 2019),
+    ],
+)
+def test_field_is_exported_as_users_read_it(
+    app, manager_client, assignment_ids, fields, header, expected_value
+):
+    set_fields(app, assignment_ids[0], **fields)
+
+    assert export_rows(manager_client, assignment_ids)[0][header] == expected_value
+
+
+@pytest.mark.parametrize(
+    ("time", "expected_time"),
+    [(WINTER_TIME, "2027-01-07T22:30:00"), (SUMMER_TIME, "2026-07-07T23:30:00")],
+)
+def test_times_are_in_the_company_time_zone(
+    app, manager_client, assignment_ids, time, expected_time
+):
+    set_fields(app, assignment_ids[0], created_at=time)
+
+    rows = export_rows(manager_client, assignment_ids)
+
+    assert rows[0]["Created"].isoformat() == expected_time
+
+
+def test_agent_is_exported_by_name(app, manager_client, agent, assignment_ids):
+    set_fields(app, assignment_ids[0], agent_id=agent.id)
+
+    rows = export_rows(manager_client, assignment_ids)
+
+    assert [row["Agent"] for row in rows] == [agent.display_name, "", ""]
+
+
+def test_attempts_are_summarized(app, manager_client, agent, assignment_ids):
+    with app.app_context(), begin_transaction():
+        db.session.add_all(
+            Attempt(
+                company_id=agent.company_id,
+                assignment_id=assignment_ids[0],
+                agent_id=agent.id,
+                result="no_contact",
+                at=time,
+            )
+            for time in (WINTER_TIME, SUMMER_TIME)
+        )
+
+    rows = export_rows(manager_client, assignment_ids)
+
+    assert [row["Attempts"] for row in rows] == [2, 0, 0]
+    assert rows[0]["Last attempt"].isoformat() == "2027-01-07T22:30:00"
+
+
+@pytest.mark.parametrize(
+    "text", ["=1+1", "+1", "-1", "@SUM(A1)", "{=1+1}", "<r>Tom & Jerry</r>"]
+)
+def test_text_stays_text(app, manager_client, assignment_ids, text):
+    set_fields(app, assignment_ids[0], case_number=text)
+
+    content = request_export(manager_client, assignment_ids).data
+
+    cell = openpyxl.load_workbook(io.BytesIO(content)).active["A2"]
+    assert (cell.data_type, cell.value) == ("s", text)
+
+
+def test_characters_illegal_in_xml_are_escaped(app, manager_client, assignment_ids):
+    set_fields(app, assignment_ids[0], case_number="A\x00\x0b\uffff🚗")
+
+    content = request_export(manager_client, assignment_ids).data
+
+    cell = openpyxl.load_workbook(io.BytesIO(content)).active["A2"]
+    assert cell.value == "A_x0000__x000B__xFFFF_🚗"
+
+
+def test_export_imports_as_all_duplicates(app, manager_client, assignment_ids):
+    set_fields(app, assignment_ids[0], status="OnHold", lat=33.4, lng=-111.8)
+    content = request_export(manager_client, assignment_ids).data
+
+    driver = ImportDriver(manager_client, content)
+    counts = driver.request_preview(client_name=None, default_asset_type=None).json
+
+    assert counts["duplicate_count"] == sum(counts.values()) == 3
+
+
+@pytest.mark.parametrize("case_number", ["1234.0", "1,234", "A  7", "1.23E+15", "N/A"])
+def test_typed_case_number_that_import_would_normalize_is_a_duplicate(
+    app, manager_client, assignment_ids, case_number
+):
+    set_fields(app, assignment_ids[0], case_number=case_number)
+    content = request_export(manager_client, assignment_ids[:1]).data
+
+    driver = preview_file(manager_client, content)
+
+    assert driver.list_reasons("duplicate") == [(2, "already_exists")]
+
+
+def test_deleted_assignment_has_no_row(app, manager_client, assignment_ids):
+    set_fields(app, assignment_ids[0], deleted_at=WINTER_TIME)
+
+    rows = export_rows(manager_client, assignment_ids)
+
+    assert [row["Case number"] for row in rows] == ["A-2", "A-3"]
+
+
+def test_assignments_of_another_company_have_no_rows(app, assignment_ids):
+    foreign_manager = create_user_fixture(app, create_company_fixture(app), "manager")
+    foreign_client = create_signed_in_client(app, foreign_manager)
+
+    assert export_rows(foreign_client, assignment_ids) == []
+
+
+def test_agent_cannot_export(agent_client):
+    assert request_export(agent_client, [generate_id()]).status_code == 403
+
+
+@pytest.mark.parametrize("id_count", [0, limits.MAX_EXPORT_ROWS + 1])
+def test_id_count_outside_the_limits_is_refused(manager_client, id_count):
+    response = request_export(manager_client, [generate_id()] * id_count)
+
+    assert list(response.json["fields"]) == ["assignment_ids"]

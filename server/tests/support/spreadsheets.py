@@ -1,0 +1,116 @@
+"""Build spreadsheet files and drive the import routes."""
+
+import csv
+import io
+
+import openpyxl
+from sqlalchemy import select
+
+from hookline.assignments.models import Assignment
+from hookline.database.base import db
+
+ROW_DEFAULTS = {"Borrower": "Ana Ruiz", "Address": "12 Elm St, Mesa, AZ 85201"}
+PREVIEW_DEFAULTS = {"client_name": "Fixture Finance", "default_asset_type": "car"}
+
+
+def create_rows(row_count):
+    """Return a header and `row_count` valid orders, numbered from A-1."""
+    return [
+        ["Account #", *ROW_DEFAULTS],
+        *([f"A-{index + 1}", *ROW_DEFAULTS.values()] for index in range(row_count)),
+    ]
+
+
+def create_single_order_rows(cells_by_header):
+    """Return a header and one order. A value of None removes a default column."""
+    cells = {"Account #": "A-1"} | ROW_DEFAULTS | cells_by_header
+    cells = {header: cell for header, cell in cells.items() if cell is not None}
+    return [list(cells), list(cells.values())]
+
+
+def build_csv(rows, encoding="utf-8", delimiter=","):
+    output = io.StringIO()
+    csv.writer(output, delimiter=delimiter).writerows(rows)
+    return output.getvalue().encode(encoding)
+
+
+def create_workbook(**rows_by_sheet_name):
+    workbook = openpyxl.Workbook()
+    workbook.remove(workbook.active)
+    for name, rows in rows_by_sheet_name.items():
+        sheet = workbook.create_sheet(name)
+        for row in rows:
+            sheet.append(row)
+    return workbook
+
+
+def serialize_workbook(workbook):
+    output = io.BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+def build_xlsx(rows):
+    return serialize_workbook(create_workbook(Orders=rows))
+
+
+def upload_file(client, content):
+    return client.post("/imports", data={"file": (io.BytesIO(content), "orders")})
+
+
+class ImportDriver:
+    """An uploaded file, and the requests that the app makes for it."""
+
+    def __init__(self, client, content):
+        response = upload_file(client, content)
+        assert response.status_code == 201, response.json
+        self.client = client
+        self.file = response.json
+        self.url = f"/imports/{self.file['id']}"
+        self.sheet = self.file["sheets"][self.file["suggested_sheet_index"]]
+
+    def request_preview(self, **overrides):
+        body = PREVIEW_DEFAULTS | {
+            "sheet_index": self.file["suggested_sheet_index"],
+            "column_fields": self.sheet["suggestion"]["column_fields"],
+        }
+        return self.client.put(f"{self.url}/preview", json=body | overrides)
+
+    def request_rows(self, outcome, **query):
+        query_string = {"outcome": outcome} | query
+        return self.client.get(f"{self.url}/rows", query_string=query_string)
+
+    def list_rows(self, outcome):
+        return self.request_rows(outcome).json["rows"]
+
+    def list_reasons(self, outcome):
+        return [
+            (row["row_number"], issue["reason"])
+            for row in self.list_rows(outcome)
+            for issue in row["issues"]
+        ]
+
+    def request_confirmation(self, agent_id=None):
+        return self.client.put(f"{self.url}/confirmation", json={"agent_id": agent_id})
+
+    def request_batch(self):
+        return self.client.post(f"{self.url}/batches")
+
+    def import_rows(self, agent_id=None):
+        counts = self.request_confirmation(agent_id).json
+        while counts["new_count"]:
+            counts = self.request_batch().json
+        return counts
+
+
+def preview_file(client, content, **overrides):
+    driver = ImportDriver(client, content)
+    response = driver.request_preview(**overrides)
+    assert response.status_code == 200, response.json
+    return driver
+
+
+def load_assignments(app):
+    with app.app_context():
+        statement = select(Assignment).order_by(Assignment.change_sequence)
+        return db.session.scalars(statement).all()
