@@ -1,0 +1,46 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ListCard } from "@/components/ui/Card";
+import { DetailRow } from "@/components/ui/DetailRow";
+import { ListRow } from "@/components/ui/ListRow";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { formatDateTime } from "@/lib/format/dates";
+import { describeLocation } from "@/lib/location/locationValue";
+import { getUserName } from "@/lib/users/labels";
+
+export function RecoveryCard({ assignment }: AssignmentProps): ReactNode {
+  const router = useRouter();
+  const users = useOfflineState((state) => state.users);
+  const { recovery } = assignment;
+  if (!recovery) return null;
+  return (
+    <ListCard title="Recovery">
+      <DetailRow
+        label="Recovered at"
+        value={formatDateTime(recovery.recovered_at)}
+      />
+      <DetailRow
+        label="Recovered by"
+        value={getUserName(users, recovery.created_by)}
+      />
+      <DetailRow label="Location" value={describeLocation(recovery)} />
+      <DetailRow
+        label="Storage destination"
+        value={recovery.storage_destination}
+      />
+      {recovery.tow_reference ? (
+        <DetailRow label="Tow reference" value={recovery.tow_reference} />
+      ) : null}
+      <ListRow
+        title="Condition at recovery"
+        onPress={() =>
+          router.push(
+            `/assignments/${assignment.id}/report?reportId=${recovery.report_id}`,
+          )
+        }
+      />
+    </ListCard>
+  );
+}
