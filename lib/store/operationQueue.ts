@@ -25,6 +25,7 @@ export class OperationQueue {
   operations: readonly QueuedOperation[] = [];
   unreadableKeys: readonly string[] = [];
   private changedOperations: SyncOperation[] = [];
+  private readonly deferredRemovals: QueuedOperation[] = [];
   private lastSequence = 0;
 
   constructor(private readonly storage: UserStorage) {}
@@ -99,7 +100,21 @@ export class OperationQueue {
     this.removeFromMemory(removed);
   }
 
-  removeFromMemory(removed: QueuedOperation[]): void {
+  /** Takes the operations off the queue, and leaves their stored copies. */
+  deferRemoval(removed: QueuedOperation[]): void {
+    this.deferredRemovals.push(...removed);
+    this.removeFromMemory(removed);
+  }
+
+  completeDeferredRemoval(recordId: string): Promise<void> {
+    return this.removeOperations(
+      this.deferredRemovals.filter(
+        ({ operation }) => operation.record_id === recordId,
+      ),
+    );
+  }
+
+  private removeFromMemory(removed: QueuedOperation[]): void {
     const removedSequences = new Set(removed.map(({ sequence }) => sequence));
     this.setOperations(
       this.operations.filter(({ sequence }) => !removedSequences.has(sequence)),

@@ -41,14 +41,18 @@ export class OperationPusher {
       : getRemainingDelayMs(nextRetryAtMs, this.failureCount);
   }
 
+  /** The schedule restarts, or one lost request after an outage would cost 10 min. */
   endBackoff(): void {
+    this.failureCount = 0;
     this.database.publishState({ nextRetryAtMs: null });
   }
 
   /** Sends at most one full batch, so that a long queue never delays a pull. */
   async pushOperations(): Promise<void> {
-    if (this.getDelayMs() === Infinity && this.batchSize === 1)
+    // The user may have discarded the operations that were failing.
+    if (this.getDelayMs() === Infinity && this.batchSize === 1) {
       this.resetFailures();
+    }
     if (this.getDelayMs() === 0 && this.batchSize === 1) await this.pushBatch();
     if (this.getDelayMs() === 0) await this.pushBatch();
   }
@@ -128,7 +132,6 @@ export class OperationPusher {
 
   private resetFailures(): void {
     this.batchSize = MAX_OPERATIONS_PER_BATCH;
-    this.failureCount = 0;
     this.internalErrorCounts.clear();
     this.endBackoff();
   }

@@ -61,7 +61,7 @@ export async function storeOperationResults(
       error,
     );
     queue.replaceInMemory(rejected);
-    queue.removeFromMemory(removed);
+    queue.deferRemoval(removed);
   }
   return events;
 }

@@ -132,9 +132,13 @@ export class PhotoUploader {
     { photo_id, assignment_id }: PhotoUpload,
     remoteId: string,
   ): Promise<void> {
-    const { confirmed, uploadQueue, publishState } = this.database;
+    const { confirmed, queue, uploadQueue, publishState } = this.database;
     confirmed.markPhotoUploaded(assignment_id, photo_id, remoteId);
-    const removal = uploadQueue.removeUpload(photo_id);
+    const removal = Promise.all([
+      // A record that is still stored would bring the upload back after a restart.
+      queue.completeDeferredRemoval(photo_id),
+      uploadQueue.removeUpload(photo_id),
+    ]);
     // Screens switch to the server's copy before the local files disappear.
     publishState();
     await removal;

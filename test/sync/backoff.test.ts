@@ -79,6 +79,20 @@ test.each([
   },
 );
 
+test("after an outage, the schedule starts again at 5 s", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.isOffline = true;
+  await phone.session.enqueueOperations(buildAttempts(assignment.id));
+  await jest.advanceTimersByTimeAsync(HOUR_MS / 10);
+
+  phone.network.isOffline = false;
+  phone.network.loseNextResponse("/sync/ops");
+  phone.adapters.emitNetworkChange();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(phone.state.queuedOperations).toEqual([]);
+});
+
 test("status 500 rejects nothing while pulls fail too", async () => {
   const { phone, assignment } = await createSyncedPhone();
   phone.network.stubResponses("/sync/ops", 500);

@@ -53,13 +53,17 @@ describe("when storage is full", () => {
     expect(phone.state.assignments.get(assignment.id)?.status).toBe("OnHold");
   });
 
-  test("queued photos still upload, once", async () => {
-    const { server, phone, assignment } = await createSyncedPhone();
+  test("a queued photo still uploads, and a restart does not bring it back", async () => {
+    const { server, phone, manager, otherAgent, assignment } =
+      await createSyncedPhone();
     phone.network.isOffline = true;
     await phone.addPhoto(assignment.id);
     phone.adapters.storage.isFull = true;
     phone.network.isOffline = false;
     await jest.advanceTimersByTimeAsync(5000);
+    server.updateAssignment(manager, assignment.id, {
+      agent_id: otherAgent.id,
+    });
 
     await phone.restartApp();
     await jest.advanceTimersByTimeAsync(0);
