@@ -20,6 +20,15 @@ function createPhoneProject(displayName, preset) {
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIASES },
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpPhoneTests.ts"],
     clearMocks: true,
+    // React's scheduler stalls if a callback of these is dropped with the fake timers.
+    fakeTimers: {
+      doNotFake: [
+        "nextTick",
+        "queueMicrotask",
+        "setImmediate",
+        "clearImmediate",
+      ],
+    },
   };
 }
 

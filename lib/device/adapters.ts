@@ -1,6 +1,7 @@
 /** What the app needs from its device. The entry point hands in an implementation. */
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 import type { CreateAxiosDefaults } from "axios";
+import type { ComponentType } from "react";
 
 export type Unsubscribe = () => void;
 
@@ -30,6 +31,7 @@ export interface PhotoFileStore {
   saveJpeg(sourceUri: string, path: string, maxEdgePx: number): Promise<void>;
   resolveUri(path: string): string;
   getUploadFile(path: string): Promise<UploadFile>;
+  /** This and `deleteDirectory` succeed when the path does not exist. */
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Removes cached images and temporary files. */
@@ -95,5 +97,5 @@ export interface Adapters extends SyncAdapters {
   location: LocationService;
   documents: DocumentService;
   /** Shows the platform's picker for as long as it is mounted. */
-  DateTimePicker: React.ComponentType<DateTimePickerProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 }

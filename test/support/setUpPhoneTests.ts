@@ -48,12 +48,24 @@ jest.mock("expo-image-picker", () => ({
 jest.mock("react-native-view-shot", () =>
   jest.requireActual("@/test/support/mocks/viewShot"),
 );
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  isLoaded: () => true,
+}));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
+
+// The drawer and the draggable list trigger this warning in every test file.
+const printWarning = console.warn;
+console.warn = (...args) => {
+  if (!String(args[0]).startsWith("InteractionManager has been deprecated")) {
+    printWarning(...args);
+  }
+};
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -11,11 +11,10 @@ import type { Schemas } from "@/lib/api/types";
 import { interceptApiConnection } from "@/test/e2e/support/apiConnection";
 import { getRealServerUrl } from "@/test/support/realServer/devClient";
 import {
-  connectToRealServer,
   createCompanyOnRealServer,
   signInCompany,
   type TestCompany,
-} from "@/test/support/testCompany";
+} from "@/test/support/realServer/testCompany";
 
 type Credentials = Schemas["LoginRequest"];
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
@@ -74,9 +73,7 @@ export const test = base.extend<Fixtures>({
   },
 
   seededCompany: async ({}, provideFixture) => {
-    await provideFixture(
-      await signInCompany(await connectToRealServer(), accounts.slice(0, 3)),
-    );
+    await provideFixture(await signInCompany(accounts.slice(0, 3)));
   },
 
   openPhone: async ({ browser }, provideFixture) => {

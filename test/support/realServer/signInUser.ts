@@ -2,17 +2,20 @@ import { randomUUID } from "node:crypto";
 
 import { createApiClient } from "@/lib/api/client";
 import { fetchChanges, postOperations } from "@/lib/api/syncRequests";
-import type { Assignment, Schemas } from "@/lib/api/types";
+import type { Schemas } from "@/lib/api/types";
+import { fetchAssignment } from "@/lib/assignments/assignmentRequests";
 import type { SyncAdapters } from "@/lib/device/adapters";
 import type { OperationInput } from "@/lib/sync/types";
+import {
+  buildAssignmentCreation,
+  buildAssignmentUpdate,
+} from "@/test/support/operationInputs";
 
 export type Connection = Pick<
   SyncAdapters,
   "apiBaseUrl" | "httpAdapter" | "subscribeToLiveUpdates"
 >;
 export type TestUser = Awaited<ReturnType<typeof signInUser>>;
-
-let assignmentCount = 0;
 
 /** Signs in through the API, to arrange and inspect data as from the user's other phone. */
 export async function signInUser(
@@ -41,47 +44,29 @@ export async function signInUser(
     return response;
   }
 
-  async function getAssignment(assignmentId: string) {
-    return (await api.get<Assignment>(`/assignments/${assignmentId}`)).data;
-  }
+  const getAssignment = (assignmentId: string) =>
+    fetchAssignment(api, assignmentId);
 
   async function createAssignment(
-    fields: Partial<Schemas["AssignmentPayload"]> = {},
+    overrides: Partial<Schemas["AssignmentPayload"]> = {},
   ) {
-    assignmentCount += 1;
-    const payload = {
-      case_number: `27-0${1000 + assignmentCount}`,
-      client_name: "Copper State Auto Credit",
-      debtor_name: "Ana Delgado",
-      address: "418 Alder Court, Mesa, AZ 85204",
-      asset_type: "truck" as const,
-      make: "Ford",
-      model: "F-150",
-      year: 2019,
-      ...fields,
-    };
-    const record_id = randomUUID();
-    await pushOperations([
-      { table: "assignments", op: "create", record_id, payload },
-    ]);
-    return getAssignment(record_id);
+    const creation = buildAssignmentCreation(overrides);
+    await pushOperations([creation]);
+    return getAssignment(creation.record_id);
   }
 
   async function updateAssignment(
-    record_id: string,
-    payload: Schemas["AssignmentChanges"],
+    assignmentId: string,
+    changes: Schemas["AssignmentChanges"],
   ) {
-    const { version } = await getAssignment(record_id);
-    await pushOperations([
-      { table: "assignments", op: "update", record_id, version, payload },
-    ]);
-    return getAssignment(record_id);
+    const assignment = await getAssignment(assignmentId);
+    await pushOperations([buildAssignmentUpdate(assignment, changes)]);
+    return getAssignment(assignmentId);
   }
 
   return {
     ...login.user,
     password,
-    connection,
     api,
     pullChanges: (since = 0) => fetchChanges(api, since),
     pushOperations,

@@ -1,0 +1,61 @@
+import type {
+  Adapters,
+  DocumentService,
+  LocationResult,
+  LocationService,
+  PickedDocument,
+  SharedDocument,
+} from "@/lib/device/adapters";
+import {
+  createInMemorySyncAdapters,
+  type ServerConnection,
+} from "@/test/support/createInMemorySyncAdapters";
+import { FakeDateTimePicker } from "@/test/support/FakeDateTimePicker";
+
+export const DEFAULT_COORDINATES = { lat: 33.4152, lng: -111.8315 };
+
+/** With `pending`, the call never settles. */
+export type FakeLocationResult = LocationResult | { status: "pending" };
+
+class FakeLocationService implements LocationService {
+  result: FakeLocationResult = {
+    status: "found",
+    coordinates: DEFAULT_COORDINATES,
+  };
+  requests: { canPrompt: boolean }[] = [];
+
+  async getPosition(options: { canPrompt: boolean }) {
+    this.requests.push(options);
+    return this.result.status === "pending"
+      ? new Promise<never>(() => {})
+      : this.result;
+  }
+}
+
+class FakeDocumentService implements DocumentService {
+  /** Null until `selectDocument`: the user cancels the picker. */
+  pickedDocument: PickedDocument | null = null;
+  sharedDocuments: SharedDocument[] = [];
+
+  selectDocument(name: string, content: BlobPart) {
+    const file = new File([content], name);
+    this.pickedDocument = { name, byteCount: file.size, file };
+  }
+
+  async pickSpreadsheet() {
+    return this.pickedDocument;
+  }
+
+  async shareDocument(document: SharedDocument) {
+    this.sharedDocuments.push(document);
+  }
+}
+
+export function createInMemoryAdapters(connection: ServerConnection) {
+  return {
+    ...createInMemorySyncAdapters(connection),
+    location: new FakeLocationService(),
+    documents: new FakeDocumentService(),
+    DateTimePicker: FakeDateTimePicker,
+  } satisfies Adapters;
+}

@@ -1,0 +1,129 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { type Href, router } from "expo-router";
+import { renderRouter } from "expo-router/testing-library";
+
+// Loaded here, where no test timeout applies to transforming them on a cold cache.
+import "@/app/(app)/_layout";
+import "@/app/_layout";
+import { AdaptersContext } from "@/context/AdaptersContext";
+import type { Schemas } from "@/lib/api/types";
+import type { Adapters } from "@/lib/device/adapters";
+import { createSessionManager } from "@/lib/session/sessionManager";
+import type { UserSession } from "@/lib/session/types";
+import {
+  createInMemoryAdapters,
+  type FakeLocationResult,
+} from "@/test/support/createInMemoryAdapters";
+import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
+import { FakeNetwork } from "@/test/support/FakeNetwork";
+
+/** The first render also transforms and loads the screen's modules. */
+const FIRST_RENDER_TIMEOUT_MS = 100_000;
+
+interface RenderAppOptions {
+  /** A FakeServer, or the `server` of createCompanyOnRealServer. */
+  server: ServerConnection;
+  /** Signed in and synced before the app opens. Omit it to start signed out. */
+  user?: Schemas["LoginRequest"];
+  /** Runs after the first sync and before the app opens, to leave work on the phone. */
+  prepareSession?(session: UserSession): Promise<unknown>;
+  initialUrl?: string;
+  /** Takes effect after a signed-in user's first sync. */
+  isOffline?: boolean;
+  locationResult?: FakeLocationResult;
+  /** Keeps Jest's fake timers on, which only the fake server supports. */
+  hasFakeTimers?: boolean;
+}
+
+afterEach(() => jest.useRealTimers());
+
+async function startSyncedSession(
+  adapters: Adapters,
+  { username, password }: Schemas["LoginRequest"],
+) {
+  const sessionManager = createSessionManager(adapters);
+  const { data: login } = await sessionManager.publicApi.post("/auth/login", {
+    username,
+    password,
+  });
+  await sessionManager.startSession(login);
+  const state = sessionManager.store.getState();
+  if (state.status !== "signed_in") {
+    throw new Error(`expected status signed_in, got ${state.status}`);
+  }
+  await state.session.syncNow();
+  return { session: state.session, stopSession: sessionManager.dispose };
+}
+
+async function mountApp(
+  adapters: Adapters,
+  initialUrl: string,
+  hasFakeTimers: boolean,
+) {
+  renderRouter("./app", {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <AdaptersContext value={adapters}>{children}</AdaptersContext>
+    ),
+  });
+  // renderRouter always installs fake timers.
+  if (!hasFakeTimers) {
+    act(() => jest.advanceTimersByTime(0));
+    jest.useRealTimers();
+  }
+  // Sync updates the store in the background by design, so React need not warn of it.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await waitFor(() => screen.getAllByText(/./), {
+    timeout: FIRST_RENDER_TIMEOUT_MS,
+  });
+}
+
+/** Renders the whole app on in-memory adapters, and returns the controls of its phone. */
+export async function renderApp(options: RenderAppOptions) {
+  const {
+    initialUrl = "/",
+    isOffline = false,
+    hasFakeTimers = false,
+  } = options;
+  const network = new FakeNetwork(options.server);
+  const adapters = createInMemoryAdapters(network);
+  if (options.locationResult) adapters.location.result = options.locationResult;
+
+  if (options.user) {
+    const { session, stopSession } = await startSyncedSession(
+      adapters,
+      options.user,
+    );
+    network.isOffline = isOffline;
+    try {
+      await options.prepareSession?.(session);
+    } finally {
+      stopSession();
+    }
+  } else {
+    network.isOffline = isOffline;
+  }
+  await mountApp(adapters, initialUrl, hasFakeTimers);
+
+  async function setOffline(value: boolean) {
+    network.isOffline = value;
+    await act(async () => adapters.emitNetworkChange());
+  }
+
+  return {
+    adapters,
+    network,
+    goOffline: () => setOffline(true),
+    goOnline: () => setOffline(false),
+    openUrl: (url: string) => act(async () => router.navigate(url as Href)),
+    /** Discards everything in memory and opens the app again on the same storage. */
+    async restartApp(url = "/") {
+      screen.unmount();
+      await mountApp(adapters, url, hasFakeTimers);
+    },
+  };
+}
+
+export async function waitUntilSynced() {
+  await screen.findByLabelText("Sync status: Synced");
+}
