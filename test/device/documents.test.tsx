@@ -1,0 +1,55 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { documentService } from "@/lib/device/documents";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+async function sharePdf(name: string, bytes = [1]) {
+  await documentService.shareDocument({
+    name,
+    mimeType: "application/pdf",
+    bytes: Uint8Array.from(bytes),
+  });
+  return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+}
+
+test("a cancelled picker yields null", async () => {
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await documentService.pickSpreadsheet()).toBeNull();
+});
+
+test("a picked file of unknown type and size can still be uploaded", async () => {
+  const asset = { uri: "file:///cache/1.csv", name: "orders.csv" };
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({
+      canceled: false,
+      assets: [{ ...asset, lastModified: 0 }],
+    });
+
+  expect(await documentService.pickSpreadsheet()).toEqual({
+    name: "orders.csv",
+    byteCount: null,
+    file: { ...asset, type: "application/octet-stream" },
+  });
+});
+
+test("sharing a name again shares the new content", async () => {
+  await sharePdf("report.pdf", [1, 2, 3]);
+
+  const sharedFile = await sharePdf("report.pdf", [4]);
+
+  expect([...(await sharedFile.bytes())]).toEqual([4]);
+});
+
+test("path delimiters in a document name are replaced", async () => {
+  const sharedFile = await sharePdf("../27/0114#2.pdf");
+
+  expect(sharedFile.uri).toMatch(/\/SharedDocuments\/\.\.-27-0114-2\.pdf$/);
+});
