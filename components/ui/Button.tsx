@@ -11,6 +11,8 @@ import { createStylesHook } from "@/hooks/createStylesHook";
 const CONTENT_COLORS = {
   primary: "onPrimary",
   secondary: "text",
+  /** A secondary button on a tinted or solid banner. */
+  surface: "text",
   destructive: "onAlert",
   destructiveSecondary: "danger",
   dashed: "text",
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
 const useVariantStyles = createStylesHook((colors) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.inset },
+  surface: { backgroundColor: colors.surface },
   destructive: { backgroundColor: colors.alert },
   destructiveSecondary: { backgroundColor: colors.dangerSurface },
   dashed: {

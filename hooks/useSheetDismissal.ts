@@ -1,0 +1,14 @@
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { DISCARD_PROMPT } from "@/hooks/useDiscardPrompt";
+
+/** Returns `dismissSheet`, which asks before it discards typed input. */
+export function useSheetDismissal(
+  hasUnsavedInput: boolean,
+  onClose: () => void,
+): () => Promise<void> {
+  const requestConfirmation = useConfirmation();
+  return async function dismissSheet() {
+    if (!hasUnsavedInput || (await requestConfirmation(DISCARD_PROMPT)))
+      onClose();
+  };
+}
