@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { HoldAlertOverlay } from "@/components/holds/HoldAlertOverlay";
 import { AppDrawer } from "@/components/navigation/AppDrawer";
 import { SignedInProviders } from "@/components/root/SignedInProviders";
 
@@ -7,6 +8,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <SignedInProviders>
       <AppDrawer />
+      <HoldAlertOverlay />
     </SignedInProviders>
   );
 }

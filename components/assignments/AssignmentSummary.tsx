@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { StatusPill } from "@/components/assignments/StatusPill";
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
+import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
@@ -15,6 +16,7 @@ import {
   getVinSuffix,
 } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 /** What identifies an assignment at a glance; the content of a list card. */
 export function AssignmentSummary({
@@ -47,7 +49,15 @@ export function AssignmentSummary({
             )}
           </Text>
         </Column>
-        <StatusPill status={assignment.status} />
+        <Column
+          gap={SPACING.tiny}
+          align={hasLargeText ? "flex-start" : "flex-end"}
+        >
+          <StatusPill status={assignment.status} />
+          {getActiveTowEvent(assignment) && (
+            <Pill label="On hook" tone="info" icon="link" />
+          )}
+        </Column>
       </Row>
       <ValueCells
         cells={[

@@ -1,0 +1,131 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { useState, type ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { PhoneConfirmationSheet } from "@/components/confirmations/PhoneConfirmationSheet";
+import { UnreachableBanner } from "@/components/confirmations/UnreachableBanner";
+import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
+import { ActionBanner } from "@/components/ui/ActionBanner";
+import { Banner } from "@/components/ui/Banner";
+import { useAdapters } from "@/context/AdaptersContext";
+import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
+import { useIsOffline } from "@/hooks/useOfflineState";
+import { useSaveOperations } from "@/hooks/useSave";
+import { useToast } from "@/hooks/useToast";
+import {
+  isFieldWorkAllowed,
+  isRecoverable,
+} from "@/lib/assignments/statusRules";
+import {
+  describeConfirmation,
+  REFUSAL_MESSAGES,
+} from "@/lib/confirmations/labels";
+import { buildPhoneConfirmation } from "@/lib/confirmations/phoneConfirmation";
+import { joinDetails } from "@/lib/format/text";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
+
+/** Says whether the order is confirmed as active, and offers to confirm it. */
+export function ConfirmationBanner({ assignment }: AssignmentProps): ReactNode {
+  const { generateId } = useAdapters();
+  const saveOperations = useSaveOperations();
+  // Kept above the status, so that a returning signal discards no typed name.
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (isSheetOpen && !isRecoverable(assignment)) setIsSheetOpen(false);
+
+  async function savePhoneConfirmation(contactName: string): Promise<void> {
+    const operation = buildPhoneConfirmation(
+      generateId(),
+      assignment.id,
+      contactName,
+    );
+    if (await saveOperations([operation], "Order confirmed"))
+      setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <ConfirmationStatus
+        assignment={assignment}
+        onConfirmByPhone={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <PhoneConfirmationSheet
+          title="Confirm by phone"
+          submitLabel="Save confirmation"
+          onSubmit={savePhoneConfirmation}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ConfirmationStatus({
+  assignment,
+  onConfirmByPhone,
+}: AssignmentProps & { onConfirmByPhone(): void }): ReactNode {
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const {
+    state,
+    answeredRefusal,
+    isRequesting,
+    hasRequestFailed,
+    requestServerConfirmation,
+  } = useAssignmentConfirmation(assignment);
+
+  async function confirmWithServer(): Promise<void> {
+    const { status } = await requestServerConfirmation();
+    if (status === "valid") showToast({ message: "Order confirmed" });
+    if (status === "unconfirmed")
+      showToast({
+        message: "No answer. Call the office to confirm.",
+        tone: "warning",
+      });
+  }
+
+  if (state.status === "refused") {
+    // DoNotRecoverBanner already shows a hold or close that the phone has stored.
+    return answeredRefusal && isFieldWorkAllowed(assignment) ? (
+      <DoNotRecoverNotice message={REFUSAL_MESSAGES[answeredRefusal]} />
+    ) : null;
+  }
+  if (getActiveTowEvent(assignment)) return null;
+  if (state.status === "valid") {
+    const minuteCount = Math.ceil(state.remainingMs / millisecondsInMinute);
+    return (
+      <Banner
+        tone="success"
+        icon="shield-checkmark"
+        title="Order is active"
+        message={joinDetails(
+          describeConfirmation(state.confirmation),
+          `good for ${minuteCount} more min`,
+        )}
+      />
+    );
+  }
+  if (isOffline || hasRequestFailed) {
+    return (
+      <UnreachableBanner
+        isRetrying={isRequesting}
+        onRetry={confirmWithServer}
+        onConfirmByPhone={onConfirmByPhone}
+      />
+    );
+  }
+  return (
+    <ActionBanner
+      tone="neutral"
+      icon="shield-outline"
+      title="Still active?"
+      message="Check before you hook"
+      action={{
+        label: "Confirm order",
+        variant: "surface",
+        isLoading: isRequesting,
+        onPress: confirmWithServer,
+      }}
+    />
+  );
+}

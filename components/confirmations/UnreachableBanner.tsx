@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import { CallOfficeButton } from "@/components/confirmations/CallOfficeButton";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Flex";
+import { IconButton } from "@/components/ui/IconButton";
+import { SPACING } from "@/constants/theme";
+import { useDataAgeMessage } from "@/hooks/confirmations/useDataAgeMessage";
+
+interface UnreachableBannerProps {
+  isRetrying: boolean;
+  onRetry(): void;
+  onConfirmByPhone(): void;
+}
+
+/** The order is not confirmed, and the server cannot be asked. */
+export function UnreachableBanner({
+  isRetrying,
+  onRetry,
+  onConfirmByPhone,
+}: UnreachableBannerProps): ReactNode {
+  const dataAgeMessage = useDataAgeMessage();
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-offline"
+      title="Not confirmed"
+      message={isRetrying ? "Trying again…" : dataAgeMessage}
+      trailing={
+        <IconButton
+          icon="refresh"
+          color="warning"
+          accessibilityLabel="Confirm order"
+          disabled={isRetrying}
+          onPress={onRetry}
+        />
+      }
+    >
+      <Row gap={SPACING.small} wrap>
+        <CallOfficeButton variant="surface" size="small" fill />
+        <Button
+          label="Confirm by phone"
+          variant="surface"
+          size="small"
+          fill
+          onPress={onConfirmByPhone}
+        />
+      </Row>
+    </Banner>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ActionBanner } from "@/components/ui/ActionBanner";
+import { Banner } from "@/components/ui/Banner";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { usePhoneCall } from "@/hooks/usePhoneCall";
+import type { HoldAlert } from "@/lib/api/types";
+import { formatTimePhrase } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import { listAssignmentAlerts } from "@/lib/holds/holdAlerts";
+import { HOLD_REASON_LABELS } from "@/lib/holds/labels";
+
+/** Tells a manager whether each alerted agent has acknowledged, or was sent a text. */
+export function AlertDeliveryBanners({
+  assignment,
+}: AssignmentProps): ReactNode {
+  const holdAlerts = useOfflineState((state) => state.holdAlerts);
+  return listAssignmentAlerts(holdAlerts, assignment).map((alert) => (
+    <AlertDeliveryBanner key={alert.id} alert={alert} />
+  ));
+}
+
+function AlertDeliveryBanner({ alert }: { alert: HoldAlert }): ReactNode {
+  const agent = useOfflineState((state) => state.users.get(alert.agent_id));
+  const callNumber = usePhoneCall();
+  const agentName = agent?.display_name ?? "The agent";
+  const reasonLabel = HOLD_REASON_LABELS[alert.reason];
+
+  if (alert.acknowledged_at) {
+    return (
+      <Banner
+        tone="success"
+        icon="checkmark-done"
+        title={`${agentName} saw the alert`}
+        message={joinDetails(
+          reasonLabel,
+          `Acknowledged ${formatTimePhrase(alert.acknowledged_at)}`,
+        )}
+      />
+    );
+  }
+  return (
+    <ActionBanner
+      tone="warning"
+      icon="notifications"
+      title={`${agentName} hasn’t acknowledged`}
+      message={joinDetails(
+        reasonLabel,
+        alert.sms_sent_at
+          ? `Text sent ${formatTimePhrase(alert.sms_sent_at)}`
+          : "No text sent yet",
+      )}
+      action={
+        agent && {
+          label: "Call",
+          accessibilityLabel: `Call ${agentName}`,
+          icon: "call",
+          onPress: () => callNumber(agent.phone),
+        }
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { AlertDeliveryBanners } from "@/components/holds/AlertDeliveryBanners";
+import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
+import { Banner } from "@/components/ui/Banner";
+import { useIsManager } from "@/hooks/useOfflineState";
+import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
+import { describeWithdrawnStatus } from "@/lib/holds/labels";
+
+/** Shows a hold or close, and tells managers whether the agent knows of it. */
+export function DoNotRecoverBanner({ assignment }: AssignmentProps): ReactNode {
+  const isManager = useIsManager();
+  return (
+    <>
+      {!isFieldWorkAllowed(assignment) && (
+        <WithdrawnStatus assignment={assignment} />
+      )}
+      {isManager && <AlertDeliveryBanners assignment={assignment} />}
+    </>
+  );
+}
+
+function WithdrawnStatus({ assignment }: AssignmentProps): ReactNode {
+  const message = describeWithdrawnStatus(assignment);
+  // Closing after a recovery is the normal end of an assignment, and no cause for alarm.
+  return assignment.status === "Closed" && assignment.recovery ? (
+    <Banner
+      tone="neutral"
+      icon="archive"
+      title="Do not recover"
+      message={`Already recovered. ${message}`}
+    />
+  ) : (
+    <DoNotRecoverNotice message={message} />
+  );
+}

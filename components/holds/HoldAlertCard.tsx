@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Flex";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { ValueCells } from "@/components/ui/ValueCells";
+import { SPACING } from "@/constants/theme";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import type { HoldAlert } from "@/lib/api/types";
+import { isAlertSuperseded } from "@/lib/holds/holdAlerts";
+import { HOLD_REASON_LABELS } from "@/lib/holds/labels";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
+
+/** Names the asset from the alert itself, since its assignment may have left the phone. */
+export function HoldAlertCard({ alert }: { alert: HoldAlert }): ReactNode {
+  return (
+    <Card>
+      <Row gap={SPACING.small} justify="space-between" wrap>
+        <Text variant="title">{alert.asset_summary}</Text>
+        <Pill
+          label={HOLD_REASON_LABELS[alert.reason]}
+          tone="danger"
+          icon="hand-left"
+        />
+      </Row>
+      <ValueCells
+        cells={[
+          { label: "Plate", value: alert.plate, isIdentifier: true },
+          { label: "Case", value: alert.case_number, isIdentifier: true },
+        ]}
+      />
+      {alert.note ? <Text>“{alert.note}”</Text> : null}
+      <AssignmentStateBanner alert={alert} />
+    </Card>
+  );
+}
+
+function AssignmentStateBanner({ alert }: { alert: HoldAlert }): ReactNode {
+  const assignment = useOfflineState((state) =>
+    state.assignments.get(alert.assignment_id),
+  );
+  if (!assignment) return null;
+  if (isAlertSuperseded(alert, assignment)) {
+    return (
+      <Banner
+        tone="info"
+        title="Active again since. Confirm the order before you hook."
+      />
+    );
+  }
+  return (
+    getActiveTowEvent(assignment) && (
+      <Banner
+        tone="danger"
+        icon="link"
+        title="You have it on hook. Call the office now."
+      />
+    )
+  );
+}

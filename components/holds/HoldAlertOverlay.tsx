@@ -1,0 +1,105 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactNode } from "react";
+import { FlatList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CallOfficeButton } from "@/components/confirmations/CallOfficeButton";
+import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
+import { HoldAlertCard } from "@/components/holds/HoldAlertCard";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Flex";
+import { Overlay } from "@/components/ui/Overlay";
+import { SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+import { useAlertFeedback } from "@/hooks/holds/useAlertFeedback";
+import { useHoldAlerts } from "@/hooks/holds/useHoldAlerts";
+import type { HoldAlert } from "@/lib/api/types";
+import { getLatestAlerts } from "@/lib/holds/holdAlerts";
+import { describeAlertBatch } from "@/lib/holds/labels";
+
+/** A tap that was aimed at the screen below lands within this time, and is ignored. */
+const INPUT_DELAY_MS = 1_200;
+const MAX_CONTENT_WIDTH = 480;
+
+/** Covers every screen, which stays mounted below it, until the agent acknowledges. */
+export function HoldAlertOverlay(): ReactNode {
+  const { alerts, acknowledgeAlerts } = useHoldAlerts();
+  if (alerts.length === 0) return null;
+  return (
+    <Overlay isUrgent>
+      {/* The key restarts the input delay when another alert joins the batch. */}
+      <HoldAlertPanel
+        key={alerts.map(({ id }) => id).join()}
+        alerts={getLatestAlerts(alerts, "assignment_id")}
+        onAcknowledge={acknowledgeAlerts}
+      />
+    </Overlay>
+  );
+}
+
+function HoldAlertPanel({
+  alerts,
+  onAcknowledge,
+}: {
+  alerts: HoldAlert[];
+  onAcknowledge(): void;
+}): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isInputEnabled, setIsInputEnabled] = useState(false);
+  const message = describeAlertBatch(alerts);
+  useAlertFeedback(`Do not recover. ${message}`);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label="Hold alert"
+      style={[
+        styles.panel,
+        {
+          paddingTop: insets.top,
+          paddingBottom: Math.max(insets.bottom, SPACING.screen),
+        },
+      ]}
+    >
+      <StatusBar style="light" />
+      <View style={styles.column}>
+        <FlatList
+          data={alerts}
+          renderItem={({ item }) => <HoldAlertCard alert={item} />}
+          ListHeaderComponent={<DoNotRecoverNotice message={message} />}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.list}
+        />
+        <Row gap={10} wrap style={styles.footer}>
+          <CallOfficeButton variant="surface" fill disabled={!isInputEnabled} />
+          <Button
+            label="I understand"
+            fill
+            disabled={!isInputEnabled}
+            onPress={onAcknowledge}
+          />
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: { flex: 1, alignItems: "center", backgroundColor: colors.alert },
+  column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
+  list: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.screen,
+    paddingBottom: SPACING.gap,
+  },
+  footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap },
+}));

@@ -1,0 +1,50 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ActionBanner } from "@/components/ui/ActionBanner";
+import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
+import { formatDateTime } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import {
+  describePoliceCountdown,
+  getCurrentPoliceNotification,
+} from "@/lib/police/deadline";
+
+/** Counts down to the police deadline, and then shows the recorded notification. */
+export function PoliceBanner({ assignment }: AssignmentProps): ReactNode {
+  const router = useRouter();
+  const countdown = usePoliceCountdown(assignment);
+  const notification = getCurrentPoliceNotification(assignment);
+  const openPoliceScreen = (): void =>
+    router.push(`/assignments/${assignment.id}/police`);
+
+  if (notification) {
+    return (
+      <ActionBanner
+        tone="success"
+        title="Police notified"
+        message={joinDetails(
+          notification.agency,
+          formatDateTime(notification.notified_at),
+        )}
+        action={{
+          label: "View",
+          accessibilityLabel: "View police notification",
+          variant: "surface",
+          onPress: openPoliceScreen,
+        }}
+      />
+    );
+  }
+  if (!countdown) return null;
+  return (
+    <ActionBanner
+      tone={countdown.tone}
+      icon="alarm"
+      title="Police not notified"
+      message={`Call ${describePoliceCountdown(countdown.remainingMs)}`}
+      action={{ label: "Notify police", onPress: openPoliceScreen }}
+    />
+  );
+}

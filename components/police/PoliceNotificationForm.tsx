@@ -1,0 +1,113 @@
+import { useState, type PropsWithChildren, type ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { DateTimeField } from "@/components/form/DateTimeField";
+import { TextField } from "@/components/form/TextField";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Flex";
+import { SPACING } from "@/constants/theme";
+import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
+import { useFormScreen } from "@/hooks/useFormScreen";
+import {
+  buildPoliceNotification,
+  getPoliceDraftKey,
+  listRecentAgencies,
+  policeNotificationSchema,
+} from "@/lib/police/notificationForm";
+
+/** The screen that records a call to the police. Its children go above the fields. */
+export function PoliceNotificationForm({
+  assignment,
+  children,
+}: PropsWithChildren<AssignmentProps>): ReactNode {
+  const session = useSession();
+  const { generateId } = useAdapters();
+  const [recentAgencies] = useState(() =>
+    listRecentAgencies(session.store.getState().assignments.values()),
+  );
+  const { form, submitForm } = useFormScreen({
+    draftKey: getPoliceDraftKey(assignment.id),
+    schema: policeNotificationSchema,
+    getDefaultValues: () => ({
+      id: generateId(),
+      agency: "",
+      officer: "",
+      reference: "",
+      notified_at: new Date().toISOString(),
+    }),
+    saveValues: (values) =>
+      session.enqueueOperations([
+        buildPoliceNotification(assignment.id, values),
+      ]),
+    successMessage: "Police notification saved",
+  });
+  const { control, setValue } = form;
+
+  return (
+    <Screen
+      title="Police notification"
+      navigationButton="close"
+      footer={<Button label="Save notification" fill onPress={submitForm} />}
+    >
+      <ScrollContent>
+        {children}
+        <Card title="Record the call">
+          <TextField
+            control={control}
+            name="agency"
+            label="Agency"
+            placeholder="Police department or sheriff"
+            icon="shield"
+            autoCapitalize="words"
+          />
+          {recentAgencies.length > 0 && (
+            <Row gap={0} wrap style={{ columnGap: SPACING.small }}>
+              {recentAgencies.map((agency) => (
+                <Chip
+                  key={agency}
+                  role="button"
+                  label={agency}
+                  onPress={() =>
+                    setValue("agency", agency, {
+                      shouldDirty: true,
+                      shouldValidate: true,
+                    })
+                  }
+                />
+              ))}
+            </Row>
+          )}
+          <TextField
+            control={control}
+            name="officer"
+            label="Officer or badge"
+            placeholder="Who took the call"
+            icon="person"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="reference"
+            label="Reference"
+            placeholder="Incident or log number"
+            icon="document-text"
+            isIdentifier
+            returnKeyType="done"
+          />
+          <DateTimeField
+            control={control}
+            name="notified_at"
+            label="Notified at"
+            mode="datetime"
+          />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

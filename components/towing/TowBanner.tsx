@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ReleaseSheet } from "@/components/towing/ReleaseSheet";
+import { ActionBanner } from "@/components/ui/ActionBanner";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { isRecoverable } from "@/lib/assignments/statusRules";
+import { describeConfirmation } from "@/lib/confirmations/labels";
+import { formatTimePhrase } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import { describeLocation } from "@/lib/location/locationValue";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
+
+/** Shown while the asset is on hook, also after a hold or close, so it can be released. */
+export function TowBanner({ assignment }: AssignmentProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const towEvent = getActiveTowEvent(assignment);
+  const otherAuthorName = useOfflineState(({ user, users }) =>
+    towEvent && towEvent.created_by !== user.id
+      ? users.get(towEvent.created_by)?.display_name
+      : undefined,
+  );
+  if (!towEvent) return null;
+
+  const confirmation = assignment.assignment_confirmations.find(
+    ({ id }) => id === towEvent.confirmation_id,
+  );
+  return (
+    <>
+      <ActionBanner
+        tone={isRecoverable(assignment) ? "info" : "danger"}
+        icon="link"
+        title={`On hook ${formatTimePhrase(towEvent.at)}`}
+        message={joinDetails(
+          otherAuthorName,
+          confirmation
+            ? describeConfirmation(confirmation)
+            : "Order not confirmed",
+          !describeLocation(towEvent) && "No location",
+        )}
+        action={{
+          label: "Release",
+          accessibilityLabel: "Release vehicle",
+          variant: "surface",
+          onPress: () => setIsSheetOpen(true),
+        }}
+      />
+      {isSheetOpen && (
+        <ReleaseSheet
+          assignment={assignment}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

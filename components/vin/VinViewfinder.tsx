@@ -1,0 +1,124 @@
+import {
+  CameraView,
+  type BarcodeScanningResult,
+  type BarcodeSettings,
+} from "expo-camera";
+import * as Haptics from "expo-haptics";
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+import { extractVin } from "@/lib/vin/extractVin";
+
+const BARCODE_SETTINGS: BarcodeSettings = {
+  barcodeTypes: ["code39", "code128", "datamatrix", "qr"],
+};
+const TARGET_HEIGHT = 150;
+
+export interface VinScannerProps {
+  onScan(vin: string): void;
+  onClose(): void;
+}
+
+export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
+  const styles = useStyles();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [warning, setWarning] = useState<string | null>(null);
+  // The camera reports a barcode on every frame until it unmounts.
+  const hasScannedRef = useRef(false);
+
+  function handleBarcode({ data }: BarcodeScanningResult): void {
+    if (hasScannedRef.current) return;
+    const vin = extractVin(data);
+    if (!vin) {
+      setWarning("That barcode isn’t a VIN. Try another one on the label.");
+      return;
+    }
+    hasScannedRef.current = true;
+    void Haptics.selectionAsync();
+    onClose();
+    onScan(vin);
+  }
+
+  return (
+    <>
+      <View style={styles.preview}>
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={BARCODE_SETTINGS}
+          onBarcodeScanned={handleBarcode}
+          onMountError={() =>
+            setWarning("The camera didn’t start. Type the VIN instead.")
+          }
+        />
+        <View style={styles.mask} />
+        {/* Centred, because iOS reads Code 39 only near the middle of the image. */}
+        <View style={styles.target}>
+          <View style={styles.guideLine} />
+        </View>
+        <View style={styles.mask}>
+          <View style={styles.column}>
+            {warning ? (
+              <Banner tone="warning" title={warning} />
+            ) : (
+              <Text align="center" maxFontSizeMultiplier={1.3}>
+                Line up the barcode on the driver’s door label or the dash.
+              </Text>
+            )}
+          </View>
+        </View>
+      </View>
+      <Row gap={10} wrap style={styles.column}>
+        <Button
+          label="Type it instead"
+          variant="secondary"
+          fill
+          onPress={onClose}
+        />
+        <Button
+          label="Torch"
+          accessibilityLabel={isTorchOn ? "Turn torch off" : "Turn torch on"}
+          icon={isTorchOn ? "flashlight" : "flashlight-outline"}
+          variant={isTorchOn ? "primary" : "secondary"}
+          fill
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  preview: {
+    flex: 1,
+    overflow: "hidden",
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.inset,
+  },
+  mask: { flex: 1, backgroundColor: colors.backdrop },
+  target: {
+    height: TARGET_HEIGHT,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.large,
+    borderTopWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.text,
+  },
+  guideLine: {
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colors.warningFill,
+  },
+  column: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: SIZES.maxContentWidth,
+    padding: SPACING.screen,
+  },
+}));

@@ -1,0 +1,90 @@
+import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
+import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { useToast } from "@/hooks/useToast";
+import type { Assignment } from "@/lib/api/types";
+import { confirmAssignment } from "@/lib/confirmations/confirmAssignment";
+import {
+  getAnsweredRefusal,
+  getConfirmationState,
+  type ConfirmationState,
+  type RefusalReason,
+} from "@/lib/confirmations/confirmationState";
+import { REFUSAL_MESSAGES } from "@/lib/confirmations/labels";
+
+const EXPIRY_CHECK_INTERVAL_MS = 5_000;
+
+interface AssignmentConfirmationControls {
+  state: ConfirmationState;
+  /** Set when the user asked and the server said no. */
+  answeredRefusal: RefusalReason | null;
+  isRequesting: boolean;
+  hasRequestFailed: boolean;
+  /** Reads the store instead of the last render, which a hold may have overtaken. */
+  getCurrentState(): ConfirmationState;
+  /** Announces a refusal. Resolves to `unconfirmed` when no answer arrives. */
+  requestServerConfirmation(): Promise<ConfirmationState>;
+}
+
+export function useAssignmentConfirmation(
+  assignment: Assignment,
+): AssignmentConfirmationControls {
+  const session = useSession();
+  const { generateId } = useAdapters();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const userId = useOfflineState((state) => state.user.id);
+  const serverClockOffsetMs = useOfflineState(
+    (state) => state.serverClockOffsetMs,
+  );
+  const deviceNowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
+
+  // A disabled query, not a mutation, so that every caller shares one request and answer.
+  const options = queryOptions({
+    queryKey: ["assignment_confirmation", assignment.id],
+    queryFn: () => confirmAssignment(session, assignment, generateId()),
+    enabled: false,
+    gcTime: Infinity,
+  });
+  const query = useQuery(options);
+
+  function getCurrentState(): ConfirmationState {
+    const offlineState = session.store.getState();
+    return getConfirmationState(offlineState.assignments.get(assignment.id), {
+      userId,
+      deviceNowMs: Date.now(),
+      serverClockOffsetMs: offlineState.serverClockOffsetMs,
+      answer: queryClient.getQueryData(options.queryKey),
+    });
+  }
+
+  async function requestServerConfirmation(): Promise<ConfirmationState> {
+    await query.refetch({ cancelRefetch: false });
+    const state = getCurrentState();
+    if (state.status === "refused") {
+      showToast({
+        message: `Do not recover. ${REFUSAL_MESSAGES[state.reason]}`,
+        tone: "danger",
+      });
+    }
+    return state;
+  }
+
+  return {
+    state: getConfirmationState(assignment, {
+      userId,
+      deviceNowMs,
+      serverClockOffsetMs,
+      answer: query.data,
+    }),
+    answeredRefusal: getAnsweredRefusal(assignment, query.data),
+    isRequesting: query.isFetching,
+    hasRequestFailed:
+      query.isFetchedAfterMount && query.errorUpdatedAt > query.dataUpdatedAt,
+    getCurrentState,
+    requestServerConfirmation,
+  };
+}

@@ -1,0 +1,92 @@
+/** Whether the user may hook an asset now. */
+import { millisecondsInMinute } from "date-fns/constants";
+
+import type {
+  Assignment,
+  AssignmentConfirmation,
+  AssignmentStatus,
+} from "@/lib/api/types";
+
+export const CONFIRMATION_VALIDITY_MS = 15 * millisecondsInMinute;
+/** A confirmation further in the future than this means that the clock was changed. */
+const MAX_CLOCK_SKEW_MS = millisecondsInMinute;
+
+export type RefusalReason = Exclude<AssignmentConfirmation["result"], "active">;
+
+/** The server's latest answer, and the assignment's `change_sequence` when it was given. */
+export interface ConfirmationAnswer {
+  result: AssignmentConfirmation["result"];
+  changeSequence: number;
+}
+
+export type ConfirmationState =
+  | {
+      status: "valid";
+      confirmation: AssignmentConfirmation;
+      remainingMs: number;
+    }
+  | { status: "refused"; reason: RefusalReason }
+  | { status: "unconfirmed" };
+
+interface ConfirmationContext {
+  userId: string;
+  deviceNowMs: number;
+  serverClockOffsetMs: number;
+  answer?: ConfirmationAnswer;
+}
+
+const REFUSAL_REASONS: Record<AssignmentStatus, RefusalReason | null> = {
+  Open: null,
+  Located: null,
+  Recovered: "recovered",
+  OnHold: "on_hold",
+  Closed: "closed",
+};
+
+/** A negative answer stands until the phone has a later version of the assignment. */
+export function getAnsweredRefusal(
+  assignment: Assignment,
+  answer: ConfirmationAnswer | undefined,
+): RefusalReason | null {
+  return answer &&
+    answer.result !== "active" &&
+    answer.changeSequence >= assignment.change_sequence
+    ? answer.result
+    : null;
+}
+
+function getConfirmationAgeMs(
+  { method, confirmed_at }: AssignmentConfirmation,
+  { deviceNowMs, serverClockOffsetMs }: ConfirmationContext,
+): number {
+  // The server stamps its own confirmations, and the device those given by phone.
+  const offsetMs = method === "server" ? serverClockOffsetMs : 0;
+  return deviceNowMs + offsetMs - Date.parse(confirmed_at);
+}
+
+/** `assignment` is undefined once it has left the phone. */
+export function getConfirmationState(
+  assignment: Assignment | undefined,
+  context: ConfirmationContext,
+): ConfirmationState {
+  if (!assignment) return { status: "refused", reason: "reassigned" };
+  const reason =
+    REFUSAL_REASONS[assignment.status] ??
+    getAnsweredRefusal(assignment, context.answer);
+  if (reason) return { status: "refused", reason };
+
+  const confirmation = assignment.assignment_confirmations.findLast(
+    ({ created_by }) => created_by === context.userId,
+  );
+  if (confirmation?.result !== "active" || confirmation.voided_at)
+    return { status: "unconfirmed" };
+
+  const ageMs = getConfirmationAgeMs(confirmation, context);
+  if (ageMs < -MAX_CLOCK_SKEW_MS || ageMs >= CONFIRMATION_VALIDITY_MS)
+    return { status: "unconfirmed" };
+  return {
+    status: "valid",
+    confirmation,
+    remainingMs: CONFIRMATION_VALIDITY_MS - Math.max(ageMs, 0),
+  };
+}
