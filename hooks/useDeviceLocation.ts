@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
 
 import { useAdapters } from "@/context/AdaptersContext";
+import { useForegroundListener } from "@/hooks/useForegroundListener";
 import type { Coordinates, LocationResult } from "@/lib/device/adapters";
 import { findPosition } from "@/lib/location/findPosition";
 
@@ -21,39 +22,35 @@ export function useDeviceLocation({
 }: {
   canPrompt: boolean;
 }): DeviceLocation {
-  const { location, subscribeToAppState } = useAdapters();
+  const { location } = useAdapters();
   const [result, setResult] = useState<LocationResult | null>(null);
   // Each new object starts one lookup.
-  const [request, setRequest] = useState({ canPrompt });
+  const [request, setRequest] = useState({ isSilent: false });
 
   useEffect(() => {
     let isCurrent = true;
     function storeResult(newResult: LocationResult): void {
       if (isCurrent) setResult(newResult);
     }
-    void findPosition(location, { ...request, onLateResult: storeResult }).then(
-      storeResult,
-    );
+    void findPosition(location, {
+      canPrompt: canPrompt && !request.isSilent,
+      onLateResult: storeResult,
+    }).then(storeResult);
     return () => {
       isCurrent = false;
     };
-  }, [location, request]);
+  }, [canPrompt, location, request]);
 
-  useEffect(
-    () =>
-      subscribeToAppState((isForeground) => {
-        if (!isForeground) return;
-        setResult(null);
-        // Closing a system dialog also foregrounds the app, so a prompt here would loop.
-        setRequest({ canPrompt: false });
-      }),
-    [subscribeToAppState],
-  );
+  useForegroundListener(() => {
+    setResult(null);
+    // On Android, closing a system dialog also foregrounds the app, so a prompt would loop.
+    setRequest({ isSilent: true });
+  });
 
   const refreshLocation = useCallback(() => {
     setResult(null);
-    setRequest({ canPrompt });
-  }, [canPrompt]);
+    setRequest({ isSilent: false });
+  }, []);
 
   return {
     status: result?.status ?? "locating",

@@ -1,5 +1,9 @@
 import { useRef, useState } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
+import {
+  useWatch,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 
 import { useSession } from "@/context/SessionContext";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
@@ -16,6 +20,8 @@ interface FormScreenOptions<
   successMessage: string;
   /** Leaves the screen. Defaults to going back. */
   onSaved?(values: Output): void;
+  /** For a form that the device fills in part. By default, every change is input. */
+  hasUserInput?(values: Input): boolean;
 }
 
 interface FormScreen<Input extends FieldValues, Output extends FieldValues> {
@@ -31,6 +37,7 @@ export function useFormScreen<
   saveValues,
   successMessage,
   onSaved,
+  hasUserInput = () => true,
   ...draftOptions
 }: FormScreenOptions<Input, Output>): FormScreen<Input, Output> {
   const { drafts } = useSession();
@@ -41,8 +48,9 @@ export function useFormScreen<
     () => drafts.getDraft(draftOptions.draftKey) !== undefined,
   );
   const form = useDraftForm(draftOptions);
+  const hasInput = useWatch({ control: form.control, compute: hasUserInput });
   const allowLeaving = useDiscardPrompt(
-    form.formState.isDirty || isRestoredDraft,
+    hasInput && (form.formState.isDirty || isRestoredDraft),
     deleteDraft,
   );
 

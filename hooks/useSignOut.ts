@@ -1,3 +1,4 @@
+import { usePhotoImportQueue } from "@/context/PhotoImportContext";
 import { useSession, useSessionManager } from "@/context/SessionContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { formatCount } from "@/lib/format/text";
@@ -7,10 +8,13 @@ import { countUnsentItems } from "@/lib/sync/queueCounts";
 export function useSignOut(): () => Promise<void> {
   const sessionManager = useSessionManager();
   const { store } = useSession();
+  const photoImportQueue = usePhotoImportQueue();
   const requestConfirmation = useConfirmation();
 
   return async function signOut() {
-    const unsentCount = countUnsentItems(store.getState());
+    const unsentCount =
+      countUnsentItems(store.getState()) +
+      photoImportQueue.countUnstoredPhotos();
     const isConfirmed = await requestConfirmation(
       unsentCount > 0
         ? {

@@ -17,7 +17,6 @@ import {
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatCoordinates } from "@/lib/format/text";
 import {
-  describeLocation,
   EMPTY_LOCATION,
   getCoordinates,
   type LocationValue,
@@ -32,13 +31,22 @@ const TEXT_INPUT_HINTS: Record<DeviceLocation["status"], string | undefined> = {
   unavailable: "No GPS signal, so type where you are.",
 };
 
-/** Holds a `LocationValue`. GPS fills it only while it is empty, or on the user's request. */
+interface LocationFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends BoundFieldProps<Values, Output> {
+  /** Replaces earlier coordinates, such as a restored draft's, with the device's present ones. */
+  followsDevice?: boolean;
+}
+
+/** Holds a `LocationValue`. GPS replaces typed text only on the user's request. */
 export function LocationField<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
-}: BoundFieldProps<Values, Output>): ReactNode {
+  followsDevice = false,
+}: LocationFieldProps<Values, Output>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -47,17 +55,19 @@ export function LocationField<Values extends FieldValues, Output>({
   const { status, coordinates, refreshLocation } = useDeviceLocation({
     canPrompt: true,
   });
-  const [acceptsFix, setAcceptsFix] = useState(
-    describeLocation(location) === "",
-  );
+  const [acceptsFix, setAcceptsFix] = useState(location.location_text === "");
   const [shouldFocusInput, setShouldFocusInput] = useState(false);
   const storedCoordinates = getCoordinates(location);
   const needsFix = acceptsFix && storedCoordinates === null;
+  const isOutdated =
+    followsDevice &&
+    storedCoordinates !== null &&
+    (location.lat !== coordinates?.lat || location.lng !== coordinates?.lng);
 
   useEffect(() => {
-    if (needsFix && coordinates)
+    if (isOutdated || (needsFix && coordinates))
       onChange({ ...EMPTY_LOCATION, ...coordinates });
-  }, [coordinates, needsFix, onChange]);
+  }, [coordinates, isOutdated, needsFix, onChange]);
 
   function switchToTextInput(): void {
     setAcceptsFix(false);

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { GallerySelectionRecovery } from "@/components/photos/GallerySelectionRecovery";
 import { OverlayHost } from "@/components/root/OverlayHost";
 import { QueryProvider } from "@/components/root/QueryProvider";
+import { PhotoImportProvider } from "@/context/PhotoImportContext";
 import {
   UserSessionContext,
   useSessionManager,
@@ -30,7 +32,12 @@ export function SignedInProviders({ children }: PropsWithChildren): ReactNode {
           style={styles.container}
           onStartShouldSetResponderCapture={observeTouch}
         >
-          <OverlayHost>{children}</OverlayHost>
+          <PhotoImportProvider>
+            <OverlayHost>
+              {children}
+              <GallerySelectionRecovery />
+            </OverlayHost>
+          </PhotoImportProvider>
         </View>
       </QueryProvider>
     </UserSessionContext>

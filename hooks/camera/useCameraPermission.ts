@@ -1,7 +1,6 @@
 import { useCameraPermissions } from "expo-camera";
-import { useEffect } from "react";
 
-import { useAdapters } from "@/context/AdaptersContext";
+import { useForegroundListener } from "@/hooks/useForegroundListener";
 import { openAppSettings } from "@/lib/device/externalLinks";
 
 export interface CameraPermission {
@@ -12,18 +11,11 @@ export interface CameraPermission {
 
 /** Prompts on mount, and reads the permission again when the user returns from Settings. */
 export function useCameraPermission(): CameraPermission {
-  const { subscribeToAppState } = useAdapters();
   const [permission, , reloadPermission] = useCameraPermissions({
     request: true,
   });
 
-  useEffect(
-    () =>
-      subscribeToAppState((isForeground) => {
-        if (isForeground) void reloadPermission();
-      }),
-    [reloadPermission, subscribeToAppState],
-  );
+  useForegroundListener(() => void reloadPermission());
 
   const requestAccess = (): void => void openAppSettings();
   if (!permission) return { status: "checking", requestAccess };

@@ -4,21 +4,26 @@ export const LOCATION_TIMEOUT_MS = 5_000;
 
 interface FindPositionOptions {
   canPrompt: boolean;
+  timeoutMs?: number;
   /** Receives a result that arrives after the timeout. */
   onLateResult?(result: LocationResult): void;
 }
 
-/** Resolves within `LOCATION_TIMEOUT_MS` and never rejects, unlike `getPosition`. */
+/** Resolves within `timeoutMs` and never rejects, unlike `getPosition`. */
 export function findPosition(
   locationService: LocationService,
-  { canPrompt, onLateResult }: FindPositionOptions,
+  {
+    canPrompt,
+    timeoutMs = LOCATION_TIMEOUT_MS,
+    onLateResult,
+  }: FindPositionOptions,
 ): Promise<LocationResult> {
   return new Promise((resolve) => {
     let hasTimedOut = false;
     const timer = setTimeout(() => {
       hasTimedOut = true;
       resolve({ status: "unavailable" });
-    }, LOCATION_TIMEOUT_MS);
+    }, timeoutMs);
 
     function deliverResult(result: LocationResult): void {
       clearTimeout(timer);

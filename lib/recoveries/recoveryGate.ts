@@ -6,6 +6,7 @@ import type {
   Schemas,
   Signature,
 } from "@/lib/api/types";
+import { getAssetPhotos } from "@/lib/photos/assetPhotos";
 
 /** Named as in the `fields` of the server's `recovery_requirements_missing`. */
 export type RecoveryRequirement = "photos" | "report_id" | "agent_signature_id";
@@ -24,8 +25,7 @@ export const RECOVERY_REQUIREMENT_LABELS: Record<RecoveryRequirement, string> =
 
 /** Signature images do not count. Photos that are not yet uploaded do. */
 export function countAssetPhotos(assignment: Assignment): number {
-  return assignment.photos.filter(({ photo_type }) => photo_type === "asset")
-    .length;
+  return getAssetPhotos(assignment).length;
 }
 
 export function getSubmittedReports(assignment: Assignment): ConditionReport[] {

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { Column, Row } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
+import { describeAsset, splitAddress } from "@/lib/assignments/labels";
+import { joinDetails } from "@/lib/format/text";
+
+/** Names the asset at the top of one of its screens. Its child is a `Pill`. */
+export function AssignmentHeading({
+  assignment,
+  children,
+}: PropsWithChildren<AssignmentProps>): ReactNode {
+  const { hasLargeText } = useLayout();
+  return (
+    <Row
+      gap={SPACING.small}
+      align="flex-start"
+      style={hasLargeText && styles.stacked}
+    >
+      <Column gap={0} fill={!hasLargeText}>
+        <Text variant="heading" numberOfLines={2}>
+          {describeAsset(assignment)}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {joinDetails(
+            assignment.case_number,
+            splitAddress(assignment.address).street,
+          )}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ stacked: { flexDirection: "column" } });

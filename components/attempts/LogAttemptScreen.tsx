@@ -1,0 +1,90 @@
+import type { ReactNode } from "react";
+
+import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
+import { AttemptResultField } from "@/components/attempts/AttemptResultField";
+import { LocationField } from "@/components/form/LocationField";
+import { TextField } from "@/components/form/TextField";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { PhotoField } from "@/components/photos/PhotoField";
+import { Button } from "@/components/ui/Button";
+import { Pill } from "@/components/ui/Pill";
+import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
+import { useHasPendingImport } from "@/hooks/photos/usePhotoImports";
+import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
+import { useFormScreen } from "@/hooks/useFormScreen";
+import {
+  attemptFormSchema,
+  createAttemptFormValues,
+  hasAttemptInput,
+} from "@/lib/attempts/attemptForm";
+import { buildAttemptCreation } from "@/lib/attempts/attemptOperations";
+import { formatTime } from "@/lib/format/dates";
+
+/** Time and position are those at the moment of saving, also for a restored draft. */
+export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
+  const session = useSession();
+  const { generateId } = useAdapters();
+  const currentTimeMs = useCurrentTimeMs();
+  const isStoringPhoto = useHasPendingImport(assignment.id);
+  const {
+    form: { control },
+    submitForm,
+  } = useFormScreen({
+    draftKey: `attempt:${assignment.id}`,
+    schema: attemptFormSchema,
+    getDefaultValues: () => createAttemptFormValues(generateId()),
+    hasUserInput: hasAttemptInput,
+    saveValues: (values) =>
+      session.enqueueOperations([
+        buildAttemptCreation(assignment.id, values, new Date()),
+      ]),
+    successMessage: "Attempt saved",
+  });
+
+  return (
+    <Screen
+      title="Log Attempt"
+      navigationButton="close"
+      footer={
+        <Button
+          label="Save attempt"
+          fill
+          isLoading={isStoringPhoto}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollContent>
+        <FieldWorkNotice assignment={assignment} />
+        <AssignmentHeading assignment={assignment}>
+          <Pill label={formatTime(currentTimeMs)} icon="time" />
+        </AssignmentHeading>
+        <AttemptResultField control={control} status={assignment.status} />
+        <LocationField
+          control={control}
+          name="location"
+          label="Location"
+          followsDevice
+        />
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="What you saw, who you spoke to (optional)"
+          multiline
+        />
+        <PhotoField
+          control={control}
+          name="photo_id"
+          label="Photo (optional)"
+          assignment={assignment}
+          caption="Attempt"
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

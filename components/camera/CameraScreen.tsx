@@ -1,0 +1,96 @@
+import { useIsFocused, useRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { CameraOverlay } from "@/components/camera/CameraOverlay";
+import { CaptionGuide } from "@/components/camera/CaptionGuide";
+import { PhotoCountPill } from "@/components/photos/PhotoCountPill";
+import { COLORS } from "@/constants/theme";
+import { useGalleryPicker } from "@/hooks/photos/useGalleryPicker";
+import {
+  useImportPhoto,
+  usePhotoImports,
+} from "@/hooks/photos/usePhotoImports";
+import { useGoBack } from "@/hooks/useGoBack";
+import { describeAsset } from "@/lib/assignments/labels";
+import { countMissingPhotos, getAssetPhotos } from "@/lib/photos/assetPhotos";
+import {
+  getNextGuidedCaption,
+  GUIDED_CAPTIONS,
+} from "@/lib/photos/guidedCaptions";
+import {
+  getImportRequests,
+  type PhotoImportRequest,
+} from "@/lib/photos/photoImportQueue";
+
+export function CameraScreen({ assignment }: AssignmentProps): ReactNode {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const isFocused = useIsFocused();
+  const importPhoto = useImportPhoto();
+  const pickPhotos = useGalleryPicker(assignment.id);
+  const pendingRequests = getImportRequests(
+    usePhotoImports(assignment.id),
+    "pending",
+  );
+  const photos = [
+    ...getAssetPhotos(assignment),
+    ...pendingRequests.map(({ payload }) => payload),
+  ];
+  const takenCaptions = new Set(photos.map((photo) => photo.caption ?? ""));
+  const [caption, setCaption] = useState(() =>
+    getNextGuidedCaption(assignment.asset_type, takenCaptions),
+  );
+
+  function advanceCaption(): void {
+    if (caption)
+      setCaption(
+        getNextGuidedCaption(assignment.asset_type, takenCaptions, caption),
+      );
+  }
+
+  function storeShot(request: PhotoImportRequest): void {
+    importPhoto(request);
+    advanceCaption();
+  }
+
+  return (
+    <View style={styles.backdrop}>
+      {/* Only one CameraView may run, so a screen above this one takes it down. */}
+      {isFocused && (
+        <CameraOverlay
+          assignment={assignment}
+          title={describeAsset(assignment)}
+          caption={caption ?? ""}
+          badge={
+            <PhotoCountPill
+              assignment={assignment}
+              photoCount={photos.length}
+            />
+          }
+          guide={
+            <CaptionGuide
+              captions={GUIDED_CAPTIONS[assignment.asset_type]}
+              currentCaption={caption}
+              takenCaptions={takenCaptions}
+              onSelect={setCaption}
+              onSkip={advanceCaption}
+            />
+          }
+          isComplete={countMissingPhotos(assignment, photos.length) === 0}
+          onCaptured={storeShot}
+          onOpenGallery={() => void pickPhotos()}
+          onOpenPhotos={() =>
+            router.dismissTo(`/assignments/${assignment.id}/photos`)
+          }
+          onClose={goBack}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: COLORS.dark.background },
+});

@@ -1,0 +1,113 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+
+import { UploadRetryButton } from "@/components/photos/UploadStatus";
+import { Button } from "@/components/ui/Button";
+import { Column, Row } from "@/components/ui/Flex";
+import { IconCaption } from "@/components/ui/IconCaption";
+import { Text } from "@/components/ui/Text";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import { describeFailure } from "@/lib/api/failureMessages";
+import type { Photo } from "@/lib/api/types";
+import { formatDateTime } from "@/lib/format/dates";
+import { formatCoordinates, joinDetails } from "@/lib/format/text";
+import { getCoordinates } from "@/lib/location/locationValue";
+import { CAPTURE_SOURCE_LABELS } from "@/lib/photos/labels";
+import { getUserName } from "@/lib/users/labels";
+
+interface PhotoDetailsProps {
+  photo: Photo;
+  onEditCaption(): void;
+}
+
+/** The viewer's panel: caption, time, position, source and upload state. */
+export function PhotoDetails({
+  photo,
+  onEditCaption,
+}: PhotoDetailsProps): ReactNode {
+  const styles = useStyles();
+  const isAuthor = useCurrentUser().id === photo.created_by;
+  const authorName = useOfflineState((state) =>
+    getUserName(state.users, photo.created_by),
+  );
+  const uploadFailure = useOfflineState((state) => {
+    const upload = state.photoUploads.get(photo.id);
+    return upload?.upload_state === "failed" ? upload.last_error : null;
+  });
+  const coordinates = getCoordinates(photo);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.container}
+      contentContainerStyle={styles.content}
+    >
+      <Column gap={6} style={styles.panel}>
+        <Row justify="space-between" style={styles.captionRow}>
+          <Text
+            variant="title"
+            color={photo.caption ? "text" : "secondaryText"}
+          >
+            {photo.caption || "No caption"}
+          </Text>
+          {isAuthor && (
+            <Button
+              label={photo.caption ? "Edit" : "Add"}
+              accessibilityLabel={
+                photo.caption ? "Edit caption" : "Add caption"
+              }
+              icon="create-outline"
+              variant="secondary"
+              size="small"
+              onPress={onEditCaption}
+            />
+          )}
+        </Row>
+        <IconCaption icon="time" text={formatDateTime(photo.taken_at)} />
+        <IconCaption
+          icon="location"
+          text={
+            coordinates
+              ? formatCoordinates(coordinates)
+              : "No location recorded"
+          }
+        />
+        <IconCaption
+          icon={photo.capture_source === "camera" ? "camera" : "images"}
+          text={joinDetails(
+            CAPTURE_SOURCE_LABELS[photo.capture_source],
+            authorName,
+          )}
+        />
+        {uploadFailure && (
+          <Row justify="space-between">
+            <Text variant="captionStrong" color="danger">
+              {describeFailure(uploadFailure)}
+            </Text>
+            <UploadRetryButton photo={photo} />
+          </Row>
+        )}
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flexGrow: 0, maxHeight: "38%" },
+  content: {
+    alignItems: "center",
+    padding: SPACING.gap,
+    paddingTop: SPACING.tiny,
+  },
+  panel: {
+    width: "100%",
+    maxWidth: SIZES.maxContentWidth,
+    padding: SPACING.card,
+    paddingTop: 10,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  captionRow: { minHeight: SIZES.touchTarget },
+}));

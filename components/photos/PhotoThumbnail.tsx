@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { PhotoButton } from "@/components/photos/PhotoButton";
+import { PhotoViewer } from "@/components/photos/PhotoViewer";
+import type { Assignment } from "@/lib/api/types";
+
+interface PhotoThumbnailProps {
+  assignment: Assignment;
+  photoId: string | null;
+}
+
+/** A record's linked photo, if it has one. It opens the viewer. */
+export function PhotoThumbnail({
+  assignment,
+  photoId,
+}: PhotoThumbnailProps): ReactNode {
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const photo = assignment.photos.find(({ id }) => id === photoId);
+  if (!photo) return null;
+  return (
+    <>
+      <PhotoButton
+        photo={photo}
+        onPress={() => setIsViewerOpen(true)}
+        style={styles.thumbnail}
+      />
+      {isViewerOpen && (
+        <PhotoViewer
+          assignment={assignment}
+          initialPhotoId={photo.id}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: 56 } });

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from "react";
+
+import {
+  DarkOverlay,
+  DarkOverlayHeader,
+} from "@/components/layout/DarkOverlay";
+import { CaptionSheet } from "@/components/photos/CaptionSheet";
+import { PhotoDetails } from "@/components/photos/PhotoDetails";
+import { PhotoPager } from "@/components/photos/PhotoPager";
+import { UploadPill } from "@/components/photos/UploadStatus";
+import { IconButton } from "@/components/ui/IconButton";
+import { usePhotoDeletion } from "@/hooks/photos/usePhotoDeletion";
+import { useCurrentUser } from "@/hooks/useOfflineState";
+import type { Assignment } from "@/lib/api/types";
+import { canDeletePhoto } from "@/lib/assignments/statusRules";
+import { getAssetPhotos } from "@/lib/photos/assetPhotos";
+
+interface PhotoViewerProps {
+  assignment: Assignment;
+  initialPhotoId: string;
+  onClose(): void;
+}
+
+/** The assignment's photos at full screen, open for as long as it is mounted. */
+export function PhotoViewer({
+  assignment,
+  initialPhotoId,
+  onClose,
+}: PhotoViewerProps): ReactNode {
+  const user = useCurrentUser();
+  const deletePhoto = usePhotoDeletion(onClose);
+  const [photoId, setPhotoId] = useState(initialPhotoId);
+  const [isEditingCaption, setIsEditingCaption] = useState(false);
+  const photos = getAssetPhotos(assignment);
+  // The first photo replaces one that its author deletes on another phone.
+  const index = Math.max(
+    0,
+    photos.findIndex(({ id }) => id === photoId),
+  );
+  const photo = photos[index];
+
+  if (!photo) return null;
+  return (
+    <>
+      <DarkOverlay accessibilityLabel="Photo viewer" onClose={onClose}>
+        <DarkOverlayHeader
+          title={`${index + 1} of ${photos.length}`}
+          closeLabel="Close photo"
+          onClose={onClose}
+        >
+          <UploadPill photo={photo} />
+          {canDeletePhoto(user, assignment, photo) && (
+            <IconButton
+              icon="trash"
+              variant="secondary"
+              color="danger"
+              accessibilityLabel="Delete photo"
+              onPress={() => void deletePhoto(photo)}
+            />
+          )}
+        </DarkOverlayHeader>
+        <PhotoPager
+          photos={photos}
+          index={index}
+          onIndexChange={(newIndex) =>
+            setPhotoId(photos[newIndex]?.id ?? photoId)
+          }
+        />
+        <PhotoDetails
+          photo={photo}
+          onEditCaption={() => setIsEditingCaption(true)}
+        />
+      </DarkOverlay>
+      {isEditingCaption && (
+        <CaptionSheet
+          photo={photo}
+          assetType={assignment.asset_type}
+          onClose={() => setIsEditingCaption(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { CameraView } from "expo-camera";
+import * as Haptics from "expo-haptics";
+import { useRef, useState, type RefObject } from "react";
+
+import { useToast } from "@/hooks/useToast";
+
+interface CameraCapture {
+  cameraRef: RefObject<CameraView | null>;
+  isCapturing: boolean;
+  takePicture(): void;
+  /** Await it before unmounting the camera, which would cancel a capture on iOS. */
+  waitForCapture(): Promise<void>;
+}
+
+/** Takes one picture at a time, since iOS rejects a capture while another is running. */
+export function useCameraCapture(
+  onCaptured: (uri: string, takenAt: Date) => void,
+): CameraCapture {
+  const showToast = useToast();
+  const cameraRef = useRef<CameraView>(null);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const captureRef = useRef<Promise<void> | null>(null);
+
+  async function capturePicture(camera: CameraView): Promise<void> {
+    const takenAt = new Date();
+    try {
+      // The haptic replaces the shutter sound, which would carry at night.
+      const { uri } = await camera.takePictureAsync({ shutterSound: false });
+      onCaptured(uri, takenAt);
+    } catch (error) {
+      console.warn("takePictureAsync failed", error);
+      showToast({
+        message:
+          "That photo wasn’t taken. Check your phone’s free space and try again.",
+        tone: "danger",
+      });
+    }
+  }
+
+  function takePicture(): void {
+    if (!cameraRef.current || captureRef.current) return;
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    setIsCapturing(true);
+    captureRef.current = capturePicture(cameraRef.current).finally(() => {
+      captureRef.current = null;
+      setIsCapturing(false);
+    });
+  }
+
+  async function waitForCapture(): Promise<void> {
+    await captureRef.current;
+  }
+
+  return { cameraRef, isCapturing, takePicture, waitForCapture };
+}

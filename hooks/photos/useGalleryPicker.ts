@@ -1,0 +1,41 @@
+import { useSession } from "@/context/SessionContext";
+import { useImportPhoto } from "@/hooks/photos/usePhotoImports";
+import { useToast } from "@/hooks/useToast";
+import { selectGalleryPhotos } from "@/lib/photos/gallerySelection";
+
+export const GALLERY_FAILURE_TOAST = {
+  message:
+    "Couldn’t add from your gallery. Check your phone’s free space and try again.",
+  tone: "danger",
+} as const;
+
+/** Asks for exactly one photo, as a form field does. */
+export interface SinglePhotoRequest {
+  caption: string;
+  onStored(photoId: string): void;
+}
+
+/** Returns `pickPhotos`, which adds the user's selection to the assignment. */
+export function useGalleryPicker(
+  assignmentId: string,
+): (singlePhoto?: SinglePhotoRequest) => Promise<void> {
+  const { drafts } = useSession();
+  const importPhoto = useImportPhoto();
+  const showToast = useToast();
+
+  return async function pickPhotos(singlePhoto) {
+    try {
+      const requests = await selectGalleryPhotos(
+        drafts,
+        { assignment_id: assignmentId, caption: singlePhoto?.caption ?? "" },
+        { allowsMultipleSelection: !singlePhoto },
+      );
+      for (const request of requests) {
+        importPhoto({ ...request, onStored: singlePhoto?.onStored });
+      }
+    } catch (error) {
+      console.warn("selectGalleryPhotos failed", error);
+      showToast(GALLERY_FAILURE_TOAST);
+    }
+  };
+}

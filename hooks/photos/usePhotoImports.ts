@@ -1,0 +1,60 @@
+import { useEffect, useRef } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { usePhotoImportQueue } from "@/context/PhotoImportContext";
+import { useToast } from "@/hooks/useToast";
+import type {
+  PhotoImport,
+  PhotoImportRequest,
+} from "@/lib/photos/photoImportQueue";
+
+export function usePhotoImports(assignmentId: string): PhotoImport[] {
+  return useStore(
+    usePhotoImportQueue().store,
+    useShallow(({ imports }) =>
+      imports.filter(
+        ({ request }) => request.payload.assignment_id === assignmentId,
+      ),
+    ),
+  );
+}
+
+export function useHasPendingImport(assignmentId: string): boolean {
+  return usePhotoImports(assignmentId).some(({ state }) => state === "pending");
+}
+
+/**
+ * Returns `importPhoto`. The caller shows failures with `PhotoImportStatus`; one that
+ * happens after the caller has unmounted is reported in a toast.
+ */
+export function useImportPhoto(): (request: PhotoImportRequest) => void {
+  const queue = usePhotoImportQueue();
+  const showToast = useToast();
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return function importPhoto(request) {
+    const monitoredRequest = { ...request, onFailed: reportFailure };
+
+    function reportFailure(): void {
+      if (isMountedRef.current) return;
+      showToast({
+        message: "A photo wasn’t saved. Your phone may be out of space.",
+        tone: "danger",
+        action: {
+          label: "Retry",
+          onPress: () => queue.retryImport(monitoredRequest),
+        },
+      });
+    }
+
+    queue.enqueueImport(monitoredRequest);
+  };
+}
