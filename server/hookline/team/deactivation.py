@@ -77,6 +77,8 @@ def _reassign_batch(manager: User, agent: User, target: ReassignmentTarget) -> i
             .limit(REASSIGNMENT_BATCH_SIZE)
         ).all()
         context = ChangeContext(transaction, manager)
-        for assignment in assignments:
-            update_assignment(context, assignment, {"agent_id": target.agent_id})
+        # No update reads another's rows, so the batch's inserts can go out together.
+        with db.session.no_autoflush:
+            for assignment in assignments:
+                update_assignment(context, assignment, {"agent_id": target.agent_id})
     return len(assignments)

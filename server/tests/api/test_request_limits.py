@@ -5,7 +5,7 @@ import pytest
 from hookline import limits
 from hookline.api.request_limits import (
     MAX_JSON_DEPTH,
-    MAX_JSON_VALUE_COUNT,
+    MAX_JSON_DELIMITER_COUNT,
     MAX_PUBLIC_REQUEST_BYTES,
     MAX_REQUEST_BYTES,
 )
@@ -32,7 +32,7 @@ def test_oversized_body_gets_413(agent_client, path, max_bytes):
     [
         "[" * (MAX_JSON_DEPTH + 1) + "]" * (MAX_JSON_DEPTH + 1),
         '{"a":' * 100_000,
-        str([0] * MAX_JSON_VALUE_COUNT),
+        str([[]] * MAX_JSON_DELIMITER_COUNT),
     ],
     ids=["deep", "deeper_than_the_parser", "wide"],
 )

@@ -4,6 +4,7 @@ from hookline.auth import credentials, passwords
 from hookline.database.base import db
 from tests.support.accounts import WRONG_PASSWORD, sign_in
 from tests.support.factories import USER_PASSWORD, create_user_fixture
+from tests.support.statements import record_statements
 
 
 def test_sign_in_returns_the_user_and_a_working_token(app, agent):
@@ -44,6 +45,15 @@ def test_unknown_username_costs_one_scrypt_hash(app, monkeypatch):
     sign_in(app, "unknown")
 
     assert methods == ["scrypt"]
+
+
+def test_unknown_username_costs_as_many_statements_as_a_known_one(app, agent):
+    with record_statements(app) as known_statements:
+        sign_in(app, agent.username, WRONG_PASSWORD)
+    with record_statements(app) as unknown_statements:
+        sign_in(app, "unknown", WRONG_PASSWORD)
+
+    assert len(unknown_statements) == len(known_statements)
 
 
 def test_deactivated_user_cannot_sign_in(app, company):

@@ -10,6 +10,7 @@ from tests.support.factories import (
 from tests.support.operations import (
     build_close,
     build_hold,
+    build_run_list,
     create_assignment,
     fetch_assignment,
     pull_changes,
@@ -81,6 +82,22 @@ def test_reassignment_to_nobody_is_noted_on_the_timeline(
     [note] = assignment["timeline_notes"]
     assert (assignment["agent_id"], assignment["version"]) == (None, 2)
     assert [entry["field"] for entry in note["entries"]] == ["agent_id"]
+
+
+def test_reactivated_agent_learns_of_the_reassignment(
+    app, manager_client, agent, agent_client
+):
+    assignment_ids = sorted(create_assignment(manager_client, agent) for _ in range(3))
+    push_accepted(agent_client, build_run_list(assignment_ids))
+    cursor = pull_changes(agent_client)["cursor"]
+
+    deactivate_user(manager_client, agent, reassignment={"agent_id": None})
+    manager_client.post(f"/team/{agent.id}/reactivate")
+
+    body = pull_changes(create_signed_in_client(app, agent), cursor)
+    assert sorted(item["record_id"] for item in body["tombstones"]) == assignment_ids
+    assert [alert["reason"] for alert in body["hold_alerts"]] == ["reassigned"] * 3
+    assert body["run_lists"][0]["stops"] == []
 
 
 def test_repeated_call_reassigns_what_remains(manager_client, agent, assignment_id):
