@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import {
   useForm,
   type DefaultValues,
@@ -20,6 +20,9 @@ export interface DraftFormOptions<
   schema: ZodType<Output, Input>;
   /** Called once. Include the new record's id and the version shown, so a draft keeps them. */
   getDefaultValues(): DefaultValues<Input>;
+  /** Return false to start from the default values although a draft is stored. */
+  canRestoreDraft?(values: Input): boolean;
+  onDraftWrite?(result: "saved" | "failed"): void;
 }
 
 /** A form whose input is stored as it is typed, and restored after a restart. */
@@ -30,22 +33,29 @@ export function useDraftForm<
   draftKey,
   schema,
   getDefaultValues,
+  canRestoreDraft = () => true,
+  onDraftWrite,
 }: DraftFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> {
   const { drafts } = useSession();
   const showToast = useToast();
-  const [defaultValues] = useState(
-    () => drafts.getDraft<DefaultValues<Input>>(draftKey) ?? getDefaultValues(),
-  );
+  const [defaultValues] = useState(() => {
+    const draft = drafts.getDraft<Input & DefaultValues<Input>>(draftKey);
+    return draft && canRestoreDraft(draft) ? draft : getDefaultValues();
+  });
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
   });
   const { subscribe } = form;
+  const reportWrite = useEffectEvent((result: "saved" | "failed") =>
+    onDraftWrite?.(result),
+  );
 
   useEffect(() => {
     let hasReportedFailure = false;
 
     function reportFailure(error: unknown): void {
+      reportWrite("failed");
       if (hasReportedFailure) return;
       hasReportedFailure = true;
       console.warn(`draft ${draftKey} could not be stored`, error);
@@ -58,7 +68,9 @@ export function useDraftForm<
     return subscribe({
       formState: { values: true },
       callback: ({ values }) =>
-        void drafts.saveDraft(draftKey, values).catch(reportFailure),
+        void drafts
+          .saveDraft(draftKey, values)
+          .then(() => reportWrite("saved"), reportFailure),
     });
   }, [draftKey, drafts, showToast, subscribe]);
 
