@@ -70,6 +70,12 @@ const darkColors: Colors = {
 export const COLORS = { light: lightColors, dark: darkColors } as const;
 export type ColorScheme = keyof typeof COLORS;
 
+/** The same in both colour schemes, because a signature is printed in PDFs. */
+export const SIGNATURE_COLORS = {
+  ink: "#0D0D0D",
+  background: "#FFFFFF",
+} as const;
+
 export const FONTS = {
   regular: "Outfit_400Regular",
   semibold: "Outfit_600SemiBold",

@@ -1,6 +1,8 @@
 /** A condition report's values in the users' words. */
-import type { ConditionReport, DamageItem } from "@/lib/api/types";
+import type { ConditionReport, DamageItem, User } from "@/lib/api/types";
+import { formatDateTime } from "@/lib/format/dates";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
+import { getUserName } from "@/lib/users/labels";
 
 export type DamageSeverity = DamageItem["severity"];
 
@@ -47,5 +49,16 @@ export function describeReport({
     damage_items.length > 0
       ? formatCount(damage_items.length, "damage item")
       : emptyDamageText,
+  );
+}
+
+/** "Marcus Okafor · Today, 11:42 PM" */
+export function describeReportAuthor(
+  report: ConditionReport,
+  users: ReadonlyMap<string, User>,
+): string {
+  return joinDetails(
+    getUserName(users, report.created_by),
+    formatDateTime(report.submitted_at ?? report.received_at),
   );
 }

@@ -1,0 +1,93 @@
+import type { AssetType } from "@/lib/api/types";
+
+/** Stored as text. The server's PDF positions its markers by these exact names. */
+export const DIAGRAM_AREAS = [
+  "Front bumper",
+  "Hood",
+  "Windshield",
+  "Roof",
+  "Rear window",
+  "Trunk or bed",
+  "Rear bumper",
+  "Left front fender",
+  "Left front door",
+  "Left rear door",
+  "Left rear quarter",
+  "Right front fender",
+  "Right front door",
+  "Right rear door",
+  "Right rear quarter",
+] as const;
+export type DiagramArea = (typeof DIAGRAM_AREAS)[number];
+
+/** Parts of a car or truck that the diagram does not show. */
+export const OTHER_VEHICLE_AREAS = [
+  "Interior",
+  "Wheels or tires",
+  "Lights",
+  "Mirrors",
+  "Side windows",
+  "Underbody",
+] as const;
+
+export const AREAS_BY_ASSET_TYPE: Record<AssetType, readonly string[]> = {
+  car: DIAGRAM_AREAS,
+  truck: DIAGRAM_AREAS,
+  motorcycle: [
+    "Front wheel or fork",
+    "Handlebars",
+    "Lights or mirrors",
+    "Fuel tank",
+    "Seat",
+    "Left side",
+    "Right side",
+    "Engine",
+    "Exhaust",
+    "Rear wheel",
+  ],
+  boat: [
+    "Bow",
+    "Stern",
+    "Port side",
+    "Starboard side",
+    "Hull bottom",
+    "Deck",
+    "Helm",
+    "Seats",
+    "Motor or propeller",
+    "Trailer",
+  ],
+  equipment: [
+    "Cab",
+    "Body panels",
+    "Engine",
+    "Tracks or tires",
+    "Boom or arm",
+    "Bucket or attachment",
+    "Hydraulics",
+    "Glass or lights",
+  ],
+  other: [
+    "Front",
+    "Rear",
+    "Left side",
+    "Right side",
+    "Top",
+    "Underside",
+    "Interior",
+  ],
+};
+
+export function hasDamageDiagram(assetType: AssetType): boolean {
+  return assetType === "car" || assetType === "truck";
+}
+
+/** Turns a typed "hood" into "Hood", so that it gets its marker. */
+export function normalizeArea(area: string, assetType: AssetType): string {
+  const lowercaseArea = area.toLowerCase();
+  return (
+    AREAS_BY_ASSET_TYPE[assetType].find(
+      (name) => name.toLowerCase() === lowercaseArea,
+    ) ?? area
+  );
+}
