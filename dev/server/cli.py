@@ -56,6 +56,7 @@ def run_dev_server(is_temporary: bool, needs_seed: bool) -> None:
             flask_migrate.upgrade()
             is_empty = db.session.scalar(select(Company.id).limit(1)) is None
             if is_empty and (needs_seed or not is_temporary):
+                click.echo("Seeding the database; a stop request waits for this.")
                 seed_database()
         start_background_jobs(get_celery_app(app))
         host = LOOPBACK_HOST if is_temporary else dev_settings.api_host

@@ -4,8 +4,8 @@ import pytest
 
 from hookline import limits
 from hookline.api.request_limits import (
-    MAX_JSON_DEPTH,
     MAX_JSON_DELIMITER_COUNT,
+    MAX_JSON_DEPTH,
     MAX_PUBLIC_REQUEST_BYTES,
     MAX_REQUEST_BYTES,
 )
