@@ -11,6 +11,7 @@ import type {
   User,
 } from "@/lib/api/types";
 import type { OperationInput } from "@/lib/sync/types";
+import { recordConfirmation } from "@/test/fake-server/confirmations";
 import { FakeAccounts } from "@/test/fake-server/FakeAccounts";
 import { requireCondition } from "@/test/fake-server/FakeApiError";
 import { FakeCompanyDatabase } from "@/test/fake-server/FakeCompanyDatabase";
@@ -75,6 +76,19 @@ export class FakeServer implements ServerConnection {
     );
     this.addRoute<FormData>("POST /photos", ({ user, body }) =>
       this.storePhotoFile(user, String(body.getAll("photo_id")[0])),
+    );
+    this.addRoute<Schemas["ConfirmationRequest"]>(
+      "POST /assignments/{id}/confirmations",
+      ({ user, params, body }) =>
+        recordConfirmation(
+          {
+            database: this.getDatabase(user),
+            user,
+            timestamp: this.getTimestamp(),
+          },
+          params.id!,
+          body.id,
+        ),
     );
     this.addRoute("GET /assignments/{id}", ({ user, params }) => {
       const assignment = this.getDatabase(user).findVisibleAggregate(

@@ -3,16 +3,20 @@ import { randomUUID } from "node:crypto";
 
 import type {
   Assignment,
+  AssignmentConfirmation,
   Attempt,
   Company,
   ConditionReport,
   HoldAlert,
   Photo,
+  PoliceNotification,
   Recovery,
   RunList,
   Schemas,
   Signature,
+  TowEvent,
   User,
+  VinVerification,
 } from "@/lib/api/types";
 import { createAssignment } from "@/lib/store/pending/assignmentOperations";
 
@@ -220,6 +224,63 @@ export function createHoldAlertFixture(
     acknowledged_at: null,
     sms_sent_at: null,
     change_sequence: 0,
+    ...overrides,
+  };
+}
+
+export function createConfirmationFixture(
+  overrides: Partial<AssignmentConfirmation> = {},
+): AssignmentConfirmation {
+  return {
+    ...createEvidenceFields(),
+    method: "server",
+    result: "active",
+    confirmed_at: new Date().toISOString(),
+    contact_name: "",
+    voided_at: null,
+    ...overrides,
+  };
+}
+
+export function createTowEventFixture(
+  overrides: Partial<TowEvent> = {},
+): TowEvent {
+  return {
+    ...createEvidenceFields(),
+    event_type: "hooked",
+    at: new Date().toISOString(),
+    lat: null,
+    lng: null,
+    location_text: "",
+    confirmation_id: null,
+    release_reason: "",
+    ...overrides,
+  };
+}
+
+export function createVinVerificationFixture(
+  overrides: Partial<VinVerification> = {},
+): VinVerification {
+  return {
+    ...createEvidenceFields(),
+    method: "typed",
+    observed_vin: "004352",
+    expected_vin: "1HGCM82633A004352",
+    is_match: true,
+    at: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export function createPoliceNotificationFixture(
+  overrides: Partial<PoliceNotification> = {},
+): PoliceNotification {
+  return {
+    ...createEvidenceFields(),
+    agency: "Example Police Department",
+    officer: "",
+    reference: "",
+    notified_at: new Date().toISOString(),
     ...overrides,
   };
 }

@@ -1,0 +1,70 @@
+import type {
+  Assignment,
+  AssignmentConfirmation,
+  AssignmentStatus,
+  Schemas,
+} from "@/lib/api/types";
+import { requireCondition } from "@/test/fake-server/FakeApiError";
+import type { PushContext } from "@/test/fake-server/sideEffects";
+import { createConfirmationFixture } from "@/test/support/fixtures";
+
+const RESULTS_BY_STATUS: Record<
+  AssignmentStatus,
+  AssignmentConfirmation["result"]
+> = {
+  Open: "active",
+  Located: "active",
+  Recovered: "recovered",
+  OnHold: "on_hold",
+  Closed: "closed",
+};
+
+export function recordConfirmation(
+  {
+    database,
+    user,
+    timestamp,
+  }: Pick<PushContext, "database" | "user" | "timestamp">,
+  assignmentId: string,
+  confirmationId: string,
+): Schemas["ConfirmationResponse"] {
+  const assignment = database.findVisibleAggregate(
+    user,
+    "assignments",
+    assignmentId,
+  );
+  requireCondition(assignment, "not_found");
+  const confirmation = createConfirmationFixture({
+    id: confirmationId,
+    assignment_id: assignmentId,
+    created_by: user.id,
+    result: RESULTS_BY_STATUS[assignment.status],
+    confirmed_at: timestamp,
+    received_at: timestamp,
+  });
+  return {
+    confirmation,
+    assignment: database.saveAggregate("assignments", {
+      ...assignment,
+      assignment_confirmations: [
+        ...assignment.assignment_confirmations,
+        confirmation,
+      ],
+    }),
+  };
+}
+
+export function voidConfirmations(
+  assignment: Assignment,
+  timestamp: string,
+): Assignment {
+  return {
+    ...assignment,
+    assignment_confirmations: assignment.assignment_confirmations.map(
+      (confirmation) =>
+        confirmation.result === "active"
+          ? { ...confirmation, voided_at: confirmation.voided_at ?? timestamp }
+          : confirmation,
+    ),
+  };
+}
