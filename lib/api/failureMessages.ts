@@ -1,8 +1,11 @@
 import { getRequestFailure } from "@/lib/api/requestFailure";
-import { RECOVERY_REQUIREMENT_LABELS } from "@/lib/recoveries/recoveryGate";
+import { describeMissingRequirements } from "@/lib/recoveries/recoveryGate";
 import type { RequestFailure } from "@/lib/sync/types";
 
-const FAILURE_MESSAGES: Record<RequestFailure["code"], string> = {
+const FAILURE_MESSAGES: Record<
+  Exclude<RequestFailure["code"], "recovery_requirements_missing">,
+  string
+> = {
   account_locked:
     "This account is locked for 15 minutes. Try again later, or reset your password.",
   already_recovered: "This asset is already marked recovered.",
@@ -32,7 +35,6 @@ const FAILURE_MESSAGES: Record<RequestFailure["code"], string> = {
   nothing_to_report:
     "There is no submitted condition report or recovery to share yet.",
   rate_limited: "Too many tries. Wait a few minutes and try again.",
-  recovery_requirements_missing: "This recovery is missing evidence.",
   report_submitted: "This report was already submitted and can't be changed.",
   request_too_large: "This is too large to send.",
   service_unavailable:
@@ -41,18 +43,9 @@ const FAILURE_MESSAGES: Record<RequestFailure["code"], string> = {
   validation_failed: "Some details weren't accepted. Check them and try again.",
 };
 
-function describeMissingRequirements(failure: RequestFailure): string {
-  const labels = Object.entries(RECOVERY_REQUIREMENT_LABELS)
-    .filter(([requirement]) => requirement in failure.fields)
-    .map(([, label]) => label);
-  return labels.length > 0
-    ? `This recovery still needs: ${labels.join(", ")}.`
-    : FAILURE_MESSAGES.recovery_requirements_missing;
-}
-
 export function describeFailure(failure: RequestFailure): string {
   if (failure.code === "recovery_requirements_missing") {
-    return describeMissingRequirements(failure);
+    return describeMissingRequirements(Object.keys(failure.fields));
   }
   // A newer server may send a code that this build does not know.
   return FAILURE_MESSAGES[failure.code] ?? FAILURE_MESSAGES.invalid_request;

@@ -11,7 +11,7 @@ import { getAssetPhotos } from "@/lib/photos/assetPhotos";
 /** Named as in the `fields` of the server's `recovery_requirements_missing`. */
 export type RecoveryRequirement = "photos" | "report_id" | "agent_signature_id";
 
-type RecoveryLinks = Pick<
+export type RecoveryLinks = Pick<
   Schemas["RecoveryPayload"],
   "report_id" | "agent_signature_id"
 >;
@@ -20,7 +20,7 @@ export const RECOVERY_REQUIREMENT_LABELS: Record<RecoveryRequirement, string> =
   {
     photos: `at least ${MIN_RECOVERY_PHOTO_COUNT} photos`,
     report_id: "a submitted condition report",
-    agent_signature_id: "the agent's signature",
+    agent_signature_id: "the agent’s signature",
   };
 
 /** Signature images do not count. Photos that are not yet uploaded do. */
@@ -69,4 +69,16 @@ export function getMissingRecoveryRequirements(
     missingRequirements.push("agent_signature_id");
   }
   return missingRequirements;
+}
+
+/** Ignores a name that is not a `RecoveryRequirement`, which a newer server may send. */
+export function describeMissingRequirements(
+  requirementNames: string[],
+): string {
+  const labels = Object.entries(RECOVERY_REQUIREMENT_LABELS)
+    .filter(([requirement]) => requirementNames.includes(requirement))
+    .map(([, label]) => label);
+  return labels.length > 0
+    ? `This recovery still needs: ${labels.join(", ")}.`
+    : "This recovery is missing evidence.";
 }

@@ -120,6 +120,6 @@ test("a refused recovery is announced with what it lacks", async () => {
 
   expect(phone.events).toMatchObject([{ type: "rejection" }]);
   expect(describeFailure(phone.state.queuedOperations[0]!.last_error!)).toBe(
-    "This recovery still needs: at least 4 photos, a submitted condition report, the agent's signature.",
+    "This recovery still needs: at least 4 photos, a submitted condition report, the agent’s signature.",
   );
 });
