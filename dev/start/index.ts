@@ -1,0 +1,95 @@
+/** `npm run dev`: the API server, Metro for phones and the browser preview. */
+import { existsSync } from "node:fs";
+import { networkInterfaces } from "node:os";
+
+import concurrently from "concurrently";
+import { renderUnicodeCompact } from "uqr";
+import which from "which";
+
+import { findLanAddress } from "@/dev/start/findLanAddress";
+import { waitUntilResponding } from "@/dev/waitUntilResponding";
+
+const LOOPBACK_ADDRESS = "127.0.0.1";
+
+if (existsSync(".env")) process.loadEnvFile();
+
+const {
+  API_HOST = "0.0.0.0",
+  API_PORT = "8000",
+  METRO_PORT = "8081",
+  PREVIEW_PORT = "8082",
+  LAN_ADDRESS = findLanAddress(networkInterfaces()) ?? LOOPBACK_ADDRESS,
+} = process.env;
+
+const localApiUrl = `http://${LOOPBACK_ADDRESS}:${API_PORT}`;
+const lanApiUrl = `http://${LAN_ADDRESS}:${API_PORT}`;
+const previewUrl = `http://${LOOPBACK_ADDRESS}:${PREVIEW_PORT}`;
+
+/** With these, Expo needs no internet connection. */
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+};
+
+const COMMANDS = [
+  {
+    name: "server",
+    command: "npm run --silent dev:server",
+    env: { API_HOST, API_PORT },
+  },
+  {
+    name: "phone",
+    command: `expo start --go --port ${METRO_PORT}`,
+    env: {
+      ...EXPO_ENVIRONMENT,
+      EXPO_PUBLIC_API_URL: lanApiUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: LAN_ADDRESS,
+    },
+  },
+  {
+    name: "preview",
+    command: `expo start dev/preview --localhost --port ${PREVIEW_PORT}`,
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: localApiUrl },
+  },
+];
+
+/** Waits for the start-up output to end, so that the QR code stays on screen. */
+async function printAddressesWhenReady(signal: AbortSignal): Promise<void> {
+  const statusUrls = [
+    `${localApiUrl}/health`,
+    `http://${LOOPBACK_ADDRESS}:${METRO_PORT}/status`,
+    `${previewUrl}/status`,
+  ];
+  for (const url of statusUrls) {
+    if (!(await waitUntilResponding(url, signal))) return;
+  }
+  const phoneUrl = `exp://${LAN_ADDRESS}:${METRO_PORT}`;
+  console.log(`
+${renderUnicodeCompact(phoneUrl, { border: 2 })}
+
+  Phone    ${phoneUrl} (scan to open in Expo Go, on the same network)
+  Preview  ${previewUrl}
+  API      ${lanApiUrl}
+  Logins   dev/accounts.json
+
+Ctrl-C stops everything.
+`);
+}
+
+if (!which.sync("poetry", { nothrow: true })) {
+  console.error(
+    "poetry is not on PATH. Run: pipx install poetry && poetry -C server install",
+  );
+  process.exit(1);
+}
+
+const exitController = new AbortController();
+concurrently(COMMANDS, {
+  killOthersOn: ["success", "failure"],
+  prefixColors: ["auto"],
+})
+  // concurrently has already printed the failed command's output and exit code.
+  .result.catch(() => (process.exitCode = 1))
+  .finally(() => exitController.abort());
+void printAddressesWhenReady(exitController.signal);
