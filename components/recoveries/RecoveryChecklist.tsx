@@ -1,0 +1,176 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ChecklistRow } from "@/components/recoveries/ChecklistRow";
+import { ListCard } from "@/components/ui/Card";
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import { Text } from "@/components/ui/Text";
+import { VinVerificationRow } from "@/components/vin/VinVerificationRow";
+import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
+import { SPACING } from "@/constants/theme";
+import { useSession } from "@/context/SessionContext";
+import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import { formatDateTime } from "@/lib/format/dates";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import type { RecoveryEvidence } from "@/lib/recoveries/recoveryForm";
+import {
+  countAssetPhotos,
+  getSubmittedReports,
+} from "@/lib/recoveries/recoveryGate";
+import { describeReport, describeReportAuthor } from "@/lib/reports/labels";
+import { findReportDraft } from "@/lib/reports/reportDrafts";
+
+interface ReportRowProps extends AssignmentProps {
+  evidence: RecoveryEvidence;
+  onSelectReport(reportId: string): void;
+}
+
+/** The VIN row is shown for reference, and never counts as missing. */
+export function RecoveryChecklist({
+  missingCount,
+  ...props
+}: ReportRowProps & { missingCount: number }): ReactNode {
+  const { assignment, evidence } = props;
+  return (
+    <ListCard>
+      <View>
+        <Text variant="title" role="heading" style={styles.heading}>
+          {missingCount > 0
+            ? `${formatCount(missingCount, "thing")} left to do`
+            : "Evidence complete"}
+        </Text>
+        <PhotosRow assignment={assignment} />
+      </View>
+      <ReportRow {...props} />
+      <AgentSignatureRow
+        assignment={assignment}
+        signature={evidence.signature}
+      />
+      <VinVerificationRow assignment={assignment} />
+    </ListCard>
+  );
+}
+
+function PhotosRow({ assignment }: AssignmentProps): ReactNode {
+  const router = useRouter();
+  const photoCount = countAssetPhotos(assignment);
+  const missingCount = MIN_RECOVERY_PHOTO_COUNT - photoCount;
+  if (missingCount <= 0) {
+    return (
+      <ChecklistRow
+        title="Photos"
+        subtitle={`${photoCount} taken`}
+        isDone
+        onPress={() => router.push(`/assignments/${assignment.id}/photos`)}
+      />
+    );
+  }
+  return (
+    <ChecklistRow
+      title="Photos"
+      subtitle={`${photoCount} of ${MIN_RECOVERY_PHOTO_COUNT} taken`}
+      isDone={false}
+      button={{
+        label: `Add ${missingCount}`,
+        accessibilityLabel: `Add ${formatCount(missingCount, "photo")}`,
+      }}
+      onPress={() => router.push(`/assignments/${assignment.id}/camera`)}
+    />
+  );
+}
+
+function ReportRow({
+  assignment,
+  evidence: { report },
+  onSelectReport,
+}: ReportRowProps): ReactNode {
+  const router = useRouter();
+  const session = useSession();
+  const users = useOfflineState((state) => state.users);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const reports = getSubmittedReports(assignment);
+  const hasSeveralReports = reports.length > 1;
+
+  if (!report) {
+    const hasDraft = findReportDraft(session, assignment) !== null;
+    const label = hasDraft ? "Finish" : "Start";
+    return (
+      <ChecklistRow
+        title="Condition report"
+        subtitle={hasDraft ? "Still a draft" : "Not started"}
+        isDone={false}
+        button={{ label, accessibilityLabel: `${label} the condition report` }}
+        onPress={() => router.push(`/assignments/${assignment.id}/report`)}
+      />
+    );
+  }
+  return (
+    <>
+      <ChecklistRow
+        title="Condition report"
+        subtitle={describeReportAuthor(report, users)}
+        isDone
+        button={
+          hasSeveralReports
+            ? {
+                label: "Change",
+                accessibilityLabel: "Change the linked report",
+              }
+            : undefined
+        }
+        onPress={() =>
+          hasSeveralReports
+            ? setIsChoosing(true)
+            : router.push(
+                `/assignments/${assignment.id}/report?reportId=${report.id}`,
+              )
+        }
+      />
+      {isChoosing && (
+        <OptionSheet
+          title="Linked report"
+          subtitle="The one that goes with this recovery"
+          options={reports.map((option) => ({
+            value: option.id,
+            label: describeReport(option),
+            description: describeReportAuthor(option, users),
+          }))}
+          selectedValue={report.id}
+          onSelect={onSelectReport}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function AgentSignatureRow({
+  assignment,
+  signature,
+}: AssignmentProps & Pick<RecoveryEvidence, "signature">): ReactNode {
+  const router = useRouter();
+  const user = useCurrentUser();
+  const isOwn = !signature || signature.created_by === user.id;
+  return (
+    <ChecklistRow
+      title={isOwn ? "Your signature" : "Agent’s signature"}
+      subtitle={
+        signature
+          ? joinDetails(
+              signature.signer_name,
+              formatDateTime(signature.signed_at),
+            )
+          : "Not signed"
+      }
+      isDone={signature !== undefined}
+      button={signature ? undefined : { label: "Sign" }}
+      onPress={() => router.push(`/assignments/${assignment.id}/signature`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.card, paddingTop: SPACING.card },
+});

@@ -1,0 +1,107 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useController } from "react-hook-form";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { RecoveryChecklist } from "@/components/recoveries/RecoveryChecklist";
+import { RecoveryFields } from "@/components/recoveries/RecoveryFields";
+import { RefusalBanner } from "@/components/recoveries/RefusalBanner";
+import { Button } from "@/components/ui/Button";
+import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
+import { useFormScreen } from "@/hooks/useFormScreen";
+import { useCurrentUser } from "@/hooks/useOfflineState";
+import { isRecoverable } from "@/lib/assignments/statusRules";
+import {
+  buildRecoveryCreation,
+  createRecoveryFormValues,
+  getRecoveryLinks,
+  hasRecoveryInput,
+  recoveryFormSchema,
+  selectRecoveryEvidence,
+} from "@/lib/recoveries/recoveryForm";
+import {
+  describeMissingRequirements,
+  getMissingRecoveryRequirements,
+} from "@/lib/recoveries/recoveryGate";
+
+export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
+  const router = useRouter();
+  const session = useSession();
+  const user = useCurrentUser();
+  const { generateId } = useAdapters();
+  const [refusalCount, setRefusalCount] = useState(0);
+  const {
+    form: { control },
+    submitForm,
+  } = useFormScreen({
+    draftKey: `recovery:${assignment.id}`,
+    schema: recoveryFormSchema,
+    getDefaultValues: () => createRecoveryFormValues(generateId(), assignment),
+    hasUserInput: hasRecoveryInput,
+    // Otherwise an earlier look at this screen would keep its time and position.
+    canRestoreDraft: hasRecoveryInput,
+    saveValues: (values) =>
+      session.enqueueOperations([
+        buildRecoveryCreation(
+          assignment.id,
+          values,
+          selectRecoveryEvidence(assignment, user, values.report_id),
+        ),
+      ]),
+    successMessage: "Marked recovered",
+    onSaved: () => router.dismissTo(`/assignments/${assignment.id}`),
+  });
+  const {
+    field: { value: reportId, onChange: selectReport },
+  } = useController({ control, name: "report_id" });
+  const evidence = selectRecoveryEvidence(assignment, user, reportId);
+  const missingRequirements = getMissingRecoveryRequirements(
+    assignment,
+    getRecoveryLinks(evidence),
+  );
+  const canRecover = isRecoverable(assignment);
+
+  async function confirmRecovery(): Promise<void> {
+    if (missingRequirements.length > 0) setRefusalCount(refusalCount + 1);
+    else await submitForm();
+  }
+
+  return (
+    <Screen
+      title="Mark Recovered"
+      navigationButton="close"
+      footer={
+        <Button
+          label={canRecover ? "Confirm recovery" : "Do not recover"}
+          variant={canRecover ? "primary" : "destructive"}
+          disabled={!canRecover}
+          fill
+          onPress={confirmRecovery}
+        />
+      }
+    >
+      <ScrollContent>
+        {!canRecover && <DoNotRecoverBanner assignment={assignment} />}
+        {canRecover && refusalCount > 0 && missingRequirements.length > 0 && (
+          <RefusalBanner
+            key={refusalCount}
+            message={describeMissingRequirements(missingRequirements)}
+          />
+        )}
+        {canRecover && (
+          <RecoveryChecklist
+            assignment={assignment}
+            evidence={evidence}
+            missingCount={missingRequirements.length}
+            onSelectReport={selectReport}
+          />
+        )}
+        <RecoveryFields assignment={assignment} control={control} />
+      </ScrollContent>
+    </Screen>
+  );
+}

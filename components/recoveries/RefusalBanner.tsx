@@ -1,0 +1,32 @@
+import * as Haptics from "expo-haptics";
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactNode,
+} from "react";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { ScrollToViewContext } from "@/context/ScrollContext";
+
+/** Scrolls into view and announces itself on mount. Give each refusal a new `key`. */
+export function RefusalBanner({ message }: { message: string }): ReactNode {
+  const scrollToView = useContext(ScrollToViewContext);
+  const viewRef = useRef<View>(null);
+
+  const announceRefusal = useEffectEvent(() => {
+    Keyboard.dismiss();
+    if (viewRef.current) scrollToView?.(viewRef.current);
+    AccessibilityInfo.announceForAccessibility(message);
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+  });
+  useEffect(() => announceRefusal(), []);
+
+  return (
+    <View ref={viewRef} collapsable={false}>
+      <Banner tone="danger" title="Not recovered yet" message={message} />
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { BasicsStep } from "@/components/reports/steps/BasicsStep";
+import { DamageStep } from "@/components/reports/steps/DamageStep";
+import { PropertyStep } from "@/components/reports/steps/PropertyStep";
+import { ReviewStep } from "@/components/reports/steps/ReviewStep";
+import { StepHeading } from "@/components/reports/steps/StepHeading";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Pill } from "@/components/ui/Pill";
+import {
+  useReportEditor,
+  type DraftStatus,
+} from "@/hooks/reports/useReportEditor";
+import type { ReportDraftReference } from "@/lib/reports/reportDrafts";
+import { STEP_INDEXES, STEP_TITLES } from "@/lib/reports/reportForm";
+
+/** From iOS 26 the back swipe covers the whole screen, and would compete with the slider. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+const DRAFT_BADGES: Record<DraftStatus, ReactNode> = {
+  unchanged: undefined,
+  saved: <Pill label="Draft saved" />,
+  failed: <Pill label="Not saved" tone="danger" icon="alert-circle" />,
+};
+
+export function ReportEditor({
+  assignment,
+  draft,
+}: AssignmentProps & { draft: ReportDraftReference }): ReactNode {
+  const {
+    form,
+    stepIndex,
+    draftStatus,
+    openStep,
+    openNextStep,
+    submitReport,
+    deleteReport,
+  } = useReportEditor(assignment, draft);
+  return (
+    <Screen
+      title="Condition Report"
+      navigationButton="close"
+      badge={DRAFT_BADGES[draftStatus]}
+      footer={
+        <>
+          {stepIndex > STEP_INDEXES.basics && (
+            <Button
+              label="Back"
+              icon="chevron-back"
+              variant="secondary"
+              onPress={() => openStep(stepIndex - 1)}
+            />
+          )}
+          {stepIndex < STEP_INDEXES.review ? (
+            <Button
+              label={`Next: ${STEP_TITLES[stepIndex + 1]}`}
+              fill
+              onPress={openNextStep}
+            />
+          ) : (
+            <Button
+              label="Submit report"
+              icon="lock-closed"
+              fill
+              onPress={submitReport}
+            />
+          )}
+        </>
+      }
+    >
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <ScrollContent key={stepIndex}>
+        <FieldWorkNotice assignment={assignment} />
+        <StepHeading
+          stepIndex={stepIndex}
+          accessory={
+            <IconButton
+              icon="trash-outline"
+              color="secondaryText"
+              accessibilityLabel="Delete draft"
+              onPress={deleteReport}
+            />
+          }
+        />
+        {stepIndex === STEP_INDEXES.basics && (
+          <BasicsStep control={form.control} />
+        )}
+        {stepIndex === STEP_INDEXES.damage && (
+          <DamageStep
+            assignment={assignment}
+            reportId={draft.reportId}
+            control={form.control}
+          />
+        )}
+        {stepIndex === STEP_INDEXES.property && (
+          <PropertyStep control={form.control} />
+        )}
+        {stepIndex === STEP_INDEXES.review && (
+          <ReviewStep
+            assignment={assignment}
+            form={form}
+            onEditStep={openStep}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

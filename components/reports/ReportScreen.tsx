@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { ReadOnlyReport } from "@/components/reports/ReadOnlyReport";
+import { ReportEditor } from "@/components/reports/ReportEditor";
+import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
+import { getSubmittedReports } from "@/lib/recoveries/recoveryGate";
+import { findReport } from "@/lib/reports/reportContent";
+import {
+  findReportDraft,
+  getNewReportDraftKey,
+  type ReportDraftReference,
+} from "@/lib/reports/reportDrafts";
+
+/**
+ * Opens the report that the `reportId` parameter names. Without one, it opens the
+ * user's draft, else the latest submitted report, else a new report.
+ */
+export function ReportScreen({ assignment }: AssignmentProps): ReactNode {
+  const { reportId } = useLocalSearchParams<{ reportId?: string }>();
+  return (
+    <SelectedReport
+      key={reportId}
+      assignment={assignment}
+      reportId={reportId}
+    />
+  );
+}
+
+function SelectedReport({
+  assignment,
+  reportId,
+}: AssignmentProps & { reportId?: string }): ReactNode {
+  const session = useSession();
+  const { generateId } = useAdapters();
+  const report = reportId
+    ? findReport(assignment, reportId)
+    : getSubmittedReports(assignment).at(-1);
+
+  function createDraft(): ReportDraftReference {
+    return {
+      reportId: generateId(),
+      draftKey: getNewReportDraftKey(assignment.id),
+    };
+  }
+
+  // Chosen once, so that no pull replaces an open editor.
+  const [draft, setDraft] = useState(
+    () =>
+      findReportDraft(session, assignment, reportId) ??
+      (reportId || report ? null : createDraft()),
+  );
+
+  if (draft) return <ReportEditor assignment={assignment} draft={draft} />;
+  if (!report) {
+    return (
+      <NotFoundScreen
+        title="Condition Report"
+        message="This report isn’t on the assignment. It may have been a draft that was deleted."
+      />
+    );
+  }
+  const existingDraft = findReportDraft(session, assignment);
+  return (
+    <ReadOnlyReport
+      assignment={assignment}
+      report={report}
+      actionLabel={
+        existingDraft ? "Continue your draft" : "Start another report"
+      }
+      onAction={() => setDraft(existingDraft ?? createDraft())}
+    />
+  );
+}

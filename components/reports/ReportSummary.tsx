@@ -1,0 +1,153 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
+import { DamageDiagram } from "@/components/reports/damage/DamageDiagram";
+import {
+  DamageNumber,
+  SEVERITY_TONES,
+} from "@/components/reports/damage/DamageNumber";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { ValueCells } from "@/components/ui/ValueCells";
+import { SPACING } from "@/constants/theme";
+import { hasDamageDiagram } from "@/lib/reports/damageAreas";
+import type { DamageEntry } from "@/lib/reports/damageForm";
+import {
+  DAMAGE_SEVERITY_LABELS,
+  describeFuelLevel,
+  describeOdometer,
+  UNREADABLE_LABEL,
+} from "@/lib/reports/labels";
+import { STEP_INDEXES, type ReportContent } from "@/lib/reports/reportForm";
+
+const UNANSWERED_TEXT = "Nothing entered yet";
+
+interface ReportSummaryProps extends AssignmentProps {
+  content: ReportContent;
+  /** False for an unfinished draft, in which an empty value is not yet an answer. */
+  isComplete: boolean;
+  onEditStep?(stepIndex: number): void;
+}
+
+export function ReportSummary({
+  assignment,
+  content,
+  isComplete,
+  onEditStep,
+}: ReportSummaryProps): ReactNode {
+  const {
+    odometer,
+    fuel_pct,
+    keys_present,
+    damage_items,
+    personal_property,
+    property_list,
+    notes,
+  } = content;
+  const emptyGaugeText = isComplete ? UNREADABLE_LABEL : null;
+  const keysText = keys_present ? "Yes" : "No";
+
+  function getSectionProps(
+    title: string,
+    stepIndex: number,
+  ): { title: string; accessory: ReactNode } {
+    const accessory = onEditStep && (
+      <View style={styles.editButton}>
+        <Button
+          label="Edit"
+          accessibilityLabel={`Edit ${title.toLowerCase()}`}
+          variant="plain"
+          size="small"
+          onPress={() => onEditStep(stepIndex)}
+        />
+      </View>
+    );
+    return { title, accessory };
+  }
+
+  return (
+    <>
+      <Card {...getSectionProps("Basics", STEP_INDEXES.basics)}>
+        <ValueCells
+          cells={[
+            {
+              label: "Odometer",
+              value:
+                odometer === null ? emptyGaugeText : describeOdometer(odometer),
+            },
+            {
+              label: "Fuel",
+              value:
+                fuel_pct === null
+                  ? emptyGaugeText
+                  : describeFuelLevel(fuel_pct),
+            },
+            { label: "Keys", value: keys_present === null ? null : keysText },
+          ]}
+        />
+      </Card>
+      <Card {...getSectionProps("Damage", STEP_INDEXES.damage)}>
+        {damage_items.length > 0 ? (
+          <DamageSummary assignment={assignment} items={damage_items} />
+        ) : (
+          <Text>{isComplete ? "No damage recorded" : UNANSWERED_TEXT}</Text>
+        )}
+      </Card>
+      <Card {...getSectionProps("Personal property", STEP_INDEXES.property)}>
+        <Text selectable>
+          {personal_property === false
+            ? "None found"
+            : property_list || UNANSWERED_TEXT}
+        </Text>
+      </Card>
+      {notes ? (
+        <Card {...getSectionProps("General notes", STEP_INDEXES.property)}>
+          <Text selectable>{notes}</Text>
+        </Card>
+      ) : null}
+    </>
+  );
+}
+
+function DamageSummary({
+  assignment,
+  items,
+}: AssignmentProps & { items: DamageEntry[] }): ReactNode {
+  return (
+    <>
+      {hasDamageDiagram(assignment.asset_type) && (
+        <DamageDiagram items={items} />
+      )}
+      {items.map(({ id, area, severity, note, photo_id }, index) => (
+        <Row key={id}>
+          <DamageNumber number={index + 1} severity={severity} />
+          <Column gap={2} fill>
+            <Row gap={6} wrap>
+              <Text variant="bodyStrong">{area}</Text>
+              <Pill
+                label={DAMAGE_SEVERITY_LABELS[severity]}
+                tone={SEVERITY_TONES[severity]}
+              />
+            </Row>
+            {note ? (
+              <Text variant="caption" selectable>
+                {note}
+              </Text>
+            ) : null}
+          </Column>
+          <PhotoThumbnail assignment={assignment} photoId={photo_id} />
+        </Row>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends over the card's padding, so that the header stays one line high.
+  editButton: { margin: -SPACING.card },
+});

@@ -1,0 +1,171 @@
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ChoiceField } from "@/components/form/ChoiceField";
+import { TextField } from "@/components/form/TextField";
+import { PhotoField } from "@/components/photos/PhotoField";
+import { Button } from "@/components/ui/Button";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Column } from "@/components/ui/Flex";
+import { Sheet } from "@/components/ui/Sheet";
+import { MAX_NAME_LENGTH } from "@/constants/limits";
+import { SPACING } from "@/constants/theme";
+import { useSession } from "@/context/SessionContext";
+import { useHasPendingImport } from "@/hooks/photos/usePhotoImports";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useDraftForm } from "@/hooks/useDraftForm";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import { joinDetails } from "@/lib/format/text";
+import { createOptions } from "@/lib/forms/options";
+import {
+  AREAS_BY_ASSET_TYPE,
+  hasDamageDiagram,
+  normalizeArea,
+  OTHER_VEHICLE_AREAS,
+} from "@/lib/reports/damageAreas";
+import {
+  damageFormSchema,
+  type DamageEntry,
+  type DamageFormValues,
+} from "@/lib/reports/damageForm";
+import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
+
+const SEVERITY_OPTIONS = createOptions(DAMAGE_SEVERITY_LABELS);
+
+const REMOVE_PROMPT = {
+  title: "Remove this damage?",
+  message: "It comes off the report. Any photo of it stays on the assignment.",
+  confirmLabel: "Remove damage",
+  isDestructive: true,
+};
+
+interface DamageSheetProps extends AssignmentProps {
+  draftKey: string;
+  initialValues: DamageFormValues;
+  onSave(item: DamageEntry): void;
+  /** Undefined for an item that is not on the report yet. */
+  onRemove?(): void;
+  onClose(): void;
+}
+
+export function DamageSheet({
+  assignment,
+  draftKey,
+  initialValues,
+  onSave,
+  onRemove,
+  onClose,
+}: DamageSheetProps): ReactNode {
+  const { drafts } = useSession();
+  const requestConfirmation = useConfirmation();
+  const [isRestoredDraft] = useState(
+    () => drafts.getDraft(draftKey) !== undefined,
+  );
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    formState: { isDirty },
+  } = useDraftForm({
+    draftKey,
+    schema: damageFormSchema,
+    getDefaultValues: () => initialValues,
+  });
+  const dismissSheet = useSheetDismissal(
+    isDirty || isRestoredDraft,
+    closeSheet,
+  );
+  const isStoringPhoto = useHasPendingImport(assignment.id);
+  const area = useWatch({ control, name: "area" });
+  const assetType = assignment.asset_type;
+  const isListedArea = AREAS_BY_ASSET_TYPE[assetType].includes(
+    initialValues.area,
+  );
+
+  async function closeSheet(): Promise<void> {
+    onClose();
+    await drafts.deleteDraft(draftKey);
+  }
+
+  async function saveItem(item: DamageEntry): Promise<void> {
+    onSave({ ...item, area: normalizeArea(item.area, assetType) });
+    await closeSheet();
+  }
+
+  async function removeItem(): Promise<void> {
+    if (!(await requestConfirmation(REMOVE_PROMPT))) return;
+    onRemove?.();
+    await closeSheet();
+  }
+
+  return (
+    <Sheet
+      title={isListedArea ? initialValues.area : "Other damage"}
+      onClose={dismissSheet}
+      footer={
+        <>
+          {onRemove && (
+            <Button
+              label="Remove"
+              variant="destructiveSecondary"
+              onPress={removeItem}
+            />
+          )}
+          <Button
+            label="Save damage"
+            fill
+            isLoading={isStoringPhoto}
+            onPress={handleSubmit(saveItem)}
+          />
+        </>
+      }
+    >
+      {!isListedArea && (
+        <Column gap={SPACING.tiny}>
+          <TextField
+            control={control}
+            name="area"
+            label="Area"
+            placeholder="Where is it?"
+            maxLength={MAX_NAME_LENGTH}
+            returnKeyType="done"
+          />
+          {hasDamageDiagram(assetType) && (
+            <ChipGroup
+              labels={OTHER_VEHICLE_AREAS}
+              selectedLabels={[area]}
+              onSelect={(newArea) =>
+                setValue("area", newArea, {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          )}
+        </Column>
+      )}
+      <ChoiceField
+        control={control}
+        name="severity"
+        label="Severity"
+        options={SEVERITY_OPTIONS}
+        columnCount={3}
+      />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Dent, scratch, crack… (optional)"
+        multiline
+      />
+      <PhotoField
+        control={control}
+        name="photo_id"
+        label="Photo"
+        assignment={assignment}
+        caption={joinDetails("Damage", area.trim())}
+      />
+    </Sheet>
+  );
+}

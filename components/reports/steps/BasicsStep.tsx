@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import type { Control } from "react-hook-form";
+
+import { ChoiceField } from "@/components/form/ChoiceField";
+import { FuelField } from "@/components/reports/steps/FuelField";
+import { OdometerField } from "@/components/reports/steps/OdometerField";
+import { Card } from "@/components/ui/Card";
+import type { ReportFormValues } from "@/lib/reports/reportForm";
+
+export function BasicsStep({
+  control,
+}: {
+  control: Control<ReportFormValues>;
+}): ReactNode {
+  return (
+    <>
+      <Card>
+        <OdometerField control={control} />
+      </Card>
+      <Card>
+        <FuelField control={control} />
+      </Card>
+      <Card>
+        <ChoiceField
+          control={control}
+          name="keys_present"
+          label="Keys present"
+          options={[
+            { value: true, label: "Yes" },
+            { value: false, label: "No" },
+          ]}
+        />
+      </Card>
+    </>
+  );
+}

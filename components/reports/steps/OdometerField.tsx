@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from "react";
+import { useController, type Control } from "react-hook-form";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { Field } from "@/components/form/Field";
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Flex";
+import { TextInput } from "@/components/ui/TextInput";
+import { SPACING } from "@/constants/theme";
+import { formatNumber } from "@/lib/format/text";
+import { UNREADABLE_LABEL } from "@/lib/reports/labels";
+import { parseOdometer } from "@/lib/reports/odometer";
+import type { ReportFormValues } from "@/lib/reports/reportForm";
+
+export function OdometerField({
+  control,
+}: {
+  control: Control<ReportFormValues>;
+}): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: "odometer" });
+  const [previousText, setPreviousText] = useState("");
+
+  function toggleUnreadable(): void {
+    Keyboard.dismiss();
+    setPreviousText(value ?? "");
+    onChange(value === null ? previousText : null);
+  }
+
+  /** Digit grouping makes an extra digit easy to see. */
+  function formatReading(): void {
+    const odometer = parseOdometer(value ?? "");
+    if (odometer !== null) onChange(formatNumber(odometer));
+  }
+
+  return (
+    <Field label="Odometer" error={fieldState.error?.message}>
+      <Row gap={SPACING.small} wrap>
+        <View style={styles.input}>
+          <TextInput
+            ref={ref}
+            accessibilityLabel="Odometer"
+            icon="speedometer"
+            placeholder="Miles"
+            keyboardType="number-pad"
+            value={value ?? ""}
+            hasError={fieldState.invalid}
+            onChangeText={onChange}
+            onBlur={formatReading}
+          />
+        </View>
+        <Chip
+          role="checkbox"
+          label={UNREADABLE_LABEL}
+          accessibilityLabel={`${UNREADABLE_LABEL} the odometer`}
+          isSelected={value === null}
+          onPress={toggleUnreadable}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ input: { flexBasis: 140, flexGrow: 1 } });

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Flex";
+import { SPACING } from "@/constants/theme";
+
+interface ChipGroupProps {
+  labels: readonly string[];
+  selectedLabels: string[];
+  onSelect(label: string): void;
+}
+
+/** Wrapping chips, each of which enters its text in one tap. */
+export function ChipGroup({
+  labels,
+  selectedLabels,
+  onSelect,
+}: ChipGroupProps): ReactNode {
+  return (
+    <Row gap={SPACING.small} wrap style={styles.group}>
+      {labels.map((label) => (
+        <View key={label} style={styles.chip}>
+          <Chip
+            role="checkbox"
+            label={label}
+            isSelected={selectedLabels.includes(label)}
+            onPress={() => onSelect(label)}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { rowGap: 0 },
+  chip: { maxWidth: "100%" },
+});
