@@ -28,3 +28,7 @@ export function joinDetails(
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lng.toFixed(COORDINATE_DECIMAL_COUNT)}`;
 }
+
+export function quoteText(text: string): string {
+  return `“${text}”`;
+}

@@ -1,0 +1,86 @@
+import type { PropsWithChildren, ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button, type ButtonProps } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Flex";
+import { IconCaption } from "@/components/ui/IconCaption";
+import { Sheet } from "@/components/ui/Sheet";
+import type { Assignment } from "@/lib/api/types";
+import {
+  describeSelection,
+  type BulkPartition,
+} from "@/lib/assignments/bulkUpdates";
+import { formatCount, formatNumber } from "@/lib/format/text";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
+
+const MAX_LISTED_CASE_COUNT = 5;
+
+interface BulkUpdateSheetProps extends PropsWithChildren {
+  title: string;
+  assignments: Assignment[];
+  partition: BulkPartition;
+  submitButton: ButtonProps;
+  /** Replaces the button's label while an eligible assignment is on hook. */
+  overrideLabel: string;
+  onClose(): void;
+}
+
+/** The frame of a manager's update: what is on hook, what is skipped, and the button. */
+export function BulkUpdateSheet({
+  title,
+  assignments,
+  partition: { eligibleAssignments, skippedCount, skipSummary },
+  submitButton,
+  overrideLabel,
+  onClose,
+  children,
+}: BulkUpdateSheetProps): ReactNode {
+  const towedAssignments = eligibleAssignments.filter(getActiveTowEvent);
+  const hasTowedAssignment = towedAssignments.length > 0;
+  return (
+    <Sheet
+      title={title}
+      subtitle={describeSelection(assignments)}
+      onClose={onClose}
+      footer={
+        <Column fill>
+          {skippedCount > 0 && (
+            <IconCaption
+              icon="information-circle"
+              text={`Skips ${formatNumber(skippedCount)}: ${skipSummary}`}
+            />
+          )}
+          <Button
+            {...submitButton}
+            {...(hasTowedAssignment && {
+              label: overrideLabel,
+              variant: "destructive",
+            })}
+            disabled={submitButton.disabled || eligibleAssignments.length === 0}
+          />
+        </Column>
+      }
+    >
+      {hasTowedAssignment && <TowWarning assignments={towedAssignments} />}
+      {children}
+    </Sheet>
+  );
+}
+
+function TowWarning({ assignments }: { assignments: Assignment[] }): ReactNode {
+  const caseNumbers = assignments
+    .slice(0, MAX_LISTED_CASE_COUNT)
+    .map(({ case_number }) => case_number);
+  const unlistedCount = assignments.length - caseNumbers.length;
+  const caseList =
+    caseNumbers.join(", ") +
+    (unlistedCount > 0 ? ` and ${unlistedCount} more` : "");
+  return (
+    <Banner
+      tone="danger"
+      icon="link"
+      title={`${formatCount(assignments.length, "vehicle is", "vehicles are")} already on hook`}
+      message={`Talk to the agent before you change ${caseList}.`}
+    />
+  );
+}

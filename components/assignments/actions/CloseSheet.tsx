@@ -1,0 +1,76 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+
+import { BulkUpdateSheet } from "@/components/assignments/actions/BulkUpdateSheet";
+import { ChoiceField } from "@/components/form/ChoiceField";
+import { TextField } from "@/components/form/TextField";
+import {
+  useBulkUpdate,
+  type BulkUpdateProps,
+} from "@/hooks/assignments/useBulkUpdate";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import {
+  createCloseSchema,
+  getCloseChanges,
+} from "@/lib/assignments/bulkUpdates";
+import { CLOSE_REASON_LABELS } from "@/lib/assignments/labels";
+import { isCloseReasonRequired } from "@/lib/assignments/statusRules";
+import { formatCount } from "@/lib/format/text";
+import { createOptions } from "@/lib/forms/options";
+
+const REASON_OPTIONS = createOptions(CLOSE_REASON_LABELS);
+
+export function CloseSheet(props: BulkUpdateProps): ReactNode {
+  const { partition, saveUpdates } = useBulkUpdate(props);
+  const { eligibleAssignments } = partition;
+  const isReasonRequired = eligibleAssignments.some(isCloseReasonRequired);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createCloseSchema(isReasonRequired)),
+    defaultValues: { close_reason: null, status_note: "" },
+  });
+  const dismissSheet = useSheetDismissal(
+    Boolean(formState.dirtyFields.status_note),
+    props.onClose,
+  );
+  const submitClose = handleSubmit((values) =>
+    saveUpdates((assignment) => getCloseChanges(assignment, values), "closed"),
+  );
+  const submitLabel =
+    props.assignments.length === 1
+      ? "Close assignment"
+      : `Close ${formatCount(eligibleAssignments.length, "assignment")}`;
+
+  return (
+    <BulkUpdateSheet
+      title="Close for good"
+      assignments={props.assignments}
+      partition={partition}
+      submitButton={{
+        label: submitLabel,
+        icon: "archive",
+        isLoading: formState.isSubmitting,
+        onPress: submitClose,
+      }}
+      overrideLabel="Close anyway"
+      onClose={dismissSheet}
+    >
+      {isReasonRequired && (
+        <ChoiceField
+          control={control}
+          name="close_reason"
+          label="Reason"
+          options={REASON_OPTIONS}
+        />
+      )}
+      <TextField
+        control={control}
+        name="status_note"
+        label="Note"
+        placeholder="Optional"
+        hint="A closed assignment can’t be reopened or edited."
+        multiline
+      />
+    </BulkUpdateSheet>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ListCard } from "@/components/ui/Card";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { useTheme } from "@/context/ThemeContext";
+import { useShareDocument } from "@/hooks/useShareDocument";
+import {
+  getPropertyInventoryDownload,
+  getRecoveryReportDownload,
+} from "@/lib/documents/assignmentDocuments";
+import type { DocumentDownload } from "@/lib/documents/downloadDocument";
+
+/** Both documents need a submitted condition report. */
+export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {
+  if (!assignment.condition_reports.some(({ state }) => state === "submitted"))
+    return null;
+  return (
+    <ListCard title="Share as PDF">
+      {assignment.recovery && (
+        <DocumentRow
+          icon="document-text"
+          title="Recovery report"
+          subtitle="For the client"
+          download={getRecoveryReportDownload(assignment)}
+        />
+      )}
+      <DocumentRow
+        icon="briefcase"
+        title="Property inventory"
+        subtitle="For the debtor only"
+        download={getPropertyInventoryDownload(assignment)}
+      />
+    </ListCard>
+  );
+}
+
+interface DocumentRowProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  download: DocumentDownload;
+}
+
+function DocumentRow({
+  icon,
+  title,
+  subtitle,
+  download,
+}: DocumentRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { shareDocument, isSharing } = useShareDocument();
+  return (
+    <ListRow
+      title={title}
+      subtitle={isSharing ? "Preparing the PDF…" : subtitle}
+      leading={<IconTile icon={icon} />}
+      trailing={
+        isSharing ? (
+          <ActivityIndicator color={colors.text} />
+        ) : (
+          <Icon name="share-outline" />
+        )
+      }
+      onPress={isSharing ? undefined : () => shareDocument(download)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { NotesRow } from "@/components/assignments/detail/NotesRow";
+import { ListCard } from "@/components/ui/Card";
+import { DetailRow } from "@/components/ui/DetailRow";
+import { VinVerificationRow } from "@/components/vin/VinVerificationRow";
+import { useIsManager, useOfflineState } from "@/hooks/useOfflineState";
+import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
+import { formatCoordinates } from "@/lib/format/text";
+import { getCoordinates } from "@/lib/location/locationValue";
+import { getUserName } from "@/lib/users/labels";
+
+/** The VIN check, and the fields that the summary leaves out. */
+export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
+  const { agent_id, serial_number, vin_verifications } = assignment;
+  const isManager = useIsManager();
+  const agentName = useOfflineState(({ users }) =>
+    agent_id ? getUserName(users, agent_id) : "Unassigned",
+  );
+  const coordinates = getCoordinates(assignment);
+
+  return (
+    <ListCard>
+      {(isFieldWorkAllowed(assignment) || vin_verifications.length > 0) && (
+        <VinVerificationRow assignment={assignment} />
+      )}
+      <DetailRow label="Debtor" value={assignment.debtor_name} />
+      <DetailRow label="Client" value={assignment.client_name} />
+      {isManager && <DetailRow label="Agent" value={agentName} />}
+      {serial_number ? (
+        <DetailRow label="Serial number" value={serial_number} isIdentifier />
+      ) : null}
+      {coordinates && (
+        <DetailRow label="Coordinates" value={formatCoordinates(coordinates)} />
+      )}
+      <NotesRow assignment={assignment} />
+    </ListCard>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ActionTiles, type TileAction } from "@/components/ui/ActionTiles";
+import { isRecoverable } from "@/lib/assignments/statusRules";
+
+export type ManagerSheetName = "reassign" | "hold" | "close";
+
+export interface ManagerActionProps extends AssignmentProps {
+  onOpenSheet(sheetName: ManagerSheetName): void;
+}
+
+/** The manager's actions that the bottom bar does not hold in this status. */
+export function ManagerActions({
+  assignment,
+  onOpenSheet,
+}: ManagerActionProps): ReactNode {
+  const router = useRouter();
+  const actions: TileAction[] = [
+    {
+      icon: "pencil",
+      label: "Edit",
+      onPress: () => router.push(`/assignments/${assignment.id}/edit`),
+    },
+    {
+      icon: "person-add",
+      label: assignment.agent_id ? "Reassign" : "Assign",
+      onPress: () => onOpenSheet("reassign"),
+    },
+  ];
+  if (assignment.status !== "OnHold")
+    actions.push({
+      icon: "hand-left",
+      label: "Put on hold",
+      onPress: () => onOpenSheet("hold"),
+    });
+  if (isRecoverable(assignment))
+    actions.push({
+      icon: "archive",
+      label: "Close",
+      onPress: () => onOpenSheet("close"),
+    });
+  return <ActionTiles actions={actions} />;
+}

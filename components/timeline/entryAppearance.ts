@@ -1,0 +1,28 @@
+import { STATUS_APPEARANCE } from "@/components/assignments/StatusPill";
+import { ATTEMPT_APPEARANCE } from "@/components/attempts/attemptAppearance";
+import type { IconName } from "@/components/ui/Icon";
+import type { Tone } from "@/constants/theme";
+import type { TimelineEntryKind } from "@/lib/timeline/types";
+
+export const ENTRY_APPEARANCE: Record<
+  TimelineEntryKind,
+  { icon: IconName; tone: Tone }
+> = {
+  ...STATUS_APPEARANCE,
+  ...ATTEMPT_APPEARANCE,
+  creation: { icon: "add", tone: "info" },
+  conflict: { icon: "git-merge", tone: "warning" },
+  field_edit: { icon: "pencil", tone: "neutral" },
+  reassignment: { icon: "person", tone: "info" },
+  deleted_attempt: { icon: "trash", tone: "neutral" },
+  unresolved_flag: { icon: "flag", tone: "danger" },
+  resolved_flag: { icon: "flag-outline", tone: "neutral" },
+  confirmation: { icon: "shield-checkmark", tone: "success" },
+  refused_confirmation: { icon: "shield", tone: "danger" },
+  hooked: { icon: "link", tone: "info" },
+  released: { icon: "unlink", tone: "neutral" },
+  vin_match: { icon: "barcode-outline", tone: "success" },
+  vin_mismatch: { icon: "barcode-outline", tone: "danger" },
+  report_submission: { icon: "clipboard", tone: "neutral" },
+  police_notification: { icon: "call", tone: "neutral" },
+};

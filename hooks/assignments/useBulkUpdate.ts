@@ -1,0 +1,64 @@
+import { useState } from "react";
+
+import { useSaveOperations } from "@/hooks/useSave";
+import type { Assignment, Schemas } from "@/lib/api/types";
+import { buildAssignmentUpdate } from "@/lib/assignments/assignmentOperations";
+import {
+  getSelectionName,
+  partitionAssignments,
+  type BulkPartition,
+} from "@/lib/assignments/bulkUpdates";
+
+export interface BulkUpdateProps {
+  /** The current records, so that a hook that arrives while the sheet is open shows in it. */
+  assignments: Assignment[];
+  onClose(): void;
+  /** Called after a save, following `onClose`. */
+  onSaved?(): void;
+}
+
+interface BulkUpdate {
+  partition: BulkPartition;
+  /** `resultPhrase` completes the confirmation, as in "3 assignments closed". */
+  saveUpdates(
+    getChanges: (assignment: Assignment) => Schemas["AssignmentChanges"],
+    resultPhrase: string,
+  ): Promise<void>;
+}
+
+/** Queues one update per eligible assignment, with the version seen at mount. */
+export function useBulkUpdate(
+  { assignments, onClose, onSaved }: BulkUpdateProps,
+  getSkipReason?: (assignment: Assignment) => string | null,
+): BulkUpdate {
+  const saveOperations = useSaveOperations();
+  const [initialVersions] = useState(
+    () => new Map(assignments.map(({ id, version }) => [id, version])),
+  );
+  const partition = partitionAssignments(assignments, getSkipReason);
+
+  return {
+    partition,
+    async saveUpdates(getChanges, resultPhrase) {
+      const { eligibleAssignments } = partition;
+      const operations = eligibleAssignments.map((assignment) =>
+        buildAssignmentUpdate(
+          {
+            id: assignment.id,
+            version: initialVersions.get(assignment.id) ?? assignment.version,
+          },
+          getChanges(assignment),
+        ),
+      );
+      if (
+        !(await saveOperations(
+          operations,
+          `${getSelectionName(eligibleAssignments)} ${resultPhrase}`,
+        ))
+      )
+        return;
+      onClose();
+      onSaved?.();
+    },
+  };
+}

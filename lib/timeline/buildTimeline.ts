@@ -1,0 +1,83 @@
+import type { Assignment } from "@/lib/api/types";
+import { getAggregateId } from "@/lib/sync/operationRules";
+import type { QueuedOperation } from "@/lib/sync/types";
+import { describeEvidence } from "@/lib/timeline/describeEvidence";
+import {
+  describeCreation,
+  describeStatusEvents,
+} from "@/lib/timeline/describeLifecycle";
+import { describeNote } from "@/lib/timeline/describeNote";
+import type {
+  RecordDescription,
+  TimelineContext,
+  TimelineEntry,
+} from "@/lib/timeline/types";
+import { getUserName } from "@/lib/users/labels";
+
+/** A pending status event has its operation's id; any other pending record has its own. */
+export function getUnsentIds(
+  queuedOperations: readonly QueuedOperation[],
+  assignmentId: string,
+): string[] {
+  return queuedOperations
+    .filter(
+      ({ state, operation }) =>
+        state === "pending" && getAggregateId(operation) === assignmentId,
+    )
+    .map(({ operation: { table, op, id, record_id } }) =>
+      table === "assignments" && op === "update" ? id : record_id,
+    );
+}
+
+export function createTimelineEntry(
+  {
+    id,
+    kind,
+    title,
+    details,
+    authorId,
+    deviceTime,
+    serverTime,
+  }: RecordDescription,
+  { users, unsentIds = [] }: TimelineContext,
+): TimelineEntry {
+  const receivedAtMs = Date.parse(serverTime);
+  return {
+    id,
+    kind,
+    title,
+    details: details.flatMap((detail) => detail || []),
+    authorName: authorId && getUserName(users, authorId),
+    occurredAtMs: deviceTime
+      ? Math.min(Date.parse(deviceTime), receivedAtMs)
+      : receivedAtMs,
+    receivedAtMs,
+    isUnsent: unsentIds.includes(id),
+  };
+}
+
+/** Device time only orders what the server received in the same millisecond. */
+function compareEntries(first: TimelineEntry, second: TimelineEntry): number {
+  return (
+    Number(first.isUnsent) - Number(second.isUnsent) ||
+    first.receivedAtMs - second.receivedAtMs ||
+    first.occurredAtMs - second.occurredAtMs
+  );
+}
+
+/** The assignment's history, newest first, with unsent entries on top. */
+export function buildTimeline(
+  assignment: Assignment,
+  context: TimelineContext,
+): TimelineEntry[] {
+  const entries = [
+    ...describeEvidence(assignment),
+    ...describeStatusEvents(assignment),
+    ...assignment.timeline_notes.map((note) => describeNote(note, context)),
+  ].map((description) => createTimelineEntry(description, context));
+  const creation = createTimelineEntry(
+    describeCreation(assignment, context),
+    context,
+  );
+  return [creation, ...entries.sort(compareEntries)].reverse();
+}

@@ -1,0 +1,153 @@
+/** The records that agents make in the field. */
+import type {
+  Assignment,
+  AssignmentConfirmation,
+  Attempt,
+  ConditionReport,
+  PoliceNotification,
+  Recovery,
+  TowEvent,
+  VinVerification,
+} from "@/lib/api/types";
+import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
+import { describeConfirmation } from "@/lib/confirmations/labels";
+import { joinDetails } from "@/lib/format/text";
+import { describeLocation } from "@/lib/location/locationValue";
+import { describeReport } from "@/lib/reports/labels";
+import { TOW_EVENT_LABELS } from "@/lib/timeline/fieldFormats";
+import type { RecordDescription } from "@/lib/timeline/types";
+
+const CONFIRMATION_TITLES: Record<AssignmentConfirmation["result"], string> = {
+  active: "Order confirmed active",
+  on_hold: "Order checked: on hold",
+  closed: "Order checked: closed",
+  recovered: "Order checked: already recovered",
+  reassigned: "Order checked: reassigned",
+};
+
+function getReceipt({
+  id,
+  created_by,
+  received_at,
+}: Pick<Recovery, "id" | "created_by" | "received_at">): Pick<
+  RecordDescription,
+  "id" | "authorId" | "serverTime"
+> {
+  return { id, authorId: created_by, serverTime: received_at };
+}
+
+function describeAttempt(attempt: Attempt): RecordDescription {
+  return {
+    id: attempt.id,
+    kind: attempt.result,
+    title:
+      attempt.result === "other"
+        ? "Attempt made"
+        : ATTEMPT_RESULT_LABELS[attempt.result],
+    details: [attempt.note],
+    authorId: attempt.agent_id,
+    deviceTime: attempt.at,
+    serverTime: attempt.received_at,
+  };
+}
+
+function describeConfirmationResult(
+  confirmation: AssignmentConfirmation,
+): RecordDescription {
+  const { result, method, contact_name, confirmed_at } = confirmation;
+  return {
+    ...getReceipt(confirmation),
+    kind: result === "active" ? "confirmation" : "refused_confirmation",
+    title: CONFIRMATION_TITLES[result],
+    details: [method === "phone" && `By phone, with ${contact_name}`],
+    deviceTime: confirmed_at,
+  };
+}
+
+function describeTowEvent(
+  towEvent: TowEvent,
+  confirmations: AssignmentConfirmation[],
+): RecordDescription {
+  const confirmation = confirmations.find(
+    ({ id }) => id === towEvent.confirmation_id,
+  );
+  const confirmationText = confirmation
+    ? describeConfirmation(confirmation)
+    : "Without a confirmation";
+  return {
+    ...getReceipt(towEvent),
+    kind: towEvent.event_type,
+    title: TOW_EVENT_LABELS[towEvent.event_type],
+    details: [
+      towEvent.event_type === "hooked"
+        ? confirmationText
+        : towEvent.release_reason,
+      describeLocation(towEvent),
+    ],
+    deviceTime: towEvent.at,
+  };
+}
+
+function describeVinVerification(
+  verification: VinVerification,
+): RecordDescription {
+  const { is_match, method, observed_vin, at } = verification;
+  return {
+    ...getReceipt(verification),
+    kind: is_match ? "vin_match" : "vin_mismatch",
+    title: is_match ? "VIN matched" : "VIN did not match",
+    details: [`${method === "scanned" ? "Scanned" : "Typed"} ${observed_vin}`],
+    deviceTime: at,
+  };
+}
+
+function describeReportSubmission(report: ConditionReport): RecordDescription {
+  return {
+    ...getReceipt(report),
+    kind: "report_submission",
+    title: "Condition report submitted",
+    details: [describeReport(report)],
+    deviceTime: report.submitted_at,
+  };
+}
+
+function describeRecovery(recovery: Recovery): RecordDescription {
+  return {
+    ...getReceipt(recovery),
+    kind: "Recovered",
+    title: "Asset recovered",
+    details: [`Taken to ${recovery.storage_destination}`],
+    deviceTime: recovery.recovered_at,
+  };
+}
+
+function describePoliceNotification(
+  notification: PoliceNotification,
+): RecordDescription {
+  const { agency, officer, reference, notified_at } = notification;
+  return {
+    ...getReceipt(notification),
+    kind: "police_notification",
+    title: "Reported to police",
+    details: [joinDetails(agency, officer, reference && `Ref. ${reference}`)],
+    deviceTime: notified_at,
+  };
+}
+
+/** In the order of a recovery's steps, which decides between equal times. */
+export function describeEvidence(assignment: Assignment): RecordDescription[] {
+  const { assignment_confirmations, condition_reports, recovery } = assignment;
+  return [
+    ...assignment.attempts.map(describeAttempt),
+    ...assignment.vin_verifications.map(describeVinVerification),
+    ...assignment_confirmations.map(describeConfirmationResult),
+    ...assignment.tow_events.map((towEvent) =>
+      describeTowEvent(towEvent, assignment_confirmations),
+    ),
+    ...condition_reports
+      .filter(({ state }) => state === "submitted")
+      .map(describeReportSubmission),
+    ...(recovery ? [describeRecovery(recovery)] : []),
+    ...assignment.police_notifications.map(describePoliceNotification),
+  ];
+}

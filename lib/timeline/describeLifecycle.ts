@@ -1,0 +1,80 @@
+/** The creation of an assignment and its status events. */
+import type { Assignment, StatusEvent } from "@/lib/api/types";
+import { CLOSE_REASON_LABELS, STATUS_LABELS } from "@/lib/assignments/labels";
+import { quoteText } from "@/lib/format/text";
+import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
+import { getUserName } from "@/lib/users/labels";
+
+/** An attempt and the status event that it causes are stamped separately, in one transaction. */
+const SAME_TRANSACTION_TOLERANCE_MS = 2_000;
+
+export function describeCreation(
+  { id, agent_id, created_at, timeline_notes }: Assignment,
+  { users }: TimelineContext,
+): RecordDescription {
+  const firstReassignment = timeline_notes.find(
+    ({ kind }) => kind === "reassignment",
+  );
+  const initialAgentId = firstReassignment
+    ? firstReassignment.entries[0]?.previous_value
+    : agent_id;
+  return {
+    id,
+    kind: "creation",
+    title:
+      typeof initialAgentId === "string"
+        ? `Created and assigned to ${getUserName(users, initialAgentId)}`
+        : "Created",
+    details: [],
+    authorId: null,
+    serverTime: created_at,
+  };
+}
+
+/** Whether the entry of the attempt or recovery that caused `event` already stands for it. */
+function hasEvidenceEntry(
+  event: StatusEvent,
+  { attempts, recovery }: Assignment,
+): boolean {
+  if (event.to_status === "Recovered")
+    return event.from_status !== "OnHold" && recovery !== null;
+  return (
+    event.to_status === "Located" &&
+    attempts.some(
+      ({ result, received_at }) =>
+        result === "asset_located" &&
+        Math.abs(Date.parse(received_at) - Date.parse(event.at)) <
+          SAME_TRANSACTION_TOLERANCE_MS,
+    )
+  );
+}
+
+function getStatusEventTitle(
+  { from_status, to_status }: StatusEvent,
+  { close_reason }: Assignment,
+): string {
+  if (to_status === "Closed")
+    return close_reason
+      ? `Closed: ${CLOSE_REASON_LABELS[close_reason]}`
+      : "Assignment closed";
+  if (to_status === "OnHold")
+    return from_status === "OnHold" ? "Hold updated" : "Put on hold";
+  if (from_status === "OnHold")
+    return `Hold released, back to ${STATUS_LABELS[to_status]}`;
+  return `Status changed to ${STATUS_LABELS[to_status]}`;
+}
+
+export function describeStatusEvents(
+  assignment: Assignment,
+): RecordDescription[] {
+  return assignment.status_events
+    .filter((event) => !hasEvidenceEntry(event, assignment))
+    .map((event) => ({
+      id: event.id,
+      kind: event.to_status,
+      title: getStatusEventTitle(event, assignment),
+      details: [event.note && quoteText(event.note)],
+      authorId: event.by,
+      serverTime: event.at,
+    }));
+}

@@ -1,0 +1,115 @@
+import type { TimelineNote } from "@/lib/api/types";
+import { formatTimePhrase } from "@/lib/format/dates";
+import { describeFields } from "@/lib/timeline/describeFields";
+import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
+import { getUserName } from "@/lib/users/labels";
+
+type NoteText = Pick<RecordDescription, "kind" | "title" | "details">;
+
+export const CONFLICT_MESSAGE =
+  "Updated by someone else; your change was saved as a note";
+
+const FLAG_TITLES = {
+  rejected_recovery: "Recovery refused; the vehicle may already be towed",
+  late_tow_event: "Reported on hook after a hold or close",
+  restored_assignment:
+    "Deleted, then restored because the agent’s work arrived",
+} as const;
+
+const REPORTED_WORK_BY_TABLE: Record<string, string> = {
+  assignment_confirmations: "a phone confirmation",
+  attempts: "an attempt",
+  condition_reports: "a condition report",
+  photos: "a photo",
+  police_notifications: "a police notification",
+  recoveries: "a recovery",
+  signatures: "a signature",
+  tow_events: "a tow update",
+  vin_verifications: "a VIN check",
+};
+
+function describeReassignment(
+  { entries: [entry] }: TimelineNote,
+  { users }: TimelineContext,
+): NoteText {
+  const [agentName, previousAgentName] = [
+    entry?.value,
+    entry?.previous_value,
+  ].map((agentId) =>
+    typeof agentId === "string" ? getUserName(users, agentId) : null,
+  );
+  return {
+    kind: "reassignment",
+    title: agentName ? `Assigned to ${agentName}` : "Agent removed",
+    details: [previousAgentName && `Was with ${previousAgentName}`],
+  };
+}
+
+function describeFlag(
+  { entries, resolved_at, resolved_by }: TimelineNote,
+  title: string,
+  { users }: TimelineContext,
+): NoteText {
+  return {
+    kind: resolved_at ? "resolved_flag" : "unresolved_flag",
+    title,
+    details: [
+      ...describeFields(entries, users),
+      resolved_at &&
+        resolved_by &&
+        `Resolved by ${getUserName(users, resolved_by)} ${formatTimePhrase(resolved_at)}`,
+    ],
+  };
+}
+
+function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
+  const { kind, entries } = note;
+  const { users, viewerId } = context;
+  switch (kind) {
+    case "conflict":
+      return {
+        kind,
+        title:
+          note.by === viewerId
+            ? CONFLICT_MESSAGE
+            : `Updated by someone else; ${getUserName(users, note.by)}’s change was saved as a note`,
+        details: describeFields(entries, users),
+      };
+    case "field_edit":
+      return {
+        kind,
+        title: entries.every(({ field }) => field === "notes")
+          ? "Notes edited"
+          : "Details edited",
+        details: describeFields(entries, users),
+      };
+    case "deleted_attempt":
+      return {
+        kind,
+        title: "Attempt removed",
+        details: describeFields(entries, users),
+      };
+    case "reassignment":
+      return describeReassignment(note, context);
+    case "former_agent_operation":
+      return describeFlag(
+        note,
+        `The previous agent sent ${REPORTED_WORK_BY_TABLE[note.source_table] ?? "a change"}`,
+        context,
+      );
+    default:
+      return describeFlag(note, FLAG_TITLES[kind], context);
+  }
+}
+
+export function describeNote(
+  note: TimelineNote,
+  context: TimelineContext,
+): RecordDescription {
+  return {
+    ...getNoteText(note, context),
+    id: note.id,
+    authorId: note.by,
+    serverTime: note.at,
+  };
+}

@@ -1,0 +1,54 @@
+import type { AssignmentStatus, User } from "@/lib/api/types";
+import type { AttemptResult } from "@/lib/attempts/labels";
+
+export type TimelineEntryKind =
+  | AssignmentStatus
+  | AttemptResult
+  | "creation"
+  | "conflict"
+  | "field_edit"
+  | "reassignment"
+  | "deleted_attempt"
+  | "unresolved_flag"
+  | "resolved_flag"
+  | "confirmation"
+  | "refused_confirmation"
+  | "hooked"
+  | "released"
+  | "vin_match"
+  | "vin_mismatch"
+  | "report_submission"
+  | "police_notification";
+
+/** One event of an assignment's history, in the users' words. */
+export interface TimelineEntry {
+  id: string;
+  kind: TimelineEntryKind;
+  title: string;
+  details: string[];
+  authorName: string | null;
+  /** By the author's clock, unless that time is impossible. */
+  occurredAtMs: number;
+  /** By the server's clock, once sent. Entries are ordered by it. */
+  receivedAtMs: number;
+  isUnsent: boolean;
+}
+
+/** What one record contributes to its entry. Empty details are dropped. */
+export interface RecordDescription extends Pick<
+  TimelineEntry,
+  "id" | "kind" | "title"
+> {
+  details: (string | false | null)[];
+  authorId: string | null;
+  /** Omitted for a record that the server writes. */
+  deviceTime?: string | null;
+  serverTime: string;
+}
+
+export interface TimelineContext {
+  users: ReadonlyMap<string, User>;
+  viewerId: string;
+  /** The ids of the pending operations, and of their records. */
+  unsentIds?: readonly string[];
+}
