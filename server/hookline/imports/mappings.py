@@ -24,7 +24,7 @@ def get_column_keys(layout: ImportSheetLayout) -> list[str]:
     """Identify columns by header and occurrence, so that their order is irrelevant."""
     occurrence_counts: Counter[str] = Counter()
     column_keys = []
-    for header in map(normalize_header, layout.headers):
+    for header in map(normalize_header, layout.get_headers()):
         occurrence_counts[header] += 1
         column_keys.append(f"{header}:{occurrence_counts[header]}")
     return column_keys
@@ -37,7 +37,7 @@ def compute_header_digest(layout: ImportSheetLayout) -> str:
 
 
 def get_first_client_name(layout: ImportSheetLayout) -> str:
-    column_fields = suggest_column_fields(layout.headers, {})
+    column_fields = suggest_column_fields(layout.get_headers(), {})
     if "client_name" not in column_fields:
         return ""
     sample_values = layout.columns[column_fields.index("client_name")].sample_values
@@ -69,7 +69,7 @@ def suggest_mapping(
         for index, column_key in enumerate(get_column_keys(layout))
         if column_key in fields_by_column_key
     }
-    column_fields = suggest_column_fields(layout.headers, remembered_fields)
+    column_fields = suggest_column_fields(layout.get_headers(), remembered_fields)
     # Headers that several clients use do not tell whose list this is.
     if not client_name and len(mappings) == 1 and "client_name" not in column_fields:
         client_name = mappings[0].client_name

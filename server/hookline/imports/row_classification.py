@@ -74,7 +74,7 @@ def classify_rows(
     rows: Sequence[SourceRow], layout: ImportSheetLayout, request: ImportPreviewRequest
 ) -> list[ClassifiedRow]:
     """Return one result for each of `rows` except the header."""
-    headers = layout.headers
+    headers = layout.get_headers()
     header_row = next(row for row in rows if row.row_number == layout.header_row_number)
     structure_issues = find_structure_issues(rows, header_row)
     classified_rows = []

@@ -82,8 +82,7 @@ class ImportSheetLayout(ResponseSchema):
     row_count: int = Field(description="The rows with a value below the header.")
     columns: list[ImportColumn]
 
-    @property
-    def headers(self) -> list[str]:
+    def get_headers(self) -> list[str]:
         return [column.header for column in self.columns]
 
 
