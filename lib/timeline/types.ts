@@ -39,7 +39,7 @@ export interface RecordDescription extends Pick<
   TimelineEntry,
   "id" | "kind" | "title"
 > {
-  details: (string | false | null)[];
+  details: (string | false | null | undefined)[];
   authorId: string | null;
   /** Omitted for a record that the server writes. */
   deviceTime?: string | null;

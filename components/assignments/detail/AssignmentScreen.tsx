@@ -20,6 +20,7 @@ import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
+import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { FlaggedNotesCard } from "@/components/timeline/FlaggedNotesCard";
 import { TimelineCard } from "@/components/timeline/TimelineCard";
 import { TowBanner } from "@/components/towing/TowBanner";
@@ -66,6 +67,7 @@ export function AssignmentScreen({ assignment }: AssignmentProps): ReactNode {
         {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
         <DoNotRecoverBanner assignment={assignment} />
         <SummaryCard assignment={assignment} />
+        <RejectedItemsBanner assignment={assignment} />
         {isStored && <TowBanner assignment={assignment} />}
         {isStored && <PoliceBanner assignment={assignment} />}
         <ConfirmationBanner assignment={assignment} />

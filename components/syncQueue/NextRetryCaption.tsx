@@ -1,0 +1,37 @@
+import { millisecondsInSecond } from "date-fns/constants";
+import type { ReactNode } from "react";
+
+import { ProgressBar } from "@/components/ui/Progress";
+import { Text } from "@/components/ui/Text";
+import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
+import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
+import { describeRetryDelay } from "@/lib/syncQueue/itemMessages";
+import type { QueueItem } from "@/lib/syncQueue/queueItems";
+
+/** When a pending item goes out, or how far its upload is. */
+export function NextRetryCaption({
+  item: { source, state },
+}: {
+  item: QueueItem;
+}): ReactNode {
+  const isOffline = useIsOffline();
+  const retryAtMs = useOfflineState(({ nextRetryAtMs }) =>
+    source.type === "upload" ? source.upload.next_retry_at_ms : nextRetryAtMs,
+  );
+
+  if (source.type === "upload" && state === "uploading") {
+    return (
+      <ProgressBar
+        progress={source.upload.progress}
+        accessibilityLabel="Upload progress"
+      />
+    );
+  }
+  if (isOffline) return <Text variant="caption">Sends when you’re online</Text>;
+  return <RetryCountdown retryAtMs={retryAtMs ?? 0} />;
+}
+
+function RetryCountdown({ retryAtMs }: { retryAtMs: number }): ReactNode {
+  const nowMs = useCurrentTimeMs(millisecondsInSecond);
+  return <Text variant="caption">{describeRetryDelay(retryAtMs - nowMs)}</Text>;
+}

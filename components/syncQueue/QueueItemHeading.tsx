@@ -1,0 +1,104 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { PhotoImage } from "@/components/photos/PhotoImage";
+import { Column, Row } from "@/components/ui/Flex";
+import type { IconName } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { Pill, type PillProps } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADII, SIZES } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import type { SyncOperation } from "@/lib/api/types";
+import { formatDateTime } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import type { QueueItem, QueueItemState } from "@/lib/syncQueue/queueItems";
+
+const STATE_PILLS: Record<QueueItemState, PillProps> = {
+  waiting: { label: "Waiting", tone: "warning", icon: "time" },
+  uploading: { label: "Sending", tone: "info", icon: "cloud-upload" },
+  failed: { label: "Failed", tone: "danger", icon: "warning" },
+  rejected: { label: "Rejected", tone: "danger", icon: "alert-circle" },
+  unreadable: { label: "Unreadable", tone: "danger", icon: "help-circle" },
+};
+
+const TABLE_ICONS: Record<SyncOperation["table"], IconName> = {
+  assignments: "car-sport",
+  assignment_confirmations: "shield-checkmark",
+  attempts: "create",
+  condition_reports: "clipboard",
+  hold_alerts: "hand-left",
+  photos: "camera",
+  police_notifications: "call",
+  recoveries: "checkmark-circle",
+  run_lists: "list",
+  signatures: "pencil",
+  timeline_notes: "flag",
+  tow_events: "link",
+  vin_verifications: "barcode-outline",
+};
+
+/** Names the item, and opens its assignment while that is on the phone. */
+export function QueueItemHeading({ item }: { item: QueueItem }): ReactNode {
+  const { source, state, title, subjectLabel, aggregateId, photoId } = item;
+  const styles = useStyles();
+  const router = useRouter();
+  const { hasLargeText } = useLayout();
+  const hasAssignment = useOfflineState(
+    ({ assignments }) => aggregateId !== null && assignments.has(aggregateId),
+  );
+  const queued = source.type === "operation" ? source.queued : null;
+  const subtitle = joinDetails(
+    subjectLabel,
+    queued && formatDateTime(queued.enqueued_at),
+  );
+
+  const heading = (
+    <Row>
+      {photoId ? (
+        <PhotoImage
+          photo={{ id: photoId, remote_id: null }}
+          style={styles.thumbnail}
+        />
+      ) : (
+        <IconTile
+          icon={queued ? TABLE_ICONS[queued.operation.table] : "document"}
+          size={SIZES.touchTarget}
+        />
+      )}
+      <Column gap={1} fill>
+        <Row gap={6} justify="space-between" wrap={hasLargeText}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Pill {...STATE_PILLS[state]} />
+        </Row>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Column>
+    </Row>
+  );
+  if (!hasAssignment) return heading;
+  return (
+    <Touchable
+      accessibilityLabel={joinDetails(
+        title,
+        subtitle,
+        STATE_PILLS[state].label,
+      )}
+      accessibilityHint="Opens the assignment"
+      onPress={() => router.push(`/assignments/${aggregateId}`)}
+    >
+      {heading}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  thumbnail: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADII.control,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+
+import { RejectionAlert } from "@/components/syncQueue/RejectionAlert";
+import { useCriticalRejections } from "@/hooks/syncQueue/useCriticalRejections";
+import { useSyncAnnouncements } from "@/hooks/syncQueue/useSyncAnnouncements";
+
+/** Tells the user, on any screen, what the server did not accept. */
+export function SyncAnnouncements(): ReactNode {
+  useSyncAnnouncements();
+  const { rejections, acknowledgeRejections } = useCriticalRejections();
+  return (
+    rejections.length > 0 && (
+      <RejectionAlert
+        rejections={rejections}
+        onAcknowledge={acknowledgeRejections}
+      />
+    )
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo, useState } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import type { QueuedOperation } from "@/lib/sync/types";
+import { isCriticalRejection } from "@/lib/syncQueue/criticalRejections";
+
+const ACKNOWLEDGED_IDS_KEY = "acknowledged_rejections";
+
+interface CriticalRejections {
+  rejections: QueuedOperation[];
+  acknowledgeRejections(): void;
+}
+
+/** Read from the queue, not from events, so that a restart before the user has looked loses none. */
+export function useCriticalRejections(): CriticalRejections {
+  const { drafts } = useSession();
+  const queuedOperations = useOfflineState((state) => state.queuedOperations);
+  const allRejections = useMemo(
+    () => queuedOperations.filter(isCriticalRejection),
+    [queuedOperations],
+  );
+  const [acknowledgedIds, setAcknowledgedIds] = useState(
+    () => drafts.getDraft<string[]>(ACKNOWLEDGED_IDS_KEY) ?? [],
+  );
+
+  function acknowledgeRejections(): void {
+    const operationIds = allRejections.map(({ operation }) => operation.id);
+    setAcknowledgedIds(operationIds);
+    // On a full phone, the alert is only shown once more after a restart.
+    drafts
+      .saveDraft(ACKNOWLEDGED_IDS_KEY, operationIds)
+      .catch((error: unknown) =>
+        console.warn(`${ACKNOWLEDGED_IDS_KEY} could not be stored`, error),
+      );
+  }
+
+  return {
+    rejections: allRejections.filter(
+      ({ operation }) => !acknowledgedIds.includes(operation.id),
+    ),
+    acknowledgeRejections,
+  };
+}

@@ -1,0 +1,50 @@
+import { useSession } from "@/context/SessionContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useLocalWrite } from "@/hooks/useSave";
+import { useToast } from "@/hooks/useToast";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import { discardItems, requeueItems } from "@/lib/syncQueue/itemCommands";
+import type { QueueItem } from "@/lib/syncQueue/queueItems";
+
+const DISCARD_WARNING =
+  "What you discard is erased from this phone for good, and never reaches the office.";
+
+interface QueueCommands {
+  retryItems(items: QueueItem[]): Promise<void>;
+  confirmDiscard(items: QueueItem[]): Promise<void>;
+}
+
+export function useQueueCommands(): QueueCommands {
+  const session = useSession();
+  const requestConfirmation = useConfirmation();
+  const runLocalWrite = useLocalWrite();
+  const showToast = useToast();
+
+  async function retryItems(items: QueueItem[]): Promise<void> {
+    if (!(await runLocalWrite(() => requeueItems(session, items)))) return;
+    await session.syncNow();
+    if (session.store.getState().connectionState === "offline") {
+      showToast({
+        message: "Still no connection. Your work stays saved on this phone.",
+        tone: "warning",
+      });
+    }
+  }
+
+  async function confirmDiscard(items: QueueItem[]): Promise<void> {
+    const soleItem = items.length === 1 ? items[0] : undefined;
+    const countText = formatCount(items.length, "item");
+    const isConfirmed = await requestConfirmation({
+      title: soleItem ? "Discard this item?" : `Discard ${countText}?`,
+      message: soleItem
+        ? `${joinDetails(soleItem.title, soleItem.subjectLabel)}\n\n${DISCARD_WARNING}`
+        : DISCARD_WARNING,
+      confirmLabel: "Discard",
+      cancelLabel: "Keep",
+      isDestructive: true,
+    });
+    if (isConfirmed) await runLocalWrite(() => discardItems(session, items));
+  }
+
+  return { retryItems, confirmDiscard };
+}

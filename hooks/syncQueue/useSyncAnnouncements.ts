@@ -1,0 +1,84 @@
+import { useRouter } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import { useToast } from "@/hooks/useToast";
+import type { SyncEvent } from "@/lib/sync/types";
+import { isCriticalRejection } from "@/lib/syncQueue/criticalRejections";
+import { describeRejections } from "@/lib/syncQueue/itemMessages";
+import {
+  createOperationItem,
+  createUploadItem,
+  getCorrectionPath,
+  type QueueItem,
+} from "@/lib/syncQueue/queueItems";
+import { CONFLICT_MESSAGE } from "@/lib/timeline/describeNote";
+
+/** After an outage the queue goes out in several requests, whose results share one message. */
+const DEBOUNCE_DELAY_MS = 700;
+
+/** Empty when the batch opens `RejectionAlert`, which leads to all of its items. */
+function listRejectedItems(events: SyncEvent[]): QueueItem[] {
+  if (
+    events.some(
+      (event) =>
+        event.type === "rejection" &&
+        isCriticalRejection(event.queuedOperation),
+    )
+  )
+    return [];
+  return events
+    .filter(({ type }) => type !== "conflict")
+    .map((event) =>
+      event.type === "upload_rejection"
+        ? createUploadItem(event.upload)
+        : createOperationItem(event.queuedOperation),
+    );
+}
+
+/** Announces conflicts and rejections in a toast, whichever screen is open. */
+export function useSyncAnnouncements(): void {
+  const session = useSession();
+  const router = useRouter();
+  const showToast = useToast();
+
+  const announceEvents = useEffectEvent((events: SyncEvent[]) => {
+    const hasConflict = events.some(({ type }) => type === "conflict");
+    const items = listRejectedItems(events);
+    const [firstItem] = items;
+    if (!firstItem) {
+      if (hasConflict)
+        showToast({ message: CONFLICT_MESSAGE, tone: "warning" });
+      return;
+    }
+    const correctionPath =
+      items.length === 1 ? getCorrectionPath(firstItem) : null;
+    showToast({
+      message:
+        describeRejections(items) +
+        (hasConflict ? `\n\n${CONFLICT_MESSAGE}` : ""),
+      tone: "danger",
+      action: {
+        label: correctionPath ? "Fix" : "Review",
+        onPress: () => router.navigate(correctionPath ?? "/sync-queue"),
+      },
+    });
+  });
+
+  useEffect(() => {
+    const events: SyncEvent[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = session.subscribeToSyncEvents((event) => {
+      events.push(event);
+      clearTimeout(timer);
+      timer = setTimeout(
+        () => announceEvents(events.splice(0)),
+        DEBOUNCE_DELAY_MS,
+      );
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [session]);
+}

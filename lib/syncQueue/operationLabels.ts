@@ -1,0 +1,93 @@
+/** A queued operation in the users' words. */
+import type { Schemas, User } from "@/lib/api/types";
+import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
+import { joinDetails } from "@/lib/format/text";
+import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
+import type { OperationInput } from "@/lib/sync/types";
+import { describeFields } from "@/lib/timeline/describeFields";
+import { TOW_EVENT_LABELS } from "@/lib/timeline/fieldFormats";
+
+const DELETION_TITLES = {
+  assignments: "Assignment deletion",
+  attempts: "Attempt deletion",
+  condition_reports: "Draft report deletion",
+  photos: "Photo deletion",
+  run_lists: "Run list deletion",
+} as const;
+
+function getUpdateTitle(changes: Schemas["AssignmentChanges"]): string {
+  if (changes.status === "OnHold") return "Hold";
+  if (changes.status === "Closed") return "Closing";
+  if (changes.status) return "Hold release";
+  const hasOneField = Object.keys(changes).length === 1;
+  if (hasOneField && "notes" in changes) return "Notes edit";
+  if (hasOneField && "agent_id" in changes) return "Change of agent";
+  return "Assignment edit";
+}
+
+export function getOperationTitle(operation: OperationInput): string {
+  if (operation.op === "delete") return DELETION_TITLES[operation.table];
+  switch (operation.table) {
+    case "assignments":
+      return operation.op === "create"
+        ? "New assignment"
+        : getUpdateTitle(operation.payload);
+    case "assignment_confirmations":
+      return "Phone confirmation";
+    case "attempts":
+      return `Attempt (${ATTEMPT_RESULT_LABELS[operation.payload.result].toLowerCase()})`;
+    case "condition_reports":
+      return operation.payload.state === "submitted"
+        ? "Condition report"
+        : "Draft condition report";
+    case "hold_alerts":
+      return "Reply to a hold alert";
+    case "photos":
+      if (operation.op === "update") return "Photo caption";
+      return operation.payload.photo_type === "signature"
+        ? "Signature image"
+        : "Photo";
+    case "police_notifications":
+      return "Police notification";
+    case "recoveries":
+      return "Recovery";
+    case "run_lists":
+      return operation.op === "create" ? "New run list" : "Run list change";
+    case "signatures":
+      return "Signature";
+    case "timeline_notes":
+      return "Resolved flag";
+    case "tow_events":
+      return TOW_EVENT_LABELS[operation.payload.event_type];
+    case "vin_verifications":
+      return "VIN check";
+  }
+}
+
+/** What the user entered, a line per field. It needs no record, which may have left the phone. */
+export function describeOperationInput(
+  operation: OperationInput,
+  users: ReadonlyMap<string, User>,
+): string[] {
+  if (operation.op === "delete") return [];
+  // In an assignment's update, an empty value is a change: it clears the field.
+  const hasOnlyChanges = "version" in operation;
+  const entries = Object.entries(operation.payload)
+    .filter(([, value]) => hasOnlyChanges || (value !== null && value !== ""))
+    .map(([field, value]) => ({
+      field,
+      value: Array.isArray(value) ? value.length : value,
+      previous_value: null,
+    }));
+  const damageItems =
+    operation.table === "condition_reports"
+      ? (operation.payload.damage_items ?? [])
+      : [];
+  return [
+    ...describeFields(entries, users),
+    ...damageItems.map(
+      ({ area, severity, note }) =>
+        `${area}: ${joinDetails(`${DAMAGE_SEVERITY_LABELS[severity]} damage`, note)}`,
+    ),
+  ];
+}

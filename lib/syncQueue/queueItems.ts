@@ -1,0 +1,140 @@
+/** Operations, photo uploads and unreadable keys, as the one list that users see. */
+import type { OfflineState } from "@/lib/store/types";
+import { getAggregateId, isPhotoCreation } from "@/lib/sync/operationRules";
+import { isUploadRejected } from "@/lib/sync/queueCounts";
+import type {
+  PhotoUpload,
+  QueuedOperation,
+  RequestFailure,
+} from "@/lib/sync/types";
+import { getOperationTitle } from "@/lib/syncQueue/operationLabels";
+
+export type QueueItemState =
+  "waiting" | "uploading" | "failed" | "rejected" | "unreadable";
+
+export interface QueueItem {
+  key: string;
+  source:
+    | { type: "operation"; queued: QueuedOperation }
+    | { type: "upload"; upload: PhotoUpload }
+    | { type: "unreadable"; storageKey: string };
+  state: QueueItemState;
+  title: string;
+  /** The case number or run list name. */
+  subjectLabel: string;
+  aggregateId: string | null;
+  photoId: string | null;
+  failure: RequestFailure | null;
+}
+
+/** An item keeps its identity while its source does, so that its row does not render again. */
+const itemsBySource = new WeakMap<object, QueueItem>();
+
+function getCachedItem<Source extends object>(
+  source: Source,
+  createItem: (source: Source) => QueueItem,
+): QueueItem {
+  const item = itemsBySource.get(source) ?? createItem(source);
+  itemsBySource.set(source, item);
+  return item;
+}
+
+/** Having no signal is normal, so it does not count as a failure. */
+function getOperationState({
+  state,
+  last_error,
+}: QueuedOperation): QueueItemState {
+  if (state === "rejected") return "rejected";
+  return last_error && last_error.code !== "network_error"
+    ? "failed"
+    : "waiting";
+}
+
+export function createOperationItem(queued: QueuedOperation): QueueItem {
+  const { operation } = queued;
+  return {
+    key: operation.id,
+    source: { type: "operation", queued },
+    state: getOperationState(queued),
+    title: getOperationTitle(operation),
+    subjectLabel: queued.subject_label,
+    aggregateId: getAggregateId(operation),
+    photoId: isPhotoCreation(operation) ? operation.record_id : null,
+    failure: queued.last_error,
+  };
+}
+
+function getUploadState(upload: PhotoUpload): QueueItemState {
+  if (isUploadRejected(upload)) return "rejected";
+  return upload.upload_state === "queued" ? "waiting" : upload.upload_state;
+}
+
+export function createUploadItem(upload: PhotoUpload): QueueItem {
+  return {
+    key: upload.photo_id,
+    source: { type: "upload", upload },
+    state: getUploadState(upload),
+    title: "Photo",
+    subjectLabel: upload.subject_label,
+    aggregateId: upload.assignment_id,
+    photoId: upload.photo_id,
+    failure: upload.last_error,
+  };
+}
+
+function createUnreadableItem(storageKey: string): QueueItem {
+  return {
+    key: storageKey,
+    source: { type: "unreadable", storageKey },
+    state: "unreadable",
+    title: "A saved change",
+    subjectLabel: "",
+    aggregateId: null,
+    photoId: null,
+    failure: null,
+  };
+}
+
+/** In sending order. A photo whose record is still queued is listed once, as that operation. */
+export function listQueueItems({
+  queuedOperations,
+  photoUploads,
+  unreadableOperationKeys,
+}: Pick<
+  OfflineState,
+  "queuedOperations" | "photoUploads" | "unreadableOperationKeys"
+>): QueueItem[] {
+  const operationItems = queuedOperations.map((queued) =>
+    getCachedItem(queued, createOperationItem),
+  );
+  const queuedPhotoIds = new Set(operationItems.map(({ photoId }) => photoId));
+  const uploadItems = [...photoUploads.values()]
+    .filter(({ photo_id }) => !queuedPhotoIds.has(photo_id))
+    .map((upload) => getCachedItem(upload, createUploadItem));
+  return [
+    ...unreadableOperationKeys.map(createUnreadableItem),
+    ...uploadItems,
+    ...operationItems,
+  ];
+}
+
+/** Whether the item stays in the queue until the user retries or discards it. */
+export function isActionRequired({ state }: QueueItem): boolean {
+  return state === "rejected" || state === "unreadable";
+}
+
+/** The form that reopens with the input of an item whose case number is taken. */
+export function getCorrectionPath({
+  source,
+  failure,
+}: QueueItem):
+  | `/assignments/new?${string}`
+  | `/assignments/${string}/edit?${string}`
+  | null {
+  if (source.type !== "operation" || failure?.code !== "duplicate_case_number")
+    return null;
+  const { id, op, record_id } = source.queued.operation;
+  return op === "create"
+    ? `/assignments/new?rejectedOperationId=${id}`
+    : `/assignments/${record_id}/edit?rejectedOperationId=${id}`;
+}
