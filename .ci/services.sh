@@ -1,0 +1,48 @@
+# MySQL and Redis for one CI run, on free loopback ports. Sourced by .ci/run.
+
+readonly START_TIMEOUT_SECONDS=60
+service_pids=()
+
+find_free_port() {
+  python3 -c "import socket; print(socket.create_server(('127.0.0.1', 0)).getsockname()[1])"
+}
+
+wait_until_listening() {
+  local port=$1 log_file=$2
+  for _ in $(seq "$START_TIMEOUT_SECONDS"); do
+    (: <"/dev/tcp/127.0.0.1/$port") 2>/dev/null && return
+    sleep 1
+  done
+  echo "nothing listens on port $port after $START_TIMEOUT_SECONDS s" >&2
+  cat "$log_file" >&2
+  return 1
+}
+
+start_mysql() {
+  local bin_directory=$1 data_directory=$2 port
+  port=$(find_free_port)
+  local mysqld=("$bin_directory/mysqld" --no-defaults --user=root --datadir="$data_directory/mysql")
+  "${mysqld[@]}" --initialize-insecure
+  "${mysqld[@]}" --bind-address=127.0.0.1 --port="$port" --mysqlx=OFF --skip-log-bin \
+    --socket="$data_directory/mysql.sock" &>"$data_directory/mysql.log" &
+  service_pids+=($!)
+  wait_until_listening "$port" "$data_directory/mysql.log"
+  export DATABASE_URL="mysql+pymysql://root@127.0.0.1:$port/hookline_ci"
+}
+
+start_redis() {
+  local bin_directory=$1 data_directory=$2 port
+  port=$(find_free_port)
+  "$bin_directory/redis-server" --bind 127.0.0.1 --port "$port" --save "" \
+    --dir "$data_directory" &>"$data_directory/redis.log" &
+  service_pids+=($!)
+  wait_until_listening "$port" "$data_directory/redis.log"
+  export REDIS_URL="redis://127.0.0.1:$port/0"
+}
+
+stop_services() {
+  local pid
+  for pid in "${service_pids[@]}"; do
+    kill "$pid" && wait "$pid" || echo "service $pid did not stop cleanly" >&2
+  done
+}
