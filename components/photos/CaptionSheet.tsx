@@ -9,9 +9,8 @@ import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Flex";
 import { Sheet } from "@/components/ui/Sheet";
 import { SPACING } from "@/constants/theme";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { DISCARD_PROMPT } from "@/hooks/useDiscardPrompt";
 import { useSaveOperations } from "@/hooks/useSave";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import type { AssetType, Photo } from "@/lib/api/types";
 import {
   buildCaptionUpdate,
@@ -31,12 +30,15 @@ export function CaptionSheet({
   onClose,
 }: CaptionSheetProps): ReactNode {
   const saveOperations = useSaveOperations();
-  const requestConfirmation = useConfirmation();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(captionFormSchema),
     defaultValues: { caption: photo.caption },
   });
   const typedCaption = useWatch({ control, name: "caption" });
+  const dismissSheet = useSheetDismissal(
+    typedCaption !== photo.caption,
+    onClose,
+  );
 
   const saveCaption = handleSubmit(async ({ caption }) => {
     if (
@@ -48,18 +50,10 @@ export function CaptionSheet({
       onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (
-      typedCaption === photo.caption ||
-      (await requestConfirmation(DISCARD_PROMPT))
-    )
-      onClose();
-  }
-
   return (
     <Sheet
       title="Photo caption"
-      onClose={requestClose}
+      onClose={dismissSheet}
       footer={<Button label="Save caption" fill onPress={saveCaption} />}
     >
       <TextField

@@ -1,0 +1,237 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { subHours } from "date-fns";
+
+import type { LocationResult } from "@/lib/device/adapters";
+import { LOCATION_TIMEOUT_MS } from "@/lib/location/findPosition";
+import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
+import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
+import {
+  createAttemptFixture,
+  createPhotoFixture,
+} from "@/test/support/fixtures";
+import { pressButton } from "@/test/support/pressButton";
+import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
+
+function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function saveAttempt() {
+  fireEvent.press(await screen.findByRole("radio", { name: "No contact" }));
+  await pressButton("Save attempt");
+}
+
+async function takeAttemptPhoto() {
+  await pressButton("Take photo");
+  await screen.findByLabelText("Close camera");
+  await pressButton("Take photo");
+  await screen.findByLabelText("Remove photo");
+}
+
+describe("Log Attempt", () => {
+  test("two taps save the result with the position", async () => {
+    const { waitForServerAssignment } =
+      await renderAssignmentScreen("/attempt");
+    await screen.findByText("GPS");
+
+    await saveAttempt();
+
+    await waitForServerAssignment({
+      attempts: [{ result: "no_contact", ...DEFAULT_COORDINATES }],
+    });
+  });
+
+  test("a result is required", async () => {
+    await renderAssignmentScreen("/attempt");
+
+    await pressButton("Save attempt");
+
+    expect(await screen.findByText("Choose what happened")).toBeVisible();
+  });
+
+  test("a form that holds only a GPS fix closes without a prompt", async () => {
+    await renderAssignmentScreen("/attempt");
+    await screen.findByText("GPS");
+
+    await pressButton("Close");
+
+    expect(screen).toHavePathname("/");
+  });
+
+  test("input survives a hold and is saved", async () => {
+    const { server, manager, assignmentId, waitForServerAssignment } =
+      await renderAssignmentScreen("/attempt");
+    typeText("Note", "Gate locked");
+
+    server.updateAssignment(manager, assignmentId, { status: "OnHold" });
+    await acknowledgeHoldAlert();
+    await screen.findByText("On hold. Do not recover");
+    await saveAttempt();
+
+    await waitForServerAssignment({
+      status: "OnHold",
+      attempts: [{ note: "Gate locked" }],
+    });
+  });
+
+  test("a restored draft keeps its note and drops its old position", async () => {
+    const { phone, url, waitForServerAssignment } =
+      await renderAssignmentScreen("/attempt");
+    await screen.findByText("GPS");
+    typeText("Note", "Gate locked");
+
+    phone.adapters.location.result = { status: "pending" };
+    await phone.restartApp(url);
+    await saveAttempt();
+
+    await waitForServerAssignment({
+      attempts: [{ note: "Gate locked", lat: null }],
+    });
+  });
+});
+
+describe("location field", () => {
+  test("takes typed text when location is denied", async () => {
+    const { waitForServerAssignment } = await renderAssignmentScreen(
+      "/attempt",
+      { locationResult: { status: "denied" } },
+    );
+    await screen.findByLabelText("Location");
+
+    typeText("Location", "Alder and 8th");
+    await saveAttempt();
+
+    await waitForServerAssignment({
+      attempts: [{ location_text: "Alder and 8th", lat: null }],
+    });
+  });
+
+  test("becomes a text input when the lookup times out", async () => {
+    await renderAssignmentScreen("/attempt", {
+      locationResult: { status: "pending" },
+      hasFakeTimers: true,
+    });
+    await screen.findByText("Finding your location…");
+
+    await act(() => jest.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS));
+
+    expect(screen.getByLabelText("Location")).toBeVisible();
+  });
+
+  test("keeps typed text when a fix arrives late", async () => {
+    const { phone, waitForServerAssignment } = await renderAssignmentScreen(
+      "/attempt",
+      { locationResult: { status: "unavailable" } },
+    );
+    let deliverFix = (_result: LocationResult) => {};
+    phone.adapters.location.getPosition = () =>
+      new Promise((resolve) => (deliverFix = resolve));
+    await pressButton("Use GPS");
+    await pressButton("Type the location instead");
+    typeText("Location", "Alder and 8th");
+
+    await act(async () =>
+      deliverFix({ status: "found", coordinates: DEFAULT_COORDINATES }),
+    );
+    await saveAttempt();
+
+    await waitForServerAssignment({
+      attempts: [{ location_text: "Alder and 8th", lat: null }],
+    });
+  });
+
+  test("keeps typed text when Use GPS finds nothing", async () => {
+    await renderAssignmentScreen("/attempt", {
+      locationResult: { status: "unavailable" },
+    });
+    await screen.findByLabelText("Location");
+    typeText("Location", "Alder and 8th");
+
+    await pressButton("Use GPS");
+
+    expect(await screen.findByLabelText("Location")).toHaveDisplayValue(
+      "Alder and 8th",
+    );
+  });
+});
+
+describe("photo field", () => {
+  test("links a new photo", async () => {
+    const { server, assignmentId, waitForServerAssignment } =
+      await renderAssignmentScreen("/attempt");
+
+    await takeAttemptPhoto();
+    await saveAttempt();
+
+    await waitForServerAssignment({ attempts: [{}], photos: [{}] });
+    const { attempts, photos } = server.getAssignment(assignmentId);
+    expect(attempts[0]!.photo_id).toBe(photos[0]!.id);
+  });
+
+  test("links an existing photo", async () => {
+    const photo = createPhotoFixture({ caption: "Front" });
+    const { waitForServerAssignment } = await renderAssignmentScreen(
+      "/attempt",
+      { getOverrides: () => ({ photos: [photo] }) },
+    );
+
+    await pressButton("Choose photo");
+    await pressButton("Photo: Front");
+    await saveAttempt();
+
+    await waitForServerAssignment({ attempts: [{ photo_id: photo.id }] });
+  });
+
+  test("unlinks a deleted photo", async () => {
+    const { phone, waitForServerAssignment } = await renderAssignmentScreen(
+      "/attempt",
+      { isOffline: true },
+    );
+    await takeAttemptPhoto();
+
+    await pressButton(/^Photo: Attempt/);
+    await pressButton("Delete photo");
+    await pressButton("Delete");
+    await screen.findByText("Photo deleted");
+    await saveAttempt();
+    await phone.goOnline();
+
+    await waitForServerAssignment({
+      attempts: [{ photo_id: null }],
+      photos: [],
+    });
+  });
+});
+
+describe("attempts card", () => {
+  function renderAttemptOfAge(ageHours: number) {
+    const received_at = subHours(new Date(), ageHours).toISOString();
+    return renderAssignmentScreen("", {
+      getOverrides: (agent, assignment_id) => ({
+        attempts: [
+          createAttemptFixture({
+            assignment_id,
+            agent_id: agent.id,
+            received_at,
+          }),
+        ],
+      }),
+    });
+  }
+
+  test("the author deletes an attempt under 24 hours old", async () => {
+    const { waitForServerAssignment } = await renderAttemptOfAge(23);
+
+    await pressButton("Delete attempt: No contact");
+    await pressButton("Delete");
+
+    await waitForServerAssignment({ attempts: [] });
+  });
+
+  test("an older attempt cannot be deleted", async () => {
+    await renderAttemptOfAge(25);
+    await screen.findByText("Attempts");
+
+    expect(screen.queryByLabelText(/^Delete attempt/)).toBeNull();
+  });
+});
