@@ -1,11 +1,33 @@
 """Count an assignment's versions, and record which device made each."""
 
-from sqlalchemy import select
+from collections.abc import Collection
+
+from sqlalchemy import insert, literal, select
 
 from hookline.assignments.models import Assignment, AssignmentRevision
 from hookline.clock import get_current_time
 from hookline.database.base import db
 from hookline.sync.change_context import ChangeContext
+
+
+def record_first_revisions(
+    context: ChangeContext, assignment_ids: Collection[str]
+) -> None:
+    first_revisions = select(
+        Assignment.id.label("assignment_id"),
+        Assignment.version,
+        Assignment.company_id,
+        literal(context.device_id).label("device_id"),
+        Assignment.updated_by.label("created_by"),
+        Assignment.created_at,
+        Assignment.agent_id,
+        Assignment.status,
+    ).where(Assignment.id.in_(assignment_ids))
+    db.session.execute(
+        insert(AssignmentRevision).from_select(
+            first_revisions.selected_columns.keys(), first_revisions
+        )
+    )
 
 
 def increment_version(context: ChangeContext, assignment: Assignment) -> None:
@@ -14,10 +36,6 @@ def increment_version(context: ChangeContext, assignment: Assignment) -> None:
     assignment.updated_at = get_current_time()
     assignment.updated_by = context.user.id
     context.transaction.mark_changed(assignment)
-    record_revision(context, assignment)
-
-
-def record_revision(context: ChangeContext, assignment: Assignment) -> None:
     db.session.add(
         AssignmentRevision(
             assignment_id=assignment.id,

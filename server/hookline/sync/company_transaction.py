@@ -23,6 +23,7 @@ class CompanyTransaction:
     def __init__(self, counter: ChangeCounter) -> None:
         self.changed_aggregates: set[AggregateRoot] = set()
         self._counter = counter
+        self._initial_sequence = counter.value
         # Kept outside the counter row until the end, so that it is updated once.
         self._last_sequence = counter.value
         self._sequences_by_agent_id: dict[str, int] = {}
@@ -31,11 +32,11 @@ class CompanyTransaction:
     def mark_changed(self, record: SyncedRecord) -> None:
         """Give `record` the next change sequence, so that phones pull it again."""
         if isinstance(record, User | Company):
-            record.change_sequence = self._allocate_sequence(agent_id=None)
+            record.change_sequence = self.allocate_sequence(agent_id=None)
             self._counter.company_wide_value = record.change_sequence
             self._has_company_wide_change = True
         else:
-            record.change_sequence = self._allocate_sequence(record.agent_id)
+            record.change_sequence = self.allocate_sequence(record.agent_id)
             self.changed_aggregates.add(record)
 
     def add_tombstone(self, record: AggregateRoot, *, is_deletion: bool) -> None:
@@ -43,7 +44,7 @@ class CompanyTransaction:
         db.session.add(
             Tombstone(
                 company_id=record.company_id,
-                change_sequence=self._allocate_sequence(record.agent_id),
+                change_sequence=self.allocate_sequence(record.agent_id),
                 table=record.__tablename__,
                 record_id=record.id,
                 agent_id=record.agent_id,
@@ -52,7 +53,8 @@ class CompanyTransaction:
         )
         self.changed_aggregates.add(record)
 
-    def _allocate_sequence(self, agent_id: str | None) -> int:
+    def allocate_sequence(self, agent_id: str | None) -> int:
+        """Return the next sequence, for a record of `agent_id` or of no agent."""
         self._last_sequence += 1
         if agent_id is not None:
             self._sequences_by_agent_id[agent_id] = self._last_sequence
@@ -75,7 +77,7 @@ class CompanyTransaction:
         company_id = self._counter.company_id
         if self._has_company_wide_change:
             notify_company(company_id)
-        elif self.changed_aggregates:
+        elif self._last_sequence > self._initial_sequence:
             notify_managers_and_agents(company_id, self._sequences_by_agent_id)
 
 

@@ -23,17 +23,18 @@ def list_rooms(user: User, session_id: str) -> list[str]:
 
 
 def notify_company(company_id: str) -> None:
-    emit_changes_available([f"company:{company_id}"])
+    emit_changes_available(f"company:{company_id}")
 
 
 def notify_managers_and_agents(company_id: str, agent_ids: Iterable[str]) -> None:
-    agent_rooms = [f"agent:{agent_id}" for agent_id in agent_ids]
-    emit_changes_available([f"managers:{company_id}", *agent_rooms])
+    for agent_id in agent_ids:
+        emit_changes_available(f"agent:{agent_id}")
+    emit_changes_available(f"managers:{company_id}")
 
 
-def emit_changes_available(rooms: list[str]) -> None:
+def emit_changes_available(room: str) -> None:
     if socketio := find_socketio():
-        socketio.start_background_task(socketio.emit, CHANGES_AVAILABLE_EVENT, to=rooms)
+        socketio.start_background_task(socketio.emit, CHANGES_AVAILABLE_EVENT, to=room)
 
 
 def disconnect_sessions(session_ids: Iterable[str]) -> None:
