@@ -1,25 +1,18 @@
 /** Runs the same cases on the fake and the real server, through HTTP calls alone. */
-import { randomUUID } from "node:crypto";
-
 import { createApiClient } from "@/lib/api/client";
-import { fetchChanges, postOperations } from "@/lib/api/syncRequests";
 import type { Schemas } from "@/lib/api/types";
-import { fetchAssignment } from "@/lib/assignments/assignmentRequests";
-import type { OperationInput } from "@/lib/sync/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import {
   createInMemorySyncAdapters,
   type ServerConnection,
 } from "@/test/support/createInMemorySyncAdapters";
-import {
-  buildAssignmentCreation,
-  buildAssignmentUpdate,
-} from "@/test/support/operationInputs";
+import { buildAssignmentCreation } from "@/test/support/operationInputs";
 import {
   type Account,
   createCompany,
   getRealServerUrl,
 } from "@/test/support/realServer/devClient";
+import { signInDevice } from "@/test/support/signInDevice";
 
 async function createFakeCompany() {
   const server = new FakeServer();
@@ -39,49 +32,6 @@ async function createRealCompany() {
     manager: users[0]!,
     agent: users[1]!,
     otherAgent: users[2]!,
-  };
-}
-
-async function signInDevice(connection: ServerConnection, user: Account) {
-  const adapters = createInMemorySyncAdapters(connection);
-  const { username, password } = user;
-  const { data: login } = await createApiClient(adapters).post<
-    Schemas["LoginResponse"]
-  >("/auth/login", { username, password });
-  const api = createApiClient(adapters, { token: login.token });
-  const device_id = randomUUID();
-
-  async function pushOperations(
-    inputs: readonly (OperationInput & { id?: string })[],
-  ) {
-    const operations = inputs.map((input) => ({ id: randomUUID(), ...input }));
-    return (await postOperations(api, { device_id, operations })).results;
-  }
-
-  /** Returns "ok", "conflict", or the error's code followed by its field names. */
-  async function pushOperation(input: OperationInput & { id?: string }) {
-    const { result, error } = (await pushOperations([input]))[0]!;
-    return error
-      ? [error.code, ...Object.keys(error.fields)].join(" ")
-      : result;
-  }
-
-  return {
-    user,
-    login,
-    api,
-    pushOperations,
-    pushOperation,
-    pullChanges: (since = 0) => fetchChanges(api, since),
-    getAssignment: (id: string) => fetchAssignment(api, id),
-    /** Sends the assignment's current version. */
-    updateAssignment: async (
-      id: string,
-      changes: Schemas["AssignmentChanges"],
-    ) =>
-      pushOperation(
-        buildAssignmentUpdate(await fetchAssignment(api, id), changes),
-      ),
   };
 }
 

@@ -1,51 +1,31 @@
-import { randomUUID } from "node:crypto";
-
-import { createApiClient } from "@/lib/api/client";
-import { fetchChanges, postOperations } from "@/lib/api/syncRequests";
 import type { Schemas } from "@/lib/api/types";
-import { fetchAssignment } from "@/lib/assignments/assignmentRequests";
-import type { SyncAdapters } from "@/lib/device/adapters";
 import type { OperationInput } from "@/lib/sync/types";
+import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
 import {
   buildAssignmentCreation,
   buildAssignmentUpdate,
 } from "@/test/support/operationInputs";
+import { signInDevice } from "@/test/support/signInDevice";
 
-export type Connection = Pick<
-  SyncAdapters,
-  "apiBaseUrl" | "httpAdapter" | "subscribeToLiveUpdates"
->;
 export type TestUser = Awaited<ReturnType<typeof signInUser>>;
 
-/** Signs in through the API, to arrange and inspect data as from the user's other phone. */
+/** A user who arranges a test's data. Every write throws unless the server applies it. */
 export async function signInUser(
-  connection: Connection,
-  { username, password }: Schemas["LoginRequest"],
+  connection: ServerConnection,
+  credentials: Schemas["LoginRequest"],
 ) {
-  const { data: login } = await createApiClient(connection).post<
-    Schemas["LoginResponse"]
-  >("/auth/login", { username, password });
-  const api = createApiClient(connection, { token: login.token });
-  const deviceId = randomUUID();
+  const device = await signInDevice(connection, credentials);
+  const { user, api, pullChanges, getAssignment } = device;
 
-  /** Throws unless the server applies every operation. */
-  async function pushOperations(inputs: OperationInput[]) {
-    const operations = inputs.map((input) => ({ ...input, id: randomUUID() }));
-    const response = await postOperations(api, {
-      device_id: deviceId,
-      operations,
-    });
-    const failures = response.results.filter(({ result }) => result !== "ok");
+  async function pushOperations(inputs: readonly OperationInput[]) {
+    const results = await device.pushOperations(inputs);
+    const failures = results.filter(({ result }) => result !== "ok");
     if (failures.length > 0) {
       throw new Error(
         `operations were not applied: ${JSON.stringify(failures)}`,
       );
     }
-    return response;
   }
-
-  const getAssignment = (assignmentId: string) =>
-    fetchAssignment(api, assignmentId);
 
   async function createAssignment(
     overrides: Partial<Schemas["AssignmentPayload"]> = {},
@@ -65,10 +45,9 @@ export async function signInUser(
   }
 
   return {
-    ...login.user,
-    password,
+    ...user,
     api,
-    pullChanges: (since = 0) => fetchChanges(api, since),
+    pullChanges,
     pushOperations,
     getAssignment,
     createAssignment,

@@ -1,20 +1,18 @@
 import type { Schemas } from "@/lib/api/types";
 import { subscribeToLiveUpdates } from "@/lib/sync/liveUpdates";
+import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
 import {
   createCompany,
   getRealServerUrl,
 } from "@/test/support/realServer/devClient";
-import {
-  type Connection,
-  signInUser,
-} from "@/test/support/realServer/signInUser";
+import { signInUser } from "@/test/support/realServer/signInUser";
 
 export type TestCompany = Awaited<ReturnType<typeof signInCompany>>;
 
 /** `accounts` are a manager and two agents, in that order. */
 export async function signInCompany(accounts: Schemas["LoginRequest"][]) {
   const apiBaseUrl = await getRealServerUrl();
-  const server: Connection = {
+  const server: ServerConnection = {
     apiBaseUrl,
     httpAdapter: "http",
     subscribeToLiveUpdates: (token, listener) =>
