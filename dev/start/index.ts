@@ -13,13 +13,14 @@ const LOOPBACK_ADDRESS = "127.0.0.1";
 
 if (existsSync(".env")) process.loadEnvFile();
 
-const {
-  API_HOST = "0.0.0.0",
-  API_PORT = "8000",
-  METRO_PORT = "8081",
-  PREVIEW_PORT = "8082",
-  LAN_ADDRESS = findLanAddress(networkInterfaces()) ?? LOOPBACK_ADDRESS,
-} = process.env;
+const API_HOST = process.env.API_HOST || "0.0.0.0";
+const API_PORT = process.env.API_PORT || "8000";
+const METRO_PORT = process.env.METRO_PORT || "8081";
+const PREVIEW_PORT = process.env.PREVIEW_PORT || "8082";
+const LAN_ADDRESS =
+  process.env.LAN_ADDRESS ||
+  findLanAddress(networkInterfaces()) ||
+  LOOPBACK_ADDRESS;
 
 const localApiUrl = `http://${LOOPBACK_ADDRESS}:${API_PORT}`;
 const lanApiUrl = `http://${LAN_ADDRESS}:${API_PORT}`;
