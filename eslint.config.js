@@ -47,6 +47,13 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
+  {
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    files: ["test/e2e/**", "test/screenshots/**"],
+    rules: {
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
   restrictImports(["index.ts"], NON_PRODUCT_DIRECTORIES),
   ...LAYERS.map((layer, index) =>
     restrictImports(
