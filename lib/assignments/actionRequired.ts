@@ -1,0 +1,81 @@
+/** The conditions under which an assignment needs a manager. */
+import { millisecondsInHour } from "date-fns/constants";
+
+import type { Assignment } from "@/lib/api/types";
+import { isRecoverable } from "@/lib/assignments/statusRules";
+import {
+  getCreatedAtMs,
+  getLastAttemptAtMs,
+} from "@/lib/assignments/timestamps";
+import { getUnreportedRepossession } from "@/lib/police/deadline";
+import type { OfflineState } from "@/lib/store/types";
+import { getUnresolvedFlags } from "@/lib/timeline/flags";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
+
+const MAX_ATTEMPT_INTERVAL_HOURS = 48;
+
+/** Most urgent first. */
+export const ACTION_REQUIRED_KINDS = [
+  "flagged",
+  "unacknowledged_hold",
+  "police_due",
+  "unassigned",
+  "no_recent_attempt",
+] as const;
+export type ActionRequiredKind = (typeof ACTION_REQUIRED_KINDS)[number];
+
+export const ACTION_REQUIRED_LABELS: Record<ActionRequiredKind, string> = {
+  flagged: "Flagged",
+  unacknowledged_hold: "Hold not acknowledged",
+  police_due: "Police not notified",
+  unassigned: "Unassigned",
+  no_recent_attempt: `No attempt in ${MAX_ATTEMPT_INTERVAL_HOURS} hours`,
+};
+
+export type AssignmentPredicate = (assignment: Assignment) => boolean;
+
+export interface ActionRequiredContext extends Pick<
+  OfflineState,
+  "holdAlerts" | "users"
+> {
+  serverNowMs: number;
+}
+
+export function isFlagged(assignment: Assignment): boolean {
+  return getUnresolvedFlags(assignment).length > 0;
+}
+
+export function isPoliceNotificationDue(assignment: Assignment): boolean {
+  return getUnreportedRepossession(assignment) !== null;
+}
+
+export function createActionRequiredPredicates({
+  holdAlerts,
+  users,
+  serverNowMs,
+}: ActionRequiredContext): Record<ActionRequiredKind, AssignmentPredicate> {
+  // A deactivated agent cannot sign in, so their alerts would stay listed for ever.
+  const alertedAssignmentIds = new Set(
+    [...holdAlerts.values()]
+      .filter(
+        ({ acknowledged_at, agent_id }) =>
+          acknowledged_at === null && users.get(agent_id)?.active,
+      )
+      .map(({ assignment_id }) => assignment_id),
+  );
+  const attemptCutoffMs =
+    serverNowMs - MAX_ATTEMPT_INTERVAL_HOURS * millisecondsInHour;
+
+  return {
+    flagged: isFlagged,
+    unacknowledged_hold: ({ id }) => alertedAssignmentIds.has(id),
+    police_due: isPoliceNotificationDue,
+    unassigned: (assignment) =>
+      assignment.agent_id === null && isRecoverable(assignment),
+    no_recent_attempt: (assignment) =>
+      isRecoverable(assignment) &&
+      (getLastAttemptAtMs(assignment) ?? getCreatedAtMs(assignment)) <=
+        attemptCutoffMs &&
+      !getActiveTowEvent(assignment),
+  };
+}
