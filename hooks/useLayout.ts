@@ -9,16 +9,18 @@ interface Layout {
   isTablet: boolean;
   /** Rows of text should stack instead of sharing a line. */
   hasLargeText: boolean;
+  isLandscape: boolean;
   /** The width beside the drawer. */
   contentWidth: number;
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isTablet = width >= SIZES.minTabletWidth;
   return {
     isTablet,
     hasLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+    isLandscape: width > height,
     contentWidth: isTablet ? width - SIZES.drawerWidth : width,
   };
 }

@@ -1,10 +1,5 @@
 import { useRef, useState, type ReactNode } from "react";
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
 import {
@@ -12,6 +7,7 @@ import {
   ShutterButton,
 } from "@/components/camera/CameraControls";
 import { CameraDeniedState } from "@/components/camera/CameraDeniedState";
+import { CameraLayout } from "@/components/camera/CameraLayout";
 import { Viewfinder } from "@/components/camera/Viewfinder";
 import {
   DarkOverlay,
@@ -33,9 +29,9 @@ interface CameraOverlayProps {
   title: string;
   /** Given to the next photo. */
   caption: string;
-  /** Shown opposite the title. */
+  /** Shown on the viewfinder. */
   badge?: ReactNode;
-  /** Shown below the viewfinder. */
+  /** Shown next to the viewfinder. */
   guide?: ReactNode;
   isShutterDisabled?: boolean;
   /** Highlights Done. */
@@ -61,7 +57,6 @@ export function CameraOverlay({
   onOpenPhotos,
   onClose,
 }: CameraOverlayProps): ReactNode {
-  const { width, height } = useWindowDimensions();
   const permission = useCameraPermission();
   const isGranted = permission.status === "granted";
   // The location prompt follows the camera's.
@@ -93,46 +88,20 @@ export function CameraOverlay({
   const closeCamera = (): void => void leaveCamera(onClose);
   const lastPhoto = getAssetPhotos(assignment).at(-1);
   const isRunning = isGranted && isReady;
-  const isLandscape = width > height;
-  const controlsDirection = isLandscape ? styles.vertical : styles.horizontal;
 
   return (
     <DarkOverlay accessibilityLabel="Camera" onClose={closeCamera}>
-      <Column gap={0} fill style={isLandscape && styles.horizontal}>
-        <Column gap={0} fill>
+      <CameraLayout
+        header={
           <DarkOverlayHeader
             title={title}
             closeLabel="Close camera"
             onClose={closeCamera}
-          >
-            {badge}
-          </DarkOverlayHeader>
-          <View style={styles.viewfinder}>
-            {isGranted && (
-              <Viewfinder
-                cameraRef={cameraRef}
-                isTorchOn={isTorchOn}
-                isCapturing={isCapturing}
-                onReadyChange={setIsReady}
-              />
-            )}
-            {permission.status === "denied" && (
-              <ScrollView contentContainerStyle={styles.deniedState}>
-                <CameraDeniedState
-                  message="Allow it in Settings to take photos. You can still add them from your gallery."
-                  onRequestAccess={permission.requestAccess}
-                />
-              </ScrollView>
-            )}
-            <Column gap={SPACING.small} style={styles.notices}>
-              <FieldWorkNotice assignment={assignment} />
-              <PhotoImportStatus assignmentId={assignment.id} />
-            </Column>
-          </View>
-          {isGranted && guide}
-        </Column>
-        <View style={[styles.controls, controlsDirection]}>
-          <View style={[styles.controlGroup, controlsDirection]}>
+          />
+        }
+        guide={isGranted && guide}
+        leadingControls={
+          <>
             {onOpenPhotos && (
               <CameraControl
                 label="Photos"
@@ -149,12 +118,16 @@ export function CameraOverlay({
               icon="images"
               onPress={() => void waitForCapture().then(onOpenGallery)}
             />
-          </View>
+          </>
+        }
+        shutter={
           <ShutterButton
             disabled={!isRunning || isShutterDisabled}
             onPress={takePicture}
           />
-          <View style={[styles.controlGroup, controlsDirection]}>
+        }
+        trailingControls={
+          <>
             <CameraControl
               label="Torch"
               icon="flashlight"
@@ -172,39 +145,43 @@ export function CameraOverlay({
                 onPress={closeCamera}
               />
             )}
-          </View>
-        </View>
-      </Column>
+          </>
+        }
+      >
+        {isGranted && (
+          <Viewfinder
+            cameraRef={cameraRef}
+            isTorchOn={isTorchOn}
+            isCapturing={isCapturing}
+            onReadyChange={setIsReady}
+          />
+        )}
+        {permission.status === "denied" && (
+          <ScrollView contentContainerStyle={styles.deniedState}>
+            <CameraDeniedState
+              message="Allow it in Settings to take photos. You can still add them from your gallery."
+              onRequestAccess={permission.requestAccess}
+            />
+          </ScrollView>
+        )}
+        <View style={styles.badge}>{badge}</View>
+        <Column gap={SPACING.small} style={styles.notices}>
+          <FieldWorkNotice assignment={assignment} />
+          <PhotoImportStatus assignmentId={assignment.id} />
+        </Column>
+      </CameraLayout>
     </DarkOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  horizontal: { flexDirection: "row" },
-  vertical: { flexDirection: "column" },
-  viewfinder: {
-    flex: 1,
-    marginHorizontal: SPACING.small,
-    borderRadius: RADII.sheet,
-    overflow: "hidden",
-    backgroundColor: COLORS.dark.surface,
-  },
+  badge: { position: "absolute", bottom: SPACING.gap, alignSelf: "center" },
   deniedState: { flexGrow: 1 },
   notices: {
     position: "absolute",
     top: SPACING.small,
     left: SPACING.small,
     right: SPACING.small,
-  },
-  controls: {
-    alignItems: "center",
-    paddingHorizontal: SPACING.small,
-    paddingVertical: SPACING.screen,
-  },
-  controlGroup: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "space-evenly",
   },
   lastPhoto: {
     width: SIZES.touchTarget,

@@ -7,6 +7,7 @@ import { Chip } from "@/components/ui/Chip";
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { SIZES, SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 
 /** Keeps part of the previous chip in view. */
 const SCROLL_INSET = 72;
@@ -28,6 +29,7 @@ export function CaptionGuide({
   onSelect,
   onSkip,
 }: CaptionGuideProps): ReactNode {
+  const { isLandscape } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
   const currentOffset = currentCaption
@@ -35,11 +37,11 @@ export function CaptionGuide({
     : undefined;
 
   useEffect(() => {
-    if (currentOffset === undefined) return;
+    if (isLandscape || currentOffset === undefined) return;
     scrollViewRef.current?.scrollTo({
       x: Math.max(0, currentOffset - SCROLL_INSET),
     });
-  }, [currentOffset]);
+  }, [currentOffset, isLandscape]);
 
   function storeChipOffset(caption: string, offset: number): void {
     setChipOffsets((offsets) => ({ ...offsets, [caption]: offset }));
@@ -74,11 +76,14 @@ export function CaptionGuide({
       </Row>
       <ScrollView
         ref={scrollViewRef}
-        horizontal
+        horizontal={!isLandscape}
         showsHorizontalScrollIndicator={false}
         role="radiogroup"
         aria-label="View to photograph"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[
+          styles.chips,
+          isLandscape && styles.wrappedChips,
+        ]}
       >
         {captions.map((caption) => (
           <View
@@ -104,7 +109,8 @@ export function CaptionGuide({
 }
 
 const styles = StyleSheet.create({
-  guide: { paddingTop: 10 },
+  guide: { flexShrink: 1, paddingTop: 10 },
   prompt: { minHeight: SIZES.control, paddingHorizontal: SPACING.screen },
   chips: { gap: SPACING.small, paddingHorizontal: SPACING.screen },
+  wrappedChips: { flexDirection: "row", flexWrap: "wrap", rowGap: 0 },
 });

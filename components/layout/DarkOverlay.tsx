@@ -66,7 +66,7 @@ export function DarkOverlayHeader({
         <Text
           variant="title"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
         >
           {title}

@@ -8,6 +8,7 @@ import { IconCaption } from "@/components/ui/IconCaption";
 import { Text } from "@/components/ui/Text";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { describeFailure } from "@/lib/api/failureMessages";
 import type { Photo } from "@/lib/api/types";
@@ -28,6 +29,7 @@ export function PhotoDetails({
   onEditCaption,
 }: PhotoDetailsProps): ReactNode {
   const styles = useStyles();
+  const { isLandscape } = useLayout();
   const isAuthor = useCurrentUser().id === photo.created_by;
   const authorName = useOfflineState((state) =>
     getUserName(state.users, photo.created_by),
@@ -41,7 +43,7 @@ export function PhotoDetails({
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={styles.container}
+      style={isLandscape ? styles.sideContainer : styles.bottomContainer}
       contentContainerStyle={styles.content}
     >
       <Column gap={6} style={styles.panel}>
@@ -95,7 +97,8 @@ export function PhotoDetails({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flexGrow: 0, maxHeight: "38%" },
+  bottomContainer: { flexGrow: 0, maxHeight: "42%" },
+  sideContainer: { flexGrow: 0, width: 280 },
   content: {
     alignItems: "center",
     padding: SPACING.gap,

@@ -84,7 +84,7 @@ function ImportFailureBanner({
         <Button
           label="Discard"
           accessibilityLabel="Discard unsaved photos"
-          variant="secondary"
+          variant="surface"
           size="small"
           fill
           onPress={discardImports}

@@ -4,12 +4,13 @@ import { View } from "react-native";
 import { PhotoImage } from "@/components/photos/PhotoImage";
 import {
   UploadPill,
+  UploadProgressBar,
   UploadRetryButton,
   useUploadAppearance,
 } from "@/components/photos/UploadStatus";
-import { TouchableCard } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Flex";
+import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { Photo } from "@/lib/api/types";
@@ -19,8 +20,6 @@ import { getPhotoLabel } from "@/lib/photos/labels";
 
 /** Half the gap between two tiles. */
 export const TILE_MARGIN = 5;
-const TILE_PADDING = 5;
-const IMAGE_ASPECT_RATIO = 4 / 3;
 
 interface PhotoTileProps {
   photo: Photo;
@@ -34,14 +33,19 @@ export const PhotoTile = memo(function PhotoTile({
   const styles = useStyles();
   const uploadLabel = useUploadAppearance(photo)?.label;
   return (
-    <View style={styles.cell}>
-      <TouchableCard
+    <Card style={styles.card}>
+      <Touchable
         accessibilityLabel={joinDetails(getPhotoLabel(photo), uploadLabel)}
         onPress={() => onOpen(photo.id)}
-        style={styles.card}
       >
-        <PhotoImage photo={photo} style={styles.image} />
-        <Column gap={0} style={styles.text}>
+        <View>
+          <PhotoImage photo={photo} style={styles.image} />
+          <View style={styles.uploadStatus}>
+            <UploadPill photo={photo} />
+            <UploadProgressBar photo={photo} />
+          </View>
+        </View>
+        <View style={styles.text}>
           <Text
             variant="bodyStrong"
             color={photo.caption ? "text" : "secondaryText"}
@@ -52,35 +56,24 @@ export const PhotoTile = memo(function PhotoTile({
           <Text variant="caption" numberOfLines={1}>
             {formatDateTime(photo.taken_at)}
           </Text>
-        </Column>
-      </TouchableCard>
-      {/* A sibling of the card, since a screen reader cannot reach a nested button. */}
-      <View style={styles.imageOverlay}>
-        <View aria-hidden style={styles.pill}>
-          <UploadPill photo={photo} />
         </View>
-        <UploadRetryButton photo={photo} />
-      </View>
-    </View>
+      </Touchable>
+      <UploadRetryButton photo={photo} />
+    </Card>
   );
 });
 
 const useStyles = createStylesHook((colors) => ({
-  cell: { margin: TILE_MARGIN },
-  card: { gap: 6, padding: TILE_PADDING },
+  card: { gap: SPACING.tiny, margin: TILE_MARGIN, padding: 5 },
   image: {
-    aspectRatio: IMAGE_ASPECT_RATIO,
+    aspectRatio: 4 / 3,
     borderRadius: RADII.cell,
     backgroundColor: colors.inset,
   },
-  text: { paddingHorizontal: 6, paddingBottom: SPACING.tiny },
-  imageOverlay: {
+  uploadStatus: {
     position: "absolute",
-    width: "100%",
-    aspectRatio: IMAGE_ASPECT_RATIO,
+    inset: 6,
     justifyContent: "space-between",
-    padding: 2 * TILE_PADDING,
-    pointerEvents: "box-none",
   },
-  pill: { pointerEvents: "none" },
+  text: { padding: 6, paddingBottom: SPACING.tiny },
 }));

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import {
   DarkOverlay,
@@ -8,8 +9,10 @@ import { CaptionSheet } from "@/components/photos/CaptionSheet";
 import { PhotoDetails } from "@/components/photos/PhotoDetails";
 import { PhotoPager } from "@/components/photos/PhotoPager";
 import { UploadPill } from "@/components/photos/UploadStatus";
+import { Column } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { usePhotoDeletion } from "@/hooks/photos/usePhotoDeletion";
+import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import { canDeletePhoto } from "@/lib/assignments/statusRules";
@@ -27,6 +30,7 @@ export function PhotoViewer({
   initialPhotoId,
   onClose,
 }: PhotoViewerProps): ReactNode {
+  const { isLandscape } = useLayout();
   const user = useCurrentUser();
   const deletePhoto = usePhotoDeletion(onClose);
   const [photoId, setPhotoId] = useState(initialPhotoId);
@@ -59,17 +63,19 @@ export function PhotoViewer({
             />
           )}
         </DarkOverlayHeader>
-        <PhotoPager
-          photos={photos}
-          index={index}
-          onIndexChange={(newIndex) =>
-            setPhotoId(photos[newIndex]?.id ?? photoId)
-          }
-        />
-        <PhotoDetails
-          photo={photo}
-          onEditCaption={() => setIsEditingCaption(true)}
-        />
+        <Column gap={0} fill style={isLandscape && styles.landscape}>
+          <PhotoPager
+            photos={photos}
+            index={index}
+            onIndexChange={(newIndex) =>
+              setPhotoId(photos[newIndex]?.id ?? photoId)
+            }
+          />
+          <PhotoDetails
+            photo={photo}
+            onEditCaption={() => setIsEditingCaption(true)}
+          />
+        </Column>
       </DarkOverlay>
       {isEditingCaption && (
         <CaptionSheet
@@ -81,3 +87,5 @@ export function PhotoViewer({
     </>
   );
 }
+
+const styles = StyleSheet.create({ landscape: { flexDirection: "row" } });

@@ -7,6 +7,7 @@ import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { StatusPill } from "@/components/assignments/StatusPill";
 import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PhotoCountPill } from "@/components/photos/PhotoCountPill";
 import { PhotoImportStatus } from "@/components/photos/PhotoImportStatus";
 import { PhotoTile, TILE_MARGIN } from "@/components/photos/PhotoTile";
@@ -49,6 +50,8 @@ export function PhotosScreen({ assignment }: AssignmentProps): ReactNode {
     [],
   );
 
+  const header = <PhotosHeader assignment={assignment} photos={photos} />;
+
   return (
     <Screen
       title="Photos"
@@ -73,18 +76,20 @@ export function PhotosScreen({ assignment }: AssignmentProps): ReactNode {
         )
       }
     >
-      <FlashList
-        data={photos}
-        numColumns={hasLargeText ? columnCount - 1 : columnCount}
-        keyExtractor={({ id }) => id}
-        renderItem={renderTile}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<ThemedRefreshControl {...refresh} />}
-        contentContainerStyle={styles.grid}
-        ListHeaderComponent={
-          <PhotosHeader assignment={assignment} photos={photos} />
-        }
-        ListEmptyComponent={
+      {photos.length > 0 ? (
+        <FlashList
+          data={photos}
+          numColumns={hasLargeText ? columnCount - 1 : columnCount}
+          keyExtractor={({ id }) => id}
+          renderItem={renderTile}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={<ThemedRefreshControl {...refresh} />}
+          contentContainerStyle={styles.grid}
+          ListHeaderComponent={header}
+        />
+      ) : (
+        <ScrollContent refresh={refresh} style={styles.grid}>
+          {header}
           <EmptyState
             icon="images-outline"
             title="No photos yet"
@@ -94,8 +99,8 @@ export function PhotosScreen({ assignment }: AssignmentProps): ReactNode {
                 : "Photos can’t be added while an assignment is on hold or closed."
             }
           />
-        }
-      />
+        </ScrollContent>
+      )}
       {viewedPhotoId && (
         <PhotoViewer
           assignment={assignment}

@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";
 import { Pill, type PillProps } from "@/components/ui/Pill";
+import { ProgressBar } from "@/components/ui/Progress";
 import { useSession } from "@/context/SessionContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Photo } from "@/lib/api/types";
@@ -59,6 +60,18 @@ export function UploadIcon({ photo }: { photo: Photo }): ReactNode {
         shape="circle"
       />
     )
+  );
+}
+
+export function UploadProgressBar({ photo }: { photo: Photo }): ReactNode {
+  const upload = usePhotoUpload(photo);
+  if (upload?.upload_state !== "uploading") return null;
+  return (
+    <ProgressBar
+      progress={upload.progress}
+      color="warningFill"
+      accessibilityLabel="Sending photo"
+    />
   );
 }
 
