@@ -1,5 +1,4 @@
 import type {
-  Assignment,
   AssignmentConfirmation,
   AssignmentStatus,
   Schemas,
@@ -51,20 +50,5 @@ export function recordConfirmation(
         confirmation,
       ],
     }),
-  };
-}
-
-export function voidConfirmations(
-  assignment: Assignment,
-  timestamp: string,
-): Assignment {
-  return {
-    ...assignment,
-    assignment_confirmations: assignment.assignment_confirmations.map(
-      (confirmation) =>
-        confirmation.result === "active"
-          ? { ...confirmation, voided_at: confirmation.voided_at ?? timestamp }
-          : confirmation,
-    ),
   };
 }

@@ -6,23 +6,33 @@ import type { Assignment, User } from "@/lib/api/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { renderApp } from "@/test/support/renderApp";
 
+export const OFFICE_PHONE = "+14805550100";
+
 type Options = Omit<Parameters<typeof renderApp>[0], "server"> & {
   getOverrides?(agent: User, assignmentId: string): Partial<Assignment>;
+  role?: User["role"];
+  serverClockOffsetMs?: number;
 };
 
-/** Opens `/assignments/<id><subpath>` as the agent of one assignment on the fake server. */
+/** Opens `/assignments/<id><subpath>` on the fake server, by default as its agent. */
 export async function renderAssignmentScreen(
   subpath: string,
-  { getOverrides, ...options }: Options = {},
+  {
+    getOverrides,
+    role = "agent",
+    serverClockOffsetMs = 0,
+    ...options
+  }: Options = {},
 ) {
   const server = new FakeServer();
-  const users = server.createCompany();
+  server.clockOffsetMs = serverClockOffsetMs;
+  const users = server.createCompany({ office_phone: OFFICE_PHONE });
   const id: string = randomUUID();
   server.addAssignment(users.agent, { id, ...getOverrides?.(users.agent, id) });
   const url = `/assignments/${id}${subpath}`;
   const phone = await renderApp({
     server,
-    user: users.agent,
+    user: users[role],
     initialUrl: url,
     ...options,
   });
