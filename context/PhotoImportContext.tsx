@@ -5,6 +5,7 @@ import {
   type ReactNode,
 } from "react";
 
+import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useRequiredContext } from "@/context/useRequiredContext";
 import { PhotoImportQueue } from "@/lib/photos/photoImportQueue";
@@ -14,8 +15,9 @@ const PhotoImportContext = createContext<PhotoImportQueue | null>(null);
 export function PhotoImportProvider({
   children,
 }: PropsWithChildren): ReactNode {
-  const { addPhoto } = useSession();
-  const [queue] = useState(() => new PhotoImportQueue(addPhoto));
+  const session = useSession();
+  const { photoFiles } = useAdapters();
+  const [queue] = useState(() => new PhotoImportQueue(session, photoFiles));
   return <PhotoImportContext value={queue}>{children}</PhotoImportContext>;
 }
 

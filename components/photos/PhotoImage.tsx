@@ -69,6 +69,8 @@ function PhotoLayer({
       source={source}
       recyclingKey={photo.id}
       cachePolicy={size === "thumbnail" ? "memory-disk" : "disk"}
+      // A full photo is zoomed, so it keeps more pixels than its view has.
+      allowDownscaling={size === "thumbnail"}
       contentFit={contentFit}
       accessibilityLabel=""
       onLoad={onLoad}

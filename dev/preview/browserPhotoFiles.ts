@@ -38,6 +38,8 @@ export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
       await Promise.all(paths.map(deleteFile));
     },
     // The browser owns its image cache, and the preview writes no temporary files.
+    deleteTemporaryFile: async () => {},
+    copyToImageCache: async () => {},
     clearCaches: async () => {},
   };
 }

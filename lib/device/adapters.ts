@@ -34,6 +34,10 @@ export interface PhotoFileStore {
   /** This and `deleteDirectory` succeed when the path does not exist. */
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
+  /** Deletes the copy that the camera or the gallery picker wrote to the cache. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** A remote image with this `cacheKey` then loads without a download. */
+  copyToImageCache(path: string, cacheKey: string): Promise<void>;
   /** Removes cached images and temporary files. */
   clearCaches(): Promise<void>;
 }

@@ -47,6 +47,11 @@ export const photoFileStore: PhotoFileStore = {
   deleteDirectory: async (path) =>
     deleteIfPresent(new Directory(Paths.document, path)),
 
+  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+
+  copyToImageCache: (path, cacheKey) =>
+    Image.writeToCacheAsync(resolveFile(path).uri, cacheKey),
+
   async clearCaches() {
     for (const name of TEMPORARY_DIRECTORY_NAMES) {
       deleteIfPresent(new Directory(Paths.cache, name));

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import type { Schemas } from "@/lib/api/types";
+import type { PhotoFileStore } from "@/lib/device/adapters";
 import type { UserSession } from "@/lib/session/types";
 import { createSerialExecutor } from "@/lib/store/serialExecutor";
 
@@ -28,7 +29,10 @@ export class PhotoImportQueue {
   }));
   private readonly runSerially = createSerialExecutor();
 
-  constructor(private readonly addPhoto: UserSession["addPhoto"]) {}
+  constructor(
+    private readonly session: Pick<UserSession, "addPhoto">,
+    private readonly photoFiles: Pick<PhotoFileStore, "deleteTemporaryFile">,
+  ) {}
 
   enqueueImport(request: PhotoImportRequest): void {
     this.store.setState(({ imports }) => ({
@@ -60,7 +64,7 @@ export class PhotoImportQueue {
   private async processImport(request: PhotoImportRequest): Promise<void> {
     let photoId: string;
     try {
-      photoId = await this.addPhoto(request.sourceUri, request.payload);
+      photoId = await this.session.addPhoto(request.sourceUri, request.payload);
     } catch (error) {
       console.warn(
         `addPhoto failed for assignment ${request.payload.assignment_id}`,
@@ -72,6 +76,11 @@ export class PhotoImportQueue {
     }
     this.setImportState(request, "stored");
     request.onStored?.(photoId);
+    await this.photoFiles
+      .deleteTemporaryFile(request.sourceUri)
+      .catch((error: unknown) =>
+        console.warn(`Cannot delete the source of photo ${photoId}`, error),
+      );
   }
 
   private setImportState(

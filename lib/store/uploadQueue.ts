@@ -1,6 +1,7 @@
 import { PHOTO_MAX_EDGE_PX, THUMBNAIL_MAX_EDGE_PX } from "@/constants/sync";
 import { isJsonObject } from "@/lib/api/jsonShape";
 import type { PhotoFileStore } from "@/lib/device/adapters";
+import { getPhotoCacheKey } from "@/lib/photos/imageCache";
 import type { UserStorage } from "@/lib/store/userStorage";
 import { getAggregateId } from "@/lib/sync/operationRules";
 import type { PhotoUpload, QueuedOperation } from "@/lib/sync/types";
@@ -103,6 +104,24 @@ export class UploadQueue {
       local_thumbnail_uri,
       THUMBNAIL_MAX_EDGE_PX,
     );
+  }
+
+  /** Lets screens switch to the server's copy without a download or a blank frame. */
+  async cacheFiles(photoId: string): Promise<void> {
+    const { local_uri, local_thumbnail_uri } = this.getPhotoPaths(photoId);
+    try {
+      await this.photoFiles.copyToImageCache(
+        local_thumbnail_uri,
+        getPhotoCacheKey(photoId, "thumbnail"),
+      );
+      await this.photoFiles.copyToImageCache(
+        local_uri,
+        getPhotoCacheKey(photoId, "full"),
+      );
+    } catch (error) {
+      // The photo is then downloaded like any other.
+      console.warn(`Cannot cache photo ${photoId}`, error);
+    }
   }
 
   async deleteFiles(photoId: string): Promise<void> {

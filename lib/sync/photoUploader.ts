@@ -67,6 +67,8 @@ export class PhotoUploader {
       next_retry_at_ms: null,
     });
     const result = await this.sendFile(upload);
+    if ("remoteId" in result)
+      await this.database.uploadQueue.cacheFiles(upload.photo_id);
     if (this.signal.aborted) {
       this.database.uploadQueue.updateUpload(upload.photo_id, upload);
       return;

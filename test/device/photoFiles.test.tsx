@@ -56,6 +56,14 @@ test("a photo in a deleted directory cannot be uploaded", async () => {
   );
 });
 
+test("a temporary file is deleted by its URI", async () => {
+  const file = createCacheFile("Camera/2.jpg");
+
+  await photoFileStore.deleteTemporaryFile(file.uri);
+
+  expect(file.exists).toBe(false);
+});
+
 test("deleting a file twice succeeds", async () => {
   await photoFileStore.deleteFile(PHOTO_PATH);
   await photoFileStore.deleteFile(PHOTO_PATH);

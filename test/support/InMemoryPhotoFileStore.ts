@@ -10,6 +10,7 @@ export class InMemoryPhotoFileStore implements PhotoFileStore {
   /** By relative path. */
   files = new Map<string, { sourceUri: string; maxEdgePx: number }>();
   documentDirectory = "file:///documents";
+  imageCacheKeys: string[] = [];
   clearCachesCallCount = 0;
 
   async saveJpeg(sourceUri: string, path: string, maxEdgePx: number) {
@@ -33,6 +34,13 @@ export class InMemoryPhotoFileStore implements PhotoFileStore {
     for (const path of this.files.keys()) {
       if (path.startsWith(`${directory}/`)) this.files.delete(path);
     }
+  }
+
+  async deleteTemporaryFile() {}
+
+  async copyToImageCache(path: string, cacheKey: string) {
+    if (!this.files.has(path)) throw new Error(`no file at path ${path}`);
+    this.imageCacheKeys.push(cacheKey);
   }
 
   async clearCaches() {

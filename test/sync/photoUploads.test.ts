@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
+import { getPhotoCacheKey } from "@/lib/photos/imageCache";
 import {
   countPendingItems,
   countRejectedItems,
@@ -44,6 +45,18 @@ test("a photo uploads after an update moves the app's directory", async () => {
     { upload_state: "done" },
   ]);
   expect(photoFiles.files.size).toBe(0);
+});
+
+test("an uploaded photo enters the image cache before its files are deleted", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+
+  const photoId = await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(phone.adapters.photoFiles.imageCacheKeys).toEqual([
+    getPhotoCacheKey(photoId, "thumbnail"),
+    getPhotoCacheKey(photoId, "full"),
+  ]);
 });
 
 test("a photo shows as done as soon as its upload ends", async () => {
