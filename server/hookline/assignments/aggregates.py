@@ -1,9 +1,9 @@
-"""Load assignment aggregates with one query per table, however many there are."""
+"""Load assignment aggregates with at most one query per table."""
 
 from collections.abc import Collection
 
 from pydantic import BaseModel
-from sqlalchemy import Executable, bindparam, select
+from sqlalchemy import Select, bindparam, select
 
 from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import is_record_id
@@ -18,6 +18,7 @@ from hookline.condition_reports.models import ConditionReport, DamageItem
 from hookline.condition_reports.schemas import ConditionReportRecord, DamageItemRecord
 from hookline.confirmations.models import AssignmentConfirmation
 from hookline.confirmations.schemas import AssignmentConfirmationRecord
+from hookline.database.column_types import UUID_TYPE
 from hookline.database.rows import (
     RowValues,
     fetch_rows,
@@ -40,18 +41,21 @@ from hookline.users.models import User
 from hookline.vin_verifications.models import VinVerification
 from hookline.vin_verifications.schemas import VinVerificationRecord
 
+COMPANY_ID_PARAMETER = bindparam("company_id", type_=UUID_TYPE)
+ASSIGNMENT_IDS_PARAMETER = bindparam("assignment_ids", type_=UUID_TYPE, expanding=True)
+
 
 def select_child_rows(
     model: type[AssignmentChild],
     schema: type[BaseModel],
     server_time_column: str = "received_at",
-) -> Executable:
+) -> Select[*tuple[object, ...]]:
     columns = model.__table__.c
     return (
         select(*list_schema_columns(model, schema))
         .where(
-            columns.company_id == bindparam("company_id"),
-            columns.assignment_id.in_(bindparam("assignment_ids")),
+            columns.company_id == COMPANY_ID_PARAMETER,
+            columns.assignment_id.in_(ASSIGNMENT_IDS_PARAMETER),
         )
         .order_by(columns[server_time_column], columns.id)
     )
@@ -75,6 +79,16 @@ CHILD_STATEMENTS_BY_TABLE = {
         PoliceNotification, PoliceNotificationRecord
     ),
 }
+# An assignment has no rows in most tables, so asking first saves several queries.
+TABLE_PRESENCE_STATEMENT = select(
+    *(
+        statement.with_only_columns(statement.selected_columns.id)
+        .order_by(None)
+        .exists()
+        .label(table)
+        for table, statement in CHILD_STATEMENTS_BY_TABLE.items()
+    )
+)
 
 
 def get_assignment_aggregate(user: User, assignment_id: str) -> AssignmentAggregate:
@@ -111,8 +125,9 @@ def attach_children(company_id: str, assignment_rows: list[RowValues]) -> None:
         "company_id": company_id,
         "assignment_ids": [row["id"] for row in assignment_rows],
     }
+    [has_rows] = fetch_rows(TABLE_PRESENCE_STATEMENT, parameters)
     rows_by_table = {
-        table: fetch_rows(statement, parameters)
+        table: fetch_rows(statement, parameters) if has_rows[table] else []
         for table, statement in CHILD_STATEMENTS_BY_TABLE.items()
     }
     if report_rows := rows_by_table["condition_reports"]:
