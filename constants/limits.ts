@@ -18,3 +18,4 @@ export const MAX_OPERATIONS_PER_BATCH = 50;
 export const MAX_DAMAGE_ITEMS_PER_REPORT = 50;
 export const MAX_SIGNATURES_PER_REPORT = 20;
 export const MAX_STOPS_PER_RUN_LIST = 200;
+export const MAX_EXPORT_ROWS = 20_000;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import {
   useController,
   type FieldPath,
@@ -7,9 +7,9 @@ import {
 } from "react-hook-form";
 
 import { Field, type BoundFieldProps } from "@/components/form/Field";
-import { PickerButton } from "@/components/form/PickerButton";
+import { OptionPicker } from "@/components/form/OptionPicker";
 import type { IconName } from "@/components/ui/Icon";
-import { OptionSheet, type SheetOption } from "@/components/ui/OptionSheet";
+import type { SheetOption } from "@/components/ui/OptionSheet";
 
 interface SelectFieldProps<
   Values extends FieldValues,
@@ -38,7 +38,6 @@ export function SelectField<
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
   return (
     <Field
       label={label}
@@ -46,22 +45,14 @@ export function SelectField<
       error={fieldState.error?.message}
       focusRef={ref}
     >
-      <PickerButton
+      <OptionPicker
         label={label}
-        valueText={options.find((option) => option.value === value)?.label}
+        options={options}
+        value={value}
+        onChange={onChange}
         hasError={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
         {...buttonProps}
       />
-      {isOpen && (
-        <OptionSheet
-          title={label}
-          options={options}
-          selectedValue={value}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
     </Field>
   );
 }

@@ -47,6 +47,10 @@ test.each([
     "PushRequest.properties.operations.maxItems",
     limits.MAX_OPERATIONS_PER_BATCH,
   ],
+  [
+    "AssignmentExportRequest.properties.assignment_ids.maxItems",
+    limits.MAX_EXPORT_ROWS,
+  ],
 ])("the app's limit equals the server's %s", (schemaPath, appLimit) => {
   expect(openApiDocument.components.schemas).toHaveProperty(
     schemaPath,

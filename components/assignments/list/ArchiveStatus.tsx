@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { ActionBanner } from "@/components/ui/ActionBanner";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { SIZES, SPACING } from "@/constants/theme";
+import { useTheme } from "@/context/ThemeContext";
+import type { Archive } from "@/hooks/assignmentList/useArchive";
+import { describeFailure } from "@/lib/api/failureMessages";
+import { getRequestFailure } from "@/lib/api/requestFailure";
+
+function ArchiveFailure({ archive }: { archive: Archive }): ReactNode {
+  const failure = getRequestFailure(archive.error);
+  const action = {
+    label: "Try again",
+    variant: "surface",
+    onPress: archive.loadMore,
+  } as const;
+  return failure.code === "network_error" ? (
+    <ActionBanner
+      tone="neutral"
+      icon="cloud-offline"
+      title="Older ones need a signal"
+      message="This phone keeps closed assignments for 30 days."
+      action={action}
+    />
+  ) : (
+    <ActionBanner
+      tone="danger"
+      title="Couldn’t load older ones"
+      message={describeFailure(failure)}
+      action={action}
+    />
+  );
+}
+
+/** Ends the list while there is more of the archive to load. */
+export function ArchiveStatus({ archive }: { archive: Archive }): ReactNode {
+  const { colors } = useTheme();
+  if (archive.status === "disabled" || archive.status === "complete")
+    return null;
+  return (
+    <View style={styles.container}>
+      {archive.status === "loading" && (
+        <Row gap={10} justify="center" style={styles.progress}>
+          <ActivityIndicator aria-hidden color={colors.secondaryText} />
+          <Text variant="caption">Checking older closed assignments…</Text>
+        </Row>
+      )}
+      {archive.status === "partial" && (
+        <Button
+          label="Show more"
+          variant="secondary"
+          onPress={archive.loadMore}
+        />
+      )}
+      {archive.status === "failed" && <ArchiveFailure archive={archive} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: SPACING.gap },
+  progress: { minHeight: SIZES.control },
+});

@@ -1,0 +1,147 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
+import { useRouter } from "expo-router";
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { StyleSheet } from "react-native";
+
+import { AssignmentCard } from "@/components/assignments/list/AssignmentCard";
+import { Text } from "@/components/ui/Text";
+import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
+import { SPACING } from "@/constants/theme";
+import type { Archive } from "@/hooks/assignmentList/useArchive";
+import type { ListQuery } from "@/hooks/assignmentList/useListResults";
+import type { Selection } from "@/hooks/assignmentList/useSelection";
+import { useLayout } from "@/hooks/useLayout";
+import { useSyncRefresh } from "@/hooks/useSyncRefresh";
+import type { Assignment } from "@/lib/api/types";
+
+const MIN_TWO_COLUMN_WIDTH = 680;
+const ARCHIVE_HEADING = "Closed over 30 days ago";
+/** Anchoring would scroll to the previous first card whenever the search or a filter widens. */
+const SCROLL_ANCHORING = { disabled: true };
+
+type GridItem = Assignment | typeof ARCHIVE_HEADING;
+
+interface AssignmentGridProps {
+  query: ListQuery;
+  assignments: Assignment[];
+  archive: Archive;
+  selection: Selection;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+function getItemKey(item: GridItem): string {
+  return item === ARCHIVE_HEADING ? item : item.id;
+}
+
+function getItemType(item: GridItem): string {
+  return item === ARCHIVE_HEADING ? "heading" : "card";
+}
+
+/** The cards of the phone's assignments, followed by those of the archive. */
+export function AssignmentGrid({
+  query: { search, filters, sortOrder },
+  assignments,
+  archive,
+  selection: { selectedIds, isSelectable, toggleAssignment },
+  header,
+  footer,
+}: AssignmentGridProps): ReactNode {
+  const router = useRouter();
+  const refresh = useSyncRefresh();
+  const { contentWidth, hasLargeText } = useLayout();
+  const listRef = useRef<FlashListRef<GridItem>>(null);
+  const columnCount =
+    contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText ? 2 : 1;
+  const items = useMemo(
+    (): GridItem[] =>
+      archive.assignments.length > 0
+        ? [...assignments, ARCHIVE_HEADING, ...archive.assignments]
+        : assignments,
+    [archive.assignments, assignments],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters, search, sortOrder]);
+
+  const openAssignment = useCallback(
+    (assignmentId: string) => router.navigate(`/assignments/${assignmentId}`),
+    [router],
+  );
+  const renderItem = useCallback<ListRenderItem<GridItem>>(
+    ({ item }) => {
+      if (item === ARCHIVE_HEADING) {
+        return (
+          <Text variant="label" role="heading" style={styles.heading}>
+            {item}
+          </Text>
+        );
+      }
+      const canSelect = isSelectable(item);
+      return (
+        <AssignmentCard
+          assignment={item}
+          sortOrder={sortOrder}
+          isSelected={canSelect ? selectedIds?.has(item.id) : undefined}
+          onPress={canSelect && selectedIds ? toggleAssignment : openAssignment}
+          onLongPress={canSelect ? toggleAssignment : undefined}
+        />
+      );
+    },
+    [isSelectable, openAssignment, selectedIds, sortOrder, toggleAssignment],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="assignment-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, item) => {
+        layout.span = item === ARCHIVE_HEADING ? columnCount : 1;
+      }}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={() => {
+        if (archive.status === "partial") archive.loadMore();
+      }}
+      onEndReachedThreshold={1}
+      refreshControl={<ThemedRefreshControl {...refresh} />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.section}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.section}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACING.screen - SPACING.gap / 2,
+    paddingTop: 2,
+    paddingBottom: SPACING.tiny,
+  },
+  section: { paddingHorizontal: SPACING.gap / 2 },
+  heading: {
+    paddingHorizontal: SPACING.small,
+    paddingTop: SPACING.small,
+    paddingBottom: 10,
+  },
+});

@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { ArchiveStatus } from "@/components/assignments/list/ArchiveStatus";
+import { AssignmentGrid } from "@/components/assignments/list/AssignmentGrid";
+import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
+import { ListActions } from "@/components/assignments/list/ListActions";
+import { ListToolbar } from "@/components/assignments/list/ListToolbar";
+import { ResultNotices } from "@/components/assignments/list/ResultNotices";
+import { SelectionActions } from "@/components/assignments/list/SelectionActions";
+import { Screen } from "@/components/layout/Screen";
+import { useArchive } from "@/hooks/assignmentList/useArchive";
+import { useListExport } from "@/hooks/assignmentList/useListExport";
+import { useListResults } from "@/hooks/assignmentList/useListResults";
+import { useSelection } from "@/hooks/assignmentList/useSelection";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { useIsManager, useOfflineState } from "@/hooks/useOfflineState";
+import {
+  EMPTY_FILTERS,
+  hasActiveFilter,
+  type ListFilters,
+  type ListParams,
+} from "@/lib/assignmentList/filters";
+import { DEFAULT_SORT_ORDER } from "@/lib/assignmentList/sortOrders";
+import { formatNumber } from "@/lib/format/text";
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+export function AssignmentListScreen({
+  search: initialSearch,
+  focusSearch,
+  ...filterParams
+}: ListParams): ReactNode {
+  const initialFilters: ListFilters = { ...EMPTY_FILTERS, ...filterParams };
+  const isManager = useIsManager();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isStoreEmpty = useOfflineState((state) => state.assignments.size === 0);
+  const hasCompletedFirstSync = useOfflineState(
+    (state) => state.hasCompletedFirstSync,
+  );
+  const [searchText, setSearchText] = useState(initialSearch);
+  const [filters, setFilters] = useState(initialFilters);
+  const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
+
+  const search = searchText.trim();
+  const isTyping = useDebouncedValue(search, SEARCH_DEBOUNCE_MS) !== search;
+  const query = { search, isTyping, filters, sortOrder };
+  const results = useListResults(query);
+  const archive = useArchive(query);
+  const selection = useSelection(results);
+  const listExport = useListExport(results.assignments, archive);
+
+  // A count or search on another screen opens the list with parameters, and leads back there.
+  const navigationButton =
+    initialSearch || focusSearch || hasActiveFilter(initialFilters)
+      ? "back"
+      : "menu";
+  const isNarrowed = search !== "" || isTyping || hasActiveFilter(filters);
+
+  function updateFilters(changes: Partial<ListFilters>): void {
+    setFilters((previousFilters) => ({ ...previousFilters, ...changes }));
+  }
+
+  function renderFooter(): ReactNode {
+    if (selection.selectedIds)
+      return <SelectionActions selection={selection} />;
+    if (!isManager || isKeyboardVisible) return null;
+    return (
+      <ListActions
+        listExport={listExport}
+        canSelect={results.assignments.some(selection.isSelectable)}
+        onStartSelection={selection.startSelection}
+      />
+    );
+  }
+
+  if (
+    isStoreEmpty &&
+    (!hasCompletedFirstSync ||
+      (!isNarrowed && archive.assignments.length === 0))
+  ) {
+    return (
+      <Screen title="Assignments" navigationButton={navigationButton}>
+        <EmptyListContent />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={
+        selection.selectedIds
+          ? `${formatNumber(selection.assignments.length)} selected`
+          : "Assignments"
+      }
+      navigationButton={navigationButton}
+      footer={renderFooter()}
+    >
+      <ListToolbar
+        searchText={searchText}
+        autoFocus={focusSearch}
+        filters={filters}
+        sortOrder={sortOrder}
+        results={results}
+        onChangeSearchText={setSearchText}
+        onChangeFilters={updateFilters}
+        onChangeSortOrder={setSortOrder}
+      />
+      <AssignmentGrid
+        query={query}
+        assignments={results.assignments}
+        archive={archive}
+        selection={selection}
+        header={
+          <ResultNotices
+            search={search}
+            results={results}
+            archivedCount={archive.assignments.length}
+            onClearFilters={() => setFilters(EMPTY_FILTERS)}
+          />
+        }
+        footer={<ArchiveStatus archive={archive} />}
+      />
+    </Screen>
+  );
+}

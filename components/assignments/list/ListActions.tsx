@@ -1,0 +1,68 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet";
+import { Button } from "@/components/ui/Button";
+import type { ListExport } from "@/hooks/assignmentList/useListExport";
+
+interface ListActionsProps {
+  listExport: ListExport;
+  canSelect: boolean;
+  onStartSelection(): void;
+}
+
+/** A manager's bottom bar outside selection mode. */
+export function ListActions({
+  listExport,
+  canSelect,
+  onStartSelection,
+}: ListActionsProps): ReactNode {
+  const router = useRouter();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const exportAction: SheetAction = {
+    icon: "share-outline",
+    label: "Export this list",
+    description: listExport.description,
+    onPress: listExport.exportList,
+  };
+  const importAction: SheetAction = {
+    icon: "document-attach",
+    label: "Import a spreadsheet",
+    description: "Add a client’s orders from CSV or Excel",
+    onPress: () => router.navigate("/import"),
+  };
+
+  return (
+    <>
+      <Button
+        label="More"
+        variant="secondary"
+        isLoading={listExport.isExporting}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <Button
+        label="Select"
+        variant="secondary"
+        disabled={!canSelect}
+        onPress={onStartSelection}
+      />
+      <Button
+        label="New"
+        icon="add"
+        fill
+        onPress={() => router.navigate("/assignments/new")}
+      />
+      {isMenuOpen && (
+        <ActionSheet
+          title="Spreadsheets"
+          actions={
+            listExport.rowCount > 0
+              ? [exportAction, importAction]
+              : [importAction]
+          }
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

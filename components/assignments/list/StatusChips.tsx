@@ -1,0 +1,77 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { SPACING } from "@/constants/theme";
+import type { AssignmentStatus } from "@/lib/api/types";
+import { STATUS_OPTIONS } from "@/lib/assignmentList/filters";
+import type { StatusCounts } from "@/lib/assignments/statusCounts";
+import { formatNumber } from "@/lib/format/text";
+
+const CHIP_OPTIONS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];
+/** Leaves the previous chip in view beside the selected one. */
+const SELECTED_CHIP_OFFSET = 96;
+
+interface StatusChipsProps {
+  status: AssignmentStatus | null;
+  counts: StatusCounts;
+  onChange(status: AssignmentStatus | null): void;
+}
+
+/** One line of chips that scrolls to keep the selected one in view. */
+export function StatusChips({
+  status,
+  counts,
+  onChange,
+}: StatusChipsProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipPositionsRef = useRef(new Map<AssignmentStatus | null, number>());
+  const [isMeasured, setIsMeasured] = useState(false);
+  const totalCount = Object.values(counts).reduce((sum, count) => sum + count);
+
+  useEffect(() => {
+    const position = chipPositionsRef.current.get(status) ?? 0;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, position - SELECTED_CHIP_OFFSET),
+    });
+  }, [isMeasured, status]);
+
+  function recordPosition(
+    value: AssignmentStatus | null,
+    position: number,
+  ): void {
+    chipPositionsRef.current.set(value, position);
+    setIsMeasured(chipPositionsRef.current.size === CHIP_OPTIONS.length);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      role="radiogroup"
+      aria-label="Status"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {CHIP_OPTIONS.map(({ value, label }) => (
+        <View
+          key={label}
+          onLayout={({ nativeEvent }) =>
+            recordPosition(value, nativeEvent.layout.x)
+          }
+        >
+          <Chip
+            label={`${label} ${formatNumber(value ? counts[value] : totalCount)}`}
+            isSelected={value === status}
+            onPress={() => onChange(value)}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACING.small, paddingRight: SPACING.screen },
+});

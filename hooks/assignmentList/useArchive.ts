@@ -1,0 +1,77 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useMemo } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import type { ListQuery } from "@/hooks/assignmentList/useListResults";
+import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
+import type { Assignment } from "@/lib/api/types";
+import {
+  fetchArchivePage,
+  type ArchiveQuery,
+} from "@/lib/assignmentList/archive";
+
+export interface Archive {
+  /** `partial`: more pages exist, and none is being fetched. */
+  status: "disabled" | "loading" | "failed" | "partial" | "complete";
+  assignments: Assignment[];
+  error: unknown;
+  /** Fetches the next page, or repeats the request that failed. */
+  loadMore(): void;
+}
+
+/** The server's old closed assignments, for the Closed filter, a search or an empty phone. */
+export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
+  const { api } = useSession();
+  const isOffline = useIsOffline();
+  const storedAssignments = useOfflineState((state) => state.assignments);
+  const isStoreEmpty = useOfflineState(
+    (state) => state.hasCompletedFirstSync && state.assignments.size === 0,
+  );
+  const isRequested =
+    !filters.actionRequired &&
+    (search !== "" ||
+      filters.status === "Closed" ||
+      (isStoreEmpty && !filters.status));
+  const isEnabled = isRequested && !isTyping;
+
+  const firstPageQuery: ArchiveQuery = { search };
+  const query = useInfiniteQuery({
+    queryKey: ["archive", firstPageQuery],
+    queryFn: ({ pageParam, signal }) =>
+      fetchArchivePage(api, pageParam, signal),
+    initialPageParam: firstPageQuery,
+    getNextPageParam: ({ next_cursor }) =>
+      next_cursor ? { ...firstPageQuery, cursor: next_cursor } : null,
+    enabled: isEnabled,
+  });
+
+  const pages = isEnabled ? query.data?.pages : undefined;
+  const assignments = useMemo(
+    // Around its 30th day an assignment is both on the phone and in the archive.
+    () =>
+      (pages ?? [])
+        .flatMap((page) => page.assignments)
+        .filter(({ id }) => !storedAssignments.has(id)),
+    [pages, storedAssignments],
+  );
+
+  function getStatus(): Archive["status"] {
+    if (!isRequested) return "disabled";
+    if (isTyping || query.isPending || query.isFetching) return "loading";
+    if (query.isError) return "failed";
+    return query.hasNextPage ? "partial" : "complete";
+  }
+
+  function loadMore(): void {
+    void (query.hasNextPage ? query.fetchNextPage() : query.refetch());
+  }
+
+  const retryFailedRequest = useEffectEvent(() => {
+    if (getStatus() === "failed") loadMore();
+  });
+  useEffect(() => {
+    if (!isOffline) retryFailedRequest();
+  }, [isOffline]);
+
+  return { status: getStatus(), assignments, error: query.error, loadMore };
+}

@@ -1,0 +1,67 @@
+import { useMemo } from "react";
+
+import { useAgentOptions } from "@/hooks/useAgentOptions";
+import { useServerTimeMs } from "@/hooks/useCurrentTime";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import {
+  ACTION_REQUIRED_KINDS,
+  ACTION_REQUIRED_LABELS,
+  createActionRequiredPredicates,
+  type ActionRequiredKind,
+} from "@/lib/assignments/actionRequired";
+import { listClients } from "@/lib/assignments/clients";
+import { formatCount } from "@/lib/format/text";
+import type { Option } from "@/lib/forms/options";
+
+interface FilterOptions {
+  agents: Option<string | null>[];
+  clients: Option<string | null>[];
+  actionRequiredKinds: Option<ActionRequiredKind | null>[];
+}
+
+/** The choices of a manager's filters. The first of each restricts nothing. */
+export function useFilterOptions(): FilterOptions {
+  const assignments = useOfflineState((state) => state.assignments);
+  const holdAlerts = useOfflineState((state) => state.holdAlerts);
+  const users = useOfflineState((state) => state.users);
+  const serverNowMs = useServerTimeMs();
+  const activeAgents = useAgentOptions();
+
+  return useMemo(() => {
+    const records = [...assignments.values()];
+    const predicates = createActionRequiredPredicates({
+      holdAlerts,
+      users,
+      serverNowMs,
+    });
+    const deactivatedAgents = [...users.values()]
+      .filter(({ role, active }) => role === "agent" && !active)
+      .map(({ id, display_name }) => ({
+        value: id,
+        label: display_name,
+        description: "Deactivated",
+      }));
+    const clients = listClients(records).map(({ name, assignmentCount }) => ({
+      value: name,
+      label: name,
+      description: formatCount(assignmentCount, "assignment"),
+    }));
+    const kinds = ACTION_REQUIRED_KINDS.map((kind) => ({
+      value: kind,
+      label: ACTION_REQUIRED_LABELS[kind],
+      description: formatCount(
+        records.filter(predicates[kind]).length,
+        "assignment",
+      ),
+    }));
+    return {
+      agents: [
+        { value: null, label: "Any agent" },
+        ...activeAgents,
+        ...deactivatedAgents,
+      ],
+      clients: [{ value: null, label: "Any client" }, ...clients],
+      actionRequiredKinds: [{ value: null, label: "Everything" }, ...kinds],
+    };
+  }, [activeAgents, assignments, holdAlerts, serverNowMs, users]);
+}

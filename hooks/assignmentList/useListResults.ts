@@ -1,0 +1,120 @@
+import { useMemo } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import { useServerTimeMs } from "@/hooks/useCurrentTime";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import type { Assignment } from "@/lib/api/types";
+import {
+  filterAssignments,
+  filterByStatus,
+  type ListFilters,
+} from "@/lib/assignmentList/filters";
+import { searchAssignments } from "@/lib/assignmentList/search";
+import {
+  findSimilarSurnames,
+  selectBySurnames,
+} from "@/lib/assignmentList/similarSurnames";
+import { createAssignmentSorter } from "@/lib/assignmentList/sorter";
+import type { SortOrder } from "@/lib/assignmentList/sortOrders";
+import {
+  countByStatus,
+  type StatusCounts,
+} from "@/lib/assignments/statusCounts";
+
+export interface ListQuery {
+  search: string;
+  /** The fuzzy search and the archive wait until typing pauses. */
+  isTyping: boolean;
+  filters: ListFilters;
+  sortOrder: SortOrder;
+}
+
+export interface ListResults {
+  assignments: Assignment[];
+  /** What the filters admit, whatever the search. */
+  filteredAssignments: Assignment[];
+  statusCounts: StatusCounts;
+  /** Nothing matched exactly, and `assignments` have surnames close to the search. */
+  isFuzzyResult: boolean;
+  /** The matches of the search that a filter excludes. */
+  excludedMatchCount: number;
+}
+
+function useSortedAssignments(sortOrder: SortOrder): Assignment[] {
+  const assignments = useOfflineState((state) => state.assignments);
+  const sortAssignments = useMemo(
+    () => createAssignmentSorter(sortOrder),
+    [sortOrder],
+  );
+  return useMemo(
+    () => sortAssignments(assignments),
+    [assignments, sortAssignments],
+  );
+}
+
+/** Computed once per search text, so that a pulled change never runs the fuzzy search. */
+function useSimilarSurnames(search: string): string[] {
+  const { store } = useSession();
+  return useMemo(
+    () => findSimilarSurnames(store.getState().assignments.values(), search),
+    [search, store],
+  );
+}
+
+/** Sorts, searches, filters and counts the assignments that the phone holds. */
+export function useListResults({
+  search,
+  isTyping,
+  filters,
+  sortOrder,
+}: ListQuery): ListResults {
+  const holdAlerts = useOfflineState((state) => state.holdAlerts);
+  const users = useOfflineState((state) => state.users);
+  const serverNowMs = useServerTimeMs();
+  const context = useMemo(
+    () => ({ holdAlerts, users, serverNowMs }),
+    [holdAlerts, serverNowMs, users],
+  );
+
+  const sortedAssignments = useSortedAssignments(sortOrder);
+  const filteredAssignments = useMemo(
+    () =>
+      filterByStatus(
+        filterAssignments(sortedAssignments, filters, context),
+        filters.status,
+      ),
+    [context, filters, sortedAssignments],
+  );
+  const exactMatches = useMemo(
+    () => searchAssignments(sortedAssignments, search),
+    [search, sortedAssignments],
+  );
+  const similarSurnames = useSimilarSurnames(
+    exactMatches.length === 0 && !isTyping ? search : "",
+  );
+
+  return useMemo(() => {
+    const isFuzzyResult = similarSurnames.length > 0;
+    const matches = isFuzzyResult
+      ? selectBySurnames(sortedAssignments, similarSurnames)
+      : exactMatches;
+    const matchesInAnyStatus = filterAssignments(matches, filters, context);
+    const assignments = filterByStatus(matchesInAnyStatus, filters.status);
+    return {
+      assignments,
+      filteredAssignments,
+      statusCounts: countByStatus(matchesInAnyStatus),
+      isFuzzyResult,
+      excludedMatchCount:
+        search && !isFuzzyResult ? matches.length - assignments.length : 0,
+    };
+  }, [
+    context,
+    exactMatches,
+    filteredAssignments,
+    filters,
+    search,
+    similarSurnames,
+    sortedAssignments,
+  ]);
+}

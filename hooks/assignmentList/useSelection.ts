@@ -1,0 +1,105 @@
+import * as Haptics from "expo-haptics";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
+import { BackHandler } from "react-native";
+
+import type { ListResults } from "@/hooks/assignmentList/useListResults";
+import { useCurrentUser } from "@/hooks/useOfflineState";
+import type { Assignment } from "@/lib/api/types";
+import { canEditAssignment } from "@/lib/assignments/statusRules";
+
+export interface Selection {
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  /** The records that a bulk update applies to. */
+  assignments: Assignment[];
+  /** The listed assignments that can be selected. */
+  listedCount: number;
+  /** The selected assignments that the search hides. */
+  unlistedCount: number;
+  areAllSelected: boolean;
+  isSelectable(assignment: Assignment): boolean;
+  startSelection(): void;
+  endSelection(): void;
+  /** Also starts selection mode. */
+  toggleAssignment(assignmentId: string): void;
+  toggleAll(): void;
+}
+
+/**
+ * A selection outlasts searches, so that a manager can collect cases one by one.
+ * An assignment that stops passing the filters drops out of it.
+ */
+export function useSelection(results: ListResults): Selection {
+  const user = useCurrentUser();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
+    null,
+  );
+  const isActive = selectedIds !== null;
+  const isSelectable = useCallback(
+    (assignment: Assignment) => canEditAssignment(user, assignment),
+    [user],
+  );
+  const assignments = useMemo(
+    () =>
+      selectedIds
+        ? results.filteredAssignments
+            .filter(({ id }) => selectedIds.has(id))
+            .filter(isSelectable)
+        : [],
+    [isSelectable, results.filteredAssignments, selectedIds],
+  );
+  const listedAssignments = isActive
+    ? results.assignments.filter(isSelectable)
+    : [];
+  const checkedCount = listedAssignments.filter(({ id }) =>
+    selectedIds?.has(id),
+  ).length;
+  const areAllSelected =
+    checkedCount > 0 && checkedCount === listedAssignments.length;
+
+  const toggleAssignment = useCallback((assignmentId: string) => {
+    void Haptics.selectionAsync();
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      if (!ids.delete(assignmentId)) ids.add(assignmentId);
+      return ids;
+    });
+  }, []);
+
+  function toggleAll(): void {
+    const ids = new Set(selectedIds);
+    for (const { id } of listedAssignments) {
+      if (areAllSelected) ids.delete(id);
+      else ids.add(id);
+    }
+    setSelectedIds(ids);
+  }
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return;
+      const subscription = BackHandler.addEventListener(
+        "hardwareBackPress",
+        () => {
+          setSelectedIds(null);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isActive]),
+  );
+
+  return {
+    selectedIds,
+    assignments,
+    listedCount: listedAssignments.length,
+    unlistedCount: assignments.length - checkedCount,
+    areAllSelected,
+    isSelectable,
+    startSelection: () => setSelectedIds(new Set()),
+    endSelection: () => setSelectedIds(null),
+    toggleAssignment,
+    toggleAll,
+  };
+}

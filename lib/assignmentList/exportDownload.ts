@@ -1,0 +1,18 @@
+import { format } from "date-fns";
+
+import type { Assignment, Schemas } from "@/lib/api/types";
+import type { DocumentDownload } from "@/lib/documents/downloadDocument";
+
+const XLSX_MIME_TYPE =
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
+export function getExportDownload(assignments: Assignment[]): DocumentDownload {
+  const data: Schemas["AssignmentExportRequest"] = {
+    assignment_ids: assignments.map(({ id }) => id),
+  };
+  return {
+    request: { method: "post", url: "/exports/assignments", data },
+    name: `Assignments ${format(Date.now(), "yyyy-MM-dd")}.xlsx`,
+    mimeType: XLSX_MIME_TYPE,
+  };
+}
