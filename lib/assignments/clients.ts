@@ -1,6 +1,8 @@
 /** Clients exist only as names on assignments. Letter case does not distinguish them. */
 import type { Assignment } from "@/lib/api/types";
 
+const MAX_SUGGESTION_COUNT = 8;
+
 export interface ClientSummary {
   name: string;
   assignmentCount: number;
@@ -24,4 +26,18 @@ export function listClients(
   return [...clientsByKey.values()].sort(
     (first, second) => second.assignmentCount - first.assignmentCount,
   );
+}
+
+/** The busiest clients whose name contains `text`, until `text` is one of their names. */
+export function suggestClientNames(
+  clients: ClientSummary[],
+  text: string,
+): string[] {
+  const typedName = text.trim();
+  const names = clients.map(({ name }) => name);
+  if (names.includes(typedName)) return [];
+  const typedKey = getClientKey(typedName);
+  return names
+    .filter((name) => getClientKey(name).includes(typedKey))
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

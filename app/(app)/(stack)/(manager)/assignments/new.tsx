@@ -1,0 +1,1 @@
+export { AssignmentFormScreen as default } from "@/components/assignments/form/AssignmentFormScreen";

@@ -1,0 +1,107 @@
+import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+
+import { FormSection } from "@/components/assignments/form/FormSection";
+import { ChoiceField } from "@/components/form/ChoiceField";
+import { TextField } from "@/components/form/TextField";
+import { Column, Row } from "@/components/ui/Flex";
+import { VinScanButton } from "@/components/vin/VinScanButton";
+import { VIN_LENGTH } from "@/constants/limits";
+import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
+import { useLayout } from "@/hooks/useLayout";
+import { getVinWarning } from "@/lib/assignmentForm/warnings";
+import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
+import { createOptions } from "@/lib/forms/options";
+
+const ASSET_TYPE_OPTIONS = createOptions(ASSET_TYPE_LABELS);
+
+/** Fields of equal width on one line; stacked with large text. */
+function FieldRow({ children }: PropsWithChildren): ReactNode {
+  const { hasLargeText } = useLayout();
+  if (hasLargeText) return children;
+  return (
+    <Row gap={10} align="flex-start">
+      {Children.map(children, (field) => (
+        <Column fill>{field}</Column>
+      ))}
+    </Row>
+  );
+}
+
+function VinField({
+  form: { control, setValue },
+}: AssignmentFormProps): ReactNode {
+  const warning = useWatch({ control, name: "vin", compute: getVinWarning });
+  return (
+    <TextField
+      control={control}
+      name="vin"
+      label="VIN"
+      placeholder={`${VIN_LENGTH} characters`}
+      isIdentifier
+      warning={warning}
+      trailing={
+        <VinScanButton
+          onScan={(vin) =>
+            setValue("vin", vin, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      }
+    />
+  );
+}
+
+export function AssetSection({ form }: AssignmentFormProps): ReactNode {
+  const { control } = form;
+  return (
+    <FormSection title="Asset" caption="Fill in what you know">
+      <ChoiceField
+        control={control}
+        name="asset_type"
+        label="Asset type"
+        options={ASSET_TYPE_OPTIONS}
+        columnCount={3}
+      />
+      <VinField form={form} />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="year"
+          label="Year"
+          keyboardType="number-pad"
+          maxLength={4}
+        />
+        <TextField
+          control={control}
+          name="make"
+          label="Make"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="model"
+        label="Model"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FieldRow>
+        <TextField control={control} name="plate" label="Plate" isIdentifier />
+        <TextField
+          control={control}
+          name="colour"
+          label="Colour"
+          autoCapitalize="words"
+        />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="serial_number"
+        label="Serial number"
+        hint="For boats, equipment and older vehicles."
+        isIdentifier
+      />
+    </FormSection>
+  );
+}

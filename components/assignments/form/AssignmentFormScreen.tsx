@@ -1,0 +1,79 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { AssetSection } from "@/components/assignments/form/AssetSection";
+import { ConcurrentChangeNotice } from "@/components/assignments/form/ConcurrentChangeNotice";
+import { DebtorSection } from "@/components/assignments/form/DebtorSection";
+import { FormSection } from "@/components/assignments/form/FormSection";
+import { OrderSection } from "@/components/assignments/form/OrderSection";
+import { TextField } from "@/components/form/TextField";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Flex";
+import { useAssignmentForm } from "@/hooks/assignments/useAssignmentForm";
+import { useCurrentUser } from "@/hooks/useOfflineState";
+import { canEditAssignment } from "@/lib/assignments/statusRules";
+
+type FormParams = { rejectedOperationId?: string };
+
+function AssignmentForm({
+  assignment,
+  rejectedOperationId,
+}: Partial<AssignmentProps> & FormParams): ReactNode {
+  const user = useCurrentUser();
+  const { form, submitForm } = useAssignmentForm(
+    assignment,
+    rejectedOperationId,
+  );
+  return (
+    <Screen
+      title={assignment ? "Edit assignment" : "New assignment"}
+      navigationButton="close"
+      footer={
+        <Column fill>
+          {assignment && (
+            <ConcurrentChangeNotice form={form} assignment={assignment} />
+          )}
+          <Button
+            label="Save"
+            disabled={assignment && !canEditAssignment(user, assignment)}
+            isLoading={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </Column>
+      }
+    >
+      <ScrollContent>
+        <OrderSection form={form} />
+        <DebtorSection form={form} />
+        <AssetSection form={form} />
+        <FormSection title="For the agent" caption="Optional">
+          <TextField
+            control={form.control}
+            name="notes"
+            label="Notes"
+            placeholder="Gate codes, work hours, warnings"
+            multiline
+          />
+        </FormSection>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** Creates an assignment, or edits `assignment`. */
+export function AssignmentFormScreen({
+  assignment,
+}: Partial<AssignmentProps>): ReactNode {
+  const { rejectedOperationId } = useLocalSearchParams<FormParams>();
+  // A link to a rejected operation may arrive while this route shows other input.
+  return (
+    <AssignmentForm
+      key={rejectedOperationId}
+      assignment={assignment}
+      rejectedOperationId={rejectedOperationId}
+    />
+  );
+}

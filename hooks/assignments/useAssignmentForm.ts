@@ -1,0 +1,74 @@
+import { useEffect, useState } from "react";
+import type { UseFormReturn } from "react-hook-form";
+
+import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
+import { useFormScreen } from "@/hooks/useFormScreen";
+import type { Assignment } from "@/lib/api/types";
+import {
+  buildFormOperations,
+  findRejectedOperation,
+} from "@/lib/assignmentForm/formOperations";
+import {
+  createAssignmentFormSchema,
+  type AssignmentFormInput,
+  type AssignmentFormOutput,
+} from "@/lib/assignmentForm/formSchema";
+import { createFormValues } from "@/lib/assignmentForm/formValues";
+
+export interface AssignmentFormProps {
+  form: UseFormReturn<AssignmentFormInput, unknown, AssignmentFormOutput>;
+}
+
+/**
+ * Edits `assignment`, or creates one when it is undefined. With `rejectedOperationId`
+ * the form opens with that operation's input, and saving replaces the operation.
+ */
+export function useAssignmentForm(
+  assignment: Assignment | undefined,
+  rejectedOperationId: string | undefined,
+): AssignmentFormProps & { submitForm(): Promise<void> } {
+  const session = useSession();
+  const { getState } = session.store;
+  const { generateId } = useAdapters();
+  const [rejectedOperation] = useState(() =>
+    findRejectedOperation(
+      getState().queuedOperations,
+      rejectedOperationId,
+      assignment?.id,
+    ),
+  );
+  const [schema] = useState(() =>
+    createAssignmentFormSchema(
+      getState,
+      rejectedOperation?.payload.case_number,
+    ),
+  );
+
+  const { form, submitForm } = useFormScreen({
+    draftKey: `assignment:${rejectedOperation?.id ?? assignment?.id ?? "new"}`,
+    schema,
+    getDefaultValues: () =>
+      createFormValues(
+        assignment?.id ?? rejectedOperation?.record_id ?? generateId(),
+        assignment,
+        rejectedOperation?.payload,
+      ),
+    // The process may have been killed between a create and the deletion of its draft.
+    canRestoreDraft: ({ id, baseline }) =>
+      baseline !== null || !getState().assignments.has(id),
+    async saveValues(values) {
+      await session.enqueueOperations(buildFormOperations(values));
+      if (rejectedOperation)
+        await session.discardOperation(rejectedOperation.id);
+    },
+    successMessage: assignment ? "Changes saved" : "Assignment created",
+  });
+
+  const { trigger } = form;
+  useEffect(() => {
+    if (rejectedOperation) void trigger("case_number", { shouldFocus: true });
+  }, [rejectedOperation, trigger]);
+
+  return { form, submitForm };
+}

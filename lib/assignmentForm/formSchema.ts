@@ -1,0 +1,73 @@
+import { z } from "zod";
+
+import type { Schemas } from "@/lib/api/types";
+import { assignmentFieldSchemas } from "@/lib/assignmentForm/fieldSchemas";
+import { describeAsset, getDebtorSurname } from "@/lib/assignments/labels";
+import { joinDetails } from "@/lib/format/text";
+import type { OfflineState } from "@/lib/store/types";
+
+export type AssignmentFields = Required<Schemas["AssignmentPayload"]>;
+
+const formSchema = z.object({
+  ...assignmentFieldSchemas,
+  id: z.string(),
+  /** The assignment as the user saw it when editing began. Null for a new one. */
+  baseline: z.custom<{ version: number; fields: AssignmentFields } | null>(),
+});
+
+export type AssignmentFormInput = z.input<typeof formSchema>;
+export type AssignmentFormOutput = z.output<typeof formSchema>;
+
+function getCaseNumberKey(caseNumber: string): string {
+  return caseNumber.trim().toLowerCase();
+}
+
+/**
+ * Adds the rules that depend on the phone's records at the time of saving.
+ * `rejectedCaseNumber` is one that the server holds, perhaps only in its archive.
+ */
+export function createAssignmentFormSchema(
+  getState: () => Pick<OfflineState, "assignments" | "users">,
+  rejectedCaseNumber?: string,
+): typeof formSchema {
+  function describeDuplicate({
+    id,
+    case_number,
+  }: AssignmentFormOutput): string | null {
+    const key = getCaseNumberKey(case_number);
+    for (const assignment of getState().assignments.values()) {
+      if (
+        getCaseNumberKey(assignment.case_number) === key &&
+        assignment.id !== id
+      ) {
+        return `Already used for ${joinDetails(describeAsset(assignment), getDebtorSurname(assignment.debtor_name))}`;
+      }
+    }
+    return rejectedCaseNumber && getCaseNumberKey(rejectedCaseNumber) === key
+      ? "Already used for another assignment, perhaps a closed one"
+      : null;
+  }
+
+  return formSchema.superRefine(
+    (values, context) => {
+      const message = describeDuplicate(values);
+      if (message)
+        context.addIssue({ code: "custom", path: ["case_number"], message });
+
+      const { agent_id, baseline } = values;
+      if (
+        agent_id &&
+        agent_id !== baseline?.fields.agent_id &&
+        !getState().users.get(agent_id)?.active
+      ) {
+        context.addIssue({
+          code: "custom",
+          path: ["agent_id"],
+          message: "This agent was deactivated. Choose another.",
+        });
+      }
+    },
+    // Runs although another field is invalid, so that all errors show together.
+    { when: () => true },
+  );
+}
