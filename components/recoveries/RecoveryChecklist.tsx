@@ -12,7 +12,7 @@ import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
-import { formatDateTime } from "@/lib/format/dates";
+import { formatDateTime, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import type { RecoveryEvidence } from "@/lib/recoveries/recoveryForm";
 import {
@@ -110,7 +110,7 @@ function ReportRow({
     <>
       <ChecklistRow
         title="Condition report"
-        subtitle={describeReportAuthor(report, users)}
+        subtitle={`Submitted ${formatTimePhrase(report.submitted_at ?? report.received_at)}`}
         isDone
         button={
           hasSeveralReports

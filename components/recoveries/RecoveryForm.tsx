@@ -9,11 +9,14 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { RecoveryChecklist } from "@/components/recoveries/RecoveryChecklist";
 import { RecoveryFields } from "@/components/recoveries/RecoveryFields";
 import { RefusalBanner } from "@/components/recoveries/RefusalBanner";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Flex";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import { useCurrentUser } from "@/hooks/useOfflineState";
+import { STATUS_LABELS } from "@/lib/assignments/labels";
 import { isRecoverable } from "@/lib/assignments/statusRules";
 import {
   buildRecoveryCreation,
@@ -75,13 +78,17 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
       title="Mark Recovered"
       navigationButton="close"
       footer={
-        <Button
-          label={canRecover ? "Confirm recovery" : "Do not recover"}
-          variant={canRecover ? "primary" : "destructive"}
-          disabled={!canRecover}
-          fill
-          onPress={confirmRecovery}
-        />
+        canRecover ? (
+          <Button label="Confirm recovery" fill onPress={confirmRecovery} />
+        ) : (
+          <Column fill>
+            <Banner
+              tone="danger"
+              icon="hand-left"
+              title={`${STATUS_LABELS[assignment.status]}. This recovery can’t be confirmed.`}
+            />
+          </Column>
+        )
       }
     >
       <ScrollContent>

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
-import { Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
 
 interface ChipGroupProps {
@@ -18,7 +17,7 @@ export function ChipGroup({
   onSelect,
 }: ChipGroupProps): ReactNode {
   return (
-    <Row gap={SPACING.small} wrap style={styles.group}>
+    <View style={styles.group}>
       {labels.map((label) => (
         <View key={label} style={styles.chip}>
           <Chip
@@ -29,11 +28,11 @@ export function ChipGroup({
           />
         </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { rowGap: 0 },
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.small },
   chip: { maxWidth: "100%" },
 });

@@ -21,9 +21,9 @@ export const DAMAGE_SEVERITY_LABELS: Record<DamageSeverity, string> = {
 
 export const FUEL_LEVELS = [
   { percent: 0, symbol: "E", label: "Empty" },
-  { percent: 25, symbol: "¼", label: "¼ tank" },
-  { percent: 50, symbol: "½", label: "½ tank" },
-  { percent: 75, symbol: "¾", label: "¾ tank" },
+  { percent: 25, symbol: "1/4", label: "1/4 tank" },
+  { percent: 50, symbol: "1/2", label: "1/2 tank" },
+  { percent: 75, symbol: "3/4", label: "3/4 tank" },
   { percent: 100, symbol: "F", label: "Full" },
 ] as const;
 

@@ -1,0 +1,60 @@
+import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { expect, test } from "@/test/e2e/support/fixtures";
+import { fillField, pressButton } from "@/test/e2e/support/recoveryActions";
+import {
+  buildCreation,
+  buildRecoveryWithEvidence,
+  buildReportCreation,
+} from "@/test/support/operationInputs";
+
+test("recovery with evidence missing", async ({
+  seededCompany: { agent },
+  openPhone,
+}) => {
+  const { assignments } = await agent.pullChanges();
+  const { id } = assignments.find(({ status }) => status === "Located")!;
+  const { page } = await openPhone(agent, `/assignments/${id}/recover`);
+  await expect(page.getByText(/left to do/)).toBeVisible();
+  await captureScreen(page, "recover-missing", { allSizes: true });
+  await pressButton(page, "Confirm recovery");
+  await captureScreen(page, "recover-refused", { height: 1100 });
+});
+
+test("recovery after a hook, then a hold", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const { id } = await manager.createAssignment({ agent_id: agent.id });
+  await agent.pushOperations([
+    ...buildRecoveryWithEvidence(id).evidence,
+    buildReportCreation(id, { odometer: 84_210 }),
+    buildCreation("tow_events", {
+      assignment_id: id,
+      event_type: "hooked" as const,
+      at: new Date().toISOString(),
+      lat: 33.39871,
+      lng: -111.78402,
+    }),
+  ]);
+  const { page } = await openPhone(agent, `/assignments/${id}/recover`);
+  await fillField(page, "Storage destination", "Main lot, Broadway Rd");
+  await expect(page.getByText("Evidence complete")).toBeVisible();
+  await captureScreen(page, "recover-ready");
+  await pressButton(page, "Change the linked report");
+  await captureScreen(page, "recover-linked-report");
+  await pressButton(page, "Dismiss");
+  await manager.updateAssignment(id, { status: "OnHold" });
+  await pressButton(page, "I understand");
+  await captureScreen(page, "recover-on-hold");
+});
+
+test("recovery already recorded", async ({
+  seededCompany: { agent },
+  openPhone,
+}) => {
+  const { assignments } = await agent.pullChanges();
+  const { id } = assignments.find(({ status }) => status === "Recovered")!;
+  const { page } = await openPhone(agent, `/assignments/${id}/recover`);
+  await expect(page.getByText("Recovery recorded")).toBeVisible();
+  await captureScreen(page, "recover-recorded");
+});
