@@ -1,0 +1,67 @@
+/** Run lists and their stops in the users' words. */
+import { parseISO } from "date-fns";
+
+import type { Assignment, RunList } from "@/lib/api/types";
+import {
+  describeAsset,
+  splitAddress,
+  STATUS_LABELS,
+} from "@/lib/assignments/labels";
+import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
+import { formatDay, formatTime, formatTimePhrase } from "@/lib/format/dates";
+import { formatCount } from "@/lib/format/text";
+import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
+
+export function formatRunListDate({ date }: Pick<RunList, "date">): string {
+  return formatDay(parseISO(date));
+}
+
+/** "9 stops" until one is visited or held, then "6 stops left". */
+export function describeRemainingStops(stops: ResolvedStop[]): string {
+  const remainingCount = stops.filter(isRemaining).length;
+  if (stops.length === 0) return "No stops yet";
+  if (remainingCount === 0) return "No stops left";
+  const countText = formatCount(remainingCount, "stop");
+  return remainingCount === stops.length ? countText : `${countText} left`;
+}
+
+/** "2 recovered, 5 attempted, 1 on hold", without the counts that are zero. */
+export function describeOutcomes(stops: ResolvedStop[]): string {
+  const doneStops = stops.filter(({ state }) => state === "done");
+  const recoveredCount = doneStops.filter(
+    ({ assignment }) => assignment?.recovery,
+  ).length;
+  return Object.entries({
+    recovered: recoveredCount,
+    "on hook": stops.filter(({ state }) => state === "on_hook").length,
+    attempted: stops.filter(({ state }) => state === "attempted").length,
+    "on hold": stops.filter(({ state }) => state === "on_hold").length,
+    closed: doneStops.length - recoveredCount,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([outcome, count]) => `${count} ${outcome}`)
+    .join(", ");
+}
+
+export function getStopTitle(assignment: Assignment | undefined): string {
+  return assignment ? describeAsset(assignment) : "Assignment";
+}
+
+/** What happened at the stop, or its street while it is still to be visited. */
+export function describeStop({
+  assignment,
+  state,
+  attempt,
+}: ResolvedStop): string {
+  if (state === "done") {
+    return assignment?.recovery
+      ? `Recovered ${formatTimePhrase(assignment.recovery.recovered_at)}`
+      : STATUS_LABELS.Closed;
+  }
+  if (!assignment) return "Not on this phone yet";
+  if (state === "on_hold") return "Do not recover";
+  if (state === "on_hook") return "On hook";
+  if (attempt)
+    return `${ATTEMPT_RESULT_LABELS[attempt.result]} at ${formatTime(attempt.at)}`;
+  return splitAddress(assignment.address).street;
+}

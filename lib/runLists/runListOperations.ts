@@ -1,0 +1,95 @@
+/** A run list is always sent whole, with its stops at positions 1..n. */
+import type { RunList, Schemas } from "@/lib/api/types";
+import {
+  isRemaining,
+  type ResolvedStop,
+  type RunListProgress,
+} from "@/lib/runLists/progress";
+import type { RunListFields } from "@/lib/runLists/runListForm";
+import type { OperationInput } from "@/lib/sync/types";
+
+export interface RunListContent extends RunListFields {
+  assignmentIds: string[];
+}
+
+export function listAssignmentIds({ stops }: RunList): string[] {
+  return stops.map((stop) => stop.assignment_id);
+}
+
+function buildPayload({
+  name,
+  date,
+  assignmentIds,
+}: RunListContent): Schemas["RunListPayload"] {
+  return {
+    name,
+    date,
+    // A stop's id is unique within its list only, as its assignment's id is.
+    stops: assignmentIds.map((id, index) => ({
+      id,
+      assignment_id: id,
+      position: index + 1,
+    })),
+  };
+}
+
+export function buildRunListCreation(
+  runListId: string,
+  content: RunListContent,
+): OperationInput {
+  return {
+    table: "run_lists",
+    op: "create",
+    record_id: runListId,
+    payload: buildPayload(content),
+  };
+}
+
+export function buildRunListUpdate(
+  runList: RunList,
+  changes: Partial<RunListContent>,
+): OperationInput {
+  return {
+    table: "run_lists",
+    op: "update",
+    record_id: runList.id,
+    payload: buildPayload({
+      ...runList,
+      assignmentIds: listAssignmentIds(runList),
+      ...changes,
+    }),
+  };
+}
+
+export function buildRunListDeletion(runListId: string): OperationInput {
+  return { table: "run_lists", op: "delete", record_id: runListId };
+}
+
+/** The asset is still to be recovered, and its assignment may be added to a list. */
+export function isUnfinished(stop: ResolvedStop): boolean {
+  return isRemaining(stop) || stop.state === "attempted";
+}
+
+/**
+ * Creates a list of the unfinished stops. Unvisited ones leave the old list, so that
+ * Home stops showing it. Attempted ones also stay there, as the record of that shift.
+ */
+export function buildCarryOver(
+  { runList, stops }: RunListProgress,
+  newRunListId: string,
+  fields: RunListFields,
+): OperationInput[] {
+  const carriedIds = stops
+    .filter(isUnfinished)
+    .map((stop) => stop.assignmentId);
+  const keptIds = stops
+    .filter((stop) => !isRemaining(stop))
+    .map((stop) => stop.assignmentId);
+  return [
+    buildRunListCreation(newRunListId, {
+      ...fields,
+      assignmentIds: carriedIds,
+    }),
+    buildRunListUpdate(runList, { assignmentIds: keptIds }),
+  ];
+}

@@ -1,0 +1,49 @@
+/** A run list's shift lasts from the start of its date until noon of the next day. */
+import { addDays, formatISO, parseISO, setHours } from "date-fns";
+
+import type { RunList } from "@/lib/api/types";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
+
+const SHIFT_END_HOUR = 12;
+
+/** The phone's calendar date as "2027-01-08". */
+export function getLocalDate(nowMs: number, dayOffset = 0): string {
+  return formatISO(addDays(nowMs, dayOffset), { representation: "date" });
+}
+
+export const getShift = memoizeByRecord(({ date, created_at }: RunList) => {
+  const start = parseISO(date);
+  return {
+    startMs: start.getTime(),
+    endMs: setHours(addDays(start, 1), SHIFT_END_HOUR).getTime(),
+    createdAtMs: Date.parse(created_at),
+  };
+});
+
+export function hasShiftEnded(runList: RunList, nowMs: number): boolean {
+  return nowMs >= getShift(runList).endMs;
+}
+
+/**
+ * The server stamps `created_at` when a list made offline arrives, which may be hours
+ * after the work on it. So it is compared with `received_at`, and never with `at`.
+ */
+export function isDuringShift(
+  runList: RunList,
+  { at, received_at }: { at: string; received_at: string },
+): boolean {
+  const { startMs, endMs, createdAtMs } = getShift(runList);
+  const atMs = Date.parse(at);
+  return (
+    atMs >= startMs && atMs < endMs && Date.parse(received_at) >= createdAtMs
+  );
+}
+
+/** Orders by date, then by creation time. */
+export function compareShifts(first: RunList, second: RunList): number {
+  const [firstShift, secondShift] = [getShift(first), getShift(second)];
+  return (
+    firstShift.startMs - secondShift.startMs ||
+    firstShift.createdAtMs - secondShift.createdAtMs
+  );
+}
