@@ -1,5 +1,6 @@
 import { useToast } from "@/hooks/useToast";
 import { openPhoneCall } from "@/lib/device/externalLinks";
+import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
 
 /** Returns `callNumber`, which shows the number on a device that cannot dial it. */
 export function usePhoneCall(): (phoneNumber: string) => void {
@@ -8,7 +9,7 @@ export function usePhoneCall(): (phoneNumber: string) => void {
     openPhoneCall(phoneNumber).catch((error: unknown) => {
       console.info("openPhoneCall failed", error);
       showToast({
-        message: `This device can’t make calls. Dial ${phoneNumber}.`,
+        message: `This device can’t make calls. Dial ${formatPhoneNumber(phoneNumber)}.`,
         tone: "warning",
       });
     });

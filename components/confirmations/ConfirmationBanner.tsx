@@ -79,7 +79,7 @@ function ConfirmationStatus({
     if (status === "valid") showToast({ message: "Order confirmed" });
     if (status === "unconfirmed")
       showToast({
-        message: "No answer. Call the office to confirm.",
+        message: "Not confirmed. Try again, or call the office.",
         tone: "warning",
       });
   }

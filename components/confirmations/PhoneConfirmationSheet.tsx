@@ -7,9 +7,12 @@ import { TextField } from "@/components/form/TextField";
 import { Banner } from "@/components/ui/Banner";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { useDataAgeMessage } from "@/hooks/confirmations/useDataAgeMessage";
+import { useInputDelay } from "@/hooks/useInputDelay";
+import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { phoneConfirmationSchema } from "@/lib/confirmations/phoneConfirmation";
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface PhoneConfirmationSheetProps {
   title: string;
@@ -28,7 +31,8 @@ export function PhoneConfirmationSheet({
   skipAction,
   onClose,
 }: PhoneConfirmationSheetProps): ReactNode {
-  const dataAgeMessage = useDataAgeMessage();
+  const lastSyncMessage = useLastSyncMessage();
+  const isInputDelayed = useInputDelay(DOUBLE_TAP_INTERVAL_MS);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(phoneConfirmationSchema),
     defaultValues: { contact_name: "" },
@@ -48,6 +52,7 @@ export function PhoneConfirmationSheet({
       footer={
         <Button
           fill
+          disabled={isInputDelayed}
           {...(skipAction && !hasName ? skipAction : submitAction)}
         />
       }
@@ -55,7 +60,7 @@ export function PhoneConfirmationSheet({
       <Banner
         tone="warning"
         icon="cloud-offline"
-        title={dataAgeMessage}
+        title={`No connection. ${lastSyncMessage}.`}
         message="The order may have been put on hold since. Call the office to check."
       />
       <CallOfficeButton variant="secondary" />

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { SPACING } from "@/constants/theme";
-import { useDataAgeMessage } from "@/hooks/confirmations/useDataAgeMessage";
+import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 
 interface UnreachableBannerProps {
   isRetrying: boolean;
@@ -20,13 +20,15 @@ export function UnreachableBanner({
   onRetry,
   onConfirmByPhone,
 }: UnreachableBannerProps): ReactNode {
-  const dataAgeMessage = useDataAgeMessage();
+  const lastSyncMessage = useLastSyncMessage();
   return (
     <Banner
       tone="warning"
       icon="cloud-offline"
       title="Not confirmed"
-      message={isRetrying ? "Trying again…" : dataAgeMessage}
+      message={
+        isRetrying ? "Trying again…" : `No connection. ${lastSyncMessage}.`
+      }
       trailing={
         <IconButton
           icon="refresh"

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,8 +13,10 @@ import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useAlertFeedback } from "@/hooks/holds/useAlertFeedback";
 import { useHoldAlerts } from "@/hooks/holds/useHoldAlerts";
+import { useInputDelay } from "@/hooks/useInputDelay";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
-import { getLatestAlerts } from "@/lib/holds/holdAlerts";
+import { arrangeAlertBatch } from "@/lib/holds/holdAlerts";
 import { describeAlertBatch } from "@/lib/holds/labels";
 
 /** A tap that was aimed at the screen below lands within this time, and is ignored. */
@@ -30,7 +32,7 @@ export function HoldAlertOverlay(): ReactNode {
       {/* The key restarts the input delay when another alert joins the batch. */}
       <HoldAlertPanel
         key={alerts.map(({ id }) => id).join()}
-        alerts={getLatestAlerts(alerts, "assignment_id")}
+        alerts={alerts}
         onAcknowledge={acknowledgeAlerts}
       />
     </Overlay>
@@ -46,14 +48,11 @@ function HoldAlertPanel({
 }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [isInputEnabled, setIsInputEnabled] = useState(false);
-  const message = describeAlertBatch(alerts);
+  const isInputDelayed = useInputDelay(INPUT_DELAY_MS);
+  const assignments = useOfflineState((state) => state.assignments);
+  const batch = arrangeAlertBatch(alerts, assignments);
+  const message = describeAlertBatch(batch);
   useAlertFeedback(`Do not recover. ${message}`);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <View
@@ -71,18 +70,18 @@ function HoldAlertPanel({
       <StatusBar style="light" />
       <View style={styles.column}>
         <FlatList
-          data={alerts}
+          data={batch}
           renderItem={({ item }) => <HoldAlertCard alert={item} />}
           ListHeaderComponent={<DoNotRecoverNotice message={message} />}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.list}
         />
         <Row gap={10} wrap style={styles.footer}>
-          <CallOfficeButton variant="surface" fill disabled={!isInputEnabled} />
+          <CallOfficeButton variant="surface" fill disabled={isInputDelayed} />
           <Button
             label="I understand"
             fill
-            disabled={!isInputEnabled}
+            disabled={isInputDelayed}
             onPress={onAcknowledge}
           />
         </Row>

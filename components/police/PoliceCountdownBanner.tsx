@@ -4,7 +4,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Banner } from "@/components/ui/Banner";
 import { ProgressBar } from "@/components/ui/Progress";
 import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
-import { formatTimePhrase } from "@/lib/format/dates";
+import { formatDateTime } from "@/lib/format/dates";
 import { describePoliceCountdown } from "@/lib/police/deadline";
 
 export function PoliceCountdownBanner({
@@ -13,15 +13,14 @@ export function PoliceCountdownBanner({
   const countdown = usePoliceCountdown(assignment);
   if (!countdown) return null;
   const { tone, deadlineMs, remainingMs, remainingFraction } = countdown;
-  const hasTimeLeft = remainingMs > 0;
   return (
     <Banner
       tone={tone}
       icon="alarm"
       title={`Call ${describePoliceCountdown(remainingMs)}`}
-      message={`Your company’s deadline ${hasTimeLeft ? "is" : "was"} ${formatTimePhrase(deadlineMs)}.`}
+      message={`Deadline: ${formatDateTime(deadlineMs)}`}
     >
-      {hasTimeLeft && (
+      {remainingMs > 0 && (
         <ProgressBar
           progress={remainingFraction}
           color={`${tone}Fill`}

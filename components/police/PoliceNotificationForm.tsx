@@ -1,4 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { DateTimeField } from "@/components/form/DateTimeField";
@@ -7,9 +8,8 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
-import { Row } from "@/components/ui/Flex";
-import { SPACING } from "@/constants/theme";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Text } from "@/components/ui/Text";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useFormScreen } from "@/hooks/useFormScreen";
@@ -47,6 +47,7 @@ export function PoliceNotificationForm({
     successMessage: "Police notification saved",
   });
   const { control, setValue } = form;
+  const agency = useWatch({ control, name: "agency" });
 
   return (
     <Screen
@@ -56,7 +57,10 @@ export function PoliceNotificationForm({
     >
       <ScrollContent>
         {children}
-        <Card title="Record the call">
+        <Card>
+          <Text variant="title" role="heading">
+            Record the call
+          </Text>
           <TextField
             control={control}
             name="agency"
@@ -66,21 +70,16 @@ export function PoliceNotificationForm({
             autoCapitalize="words"
           />
           {recentAgencies.length > 0 && (
-            <Row gap={0} wrap style={{ columnGap: SPACING.small }}>
-              {recentAgencies.map((agency) => (
-                <Chip
-                  key={agency}
-                  role="button"
-                  label={agency}
-                  onPress={() =>
-                    setValue("agency", agency, {
-                      shouldDirty: true,
-                      shouldValidate: true,
-                    })
-                  }
-                />
-              ))}
-            </Row>
+            <ChipGroup
+              labels={recentAgencies}
+              selectedLabels={[agency]}
+              onSelect={(label) =>
+                setValue("agency", label, {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
           )}
           <TextField
             control={control}

@@ -26,7 +26,6 @@ export function ReadOutCard({ items }: { items: ReadOutItem[] }): ReactNode {
             <Text
               variant={isIdentifier ? "identifier" : "title"}
               selectable
-              testID="read-out-value"
               style={isIdentifier && styles.identifier}
             >
               {value}

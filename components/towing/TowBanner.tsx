@@ -4,6 +4,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { ReleaseSheet } from "@/components/towing/ReleaseSheet";
 import { ActionBanner } from "@/components/ui/ActionBanner";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import type { TowEvent } from "@/lib/api/types";
 import { isRecoverable } from "@/lib/assignments/statusRules";
 import { describeConfirmation } from "@/lib/confirmations/labels";
 import { formatTimePhrase } from "@/lib/format/dates";
@@ -13,15 +14,22 @@ import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 /** Shown while the asset is on hook, also after a hold or close, so it can be released. */
 export function TowBanner({ assignment }: AssignmentProps): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const towEvent = getActiveTowEvent(assignment);
+  return (
+    towEvent && <ActiveTowBanner assignment={assignment} towEvent={towEvent} />
+  );
+}
+
+function ActiveTowBanner({
+  assignment,
+  towEvent,
+}: AssignmentProps & { towEvent: TowEvent }): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const otherAuthorName = useOfflineState(({ user, users }) =>
-    towEvent && towEvent.created_by !== user.id
+    towEvent.created_by !== user.id
       ? users.get(towEvent.created_by)?.display_name
       : undefined,
   );
-  if (!towEvent) return null;
-
   const confirmation = assignment.assignment_confirmations.find(
     ({ id }) => id === towEvent.confirmation_id,
   );

@@ -1,19 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
-import { Card, Divider } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Flex";
 import { ProminentBanner } from "@/components/ui/ProminentBanner";
-import { Text } from "@/components/ui/Text";
-import { VIN_LENGTH } from "@/constants/limits";
-import { useTheme } from "@/context/ThemeContext";
-import {
-  describeVinReading,
-  isVinMatch,
-  type VinComparison,
-} from "@/lib/vin/verifications";
-
-const UNREAD_CHARACTER = "·";
+import { VinComparisonCard } from "@/components/vin/VinComparisonCard";
+import { isVinMatch, type VinComparison } from "@/lib/vin/verifications";
 
 interface VinResultProps {
   comparison: VinComparison;
@@ -24,7 +13,6 @@ export function VinResult({
   comparison,
   assetDescription,
 }: VinResultProps): ReactNode {
-  const { expected_vin, observed_vin } = comparison;
   return (
     <>
       {isVinMatch(comparison) ? (
@@ -42,62 +30,7 @@ export function VinResult({
           message="Do not take this vehicle. Read the VIN again, or call the office."
         />
       )}
-      <Card>
-        <VinLine
-          label="On the order"
-          vin={expected_vin}
-          expectedVin={expected_vin}
-        />
-        <Divider />
-        <VinLine
-          label="On the vehicle"
-          vin={observed_vin}
-          expectedVin={expected_vin}
-        />
-        <Text variant="caption">{describeVinReading(comparison)}</Text>
-      </Card>
+      <VinComparisonCard comparison={comparison} />
     </>
   );
 }
-
-interface VinLineProps {
-  label: string;
-  vin: string;
-  expectedVin: string;
-}
-
-/** Aligns a suffix with the whole VIN, and marks each character that differs. */
-function VinLine({ label, vin, expectedVin }: VinLineProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <Column gap={2}>
-      <Text variant="label">{label}</Text>
-      <Text
-        variant="identifier"
-        aria-label={[...vin].join(" ")}
-        style={styles.vin}
-      >
-        {[...vin.padStart(VIN_LENGTH, UNREAD_CHARACTER)].map(
-          (character, index) =>
-            character === UNREAD_CHARACTER ||
-            character === expectedVin[index] ? (
-              character
-            ) : (
-              <Text
-                key={index}
-                variant="identifier"
-                color="onAlert"
-                style={[styles.vin, { backgroundColor: colors.alert }]}
-              >
-                {character}
-              </Text>
-            ),
-        )}
-      </Text>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  vin: { fontSize: 22, lineHeight: 30, letterSpacing: 1 },
-});

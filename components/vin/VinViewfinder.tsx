@@ -7,6 +7,7 @@ import * as Haptics from "expo-haptics";
 import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { MAX_OVERLAY_FONT_SCALE } from "@/components/layout/DarkOverlay";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
@@ -58,7 +59,6 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
           }
         />
         <View style={styles.mask} />
-        {/* Centred, because iOS reads Code 39 only near the middle of the image. */}
         <View style={styles.target}>
           <View style={styles.guideLine} />
         </View>
@@ -67,7 +67,10 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
             {warning ? (
               <Banner tone="warning" title={warning} />
             ) : (
-              <Text align="center" maxFontSizeMultiplier={1.3}>
+              <Text
+                align="center"
+                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+              >
                 Line up the barcode on the driver’s door label or the dash.
               </Text>
             )}

@@ -1,9 +1,10 @@
+import { useNavigation } from "expo-router";
 import { useRef, useState } from "react";
 
 import { useAdapters } from "@/context/AdaptersContext";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
-import { useConfirmation } from "@/hooks/useConfirmation";
 import { useSaveOperations } from "@/hooks/useSave";
+import { useToast } from "@/hooks/useToast";
 import type { Assignment } from "@/lib/api/types";
 import { buildPhoneConfirmation } from "@/lib/confirmations/phoneConfirmation";
 import type { OperationInput } from "@/lib/sync/types";
@@ -12,7 +13,6 @@ import {
   captureTimeAndPosition,
   type TimeAndPosition,
 } from "@/lib/towing/towOperations";
-import { getVinMismatch } from "@/lib/vin/verifications";
 
 interface TowStart {
   isBusy: boolean;
@@ -24,14 +24,15 @@ interface TowStart {
   cancelTow(): void;
 }
 
-/** The steps behind "On hook": VIN mismatch prompt, confirmation, then the tow event. */
+/** The steps behind "On hook": a confirmation unless one is valid, then the tow event. */
 export function useTowStart(assignment: Assignment): TowStart {
   const { generateId, location } = useAdapters();
-  const requestConfirmation = useConfirmation();
+  const navigation = useNavigation();
+  const showToast = useToast();
   const saveOperations = useSaveOperations();
   const { getCurrentState, requestServerConfirmation } =
     useAssignmentConfirmation(assignment);
-  const [unconfirmedTap, setUnconfirmedTap] =
+  const [unconfirmedCapture, setUnconfirmedCapture] =
     useState<Promise<TimeAndPosition> | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   const isBusyRef = useRef(false);
@@ -46,27 +47,14 @@ export function useTowStart(assignment: Assignment): TowStart {
     });
   }
 
-  async function acceptVinMismatch(): Promise<boolean> {
-    const mismatch = getVinMismatch(assignment);
-    if (!mismatch) return true;
-    const { observed_vin, expected_vin } = mismatch;
-    return requestConfirmation({
-      title: "The VIN didn’t match",
-      message: `The last check read ${observed_vin}, but the order has ${expected_vin.slice(-observed_vin.length)}. This may be the wrong vehicle.`,
-      confirmLabel: "Hook anyway",
-      cancelLabel: "Don’t hook",
-      isDestructive: true,
-    });
-  }
-
   /** A hold that arrives while this waits for GPS stops nothing: the server flags it. */
   async function saveTowEvent(
-    tap: Promise<TimeAndPosition>,
+    capture: Promise<TimeAndPosition>,
     confirmationId: string | null,
     precedingOperations: OperationInput[] = [],
   ): Promise<void> {
     const operation = buildTowEventCreation(generateId(), {
-      ...(await tap),
+      ...(await capture),
       assignment_id: assignment.id,
       event_type: "hooked",
       confirmation_id: confirmationId,
@@ -74,22 +62,32 @@ export function useTowStart(assignment: Assignment): TowStart {
     await saveOperations([...precedingOperations, operation], "Hook recorded");
   }
 
+  function requestDecision(capture: Promise<TimeAndPosition>): void {
+    if (navigation.isFocused()) {
+      setUnconfirmedCapture(capture);
+    } else {
+      showToast({
+        message: `Hook not recorded: ${assignment.case_number} couldn’t be confirmed. Open it and try again.`,
+        tone: "danger",
+      });
+    }
+  }
+
   async function startTow(): Promise<void> {
-    if (!(await acceptVinMismatch())) return;
-    const tap = captureTimeAndPosition(location);
+    const capture = captureTimeAndPosition(location);
     let state = getCurrentState();
     if (state.status !== "valid") state = await requestServerConfirmation();
     if (state.status === "valid")
-      await saveTowEvent(tap, state.confirmation.id);
-    if (state.status === "unconfirmed") setUnconfirmedTap(tap);
+      await saveTowEvent(capture, state.confirmation.id);
+    if (state.status === "unconfirmed") requestDecision(capture);
   }
 
   async function continueUnconfirmed(): Promise<void> {
-    if (!unconfirmedTap) return;
+    if (!unconfirmedCapture) return;
     // A pull may have brought the answer to a request that timed out.
     const state = getCurrentState();
     await saveTowEvent(
-      unconfirmedTap,
+      unconfirmedCapture,
       state.status === "valid" ? state.confirmation.id : null,
     );
   }
@@ -110,11 +108,11 @@ export function useTowStart(assignment: Assignment): TowStart {
 
   return {
     isBusy,
-    isAwaitingDecision: unconfirmedTap !== null,
+    isAwaitingDecision: unconfirmedCapture !== null,
     startTow: () => runExclusively(startTow),
     continueUnconfirmed: () => runExclusively(continueUnconfirmed),
     continueWithPhoneConfirmation: (contactName) =>
       runExclusively(() => continueWithPhoneConfirmation(contactName)),
-    cancelTow: () => setUnconfirmedTap(null),
+    cancelTow: () => setUnconfirmedCapture(null),
   };
 }

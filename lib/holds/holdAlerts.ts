@@ -5,6 +5,7 @@ import {
 } from "@/lib/assignments/statusRules";
 import type { OfflineState } from "@/lib/store/types";
 import type { OperationInput } from "@/lib/sync/types";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 /** An acknowledgement that the server rejected stays in the queue, and still counts. */
 export function listUnacknowledgedAlerts({
@@ -21,7 +22,7 @@ export function listUnacknowledgedAlerts({
 }
 
 /** Keeps the latest alert for each value of `field`. */
-export function getLatestAlerts(
+function getLatestAlerts(
   alerts: HoldAlert[],
   field: "assignment_id" | "agent_id",
 ): HoldAlert[] {
@@ -36,6 +37,22 @@ export function getLatestAlerts(
     }
   }
   return [...latestAlerts.values()];
+}
+
+/** One alert per assignment. An asset that is already on hook goes first. */
+export function arrangeAlertBatch(
+  alerts: HoldAlert[],
+  assignments: OfflineState["assignments"],
+): HoldAlert[] {
+  function hasActiveTowEvent({ assignment_id }: HoldAlert): boolean {
+    const assignment = assignments.get(assignment_id);
+    return Boolean(assignment && getActiveTowEvent(assignment));
+  }
+  const latestAlerts = getLatestAlerts(alerts, "assignment_id");
+  return [
+    ...latestAlerts.filter(hasActiveTowEvent),
+    ...latestAlerts.filter((alert) => !hasActiveTowEvent(alert)),
+  ];
 }
 
 /** For managers: each agent's latest alert, while it is unacknowledged or still applies. */

@@ -1,6 +1,7 @@
 /** What a police dispatcher asks for, in the order in which they ask. */
 import type { Assignment, Company } from "@/lib/api/types";
 import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
+import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
 import { joinDetails } from "@/lib/format/text";
 import { describeLocation } from "@/lib/location/locationValue";
 import type { Repossession } from "@/lib/police/deadline";
@@ -90,7 +91,9 @@ export function listReadOutItems(
     { label: "Client", value: assignment.client_name },
     {
       label: "Company name and phone",
-      value: [company.name, company.office_phone].filter(Boolean).join("\n"),
+      value: company.office_phone
+        ? `${company.name}\n${formatPhoneNumber(company.office_phone)}`
+        : company.name,
     },
   ];
 }

@@ -26,7 +26,7 @@ test("the read-out follows the dispatcher's order, in the company's time zone", 
     "004352",
     "Dana Whitfield",
     "Example Auto Finance",
-    "Example Recovery\n+14805550100",
+    "Example Recovery\n(480) 555-0100",
   ]);
 });
 
