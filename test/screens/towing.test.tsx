@@ -1,0 +1,242 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
+import {
+  createTowEventFixture,
+  createVinVerificationFixture,
+} from "@/test/support/fixtures";
+import { buildCreation } from "@/test/support/operationInputs";
+import { pressButton } from "@/test/support/pressButton";
+import { waitUntilSynced } from "@/test/support/renderApp";
+import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
+
+test("one tap confirms the order and records the hook with its position", async () => {
+  const { waitForServerAssignment } = await renderAssignmentScreen("");
+
+  await pressButton("On hook");
+
+  await waitForServerAssignment({
+    tow_events: [
+      {
+        event_type: "hooked",
+        confirmation_id: expect.any(String),
+        ...DEFAULT_COORDINATES,
+      },
+    ],
+    assignment_confirmations: [{ method: "server", result: "active" }],
+  });
+});
+
+test("a valid confirmation is used without a signal, and without a second request", async () => {
+  const { phone, assignmentId } = await renderAssignmentScreen("");
+  await pressButton("Confirm order");
+  await screen.findByText("Order is active");
+  await phone.goOffline();
+
+  await pressButton("On hook");
+
+  expect(await screen.findByText(/^On hook at/)).toBeOnTheScreen();
+  expect(
+    phone.network.getRequests(`/assignments/${assignmentId}/confirmations`),
+  ).toHaveLength(1);
+});
+
+test("a double tap records one hook", async () => {
+  const { waitForServerAssignment } = await renderAssignmentScreen("");
+  const button = await screen.findByRole("button", { name: "On hook" });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByText("Hook recorded");
+  await waitUntilSynced();
+
+  await waitForServerAssignment({ tow_events: [{ event_type: "hooked" }] });
+});
+
+test("without a GPS fix the hook is saved with the time of the tap", async () => {
+  const { waitForServerAssignment } = await renderAssignmentScreen("", {
+    locationResult: { status: "pending" },
+    hasFakeTimers: true,
+  });
+
+  await pressButton("On hook");
+  const tappedAt = new Date().toISOString();
+
+  await waitForServerAssignment({
+    tow_events: [{ at: tappedAt, lat: null, lng: null }],
+  });
+});
+
+test("a negative answer stops the hook", async () => {
+  const { server, manager, assignmentId, phone } =
+    await renderAssignmentScreen("");
+  phone.network.stubResponses("/sync", 503);
+  server.updateAssignment(manager, assignmentId, { status: "OnHold" });
+
+  await pressButton("On hook");
+
+  expect(
+    await screen.findByText("Do not recover. This order is on hold."),
+  ).toBeOnTheScreen();
+  expect(phone.network.getRequests("/sync/ops")).toHaveLength(0);
+});
+
+test("leaving before the request fails says that the hook was not recorded", async () => {
+  const { phone, assignmentId } = await renderAssignmentScreen("", {
+    hasFakeTimers: true,
+  });
+  phone.network.interceptRequests(
+    `/assignments/${assignmentId}/confirmations`,
+    () => new Promise(() => {}),
+  );
+
+  await pressButton("On hook");
+  await pressButton("Go back");
+
+  expect(await screen.findByText(/^Hook not recorded/)).toBeOnTheScreen();
+});
+
+describe("without a signal or a confirmation", () => {
+  test("a second tap records the hook as unconfirmed", async () => {
+    const { phone, waitForServerAssignment } = await renderAssignmentScreen(
+      "",
+      { isOffline: true },
+    );
+
+    await pressButton("On hook");
+    await pressButton("Hook without confirmation");
+    await screen.findByText("Hook recorded");
+    await phone.goOnline();
+
+    await waitForServerAssignment({ tow_events: [{ confirmation_id: null }] });
+  });
+
+  test("the second half of a double tap does not skip the confirmation", async () => {
+    await renderAssignmentScreen("", { isOffline: true, hasFakeTimers: true });
+
+    await pressButton("On hook");
+
+    expect(
+      await screen.findByRole("button", { name: "Hook without confirmation" }),
+    ).toBeDisabled();
+  });
+
+  test("a typed name records the hook as confirmed by phone", async () => {
+    const { phone, waitForServerAssignment } = await renderAssignmentScreen(
+      "",
+      { isOffline: true },
+    );
+
+    await pressButton("On hook");
+    fireEvent.changeText(
+      await screen.findByLabelText("Who confirmed by phone?"),
+      "Dana",
+    );
+    await pressButton("Confirm and hook");
+    await screen.findByText("Hook recorded");
+    await phone.goOnline();
+
+    await waitForServerAssignment({
+      tow_events: [{ confirmation_id: expect.any(String) }],
+      assignment_confirmations: [{ method: "phone", contact_name: "Dana" }],
+    });
+  });
+});
+
+describe("after a VIN mismatch", () => {
+  const getOverrides = () => ({
+    vin_verifications: [
+      createVinVerificationFixture({ observed_vin: "004353", is_match: false }),
+    ],
+  });
+
+  test("checking again opens the VIN screen and starts no hook", async () => {
+    const { phone, assignmentId } = await renderAssignmentScreen("", {
+      getOverrides,
+    });
+
+    await pressButton("On hook");
+    await pressButton("Check again");
+    await screen.findByText("Scan barcode");
+
+    expect(
+      phone.network.getRequests(`/assignments/${assignmentId}/confirmations`),
+    ).toHaveLength(0);
+  });
+
+  test("the agent can still hook", async () => {
+    await renderAssignmentScreen("", { getOverrides });
+
+    await pressButton("On hook");
+    await pressButton("Hook anyway");
+
+    expect(await screen.findByText(/^On hook at/)).toBeOnTheScreen();
+  });
+});
+
+test("a release needs a reason", async () => {
+  await renderAssignmentScreen("", {
+    getOverrides: () => ({ tow_events: [createTowEventFixture()] }),
+  });
+
+  await pressButton("Release vehicle");
+  await pressButton("Record release");
+
+  expect(await screen.findByText("Choose a reason")).toBeOnTheScreen();
+});
+
+test("releasing a held vehicle keeps both records", async () => {
+  const { waitForServerAssignment } = await renderAssignmentScreen("", {
+    getOverrides: () => ({
+      status: "OnHold",
+      tow_events: [createTowEventFixture()],
+    }),
+  });
+
+  await pressButton("Release vehicle");
+  fireEvent.press(await screen.findByRole("radio", { name: "Debtor paid" }));
+  fireEvent.changeText(
+    screen.getByLabelText("Details"),
+    "Left in the driveway",
+  );
+  await pressButton("Record release");
+
+  await waitForServerAssignment({
+    tow_events: [
+      { event_type: "hooked" },
+      {
+        event_type: "released",
+        release_reason: "Debtor paid: Left in the driveway",
+      },
+    ],
+  });
+});
+
+test("a manager sees the hook arrive, with its agent", async () => {
+  const { server, agent, assignmentId } = await renderAssignmentScreen("", {
+    role: "manager",
+  });
+
+  server.applyOperations(agent, [
+    buildCreation("tow_events", {
+      assignment_id: assignmentId,
+      event_type: "hooked" as const,
+      at: new Date().toISOString(),
+    }),
+  ]);
+
+  expect(
+    await screen.findByText("Alex Agent · Order not confirmed · No location"),
+  ).toBeOnTheScreen();
+});
+
+test("the list card of a hooked assignment says On hook", async () => {
+  const { phone } = await renderAssignmentScreen("", {
+    role: "manager",
+    getOverrides: () => ({ tow_events: [createTowEventFixture()] }),
+  });
+
+  await phone.openUrl("/assignments");
+
+  expect(await screen.findByText("On hook")).toBeOnTheScreen();
+});
