@@ -1,0 +1,95 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { OperationInput } from "@/lib/sync/types";
+import { FakeServer } from "@/test/fake-server/FakeServer";
+import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
+import {
+  buildCreation,
+  buildRecoveryWithEvidence,
+  buildReportCreation,
+} from "@/test/support/operationInputs";
+import { pressButton } from "@/test/support/pressButton";
+import { renderApp } from "@/test/support/renderApp";
+import { selectOption } from "@/test/support/selectOption";
+
+async function renderWithEvidence(
+  buildMoreEvidence: (assignmentId: string) => OperationInput[] = () => [],
+) {
+  const server = new FakeServer();
+  const { agent, manager } = server.createCompany({
+    storage_lots: ["Main lot", "East lot"],
+  });
+  const { id } = server.addAssignment(agent);
+  server.applyOperations(agent, [
+    ...buildRecoveryWithEvidence(id).evidence,
+    ...buildMoreEvidence(id),
+  ]);
+  await renderApp({
+    server,
+    user: agent,
+    initialUrl: `/assignments/${id}/recover`,
+  });
+
+  async function confirmRecovery() {
+    fireEvent.press(await screen.findByLabelText("East lot"));
+    await pressButton("Confirm recovery");
+    await waitFor(() =>
+      expect(server.getAssignment(id).status).toBe("Recovered"),
+    );
+    return server.getAssignment(id);
+  }
+
+  return { server, manager, id, confirmRecovery };
+}
+
+test("a storage lot is one tap away", async () => {
+  const { confirmRecovery } = await renderWithEvidence();
+
+  const { recovery } = await confirmRecovery();
+
+  expect(recovery?.storage_destination).toBe("East lot");
+});
+
+test("the hook gives the recovery its time and position", async () => {
+  const at = new Date(Date.now() - 20 * 60_000).toISOString();
+  const coordinates = { lat: 12.5, lng: -34.5 };
+  const { confirmRecovery } = await renderWithEvidence((assignment_id) => [
+    buildCreation("tow_events", {
+      assignment_id,
+      event_type: "hooked" as const,
+      at,
+      ...coordinates,
+    }),
+  ]);
+
+  const { recovery } = await confirmRecovery();
+
+  expect(recovery).toMatchObject({ recovered_at: at, ...coordinates });
+});
+
+test("an earlier report can be linked", async () => {
+  const { confirmRecovery } = await renderWithEvidence((id) => [
+    buildReportCreation(id, { odometer: 500 }),
+  ]);
+
+  await pressButton("Change the linked report");
+  await selectOption(/^No damage/);
+  const { recovery, condition_reports } = await confirmRecovery();
+
+  expect(recovery?.report_id).toBe(condition_reports[0]!.id);
+});
+
+test("a hold blocks the recovery and keeps the input", async () => {
+  const { server, manager, id } = await renderWithEvidence();
+  fireEvent.changeText(
+    await screen.findByLabelText("Tow reference"),
+    "Truck 4",
+  );
+
+  server.updateAssignment(manager, id, { status: "OnHold" });
+  await acknowledgeHoldAlert();
+
+  expect(await screen.findByText("Do not recover")).toBeVisible();
+  expect(screen.queryAllByLabelText("Confirm recovery")).toHaveLength(0);
+  expect(screen.getByLabelText("Tow reference")).toHaveDisplayValue("Truck 4");
+});
