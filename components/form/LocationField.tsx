@@ -37,6 +37,8 @@ interface LocationFieldProps<
 > extends BoundFieldProps<Values, Output> {
   /** Replaces earlier coordinates, such as a restored draft's, with the device's present ones. */
   followsDevice?: boolean;
+  /** For an earlier event, which the user may have driven away from: GPS fills it only on request. */
+  isPastLocation?: boolean;
 }
 
 /** Holds a `LocationValue`. GPS replaces typed text only on the user's request. */
@@ -46,6 +48,7 @@ export function LocationField<Values extends FieldValues, Output>({
   label,
   hint,
   followsDevice = false,
+  isPastLocation = false,
 }: LocationFieldProps<Values, Output>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
@@ -55,7 +58,9 @@ export function LocationField<Values extends FieldValues, Output>({
   const { status, coordinates, refreshLocation } = useDeviceLocation({
     canPrompt: true,
   });
-  const [acceptsFix, setAcceptsFix] = useState(location.location_text === "");
+  const [acceptsFix, setAcceptsFix] = useState(
+    !isPastLocation && location.location_text === "",
+  );
   const [shouldFocusInput, setShouldFocusInput] = useState(false);
   const storedCoordinates = getCoordinates(location);
   const needsFix = acceptsFix && storedCoordinates === null;
@@ -107,7 +112,7 @@ export function LocationField<Values extends FieldValues, Output>({
   return (
     <Field
       label={label}
-      hint={TEXT_INPUT_HINTS[status] ?? hint}
+      hint={isPastLocation ? hint : (TEXT_INPUT_HINTS[status] ?? hint)}
       error={fieldState.error?.message}
     >
       <TextInput

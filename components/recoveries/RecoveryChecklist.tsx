@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useIsFocused, useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -90,6 +90,8 @@ function ReportRow({
   const session = useSession();
   const users = useOfflineState((state) => state.users);
   const [isChoosing, setIsChoosing] = useState(false);
+  // The draft store has no subscription, so the row renders again when focus returns.
+  useIsFocused();
   const reports = getSubmittedReports(assignment);
   const hasSeveralReports = reports.length > 1;
 

@@ -29,7 +29,7 @@ function getLocationHint(
   if (!towEvent) return undefined;
   const towLocation = describeLocation(towEvent);
   if (!towLocation)
-    return "The hook has no location. If you’ve moved since, type where it was.";
+    return "Type where it went on hook, or use GPS if you’re still there.";
   return towLocation === describeLocation(location)
     ? "Where it went on hook"
     : undefined;
@@ -60,6 +60,7 @@ export function RecoveryFields({
         name="location"
         label="Location"
         hint={getLocationHint(towEvent, location)}
+        isPastLocation={towEvent !== null}
       />
       <StorageDestinationField control={control} />
       <TextField

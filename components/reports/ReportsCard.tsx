@@ -6,7 +6,12 @@ import { ReportStatePill } from "@/components/reports/ReportStatePill";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { describeReport, describeReportAuthor } from "@/lib/reports/labels";
+import { joinDetails } from "@/lib/format/text";
+import {
+  describeReport,
+  REPORT_STATE_LABELS,
+  describeReportAuthor,
+} from "@/lib/reports/labels";
 
 export function ReportsCard({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
@@ -20,6 +25,11 @@ export function ReportsCard({ assignment }: AssignmentProps): ReactNode {
           key={report.id}
           title={describeReport(report)}
           subtitle={describeReportAuthor(report, users)}
+          accessibilityLabel={joinDetails(
+            REPORT_STATE_LABELS[report.state],
+            describeReport(report),
+            describeReportAuthor(report, users),
+          )}
           trailing={<ReportStatePill state={report.state} />}
           onPress={() =>
             router.push(

@@ -4,6 +4,7 @@ import { useController } from "react-hook-form";
 import { Keyboard, type View } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { Field } from "@/components/form/Field";
 import { TextField } from "@/components/form/TextField";
@@ -80,6 +81,7 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
       <ScrollContent scrollEnabled={!isDrawing}>
+        <FieldWorkNotice assignment={assignment} />
         <ChoiceField
           control={control}
           name="signer_role"

@@ -40,11 +40,18 @@ function getRowLabel({ title, subtitle }: RowContentProps): string {
   return subtitle ? `${title}, ${subtitle}` : title;
 }
 
+interface ListRowProps extends RowContentProps {
+  onPress?(): void;
+  /** Set it when `trailing` says something that the title and subtitle do not. */
+  accessibilityLabel?: string;
+}
+
 /** A row that shows a chevron when it can be tapped and has no `trailing` content. */
 export function ListRow({
   onPress,
+  accessibilityLabel,
   ...content
-}: RowContentProps & { onPress?(): void }): ReactNode {
+}: ListRowProps): ReactNode {
   if (!onPress) {
     return (
       <View style={styles.row}>
@@ -54,7 +61,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      accessibilityLabel={getRowLabel(content)}
+      accessibilityLabel={accessibilityLabel ?? getRowLabel(content)}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -67,6 +67,22 @@ test("the hook gives the recovery its time and position", async () => {
   expect(recovery).toMatchObject({ recovered_at: at, ...coordinates });
 });
 
+test("a hook without a position is not given the phone's present one", async () => {
+  await renderWithEvidence((assignment_id) => [
+    buildCreation("tow_events", {
+      assignment_id,
+      event_type: "hooked" as const,
+      at: new Date().toISOString(),
+    }),
+  ]);
+
+  await pressButton("Confirm recovery");
+
+  expect(
+    await screen.findByText("Enter the address or nearest cross streets"),
+  ).toBeVisible();
+});
+
 test("an earlier report can be linked", async () => {
   const { confirmRecovery } = await renderWithEvidence((id) => [
     buildReportCreation(id, { odometer: 500 }),

@@ -7,6 +7,7 @@ import {
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
+import { useLayout } from "@/hooks/useLayout";
 import { joinDetails } from "@/lib/format/text";
 import type { DamageEntry } from "@/lib/reports/damageForm";
 import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
@@ -24,20 +25,48 @@ export function DamageList({
   return (
     <ListCard>
       {items.map((item, index) => (
-        <ListRow
+        <DamageRow
           key={item.id}
-          title={item.area}
-          subtitle={joinDetails(item.note, item.photo_id && "1 photo")}
-          leading={<DamageNumber number={index + 1} severity={item.severity} />}
-          trailing={
-            <Pill
-              label={DAMAGE_SEVERITY_LABELS[item.severity]}
-              tone={SEVERITY_TONES[item.severity]}
-            />
-          }
+          item={item}
+          number={index + 1}
           onPress={() => onSelectItem(item)}
         />
       ))}
     </ListCard>
+  );
+}
+
+interface DamageRowProps {
+  item: DamageEntry;
+  number: number;
+  onPress(): void;
+}
+
+function DamageRow({
+  item: { area, severity, note, photo_id },
+  number,
+  onPress,
+}: DamageRowProps): ReactNode {
+  const { hasLargeText } = useLayout();
+  const severityLabel = DAMAGE_SEVERITY_LABELS[severity];
+  const details = joinDetails(note, photo_id && "1 photo");
+  return (
+    <ListRow
+      title={area}
+      subtitle={joinDetails(hasLargeText && severityLabel, details)}
+      accessibilityLabel={joinDetails(
+        `Damage ${number}`,
+        area,
+        severityLabel,
+        details,
+      )}
+      leading={<DamageNumber number={number} severity={severity} />}
+      trailing={
+        hasLargeText ? undefined : (
+          <Pill label={severityLabel} tone={SEVERITY_TONES[severity]} />
+        )
+      }
+      onPress={onPress}
+    />
   );
 }

@@ -32,7 +32,8 @@ export function OdometerField({
   /** Digit grouping makes an extra digit easy to see. */
   function formatReading(): void {
     const odometer = parseOdometer(value ?? "");
-    if (odometer !== null) onChange(formatNumber(odometer));
+    const text = odometer === null ? value : formatNumber(odometer);
+    if (text !== value) onChange(text);
   }
 
   return (
