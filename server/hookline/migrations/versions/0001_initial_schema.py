@@ -285,7 +285,7 @@ def upgrade() -> None:
         sa.Column("child_count", sa.Integer(), nullable=False),
         sa.Column(
             "search_text",
-            sa.String(length=255, collation="utf8mb4_bin"),
+            sa.String(length=300, collation="utf8mb4_bin"),
             nullable=False,
         ),
         sa.ForeignKeyConstraint(
@@ -316,7 +316,15 @@ def upgrade() -> None:
     op.create_index(
         "ix_assignments_archive",
         "assignments",
-        ["company_id", "closed_at", "id", "agent_id", "deleted_at", "search_text"],
+        [
+            "company_id",
+            "closed_at",
+            "id",
+            "agent_id",
+            "deleted_at",
+            "client_name",
+            "search_text",
+        ],
         unique=False,
     )
     op.create_index(
