@@ -10,7 +10,18 @@ import {
 import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
 import { formatDay, formatTime, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
-import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
+import {
+  isRemaining,
+  isVisited,
+  type ResolvedStop,
+} from "@/lib/runLists/progress";
+
+const STATE_AND_ZIP_PATTERN = /,\s*[A-Z]{2}(\s+\d{5}(-\d{4})?)?$/;
+
+/** "418 Alder Court, Mesa" */
+export function shortenAddress(address: string): string {
+  return address.replace(STATE_AND_ZIP_PATTERN, "");
+}
 
 export function formatRunListDate({ date }: Pick<RunList, "date">): string {
   return formatDay(parseISO(date));
@@ -23,6 +34,10 @@ export function describeRemainingStops(stops: ResolvedStop[]): string {
   if (remainingCount === 0) return "No stops left";
   const countText = formatCount(remainingCount, "stop");
   return remainingCount === stops.length ? countText : `${countText} left`;
+}
+
+export function describeVisitedStops(stops: ResolvedStop[]): string {
+  return `${stops.filter(isVisited).length} of ${stops.length} visited`;
 }
 
 /** "2 recovered, 5 attempted, 1 on hold", without the counts that are zero. */

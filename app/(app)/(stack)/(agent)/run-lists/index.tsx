@@ -1,0 +1,1 @@
+export { RunListsScreen as default } from "@/components/runLists/RunListsScreen";

@@ -1,0 +1,100 @@
+import { format } from "date-fns";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
+import { RunListBanner } from "@/components/home/RunListBanner";
+import { SearchShortcut } from "@/components/home/SearchShortcut";
+import { StatusCountGrid } from "@/components/home/StatusCountGrid";
+import { UrgentItemsCard } from "@/components/home/UrgentItemsCard";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { ActionTiles } from "@/components/ui/ActionTiles";
+import { Banner } from "@/components/ui/Banner";
+import { Column } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/theme";
+import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
+import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
+import {
+  useCurrentUser,
+  useIsOffline,
+  useOfflineState,
+} from "@/hooks/useOfflineState";
+import { useSyncRefresh } from "@/hooks/useSyncRefresh";
+import { formatGreeting } from "@/lib/home/greeting";
+
+function Greeting(): ReactNode {
+  const nowMs = useCurrentTimeMs();
+  const { display_name } = useCurrentUser();
+  return (
+    <Column gap={0}>
+      <Text variant="caption">{format(nowMs, "EEEE, MMMM d")}</Text>
+      <Text variant="heading" role="heading" numberOfLines={2}>
+        {formatGreeting(display_name, nowMs)}
+      </Text>
+    </Column>
+  );
+}
+
+function OfflineBanner(): ReactNode {
+  const lastSyncMessage = useLastSyncMessage();
+  return (
+    <Banner
+      tone="neutral"
+      icon="cloud-offline"
+      title="Offline. Your work is saved on this phone."
+      message={`${lastSyncMessage}. New holds won’t show until you have a signal.`}
+    />
+  );
+}
+
+function HomeContent(): ReactNode {
+  const router = useRouter();
+  const refresh = useSyncRefresh();
+  const isOffline = useIsOffline();
+  return (
+    <ScrollContent refresh={refresh}>
+      <Greeting />
+      <UrgentItemsCard />
+      <RunListBanner />
+      {/* Below the next stop, which must not move under a thumb when the signal drops. */}
+      {isOffline && <OfflineBanner />}
+      <SearchShortcut />
+      <Text variant="title" role="heading" style={{ marginTop: SPACING.tiny }}>
+        Your assignments
+      </Text>
+      <StatusCountGrid />
+      <ActionTiles
+        actions={[
+          {
+            icon: "car-sport",
+            label: "Assignments",
+            onPress: () => router.navigate("/assignments"),
+          },
+          {
+            icon: "list",
+            label: "Run Lists",
+            onPress: () => router.navigate("/run-lists"),
+          },
+          {
+            icon: "person",
+            label: "Profile",
+            onPress: () => router.navigate("/profile"),
+          },
+        ]}
+      />
+    </ScrollContent>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const isAwaitingFirstPage = useOfflineState(
+    (state) => !state.hasCompletedFirstSync && state.assignments.size === 0,
+  );
+  return (
+    <Screen title="Home" navigationButton="menu">
+      {isAwaitingFirstPage ? <EmptyListContent /> : <HomeContent />}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { Row } from "@/components/ui/Flex";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADII, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
+import { useMapLink } from "@/hooks/useMapLink";
+import { describeAsset } from "@/lib/assignments/labels";
+import { joinDetails } from "@/lib/format/text";
+import { formatMiles, getDistanceMiles } from "@/lib/routing/distance";
+import { getStopLocation } from "@/lib/routing/waypoints";
+import { shortenAddress } from "@/lib/runLists/labels";
+
+export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const openMap = useMapLink();
+  const { origin } = useRouteOrigin();
+  const location = getStopLocation(assignment);
+  const label = joinDetails(
+    "Next stop",
+    origin &&
+      location &&
+      formatMiles(getDistanceMiles(origin, location), location.isApproximate),
+  );
+  const title = describeAsset(assignment);
+  const address = shortenAddress(assignment.address);
+  return (
+    <Row gap={0} style={styles.panel}>
+      <Touchable
+        accessibilityLabel={[label, title, address].join(", ")}
+        onPress={() => router.navigate(`/assignments/${assignment.id}`)}
+        style={styles.stop}
+      >
+        <Text variant="label" color="warning">
+          {label}
+        </Text>
+        <Text variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {address}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="navigate"
+        variant="primary"
+        accessibilityLabel="Navigate to next stop"
+        onPress={() => openMap(assignment)}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: {
+    paddingRight: SPACING.gap,
+    borderRadius: RADII.control,
+    backgroundColor: colors.inset,
+  },
+  stop: { flex: 1, paddingHorizontal: SPACING.gap, paddingVertical: 10 },
+}));

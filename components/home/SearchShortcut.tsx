@@ -1,0 +1,48 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { InputFrame } from "@/components/ui/InputFrame";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { VinScanButton } from "@/components/vin/VinScanButton";
+import { SPACING } from "@/constants/theme";
+
+/** Looks like the search bar of Assignments, and opens it with the keyboard up. */
+export function SearchShortcut(): ReactNode {
+  const router = useRouter();
+  return (
+    <InputFrame
+      trailing={
+        <VinScanButton
+          onScan={(search) =>
+            router.navigate({ pathname: "/assignments", params: { search } })
+          }
+        />
+      }
+    >
+      <Touchable
+        accessibilityLabel="Search by plate, VIN, case or surname"
+        onPress={() => router.navigate("/assignments?focusSearch=1")}
+        style={styles.button}
+      >
+        <Icon name="search" size={19} />
+        <Text color="secondaryText" numberOfLines={1}>
+          Plate, VIN, case or surname
+        </Text>
+      </Touchable>
+    </InputFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "stretch",
+    gap: 10,
+    paddingVertical: SPACING.gap,
+  },
+});

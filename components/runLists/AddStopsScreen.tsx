@@ -1,0 +1,154 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { CandidateRow } from "@/components/runLists/CandidateRow";
+import { listStyles } from "@/components/runLists/listStyles";
+import type { RunListProps } from "@/components/runLists/RunListRoute";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Column, Row } from "@/components/ui/Flex";
+import { SearchBar } from "@/components/ui/SearchBar";
+import { Text } from "@/components/ui/Text";
+import { MAX_NAME_LENGTH, MAX_STOPS_PER_RUN_LIST } from "@/constants/limits";
+import { SPACING } from "@/constants/theme";
+import {
+  useStopSelection,
+  type StopSelection,
+} from "@/hooks/runLists/useStopSelection";
+import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useGoBack } from "@/hooks/useGoBack";
+import { formatCount } from "@/lib/format/text";
+import { insertStops } from "@/lib/runLists/stopOrder";
+
+function CandidateList({ selection }: { selection: StopSelection }): ReactNode {
+  const { listedCandidates, selectedIds, isAtLimit, canSelectMore } = selection;
+  if (listedCandidates.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="search"
+          title="No matches"
+          message="Try another search. Only Open and Located assignments that aren’t on this list are shown."
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <Row justify="space-between" style={styles.toolbar}>
+        <Text variant="label">
+          {formatCount(listedCandidates.length, "assignment")}
+        </Text>
+        <Chip
+          role="button"
+          icon={canSelectMore ? "checkmark-done" : "close"}
+          label={canSelectMore ? "Select all" : "Deselect all"}
+          onPress={
+            canSelectMore ? selection.selectListed : selection.deselectListed
+          }
+        />
+      </Row>
+      <FlashList
+        data={listedCandidates}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <CandidateRow
+            assignment={item}
+            isSelected={selectedIds.has(item.id)}
+            disabled={isAtLimit && !selectedIds.has(item.id)}
+            onToggle={selection.toggleCandidate}
+          />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+export function AddStopsScreen({ runList }: RunListProps): ReactNode {
+  const goBack = useGoBack();
+  const updateStops = useStopUpdate();
+  const [search, setSearch] = useState("");
+  const selection = useStopSelection(runList, search);
+  const { selectedIds } = selection;
+  const allowLeaving = useDiscardPrompt(selectedIds.size > 0);
+  const countText = formatCount(selectedIds.size, "stop");
+
+  async function addStops(): Promise<void> {
+    const isSaved = await updateStops(
+      runList.id,
+      (assignmentIds) => insertStops(assignmentIds, [...selectedIds]),
+      `${countText} added`,
+    );
+    if (!isSaved) return;
+    allowLeaving();
+    goBack();
+  }
+
+  if (selection.candidateCount === 0) {
+    return (
+      <Screen
+        title="Add stops"
+        navigationButton="close"
+        footer={<Button label="Back to the list" fill onPress={goBack} />}
+      >
+        <ScrollContent>
+          <EmptyState
+            icon="checkmark-done"
+            title="Nothing to add"
+            message="You have no Open or Located assignments that aren’t on this list. New ones show up here as the office sends them."
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Add stops"
+      navigationButton="close"
+      footer={
+        <Button
+          label={
+            selectedIds.size > 0 ? `Add ${countText}` : "Choose stops to add"
+          }
+          fill
+          disabled={selectedIds.size === 0}
+          onPress={addStops}
+        />
+      }
+    >
+      <View style={listStyles.container}>
+        <Column gap={SPACING.small} style={styles.search}>
+          <SearchBar
+            value={search}
+            placeholder="Town, ZIP, plate, case or surname"
+            maxLength={MAX_NAME_LENGTH}
+            onChangeText={setSearch}
+          />
+          {selection.isAtLimit && (
+            <Banner
+              tone="warning"
+              title={`A list holds ${MAX_STOPS_PER_RUN_LIST} stops at most. Start another for the rest.`}
+            />
+          )}
+        </Column>
+        <CandidateList selection={selection} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.card },
+  toolbar: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.tiny },
+  list: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.small },
+});

@@ -1,0 +1,79 @@
+import { memo, type ReactNode } from "react";
+
+import { StatusPill } from "@/components/assignments/StatusPill";
+import { TouchableCard } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { SelectionMark } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/createStylesHook";
+import type { Assignment } from "@/lib/api/types";
+import {
+  describeAsset,
+  getDebtorSurname,
+  STATUS_LABELS,
+} from "@/lib/assignments/labels";
+import { joinDetails } from "@/lib/format/text";
+
+interface CandidateRowProps {
+  assignment: Assignment;
+  isSelected: boolean;
+  disabled: boolean;
+  onToggle(assignmentId: string): void;
+}
+
+export const CandidateRow = memo(function CandidateRow({
+  assignment,
+  isSelected,
+  disabled,
+  onToggle,
+}: CandidateRowProps): ReactNode {
+  const styles = useStyles();
+  const { id, address, case_number, debtor_name, status } = assignment;
+  const title = describeAsset(assignment);
+  return (
+    <TouchableCard
+      role="checkbox"
+      aria-checked={isSelected}
+      accessibilityLabel={[
+        title,
+        case_number,
+        STATUS_LABELS[status],
+        address,
+      ].join(", ")}
+      disabled={disabled}
+      onPress={() => onToggle(id)}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <SelectionMark isSelected={isSelected} />
+      <Column gap={0} fill>
+        <Row gap={SPACING.tiny} align="flex-start" justify="space-between" wrap>
+          <Column gap={0} style={styles.heading}>
+            <Text variant="button" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {joinDetails(case_number, getDebtorSurname(debtor_name))}
+            </Text>
+          </Column>
+          <StatusPill status={status} />
+        </Row>
+        <Text variant="caption" numberOfLines={2}>
+          {address}
+        </Text>
+      </Column>
+    </TouchableCard>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    marginBottom: SPACING.small,
+    paddingVertical: 10,
+  },
+  selected: { borderColor: colors.primary },
+  heading: { flexBasis: "55%", flexGrow: 1 },
+}));

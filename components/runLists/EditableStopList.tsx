@@ -1,0 +1,106 @@
+import { useMemo, useState, type ReactNode } from "react";
+import DraggableFlatList from "react-native-draggable-flatlist";
+
+import { listStyles } from "@/components/runLists/listStyles";
+import { RouteCard } from "@/components/runLists/RouteCard";
+import { StopMenu } from "@/components/runLists/StopMenu";
+import { StopRow, type StopCommands } from "@/components/runLists/StopRow";
+import { SIZES, SPACING } from "@/constants/theme";
+import { useRouteOptimization } from "@/hooks/runLists/useRouteOptimization";
+import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
+import { useStopDrag } from "@/hooks/runLists/useStopDrag";
+import { useStopRemoval } from "@/hooks/runLists/useStopRemoval";
+import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { describeLeg } from "@/lib/routing/labels";
+import { measureRemainingRoute } from "@/lib/routing/remainingRoute";
+import { formatRunListDate } from "@/lib/runLists/labels";
+import type { RunListProgress } from "@/lib/runLists/progress";
+import { moveStop } from "@/lib/runLists/stopOrder";
+
+/** Limits the pan gesture to the column of handles, so that it blocks neither scrolling nor going back. */
+const DRAG_HIT_SLOP = { right: -SPACING.screen, width: SIZES.touchTarget + 2 };
+/** Below the distance at which a scroll view takes the touch. */
+const DRAG_ACTIVATION_DISTANCE = 4;
+/** Reanimated 4 ignores the list's rest thresholds, and a drop is reported only once its spring ends. */
+const DRAG_SPRING_CONFIG = { stiffness: 500 };
+
+export function EditableStopList({
+  progress,
+}: {
+  progress: RunListProgress;
+}): ReactNode {
+  const runListId = progress.runList.id;
+  const { origin, updateOrigin } = useRouteOrigin();
+  const optimization = useRouteOptimization(runListId, updateOrigin);
+  const updateStops = useStopUpdate();
+  const requestRemoval = useStopRemoval(runListId);
+  const dragProps = useStopDrag(progress);
+  const stops = dragProps.data;
+  const stopCount = stops.length;
+  const route = useMemo(
+    () => measureRemainingRoute(stops, origin),
+    [origin, stops],
+  );
+  const [menuAssignmentId, setMenuAssignmentId] = useState<string | null>(null);
+  const menuStop = stops.find((stop) => stop.assignmentId === menuAssignmentId);
+
+  const commands = useMemo<StopCommands>(
+    () => ({
+      openMenu: setMenuAssignmentId,
+      moveToPosition(assignmentId, position) {
+        if (position < 1 || position > stopCount) return;
+        void updateStops(
+          runListId,
+          (assignmentIds) =>
+            moveStop(assignmentIds, assignmentId, position - 1),
+          `Now stop ${position} of ${stopCount}`,
+        );
+      },
+    }),
+    [runListId, stopCount, updateStops],
+  );
+
+  return (
+    <>
+      <DraggableFlatList
+        {...dragProps}
+        keyExtractor={(stop) => stop.assignmentId}
+        renderItem={({ item, drag, isActive }) => (
+          <StopRow
+            {...item}
+            legText={describeLeg(item, route)}
+            commands={commands}
+            isDragged={isActive}
+            onDragStart={drag}
+          />
+        )}
+        ListHeaderComponent={
+          <RouteCard
+            title={formatRunListDate(progress.runList)}
+            stops={stops}
+            route={route}
+            origin={origin}
+            optimization={optimization}
+          />
+        }
+        dragHitSlop={DRAG_HIT_SLOP}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        animationConfig={DRAG_SPRING_CONFIG}
+        windowSize={7}
+        containerStyle={listStyles.container}
+        contentContainerStyle={listStyles.content}
+      />
+      {menuStop && (
+        <StopMenu
+          stop={menuStop}
+          stops={stops}
+          onMove={(position) =>
+            commands.moveToPosition(menuStop.assignmentId, position)
+          }
+          onRemove={() => requestRemoval(menuStop)}
+          onClose={() => setMenuAssignmentId(null)}
+        />
+      )}
+    </>
+  );
+}

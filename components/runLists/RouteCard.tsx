@@ -1,0 +1,90 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { RouteSketch } from "@/components/runLists/RouteSketch";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { IconCaption } from "@/components/ui/IconCaption";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/theme";
+import type { RouteOptimization } from "@/hooks/runLists/useRouteOptimization";
+import type { Coordinates } from "@/lib/device/adapters";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import { describeRouteMiles } from "@/lib/routing/labels";
+import type { RemainingRoute } from "@/lib/routing/remainingRoute";
+import {
+  describeOutcomes,
+  describeRemainingStops,
+  describeVisitedStops,
+} from "@/lib/runLists/labels";
+import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
+
+interface RouteCardProps {
+  title: string;
+  stops: ResolvedStop[];
+  route: RemainingRoute;
+  origin: Coordinates | null;
+  /** Omitted for a read-only list. */
+  optimization?: RouteOptimization;
+}
+
+export function RouteCard({
+  title,
+  stops,
+  route,
+  origin,
+  optimization,
+}: RouteCardProps): ReactNode {
+  const { approximateCount, unlocatedCount } = route;
+  const milesText = describeRouteMiles(route);
+  const caption = milesText
+    ? "Straight-line distance"
+    : describeOutcomes(stops);
+  return (
+    <Card
+      title={title}
+      accessory={<Text variant="label">{describeVisitedStops(stops)}</Text>}
+      style={styles.card}
+    >
+      <RouteSketch stops={stops} origin={origin} />
+      <Row gap={SPACING.small} justify="space-between" wrap>
+        <Column gap={0} style={styles.summary}>
+          <Text variant="title">
+            {joinDetails(describeRemainingStops(stops), milesText)}
+          </Text>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+        </Column>
+        {optimization && stops.filter(isRemaining).length > 1 && (
+          <Button
+            label="Best order"
+            icon="git-branch-outline"
+            variant="secondary"
+            size="small"
+            fill
+            isLoading={optimization.isOptimizing}
+            onPress={optimization.startOptimization}
+          />
+        )}
+      </Row>
+      {approximateCount > 0 && (
+        <IconCaption
+          icon="scan-circle-outline"
+          text={`${formatCount(approximateCount, "stop is", "stops are")} approximate (~), by ZIP code`}
+        />
+      )}
+      {unlocatedCount > 0 && (
+        <IconCaption
+          icon="help-circle-outline"
+          text={`${formatCount(unlocatedCount, "stop has", "stops have")} no location to measure`}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 10 },
+  // Outgrows the button on a shared line, so that the button fills only a line of its own.
+  summary: { flexGrow: 100, maxWidth: "100%" },
+});

@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ComponentType, ReactNode } from "react";
+
+import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Screen } from "@/components/layout/Screen";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import type { RunList } from "@/lib/api/types";
+
+export interface RunListProps {
+  runList: RunList;
+}
+
+/** Shows `screen` with the run list that the route's `id` names. */
+export function RunListRoute({
+  screen: RunListScreen,
+}: {
+  screen: ComponentType<RunListProps>;
+}): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const runList = useOfflineState(({ runLists }) => runLists.get(id));
+  const hasCompletedFirstSync = useOfflineState(
+    (state) => state.hasCompletedFirstSync,
+  );
+
+  if (runList) return <RunListScreen key={id} runList={runList} />;
+  if (hasCompletedFirstSync) {
+    return (
+      <NotFoundScreen
+        title="Run list"
+        message="This run list isn’t on your phone. It may have been deleted."
+      />
+    );
+  }
+  return (
+    <Screen title="Run list">
+      <EmptyListContent />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+
+import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet";
+import { useMapLink } from "@/hooks/useMapLink";
+import { joinDetails } from "@/lib/format/text";
+import { getStopTitle } from "@/lib/runLists/labels";
+import type { ResolvedStop } from "@/lib/runLists/progress";
+import { isUnfinished } from "@/lib/runLists/runListOperations";
+
+interface StopMenuProps {
+  stop: ResolvedStop;
+  stops: ResolvedStop[];
+  onMove(position: number): void;
+  onRemove(): void;
+  onClose(): void;
+}
+
+export function StopMenu({
+  stop,
+  stops,
+  onMove,
+  onRemove,
+  onClose,
+}: StopMenuProps): ReactNode {
+  const openMap = useMapLink();
+  const { assignment, position, state } = stop;
+  const nextStop = stops.find((candidate) => candidate.state === "next");
+
+  const actions: SheetAction[] = [];
+  if (assignment && isUnfinished(stop)) {
+    actions.push({
+      icon: "navigate",
+      label: "Open in maps",
+      onPress: () => openMap(assignment),
+    });
+  }
+  if (nextStop && state === "pending") {
+    actions.push({
+      icon: "play-skip-forward",
+      label: "Make next stop",
+      onPress: () => onMove(nextStop.position),
+    });
+  }
+  if (position > 1) {
+    actions.push({
+      icon: "arrow-up",
+      label: "Move up",
+      onPress: () => onMove(position - 1),
+    });
+  }
+  if (position < stops.length) {
+    actions.push({
+      icon: "arrow-down",
+      label: "Move down",
+      onPress: () => onMove(position + 1),
+    });
+  }
+  actions.push({
+    icon: "remove-circle",
+    label: "Remove from list",
+    isDestructive: true,
+    onPress: onRemove,
+  });
+
+  return (
+    <ActionSheet
+      title={getStopTitle(assignment)}
+      subtitle={joinDetails(
+        `Stop ${position} of ${stops.length}`,
+        assignment?.case_number,
+      )}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import type { RouteOrigin } from "@/hooks/runLists/useRouteOrigin";
+import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { useToast } from "@/hooks/useToast";
+import { describeOptimization } from "@/lib/routing/labels";
+import {
+  measureRemainingRoute,
+  optimizeStops,
+} from "@/lib/routing/remainingRoute";
+import { getRunListProgress } from "@/lib/runLists/progress";
+import { listAssignmentIds } from "@/lib/runLists/runListOperations";
+import { applyStopOrder } from "@/lib/runLists/stopOrder";
+
+export interface RouteOptimization {
+  isOptimizing: boolean;
+  startOptimization(): void;
+}
+
+export function useRouteOptimization(
+  runListId: string,
+  updateOrigin: RouteOrigin["updateOrigin"],
+): RouteOptimization {
+  const { store } = useSession();
+  const showToast = useToast();
+  const updateStops = useStopUpdate();
+  const [isOptimizing, setIsOptimizing] = useState(false);
+
+  function saveOrder(orderedIds: string[]): Promise<boolean> {
+    return updateStops(runListId, (assignmentIds) =>
+      applyStopOrder(assignmentIds, orderedIds),
+    );
+  }
+
+  async function optimizeRunList(): Promise<void> {
+    const origin = await updateOrigin({ canPrompt: true });
+    // Read after the lookup, which may take seconds.
+    const { runLists, assignments } = store.getState();
+    const runList = runLists.get(runListId);
+    if (!runList) return;
+    const { stops } = getRunListProgress(runList, assignments, Date.now());
+    const route = measureRemainingRoute(stops, origin);
+    if (route.legsByAssignmentId.size === 0) {
+      showToast({
+        message: "No stop has a location. Ask the office to add ZIP codes.",
+        tone: "warning",
+      });
+      return;
+    }
+
+    const previousIds = listAssignmentIds(runList);
+    const { assignmentIds, savedMiles } = optimizeStops(stops, origin);
+    if (assignmentIds.every((id, index) => id === previousIds[index])) {
+      showToast({ message: "No shorter order found" });
+    } else if (await saveOrder(assignmentIds)) {
+      showToast({
+        message: describeOptimization({
+          savedMiles,
+          route,
+          hasOrigin: origin !== null,
+        }),
+        action: { label: "Undo", onPress: () => void saveOrder(previousIds) },
+      });
+    }
+  }
+
+  function startOptimization(): void {
+    setIsOptimizing(true);
+    void optimizeRunList().finally(() => setIsOptimizing(false));
+  }
+
+  return { isOptimizing, startOptimization };
+}

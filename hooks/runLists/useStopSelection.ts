@@ -1,0 +1,71 @@
+import * as Haptics from "expo-haptics";
+import { useCallback, useMemo, useState } from "react";
+
+import { useOfflineState } from "@/hooks/useOfflineState";
+import type { Assignment, RunList } from "@/lib/api/types";
+import {
+  listStopCandidates,
+  searchStopCandidates,
+} from "@/lib/runLists/stopCandidates";
+import { getRemainingCapacity } from "@/lib/runLists/stopOrder";
+
+export interface StopSelection {
+  candidateCount: number;
+  /** The candidates that match the search. */
+  listedCandidates: Assignment[];
+  /** In the order selected, across searches. An assignment that is held meanwhile drops out. */
+  selectedIds: ReadonlySet<string>;
+  isAtLimit: boolean;
+  canSelectMore: boolean;
+  toggleCandidate(assignmentId: string): void;
+  selectListed(): void;
+  deselectListed(): void;
+}
+
+export function useStopSelection(
+  runList: RunList,
+  search: string,
+): StopSelection {
+  const assignments = useOfflineState((state) => state.assignments);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  const candidates = useMemo(
+    () => listStopCandidates(runList, assignments.values()),
+    [assignments, runList],
+  );
+  const listedCandidates = useMemo(
+    () => searchStopCandidates(candidates, search),
+    [candidates, search],
+  );
+  const capacity = getRemainingCapacity(runList.stops.length);
+  const selectedIds = useMemo(() => {
+    const candidateIds = new Set(candidates.map(({ id }) => id));
+    return new Set(
+      checkedIds.filter((id) => candidateIds.has(id)).slice(0, capacity),
+    );
+  }, [candidates, capacity, checkedIds]);
+  const listedIds = listedCandidates.map(({ id }) => id);
+  const unselectedIds = listedIds.filter((id) => !selectedIds.has(id));
+  const isAtLimit = selectedIds.size >= capacity;
+
+  const toggleCandidate = useCallback((assignmentId: string) => {
+    void Haptics.selectionAsync();
+    setCheckedIds((ids) =>
+      ids.includes(assignmentId)
+        ? ids.filter((id) => id !== assignmentId)
+        : [...ids, assignmentId],
+    );
+  }, []);
+
+  return {
+    candidateCount: candidates.length,
+    listedCandidates,
+    selectedIds,
+    isAtLimit,
+    canSelectMore: !isAtLimit && unselectedIds.length > 0,
+    toggleCandidate,
+    selectListed: () =>
+      setCheckedIds([...selectedIds, ...unselectedIds].slice(0, capacity)),
+    deselectListed: () =>
+      setCheckedIds([...selectedIds].filter((id) => !listedIds.includes(id))),
+  };
+}

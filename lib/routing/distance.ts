@@ -1,0 +1,37 @@
+import type { Coordinates } from "@/lib/device/adapters";
+import { formatNumber } from "@/lib/format/text";
+
+const EARTH_DIAMETER_MILES = 7917.5;
+const MAX_FRACTIONAL_MILES = 9.95;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The great-circle distance, by the haversine formula. */
+export function getDistanceMiles(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
+      Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  return EARTH_DIAMETER_MILES * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+}
+
+/** From `origin` through each waypoint in turn, without returning. */
+export function getRouteMiles(
+  origin: Coordinates,
+  waypoints: Coordinates[],
+): number {
+  return waypoints.reduce(
+    (miles, waypoint, index) =>
+      miles + getDistanceMiles(waypoints[index - 1] ?? origin, waypoint),
+    0,
+  );
+}
+
+/** "1.4 mi", "23 mi", or "~23 mi" when approximate. */
+export function formatMiles(miles: number, isApproximate = false): string {
+  const amount =
+    miles < MAX_FRACTIONAL_MILES
+      ? miles.toFixed(1)
+      : formatNumber(Math.round(miles));
+  return `${isApproximate ? "~" : ""}${amount} mi`;
+}

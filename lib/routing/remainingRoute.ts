@@ -1,0 +1,77 @@
+/** The route through a run list's remaining stops. Without `origin`, it starts at the first. */
+import type { Coordinates } from "@/lib/device/adapters";
+import { getDistanceMiles, getRouteMiles } from "@/lib/routing/distance";
+import { optimizeRoute } from "@/lib/routing/optimizeRoute";
+import { createWaypoints } from "@/lib/routing/waypoints";
+import {
+  isRemaining,
+  isVisited,
+  type ResolvedStop,
+} from "@/lib/runLists/progress";
+
+export interface RouteLeg {
+  /** From the previous remaining stop or the origin. Null for the first without an origin. */
+  miles: number | null;
+  isApproximate: boolean;
+}
+
+export interface RemainingRoute {
+  legsByAssignmentId: ReadonlyMap<string, RouteLeg>;
+  totalMiles: number;
+  approximateCount: number;
+  unlocatedCount: number;
+}
+
+export interface OptimizedStops {
+  assignmentIds: string[];
+  savedMiles: number;
+}
+
+export function measureRemainingRoute(
+  stops: ResolvedStop[],
+  origin: Coordinates | null,
+): RemainingRoute {
+  const remainingStops = stops.filter(isRemaining);
+  const waypoints = createWaypoints(remainingStops);
+  const legsByAssignmentId = new Map<string, RouteLeg>();
+  let totalMiles = 0;
+  waypoints.forEach((waypoint, index) => {
+    const previous = waypoints[index - 1] ?? origin;
+    const miles = previous && getDistanceMiles(previous, waypoint);
+    totalMiles += miles ?? 0;
+    legsByAssignmentId.set(waypoint.stop.assignmentId, {
+      miles,
+      isApproximate: waypoint.isApproximate,
+    });
+  });
+  return {
+    legsByAssignmentId,
+    totalMiles,
+    approximateCount: waypoints.filter(({ isApproximate }) => isApproximate)
+      .length,
+    unlocatedCount: remainingStops.length - waypoints.length,
+  };
+}
+
+/** Visited stops, then the optimized route, then held stops, then those with no location. */
+export function optimizeStops(
+  stops: ResolvedStop[],
+  origin: Coordinates | null,
+): OptimizedStops {
+  const remainingStops = stops.filter(isRemaining);
+  const waypoints = createWaypoints(remainingStops);
+  const start = origin ?? waypoints[0];
+  const route = start ? optimizeRoute(start, waypoints) : [];
+  const routedStops = new Set(route.map(({ stop }) => stop));
+  return {
+    assignmentIds: [
+      ...stops.filter(isVisited),
+      ...routedStops,
+      ...stops.filter((stop) => !isVisited(stop) && !isRemaining(stop)),
+      ...remainingStops.filter((stop) => !routedStops.has(stop)),
+    ].map((stop) => stop.assignmentId),
+    savedMiles: start
+      ? getRouteMiles(start, waypoints) - getRouteMiles(start, route)
+      : 0,
+  };
+}

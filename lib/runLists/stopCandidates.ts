@@ -1,0 +1,48 @@
+import type { Assignment, RunList } from "@/lib/api/types";
+import {
+  normalizeSearchText,
+  searchAssignments,
+} from "@/lib/assignmentList/search";
+import { describeAsset } from "@/lib/assignments/labels";
+import { isRecoverable } from "@/lib/assignments/statusRules";
+import { getCreatedAtMs } from "@/lib/assignments/timestamps";
+import { listAssignmentIds } from "@/lib/runLists/runListOperations";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
+
+const getPlanningTerms = memoizeByRecord((assignment: Assignment) =>
+  [assignment.address, describeAsset(assignment)].map(normalizeSearchText),
+);
+
+/** The assignments that may be added: Located before Open, then oldest first. */
+export function listStopCandidates(
+  runList: RunList,
+  assignments: Iterable<Assignment>,
+): Assignment[] {
+  const listedIds = new Set(listAssignmentIds(runList));
+  return [...assignments]
+    .filter(
+      (assignment) =>
+        isRecoverable(assignment) && !listedIds.has(assignment.id),
+    )
+    .sort(
+      (first, second) =>
+        Number(second.status === "Located") -
+          Number(first.status === "Located") ||
+        getCreatedAtMs(first) - getCreatedAtMs(second),
+    );
+}
+
+/** Also matches the address and asset, since a route is planned by town or ZIP code. */
+export function searchStopCandidates(
+  candidates: Assignment[],
+  search: string,
+): Assignment[] {
+  const searchText = normalizeSearchText(search);
+  if (!searchText) return candidates;
+  const identifierMatches = new Set(searchAssignments(candidates, search));
+  return candidates.filter(
+    (candidate) =>
+      identifierMatches.has(candidate) ||
+      getPlanningTerms(candidate).some((term) => term.includes(searchText)),
+  );
+}
