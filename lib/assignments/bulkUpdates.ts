@@ -10,7 +10,6 @@ import { createTextSchema } from "@/lib/forms/fieldSchemas";
 
 export interface BulkPartition {
   eligibleAssignments: Assignment[];
-  skippedCount: number;
   /** "2 already closed · 1 already on hold" */
   skipSummary: string;
 }
@@ -63,7 +62,6 @@ export function partitionAssignments(
   }
   return {
     eligibleAssignments,
-    skippedCount: assignments.length - eligibleAssignments.length,
     skipSummary: joinDetails(
       ...[...countsByReason].map(
         ([reason, count]) => `${formatNumber(count)} ${reason}`,

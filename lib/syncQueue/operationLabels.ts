@@ -15,6 +15,8 @@ const DELETION_TITLES = {
   run_lists: "Run list deletion",
 } as const;
 
+const FIELDS_IN_TITLE = ["event_type", "result", "state"];
+
 function getUpdateTitle(changes: Schemas["AssignmentChanges"]): string {
   if (changes.status === "OnHold") return "Hold";
   if (changes.status === "Closed") return "Closing";
@@ -73,6 +75,7 @@ export function describeOperationInput(
   // In an assignment's update, an empty value is a change: it clears the field.
   const hasOnlyChanges = "version" in operation;
   const entries = Object.entries(operation.payload)
+    .filter(([field]) => !FIELDS_IN_TITLE.includes(field))
     .filter(([, value]) => hasOnlyChanges || (value !== null && value !== ""))
     .map(([field, value]) => ({
       field,

@@ -97,6 +97,15 @@ function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
         `The previous agent sent ${REPORTED_WORK_BY_TABLE[note.source_table] ?? "a change"}`,
         context,
       );
+    case "late_tow_event":
+      return describeFlag(
+        {
+          ...note,
+          entries: entries.filter(({ field }) => field !== "event_type"),
+        },
+        FLAG_TITLES[kind],
+        context,
+      );
     default:
       return describeFlag(note, FLAG_TITLES[kind], context);
   }

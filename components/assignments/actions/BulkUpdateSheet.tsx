@@ -10,7 +10,7 @@ import {
   describeSelection,
   type BulkPartition,
 } from "@/lib/assignments/bulkUpdates";
-import { formatCount, formatNumber } from "@/lib/format/text";
+import { formatCount } from "@/lib/format/text";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 const MAX_LISTED_CASE_COUNT = 5;
@@ -29,7 +29,7 @@ interface BulkUpdateSheetProps extends PropsWithChildren {
 export function BulkUpdateSheet({
   title,
   assignments,
-  partition: { eligibleAssignments, skippedCount, skipSummary },
+  partition: { eligibleAssignments, skipSummary },
   submitButton,
   overrideLabel,
   onClose,
@@ -44,10 +44,10 @@ export function BulkUpdateSheet({
       onClose={onClose}
       footer={
         <Column fill>
-          {skippedCount > 0 && (
+          {skipSummary !== "" && (
             <IconCaption
               icon="information-circle"
-              text={`Skips ${formatNumber(skippedCount)}: ${skipSummary}`}
+              text={`Skips ${skipSummary}`}
             />
           )}
           <Button

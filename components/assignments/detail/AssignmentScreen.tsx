@@ -20,10 +20,12 @@ import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
+import { NextStopButton } from "@/components/runLists/NextStopButton";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { FlaggedNotesCard } from "@/components/timeline/FlaggedNotesCard";
 import { TimelineCard } from "@/components/timeline/TimelineCard";
 import { TowBanner } from "@/components/towing/TowBanner";
+import { useNextStop } from "@/hooks/runLists/useNextStop";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import {
@@ -41,6 +43,7 @@ const MANAGER_SHEETS = {
 export function AssignmentScreen({ assignment }: AssignmentProps): ReactNode {
   const user = useCurrentUser();
   const refresh = useSyncRefresh();
+  const nextAssignment = useNextStop();
   // An archived assignment comes from the server, so a queued change would never show on it.
   const isStored = useOfflineState(({ assignments }) =>
     assignments.has(assignment.id),
@@ -50,11 +53,22 @@ export function AssignmentScreen({ assignment }: AssignmentProps): ReactNode {
   const isManager = user.role === "manager";
   const canManage = canEditAssignment(user, assignment);
   const hasFieldActions = isFieldWorkAllowed(assignment);
+  const fieldActions = hasFieldActions && (
+    <FieldActions assignment={assignment} />
+  );
 
   function renderFooter(): ReactNode {
     if (isRecoverable(assignment))
       return <RecoveryButtons assignment={assignment} />;
-    if (!isManager) return null;
+    if (!isManager)
+      return (
+        nextAssignment && (
+          <NextStopButton
+            nextAssignment={nextAssignment}
+            navigationMethod="replace"
+          />
+        )
+      );
     if (assignment.status !== "OnHold" && !assignment.recovery) return null;
     return (
       <ManagerButtons assignment={assignment} onOpenSheet={setSheetName} />
@@ -74,16 +88,16 @@ export function AssignmentScreen({ assignment }: AssignmentProps): ReactNode {
         {canManage && (
           <ManagerActions assignment={assignment} onOpenSheet={setSheetName} />
         )}
+        {!isManager && fieldActions}
         {/* After a hold or close, what happened matters more than the fields. */}
-        {hasFieldActions ? (
-          <FieldActions assignment={assignment} />
-        ) : (
-          <TimelineCard assignment={assignment} />
-        )}
+        {!hasFieldActions && <TimelineCard assignment={assignment} />}
         <FieldsCard assignment={assignment} />
         {hasFieldActions && <TimelineCard assignment={assignment} />}
-        <EvidenceSection assignment={assignment} />
-        {canManage && (
+        <EvidenceSection
+          assignment={assignment}
+          actions={isManager && fieldActions}
+        />
+        {canManage && !assignment.recovery && (
           <DeleteButton assignment={assignment} onOpenSheet={setSheetName} />
         )}
       </ScrollContent>

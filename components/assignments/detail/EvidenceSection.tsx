@@ -11,18 +11,27 @@ import { SignaturesCard } from "@/components/signatures/SignaturesCard";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 
-export function EvidenceSection({ assignment }: AssignmentProps): ReactNode {
+interface EvidenceSectionProps extends AssignmentProps {
+  /** Shown below the heading. */
+  actions: ReactNode;
+}
+
+export function EvidenceSection({
+  assignment,
+  actions,
+}: EvidenceSectionProps): ReactNode {
   const { attempts, photos, condition_reports } = assignment;
   const hasEvidence = [attempts, photos, condition_reports].some(
     (records) => records.length > 0,
   );
   return (
     <>
-      {hasEvidence && (
+      {(hasEvidence || Boolean(actions)) && (
         <Text variant="title" role="heading" style={styles.heading}>
           From the field
         </Text>
       )}
+      {actions}
       <RecoveryCard assignment={assignment} />
       <PhotosCard assignment={assignment} />
       <ReportsCard assignment={assignment} />

@@ -1,11 +1,16 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { AddToRunListSheet } from "@/components/runLists/AddToRunListSheet";
 import { ActionTiles, type TileAction } from "@/components/ui/ActionTiles";
+import { useIsManager } from "@/hooks/useOfflineState";
+import { isRecoverable } from "@/lib/assignments/statusRules";
 
 export function FieldActions({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
+  const isManager = useIsManager();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id } = assignment;
 
   const actions: TileAction[] = [
@@ -25,6 +30,23 @@ export function FieldActions({ assignment }: AssignmentProps): ReactNode {
       onPress: () => router.push(`/assignments/${id}/report`),
     },
   ];
+  if (!isManager && isRecoverable(assignment)) {
+    actions.push({
+      icon: "list",
+      label: "Add to Run List",
+      onPress: () => setIsSheetOpen(true),
+    });
+  }
 
-  return <ActionTiles actions={actions} />;
+  return (
+    <>
+      <ActionTiles actions={actions} />
+      {isSheetOpen && (
+        <AddToRunListSheet
+          assignment={assignment}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -19,7 +19,7 @@ export function ManagerActions({
   const router = useRouter();
   const actions: TileAction[] = [
     {
-      icon: "pencil",
+      icon: "create-outline",
       label: "Edit",
       onPress: () => router.push(`/assignments/${assignment.id}/edit`),
     },

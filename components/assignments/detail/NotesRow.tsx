@@ -34,7 +34,7 @@ export function NotesRow({ assignment }: AssignmentProps): ReactNode {
       </Column>
       {isEditable && (
         <IconButton
-          icon="pencil"
+          icon="create-outline"
           variant="secondary"
           accessibilityLabel="Edit notes"
           onPress={() => setIsEditing(true)}

@@ -4,17 +4,20 @@ import type { ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { TowButton } from "@/components/towing/TowButton";
 import { Button } from "@/components/ui/Button";
+import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 /** The bottom bar of an Open or Located assignment. */
 export function RecoveryButtons({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
+  const confirmation = useAssignmentConfirmation(assignment);
   return (
     <>
       <Button
         label="Mark Recovered"
         variant={getActiveTowEvent(assignment) ? "primary" : "secondary"}
         fill
+        disabled={confirmation.state.status === "refused"}
         onPress={() => router.push(`/assignments/${assignment.id}/recover`)}
       />
       <TowButton assignment={assignment} />

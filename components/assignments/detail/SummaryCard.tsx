@@ -24,7 +24,7 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
   const openMap = useMapLink();
   const { hasLargeText } = useLayout();
   const { street, locality } = splitAddress(assignment.address);
-  const { vin } = assignment;
+  const identifier = assignment.vin ?? assignment.serial_number;
   const textStyle = hasLargeText ? styles.fullLine : styles.sharedLine;
 
   return (
@@ -37,16 +37,16 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
             </Text>
             <StatusPill status={assignment.status} />
           </Row>
-          {vin ? (
+          {identifier ? (
             <Text
               variant="identifier"
               color="secondaryText"
-              aria-label={`VIN ${vin}`}
+              aria-label={`${assignment.vin ? "VIN" : "Serial number"} ${identifier}`}
               selectable
             >
-              {vin.slice(0, -VIN_SUFFIX_LENGTH)}
+              {identifier.slice(0, -VIN_SUFFIX_LENGTH)}
               <Text variant="identifier" style={styles.vinSuffix}>
-                {getVinSuffix(vin)}
+                {getVinSuffix(identifier)}
               </Text>
             </Text>
           ) : null}

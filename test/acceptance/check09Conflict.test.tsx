@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
+import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { renderApp } from "@/test/support/renderApp";
+
+const EXPECTED_MESSAGE =
+  "Updated by someone else; your change was saved as a note";
+
+test("notes changed offline during a hold end up on the timeline", async () => {
+  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { id } = await manager.createAssignment({ agent_id: agent.id });
+  const phone = await renderApp({
+    server,
+    user: agent,
+    initialUrl: `/assignments/${id}`,
+    isOffline: true,
+  });
+
+  await manager.updateAssignment(id, { status: "OnHold" });
+  fireEvent.press(await screen.findByRole("button", { name: "Edit notes" }));
+  fireEvent.changeText(await screen.findByLabelText("Notes"), "Gate code 4471");
+  fireEvent.press(screen.getByRole("button", { name: "Save notes" }));
+  await screen.findByLabelText("Sync status: Offline · 1 pending");
+  await phone.goOnline();
+
+  // Once in the toast, and once on the timeline below the hold alert.
+  await waitFor(() =>
+    expect(
+      screen.getAllByText(EXPECTED_MESSAGE, { includeHiddenElements: true })
+        .length,
+    ).toBe(2),
+  );
+  await acknowledgeHoldAlert();
+  expect(screen.getByText("On hold")).toBeOnTheScreen();
+  expect(screen.getByText("Notes: “Gate code 4471”")).toBeOnTheScreen();
+  expect(await manager.getAssignment(id)).toMatchObject({
+    status: "OnHold",
+    notes: "",
+    timeline_notes: [
+      {
+        kind: "conflict",
+        by: agent.id,
+        entries: [{ field: "notes", value: "Gate code 4471" }],
+      },
+    ],
+  });
+});

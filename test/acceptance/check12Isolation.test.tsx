@@ -1,0 +1,29 @@
+import { screen } from "@testing-library/react-native";
+
+import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { renderApp } from "@/test/support/renderApp";
+
+test("a link to another agent's assignment shows Not found", async () => {
+  const { server, manager, agent, otherAgent } =
+    await createCompanyOnRealServer();
+  const { id, case_number } = await manager.createAssignment({
+    agent_id: agent.id,
+  });
+
+  await renderApp({
+    server,
+    user: otherAgent,
+    initialUrl: `/assignments/${id}`,
+  });
+
+  expect(await screen.findByText("Not found")).toBeOnTheScreen();
+  expect(
+    screen.queryByText(case_number, {
+      exact: false,
+      includeHiddenElements: true,
+    }),
+  ).toBeNull();
+  await expect(otherAgent.getAssignment(id)).rejects.toMatchObject({
+    status: 404,
+  });
+});

@@ -1,0 +1,190 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import type { Assignment } from "@/lib/api/types";
+import type { UserSession } from "@/lib/session/types";
+import { FakeServer } from "@/test/fake-server/FakeServer";
+import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
+import {
+  buildAttemptCreation,
+  buildPhotoCreation,
+  buildRecoveryCreation,
+} from "@/test/support/operationInputs";
+import { pressButton } from "@/test/support/pressButton";
+import { renderApp } from "@/test/support/renderApp";
+
+type QueueWork = (
+  session: UserSession,
+  assignmentId: string,
+) => Promise<unknown>;
+
+const queueAttempt: QueueWork = (session, id) =>
+  session.enqueueOperations([
+    buildAttemptCreation(id, { note: "Dog in the yard" }),
+  ]);
+const queuePhoto: QueueWork = (session, id) =>
+  session.addPhoto("file:///camera.jpg", buildPhotoCreation(id).payload);
+const queueRecovery: QueueWork = (session, id) =>
+  session.enqueueOperations([buildRecoveryCreation(id)]);
+
+async function renderOfflineQueue(
+  queueWork: QueueWork,
+  overrides?: Partial<Assignment>,
+) {
+  const server = new FakeServer();
+  const users = server.createCompany();
+  const { id } = server.addAssignment(users.agent, {
+    case_number: "HL-1",
+    ...overrides,
+  });
+  const phone = await renderApp({
+    server,
+    user: users.agent,
+    initialUrl: "/sync-queue",
+    isOffline: true,
+    prepareSession: (session) => queueWork(session, id),
+  });
+  return { ...users, server, phone, id };
+}
+
+async function renderQueueAfterReassignment(queueWork: QueueWork) {
+  const fixture = await renderOfflineQueue(queueWork);
+  const { server, manager, otherAgent, phone, id } = fixture;
+  server.updateAssignment(manager, id, { agent_id: otherAgent.id });
+  await phone.goOnline();
+  await acknowledgeHoldAlert();
+  return fixture;
+}
+
+test("empties when the signal returns, and says when it last synced", async () => {
+  const { phone } = await renderOfflineQueue(queueAttempt);
+  await screen.findByText("Sends when you’re online");
+
+  await phone.goOnline();
+
+  expect(
+    await screen.findByText(/has been sent\.\s+Last synced just now/),
+  ).toBeOnTheScreen();
+});
+
+test("shows the reason and next try of a failed item", async () => {
+  const { phone } = await renderOfflineQueue(queueAttempt);
+  phone.network.stubResponses("/sync/ops", 503);
+
+  await phone.goOnline();
+
+  expect(await screen.findByText(/server is unavailable/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Next try in \d+ sec$/)).toBeOnTheScreen();
+});
+
+test("shows a rejected item's input after its assignment left the phone", async () => {
+  await renderQueueAfterReassignment(queueAttempt);
+
+  expect(await screen.findByText(/Note: “Dog in the yard”/)).toBeOnTheScreen();
+});
+
+test("shows a rejected photo's thumbnail after its assignment left the phone", async () => {
+  await renderQueueAfterReassignment(queuePhoto);
+
+  await screen.findByText("Rejected");
+  expect(screen.getByTestId("photo-thumbnail")).toBeOnTheScreen();
+});
+
+test("announces a batch of rejections in one message", async () => {
+  await renderQueueAfterReassignment((session, id) =>
+    session.enqueueOperations(
+      Array.from({ length: 60 }, () => buildAttemptCreation(id)),
+    ),
+  );
+
+  expect(
+    await screen.findByText(/^60 items for HL-1 weren’t accepted\. Not found/),
+  ).toBeOnTheScreen();
+});
+
+test("Retry sends rejected work once the assignment is given back", async () => {
+  const { server, manager, agent, id } =
+    await renderQueueAfterReassignment(queueAttempt);
+  await screen.findByText("Rejected");
+  server.updateAssignment(manager, id, { agent_id: agent.id });
+
+  await pressButton(/^Retry Attempt/);
+
+  await waitFor(() =>
+    expect(server.getAssignment(id).attempts).toHaveLength(1),
+  );
+});
+
+test.each([
+  ["Keep", 1],
+  ["Discard", 0],
+])(
+  "answering %s to the discard prompt leaves %i operations",
+  async (answer, expectedCount) => {
+    const { phone } = await renderOfflineQueue(queueAttempt);
+
+    await pressButton(/^Discard Attempt/);
+    await pressButton(answer);
+
+    await screen.findByRole("heading", { name: "Sync queue" });
+    expect(phone.adapters.storage.findKeys(":operations:")).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+test("lists an unreadable item until it is discarded", async () => {
+  const { phone } = await renderOfflineQueue(queueAttempt);
+  const { storage } = phone.adapters;
+  storage.values.set(storage.findKeys(":operations:")[0]!, "{");
+  await phone.restartApp("/sync-queue");
+  await screen.findByText("Unreadable");
+
+  await pressButton("Discard A saved change");
+  await pressButton("Discard");
+
+  expect(await screen.findByText("Nothing to send")).toBeOnTheScreen();
+});
+
+test("mounts only the visible rows of 500 items", async () => {
+  await renderOfflineQueue((session, id) =>
+    session.enqueueOperations(
+      Array.from({ length: 500 }, () => buildAttemptCreation(id)),
+    ),
+  );
+
+  await screen.findByText("Waiting to send (500)");
+  expect(screen.getAllByText("Attempt (no contact)").length).toBeLessThan(50);
+});
+
+describe("the alert of a refused recovery", () => {
+  async function renderRefusedRecovery() {
+    const { phone } = await renderOfflineQueue(queueRecovery, {
+      status: "Closed",
+    });
+    await phone.goOnline();
+    await screen.findByText("Recovery not accepted");
+    return phone;
+  }
+
+  test("returns with its reason after a restart", async () => {
+    const phone = await renderRefusedRecovery();
+
+    await phone.restartApp();
+
+    expect(
+      await screen.findByText("This assignment was closed. Do not recover."),
+    ).toBeOnTheScreen();
+  });
+
+  test("stays closed after a restart once acknowledged", async () => {
+    const phone = await renderRefusedRecovery();
+    await pressButton("Got it");
+
+    await phone.restartApp();
+
+    expect(
+      await screen.findByLabelText("Sync status: 1 rejected"),
+    ).toBeOnTheScreen();
+    expect(screen.queryAllByText("Recovery not accepted").length).toBe(0);
+  });
+});

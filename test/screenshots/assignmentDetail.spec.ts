@@ -1,0 +1,135 @@
+import type { Assignment } from "@/lib/api/types";
+import { getUnresolvedFlags } from "@/lib/timeline/flags";
+import { getActiveTowEvent } from "@/lib/towing/towEvents";
+import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
+import { pressButton } from "@/test/e2e/support/recoveryActions";
+import type { TestUser } from "@/test/support/realServer/signInUser";
+
+const SEEDED_STATES = {
+  located: ({ status }) => status === "Located",
+  "on-hold": ({ timeline_notes }) =>
+    timeline_notes.some(({ kind }) => kind === "conflict"),
+  "on-hook": (assignment) =>
+    assignment.status !== "OnHold" && getActiveTowEvent(assignment) !== null,
+  recovered: ({ status }) => status === "Recovered",
+  closed: ({ close_reason }) => close_reason !== null,
+  flagged: (assignment) => getUnresolvedFlags(assignment).length > 0,
+  unassigned: ({ agent_id }) => agent_id === null,
+} satisfies Record<string, (assignment: Assignment) => boolean>;
+
+async function findAssignmentPath(
+  user: TestUser,
+  state: keyof typeof SEEDED_STATES,
+) {
+  const { assignments } = await user.pullChanges();
+  return `/assignments/${assignments.find(SEEDED_STATES[state])!.id}`;
+}
+
+for (const [role, state, options] of [
+  ["agent", "located", { allSizes: true, height: 1690 }],
+  ["agent", "on-hold", {}],
+  ["manager", "recovered", { height: 2540 }],
+  ["manager", "closed", {}],
+  ["manager", "flagged", { height: 1690 }],
+  ["manager", "unassigned", { allSizes: true }],
+] as const) {
+  test(`assignment ${state} for the ${role}`, async ({
+    seededCompany,
+    openPhone,
+  }) => {
+    const user = seededCompany[role];
+    const { page } = await openPhone(
+      user,
+      await findAssignmentPath(user, state),
+    );
+    await expect(page.getByRole("heading", { name: "History" })).toBeVisible();
+    await waitUntilSynced(page);
+    await captureScreen(page, `detail-${role}-${state}`, options);
+  });
+}
+
+test("manager sheets", async ({ seededCompany: { manager }, openPhone }) => {
+  const { page } = await openPhone(
+    manager,
+    await findAssignmentPath(manager, "located"),
+  );
+  await pressButton(page, "Reassign");
+  await page
+    .getByRole("radio")
+    .filter({ hasNotText: "Current" })
+    .first()
+    .click();
+  await captureScreen(page, "detail-sheet-reassign");
+  await pressButton(page, "Dismiss");
+
+  await pressButton(page, "Delete assignment");
+  await captureScreen(page, "detail-sheet-delete-refused");
+  await pressButton(page, "Close instead");
+  await pressButton(page, "Close assignment");
+  await expect(page.getByText("Choose a reason")).toBeVisible();
+  await captureScreen(page, "detail-sheet-close", { allSizes: true });
+
+  await page.goto(await findAssignmentPath(manager, "on-hook"));
+  await pressButton(page, "Put on hold");
+  await expect(page.getByText("1 vehicle is already on hook")).toBeVisible();
+  await captureScreen(page, "detail-sheet-hold");
+});
+
+test("PDF progress and failure", async ({
+  seededCompany: { manager },
+  openPhone,
+}) => {
+  const { page, goOffline } = await openPhone(
+    manager,
+    await findAssignmentPath(manager, "recovered"),
+  );
+  const download = page.waitForEvent("download");
+  await pressButton(page, "Share report");
+  expect((await download).suggestedFilename()).toMatch(
+    /^Recovery report .+\.pdf$/,
+  );
+
+  await page.route("**/property-inventory", () => {});
+  await pressButton(page, "Property inventory, For the debtor only");
+  await goOffline();
+  await pressButton(page, "Share report");
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureScreen(page, "detail-share");
+});
+
+test("very long text and the notes sheet", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const { id } = await manager.createAssignment({
+    agent_id: agent.id,
+    case_number: "SOUTHWEST-COMMERCIAL-2027-000184467-B",
+    client_name:
+      "Southwest Agricultural and Commercial Equipment Finance Corporation",
+    debtor_name: "María de los Ángeles Fernández-Villalobos Landscaping LLC",
+    address:
+      "Behind the second gate at 18400 West Old Highway Eighty Frontage Road Building 14, Buckeye, AZ 85326",
+    asset_type: "equipment",
+    make: "Caterpillar",
+    model: "299D3 XE Land Management Compact Track Loader",
+    vin: null,
+    serial_number: "CAT0299DXE00S10004821",
+    colour: "Yellow with a black cab",
+    lat: 33.37032,
+    lng: -112.58378,
+    notes:
+      "Stored in the equipment yard behind the barn. The foreman leaves at 4 PM and locks the outer gate. Bring the long trailer.",
+  });
+  const { page } = await openPhone(agent, `/assignments/${id}`);
+  await expect(page.getByRole("heading", { name: "History" })).toBeVisible();
+  await captureScreen(page, "detail-long-text", {
+    allSizes: true,
+    height: 1690,
+  });
+
+  await pressButton(page, "Edit notes");
+  await manager.updateAssignment(id, { colour: "Yellow" });
+  await expect(page.getByText(/Someone else has updated/)).toBeVisible();
+  await captureScreen(page, "detail-sheet-notes");
+});

@@ -1,0 +1,231 @@
+import type { Assignment } from "@/lib/api/types";
+import { buildTimeline } from "@/lib/timeline/buildTimeline";
+import { describeAttribution } from "@/lib/timeline/describeAttribution";
+import {
+  createAssignmentFixture,
+  createAttemptFixture,
+  createConditionReportFixture,
+  createConfirmationFixture,
+  createPoliceNotificationFixture,
+  createRecoveryFixture,
+  createTowEventFixture,
+  createVinVerificationFixture,
+} from "@/test/support/fixtures";
+import {
+  agent,
+  createNoteFixture,
+  createStatusEventFixture,
+  manager,
+  otherAgent,
+  users,
+} from "@/test/timeline/timelineFixtures";
+
+function buildEntries(
+  overrides: Partial<Assignment>,
+  unsentIds: string[] = [],
+) {
+  return buildTimeline(createAssignmentFixture(overrides), {
+    users,
+    viewerId: agent.id,
+    unsentIds,
+  });
+}
+
+function listTitles(overrides: Partial<Assignment>, unsentIds?: string[]) {
+  return buildEntries(overrides, unsentIds).map(({ title }) => title);
+}
+
+function createTimestamp(day: number, hour: number) {
+  return new Date(2020, 0, day, hour).toISOString();
+}
+
+const reassignment = createNoteFixture({
+  kind: "reassignment",
+  entries: [
+    { field: "agent_id", value: otherAgent.id, previous_value: agent.id },
+  ],
+});
+
+test.each<[string, Partial<Assignment>]>([
+  ["No contact", { attempts: [createAttemptFixture()] }],
+  [
+    "Order confirmed active",
+    { assignment_confirmations: [createConfirmationFixture()] },
+  ],
+  [
+    "Order checked: on hold",
+    {
+      assignment_confirmations: [
+        createConfirmationFixture({ result: "on_hold" }),
+      ],
+    },
+  ],
+  ["On hook", { tow_events: [createTowEventFixture()] }],
+  [
+    "Vehicle released",
+    { tow_events: [createTowEventFixture({ event_type: "released" })] },
+  ],
+  [
+    "VIN did not match",
+    { vin_verifications: [createVinVerificationFixture({ is_match: false })] },
+  ],
+  [
+    "Condition report submitted",
+    { condition_reports: [createConditionReportFixture()] },
+  ],
+  [
+    "Reported to police",
+    { police_notifications: [createPoliceNotificationFixture()] },
+  ],
+  ["Put on hold", { status_events: [createStatusEventFixture()] }],
+  [
+    "Hold updated",
+    { status_events: [createStatusEventFixture({ from_status: "OnHold" })] },
+  ],
+  [
+    "Closed: Paid",
+    {
+      close_reason: "paid",
+      status_events: [createStatusEventFixture({ to_status: "Closed" })],
+    },
+  ],
+  [
+    "Updated by someone else; your change was saved as a note",
+    { timeline_notes: [createNoteFixture({ kind: "conflict" })] },
+  ],
+  [
+    "Updated by someone else; Morgan Manager’s change was saved as a note",
+    {
+      timeline_notes: [createNoteFixture({ kind: "conflict", by: manager.id })],
+    },
+  ],
+  [
+    "The previous agent sent a recovery",
+    {
+      timeline_notes: [
+        createNoteFixture({
+          kind: "former_agent_operation",
+          source_table: "recoveries",
+        }),
+      ],
+    },
+  ],
+])("lists “%s” above the creation", (expectedTitle, overrides) => {
+  expect(listTitles(overrides)).toEqual([expectedTitle, "Created"]);
+});
+
+test("omits a draft report", () => {
+  expect(
+    listTitles({
+      condition_reports: [createConditionReportFixture({ state: "draft" })],
+    }),
+  ).toEqual(["Created"]);
+});
+
+test("names the first agent in the creation after a reassignment", () => {
+  expect(
+    listTitles({ agent_id: otherAgent.id, timeline_notes: [reassignment] }),
+  ).toEqual(["Assigned to Blair Agent", "Created and assigned to Alex Agent"]);
+});
+
+test("lists a located attempt and its status event once", () => {
+  const titles = listTitles({
+    attempts: [createAttemptFixture({ result: "asset_located" })],
+    status_events: [createStatusEventFixture({ to_status: "Located" })],
+  });
+
+  expect(titles).toEqual(["Asset located", "Created"]);
+});
+
+test("lists the status event of a located attempt that was deleted", () => {
+  expect(
+    listTitles({
+      status_events: [createStatusEventFixture({ to_status: "Located" })],
+    }),
+  ).toContain("Status changed to Located");
+});
+
+test("tells a released hold from the recovery before it", () => {
+  const titles = listTitles({
+    recovery: createRecoveryFixture(),
+    status_events: [
+      createStatusEventFixture({ to_status: "Recovered" }),
+      createStatusEventFixture({ from_status: "Recovered" }),
+      createStatusEventFixture({
+        from_status: "OnHold",
+        to_status: "Recovered",
+      }),
+    ],
+  });
+
+  expect(titles).toEqual([
+    "Hold released, back to Recovered",
+    "Put on hold",
+    "Asset recovered",
+    "Created",
+  ]);
+});
+
+describe("with a wrong phone clock", () => {
+  test.each([4, 6])(
+    "orders by server time when the phone's day is %i instead of 5",
+    (phoneDay) => {
+      const titles = listTitles({
+        attempts: [
+          createAttemptFixture({
+            at: createTimestamp(phoneDay, 2),
+            received_at: createTimestamp(5, 2),
+          }),
+        ],
+        status_events: [
+          createStatusEventFixture({ at: createTimestamp(5, 1) }),
+          createStatusEventFixture({
+            at: createTimestamp(5, 3),
+            to_status: "Closed",
+          }),
+        ],
+      });
+
+      expect(titles).toEqual([
+        "Assignment closed",
+        "No contact",
+        "Put on hold",
+        "Created",
+      ]);
+    },
+  );
+
+  test("puts an unsent entry on top", () => {
+    const attempt = createAttemptFixture({
+      received_at: createTimestamp(4, 2),
+    });
+
+    const titles = listTitles(
+      { attempts: [attempt], status_events: [createStatusEventFixture()] },
+      [attempt.id],
+    );
+
+    expect(titles[0]).toBe("No contact");
+  });
+
+  test.each([
+    [6, "Alex Agent · Jan 5, 2020, 2:00 AM"],
+    [
+      4,
+      "Alex Agent · Jan 4, 2020, 2:00 AM · received on Jan 5, 2020 at 2:00 AM",
+    ],
+  ])(
+    "shows the server's time when the phone's day is %i instead of 5",
+    (phoneDay, expectedText) => {
+      const attempt = createAttemptFixture({
+        agent_id: agent.id,
+        at: createTimestamp(phoneDay, 2),
+        received_at: createTimestamp(5, 2),
+      });
+
+      const [entry] = buildEntries({ attempts: [attempt] });
+
+      expect(describeAttribution(entry!)).toBe(expectedText);
+    },
+  );
+});

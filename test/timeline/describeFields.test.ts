@@ -1,0 +1,63 @@
+import { describeFields } from "@/lib/timeline/describeFields";
+import { FIELD_FORMATS } from "@/lib/timeline/fieldFormats";
+import openApi from "@/server/openapi.json";
+import { agent, users } from "@/test/timeline/timelineFixtures";
+
+const HIDDEN_FIELD_PATTERN =
+  /(^|_)ids?$|^(acknowledged_at|capture_source|is_resolved|method|photo_type)$/;
+const NESTED_SCHEMA_NAMES = ["DamageItemPayload", "RunStopPayload"];
+
+test.each([
+  ["colour", "White", "Silver", "Colour: White (was Silver)"],
+  ["plate", null, "CKT 4821", "Plate: none (was CKT 4821)"],
+  ["notes", "Gate code 4471", "", "Notes: “Gate code 4471”"],
+  ["status", "OnHold", null, "Status: On hold"],
+  ["agent_id", agent.id, null, "Agent: Alex Agent"],
+  ["keys_present", false, null, "Keys: No"],
+  ["odometer", 0, null, "Odometer: 0 mi"],
+  ["year", 2019, null, "Year: 2019"],
+  [
+    "recovered_at",
+    new Date(2020, 0, 5, 23, 40).toISOString(),
+    null,
+    "Recovered: Jan 5, 2020, 11:40 PM",
+  ],
+])("words the value of %s", (field, value, previous_value, expectedLine) => {
+  expect(describeFields([{ field, value, previous_value }], users)).toEqual([
+    expectedLine,
+  ]);
+});
+
+test("joins latitude and longitude", () => {
+  const entries = [
+    { field: "lng", value: -111.78402, previous_value: null },
+    { field: "lat", value: 33.39871, previous_value: null },
+  ];
+
+  expect(describeFields(entries, users)).toEqual(["GPS: 33.39871, -111.78402"]);
+});
+
+test("omits a field that this build does not know", () => {
+  expect(
+    describeFields(
+      [{ field: "lien_code", value: "x_1", previous_value: null }],
+      users,
+    ),
+  ).toEqual([]);
+});
+
+test("has a label for every field that users enter", () => {
+  const unlabelledFields = Object.entries(openApi.components.schemas)
+    .filter(
+      ([name]) =>
+        /(Payload|Changes)$/.test(name) && !NESTED_SCHEMA_NAMES.includes(name),
+    )
+    .flatMap(([, schema]) =>
+      "properties" in schema ? Object.keys(schema.properties) : [],
+    )
+    .filter(
+      (field) => !(field in FIELD_FORMATS) && !HIDDEN_FIELD_PATTERN.test(field),
+    );
+
+  expect(unlabelledFields).toEqual([]);
+});
