@@ -34,7 +34,11 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
       (isStoreEmpty && !filters.status));
   const isEnabled = isRequested && !isTyping;
 
-  const firstPageQuery: ArchiveQuery = { search };
+  const firstPageQuery: ArchiveQuery = {
+    search,
+    agent_id: filters.agentId,
+    client_name: filters.clientName,
+  };
   const query = useInfiniteQuery({
     queryKey: ["archive", firstPageQuery],
     queryFn: ({ pageParam, signal }) =>

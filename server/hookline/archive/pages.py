@@ -29,6 +29,10 @@ def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
         .order_by(Assignment.closed_at.desc(), Assignment.id.desc())
         .limit(ARCHIVE_PAGE_SIZE + 1)
     )
+    if query.agent_id is not None:
+        statement = statement.where(Assignment.agent_id == query.agent_id)
+    if query.client_name is not None:
+        statement = statement.where(Assignment.client_name == query.client_name)
     if query.cursor is not None:
         statement = statement.where(build_cursor_condition(user, query.cursor))
     matching_ids = db.session.scalars(statement).all()

@@ -6,7 +6,12 @@ from hookline.assignments.aggregate_schema import AssignmentAggregate
 
 class ArchiveQuery(RequestSchema):
     search: Name = Field(
-        default="", description="Part of a case number, VIN, plate or debtor name"
+        default="",
+        description="Part of a case number, VIN, plate, serial number or debtor name",
+    )
+    agent_id: RecordId | None = None
+    client_name: Name | None = Field(
+        default=None, description="The whole name, in any letter case"
     )
     cursor: RecordId | None = Field(
         default=None, description="The previous page's next_cursor"

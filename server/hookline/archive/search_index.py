@@ -26,7 +26,13 @@ def split_name(name: str) -> list[str]:
 
 def build_search_text(assignment: Assignment) -> str:
     identifiers = filter(
-        None, [assignment.case_number, assignment.vin, assignment.plate]
+        None,
+        [
+            assignment.case_number,
+            assignment.vin,
+            assignment.plate,
+            assignment.serial_number,
+        ],
     )
     search_text = (
         " ".join(map(normalize_text, identifiers))

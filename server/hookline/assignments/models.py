@@ -28,7 +28,7 @@ ACTIVE_STATUSES: tuple[AssignmentStatus, ...] = ("Open", "Located")
 # The statuses in which a manager has forbidden that.
 WITHDRAWN_STATUSES: tuple[AssignmentStatus, ...] = ("OnHold", "Closed")
 
-MAX_SEARCH_TEXT_LENGTH = 255
+MAX_SEARCH_TEXT_LENGTH = 300
 
 
 class Assignment(Base):
@@ -49,6 +49,7 @@ class Assignment(Base):
             "id",
             "agent_id",
             "deleted_at",
+            "client_name",
             "search_text",
         ),
         TABLE_OPTIONS,

@@ -122,3 +122,27 @@ def test_unknown_cursor_is_refused(manager_client, cursor):
     )
 
     assert (response.status_code, list(response.json["fields"])) == (422, ["cursor"])
+
+
+def test_search_matches_a_serial_number(archive_assignments):
+    client = archive_assignments(
+        {"case_number": "A", "serial_number": "BWC-55019"}, {"case_number": "B"}
+    )
+
+    assert list_case_numbers(fetch_page(client, search="bwc 55")) == ["A"]
+
+
+def test_agent_id_restricts_the_page(archive_assignments, manager_client, agent):
+    push_accepted(manager_client, build_close(create_assignment(manager_client)))
+    client = archive_assignments({"case_number": "A"})
+
+    assert list_case_numbers(fetch_page(client, agent_id=agent.id)) == ["A"]
+
+
+def test_client_name_restricts_the_page(archive_assignments):
+    client = archive_assignments(
+        {"case_number": "A", "client_name": "Copper State"},
+        {"case_number": "B", "client_name": "Copper State Bank"},
+    )
+
+    assert list_case_numbers(fetch_page(client, client_name="copper state")) == ["A"]
