@@ -1,0 +1,65 @@
+import type { Assignment, RunList } from "@/lib/api/types";
+import { isRunStopDone } from "@/lib/assignments/statusRules";
+import { getRunListProgress } from "@/lib/runLists/progress";
+import {
+  createAssignmentFixture,
+  createAttemptFixture,
+  createRunListFixture,
+} from "@/test/support/fixtures";
+
+/** Local times, so that the tests pass in any time zone. */
+export const LIST_DATE = "2027-01-08";
+export const SHIFT_TIME = "2027-01-08T22:00";
+
+export function formatTimestamp(localTime: string) {
+  return new Date(localTime).toISOString();
+}
+
+export function createAttemptAt(localTime: string, receivedTime = localTime) {
+  return createAttemptFixture({
+    at: formatTimestamp(localTime),
+    received_at: formatTimestamp(receivedTime),
+  });
+}
+
+export function createDatedRunList(
+  assignments: Assignment[],
+  overrides: Partial<RunList> = {},
+): RunList {
+  const runList = createRunListFixture(
+    {
+      agent_id: "agent",
+      date: LIST_DATE,
+      created_at: formatTimestamp("2027-01-07T18:00"),
+      ...overrides,
+    },
+    assignments.map(({ id }) => id),
+  );
+  return {
+    ...runList,
+    stops: runList.stops.map((stop, index) => ({
+      ...stop,
+      done: isRunStopDone(assignments[index]!),
+    })),
+  };
+}
+
+export function indexById<Row extends { id: string }>(rows: Row[]) {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** One stop per entry, whose key is its assignment's id. */
+export function createProgress(
+  stops: Record<string, Partial<Assignment>>,
+  overrides: Partial<RunList> = {},
+  localTime = SHIFT_TIME,
+) {
+  const assignments = Object.entries(stops).map(([id, fields]) =>
+    createAssignmentFixture({ id, ...fields }),
+  );
+  return getRunListProgress(
+    createDatedRunList(assignments, overrides),
+    indexById(assignments),
+    Date.parse(localTime),
+  );
+}
