@@ -21,7 +21,7 @@ export function DetailRow({
   isIdentifier,
 }: LabelledValue): ReactNode {
   return (
-    <Row justify="space-between" wrap style={styles.row} accessible>
+    <Row gap={2} justify="space-between" wrap style={styles.row} accessible>
       <Text variant="caption">{label}</Text>
       <Text variant={isIdentifier ? "identifier" : "bodyStrong"} selectable>
         {value || MISSING_VALUE_TEXT}
@@ -32,7 +32,7 @@ export function DetailRow({
 
 const styles = StyleSheet.create({
   row: {
-    rowGap: 2,
+    columnGap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
   },
