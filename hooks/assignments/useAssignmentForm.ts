@@ -14,7 +14,10 @@ import {
   type AssignmentFormInput,
   type AssignmentFormOutput,
 } from "@/lib/assignmentForm/formSchema";
-import { createFormValues } from "@/lib/assignmentForm/formValues";
+import {
+  createFormValues,
+  hasUserInput,
+} from "@/lib/assignmentForm/formValues";
 
 export interface AssignmentFormProps {
   form: UseFormReturn<AssignmentFormInput, unknown, AssignmentFormOutput>;
@@ -45,6 +48,13 @@ export function useAssignmentForm(
     ),
   );
 
+  function canRestoreDraft(values: AssignmentFormInput): boolean {
+    // The process may have been killed between a create and the deletion of its draft.
+    const isAlreadyCreated =
+      !values.baseline && getState().assignments.has(values.id);
+    return hasUserInput(values) && !isAlreadyCreated;
+  }
+
   const { form, submitForm } = useFormScreen({
     draftKey: `assignment:${rejectedOperation?.id ?? assignment?.id ?? "new"}`,
     schema,
@@ -54,9 +64,8 @@ export function useAssignmentForm(
         assignment,
         rejectedOperation?.payload,
       ),
-    // The process may have been killed between a create and the deletion of its draft.
-    canRestoreDraft: ({ id, baseline }) =>
-      baseline !== null || !getState().assignments.has(id),
+    canRestoreDraft,
+    hasUserInput,
     async saveValues(values) {
       await session.enqueueOperations(buildFormOperations(values));
       if (rejectedOperation)

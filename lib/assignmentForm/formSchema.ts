@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { Schemas } from "@/lib/api/types";
 import { assignmentFieldSchemas } from "@/lib/assignmentForm/fieldSchemas";
-import { describeAsset, getDebtorSurname } from "@/lib/assignments/labels";
+import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 import type { OfflineState } from "@/lib/store/types";
 
@@ -40,7 +40,7 @@ export function createAssignmentFormSchema(
         getCaseNumberKey(assignment.case_number) === key &&
         assignment.id !== id
       ) {
-        return `Already used for ${joinDetails(describeAsset(assignment), getDebtorSurname(assignment.debtor_name))}`;
+        return `Already used for ${joinDetails(describeAsset(assignment), assignment.debtor_name)}`;
       }
     }
     return rejectedCaseNumber && getCaseNumberKey(rejectedCaseNumber) === key

@@ -1,4 +1,5 @@
 /** Converts between an assignment and the text in its form. */
+import { isSameJson } from "@/lib/api/jsonShape";
 import type { Assignment } from "@/lib/api/types";
 import type {
   AssignmentFields,
@@ -75,14 +76,39 @@ export function createFormValues(
   };
 }
 
+function pickUserInput({
+  id,
+  baseline,
+  ...input
+}: AssignmentFormInput): Partial<AssignmentFormInput> {
+  return pickChanges(formatFields(baseline?.fields ?? EMPTY_FIELDS), input);
+}
+
+export function hasUserInput(values: AssignmentFormInput): boolean {
+  return Object.keys(pickUserInput(values)).length > 0;
+}
+
+/** A version that only confirms the user's own pending change does not count. */
+export function isBaselineOutdated(
+  baseline: AssignmentFormInput["baseline"],
+  assignment: Assignment,
+  userId: string,
+): boolean {
+  if (!baseline || baseline.version === assignment.version) return false;
+  return (
+    assignment.updated_by !== userId ||
+    !isSameJson(baseline.fields, pickFields(assignment))
+  );
+}
+
 /** Applies what the user changed to a newer version of the assignment. */
 export function rebaseFormValues(
-  { id, baseline, ...input }: AssignmentFormInput,
+  values: AssignmentFormInput,
   assignment: Assignment,
 ): AssignmentFormInput {
   return {
-    ...createFormValues(id, assignment),
-    ...pickChanges(formatFields(baseline?.fields ?? EMPTY_FIELDS), input),
+    ...createFormValues(values.id, assignment),
+    ...pickUserInput(values),
   };
 }
 

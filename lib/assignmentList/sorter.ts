@@ -22,6 +22,19 @@ function compareEntries(first: SortEntry, second: SortEntry): number {
   );
 }
 
+/** The records of `first` that `second` lacks, or holds in another version. */
+function subtractRecords(
+  first: AssignmentsById,
+  second: AssignmentsById,
+): Assignment[] {
+  const secondRecords = [...second.values()];
+  // Most records keep their index, which is cheaper to check than their key.
+  return [...first.values()].filter(
+    (record, index) =>
+      record !== secondRecords[index] && record !== second.get(record.id),
+  );
+}
+
 function mergeEntries(
   entries: SortEntry[],
   insertions: SortEntry[],
@@ -51,13 +64,13 @@ export function createAssignmentSorter(
   let entries: SortEntry[] = [];
 
   return (assignments) => {
-    const unchangedEntries = entries.filter(
-      ({ assignment }) => assignments.get(assignment.id) === assignment,
+    const outdatedRecords = new Set(
+      subtractRecords(previousAssignments, assignments),
     );
-    const changedEntries = [...assignments.values()]
-      .filter(
-        (assignment) => previousAssignments.get(assignment.id) !== assignment,
-      )
+    const unchangedEntries = entries.filter(
+      ({ assignment }) => !outdatedRecords.has(assignment),
+    );
+    const changedEntries = subtractRecords(assignments, previousAssignments)
       .map((assignment) => ({
         assignment,
         group: Number(assignment.status === "Closed"),

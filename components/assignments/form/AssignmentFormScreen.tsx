@@ -11,7 +11,6 @@ import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Flex";
 import { useAssignmentForm } from "@/hooks/assignments/useAssignmentForm";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { canEditAssignment } from "@/lib/assignments/statusRules";
@@ -32,17 +31,18 @@ function AssignmentForm({
       title={assignment ? "Edit assignment" : "New assignment"}
       navigationButton="close"
       footer={
-        <Column fill>
+        <>
           {assignment && (
             <ConcurrentChangeNotice form={form} assignment={assignment} />
           )}
           <Button
             label="Save"
+            fill
             disabled={assignment && !canEditAssignment(user, assignment)}
             isLoading={form.formState.isSubmitting}
             onPress={submitForm}
           />
-        </Column>
+        </>
       }
     >
       <ScrollContent>

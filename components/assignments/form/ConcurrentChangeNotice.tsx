@@ -1,15 +1,19 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
-import { ActionBanner } from "@/components/ui/ActionBanner";
 import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useCurrentUser } from "@/hooks/useOfflineState";
-import { rebaseFormValues } from "@/lib/assignmentForm/formValues";
+import {
+  isBaselineOutdated,
+  rebaseFormValues,
+} from "@/lib/assignmentForm/formValues";
 import { canEditAssignment } from "@/lib/assignments/statusRules";
 
-/** Tells the user before Save that the edit would be refused, or would conflict. */
+/** Tells the user, beside Save, that the edit would be refused, or would conflict. */
 export function ConcurrentChangeNotice({
   form,
   assignment,
@@ -25,25 +29,32 @@ export function ConcurrentChangeNotice({
 
   if (!canEditAssignment(user, assignment)) {
     return (
-      <Banner
-        tone="neutral"
-        icon="archive"
-        title="This assignment is closed, so it can’t be edited"
-      />
+      <View style={styles.notice}>
+        <Banner
+          tone="neutral"
+          icon="archive"
+          title="This assignment is closed, so it can’t be edited"
+        />
+      </View>
     );
   }
-  if (
-    !baseline ||
-    baseline.version === assignment.version ||
-    assignment.updated_by === user.id
-  )
-    return null;
+  if (!isBaselineOutdated(baseline, assignment, user.id)) return null;
   return (
-    <ActionBanner
-      tone="warning"
-      title="Changed by someone else"
-      message="Refresh, or your edits are only saved as a note. You keep what you typed."
-      action={{ label: "Refresh", variant: "surface", onPress: rebaseForm }}
-    />
+    <>
+      <View style={styles.notice}>
+        <Banner
+          tone="warning"
+          title="Changed since you started. Merge first, or your edits become a note."
+        />
+      </View>
+      <Button
+        label="Merge changes"
+        variant="secondary"
+        fill
+        onPress={rebaseForm}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { width: "100%" } });

@@ -100,7 +100,8 @@ export function AssignmentListScreen({
         autoFocus={focusSearch}
         filters={filters}
         sortOrder={sortOrder}
-        results={results}
+        statusCounts={results.statusCounts}
+        resultCount={results.assignments.length + archive.assignments.length}
         onChangeSearchText={setSearchText}
         onChangeFilters={updateFilters}
         onChangeSortOrder={setSortOrder}

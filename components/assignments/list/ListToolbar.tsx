@@ -13,23 +13,29 @@ import { SearchBar } from "@/components/ui/SearchBar";
 import { VinScanButton } from "@/components/vin/VinScanButton";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
-import type { ListResults } from "@/hooks/assignmentList/useListResults";
+import { useLayout } from "@/hooks/useLayout";
 import { useIsManager } from "@/hooks/useOfflineState";
+import type { StatusCounts } from "@/lib/assignments/statusCounts";
+
+const MIN_FULL_PLACEHOLDER_WIDTH = 360;
 
 interface ListToolbarProps extends FilterProps {
   searchText: string;
   autoFocus: boolean;
-  results: ListResults;
+  statusCounts: StatusCounts;
+  resultCount: number;
   onChangeSearchText(text: string): void;
 }
 
 export function ListToolbar({
   searchText,
   autoFocus,
-  results,
+  statusCounts,
+  resultCount,
   onChangeSearchText,
   ...filterProps
 }: ListToolbarProps): ReactNode {
+  const { contentWidth } = useLayout();
   const isManager = useIsManager();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -37,7 +43,11 @@ export function ListToolbar({
       <View style={styles.search}>
         <SearchBar
           value={searchText}
-          placeholder="Plate, VIN, case or surname"
+          placeholder={
+            contentWidth < MIN_FULL_PLACEHOLDER_WIDTH
+              ? "Plate, VIN, case, name"
+              : "Plate, VIN, case or surname"
+          }
           autoFocus={autoFocus}
           maxLength={MAX_NAME_LENGTH}
           onChangeText={onChangeSearchText}
@@ -53,7 +63,7 @@ export function ListToolbar({
         />
         <StatusChips
           status={filterProps.filters.status}
-          counts={results.statusCounts}
+          counts={statusCounts}
           onChange={(status) => filterProps.onChangeFilters({ status })}
         />
       </Row>
@@ -61,7 +71,7 @@ export function ListToolbar({
       {isSheetOpen && (
         <FilterSheet
           {...filterProps}
-          resultCount={results.assignments.length}
+          resultCount={resultCount}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -18,18 +18,59 @@ interface ResultNoticesProps {
   onClearFilters(): void;
 }
 
-/** Says above the cards why they are not simply all the matches. */
-export function ResultNotices({
+function describeExcludedMatches(matchCount: number): string {
+  return `${formatCount(matchCount, "match is", "matches are")} hidden by filters`;
+}
+
+function NoResultsState({
   search,
-  results: { assignments, isFuzzyResult, excludedMatchCount },
-  archivedCount,
+  results,
   onClearFilters,
 }: ResultNoticesProps): ReactNode {
+  if (results.excludedMatchCount > 0) {
+    return (
+      <EmptyState
+        icon="options"
+        title="Not in this view"
+        message={describeExcludedMatches(results.excludedMatchCount)}
+      >
+        <Button label="Show all" onPress={onClearFilters} />
+      </EmptyState>
+    );
+  }
+  if (search) {
+    return (
+      <EmptyState
+        icon="search"
+        title="No matches"
+        message={`Nothing for ${quoteText(search)}. Try part of the plate, or the last six of the VIN.`}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="options"
+      title="Nothing here"
+      message="No assignment fits these filters right now."
+    >
+      <Button
+        label="Clear filters"
+        variant="secondary"
+        onPress={onClearFilters}
+      />
+    </EmptyState>
+  );
+}
+
+/** Says above the cards why they are not simply all the matches. */
+export function ResultNotices(props: ResultNoticesProps): ReactNode {
+  const { search, results, archivedCount, onClearFilters } = props;
   const isIncomplete = useOfflineState((state) => !state.hasCompletedFirstSync);
-  const hasSimilarNames = isFuzzyResult && assignments.length > 0;
-  const hasExcludedMatches = excludedMatchCount > 0;
-  const isEmpty = assignments.length + archivedCount + excludedMatchCount === 0;
-  if (!isIncomplete && !hasSimilarNames && !hasExcludedMatches && !isEmpty)
+  const isEmpty = results.assignments.length + archivedCount === 0;
+  const hasSimilarNames =
+    results.isFuzzyResult && results.assignments.length > 0;
+  const hasExcludedMatches = results.excludedMatchCount > 0 && !isEmpty;
+  if (!isIncomplete && !isEmpty && !hasSimilarNames && !hasExcludedMatches)
     return null;
 
   return (
@@ -45,7 +86,7 @@ export function ResultNotices({
         <ActionBanner
           tone="neutral"
           icon="options"
-          title={`${formatCount(excludedMatchCount, "match is", "matches are")} hidden by filters`}
+          title={describeExcludedMatches(results.excludedMatchCount)}
           action={{
             label: "Show all",
             variant: "surface",
@@ -61,26 +102,7 @@ export function ResultNotices({
           message={`These don’t match ${quoteText(search)} exactly. Check the plate and VIN.`}
         />
       )}
-      {isEmpty &&
-        (search ? (
-          <EmptyState
-            icon="search"
-            title="No matches"
-            message={`Nothing for ${quoteText(search)}. Try part of the plate, or the last six of the VIN.`}
-          />
-        ) : (
-          <EmptyState
-            icon="options"
-            title="Nothing here"
-            message="No assignment fits these filters right now."
-          >
-            <Button
-              label="Clear filters"
-              variant="secondary"
-              onPress={onClearFilters}
-            />
-          </EmptyState>
-        ))}
+      {isEmpty && <NoResultsState {...props} />}
     </Column>
   );
 }

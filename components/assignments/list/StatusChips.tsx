@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 import type { AssignmentStatus } from "@/lib/api/types";
 import { STATUS_OPTIONS } from "@/lib/assignmentList/filters";
 import type { StatusCounts } from "@/lib/assignments/statusCounts";
@@ -24,6 +25,7 @@ export function StatusChips({
   counts,
   onChange,
 }: StatusChipsProps): ReactNode {
+  const { contentWidth } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const chipPositionsRef = useRef(new Map<AssignmentStatus | null, number>());
   const [isMeasured, setIsMeasured] = useState(false);
@@ -34,7 +36,7 @@ export function StatusChips({
     scrollViewRef.current?.scrollTo({
       x: Math.max(0, position - SELECTED_CHIP_OFFSET),
     });
-  }, [isMeasured, status]);
+  }, [contentWidth, isMeasured, status]);
 
   function recordPosition(
     value: AssignmentStatus | null,
