@@ -7,7 +7,7 @@ import { discardItems, requeueItems } from "@/lib/syncQueue/itemCommands";
 import type { QueueItem } from "@/lib/syncQueue/queueItems";
 
 const DISCARD_WARNING =
-  "What you discard is erased from this phone for good, and never reaches the office.";
+  "What you discard is erased from this phone for good, and won’t be sent.";
 
 interface QueueCommands {
   retryItems(items: QueueItem[]): Promise<void>;

@@ -5,6 +5,7 @@ import type { UserSession } from "@/lib/session/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import {
+  buildAssignmentCreation,
   buildAttemptCreation,
   buildPhotoCreation,
   buildRecoveryCreation,
@@ -143,6 +144,26 @@ test("lists an unreadable item until it is discarded", async () => {
   await pressButton("Discard");
 
   expect(await screen.findByText("Nothing to send")).toBeOnTheScreen();
+});
+
+test("leads from a duplicate case number to the form with its input", async () => {
+  const server = new FakeServer();
+  const { manager } = server.createCompany();
+  const { case_number } = server.addAssignment(manager);
+  const duplicate = buildAssignmentCreation({
+    case_number,
+    debtor_name: "Ana Delgado",
+  });
+  await renderApp({
+    server,
+    user: manager,
+    initialUrl: "/sync-queue",
+    prepareSession: (session) => session.enqueueOperations([duplicate]),
+  });
+
+  await pressButton("Fix case number");
+
+  expect(await screen.findByDisplayValue("Ana Delgado")).toBeOnTheScreen();
 });
 
 test("mounts only the visible rows of 500 items", async () => {

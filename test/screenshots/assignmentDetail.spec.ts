@@ -3,7 +3,7 @@ import { getUnresolvedFlags } from "@/lib/timeline/flags";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
-import { pressButton } from "@/test/e2e/support/recoveryActions";
+import { fillField, pressButton } from "@/test/e2e/support/recoveryActions";
 import type { TestUser } from "@/test/support/realServer/signInUser";
 
 const SEEDED_STATES = {
@@ -96,6 +96,32 @@ test("PDF progress and failure", async ({
   await pressButton(page, "Share report");
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureScreen(page, "detail-share");
+});
+
+test("unsent work and a conflict", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const { id } = await manager.createAssignment({ agent_id: agent.id });
+  const { page, goOffline, goOnline } = await openPhone(
+    agent,
+    `/assignments/${id}`,
+  );
+  await pressButton(page, "Edit notes");
+  await goOffline();
+  await fillField(page, "Notes", "Gate code 4471, parks in row C.");
+  await pressButton(page, "Save notes");
+  await pressButton(page, "On hook");
+  await pressButton(page, "Hook without confirmation");
+  await expect(page.getByText("Not sent yet")).toBeVisible();
+  await captureScreen(page, "detail-unsent", { height: 1300 });
+
+  await manager.updateAssignment(id, { colour: "Silver" });
+  await goOnline();
+  await expect(page.getByRole("status")).toContainText(
+    "Updated by someone else",
+  );
+  await captureScreen(page, "detail-conflict");
 });
 
 test("very long text and the notes sheet", async ({

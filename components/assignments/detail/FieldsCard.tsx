@@ -11,9 +11,13 @@ import { formatCoordinates } from "@/lib/format/text";
 import { getCoordinates } from "@/lib/location/locationValue";
 import { getUserName } from "@/lib/users/labels";
 
+/** The header may cut a longer case number short. */
+const MAX_HEADER_CASE_NUMBER_LENGTH = 14;
+
 /** The VIN check, and the fields that the summary leaves out. */
 export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
-  const { agent_id, serial_number, vin_verifications } = assignment;
+  const { agent_id, case_number, serial_number, vin_verifications } =
+    assignment;
   const isManager = useIsManager();
   const agentName = useOfflineState(({ users }) =>
     agent_id ? getUserName(users, agent_id) : "Unassigned",
@@ -24,6 +28,9 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
     <ListCard>
       {(isFieldWorkAllowed(assignment) || vin_verifications.length > 0) && (
         <VinVerificationRow assignment={assignment} />
+      )}
+      {case_number.length > MAX_HEADER_CASE_NUMBER_LENGTH && (
+        <DetailRow label="Case number" value={case_number} />
       )}
       <DetailRow label="Debtor" value={assignment.debtor_name} />
       <DetailRow label="Client" value={assignment.client_name} />

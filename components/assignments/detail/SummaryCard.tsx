@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type FlexStyle } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { StatusPill } from "@/components/assignments/StatusPill";
@@ -19,21 +19,34 @@ import {
   VIN_SUFFIX_LENGTH,
 } from "@/lib/assignments/labels";
 
+/** Longer text takes the card's whole width, and its pill or button moves below it. */
+const MAX_SHARED_LINE_LENGTH = 36;
+
 /** What to look for, and where. */
 export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
   const openMap = useMapLink();
   const { hasLargeText } = useLayout();
   const { street, locality } = splitAddress(assignment.address);
+  const assetName = describeAsset(assignment);
   const identifier = assignment.vin ?? assignment.serial_number;
-  const textStyle = hasLargeText ? styles.fullLine : styles.sharedLine;
+
+  function getLineStyle(text: string): FlexStyle {
+    return hasLargeText || text.length > MAX_SHARED_LINE_LENGTH
+      ? styles.fullLine
+      : styles.sharedLine;
+  }
 
   return (
     <ListCard>
       <Column gap={10} style={styles.asset}>
         <Column gap={2}>
           <Row gap={SPACING.small} align="flex-start" wrap>
-            <Text variant="heading" role="heading" style={textStyle}>
-              {describeAsset(assignment)}
+            <Text
+              variant="heading"
+              role="heading"
+              style={getLineStyle(assetName)}
+            >
+              {assetName}
             </Text>
             <StatusPill status={assignment.status} />
           </Row>
@@ -60,7 +73,7 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
         />
       </Column>
       <Row gap={SPACING.small} wrap style={styles.address}>
-        <Column gap={0} style={textStyle}>
+        <Column gap={0} style={getLineStyle(street)}>
           <Text variant="bodyStrong" selectable>
             {street}
           </Text>

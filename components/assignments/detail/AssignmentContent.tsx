@@ -1,0 +1,71 @@
+import { memo, type ReactNode } from "react";
+
+import { DeleteButton } from "@/components/assignments/detail/DeleteButton";
+import { EvidenceSection } from "@/components/assignments/detail/EvidenceSection";
+import { FieldActions } from "@/components/assignments/detail/FieldActions";
+import { FieldsCard } from "@/components/assignments/detail/FieldsCard";
+import {
+  ManagerActions,
+  type ManagerActionProps,
+} from "@/components/assignments/detail/ManagerActions";
+import { SummaryCard } from "@/components/assignments/detail/SummaryCard";
+import { ConfirmationBanner } from "@/components/confirmations/ConfirmationBanner";
+import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { PoliceBanner } from "@/components/police/PoliceBanner";
+import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
+import { FlaggedNotesCard } from "@/components/timeline/FlaggedNotesCard";
+import { TimelineCard } from "@/components/timeline/TimelineCard";
+import { TowBanner } from "@/components/towing/TowBanner";
+import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import { useSyncRefresh } from "@/hooks/useSyncRefresh";
+import {
+  canEditAssignment,
+  isFieldWorkAllowed,
+} from "@/lib/assignments/statusRules";
+
+/** Memoized, because the bottom bar's next stop depends on every other assignment. */
+export const AssignmentContent = memo(function AssignmentContent({
+  assignment,
+  onOpenSheet,
+}: ManagerActionProps): ReactNode {
+  const user = useCurrentUser();
+  const refresh = useSyncRefresh();
+  // An archived assignment comes from the server, so a queued change would never show on it.
+  const isStored = useOfflineState(({ assignments }) =>
+    assignments.has(assignment.id),
+  );
+  const isManager = user.role === "manager";
+  const canManage = canEditAssignment(user, assignment);
+  const hasFieldActions = isFieldWorkAllowed(assignment);
+  const fieldActions = hasFieldActions && (
+    <FieldActions assignment={assignment} />
+  );
+
+  return (
+    <ScrollContent refresh={refresh}>
+      {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
+      <DoNotRecoverBanner assignment={assignment} />
+      <SummaryCard assignment={assignment} />
+      <RejectedItemsBanner assignment={assignment} />
+      {isStored && <TowBanner assignment={assignment} />}
+      {isStored && <PoliceBanner assignment={assignment} />}
+      <ConfirmationBanner assignment={assignment} />
+      {canManage && (
+        <ManagerActions assignment={assignment} onOpenSheet={onOpenSheet} />
+      )}
+      {!isManager && fieldActions}
+      {/* After a hold or close, what happened matters more than the fields. */}
+      {!hasFieldActions && <TimelineCard assignment={assignment} />}
+      <FieldsCard assignment={assignment} />
+      {hasFieldActions && <TimelineCard assignment={assignment} />}
+      <EvidenceSection
+        assignment={assignment}
+        actions={isManager && fieldActions}
+      />
+      {canManage && !assignment.recovery && (
+        <DeleteButton assignment={assignment} onOpenSheet={onOpenSheet} />
+      )}
+    </ScrollContent>
+  );
+});
