@@ -19,3 +19,15 @@ export const MAX_DAMAGE_ITEMS_PER_REPORT = 50;
 export const MAX_SIGNATURES_PER_REPORT = 20;
 export const MAX_STOPS_PER_RUN_LIST = 200;
 export const MAX_EXPORT_ROWS = 20_000;
+
+export const MIN_USERNAME_LENGTH = 3;
+export const USERNAME_PATTERN = /^[A-Za-z0-9._-]+$/;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 128;
+export const RESET_CODE_PATTERN = /^[0-9]{6}$/;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_PHONE_LENGTH = 32;
+
+export const MAX_STORAGE_LOT_COUNT = 50;
+export const MAX_POLICE_DEADLINE_MINUTES = 72 * 60;
+export const MAX_REPORT_FOOTER_LENGTH = 500;

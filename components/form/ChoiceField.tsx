@@ -1,5 +1,4 @@
-import * as Haptics from "expo-haptics";
-import { useContext, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import {
   useController,
   type FieldPath,
@@ -7,33 +6,23 @@ import {
   type FieldValues,
 } from "react-hook-form";
 
+import {
+  ChoiceGroup,
+  type ChoiceGroupProps,
+} from "@/components/form/ChoiceGroup";
 import { Field, type BoundFieldProps } from "@/components/form/Field";
-import { Row } from "@/components/ui/Flex";
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { IsOnSurfaceContext } from "@/components/ui/InputFrame";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { createStylesHook } from "@/hooks/createStylesHook";
-import type { Option } from "@/lib/forms/options";
 
-/** Just under an equal share, which leaves room for the gaps. */
-const MIN_WIDTH_BY_COLUMN_COUNT = {
-  1: "100%",
-  2: "48.5%",
-  3: "31.4%",
-} as const;
-
-interface ChoiceFieldProps<
+type ChoiceFieldProps<
   Values extends FieldValues,
   Output,
   Name extends FieldPath<Values>,
-> extends BoundFieldProps<Values, Output, Name> {
-  options: (Option<FieldPathValue<Values, Name>> & { icon?: IconName })[];
-  columnCount?: keyof typeof MIN_WIDTH_BY_COLUMN_COUNT;
-}
+> = BoundFieldProps<Values, Output, Name> &
+  Pick<
+    ChoiceGroupProps<FieldPathValue<Values, Name>>,
+    "options" | "columnCount"
+  >;
 
-/** One choice among a few, each a single tap away. */
+/** A `ChoiceGroup` that is bound to a form. */
 export function ChoiceField<
   Values extends FieldValues,
   Output,
@@ -43,21 +32,12 @@ export function ChoiceField<
   name,
   label,
   hint,
-  options,
-  columnCount = 2,
+  ...groupProps
 }: ChoiceFieldProps<Values, Output, Name>): ReactNode {
-  const styles = useStyles();
-  const isOnSurface = useContext(IsOnSurfaceContext);
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-
-  function selectOption(optionValue: FieldPathValue<Values, Name>): void {
-    void Haptics.selectionAsync();
-    onChange(optionValue);
-  }
-
   return (
     <Field
       label={label}
@@ -65,59 +45,12 @@ export function ChoiceField<
       error={fieldState.error?.message}
       focusRef={ref}
     >
-      <Row
-        role="radiogroup"
-        aria-label={label}
-        gap={SPACING.small}
-        align="stretch"
-        wrap
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          const color = isSelected ? "onPrimary" : "text";
-          return (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-checked={isSelected}
-              accessibilityLabel={option.label}
-              onPress={() => selectOption(option.value)}
-              style={[
-                styles.option,
-                { minWidth: MIN_WIDTH_BY_COLUMN_COUNT[columnCount] },
-                isOnSurface && styles.inset,
-                isSelected && styles.selected,
-              ]}
-            >
-              {option.icon && (
-                <Icon name={option.icon} size={18} color={color} />
-              )}
-              <Text variant="bodyStrong" color={color} align="center">
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Row>
+      <ChoiceGroup
+        label={label}
+        value={value}
+        onChange={onChange}
+        {...groupProps}
+      />
     </Field>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  option: {
-    flexDirection: "row",
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.small,
-    minHeight: SIZES.control,
-    maxWidth: "100%",
-    padding: SPACING.small,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  inset: { backgroundColor: colors.inset },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-}));

@@ -1,4 +1,8 @@
-import axios, { type AxiosInstance, CanceledError } from "axios";
+import axios, {
+  type AxiosInstance,
+  type AxiosResponse,
+  CanceledError,
+} from "axios";
 
 import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
 import { getRequestFailure } from "@/lib/api/requestFailure";
@@ -23,7 +27,16 @@ export function createApiClient(
     if (signal?.aborted) throw new CanceledError();
     return response;
   });
+  client.interceptors.response.use(rejectHtmlResponse);
   return client;
+}
+
+/** A Wi-Fi login page answers 200 to any request, and no route of the API returns HTML. */
+function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers["content-type"]).startsWith("text/html")) {
+    throw new Error(`${response.config.url} returned Content-Type text/html`);
+  }
+  return response;
 }
 
 /** Calls `listener` when the server refuses the client's token. */

@@ -51,6 +51,58 @@ test.each([
     "AssignmentExportRequest.properties.assignment_ids.maxItems",
     limits.MAX_EXPORT_ROWS,
   ],
+  [
+    "InvitationAcceptanceRequest.properties.username.minLength",
+    limits.MIN_USERNAME_LENGTH,
+  ],
+  [
+    "InvitationAcceptanceRequest.properties.username.maxLength",
+    limits.MAX_IDENTIFIER_LENGTH,
+  ],
+  [
+    "InvitationAcceptanceRequest.properties.username.pattern",
+    limits.USERNAME_PATTERN.source,
+  ],
+  [
+    "PasswordChangeRequest.properties.new_password.minLength",
+    limits.MIN_PASSWORD_LENGTH,
+  ],
+  [
+    "PasswordChangeRequest.properties.new_password.maxLength",
+    limits.MAX_PASSWORD_LENGTH,
+  ],
+  [
+    "PasswordResetRequest.properties.code.pattern",
+    limits.RESET_CODE_PATTERN.source,
+  ],
+  ["ContactDetails.properties.display_name.maxLength", limits.MAX_NAME_LENGTH],
+  ["ContactDetails.properties.email.maxLength", limits.MAX_EMAIL_LENGTH],
+  ["ContactDetails.properties.phone.maxLength", limits.MAX_PHONE_LENGTH],
+  ["CompanyUpdateRequest.properties.name.maxLength", limits.MAX_NAME_LENGTH],
+  [
+    "CompanyUpdateRequest.properties.address.maxLength",
+    limits.MAX_ADDRESS_LENGTH,
+  ],
+  [
+    "CompanyUpdateRequest.properties.licence_number.maxLength",
+    limits.MAX_IDENTIFIER_LENGTH,
+  ],
+  [
+    "CompanyUpdateRequest.properties.storage_lots.maxItems",
+    limits.MAX_STORAGE_LOT_COUNT,
+  ],
+  [
+    "CompanyUpdateRequest.properties.storage_lots.items.maxLength",
+    limits.MAX_ADDRESS_LENGTH,
+  ],
+  [
+    "CompanyUpdateRequest.properties.police_deadline_minutes.maximum",
+    limits.MAX_POLICE_DEADLINE_MINUTES,
+  ],
+  [
+    "CompanyUpdateRequest.properties.report_footer_text.maxLength",
+    limits.MAX_REPORT_FOOTER_LENGTH,
+  ],
 ])("the app's limit equals the server's %s", (schemaPath, appLimit) => {
   expect(openApiDocument.components.schemas).toHaveProperty(
     schemaPath,

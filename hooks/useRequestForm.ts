@@ -1,0 +1,94 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
+import { Keyboard } from "react-native";
+import type { ZodType } from "zod";
+
+import { getRequestFailure } from "@/lib/api/requestFailure";
+import {
+  findServerFieldErrors,
+  type ServerFieldError,
+} from "@/lib/forms/serverFieldErrors";
+
+interface RequestFormOptions<
+  Input extends FieldValues,
+  Output extends FieldValues,
+  Result,
+> {
+  schema: ZodType<Output, Input>;
+  defaultValues: DefaultValues<NoInfer<Input>>;
+  serverFieldErrors?: ServerFieldError<FieldPath<NoInfer<Input>>>[];
+  sendRequest(values: NoInfer<Output>): Promise<Result>;
+  onSuccess?(result: Result, values: NoInfer<Output>): void;
+}
+
+export interface Submission {
+  submitForm(): Promise<void>;
+  isPending: boolean;
+  /** The last request's error, unless a field shows it. */
+  error: Error | null;
+}
+
+/** A form that needs a connection. A failed request leaves its input as it is. */
+export function useRequestForm<
+  Input extends FieldValues,
+  Output extends FieldValues,
+  Result,
+>({
+  schema,
+  defaultValues,
+  serverFieldErrors = [],
+  sendRequest,
+  onSuccess,
+}: RequestFormOptions<Input, Output, Result>): {
+  form: UseFormReturn<Input, unknown, Output>;
+  submission: Submission;
+  clearError(): void;
+} {
+  // `isPending` changes a render too late to stop a double tap or a second return key.
+  const isSendingRef = useRef(false);
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+
+  function findFieldErrors(error: Error): ServerFieldError<FieldPath<Input>>[] {
+    return findServerFieldErrors(getRequestFailure(error), serverFieldErrors);
+  }
+
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: sendRequest,
+    onError: (requestError) =>
+      findFieldErrors(requestError).forEach(({ field, message }, index) =>
+        form.setError(field, { message }, { shouldFocus: index === 0 }),
+      ),
+    onSettled: () => {
+      isSendingRef.current = false;
+    },
+  });
+
+  function sendValues(values: Output): void {
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
+    Keyboard.dismiss();
+    // Passed here, `onSuccess` is skipped once the form has closed, so it navigates nowhere.
+    mutate(values, { onSuccess });
+  }
+
+  return {
+    form,
+    submission: {
+      submitForm: () => form.handleSubmit(sendValues)(),
+      isPending,
+      error: error && findFieldErrors(error).length === 0 ? error : null,
+    },
+    clearError: reset,
+  };
+}
