@@ -24,7 +24,7 @@ import {
 import { buildAttemptCreation } from "@/lib/attempts/attemptOperations";
 import { formatTime } from "@/lib/format/dates";
 
-/** Time and position are those at the moment of saving, also for a restored draft. */
+/** Records the time of saving and the latest position, also for a restored draft. */
 export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
   const session = useSession();
   const { generateId } = useAdapters();

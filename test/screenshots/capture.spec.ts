@@ -2,6 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test } from "@/test/e2e/support/fixtures";
+import { pressShutter } from "@/test/e2e/support/pressShutter";
+import { pressButton } from "@/test/e2e/support/recoveryActions";
 import {
   buildAttemptCreation,
   buildPhotoCreation,
@@ -40,10 +42,6 @@ async function downloadSeededPhotos(seededCompany: TestCompany, count: number) {
   );
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 async function pickFromGallery(page: Page, buffers: Buffer[]) {
   const fileChooser = page.waitForEvent("filechooser");
   await pressButton(page, "Gallery");
@@ -69,7 +67,8 @@ test("log attempt", async ({ company, openPhone }) => {
   await captureScreen(page, "attempt", { allSizes: true });
 
   await pressButton(page, "Take photo");
-  await page.getByRole("dialog").getByLabel("Take photo").click();
+  await captureScreen(page, "camera-single-photo");
+  await pressShutter(page);
   await page.getByRole("textbox", { name: "Note" }).fill(LONG_TEXT);
   await captureScreen(page, "attempt-filled");
 
@@ -100,7 +99,7 @@ test("camera", async ({ company, openPhone }) => {
   const { id } = await createTruck(company);
   const { page } = await openPhone(company.agent, `/assignments/${id}/camera`);
   for (const nextCaption of ["Rear", "Left side"]) {
-    await pressButton(page, "Take photo");
+    await pressShutter(page);
     await page.getByRole("heading", { name: nextCaption }).waitFor();
   }
   await expect(page.getByText(/Saving photo/)).toBeHidden();
@@ -155,10 +154,7 @@ test("unsent photos", async ({ company, seededCompany, openPhone }) => {
   await expect(page.getByText("Failed", { exact: true })).toHaveCount(3);
   await captureScreen(page, "photos-failed", { allSizes: true });
 
-  await page
-    .getByRole("button", { name: "Photo · Failed" })
-    .first()
-    .click({ position: { x: 140, y: 30 } });
+  await page.getByRole("button", { name: "Photo · Failed" }).first().click();
   await captureScreen(page, "photo-viewer-failed");
 
   const { photos } = await company.agent.getAssignment(id);

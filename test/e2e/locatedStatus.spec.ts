@@ -1,0 +1,26 @@
+import { expect, test } from "@/test/e2e/support/fixtures";
+
+const MAX_PROPAGATION_DELAY_MS = 5_000;
+
+test("the manager's open list shows Located within 5 seconds of the agent's attempt", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const { id, case_number } = await manager.createAssignment({
+    agent_id: agent.id,
+  });
+  const { page: managerPage } = await openPhone(manager, "/assignments");
+  const { page: agentPage } = await openPhone(
+    agent,
+    `/assignments/${id}/attempt`,
+  );
+  const row = managerPage.getByRole("button", { name: case_number });
+  await expect(row).toContainText("Open");
+
+  await agentPage.getByRole("radio", { name: "Asset located" }).click();
+  await agentPage.getByRole("button", { name: "Save attempt" }).click();
+
+  await expect(row).toContainText("Located", {
+    timeout: MAX_PROPAGATION_DELAY_MS,
+  });
+});
