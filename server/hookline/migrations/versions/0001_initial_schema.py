@@ -821,6 +821,7 @@ def upgrade() -> None:
         ),
         sa.Column("sheet_index", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("cells", sa.JSON(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
         sa.Column(
             "sheet_row_number", sa.Integer(), autoincrement=False, nullable=False
         ),
