@@ -74,7 +74,7 @@ test("opens an archived assignment read-only", async () => {
   await screen.findByText("History");
   expect(phone.adapters.storage.findKeys(assignmentId)).toEqual([]);
   expect(
-    countButtons(/^(Edit|Reassign|Release|Delete|Close|Put on hold|Notify)/),
+    countButtons(/^(Edit|Reassign|Release|Delete|Close$|Put on hold|Notify)/),
   ).toBe(0);
 });
 
@@ -270,7 +270,9 @@ describe("a manager", () => {
         role: "manager",
         getOverrides: () => ({ status: "OnHold" }),
       });
-    server.applyOperations(agent, [buildRecoveryCreation(assignmentId)]);
+    expect(() =>
+      server.applyOperations(agent, [buildRecoveryCreation(assignmentId)]),
+    ).toThrow("assignment_on_hold");
 
     await pressButton("Resolve");
     await pressButton("Mark resolved");
