@@ -107,3 +107,13 @@ test("submitted report", async ({ seededCompany: { agent }, openPhone }) => {
     .click();
   await captureScreen(page, "signature-enlarged");
 });
+
+test("deleted report", async ({ company: { manager, agent }, openPhone }) => {
+  const { id } = await manager.createAssignment({ agent_id: agent.id });
+  const { page } = await openPhone(
+    agent,
+    `/assignments/${id}/report?reportId=${crypto.randomUUID()}`,
+  );
+  await expect(page.getByText("Not found")).toBeVisible();
+  await captureScreen(page, "report-not-found");
+});
