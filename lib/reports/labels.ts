@@ -19,6 +19,11 @@ export const DAMAGE_SEVERITY_LABELS: Record<DamageSeverity, string> = {
   severe: "Severe",
 };
 
+export const YES_NO_OPTIONS = [
+  { value: true, label: "Yes" },
+  { value: false, label: "No" },
+];
+
 export const FUEL_LEVELS = [
   { percent: 0, symbol: "E", label: "Empty" },
   { percent: 25, symbol: "1/4", label: "1/4 tank" },

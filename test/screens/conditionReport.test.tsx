@@ -9,6 +9,7 @@ import type { ConditionReport } from "@/lib/api/types";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { drawSignature } from "@/test/support/drawSignature";
 import { createConditionReportFixture } from "@/test/support/fixtures";
+import { fakeGallery } from "@/test/support/mocks/imagePicker";
 import { pressButton } from "@/test/support/pressButton";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 import { selectOption } from "@/test/support/selectOption";
@@ -161,6 +162,38 @@ test("a tapped area is saved with its severity", async () => {
       { damage_items: [{ area: "Left front fender", severity: "severe" }] },
     ],
   });
+});
+
+test("a photo picked in the damage sheet is linked to its item", async () => {
+  const { waitForServerAssignment } = await renderStoredReport("draft");
+  await pressButton("Next: Damage");
+  await pressButton("Hood");
+  await selectOption("Minor");
+
+  fakeGallery.selectPhotos(1);
+  await pressButton("Choose photo");
+  await screen.findByLabelText("Remove photo");
+  await pressButton("Save damage");
+  await pressButton("Next: Property");
+
+  await waitForServerAssignment({
+    photos: [{ caption: "Damage · Hood", report_id: REPORT_ID }],
+  });
+});
+
+test("removed damage leaves the diagram", async () => {
+  await renderStoredReport("draft");
+  await pressButton("Next: Damage");
+  await pressButton("Roof");
+  await selectOption("Minor");
+  await pressButton("Save damage");
+
+  await pressButton("Roof, Minor damage");
+  await pressButton("Remove");
+  await pressButton("Remove damage");
+
+  await screen.findByRole("button", { name: "Add other damage" });
+  expect(screen.queryAllByLabelText(/Minor/)).toHaveLength(0);
 });
 
 test("a submitted report links the signature added in its review", async () => {

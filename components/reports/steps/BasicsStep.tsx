@@ -5,6 +5,7 @@ import { ChoiceField } from "@/components/form/ChoiceField";
 import { FuelField } from "@/components/reports/steps/FuelField";
 import { OdometerField } from "@/components/reports/steps/OdometerField";
 import { Card } from "@/components/ui/Card";
+import { YES_NO_OPTIONS } from "@/lib/reports/labels";
 import type { ReportFormValues } from "@/lib/reports/reportForm";
 
 export function BasicsStep({
@@ -25,10 +26,7 @@ export function BasicsStep({
           control={control}
           name="keys_present"
           label="Keys present"
-          options={[
-            { value: true, label: "Yes" },
-            { value: false, label: "No" },
-          ]}
+          options={YES_NO_OPTIONS}
         />
       </Card>
     </>

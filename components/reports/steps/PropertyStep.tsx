@@ -4,6 +4,7 @@ import { useWatch, type Control } from "react-hook-form";
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { TextField } from "@/components/form/TextField";
 import { Card } from "@/components/ui/Card";
+import { YES_NO_OPTIONS } from "@/lib/reports/labels";
 import type { ReportFormValues } from "@/lib/reports/reportForm";
 
 export function PropertyStep({
@@ -19,10 +20,7 @@ export function PropertyStep({
           control={control}
           name="personal_property"
           label="Personal property found"
-          options={[
-            { value: true, label: "Yes" },
-            { value: false, label: "No" },
-          ]}
+          options={YES_NO_OPTIONS}
         />
         {hasProperty && (
           <TextField
