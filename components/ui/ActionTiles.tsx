@@ -10,6 +10,7 @@ import { useLayout } from "@/hooks/useLayout";
 
 export interface TileAction {
   icon: IconName;
+  /** May contain a line break, to give a row of tiles the same number of lines. */
   label: string;
   onPress(): void;
 }
@@ -22,7 +23,7 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactNode {
       {actions.map(({ icon, label, onPress }) => (
         <TouchableCard
           key={label}
-          accessibilityLabel={label}
+          accessibilityLabel={label.replace("\n", " ")}
           onPress={() => onPress()}
           style={[styles.tile, hasLargeText && styles.wideTile]}
         >

@@ -16,24 +16,24 @@ export function FieldActions({ assignment }: AssignmentProps): ReactNode {
   const actions: TileAction[] = [
     {
       icon: "create",
-      label: "Log Attempt",
+      label: "Log\nAttempt",
       onPress: () => router.push(`/assignments/${id}/attempt`),
     },
     {
       icon: "camera",
-      label: "Add Photos",
+      label: "Add\nPhotos",
       onPress: () => router.push(`/assignments/${id}/camera`),
     },
     {
       icon: "clipboard",
-      label: "Condition Report",
+      label: "Condition\nReport",
       onPress: () => router.push(`/assignments/${id}/report`),
     },
   ];
   if (!isManager && isRecoverable(assignment)) {
     actions.push({
       icon: "list",
-      label: "Add to Run List",
+      label: "Add to\nRun List",
       onPress: () => setIsSheetOpen(true),
     });
   }
