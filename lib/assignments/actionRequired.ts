@@ -1,7 +1,7 @@
 /** The conditions under which an assignment needs a manager. */
 import { millisecondsInHour } from "date-fns/constants";
 
-import type { Assignment } from "@/lib/api/types";
+import type { Assignment, HoldAlert } from "@/lib/api/types";
 import { isRecoverable } from "@/lib/assignments/statusRules";
 import {
   getCreatedAtMs,
@@ -49,19 +49,23 @@ export function isPoliceNotificationDue(assignment: Assignment): boolean {
   return getUnreportedRepossession(assignment) !== null;
 }
 
-export function createActionRequiredPredicates({
+/** The unacknowledged alerts, without those of deactivated agents, who cannot sign in. */
+export function listPendingAlerts({
   holdAlerts,
   users,
+}: Pick<OfflineState, "holdAlerts" | "users">): HoldAlert[] {
+  return [...holdAlerts.values()].filter(
+    ({ acknowledged_at, agent_id }) =>
+      acknowledged_at === null && users.get(agent_id)?.active,
+  );
+}
+
+export function createActionRequiredPredicates({
   serverNowMs,
+  ...records
 }: ActionRequiredContext): Record<ActionRequiredKind, AssignmentPredicate> {
-  // A deactivated agent cannot sign in, so their alerts would stay listed for ever.
   const alertedAssignmentIds = new Set(
-    [...holdAlerts.values()]
-      .filter(
-        ({ acknowledged_at, agent_id }) =>
-          acknowledged_at === null && users.get(agent_id)?.active,
-      )
-      .map(({ assignment_id }) => assignment_id),
+    listPendingAlerts(records).map(({ assignment_id }) => assignment_id),
   );
   const attemptCutoffMs =
     serverNowMs - MAX_ATTEMPT_INTERVAL_HOURS * millisecondsInHour;
