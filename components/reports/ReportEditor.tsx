@@ -9,9 +9,9 @@ import { BasicsStep } from "@/components/reports/steps/BasicsStep";
 import { DamageStep } from "@/components/reports/steps/DamageStep";
 import { PropertyStep } from "@/components/reports/steps/PropertyStep";
 import { ReviewStep } from "@/components/reports/steps/ReviewStep";
-import { StepHeading } from "@/components/reports/steps/StepHeading";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
+import { StepHeading } from "@/components/ui/StepHeading";
 import { Pill } from "@/components/ui/Pill";
 import {
   useReportEditor,
@@ -78,6 +78,7 @@ export function ReportEditor({
       <ScrollContent key={stepIndex}>
         <FieldWorkNotice assignment={assignment} />
         <StepHeading
+          titles={STEP_TITLES}
           stepIndex={stepIndex}
           accessory={
             <IconButton

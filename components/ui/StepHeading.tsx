@@ -4,19 +4,20 @@ import { AccessibilityInfo } from "react-native";
 import { Column, Row } from "@/components/ui/Flex";
 import { SegmentedProgress } from "@/components/ui/Progress";
 import { Text } from "@/components/ui/Text";
-import { STEP_TITLES } from "@/lib/reports/reportForm";
 
 interface StepHeadingProps {
+  titles: readonly string[];
   stepIndex: number;
-  accessory: ReactNode;
+  accessory?: ReactNode;
 }
 
 export function StepHeading({
+  titles,
   stepIndex,
   accessory,
 }: StepHeadingProps): ReactNode {
-  const progressText = `Step ${stepIndex + 1} of ${STEP_TITLES.length}`;
-  const title = STEP_TITLES[stepIndex];
+  const progressText = `Step ${stepIndex + 1} of ${titles.length}`;
+  const title = titles[stepIndex];
 
   // A screen reader's focus stays on the footer button when the step changes.
   useEffect(() => {
@@ -26,7 +27,7 @@ export function StepHeading({
   return (
     <Column>
       <SegmentedProgress
-        segmentColors={STEP_TITLES.map((_, index) =>
+        segmentColors={titles.map((_, index) =>
           index <= stepIndex ? "primary" : "border",
         )}
       />
