@@ -18,7 +18,9 @@ export const MAX_OPERATIONS_PER_BATCH = 50;
 export const MAX_DAMAGE_ITEMS_PER_REPORT = 50;
 export const MAX_SIGNATURES_PER_REPORT = 20;
 export const MAX_STOPS_PER_RUN_LIST = 200;
-export const MAX_EXPORT_ROWS = 20_000;
+export const MAX_IMPORT_FILE_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 20_000;
+export const MAX_EXPORT_ROWS = MAX_IMPORT_ROWS;
 
 export const MIN_USERNAME_LENGTH = 3;
 export const USERNAME_PATTERN = /^[A-Za-z0-9._-]+$/;

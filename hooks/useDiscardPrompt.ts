@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useCallback, useRef } from "react";
 
+import type { ConfirmationPrompt } from "@/context/OverlayContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 
 export const DISCARD_PROMPT = {
@@ -13,21 +14,22 @@ export const DISCARD_PROMPT = {
 } as const;
 
 /**
- * Asks before the user leaves a screen with unsaved input, by button, gesture or
- * Android back. Returns `allowLeaving`, to call after a save.
+ * Shows `prompt` before the user leaves the screen by button, gesture or Android
+ * back. Returns `allowLeaving`, to call after a save.
  */
-export function useDiscardPrompt(
-  hasUnsavedInput: boolean,
-  onDiscard?: () => Promise<void>,
+export function useLeavePrompt(
+  isEnabled: boolean,
+  prompt: ConfirmationPrompt,
+  onLeave?: () => Promise<void>,
 ): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const canLeaveRef = useRef(false);
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+  usePreventRemove(isEnabled, async ({ data }) => {
     if (!canLeaveRef.current) {
-      if (!(await requestConfirmation(DISCARD_PROMPT))) return;
-      await onDiscard?.();
+      if (!(await requestConfirmation(prompt))) return;
+      await onLeave?.();
     }
     navigation.dispatch(data.action);
   });
@@ -35,4 +37,11 @@ export function useDiscardPrompt(
   return useCallback(() => {
     canLeaveRef.current = true;
   }, []);
+}
+
+export function useDiscardPrompt(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => Promise<void>,
+): () => void {
+  return useLeavePrompt(hasUnsavedInput, DISCARD_PROMPT, onDiscard);
 }

@@ -3,12 +3,16 @@ import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from "axios";
 import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
 
 /**
- * Times out after REQUEST_TIMEOUT_MS without progress. axios's own timeout covers the
+ * Times out after `timeout` milliseconds without progress. axios's own timeout covers the
  * whole transfer, so a photo or a full page would never finish on a slow link.
  */
 export async function sendWithProgressTimeout<Body>(
   api: AxiosInstance,
-  { onUploadProgress, ...config }: AxiosRequestConfig,
+  {
+    onUploadProgress,
+    timeout = REQUEST_TIMEOUT_MS,
+    ...config
+  }: AxiosRequestConfig,
 ): Promise<AxiosResponse<Body>> {
   const abortController = new AbortController();
   const abortRequest = (): void => abortController.abort();
@@ -16,12 +20,12 @@ export async function sendWithProgressTimeout<Body>(
   if (clientSignal?.aborted) abortRequest();
   clientSignal?.addEventListener?.("abort", abortRequest);
 
-  let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  let timer = setTimeout(abortRequest, timeout);
   let isSettled = false;
   function restartTimer(): void {
     clearTimeout(timer);
     // axios throttles progress events, so the last one may follow the response.
-    if (!isSettled) timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    if (!isSettled) timer = setTimeout(abortRequest, timeout);
   }
 
   try {

@@ -47,6 +47,7 @@ test.each([
     "PushRequest.properties.operations.maxItems",
     limits.MAX_OPERATIONS_PER_BATCH,
   ],
+  ["ImportUploadForm.properties.file.maxLength", limits.MAX_IMPORT_FILE_BYTES],
   [
     "AssignmentExportRequest.properties.assignment_ids.maxItems",
     limits.MAX_EXPORT_ROWS,
