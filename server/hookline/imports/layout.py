@@ -5,8 +5,13 @@ from collections.abc import Sequence
 
 from hookline import limits
 from hookline.imports.fields import count_known_fields
+from hookline.imports.reader.code_pages import CodePageSamples
 from hookline.imports.reader.sheets import Sheet, SourceRow
-from hookline.imports.schemas import ImportColumn, ImportSheetLayout
+from hookline.imports.schemas import (
+    CodePageAlternative,
+    ImportColumn,
+    ImportSheetLayout,
+)
 
 # An order needs a case number, a debtor and an address.
 MIN_COLUMN_COUNT = 3
@@ -43,8 +48,8 @@ def is_header_row(row: SourceRow) -> bool:
 
 def get_sample_values(rows: Sequence[SourceRow], column_index: int) -> list[str]:
     sample_values: list[str] = []
-    for _, cells in rows:
-        if column_index < len(cells) and cells[column_index]:
+    for _, cells, is_hidden in rows:
+        if not is_hidden and column_index < len(cells) and cells[column_index]:
             sample_values.append(cells[column_index][: limits.MAX_NAME_LENGTH])
             if len(sample_values) == SAMPLE_VALUE_COUNT:
                 break
@@ -58,11 +63,18 @@ def describe_sheet(sheet: Sheet) -> ImportSheetLayout | None:
     if header_row is None:
         return None
     data_rows = rows[rows.index(header_row) + 1 :]
+    samples = sheet.code_page_samples or CodePageSamples([], {})
     return ImportSheetLayout(
         name=sheet.name[: limits.MAX_NAME_LENGTH],
         is_hidden=sheet.is_hidden,
         header_row_number=header_row.row_number,
         row_count=len(data_rows),
+        hidden_row_count=sum(row.is_hidden for row in data_rows),
+        non_ascii_words=samples.decoded_words,
+        code_page_alternatives=[
+            CodePageAlternative(code_page=code_page, non_ascii_words=words)
+            for code_page, words in samples.alternative_words.items()
+        ],
         columns=[
             ImportColumn(
                 header=" ".join(header.split())[: limits.MAX_NAME_LENGTH],

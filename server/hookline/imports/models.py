@@ -61,6 +61,7 @@ class ImportSourceRow(StagedRow):
 
     sheet_index: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     cells: Mapped[list[str]] = mapped_column(JSON)
+    is_hidden: Mapped[bool]
 
 
 class ImportPreviewRow(StagedRow):

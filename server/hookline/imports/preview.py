@@ -82,7 +82,7 @@ def build_preview_rows(
     case_number_index = request.column_fields.index("case_number")
     for row in classify_rows(source_rows, layout, request):
         case_number = row.field_values.get("case_number", "")
-        row_number, cells = row.source
+        row_number, cells, _ = row.source
         cell = cells[case_number_index] if case_number_index < len(cells) else ""
         source_case_number = cell if row.field_values and cell != case_number else ""
         preview_rows.append(

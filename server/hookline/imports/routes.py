@@ -68,7 +68,7 @@ def upload_spreadsheet(form: ImportUploadForm) -> Response:
     content = form.file.read()
     if len(content) > limits.MAX_IMPORT_FILE_BYTES:
         raise RequestEntityTooLarge
-    spreadsheet_import = stage_file(get_current_user(), content)
+    spreadsheet_import = stage_file(get_current_user(), content, form.code_page)
     return create_json_response(describe_import(spreadsheet_import), HTTPStatus.CREATED)
 
 

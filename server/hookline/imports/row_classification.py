@@ -21,7 +21,7 @@ TOTAL_LABEL_PATTERN = re.compile(
     r"(grand |sub-?)?totals?( (accounts|orders|records|rows|units))?(:? [\d,]+|:)?",
     re.IGNORECASE,
 )
-SKIP_REASONS = {"above_header", "repeated_header", "total_row"}
+SKIP_REASONS = {"above_header", "hidden_row", "repeated_header", "total_row"}
 
 
 class ClassifiedRow(NamedTuple):
@@ -47,7 +47,7 @@ def find_structure_issues(
     usual_cell_count = max(column_count, mode(len(row.cells) for row in rows[::-1]))
     other_header_row_number = None
     for row in rows:
-        row_number, cells = row
+        row_number, cells, is_hidden = row
         if row_number < header_row.row_number:
             issues[row_number] = create_row_issue("above_header", cells)
             continue
@@ -58,7 +58,10 @@ def find_structure_issues(
                 continue
             other_header_row_number = row_number
 
-        if TOTAL_LABEL_PATTERN.fullmatch(next(filter(None, cells))):
+        if is_hidden:
+            # A client may filter out its cancelled orders instead of deleting them.
+            issues[row_number] = create_row_issue("hidden_row", cells)
+        elif TOTAL_LABEL_PATTERN.fullmatch(next(filter(None, cells))):
             issues[row_number] = create_row_issue("total_row", cells)
         elif other_header_row_number:
             issues[row_number] = create_row_issue(

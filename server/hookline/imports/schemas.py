@@ -15,6 +15,7 @@ from hookline.api.schema_types import (
 from hookline.assignments.models import AssetType
 from hookline.imports.fields import ColumnFields, ImportField
 from hookline.imports.models import RowOutcome
+from hookline.imports.reader.code_pages import CodePage
 from hookline.imports.reader.refusals import RefusalCause
 
 DEFAULT_PAGE_SIZE = 100
@@ -23,6 +24,7 @@ MAX_PAGE_SIZE = 500
 IssueReason = Literal[
     # Skipped rows
     "above_header",
+    "hidden_row",
     "repeated_header",
     "total_row",
     # Duplicate rows
@@ -58,6 +60,9 @@ class ImportUploadForm(RequestSchema):
     file: UploadedFile = Field(
         json_schema_extra={"maxLength": limits.MAX_IMPORT_FILE_BYTES}
     )
+    code_page: CodePage | None = Field(
+        default=None, description="Decode a CSV file with this, without detection."
+    )
 
 
 class ImportPath(RequestSchema):
@@ -75,11 +80,24 @@ class ImportColumn(ResponseSchema):
     sample_values: list[str]
 
 
+class CodePageAlternative(ResponseSchema):
+    code_page: CodePage
+    non_ascii_words: list[str]
+
+
 class ImportSheetLayout(ResponseSchema):
     name: str = Field(description="Empty for a CSV file.")
     is_hidden: bool
     header_row_number: int
     row_count: int = Field(description="The rows with a value below the header.")
+    hidden_row_count: int = Field(description="Those of `row_count` that are hidden.")
+    non_ascii_words: list[str] = Field(
+        description="For a CSV file that is not Unicode: words, as decoded, that"
+        " together contain each of its non-ASCII characters."
+    )
+    code_page_alternatives: list[CodePageAlternative] = Field(
+        description="The code pages that decode `non_ascii_words` differently."
+    )
     columns: list[ImportColumn]
 
     def get_headers(self) -> list[str]:

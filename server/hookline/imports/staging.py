@@ -17,6 +17,7 @@ from hookline.imports.models import (
     SpreadsheetImport,
     StagedRow,
 )
+from hookline.imports.reader.code_pages import CodePage
 from hookline.imports.reader.process import read_spreadsheet
 from hookline.imports.reader.refusals import SpreadsheetRefusedError
 from hookline.imports.reader.sheets import SourceRow, enforce_row_limit
@@ -45,8 +46,12 @@ def validate_layouts(layouts: Sequence[ImportSheetLayout]) -> None:
     enforce_row_limit(row_count)
 
 
-def stage_file(user: User, content: bytes) -> SpreadsheetImport:
-    sheets = [(sheet, describe_sheet(sheet)) for sheet in read_spreadsheet(content)]
+def stage_file(
+    user: User, content: bytes, code_page: CodePage | None
+) -> SpreadsheetImport:
+    sheets = [
+        (sheet, describe_sheet(sheet)) for sheet in read_spreadsheet(content, code_page)
+    ]
     tables = [(sheet, layout) for sheet, layout in sheets if layout]
     validate_layouts([layout for _, layout in tables])
     spreadsheet_import = SpreadsheetImport(
@@ -68,9 +73,10 @@ def stage_file(user: User, content: bytes) -> SpreadsheetImport:
                     "sheet_index": sheet_index,
                     "row_number": row_number,
                     "cells": cells,
+                    "is_hidden": is_hidden,
                 }
                 for sheet_index, (sheet, _) in enumerate(tables)
-                for row_number, cells in sheet.rows
+                for row_number, cells, is_hidden in sheet.rows
             ],
         )
     delete_oldest_imports(user)
@@ -79,11 +85,13 @@ def stage_file(user: User, content: bytes) -> SpreadsheetImport:
 
 def load_source_rows(import_id: str, sheet_index: int) -> list[SourceRow]:
     rows = db.session.execute(
-        select(ImportSourceRow.row_number, ImportSourceRow.cells)
+        select(
+            ImportSourceRow.row_number, ImportSourceRow.cells, ImportSourceRow.is_hidden
+        )
         .filter_by(import_id=import_id, sheet_index=sheet_index)
         .order_by(ImportSourceRow.row_number)
     )
-    return [SourceRow(row_number, cells) for row_number, cells in rows]
+    return [SourceRow(*row) for row in rows]
 
 
 def delete_imports(spreadsheet_imports: Sequence[SpreadsheetImport]) -> None:

@@ -54,15 +54,16 @@ def build_xlsx(rows):
     return serialize_workbook(create_workbook(Orders=rows))
 
 
-def upload_file(client, content):
-    return client.post("/imports", data={"file": (io.BytesIO(content), "orders")})
+def upload_file(client, content, **form_fields):
+    data = {"file": (io.BytesIO(content), "orders")} | form_fields
+    return client.post("/imports", data=data)
 
 
 class ImportDriver:
     """An uploaded file, and the requests that the app makes for it."""
 
-    def __init__(self, client, content):
-        response = upload_file(client, content)
+    def __init__(self, client, content, **form_fields):
+        response = upload_file(client, content, **form_fields)
         assert response.status_code == 201, response.json
         self.client = client
         self.file = response.json

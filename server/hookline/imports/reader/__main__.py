@@ -1,4 +1,7 @@
-"""Read a file from standard input and write its sheets, or a refusal, as JSON."""
+"""Read a file from standard input and write its sheets, or a refusal, as JSON.
+
+The only argument is the code page of a CSV file, or an empty string to detect it.
+"""
 
 import json
 import sys
@@ -22,7 +25,7 @@ def limit_memory() -> None:
 def main() -> None:
     limit_memory()
     try:
-        sheets = collect_sheets(read_sheets(sys.stdin.buffer.read()))
+        sheets = collect_sheets(read_sheets(sys.stdin.buffer.read(), sys.argv[1]))
         output = json.dumps({"sheets": sheets})
     except SpreadsheetRefusedError as error:
         output = json.dumps({"refusal": vars(error)})

@@ -8,8 +8,9 @@ import chardet
 import clevercsv
 
 from hookline import limits
+from hookline.imports.reader.code_pages import sample_code_pages
 from hookline.imports.reader.refusals import SpreadsheetRefusedError
-from hookline.imports.reader.sheets import SourceRow
+from hookline.imports.reader.sheets import Sheet, SourceRow
 
 # Windows-1252 is the only Latin code page here. A few accented names cannot tell it
 # from the others, and with them as candidates "Peña" is read as "Peńa".
@@ -21,7 +22,7 @@ DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 16_000
 
 
-def decode_text(content: bytes) -> str:
+def detect_encoding(content: bytes) -> str:
     detection = chardet.detect(
         content,
         max_bytes=len(content) + 1,
@@ -31,8 +32,23 @@ def decode_text(content: bytes) -> str:
     if detection["encoding"] is None:
         message = f"file must be CSV or XLSX, got {detection['mime_type']}"
         raise SpreadsheetRefusedError("unsupported_format", message)
-    # Mainframe exports pad values with NUL, which CleverCSV does not accept.
-    return content.decode(detection["encoding"]).replace("\0", "")
+    return detection["encoding"]
+
+
+def read_csv_sheet(content: bytes, code_page: str | None) -> Sheet:
+    encoding = code_page or detect_encoding(content)
+    try:
+        text = content.decode(encoding)
+    except UnicodeDecodeError as error:
+        message = f"byte at offset {error.start} is not valid in {encoding}"
+        raise SpreadsheetRefusedError("wrong_code_page", message) from error
+    return Sheet(
+        "",
+        is_hidden=False,
+        # Mainframe exports pad values with NUL, which CleverCSV does not accept.
+        rows=read_csv_rows(text.replace("\0", "")),
+        code_page_samples=sample_code_pages(content, encoding),
+    )
 
 
 def read_csv_rows(text: str) -> Iterator[SourceRow]:

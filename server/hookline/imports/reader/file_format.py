@@ -13,7 +13,7 @@ OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 
 
-def read_sheets(content: bytes) -> Iterable[Sheet]:
+def read_sheets(content: bytes, code_page: str | None) -> Iterable[Sheet]:
     if content.startswith(ZIP_SIGNATURE):
         return read_xlsx_sheets(content)
     if content.startswith(PDF_SIGNATURE):
@@ -24,6 +24,6 @@ def read_sheets(content: bytes) -> Iterable[Sheet]:
         raise SpreadsheetRefusedError("legacy_xls", "file is in Office 97-2003 format")
 
     # Importing CleverCSV takes longer than reading a usual workbook.
-    from hookline.imports.reader.csv_file import decode_text, read_csv_rows
+    from hookline.imports.reader.csv_file import read_csv_sheet
 
-    return [Sheet("", is_hidden=False, rows=read_csv_rows(decode_text(content)))]
+    return [read_csv_sheet(content, code_page)]

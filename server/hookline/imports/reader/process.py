@@ -11,6 +11,7 @@ import signal
 import subprocess
 import sys
 
+from hookline.imports.reader.code_pages import CodePage, CodePageSamples
 from hookline.imports.reader.refusals import SpreadsheetRefusedError
 from hookline.imports.reader.sheets import Sheet, SourceRow
 
@@ -19,10 +20,10 @@ READER_TIMEOUT_SECONDS = 30
 logger = logging.getLogger(__name__)
 
 
-def read_spreadsheet(content: bytes) -> list[Sheet]:
+def read_spreadsheet(content: bytes, code_page: CodePage | None) -> list[Sheet]:
     try:
         process = subprocess.run(
-            [sys.executable, "-m", "hookline.imports.reader"],
+            [sys.executable, "-m", "hookline.imports.reader", code_page or ""],
             input=content,
             capture_output=True,
             timeout=READER_TIMEOUT_SECONDS,
@@ -44,6 +45,11 @@ def read_spreadsheet(content: bytes) -> list[Sheet]:
     if "refusal" in output:
         raise SpreadsheetRefusedError(**output["refusal"])
     return [
-        Sheet(name, is_hidden, [SourceRow(*row) for row in rows])
-        for name, is_hidden, rows in output["sheets"]
+        Sheet(
+            name,
+            is_hidden,
+            [SourceRow(*row) for row in rows],
+            CodePageSamples(*samples) if samples else None,
+        )
+        for name, is_hidden, rows, samples in output["sheets"]
     ]

@@ -19,6 +19,7 @@ RefusalCause = Literal[
     "unknown_delimiter",
     "unpacked_too_large",
     "unsupported_format",
+    "wrong_code_page",
 ]
 
 

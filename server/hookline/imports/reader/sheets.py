@@ -6,6 +6,7 @@ from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
 from hookline import limits
+from hookline.imports.reader.code_pages import CodePageSamples
 from hookline.imports.reader.refusals import SpreadsheetRefusedError, enforce_limit
 
 # Stands for a formula that has no saved result, in the style of an Excel error value.
@@ -21,12 +22,14 @@ class SourceRow(NamedTuple):
 
     row_number: int
     cells: list[str]
+    is_hidden: bool = False
 
 
 class Sheet(NamedTuple):
     name: str
     is_hidden: bool
     rows: Iterable[SourceRow]
+    code_page_samples: CodePageSamples | None = None
 
 
 def normalize_cell(text: str) -> str:
@@ -42,7 +45,7 @@ def normalize_cell(text: str) -> str:
 
 
 def normalize_rows(rows: Iterable[SourceRow]) -> Iterator[SourceRow]:
-    for row_number, raw_cells in rows:
+    for row_number, raw_cells, is_hidden in rows:
         enforce_limit(
             "too_many_columns",
             "column count",
@@ -51,7 +54,7 @@ def normalize_rows(rows: Iterable[SourceRow]) -> Iterator[SourceRow]:
         )
         cells = [normalize_cell(cell) for cell in raw_cells]
         if any(cells):
-            yield SourceRow(row_number, cells)
+            yield SourceRow(row_number, cells, is_hidden)
 
 
 def collect_sheets(sheets: Iterable[Sheet]) -> list[Sheet]:

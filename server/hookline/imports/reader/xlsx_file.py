@@ -27,6 +27,7 @@ from hookline.imports.reader.xlsx_cell_details import (
     CellDetails,
     read_cell_details,
 )
+from hookline.imports.reader.xlsx_hidden_rows import read_hidden_rows
 
 
 def format_cell(value: object) -> str:
@@ -41,7 +42,9 @@ def format_cell(value: object) -> str:
     return f"{value:.15g}" if isinstance(value, float) else str(value)
 
 
-def read_sheet_rows(sheet: CalamineSheet, details: CellDetails) -> Iterator[SourceRow]:
+def read_sheet_rows(
+    sheet: CalamineSheet, details: CellDetails, hidden_row_numbers: set[int]
+) -> Iterator[SourceRow]:
     rows = sheet.to_python(
         skip_empty_area=False, preserve_errors=True, empty_as_none=True
     )
@@ -60,7 +63,9 @@ def read_sheet_rows(sheet: CalamineSheet, details: CellDetails) -> Iterator[Sour
         for column_index, text in details.padded_numbers.get(row_index, []):
             values[column_index] = text
         if values.count(None) < width:
-            yield SourceRow(row_index + 1, [format_cell(value) for value in values])
+            row_number = row_index + 1
+            cells = [format_cell(value) for value in values]
+            yield SourceRow(row_number, cells, row_number in hidden_row_numbers)
 
 
 def validate_archive(archive: ZipFile) -> None:
@@ -104,11 +109,16 @@ def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
         for _, sheet in sheets:
             validate_sheet_height(sheet)
         details_by_sheet = read_cell_details(content)
+        hidden_rows_by_sheet = read_hidden_rows(content)
         for metadata, sheet in sheets:
             yield Sheet(
                 metadata.name,
                 is_hidden=metadata.visible != SheetVisibleEnum.Visible,
-                rows=read_sheet_rows(sheet, details_by_sheet[metadata.name]),
+                rows=read_sheet_rows(
+                    sheet,
+                    details_by_sheet[metadata.name],
+                    hidden_rows_by_sheet[metadata.name],
+                ),
             )
     except (BadZipFile, CalamineError, zlib.error) as error:
         if "Cell limit exceeded" in str(error):
