@@ -48,9 +48,11 @@ export function useFormScreen<
     () => drafts.getDraft(draftOptions.draftKey) !== undefined,
   );
   const form = useDraftForm(draftOptions);
+  // react-hook-form tracks `isDirty` only if it was read before the first change.
+  const { isDirty } = form.formState;
   const hasInput = useWatch({ control: form.control, compute: hasUserInput });
   const allowLeaving = useDiscardPrompt(
-    hasInput && (form.formState.isDirty || isRestoredDraft),
+    hasInput && (isDirty || isRestoredDraft),
     deleteDraft,
   );
 
