@@ -64,6 +64,20 @@ function getConfirmationAgeMs(
   return deviceNowMs + offsetMs - Date.parse(confirmed_at);
 }
 
+function isConfirmationValid(
+  confirmation: AssignmentConfirmation,
+  context: ConfirmationContext,
+): boolean {
+  const ageMs = getConfirmationAgeMs(confirmation, context);
+  return (
+    confirmation.created_by === context.userId &&
+    confirmation.result === "active" &&
+    confirmation.voided_at === null &&
+    ageMs >= -MAX_CLOCK_SKEW_MS &&
+    ageMs < CONFIRMATION_VALIDITY_MS
+  );
+}
+
 /** `assignment` is undefined once it has left the phone. */
 export function getConfirmationState(
   assignment: Assignment | undefined,
@@ -76,17 +90,13 @@ export function getConfirmationState(
   if (reason) return { status: "refused", reason };
 
   const confirmation = assignment.assignment_confirmations.findLast(
-    ({ created_by }) => created_by === context.userId,
+    (candidate) => isConfirmationValid(candidate, context),
   );
-  if (confirmation?.result !== "active" || confirmation.voided_at)
-    return { status: "unconfirmed" };
-
-  const ageMs = getConfirmationAgeMs(confirmation, context);
-  if (ageMs < -MAX_CLOCK_SKEW_MS || ageMs >= CONFIRMATION_VALIDITY_MS)
-    return { status: "unconfirmed" };
+  if (!confirmation) return { status: "unconfirmed" };
+  const ageMs = Math.max(getConfirmationAgeMs(confirmation, context), 0);
   return {
     status: "valid",
     confirmation,
-    remainingMs: CONFIRMATION_VALIDITY_MS - Math.max(ageMs, 0),
+    remainingMs: CONFIRMATION_VALIDITY_MS - ageMs,
   };
 }

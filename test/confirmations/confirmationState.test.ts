@@ -106,3 +106,16 @@ test.each([
     expect(state.status).toBe(expectedStatus);
   },
 );
+
+test("an expired phone confirmation that syncs late does not hide a valid one", () => {
+  const assignment = createConfirmedAssignment();
+  assignment.assignment_confirmations.push(
+    createConfirmationFixture({
+      created_by: context.userId,
+      method: "phone",
+      confirmed_at: "2027-01-08T23:00:00Z",
+    }),
+  );
+
+  expect(getConfirmationState(assignment, context).status).toBe("valid");
+});
