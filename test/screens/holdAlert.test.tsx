@@ -49,6 +49,16 @@ test("the alert covers an open sheet and keeps its typed text", async () => {
   );
 });
 
+test("the alert covers the camera", async () => {
+  const { server, agent } = await renderAssignmentScreen("/camera");
+  await screen.findByLabelText("Take photo");
+
+  server.addHoldAlert(agent);
+
+  expect(await screen.findByLabelText("Hold alert")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Take photo")).not.toBeOnTheScreen();
+});
+
 test("one tap acknowledges a whole batch", async () => {
   const { server, agent } = await renderAssignmentScreen("");
   for (const reason of ["on_hold", "closed", "deleted"] as const)
