@@ -33,7 +33,9 @@ export function createApiClient(
 
 /** A Wi-Fi login page answers 200 to any request, and no route of the API returns HTML. */
 function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
-  if (String(response.headers["content-type"]).startsWith("text/html")) {
+  const contentType = String(response.headers["content-type"]);
+  // Flask also labels an empty 204 as text/html.
+  if (response.data && contentType.startsWith("text/html")) {
     throw new Error(`${response.config.url} returned Content-Type text/html`);
   }
   return response;
