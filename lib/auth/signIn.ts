@@ -1,11 +1,11 @@
 import { isAxiosError, type AxiosInstance } from "axios";
+import { roundToNearestMinutes } from "date-fns";
 import { z } from "zod";
 
 import { MAX_IDENTIFIER_LENGTH } from "@/constants/limits";
-import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { Schemas } from "@/lib/api/types";
-import { formatTime } from "@/lib/format/dates";
+import { currentPasswordSchema } from "@/lib/auth/passwords";
 import { createRequiredTextSchema } from "@/lib/forms/fieldSchemas";
 
 export const signInSchema = z.object({
@@ -13,7 +13,7 @@ export const signInSchema = z.object({
     MAX_IDENTIFIER_LENGTH,
     "Enter your username",
   ),
-  password: z.string().min(1, "Enter your password"),
+  password: currentPasswordSchema,
 });
 
 export async function requestSignIn(
@@ -27,14 +27,15 @@ export async function requestSignIn(
   return response.data;
 }
 
-export function describeSignInError(error: unknown): string {
-  const failure = getRequestFailure(error);
+/** Rounded up, so that sign-in works in the minute shown. Null for any other error. */
+export function getLockoutEnd(error: unknown): Date | null {
   if (
-    failure.code === "account_locked" &&
-    isAxiosError<Schemas["AccountLockedResponse"]>(error) &&
-    error.response
-  ) {
-    return `Too many tries. This account is locked until ${formatTime(error.response.data.locked_until)}.`;
-  }
-  return describeFailure(failure);
+    getRequestFailure(error).code !== "account_locked" ||
+    !isAxiosError<Schemas["AccountLockedResponse"]>(error) ||
+    !error.response
+  )
+    return null;
+  return roundToNearestMinutes(error.response.data.locked_until, {
+    roundingMethod: "ceil",
+  });
 }

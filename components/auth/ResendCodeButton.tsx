@@ -1,0 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
+import { differenceInSeconds } from "date-fns";
+import { millisecondsInSecond } from "date-fns/constants";
+import { useState, type ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { useSessionManager } from "@/context/SessionContext";
+import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
+import { useToast } from "@/hooks/useToast";
+import { describeRequestError } from "@/lib/api/failureMessages";
+import {
+  requestResetCode,
+  RESET_CODE_SENT_MESSAGE,
+  type ResetRecipient,
+} from "@/lib/auth/passwordReset";
+
+/** A new code voids the one in transit, and an account gets only three an hour. */
+const RESEND_DELAY_SECONDS = 30;
+
+export function ResendCodeButton({
+  recipient,
+}: {
+  recipient: ResetRecipient;
+}): ReactNode {
+  const { publicApi } = useSessionManager();
+  const showToast = useToast();
+  const nowMs = useCurrentTimeMs(millisecondsInSecond);
+  const [sentAtMs, setSentAtMs] = useState(nowMs);
+  const remainingSeconds =
+    RESEND_DELAY_SECONDS - differenceInSeconds(nowMs, sentAtMs);
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => requestResetCode(publicApi, recipient),
+    onSuccess: () => {
+      setSentAtMs(nowMs);
+      showToast({ message: RESET_CODE_SENT_MESSAGE });
+    },
+    onError: (error) =>
+      showToast({ message: describeRequestError(error), tone: "danger" }),
+  });
+
+  return (
+    <Button
+      label={
+        remainingSeconds > 0
+          ? `Send a new code in ${remainingSeconds} s`
+          : "Send a new code"
+      }
+      variant="secondary"
+      size="small"
+      icon="refresh"
+      disabled={remainingSeconds > 0}
+      isLoading={isPending}
+      onPress={mutate}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import { useState, type ReactNode } from "react";
+
+import { FormIntroduction } from "@/components/auth/FormIntroduction";
+import { ChoiceGroup, type ChoiceOption } from "@/components/form/ChoiceGroup";
+import {
+  EMAIL_INPUT_PROPS,
+  PHONE_INPUT_PROPS,
+} from "@/components/form/contactInputProps";
+import { Field } from "@/components/form/Field";
+import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { TextField } from "@/components/form/TextField";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { useSessionManager } from "@/context/SessionContext";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import {
+  requestResetCode,
+  resetAddressSchema,
+  type ResetRecipient,
+} from "@/lib/auth/passwordReset";
+import {
+  INVALID_EMAIL_MESSAGE,
+  INVALID_PHONE_MESSAGE,
+} from "@/lib/users/contactDetails";
+
+const CHANNEL_OPTIONS: ChoiceOption<ResetRecipient["channel"]>[] = [
+  { value: "email", label: "E-mail", icon: "mail" },
+  { value: "mobile", label: "Mobile", icon: "chatbubble" },
+];
+
+const ADDRESS_FIELD_PROPS = {
+  email: {
+    ...EMAIL_INPUT_PROPS,
+    label: "E-mail address",
+    autoComplete: "email",
+  },
+  mobile: { ...PHONE_INPUT_PROPS, label: "Mobile number", autoComplete: "tel" },
+} as const;
+
+interface ResetRecipientStepProps {
+  initialRecipient: ResetRecipient;
+  onContinue(recipient: ResetRecipient): void;
+}
+
+export function ResetRecipientStep({
+  initialRecipient,
+  onContinue,
+}: ResetRecipientStepProps): ReactNode {
+  const { publicApi } = useSessionManager();
+  const [channel, setChannel] = useState(initialRecipient.channel);
+  const { form, submission } = useRequestForm({
+    schema: resetAddressSchema,
+    defaultValues: { address: initialRecipient.address },
+    serverFieldErrors: [
+      {
+        code: "validation_failed",
+        field: "address",
+        message:
+          channel === "email" ? INVALID_EMAIL_MESSAGE : INVALID_PHONE_MESSAGE,
+      },
+    ],
+    sendRequest: ({ address }) =>
+      requestResetCode(publicApi, { channel, address }),
+    onSuccess: (_result, { address }) => onContinue({ channel, address }),
+  });
+
+  function selectChannel(newChannel: ResetRecipient["channel"]): void {
+    setChannel(newChannel);
+    form.clearErrors();
+  }
+
+  return (
+    <Screen
+      title="Reset Password"
+      footer={
+        <SubmitFooter
+          label="Send code"
+          errorTitle="Code not sent"
+          submission={submission}
+        />
+      }
+    >
+      <ScrollContent>
+        <FormIntroduction
+          icon="key"
+          title="Get a reset code"
+          message="We’ll send 6 digits to the e-mail address or mobile number on your account."
+        />
+        <Card>
+          <Field label="Send it to my">
+            <ChoiceGroup
+              label="Send it to my"
+              options={CHANNEL_OPTIONS}
+              value={channel}
+              onChange={selectChannel}
+            />
+          </Field>
+          <TextField
+            control={form.control}
+            name="address"
+            returnKeyType="send"
+            onSubmitEditing={submission.submitForm}
+            {...ADDRESS_FIELD_PROPS[channel]}
+          />
+        </Card>
+        <Button
+          label="I already have a code"
+          variant="plain"
+          size="small"
+          onPress={form.handleSubmit(({ address }) =>
+            onContinue({ channel, address }),
+          )}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { describeFailure } from "@/lib/api/failureMessages";
+import { getRequestFailure } from "@/lib/api/requestFailure";
+import { getLockoutEnd } from "@/lib/auth/signIn";
+import { formatTime } from "@/lib/format/dates";
+
+export function SignInErrorBanner({ error }: { error: Error }): ReactNode {
+  const failure = getRequestFailure(error);
+  const lockoutEnd = getLockoutEnd(error);
+  if (lockoutEnd) {
+    return (
+      <Banner
+        tone="danger"
+        icon="lock-closed"
+        title={`Locked until ${formatTime(lockoutEnd)}`}
+        message="Too many wrong passwords. Try again then, or reset your password to sign in now."
+      />
+    );
+  }
+  if (failure.code === "network_error") {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline"
+        title="Signing in needs a signal"
+        message={describeFailure(failure)}
+      />
+    );
+  }
+  return <Banner tone="danger" title={describeFailure(failure)} />;
+}

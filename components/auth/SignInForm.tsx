@@ -1,0 +1,100 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { SignInErrorBanner } from "@/components/auth/SignInErrorBanner";
+import { PasswordField } from "@/components/form/PasswordField";
+import { TextField } from "@/components/form/TextField";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Flex";
+import { SPACING } from "@/constants/theme";
+import { useSessionManager, useSessionState } from "@/context/SessionContext";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import { requestSignIn, signInSchema } from "@/lib/auth/signIn";
+
+interface SignInFormProps {
+  /** The account whose password was just reset. */
+  resetUsername: string | undefined;
+}
+
+export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
+  const router = useRouter();
+  const sessionManager = useSessionManager();
+  const sessionState = useSessionState();
+  const expiredUsername =
+    sessionState.status === "signed_out" ? sessionState.expiredUsername : null;
+  const { form, submission, clearError } = useRequestForm({
+    schema: signInSchema,
+    defaultValues: {
+      username: resetUsername ?? expiredUsername ?? "",
+      password: "",
+    },
+    sendRequest: async (credentials) =>
+      sessionManager.startSession(
+        await requestSignIn(sessionManager.publicApi, credentials),
+      ),
+  });
+
+  function openPasswordReset(): void {
+    clearError();
+    form.resetField("password");
+    router.navigate("/reset-password");
+  }
+
+  function renderNotice(): ReactNode {
+    if (submission.error) return <SignInErrorBanner error={submission.error} />;
+    if (resetUsername) {
+      return (
+        <Banner
+          tone="success"
+          title="Password changed"
+          message="Sign in with your new password."
+        />
+      );
+    }
+    if (!expiredUsername) return null;
+    return (
+      <Banner
+        tone="info"
+        title="Your session ended"
+        message="Anything not sent yet is safe, and goes out when you sign in."
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderNotice()}
+      <TextField
+        control={form.control}
+        name="username"
+        label="Username"
+        icon="person"
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submission.submitForm}
+      />
+      <Column gap={SPACING.tiny}>
+        <Button
+          label="Sign in"
+          isLoading={submission.isPending}
+          onPress={submission.submitForm}
+        />
+        <Button
+          label="Forgot password"
+          variant="plain"
+          size="small"
+          onPress={openPasswordReset}
+        />
+      </Column>
+    </>
+  );
+}
