@@ -6,7 +6,7 @@ import { fetchTeamMembers, type TeamMember } from "@/lib/team/teamRequests";
 /** The prefix of every team query's key. */
 export const TEAM_QUERY_KEY = ["team"] as const;
 /** The server records a session's last request once a minute. */
-const TEAM_REFETCH_INTERVAL_MS = 30_000;
+export const TEAM_REFETCH_INTERVAL_MS = 30_000;
 
 /** The company's users by name, active ones first. Needs a manager and a connection. */
 export function useTeam(): UseQueryResult<TeamMember[]> {

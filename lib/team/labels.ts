@@ -1,3 +1,5 @@
+import { describeFailure } from "@/lib/api/failureMessages";
+import { getRequestFailure } from "@/lib/api/requestFailure";
 import { formatTimeAgo } from "@/lib/format/dates";
 import type { TeamMember } from "@/lib/team/teamRequests";
 
@@ -9,4 +11,11 @@ export function describeLastSync(
   return last_sync_at
     ? `Synced ${formatTimeAgo(last_sync_at, serverNowMs)}`
     : "Not signed in";
+}
+
+export function describeInvitationError(error: unknown): string {
+  const failure = getRequestFailure(error);
+  return failure.code === "not_found"
+    ? "This invitation was already accepted or revoked."
+    : describeFailure(failure);
 }

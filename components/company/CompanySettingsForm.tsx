@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from "react";
+
+import { FormSection } from "@/components/assignments/form/FormSection";
+import { CompanyDetailsSection } from "@/components/company/CompanyDetailsSection";
+import { StorageLotsSection } from "@/components/company/StorageLotsSection";
+import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { TextField } from "@/components/form/TextField";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Banner } from "@/components/ui/Banner";
+import { useSession } from "@/context/SessionContext";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useIsOffline } from "@/hooks/useOfflineState";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import { useToast } from "@/hooks/useToast";
+import type { Company } from "@/lib/api/types";
+import {
+  buildCompanyUpdate,
+  COMPANY_FIELD_ERRORS,
+  companySettingsSchema,
+  createCompanyFormValues,
+} from "@/lib/company/settingsForm";
+import { updateCompany } from "@/lib/company/updateCompany";
+
+export function CompanySettingsForm({
+  company,
+}: {
+  company: Company;
+}): ReactNode {
+  const session = useSession();
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const [initialCompany, setInitialCompany] = useState(company);
+  const { form, submission } = useRequestForm({
+    schema: companySettingsSchema,
+    defaultValues: createCompanyFormValues(initialCompany),
+    serverFieldErrors: COMPANY_FIELD_ERRORS,
+    sendRequest: (settings) =>
+      updateCompany(
+        session.api,
+        buildCompanyUpdate(settings, initialCompany, company),
+      ),
+    onSuccess: showSavedCompany,
+  });
+  useDiscardPrompt(form.formState.isDirty);
+
+  function showSavedCompany(savedCompany: Company): void {
+    setInitialCompany(savedCompany);
+    form.reset(createCompanyFormValues(savedCompany));
+    showToast({ message: "Company settings saved" });
+    void session.syncNow();
+  }
+
+  return (
+    <Screen
+      title="Company settings"
+      navigationButton="menu"
+      footer={
+        <SubmitFooter
+          label="Save"
+          errorTitle="Not saved"
+          submission={submission}
+          disabled={!form.formState.isDirty}
+        />
+      }
+    >
+      <ScrollContent>
+        {isOffline && (
+          <Banner
+            tone="warning"
+            icon="cloud-offline"
+            title="You’re offline. Saving these needs a signal."
+          />
+        )}
+        <CompanyDetailsSection
+          control={form.control}
+          savedTimeZone={initialCompany.time_zone}
+        />
+        <StorageLotsSection control={form.control} />
+        <FormSection title="Police notification">
+          <TextField
+            control={form.control}
+            name="police_deadline_minutes"
+            label="Deadline in minutes"
+            hint="Counts down from the hook or recovery. States differ, so check yours."
+            icon="alarm"
+            inputMode="numeric"
+          />
+        </FormSection>
+        <FormSection title="Reports">
+          <TextField
+            control={form.control}
+            name="report_footer_text"
+            label="Footer text"
+            hint="Printed on recovery reports and property inventories."
+            multiline
+          />
+        </FormSection>
+      </ScrollContent>
+    </Screen>
+  );
+}

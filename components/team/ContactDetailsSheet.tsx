@@ -1,0 +1,97 @@
+import type { PropsWithChildren, ReactNode } from "react";
+
+import {
+  EMAIL_INPUT_PROPS,
+  PHONE_INPUT_PROPS,
+} from "@/components/form/contactInputProps";
+import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { TextField } from "@/components/form/TextField";
+import { Sheet } from "@/components/ui/Sheet";
+import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import { useToast } from "@/hooks/useToast";
+import type { Schemas } from "@/lib/api/types";
+import {
+  CONTACT_FIELD_ERRORS,
+  contactDetailsSchema,
+} from "@/lib/users/contactDetails";
+
+interface ContactDetailsSheetProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  submitLabel: string;
+  successMessage: string;
+  errorTitle: string;
+  defaultValues: Schemas["ContactDetails"];
+  sendRequest(details: Schemas["ContactDetails"]): Promise<void>;
+  onClose(): void;
+}
+
+/** The name, e-mail and phone form of a member or an invitation. Its children follow the fields. */
+export function ContactDetailsSheet({
+  submitLabel,
+  successMessage,
+  errorTitle,
+  defaultValues,
+  sendRequest,
+  onClose,
+  children,
+  ...sheetProps
+}: ContactDetailsSheetProps): ReactNode {
+  const showToast = useToast();
+  const refreshTeam = useTeamRefresh();
+  const { form, submission } = useRequestForm({
+    schema: contactDetailsSchema,
+    defaultValues,
+    serverFieldErrors: CONTACT_FIELD_ERRORS,
+    sendRequest,
+    onSuccess: () => {
+      void refreshTeam();
+      showToast({ message: successMessage });
+      onClose();
+    },
+  });
+  const dismissSheet = useSheetDismissal(form.formState.isDirty, onClose);
+
+  // Autofill is off because it would offer the manager's own details.
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={dismissSheet}
+      footer={
+        <SubmitFooter
+          label={submitLabel}
+          errorTitle={errorTitle}
+          submission={submission}
+        />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="display_name"
+        label="Name"
+        icon="person"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail address"
+        autoComplete="off"
+        {...EMAIL_INPUT_PROPS}
+      />
+      <TextField
+        control={form.control}
+        name="phone"
+        label="Mobile number"
+        autoComplete="off"
+        returnKeyType="done"
+        {...PHONE_INPUT_PROPS}
+      />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { isAfter } from "date-fns";
+import type { ReactNode } from "react";
+
+import { TeamRow, type TeamRowStatus } from "@/components/team/TeamRow";
+import { useTeamRequest } from "@/hooks/team/useTeamRequest";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { formatDateTime } from "@/lib/format/dates";
+import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
+import { joinDetails } from "@/lib/format/text";
+import {
+  resendInvitation,
+  revokeInvitation,
+  type Invitation,
+} from "@/lib/team/invitations";
+import { describeInvitationError } from "@/lib/team/labels";
+import { ROLE_LABELS } from "@/lib/users/labels";
+
+interface InvitationRowProps {
+  invitation: Invitation;
+  serverNowMs: number;
+}
+
+export function InvitationRow({
+  invitation,
+  serverNowMs,
+}: InvitationRowProps): ReactNode {
+  const { id, display_name, email, phone, role, expires_at } = invitation;
+  const requestConfirmation = useConfirmation();
+  const { runRequest, isPending } = useTeamRequest(describeInvitationError);
+  const status: TeamRowStatus = isAfter(expires_at, serverNowMs)
+    ? {
+        icon: "time-outline",
+        text: `Expires ${formatDateTime(expires_at)}`,
+        tone: "neutral",
+      }
+    : {
+        icon: "warning",
+        text: "Expired. Resend or revoke it.",
+        tone: "warning",
+      };
+
+  function sendNewCode(): void {
+    runRequest({
+      sendRequest: (api) => resendInvitation(api, id),
+      successMessage: `New code sent to ${display_name}`,
+      errorTitle: "Not resent",
+    });
+  }
+
+  async function confirmRevocation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Revoke this invitation?",
+      message: `The code sent to ${display_name} will stop working.`,
+      confirmLabel: "Revoke",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    runRequest({
+      sendRequest: (api) => revokeInvitation(api, id),
+      successMessage: "Invitation revoked",
+      errorTitle: "Not revoked",
+    });
+  }
+
+  return (
+    <TeamRow
+      name={display_name}
+      details={joinDetails(ROLE_LABELS[role], formatPhoneNumber(phone))}
+      status={status}
+      isMuted
+      isLoading={isPending}
+      menuSubtitle={joinDetails(email, formatPhoneNumber(phone))}
+      menuActions={[
+        {
+          icon: "paper-plane",
+          label: "Resend invitation",
+          description: "Sends a new code. The old one stops working.",
+          onPress: sendNewCode,
+        },
+        {
+          icon: "close-circle",
+          label: "Revoke invitation",
+          isDestructive: true,
+          onPress: confirmRevocation,
+        },
+      ]}
+    />
+  );
+}

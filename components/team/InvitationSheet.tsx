@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from "react";
+
+import { ChoiceGroup } from "@/components/form/ChoiceGroup";
+import { Field } from "@/components/form/Field";
+import { ContactDetailsSheet } from "@/components/team/ContactDetailsSheet";
+import { useSession } from "@/context/SessionContext";
+import type { User } from "@/lib/api/types";
+import { createOptions } from "@/lib/forms/options";
+import { createInvitation } from "@/lib/team/invitations";
+import { ROLE_LABELS } from "@/lib/users/labels";
+
+const ROLE_OPTIONS = createOptions(ROLE_LABELS);
+const ROLE_HINTS: Record<User["role"], string> = {
+  agent: "Sees and works only the assignments you give them.",
+  manager: "Sees every assignment, and manages the team and settings.",
+};
+
+export function InvitationSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { api } = useSession();
+  const [role, setRole] = useState<User["role"]>("agent");
+  return (
+    <ContactDetailsSheet
+      title="Invite a teammate"
+      subtitle="They get a code by e-mail and text, good for 7 days."
+      submitLabel="Send invitation"
+      successMessage="Invitation sent"
+      errorTitle="Invitation not sent"
+      defaultValues={{ display_name: "", email: "", phone: "" }}
+      sendRequest={(details) => createInvitation(api, { ...details, role })}
+      onClose={onClose}
+    >
+      <Field label="Role" hint={ROLE_HINTS[role]}>
+        <ChoiceGroup
+          label="Role"
+          options={ROLE_OPTIONS}
+          value={role}
+          onChange={setRole}
+        />
+      </Field>
+    </ContactDetailsSheet>
+  );
+}

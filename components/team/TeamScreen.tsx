@@ -1,0 +1,104 @@
+import { useState, useTransition, type ReactNode } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { InvitationSheet } from "@/components/team/InvitationSheet";
+import { TeamList } from "@/components/team/TeamList";
+import { ActionBanner } from "@/components/ui/ActionBanner";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SearchBar } from "@/components/ui/SearchBar";
+import { SkeletonCards } from "@/components/ui/Skeleton";
+import { useInvitations } from "@/hooks/team/useInvitations";
+import { useTeam } from "@/hooks/team/useTeam";
+import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
+import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
+import { matchesMemberSearch } from "@/lib/team/members";
+
+const MIN_SEARCHABLE_ROW_COUNT = 10;
+
+/** Members come from the synced users, so a manager can find and call one without a connection. */
+export function TeamScreen(): ReactNode {
+  const users = [...useOfflineState((state) => state.users).values()];
+  const hasCompletedFirstSync = useOfflineState(
+    (state) => state.hasCompletedFirstSync,
+  );
+  const isOffline = useIsOffline();
+  const teamQuery = useTeam();
+  const invitationsQuery = useInvitations();
+  const refreshTeam = useTeamRefresh();
+  const [isRefreshing, startRefreshing] = useTransition();
+  const [searchText, setSearchText] = useState("");
+  const [isInviting, setIsInviting] = useState(false);
+  const invitations = invitationsQuery.data ?? [];
+  const isSearchable =
+    users.length + invitations.length >= MIN_SEARCHABLE_ROW_COUNT ||
+    searchText !== "";
+  const hasNoAgents =
+    invitationsQuery.isSuccess &&
+    [...users, ...invitations].every(({ role }) => role !== "agent");
+
+  function onRefresh(): void {
+    startRefreshing(refreshTeam);
+  }
+
+  return (
+    <Screen
+      title="Team"
+      navigationButton="menu"
+      footer={
+        <Button
+          label="Invite"
+          icon="person-add"
+          fill
+          onPress={() => setIsInviting(true)}
+        />
+      }
+    >
+      <ScrollContent refresh={{ refreshing: isRefreshing, onRefresh }}>
+        {(teamQuery.isError || invitationsQuery.isError) && (
+          <ActionBanner
+            tone="warning"
+            icon={isOffline ? "cloud-offline" : "warning"}
+            title={isOffline ? "You’re offline" : "Couldn’t update"}
+            message="Invitations and sync times may be missing or old."
+            action={{
+              label: "Try again",
+              variant: "surface",
+              isLoading: isRefreshing,
+              onPress: onRefresh,
+            }}
+          />
+        )}
+        {isSearchable && (
+          <SearchBar
+            value={searchText}
+            placeholder="Name or e-mail"
+            onChangeText={setSearchText}
+          />
+        )}
+        {hasCompletedFirstSync ? (
+          <TeamList
+            users={users.filter((user) =>
+              matchesMemberSearch(user, searchText),
+            )}
+            invitations={invitations.filter((invitation) =>
+              matchesMemberSearch(invitation, searchText),
+            )}
+            lastSyncTimes={teamQuery.data ?? []}
+          />
+        ) : (
+          <SkeletonCards count={3} />
+        )}
+        {hasCompletedFirstSync && hasNoAgents && (
+          <EmptyState
+            icon="people"
+            title="No agents yet"
+            message="Invite your first agent by e-mail and phone, then give them assignments."
+          />
+        )}
+      </ScrollContent>
+      {isInviting && <InvitationSheet onClose={() => setIsInviting(false)} />}
+    </Screen>
+  );
+}
