@@ -1,4 +1,4 @@
-import { usePathname, useRouter, type Href } from "expo-router";
+import { usePathname } from "expo-router";
 import {
   getDrawerStatusFromState,
   type DrawerContentComponentProps,
@@ -7,46 +7,21 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Avatar } from "@/components/ui/Avatar";
+import {
+  ACCOUNT_DESTINATIONS,
+  WORK_DESTINATIONS,
+  type Destination,
+} from "@/components/navigation/destinations";
+import { CurrentUserSummary } from "@/components/profile/CurrentUserSummary";
 import { ListCard } from "@/components/ui/Card";
-import { Column, Row } from "@/components/ui/Flex";
-import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useMainStackReset } from "@/hooks/navigation/useMainStackReset";
 import { useLayout } from "@/hooks/useLayout";
-import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import { useCurrentUser } from "@/hooks/useOfflineState";
 import { useSignOut } from "@/hooks/useSignOut";
-import type { User } from "@/lib/api/types";
-import { joinDetails } from "@/lib/format/text";
-import { ROLE_LABELS } from "@/lib/users/labels";
-
-interface Destination {
-  path: Href;
-  label: string;
-  icon: IconName;
-}
-
-const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
-  agent: [
-    { path: "/", label: "Home", icon: "home" },
-    { path: "/assignments", label: "Assignments", icon: "car-sport" },
-    { path: "/run-lists", label: "Run Lists", icon: "list" },
-  ],
-  manager: [
-    { path: "/", label: "Dispatch", icon: "grid" },
-    { path: "/assignments", label: "Assignments", icon: "car-sport" },
-    { path: "/team", label: "Team", icon: "people" },
-    { path: "/company", label: "Company settings", icon: "business" },
-  ],
-};
-
-const ACCOUNT_DESTINATIONS: Destination[] = [
-  { path: "/sync-queue", label: "Sync queue", icon: "cloud-upload" },
-  { path: "/profile", label: "Profile", icon: "person" },
-];
 
 export function DrawerMenu({
   navigation,
@@ -54,26 +29,21 @@ export function DrawerMenu({
 }: DrawerContentComponentProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const router = useRouter();
+  const resetMainStack = useMainStackReset();
   const pathname = usePathname();
   const { isTablet } = useLayout();
   const user = useCurrentUser();
-  const companyName = useOfflineState(
-    (offlineState) => offlineState.company?.name,
-  );
   const signOut = useSignOut();
   const isVisible = isTablet || getDrawerStatusFromState(state) === "open";
 
-  /** Leaves only the home screen below, so that Android's back button returns to it. */
-  function openDestination(path: Href): void {
+  function openDestination(destination: Destination): void {
     navigation.closeDrawer();
-    if (path === pathname) return;
-    router.dismissTo("/");
-    if (path !== "/") router.push(path);
+    if (destination.pathname !== pathname) resetMainStack(destination.route);
   }
 
-  function renderDestination({ path, label, icon }: Destination): ReactNode {
-    const isCurrent = path === pathname;
+  function renderDestination(destination: Destination): ReactNode {
+    const { label, icon } = destination;
+    const isCurrent = destination.pathname === pathname;
     return (
       <ListRow
         key={label}
@@ -86,27 +56,16 @@ export function DrawerMenu({
             backgroundColor={isCurrent ? "primary" : "surface"}
           />
         }
-        onPress={() => openDestination(path)}
+        onPress={() => openDestination(destination)}
       />
     );
   }
 
   return (
     <View role="navigation" aria-hidden={!isVisible} style={styles.drawer}>
-      <Row
-        gap={SPACING.card}
-        style={[styles.header, { paddingTop: insets.top + SPACING.large }]}
-      >
-        <Avatar name={user.display_name} size={54} />
-        <Column gap={0} fill>
-          <Text variant="title" numberOfLines={2}>
-            {user.display_name}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {joinDetails(ROLE_LABELS[user.role], companyName)}
-          </Text>
-        </Column>
-      </Row>
+      <View style={[styles.header, { paddingTop: insets.top + SPACING.large }]}>
+        <CurrentUserSummary numberOfLines={2} />
+      </View>
       <ScrollView
         contentContainerStyle={[
           styles.menu,

@@ -7,6 +7,7 @@ import { useEffect, type ReactNode } from "react";
 import { FONT_ASSETS } from "@/constants/fonts";
 import { useSessionState } from "@/context/SessionContext";
 import { useTheme } from "@/context/ThemeContext";
+import { useSignInRedirect } from "@/hooks/navigation/useSignInRedirect";
 import { useStackOptions } from "@/hooks/useStackOptions";
 
 /** Keeps the splash screen up until it knows whether to open Sign In or the app. */
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactNode {
   const isReady =
     status !== "loading" && (areFontsLoaded || fontError !== null);
 
+  useSignInRedirect();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -1,0 +1,62 @@
+import type { IconName } from "@/components/ui/Icon";
+import type { User } from "@/lib/api/types";
+import type { MainStackRoute } from "@/lib/navigation/mainStack";
+
+export interface Destination {
+  label: string;
+  icon: IconName;
+  pathname: string;
+  /** Null for the home screen. */
+  route: MainStackRoute | null;
+}
+
+const ASSIGNMENTS_DESTINATION: Destination = {
+  label: "Assignments",
+  icon: "car-sport",
+  pathname: "/assignments",
+  route: { name: "assignments/index" },
+};
+
+export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
+  agent: [
+    { label: "Home", icon: "home", pathname: "/", route: null },
+    ASSIGNMENTS_DESTINATION,
+    {
+      label: "Run Lists",
+      icon: "list",
+      pathname: "/run-lists",
+      route: { name: "(agent)", params: { screen: "run-lists/index" } },
+    },
+  ],
+  manager: [
+    { label: "Dispatch", icon: "grid", pathname: "/", route: null },
+    ASSIGNMENTS_DESTINATION,
+    {
+      label: "Team",
+      icon: "people",
+      pathname: "/team",
+      route: { name: "(manager)", params: { screen: "team" } },
+    },
+    {
+      label: "Company settings",
+      icon: "business",
+      pathname: "/company",
+      route: { name: "(manager)", params: { screen: "company" } },
+    },
+  ],
+};
+
+export const ACCOUNT_DESTINATIONS: Destination[] = [
+  {
+    label: "Sync queue",
+    icon: "cloud-upload",
+    pathname: "/sync-queue",
+    route: { name: "sync-queue" },
+  },
+  {
+    label: "Profile",
+    icon: "person",
+    pathname: "/profile",
+    route: { name: "profile" },
+  },
+];
