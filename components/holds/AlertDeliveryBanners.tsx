@@ -21,7 +21,11 @@ export function AlertDeliveryBanners({
   ));
 }
 
-function AlertDeliveryBanner({ alert }: { alert: HoldAlert }): ReactNode {
+export function AlertDeliveryBanner({
+  alert,
+}: {
+  alert: HoldAlert;
+}): ReactNode {
   const agent = useOfflineState((state) => state.users.get(alert.agent_id));
   const callNumber = usePhoneCall();
   const agentName = agent?.display_name ?? "The agent";
