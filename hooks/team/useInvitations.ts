@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import { useSession } from "@/context/SessionContext";
 import { TEAM_QUERY_KEY, TEAM_REFETCH_INTERVAL_MS } from "@/hooks/team/useTeam";
@@ -11,5 +12,6 @@ export function useInvitations(): UseQueryResult<Invitation[]> {
     queryKey: [...TEAM_QUERY_KEY, "invitations"],
     queryFn: () => fetchInvitations(api),
     refetchInterval: TEAM_REFETCH_INTERVAL_MS,
+    subscribed: useIsFocused(),
   });
 }

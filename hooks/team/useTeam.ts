@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import { useSession } from "@/context/SessionContext";
 import { fetchTeamMembers, type TeamMember } from "@/lib/team/teamRequests";
@@ -15,5 +16,6 @@ export function useTeam(): UseQueryResult<TeamMember[]> {
     queryKey: [...TEAM_QUERY_KEY, "members"],
     queryFn: () => fetchTeamMembers(api),
     refetchInterval: TEAM_REFETCH_INTERVAL_MS,
+    subscribed: useIsFocused(),
   });
 }
