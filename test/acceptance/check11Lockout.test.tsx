@@ -1,0 +1,46 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import type { Schemas } from "@/lib/api/types";
+import type { FakeNetwork } from "@/test/support/FakeNetwork";
+import { shiftTime } from "@/test/support/realServer/devClient";
+import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
+import { submitSignIn } from "@/test/support/submitSignIn";
+
+/** Delays the response until the previous message has gone, so that it cannot match again. */
+async function expectRefusal(
+  network: FakeNetwork,
+  credentials: Schemas["LoginRequest"],
+  expectedMessage: string | RegExp,
+) {
+  const deliverResponse = network.delayResponses("/auth/login");
+  await submitSignIn(credentials);
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: "Sign in" })).toBeBusy(),
+  );
+  deliverResponse();
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+}
+
+test("after 5 wrong passwords, sign-in is refused for 15 minutes", async () => {
+  const { server, agent } = await createCompanyOnRealServer();
+  const wrongCredentials = { ...agent, password: `wrong-${agent.password}` };
+  const { network } = await renderApp({ server });
+
+  for (let attemptNumber = 1; attemptNumber <= 4; attemptNumber++) {
+    await expectRefusal(
+      network,
+      wrongCredentials,
+      "Username or password is incorrect",
+    );
+  }
+  await expectRefusal(network, wrongCredentials, /^Locked until \d/);
+
+  await shiftTime(agent.company_id, 14 * 60);
+  await expectRefusal(network, agent, /^Locked until \d/);
+
+  await shiftTime(agent.company_id, 60);
+  await submitSignIn(agent);
+  await waitUntilSynced();
+  expect(screen).toHavePathname("/");
+});

@@ -1,0 +1,188 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { FakeServer } from "@/test/fake-server/FakeServer";
+import { fillFields } from "@/test/support/fillFields";
+import { findFieldText } from "@/test/support/findFieldText";
+import { pressButton } from "@/test/support/pressButton";
+import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { waitForCode } from "@/test/support/realServer/waitForCode";
+import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
+import { selectOption } from "@/test/support/selectOption";
+import { signInDevice } from "@/test/support/signInDevice";
+import { submitSignIn } from "@/test/support/submitSignIn";
+
+const NEW_PASSWORD = "replacement 42";
+
+describe("Sign In", () => {
+  test("says that it needs a signal, and keeps the input", async () => {
+    await renderApp({ server: new FakeServer(), isOffline: true });
+
+    await submitSignIn({ username: "m.okafor", password: NEW_PASSWORD });
+
+    expect(await screen.findByText("Signing in needs a signal")).toBeVisible();
+    expect(screen.getByLabelText("Password")).toHaveDisplayValue(NEW_PASSWORD);
+  });
+
+  test("spends one of the five tries on a double submission", async () => {
+    const { network } = await renderApp({ server: new FakeServer() });
+    const deliverResponse = network.delayResponses("/auth/login");
+
+    await submitSignIn({ username: "m.okafor", password: NEW_PASSWORD });
+    fireEvent(screen.getByLabelText("Password"), "submitEditing");
+    await screen.findByRole("button", { name: "Sign in", busy: true });
+    deliverResponse();
+
+    await screen.findByText("Username or password is incorrect");
+    expect(network.getRequests("/auth/login")).toHaveLength(1);
+  });
+});
+
+describe("Reset Password", () => {
+  async function renderCodeStep({ hasFakeTimers = false } = {}) {
+    const phone = await renderApp({
+      server: new FakeServer(),
+      initialUrl: "/reset-password",
+      hasFakeTimers,
+    });
+    await fillFields({ "E-mail address": "unknown@example.com" });
+    await pressButton("Send code");
+    await screen.findByLabelText("6-digit code");
+    return phone;
+  }
+
+  test("shows the same sentence for an address without an account", async () => {
+    await renderCodeStep();
+
+    expect(
+      screen.getByText("If an account matches, a code was sent"),
+    ).toBeVisible();
+  });
+
+  test("updates the password rules while typing", async () => {
+    await renderCodeStep();
+
+    await fillFields({ "New password": "onlyletters" });
+
+    expect(await screen.findByLabelText("10+ characters: done")).toBeVisible();
+    expect(screen.getByLabelText("A digit: still needed")).toBeVisible();
+  });
+
+  test("reports a wrong code under its field", async () => {
+    await renderCodeStep();
+    await fillFields({
+      "6-digit code": "000 000",
+      "New password": NEW_PASSWORD,
+    });
+
+    await pressButton("Set new password");
+
+    expect(
+      await findFieldText("6-digit code", /wrong or has expired/),
+    ).toBeVisible();
+  });
+
+  test("offers a new code after 30 seconds", async () => {
+    const { network } = await renderCodeStep({ hasFakeTimers: true });
+    expect(
+      screen.getByRole("button", { name: /^Send a new code in/ }),
+    ).toBeDisabled();
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await pressButton("Send a new code");
+
+    await waitFor(() =>
+      expect(network.getRequests("/auth/reset/request")).toHaveLength(2),
+    );
+  });
+});
+
+describe("Accept invitation", () => {
+  async function renderWithInvitation() {
+    const { server, manager } = await createCompanyOnRealServer();
+    const email = `invitee.${manager.email}`;
+    await manager.api.post("/invitations", {
+      display_name: "Noor Haddad",
+      email,
+      phone: "602 555 0177",
+      role: "agent",
+    });
+    await renderApp({ server });
+    await pressButton("Enter your invitation code");
+    await fillFields({
+      "Invitation code": (await waitForCode(email)).toLowerCase(),
+      "Choose a username": `invitee.${manager.username}`,
+      "Choose a password": NEW_PASSWORD,
+    });
+    return manager;
+  }
+
+  test("creates the account and opens Home", async () => {
+    await renderWithInvitation();
+
+    await pressButton("Create account");
+
+    await waitUntilSynced();
+    expect(screen).toHavePathname("/");
+  });
+
+  test("reports a taken username under its field", async () => {
+    const manager = await renderWithInvitation();
+    await fillFields({ "Choose a username": manager.username });
+
+    await pressButton("Create account");
+
+    expect(await findFieldText("Choose a username", /is taken/)).toBeVisible();
+  });
+});
+
+describe("Profile", () => {
+  test("changes the password", async () => {
+    const { server, agent } = await createCompanyOnRealServer();
+    await renderApp({ server, user: agent, initialUrl: "/profile" });
+    await pressButton("Change password");
+    await fillFields({
+      "Current password": agent.password,
+      "New password": NEW_PASSWORD,
+    });
+
+    await pressButton("Save new password");
+
+    await waitFor(() => expect(screen).toHavePathname("/profile"));
+    const { user } = await signInDevice(server, {
+      ...agent,
+      password: NEW_PASSWORD,
+    });
+    expect(user.id).toBe(agent.id);
+  });
+
+  test("reports a wrong current password under its field", async () => {
+    const { server, agent } = await createCompanyOnRealServer();
+    await renderApp({ server, user: agent, initialUrl: "/change-password" });
+    await fillFields({
+      "Current password": "incorrect",
+      "New password": NEW_PASSWORD,
+    });
+
+    await pressButton("Save new password");
+
+    expect(
+      await findFieldText("Current password", /isn’t your current/),
+    ).toBeVisible();
+  });
+
+  test("keeps the chosen theme after a restart", async () => {
+    const server = new FakeServer();
+    const phone = await renderApp({
+      server,
+      user: server.createCompany().agent,
+      initialUrl: "/profile",
+    });
+
+    await selectOption("Dark");
+    await phone.restartApp("/profile");
+
+    expect(
+      await screen.findByRole("radio", { name: "Dark", checked: true }),
+    ).toBeVisible();
+  });
+});

@@ -1,0 +1,93 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { updateCompany } from "@/lib/company/updateCompany";
+import { FakeServer } from "@/test/fake-server/FakeServer";
+import { fillFields } from "@/test/support/fillFields";
+import { settleRequest } from "@/test/support/httpResponses";
+import { pressButton } from "@/test/support/pressButton";
+import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { renderApp } from "@/test/support/renderApp";
+import { selectDrawerItem } from "@/test/support/selectDrawerItem";
+import { selectOption } from "@/test/support/selectOption";
+
+async function renderEditedSettings() {
+  const server = new FakeServer();
+  const phone = await renderApp({
+    server,
+    user: server.createCompany().manager,
+    initialUrl: "/company",
+  });
+  await fillFields({ "Licence number": "RA-2041" });
+  return phone;
+}
+
+test("edited settings reach the server", async () => {
+  const { server, manager } = await createCompanyOnRealServer();
+  const { company } = await manager.pullChanges();
+  await updateCompany(manager.api, {
+    ...company!,
+    storage_lots: ["North lot", "South lot"],
+  });
+  await renderApp({ server, user: manager, initialUrl: "/company" });
+  await pressButton(/^Time zone/);
+  await selectOption(/^Hawaii Time/);
+  await pressButton("Add a storage lot");
+  await fillFields({
+    "Lot 3": "Harbor lot",
+    "Office phone": "808 555 0100",
+    "Deadline in minutes": "120",
+  });
+  await pressButton("Remove lot 1");
+
+  await pressButton("Save");
+
+  await screen.findByText("Company settings saved");
+  expect((await manager.pullChanges()).company).toMatchObject({
+    office_phone: "+18085550100",
+    time_zone: "Pacific/Honolulu",
+    storage_lots: ["South lot", "Harbor lot"],
+    police_deadline_minutes: 120,
+  });
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("a save without a connection says so and keeps the input", async () => {
+  const phone = await renderEditedSettings();
+  await phone.goOffline();
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Not saved")).toBeVisible();
+  expect(screen.getByDisplayValue("RA-2041")).toBeVisible();
+});
+
+test("a Wi-Fi login page's answer is not taken for a save", async () => {
+  const { network } = await renderEditedSettings();
+  network.interceptRequests("/company", async (config) => ({
+    ...(await settleRequest(config, 200, "<html></html>")),
+    headers: { "content-type": "text/html; charset=utf-8" },
+  }));
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Not saved")).toBeVisible();
+});
+
+test("Keep editing cancels a drawer choice", async () => {
+  await renderEditedSettings();
+  await selectDrawerItem("Profile");
+
+  await pressButton("Keep editing");
+
+  expect(await screen.findByDisplayValue("RA-2041")).toBeVisible();
+  expect(screen).toHavePathname("/company");
+});
+
+test("Discard continues to the drawer choice", async () => {
+  await renderEditedSettings();
+  await selectDrawerItem("Profile");
+
+  await pressButton("Discard");
+
+  await waitFor(() => expect(screen).toHavePathname("/profile"));
+});

@@ -1,0 +1,210 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { secondsInWeek } from "date-fns/constants";
+
+import { createInvitation, fetchInvitations } from "@/lib/team/invitations";
+import { deactivateMember, fetchTeamMembers } from "@/lib/team/teamRequests";
+import { fillFields } from "@/test/support/fillFields";
+import { findFieldText } from "@/test/support/findFieldText";
+import { fakeLinking } from "@/test/support/mocks/linking";
+import { pressButton } from "@/test/support/pressButton";
+import { shiftTime } from "@/test/support/realServer/devClient";
+import {
+  createCompanyOnRealServer,
+  type TestCompany,
+} from "@/test/support/realServer/testCompany";
+import { renderApp } from "@/test/support/renderApp";
+import { selectOption } from "@/test/support/selectOption";
+
+const INVITEE = {
+  display_name: "Noor Haddad",
+  email: "noor@example.com",
+  phone: "+16025550177",
+  role: "agent",
+} as const;
+
+let company: TestCompany;
+
+beforeEach(async () => {
+  company = await createCompanyOnRealServer();
+});
+
+function renderTeam({ isOffline = false } = {}) {
+  return renderApp({
+    server: company.server,
+    user: company.manager,
+    initialUrl: "/team",
+    isOffline,
+  });
+}
+
+async function selectRowAction(name: string, action: string | RegExp) {
+  await pressButton(`Actions for ${name}`);
+  await pressButton(action);
+}
+
+async function fillInvitation(overrides = {}) {
+  await pressButton("Invite");
+  await fillFields({
+    Name: INVITEE.display_name,
+    "E-mail address": INVITEE.email,
+    "Mobile number": "(602) 555-0177",
+    ...overrides,
+  });
+}
+
+async function fetchAgent() {
+  const members = await fetchTeamMembers(company.manager.api);
+  return members.find(({ id }) => id === company.agent.id);
+}
+
+test("an agent's row shows role, workload and last sync", async () => {
+  await company.manager.createAssignment({ agent_id: company.agent.id });
+
+  await renderTeam();
+
+  expect(
+    await screen.findByLabelText(
+      /^Marcus Okafor, Agent · 1 unfinished, Synced/,
+    ),
+  ).toBeVisible();
+});
+
+test("a member can be called without a connection", async () => {
+  await renderTeam({ isOffline: true });
+
+  await selectRowAction("Marcus Okafor", /^Call/);
+
+  await waitFor(() =>
+    expect(fakeLinking.getOpenedUrls()).toEqual([`tel:${company.agent.phone}`]),
+  );
+});
+
+test("edited contact details reach the server", async () => {
+  await renderTeam();
+  await selectRowAction("Marcus Okafor", "Edit contact details");
+  await fillFields({ Name: "Marc Okafor", "Mobile number": "480.555.0199" });
+
+  await pressButton("Save");
+
+  await screen.findByText("Marc Okafor");
+  expect(await fetchAgent()).toMatchObject({ phone: "+14805550199" });
+});
+
+describe("an invitation", () => {
+  test("is listed with its role and expiry once sent", async () => {
+    await renderTeam();
+    await fillInvitation();
+    await selectOption("Manager");
+    await screen.findByRole("radio", { name: "Manager", checked: true });
+
+    await pressButton("Send invitation");
+
+    expect(
+      await screen.findByLabelText(/^Noor Haddad, Manager .* Expires/),
+    ).toBeVisible();
+  });
+
+  test("reports a teammate's e-mail address under its field", async () => {
+    await renderTeam();
+    await fillInvitation({ "E-mail address": company.agent.email });
+
+    await pressButton("Send invitation");
+
+    expect(
+      await findFieldText("E-mail address", /already has this address/),
+    ).toBeVisible();
+  });
+
+  test("reports an incomplete phone number under its field", async () => {
+    await renderTeam();
+    await fillInvitation({ "Mobile number": "555-0177" });
+
+    await pressButton("Send invitation");
+
+    expect(await findFieldText("Mobile number", /area code/)).toBeVisible();
+  });
+
+  test("keeps its input when it cannot be sent", async () => {
+    await renderTeam({ isOffline: true });
+    await fillInvitation();
+
+    await pressButton("Send invitation");
+
+    expect(await screen.findByText("Invitation not sent")).toBeVisible();
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Noor Haddad");
+  });
+
+  test("that has expired is valid again after a resend", async () => {
+    await createInvitation(company.manager.api, INVITEE);
+    await shiftTime(company.manager.company_id, secondsInWeek + 60);
+    await renderTeam();
+    await screen.findByText(/^Expired/);
+
+    await selectRowAction("Noor Haddad", /^Resend invitation/);
+
+    expect(await screen.findByText(/^Expires/)).toBeVisible();
+  });
+
+  test("is revoked after a confirmation", async () => {
+    await createInvitation(company.manager.api, INVITEE);
+    await renderTeam();
+    await selectRowAction("Noor Haddad", "Revoke invitation");
+
+    await pressButton("Revoke");
+
+    await screen.findByText("Invitation revoked");
+    expect(await fetchInvitations(company.manager.api)).toEqual([]);
+  });
+});
+
+describe("deactivation", () => {
+  async function openDeactivationSheet() {
+    await renderTeam();
+    await selectRowAction("Marcus Okafor", "Deactivate");
+    await screen.findByText("Deactivate Marcus Okafor?");
+  }
+
+  test("gives the unfinished assignments to the chosen agent", async () => {
+    const { manager, agent, otherAgent } = company;
+    const { id } = await manager.createAssignment({ agent_id: agent.id });
+    await openDeactivationSheet();
+    await pressButton(/^Give 1 unfinished assignment to/);
+    await selectOption(/^Tess Rivera/);
+
+    await pressButton("Deactivate");
+
+    await screen.findByRole("heading", { name: "Deactivated" });
+    expect(await manager.getAssignment(id)).toMatchObject({
+      agent_id: otherAgent.id,
+    });
+  });
+
+  test("requires a decision about unfinished assignments", async () => {
+    await company.manager.createAssignment({ agent_id: company.agent.id });
+    await openDeactivationSheet();
+
+    await pressButton("Deactivate");
+
+    expect(await screen.findByText("Choose who gets them")).toBeVisible();
+    expect(await fetchAgent()).toMatchObject({ active: true });
+  });
+
+  test("is refused for the last active manager", async () => {
+    await renderTeam();
+
+    await selectRowAction("Dana Price", "Deactivate");
+
+    expect(await screen.findByText("You’re the only manager")).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Deactivate" })).toBeNull();
+  });
+
+  test("can be undone", async () => {
+    await deactivateMember(company.manager.api, company.agent.id, {});
+    await renderTeam();
+
+    await selectRowAction("Marcus Okafor", /^Reactivate/);
+
+    await screen.findByText("Marcus Okafor can sign in again");
+    expect(await fetchAgent()).toMatchObject({ active: true });
+  });
+});
