@@ -1,0 +1,58 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { OrphanedAlertsRow } from "@/components/dispatch/OrphanedAlertsRow";
+import { ListCard } from "@/components/ui/Card";
+import type { IconName } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import type { Tone } from "@/constants/theme";
+import type { ActionRequiredKind } from "@/lib/assignments/actionRequired";
+import type { Board } from "@/lib/dispatch/board";
+
+const KIND_APPEARANCE: Record<
+  ActionRequiredKind,
+  { icon: IconName; tone: Tone }
+> = {
+  flagged: { icon: "flag", tone: "danger" },
+  unacknowledged_hold: { icon: "hand-left", tone: "danger" },
+  police_due: { icon: "alarm", tone: "danger" },
+  unassigned: { icon: "person-add", tone: "info" },
+  no_recent_attempt: { icon: "hourglass", tone: "warning" },
+};
+
+export function ActionRequiredCard({
+  board: { actionRequiredItems, orphanedAlerts, agentId },
+}: {
+  board: Board;
+}): ReactNode {
+  const router = useRouter();
+  return (
+    <ListCard title="Needs you">
+      {orphanedAlerts.length > 0 && (
+        <OrphanedAlertsRow alerts={orphanedAlerts} />
+      )}
+      {actionRequiredItems.map(({ kind, title, subtitle }) => (
+        <ListRow
+          key={kind}
+          title={title}
+          subtitle={subtitle}
+          leading={<IconTile {...KIND_APPEARANCE[kind]} />}
+          onPress={() =>
+            router.navigate({
+              pathname: "/assignments",
+              params: { actionRequired: kind, agentId },
+            })
+          }
+        />
+      ))}
+      {actionRequiredItems.length + orphanedAlerts.length === 0 && (
+        <ListRow
+          title="All clear"
+          subtitle="Nothing needs you right now"
+          leading={<IconTile icon="checkmark-done" tone="success" />}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,56 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { AgentWorkloadRow } from "@/components/dispatch/AgentWorkloadRow";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useTeam } from "@/hooks/team/useTeam";
+import { sumWorkload } from "@/lib/dispatch/agentWorkloads";
+import type { Board } from "@/lib/dispatch/board";
+import { describeLastSync } from "@/lib/team/labels";
+
+export function AgentsCard({
+  board: { agentWorkloads, serverNowMs },
+}: {
+  board: Board;
+}): ReactNode {
+  const router = useRouter();
+  const teamQuery = useTeam();
+  // After a failed request, the old times would show connected agents as out of touch.
+  const members = teamQuery.isSuccess ? teamQuery.data : [];
+  const maxWorkload = Math.max(
+    1,
+    ...agentWorkloads.map(({ statusCounts }) => sumWorkload(statusCounts)),
+  );
+  return (
+    <Card title="Agents">
+      {agentWorkloads.map(({ agent, statusCounts }) => {
+        const member = members.find(({ id }) => id === agent.id);
+        return (
+          <AgentWorkloadRow
+            key={agent.id}
+            agent={agent}
+            lastSyncText={member && describeLastSync(member, serverNowMs)}
+            maxWorkload={maxWorkload}
+            {...statusCounts}
+          />
+        );
+      })}
+      {agentWorkloads.length === 0 && (
+        <>
+          <Text variant="caption">
+            Agents show up here once they accept your invitation.
+          </Text>
+          <Button
+            label="Invite an agent"
+            icon="person-add"
+            variant="secondary"
+            size="small"
+            onPress={() => router.navigate("/team")}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

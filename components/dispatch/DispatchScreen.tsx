@@ -1,0 +1,76 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
+import { ActionRequiredCard } from "@/components/dispatch/ActionRequiredCard";
+import { AgentsCard } from "@/components/dispatch/AgentsCard";
+import { BoardLayout } from "@/components/dispatch/BoardLayout";
+import { FirstRunContent } from "@/components/dispatch/FirstRunContent";
+import { RecentActivityCard } from "@/components/dispatch/RecentActivityCard";
+import { RecoveryChart } from "@/components/dispatch/RecoveryChart";
+import { StatusCountTiles } from "@/components/dispatch/StatusCountTiles";
+import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
+import { useBoard } from "@/hooks/dispatch/useBoard";
+import { useOfflineState } from "@/hooks/useOfflineState";
+
+function DispatchContent(): ReactNode {
+  const board = useBoard();
+  const hasAssignments = useOfflineState((state) => state.assignments.size > 0);
+  const hasCompletedFirstSync = useOfflineState(
+    (state) => state.hasCompletedFirstSync,
+  );
+  if (!board) return null;
+  if (!hasAssignments && board.orphanedAlerts.length === 0) {
+    return hasCompletedFirstSync ? (
+      <FirstRunContent agentCount={board.agentWorkloads.length} />
+    ) : (
+      <EmptyListContent />
+    );
+  }
+  return (
+    <BoardLayout
+      header={<StatusCountTiles board={board} />}
+      firstColumn={
+        <>
+          <ActionRequiredCard board={board} />
+          <RecoveryChart days={board.dailyRecoveries} />
+        </>
+      }
+      secondColumn={
+        <>
+          <AgentsCard board={board} />
+          <RecentActivityCard items={board.recentActivity} />
+        </>
+      }
+    />
+  );
+}
+
+export function DispatchScreen(): ReactNode {
+  const router = useRouter();
+  return (
+    <Screen
+      title="Dispatch"
+      navigationButton="menu"
+      footer={
+        <>
+          <Button
+            label="Import"
+            icon="document-attach"
+            variant="secondary"
+            onPress={() => router.navigate("/import")}
+          />
+          <Button
+            label="New assignment"
+            icon="add"
+            fill
+            onPress={() => router.navigate("/assignments/new")}
+          />
+        </>
+      }
+    >
+      <DispatchContent />
+    </Screen>
+  );
+}

@@ -1,0 +1,163 @@
+/** The rows of "Needs you". Each uses the predicate of the list that it opens. */
+import { differenceInMinutes } from "date-fns";
+
+import type { Assignment, HoldAlert } from "@/lib/api/types";
+import {
+  ACTION_REQUIRED_KINDS,
+  ACTION_REQUIRED_LABELS,
+  createActionRequiredPredicates,
+  listPendingAlerts,
+  type ActionRequiredContext,
+  type ActionRequiredKind,
+} from "@/lib/assignments/actionRequired";
+import {
+  getCreatedAtMs,
+  getLastAttemptAtMs,
+} from "@/lib/assignments/timestamps";
+import { formatDuration, formatTimeAgo } from "@/lib/format/dates";
+import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
+import {
+  describePoliceCountdown,
+  getPoliceDeadlineMs,
+} from "@/lib/police/deadline";
+import type { OfflineState } from "@/lib/store/types";
+import { getUserName } from "@/lib/users/labels";
+
+const MAX_LISTED_NAME_COUNT = 2;
+
+type ItemContext = ActionRequiredContext & Pick<OfflineState, "company">;
+
+interface ItemText {
+  title: string;
+  subtitle: string;
+}
+
+export interface ActionRequiredItem extends ItemText {
+  kind: ActionRequiredKind;
+}
+
+/** "27-01101, 27-01102 and 3 more" */
+function summarizeNames(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(", ");
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return unlistedCount > 0
+    ? `${listedNames} and ${formatNumber(unlistedCount)} more`
+    : listedNames;
+}
+
+export function describeAlertedAgents(
+  alerts: HoldAlert[],
+  users: OfflineState["users"],
+): string {
+  const agentIds = [...new Set(alerts.map(({ agent_id }) => agent_id))];
+  return `Waiting for ${summarizeNames(agentIds.map((id) => getUserName(users, id)))}`;
+}
+
+function getMinimum(
+  assignments: Assignment[],
+  getValue: (assignment: Assignment) => number,
+): number {
+  return assignments.reduce(
+    (minimum, assignment) => Math.min(minimum, getValue(assignment)),
+    Infinity,
+  );
+}
+
+function describePoliceDue(
+  matches: Assignment[],
+  { company, serverNowMs }: ItemContext,
+): ItemText {
+  const { assignment, deadlineMs } = matches
+    .map((match) => ({
+      assignment: match,
+      deadlineMs: getPoliceDeadlineMs(match, company) ?? Infinity,
+    }))
+    .reduce((earliest, candidate) =>
+      candidate.deadlineMs < earliest.deadlineMs ? candidate : earliest,
+    );
+  const label = ACTION_REQUIRED_LABELS.police_due;
+  return {
+    title:
+      matches.length === 1
+        ? label
+        : `${label} on ${formatCount(matches.length, "order")}`,
+    subtitle: joinDetails(
+      assignment.case_number,
+      company && describePoliceCountdown(deadlineMs - serverNowMs),
+    ),
+  };
+}
+
+function describeUnacknowledgedHolds(
+  matches: Assignment[],
+  context: ItemContext,
+): ItemText {
+  const assignmentIds = new Set(matches.map(({ id }) => id));
+  const alerts = listPendingAlerts(context).filter(({ assignment_id }) =>
+    assignmentIds.has(assignment_id),
+  );
+  return {
+    title: `${formatCount(matches.length, "hold")} not acknowledged`,
+    subtitle: describeAlertedAgents(alerts, context.users),
+  };
+}
+
+/** `matches` is not empty. */
+function describeMatches(
+  kind: ActionRequiredKind,
+  matches: Assignment[],
+  context: ItemContext,
+): ItemText {
+  const countText = formatNumber(matches.length);
+  switch (kind) {
+    case "flagged":
+      return {
+        title: `${countText} flagged for review`,
+        subtitle: summarizeNames(matches.map(({ case_number }) => case_number)),
+      };
+    case "unacknowledged_hold":
+      return describeUnacknowledgedHolds(matches, context);
+    case "police_due":
+      return describePoliceDue(matches, context);
+    case "unassigned":
+      return {
+        title: `${countText} unassigned`,
+        subtitle: `Oldest came in ${formatTimeAgo(getMinimum(matches, getCreatedAtMs), context.serverNowMs)}`,
+      };
+    case "no_recent_attempt": {
+      const oldestMs = getMinimum(
+        matches,
+        (match) => getLastAttemptAtMs(match) ?? getCreatedAtMs(match),
+      );
+      return {
+        title: `${countText} with ${ACTION_REQUIRED_LABELS[kind].toLowerCase()}`,
+        subtitle: `Longest wait is ${formatDuration(differenceInMinutes(context.serverNowMs, oldestMs))}`,
+      };
+    }
+  }
+}
+
+export function listActionRequiredItems(
+  assignments: Assignment[],
+  context: ItemContext,
+): ActionRequiredItem[] {
+  const predicates = createActionRequiredPredicates(context);
+  return ACTION_REQUIRED_KINDS.flatMap((kind) => {
+    const matches = assignments.filter(predicates[kind]);
+    return matches.length === 0
+      ? []
+      : { kind, ...describeMatches(kind, matches, context) };
+  });
+}
+
+/** The pending alerts that no list can show, one per agent and deleted assignment. */
+export function listOrphanedAlerts(
+  state: Pick<OfflineState, "assignments" | "holdAlerts" | "users">,
+): HoldAlert[] {
+  const alertsByKey = new Map(
+    listPendingAlerts(state)
+      .filter(({ assignment_id }) => !state.assignments.has(assignment_id))
+      .map((alert) => [`${alert.agent_id}:${alert.assignment_id}`, alert]),
+  );
+  return [...alertsByKey.values()];
+}

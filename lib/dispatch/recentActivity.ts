@@ -1,0 +1,76 @@
+import type { Assignment } from "@/lib/api/types";
+import { getCreatedAtMs } from "@/lib/assignments/timestamps";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
+import type { OfflineState } from "@/lib/store/types";
+import { buildTimeline, getUnsentIds } from "@/lib/timeline/buildTimeline";
+import type { TimelineEntry } from "@/lib/timeline/types";
+
+export const RECENT_ACTIVITY_COUNT = 8;
+
+export interface ActivityItem {
+  assignment: Assignment;
+  entry: TimelineEntry;
+}
+
+/** The `receivedAtMs` of the newest timeline entry, without building the timeline. */
+const getLastActivityMs = memoizeByRecord((assignment: Assignment) => {
+  const timestamps = [
+    assignment.status_events.at(-1)?.at,
+    assignment.timeline_notes.at(-1)?.at,
+    assignment.attempts.at(-1)?.received_at,
+    assignment.vin_verifications.at(-1)?.received_at,
+    assignment.assignment_confirmations.at(-1)?.received_at,
+    assignment.tow_events.at(-1)?.received_at,
+    assignment.police_notifications.at(-1)?.received_at,
+    assignment.recovery?.received_at,
+  ];
+  for (const { state, received_at } of assignment.condition_reports) {
+    if (state === "submitted") timestamps.push(received_at);
+  }
+  let lastActivityMs = getCreatedAtMs(assignment);
+  for (const timestamp of timestamps) {
+    if (timestamp)
+      lastActivityMs = Math.max(lastActivityMs, Date.parse(timestamp));
+  }
+  return lastActivityMs;
+});
+
+/** Takes linear time, which sorting every assignment would not. */
+function selectRecentAssignments(assignments: Assignment[]): Assignment[] {
+  const selection: Assignment[] = [];
+  let cutoffMs = -Infinity;
+  // Records are stored roughly oldest first, so in reverse few of them pass the cutoff.
+  for (const assignment of [...assignments].reverse()) {
+    if (getLastActivityMs(assignment) <= cutoffMs) continue;
+    selection.push(assignment);
+    selection.sort(
+      (first, second) => getLastActivityMs(second) - getLastActivityMs(first),
+    );
+    const [evictedAssignment] = selection.splice(RECENT_ACTIVITY_COUNT);
+    if (evictedAssignment) cutoffMs = getLastActivityMs(evictedAssignment);
+  }
+  return selection;
+}
+
+/** The newest timeline entries of all `assignments`, in the order that the server received them. */
+export function listRecentActivity(
+  assignments: Assignment[],
+  {
+    user,
+    users,
+    queuedOperations,
+  }: Pick<OfflineState, "user" | "users" | "queuedOperations">,
+): ActivityItem[] {
+  return selectRecentAssignments(assignments)
+    .flatMap((assignment) =>
+      buildTimeline(assignment, {
+        users,
+        viewerId: user.id,
+        unsentIds: getUnsentIds(queuedOperations, assignment.id),
+      }).map((entry) => ({ assignment, entry })),
+    )
+    .sort(
+      (first, second) => second.entry.receivedAtMs - first.entry.receivedAtMs,
+    )
+    .slice(0, RECENT_ACTIVITY_COUNT);
+}
