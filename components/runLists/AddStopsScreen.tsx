@@ -23,6 +23,7 @@ import {
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBack } from "@/hooks/useGoBack";
+import type { RunList } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/text";
 import { insertStops } from "@/lib/runLists/stopOrder";
 
@@ -78,18 +79,26 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
   const goBack = useGoBack();
   const updateStops = useStopUpdate();
   const [search, setSearch] = useState("");
-  const selection = useStopSelection(runList, search);
+  // Keeps the added rows on screen while it closes.
+  const [runListBeforeSave, setRunListBeforeSave] = useState<RunList | null>(
+    null,
+  );
+  const selection = useStopSelection(runListBeforeSave ?? runList, search);
   const { selectedIds } = selection;
   const allowLeaving = useDiscardPrompt(selectedIds.size > 0);
   const countText = formatCount(selectedIds.size, "stop");
 
   async function addStops(): Promise<void> {
+    setRunListBeforeSave(runList);
     const isSaved = await updateStops(
       runList.id,
       (assignmentIds) => insertStops(assignmentIds, [...selectedIds]),
       `${countText} added`,
     );
-    if (!isSaved) return;
+    if (!isSaved) {
+      setRunListBeforeSave(null);
+      return;
+    }
     allowLeaving();
     goBack();
   }
@@ -122,6 +131,7 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
           }
           fill
           disabled={selectedIds.size === 0}
+          isLoading={runListBeforeSave !== null}
           onPress={addStops}
         />
       }
@@ -130,7 +140,7 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
         <Column gap={SPACING.small} style={styles.search}>
           <SearchBar
             value={search}
-            placeholder="Town, ZIP, plate, case or surname"
+            placeholder="Town, ZIP, plate or name"
             maxLength={MAX_NAME_LENGTH}
             onChangeText={setSearch}
           />

@@ -70,7 +70,7 @@ export function RouteCard({
       {approximateCount > 0 && (
         <IconCaption
           icon="scan-circle-outline"
-          text={`${formatCount(approximateCount, "stop is", "stops are")} approximate (~), by ZIP code`}
+          text={`${formatCount(approximateCount, "stop is", "stops are")} approximate (≈), by ZIP code`}
         />
       )}
       {unlocatedCount > 0 && (

@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { memo, useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Polyline, Text as SvgText } from "react-native-svg";
+import { shallow } from "zustand/shallow";
 
 import { STOP_APPEARANCE } from "@/components/runLists/stopAppearance";
 import { FONTS, RADII } from "@/constants/theme";
@@ -37,7 +38,7 @@ function Marker({
 }: StopMarker): ReactNode {
   const { colors } = useTheme();
   const isPending = stop.state === "pending";
-  const stateColor = colors[STOP_APPEARANCE[stop.state].fillColor];
+  const stateColor = colors[STOP_APPEARANCE[stop.state].markerColor];
   if (!isNumbered) {
     const color = isPending ? colors.secondaryText : stateColor;
     return (
@@ -58,7 +59,7 @@ function Marker({
         cx={x}
         cy={y}
         r={radius}
-        fill={isPending ? colors.surface : stateColor}
+        fill={stateColor}
         stroke={isApproximate ? colors.neutralFill : "none"}
         strokeWidth={1.25}
         strokeDasharray="3 2.75"
@@ -138,7 +139,22 @@ interface RouteSketchProps {
   origin: Coordinates | null;
 }
 
-export function RouteSketch({ stops, origin }: RouteSketchProps): ReactNode {
+/** `stops` is a new array after any assignment changes, and when a drag starts. */
+function areSketchesEqual(
+  previous: RouteSketchProps,
+  next: RouteSketchProps,
+): boolean {
+  return (
+    previous.origin === next.origin &&
+    previous.stops.length === next.stops.length &&
+    previous.stops.every((stop, index) => shallow(stop, next.stops[index]))
+  );
+}
+
+export const RouteSketch = memo(function RouteSketch({
+  stops,
+  origin,
+}: RouteSketchProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const waypoints = useMemo(() => createWaypoints(stops), [stops]);
@@ -170,4 +186,4 @@ export function RouteSketch({ stops, origin }: RouteSketchProps): ReactNode {
       )}
     </View>
   );
-}
+}, areSketchesEqual);

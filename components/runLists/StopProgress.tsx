@@ -13,11 +13,14 @@ interface StopsProps {
 
 export function StopSegments({ stops }: StopsProps): ReactNode {
   if (stops.length === 0) return null;
-  return (
-    <SegmentedProgress
-      segmentColors={stops.map(({ state }) => STOP_APPEARANCE[state].fillColor)}
-    />
+  // Before any visit, a marked next stop would read as progress.
+  const hasVisits = stops.some(isVisited);
+  const segmentColors = stops.map(
+    ({ state }) =>
+      STOP_APPEARANCE[state === "next" && !hasVisits ? "pending" : state]
+        .segmentColor,
   );
+  return <SegmentedProgress segmentColors={segmentColors} />;
 }
 
 /** "3 / 9" */

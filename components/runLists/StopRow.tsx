@@ -99,9 +99,7 @@ export const StopRow = memo(function StopRow({
               <Text variant="caption">{caption}</Text>
             </Row>
           ) : (
-            <Text variant="caption" numberOfLines={3}>
-              {caption}
-            </Text>
+            <Text variant="caption">{caption}</Text>
           )}
         </Column>
       </Touchable>
@@ -161,5 +159,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  menuControl: { paddingLeft: SPACING.screen },
+  // The text runs under the empty part of this touch target.
+  menuControl: { marginLeft: -SPACING.large, paddingLeft: SPACING.large },
 }));

@@ -3,8 +3,8 @@ import type { ColorName } from "@/constants/theme";
 import type { StopState } from "@/lib/runLists/progress";
 
 interface StopAppearance {
-  /** Of its progress segment and its marker in the route sketch. */
-  fillColor: ColorName;
+  segmentColor: ColorName;
+  markerColor: ColorName;
   badgeColor: ColorName;
   badgeContentColor: ColorName;
   /** Replaces the position in the badge. */
@@ -12,36 +12,42 @@ interface StopAppearance {
 }
 
 const PENDING_APPEARANCE: StopAppearance = {
-  fillColor: "border",
+  segmentColor: "border",
+  markerColor: "surface",
   badgeColor: "inset",
   badgeContentColor: "text",
 };
 
 export const STOP_APPEARANCE: Record<StopState, StopAppearance> = {
   done: {
-    fillColor: "success",
+    segmentColor: "successFill",
+    markerColor: "success",
     badgeColor: "successSurface",
     badgeContentColor: "success",
     badgeIcon: "checkmark",
   },
   on_hook: {
-    fillColor: "info",
+    segmentColor: "infoFill",
+    markerColor: "info",
     badgeColor: "infoSurface",
     badgeContentColor: "info",
     badgeIcon: "link",
   },
   attempted: {
-    fillColor: "warning",
+    segmentColor: "warningFill",
+    markerColor: "warning",
     badgeColor: "warningSurface",
     badgeContentColor: "warning",
   },
   on_hold: {
-    fillColor: "danger",
+    segmentColor: "dangerFill",
+    markerColor: "danger",
     badgeColor: "dangerSurface",
     badgeContentColor: "danger",
   },
   next: {
-    fillColor: "primary",
+    segmentColor: "primary",
+    markerColor: "primary",
     badgeColor: "primary",
     badgeContentColor: "onPrimary",
   },

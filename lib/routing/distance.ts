@@ -27,11 +27,11 @@ export function getRouteMiles(
   );
 }
 
-/** "1.4 mi", "23 mi", or "~23 mi" when approximate. */
+/** "1.4 mi", "23 mi", or "about 23 mi" when approximate. */
 export function formatMiles(miles: number, isApproximate = false): string {
   const amount =
     miles < MAX_FRACTIONAL_MILES
       ? miles.toFixed(1)
       : formatNumber(Math.round(miles));
-  return `${isApproximate ? "~" : ""}${amount} mi`;
+  return `${isApproximate ? "about " : ""}${amount} mi`;
 }

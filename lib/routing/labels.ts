@@ -25,7 +25,7 @@ export function describeLeg(
   if (!leg) return "no location";
   // Two stops that share a ZIP centre are not at the same address.
   if (leg.isApproximate && (leg.miles ?? 0) < MIN_DISPLAYED_MILES)
-    return "approximate";
+    return "approx.";
   return leg.miles === null ? null : formatMiles(leg.miles, leg.isApproximate);
 }
 

@@ -6,10 +6,10 @@ import { isRemaining } from "@/lib/runLists/progress";
 
 const NUMBERED_RADIUS = 11;
 const ORIGIN_RADIUS = 9;
-const DOT_RADIUS = 3.5;
-const MARKER_GAP = 3;
+const DOT_RADIUS = 3;
+const MARKER_GAP = 2;
 const FRAME_PADDING = 22;
-/** Above this count, only the nearest remaining stops in list order are numbered. */
+/** Above this count, only the first few remaining stops are numbered. */
 const MAX_FULLY_NUMBERED_COUNT = 20;
 const UPCOMING_NUMBERED_COUNT = 3;
 /** Lets a north-south route use more of a wide frame. */

@@ -96,8 +96,8 @@ test("each leg says how exact it is", () => {
 
   expect(stops.map((stop) => describeLeg(stop, route))).toEqual([
     "6.9 mi",
-    "~14 mi",
-    "approximate",
+    "about 14 mi",
+    "approx.",
     "no location",
   ]);
 });

@@ -1,0 +1,131 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
+import {
+  createRecoveryFixture,
+  createTowEventFixture,
+} from "@/test/support/fixtures";
+import { fakeCamera } from "@/test/support/mocks/camera";
+import { fakeLinking } from "@/test/support/mocks/linking";
+import { pressButton } from "@/test/support/pressButton";
+import { renderRunList } from "@/test/support/runListScreen";
+
+const renderHome: typeof renderRunList = (stops, options) =>
+  renderRunList(stops, { initialUrl: "/", ...options });
+
+test("four taps log an attempt at the next stop", async () => {
+  const { server, assignmentIds } = await renderHome([{}]);
+
+  await pressButton(/^Next stop/);
+  await pressButton("Log Attempt");
+  fireEvent.press(await screen.findByRole("radio", { name: "No contact" }));
+  await pressButton("Save attempt");
+
+  await waitFor(() =>
+    expect(server.getAssignment(assignmentIds[0]!).attempts).toMatchObject([
+      { result: "no_contact" },
+    ]),
+  );
+});
+
+test("three taps confirm the next stop's order and put it on hook", async () => {
+  const { server, assignmentIds } = await renderHome([{}]);
+
+  await pressButton(/^Next stop/);
+  await pressButton("Confirm order");
+  await screen.findByText("Order is active");
+  await pressButton("On hook");
+
+  await waitFor(() =>
+    expect(server.getAssignment(assignmentIds[0]!).tow_events).toMatchObject([
+      { event_type: "hooked", confirmation_id: expect.any(String) },
+    ]),
+  );
+});
+
+test("an attempt logged offline advances the next stop", async () => {
+  await renderHome([{}, { model: "Civic" }], { isOffline: true });
+  await pressButton(/^Next stop/);
+  await pressButton("Log Attempt");
+  fireEvent.press(await screen.findByRole("radio", { name: "No contact" }));
+  await pressButton("Save attempt");
+
+  await pressButton("Go back");
+
+  expect(await screen.findByLabelText(/^Next stop.*Civic/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/1 of 2 visited$/)).toBeOnTheScreen();
+});
+
+test("the distance to the next stop is shown without a permission prompt", async () => {
+  const { phone } = await renderHome([
+    { ...DEFAULT_COORDINATES, lat: DEFAULT_COORDINATES.lat + 0.02 },
+  ]);
+
+  expect(await screen.findByText("Next stop · 1.4 mi")).toBeOnTheScreen();
+  expect(phone.adapters.location.requests).toEqual([{ canPrompt: false }]);
+});
+
+test("the navigate button hands the next stop's address to the map app", async () => {
+  await renderHome([{ address: "418 Alder Court" }], {
+    locationResult: { status: "denied" },
+  });
+
+  await pressButton("Navigate to next stop");
+
+  expect(fakeLinking.getOpenedUrls()).toEqual([
+    expect.stringContaining("418%20Alder%20Court"),
+  ]);
+});
+
+test("a held assignment leads on to the next stop", async () => {
+  const { phone, assignmentIds } = await renderHome([{ status: "OnHold" }, {}]);
+  await phone.openUrl(`/assignments/${assignmentIds[0]}`);
+
+  await pressButton("Go to next stop");
+
+  expect(screen).toHavePathname(`/assignments/${assignmentIds[1]}`);
+});
+
+test("a status count opens the filtered list", async () => {
+  await renderHome([{}, { status: "Located" }, { status: "Located" }]);
+
+  await pressButton("2 Located");
+
+  expect(screen).toHavePathnameWithParams("/assignments?status=Located");
+});
+
+test("a scanned VIN opens the search", async () => {
+  await renderHome([]);
+  await pressButton("Scan VIN");
+
+  await fakeCamera.scanBarcode("1HGCM82633A004352");
+
+  await waitFor(() =>
+    expect(screen).toHavePathnameWithParams(
+      "/assignments?search=1HGCM82633A004352",
+    ),
+  );
+});
+
+test.each([
+  [/^On hook, not marked recovered/, ""],
+  [/^Police not notified.*due in/, "/police"],
+])("a vehicle on hook is listed as %s", async (label, subpath) => {
+  const { assignmentIds } = await renderHome([
+    { tow_events: [createTowEventFixture()] },
+  ]);
+
+  await pressButton(label);
+
+  expect(screen).toHavePathname(`/assignments/${assignmentIds[0]}${subpath}`);
+});
+
+test("a list with no stop left says how it ended", async () => {
+  await renderHome([
+    { status: "Recovered", recovery: createRecoveryFixture() },
+    { status: "OnHold" },
+  ]);
+
+  expect(await screen.findByText("List finished")).toBeOnTheScreen();
+  expect(screen.getByText("1 recovered, 1 on hold")).toBeOnTheScreen();
+});

@@ -1,0 +1,129 @@
+import type { Page } from "@playwright/test";
+
+import { generateStops } from "@/benchmarks/routeOptimization";
+import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { test } from "@/test/e2e/support/fixtures";
+import { createRunList, dragStop } from "@/test/e2e/support/runLists";
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).first().click();
+}
+
+test("run lists of a working agent", async ({
+  seededCompany: { agent },
+  openPhone,
+}) => {
+  const { page } = await openPhone(agent);
+  await clickButton(page, "Run Lists");
+  await page.getByText("Upcoming").waitFor();
+  await captureScreen(page, "run-lists", { allSizes: true });
+
+  await clickButton(page, /, Today ·/);
+  await page.getByText("Best order").waitFor();
+  await captureScreen(page, "run-list", { allSizes: true });
+  await captureScreen(page, "run-list-whole", { height: 1200 });
+
+  await dragStop(page, 3, 3);
+  await captureScreen(page, "run-list-dragging");
+  await page.mouse.up();
+
+  await clickButton(page, "Options for stop 6");
+  await captureScreen(page, "run-list-stop-menu");
+  await clickButton(page, "Dismiss");
+
+  await clickButton(page, "List options");
+  await captureScreen(page, "run-list-menu");
+  await clickButton(page, /^Carry to a new list/);
+  await captureScreen(page, "run-list-carry-over");
+  await clickButton(page, "Dismiss");
+
+  await clickButton(page, "Add stops");
+  await page.getByRole("checkbox").nth(1).click();
+  await captureScreen(page, "add-stops", { allSizes: true });
+  await page.getByRole("searchbox").fill("Flagstaff");
+  await captureScreen(page, "add-stops-no-matches");
+});
+
+test("adding an assignment to a run list", async ({
+  seededCompany: { agent },
+  openPhone,
+}) => {
+  const { page } = await openPhone(agent);
+  await clickButton(page, /^Next stop/);
+  await clickButton(page, "Add to Run List");
+  await captureScreen(page, "add-to-run-list");
+});
+
+test("a first run list", async ({ company: { agent }, openPhone }) => {
+  const { page } = await openPhone(agent);
+  await clickButton(page, "Run Lists");
+  await captureScreen(page, "run-lists-empty");
+  await clickButton(page, "New list");
+  await captureScreen(page, "run-list-new");
+  await clickButton(page, "Create list");
+  await clickButton(page, "Dismiss message");
+  await captureScreen(page, "run-list-empty");
+  await clickButton(page, "Add stops");
+  await captureScreen(page, "add-stops-empty");
+});
+
+test("a run list as a manager sees it", async ({
+  seededCompany: { manager, agent },
+  openPhone,
+}) => {
+  const { run_lists } = await agent.pullChanges();
+  const { page } = await openPhone(manager, `/run-lists/${run_lists[1]!.id}`);
+  await page.getByRole("img", { name: /^Route sketch/ }).waitFor();
+  await captureScreen(page, "run-list-read-only");
+});
+
+test("best order of 100 stops", async ({ company, openPhone }) => {
+  const { url } = await createRunList(
+    company,
+    generateStops("screenshot", 100, "uniform"),
+  );
+  const { page } = await openPhone(company.agent, url);
+  await page.getByText("Best order").waitFor();
+  await captureScreen(page, "best-order-before");
+  await clickButton(page, "Best order");
+  await page.getByRole("button", { name: "Undo" }).waitFor();
+  await captureScreen(page, "best-order-result");
+  await page.getByRole("button", { name: "Undo" }).waitFor({ state: "hidden" });
+  await captureScreen(page, "best-order-after");
+});
+
+test("stops that share a ZIP centre or have no location", async ({
+  company,
+  openPhone,
+}) => {
+  const zipCodes = ["85204", "85204", "85204", "85281", "85224"];
+  const assignments = [
+    {
+      address:
+        "Behind the feed store on the old county road past the second cattle guard",
+      make: "Freightliner",
+      model: "Cascadia 126 Sleeper Cab with Extended Fairings",
+    },
+    ...Array.from({ length: 14 }, (_, index) => ({
+      address: `${410 + index} Alder Court, Mesa, AZ ${zipCodes[index % zipCodes.length]}`,
+    })),
+  ];
+  const { url } = await createRunList(
+    company,
+    assignments,
+    "Far east valley and the county islands, second pass",
+  );
+  const { page } = await openPhone(company.agent, url);
+  await page.getByText("Best order").waitFor();
+  await captureScreen(page, "run-list-approximate", { allSizes: true });
+});
+
+test("a run list of two stops", async ({ company, openPhone }) => {
+  const { url } = await createRunList(
+    company,
+    generateStops("screenshot", 2, "uniform"),
+  );
+  const { page } = await openPhone(company.agent, url);
+  await page.getByText("Best order").waitFor();
+  await captureScreen(page, "run-list-two-stops");
+});
