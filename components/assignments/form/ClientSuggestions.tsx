@@ -8,18 +8,22 @@ import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm"
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { listClients, suggestClientNames } from "@/lib/assignments/clients";
 
-export function ClientSuggestions({
-  form: { control, setValue },
-}: AssignmentFormProps): ReactNode {
+interface ClientNameChipsProps {
+  text: string;
+  onSelect(name: string): void;
+}
+
+/** Known clients that match `text`, in a line that scrolls to the edges of its card. */
+export function ClientNameChips({
+  text,
+  onSelect,
+}: ClientNameChipsProps): ReactNode {
   const assignments = useOfflineState((state) => state.assignments);
   const clients = useMemo(
     () => listClients(assignments.values()),
     [assignments],
   );
-  const names = suggestClientNames(
-    clients,
-    useWatch({ control, name: "client_name" }),
-  );
+  const names = suggestClientNames(clients, text);
   if (names.length === 0) return null;
 
   return (
@@ -36,15 +40,27 @@ export function ClientSuggestions({
           role="button"
           label={name}
           accessibilityLabel={`Use client ${name}`}
-          onPress={() =>
-            setValue("client_name", name, {
-              shouldDirty: true,
-              shouldValidate: true,
-            })
-          }
+          onPress={() => onSelect(name)}
         />
       ))}
     </ScrollView>
+  );
+}
+
+export function ClientSuggestions({
+  form: { control, setValue },
+}: AssignmentFormProps): ReactNode {
+  const text = useWatch({ control, name: "client_name" });
+  return (
+    <ClientNameChips
+      text={text}
+      onSelect={(name) =>
+        setValue("client_name", name, {
+          shouldDirty: true,
+          shouldValidate: true,
+        })
+      }
+    />
   );
 }
 
