@@ -4,6 +4,7 @@ The check runs before request validation, so a caller without access learns noth
 about a route's input.
 """
 
+from flask import request
 from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.models.tag import Tag
 
@@ -33,7 +34,13 @@ def create_authenticated_blueprint(name: str) -> APIBlueprint:
     return blueprint
 
 
+def authorize_manager_request() -> None:
+    # An OPTIONS request has no current user, and never reaches the route.
+    if request.method != "OPTIONS":
+        require_manager(get_current_user())
+
+
 def create_manager_blueprint(name: str) -> APIBlueprint:
     blueprint = create_authenticated_blueprint(name)
-    blueprint.before_request(lambda: require_manager(get_current_user()))
+    blueprint.before_request(authorize_manager_request)
     return blueprint

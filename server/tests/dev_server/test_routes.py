@@ -67,5 +67,11 @@ def test_only_a_local_preview_gets_cors_headers(dev_app, origin, is_allowed):
     assert ("Access-Control-Allow-Origin" in response.headers) == is_allowed
 
 
+def test_preflight_of_a_manager_route_has_an_empty_success_response(dev_app):
+    response = dev_app.test_client().options("/team")
+
+    assert (response.status_code, response.data) == (200, b"")
+
+
 def test_product_has_no_dev_routes(app):
     assert [rule for rule in app.url_map.iter_rules() if "/dev" in rule.rule] == []
