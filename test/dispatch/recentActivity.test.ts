@@ -1,0 +1,94 @@
+import fc from "fast-check";
+
+import type { Assignment } from "@/lib/api/types";
+import {
+  listRecentActivity,
+  RECENT_ACTIVITY_COUNT,
+} from "@/lib/dispatch/recentActivity";
+import { buildTimeline } from "@/lib/timeline/buildTimeline";
+import { createBoardState } from "@/test/dispatch/boardState";
+import * as fixtures from "@/test/support/fixtures";
+
+const CHILD_FACTORIES: ((received_at: string) => Partial<Assignment>)[] = [
+  () => ({}),
+  (received_at) => ({
+    attempts: [fixtures.createAttemptFixture({ received_at })],
+  }),
+  (received_at) => ({
+    tow_events: [fixtures.createTowEventFixture({ received_at })],
+  }),
+  (received_at) => ({
+    vin_verifications: [fixtures.createVinVerificationFixture({ received_at })],
+  }),
+  (received_at) => ({
+    assignment_confirmations: [
+      fixtures.createConfirmationFixture({ received_at }),
+    ],
+  }),
+  (received_at) => ({
+    police_notifications: [
+      fixtures.createPoliceNotificationFixture({ received_at }),
+    ],
+  }),
+  (received_at) => ({
+    condition_reports: [
+      fixtures.createConditionReportFixture({
+        received_at,
+        state: "submitted",
+      }),
+    ],
+  }),
+  (received_at) => ({
+    condition_reports: [
+      fixtures.createConditionReportFixture({ received_at, state: "draft" }),
+    ],
+  }),
+  (received_at) => ({
+    recovery: fixtures.createRecoveryFixture({ received_at }),
+  }),
+];
+
+const timestampArbitrary = fc
+  .nat(1_000)
+  .map((seconds) =>
+    new Date(Date.UTC(2027, 0, 8, 0, 0, seconds)).toISOString(),
+  );
+const assignmentArbitrary = fc
+  .tuple(
+    timestampArbitrary,
+    timestampArbitrary,
+    fc.constantFrom(...CHILD_FACTORIES),
+  )
+  .map(([created_at, receivedAt, createChildren]) =>
+    fixtures.createAssignmentFixture({
+      created_at,
+      ...createChildren(receivedAt),
+    }),
+  );
+
+test("recent activity equals the newest entries of all timelines", () => {
+  const state = createBoardState({});
+  fc.assert(
+    fc.property(
+      fc.array(assignmentArbitrary, { maxLength: 40, size: "max" }),
+      (assignments) => {
+        const expectedTimes = assignments
+          .flatMap((assignment) =>
+            buildTimeline(assignment, {
+              users: state.users,
+              viewerId: state.user.id,
+            }),
+          )
+          .map(({ receivedAtMs }) => receivedAtMs)
+          .sort((first, second) => second - first)
+          .slice(0, RECENT_ACTIVITY_COUNT);
+
+        const items = listRecentActivity(assignments, state);
+
+        expect(items.map(({ entry }) => entry.receivedAtMs)).toEqual(
+          expectedTimes,
+        );
+      },
+    ),
+  );
+});
