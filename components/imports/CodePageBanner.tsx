@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from "react";
+
+import { ActionBanner } from "@/components/ui/ActionBanner";
+import { Banner } from "@/components/ui/Banner";
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
+import type { ImportSheet } from "@/lib/imports/importRequests";
+import { CODE_PAGE_LABELS } from "@/lib/imports/labels";
+import { describeUploadError } from "@/lib/imports/uploadErrors";
+
+const MAX_OPTION_WORD_COUNT = 6;
+
+interface CodePageBannerProps {
+  sheet: ImportSheet;
+  upload: SpreadsheetUpload;
+}
+
+function formatOptionLabel(words: string[]): string {
+  return words.slice(0, MAX_OPTION_WORD_COUNT).join(", ");
+}
+
+/** Shows a CSV file's accented words as decoded. The manager picks a code page by its spelling. */
+export function CodePageBanner({
+  sheet,
+  upload,
+}: CodePageBannerProps): ReactNode {
+  const [isChoosing, setIsChoosing] = useState(false);
+  return (
+    <>
+      <ActionBanner
+        tone="warning"
+        icon="text"
+        title="Are these spelled right?"
+        message={sheet.non_ascii_words.join(", ")}
+        action={{
+          label: "No, fix",
+          accessibilityLabel: "No, fix the spelling",
+          variant: "surface",
+          isLoading: upload.isPending,
+          onPress: () => setIsChoosing(true),
+        }}
+      />
+      {upload.error && (
+        <Banner
+          tone="danger"
+          title="The spelling wasn’t changed"
+          message={describeUploadError(upload.error).message}
+        />
+      )}
+      {isChoosing && (
+        <OptionSheet
+          title="Which looks right?"
+          subtitle="This kind of CSV file doesn’t say how its accents are stored. If none is right, save it as Excel (.xlsx) or CSV UTF-8."
+          options={[
+            {
+              value: null,
+              label: formatOptionLabel(sheet.non_ascii_words),
+              description: "As it reads now",
+            },
+            ...sheet.code_page_alternatives.map(
+              ({ code_page, non_ascii_words }) => ({
+                value: code_page,
+                label: formatOptionLabel(non_ascii_words),
+                description: CODE_PAGE_LABELS[code_page],
+              }),
+            ),
+          ]}
+          selectedValue={null}
+          onSelect={(codePage) => codePage && upload.repeatUpload(codePage)}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useRouter } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card, TouchableCard } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { SPACING, type Tone } from "@/constants/theme";
+import type { ImportRow } from "@/lib/imports/importRequests";
+import { describeRowIssue, summarizeRow } from "@/lib/imports/rowMessages";
+
+interface PreviewRowCardProps {
+  row: ImportRow;
+  tone: Tone;
+}
+
+/** A duplicate of an existing assignment opens that assignment. */
+export const PreviewRowCard = memo(function PreviewRowCard({
+  row,
+  tone,
+}: PreviewRowCardProps): ReactNode {
+  const router = useRouter();
+  const { title, details } = summarizeRow(row);
+  const rowLabel = `Row ${row.row_number}`;
+  const messages = row.issues.map(describeRowIssue);
+  const assignmentId = row.issues[0]?.assignment_id;
+  const content = (
+    <>
+      <Row gap={SPACING.small} align="flex-start">
+        <Column gap={1} fill>
+          {title ? (
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {title}
+            </Text>
+          ) : null}
+          {details.map((detail, index) => (
+            <Text key={index} variant="caption" numberOfLines={3}>
+              {detail}
+            </Text>
+          ))}
+        </Column>
+        <Pill label={rowLabel} tone={tone} />
+      </Row>
+      {messages.map((message, index) => (
+        <Row key={index} gap={SPACING.small} justify="space-between">
+          <Text variant="captionStrong" color={tone}>
+            {message}
+          </Text>
+          {assignmentId ? (
+            <Icon name="chevron-forward" size={16} color="secondaryText" />
+          ) : null}
+        </Row>
+      ))}
+    </>
+  );
+  if (!assignmentId) return <Card style={styles.card}>{content}</Card>;
+  return (
+    <TouchableCard
+      accessibilityLabel={[rowLabel, title, ...messages].join(", ")}
+      onPress={() => router.push(`/assignments/${assignmentId}`)}
+      style={styles.card}
+    >
+      {content}
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 6, marginBottom: SPACING.small },
+});

@@ -1,0 +1,91 @@
+import type { ReactNode } from "react";
+
+import { ImportFrame } from "@/components/imports/ImportFrame";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ProgressBar } from "@/components/ui/Progress";
+import { Text } from "@/components/ui/Text";
+import { useImportRun } from "@/hooks/imports/useImportRun";
+import { useGoBack } from "@/hooks/useGoBack";
+import { isTransientFailure } from "@/lib/api/requestFailure";
+import { formatCount, formatNumber } from "@/lib/format/text";
+import type { ImportCounts } from "@/lib/imports/importRequests";
+import { describeImportFailure } from "@/lib/imports/uploadErrors";
+import type { RequestFailure } from "@/lib/sync/types";
+
+interface ProgressStepProps {
+  importId: string;
+  agentId: string | null;
+  counts: ImportCounts;
+  onProgress(counts: ImportCounts): void;
+  onChooseAgent(): void;
+  onDiscardFile(): void;
+}
+
+function isAgentRefused(failure: RequestFailure): boolean {
+  return "agent_id" in failure.fields;
+}
+
+function describeInterruption(failure: RequestFailure): string {
+  if (failure.code === "network_error")
+    return "The connection dropped. The import carries on by itself when it’s back.";
+  if (isTransientFailure(failure))
+    return "The server isn’t responding. The import carries on by itself when it’s back.";
+  if (isAgentRefused(failure))
+    return "The agent you chose is no longer active. Choose who gets the remaining orders.";
+  return describeImportFailure(failure);
+}
+
+export function ProgressStep({
+  importId,
+  agentId,
+  counts: { imported_count, new_count },
+  onProgress,
+  onChooseAgent,
+  onDiscardFile,
+}: ProgressStepProps): ReactNode {
+  const goBack = useGoBack();
+  const failure = useImportRun(importId, agentId, onProgress);
+  const totalCount = imported_count + new_count;
+  const progressText = `${formatNumber(imported_count)} of ${formatCount(totalCount, "order")} added`;
+  // A batch whose response was lost may have been committed.
+  const isLowerBound =
+    failure !== null && isTransientFailure(failure) && imported_count > 0;
+
+  function renderFooter(): ReactNode {
+    if (!failure || isTransientFailure(failure))
+      return <Button label="Stop" variant="secondary" fill onPress={goBack} />;
+    return isAgentRefused(failure) ? (
+      <Button label="Choose another agent" fill onPress={onChooseAgent} />
+    ) : (
+      <Button label="Choose the file again" fill onPress={onDiscardFile} />
+    );
+  }
+
+  return (
+    <ImportFrame footer={renderFooter()}>
+      <ScrollContent>
+        <EmptyState
+          icon={failure ? "pause" : "document-attach"}
+          tone={failure ? "warning" : "neutral"}
+          title={failure ? "Import paused" : "Importing…"}
+          message={
+            failure
+              ? describeInterruption(failure)
+              : "Keep this screen open until it finishes."
+          }
+        >
+          <ProgressBar
+            progress={imported_count / totalCount}
+            color={failure ? "warningFill" : "primary"}
+            accessibilityLabel="Import progress"
+          />
+          <Text variant="bodyStrong" align="center" aria-live="polite">
+            {isLowerBound ? `At least ${progressText}` : progressText}
+          </Text>
+        </EmptyState>
+      </ScrollContent>
+    </ImportFrame>
+  );
+}

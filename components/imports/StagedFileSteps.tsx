@@ -1,0 +1,127 @@
+import { useState, type ReactNode } from "react";
+
+import { AgentStep } from "@/components/imports/AgentStep";
+import { MappingStep } from "@/components/imports/MappingStep";
+import { PreviewStep } from "@/components/imports/PreviewStep";
+import { ProgressStep } from "@/components/imports/ProgressStep";
+import { ResultStep } from "@/components/imports/ResultStep";
+import { useSession } from "@/context/SessionContext";
+import { useMappingSuggestion } from "@/hooks/imports/useMappingSuggestion";
+import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
+import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import {
+  createPreview,
+  type ImportCounts,
+  type StagedFile,
+} from "@/lib/imports/importRequests";
+import {
+  getSheet,
+  getSuggestedMapping,
+  mappingSchema,
+} from "@/lib/imports/mappingForm";
+
+type ImportStep = "mapping" | "preview" | "agent" | "progress" | "result";
+
+interface StagedFileStepsProps {
+  file: StagedFile;
+  upload: SpreadsheetUpload;
+}
+
+/** Holds the input of every step after the upload, so that going back loses none. */
+export function StagedFileSteps({
+  file,
+  upload,
+}: StagedFileStepsProps): ReactNode {
+  const { api } = useSession();
+  const [step, setStep] = useState<ImportStep>("mapping");
+  const [counts, setCounts] = useState<ImportCounts | null>(null);
+  const [agentId, setAgentId] = useState<string | null>(null);
+  const { form, submission } = useRequestForm({
+    schema: mappingSchema,
+    defaultValues: getSuggestedMapping(file),
+    sendRequest: (mapping) => createPreview(api, file.id, mapping),
+    onSuccess: (previewCounts, mapping) => {
+      // Drops any edit made during the request, which the preview does not reflect.
+      form.reset(mapping);
+      setCounts(previewCounts);
+      setStep("preview");
+    },
+  });
+  const isRemembered = useMappingSuggestion(file, form);
+
+  const hasStarted = step === "progress" || Boolean(counts?.imported_count);
+  useLeavePrompt(step === "mapping" || Boolean(counts?.new_count), {
+    title: "Stop this import?",
+    message: hasStarted
+      ? "The orders added so far stay. Import the same file again to add the rest."
+      : "No orders have been added yet.",
+    confirmLabel: "Stop import",
+    cancelLabel: "Keep going",
+    isDestructive: true,
+  });
+
+  function updateProgress(progressCounts: ImportCounts): void {
+    setCounts(progressCounts);
+    if (progressCounts.new_count === 0) setStep("result");
+  }
+
+  if (step === "mapping" || !counts) {
+    return (
+      <MappingStep
+        file={file}
+        upload={upload}
+        form={form}
+        submission={submission}
+        isRemembered={isRemembered}
+      />
+    );
+  }
+  const stepProps = {
+    importId: file.id,
+    counts,
+    onDiscardFile: upload.discardFile,
+  };
+  switch (step) {
+    case "preview":
+      return (
+        <PreviewStep
+          {...stepProps}
+          hiddenRowCount={
+            getSheet(file, form.getValues("sheet_index")).hidden_row_count
+          }
+          onBack={() => setStep("mapping")}
+          onNext={() => setStep("agent")}
+        />
+      );
+    case "agent":
+      return (
+        <AgentStep
+          newCount={counts.new_count}
+          agentId={agentId}
+          onChangeAgentId={setAgentId}
+          onBack={() => setStep("preview")}
+          onConfirm={() => setStep("progress")}
+        />
+      );
+    case "progress":
+      return (
+        <ProgressStep
+          {...stepProps}
+          agentId={agentId}
+          onProgress={updateProgress}
+          onChooseAgent={() => setStep("agent")}
+        />
+      );
+    case "result":
+      return (
+        <ResultStep
+          {...stepProps}
+          agentId={agentId}
+          onChooseSheet={
+            file.sheets.length > 1 ? () => setStep("mapping") : undefined
+          }
+        />
+      );
+  }
+}

@@ -1,0 +1,61 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import {
+  getRequestFailure,
+  isTransientFailure,
+} from "@/lib/api/requestFailure";
+import {
+  importRemainingRows,
+  type ImportCounts,
+} from "@/lib/imports/importRequests";
+import type { RequestFailure } from "@/lib/sync/types";
+
+const RETRY_DELAY_MS = 3_000;
+
+/**
+ * Imports the previewed rows for as long as it is mounted, and retries a transient failure.
+ * Returns the last failure, until a request succeeds again.
+ */
+export function useImportRun(
+  importId: string,
+  agentId: string | null,
+  onProgress: (counts: ImportCounts) => void,
+): RequestFailure | null {
+  const session = useSession();
+  const [failure, setFailure] = useState<RequestFailure | null>(null);
+  const reportProgress = useEffectEvent((counts: ImportCounts) => {
+    setFailure(null);
+    onProgress(counts);
+  });
+
+  useEffect(() => {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    async function runImport(): Promise<void> {
+      try {
+        await importRemainingRows(session.api, importId, {
+          agentId,
+          signal,
+          onProgress: (counts) => reportProgress(counts),
+        });
+        await session.syncNow();
+      } catch (error) {
+        const requestFailure = getRequestFailure(error);
+        setFailure(requestFailure);
+        if (isTransientFailure(requestFailure) && !signal.aborted)
+          retryTimer = setTimeout(runImport, RETRY_DELAY_MS);
+      }
+    }
+
+    void runImport();
+    return () => {
+      abortController.abort();
+      clearTimeout(retryTimer);
+    };
+  }, [agentId, importId, session]);
+
+  return failure;
+}

@@ -1,0 +1,104 @@
+/** The import routes. docs/import.md describes their order. */
+import { toFormData, type AxiosInstance } from "axios";
+
+import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
+import type { Schemas } from "@/lib/api/types";
+import type { UploadFile } from "@/lib/device/adapters";
+
+/** The server may take 30 seconds to read a file, before it stores the rows. */
+const PROCESSING_TIMEOUT_MS = 60_000;
+
+export type StagedFile = Schemas["ImportFileResponse"];
+export type ImportSheet = Schemas["ImportSheet"];
+export type CodePage = Schemas["CodePageAlternative"]["code_page"];
+export type PreviewRequest = Schemas["ImportPreviewRequest"];
+export type ColumnFields = PreviewRequest["column_fields"];
+export type ImportField = NonNullable<ColumnFields[number]>;
+export type ImportCounts = Schemas["ImportCounts"];
+export type ImportRow = Schemas["ImportRow"];
+export type RowOutcome =
+  "new" | "imported" | "duplicate" | "invalid" | "skipped";
+
+export async function uploadSpreadsheet(
+  api: AxiosInstance,
+  form: { file: UploadFile; code_page: CodePage | undefined },
+  onProgress: (fraction: number) => void,
+): Promise<StagedFile> {
+  const { data } = await sendWithProgressTimeout<StagedFile>(api, {
+    method: "post",
+    url: "/imports",
+    headers: { "Content-Type": "multipart/form-data" },
+    data: toFormData(form, new FormData()),
+    timeout: PROCESSING_TIMEOUT_MS,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
+  return data;
+}
+
+/** The file's suggestions follow the mapping remembered for `clientName`. */
+export async function fetchStagedFile(
+  api: AxiosInstance,
+  importId: string,
+  clientName: string,
+): Promise<StagedFile> {
+  const { data } = await api.get<StagedFile>(`/imports/${importId}`, {
+    params: { client_name: clientName },
+  });
+  return data;
+}
+
+export async function createPreview(
+  api: AxiosInstance,
+  importId: string,
+  request: PreviewRequest,
+): Promise<ImportCounts> {
+  const { data } = await api.put<ImportCounts>(
+    `/imports/${importId}/preview`,
+    request,
+    { timeout: PROCESSING_TIMEOUT_MS },
+  );
+  return data;
+}
+
+export async function fetchPreviewRows(
+  api: AxiosInstance,
+  importId: string,
+  params: { outcome: RowOutcome; after_row_number: number },
+): Promise<Schemas["ImportRowsResponse"]> {
+  const { data } = await api.get<Schemas["ImportRowsResponse"]>(
+    `/imports/${importId}/rows`,
+    { params },
+  );
+  return data;
+}
+
+interface ImportRunOptions {
+  agentId: string | null;
+  /** Checked between batches. */
+  signal: AbortSignal;
+  onProgress(counts: ImportCounts): void;
+}
+
+/** Confirms the preview and imports its remaining rows. After a failure, call it again. */
+export async function importRemainingRows(
+  api: AxiosInstance,
+  importId: string,
+  { agentId, signal, onProgress }: ImportRunOptions,
+): Promise<void> {
+  let response = await api.put<ImportCounts>(
+    `/imports/${importId}/confirmation`,
+    { agent_id: agentId },
+  );
+  onProgress(response.data);
+  while (response.data.new_count > 0 && !signal.aborted) {
+    response = await api.post<ImportCounts>(`/imports/${importId}/batches`);
+    onProgress(response.data);
+  }
+}
+
+export async function deleteStagedFile(
+  api: AxiosInstance,
+  importId: string,
+): Promise<void> {
+  await api.delete(`/imports/${importId}`);
+}

@@ -1,0 +1,77 @@
+/** A previewed row, and why it is not imported, in the manager's words. */
+import { MIN_YEAR, VIN_LENGTH } from "@/constants/limits";
+import type { Schemas } from "@/lib/api/types";
+import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
+import { formatNumber, joinDetails, quoteText } from "@/lib/format/text";
+import type { ImportRow } from "@/lib/imports/importRequests";
+import { IMPORT_FIELD_LABELS } from "@/lib/imports/labels";
+
+export function describeRowIssue({
+  reason,
+  field,
+  value,
+  max_length,
+  related_row_number,
+}: Schemas["ImportRowIssue"]): string {
+  const label = field ? IMPORT_FIELD_LABELS[field] : "A value";
+  const subject = `${label} ${quoteText(value)}`;
+  switch (reason) {
+    case "above_header":
+      return "Not an order: it’s above the headings.";
+    case "repeated_header":
+      return "Not an order: it repeats the headings.";
+    case "total_row":
+      return "Not an order: it’s a total.";
+    case "hidden_row":
+      return "Hidden or filtered out in the file. Unhide it to import it.";
+    case "already_exists":
+      return "You already have this case number. That order isn’t changed.";
+    case "repeated_in_file":
+      return `Same case number as row ${related_row_number}, which is used instead.`;
+    case "cell_error":
+      return `${label} shows the spreadsheet error ${value}. Type in the real value.`;
+    case "converted_to_date":
+      return `${subject} was turned into a date. Format the column as Text and type it again.`;
+    case "different_header":
+      return `A list with other columns starts at row ${related_row_number}. Move it to its own sheet.`;
+    case "extra_cells":
+      return "This row has more values than there are headings. Look for an extra comma.";
+    case "inactive_status":
+      return `${subject} says not to recover. Change it only if the client confirms the order is active.`;
+    case "invalid_coordinate":
+      return `${subject} isn’t a map position. Use decimal degrees, or clear it.`;
+    case "invalid_value":
+      return `${subject} isn’t allowed. Correct it or clear it.`;
+    case "invalid_vin":
+      return `${subject} must be ${VIN_LENGTH} letters and digits, without I, O or Q. Correct it or clear it.`;
+    case "invalid_year":
+      return `${subject} must be between ${MIN_YEAR} and next year. Correct it or clear it.`;
+    case "missing_value":
+      return `${label} is empty. Fill it in.`;
+    case "scientific_notation":
+      return `${subject} lost its last digits in the spreadsheet. Format the column as Text and type it again.`;
+    case "too_long":
+      return `${label} is over ${formatNumber(max_length ?? 0)} characters. Shorten it.`;
+    case "uncalculated_formula":
+      return `${label} is a formula with no result. Open the file in Excel and save it.`;
+    case "unknown_asset_type":
+      return `${subject} isn’t known. Use one of: ${Object.values(ASSET_TYPE_LABELS).join(", ")}.`;
+  }
+}
+
+/** A row that was not mapped has no title, and its cells as its only detail. */
+export function summarizeRow({ field_values, issues }: ImportRow): {
+  title: string;
+  details: string[];
+} {
+  const { case_number, debtor_name, year, make, model, plate, address } =
+    field_values;
+  const asset = [year, make, model].filter(Boolean).join(" ");
+  const cells = issues.find(({ field }) => field === null)?.value;
+  return {
+    title: joinDetails(case_number, debtor_name),
+    details: [joinDetails(asset, plate), address, cells].flatMap(
+      (detail) => detail || [],
+    ),
+  };
+}
