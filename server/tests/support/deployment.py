@@ -34,6 +34,7 @@ class Deployment:
     def __init__(self, settings, directory, exit_stack):
         self._exit_stack = exit_stack
         self._api_port = find_free_port()
+        self.api_url = f"http://127.0.0.1:{self._api_port}"
         self._redis_port = find_free_port()
         self.log_path = directory / "processes.log"
         self.mailbox = exit_stack.enter_context(run_smtp_server())
@@ -64,21 +65,23 @@ class Deployment:
         self.redis_process.terminate()
         self.redis_process.wait()
 
-    def start_application(self):
-        self._start_process(
-            *GUNICORN_COMMAND, f"--bind=127.0.0.1:{self._api_port}", "--workers=1"
+    def start_application(self, worker_count):
+        self.gunicorn_process = self.start_process(
+            *GUNICORN_COMMAND,
+            f"--bind=127.0.0.1:{self._api_port}",
+            f"--workers={worker_count}",
         )
-        self._start_process(
+        self.start_process(
             *CELERY_COMMAND, "worker", "--concurrency=2", "--loglevel=DEBUG"
         )
-        self._start_process(*CELERY_COMMAND, "beat")
+        self.start_process(*CELERY_COMMAND, "beat")
         wait_until(lambda: is_port_open(self._api_port))
 
     def post_json(self, path, **body):
-        url = f"http://127.0.0.1:{self._api_port}{path}"
+        url = f"{self.api_url}{path}"
         return requests.post(url, json=body, timeout=WAIT_TIMEOUT_SECONDS)
 
-    def _start_process(self, *command):
+    def start_process(self, *command):
         return self._exit_stack.enter_context(
             run_process(
                 command, self.log_path, cwd=self.log_path.parent, env=self._environment
@@ -87,11 +90,11 @@ class Deployment:
 
 
 @contextmanager
-def run_deployment(settings, directory):
+def run_deployment(settings, directory, worker_count=1):
     """Yield a running `Deployment` on the database and secret key of `settings`."""
     with ExitStack() as exit_stack:
         deployment = Deployment(settings, directory, exit_stack)
         deployment.start_redis()
         exit_stack.callback(deployment.stop_redis)
-        deployment.start_application()
+        deployment.start_application(worker_count)
         yield deployment
