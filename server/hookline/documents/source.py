@@ -1,6 +1,7 @@
 """Everything that a document prints, detached from the database and from Flask."""
 
 from datetime import datetime
+from functools import cached_property
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
@@ -10,6 +11,7 @@ from hookline.assignments.aggregate_schema import AssignmentAggregate
 from hookline.companies.schemas import CompanyRecord
 from hookline.condition_reports.schemas import ConditionReportRecord
 from hookline.photos.images import resize_jpeg
+from hookline.photos.storage import is_file_intact
 
 # 1024 pixels print at over 300 dpi in the photo grid.
 EMBEDDED_EDGE_PIXELS = 1024
@@ -19,6 +21,10 @@ EMBEDDED_JPEG_QUALITY = 72
 class PhotoFile(BaseModel):
     path: Path
     sha256: str
+
+    @cached_property
+    def is_intact(self) -> bool:
+        return is_file_intact(self.path, self.sha256)
 
 
 class DocumentSource(BaseModel):
@@ -35,10 +41,15 @@ class DocumentSource(BaseModel):
 
     def load_jpeg(self, photo_id: str) -> bytes | None:
         photo_file = self.photo_files_by_id.get(photo_id)
-        if photo_file is None:
+        if photo_file is None or not photo_file.is_intact:
             return None
         content = photo_file.path.read_bytes()
         return resize_jpeg(content, EMBEDDED_EDGE_PIXELS, EMBEDDED_JPEG_QUALITY)
+
+    def get_placeholder_text(self, photo_id: str) -> str:
+        """Return what to print where `load_jpeg` gives no image."""
+        is_uploaded = photo_id in self.photo_files_by_id
+        return "File missing or damaged" if is_uploaded else "Not received yet"
 
     def format_time(self, time: datetime) -> str:
         """Return `time` in the company's time zone, as `Jan 8, 2027, 1:05 AM MST`."""

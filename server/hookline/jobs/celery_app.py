@@ -20,6 +20,7 @@ from hookline.jobs.queue import Job, get_task_name
 from hookline.messaging.delivery import deliver_message
 from hookline.messaging.senders import DeliveryError
 from hookline.password_reset.service import issue_reset_codes, purge_reset_codes
+from hookline.photos.pending_uploads import purge_abandoned_uploads
 from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
 
 PURGE_INTERVAL = timedelta(hours=1)
@@ -30,6 +31,7 @@ MAX_RETRY_DELAY_SECONDS = 300
 
 QUEUED_JOBS: list[Job] = [deliver_message, issue_reset_codes, send_hold_alert_sms]
 SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
+    purge_abandoned_uploads: PURGE_INTERVAL,
     purge_expired_imports: PURGE_INTERVAL,
     purge_expired_invitations: PURGE_INTERVAL,
     purge_expired_sessions: PURGE_INTERVAL,

@@ -2,6 +2,9 @@
 
 Each upload writes to a new `remote_id`, so no file is ever replaced. A file is served
 only after a committed photo row names it.
+
+MEDIA_DIRECTORY itself is never created. Its absence means an unmounted volume, and
+files written under the mount point would disappear when the volume returns.
 """
 
 import logging
@@ -9,6 +12,7 @@ import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from hashlib import sha256
 from http import HTTPStatus
 from pathlib import Path
 
@@ -17,6 +21,7 @@ from hookline.photos.images import ProcessedImage
 from hookline.settings import get_settings
 
 SHARD_PREFIX_LENGTH = 2
+TEMPORARY_SUFFIX = ".tmp"
 
 logger = logging.getLogger(__name__)
 
@@ -27,9 +32,12 @@ class PhotoPaths:
     thumbnail: Path
 
 
+def get_media_directory() -> Path:
+    return get_settings().media_directory.absolute()
+
+
 def get_photo_paths(company_id: str, remote_id: str) -> PhotoPaths:
-    media_directory = get_settings().media_directory.absolute()
-    directory = media_directory / company_id / remote_id[:SHARD_PREFIX_LENGTH]
+    directory = get_media_directory() / company_id / remote_id[:SHARD_PREFIX_LENGTH]
     return PhotoPaths(
         full=directory / f"{remote_id}.jpg",
         thumbnail=directory / f"{remote_id}.thumbnail.jpg",
@@ -50,39 +58,53 @@ def convert_storage_errors() -> Iterator[None]:
         ) from error
 
 
+def is_file_lost(path: Path) -> bool:
+    """Raise OSError if the company's whole directory is absent, which is an outage."""
+    if path.exists():
+        return False
+    company_directory = path.parents[1]
+    company_directory.stat()
+    logger.error("photo file is missing: %s", path)
+    return True
+
+
+def is_file_intact(path: Path, expected_sha256: str) -> bool:
+    if is_file_lost(path):
+        return False
+    is_intact = sha256(path.read_bytes()).hexdigest() == expected_sha256
+    if not is_intact:
+        logger.error("photo file differs from its SHA-256: %s", path)
+    return is_intact
+
+
 def write_photo_files(paths: PhotoPaths, image: ProcessedImage) -> None:
     """Return once both files would survive a power failure."""
-    create_directory(paths.full.parent)
-    try:
-        write_file_atomically(paths.full, image.full)
-        write_file_atomically(paths.thumbnail, image.thumbnail)
-        sync_directory(paths.full.parent)
-    except OSError:
-        delete_photo_files(paths)
-        raise
+    shard_directory = paths.full.parent
+    create_directory(shard_directory.parent)
+    create_directory(shard_directory)
+    write_file_atomically(paths.full, image.full)
+    write_file_atomically(paths.thumbnail, image.thumbnail)
+    sync_directory(shard_directory)
 
 
 def delete_photo_files(paths: PhotoPaths) -> None:
-    paths.full.unlink(missing_ok=True)
-    paths.thumbnail.unlink(missing_ok=True)
+    for path in (paths.full, paths.thumbnail):
+        path.unlink(missing_ok=True)
+        path.with_suffix(TEMPORARY_SUFFIX).unlink(missing_ok=True)
 
 
 def write_file_atomically(path: Path, content: bytes) -> None:
-    temporary_path = path.with_suffix(".tmp")
-    try:
-        with temporary_path.open("xb") as file:
-            file.write(content)
-            file.flush()
-            os.fsync(file.fileno())
-        temporary_path.rename(path)
-    finally:
-        temporary_path.unlink(missing_ok=True)
+    temporary_path = path.with_suffix(TEMPORARY_SUFFIX)
+    with temporary_path.open("xb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())
+    temporary_path.rename(path)
 
 
 def create_directory(directory: Path) -> None:
     if directory.is_dir():
         return
-    create_directory(directory.parent)
     directory.mkdir(exist_ok=True)
     sync_directory(directory.parent)
 

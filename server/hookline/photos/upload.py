@@ -5,10 +5,10 @@ from hookline.blocking import run_in_thread_pool
 from hookline.database.column_types import generate_id
 from hookline.database.transaction import begin_transaction
 from hookline.photos.access import get_authored_photo, get_photo_assignment
-from hookline.photos.images import process_image
+from hookline.photos.images import ProcessedImage, process_image
+from hookline.photos.pending_uploads import PendingUpload, begin_upload, finish_upload
 from hookline.photos.storage import (
     convert_storage_errors,
-    delete_photo_files,
     get_photo_paths,
     write_photo_files,
 )
@@ -25,20 +25,25 @@ def store_photo_file(user: User, photo_id: str, content: bytes) -> str:
         return photo.remote_id
 
     image = run_in_thread_pool(process_image, content)
-    remote_id = generate_id()
-    paths = get_photo_paths(user.company_id, remote_id)
+    upload = PendingUpload(user.company_id, photo_id, remote_id=generate_id())
+    with convert_storage_errors():
+        begin_upload(upload)
+        # After a database error the commit may have succeeded, so the upload stays
+        # pending until `purge_abandoned_uploads` can read its outcome.
+        try:
+            write_upload(upload, image)
+            remote_id = record_upload(user, photo_id, upload.remote_id, image.sha256)
+        except ApiError:
+            finish_upload(upload, stored_remote_id=None)
+            raise
+        finish_upload(upload, remote_id)
+    return remote_id
+
+
+def write_upload(upload: PendingUpload, image: ProcessedImage) -> None:
+    paths = get_photo_paths(upload.company_id, upload.remote_id)
     with convert_storage_errors():
         run_in_thread_pool(write_photo_files, paths, image)
-
-    # After a database error the commit may have succeeded, so the files stay.
-    try:
-        stored_remote_id = record_upload(user, photo_id, remote_id, image.sha256)
-    except ApiError:
-        delete_photo_files(paths)
-        raise
-    if stored_remote_id != remote_id:
-        delete_photo_files(paths)
-    return stored_remote_id
 
 
 def record_upload(user: User, photo_id: str, remote_id: str, sha256: str) -> str:

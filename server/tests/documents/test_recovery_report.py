@@ -1,4 +1,5 @@
 from hashlib import sha256
+from pathlib import Path
 
 import pytest
 
@@ -172,6 +173,28 @@ def test_names_the_photos_that_have_not_arrived(agent_client, assignment_id):
     text = download_text(agent_client, assignment_id)
 
     assert "Still to arrive from the agent's phone: photo 2, photo 4." in text
+
+
+@pytest.mark.parametrize(
+    "damage_file",
+    [Path.unlink, lambda path: path.write_bytes(create_jpeg()[:1000])],
+    ids=["deleted", "truncated"],
+)
+def test_names_the_photo_whose_file_is_lost(
+    app, agent_client, assignment_id, damage_file
+):
+    photo_ids = recover_assignment(agent_client, assignment_id)
+    remote_ids = [
+        upload_photo(agent_client, photo_id, create_jpeg()).json["remote_id"]
+        for photo_id in photo_ids
+    ]
+    [path] = app.extensions["settings"].media_directory.rglob(f"{remote_ids[1]}.jpg")
+    damage_file(path)
+
+    text = download_text(agent_client, assignment_id)
+
+    assert text.count("File missing or damaged") == 1
+    assert "Received, but now missing or damaged: photo 2." in text
 
 
 def test_rotated_photo_is_upright(agent_client, assignment_id):

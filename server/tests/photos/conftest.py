@@ -6,6 +6,7 @@ from tests.support.operations import build_photo, push_accepted
 @pytest.fixture
 def media_directory(app, tmp_path, monkeypatch):
     directory = tmp_path / "media"
+    directory.mkdir()
     monkeypatch.setattr(app.extensions["settings"], "media_directory", directory)
     return directory
 

@@ -87,3 +87,10 @@ def test_unmounted_media_directory_answers_503(
     rmtree(media_directory)
 
     assert agent_client.get(photo_url).status_code == 503
+
+
+def test_lost_file_is_not_found(agent_client, photo_url, media_directory):
+    for path in media_directory.rglob("*.jpg"):
+        path.unlink()
+
+    assert agent_client.get(photo_url).status_code == 404

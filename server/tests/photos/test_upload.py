@@ -11,7 +11,7 @@ from hookline.database.column_types import generate_id
 from hookline.photos import upload
 from hookline.photos.storage import write_photo_files
 from tests.support.factories import create_signed_in_client
-from tests.support.images import create_jpeg, upload_photo
+from tests.support.images import create_jpeg, list_files, upload_photo
 from tests.support.operations import (
     build_assignment_update,
     build_close,
@@ -23,10 +23,6 @@ from tests.support.operations import (
 
 JPEG = create_jpeg()
 OTHER_JPEG = create_jpeg(colour="red")
-
-
-def list_files(directory):
-    return [path for path in directory.rglob("*") if path.is_file()]
 
 
 def run_after_file_write(monkeypatch, callback):
@@ -147,10 +143,8 @@ def test_missing_file_part_is_named(agent_client, photo_id, file_fields):
     assert list(response.json["fields"]) == ["file"]
 
 
-def test_unwritable_media_directory_answers_503(
-    agent_client, photo_id, media_directory
-):
-    media_directory.write_text("a file where the directory should be")
+def test_unmounted_media_directory_answers_503(agent_client, photo_id, media_directory):
+    media_directory.rmdir()
 
     response = upload_photo(agent_client, photo_id, JPEG)
 
@@ -161,9 +155,9 @@ def test_unwritable_media_directory_answers_503(
 def test_retry_succeeds_once_the_media_directory_is_back(
     agent_client, photo_id, media_directory
 ):
-    media_directory.write_text("a file where the directory should be")
+    media_directory.rmdir()
     upload_photo(agent_client, photo_id, JPEG)
-    media_directory.unlink()
+    media_directory.mkdir()
 
     upload_photo(agent_client, photo_id, JPEG)
 

@@ -40,3 +40,7 @@ def is_upright(image):
 def upload_photo(client, photo_id, content):
     form = {"photo_id": photo_id, "file": (BytesIO(content), "photo.jpg")}
     return client.post("/photos", data=form)
+
+
+def list_files(directory):
+    return [path for path in directory.rglob("*") if path.is_file()]

@@ -19,8 +19,9 @@ MISSING_IMAGE_STYLE = replace(theme.DETAIL, weight=600, colour=theme.WARNING.for
 
 @dataclass(frozen=True)
 class Figure:
-    # None while the file is still on the phone.
     jpeg: bytes | None
+    # Printed if `jpeg` is None.
+    placeholder_text: str
     caption: list[Paragraph]
 
 
@@ -73,5 +74,5 @@ def draw_image(document: Document, figure: Figure, frame: FrameStyle, box: Box) 
         document.image(BytesIO(figure.jpeg), *box, keep_aspect_ratio=True)
     else:
         document.draw_centered_text(
-            Paragraph("Not received yet", MISSING_IMAGE_STYLE), box
+            Paragraph(figure.placeholder_text, MISSING_IMAGE_STYLE), box
         )

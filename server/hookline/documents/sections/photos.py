@@ -40,13 +40,22 @@ def draw_photos(document: Document, source: DocumentSource) -> None:
     ]
     detail = "Under each photo is the SHA-256 of the full-size file that we hold"
     draw_figure_section(document, "Photos", figures, PHOTO_FRAME, detail)
-    missing_numbers = [
-        f"photo {number}"
-        for photo_id, number in photo_numbers.items()
-        if photo_id not in source.photo_files_by_id
-    ]
-    if missing_numbers:
-        text = f"Still to arrive from the agent's phone: {', '.join(missing_numbers)}."
+    draw_absence_notices(document, source)
+
+
+def draw_absence_notices(document: Document, source: DocumentSource) -> None:
+    unsent_labels, lost_labels = [], []
+    for photo_id, number in get_photo_numbers(source).items():
+        photo_file = source.photo_files_by_id.get(photo_id)
+        if photo_file is None:
+            unsent_labels.append(f"photo {number}")
+        elif not photo_file.is_intact:
+            lost_labels.append(f"photo {number}")
+    if unsent_labels:
+        text = f"Still to arrive from the agent's phone: {', '.join(unsent_labels)}."
+        draw_notice(document, text, theme.WARNING)
+    if lost_labels:
+        text = f"Received, but now missing or damaged: {', '.join(lost_labels)}."
         draw_notice(document, text, theme.WARNING)
 
 
@@ -64,4 +73,6 @@ def create_figure(source: DocumentSource, photo: PhotoRecord, number: int) -> Fi
         caption.append(
             Paragraph(fill(photo_file.sha256, CHECKSUM_LINE_LENGTH), theme.CHECKSUM)
         )
-    return Figure(source.load_jpeg(photo.id), caption)
+    return Figure(
+        source.load_jpeg(photo.id), source.get_placeholder_text(photo.id), caption
+    )

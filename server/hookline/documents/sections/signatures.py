@@ -18,6 +18,7 @@ def draw_signatures(
     figures = [
         Figure(
             source.load_jpeg(signature.image_photo_id),
+            source.get_placeholder_text(signature.image_photo_id),
             [
                 create_line(signature.signer_name, theme.VALUE),
                 Paragraph(format_enum(signature.signer_role), theme.CAPTION),
