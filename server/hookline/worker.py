@@ -2,6 +2,7 @@
 
 from hookline.app import create_app
 from hookline.jobs.celery_app import get_celery_app
+from hookline.log_redaction import install_log_redaction
 from hookline.messaging.senders import MessageSenders, register_message_senders
 from hookline.messaging.settings import MessagingSettings
 from hookline.messaging.sms_gateway import GatewaySmsSender
@@ -20,3 +21,4 @@ register_message_senders(
 
 app = get_celery_app(flask_app)
 app.set_default()
+install_log_redaction()

@@ -10,6 +10,7 @@ from werkzeug.exceptions import HTTPException
 
 from hookline.api.errors import ApiError, ErrorCode, convert_validation_error
 from hookline.api.responses import create_json_response
+from hookline.log_redaction import describe_error
 
 ERROR_CODES_BY_STATUS: dict[HTTPStatus, ErrorCode] = {
     HTTPStatus.NOT_FOUND: "not_found",
@@ -35,7 +36,7 @@ def handle_http_exception(error: HTTPException) -> Response:
 
 def handle_database_error(error: OperationalError | PoolTimeoutError) -> Response:
     """Answer 503 to a deadlock, timeout or lost connection, so phones retry."""
-    cause = error.orig if isinstance(error, OperationalError) else error
+    cause = describe_error(error.__cause__ or error)
     current_app.logger.warning("database unavailable: %s", cause)
     return handle_api_error(
         ApiError(
