@@ -1,3 +1,4 @@
+import { isAxiosError } from "axios";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
@@ -7,6 +8,15 @@ import { getLockoutEnd } from "@/lib/auth/signIn";
 import { formatTime } from "@/lib/format/dates";
 
 export function SignInErrorBanner({ error }: { error: Error }): ReactNode {
+  if (!isAxiosError(error)) {
+    return (
+      <Banner
+        tone="danger"
+        title="Couldn’t sign in on this phone"
+        message="It may be out of space. Free some up and try again."
+      />
+    );
+  }
   const failure = getRequestFailure(error);
   const lockoutEnd = getLockoutEnd(error);
   if (lockoutEnd) {

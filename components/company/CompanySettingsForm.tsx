@@ -64,7 +64,10 @@ export function CompanySettingsForm({
         />
       }
     >
-      <ScrollContent>
+      {/* The response resets the form, which would drop edits made while saving. */}
+      <ScrollContent
+        style={{ pointerEvents: submission.isPending ? "none" : "auto" }}
+      >
         {isOffline && (
           <Banner
             tone="warning"

@@ -10,11 +10,11 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { Option } from "@/lib/forms/options";
 
-/** Just under an equal share, which leaves room for the gaps. */
+/** Just under an equal share, which leaves room for the gaps in a card on a 320-point screen. */
 const MIN_WIDTH_BY_COLUMN_COUNT = {
   1: "100%",
-  2: "48.5%",
-  3: "31.4%",
+  2: "48.2%",
+  3: "31.1%",
 } as const;
 
 export type ChoiceOption<Value> = Option<Value> & { icon?: IconName };

@@ -1,10 +1,9 @@
-import { isAfter } from "date-fns";
+import { formatDistanceStrict, isAfter } from "date-fns";
 import type { ReactNode } from "react";
 
 import { TeamRow, type TeamRowStatus } from "@/components/team/TeamRow";
 import { useTeamRequest } from "@/hooks/team/useTeamRequest";
 import { useConfirmation } from "@/hooks/useConfirmation";
-import { formatDateTime } from "@/lib/format/dates";
 import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
 import { joinDetails } from "@/lib/format/text";
 import {
@@ -30,12 +29,12 @@ export function InvitationRow({
   const status: TeamRowStatus = isAfter(expires_at, serverNowMs)
     ? {
         icon: "time-outline",
-        text: `Expires ${formatDateTime(expires_at)}`,
+        text: `Expires in ${formatDistanceStrict(expires_at, serverNowMs)}`,
         tone: "neutral",
       }
     : {
         icon: "warning",
-        text: "Expired. Resend or revoke it.",
+        text: "Expired",
         tone: "warning",
       };
 

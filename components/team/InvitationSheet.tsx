@@ -21,7 +21,7 @@ export function InvitationSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <ContactDetailsSheet
       title="Invite a teammate"
-      subtitle="They get a code by e-mail and text, good for 7 days."
+      subtitle="They get a code by e-mail and text."
       submitLabel="Send invitation"
       successMessage="Invitation sent"
       errorTitle="Invitation not sent"

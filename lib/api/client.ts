@@ -1,4 +1,5 @@
 import axios, {
+  AxiosError,
   type AxiosInstance,
   type AxiosResponse,
   CanceledError,
@@ -36,7 +37,9 @@ function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
   const contentType = String(response.headers["content-type"]);
   // Flask also labels an empty 204 as text/html.
   if (response.data && contentType.startsWith("text/html")) {
-    throw new Error(`${response.config.url} returned Content-Type text/html`);
+    throw new AxiosError(
+      `${response.config.url} returned Content-Type text/html`,
+    );
   }
   return response;
 }
