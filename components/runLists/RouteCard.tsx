@@ -38,9 +38,9 @@ export function RouteCard({
 }: RouteCardProps): ReactNode {
   const { approximateCount, unlocatedCount } = route;
   const milesText = describeRouteMiles(route);
-  const caption = milesText
-    ? "Straight-line distance"
-    : describeOutcomes(stops);
+  const distanceLabel =
+    approximateCount > 0 ? "Straight-line estimate" : "Straight-line distance";
+  const caption = milesText ? distanceLabel : describeOutcomes(stops);
   return (
     <Card
       title={title}
@@ -70,7 +70,7 @@ export function RouteCard({
       {approximateCount > 0 && (
         <IconCaption
           icon="scan-circle-outline"
-          text={`${formatCount(approximateCount, "stop is", "stops are")} approximate (≈), by ZIP code`}
+          text={`${formatCount(approximateCount, "stop is", "stops are")} approximate, placed by ZIP code`}
         />
       )}
       {unlocatedCount > 0 && (

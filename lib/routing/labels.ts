@@ -9,11 +9,8 @@ const MIN_DISPLAYED_MILES = 0.05;
 
 export function describeRouteMiles({
   totalMiles,
-  approximateCount,
 }: RemainingRoute): string | null {
-  return totalMiles < MIN_DISPLAYED_MILES
-    ? null
-    : formatMiles(totalMiles, approximateCount > 0);
+  return totalMiles < MIN_DISPLAYED_MILES ? null : formatMiles(totalMiles);
 }
 
 export function describeLeg(

@@ -1,5 +1,6 @@
 /** Derives the state of each stop from its assignment. */
 import type { Assignment, Attempt, RunList, RunStop } from "@/lib/api/types";
+import { isRunStopDone } from "@/lib/assignments/statusRules";
 import { getRepossession } from "@/lib/police/deadline";
 import { hasShiftEnded, isDuringShift } from "@/lib/runLists/shifts";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
@@ -44,7 +45,8 @@ function getStopState(
   assignment: Assignment | undefined,
   attempt: Attempt | undefined,
 ): StopState {
-  if (stop.done) return "done";
+  // An assignment can be stored before the list that marks its stop done.
+  if (stop.done || (assignment && isRunStopDone(assignment))) return "done";
   if (!assignment) return "unavailable";
   if (assignment.status === "OnHold") return "on_hold";
   if (getActiveTowEvent(assignment)) return "on_hook";

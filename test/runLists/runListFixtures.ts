@@ -1,5 +1,4 @@
 import type { Assignment, RunList } from "@/lib/api/types";
-import { isRunStopDone } from "@/lib/assignments/statusRules";
 import { getRunListProgress } from "@/lib/runLists/progress";
 import {
   createAssignmentFixture,
@@ -26,7 +25,7 @@ export function createDatedRunList(
   assignments: Assignment[],
   overrides: Partial<RunList> = {},
 ): RunList {
-  const runList = createRunListFixture(
+  return createRunListFixture(
     {
       agent_id: "agent",
       date: LIST_DATE,
@@ -35,13 +34,6 @@ export function createDatedRunList(
     },
     assignments.map(({ id }) => id),
   );
-  return {
-    ...runList,
-    stops: runList.stops.map((stop, index) => ({
-      ...stop,
-      done: isRunStopDone(assignments[index]!),
-    })),
-  };
 }
 
 export function indexById<Row extends { id: string }>(rows: Row[]) {

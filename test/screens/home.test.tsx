@@ -97,6 +97,7 @@ test("a status count opens the filtered list", async () => {
 test("a scanned VIN opens the search", async () => {
   await renderHome([]);
   await pressButton("Scan VIN");
+  await screen.findByTestId("camera-view");
 
   await fakeCamera.scanBarcode("1HGCM82633A004352");
 

@@ -61,7 +61,8 @@ test("a first run list", async ({ company: { agent }, openPhone }) => {
   await clickButton(page, "New list");
   await captureScreen(page, "run-list-new");
   await clickButton(page, "Create list");
-  await clickButton(page, "Dismiss message");
+  await page.getByRole("heading", { name: "No stops yet" }).waitFor();
+  await page.getByText("List created").waitFor({ state: "hidden" });
   await captureScreen(page, "run-list-empty");
   await clickButton(page, "Add stops");
   await captureScreen(page, "add-stops-empty");
