@@ -10,6 +10,12 @@ export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
     storedFiles.map(([path, blob]) => [path, URL.createObjectURL(blob)]),
   );
 
+  async function listFiles(directoryPath: string): Promise<string[]> {
+    return [...objectUrls.keys()].filter((path) =>
+      path.startsWith(`${directoryPath}/`),
+    );
+  }
+
   async function deleteFile(path: string): Promise<void> {
     await del(path);
     const objectUrl = objectUrls.get(path);
@@ -30,11 +36,10 @@ export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
       if (!blob) throw new Error(`photo file does not exist: ${path}`);
       return blob;
     },
+    listFiles,
     deleteFile,
     async deleteDirectory(directoryPath) {
-      const paths = [...objectUrls.keys()].filter((path) =>
-        path.startsWith(`${directoryPath}/`),
-      );
+      const paths = await listFiles(directoryPath);
       await Promise.all(paths.map(deleteFile));
     },
     // The browser owns its image cache, and the preview writes no temporary files.

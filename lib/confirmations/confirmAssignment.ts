@@ -28,7 +28,7 @@ async function postConfirmation(
   return data;
 }
 
-/** Asks the server and stores its aggregate. Rejects when no answer arrives. */
+/** Asks the server and stores its answer. Rejects when no answer arrives. */
 export async function confirmAssignment(
   session: UserSession,
   assignment: Assignment,
@@ -50,6 +50,7 @@ export async function confirmAssignment(
     const isCreationPending = assignment.change_sequence === 0;
     if (getRequestFailure(error).code !== "not_found" || isCreationPending)
       throw error;
+    await session.markAssignmentNotFound(assignment.id);
     return { result: "reassigned", changeSequence: assignment.change_sequence };
   }
 }

@@ -31,6 +31,8 @@ export interface PhotoFileStore {
   saveJpeg(sourceUri: string, path: string, maxEdgePx: number): Promise<void>;
   resolveUri(path: string): string;
   getUploadFile(path: string): Promise<UploadFile>;
+  /** The paths of a directory's files; none when it does not exist. */
+  listFiles(directoryPath: string): Promise<string[]>;
   /** This and `deleteDirectory` succeed when the path does not exist. */
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;

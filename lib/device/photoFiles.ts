@@ -42,6 +42,12 @@ export const photoFileStore: PhotoFileStore = {
     return { uri: file.uri, name: file.name, type: "image/jpeg" };
   },
 
+  async listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    if (!directory.exists) return [];
+    return directory.list().map(({ name }) => `${directoryPath}/${name}`);
+  },
+
   deleteFile: async (path) => deleteIfPresent(resolveFile(path)),
 
   deleteDirectory: async (path) =>

@@ -23,10 +23,14 @@ export interface UserSession {
 
   /** Resolves once the operations are stored, and rejects if they could not be. */
   enqueueOperations(inputs: OperationInput[]): Promise<void>;
-  /** Stores the resized file, queues its record and upload, and returns its id. */
+  /**
+   * Stores the resized file, queues its record and upload, and returns its id.
+   * A repeat with the same `photoId` adds nothing.
+   */
   addPhoto(
     sourceUri: string,
     payload: Schemas["PhotoPayload"],
+    photoId?: string,
   ): Promise<string>;
   retryOperation(operationId: string): Promise<void>;
   discardOperation(operationId: string): Promise<void>;
@@ -38,6 +42,8 @@ export interface UserSession {
   syncNow(): Promise<void>;
   /** Stores a response's aggregate, unless the phone has a newer one or none. */
   storeNewerAssignment(assignment: Assignment): Promise<void>;
+  /** Hides the assignment, across restarts too, until a later pull completes. */
+  markAssignmentNotFound(assignmentId: string): Promise<void>;
   subscribeToSyncEvents(listener: (event: SyncEvent) => void): Unsubscribe;
 }
 

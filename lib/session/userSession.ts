@@ -35,6 +35,16 @@ export function startUserSession({
     return result;
   }
 
+  /** If the save fails, the next pull repeats it. */
+  async function publishAndSaveAssignment(assignmentId: string): Promise<void> {
+    database.publishState();
+    await confirmed
+      .saveChanges()
+      .catch((error: unknown) =>
+        console.warn(`Cannot save assignment ${assignmentId}`, error),
+      );
+  }
+
   return {
     token,
     api,
@@ -43,8 +53,8 @@ export function startUserSession({
 
     enqueueOperations: (inputs) =>
       syncAfter(commands.enqueueOperations(inputs)),
-    addPhoto: (sourceUri, payload) =>
-      syncAfter(commands.addPhoto(sourceUri, payload)),
+    addPhoto: (sourceUri, payload, photoId = adapters.generateId()) =>
+      syncAfter(commands.addPhoto(sourceUri, payload, photoId)),
     retryOperation: async (operationId) => {
       await commands.retryOperation(operationId);
       void engine.syncNow();
@@ -67,14 +77,12 @@ export function startUserSession({
         current.change_sequence >= assignment.change_sequence
       )
         return;
-      confirmed.assignments.replaceRecord(assignment);
-      database.publishState();
-      // The next pull brings the same record and saves it.
-      await confirmed
-        .saveChanges()
-        .catch((error: unknown) =>
-          console.warn(`Cannot save assignment ${assignment.id}`, error),
-        );
+      confirmed.assignments.upsertRecord(assignment);
+      await publishAndSaveAssignment(assignment.id);
+    },
+    markAssignmentNotFound: (assignmentId) => {
+      confirmed.notFoundAssignments.replaceRecord({ id: assignmentId });
+      return syncAfter(publishAndSaveAssignment(assignmentId));
     },
     subscribeToSyncEvents: engine.subscribeToSyncEvents,
   };

@@ -7,7 +7,7 @@ import type {
   Schemas,
   User,
 } from "@/lib/api/types";
-import { RecordTable } from "@/lib/store/recordTable";
+import { RecordTable, type SyncedRecord } from "@/lib/store/recordTable";
 import { createSerialExecutor } from "@/lib/store/serialExecutor";
 import type { UserStorage } from "@/lib/store/userStorage";
 
@@ -20,6 +20,11 @@ export class ConfirmedRecords {
   readonly hold_alerts: RecordTable<HoldAlert>;
   readonly users: RecordTable<User>;
   readonly companies: RecordTable<Company>;
+  /**
+   * Assignments that the server answered with 404 outside the sync loop. They are hidden,
+   * not removed, because a pull in flight may be older or newer than that answer.
+   */
+  readonly notFoundAssignments: RecordTable<SyncedRecord>;
 
   private readonly tables;
   private readonly runExclusively = createSerialExecutor();
@@ -35,6 +40,10 @@ export class ConfirmedRecords {
     this.hold_alerts = new RecordTable(storage, "hold_alerts");
     this.users = new RecordTable(storage, "users");
     this.companies = new RecordTable(storage, "companies");
+    this.notFoundAssignments = new RecordTable(
+      storage,
+      "not_found_assignments",
+    );
     this.tables = [
       this.hold_alerts,
       this.assignments,
@@ -57,7 +66,11 @@ export class ConfirmedRecords {
   }
 
   async loadRecords(storedCursor: number | null): Promise<void> {
-    await Promise.all(this.tables.map((table) => table.loadRecords()));
+    await Promise.all(
+      [...this.tables, this.notFoundAssignments].map((table) =>
+        table.loadRecords(),
+      ),
+    );
     this.currentCursor = this.savedCursor = storedCursor ?? 0;
     if (storedCursor === null || this.hasStaleRecords)
       await this.startFullSync();
@@ -66,7 +79,7 @@ export class ConfirmedRecords {
   /** The current records stay visible until the last page of the full sync. */
   startFullSync(): Promise<void> {
     this.currentCursor = 0;
-    for (const table of this.tables) table.markAllStale();
+    for (const table of this.tables) table.markAllUnordered();
     return this.runExclusively(async () => {
       await this.storage.removeEntries("metadata", ["cursor"]);
       this.savedCursor = 0;
@@ -85,6 +98,10 @@ export class ConfirmedRecords {
   }
 
   applyPullPage(page: Schemas["PullResponse"]): void {
+    // A first page has no tombstones, so it also supersedes earlier push responses.
+    if (this.currentCursor === 0) {
+      for (const table of this.tables) table.markAllStale();
+    }
     this.applyChangeSet(page);
     for (const user of page.users) this.users.upsertRecord(user);
     if (page.company) this.companies.upsertRecord(page.company);
@@ -137,7 +154,8 @@ export class ConfirmedRecords {
   saveChanges(): Promise<void> {
     return this.runExclusively(async () => {
       const cursor = this.hasStaleRecords ? 0 : this.currentCursor;
-      const changedTables = this.tables.filter(
+      // An assignment is removed from storage before the 404 that hides it.
+      const changedTables = [...this.tables, this.notFoundAssignments].filter(
         (table) => table.hasUnsavedChanges,
       );
       for (const table of changedTables) await table.saveChanges();

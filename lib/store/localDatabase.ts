@@ -72,6 +72,9 @@ export async function openLocalDatabase(
     uploadQueue.loadUploads(),
   ]);
   await uploadQueue.applyOperations(queue.operations);
+  // An unreadable operation may be the only reference to a photo file.
+  if (queue.unreadableKeys.length === 0)
+    await uploadQueue.deleteOrphanedFiles();
 
   const lastSyncedAtMs = parseNumber(metadata.get("last_synced_at_ms"));
   const store = createStore<OfflineState>(() => ({

@@ -16,6 +16,8 @@ export class RecordTable<Row extends SyncedRecord> {
   private changedIds = new Set<string>();
   /** The records from before a full sync that the server has not sent again yet. */
   private staleIds = new Set<string>();
+  /** The records whose `change_sequence` may predate a restored backup, which lowers it. */
+  private unorderedIds = new Set<string>();
 
   constructor(
     private readonly storage: UserStorage,
@@ -47,10 +49,10 @@ export class RecordTable<Row extends SyncedRecord> {
 
   upsertRecord(record: Row): void {
     const current = this.rows.get(record.id);
-    // A restored backup lowers change_sequence, so a stale record's proves nothing.
-    const wasStale = this.staleIds.delete(record.id);
+    this.staleIds.delete(record.id);
+    const wasUnordered = this.unorderedIds.delete(record.id);
     const isOutdated =
-      !wasStale &&
+      !wasUnordered &&
       (record.change_sequence ?? 0) < (current?.change_sequence ?? 0);
     if (isOutdated || isSameJson(current, record)) return;
     this.replaceRecord(record);
@@ -74,6 +76,11 @@ export class RecordTable<Row extends SyncedRecord> {
 
   markAllStale(): void {
     this.staleIds = new Set([...this.staleIds, ...this.rows.keys()]);
+  }
+
+  /** The next version of each record replaces it, whatever its `change_sequence`. */
+  markAllUnordered(): void {
+    this.unorderedIds = new Set(this.rows.keys());
   }
 
   removeStaleRecords(): void {

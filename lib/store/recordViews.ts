@@ -66,8 +66,13 @@ export function computeRecordViews(
   queue: OperationQueue,
 ): RecordViews {
   const user = confirmed.users.records.get(previous.user.id) ?? previous.user;
+  const { notFoundAssignments } = confirmed;
   const changedIds = {
-    assignments: confirmed.assignments.takeChangedIds(),
+    assignments: new Set([
+      ...confirmed.assignments.takeChangedIds(),
+      ...notFoundAssignments.takeChangedIds(),
+      ...notFoundAssignments.records.keys(),
+    ]),
     run_lists: confirmed.run_lists.takeChangedIds(),
     hold_alerts: confirmed.hold_alerts.takeChangedIds(),
   };
@@ -102,11 +107,13 @@ export function computeRecordViews(
     previous.assignments,
     changedIds.assignments,
     (id) =>
-      applyPendingOperations(
-        confirmedAssignments,
-        id,
-        applyAssignmentOperation,
-      ),
+      notFoundAssignments.records.has(id)
+        ? undefined
+        : applyPendingOperations(
+            confirmedAssignments,
+            id,
+            applyAssignmentOperation,
+          ),
   );
 
   // A stop depends on the status and agent of its assignment.

@@ -130,6 +130,23 @@ export class UploadQueue {
     }
   }
 
+  /** A kill can leave files before their upload is queued, or after it is removed. */
+  async deleteOrphanedFiles(): Promise<void> {
+    const referencedPaths = new Set(
+      [...this.uploads.keys()].flatMap((photoId) =>
+        Object.values(this.getPhotoPaths(photoId)),
+      ),
+    );
+    try {
+      for (const path of await this.photoFiles.listFiles(this.directory)) {
+        if (!referencedPaths.has(path)) await this.photoFiles.deleteFile(path);
+      }
+    } catch (error) {
+      // They only occupy space, and the next start tries again.
+      console.warn(`Cannot delete orphaned files in ${this.directory}`, error);
+    }
+  }
+
   deleteAllFiles(): Promise<void> {
     return this.photoFiles.deleteDirectory(this.directory);
   }

@@ -10,6 +10,7 @@ export type Collection =
   | "hold_alerts"
   | "users"
   | "companies"
+  | "not_found_assignments"
   | "operations"
   | "uploads"
   | "drafts"

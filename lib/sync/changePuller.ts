@@ -22,12 +22,14 @@ export class ChangePuller {
   ) {}
 
   pullPage(): Promise<PullResult> {
+    const { cursor, notFoundAssignments } = this.database.confirmed;
     const requestedAtMs = Date.now();
-    return fetchChanges(this.api, this.database.confirmed.cursor).then(
+    const priorNotFoundIds = [...notFoundAssignments.records.keys()];
+    return fetchChanges(this.api, cursor).then(
       (page) =>
         page.requires_full_sync
           ? this.restartFullSync()
-          : this.storePage(page, requestedAtMs),
+          : this.storePage(page, requestedAtMs, priorNotFoundIds),
       () => this.reportOffline(),
     );
   }
@@ -53,6 +55,7 @@ export class ChangePuller {
   private async storePage(
     page: Schemas["PullResponse"],
     requestedAtMs: number,
+    priorNotFoundIds: string[],
   ): Promise<PullResult> {
     const { confirmed, store, publishState } = this.database;
     const serverNowMs = Date.parse(page.server_time);
@@ -63,6 +66,9 @@ export class ChangePuller {
     if (isComplete) {
       this.hasRestartedFullSync = false;
       this.applyRetention(serverNowMs);
+      // Only a pull that began after a 404 is known to include its cause.
+      for (const id of priorNotFoundIds)
+        confirmed.notFoundAssignments.removeRecord(id);
     }
     const hasChanges = confirmed.hasUnsavedChanges;
     publishState({

@@ -1,6 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
-import { isSuperseded } from "@/lib/sync/operationRules";
+import { isEvidenceDeleted, isSuperseded } from "@/lib/sync/operationRules";
 import type {
   QueuedOperation,
   RequestFailure,
@@ -39,7 +39,9 @@ export async function storeOperationResults(
     }
   }
   const superseded = [...queue.operations, ...rejected].filter(
-    (queued) => queued.state === "rejected" && isSuperseded(queued, completed),
+    (queued) =>
+      queued.state === "rejected" &&
+      (isSuperseded(queued, completed) || isEvidenceDeleted(queued, completed)),
   );
   const removed = [...superseded, ...completed];
 

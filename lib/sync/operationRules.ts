@@ -34,13 +34,13 @@ export function isRepeatedCreation(
   );
 }
 
-/** A write that the next write of the same record replaces entirely. */
-function isDraftWrite(operation: OperationInput): boolean {
-  if (operation.op === "delete") return false;
+/** A write or deletion that the next write of the same record replaces entirely. */
+function isReplaceableWrite(operation: OperationInput): boolean {
   return (
     operation.table === "run_lists" ||
+    (operation.table === "photos" && operation.op === "update") ||
     (operation.table === "condition_reports" &&
-      operation.payload.state !== "submitted")
+      (operation.op === "delete" || operation.payload.state !== "submitted"))
   );
 }
 
@@ -54,9 +54,25 @@ export function isSuperseded(
     (candidate) =>
       candidate.sequence > queued.sequence &&
       candidate.operation.record_id === operation.record_id &&
-      (isDraftWrite(operation) ||
+      (isReplaceableWrite(operation) ||
         (operation.table === "assignments" &&
           operation.op === "create" &&
           candidate.operation.op === "create")),
+  );
+}
+
+/** Whether sending `queued` again would bring back evidence that one of `accepted` deleted. */
+export function isEvidenceDeleted(
+  { operation, sequence }: QueuedOperation,
+  accepted: readonly QueuedOperation[],
+): boolean {
+  return (
+    (operation.table === "attempts" || operation.table === "photos") &&
+    accepted.some(
+      (candidate) =>
+        candidate.sequence > sequence &&
+        candidate.operation.record_id === operation.record_id &&
+        candidate.operation.op === "delete",
+    )
   );
 }

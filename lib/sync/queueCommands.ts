@@ -25,9 +25,10 @@ export class QueueCommands {
   async addPhoto(
     sourceUri: string,
     payload: Schemas["PhotoPayload"],
+    photoId: string,
   ): Promise<string> {
     const { uploadQueue, updateQueue } = this.database;
-    const photoId = this.generateId();
+    if (uploadQueue.uploads.has(photoId)) return photoId;
     const input: OperationInput = {
       table: "photos",
       op: "create",
@@ -67,8 +68,7 @@ export class QueueCommands {
           .filter((queued) => !superseded.includes(queued))
           .map((queued) => ({
             ...queued,
-            // The server would answer the old id with the stored rejection.
-            operation: { ...queued.operation, id: this.generateId() },
+            operation: { ...queued.operation, id: this.getRetryId(queued) },
             state: "pending",
             attempts: 0,
             last_error: null,
@@ -95,6 +95,16 @@ export class QueueCommands {
       const upload = uploadQueue.uploads.get(photoId);
       if (upload) await this.discardPhoto(photoId, upload.assignment_id);
     });
+  }
+
+  /**
+   * The server answers a known id with its stored result, so a refused operation needs a
+   * new one. A 500 may follow the commit, and then only the old id prevents a repeat.
+   */
+  private getRetryId({ operation, last_error }: QueuedOperation): string {
+    return last_error?.code === "internal_error"
+      ? operation.id
+      : this.generateId();
   }
 
   /** A record that the server may have is deleted there, or it would await its file. */

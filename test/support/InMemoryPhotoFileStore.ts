@@ -1,7 +1,7 @@
 import type { PhotoFileStore } from "@/lib/device/adapters";
 
 /** A grey 8 x 8 JPEG, so that the real server accepts the upload. */
-const JPEG_BYTES = Buffer.from(
+export const JPEG_BYTES = Buffer.from(
   "/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAgGBgcGBQgHBwcJCQgKDBQNDAsLDBkSEw8UHRofHh0aHBwgJC4nICIsIxwcKDcpLDAxNDQ0Hyc5PTgyPC4zNDL/wAALCAAIAAgBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z",
   "base64",
 );
@@ -26,14 +26,18 @@ export class InMemoryPhotoFileStore implements PhotoFileStore {
     return new Blob([JPEG_BYTES], { type: "image/jpeg" });
   }
 
+  async listFiles(directory: string) {
+    return [...this.files.keys()].filter((path) =>
+      path.startsWith(`${directory}/`),
+    );
+  }
+
   async deleteFile(path: string) {
     this.files.delete(path);
   }
 
   async deleteDirectory(directory: string) {
-    for (const path of this.files.keys()) {
-      if (path.startsWith(`${directory}/`)) this.files.delete(path);
-    }
+    for (const path of await this.listFiles(directory)) this.files.delete(path);
   }
 
   async deleteTemporaryFile() {}
