@@ -1,0 +1,103 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+
+import type { SyncAdapters } from "@/lib/device/adapters";
+import { createSessionManager } from "@/lib/session/sessionManager";
+import type { SessionManager } from "@/lib/session/types";
+import { createPhotoBytes } from "@/test/simulation/photoBytes";
+import type { InMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
+
+/** One run of the app. It is killed just before the write that exhausts its allowance. */
+export class AppProcess {
+  readonly sessionManager: SessionManager;
+  remainingWriteCount = Infinity;
+  isKilled = false;
+  private interruptTask = () => {};
+
+  constructor(device: InMemorySyncAdapters) {
+    this.sessionManager = createSessionManager(this.createAdapters(device));
+  }
+
+  /** Undefined once the process is killed or the session has ended. */
+  get session() {
+    const state = this.sessionManager.store.getState();
+    return state.status === "signed_in" && !this.isKilled
+      ? state.session
+      : undefined;
+  }
+
+  killProcess() {
+    this.isKilled = true;
+    this.sessionManager.dispose();
+    this.interruptTask();
+  }
+
+  /** Resolves to whether `task` finished before the kill. One task runs at a time. */
+  runTask(task: () => Promise<unknown>) {
+    if (this.isKilled) return Promise.resolve(false);
+    return new Promise<boolean>((resolve, reject) => {
+      this.interruptTask = () => resolve(false);
+      task().then(() => resolve(true), reject);
+    });
+  }
+
+  /** After the kill a write never settles, so no `catch` or `finally` block can run. */
+  private async performWrite(write: () => Promise<void>) {
+    await yieldToEventLoop();
+    if (this.remainingWriteCount-- === 0) this.killProcess();
+    return this.isKilled ? new Promise<void>(() => {}) : write();
+  }
+
+  /** Each key of a batch is a write of its own, as on iOS. */
+  private createAdapters(device: InMemorySyncAdapters): SyncAdapters {
+    const { storage, tokenStore, photoFiles } = device;
+    const setItem = (key: string, value: string) =>
+      this.performWrite(() => storage.setItem(key, value));
+    const removeItem = (key: string) =>
+      this.performWrite(() => storage.removeItem(key));
+
+    return {
+      ...device,
+      storage: {
+        getItem: (key) => storage.getItem(key),
+        getAllKeys: () => storage.getAllKeys(),
+        multiGet: (keys) => storage.multiGet(keys),
+        setItem,
+        removeItem,
+        multiSet: async (pairs) => {
+          for (const [key, value] of pairs) await setItem(key, value);
+        },
+        multiRemove: async (keys) => {
+          for (const key of keys) await removeItem(key);
+        },
+      },
+      tokenStore: {
+        getToken: () => tokenStore.getToken(),
+        setToken: (token) =>
+          this.performWrite(() => tokenStore.setToken(token)),
+        deleteToken: () => this.performWrite(() => tokenStore.deleteToken()),
+      },
+      photoFiles: {
+        saveJpeg: (sourceUri, path, maxEdgePx) =>
+          this.performWrite(() =>
+            photoFiles.saveJpeg(sourceUri, path, maxEdgePx),
+          ),
+        deleteFile: (path) =>
+          this.performWrite(() => photoFiles.deleteFile(path)),
+        deleteDirectory: (path) =>
+          this.performWrite(() => photoFiles.deleteDirectory(path)),
+        getUploadFile: async (path) => {
+          const file = photoFiles.files.get(path);
+          if (!file) throw new Error(`no file at path ${path}`);
+          return new Blob([createPhotoBytes(file.sourceUri)], {
+            type: "image/jpeg",
+          });
+        },
+        listFiles: (path) => photoFiles.listFiles(path),
+        resolveUri: (path) => photoFiles.resolveUri(path),
+        deleteTemporaryFile: async () => {},
+        copyToImageCache: async () => {},
+        clearCaches: async () => {},
+      },
+    };
+  }
+}

@@ -1,0 +1,80 @@
+/** Reads the server for the oracle, with none of the app's code. */
+import axios, { type AxiosInstance } from "axios";
+
+import type {
+  Assignment,
+  HoldAlert,
+  RunList,
+  Schemas,
+  User,
+} from "@/lib/api/types";
+
+export interface ServerView {
+  cursor: number;
+  assignments: Map<string, Assignment>;
+  runLists: Map<string, RunList>;
+  holdAlerts: Map<string, HoldAlert>;
+  users: Map<string, User>;
+}
+
+export async function requestLogin(
+  apiBaseUrl: string,
+  { username, password }: Schemas["LoginRequest"],
+) {
+  const url = `${apiBaseUrl}/auth/login`;
+  return (
+    await axios.post<Schemas["LoginResponse"]>(url, { username, password })
+  ).data;
+}
+
+function indexById<Row extends { id: string }>(rows: Row[]) {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export class ServerReader {
+  private constructor(private readonly api: AxiosInstance) {}
+
+  static async signIn(
+    apiBaseUrl: string,
+    credentials: Schemas["LoginRequest"],
+  ) {
+    const { token } = await requestLogin(apiBaseUrl, credentials);
+    const headers = { Authorization: `Bearer ${token}` };
+    return new ServerReader(axios.create({ baseURL: apiBaseUrl, headers }));
+  }
+
+  /** Everything that the server shows this user on a new device. */
+  async fetchView(): Promise<ServerView> {
+    let page = await this.fetchPage(0);
+    const pages = [page];
+    while (page.has_more) {
+      page = await this.fetchPage(page.cursor);
+      pages.push(page);
+    }
+    return {
+      cursor: page.cursor,
+      assignments: indexById(pages.flatMap(({ assignments }) => assignments)),
+      runLists: indexById(pages.flatMap(({ run_lists }) => run_lists)),
+      holdAlerts: indexById(pages.flatMap(({ hold_alerts }) => hold_alerts)),
+      users: indexById(pages.flatMap(({ users }) => users)),
+    };
+  }
+
+  async hasChangedSince({ cursor }: ServerView) {
+    return (await this.fetchPage(cursor)).cursor !== cursor;
+  }
+
+  async fetchPhotoFile(photoId: string) {
+    const { data } = await this.api.get<Buffer>(`/photos/${photoId}`, {
+      responseType: "arraybuffer",
+    });
+    return data;
+  }
+
+  private async fetchPage(since: number) {
+    const { data } = await this.api.get<Schemas["PullResponse"]>("/sync", {
+      params: { since },
+    });
+    return data;
+  }
+}

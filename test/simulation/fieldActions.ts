@@ -1,0 +1,135 @@
+/** What an agent does on one assignment. */
+import type { Assignment } from "@/lib/api/types";
+import { canDeletePhoto } from "@/lib/assignments/statusRules";
+import type { SimulatedUser } from "@/test/simulation/SimulatedUser";
+import {
+  buildAttemptCreation,
+  buildCreation,
+  buildEvidenceDeletion,
+  buildPhotoCreation,
+  buildRecoveryWithEvidence,
+  buildReportCreation,
+} from "@/test/support/operationInputs";
+
+type FieldAction = (
+  user: SimulatedUser,
+  assignment: Assignment,
+) => Promise<unknown>;
+
+const logAttempt: FieldAction = (user, { id }) =>
+  user.saveChanges(
+    buildAttemptCreation(id, {
+      result: user.random.drawBoolean(0.4) ? "asset_located" : "no_contact",
+      note: user.createMarker(),
+    }),
+  );
+
+const addPhoto: FieldAction = (user, { id }) =>
+  user.savePhoto(buildPhotoCreation(id, { caption: user.createMarker() }));
+
+const editCaption: FieldAction = async (user, { id, photos }) => {
+  const photo = photos.findLast(({ created_by }) => created_by === user.id);
+  if (!photo) return;
+  await user.saveChanges({
+    table: "photos",
+    op: "update",
+    record_id: photo.id,
+    payload: { assignment_id: id, caption: user.createMarker() },
+  });
+};
+
+function findDraftReport(
+  user: SimulatedUser,
+  { condition_reports }: Assignment,
+) {
+  return condition_reports.find(
+    ({ created_by, state }) => created_by === user.id && state === "draft",
+  );
+}
+
+const saveReport: FieldAction = (user, assignment) => {
+  const draft = findDraftReport(user, assignment);
+  const creation = buildReportCreation(assignment.id, {
+    notes: user.createMarker(),
+    state: user.random.drawBoolean(0.2) ? "submitted" : "draft",
+  });
+  return user.saveChanges(
+    draft ? { ...creation, op: "update", record_id: draft.id } : creation,
+  );
+};
+
+const deleteEvidence: FieldAction = async (user, assignment) => {
+  const table = user.random.pickItem([
+    "attempts",
+    "photos",
+    "condition_reports",
+  ] as const)!;
+  const record = {
+    attempts: assignment.attempts.findLast(
+      ({ agent_id }) => agent_id === user.id,
+    ),
+    photos: assignment.photos.find((photo) =>
+      canDeletePhoto(user.phone.account, assignment, photo),
+    ),
+    condition_reports: findDraftReport(user, assignment),
+  }[table];
+  if (record)
+    await user.saveChanges(
+      buildEvidenceDeletion({ table, record_id: record.id, payload: record }),
+    );
+};
+
+const recordTow: FieldAction = async (user, { id: assignment_id, vin }) => {
+  const at = new Date().toISOString();
+  await user.saveChanges(
+    buildCreation("vin_verifications", {
+      assignment_id,
+      at,
+      method: "scanned" as const,
+      expected_vin: vin!,
+      observed_vin: vin!,
+    }),
+  );
+  const confirmation = buildCreation("assignment_confirmations", {
+    assignment_id,
+    confirmed_at: at,
+    contact_name: user.createMarker(),
+  });
+  await user.saveChanges(
+    confirmation,
+    buildCreation("tow_events", {
+      assignment_id,
+      at,
+      event_type: "hooked" as const,
+      confirmation_id: confirmation.record_id,
+    }),
+  );
+  await user.saveChanges(
+    buildCreation("police_notifications", {
+      assignment_id,
+      notified_at: at,
+      agency: user.createMarker(),
+    }),
+  );
+};
+
+const recoverAsset: FieldAction = async (user, { id }) => {
+  const { evidence, recovery } = buildRecoveryWithEvidence(id);
+  for (const input of [...evidence, recovery]) {
+    const isSaved = await (input.table === "photos"
+      ? user.savePhoto(input)
+      : user.saveChanges(input));
+    if (!isSaved) return;
+  }
+};
+
+export const FIELD_ACTION_WEIGHTS: [FieldAction, number][] = [
+  [logAttempt, 14],
+  [addPhoto, 6],
+  [editCaption, 4],
+  [saveReport, 10],
+  [deleteEvidence, 8],
+  [recordTow, 2],
+  [recoverAsset, 1],
+  [(user, assignment) => user.requestConfirmation(assignment), 4],
+];

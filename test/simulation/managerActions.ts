@@ -1,0 +1,155 @@
+import type { Assignment, AssignmentStatus, Schemas } from "@/lib/api/types";
+import { canDeleteAssignment } from "@/lib/assignments/statusRules";
+import type { OfflineState } from "@/lib/store/types";
+import type {
+  SimulatedUser,
+  UserAction,
+} from "@/test/simulation/SimulatedUser";
+import {
+  buildAssignmentCreation,
+  buildAssignmentDeletion,
+  buildAssignmentUpdate,
+} from "@/test/support/operationInputs";
+
+/** Few enough that the three users often change the same assignment. */
+const MAX_ACTIVE_ASSIGNMENT_COUNT = 10;
+const BULK_HOLD_SIZE = 3;
+
+function listAssignments(
+  { assignments }: OfflineState,
+  statuses: AssignmentStatus[],
+) {
+  return [...assignments.values()].filter(({ status }) =>
+    statuses.includes(status),
+  );
+}
+
+function pickOtherAgentId(
+  user: SimulatedUser,
+  { users }: OfflineState,
+  agentId: string | null,
+) {
+  const agents = [...users.values()].filter(
+    ({ id, role }) => role === "agent" && id !== agentId,
+  );
+  return user.random.pickItem(agents)!.id;
+}
+
+export const createAssignment: UserAction = async (user, state) => {
+  if (
+    listAssignments(state, ["Open", "Located"]).length >=
+    MAX_ACTIVE_ASSIGNMENT_COUNT
+  )
+    return;
+  await user.saveChanges(
+    buildAssignmentCreation({
+      case_number: user.createMarker(),
+      agent_id: pickOtherAgentId(user, state, null),
+    }),
+  );
+};
+
+function createUpdateAction(
+  statuses: AssignmentStatus[],
+  buildChanges: (
+    user: SimulatedUser,
+    state: OfflineState,
+    assignment: Assignment,
+  ) => Schemas["AssignmentChanges"],
+): UserAction {
+  return async (user, state) => {
+    const assignment = user.random.pickItem(listAssignments(state, statuses));
+    if (!assignment) return;
+    await user.saveChanges(
+      buildAssignmentUpdate(assignment, buildChanges(user, state, assignment)),
+    );
+  };
+}
+
+export const editNotes = createUpdateAction(
+  ["Open", "Located", "OnHold"],
+  (user) => ({
+    notes: user.createMarker(),
+  }),
+);
+
+const reassignAssignment = createUpdateAction(
+  ["Open", "Located"],
+  (user, state, { agent_id }) => ({
+    agent_id: pickOtherAgentId(user, state, agent_id),
+    notes: user.createMarker(),
+  }),
+);
+
+const holdAssignment = createUpdateAction(
+  ["Open", "Located", "Recovered", "OnHold"],
+  (user) => ({
+    status: "OnHold",
+    status_note: user.createMarker(),
+  }),
+);
+
+const releaseHold = createUpdateAction(["OnHold"], (user) => ({
+  status: "Open",
+  status_note: user.createMarker(),
+}));
+
+const closeAssignment = createUpdateAction(
+  ["Located", "Recovered", "OnHold"],
+  (user) => ({
+    status: "Closed",
+    close_reason: "paid",
+    status_note: user.createMarker(),
+  }),
+);
+
+const holdSeveralAssignments: UserAction = async (user, state) => {
+  const holds = listAssignments(state, ["Open", "Located"])
+    .slice(0, BULK_HOLD_SIZE)
+    .map((assignment) =>
+      buildAssignmentUpdate(assignment, {
+        status: "OnHold",
+        status_note: user.createMarker(),
+      }),
+    );
+  await user.saveChanges(...holds);
+};
+
+const deleteAssignment: UserAction = async (user, state) => {
+  const assignment = user.random.pickItem(
+    listAssignments(state, ["Open"]).filter((candidate) =>
+      canDeleteAssignment(state.user, candidate),
+    ),
+  );
+  if (assignment)
+    await user.saveChanges(buildAssignmentDeletion(assignment.id));
+};
+
+const resolveFlag: UserAction = async (user, { assignments }) => {
+  const note = user.random.pickItem(
+    [...assignments.values()]
+      .flatMap(({ timeline_notes }) => timeline_notes)
+      .filter(({ is_flagged, resolved_at }) => is_flagged && !resolved_at),
+  );
+  if (!note) return;
+  await user.saveChanges({
+    table: "timeline_notes",
+    op: "update",
+    record_id: note.id,
+    payload: { assignment_id: note.assignment_id, is_resolved: true },
+  });
+};
+
+export const MANAGER_ACTION_WEIGHTS: [UserAction, number][] = [
+  [createAssignment, 16],
+  [editNotes, 8],
+  [reassignAssignment, 12],
+  [holdAssignment, 6],
+  [holdSeveralAssignments, 1],
+  [releaseHold, 10],
+  [closeAssignment, 9],
+  [deleteAssignment, 3],
+  [resolveFlag, 3],
+  [(user) => user.retryRejectedOperation(), 4],
+  [(user) => user.discardRejectedOperation(), 2],
+];

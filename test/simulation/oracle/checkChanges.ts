@@ -1,0 +1,95 @@
+import type { QueuedOperation } from "@/lib/sync/types";
+import {
+  type Change,
+  type ChangeLog,
+  getChangeKey,
+} from "@/test/simulation/ChangeLog";
+import { EventCounter } from "@/test/simulation/EventCounter";
+import {
+  findEffects,
+  getAssignmentId,
+} from "@/test/simulation/oracle/findEffects";
+import type { UserSnapshot, Violation } from "@/test/simulation/oracle/types";
+import type { ServerView } from "@/test/simulation/ServerReader";
+
+/** Managers must learn of a refused recovery, and of a former agent's new evidence. */
+function isFlagMissing(
+  { input }: Change,
+  { last_error }: QueuedOperation,
+  company: ServerView,
+) {
+  const needsFlag =
+    input.op === "create" &&
+    (input.table === "recoveries" || last_error?.code === "not_found");
+  const assignment = company.assignments.get(getAssignmentId(input) ?? "");
+  return (
+    needsFlag &&
+    last_error?.code !== "already_recovered" &&
+    !assignment?.timeline_notes.some(
+      ({ is_flagged, source_record_id }) =>
+        is_flagged && source_record_id === input.record_id,
+    )
+  );
+}
+
+/** Each saved change is applied exactly once, kept as a conflict note, or shown as rejected. */
+export function checkChanges(
+  changeLog: ChangeLog,
+  snapshots: UserSnapshot[],
+  company: ServerView,
+) {
+  const rejectionsByKey = new Map(
+    snapshots
+      .flatMap(({ restartedState }) => restartedState.queuedOperations)
+      .filter(({ state, last_error }) => state === "rejected" && last_error)
+      .map((queued) => [getChangeKey(queued.operation), queued]),
+  );
+  const violations: Violation[] = [];
+  const outcomeCounter = new EventCounter();
+
+  function classifyChange(change: Change) {
+    const effects = findEffects(change, changeLog, company);
+    const rejection = rejectionsByKey.get(getChangeKey(change.input));
+
+    function reportViolation(kind: Violation["kind"]) {
+      const message = `${getChangeKey(change.input)} has effects [${effects}] and rejection ${rejection?.last_error?.code}`;
+      violations.push({ kind, message });
+      return kind;
+    }
+
+    if (effects.length > 1) return reportViolation("duplicated_change");
+    // After repeated 500s, the phone cannot know whether the server committed.
+    if (rejection?.last_error?.code === "internal_error")
+      return "shown_as_rejected";
+    if (rejection) {
+      if (effects.some((effect) => effect !== "overwritten"))
+        return reportViolation("applied_rejection");
+      if (isFlagMissing(change, rejection, company))
+        return reportViolation("missing_flag");
+      return "shown_as_rejected";
+    }
+    if (effects[0]) return effects[0];
+    if (change.state !== "saved") return change.state;
+    return isReplacedDraft(change, changeLog)
+      ? "overwritten"
+      : reportViolation("lost_change");
+  }
+
+  for (const change of changeLog.listChanges())
+    outcomeCounter.incrementCount(classifyChange(change));
+  return { violations, outcomeCounts: outcomeCounter.counts };
+}
+
+/** Retry drops a rejected draft or caption when the user has written a newer one. */
+function isReplacedDraft(change: Change, changeLog: ChangeLog) {
+  const { table, op } = change.input;
+  const isSentWhole =
+    table === "condition_reports" ||
+    table === "run_lists" ||
+    (table === "photos" && op === "update");
+  return (
+    isSentWhole &&
+    change.wasShownRejected &&
+    changeLog.listLaterChanges(change).length > 0
+  );
+}

@@ -1,0 +1,139 @@
+/** Finds a change in the server's records. It never consults an operation's result. */
+import type { Assignment } from "@/lib/api/types";
+import type { OperationInput } from "@/lib/sync/types";
+import type { Change, ChangeLog } from "@/test/simulation/ChangeLog";
+import type { ServerView } from "@/test/simulation/ServerReader";
+
+/** `overwritten` means that a user's later write or deletion hides the change. */
+export type Effect = "applied" | "conflict_note" | "overwritten";
+
+type Fields = Record<string, unknown>;
+
+const TIMESTAMP_FIELD_PATTERN = /(^|_)at$/;
+/** The server drops a stop whose assignment is no longer the agent's. */
+const UNCOMPARED_FIELDS = ["stops"];
+
+export function getAssignmentId(input: OperationInput) {
+  if (input.table === "run_lists" || input.table === "hold_alerts")
+    return undefined;
+  return input.table === "assignments"
+    ? input.record_id
+    : input.payload.assignment_id;
+}
+
+function hasPayloadValues(record: Fields, input: OperationInput) {
+  if (input.op === "delete") return false;
+  return Object.entries(input.payload).every(([field, value]) =>
+    TIMESTAMP_FIELD_PATTERN.test(field)
+      ? Date.parse(String(record[field])) === Date.parse(String(value))
+      : UNCOMPARED_FIELDS.includes(field) || record[field] === value,
+  );
+}
+
+function findRecords(
+  { table, record_id }: OperationInput,
+  company: ServerView,
+  assignment?: Assignment,
+): Fields[] {
+  function listCandidates() {
+    if (table === "run_lists") return [company.runLists.get(record_id)];
+    if (table === "hold_alerts") return [company.holdAlerts.get(record_id)];
+    if (table === "assignments") return [assignment];
+    if (table === "recoveries") return [assignment?.recovery];
+    return assignment?.[table] ?? [];
+  }
+  return listCandidates().flatMap((record) =>
+    record?.id === record_id ? [record] : [],
+  );
+}
+
+/** Each update carries a marker, which every application of it leaves in the history. */
+function findUpdateEffects(
+  marker: unknown,
+  { status_events, timeline_notes }: Assignment,
+) {
+  const markedNotes = timeline_notes.filter(({ entries }) =>
+    entries.some(({ value }) => value === marker),
+  );
+  return [
+    ...status_events
+      .filter(({ note }) => note === marker)
+      .map((): Effect => "applied"),
+    ...markedNotes
+      .filter(({ kind }) => kind === "field_edit")
+      .map((): Effect => "applied"),
+    ...markedNotes
+      .filter(({ kind }) => kind === "conflict")
+      .map((): Effect => "conflict_note"),
+  ];
+}
+
+function findAssignmentEffects(
+  input: Extract<OperationInput, { table: "assignments" }>,
+  assignment: Assignment,
+): Effect[] {
+  if (input.op === "create")
+    return assignment.case_number === input.payload.case_number
+      ? ["applied"]
+      : [];
+  if (input.op === "update")
+    return findUpdateEffects(
+      input.payload.status_note ?? input.payload.notes,
+      assignment,
+    );
+  return assignment.timeline_notes
+    .filter(({ kind }) => kind === "restored_assignment")
+    .map(() => "applied");
+}
+
+function findEffectsOnDeletedAssignment(
+  { input }: Change,
+  changeLog: ChangeLog,
+): Effect[] {
+  if (input.table === "assignments")
+    return [input.op === "delete" ? "applied" : "overwritten"];
+  // Any other evidence prevents the deletion, or restores the assignment.
+  const isDeletable =
+    input.table === "assignment_confirmations" ||
+    changeLog.hasDeletion(input.record_id);
+  return isDeletable ? ["overwritten"] : [];
+}
+
+/** A deletion may remove a later caption with its photo, but never a later draft. */
+function isDeletedByUser(change: Change, changeLog: ChangeLog) {
+  if (change.input.table === "photos")
+    return changeLog.hasDeletion(change.input.record_id);
+  return [change, ...changeLog.listLaterChanges(change)].some(
+    ({ input }) => input.op === "delete",
+  );
+}
+
+export function findEffects(
+  change: Change,
+  changeLog: ChangeLog,
+  company: ServerView,
+): Effect[] {
+  const { input } = change;
+  const assignmentId = getAssignmentId(input);
+  const assignment = company.assignments.get(assignmentId ?? "");
+  if (assignmentId && !assignment) {
+    return changeLog.hasDeletion(assignmentId)
+      ? findEffectsOnDeletedAssignment(change, changeLog)
+      : [];
+  }
+  if (input.table === "assignments")
+    return findAssignmentEffects(input, assignment!);
+
+  const records = findRecords(input, company, assignment);
+  if (records.length === 0)
+    return isDeletedByUser(change, changeLog) ? ["overwritten"] : [];
+  return records.flatMap((record): Effect[] => {
+    if (input.table === "timeline_notes")
+      return record.resolved_at ? ["applied"] : [];
+    if (hasPayloadValues(record, input)) return ["applied"];
+    const isOverwritten = changeLog
+      .listLaterChanges(change)
+      .some((laterChange) => hasPayloadValues(record, laterChange.input));
+    return isOverwritten ? ["overwritten"] : [];
+  });
+}

@@ -1,0 +1,22 @@
+import { runSimulation } from "@/test/simulation/runSimulation";
+import { FAULT_WEIGHTS } from "@/test/simulation/UnreliableNetwork";
+
+const OPERATION_COUNT = 600;
+const TIMEOUT_MS = 300_000;
+
+test(
+  "three phones lose and repeat nothing under network faults and process kills",
+  async () => {
+    const report = await runSimulation({
+      seed: "1",
+      operationCount: OPERATION_COUNT,
+    });
+
+    expect(report.violations).toEqual([]);
+    expect(report.outcomeCounts.applied).toBeGreaterThan(OPERATION_COUNT / 3);
+    expect(Object.keys(report.faultCounts).sort()).toEqual(
+      [...FAULT_WEIGHTS.map(([name]) => name), "process_kill"].sort(),
+    );
+  },
+  TIMEOUT_MS,
+);
