@@ -12,6 +12,10 @@ function restrictImports(files, forbiddenDirectories) {
       message: `Imports point one way: ${LAYERS.join(" -> ")}.`,
     },
     { regex: "^\\.\\.?/", message: "Import through the @/ alias." },
+    {
+      regex: "^date-fns$",
+      message: "Import date-fns/<function>: Metro bundles the whole index.",
+    },
   ];
   return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }

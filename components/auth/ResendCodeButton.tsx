@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
-import { differenceInSeconds } from "date-fns";
 import { millisecondsInSecond } from "date-fns/constants";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";

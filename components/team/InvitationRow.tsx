@@ -1,4 +1,5 @@
-import { formatDistanceStrict, isAfter } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { isAfter } from "date-fns/isAfter";
 import type { ReactNode } from "react";
 
 import { TeamRow, type TeamRowStatus } from "@/components/team/TeamRow";

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import type { Assignment, Schemas } from "@/lib/api/types";
 import type { DocumentDownload } from "@/lib/documents/downloadDocument";

@@ -1,5 +1,5 @@
 import { isAxiosError, type AxiosInstance } from "axios";
-import { roundToNearestMinutes } from "date-fns";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import { z } from "zod";
 
 import { MAX_IDENTIFIER_LENGTH } from "@/constants/limits";

@@ -1,5 +1,5 @@
 /** The rows of "Needs you". Each uses the predicate of the list that it opens. */
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import type { Assignment, HoldAlert } from "@/lib/api/types";
 import {

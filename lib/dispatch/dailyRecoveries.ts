@@ -1,4 +1,5 @@
-import { startOfDay, subDays } from "date-fns";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 
 import type { Assignment, Recovery } from "@/lib/api/types";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";

@@ -1,13 +1,11 @@
 /** Dates and times in the users' words, in the phone's time zone. */
-import {
-  differenceInMinutes,
-  format,
-  isThisYear,
-  isToday,
-  isTomorrow,
-  isYesterday,
-} from "date-fns";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
+import { isToday } from "date-fns/isToday";
+import { isTomorrow } from "date-fns/isTomorrow";
+import { isYesterday } from "date-fns/isYesterday";
 
 import { formatCount } from "@/lib/format/text";
 

@@ -1,5 +1,6 @@
 /** When and where a gallery photo was taken. The phone's present position says neither. */
-import { isValid, parse } from "date-fns";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
 import { z } from "zod";
 
 import type { Coordinates } from "@/lib/device/adapters";

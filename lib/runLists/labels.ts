@@ -1,5 +1,5 @@
 /** Run lists and their stops in the users' words. */
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 
 import type { Assignment, RunList } from "@/lib/api/types";
 import {

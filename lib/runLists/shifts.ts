@@ -1,5 +1,8 @@
 /** A run list's shift lasts from the start of its date until noon of the next day. */
-import { addDays, formatISO, parseISO, setHours } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { setHours } from "date-fns/setHours";
 
 import type { RunList } from "@/lib/api/types";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";

@@ -1,5 +1,5 @@
-import { isSameDay } from "date-fns";
 import { millisecondsInMinute } from "date-fns/constants";
+import { isSameDay } from "date-fns/isSameDay";
 
 import {
   formatDateTime,

@@ -1,5 +1,5 @@
 /** The label and value format of each field that a timeline note or an operation holds. */
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 
 import type { User } from "@/lib/api/types";
 import {
