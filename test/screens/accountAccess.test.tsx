@@ -23,6 +23,18 @@ describe("Sign In", () => {
     expect(screen.getByLabelText("Password")).toHaveDisplayValue(NEW_PASSWORD);
   });
 
+  test("names a storage failure as the cause", async () => {
+    const server = new FakeServer();
+    const { adapters } = await renderApp({ server });
+    jest
+      .spyOn(adapters.storage, "removeItem")
+      .mockRejectedValue(new Error("disk I/O error"));
+
+    await submitSignIn(server.createCompany().agent);
+
+    expect(await screen.findByText(/out of space/)).toBeVisible();
+  });
+
   test("spends one of the five tries on a double submission", async () => {
     const { network } = await renderApp({ server: new FakeServer() });
     const deliverResponse = network.delayResponses("/auth/login");

@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import { Linking } from "react-native";
 
 import { FakeServer } from "@/test/fake-server/FakeServer";
-import { pressButton } from "@/test/support/pressButton";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 import { selectDrawerItem } from "@/test/support/selectDrawerItem";
 import { submitSignIn } from "@/test/support/submitSignIn";

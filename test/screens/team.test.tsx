@@ -69,6 +69,16 @@ test("an agent's row shows role, workload and last sync", async () => {
   ).toBeVisible();
 });
 
+test("an agent's row opens their work", async () => {
+  await renderTeam();
+
+  await pressButton(/^Marcus Okafor, Agent/);
+
+  await waitFor(() =>
+    expect(screen).toHavePathname(`/agents/${company.agent.id}`),
+  );
+});
+
 test("a member can be called without a connection", async () => {
   await renderTeam({ isOffline: true });
 

@@ -48,6 +48,24 @@ test("team without agents", async ({ openPhone }) => {
   await captureScreen(page, "team-empty");
 });
 
+test("search in a large team", async ({ openPhone }) => {
+  const agents = Array.from({ length: 10 }, (_, index) => ({
+    role: "agent" as const,
+    display_name: `Night Driver ${index}`,
+  }));
+  const { users } = await createCompany({
+    users: [{ role: "manager" }, ...agents],
+  });
+  const { page } = await openPhone(users[0]!, "/team");
+  const searchInput = page.getByPlaceholder("Name or e-mail");
+  await searchInput.fill("night");
+  await captureScreen(page, "team-search");
+
+  await searchInput.fill("zz");
+  await expect(page.getByText("No one matches")).toBeVisible();
+  await captureScreen(page, "team-no-results");
+});
+
 test("invitations and long names", async ({
   company: { manager, agent },
   openPhone,
