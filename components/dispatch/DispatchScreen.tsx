@@ -12,7 +12,11 @@ import { StatusCountTiles } from "@/components/dispatch/StatusCountTiles";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { useBoard } from "@/hooks/dispatch/useBoard";
+import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
+
+/** Below this width, icons would wrap the footer onto two lines. */
+const MIN_FOOTER_ICON_WIDTH = 340;
 
 function DispatchContent(): ReactNode {
   const board = useBoard();
@@ -49,6 +53,7 @@ function DispatchContent(): ReactNode {
 
 export function DispatchScreen(): ReactNode {
   const router = useRouter();
+  const hasIcons = useLayout().contentWidth >= MIN_FOOTER_ICON_WIDTH;
   return (
     <Screen
       title="Dispatch"
@@ -57,13 +62,13 @@ export function DispatchScreen(): ReactNode {
         <>
           <Button
             label="Import"
-            icon="document-attach"
+            icon={hasIcons ? "document-attach" : undefined}
             variant="secondary"
             onPress={() => router.navigate("/import")}
           />
           <Button
             label="New assignment"
-            icon="add"
+            icon={hasIcons ? "add" : undefined}
             fill
             onPress={() => router.navigate("/assignments/new")}
           />

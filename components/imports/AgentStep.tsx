@@ -13,7 +13,11 @@ import { IconTile } from "@/components/ui/IconTile";
 import { SelectableRow } from "@/components/ui/ListRow";
 import { StepHeading } from "@/components/ui/StepHeading";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
+import { useInputDelay } from "@/hooks/useInputDelay";
 import { formatCount } from "@/lib/format/text";
+
+/** Import replaces Continue in the footer, and a double tap must not confirm. */
+const INPUT_DELAY_MS = 500;
 
 interface AgentStepProps {
   newCount: number;
@@ -31,22 +35,20 @@ export function AgentStep({
   onConfirm,
 }: AgentStepProps): ReactNode {
   const agentOptions = useAgentOptions();
+  const isInputDelayed = useInputDelay(INPUT_DELAY_MS);
   // The chosen agent can be deactivated meanwhile.
   const hasSelection =
     agentId === null || agentOptions.some(({ value }) => value === agentId);
   return (
     <ImportFrame
+      onBack={onBack}
       footer={
-        <>
-          <Button label="Back" variant="secondary" onPress={onBack} />
-          <Button
-            label={`Import ${formatCount(newCount, "order")}`}
-            icon="checkmark"
-            fill
-            disabled={!hasSelection}
-            onPress={onConfirm}
-          />
-        </>
+        <Button
+          label={`Import ${formatCount(newCount, "order")}`}
+          fill
+          disabled={isInputDelayed || !hasSelection}
+          onPress={onConfirm}
+        />
       }
     >
       <ScrollContent>
@@ -55,7 +57,7 @@ export function AgentStep({
           <SelectableRow
             role="radio"
             title="Leave unassigned"
-            subtitle="Hand them out from the list afterwards"
+            subtitle="Split them between agents later"
             leading={<IconTile icon="people" shape="circle" size={42} />}
             isSelected={agentId === null}
             onPress={() => onChangeAgentId(null)}

@@ -13,6 +13,7 @@ const MAX_OPTION_WORD_COUNT = 6;
 interface CodePageBannerProps {
   sheet: ImportSheet;
   upload: SpreadsheetUpload;
+  disabled: boolean;
 }
 
 function formatOptionLabel(words: string[]): string {
@@ -23,6 +24,7 @@ function formatOptionLabel(words: string[]): string {
 export function CodePageBanner({
   sheet,
   upload,
+  disabled,
 }: CodePageBannerProps): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
   return (
@@ -36,6 +38,7 @@ export function CodePageBanner({
           label: "No, fix",
           accessibilityLabel: "No, fix the spelling",
           variant: "surface",
+          disabled,
           isLoading: upload.isPending,
           onPress: () => setIsChoosing(true),
         }}

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 
 export const IMPORT_STEP_TITLES = [
   "Choose a file",
@@ -9,12 +11,31 @@ export const IMPORT_STEP_TITLES = [
   "Choose an agent",
 ];
 
+interface ImportFrameProps extends PropsWithChildren {
+  footer: ReactNode;
+  /** Returns to the previous step. */
+  onBack?(): void;
+}
+
 export function ImportFrame({
   footer,
+  onBack,
   children,
-}: PropsWithChildren<{ footer: ReactNode }>): ReactNode {
+}: ImportFrameProps): ReactNode {
+  useHardwareBack(onBack);
   return (
-    <Screen title="Import" navigationButton="close" footer={footer}>
+    <Screen
+      title="Import"
+      navigationButton="close"
+      footer={
+        <>
+          {onBack && (
+            <Button label="Back" variant="secondary" onPress={onBack} />
+          )}
+          {footer}
+        </>
+      }
+    >
       {children}
     </Screen>
   );

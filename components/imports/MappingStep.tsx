@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useFormState, useWatch, type UseFormReturn } from "react-hook-form";
 
 import { ClientNameChips } from "@/components/assignments/form/ClientSuggestions";
 import { SelectField } from "@/components/form/SelectField";
@@ -20,6 +20,7 @@ import { StepHeading } from "@/components/ui/StepHeading";
 import { SPACING } from "@/constants/theme";
 import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
 import type { Submission } from "@/hooks/useRequestForm";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatCount, joinDetails, quoteText } from "@/lib/format/text";
@@ -67,9 +68,12 @@ function SheetField({
 }
 
 function MappingFooter({
+  form: { control },
   upload,
   submission,
-}: Pick<MappingStepProps, "upload" | "submission">): ReactNode {
+}: Pick<MappingStepProps, "form" | "upload" | "submission">): ReactNode {
+  const { isDirty } = useFormState({ control });
+  const discardFile = useSheetDismissal(isDirty, upload.discardFile);
   return (
     <Column fill>
       {submission.error && (
@@ -84,7 +88,7 @@ function MappingFooter({
           label="Change file"
           variant="secondary"
           disabled={upload.isPending}
-          onPress={upload.discardFile}
+          onPress={discardFile}
         />
         <Button
           label="Check rows"
@@ -113,7 +117,9 @@ export function MappingStep({
   const sheet = getSheet(file, sheetIndex);
   return (
     <ImportFrame
-      footer={<MappingFooter upload={upload} submission={submission} />}
+      footer={
+        <MappingFooter form={form} upload={upload} submission={submission} />
+      }
     >
       <ScrollContent>
         <StepHeading titles={IMPORT_STEP_TITLES} stepIndex={1} />
@@ -125,7 +131,11 @@ export function MappingStep({
           )}
         />
         {sheet.non_ascii_words.length > 0 && (
-          <CodePageBanner sheet={sheet} upload={upload} />
+          <CodePageBanner
+            sheet={sheet}
+            upload={upload}
+            disabled={submission.isPending}
+          />
         )}
         {sheet.is_hidden && (
           <Banner

@@ -8,7 +8,7 @@ import { PreviewRowList } from "@/components/imports/PreviewRowList";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { StepHeading } from "@/components/ui/StepHeading";
-import { formatCount } from "@/lib/format/text";
+import { formatCount, formatNumber } from "@/lib/format/text";
 import type { ImportCounts } from "@/lib/imports/importRequests";
 
 interface PreviewStepProps {
@@ -31,19 +31,17 @@ export function PreviewStep({
   const hasNewRows = counts.new_count > 0;
   return (
     <ImportFrame
+      onBack={onBack}
       footer={
-        <>
-          <Button label="Back" variant="secondary" onPress={onBack} />
-          {hasNewRows ? (
-            <Button
-              label={`Continue with ${formatCount(counts.new_count, "order")}`}
-              fill
-              onPress={onNext}
-            />
-          ) : (
-            <Button label="Choose another file" fill onPress={onDiscardFile} />
-          )}
-        </>
+        hasNewRows ? (
+          <Button
+            label={`Continue with ${formatNumber(counts.new_count)}`}
+            fill
+            onPress={onNext}
+          />
+        ) : (
+          <Button label="Choose another file" fill onPress={onDiscardFile} />
+        )
       }
     >
       <PreviewRowList

@@ -37,21 +37,29 @@ function describeInterruption(failure: RequestFailure): string {
   return describeImportFailure(failure);
 }
 
+function describeProgress(
+  { imported_count, new_count }: ImportCounts,
+  failure: RequestFailure | null,
+): string {
+  const ratioText = `${formatNumber(imported_count)} of ${formatCount(imported_count + new_count, "order")}`;
+  if (!failure || !isTransientFailure(failure)) return `${ratioText} added`;
+  // A batch whose response was lost may have been committed.
+  return imported_count > 0
+    ? `At least ${ratioText} added`
+    : `${ratioText} confirmed so far`;
+}
+
 export function ProgressStep({
   importId,
   agentId,
-  counts: { imported_count, new_count },
+  counts,
   onProgress,
   onChooseAgent,
   onDiscardFile,
 }: ProgressStepProps): ReactNode {
   const goBack = useGoBack();
   const failure = useImportRun(importId, agentId, onProgress);
-  const totalCount = imported_count + new_count;
-  const progressText = `${formatNumber(imported_count)} of ${formatCount(totalCount, "order")} added`;
-  // A batch whose response was lost may have been committed.
-  const isLowerBound =
-    failure !== null && isTransientFailure(failure) && imported_count > 0;
+  const { imported_count, new_count } = counts;
 
   function renderFooter(): ReactNode {
     if (!failure || isTransientFailure(failure))
@@ -77,12 +85,12 @@ export function ProgressStep({
           }
         >
           <ProgressBar
-            progress={imported_count / totalCount}
+            progress={imported_count / (imported_count + new_count)}
             color={failure ? "warningFill" : "primary"}
             accessibilityLabel="Import progress"
           />
           <Text variant="bodyStrong" align="center" aria-live="polite">
-            {isLowerBound ? `At least ${progressText}` : progressText}
+            {describeProgress(counts, failure)}
           </Text>
         </EmptyState>
       </ScrollContent>

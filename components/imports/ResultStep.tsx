@@ -42,7 +42,9 @@ export function ResultStep({
   function openList(): void {
     router.dismissTo({
       pathname: "/assignments",
-      params: agentId ? { agentId } : { actionRequired: "unassigned" },
+      params: agentId
+        ? { agentId }
+        : { actionRequired: "unassigned", select: "1" },
     });
   }
 
@@ -55,7 +57,11 @@ export function ResultStep({
             variant="secondary"
             onPress={onDiscardFile}
           />
-          <Button label="View orders" fill onPress={openList} />
+          <Button
+            label={agentId ? "View orders" : "Assign orders"}
+            fill
+            onPress={openList}
+          />
         </>
       }
     >
@@ -71,7 +77,7 @@ export function ResultStep({
             message={
               agentName
                 ? `Assigned to ${agentName}.`
-                : "To assign them, tap View orders, then Select."
+                : "They don’t have an agent yet."
             }
           >
             {onChooseSheet && (

@@ -43,7 +43,7 @@ export function StagedFileSteps({
     sendRequest: (mapping) => createPreview(api, file.id, mapping),
     onSuccess: (previewCounts, mapping) => {
       // Drops any edit made during the request, which the preview does not reflect.
-      form.reset(mapping);
+      form.reset(mapping, { keepDefaultValues: true });
       setCounts(previewCounts);
       setStep("preview");
     },

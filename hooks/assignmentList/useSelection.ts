@@ -1,9 +1,8 @@
 import * as Haptics from "expo-haptics";
-import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
-import { BackHandler } from "react-native";
 
 import type { ListResults } from "@/hooks/assignmentList/useListResults";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import { canEditAssignment } from "@/lib/assignments/statusRules";
@@ -30,10 +29,13 @@ export interface Selection {
  * A selection outlasts searches, so that a manager can collect cases one by one.
  * An assignment that stops passing the filters drops out of it.
  */
-export function useSelection(results: ListResults): Selection {
+export function useSelection(
+  results: ListResults,
+  isInitiallyActive: boolean,
+): Selection {
   const user = useCurrentUser();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
-    null,
+    isInitiallyActive ? new Set() : null,
   );
   const isActive = selectedIds !== null;
   const isSelectable = useCallback(
@@ -76,19 +78,11 @@ export function useSelection(results: ListResults): Selection {
     setSelectedIds(ids);
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          setSelectedIds(null);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  function endSelection(): void {
+    setSelectedIds(null);
+  }
+
+  useHardwareBack(isActive ? endSelection : undefined);
 
   return {
     selectedIds,
@@ -98,7 +92,7 @@ export function useSelection(results: ListResults): Selection {
     areAllSelected,
     isSelectable,
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
     toggleAssignment,
     toggleAll,
   };

@@ -29,8 +29,9 @@ const SEARCH_DEBOUNCE_MS = 300;
 export function AssignmentListScreen({
   search: initialSearch,
   focusSearch,
+  startsInSelectionMode,
   ...filterParams
-}: ListParams): ReactNode {
+}: ListParams & { startsInSelectionMode: boolean }): ReactNode {
   const initialFilters: ListFilters = { ...EMPTY_FILTERS, ...filterParams };
   const isManager = useIsManager();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -47,7 +48,7 @@ export function AssignmentListScreen({
   const query = { search, isTyping, filters, sortOrder };
   const results = useListResults(query);
   const archive = useArchive(query);
-  const selection = useSelection(results);
+  const selection = useSelection(results, isManager && startsInSelectionMode);
   const listExport = useListExport(results.assignments, archive);
 
   // A count or search on another screen opens the list with parameters, and leads back there.

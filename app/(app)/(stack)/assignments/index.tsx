@@ -5,6 +5,10 @@ import { AssignmentListScreen } from "@/components/assignments/list/AssignmentLi
 import { listParamsSchema } from "@/lib/assignmentList/filters";
 
 export default function AssignmentListRoute(): ReactNode {
-  const params = listParamsSchema.parse(useLocalSearchParams());
+  const { select, ...listParams } = useLocalSearchParams();
+  const params = {
+    ...listParamsSchema.parse(listParams),
+    startsInSelectionMode: select === "1",
+  };
   return <AssignmentListScreen key={JSON.stringify(params)} {...params} />;
 }
