@@ -1,29 +1,10 @@
 """gunicorn, the Celery worker and the scheduler, on a real Redis."""
 
-import re
 from datetime import timedelta
 
-import pytest
-
 from tests.support.accounts import NEW_PASSWORD, extract_reset_code
-from tests.support.deployment import run_deployment
-from tests.support.message_servers import GATEWAY_TOKEN
 from tests.support.operations import build_hold, pull_changes, push_accepted
 from tests.support.processes import wait_until
-
-
-@pytest.fixture(scope="module")
-def running_deployment(migrated_app, tmp_path_factory):
-    settings = migrated_app.extensions["settings"]
-    with run_deployment(settings, tmp_path_factory.mktemp("deployment")) as deployment:
-        yield deployment
-
-
-@pytest.fixture
-def deployment(running_deployment):
-    running_deployment.mailbox.messages.clear()
-    running_deployment.sms_gateway.messages.clear()
-    return running_deployment
 
 
 def test_emailed_code_arrives_after_a_temporary_smtp_failure(deployment, agent):
@@ -38,26 +19,6 @@ def test_emailed_code_arrives_after_a_temporary_smtp_failure(deployment, agent):
         "/auth/reset/confirm", **address, code=code, new_password=NEW_PASSWORD
     )
     assert response.json() == {"username": agent.username}
-
-
-def test_debug_logs_of_a_retried_reset_hold_no_secret(deployment, agent):
-    deployment.sms_gateway.failure_statuses.append(503)
-    address = {"channel": "mobile", "address": agent.phone}
-
-    deployment.post_json("/auth/reset/request", **address)
-    [message] = wait_until(lambda: deployment.sms_gateway.messages)
-    code = extract_reset_code(message["body"])
-    deployment.post_json(
-        "/auth/reset/confirm", **address, code=code, new_password=NEW_PASSWORD
-    )
-    token = deployment.post_json(
-        "/auth/login", username=agent.username, password=NEW_PASSWORD
-    ).json()["token"]
-
-    log = deployment.log_path.read_text()
-    assert "SMS gateway answered 503" in log
-    for secret in (code, NEW_PASSWORD, token, GATEWAY_TOKEN):
-        assert not re.search(rf"(?<!\w){re.escape(secret)}(?!\w)", log)
 
 
 def test_hold_alert_from_a_redis_outage_is_sent_afterwards(

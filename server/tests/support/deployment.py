@@ -36,6 +36,7 @@ class Deployment:
         self._api_port = find_free_port()
         self.api_url = f"http://127.0.0.1:{self._api_port}"
         self._redis_port = find_free_port()
+        self.redis_url = f"redis://127.0.0.1:{self._redis_port}"
         self.log_path = directory / "processes.log"
         self.mailbox = exit_stack.enter_context(run_smtp_server())
         self.sms_gateway = exit_stack.enter_context(run_sms_gateway())
@@ -43,7 +44,7 @@ class Deployment:
             "DATABASE_URL": settings.database_url.get_secret_value(),
             "SECRET_KEY": settings.secret_key.get_secret_value(),
             "MEDIA_DIRECTORY": str(settings.media_directory),
-            "REDIS_URL": f"redis://127.0.0.1:{self._redis_port}",
+            "REDIS_URL": self.redis_url,
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(self.mailbox.port),
             "SMTP_SECURITY": "none",

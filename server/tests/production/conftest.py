@@ -1,0 +1,17 @@
+import pytest
+
+from tests.support.deployment import run_deployment
+
+
+@pytest.fixture(scope="module")
+def running_deployment(migrated_app, tmp_path_factory):
+    settings = migrated_app.extensions["settings"]
+    with run_deployment(settings, tmp_path_factory.mktemp("deployment")) as deployment:
+        yield deployment
+
+
+@pytest.fixture
+def deployment(running_deployment):
+    running_deployment.mailbox.messages.clear()
+    running_deployment.sms_gateway.messages.clear()
+    return running_deployment
