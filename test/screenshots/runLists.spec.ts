@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { generateStops } from "@/benchmarks/routeOptimization";
+import { generateStops } from "@/benchmarks/app/routeOptimization";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { test } from "@/test/e2e/support/fixtures";
 import { createRunList, dragStop } from "@/test/e2e/support/runLists";
