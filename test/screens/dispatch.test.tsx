@@ -1,0 +1,121 @@
+import { screen } from "@testing-library/react-native";
+
+import * as board from "@/lib/dispatch/board";
+import { FakeServer } from "@/test/fake-server/FakeServer";
+import { fakeLinking } from "@/test/support/mocks/linking";
+import {
+  buildAssignmentDeletion,
+  buildAttemptCreation,
+} from "@/test/support/operationInputs";
+import { pressButton } from "@/test/support/pressButton";
+import { renderApp } from "@/test/support/renderApp";
+
+/** The agent holds an Open Civic, and an Accord is unassigned. */
+async function renderDispatch(initialUrl = "/") {
+  const server = new FakeServer();
+  const { manager, agent } = server.createCompany();
+  const assignment = server.addAssignment(agent, { model: "Civic" });
+  server.addAssignment(manager, { model: "Accord" });
+  server.addRunList(agent, [assignment.id], { name: "East Valley" });
+  server.addRoute("GET /team", () => ({
+    members: [
+      {
+        ...agent,
+        active_assignment_count: 1,
+        last_sync_at: new Date(Date.now() - 42.5 * 60_000).toISOString(),
+      },
+    ],
+  }));
+  const phone = await renderApp({ server, user: manager, initialUrl });
+  return { server, phone, manager, agent, assignment };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("an empty company is led to an invitation", async () => {
+  const server = new FakeServer();
+  await renderApp({ server, user: server.createCompany().manager });
+
+  await pressButton(/^Invite another agent/);
+
+  expect(await screen.findByText("Invite a teammate")).toBeOnTheScreen();
+});
+
+test("an agent's attempt reaches the counts and the activity", async () => {
+  const { server, agent, assignment } = await renderDispatch();
+
+  server.applyOperations(agent, [
+    buildAttemptCreation(assignment.id, { result: "asset_located" }),
+  ]);
+
+  expect(await screen.findByLabelText("1 Located")).toBeOnTheScreen();
+  expect(screen.getByLabelText(/located, 2003 Honda Civic/)).toBeOnTheScreen();
+});
+
+test("a count under Needs you opens exactly its assignments", async () => {
+  await renderDispatch();
+
+  await pressButton(/^1 unassigned/);
+
+  expect(await screen.findByLabelText(/^2003 Honda Accord/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^2003 Honda Civic/)).toBeNull();
+});
+
+test("the alert of a deleted assignment offers a call to its agent", async () => {
+  const { server, manager, agent, assignment } = await renderDispatch();
+  server.applyOperations(manager, [buildAssignmentDeletion(assignment.id)]);
+
+  await pressButton(/^1 deletion not acknowledged/);
+  await pressButton(`Call ${agent.display_name}`);
+
+  expect(fakeLinking.getOpenedUrls()).toEqual([`tel:${agent.phone}`]);
+});
+
+test("the board is not computed under another screen, and is current on return", async () => {
+  const { server, manager, assignment } = await renderDispatch();
+  await pressButton("2 Open");
+  await screen.findByLabelText("Open 2");
+  const computeBoard = jest.spyOn(board, "computeBoard");
+
+  server.updateAssignment(manager, assignment.id, { status: "OnHold" });
+  await screen.findByLabelText("Open 1");
+  expect(computeBoard).not.toHaveBeenCalled();
+  await pressButton("Go back");
+
+  expect(await screen.findByLabelText("1 On hold")).toBeOnTheScreen();
+  expect(computeBoard).toHaveBeenCalled();
+});
+
+test("the board opens offline from stored records", async () => {
+  const { phone } = await renderDispatch();
+
+  await phone.goOffline();
+  await phone.restartApp("/");
+
+  expect(await screen.findByText("You’re offline")).toBeOnTheScreen();
+  expect(screen.getByLabelText("2 Open")).toBeOnTheScreen();
+});
+
+test("an agent's row opens their run lists", async () => {
+  await renderDispatch();
+
+  await pressButton(/1 open, Synced 42 min ago$/);
+
+  expect(await screen.findByLabelText(/^East Valley/)).toBeOnTheScreen();
+});
+
+test("a count on an agent's page opens only their assignments", async () => {
+  await renderDispatch();
+  await pressButton(/, 1 open/);
+
+  await pressButton("1 Open");
+
+  expect(await screen.findByLabelText(/^2003 Honda Civic/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^2003 Honda Accord/)).toBeNull();
+});
+
+test("an unknown agent is not found", async () => {
+  await renderDispatch("/agents/unknown");
+
+  expect(await screen.findByText("Not found")).toBeOnTheScreen();
+});
