@@ -1046,6 +1046,12 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_ci",
     )
+    op.create_index(
+        "ix_timeline_notes_flags",
+        "timeline_notes",
+        ["company_id", "is_flagged", "resolved_at", "assignment_id"],
+        unique=False,
+    )
     op.create_table(
         "vin_verifications",
         sa.Column(
