@@ -14,13 +14,14 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from hookline.api.blueprints import SECURITY_SCHEME_NAME
 from hookline.api.error_handlers import (
     handle_request_validation_error,
+    handle_socket_error,
     register_error_handlers,
 )
 from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
 from hookline.commands import COMMANDS
 from hookline.database.base import db
-from hookline.database.engine import ENGINE_OPTIONS
+from hookline.database.engine import ENGINE_OPTIONS, register_idle_connection_ping
 from hookline.jobs.celery_app import register_jobs
 from hookline.rate_limits import register_rate_limits
 from hookline.routing import BLUEPRINTS
@@ -51,13 +52,16 @@ def create_app(settings: Settings) -> OpenAPI:
         COMPRESS_MIMETYPES=["application/json"],
     )
     db.init_app(app)
+    with app.app_context():
+        register_idle_connection_ping(db.engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
     Compress(app)
     register_error_handlers(app)
     register_rate_limits(app, settings)
     register_jobs(app, settings)
-    register_live_updates(app, settings.get_redis_url())
+    socketio = register_live_updates(app, settings.get_redis_url())
+    socketio.on_error_default(handle_socket_error)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     for command in COMMANDS:
