@@ -14,6 +14,7 @@ from pymysql import MySQLError
 
 QUERY_STRING_PATTERN = re.compile(r"\?\S+")
 MAX_CAUSE_COUNT = 10
+STACK_FRAME_PREFIX = '  File "'
 
 logger = logging.getLogger(__name__)
 
@@ -54,6 +55,9 @@ def describe_error(error: BaseException) -> str:
 
 def _format_error_chain(error: BaseException, traceback: TracebackType | None) -> str:
     lines = [f"{describe_error(error)} at:\n", *format_tb(traceback)]
+    # An error from a child process carries that process's frames as a note.
+    notes = getattr(error, "__notes__", [])
+    lines += [note for note in notes if note.startswith(STACK_FRAME_PREFIX)]
     for _ in range(MAX_CAUSE_COUNT):
         cause = error.__cause__ or error.__context__
         if cause is None:
