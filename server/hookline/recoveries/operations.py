@@ -23,12 +23,12 @@ def create_recovery(
         return
     assignment = get_evidence_assignment(context, operation)
     try:
-        validate_recovery(assignment, operation.payload)
+        validate_recovery(context.user, assignment, operation.payload)
     except ApiError:
-        # The vehicle may already be towed. Managers need to know that, unless this
-        # user's recovery of it is on record.
-        authors = [row.created_by for row in list_children(assignment, Recovery)]
-        if context.user.id not in authors:
+        # The asset may already be towed, so the rejection is flagged for managers,
+        # unless this user's earlier recovery is stored.
+        author_ids = [row.created_by for row in list_children(assignment, Recovery)]
+        if context.user.id not in author_ids:
             flag_operation(context, assignment, "rejected_recovery", operation)
         raise
 

@@ -9,16 +9,19 @@ from hookline.condition_reports.models import ConditionReport
 from hookline.photos.models import Photo
 from hookline.recoveries.schemas import RecoveryPayload
 from hookline.signatures.models import Signature
+from hookline.users.models import User
 
 
-def validate_recovery(assignment: Assignment, payload: RecoveryPayload) -> None:
+def validate_recovery(
+    user: User, assignment: Assignment, payload: RecoveryPayload
+) -> None:
     require_not_closed(assignment)
     if assignment.status == "OnHold":
         raise ApiError("assignment_on_hold", f"assignment {assignment.id} is OnHold")
     if assignment.status == "Recovered":
         raise ApiError("already_recovered", f"assignment {assignment.id} is Recovered")
 
-    missing_requirements = find_missing_requirements(assignment, payload)
+    missing_requirements = find_missing_requirements(user, assignment, payload)
     if missing_requirements:
         raise ApiError(
             "recovery_requirements_missing",
@@ -30,7 +33,7 @@ def validate_recovery(assignment: Assignment, payload: RecoveryPayload) -> None:
 
 
 def find_missing_requirements(
-    assignment: Assignment, payload: RecoveryPayload
+    user: User, assignment: Assignment, payload: RecoveryPayload
 ) -> dict[str, str]:
     missing_requirements = {}
     photos = list_children(assignment, Photo)
@@ -46,8 +49,13 @@ def find_missing_requirements(
             "must name a submitted condition report of the assignment"
         )
     signature = find_child(assignment, Signature, payload.agent_signature_id)
-    if signature is None or signature.signer_role != "agent":
+    if (
+        signature is None
+        or signature.signer_role != "agent"
+        or signature.created_by not in (user.id, assignment.agent_id)
+    ):
         missing_requirements["agent_signature_id"] = (
-            "must name a signature of the assignment with signer_role agent"
+            "must name a signature of the assignment with signer_role agent, "
+            "created by the caller or the assigned agent"
         )
     return missing_requirements

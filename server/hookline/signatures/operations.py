@@ -28,6 +28,10 @@ def create_signature(
             {"image_photo_id": f"photo_type must be signature, got {image.photo_type}"}
         )
 
+    if image.created_by != context.user.id:
+        raise InvalidFieldsError(
+            {"image_photo_id": f"photo {image.id} has another author"}
+        )
     signature = Signature(
         id=operation.record_id, created_by=context.user.id, **dict(payload)
     )

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.operations import (
     DEVICE_TIME,
+    build_assignment_update,
     build_close,
     build_hold,
     build_hold_release,
@@ -135,3 +136,38 @@ def test_authors_second_recovery_is_rejected_without_a_flag(
 
     assert error["code"] == "already_recovered"
     assert list_flagged_notes(agent_client, assignment_id) == []
+
+
+def test_gate_ignores_the_signature_of_a_former_agent(
+    manager_client, agent_client, other_agent, other_agent_client, assignment_id
+):
+    *evidence, recovery = build_recovery_operations(assignment_id)
+    push_accepted(agent_client, *evidence)
+    reassignment = build_assignment_update(assignment_id, agent_id=other_agent.id)
+    push_accepted(manager_client, reassignment)
+
+    error = push_rejected(other_agent_client, recovery)
+
+    assert list(error["fields"]) == ["agent_signature_id"]
+
+
+def test_agent_cannot_use_a_managers_signature(
+    manager_client, agent_client, assignment_id
+):
+    *evidence, recovery = build_recovery_operations(assignment_id)
+    push_accepted(manager_client, *evidence)
+
+    error = push_rejected(agent_client, recovery)
+
+    assert list(error["fields"]) == ["agent_signature_id"]
+
+
+def test_manager_may_use_the_assigned_agents_signature(
+    manager_client, agent_client, assignment_id
+):
+    *evidence, recovery = build_recovery_operations(assignment_id)
+    push_accepted(agent_client, *evidence)
+
+    body = push_accepted(manager_client, recovery)
+
+    assert body["assignments"][0]["status"] == "Recovered"

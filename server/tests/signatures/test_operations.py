@@ -36,3 +36,12 @@ def test_image_must_belong_to_the_assignment(manager_client, assignment_id):
     )
 
     assert list(error["fields"]) == ["image_photo_id"]
+
+
+def test_image_must_have_the_same_author(manager_client, agent_client, assignment_id):
+    image, signature = build_signature_operations(assignment_id)
+    push_accepted(manager_client, image)
+
+    error = push_rejected(agent_client, signature)
+
+    assert list(error["fields"]) == ["image_photo_id"]
