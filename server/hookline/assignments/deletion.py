@@ -17,7 +17,7 @@ from hookline.run_lists.stops import remove_stops
 from hookline.sync.change_context import ChangeContext
 from hookline.sync.errors import DeletionNotAllowedError
 from hookline.timeline.entries import create_entry
-from hookline.timeline.notes import add_note
+from hookline.timeline.notes import add_note, has_unresolved_flag
 from hookline.timeline.status_events import add_status_event
 from hookline.tow_events.models import TowEvent
 from hookline.vin_verifications.models import VinVerification
@@ -42,6 +42,11 @@ def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
                 f"assignment {assignment.id} has {model.__tablename__}"
             )
 
+    # The flag can have arrived while the deletion was queued, and would go unseen.
+    if has_unresolved_flag(assignment):
+        raise DeletionNotAllowedError(
+            f"assignment {assignment.id} has an unresolved flag"
+        )
     withdraw_from_agent(context, assignment, "deleted")
     remove_stops(context, assignment)
     assignment.deleted_at = get_current_time()

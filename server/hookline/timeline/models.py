@@ -1,12 +1,9 @@
 from typing import Literal
 
-from sqlalchemy import JSON
+from sqlalchemy import JSON, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hookline.assignments.child_models import (
-    AssignmentChild,
-    create_child_table_args,
-)
+from hookline.assignments.child_models import AssignmentChild, create_child_table_args
 from hookline.assignments.models import AssignmentStatus
 from hookline.database.base import create_company_foreign_key
 from hookline.database.column_types import (
@@ -46,7 +43,15 @@ class TimelineNote(AssignmentChild):
 
     __tablename__ = "timeline_notes"
     __table_args__ = create_child_table_args(
-        create_company_foreign_key("resolved_by", "users"), author_column="by"
+        create_company_foreign_key("resolved_by", "users"),
+        Index(
+            "ix_timeline_notes_flags",
+            "company_id",
+            "is_flagged",
+            "resolved_at",
+            "assignment_id",
+        ),
+        author_column="by",
     )
 
     kind: Mapped[TimelineNoteKind]

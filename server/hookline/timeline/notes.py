@@ -1,6 +1,11 @@
 """Write timeline notes."""
 
-from hookline.assignments.children import add_child, has_child_capacity, select_children
+from hookline.assignments.children import (
+    add_child,
+    has_child_capacity,
+    list_children,
+    select_children,
+)
 from hookline.assignments.models import Assignment
 from hookline.clock import get_current_time
 from hookline.database.base import db
@@ -49,8 +54,8 @@ def flag_operation(
 ) -> None:
     """Show managers what `operation` reported, in one note however often it is sent.
 
-    A newer state of the same evidence, such as a draft report, replaces the note's
-    entries. Each distinct edit of the assignment gets a note of its own.
+    A newer state of the same evidence, such as a draft report, replaces the entries of
+    its unresolved note. Each distinct edit of the assignment gets a note of its own.
     """
     entries = list_payload_entries(operation.payload)
     earlier_notes = db.session.scalars(
@@ -63,9 +68,15 @@ def flag_operation(
     ).all()
     if any(note.entries == entries for note in earlier_notes):
         return
-    if earlier_notes and operation.table != "assignments":
-        earlier_notes[0].entries = entries
+    unresolved_notes = [note for note in earlier_notes if note.resolved_at is None]
+    if unresolved_notes and operation.table != "assignments":
+        unresolved_notes[0].entries = entries
         context.transaction.mark_changed(assignment)
     elif has_child_capacity(assignment):
         source = (operation.table, operation.record_id)
         add_note(context, assignment, kind, entries, source=source)
+
+
+def has_unresolved_flag(assignment: Assignment) -> bool:
+    notes = list_children(assignment, TimelineNote)
+    return any(note.is_flagged and note.resolved_at is None for note in notes)

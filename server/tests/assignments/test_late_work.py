@@ -5,12 +5,14 @@ from tests.support.operations import (
     build_assignment_delete,
     build_assignment_update,
     build_attempt,
+    build_flag_resolution,
     build_recovery_operations,
     build_report,
     build_retry,
     build_tow_event,
     get_note_values,
     list_flagged_notes,
+    list_results,
     push_accepted,
     push_operations,
     push_rejected,
@@ -101,3 +103,39 @@ def test_former_agents_hook_on_a_deleted_assignment_reaches_managers(
 
     kinds = [note["kind"] for note in list_flagged_notes(manager_client, reassigned_id)]
     assert kinds == ["restored_assignment", "former_agent_operation"]
+
+
+def test_new_content_after_a_resolution_gets_a_new_flag(
+    manager_client, agent_client, reassigned_id
+):
+    draft = build_report(reassigned_id, odometer=1)
+    push_rejected(agent_client, draft)
+    [first_note] = list_flagged_notes(manager_client, reassigned_id)
+    push_accepted(manager_client, build_flag_resolution(first_note))
+
+    push_rejected(agent_client, build_retry(draft, odometer=2))
+
+    resolved_note, new_note = list_flagged_notes(manager_client, reassigned_id)
+    assert resolved_note["entries"] == first_note["entries"]
+    assert (get_note_values(new_note)["odometer"], new_note["resolved_at"]) == (2, None)
+
+
+def test_unresolved_flag_prevents_deletion(manager_client, agent_client, reassigned_id):
+    push_rejected(agent_client, build_tow_event(reassigned_id))
+
+    error = push_rejected(manager_client, build_assignment_delete(reassigned_id))
+
+    assert error["code"] == "deletion_not_allowed"
+
+
+def test_resolved_flag_allows_deletion(manager_client, agent_client, reassigned_id):
+    push_rejected(agent_client, build_tow_event(reassigned_id))
+    [note] = list_flagged_notes(manager_client, reassigned_id)
+
+    body = push_operations(
+        manager_client,
+        build_flag_resolution(note),
+        build_assignment_delete(reassigned_id),
+    )
+
+    assert list_results(body) == ["ok", "ok"]
