@@ -4,6 +4,7 @@ from typing import get_args
 
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 
 from hookline.api.errors import ApiError
 from hookline.api.schema_types import RecordId, RequestSchema
@@ -28,6 +29,15 @@ RECORD_ID_ADAPTER: TypeAdapter[str] = TypeAdapter(
 
 
 def push_operations(user: User, request: PushRequest) -> PushResponse:
+    try:
+        return apply_batch(user, request)
+    except IntegrityError:
+        # Record ids are unique across companies, so the company lock cannot guard them.
+        # The second attempt finds the other company's row, and rejects one operation.
+        return apply_batch(user, request)
+
+
+def apply_batch(user: User, request: PushRequest) -> PushResponse:
     envelopes = request.operations
     named_keys = set(filter(None, map(find_aggregate_key, envelopes)))
     assignment_ids = [key.record_id for key in named_keys if key.table == "assignments"]
