@@ -134,8 +134,10 @@ export class ConfirmedRecords {
     const isExpired = (timestamp: string | null): boolean =>
       timestamp !== null &&
       Date.parse(timestamp) < serverNowMs - RECORD_RETENTION_MS;
-    this.assignments.removeMatchingRecords(({ closed_at }) =>
-      isExpired(closed_at),
+    this.assignments.removeMatchingRecords(
+      (assignment) =>
+        isExpired(assignment.closed_at) &&
+        getUnresolvedFlags(assignment).length === 0,
     );
     this.run_lists.removeMatchingRecords(
       ({ date, created_at }) => isExpired(date) && isExpired(created_at),

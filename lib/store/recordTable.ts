@@ -44,6 +44,7 @@ export class RecordTable<Row extends SyncedRecord> {
     )) {
       if (this.isRow(value, id)) this.rows.set(id, value);
       else this.staleIds.add(id);
+      this.changedIds.add(id);
     }
   }
 
@@ -87,7 +88,7 @@ export class RecordTable<Row extends SyncedRecord> {
     for (const id of [...this.staleIds]) this.removeRecord(id);
   }
 
-  /** Returns the ids that changed since the previous call. */
+  /** Returns the ids that were loaded or changed since the previous call. */
   takeChangedIds(): Set<string> {
     const ids = this.changedIds;
     this.changedIds = new Set();

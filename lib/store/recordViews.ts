@@ -71,7 +71,6 @@ export function computeRecordViews(
     assignments: new Set([
       ...confirmed.assignments.takeChangedIds(),
       ...notFoundAssignments.takeChangedIds(),
-      ...notFoundAssignments.records.keys(),
     ]),
     run_lists: confirmed.run_lists.takeChangedIds(),
     hold_alerts: confirmed.hold_alerts.takeChangedIds(),
