@@ -26,7 +26,8 @@ async function runCommand() {
     const report = await runSimulation({
       seed,
       operationCount,
-      onRoundChecked: (count) => console.error(`Checked ${count} operations`),
+      onRoundChecked: (count, violations) =>
+        console.error(`Violations after ${count} operations:`, violations),
     });
     const durationSeconds = Math.round((Date.now() - startedAtMs) / 1000);
     console.log(JSON.stringify({ seed, durationSeconds, ...report }, null, 2));

@@ -34,7 +34,7 @@ const MAX_ACTIONS_PER_STEP = 5;
 interface SimulationOptions {
   seed: string;
   operationCount: number;
-  onRoundChecked?(operationCount: number): void;
+  onRoundChecked?(operationCount: number, violations: Violation[]): void;
 }
 
 interface Participant {
@@ -155,7 +155,6 @@ async function checkRound(
   return { violations, outcomeCounts };
 }
 
-/** Ends after `operationCount` operations, or at the first round with a violation. */
 export async function runSimulation({
   seed,
   operationCount,
@@ -168,7 +167,8 @@ export async function runSimulation({
 
   try {
     await createInitialAssignments(participants);
-    let result;
+    const violationsByMessage = new Map<string, Violation>();
+    let outcomeCounts: Record<string, number> = {};
     do {
       const targetCount = Math.min(
         changeLog.changeCount + OPERATIONS_PER_ROUND,
@@ -176,18 +176,19 @@ export async function runSimulation({
       );
       while (changeLog.changeCount < targetCount)
         await Promise.all(participants.map(runStep));
-      result = await checkRound(participants, changeLog, photoChecker);
-      onRoundChecked?.(changeLog.changeCount);
-    } while (
-      changeLog.changeCount < operationCount &&
-      result.violations.length === 0
-    );
+      const round = await checkRound(participants, changeLog, photoChecker);
+      for (const violation of round.violations)
+        violationsByMessage.set(violation.message, violation);
+      outcomeCounts = round.outcomeCounts;
+      onRoundChecked?.(changeLog.changeCount, round.violations);
+    } while (changeLog.changeCount < operationCount);
 
     return {
       operationCount: changeLog.changeCount,
       verifiedPhotoCount: photoChecker.verifiedPhotoIds.size,
       faultCounts: faultCounter.counts,
-      ...result,
+      outcomeCounts,
+      violations: [...violationsByMessage.values()],
     };
   } finally {
     for (const { phone } of participants) phone.process.killProcess();

@@ -25,7 +25,9 @@ function isFlagMissing(
   return (
     needsFlag &&
     last_error?.code !== "already_recovered" &&
-    !assignment?.timeline_notes.some(
+    // The notes of a deleted assignment cannot be read.
+    assignment !== undefined &&
+    !assignment.timeline_notes.some(
       ({ is_flagged, source_record_id }) =>
         is_flagged && source_record_id === input.record_id,
     )
