@@ -4,6 +4,7 @@ import { registerApp } from "@/components/root/registerApp";
 import { BrowserDateTimePicker } from "@/dev/preview/BrowserDateTimePicker";
 import { browserDocuments } from "@/dev/preview/browserDocuments";
 import { loadBrowserPhotoFiles } from "@/dev/preview/browserPhotoFiles";
+import { enableFontScaling } from "@/dev/preview/fontScaling";
 import {
   API_URL_STORAGE_KEY,
   TOKEN_STORAGE_KEY,
@@ -23,6 +24,7 @@ const browserTokenStore: TokenStore = {
   deleteToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
 };
 
+enableFontScaling();
 void loadBrowserPhotoFiles().then((photoFiles) =>
   registerApp({
     ...createPortableAdapters(apiBaseUrl),

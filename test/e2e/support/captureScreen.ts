@@ -1,35 +1,89 @@
-import type { Page, ViewportSize } from "@playwright/test";
+import { expect, type Page, type ViewportSize } from "@playwright/test";
+import { z } from "zod";
+
+import { SIZES, type ColorScheme } from "@/constants/theme";
+import { findScreenProblems } from "@/test/e2e/support/findScreenProblems";
 
 const OUTPUT_DIRECTORY = "screenshots";
 const PHONE_SIZE = { width: 390, height: 844 };
-const OTHER_SIZES = [
-  { width: 320, height: 568 },
-  { width: 1024, height: 768 },
-];
+const SMALL_PHONE_SIZE = { width: 320, height: 568 };
+const LANDSCAPE_PHONE_SIZE = { width: 844, height: 390 };
+const TABLET_SIZE = { width: 1024, height: 768 };
 /** Layout and animations run in JavaScript, where Playwright cannot observe their end. */
 const RENDER_DELAY_MS = 400;
 
-async function captureThemes(page: Page, name: string, size: ViewportSize) {
-  await page.setViewportSize(size);
-  for (const colorScheme of ["dark", "light"] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(RENDER_DELAY_MS);
-    await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${name}.${size.width}x${size.height}.${colorScheme}.png`,
-    });
-  }
+interface Variant {
+  size?: ViewportSize;
+  colorScheme?: ColorScheme;
+  fontScale?: number;
 }
 
-/**
- * Saves the page in light and dark without reloading it. `allSizes` adds a small phone
- * and a tablet; `height` lengthens the phone to show all of a screen that scrolls.
- */
+const VARIANTS: Record<string, Variant> = {
+  light: {},
+  dark: { colorScheme: "dark" },
+  "large-text": { fontScale: 2 },
+  small: { size: SMALL_PHONE_SIZE },
+  "small-dark": { size: SMALL_PHONE_SIZE, colorScheme: "dark" },
+  landscape: { size: LANDSCAPE_PHONE_SIZE },
+  tablet: { size: TABLET_SIZE },
+  "tablet-dark": { size: TABLET_SIZE, colorScheme: "dark" },
+};
+
+const selectedVariants = z
+  .array(z.enum(Object.keys(VARIANTS)))
+  .parse(process.env.SCREENSHOT_VARIANTS?.split(",") ?? Object.keys(VARIANTS))
+  .map((name) => VARIANTS[name]!);
+
+async function applyVariant(
+  page: Page,
+  { size = PHONE_SIZE, colorScheme = "light", fontScale = 1 }: Variant,
+) {
+  await page.setViewportSize(size);
+  await page.emulateMedia({ colorScheme });
+  // dev/preview/fontScaling.ts reads the root font size at each resize event.
+  await page.evaluate(
+    (fontSize) => {
+      document.documentElement.style.fontSize = fontSize;
+      visualViewport!.dispatchEvent(new Event("resize"));
+    },
+    `${fontScale * 100}%`,
+  );
+}
+
+interface CaptureOptions {
+  /** Adds the small phone and the tablet. */
+  allSizes?: boolean;
+  /** Lengthens the phone, to show all of a screen that scrolls. */
+  height?: number;
+  /** Audit problems that are acceptable on this screen. */
+  exemptions?: { problem: RegExp; reason: string }[];
+}
+
+/** Saves and audits the page in each variant, without reloading it. */
 export async function captureScreen(
   page: Page,
   name: string,
-  { allSizes = false, height = PHONE_SIZE.height } = {},
+  {
+    allSizes,
+    height = PHONE_SIZE.height,
+    exemptions = [],
+  }: CaptureOptions = {},
 ) {
-  const sizes = [{ ...PHONE_SIZE, height }, ...(allSizes ? OTHER_SIZES : [])];
-  for (const size of sizes) await captureThemes(page, name, size);
-  await page.setViewportSize(PHONE_SIZE);
+  for (const variant of selectedVariants) {
+    if (variant.size && !allSizes) continue;
+    const { size = { ...PHONE_SIZE, height }, colorScheme = "light" } = variant;
+    const suffix = variant.fontScale ? "large-text" : colorScheme;
+    const path = `${OUTPUT_DIRECTORY}/${name}.${size.width}x${size.height}.${suffix}.png`;
+
+    await applyVariant(page, { ...variant, size });
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({ path });
+
+    const problems = await page.evaluate(findScreenProblems, SIZES.touchTarget);
+    const unexpectedProblems = problems.filter(
+      (text) => !exemptions.some(({ problem }) => problem.test(text)),
+    );
+    expect.soft(unexpectedProblems, `Audit of ${path}`).toEqual([]);
+  }
+  await applyVariant(page, {});
 }
