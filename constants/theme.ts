@@ -143,8 +143,9 @@ export const SIZES = {
   touchTarget: 48,
   drawerWidth: 310,
   maxContentWidth: 640,
-  minTabletWidth: 768,
 } as const;
 
 export const CARD_SHADOW = "0 2px 6px rgba(0, 0, 0, 0.05)";
 export const MAX_FONT_SCALE = 2;
+/** Headings grow less than body text, as in both platforms' own type scales. */
+export const MAX_SCALED_FONT_SIZE = 40;

@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
+import { MaxFontScaleContext, Text } from "@/components/ui/Text";
 import { SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useLayout } from "@/hooks/useLayout";
+
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 export interface HeaderProps {
   title: string;
@@ -67,28 +69,35 @@ export function Header({
   return (
     <Row
       gap={SPACING.tiny}
-      style={[styles.header, { paddingTop: insets.top + 6 }]}
+      style={[
+        styles.header,
+        {
+          paddingTop: insets.top + 6,
+          paddingLeft: insets.left + SPACING.gap,
+          paddingRight: insets.right + SPACING.gap,
+        },
+      ]}
     >
-      <NavigationButton kind={navigationButton} />
-      <Text
-        variant="title"
-        role="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <Row gap={0} style={styles.accessory}>
-        {accessory}
-      </Row>
+      <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <NavigationButton kind={navigationButton} />
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Row gap={0} style={styles.accessory}>
+          {accessory}
+        </Row>
+      </MaxFontScaleContext>
     </Row>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   header: {
-    paddingHorizontal: SPACING.gap,
     paddingBottom: 6,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

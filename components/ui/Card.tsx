@@ -23,7 +23,7 @@ interface CardProps extends PropsWithChildren {
 
 function CardHeader({ title, accessory, style }: CardProps): ReactNode {
   return (
-    <Row justify="space-between" style={style}>
+    <Row gap={SPACING.small} justify="space-between" wrap style={style}>
       <Text variant="label" role="heading">
         {title}
       </Text>

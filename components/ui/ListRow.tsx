@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Column } from "@/components/ui/Flex";
+import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SIZES, SPACING, type ColorName } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 
 interface RowContentProps {
   title: string;
@@ -22,16 +23,19 @@ function RowContent({
   leading,
   trailing,
 }: RowContentProps): ReactNode {
+  const { hasLargeText } = useLayout();
   return (
     <>
       {leading}
-      <Column gap={1} fill>
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </Column>
-      {trailing}
+      <Row fill wrap={hasLargeText} style={styles.content}>
+        <Column gap={1} style={[styles.text, hasLargeText && styles.largeText]}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </Column>
+        {trailing}
+      </Row>
     </>
   );
 }
@@ -44,12 +48,15 @@ interface ListRowProps extends RowContentProps {
   onPress?(): void;
   /** Set it when `trailing` says something that the title and subtitle do not. */
   accessibilityLabel?: string;
+  /** Tells a screen reader that the row leads to the current screen. */
+  isCurrent?: boolean;
 }
 
 /** A row that shows a chevron when it can be tapped and has no `trailing` content. */
 export function ListRow({
   onPress,
   accessibilityLabel,
+  isCurrent,
   ...content
 }: ListRowProps): ReactNode {
   if (!onPress) {
@@ -62,17 +69,14 @@ export function ListRow({
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel ?? getRowLabel(content)}
+      aria-selected={isCurrent}
       onPress={() => onPress()}
       style={styles.row}
     >
-      <RowContent
-        {...content}
-        trailing={
-          content.trailing ?? (
-            <Icon name="chevron-forward" size={16} color="secondaryText" />
-          )
-        }
-      />
+      <RowContent {...content} />
+      {!content.trailing && (
+        <Icon name="chevron-forward" size={16} color="secondaryText" />
+      )}
     </Touchable>
   );
 }
@@ -126,4 +130,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: 10,
   },
+  content: { rowGap: SPACING.small },
+  text: { flexBasis: 0, flexGrow: 1 },
+  // Anything wider than an icon button then wraps below the text.
+  largeText: { flexBasis: "70%" },
 });

@@ -29,5 +29,10 @@ export function Pill({ label, tone = "neutral", icon }: PillProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: RADII.pill },
+  pill: {
+    maxWidth: "100%",
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: RADII.pill,
+  },
 });

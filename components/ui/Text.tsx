@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -6,11 +6,15 @@ import {
 
 import {
   MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
   TYPOGRAPHY,
   type ColorName,
   type TextVariant,
 } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
+
+/** A bar that cannot grow, such as the header, provides a lower limit. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,11 +31,15 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize,
+  );
   const defaultColor =
     variant === "caption" || variant === "label" ? "secondaryText" : "text";
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TYPOGRAPHY[variant],
         {
