@@ -42,6 +42,16 @@ describe.each(SERVER_KINDS)(
       );
     });
 
+    test("an agent cannot recover with a manager's signature", async () => {
+      const { manager, agent, id } = await createContractCompany(serverKind);
+      const { evidence, recovery } = buildRecoveryWithEvidence(id);
+      await manager.pushOperations(evidence);
+
+      expect(await agent.pushOperation(recovery)).toBe(
+        "recovery_requirements_missing agent_signature_id",
+      );
+    });
+
     test.each([
       [{ location_text: "", lat: 39.96, lng: -83 }, "ok"],
       [{ location_text: "" }, "validation_failed location_text"],

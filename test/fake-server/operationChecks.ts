@@ -118,6 +118,7 @@ function checkReport(
 }
 
 function checkRecovery(
+  user: User,
   assignment: Assignment,
   { record_id, payload }: Schemas["CreateRecoveryOperation"],
 ) {
@@ -125,8 +126,11 @@ function checkRecovery(
   requireCondition(assignment.status !== "Closed", "assignment_closed");
   requireCondition(assignment.status !== "OnHold", "assignment_on_hold");
   requireCondition(assignment.status !== "Recovered", "already_recovered");
+  const signatures = assignment.signatures.filter(({ created_by }) =>
+    [user.id, assignment.agent_id].includes(created_by),
+  );
   const missingRequirements = getMissingRecoveryRequirements(
-    assignment,
+    { ...assignment, signatures },
     payload,
   );
   requireCondition(
@@ -190,7 +194,7 @@ export function checkAssignmentOperation(
         "image_photo_id",
       );
     case "recoveries":
-      return checkRecovery(assignment, operation);
+      return checkRecovery(user, assignment, operation);
     case "tow_events":
       requireReference(
         assignment.assignment_confirmations,
