@@ -10,6 +10,7 @@ import type {
 import { RecordTable, type SyncedRecord } from "@/lib/store/recordTable";
 import { createSerialExecutor } from "@/lib/store/serialExecutor";
 import type { UserStorage } from "@/lib/store/userStorage";
+import { getUnresolvedFlags } from "@/lib/timeline/flags";
 
 type ChangeSet = Omit<Schemas["PushResponse"], "results">;
 

@@ -1,4 +1,7 @@
-import { buildAttemptCreation } from "@/test/support/operationInputs";
+import {
+  buildAttemptCreation,
+  buildRecoveryCreation,
+} from "@/test/support/operationInputs";
 import { createSyncedPhone } from "@/test/support/TestPhone";
 
 const DAY_MS = 86_400_000;
@@ -50,6 +53,21 @@ test.each([
     );
   },
 );
+
+test("a closed assignment with an unresolved flag does not expire", async () => {
+  const { server, phone, manager, assignment } = await createSyncedPhone();
+  server.updateAssignment(manager, assignment.id, {
+    status: "Closed",
+    close_reason: "paid",
+  });
+  await phone.session.enqueueOperations([buildRecoveryCreation(assignment.id)]);
+  await phone.session.syncNow();
+
+  server.clockOffsetMs = 31 * DAY_MS;
+  await phone.session.syncNow();
+
+  expect([...phone.state.assignments.keys()]).toEqual([assignment.id]);
+});
 
 test("past run lists and acknowledged alerts expire, and an unacknowledged alert does not", async () => {
   const { server, phone, agent, assignment } = await createSyncedPhone();
