@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
 
-import { FormSection } from "@/components/assignments/form/FormSection";
 import { PHONE_INPUT_PROPS } from "@/components/form/contactInputProps";
+import { FormSection } from "@/components/form/FormSection";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import type {

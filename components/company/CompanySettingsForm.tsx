@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 
-import { FormSection } from "@/components/assignments/form/FormSection";
 import { CompanyDetailsSection } from "@/components/company/CompanyDetailsSection";
 import { StorageLotsSection } from "@/components/company/StorageLotsSection";
+import { FormSection } from "@/components/form/FormSection";
 import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useFieldArray, type Control } from "react-hook-form";
 
-import { FormSection } from "@/components/assignments/form/FormSection";
+import { FormSection } from "@/components/form/FormSection";
 import { TextField } from "@/components/form/TextField";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";

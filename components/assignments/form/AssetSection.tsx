@@ -1,8 +1,8 @@
 import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
-import { FormSection } from "@/components/assignments/form/FormSection";
 import { ChoiceField } from "@/components/form/ChoiceField";
+import { FormSection } from "@/components/form/FormSection";
 import { TextField } from "@/components/form/TextField";
 import { Column, Row } from "@/components/ui/Flex";
 import { VinScanButton } from "@/components/vin/VinScanButton";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
-import { FormSection } from "@/components/assignments/form/FormSection";
+import { FormSection } from "@/components/form/FormSection";
 import { TextField } from "@/components/form/TextField";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { getCoordinatesWarning } from "@/lib/assignmentForm/warnings";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
 import { ClientSuggestions } from "@/components/assignments/form/ClientSuggestions";
-import { FormSection } from "@/components/assignments/form/FormSection";
+import { FormSection } from "@/components/form/FormSection";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { Avatar } from "@/components/ui/Avatar";
