@@ -1,3 +1,5 @@
+import { Appearance } from "react-native";
+
 import { DateTimePicker } from "@/components/device/DateTimePicker";
 import { registerApp } from "@/components/root/registerApp";
 import { parseApiBaseUrl } from "@/lib/device/apiBaseUrl";
@@ -16,4 +18,5 @@ registerApp({
   photoFiles: photoFileStore,
   documents: documentService,
   DateTimePicker,
+  setColorScheme: Appearance.setColorScheme,
 });

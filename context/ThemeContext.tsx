@@ -36,9 +36,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const [preference, setPreference] = useState<ThemePreference>("system");
 
   useEffect(() => {
-    void storage
+    storage
       .getItem(THEME_PREFERENCE_KEY)
-      .then((value) => setPreference(themePreferenceSchema.parse(value)));
+      .then((value) => setPreference(themePreferenceSchema.parse(value)))
+      .catch((error: unknown) =>
+        console.warn(`${THEME_PREFERENCE_KEY} could not be read`, error),
+      );
   }, [storage]);
 
   const setting = useMemo<ThemeSetting>(

@@ -18,7 +18,6 @@ export function AppDrawer(): ReactNode {
         drawerType: isTablet ? "permanent" : "front",
         drawerStyle: {
           width: Math.min(SIZES.drawerWidth, contentWidth - SIZES.touchTarget),
-          borderRightColor: colors.border,
           borderTopRightRadius: 0,
           borderBottomRightRadius: 0,
         },

@@ -1,8 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useStackOptions } from "@/hooks/useStackOptions";
-
+/** Screens draw their own header with `Screen`. */
 export function PlainStack(): ReactNode {
-  return <Stack screenOptions={useStackOptions()} />;
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

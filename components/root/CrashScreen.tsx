@@ -1,6 +1,8 @@
 import type { ErrorBoundaryProps } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -11,20 +13,24 @@ import { ColorSchemeContext } from "@/context/ThemeContext";
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <ColorSchemeContext value="dark">
-      <View style={styles.screen}>
-        <EmptyState
-          icon="warning"
-          tone="warning"
-          title="Something went wrong"
-          message="Everything you saved is still on this phone, and will be sent when Hookline reopens."
-        >
-          <Button label="Reopen Hookline" icon="refresh" onPress={retry} />
-        </EmptyState>
-      </View>
+      <StatusBar style="light" />
+      <SafeAreaView style={styles.screen}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            icon="warning"
+            tone="warning"
+            title="Something went wrong"
+            message="Everything you saved is still on this phone, and will be sent when Hookline reopens."
+          >
+            <Button label="Reopen Hookline" icon="refresh" onPress={retry} />
+          </EmptyState>
+        </ScrollView>
+      </SafeAreaView>
     </ColorSchemeContext>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.dark.background },
+  content: { flexGrow: 1 },
 });

@@ -1,19 +1,15 @@
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 
+import { SystemTheme } from "@/components/root/SystemTheme";
 import { FONT_ASSETS } from "@/constants/fonts";
 import { useSessionState } from "@/context/SessionContext";
-import { useTheme } from "@/context/ThemeContext";
 import { useSignInRedirect } from "@/hooks/navigation/useSignInRedirect";
-import { useStackOptions } from "@/hooks/useStackOptions";
 
 /** Keeps the splash screen up until it knows whether to open Sign In or the app. */
 export function RootNavigator(): ReactNode {
-  const { scheme } = useTheme();
-  const stackOptions = useStackOptions();
   const { status } = useSessionState();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady =
@@ -26,9 +22,8 @@ export function RootNavigator(): ReactNode {
 
   if (!isReady) return null;
   return (
-    <>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <Stack screenOptions={{ ...stackOptions, animation: "fade" }}>
+    <SystemTheme>
+      <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
         <Stack.Protected guard={status === "signed_in"}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>
@@ -36,6 +31,6 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
-    </>
+    </SystemTheme>
   );
 }

@@ -20,7 +20,7 @@ export function BrowserDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const { scheme, colors } = useTheme();
+  const { colors } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
   const { type, pattern } = INPUT_FORMATS[mode];
 
@@ -49,7 +49,6 @@ export function BrowserDateTimePicker({
           borderRadius: RADII.control,
           backgroundColor: colors.inset,
           color: colors.text,
-          colorScheme: scheme,
           fontFamily: FONTS.regular,
           fontSize: TYPOGRAPHY.body.fontSize,
         }}

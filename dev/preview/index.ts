@@ -32,5 +32,9 @@ void loadBrowserPhotoFiles().then((photoFiles) =>
     photoFiles,
     documents: browserDocuments,
     DateTimePicker: BrowserDateTimePicker,
+    setColorScheme: (scheme) => {
+      document.documentElement.style.colorScheme =
+        scheme === "unspecified" ? "light dark" : scheme;
+    },
   }),
 );

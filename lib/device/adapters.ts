@@ -104,4 +104,6 @@ export interface Adapters extends SyncAdapters {
   documents: DocumentService;
   /** Shows the platform's picker for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Overrides the system's color scheme for this app's native dialogs. */
+  setColorScheme(scheme: "light" | "dark" | "unspecified"): void;
 }

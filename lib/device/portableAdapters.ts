@@ -9,7 +9,11 @@ import { subscribeToLiveUpdates } from "@/lib/sync/liveUpdates";
 
 type PortableAdapters = Omit<
   Adapters,
-  "tokenStore" | "photoFiles" | "documents" | "DateTimePicker"
+  | "tokenStore"
+  | "photoFiles"
+  | "documents"
+  | "DateTimePicker"
+  | "setColorScheme"
 >;
 
 /** The adapters that need no keychain, file system or native dialog. */

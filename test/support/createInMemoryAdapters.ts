@@ -57,5 +57,6 @@ export function createInMemoryAdapters(connection: ServerConnection) {
     location: new FakeLocationService(),
     documents: new FakeDocumentService(),
     DateTimePicker: FakeDateTimePicker,
+    setColorScheme: jest.fn(),
   } satisfies Adapters;
 }

@@ -2,14 +2,13 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useIsManager } from "@/hooks/useOfflineState";
-import { useStackOptions } from "@/hooks/useStackOptions";
 
 export const unstable_settings = { anchor: "index" };
 
 export default function StackLayout(): ReactNode {
   const isManager = useIsManager();
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={isManager}>
         <Stack.Screen name="(manager)" />
