@@ -4,11 +4,12 @@ import { createStore, type StoreApi } from "zustand";
 import type { Tone } from "@/constants/theme";
 import { useRequiredContext } from "@/context/useRequiredContext";
 
-export interface OverlayEntry {
+interface OverlayEntry {
   id: string;
   /** An urgent overlay stays above the others, whenever they open. */
   isUrgent: boolean;
   content: ReactNode;
+  onRequestClose?(): void;
 }
 
 export interface Toast {
@@ -27,7 +28,8 @@ export interface ConfirmationPrompt {
 }
 
 /** Everything that is drawn above the screens. */
-export interface OverlayState {
+interface OverlayState {
+  /** From the lowest to the topmost. */
   overlays: OverlayEntry[];
   toast: Toast | null;
   confirmation:
@@ -43,6 +45,28 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     overlays: [],
     toast: null,
     confirmation: null,
+  }));
+}
+
+export function upsertOverlay(
+  store: StoreApi<OverlayState>,
+  entry: OverlayEntry,
+): void {
+  const { overlays } = store.getState();
+  const entries = overlays.some(({ id }) => id === entry.id)
+    ? overlays.map((overlay) => (overlay.id === entry.id ? entry : overlay))
+    : [...overlays, entry];
+  store.setState({
+    overlays: [
+      ...entries.filter(({ isUrgent }) => !isUrgent),
+      ...entries.filter(({ isUrgent }) => isUrgent),
+    ],
+  });
+}
+
+export function removeOverlay(store: StoreApi<OverlayState>, id: string): void {
+  store.setState(({ overlays }) => ({
+    overlays: overlays.filter((overlay) => overlay.id !== id),
   }));
 }
 

@@ -1,5 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { ConfirmationSheet } from "@/components/root/ConfirmationSheet";
@@ -14,6 +19,21 @@ import {
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const [store] = useState(createOverlayStore);
   const hasOverlay = useStore(store, (state) => state.overlays.length > 0);
+
+  // BackHandler calls the latest listener first, but the latest overlay may lie
+  // below an urgent one, so one listener serves them all.
+  useEffect(() => {
+    if (!hasOverlay) return;
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        store.getState().overlays.at(-1)?.onRequestClose?.();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [hasOverlay, store]);
+
   return (
     <OverlayContext value={store}>
       {/* Never flattened, so that toggling aria-hidden does not remount native views. */}
@@ -29,23 +49,16 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 
 function OverlayStack(): ReactNode {
   const overlays = useStore(useOverlayStore(), (state) => state.overlays);
-  const orderedOverlays = [
-    ...overlays.filter((overlay) => !overlay.isUrgent),
-    ...overlays.filter((overlay) => overlay.isUrgent),
-  ];
-  return orderedOverlays.map(({ id, content }, index) => {
-    const isTopmost = index === orderedOverlays.length - 1;
-    return (
-      <View
-        key={id}
-        style={StyleSheet.absoluteFill}
-        aria-hidden={!isTopmost}
-        collapsable={false}
-      >
-        {content}
-      </View>
-    );
-  });
+  return overlays.map(({ id, content }, index) => (
+    <View
+      key={id}
+      style={StyleSheet.absoluteFill}
+      aria-hidden={index < overlays.length - 1}
+      collapsable={false}
+    >
+      {content}
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

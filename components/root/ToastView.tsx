@@ -13,25 +13,34 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useOverlayStore, type Toast } from "@/context/OverlayContext";
 import { ColorSchemeContext } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
 
-const CONFIRMATION_DURATION_MS = 2_500;
+const SUCCESS_DURATION_MS = 2_500;
 const NOTICE_DURATION_MS = 8_000;
 const HEADER_CLEARANCE = 66;
 
-/** Shows the toast of `useToast` below the header, where no keyboard covers it. */
+function isNotice({ tone = "success", action }: Toast): boolean {
+  return tone !== "success" || action !== undefined;
+}
+
+/**
+ * Shows the toast of `useToast` below the header, where no keyboard covers it.
+ * While an urgent overlay is open, the toast waits.
+ */
 export function ToastView(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const store = useOverlayStore();
-  const toast = useStore(store, (state) => state.toast);
+  const toast = useStore(store, (state) =>
+    state.overlays.some(({ isUrgent }) => isUrgent) ? null : state.toast,
+  );
 
   useEffect(() => {
     if (!toast) return;
-    const durationMs =
-      toast.tone || toast.action
-        ? NOTICE_DURATION_MS
-        : CONFIRMATION_DURATION_MS;
-    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
+    const timer = setTimeout(
+      () => store.setState({ toast: null }),
+      isNotice(toast) ? NOTICE_DURATION_MS : SUCCESS_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [store, toast]);
 
@@ -39,22 +48,42 @@ export function ToastView(): ReactNode {
   return (
     <View style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
       <ColorSchemeContext value="dark">
-        <ToastCard
-          {...toast}
-          onDismiss={() => store.setState({ toast: null })}
-        />
+        {isNotice(toast) ? (
+          <NoticeToast
+            {...toast}
+            onDismiss={() => store.setState({ toast: null })}
+          />
+        ) : (
+          <SuccessToast message={toast.message} />
+        )}
       </ColorSchemeContext>
     </View>
   );
 }
 
-function ToastCard({
+/** Touches pass through it, so that it never delays the next action. */
+function SuccessToast({ message }: { message: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row
+      gap={SPACING.small}
+      role="status"
+      style={[styles.card, styles.success]}
+    >
+      <Icon name={TONE_ICONS.success} color="success" />
+      <Text variant="bodyStrong">{message}</Text>
+    </Row>
+  );
+}
+
+function NoticeToast({
   message,
   tone = "success",
   action,
   onDismiss,
 }: Toast & { onDismiss(): void }): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
 
   function runAction(): void {
     onDismiss();
@@ -62,26 +91,30 @@ function ToastCard({
   }
 
   return (
-    <Row gap={10} role="status" style={styles.card}>
+    <Row gap={0} role="status" style={[styles.card, styles.notice]}>
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
-      <Text variant="bodyStrong" style={styles.message}>
-        {message}
-      </Text>
-      {action ? (
-        <Button
-          label={action.label}
-          variant="secondary"
-          size="small"
-          onPress={runAction}
-        />
-      ) : (
-        <IconButton
-          icon="close"
-          color="secondaryText"
-          accessibilityLabel="Dismiss message"
-          onPress={onDismiss}
-        />
-      )}
+      <Row gap={SPACING.tiny} fill wrap style={styles.noticeContent}>
+        <Text
+          variant="bodyStrong"
+          style={[styles.message, hasLargeText && styles.fullWidthMessage]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="secondary"
+            size="small"
+            onPress={runAction}
+          />
+        )}
+      </Row>
+      <IconButton
+        icon="close"
+        color="secondaryText"
+        accessibilityLabel="Dismiss message"
+        onPress={onDismiss}
+      />
     </Row>
   );
 }
@@ -95,15 +128,27 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: "box-none",
   },
   card: {
-    width: "100%",
-    maxWidth: SIZES.maxContentWidth,
-    padding: SPACING.tiny,
-    paddingLeft: SPACING.card,
-    borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.neutralFill,
     backgroundColor: colors.background,
     boxShadow: "0 6px 20px rgba(0, 0, 0, 0.3)",
   },
-  message: { flex: 1, paddingVertical: SPACING.small },
+  success: {
+    maxWidth: "100%",
+    paddingVertical: 10,
+    paddingLeft: SPACING.gap,
+    paddingRight: SPACING.screen,
+    borderRadius: RADII.sheet,
+    pointerEvents: "none",
+  },
+  notice: {
+    width: "100%",
+    maxWidth: SIZES.maxContentWidth,
+    padding: SPACING.tiny,
+    paddingLeft: SPACING.card,
+    borderRadius: RADII.card,
+  },
+  noticeContent: { marginLeft: 10 },
+  message: { flexBasis: "55%", flexGrow: 1, paddingVertical: SPACING.small },
+  fullWidthMessage: { flexBasis: "100%" },
 }));

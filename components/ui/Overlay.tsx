@@ -1,13 +1,11 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  type PropsWithChildren,
-} from "react";
-import { BackHandler, Keyboard } from "react-native";
+import { useId, useLayoutEffect, type PropsWithChildren } from "react";
+import { Keyboard } from "react-native";
 
-import { useOverlayStore } from "@/context/OverlayContext";
+import {
+  removeOverlay,
+  upsertOverlay,
+  useOverlayStore,
+} from "@/context/OverlayContext";
 
 interface OverlayProps extends PropsWithChildren {
   /** Called by Android's back button, which never reaches the screen below. */
@@ -32,33 +30,12 @@ export function Overlay({
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    store.setState(({ overlays }) => ({
-      overlays: [...overlays, { id, isUrgent, content: null }],
-    }));
-    return () =>
-      store.setState(({ overlays }) => ({
-        overlays: overlays.filter((overlay) => overlay.id !== id),
-      }));
-  }, [id, isUrgent, store]);
+    return () => removeOverlay(store, id);
+  }, [id, store]);
 
   useLayoutEffect(() => {
-    store.setState(({ overlays }) => ({
-      overlays: overlays.map((overlay) =>
-        overlay.id === id ? { id, isUrgent, content: children } : overlay,
-      ),
-    }));
-  }, [children, id, isUrgent, store]);
-
-  const handleBackPress = useEffectEvent(() => {
-    onRequestClose?.();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+    upsertOverlay(store, { id, isUrgent, content: children, onRequestClose });
+  }, [children, id, isUrgent, onRequestClose, store]);
 
   return null;
 }

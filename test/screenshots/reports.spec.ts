@@ -48,7 +48,8 @@ test("report steps and signature", async ({
   await drawSignature(page);
   await captureScreen(page, "signature", { allSizes: true });
   await pressButton(page, "Save");
-  await pressButton(page, "Dismiss message");
+  await page.getByRole("button", { name: "Submit report" }).waitFor();
+  await page.getByRole("status").waitFor({ state: "hidden" });
   await captureScreen(page, "report-review", { height: 1100, allSizes: true });
   await pressButton(page, "Submit report");
   await captureScreen(page, "report-submit");

@@ -52,8 +52,9 @@ async function waitForText(page: Page, text: string) {
   ).toBeVisible();
 }
 
-async function dismissToast(page: Page) {
-  await pressButton(page, "Dismiss message");
+async function waitUntilToastHidden(page: Page) {
+  await page.getByRole("status").waitFor();
+  await page.getByRole("status").waitFor({ state: "hidden" });
 }
 
 /** Without one, expo-camera's web build downloads a decoder from a CDN. */
@@ -83,11 +84,11 @@ test("confirmation, hook and release", async ({ company, openPhone }) => {
   await captureScreen(page, "confirmation-needed", { allSizes: true });
 
   await pressButton(page, "Confirm order");
-  await dismissToast(page);
+  await waitUntilToastHidden(page);
   await captureScreen(page, "confirmation-valid");
 
   await pressButton(page, "On hook");
-  await dismissToast(page);
+  await waitUntilToastHidden(page);
   await captureScreen(page, "tow-hooked", { allSizes: true });
 
   await pressButton(page, "Release vehicle");
@@ -119,7 +120,7 @@ test("refused confirmation", async ({ company, openPhone }) => {
   await company.manager.updateAssignment(id, { agent_id: null });
 
   await pressButton(page, "On hook");
-  await dismissToast(page);
+  await waitUntilToastHidden(page);
   await captureScreen(page, "confirmation-refused");
 });
 
@@ -266,7 +267,7 @@ test("police notification", async ({ company, openPhone }) => {
   await fillField(page, "Officer or badge", "Ruiz, badge 4471");
   await fillField(page, "Reference", "27-008193");
   await pressButton(page, "Save notification");
-  await dismissToast(page);
+  await waitUntilToastHidden(page);
   await page.goto(path);
   await waitForText(page, "Police notified");
   await captureScreen(page, "police-recorded");
