@@ -1,47 +1,85 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { RequestErrorState } from "@/components/ui/RequestErrorState";
 import { SkeletonCards } from "@/components/ui/Skeleton";
+import { useRemovedAssignment } from "@/hooks/assignments/useRemovedAssignment";
 import { useAssignment } from "@/hooks/useAssignment";
+import { useIsManager } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
+import { REFUSAL_MESSAGES } from "@/lib/confirmations/labels";
 
 export interface AssignmentProps {
   assignment: Assignment;
 }
 
+interface AssignmentRouteProps {
+  screen: ComponentType<AssignmentProps>;
+  /** For a screen that is not a form. A form stays, so that its input can be saved. */
+  isHiddenOnRemoval?: boolean;
+}
+
 /** Shows `screen` with the assignment that the route's `id` names, once it is found. */
 export function AssignmentRoute({
   screen: AssignmentScreen,
-}: {
-  screen: ComponentType<AssignmentProps>;
-}): ReactNode {
+  isHiddenOnRemoval = false,
+}: AssignmentRouteProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const lookup = useAssignment(id);
+  const removedAssignment = useRemovedAssignment(id);
+  const assignment =
+    lookup.status === "found" ? lookup.assignment : removedAssignment;
 
-  if (lookup.status === "found") {
-    return <AssignmentScreen key={id} assignment={lookup.assignment} />;
-  }
-  if (lookup.status === "not_found") {
+  if (assignment) {
+    const isHidden = isHiddenOnRemoval && lookup.status !== "found";
+    // A hidden screen stays mounted, so that its open sheet keeps its input.
     return (
-      <NotFoundScreen
-        title="Assignment"
-        message="This assignment isn’t in your list. It may have been reassigned or deleted."
-      />
+      <>
+        <View style={isHidden ? styles.hidden : styles.visible}>
+          <AssignmentScreen key={id} assignment={assignment} />
+        </View>
+        {isHidden && <AssignmentNotFoundScreen wasRemoved />}
+      </>
     );
   }
+  if (lookup.status === "not_found") return <AssignmentNotFoundScreen />;
   return (
     <Screen title="Assignment">
       <ScrollContent>
-        {lookup.status === "loading" ? (
-          <SkeletonCards />
-        ) : (
+        {lookup.status === "failed" ? (
           <RequestErrorState error={lookup.error} onRetry={lookup.retry} />
+        ) : (
+          <SkeletonCards />
         )}
       </ScrollContent>
     </Screen>
   );
 }
+
+function AssignmentNotFoundScreen({
+  wasRemoved = false,
+}: {
+  wasRemoved?: boolean;
+}): ReactNode {
+  const isManager = useIsManager();
+  return (
+    <NotFoundScreen
+      title="Assignment"
+      message="This assignment isn’t in your list. It may have been reassigned or deleted."
+    >
+      {wasRemoved && !isManager && (
+        <DoNotRecoverNotice message={REFUSAL_MESSAGES.reassigned} />
+      )}
+    </NotFoundScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { display: "none" },
+});

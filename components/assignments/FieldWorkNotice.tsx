@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { Banner } from "@/components/ui/Banner";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
+import { isFieldWorkAllowed, isRemoved } from "@/lib/assignments/statusRules";
 
-/** Shown on a screen that records evidence, when a hold or close arrives while it is open. */
+/** Shown on a screen that records evidence, when a hold, close or removal arrives while it is open. */
 export function FieldWorkNotice({ assignment }: AssignmentProps): ReactNode {
   if (isFieldWorkAllowed(assignment)) return null;
+  if (isRemoved(assignment)) return <RemovalNotice assignment={assignment} />;
   return (
     <Banner
       tone="danger"

@@ -1,16 +1,18 @@
 import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { AlertDeliveryBanners } from "@/components/holds/AlertDeliveryBanners";
 import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
 import { Banner } from "@/components/ui/Banner";
 import { useIsManager } from "@/hooks/useOfflineState";
-import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
+import { isFieldWorkAllowed, isRemoved } from "@/lib/assignments/statusRules";
 import { describeWithdrawnStatus } from "@/lib/holds/labels";
 
 /** Shows a hold or close, and tells managers whether the agent knows of it. */
 export function DoNotRecoverBanner({ assignment }: AssignmentProps): ReactNode {
   const isManager = useIsManager();
+  if (isRemoved(assignment)) return <RemovalNotice assignment={assignment} />;
   return (
     <>
       {!isFieldWorkAllowed(assignment) && (

@@ -1,24 +1,27 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 
-interface NotFoundScreenProps {
+interface NotFoundScreenProps extends PropsWithChildren {
   title: string;
   message: string;
 }
 
+/** Its children go above the message. */
 export function NotFoundScreen({
   title,
   message,
+  children,
 }: NotFoundScreenProps): ReactNode {
   const router = useRouter();
   return (
     <Screen title={title}>
       <ScrollContent>
+        {children}
         <EmptyState icon="help-circle" title="Not found" message={message}>
           <Button
             label="Go to Assignments"

@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
@@ -56,6 +57,7 @@ export function PoliceNotificationForm({
       footer={<Button label="Save notification" fill onPress={submitForm} />}
     >
       <ScrollContent>
+        <RemovalNotice assignment={assignment} />
         {children}
         <Card>
           <Text variant="title" role="heading">

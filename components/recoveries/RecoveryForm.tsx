@@ -17,7 +17,7 @@ import { useSession } from "@/context/SessionContext";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { isRecoverable, isRemoved } from "@/lib/assignments/statusRules";
 import {
   buildRecoveryCreation,
   createRecoveryFormValues,
@@ -55,7 +55,9 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
           selectRecoveryEvidence(assignment, user, values.report_id),
         ),
       ]),
-    successMessage: "Marked recovered",
+    successMessage: isRemoved(assignment)
+      ? "Saved for the office"
+      : "Marked recovered",
     onSaved: () => router.dismissTo(`/assignments/${assignment.id}`),
   });
   const {
@@ -73,23 +75,30 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
     else await submitForm();
   }
 
+  function renderFooter(): ReactNode {
+    if (canRecover)
+      return <Button label="Confirm recovery" fill onPress={confirmRecovery} />;
+    // The vehicle may be towed already. The server's refusal flags that, gate met or not.
+    if (isRemoved(assignment))
+      return (
+        <Button label="Save and tell the office" fill onPress={submitForm} />
+      );
+    return (
+      <Column fill>
+        <Banner
+          tone="danger"
+          icon="hand-left"
+          title={`${STATUS_LABELS[assignment.status]}. This recovery can’t be confirmed.`}
+        />
+      </Column>
+    );
+  }
+
   return (
     <Screen
       title="Mark Recovered"
       navigationButton="close"
-      footer={
-        canRecover ? (
-          <Button label="Confirm recovery" fill onPress={confirmRecovery} />
-        ) : (
-          <Column fill>
-            <Banner
-              tone="danger"
-              icon="hand-left"
-              title={`${STATUS_LABELS[assignment.status]}. This recovery can’t be confirmed.`}
-            />
-          </Column>
-        )
-      }
+      footer={renderFooter()}
     >
       <ScrollContent>
         {!canRecover && <DoNotRecoverBanner assignment={assignment} />}

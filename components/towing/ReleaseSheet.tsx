@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { TextField } from "@/components/form/TextField";
 import { Button } from "@/components/ui/Button";
@@ -59,6 +60,7 @@ export function ReleaseSheet({
         />
       }
     >
+      <RemovalNotice assignment={assignment} />
       <ChoiceField
         control={control}
         name="reason"

@@ -8,19 +8,28 @@ import type {
   Photo,
   User,
 } from "@/lib/api/types";
+import { getUnresolvedFlags } from "@/lib/timeline/flags";
 
 type Actor = Pick<User, "id" | "role">;
-type WithStatus = Pick<Assignment, "status">;
+type WithStatus = Pick<Assignment, "status"> & { is_removed?: true };
 type WithRecovery = Pick<Assignment, "status" | "recovery">;
 
+/** Whether an open screen has kept this assignment after its reassignment or deletion. */
+export function isRemoved({ is_removed }: WithStatus): boolean {
+  return is_removed === true;
+}
+
 /** Open or Located: the asset may be recovered, and added to a run list. */
-export function isRecoverable({ status }: WithStatus): boolean {
-  return status === "Open" || status === "Located";
+export function isRecoverable({ status, is_removed }: WithStatus): boolean {
+  return !is_removed && (status === "Open" || status === "Located");
 }
 
 /** Whether evidence may be added. OnHold and Closed show "Do not recover" instead. */
-export function isFieldWorkAllowed({ status }: WithStatus): boolean {
-  return status !== "OnHold" && status !== "Closed";
+export function isFieldWorkAllowed({
+  status,
+  is_removed,
+}: WithStatus): boolean {
+  return !is_removed && status !== "OnHold" && status !== "Closed";
 }
 
 export function isRunStopDone({ status, recovery }: WithRecovery): boolean {
@@ -80,7 +89,9 @@ export function canDeleteAssignment(
   return (
     user.role === "manager" &&
     assignment.status === "Open" &&
-    evidenceLists.every((records) => records.length === 0)
+    evidenceLists.every((records) => records.length === 0) &&
+    // A flag may be the only record of a former agent's tow.
+    getUnresolvedFlags(assignment).length === 0
   );
 }
 

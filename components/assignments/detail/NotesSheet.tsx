@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { TextField } from "@/components/form/TextField";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
@@ -76,6 +77,7 @@ export function NotesSheet({
         />
       }
     >
+      <RemovalNotice assignment={assignment} />
       <TextField
         control={control}
         name="notes"

@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
@@ -11,7 +12,7 @@ import {
   isBaselineOutdated,
   rebaseFormValues,
 } from "@/lib/assignmentForm/formValues";
-import { canEditAssignment } from "@/lib/assignments/statusRules";
+import { canEditAssignment, isRemoved } from "@/lib/assignments/statusRules";
 
 /** Tells the user, beside Save, that the edit would be refused, or would conflict. */
 export function ConcurrentChangeNotice({
@@ -27,6 +28,13 @@ export function ConcurrentChangeNotice({
     });
   }
 
+  if (isRemoved(assignment)) {
+    return (
+      <View style={styles.notice}>
+        <RemovalNotice assignment={assignment} />
+      </View>
+    );
+  }
   if (!canEditAssignment(user, assignment)) {
     return (
       <View style={styles.notice}>

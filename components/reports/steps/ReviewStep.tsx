@@ -9,6 +9,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { MAX_SIGNATURES_PER_REPORT } from "@/constants/limits";
 import { useAdapters } from "@/context/AdaptersContext";
+import { isRemoved } from "@/lib/assignments/statusRules";
 import { getAgentSignatures } from "@/lib/recoveries/recoveryGate";
 import { getFormContent } from "@/lib/reports/reportContent";
 import type { ReportFormValues } from "@/lib/reports/reportForm";
@@ -63,6 +64,7 @@ export function ReviewStep({
           label="Add a signature (optional)"
           icon="add"
           variant="dashed"
+          disabled={isRemoved(assignment)}
           onPress={addSignature}
         />
       ) : (

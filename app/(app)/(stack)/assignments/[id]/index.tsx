@@ -4,5 +4,5 @@ import { AssignmentRoute } from "@/components/assignments/AssignmentRoute";
 import { AssignmentScreen } from "@/components/assignments/detail/AssignmentScreen";
 
 export default function AssignmentDetailRoute(): ReactNode {
-  return <AssignmentRoute screen={AssignmentScreen} />;
+  return <AssignmentRoute screen={AssignmentScreen} isHiddenOnRemoval />;
 }

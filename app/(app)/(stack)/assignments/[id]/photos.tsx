@@ -4,5 +4,5 @@ import { AssignmentRoute } from "@/components/assignments/AssignmentRoute";
 import { PhotosScreen } from "@/components/photos/PhotosScreen";
 
 export default function PhotosRoute(): ReactNode {
-  return <AssignmentRoute screen={PhotosScreen} />;
+  return <AssignmentRoute screen={PhotosScreen} isHiddenOnRemoval />;
 }

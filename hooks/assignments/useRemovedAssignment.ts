@@ -1,0 +1,37 @@
+import { useMemo, useState } from "react";
+
+import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import {
+  buildRemovedAssignment,
+  type RemovedAssignment,
+} from "@/lib/assignments/removedAssignment";
+
+/** Null unless the assignment was reassigned or deleted while the caller was mounted. */
+export function useRemovedAssignment(
+  assignmentId: string,
+): RemovedAssignment | null {
+  const user = useCurrentUser();
+  const storedAssignment = useOfflineState((state) =>
+    state.assignments.get(assignmentId),
+  );
+  const [lastAssignment, setLastAssignment] = useState(storedAssignment);
+  if (storedAssignment && storedAssignment !== lastAssignment)
+    setLastAssignment(storedAssignment);
+
+  // A closed assignment leaves the phone only for the archive.
+  const hasLeftPhone =
+    !storedAssignment &&
+    lastAssignment?.id === assignmentId &&
+    lastAssignment.status !== "Closed";
+  const queuedOperations = useOfflineState((state) =>
+    hasLeftPhone ? state.queuedOperations : null,
+  );
+
+  return useMemo(
+    () =>
+      lastAssignment && queuedOperations
+        ? buildRemovedAssignment(lastAssignment, queuedOperations, user)
+        : null,
+    [lastAssignment, queuedOperations, user],
+  );
+}
