@@ -2,12 +2,14 @@ import type { Page } from "@playwright/test";
 
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
 import {
-  addDamage,
-  drawSignature,
   fillField,
-  fillReportBasics,
   pressButton,
   selectOption,
+} from "@/test/e2e/support/inputActions";
+import {
+  addDamage,
+  drawSignature,
+  fillReportBasics,
 } from "@/test/e2e/support/recoveryActions";
 
 const CASE_NUMBER = "27-01142";

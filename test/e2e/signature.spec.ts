@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
-import { drawSignature, pressButton } from "@/test/e2e/support/recoveryActions";
+import { pressButton } from "@/test/e2e/support/inputActions";
+import { drawSignature } from "@/test/e2e/support/recoveryActions";
 
 function measurePixelRatios(page: Page, jpeg: Buffer) {
   return page.evaluate(async (base64) => {

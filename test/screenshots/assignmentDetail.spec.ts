@@ -3,7 +3,7 @@ import { getUnresolvedFlags } from "@/lib/timeline/flags";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
-import { fillField, pressButton } from "@/test/e2e/support/recoveryActions";
+import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import type { TestUser } from "@/test/support/realServer/signInUser";
 
 const SEEDED_STATES = {

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test } from "@/test/e2e/support/fixtures";
 import { pressShutter } from "@/test/e2e/support/pressShutter";
-import { pressButton } from "@/test/e2e/support/recoveryActions";
+import { pressButton } from "@/test/e2e/support/inputActions";
 import {
   buildAttemptCreation,
   buildPhotoCreation,

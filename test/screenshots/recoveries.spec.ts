@@ -1,6 +1,6 @@
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test } from "@/test/e2e/support/fixtures";
-import { fillField, pressButton } from "@/test/e2e/support/recoveryActions";
+import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import {
   buildCreation,
   buildRecoveryWithEvidence,

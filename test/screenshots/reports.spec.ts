@@ -1,12 +1,14 @@
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test } from "@/test/e2e/support/fixtures";
 import {
-  addDamage,
-  drawSignature,
   fillField,
-  fillReportBasics,
   pressButton,
   selectOption,
+} from "@/test/e2e/support/inputActions";
+import {
+  addDamage,
+  drawSignature,
+  fillReportBasics,
 } from "@/test/e2e/support/recoveryActions";
 import { buildReportCreation } from "@/test/support/operationInputs";
 

@@ -4,7 +4,7 @@ import { subMinutes } from "date-fns";
 import type { Schemas } from "@/lib/api/types";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, submitSignIn, test } from "@/test/e2e/support/fixtures";
-import { fillField, pressButton } from "@/test/e2e/support/recoveryActions";
+import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import { buildCreation } from "@/test/support/operationInputs";
 import type { TestCompany } from "@/test/support/realServer/testCompany";
 

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test } from "@/test/e2e/support/fixtures";
-import { pressButton } from "@/test/e2e/support/recoveryActions";
+import { pressButton } from "@/test/e2e/support/inputActions";
 
 async function recordFieldWork(page: Page) {
   await pressButton(page, "Edit notes");

@@ -1,19 +1,13 @@
 /** An agent's input on the report and signature screens. */
 import { expect, type Page } from "@playwright/test";
 
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from "@/test/e2e/support/inputActions";
+
 const SIGNATURE_POINT_COUNT = 60;
-
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole("button", { name, exact: true }).click();
-}
-
-export async function selectOption(page: Page, name: string) {
-  await page.getByRole("radio", { name, exact: true }).click();
-}
-
-export async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole("textbox", { name, exact: true }).fill(text);
-}
 
 export async function fillReportBasics(page: Page) {
   await fillField(page, "Odometer", "84,210");
