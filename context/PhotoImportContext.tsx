@@ -1,5 +1,6 @@
 import {
   createContext,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -16,8 +17,14 @@ export function PhotoImportProvider({
   children,
 }: PropsWithChildren): ReactNode {
   const session = useSession();
-  const { photoFiles } = useAdapters();
-  const [queue] = useState(() => new PhotoImportQueue(session, photoFiles));
+  const { photoFiles, generateId } = useAdapters();
+  const [queue] = useState(
+    () => new PhotoImportQueue(session, photoFiles, generateId),
+  );
+  useEffect(() => {
+    queue.resumeImports();
+    return () => queue.suspendImports();
+  }, [queue]);
   return <PhotoImportContext value={queue}>{children}</PhotoImportContext>;
 }
 

@@ -34,11 +34,12 @@ export function CameraScreen({ assignment }: AssignmentProps): ReactNode {
     usePhotoImports(assignment.id),
     "pending",
   );
-  const photos = [
-    ...getAssetPhotos(assignment),
-    ...pendingRequests.map(({ payload }) => payload),
-  ];
-  const takenCaptions = new Set(photos.map((photo) => photo.caption ?? ""));
+  // A shot is counted once it is stored, but its caption is not offered meanwhile.
+  const photos = getAssetPhotos(assignment);
+  const takenCaptions = new Set([
+    ...photos.map((photo) => photo.caption),
+    ...pendingRequests.map(({ payload }) => payload.caption ?? ""),
+  ]);
   const [caption, setCaption] = useState(() =>
     getNextGuidedCaption(assignment.asset_type, takenCaptions),
   );

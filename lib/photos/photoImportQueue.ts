@@ -5,6 +5,8 @@ import type { PhotoFileStore } from "@/lib/device/adapters";
 import type { UserSession } from "@/lib/session/types";
 import { createSerialExecutor } from "@/lib/store/serialExecutor";
 
+const UNSTORED_IMPORTS_DRAFT_KEY = "photo_imports";
+
 export interface PhotoImportRequest {
   /** A temporary file from the camera or the gallery. */
   sourceUri: string;
@@ -14,13 +16,16 @@ export interface PhotoImportRequest {
 }
 
 export interface PhotoImport {
+  /** Chosen in advance, so that an import repeated after a kill adds no second photo. */
+  photoId: string;
   request: PhotoImportRequest;
   state: "pending" | "stored" | "failed";
 }
 
 /**
  * Resizes and stores photos one at a time, since each decoded photo holds about 50 MB.
- * It lives as long as the session, so leaving a screen cancels nothing.
+ * It lives as long as the session, so leaving a screen cancels nothing, and keeps its
+ * list as a draft, so the next session finishes what a kill interrupted.
  */
 export class PhotoImportQueue {
   /** Stored imports stay listed while any is pending, to measure progress. */
@@ -28,17 +33,31 @@ export class PhotoImportQueue {
     imports: [],
   }));
   private readonly runSerially = createSerialExecutor();
+  private isSuspended = false;
 
   constructor(
-    private readonly session: Pick<UserSession, "addPhoto">,
+    private readonly session: Pick<UserSession, "addPhoto" | "drafts">,
     private readonly photoFiles: Pick<PhotoFileStore, "deleteTemporaryFile">,
+    private readonly generateId: () => string,
   ) {}
 
+  /** Continues with the imports that an earlier session left unstored. */
+  resumeImports(): void {
+    this.isSuspended = false;
+    if (this.store.getState().imports.length > 0) return;
+    const imports = this.session.drafts.getDraft<PhotoImport[]>(
+      UNSTORED_IMPORTS_DRAFT_KEY,
+    );
+    if (imports) this.startImports(imports);
+  }
+
+  /** Leaves the remaining imports to the next session's queue. */
+  suspendImports(): void {
+    this.isSuspended = true;
+  }
+
   enqueueImport(request: PhotoImportRequest): void {
-    this.store.setState(({ imports }) => ({
-      imports: [...imports, { request, state: "pending" }],
-    }));
-    void this.runSerially(() => this.processImport(request));
+    this.startImports([{ photoId: this.generateId(), request }]);
   }
 
   retryImport(request: PhotoImportRequest): void {
@@ -51,7 +70,7 @@ export class PhotoImportQueue {
     const remainingImports = imports.filter(
       (entry) => entry.request !== request || entry.state !== "failed",
     );
-    this.store.setState({ imports: remainingImports });
+    void this.setImports(remainingImports);
     return remainingImports.length < imports.length;
   }
 
@@ -61,21 +80,35 @@ export class PhotoImportQueue {
       .imports.filter(({ state }) => state !== "stored").length;
   }
 
-  private async processImport(request: PhotoImportRequest): Promise<void> {
-    let photoId: string;
+  private startImports(entries: Omit<PhotoImport, "state">[]): void {
+    void this.setImports([
+      ...this.store.getState().imports,
+      ...entries.map((entry): PhotoImport => ({ ...entry, state: "pending" })),
+    ]);
+    for (const { photoId, request } of entries)
+      void this.runSerially(() => this.processImport(photoId, request));
+  }
+
+  private async processImport(
+    photoId: string,
+    request: PhotoImportRequest,
+  ): Promise<void> {
+    if (this.isSuspended) return;
     try {
-      photoId = await this.session.addPhoto(request.sourceUri, request.payload);
+      await this.session.addPhoto(request.sourceUri, request.payload, photoId);
     } catch (error) {
       console.warn(
         `addPhoto failed for assignment ${request.payload.assignment_id}`,
         error,
       );
-      this.setImportState(request, "failed");
+      void this.setImportState(request, "failed");
       request.onFailed?.();
       return;
     }
-    this.setImportState(request, "stored");
+    const draftWrite = this.setImportState(request, "stored");
     request.onStored?.(photoId);
+    // The source goes last, so that no listed import is ever without it.
+    await draftWrite;
     await this.photoFiles
       .deleteTemporaryFile(request.sourceUri)
       .catch((error: unknown) =>
@@ -86,18 +119,37 @@ export class PhotoImportQueue {
   private setImportState(
     request: PhotoImportRequest,
     state: PhotoImport["state"],
-  ): void {
+  ): Promise<void> {
     const imports = this.store
       .getState()
       .imports.map((entry) =>
-        entry.request === request ? { request, state } : entry,
+        entry.request === request ? { ...entry, state } : entry,
       );
     const hasPendingImport = imports.some((entry) => entry.state === "pending");
-    this.store.setState({
-      imports: hasPendingImport
+    return this.setImports(
+      hasPendingImport
         ? imports
         : imports.filter((entry) => entry.state === "failed"),
-    });
+    );
+  }
+
+  private async setImports(imports: PhotoImport[]): Promise<void> {
+    this.store.setState({ imports });
+    const { drafts } = this.session;
+    const unstoredImports = imports
+      .filter(({ state }) => state !== "stored")
+      .map(({ request: { sourceUri, payload }, ...entry }): PhotoImport => ({
+        ...entry,
+        request: { sourceUri, payload },
+      }));
+    try {
+      if (unstoredImports.length === 0)
+        await drafts.deleteDraft(UNSTORED_IMPORTS_DRAFT_KEY);
+      else await drafts.saveDraft(UNSTORED_IMPORTS_DRAFT_KEY, unstoredImports);
+    } catch (error) {
+      // The imports continue, and each reports its own failure.
+      console.warn(`Cannot save draft ${UNSTORED_IMPORTS_DRAFT_KEY}`, error);
+    }
   }
 }
 

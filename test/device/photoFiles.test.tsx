@@ -89,3 +89,10 @@ test("clearCaches empties the image caches", async () => {
   expect(Image.clearMemoryCache).toHaveBeenCalled();
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
+
+test.each([
+  ["photos/user-1", [PHOTO_PATH]],
+  ["photos/user-2", []],
+])("the files of %s are %j", async (directoryPath, expectedPaths) => {
+  expect(await photoFileStore.listFiles(directoryPath)).toEqual(expectedPaths);
+});

@@ -4,9 +4,19 @@ import { PhotoImportQueue } from "@/lib/photos/photoImportQueue";
 import { captureWarnings } from "@/test/support/TestPhone";
 
 function createQueue() {
-  const addPhoto = jest.fn(async (sourceUri: string) => `id:${sourceUri}`);
+  const addPhoto = jest.fn(async () => "");
+  const drafts = {
+    getDraft: jest.fn(),
+    saveDraft: jest.fn(),
+    deleteDraft: jest.fn(),
+  };
+  let idCount = 0;
   const deleteTemporaryFile = jest.fn(async (_uri: string) => {});
-  const queue = new PhotoImportQueue({ addPhoto }, { deleteTemporaryFile });
+  const queue = new PhotoImportQueue(
+    { addPhoto, drafts },
+    { deleteTemporaryFile },
+    () => `photo-${++idCount}`,
+  );
 
   function enqueuePhoto(sourceUri: string) {
     const request = {
@@ -48,7 +58,7 @@ test("a failed photo stays listed and does not stop the next", async () => {
   await flushPromises();
 
   expect(getStates()).toEqual(["failed"]);
-  expect(secondRequest.onStored).toHaveBeenCalledWith("id:second.jpg");
+  expect(secondRequest.onStored).toHaveBeenCalledWith("photo-2");
 });
 
 test("retrying twice stores the photo once", async () => {

@@ -64,11 +64,37 @@ describe("Camera", () => {
       await renderAssignmentScreen("/camera");
     const resumeSave = suspendNextSave(phone.adapters.photoFiles);
     await takeGuidedPhotos(["Front", "Rear"]);
-    await screen.findByText("2 of 4 photos");
+    await screen.findByText("Saving photo 1 of 2…");
 
     await pressButton("Done");
     await waitFor(() => expect(screen).toHavePathname("/"));
     await resumeSave();
+
+    await waitForServerAssignment({
+      photos: [{ caption: "Front" }, { caption: "Rear" }],
+    });
+  });
+
+  test("a shot is counted only once it is stored", async () => {
+    const { phone } = await renderAssignmentScreen("/camera");
+    const resumeSave = suspendNextSave(phone.adapters.photoFiles);
+    await takeGuidedPhotos(["Front"]);
+    await screen.findByText("Saving photo…");
+    expect(screen.getByText("0 of 4 photos")).toBeOnTheScreen();
+
+    await resumeSave();
+
+    expect(await screen.findByText("1 of 4 photos")).toBeOnTheScreen();
+  });
+
+  test("shots that are still being processed survive a restart", async () => {
+    const { phone, waitForServerAssignment } =
+      await renderAssignmentScreen("/camera");
+    suspendNextSave(phone.adapters.photoFiles);
+    await takeGuidedPhotos(["Front", "Rear"]);
+    await screen.findByText("Saving photo 1 of 2…");
+
+    await phone.restartApp();
 
     await waitForServerAssignment({
       photos: [{ caption: "Front" }, { caption: "Rear" }],
