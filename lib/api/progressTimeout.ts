@@ -2,6 +2,17 @@ import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from "axios";
 
 import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
 
+const MAX_SEND_BUFFER_BYTES = 1_000_000;
+/** A 100 kbit/s link, less protocol overhead and the pulls that share it. */
+const MIN_UPLOAD_BYTES_PER_MS = 10;
+
+/** Upload progress counts the bytes handed to the socket, which may not have left yet. */
+function getMaxBufferDrainMs(loadedByteCount: number): number {
+  return (
+    Math.min(loadedByteCount, MAX_SEND_BUFFER_BYTES) / MIN_UPLOAD_BYTES_PER_MS
+  );
+}
+
 /**
  * Times out after `timeout` milliseconds without progress. axios's own timeout covers the
  * whole transfer, so a photo or a full page would never finish on a slow link.
@@ -22,10 +33,10 @@ export async function sendWithProgressTimeout<Body>(
 
   let timer = setTimeout(abortRequest, timeout);
   let isSettled = false;
-  function restartTimer(): void {
+  function restartTimer(delayMs: number): void {
     clearTimeout(timer);
     // axios throttles progress events, so the last one may follow the response.
-    if (!isSettled) timer = setTimeout(abortRequest, timeout);
+    if (!isSettled) timer = setTimeout(abortRequest, delayMs);
   }
 
   try {
@@ -33,11 +44,11 @@ export async function sendWithProgressTimeout<Body>(
       ...config,
       timeout: 0,
       signal: abortController.signal,
-      onDownloadProgress: restartTimer,
+      onDownloadProgress: () => restartTimer(timeout),
       onUploadProgress:
         onUploadProgress &&
         ((event) => {
-          restartTimer();
+          restartTimer(timeout + getMaxBufferDrainMs(event.loaded));
           if (!isSettled) onUploadProgress(event);
         }),
     });

@@ -41,6 +41,46 @@ describe("Log Attempt", () => {
     });
   });
 
+  test("Save tapped twice queues one attempt", async () => {
+    const { phone } = await renderAssignmentScreen("/attempt", {
+      isOffline: true,
+    });
+    fireEvent.press(await screen.findByRole("radio", { name: "No contact" }));
+    const saveButton = screen.getByRole("button", { name: "Save attempt" });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await screen.findByText("Attempt saved");
+    expect(phone.adapters.storage.findKeys(":operations:")).toHaveLength(1);
+  });
+
+  test("Save does not wait for a location lookup that never returns", async () => {
+    const { phone } = await renderAssignmentScreen("/attempt", {
+      locationResult: { status: "pending" },
+      isOffline: true,
+      hasFakeTimers: true,
+    });
+    await screen.findByText("Finding your location…");
+
+    await saveAttempt();
+    await act(() => jest.advanceTimersByTimeAsync(0));
+
+    expect(phone.adapters.storage.findKeys(":operations:")).toHaveLength(1);
+  });
+
+  test("after a restart, a draft does not appear on another assignment", async () => {
+    const { server, agent, phone } = await renderAssignmentScreen("/attempt");
+    typeText("Note", "Gate locked");
+
+    await phone.restartApp(
+      `/assignments/${server.addAssignment(agent).id}/attempt`,
+    );
+
+    expect(await screen.findByLabelText("Note")).toHaveDisplayValue("");
+    expect(phone.adapters.storage.findKeys(":drafts:attempt")).not.toEqual([]);
+  });
+
   test("a result is required", async () => {
     await renderAssignmentScreen("/attempt");
 

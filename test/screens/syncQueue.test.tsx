@@ -67,6 +67,19 @@ test("empties when the signal returns, and says when it last synced", async () =
   ).toBeOnTheScreen();
 });
 
+test("the badge does not say synced behind a Wi-Fi login page, with nothing pending", async () => {
+  const { phone } = await renderOfflineQueue(async () => {});
+  await phone.goOnline();
+  await screen.findByLabelText("Sync status: Synced");
+
+  phone.network.stubResponses("/sync", 200, "<html>Accept the terms</html>");
+  await phone.goOnline();
+
+  expect(
+    await screen.findByLabelText("Sync status: Offline"),
+  ).toBeOnTheScreen();
+});
+
 test("shows the reason and next try of a failed item", async () => {
   const { phone } = await renderOfflineQueue(queueAttempt);
   phone.network.stubResponses("/sync/ops", 503);

@@ -19,6 +19,19 @@ test("the first user's late response is discarded after a second user signs in",
   expect(phone.adapters.storage.findKeys(":assignments:")).toEqual([]);
 });
 
+test("a late response is stored for neither user when the first did not sign out", async () => {
+  const { server, phone, agent, otherAgent } = await createSyncedPhone();
+  const { id } = server.addAssignment(agent);
+  const deliverResponses = phone.network.delayResponses("/sync");
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
+  await phone.sessionManager.startSession(server.createLogin(otherAgent));
+
+  deliverResponses();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.adapters.storage.findKeys(id)).toEqual([]);
+});
+
 test("a second user neither sees, sends nor erases the first user's queue", async () => {
   const { server, phone, agent, otherAgent, assignment } =
     await createSyncedPhone();

@@ -79,3 +79,33 @@ test("a restart continues from the stored cursor", async () => {
     since: assignment.change_sequence,
   });
 });
+
+test("a full sync removes an assignment that was reassigned after a push returned it", async () => {
+  const { server, phone, manager, agent, otherAgent, assignment } =
+    await createSyncedPhone();
+  const restorePulls = phone.network.stubResponses("/sync", 503);
+  await phone.signIn(server.createLogin(agent));
+  await phone.session.enqueueOperations([buildAttemptCreation(assignment.id)]);
+  await phone.session.syncNow();
+  server.updateAssignment(manager, assignment.id, { agent_id: otherAgent.id });
+
+  restorePulls();
+  await phone.session.syncNow();
+
+  expect(phone.state.assignments.size).toBe(0);
+});
+
+test("a slow full sync never replaces the hold that a confirmation's response brought", async () => {
+  const { server, phone, manager, agent, assignment } =
+    await createSyncedPhone();
+  const deliverResponses = phone.network.delayResponses("/sync");
+  await phone.sessionManager.startSession(server.createLogin(agent));
+  await jest.advanceTimersByTimeAsync(0);
+  server.updateAssignment(manager, assignment.id, { status: "OnHold" });
+  await phone.session.storeNewerAssignment(server.getAssignment(assignment.id));
+
+  deliverResponses();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.state.assignments.get(assignment.id)?.status).toBe("OnHold");
+});

@@ -91,6 +91,38 @@ test("700 KB over a 100 kbit/s link finishes, and operations continue meanwhile"
   expect(countUnsentItems(phone.state)).toBe(0);
 });
 
+test("a hold arrives during a slow upload", async () => {
+  const { server, phone, manager, assignment } = await createSyncedPhone();
+  phone.network.throttleTransfers("/photos", 56);
+  await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(28_000);
+
+  server.updateAssignment(manager, assignment.id, { status: "OnHold" });
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(phone.state.assignments.get(assignment.id)?.status).toBe("OnHold");
+});
+
+test("700 KB that the socket buffers at once, and sends at 100 kbit/s, does not time out", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.interceptRequests("/photos", async (config, forwardRequest) => {
+    config.onUploadProgress?.({
+      loaded: 700_000,
+      bytes: 700_000,
+      lengthComputable: true,
+      progress: 1,
+    });
+    await new Promise((resolve) => setTimeout(resolve, 56_000));
+    return forwardRequest();
+  });
+
+  await phone.addPhoto(assignment.id);
+  await jest.advanceTimersByTimeAsync(57_000);
+
+  expect(countUnsentItems(phone.state)).toBe(0);
+  expect(phone.network.getRequests("/photos")).toHaveLength(1);
+});
+
 test("a stalled upload fails after the timeout, and is retried unasked", async () => {
   const { phone, assignment } = await createSyncedPhone();
   const restoreServer = phone.network.interceptRequests(

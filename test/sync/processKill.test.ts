@@ -60,5 +60,37 @@ test("a kill between any two storage writes loses no saved change and no photo f
     ]);
     expect(restartedPhone.state.holdAlerts.size).toBe(1);
     expect(countUnsentItems(restartedPhone.state)).toBe(0);
+    expect(restartedPhone.adapters.photoFiles.files.size).toBe(0);
   }
+});
+
+test("a photo that is added again after a restart is queued once", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  const payload = {
+    assignment_id: assignment.id,
+    taken_at: new Date().toISOString(),
+  };
+  phone.network.isOffline = true;
+  const photoId = await phone.session.addPhoto("shot.jpg", payload);
+  await phone.restartApp();
+  jest
+    .spyOn(phone.adapters.photoFiles, "saveJpeg")
+    .mockRejectedValue(new Error("shot.jpg does not exist"));
+
+  await phone.session.addPhoto("shot.jpg", payload, photoId);
+
+  expect(phone.state.queuedOperations).toHaveLength(1);
+  expect(phone.adapters.photoFiles.files.size).toBe(2);
+});
+
+test("the photo files of an unreadable operation are not deleted as orphans", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  const { storage, photoFiles } = phone.adapters;
+  phone.network.isOffline = true;
+  await phone.addPhoto(assignment.id);
+  storage.values.set(storage.findKeys(":operations:")[0]!, "{}");
+
+  await phone.restartApp();
+
+  expect(photoFiles.files.size).toBe(2);
 });

@@ -197,9 +197,10 @@ def test_names_the_photo_whose_file_is_lost(
     assert "Received, but now missing or damaged: photo 2." in text
 
 
-def test_rotated_photo_is_upright(agent_client, assignment_id):
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_rotated_photo_is_upright(agent_client, assignment_id, orientation):
     photo_id, *_ = recover_assignment(agent_client, assignment_id)
-    upload_photo(agent_client, photo_id, create_oriented_jpeg(6))
+    upload_photo(agent_client, photo_id, create_oriented_jpeg(orientation))
 
     pdf = download_pdf(agent_client, assignment_id)
 
