@@ -1,7 +1,7 @@
 import { createContext } from "react";
 import type { View } from "react-native";
 
-/** Scrolls the surrounding screen to a view. Null where nothing scrolls. */
-export const ScrollToViewContext = createContext<((view: View) => void) | null>(
-  null,
-);
+export type ScrollToView = (view: Pick<View, "measureLayout">) => void;
+
+/** Scrolls the surrounding screen or sheet to a view. Null where nothing scrolls. */
+export const ScrollToViewContext = createContext<ScrollToView | null>(null);

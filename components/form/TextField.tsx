@@ -42,6 +42,7 @@ export function TextField<Values extends FieldValues, Output>({
       <TextInput
         ref={ref}
         accessibilityLabel={label}
+        accessibilityHint={fieldState.error?.message ?? warning ?? hint}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

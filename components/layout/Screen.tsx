@@ -15,6 +15,7 @@ import { Row } from "@/components/ui/Flex";
 import { SIZES, SPACING } from "@/constants/theme";
 import { UserSessionContext } from "@/context/SessionContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
 
 interface ScreenProps
   extends PropsWithChildren, Omit<HeaderProps, "accessory"> {
@@ -36,9 +37,11 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasCompactHeight } = useLayout();
   const isSignedIn = useContext(UserSessionContext) !== null;
   const [footerHeight, setFooterHeight] = useState(0);
   const footerPadding = Math.max(insets.bottom, SPACING.gap);
+  const isFooterSticky = Boolean(footer) && !hasCompactHeight;
 
   return (
     <View style={styles.screen}>
@@ -51,15 +54,23 @@ export function Screen({
           </>
         }
       />
-      <FooterHeightContext value={footer ? footerHeight : 0}>
+      <FooterHeightContext value={isFooterSticky ? footerHeight : 0}>
         <View
-          style={[styles.content, !footer && { paddingBottom: insets.bottom }]}
+          style={[
+            styles.content,
+            {
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+              paddingBottom: footer ? 0 : insets.bottom,
+            },
+          ]}
         >
           {children}
         </View>
       </FooterHeightContext>
       {footer ? (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: footerPadding - SPACING.gap }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: footerPadding }]}

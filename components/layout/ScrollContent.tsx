@@ -1,8 +1,6 @@
 import {
   createContext,
-  useCallback,
   useContext,
-  useRef,
   type PropsWithChildren,
   type ReactNode,
 } from "react";
@@ -15,6 +13,7 @@ import {
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { SIZES, SPACING } from "@/constants/theme";
 import { ScrollToViewContext } from "@/context/ScrollContext";
+import { useScrollToView } from "@/hooks/useScrollToView";
 import type { RefreshState } from "@/hooks/useSyncRefresh";
 
 /** Leaves room for a focused field's error above the footer. */
@@ -36,15 +35,8 @@ export function ScrollContent({
   children,
 }: ScrollContentProps): ReactNode {
   const footerHeight = useContext(FooterHeightContext);
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const columnRef = useRef<View>(null);
-
-  const scrollToView = useCallback((view: View) => {
-    if (!columnRef.current) return;
-    view.measureLayout(columnRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - SPACING.screen }),
-    );
-  }, []);
+  const { scrollViewRef, contentRef, scrollToView } =
+    useScrollToView<KeyboardAwareScrollViewRef>();
 
   return (
     <KeyboardAwareScrollView
@@ -55,7 +47,7 @@ export function ScrollContent({
       refreshControl={refresh && <ThemedRefreshControl {...refresh} />}
       contentContainerStyle={styles.container}
     >
-      <View ref={columnRef} collapsable={false} style={[styles.column, style]}>
+      <View ref={contentRef} collapsable={false} style={[styles.column, style]}>
         <ScrollToViewContext value={scrollToView}>
           {children}
         </ScrollToViewContext>

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   useAnimatedStyle,
@@ -10,14 +10,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
-import { IsOnSurfaceContext } from "@/components/ui/InputFrame";
 import { Overlay } from "@/components/ui/Overlay";
+import { SheetContent } from "@/components/ui/SheetContent";
 import { Text } from "@/components/ui/Text";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
 
 const ENTRANCE_DURATION_MS = 180;
 const ENTRANCE_DISTANCE = 80;
+const MAX_TITLE_FONT_SCALE = 1.7;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -45,6 +47,8 @@ function SheetPanel({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasCompactHeight } = useLayout();
+  const bottomPadding = Math.max(insets.bottom, SPACING.screen);
   const offset = useSharedValue(ENTRANCE_DISTANCE);
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
@@ -55,10 +59,37 @@ function SheetPanel({
     [offset],
   );
 
+  const headerRow = (
+    <Row style={styles.header}>
+      <Column gap={2} fill>
+        <Text
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Column>
+      <IconButton
+        icon="close"
+        variant="secondary"
+        accessibilityLabel="Dismiss"
+        onPress={onClose}
+      />
+    </Row>
+  );
+  const footerRow = footer ? (
+    <Row gap={10} wrap style={styles.footer}>
+      {footer}
+    </Row>
+  ) : null;
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={SPACING.gap - bottomPadding}
       style={[styles.backdrop, { paddingTop: insets.top + SPACING.large }]}
     >
       <Pressable
@@ -72,38 +103,15 @@ function SheetPanel({
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[
-          styles.panel,
-          { paddingBottom: Math.max(insets.bottom, SPACING.screen) },
-          entranceStyle,
-        ]}
+        style={[styles.panel, { paddingBottom: bottomPadding }, entranceStyle]}
       >
-        <Row style={styles.header}>
-          <Column gap={2} fill>
-            <Text variant="title" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-          </Column>
-          <IconButton
-            icon="close"
-            variant="secondary"
-            accessibilityLabel="Dismiss"
-            onPress={onClose}
-          />
-        </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          <IsOnSurfaceContext value={true}>{children}</IsOnSurfaceContext>
-        </ScrollView>
-        {footer ? (
-          <Row gap={10} wrap style={styles.footer}>
-            {footer}
-          </Row>
-        ) : null}
+        {!hasCompactHeight && headerRow}
+        <SheetContent>
+          {hasCompactHeight && headerRow}
+          <Column style={styles.content}>{children}</Column>
+          {hasCompactHeight && footerRow}
+        </SheetContent>
+        {!hasCompactHeight && footerRow}
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -1,0 +1,24 @@
+import { useCallback, useRef, type RefObject } from "react";
+import type { ScrollView, View } from "react-native";
+
+import type { ScrollToView } from "@/context/ScrollContext";
+
+/** Keeps an input's label visible, at 200% text size too. */
+const TOP_CLEARANCE = 48;
+
+/** `contentRef` goes on a view, never flattened, that holds all of the scroll view's content. */
+export function useScrollToView<Container extends ScrollView>(): {
+  scrollViewRef: RefObject<Container | null>;
+  contentRef: RefObject<View | null>;
+  scrollToView: ScrollToView;
+} {
+  const scrollViewRef = useRef<Container>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToView = useCallback<ScrollToView>((view) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: top - TOP_CLEARANCE }),
+    );
+  }, []);
+  return { scrollViewRef, contentRef, scrollToView };
+}

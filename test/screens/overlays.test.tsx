@@ -1,0 +1,102 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { ScrollView, TextInput } from "react-native";
+import { KeyboardEvents } from "react-native-keyboard-controller";
+
+import { OverlayHost } from "@/components/root/OverlayHost";
+import { Button } from "@/components/ui/Button";
+import { Overlay } from "@/components/ui/Overlay";
+import { Sheet } from "@/components/ui/Sheet";
+import type { Toast } from "@/context/OverlayContext";
+import { useToast } from "@/hooks/useToast";
+import { spyOnHardwareBack } from "@/test/support/spyOnHardwareBack";
+
+beforeEach(() => jest.useFakeTimers());
+
+describe("Android's back button", () => {
+  test("closes only the topmost sheet", async () => {
+    const pressHardwareBack = spyOnHardwareBack();
+    const [closeLowerSheet, closeUpperSheet] = [jest.fn(), jest.fn()];
+    render(
+      <OverlayHost>
+        <Sheet title="Invite" onClose={closeLowerSheet} />
+        <Sheet title="Role" onClose={closeUpperSheet} />
+      </OverlayHost>,
+    );
+
+    await pressHardwareBack();
+
+    expect(closeUpperSheet).toHaveBeenCalledTimes(1);
+    expect(closeLowerSheet).not.toHaveBeenCalled();
+  });
+
+  test("does not reach a sheet that opened below an urgent overlay", async () => {
+    const pressHardwareBack = spyOnHardwareBack();
+    const closeSheet = jest.fn();
+    render(
+      <OverlayHost>
+        <Overlay isUrgent />
+        <Sheet title="Not confirmed" onClose={closeSheet} />
+      </OverlayHost>,
+    );
+
+    const isConsumed = await pressHardwareBack();
+
+    expect(isConsumed).toBe(true);
+    expect(closeSheet).not.toHaveBeenCalled();
+  });
+});
+
+test("a sheet scrolls to its focused input once the keyboard is shown", () => {
+  render(<Sheet title="Invite" onClose={jest.fn()} />, {
+    wrapper: OverlayHost,
+  });
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue({
+    measureLayout: (_ancestor, onSuccess) => onSuccess(16, 300, 358, 52),
+  });
+  const [, handleKeyboardShown] = jest.mocked(KeyboardEvents.addListener).mock
+    .lastCall!;
+
+  handleKeyboardShown();
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 252 });
+});
+
+describe("a toast", () => {
+  function ToastButton({ toast }: { toast: Toast }) {
+    const showToast = useToast();
+    return <Button label="Save" onPress={() => showToast(toast)} />;
+  }
+
+  function renderToast(toast: Toast) {
+    render(<ToastButton toast={toast} />, { wrapper: OverlayHost });
+    fireEvent.press(screen.getByText("Save"));
+  }
+
+  test("does not cover an urgent overlay", () => {
+    renderToast({ message: "Not saved", tone: "danger" });
+
+    screen.rerender(<Overlay isUrgent />);
+
+    expect(screen.queryByText("Not saved")).not.toBeOnTheScreen();
+  });
+
+  test("does not expire while an urgent overlay hides it", () => {
+    renderToast({ message: "Not saved", tone: "danger" });
+    screen.rerender(<Overlay isUrgent />);
+    act(() => jest.advanceTimersByTime(60_000));
+
+    screen.rerender(<></>);
+
+    expect(screen.getByText("Not saved")).toBeVisible();
+  });
+
+  test("is dismissed without running its action", () => {
+    const action = { label: "Undo", onPress: jest.fn() };
+    renderToast({ message: "Stop removed", action });
+
+    fireEvent.press(screen.getByLabelText("Dismiss message"));
+
+    expect(screen.queryByText("Stop removed")).not.toBeOnTheScreen();
+    expect(action.onPress).not.toHaveBeenCalled();
+  });
+});
