@@ -2,6 +2,8 @@ import { io } from "socket.io-client";
 
 import type { Unsubscribe } from "@/lib/device/adapters";
 
+export const REFUSAL_RETRY_DELAY_MS = 5000;
+
 /** Calls `listener` when a pull would bring something new. Events carry no records. */
 export function subscribeToLiveUpdates(
   apiBaseUrl: string,
@@ -19,7 +21,15 @@ export function subscribeToLiveUpdates(
   socket.on("changes_available", listener);
   // Events that were emitted while the socket was down are not replayed.
   socket.on("connect", listener);
+  // socket.io reconnects by itself, except after a refusal. The server also refuses
+  // while its database is down, and an ended session unsubscribes at its next pull.
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  socket.on("connect_error", () => {
+    if (!socket.active)
+      retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+  });
   return () => {
+    clearTimeout(retryTimer);
     socket.disconnect();
   };
 }
