@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card, Divider } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
 import { IconCaption } from "@/components/ui/IconCaption";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
@@ -57,7 +58,12 @@ export function AgentContactCard({
       <Divider />
       <Column gap={6}>
         <IconCaption icon="call" text={formatPhoneNumber(agent.phone)} />
-        <IconCaption icon="mail" text={agent.email} />
+        <Row gap={6}>
+          <Icon name="mail" size={15} color="secondaryText" />
+          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+            {agent.email}
+          </Text>
+        </Row>
       </Column>
     </Card>
   );

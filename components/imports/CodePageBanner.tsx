@@ -53,7 +53,7 @@ export function CodePageBanner({
       {isChoosing && (
         <OptionSheet
           title="Which looks right?"
-          subtitle="This kind of CSV file doesn’t say how its accents are stored. If none is right, save it as Excel (.xlsx) or CSV UTF-8."
+          subtitle="CSV files store accents in several ways. If none fits, save it as Excel."
           options={[
             {
               value: null,
