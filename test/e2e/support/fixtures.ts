@@ -47,6 +47,8 @@ async function createPhone(browser: Browser) {
     (url) => url.host === previewUrl.host,
     () => {},
   );
+  // In a browser, expo-linking navigates the page itself. A 204 leaves the app open.
+  await context.route(/^https:/, (route) => route.fulfill({ status: 204 }));
   const connectionControls = await interceptApiConnection(context, apiUrl);
   return { context, page: await context.newPage(), ...connectionControls };
 }
