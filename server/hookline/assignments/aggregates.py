@@ -1,9 +1,10 @@
-"""Load assignment aggregates with at most one query per table."""
+"""Load assignment aggregates with at most three queries."""
 
 from collections.abc import Collection
+from functools import cache
 
 from pydantic import BaseModel
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, select, union_all
 
 from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import is_record_id
@@ -21,8 +22,8 @@ from hookline.confirmations.schemas import AssignmentConfirmationRecord
 from hookline.database.column_types import UUID_TYPE
 from hookline.database.rows import (
     RowValues,
+    build_json_column,
     fetch_rows,
-    list_schema_columns,
     nest_rows,
 )
 from hookline.photos.models import Photo
@@ -37,7 +38,8 @@ from hookline.timeline.models import StatusEvent, TimelineNote
 from hookline.timeline.schemas import StatusEventRecord, TimelineNoteRecord
 from hookline.tow_events.models import TowEvent
 from hookline.tow_events.schemas import TowEventRecord
-from hookline.users.models import User
+from hookline.users.access import create_parameterized_user, get_user_parameters
+from hookline.users.models import User, UserRole
 from hookline.vin_verifications.models import VinVerification
 from hookline.vin_verifications.schemas import VinVerificationRecord
 
@@ -45,50 +47,37 @@ COMPANY_ID_PARAMETER = bindparam("company_id", type_=UUID_TYPE)
 ASSIGNMENT_IDS_PARAMETER = bindparam("assignment_ids", type_=UUID_TYPE, expanding=True)
 
 
-def select_child_rows(
-    model: type[AssignmentChild],
-    schema: type[BaseModel],
-    server_time_column: str = "received_at",
-) -> Select[*tuple[object, ...]]:
-    columns = model.__table__.c
-    return (
-        select(*list_schema_columns(model, schema))
-        .where(
-            columns.company_id == COMPANY_ID_PARAMETER,
-            columns.assignment_id.in_(ASSIGNMENT_IDS_PARAMETER),
-        )
-        .order_by(columns[server_time_column], columns.id)
-    )
-
-
-ASSIGNMENT_COLUMNS = list_schema_columns(Assignment, AssignmentRecord)
-CHILD_STATEMENTS_BY_TABLE = {
-    "status_events": select_child_rows(StatusEvent, StatusEventRecord, "at"),
-    "timeline_notes": select_child_rows(TimelineNote, TimelineNoteRecord, "at"),
-    "attempts": select_child_rows(Attempt, AttemptRecord),
-    "photos": select_child_rows(Photo, PhotoRecord),
-    "condition_reports": select_child_rows(ConditionReport, ConditionReportRecord),
-    "signatures": select_child_rows(Signature, SignatureRecord),
-    "recoveries": select_child_rows(Recovery, RecoveryRecord),
-    "assignment_confirmations": select_child_rows(
-        AssignmentConfirmation, AssignmentConfirmationRecord
-    ),
-    "tow_events": select_child_rows(TowEvent, TowEventRecord),
-    "vin_verifications": select_child_rows(VinVerification, VinVerificationRecord),
-    "police_notifications": select_child_rows(
-        PoliceNotification, PoliceNotificationRecord
-    ),
+CHILD_SCHEMAS_BY_MODEL: dict[type[AssignmentChild], type[BaseModel]] = {
+    StatusEvent: StatusEventRecord,
+    TimelineNote: TimelineNoteRecord,
+    Attempt: AttemptRecord,
+    Photo: PhotoRecord,
+    ConditionReport: ConditionReportRecord,
+    Signature: SignatureRecord,
+    Recovery: RecoveryRecord,
+    AssignmentConfirmation: AssignmentConfirmationRecord,
+    TowEvent: TowEventRecord,
+    VinVerification: VinVerificationRecord,
+    PoliceNotification: PoliceNotificationRecord,
 }
-# An assignment has no rows in most tables, so asking first saves several queries.
-TABLE_PRESENCE_STATEMENT = select(
+CHILDREN_STATEMENT = union_all(
     *(
-        statement.with_only_columns(statement.selected_columns.id)
-        .order_by(None)
-        .exists()
-        .label(table)
-        for table, statement in CHILD_STATEMENTS_BY_TABLE.items()
+        select(build_json_column(model, schema)).where(
+            model.company_id == COMPANY_ID_PARAMETER,
+            model.assignment_id.in_(ASSIGNMENT_IDS_PARAMETER),
+        )
+        for model, schema in CHILD_SCHEMAS_BY_MODEL.items()
     )
 )
+
+
+@cache
+def build_assignments_statement(role: UserRole) -> Select[str]:
+    return (
+        select_visible_assignments(create_parameterized_user(role))
+        .with_only_columns(build_json_column(Assignment, AssignmentRecord))
+        .where(Assignment.id.in_(ASSIGNMENT_IDS_PARAMETER))
+    )
 
 
 def get_assignment_aggregate(user: User, assignment_id: str) -> AssignmentAggregate:
@@ -110,9 +99,8 @@ def load_assignment_aggregates(
     if not assignment_ids:
         return []
     assignment_rows = fetch_rows(
-        select_visible_assignments(user)
-        .with_only_columns(*ASSIGNMENT_COLUMNS)
-        .where(Assignment.id.in_(assignment_ids))
+        build_assignments_statement(user.role),
+        {**get_user_parameters(user), "assignment_ids": list(assignment_ids)},
     )
     if assignment_rows:
         attach_children(user.company_id, assignment_rows)
@@ -125,11 +113,13 @@ def attach_children(company_id: str, assignment_rows: list[RowValues]) -> None:
         "company_id": company_id,
         "assignment_ids": [row["id"] for row in assignment_rows],
     }
-    [has_rows] = fetch_rows(TABLE_PRESENCE_STATEMENT, parameters)
-    rows_by_table = {
-        table: fetch_rows(statement, parameters) if has_rows[table] else []
-        for table, statement in CHILD_STATEMENTS_BY_TABLE.items()
+    rows_by_table: dict[str, list[RowValues]] = {
+        model.__tablename__: [] for model in CHILD_SCHEMAS_BY_MODEL
     }
+    for row in sorted(
+        fetch_rows(CHILDREN_STATEMENT, parameters), key=get_arrival_order
+    ):
+        rows_by_table[str(row["table"])].append(row)
     if report_rows := rows_by_table["condition_reports"]:
         attach_damage_items(report_rows)
     recovery_rows = {
@@ -141,9 +131,14 @@ def attach_children(company_id: str, assignment_rows: list[RowValues]) -> None:
         nest_rows(assignment_rows, table, child_rows, foreign_key="assignment_id")
 
 
+def get_arrival_order(child_row: RowValues) -> str:
+    """Evidence has `received_at`. The server writes all other children, at `at`."""
+    return f"{child_row.get('received_at') or child_row['at']} {child_row['id']}"
+
+
 def attach_damage_items(report_rows: list[RowValues]) -> None:
     item_rows = fetch_rows(
-        select(*list_schema_columns(DamageItem, DamageItemRecord))
+        select(build_json_column(DamageItem, DamageItemRecord))
         .where(DamageItem.report_id.in_([row["id"] for row in report_rows]))
         .order_by(DamageItem.position)
     )

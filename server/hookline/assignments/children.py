@@ -1,17 +1,14 @@
 """Read, add and remove the records inside an assignment aggregate."""
 
-from typing import TypeVar
-
-from sqlalchemy import Select, select
+from sqlalchemy import Select, inspect, select
 
 from hookline import limits
 from hookline.api.errors import ApiError, InvalidFieldsError, NotFoundError
+from hookline.assignments.child_cache import Child, get_child_cache, load_children
 from hookline.assignments.child_models import AssignmentChild
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
 from hookline.sync.change_context import ChangeContext
-
-Child = TypeVar("Child", bound=AssignmentChild)
 
 
 def select_children(assignment: Assignment, model: type[Child]) -> Select[Child]:
@@ -21,26 +18,26 @@ def select_children(assignment: Assignment, model: type[Child]) -> Select[Child]
 
 
 def list_children(assignment: Assignment, model: type[Child]) -> list[Child]:
-    return list(db.session.scalars(select_children(assignment, model)))
+    children = list(load_children(assignment, model))
+    # The caller may reference any of them, and one flush ignores foreign key order.
+    if any(inspect(child).pending for child in children):
+        db.session.flush()
+    return children
 
 
 def list_child_ids(assignment: Assignment, model: type[AssignmentChild]) -> set[str]:
-    statement = select_children(assignment, model).with_only_columns(model.id)
-    return set(db.session.scalars(statement))
+    return {child.id for child in list_children(assignment, model)}
 
 
 def has_children(assignment: Assignment, model: type[AssignmentChild]) -> bool:
-    return bool(list_child_ids(assignment, model))
+    return bool(load_children(assignment, model))
 
 
 def find_child(
     assignment: Assignment, model: type[Child], child_id: str | None
 ) -> Child | None:
-    if child_id is None:
-        return None
-    return db.session.scalar(
-        select_children(assignment, model).where(model.id == child_id)
-    )
+    children = list_children(assignment, model)
+    return next((child for child in children if child.id == child_id), None)
 
 
 def get_child(assignment: Assignment, model: type[Child], child_id: str) -> Child:
@@ -83,6 +80,9 @@ def add_child(
     child.company_id = assignment.company_id
     child.assignment_id = assignment.id
     db.session.add(child)
+    cache = get_child_cache(type(child))
+    if assignment.id in cache:
+        cache[assignment.id].append(child)
     assignment.child_count += 1
     context.transaction.mark_changed(assignment)
 
@@ -93,5 +93,6 @@ def remove_child(
     # The caller's updates of rows that referenced the child have to be written first.
     db.session.flush()
     db.session.delete(child)
+    get_child_cache(type(child)).pop(assignment.id, None)
     assignment.child_count -= 1
     context.transaction.mark_changed(assignment)

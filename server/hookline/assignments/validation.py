@@ -39,6 +39,8 @@ def validate_agent_id(user: User, agent_id: str | None) -> None:
         select_visible_users(user)
         .with_only_columns(User.id)
         .where(User.id == agent_id, User.role == "agent", User.active)
+        # A flush for each reassignment of a batch would write its rows one by one.
+        .execution_options(autoflush=False)
     )
     if db.session.scalar(statement) is None:
         raise InvalidFieldsError(

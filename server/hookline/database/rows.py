@@ -1,29 +1,59 @@
-"""Read response records as plain rows, which is far faster than ORM objects."""
+"""Read response records as JSON that MySQL builds.
+
+PyMySQL decodes each column in Python, so one JSON column is several times faster than
+a column per field, which is in turn far faster than ORM objects.
+"""
 
 from collections import defaultdict
 from collections.abc import Mapping
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Executable
+from pydantic_core import from_json
+from sqlalchemy import (
+    JSON,
+    Column,
+    ColumnElement,
+    Executable,
+    String,
+    literal_column,
+)
 
 from hookline.database.base import Base, db
+from hookline.database.column_types import UtcDateTime
 
 RowValues = dict[str, object]
 
 
-def list_schema_columns(
-    model: type[Base], schema: type[BaseModel]
-) -> list[ColumnElement[object]]:
-    """Return the columns of `model` that `schema` has a field for."""
-    return [column for column in model.__table__.c if column.key in schema.model_fields]
+def build_json_column(model: type[Base], schema: type[BaseModel]) -> ColumnElement[str]:
+    """Return a JSON object of the columns of `model` that `schema` has a field for.
+
+    The key `table` is added, which tells the rows of a UNION apart.
+    """
+    arguments = [f"'table', '{model.__tablename__}'"] + [
+        f"'{column.key}', {format_json_value(column)}"
+        for column in Base.metadata.tables[model.__tablename__].c
+        if column.key in schema.model_fields
+    ]
+    return literal_column(f"JSON_OBJECT({', '.join(arguments)})", String)
+
+
+def format_json_value(column: Column[object]) -> str:
+    name = f"`{column.table.name}`.`{column.name}`"
+    if isinstance(column.type, UtcDateTime):
+        return f"CONCAT({name}, 'Z')"
+    if isinstance(column.type, JSON):
+        # MariaDB stores JSON as text, which it could otherwise quote as a string.
+        return f"JSON_EXTRACT({name}, '$')"
+    return name
 
 
 def fetch_rows(
     statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> list[RowValues]:
-    result = db.session.connection().execute(statement, parameters)
-    keys = list(result.keys())
-    return [dict(zip(keys, row, strict=True)) for row in result.all()]
+    """Run a statement that selects `build_json_column`. Times come back as text."""
+    documents = db.session.connection().execute(statement, parameters).scalars().all()
+    rows: list[RowValues] = from_json(f"[{','.join(documents)}]")
+    return rows
 
 
 def nest_rows(

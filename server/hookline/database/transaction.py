@@ -11,6 +11,7 @@ def begin_transaction() -> Iterator[None]:
     """Commit the session when the block ends, or roll it back if the block raises.
 
     A write to a synced record needs `begin_company_transaction` instead.
+    `db.session.info` caches rows for one transaction, and is emptied with it.
     """
     try:
         yield
@@ -18,3 +19,5 @@ def begin_transaction() -> Iterator[None]:
     except BaseException:
         db.session.rollback()
         raise
+    finally:
+        db.session.info.clear()

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from hookline.database.rows import fetch_rows, list_schema_columns
+from hookline.database.rows import build_json_column, fetch_rows
 from hookline.hold_alerts.access import select_visible_hold_alerts
 from hookline.hold_alerts.models import HoldAlert
 from hookline.hold_alerts.schemas import HoldAlertRecord
@@ -17,7 +17,7 @@ def load_hold_alert_records(
         return []
     rows = fetch_rows(
         select_visible_hold_alerts(user)
-        .with_only_columns(*list_schema_columns(HoldAlert, HoldAlertRecord))
+        .with_only_columns(build_json_column(HoldAlert, HoldAlertRecord))
         .where(HoldAlert.id.in_(alert_ids))
         .order_by(HoldAlert.created_at)
     )

@@ -4,7 +4,7 @@ from collections.abc import Collection
 
 from sqlalchemy import select
 
-from hookline.database.rows import fetch_rows, list_schema_columns, nest_rows
+from hookline.database.rows import build_json_column, fetch_rows, nest_rows
 from hookline.run_lists.access import select_visible_run_lists
 from hookline.run_lists.models import RunList, RunStop
 from hookline.run_lists.schemas import RunListAggregate, RunStopRecord
@@ -19,12 +19,12 @@ def load_run_list_aggregates(
         return []
     list_rows = fetch_rows(
         select_visible_run_lists(user)
-        .with_only_columns(*list_schema_columns(RunList, RunListAggregate))
+        .with_only_columns(build_json_column(RunList, RunListAggregate))
         .where(RunList.id.in_(run_list_ids))
         .order_by(RunList.created_at)
     )
     stop_rows = fetch_rows(
-        select(*list_schema_columns(RunStop, RunStopRecord))
+        select(build_json_column(RunStop, RunStopRecord))
         .where(RunStop.run_list_id.in_([row["id"] for row in list_rows]))
         .order_by(RunStop.position)
     )

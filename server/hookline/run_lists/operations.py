@@ -33,6 +33,7 @@ def save_run_list(context: OperationContext, operation: SaveRunListOperation) ->
     run_list.date = payload.date
     run_list.stops = stops
     context.transaction.mark_changed(run_list)
+    db.session.flush()
 
 
 def delete_run_list(
@@ -42,6 +43,7 @@ def delete_run_list(
     if run_list is not None:
         db.session.delete(run_list)
         context.transaction.add_tombstone(run_list, is_deletion=True)
+        db.session.flush()
 
 
 def find_own_run_list(context: OperationContext, run_list_id: str) -> RunList | None:

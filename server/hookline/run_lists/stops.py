@@ -1,27 +1,42 @@
 """Keep run lists in step with the assignments that they contain."""
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import selectinload
+from collections.abc import Sequence
+
+from sqlalchemy import Row, bindparam, select
 
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
 from hookline.run_lists.models import RunList, RunStop
 from hookline.sync.change_context import ChangeContext
 
+# Without autoflush, a batch's rows are written together at its end. The handlers of
+# run lists therefore flush their own changes.
+STOPS_STATEMENT = (
+    select(RunList, RunStop)
+    .join(RunList.stops)
+    .where(
+        RunStop.company_id == bindparam("company_id"),
+        RunStop.assignment_id == bindparam("assignment_id"),
+    )
+    .execution_options(autoflush=False)
+)
+
 
 def mark_stops_done(context: ChangeContext, assignment: Assignment) -> None:
-    statement = select_stops(assignment).where(~RunStop.done)
-    for run_list, stop in db.session.execute(statement).all():
-        stop.done = True
-        context.transaction.mark_changed(run_list)
+    for run_list, stop in list_stops(assignment):
+        if not stop.done:
+            stop.done = True
+            context.transaction.mark_changed(run_list)
 
 
 def remove_stops(context: ChangeContext, assignment: Assignment) -> None:
-    statement = select_stops(assignment).options(selectinload(RunList.stops))
-    for run_list, stop in db.session.execute(statement).all():
-        run_list.stops.remove(stop)
-        renumber_stops(run_list.stops)
-        context.transaction.mark_changed(run_list)
+    with db.session.no_autoflush:
+        for run_list, stop in list_stops(assignment):
+            # An earlier operation's removal has not been flushed yet.
+            if stop in run_list.stops:
+                run_list.stops.remove(stop)
+                renumber_stops(run_list.stops)
+                context.transaction.mark_changed(run_list)
 
 
 def renumber_stops(stops: list[RunStop]) -> None:
@@ -29,12 +44,6 @@ def renumber_stops(stops: list[RunStop]) -> None:
         stop.position = position
 
 
-def select_stops(assignment: Assignment) -> Select[RunList, RunStop]:
-    return (
-        select(RunList, RunStop)
-        .join(RunList.stops)
-        .where(
-            RunStop.company_id == assignment.company_id,
-            RunStop.assignment_id == assignment.id,
-        )
-    )
+def list_stops(assignment: Assignment) -> Sequence[Row[RunList, RunStop]]:
+    parameters = {"company_id": assignment.company_id, "assignment_id": assignment.id}
+    return db.session.execute(STOPS_STATEMENT, parameters).all()

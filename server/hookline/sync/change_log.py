@@ -1,12 +1,23 @@
 """List which aggregates changed for a user, in commit order."""
 
+from functools import cache
 from typing import NamedTuple
 
-from sqlalchemy import Select, literal, or_, select, union_all
+from sqlalchemy import (
+    CompoundSelect,
+    Select,
+    bindparam,
+    func,
+    literal,
+    or_,
+    select,
+    union_all,
+)
 
 from hookline.assignments.access import select_visible_assignments
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
+from hookline.database.column_types import UtcDateTime
 from hookline.hold_alerts.access import select_visible_hold_alerts
 from hookline.hold_alerts.models import HoldAlert
 from hookline.run_lists.access import select_visible_run_lists
@@ -14,10 +25,13 @@ from hookline.run_lists.models import RunList
 from hookline.sync.change_sets import AggregateKey
 from hookline.sync.models import Tombstone
 from hookline.sync.retention import get_retention_cutoff
-from hookline.users.models import User
+from hookline.users.access import create_parameterized_user, get_user_parameters
+from hookline.users.models import User, UserRole
 
 # Selects change_sequence, table name and record id.
 ChangeSelect = Select[int, str, str]
+
+RETENTION_CUTOFF = bindparam("retention_cutoff", type_=UtcDateTime)
 
 
 class Change(NamedTuple):
@@ -27,31 +41,49 @@ class Change(NamedTuple):
 
 def list_changes(user: User, since: int, until: int, *, limit: int) -> list[Change]:
     """Return the first `limit` changes in `since` < change_sequence <= `until`."""
+    parameters = {
+        **get_user_parameters(user),
+        "since": since,
+        "until": until,
+        "retention_cutoff": get_retention_cutoff(),
+    }
+    statement = build_changes_statement(user.role, limit, has_tombstones=since > 0)
+    rows = db.session.connection().execute(statement, parameters)
+    return [
+        Change(sequence, AggregateKey(table, record_id))
+        for sequence, table, record_id in rows
+    ]
+
+
+@cache
+def build_changes_statement(
+    role: UserRole, limit: int, *, has_tombstones: bool
+) -> CompoundSelect[int, str, str]:
+    user = create_parameterized_user(role)
     sources = [
         select_assignment_changes(user),
         select_run_list_changes(user),
         select_hold_alert_changes(user),
     ]
-    if since > 0:
+    if has_tombstones:
         sources.append(select_tombstone_changes(user))
-    pages = [
-        source.where(source.selected_columns.change_sequence.between(since + 1, until))
-        .order_by(source.selected_columns.change_sequence)
-        .limit(limit)
-        for source in sources
-    ]
-    statement = union_all(*pages).order_by("change_sequence").limit(limit)
-    return [
-        Change(sequence, AggregateKey(table, record_id))
-        for sequence, table, record_id in db.session.connection().execute(statement)
-    ]
+    pages = []
+    for source in sources:
+        sequence = source.selected_columns.change_sequence
+        pages.append(
+            source.where(sequence > bindparam("since"), sequence <= bindparam("until"))
+            .order_by(sequence)
+            .limit(limit)
+        )
+    return union_all(*pages).order_by("change_sequence").limit(limit)
 
 
 def select_assignment_changes(user: User) -> ChangeSelect:
-    cutoff = get_retention_cutoff()
     return (
         select_visible_assignments(user)
-        .where(or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff))
+        .where(
+            or_(Assignment.closed_at.is_(None), Assignment.closed_at > RETENTION_CUTOFF)
+        )
         .with_only_columns(
             Assignment.change_sequence, literal("assignments"), Assignment.id
         )
@@ -59,19 +91,27 @@ def select_assignment_changes(user: User) -> ChangeSelect:
 
 
 def select_run_list_changes(user: User) -> ChangeSelect:
-    cutoff = get_retention_cutoff()
     return (
         select_visible_run_lists(user)
-        .where(or_(RunList.date >= cutoff.date(), RunList.updated_at > cutoff))
+        .where(
+            or_(
+                RunList.date >= func.date(RETENTION_CUTOFF),
+                RunList.updated_at > RETENTION_CUTOFF,
+            )
+        )
         .with_only_columns(RunList.change_sequence, literal("run_lists"), RunList.id)
     )
 
 
 def select_hold_alert_changes(user: User) -> ChangeSelect:
-    cutoff = get_retention_cutoff()
     return (
         select_visible_hold_alerts(user)
-        .where(or_(HoldAlert.acknowledged_at.is_(None), HoldAlert.updated_at > cutoff))
+        .where(
+            or_(
+                HoldAlert.acknowledged_at.is_(None),
+                HoldAlert.updated_at > RETENTION_CUTOFF,
+            )
+        )
         .with_only_columns(
             HoldAlert.change_sequence, literal("hold_alerts"), HoldAlert.id
         )

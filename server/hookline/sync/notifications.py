@@ -23,18 +23,22 @@ def list_rooms(user: User, session_id: str) -> list[str]:
 
 
 def notify_company(company_id: str) -> None:
-    emit_changes_available(f"company:{company_id}")
+    emit_changes_available([f"company:{company_id}"])
 
 
 def notify_managers_and_agents(company_id: str, agent_ids: Iterable[str]) -> None:
-    for agent_id in agent_ids:
-        emit_changes_available(f"agent:{agent_id}")
-    emit_changes_available(f"managers:{company_id}")
+    agent_rooms = [f"agent:{agent_id}" for agent_id in agent_ids]
+    emit_changes_available([*agent_rooms, f"managers:{company_id}"])
 
 
-def emit_changes_available(room: str) -> None:
+def emit_changes_available(rooms: list[str]) -> None:
     if socketio := find_socketio():
-        socketio.start_background_task(socketio.emit, CHANGES_AVAILABLE_EVENT, to=room)
+        # The stubs omit that `to` takes a list, which costs one Redis message.
+        socketio.start_background_task(
+            socketio.emit,
+            CHANGES_AVAILABLE_EVENT,
+            to=rooms,  # type: ignore[arg-type]
+        )
 
 
 def disconnect_sessions(session_ids: Iterable[str]) -> None:

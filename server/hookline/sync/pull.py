@@ -12,7 +12,7 @@ from hookline.sync.change_log import list_changes
 from hookline.sync.change_sets import load_change_set
 from hookline.sync.models import AgentChangeSequence, ChangeCounter
 from hookline.sync.schemas import PullResponse
-from hookline.users.access import select_visible_users
+from hookline.users.access import get_user_parameters, select_visible_users
 from hookline.users.models import User
 from hookline.users.schemas import UserRecord
 
@@ -68,7 +68,7 @@ def pull_page(user: User, since: int) -> PullResponse:
 
 
 def read_last_sequences(user: User) -> LastSequences:
-    parameters = {"company_id": user.company_id, "user_id": user.id}
+    parameters = get_user_parameters(user)
     result = db.session.connection().execute(SEQUENCES_STATEMENT, parameters)
     any_change, company_wide_change, own_change = result.one()
     visible_change = (
