@@ -33,7 +33,10 @@ def test_health_check_gets_503_without_the_database(create_app_variant):
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
 
 
-def test_connection_closed_by_mysql_is_replaced(app, create_app_variant):
+def test_idle_connection_closed_by_mysql_is_replaced(
+    app, create_app_variant, monkeypatch
+):
+    monkeypatch.setattr("hookline.database.engine.MAX_UNCHECKED_IDLE_SECONDS", 0)
     variant = create_app_variant()
     with variant.app_context(), db.engine.connect() as connection:
         connection_id = connection.exec_driver_sql("SELECT CONNECTION_ID()").scalar()

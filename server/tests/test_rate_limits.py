@@ -1,3 +1,5 @@
+from time import monotonic
+
 import pytest
 
 from hookline import rate_limits
@@ -44,6 +46,17 @@ def test_each_session_has_its_own_request_rate(create_limited_app, agent):
 
     assert [get_sync_status(first_client) for _ in range(3)] == [200, 200, 429]
     assert get_sync_status(second_client) == 200
+
+
+def test_request_count_restarts_after_the_window(
+    create_limited_app, agent, monkeypatch
+):
+    client = create_signed_in_client(create_limited_app("REQUEST_RATE"), agent)
+    assert [get_sync_status(client) for _ in range(3)][-1] == 429
+
+    monkeypatch.setattr(rate_limits, "monotonic", lambda: monotonic() + 3600)
+
+    assert get_sync_status(client) == 200
 
 
 def test_invalid_tokens_share_the_rate_of_their_address(create_limited_app):

@@ -1,7 +1,9 @@
 """Base classes and field types that the request and response schemas share."""
 
 import re
+from collections.abc import Hashable
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated
 
 from pydantic import (
@@ -13,6 +15,7 @@ from pydantic import (
     StringConstraints,
     WithJsonSchema,
 )
+from pydantic.json_schema import JsonSchemaValue
 from werkzeug.datastructures import FileStorage
 
 from hookline import limits
@@ -22,6 +25,15 @@ class RequestSchema(BaseModel):
     """Input. Fields that the server derives, such as `agent_id`, are ignored."""
 
     model_config = ConfigDict(str_strip_whitespace=True, allow_inf_nan=False)
+
+
+class QuerySchema(RequestSchema):
+    """Query parameters, whose JSON schema flask-openapi3 reads on every request."""
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, **options: Hashable) -> JsonSchemaValue:  # type: ignore[override]
+        return super().model_json_schema(**options)  # type: ignore[arg-type]
 
 
 class ResponseSchema(BaseModel):

@@ -1,10 +1,10 @@
 from pydantic import Field
 
-from hookline.api.schema_types import Name, RecordId, RequestSchema, ResponseSchema
+from hookline.api.schema_types import Name, QuerySchema, RecordId, ResponseSchema
 from hookline.assignments.aggregate_schema import AssignmentAggregate
 
 
-class ArchiveQuery(RequestSchema):
+class ArchiveQuery(QuerySchema):
     search: Name = Field(
         default="",
         description="Part of a case number, VIN, plate, serial number or debtor name",

@@ -1,21 +1,36 @@
 """Authenticate a request by its bearer token."""
 
+from functools import lru_cache
+
 from flask import g, request
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from pydantic import SecretStr
 
 from hookline.api.errors import UnauthenticatedError
 from hookline.auth.sessions import load_session_user
+from hookline.settings import get_settings
 from hookline.users.models import User
+
+MAX_CACHED_TOKEN_COUNT = 8192
 
 
 def decode_session_id(token: str) -> str | None:
     """Return the session that `token` names, or None if this server did not sign it."""
     try:
-        session_id: str = decode_token(token)["sub"]
+        return _verify_token(token, get_settings().secret_key)
     except (JWTExtendedException, PyJWTError):
         return None
+
+
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def _verify_token(token: str, _secret_key: SecretStr) -> str:
+    """A token has no expiry of its own, so under one key its result never changes.
+
+    An invalid token raises, and so takes no room in the cache.
+    """
+    session_id: str = decode_token(token)["sub"]
     return session_id
 
 

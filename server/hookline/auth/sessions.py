@@ -3,7 +3,8 @@
 from datetime import timedelta
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm import make_transient_to_detached
 
 from hookline.api.errors import UnauthenticatedError
 from hookline.auth.models import UserSession
@@ -14,6 +15,18 @@ from hookline.users.models import User
 
 SESSION_IDLE_TIMEOUT = timedelta(hours=12)
 LAST_SEEN_WRITE_INTERVAL = timedelta(minutes=1)
+
+# Built once, because every request runs it.
+LIVE_SESSION_STATEMENT = (
+    select(User.id, User.company_id, User.role, UserSession.last_seen_at)
+    .join_from(UserSession, User)
+    .where(
+        UserSession.id == bindparam("session_id"),
+        UserSession.revoked_at.is_(None),
+        UserSession.last_seen_at > bindparam("idle_cutoff"),
+        User.active,
+    )
+)
 
 
 def create_session_token(user: User) -> str:
@@ -27,22 +40,21 @@ def create_session_token(user: User) -> str:
 def load_session_user(session_id: str) -> User:
     """Return the user of a live session, and record the session as seen."""
     now = get_current_time()
-    row = db.session.execute(
-        select(UserSession, User)
-        .join(User)
-        .where(
-            UserSession.id == session_id,
-            UserSession.revoked_at.is_(None),
-            UserSession.last_seen_at > now - SESSION_IDLE_TIMEOUT,
-            User.active,
-        )
-    ).one_or_none()
+    parameters = {"session_id": session_id, "idle_cutoff": now - SESSION_IDLE_TIMEOUT}
+    result = db.session.connection().execute(LIVE_SESSION_STATEMENT, parameters)
+    row = result.one_or_none()
     if row is None:
         raise UnauthenticatedError("the session has expired or been revoked")
 
-    user_session, user = row
-    if now - user_session.last_seen_at >= LAST_SEEN_WRITE_INTERVAL:
+    user_id, company_id, role, last_seen_at = row
+    if now - last_seen_at >= LAST_SEEN_WRITE_INTERVAL:
         # Committed before any company lock is taken; together they would deadlock.
         with begin_transaction():
-            user_session.last_seen_at = now
+            db.session.connection().execute(
+                update(UserSession).filter_by(id=session_id).values(last_seen_at=now)
+            )
+    # Most requests read only these columns. The others load on their first use.
+    user = User(id=user_id, company_id=company_id, role=role)
+    make_transient_to_detached(user)
+    db.session.add(user)
     return user

@@ -6,6 +6,7 @@ from pydantic import BaseModel, Field, PlainValidator
 from hookline import limits
 from hookline.api.errors import ErrorResponse
 from hookline.api.schema_types import (
+    QuerySchema,
     RecordId,
     RequestSchema,
     RequiredIdentifier,
@@ -34,7 +35,7 @@ class ChangeSet(ResponseSchema):
     tombstones: list[TombstoneRecord]
 
 
-class PullQuery(RequestSchema):
+class PullQuery(QuerySchema):
     since: int = Field(default=0, ge=0, description="The last pull's cursor")
 
 
