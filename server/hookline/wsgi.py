@@ -1,10 +1,16 @@
 """The production application, for gunicorn and for `flask --app hookline.wsgi`."""
 
+import gc
+
 from hookline.app import create_app
-from hookline.assignments.zip_centroids import preload_zip_centroids
+from hookline.assignments.zip_centroids import load_centroid_table
 from hookline.log_redaction import install_log_redaction
 from hookline.settings import Settings, load_settings
 
 app = create_app(load_settings(Settings))
-preload_zip_centroids()
+# Otherwise the first request to need the table would load it under a company lock.
+load_centroid_table()
+# A full garbage collection stops every request, and need not scan the loaded modules.
+gc.collect()
+gc.freeze()
 install_log_redaction()

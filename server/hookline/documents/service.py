@@ -8,7 +8,7 @@ from sqlalchemy import select
 from hookline.api.errors import ApiError
 from hookline.assignments.aggregate_schema import AssignmentAggregate
 from hookline.assignments.aggregates import get_assignment_aggregate
-from hookline.blocking import run_in_thread_pool
+from hookline.blocking import run_in_child_process
 from hookline.clock import get_current_time
 from hookline.companies.models import Company
 from hookline.companies.schemas import CompanyRecord
@@ -41,7 +41,7 @@ def create_recovery_report(user: User, assignment_id: str) -> PdfFile:
     if recovery is None:
         raise NothingToReportError(assignment_id, "recovery")
     with convert_storage_errors():
-        content = run_in_thread_pool(render_recovery_report, source, recovery)
+        content = run_in_child_process(render_recovery_report, source, recovery)
     return PdfFile(f"recovery-report-{source.assignment.case_number}.pdf", content)
 
 
@@ -50,7 +50,7 @@ def create_property_inventory(user: User, assignment_id: str) -> PdfFile:
     reports = source.get_submitted_reports()
     if not reports:
         raise NothingToReportError(assignment_id, "submitted condition report")
-    content = run_in_thread_pool(render_property_inventory, source, reports[-1])
+    content = run_in_child_process(render_property_inventory, source, reports[-1])
     return PdfFile(f"property-inventory-{source.assignment.case_number}.pdf", content)
 
 

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 
 from hookline.assignments.access import select_visible_assignments
 from hookline.assignments.models import Assignment
-from hookline.blocking import run_in_thread_pool
+from hookline.blocking import run_in_child_process
 from hookline.companies.models import Company
 from hookline.database.base import db
 from hookline.exports.columns import EXPORT_COLUMNS
@@ -36,4 +36,4 @@ def load_export_rows(
 def create_export(user: User, assignment_ids: Sequence[str]) -> bytes:
     time_zone = ZoneInfo(db.session.get_one(Company, user.company_id).time_zone)
     rows = load_export_rows(user, assignment_ids)
-    return run_in_thread_pool(build_workbook, rows, time_zone)
+    return run_in_child_process(build_workbook, rows, time_zone)
