@@ -1,0 +1,171 @@
+"""For each operation type: a valid operation, who may push it, and others' errors.
+
+Each operation sets every id field of its schema, from the `AgentRecords` it is given.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from tests.access.route_cases import UNRELATED_CALLERS, AccessRule
+from tests.access.scenario import AGENTS, MANAGERS
+from tests.support import operations
+from tests.support.operations import build_operation
+
+ASSIGNED_AGENT = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, "not_found"))
+AUTHOR = AccessRule(
+    "agent", ASSIGNED_AGENT.expected_outcomes | {"manager": "forbidden"}
+)
+COMPANY_MANAGER = AccessRule(
+    "manager", dict.fromkeys(AGENTS, "forbidden") | {"foreign_manager": "not_found"}
+)
+# Any manager may create an assignment, but not for another company's agent.
+MANAGER_OF_AGENT = AccessRule(
+    "manager",
+    COMPANY_MANAGER.expected_outcomes | {"foreign_manager": "validation_failed"},
+)
+ANY_AGENT = AccessRule("agent", dict.fromkeys(MANAGERS, "forbidden"))
+RUN_LIST_OWNER = AccessRule(
+    "agent", ASSIGNED_AGENT.expected_outcomes | ANY_AGENT.expected_outcomes
+)
+
+
+@dataclass(frozen=True)
+class OperationCase:
+    rule: AccessRule
+    build_operation: Callable
+
+
+def build_child_operation(table, op, record_id, records, **fields):
+    payload = {"assignment_id": records.assignment_id} | fields
+    return build_operation(table, op, record_id, payload)
+
+
+def build_linked_report(records):
+    return operations.build_report(
+        records.assignment_id,
+        damage_items=[operations.build_damage_item(photo_id=records.photo_id)],
+        signature_ids=[records.signature_id],
+    )
+
+
+def convert_to_update(operation, record_id):
+    return operation | {"op": "update", "record_id": record_id}
+
+
+OPERATION_CASES = {
+    "assignments.create": OperationCase(
+        MANAGER_OF_AGENT,
+        lambda records: operations.build_assignment(agent_id=records.agent_id),
+    ),
+    "assignments.update": OperationCase(
+        AccessRule(
+            "manager", ASSIGNED_AGENT.expected_outcomes | {"agent": "forbidden"}
+        ),
+        lambda records: operations.build_hold(
+            records.assignment_id, agent_id=records.agent_id
+        ),
+    ),
+    "assignments.delete": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: operations.build_assignment_delete(records.empty_assignment_id),
+    ),
+    "timeline_notes.update": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: build_child_operation(
+            "timeline_notes",
+            "update",
+            records.flagged_note_id,
+            records,
+            is_resolved=True,
+        ),
+    ),
+    "attempts.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_attempt(
+            records.assignment_id, photo_id=records.photo_id
+        ),
+    ),
+    "attempts.delete": OperationCase(
+        AUTHOR,
+        lambda records: build_child_operation(
+            "attempts", "delete", records.attempt_id, records
+        ),
+    ),
+    "photos.create": OperationCase(
+        ASSIGNED_AGENT, lambda records: operations.build_photo(records.assignment_id)
+    ),
+    "photos.update": OperationCase(
+        AUTHOR,
+        lambda records: build_child_operation(
+            "photos", "update", records.photo_id, records, caption="Front"
+        ),
+    ),
+    "photos.delete": OperationCase(
+        AUTHOR,
+        lambda records: build_child_operation(
+            "photos", "delete", records.photo_id, records
+        ),
+    ),
+    "condition_reports.create": OperationCase(ASSIGNED_AGENT, build_linked_report),
+    "condition_reports.update": OperationCase(
+        AUTHOR,
+        lambda records: convert_to_update(
+            build_linked_report(records), records.draft_report_id
+        ),
+    ),
+    "condition_reports.delete": OperationCase(
+        AUTHOR,
+        lambda records: build_child_operation(
+            "condition_reports", "delete", records.draft_report_id, records
+        ),
+    ),
+    "signatures.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_signature_operations(
+            records.assignment_id, image_photo_id=records.signature_image_id
+        )[-1],
+    ),
+    "recoveries.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_recovery(
+            records.assignment_id,
+            report_id=records.report_id,
+            agent_signature_id=records.signature_id,
+        ),
+    ),
+    "assignment_confirmations.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_phone_confirmation(records.assignment_id),
+    ),
+    "tow_events.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_tow_event(
+            records.assignment_id, confirmation_id=records.confirmation_id
+        ),
+    ),
+    "vin_verifications.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_vin_verification(records.assignment_id),
+    ),
+    "police_notifications.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_police_notification(records.assignment_id),
+    ),
+    "hold_alerts.update": OperationCase(
+        AUTHOR,
+        lambda records: operations.build_alert_acknowledgement(records.hold_alert_id),
+    ),
+    "run_lists.create": OperationCase(
+        ANY_AGENT, lambda records: operations.build_run_list([records.assignment_id])
+    ),
+    "run_lists.update": OperationCase(
+        RUN_LIST_OWNER,
+        lambda records: convert_to_update(
+            operations.build_run_list([records.assignment_id]), records.run_list_id
+        ),
+    ),
+    "run_lists.delete": OperationCase(
+        RUN_LIST_OWNER,
+        lambda records: build_operation("run_lists", "delete", records.run_list_id),
+    ),
+}

@@ -1,0 +1,168 @@
+"""For each route: a valid request, who may make it, and what everyone else gets."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from io import BytesIO
+
+from hookline.database.column_types import generate_id
+from tests.access.scenario import AGENTS, FOREIGN_CALLERS
+from tests.support.accounts import NEW_PASSWORD
+from tests.support.factories import USER_PASSWORD
+from tests.support.images import create_jpeg
+from tests.support.operations import build_attempt
+from tests.support.spreadsheets import PREVIEW_DEFAULTS, build_csv, create_rows
+
+UNRELATED_CALLERS = ["other_agent", *FOREIGN_CALLERS]
+# A 2xx response that reads and changes only the caller's own records.
+OWN_DATA = "own_data"
+
+
+@dataclass(frozen=True)
+class AccessRule:
+    permitted_caller: str | None
+    expected_outcomes: dict[str, int | str]
+
+
+PUBLIC = AccessRule(None, {})
+ANY_USER = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, OWN_DATA))
+ASSIGNED_AGENT = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, 404))
+ANY_MANAGER = AccessRule(
+    "manager", dict.fromkeys(AGENTS, 403) | {"foreign_manager": OWN_DATA}
+)
+COMPANY_MANAGER = AccessRule(
+    "manager", dict.fromkeys(AGENTS, 403) | {"foreign_manager": 404}
+)
+UPLOADING_MANAGER = AccessRule(
+    "manager", COMPANY_MANAGER.expected_outcomes | {"other_manager": 404}
+)
+
+
+@dataclass(frozen=True)
+class RouteCase:
+    rule: AccessRule
+    build_json: Callable = lambda scenario: None
+    build_form: Callable = lambda scenario: None
+    query: str = ""
+
+
+CONTACT = {"display_name": "Kim", "email": "kim@example.com", "phone": "+16025550177"}
+COMPANY_SETTINGS = {
+    "name": "Renamed Recovery",
+    "office_phone": None,
+    "address": "",
+    "licence_number": "",
+    "time_zone": "America/Denver",
+    "storage_lots": ["North lot"],
+    "police_deadline_minutes": 60,
+    "report_footer_text": "",
+}
+
+ROUTE_CASES = {
+    "GET /health": RouteCase(PUBLIC),
+    "POST /auth/login": RouteCase(
+        PUBLIC,
+        lambda scenario: {
+            "username": scenario.users["agent"].username,
+            "password": USER_PASSWORD,
+        },
+    ),
+    "POST /auth/reset/request": RouteCase(
+        PUBLIC,
+        lambda scenario: {"channel": "email", "address": scenario.users["agent"].email},
+    ),
+    "POST /auth/reset/confirm": RouteCase(
+        PUBLIC,
+        lambda scenario: {
+            "channel": "email",
+            "address": scenario.users["agent"].email,
+            "code": scenario.reset_code,
+            "new_password": NEW_PASSWORD,
+        },
+    ),
+    "POST /auth/invitation/accept": RouteCase(
+        PUBLIC,
+        lambda scenario: {
+            "code": scenario.invitation_code,
+            "username": "nia",
+            "password": NEW_PASSWORD,
+        },
+    ),
+    "POST /auth/logout": RouteCase(ANY_USER),
+    "POST /auth/password": RouteCase(
+        ANY_USER,
+        lambda _: {"current_password": USER_PASSWORD, "new_password": NEW_PASSWORD},
+    ),
+    "GET /sync": RouteCase(ANY_USER),
+    "POST /sync/ops": RouteCase(
+        ANY_USER,
+        lambda scenario: {
+            "device_id": "test-device",
+            "operations": [build_attempt(scenario.records["agent"].assignment_id)],
+        },
+    ),
+    "GET /archive/assignments": RouteCase(ANY_USER),
+    "GET /assignments/{assignment_id}": RouteCase(ASSIGNED_AGENT),
+    "GET /assignments/{assignment_id}/recovery-report": RouteCase(ASSIGNED_AGENT),
+    "GET /assignments/{assignment_id}/property-inventory": RouteCase(ASSIGNED_AGENT),
+    "POST /assignments/{assignment_id}/confirmations": RouteCase(
+        ASSIGNED_AGENT, lambda _: {"id": generate_id()}
+    ),
+    "GET /photos/{photo_id}": RouteCase(ASSIGNED_AGENT),
+    "POST /photos": RouteCase(
+        ASSIGNED_AGENT,
+        build_form=lambda scenario: {
+            "photo_id": scenario.records["agent"].photo_id,
+            "file": (BytesIO(create_jpeg()), "photo.jpg"),
+        },
+    ),
+    "PUT /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_SETTINGS),
+    "GET /team": RouteCase(ANY_MANAGER),
+    "PUT /team/{user_id}": RouteCase(COMPANY_MANAGER, lambda _: CONTACT),
+    "POST /team/{user_id}/deactivate": RouteCase(COMPANY_MANAGER, lambda _: {}),
+    "POST /team/{user_id}/reactivate": RouteCase(COMPANY_MANAGER),
+    "GET /invitations": RouteCase(ANY_MANAGER),
+    "POST /invitations": RouteCase(ANY_MANAGER, lambda _: CONTACT | {"role": "agent"}),
+    "POST /invitations/{invitation_id}/resend": RouteCase(COMPANY_MANAGER),
+    "DELETE /invitations/{invitation_id}": RouteCase(COMPANY_MANAGER),
+    "POST /exports/assignments": RouteCase(
+        ANY_MANAGER,
+        lambda scenario: {"assignment_ids": [scenario.records["agent"].assignment_id]},
+    ),
+    "POST /imports": RouteCase(
+        ANY_MANAGER,
+        build_form=lambda _: {"file": (BytesIO(build_csv(create_rows(1))), "a.csv")},
+    ),
+    "GET /imports/{import_id}": RouteCase(UPLOADING_MANAGER),
+    "PUT /imports/{import_id}/preview": RouteCase(
+        UPLOADING_MANAGER,
+        lambda _: {
+            **PREVIEW_DEFAULTS,
+            "sheet_index": 0,
+            "column_fields": ["case_number", "debtor_name", "address"],
+        },
+    ),
+    "GET /imports/{import_id}/rows": RouteCase(UPLOADING_MANAGER, query="outcome=new"),
+    "PUT /imports/{import_id}/confirmation": RouteCase(
+        UPLOADING_MANAGER, lambda _: {"agent_id": None}
+    ),
+    "POST /imports/{import_id}/batches": RouteCase(UPLOADING_MANAGER),
+    "DELETE /imports/{import_id}": RouteCase(UPLOADING_MANAGER),
+}
+
+
+def build_request(scenario, route):
+    """Return the arguments of `FlaskClient.open` for the route's valid request."""
+    case = ROUTE_CASES[route]
+    method, path = route.split()
+    return {
+        "method": method,
+        "path": path.format(**scenario.path_parameters),
+        "query_string": case.query,
+        "json": case.build_json(scenario),
+        "data": case.build_form(scenario),
+    }
+
+
+def send_request(scenario, request, token):
+    headers = {"Authorization": f"Bearer {token}"} if token else {}
+    return scenario.app.test_client().open(**request, headers=headers)

@@ -1,0 +1,193 @@
+"""Two companies with every kind of record, and a session for each kind of caller.
+
+The records under test are those of `agent` and `manager`. `other_` callers belong to
+the same company, and `foreign_` callers to another.
+"""
+
+from dataclasses import astuple, dataclass
+from datetime import timedelta
+
+from sqlalchemy import update
+
+from hookline.assignments.models import Assignment
+from hookline.auth.authentication import decode_session_id
+from hookline.auth.models import UserSession
+from hookline.auth.sessions import SESSION_IDLE_TIMEOUT, create_session_token
+from hookline.clock import get_current_time
+from hookline.database.base import db
+from hookline.database.transaction import begin_transaction
+from tests.support import operations
+from tests.support.accounts import (
+    extract_invitation_code,
+    extract_reset_code,
+    request_reset,
+    send_invitation,
+)
+from tests.support.documents import recover_assignment
+from tests.support.factories import (
+    create_company_fixture,
+    create_signed_in_client,
+    create_user_fixture,
+)
+from tests.support.images import create_jpeg, upload_photo
+from tests.support.operations import create_assignment, push_accepted
+from tests.support.spreadsheets import (
+    build_csv,
+    create_single_order_rows,
+    preview_file,
+)
+
+COLLEAGUES = ["manager", "other_manager", "agent", "other_agent"]
+FOREIGN_CALLERS = ["foreign_manager", "foreign_agent"]
+AGENTS = ["agent", "other_agent", "foreign_agent"]
+MANAGERS = ["manager", "other_manager", "foreign_manager"]
+IMPORTED_DEBTOR_NAME = "Imported Debtor"
+
+
+@dataclass(frozen=True)
+class AgentRecords:
+    agent_id: str
+    debtor_name: str
+    # Open and ready for a recovery. The child records below belong to it.
+    assignment_id: str
+    empty_assignment_id: str
+    recovered_assignment_id: str
+    archived_assignment_id: str
+    uploaded_photo_id: str
+    photo_id: str
+    signature_image_id: str
+    signature_id: str
+    report_id: str
+    draft_report_id: str
+    attempt_id: str
+    confirmation_id: str
+    flagged_note_id: str
+    run_list_id: str
+    hold_alert_id: str
+
+
+class Scenario:
+    def __init__(self, app, sent_messages):
+        self.app = app
+        self.company = create_company_fixture(app, name="Target Recovery")
+        foreign_company = create_company_fixture(app)
+        self.users = {
+            caller: create_user_fixture(
+                app,
+                self.company if caller in COLLEAGUES else foreign_company,
+                "agent" if caller in AGENTS else "manager",
+            )
+            for caller in COLLEAGUES + FOREIGN_CALLERS
+        }
+        self.clients = {
+            caller: create_signed_in_client(app, user)
+            for caller, user in self.users.items()
+        }
+        self.records = {caller: self._create_records(caller) for caller in AGENTS}
+
+        manager_client = self.clients["manager"]
+        rows = create_single_order_rows({"Borrower": IMPORTED_DEBTOR_NAME})
+        self.import_driver = preview_file(manager_client, build_csv(rows))
+        self.import_driver.request_confirmation()
+        self.invitation = send_invitation(manager_client).json
+        self.invitation_code = extract_invitation_code(sent_messages[-1].body)
+        request_reset(app, self.users["agent"].email)
+        self.reset_code = extract_reset_code(sent_messages[-1].body)
+        self.path_parameters = {
+            "assignment_id": self.records["agent"].recovered_assignment_id,
+            "photo_id": self.records["agent"].uploaded_photo_id,
+            "user_id": self.users["agent"].id,
+            "import_id": self.import_driver.file["id"],
+            "invitation_id": self.invitation["id"],
+        }
+
+    def list_hidden_values(self, caller):
+        """Return the ids and texts that no response to `caller` may contain."""
+        agent = self.users["agent"]
+        readers_and_values = [
+            (["manager"], [self.import_driver.file["id"], IMPORTED_DEBTOR_NAME]),
+            (
+                ["manager", "other_manager"],
+                [self.invitation["id"], self.invitation["email"]],
+            ),
+            (
+                ["manager", "other_manager", "agent"],
+                set(astuple(self.records["agent"])) - {agent.id},
+            ),
+            (COLLEAGUES, [self.company.id, self.company.name, agent.id, agent.email]),
+        ]
+        return [
+            value
+            for readers, values in readers_and_values
+            if caller not in readers
+            for value in values
+        ]
+
+    def create_token(self, caller, **session_values):
+        with self.app.app_context():
+            token = create_session_token(self.users[caller])
+            session_id = decode_session_id(token)
+        if session_values:
+            self.update_row(UserSession, session_id, **session_values)
+        return token
+
+    def create_invalid_tokens(self, caller):
+        """Return tokens that each differ from a valid one of `caller` in one way."""
+        now = get_current_time()
+        unsigned_token, _, _ = self.create_token(caller).rpartition(".")
+        _, _, other_signature = self.create_token("foreign_agent").rpartition(".")
+        return {
+            "missing": "",
+            "forged": f"{unsigned_token}.{other_signature}",
+            "expired": self.create_token(
+                caller, last_seen_at=now - SESSION_IDLE_TIMEOUT
+            ),
+            "revoked": self.create_token(caller, revoked_at=now),
+        }
+
+    def update_row(self, model, record_id, **values):
+        with self.app.app_context(), begin_transaction():
+            db.session.execute(update(model).filter_by(id=record_id).values(values))
+
+    def _create_records(self, caller):
+        agent, client = self.users[caller], self.clients[caller]
+        manager = "manager" if caller in COLLEAGUES else "foreign_manager"
+        manager_client = self.clients[manager]
+        debtor_name = f"Debtor ({agent.username})"
+        open_id, empty_id, recovered_id, archived_id = (
+            create_assignment(manager_client, agent, debtor_name=debtor_name)
+            for _ in range(4)
+        )
+        recover_assignment(client, recovered_id)
+        push_accepted(manager_client, operations.build_close(archived_id))
+        closed_at = get_current_time() - timedelta(days=60)
+        self.update_row(Assignment, archived_id, closed_at=closed_at)
+
+        operations.push_rejected(client, operations.build_recovery(open_id))
+        *photos, image, signature, report, _ = operations.build_recovery_operations(
+            open_id
+        )
+        creations = {
+            "uploaded_photo_id": photos[0],
+            "photo_id": photos[1],
+            "signature_image_id": image,
+            "signature_id": signature,
+            "report_id": report,
+            "draft_report_id": operations.build_report(open_id),
+            "attempt_id": operations.build_attempt(open_id),
+            "confirmation_id": operations.build_phone_confirmation(open_id),
+            "run_list_id": operations.build_run_list([open_id]),
+        }
+        push_accepted(client, *photos[2:], *creations.values())
+        upload_photo(client, photos[0]["record_id"], create_jpeg())
+        return AgentRecords(
+            agent_id=agent.id,
+            debtor_name=debtor_name,
+            assignment_id=open_id,
+            empty_assignment_id=empty_id,
+            recovered_assignment_id=recovered_id,
+            archived_assignment_id=archived_id,
+            flagged_note_id=operations.list_flagged_notes(client, open_id)[0]["id"],
+            hold_alert_id=operations.pull_changes(client)["hold_alerts"][0]["id"],
+            **{name: creation["record_id"] for name, creation in creations.items()},
+        )
