@@ -9,6 +9,7 @@ import { ActionBanner } from "@/components/ui/ActionBanner";
 import { Banner } from "@/components/ui/Banner";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
+import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 import { useIsOffline } from "@/hooks/useOfflineState";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
@@ -24,11 +25,11 @@ import { buildPhoneConfirmation } from "@/lib/confirmations/phoneConfirmation";
 import { joinDetails } from "@/lib/format/text";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
-/** Says whether the order is confirmed as active, and offers to confirm it. */
+/** Says whether the assignment is confirmed as active, and offers to confirm it. */
 export function ConfirmationBanner({ assignment }: AssignmentProps): ReactNode {
   const { generateId } = useAdapters();
   const saveOperations = useSaveOperations();
-  // Kept above the status, so that a returning signal discards no typed name.
+  // Kept above the status, so that a restored connection discards no typed name.
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (isSheetOpen && !isRecoverable(assignment)) setIsSheetOpen(false);
 
@@ -65,6 +66,7 @@ function ConfirmationStatus({
   onConfirmByPhone,
 }: AssignmentProps & { onConfirmByPhone(): void }): ReactNode {
   const isOffline = useIsOffline();
+  const lastSyncMessage = useLastSyncMessage();
   const showToast = useToast();
   const {
     state,
@@ -105,7 +107,7 @@ function ConfirmationStatus({
       />
     );
   }
-  if (isOffline || hasRequestFailed) {
+  if (hasRequestFailed) {
     return (
       <UnreachableBanner
         isRetrying={isRequesting}
@@ -114,12 +116,13 @@ function ConfirmationStatus({
       />
     );
   }
+  // One height online and offline, so that a lost connection moves no button below it.
   return (
     <ActionBanner
-      tone="neutral"
-      icon="shield-outline"
-      title="Still active?"
-      message="Check before you hook"
+      tone={isOffline ? "warning" : "neutral"}
+      icon={isOffline ? "cloud-offline" : "shield-outline"}
+      title={isOffline ? "Not confirmed" : "Still active?"}
+      message={isOffline ? lastSyncMessage : "Check before you hook"}
       action={{
         label: "Confirm order",
         variant: "surface",

@@ -1,18 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { CallOfficeButton } from "@/components/confirmations/CallOfficeButton";
-import { TextField } from "@/components/form/TextField";
+import { SuggestionField } from "@/components/form/SuggestionField";
 import { Banner } from "@/components/ui/Banner";
-import { Button, type ButtonProps } from "@/components/ui/Button";
+import type { ButtonProps } from "@/components/ui/Button";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { Sheet } from "@/components/ui/Sheet";
-import { useInputDelay } from "@/hooks/useInputDelay";
+import { useSession } from "@/context/SessionContext";
 import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
-import { phoneConfirmationSchema } from "@/lib/confirmations/phoneConfirmation";
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
+import {
+  listContactNames,
+  phoneConfirmationSchema,
+} from "@/lib/confirmations/phoneConfirmation";
 
 interface PhoneConfirmationSheetProps {
   title: string;
@@ -23,7 +25,7 @@ interface PhoneConfirmationSheetProps {
   onClose(): void;
 }
 
-/** Records who confirmed the order by phone when the server gave no answer. */
+/** Records who confirmed the assignment by phone when the server gave no answer. */
 export function PhoneConfirmationSheet({
   title,
   submitLabel,
@@ -32,13 +34,18 @@ export function PhoneConfirmationSheet({
   onClose,
 }: PhoneConfirmationSheetProps): ReactNode {
   const lastSyncMessage = useLastSyncMessage();
-  const isInputDelayed = useInputDelay(DOUBLE_TAP_INTERVAL_MS);
+  const { store } = useSession();
+  const [contactNames] = useState(() => listContactNames(store.getState()));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(phoneConfirmationSchema),
     defaultValues: { contact_name: "" },
   });
-  const hasName = useWatch({ control, name: "contact_name" }).trim() !== "";
-  const dismissSheet = useSheetDismissal(hasName, onClose);
+  const contactName = useWatch({ control, name: "contact_name" }).trim();
+  const hasName = contactName !== "";
+  const dismissSheet = useSheetDismissal(
+    hasName && !contactNames.includes(contactName),
+    onClose,
+  );
   const submitAction: ButtonProps = {
     label: submitLabel,
     isLoading: formState.isSubmitting,
@@ -50,9 +57,8 @@ export function PhoneConfirmationSheet({
       title={title}
       onClose={dismissSheet}
       footer={
-        <Button
+        <DelayedButton
           fill
-          disabled={isInputDelayed}
           {...(skipAction && !hasName ? skipAction : submitAction)}
         />
       }
@@ -60,11 +66,12 @@ export function PhoneConfirmationSheet({
       <Banner
         tone="warning"
         icon="cloud-offline"
-        title={`No connection. ${lastSyncMessage}.`}
+        title={`No signal. ${lastSyncMessage}.`}
         message="The order may have been put on hold since. Call the office to check."
       />
       <CallOfficeButton variant="secondary" />
-      <TextField
+      <SuggestionField
+        suggestions={contactNames}
         control={control}
         name="contact_name"
         label="Who confirmed by phone?"

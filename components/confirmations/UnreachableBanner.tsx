@@ -14,7 +14,7 @@ interface UnreachableBannerProps {
   onConfirmByPhone(): void;
 }
 
-/** The order is not confirmed, and the server cannot be asked. */
+/** Shown after a confirmation request that the server did not answer. */
 export function UnreachableBanner({
   isRetrying,
   onRetry,
@@ -26,9 +26,7 @@ export function UnreachableBanner({
       tone="warning"
       icon="cloud-offline"
       title="Not confirmed"
-      message={
-        isRetrying ? "Trying again…" : `No connection. ${lastSyncMessage}.`
-      }
+      message={isRetrying ? "Trying again…" : `No answer. ${lastSyncMessage}.`}
       trailing={
         <IconButton
           icon="refresh"

@@ -9,6 +9,7 @@ import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
+import { quoteText } from "@/lib/format/text";
 import { isAlertSuperseded } from "@/lib/holds/holdAlerts";
 import { HOLD_REASON_LABELS } from "@/lib/holds/labels";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
@@ -31,7 +32,7 @@ export function HoldAlertCard({ alert }: { alert: HoldAlert }): ReactNode {
           { label: "Case", value: alert.case_number, isIdentifier: true },
         ]}
       />
-      {alert.note ? <Text>“{alert.note}”</Text> : null}
+      {alert.note ? <Text>{quoteText(alert.note)}</Text> : null}
       <AssignmentStateBanner alert={alert} />
     </Card>
   );

@@ -16,7 +16,7 @@ import { useHoldAlerts } from "@/hooks/holds/useHoldAlerts";
 import { useInputDelay } from "@/hooks/useInputDelay";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
-import { arrangeAlertBatch } from "@/lib/holds/holdAlerts";
+import { buildAlertBatch } from "@/lib/holds/holdAlerts";
 import { describeAlertBatch } from "@/lib/holds/labels";
 
 /** A tap that was aimed at the screen below lands within this time, and is ignored. */
@@ -50,7 +50,7 @@ function HoldAlertPanel({
   const insets = useSafeAreaInsets();
   const isInputDelayed = useInputDelay(INPUT_DELAY_MS);
   const assignments = useOfflineState((state) => state.assignments);
-  const batch = arrangeAlertBatch(alerts, assignments);
+  const batch = buildAlertBatch(alerts, assignments);
   const message = describeAlertBatch(batch);
   useAlertFeedback(`Do not recover. ${message}`);
 

@@ -58,7 +58,7 @@ function HomeContent(): ReactNode {
       <Greeting />
       <UrgentItemsCard />
       <RunListBanner />
-      {/* Below the next stop, which must not move under a thumb when the signal drops. */}
+      {/* Below the next stop, whose touch target must not move when the connection drops. */}
       {isOffline && <OfflineBanner />}
       <SearchShortcut />
       <Text variant="title" role="heading" style={{ marginTop: SPACING.tiny }}>

@@ -9,24 +9,20 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
-import { useMapLink } from "@/hooks/useMapLink";
+import { useStopNavigation } from "@/hooks/runLists/useStopNavigation";
 import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
-import { formatMiles, getDistanceMiles } from "@/lib/routing/distance";
-import { getStopLocation } from "@/lib/routing/waypoints";
+import { describeStopDistance } from "@/lib/routing/stopDistances";
 import { shortenAddress } from "@/lib/runLists/labels";
 
 export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
   const styles = useStyles();
   const router = useRouter();
-  const openMap = useMapLink();
+  const navigateToStop = useStopNavigation("navigate");
   const { origin } = useRouteOrigin();
-  const location = getStopLocation(assignment);
   const label = joinDetails(
     "Next stop",
-    origin &&
-      location &&
-      formatMiles(getDistanceMiles(origin, location), location.isApproximate),
+    describeStopDistance(assignment, origin),
   );
   const title = describeAsset(assignment);
   const address = shortenAddress(assignment.address);
@@ -51,7 +47,7 @@ export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
         icon="navigate"
         variant="primary"
         accessibilityLabel="Navigate to next stop"
-        onPress={() => openMap(assignment)}
+        onPress={() => navigateToStop(assignment)}
       />
     </Row>
   );

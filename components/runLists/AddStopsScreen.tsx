@@ -1,79 +1,25 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { CandidateRow } from "@/components/runLists/CandidateRow";
+import { CandidateList } from "@/components/runLists/CandidateList";
 import { listStyles } from "@/components/runLists/listStyles";
 import type { RunListProps } from "@/components/runLists/RunListRoute";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Column, Row } from "@/components/ui/Flex";
+import { Column } from "@/components/ui/Flex";
 import { SearchBar } from "@/components/ui/SearchBar";
-import { Text } from "@/components/ui/Text";
 import { MAX_NAME_LENGTH, MAX_STOPS_PER_RUN_LIST } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
-import {
-  useStopSelection,
-  type StopSelection,
-} from "@/hooks/runLists/useStopSelection";
+import { useStopSelection } from "@/hooks/runLists/useStopSelection";
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBack } from "@/hooks/useGoBack";
 import type { RunList } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/text";
 import { insertStops } from "@/lib/runLists/stopOrder";
-
-function CandidateList({ selection }: { selection: StopSelection }): ReactNode {
-  const { listedCandidates, selectedIds, isAtLimit, canSelectMore } = selection;
-  if (listedCandidates.length === 0) {
-    return (
-      <ScrollContent>
-        <EmptyState
-          icon="search"
-          title="No matches"
-          message="Try another search. Only Open and Located assignments that aren’t on this list are shown."
-        />
-      </ScrollContent>
-    );
-  }
-  return (
-    <>
-      <Row justify="space-between" style={styles.toolbar}>
-        <Text variant="label">
-          {formatCount(listedCandidates.length, "assignment")}
-        </Text>
-        <Chip
-          role="button"
-          icon={canSelectMore ? "checkmark-done" : "close"}
-          label={canSelectMore ? "Select all" : "Deselect all"}
-          onPress={
-            canSelectMore ? selection.selectListed : selection.deselectListed
-          }
-        />
-      </Row>
-      <FlashList
-        data={listedCandidates}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <CandidateRow
-            assignment={item}
-            isSelected={selectedIds.has(item.id)}
-            disabled={isAtLimit && !selectedIds.has(item.id)}
-            onToggle={selection.toggleCandidate}
-          />
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      />
-    </>
-  );
-}
 
 export function AddStopsScreen({ runList }: RunListProps): ReactNode {
   const goBack = useGoBack();
@@ -159,6 +105,4 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.card },
-  toolbar: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.tiny },
-  list: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.small },
 });

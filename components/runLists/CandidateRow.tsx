@@ -17,6 +17,7 @@ import { joinDetails } from "@/lib/format/text";
 
 interface CandidateRowProps {
   assignment: Assignment;
+  distanceText: string | null;
   isSelected: boolean;
   disabled: boolean;
   onToggle(assignmentId: string): void;
@@ -24,6 +25,7 @@ interface CandidateRowProps {
 
 export const CandidateRow = memo(function CandidateRow({
   assignment,
+  distanceText,
   isSelected,
   disabled,
   onToggle,
@@ -39,7 +41,7 @@ export const CandidateRow = memo(function CandidateRow({
         title,
         case_number,
         STATUS_LABELS[status],
-        address,
+        joinDetails(address, distanceText),
       ].join(", ")}
       disabled={disabled}
       onPress={() => onToggle(id)}
@@ -52,8 +54,12 @@ export const CandidateRow = memo(function CandidateRow({
             <Text variant="button" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
-              {joinDetails(case_number, getDebtorSurname(debtor_name))}
+            <Text variant="caption">
+              {joinDetails(
+                case_number,
+                getDebtorSurname(debtor_name),
+                distanceText,
+              )}
             </Text>
           </Column>
           <StatusPill status={status} />

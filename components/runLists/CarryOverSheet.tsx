@@ -6,12 +6,12 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useSaveOperations } from "@/hooks/useSave";
 import { formatCount } from "@/lib/format/text";
-import type { RunListProgress } from "@/lib/runLists/progress";
+import { isUnfinished, type RunListProgress } from "@/lib/runLists/progress";
 import {
   getCarryOverFields,
   type RunListFields,
 } from "@/lib/runLists/runListForm";
-import { buildCarryOver, isUnfinished } from "@/lib/runLists/runListOperations";
+import { buildCarryOver } from "@/lib/runLists/runListOperations";
 
 interface CarryOverSheetProps {
   progress: RunListProgress;

@@ -5,22 +5,19 @@ import { listStyles } from "@/components/runLists/listStyles";
 import { RouteCard } from "@/components/runLists/RouteCard";
 import { StopMenu } from "@/components/runLists/StopMenu";
 import { StopRow, type StopCommands } from "@/components/runLists/StopRow";
-import { SIZES, SPACING } from "@/constants/theme";
+import { ThemedGestureRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { useRouteOptimization } from "@/hooks/runLists/useRouteOptimization";
 import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useStopDrag } from "@/hooks/runLists/useStopDrag";
 import { useStopRemoval } from "@/hooks/runLists/useStopRemoval";
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { describeLeg } from "@/lib/routing/labels";
 import { measureRemainingRoute } from "@/lib/routing/remainingRoute";
 import { formatRunListDate } from "@/lib/runLists/labels";
 import type { RunListProgress } from "@/lib/runLists/progress";
 import { moveStop } from "@/lib/runLists/stopOrder";
 
-/** Limits the pan gesture to the column of handles, so that it blocks neither scrolling nor going back. */
-const DRAG_HIT_SLOP = { right: -SPACING.screen, width: SIZES.touchTarget + 2 };
-/** Below the distance at which a scroll view takes the touch. */
-const DRAG_ACTIVATION_DISTANCE = 4;
 /** Reanimated 4 ignores the list's rest thresholds, and a drop is reported only once its spring ends. */
 const DRAG_SPRING_CONFIG = { stiffness: 500 };
 
@@ -34,8 +31,8 @@ export function EditableStopList({
   const optimization = useRouteOptimization(runListId, updateOrigin);
   const updateStops = useStopUpdate();
   const requestRemoval = useStopRemoval(runListId);
-  const dragProps = useStopDrag(progress);
-  const stops = dragProps.data;
+  const refresh = useSyncRefresh();
+  const { displayedStops: stops, listProps } = useStopDrag(progress);
   const stopCount = stops.length;
   const route = useMemo(
     () => measureRemainingRoute(stops, origin),
@@ -63,12 +60,11 @@ export function EditableStopList({
   return (
     <>
       <DraggableFlatList
-        {...dragProps}
-        keyExtractor={(stop) => stop.assignmentId}
-        renderItem={({ item, drag, isActive }) => (
+        {...listProps}
+        renderItem={({ item: { stop }, drag, isActive }) => (
           <StopRow
-            {...item}
-            legText={describeLeg(item, route)}
+            {...stop}
+            legText={describeLeg(stop, route)}
             commands={commands}
             isDragged={isActive}
             onDragStart={drag}
@@ -83,8 +79,7 @@ export function EditableStopList({
             optimization={optimization}
           />
         }
-        dragHitSlop={DRAG_HIT_SLOP}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        refreshControl={<ThemedGestureRefreshControl {...refresh} />}
         animationConfig={DRAG_SPRING_CONFIG}
         windowSize={7}
         containerStyle={listStyles.container}

@@ -10,7 +10,7 @@ import type { RunListFields } from "@/lib/runLists/runListForm";
 import { buildRunListCreation } from "@/lib/runLists/runListOperations";
 
 interface NewRunListSheetProps {
-  /** Becomes the first stop. Without it, the empty list opens so that stops can be added. */
+  /** Becomes the first stop. Without it, Add stops opens above the empty list. */
   assignment?: Assignment;
   onClose(): void;
 }
@@ -31,7 +31,9 @@ export function NewRunListSheet({
     const message = assignment ? `Added to ${fields.name}` : "List created";
     if (!(await saveOperations([operation], message))) return;
     onClose();
-    if (!assignment) router.navigate(`/run-lists/${runListId}`);
+    if (assignment) return;
+    router.push(`/run-lists/${runListId}`);
+    router.push(`/run-lists/${runListId}/add-stops`);
   }
 
   return (

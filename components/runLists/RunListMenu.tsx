@@ -6,11 +6,8 @@ import { useGoBack } from "@/hooks/useGoBack";
 import { useSaveOperations } from "@/hooks/useSave";
 import { formatCount, joinDetails, quoteText } from "@/lib/format/text";
 import { formatRunListDate } from "@/lib/runLists/labels";
-import type { RunListProgress } from "@/lib/runLists/progress";
-import {
-  buildRunListDeletion,
-  isUnfinished,
-} from "@/lib/runLists/runListOperations";
+import { isUnfinished, type RunListProgress } from "@/lib/runLists/progress";
+import { buildRunListDeletion } from "@/lib/runLists/runListOperations";
 
 interface RunListMenuProps {
   progress: RunListProgress;

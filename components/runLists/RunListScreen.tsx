@@ -15,14 +15,12 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useRunListProgress } from "@/hooks/runLists/useRunListProgress";
 import { useLayout } from "@/hooks/useLayout";
 import { useSaveOperations } from "@/hooks/useSave";
+import { isUnfinished } from "@/lib/runLists/progress";
 import {
   getEditableFields,
   type RunListFields,
 } from "@/lib/runLists/runListForm";
-import {
-  buildRunListUpdate,
-  isUnfinished,
-} from "@/lib/runLists/runListOperations";
+import { buildRunListUpdate } from "@/lib/runLists/runListOperations";
 
 /** Below this width, both footer buttons fit on one line only without the first icon. */
 const MIN_WIDTH_FOR_BOTH_ICONS = 360;
@@ -41,10 +39,8 @@ export function RunListScreen({ runList }: RunListProps): ReactNode {
   const openCarryOverSheet = (): void => setSheetName("carryOver");
 
   async function saveFields(fields: RunListFields): Promise<void> {
-    if (
-      await saveOperations([buildRunListUpdate(runList, fields)], "List saved")
-    )
-      closeSheet();
+    const operation = buildRunListUpdate(runList, fields);
+    if (await saveOperations([operation], "List saved")) closeSheet();
   }
 
   return (

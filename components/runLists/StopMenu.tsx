@@ -4,8 +4,7 @@ import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet";
 import { useMapLink } from "@/hooks/useMapLink";
 import { joinDetails } from "@/lib/format/text";
 import { getStopTitle } from "@/lib/runLists/labels";
-import type { ResolvedStop } from "@/lib/runLists/progress";
-import { isUnfinished } from "@/lib/runLists/runListOperations";
+import { isUnfinished, type ResolvedStop } from "@/lib/runLists/progress";
 
 interface StopMenuProps {
   stop: ResolvedStop;

@@ -12,7 +12,7 @@ import { joinDetails } from "@/lib/format/text";
 import { describeLocation } from "@/lib/location/locationValue";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
-/** Shown while the asset is on hook, also after a hold or close, so it can be released. */
+/** Shown during a tow, also after a hold or close, so that the asset can be released. */
 export function TowBanner({ assignment }: AssignmentProps): ReactNode {
   const towEvent = getActiveTowEvent(assignment);
   return (

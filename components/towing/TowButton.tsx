@@ -1,32 +1,39 @@
-import { useRouter } from "expo-router";
+import { useIsFocused, useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { PhoneConfirmationSheet } from "@/components/confirmations/PhoneConfirmationSheet";
 import { VinMismatchSheet } from "@/components/towing/VinMismatchSheet";
-import { Button } from "@/components/ui/Button";
+import type { ButtonProps } from "@/components/ui/Button";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useTowStart } from "@/hooks/towing/useTowStart";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 import { getVinMismatch } from "@/lib/vin/verifications";
 
-/** "On hook". A saved hook or a refusal unmounts it, which also closes its sheet. */
-export function TowButton({ assignment }: AssignmentProps): ReactNode {
+type TowButtonProps = AssignmentProps & Pick<ButtonProps, "variant">;
+
+/** A saved tow event or a refusal unmounts the button, which also closes its sheet. */
+export function TowButton({ assignment, variant }: TowButtonProps): ReactNode {
   const { state } = useAssignmentConfirmation(assignment);
   if (state.status === "refused" || getActiveTowEvent(assignment)) return null;
-  return <TowStartControls assignment={assignment} />;
+  return <TowStartControls assignment={assignment} variant={variant} />;
 }
 
-function TowStartControls({ assignment }: AssignmentProps): ReactNode {
+function TowStartControls({ assignment, variant }: TowButtonProps): ReactNode {
   const router = useRouter();
+  const isFocused = useIsFocused();
   const towStart = useTowStart(assignment);
   const [isMismatchShown, setIsMismatchShown] = useState(false);
   const mismatch = getVinMismatch(assignment);
   return (
     <>
-      <Button
+      <DelayedButton
+        // Restarts the delay on return from a screen whose main button covered this one.
+        key={String(isFocused)}
         label="On hook"
         icon="link"
+        variant={variant}
         fill
         isLoading={towStart.isBusy}
         onPress={mismatch ? () => setIsMismatchShown(true) : towStart.startTow}

@@ -13,7 +13,7 @@ interface VinMismatchSheetProps {
   onClose(): void;
 }
 
-/** The safe choice covers "On hook", so that a double tap cannot override the mismatch. */
+/** The safe choice covers `TowButton`, so that a double tap cannot override the mismatch. */
 export function VinMismatchSheet({
   mismatch,
   onContinue,

@@ -85,8 +85,10 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
           onPress={onClose}
         />
         <Button
-          label="Torch"
-          accessibilityLabel={isTorchOn ? "Turn torch off" : "Turn torch on"}
+          label="Flashlight"
+          accessibilityLabel={
+            isTorchOn ? "Turn flashlight off" : "Turn flashlight on"
+          }
           icon={isTorchOn ? "flashlight" : "flashlight-outline"}
           variant={isTorchOn ? "primary" : "secondary"}
           fill

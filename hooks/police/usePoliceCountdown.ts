@@ -11,11 +11,11 @@ import {
 const REFRESH_INTERVAL_MS = 5_000;
 const URGENT_REMAINING_MS = 20 * millisecondsInMinute;
 
-export interface PoliceCountdown {
+interface PoliceCountdown {
   deadlineMs: number;
   /** Negative once the deadline has passed. */
   remainingMs: number;
-  /** From 1 at the hook to 0 at the deadline. */
+  /** From 1 at the repossession to 0 at the deadline. */
   remainingFraction: number;
   tone: "warning" | "danger";
 }

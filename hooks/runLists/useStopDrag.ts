@@ -1,67 +1,91 @@
 import * as Haptics from "expo-haptics";
-import { useRef, useState } from "react";
+import { useMemo, useState } from "react";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
 
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import type { ResolvedStop, RunListProgress } from "@/lib/runLists/progress";
 import { applyStopOrder } from "@/lib/runLists/stopOrder";
 
-export type StopDragProps = Required<
-  Pick<
-    DraggableFlatListProps<ResolvedStop>,
-    | "data"
-    | "onAnimValInit"
-    | "onDragBegin"
-    | "onPlaceholderIndexChange"
-    | "onDragEnd"
-  >
->;
-type AnimatedValues = Parameters<StopDragProps["onAnimValInit"]>[0];
+const DRAG_ACTIVATION_DISTANCE = 1;
+/** Exceeds any swipe, so that the pan gesture blocks neither scrolling nor pull to refresh. */
+const IDLE_ACTIVATION_DISTANCE = 10_000;
+
+interface StopItem {
+  key: string;
+  stop: ResolvedStop;
+}
+
+interface StopDrag {
+  displayedStops: ResolvedStop[];
+  listProps: Omit<DraggableFlatListProps<StopItem>, "renderItem">;
+}
 
 /**
- * The list cancels a drag when its keys change, and shows the old order after a drop
+ * The list ends a drag when its keys change, and shows the old order after a drop
  * unless `data` changes in the same render. So it gets a snapshot of the stops, from
  * the start of a drag until the new order is stored.
  */
-export function useStopDrag({
-  runList,
-  stops,
-}: RunListProgress): StopDragProps {
+export function useStopDrag({ runList, stops }: RunListProgress): StopDrag {
   const updateStops = useStopUpdate();
-  const animatedValuesRef = useRef<AnimatedValues>(null);
   const [snapshot, setSnapshot] = useState<ResolvedStop[] | null>(null);
+  const [draggedId, setDraggedId] = useState<string>();
+  const [keyVersions, setKeyVersions] = useState<Record<string, number>>({});
   const displayedStops = snapshot ?? stops;
+  const items = useMemo(
+    () =>
+      displayedStops.map((stop) => ({
+        key: `${stop.assignmentId}:${keyVersions[stop.assignmentId] ?? 0}`,
+        stop,
+      })),
+    [displayedStops, keyVersions],
+  );
+
+  /** Changes the dragged row's key, without which the list would keep autoscrolling. */
+  function cancelDrag(): void {
+    if (!draggedId) return;
+    setKeyVersions({
+      ...keyVersions,
+      [draggedId]: (keyVersions[draggedId] ?? 0) + 1,
+    });
+    setDraggedId(undefined);
+    setSnapshot(null);
+  }
+
+  async function saveDrop(droppedItems: StopItem[]): Promise<void> {
+    const droppedStops = droppedItems.map(({ stop }, index) => ({
+      ...stop,
+      position: index + 1,
+    }));
+    const orderedIds = droppedStops.map((stop) => stop.assignmentId);
+    setDraggedId(undefined);
+    setSnapshot(droppedStops);
+    await updateStops(runList.id, (assignmentIds) =>
+      applyStopOrder(assignmentIds, orderedIds),
+    );
+    setSnapshot((current) => (current === droppedStops ? null : current));
+  }
 
   return {
-    data: displayedStops,
-    onAnimValInit(animatedValues) {
-      animatedValuesRef.current = animatedValues;
-    },
-    onDragBegin() {
-      // A swipe that lifted no row leaves its translation behind.
-      animatedValuesRef.current?.touchTranslate.set(0);
-      // A copy, so that the end of the previous drop's save does not clear it.
-      setSnapshot([...displayedStops]);
-      void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
-    },
-    onPlaceholderIndexChange: () => void Haptics.selectionAsync(),
-    async onDragEnd({ data, from, to }) {
-      if (from === to) {
-        // The list resets this only when its keys change, and autoscrolls while it is set.
-        animatedValuesRef.current?.activeIndexAnim.set(-1);
-        setSnapshot(null);
-        return;
-      }
-      const droppedStops = data.map((stop, index) => ({
-        ...stop,
-        position: index + 1,
-      }));
-      const orderedIds = data.map((stop) => stop.assignmentId);
-      setSnapshot(droppedStops);
-      await updateStops(runList.id, (assignmentIds) =>
-        applyStopOrder(assignmentIds, orderedIds),
-      );
-      setSnapshot((current) => (current === droppedStops ? null : current));
+    displayedStops,
+    listProps: {
+      data: items,
+      keyExtractor: ({ key }) => key,
+      activationDistance: draggedId
+        ? DRAG_ACTIVATION_DISTANCE
+        : IDLE_ACTIVATION_DISTANCE,
+      onDragBegin(index) {
+        setDraggedId(displayedStops[index]?.assignmentId);
+        // A copy, so that the end of the previous drop's save does not clear it.
+        setSnapshot([...displayedStops]);
+        void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+      },
+      onPlaceholderIndexChange: () => void Haptics.selectionAsync(),
+      // A fast swipe that starts on a handle scrolls before the list disables scrolling.
+      onScrollBeginDrag: cancelDrag,
+      onDragEnd({ data, from, to }) {
+        if (from === to) cancelDrag();
+        else void saveDrop(data);
+      },
     },
   };
 }

@@ -18,7 +18,7 @@ export interface StopSelection {
   isAtLimit: boolean;
   canSelectMore: boolean;
   toggleCandidate(assignmentId: string): void;
-  selectListed(): void;
+  selectCandidates(assignments: Assignment[]): void;
   deselectListed(): void;
 }
 
@@ -44,7 +44,6 @@ export function useStopSelection(
     );
   }, [candidates, capacity, checkedIds]);
   const listedIds = listedCandidates.map(({ id }) => id);
-  const unselectedIds = listedIds.filter((id) => !selectedIds.has(id));
   const isAtLimit = selectedIds.size >= capacity;
 
   const toggleCandidate = useCallback((assignmentId: string) => {
@@ -61,10 +60,15 @@ export function useStopSelection(
     listedCandidates,
     selectedIds,
     isAtLimit,
-    canSelectMore: !isAtLimit && unselectedIds.length > 0,
+    canSelectMore: !isAtLimit && listedIds.some((id) => !selectedIds.has(id)),
     toggleCandidate,
-    selectListed: () =>
-      setCheckedIds([...selectedIds, ...unselectedIds].slice(0, capacity)),
+    selectCandidates(addedCandidates) {
+      const ids = new Set([
+        ...selectedIds,
+        ...addedCandidates.map(({ id }) => id),
+      ]);
+      setCheckedIds([...ids].slice(0, capacity));
+    },
     deselectListed: () =>
       setCheckedIds([...selectedIds].filter((id) => !listedIds.includes(id))),
   };

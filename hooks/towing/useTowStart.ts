@@ -16,7 +16,7 @@ import {
 
 interface TowStart {
   isBusy: boolean;
-  /** The server gave no answer, and the user decides how to go on. */
+  /** The server gave no answer, and the user chooses how to continue. */
   isAwaitingDecision: boolean;
   startTow(): Promise<void>;
   continueUnconfirmed(): Promise<void>;
@@ -24,7 +24,7 @@ interface TowStart {
   cancelTow(): void;
 }
 
-/** The steps behind "On hook": a confirmation unless one is valid, then the tow event. */
+/** Requests a confirmation unless one is valid, then saves the tow event. */
 export function useTowStart(assignment: Assignment): TowStart {
   const { generateId, location } = useAdapters();
   const navigation = useNavigation();
@@ -92,7 +92,7 @@ export function useTowStart(assignment: Assignment): TowStart {
     );
   }
 
-  /** The call came before the hook, so time and position are captured again. */
+  /** The call preceded the tow, so time and position are captured again. */
   function continueWithPhoneConfirmation(contactName: string): Promise<void> {
     const confirmation = buildPhoneConfirmation(
       generateId(),

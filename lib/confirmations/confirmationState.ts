@@ -1,4 +1,4 @@
-/** Whether the user may hook an asset now. */
+/** Whether the user may tow an asset now. */
 import { millisecondsInMinute } from "date-fns/constants";
 
 import type {

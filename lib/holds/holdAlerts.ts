@@ -39,8 +39,8 @@ function getLatestAlerts(
   return [...latestAlerts.values()];
 }
 
-/** One alert per assignment. An asset that is already on hook goes first. */
-export function arrangeAlertBatch(
+/** One alert per assignment. Those with an active tow event go first. */
+export function buildAlertBatch(
   alerts: HoldAlert[],
   assignments: OfflineState["assignments"],
 ): HoldAlert[] {

@@ -1,18 +1,19 @@
 import type { Assignment, HoldAlert } from "@/lib/api/types";
 import { CLOSE_REASON_LABELS } from "@/lib/assignments/labels";
 import { formatTimePhrase } from "@/lib/format/dates";
+import { quoteText } from "@/lib/format/text";
 
 export const HOLD_REASON_LABELS: Record<HoldAlert["reason"], string> = {
   on_hold: "On hold",
   closed: "Closed",
-  deleted: "Cancelled",
+  deleted: "Canceled",
   reassigned: "Reassigned",
 };
 
 const WITHDRAWAL_PHRASES: Record<HoldAlert["reason"], string> = {
   on_hold: "put this order on hold",
   closed: "closed this order",
-  deleted: "cancelled this order",
+  deleted: "canceled this order",
   reassigned: "took you off this order",
 };
 
@@ -45,7 +46,7 @@ export function describeWithdrawnStatus({
       statusEvent?.at ?? updated_at,
     ),
     close_reason && `Reason: ${CLOSE_REASON_LABELS[close_reason]}`,
-    statusEvent?.note && `“${statusEvent.note}”`,
+    statusEvent?.note && quoteText(statusEvent.note),
   ]
     .filter(Boolean)
     .join("\n");

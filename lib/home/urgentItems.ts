@@ -3,7 +3,7 @@ import { getUnreportedRepossession } from "@/lib/police/deadline";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 interface UrgentItems {
-  /** On hook, and not marked recovered. */
+  /** With a tow event, and neither released nor recovered. */
   towedAssignments: Assignment[];
   /** Newest first, so that old overdue notifications never hide one that can still be on time. */
   unreportedAssignments: Assignment[];

@@ -2,6 +2,7 @@ import type { Coordinates } from "@/lib/device/adapters";
 import { formatNumber } from "@/lib/format/text";
 
 const EARTH_DIAMETER_MILES = 7917.5;
+const MIN_FRACTIONAL_MILES = 0.1;
 const MAX_FRACTIONAL_MILES = 9.95;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -31,7 +32,7 @@ export function getRouteMiles(
 export function formatMiles(miles: number, isApproximate = false): string {
   const amount =
     miles < MAX_FRACTIONAL_MILES
-      ? miles.toFixed(1)
+      ? Math.max(miles, MIN_FRACTIONAL_MILES).toFixed(1)
       : formatNumber(Math.round(miles));
   return `${isApproximate ? "about " : ""}${amount} mi`;
 }

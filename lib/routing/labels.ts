@@ -4,7 +4,7 @@ import { formatMiles } from "@/lib/routing/distance";
 import type { RemainingRoute } from "@/lib/routing/remainingRoute";
 import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
 
-/** Anything less is formatted as "0.0 mi". */
+/** Anything less rounds to zero. */
 const MIN_DISPLAYED_MILES = 0.05;
 
 export function describeRouteMiles({

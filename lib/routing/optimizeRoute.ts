@@ -99,7 +99,7 @@ export function optimizeRoute<Waypoint extends Coordinates>(
   );
   const savedMiles =
     getRouteMiles(origin, waypoints) - getRouteMiles(origin, route);
-  // The heuristic can lose to an order made by hand, which is then the better start.
+  // The heuristic can be worse than a manual order, which is then the better start.
   return savedMiles > MIN_IMPROVEMENT_MILES
     ? route
     : listWaypoints(applyTwoOpt(nodes), waypoints);

@@ -22,7 +22,7 @@ export interface RemainingRoute {
   unlocatedCount: number;
 }
 
-export interface OptimizedStops {
+interface OptimizedStops {
   assignmentIds: string[];
   savedMiles: number;
 }

@@ -1,4 +1,4 @@
-/** Places a run list's stops in a frame, north up, so that no marker covers another. */
+/** Positions a run list's stops in a frame, north up, so that no marker covers another. */
 import type { Coordinates } from "@/lib/device/adapters";
 import { RADIANS_PER_DEGREE } from "@/lib/routing/distance";
 import type { Waypoint } from "@/lib/routing/waypoints";
@@ -20,7 +20,7 @@ const SPIRAL_SPACING = 3;
 const MAX_SPIRAL_STEP = 10_000;
 const SPIRAL_CELL_SIZE = 8;
 
-export interface FrameSize {
+interface FrameSize {
   width: number;
   height: number;
 }
@@ -77,12 +77,12 @@ function createProjection(
   });
 }
 
-/** Returns `placeCircle`, which takes the first free position on a spiral around `target`. */
-function createCirclePlacer({
+/** Returns `allocateCircle`, which takes the first free position on a spiral around `target`. */
+function createCircleAllocator({
   width,
   height,
 }: FrameSize): (target: Point, radius: number) => Circle {
-  const placedCircles: Circle[] = [];
+  const allocatedCircles: Circle[] = [];
   // Circles with the same target resume the search, which would otherwise be cubic.
   const lastStepByCell = new Map<string, number>();
 
@@ -90,15 +90,15 @@ function createCirclePlacer({
     const clearance = radius + MARKER_GAP;
     return (
       Math.min(x, y, width - x, height - y) >= clearance &&
-      placedCircles.every(
-        (placed) =>
-          (placed.x - x) ** 2 + (placed.y - y) ** 2 >=
-          (placed.radius + clearance) ** 2,
+      allocatedCircles.every(
+        (other) =>
+          (other.x - x) ** 2 + (other.y - y) ** 2 >=
+          (other.radius + clearance) ** 2,
       )
     );
   }
 
-  return function placeCircle(target, radius) {
+  return function allocateCircle(target, radius) {
     const cell = [target.x, target.y]
       .map((value) => Math.round(value / SPIRAL_CELL_SIZE))
       .join();
@@ -114,7 +114,7 @@ function createCirclePlacer({
       };
     }
     lastStepByCell.set(cell, step);
-    placedCircles.push(circle);
+    allocatedCircles.push(circle);
     return circle;
   };
 }
@@ -130,7 +130,7 @@ export function layOutSketch(
   frameSize: FrameSize,
 ): SketchLayout {
   const projectCoordinates = createProjection(waypoints, frameSize);
-  const placeCircle = createCirclePlacer(frameSize);
+  const allocateCircle = createCircleAllocator(frameSize);
   const numberedWaypoints = new Set(
     waypoints.length <= MAX_FULLY_NUMBERED_COUNT
       ? waypoints
@@ -139,12 +139,12 @@ export function layOutSketch(
           .slice(0, UPCOMING_NUMBERED_COUNT),
   );
   const originMarker =
-    origin && placeCircle(projectCoordinates(origin), ORIGIN_RADIUS);
-  // Numbered markers are placed first, since dots would leave them no room.
+    origin && allocateCircle(projectCoordinates(origin), ORIGIN_RADIUS);
+  // Numbered markers are allocated first, since dots would fragment the free area.
   const stopMarkers = [...new Set([...numberedWaypoints, ...waypoints])]
     .map((waypoint) => {
       const isNumbered = numberedWaypoints.has(waypoint);
-      const circle = placeCircle(
+      const circle = allocateCircle(
         projectCoordinates(waypoint),
         isNumbered ? NUMBERED_RADIUS : DOT_RADIUS,
       );

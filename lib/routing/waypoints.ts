@@ -3,7 +3,7 @@ import type { Coordinates } from "@/lib/device/adapters";
 import type { ResolvedStop } from "@/lib/runLists/progress";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
-export interface StopLocation extends Coordinates {
+interface StopLocation extends Coordinates {
   /** The centre of the address's ZIP code. */
   isApproximate: boolean;
 }

@@ -40,6 +40,19 @@ export function isVisited({ state }: Pick<ResolvedStop, "state">): boolean {
   return state === "done" || state === "on_hook" || state === "attempted";
 }
 
+/** The asset is still to be recovered, and its assignment may be added to a list. */
+export function isUnfinished(stop: ResolvedStop): boolean {
+  return isRemaining(stop) || stop.state === "attempted";
+}
+
+/** The latest attempt of the shift left no asset to tow. */
+export function hasUnsuccessfulAttempt({
+  state,
+  attempt,
+}: ResolvedStop): boolean {
+  return state === "attempted" && attempt?.result !== "asset_located";
+}
+
 function getStopState(
   stop: RunStop,
   assignment: Assignment | undefined,
@@ -78,7 +91,7 @@ export function getRunListProgress(
   return { runList, stops, nextAssignment: nextStop?.assignment };
 }
 
-/** The times of the agent's own work on the list. A close by the office is not among them. */
+/** The times of the agent's own work on the list. A close by a manager is excluded. */
 export function listVisitTimes({ runList, stops }: RunListProgress): string[] {
   return stops.flatMap(({ assignment, attempt }) => {
     const visit = attempt ?? (assignment && getRepossession(assignment));

@@ -2,13 +2,14 @@
 import type { RunList, Schemas } from "@/lib/api/types";
 import {
   isRemaining,
+  isUnfinished,
   type ResolvedStop,
   type RunListProgress,
 } from "@/lib/runLists/progress";
 import type { RunListFields } from "@/lib/runLists/runListForm";
 import type { OperationInput } from "@/lib/sync/types";
 
-export interface RunListContent extends RunListFields {
+interface RunListContent extends RunListFields {
   assignmentIds: string[];
 }
 
@@ -63,11 +64,6 @@ export function buildRunListUpdate(
 
 export function buildRunListDeletion(runListId: string): OperationInput {
   return { table: "run_lists", op: "delete", record_id: runListId };
-}
-
-/** The asset is still to be recovered, and its assignment may be added to a list. */
-export function isUnfinished(stop: ResolvedStop): boolean {
-  return isRemaining(stop) || stop.state === "attempted";
 }
 
 /**

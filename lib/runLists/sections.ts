@@ -1,7 +1,7 @@
 import type { RunList } from "@/lib/api/types";
 import { compareShifts, getLocalDate } from "@/lib/runLists/shifts";
 
-export interface RunListSection {
+interface RunListSection {
   title: string;
   data: RunList[];
 }

@@ -14,7 +14,7 @@ export function getLocalDate(nowMs: number, dayOffset = 0): string {
   return formatISO(addDays(nowMs, dayOffset), { representation: "date" });
 }
 
-export const getShift = memoizeByRecord(({ date, created_at }: RunList) => {
+const getShift = memoizeByRecord(({ date, created_at }: RunList) => {
   const start = parseISO(date);
   return {
     startMs: start.getTime(),

@@ -9,7 +9,7 @@ import { getCreatedAtMs } from "@/lib/assignments/timestamps";
 import { listAssignmentIds } from "@/lib/runLists/runListOperations";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
-const getPlanningTerms = memoizeByRecord((assignment: Assignment) =>
+const getSearchTerms = memoizeByRecord((assignment: Assignment) =>
   [assignment.address, describeAsset(assignment)].map(normalizeSearchText),
 );
 
@@ -43,6 +43,6 @@ export function searchStopCandidates(
   return candidates.filter(
     (candidate) =>
       identifierMatches.has(candidate) ||
-      getPlanningTerms(candidate).some((term) => term.includes(searchText)),
+      getSearchTerms(candidate).some((term) => term.includes(searchText)),
   );
 }

@@ -2,7 +2,7 @@ import type { Schemas, User } from "@/lib/api/types";
 import { formatCoordinates } from "@/lib/format/text";
 import { FIELD_FORMATS, type FieldFormat } from "@/lib/timeline/fieldFormats";
 
-export type FieldEntry = Schemas["TimelineNoteEntry"];
+type FieldEntry = Schemas["TimelineNoteEntry"];
 
 const ORDERED_FORMATS = Object.entries(FIELD_FORMATS);
 

@@ -9,7 +9,7 @@ import {
 const OTHER_REASON = "Other";
 
 export const RELEASE_REASON_OPTIONS = [
-  "Hold or cancelled",
+  "Hold or canceled",
   "Wrong vehicle",
   "Debtor objected",
   "Debtor paid",

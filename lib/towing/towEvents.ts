@@ -1,6 +1,6 @@
 import type { Assignment, TowEvent } from "@/lib/api/types";
 
-/** The hook that no release has followed, whether or not a recovery has. */
+/** The `hooked` event that no release has followed, whether or not a recovery has. */
 export function getUnreleasedTowEvent({
   tow_events,
 }: Pick<Assignment, "tow_events">): TowEvent | null {
@@ -8,7 +8,7 @@ export function getUnreleasedTowEvent({
   return latestEvent?.event_type === "hooked" ? latestEvent : null;
 }
 
-/** The hook of an asset that is on hook now: neither released nor recovered. */
+/** The `hooked` event of an asset that is neither released nor recovered. */
 export function getActiveTowEvent(
   assignment: Pick<Assignment, "tow_events" | "recovery">,
 ): TowEvent | null {

@@ -4,7 +4,7 @@ import { findPosition } from "@/lib/location/findPosition";
 import type { OperationInput } from "@/lib/sync/types";
 
 /** The agent is about to drive off, so the event is saved without a later fix. */
-export const TOW_LOCATION_TIMEOUT_MS = 3_000;
+const TOW_LOCATION_TIMEOUT_MS = 3_000;
 
 export type TimeAndPosition = Pick<TowEvent, "at" | "lat" | "lng">;
 

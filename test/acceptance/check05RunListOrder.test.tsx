@@ -26,7 +26,6 @@ test("stop 3 dragged to the top is first when the list is reopened, with positio
   await pressButton("New list");
   fireEvent.changeText(await screen.findByLabelText("Name"), "East side");
   await pressButton("Create list");
-  await pressButton("Add stops");
   for (const model of models) {
     fireEvent.press(
       await screen.findByRole("checkbox", { name: new RegExp(model) }),

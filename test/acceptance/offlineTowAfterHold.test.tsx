@@ -26,7 +26,7 @@ async function notifyPolice() {
   await pressButton("Save notification");
 }
 
-test("an offline hook on a held order reaches the manager flagged, with all its evidence", async () => {
+test("an offline tow event on a held assignment reaches the manager flagged, with all its evidence", async () => {
   const { server, manager, agent } = await createCompanyOnRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   const initialUrl = `/assignments/${id}`;

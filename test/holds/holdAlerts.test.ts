@@ -1,6 +1,6 @@
 import type { Assignment } from "@/lib/api/types";
 import {
-  arrangeAlertBatch,
+  buildAlertBatch,
   isAlertSuperseded,
   listAssignmentAlerts,
 } from "@/lib/holds/holdAlerts";
@@ -17,16 +17,16 @@ test("a batch shows only the latest alert of an assignment", () => {
     created_at: "2027-01-08T10:00:00.500000Z",
   });
 
-  expect(arrangeAlertBatch([close, hold], new Map())).toEqual([close]);
+  expect(buildAlertBatch([close, hold], new Map())).toEqual([close]);
 });
 
-test("a batch starts with the asset that is on hook", () => {
+test("a batch starts with the asset that is being towed", () => {
   const assignment = createAssignmentFixture({
     tow_events: [createTowEventFixture()],
   });
   const alert = createHoldAlertFixture({ assignment_id: assignment.id });
 
-  const batch = arrangeAlertBatch(
+  const batch = buildAlertBatch(
     [createHoldAlertFixture(), alert],
     new Map([[assignment.id, assignment]]),
   );

@@ -1,3 +1,4 @@
+import { hasUnsuccessfulAttempt } from "@/lib/runLists/progress";
 import {
   createAttemptAt,
   createProgress,
@@ -6,7 +7,7 @@ import {
 } from "@/test/runLists/runListFixtures";
 import { createTowEventFixture } from "@/test/support/fixtures";
 
-test("the next stop is the first that is not done, on hold, attempted or on hook", () => {
+test("the next stop is the first that is not done, on hold, attempted or towed", () => {
   const { stops, nextAssignment } = createProgress({
     recovered: { status: "Recovered" },
     held: { status: "OnHold" },
@@ -26,6 +27,20 @@ test("the next stop is the first that is not done, on hold, attempted or on hook
   ]);
   expect(nextAssignment?.id).toBe("first");
 });
+
+test.each([
+  ["no_contact", true],
+  ["asset_located", false],
+] as const)(
+  "an attempt with result %s is unsuccessful: %s",
+  (result, expectedResult) => {
+    const { stops } = createProgress({
+      stop: { attempts: [{ ...createAttemptAt(SHIFT_TIME), result }] },
+    });
+
+    expect(hasUnsuccessfulAttempt(stops[0]!)).toBe(expectedResult);
+  },
+);
 
 test("a hold shows on a stop that was already attempted", () => {
   const { stops } = createProgress({

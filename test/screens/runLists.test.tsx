@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { MAX_STOPS_PER_RUN_LIST } from "@/constants/limits";
 import { getLocalDate } from "@/lib/runLists/shifts";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
+import { pullToRefresh } from "@/test/support/assignmentList";
 import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import { pressButton } from "@/test/support/pressButton";
@@ -67,6 +68,20 @@ describe("a list", () => {
     ).toBeOnTheScreen();
   });
 
+  test("syncs on pull to refresh", async () => {
+    const { phone } = await renderRunList(STOPS, {
+      isOffline: true,
+      hasFakeTimers: true,
+    });
+    await waitForStopOrder(INITIAL_ORDER);
+    phone.network.isOffline = false;
+
+    await pullToRefresh();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByLabelText("Sync status: Synced")).toBeOnTheScreen();
+  });
+
   test("is read-only for a manager", async () => {
     await renderRunList(STOPS, { role: "manager" });
 
@@ -116,10 +131,27 @@ describe("adding stops", () => {
 
     await pressButton("Add stops");
     fireEvent.changeText(await screen.findByLabelText("Search"), "tempe");
-    await pressButton("Select all");
+    await pressButton(/^Select all/);
     await pressButton("Add 2 stops");
 
     await waitForStopOrder(INITIAL_ORDER);
+  });
+
+  test("Nearest first sorts the assignments by distance", async () => {
+    await renderRunList([], {
+      unlistedAssignments: [{ model: "Fit" }, ...STOPS],
+    });
+    await pressButton("Add stops");
+
+    fireEvent.press(await screen.findByLabelText("Nearest first"));
+    await screen.findByRole("checkbox", {
+      name: "Nearest first",
+      checked: true,
+    });
+    await pressButton("Select all 4");
+    await pressButton("Add 4 stops");
+
+    await waitForStopOrder(["Civic", "Pilot", "Accord", "Fit"]);
   });
 
   test("Select all stops at the limit and says so", async () => {
@@ -129,7 +161,7 @@ describe("adding stops", () => {
     );
     await phone.openUrl(`${url}/add-stops`);
 
-    await pressButton("Select all");
+    await pressButton(/^Select all/);
 
     expect(screen.getByText("Add 1 stop")).toBeOnTheScreen();
     expect(
@@ -212,6 +244,19 @@ describe("reordering", () => {
     expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
     await waitForStopOrder(INITIAL_ORDER);
     warning.mockRestore();
+  });
+
+  test("a scroll that starts on a handle cancels the drag", async () => {
+    const { server, manager, assignmentIds } = await renderRunList(STOPS);
+    await liftStop(3);
+
+    fireEvent(screen.getByLabelText(/^Stop 3/), "scrollBeginDrag", {
+      nativeEvent: {},
+    });
+    server.updateAssignment(manager, assignmentIds[0]!, { agent_id: null });
+    await acknowledgeHoldAlert();
+
+    await waitForStopOrder(["Civic", "Pilot"]);
   });
 
   test("a stop reassigned during a drag leaves only after the drop", async () => {

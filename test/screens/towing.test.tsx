@@ -5,12 +5,13 @@ import {
   createTowEventFixture,
   createVinVerificationFixture,
 } from "@/test/support/fixtures";
+import { logAttempt } from "@/test/support/logAttempt";
 import { buildCreation } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
 import { waitUntilSynced } from "@/test/support/renderApp";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 
-test("one tap confirms the order and records the hook with its position", async () => {
+test("one tap confirms the assignment and records the tow event with its position", async () => {
   const { waitForServerAssignment } = await renderAssignmentScreen("");
 
   await pressButton("On hook");
@@ -27,7 +28,7 @@ test("one tap confirms the order and records the hook with its position", async 
   });
 });
 
-test("a valid confirmation is used without a signal, and without a second request", async () => {
+test("a valid confirmation is used offline, and without a second request", async () => {
   const { phone, assignmentId } = await renderAssignmentScreen("");
   await pressButton("Confirm order");
   await screen.findByText("Order is active");
@@ -41,9 +42,12 @@ test("a valid confirmation is used without a signal, and without a second reques
   ).toHaveLength(1);
 });
 
-test("a double tap records one hook", async () => {
+test("a double tap records one tow event", async () => {
   const { waitForServerAssignment } = await renderAssignmentScreen("");
-  const button = await screen.findByRole("button", { name: "On hook" });
+  const button = await screen.findByRole("button", {
+    name: "On hook",
+    disabled: false,
+  });
 
   fireEvent.press(button);
   fireEvent.press(button);
@@ -53,7 +57,16 @@ test("a double tap records one hook", async () => {
   await waitForServerAssignment({ tow_events: [{ event_type: "hooked" }] });
 });
 
-test("without a GPS fix the hook is saved with the time of the tap", async () => {
+test("the second half of a double tap on Save attempt starts no tow", async () => {
+  await renderAssignmentScreen("", { hasFakeTimers: true });
+  await screen.findByRole("button", { name: "On hook", disabled: false });
+
+  await logAttempt("Asset located");
+
+  expect(await screen.findByRole("button", { name: "On hook" })).toBeDisabled();
+});
+
+test("without a GPS fix the tow event is saved with the time of the tap", async () => {
   const { waitForServerAssignment } = await renderAssignmentScreen("", {
     locationResult: { status: "pending" },
     hasFakeTimers: true,
@@ -67,7 +80,7 @@ test("without a GPS fix the hook is saved with the time of the tap", async () =>
   });
 });
 
-test("a negative answer stops the hook", async () => {
+test("a negative answer stops the tow event", async () => {
   const { server, manager, assignmentId, phone } =
     await renderAssignmentScreen("");
   phone.network.stubResponses("/sync", 503);
@@ -81,7 +94,7 @@ test("a negative answer stops the hook", async () => {
   expect(phone.network.getRequests("/sync/ops")).toHaveLength(0);
 });
 
-test("leaving before the request fails says that the hook was not recorded", async () => {
+test("leaving before the request fails says that the tow event was not recorded", async () => {
   const { phone, assignmentId } = await renderAssignmentScreen("", {
     hasFakeTimers: true,
   });
@@ -96,8 +109,8 @@ test("leaving before the request fails says that the hook was not recorded", asy
   expect(await screen.findByText(/^Hook not recorded/)).toBeOnTheScreen();
 });
 
-describe("without a signal or a confirmation", () => {
-  test("a second tap records the hook as unconfirmed", async () => {
+describe("offline and unconfirmed", () => {
+  test("a second tap records the tow event as unconfirmed", async () => {
     const { phone, waitForServerAssignment } = await renderAssignmentScreen(
       "",
       { isOffline: true },
@@ -121,7 +134,7 @@ describe("without a signal or a confirmation", () => {
     ).toBeDisabled();
   });
 
-  test("a typed name records the hook as confirmed by phone", async () => {
+  test("a typed name records the tow event as confirmed by phone", async () => {
     const { phone, waitForServerAssignment } = await renderAssignmentScreen(
       "",
       { isOffline: true },
@@ -150,7 +163,7 @@ describe("after a VIN mismatch", () => {
     ],
   });
 
-  test("checking again opens the VIN screen and starts no hook", async () => {
+  test("checking again opens the VIN screen and starts no tow event", async () => {
     const { phone, assignmentId } = await renderAssignmentScreen("", {
       getOverrides,
     });
@@ -164,7 +177,7 @@ describe("after a VIN mismatch", () => {
     ).toHaveLength(0);
   });
 
-  test("the agent can still hook", async () => {
+  test("the agent can still start the tow", async () => {
     await renderAssignmentScreen("", { getOverrides });
 
     await pressButton("On hook");
@@ -212,7 +225,7 @@ test("releasing a held vehicle keeps both records", async () => {
   });
 });
 
-test("a manager sees the hook arrive, with its agent", async () => {
+test("a manager sees the tow event arrive, with its agent", async () => {
   const { server, agent, assignmentId } = await renderAssignmentScreen("", {
     role: "manager",
   });
@@ -230,7 +243,7 @@ test("a manager sees the hook arrive, with its agent", async () => {
   ).toBeOnTheScreen();
 });
 
-test("the list card of a hooked assignment says On hook", async () => {
+test("the list card of a towed assignment says On hook", async () => {
   const { phone } = await renderAssignmentScreen("", {
     role: "manager",
     getOverrides: () => ({ tow_events: [createTowEventFixture()] }),

@@ -46,7 +46,7 @@ test("another barcode leaves the scanner open", async () => {
 test("the scanner turns the torch on", async () => {
   await renderScanner();
 
-  await pressButton("Turn torch on");
+  await pressButton("Turn flashlight on");
 
   expect(screen.getByTestId("camera-view")).toHaveProp("enableTorch", true);
 });
@@ -96,7 +96,7 @@ test("a mismatch stays visible on the assignment", async () => {
   ).toBeOnTheScreen();
 });
 
-test("an order without a VIN lists its serial number instead", async () => {
+test("an assignment without a VIN lists its serial number instead", async () => {
   await renderAssignmentScreen("/vin", {
     getOverrides: () => ({ vin: null, serial_number: "SN-20931" }),
   });

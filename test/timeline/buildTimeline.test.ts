@@ -145,7 +145,7 @@ test("lists the status event of a located attempt that was deleted", () => {
   ).toContain("Status changed to Located");
 });
 
-test("tells a released hold from the recovery before it", () => {
+test("distinguishes a released hold from the recovery before it", () => {
   const titles = listTitles({
     recovery: createRecoveryFixture(),
     status_events: [

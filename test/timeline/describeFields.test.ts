@@ -22,7 +22,7 @@ test.each([
     null,
     "Recovered: Jan 5, 2020, 11:40 PM",
   ],
-])("words the value of %s", (field, value, previous_value, expectedLine) => {
+])("formats the value of %s", (field, value, previous_value, expectedLine) => {
   expect(describeFields([{ field, value, previous_value }], users)).toEqual([
     expectedLine,
   ]);

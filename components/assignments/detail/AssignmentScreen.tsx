@@ -10,9 +10,10 @@ import { ManagerButtons } from "@/components/assignments/detail/ManagerButtons";
 import { RecoveryButtons } from "@/components/assignments/detail/RecoveryButtons";
 import { Screen } from "@/components/layout/Screen";
 import { NextStopButton } from "@/components/runLists/NextStopButton";
-import { useNextStop } from "@/hooks/runLists/useNextStop";
+import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import { useIsManager } from "@/hooks/useOfflineState";
 import { isRecoverable } from "@/lib/assignments/statusRules";
+import { hasUnsuccessfulAttempt } from "@/lib/runLists/progress";
 
 const MANAGER_SHEETS = {
   reassign: ReassignSheet,
@@ -22,22 +23,29 @@ const MANAGER_SHEETS = {
 
 export function AssignmentScreen({ assignment }: AssignmentProps): ReactNode {
   const isManager = useIsManager();
-  const nextAssignment = useNextStop();
+  const progress = useCurrentRunList();
   const [sheetName, setSheetName] = useState<ManagerSheetName | null>(null);
   const ManagerSheet = sheetName && MANAGER_SHEETS[sheetName];
 
   function renderFooter(): ReactNode {
-    if (isRecoverable(assignment))
-      return <RecoveryButtons assignment={assignment} />;
-    if (!isManager)
-      return (
-        nextAssignment && (
-          <NextStopButton
-            nextAssignment={nextAssignment}
-            navigationMethod="replace"
-          />
-        )
+    const nextStopButton = progress?.nextAssignment && (
+      <NextStopButton
+        nextAssignment={progress.nextAssignment}
+        navigationMethod="replace"
+      />
+    );
+    if (isRecoverable(assignment)) {
+      const stop = progress?.stops.find(
+        ({ assignmentId }) => assignmentId === assignment.id,
       );
+      return (
+        <RecoveryButtons
+          assignment={assignment}
+          primaryButton={stop && hasUnsuccessfulAttempt(stop) && nextStopButton}
+        />
+      );
+    }
+    if (!isManager) return nextStopButton;
     if (assignment.status !== "OnHold" && !assignment.recovery) return null;
     return (
       <ManagerButtons assignment={assignment} onOpenSheet={setSheetName} />

@@ -11,7 +11,7 @@ import { formatCoordinates } from "@/lib/format/text";
 import { getCoordinates } from "@/lib/location/locationValue";
 import { getUserName } from "@/lib/users/labels";
 
-/** The header may cut a longer case number short. */
+/** The header may truncate a longer case number. */
 const MAX_HEADER_CASE_NUMBER_LENGTH = 14;
 
 /** The VIN check, and the fields that the summary leaves out. */
@@ -29,6 +29,7 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
       {(isFieldWorkAllowed(assignment) || vin_verifications.length > 0) && (
         <VinVerificationRow assignment={assignment} />
       )}
+      <NotesRow assignment={assignment} />
       {case_number.length > MAX_HEADER_CASE_NUMBER_LENGTH && (
         <DetailRow label="Case number" value={case_number} />
       )}
@@ -41,7 +42,6 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
       {coordinates && (
         <DetailRow label="Coordinates" value={formatCoordinates(coordinates)} />
       )}
-      <NotesRow assignment={assignment} />
     </ListCard>
   );
 }

@@ -7,8 +7,16 @@ import { Button } from "@/components/ui/Button";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
+interface RecoveryButtonsProps extends AssignmentProps {
+  /** Goes last, and makes the tow button secondary. */
+  primaryButton: ReactNode;
+}
+
 /** The bottom bar of an Open or Located assignment. */
-export function RecoveryButtons({ assignment }: AssignmentProps): ReactNode {
+export function RecoveryButtons({
+  assignment,
+  primaryButton,
+}: RecoveryButtonsProps): ReactNode {
   const router = useRouter();
   const confirmation = useAssignmentConfirmation(assignment);
   return (
@@ -20,7 +28,11 @@ export function RecoveryButtons({ assignment }: AssignmentProps): ReactNode {
         disabled={confirmation.state.status === "refused"}
         onPress={() => router.push(`/assignments/${assignment.id}/recover`)}
       />
-      <TowButton assignment={assignment} />
+      <TowButton
+        assignment={assignment}
+        variant={primaryButton ? "secondary" : "primary"}
+      />
+      {primaryButton}
     </>
   );
 }

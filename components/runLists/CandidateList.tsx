@@ -1,0 +1,112 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { CandidateRow } from "@/components/runLists/CandidateRow";
+import { Chip } from "@/components/ui/Chip";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Row } from "@/components/ui/Flex";
+import { SPACING } from "@/constants/theme";
+import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
+import type { StopSelection } from "@/hooks/runLists/useStopSelection";
+import { useToast } from "@/hooks/useToast";
+import type { Coordinates } from "@/lib/device/adapters";
+import { formatNumber } from "@/lib/format/text";
+import {
+  describeStopDistance,
+  sortByDistance,
+} from "@/lib/routing/stopDistances";
+
+export function CandidateList({
+  selection,
+}: {
+  selection: StopSelection;
+}): ReactNode {
+  const { listedCandidates, selectedIds, isAtLimit, canSelectMore } = selection;
+  const showToast = useToast();
+  const { origin, updateOrigin } = useRouteOrigin();
+  // Fixed at the tap, so that a later position moves no row during the selection.
+  const [sortOrigin, setSortOrigin] = useState<Coordinates | null>(null);
+  const candidates = useMemo(
+    () =>
+      sortOrigin
+        ? sortByDistance(listedCandidates, sortOrigin)
+        : listedCandidates,
+    [listedCandidates, sortOrigin],
+  );
+
+  async function enableDistanceSort(): Promise<void> {
+    const position = origin ?? (await updateOrigin({ canPrompt: true }));
+    setSortOrigin(position);
+    if (!position)
+      showToast({
+        message: "No GPS position. Search by town or ZIP instead.",
+        tone: "warning",
+      });
+  }
+
+  if (candidates.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="search"
+          title="No matches"
+          message="Try another search. Only Open and Located assignments that aren’t on this list are shown."
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <Row gap={0} justify="space-between" wrap style={styles.toolbar}>
+        <Chip
+          role="checkbox"
+          icon="navigate"
+          label="Nearest first"
+          isSelected={sortOrigin !== null}
+          onPress={sortOrigin ? () => setSortOrigin(null) : enableDistanceSort}
+        />
+        {canSelectMore ? (
+          <Chip
+            role="button"
+            icon="checkmark-done"
+            label={`Select all ${formatNumber(candidates.length)}`}
+            onPress={() => selection.selectCandidates(candidates)}
+          />
+        ) : (
+          <Chip
+            role="button"
+            icon="close"
+            label="Deselect all"
+            onPress={selection.deselectListed}
+          />
+        )}
+      </Row>
+      <FlashList
+        // A new key returns to the top.
+        key={sortOrigin ? "distance" : "default"}
+        data={candidates}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <CandidateRow
+            assignment={item}
+            distanceText={describeStopDistance(item, origin)}
+            isSelected={selectedIds.has(item.id)}
+            disabled={isAtLimit && !selectedIds.has(item.id)}
+            onToggle={selection.toggleCandidate}
+          />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.tiny },
+  list: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.small },
+});
