@@ -16,13 +16,20 @@ function normalizeWords(text: string): string {
   return normalizeSearchText(text.replace(WORD_BOUNDARIES, TERM_SEPARATOR));
 }
 
-const getSearchTerms = memoizeByRecord(
-  ({ case_number, vin, plate, serial_number, debtor_name }: Assignment) => ({
+const getSearchEntry = memoizeByRecord((assignment: Assignment) => {
+  const { case_number, vin, plate, serial_number, debtor_name } = assignment;
+  return {
+    assignment,
     identifiers: normalizeSearchText(
       [case_number, vin, plate, serial_number].join(TERM_SEPARATOR),
     ),
     name: normalizeWords(debtor_name),
-  }),
+  };
+});
+
+/** Cached per array too, so that a keystroke reads no record. */
+const getSearchEntries = memoizeByRecord((assignments: Assignment[]) =>
+  assignments.map(getSearchEntry),
 );
 
 /** Keeps those with `search` inside one identifier, or all its words inside the debtor's name. */
@@ -35,12 +42,12 @@ export function searchAssignments(
   const words = normalizeWords(search).split(TERM_SEPARATOR).filter(Boolean);
   const [firstWord = wholeText, ...otherWords] = words;
 
-  return assignments.filter((assignment) => {
-    const { identifiers, name } = getSearchTerms(assignment);
-    return (
-      identifiers.includes(wholeText) ||
-      (name.includes(firstWord) &&
-        otherWords.every((word) => name.includes(word)))
-    );
-  });
+  return getSearchEntries(assignments)
+    .filter(
+      ({ identifiers, name }) =>
+        identifiers.includes(wholeText) ||
+        (name.includes(firstWord) &&
+          otherWords.every((word) => name.includes(word))),
+    )
+    .map(({ assignment }) => assignment);
 }

@@ -4,6 +4,9 @@ import {
   type SortOrder,
 } from "@/lib/assignmentList/sortOrders";
 
+/** Each one shifts the array, so beyond this many a full sort is faster. */
+export const MAX_SPLICE_COUNT = 500;
+
 type AssignmentsById = ReadonlyMap<string, Assignment>;
 
 interface SortEntry {
@@ -35,50 +38,70 @@ function subtractRecords(
   );
 }
 
-function mergeEntries(
-  entries: SortEntry[],
-  insertions: SortEntry[],
-): SortEntry[] {
-  const merged: SortEntry[] = [];
-  let insertionIndex = 0;
-  for (const entry of entries) {
-    let insertion = insertions[insertionIndex];
-    while (insertion && compareEntries(insertion, entry) < 0) {
-      merged.push(insertion);
-      insertion = insertions[++insertionIndex];
-    }
-    merged.push(entry);
+/** Binary search for the first record that `isBefore` is false of. */
+function findInsertionIndex(
+  sortedAssignments: Assignment[],
+  isBefore: (assignment: Assignment) => boolean,
+): number {
+  let lowIndex = 0;
+  let highIndex = sortedAssignments.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const assignment = sortedAssignments[middleIndex];
+    if (assignment && isBefore(assignment)) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
   }
-  return merged.concat(insertions.slice(insertionIndex));
+  return lowIndex;
 }
 
-/**
- * Returns `sortAssignments`, which sorts only the records that changed since its
- * last call and merges them in, so that a pulled change takes linear time.
- */
+/** Returns `sortAssignments`, which moves only the records that changed since its last call. */
 export function createAssignmentSorter(
   sortOrder: SortOrder,
 ): (assignments: AssignmentsById) => Assignment[] {
   const getSortKey = SORT_KEY_GETTERS[sortOrder];
   let previousAssignments: AssignmentsById = new Map();
-  let entries: SortEntry[] = [];
+  let sortedAssignments: Assignment[] = [];
+
+  function createEntry(assignment: Assignment): SortEntry {
+    return {
+      assignment,
+      group: Number(assignment.status === "Closed"),
+      key: getSortKey(assignment),
+    };
+  }
+
+  function sortAllRecords(assignments: AssignmentsById): Assignment[] {
+    return [...assignments.values()]
+      .map(createEntry)
+      .sort(compareEntries)
+      .map(({ assignment }) => assignment);
+  }
+
+  function spliceRecords(
+    removed: Assignment[],
+    added: Assignment[],
+  ): Assignment[] {
+    const result = [...sortedAssignments];
+    for (const assignment of removed)
+      result.splice(result.indexOf(assignment), 1);
+    for (const entry of added.map(createEntry)) {
+      const index = findInsertionIndex(
+        result,
+        (other) => compareEntries(createEntry(other), entry) < 0,
+      );
+      result.splice(index, 0, entry.assignment);
+    }
+    return result;
+  }
 
   return (assignments) => {
-    const outdatedRecords = new Set(
-      subtractRecords(previousAssignments, assignments),
-    );
-    const unchangedEntries = entries.filter(
-      ({ assignment }) => !outdatedRecords.has(assignment),
-    );
-    const changedEntries = subtractRecords(assignments, previousAssignments)
-      .map((assignment) => ({
-        assignment,
-        group: Number(assignment.status === "Closed"),
-        key: getSortKey(assignment),
-      }))
-      .sort(compareEntries);
-    entries = mergeEntries(unchangedEntries, changedEntries);
+    const removed = subtractRecords(previousAssignments, assignments);
+    const added = subtractRecords(assignments, previousAssignments);
+    sortedAssignments =
+      removed.length + added.length > MAX_SPLICE_COUNT
+        ? sortAllRecords(assignments)
+        : spliceRecords(removed, added);
     previousAssignments = assignments;
-    return entries.map(({ assignment }) => assignment);
+    return sortedAssignments;
   };
 }

@@ -6,13 +6,23 @@ export const getCreatedAtMs = memoizeByRecord(({ created_at }: Assignment) =>
   Date.parse(created_at),
 );
 
+/** ISO timestamps in UTC compare as text, so only the latest is parsed. Null without any. */
+export function findLatestTimeMs(
+  timestamps: (string | undefined)[],
+): number | null {
+  const latestTimestamp = timestamps.reduce<string>(
+    (latest, timestamp) =>
+      timestamp && timestamp > latest ? timestamp : latest,
+    "",
+  );
+  return latestTimestamp ? Date.parse(latestTimestamp) : null;
+}
+
 /** Null without attempts. `received_at` bounds `at`, since a phone's clock may run ahead. */
 export const getLastAttemptAtMs = memoizeByRecord(({ attempts }: Assignment) =>
-  attempts.length === 0
-    ? null
-    : Math.max(
-        ...attempts.map(({ at, received_at }) =>
-          Math.min(Date.parse(at), Date.parse(received_at)),
-        ),
-      ),
+  findLatestTimeMs(
+    attempts.map(({ at, received_at }) =>
+      at < received_at ? at : received_at,
+    ),
+  ),
 );

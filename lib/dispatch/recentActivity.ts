@@ -1,5 +1,5 @@
 import type { Assignment } from "@/lib/api/types";
-import { getCreatedAtMs } from "@/lib/assignments/timestamps";
+import { findLatestTimeMs } from "@/lib/assignments/timestamps";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 import type { OfflineState } from "@/lib/store/types";
 import { buildTimeline, getUnsentIds } from "@/lib/timeline/buildTimeline";
@@ -15,6 +15,7 @@ export interface ActivityItem {
 /** The `receivedAtMs` of the newest timeline entry, without building the timeline. */
 const getLastActivityMs = memoizeByRecord((assignment: Assignment) => {
   const timestamps = [
+    assignment.created_at,
     assignment.status_events.at(-1)?.at,
     assignment.timeline_notes.at(-1)?.at,
     assignment.attempts.at(-1)?.received_at,
@@ -27,12 +28,7 @@ const getLastActivityMs = memoizeByRecord((assignment: Assignment) => {
   for (const { state, received_at } of assignment.condition_reports) {
     if (state === "submitted") timestamps.push(received_at);
   }
-  let lastActivityMs = getCreatedAtMs(assignment);
-  for (const timestamp of timestamps) {
-    if (timestamp)
-      lastActivityMs = Math.max(lastActivityMs, Date.parse(timestamp));
-  }
-  return lastActivityMs;
+  return findLatestTimeMs(timestamps) ?? 0;
 });
 
 /** Takes linear time, which sorting every assignment would not. */

@@ -7,6 +7,7 @@ import type {
   TowEvent,
 } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/dates";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 import { getUnreleasedTowEvent } from "@/lib/towing/towEvents";
 
 export type Repossession = Pick<
@@ -38,14 +39,15 @@ export function getCurrentPoliceNotification({
   return isReleasedSince ? null : notification;
 }
 
-export function getUnreportedRepossession(
-  assignment: Assignment,
-): Repossession | null {
-  return assignment.status === "Closed" ||
-    getCurrentPoliceNotification(assignment)
-    ? null
-    : getRepossession(assignment);
-}
+export const getUnreportedRepossession = memoizeByRecord(
+  (assignment: Assignment): Repossession | null => {
+    const repossession =
+      assignment.status === "Closed" ? null : getRepossession(assignment);
+    return repossession && !getCurrentPoliceNotification(assignment)
+      ? repossession
+      : null;
+  },
+);
 
 /** The deadline in server time, or null when no notification is due. */
 export function getPoliceDeadlineMs(

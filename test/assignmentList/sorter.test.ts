@@ -1,7 +1,10 @@
 import fc from "fast-check";
 
 import type { Assignment } from "@/lib/api/types";
-import { createAssignmentSorter } from "@/lib/assignmentList/sorter";
+import {
+  createAssignmentSorter,
+  MAX_SPLICE_COUNT,
+} from "@/lib/assignmentList/sorter";
 import {
   createAssignmentFixture,
   createAttemptFixture,
@@ -78,5 +81,20 @@ test("merging any series of changes equals sorting from the start", () => {
         );
       }
     }),
+  );
+});
+
+test("a full sort gives the same order as two smaller batches", () => {
+  const assignments = Array.from({ length: 2 * MAX_SPLICE_COUNT }, (_, index) =>
+    createAssignmentFixture({
+      created_at: createTimestamp(index % 7),
+      status: index % 5 === 0 ? "Closed" : "Open",
+    }),
+  );
+  const sortInBatches = createAssignmentSorter("newest");
+  sortInBatches(indexById(assignments.slice(MAX_SPLICE_COUNT)));
+
+  expect(createAssignmentSorter("newest")(indexById(assignments))).toEqual(
+    sortInBatches(indexById(assignments)),
   );
 });
