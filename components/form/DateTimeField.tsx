@@ -15,7 +15,10 @@ type DateTimeFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
 > &
   Pick<DateTimePickerProps, "mode" | "maximumDate">;
 
-/** Its value is "2027-01-08" in `date` mode and an ISO timestamp in `datetime` mode. */
+/**
+ * Its value is "2027-01-08" in `date` mode and an ISO timestamp in `datetime` mode.
+ * Null shows "Now", for a form that takes the time when it is saved.
+ */
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
   name,
@@ -29,12 +32,13 @@ export function DateTimeField<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
-  const date = parseISO(value);
+  const [pickerDate, setPickerDate] = useState<Date | null>(null);
+  const date = value === null ? null : parseISO(value);
   const isDateOnly = mode === "date";
+  const formatDate = isDateOnly ? formatDay : formatDateTime;
 
   function confirmDate(newDate: Date): void {
-    setIsOpen(false);
+    setPickerDate(null);
     onChange(
       isDateOnly
         ? formatISO(newDate, { representation: "date" })
@@ -52,18 +56,18 @@ export function DateTimeField<Values extends FieldValues, Output>({
       <PickerButton
         label={label}
         icon={isDateOnly ? "calendar" : "time"}
-        valueText={isDateOnly ? formatDay(date) : formatDateTime(date)}
+        valueText={date ? formatDate(date) : "Now"}
         hasError={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setPickerDate(date ?? new Date())}
       />
-      {isOpen && (
+      {pickerDate && (
         <DateTimePicker
           mode={mode}
           title={label}
-          value={date}
+          value={pickerDate}
           maximumDate={maximumDate}
           onConfirm={confirmDate}
-          onCancel={() => setIsOpen(false)}
+          onCancel={() => setPickerDate(null)}
         />
       )}
     </Field>

@@ -1,15 +1,14 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { useWatch } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { DateTimeField } from "@/components/form/DateTimeField";
+import { SuggestionField } from "@/components/form/SuggestionField";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Text } from "@/components/ui/Text";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
@@ -31,7 +30,10 @@ export function PoliceNotificationForm({
   const [recentAgencies] = useState(() =>
     listRecentAgencies(session.store.getState().assignments.values()),
   );
-  const { form, submitForm } = useFormScreen({
+  const {
+    form: { control },
+    submitForm,
+  } = useFormScreen({
     draftKey: getPoliceDraftKey(assignment.id),
     schema: policeNotificationSchema,
     getDefaultValues: () => ({
@@ -39,7 +41,7 @@ export function PoliceNotificationForm({
       agency: "",
       officer: "",
       reference: "",
-      notified_at: new Date().toISOString(),
+      notified_at: null,
     }),
     saveValues: (values) =>
       session.enqueueOperations([
@@ -47,8 +49,6 @@ export function PoliceNotificationForm({
       ]),
     successMessage: "Police notification saved",
   });
-  const { control, setValue } = form;
-  const agency = useWatch({ control, name: "agency" });
 
   return (
     <Screen
@@ -63,26 +63,15 @@ export function PoliceNotificationForm({
           <Text variant="title" role="heading">
             Record the call
           </Text>
-          <TextField
+          <SuggestionField
             control={control}
             name="agency"
+            suggestions={recentAgencies}
             label="Agency"
             placeholder="Police department or sheriff"
             icon="shield"
             autoCapitalize="words"
           />
-          {recentAgencies.length > 0 && (
-            <ChipGroup
-              labels={recentAgencies}
-              selectedLabels={[agency]}
-              onSelect={(label) =>
-                setValue("agency", label, {
-                  shouldDirty: true,
-                  shouldValidate: true,
-                })
-              }
-            />
-          )}
           <TextField
             control={control}
             name="officer"

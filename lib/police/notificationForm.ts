@@ -6,9 +6,8 @@ import {
   createRequiredTextSchema,
   createTextSchema,
 } from "@/lib/forms/fieldSchemas";
+import { listRecentValues } from "@/lib/forms/recentValues";
 import type { OperationInput } from "@/lib/sync/types";
-
-const MAX_RECENT_AGENCY_COUNT = 3;
 
 export const policeNotificationSchema = z.object({
   id: z.string(),
@@ -18,14 +17,17 @@ export const policeNotificationSchema = z.object({
   ),
   officer: createTextSchema(MAX_NAME_LENGTH),
   reference: createTextSchema(MAX_NAME_LENGTH),
+  /** Null is the time of saving, since the form may be opened long before the call. */
   notified_at: z
     .string()
     .refine(
       (timestamp) => Date.parse(timestamp) <= Date.now(),
       "Choose a time that isn’t in the future",
-    ),
+    )
+    .nullable()
+    .transform((timestamp) => timestamp ?? new Date().toISOString()),
 });
-export type PoliceNotificationValues = z.infer<typeof policeNotificationSchema>;
+type PoliceNotificationValues = z.infer<typeof policeNotificationSchema>;
 
 export function buildPoliceNotification(
   assignmentId: string,
@@ -39,19 +41,15 @@ export function buildPoliceNotification(
   };
 }
 
-/** The agencies notified most recently, latest first. */
 export function listRecentAgencies(
   assignments: Iterable<Assignment>,
 ): string[] {
-  const agencies = [...assignments]
-    .flatMap(({ police_notifications }) => police_notifications)
-    .map(({ agency, notified_at }) => ({
-      agency,
-      notifiedAtMs: Date.parse(notified_at),
-    }))
-    .sort((first, second) => second.notifiedAtMs - first.notifiedAtMs)
-    .map(({ agency }) => agency);
-  return [...new Set(agencies)].slice(0, MAX_RECENT_AGENCY_COUNT);
+  return listRecentValues(
+    [...assignments].flatMap(
+      ({ police_notifications }) => police_notifications,
+    ),
+    "agency",
+  );
 }
 
 export function getPoliceDraftKey(assignmentId: string): string {

@@ -3,8 +3,15 @@ import type { Assignment, Company } from "@/lib/api/types";
 import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
 import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/locationValue";
+import {
+  describeLocation,
+  getCoordinates,
+  type LocationValue,
+} from "@/lib/location/locationValue";
 import type { Repossession } from "@/lib/police/deadline";
+import { getDistanceMiles } from "@/lib/routing/distance";
+
+const MAX_ADDRESS_DISTANCE_MILES = 0.05;
 
 export interface ReadOutItem {
   label: string;
@@ -27,26 +34,30 @@ function formatZonedDateTime(timestamp: string, timeZone: string): string {
   });
 }
 
-/** An asset is often taken away from its address, so the two are never confused. */
-function getLocationItem(
-  recordedLocation: string,
-  address: string,
-): ReadOutItem {
-  if (!recordedLocation) {
+/** An asset is often taken away from its address, so that is given only when it applies. */
+function describeRepossessionLocation(
+  location: LocationValue,
+  assignment: Assignment,
+): Omit<ReadOutItem, "label"> {
+  const { address } = assignment;
+  const recordedText = describeLocation(location);
+  if (recordedText === address) return { value: address };
+  if (!recordedText) {
     return {
-      label: "Location",
       value: address,
       detail: "The address on the order. Correct it if you took it elsewhere.",
     };
   }
-  return {
-    label: "Location",
-    value: recordedLocation,
-    detail:
-      recordedLocation === address
-        ? undefined
-        : `Address on the order: ${address}`,
-  };
+  const [position, addressPosition] = [location, assignment].map(
+    getCoordinates,
+  );
+  const isNearAddress =
+    position &&
+    addressPosition &&
+    getDistanceMiles(position, addressPosition) <= MAX_ADDRESS_DISTANCE_MILES;
+  return isNearAddress && !location.location_text
+    ? { value: `Near ${address}`, detail: `GPS ${recordedText}` }
+    : { value: recordedText, detail: `Address on the order: ${address}` };
 }
 
 function getIdentifierItem({ vin, serial_number }: Assignment): ReadOutItem {
@@ -62,7 +73,7 @@ function getIdentifierItem({ vin, serial_number }: Assignment): ReadOutItem {
   return { label: "Last six of the VIN", value: "No VIN on the order" };
 }
 
-/** The recovery's time and location win over the hook's: the agent has reviewed them. */
+/** The recovery's time and location override the tow event's, since the agent reviewed them. */
 export function listReadOutItems(
   assignment: Assignment,
   repossession: Repossession,
@@ -70,10 +81,10 @@ export function listReadOutItems(
 ): ReadOutItem[] {
   const { recovery, colour, plate } = assignment;
   return [
-    getLocationItem(
-      describeLocation(recovery ?? repossession),
-      assignment.address,
-    ),
+    {
+      label: "Location",
+      ...describeRepossessionLocation(recovery ?? repossession, assignment),
+    },
     {
       label: "Date and time",
       value: formatZonedDateTime(
