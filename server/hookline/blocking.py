@@ -4,7 +4,6 @@ The work has no Flask context or database. Outside gevent each request already h
 own thread, so the call is direct.
 """
 
-import os
 import traceback
 from collections.abc import Callable
 from functools import partial
@@ -16,7 +15,6 @@ from gevent.lock import BoundedSemaphore
 
 MAX_CHILD_PROCESS_COUNT = 2
 CHILD_PROCESS_TIMEOUT_SECONDS = 120
-CHILD_PROCESS_NICENESS = 5
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -72,7 +70,6 @@ def run_in_child_process(
 
 
 def _send_outcome(writer: PipeWriter, function: Callable[[], object]) -> None:
-    os.nice(CHILD_PROCESS_NICENESS)
     try:
         outcome = function()
     except Exception as error:  # noqa: BLE001 - the parent raises it

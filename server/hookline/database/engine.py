@@ -23,6 +23,8 @@ ENGINE_OPTIONS = {
     "pool_timeout": 10,
     # Reuses the latest connection, which needs no ping.
     "pool_use_lifo": True,
+    # Closing a session or connection rolls back; the pool would do it a second time.
+    "pool_reset_on_return": None,
     "connect_args": {
         "connect_timeout": 5,
         "init_command": "SET SESSION innodb_lock_wait_timeout = 10",
