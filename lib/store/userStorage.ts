@@ -16,7 +16,7 @@ export type Collection =
   | "drafts"
   | "metadata";
 
-export interface StoredEntry {
+interface StoredEntry {
   key: string;
   id: string;
   /** Undefined when the key cannot be read or parsed. */

@@ -2,7 +2,7 @@ import { io } from "socket.io-client";
 
 import type { Unsubscribe } from "@/lib/device/adapters";
 
-export const REFUSAL_RETRY_DELAY_MS = 5000;
+export const CONNECTION_CHECK_INTERVAL_MS = 15_000;
 
 /** Calls `listener` when a pull would bring something new. Events carry no records. */
 export function subscribeToLiveUpdates(
@@ -21,15 +21,13 @@ export function subscribeToLiveUpdates(
   socket.on("changes_available", listener);
   // Events that were emitted while the socket was down are not replayed.
   socket.on("connect", listener);
-  // socket.io reconnects by itself, except after a refusal. The server also refuses
-  // while its database is down, and an ended session unsubscribes at its next pull.
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  socket.on("connect_error", () => {
-    if (!socket.active)
-      retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
-  });
+  // socket.io reconnects only a broken transport. It gives up after a refusal, and waits
+  // for ever for the answer of a server whose database was down.
+  const checkTimer = setInterval(() => {
+    if (!socket.connected) socket.disconnect().connect();
+  }, CONNECTION_CHECK_INTERVAL_MS);
   return () => {
-    clearTimeout(retryTimer);
+    clearInterval(checkTimer);
     socket.disconnect();
   };
 }

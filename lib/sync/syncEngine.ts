@@ -18,7 +18,7 @@ interface SyncEngineOptions {
   signal: AbortSignal;
 }
 
-export interface SyncEngine {
+interface SyncEngine {
   /** Starts a push and pull soon. The queue's backoff still applies. */
   requestSync(): void;
   syncNow(): Promise<void>;

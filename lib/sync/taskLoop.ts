@@ -7,7 +7,7 @@ interface TaskLoopOptions {
   getDelayMs(): number;
 }
 
-export interface TaskLoop {
+interface TaskLoop {
   /** Resolves after a run that started after this call. It never rejects. */
   requestRun(): Promise<void>;
 }

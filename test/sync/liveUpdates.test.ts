@@ -1,49 +1,71 @@
-import { io } from "socket.io-client";
+import { EventEmitter, once } from "node:events";
+
+import { io, type Socket } from "socket.io-client";
 
 import {
-  REFUSAL_RETRY_DELAY_MS,
+  CONNECTION_CHECK_INTERVAL_MS,
   subscribeToLiveUpdates,
 } from "@/lib/sync/liveUpdates";
+import { createContractCompany } from "@/test/contract/contractClient";
+import { getRealServerUrl } from "@/test/support/realServer/devClient";
 
-jest.mock("socket.io-client", () => {
-  const library = jest.requireActual("socket.io-client");
-  return {
-    // An unconnected socket is inactive, like one that the server has refused.
-    io: jest.fn((url, options) =>
-      library.io(url, { ...options, autoConnect: false }),
-    ),
-  };
+jest.mock("socket.io-client", () => ({
+  io: jest.fn(jest.requireActual("socket.io-client").io),
+}));
+
+let token: string;
+let unsubscribe: () => void;
+
+beforeAll(async () => {
+  token = (await createContractCompany("real")).agent.login.token;
+});
+beforeEach(() =>
+  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] }),
+);
+afterEach(() => {
+  unsubscribe();
+  jest.useRealTimers();
 });
 
-function subscribeAndRefuse() {
-  const unsubscribe = subscribeToLiveUpdates(
-    "http://127.0.0.1",
-    "token",
-    () => {},
+async function subscribeOnRealServer() {
+  const emitter = new EventEmitter();
+  unsubscribe = subscribeToLiveUpdates(await getRealServerUrl(), token, () =>
+    emitter.emit("notification"),
   );
-  const socket = jest.mocked(io).mock.results.at(-1)!.value;
-  const connect = jest.spyOn(socket, "connect").mockReturnThis();
-  for (const listener of socket.listeners("connect_error"))
-    listener(new Error("Connection rejected by server"));
-  return { connect, unsubscribe };
+  const socket: Socket = jest.mocked(io).mock.results.at(-1)!.value;
+  return { socket, emitter };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+function provokeRefusal(socket: Socket) {
+  socket.auth = { token: "invalid" };
+  return new Promise((resolve) => socket.once("connect_error", resolve));
+}
 
-test("a socket that the server refused connects again", () => {
-  const { connect } = subscribeAndRefuse();
+/** The transport opens, and the callback that would send the token is never called. */
+function stallHandshake(socket: Socket) {
+  return new Promise((resolve) => (socket.auth = resolve));
+}
 
-  jest.advanceTimersByTime(REFUSAL_RETRY_DELAY_MS);
+test.each([
+  ["is refused", provokeRefusal],
+  ["gets no answer", stallHandshake],
+])("a socket whose handshake %s connects again", async (_, failHandshake) => {
+  const { socket, emitter } = await subscribeOnRealServer();
+  await failHandshake(socket);
+  socket.auth = { token };
 
-  expect(connect).toHaveBeenCalledTimes(1);
+  jest.advanceTimersByTime(CONNECTION_CHECK_INTERVAL_MS);
+  await once(emitter, "notification");
+
+  expect(socket.connected).toBe(true);
 });
 
-test("unsubscribing cancels the retry", () => {
-  const { connect, unsubscribe } = subscribeAndRefuse();
+test("unsubscribing ends the attempts to connect", async () => {
+  const { socket } = await subscribeOnRealServer();
+  await provokeRefusal(socket);
 
   unsubscribe();
-  jest.advanceTimersByTime(REFUSAL_RETRY_DELAY_MS);
+  jest.advanceTimersByTime(CONNECTION_CHECK_INTERVAL_MS);
 
-  expect(connect).not.toHaveBeenCalled();
+  expect(socket.active).toBe(false);
 });

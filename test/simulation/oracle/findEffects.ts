@@ -5,7 +5,7 @@ import type { Change, ChangeLog } from "@/test/simulation/ChangeLog";
 import type { ServerView } from "@/test/simulation/ServerReader";
 
 /** `overwritten` means that a user's later write or deletion hides the change. */
-export type Effect = "applied" | "conflict_note" | "overwritten";
+type Effect = "applied" | "conflict_note" | "overwritten";
 
 type Fields = Record<string, unknown>;
 
