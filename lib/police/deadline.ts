@@ -15,7 +15,7 @@ export type Repossession = Pick<
   "at" | "received_at" | "created_by" | "lat" | "lng" | "location_text"
 >;
 
-/** When and where the asset was taken: its hook, or else its recovery. */
+/** When and where the asset was taken: its tow event, or else its recovery. */
 export function getRepossession(assignment: Assignment): Repossession | null {
   const { recovery } = assignment;
   return (
@@ -24,7 +24,7 @@ export function getRepossession(assignment: Assignment): Repossession | null {
   );
 }
 
-/** The latest notification, unless it reported a hook that was released afterwards. */
+/** The latest notification, unless it reported a tow that was released afterwards. */
 export function getCurrentPoliceNotification({
   police_notifications,
   tow_events,
@@ -39,10 +39,10 @@ export function getCurrentPoliceNotification({
   return isReleasedSince ? null : notification;
 }
 
+/** The duty to report outlasts a hold or close. */
 export const getUnreportedRepossession = memoizeByRecord(
   (assignment: Assignment): Repossession | null => {
-    const repossession =
-      assignment.status === "Closed" ? null : getRepossession(assignment);
+    const repossession = getRepossession(assignment);
     return repossession && !getCurrentPoliceNotification(assignment)
       ? repossession
       : null;

@@ -16,12 +16,12 @@ function createTimestamp(time: string) {
   return `2027-01-08T${time}:00Z`;
 }
 
-function createHookAt(time: string) {
+function createTowEventAt(time: string) {
   const at = createTimestamp(time);
   return createTowEventFixture({ at, received_at: at });
 }
 
-const hook = createHookAt("10:00");
+const towEvent = createTowEventAt("10:00");
 const notification = createPoliceNotificationFixture({
   received_at: createTimestamp("10:10"),
 });
@@ -35,28 +35,37 @@ const recovery = createRecoveryFixture({
 });
 
 test.each<[string, Partial<Assignment>, string]>([
-  ["a hook", { tow_events: [hook] }, "11:30"],
-  ["a recovery without a hook", { recovery }, "12:00"],
-  ["the hook before a recovery", { tow_events: [hook], recovery }, "11:30"],
+  ["a tow event", { tow_events: [towEvent] }, "11:30"],
   [
-    "the hook of a held assignment",
-    { tow_events: [hook], status: "OnHold" },
+    "the recovery of a closed assignment",
+    { recovery, status: "Closed" },
+    "12:00",
+  ],
+  ["a recovery without a tow event", { recovery }, "12:00"],
+  [
+    "the tow event before a recovery",
+    { tow_events: [towEvent], recovery },
     "11:30",
   ],
   [
-    "the hook, not its late sync",
-    { tow_events: [{ ...hook, received_at: createTimestamp("14:00") }] },
+    "the tow event of a held assignment",
+    { tow_events: [towEvent], status: "OnHold" },
+    "11:30",
+  ],
+  [
+    "the tow event, not its late sync",
+    { tow_events: [{ ...towEvent, received_at: createTimestamp("14:00") }] },
     "11:30",
   ],
   [
     "receipt when the device clock is fast",
-    { tow_events: [{ ...hook, at: createTimestamp("23:00") }] },
+    { tow_events: [{ ...towEvent, at: createTimestamp("23:00") }] },
     "11:30",
   ],
   [
-    "a second hook after a reported one",
+    "a second tow event after a reported one",
     {
-      tow_events: [hook, release, createHookAt("15:00")],
+      tow_events: [towEvent, release, createTowEventAt("15:00")],
       police_notifications: [notification],
     },
     "16:30",
@@ -68,13 +77,12 @@ test.each<[string, Partial<Assignment>, string]>([
 });
 
 test.each<[string, Partial<Assignment>]>([
-  ["before a hook", {}],
-  ["after a release", { tow_events: [hook, release] }],
+  ["before a tow event", {}],
+  ["after a release", { tow_events: [towEvent, release] }],
   [
     "after a notification",
-    { tow_events: [hook], recovery, police_notifications: [notification] },
+    { tow_events: [towEvent], recovery, police_notifications: [notification] },
   ],
-  ["on a closed assignment", { recovery, status: "Closed" }],
 ])("nothing is due %s", (_, overrides) => {
   expect(
     getPoliceDeadlineMs(createAssignmentFixture(overrides), company),

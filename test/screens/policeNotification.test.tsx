@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { millisecondsInDay } from "date-fns/constants";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import {
   createPoliceNotificationFixture,
@@ -15,7 +15,7 @@ const notification = createPoliceNotificationFixture({
   reference: "27-0193",
 });
 
-test("a hook starts the countdown on a phone whose clock is a day off", async () => {
+test("a tow event starts the countdown on a phone whose clock is a day off", async () => {
   await renderAssignmentScreen("", { serverClockOffsetMs: millisecondsInDay });
 
   await pressButton("On hook");
@@ -41,6 +41,36 @@ test("a notification saved offline ends the countdown and reaches the server", a
     police_notifications: [
       { agency: "Mesa Police", officer: "Badge 4471", reference: "27-0193" },
     ],
+  });
+});
+
+test("a notification is still due after a close, and can be recorded", async () => {
+  const { waitForServerAssignment } = await renderAssignmentScreen("", {
+    getOverrides: () => ({ status: "Closed", tow_events }),
+  });
+
+  await pressButton("Notify police");
+  fireEvent.changeText(await screen.findByLabelText("Agency"), "Mesa Police");
+  await pressButton("Save notification");
+
+  await waitForServerAssignment({
+    police_notifications: [{ agency: "Mesa Police" }],
+  });
+});
+
+test("a form opened before the call records the time of saving", async () => {
+  const { waitForServerAssignment } = await renderAssignmentScreen("/police", {
+    getOverrides: () => ({ tow_events }),
+    hasFakeTimers: true,
+  });
+  fireEvent.changeText(await screen.findByLabelText("Agency"), "Mesa Police");
+  const savedAt = new Date(Date.now() + millisecondsInHour);
+  jest.setSystemTime(savedAt);
+
+  await act(async () => fireEvent.press(screen.getByText("Save notification")));
+
+  await waitForServerAssignment({
+    police_notifications: [{ notified_at: savedAt.toISOString() }],
   });
 });
 
@@ -75,7 +105,7 @@ test("a recent agency is entered with one tap", async () => {
   expect(screen.getByLabelText("Agency")).toHaveDisplayValue("Mesa Police");
 });
 
-test("there is nothing to report before a hook", async () => {
+test("there is nothing to report before a tow event", async () => {
   await renderAssignmentScreen("/police");
 
   expect(await screen.findByText("Nothing to report yet")).toBeOnTheScreen();
