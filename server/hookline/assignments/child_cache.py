@@ -1,7 +1,8 @@
 """Load children once per transaction, for all the assignments that it has loaded.
 
 A query for each operation would also flush each operation's rows on their own. Under
-the company lock, only `add_child` and `remove_child` change what a list must hold.
+the company lock, only this transaction can outdate a list: code that adds or deletes a
+child or a run stop must update or clear the cache.
 """
 
 from typing import TypeVar
@@ -11,8 +12,9 @@ from sqlalchemy import select
 from hookline.assignments.child_models import AssignmentChild
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
+from hookline.run_lists.models import RunStop
 
-Child = TypeVar("Child", bound=AssignmentChild)
+Child = TypeVar("Child", bound=AssignmentChild | RunStop)
 
 
 def get_child_cache(model: type[Child]) -> dict[str, list[Child]]:

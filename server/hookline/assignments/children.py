@@ -1,14 +1,18 @@
 """Read, add and remove the records inside an assignment aggregate."""
 
+from typing import TypeVar
+
 from sqlalchemy import Select, inspect, select
 
 from hookline import limits
 from hookline.api.errors import ApiError, InvalidFieldsError, NotFoundError
-from hookline.assignments.child_cache import Child, get_child_cache, load_children
+from hookline.assignments.child_cache import get_child_cache, load_children
 from hookline.assignments.child_models import AssignmentChild
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
 from hookline.sync.change_context import ChangeContext
+
+Child = TypeVar("Child", bound=AssignmentChild)
 
 
 def select_children(assignment: Assignment, model: type[Child]) -> Select[Child]:

@@ -41,6 +41,8 @@ class Assignment(Base):
         # With closed_at in the index, a pull skips the archive without reading rows.
         Index(None, "company_id", "change_sequence", "closed_at"),
         Index(None, "company_id", "agent_id", "change_sequence", "closed_at"),
+        # Lists one agent's archive, and their assignments that are not closed.
+        Index(None, "company_id", "agent_id", "closed_at", "id"),
         # Covers an archive search, which then reads no rows.
         Index(
             "ix_assignments_archive",

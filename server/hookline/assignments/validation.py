@@ -33,19 +33,20 @@ def validate_case_number(user: User, case_number: str, assignment_id: str) -> No
 
 
 def validate_agent_id(user: User, agent_id: str | None) -> None:
-    if agent_id is None:
+    """Query once per agent and transaction, since a batch often names one agent."""
+    valid_ids: set[str] = db.session.info.setdefault("valid_agent_ids", set())
+    if agent_id is None or agent_id in valid_ids:
         return
     statement = (
         select_visible_users(user)
         .with_only_columns(User.id)
         .where(User.id == agent_id, User.role == "agent", User.active)
-        # A flush for each reassignment of a batch would write its rows one by one.
-        .execution_options(autoflush=False)
     )
     if db.session.scalar(statement) is None:
         raise InvalidFieldsError(
             {"agent_id": f"must name an active agent of the company, got {agent_id}"}
         )
+    valid_ids.add(agent_id)
 
 
 def validate_coordinates(lat: float | None, lng: float | None) -> None:

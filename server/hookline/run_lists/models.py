@@ -30,6 +30,8 @@ class RunStop(Base):
     position: Mapped[int]
     done: Mapped[bool] = mapped_column(default=False)
 
+    run_list: Mapped["RunList"] = relationship(viewonly=True, lazy="selectin")
+
 
 class RunList(Base):
     __tablename__ = "run_lists"

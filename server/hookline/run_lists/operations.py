@@ -2,6 +2,7 @@
 
 from hookline.api.errors import ForbiddenError, InvalidFieldsError, NotFoundError
 from hookline.assignments.access import select_visible_assignments
+from hookline.assignments.child_cache import get_child_cache
 from hookline.assignments.models import ACTIVE_STATUSES, Assignment
 from hookline.clock import get_current_time
 from hookline.database.base import db
@@ -33,7 +34,7 @@ def save_run_list(context: OperationContext, operation: SaveRunListOperation) ->
     run_list.date = payload.date
     run_list.stops = stops
     context.transaction.mark_changed(run_list)
-    db.session.flush()
+    get_child_cache(RunStop).clear()
 
 
 def delete_run_list(
@@ -43,7 +44,7 @@ def delete_run_list(
     if run_list is not None:
         db.session.delete(run_list)
         context.transaction.add_tombstone(run_list, is_deletion=True)
-        db.session.flush()
+        get_child_cache(RunStop).clear()
 
 
 def find_own_run_list(context: OperationContext, run_list_id: str) -> RunList | None:

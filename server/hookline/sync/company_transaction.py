@@ -18,6 +18,11 @@ from hookline.users.models import User
 AggregateRoot = Assignment | RunList | HoldAlert
 SyncedRecord = AggregateRoot | User | Company
 
+AGENT_SEQUENCE_INSERT = insert(AgentChangeSequence)
+AGENT_SEQUENCE_UPSERT = AGENT_SEQUENCE_INSERT.on_duplicate_key_update(
+    value=AGENT_SEQUENCE_INSERT.inserted.value
+)
+
 
 class CompanyTransaction:
     def __init__(self, counter: ChangeCounter) -> None:
@@ -64,9 +69,8 @@ class CompanyTransaction:
         self._counter.value = self._last_sequence
         if not self._sequences_by_agent_id:
             return
-        statement = insert(AgentChangeSequence)
         db.session.connection().execute(
-            statement.on_duplicate_key_update(value=statement.inserted.value),
+            AGENT_SEQUENCE_UPSERT,
             [
                 {"agent_id": agent_id, "value": sequence}
                 for agent_id, sequence in self._sequences_by_agent_id.items()

@@ -3,7 +3,7 @@
 from typing import get_args
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from hookline.api.errors import ApiError
@@ -25,6 +25,12 @@ from hookline.users.models import User
 
 RECORD_ID_ADAPTER: TypeAdapter[str] = TypeAdapter(
     RecordId, config=RequestSchema.model_config
+)
+STORED_RESULTS_STATEMENT = select(
+    AppliedOperation.id, AppliedOperation.result, AppliedOperation.error
+).where(
+    AppliedOperation.user_id == bindparam("user_id"),
+    AppliedOperation.id.in_(bindparam("ids")),
 )
 
 
@@ -65,14 +71,11 @@ def apply_operations(
     context: OperationContext, envelopes: list[OperationEnvelope]
 ) -> list[OperationResult]:
     """Apply each operation whose id is new, and store its result with its effects."""
-    statement = select(AppliedOperation).where(
-        AppliedOperation.user_id == context.user.id,
-        AppliedOperation.id.in_([envelope.id for envelope in envelopes]),
+    stored_rows = db.session.connection().execute(
+        STORED_RESULTS_STATEMENT,
+        {"user_id": context.user.id, "ids": [envelope.id for envelope in envelopes]},
     )
-    results_by_id = {
-        row.id: OperationResult.model_validate(row)
-        for row in db.session.scalars(statement)
-    }
+    results_by_id = {row.id: OperationResult.model_validate(row) for row in stored_rows}
     new_rows = []
     for envelope in envelopes:
         if envelope.id not in results_by_id:
