@@ -25,6 +25,7 @@ from hookline.run_lists.models import RunList
 from hookline.sync.change_sets import AggregateKey
 from hookline.sync.models import Tombstone
 from hookline.sync.retention import get_retention_cutoff
+from hookline.timeline.models import TimelineNote
 from hookline.users.access import create_parameterized_user, get_user_parameters
 from hookline.users.models import User, UserRole
 
@@ -62,6 +63,7 @@ def build_changes_statement(
     user = create_parameterized_user(role)
     sources = [
         select_assignment_changes(user),
+        select_flagged_archive_changes(user),
         select_run_list_changes(user),
         select_hold_alert_changes(user),
     ]
@@ -84,6 +86,28 @@ def select_assignment_changes(user: User) -> ChangeSelect:
         .where(
             or_(Assignment.closed_at.is_(None), Assignment.closed_at > RETENTION_CUTOFF)
         )
+        .with_only_columns(
+            Assignment.change_sequence, literal("assignments"), Assignment.id
+        )
+    )
+
+
+def select_flagged_archive_changes(user: User) -> ChangeSelect:
+    """A flag stays on phones until it is resolved, however old its assignment is.
+
+    As a condition of `select_assignment_changes`, it would read every archived row.
+    """
+    flagged_ids = select(TimelineNote.assignment_id).where(
+        TimelineNote.company_id == user.company_id,
+        TimelineNote.is_flagged,
+        or_(
+            TimelineNote.resolved_at.is_(None),
+            TimelineNote.resolved_at > RETENTION_CUTOFF,
+        ),
+    )
+    return (
+        select_visible_assignments(user)
+        .where(Assignment.closed_at <= RETENTION_CUTOFF, Assignment.id.in_(flagged_ids))
         .with_only_columns(
             Assignment.change_sequence, literal("assignments"), Assignment.id
         )

@@ -214,6 +214,10 @@ def push_rejected(client, operation):
     return result["error"]
 
 
+def list_ids(records):
+    return [record["id"] for record in records]
+
+
 def list_results(push_body):
     return [result["result"] for result in push_body["results"]]
 

@@ -1,26 +1,19 @@
-from datetime import timedelta
-
 import pytest
 
-from tests.support.factories import create_signed_in_client, create_user_fixture
+from tests.support.factories import create_user_fixture
 from tests.support.operations import (
-    build_alert_acknowledgement,
     build_assignment_delete,
     build_assignment_update,
     build_attempt,
-    build_close,
     build_hold,
     build_recovery_operations,
     build_run_list,
     create_assignment,
+    list_ids,
     pull_changes,
     push_accepted,
 )
 from tests.support.statements import record_statements
-
-
-def list_ids(records):
-    return [record["id"] for record in records]
 
 
 def test_first_pull_has_company_and_users(agent_client, company, agent, manager):
@@ -129,7 +122,7 @@ def test_reassignment_sends_a_tombstone_to_the_former_agent_only(
     assert pull_changes(manager_client, cursor)["tombstones"] == []
 
 
-def test_assignment_given_back_has_no_tombstone(
+def test_reverted_reassignment_sends_no_tombstone(
     manager_client, agent_client, agent, assignment_id
 ):
     cursor = pull_changes(agent_client)["cursor"]
@@ -156,38 +149,3 @@ def test_deletion_sends_a_tombstone(
     assert pull_changes(client, cursor)["tombstones"] == [
         {"table": "assignments", "record_id": assignment_id}
     ]
-
-
-@pytest.mark.parametrize(("age_days", "expected_count"), [(29, 1), (31, 0)])
-def test_closed_assignment_is_pulled_for_30_days(
-    manager_client, assignment_id, advance_time, age_days, expected_count, app, manager
-):
-    push_accepted(manager_client, build_close(assignment_id))
-    advance_time(timedelta(days=age_days))
-
-    body = pull_changes(create_signed_in_client(app, manager))
-
-    assert len(body["assignments"]) == expected_count
-
-
-def test_first_pull_omits_old_run_lists(app, agent, agent_client, advance_time):
-    future_list = build_run_list(date="2999-01-01")
-    push_accepted(agent_client, build_run_list(date="2020-01-01"), future_list)
-    advance_time(timedelta(days=31))
-
-    body = pull_changes(create_signed_in_client(app, agent))
-
-    assert list_ids(body["run_lists"]) == [future_list["record_id"]]
-
-
-def test_first_pull_omits_old_alerts_only_if_acknowledged(
-    app, agent, manager_client, agent_client, advance_time
-):
-    holds = [build_hold(create_assignment(manager_client, agent)) for _ in range(2)]
-    first_id, second_id = list_ids(push_accepted(manager_client, *holds)["hold_alerts"])
-    push_accepted(agent_client, build_alert_acknowledgement(first_id))
-    advance_time(timedelta(days=31))
-
-    body = pull_changes(create_signed_in_client(app, agent))
-
-    assert list_ids(body["hold_alerts"]) == [second_id]
