@@ -334,6 +334,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_assignments_company_id_agent_id_closed_at_id"),
+        "assignments",
+        ["company_id", "agent_id", "closed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_assignments_company_id_change_sequence_closed_at"),
         "assignments",
         ["company_id", "change_sequence", "closed_at"],
