@@ -1,4 +1,4 @@
-"""The product's application, with the development stand-ins handed in."""
+"""The product's application, with the in-memory senders and the /dev routes."""
 
 import logging
 from http import HTTPStatus

@@ -1,4 +1,4 @@
-"""Prepare the database and serve the API until the process is told to stop."""
+"""Prepare the database and serve the API until SIGINT or SIGTERM."""
 
 import logging
 import signal

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from hookline.api.errors import convert_validation_error
 from hookline.api.schema_types import RequiredName
 from hookline.auth.passwords import hash_password
-from hookline.auth.revocation import end_all_sessions
+from hookline.auth.revocation import revoke_all_sessions
 from hookline.companies.models import DEFAULT_TIME_ZONE, Company
 from hookline.companies.schemas import TimeZoneName
 from hookline.companies.service import create_company
@@ -61,7 +61,7 @@ def run_create_company(**arguments: str) -> None:
 @with_appcontext
 def run_revoke_sessions() -> None:
     """Sign every user out. Run it after restoring a backup."""
-    click.echo(f"Sessions revoked: {end_all_sessions()}")
+    click.echo(f"Sessions revoked: {revoke_all_sessions()}")
 
 
 COMMANDS = [run_create_company, run_revoke_sessions]

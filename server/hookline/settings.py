@@ -52,7 +52,7 @@ class Settings(BaseSettings):
     # None keeps jobs, rate limits and socket events inside one process. The
     # environment cannot express it, so a deployment always has Redis.
     redis_url: RedisDsn | None = Field(repr=False)
-    # The number of reverse proxies whose X-Forwarded-For entries are believed.
+    # The number of reverse proxies whose X-Forwarded-For entries are trusted.
     trusted_proxy_count: int = Field(default=0, ge=0)
     rate_limits_enabled: bool = True
 
@@ -68,12 +68,12 @@ def load_settings(settings_class: type[SettingsType]) -> SettingsType:
     try:
         return settings_class()
     except ValidationError as error:
-        problems = [
+        error_lines = [
             f"  {str(detail['loc'][0]).upper()}: "
             + detail["msg"].removeprefix("Value error, ")
             for detail in error.errors()
         ]
-        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
+        raise SystemExit("\n".join(["Invalid settings:", *error_lines])) from None
 
 
 def get_settings() -> Settings:

@@ -10,7 +10,7 @@ from dev.server.seed.accounts import MANAGER_USERNAME
 from dev.server.seed.clock import NIGHT_SHIFT_HOUR, OFFICE_HOUR
 from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
-from dev.server.seed.field_work import FieldWork
+from dev.server.seed.evidence import EvidenceRecorder
 from hookline.assignments.access import get_visible_assignment
 from hookline.database.base import db
 from hookline.hold_alerts.models import HoldAlert
@@ -29,7 +29,7 @@ class AssignmentHistory:
         self._clock = self._manager_device.clock
 
     def replay_steps(self) -> None:
-        work = FieldWork(
+        recorder = EvidenceRecorder(
             self._assignment, self._devices[self._assignment.agent_username]
         )
         for step in self._assignment.history:
@@ -39,51 +39,55 @@ class AssignmentHistory:
                 self._set_time(
                     time, OFFICE_HOUR if action in OFFICE_ACTIONS else NIGHT_SHIFT_HOUR
                 )
-            self._apply_action(work, action, argument)
-            work.device.flush_queue()
+            self._apply_action(recorder, action, argument)
+            recorder.device.flush_queue()
 
-    def _apply_action(self, work: FieldWork, action: str, argument: str) -> None:
+    def _apply_action(
+        self, recorder: EvidenceRecorder, action: str, argument: str
+    ) -> None:
         match action:
-            case "hook":
-                work.confirm_and_hook()
-            case "hook_offline":
-                work.add_tow_event("hooked")
-            case "release_hook":
-                work.add_tow_event("released", release_reason=TEXTS["release_reason"])
+            case "tow":
+                recorder.confirm_and_tow()
+            case "tow_offline":
+                recorder.add_tow_event("hooked")
+            case "release_tow":
+                recorder.add_tow_event(
+                    "released", release_reason=TEXTS["release_reason"]
+                )
             case "photograph":
-                work.take_photos(is_locked=True)
+                recorder.take_photos(is_locked=True)
             case "draft_report":
-                work.save_draft_report()
+                recorder.save_draft_report()
             case "recover":
                 is_locked = argument == "locked"
-                work.confirm_and_hook()
-                work.take_photos(is_locked=is_locked)
-                work.submit_report(is_locked=is_locked)
-                work.mark_recovered()
+                recorder.confirm_and_tow()
+                recorder.take_photos(is_locked=is_locked)
+                recorder.submit_report(is_locked=is_locked)
+                recorder.mark_recovered()
             case "notify_police":
-                work.notify_police()
+                recorder.notify_police()
             case "edit_stale_notes":
                 changes = {"notes": TEXTS["stale_note"]}
-                work.device.enqueue_update(
+                recorder.device.enqueue_update(
                     "assignments", self._assignment.id, changes, STALE_VERSION
                 )
             case "hold":
                 self._hold_assignment()
             case "acknowledge":
-                self._acknowledge_alerts(work.device)
+                self._acknowledge_alerts(recorder.device)
             case "release_hold":
                 self._update_assignment(status="Open")
             case "close":
                 reason = {"close_reason": argument} if argument else {}
                 self._update_assignment(status="Closed", **reason)
-                self._acknowledge_alerts(work.device)
+                self._acknowledge_alerts(recorder.device)
             case "reassign":
                 new_device = self._devices[argument]
                 self._update_assignment(agent_id=new_device.user.id)
-                self._acknowledge_alerts(work.device)
-                work.device = new_device
+                self._acknowledge_alerts(recorder.device)
+                recorder.device = new_device
             case attempt_result:
-                work.log_attempt(attempt_result)
+                recorder.log_attempt(attempt_result)
 
     def _set_time(self, time: str, start_hour: int) -> None:
         count, unit = int(time[:-1]), time[-1]

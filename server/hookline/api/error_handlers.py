@@ -1,4 +1,4 @@
-"""Turn exceptions into responses of the shared error format."""
+"""Convert exceptions to responses of the shared error format."""
 
 from http import HTTPStatus
 
@@ -8,7 +8,12 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from hookline.api.errors import ApiError, ErrorCode, convert_validation_error
+from hookline.api.errors import (
+    ApiError,
+    ErrorCode,
+    ServiceUnavailableError,
+    convert_validation_error,
+)
 from hookline.api.responses import create_json_response
 from hookline.log_redaction import describe_error
 
@@ -35,16 +40,10 @@ def handle_http_exception(error: HTTPException) -> Response:
 
 
 def handle_database_error(error: OperationalError | PoolTimeoutError) -> Response:
-    """Answer 503 to a deadlock, timeout or lost connection, so phones retry."""
+    """Return 503 for a deadlock, timeout or lost connection, so phones retry."""
     cause = describe_error(error.__cause__ or error)
     current_app.logger.warning("database unavailable: %s", cause)
-    return handle_api_error(
-        ApiError(
-            "service_unavailable",
-            "the database is unavailable; retry the request",
-            status=HTTPStatus.SERVICE_UNAVAILABLE,
-        )
-    )
+    return handle_api_error(ServiceUnavailableError("the database"))
 
 
 def handle_socket_error(error: Exception) -> bool:

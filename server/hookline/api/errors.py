@@ -39,7 +39,7 @@ ErrorCode = Literal[
 
 
 class ErrorResponse(ResponseSchema):
-    """`message` and the values of `fields` are technical; the app words `code`."""
+    """`message` and the values of `fields` are technical; the UI maps `code`."""
 
     code: ErrorCode
     message: str
@@ -76,6 +76,15 @@ class ForbiddenError(ApiError):
 class UnauthenticatedError(ApiError):
     def __init__(self, message: str) -> None:
         super().__init__("unauthenticated", message, status=HTTPStatus.UNAUTHORIZED)
+
+
+class ServiceUnavailableError(ApiError):
+    def __init__(self, service_name: str) -> None:
+        super().__init__(
+            "service_unavailable",
+            f"{service_name} is unavailable; retry the request",
+            status=HTTPStatus.SERVICE_UNAVAILABLE,
+        )
 
 
 class InvalidCodeError(ApiError):

@@ -46,10 +46,10 @@ def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
 
 def build_cursor_condition(user: User, cursor: str) -> ColumnElement[bool]:
     """Continue after the assignment whose id is `cursor`; its sort key is final."""
-    last = find_visible_assignment(user, cursor)
-    if last is None or last.closed_at is None:
+    cursor_row = find_visible_assignment(user, cursor)
+    if cursor_row is None or cursor_row.closed_at is None:
         raise InvalidFieldsError({"cursor": f"must be a next_cursor, got {cursor}"})
     return and_(
-        Assignment.closed_at <= last.closed_at,
-        or_(Assignment.closed_at < last.closed_at, Assignment.id < last.id),
+        Assignment.closed_at <= cursor_row.closed_at,
+        or_(Assignment.closed_at < cursor_row.closed_at, Assignment.id < cursor_row.id),
     )

@@ -5,7 +5,7 @@ from hookline.assignments.schemas import AssignmentRecord
 
 
 def describe_asset(assignment: Assignment | AssignmentRecord) -> str:
-    """Return "2019 Ford F-150"; the asset type stands in for an unknown model."""
+    """Return "2019 Ford F-150"; `asset_type` replaces an empty make and model."""
     name = " ".join(filter(None, [assignment.make, assignment.model]))
     if not name:
         is_other = assignment.asset_type == "other"

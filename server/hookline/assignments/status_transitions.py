@@ -1,4 +1,4 @@
-"""Move an assignment to another status, with everything that follows from it."""
+"""Change an assignment's status, and apply the transition's side effects."""
 
 from hookline.archive.search_index import index_closed_assignment
 from hookline.assignments.models import Assignment, AssignmentStatus
@@ -15,7 +15,7 @@ def transition_status(
     to_status: AssignmentStatus,
     note: str = "",
 ) -> None:
-    """The caller has checked that the move is allowed, and increments the version."""
+    """The caller has validated the transition, and increments the version."""
     if to_status == "OnHold":
         withdraw_from_agent(context, assignment, "on_hold", note)
     if to_status == "Closed":

@@ -48,7 +48,7 @@ def update_assignment(
 
     if edits:
         edit_fields(context, assignment, edits)
-    # The status goes before the agent, so that a hold alerts the agent at work on it.
+    # `status` changes before `agent_id`, so that a hold alerts the previous agent.
     if to_status is not None:
         if to_status == "Closed":
             assignment.close_reason = changes.get("close_reason")
@@ -76,7 +76,9 @@ def resolve_target_status(
         return "Closed"
     if requested_status == "Open" and assignment.status == "OnHold":
         return "Recovered" if has_children(assignment, Recovery) else "Open"
-    message = f"an update cannot move status {assignment.status} to {requested_status}"
+    message = (
+        f"an update cannot change status {assignment.status} to {requested_status}"
+    )
     raise ApiError("invalid_status_transition", message, fields={"status": message})
 
 

@@ -35,7 +35,7 @@ def sign_in_with_password(username: str, password: str) -> LoginResponse:
         raise mismatch_error
 
     with begin_transaction():
-        # A reset or deactivation that committed during hashing must win.
+        # A reset or deactivation that committed during hashing takes precedence.
         if not _lock_unchanged_account(user, verified_hash):
             raise mismatch_error
         clear_lockout(user)
@@ -59,7 +59,7 @@ def change_password(
             raise mismatch_error
         clear_lockout(user)
         user.password_hash = new_password_hash
-        revoked_session_ids = revoke_user_sessions(user, kept_session_id=session_id)
+        revoked_session_ids = revoke_user_sessions(user, excluded_session_id=session_id)
     disconnect_sessions(revoked_session_ids)
 
 
@@ -74,7 +74,7 @@ def _find_active_user(username: str) -> User | None:
 def _check_password_attempt(
     username: str, user: User | None, password: str
 ) -> str | None:
-    """Use one of the account's attempts; return the hash that `password` matched."""
+    """Count the attempt toward the lockout; return the hash that `password` matched."""
     locked_until = count_password_attempt(username, user)
     password_hash = user.password_hash if user else None
     if verify_password(password, password_hash):

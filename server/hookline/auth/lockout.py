@@ -38,25 +38,25 @@ def count_password_attempt(username: str, user: User | None) -> datetime | None:
     correct password with `clear_lockout`.
     """
     with begin_transaction():
-        state = _lock_lockout_row(username, user)
+        lockout = _select_lockout_for_update(username, user)
         now = get_current_time()
-        if state.locked_until and state.locked_until > now:
-            raise AccountLockedError(state.locked_until)
-        failure_age = now - (state.last_failed_login_at or now)
-        if state.locked_until or failure_age >= FAILED_LOGIN_RETENTION:
-            clear_lockout(state)
+        if lockout.locked_until and lockout.locked_until > now:
+            raise AccountLockedError(lockout.locked_until)
+        failure_age = now - (lockout.last_failed_login_at or now)
+        if lockout.locked_until or failure_age >= FAILED_LOGIN_RETENTION:
+            clear_lockout(lockout)
 
-        state.failed_logins += 1
-        state.last_failed_login_at = now
-        if state.failed_logins >= MAX_FAILED_LOGINS:
-            state.locked_until = now + LOCKOUT_DURATION
-    return state.locked_until
+        lockout.failed_logins += 1
+        lockout.last_failed_login_at = now
+        if lockout.failed_logins >= MAX_FAILED_LOGINS:
+            lockout.locked_until = now + LOCKOUT_DURATION
+    return lockout.locked_until
 
 
-def clear_lockout(state: LockoutState) -> None:
-    state.failed_logins = 0
-    state.last_failed_login_at = None
-    state.locked_until = None
+def clear_lockout(lockout: LockoutState) -> None:
+    lockout.failed_logins = 0
+    lockout.last_failed_login_at = None
+    lockout.locked_until = None
 
 
 def purge_unknown_usernames() -> None:
@@ -68,7 +68,7 @@ def purge_unknown_usernames() -> None:
         )
 
 
-def _lock_lockout_row(username: str, user: User | None) -> LockoutState:
+def _select_lockout_for_update(username: str, user: User | None) -> LockoutState:
     # Inserted for a known username too, so that both kinds take the same time.
     username_hash = compute_keyed_hash("unknown_username", username)
     db.session.execute(

@@ -1,4 +1,4 @@
-"""End sessions, and delete the ones that have ended."""
+"""Revoke sessions, and purge expired ones."""
 
 from collections.abc import Sequence
 
@@ -14,26 +14,26 @@ from hookline.sync.notifications import disconnect_sessions
 from hookline.users.models import User
 
 
-def end_session(session_id: str) -> None:
+def revoke_session(session_id: str) -> None:
     with begin_transaction():
         session_ids = _revoke_sessions(UserSession.id == session_id)
     disconnect_sessions(session_ids)
 
 
-def end_all_sessions() -> int:
+def revoke_all_sessions() -> int:
     """For use while the server is stopped, so no socket needs disconnecting."""
     with begin_transaction():
         return len(_revoke_sessions())
 
 
 def revoke_user_sessions(
-    user: User, *, kept_session_id: str | None = None
+    user: User, *, excluded_session_id: str | None = None
 ) -> Sequence[str]:
     """Revoke in the caller's transaction; return the ids to disconnect after it."""
     return _revoke_sessions(
         UserSession.company_id == user.company_id,
         UserSession.user_id == user.id,
-        UserSession.id != kept_session_id,
+        UserSession.id != excluded_session_id,
     )
 
 

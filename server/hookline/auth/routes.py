@@ -10,7 +10,7 @@ from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
 from hookline.auth.authentication import get_current_session_id, get_current_user
 from hookline.auth.credentials import change_password, sign_in_with_password
-from hookline.auth.revocation import end_session
+from hookline.auth.revocation import revoke_session
 from hookline.auth.schemas import (
     AccountLockedResponse,
     LoginRequest,
@@ -34,7 +34,7 @@ def sign_in_user(body: LoginRequest) -> Response:
 @blueprint.post("/auth/logout", responses={204: None})
 def sign_out_user() -> Response:
     """End the caller's session."""
-    end_session(get_current_session_id())
+    revoke_session(get_current_session_id())
     return Response(status=HTTPStatus.NO_CONTENT)
 
 

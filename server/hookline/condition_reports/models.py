@@ -3,10 +3,7 @@ from typing import Literal
 from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from hookline.assignments.child_models import (
-    Evidence,
-    create_child_table_args,
-)
+from hookline.assignments.child_models import Evidence, create_child_table_args
 from hookline.database.base import TABLE_OPTIONS, Base, create_company_foreign_key
 from hookline.database.column_types import (
     IdColumn,
@@ -45,7 +42,7 @@ class ConditionReport(Evidence):
     # NULL means that the gauge could not be read.
     odometer: Mapped[int | None]
     fuel_pct: Mapped[int | None]
-    # NULL means not answered yet, which only a draft allows.
+    # NULL means not set yet, which only a draft allows.
     keys_present: Mapped[bool | None]
     personal_property: Mapped[bool | None]
     property_list: Mapped[NoteColumn]

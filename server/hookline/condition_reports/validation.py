@@ -15,7 +15,7 @@ FieldErrors = Iterator[tuple[str, str]]
 def validate_report(assignment: Assignment, payload: ConditionReportPayload) -> None:
     fields = dict(
         [
-            *find_missing_answers(payload),
+            *find_required_field_errors(payload),
             *find_damage_item_errors(assignment, payload),
             *find_signature_errors(assignment, payload),
         ]
@@ -24,7 +24,7 @@ def validate_report(assignment: Assignment, payload: ConditionReportPayload) -> 
         raise InvalidFieldsError(fields)
 
 
-def find_missing_answers(payload: ConditionReportPayload) -> FieldErrors:
+def find_required_field_errors(payload: ConditionReportPayload) -> FieldErrors:
     if payload.state == "draft":
         return
     if payload.keys_present is None:

@@ -1,4 +1,4 @@
-"""Kept apart from schemas.py, which the assignment aggregate imports."""
+"""Separate from schemas.py to avoid an import cycle with the assignment aggregate."""
 
 from pydantic import Field
 

@@ -1,4 +1,4 @@
-"""Answer whether an assignment is still active, and record the answer."""
+"""Check whether an assignment is still active, and record the result."""
 
 from hookline.api.errors import NotFoundError
 from hookline.assignments.access import find_former_assignment, find_visible_assignment
@@ -23,7 +23,7 @@ RESULTS_BY_STATUS: dict[AssignmentStatus, ConfirmationResult] = {
 
 
 def confirm_assignment(user: User, assignment_id: str, confirmation_id: str) -> None:
-    """Record the answer under the company lock, so a hold precedes it or voids it."""
+    """Record the result under the company lock, so a hold precedes it or voids it."""
     with begin_company_transaction(user.company_id) as transaction:
         context = ChangeContext(transaction, user)
         assignment = find_visible_assignment(user, assignment_id)
@@ -51,8 +51,8 @@ def record_confirmation(
     confirmation_id: str,
     result: ConfirmationResult,
 ) -> None:
-    stored = db.session.get(AssignmentConfirmation, confirmation_id)
-    if stored is None:
+    confirmation = db.session.get(AssignmentConfirmation, confirmation_id)
+    if confirmation is None:
         confirmation = AssignmentConfirmation(
             id=confirmation_id,
             created_by=context.user.id,
@@ -62,8 +62,8 @@ def record_confirmation(
         )
         add_evidence(context, assignment, confirmation)
     elif (
-        stored.assignment_id != assignment.id
-        or stored.created_by != context.user.id
-        or stored.method != "server"
+        confirmation.assignment_id != assignment.id
+        or confirmation.created_by != context.user.id
+        or confirmation.method != "server"
     ):
         raise DuplicateIdError("assignment_confirmations", confirmation_id)

@@ -1,4 +1,4 @@
-"""Void the confirmations that a hold, close, deletion or reassignment overtakes."""
+"""Void an assignment's confirmations on a hold, close, deletion or reassignment."""
 
 from hookline.assignments.children import list_children
 from hookline.assignments.models import Assignment

@@ -1,6 +1,7 @@
 """Format values for the reader of a document."""
 
 import phonenumbers
+from phonenumbers import PhoneNumberFormat
 
 NORTH_AMERICA_COUNTRY_CODE = 1
 
@@ -14,16 +15,12 @@ def format_position(lat: float | None, lng: float | None) -> str:
 
 
 def format_enum(value: str) -> str:
-    """Turn `asset_not_present` into `Asset not present`."""
+    """Convert `asset_not_present` to `Asset not present`."""
     return value.replace("_", " ").capitalize()
 
 
 def format_phone(e164_number: str) -> str:
     number = phonenumbers.parse(e164_number)
     if number.country_code == NORTH_AMERICA_COUNTRY_CODE:
-        return phonenumbers.format_number(
-            number, phonenumbers.PhoneNumberFormat.NATIONAL
-        )
-    return phonenumbers.format_number(
-        number, phonenumbers.PhoneNumberFormat.INTERNATIONAL
-    )
+        return phonenumbers.format_number(number, PhoneNumberFormat.NATIONAL)
+    return phonenumbers.format_number(number, PhoneNumberFormat.INTERNATIONAL)

@@ -53,6 +53,7 @@ class DocumentSource(BaseModel):
 
     def format_time(self, time: datetime) -> str:
         """Return `time` in the company's time zone, as `Jan 8, 2027, 1:05 AM MST`."""
-        local = time.astimezone(ZoneInfo(self.company.time_zone))
-        hour = local.hour % 12 or 12
-        return f"{local:%b} {local.day}, {local.year}, {hour}:{local:%M %p %Z}"
+        local_time = time.astimezone(ZoneInfo(self.company.time_zone))
+        hour = local_time.hour % 12 or 12
+        date_text = f"{local_time:%b} {local_time.day}, {local_time.year}"
+        return f"{date_text}, {hour}:{local_time:%M %p %Z}"

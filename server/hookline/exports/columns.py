@@ -2,31 +2,20 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from typing import get_args
 
 from sqlalchemy import func, select
 from sqlalchemy.sql import SQLColumnExpression
 
-from hookline.assignments.models import Assignment
+from hookline.assignments.models import AssetType, Assignment, CloseReason
 from hookline.attempts.models import Attempt
+from hookline.documents.formatting import format_enum
 from hookline.recoveries.models import Recovery
 from hookline.users.models import User
 
 STATUS_LABELS = {"OnHold": "On hold"}
-ASSET_TYPE_LABELS = {
-    "car": "Car",
-    "truck": "Truck",
-    "motorcycle": "Motorcycle",
-    "boat": "Boat",
-    "equipment": "Equipment",
-    "other": "Other",
-}
-CLOSE_REASON_LABELS = {
-    "cancelled_by_client": "Cancelled by client",
-    "paid": "Paid",
-    "bankruptcy": "Bankruptcy",
-    "not_found": "Not found",
-    "other": "Other",
-}
+ASSET_TYPE_LABELS = {value: format_enum(value) for value in get_args(AssetType)}
+CLOSE_REASON_LABELS = {value: format_enum(value) for value in get_args(CloseReason)}
 
 
 @dataclass(frozen=True)

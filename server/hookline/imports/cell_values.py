@@ -9,6 +9,8 @@ from hookline.imports.reader.sheets import UNCALCULATED_FORMULA
 from hookline.imports.schemas import IssueReason
 
 IDENTIFIER_FIELDS = {"case_number", "vin", "serial_number", "plate", "zip_code"}
+# Excel converts the model "9-3" to a date.
+DATE_CONVERTIBLE_FIELDS = IDENTIFIER_FIELDS | {"model"}
 NAME_FIELDS = {"debtor_first_name", "debtor_last_name"}
 EMPTY_SYMBOLS = {"n/a", "-", "--", "—", "?", "\\n"}
 # Null and Na are also people's names, so these words stay in NAME_FIELDS.
@@ -113,11 +115,9 @@ def find_value_issue(field: ImportField, text: str) -> IssueReason | None:
         return "cell_error"
     if field in IDENTIFIER_FIELDS and SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         return "scientific_notation"
-    if (field in IDENTIFIER_FIELDS or field == "model") and DATE_PATTERN.fullmatch(
-        text
-    ):
+    if field in DATE_CONVERTIBLE_FIELDS and DATE_PATTERN.fullmatch(text):
         return "converted_to_date"
-    # Every imported order starts as Open, which would send an agent after this one.
+    # Every imported assignment starts as Open, which would authorize its recovery.
     if field == "status" and INACTIVE_STATUS_PATTERN.search(text.replace("_", " ")):
         return "inactive_status"
     return None

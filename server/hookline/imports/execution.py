@@ -99,14 +99,16 @@ def create_batch(
     payloads_by_row: dict[int, AssignmentPayload],
 ) -> None:
     is_in_batch = ImportPreviewRow.row_number.in_(payloads_by_row)
-    # A case number can have been taken since the preview.
-    duplicate_rows = mark_existing_case_numbers(context.user, import_id, is_in_batch)
+    # A case number can have been reserved since the preview.
+    duplicate_row_numbers = mark_existing_case_numbers(
+        context.user, import_id, is_in_batch
+    )
     create_assignments(
         context,
         {
             generate_id(): payload
             for row_number, payload in payloads_by_row.items()
-            if row_number not in duplicate_rows
+            if row_number not in duplicate_row_numbers
         },
     )
     db.session.execute(

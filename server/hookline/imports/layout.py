@@ -13,10 +13,10 @@ from hookline.imports.schemas import (
     ImportSheetLayout,
 )
 
-# An order needs a case number, a debtor and an address.
+# An assignment needs a case number, a debtor and an address.
 MIN_COLUMN_COUNT = 3
 SAMPLE_VALUE_COUNT = 3
-# Every order has a house number, a ZIP code or a case number; a header has none.
+# Every data row has a house number, a ZIP code or a case number; a header has none.
 DATA_VALUE_PATTERN = re.compile(r"^\d+\b|\d{3}")
 
 

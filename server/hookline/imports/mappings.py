@@ -1,4 +1,4 @@
-"""Suggest a column mapping, and remember the confirmed one for each client."""
+"""Suggest a column mapping, and save the confirmed one for each client."""
 
 import hashlib
 from collections import Counter
@@ -10,7 +10,7 @@ from sqlalchemy.dialects.mysql import insert
 from hookline.clock import get_current_time
 from hookline.database.base import db
 from hookline.imports.fields import normalize_header, suggest_column_fields
-from hookline.imports.models import RememberedMapping, SpreadsheetImport
+from hookline.imports.models import SavedMapping, SpreadsheetImport
 from hookline.imports.schemas import (
     ImportFileResponse,
     ImportMappingSuggestion,
@@ -44,17 +44,17 @@ def get_first_client_name(layout: ImportSheetLayout) -> str:
     return sample_values[0] if sample_values else ""
 
 
-def find_remembered_mappings(
+def find_saved_mappings(
     company_id: str, layout: ImportSheetLayout, client_name: str
-) -> Sequence[RememberedMapping]:
+) -> Sequence[SavedMapping]:
     """Return the client's mapping, or else the newest two for the same headers."""
     primary_key = (company_id, client_name or get_first_client_name(layout))
-    if client_mapping := db.session.get(RememberedMapping, primary_key):
+    if client_mapping := db.session.get(SavedMapping, primary_key):
         return [client_mapping]
     return db.session.scalars(
-        select(RememberedMapping)
+        select(SavedMapping)
         .filter_by(company_id=company_id, header_digest=compute_header_digest(layout))
-        .order_by(RememberedMapping.updated_at.desc())
+        .order_by(SavedMapping.updated_at.desc())
         .limit(2)
     ).all()
 
@@ -62,14 +62,14 @@ def find_remembered_mappings(
 def suggest_mapping(
     company_id: str, layout: ImportSheetLayout, client_name: str
 ) -> ImportMappingSuggestion:
-    mappings = find_remembered_mappings(company_id, layout, client_name)
+    mappings = find_saved_mappings(company_id, layout, client_name)
     fields_by_column_key = mappings[0].fields_by_column_key if mappings else {}
-    remembered_fields = {
+    saved_fields = {
         index: fields_by_column_key[column_key]
         for index, column_key in enumerate(get_column_keys(layout))
         if column_key in fields_by_column_key
     }
-    column_fields = suggest_column_fields(layout.get_headers(), remembered_fields)
+    column_fields = suggest_column_fields(layout.get_headers(), saved_fields)
     # Headers that several clients use do not tell whose list this is.
     if not client_name and len(mappings) == 1 and "client_name" not in column_fields:
         client_name = mappings[0].client_name
@@ -77,7 +77,7 @@ def suggest_mapping(
         column_fields=column_fields,
         client_name=client_name or None,
         default_asset_type=mappings[0].default_asset_type if mappings else None,
-        is_remembered=bool(remembered_fields),
+        is_remembered=bool(saved_fields),
     )
 
 
@@ -120,7 +120,7 @@ def save_mapping(
         "updated_at": get_current_time(),
     }
     db.session.execute(
-        insert(RememberedMapping)
+        insert(SavedMapping)
         .values(company_id=company_id, client_name=client_name, **values)
         .on_duplicate_key_update(**values)
     )

@@ -81,7 +81,7 @@ class ImportPreviewRow(StagedRow):
     issues: Mapped[list[JsonObject]] = mapped_column(JSON)
 
 
-class RememberedMapping(Base):
+class SavedMapping(Base):
     """The mapping of a client's last confirmed import."""
 
     __tablename__ = "import_mappings"

@@ -115,7 +115,7 @@ def create_preview(
         spreadsheet_import.is_confirmed = False
         db.session.execute(delete(ImportPreviewRow).filter_by(import_id=import_id))
         insert_staged_rows(ImportPreviewRow, preview_rows)
-        # An order that already exists needs no correction, even if its row is invalid.
+        # An existing assignment needs no correction, even if its row is invalid.
         for column in (
             ImportPreviewRow.case_number,
             ImportPreviewRow.source_case_number,

@@ -40,11 +40,11 @@ def get_header_positions(row: SourceRow) -> dict[int, str]:
 def find_structure_issues(
     rows: Sequence[SourceRow], header_row: SourceRow
 ) -> dict[int, ImportRowIssue]:
-    """Return, by row number, the rows whose cells do not line up with the header."""
+    """Return, by row number, the rows whose cells do not align with the header."""
     issues = {}
     column_count = len(header_row.cells)
     # Some exports end every data row with a delimiter.
-    usual_cell_count = max(column_count, mode(len(row.cells) for row in rows[::-1]))
+    expected_cell_count = max(column_count, mode(len(row.cells) for row in rows[::-1]))
     other_header_row_number = None
     for row in rows:
         row_number, cells, is_hidden = row
@@ -59,7 +59,7 @@ def find_structure_issues(
             other_header_row_number = row_number
 
         if is_hidden:
-            # A client may filter out its cancelled orders instead of deleting them.
+            # A client may hide its cancelled assignments instead of deleting them.
             issues[row_number] = create_row_issue("hidden_row", cells)
         elif TOTAL_LABEL_PATTERN.fullmatch(next(filter(None, cells))):
             issues[row_number] = create_row_issue("total_row", cells)
@@ -67,7 +67,7 @@ def find_structure_issues(
             issues[row_number] = create_row_issue(
                 "different_header", cells, other_header_row_number
             )
-        elif len(cells) > usual_cell_count or any(cells[column_count:]):
+        elif len(cells) > expected_cell_count or any(cells[column_count:]):
             # An unquoted delimiter has moved the later values to the wrong columns.
             issues[row_number] = create_row_issue("extra_cells", cells)
     return issues

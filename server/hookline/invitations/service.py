@@ -81,7 +81,7 @@ def accept_invitation(request: InvitationAcceptanceRequest) -> User:
     password_hash = hash_password(request.password)
     company_id = _get_valid_invitation(request.code).company_id
     with begin_company_transaction(company_id) as transaction:
-        invitation = _get_valid_invitation(request.code, with_row_lock=True)
+        invitation = _get_valid_invitation(request.code, for_update=True)
         user = User(
             company_id=company_id,
             username=request.username,
@@ -102,12 +102,14 @@ def purge_expired_invitations() -> None:
         db.session.execute(delete(Invitation).where(Invitation.expires_at < cutoff))
 
 
-def _get_valid_invitation(code: str, *, with_row_lock: bool = False) -> Invitation:
-    query = select(Invitation).where(
+def _get_valid_invitation(code: str, *, for_update: bool = False) -> Invitation:
+    statement = select(Invitation).where(
         Invitation.code_hash == hash_invitation_code(code),
         Invitation.expires_at > get_current_time(),
     )
-    invitation = db.session.scalar(query.with_for_update() if with_row_lock else query)
+    if for_update:
+        statement = statement.with_for_update()
+    invitation = db.session.scalar(statement)
     if invitation is None:
         raise InvalidCodeError
     return invitation

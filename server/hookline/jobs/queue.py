@@ -1,13 +1,12 @@
-"""Hand a job to the Celery workers."""
+"""Enqueue a job for the Celery workers."""
 
 from collections.abc import Callable
 from datetime import datetime
-from http import HTTPStatus
 
 from flask import current_app
 from kombu.exceptions import OperationalError
 
-from hookline.api.errors import ApiError
+from hookline.api.errors import ServiceUnavailableError
 
 Job = Callable[..., None]
 
@@ -26,8 +25,4 @@ def enqueue_job(job: Job, *arguments: str, expires_at: datetime) -> None:
         task.apply_async(arguments, expires=expires_at)
     except OperationalError as error:
         current_app.logger.warning("job queue unavailable: %s", error)
-        raise ApiError(
-            "service_unavailable",
-            "the job queue is unavailable; retry the request",
-            status=HTTPStatus.SERVICE_UNAVAILABLE,
-        ) from error
+        raise ServiceUnavailableError("the job queue") from error

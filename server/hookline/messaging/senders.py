@@ -1,4 +1,4 @@
-"""The interfaces through which messages leave. An entry point supplies both."""
+"""The mail and SMS sender interfaces. An entry point registers one of each."""
 
 from dataclasses import dataclass
 from typing import Protocol

@@ -30,4 +30,4 @@ class GatewaySmsSender:
             message = f"SMS gateway request failed with {type(error).__name__}"
             raise DeliveryError(message) from None
         if not HTTPStatus.OK <= response.status_code < HTTPStatus.MULTIPLE_CHOICES:
-            raise DeliveryError(f"SMS gateway answered {response.status_code}")
+            raise DeliveryError(f"SMS gateway returned HTTP {response.status_code}")

@@ -45,7 +45,7 @@ def issue_reset_codes(channel: MessageChannel, address: str) -> None:
 
 
 def reset_password(request: PasswordResetRequest) -> User:
-    # Hashing first keeps it outside the row locks, and gives every outcome its cost.
+    # Hashing first keeps it outside the row locks, and equalizes the response time.
     password_hash = hash_password(request.new_password)
     with begin_transaction():
         user = _redeem_code(request)

@@ -10,7 +10,7 @@ from hookline.photos.schemas import PhotoSize
 from hookline.photos.storage import (
     convert_storage_errors,
     get_photo_paths,
-    is_file_lost,
+    is_file_missing,
 )
 
 CACHE_DURATION_SECONDS = 365 * 24 * 60 * 60
@@ -28,7 +28,7 @@ def create_photo_response(photo: Photo, size: PhotoSize) -> Response:
     paths = get_photo_paths(photo.company_id, photo.remote_id)
     path = paths.full if size == "full" else paths.thumbnail
     with convert_storage_errors():
-        if is_file_lost(path):
+        if is_file_missing(path):
             raise PhotoFileNotFoundError(photo, "is missing from storage")
         response = send_file(path, mimetype="image/jpeg", etag=f"{photo.sha256}-{size}")
     # The file never changes, but only this user's own cache may keep it.

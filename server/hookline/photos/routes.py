@@ -19,7 +19,7 @@ blueprint = create_authenticated_blueprint("photos")
 
 
 @blueprint.before_request
-def limit_request_size() -> None:
+def enforce_upload_limits() -> None:
     request.max_content_length = limits.MAX_PHOTO_UPLOAD_BYTES
     # flask-openapi3 parses form text as JSON, where deep nesting overflows the stack.
     if len(request.form.get("photo_id", "")) > limits.MAX_IDENTIFIER_LENGTH:

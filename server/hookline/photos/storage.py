@@ -13,10 +13,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from hashlib import sha256
-from http import HTTPStatus
 from pathlib import Path
 
-from hookline.api.errors import ApiError
+from hookline.api.errors import ServiceUnavailableError
 from hookline.photos.images import ProcessedImage
 from hookline.settings import get_settings
 
@@ -46,19 +45,15 @@ def get_photo_paths(company_id: str, remote_id: str) -> PhotoPaths:
 
 @contextmanager
 def convert_storage_errors() -> Iterator[None]:
-    """Answer 503 to a full, read-only or unmounted volume, so that phones retry."""
+    """Return 503 for a full, read-only or unmounted volume, so that phones retry."""
     try:
         yield
     except OSError as error:
         logger.error("MEDIA_DIRECTORY is unavailable: %s", error)
-        raise ApiError(
-            "service_unavailable",
-            "photo storage is unavailable; retry the request",
-            status=HTTPStatus.SERVICE_UNAVAILABLE,
-        ) from error
+        raise ServiceUnavailableError("photo storage") from error
 
 
-def is_file_lost(path: Path) -> bool:
+def is_file_missing(path: Path) -> bool:
     """Raise OSError if the company's whole directory is absent, which is an outage."""
     if path.exists():
         return False
@@ -69,7 +64,7 @@ def is_file_lost(path: Path) -> bool:
 
 
 def is_file_intact(path: Path, expected_sha256: str) -> bool:
-    if is_file_lost(path):
+    if is_file_missing(path):
         return False
     is_intact = sha256(path.read_bytes()).hexdigest() == expected_sha256
     if not is_intact:
@@ -78,7 +73,7 @@ def is_file_intact(path: Path, expected_sha256: str) -> bool:
 
 
 def write_photo_files(paths: PhotoPaths, image: ProcessedImage) -> None:
-    """Return once both files would survive a power failure."""
+    """Return once both files and their directory entries are flushed to disk."""
     shard_directory = paths.full.parent
     create_directory(shard_directory.parent)
     create_directory(shard_directory)

@@ -1,1 +1,1 @@
-"""Records that the police were told of a recovery."""
+"""Police notifications of a recovery."""

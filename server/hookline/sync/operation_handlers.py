@@ -1,7 +1,7 @@
 """The schema and handler of each operation.
 
 Nothing is rolled back when a handler raises. It therefore makes every check before
-its first write, except for a timeline note that has to outlive the refusal.
+its first write, except for a timeline note that has to persist after the rejection.
 """
 
 from collections.abc import Callable

@@ -33,7 +33,7 @@ def deactivate_user(
         user.active = False
         transaction.mark_changed(user)
         revoked_session_ids = revoke_user_sessions(user)
-        # A manager could otherwise return through an invitation sent to themselves.
+        # A manager could otherwise regain access by accepting their own invitation.
         revoke_invitations_sent_by(user)
     disconnect_sessions(revoked_session_ids)
 

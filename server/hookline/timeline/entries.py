@@ -1,4 +1,4 @@
-"""Turn changed or reported fields into the entries of a timeline note."""
+"""Convert changed or reported fields to the entries of a timeline note."""
 
 from pydantic_core import to_jsonable_python
 
@@ -20,7 +20,7 @@ def create_entry(field: str, value: object, previous_value: object = None) -> No
 def list_payload_entries(
     payload: EvidencePayload | AssignmentChanges,
 ) -> list[NoteEntry]:
-    """Return the fields that a reader can use; a list is given as its length."""
+    """Return the non-empty fields other than ids; a list is given as its length."""
     return [
         create_entry(field, len(value) if isinstance(value, list) else value)
         for field, value in dict(payload).items()

@@ -39,7 +39,7 @@ class StatusEvent(AssignmentChild):
 
 
 class TimelineNote(AssignmentChild):
-    """A structured history entry. The app words it from `kind` and `entries`."""
+    """A structured history entry. The app renders it from `kind` and `entries`."""
 
     __tablename__ = "timeline_notes"
     __table_args__ = create_child_table_args(

@@ -15,9 +15,9 @@ def add_status_event(
     to_status: AssignmentStatus,
     note: str,
 ) -> None:
-    """Record the move from the assignment's present status to `to_status`.
+    """Record the transition from the assignment's current status to `to_status`.
 
-    A second hold moves nothing, so it is recorded only to keep a new note.
+    A second hold changes no status, so it is recorded only to keep a new note.
     """
     if to_status == assignment.status and note in ("", find_last_note(assignment)):
         return

@@ -1,1 +1,1 @@
-"""Hook and release events."""
+"""Tow events: `hooked` starts a tow, and `released` aborts it."""

@@ -2,10 +2,7 @@ from typing import Literal
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hookline.assignments.child_models import (
-    Evidence,
-    create_child_table_args,
-)
+from hookline.assignments.child_models import Evidence, create_child_table_args
 from hookline.database.base import create_company_foreign_key
 from hookline.database.column_types import (
     AddressColumn,
@@ -30,6 +27,6 @@ class TowEvent(Evidence):
     lat: Mapped[CoordinateColumn]
     lng: Mapped[CoordinateColumn]
     location_text: Mapped[AddressColumn] = mapped_column(default="")
-    # The confirmation that was valid at the hook; NULL means not confirmed.
+    # The confirmation that was valid at this event; NULL means not confirmed.
     confirmation_id: Mapped[IdColumn | None]
     release_reason: Mapped[NoteColumn]

@@ -1,4 +1,4 @@
-"""Handler of the operation that records a hook or a release."""
+"""Handler of the operation that records a tow event."""
 
 from hookline.api.errors import InvalidFieldsError
 from hookline.assignments.children import get_referenced_child
@@ -41,9 +41,9 @@ def create_tow_event(
 def resolve_confirmation_id(
     assignment: Assignment, confirmation_id: str | None
 ) -> str | None:
-    """Drop a confirmation that did not answer `active`: it confirmed nothing.
+    """Return `confirmation_id` only if that confirmation's `result` is `active`.
 
-    One voided since is kept, because it shows what the agent had been told.
+    One voided since is kept, because it is the result that the agent received.
     """
     if confirmation_id is None:
         return None

@@ -1,5 +1,4 @@
 import ssl
-import subprocess
 
 import pytest
 from aiosmtpd.smtp import AuthResult
@@ -9,6 +8,7 @@ from hookline.messaging.senders import DeliveryError
 from hookline.messaging.settings import MessagingSettings
 from hookline.messaging.sms_gateway import GatewaySmsSender
 from hookline.messaging.smtp import SmtpMailSender
+from tests.support.certificates import create_certificate
 from tests.support.message_servers import (
     GATEWAY_TOKEN,
     run_sms_gateway,
@@ -45,20 +45,15 @@ def send_sms(url):
 
 @pytest.fixture(scope="module")
 def certificate_path(tmp_path_factory):
-    """A self-signed certificate for 127.0.0.1, beside its key."""
     directory = tmp_path_factory.mktemp("tls")
-    command = (
-        "openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=test "
-        "-addext subjectAltName=IP:127.0.0.1 -keyout server.key -out server.pem"
-    )
-    subprocess.run(command.split(), cwd=directory, check=True, capture_output=True)
-    return directory / "server.pem"
+    create_certificate(directory)
+    return directory / "fullchain.pem"
 
 
 @pytest.fixture
 def server_context(certificate_path):
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    context.load_cert_chain(certificate_path, certificate_path.with_suffix(".key"))
+    context.load_cert_chain(certificate_path, certificate_path.with_name("privkey.pem"))
     return context
 
 
@@ -127,7 +122,9 @@ def test_gateway_status_outside_2xx_is_an_error(status):
     with run_sms_gateway() as gateway:
         gateway.failure_statuses.append(status)
 
-        with pytest.raises(DeliveryError, match=f"^SMS gateway answered {status}$"):
+        with pytest.raises(
+            DeliveryError, match=f"^SMS gateway returned HTTP {status}$"
+        ):
             send_sms(gateway.url)
 
 

@@ -84,7 +84,7 @@ def test_retried_reset_logs_no_secret(deployment, agent):
     ).json()["token"]
 
     log = deployment.log_path.read_text()
-    assert "SMS gateway answered 503" in log
+    assert "SMS gateway returned HTTP 503" in log
     assert_absent(log, code, NEW_PASSWORD, WRONG_PASSWORD, token)
 
 

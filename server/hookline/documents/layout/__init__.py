@@ -1,1 +1,1 @@
-"""Fonts, pages and blocks. Nothing here knows about assignments."""
+"""Fonts, pages and blocks. This package does not depend on assignments."""

@@ -1,4 +1,4 @@
-"""The timed lists: the steps of the recovery, and the attempts before it."""
+"""Two chronological lists: the recovery's events, and the attempts."""
 
 from dataclasses import dataclass
 from datetime import datetime

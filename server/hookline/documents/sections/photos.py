@@ -1,4 +1,4 @@
-"""The asset's photos, each with the facts that make it evidence."""
+"""The asset's photos, each with its time, source, position and SHA-256."""
 
 from textwrap import fill
 
@@ -40,22 +40,22 @@ def draw_photos(document: Document, source: DocumentSource) -> None:
     ]
     detail = "Under each photo is the SHA-256 of the full-size file that we hold"
     draw_figure_section(document, "Photos", figures, PHOTO_FRAME, detail)
-    draw_absence_notices(document, source)
+    draw_missing_file_notices(document, source)
 
 
-def draw_absence_notices(document: Document, source: DocumentSource) -> None:
-    unsent_labels, lost_labels = [], []
+def draw_missing_file_notices(document: Document, source: DocumentSource) -> None:
+    unsent_labels, missing_labels = [], []
     for photo_id, number in get_photo_numbers(source).items():
         photo_file = source.photo_files_by_id.get(photo_id)
         if photo_file is None:
             unsent_labels.append(f"photo {number}")
         elif not photo_file.is_intact:
-            lost_labels.append(f"photo {number}")
+            missing_labels.append(f"photo {number}")
     if unsent_labels:
         text = f"Still to arrive from the agent's phone: {', '.join(unsent_labels)}."
         draw_notice(document, text, theme.WARNING)
-    if lost_labels:
-        text = f"Received, but now missing or damaged: {', '.join(lost_labels)}."
+    if missing_labels:
+        text = f"Received, but now missing or damaged: {', '.join(missing_labels)}."
         draw_notice(document, text, theme.WARNING)
 
 

@@ -33,7 +33,7 @@ def find_non_ascii_words(content: bytes) -> list[bytes]:
 
 
 def sample_code_pages(content: bytes, encoding: str) -> CodePageSamples | None:
-    """Return None when `content` is Unicode or ASCII, and so has only one reading."""
+    """Return None when `content` is Unicode or ASCII, and so has only one decoding."""
     if encoding.lower().startswith("utf") or content.isascii():
         return None
     words = find_non_ascii_words(content)

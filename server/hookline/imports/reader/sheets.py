@@ -33,7 +33,7 @@ class Sheet(NamedTuple):
 
 
 def normalize_cell(text: str) -> str:
-    """Remove what no one can see, and cut a value that is too long for any field."""
+    """Remove invisible characters, and truncate a value too long for any field."""
     if not (text.isascii() and text.isprintable()):
         text = INVISIBLE_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", text))
         text = "\n".join(text.splitlines()).replace("\N{NO-BREAK SPACE}", " ")
@@ -58,7 +58,7 @@ def normalize_rows(rows: Iterable[SourceRow]) -> Iterator[SourceRow]:
 
 
 def collect_sheets(sheets: Iterable[Sheet]) -> list[Sheet]:
-    """Read the sheets that have content, stopping as soon as a limit is passed."""
+    """Read the sheets that have content, stopping once a limit is exceeded."""
     collected_sheets = []
     character_count = 0
     row_count = 0

@@ -1,4 +1,4 @@
-"""Find the rows that a filter or the Hide command conceals; calamine reads them all."""
+"""Find the rows hidden by a filter or the Hide command; calamine reads them all."""
 
 import io
 import re

@@ -1,4 +1,4 @@
-"""What an agent records on one assignment."""
+"""Enqueue the evidence that an agent records on one assignment."""
 
 import time_machine
 
@@ -13,7 +13,7 @@ from hookline.database.column_types import generate_id
 from hookline.signatures.models import SignerRole
 
 
-class FieldWork:
+class EvidenceRecorder:
     def __init__(self, assignment: SeedAssignment, device: SeedDevice) -> None:
         self.device = device
         self._assignment = assignment
@@ -28,8 +28,8 @@ class FieldWork:
     def log_attempt(self, result: str) -> None:
         photo_id = None
         if result == "asset_located" and self._assignment.body_style:
-            picture = exterior.draw_side_view(self._get_vehicle(), "left")
-            photo_id = self._add_photo("As found", picture)
+            jpeg = exterior.draw_side_view(self._get_vehicle(), "left")
+            photo_id = self._add_photo("As found", jpeg)
         self._add_record(
             "attempts",
             result=result,
@@ -39,7 +39,7 @@ class FieldWork:
             **self._position,
         )
 
-    def confirm_and_hook(self) -> None:
+    def confirm_and_tow(self) -> None:
         confirmation_id = generate_id()
         with time_machine.travel(self._clock.advance_minutes(1).timestamp()):
             confirm_assignment(self.device.user, self._assignment.id, confirmation_id)
@@ -65,20 +65,20 @@ class FieldWork:
     def take_photos(self, *, is_locked: bool) -> None:
         vehicle, fields = self._get_vehicle(), self._fields
         description = f"{fields.year} {fields.make} {fields.model}"
-        pictures = {
+        jpegs_by_caption = {
             "Front": exterior.draw_front_view(vehicle),
             "Rear": exterior.draw_rear_view(vehicle),
             "Left side": exterior.draw_side_view(vehicle, "left"),
             "Right side": exterior.draw_side_view(vehicle, "right"),
         }
         if not is_locked:
-            pictures |= {
+            jpegs_by_caption |= {
                 "Odometer": interior.draw_odometer(self._odometer),
                 "VIN": interior.draw_vin_label(vehicle, fields.vin or "", description),
                 "Interior": interior.draw_cabin(vehicle),
             }
-        for caption, picture in pictures.items():
-            self._photo_ids_by_caption[caption] = self._add_photo(caption, picture)
+        for caption, jpeg in jpegs_by_caption.items():
+            self._photo_ids_by_caption[caption] = self._add_photo(caption, jpeg)
 
     def save_draft_report(self) -> None:
         self._add_record("condition_reports", odometer=self._odometer, fuel_pct=50)
