@@ -7,24 +7,30 @@ from hookline.users.models import User
 from tests.support.accounts import NEW_PASSWORD, get_sync_status, sign_in
 
 
-def run_create_company(app, password=NEW_PASSWORD, **replaced_answers):
-    answers = {
+def run_create_company(app, password=NEW_PASSWORD, **overrides):
+    inputs = {
         "name": "Saguaro Recovery",
         "time_zone": "America/Phoenix",
         "display_name": "Kim Adair",
         "email": "kim@example.com",
         "phone": "(602) 555-0142",
         "username": "Kim",
-    } | replaced_answers
-    typed_input = "\n".join([*answers.values(), password, password, ""])
+    } | overrides
+    typed_input = "\n".join([*inputs.values(), password, password, ""])
     return app.test_cli_runner().invoke(args="create-company", input=typed_input)
 
 
 def test_created_manager_can_sign_in(app):
-    result = run_create_company(app)
+    run_create_company(app)
 
     user = sign_in(app, "kim", NEW_PASSWORD).json["user"]
     assert (user["role"], user["phone"]) == ("manager", "+16025550142")
+
+
+def test_password_is_not_echoed(app):
+    result = run_create_company(app)
+
+    assert result.exit_code == 0
     assert NEW_PASSWORD not in result.output
 
 
@@ -36,14 +42,14 @@ def test_password_is_stored_as_a_scrypt_hash(app):
 
 
 @pytest.mark.parametrize("field", ["time_zone", "email", "phone", "password"])
-def test_invalid_answer_is_named(app, field):
+def test_invalid_input_is_named(app, field):
     result = run_create_company(app, **{field: "invalid"})
 
     assert result.exit_code == 1
     assert f"Error: {field}: " in result.output
 
 
-def test_taken_username_creates_no_company(app, company, agent):
+def test_duplicate_username_creates_no_company(app, company, agent):
     result = run_create_company(app, username=agent.username)
 
     assert "already in use: username" in result.output

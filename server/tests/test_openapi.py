@@ -1,14 +1,12 @@
 import json
-from pathlib import Path
 
 from hookline.openapi import generate_openapi_json
-
-OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+from tests.support.openapi import OPENAPI_DOCUMENT
 
 
 def test_committed_openapi_document_matches_the_code():
-    expected_document = json.loads(generate_openapi_json())
+    generated_document = json.loads(generate_openapi_json())
 
-    assert json.loads(OPENAPI_PATH.read_text()) == expected_document, (
+    assert generated_document == OPENAPI_DOCUMENT, (
         "server/openapi.json is stale; run `npm run generate`"
     )

@@ -50,15 +50,37 @@ def test_pages_continue_newest_first(monkeypatch, archive_assignments):
     first_page = fetch_page(client)
     second_page = fetch_page(client, cursor=first_page["next_cursor"])
 
-    assert list_case_numbers(first_page) + list_case_numbers(second_page) == list(
-        "DCBA"
-    )
+    assert list_case_numbers(first_page) == ["D", "C"]
+    assert list_case_numbers(second_page) == ["B", "A"]
     assert second_page["next_cursor"] is None
 
 
+@pytest.mark.parametrize(
+    ("search", "expected_case_numbers"),
+    [
+        ("hl 2041", ["HL-2041"]),
+        ("l20", ["HL-2041"]),
+        (VALID_VIN.lower(), ["HL-2041"]),
+        ("2" + VALID_VIN[1:], []),
+        ("82633", ["HL-2041"]),
+        ("abc-123", ["HL-2041"]),
+        ("abc", ["50%_X", "HL-2041"]),
+        ("abc 2041", []),
+        ("oneil, jose", ["HL-2041"]),
+        ("RUIZ", ["HL-2041"]),
+        ("dana whit", ["50%_X"]),
+        ("dana ruiz", []),
+        ("%", ["50%_X"]),
+        ("_", ["50%_X"]),
+        ("hl_041", []),
+        ("\\", []),
+        ("🚚\x00", []),
+        (",", []),
+    ],
+)
 @pytest.mark.parametrize("max_candidate_count", [500, -1], ids=["index", "scan"])
 def test_search_matches_identifiers_and_names(
-    monkeypatch, archive_assignments, max_candidate_count
+    monkeypatch, archive_assignments, max_candidate_count, search, expected_case_numbers
 ):
     monkeypatch.setattr(search_filter, "MAX_CANDIDATE_COUNT", max_candidate_count)
     client = archive_assignments(
@@ -70,31 +92,8 @@ def test_search_matches_identifiers_and_names(
         },
         {"case_number": "50%_X", "plate": "ABC 999", "debtor_name": "Whitlock, Dana"},
     )
-    expected_by_search = {
-        "hl 2041": ["HL-2041"],
-        "l20": ["HL-2041"],
-        VALID_VIN.lower(): ["HL-2041"],
-        "2" + VALID_VIN[1:]: [],
-        "82633": ["HL-2041"],
-        "abc-123": ["HL-2041"],
-        "abc": ["50%_X", "HL-2041"],
-        "abc 2041": [],
-        "oneil, jose": ["HL-2041"],
-        "RUIZ": ["HL-2041"],
-        "dana whit": ["50%_X"],
-        "dana ruiz": [],
-        "%": ["50%_X"],
-        "_": ["50%_X"],
-        "hl_041": [],
-        "\\": [],
-        "🚚\x00": [],
-        ",": [],
-    }
 
-    assert {
-        search: list_case_numbers(fetch_page(client, search=search))
-        for search in expected_by_search
-    } == expected_by_search
+    assert list_case_numbers(fetch_page(client, search=search)) == expected_case_numbers
 
 
 @pytest.mark.parametrize("search", ["", "old"])

@@ -80,15 +80,18 @@ def test_appended_evidence_causes_no_conflict(
     assert list_results(body) == ["ok"]
 
 
-@pytest.mark.parametrize("status", ["OnHold", "Closed"])
+@pytest.mark.parametrize(
+    ("build_change", "expected_status"),
+    [(build_hold, "OnHold"), (build_close, "Closed")],
+)
 def test_stale_hold_or_close_is_applied(
-    manager_client, agent_client, assignment_id, status
+    manager_client, agent_client, assignment_id, build_change, expected_status
 ):
     push_accepted(agent_client, build_attempt(assignment_id, result="asset_located"))
 
-    body = push_accepted(manager_client, build_close(assignment_id, status=status))
+    body = push_accepted(manager_client, build_change(assignment_id))
 
-    assert body["assignments"][0]["status"] == status
+    assert body["assignments"][0]["status"] == expected_status
 
 
 def test_stale_hold_does_not_carry_edits_with_it(

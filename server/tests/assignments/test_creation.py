@@ -41,10 +41,8 @@ def test_vin_is_trimmed_and_upper_cased(manager_client):
 def test_invalid_field_is_named(manager_client, fields, expected_field):
     error = push_rejected(manager_client, build_assignment(**fields))
 
-    assert (error["code"], list(error["fields"])) == (
-        "validation_failed",
-        [expected_field],
-    )
+    assert error["code"] == "validation_failed"
+    assert list(error["fields"]) == [expected_field]
 
 
 def test_case_number_is_unique_ignoring_case_and_outer_spaces(manager_client):
@@ -55,10 +53,8 @@ def test_case_number_is_unique_ignoring_case_and_outer_spaces(manager_client):
     )
 
     error = body["results"][1]["error"]
-    assert (error["code"], list(error["fields"])) == (
-        "duplicate_case_number",
-        ["case_number"],
-    )
+    assert error["code"] == "duplicate_case_number"
+    assert list(error["fields"]) == ["case_number"]
 
 
 def test_other_company_may_use_the_same_case_number(

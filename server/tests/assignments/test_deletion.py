@@ -33,10 +33,9 @@ def test_deletion_frees_the_case_number(manager_client):
 
 
 def test_agent_cannot_delete_an_assignment(agent_client, assignment_id):
-    assert (
-        push_rejected(agent_client, build_assignment_delete(assignment_id))["code"]
-        == "forbidden"
-    )
+    error = push_rejected(agent_client, build_assignment_delete(assignment_id))
+
+    assert error["code"] == "forbidden"
 
 
 @pytest.mark.parametrize(

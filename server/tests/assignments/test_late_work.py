@@ -47,9 +47,9 @@ def test_former_agents_work_is_rejected_and_flagged(
 
 
 def test_former_agent_does_not_receive_the_assignment(agent_client, reassigned_id):
-    assert (
-        push_operations(agent_client, build_attempt(reassigned_id))["assignments"] == []
-    )
+    body = push_operations(agent_client, build_attempt(reassigned_id))
+
+    assert body["assignments"] == []
 
 
 def test_retry_adds_no_second_note(manager_client, agent_client, reassigned_id):
@@ -72,7 +72,7 @@ def test_drafts_of_one_report_share_a_note(manager_client, agent_client, reassig
     assert get_note_values(note)["odometer"] == 2
 
 
-def test_retry_succeeds_once_the_assignment_is_given_back(
+def test_retry_succeeds_after_reassignment_to_the_former_agent(
     manager_client, agent_client, agent, reassigned_id
 ):
     operations = build_recovery_operations(reassigned_id)
@@ -94,7 +94,7 @@ def test_agent_who_never_held_it_causes_no_note(
     assert list_flagged_notes(manager_client, assignment_id) == []
 
 
-def test_former_agents_hook_on_a_deleted_assignment_reaches_managers(
+def test_former_agents_tow_event_on_a_deleted_assignment_is_flagged(
     manager_client, agent_client, reassigned_id
 ):
     push_accepted(manager_client, build_assignment_delete(reassigned_id))

@@ -40,7 +40,12 @@ def test_allowed_transition_writes_a_status_event(
     manager_client, manager, assignment_id, from_status, to_status
 ):
     set_status(manager_client, assignment_id, from_status)
-    update = build_close(assignment_id, status=to_status, status_note="Client called")
+    update = build_assignment_update(
+        assignment_id,
+        status=to_status,
+        status_note="Client called",
+        close_reason="paid",
+    )
 
     [assignment] = push_accepted(manager_client, update)["assignments"]
 

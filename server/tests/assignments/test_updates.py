@@ -68,10 +68,9 @@ def test_rejected_update_changes_nothing(manager_client, assignment_id, invalid_
 def test_reassignment_is_noted(manager_client, agent, other_agent, assignment_id):
     reassignment = build_assignment_update(assignment_id, agent_id=other_agent.id)
 
-    [note] = push_accepted(manager_client, reassignment)["assignments"][0][
-        "timeline_notes"
-    ]
+    body = push_accepted(manager_client, reassignment)
 
+    [note] = body["assignments"][0]["timeline_notes"]
     assert note["kind"] == "reassignment"
     assert note["entries"] == [
         {"field": "agent_id", "value": other_agent.id, "previous_value": agent.id}

@@ -70,7 +70,7 @@ def test_correct_fifth_attempt_clears_the_count(app, agent):
     assert fail_sign_in(app, agent.username, 4) == [401] * 4
 
 
-def test_failures_are_forgotten_after_24_hours(app, username):
+def test_failure_count_expires_after_24_hours(app, username):
     fail_sign_in(app, username, 4)
 
     with time_machine.travel(timedelta(hours=25)):
@@ -99,7 +99,7 @@ def test_concurrent_guesses_get_five_password_checks(app, username, monkeypatch)
     assert list_sorted_statuses(responses) == [401] * 4 + [423] * 12
 
 
-def test_purge_deletes_only_forgotten_usernames(app):
+def test_purge_deletes_only_expired_failure_counts(app):
     with time_machine.travel(timedelta(hours=-25)):
         fail_sign_in(app, "old", 1)
     fail_sign_in(app, "recent", 1)

@@ -36,7 +36,7 @@ def test_wrong_password_and_unknown_username_get_the_same_response(app, agent):
     assert known_response.json["code"] == "invalid_credentials"
 
 
-def test_unknown_username_costs_one_scrypt_hash(app, monkeypatch):
+def test_unknown_username_computes_one_scrypt_hash(app, monkeypatch):
     methods = []
     monkeypatch.setattr(
         passwords, "generate_password_hash", lambda _, method: methods.append(method)
@@ -47,7 +47,7 @@ def test_unknown_username_costs_one_scrypt_hash(app, monkeypatch):
     assert methods == ["scrypt"]
 
 
-def test_unknown_username_costs_as_many_statements_as_a_known_one(app, agent):
+def test_unknown_username_runs_as_many_statements_as_a_known_one(app, agent):
     with record_statements(app) as known_statements:
         sign_in(app, agent.username, WRONG_PASSWORD)
     with record_statements(app) as unknown_statements:

@@ -18,7 +18,7 @@ def update_company(client, **fields):
     return client.put("/company", json=COMPANY_SETTINGS | fields)
 
 
-def test_settings_reach_the_agents_phones(manager_client, agent_client):
+def test_agent_pulls_the_changed_settings(manager_client, agent_client):
     cursor = pull_changes(agent_client)["cursor"]
 
     update_company(manager_client)

@@ -105,10 +105,9 @@ def test_submitted_report_is_locked(agent_client, assignment_id, changes):
     report = build_report(assignment_id, state="submitted")
     push_accepted(agent_client, report)
 
-    assert (
-        push_rejected(agent_client, build_retry(report, **changes))["code"]
-        == "report_submitted"
-    )
+    error = push_rejected(agent_client, build_retry(report, **changes))
+
+    assert error["code"] == "report_submitted"
 
 
 def test_second_submission_keeps_the_first_time(agent_client, assignment_id):
@@ -130,10 +129,9 @@ def test_submitted_report_cannot_be_deleted(agent_client, assignment_id):
     report = build_report(assignment_id, state="submitted")
     push_accepted(agent_client, report)
 
-    assert (
-        push_rejected(agent_client, build_delete(report))["code"]
-        == "deletion_not_allowed"
-    )
+    error = push_rejected(agent_client, build_delete(report))
+
+    assert error["code"] == "deletion_not_allowed"
 
 
 @pytest.mark.parametrize("build_change", [build_retry, build_delete])

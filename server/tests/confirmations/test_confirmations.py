@@ -50,7 +50,7 @@ def test_result_follows_the_status(
     assert response.json["confirmation"]["result"] == expected_result
 
 
-def test_repeated_id_returns_the_stored_answer(agent_client, assignment_id):
+def test_repeated_id_returns_the_stored_result(agent_client, assignment_id):
     expected = request_confirmation(agent_client, assignment_id).json
 
     response = request_confirmation(
@@ -130,11 +130,8 @@ def test_phone_confirmation_records_the_contact(agent_client, assignment_id):
     )
 
     [confirmation] = list_confirmations(agent_client, assignment_id)
-    assert (
-        confirmation["method"],
-        confirmation["contact_name"],
-        confirmation["voided_at"],
-    ) == ("phone", "Lena", None)
+    assert (confirmation["method"], confirmation["contact_name"]) == ("phone", "Lena")
+    assert confirmation["voided_at"] is None
 
 
 def test_phone_confirmation_after_a_hold_is_void(
@@ -147,16 +144,15 @@ def test_phone_confirmation_after_a_hold_is_void(
     assert list_confirmations(agent_client, assignment_id)[0]["voided_at"] is not None
 
 
-def test_hook_on_a_refused_confirmation_is_unconfirmed(
+def test_tow_event_drops_a_confirmation_that_is_not_active(
     manager_client, agent_client, assignment_id
 ):
     push_accepted(manager_client, build_hold(assignment_id))
-    confirmation = request_confirmation(agent_client, assignment_id).json[
-        "confirmation"
-    ]
+    confirmation_id = generate_id()
+    request_confirmation(agent_client, assignment_id, confirmation_id)
 
     body = push_accepted(
-        agent_client, build_tow_event(assignment_id, confirmation_id=confirmation["id"])
+        agent_client, build_tow_event(assignment_id, confirmation_id=confirmation_id)
     )
 
     assert body["assignments"][0]["tow_events"][0]["confirmation_id"] is None

@@ -30,9 +30,8 @@ def run_temporary_server(log_path, python_options=(), **variables):
 
 
 def wait_for_server_url(log_path):
-    return wait_until(lambda: re.search(r"listening on (\S+)\n", log_path.read_text()))[
-        1
-    ]
+    match = wait_until(lambda: re.search(r"listening on (\S+)\n", log_path.read_text()))
+    return match[1]
 
 
 def test_embedded_worker_logs_the_reset_code(log_path):

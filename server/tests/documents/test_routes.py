@@ -44,7 +44,9 @@ def test_other_company_does_not_find_the_document(foreign_manager_client, docume
     assert foreign_manager_client.get(document_url).status_code == 404
 
 
-def test_draft_report_is_nothing_to_report(agent_client, assignment_id, name):
+def test_assignment_with_only_a_draft_report_gets_409(
+    agent_client, assignment_id, name
+):
     push_accepted(agent_client, build_report(assignment_id))
 
     response = agent_client.get(f"/assignments/{assignment_id}/{name}")

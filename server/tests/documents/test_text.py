@@ -76,7 +76,7 @@ def test_character_without_a_glyph_is_marked(character):
 @pytest.mark.parametrize(
     "text", ["**bold** --x--", "<b>a</b> &amp;", "[a](b)", "{nb}", r") Tj \ ("]
 )
-def test_markup_stays_text(text):
+def test_markup_is_printed_literally(text):
     assert text in extract_text(render_text(text))
 
 

@@ -12,11 +12,6 @@ from hookline.attempts.models import Attempt
 from hookline.database.base import db
 from hookline.database.column_types import generate_id
 from hookline.database.transaction import begin_transaction
-from tests.support.factories import (
-    create_company_fixture,
-    create_signed_in_client,
-    create_user_fixture,
-)
 from tests.support.spreadsheets import (
     ImportDriver,
     build_csv,
@@ -75,7 +70,7 @@ def test_rows_follow_the_requested_order_once_each(manager_client, assignment_id
         ({"year": 2019}, "Year", 2019),
     ],
 )
-def test_field_is_exported_as_users_read_it(
+def test_field_is_exported_as_its_display_value(
     app, manager_client, assignment_ids, fields, header, expected_value
 ):
     set_fields(app, assignment_ids[0], **fields)
@@ -127,7 +122,9 @@ def test_attempts_are_summarized(app, manager_client, agent, assignment_ids):
 @pytest.mark.parametrize(
     "text", ["=1+1", "+1", "-1", "@SUM(A1)", "{=1+1}", "<r>Tom & Jerry</r>"]
 )
-def test_text_stays_text(app, manager_client, assignment_ids, text):
+def test_formula_or_markup_is_written_as_a_string(
+    app, manager_client, assignment_ids, text
+):
     set_fields(app, assignment_ids[0], case_number=text)
 
     content = request_export(manager_client, assignment_ids).data
@@ -175,11 +172,10 @@ def test_deleted_assignment_has_no_row(app, manager_client, assignment_ids):
     assert [row["Case number"] for row in rows] == ["A-2", "A-3"]
 
 
-def test_assignments_of_another_company_have_no_rows(app, assignment_ids):
-    foreign_manager = create_user_fixture(app, create_company_fixture(app), "manager")
-    foreign_client = create_signed_in_client(app, foreign_manager)
-
-    assert export_rows(foreign_client, assignment_ids) == []
+def test_assignments_of_another_company_have_no_rows(
+    foreign_manager_client, assignment_ids
+):
+    assert export_rows(foreign_manager_client, assignment_ids) == []
 
 
 def test_agent_cannot_export(agent_client):

@@ -17,9 +17,8 @@ from tests.support.operations import (
 
 @pytest.fixture
 def alert_id(manager_client, assignment_id):
-    return push_accepted(manager_client, build_hold(assignment_id))["hold_alerts"][0][
-        "id"
-    ]
+    [alert] = push_accepted(manager_client, build_hold(assignment_id))["hold_alerts"]
+    return alert["id"]
 
 
 @pytest.mark.parametrize(

@@ -29,7 +29,7 @@ def hold_assignment(manager_client, agent):
 
 
 @pytest.fixture
-def scan_after(app, advance_time, sent_messages):
+def run_scan_after(app, advance_time, sent_messages):
     def run_scan(seconds):
         advance_time(timedelta(seconds=seconds))
         scan_in_app_context(app)
@@ -43,11 +43,11 @@ def scan_in_app_context(app):
 
 
 def test_message_names_the_case_and_vehicle_and_no_debtor(
-    agent, hold_assignment, scan_after, sent_messages
+    agent, hold_assignment, run_scan_after, sent_messages
 ):
     hold_assignment(case_number="AZ-1042", plate="7KX204")
 
-    scan_after(30)
+    run_scan_after(30)
 
     [message] = sent_messages
     assert (message.channel, message.recipient) == ("mobile", agent.phone)
@@ -62,34 +62,34 @@ def test_message_names_the_case_and_vehicle_and_no_debtor(
     ("seconds", "expected_count"), [(15, 0), (30, 1), (23 * 3600, 1), (25 * 3600, 0)]
 )
 def test_alert_is_sent_between_30_seconds_and_24_hours(
-    hold_assignment, scan_after, sent_messages, seconds, expected_count
+    hold_assignment, run_scan_after, sent_messages, seconds, expected_count
 ):
     hold_assignment()
 
-    scan_after(seconds)
+    run_scan_after(seconds)
 
     assert len(sent_messages) == expected_count
 
 
 def test_acknowledged_alert_is_not_sent(
-    agent_client, hold_assignment, scan_after, sent_messages
+    agent_client, hold_assignment, run_scan_after, sent_messages
 ):
     hold_assignment()
     [alert] = pull_changes(agent_client)["hold_alerts"]
     push_accepted(agent_client, build_alert_acknowledgement(alert["id"]))
 
-    scan_after(30)
+    run_scan_after(30)
 
     assert sent_messages == []
 
 
 def test_later_scan_does_not_repeat_the_message(
-    hold_assignment, scan_after, sent_messages
+    hold_assignment, run_scan_after, sent_messages
 ):
     hold_assignment()
 
-    scan_after(30)
-    scan_after(300)
+    run_scan_after(30)
+    run_scan_after(300)
 
     assert len(sent_messages) == 1
 
@@ -106,14 +106,14 @@ def test_concurrent_workers_send_one_message(
 
 
 def test_each_agent_gets_one_message_for_the_whole_batch(
-    agent, other_agent, hold_assignment, scan_after, sent_messages
+    agent, other_agent, hold_assignment, run_scan_after, sent_messages
 ):
     hold_assignment(case_number="FIRST")
     hold_assignment(other_agent, case_number="OTHER")
-    scan_after(15)
+    run_scan_after(15)
     hold_assignment(case_number="SECOND")
 
-    scan_after(15)
+    run_scan_after(15)
 
     bodies = {message.recipient: message.body for message in sent_messages}
     assert len(sent_messages) == 2
@@ -123,13 +123,13 @@ def test_each_agent_gets_one_message_for_the_whole_batch(
 
 
 def test_long_batch_is_counted_within_five_sms_segments(
-    manager_client, agent, scan_after, sent_messages
+    manager_client, agent, run_scan_after, sent_messages
 ):
     creations = [build_assignment(agent_id=agent.id) for _ in range(30)]
     push_accepted(manager_client, *creations)
     push_accepted(manager_client, *(build_hold(op["record_id"]) for op in creations))
 
-    scan_after(30)
+    run_scan_after(30)
 
     [message] = sent_messages
     assert len(message.body) <= 5 * 153
@@ -137,22 +137,22 @@ def test_long_batch_is_counted_within_five_sms_segments(
 
 
 def test_failed_message_is_sent_again_after_a_minute(
-    hold_assignment, scan_after, sent_messages
+    hold_assignment, run_scan_after, sent_messages
 ):
     hold_assignment()
     with patch.object(InMemoryMessageSender, "send_sms", side_effect=DeliveryError):
-        scan_after(30)
+        run_scan_after(30)
 
-    scan_after(61)
+    run_scan_after(61)
 
     assert len(sent_messages) == 1
 
 
-def test_send_time_syncs(agent_client, hold_assignment, scan_after):
+def test_send_time_syncs(agent_client, hold_assignment, run_scan_after):
     hold_assignment()
     cursor = pull_changes(agent_client)["cursor"]
 
-    scan_after(30)
+    run_scan_after(30)
 
     [alert] = pull_changes(agent_client, cursor)["hold_alerts"]
     assert alert["sms_sent_at"] is not None

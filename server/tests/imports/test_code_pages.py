@@ -3,7 +3,7 @@ import pytest
 from tests.support.spreadsheets import (
     ImportDriver,
     build_csv,
-    create_single_order_rows,
+    create_single_row_table,
     upload_file,
 )
 
@@ -19,7 +19,7 @@ NAMES_BY_CODE_PAGE = [
 
 
 def build_debtor_csv(debtor_name, encoding):
-    return build_csv(create_single_order_rows({"Borrower": debtor_name}), encoding)
+    return build_csv(create_single_row_table({"Borrower": debtor_name}), encoding)
 
 
 @pytest.mark.parametrize(("code_page", "debtor_name"), NAMES_BY_CODE_PAGE)

@@ -1,11 +1,6 @@
 import pytest
 
 from hookline.imports.fields import suggest_column_fields
-from tests.support.factories import (
-    create_company_fixture,
-    create_signed_in_client,
-    create_user_fixture,
-)
 from tests.support.spreadsheets import (
     ImportDriver,
     build_csv,
@@ -60,7 +55,7 @@ def test_header_suggests_its_field(header, expected_field):
     assert suggest_column_fields([header], {}) == [expected_field]
 
 
-def test_better_header_wins_a_contested_field():
+def test_higher_ranked_alias_gets_the_field():
     assert suggest_column_fields(["ID", "Case #"], {}) == [None, "case_number"]
 
 
@@ -79,7 +74,7 @@ def test_confirmed_mapping_is_suggested_for_the_same_headers_in_any_order(
     }
 
 
-def test_unconfirmed_mapping_is_not_remembered(manager_client):
+def test_unconfirmed_mapping_is_not_saved(manager_client):
     preview_custom_file(manager_client)
 
     assert not get_suggestion(manager_client, CUSTOM_ROWS)["is_remembered"]
@@ -98,7 +93,7 @@ def test_named_clients_mapping_applies_after_a_column_is_added(manager_client):
     assert suggestion["column_fields"] == [*CUSTOM_FIELDS, "vin"]
 
 
-def test_client_column_selects_the_remembered_mapping(manager_client):
+def test_client_column_selects_the_saved_mapping(manager_client):
     preview_custom_file(manager_client).request_confirmation()
     header, row = CUSTOM_ROWS
 
@@ -119,7 +114,7 @@ def test_headers_that_two_clients_use_suggest_no_client(manager_client):
     assert suggestion["client_name"] is None
 
 
-def test_correction_replaces_the_remembered_mapping(manager_client):
+def test_correction_replaces_the_saved_mapping(manager_client):
     driver = preview_custom_file(manager_client)
     driver.request_confirmation()
     corrected_fields = [*CUSTOM_FIELDS[:3], "notes"]
@@ -131,12 +126,12 @@ def test_correction_replaces_the_remembered_mapping(manager_client):
     assert suggestion["column_fields"] == corrected_fields
 
 
-def test_mapping_is_not_shared_with_another_company(app, manager_client):
+def test_mapping_is_not_shared_with_another_company(
+    manager_client, foreign_manager_client
+):
     preview_custom_file(manager_client).request_confirmation()
-    foreign_manager = create_user_fixture(app, create_company_fixture(app), "manager")
-    foreign_client = create_signed_in_client(app, foreign_manager)
 
-    assert not get_suggestion(foreign_client, CUSTOM_ROWS)["is_remembered"]
+    assert not get_suggestion(foreign_manager_client, CUSTOM_ROWS)["is_remembered"]
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,7 @@ import pytest
 from tests.support.spreadsheets import (
     build_csv,
     create_rows,
-    create_single_order_rows,
+    create_single_row_table,
     load_assignments,
     preview_file,
 )
@@ -54,18 +54,19 @@ def test_lender_list_becomes_assignments(app, manager_client):
         ("utf-16-le", "Ana Peña"),
     ],
 )
-def test_name_survives_the_encoding(manager_client, encoding, debtor_name):
-    rows = create_single_order_rows({"Borrower": debtor_name})
+def test_name_is_decoded_in_the_detected_encoding(
+    manager_client, encoding, debtor_name
+):
+    rows = create_single_row_table({"Borrower": debtor_name})
 
-    [row] = preview_file(manager_client, build_csv(rows, encoding, "\t")).list_rows(
-        "new"
-    )
+    driver = preview_file(manager_client, build_csv(rows, encoding, "\t"))
 
+    [row] = driver.list_rows("new")
     assert row["field_values"]["debtor_name"] == debtor_name
 
 
 def test_nul_padding_is_removed(manager_client):
-    content = build_csv(create_single_order_rows({"Borrower": "Ana Ruiz\0\0"}))
+    content = build_csv(create_single_row_table({"Borrower": "Ana Ruiz\0\0"}))
 
     [row] = preview_file(manager_client, content).list_rows("new")
 
@@ -137,8 +138,8 @@ def test_trailing_empty_cells_are_optional(manager_client, row_suffix):
 
 
 def test_overlong_case_number_is_listed_as_invalid(manager_client):
-    content = build_csv(create_single_order_rows({"Account #": "A" * 200_000}))
+    content = build_csv(create_single_row_table({"Account #": "A" * 200_000}))
 
-    assert preview_file(manager_client, content).list_reasons("invalid") == [
-        (2, "too_long")
-    ]
+    driver = preview_file(manager_client, content)
+
+    assert driver.list_reasons("invalid") == [(2, "too_long")]

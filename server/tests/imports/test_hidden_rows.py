@@ -16,7 +16,7 @@ from tests.support.spreadsheets import (
 
 @pytest.fixture
 def filtered_workbook():
-    """Orders A-1 and A-2, with a filter that hides A-1 in row 2."""
+    """Cases A-1 and A-2, with a filter that hides A-1 in row 2."""
     output = io.BytesIO()
     with xlsxwriter.Workbook(output) as workbook:
         sheet = workbook.add_worksheet("Orders & holds")

@@ -11,6 +11,7 @@ from hookline.database.transaction import begin_transaction
 from hookline.imports import execution
 from hookline.sync.company_transaction import begin_company_transaction
 from hookline.users.models import User
+from tests.support.accounts import run_concurrently
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,
@@ -20,7 +21,7 @@ from tests.support.spreadsheets import (
     ImportDriver,
     build_csv,
     create_rows,
-    create_single_order_rows,
+    create_single_row_table,
     load_assignments,
     preview_file,
 )
@@ -32,7 +33,7 @@ EQUIVALENT_CASE_NUMBERS = [
 ]
 
 
-def preview_orders(client, row_count):
+def preview_rows(client, row_count):
     return preview_file(client, build_csv(create_rows(row_count)))
 
 
@@ -68,7 +69,7 @@ def test_preview_counts_every_row(manager_client):
 
 
 def test_pages_list_every_row_once(manager_client):
-    driver = preview_orders(manager_client, 4)
+    driver = preview_rows(manager_client, 4)
 
     first_page = driver.request_rows("new", limit=2).json
     last_page = driver.request_rows("new", limit=2, after_row_number=3).json
@@ -79,7 +80,7 @@ def test_pages_list_every_row_once(manager_client):
 
 
 def test_batch_before_confirmation_creates_nothing(app, manager_client):
-    response = preview_orders(manager_client, 2).request_batch()
+    response = preview_rows(manager_client, 2).request_batch()
 
     assert response.status_code == 409
     assert load_assignments(app) == []
@@ -92,7 +93,7 @@ def test_confirmation_needs_a_preview(manager_client):
 
 
 def test_new_preview_needs_a_new_confirmation(manager_client):
-    driver = preview_orders(manager_client, 1)
+    driver = preview_rows(manager_client, 1)
     driver.request_confirmation()
 
     driver.request_preview(client_name="Other Bank")
@@ -101,7 +102,7 @@ def test_new_preview_needs_a_new_confirmation(manager_client):
 
 
 def test_each_batch_imports_200_rows(manager_client):
-    driver = preview_orders(manager_client, 450)
+    driver = preview_rows(manager_client, 450)
     driver.request_confirmation()
 
     progress = [driver.request_batch().json["imported_count"] for _ in range(4)]
@@ -109,8 +110,8 @@ def test_each_batch_imports_200_rows(manager_client):
     assert progress == [200, 400, 450, 450]
 
 
-def test_chosen_agent_pulls_the_orders(manager_client, agent, agent_client):
-    preview_orders(manager_client, 2).import_rows(agent.id)
+def test_chosen_agent_pulls_the_assignments(manager_client, agent, agent_client):
+    preview_rows(manager_client, 2).import_rows(agent.id)
 
     assignments = agent_client.get("/sync?since=0").json["assignments"]
 
@@ -123,13 +124,15 @@ def test_chosen_agent_pulls_the_orders(manager_client, agent, agent_client):
 def test_agent_of_another_company_is_refused(app, manager_client):
     foreign_agent = create_user_fixture(app, create_company_fixture(app))
 
-    response = preview_orders(manager_client, 1).request_confirmation(foreign_agent.id)
+    response = preview_rows(manager_client, 1).request_confirmation(foreign_agent.id)
 
     assert list(response.json["fields"]) == ["agent_id"]
 
 
-def test_agent_deactivated_after_confirmation_gets_no_order(app, manager_client, agent):
-    driver = preview_orders(manager_client, 1)
+def test_agent_deactivated_after_confirmation_gets_no_assignment(
+    app, manager_client, agent
+):
+    driver = preview_rows(manager_client, 1)
     driver.request_confirmation(agent.id)
     with app.app_context(), begin_transaction():
         db.session.execute(update(User).filter_by(id=agent.id).values(active=False))
@@ -141,28 +144,32 @@ def test_agent_deactivated_after_confirmation_gets_no_order(app, manager_client,
 
 
 def test_second_import_of_a_file_creates_nothing(app, manager_client):
-    preview_orders(manager_client, 3).import_rows()
+    preview_rows(manager_client, 3).import_rows()
 
-    counts = preview_orders(manager_client, 3).import_rows()
+    counts = preview_rows(manager_client, 3).import_rows()
 
     assert (counts["imported_count"], counts["duplicate_count"]) == (0, 3)
     assert len(load_assignments(app)) == 3
 
 
-@pytest.mark.parametrize(("first", "second"), EQUIVALENT_CASE_NUMBERS)
-def test_existing_case_number_matches_by_collation(app, manager_client, first, second):
-    preview_case_numbers(manager_client, first).import_rows()
+@pytest.mark.parametrize(("case_number", "variant"), EQUIVALENT_CASE_NUMBERS)
+def test_existing_case_number_matches_by_collation(
+    app, manager_client, case_number, variant
+):
+    preview_case_numbers(manager_client, case_number).import_rows()
 
-    [row] = preview_case_numbers(manager_client, second).list_rows("duplicate")
+    [row] = preview_case_numbers(manager_client, variant).list_rows("duplicate")
 
-    assert row["field_values"]["case_number"] == second
+    assert row["field_values"]["case_number"] == variant
     assert row["issues"][0]["reason"] == "already_exists"
     assert row["issues"][0]["assignment_id"] == load_assignments(app)[0].id
 
 
-@pytest.mark.parametrize(("first", "second"), EQUIVALENT_CASE_NUMBERS)
-def test_repeated_case_number_matches_by_collation(manager_client, first, second):
-    driver = preview_case_numbers(manager_client, first, "X-1", second)
+@pytest.mark.parametrize(("case_number", "variant"), EQUIVALENT_CASE_NUMBERS)
+def test_repeated_case_number_matches_by_collation(
+    manager_client, case_number, variant
+):
+    driver = preview_case_numbers(manager_client, case_number, "X-1", variant)
 
     [row] = driver.list_rows("duplicate")
 
@@ -172,8 +179,8 @@ def test_repeated_case_number_matches_by_collation(manager_client, first, second
 
 
 def test_invalid_row_does_not_make_its_corrected_copy_a_duplicate(manager_client):
-    header, invalid_row = create_single_order_rows({"Year": "1900"})
-    _, valid_row = create_single_order_rows({"Year": "2019"})
+    header, invalid_row = create_single_row_table({"Year": "1900"})
+    _, valid_row = create_single_row_table({"Year": "2019"})
 
     driver = preview_file(manager_client, build_csv([header, invalid_row, valid_row]))
 
@@ -181,22 +188,21 @@ def test_invalid_row_does_not_make_its_corrected_copy_a_duplicate(manager_client
 
 
 def test_case_number_of_a_deleted_assignment_is_new(app, manager_client):
-    preview_orders(manager_client, 1).import_rows()
+    preview_rows(manager_client, 1).import_rows()
     with app.app_context(), begin_transaction():
         db.session.execute(update(Assignment).values(deleted_at=get_current_time()))
 
-    assert preview_orders(manager_client, 1).import_rows()["imported_count"] == 1
+    assert preview_rows(manager_client, 1).import_rows()["imported_count"] == 1
 
 
-def test_case_number_of_another_company_is_new(app, manager_client):
-    foreign_manager = create_user_fixture(app, create_company_fixture(app), "manager")
-    preview_orders(create_signed_in_client(app, foreign_manager), 1).import_rows()
+def test_case_number_of_another_company_is_new(manager_client, foreign_manager_client):
+    preview_rows(foreign_manager_client, 1).import_rows()
 
-    assert preview_orders(manager_client, 1).import_rows()["imported_count"] == 1
+    assert preview_rows(manager_client, 1).import_rows()["imported_count"] == 1
 
 
-def test_case_number_taken_after_the_preview_becomes_a_duplicate(manager_client):
-    driver = preview_orders(manager_client, 3)
+def test_case_number_reserved_after_the_preview_becomes_a_duplicate(manager_client):
+    driver = preview_rows(manager_client, 3)
     preview_case_numbers(manager_client, "a-2").import_rows()
 
     counts = driver.import_rows()
@@ -206,14 +212,13 @@ def test_case_number_taken_after_the_preview_becomes_a_duplicate(manager_client)
 
 
 def test_overlapping_batches_import_each_row_once(app, manager, manager_client):
-    driver = preview_orders(manager_client, 450)
+    driver = preview_rows(manager_client, 450)
     driver.request_confirmation()
     clients = [create_signed_in_client(app, manager) for _ in range(4)]
 
-    with ThreadPoolExecutor() as executor:
-        responses = list(
-            executor.map(lambda client: client.post(f"{driver.url}/batches"), clients)
-        )
+    responses = run_concurrently(
+        lambda client: client.post(f"{driver.url}/batches"), clients
+    )
 
     assert [response.json["duplicate_count"] for response in responses] == [0] * 4
     assert len(load_assignments(app)) == 450
@@ -222,7 +227,7 @@ def test_overlapping_batches_import_each_row_once(app, manager, manager_client):
 def test_batch_that_fails_before_its_commit_is_repeated(
     app, manager_client, monkeypatch
 ):
-    driver = preview_orders(manager_client, 3)
+    driver = preview_rows(manager_client, 3)
     driver.request_confirmation()
     create_batch = execution.create_batch
 
@@ -241,7 +246,7 @@ def test_batch_that_fails_before_its_commit_is_repeated(
 def test_another_server_process_continues_an_import(
     manager, manager_client, create_app_variant
 ):
-    driver = preview_orders(manager_client, 2)
+    driver = preview_rows(manager_client, 2)
 
     driver.client = create_signed_in_client(create_app_variant(), manager)
 
@@ -254,6 +259,6 @@ def test_upload_and_preview_do_not_need_the_company_lock(app, company, manager_c
         app.app_context(),
         begin_company_transaction(company.id),
     ):
-        driver = executor.submit(preview_orders, manager_client, 1).result()
+        driver = executor.submit(preview_rows, manager_client, 1).result()
 
     assert len(driver.list_rows("new")) == 1

@@ -4,13 +4,13 @@ from hookline.imports.fields import suggest_column_fields
 from hookline.imports.reader.sheets import normalize_cell
 from hookline.imports.row_conversion import convert_row
 from hookline.imports.schemas import ImportPreviewRequest
-from tests.support.spreadsheets import PREVIEW_DEFAULTS, create_single_order_rows
+from tests.support.spreadsheets import PREVIEW_DEFAULTS, create_single_row_table
 
 SPLIT_ADDRESS = {"Address": "9 Oak St", "City": "Boston", "State": "ma"}
 
 
 def convert_cells(cells_by_header):
-    headers, cells = create_single_order_rows(cells_by_header)
+    headers, cells = create_single_row_table(cells_by_header)
     request = ImportPreviewRequest(
         sheet_index=0,
         column_fields=suggest_column_fields(headers, {}),

@@ -8,7 +8,7 @@ from tests.support.spreadsheets import (
     ImportDriver,
     build_xlsx,
     create_rows,
-    create_single_order_rows,
+    create_single_row_table,
     create_workbook,
     load_assignments,
     preview_file,
@@ -18,7 +18,7 @@ from tests.support.spreadsheets import (
 
 def test_numeric_cells_read_as_their_text(manager_client):
     numbers = {"Account #": 123456789012345, "Year": 2019, "Model": 300, "ZIP": 2134}
-    rows = create_single_order_rows(numbers | {"Address": "9 Oak St"})
+    rows = create_single_row_table(numbers | {"Address": "9 Oak St"})
 
     [row] = preview_file(manager_client, build_xlsx(rows)).list_rows("new")
 
@@ -37,7 +37,7 @@ def test_numeric_cells_read_as_their_text(manager_client):
 def test_zeros_added_by_the_cell_format_are_kept(
     manager_client, number_format, expected_case_number
 ):
-    workbook = create_workbook(Orders=create_single_order_rows({"Account #": 1234}))
+    workbook = create_workbook(Orders=create_single_row_table({"Account #": 1234}))
     workbook["Orders"]["A2"].number_format = number_format
 
     [row] = preview_file(manager_client, serialize_workbook(workbook)).list_rows("new")
@@ -54,8 +54,8 @@ def test_zeros_added_by_the_cell_format_are_kept(
         ({"Plate": "=UPPER(A2)"}, "uncalculated_formula"),
     ],
 )
-def test_lost_value_names_its_cause(manager_client, cells, expected_reason):
-    driver = preview_file(manager_client, build_xlsx(create_single_order_rows(cells)))
+def test_corrupted_cell_value_names_its_cause(manager_client, cells, expected_reason):
+    driver = preview_file(manager_client, build_xlsx(create_single_row_table(cells)))
 
     assert driver.list_reasons("invalid") == [(2, expected_reason)]
 
@@ -105,7 +105,7 @@ def test_every_sheet_with_content_is_reported(manager_client):
 
 def test_second_sheet_imports_from_the_same_upload(app, manager_client):
     workbook = create_workbook(
-        East=create_rows(1), West=create_single_order_rows({"Account #": "W-1"})
+        East=create_rows(1), West=create_single_row_table({"Account #": "W-1"})
     )
     driver = preview_file(manager_client, serialize_workbook(workbook))
     driver.import_rows()

@@ -45,7 +45,7 @@ def test_response_reveals_neither_the_account_nor_its_limit(app, agent):
     }
 
 
-def test_request_reads_no_account_before_it_answers(agent, create_app_variant):
+def test_request_runs_no_sql_statement(agent, create_app_variant):
     app_without_worker = create_app_variant()
 
     with record_statements(app_without_worker) as statements:
@@ -105,5 +105,5 @@ def test_purge_keeps_codes_that_count_toward_the_limit(
     ("channel", "address"),
     [("email", "6025550142"), ("email", ""), ("mobile", "kim@example.com")],
 )
-def test_address_must_suit_the_channel(app, channel, address):
+def test_address_format_must_match_the_channel(app, channel, address):
     assert list(request_reset(app, address, channel).json["fields"]) == ["address"]

@@ -24,7 +24,7 @@ def test_only_the_users_own_cache_may_keep_the_file(manager_client, photo_url):
     assert "Authorization" in response.vary
 
 
-def test_matching_etag_answers_304(manager_client, photo_url):
+def test_matching_etag_gets_304(manager_client, photo_url):
     etag = manager_client.get(photo_url).headers["ETag"]
 
     response = manager_client.get(photo_url, headers={"If-None-Match": etag})
@@ -81,15 +81,13 @@ def test_unknown_size_is_named(agent_client, photo_url):
     assert list(response.json["fields"]) == ["size"]
 
 
-def test_unmounted_media_directory_answers_503(
-    agent_client, photo_url, media_directory
-):
+def test_unmounted_media_directory_gets_503(agent_client, photo_url, media_directory):
     rmtree(media_directory)
 
     assert agent_client.get(photo_url).status_code == 503
 
 
-def test_lost_file_is_not_found(agent_client, photo_url, media_directory):
+def test_missing_file_is_not_found(agent_client, photo_url, media_directory):
     for path in media_directory.rglob("*.jpg"):
         path.unlink()
 

@@ -59,7 +59,7 @@ def test_conforming_file_is_stored_byte_for_byte(agent_client, photo_id, name):
 
 
 @pytest.mark.parametrize("name", INVALID_FILES)
-def test_anything_but_a_whole_jpeg_is_refused(agent_client, photo_id, name):
+def test_truncated_or_non_jpeg_file_is_refused(agent_client, photo_id, name):
     response = upload_photo(agent_client, photo_id, INVALID_FILES[name])
 
     assert response.status_code == 422
@@ -94,7 +94,7 @@ def test_cmyk_image_is_converted(agent_client, photo_id):
     assert download_image(agent_client, photo_id).mode == "RGB"
 
 
-def test_invalid_exif_does_not_lose_the_photo(agent_client, photo_id):
+def test_jpeg_with_invalid_exif_is_accepted(agent_client, photo_id):
     content = create_jpeg(exif=b"Exif\x00\x00not a TIFF header", dpi=(72, 72))
 
     assert upload_photo(agent_client, photo_id, content).status_code == 200

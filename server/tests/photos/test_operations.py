@@ -1,8 +1,6 @@
 import pytest
 
-from hookline.database.base import db
-from hookline.database.transaction import begin_transaction
-from hookline.photos.models import Photo
+from tests.support.images import create_jpeg, upload_photo
 from tests.support.operations import (
     build_attempt,
     build_damage_item,
@@ -29,7 +27,7 @@ def build_caption_update(photo_creation, caption):
     return build_retry(photo_creation, caption=caption) | {"op": "update"}
 
 
-def test_payload_cannot_claim_an_upload(agent_client, assignment_id):
+def test_payload_cannot_set_the_upload_state(agent_client, assignment_id):
     operation = build_photo(assignment_id, upload_state="done", remote_id="file")
 
     [photo] = push_accepted(agent_client, operation)["assignments"][0]["photos"]
@@ -37,9 +35,7 @@ def test_payload_cannot_claim_an_upload(agent_client, assignment_id):
     assert (photo["upload_state"], photo["remote_id"]) == ("queued", None)
 
 
-def test_caption_edit_reaches_other_phones(
-    manager_client, agent_client, photo_creation
-):
+def test_manager_pulls_the_edited_caption(manager_client, agent_client, photo_creation):
     cursor = pull_changes(manager_client)["cursor"]
 
     push_accepted(agent_client, build_caption_update(photo_creation, "Rear"))
@@ -74,24 +70,21 @@ def test_deletion_unlinks_attempts_and_drafts(
     assert assignment["condition_reports"][0]["damage_items"][0]["photo_id"] is None
 
 
-def test_uploaded_photo_cannot_be_deleted(app, agent_client, photo_creation):
-    with app.app_context(), begin_transaction():
-        db.session.get_one(Photo, photo_creation["record_id"]).remote_id = "file"
+def test_uploaded_photo_cannot_be_deleted(agent_client, photo_creation):
+    upload_photo(agent_client, photo_creation["record_id"], create_jpeg())
 
-    assert (
-        push_rejected(agent_client, build_delete(photo_creation))["code"]
-        == "deletion_not_allowed"
-    )
+    error = push_rejected(agent_client, build_delete(photo_creation))
+
+    assert error["code"] == "deletion_not_allowed"
 
 
 def test_signature_image_cannot_be_deleted(agent_client, assignment_id):
     image, signature = build_signature_operations(assignment_id)
     push_accepted(agent_client, image, signature)
 
-    assert (
-        push_rejected(agent_client, build_delete(image))["code"]
-        == "deletion_not_allowed"
-    )
+    error = push_rejected(agent_client, build_delete(image))
+
+    assert error["code"] == "deletion_not_allowed"
 
 
 def test_photo_of_a_submitted_report_cannot_be_deleted(
@@ -104,10 +97,9 @@ def test_photo_of_a_submitted_report_cannot_be_deleted(
         build_report(assignment_id, damage_items=damage_items, state="submitted"),
     )
 
-    assert (
-        push_rejected(agent_client, build_delete(photo_creation))["code"]
-        == "deletion_not_allowed"
-    )
+    error = push_rejected(agent_client, build_delete(photo_creation))
+
+    assert error["code"] == "deletion_not_allowed"
 
 
 def test_photo_cannot_be_deleted_after_the_recovery(
@@ -115,7 +107,6 @@ def test_photo_cannot_be_deleted_after_the_recovery(
 ):
     push_accepted(agent_client, *build_recovery_operations(assignment_id))
 
-    assert (
-        push_rejected(agent_client, build_delete(photo_creation))["code"]
-        == "deletion_not_allowed"
-    )
+    error = push_rejected(agent_client, build_delete(photo_creation))
+
+    assert error["code"] == "deletion_not_allowed"

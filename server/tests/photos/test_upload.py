@@ -143,7 +143,7 @@ def test_missing_file_part_is_named(agent_client, photo_id, file_fields):
     assert list(response.json["fields"]) == ["file"]
 
 
-def test_unmounted_media_directory_answers_503(agent_client, photo_id, media_directory):
+def test_unmounted_media_directory_gets_503(agent_client, photo_id, media_directory):
     media_directory.rmdir()
 
     response = upload_photo(agent_client, photo_id, JPEG)
@@ -152,7 +152,7 @@ def test_unmounted_media_directory_answers_503(agent_client, photo_id, media_dir
     assert response.json["code"] == "service_unavailable"
 
 
-def test_retry_succeeds_once_the_media_directory_is_back(
+def test_retry_succeeds_once_the_media_directory_is_remounted(
     agent_client, photo_id, media_directory
 ):
     media_directory.rmdir()

@@ -26,9 +26,8 @@ def test_recovery_sets_the_status_and_writes_an_event(agent_client, assignment_i
 
     assert assignment["status"] == "Recovered"
     assert assignment["recovery"]["id"] == operations[-1]["record_id"]
-    assert [event["to_status"] for event in assignment["status_events"]] == [
-        "Recovered"
-    ]
+    [event] = assignment["status_events"]
+    assert event["to_status"] == "Recovered"
 
 
 def test_gate_names_everything_that_is_missing(agent_client, assignment_id):
@@ -78,19 +77,19 @@ def test_recovery_without_location_text_needs_both_coordinates(
         assignment_id, location_text="", **coordinates
     )
 
-    assert (
-        list_results(push_operations(agent_client, *operations))[-1] == expected_result
-    )
+    body = push_operations(agent_client, *operations)
+
+    assert list_results(body)[-1] == expected_result
 
 
 @pytest.mark.parametrize(
-    ("status", "expected_code"),
-    [("OnHold", "assignment_on_hold"), ("Closed", "assignment_closed")],
+    ("build_change", "expected_code"),
+    [(build_hold, "assignment_on_hold"), (build_close, "assignment_closed")],
 )
 def test_late_recovery_is_rejected_and_flagged(
-    manager_client, agent_client, assignment_id, status, expected_code
+    manager_client, agent_client, assignment_id, build_change, expected_code
 ):
-    push_accepted(manager_client, build_close(assignment_id, status=status))
+    push_accepted(manager_client, build_change(assignment_id))
     *evidence, recovery = build_recovery_operations(assignment_id)
     push_accepted(agent_client, *evidence)
 

@@ -104,7 +104,7 @@ def test_stops_that_may_not_be_added_are_dropped(
     assert list_stops(body) == [(assignment_id, 1)]
 
 
-def test_stored_stops_survive_a_save_whatever_their_status(
+def test_save_keeps_stored_stops_of_any_status(
     manager_client, agent_client, assignment_ids, run_list
 ):
     held_id, closed_id, open_id = assignment_ids

@@ -10,14 +10,11 @@ from tests.support.operations import (
 def test_signature_is_stored_with_its_image(agent_client, assignment_id):
     image, signature = build_signature_operations(assignment_id, signer_role="debtor")
 
-    [stored] = push_accepted(agent_client, image, signature)["assignments"][0][
-        "signatures"
-    ]
+    body = push_accepted(agent_client, image, signature)
 
-    assert (stored["signer_role"], stored["image_photo_id"]) == (
-        "debtor",
-        image["record_id"],
-    )
+    [stored_signature] = body["assignments"][0]["signatures"]
+    assert stored_signature["signer_role"] == "debtor"
+    assert stored_signature["image_photo_id"] == image["record_id"]
 
 
 def test_asset_photo_is_not_a_signature_image(agent_client, assignment_id):

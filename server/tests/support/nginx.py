@@ -1,20 +1,16 @@
 """nginx with deploy/nginx-site.conf, on a loopback port with its own certificate."""
 
 import getpass
-import subprocess
 from dataclasses import dataclass
 from pathlib import Path
 
 import requests
 
+from tests.support.certificates import create_certificate
 from tests.support.openapi import SERVER_DIRECTORY
 from tests.support.processes import find_free_port, is_port_open, wait_until
 
 TEMPORARY_PATH_KINDS = ["client_body", "proxy", "fastcgi", "uwsgi", "scgi"]
-CERTIFICATE_COMMAND = (
-    "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=hookline "
-    "-addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem"
-)
 
 
 @dataclass(frozen=True)
@@ -32,9 +28,7 @@ class Proxy:
 def start_nginx(deployment, directory, upstream_url=None):
     """Start nginx as a process of `deployment`, by default in front of its API."""
     port = find_free_port()
-    subprocess.run(
-        CERTIFICATE_COMMAND.split(), cwd=directory, check=True, capture_output=True
-    )
+    create_certificate(directory)
     upstream_address = (upstream_url or deployment.api_url).removeprefix("http://")
     site = (SERVER_DIRECTORY / "deploy" / "nginx-site.conf").read_text()
     for original, replacement in {

@@ -14,15 +14,15 @@ PREVIEW_DEFAULTS = {"client_name": "Fixture Finance", "default_asset_type": "car
 
 
 def create_rows(row_count):
-    """Return a header and `row_count` valid orders, numbered from A-1."""
+    """Return a header and `row_count` valid rows, numbered from A-1."""
     return [
         ["Account #", *ROW_DEFAULTS],
         *([f"A-{index + 1}", *ROW_DEFAULTS.values()] for index in range(row_count)),
     ]
 
 
-def create_single_order_rows(cells_by_header):
-    """Return a header and one order. A value of None removes a default column."""
+def create_single_row_table(cells_by_header):
+    """Return a header and one row. A value of None removes a default column."""
     cells = {"Account #": "A-1"} | ROW_DEFAULTS | cells_by_header
     cells = {header: cell for header, cell in cells.items() if cell is not None}
     return [list(cells), list(cells.values())]

@@ -73,21 +73,27 @@ def build_valid_operations(assignment_id):
     ]
 
 
-@pytest.mark.parametrize("operation_index", range(len(build_valid_operations(""))))
-def test_any_payload_value_gets_a_result(
+@pytest.mark.parametrize(
+    "operation_index",
+    range(len(build_valid_operations(""))),
+    ids=[operation["table"] for operation in build_valid_operations("")],
+)
+def test_invalid_payload_value_never_fails_the_request(
     manager_client, agent_client, assignment_id, operation_index
 ):
-    template = build_valid_operations(assignment_id)[operation_index]
+    def build_variant(**payload_changes):
+        """Each call has a new record id, so that none is skipped as a repeat."""
+        operation = build_valid_operations(assignment_id)[operation_index]
+        return build_retry(operation, **payload_changes)
+
+    template = build_variant()
     client = agent_client if template["table"] == "run_lists" else manager_client
 
     for field in template["payload"]:
-        operations = [
-            build_retry(
-                build_valid_operations(assignment_id)[operation_index], **{field: value}
-            )
-            for value in INVALID_VALUES
-        ]
-        assert "rejected" in list_results(push_operations(client, *operations))
+        operations = [build_variant(**{field: value}) for value in INVALID_VALUES]
+        body = push_operations(client, *operations)
+
+        assert "rejected" in list_results(body), field
 
 
 @pytest.mark.parametrize("field", ["table", "op", "record_id", "payload"])

@@ -2,13 +2,10 @@
 
 import json
 import os
-import socket
 from contextlib import ExitStack
-from threading import Thread
 
 import pytest
 import websocket
-from werkzeug.serving import make_server
 
 from hookline.auth.authentication import decode_session_id
 from hookline.auth.sessions import create_session_token
@@ -26,10 +23,11 @@ from tests.support.operations import (
     push_accepted,
     push_rejected,
 )
+from tests.support.processes import reserve_closed_port, serve_wsgi_app
 
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
 RECEIVE_TIMEOUT_SECONDS = 10
-SILENCE_TIMEOUT_SECONDS = 0.3
+NO_PACKET_TIMEOUT_SECONDS = 0.3
 # Packets of the Socket.IO protocol, version 5.
 CONNECT_PREFIX = "40"
 DISCONNECT_PACKET = "41"
@@ -40,9 +38,8 @@ CONNECT_ERROR_PREFIX = "44"
 @pytest.fixture(scope="session")
 def unreachable_redis_url():
     """The port refuses connections, and stays reserved while the listener retries."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield f"redis://127.0.0.1:{bound_socket.getsockname()[1]}"
+    with reserve_closed_port() as port:
+        yield f"redis://127.0.0.1:{port}"
 
 
 @pytest.fixture
@@ -56,11 +53,9 @@ def open_socket(exit_stack):
     """Serve an application, and return a socket that has sent `auth` to it."""
 
     def send_connect_packet(worker_app, auth):
-        server = make_server("127.0.0.1", 0, worker_app, threaded=True)
-        Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
-        exit_stack.callback(server.shutdown)
+        url = exit_stack.enter_context(serve_wsgi_app(worker_app))
         connection = websocket.create_connection(
-            f"ws://127.0.0.1:{server.port}/socket.io/?EIO=4&transport=websocket",
+            url.replace("http:", "ws:") + "/socket.io/?EIO=4&transport=websocket",
             timeout=RECEIVE_TIMEOUT_SECONDS,
             # Android sends the public origin, which differs from the proxied host.
             origin="https://api.example.com",
@@ -96,7 +91,7 @@ def disconnect_token(app, token):
 
 
 def assert_no_packet(connection):
-    connection.settimeout(SILENCE_TIMEOUT_SECONDS)
+    connection.settimeout(NO_PACKET_TIMEOUT_SECONDS)
     with pytest.raises(websocket.WebSocketTimeoutException):
         connection.recv()
     connection.settimeout(RECEIVE_TIMEOUT_SECONDS)
@@ -141,7 +136,7 @@ def test_unaffected_users_are_not_notified(
         assert_no_packet(connection)
 
 
-def test_rejected_operation_notifies_no_one(
+def test_rejected_operation_emits_no_event(
     app, connect_user, manager, agent_client, assignment_id
 ):
     connection = connect_user(app, manager)

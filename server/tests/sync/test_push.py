@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from typing import get_args
 
 import pytest
@@ -6,6 +5,7 @@ import pytest
 from hookline import limits
 from hookline.sync.operation_handlers import HANDLERS_BY_TABLE
 from hookline.sync.operation_schemas import SyncOperation
+from tests.support.accounts import run_concurrently
 from tests.support.factories import create_signed_in_client
 from tests.support.operations import (
     build_assignment,
@@ -52,11 +52,8 @@ def test_one_batch_takes_a_new_assignment_to_closed(manager_client):
     )
 
     events = body["assignments"][0]["status_events"]
-    assert [event["to_status"] for event in events] == [
-        "Located",
-        "Recovered",
-        "Closed",
-    ]
+    statuses = [event["to_status"] for event in events]
+    assert statuses == ["Located", "Recovered", "Closed"]
 
 
 def test_repeated_operation_is_applied_once(agent_client, assignment_id):
@@ -84,8 +81,7 @@ def test_overlapping_retries_are_applied_once(
     hold = build_hold(assignment_id)
     clients = [create_signed_in_client(app, manager) for _ in range(4)]
 
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(lambda client: push_accepted(client, hold), clients))
+    run_concurrently(lambda client: push_accepted(client, hold), clients)
 
     assert fetch_assignment(manager_client, assignment_id)["version"] == 2
 
@@ -165,7 +161,5 @@ def test_oversized_batch_is_refused(agent_client, assignment_id):
         "/sync/ops", json={"device_id": "phone", "operations": operations}
     )
 
-    assert (response.status_code, list(response.json["fields"])) == (
-        422,
-        ["operations"],
-    )
+    assert response.status_code == 422
+    assert list(response.json["fields"]) == ["operations"]

@@ -38,14 +38,20 @@ def test_deactivation_syncs(manager_client, agent):
     assert (user["id"], user["active"]) == (agent.id, False)
 
 
-def test_reactivation_allows_sign_in_but_restores_no_session(
-    app, manager_client, agent, agent_client
-):
+def test_reactivation_allows_sign_in(app, manager_client, agent):
     deactivate_user(manager_client, agent)
 
     manager_client.post(f"/team/{agent.id}/reactivate")
 
     assert sign_in(app, agent.username).status_code == 200
+
+
+def test_reactivation_restores_no_session(manager_client, agent, agent_client):
+    deactivate_user(manager_client, agent)
+
+    response = manager_client.post(f"/team/{agent.id}/reactivate")
+
+    assert response.json["active"] is True
     assert get_sync_status(agent_client) == 401
 
 
@@ -73,9 +79,7 @@ def test_reassignment_moves_unfinished_assignments_in_batches(
     assert {assignment["id"] for assignment in assignments} == set(moved_ids)
 
 
-def test_reassignment_to_nobody_is_noted_on_the_timeline(
-    manager_client, agent, assignment_id
-):
+def test_unassignment_adds_a_timeline_note(manager_client, agent, assignment_id):
     deactivate_user(manager_client, agent, reassignment={"agent_id": None})
 
     assignment = fetch_assignment(manager_client, assignment_id)
@@ -84,7 +88,7 @@ def test_reassignment_to_nobody_is_noted_on_the_timeline(
     assert [entry["field"] for entry in note["entries"]] == ["agent_id"]
 
 
-def test_reactivated_agent_learns_of_the_reassignment(
+def test_reactivated_agent_pulls_the_reassignment(
     app, manager_client, agent, agent_client
 ):
     assignment_ids = sorted(create_assignment(manager_client, agent) for _ in range(3))
@@ -137,7 +141,7 @@ def test_last_active_manager_cannot_be_deactivated(
     assert (response.status_code, response.json["code"]) == (409, "last_active_manager")
 
 
-def test_one_of_two_managers_survives_mutual_deactivation(
+def test_concurrent_mutual_deactivation_leaves_one_active_manager(
     app, company, manager, manager_client
 ):
     second_manager = create_user_fixture(app, company, "manager")

@@ -43,7 +43,7 @@ def test_assignment_count_covers_unfinished_work(manager_client, agent, other_ag
     assert members[other_agent.id]["active_assignment_count"] == 0
 
 
-def test_edited_details_reach_the_users_phone(manager_client, agent, agent_client):
+def test_user_pulls_the_edited_details(manager_client, agent, agent_client):
     cursor = pull_changes(agent_client)["cursor"]
 
     update_member(manager_client, agent, display_name="Zoë 🚚", phone="602 555 0142")

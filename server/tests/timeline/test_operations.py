@@ -35,10 +35,9 @@ def test_second_resolution_changes_nothing(manager_client, flagged_note):
 
 
 def test_agent_cannot_resolve_a_flag(agent_client, flagged_note):
-    assert (
-        push_rejected(agent_client, build_flag_resolution(flagged_note))["code"]
-        == "forbidden"
-    )
+    error = push_rejected(agent_client, build_flag_resolution(flagged_note))
+
+    assert error["code"] == "forbidden"
 
 
 def test_note_must_belong_to_the_named_assignment(foreign_manager_client, flagged_note):

@@ -14,23 +14,39 @@ from tests.support.operations import (
 )
 
 
-def test_hook_keeps_its_confirmation_and_moves_no_status(agent_client, assignment_id):
+def test_tow_event_references_its_confirmation(agent_client, assignment_id):
     confirmation = build_phone_confirmation(assignment_id)
-    hook = build_tow_event(assignment_id, confirmation_id=confirmation["record_id"])
+    confirmation_id = confirmation["record_id"]
+    tow_event = build_tow_event(assignment_id, confirmation_id=confirmation_id)
 
-    [assignment] = push_accepted(agent_client, confirmation, hook)["assignments"]
+    [assignment] = push_accepted(agent_client, confirmation, tow_event)["assignments"]
 
-    assert assignment["tow_events"][0]["confirmation_id"] == confirmation["record_id"]
-    assert (assignment["status"], assignment["timeline_notes"]) == ("Open", [])
+    assert assignment["tow_events"][0]["confirmation_id"] == confirmation_id
+
+
+def test_tow_event_does_not_change_the_status(agent_client, assignment_id):
+    body = push_accepted(agent_client, build_tow_event(assignment_id))
+
+    assert body["assignments"][0]["status"] == "Open"
+
+
+def test_tow_event_on_an_open_assignment_is_not_flagged(agent_client, assignment_id):
+    push_accepted(agent_client, build_tow_event(assignment_id))
+
+    assert list_flagged_notes(agent_client, assignment_id) == []
 
 
 def test_confirmation_must_belong_to_the_assignment(manager_client, assignment_id):
     confirmation = build_phone_confirmation(create_assignment(manager_client))
     push_accepted(manager_client, confirmation)
 
-    hook = build_tow_event(assignment_id, confirmation_id=confirmation["record_id"])
+    tow_event = build_tow_event(
+        assignment_id, confirmation_id=confirmation["record_id"]
+    )
 
-    assert list(push_rejected(manager_client, hook)["fields"]) == ["confirmation_id"]
+    assert list(push_rejected(manager_client, tow_event)["fields"]) == [
+        "confirmation_id"
+    ]
 
 
 def test_release_needs_a_reason(agent_client, assignment_id):
@@ -53,7 +69,7 @@ def test_release_keeps_both_records(agent_client, assignment_id):
 
 
 @pytest.mark.parametrize("build_status_change", [build_hold, build_close])
-def test_late_hook_is_stored_and_flagged(
+def test_tow_event_after_a_hold_or_close_is_flagged(
     manager_client, agent_client, assignment_id, build_status_change
 ):
     push_accepted(manager_client, build_status_change(assignment_id))

@@ -61,11 +61,14 @@ def test_every_photo_has_its_file(session):
     assert set(session.scalars(select(Photo.upload_state))) == {"done"}
 
 
-def test_has_one_conflict_note_and_one_flagged_note(session):
-    notes = session.scalars(select(TimelineNote)).all()
+def test_has_one_conflict_note(session):
+    assert session.scalars(select(TimelineNote.kind)).all().count("conflict") == 1
 
-    assert sum(note.kind == "conflict" for note in notes) == 1
-    assert sum(note.is_flagged for note in notes) == 1
+
+def test_has_one_flagged_note(session):
+    statement = select(TimelineNote.kind).where(TimelineNote.is_flagged)
+
+    assert session.scalars(statement).all() == ["late_tow_event"]
 
 
 def test_one_police_notification_is_due(session):
