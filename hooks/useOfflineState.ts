@@ -1,5 +1,7 @@
+import { useContext } from "react";
 import { useStore } from "zustand";
 
+import { FocusedStateContext } from "@/context/FocusedStateContext";
 import { useSession } from "@/context/SessionContext";
 import type { User } from "@/lib/api/types";
 import type { OfflineState } from "@/lib/store/types";
@@ -11,7 +13,8 @@ import type { OfflineState } from "@/lib/store/types";
 export function useOfflineState<Value>(
   selector: (state: OfflineState) => Value,
 ): Value {
-  return useStore(useSession().store, selector);
+  const { store } = useSession();
+  return useStore(useContext(FocusedStateContext) ?? store, selector);
 }
 
 export function useCurrentUser(): User {

@@ -28,7 +28,9 @@ export function NextRetryCaption({
     );
   }
   if (isOffline) return <Text variant="caption">Sends when you’re online</Text>;
-  return <RetryCountdown retryAtMs={retryAtMs ?? 0} />;
+  if (retryAtMs === null)
+    return <Text variant="caption">{describeRetryDelay(0)}</Text>;
+  return <RetryCountdown retryAtMs={retryAtMs} />;
 }
 
 function RetryCountdown({ retryAtMs }: { retryAtMs: number }): ReactNode {

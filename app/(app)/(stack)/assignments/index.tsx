@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { AssignmentListScreen } from "@/components/assignments/list/AssignmentListScreen";
+import { FocusedStateProvider } from "@/context/FocusedStateContext";
 import { listParamsSchema } from "@/lib/assignmentList/filters";
 
 export default function AssignmentListRoute(): ReactNode {
@@ -10,5 +11,9 @@ export default function AssignmentListRoute(): ReactNode {
     ...listParamsSchema.parse(listParams),
     startsInSelectionMode: select === "1",
   };
-  return <AssignmentListScreen key={JSON.stringify(params)} {...params} />;
+  return (
+    <FocusedStateProvider>
+      <AssignmentListScreen key={JSON.stringify(params)} {...params} />
+    </FocusedStateProvider>
+  );
 }

@@ -1,1 +1,12 @@
-export { RunListsScreen as default } from "@/components/runLists/RunListsScreen";
+import type { ReactNode } from "react";
+
+import { RunListsScreen } from "@/components/runLists/RunListsScreen";
+import { FocusedStateProvider } from "@/context/FocusedStateContext";
+
+export default function RunListsRoute(): ReactNode {
+  return (
+    <FocusedStateProvider>
+      <RunListsScreen />
+    </FocusedStateProvider>
+  );
+}

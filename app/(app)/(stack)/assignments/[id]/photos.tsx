@@ -2,7 +2,12 @@ import type { ReactNode } from "react";
 
 import { AssignmentRoute } from "@/components/assignments/AssignmentRoute";
 import { PhotosScreen } from "@/components/photos/PhotosScreen";
+import { FocusedStateProvider } from "@/context/FocusedStateContext";
 
 export default function PhotosRoute(): ReactNode {
-  return <AssignmentRoute screen={PhotosScreen} isHiddenOnRemoval />;
+  return (
+    <FocusedStateProvider>
+      <AssignmentRoute screen={PhotosScreen} isHiddenOnRemoval />
+    </FocusedStateProvider>
+  );
 }
