@@ -19,6 +19,7 @@ from hookline.api.error_handlers import (
 )
 from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
+from hookline.api.responses import prevent_caching
 from hookline.commands import COMMANDS
 from hookline.database.base import db
 from hookline.database.engine import ENGINE_OPTIONS, register_idle_connection_ping
@@ -57,6 +58,7 @@ def create_app(settings: Settings) -> OpenAPI:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
     Compress(app)
+    app.after_request(prevent_caching)
     register_error_handlers(app)
     register_rate_limits(app, settings)
     register_jobs(app, settings)

@@ -1,4 +1,4 @@
-"""Serialize response schemas."""
+"""Build and describe HTTP responses."""
 
 from http import HTTPStatus
 
@@ -15,3 +15,13 @@ def create_json_response(
 def describe_file_response(media_type: str) -> dict[str, object]:
     """Describe a binary response body for a route's `responses`."""
     return {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}
+
+
+def prevent_caching(response: Response) -> Response:
+    """Keep `response` out of a phone's HTTP disk cache, which sign-out cannot clear.
+
+    A route opts out with the `private` directive.
+    """
+    if not response.cache_control.private:
+        response.headers["Cache-Control"] = "no-store"
+    return response

@@ -40,11 +40,9 @@ def download_property_inventory(path: AssignmentPath) -> Response:
 
 
 def send_pdf(pdf_file: PdfFile) -> Response:
-    response = send_file(
+    return send_file(
         BytesIO(pdf_file.content),
         mimetype=PDF_MEDIA_TYPE,
         as_attachment=True,
         download_name=secure_filename(pdf_file.name),
     )
-    response.headers["Cache-Control"] = "no-store"
-    return response
