@@ -16,7 +16,7 @@ def create_temporary_database():
     """Yield the URL of a new database on the server that DATABASE_URL names."""
     server_url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
     database_name = f"hookline_test_{secrets.token_hex(4)}"
-    engine = create_engine(server_url.set(database=""))
+    engine = create_engine(server_url.set(database=""), pool_pre_ping=True)
     with engine.begin() as connection:
         connection.execute(text(f"CREATE DATABASE {database_name}"))
     try:
