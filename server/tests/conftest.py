@@ -22,6 +22,7 @@ from tests.support.factories import (
     create_signed_in_client,
     create_user_fixture,
 )
+from tests.support.operations import create_assignment
 from tests.support.settings import create_test_settings
 
 
@@ -127,3 +128,16 @@ def agent_client(app, agent):
 @pytest.fixture
 def other_agent_client(app, other_agent):
     return create_signed_in_client(app, other_agent)
+
+
+@pytest.fixture
+def assignment_id(manager_client, agent):
+    """An Open assignment of the `agent` fixture, at version 1."""
+    return create_assignment(manager_client, agent)
+
+
+@pytest.fixture
+def foreign_manager_client(app):
+    """The manager of another company."""
+    foreign_manager = create_user_fixture(app, create_company_fixture(app), "manager")
+    return create_signed_in_client(app, foreign_manager)
