@@ -33,7 +33,7 @@ def test_error_chain_keeps_types_and_frames_but_no_message():
     assert DEBTOR_SURNAME not in text
 
 
-def test_url_in_an_error_loses_its_query_string():
+def test_query_string_is_removed_from_a_logged_url():
     url = f"/archive/assignments?search={DEBTOR_SURNAME}"
 
     text = format_logged_error("Error handling request %s %s", "GET", url)

@@ -1,4 +1,4 @@
-"""Turn the text of an archive search into a SQL condition."""
+"""Convert the text of an archive search to a SQL condition."""
 
 from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
 

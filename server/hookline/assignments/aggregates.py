@@ -20,12 +20,7 @@ from hookline.condition_reports.schemas import ConditionReportRecord, DamageItem
 from hookline.confirmations.models import AssignmentConfirmation
 from hookline.confirmations.schemas import AssignmentConfirmationRecord
 from hookline.database.column_types import UUID_TYPE
-from hookline.database.rows import (
-    RowValues,
-    build_json_column,
-    fetch_rows,
-    nest_rows,
-)
+from hookline.database.rows import RowValues, build_json_column, fetch_rows, nest_rows
 from hookline.photos.models import Photo
 from hookline.photos.schemas import PhotoRecord
 from hookline.police_notifications.models import PoliceNotification

@@ -4,7 +4,7 @@ from typing import TypeVar
 
 from hookline.api.errors import ForbiddenError, NotFoundError
 from hookline.assignments.children import add_child, require_child_capacity
-from hookline.assignments.late_work import resolve_work_assignment
+from hookline.assignments.late_operations import resolve_operation_assignment
 from hookline.assignments.models import Assignment
 from hookline.attempts.models import Attempt
 from hookline.clock import get_current_time
@@ -54,7 +54,9 @@ def find_stored_evidence(
 def get_evidence_assignment(
     context: OperationContext, operation: EvidenceOperation
 ) -> Assignment:
-    return resolve_work_assignment(context, operation.payload.assignment_id, operation)
+    return resolve_operation_assignment(
+        context, operation.payload.assignment_id, operation
+    )
 
 
 def add_evidence(

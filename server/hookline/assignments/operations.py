@@ -5,7 +5,7 @@ from hookline.assignments.children import require_child_capacity
 from hookline.assignments.conflicts import filter_applicable_changes
 from hookline.assignments.creation import create_assignments
 from hookline.assignments.deletion import delete_assignment
-from hookline.assignments.late_work import resolve_work_assignment
+from hookline.assignments.late_operations import resolve_operation_assignment
 from hookline.assignments.models import Assignment
 from hookline.assignments.revisions import list_revisions
 from hookline.assignments.schemas import AssignmentChanges
@@ -52,7 +52,7 @@ def apply_update(
     context: OperationContext, operation: UpdateAssignmentOperation
 ) -> None:
     changes = operation.payload
-    assignment = resolve_work_assignment(context, operation.record_id, operation)
+    assignment = resolve_operation_assignment(context, operation.record_id, operation)
     require_not_closed(assignment)
     require_editable_fields(context.user, changes)
 

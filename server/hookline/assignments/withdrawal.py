@@ -1,4 +1,4 @@
-"""End an agent's authority to recover an asset."""
+"""Void confirmations and alert the agent who may no longer recover the asset."""
 
 from hookline.assignments.models import ACTIVE_STATUSES, Assignment
 from hookline.confirmations.voiding import void_confirmations

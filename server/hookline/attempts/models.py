@@ -2,10 +2,7 @@ from typing import Literal
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hookline.assignments.child_models import (
-    Evidence,
-    create_child_table_args,
-)
+from hookline.assignments.child_models import Evidence, create_child_table_args
 from hookline.database.base import create_company_foreign_key
 from hookline.database.column_types import (
     AddressColumn,

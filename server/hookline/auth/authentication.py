@@ -28,7 +28,7 @@ def decode_session_id(token: str) -> str | None:
 def _verify_token(token: str, _secret_key: SecretStr) -> str:
     """A token has no expiry of its own, so under one key its result never changes.
 
-    An invalid token raises, and so takes no room in the cache.
+    An invalid token raises, and so is not cached.
     """
     session_id: str = decode_token(token)["sub"]
     return session_id
@@ -51,7 +51,7 @@ def get_current_session_id() -> str:
 
 
 def authenticate_request() -> None:
-    # Flask answers OPTIONS itself, without calling the route.
+    # Flask handles OPTIONS itself, without calling the route.
     if request.method != "OPTIONS":
         g.current_user = load_session_user(get_current_session_id())
 

@@ -2,15 +2,8 @@ from typing import Literal
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hookline.assignments.child_models import (
-    Evidence,
-    create_child_table_args,
-)
-from hookline.database.column_types import (
-    IdColumn,
-    NameColumn,
-    TimestampColumn,
-)
+from hookline.assignments.child_models import Evidence, create_child_table_args
+from hookline.database.column_types import IdColumn, NameColumn, TimestampColumn
 
 ConfirmationMethod = Literal["server", "phone"]
 ConfirmationResult = Literal["active", "on_hold", "closed", "recovered", "reassigned"]

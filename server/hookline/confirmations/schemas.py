@@ -1,9 +1,6 @@
 from datetime import datetime
 
-from hookline.api.schema_types import (
-    DeviceTime,
-    RequiredName,
-)
+from hookline.api.schema_types import DeviceTime, RequiredName
 from hookline.assignments.child_schemas import EvidencePayload, EvidenceRecord
 from hookline.confirmations.models import ConfirmationMethod, ConfirmationResult
 

@@ -9,14 +9,7 @@ from collections.abc import Mapping
 
 from pydantic import BaseModel
 from pydantic_core import from_json
-from sqlalchemy import (
-    JSON,
-    Column,
-    ColumnElement,
-    Executable,
-    String,
-    literal_column,
-)
+from sqlalchemy import JSON, Column, ColumnElement, Executable, String, literal_column
 
 from hookline.database.base import Base, db
 from hookline.database.column_types import UtcDateTime
@@ -27,7 +20,7 @@ RowValues = dict[str, object]
 def build_json_column(model: type[Base], schema: type[BaseModel]) -> ColumnElement[str]:
     """Return a JSON object of the columns of `model` that `schema` has a field for.
 
-    The key `table` is added, which tells the rows of a UNION apart.
+    The key `table` is added, to distinguish the rows of a UNION.
     """
     arguments = [f"'table', '{model.__tablename__}'"] + [
         f"'{column.key}', {format_json_value(column)}"

@@ -1,10 +1,6 @@
 from datetime import datetime
 
-from hookline.api.schema_types import (
-    DeviceTime,
-    RequestSchema,
-    ResponseSchema,
-)
+from hookline.api.schema_types import DeviceTime, RequestSchema, ResponseSchema
 from hookline.hold_alerts.models import HoldAlertReason
 
 

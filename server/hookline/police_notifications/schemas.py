@@ -1,10 +1,6 @@
 from datetime import datetime
 
-from hookline.api.schema_types import (
-    DeviceTime,
-    Name,
-    RequiredName,
-)
+from hookline.api.schema_types import DeviceTime, Name, RequiredName
 from hookline.assignments.child_schemas import EvidencePayload, EvidenceRecord
 
 

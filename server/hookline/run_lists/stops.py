@@ -1,4 +1,4 @@
-"""Keep run lists in step with the assignments that they contain."""
+"""Keep run lists consistent with the assignments that they contain."""
 
 from hookline.assignments.child_cache import load_children
 from hookline.assignments.models import Assignment

@@ -2,16 +2,9 @@ from typing import Literal
 
 from sqlalchemy.orm import Mapped
 
-from hookline.assignments.child_models import (
-    Evidence,
-    create_child_table_args,
-)
+from hookline.assignments.child_models import Evidence, create_child_table_args
 from hookline.database.base import create_company_foreign_key
-from hookline.database.column_types import (
-    IdColumn,
-    NameColumn,
-    TimestampColumn,
-)
+from hookline.database.column_types import IdColumn, NameColumn, TimestampColumn
 
 SignerRole = Literal["agent", "debtor", "tow_driver", "storage_lot"]
 

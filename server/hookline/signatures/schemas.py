@@ -1,10 +1,6 @@
 from datetime import datetime
 
-from hookline.api.schema_types import (
-    DeviceTime,
-    RecordId,
-    RequiredName,
-)
+from hookline.api.schema_types import DeviceTime, RecordId, RequiredName
 from hookline.assignments.child_schemas import EvidencePayload, EvidenceRecord
 from hookline.signatures.models import SignerRole
 

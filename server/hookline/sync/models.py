@@ -4,11 +4,7 @@ from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hookline.database.base import TABLE_OPTIONS, Base, create_company_foreign_key
-from hookline.database.column_types import (
-    IdColumn,
-    SequenceColumn,
-    ServerTimeColumn,
-)
+from hookline.database.column_types import IdColumn, SequenceColumn, ServerTimeColumn
 
 SyncedTable = Literal["assignments", "run_lists", "hold_alerts"]
 OperationOutcome = Literal["ok", "conflict", "rejected"]

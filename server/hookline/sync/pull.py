@@ -1,4 +1,4 @@
-"""Answer a pull with one page of what changed after its cursor."""
+"""Return one page of the changes after a pull's cursor."""
 
 from typing import NamedTuple
 
@@ -46,19 +46,19 @@ def pull_page(user: User, since: int) -> PullResponse:
     The counter is read first. A record that changes after that moves past the
     cursor, so a later page has it.
     """
-    last = read_last_sequences(user)
-    if since > last.any_change:
+    sequences = read_last_sequences(user)
+    if since > sequences.any_change:
         return create_empty_response(cursor=0, requires_full_sync=True)
-    if since > 0 and since >= last.visible_change:
+    if since > 0 and since >= sequences.visible_change:
         return create_empty_response(cursor=since, requires_full_sync=False)
 
-    changes = list_changes(user, since, last.any_change, limit=PULL_PAGE_SIZE + 1)
+    changes = list_changes(user, since, sequences.any_change, limit=PULL_PAGE_SIZE + 1)
     page = changes[:PULL_PAGE_SIZE]
     has_more = len(changes) > PULL_PAGE_SIZE
-    has_company_wide_change = since < last.company_wide_change
+    has_company_wide_change = since < sequences.company_wide_change
     return PullResponse(
         **dict(load_change_set(user, {change.key for change in page})),
-        cursor=page[-1].sequence if has_more else last.any_change,
+        cursor=page[-1].sequence if has_more else sequences.any_change,
         has_more=has_more,
         requires_full_sync=False,
         server_time=get_current_time(),

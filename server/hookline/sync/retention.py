@@ -4,8 +4,8 @@ from datetime import datetime, timedelta
 
 from hookline.clock import get_current_time
 
-# Far longer than the session idle timeout. A phone that was away this long has to
-# sign in and pull from zero, so it keeps no earlier state of a record left out.
+# Far longer than the session idle timeout. A phone that was offline this long has to
+# sign in and pull from zero, so it keeps no stale state of an omitted record.
 RETENTION_PERIOD = timedelta(days=30)
 
 

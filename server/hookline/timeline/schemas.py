@@ -1,9 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
-from hookline.api.schema_types import (
-    ResponseSchema,
-)
+from hookline.api.schema_types import ResponseSchema
 from hookline.assignments.child_schemas import ChildRecord, EvidencePayload
 from hookline.assignments.models import AssignmentStatus
 from hookline.timeline.models import NoteValue, TimelineNoteKind

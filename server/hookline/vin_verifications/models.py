@@ -4,14 +4,8 @@ from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hookline import limits
-from hookline.assignments.child_models import (
-    Evidence,
-    create_child_table_args,
-)
-from hookline.database.column_types import (
-    IdColumn,
-    TimestampColumn,
-)
+from hookline.assignments.child_models import Evidence, create_child_table_args
+from hookline.database.column_types import IdColumn, TimestampColumn
 
 VinEntryMethod = Literal["scanned", "typed"]
 

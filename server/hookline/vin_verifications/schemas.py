@@ -2,9 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from hookline.api.schema_types import (
-    DeviceTime,
-)
+from hookline.api.schema_types import DeviceTime
 from hookline.assignments.child_schemas import EvidencePayload, EvidenceRecord
 from hookline.assignments.schemas import Vin
 from hookline.vin_verifications.models import VinEntryMethod

@@ -97,7 +97,7 @@ def send_generated_requests(scenario, reset_scenario):
 
 
 @pytest.mark.parametrize("route", ROUTE_CASES)
-def test_route_answers_no_5xx(scenario, send_generated_requests, route):
+def test_route_returns_no_5xx(scenario, send_generated_requests, route):
     case = ROUTE_CASES[route]
     valid_body = case.build_json(scenario) or case.build_form(scenario) or {}
 
@@ -109,7 +109,7 @@ def test_route_answers_no_5xx(scenario, send_generated_requests, route):
 
 
 @pytest.mark.parametrize("name", OPERATION_CASES)
-def test_operation_answers_no_5xx(scenario, send_generated_requests, name):
+def test_operation_returns_no_5xx(scenario, send_generated_requests, name):
     case = OPERATION_CASES[name]
     valid_body = {"operations": [case.build_operation(scenario.records["agent"])]}
     document = deepcopy(OPENAPI_DOCUMENT)

@@ -8,6 +8,7 @@ from tests.support.operations import (
     build_attempt,
     build_close,
     build_delete,
+    build_hold,
     build_photo,
     create_assignment,
     get_note_values,
@@ -21,7 +22,7 @@ from tests.support.operations import (
 @pytest.mark.parametrize(
     ("result", "expected_status"), [("asset_located", "Located"), ("refused", "Open")]
 )
-def test_only_a_located_asset_moves_the_status(
+def test_only_asset_located_changes_the_status(
     agent_client, assignment_id, result, expected_status
 ):
     body = push_accepted(agent_client, build_attempt(assignment_id, result=result))
@@ -29,18 +30,21 @@ def test_only_a_located_asset_moves_the_status(
     assert body["assignments"][0]["status"] == expected_status
 
 
-@pytest.mark.parametrize("status", ["OnHold", "Closed"])
-def test_queued_attempt_is_kept_and_moves_no_status(
-    manager_client, agent_client, assignment_id, status
+@pytest.mark.parametrize(
+    ("build_change", "expected_status"),
+    [(build_hold, "OnHold"), (build_close, "Closed")],
+)
+def test_attempt_after_a_hold_or_close_is_stored_without_a_transition(
+    manager_client, agent_client, assignment_id, build_change, expected_status
 ):
-    push_accepted(manager_client, build_close(assignment_id, status=status))
+    push_accepted(manager_client, build_change(assignment_id))
 
     body = push_accepted(
         agent_client, build_attempt(assignment_id, result="asset_located")
     )
 
     [assignment] = body["assignments"]
-    assert (assignment["status"], len(assignment["attempts"])) == (status, 1)
+    assert (assignment["status"], len(assignment["attempts"])) == (expected_status, 1)
 
 
 def test_attempts_keep_device_time_and_arrival_order(agent_client, assignment_id):
@@ -94,23 +98,27 @@ def test_photo_must_belong_to_the_assignment(manager_client, assignment_id):
     assert list(error["fields"]) == ["photo_id"]
 
 
-def test_deleted_attempt_becomes_a_note_and_keeps_the_status(
-    agent_client, assignment_id
-):
-    attempt = build_attempt(assignment_id, result="asset_located", note="In garage")
+def test_deleted_attempt_becomes_a_note(agent_client, assignment_id):
+    attempt = build_attempt(assignment_id, result="refused", note="In garage")
 
-    [assignment] = push_accepted(agent_client, attempt, build_delete(attempt))[
-        "assignments"
-    ]
+    body = push_accepted(agent_client, attempt, build_delete(attempt))
 
+    [assignment] = body["assignments"]
     [note] = assignment["timeline_notes"]
-    assert (assignment["attempts"], assignment["status"]) == ([], "Located")
-    assert note["kind"] == "deleted_attempt"
+    assert (assignment["attempts"], note["kind"]) == ([], "deleted_attempt")
     assert get_note_values(note) == {
-        "result": "asset_located",
+        "result": "refused",
         "note": "In garage",
         "at": DEVICE_TIME,
     }
+
+
+def test_deletion_keeps_the_status(agent_client, assignment_id):
+    attempt = build_attempt(assignment_id, result="asset_located")
+
+    body = push_accepted(agent_client, attempt, build_delete(attempt))
+
+    assert body["assignments"][0]["status"] == "Located"
 
 
 def test_second_deletion_adds_no_note(agent_client, assignment_id):

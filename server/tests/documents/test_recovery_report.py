@@ -37,7 +37,7 @@ def test_has_the_company_heading_and_footer(agent_client, assignment_id):
     assert "Releases by appointment only." in text
 
 
-def test_identifies_the_order_and_vehicle(manager_client):
+def test_identifies_the_assignment_and_asset(manager_client):
     assignment_id = create_assignment(
         manager_client, case_number="27-001", vin=VALID_VIN, plate="CKT 4821"
     )
@@ -86,10 +86,12 @@ def test_lists_each_recorded_step(
     assert f"{LOCAL_TIME} {expected}" in download_text(agent_client, assignment_id)
 
 
-def test_says_that_the_hook_was_confirmed(agent_client, assignment_id):
+def test_marks_a_tow_event_with_a_confirmation(agent_client, assignment_id):
     confirmation = build_phone_confirmation(assignment_id)
-    hook = build_tow_event(assignment_id, confirmation_id=confirmation["record_id"])
-    push_accepted(agent_client, confirmation, hook)
+    tow_event = build_tow_event(
+        assignment_id, confirmation_id=confirmation["record_id"]
+    )
+    push_accepted(agent_client, confirmation, tow_event)
     recover_assignment(agent_client, assignment_id)
 
     assert "On hook, order confirmed" in download_text(agent_client, assignment_id)
@@ -111,7 +113,7 @@ def test_names_the_steps_that_were_not_recorded(agent_client, assignment_id):
         (None, "ODOMETER Could not be read FUEL Could not be read"),
     ],
 )
-def test_tells_zero_from_an_unreadable_gauge(
+def test_distinguishes_zero_from_a_null_reading(
     agent_client, assignment_id, reading, expected
 ):
     report = {"odometer": reading, "fuel_pct": reading}
@@ -180,7 +182,7 @@ def test_names_the_photos_that_have_not_arrived(agent_client, assignment_id):
     [Path.unlink, lambda path: path.write_bytes(create_jpeg()[:1000])],
     ids=["deleted", "truncated"],
 )
-def test_names_the_photo_whose_file_is_lost(
+def test_names_the_photo_whose_file_is_missing_or_corrupt(
     app, agent_client, assignment_id, damage_file
 ):
     photo_ids = recover_assignment(agent_client, assignment_id)
@@ -208,7 +210,7 @@ def test_rotated_photo_is_upright(agent_client, assignment_id, orientation):
     assert is_upright(embedded_file.image)
 
 
-def test_unmounted_media_directory_answers_503(
+def test_unmounted_media_directory_gets_503(
     app, agent_client, assignment_id, tmp_path, monkeypatch
 ):
     photo_id, *_ = recover_assignment(agent_client, assignment_id)

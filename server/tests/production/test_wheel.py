@@ -38,13 +38,13 @@ def wheel_files(tmp_path_factory):
         return {name: wheel.read(name).decode("latin-1") for name in wheel.namelist()}
 
 
-def test_wheel_holds_only_the_package(wheel_files):
+def test_wheel_contains_only_the_package(wheel_files):
     top_level_names = {re.split("[/-]", name)[0] for name in wheel_files}
 
     assert top_level_names == {"hookline"}
 
 
-def test_wheel_holds_the_migrations_and_data_files(wheel_files):
+def test_wheel_contains_the_migrations_and_data_files(wheel_files):
     expected_names = {
         path.relative_to(SERVER_DIRECTORY).as_posix()
         for pattern in ("migrations/**/*.py", "**/*.mako", "**/*.svg")
@@ -56,7 +56,7 @@ def test_wheel_holds_the_migrations_and_data_files(wheel_files):
 
 
 @pytest.mark.parametrize("kind", FORBIDDEN_PATTERNS)
-def test_wheel_holds_nothing_for_development(wheel_files, kind):
+def test_wheel_contains_nothing_for_development(wheel_files, kind):
     pattern = re.compile(FORBIDDEN_PATTERNS[kind])
     dev_paths = (PROJECT_DIRECTORY / "dev" / "server").rglob("*.py")
 

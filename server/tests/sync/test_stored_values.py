@@ -1,4 +1,4 @@
-"""Values survive the JSON that MySQL builds for a response."""
+"""Values round-trip through the JSON that MySQL builds for a response."""
 
 import pytest
 

@@ -1,4 +1,4 @@
-"""Find the assignment for work that was queued before its deletion or reassignment."""
+"""Resolve the assignment of an operation queued before a deletion or reassignment."""
 
 from hookline.api.errors import NotFoundError
 from hookline.assignments.access import find_former_assignment
@@ -9,12 +9,12 @@ from hookline.sync.operation_schemas import EvidenceOperation, UpdateAssignmentO
 from hookline.timeline.notes import flag_operation
 
 
-def resolve_work_assignment(
+def resolve_operation_assignment(
     context: OperationContext,
     assignment_id: str,
     operation: EvidenceOperation | UpdateAssignmentOperation,
 ) -> Assignment:
-    """Return the assignment that `operation` reports work on.
+    """Return the assignment with `assignment_id`, for `operation` to change.
 
     If the user once held it, a deleted assignment is restored, and one that is now
     another agent's gets a flagged note before the operation is rejected.
