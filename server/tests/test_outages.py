@@ -1,6 +1,7 @@
 """The API's behaviour while MySQL or Redis is unavailable."""
 
 import pytest
+from sqlalchemy import text
 
 from hookline.database.base import db
 from hookline.database.engine import ENGINE_OPTIONS
@@ -44,6 +45,21 @@ def test_idle_connection_closed_by_mysql_is_replaced(
         connection.exec_driver_sql(f"KILL {connection_id}")
 
     assert variant.test_client().get("/health").json == {"status": "ok"}
+
+
+def test_connection_lost_after_the_last_query_keeps_the_response(
+    app, create_app_variant
+):
+    variant = create_app_variant()
+
+    @variant.after_request
+    def kill_connection(response):
+        connection_id = db.session.scalar(text("SELECT CONNECTION_ID()"))
+        with app.app_context(), db.engine.connect() as connection:
+            connection.exec_driver_sql(f"KILL {connection_id}")
+        return response
+
+    assert variant.test_client().get("/health").status_code == 200
 
 
 def test_exhausted_pool_gets_503(create_app_variant, monkeypatch):

@@ -4,6 +4,8 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import ForeignKeyConstraint, MetaData
 from sqlalchemy.orm import DeclarativeBase
 
+from hookline.database.session import DisconnectTolerantSession
+
 # Stated on every table, because MySQL and MariaDB builds differ in their defaults.
 TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_unicode_ci"}
 
@@ -18,7 +20,10 @@ class Base(DeclarativeBase):
     )
 
 
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+db = SQLAlchemy(
+    metadata=Base.metadata,
+    session_options={"class_": DisconnectTolerantSession, "expire_on_commit": False},
+)
 
 
 def create_company_foreign_key(column: str, table: str) -> ForeignKeyConstraint:
