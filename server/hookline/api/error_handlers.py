@@ -46,8 +46,8 @@ def handle_database_error(error: OperationalError | PoolTimeoutError) -> Respons
     return handle_api_error(ServiceUnavailableError("the database"))
 
 
-def handle_socket_error(error: Exception) -> bool:
-    """Refuse a connection whose check failed. Without an answer it would not retry."""
+def handle_socket_error(error: BaseException) -> bool:
+    """Refuse a connection whose check failed. Without a reply it would not retry."""
     current_app.logger.warning("socket connection failed", exc_info=error)
     return False
 

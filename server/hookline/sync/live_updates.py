@@ -4,8 +4,6 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room
 from gevent import monkey
 from socketio import Manager, RedisManager
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from hookline.api.errors import UnauthenticatedError
 from hookline.auth.authentication import decode_session_id
@@ -42,8 +40,7 @@ def accept_connection(auth: object = None) -> bool:
         return False
     try:
         user = load_session_user(session_id)
-    except (UnauthenticatedError, OperationalError, PoolTimeoutError):
-        # The app reconnects after a refusal. An exception would send no reply at all.
+    except UnauthenticatedError:
         return False
     for room in list_rooms(user, session_id):
         join_room(room)
