@@ -10,7 +10,7 @@ from tests.support.accounts import NEW_PASSWORD
 from tests.support.factories import USER_PASSWORD
 from tests.support.images import create_jpeg
 from tests.support.operations import build_attempt
-from tests.support.spreadsheets import PREVIEW_DEFAULTS, build_csv, create_rows
+from tests.support.spreadsheets import PREVIEW_DEFAULTS, build_csv
 
 UNRELATED_CALLERS = ["other_agent", *FOREIGN_CALLERS]
 # A 2xx response that reads and changes only the caller's own records.
@@ -45,6 +45,7 @@ class RouteCase:
     query: str = ""
 
 
+UPLOADED_ROWS = [["Case", "Debtor", "Address"], ["B-1", "Lee Park", "9 Oak St"]]
 CONTACT = {"display_name": "Kim", "email": "kim@example.com", "phone": "+16025550177"}
 COMPANY_SETTINGS = {
     "name": "Renamed Recovery",
@@ -130,7 +131,7 @@ ROUTE_CASES = {
     ),
     "POST /imports": RouteCase(
         ANY_MANAGER,
-        build_form=lambda _: {"file": (BytesIO(build_csv(create_rows(1))), "a.csv")},
+        build_form=lambda _: {"file": (BytesIO(build_csv(UPLOADED_ROWS)), "a.csv")},
     ),
     "GET /imports/{import_id}": RouteCase(UPLOADING_MANAGER),
     "PUT /imports/{import_id}/preview": RouteCase(

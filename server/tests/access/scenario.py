@@ -33,7 +33,7 @@ from tests.support.images import create_jpeg, upload_photo
 from tests.support.operations import create_assignment, push_accepted
 from tests.support.spreadsheets import (
     build_csv,
-    create_single_order_rows,
+    create_single_row_table,
     preview_file,
 )
 
@@ -86,7 +86,7 @@ class Scenario:
         self.records = {caller: self._create_records(caller) for caller in AGENTS}
 
         manager_client = self.clients["manager"]
-        rows = create_single_order_rows({"Borrower": IMPORTED_DEBTOR_NAME})
+        rows = create_single_row_table({"Borrower": IMPORTED_DEBTOR_NAME})
         self.import_driver = preview_file(manager_client, build_csv(rows))
         self.import_driver.request_confirmation()
         self.invitation = send_invitation(manager_client).json

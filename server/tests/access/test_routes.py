@@ -7,6 +7,7 @@ from tests.access.route_cases import (
     OWN_DATA,
     PUBLIC,
     ROUTE_CASES,
+    UPLOADED_ROWS,
     build_request,
     send_request,
 )
@@ -98,7 +99,9 @@ def test_other_users_read_and_change_nothing(scenario, route):
     for caller, expected_outcome in expected_outcomes.items():
         user, token = scenario.users[caller], scenario.create_token(caller)
         own_id = user.company_id if caller in FOREIGN_CALLERS else user.id
-        exempt_texts = [own_id] if expected_outcome == OWN_DATA else []
+        # The rows of the caller's uploaded spreadsheet name no company.
+        own_texts = [own_id, *map(str, UPLOADED_ROWS)]
+        exempt_texts = own_texts if expected_outcome == OWN_DATA else []
         with assert_state_unchanged(scenario.app, exempt_texts):
             outcomes[caller] = get_outcome(scenario, route, caller, token)
 

@@ -3,6 +3,7 @@ import sys
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+import xlsxwriter
 
 from hookline import limits
 from hookline.imports.reader import process
@@ -114,6 +115,16 @@ def test_distant_cell_does_not_exhaust_memory(manager_client, coordinate):
     refusal = get_refusal(manager_client, serialize_workbook(workbook))
 
     assert refusal["cause"] == "sheet_too_large"
+
+
+def test_workbook_past_the_character_limit_is_refused(manager_client):
+    text, output = "x" * limits.MAX_NOTE_LENGTH, io.BytesIO()
+    row_count = limits.MAX_IMPORT_CHARACTERS // len(text) + 1
+    # XlsxWriter stores a repeated string once, so the file is within the size limits.
+    with xlsxwriter.Workbook(output) as workbook:
+        workbook.add_worksheet().write_column(0, 0, [text] * row_count)
+
+    assert get_refusal(manager_client, output.getvalue())["cause"] == "sheet_too_large"
 
 
 def test_reader_is_stopped_at_its_timeout(manager_client, monkeypatch):

@@ -1,0 +1,118 @@
+import { z } from "zod";
+
+import { assignmentFieldSchemas } from "@/lib/assignmentForm/fieldSchemas";
+import { holdSchema } from "@/lib/assignments/bulkUpdates";
+import { notesSchema } from "@/lib/assignments/notesForm";
+import { attemptFormSchema } from "@/lib/attempts/attemptForm";
+import { invitationAcceptanceSchema } from "@/lib/auth/invitationAcceptance";
+import { passwordChangeSchema } from "@/lib/auth/passwordChange";
+import {
+  passwordResetSchema,
+  resetAddressSchema,
+} from "@/lib/auth/passwordReset";
+import { signInSchema } from "@/lib/auth/signIn";
+import { companySettingsSchema } from "@/lib/company/settingsForm";
+import { phoneConfirmationSchema } from "@/lib/confirmations/phoneConfirmation";
+import { mappingSchema } from "@/lib/imports/mappingForm";
+import { captionFormSchema } from "@/lib/photos/captionForm";
+import { policeNotificationSchema } from "@/lib/police/notificationForm";
+import { recoveryFormSchema } from "@/lib/recoveries/recoveryForm";
+import { damageFormSchema } from "@/lib/reports/damageForm";
+import { runListFormSchema } from "@/lib/runLists/runListForm";
+import { signatureFormSchema } from "@/lib/signatures/signatureForm";
+import { contactDetailsSchema } from "@/lib/users/contactDetails";
+import openApiDocument from "@/server/openapi.json";
+
+const OVERLONG_TEXT = "a".repeat(10_000);
+const serverSchemas = openApiDocument.components.schemas;
+const lengthSchema = z.object({ maxLength: z.number().optional() });
+const objectSchema = z.object({
+  properties: z.record(
+    z.string(),
+    lengthSchema.extend({ anyOf: z.array(lengthSchema).optional() }),
+  ),
+});
+
+/** A form's schema, the server's schema, and the text fields that they share. */
+const FORMS: [z.ZodType, keyof typeof serverSchemas, string[]][] = [
+  [
+    z.object(assignmentFieldSchemas),
+    "AssignmentPayload",
+    [
+      "case_number",
+      "client_name",
+      "debtor_name",
+      "address",
+      "make",
+      "model",
+      "plate",
+      "colour",
+      "serial_number",
+      "notes",
+    ],
+  ],
+  [notesSchema, "AssignmentChanges", ["notes"]],
+  [holdSchema, "AssignmentChanges", ["status_note"]],
+  [attemptFormSchema, "AttemptPayload", ["note"]],
+  [captionFormSchema, "PhotoCaptionPayload", ["caption"]],
+  [damageFormSchema, "DamageItemPayload", ["area", "note"]],
+  [
+    signatureFormSchema.pick({ signer_name: true }),
+    "SignaturePayload",
+    ["signer_name"],
+  ],
+  [
+    recoveryFormSchema,
+    "RecoveryPayload",
+    ["storage_destination", "tow_reference"],
+  ],
+  [phoneConfirmationSchema, "PhoneConfirmationPayload", ["contact_name"]],
+  [
+    policeNotificationSchema,
+    "PoliceNotificationPayload",
+    ["agency", "officer", "reference"],
+  ],
+  [runListFormSchema, "RunListPayload", ["name"]],
+  [mappingSchema, "ImportPreviewRequest", ["client_name"]],
+  [signInSchema, "LoginRequest", ["username", "password"]],
+  [resetAddressSchema, "ResetCodeRequest", ["address"]],
+  [passwordResetSchema, "PasswordResetRequest", ["new_password"]],
+  [
+    passwordChangeSchema,
+    "PasswordChangeRequest",
+    ["current_password", "new_password"],
+  ],
+  [
+    invitationAcceptanceSchema,
+    "InvitationAcceptanceRequest",
+    ["code", "username", "password"],
+  ],
+  [contactDetailsSchema, "ContactDetails", ["display_name", "email", "phone"]],
+  [
+    companySettingsSchema,
+    "CompanyUpdateRequest",
+    ["name", "office_phone", "address", "licence_number", "report_footer_text"],
+  ],
+];
+
+test.each(
+  FORMS.flatMap(([formSchema, schemaName, fields]) =>
+    fields.map((field) => ({ formSchema, schemaName, field })),
+  ),
+)(
+  "the form has the server's limit for $schemaName $field",
+  ({ formSchema, schemaName, field }) => {
+    const { maxLength, anyOf } = objectSchema.parse(serverSchemas[schemaName])
+      .properties[field]!;
+
+    const { error } = formSchema.safeParse({ [field]: OVERLONG_TEXT });
+
+    expect(error?.issues).toContainEqual(
+      expect.objectContaining({
+        path: [field],
+        maximum: maxLength ?? anyOf?.[0]?.maxLength,
+        code: "too_big",
+      }),
+    );
+  },
+);
