@@ -14,7 +14,6 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from hookline.api.blueprints import SECURITY_SCHEME_NAME
 from hookline.api.error_handlers import (
     handle_request_validation_error,
-    handle_socket_error,
     register_error_handlers,
 )
 from hookline.api.errors import ErrorResponse
@@ -62,8 +61,7 @@ def create_app(settings: Settings) -> OpenAPI:
     register_error_handlers(app)
     register_rate_limits(app, settings)
     register_jobs(app, settings)
-    socketio = register_live_updates(app, settings.get_redis_url())
-    socketio.on_error_default(handle_socket_error)
+    register_live_updates(app, settings.get_redis_url())
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     for command in COMMANDS:

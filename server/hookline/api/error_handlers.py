@@ -46,12 +46,6 @@ def handle_database_error(error: OperationalError | PoolTimeoutError) -> Respons
     return handle_api_error(ServiceUnavailableError("the database"))
 
 
-def handle_socket_error(error: BaseException) -> bool:
-    """Refuse a connection whose check failed. Without a reply it would not retry."""
-    current_app.logger.warning("socket connection failed", exc_info=error)
-    return False
-
-
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
