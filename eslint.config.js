@@ -1,9 +1,71 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
+const globals = require("globals");
 
 /** Each layer may import only from the layers after it. */
 const LAYERS = ["app", "components", "hooks", "context", "lib", "constants"];
 const NON_PRODUCT_DIRECTORIES = ["dev", "test", "benchmarks"];
+
+/** The browser globals that Hermes, React Native or Expo also installs on a phone. */
+const PHONE_GLOBALS = [
+  "AbortController",
+  "AbortSignal",
+  "Blob",
+  "FormData",
+  "Intl",
+  "TextDecoder",
+  "TextEncoder",
+  "URL",
+  "URLSearchParams",
+  "cancelAnimationFrame",
+  "clearInterval",
+  "clearTimeout",
+  "console",
+  "performance",
+  "queueMicrotask",
+  "requestAnimationFrame",
+  "setInterval",
+  "setTimeout",
+  "structuredClone",
+];
+const MISSING_ON_PHONE = "Node and browsers have this, but a phone does not.";
+
+/** Tests and the preview run on V8, so only these rules detect what Hermes lacks. */
+const HERMES_RULES = {
+  "no-restricted-globals": [
+    "error",
+    ...[
+      ...Object.keys(globals.browser),
+      "Buffer",
+      "FinalizationRegistry",
+      "Iterator",
+    ]
+      .filter((name) => !PHONE_GLOBALS.includes(name))
+      .map((name) => ({ name, message: "It is not in PHONE_GLOBALS." })),
+  ],
+  "no-restricted-properties": [
+    "error",
+    ...["fromAsync", "groupBy", "throwIfAborted", "toSorted"].map(
+      (property) => ({
+        property,
+        message: MISSING_ON_PHONE,
+      }),
+    ),
+    {
+      object: "Intl",
+      allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"],
+      message: MISSING_ON_PHONE,
+    },
+  ],
+  "no-restricted-syntax": [
+    "error",
+    {
+      selector:
+        "MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!='next']",
+      message: "Hermes has no iterator helpers. Spread the iterator first.",
+    },
+  ],
+};
 
 function restrictImports(files, forbiddenDirectories) {
   const patterns = [
@@ -57,6 +119,10 @@ module.exports = defineConfig([
     rules: {
       "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
     },
+  },
+  {
+    files: ["index.ts", ...LAYERS.map((layer) => `${layer}/**`)],
+    rules: HERMES_RULES,
   },
   restrictImports(["index.ts"], NON_PRODUCT_DIRECTORIES),
   ...LAYERS.map((layer, index) =>
