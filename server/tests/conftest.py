@@ -22,8 +22,8 @@ from tests.support.factories import (
     create_signed_in_client,
     create_user_fixture,
 )
-from tests.support.operations import create_assignment
 from tests.support.settings import create_test_settings
+from tests.support.sync import create_assignment
 
 
 def pytest_configure():

@@ -5,15 +5,10 @@ from sqlalchemy import text
 
 from hookline.database.base import db
 from hookline.database.engine import ENGINE_OPTIONS
-from tests.support.accounts import (
-    fail_sign_in,
-    request_reset,
-    send_invitation,
-    sign_in,
-)
+from tests.support.accounts import fail_sign_in, request_reset, send_invitation, sign_in
 from tests.support.factories import create_signed_in_client
-from tests.support.operations import create_assignment, pull_changes
 from tests.support.processes import reserve_closed_port
+from tests.support.sync import create_assignment, pull_changes
 
 
 @pytest.fixture
@@ -73,9 +68,12 @@ def test_exhausted_pool_gets_503(create_app_variant, monkeypatch):
         assert variant.test_client().get("/health").status_code == 503
 
 
-def test_sign_in_and_lockout_work_without_redis(app_without_redis, agent):
+def test_sign_in_works_without_redis(app_without_redis, agent):
     assert sign_in(app_without_redis, agent.username).status_code == 200
-    assert fail_sign_in(app_without_redis, agent.username, 5)[-1] == 423
+
+
+def test_lockout_works_without_redis(app_without_redis, agent):
+    assert fail_sign_in(app_without_redis, agent.username, 5) == [401] * 4 + [423]
 
 
 def test_sync_works_without_redis(app_without_redis, manager):
@@ -90,7 +88,7 @@ def test_reset_request_gets_503_for_any_address_without_redis(app_without_redis,
     known_response = request_reset(app_without_redis, agent.email)
     unknown_response = request_reset(app_without_redis, "unknown@example.com")
 
-    assert known_response.status_code == 503
+    assert known_response.status_code == unknown_response.status_code == 503
     assert known_response.json == unknown_response.json
 
 

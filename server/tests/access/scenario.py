@@ -30,14 +30,16 @@ from tests.support.factories import (
     create_user_fixture,
 )
 from tests.support.images import create_jpeg, upload_photo
-from tests.support.operations import create_assignment, push_accepted
-from tests.support.spreadsheets import (
-    build_csv,
-    create_single_row_table,
-    preview_file,
+from tests.support.spreadsheets import build_csv, create_single_row_table, preview_file
+from tests.support.sync import (
+    create_assignment,
+    list_flagged_notes,
+    pull_changes,
+    push_accepted,
+    push_rejected,
 )
 
-COLLEAGUES = ["manager", "other_manager", "agent", "other_agent"]
+SAME_COMPANY_CALLERS = ["manager", "other_manager", "agent", "other_agent"]
 FOREIGN_CALLERS = ["foreign_manager", "foreign_agent"]
 AGENTS = ["agent", "other_agent", "foreign_agent"]
 MANAGERS = ["manager", "other_manager", "foreign_manager"]
@@ -74,10 +76,10 @@ class Scenario:
         self.users = {
             caller: create_user_fixture(
                 app,
-                self.company if caller in COLLEAGUES else foreign_company,
+                self.company if caller in SAME_COMPANY_CALLERS else foreign_company,
                 "agent" if caller in AGENTS else "manager",
             )
-            for caller in COLLEAGUES + FOREIGN_CALLERS
+            for caller in SAME_COMPANY_CALLERS + FOREIGN_CALLERS
         }
         self.clients = {
             caller: create_signed_in_client(app, user)
@@ -114,7 +116,10 @@ class Scenario:
                 ["manager", "other_manager", "agent"],
                 set(astuple(self.records["agent"])) - {agent.id},
             ),
-            (COLLEAGUES, [self.company.id, self.company.name, agent.id, agent.email]),
+            (
+                SAME_COMPANY_CALLERS,
+                [self.company.id, self.company.name, agent.id, agent.email],
+            ),
         ]
         return [
             value
@@ -151,7 +156,7 @@ class Scenario:
 
     def _create_records(self, caller):
         agent, client = self.users[caller], self.clients[caller]
-        manager = "manager" if caller in COLLEAGUES else "foreign_manager"
+        manager = "manager" if caller in SAME_COMPANY_CALLERS else "foreign_manager"
         manager_client = self.clients[manager]
         debtor_name = f"Debtor ({agent.username})"
         open_id, empty_id, recovered_id, archived_id = (
@@ -163,7 +168,7 @@ class Scenario:
         closed_at = get_current_time() - timedelta(days=60)
         self.update_row(Assignment, archived_id, closed_at=closed_at)
 
-        operations.push_rejected(client, operations.build_recovery(open_id))
+        push_rejected(client, operations.build_recovery(open_id))
         *photos, image, signature, report, _ = operations.build_recovery_operations(
             open_id
         )
@@ -187,7 +192,7 @@ class Scenario:
             empty_assignment_id=empty_id,
             recovered_assignment_id=recovered_id,
             archived_assignment_id=archived_id,
-            flagged_note_id=operations.list_flagged_notes(client, open_id)[0]["id"],
-            hold_alert_id=operations.pull_changes(client)["hold_alerts"][0]["id"],
+            flagged_note_id=list_flagged_notes(client, open_id)[0]["id"],
+            hold_alert_id=pull_changes(client)["hold_alerts"][0]["id"],
             **{name: creation["record_id"] for name, creation in creations.items()},
         )

@@ -10,12 +10,8 @@ from tests.access.operation_cases import OPERATION_CASES
 from tests.access.route_cases import send_request
 from tests.access.stored_state import assert_state_unchanged, find_leaks
 from tests.support.openapi import OPERATION_SCHEMAS, walk_schema
-from tests.support.operations import (
-    build_attempt,
-    build_run_list,
-    pull_changes,
-    push_accepted,
-)
+from tests.support.operations import build_attempt, build_run_list
+from tests.support.sync import pull_changes, push_accepted
 
 CREATE_NAMES = [name for name in OPERATION_CASES if name.endswith(".create")]
 # Callers who may push an operation on their own records, with the agent of those.

@@ -9,8 +9,9 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 from hookline.sync.live_updates import MAX_MESSAGE_BYTES
 from hookline.sync.notifications import list_rooms
 from tests.access.route_cases import UNRELATED_CALLERS
-from tests.support.operations import build_attempt, push_accepted
+from tests.support.operations import build_attempt
 from tests.support.processes import reserve_closed_port, serve_wsgi_app, wait_until
+from tests.support.sync import push_accepted
 
 
 @pytest.fixture

@@ -8,9 +8,9 @@ from operator import getitem
 import pytest
 
 from tests.access.operation_cases import OPERATION_CASES
-from tests.access.route_cases import ROUTE_CASES, build_request
+from tests.access.route_cases import build_request
 from tests.support.openapi import OPERATION_SCHEMAS, ROUTE_DEFINITIONS, walk_schema
-from tests.support.operations import push_accepted, push_rejected
+from tests.support.sync import push_accepted, push_rejected
 
 FOUR_BYTE_CHARACTER = "🚗"
 JSON_BODY_SCHEMAS = {

@@ -8,7 +8,8 @@ from hookline.api.request_limits import (
     MAX_REQUEST_BYTES,
 )
 from hookline.database.column_types import generate_id
-from tests.support.operations import build_damage_item, build_report, push_operations
+from tests.support.operations import build_damage_item, build_report
+from tests.support.sync import push_operations
 
 
 def post_text(client, path, text):

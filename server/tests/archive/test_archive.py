@@ -4,12 +4,8 @@ import pytest
 
 from hookline.archive import pages, search_filter
 from tests.support.factories import create_signed_in_client
-from tests.support.operations import (
-    VALID_VIN,
-    build_close,
-    create_assignment,
-    push_accepted,
-)
+from tests.support.operations import VALID_VIN, build_close
+from tests.support.sync import create_assignment, push_accepted
 
 
 @pytest.fixture

@@ -9,6 +9,8 @@ from tests.support.operations import (
     build_photo,
     build_recovery_operations,
     build_report,
+)
+from tests.support.sync import (
     list_results,
     push_accepted,
     push_operations,

@@ -8,6 +8,8 @@ from tests.support.operations import (
     build_hold_release,
     build_photo,
     build_recovery_operations,
+)
+from tests.support.sync import (
     get_note_values,
     list_results,
     push_accepted,

@@ -1,9 +1,8 @@
 import pytest
 
 from tests.support.factories import create_user_fixture
-from tests.support.operations import (
-    VALID_VIN,
-    build_assignment,
+from tests.support.operations import VALID_VIN, build_assignment
+from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     list_results,

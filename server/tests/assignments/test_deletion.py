@@ -11,6 +11,8 @@ from tests.support.operations import (
     build_retry,
     build_tow_event,
     build_vin_verification,
+)
+from tests.support.sync import (
     create_assignment,
     list_results,
     pull_changes,

@@ -10,6 +10,8 @@ from tests.support.operations import (
     build_report,
     build_retry,
     build_tow_event,
+)
+from tests.support.sync import (
     get_note_values,
     list_flagged_notes,
     list_results,

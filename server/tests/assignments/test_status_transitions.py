@@ -7,9 +7,8 @@ from tests.support.operations import (
     build_hold,
     build_hold_release,
     build_recovery_operations,
-    push_accepted,
-    push_rejected,
 )
+from tests.support.sync import push_accepted, push_rejected
 
 
 def set_status(client, assignment_id, status):

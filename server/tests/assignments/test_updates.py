@@ -1,10 +1,8 @@
 import pytest
 
 from hookline.database.column_types import generate_id
-from tests.support.operations import (
-    build_assignment_update,
-    build_attempt,
-    build_hold,
+from tests.support.operations import build_assignment_update, build_attempt, build_hold
+from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     pull_changes,

@@ -1,12 +1,8 @@
 import pytest
 
 from hookline.assignments.zip_centroids import find_zip_centroid
-from tests.support.operations import (
-    build_assignment_update,
-    create_assignment,
-    fetch_assignment,
-    push_accepted,
-)
+from tests.support.operations import build_assignment_update
+from tests.support.sync import create_assignment, fetch_assignment, push_accepted
 
 MESA_CENTROID = pytest.approx((33.43, -111.85), abs=0.05)
 

@@ -10,6 +10,8 @@ from tests.support.operations import (
     build_delete,
     build_hold,
     build_photo,
+)
+from tests.support.sync import (
     create_assignment,
     get_note_values,
     list_results,

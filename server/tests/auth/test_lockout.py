@@ -9,13 +9,8 @@ from hookline.auth.lockout import purge_unknown_usernames
 from hookline.auth.models import UnknownUsername
 from hookline.clock import get_current_time
 from hookline.database.base import db
-from tests.support.accounts import (
-    WRONG_PASSWORD,
-    fail_sign_in,
-    list_sorted_statuses,
-    run_concurrently,
-    sign_in,
-)
+from tests.support.accounts import WRONG_PASSWORD, fail_sign_in, sign_in
+from tests.support.concurrency import list_sorted_statuses, run_concurrently
 
 
 @pytest.fixture(params=["known", "unknown"])

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.operations import pull_changes
+from tests.support.sync import pull_changes
 
 COMPANY_SETTINGS = {
     "name": "Saguaro Recovery",

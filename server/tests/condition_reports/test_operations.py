@@ -9,6 +9,8 @@ from tests.support.operations import (
     build_report,
     build_retry,
     build_signature_operations,
+)
+from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     push_accepted,

@@ -9,10 +9,8 @@ from tests.support.operations import (
     build_phone_confirmation,
     build_recovery_operations,
     build_tow_event,
-    create_assignment,
-    fetch_assignment,
-    push_accepted,
 )
+from tests.support.sync import create_assignment, fetch_assignment, push_accepted
 
 
 def request_confirmation(client, assignment_id, confirmation_id=None):

@@ -6,7 +6,8 @@ from hookline.documents.sections.damage import (
     get_marker_positions,
 )
 from tests.support.documents import download_text, recover_assignment
-from tests.support.operations import build_damage_item, create_assignment
+from tests.support.operations import build_damage_item
+from tests.support.sync import create_assignment
 
 
 @pytest.mark.parametrize(

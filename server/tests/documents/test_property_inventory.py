@@ -1,5 +1,6 @@
 from tests.support.documents import download_text
-from tests.support.operations import build_report, push_accepted
+from tests.support.operations import build_report
+from tests.support.sync import push_accepted
 
 
 def submit_report(client, assignment_id, property_list, **fields):

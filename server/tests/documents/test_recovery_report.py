@@ -18,9 +18,8 @@ from tests.support.operations import (
     build_report,
     build_tow_event,
     build_vin_verification,
-    create_assignment,
-    push_accepted,
 )
+from tests.support.sync import create_assignment, push_accepted
 
 # The builders' device time, 03:15 UTC on January 8, in Phoenix.
 LOCAL_TIME = "Jan 7, 2027, 8:15 PM MST"

@@ -1,12 +1,8 @@
 import pytest
 
 from tests.support.documents import recover_assignment
-from tests.support.operations import (
-    build_close,
-    build_report,
-    create_assignment,
-    push_accepted,
-)
+from tests.support.operations import build_close, build_report
+from tests.support.sync import create_assignment, push_accepted
 
 pytestmark = pytest.mark.parametrize("name", ["recovery-report", "property-inventory"])
 

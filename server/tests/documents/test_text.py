@@ -13,7 +13,7 @@ from hookline.documents.layout.document import (
     open_document,
 )
 from tests.support.documents import download_text, extract_text, recover_assignment
-from tests.support.operations import create_assignment
+from tests.support.sync import create_assignment
 
 
 def render_text(text):

@@ -8,6 +8,8 @@ from tests.support.operations import (
     build_close,
     build_hold,
     build_recovery_operations,
+)
+from tests.support.sync import (
     create_assignment,
     pull_changes,
     push_accepted,

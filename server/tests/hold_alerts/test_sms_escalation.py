@@ -6,15 +6,13 @@ import pytest
 from dev.server.message_senders import InMemoryMessageSender
 from hookline.hold_alerts.sms_escalation import scan_hold_alerts
 from hookline.messaging.senders import DeliveryError
-from tests.support.accounts import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.operations import (
     build_alert_acknowledgement,
     build_assignment,
     build_hold,
-    create_assignment,
-    pull_changes,
-    push_accepted,
 )
+from tests.support.sync import create_assignment, pull_changes, push_accepted
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from hookline.database.transaction import begin_transaction
 from hookline.imports import execution
 from hookline.sync.company_transaction import begin_company_transaction
 from hookline.users.models import User
-from tests.support.accounts import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,

@@ -7,17 +7,16 @@ from tests.support.accounts import (
     NEW_PASSWORD,
     accept_invitation,
     extract_invitation_code,
-    list_sorted_statuses,
-    run_concurrently,
     send_invitation,
     sign_in,
 )
+from tests.support.concurrency import list_sorted_statuses, run_concurrently
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,
     create_user_fixture,
 )
-from tests.support.operations import pull_changes
+from tests.support.sync import pull_changes
 
 pytestmark = pytest.mark.usefixtures("sent_messages")
 

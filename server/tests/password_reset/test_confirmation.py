@@ -11,11 +11,10 @@ from tests.support.accounts import (
     extract_reset_code,
     fail_sign_in,
     get_sync_status,
-    list_sorted_statuses,
     request_reset,
-    run_concurrently,
     sign_in,
 )
+from tests.support.concurrency import list_sorted_statuses, run_concurrently
 from tests.support.factories import create_company_fixture, create_user_fixture
 
 

@@ -6,7 +6,8 @@ from sqlalchemy import func, select
 from hookline.database.base import db
 from hookline.password_reset.models import PasswordResetCode
 from hookline.password_reset.service import purge_reset_codes
-from tests.support.accounts import request_reset, run_concurrently
+from tests.support.accounts import request_reset
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_user_fixture
 from tests.support.statements import record_statements
 

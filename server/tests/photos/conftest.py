@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.operations import build_photo, push_accepted
+from tests.support.operations import build_photo
+from tests.support.sync import push_accepted
 
 
 @pytest.fixture

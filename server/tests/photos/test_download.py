@@ -3,11 +3,8 @@ from shutil import rmtree
 import pytest
 
 from tests.support.images import create_jpeg, upload_photo
-from tests.support.operations import (
-    build_assignment_update,
-    create_assignment,
-    push_accepted,
-)
+from tests.support.operations import build_assignment_update
+from tests.support.sync import create_assignment, push_accepted
 
 
 @pytest.fixture

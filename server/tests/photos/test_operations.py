@@ -10,10 +10,8 @@ from tests.support.operations import (
     build_report,
     build_retry,
     build_signature_operations,
-    pull_changes,
-    push_accepted,
-    push_rejected,
 )
+from tests.support.sync import pull_changes, push_accepted, push_rejected
 
 
 @pytest.fixture

@@ -17,9 +17,8 @@ from tests.support.operations import (
     build_close,
     build_hold,
     build_operation,
-    pull_changes,
-    push_accepted,
 )
+from tests.support.sync import pull_changes, push_accepted
 
 JPEG = create_jpeg()
 OTHER_JPEG = create_jpeg(colour="red")

@@ -1,9 +1,5 @@
-from tests.support.operations import (
-    build_close,
-    build_police_notification,
-    push_accepted,
-    push_rejected,
-)
+from tests.support.operations import build_close, build_police_notification
+from tests.support.sync import push_accepted, push_rejected
 
 
 def test_notification_is_stored_after_the_assignment_closed(

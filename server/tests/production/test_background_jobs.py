@@ -3,8 +3,9 @@
 from datetime import timedelta
 
 from tests.support.accounts import NEW_PASSWORD, extract_reset_code
-from tests.support.operations import build_hold, pull_changes, push_accepted
+from tests.support.operations import build_hold
 from tests.support.processes import wait_until
+from tests.support.sync import pull_changes, push_accepted
 
 
 def test_emailed_code_arrives_after_a_temporary_smtp_failure(deployment, agent):

@@ -16,9 +16,10 @@ from tests.support.accounts import (
 )
 from tests.support.message_servers import GATEWAY_TOKEN
 from tests.support.nginx import start_nginx
-from tests.support.operations import build_assignment, build_photo, push_accepted
+from tests.support.operations import build_assignment, build_photo
 from tests.support.processes import reserve_closed_port, wait_until
 from tests.support.settings import TEST_SECRET_KEY
+from tests.support.sync import push_accepted
 
 DEBTOR_SURNAME = "Quillfeather"
 DEBTOR_DETAILS = {

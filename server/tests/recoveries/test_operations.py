@@ -9,6 +9,8 @@ from tests.support.operations import (
     build_recovery,
     build_recovery_operations,
     build_retry,
+)
+from tests.support.sync import (
     create_assignment,
     get_note_values,
     list_flagged_notes,

@@ -12,20 +12,13 @@ from hookline.photos.pending_uploads import (
     ABANDONED_UPLOAD_AGE,
     purge_abandoned_uploads,
 )
-from tests.support.accounts import (
-    WRONG_PASSWORD,
-    list_sorted_statuses,
-    run_concurrently,
-)
+from tests.support.accounts import WRONG_PASSWORD
+from tests.support.concurrency import list_sorted_statuses, run_concurrently
 from tests.support.factories import USER_PASSWORD, create_signed_in_client
 from tests.support.images import list_files
-from tests.support.operations import (
-    build_attempt,
-    build_hold,
-    fetch_assignment,
-    push_accepted,
-)
+from tests.support.operations import build_attempt, build_hold
 from tests.support.processes import wait_until
+from tests.support.sync import fetch_assignment, push_accepted
 
 # A phone keeps its work queued after each of these, and retries.
 EXPECTED_STATUSES = {200, 502, 503, "no_response"}
@@ -106,7 +99,7 @@ def assert_nothing_lost(app, traffic, company, manager_client, media_directory):
     return check_all_work
 
 
-def test_killed_gunicorn_workers(
+def test_killed_gunicorn_workers_cause_no_data_loss(
     deployment,
     traffic,
     media_directory,
@@ -125,7 +118,7 @@ def test_killed_gunicorn_workers(
 @pytest.mark.parametrize(
     "signal_number", [signal.SIGTERM, signal.SIGKILL], ids=["shutdown", "crash"]
 )
-def test_mysql_restart(
+def test_mysql_restart_causes_no_data_loss(
     mysql_server,
     traffic,
     assert_sockets_and_jobs_resume,
@@ -140,7 +133,7 @@ def test_mysql_restart(
     assert_sockets_and_jobs_resume()
 
 
-def test_redis_outage(
+def test_redis_outage_fails_no_sync_or_sign_in(
     deployment,
     traffic,
     other_agent,
@@ -165,7 +158,7 @@ def test_redis_outage(
     assert_sockets_and_jobs_resume()
 
 
-def test_unwritable_media_directory(
+def test_unwritable_media_directory_causes_no_data_loss(
     traffic, media_directory, assert_sockets_and_jobs_resume, assert_nothing_lost
 ):
     directories = list(media_directory.glob("**/"))

@@ -12,13 +12,9 @@ from PIL import Image
 
 from hookline.auth.sessions import create_session_token
 from tests.support.images import encode_image
-from tests.support.operations import (
-    build_assignment,
-    build_attempt,
-    build_photo,
-    list_results,
-)
+from tests.support.operations import build_assignment, build_attempt, build_photo
 from tests.support.processes import wait_until
+from tests.support.sync import list_results
 
 REQUEST_TIMEOUT_SECONDS = 15
 RETRY_DELAY_SECONDS = 0.2

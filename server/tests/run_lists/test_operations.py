@@ -11,6 +11,8 @@ from tests.support.operations import (
     build_retry,
     build_run_list,
     build_stops,
+)
+from tests.support.sync import (
     create_assignment,
     pull_changes,
     push_accepted,

@@ -1,10 +1,5 @@
-from tests.support.operations import (
-    build_retry,
-    build_signature_operations,
-    create_assignment,
-    push_accepted,
-    push_rejected,
-)
+from tests.support.operations import build_retry, build_signature_operations
+from tests.support.sync import create_assignment, push_accepted, push_rejected
 
 
 def test_signature_is_stored_with_its_image(agent_client, assignment_id):

@@ -1,8 +1,6 @@
 """Requests that the tests of accounts share."""
 
 import re
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 
 from tests.support.factories import USER_PASSWORD
 
@@ -62,19 +60,3 @@ def accept_invitation(app, code, username="nia", password=NEW_PASSWORD):
 
 def extract_invitation_code(message_body):
     return re.search(r"code ([A-Z0-9]{10})\.", message_body)[1]
-
-
-def run_concurrently(function, arguments):
-    """Call `function` with each argument on its own thread; return the results."""
-    barrier = Barrier(len(arguments))
-
-    def call_after_barrier(argument):
-        barrier.wait()
-        return function(argument)
-
-    with ThreadPoolExecutor(len(arguments)) as executor:
-        return list(executor.map(call_after_barrier, arguments))
-
-
-def list_sorted_statuses(responses):
-    return sorted(response.status_code for response in responses)

@@ -4,7 +4,8 @@ from io import BytesIO
 
 from pypdf import PdfReader
 
-from tests.support.operations import build_recovery_operations, push_accepted
+from tests.support.operations import build_recovery_operations
+from tests.support.sync import push_accepted
 
 
 def recover_assignment(client, assignment_id, **payload_changes_by_table):

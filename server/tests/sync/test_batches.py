@@ -9,12 +9,14 @@ from tests.support.operations import (
     build_photo,
     build_recovery_operations,
     build_run_list,
+)
+from tests.support.statements import record_statements
+from tests.support.sync import (
     create_assignment,
     list_results,
     push_accepted,
     push_operations,
 )
-from tests.support.statements import record_statements
 
 
 def test_holds_take_as_many_statements_for_ten_as_for_two(app, manager_client, agent):

@@ -19,6 +19,8 @@ from tests.support.operations import (
     build_retry,
     build_tow_event,
     build_vin_verification,
+)
+from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     list_results,

@@ -19,6 +19,8 @@ from tests.support.operations import (
     build_signature_operations,
     build_tow_event,
     build_vin_verification,
+)
+from tests.support.sync import (
     get_note_values,
     list_results,
     push_accepted,

@@ -15,15 +15,14 @@ from tests.support.factories import (
     create_signed_in_client,
     create_user_fixture,
 )
-from tests.support.operations import (
-    build_assignment_update,
-    build_attempt,
+from tests.support.operations import build_assignment_update, build_attempt
+from tests.support.processes import reserve_closed_port, serve_wsgi_app
+from tests.support.sync import (
     create_assignment,
     pull_changes,
     push_accepted,
     push_rejected,
 )
-from tests.support.processes import reserve_closed_port, serve_wsgi_app
 
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
 RECEIVE_TIMEOUT_SECONDS = 10

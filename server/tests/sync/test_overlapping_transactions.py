@@ -5,9 +5,8 @@ import pytest
 
 from hookline.sync import push
 from tests.support.factories import create_signed_in_client
-from tests.support.operations import (
-    build_attempt,
-    build_photo,
+from tests.support.operations import build_attempt, build_photo
+from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     pull_changes,

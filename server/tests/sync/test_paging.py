@@ -10,6 +10,8 @@ from tests.support.operations import (
     build_assignment_update,
     build_attempt,
     build_hold,
+)
+from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     pull_changes,

@@ -8,12 +8,9 @@ from tests.support.operations import (
     build_hold,
     build_recovery_operations,
     build_run_list,
-    create_assignment,
-    list_ids,
-    pull_changes,
-    push_accepted,
 )
 from tests.support.statements import record_statements
+from tests.support.sync import create_assignment, list_ids, pull_changes, push_accepted
 
 
 def test_first_pull_has_company_and_users(agent_client, company, agent, manager):

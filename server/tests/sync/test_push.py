@@ -5,7 +5,7 @@ import pytest
 from hookline import limits
 from hookline.sync.operation_handlers import HANDLERS_BY_TABLE
 from hookline.sync.operation_schemas import SyncOperation
-from tests.support.accounts import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_signed_in_client
 from tests.support.operations import (
     build_assignment,
@@ -19,6 +19,8 @@ from tests.support.operations import (
     build_retry,
     build_tow_event,
     build_vin_verification,
+)
+from tests.support.sync import (
     fetch_assignment,
     list_results,
     push_accepted,

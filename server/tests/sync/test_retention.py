@@ -10,6 +10,8 @@ from tests.support.operations import (
     build_hold,
     build_run_list,
     build_tow_event,
+)
+from tests.support.sync import (
     create_assignment,
     list_flagged_notes,
     list_ids,

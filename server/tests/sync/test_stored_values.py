@@ -3,12 +3,8 @@
 import pytest
 
 from hookline import limits
-from tests.support.operations import (
-    build_assignment_update,
-    build_attempt,
-    get_note_values,
-    push_accepted,
-)
+from tests.support.operations import build_assignment_update, build_attempt
+from tests.support.sync import get_note_values, push_accepted
 
 ESCAPED_TEXT = 'a\x00\x01"\\%s\n\u2028é🚗z'
 

@@ -1,16 +1,15 @@
 import pytest
 
 from hookline.team import deactivation
-from tests.support.accounts import get_sync_status, run_concurrently, sign_in
+from tests.support.accounts import get_sync_status, sign_in
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,
     create_user_fixture,
 )
-from tests.support.operations import (
-    build_close,
-    build_hold,
-    build_run_list,
+from tests.support.operations import build_close, build_hold, build_run_list
+from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     pull_changes,

@@ -1,12 +1,7 @@
 import pytest
 
-from tests.support.operations import (
-    build_close,
-    build_hold,
-    create_assignment,
-    pull_changes,
-    push_accepted,
-)
+from tests.support.operations import build_close, build_hold
+from tests.support.sync import create_assignment, pull_changes, push_accepted
 
 
 def get_members_by_id(client):

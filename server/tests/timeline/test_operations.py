@@ -1,9 +1,7 @@
 import pytest
 
-from tests.support.operations import (
-    build_close,
-    build_flag_resolution,
-    build_tow_event,
+from tests.support.operations import build_close, build_flag_resolution, build_tow_event
+from tests.support.sync import (
     create_assignment,
     list_flagged_notes,
     push_accepted,

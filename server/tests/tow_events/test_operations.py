@@ -6,6 +6,8 @@ from tests.support.operations import (
     build_hold,
     build_phone_confirmation,
     build_tow_event,
+)
+from tests.support.sync import (
     create_assignment,
     get_note_values,
     list_flagged_notes,

@@ -1,11 +1,7 @@
 import pytest
 
-from tests.support.operations import (
-    VALID_VIN,
-    build_vin_verification,
-    push_accepted,
-    push_rejected,
-)
+from tests.support.operations import VALID_VIN, build_vin_verification
+from tests.support.sync import push_accepted, push_rejected
 
 
 @pytest.mark.parametrize(
