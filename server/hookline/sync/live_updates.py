@@ -4,6 +4,8 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room
 from gevent import monkey
 from socketio import Manager, RedisManager
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from hookline.api.errors import UnauthenticatedError
 from hookline.auth.authentication import decode_session_id
@@ -40,7 +42,8 @@ def accept_connection(auth: object = None) -> bool:
         return False
     try:
         user = load_session_user(session_id)
-    except UnauthenticatedError:
+    except (UnauthenticatedError, OperationalError, PoolTimeoutError):
+        # The app reconnects after a refusal. An exception would send no reply at all.
         return False
     for room in list_rooms(user, session_id):
         join_room(room)
