@@ -31,7 +31,7 @@ export function DrawerMenu({
   const insets = useSafeAreaInsets();
   const resetMainStack = useMainStackReset();
   const pathname = usePathname();
-  const { isTablet } = useLayout();
+  const { isTablet, hasCompactHeight } = useLayout();
   const user = useCurrentUser();
   const signOut = useSignOut();
   const isVisible = isTablet || getDrawerStatusFromState(state) === "open";
@@ -43,11 +43,14 @@ export function DrawerMenu({
 
   function renderDestination(destination: Destination): ReactNode {
     const { label, icon } = destination;
-    const isCurrent = destination.pathname === pathname;
+    const isCurrent =
+      pathname === destination.pathname ||
+      pathname.startsWith(`${destination.pathname}/`);
     return (
       <ListRow
         key={label}
         title={label}
+        isCurrent={isCurrent}
         leading={
           <IconTile
             icon={icon}
@@ -62,13 +65,22 @@ export function DrawerMenu({
   }
 
   return (
-    <View role="navigation" aria-hidden={!isVisible} style={styles.drawer}>
-      <View style={[styles.header, { paddingTop: insets.top + SPACING.large }]}>
-        <CurrentUserSummary numberOfLines={2} />
-      </View>
+    <View
+      role="navigation"
+      aria-hidden={!isVisible}
+      style={[styles.drawer, { paddingLeft: insets.left }]}
+    >
+      {!hasCompactHeight && (
+        <View
+          style={[styles.header, { paddingTop: insets.top + SPACING.large }]}
+        >
+          <CurrentUserSummary numberOfLines={2} />
+        </View>
+      )}
       <ScrollView
         contentContainerStyle={[
           styles.menu,
+          hasCompactHeight && { paddingTop: insets.top + SPACING.gap },
           { paddingBottom: insets.bottom + SPACING.gap },
         ]}
       >

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { Linking } from "react-native";
 
 import { FakeServer } from "@/test/fake-server/FakeServer";
+import { pressButton } from "@/test/support/pressButton";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 import { selectDrawerItem } from "@/test/support/selectDrawerItem";
 import { submitSignIn } from "@/test/support/submitSignIn";
@@ -121,3 +122,14 @@ test.each([
     await expectOnlyHomeBelow();
   },
 );
+
+test("the drawer marks the current destination as selected", async () => {
+  const { server, agent } = createCompanyWithAssignment();
+  await renderApp({ server, user: agent, initialUrl: "/profile" });
+
+  await pressButton("Open menu");
+
+  expect(
+    await screen.findByRole("button", { selected: true }),
+  ).toHaveAccessibleName("Profile");
+});
