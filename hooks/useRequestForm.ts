@@ -8,9 +8,10 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from "react-hook-form";
-import { Keyboard } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import type { ZodType } from "zod";
 
+import { describeRequestError } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import {
   findServerFieldErrors,
@@ -63,12 +64,20 @@ export function useRequestForm<
     return findServerFieldErrors(getRequestFailure(error), serverFieldErrors);
   }
 
+  function reportError(error: Error): void {
+    const fieldErrors = findFieldErrors(error);
+    fieldErrors.forEach(({ field, message }, index) =>
+      form.setError(field, { message }, { shouldFocus: index === 0 }),
+    );
+    // iOS has no live regions, so VoiceOver would not notice the error.
+    AccessibilityInfo.announceForAccessibility(
+      fieldErrors[0]?.message ?? describeRequestError(error),
+    );
+  }
+
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: sendRequest,
-    onError: (requestError) =>
-      findFieldErrors(requestError).forEach(({ field, message }, index) =>
-        form.setError(field, { message }, { shouldFocus: index === 0 }),
-      ),
+    onError: reportError,
     onSettled: () => {
       isSendingRef.current = false;
     },

@@ -9,10 +9,13 @@ import {
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { TONE_ICONS } from "@/components/ui/Banner";
 import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { SPACING, type Tone } from "@/constants/theme";
 import { ScrollToViewContext } from "@/context/ScrollContext";
+import { useLayout } from "@/hooks/useLayout";
 
 /** The props that bind a field to a react-hook-form form. */
 export interface BoundFieldProps<
@@ -57,7 +60,6 @@ export function Field({
   );
 
   const problem = error ?? warning;
-  const tone = error ? "danger" : "warning";
   return (
     <View
       ref={viewRef}
@@ -68,20 +70,28 @@ export function Field({
       <Text variant="label">{label}</Text>
       {children}
       {problem ? (
-        <Row gap={6} align="flex-start" role="alert" aria-live="polite">
-          <Icon
-            name={error ? "alert-circle" : "warning"}
-            size={17}
-            color={tone}
-          />
-          <Text variant="captionStrong" color={tone}>
-            {problem}
-          </Text>
-        </Row>
+        <FieldProblem text={problem} tone={error ? "danger" : "warning"} />
       ) : null}
       {hint && !problem ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+function FieldProblem({ text, tone }: { text: string; tone: Tone }): ReactNode {
+  const { hasLargeText } = useLayout();
+  return (
+    <Row gap={6} align="flex-start" role="alert" aria-live="polite">
+      <View style={hasLargeText && styles.largeTextIcon}>
+        <Icon name={TONE_ICONS[tone]} size={17} color={tone} />
+      </View>
+      <Text variant="captionStrong" color={tone}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  largeTextIcon: { marginTop: SPACING.small },
+});

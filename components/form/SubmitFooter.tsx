@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button, type ButtonProps } from "@/components/ui/Button";
@@ -12,19 +13,25 @@ interface SubmitFooterProps extends Omit<ButtonProps, "onPress" | "isLoading"> {
   errorTitle: string;
 }
 
-/** The button of a `useRequestForm`, below its error, which so needs no scrolling. */
+/** The button of a `useRequestForm`, with its error above it, always in view. */
 export function SubmitFooter({
   submission,
   errorTitle,
   ...buttonProps
 }: SubmitFooterProps): ReactNode {
+  // The footer rises with the keyboard, and must leave room for the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Column fill>
       {submission.error && (
         <Banner
           tone="danger"
           title={errorTitle}
-          message={describeRequestError(submission.error)}
+          message={
+            isKeyboardVisible
+              ? undefined
+              : describeRequestError(submission.error)
+          }
         />
       )}
       <Button

@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING, type Tone } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
+import { useLayout } from "@/hooks/useLayout";
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   info: "information-circle",
@@ -33,8 +34,15 @@ export function Banner({
   children,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
+  const messageText = message ? (
+    <Text variant="caption" color={tone}>
+      {message}
+    </Text>
+  ) : null;
   return (
     <Column
+      gap={hasLargeText ? SPACING.small : SPACING.gap}
       role={tone === "danger" ? "alert" : undefined}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}
@@ -45,14 +53,11 @@ export function Banner({
           <Text variant={message ? "bodyStrong" : "captionStrong"} color={tone}>
             {title}
           </Text>
-          {message ? (
-            <Text variant="caption" color={tone}>
-              {message}
-            </Text>
-          ) : null}
+          {!hasLargeText && messageText}
         </Column>
         {trailing}
       </Row>
+      {hasLargeText && messageText}
       {children}
     </Column>
   );

@@ -1,6 +1,9 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -48,6 +51,8 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hasCompactHeight } = useLayout();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const areBarsPinned = !(hasCompactHeight && isKeyboardVisible);
   const bottomPadding = Math.max(insets.bottom, SPACING.screen);
   const offset = useSharedValue(ENTRANCE_DISTANCE);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -105,13 +110,13 @@ function SheetPanel({
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: bottomPadding }, entranceStyle]}
       >
-        {!hasCompactHeight && headerRow}
+        {areBarsPinned && headerRow}
         <SheetContent>
-          {hasCompactHeight && headerRow}
+          {!areBarsPinned && headerRow}
           <Column style={styles.content}>{children}</Column>
-          {hasCompactHeight && footerRow}
+          {!areBarsPinned && footerRow}
         </SheetContent>
-        {!hasCompactHeight && footerRow}
+        {areBarsPinned && footerRow}
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -46,6 +46,7 @@ export function Text({
           color: colors[color ?? defaultColor],
           textAlign: align,
           flexShrink: 1,
+          minWidth: 0,
         },
         style,
       ]}

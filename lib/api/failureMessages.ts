@@ -16,31 +16,31 @@ const FAILURE_MESSAGES: Record<
   duplicate_case_number: "Another assignment already has this case number.",
   duplicate_id: "This clashes with something already saved. Enter it again.",
   duplicate_value: "One of these details is already in use.",
-  forbidden: "Your account isn't allowed to do this. Ask your manager.",
+  forbidden: "Your account isn’t allowed to do this. Ask your manager.",
   internal_error: "Something went wrong on the server. Try again.",
   invalid_code: "That code is wrong or has expired.",
   invalid_credentials: "Username or password is incorrect",
-  invalid_image: "This photo can't be read. Take it again.",
+  invalid_image: "This photo can’t be read. Take it again.",
   invalid_request:
-    "The server didn't understand this. Update the app and try again.",
+    "The server didn’t understand this. Update the app and try again.",
   invalid_spreadsheet:
-    "This file can't be read. Save it as CSV or Excel (.xlsx) and try again.",
+    "This file can’t be read. Save it as CSV or Excel (.xlsx) and try again.",
   invalid_status_transition:
-    "The assignment's current status doesn't allow this.",
+    "The assignment’s current status doesn’t allow this.",
   last_active_manager: "Your company needs at least one active manager.",
   limit_exceeded:
     "The limit for these has been reached, so no more can be added.",
-  network_error: "Can't reach the server. Check your signal and try again.",
+  network_error: "Can’t reach the server. Check your signal and try again.",
   not_found: "Not found. It may have been reassigned or deleted.",
   nothing_to_report:
     "There is no submitted condition report or recovery to share yet.",
   rate_limited: "Too many tries. Wait a few minutes and try again.",
-  report_submitted: "This report was already submitted and can't be changed.",
+  report_submitted: "This report was already submitted and can’t be changed.",
   request_too_large: "This is too large to send.",
   service_unavailable:
     "The server is unavailable right now. Try again shortly.",
   unauthenticated: "Your session has ended. Sign in again.",
-  validation_failed: "Some details weren't accepted. Check them and try again.",
+  validation_failed: "Some details weren’t accepted. Check them and try again.",
 };
 
 export function describeFailure(failure: RequestFailure): string {
