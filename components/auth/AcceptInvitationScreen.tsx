@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 
 import { FormIntroduction } from "@/components/auth/FormIntroduction";
 import { NewPasswordField } from "@/components/auth/NewPasswordField";
+import { FormSection } from "@/components/form/FormSection";
 import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { Card } from "@/components/ui/Card";
 import { useSessionManager } from "@/context/SessionContext";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useRequestForm } from "@/hooks/useRequestForm";
@@ -46,7 +46,7 @@ export function AcceptInvitationScreen(): ReactNode {
           title="Join your team"
           message="Your manager sent you a code by e-mail and text. Enter it, then choose how you’ll sign in."
         />
-        <Card>
+        <FormSection>
           <TextField
             control={form.control}
             name="code"
@@ -70,7 +70,7 @@ export function AcceptInvitationScreen(): ReactNode {
             label="Choose a password"
             onSubmit={submission.submitForm}
           />
-        </Card>
+        </FormSection>
       </ScrollContent>
     </Screen>
   );

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 
 import { FormIntroduction } from "@/components/auth/FormIntroduction";
 import { NewPasswordField } from "@/components/auth/NewPasswordField";
+import { FormSection } from "@/components/form/FormSection";
 import { PasswordField } from "@/components/form/PasswordField";
 import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { Card } from "@/components/ui/Card";
 import { useSession } from "@/context/SessionContext";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBack } from "@/hooks/useGoBack";
@@ -54,7 +54,7 @@ export function ChangePasswordScreen(): ReactNode {
           title="Choose a new password"
           message="You’ll stay signed in here, and be signed out on your other devices."
         />
-        <Card>
+        <FormSection>
           <PasswordField
             control={form.control}
             name="current_password"
@@ -67,7 +67,7 @@ export function ChangePasswordScreen(): ReactNode {
             label="New password"
             onSubmit={submission.submitForm}
           />
-        </Card>
+        </FormSection>
       </ScrollContent>
     </Screen>
   );

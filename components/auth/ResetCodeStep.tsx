@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 
 import { NewPasswordField } from "@/components/auth/NewPasswordField";
 import { ResendCodeButton } from "@/components/auth/ResendCodeButton";
+import { FormSection } from "@/components/form/FormSection";
 import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { useSessionManager } from "@/context/SessionContext";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useRequestForm } from "@/hooks/useRequestForm";
@@ -66,7 +66,7 @@ export function ResetCodeStep({
           title={RESET_CODE_SENT_MESSAGE}
           message={`Look for ${isEmail ? "an e-mail" : "a text"} to ${recipient.address}. The code works for 10 minutes.`}
         />
-        <Card>
+        <FormSection>
           <TextField
             control={form.control}
             name="code"
@@ -84,7 +84,7 @@ export function ResetCodeStep({
             label="New password"
             onSubmit={submission.submitForm}
           />
-        </Card>
+        </FormSection>
         <ResendCodeButton recipient={recipient} />
         <Button
           label={isEmail ? "Use a different address" : "Use a different number"}

@@ -7,12 +7,12 @@ import {
   PHONE_INPUT_PROPS,
 } from "@/components/form/contactInputProps";
 import { Field } from "@/components/form/Field";
+import { FormSection } from "@/components/form/FormSection";
 import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { useSessionManager } from "@/context/SessionContext";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import {
@@ -88,7 +88,7 @@ export function ResetRecipientStep({
           title="Get a reset code"
           message="We’ll send 6 digits to the e-mail address or mobile number on your account."
         />
-        <Card>
+        <FormSection>
           <Field label="Send it to my">
             <ChoiceGroup
               label="Send it to my"
@@ -104,7 +104,7 @@ export function ResetRecipientStep({
             onSubmitEditing={submission.submitForm}
             {...ADDRESS_FIELD_PROPS[channel]}
           />
-        </Card>
+        </FormSection>
         <Button
           label="I already have a code"
           variant="plain"

@@ -42,7 +42,6 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
   }
 
   function renderNotice(): ReactNode {
-    if (submission.error) return <SignInErrorBanner error={submission.error} />;
     if (resetUsername) {
       return (
         <Banner
@@ -82,6 +81,7 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
         returnKeyType="go"
         onSubmitEditing={submission.submitForm}
       />
+      {submission.error && <SignInErrorBanner error={submission.error} />}
       <Column gap={SPACING.tiny}>
         <Button
           label="Sign in"

@@ -19,7 +19,10 @@ export function SignInScreen(): ReactNode {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollContent style={styles.content}>
+      <ScrollContent
+        extraKeyboardClearance={SIZES.control}
+        style={styles.content}
+      >
         <Column align="center">
           <Logo />
           <Column gap={2} align="center">

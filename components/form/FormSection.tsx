@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 
 interface FormSectionProps extends PropsWithChildren {
-  title: string;
+  title?: string;
   caption?: string;
 }
 
@@ -18,12 +18,14 @@ export function FormSection({
 }: FormSectionProps): ReactNode {
   return (
     <Card style={styles.section}>
-      <Row gap={SPACING.tiny} align="baseline" justify="space-between" wrap>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
-      </Row>
+      {title ? (
+        <Row gap={SPACING.tiny} align="baseline" justify="space-between" wrap>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+        </Row>
+      ) : null}
       {children}
     </Card>
   );

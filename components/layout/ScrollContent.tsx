@@ -22,6 +22,8 @@ const FOCUSED_FIELD_CLEARANCE = 48;
 export const FooterHeightContext = createContext(0);
 
 interface ScrollContentProps extends PropsWithChildren {
+  /** The height of a button below the last field, to keep above the keyboard with it. */
+  extraKeyboardClearance?: number;
   refresh?: RefreshState;
   scrollEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -29,6 +31,7 @@ interface ScrollContentProps extends PropsWithChildren {
 
 /** A padded column of readable width that keeps the focused field above the keyboard. */
 export function ScrollContent({
+  extraKeyboardClearance = 0,
   refresh,
   scrollEnabled,
   style,
@@ -41,7 +44,9 @@ export function ScrollContent({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+      bottomOffset={
+        footerHeight + FOCUSED_FIELD_CLEARANCE + extraKeyboardClearance
+      }
       keyboardShouldPersistTaps="handled"
       scrollEnabled={scrollEnabled}
       refreshControl={refresh && <ThemedRefreshControl {...refresh} />}

@@ -182,6 +182,20 @@ describe("Profile", () => {
     ).toBeVisible();
   });
 
+  test("applies the chosen theme to system dialogs", async () => {
+    const server = new FakeServer();
+    const { agent } = server.createCompany();
+    const { adapters } = await renderApp({
+      server,
+      user: agent,
+      initialUrl: "/profile",
+    });
+
+    await selectOption("Dark");
+
+    expect(adapters.setColorScheme).toHaveBeenLastCalledWith("dark");
+  });
+
   test("keeps the chosen theme after a restart", async () => {
     const server = new FakeServer();
     const phone = await renderApp({
