@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useOverlayStore } from "@/context/OverlayContext";
@@ -29,7 +30,7 @@ export function ConfirmationSheet(): ReactNode {
             fill
             onPress={() => answerPrompt(false)}
           />
-          <Button
+          <DelayedButton
             label={confirmation.confirmLabel}
             variant={confirmation.isDestructive ? "destructive" : "primary"}
             fill
