@@ -3,6 +3,7 @@ import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
 
 import concurrently from "concurrently";
+import { version as expoVersion } from "expo/package.json";
 import { renderUnicodeCompact } from "uqr";
 import which from "which";
 
@@ -26,9 +27,10 @@ const localApiUrl = `http://${LOOPBACK_ADDRESS}:${API_PORT}`;
 const lanApiUrl = `http://${LAN_ADDRESS}:${API_PORT}`;
 const previewUrl = `http://${LOOPBACK_ADDRESS}:${PREVIEW_PORT}`;
 
-/** With these, Expo needs no internet connection. */
+/** With these defaults, Expo needs no internet connection. */
 const EXPO_ENVIRONMENT = {
-  EXPO_OFFLINE: "1",
+  // Offline mode omits the Expo account, which Expo Go requires on a physical iOS device.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE || "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",
 };
@@ -69,7 +71,8 @@ async function printAddressesWhenReady(signal: AbortSignal): Promise<void> {
   console.log(`
 ${renderUnicodeCompact(phoneUrl, { border: 2 })}
 
-  Phone    ${phoneUrl} (scan to open in Expo Go, on the same network)
+  Phone    ${phoneUrl} (scan on the same network)
+           Needs Expo Go for SDK ${parseInt(expoVersion, 10)}, and on iOS an Expo account: see docs/devices.md
   Preview  ${previewUrl}
   API      ${lanApiUrl}
   Logins   dev/accounts.json
