@@ -24,6 +24,11 @@ const browserTokenStore: TokenStore = {
   deleteToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
 };
 
+// A multiline input grows with its text, as on a phone.
+document.head.insertAdjacentHTML(
+  "beforeend",
+  "<style>textarea { field-sizing: content }</style>",
+);
 enableFontScaling();
 void loadBrowserPhotoFiles().then((photoFiles) =>
   registerApp({
