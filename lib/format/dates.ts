@@ -34,10 +34,11 @@ export function formatDateTime(instant: Instant): string {
   return `${formatDay(instant)}, ${formatTime(instant)}`;
 }
 
-/** For use inside a sentence: "at 11:42 PM" today, otherwise "on Jan 6 at 2:15 AM". */
+/** For use inside a sentence: "at 11:42 PM", "yesterday at 11:42 PM" or "on Jan 6 at 2:15 AM". */
 export function formatTimePhrase(instant: Instant): string {
   const timePhrase = `at ${formatTime(instant)}`;
   if (isToday(instant)) return timePhrase;
+  if (isYesterday(instant)) return `yesterday ${timePhrase}`;
   return `on ${formatDate(instant)} ${timePhrase}`;
 }
 
