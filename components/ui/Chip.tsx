@@ -53,6 +53,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     justifyContent: "center",
+    paddingVertical: SPACING.tiny,
   },
   chip: {
     paddingHorizontal: SPACING.card,
