@@ -1,8 +1,16 @@
-import type { CameraView } from "expo-camera";
+import type { CameraPictureOptions, CameraView } from "expo-camera";
 import * as Haptics from "expo-haptics";
 import { useRef, useState, type RefObject } from "react";
 
 import { useToast } from "@/hooks/useToast";
+
+const PICTURE_OPTIONS: CameraPictureOptions = {
+  // A haptic replaces the sound, which is audible from a distance at night.
+  shutterSound: false,
+  // Android would decode, rotate and encode the full bitmap before the next shot, and
+  // drop the rotation when memory is short. encodeJpeg applies the EXIF orientation.
+  skipProcessing: true,
+};
 
 interface CameraCapture {
   cameraRef: RefObject<CameraView | null>;
@@ -24,8 +32,7 @@ export function useCameraCapture(
   async function capturePicture(camera: CameraView): Promise<void> {
     const takenAt = new Date();
     try {
-      // The haptic replaces the shutter sound, which would carry at night.
-      const { uri } = await camera.takePictureAsync({ shutterSound: false });
+      const { uri } = await camera.takePictureAsync(PICTURE_OPTIONS);
       onCaptured(uri, takenAt);
     } catch (error) {
       console.warn("takePictureAsync failed", error);

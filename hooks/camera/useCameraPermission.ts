@@ -3,7 +3,7 @@ import { useCameraPermissions } from "expo-camera";
 import { useForegroundListener } from "@/hooks/useForegroundListener";
 import { openAppSettings } from "@/lib/device/externalLinks";
 
-export interface CameraPermission {
+interface CameraPermission {
   status: "checking" | "granted" | "denied";
   /** Opens the app's settings, where a denied permission is granted. */
   requestAccess(): void;

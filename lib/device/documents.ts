@@ -15,8 +15,8 @@ const SPREADSHEET_MIME_TYPES = [
   "application/vnd.ms-excel",
   UNKNOWN_MIME_TYPE,
 ];
-/** File names include case numbers, which may contain path and URI delimiters. */
-const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
+/** File names include case numbers. On Android, `URI.create` also throws on `[`, `]` and `^`. */
+const UNSAFE_FILE_NAME_CHARACTERS = /[^\p{L}\p{N} ._()-]/gu;
 
 export const documentService: DocumentService = {
   async pickSpreadsheet() {
@@ -36,7 +36,7 @@ export const documentService: DocumentService = {
     const file = new File(
       Paths.cache,
       SHARED_DOCUMENTS_DIRECTORY_NAME,
-      name.replace(RESERVED_FILE_NAME_CHARACTERS, "-"),
+      name.replace(UNSAFE_FILE_NAME_CHARACTERS, "-"),
     );
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);

@@ -2,6 +2,9 @@ import * as Location from "expo-location";
 
 import type { LocationResult, LocationService } from "@/lib/device/adapters";
 
+/** An approximate-location permission or a cell tower gives a fix that is streets away. */
+const MAX_UNCERTAINTY_METERS = 200;
+
 async function obtainPermission(canPrompt: boolean): Promise<boolean> {
   const permission = await Location.getForegroundPermissionsAsync();
   if (permission.granted || !canPrompt || !permission.canAskAgain) {
@@ -18,6 +21,9 @@ export const locationService: LocationService = {
         accuracy: Location.Accuracy.High,
         mayShowUserSettingsDialog: canPrompt,
       });
+      if ((coords.accuracy ?? 0) > MAX_UNCERTAINTY_METERS) {
+        return { status: "unavailable" };
+      }
       const coordinates = { lat: coords.latitude, lng: coords.longitude };
       return { status: "found", coordinates };
     } catch (error) {

@@ -53,7 +53,10 @@ export const photoFileStore: PhotoFileStore = {
   deleteDirectory: async (path) =>
     deleteIfPresent(new Directory(Paths.document, path)),
 
-  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+  async deleteTemporaryFile(uri) {
+    // For a file of unknown type, Android's picker returns the original's content: URI.
+    if (uri.startsWith("file:")) deleteIfPresent(new File(uri));
+  },
 
   copyToImageCache: (path, cacheKey) =>
     Image.writeToCacheAsync(resolveFile(path).uri, cacheKey),

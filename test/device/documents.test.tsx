@@ -26,12 +26,10 @@ test("a cancelled picker yields null", async () => {
 
 test("a picked file of unknown type and size can still be uploaded", async () => {
   const asset = { uri: "file:///cache/1.csv", name: "orders.csv" };
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ ...asset, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ ...asset, lastModified: 0 }],
+  });
 
   expect(await documentService.pickSpreadsheet()).toEqual({
     name: "orders.csv",
@@ -48,8 +46,11 @@ test("sharing a name again shares the new content", async () => {
   expect([...(await sharedFile.bytes())]).toEqual([4]);
 });
 
-test("path delimiters in a document name are replaced", async () => {
-  const sharedFile = await sharePdf("../27/0114#2.pdf");
+test.each([
+  ["../27/0114#2.pdf", "..-27-0114-2.pdf"],
+  ["27[A]^2.pdf", "27-A--2.pdf"],
+])("%s is shared as %s", async (name, expectedName) => {
+  const { uri } = await sharePdf(name);
 
-  expect(sharedFile.uri).toMatch(/\/SharedDocuments\/\.\.-27-0114-2\.pdf$/);
+  expect(uri.split("/SharedDocuments/")[1]).toBe(expectedName);
 });

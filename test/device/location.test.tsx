@@ -18,7 +18,7 @@ beforeEach(() => {
   getPermission.mockResolvedValue({ granted: false, canAskAgain: true });
   requestPermission.mockResolvedValue({ granted: true });
   getCurrentPosition.mockResolvedValue({
-    coords: { latitude: 33.4, longitude: -111.8 },
+    coords: { latitude: 33.4, longitude: -111.8, accuracy: 12 },
   });
 });
 
@@ -52,6 +52,16 @@ test("no settings dialog is shown when canPrompt is false", async () => {
   expect(getCurrentPosition).toHaveBeenCalledWith(
     expect.objectContaining({ mayShowUserSettingsDialog: false }),
   );
+});
+
+test("an approximate fix yields unavailable", async () => {
+  getCurrentPosition.mockResolvedValue({
+    coords: { latitude: 33.4, longitude: -111.8, accuracy: 2000 },
+  });
+
+  expect(await locationService.getPosition({ canPrompt: true })).toEqual({
+    status: "unavailable",
+  });
 });
 
 test("disabled location services yield unavailable", async () => {

@@ -64,6 +64,15 @@ test("a temporary file is deleted by its URI", async () => {
   expect(file.exists).toBe(false);
 });
 
+test("a gallery original is never deleted as a temporary file", async () => {
+  const file = new File("content://media/picker/1");
+  file.create({ intermediates: true });
+
+  await photoFileStore.deleteTemporaryFile(file.uri);
+
+  expect(file.exists).toBe(true);
+});
+
 test("deleting a file twice succeeds", async () => {
   await photoFileStore.deleteFile(PHOTO_PATH);
   await photoFileStore.deleteFile(PHOTO_PATH);
