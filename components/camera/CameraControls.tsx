@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
-import { MAX_OVERLAY_FONT_SCALE } from "@/components/layout/DarkOverlay";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
@@ -14,7 +13,8 @@ const SHUTTER_SIZE = 78;
 interface CameraControlProps
   extends
     PropsWithChildren,
-    Pick<TouchableProps, "role" | "aria-checked" | "disabled"> {
+    Pick<TouchableProps, "role" | "aria-checked" | "disabled">,
+    Partial<Pick<TouchableProps, "accessibilityLabel">> {
   label: string;
   /** Shown unless there are children. */
   icon: IconName;
@@ -48,11 +48,7 @@ export function CameraControl({
           backgroundColor={isHighlighted ? "primary" : "inset"}
         />
       )}
-      <Text
-        variant="badge"
-        color="secondaryText"
-        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-      >
+      <Text variant="badge" color="secondaryText">
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import { MAX_OVERLAY_FONT_SCALE } from "@/components/layout/DarkOverlay";
+import { MaxFontScaleContext } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
@@ -29,34 +31,36 @@ export function CameraLayout({
   const { isLandscape } = useLayout();
   const controlsDirection = !isLandscape && styles.horizontal;
   return (
-    <View style={[styles.layout, isLandscape && styles.horizontal]}>
-      <View style={isLandscape && styles.sidePanel}>
-        {header}
-        {isLandscape && guide}
-      </View>
-      <View style={styles.viewfinderArea}>
-        <View
-          style={[
-            styles.viewfinder,
-            isLandscape
-              ? styles.landscapeViewfinder
-              : styles.portraitViewfinder,
-          ]}
-        >
-          {children}
+    <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+      <View style={[styles.layout, isLandscape && styles.horizontal]}>
+        <View style={isLandscape && styles.sidePanel}>
+          {header}
+          {isLandscape && guide}
+        </View>
+        <View style={styles.viewfinderArea}>
+          <View
+            style={[
+              styles.viewfinder,
+              isLandscape
+                ? styles.landscapeViewfinder
+                : styles.portraitViewfinder,
+            ]}
+          >
+            {children}
+          </View>
+        </View>
+        {!isLandscape && guide}
+        <View style={[styles.controls, !isLandscape && styles.bottomControls]}>
+          <View style={[styles.controlGroup, controlsDirection]}>
+            {leadingControls}
+          </View>
+          {shutter}
+          <View style={[styles.controlGroup, controlsDirection]}>
+            {trailingControls}
+          </View>
         </View>
       </View>
-      {!isLandscape && guide}
-      <View style={[styles.controls, !isLandscape && styles.bottomControls]}>
-        <View style={[styles.controlGroup, controlsDirection]}>
-          {leadingControls}
-        </View>
-        {shutter}
-        <View style={[styles.controlGroup, controlsDirection]}>
-          {trailingControls}
-        </View>
-      </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

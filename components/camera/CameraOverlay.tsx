@@ -129,7 +129,8 @@ export function CameraOverlay({
         trailingControls={
           <>
             <CameraControl
-              label="Torch"
+              label="Light"
+              accessibilityLabel="Flashlight"
               icon="flashlight"
               role="switch"
               aria-checked={isTorchOn}

@@ -34,7 +34,6 @@ export function CameraScreen({ assignment }: AssignmentProps): ReactNode {
     usePhotoImports(assignment.id),
     "pending",
   );
-  // A shot is counted once it is stored, but its caption is not offered meanwhile.
   const photos = getAssetPhotos(assignment);
   const takenCaptions = new Set([
     ...photos.map((photo) => photo.caption),
@@ -51,25 +50,20 @@ export function CameraScreen({ assignment }: AssignmentProps): ReactNode {
       );
   }
 
-  function storeShot(request: PhotoImportRequest): void {
+  function storePhoto(request: PhotoImportRequest): void {
     importPhoto(request);
     advanceCaption();
   }
 
   return (
     <View style={styles.backdrop}>
-      {/* Only one CameraView may run, so a screen above this one takes it down. */}
+      {/* Only one CameraView may run, so a screen above this one unmounts it. */}
       {isFocused && (
         <CameraOverlay
           assignment={assignment}
           title={describeAsset(assignment)}
           caption={caption ?? ""}
-          badge={
-            <PhotoCountPill
-              assignment={assignment}
-              photoCount={photos.length}
-            />
-          }
+          badge={<PhotoCountPill assignment={assignment} />}
           guide={
             <CaptionGuide
               captions={GUIDED_CAPTIONS[assignment.asset_type]}
@@ -80,7 +74,7 @@ export function CameraScreen({ assignment }: AssignmentProps): ReactNode {
             />
           }
           isComplete={countMissingPhotos(assignment, photos.length) === 0}
-          onCaptured={storeShot}
+          onCaptured={storePhoto}
           onOpenGallery={() => void pickPhotos()}
           onOpenPhotos={() =>
             router.dismissTo(`/assignments/${assignment.id}/photos`)

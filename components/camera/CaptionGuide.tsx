@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { MAX_OVERLAY_FONT_SCALE } from "@/components/layout/DarkOverlay";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Column, Row } from "@/components/ui/Flex";
@@ -51,16 +50,12 @@ export function CaptionGuide({
     <Column gap={0} style={styles.guide}>
       <Row style={styles.prompt}>
         <Column gap={0} fill aria-live="polite">
-          <Text variant="label" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          <Text variant="label">
             {currentCaption
               ? `View ${captions.indexOf(currentCaption) + 1} of ${captions.length}`
               : "Damage, plate or belongings"}
           </Text>
-          <Text
-            variant="heading"
-            role="heading"
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          >
+          <Text variant="heading" role="heading">
             {currentCaption ?? "Anything else?"}
           </Text>
         </Column>

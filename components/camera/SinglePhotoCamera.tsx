@@ -6,7 +6,7 @@ import {
   type SinglePhotoRequest,
 } from "@/hooks/photos/useGalleryPicker";
 import {
-  useHasPendingImport,
+  usePendingImportCount,
   useImportPhoto,
 } from "@/hooks/photos/usePhotoImports";
 import type { Assignment } from "@/lib/api/types";
@@ -25,7 +25,7 @@ export function SinglePhotoCamera({
 }: SinglePhotoCameraProps): ReactNode {
   const importPhoto = useImportPhoto();
   const pickPhotos = useGalleryPicker(assignment.id);
-  const isStoring = useHasPendingImport(assignment.id);
+  const isStoring = usePendingImportCount(assignment.id) > 0;
 
   function deliverPhoto(photoId: string): void {
     onStored(photoId);

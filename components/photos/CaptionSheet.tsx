@@ -1,14 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
-import { TextField } from "@/components/form/TextField";
+import { SuggestionField } from "@/components/form/SuggestionField";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
-import { Row } from "@/components/ui/Flex";
 import { Sheet } from "@/components/ui/Sheet";
-import { SPACING } from "@/constants/theme";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import type { AssetType, Photo } from "@/lib/api/types";
@@ -30,7 +26,7 @@ export function CaptionSheet({
   onClose,
 }: CaptionSheetProps): ReactNode {
   const saveOperations = useSaveOperations();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(captionFormSchema),
     defaultValues: { caption: photo.caption },
   });
@@ -41,13 +37,8 @@ export function CaptionSheet({
   );
 
   const saveCaption = handleSubmit(async ({ caption }) => {
-    if (
-      await saveOperations(
-        [buildCaptionUpdate(photo, caption)],
-        "Caption saved",
-      )
-    )
-      onClose();
+    const operations = [buildCaptionUpdate(photo, caption)];
+    if (await saveOperations(operations, "Caption saved")) onClose();
   });
 
   return (
@@ -56,28 +47,15 @@ export function CaptionSheet({
       onClose={dismissSheet}
       footer={<Button label="Save caption" fill onPress={saveCaption} />}
     >
-      <TextField
+      <SuggestionField
         control={control}
         name="caption"
         label="Caption"
         placeholder="What does this photo show?"
+        suggestions={GUIDED_CAPTIONS[assetType]}
         returnKeyType="done"
         onSubmitEditing={() => void saveCaption()}
       />
-      <Row gap={SPACING.small} wrap style={styles.suggestions}>
-        {GUIDED_CAPTIONS[assetType].map((caption) => (
-          <Chip
-            key={caption}
-            label={caption}
-            isSelected={caption === typedCaption}
-            onPress={() =>
-              setValue("caption", caption, { shouldValidate: true })
-            }
-          />
-        ))}
-      </Row>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

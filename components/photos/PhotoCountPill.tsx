@@ -1,32 +1,28 @@
 import type { ReactNode } from "react";
 
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Pill } from "@/components/ui/Pill";
 import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
-import type { Assignment } from "@/lib/api/types";
+import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { isRecoverable } from "@/lib/assignments/statusRules";
 import { formatCount } from "@/lib/format/text";
-import { countMissingPhotos } from "@/lib/photos/assetPhotos";
+import { countMissingPhotos, getAssetPhotos } from "@/lib/photos/assetPhotos";
 
-interface PhotoCountPillProps {
-  assignment: Assignment;
-  photoCount: number;
-}
+/** The count toward the photos that Mark Recovered needs. It turns green once all are stored. */
+export function PhotoCountPill({ assignment }: AssignmentProps): ReactNode {
+  const pendingCount = usePendingImportCount(assignment.id);
+  const photoCount = getAssetPhotos(assignment).length + pendingCount;
+  const hasEnoughPhotos = countMissingPhotos(assignment, photoCount) === 0;
+  const label = hasEnoughPhotos
+    ? formatCount(photoCount, "photo")
+    : `${photoCount} of ${MIN_RECOVERY_PHOTO_COUNT} photos`;
 
-/** The count toward the photos that Mark Recovered needs. */
-export function PhotoCountPill({
-  assignment,
-  photoCount,
-}: PhotoCountPillProps): ReactNode {
-  if (countMissingPhotos(assignment, photoCount) > 0) {
+  if (pendingCount > 0) {
     return (
-      <Pill
-        label={`${photoCount} of ${MIN_RECOVERY_PHOTO_COUNT} photos`}
-        icon="camera"
-      />
+      <Pill label={`${label} · saving…`} icon="hourglass" tone="warning" />
     );
   }
-  const label = formatCount(photoCount, "photo");
-  return isRecoverable(assignment) ? (
+  return hasEnoughPhotos && isRecoverable(assignment) ? (
     <Pill label={label} icon="checkmark-circle" tone="success" />
   ) : (
     <Pill label={label} icon="camera" />

@@ -29,7 +29,7 @@ export function PhotoDetails({
   onEditCaption,
 }: PhotoDetailsProps): ReactNode {
   const styles = useStyles();
-  const { isLandscape } = useLayout();
+  const { isLandscape, hasLargeText } = useLayout();
   const isAuthor = useCurrentUser().id === photo.created_by;
   const authorName = useOfflineState((state) =>
     getUserName(state.users, photo.created_by),
@@ -67,6 +67,14 @@ export function PhotoDetails({
             />
           )}
         </Row>
+        {uploadFailure && (
+          <Row justify="space-between" wrap={hasLargeText}>
+            <Text variant="captionStrong" color="danger">
+              {describeFailure(uploadFailure)}
+            </Text>
+            <UploadRetryButton photo={photo} />
+          </Row>
+        )}
         <IconCaption icon="time" text={formatDateTime(photo.taken_at)} />
         <IconCaption
           icon="location"
@@ -83,14 +91,6 @@ export function PhotoDetails({
             authorName,
           )}
         />
-        {uploadFailure && (
-          <Row justify="space-between">
-            <Text variant="captionStrong" color="danger">
-              {describeFailure(uploadFailure)}
-            </Text>
-            <UploadRetryButton photo={photo} />
-          </Row>
-        )}
       </Column>
     </ScrollView>
   );

@@ -29,12 +29,7 @@ export function PhotosCard({ assignment }: AssignmentProps): ReactNode {
   if (photos.length === 0 && !hasImports) return null;
 
   return (
-    <Card
-      title="Photos"
-      accessory={
-        <PhotoCountPill assignment={assignment} photoCount={photos.length} />
-      }
-    >
+    <Card title="Photos" accessory={<PhotoCountPill assignment={assignment} />}>
       <PhotoImportStatus assignmentId={assignment.id} />
       <Row style={styles.previews}>
         {photos.slice(0, PREVIEW_PHOTO_COUNT).map((photo) => (

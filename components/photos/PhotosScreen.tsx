@@ -62,6 +62,7 @@ export function PhotosScreen({ assignment }: AssignmentProps): ReactNode {
               label="Gallery"
               icon="images"
               variant="secondary"
+              fill={hasLargeText}
               onPress={() => void pickPhotos()}
             />
             <Button
@@ -125,7 +126,7 @@ function PhotosHeader({
     <Column style={styles.header}>
       <AssignmentHeading assignment={assignment}>
         {isFieldWorkAllowed(assignment) ? (
-          <PhotoCountPill assignment={assignment} photoCount={photos.length} />
+          <PhotoCountPill assignment={assignment} />
         ) : (
           <StatusPill status={assignment.status} />
         )}

@@ -10,13 +10,18 @@ import { DamageStep } from "@/components/reports/steps/DamageStep";
 import { PropertyStep } from "@/components/reports/steps/PropertyStep";
 import { ReviewStep } from "@/components/reports/steps/ReviewStep";
 import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
-import { StepHeading } from "@/components/ui/StepHeading";
 import { Pill } from "@/components/ui/Pill";
+import { StepHeading } from "@/components/ui/StepHeading";
+import { Text } from "@/components/ui/Text";
 import {
   useReportEditor,
   type DraftStatus,
 } from "@/hooks/reports/useReportEditor";
+import { useLayout } from "@/hooks/useLayout";
+import { describeAsset } from "@/lib/assignments/labels";
+import { joinDetails } from "@/lib/format/text";
 import type { ReportDraftReference } from "@/lib/reports/reportDrafts";
 import { STEP_INDEXES, STEP_TITLES } from "@/lib/reports/reportForm";
 
@@ -33,6 +38,7 @@ export function ReportEditor({
   assignment,
   draft,
 }: AssignmentProps & { draft: ReportDraftReference }): ReactNode {
+  const { hasLargeText } = useLayout();
   const {
     form,
     stepIndex,
@@ -54,6 +60,7 @@ export function ReportEditor({
               label="Back"
               icon="chevron-back"
               variant="secondary"
+              fill={hasLargeText}
               onPress={() => openStep(stepIndex - 1)}
             />
           )}
@@ -77,18 +84,23 @@ export function ReportEditor({
       <Stack.Screen options={SCREEN_OPTIONS} />
       <ScrollContent key={stepIndex}>
         <FieldWorkNotice assignment={assignment} />
-        <StepHeading
-          titles={STEP_TITLES}
-          stepIndex={stepIndex}
-          accessory={
-            <IconButton
-              icon="trash-outline"
-              color="secondaryText"
-              accessibilityLabel="Delete draft"
-              onPress={deleteReport}
-            />
-          }
-        />
+        <Column gap={0}>
+          <StepHeading
+            titles={STEP_TITLES}
+            stepIndex={stepIndex}
+            accessory={
+              <IconButton
+                icon="trash-outline"
+                color="secondaryText"
+                accessibilityLabel="Delete draft"
+                onPress={deleteReport}
+              />
+            }
+          />
+          <Text variant="caption">
+            {joinDetails(assignment.case_number, describeAsset(assignment))}
+          </Text>
+        </Column>
         {stepIndex === STEP_INDEXES.basics && (
           <BasicsStep control={form.control} />
         )}

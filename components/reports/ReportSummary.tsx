@@ -121,7 +121,7 @@ function DamageSummary({
   return (
     <>
       {hasDamageDiagram(assignment.asset_type) && (
-        <DamageDiagram items={items} />
+        <DamageDiagram assetType={assignment.asset_type} items={items} />
       )}
       {items.map(({ id, area, severity, note, photo_id }, index) => (
         <Row key={id}>

@@ -101,8 +101,8 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
           <Field
             label="Signature"
             hint={joinDetails(
-              describeAsset(assignment),
               assignment.case_number,
+              describeAsset(assignment),
             )}
             error={fieldState.error?.message}
             focusRef={ref}

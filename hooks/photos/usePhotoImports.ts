@@ -4,9 +4,10 @@ import { useShallow } from "zustand/react/shallow";
 
 import { usePhotoImportQueue } from "@/context/PhotoImportContext";
 import { useToast } from "@/hooks/useToast";
-import type {
-  PhotoImport,
-  PhotoImportRequest,
+import {
+  getImportRequests,
+  type PhotoImport,
+  type PhotoImportRequest,
 } from "@/lib/photos/photoImportQueue";
 
 export function usePhotoImports(assignmentId: string): PhotoImport[] {
@@ -20,8 +21,9 @@ export function usePhotoImports(assignmentId: string): PhotoImport[] {
   );
 }
 
-export function useHasPendingImport(assignmentId: string): boolean {
-  return usePhotoImports(assignmentId).some(({ state }) => state === "pending");
+/** How many of the assignment's photos are taken or picked, but not stored yet. */
+export function usePendingImportCount(assignmentId: string): number {
+  return getImportRequests(usePhotoImports(assignmentId), "pending").length;
 }
 
 /**

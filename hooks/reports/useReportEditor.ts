@@ -9,6 +9,7 @@ import { useDraftForm } from "@/hooks/useDraftForm";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useLocalWrite } from "@/hooks/useSave";
 import type { Assignment } from "@/lib/api/types";
+import { canDeleteReport } from "@/lib/assignments/statusRules";
 import { getDamageDraftKey } from "@/lib/reports/damageForm";
 import {
   buildReportDeletion,
@@ -153,7 +154,7 @@ export function useReportEditor(
     if (!(await requestConfirmation(DELETE_PROMPT))) return;
     const report = findReport(assignment, reportId);
     await finishEditing(async () => {
-      if (report)
+      if (report && canDeleteReport(session.store.getState().user, report))
         await session.enqueueOperations([buildReportDeletion(report)]);
     }, "Draft deleted");
   }

@@ -78,7 +78,11 @@ export const AREAS_BY_ASSET_TYPE: Record<AssetType, readonly string[]> = {
   ],
 };
 
-export function hasDamageDiagram(assetType: AssetType): boolean {
+export type DiagramAssetType = Extract<AssetType, "car" | "truck">;
+
+export function hasDamageDiagram(
+  assetType: AssetType,
+): assetType is DiagramAssetType {
   return assetType === "car" || assetType === "truck";
 }
 

@@ -11,7 +11,7 @@ import {
 import type { TestCompany } from "@/test/support/realServer/testCompany";
 
 const LONG_TEXT =
-  "Neighbour says the truck leaves before five and is usually back after midnight, parked behind the locked side gate next to the boat trailer.";
+  "Neighbor says the truck leaves before five and is usually back after midnight, parked behind the locked side gate next to the boat trailer.";
 
 function createTruck({ manager, agent }: TestCompany) {
   return manager.createAssignment({
@@ -107,7 +107,7 @@ test("camera", async ({ company, openPhone }) => {
 
   await page.getByRole("radio", { name: "Interior" }).click();
   await pressButton(page, "Skip");
-  await page.getByRole("switch", { name: "Torch" }).click();
+  await page.getByRole("switch", { name: "Flashlight" }).click();
   await pickFromGallery(page, [Buffer.from("not an image")]);
   await expect(page.getByText("1 photo not saved")).toBeVisible();
   await captureScreen(page, "camera-not-saved");

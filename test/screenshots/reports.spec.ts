@@ -57,6 +57,33 @@ test("report steps and signature", async ({
   await captureScreen(page, "report-submit");
 });
 
+test("damage on a truck", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const { id } = await manager.createAssignment({
+    agent_id: agent.id,
+    asset_type: "truck",
+    year: 2019,
+    make: "Ford",
+    model: "F-150",
+  });
+  await agent.pushOperations([
+    buildReportCreation(id, {
+      state: "draft",
+      odometer: 84_210,
+      fuel_pct: 25,
+      damage_items: ["Trunk or bed", "Trunk or bed", "Right front door"].map(
+        (area) => ({ id: crypto.randomUUID(), area, severity: "moderate" }),
+      ),
+    }),
+  ]);
+  const { page } = await openPhone(agent, `/assignments/${id}/report`);
+  await pressButton(page, "Next: Damage");
+  await expect(page.getByText("Tap the damaged area")).toBeVisible();
+  await captureScreen(page, "report-damage-truck", { allSizes: true });
+});
+
 test("report on a held boat", async ({
   company: { manager, agent },
   openPhone,

@@ -1,67 +1,104 @@
-import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View, type ViewStyle } from "react-native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { G, Path, Text as SvgText } from "react-native-svg";
 
+import { AreaMarkers } from "@/components/reports/damage/AreaMarkers";
 import {
-  AREA_GEOMETRY,
-  DIAGRAM_HEIGHT,
-  DIAGRAM_WIDTH,
+  HORIZONTAL,
+  LABEL_POSITIONS,
+  type DiagramOrientation,
 } from "@/components/reports/damage/diagramGeometry";
-import { VehicleDrawing } from "@/components/reports/damage/VehicleDrawing";
-import { RADII } from "@/constants/theme";
+import {
+  GLASS_AREAS,
+  MIRRORS_PATH,
+  VEHICLE_SHAPES,
+  WHEELS_PATH,
+} from "@/components/reports/damage/vehicleShapes";
+import { FONTS, RADII, type ColorName } from "@/constants/theme";
+import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
-import { DIAGRAM_AREAS, type DiagramArea } from "@/lib/reports/damageAreas";
+import {
+  DIAGRAM_AREAS,
+  type DiagramArea,
+  type DiagramAssetType,
+} from "@/lib/reports/damageAreas";
 import type { DamageEntry } from "@/lib/reports/damageForm";
-import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
 
-interface DamageDiagramProps {
-  items: DamageEntry[];
-  /** Undefined in a read-only diagram. */
-  onSelectArea?(area: DiagramArea): void;
-}
-
-function getTargetStyle(area: DiagramArea): ViewStyle {
-  const [left, top, right, bottom] = AREA_GEOMETRY[area].target;
-  return {
-    position: "absolute",
-    left: `${(100 * left) / DIAGRAM_WIDTH}%`,
-    top: `${(100 * top) / DIAGRAM_HEIGHT}%`,
-    width: `${(100 * (right - left)) / DIAGRAM_WIDTH}%`,
-    height: `${(100 * (bottom - top)) / DIAGRAM_HEIGHT}%`,
-  };
-}
-
-/** "Hood" or "Hood, Severe damage" */
-function describeArea(area: DiagramArea, items: DamageEntry[]): string {
-  const damageTexts = items
+function getFillColor(area: DiagramArea, items: DamageEntry[]): ColorName {
+  const severities = items
     .filter((item) => item.area === area)
-    .map(({ severity }) => `${DAMAGE_SEVERITY_LABELS[severity]} damage`);
-  return [area, ...damageTexts].join(", ");
+    .map(({ severity }) => severity);
+  if (severities.includes("severe")) return "dangerSurface";
+  if (severities.includes("moderate")) return "warningSurface";
+  return GLASS_AREAS.includes(area) ? "border" : "surface";
 }
 
-/** The touch targets are native views above the drawing, so that screen readers reach them. */
+interface DamageDiagramProps extends PropsWithChildren {
+  assetType: DiagramAssetType;
+  items: DamageEntry[];
+  orientation?: DiagramOrientation;
+}
+
+/** A vehicle from above with numbered damage markers. Its children lie above the drawing. */
 export function DamageDiagram({
+  assetType,
   items,
-  onSelectArea,
+  orientation = HORIZONTAL,
+  children,
 }: DamageDiagramProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const { width, height, svgTransform, transformPoint } = orientation;
+  const { areaPaths, trimPath } = VEHICLE_SHAPES[assetType];
   return (
-    <View style={styles.diagram}>
+    <View style={[styles.diagram, { aspectRatio: width / height }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <VehicleDrawing items={items} />
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          <G
+            transform={svgTransform}
+            stroke={colors.secondaryText}
+            strokeWidth={1.2}
+            strokeLinejoin="round"
+          >
+            <Path d={WHEELS_PATH} strokeWidth={10} strokeLinecap="round" />
+            <Path d={MIRRORS_PATH} fill={colors.surface} />
+            {DIAGRAM_AREAS.map((area) => (
+              <Path
+                key={area}
+                d={areaPaths[area]}
+                fill={colors[getFillColor(area, items)]}
+              />
+            ))}
+            <Path d={trimPath} fill={colors.border} stroke="none" />
+          </G>
+          {Object.entries(LABEL_POSITIONS).map(([label, position]) => {
+            const [x, y] = transformPoint(position);
+            return (
+              <SvgText
+                key={label}
+                x={x}
+                y={y + 4}
+                textAnchor="middle"
+                fill={colors.secondaryText}
+                fontFamily={FONTS.bold}
+                fontSize={11}
+                letterSpacing={0.7}
+              >
+                {label}
+              </SvgText>
+            );
+          })}
+          {DIAGRAM_AREAS.map((area) => (
+            <AreaMarkers
+              key={area}
+              area={area}
+              items={items}
+              orientation={orientation}
+            />
+          ))}
+        </Svg>
       </View>
-      {onSelectArea &&
-        DIAGRAM_AREAS.map((area) => (
-          <Pressable
-            key={area}
-            role="button"
-            aria-label={describeArea(area, items)}
-            onPress={() => onSelectArea(area)}
-            style={({ pressed }) => [
-              getTargetStyle(area),
-              pressed && styles.pressedTarget,
-            ]}
-          />
-        ))}
+      {children}
     </View>
   );
 }
@@ -69,13 +106,7 @@ export function DamageDiagram({
 const useStyles = createStylesHook((colors) => ({
   diagram: {
     width: "100%",
-    aspectRatio: DIAGRAM_WIDTH / DIAGRAM_HEIGHT,
     borderRadius: RADII.cell,
     backgroundColor: colors.inset,
-  },
-  pressedTarget: {
-    borderRadius: RADII.cell,
-    backgroundColor: colors.text,
-    opacity: 0.15,
   },
 }));

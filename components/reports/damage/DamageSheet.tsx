@@ -3,16 +3,14 @@ import { useWatch } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { ChoiceField } from "@/components/form/ChoiceField";
+import { SuggestionField } from "@/components/form/SuggestionField";
 import { TextField } from "@/components/form/TextField";
 import { PhotoField } from "@/components/photos/PhotoField";
 import { Button } from "@/components/ui/Button";
-import { ChipGroup } from "@/components/ui/ChipGroup";
-import { Column } from "@/components/ui/Flex";
 import { Sheet } from "@/components/ui/Sheet";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
-import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { useHasPendingImport } from "@/hooks/photos/usePhotoImports";
+import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
@@ -65,7 +63,6 @@ export function DamageSheet({
   const {
     control,
     handleSubmit,
-    setValue,
     formState: { isDirty },
   } = useDraftForm({
     draftKey,
@@ -76,7 +73,7 @@ export function DamageSheet({
     isDirty || isRestoredDraft,
     closeSheet,
   );
-  const isStoringPhoto = useHasPendingImport(assignment.id);
+  const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
   const area = useWatch({ control, name: "area" });
   const assetType = assignment.asset_type;
   const isListedArea = AREAS_BY_ASSET_TYPE[assetType].includes(
@@ -122,28 +119,15 @@ export function DamageSheet({
       }
     >
       {!isListedArea && (
-        <Column gap={SPACING.tiny}>
-          <TextField
-            control={control}
-            name="area"
-            label="Area"
-            placeholder="Where is it?"
-            maxLength={MAX_NAME_LENGTH}
-            returnKeyType="done"
-          />
-          {hasDamageDiagram(assetType) && (
-            <ChipGroup
-              labels={OTHER_VEHICLE_AREAS}
-              selectedLabels={[area]}
-              onSelect={(newArea) =>
-                setValue("area", newArea, {
-                  shouldDirty: true,
-                  shouldValidate: true,
-                })
-              }
-            />
-          )}
-        </Column>
+        <SuggestionField
+          control={control}
+          name="area"
+          label="Area"
+          placeholder="Where is it?"
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+          suggestions={hasDamageDiagram(assetType) ? OTHER_VEHICLE_AREAS : []}
+        />
       )}
       <ChoiceField
         control={control}
@@ -162,7 +146,7 @@ export function DamageSheet({
       <PhotoField
         control={control}
         name="photo_id"
-        label="Photo"
+        label="Photo (optional)"
         assignment={assignment}
         caption={joinDetails("Damage", area.trim())}
       />

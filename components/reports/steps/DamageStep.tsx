@@ -2,21 +2,14 @@ import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
-import { DamageDiagram } from "@/components/reports/damage/DamageDiagram";
+import { DamageAreaPicker } from "@/components/reports/damage/DamageAreaPicker";
 import { DamageList } from "@/components/reports/damage/DamageList";
 import { DamageSheet } from "@/components/reports/damage/DamageSheet";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { ChipGroup } from "@/components/ui/ChipGroup";
-import { Text } from "@/components/ui/Text";
 import { MAX_DAMAGE_ITEMS_PER_REPORT } from "@/constants/limits";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
-import {
-  AREAS_BY_ASSET_TYPE,
-  hasDamageDiagram,
-} from "@/lib/reports/damageAreas";
 import {
   createDamageFormValues,
   getDamageDraftKey,
@@ -75,22 +68,11 @@ export function DamageStep({
 
   return (
     <>
-      {hasDamageDiagram(assignment.asset_type) ? (
-        <Card>
-          <DamageDiagram items={items} onSelectArea={selectArea} />
-          <Text variant="caption" align="center">
-            Tap the damaged area
-          </Text>
-        </Card>
-      ) : (
-        <Card title="Tap the damaged area">
-          <ChipGroup
-            labels={AREAS_BY_ASSET_TYPE[assignment.asset_type]}
-            selectedLabels={items.map(({ area }) => area)}
-            onSelect={selectArea}
-          />
-        </Card>
-      )}
+      <DamageAreaPicker
+        assetType={assignment.asset_type}
+        items={items}
+        onSelectArea={selectArea}
+      />
       <DamageList items={items} onSelectItem={setSheetValues} />
       <Button
         label="Add other damage"

@@ -21,6 +21,8 @@ import {
 import type { ReportFormValues } from "@/lib/reports/reportForm";
 
 const THUMB_SIZE = 28;
+/** The five levels share one line under the slider. */
+const MAX_LEVEL_FONT_SCALE = 1.4;
 
 export function FuelField({
   control,
@@ -77,7 +79,12 @@ export function FuelField({
           maximumTrackTintColor={colors.neutralFill}
           style={styles.slider}
         />
-        <Row role="radiogroup" gap={0} justify="space-between">
+        <Row
+          role="radiogroup"
+          aria-label="Fuel level in quarters"
+          gap={0}
+          justify="space-between"
+        >
           {FUEL_LEVELS.map(({ percent, symbol, label }) => (
             <Touchable
               key={percent}
@@ -89,6 +96,7 @@ export function FuelField({
             >
               <Text
                 variant="title"
+                maxFontSizeMultiplier={MAX_LEVEL_FONT_SCALE}
                 color={percent === value ? "text" : "secondaryText"}
               >
                 {symbol}

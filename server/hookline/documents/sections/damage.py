@@ -19,10 +19,12 @@ from hookline.documents.layout.theme import CONTENT_RIGHT, CONTENT_WIDTH, GAP, M
 from hookline.documents.sections.photos import get_photo_numbers
 from hookline.documents.source import DocumentSource
 
-DIAGRAM_PATH = Path(__file__).with_name("vehicle_top_view.svg")
+DIAGRAM_PATHS_BY_ASSET_TYPE = {
+    "car": Path(__file__).with_name("car_top_view.svg"),
+    "truck": Path(__file__).with_name("truck_top_view.svg"),
+}
 DIAGRAM_WIDTH = 300
 DIAGRAM_HEIGHT = 140
-DIAGRAM_ASSET_TYPES = ("car", "truck")
 PANEL_HEIGHT = DIAGRAM_HEIGHT + 2 * GAP
 MARKER_RADIUS = 7.5
 MARKER_PITCH = 15
@@ -34,21 +36,21 @@ TEXT_WIDTH = CONTENT_WIDTH - 100
 
 # In the diagram's coordinates: the front is at the left, the driver's side below.
 POSITIONS_BY_AREA = {
-    "Front bumper": (10, 70),
-    "Hood": (54, 70),
-    "Windshield": (101, 70),
-    "Roof": (166, 70),
-    "Rear window": (229, 70),
-    "Trunk or bed": (261, 70),
-    "Rear bumper": (291, 70),
+    "Front bumper": (15, 70),
+    "Hood": (56, 70),
+    "Windshield": (102, 70),
+    "Roof": (150, 70),
+    "Rear window": (195, 70),
+    "Trunk or bed": (243, 70),
+    "Rear bumper": (285, 70),
     "Left front fender": (62, 116),
-    "Left front door": (136, 120),
-    "Left rear door": (192, 120),
-    "Left rear quarter": (252, 116),
+    "Left front door": (122, 116),
+    "Left rear door": (176, 116),
+    "Left rear quarter": (236, 116),
     "Right front fender": (62, 24),
-    "Right front door": (136, 20),
-    "Right rear door": (192, 20),
-    "Right rear quarter": (252, 24),
+    "Right front door": (122, 24),
+    "Right rear door": (176, 24),
+    "Right rear quarter": (236, 24),
 }
 TONES_BY_SEVERITY: dict[DamageSeverity, theme.Tone] = {
     "minor": theme.NEUTRAL,
@@ -63,8 +65,8 @@ def draw_damage(
     if not items:
         draw_notice(document, "No damage was recorded.", theme.SUCCESS)
         return
-    if source.assignment.asset_type in DIAGRAM_ASSET_TYPES:
-        draw_diagram(document, items)
+    if diagram_path := DIAGRAM_PATHS_BY_ASSET_TYPE.get(source.assignment.asset_type):
+        draw_diagram(document, diagram_path, items)
     photo_numbers = get_photo_numbers(source)
     for number, item in enumerate(items, start=1):
         photo_number = photo_numbers.get(item.photo_id or "")
@@ -82,14 +84,16 @@ def draw_damage(
         document.draw_text(paragraphs, TEXT_X, top, TEXT_WIDTH)
 
 
-def draw_diagram(document: Document, items: Sequence[DamageItemRecord]) -> None:
+def draw_diagram(
+    document: Document, diagram_path: Path, items: Sequence[DamageItemRecord]
+) -> None:
     document.y += GAP
     panel_top = document.reserve_height(PANEL_HEIGHT)
     left, top = (theme.PAGE_WIDTH - DIAGRAM_WIDTH) / 2, panel_top + GAP
     document.draw_box(
         Box(MARGIN, panel_top, CONTENT_WIDTH, PANEL_HEIGHT), theme.SURFACE
     )
-    document.image(DIAGRAM_PATH, left, top, DIAGRAM_WIDTH, DIAGRAM_HEIGHT)
+    document.image(diagram_path, left, top, DIAGRAM_WIDTH, DIAGRAM_HEIGHT)
     for label, label_x in (("FRONT", MARGIN), ("REAR", left + DIAGRAM_WIDTH)):
         box = Box(label_x, top, left - MARGIN, DIAGRAM_HEIGHT)
         document.draw_centered_text(Paragraph(label, theme.LABEL), box)
