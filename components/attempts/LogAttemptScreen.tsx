@@ -13,7 +13,7 @@ import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
-import { useHasPendingImport } from "@/hooks/photos/usePhotoImports";
+import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import {
@@ -29,7 +29,7 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
   const session = useSession();
   const { generateId } = useAdapters();
   const currentTimeMs = useCurrentTimeMs();
-  const isStoringPhoto = useHasPendingImport(assignment.id);
+  const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
   const {
     form: { control },
     submitForm,
@@ -68,6 +68,7 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
           control={control}
           name="location"
           label="Location"
+          suggestedAddress={assignment.address}
           followsDevice
         />
         <TextField

@@ -3,6 +3,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { Field, type BoundFieldProps } from "@/components/form/Field";
+import { ChipGroup } from "@/components/ui/ChipGroup";
 import { IconButton } from "@/components/ui/IconButton";
 import { InputFrame } from "@/components/ui/InputFrame";
 import { Pill } from "@/components/ui/Pill";
@@ -35,6 +36,8 @@ interface LocationFieldProps<
   Values extends FieldValues,
   Output,
 > extends BoundFieldProps<Values, Output> {
+  /** Offered in one tap while the field is an empty text input. */
+  suggestedAddress: string;
   /** Replaces earlier coordinates, such as a restored draft's, with the device's present ones. */
   followsDevice?: boolean;
   /** For an earlier event, which the user may have driven away from: GPS fills it only on request. */
@@ -47,6 +50,7 @@ export function LocationField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  suggestedAddress,
   followsDevice = false,
   isPastLocation = false,
 }: LocationFieldProps<Values, Output>): ReactNode {
@@ -136,6 +140,13 @@ export function LocationField<Values extends FieldValues, Output>({
           />
         }
       />
+      {location.location_text === "" && (
+        <ChipGroup
+          labels={[suggestedAddress]}
+          selectedLabels={[]}
+          onSelect={changeText}
+        />
+      )}
     </Field>
   );
 }

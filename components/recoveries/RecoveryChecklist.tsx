@@ -11,14 +11,13 @@ import { VinVerificationRow } from "@/components/vin/VinVerificationRow";
 import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
+import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { formatDateTime, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
+import { getAssetPhotos } from "@/lib/photos/assetPhotos";
 import type { RecoveryEvidence } from "@/lib/recoveries/recoveryForm";
-import {
-  countAssetPhotos,
-  getSubmittedReports,
-} from "@/lib/recoveries/recoveryGate";
+import { getSubmittedReports } from "@/lib/recoveries/recoveryGate";
 import { describeReport, describeReportAuthor } from "@/lib/reports/labels";
 import { findReportDraft } from "@/lib/reports/reportDrafts";
 
@@ -55,13 +54,16 @@ export function RecoveryChecklist({
 
 function PhotosRow({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
-  const photoCount = countAssetPhotos(assignment);
+  const pendingCount = usePendingImportCount(assignment.id);
+  // Photos that are still being stored count here, or the agent would take them again.
+  const photoCount = getAssetPhotos(assignment).length + pendingCount;
+  const pendingText = pendingCount > 0 && "saving…";
   const missingCount = MIN_RECOVERY_PHOTO_COUNT - photoCount;
   if (missingCount <= 0) {
     return (
       <ChecklistRow
         title="Photos"
-        subtitle={`${photoCount} taken`}
+        subtitle={joinDetails(`${photoCount} taken`, pendingText)}
         isDone
         onPress={() => router.push(`/assignments/${assignment.id}/photos`)}
       />
@@ -70,7 +72,10 @@ function PhotosRow({ assignment }: AssignmentProps): ReactNode {
   return (
     <ChecklistRow
       title="Photos"
-      subtitle={`${photoCount} of ${MIN_RECOVERY_PHOTO_COUNT} taken`}
+      subtitle={joinDetails(
+        `${photoCount} of ${MIN_RECOVERY_PHOTO_COUNT} taken`,
+        pendingText,
+      )}
       isDone={false}
       button={{
         label: `Add ${missingCount}`,

@@ -1,26 +1,20 @@
-import type { ReactNode } from "react";
-import { useController, useWatch, type Control } from "react-hook-form";
+import { useState, type ReactNode } from "react";
+import { useWatch, type Control } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { LocationField } from "@/components/form/LocationField";
-import { TextField } from "@/components/form/TextField";
-import { ChipGroup } from "@/components/ui/ChipGroup";
-import { Column } from "@/components/ui/Flex";
-import { SPACING } from "@/constants/theme";
+import { SuggestionField } from "@/components/form/SuggestionField";
+import { useSession } from "@/context/SessionContext";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
-import { useOfflineState } from "@/hooks/useOfflineState";
 import type { TowEvent } from "@/lib/api/types";
 import {
   describeLocation,
   type LocationValue,
 } from "@/lib/location/locationValue";
 import type { RecoveryFormValues } from "@/lib/recoveries/recoveryForm";
+import { getRecoverySuggestions } from "@/lib/recoveries/suggestions";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
-
-interface RecoveryControlProps {
-  control: Control<RecoveryFormValues>;
-}
 
 function getLocationHint(
   towEvent: TowEvent | null,
@@ -38,7 +32,11 @@ function getLocationHint(
 export function RecoveryFields({
   assignment,
   control,
-}: AssignmentProps & RecoveryControlProps): ReactNode {
+}: AssignmentProps & { control: Control<RecoveryFormValues> }): ReactNode {
+  const { store } = useSession();
+  const [suggestions] = useState(() =>
+    getRecoverySuggestions(store.getState()),
+  );
   const currentTimeMs = useCurrentTimeMs();
   const [recoveredAt, location] = useWatch({
     control,
@@ -60,43 +58,27 @@ export function RecoveryFields({
         name="location"
         label="Location"
         hint={getLocationHint(towEvent, location)}
+        suggestedAddress={assignment.address}
         isPastLocation={towEvent !== null}
       />
-      <StorageDestinationField control={control} />
-      <TextField
-        control={control}
-        name="tow_reference"
-        label="Tow reference"
-        icon="pricetag"
-        placeholder="Truck or ticket number (optional)"
-        returnKeyType="done"
-      />
-    </>
-  );
-}
-
-function StorageDestinationField({ control }: RecoveryControlProps): ReactNode {
-  const storageLots = useOfflineState(({ company }) => company?.storage_lots);
-  const {
-    field: { value, onChange },
-  } = useController({ control, name: "storage_destination" });
-  return (
-    <Column gap={SPACING.tiny}>
-      <TextField
+      <SuggestionField
         control={control}
         name="storage_destination"
         label="Storage destination"
         icon="business"
         placeholder="Lot name or address"
         autoCapitalize="words"
+        suggestions={suggestions.storageDestinations}
       />
-      {storageLots?.length ? (
-        <ChipGroup
-          labels={storageLots}
-          selectedLabels={[value]}
-          onSelect={onChange}
-        />
-      ) : null}
-    </Column>
+      <SuggestionField
+        control={control}
+        name="tow_reference"
+        label="Tow reference"
+        icon="pricetag"
+        placeholder="Truck or ticket number (optional)"
+        returnKeyType="done"
+        suggestions={suggestions.towReferences}
+      />
+    </>
   );
 }

@@ -1,7 +1,8 @@
-import { useRouter } from "expo-router";
+import { useIsFocused, useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 
+import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { Screen } from "@/components/layout/Screen";
@@ -11,9 +12,11 @@ import { RecoveryFields } from "@/components/recoveries/RecoveryFields";
 import { RefusalBanner } from "@/components/recoveries/RefusalBanner";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { Column } from "@/components/ui/Flex";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
+import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
@@ -36,6 +39,8 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   const session = useSession();
   const user = useCurrentUser();
   const { generateId } = useAdapters();
+  const isFocused = useIsFocused();
+  const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
   const [refusalCount, setRefusalCount] = useState(0);
   const {
     form: { control },
@@ -43,7 +48,12 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   } = useFormScreen({
     draftKey: `recovery:${assignment.id}`,
     schema: recoveryFormSchema,
-    getDefaultValues: () => createRecoveryFormValues(generateId(), assignment),
+    getDefaultValues: () =>
+      createRecoveryFormValues(
+        generateId(),
+        assignment,
+        session.store.getState().company?.storage_lots ?? [],
+      ),
     hasUserInput: hasRecoveryInput,
     // Otherwise an earlier look at this screen would keep its time and position.
     canRestoreDraft: hasRecoveryInput,
@@ -76,8 +86,18 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   }
 
   function renderFooter(): ReactNode {
-    if (canRecover)
-      return <Button label="Confirm recovery" fill onPress={confirmRecovery} />;
+    if (canRecover) {
+      return (
+        <DelayedButton
+          // Signature's Save has the same position, so the delay restarts with the focus.
+          key={String(isFocused)}
+          label="Confirm recovery"
+          fill
+          isLoading={isStoringPhoto}
+          onPress={confirmRecovery}
+        />
+      );
+    }
     // The vehicle may be towed already. The server's refusal flags that, gate met or not.
     if (isRemoved(assignment))
       return (
@@ -102,6 +122,7 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
     >
       <ScrollContent>
         {!canRecover && <DoNotRecoverBanner assignment={assignment} />}
+        <AssignmentHeading assignment={assignment} />
         {canRecover && refusalCount > 0 && missingRequirements.length > 0 && (
           <RefusalBanner
             key={refusalCount}

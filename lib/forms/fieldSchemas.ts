@@ -1,4 +1,5 @@
 /** Field rules that the forms share, with their messages in the users' words. */
+import { millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 
 import { formatNumber } from "@/lib/format/text";
@@ -16,3 +17,14 @@ export function createRequiredTextSchema(
 ): z.ZodString {
   return createTextSchema(maxLength).min(1, missingMessage);
 }
+
+/** A prefilled time may come from another phone's clock. */
+const CLOCK_SKEW_TOLERANCE_MS = 5 * millisecondsInMinute;
+
+export const pastTimestampSchema = z
+  .string()
+  .refine(
+    (timestamp) =>
+      Date.parse(timestamp) <= Date.now() + CLOCK_SKEW_TOLERANCE_MS,
+    "Choose a time that isn’t in the future",
+  );

@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from "@/constants/limits";
@@ -11,6 +10,7 @@ import type {
 import {
   createRequiredTextSchema,
   createTextSchema,
+  pastTimestampSchema,
 } from "@/lib/forms/fieldSchemas";
 import {
   EMPTY_LOCATION,
@@ -24,17 +24,9 @@ import {
 import type { OperationInput } from "@/lib/sync/types";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
-/** The hook's time may come from another phone's clock. */
-const FUTURE_TOLERANCE_MS = 5 * millisecondsInMinute;
-
 export const recoveryFormSchema = z.object({
   id: z.string(),
-  recovered_at: z
-    .string()
-    .refine(
-      (timestamp) => Date.parse(timestamp) <= Date.now() + FUTURE_TOLERANCE_MS,
-      "Choose a time that isn’t in the future",
-    ),
+  recovered_at: pastTimestampSchema,
   location: requiredLocationSchema,
   storage_destination: createRequiredTextSchema(
     MAX_ADDRESS_LENGTH,
@@ -43,7 +35,11 @@ export const recoveryFormSchema = z.object({
   tow_reference: createTextSchema(MAX_NAME_LENGTH),
   /** Null links the latest submitted report. */
   report_id: z.string().nullable(),
-  prefilled: z.object({ recovered_at: z.string(), location_text: z.string() }),
+  prefilled: z.object({
+    recovered_at: z.string(),
+    location_text: z.string(),
+    storage_destination: z.string(),
+  }),
 });
 
 export type RecoveryFormValues = z.infer<typeof recoveryFormSchema>;
@@ -53,22 +49,25 @@ export interface RecoveryEvidence {
   signature: Signature | undefined;
 }
 
-/** The paperwork may be done later and elsewhere, so the hook gives the time and location. */
+/** The paperwork may be done later and elsewhere, so the tow event gives the time and location. */
 export function createRecoveryFormValues(
   id: string,
   assignment: Assignment,
+  storageLots: string[],
 ): RecoveryFormValues {
   const towEvent = getActiveTowEvent(assignment);
   const { lat, lng, location_text } = towEvent ?? EMPTY_LOCATION;
   const recovered_at = towEvent?.at ?? new Date().toISOString();
+  const storage_destination =
+    storageLots.length === 1 ? (storageLots[0] ?? "") : "";
   return {
     id,
     recovered_at,
     location: { lat, lng, location_text },
-    storage_destination: "",
+    storage_destination,
     tow_reference: "",
     report_id: null,
-    prefilled: { recovered_at, location_text },
+    prefilled: { recovered_at, location_text, storage_destination },
   };
 }
 
@@ -77,9 +76,8 @@ export function hasRecoveryInput(values: RecoveryFormValues): boolean {
   return (
     values.recovered_at !== values.prefilled.recovered_at ||
     values.location.location_text !== values.prefilled.location_text ||
-    Boolean(
-      values.storage_destination || values.tow_reference || values.report_id,
-    )
+    values.storage_destination !== values.prefilled.storage_destination ||
+    Boolean(values.tow_reference || values.report_id)
   );
 }
 

@@ -9,24 +9,18 @@ import type {
 import { getAssetPhotos } from "@/lib/photos/assetPhotos";
 
 /** Named as in the `fields` of the server's `recovery_requirements_missing`. */
-export type RecoveryRequirement = "photos" | "report_id" | "agent_signature_id";
+type RecoveryRequirement = "photos" | "report_id" | "agent_signature_id";
 
 export type RecoveryLinks = Pick<
   Schemas["RecoveryPayload"],
   "report_id" | "agent_signature_id"
 >;
 
-export const RECOVERY_REQUIREMENT_LABELS: Record<RecoveryRequirement, string> =
-  {
-    photos: `at least ${MIN_RECOVERY_PHOTO_COUNT} photos`,
-    report_id: "a submitted condition report",
-    agent_signature_id: "the agent’s signature",
-  };
-
-/** Signature images do not count. Photos that are not yet uploaded do. */
-export function countAssetPhotos(assignment: Assignment): number {
-  return getAssetPhotos(assignment).length;
-}
+const RECOVERY_REQUIREMENT_LABELS: Record<RecoveryRequirement, string> = {
+  photos: `at least ${MIN_RECOVERY_PHOTO_COUNT} photos`,
+  report_id: "a submitted condition report",
+  agent_signature_id: "the agent’s signature",
+};
 
 export function getSubmittedReports(assignment: Assignment): ConditionReport[] {
   return assignment.condition_reports.filter(
@@ -40,20 +34,13 @@ export function getAgentSignatures(assignment: Assignment): Signature[] {
   );
 }
 
-/** The newest submitted report and agent's signature. */
-export function getDefaultRecoveryLinks(assignment: Assignment): RecoveryLinks {
-  return {
-    report_id: getSubmittedReports(assignment).at(-1)?.id,
-    agent_signature_id: getAgentSignatures(assignment).at(-1)?.id,
-  };
-}
-
 export function getMissingRecoveryRequirements(
   assignment: Assignment,
-  links: RecoveryLinks = getDefaultRecoveryLinks(assignment),
+  links: RecoveryLinks,
 ): RecoveryRequirement[] {
   const missingRequirements: RecoveryRequirement[] = [];
-  if (countAssetPhotos(assignment) < MIN_RECOVERY_PHOTO_COUNT) {
+  // Photos count whether or not their files are uploaded.
+  if (getAssetPhotos(assignment).length < MIN_RECOVERY_PHOTO_COUNT) {
     missingRequirements.push("photos");
   }
   if (

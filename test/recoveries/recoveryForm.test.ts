@@ -15,7 +15,7 @@ import {
 
 const agent = createUserFixture();
 const assignment = createAssignmentFixture({ agent_id: agent.id });
-const defaultValues = createRecoveryFormValues("recovery-id", assignment);
+const defaultValues = createRecoveryFormValues("recovery-id", assignment, []);
 const location = { lat: 33.4, lng: -111.8, location_text: "" };
 
 test.each([
@@ -34,6 +34,27 @@ test.each([
 
 test("a GPS fix is not user input", () => {
   expect(hasRecoveryInput({ ...defaultValues, location })).toBe(false);
+});
+
+test.each([
+  [["Main lot"], "Main lot"],
+  [["Main lot", "East lot"], ""],
+])("the lots %j prefill the destination with %j", (storageLots, expected) => {
+  const values = createRecoveryFormValues(
+    "recovery-id",
+    assignment,
+    storageLots,
+  );
+
+  expect(values.storage_destination).toBe(expected);
+});
+
+test("a prefilled destination is not user input", () => {
+  const values = createRecoveryFormValues("recovery-id", assignment, [
+    "Main lot",
+  ]);
+
+  expect(hasRecoveryInput(values)).toBe(false);
 });
 
 test("the latest submitted report is linked by default", () => {

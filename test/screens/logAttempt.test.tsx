@@ -146,6 +146,22 @@ describe("location field", () => {
     });
   });
 
+  test("offers the assignment's address when location is denied", async () => {
+    const address = "418 Alder Court, Mesa";
+    const { waitForServerAssignment } = await renderAssignmentScreen(
+      "/attempt",
+      {
+        locationResult: { status: "denied" },
+        getOverrides: () => ({ address }),
+      },
+    );
+
+    fireEvent.press(await screen.findByLabelText(address));
+    await saveAttempt();
+
+    await waitForServerAssignment({ attempts: [{ location_text: address }] });
+  });
+
   test("becomes a text input when the lookup times out", async () => {
     await renderAssignmentScreen("/attempt", {
       locationResult: { status: "pending" },

@@ -10,7 +10,10 @@ import {
 } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp } from "@/test/support/renderApp";
+import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 import { selectOption } from "@/test/support/selectOption";
+import { suspendNextSave } from "@/test/support/suspendNextSave";
+import { takeGuidedPhotos } from "@/test/support/takeGuidedPhotos";
 
 async function renderWithEvidence(
   buildMoreEvidence: (assignmentId: string) => OperationInput[] = () => [],
@@ -42,7 +45,7 @@ async function renderWithEvidence(
   return { server, manager, id, confirmRecovery };
 }
 
-test("a storage lot is one tap away", async () => {
+test("a selected storage lot becomes the destination", async () => {
   const { confirmRecovery } = await renderWithEvidence();
 
   const { recovery } = await confirmRecovery();
@@ -50,7 +53,7 @@ test("a storage lot is one tap away", async () => {
   expect(recovery?.storage_destination).toBe("East lot");
 });
 
-test("the hook gives the recovery its time and position", async () => {
+test("the tow event gives the recovery its time and position", async () => {
   const at = new Date(Date.now() - 20 * 60_000).toISOString();
   const coordinates = { lat: 12.5, lng: -34.5 };
   const { confirmRecovery } = await renderWithEvidence((assignment_id) => [
@@ -67,7 +70,7 @@ test("the hook gives the recovery its time and position", async () => {
   expect(recovery).toMatchObject({ recovered_at: at, ...coordinates });
 });
 
-test("a hook without a position is not given the phone's present one", async () => {
+test("a tow event without a position is not given the phone's present one", async () => {
   await renderWithEvidence((assignment_id) => [
     buildCreation("tow_events", {
       assignment_id,
@@ -108,4 +111,17 @@ test("a hold blocks the recovery and keeps the input", async () => {
   expect(await screen.findByText("Do not recover")).toBeVisible();
   expect(screen.queryAllByLabelText("Confirm recovery")).toHaveLength(0);
   expect(screen.getByLabelText("Tow reference")).toHaveDisplayValue("Truck 4");
+});
+
+test("the checklist does not ask again for a photo that is being stored", async () => {
+  const { phone } = await renderAssignmentScreen("/recover");
+  suspendNextSave(phone.adapters.photoFiles);
+
+  await pressButton("Add 4 photos");
+  await takeGuidedPhotos(["Front"]);
+  await pressButton("Done");
+
+  expect(
+    await screen.findByRole("button", { name: "Add 3 photos" }),
+  ).toBeVisible();
 });

@@ -48,6 +48,29 @@ test("recovery after a hook, then a hold", async ({
   await captureScreen(page, "recover-on-hold");
 });
 
+test("second recovery, without location permission", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const previous = await manager.createAssignment({ agent_id: agent.id });
+  const { evidence, recovery } = buildRecoveryWithEvidence(previous.id);
+  recovery.payload.tow_reference = "Truck 4";
+  await agent.pushOperations([...evidence, recovery]);
+  const { id } = await manager.createAssignment({
+    agent_id: agent.id,
+    make: "Mercedes-Benz",
+    model: "Sprinter 3500XD High Roof Extended",
+    address:
+      "12045 North Saguaro Boulevard, Building C, Fountain Hills, AZ 85268",
+  });
+  const { page, context } = await openPhone(agent);
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await page.goto(`/assignments/${id}/recover`);
+  await expect(page.getByRole("textbox", { name: "Location" })).toBeVisible();
+  await captureScreen(page, "recover-suggestions", { height: 1150 });
+});
+
 test("recovery already recorded", async ({
   seededCompany: { agent },
   openPhone,
