@@ -66,7 +66,7 @@ function EmptyQueue(): ReactNode {
         icon={isOffline ? "cloud-offline" : "cloud-done"}
         tone={isOffline ? "neutral" : "success"}
         title="Nothing to send"
-        message={`${isOffline ? "You’re offline. New work will wait here." : "Everything you saved has been sent."}\n${lastSyncMessage}.`}
+        message={`${isOffline ? "No signal. New work will wait here." : "Everything you saved has been sent."}\n${lastSyncMessage}.`}
       />
     </ScrollContent>
   );
@@ -127,7 +127,7 @@ function OfflineBanner(): ReactNode {
         tone="neutral"
         icon="cloud-offline"
         title="Your work is safe on this phone"
-        message={`No connection. ${lastSyncMessage}.`}
+        message={`No signal. ${lastSyncMessage}.`}
       />
     )
   );

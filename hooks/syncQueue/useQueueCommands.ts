@@ -25,7 +25,7 @@ export function useQueueCommands(): QueueCommands {
     await session.syncNow();
     if (session.store.getState().connectionState === "offline") {
       showToast({
-        message: "Still no connection. Your work stays saved on this phone.",
+        message: "Still no signal. Your work stays saved on this phone.",
         tone: "warning",
       });
     }

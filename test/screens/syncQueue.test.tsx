@@ -58,7 +58,7 @@ async function renderQueueAfterReassignment(queueWork: QueueWork) {
 
 test("empties when the signal returns, and says when it last synced", async () => {
   const { phone } = await renderOfflineQueue(queueAttempt);
-  await screen.findByText("Sends when you’re online");
+  await screen.findByText("Waiting for a signal");
 
   await phone.goOnline();
 

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test } from "@/test/e2e/support/fixtures";
 import { pressButton } from "@/test/e2e/support/inputActions";
+import { pressShutter } from "@/test/e2e/support/pressShutter";
 
 async function recordFieldWork(page: Page) {
   await pressButton(page, "Edit notes");
@@ -13,7 +14,7 @@ async function recordFieldWork(page: Page) {
   await pressButton(page, "On hook");
   await pressButton(page, "Hook without confirmation");
   await pressButton(page, "Add Photos");
-  await pressButton(page, "Take photo");
+  await pressShutter(page);
   await pressButton(page, "Done");
   await pressButton(page, "Sync status: Offline · 3 pending");
 }
