@@ -1,5 +1,8 @@
 """The Socket.IO endpoint that tells phones when to pull."""
 
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from gevent import monkey
@@ -50,6 +53,21 @@ def accept_connection(auth: object = None) -> bool:
     return True
 
 
+def decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Hide a client's offer of permessage-deflate, which Engine.IO always accepts.
+
+    Its zlib state takes about 100 KB per socket, for events of 23 bytes.
+    """
+
+    def handle_request(
+        environ: WSGIEnvironment, start_response: StartResponse
+    ) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
+
+
 def register_live_updates(app: Flask, message_queue_url: str | None) -> SocketIO:
     """Serve /socket.io. Without `message_queue_url`, events stay in this process."""
     # The stubs omit `transports`, which Flask-SocketIO passes on to Engine.IO.
@@ -69,4 +87,5 @@ def register_live_updates(app: Flask, message_queue_url: str | None) -> SocketIO
         max_http_buffer_size=MAX_MESSAGE_BYTES,
     )
     socketio.on_event("connect", accept_connection)
+    app.wsgi_app = decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     return socketio

@@ -58,6 +58,7 @@ def open_socket(exit_stack):
             timeout=RECEIVE_TIMEOUT_SECONDS,
             # Android sends the public origin, which differs from the proxied host.
             origin="https://api.example.com",
+            header={"Sec-WebSocket-Extensions": "permessage-deflate"},
         )
         exit_stack.callback(connection.shutdown)
         connection.recv()
@@ -196,3 +197,9 @@ def test_write_succeeds_and_notifies_locally_without_redis(
 
     assert len(pull_changes(client)["assignments"]) == 1
     assert connection.recv() == CHANGES_AVAILABLE_PACKET
+
+
+def test_offer_of_compression_is_declined(app, agent, connect_user):
+    connection = connect_user(app, agent)
+
+    assert "sec-websocket-extensions" not in connection.getheaders()
