@@ -133,3 +133,18 @@ test("the drawer marks the current destination as selected", async () => {
     await screen.findByRole("button", { selected: true }),
   ).toHaveAccessibleName("Profile");
 });
+
+test("an unknown link leads a signed-out user to Sign In", async () => {
+  await renderApp({ server: new FakeServer(), initialUrl: "/no-such-screen" });
+
+  await waitForPathname("/sign-in");
+});
+
+test("a hold alert covers the screen of an unknown link", async () => {
+  const { server, agent } = createCompanyWithAssignment();
+  await renderApp({ server, user: agent, initialUrl: "/no-such-screen" });
+
+  server.addHoldAlert(agent);
+
+  expect(await screen.findByLabelText("Hold alert")).toBeVisible();
+});
