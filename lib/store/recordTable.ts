@@ -1,6 +1,8 @@
 import { hasArrayFields, isSameJson } from "@/lib/api/jsonShape";
 import type { Collection, UserStorage } from "@/lib/store/userStorage";
 
+const SAVE_BATCH_SIZE = 250;
+
 export interface SyncedRecord {
   id: string;
   change_sequence?: number;
@@ -95,10 +97,18 @@ export class RecordTable<Row extends SyncedRecord> {
     return ids;
   }
 
+  /** In batches, so that a full storage fails before every record is serialized. */
   async saveChanges(): Promise<void> {
-    const entries = [...this.unsavedIds].map(
-      (id): [string, Row | undefined] => [id, this.rows.get(id)],
-    );
+    const ids = [...this.unsavedIds];
+    for (let start = 0; start < ids.length; start += SAVE_BATCH_SIZE)
+      await this.saveRecords(ids.slice(start, start + SAVE_BATCH_SIZE));
+  }
+
+  private async saveRecords(ids: string[]): Promise<void> {
+    const entries = ids.map((id): [string, Row | undefined] => [
+      id,
+      this.rows.get(id),
+    ]);
     const removedIds = entries.filter(([, row]) => !row).map(([id]) => id);
     await this.storage.removeEntries(this.collection, removedIds);
     await this.storage.saveEntries(

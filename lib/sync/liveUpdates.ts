@@ -22,7 +22,7 @@ export function subscribeToLiveUpdates(
   // Events that were emitted while the socket was down are not replayed.
   socket.on("connect", listener);
   // socket.io reconnects only a broken transport. It gives up after a refusal, and waits
-  // for ever for the answer of a server whose database was down.
+  // for ever for the answer of a connect handler that raised.
   const checkTimer = setInterval(() => {
     if (!socket.connected) socket.disconnect().connect();
   }, CONNECTION_CHECK_INTERVAL_MS);

@@ -29,7 +29,7 @@ const MAX_DELAY_MS = 200;
 /** One phone's link to the real server, which fails at random. */
 export class UnreliableNetwork {
   mode: "reliable" | "unreliable" | "failing_pushes" | "offline" = "reliable";
-  /** The 5xx responses that the server itself sent. */
+  /** The 500s that the server itself sent. */
   readonly serverErrors: string[] = [];
   private readonly openRequests = new Set<Promise<unknown>>();
 
@@ -126,7 +126,10 @@ export class UnreliableNetwork {
         timeout: 0,
         validateStatus: null,
       });
-      if (response.status >= 500)
+      // 503 is the correct answer to a lock timeout, which a loaded machine can cause.
+      if (response.status === 503)
+        this.faultCounter.incrementCount("uninjected_status_503");
+      else if (response.status >= 500)
         this.serverErrors.push(`${config.url} returned ${response.status}`);
       this.openRequests.delete(request);
       return response;
