@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SIZES, SPACING, type Tone } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
+import { useLayout } from "@/hooks/useLayout";
 
 export interface TeamRowStatus {
   icon: IconName;
@@ -41,6 +42,7 @@ export function TeamRow({
   onPress,
 }: TeamRowProps): ReactNode {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <Row gap={0} style={styles.row}>
@@ -52,7 +54,7 @@ export function TeamRow({
         onPress={onPress ?? (() => setIsMenuOpen(true))}
         style={styles.summary}
       >
-        <Avatar name={name} isMuted={isMuted} />
+        {!hasLargeText && <Avatar name={name} isMuted={isMuted} />}
         <Column gap={1} fill>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption">{details}</Text>

@@ -27,7 +27,7 @@ export function TeamScreen(): ReactNode {
   const teamQuery = useTeam();
   const invitationsQuery = useInvitations();
   const refreshTeam = useTeamRefresh();
-  const [isRefreshing, startRefreshing] = useTransition();
+  const [isRefreshing, startTransition] = useTransition();
   const [searchText, setSearchText] = useState("");
   const [isInviting, setIsInviting] = useState(false);
   const invitations = invitationsQuery.data ?? [];
@@ -38,8 +38,8 @@ export function TeamScreen(): ReactNode {
     invitationsQuery.isSuccess &&
     [...users, ...invitations].every(({ role }) => role !== "agent");
 
-  function onRefresh(): void {
-    startRefreshing(refreshTeam);
+  function startRefresh(): void {
+    startTransition(refreshTeam);
   }
 
   return (
@@ -55,7 +55,9 @@ export function TeamScreen(): ReactNode {
         />
       }
     >
-      <ScrollContent refresh={{ refreshing: isRefreshing, onRefresh }}>
+      <ScrollContent
+        refresh={{ refreshing: isRefreshing, onRefresh: startRefresh }}
+      >
         {(teamQuery.isError || invitationsQuery.isError) && (
           <ActionBanner
             tone="warning"
@@ -66,7 +68,7 @@ export function TeamScreen(): ReactNode {
               label: "Try again",
               variant: "surface",
               isLoading: isRefreshing,
-              onPress: onRefresh,
+              onPress: startRefresh,
             }}
           />
         )}

@@ -2,7 +2,7 @@ import type { Assignment, User } from "@/lib/api/types";
 import { normalizeSearchText } from "@/lib/assignmentList/search";
 import { isRunStopDone } from "@/lib/assignments/statusRules";
 
-export interface MemberSection {
+interface MemberSection {
   title: string;
   members: User[];
 }
