@@ -4,11 +4,13 @@ import { View } from "react-native";
 import { ListCard } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
-import { SPACING } from "@/constants/theme";
+import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { ReadOutItem } from "@/lib/police/readOut";
 
 const NUMBER_SIZE = 28;
+/** Keeps 17 characters on one line. */
+const MAX_VIN_FONT_SCALE = 1.6;
 
 export function ReadOutCard({ items }: { items: ReadOutItem[] }): ReactNode {
   const styles = useStyles();
@@ -34,6 +36,9 @@ export function ReadOutCard({ items }: { items: ReadOutItem[] }): ReactNode {
               <Text
                 variant={isIdentifier ? "identifier" : "caption"}
                 color="secondaryText"
+                maxFontSizeMultiplier={
+                  isIdentifier ? MAX_VIN_FONT_SCALE : MAX_FONT_SCALE
+                }
                 selectable
               >
                 {detail}

@@ -49,21 +49,19 @@ export const CandidateRow = memo(function CandidateRow({
     >
       <SelectionMark isSelected={isSelected} />
       <Column gap={0} fill>
-        <Row gap={SPACING.tiny} align="flex-start" justify="space-between" wrap>
-          <Column gap={0} style={styles.heading}>
-            <Text variant="button" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="caption">
-              {joinDetails(
-                case_number,
-                getDebtorSurname(debtor_name),
-                distanceText,
-              )}
-            </Text>
-          </Column>
+        <Row gap={SPACING.tiny} justify="space-between" wrap>
+          <Text variant="button" numberOfLines={2}>
+            {title}
+          </Text>
           <StatusPill status={status} />
         </Row>
+        <Text variant="caption">
+          {joinDetails(
+            case_number,
+            getDebtorSurname(debtor_name),
+            distanceText,
+          )}
+        </Text>
         <Text variant="caption" numberOfLines={2}>
           {address}
         </Text>
@@ -81,5 +79,4 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 10,
   },
   selected: { borderColor: colors.primary },
-  heading: { flexBasis: "55%", flexGrow: 1 },
 }));

@@ -12,6 +12,8 @@ import {
 } from "@/lib/vin/verifications";
 
 const UNREAD_CHARACTER = "·";
+/** Keeps 17 characters on one line, so that both VINs stay aligned. */
+const MAX_VIN_FONT_SCALE = 1.25;
 
 export function VinComparisonCard({
   comparison,
@@ -52,6 +54,7 @@ function VinLine({ label, vin, expectedVin }: VinLineProps): ReactNode {
       <Text
         variant="identifier"
         aria-label={[...vin].join(" ")}
+        maxFontSizeMultiplier={MAX_VIN_FONT_SCALE}
         style={styles.vin}
       >
         {[...vin.padStart(VIN_LENGTH, UNREAD_CHARACTER)].map(
@@ -64,6 +67,7 @@ function VinLine({ label, vin, expectedVin }: VinLineProps): ReactNode {
                 key={index}
                 variant="identifier"
                 color="onAlert"
+                maxFontSizeMultiplier={MAX_VIN_FONT_SCALE}
                 style={[styles.vin, { backgroundColor: colors.alert }]}
               >
                 {character}

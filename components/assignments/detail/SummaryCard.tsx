@@ -58,6 +58,7 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
               selectable
             >
               {identifier.slice(0, -VIN_SUFFIX_LENGTH)}
+              {hasLargeText && "\n"}
               <Text variant="identifier" style={styles.vinSuffix}>
                 {getVinSuffix(identifier)}
               </Text>
@@ -84,6 +85,7 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
           icon="navigate"
           variant="secondary"
           size="small"
+          fill={hasLargeText}
           onPress={() => openMap(assignment)}
         />
       </Row>
