@@ -4,6 +4,7 @@ import { getActiveTowEvent } from "@/lib/towing/towEvents";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
 import { fillField, pressButton } from "@/test/e2e/support/inputActions";
+import { getRealServerUrl } from "@/test/support/realServer/devClient";
 import type { TestUser } from "@/test/support/realServer/signInUser";
 
 const SEEDED_STATES = {
@@ -84,6 +85,7 @@ test("PDF progress and failure", async ({
     manager,
     await findAssignmentPath(manager, "recovered"),
   );
+  await waitUntilSynced(page);
   const download = page.waitForEvent("download");
   await pressButton(page, "Share report");
   expect((await download).suggestedFilename()).toMatch(
@@ -158,4 +160,28 @@ test("very long text and the notes sheet", async ({
   await manager.updateAssignment(id, { colour: "Yellow" });
   await expect(page.getByText(/Someone else has updated/)).toBeVisible();
   await captureScreen(page, "detail-sheet-notes");
+});
+
+test("an assignment that is not on the phone", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const { id } = await manager.createAssignment();
+  const { page, goOffline, goOnline } = await openPhone(agent);
+  const requestUrl = `${await getRealServerUrl()}/assignments/${id}`;
+  await page.route(requestUrl, () => {});
+  await page.goto(`/assignments/${id}`);
+  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+  await captureScreen(page, "detail-loading");
+
+  await page.unroute(requestUrl);
+  await goOffline();
+  await page.reload();
+  await page.getByText("This needs a signal").waitFor();
+  await captureScreen(page, "detail-offline");
+
+  await goOnline();
+  await page.reload();
+  await page.getByText("Not found").waitFor();
+  await captureScreen(page, "detail-not-found");
 });

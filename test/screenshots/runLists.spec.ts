@@ -1,24 +1,20 @@
-import type { Page } from "@playwright/test";
-
 import { generateStops } from "@/benchmarks/app/routeOptimization";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { test } from "@/test/e2e/support/fixtures";
+import { pressButton } from "@/test/e2e/support/inputActions";
 import { createRunList, dragStop } from "@/test/e2e/support/runLists";
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
+import { buildAttemptCreation } from "@/test/support/operationInputs";
 
 test("run lists of a working agent", async ({
   seededCompany: { agent },
   openPhone,
 }) => {
   const { page } = await openPhone(agent);
-  await clickButton(page, "Run Lists");
+  await pressButton(page, "Run Lists");
   await page.getByText("Upcoming").waitFor();
   await captureScreen(page, "run-lists", { allSizes: true });
 
-  await clickButton(page, /, Today ·/);
+  await pressButton(page, /, Today ·/);
   await page.getByText("Best order").waitFor();
   await captureScreen(page, "run-list", { allSizes: true });
   await captureScreen(page, "run-list-whole", { height: 1200 });
@@ -27,18 +23,18 @@ test("run lists of a working agent", async ({
   await captureScreen(page, "run-list-dragging");
   await page.mouse.up();
 
-  await clickButton(page, "Options for stop 6");
+  await pressButton(page, "Options for stop 6");
   await captureScreen(page, "run-list-stop-menu");
-  await clickButton(page, "Dismiss");
+  await pressButton(page, "Dismiss");
 
-  await clickButton(page, "List options");
+  await pressButton(page, "List options");
   await captureScreen(page, "run-list-menu");
-  await clickButton(page, /^Carry to a new list/);
+  await pressButton(page, /^Carry to a new list/);
   await captureScreen(page, "run-list-carry-over");
-  await clickButton(page, "Dismiss");
+  await pressButton(page, "Dismiss");
 
-  await clickButton(page, "Add stops");
-  await page.getByRole("checkbox").nth(1).click();
+  await pressButton(page, "Add stops");
+  await page.getByRole("checkbox", { name: ", Open," }).first().click();
   await captureScreen(page, "add-stops", { allSizes: true });
   await page.getByRole("searchbox").fill("Flagstaff");
   await captureScreen(page, "add-stops-no-matches");
@@ -49,23 +45,42 @@ test("adding an assignment to a run list", async ({
   openPhone,
 }) => {
   const { page } = await openPhone(agent);
-  await clickButton(page, /^Next stop/);
-  await clickButton(page, "Add to Run List");
+  await pressButton(page, /^Next stop/);
+  await pressButton(page, "Add to Run List");
   await captureScreen(page, "add-to-run-list");
+});
+
+test("a stop after an unsuccessful attempt", async ({ company, openPhone }) => {
+  const {
+    assignmentIds: [attemptedId],
+  } = await createRunList(company, [{}, {}]);
+  await company.agent.pushOperations([buildAttemptCreation(attemptedId!)]);
+  const { page } = await openPhone(
+    company.agent,
+    `/assignments/${attemptedId}`,
+  );
+  await page
+    .getByRole("button", { name: "On hook", disabled: false })
+    .waitFor();
+  await captureScreen(page, "detail-attempted-stop", { allSizes: true });
 });
 
 test("a first run list", async ({ company: { agent }, openPhone }) => {
   const { page } = await openPhone(agent);
-  await clickButton(page, "Run Lists");
+  await pressButton(page, "Run Lists");
   await captureScreen(page, "run-lists-empty");
-  await clickButton(page, "New list");
+  await pressButton(page, "New list");
   await captureScreen(page, "run-list-new");
-  await clickButton(page, "Create list");
-  await page.getByRole("heading", { name: "No stops yet" }).waitFor();
+  await pressButton(page, "Create list");
+  await page.getByRole("heading", { name: "Nothing to add" }).waitFor();
   await page.getByText("List created").waitFor({ state: "hidden" });
-  await captureScreen(page, "run-list-empty");
-  await clickButton(page, "Add stops");
   await captureScreen(page, "add-stops-empty");
+  await pressButton(page, "Back to the list");
+  await captureScreen(page, "run-list-empty");
+
+  await page.goto("/run-lists/unknown");
+  await page.getByText("Not found").waitFor();
+  await captureScreen(page, "run-list-not-found");
 });
 
 test("a run list as a manager sees it", async ({
@@ -86,7 +101,7 @@ test("best order of 100 stops", async ({ company, openPhone }) => {
   const { page } = await openPhone(company.agent, url);
   await page.getByText("Best order").waitFor();
   await captureScreen(page, "best-order-before");
-  await clickButton(page, "Best order");
+  await pressButton(page, "Best order");
   await page.getByRole("button", { name: "Undo" }).waitFor();
   await captureScreen(page, "best-order-result");
   await page.getByRole("button", { name: "Undo" }).waitFor({ state: "hidden" });

@@ -38,7 +38,7 @@ export async function createRunList(
   return { assignmentIds, url: `/run-lists/${creation.record_id}` };
 }
 
-export function getDragHandle(page: Page, position: number) {
+function getDragHandle(page: Page, position: number) {
   return page.getByLabel(`Drag stop ${position}`, { exact: true });
 }
 

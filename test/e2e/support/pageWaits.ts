@@ -1,0 +1,12 @@
+import { expect, type Page } from "@playwright/test";
+
+export async function waitForText(page: Page, text: string) {
+  await expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
+}
+
+export async function waitUntilToastHidden(page: Page) {
+  await page.getByRole("status").waitFor();
+  await page.getByRole("status").waitFor({ state: "hidden" });
+}

@@ -1,0 +1,84 @@
+import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { test } from "@/test/e2e/support/fixtures";
+import { pressButton } from "@/test/e2e/support/inputActions";
+import {
+  waitForText,
+  waitUntilToastHidden,
+} from "@/test/e2e/support/pageWaits";
+import {
+  createTruckAssignment,
+  saveCompanySettings,
+} from "@/test/e2e/support/towRecords";
+import { buildCreation } from "@/test/support/operationInputs";
+
+test.beforeEach(({ company }) => saveCompanySettings(company));
+
+test("confirmation, tow and release", async ({ company, openPhone }) => {
+  const { id } = await createTruckAssignment(company);
+  const { page } = await openPhone(company.agent, `/assignments/${id}`);
+  await waitForText(page, "Confirm order");
+  await captureScreen(page, "confirmation-needed", { allSizes: true });
+
+  await pressButton(page, "Confirm order");
+  await waitUntilToastHidden(page);
+  await captureScreen(page, "confirmation-valid");
+
+  await pressButton(page, "On hook");
+  await waitUntilToastHidden(page);
+  await captureScreen(page, "tow-hooked", { allSizes: true });
+
+  await pressButton(page, "Release vehicle");
+  await pressButton(page, "Record release");
+  await waitForText(page, "Choose a reason");
+  await captureScreen(page, "tow-release", { allSizes: true });
+});
+
+test("offline tow", async ({ company, openPhone }) => {
+  const { id } = await createTruckAssignment(company);
+  const { page, goOffline } = await openPhone(
+    company.agent,
+    `/assignments/${id}`,
+  );
+  await goOffline();
+  await waitForText(page, "Not confirmed");
+  await captureScreen(page, "confirmation-offline", { allSizes: true });
+
+  await pressButton(page, "Confirm order");
+  await waitUntilToastHidden(page);
+  await captureScreen(page, "confirmation-failed");
+
+  await pressButton(page, "On hook");
+  await waitForText(page, "Hook without confirmation");
+  await captureScreen(page, "tow-unconfirmed", { allSizes: true });
+});
+
+test("refused confirmation", async ({ company, openPhone }) => {
+  const { id } = await createTruckAssignment(company);
+  const { page } = await openPhone(company.agent, `/assignments/${id}`);
+  await page.route("**/sync?*", (route) => route.abort());
+  await waitForText(page, "Not confirmed");
+  await company.manager.updateAssignment(id, { agent_id: null });
+
+  await pressButton(page, "On hook");
+  await waitUntilToastHidden(page);
+  await captureScreen(page, "confirmation-refused");
+});
+
+test("tow after a VIN mismatch", async ({ company, openPhone }) => {
+  const { id, vin } = await createTruckAssignment(company);
+  await company.agent.pushOperations([
+    buildCreation("vin_verifications", {
+      assignment_id: id,
+      method: "typed" as const,
+      observed_vin: "C41S77",
+      expected_vin: vin!,
+      at: new Date().toISOString(),
+    }),
+  ]);
+  const { page } = await openPhone(company.agent, `/assignments/${id}`);
+  await waitForText(page, "VIN does not match");
+  await captureScreen(page, "tow-vin-mismatch");
+
+  await pressButton(page, "On hook");
+  await captureScreen(page, "tow-vin-mismatch-prompt");
+});
