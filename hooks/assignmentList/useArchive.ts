@@ -7,12 +7,16 @@ import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import {
   fetchArchivePage,
+  type ArchiveFilter,
   type ArchiveQuery,
 } from "@/lib/assignmentList/archive";
 
 export interface Archive {
   /** `partial`: more pages exist, and none is being fetched. */
   status: "disabled" | "loading" | "failed" | "partial" | "complete";
+  /** What the list asks of the archive. Null while `status` is `disabled`. */
+  filter: ArchiveFilter | null;
+  /** The pages loaded so far. */
   assignments: Assignment[];
   error: unknown;
   /** Fetches the next page, or repeats the request that failed. */
@@ -77,5 +81,11 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
     if (!isOffline) retryFailedRequest();
   }, [isOffline]);
 
-  return { status: getStatus(), assignments, error: query.error, loadMore };
+  return {
+    status: getStatus(),
+    filter: isRequested ? firstPageQuery : null,
+    assignments,
+    error: query.error,
+    loadMore,
+  };
 }

@@ -2,19 +2,20 @@ import { MAX_EXPORT_ROWS } from "@/constants/limits";
 import type { Archive } from "@/hooks/assignmentList/useArchive";
 import { useShareDocument } from "@/hooks/useShareDocument";
 import { useToast } from "@/hooks/useToast";
+import { FAILURE_MESSAGES } from "@/lib/api/failureMessages";
 import type { Assignment } from "@/lib/api/types";
 import { getExportDownload } from "@/lib/assignmentList/exportDownload";
-import { formatCount, formatNumber } from "@/lib/format/text";
+import { formatCount } from "@/lib/format/text";
 
 export interface ListExport {
-  rowCount: number;
+  canExport: boolean;
   /** Says what the file will hold. */
   description: string;
   isExporting: boolean;
   exportList(): void;
 }
 
-/** Shares the listed rows, the loaded part of the archive included, as a spreadsheet. */
+/** Shares the listed rows and every match in the archive as a spreadsheet. */
 export function useListExport(
   assignments: Assignment[],
   archive: Archive,
@@ -24,24 +25,23 @@ export function useListExport(
   const rowCount = assignments.length + archive.assignments.length;
   const isListComplete =
     archive.status === "disabled" || archive.status === "complete";
-  const contents = `${formatCount(rowCount, "assignment")} as an Excel file`;
 
   function exportList(): void {
     if (rowCount > MAX_EXPORT_ROWS) {
       showToast({
-        message: `An export holds at most ${formatNumber(MAX_EXPORT_ROWS)} assignments. Filter the list first.`,
+        message: FAILURE_MESSAGES.export_too_large,
         tone: "danger",
       });
       return;
     }
-    shareDocument(getExportDownload([...assignments, ...archive.assignments]));
+    shareDocument(getExportDownload(assignments, archive.filter));
   }
 
   return {
-    rowCount,
+    canExport: rowCount > 0 || !isListComplete,
     description: isListComplete
-      ? contents
-      : `${contents}, without the older closed ones that haven’t loaded`,
+      ? `${formatCount(rowCount, "assignment")} as an Excel file`
+      : "Every match as an Excel file, older closed ones included",
     isExporting: isSharing,
     exportList,
   };

@@ -1,8 +1,10 @@
+import { MAX_EXPORT_ROWS } from "@/constants/limits";
 import { getRequestFailure } from "@/lib/api/requestFailure";
+import { formatNumber } from "@/lib/format/text";
 import { describeMissingRequirements } from "@/lib/recoveries/recoveryGate";
 import type { RequestFailure } from "@/lib/sync/types";
 
-const FAILURE_MESSAGES: Record<
+export const FAILURE_MESSAGES: Record<
   Exclude<RequestFailure["code"], "recovery_requirements_missing">,
   string
 > = {
@@ -16,6 +18,7 @@ const FAILURE_MESSAGES: Record<
   duplicate_case_number: "Another assignment already has this case number.",
   duplicate_id: "This clashes with something already saved. Enter it again.",
   duplicate_value: "One of these details is already in use.",
+  export_too_large: `An export holds at most ${formatNumber(MAX_EXPORT_ROWS)} assignments. Filter the list first.`,
   forbidden: "Your account isn’t allowed to do this. Ask your manager.",
   internal_error: "Something went wrong on the server. Try again.",
   invalid_code: "That code is wrong or has expired.",

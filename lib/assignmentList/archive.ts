@@ -5,10 +5,11 @@ import { hasArrayFields } from "@/lib/api/jsonShape";
 import type { paths } from "@/lib/api/schema";
 import type { Schemas } from "@/lib/api/types";
 
+export type ArchiveFilter = Schemas["ArchiveFilter"];
 export type ArchiveQuery = NonNullable<
   paths["/archive/assignments"]["get"]["parameters"]["query"]
 >;
-export type ArchivePage = Schemas["ArchivePage"];
+type ArchivePage = Schemas["ArchivePage"];
 
 export async function fetchArchivePage(
   api: AxiosInstance,

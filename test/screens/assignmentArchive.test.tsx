@@ -132,8 +132,8 @@ test.each([
   },
 );
 
-test("an export holds the listed rows, archived ones included", async () => {
-  const { server, manager, archivedId } = await createArchive();
+test("an export requests the phone's matches and those of the archive", async () => {
+  const { server, manager } = await createArchive();
   const { id } = await manager.createAssignment({ case_number: "C-100" });
   await manager.createAssignment({ case_number: "C-200" });
   const phone = await renderApp({
@@ -153,6 +153,7 @@ test("an export holds the listed rows, archived ones included", async () => {
   );
   const [request] = phone.network.getRequests("/exports/assignments");
   expect(JSON.parse(request!.data)).toEqual({
-    assignment_ids: [id, archivedId],
+    assignment_ids: [id],
+    archive_filter: { search: "C-1", agent_id: null, client_name: null },
   });
 });

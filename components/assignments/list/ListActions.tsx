@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet";
 import { Button } from "@/components/ui/Button";
 import type { ListExport } from "@/hooks/assignmentList/useListExport";
+import { useLayout } from "@/hooks/useLayout";
 
 interface ListActionsProps {
   listExport: ListExport;
@@ -18,6 +19,7 @@ export function ListActions({
   onStartSelection,
 }: ListActionsProps): ReactNode {
   const router = useRouter();
+  const { hasLargeText } = useLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const exportAction: SheetAction = {
     icon: "share-outline",
@@ -28,7 +30,7 @@ export function ListActions({
   const importAction: SheetAction = {
     icon: "document-attach",
     label: "Import a spreadsheet",
-    description: "Add a client’s orders from CSV or Excel",
+    description: "Add a client’s list from CSV or Excel",
     onPress: () => router.navigate("/import"),
   };
 
@@ -37,12 +39,14 @@ export function ListActions({
       <Button
         label="More"
         variant="secondary"
+        fill={hasLargeText}
         isLoading={listExport.isExporting}
         onPress={() => setIsMenuOpen(true)}
       />
       <Button
         label="Select"
         variant="secondary"
+        fill={hasLargeText}
         disabled={!canSelect}
         onPress={onStartSelection}
       />
@@ -56,9 +60,7 @@ export function ListActions({
         <ActionSheet
           title="Spreadsheets"
           actions={
-            listExport.rowCount > 0
-              ? [exportAction, importAction]
-              : [importAction]
+            listExport.canExport ? [exportAction, importAction] : [importAction]
           }
           onClose={() => setIsMenuOpen(false)}
         />

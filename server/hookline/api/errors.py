@@ -16,6 +16,7 @@ ErrorCode = Literal[
     "duplicate_case_number",
     "duplicate_id",
     "duplicate_value",
+    "export_too_large",
     "forbidden",
     "internal_error",
     "invalid_code",

@@ -1,9 +1,9 @@
 """List the assignments that were closed before the retention cutoff."""
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, Select, and_, or_
 
 from hookline.api.errors import InvalidFieldsError
-from hookline.archive.schemas import ArchivePage, ArchiveQuery
+from hookline.archive.schemas import ArchiveFilter, ArchivePage, ArchiveQuery
 from hookline.archive.search_filter import build_search_condition
 from hookline.assignments.access import (
     find_visible_assignment,
@@ -18,21 +18,28 @@ from hookline.users.models import User
 ARCHIVE_PAGE_SIZE = 25
 
 
-def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
+def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str]:
+    """Select the ids that match `archive_filter`, the most recently closed first."""
     statement = (
         select_visible_assignments(user)
         .with_only_columns(Assignment.id)
         .where(
             Assignment.closed_at <= get_retention_cutoff(),
-            build_search_condition(user.company_id, query.search),
+            build_search_condition(user.company_id, archive_filter.search),
         )
         .order_by(Assignment.closed_at.desc(), Assignment.id.desc())
-        .limit(ARCHIVE_PAGE_SIZE + 1)
     )
-    if query.agent_id is not None:
-        statement = statement.where(Assignment.agent_id == query.agent_id)
-    if query.client_name is not None:
-        statement = statement.where(Assignment.client_name == query.client_name)
+    if archive_filter.agent_id is not None:
+        statement = statement.where(Assignment.agent_id == archive_filter.agent_id)
+    if archive_filter.client_name is not None:
+        statement = statement.where(
+            Assignment.client_name == archive_filter.client_name
+        )
+    return statement
+
+
+def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
+    statement = select_archived_ids(user, query).limit(ARCHIVE_PAGE_SIZE + 1)
     if query.cursor is not None:
         statement = statement.where(build_cursor_condition(user, query.cursor))
     matching_ids = db.session.scalars(statement).all()

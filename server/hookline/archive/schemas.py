@@ -1,10 +1,16 @@
 from pydantic import Field
 
-from hookline.api.schema_types import Name, QuerySchema, RecordId, ResponseSchema
+from hookline.api.schema_types import (
+    Name,
+    QuerySchema,
+    RecordId,
+    RequestSchema,
+    ResponseSchema,
+)
 from hookline.assignments.aggregate_schema import AssignmentAggregate
 
 
-class ArchiveQuery(QuerySchema):
+class ArchiveFilter(RequestSchema):
     search: Name = Field(
         default="",
         description="Part of a case number, VIN, plate, serial number or debtor name",
@@ -13,6 +19,9 @@ class ArchiveQuery(QuerySchema):
     client_name: Name | None = Field(
         default=None, description="The whole name, in any letter case"
     )
+
+
+class ArchiveQuery(ArchiveFilter, QuerySchema):
     cursor: RecordId | None = Field(
         default=None, description="The previous page's next_cursor"
     )

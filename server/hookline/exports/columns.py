@@ -15,7 +15,10 @@ from hookline.users.models import User
 
 STATUS_LABELS = {"OnHold": "On hold"}
 ASSET_TYPE_LABELS = {value: format_enum(value) for value in get_args(AssetType)}
-CLOSE_REASON_LABELS = {value: format_enum(value) for value in get_args(CloseReason)}
+CLOSE_REASON_LABELS = {
+    **{value: format_enum(value) for value in get_args(CloseReason)},
+    "cancelled_by_client": "Canceled by client",
+}
 
 
 @dataclass(frozen=True)

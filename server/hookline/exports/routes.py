@@ -16,8 +16,8 @@ blueprint = create_manager_blueprint("exports")
     "/exports/assignments", responses={200: describe_file_response(XLSX_MEDIA_TYPE)}
 )
 def export_assignments(body: AssignmentExportRequest) -> Response:
-    """Return the visible assignments among `assignment_ids`, in that order, as XLSX."""
-    content = create_export(get_current_user(), body.assignment_ids)
+    """Return `assignment_ids` in that order, then the archive's matches, as XLSX."""
+    content = create_export(get_current_user(), body)
     return send_file(
         io.BytesIO(content),
         XLSX_MEDIA_TYPE,

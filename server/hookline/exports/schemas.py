@@ -2,9 +2,11 @@ from pydantic import Field
 
 from hookline import limits
 from hookline.api.schema_types import RecordId, RequestSchema
+from hookline.archive.schemas import ArchiveFilter
 
 
 class AssignmentExportRequest(RequestSchema):
-    assignment_ids: list[RecordId] = Field(
-        min_length=1, max_length=limits.MAX_EXPORT_ROWS
+    assignment_ids: list[RecordId] = Field(max_length=limits.MAX_EXPORT_ROWS)
+    archive_filter: ArchiveFilter | None = Field(
+        default=None, description="Append every archived assignment that matches."
     )

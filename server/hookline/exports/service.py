@@ -3,12 +3,16 @@
 from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
+from hookline import limits
+from hookline.api.errors import ApiError
+from hookline.archive.pages import select_archived_ids
 from hookline.assignments.access import select_visible_assignments
 from hookline.assignments.models import Assignment
 from hookline.blocking import run_in_child_process
 from hookline.companies.models import Company
 from hookline.database.base import db
 from hookline.exports.columns import EXPORT_COLUMNS
+from hookline.exports.schemas import AssignmentExportRequest
 from hookline.exports.workbook import build_workbook
 from hookline.users.models import User
 
@@ -16,24 +20,37 @@ from hookline.users.models import User
 ROWS_PER_QUERY = 200
 
 
+def list_export_ids(user: User, request: AssignmentExportRequest) -> list[str]:
+    """Return the distinct ids of `request`, in the order of their rows."""
+    max_row_count = limits.MAX_EXPORT_ROWS
+    requested_ids = list(request.assignment_ids)
+    if request.archive_filter is not None:
+        statement = select_archived_ids(user, request.archive_filter)
+        requested_ids += db.session.scalars(statement.limit(max_row_count + 1))
+    export_ids = list(dict.fromkeys(requested_ids))
+    if len(export_ids) > max_row_count:
+        message = f"an export must have at most {max_row_count} rows"
+        raise ApiError("export_too_large", message)
+    return export_ids
+
+
 def load_export_rows(
     user: User, assignment_ids: Sequence[str]
 ) -> list[Sequence[object]]:
-    """Return a row for each distinct visible id, in the order of `assignment_ids`."""
-    distinct_ids = list(dict.fromkeys(assignment_ids))
+    """Return a row for each visible id, in the order of `assignment_ids`."""
     statement = select_visible_assignments(user).with_only_columns(
         Assignment.id, *(column.expression for column in EXPORT_COLUMNS)
     )
     rows: list[Sequence[object]] = []
-    for start in range(0, len(distinct_ids), ROWS_PER_QUERY):
-        batch_ids = distinct_ids[start : start + ROWS_PER_QUERY]
+    for start in range(0, len(assignment_ids), ROWS_PER_QUERY):
+        batch_ids = assignment_ids[start : start + ROWS_PER_QUERY]
         result = db.session.execute(statement.where(Assignment.id.in_(batch_ids)))
         rows_by_id = {row.id: row[1:] for row in result}
         rows += [rows_by_id[row_id] for row_id in batch_ids if row_id in rows_by_id]
     return rows
 
 
-def create_export(user: User, assignment_ids: Sequence[str]) -> bytes:
+def create_export(user: User, request: AssignmentExportRequest) -> bytes:
     time_zone = ZoneInfo(db.session.get_one(Company, user.company_id).time_zone)
-    rows = load_export_rows(user, assignment_ids)
+    rows = load_export_rows(user, list_export_ids(user, request))
     return run_in_child_process(build_workbook, rows, time_zone)
