@@ -3,7 +3,6 @@ import type { RunList, Schemas } from "@/lib/api/types";
 import {
   isRemaining,
   isUnfinished,
-  type ResolvedStop,
   type RunListProgress,
 } from "@/lib/runLists/progress";
 import type { RunListFields } from "@/lib/runLists/runListForm";
