@@ -14,6 +14,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { SkeletonCards } from "@/components/ui/Skeleton";
 import { useBoard } from "@/hooks/dispatch/useBoard";
+import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { usePhoneCall } from "@/hooks/usePhoneCall";
 import type { User } from "@/lib/api/types";
@@ -48,6 +49,7 @@ function AgentContent({ agent }: { agent: User }): ReactNode {
 
 export function AgentScreen({ agentId }: { agentId: string }): ReactNode {
   const router = useRouter();
+  const { hasLargeText } = useLayout();
   const callNumber = usePhoneCall();
   const agent = useOfflineState((state) => state.users.get(agentId));
   const hasCompletedFirstSync = useOfflineState(
@@ -77,6 +79,7 @@ export function AgentScreen({ agentId }: { agentId: string }): ReactNode {
             accessibilityLabel={`Call ${agent.display_name}`}
             icon="call"
             variant="secondary"
+            fill={hasLargeText}
             onPress={() => callNumber(agent.phone)}
           />
           <Button

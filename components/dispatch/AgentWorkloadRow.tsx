@@ -42,7 +42,7 @@ export const AgentWorkloadRow = memo(function AgentWorkloadRow({
         (status) =>
           `${formatNumber(statusCounts[status])} ${STATUS_LABELS[status].toLowerCase()}`,
       ),
-    ) || "No active orders";
+    ) || "No active assignments";
   const stateText = agent.active ? lastSyncText : "Deactivated";
   return (
     <Touchable

@@ -53,7 +53,8 @@ function DispatchContent(): ReactNode {
 
 export function DispatchScreen(): ReactNode {
   const router = useRouter();
-  const hasIcons = useLayout().contentWidth >= MIN_FOOTER_ICON_WIDTH;
+  const { contentWidth, hasLargeText } = useLayout();
+  const hasIcons = contentWidth >= MIN_FOOTER_ICON_WIDTH && !hasLargeText;
   return (
     <Screen
       title="Dispatch"
@@ -67,7 +68,8 @@ export function DispatchScreen(): ReactNode {
             onPress={() => router.navigate("/import")}
           />
           <Button
-            label="New assignment"
+            label={hasLargeText ? "New" : "New assignment"}
+            accessibilityLabel="New assignment"
             icon={hasIcons ? "add" : undefined}
             fill
             onPress={() => router.navigate("/assignments/new")}

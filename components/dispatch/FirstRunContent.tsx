@@ -66,7 +66,7 @@ export function FirstRunContent({
           Welcome to Hookline
         </Text>
         <Text color="secondaryText" align="center">
-          Add your agents and orders, then watch every attempt and recovery
+          Add your agents and assignments, then watch every attempt and recovery
           arrive here.
         </Text>
       </Column>
@@ -79,7 +79,7 @@ export function FirstRunContent({
           onPress={() => router.navigate("/import")}
         />
         <ListRow
-          title="Add one order"
+          title="Add one assignment"
           subtitle="Type it in and choose its agent"
           leading={<IconTile icon="add" />}
           onPress={() => router.navigate("/assignments/new")}

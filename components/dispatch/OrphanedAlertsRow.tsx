@@ -30,7 +30,7 @@ export function OrphanedAlertsRow({
       />
       {isSheetOpen && (
         <Sheet
-          title="Deleted orders"
+          title="Deleted assignments"
           subtitle="The agent may still be working these."
           onClose={() => setIsSheetOpen(false)}
         >

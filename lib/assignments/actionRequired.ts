@@ -32,7 +32,7 @@ export const ACTION_REQUIRED_LABELS: Record<ActionRequiredKind, string> = {
   no_recent_attempt: `No attempt in ${MAX_ATTEMPT_INTERVAL_HOURS} hours`,
 };
 
-export type AssignmentPredicate = (assignment: Assignment) => boolean;
+type AssignmentPredicate = (assignment: Assignment) => boolean;
 
 export interface ActionRequiredContext extends Pick<
   OfflineState,

@@ -2,6 +2,15 @@ import type { Assignment, User } from "@/lib/api/types";
 import { isRecoverable } from "@/lib/assignments/statusRules";
 import { formatCount } from "@/lib/format/text";
 import type { Option } from "@/lib/forms/options";
+import { compareUserNames } from "@/lib/users/labels";
+
+export type AgentOption = Option<string | null>;
+
+export const UNASSIGNED_OPTION: AgentOption = {
+  value: null,
+  label: "Unassigned",
+  description: "Decide later",
+};
 
 /** The active agents by name, each with the count of their Open and Located assignments. */
 export function createAgentOptions(
@@ -18,6 +27,7 @@ export function createAgentOptions(
   }
   return [...users.values()]
     .filter(({ role, active }) => role === "agent" && active)
+    .sort(compareUserNames)
     .map(({ id, display_name }) => ({
       value: id,
       label: display_name,
@@ -25,8 +35,5 @@ export function createAgentOptions(
         countsByAgentId.get(id) ?? 0,
         "active assignment",
       ),
-    }))
-    .sort((first, second) =>
-      first.label.toLowerCase() < second.label.toLowerCase() ? -1 : 1,
-    );
+    }));
 }

@@ -3,7 +3,7 @@ import type { Assignment } from "@/lib/api/types";
 
 const MAX_SUGGESTION_COUNT = 8;
 
-export interface ClientSummary {
+interface ClientSummary {
   name: string;
   assignmentCount: number;
 }

@@ -29,7 +29,7 @@ export const ASSET_TYPE_LABELS: Record<AssetType, string> = {
 };
 
 export const CLOSE_REASON_LABELS: Record<CloseReason, string> = {
-  cancelled_by_client: "Cancelled by client",
+  cancelled_by_client: "Canceled by client",
   paid: "Paid",
   bankruptcy: "Bankruptcy",
   not_found: "Not found",

@@ -80,7 +80,7 @@ function describePoliceDue(
     title:
       matches.length === 1
         ? label
-        : `${label} on ${formatCount(matches.length, "order")}`,
+        : `${label} on ${formatCount(matches.length, "assignment")}`,
     subtitle: joinDetails(
       assignment.case_number,
       company && describePoliceCountdown(deadlineMs - serverNowMs),

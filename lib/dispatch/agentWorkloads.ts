@@ -3,6 +3,7 @@ import {
   countByStatus,
   type StatusCounts,
 } from "@/lib/assignments/statusCounts";
+import { compareUserNames } from "@/lib/users/labels";
 
 export const WORKLOAD_STATUSES = ["Open", "Located", "Recovered"] as const;
 
@@ -23,7 +24,9 @@ export function listAgentWorkloads(
   assignments: Assignment[],
   users: ReadonlyMap<string, User>,
 ): AgentWorkload[] {
-  const agents = [...users.values()].filter(({ role }) => role === "agent");
+  const agents = [...users.values()]
+    .filter(({ role }) => role === "agent")
+    .sort(compareUserNames);
   const assignmentsByAgentId = new Map<string | null, Assignment[]>(
     agents.map(({ id }) => [id, []]),
   );
@@ -38,11 +41,5 @@ export function listAgentWorkloads(
     .filter(
       ({ agent, statusCounts }) =>
         agent.active || statusCounts.Open + statusCounts.Located > 0,
-    )
-    .sort((first, second) =>
-      first.agent.display_name.toLowerCase() <
-      second.agent.display_name.toLowerCase()
-        ? -1
-        : 1,
     );
 }

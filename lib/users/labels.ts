@@ -20,3 +20,9 @@ export function getInitials(displayName: string): string {
   const [first = "", ...others] = initials;
   return `${first}${others.at(-1) ?? ""}`.toUpperCase();
 }
+
+export function compareUserNames(first: User, second: User): number {
+  return first.display_name.toLowerCase() < second.display_name.toLowerCase()
+    ? -1
+    : 1;
+}

@@ -21,7 +21,7 @@ function computeItems(records: Parameters<typeof createBoardState>[0]) {
     .actionRequiredItems;
 }
 
-test("an assigned new order needs no action", () => {
+test("a new assignment with an agent needs no action", () => {
   expect(
     computeItems({
       assignments: [createAssignmentFixture({ agent_id: agent.id })],
@@ -29,7 +29,7 @@ test("an assigned new order needs no action", () => {
   ).toEqual([]);
 });
 
-test("the unassigned item gives the age of the oldest order", () => {
+test("the unassigned item gives the age of the oldest assignment", () => {
   const assignments = [5, 180].map((minuteCount) =>
     createAssignmentFixture({ created_at: getPastTimestamp(minuteCount) }),
   );
@@ -57,7 +57,7 @@ test("the police item names the earliest deadline", () => {
   expect(computeItems({ assignments })).toEqual([
     {
       kind: "police_due",
-      title: "Police not notified on 2 orders",
+      title: "Police not notified on 2 assignments",
       subtitle: "C-42 · due in 18 min",
     },
   ]);

@@ -1,29 +1,23 @@
 import { useState, useTransition, type ReactNode } from "react";
 
+import { AgentRadioList } from "@/components/assignments/actions/AgentRadioList";
 import { BulkUpdateSheet } from "@/components/assignments/actions/BulkUpdateSheet";
-import { Avatar } from "@/components/ui/Avatar";
 import { Banner } from "@/components/ui/Banner";
-import { ListCard } from "@/components/ui/Card";
-import { IconTile } from "@/components/ui/IconTile";
-import { SelectableRow } from "@/components/ui/ListRow";
 import {
   useBulkUpdate,
   type BulkUpdateProps,
 } from "@/hooks/assignments/useBulkUpdate";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
+import {
+  UNASSIGNED_OPTION,
+  type AgentOption,
+} from "@/lib/assignments/agentOptions";
 import { joinDetails } from "@/lib/format/text";
-import type { Option } from "@/lib/forms/options";
-
-const UNASSIGNED_OPTION: Option<null> = {
-  value: null,
-  label: "Unassigned",
-  description: "Decide later",
-};
 
 export function ReassignSheet(props: BulkUpdateProps): ReactNode {
   const { assignments, onClose } = props;
   const agentOptions = useAgentOptions();
-  const [selection, setSelection] = useState<Option<string | null>>();
+  const [selection, setSelection] = useState<AgentOption>();
   const [isSaving, startSaving] = useTransition();
   const resultPhrase = selection?.value
     ? `assigned to ${selection.label}`
@@ -43,8 +37,10 @@ export function ReassignSheet(props: BulkUpdateProps): ReactNode {
       );
   }
 
-  function isCurrentAgent(agentId: string | null): boolean {
-    return assignments.every(({ agent_id }) => agent_id === agentId);
+  function markCurrentAgent(option: AgentOption): AgentOption {
+    return assignments.every(({ agent_id }) => agent_id === option.value)
+      ? { ...option, description: joinDetails("Current", option.description) }
+      : option;
   }
 
   return (
@@ -68,35 +64,16 @@ export function ReassignSheet(props: BulkUpdateProps): ReactNode {
           message="Invite one from Team, then assign this work."
         />
       )}
-      {options.length > 0 && (
-        <ListCard>
-          {options.map((option) => (
-            <SelectableRow
-              key={String(option.value)}
-              role="radio"
-              title={option.label}
-              subtitle={joinDetails(
-                isCurrentAgent(option.value) && "Current",
-                option.description,
-              )}
-              leading={
-                option.value ? (
-                  <Avatar name={option.label} />
-                ) : (
-                  <IconTile icon="person-remove" shape="circle" size={42} />
-                )
-              }
-              isSelected={option.value === selection?.value}
-              onPress={() => setSelection(option)}
-            />
-          ))}
-        </ListCard>
-      )}
+      <AgentRadioList
+        options={options.map(markCurrentAgent)}
+        selectedAgentId={selection?.value}
+        onSelect={setSelection}
+      />
     </BulkUpdateSheet>
   );
 }
 
-function getSubmitLabel(selection: Option<string | null> | undefined): string {
+function getSubmitLabel(selection: AgentOption | undefined): string {
   if (!selection) return "Choose an agent";
   return selection.value ? `Assign to ${selection.label}` : "Unassign";
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { AssetSection } from "@/components/assignments/form/AssetSection";
+import { CaseSection } from "@/components/assignments/form/CaseSection";
 import { ConcurrentChangeNotice } from "@/components/assignments/form/ConcurrentChangeNotice";
 import { DebtorSection } from "@/components/assignments/form/DebtorSection";
-import { OrderSection } from "@/components/assignments/form/OrderSection";
 import { FormSection } from "@/components/form/FormSection";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
@@ -46,7 +46,7 @@ function AssignmentForm({
       }
     >
       <ScrollContent>
-        <OrderSection form={form} />
+        <CaseSection form={form} />
         <DebtorSection form={form} />
         <AssetSection form={form} />
         <FormSection title="For the agent" caption="Optional">

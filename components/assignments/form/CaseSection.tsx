@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
+import { AgentOptionIcon } from "@/components/assignments/actions/AgentRadioList";
 import { ClientSuggestions } from "@/components/assignments/form/ClientSuggestions";
 import { FormSection } from "@/components/form/FormSection";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
-import { Avatar } from "@/components/ui/Avatar";
-import { IconTile } from "@/components/ui/IconTile";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { UNASSIGNED_OPTION } from "@/lib/assignments/agentOptions";
 
 function AgentField({ form: { control } }: AssignmentFormProps): ReactNode {
   const agentId = useWatch({ control, name: "agent_id" });
@@ -35,26 +35,18 @@ function AgentField({ form: { control } }: AssignmentFormProps): ReactNode {
       name="agent_id"
       label="Assigned agent"
       icon="person"
-      options={[
-        {
-          value: null,
-          label: "Unassigned",
-          description: "Decide later",
-          leading: <IconTile icon="person-remove" shape="circle" size={42} />,
-        },
-        ...agentOptions.map((option) => ({
-          ...option,
-          leading: <Avatar name={option.label} />,
-        })),
-      ]}
+      options={[UNASSIGNED_OPTION, ...agentOptions].map((option) => ({
+        ...option,
+        leading: <AgentOptionIcon option={option} />,
+      }))}
     />
   );
 }
 
-export function OrderSection({ form }: AssignmentFormProps): ReactNode {
+export function CaseSection({ form }: AssignmentFormProps): ReactNode {
   const { control } = form;
   return (
-    <FormSection title="Order">
+    <FormSection title="Case">
       <TextField
         control={control}
         name="case_number"
