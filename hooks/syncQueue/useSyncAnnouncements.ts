@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useInterruptionCheck } from "@/hooks/syncQueue/useInterruptionCheck";
 import { useToast } from "@/hooks/useToast";
 import type { SyncEvent } from "@/lib/sync/types";
 import { isCriticalRejection } from "@/lib/syncQueue/criticalRejections";
@@ -36,11 +37,15 @@ function listRejectedItems(events: SyncEvent[]): QueueItem[] {
     );
 }
 
-/** Announces conflicts and rejections in a toast, whichever screen is open. */
+/**
+ * Announces conflicts and rejections in a toast, whichever screen is open. A duplicate
+ * case number also reopens its form, unless that would interrupt other input.
+ */
 export function useSyncAnnouncements(): void {
   const session = useSession();
   const router = useRouter();
   const showToast = useToast();
+  const canInterrupt = useInterruptionCheck();
 
   const announceEvents = useEffectEvent((events: SyncEvent[]) => {
     const hasConflict = events.some(({ type }) => type === "conflict");
@@ -53,10 +58,16 @@ export function useSyncAnnouncements(): void {
     }
     const correctionPath =
       items.length === 1 ? getCorrectionPath(firstItem) : null;
+    const message =
+      describeRejections(items) +
+      (hasConflict ? `\n\n${CONFLICT_MESSAGE}` : "");
+    if (correctionPath && canInterrupt()) {
+      router.navigate(correctionPath);
+      showToast({ message, tone: "danger" });
+      return;
+    }
     showToast({
-      message:
-        describeRejections(items) +
-        (hasConflict ? `\n\n${CONFLICT_MESSAGE}` : ""),
+      message,
       tone: "danger",
       action: {
         label: correctionPath ? "Fix" : "Review",

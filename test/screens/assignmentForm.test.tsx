@@ -197,7 +197,7 @@ describe("when another user's change is pulled during an edit", () => {
 });
 
 test.each(["new", "edit"] as const)(
-  "a duplicate found at sync is corrected in the %s form",
+  "a duplicate found at sync reopens the %s form with its input",
   async (mode) => {
     const { server, manager, phone } = await renderForm(mode, {
       isOffline: true,
@@ -208,7 +208,6 @@ test.each(["new", "edit"] as const)(
     server.addAssignment(manager, { case_number: "c-2" });
     await phone.goOnline();
 
-    await pressButton("Fix");
     await within(await screen.findByTestId("field:Case number")).findByText(
       /^Already used/,
     );
@@ -223,3 +222,21 @@ test.each(["new", "edit"] as const)(
     });
   },
 );
+
+test("a duplicate found during other input waits for Fix", async () => {
+  const { server, manager, id, phone } = await renderForm("new", {
+    isOffline: true,
+  });
+  await fillAssignmentForm({ "Case number": "C-2" });
+  await pressButton("Save");
+  await screen.findByLabelText("Sync status: Offline · 1 pending");
+  server.addAssignment(manager, { case_number: "C-2" });
+  await phone.openUrl(`/assignments/${id}/edit`);
+
+  await phone.goOnline();
+  await screen.findByRole("button", { name: "Fix" });
+  expect(screen).toHavePathname(`/assignments/${id}/edit`);
+  await pressButton("Fix");
+
+  expect(screen).toHavePathname("/assignments/new");
+});
