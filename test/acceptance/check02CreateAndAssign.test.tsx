@@ -1,10 +1,11 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
 
 import { fillAssignmentForm } from "@/test/support/assignmentForm";
-import { chooseOption, pullToRefresh } from "@/test/support/assignmentList";
+import { pullToRefresh } from "@/test/support/assignmentList";
 import { pressButton } from "@/test/support/pressButton";
 import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
 import { renderApp } from "@/test/support/renderApp";
+import { selectOption } from "@/test/support/selectOption";
 
 const VIN = "1HGCM82633A004352";
 
@@ -23,7 +24,7 @@ test("an agent pulls to refresh and sees the manager's new assignment as Open", 
   await pressButton("New");
   await fillAssignmentForm({ "Case number": "27-01139", VIN });
   await pressButton(/^Assigned agent/);
-  await chooseOption(new RegExp(`^${agent.display_name},`));
+  await selectOption(new RegExp(`^${agent.display_name},`));
   await pressButton("Save");
   await waitFor(async () =>
     expect((await manager.pullChanges()).assignments).toMatchObject([

@@ -3,7 +3,6 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { AssignmentSummary } from "@/components/assignments/AssignmentSummary";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import {
-  chooseOption,
   enterSearch,
   getListedCaseNumbers,
   pullToRefresh,
@@ -11,6 +10,7 @@ import {
 import { fakeCamera } from "@/test/support/mocks/camera";
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
+import { selectOption } from "@/test/support/selectOption";
 
 // Every render of a card renders its summary, so the calls count row renders.
 jest.mock("@/components/assignments/AssignmentSummary", () => ({
@@ -67,7 +67,7 @@ test("a card opens its assignment", async () => {
 test("a status chip lists that status", async () => {
   await renderList();
 
-  await chooseOption("Open 2");
+  await selectOption("Open 2");
 
   expect(getListedCaseNumbers()).toEqual(["C-3", "C-1"]);
 });
@@ -108,7 +108,7 @@ test.each([
 
   await pressButton("Filter and sort");
   await pressButton(picker);
-  await chooseOption(option);
+  await selectOption(option);
   await pressButton(/^Show \d/);
 
   expect(getListedCaseNumbers()).toEqual(expectedCaseNumbers);

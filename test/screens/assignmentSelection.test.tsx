@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { FakeServer } from "@/test/fake-server/FakeServer";
-import { chooseOption, enterSearch } from "@/test/support/assignmentList";
+import { enterSearch } from "@/test/support/assignmentList";
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp } from "@/test/support/renderApp";
+import { selectOption } from "@/test/support/selectOption";
 
 async function renderUnassignedList() {
   const server = new FakeServer();
@@ -30,7 +31,7 @@ test("Select all assigns the filtered list and nothing else", async () => {
 
   await selectAll();
   await pressButton("Assign");
-  await chooseOption(new RegExp(`^${agent.display_name},`));
+  await selectOption(new RegExp(`^${agent.display_name},`));
   await pressButton(`Assign to ${agent.display_name}`);
 
   await waitFor(() =>
@@ -68,4 +69,25 @@ test("an assignment that stops passing the filters leaves the selection", async 
   server.updateAssignment(manager, ids[0]!, { agent_id: agent.id });
 
   expect(await screen.findByText("1 selected")).toBeOnTheScreen();
+});
+
+test("a selection of held assignments is released together", async () => {
+  const server = new FakeServer();
+  const { manager } = server.createCompany();
+  const ids = ["C-1", "C-2"].map(
+    (case_number) =>
+      server.addAssignment(manager, { case_number, status: "OnHold" }).id,
+  );
+  await renderApp({ server, user: manager, initialUrl: "/assignments" });
+  await selectAll();
+
+  await pressButton("Release");
+  await pressButton("Release holds");
+
+  await waitFor(() =>
+    expect(ids.map((id) => server.getAssignment(id).status)).toEqual([
+      "Open",
+      "Open",
+    ]),
+  );
 });

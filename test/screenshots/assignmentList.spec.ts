@@ -1,12 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, submitSignIn, test } from "@/test/e2e/support/fixtures";
+import { pressButton } from "@/test/e2e/support/inputActions";
 import { buildAssignmentCreation } from "@/test/support/operationInputs";
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 test("an agent's list and search", async ({
   seededCompany: { agent },
@@ -25,7 +20,7 @@ test("an agent's list and search", async ({
   await searchBox.fill("ckt-48");
   await page.getByRole("radio", { name: /^Open/ }).click();
   await captureScreen(page, "assignments-hidden-match");
-  await clickButton(page, "Sort");
+  await pressButton(page, "Sort");
   await captureScreen(page, "assignments-sort");
 });
 
@@ -37,18 +32,18 @@ test("a manager's filters and selection", async ({
   await expect(page.getByRole("searchbox")).toBeVisible();
   await captureScreen(page, "assignments-manager", { allSizes: true });
 
-  await clickButton(page, "Filter and sort");
-  await clickButton(page, /^Agent:/);
+  await pressButton(page, "Filter and sort");
+  await pressButton(page, /^Agent:/);
   await page.getByRole("radio", { name: agent.display_name }).click();
-  await clickButton(page, /^Sort:/);
+  await pressButton(page, /^Sort:/);
   await page.getByRole("radio", { name: "Latest attempt first" }).click();
   await captureScreen(page, "assignments-filters");
-  await clickButton(page, /^Show \d+/);
+  await pressButton(page, /^Show \d+/);
   await captureScreen(page, "assignments-filtered");
-  await clickButton(page, "More");
+  await pressButton(page, "More");
   await captureScreen(page, "assignments-more");
-  await clickButton(page, "Dismiss");
-  await clickButton(page, "Select");
+  await pressButton(page, "Dismiss");
+  await pressButton(page, "Select");
   await page.getByRole("checkbox", { name: /F-150/ }).first().click();
   await captureScreen(page, "assignments-selection", { allSizes: true });
 
@@ -150,14 +145,12 @@ test("500 assignments assigned at once", async ({
   await page.getByRole("radio", { name: "Open 500" }).click();
   await expect(list).toHaveJSProperty("scrollTop", 0);
 
-  await clickButton(page, "Select");
+  await pressButton(page, "Select");
   await page.getByRole("checkbox", { name: "Select all 500" }).click();
-  await clickButton(page, "Assign");
+  await pressButton(page, "Assign");
   await page.getByRole("radio", { name: agent.display_name }).click();
   await captureScreen(page, "assignments-bulk-assign");
-  await clickButton(page, `Assign to ${agent.display_name}`);
-  await expect(
-    page.getByRole("heading", { name: "Nothing here" }),
-  ).toBeVisible();
+  await pressButton(page, `Assign to ${agent.display_name}`);
+  await expect(page.getByRole("heading", { name: "All clear" })).toBeVisible();
   await captureScreen(page, "assignments-bulk-assigned");
 });

@@ -21,10 +21,6 @@ export async function enterSearch(text: string) {
   fireEvent.changeText(await screen.findByLabelText("Search"), text);
 }
 
-export async function chooseOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("radio", { name }));
-}
-
 export async function pullToRefresh() {
   await act(async () =>
     screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh(),

@@ -3,10 +3,8 @@ import type { ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import type { ManagerActionProps } from "@/components/assignments/detail/ManagerActions";
 import { Button } from "@/components/ui/Button";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { useSaveOperations } from "@/hooks/useSave";
+import { useHoldRelease } from "@/hooks/assignments/useHoldRelease";
 import { useShareDocument } from "@/hooks/useShareDocument";
-import { buildAssignmentUpdate } from "@/lib/assignments/assignmentOperations";
 import { getRecoveryReportDownload } from "@/lib/documents/assignmentDocuments";
 
 /** The manager's bottom bar for an assignment that is on hold or has a recovery. */
@@ -36,26 +34,14 @@ export function ManagerButtons({
 }
 
 function ReleaseHoldButton({ assignment }: AssignmentProps): ReactNode {
-  const requestConfirmation = useConfirmation();
-  const saveOperations = useSaveOperations();
-
-  async function releaseHold(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: "Release this hold?",
-      message: assignment.recovery
-        ? "The asset is already recovered, so the assignment goes back to Recovered."
-        : "The assignment goes back to Open, and the asset may be recovered again.",
-      confirmLabel: "Release hold",
-    });
-    if (isConfirmed)
-      await saveOperations(
-        [buildAssignmentUpdate(assignment, { status: "Open" })],
-        "Hold released",
-      );
-  }
-
+  const releaseHolds = useHoldRelease();
   return (
-    <Button label="Release hold" icon="lock-open" fill onPress={releaseHold} />
+    <Button
+      label="Release hold"
+      icon="lock-open"
+      fill
+      onPress={() => releaseHolds([assignment])}
+    />
   );
 }
 

@@ -27,8 +27,6 @@ import type { Assignment } from "@/lib/api/types";
 
 const MIN_TWO_COLUMN_WIDTH = 680;
 const ARCHIVE_HEADING = "Closed over 30 days ago";
-/** Anchoring would scroll to the previous first card whenever the search or a filter widens. */
-const SCROLL_ANCHORING = { disabled: true };
 
 type GridItem = Assignment | typeof ARCHIVE_HEADING;
 
@@ -41,8 +39,14 @@ interface AssignmentGridProps {
   footer: ReactElement;
 }
 
-function getItemKey(item: GridItem): string {
-  return item === ARCHIVE_HEADING ? item : item.id;
+/**
+ * FlashList keeps the first visible key in place when items above it come or go. The
+ * top item has a constant key, so that a list at its top shows a new assignment. The
+ * other keys include `queryKey`, so that a new query is not anchored to an old card.
+ */
+function getItemKey(item: GridItem, index: number, queryKey: string): string {
+  if (index === 0) return "top";
+  return queryKey + (item === ARCHIVE_HEADING ? item : item.id);
 }
 
 function getItemType(item: GridItem): string {
@@ -72,16 +76,17 @@ export function AssignmentGrid({
     [archive.assignments, assignments],
   );
 
+  const queryKey = JSON.stringify([search, filters, sortOrder]);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters, search, sortOrder]);
+  }, [queryKey]);
 
   const openAssignment = useCallback(
     (assignmentId: string) => router.navigate(`/assignments/${assignmentId}`),
     [router],
   );
   const renderItem = useCallback<ListRenderItem<GridItem>>(
-    ({ item }) => {
+    ({ item, index }) => {
       if (item === ARCHIVE_HEADING) {
         return (
           <Text variant="label" role="heading" style={styles.heading}>
@@ -92,6 +97,8 @@ export function AssignmentGrid({
       const canSelect = isSelectable(item);
       return (
         <AssignmentCard
+          // Remounting cancels a press that began on the previous top card.
+          key={index === 0 ? item.id : undefined}
           assignment={item}
           sortOrder={sortOrder}
           isSelected={canSelect ? selectedIds?.has(item.id) : undefined}
@@ -109,13 +116,12 @@ export function AssignmentGrid({
       testID="assignment-list"
       data={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
+      keyExtractor={(item, index) => getItemKey(item, index, queryKey)}
       getItemType={getItemType}
       numColumns={columnCount}
       overrideItemLayout={(layout, item) => {
         layout.span = item === ARCHIVE_HEADING ? columnCount : 1;
       }}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={() => {
         if (archive.status === "partial") archive.loadMore();
       }}

@@ -116,6 +116,7 @@ export function AssignmentListScreen({
           <ResultNotices
             search={search}
             results={results}
+            filters={filters}
             archivedCount={archive.assignments.length}
             onClearFilters={() => setFilters(EMPTY_FILTERS)}
           />

@@ -22,8 +22,8 @@ function NoAssignmentsState(): ReactNode {
       title="No assignments yet"
       message={
         isManager
-          ? "Add your first order, or bring in a client’s spreadsheet."
-          : "Orders show up here as soon as the office gives them to you."
+          ? "Add your first assignment, or bring in a client’s spreadsheet."
+          : "They show up here as soon as the office gives them to you."
       }
     >
       {isManager && (

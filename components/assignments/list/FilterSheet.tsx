@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { useFilterOptions } from "@/hooks/assignmentList/useFilterOptions";
+import { useLayout } from "@/hooks/useLayout";
 import { useIsManager } from "@/hooks/useOfflineState";
 import { EMPTY_FILTERS, type ListFilters } from "@/lib/assignmentList/filters";
 import {
@@ -49,6 +50,7 @@ function ManagerFilterSheet({
   onChangeSortOrder,
   onClose,
 }: FilterSheetProps): ReactNode {
+  const { hasLargeText } = useLayout();
   const { agents, clients, actionRequiredKinds } = useFilterOptions();
 
   function resetChoices(): void {
@@ -62,7 +64,12 @@ function ManagerFilterSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label="Reset" variant="secondary" onPress={resetChoices} />
+          <Button
+            label="Reset"
+            variant="secondary"
+            fill={hasLargeText}
+            onPress={resetChoices}
+          />
           <Button
             label={`Show ${formatCount(resultCount, "assignment")}`}
             fill

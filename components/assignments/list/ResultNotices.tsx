@@ -8,13 +8,19 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
 import type { ListResults } from "@/hooks/assignmentList/useListResults";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import {
+  hasActiveFilter,
+  type ListFilters,
+} from "@/lib/assignmentList/filters";
 import { formatCount, quoteText } from "@/lib/format/text";
 
 interface ResultNoticesProps {
   search: string;
   results: ListResults;
   archivedCount: number;
+  filters: ListFilters;
   onClearFilters(): void;
 }
 
@@ -25,8 +31,10 @@ function describeExcludedMatches(matchCount: number): string {
 function NoResultsState({
   search,
   results,
+  filters,
   onClearFilters,
 }: ResultNoticesProps): ReactNode {
+  const goBack = useGoBack();
   if (results.excludedMatchCount > 0) {
     return (
       <EmptyState
@@ -45,6 +53,21 @@ function NoResultsState({
         title="No matches"
         message={`Nothing for ${quoteText(search)}. Try part of the plate, or the last six of the VIN.`}
       />
+    );
+  }
+  if (
+    filters.actionRequired &&
+    !hasActiveFilter({ ...filters, actionRequired: null })
+  ) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="success"
+        title="All clear"
+        message="Nothing in this list needs you right now."
+      >
+        <Button label="Done" variant="secondary" onPress={goBack} />
+      </EmptyState>
     );
   }
   return (

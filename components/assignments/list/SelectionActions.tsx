@@ -11,6 +11,8 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SIZES, SPACING } from "@/constants/theme";
 import type { Selection } from "@/hooks/assignmentList/useSelection";
+import { useHoldRelease } from "@/hooks/assignments/useHoldRelease";
+import { useLayout } from "@/hooks/useLayout";
 import { formatNumber } from "@/lib/format/text";
 
 const SHEETS = { assign: ReassignSheet, hold: HoldSheet, close: CloseSheet };
@@ -21,11 +23,19 @@ export function SelectionActions({
 }: {
   selection: Selection;
 }): ReactNode {
+  const releaseHolds = useHoldRelease();
+  const { hasLargeText } = useLayout();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   const { assignments, listedCount, unlistedCount, areAllSelected } = selection;
   const UpdateSheet = sheetName && SHEETS[sheetName];
   const selectAllLabel = `Select all ${formatNumber(listedCount)}`;
   const isEmpty = assignments.length === 0;
+  const areAllOnHold =
+    !isEmpty && assignments.every(({ status }) => status === "OnHold");
+
+  async function releaseSelection(): Promise<void> {
+    if (await releaseHolds(assignments)) selection.endSelection();
+  }
 
   return (
     <Column gap={SPACING.tiny} fill style={styles.bar}>
@@ -59,14 +69,16 @@ export function SelectionActions({
         <Button
           label="Close"
           variant="secondary"
+          fill={hasLargeText}
           disabled={isEmpty}
           onPress={() => setSheetName("close")}
         />
         <Button
-          label="Hold"
+          label={areAllOnHold ? "Release" : "Hold"}
           variant="secondary"
+          fill={hasLargeText}
           disabled={isEmpty}
-          onPress={() => setSheetName("hold")}
+          onPress={areAllOnHold ? releaseSelection : () => setSheetName("hold")}
         />
         <Button
           label="Assign"

@@ -1,0 +1,47 @@
+import type { ConfirmationPrompt } from "@/context/OverlayContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useSaveOperations } from "@/hooks/useSave";
+import type { Assignment } from "@/lib/api/types";
+import { buildAssignmentUpdate } from "@/lib/assignments/assignmentOperations";
+import { formatCount } from "@/lib/format/text";
+
+function getReleasePrompt(assignments: Assignment[]): ConfirmationPrompt {
+  const hasRecovery = assignments.some(({ recovery }) => recovery);
+  if (assignments.length === 1) {
+    return {
+      title: "Release this hold?",
+      message: hasRecovery
+        ? "The asset is already recovered, so the assignment goes back to Recovered."
+        : "The assignment goes back to Open, and the asset may be recovered again.",
+      confirmLabel: "Release hold",
+    };
+  }
+  return {
+    title: `Release ${formatCount(assignments.length, "hold")}?`,
+    message:
+      "They go back to Open, and the assets may be recovered again." +
+      (hasRecovery ? " Those already recovered go back to Recovered." : ""),
+    confirmLabel: "Release holds",
+  };
+}
+
+/** Returns `releaseHolds`, which asks first and resolves to whether the updates were queued. */
+export function useHoldRelease(): (
+  assignments: Assignment[],
+) => Promise<boolean> {
+  const requestConfirmation = useConfirmation();
+  const saveOperations = useSaveOperations();
+
+  return async function releaseHolds(assignments) {
+    if (!(await requestConfirmation(getReleasePrompt(assignments))))
+      return false;
+    return saveOperations(
+      assignments.map((assignment) =>
+        buildAssignmentUpdate(assignment, { status: "Open" }),
+      ),
+      assignments.length === 1
+        ? "Hold released"
+        : `${formatCount(assignments.length, "hold")} released`,
+    );
+  };
+}
