@@ -1,19 +1,17 @@
 import type { ReactNode } from "react";
 
+import { AgentRadioList } from "@/components/assignments/actions/AgentRadioList";
 import {
   IMPORT_STEP_TITLES,
   ImportFrame,
 } from "@/components/imports/ImportFrame";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
-import { ListCard } from "@/components/ui/Card";
 import { IconCaption } from "@/components/ui/IconCaption";
-import { IconTile } from "@/components/ui/IconTile";
-import { SelectableRow } from "@/components/ui/ListRow";
 import { StepHeading } from "@/components/ui/StepHeading";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useInputDelay } from "@/hooks/useInputDelay";
+import { UNASSIGNED_OPTION } from "@/lib/assignments/agentOptions";
 import { formatCount } from "@/lib/format/text";
 
 /** Import replaces Continue in the footer, and a double tap must not confirm. */
@@ -44,7 +42,7 @@ export function AgentStep({
       onBack={onBack}
       footer={
         <Button
-          label={`Import ${formatCount(newCount, "order")}`}
+          label={`Import ${formatCount(newCount, "assignment")}`}
           fill
           disabled={isInputDelayed || !hasSelection}
           onPress={onConfirm}
@@ -53,27 +51,11 @@ export function AgentStep({
     >
       <ScrollContent>
         <StepHeading titles={IMPORT_STEP_TITLES} stepIndex={3} />
-        <ListCard>
-          <SelectableRow
-            role="radio"
-            title="Leave unassigned"
-            subtitle="Split them between agents later"
-            leading={<IconTile icon="people" shape="circle" size={42} />}
-            isSelected={agentId === null}
-            onPress={() => onChangeAgentId(null)}
-          />
-          {agentOptions.map(({ value, label, description }) => (
-            <SelectableRow
-              key={value}
-              role="radio"
-              title={label}
-              subtitle={description}
-              leading={<Avatar name={label} />}
-              isSelected={value === agentId}
-              onPress={() => onChangeAgentId(value)}
-            />
-          ))}
-        </ListCard>
+        <AgentRadioList
+          options={[UNASSIGNED_OPTION, ...agentOptions]}
+          selectedAgentId={agentId}
+          onSelect={({ value }) => onChangeAgentId(value)}
+        />
         {agentOptions.length === 0 && (
           <IconCaption
             icon="information-circle"

@@ -105,7 +105,7 @@ function UploadNotice({
         tone="warning"
         icon="cloud-offline"
         title="Importing needs a signal"
-        message="You can still add orders one at a time."
+        message="You can still add assignments one at a time."
       />
     )
   );
@@ -135,7 +135,7 @@ export function FileStep({ upload }: UploadProps): ReactNode {
         <ListCard>
           <ListRow
             title="Use the client’s file as it is"
-            subtitle="It needs a case number, debtor and address for each order"
+            subtitle="It needs a case number, debtor and address in each row"
             leading={<IconTile icon="grid" />}
           />
           <ListRow
@@ -145,7 +145,7 @@ export function FileStep({ upload }: UploadProps): ReactNode {
           />
           <ListRow
             title="No duplicates"
-            subtitle="Orders you already have are skipped"
+            subtitle="Assignments you already have are skipped"
             leading={<IconTile icon="copy" />}
           />
         </ListCard>

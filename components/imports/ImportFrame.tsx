@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useLayout } from "@/hooks/useLayout";
 
 export const IMPORT_STEP_TITLES = [
   "Choose a file",
@@ -22,6 +23,7 @@ export function ImportFrame({
   onBack,
   children,
 }: ImportFrameProps): ReactNode {
+  const { hasLargeText } = useLayout();
   useHardwareBack(onBack);
   return (
     <Screen
@@ -30,7 +32,12 @@ export function ImportFrame({
       footer={
         <>
           {onBack && (
-            <Button label="Back" variant="secondary" onPress={onBack} />
+            <Button
+              label="Back"
+              variant="secondary"
+              fill={hasLargeText}
+              onPress={onBack}
+            />
           )}
           {footer}
         </>

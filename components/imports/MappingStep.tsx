@@ -19,6 +19,7 @@ import { IconCaption } from "@/components/ui/IconCaption";
 import { StepHeading } from "@/components/ui/StepHeading";
 import { SPACING } from "@/constants/theme";
 import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
+import { useLayout } from "@/hooks/useLayout";
 import type { Submission } from "@/hooks/useRequestForm";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { getRequestFailure } from "@/lib/api/requestFailure";
@@ -72,6 +73,7 @@ function MappingFooter({
   upload,
   submission,
 }: Pick<MappingStepProps, "form" | "upload" | "submission">): ReactNode {
+  const { hasLargeText } = useLayout();
   const { isDirty } = useFormState({ control });
   const discardFile = useSheetDismissal(isDirty, upload.discardFile);
   return (
@@ -87,6 +89,7 @@ function MappingFooter({
         <Button
           label="Change file"
           variant="secondary"
+          fill={hasLargeText}
           disabled={upload.isPending}
           onPress={discardFile}
         />
@@ -142,7 +145,7 @@ export function MappingStep({
             tone="warning"
             icon="eye-off"
             title="This sheet is hidden in the file"
-            message="Its orders may be old or cancelled."
+            message="Its orders may be old or canceled."
           />
         )}
         <Card style={{ gap: SPACING.card }}>

@@ -23,19 +23,19 @@ const OUTCOME_APPEARANCE: Record<
     label: "New",
     icon: "add-circle",
     tone: "success",
-    caption: "These will be added as Open orders.",
+    caption: "These will be added as Open assignments.",
   },
   imported: {
     label: "Added",
     icon: "checkmark-circle",
     tone: "success",
-    caption: "These were added as Open orders.",
+    caption: "These were added as Open assignments.",
   },
   duplicate: {
     label: "Duplicate",
     icon: "copy",
     tone: "warning",
-    caption: "These are skipped, so no order is added twice.",
+    caption: "These are skipped, so nothing is added twice.",
   },
   invalid: {
     label: "Invalid",

@@ -4,16 +4,21 @@ import {
   IMPORT_STEP_TITLES,
   ImportFrame,
 } from "@/components/imports/ImportFrame";
+import { InactiveStatusBanner } from "@/components/imports/InactiveStatusBanner";
 import { PreviewRowList } from "@/components/imports/PreviewRowList";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { StepHeading } from "@/components/ui/StepHeading";
 import { formatCount, formatNumber } from "@/lib/format/text";
-import type { ImportCounts } from "@/lib/imports/importRequests";
+import type {
+  ImportCounts,
+  InactiveStatuses,
+} from "@/lib/imports/importRequests";
 
 interface PreviewStepProps {
   importId: string;
   counts: ImportCounts;
+  inactiveStatuses: InactiveStatuses;
   hiddenRowCount: number;
   onBack(): void;
   onNext(): void;
@@ -23,6 +28,7 @@ interface PreviewStepProps {
 export function PreviewStep({
   importId,
   counts,
+  inactiveStatuses,
   hiddenRowCount,
   onBack,
   onNext,
@@ -51,6 +57,7 @@ export function PreviewStep({
         header={
           <>
             <StepHeading titles={IMPORT_STEP_TITLES} stepIndex={2} />
+            <InactiveStatusBanner statuses={inactiveStatuses} />
             {!hasNewRows && (
               <Banner
                 tone="info"
@@ -67,7 +74,7 @@ export function PreviewStep({
                 tone="warning"
                 icon="eye-off"
                 title={`${formatCount(hiddenRowCount, "hidden row is", "hidden rows are")} left out`}
-                message="A row that the client hid or filtered out may be a cancelled order."
+                message="A row that the client hid or filtered out may be a canceled order."
               />
             )}
           </>

@@ -33,7 +33,7 @@ function describeInterruption(failure: RequestFailure): string {
   if (isTransientFailure(failure))
     return "The server isn’t responding. The import carries on by itself when it’s back.";
   if (isAgentRefused(failure))
-    return "The agent you chose is no longer active. Choose who gets the remaining orders.";
+    return "The agent you chose is no longer active. Choose who gets the remaining assignments.";
   return describeImportFailure(failure);
 }
 
@@ -41,7 +41,7 @@ function describeProgress(
   { imported_count, new_count }: ImportCounts,
   failure: RequestFailure | null,
 ): string {
-  const ratioText = `${formatNumber(imported_count)} of ${formatCount(imported_count + new_count, "order")}`;
+  const ratioText = `${formatNumber(imported_count)} of ${formatCount(imported_count + new_count, "assignment")}`;
   if (!failure || !isTransientFailure(failure)) return `${ratioText} added`;
   // A batch whose response was lost may have been committed.
   return imported_count > 0

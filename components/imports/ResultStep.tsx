@@ -4,18 +4,24 @@ import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { ImportFrame } from "@/components/imports/ImportFrame";
+import { InactiveStatusBanner } from "@/components/imports/InactiveStatusBanner";
 import { PreviewRowList } from "@/components/imports/PreviewRowList";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { formatCount } from "@/lib/format/text";
-import type { ImportCounts } from "@/lib/imports/importRequests";
+import type {
+  ImportCounts,
+  InactiveStatuses,
+} from "@/lib/imports/importRequests";
 import { getUserName } from "@/lib/users/labels";
 
 interface ResultStepProps {
   importId: string;
   agentId: string | null;
   counts: ImportCounts;
+  inactiveStatuses: InactiveStatuses;
   /** Set when the file has another sheet. */
   onChooseSheet?(): void;
   onDiscardFile(): void;
@@ -25,14 +31,16 @@ export function ResultStep({
   importId,
   agentId,
   counts,
+  inactiveStatuses,
   onChooseSheet,
   onDiscardFile,
 }: ResultStepProps): ReactNode {
   const router = useRouter();
+  const { hasLargeText } = useLayout();
   const agentName = useOfflineState(
     (state) => agentId && getUserName(state.users, agentId),
   );
-  const title = `${formatCount(counts.imported_count, "order")} imported`;
+  const title = `${formatCount(counts.imported_count, "assignment")} imported`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -54,11 +62,12 @@ export function ResultStep({
         <>
           <Button
             label="Another file"
+            fill={hasLargeText}
             variant="secondary"
             onPress={onDiscardFile}
           />
           <Button
-            label={agentId ? "View orders" : "Assign orders"}
+            label={agentId ? "View them" : "Assign them"}
             fill
             onPress={openList}
           />
@@ -70,25 +79,28 @@ export function ResultStep({
         counts={counts}
         acceptedOutcome="imported"
         header={
-          <EmptyState
-            icon="checkmark-circle"
-            tone="success"
-            title={title}
-            message={
-              agentName
-                ? `Assigned to ${agentName}.`
-                : "They don’t have an agent yet."
-            }
-          >
-            {onChooseSheet && (
-              <Button
-                label="Import another sheet"
-                variant="secondary"
-                size="small"
-                onPress={onChooseSheet}
-              />
-            )}
-          </EmptyState>
+          <>
+            <InactiveStatusBanner statuses={inactiveStatuses} />
+            <EmptyState
+              icon="checkmark-circle"
+              tone="success"
+              title={title}
+              message={
+                agentName
+                  ? `Assigned to ${agentName}.`
+                  : "They don’t have an agent yet."
+              }
+            >
+              {onChooseSheet && (
+                <Button
+                  label="Import another sheet"
+                  variant="secondary"
+                  size="small"
+                  onPress={onChooseSheet}
+                />
+              )}
+            </EmptyState>
+          </>
         }
       />
     </ImportFrame>

@@ -13,6 +13,7 @@ import { useRequestForm } from "@/hooks/useRequestForm";
 import {
   createPreview,
   type ImportCounts,
+  type InactiveStatuses,
   type StagedFile,
 } from "@/lib/imports/importRequests";
 import {
@@ -36,15 +37,19 @@ export function StagedFileSteps({
   const { api } = useSession();
   const [step, setStep] = useState<ImportStep>("mapping");
   const [counts, setCounts] = useState<ImportCounts | null>(null);
+  const [inactiveStatuses, setInactiveStatuses] = useState<InactiveStatuses>(
+    {},
+  );
   const [agentId, setAgentId] = useState<string | null>(null);
   const { form, submission } = useRequestForm({
     schema: mappingSchema,
     defaultValues: getSuggestedMapping(file),
     sendRequest: (mapping) => createPreview(api, file.id, mapping),
-    onSuccess: (previewCounts, mapping) => {
+    onSuccess: ({ inactive_statuses, ...previewCounts }, mapping) => {
       // Drops any edit made during the request, which the preview does not reflect.
       form.reset(mapping, { keepDefaultValues: true });
       setCounts(previewCounts);
+      setInactiveStatuses(inactive_statuses);
       setStep("preview");
     },
   });
@@ -54,8 +59,8 @@ export function StagedFileSteps({
   useLeavePrompt(step === "mapping" || Boolean(counts?.new_count), {
     title: "Stop this import?",
     message: hasStarted
-      ? "The orders added so far stay. Import the same file again to add the rest."
-      : "No orders have been added yet.",
+      ? "The assignments added so far stay. Import the same file again to add the rest."
+      : "No assignments have been added yet.",
     confirmLabel: "Stop import",
     cancelLabel: "Keep going",
     isDestructive: true,
@@ -80,6 +85,7 @@ export function StagedFileSteps({
   const stepProps = {
     importId: file.id,
     counts,
+    inactiveStatuses,
     onDiscardFile: upload.discardFile,
   };
   switch (step) {

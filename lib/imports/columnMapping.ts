@@ -10,7 +10,7 @@ import { IMPORT_FIELD_LABELS } from "@/lib/imports/labels";
 const REPEATABLE_FIELD: ImportField = "notes";
 const FIELD_DESCRIPTIONS: Partial<Record<ImportField, string>> = {
   address: "The whole address, or just the street",
-  status: "Keeps out orders that are on hold, paid or closed",
+  status: "Catches orders that are on hold, paid or closed",
   notes: "Can take several columns",
 };
 

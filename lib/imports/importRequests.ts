@@ -15,6 +15,8 @@ export type PreviewRequest = Schemas["ImportPreviewRequest"];
 export type ColumnFields = PreviewRequest["column_fields"];
 export type ImportField = NonNullable<ColumnFields[number]>;
 export type ImportCounts = Schemas["ImportCounts"];
+type ImportPreview = Schemas["ImportPreviewResponse"];
+export type InactiveStatuses = ImportPreview["inactive_statuses"];
 export type ImportRow = Schemas["ImportRow"];
 export type RowOutcome =
   "new" | "imported" | "duplicate" | "invalid" | "skipped";
@@ -51,8 +53,8 @@ export async function createPreview(
   api: AxiosInstance,
   importId: string,
   request: PreviewRequest,
-): Promise<ImportCounts> {
-  const { data } = await api.put<ImportCounts>(
+): Promise<ImportPreview> {
+  const { data } = await api.put<ImportPreview>(
     `/imports/${importId}/preview`,
     request,
     { timeout: PROCESSING_TIMEOUT_MS },

@@ -12,20 +12,21 @@ export function describeRowIssue({
   value,
   max_length,
   related_row_number,
+  assignment_id,
 }: Schemas["ImportRowIssue"]): string {
   const label = field ? IMPORT_FIELD_LABELS[field] : "A value";
   const subject = `${label} ${quoteText(value)}`;
   switch (reason) {
     case "above_header":
-      return "Not an order: it’s above the headings.";
+      return "Not an assignment: it’s above the headings.";
     case "repeated_header":
-      return "Not an order: it repeats the headings.";
+      return "Not an assignment: it repeats the headings.";
     case "total_row":
-      return "Not an order: it’s a total.";
+      return "Not an assignment: it’s a total.";
     case "hidden_row":
       return "Hidden or filtered out in the file. Unhide it to import it.";
     case "already_exists":
-      return "You already have this case number. That order isn’t changed.";
+      return "You already have this case number. That assignment isn’t changed.";
     case "repeated_in_file":
       return `Same case number as row ${related_row_number}, which is used instead.`;
     case "cell_error":
@@ -37,7 +38,9 @@ export function describeRowIssue({
     case "extra_cells":
       return "This row has more values than there are headings. Look for an extra comma.";
     case "inactive_status":
-      return `${subject} says not to recover. Change it only if the client confirms the order is active.`;
+      return assignment_id
+        ? `${subject} says not to recover, and you already have this case number.`
+        : `${subject} says not to recover. Change it only if the client confirms the order is active.`;
     case "invalid_coordinate":
       return `${subject} isn’t a map position. Use decimal degrees, or clear it.`;
     case "invalid_value":

@@ -14,12 +14,12 @@ export const MAX_FILE_SIZE_TEXT = `${MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE}
 const SAVE_AGAIN_TEXT =
   "Open it in a spreadsheet program and save it as Excel (.xlsx) or CSV UTF-8.";
 const COPY_ORDERS_TEXT =
-  "Copy just the orders into a new workbook and choose that.";
+  "Copy just the list into a new workbook and choose that.";
 const SPLIT_FILE_TEXT = "Split it into smaller files and import each one.";
 
 type Refusal = Schemas["SpreadsheetRefusalResponse"];
 
-export interface ErrorText {
+interface ErrorText {
   title: string;
   message: string;
 }
@@ -64,9 +64,9 @@ function describeRefusal({
       message: "Remove it, or ask the client for the list as Excel (.xlsx).",
     },
     no_data_rows: {
-      title: "This file has headings but no orders",
+      title: "This file has headings but no rows",
       message:
-        "Check that you chose the right file and that the orders are below the headings.",
+        "Check that you chose the right file and that the rows are below the headings.",
     },
     no_header: {
       title: "This file has no column headings",
@@ -140,6 +140,6 @@ export function describeUploadError(error: unknown): ErrorText {
 /** For a request that names a staged file. */
 export function describeImportFailure(failure: RequestFailure): string {
   return failure.code === "not_found"
-    ? "This upload has expired. Choose the file again; no order will be added twice."
+    ? "This upload has expired. Choose the file again; nothing will be added twice."
     : describeFailure(failure);
 }

@@ -6,7 +6,7 @@ import {
 } from "@/test/e2e/support/importActions";
 import { buildCleanCsv } from "@/test/support/spreadsheets";
 
-test("an import that loses a batch's response resumes and adds each order once", async ({
+test("an import that loses a batch's response resumes and adds each assignment once", async ({
   company: { manager },
   openPhone,
 }) => {
@@ -16,12 +16,12 @@ test("an import that loses a batch's response resumes and adds each order once",
   await submitMapping(page);
   await page.getByRole("button", { name: "Continue with 450" }).click();
 
-  await page.getByRole("button", { name: "Import 450 orders" }).click();
+  await page.getByRole("button", { name: "Import 450 assignments" }).click();
   await expect(
-    page.getByText("At least 200 of 450 orders added"),
+    page.getByText("At least 200 of 450 assignments added"),
   ).toBeVisible();
   await restoreConnection();
-  await page.getByRole("button", { name: "Assign orders" }).click();
+  await page.getByRole("button", { name: "Assign them" }).click();
 
   await expect(page.getByRole("radio", { name: "All 450" })).toBeVisible();
 });

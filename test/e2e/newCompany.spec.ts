@@ -72,11 +72,11 @@ test("a manager takes an empty company from a spreadsheet to a shared recovery r
       "2Left out",
     ]);
     await getButton(page, "Continue with 495").click();
-    await getButton(page, "Import 495 orders").click();
-    await getButton(page, "Assign orders").click();
+    await getButton(page, "Import 495 assignments").click();
+    await getButton(page, "Assign them").click();
   });
 
-  await test.step("assign the orders in bulk", async () => {
+  await test.step("assign the imported rows in bulk", async () => {
     await page.getByRole("checkbox", { name: "Select all 495" }).click();
     await getButton(page, "Assign").click();
     await page.getByRole("radio", { name: "Marcus Okafor" }).click();
@@ -88,7 +88,7 @@ test("a manager takes an empty company from a spreadsheet to a shared recovery r
     await waitUntilSynced(page);
   });
 
-  await test.step("follow one order to Recovered", async () => {
+  await test.step("follow one assignment to Recovered", async () => {
     const { id } = (await agent.pullChanges()).assignments[0]!;
     await agent.pushOperations([
       buildAttemptCreation(id, { result: "asset_located" }),

@@ -29,17 +29,17 @@ async function submitMapping() {
 
 async function confirmImport() {
   await pressButton(/^Continue with/);
-  await pressButton(/^Import \d+ order/);
+  await pressButton(/^Import \d+ assignment/);
 }
 
-test("imported orders reach the chosen agent", async () => {
+test("imported assignments reach the chosen agent", async () => {
   const { agent } = await renderImport(buildCleanCsv(2));
   await submitMapping();
   await pressButton("Continue with 2");
 
   await selectOption(/^Marcus Okafor/);
-  await pressButton("Import 2 orders");
-  await screen.findByText("2 orders imported");
+  await pressButton("Import 2 assignments");
+  await screen.findByText("2 assignments imported");
 
   expect((await agent.pullChanges()).assignments).toMatchObject([
     { case_number: "A-1", client_name: "Example Finance" },
@@ -101,7 +101,7 @@ test("the chosen spelling is the one imported", async () => {
   await screen.findByText("Peña");
   await submitMapping();
   await confirmImport();
-  await screen.findByText("1 order imported");
+  await screen.findByText("1 assignment imported");
 
   expect((await manager.pullChanges()).assignments).toMatchObject([
     { debtor_name: "Ana Peña" },
@@ -125,13 +125,13 @@ test("an agent deactivated before the confirmation can be replaced", async () =>
   await pressButton(/^Continue with/);
   await selectOption(/^Marcus Okafor/);
   await phone.goOffline();
-  await pressButton("Import 1 order");
+  await pressButton("Import 1 assignment");
   await manager.api.post(`/team/${agent.id}/deactivate`, {});
   await phone.goOnline();
 
   await pressButton("Choose another agent");
   await selectOption(/^Tess Rivera/);
-  await pressButton("Import 1 order");
+  await pressButton("Import 1 assignment");
 
   expect(await screen.findByText("Assigned to Tess Rivera.")).toBeOnTheScreen();
 });
@@ -146,4 +146,45 @@ test("leaving before the confirmation asks first and creates nothing", async () 
 
   await waitFor(() => expect(screen).toHavePathname("/"));
   expect((await manager.pullChanges()).assignments).toEqual([]);
+});
+
+describe("a file that marks existing assignments as paid", () => {
+  async function previewPaidRows() {
+    const { manager } = await renderImport(
+      "Account #,Borrower,Address,Status\nA-1,Ana Ruiz,12 Elm St,Paid\nA-2,Lee Marsh,9 Oak St,Paid",
+    );
+    const first = await manager.createAssignment({ case_number: "A-1" });
+    const second = await manager.createAssignment({ case_number: "A-2" });
+    await submitMapping();
+    await screen.findByText("The client stopped 2 active orders");
+    return { manager, first, second };
+  }
+
+  test("holds only the checked ones, with the status as the note", async () => {
+    const { manager, first, second } = await previewPaidRows();
+
+    await pressButton("Review and hold");
+    fireEvent.press(await screen.findByRole("checkbox", { name: /^A-2/ }));
+    await pressButton("Put 1 on hold");
+
+    await waitFor(async () =>
+      expect(
+        (await manager.getAssignment(first.id)).status_events.at(-1),
+      ).toMatchObject({
+        to_status: "OnHold",
+        note: "The client’s list says “Paid”",
+      }),
+    );
+    expect((await manager.getAssignment(second.id)).status).toBe("Open");
+  });
+
+  test("does not count one that is on hold", async () => {
+    const { manager, first } = await previewPaidRows();
+
+    await manager.updateAssignment(first.id, { status: "OnHold" });
+
+    expect(
+      await screen.findByText("The client stopped 1 active order"),
+    ).toBeOnTheScreen();
+  });
 });

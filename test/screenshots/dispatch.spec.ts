@@ -55,5 +55,5 @@ test("dispatch board of a new company", async ({ openPhone }) => {
   await page
     .getByRole("button", { name: "1 deletion not acknowledged" })
     .click();
-  await captureScreen(page, "dispatch-deleted-orders");
+  await captureScreen(page, "dispatch-deleted-assignments");
 });

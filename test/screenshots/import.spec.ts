@@ -42,12 +42,12 @@ test("import steps", async ({ company: { manager }, openPhone }) => {
   await captureScreen(page, "import-agent");
 
   const { restoreConnection } = await interruptSecondBatch(page);
-  await page.getByRole("button", { name: "Import 495 orders" }).click();
+  await page.getByRole("button", { name: "Import 495 assignments" }).click();
   await expect(page.getByText("Import paused")).toBeVisible();
   await captureScreen(page, "import-paused");
 
   await restoreConnection();
-  await page.getByText("495 orders imported").waitFor();
+  await page.getByText("495 assignments imported").waitFor();
   await captureScreen(page, "import-result");
 });
 

@@ -1,4 +1,4 @@
-/** CSV files with fictional orders. */
+/** CSV files with fictional assignments. */
 
 const FIRST_NAMES = ["José", "Ana", "Marcus", "Renée", "Dale", "Priya", "Tom"];
 const LAST_NAMES = ["Peña", "Whitfield", "Brandt", "Nakamura", "O'Neil"];
@@ -10,7 +10,7 @@ const VEHICLES = [
   "2020 Jeep Wrangler",
 ];
 
-/** Valid orders with the case numbers A-1 to A-`rowCount`. */
+/** Valid rows with the case numbers A-1 to A-`rowCount`. */
 export function buildCleanCsv(
   rowCount: number,
   caseNumberHeader = "Account #",
@@ -22,7 +22,7 @@ export function buildCleanCsv(
   return [`${caseNumberHeader},Borrower,Address`, ...rows].join("\n");
 }
 
-function createOrderCells(index: number, overrides = {}) {
+function createAssignmentCells(index: number, overrides = {}) {
   return {
     "CLIENT ACCOUNT NUMBER": `SV-${40_001 + index}`,
     "first name": FIRST_NAMES[index % FIRST_NAMES.length],
@@ -42,7 +42,7 @@ function createOrderCells(index: number, overrides = {}) {
 
 /**
  * A Windows-1252 list with semicolons, a title, empty rows and a total. Of its `rowCount`
- * orders, the last 4 are invalid and the one before them repeats the first.
+ * rows, the last 4 are invalid and the one before them repeats the first.
  */
 export function buildUntidyCsv(rowCount: number) {
   const defects = [
@@ -53,11 +53,11 @@ export function buildUntidyCsv(rowCount: number) {
     { "CLIENT ACCOUNT NUMBER": "sv-40001" },
   ];
   const rows = Array.from({ length: rowCount }, (_, index) =>
-    Object.values(createOrderCells(index, defects[rowCount - 1 - index])).join(
-      ";",
-    ),
+    Object.values(
+      createAssignmentCells(index, defects[rowCount - 1 - index]),
+    ).join(";"),
   );
-  const header = Object.keys(createOrderCells(0)).join(";");
+  const header = Object.keys(createAssignmentCells(0)).join(";");
   const lines = [
     "Repossession list, week 2",
     "",

@@ -12,7 +12,7 @@ from hookline.assignments.access import select_visible_assignments
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
 from hookline.imports.issues import create_issue
-from hookline.imports.models import ImportPreviewRow
+from hookline.imports.models import ImportPreviewRow, JsonObject
 from hookline.imports.schemas import ImportRowIssue
 from hookline.users.models import User
 
@@ -39,29 +39,42 @@ def mark_duplicates(import_id: str, issues_by_row: dict[int, ImportRowIssue]) ->
     )
 
 
+def create_match_issue(
+    row_issues: list[JsonObject], case_number: str, assignment_id: str
+) -> ImportRowIssue:
+    """Keep only `inactive_status`, which may withdraw the existing assignment."""
+    for issue in map(ImportRowIssue.model_validate, row_issues):
+        if issue.reason == "inactive_status":
+            return issue.model_copy(update={"assignment_id": assignment_id})
+    return create_issue(
+        "already_exists", "case_number", case_number, assignment_id=assignment_id
+    )
+
+
 def mark_existing_case_numbers(
     manager: User,
     import_id: str,
     row_condition: ColumnElement[bool],
     case_number_column: Mapped[str | None] = ImportPreviewRow.case_number,
-) -> set[int]:
-    """Mark the rows whose case number an assignment has, and return their numbers."""
+) -> dict[int, ImportRowIssue]:
+    """Mark the rows whose case number an assignment has, and return their issues."""
     matches = db.session.execute(
         select_visible_assignments(manager)
         .join(ImportPreviewRow, case_number_column == Assignment.reserved_case_number)
         .where(ImportPreviewRow.import_id == import_id, row_condition)
         .with_only_columns(
-            ImportPreviewRow.row_number, Assignment.case_number, Assignment.id
+            ImportPreviewRow.row_number,
+            ImportPreviewRow.issues,
+            Assignment.case_number,
+            Assignment.id,
         )
     )
     issues_by_row = {
-        row_number: create_issue(
-            "already_exists", "case_number", case_number, assignment_id=assignment_id
-        )
-        for row_number, case_number, assignment_id in matches
+        row_number: create_match_issue(row_issues, case_number, assignment_id)
+        for row_number, row_issues, case_number, assignment_id in matches
     }
     mark_duplicates(import_id, issues_by_row)
-    return set(issues_by_row)
+    return issues_by_row
 
 
 def mark_repeated_case_numbers(import_id: str) -> None:

@@ -100,7 +100,7 @@ def create_batch(
 ) -> None:
     is_in_batch = ImportPreviewRow.row_number.in_(payloads_by_row)
     # A case number can have been reserved since the preview.
-    duplicate_row_numbers = mark_existing_case_numbers(
+    duplicate_issues_by_row = mark_existing_case_numbers(
         context.user, import_id, is_in_batch
     )
     create_assignments(
@@ -108,7 +108,7 @@ def create_batch(
         {
             generate_id(): payload
             for row_number, payload in payloads_by_row.items()
-            if row_number not in duplicate_row_numbers
+            if row_number not in duplicate_issues_by_row
         },
     )
     db.session.execute(

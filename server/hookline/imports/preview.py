@@ -27,7 +27,9 @@ from hookline.imports.row_classification import classify_rows
 from hookline.imports.schemas import (
     ImportCounts,
     ImportPreviewRequest,
+    ImportPreviewResponse,
     ImportRow,
+    ImportRowIssue,
     ImportRowsQuery,
     ImportRowsResponse,
     ImportSheetLayout,
@@ -101,7 +103,7 @@ def build_preview_rows(
 
 def create_preview(
     user: User, import_id: str, request: ImportPreviewRequest
-) -> ImportCounts:
+) -> ImportPreviewResponse:
     """Replace the import's preview; the new one needs its own confirmation."""
     with begin_transaction():
         spreadsheet_import = get_visible_import(user, import_id, for_update=True)
@@ -116,13 +118,23 @@ def create_preview(
         db.session.execute(delete(ImportPreviewRow).filter_by(import_id=import_id))
         insert_staged_rows(ImportPreviewRow, preview_rows)
         # An existing assignment needs no correction, even if its row is invalid.
+        match_issues: dict[int, ImportRowIssue] = {}
         for column in (
             ImportPreviewRow.case_number,
             ImportPreviewRow.source_case_number,
         ):
-            mark_existing_case_numbers(user, import_id, column.is_not(None), column)
+            match_issues |= mark_existing_case_numbers(
+                user, import_id, column.is_not(None), column
+            )
         mark_repeated_case_numbers(import_id)
-        return count_outcomes(import_id)
+        return ImportPreviewResponse(
+            **count_outcomes(import_id).model_dump(),
+            inactive_statuses={
+                issue.assignment_id: issue.value
+                for issue in match_issues.values()
+                if issue.assignment_id and issue.reason == "inactive_status"
+            },
+        )
 
 
 def count_outcomes(import_id: str) -> ImportCounts:

@@ -19,6 +19,7 @@ from hookline.imports.schemas import (
     ImportFileResponse,
     ImportPath,
     ImportPreviewRequest,
+    ImportPreviewResponse,
     ImportQuery,
     ImportRowsQuery,
     ImportRowsResponse,
@@ -79,7 +80,7 @@ def get_import(path: ImportPath, query: ImportQuery) -> Response:
     return create_json_response(describe_import(spreadsheet_import, query.client_name))
 
 
-@blueprint.put("/imports/<import_id>/preview", responses={200: ImportCounts})
+@blueprint.put("/imports/<import_id>/preview", responses={200: ImportPreviewResponse})
 def preview_import(path: ImportPath, body: ImportPreviewRequest) -> Response:
     """Apply a mapping to one sheet and count the outcomes. Creates no assignment."""
     return create_json_response(

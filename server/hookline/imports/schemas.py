@@ -148,6 +148,13 @@ class ImportCounts(ResponseSchema):
     skipped_count: int
 
 
+class ImportPreviewResponse(ImportCounts):
+    inactive_statuses: dict[str, str] = Field(
+        description="By id of an existing assignment: the text of its row's status"
+        " cell, where that says not to recover."
+    )
+
+
 class ImportRowsQuery(RequestSchema):
     outcome: RowOutcome
     after_row_number: int = Field(default=0, ge=0, lt=2**31)
@@ -162,7 +169,9 @@ class ImportRowIssue(ResponseSchema):
     related_row_number: int | None = Field(
         description="Set for `repeated_in_file` and `different_header`."
     )
-    assignment_id: str | None = Field(description="Set for `already_exists`.")
+    assignment_id: str | None = Field(
+        description="Set when an assignment has the row's case number."
+    )
 
 
 class ImportRow(ResponseSchema):

@@ -57,15 +57,32 @@ def test_preview_counts_every_row(manager_client):
     rows = create_rows(3)
     content = build_csv([["Open orders"], *rows, rows[1], ["A-9"], ["Total", "5"]])
 
-    counts = ImportDriver(manager_client, content).request_preview().json
+    preview = ImportDriver(manager_client, content).request_preview().json
 
-    assert counts == {
+    assert preview == {
         "new_count": 3,
         "imported_count": 0,
         "duplicate_count": 1,
         "invalid_count": 1,
         "skipped_count": 2,
+        "inactive_statuses": {},
     }
+
+
+@pytest.mark.parametrize(
+    ("status", "is_reported"), [("Paid", True), ("On hold", True), ("Active", False)]
+)
+def test_preview_reports_an_inactive_status_of_an_existing_assignment(
+    app, manager_client, status, is_reported
+):
+    preview_rows(manager_client, 1).import_rows()
+    (assignment,) = load_assignments(app)
+    content = build_csv(create_single_row_table({"Status": status}))
+
+    preview = ImportDriver(manager_client, content).request_preview().json
+
+    expected_statuses = {assignment.id: status} if is_reported else {}
+    assert preview["inactive_statuses"] == expected_statuses
 
 
 def test_pages_list_every_row_once(manager_client):
