@@ -18,6 +18,8 @@ from hookline.users.service import require_unused_contact_details
 def select_unfinished_assignments(manager: User) -> Select[Assignment]:
     """Select the assignments that need an agent now, or after a hold is released."""
     return select_visible_assignments(manager).where(
+        # Follows from the status, and lets an index skip the archive.
+        Assignment.closed_at.is_(None),
         Assignment.status.in_([*ACTIVE_STATUSES, "OnHold"]),
         ~exists().where(Recovery.assignment_id == Assignment.id),
     )
