@@ -7,7 +7,7 @@ from sqlalchemy import Select, delete, func, select
 
 from hookline import limits
 from hookline.api.errors import InvalidFieldsError
-from hookline.blocking import run_in_thread_pool
+from hookline.blocking import run_in_child_process
 from hookline.database.base import db
 from hookline.database.transaction import begin_transaction
 from hookline.imports.access import get_visible_import
@@ -110,7 +110,7 @@ def create_preview(
         layout = get_sheet_layout(spreadsheet_import, request.sheet_index)
         validate_mapping(request, len(layout.columns))
         source_rows = load_source_rows(import_id, request.sheet_index)
-        preview_rows = run_in_thread_pool(
+        preview_rows = run_in_child_process(
             build_preview_rows, import_id, source_rows, layout, request
         )
         spreadsheet_import.preview_request = request.model_dump()
