@@ -8,6 +8,7 @@ from hookline.api.schema_types import (
     DeviceTime,
     Latitude,
     Longitude,
+    QuerySchema,
     RecordId,
     RequestSchema,
     ResponseSchema,
@@ -50,7 +51,7 @@ class PhotoPath(RequestSchema):
     photo_id: str
 
 
-class PhotoQuery(RequestSchema):
+class PhotoQuery(QuerySchema):
     size: PhotoSize = "full"
 
 
