@@ -6,12 +6,20 @@ import { useShallow } from "zustand/react/shallow";
 import { Pill, type PillProps } from "@/components/ui/Pill";
 import { Touchable } from "@/components/ui/Touchable";
 import { SIZES, SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { joinDetails } from "@/lib/format/text";
 import type { OfflineState } from "@/lib/store/types";
 import { countPendingItems, countRejectedItems } from "@/lib/sync/queueCounts";
 
-function selectBadge(state: OfflineState): PillProps {
+const MIN_FULL_LABEL_WIDTH = 360;
+
+interface Badge extends PillProps {
+  /** Shown where `label` would leave too little room for the screen's title. */
+  shortLabel?: string;
+}
+
+function selectBadge(state: OfflineState): Badge {
   const pendingCount = countPendingItems(state);
   const rejectedCount = countRejectedItems(state);
 
@@ -21,6 +29,7 @@ function selectBadge(state: OfflineState): PillProps {
         "Offline",
         pendingCount > 0 && `${pendingCount} pending`,
       ),
+      shortLabel: joinDetails("Offline", pendingCount > 0 && `${pendingCount}`),
       tone: rejectedCount > 0 ? "danger" : "neutral",
       icon: rejectedCount > 0 ? "alert-circle" : "cloud-offline",
     };
@@ -47,15 +56,21 @@ function selectBadge(state: OfflineState): PillProps {
 
 export function SyncBadge(): ReactNode {
   const router = useRouter();
-  const badge = useOfflineState(useShallow(selectBadge));
+  const { hasLargeText, contentWidth } = useLayout();
+  const {
+    label,
+    shortLabel = label,
+    ...appearance
+  } = useOfflineState(useShallow(selectBadge));
+  const isCompact = hasLargeText || contentWidth < MIN_FULL_LABEL_WIDTH;
   return (
     <Touchable
-      accessibilityLabel={`Sync status: ${badge.label}`}
+      accessibilityLabel={`Sync status: ${label}`}
       accessibilityHint="Opens the sync queue"
       onPress={() => router.navigate("/sync-queue")}
       style={styles.target}
     >
-      <Pill {...badge} />
+      <Pill {...appearance} label={isCompact ? shortLabel : label} />
     </Touchable>
   );
 }
