@@ -76,7 +76,7 @@ test("accept invitation", async ({ openPhone }) => {
 test("profile", async ({ seededCompany: { agent }, openPhone }) => {
   const { page, goOffline } = await openPhone(agent);
   await page.getByRole("button", { name: "Open menu" }).click();
-  await captureScreen(page, "drawer");
+  await captureScreen(page, "drawer", { allSizes: true });
 
   await page
     .getByRole("navigation")

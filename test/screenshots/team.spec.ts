@@ -1,34 +1,30 @@
-import type { Page } from "@playwright/test";
 import { secondsInWeek } from "date-fns/constants";
 
 import { createInvitation } from "@/lib/team/invitations";
 import { updateContactDetails } from "@/lib/team/teamRequests";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
-import { expect, test } from "@/test/e2e/support/fixtures";
+import { expect, submitSignIn, test } from "@/test/e2e/support/fixtures";
+import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import { createCompany, shiftTime } from "@/test/support/realServer/devClient";
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 test("team", async ({ seededCompany: { manager }, openPhone }) => {
   const { page, goOffline } = await openPhone(manager, "/team");
   await expect(page.getByText("Synced just now").last()).toBeVisible();
   await captureScreen(page, "team", { allSizes: true });
 
-  await clickButton(page, "Actions for Tess Rivera");
+  await pressButton(page, "Actions for Tess Rivera");
   await captureScreen(page, "team-member-menu");
-  await clickButton(page, "Edit contact details");
+  await pressButton(page, "Edit contact details");
   await captureScreen(page, "team-edit");
-  await clickButton(page, "Dismiss");
+  await pressButton(page, "Dismiss");
 
-  await clickButton(page, "Actions for Tess Rivera");
-  await clickButton(page, "Deactivate");
+  await pressButton(page, "Actions for Tess Rivera");
+  await pressButton(page, "Deactivate");
   await captureScreen(page, "team-deactivate");
-  await clickButton(page, "Dismiss");
+  await pressButton(page, "Dismiss");
 
-  await clickButton(page, `Actions for ${manager.display_name}`);
-  await clickButton(page, "Deactivate");
+  await pressButton(page, `Actions for ${manager.display_name}`);
+  await pressButton(page, "Deactivate");
   await captureScreen(page, "team-last-manager");
 
   await goOffline();
@@ -81,26 +77,31 @@ test("invitations and long names", async ({
     role: "manager",
   });
   await shiftTime(manager.company_id, secondsInWeek + 60);
-  const { page } = await openPhone(manager, "/team");
+  const { page, goOffline } = await openPhone(manager, "/team");
 
-  await clickButton(page, "Invite");
+  await pressButton(page, "Invite");
   await page.getByRole("textbox", { name: "Name" }).fill("Noor Haddad");
   await page
     .getByRole("textbox", { name: "E-mail address" })
     .fill("noor@example.com");
   await page.getByRole("textbox", { name: "Mobile number" }).fill("555 0177");
-  await clickButton(page, "Send invitation");
+  await pressButton(page, "Send invitation");
   await expect(page.getByText("area code")).toBeVisible();
   await captureScreen(page, "team-invite", { allSizes: true });
 
   await page
     .getByRole("textbox", { name: "Mobile number" })
     .fill("602 555 0177");
-  await clickButton(page, "Send invitation");
+  await pressButton(page, "Send invitation");
   await expect(page.getByText("Expires")).toBeVisible();
   await captureScreen(page, "team-invitations", { allSizes: true });
-  await clickButton(page, "Actions for Noor Haddad");
+  await pressButton(page, "Actions for Noor Haddad");
   await captureScreen(page, "team-invitation-menu");
+
+  await goOffline();
+  await pressButton(page, /^Resend invitation/);
+  await expect(page.getByText("Not resent")).toBeVisible();
+  await captureScreen(page, "team-request-failed");
 });
 
 test("company settings", async ({ seededCompany: { manager }, openPhone }) => {
@@ -113,7 +114,38 @@ test("company settings", async ({ seededCompany: { manager }, openPhone }) => {
 
   await goOffline();
   await page.getByRole("radio", { name: "Central Time" }).click();
-  await clickButton(page, "Save");
+  await pressButton(page, "Save");
   await expect(page.getByText("Not saved")).toBeVisible();
   await captureScreen(page, "company-offline");
+});
+
+test("company settings with invalid input", async ({
+  company: { manager },
+  openPhone,
+}) => {
+  const { page } = await openPhone(manager, "/company");
+  await fillField(page, "Company name", "");
+  await fillField(page, "Deadline in minutes", "0");
+  await pressButton(page, "Save");
+  await expect(page.getByText("Enter your company’s name")).toBeVisible();
+  await captureScreen(page, "company-errors", { height: 1300 });
+});
+
+test("team and company settings before the first sync", async ({
+  company: { manager },
+  openPhone,
+}) => {
+  const { page } = await openPhone(null);
+  await page.route("**/sync?*", () => {});
+  await submitSignIn(page, manager);
+
+  for (const [label, name] of [
+    ["Team", "team-loading"],
+    ["Company settings", "company-loading"],
+  ] as const) {
+    await pressButton(page, "Open menu");
+    await pressButton(page, label);
+    await expect(page.getByRole("heading", { name: label })).toBeVisible();
+    await captureScreen(page, name);
+  }
 });

@@ -1,4 +1,4 @@
-import { expect, type Page, type ViewportSize } from "@playwright/test";
+import { expect, test, type Page, type ViewportSize } from "@playwright/test";
 import { z } from "zod";
 
 import { SIZES, type ColorScheme } from "@/constants/theme";
@@ -8,14 +8,17 @@ const OUTPUT_DIRECTORY = "screenshots";
 const PHONE_SIZE = { width: 390, height: 844 };
 const SMALL_PHONE_SIZE = { width: 320, height: 568 };
 const LANDSCAPE_PHONE_SIZE = { width: 844, height: 390 };
+const LANDSCAPE_INSETS = { left: 47, right: 47, bottom: 21 };
 const TABLET_SIZE = { width: 1024, height: 768 };
 /** Layout and animations run in JavaScript, where Playwright cannot observe their end. */
 const RENDER_DELAY_MS = 400;
+const EXTRA_TIMEOUT_PER_PICTURE_MS = 5_000;
 
 interface Variant {
   size?: ViewportSize;
   colorScheme?: ColorScheme;
   fontScale?: number;
+  insets?: Partial<typeof LANDSCAPE_INSETS>;
 }
 
 const VARIANTS: Record<string, Variant> = {
@@ -24,7 +27,7 @@ const VARIANTS: Record<string, Variant> = {
   "large-text": { fontScale: 2 },
   small: { size: SMALL_PHONE_SIZE },
   "small-dark": { size: SMALL_PHONE_SIZE, colorScheme: "dark" },
-  landscape: { size: LANDSCAPE_PHONE_SIZE },
+  landscape: { size: LANDSCAPE_PHONE_SIZE, insets: LANDSCAPE_INSETS },
   tablet: { size: TABLET_SIZE },
   "tablet-dark": { size: TABLET_SIZE, colorScheme: "dark" },
 };
@@ -36,10 +39,17 @@ const selectedVariants = z
 
 async function applyVariant(
   page: Page,
-  { size = PHONE_SIZE, colorScheme = "light", fontScale = 1 }: Variant,
+  {
+    size = PHONE_SIZE,
+    colorScheme = "light",
+    fontScale = 1,
+    insets = {},
+  }: Variant,
 ) {
   await page.setViewportSize(size);
   await page.emulateMedia({ colorScheme });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   // dev/preview/fontScaling.ts reads the root font size at each resize event.
   await page.evaluate(
     (fontSize) => {
@@ -51,7 +61,7 @@ async function applyVariant(
 }
 
 interface CaptureOptions {
-  /** Adds the small phone and the tablet. */
+  /** Adds the small phone, the phone in landscape and the tablet. */
   allSizes?: boolean;
   /** Lengthens the phone, to show all of a screen that scrolls. */
   height?: number;
@@ -75,6 +85,7 @@ export async function captureScreen(
     const suffix = variant.fontScale ? "large-text" : colorScheme;
     const path = `${OUTPUT_DIRECTORY}/${name}.${size.width}x${size.height}.${suffix}.png`;
 
+    test.setTimeout(test.info().timeout + EXTRA_TIMEOUT_PER_PICTURE_MS);
     await applyVariant(page, { ...variant, size });
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({ path });
