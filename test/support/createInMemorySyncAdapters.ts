@@ -4,7 +4,7 @@ import type { SyncAdapters, TokenStore } from "@/lib/device/adapters";
 import { InMemoryPhotoFileStore } from "@/test/support/InMemoryPhotoFileStore";
 import { InMemoryStorage } from "@/test/support/InMemoryStorage";
 
-export class InMemoryTokenStore implements TokenStore {
+class InMemoryTokenStore implements TokenStore {
   token: string | null = null;
 
   async getToken() {

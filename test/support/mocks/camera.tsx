@@ -34,13 +34,6 @@ async function requestCameraPermissionsAsync() {
   return getCameraPermissionsAsync();
 }
 
-export { PermissionStatus };
-
-export const Camera = {
-  getCameraPermissionsAsync,
-  requestCameraPermissionsAsync,
-};
-
 export const useCameraPermissions = createPermissionHook({
   getMethod: getCameraPermissionsAsync,
   requestMethod: requestCameraPermissionsAsync,
@@ -78,7 +71,6 @@ export const fakeCamera = {
   failNextCapture() {
     state.captureError = new Error("takePictureAsync failed");
   },
-  getPictureCount: () => state.pictureCount,
   async scanBarcode(data: string, type = "code39") {
     await act(async () => {
       for (const view of mountedViews) {

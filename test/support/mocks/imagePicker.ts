@@ -22,11 +22,6 @@ export const fakeGallery = {
   setPendingPhotos(photoCount: number) {
     getPendingResultAsync.mockResolvedValueOnce(createPickerResult(photoCount));
   },
-  failNextSelection() {
-    launchImageLibraryAsync.mockRejectedValueOnce(
-      new Error("launchImageLibraryAsync failed"),
-    );
-  },
   resetState() {
     launchImageLibraryAsync
       .mockReset()

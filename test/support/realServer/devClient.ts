@@ -5,7 +5,7 @@ import type { User } from "@/lib/api/types";
 
 export type Account = User & { password: string };
 
-export interface UserRequest {
+interface UserRequest {
   role: User["role"];
   display_name?: string;
 }
