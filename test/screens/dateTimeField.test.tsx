@@ -1,0 +1,55 @@
+import { render, renderHook } from "@testing-library/react-native";
+import { useForm } from "react-hook-form";
+
+import { DateTimeField } from "@/components/form/DateTimeField";
+import { AdaptersContext } from "@/context/AdaptersContext";
+import { FakeServer } from "@/test/fake-server/FakeServer";
+import { createInMemoryAdapters } from "@/test/support/createInMemoryAdapters";
+import {
+  cancelDatePicker,
+  confirmDatePicker,
+} from "@/test/support/FakeDateTimePicker";
+import { pressButton } from "@/test/support/pressButton";
+
+const INITIAL_VALUE = "2027-01-08";
+const LATE_EVENING = new Date(2027, 0, 9, 23, 30);
+
+async function openPicker(mode: "date" | "datetime") {
+  const form = renderHook(() =>
+    useForm({ defaultValues: { date: INITIAL_VALUE } }),
+  ).result.current;
+  render(
+    <AdaptersContext value={createInMemoryAdapters(new FakeServer())}>
+      <DateTimeField
+        control={form.control}
+        name="date"
+        label="Date"
+        mode={mode}
+      />
+    </AdaptersContext>,
+  );
+  await pressButton(/^Date/);
+  return form;
+}
+
+test.each([
+  ["date", "2027-01-09"],
+  ["datetime", LATE_EVENING.toISOString()],
+] as const)(
+  "a %s field stores the picked date as %s",
+  async (mode, expectedValue) => {
+    const form = await openPicker(mode);
+
+    await confirmDatePicker(LATE_EVENING);
+
+    expect(form.getValues("date")).toBe(expectedValue);
+  },
+);
+
+test("canceling the picker keeps the value", async () => {
+  const form = await openPicker("date");
+
+  await cancelDatePicker();
+
+  expect(form.getValues("date")).toBe(INITIAL_VALUE);
+});
