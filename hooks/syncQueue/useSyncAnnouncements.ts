@@ -58,16 +58,18 @@ export function useSyncAnnouncements(): void {
     }
     const correctionPath =
       items.length === 1 ? getCorrectionPath(firstItem) : null;
-    const message =
-      describeRejections(items) +
-      (hasConflict ? `\n\n${CONFLICT_MESSAGE}` : "");
+    const conflictSuffix = hasConflict ? `\n\n${CONFLICT_MESSAGE}` : "";
     if (correctionPath && canInterrupt()) {
       router.navigate(correctionPath);
-      showToast({ message, tone: "danger" });
+      // A longer toast would cover the case number field.
+      showToast({
+        message: `This case number is taken${conflictSuffix}`,
+        tone: "danger",
+      });
       return;
     }
     showToast({
-      message,
+      message: describeRejections(items) + conflictSuffix,
       tone: "danger",
       action: {
         label: correctionPath ? "Fix" : "Review",

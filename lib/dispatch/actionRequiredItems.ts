@@ -122,7 +122,7 @@ function describeMatches(
     case "unassigned":
       return {
         title: `${countText} unassigned`,
-        subtitle: `Oldest came in ${formatTimeAgo(getMinimum(matches, getCreatedAtMs), context.serverNowMs)}`,
+        subtitle: `${matches.length === 1 ? "Came" : "Oldest came"} in ${formatTimeAgo(getMinimum(matches, getCreatedAtMs), context.serverNowMs)}`,
       };
     case "no_recent_attempt": {
       const oldestMs = getMinimum(

@@ -1,6 +1,7 @@
 import type { Assignment, User } from "@/lib/api/types";
 import { normalizeSearchText } from "@/lib/assignmentList/search";
 import { isRunStopDone } from "@/lib/assignments/statusRules";
+import { compareUserNames } from "@/lib/users/labels";
 
 interface MemberSection {
   title: string;
@@ -19,11 +20,7 @@ export function matchesMemberSearch(
 
 /** The non-empty sections of the Team screen, each sorted by name. */
 export function groupMembers(users: User[]): MemberSection[] {
-  const sortedUsers = [...users].sort((first, second) =>
-    first.display_name.toLowerCase() < second.display_name.toLowerCase()
-      ? -1
-      : 1,
-  );
+  const sortedUsers = [...users].sort(compareUserNames);
   const activeUsers = sortedUsers.filter(({ active }) => active);
   return [
     {

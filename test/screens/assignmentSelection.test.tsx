@@ -91,3 +91,23 @@ test("a selection of held assignments is released together", async () => {
     ]),
   );
 });
+
+test("an offline hold warns that the agent will not receive it yet", async () => {
+  const server = new FakeServer();
+  const { manager, agent } = server.createCompany();
+  server.addAssignment(agent);
+  server.addAssignment(manager);
+  await renderApp({
+    server,
+    user: manager,
+    initialUrl: "/assignments",
+    isOffline: true,
+  });
+  await selectAll();
+
+  await pressButton("Hold");
+
+  expect(
+    await screen.findByText(/^The agent won’t get this/),
+  ).toBeOnTheScreen();
+});

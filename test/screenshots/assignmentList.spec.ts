@@ -105,12 +105,13 @@ test("the archive", async ({ company: { manager }, openPhone }) => {
   await captureScreen(page, "assignments-archive-offline");
 });
 
-test("before the first sync", async ({ company: { agent }, openPhone }) => {
+test("before the first sync", async ({ company: { manager }, openPhone }) => {
   const { page } = await openPhone(null);
   const isPull = (url: URL) => url.pathname === "/sync";
   await page.route(isPull, () => {});
-  await submitSignIn(page, agent);
+  await submitSignIn(page, manager);
   await page.getByRole("button", { name: "Sync status: Syncing" }).waitFor();
+  await captureScreen(page, "dispatch-loading");
   await page.goto("/assignments");
   await expect(
     page.getByRole("progressbar", { name: "Loading" }),

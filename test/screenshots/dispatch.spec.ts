@@ -56,4 +56,8 @@ test("dispatch board of a new company", async ({ openPhone }) => {
     .getByRole("button", { name: "1 deletion not acknowledged" })
     .click();
   await captureScreen(page, "dispatch-deleted-assignments");
+
+  await page.goto("/agents/unknown");
+  await page.getByText("This agent isn’t on your team.").waitFor();
+  await captureScreen(page, "agent-not-found");
 });

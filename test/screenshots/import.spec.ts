@@ -9,10 +9,14 @@ import { buildCleanCsv, buildUntidyCsv } from "@/test/support/spreadsheets";
 
 test("import steps", async ({ company: { manager }, openPhone }) => {
   test.slow();
-  const { page } = await openPhone(manager);
+  const { page, goOffline, goOnline } = await openPhone(manager);
   await page.getByRole("button", { name: "Import", exact: true }).click();
   await expect(page.getByText("Choose a file")).toBeVisible();
   await captureScreen(page, "import-file");
+  await goOffline();
+  await page.getByText("Importing needs a signal").waitFor();
+  await captureScreen(page, "import-offline");
+  await goOnline();
 
   await chooseSpreadsheet(page, "Week 2.pdf", Buffer.from("%PDF-1.7"));
   await expect(page.getByText("This is a PDF")).toBeVisible();

@@ -5,11 +5,13 @@ import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
 import { IconCaption } from "@/components/ui/IconCaption";
 import { Sheet } from "@/components/ui/Sheet";
+import { useIsOffline } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import {
   describeSelection,
   type BulkPartition,
 } from "@/lib/assignments/bulkUpdates";
+import { isRecoverable } from "@/lib/assignments/statusRules";
 import { formatCount } from "@/lib/format/text";
 import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
@@ -35,6 +37,10 @@ export function BulkUpdateSheet({
   onClose,
   children,
 }: BulkUpdateSheetProps): ReactNode {
+  const isOffline = useIsOffline();
+  const hasAffectedAgent = eligibleAssignments.some(
+    (assignment) => assignment.agent_id !== null && isRecoverable(assignment),
+  );
   const towedAssignments = eligibleAssignments.filter(getActiveTowEvent);
   const hasTowedAssignment = towedAssignments.length > 0;
   return (
@@ -62,6 +68,14 @@ export function BulkUpdateSheet({
       }
     >
       {hasTowedAssignment && <TowWarning assignments={towedAssignments} />}
+      {isOffline && hasAffectedAgent && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title="No signal"
+          message="The agent won’t get this until you’re back online. Call them if it can’t wait."
+        />
+      )}
       {children}
     </Sheet>
   );

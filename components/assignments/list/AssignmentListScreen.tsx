@@ -9,6 +9,7 @@ import { ListToolbar } from "@/components/assignments/list/ListToolbar";
 import { ResultNotices } from "@/components/assignments/list/ResultNotices";
 import { SelectionActions } from "@/components/assignments/list/SelectionActions";
 import { Screen } from "@/components/layout/Screen";
+import { MaxFontScaleContext } from "@/components/ui/Text";
 import { useArchive } from "@/hooks/assignmentList/useArchive";
 import { useListExport } from "@/hooks/assignmentList/useListExport";
 import { useListResults } from "@/hooks/assignmentList/useListResults";
@@ -25,6 +26,8 @@ import { DEFAULT_SORT_ORDER } from "@/lib/assignmentList/sortOrders";
 import { formatNumber } from "@/lib/format/text";
 
 const SEARCH_DEBOUNCE_MS = 300;
+/** The toolbar and footer do not scroll, so at 200% they would leave no room for a card. */
+const MAX_BAR_FONT_SCALE = 1.4;
 
 export function AssignmentListScreen({
   search: initialSearch,
@@ -86,6 +89,7 @@ export function AssignmentListScreen({
       </Screen>
     );
   }
+  const footer = renderFooter();
   return (
     <Screen
       title={
@@ -94,19 +98,27 @@ export function AssignmentListScreen({
           : "Assignments"
       }
       navigationButton={navigationButton}
-      footer={renderFooter()}
+      footer={
+        footer && (
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            {footer}
+          </MaxFontScaleContext>
+        )
+      }
     >
-      <ListToolbar
-        searchText={searchText}
-        autoFocus={focusSearch}
-        filters={filters}
-        sortOrder={sortOrder}
-        statusCounts={results.statusCounts}
-        resultCount={results.assignments.length + archive.assignments.length}
-        onChangeSearchText={setSearchText}
-        onChangeFilters={updateFilters}
-        onChangeSortOrder={setSortOrder}
-      />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <ListToolbar
+          searchText={searchText}
+          autoFocus={focusSearch}
+          filters={filters}
+          sortOrder={sortOrder}
+          statusCounts={results.statusCounts}
+          resultCount={results.assignments.length + archive.assignments.length}
+          onChangeSearchText={setSearchText}
+          onChangeFilters={updateFilters}
+          onChangeSortOrder={setSortOrder}
+        />
+      </MaxFontScaleContext>
       <AssignmentGrid
         query={query}
         assignments={results.assignments}

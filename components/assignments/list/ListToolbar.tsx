@@ -35,19 +35,19 @@ export function ListToolbar({
   onChangeSearchText,
   ...filterProps
 }: ListToolbarProps): ReactNode {
-  const { contentWidth } = useLayout();
+  const { contentWidth, hasLargeText } = useLayout();
   const isManager = useIsManager();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const searchHint =
+    contentWidth < MIN_FULL_PLACEHOLDER_WIDTH
+      ? "Plate, VIN, case, name"
+      : "Plate, VIN, case or surname";
   return (
     <View style={styles.toolbar}>
       <View style={styles.search}>
         <SearchBar
           value={searchText}
-          placeholder={
-            contentWidth < MIN_FULL_PLACEHOLDER_WIDTH
-              ? "Plate, VIN, case, name"
-              : "Plate, VIN, case or surname"
-          }
+          placeholder={hasLargeText ? "Search" : searchHint}
           autoFocus={autoFocus}
           maxLength={MAX_NAME_LENGTH}
           onChangeText={onChangeSearchText}
