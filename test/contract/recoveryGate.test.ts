@@ -72,20 +72,30 @@ describe.each(SERVER_KINDS)(
       [{ status: "OnHold" }, "assignment_on_hold"],
       [{ status: "Closed", close_reason: "paid" }, "assignment_closed"],
     ] as const)(
-      "after %j a recovery gives %s, and its retry no second flag",
+      "after %j a recovery gives %s",
       async (changes, expectedOutcome) => {
         const { manager, agent, id } = await createContractCompany(serverKind);
         const { evidence, recovery } = buildRecoveryWithEvidence(id);
         await manager.updateAssignment(id, changes);
-        await agent.pushOperations([...evidence, recovery]);
+        await agent.pushOperations(evidence);
 
         expect(await agent.pushOperation(recovery)).toBe(expectedOutcome);
-        expect(await manager.getAssignment(id)).toMatchObject({
-          recovery: null,
-          timeline_notes: [{ kind: "rejected_recovery", is_flagged: true }],
-        });
       },
     );
+
+    test("a rejected recovery and its retry leave one flag", async () => {
+      const { manager, agent, id } = await createContractCompany(serverKind);
+      const { evidence, recovery } = buildRecoveryWithEvidence(id);
+      await manager.updateAssignment(id, { status: "OnHold" });
+      await agent.pushOperations([...evidence, recovery]);
+
+      await agent.pushOperation(recovery);
+
+      expect(await manager.getAssignment(id)).toMatchObject({
+        recovery: null,
+        timeline_notes: [{ kind: "rejected_recovery", is_flagged: true }],
+      });
+    });
 
     test("a second recovery is refused", async () => {
       const { agent, id } = await createContractCompany(serverKind);

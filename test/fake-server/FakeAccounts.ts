@@ -10,7 +10,7 @@ const MINUTE_MS = 60_000;
 const MAX_FAILED_LOGINS = 5;
 const LOCKOUT_DURATION_MS = 15 * MINUTE_MS;
 const RESET_CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const MAX_RESET_CODE_TRIES = 5;
+const MAX_RESET_CODE_ATTEMPTS = 5;
 const MAX_RESET_REQUESTS_PER_HOUR = 3;
 
 interface ResetAddress {
@@ -23,7 +23,7 @@ interface Account {
   password: string;
   failedLoginCount: number;
   lockedUntilMs: number;
-  resetCodes: { code: string; createdAtMs: number; tryCount: number }[];
+  resetCodes: { code: string; createdAtMs: number; attemptCount: number }[];
 }
 
 /** Passwords, sessions and reset codes. */
@@ -95,7 +95,7 @@ export class FakeAccounts {
       resetCodes.push({
         code: String(randomInt(100_000, 1_000_000)),
         createdAtMs: Date.now(),
-        tryCount: 0,
+        attemptCount: 0,
       });
     }
     return { message: "If an account matches, a code was sent" };
@@ -120,13 +120,14 @@ export class FakeAccounts {
         Date.now() - resetCode.createdAtMs >= RESET_CODE_LIFETIME_MS
       )
         continue;
+      resetCode.attemptCount += 1;
       if (
-        ++resetCode.tryCount > MAX_RESET_CODE_TRIES ||
+        resetCode.attemptCount > MAX_RESET_CODE_ATTEMPTS ||
         resetCode.code !== request.code
       )
         continue;
 
-      resetCode.tryCount = MAX_RESET_CODE_TRIES;
+      resetCode.attemptCount = MAX_RESET_CODE_ATTEMPTS;
       Object.assign(account, {
         password: request.new_password,
         failedLoginCount: 0,

@@ -23,7 +23,7 @@ import {
   updateRunStops,
 } from "@/test/fake-server/sideEffects";
 
-function getWorkAssignment(context: PushContext, operation: SyncOperation) {
+function getTargetAssignment(context: PushContext, operation: SyncOperation) {
   const { database, user } = context;
   const assignmentId = getAggregateId(operation);
   const assignment = database.findVisibleAggregate(
@@ -43,7 +43,7 @@ function getWorkAssignment(context: PushContext, operation: SyncOperation) {
   throw new FakeApiError("not_found");
 }
 
-function changeAssignment(
+function saveAssignmentChange(
   context: PushContext,
   before: Assignment,
   operation: SyncOperation,
@@ -85,7 +85,7 @@ function applyUpdate(
   operation: Schemas["UpdateAssignmentOperation"],
 ) {
   const { database, user, deviceId } = context;
-  const before = getWorkAssignment(context, operation);
+  const before = getTargetAssignment(context, operation);
   const { status, status_note, close_reason, ...fields } = operation.payload;
   requireCondition(before.status !== "Closed", "assignment_closed");
   requireCondition(
@@ -104,7 +104,7 @@ function applyUpdate(
       (status === "Closed" &&
         !unseenRevisions.some(({ isRecovery }) => isRecovery));
     if (overridesConflict) {
-      changeAssignment(context, before, {
+      saveAssignmentChange(context, before, {
         ...operation,
         version: before.version,
         payload: { status, status_note, close_reason },
@@ -121,7 +121,10 @@ function applyUpdate(
   }
 
   checkAssignmentFields(database, before.id, fields);
-  changeAssignment(context, before, { ...operation, version: before.version });
+  saveAssignmentChange(context, before, {
+    ...operation,
+    version: before.version,
+  });
   const entries = Object.entries(fields)
     .map(([field, value]) => ({
       field,
@@ -142,9 +145,9 @@ function applyEvidenceOperation(
   context: PushContext,
   operation: SyncOperation,
 ) {
-  const before = getWorkAssignment(context, operation);
+  const before = getTargetAssignment(context, operation);
   try {
-    changeAssignment(context, before, operation);
+    saveAssignmentChange(context, before, operation);
   } catch (error) {
     if (
       operation.table === "recoveries" &&
@@ -180,7 +183,11 @@ function applyCreateOrDelete(
   const { database, user } = context;
   requireCondition(user.role === "manager", "forbidden");
   if (operation.op === "delete") {
-    changeAssignment(context, getWorkAssignment(context, operation), operation);
+    saveAssignmentChange(
+      context,
+      getTargetAssignment(context, operation),
+      operation,
+    );
   } else if (!database.tables.assignments.has(operation.record_id)) {
     checkAssignmentFields(database, operation.record_id, operation.payload);
     database.saveAggregate(
@@ -190,7 +197,7 @@ function applyCreateOrDelete(
   }
 }
 
-function changeRunList(context: PushContext, operation: SyncOperation) {
+function saveRunListChange(context: PushContext, operation: SyncOperation) {
   const { database, user } = context;
   const before = database.tables.run_lists.get(operation.record_id);
   requireCondition(user.role === "agent", "forbidden");
@@ -228,7 +235,7 @@ function applyOperation(
 ): Schemas["OperationResult"] {
   try {
     const operation = parseOperation(envelope);
-    if (operation.table === "run_lists") changeRunList(context, operation);
+    if (operation.table === "run_lists") saveRunListChange(context, operation);
     else if (operation.table === "hold_alerts")
       acknowledgeHoldAlert(context, operation);
     else if (operation.table !== "assignments")
