@@ -27,7 +27,7 @@ export function NextRetryCaption({
       />
     );
   }
-  if (isOffline) return <Text variant="caption">Waiting for a signal</Text>;
+  if (isOffline) return <Text variant="caption">Needs a signal</Text>;
   if (retryAtMs === null)
     return <Text variant="caption">{describeRetryDelay(0)}</Text>;
   return <RetryCountdown retryAtMs={retryAtMs} />;

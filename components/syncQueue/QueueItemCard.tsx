@@ -11,6 +11,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useQueueCommands } from "@/hooks/syncQueue/useQueueCommands";
+import { useLayout } from "@/hooks/useLayout";
 import { joinDetails } from "@/lib/format/text";
 import { describeItemFailure } from "@/lib/syncQueue/itemMessages";
 import {
@@ -25,12 +26,14 @@ export const QueueItemCard = memo(function QueueItemCard({
   item: QueueItem;
 }): ReactNode {
   const router = useRouter();
+  const { hasLargeText } = useLayout();
   const { retryItems, confirmDiscard } = useQueueCommands();
   const { source, state } = item;
   const itemName = joinDetails(item.title, item.subjectLabel);
   const failureText = describeItemFailure(item);
   const correctionPath = getCorrectionPath(item);
   const isPending = !isActionRequired(item);
+  const hasFullWidthButtons = hasLargeText || !isPending;
   const canRetry =
     !correctionPath && state !== "unreadable" && state !== "uploading";
 
@@ -47,7 +50,10 @@ export const QueueItemCard = memo(function QueueItemCard({
       )}
       <Row gap={SPACING.small} justify="flex-end" wrap>
         {isPending && (
-          <Column fill style={styles.caption}>
+          <Column
+            fill
+            style={hasLargeText ? styles.fullWidthCaption : styles.caption}
+          >
             <NextRetryCaption item={item} />
           </Column>
         )}
@@ -56,7 +62,7 @@ export const QueueItemCard = memo(function QueueItemCard({
           accessibilityLabel={`Discard ${itemName}`}
           variant={isPending ? "plain" : "destructiveSecondary"}
           size="small"
-          fill={!isPending}
+          fill={hasFullWidthButtons}
           onPress={() => confirmDiscard([item])}
         />
         {canRetry && (
@@ -65,7 +71,7 @@ export const QueueItemCard = memo(function QueueItemCard({
             accessibilityLabel={`Retry ${itemName}`}
             variant="secondary"
             size="small"
-            fill={!isPending}
+            fill={hasFullWidthButtons}
             onPress={() => retryItems([item])}
           />
         )}
@@ -85,4 +91,5 @@ export const QueueItemCard = memo(function QueueItemCard({
 const styles = StyleSheet.create({
   card: { marginTop: 10 },
   caption: { minWidth: "35%" },
+  fullWidthCaption: { minWidth: "100%" },
 });

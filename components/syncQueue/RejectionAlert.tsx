@@ -4,8 +4,8 @@ import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { CallOfficeButton } from "@/components/confirmations/CallOfficeButton";
-import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { Row } from "@/components/ui/Flex";
 import { ListRow } from "@/components/ui/ListRow";
 import { Overlay } from "@/components/ui/Overlay";
@@ -25,7 +25,7 @@ interface RejectionAlertProps {
   onAcknowledge(): void;
 }
 
-/** A refused recovery or hook. Only its buttons close it, not a tap beside it or Android back. */
+/** A refused recovery or tow event. Only its buttons close it, not a tap beside it or Android back. */
 export function RejectionAlert({
   rejections,
   onAcknowledge,
@@ -76,13 +76,13 @@ export function RejectionAlert({
             </ListCard>
           </ScrollView>
           <Row gap={10} wrap>
-            <Button
+            <DelayedButton
               label="Got it"
               variant="secondary"
               fill
               onPress={onAcknowledge}
             />
-            <Button label="Review" fill onPress={openSyncQueue} />
+            <DelayedButton label="Review" fill onPress={openSyncQueue} />
           </Row>
         </Card>
       </SafeAreaView>

@@ -1,6 +1,6 @@
 import type { QueuedOperation } from "@/lib/sync/types";
 
-/** A refused recovery or hook: the user may be towing a vehicle that they must not take. */
+/** A refused recovery or tow event: the user may be towing a vehicle that they must not take. */
 export function isCriticalRejection({
   state,
   operation,

@@ -12,6 +12,7 @@ import {
 } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp } from "@/test/support/renderApp";
+import { captureWarnings } from "@/test/support/TestPhone";
 
 type QueueWork = (
   session: UserSession,
@@ -58,7 +59,7 @@ async function renderQueueAfterReassignment(queueWork: QueueWork) {
 
 test("empties when the signal returns, and says when it last synced", async () => {
   const { phone } = await renderOfflineQueue(queueAttempt);
-  await screen.findByText("Waiting for a signal");
+  await screen.findByText("Needs a signal");
 
   await phone.goOnline();
 
@@ -147,6 +148,7 @@ test.each([
 );
 
 test("lists an unreadable item until it is discarded", async () => {
+  captureWarnings();
   const { phone } = await renderOfflineQueue(queueAttempt);
   const { storage } = phone.adapters;
   storage.values.set(storage.findKeys(":operations:")[0]!, "{");

@@ -84,7 +84,7 @@ export function DamageAreaPicker({
     );
   }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isVertical && styles.promptFirst]}>
       <View style={styles.panel}>
         <View style={isVertical ? styles.vertical : styles.horizontal}>
           <DamageDiagram
@@ -108,7 +108,7 @@ export function DamageAreaPicker({
           </DamageDiagram>
         </View>
       </View>
-      <Text variant="caption" align="center">
+      <Text variant="caption" align="center" style={styles.prompt}>
         {PROMPT}
       </Text>
     </Card>
@@ -116,7 +116,9 @@ export function DamageAreaPicker({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { padding: 0, paddingBottom: 10, overflow: "hidden" },
+  card: { gap: 0, padding: 0, overflow: "hidden" },
+  promptFirst: { flexDirection: "column-reverse" },
+  prompt: { padding: 10 },
   panel: { alignItems: "center", backgroundColor: colors.inset },
   horizontal: { width: "100%", maxWidth: 1.25 * HORIZONTAL.width },
   vertical: { width: VERTICAL.width },
