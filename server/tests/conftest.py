@@ -16,7 +16,7 @@ from hookline.app import create_app
 from hookline.database.base import db
 from hookline.jobs.celery_app import get_celery_app
 from hookline.messaging.senders import MessageSenders, register_message_senders
-from tests.support.database import create_temporary_database, delete_all_rows
+from tests.support.database import create_test_database, delete_all_rows
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,
@@ -33,7 +33,7 @@ def pytest_configure():
 
 @pytest.fixture(scope="session")
 def migrated_app(tmp_path_factory):
-    with create_temporary_database() as database_url:
+    with create_test_database() as database_url:
         app = create_app(
             create_test_settings(
                 database_url=database_url,
