@@ -6,10 +6,12 @@ import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { NextStopButton } from "@/components/runLists/NextStopButton";
 import { RequestErrorState } from "@/components/ui/RequestErrorState";
 import { SkeletonCards } from "@/components/ui/Skeleton";
 import { useRemovedAssignment } from "@/hooks/assignments/useRemovedAssignment";
 import { useAssignment } from "@/hooks/useAssignment";
+import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import { useIsManager } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import { REFUSAL_MESSAGES } from "@/lib/confirmations/labels";
@@ -67,10 +69,20 @@ function AssignmentNotFoundScreen({
   wasRemoved?: boolean;
 }): ReactNode {
   const isManager = useIsManager();
+  const nextAssignment = useCurrentRunList()?.nextAssignment;
   return (
     <NotFoundScreen
       title="Assignment"
       message="This assignment isn’t in your list. It may have been reassigned or deleted."
+      footer={
+        wasRemoved &&
+        nextAssignment && (
+          <NextStopButton
+            nextAssignment={nextAssignment}
+            navigationMethod="replace"
+          />
+        )
+      }
     >
       {wasRemoved && !isManager && (
         <DoNotRecoverNotice message={REFUSAL_MESSAGES.reassigned} />

@@ -9,22 +9,26 @@ import { EmptyState } from "@/components/ui/EmptyState";
 interface NotFoundScreenProps extends PropsWithChildren {
   title: string;
   message: string;
+  /** Replaces Go to Assignments as the main action. */
+  footer?: ReactNode;
 }
 
 /** Its children go above the message. */
 export function NotFoundScreen({
   title,
   message,
+  footer,
   children,
 }: NotFoundScreenProps): ReactNode {
   const router = useRouter();
   return (
-    <Screen title={title}>
+    <Screen title={title} footer={footer}>
       <ScrollContent>
         {children}
         <EmptyState icon="help-circle" title="Not found" message={message}>
           <Button
             label="Go to Assignments"
+            variant={footer ? "secondary" : "primary"}
             onPress={() => router.dismissTo("/assignments")}
           />
         </EmptyState>

@@ -4,6 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { VinComparisonCard } from "@/components/vin/VinComparisonCard";
+import { useLayout } from "@/hooks/useLayout";
 import type { VinComparison } from "@/lib/vin/verifications";
 
 interface VinMismatchSheetProps {
@@ -20,6 +21,8 @@ export function VinMismatchSheet({
   onCheckAgain,
   onClose,
 }: VinMismatchSheetProps): ReactNode {
+  const { hasLargeText } = useLayout();
+
   function closeAndRun(action: () => void): void {
     onClose();
     action();
@@ -34,6 +37,7 @@ export function VinMismatchSheet({
           <Button
             label="Hook anyway"
             variant="destructiveSecondary"
+            fill={hasLargeText}
             onPress={() => closeAndRun(onContinue)}
           />
           <Button

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
 import {
   createRecoveryFixture,
@@ -86,6 +87,17 @@ test("one tap leads from an unsuccessful attempt to the next stop", async () => 
   const { assignmentIds } = await renderHome([{}, {}]);
   await pressButton(/^Next stop/);
   await logAttempt("No contact");
+
+  await pressButton("Go to next stop");
+
+  expect(screen).toHavePathname(`/assignments/${assignmentIds[1]}`);
+});
+
+test("one tap leads from a stop that was just reassigned to the next one", async () => {
+  const { server, manager, assignmentIds } = await renderHome([{}, {}]);
+  await pressButton(/^Next stop/);
+  server.updateAssignment(manager, assignmentIds[0]!, { agent_id: null });
+  await acknowledgeHoldAlert();
 
   await pressButton("Go to next stop");
 
