@@ -4,13 +4,10 @@ No application context stays open, so each request has its own database session,
 in production. Use `with app.app_context()` to read or change rows directly.
 """
 
-import os
-
 import flask_migrate
 import pytest
 
 from dev.server.message_senders import InMemoryMessageSender
-from dev.server.settings import DevSettings
 from dev.server.time_shift import shift_company_timestamps
 from hookline.app import create_app
 from hookline.database.base import db
@@ -24,11 +21,6 @@ from tests.support.factories import (
 )
 from tests.support.settings import create_test_settings
 from tests.support.sync import create_assignment
-
-
-def pytest_configure():
-    """Use the development server's MySQL, whose address can be in `.env`."""
-    os.environ["DATABASE_URL"] = DevSettings().database_url.get_secret_value()
 
 
 @pytest.fixture(scope="session")
