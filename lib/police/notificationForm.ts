@@ -5,6 +5,7 @@ import type { Assignment } from "@/lib/api/types";
 import {
   createRequiredTextSchema,
   createTextSchema,
+  pastTimestampSchema,
 } from "@/lib/forms/fieldSchemas";
 import { listRecentValues } from "@/lib/forms/recentValues";
 import type { OperationInput } from "@/lib/sync/types";
@@ -18,12 +19,7 @@ export const policeNotificationSchema = z.object({
   officer: createTextSchema(MAX_NAME_LENGTH),
   reference: createTextSchema(MAX_NAME_LENGTH),
   /** Null is the time of saving, since the form may be opened long before the call. */
-  notified_at: z
-    .string()
-    .refine(
-      (timestamp) => Date.parse(timestamp) <= Date.now(),
-      "Choose a time that isn’t in the future",
-    )
+  notified_at: pastTimestampSchema
     .nullable()
     .transform((timestamp) => timestamp ?? new Date().toISOString()),
 });
