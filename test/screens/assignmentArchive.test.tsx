@@ -69,6 +69,7 @@ test("the Closed filter loads the archive page by page", async () => {
     user: manager,
     initialUrl: "/assignments?status=Closed",
   });
+  await screen.findByText("Closed over 30 days ago");
 
   await pressButton("More");
 

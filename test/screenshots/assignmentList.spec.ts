@@ -152,6 +152,8 @@ test("500 assignments assigned at once", async ({
   await page.getByRole("radio", { name: agent.display_name }).click();
   await captureScreen(page, "assignments-bulk-assign");
   await pressButton(page, `Assign to ${agent.display_name}`);
-  await expect(page.getByRole("heading", { name: "All clear" })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Nothing here" }),
+  ).toBeVisible();
   await captureScreen(page, "assignments-bulk-assigned");
 });

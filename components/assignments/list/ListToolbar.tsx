@@ -35,7 +35,7 @@ export function ListToolbar({
   onChangeSearchText,
   ...filterProps
 }: ListToolbarProps): ReactNode {
-  const { contentWidth, hasLargeText } = useLayout();
+  const { contentWidth, hasLargeText, hasCompactHeight } = useLayout();
   const isManager = useIsManager();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const searchHint =
@@ -44,29 +44,35 @@ export function ListToolbar({
       : "Plate, VIN, case or surname";
   return (
     <View style={styles.toolbar}>
-      <View style={styles.search}>
-        <SearchBar
-          value={searchText}
-          placeholder={hasLargeText ? "Search" : searchHint}
-          autoFocus={autoFocus}
-          maxLength={MAX_NAME_LENGTH}
-          onChangeText={onChangeSearchText}
-          trailing={<VinScanButton onScan={onChangeSearchText} />}
-        />
+      <View style={hasCompactHeight && styles.singleLine}>
+        <View style={[styles.search, hasCompactHeight && styles.inlineSearch]}>
+          <SearchBar
+            value={searchText}
+            placeholder={hasLargeText ? "Search" : searchHint}
+            autoFocus={autoFocus}
+            maxLength={MAX_NAME_LENGTH}
+            onChangeText={onChangeSearchText}
+            trailing={<VinScanButton onScan={onChangeSearchText} />}
+          />
+        </View>
+        <Row
+          gap={SPACING.tiny}
+          fill={hasCompactHeight}
+          style={styles.statusRow}
+        >
+          <IconButton
+            icon={isManager ? "options" : "swap-vertical"}
+            variant="secondary"
+            accessibilityLabel={isManager ? "Filter and sort" : "Sort"}
+            onPress={() => setIsSheetOpen(true)}
+          />
+          <StatusChips
+            status={filterProps.filters.status}
+            counts={statusCounts}
+            onChange={(status) => filterProps.onChangeFilters({ status })}
+          />
+        </Row>
       </View>
-      <Row gap={SPACING.tiny} style={styles.statusRow}>
-        <IconButton
-          icon={isManager ? "options" : "swap-vertical"}
-          variant="secondary"
-          accessibilityLabel={isManager ? "Filter and sort" : "Sort"}
-          onPress={() => setIsSheetOpen(true)}
-        />
-        <StatusChips
-          status={filterProps.filters.status}
-          counts={statusCounts}
-          onChange={(status) => filterProps.onChangeFilters({ status })}
-        />
-      </Row>
       <ActiveFilterChips {...filterProps} />
       {isSheetOpen && (
         <FilterSheet
@@ -82,5 +88,7 @@ export function ListToolbar({
 const styles = StyleSheet.create({
   toolbar: { paddingTop: SPACING.card, paddingBottom: SPACING.tiny },
   search: { paddingHorizontal: SPACING.screen, paddingBottom: 6 },
+  singleLine: { flexDirection: "row", marginTop: -SPACING.small },
+  inlineSearch: { width: "45%", paddingRight: 0, paddingBottom: 0 },
   statusRow: { paddingLeft: SPACING.gap },
 });
