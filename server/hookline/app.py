@@ -20,6 +20,7 @@ from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
 from hookline.api.responses import prevent_caching
 from hookline.commands import COMMANDS
+from hookline.database.autocommit import register_autocommit_engine
 from hookline.database.base import db
 from hookline.database.engine import ENGINE_OPTIONS, register_idle_connection_ping
 from hookline.jobs.celery_app import register_jobs
@@ -54,6 +55,7 @@ def create_app(settings: Settings) -> OpenAPI:
     db.init_app(app)
     with app.app_context():
         register_idle_connection_ping(db.engine)
+        register_autocommit_engine(app, db.engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
     Compress(app)

@@ -9,7 +9,7 @@ from jwt import PyJWTError
 from pydantic import SecretStr
 
 from hookline.api.errors import UnauthenticatedError
-from hookline.auth.sessions import load_session_user
+from hookline.auth.sessions import LiveSession, load_live_session
 from hookline.settings import get_settings
 from hookline.users.models import User
 
@@ -53,9 +53,13 @@ def get_current_session_id() -> str:
 def authenticate_request() -> None:
     # Flask handles OPTIONS itself, without calling the route.
     if request.method != "OPTIONS":
-        g.current_user = load_session_user(get_current_session_id())
+        g.live_session = load_live_session(get_current_session_id())
+
+
+def get_current_session() -> LiveSession:
+    live_session: LiveSession = g.live_session
+    return live_session
 
 
 def get_current_user() -> User:
-    user: User = g.current_user
-    return user
+    return get_current_session().user

@@ -1,6 +1,7 @@
 """Create sessions and resolve them to users."""
 
 from datetime import timedelta
+from typing import NamedTuple
 
 from flask_jwt_extended import create_access_token
 from sqlalchemy import bindparam, select, update
@@ -9,17 +10,30 @@ from sqlalchemy.orm import make_transient_to_detached
 from hookline.api.errors import UnauthenticatedError
 from hookline.auth.models import UserSession
 from hookline.clock import get_current_time
+from hookline.database.autocommit import find_committed_row
 from hookline.database.base import db
 from hookline.database.transaction import begin_transaction
+from hookline.sync.last_sequences import VISIBLE_CHANGE_COLUMN, LastSequences
+from hookline.sync.models import ChangeCounter
 from hookline.users.models import User
 
 SESSION_IDLE_TIMEOUT = timedelta(hours=12)
 LAST_SEEN_WRITE_INTERVAL = timedelta(minutes=1)
 
-# Built once, because every request runs it.
+# Built once, because every request runs it. Most requests are idle pulls, which the
+# change sequences answer without a second statement.
 LIVE_SESSION_STATEMENT = (
-    select(User.id, User.company_id, User.role, UserSession.last_seen_at)
+    select(
+        User.id,
+        User.company_id,
+        User.role,
+        UserSession.last_seen_at,
+        ChangeCounter.value,
+        ChangeCounter.company_wide_value,
+        VISIBLE_CHANGE_COLUMN,
+    )
     .join_from(UserSession, User)
+    .join(ChangeCounter, ChangeCounter.company_id == User.company_id)
     .where(
         UserSession.id == bindparam("session_id"),
         UserSession.revoked_at.is_(None),
@@ -27,6 +41,11 @@ LIVE_SESSION_STATEMENT = (
         User.active,
     )
 )
+
+
+class LiveSession(NamedTuple):
+    user: User
+    last_sequences: LastSequences
 
 
 def create_session_token(user: User) -> str:
@@ -37,16 +56,15 @@ def create_session_token(user: User) -> str:
     return token
 
 
-def load_session_user(session_id: str) -> User:
-    """Return the user of a live session, and record the session as seen."""
+def load_live_session(session_id: str) -> LiveSession:
+    """Raise unless the session is live, and record it as seen."""
     now = get_current_time()
     parameters = {"session_id": session_id, "idle_cutoff": now - SESSION_IDLE_TIMEOUT}
-    result = db.session.connection().execute(LIVE_SESSION_STATEMENT, parameters)
-    row = result.one_or_none()
+    row = find_committed_row(LIVE_SESSION_STATEMENT, parameters)
     if row is None:
         raise UnauthenticatedError("the session has expired or been revoked")
 
-    user_id, company_id, role, last_seen_at = row
+    user_id, company_id, role, last_seen_at, *sequences = row
     if now - last_seen_at >= LAST_SEEN_WRITE_INTERVAL:
         # Committed before any company lock is taken; together they would deadlock.
         with begin_transaction():
@@ -57,4 +75,4 @@ def load_session_user(session_id: str) -> User:
     user = User(id=user_id, company_id=company_id, role=role)
     make_transient_to_detached(user)
     db.session.add(user)
-    return user
+    return LiveSession(user, LastSequences(*sequences))

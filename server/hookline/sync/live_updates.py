@@ -12,7 +12,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from hookline.api.errors import UnauthenticatedError
 from hookline.auth.authentication import decode_session_id
-from hookline.auth.sessions import load_session_user
+from hookline.auth.sessions import load_live_session
 from hookline.sync.notifications import list_rooms
 
 # A phone sends nothing but its token.
@@ -44,7 +44,7 @@ def accept_connection(auth: object = None) -> bool:
     if session_id is None:
         return False
     try:
-        user = load_session_user(session_id)
+        user = load_live_session(session_id).user
     except (UnauthenticatedError, OperationalError, PoolTimeoutError):
         # The app reconnects after a refusal. An exception would send no reply at all.
         return False

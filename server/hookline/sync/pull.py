@@ -1,52 +1,26 @@
 """Return one page of the changes after a pull's cursor."""
 
-from typing import NamedTuple
-
-from sqlalchemy import bindparam, func, select
-
 from hookline.clock import get_current_time
 from hookline.companies.models import Company
 from hookline.companies.schemas import CompanyRecord
 from hookline.database.base import db
 from hookline.sync.change_log import list_changes
 from hookline.sync.change_sets import load_change_set
-from hookline.sync.models import AgentChangeSequence, ChangeCounter
+from hookline.sync.last_sequences import LastSequences
 from hookline.sync.schemas import PullResponse
-from hookline.users.access import get_user_parameters, select_visible_users
+from hookline.users.access import select_visible_users
 from hookline.users.models import User
 from hookline.users.schemas import UserRecord
 
 PULL_PAGE_SIZE = 250
 
-# Built once, because every phone runs it every three seconds.
-SEQUENCES_STATEMENT = (
-    select(
-        ChangeCounter.value,
-        ChangeCounter.company_wide_value,
-        func.coalesce(AgentChangeSequence.value, 0),
-    )
-    .outerjoin_from(
-        ChangeCounter,
-        AgentChangeSequence,
-        AgentChangeSequence.agent_id == bindparam("user_id"),
-    )
-    .where(ChangeCounter.company_id == bindparam("company_id"))
-)
 
-
-class LastSequences(NamedTuple):
-    any_change: int
-    company_wide_change: int
-    visible_change: int
-
-
-def pull_page(user: User, since: int) -> PullResponse:
+def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
     """Return the changes in `since` < change_sequence <= cursor.
 
-    The counter is read first. A record that changes after that moves past the
+    `sequences` is read first. A record that changes after that moves past the
     cursor, so a later page has it.
     """
-    sequences = read_last_sequences(user)
     if since > sequences.any_change:
         return create_empty_response(cursor=0, requires_full_sync=True)
     if since > 0 and since >= sequences.visible_change:
@@ -65,16 +39,6 @@ def pull_page(user: User, since: int) -> PullResponse:
         company=load_changed_company(user, since) if has_company_wide_change else None,
         users=load_changed_users(user, since) if has_company_wide_change else [],
     )
-
-
-def read_last_sequences(user: User) -> LastSequences:
-    parameters = get_user_parameters(user)
-    result = db.session.connection().execute(SEQUENCES_STATEMENT, parameters)
-    any_change, company_wide_change, own_change = result.one()
-    visible_change = (
-        any_change if user.role == "manager" else max(company_wide_change, own_change)
-    )
-    return LastSequences(any_change, company_wide_change, visible_change)
 
 
 def load_changed_company(user: User, since: int) -> CompanyRecord | None:

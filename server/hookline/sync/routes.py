@@ -2,7 +2,7 @@ from flask import Response
 
 from hookline.api.blueprints import create_authenticated_blueprint
 from hookline.api.responses import create_json_response
-from hookline.auth.authentication import get_current_user
+from hookline.auth.authentication import get_current_session, get_current_user
 from hookline.sync import push
 from hookline.sync.pull import pull_page
 from hookline.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
@@ -13,7 +13,8 @@ blueprint = create_authenticated_blueprint("sync")
 @blueprint.get("/sync", responses={200: PullResponse})
 def pull_changes(query: PullQuery) -> Response:
     """Return one page of the records that changed after `since`."""
-    return create_json_response(pull_page(get_current_user(), query.since))
+    user, last_sequences = get_current_session()
+    return create_json_response(pull_page(user, last_sequences, query.since))
 
 
 @blueprint.post("/sync/ops", responses={200: PushResponse})

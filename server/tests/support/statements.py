@@ -4,6 +4,7 @@ from contextlib import contextmanager
 
 from sqlalchemy import event
 
+from hookline.database.autocommit import get_autocommit_engine
 from hookline.database.base import db
 
 
@@ -15,9 +16,11 @@ def record_statements(app):
         statements.append(statement)
 
     with app.app_context():
-        engine = db.engine
-    event.listen(engine, "before_cursor_execute", record_statement)
+        engines = [db.engine, get_autocommit_engine()]
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", record_statement)
     try:
         yield statements
     finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
+        for engine in engines:
+            event.remove(engine, "before_cursor_execute", record_statement)

@@ -76,7 +76,7 @@ def test_changes_for_other_agents_keep_a_pull_idle(
         body = pull_changes(agent_client, cursor)
 
     assert body["cursor"] == cursor
-    assert len(statements) == 2, "expected authentication and one more statement"
+    assert len(statements) == 1, "expected only the authentication statement"
 
 
 def test_statement_count_does_not_grow_with_the_page(app, manager_client, agent):
