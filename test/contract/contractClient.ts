@@ -2,10 +2,7 @@
 import { createApiClient } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
-import {
-  createInMemorySyncAdapters,
-  type ServerConnection,
-} from "@/test/support/createInMemorySyncAdapters";
+import { createInMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
 import { buildAssignmentCreation } from "@/test/support/operationInputs";
 import {
   type Account,
