@@ -57,6 +57,21 @@ def test_connection_lost_after_the_last_query_keeps_the_response(
     assert variant.test_client().get("/health").status_code == 200
 
 
+def test_idle_pull_is_answered_while_the_pool_is_exhausted(
+    create_app_variant, monkeypatch, agent
+):
+    monkeypatch.setitem(ENGINE_OPTIONS, "pool_size", 1)
+    monkeypatch.setitem(ENGINE_OPTIONS, "pool_timeout", 0)
+    variant = create_app_variant()
+    client = create_signed_in_client(variant, agent)
+    cursor = pull_changes(client)["cursor"]
+    with variant.app_context():
+        engine = db.engine
+
+    with engine.connect():
+        assert pull_changes(client, cursor)["cursor"] == cursor
+
+
 def test_exhausted_pool_gets_503(create_app_variant, monkeypatch):
     monkeypatch.setitem(ENGINE_OPTIONS, "pool_size", 1)
     monkeypatch.setitem(ENGINE_OPTIONS, "pool_timeout", 0)

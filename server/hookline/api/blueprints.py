@@ -11,7 +11,6 @@ from flask_openapi3.models.tag import Tag
 from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import limit_public_request_size
 from hookline.auth.authentication import authenticate_request, get_current_user
-from hookline.database.transaction import begin_transaction
 from hookline.users.access import require_manager
 
 SECURITY_SCHEME_NAME = "bearer_token"
@@ -32,15 +31,7 @@ def create_authenticated_blueprint(name: str) -> APIBlueprint:
         abp_responses={401: ErrorResponse, 403: ErrorResponse, 404: ErrorResponse},
     )
     blueprint.before_request(authenticate_request)
-    blueprint.before_request(release_connection_before_body)
     return blueprint
-
-
-def release_connection_before_body() -> None:
-    """End authentication's transaction: a slow upload would keep its connection."""
-    if request.method in ("POST", "PUT"):
-        with begin_transaction():
-            pass
 
 
 def authorize_manager_request() -> None:

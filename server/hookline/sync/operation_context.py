@@ -1,10 +1,10 @@
 """The context of a pushed batch, which looks records up once for all its operations."""
 
 from collections.abc import Collection
-from functools import cached_property
+from functools import cache, cached_property
 from typing import TypeVar
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from hookline.api.errors import NotFoundError
 from hookline.assignments.access import (
@@ -15,9 +15,16 @@ from hookline.assignments.models import Assignment
 from hookline.database.base import Base, db
 from hookline.sync.change_context import ChangeContext
 from hookline.sync.company_transaction import CompanyTransaction
-from hookline.users.models import User
+from hookline.users.access import create_parameterized_user, get_user_parameters
+from hookline.users.models import User, UserRole
 
 Model = TypeVar("Model", bound=Base)
+
+
+@cache
+def build_prefetch_statement(role: UserRole) -> Select[Assignment]:
+    statement = select_visible_assignments(create_parameterized_user(role))
+    return statement.where(Assignment.id.in_(bindparam("ids")))
 
 
 class OperationContext(ChangeContext):
@@ -39,10 +46,11 @@ class OperationContext(ChangeContext):
 
     @cached_property
     def _prefetched_assignments(self) -> dict[str, Assignment]:
-        statement = select_visible_assignments(self.user).where(
-            Assignment.id.in_(self._assignment_ids)
+        rows = db.session.scalars(
+            build_prefetch_statement(self.user.role),
+            {**get_user_parameters(self.user), "ids": list(self._assignment_ids)},
         )
-        return {row.id: row for row in db.session.scalars(statement)}
+        return {row.id: row for row in rows}
 
     def find_assignment(self, assignment_id: str) -> Assignment | None:
         """Return the assignment if the user can see it at this point of the batch."""
