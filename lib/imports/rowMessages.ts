@@ -38,6 +38,8 @@ export function describeRowIssue({
     case "extra_cells":
       return "This row has more values than there are headings. Look for an extra comma.";
     case "inactive_status":
+      if (related_row_number)
+        return `Row ${related_row_number} has the same case number, and its status ${quoteText(value)} says not to recover. Ask the client which row is right.`;
       return assignment_id
         ? `${subject} says not to recover, and you already have this case number.`
         : `${subject} says not to recover. Change it only if the client confirms the order is active.`;

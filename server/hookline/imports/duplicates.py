@@ -12,12 +12,14 @@ from hookline.assignments.access import select_visible_assignments
 from hookline.assignments.models import Assignment
 from hookline.database.base import db
 from hookline.imports.issues import create_issue
-from hookline.imports.models import ImportPreviewRow, JsonObject
+from hookline.imports.models import ImportPreviewRow, JsonObject, RowOutcome
 from hookline.imports.schemas import ImportRowIssue
 from hookline.users.models import User
 
 
-def mark_duplicates(import_id: str, issues_by_row: dict[int, ImportRowIssue]) -> None:
+def update_outcomes(
+    import_id: str, outcome: RowOutcome, issues_by_row: dict[int, ImportRowIssue]
+) -> None:
     if not issues_by_row:
         return
     # The driver sends an upsert of many rows as one statement, but an UPDATE per row.
@@ -30,7 +32,7 @@ def mark_duplicates(import_id: str, issues_by_row: dict[int, ImportRowIssue]) ->
             {
                 "import_id": import_id,
                 "row_number": row_number,
-                "outcome": "duplicate",
+                "outcome": outcome,
                 "field_values": {},
                 "issues": [issue.model_dump()],
             }
@@ -73,12 +75,18 @@ def mark_existing_case_numbers(
         row_number: create_match_issue(row_issues, case_number, assignment_id)
         for row_number, row_issues, case_number, assignment_id in matches
     }
-    mark_duplicates(import_id, issues_by_row)
+    update_outcomes(import_id, "duplicate", issues_by_row)
     return issues_by_row
 
 
-def mark_repeated_case_numbers(import_id: str) -> None:
-    """Of the new rows that share a case number, mark all but the first."""
+def mark_repeated_case_numbers(
+    import_id: str, inactive_statuses_by_row: dict[int, str]
+) -> None:
+    """Of the new rows that share a case number, mark all but the first.
+
+    If a row with an inactive status also has that case number, mark all as invalid.
+    """
+    is_new = ImportPreviewRow.outcome == "new"
     rows = (
         select(
             ImportPreviewRow.row_number.label("own_row_number"),
@@ -86,23 +94,33 @@ def mark_repeated_case_numbers(import_id: str) -> None:
             func.first_value(ImportPreviewRow.row_number)
             .over(
                 partition_by=ImportPreviewRow.case_number,
-                order_by=ImportPreviewRow.row_number,
+                # Inactive rows sort before new rows.
+                order_by=(is_new, ImportPreviewRow.row_number),
             )
             .label("first_row_number"),
         )
-        .filter_by(import_id=import_id, outcome="new")
+        .filter_by(import_id=import_id)
+        .where(is_new | ImportPreviewRow.row_number.in_(list(inactive_statuses_by_row)))
         .subquery()
     )
     repeats = db.session.execute(
-        select(rows).where(rows.c.own_row_number > rows.c.first_row_number)
+        select(rows).where(rows.c.own_row_number != rows.c.first_row_number)
     )
-    issues_by_row = {
-        row_number: create_issue(
-            "repeated_in_file",
-            "case_number",
-            case_number,
-            related_row_number=first_row_number,
-        )
-        for row_number, case_number, first_row_number in repeats
-    }
-    mark_duplicates(import_id, issues_by_row)
+    duplicate_issues: dict[int, ImportRowIssue] = {}
+    invalid_issues: dict[int, ImportRowIssue] = {}
+    for row_number, case_number, first_row_number in repeats:
+        if row_number in inactive_statuses_by_row:
+            continue
+        if status := inactive_statuses_by_row.get(first_row_number):
+            invalid_issues[row_number] = create_issue(
+                "inactive_status", "status", status, related_row_number=first_row_number
+            )
+        else:
+            duplicate_issues[row_number] = create_issue(
+                "repeated_in_file",
+                "case_number",
+                case_number,
+                related_row_number=first_row_number,
+            )
+    update_outcomes(import_id, "duplicate", duplicate_issues)
+    update_outcomes(import_id, "invalid", invalid_issues)

@@ -101,6 +101,17 @@ def build_preview_rows(
     return preview_rows
 
 
+def get_inactive_statuses(preview_rows: list[JsonObject]) -> dict[int, str]:
+    """Return the text of each inactive status cell, by row number."""
+    rows = (ImportRow.model_validate(row) for row in preview_rows if row["issues"])
+    return {
+        row.row_number: issue.value
+        for row in rows
+        for issue in row.issues
+        if issue.reason == "inactive_status"
+    }
+
+
 def create_preview(
     user: User, import_id: str, request: ImportPreviewRequest
 ) -> ImportPreviewResponse:
@@ -126,7 +137,7 @@ def create_preview(
             match_issues |= mark_existing_case_numbers(
                 user, import_id, column.is_not(None), column
             )
-        mark_repeated_case_numbers(import_id)
+        mark_repeated_case_numbers(import_id, get_inactive_statuses(preview_rows))
         return ImportPreviewResponse(
             **count_outcomes(import_id).model_dump(),
             inactive_statuses={

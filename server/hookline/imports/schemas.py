@@ -167,7 +167,8 @@ class ImportRowIssue(ResponseSchema):
     value: str
     max_length: int | None = Field(description="Set for `too_long`.")
     related_row_number: int | None = Field(
-        description="Set for `repeated_in_file` and `different_header`."
+        description="Set for `repeated_in_file`, `different_header`, and an"
+        " `inactive_status` that is in another row."
     )
     assignment_id: str | None = Field(
         description="Set when an assignment has the row's case number."

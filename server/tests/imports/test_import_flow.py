@@ -43,6 +43,12 @@ def preview_case_numbers(client, *case_numbers):
     return preview_file(client, build_csv([header, *rows]))
 
 
+def preview_statuses(client, case_statuses):
+    header, (_, *cells) = create_rows(1)
+    rows = [[case_number, *cells, status] for case_number, status in case_statuses]
+    return preview_file(client, build_csv([[*header, "Status"], *rows]))
+
+
 def test_upload_returns_columns_with_sample_values(manager_client):
     driver = ImportDriver(manager_client, build_csv(create_rows(5)))
 
@@ -193,6 +199,29 @@ def test_repeated_case_number_matches_by_collation(
     assert row["row_number"] == 4
     assert row["issues"][0]["reason"] == "repeated_in_file"
     assert row["issues"][0]["related_row_number"] == 2
+
+
+@pytest.mark.parametrize("inactive_status", ["Paid", "On hold"])
+@pytest.mark.parametrize("inactive_index", [0, 1, 3])
+def test_case_number_with_an_inactive_row_is_not_imported(
+    app, manager_client, inactive_status, inactive_index
+):
+    rows = [("AB-1", "Active"), ("AB-1", "Active"), ("X-1", "Active")]
+    rows.insert(inactive_index, ("ab-1", inactive_status))
+
+    preview_statuses(manager_client, rows).import_rows()
+
+    assert [assignment.case_number for assignment in load_assignments(app)] == ["X-1"]
+
+
+def test_active_row_names_the_inactive_row_with_its_case_number(manager_client):
+    driver = preview_statuses(manager_client, [("AB-1", "Active"), ("AB-1", "Paid")])
+
+    active_row, _ = driver.list_rows("invalid")
+
+    [issue] = active_row["issues"]
+    assert issue["reason"] == "inactive_status"
+    assert (issue["value"], issue["related_row_number"]) == ("Paid", 3)
 
 
 def test_invalid_row_does_not_make_its_corrected_copy_a_duplicate(manager_client):
