@@ -71,7 +71,7 @@ export async function openLocalDatabase(
     queue.loadOperations(),
     uploadQueue.loadUploads(),
   ]);
-  await uploadQueue.applyOperations(queue.operations);
+  uploadQueue.addUploads(queue.operations);
   // An unreadable operation may be the only reference to a photo file.
   if (queue.unreadableKeys.length === 0)
     await uploadQueue.deleteOrphanedFiles();
@@ -97,12 +97,15 @@ export async function openLocalDatabase(
 
   function publishState(changes: Partial<OfflineState> = {}): void {
     const state = { ...store.getState(), ...changes };
+    const activeUploads = uploadQueue.getActiveUploads(queue.operations);
     const nextState: OfflineState = {
       ...state,
       ...computeRecordViews(state, confirmed, queue),
       queuedOperations: queue.operations,
       unreadableOperationKeys: queue.unreadableKeys,
-      photoUploads: uploadQueue.uploads,
+      photoUploads: shallow(state.photoUploads, activeUploads)
+        ? state.photoUploads
+        : activeUploads,
     };
     if (!shallow(store.getState(), nextState)) store.setState(nextState);
   }

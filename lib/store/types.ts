@@ -23,8 +23,9 @@ export interface OfflineState {
   /** Pending and rejected operations, in replay order. */
   queuedOperations: readonly QueuedOperation[];
   nextRetryAtMs: number | null;
-  /** Stored operations that could not be parsed. They are never erased unasked. */
+  /** Stored operations that could not be parsed. Only the user discards them. */
   unreadableOperationKeys: readonly string[];
+  /** Excludes the photos whose deletion is pending. */
   photoUploads: ReadonlyMap<string, PhotoUpload>;
 
   /** Decided by whether the last pull succeeded, not by NetInfo. */

@@ -3,7 +3,7 @@ import { isJsonObject } from "@/lib/api/jsonShape";
 import type { PhotoFileStore } from "@/lib/device/adapters";
 import { getPhotoCacheKey } from "@/lib/photos/imageCache";
 import type { UserStorage } from "@/lib/store/userStorage";
-import { getAggregateId } from "@/lib/sync/operationRules";
+import { getAggregateId, isPhotoDeletion } from "@/lib/sync/operationRules";
 import type { PhotoUpload, QueuedOperation } from "@/lib/sync/types";
 
 type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
@@ -40,8 +40,8 @@ export class UploadQueue {
     );
   }
 
-  /** A stored photo record stands for its upload, and a stored deletion ends it. */
-  async applyOperations(operations: readonly QueuedOperation[]): Promise<void> {
+  /** Adds in memory only: after a restart, the stored operations add them again. */
+  addUploads(operations: readonly QueuedOperation[]): void {
     const addedEntries = operations
       .filter(({ has_photo_file }) => has_photo_file)
       .map(({ operation, subject_label }): [string, PhotoUpload] => [
@@ -54,12 +54,21 @@ export class UploadQueue {
       ]);
     if (addedEntries.length > 0)
       this.uploads = new Map([...this.uploads, ...addedEntries]);
+  }
 
-    for (const { operation } of operations) {
-      if (operation.table === "photos" && operation.op === "delete") {
-        await this.removeUpload(operation.record_id);
-      }
-    }
+  /** A pending deletion only suspends an upload, since the server may reject it. */
+  getActiveUploads(
+    operations: readonly QueuedOperation[],
+  ): ReadonlyMap<string, PhotoUpload> {
+    const deletions = operations.filter(
+      ({ operation, state }) =>
+        state === "pending" && isPhotoDeletion(operation),
+    );
+    if (deletions.length === 0) return this.uploads;
+    const activeUploads = new Map(this.uploads);
+    for (const { operation } of deletions)
+      activeUploads.delete(operation.record_id);
+    return activeUploads;
   }
 
   /** Changes the upload in memory. Does nothing once the upload is removed. */

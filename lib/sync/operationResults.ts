@@ -1,6 +1,10 @@
 import type { Schemas } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
-import { isEvidenceDeleted, isSuperseded } from "@/lib/sync/operationRules";
+import {
+  isEvidenceDeleted,
+  isPhotoDeletion,
+  isSuperseded,
+} from "@/lib/sync/operationRules";
 import type {
   QueuedOperation,
   RequestFailure,
@@ -45,10 +49,16 @@ export async function storeOperationResults(
   );
   const removed = [...superseded, ...completed];
 
+  // The upload is removed first, or a kill after its deletion's removal would resume it.
+  for (const { operation } of completed) {
+    if (isPhotoDeletion(operation))
+      await uploadQueue.removeUpload(operation.record_id);
+  }
+
   try {
     await confirmed.saveChanges();
     await queue.replaceOperations(rejected);
-    // An upload gets its own key before the operation that stood for it is removed.
+    // An upload gets its own key before the operation that implies it is removed.
     await uploadQueue.saveUploads(
       completed
         .filter(({ has_photo_file }) => has_photo_file)

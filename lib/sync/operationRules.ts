@@ -22,6 +22,10 @@ export function isPhotoCreation({ table, op }: OperationInput): boolean {
   return table === "photos" && op === "create";
 }
 
+export function isPhotoDeletion({ table, op }: OperationInput): boolean {
+  return table === "photos" && op === "delete";
+}
+
 /** Whether `input` only repeats the create that was last queued for its record. */
 export function isRepeatedCreation(
   input: OperationInput,

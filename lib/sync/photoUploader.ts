@@ -87,7 +87,7 @@ export class PhotoUploader {
         .filter(({ operation }) => isPhotoCreation(operation))
         .map(({ operation }) => operation.record_id),
     );
-    return [...uploadQueue.uploads.values()].filter(
+    return [...uploadQueue.getActiveUploads(queue.operations).values()].filter(
       ({ photo_id }) => !unacceptedPhotoIds.has(photo_id),
     );
   }
@@ -150,7 +150,7 @@ export class PhotoUploader {
     upload: PhotoUpload,
     failure: RequestFailure,
   ): Promise<void> {
-    const { uploadQueue } = this.database;
+    const { uploadQueue, store } = this.database;
     const attempts = upload.attempts + 1;
     this.publishUpload(upload.photo_id, {
       upload_state: "failed",
@@ -161,7 +161,7 @@ export class PhotoUploader {
         ? Date.now() + getRetryDelayMs(attempts)
         : null,
     });
-    const failedUpload = uploadQueue.uploads.get(upload.photo_id);
+    const failedUpload = store.getState().photoUploads.get(upload.photo_id);
     if (failedUpload && isUploadRejected(failedUpload)) {
       this.emitEvent({ type: "upload_rejection", upload: failedUpload });
     }

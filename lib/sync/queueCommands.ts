@@ -2,6 +2,7 @@
 import type { Schemas } from "@/lib/api/types";
 import { canDeletePhoto } from "@/lib/assignments/statusRules";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { removeDanglingReferences } from "@/lib/sync/danglingReferences";
 import {
   getAggregateId,
   isPhotoCreation,
@@ -49,7 +50,7 @@ export class QueueCommands {
 
   /** Makes every rejected operation of the same aggregate pending again. */
   retryOperation(operationId: string): Promise<void> {
-    const { queue, updateQueue } = this.database;
+    const { queue, store, updateQueue } = this.database;
     return updateQueue(async () => {
       const target = queue.findOperation(operationId);
       if (target?.state !== "rejected") return;
@@ -61,18 +62,24 @@ export class QueueCommands {
       const superseded = rejected.filter((queued) =>
         isSuperseded(queued, related),
       );
+      const retried = rejected.filter((queued) => !superseded.includes(queued));
+      // Without the assignment, the phone cannot tell which references are dangling.
+      const assignment = store.getState().assignments.get(aggregateId);
 
       await queue.removeOperations(superseded);
       await queue.replaceOperations(
-        rejected
-          .filter((queued) => !superseded.includes(queued))
-          .map((queued) => ({
-            ...queued,
-            operation: { ...queued.operation, id: this.getRetryId(queued) },
-            state: "pending",
-            attempts: 0,
-            last_error: null,
-          })),
+        retried.map((queued) => ({
+          ...queued,
+          operation: {
+            ...(assignment
+              ? removeDanglingReferences(queued.operation, assignment, retried)
+              : queued.operation),
+            id: this.getRetryId(queued),
+          },
+          state: "pending",
+          attempts: 0,
+          last_error: null,
+        })),
       );
     });
   }
@@ -90,9 +97,9 @@ export class QueueCommands {
   }
 
   discardPhotoUpload(photoId: string): Promise<void> {
-    const { uploadQueue, updateQueue } = this.database;
+    const { store, updateQueue } = this.database;
     return updateQueue(async () => {
-      const upload = uploadQueue.uploads.get(photoId);
+      const upload = store.getState().photoUploads.get(photoId);
       if (upload) await this.discardPhoto(photoId, upload.assignment_id);
     });
   }
@@ -165,7 +172,7 @@ export class QueueCommands {
           ...attributes,
         })),
     );
-    await uploadQueue.applyOperations(appended);
+    uploadQueue.addUploads(appended);
   }
 
   private getSubjectLabel(input: OperationInput): string {

@@ -16,14 +16,17 @@ function isKeptForRetry(photoId: string, snapshot: UserSnapshot) {
   );
 }
 
-/** With nothing pending, only a rejected photo has files on the phone. */
+/** With nothing pending, only a rejected record or upload has files on the phone. */
 export function checkOrphanedFiles(snapshot: UserSnapshot): Violation[] {
-  const queuedRecordIds = listQueuedRecordIds(snapshot);
+  const queuedRecordIds = [
+    ...listQueuedRecordIds(snapshot),
+    ...snapshot.restartedState.photoUploads.keys(),
+  ];
   return [...snapshot.files.keys()]
     .filter((path) => !queuedRecordIds.some((id) => path.includes(id)))
     .map((path) => ({
       kind: "orphaned_photo_file",
-      message: `no operation refers to ${path}`,
+      message: `no operation or upload refers to ${path}`,
     }));
 }
 
