@@ -21,8 +21,8 @@ export function subscribeToLiveUpdates(
   socket.on("changes_available", listener);
   // Events that were emitted while the socket was down are not replayed.
   socket.on("connect", listener);
-  // socket.io reconnects only a broken transport. It gives up after a refusal, and waits
-  // for ever for the answer of a connect handler that raised.
+  // socket.io reconnects only a broken transport. It does not retry a refused handshake,
+  // and has no timeout for a connect handler that raised.
   const checkTimer = setInterval(() => {
     if (!socket.connected) socket.disconnect().connect();
   }, CONNECTION_CHECK_INTERVAL_MS);

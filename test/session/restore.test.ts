@@ -46,10 +46,17 @@ test("a token that outlives a reinstall opens Sign In and is deleted", async () 
   expect(phone.adapters.tokenStore.token).toBeNull();
 });
 
-test("a disposed manager can restore its session again", async () => {
+test("dispose clears every timer", async () => {
+  const { phone } = await createSyncedPhone();
+
+  phone.sessionManager.dispose();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test("a disposed session manager can restore its session again", async () => {
   const { phone } = await createSyncedPhone();
   phone.sessionManager.dispose();
-  expect(jest.getTimerCount()).toBe(0);
 
   await phone.sessionManager.restoreSession();
   await phone.session.syncNow();

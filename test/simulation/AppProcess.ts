@@ -6,7 +6,7 @@ import type { SessionManager } from "@/lib/session/types";
 import { createPhotoBytes } from "@/test/simulation/photoBytes";
 import type { InMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
 
-/** One run of the app. It is killed just before the write that exhausts its allowance. */
+/** One run of the app. It is killed before the write that exceeds `remainingWriteCount`. */
 export class AppProcess {
   readonly sessionManager: SessionManager;
   remainingWriteCount = Infinity;

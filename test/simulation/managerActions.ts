@@ -1,6 +1,7 @@
 import type { Assignment, AssignmentStatus, Schemas } from "@/lib/api/types";
 import { canDeleteAssignment } from "@/lib/assignments/statusRules";
 import type { OfflineState } from "@/lib/store/types";
+import { buildFlagResolution, getUnresolvedFlags } from "@/lib/timeline/flags";
 import type {
   SimulatedUser,
   UserAction,
@@ -127,17 +128,9 @@ const deleteAssignment: UserAction = async (user, state) => {
 
 const resolveFlag: UserAction = async (user, { assignments }) => {
   const note = user.random.pickItem(
-    [...assignments.values()]
-      .flatMap(({ timeline_notes }) => timeline_notes)
-      .filter(({ is_flagged, resolved_at }) => is_flagged && !resolved_at),
+    [...assignments.values()].flatMap(getUnresolvedFlags),
   );
-  if (!note) return;
-  await user.saveChanges({
-    table: "timeline_notes",
-    op: "update",
-    record_id: note.id,
-    payload: { assignment_id: note.assignment_id, is_resolved: true },
-  });
+  if (note) await user.saveChanges(buildFlagResolution(note));
 };
 
 export const MANAGER_ACTION_WEIGHTS: [UserAction, number][] = [

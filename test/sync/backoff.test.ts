@@ -1,8 +1,8 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { buildAttemptCreation } from "@/test/support/operationInputs";
 import { settleRequest } from "@/test/support/httpResponses";
 import { createSyncedPhone } from "@/test/support/TestPhone";
-
-const HOUR_MS = 3_600_000;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -25,7 +25,7 @@ test.each([429, 503])(
     await phone.session.enqueueOperations([
       buildAttemptCreation(assignment.id),
     ]);
-    await jest.advanceTimersByTimeAsync(HOUR_MS / 2);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour / 2);
 
     const delaysMs = requestTimesMs
       .slice(1)
@@ -67,7 +67,7 @@ test.each([
     );
 
     await phone.session.enqueueOperations(buildAttempts(assignment.id));
-    await jest.advanceTimersByTimeAsync(HOUR_MS / 2);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour / 2);
 
     expect(server.getAssignment(assignment.id).attempts).toMatchObject([
       { note: "first" },
@@ -83,7 +83,7 @@ test("after an outage, the schedule starts again at 5 s", async () => {
   const { phone, assignment } = await createSyncedPhone();
   phone.network.isOffline = true;
   await phone.session.enqueueOperations(buildAttempts(assignment.id));
-  await jest.advanceTimersByTimeAsync(HOUR_MS / 10);
+  await jest.advanceTimersByTimeAsync(millisecondsInHour / 10);
 
   phone.network.isOffline = false;
   phone.network.loseNextResponse("/sync/ops");
@@ -99,7 +99,7 @@ test("status 500 rejects nothing while pulls fail too", async () => {
   phone.network.stubResponses("/sync", 500);
 
   await phone.session.enqueueOperations([buildAttemptCreation(assignment.id)]);
-  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInHour);
 
   expect(phone.state.queuedOperations).toMatchObject([{ state: "pending" }]);
 });

@@ -1,10 +1,10 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import {
   buildAttemptCreation,
   buildRecoveryCreation,
 } from "@/test/support/operationInputs";
 import { createSyncedPhone } from "@/test/support/TestPhone";
-
-const DAY_MS = 86_400_000;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -17,8 +17,8 @@ test("a clock set back by a day changes neither the order nor the retry", async 
   await jest.advanceTimersByTimeAsync(0);
   restoreServer();
 
-  jest.setSystemTime(Date.now() - DAY_MS);
-  server.clockOffsetMs = DAY_MS;
+  jest.setSystemTime(Date.now() - millisecondsInDay);
+  server.clockOffsetMs = millisecondsInDay;
   await phone.session.enqueueOperations([
     buildAttemptCreation(assignment.id, { note: "second" }),
   ]);
@@ -28,7 +28,7 @@ test("a clock set back by a day changes neither the order nor the retry", async 
     { note: "first" },
     { note: "second" },
   ]);
-  expect(phone.state.serverClockOffsetMs).toBe(DAY_MS);
+  expect(phone.state.serverClockOffsetMs).toBe(millisecondsInDay);
 });
 
 test.each([
@@ -44,7 +44,7 @@ test.each([
     });
     await phone.session.syncNow();
 
-    server.clockOffsetMs = ageDays * DAY_MS;
+    server.clockOffsetMs = ageDays * millisecondsInDay;
     await phone.session.syncNow();
 
     expect(phone.state.assignments.size).toBe(expectedCount);
@@ -63,21 +63,29 @@ test("a closed assignment with an unresolved flag does not expire", async () => 
   await phone.session.enqueueOperations([buildRecoveryCreation(assignment.id)]);
   await phone.session.syncNow();
 
-  server.clockOffsetMs = 31 * DAY_MS;
+  server.clockOffsetMs = 31 * millisecondsInDay;
   await phone.session.syncNow();
 
   expect([...phone.state.assignments.keys()]).toEqual([assignment.id]);
 });
 
-test("past run lists and acknowledged alerts expire, and an unacknowledged alert does not", async () => {
+test("a past run list expires", async () => {
   const { server, phone, agent, assignment } = await createSyncedPhone();
   server.addRunList(agent, [assignment.id]);
-  server.addHoldAlert(agent, { acknowledged_at: new Date().toISOString() });
-  const unacknowledgedAlert = server.addHoldAlert(agent);
 
-  server.clockOffsetMs = 31 * DAY_MS;
+  server.clockOffsetMs = 31 * millisecondsInDay;
   await phone.session.syncNow();
 
   expect(phone.state.runLists.size).toBe(0);
+});
+
+test("only an acknowledged alert expires", async () => {
+  const { server, phone, agent } = await createSyncedPhone();
+  server.addHoldAlert(agent, { acknowledged_at: new Date().toISOString() });
+  const unacknowledgedAlert = server.addHoldAlert(agent);
+
+  server.clockOffsetMs = 31 * millisecondsInDay;
+  await phone.session.syncNow();
+
   expect([...phone.state.holdAlerts.values()]).toEqual([unacknowledgedAlert]);
 });

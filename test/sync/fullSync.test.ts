@@ -49,7 +49,7 @@ test("an interrupted full sync keeps the old records, and replaces them after a 
   expect(phone.adapters.storage.findKeys(assignment.id)).toEqual([]);
 });
 
-test("after the server goes back in time, the phone takes its older records and keeps the queue", async () => {
+test("after a backup is restored, the phone takes its older records and keeps the queue", async () => {
   const { server, phone, agent, assignment } = await createSyncedPhone();
   phone.network.stubResponses("/sync/ops", 503);
   await phone.session.enqueueOperations([buildAttemptCreation(assignment.id)]);

@@ -36,7 +36,7 @@ async function subscribeOnRealServer() {
   return { socket, emitter };
 }
 
-function provokeRefusal(socket: Socket) {
+function sendInvalidToken(socket: Socket) {
   socket.auth = { token: "invalid" };
   return new Promise((resolve) => socket.once("connect_error", resolve));
 }
@@ -47,7 +47,7 @@ function stallHandshake(socket: Socket) {
 }
 
 test.each([
-  ["is refused", provokeRefusal],
+  ["is refused", sendInvalidToken],
   ["gets no answer", stallHandshake],
 ])("a socket whose handshake %s connects again", async (_, failHandshake) => {
   const { socket, emitter } = await subscribeOnRealServer();
@@ -62,7 +62,7 @@ test.each([
 
 test("unsubscribing ends the attempts to connect", async () => {
   const { socket } = await subscribeOnRealServer();
-  await provokeRefusal(socket);
+  await sendInvalidToken(socket);
 
   unsubscribe();
   jest.advanceTimersByTime(CONNECTION_CHECK_INTERVAL_MS);

@@ -121,16 +121,23 @@ test("a conflict is announced and leaves the queue", async () => {
   expect(phone.state.queuedOperations).toEqual([]);
 });
 
-test("a draft survives a restart until it is deleted", async () => {
+test("a draft survives a restart", async () => {
   const { phone } = await createSyncedPhone();
   await phone.session.drafts.saveDraft("attempt:1", { note: "Blue tarp" });
-  await phone.session.drafts.saveDraft("attempt:2", { note: "No answer" });
-  await phone.session.drafts.deleteDraft("attempt:2");
 
   await phone.restartApp();
 
   expect(phone.session.drafts.getDraft("attempt:1")).toEqual({
     note: "Blue tarp",
   });
-  expect(phone.session.drafts.getDraft("attempt:2")).toBeUndefined();
+});
+
+test("a deleted draft is absent after a restart", async () => {
+  const { phone } = await createSyncedPhone();
+  await phone.session.drafts.saveDraft("attempt:1", { note: "Blue tarp" });
+  await phone.session.drafts.deleteDraft("attempt:1");
+
+  await phone.restartApp();
+
+  expect(phone.session.drafts.getDraft("attempt:1")).toBeUndefined();
 });

@@ -4,8 +4,8 @@ import { createSyncedPhone, TestPhone } from "@/test/support/TestPhone";
 
 beforeEach(() => jest.useFakeTimers());
 
-/** Runs a shift, and copies the phone's disk just before write number `killIndex`. */
-async function runShiftUntilKilled(killIndex: number) {
+/** Saves and syncs evidence, and copies the storage just before write number `killIndex`. */
+async function runScenarioUntilKilled(killIndex: number) {
   const { server, phone, manager, agent, otherAgent, assignment } =
     await createSyncedPhone();
   const reassigned = server.addAssignment(agent);
@@ -37,12 +37,12 @@ async function runShiftUntilKilled(killIndex: number) {
 }
 
 test("a kill between any two storage writes loses no saved change and no photo file", async () => {
-  const { writeCount } = await runShiftUntilKilled(Infinity);
+  const { writeCount } = await runScenarioUntilKilled(Infinity);
   expect(writeCount).toBeGreaterThan(15);
 
   for (let killIndex = 0; killIndex < writeCount; killIndex++) {
     const { server, assignment, restartedPhone, savedIds } =
-      await runShiftUntilKilled(killIndex);
+      await runScenarioUntilKilled(killIndex);
 
     await restartedPhone.restartApp();
     await jest.advanceTimersByTimeAsync(3000);

@@ -9,13 +9,21 @@ beforeEach(() => {
 });
 
 describe("when storage is full", () => {
-  test("a save fails, and nothing claims to be saved", async () => {
+  test("a save fails and changes no record", async () => {
     const { phone, assignment } = await createSyncedPhone();
     phone.adapters.storage.isFull = true;
 
     await expect(
       phone.session.enqueueOperations([buildAttemptCreation(assignment.id)]),
     ).rejects.toThrow("full");
+
+    expect(phone.state.assignments.get(assignment.id)).toEqual(assignment);
+  });
+
+  test("adding a photo fails and leaves no record or file", async () => {
+    const { phone, assignment } = await createSyncedPhone();
+    phone.adapters.storage.isFull = true;
+
     await expect(phone.addPhoto(assignment.id)).rejects.toThrow("full");
 
     expect(phone.state.assignments.get(assignment.id)).toEqual(assignment);

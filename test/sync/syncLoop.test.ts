@@ -4,16 +4,34 @@ import { createSyncedPhone, TestPhone } from "@/test/support/TestPhone";
 
 beforeEach(() => jest.useFakeTimers());
 
-test("the phone pulls every 3 seconds in the foreground only, and on its return", async () => {
+async function createBackgroundedPhone() {
   const { phone } = await createSyncedPhone();
-  phone.network.requests = [];
-  await jest.advanceTimersByTimeAsync(3 * PULL_INTERVAL_MS);
-  expect(phone.network.requests).toHaveLength(3);
-
   phone.adapters.emitAppState(false);
   await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
   phone.network.requests = [];
+  return phone;
+}
+
+test("the phone pulls every 3 seconds in the foreground", async () => {
+  const { phone } = await createSyncedPhone();
+  phone.network.requests = [];
+
+  await jest.advanceTimersByTimeAsync(3 * PULL_INTERVAL_MS);
+
+  expect(phone.network.requests).toHaveLength(3);
+});
+
+test("the phone does not poll in the background", async () => {
+  const phone = await createBackgroundedPhone();
+
   await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(phone.network.requests).toEqual([]);
+});
+
+test("the phone pulls on its return to the foreground", async () => {
+  const phone = await createBackgroundedPhone();
+
   phone.adapters.emitAppState(true);
   await jest.advanceTimersByTimeAsync(0);
 

@@ -43,6 +43,7 @@ SAME_COMPANY_CALLERS = ["manager", "other_manager", "agent", "other_agent"]
 FOREIGN_CALLERS = ["foreign_manager", "foreign_agent"]
 AGENTS = ["agent", "other_agent", "foreign_agent"]
 MANAGERS = ["manager", "other_manager", "foreign_manager"]
+INVALID_TOKEN_STATES = ["missing", "forged", "expired", "revoked"]
 IMPORTED_DEBTOR_NAME = "Imported Debtor"
 
 

@@ -8,6 +8,7 @@ from hookline.api.schema_types import RECORD_ID_PATTERN
 from hookline.users.models import User
 from tests.access.operation_cases import OPERATION_CASES
 from tests.access.route_cases import send_request
+from tests.access.scenario import INVALID_TOKEN_STATES
 from tests.access.stored_state import assert_state_unchanged, find_leaks
 from tests.support.openapi import OPERATION_SCHEMAS, walk_schema
 from tests.support.operations import build_attempt, build_run_list
@@ -77,7 +78,7 @@ def test_only_the_permitted_caller_succeeds(scenario, name):
     push_accepted(scenario.clients[rule.permitted_caller], operation)
 
 
-@pytest.mark.parametrize("state", ["missing", "forged", "expired", "revoked"])
+@pytest.mark.parametrize("state", INVALID_TOKEN_STATES)
 @pytest.mark.parametrize("caller", ["agent", "manager"])
 def test_invalid_token_pushes_no_operation(scenario, caller, state):
     token = scenario.create_invalid_tokens(caller)[state]

@@ -9,6 +9,7 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 from hookline.sync.live_updates import MAX_MESSAGE_BYTES
 from hookline.sync.notifications import list_rooms
 from tests.access.route_cases import UNRELATED_CALLERS
+from tests.access.scenario import INVALID_TOKEN_STATES
 from tests.support.operations import build_attempt
 from tests.support.processes import reserve_closed_port, serve_wsgi_app, wait_until
 from tests.support.sync import push_accepted
@@ -32,7 +33,7 @@ def connect_socket(app):
         yield connect_client
 
 
-@pytest.mark.parametrize("state", ["missing", "forged", "expired", "revoked"])
+@pytest.mark.parametrize("state", INVALID_TOKEN_STATES)
 def test_invalid_token_is_refused(scenario, connect_socket, state):
     with pytest.raises(SocketConnectionError):
         connect_socket(token=scenario.create_invalid_tokens("agent")[state])
