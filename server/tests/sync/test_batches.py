@@ -94,3 +94,22 @@ def test_two_reassignments_in_a_batch_remove_the_stop_once(
 
     [stop] = body["run_lists"][0]["stops"]
     assert (stop["assignment_id"], stop["position"]) == (kept_id, 1)
+
+
+def test_reassignments_in_a_batch_leave_no_gap_in_a_run_list(
+    manager_client, agent_client, agent
+):
+    assignment_ids = [create_assignment(manager_client, agent) for _ in range(6)]
+    push_accepted(agent_client, build_run_list(assignment_ids))
+    updates = [
+        build_assignment_update(assignment_ids[index], agent_id=None)
+        for index in (1, 4, 2)
+    ]
+
+    [run_list] = push_accepted(manager_client, *updates)["run_lists"]
+
+    assert {stop["position"]: stop["assignment_id"] for stop in run_list["stops"]} == {
+        1: assignment_ids[0],
+        2: assignment_ids[3],
+        3: assignment_ids[5],
+    }
