@@ -36,6 +36,8 @@ module.exports = {
   globalSetup: "<rootDir>/test/support/realServer/globalSetup.ts",
   globalTeardown: "<rootDir>/test/support/realServer/globalTeardown.ts",
   testTimeout: 120_000,
+  // A worker keeps the modules of every file that it ran, so it is restarted in time.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...SHARED_OPTIONS,
