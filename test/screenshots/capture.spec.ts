@@ -10,6 +10,8 @@ import {
 } from "@/test/support/operationInputs";
 import type { TestCompany } from "@/test/support/realServer/testCompany";
 
+/** The browser can take seconds to encode each photo on a busy machine. */
+const PHOTO_ENCODING_TIMEOUT_MS = 60_000;
 const LONG_TEXT =
   "Neighbor says the truck leaves before five and is usually back after midnight, parked behind the locked side gate next to the boat trailer.";
 
@@ -143,7 +145,9 @@ test("unsent photos", async ({ company, seededCompany, openPhone }) => {
   await expect(page.getByText("Still to arrive")).toBeVisible();
   await goOffline();
   await pickFromGallery(page, await downloadSeededPhotos(seededCompany, 3));
-  await expect(page.getByText("Queued")).toHaveCount(3);
+  await expect(page.getByText("Queued")).toHaveCount(3, {
+    timeout: PHOTO_ENCODING_TIMEOUT_MS,
+  });
   await captureScreen(page, "photos-offline");
 
   await page.route(
