@@ -127,7 +127,10 @@ ROUTE_CASES = {
     "DELETE /invitations/{invitation_id}": RouteCase(COMPANY_MANAGER),
     "POST /exports/assignments": RouteCase(
         ANY_MANAGER,
-        lambda scenario: {"assignment_ids": [scenario.records["agent"].assignment_id]},
+        lambda scenario: {
+            "assignment_ids": [scenario.records["agent"].assignment_id],
+            "archive_filter": {"search": "", "client_name": None},
+        },
     ),
     "POST /imports": RouteCase(
         ANY_MANAGER,
