@@ -12,9 +12,9 @@ import { formatCount } from "@/lib/format/text";
 /** A Date, epoch milliseconds or an ISO timestamp. Pass a date-only string through `parseISO`. */
 type Instant = Date | number | string;
 
-/** "11:42 PM" */
+/** "11:42 PM", with a no-break space so that "PM" never wraps alone. */
 export function formatTime(instant: Instant): string {
-  return format(instant, "h:mm a");
+  return format(instant, "h:mm\u00A0a");
 }
 
 function formatDate(instant: Instant): string {

@@ -209,10 +209,10 @@ describe("with a wrong phone clock", () => {
   });
 
   test.each([
-    [6, "Alex Agent · Jan 5, 2020, 2:00 AM"],
+    [6, "Alex Agent · Jan 5, 2020, 2:00\u00A0AM"],
     [
       4,
-      "Alex Agent · Jan 4, 2020, 2:00 AM · received on Jan 5, 2020 at 2:00 AM",
+      "Alex Agent · Jan 4, 2020, 2:00\u00A0AM · received on Jan 5, 2020 at 2:00\u00A0AM",
     ],
   ])(
     "shows the server's time when the phone's day is %i instead of 5",

@@ -20,7 +20,7 @@ test.each([
     "recovered_at",
     new Date(2020, 0, 5, 23, 40).toISOString(),
     null,
-    "Recovered: Jan 5, 2020, 11:40 PM",
+    "Recovered: Jan 5, 2020, 11:40\u00A0PM",
   ],
 ])("formats the value of %s", (field, value, previous_value, expectedLine) => {
   expect(describeFields([{ field, value, previous_value }], users)).toEqual([
