@@ -67,7 +67,11 @@ export function AgentScreen({ agentId }: { agentId: string }): ReactNode {
   }
   if (agent?.role !== "agent")
     return (
-      <NotFoundScreen title="Agent" message="This agent isn’t on your team." />
+      <NotFoundScreen
+        title="Agent"
+        message="This agent isn’t on your team."
+        destination={{ label: "Go to Team", href: "/team" }}
+      />
     );
   return (
     <Screen

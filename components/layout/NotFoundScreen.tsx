@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useRouter, type Href } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
@@ -6,10 +6,21 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 
+interface Destination {
+  label: string;
+  href: Href;
+}
+
+const ASSIGNMENTS_DESTINATION: Destination = {
+  label: "Go to Assignments",
+  href: "/assignments",
+};
+
 interface NotFoundScreenProps extends PropsWithChildren {
   title: string;
   message: string;
-  /** Replaces Go to Assignments as the main action. */
+  destination?: Destination;
+  /** Replaces `destination` as the main action. */
   footer?: ReactNode;
 }
 
@@ -17,6 +28,7 @@ interface NotFoundScreenProps extends PropsWithChildren {
 export function NotFoundScreen({
   title,
   message,
+  destination = ASSIGNMENTS_DESTINATION,
   footer,
   children,
 }: NotFoundScreenProps): ReactNode {
@@ -27,9 +39,9 @@ export function NotFoundScreen({
         {children}
         <EmptyState icon="help-circle" title="Not found" message={message}>
           <Button
-            label="Go to Assignments"
+            label={destination.label}
             variant={footer ? "secondary" : "primary"}
-            onPress={() => router.dismissTo("/assignments")}
+            onPress={() => router.dismissTo(destination.href)}
           />
         </EmptyState>
       </ScrollContent>

@@ -60,6 +60,10 @@ function SelectedReport({
       <NotFoundScreen
         title="Condition Report"
         message="This report isn’t on the assignment. It may have been a draft that was deleted."
+        destination={{
+          label: "Back to the assignment",
+          href: `/assignments/${assignment.id}`,
+        }}
       />
     );
   }

@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from "react";
 import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
-import { useOfflineState } from "@/hooks/useOfflineState";
+import { useIsManager, useOfflineState } from "@/hooks/useOfflineState";
 import type { RunList } from "@/lib/api/types";
 
 export interface RunListProps {
@@ -19,6 +19,7 @@ export function RunListRoute({
 }): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const runList = useOfflineState(({ runLists }) => runLists.get(id));
+  const isManager = useIsManager();
   const hasCompletedFirstSync = useOfflineState(
     (state) => state.hasCompletedFirstSync,
   );
@@ -29,6 +30,11 @@ export function RunListRoute({
       <NotFoundScreen
         title="Run list"
         message="This run list isn’t on your phone. It may have been deleted."
+        destination={
+          isManager
+            ? undefined
+            : { label: "Go to Run Lists", href: "/run-lists" }
+        }
       />
     );
   }
