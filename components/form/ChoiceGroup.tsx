@@ -15,6 +15,7 @@ const MIN_WIDTH_BY_COLUMN_COUNT = {
   1: "100%",
   2: "48.2%",
   3: "31.1%",
+  4: "22.5%",
 } as const;
 
 export type ChoiceOption<Value> = Option<Value> & { icon?: IconName };

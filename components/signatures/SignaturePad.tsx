@@ -10,6 +10,7 @@ import Svg, { G, Path } from "react-native-svg";
 import { Text } from "@/components/ui/Text";
 import { COLORS, RADII, SIGNATURE_COLORS, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
 import {
   createStroke,
   PAD_HEIGHT,
@@ -19,6 +20,8 @@ import {
 } from "@/lib/signatures/strokes";
 
 const STROKE_WIDTH = 5;
+/** Fits the whole pad between the header and the footer of a phone in landscape. */
+const MAX_COMPACT_WIDTH = 320;
 
 interface StrokeListeners {
   /** Keep both callbacks stable: a new one restarts the stroke in progress. */
@@ -72,6 +75,7 @@ export function SignaturePad({
   onStrokeEnd,
 }: SignaturePadProps): ReactNode {
   const styles = useStyles();
+  const { hasCompactHeight } = useLayout();
   const [viewWidth, setViewWidth] = useState(PAD_WIDTH);
   const [activePath, setActivePath] = useState<string | null>(null);
   const gesture = useMemo(
@@ -86,7 +90,13 @@ export function SignaturePad({
   const isEmpty = strokes.length === 0 && activePath === null;
 
   return (
-    <View style={[styles.frame, hasError && styles.invalid]}>
+    <View
+      style={[
+        styles.frame,
+        hasCompactHeight && styles.compact,
+        hasError && styles.invalid,
+      ]}
+    >
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -138,6 +148,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  compact: { alignSelf: "center", width: "100%", maxWidth: MAX_COMPACT_WIDTH },
   invalid: { borderColor: colors.danger },
   canvas: {
     width: "100%",

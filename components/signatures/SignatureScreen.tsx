@@ -14,6 +14,7 @@ import { SignaturePad } from "@/components/signatures/SignaturePad";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { useSignatureForm } from "@/hooks/signatures/useSignatureForm";
+import { useLayout } from "@/hooks/useLayout";
 import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 import { createOptions } from "@/lib/forms/options";
@@ -25,6 +26,7 @@ const ROLE_OPTIONS = createOptions(SIGNER_ROLE_LABELS);
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
+  const { isLandscape } = useLayout();
   const canvasRef = useRef<View>(null);
   const { form, submitForm } = useSignatureForm(assignment, canvasRef);
   const {
@@ -87,6 +89,7 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
           name="signer_role"
           label="Role"
           options={ROLE_OPTIONS}
+          columnCount={isLandscape ? 4 : 2}
         />
         <TextField
           control={control}

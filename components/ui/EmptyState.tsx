@@ -6,6 +6,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { SPACING, type Tone } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -23,9 +24,10 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactNode {
+  const { hasCompactHeight } = useLayout();
   return (
     <Column gap={20} align="center" justify="center" style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={92} />
+      {!hasCompactHeight && <IconTile icon={icon} tone={tone} size={92} />}
       <Column gap={SPACING.small}>
         <Text variant="heading" align="center" role="heading">
           {title}
