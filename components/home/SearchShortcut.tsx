@@ -8,10 +8,12 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { VinScanButton } from "@/components/vin/VinScanButton";
 import { SPACING } from "@/constants/theme";
+import { useSearchPlaceholder } from "@/hooks/assignments/useSearchPlaceholder";
 
 /** Looks like the search bar of Assignments, and opens it with the keyboard up. */
 export function SearchShortcut(): ReactNode {
   const router = useRouter();
+  const placeholder = useSearchPlaceholder();
   return (
     <InputFrame
       trailing={
@@ -29,7 +31,7 @@ export function SearchShortcut(): ReactNode {
       >
         <Icon name="search" size={19} />
         <Text color="secondaryText" numberOfLines={1}>
-          Plate, VIN, case or surname
+          {placeholder}
         </Text>
       </Touchable>
     </InputFrame>

@@ -93,7 +93,15 @@ function NoticeToast({
   return (
     <Row gap={0} role="status" style={[styles.card, styles.notice]}>
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
-      <Row gap={SPACING.tiny} fill wrap style={styles.noticeContent}>
+      <Row
+        gap={SPACING.tiny}
+        fill
+        wrap
+        style={[
+          styles.noticeContent,
+          hasLargeText && action && styles.stackedContent,
+        ]}
+      >
         <Text
           variant="bodyStrong"
           style={[styles.message, hasLargeText && styles.fullWidthMessage]}
@@ -149,6 +157,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.card,
   },
   noticeContent: { marginLeft: 10 },
+  stackedContent: { paddingBottom: SPACING.small },
   message: { flexBasis: "55%", flexGrow: 1, paddingVertical: SPACING.small },
   fullWidthMessage: { flexBasis: "100%" },
 }));

@@ -17,12 +17,14 @@ import { useStopSelection } from "@/hooks/runLists/useStopSelection";
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useLayout } from "@/hooks/useLayout";
 import type { RunList } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/text";
 import { insertStops } from "@/lib/runLists/stopOrder";
 
 export function AddStopsScreen({ runList }: RunListProps): ReactNode {
   const goBack = useGoBack();
+  const { hasLargeText } = useLayout();
   const updateStops = useStopUpdate();
   const [search, setSearch] = useState("");
   // Keeps the added rows on screen while it closes.
@@ -60,7 +62,7 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
           <EmptyState
             icon="checkmark-done"
             title="Nothing to add"
-            message="You have no Open or Located assignments that aren’t on this list. New ones show up here as the office sends them."
+            message="You have no more Open or Located assignments. New ones show up here as the office sends them."
           />
         </ScrollContent>
       </Screen>
@@ -86,7 +88,7 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
         <Column gap={SPACING.small} style={styles.search}>
           <SearchBar
             value={search}
-            placeholder="Town, ZIP, plate or name"
+            placeholder={hasLargeText ? "Search" : "Town, ZIP, plate or name"}
             maxLength={MAX_NAME_LENGTH}
             onChangeText={setSearch}
           />

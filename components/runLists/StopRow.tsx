@@ -18,6 +18,8 @@ import { describeStop, getStopTitle } from "@/lib/runLists/labels";
 import type { ResolvedStop } from "@/lib/runLists/progress";
 
 const BADGE_SIZE = 30;
+/** A larger number would stretch the badge into an oval. */
+const MAX_BADGE_FONT_SCALE = 1.5;
 const MOVE_ACTIONS = [
   { name: "moveUp", label: "Move up" },
   { name: "moveDown", label: "Move down" },
@@ -46,7 +48,11 @@ function StopBadge({ state, position }: ResolvedStop): ReactNode {
       {badgeIcon ? (
         <Icon name={badgeIcon} size={17} color={badgeContentColor} />
       ) : (
-        <Text variant="captionStrong" color={badgeContentColor}>
+        <Text
+          variant="captionStrong"
+          color={badgeContentColor}
+          maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}
+        >
           {position}
         </Text>
       )}

@@ -18,7 +18,7 @@ export function ValueCells({ cells }: { cells: LabelledValue[] }): ReactNode {
       {cells.map(({ label, value, isIdentifier }) => (
         <View key={label} style={styles.cell}>
           <Text variant="label">{label}</Text>
-          <Text variant={isIdentifier ? "identifier" : "bodyStrong"}>
+          <Text variant={isIdentifier && value ? "identifier" : "bodyStrong"}>
             {value || MISSING_VALUE_TEXT}
           </Text>
         </View>

@@ -13,11 +13,10 @@ import { SearchBar } from "@/components/ui/SearchBar";
 import { VinScanButton } from "@/components/vin/VinScanButton";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
+import { useSearchPlaceholder } from "@/hooks/assignments/useSearchPlaceholder";
 import { useLayout } from "@/hooks/useLayout";
 import { useIsManager } from "@/hooks/useOfflineState";
 import type { StatusCounts } from "@/lib/assignments/statusCounts";
-
-const MIN_FULL_PLACEHOLDER_WIDTH = 360;
 
 interface ListToolbarProps extends FilterProps {
   searchText: string;
@@ -35,20 +34,17 @@ export function ListToolbar({
   onChangeSearchText,
   ...filterProps
 }: ListToolbarProps): ReactNode {
-  const { contentWidth, hasLargeText, hasCompactHeight } = useLayout();
+  const { hasCompactHeight } = useLayout();
   const isManager = useIsManager();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const searchHint =
-    contentWidth < MIN_FULL_PLACEHOLDER_WIDTH
-      ? "Plate, VIN, case, name"
-      : "Plate, VIN, case or surname";
+  const placeholder = useSearchPlaceholder();
   return (
     <View style={styles.toolbar}>
       <View style={hasCompactHeight && styles.singleLine}>
         <View style={[styles.search, hasCompactHeight && styles.inlineSearch]}>
           <SearchBar
             value={searchText}
-            placeholder={hasLargeText ? "Search" : searchHint}
+            placeholder={placeholder}
             autoFocus={autoFocus}
             maxLength={MAX_NAME_LENGTH}
             onChangeText={onChangeSearchText}

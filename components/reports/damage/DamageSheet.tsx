@@ -13,6 +13,7 @@ import { useSession } from "@/context/SessionContext";
 import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDraftForm } from "@/hooks/useDraftForm";
+import { useLayout } from "@/hooks/useLayout";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { joinDetails } from "@/lib/format/text";
 import { createOptions } from "@/lib/forms/options";
@@ -56,6 +57,7 @@ export function DamageSheet({
   onClose,
 }: DamageSheetProps): ReactNode {
   const { drafts } = useSession();
+  const { hasLargeText } = useLayout();
   const requestConfirmation = useConfirmation();
   const [isRestoredDraft] = useState(
     () => drafts.getDraft(draftKey) !== undefined,
@@ -106,6 +108,7 @@ export function DamageSheet({
             <Button
               label="Remove"
               variant="destructiveSecondary"
+              fill={hasLargeText}
               onPress={removeItem}
             />
           )}
