@@ -14,12 +14,15 @@ import { Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
 import { extractVin } from "@/lib/vin/extractVin";
 
 const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ["code39", "code128", "datamatrix", "qr"],
 };
 const TARGET_HEIGHT = 150;
+/** Leaves room for the hint or warning below the target on a phone in landscape. */
+const COMPACT_TARGET_HEIGHT = 90;
 
 export interface VinScannerProps {
   onScan(vin: string): void;
@@ -28,6 +31,7 @@ export interface VinScannerProps {
 
 export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
   const styles = useStyles();
+  const { hasCompactHeight } = useLayout();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [warning, setWarning] = useState<string | null>(null);
   // The camera reports a barcode on every frame until it unmounts.
@@ -59,7 +63,7 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
           }
         />
         <View style={styles.mask} />
-        <View style={styles.target}>
+        <View style={[styles.target, hasCompactHeight && styles.compactTarget]}>
           <View style={styles.guideLine} />
         </View>
         <View style={styles.mask}>
@@ -115,6 +119,7 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: 2,
     borderColor: colors.text,
   },
+  compactTarget: { height: COMPACT_TARGET_HEIGHT },
   guideLine: {
     height: 2,
     borderRadius: 1,
