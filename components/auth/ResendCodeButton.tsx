@@ -42,7 +42,7 @@ export function ResendCodeButton({
     <Button
       label={
         remainingSeconds > 0
-          ? `Send a new code in ${remainingSeconds} s`
+          ? `Send a new code in ${remainingSeconds} sec`
           : "Send a new code"
       }
       variant="secondary"

@@ -18,7 +18,7 @@ export function CompanySettingsScreen(): ReactNode {
           <EmptyState
             icon="cloud-offline"
             title="This needs a signal"
-            message="Your settings appear as soon as you’re back online."
+            message="Your settings appear as soon as you have a signal."
           />
         ) : (
           <SkeletonCards count={3} />

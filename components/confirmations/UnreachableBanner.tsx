@@ -26,7 +26,7 @@ export function UnreachableBanner({
       tone="warning"
       icon="cloud-offline"
       title="Not confirmed"
-      message={isRetrying ? "Trying again…" : `No answer. ${lastSyncMessage}.`}
+      message={isRetrying ? "Trying again…" : `No signal. ${lastSyncMessage}.`}
       trailing={
         <IconButton
           icon="refresh"

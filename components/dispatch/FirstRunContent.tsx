@@ -66,8 +66,7 @@ export function FirstRunContent({
           Welcome to Hookline
         </Text>
         <Text color="secondaryText" align="center">
-          Add your agents and assignments, then watch every attempt and recovery
-          arrive here.
+          Add your agents and assignments, then follow their work here.
         </Text>
       </Column>
       <ListCard title="Get started">
@@ -87,7 +86,7 @@ export function FirstRunContent({
         {!hasOfficePhone && (
           <ListRow
             title="Add your company details"
-            subtitle="Office phone, lots and report heading"
+            subtitle="Office phone, lots and report footer"
             leading={<IconTile icon="business" />}
             onPress={() => router.navigate("/company")}
           />

@@ -29,9 +29,9 @@ function isAgentRefused(failure: RequestFailure): boolean {
 
 function describeInterruption(failure: RequestFailure): string {
   if (failure.code === "network_error")
-    return "The connection dropped. The import carries on by itself when it’s back.";
+    return "The signal dropped. The import continues by itself when it’s back.";
   if (isTransientFailure(failure))
-    return "The server isn’t responding. The import carries on by itself when it’s back.";
+    return "The server isn’t responding. The import continues by itself when it’s back.";
   if (isAgentRefused(failure))
     return "The agent you chose is no longer active. Choose who gets the remaining assignments.";
   return describeImportFailure(failure);

@@ -43,7 +43,7 @@ export function InvitationRow({
     runRequest({
       sendRequest: (api) => resendInvitation(api, id),
       successMessage: `New code sent to ${display_name}`,
-      errorTitle: "Not resent",
+      errorTitle: "Invitation not sent",
     });
   }
 
@@ -58,7 +58,7 @@ export function InvitationRow({
     runRequest({
       sendRequest: (api) => revokeInvitation(api, id),
       successMessage: "Invitation revoked",
-      errorTitle: "Not revoked",
+      errorTitle: "Invitation not revoked",
     });
   }
 

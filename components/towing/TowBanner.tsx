@@ -47,8 +47,7 @@ function ActiveTowBanner({
           !describeLocation(towEvent) && "No location",
         )}
         action={{
-          label: "Release",
-          accessibilityLabel: "Release vehicle",
+          label: "Release vehicle",
           variant: "surface",
           onPress: () => setIsSheetOpen(true),
         }}

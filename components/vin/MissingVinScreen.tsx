@@ -16,7 +16,7 @@ export function MissingVinScreen({ assignment }: AssignmentProps): ReactNode {
   const goBack = useGoBack();
   return (
     <Screen
-      title="VIN match"
+      title="VIN check"
       footer={
         <>
           <CallOfficeButton variant="secondary" fill />

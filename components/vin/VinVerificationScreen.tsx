@@ -51,7 +51,7 @@ function VinVerificationSteps({
   const isMatch = isVinMatch(comparison);
   return (
     <Screen
-      title="VIN match"
+      title="VIN check"
       footer={
         isMatch ? (
           <Button label="Done" fill onPress={goBack} />
@@ -90,7 +90,7 @@ function VinEntryStep({ assignment, onSubmit }: VinEntryStepProps): ReactNode {
 
   return (
     <Screen
-      title="VIN match"
+      title="VIN check"
       footer={
         <>
           <Button

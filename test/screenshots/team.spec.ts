@@ -100,7 +100,7 @@ test("invitations and long names", async ({
 
   await goOffline();
   await pressButton(page, /^Resend invitation/);
-  await expect(page.getByText("Not resent")).toBeVisible();
+  await expect(page.getByText("Invitation not sent")).toBeVisible();
   await captureScreen(page, "team-request-failed");
 });
 

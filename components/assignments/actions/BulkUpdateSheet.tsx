@@ -73,7 +73,7 @@ export function BulkUpdateSheet({
           tone="warning"
           icon="cloud-offline"
           title="No signal"
-          message="The agent won’t get this until you’re back online. Call them if it can’t wait."
+          message="The agent won’t get this until you have a signal. Call them if it can’t wait."
         />
       )}
       {children}

@@ -28,7 +28,7 @@ export function PropertyStep({
             name="property_list"
             label="What you found"
             placeholder={"Child seat, back row\nToolbox, trunk"}
-            hint="One item a line. This becomes the property inventory."
+            hint="One item per line. This becomes the property inventory."
             multiline
           />
         )}
