@@ -10,6 +10,7 @@ import { ManagerButtons } from "@/components/assignments/detail/ManagerButtons";
 import { RecoveryButtons } from "@/components/assignments/detail/RecoveryButtons";
 import { Screen } from "@/components/layout/Screen";
 import { NextStopButton } from "@/components/runLists/NextStopButton";
+import { Button } from "@/components/ui/Button";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import { useIsManager } from "@/hooks/useOfflineState";
 import { isRecoverable } from "@/lib/assignments/statusRules";
@@ -34,6 +35,21 @@ export function AssignmentScreen({ assignment }: AssignmentProps): ReactNode {
         navigationMethod="replace"
       />
     );
+    if (isRecoverable(assignment) && assignment.agent_id === null) {
+      return (
+        <RecoveryButtons
+          assignment={assignment}
+          primaryButton={
+            <Button
+              label="Choose an agent"
+              icon="person-add"
+              fill
+              onPress={() => setSheetName("reassign")}
+            />
+          }
+        />
+      );
+    }
     if (isRecoverable(assignment)) {
       const stop = progress?.stops.find(
         ({ assignmentId }) => assignmentId === assignment.id,
