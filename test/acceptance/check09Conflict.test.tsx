@@ -23,15 +23,12 @@ test("notes changed offline during a hold end up on the timeline", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Save notes" }));
   await screen.findByLabelText("Sync status: Offline · 1 pending");
   await phone.goOnline();
-
-  // Once in the toast, and once on the timeline below the hold alert.
-  await waitFor(() =>
-    expect(
-      screen.getAllByText(EXPECTED_MESSAGE, { includeHiddenElements: true })
-        .length,
-    ).toBe(2),
-  );
   await acknowledgeHoldAlert();
+
+  // Once in the toast, which waits for the hold alert, and once on the timeline.
+  await waitFor(() =>
+    expect(screen.getAllByText(EXPECTED_MESSAGE).length).toBe(2),
+  );
   expect(screen.getByText("On hold")).toBeOnTheScreen();
   expect(screen.getByText("Notes: “Gate code 4471”")).toBeOnTheScreen();
   expect(await manager.getAssignment(id)).toMatchObject({
