@@ -28,8 +28,8 @@ export function removeDanglingReferences(
       ...operation,
       payload: {
         ...payload,
-        damage_items: payload.damage_items?.map(unlinkUnknownPhoto),
-        signature_ids: payload.signature_ids?.filter(isKnownRecord),
+        damage_items: payload.damage_items?.map(unlinkUnknownPhoto) ?? [],
+        signature_ids: payload.signature_ids?.filter(isKnownRecord) ?? [],
       },
     };
   }

@@ -107,3 +107,16 @@ test("Retry keeps a photo reference while the assignment is not on the phone", a
     { operation: { payload: { photo_id } }, last_error: { code: "not_found" } },
   ]);
 });
+
+test("Retry sends a report that omits signature_ids on a signed assignment", async () => {
+  const { server, phone, assignment } = await createSyncedPhone();
+  await phone.session.enqueueOperations([
+    ...buildSignatureCreations(assignment.id),
+  ]);
+  await phone.session.syncNow();
+  await enqueueAsRejected(phone, [buildReportCreation(assignment.id)]);
+
+  await retryAndSync(phone);
+
+  expect(server.getAssignment(assignment.id).condition_reports).toHaveLength(1);
+});
