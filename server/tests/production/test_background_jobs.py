@@ -1,11 +1,15 @@
 """gunicorn, the Celery worker and the scheduler, on a real Redis."""
 
+import re
 from datetime import timedelta
 
 from tests.support.accounts import NEW_PASSWORD, extract_reset_code
 from tests.support.operations import build_hold
 from tests.support.processes import wait_until
 from tests.support.sync import pull_changes, push_accepted
+
+# The scheduler logs the second message if it had not yet published its first job.
+SCHEDULER_OUTAGE_PATTERN = re.compile("Couldn't apply scheduled|beat: Connection error")
 
 
 def test_emailed_code_arrives_after_a_temporary_smtp_failure(deployment, agent):
@@ -28,7 +32,7 @@ def test_hold_alert_from_a_redis_outage_is_sent_afterwards(
     deployment.stop_redis()
     push_accepted(manager_client, build_hold(assignment_id))
     advance_time(timedelta(seconds=30))
-    wait_until(lambda: "Couldn't apply scheduled" in deployment.log_path.read_text())
+    wait_until(lambda: SCHEDULER_OUTAGE_PATTERN.search(deployment.log_path.read_text()))
 
     deployment.start_redis()
 
