@@ -9,7 +9,7 @@ from tests.support.processes import find_free_port, wait_until
 class MysqlServer:
     def __init__(self, directory):
         port = find_free_port()
-        self.url = f"mysql+pymysql://root@127.0.0.1:{port}"
+        self.url = f"mysql+pymysql://root@127.0.0.1:{port}/hookline"
         self._log_path = directory / "mysql.log"
         self._command = [
             "mysqld",
