@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
+import { pressShutter } from "@/test/e2e/support/pressShutter";
 import {
   fillField,
   pressButton,
@@ -42,7 +43,7 @@ async function logLocatedAttempt(page: Page) {
 async function takePhotos(page: Page) {
   await pressButton(page, "Add Photos");
   for (const caption of ["Front", "Rear", "Left side", "Right side"]) {
-    await pressButton(page, "Take photo");
+    await pressShutter(page);
     await page.getByLabel(`${caption}, taken`).waitFor();
   }
   await pressButton(page, "Done");
