@@ -1,7 +1,8 @@
 import { runSimulation } from "@/test/simulation/runSimulation";
 import { FAULT_WEIGHTS } from "@/test/simulation/UnreliableNetwork";
 
-const OPERATION_COUNT = 400;
+/** Large enough for the rarest fault, at 1% of requests, to occur about ten times. */
+const OPERATION_COUNT = 1_200;
 const TIMEOUT_MS = 300_000;
 
 test(
