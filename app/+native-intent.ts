@@ -1,4 +1,4 @@
-import { setPendingLink } from "@/lib/navigation/pendingLink";
+import { setPendingLink } from "@/lib/accounts/signIn";
 
 /**
  * expo-router calls this with the launch URL and every later link. It silently drops

@@ -9,7 +9,7 @@ import {
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useRequiredContext } from "@/context/useRequiredContext";
-import { PhotoImportQueue } from "@/lib/photos/photoImportQueue";
+import { PhotoImportQueue } from "@/lib/evidence/photoImportQueue";
 
 const PhotoImportContext = createContext<PhotoImportQueue | null>(null);
 

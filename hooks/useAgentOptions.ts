@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { createAgentOptions } from "@/lib/assignments/agentOptions";
+import { createAgentOptions } from "@/lib/assignments/options";
 import type { Option } from "@/lib/forms/options";
 
 export function useAgentOptions(): Option<string>[] {

@@ -4,7 +4,7 @@ import { useSession } from "@/context/SessionContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { Assignment } from "@/lib/api/types";
-import { fetchAssignment } from "@/lib/assignments/assignmentRequests";
+import { fetchAssignment } from "@/lib/assignments/updates";
 
 export type AssignmentLookup =
   | { status: "found"; assignment: Assignment }

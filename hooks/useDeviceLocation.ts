@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useForegroundListener } from "@/hooks/useForegroundListener";
 import type { Coordinates, LocationResult } from "@/lib/device/adapters";
-import { findPosition } from "@/lib/location/findPosition";
+import { findPosition } from "@/lib/location/position";
 
 export interface DeviceLocation {
   /** `unavailable` after 5 seconds without a fix. A later fix still makes it `found`. */

@@ -1,6 +1,6 @@
 import { useToast } from "@/hooks/useToast";
 import { openPhoneCall } from "@/lib/device/externalLinks";
-import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
+import { formatPhoneNumber } from "@/lib/format/text";
 
 /** Returns `callNumber`, which shows the number on a device that cannot dial it. */
 export function usePhoneCall(): (phoneNumber: string) => void {

@@ -2,7 +2,7 @@ import { useCallback, useRef } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput } from "@/lib/api/types";
 
 const SAVE_FAILURE_MESSAGE =
   "Not saved. Your phone may be out of space. Free some up and try again.";

@@ -4,11 +4,11 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
 import { describeRequestError } from "@/lib/api/failureMessages";
-import type { SharedDocument } from "@/lib/device/adapters";
 import {
   downloadDocument,
   type DocumentDownload,
-} from "@/lib/documents/downloadDocument";
+} from "@/lib/assignments/documents";
+import type { SharedDocument } from "@/lib/device/adapters";
 
 interface DocumentSharing {
   shareDocument(download: DocumentDownload): void;

@@ -9,8 +9,8 @@ import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useTeam } from "@/hooks/team/useTeam";
 import type { User } from "@/lib/api/types";
-import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
-import { describeLastSync } from "@/lib/team/labels";
+import { formatPhoneNumber } from "@/lib/format/text";
+import { describeLastSync } from "@/lib/team/invitations";
 
 interface AgentContactCardProps {
   agent: User;

@@ -10,11 +10,11 @@ import { NextStopButton } from "@/components/runLists/NextStopButton";
 import { RequestErrorState } from "@/components/ui/RequestErrorState";
 import { SkeletonCards } from "@/components/ui/Skeleton";
 import { useRemovedAssignment } from "@/hooks/assignments/useRemovedAssignment";
-import { useAssignment } from "@/hooks/useAssignment";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
+import { useAssignment } from "@/hooks/useAssignment";
 import { useIsManager } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
-import { REFUSAL_MESSAGES } from "@/lib/confirmations/labels";
+import { REFUSAL_MESSAGES } from "@/lib/towing/confirmationState";
 
 export interface AssignmentProps {
   assignment: Assignment;

@@ -15,8 +15,8 @@ import {
   getDebtorSurname,
   getVinSuffix,
 } from "@/lib/assignments/labels";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { joinDetails } from "@/lib/format/text";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 /** What identifies an assignment at a glance; the content of a list card. */
 export function AssignmentSummary({

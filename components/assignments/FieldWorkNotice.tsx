@@ -4,7 +4,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { RemovalNotice } from "@/components/assignments/RemovalNotice";
 import { Banner } from "@/components/ui/Banner";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import { isFieldWorkAllowed, isRemoved } from "@/lib/assignments/statusRules";
+import { isFieldWorkAllowed, isRemoved } from "@/lib/rules/statusRules";
 
 /** Shown on a screen that records evidence, when a hold, close or removal arrives while it is open. */
 export function FieldWorkNotice({ assignment }: AssignmentProps): ReactNode {

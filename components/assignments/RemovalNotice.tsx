@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Banner } from "@/components/ui/Banner";
 import { useIsManager } from "@/hooks/useOfflineState";
-import { isRemoved } from "@/lib/assignments/statusRules";
+import { isRemoved } from "@/lib/rules/statusRules";
 
 /** Shown on a form whose assignment was reassigned or deleted while it was open. */
 export function RemovalNotice({ assignment }: AssignmentProps): ReactNode {

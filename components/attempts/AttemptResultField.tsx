@@ -16,8 +16,8 @@ import {
   ATTEMPT_RESULT_OPTIONS,
   type AttemptFormInput,
   type AttemptFormOutput,
-} from "@/lib/attempts/attemptForm";
-import type { AttemptResult } from "@/lib/attempts/labels";
+  type AttemptResult,
+} from "@/lib/evidence/attempts";
 
 const LABEL = "What happened?";
 /** The two usual results share the first row, and the other three the second. */

@@ -16,14 +16,16 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSaveOperations } from "@/hooks/useSave";
+import { getUserName } from "@/lib/accounts/users";
 import type { Attempt } from "@/lib/api/types";
-import { canDeleteAttempt } from "@/lib/assignments/statusRules";
-import { buildAttemptDeletion } from "@/lib/attempts/attemptOperations";
-import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
+import {
+  ATTEMPT_RESULT_LABELS,
+  buildAttemptDeletion,
+} from "@/lib/evidence/attempts";
 import { formatDateTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/locationValue";
-import { getUserName } from "@/lib/users/labels";
+import { describeLocation } from "@/lib/location/position";
+import { canDeleteAttempt } from "@/lib/rules/statusRules";
 
 const COLLAPSED_ATTEMPT_COUNT = 3;
 

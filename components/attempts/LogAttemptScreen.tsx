@@ -18,10 +18,10 @@ import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import {
   attemptFormSchema,
+  buildAttemptCreation,
   createAttemptFormValues,
   hasAttemptInput,
-} from "@/lib/attempts/attemptForm";
-import { buildAttemptCreation } from "@/lib/attempts/attemptOperations";
+} from "@/lib/evidence/attempts";
 import { formatTime } from "@/lib/format/dates";
 
 /** Records the time of saving and the latest position, also for a restored draft. */

@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
-import type { AttemptResult } from "@/lib/attempts/labels";
+import type { AttemptResult } from "@/lib/evidence/attempts";
 
 export const ATTEMPT_APPEARANCE: Record<
   AttemptResult,

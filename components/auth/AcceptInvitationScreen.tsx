@@ -14,7 +14,7 @@ import {
   acceptInvitation,
   INVITATION_ACCEPTANCE_FIELD_ERRORS,
   invitationAcceptanceSchema,
-} from "@/lib/auth/invitationAcceptance";
+} from "@/lib/accounts/invitationAcceptance";
 
 export function AcceptInvitationScreen(): ReactNode {
   const sessionManager = useSessionManager();

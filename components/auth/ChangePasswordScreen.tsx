@@ -16,7 +16,7 @@ import {
   changePassword,
   PASSWORD_CHANGE_FIELD_ERRORS,
   passwordChangeSchema,
-} from "@/lib/auth/passwordChange";
+} from "@/lib/accounts/passwords";
 
 export function ChangePasswordScreen(): ReactNode {
   const { api } = useSession();

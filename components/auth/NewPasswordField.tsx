@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { MIN_PASSWORD_LENGTH } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
-import { PASSWORD_RULES } from "@/lib/auth/passwords";
+import { PASSWORD_RULES } from "@/lib/accounts/passwords";
 
 interface NewPasswordFieldProps<
   Values extends FieldValues,

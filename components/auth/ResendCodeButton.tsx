@@ -7,12 +7,12 @@ import { Button } from "@/components/ui/Button";
 import { useSessionManager } from "@/context/SessionContext";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useToast } from "@/hooks/useToast";
-import { describeRequestError } from "@/lib/api/failureMessages";
 import {
   requestResetCode,
   RESET_CODE_SENT_MESSAGE,
   type ResetRecipient,
-} from "@/lib/auth/passwordReset";
+} from "@/lib/accounts/passwords";
+import { describeRequestError } from "@/lib/api/failureMessages";
 
 /** A new code voids the one in transit, and an account gets only three an hour. */
 const RESEND_DELAY_SECONDS = 30;

@@ -19,7 +19,7 @@ import {
   RESET_CODE_SENT_MESSAGE,
   resetPassword,
   type ResetRecipient,
-} from "@/lib/auth/passwordReset";
+} from "@/lib/accounts/passwords";
 
 interface ResetCodeStepProps {
   recipient: ResetRecipient;

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import { ResetCodeStep } from "@/components/auth/ResetCodeStep";
 import { ResetRecipientStep } from "@/components/auth/ResetRecipientStep";
-import type { ResetRecipient } from "@/lib/auth/passwordReset";
+import type { ResetRecipient } from "@/lib/accounts/passwords";
 
 export function ResetPasswordScreen(): ReactNode {
   const [step, setStep] = useState<"recipient" | "code">("recipient");

@@ -19,11 +19,11 @@ import {
   requestResetCode,
   resetAddressSchema,
   type ResetRecipient,
-} from "@/lib/auth/passwordReset";
+} from "@/lib/accounts/passwords";
 import {
   INVALID_EMAIL_MESSAGE,
   INVALID_PHONE_MESSAGE,
-} from "@/lib/users/contactDetails";
+} from "@/lib/accounts/users";
 
 const CHANNEL_OPTIONS: ChoiceOption<ResetRecipient["channel"]>[] = [
   { value: "email", label: "E-mail", icon: "mail" },

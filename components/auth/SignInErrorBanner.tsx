@@ -2,9 +2,9 @@ import { isAxiosError } from "axios";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
+import { getLockoutEnd } from "@/lib/accounts/signIn";
 import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
-import { getLockoutEnd } from "@/lib/auth/signIn";
 import { formatTime } from "@/lib/format/dates";
 
 export function SignInErrorBanner({ error }: { error: Error }): ReactNode {

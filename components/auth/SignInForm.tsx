@@ -10,7 +10,7 @@ import { Column } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
 import { useSessionManager, useSessionState } from "@/context/SessionContext";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { requestSignIn, signInSchema } from "@/lib/auth/signIn";
+import { requestSignIn, signInSchema } from "@/lib/accounts/signIn";
 
 interface SignInFormProps {
   /** The account whose password was just reset. */

@@ -21,8 +21,8 @@ import { useCameraCapture } from "@/hooks/camera/useCameraCapture";
 import { useCameraPermission } from "@/hooks/camera/useCameraPermission";
 import { useDeviceLocation } from "@/hooks/useDeviceLocation";
 import type { Assignment } from "@/lib/api/types";
-import { getAssetPhotos } from "@/lib/photos/assetPhotos";
-import type { PhotoImportRequest } from "@/lib/photos/photoImportQueue";
+import type { PhotoImportRequest } from "@/lib/evidence/photoImportQueue";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 
 interface CameraOverlayProps {
   assignment: Assignment;

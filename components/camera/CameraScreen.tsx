@@ -14,15 +14,15 @@ import {
 } from "@/hooks/photos/usePhotoImports";
 import { useGoBack } from "@/hooks/useGoBack";
 import { describeAsset } from "@/lib/assignments/labels";
-import { countMissingPhotos, getAssetPhotos } from "@/lib/photos/assetPhotos";
 import {
   getNextGuidedCaption,
   GUIDED_CAPTIONS,
-} from "@/lib/photos/guidedCaptions";
+} from "@/lib/evidence/photoCaptions";
 import {
   getImportRequests,
   type PhotoImportRequest,
-} from "@/lib/photos/photoImportQueue";
+} from "@/lib/evidence/photoImportQueue";
+import { countMissingPhotos, getAssetPhotos } from "@/lib/rules/recoveryGate";
 
 export function CameraScreen({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();

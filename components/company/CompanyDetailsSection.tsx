@@ -8,8 +8,8 @@ import { TextField } from "@/components/form/TextField";
 import type {
   CompanyFormValues,
   CompanySettings,
-} from "@/lib/company/settingsForm";
-import { createTimeZoneOptions } from "@/lib/company/timeZones";
+} from "@/lib/accounts/companySettings";
+import { createTimeZoneOptions } from "@/lib/accounts/timeZones";
 
 interface CompanyDetailsSectionProps {
   control: Control<CompanyFormValues, unknown, CompanySettings>;

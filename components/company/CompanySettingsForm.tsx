@@ -13,14 +13,14 @@ import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useIsOffline } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import { useToast } from "@/hooks/useToast";
-import type { Company } from "@/lib/api/types";
 import {
   buildCompanyUpdate,
   COMPANY_FIELD_ERRORS,
   companySettingsSchema,
   createCompanyFormValues,
-} from "@/lib/company/settingsForm";
-import { updateCompany } from "@/lib/company/updateCompany";
+  updateCompany,
+} from "@/lib/accounts/companySettings";
+import type { Company } from "@/lib/api/types";
 
 export function CompanySettingsForm({
   company,

@@ -10,7 +10,7 @@ import { MAX_STORAGE_LOT_COUNT } from "@/constants/limits";
 import type {
   CompanyFormValues,
   CompanySettings,
-} from "@/lib/company/settingsForm";
+} from "@/lib/accounts/companySettings";
 
 interface StorageLotsSectionProps {
   control: Control<CompanyFormValues, unknown, CompanySettings>;

@@ -13,17 +13,14 @@ import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 import { useIsOffline } from "@/hooks/useOfflineState";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
-import {
-  isFieldWorkAllowed,
-  isRecoverable,
-} from "@/lib/assignments/statusRules";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { joinDetails } from "@/lib/format/text";
+import { isFieldWorkAllowed, isRecoverable } from "@/lib/rules/statusRules";
+import { buildPhoneConfirmation } from "@/lib/towing/confirmAssignment";
 import {
   describeConfirmation,
   REFUSAL_MESSAGES,
-} from "@/lib/confirmations/labels";
-import { buildPhoneConfirmation } from "@/lib/confirmations/phoneConfirmation";
-import { joinDetails } from "@/lib/format/text";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+} from "@/lib/towing/confirmationState";
 
 /** Says whether the assignment is confirmed as active, and offers to confirm it. */
 export function ConfirmationBanner({ assignment }: AssignmentProps): ReactNode {

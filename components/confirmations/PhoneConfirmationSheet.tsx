@@ -14,7 +14,7 @@ import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import {
   listContactNames,
   phoneConfirmationSchema,
-} from "@/lib/confirmations/phoneConfirmation";
+} from "@/lib/towing/confirmAssignment";
 
 interface PhoneConfirmationSheetProps {
   title: string;

@@ -11,9 +11,9 @@ import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { User } from "@/lib/api/types";
+import type { StatusCounts } from "@/lib/assignments/filters";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import type { StatusCounts } from "@/lib/assignments/statusCounts";
-import { WORKLOAD_STATUSES } from "@/lib/dispatch/agentWorkloads";
+import { WORKLOAD_STATUSES } from "@/lib/dispatch/statistics";
 import { formatNumber, joinDetails } from "@/lib/format/text";
 
 /** The counts are separate props, so that `memo` compares their values. */

@@ -6,9 +6,9 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useTeam } from "@/hooks/team/useTeam";
-import { sumWorkload } from "@/lib/dispatch/agentWorkloads";
 import type { Board } from "@/lib/dispatch/board";
-import { describeLastSync } from "@/lib/team/labels";
+import { sumWorkload } from "@/lib/dispatch/statistics";
+import { describeLastSync } from "@/lib/team/invitations";
 
 export function AgentsCard({
   board: { agentWorkloads, serverNowMs },

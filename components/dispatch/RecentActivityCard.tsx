@@ -9,7 +9,7 @@ import { SPACING } from "@/constants/theme";
 import { describeAsset } from "@/lib/assignments/labels";
 import type { ActivityItem } from "@/lib/dispatch/recentActivity";
 import { joinDetails } from "@/lib/format/text";
-import { describeAttribution } from "@/lib/timeline/describeAttribution";
+import { describeAttribution } from "@/lib/timeline/buildTimeline";
 
 export function RecentActivityCard({
   items,

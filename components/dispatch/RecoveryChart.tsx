@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { FONTS, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
-import type { DailyRecoveryCount } from "@/lib/dispatch/dailyRecoveries";
+import type { DailyRecoveryCount } from "@/lib/dispatch/statistics";
 import { formatCount, formatNumber } from "@/lib/format/text";
 
 const MAX_BAR_HEIGHT = 58;

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { STATUS_APPEARANCE } from "@/components/assignments/StatusPill";
 import { CountTiles } from "@/components/ui/CountTiles";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import { WORKLOAD_STATUSES } from "@/lib/dispatch/agentWorkloads";
 import type { Board } from "@/lib/dispatch/board";
+import { WORKLOAD_STATUSES } from "@/lib/dispatch/statistics";
 
 const COUNTED_STATUSES = [...WORKLOAD_STATUSES, "OnHold"] as const;
 

@@ -21,7 +21,7 @@ import {
   EMPTY_LOCATION,
   getCoordinates,
   type LocationValue,
-} from "@/lib/location/locationValue";
+} from "@/lib/location/position";
 
 const LOCATING_TEXT = "Finding your location…";
 

@@ -8,8 +8,10 @@ import { usePhoneCall } from "@/hooks/usePhoneCall";
 import type { HoldAlert } from "@/lib/api/types";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import { listAssignmentAlerts } from "@/lib/holds/holdAlerts";
-import { HOLD_REASON_LABELS } from "@/lib/holds/labels";
+import {
+  HOLD_REASON_LABELS,
+  listAssignmentAlerts,
+} from "@/lib/towing/holdAlerts";
 
 /** Tells a manager whether each alerted agent has acknowledged, or was sent a text. */
 export function AlertDeliveryBanners({

@@ -6,8 +6,8 @@ import { AlertDeliveryBanners } from "@/components/holds/AlertDeliveryBanners";
 import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
 import { Banner } from "@/components/ui/Banner";
 import { useIsManager } from "@/hooks/useOfflineState";
-import { isFieldWorkAllowed, isRemoved } from "@/lib/assignments/statusRules";
-import { describeWithdrawnStatus } from "@/lib/holds/labels";
+import { isFieldWorkAllowed, isRemoved } from "@/lib/rules/statusRules";
+import { describeWithdrawnStatus } from "@/lib/towing/holdAlerts";
 
 /** Shows a hold or close, and tells managers whether the agent knows of it. */
 export function DoNotRecoverBanner({ assignment }: AssignmentProps): ReactNode {

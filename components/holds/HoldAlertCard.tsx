@@ -9,10 +9,9 @@ import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { quoteText } from "@/lib/format/text";
-import { isAlertSuperseded } from "@/lib/holds/holdAlerts";
-import { HOLD_REASON_LABELS } from "@/lib/holds/labels";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+import { HOLD_REASON_LABELS, isAlertSuperseded } from "@/lib/towing/holdAlerts";
 
 /** Names the asset from the alert itself, since its assignment may have left the phone. */
 export function HoldAlertCard({ alert }: { alert: HoldAlert }): ReactNode {

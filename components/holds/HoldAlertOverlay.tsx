@@ -16,8 +16,7 @@ import { useHoldAlerts } from "@/hooks/holds/useHoldAlerts";
 import { useInputDelay } from "@/hooks/useInputDelay";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
-import { buildAlertBatch } from "@/lib/holds/holdAlerts";
-import { describeAlertBatch } from "@/lib/holds/labels";
+import { buildAlertBatch, describeAlertBatch } from "@/lib/towing/holdAlerts";
 
 /** A tap that was aimed at the screen below lands within this time, and is ignored. */
 const INPUT_DELAY_MS = 1_200;

@@ -22,7 +22,7 @@ import {
   useOfflineState,
 } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
-import { formatGreeting } from "@/lib/home/greeting";
+import { formatGreeting } from "@/lib/format/dates";
 
 function Greeting(): ReactNode {
   const nowMs = useCurrentTimeMs();

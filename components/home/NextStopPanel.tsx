@@ -12,7 +12,7 @@ import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useStopNavigation } from "@/hooks/runLists/useStopNavigation";
 import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
-import { describeStopDistance } from "@/lib/routing/stopDistances";
+import { describeStopDistance } from "@/lib/routing/waypoints";
 import { shortenAddress } from "@/lib/runLists/labels";
 
 export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {

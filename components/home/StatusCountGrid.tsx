@@ -10,8 +10,8 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { countByStatus } from "@/lib/assignments/filters";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import { countByStatus } from "@/lib/assignments/statusCounts";
 import { formatNumber } from "@/lib/format/text";
 
 const COUNTED_STATUSES = ["Open", "Located", "Recovered", "OnHold"] as const;

@@ -9,10 +9,10 @@ import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { ACTION_REQUIRED_LABELS } from "@/lib/assignments/actionRequired";
 import { describeAsset } from "@/lib/assignments/labels";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { describePoliceCountdown } from "@/lib/assignments/towState";
 import { formatCount, joinDetails } from "@/lib/format/text";
-import { findUrgentItems } from "@/lib/home/urgentItems";
-import { describePoliceCountdown } from "@/lib/police/deadline";
+import { isRecoverable } from "@/lib/rules/statusRules";
+import { findUrgentItems } from "@/lib/towing/towEvents";
 
 const MAX_POLICE_ROW_COUNT = 2;
 

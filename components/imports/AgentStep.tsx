@@ -11,7 +11,7 @@ import { IconCaption } from "@/components/ui/IconCaption";
 import { StepHeading } from "@/components/ui/StepHeading";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useInputDelay } from "@/hooks/useInputDelay";
-import { UNASSIGNED_OPTION } from "@/lib/assignments/agentOptions";
+import { UNASSIGNED_OPTION } from "@/lib/assignments/options";
 import { formatCount } from "@/lib/format/text";
 
 /** Import replaces Continue in the footer, and a double tap must not confirm. */

@@ -4,8 +4,8 @@ import { ActionBanner } from "@/components/ui/ActionBanner";
 import { Banner } from "@/components/ui/Banner";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
+import { CODE_PAGE_LABELS } from "@/lib/imports/columnMapping";
 import type { ImportSheet } from "@/lib/imports/importRequests";
-import { CODE_PAGE_LABELS } from "@/lib/imports/labels";
 import { describeUploadError } from "@/lib/imports/uploadErrors";
 
 const MAX_OPTION_WORD_COUNT = 6;

@@ -16,11 +16,11 @@ import { joinDetails, quoteText } from "@/lib/format/text";
 import {
   createFieldOptions,
   getColumnName,
+  IMPORT_FIELD_LABELS,
   setColumnField,
+  type MappingValues,
 } from "@/lib/imports/columnMapping";
 import type { ImportField, ImportSheet } from "@/lib/imports/importRequests";
-import { IMPORT_FIELD_LABELS } from "@/lib/imports/labels";
-import type { MappingValues } from "@/lib/imports/mappingForm";
 
 interface ColumnRowProps {
   sheet: ImportSheet;

@@ -4,9 +4,9 @@ import { InactiveStatusSheet } from "@/components/imports/InactiveStatusSheet";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { isRecoverable } from "@/lib/assignments/statusRules";
 import { formatCount } from "@/lib/format/text";
 import type { InactiveStatuses } from "@/lib/imports/importRequests";
+import { isRecoverable } from "@/lib/rules/statusRules";
 
 /** Shown while agents may still recover an assignment that the file marks as inactive. */
 export function InactiveStatusBanner({

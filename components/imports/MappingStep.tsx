@@ -26,8 +26,8 @@ import { getRequestFailure } from "@/lib/api/requestFailure";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatCount, joinDetails, quoteText } from "@/lib/format/text";
 import { createOptions } from "@/lib/forms/options";
+import { getSheet, type MappingValues } from "@/lib/imports/columnMapping";
 import type { StagedFile } from "@/lib/imports/importRequests";
-import { getSheet, type MappingValues } from "@/lib/imports/mappingForm";
 import { describeImportFailure } from "@/lib/imports/uploadErrors";
 
 const ASSET_TYPE_OPTIONS = createOptions(ASSET_TYPE_LABELS);

@@ -9,10 +9,10 @@ import { Text } from "@/components/ui/Text";
 import { useImportRun } from "@/hooks/imports/useImportRun";
 import { useGoBack } from "@/hooks/useGoBack";
 import { isTransientFailure } from "@/lib/api/requestFailure";
+import type { RequestFailure } from "@/lib/api/types";
 import { formatCount, formatNumber } from "@/lib/format/text";
 import type { ImportCounts } from "@/lib/imports/importRequests";
 import { describeImportFailure } from "@/lib/imports/uploadErrors";
-import type { RequestFailure } from "@/lib/sync/types";
 
 interface ProgressStepProps {
   importId: string;

@@ -10,12 +10,12 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { getUserName } from "@/lib/accounts/users";
 import { formatCount } from "@/lib/format/text";
 import type {
   ImportCounts,
   InactiveStatuses,
 } from "@/lib/imports/importRequests";
-import { getUserName } from "@/lib/users/labels";
 
 interface ResultStepProps {
   importId: string;

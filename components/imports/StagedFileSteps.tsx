@@ -11,16 +11,16 @@ import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
 import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import {
+  getSheet,
+  getSuggestedMapping,
+  mappingSchema,
+} from "@/lib/imports/columnMapping";
+import {
   createPreview,
   type ImportCounts,
   type InactiveStatuses,
   type StagedFile,
 } from "@/lib/imports/importRequests";
-import {
-  getSheet,
-  getSuggestedMapping,
-  mappingSchema,
-} from "@/lib/imports/mappingForm";
 
 type ImportStep = "mapping" | "preview" | "agent" | "progress" | "result";
 

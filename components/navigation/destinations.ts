@@ -1,6 +1,6 @@
 import type { IconName } from "@/components/ui/Icon";
+import type { MainStackRoute } from "@/hooks/navigation/mainStack";
 import type { User } from "@/lib/api/types";
-import type { MainStackRoute } from "@/lib/navigation/mainStack";
 
 export interface Destination {
   label: string;

@@ -11,8 +11,8 @@ import type { AssetType, Photo } from "@/lib/api/types";
 import {
   buildCaptionUpdate,
   captionFormSchema,
-} from "@/lib/photos/captionForm";
-import { GUIDED_CAPTIONS } from "@/lib/photos/guidedCaptions";
+  GUIDED_CAPTIONS,
+} from "@/lib/evidence/photoCaptions";
 
 interface CaptionSheetProps {
   photo: Photo;

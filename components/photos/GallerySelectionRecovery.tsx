@@ -5,8 +5,8 @@ import { usePhotoImportQueue } from "@/context/PhotoImportContext";
 import { useSession } from "@/context/SessionContext";
 import { GALLERY_FAILURE_TOAST } from "@/hooks/photos/useGalleryPicker";
 import { useToast } from "@/hooks/useToast";
+import { recoverGallerySelection } from "@/lib/evidence/gallerySelection";
 import { formatCount } from "@/lib/format/text";
-import { recoverGallerySelection } from "@/lib/photos/gallerySelection";
 
 /** Imports, once per session, the photos that were picked just before Android ended the process. */
 export function GallerySelectionRecovery(): null {

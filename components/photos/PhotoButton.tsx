@@ -10,8 +10,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADII } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { Photo } from "@/lib/api/types";
+import { getPhotoLabel } from "@/lib/evidence/photoCaptions";
 import { joinDetails } from "@/lib/format/text";
-import { getPhotoLabel } from "@/lib/photos/labels";
 
 interface PhotoButtonProps extends PropsWithChildren {
   photo: Photo;

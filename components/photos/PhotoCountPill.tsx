@@ -4,9 +4,9 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Pill } from "@/components/ui/Pill";
 import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
 import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
-import { isRecoverable } from "@/lib/assignments/statusRules";
 import { formatCount } from "@/lib/format/text";
-import { countMissingPhotos, getAssetPhotos } from "@/lib/photos/assetPhotos";
+import { countMissingPhotos, getAssetPhotos } from "@/lib/rules/recoveryGate";
+import { isRecoverable } from "@/lib/rules/statusRules";
 
 /** The count toward the photos that Mark Recovered needs. It turns green once all are stored. */
 export function PhotoCountPill({ assignment }: AssignmentProps): ReactNode {

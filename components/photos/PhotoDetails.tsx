@@ -10,13 +10,13 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import { getUserName } from "@/lib/accounts/users";
 import { describeFailure } from "@/lib/api/failureMessages";
 import type { Photo } from "@/lib/api/types";
+import { CAPTURE_SOURCE_LABELS } from "@/lib/evidence/photoCaptions";
 import { formatDateTime } from "@/lib/format/dates";
 import { formatCoordinates, joinDetails } from "@/lib/format/text";
-import { getCoordinates } from "@/lib/location/locationValue";
-import { CAPTURE_SOURCE_LABELS } from "@/lib/photos/labels";
-import { getUserName } from "@/lib/users/labels";
+import { getCoordinates } from "@/lib/location/position";
 
 interface PhotoDetailsProps {
   photo: Photo;

@@ -17,7 +17,7 @@ import { useGalleryPicker } from "@/hooks/photos/useGalleryPicker";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment, Photo } from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
-import { getAssetPhotos } from "@/lib/photos/assetPhotos";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 
 interface PhotoFieldProps<
   Values extends FieldValues,

@@ -8,7 +8,7 @@ import {
   type PhotoReference,
 } from "@/hooks/photos/usePhotoSource";
 import { useIsOffline } from "@/hooks/useOfflineState";
-import type { PhotoSize } from "@/lib/photos/imageCache";
+import type { PhotoSize } from "@/lib/device/adapters";
 
 interface PhotoLayerProps extends Pick<ImageProps, "contentFit" | "onLoad"> {
   photo: PhotoReference;

@@ -10,11 +10,11 @@ import { SPACING } from "@/constants/theme";
 import { usePhotoImportQueue } from "@/context/PhotoImportContext";
 import { usePhotoImports } from "@/hooks/photos/usePhotoImports";
 import { useConfirmation } from "@/hooks/useConfirmation";
-import { formatCount } from "@/lib/format/text";
 import {
   getImportRequests,
   type PhotoImportRequest,
-} from "@/lib/photos/photoImportQueue";
+} from "@/lib/evidence/photoImportQueue";
+import { formatCount } from "@/lib/format/text";
 
 /** The assignment's photos that are being stored, and those that could not be. */
 export function PhotoImportStatus({

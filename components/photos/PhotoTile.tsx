@@ -14,9 +14,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { Photo } from "@/lib/api/types";
+import { getPhotoLabel } from "@/lib/evidence/photoCaptions";
 import { formatDateTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import { getPhotoLabel } from "@/lib/photos/labels";
 
 /** Half the gap between two tiles. */
 export const TILE_MARGIN = 5;

@@ -15,8 +15,8 @@ import { usePhotoDeletion } from "@/hooks/photos/usePhotoDeletion";
 import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
-import { canDeletePhoto } from "@/lib/assignments/statusRules";
-import { getAssetPhotos } from "@/lib/photos/assetPhotos";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
+import { canDeletePhoto } from "@/lib/rules/statusRules";
 
 interface PhotoViewerProps {
   assignment: Assignment;

@@ -13,8 +13,8 @@ import { Row } from "@/components/ui/Flex";
 import { IconCaption } from "@/components/ui/IconCaption";
 import { usePhotoImports } from "@/hooks/photos/usePhotoImports";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { getAssetPhotos } from "@/lib/photos/assetPhotos";
-import { describeUnsentPhotos } from "@/lib/photos/labels";
+import { describeUnsentPhotos } from "@/lib/evidence/photoCaptions";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 
 const PREVIEW_PHOTO_COUNT = 4;
 

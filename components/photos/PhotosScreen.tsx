@@ -24,8 +24,8 @@ import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import type { Photo } from "@/lib/api/types";
-import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
-import { getAssetPhotos } from "@/lib/photos/assetPhotos";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
+import { isFieldWorkAllowed } from "@/lib/rules/statusRules";
 
 const MIN_COLUMN_COUNT = 2;
 const PREFERRED_TILE_WIDTH = 200;

@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/Progress";
 import { useSession } from "@/context/SessionContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Photo } from "@/lib/api/types";
-import type { PhotoUpload } from "@/lib/sync/types";
+import type { PhotoUpload } from "@/lib/store/types";
 
 type UploadAppearance = Required<PillProps>;
 

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { ActionBanner } from "@/components/ui/ActionBanner";
 import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
-import { formatDateTime } from "@/lib/format/dates";
-import { joinDetails } from "@/lib/format/text";
 import {
   describePoliceCountdown,
   getCurrentPoliceNotification,
-} from "@/lib/police/deadline";
+} from "@/lib/assignments/towState";
+import { formatDateTime } from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
 
 /** Counts down to the police deadline, and then shows the recorded notification. */
 export function PoliceBanner({ assignment }: AssignmentProps): ReactNode {

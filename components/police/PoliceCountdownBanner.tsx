@@ -4,8 +4,8 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Banner } from "@/components/ui/Banner";
 import { ProgressBar } from "@/components/ui/Progress";
 import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
+import { describePoliceCountdown } from "@/lib/assignments/towState";
 import { formatDateTime } from "@/lib/format/dates";
-import { describePoliceCountdown } from "@/lib/police/deadline";
 
 export function PoliceCountdownBanner({
   assignment,

@@ -18,7 +18,7 @@ import {
   getPoliceDraftKey,
   listRecentAgencies,
   policeNotificationSchema,
-} from "@/lib/police/notificationForm";
+} from "@/lib/towing/policeNotification";
 
 /** The screen that records a call to the police. Its children go above the fields. */
 export function PoliceNotificationForm({

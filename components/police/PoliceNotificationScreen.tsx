@@ -14,13 +14,15 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { useSession } from "@/context/SessionContext";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { formatDateTime } from "@/lib/format/dates";
 import {
   getCurrentPoliceNotification,
   getRepossession,
-} from "@/lib/police/deadline";
-import { getPoliceDraftKey } from "@/lib/police/notificationForm";
-import { listReadOutItems } from "@/lib/police/readOut";
+} from "@/lib/assignments/towState";
+import { formatDateTime } from "@/lib/format/dates";
+import {
+  getPoliceDraftKey,
+  listReadOutItems,
+} from "@/lib/towing/policeNotification";
 
 export function PoliceNotificationScreen({
   assignment,

@@ -6,7 +6,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
-import type { ReadOutItem } from "@/lib/police/readOut";
+import type { ReadOutItem } from "@/lib/towing/policeNotification";
 
 const NUMBER_SIZE = 28;
 /** Keeps 17 characters on one line. */

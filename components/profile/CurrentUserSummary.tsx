@@ -5,8 +5,8 @@ import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import { ROLE_LABELS } from "@/lib/accounts/users";
 import { joinDetails } from "@/lib/format/text";
-import { ROLE_LABELS } from "@/lib/users/labels";
 
 export function CurrentUserSummary({
   numberOfLines,

@@ -14,8 +14,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSignOut } from "@/hooks/useSignOut";
-import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
-import { formatCount } from "@/lib/format/text";
+import { formatCount, formatPhoneNumber } from "@/lib/format/text";
 import { countUnsentItems } from "@/lib/sync/queueCounts";
 
 export function ProfileScreen(): ReactNode {

@@ -6,9 +6,9 @@ import { ListCard } from "@/components/ui/Card";
 import { DetailRow } from "@/components/ui/DetailRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { getUserName } from "@/lib/accounts/users";
 import { formatDateTime } from "@/lib/format/dates";
-import { describeLocation } from "@/lib/location/locationValue";
-import { getUserName } from "@/lib/users/labels";
+import { describeLocation } from "@/lib/location/position";
 
 export function RecoveryCard({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();

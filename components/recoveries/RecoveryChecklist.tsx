@@ -13,13 +13,15 @@ import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import type { RecoveryEvidence } from "@/lib/evidence/recoveryForm";
+import { findReportDraft } from "@/lib/evidence/reportDrafts";
+import {
+  describeReport,
+  describeReportAuthor,
+} from "@/lib/evidence/reportLabels";
 import { formatDateTime, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
-import { getAssetPhotos } from "@/lib/photos/assetPhotos";
-import type { RecoveryEvidence } from "@/lib/recoveries/recoveryForm";
-import { getSubmittedReports } from "@/lib/recoveries/recoveryGate";
-import { describeReport, describeReportAuthor } from "@/lib/reports/labels";
-import { findReportDraft } from "@/lib/reports/reportDrafts";
+import { getAssetPhotos, getSubmittedReports } from "@/lib/rules/recoveryGate";
 
 interface ReportRowProps extends AssignmentProps {
   evidence: RecoveryEvidence;

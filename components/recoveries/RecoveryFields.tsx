@@ -8,13 +8,12 @@ import { SuggestionField } from "@/components/form/SuggestionField";
 import { useSession } from "@/context/SessionContext";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import type { TowEvent } from "@/lib/api/types";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 import {
-  describeLocation,
-  type LocationValue,
-} from "@/lib/location/locationValue";
-import type { RecoveryFormValues } from "@/lib/recoveries/recoveryForm";
-import { getRecoverySuggestions } from "@/lib/recoveries/suggestions";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+  getRecoverySuggestions,
+  type RecoveryFormValues,
+} from "@/lib/evidence/recoveryForm";
+import { describeLocation, type LocationValue } from "@/lib/location/position";
 
 function getLocationHint(
   towEvent: TowEvent | null,

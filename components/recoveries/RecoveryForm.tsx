@@ -19,8 +19,8 @@ import { useSession } from "@/context/SessionContext";
 import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import { useCurrentUser } from "@/hooks/useOfflineState";
+import { describeMissingRequirements } from "@/lib/api/failureMessages";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import { isRecoverable, isRemoved } from "@/lib/assignments/statusRules";
 import {
   buildRecoveryCreation,
   createRecoveryFormValues,
@@ -28,11 +28,9 @@ import {
   hasRecoveryInput,
   recoveryFormSchema,
   selectRecoveryEvidence,
-} from "@/lib/recoveries/recoveryForm";
-import {
-  describeMissingRequirements,
-  getMissingRecoveryRequirements,
-} from "@/lib/recoveries/recoveryGate";
+} from "@/lib/evidence/recoveryForm";
+import { getMissingRecoveryRequirements } from "@/lib/rules/recoveryGate";
+import { isRecoverable, isRemoved } from "@/lib/rules/statusRules";
 
 export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();

@@ -13,8 +13,8 @@ import { SPACING } from "@/constants/theme";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { ConditionReport } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
-import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
-import { describeReportAuthor } from "@/lib/reports/labels";
+import { describeReportAuthor } from "@/lib/evidence/reportLabels";
+import { isFieldWorkAllowed } from "@/lib/rules/statusRules";
 
 interface ReadOnlyReportProps extends AssignmentProps {
   report: ConditionReport;

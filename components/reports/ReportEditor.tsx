@@ -21,9 +21,9 @@ import {
 } from "@/hooks/reports/useReportEditor";
 import { useLayout } from "@/hooks/useLayout";
 import { describeAsset } from "@/lib/assignments/labels";
+import type { ReportDraftReference } from "@/lib/evidence/reportDrafts";
+import { STEP_INDEXES, STEP_TITLES } from "@/lib/evidence/reportForm";
 import { joinDetails } from "@/lib/format/text";
-import type { ReportDraftReference } from "@/lib/reports/reportDrafts";
-import { STEP_INDEXES, STEP_TITLES } from "@/lib/reports/reportForm";
 
 /** From iOS 26 the back swipe covers the whole screen, and would compete with the slider. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };

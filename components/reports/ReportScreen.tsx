@@ -7,13 +7,13 @@ import { ReadOnlyReport } from "@/components/reports/ReadOnlyReport";
 import { ReportEditor } from "@/components/reports/ReportEditor";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
-import { getSubmittedReports } from "@/lib/recoveries/recoveryGate";
-import { findReport } from "@/lib/reports/reportContent";
+import { findReport } from "@/lib/evidence/reportContent";
 import {
   findReportDraft,
   getNewReportDraftKey,
   type ReportDraftReference,
-} from "@/lib/reports/reportDrafts";
+} from "@/lib/evidence/reportDrafts";
+import { getSubmittedReports } from "@/lib/rules/recoveryGate";
 
 /**
  * Opens the report that the `reportId` parameter names. Without one, it opens the

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Pill } from "@/components/ui/Pill";
 import type { ConditionReport } from "@/lib/api/types";
-import { REPORT_STATE_LABELS } from "@/lib/reports/labels";
+import { REPORT_STATE_LABELS } from "@/lib/evidence/reportLabels";
 
 export function ReportStatePill({
   state,

@@ -15,15 +15,14 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
-import { hasDamageDiagram } from "@/lib/reports/damageAreas";
-import type { DamageEntry } from "@/lib/reports/damageForm";
+import { hasDamageDiagram, type DamageEntry } from "@/lib/evidence/damage";
+import { STEP_INDEXES, type ReportContent } from "@/lib/evidence/reportForm";
 import {
   DAMAGE_SEVERITY_LABELS,
   describeFuelLevel,
   describeOdometer,
   UNREADABLE_LABEL,
-} from "@/lib/reports/labels";
-import { STEP_INDEXES, type ReportContent } from "@/lib/reports/reportForm";
+} from "@/lib/evidence/reportLabels";
 
 const UNANSWERED_TEXT = "Nothing entered yet";
 

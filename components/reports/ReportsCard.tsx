@@ -6,12 +6,12 @@ import { ReportStatePill } from "@/components/reports/ReportStatePill";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { joinDetails } from "@/lib/format/text";
 import {
   describeReport,
-  REPORT_STATE_LABELS,
   describeReportAuthor,
-} from "@/lib/reports/labels";
+  REPORT_STATE_LABELS,
+} from "@/lib/evidence/reportLabels";
+import { joinDetails } from "@/lib/format/text";
 
 export function ReportsCard({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();

@@ -13,10 +13,7 @@ import type { StopSelection } from "@/hooks/runLists/useStopSelection";
 import { useToast } from "@/hooks/useToast";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatNumber } from "@/lib/format/text";
-import {
-  describeStopDistance,
-  sortByDistance,
-} from "@/lib/routing/stopDistances";
+import { describeStopDistance, sortByDistance } from "@/lib/routing/waypoints";
 
 export function CandidateList({
   selection,

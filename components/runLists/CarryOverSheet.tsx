@@ -8,10 +8,10 @@ import { useSaveOperations } from "@/hooks/useSave";
 import { formatCount } from "@/lib/format/text";
 import { isUnfinished, type RunListProgress } from "@/lib/runLists/progress";
 import {
+  buildCarryOver,
   getCarryOverFields,
   type RunListFields,
-} from "@/lib/runLists/runListForm";
-import { buildCarryOver } from "@/lib/runLists/runListOperations";
+} from "@/lib/runLists/runListOperations";
 
 interface CarryOverSheetProps {
   progress: RunListProgress;

@@ -12,8 +12,10 @@ import { useStopDrag } from "@/hooks/runLists/useStopDrag";
 import { useStopRemoval } from "@/hooks/runLists/useStopRemoval";
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
-import { describeLeg } from "@/lib/routing/labels";
-import { measureRemainingRoute } from "@/lib/routing/remainingRoute";
+import {
+  describeLeg,
+  measureRemainingRoute,
+} from "@/lib/routing/remainingRoute";
 import { formatRunListDate } from "@/lib/runLists/labels";
 import type { RunListProgress } from "@/lib/runLists/progress";
 import { moveStop } from "@/lib/runLists/stopOrder";

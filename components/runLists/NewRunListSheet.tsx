@@ -6,8 +6,10 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useSaveOperations } from "@/hooks/useSave";
 import type { Assignment } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
-import type { RunListFields } from "@/lib/runLists/runListForm";
-import { buildRunListCreation } from "@/lib/runLists/runListOperations";
+import {
+  buildRunListCreation,
+  type RunListFields,
+} from "@/lib/runLists/runListOperations";
 
 interface NewRunListSheetProps {
   /** Becomes the first stop. Without it, Add stops opens above the empty list. */

@@ -12,8 +12,10 @@ import { useRunListProgress } from "@/hooks/runLists/useRunListProgress";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { joinDetails } from "@/lib/format/text";
-import { describeLeg } from "@/lib/routing/labels";
-import { measureRemainingRoute } from "@/lib/routing/remainingRoute";
+import {
+  describeLeg,
+  measureRemainingRoute,
+} from "@/lib/routing/remainingRoute";
 import { formatRunListDate } from "@/lib/runLists/labels";
 
 /** An agent's list as a manager sees it. */

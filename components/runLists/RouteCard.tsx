@@ -11,8 +11,10 @@ import { SPACING } from "@/constants/theme";
 import type { RouteOptimization } from "@/hooks/runLists/useRouteOptimization";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatCount, joinDetails } from "@/lib/format/text";
-import { describeRouteMiles } from "@/lib/routing/labels";
-import type { RemainingRoute } from "@/lib/routing/remainingRoute";
+import {
+  describeRouteMiles,
+  type RemainingRoute,
+} from "@/lib/routing/remainingRoute";
 import {
   describeOutcomes,
   describeRemainingStops,

@@ -16,7 +16,7 @@ import {
   getDefaultRunListName,
   runListFormSchema,
   type RunListFields,
-} from "@/lib/runLists/runListForm";
+} from "@/lib/runLists/runListOperations";
 import { getLocalDate } from "@/lib/runLists/shifts";
 
 interface RunListFormSheetProps {

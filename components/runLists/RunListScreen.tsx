@@ -17,10 +17,10 @@ import { useLayout } from "@/hooks/useLayout";
 import { useSaveOperations } from "@/hooks/useSave";
 import { isUnfinished } from "@/lib/runLists/progress";
 import {
+  buildRunListUpdate,
   getEditableFields,
   type RunListFields,
-} from "@/lib/runLists/runListForm";
-import { buildRunListUpdate } from "@/lib/runLists/runListOperations";
+} from "@/lib/runLists/runListOperations";
 
 /** Below this width, both footer buttons fit on one line only without the first icon. */
 const MIN_WIDTH_FOR_BOTH_ICONS = 360;

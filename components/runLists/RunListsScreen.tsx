@@ -14,7 +14,7 @@ import { SPACING } from "@/constants/theme";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
-import { groupRunLists } from "@/lib/runLists/sections";
+import { groupRunLists } from "@/lib/runLists/shifts";
 
 function RunListSections(): ReactNode {
   const refresh = useSyncRefresh();

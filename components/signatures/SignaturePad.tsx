@@ -17,7 +17,7 @@ import {
   PAD_WIDTH,
   type Point,
   type Stroke,
-} from "@/lib/signatures/strokes";
+} from "@/lib/evidence/signatures";
 
 const STROKE_WIDTH = 5;
 /** Fits the whole pad between the header and the footer of a phone in landscape. */

@@ -7,10 +7,13 @@ import { Sheet } from "@/components/ui/Sheet";
 import { RADII, SIGNATURE_COLORS } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { Signature } from "@/lib/api/types";
+import {
+  PAD_HEIGHT,
+  PAD_WIDTH,
+  SIGNER_ROLE_LABELS,
+} from "@/lib/evidence/signatures";
 import { formatDateTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import { SIGNER_ROLE_LABELS } from "@/lib/signatures/labels";
-import { PAD_HEIGHT, PAD_WIDTH } from "@/lib/signatures/strokes";
 
 export function SignatureRow({
   assignment,

@@ -16,10 +16,9 @@ import { Card } from "@/components/ui/Card";
 import { useSignatureForm } from "@/hooks/signatures/useSignatureForm";
 import { useLayout } from "@/hooks/useLayout";
 import { describeAsset } from "@/lib/assignments/labels";
+import { SIGNER_ROLE_LABELS, type Stroke } from "@/lib/evidence/signatures";
 import { joinDetails } from "@/lib/format/text";
 import { createOptions } from "@/lib/forms/options";
-import { SIGNER_ROLE_LABELS } from "@/lib/signatures/labels";
-import type { Stroke } from "@/lib/signatures/strokes";
 
 const ROLE_OPTIONS = createOptions(SIGNER_ROLE_LABELS);
 /** On iOS a stroke to the right would otherwise swipe back. */

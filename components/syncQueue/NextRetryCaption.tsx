@@ -5,7 +5,7 @@ import { ProgressBar } from "@/components/ui/Progress";
 import { Text } from "@/components/ui/Text";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
-import { describeRetryDelay } from "@/lib/syncQueue/itemMessages";
+import { describeRetryDelay } from "@/lib/syncQueue/itemActions";
 import type { QueueItem } from "@/lib/syncQueue/queueItems";
 
 /** When a pending item goes out, or how far its upload is. */

@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/Text";
 import { RADII } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput } from "@/lib/api/types";
 import { describeOperationInput } from "@/lib/syncQueue/operationLabels";
 
 /** A rejected operation's input, selectable so that it can be copied. */

@@ -13,7 +13,7 @@ import { SPACING } from "@/constants/theme";
 import { useQueueCommands } from "@/hooks/syncQueue/useQueueCommands";
 import { useLayout } from "@/hooks/useLayout";
 import { joinDetails } from "@/lib/format/text";
-import { describeItemFailure } from "@/lib/syncQueue/itemMessages";
+import { describeItemFailure } from "@/lib/syncQueue/itemActions";
 import {
   getCorrectionPath,
   isActionRequired,

@@ -14,8 +14,8 @@ import { RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useAlertFeedback } from "@/hooks/holds/useAlertFeedback";
 import { joinDetails } from "@/lib/format/text";
-import type { QueuedOperation } from "@/lib/sync/types";
-import { describeItemFailure } from "@/lib/syncQueue/itemMessages";
+import type { QueuedOperation } from "@/lib/store/types";
+import { describeItemFailure } from "@/lib/syncQueue/itemActions";
 import { createOperationItem } from "@/lib/syncQueue/queueItems";
 
 const MAX_DIALOG_WIDTH = 440;

@@ -11,11 +11,11 @@ import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
-import type { Schemas } from "@/lib/api/types";
 import {
   CONTACT_FIELD_ERRORS,
   contactDetailsSchema,
-} from "@/lib/users/contactDetails";
+} from "@/lib/accounts/users";
+import type { Schemas } from "@/lib/api/types";
 
 interface ContactDetailsSheetProps extends PropsWithChildren {
   title: string;

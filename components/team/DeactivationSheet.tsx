@@ -13,19 +13,17 @@ import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import { useToast } from "@/hooks/useToast";
 import type { User } from "@/lib/api/types";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { formatCount } from "@/lib/format/text";
 import {
   buildDeactivationRequest,
   createReassignmentOptions,
   deactivationSchema,
   describeDeactivation,
-} from "@/lib/team/deactivation";
-import {
   groupUnfinishedAssignmentsByAgent,
   isLastActiveManager,
 } from "@/lib/team/members";
 import { deactivateMember } from "@/lib/team/teamRequests";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 interface DeactivationSheetProps {
   member: User;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ContactDetailsSheet } from "@/components/team/ContactDetailsSheet";
 import { useSession } from "@/context/SessionContext";
 import type { User } from "@/lib/api/types";
-import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
+import { formatPhoneNumber } from "@/lib/format/text";
 import { updateContactDetails } from "@/lib/team/teamRequests";
 
 interface EditMemberSheetProps {

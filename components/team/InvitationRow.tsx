@@ -5,15 +5,14 @@ import type { ReactNode } from "react";
 import { TeamRow, type TeamRowStatus } from "@/components/team/TeamRow";
 import { useTeamRequest } from "@/hooks/team/useTeamRequest";
 import { useConfirmation } from "@/hooks/useConfirmation";
-import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
-import { joinDetails } from "@/lib/format/text";
+import { ROLE_LABELS } from "@/lib/accounts/users";
+import { formatPhoneNumber, joinDetails } from "@/lib/format/text";
 import {
+  describeInvitationError,
   resendInvitation,
   revokeInvitation,
   type Invitation,
 } from "@/lib/team/invitations";
-import { describeInvitationError } from "@/lib/team/labels";
-import { ROLE_LABELS } from "@/lib/users/labels";
 
 interface InvitationRowProps {
   invitation: Invitation;

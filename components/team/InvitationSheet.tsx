@@ -4,10 +4,10 @@ import { ChoiceGroup } from "@/components/form/ChoiceGroup";
 import { Field } from "@/components/form/Field";
 import { ContactDetailsSheet } from "@/components/team/ContactDetailsSheet";
 import { useSession } from "@/context/SessionContext";
+import { ROLE_LABELS } from "@/lib/accounts/users";
 import type { User } from "@/lib/api/types";
 import { createOptions } from "@/lib/forms/options";
 import { createInvitation } from "@/lib/team/invitations";
-import { ROLE_LABELS } from "@/lib/users/labels";
 
 const ROLE_OPTIONS = createOptions(ROLE_LABELS);
 const ROLE_HINTS: Record<User["role"], string> = {

@@ -8,11 +8,14 @@ import type { SheetAction } from "@/components/ui/ActionSheet";
 import { useTeamRequest } from "@/hooks/team/useTeamRequest";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { usePhoneCall } from "@/hooks/usePhoneCall";
+import { ROLE_LABELS } from "@/lib/accounts/users";
 import type { User } from "@/lib/api/types";
-import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
-import { formatNumber, joinDetails } from "@/lib/format/text";
+import {
+  formatNumber,
+  formatPhoneNumber,
+  joinDetails,
+} from "@/lib/format/text";
 import { reactivateMember } from "@/lib/team/teamRequests";
-import { ROLE_LABELS } from "@/lib/users/labels";
 
 interface MemberRowProps {
   member: User;

@@ -8,8 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { User } from "@/lib/api/types";
-import type { Invitation } from "@/lib/team/invitations";
-import { describeLastSync } from "@/lib/team/labels";
+import { describeLastSync, type Invitation } from "@/lib/team/invitations";
 import {
   groupMembers,
   groupUnfinishedAssignmentsByAgent,

@@ -10,9 +10,12 @@ import { useTimelineContext } from "@/hooks/timeline/useTimelineContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useSaveOperations } from "@/hooks/useSave";
 import { formatCount } from "@/lib/format/text";
+import {
+  buildFlagResolution,
+  getUnresolvedFlags,
+} from "@/lib/rules/statusRules";
 import { createTimelineEntry } from "@/lib/timeline/buildTimeline";
 import { describeNote } from "@/lib/timeline/describeNote";
-import { buildFlagResolution, getUnresolvedFlags } from "@/lib/timeline/flags";
 
 const COLLAPSED_NOTE_COUNT = 2;
 

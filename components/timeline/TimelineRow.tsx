@@ -6,7 +6,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
-import { describeAttribution } from "@/lib/timeline/describeAttribution";
+import { describeAttribution } from "@/lib/timeline/buildTimeline";
 import type { TimelineEntry } from "@/lib/timeline/types";
 
 interface TimelineRowProps {

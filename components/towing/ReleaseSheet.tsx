@@ -12,13 +12,11 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import {
-  RELEASE_REASON_OPTIONS,
-  releaseSchema,
-} from "@/lib/towing/releaseForm";
-import {
   buildTowEventCreation,
   captureTimeAndPosition,
-} from "@/lib/towing/towOperations";
+  RELEASE_REASON_OPTIONS,
+  releaseSchema,
+} from "@/lib/towing/towEvents";
 
 export function ReleaseSheet({
   assignment,

@@ -5,12 +5,12 @@ import { ReleaseSheet } from "@/components/towing/ReleaseSheet";
 import { ActionBanner } from "@/components/ui/ActionBanner";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { TowEvent } from "@/lib/api/types";
-import { isRecoverable } from "@/lib/assignments/statusRules";
-import { describeConfirmation } from "@/lib/confirmations/labels";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/locationValue";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+import { describeLocation } from "@/lib/location/position";
+import { isRecoverable } from "@/lib/rules/statusRules";
+import { describeConfirmation } from "@/lib/towing/confirmationState";
 
 /** Shown during a tow, also after a hold or close, so that the asset can be released. */
 export function TowBanner({ assignment }: AssignmentProps): ReactNode {

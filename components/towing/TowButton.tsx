@@ -8,8 +8,8 @@ import type { ButtonProps } from "@/components/ui/Button";
 import { DelayedButton } from "@/components/ui/DelayedButton";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useTowStart } from "@/hooks/towing/useTowStart";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
-import { getVinMismatch } from "@/lib/vin/verifications";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { getVinMismatch } from "@/lib/towing/vinVerifications";
 
 type TowButtonProps = AssignmentProps & Pick<ButtonProps, "variant">;
 

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { VinComparisonCard } from "@/components/vin/VinComparisonCard";
 import { useLayout } from "@/hooks/useLayout";
-import type { VinComparison } from "@/lib/vin/verifications";
+import type { VinComparison } from "@/lib/towing/vinVerifications";
 
 interface VinMismatchSheetProps {
   mismatch: VinComparison;

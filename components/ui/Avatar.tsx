@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Column } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { useTheme } from "@/context/ThemeContext";
-import { getInitials } from "@/lib/users/labels";
+import { getInitials } from "@/lib/accounts/users";
 
 interface AvatarProps {
   name: string;

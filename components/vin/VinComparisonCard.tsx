@@ -9,7 +9,7 @@ import { useTheme } from "@/context/ThemeContext";
 import {
   describeVinReading,
   type VinComparison,
-} from "@/lib/vin/verifications";
+} from "@/lib/towing/vinVerifications";
 
 const UNREAD_CHARACTER = "·";
 /** Keeps 17 characters on one line, so that both VINs stay aligned. */

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { ProminentBanner } from "@/components/ui/ProminentBanner";
 import { VinComparisonCard } from "@/components/vin/VinComparisonCard";
-import { isVinMatch, type VinComparison } from "@/lib/vin/verifications";
+import { isVinMatch, type VinComparison } from "@/lib/towing/vinVerifications";
 
 interface VinResultProps {
   comparison: VinComparison;

@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
 import { joinDetails } from "@/lib/format/text";
+import { isFieldWorkAllowed } from "@/lib/rules/statusRules";
 import {
   describeVinReading,
   getLatestVinComparison,
   isVinMatch,
-} from "@/lib/vin/verifications";
+} from "@/lib/towing/vinVerifications";
 
 /** The result of the latest VIN check, as a row of a `ListCard` that leads to a new one. */
 export function VinVerificationRow({ assignment }: AssignmentProps): ReactNode {

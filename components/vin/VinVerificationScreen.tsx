@@ -21,7 +21,7 @@ import {
   isVinMatch,
   typedVinSchema,
   type VinComparison,
-} from "@/lib/vin/verifications";
+} from "@/lib/towing/vinVerifications";
 
 export function VinVerificationScreen({
   assignment,

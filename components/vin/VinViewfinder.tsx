@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/Text";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
-import { extractVin } from "@/lib/vin/extractVin";
+import { extractVin } from "@/lib/rules/vin";
 
 const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ["code39", "code128", "datamatrix", "qr"],

@@ -9,7 +9,7 @@ import {
   fetchArchivePage,
   type ArchiveFilter,
   type ArchiveQuery,
-} from "@/lib/assignmentList/archive";
+} from "@/lib/assignments/archive";
 
 export interface Archive {
   /** `partial`: more pages exist, and none is being fetched. */

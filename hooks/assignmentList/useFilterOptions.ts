@@ -9,7 +9,7 @@ import {
   createActionRequiredPredicates,
   type ActionRequiredKind,
 } from "@/lib/assignments/actionRequired";
-import { listClients } from "@/lib/assignments/clients";
+import { listClients } from "@/lib/assignments/options";
 import { formatCount } from "@/lib/format/text";
 import type { Option } from "@/lib/forms/options";
 

@@ -4,7 +4,7 @@ import { useShareDocument } from "@/hooks/useShareDocument";
 import { useToast } from "@/hooks/useToast";
 import { FAILURE_MESSAGES } from "@/lib/api/failureMessages";
 import type { Assignment } from "@/lib/api/types";
-import { getExportDownload } from "@/lib/assignmentList/exportDownload";
+import { getExportDownload } from "@/lib/assignments/archive";
 import { formatCount } from "@/lib/format/text";
 
 export interface ListExport {

@@ -5,21 +5,21 @@ import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import {
+  countByStatus,
   filterAssignments,
   filterByStatus,
   type ListFilters,
-} from "@/lib/assignmentList/filters";
-import { searchAssignments } from "@/lib/assignmentList/search";
+  type StatusCounts,
+} from "@/lib/assignments/filters";
 import {
   findSimilarSurnames,
+  searchAssignments,
   selectBySurnames,
-} from "@/lib/assignmentList/similarSurnames";
-import { createAssignmentSorter } from "@/lib/assignmentList/sorter";
-import type { SortOrder } from "@/lib/assignmentList/sortOrders";
+} from "@/lib/assignments/search";
 import {
-  countByStatus,
-  type StatusCounts,
-} from "@/lib/assignments/statusCounts";
+  createAssignmentSorter,
+  type SortOrder,
+} from "@/lib/assignments/sortOrders";
 
 export interface ListQuery {
   search: string;

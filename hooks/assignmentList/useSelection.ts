@@ -5,7 +5,7 @@ import type { ListResults } from "@/hooks/assignmentList/useListResults";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
-import { canEditAssignment } from "@/lib/assignments/statusRules";
+import { canEditAssignment } from "@/lib/rules/statusRules";
 
 export interface Selection {
   /** Null outside selection mode. */

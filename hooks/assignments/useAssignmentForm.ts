@@ -6,18 +6,16 @@ import { useSession } from "@/context/SessionContext";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import type { Assignment } from "@/lib/api/types";
 import {
-  buildFormOperations,
-  findRejectedOperation,
-} from "@/lib/assignmentForm/formOperations";
-import {
   createAssignmentFormSchema,
   type AssignmentFormInput,
   type AssignmentFormOutput,
-} from "@/lib/assignmentForm/formSchema";
+} from "@/lib/assignments/formSchema";
 import {
+  buildFormOperations,
   createFormValues,
+  findRejectedOperation,
   hasUserInput,
-} from "@/lib/assignmentForm/formValues";
+} from "@/lib/assignments/formValues";
 
 export interface AssignmentFormProps {
   form: UseFormReturn<AssignmentFormInput, unknown, AssignmentFormOutput>;

@@ -2,12 +2,12 @@ import { useState } from "react";
 
 import { useSaveOperations } from "@/hooks/useSave";
 import type { Assignment, Schemas } from "@/lib/api/types";
-import { buildAssignmentUpdate } from "@/lib/assignments/assignmentOperations";
 import {
   getSelectionName,
   partitionAssignments,
   type BulkPartition,
 } from "@/lib/assignments/bulkUpdates";
+import { buildAssignmentUpdate } from "@/lib/assignments/updates";
 
 export interface BulkUpdateProps {
   /** The current records, so that a hook that arrives while the sheet is open shows in it. */

@@ -2,7 +2,7 @@ import type { ConfirmationPrompt } from "@/context/OverlayContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useSaveOperations } from "@/hooks/useSave";
 import type { Assignment } from "@/lib/api/types";
-import { buildAssignmentUpdate } from "@/lib/assignments/assignmentOperations";
+import { buildAssignmentUpdate } from "@/lib/assignments/updates";
 import { formatCount } from "@/lib/format/text";
 
 function getReleasePrompt(assignments: Assignment[]): ConfirmationPrompt {

@@ -6,14 +6,14 @@ import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useToast } from "@/hooks/useToast";
 import type { Assignment } from "@/lib/api/types";
-import { confirmAssignment } from "@/lib/confirmations/confirmAssignment";
+import { confirmAssignment } from "@/lib/towing/confirmAssignment";
 import {
   getAnsweredRefusal,
   getConfirmationState,
+  REFUSAL_MESSAGES,
   type ConfirmationState,
   type RefusalReason,
-} from "@/lib/confirmations/confirmationState";
-import { REFUSAL_MESSAGES } from "@/lib/confirmations/labels";
+} from "@/lib/towing/confirmationState";
 
 const EXPIRY_CHECK_INTERVAL_MS = 5_000;
 

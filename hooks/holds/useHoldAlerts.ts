@@ -8,7 +8,7 @@ import type { HoldAlert } from "@/lib/api/types";
 import {
   buildAcknowledgement,
   listUnacknowledgedAlerts,
-} from "@/lib/holds/holdAlerts";
+} from "@/lib/towing/holdAlerts";
 
 /** The signed-in user's own alerts that are waiting to be acknowledged. */
 export function useHoldAlerts(): {

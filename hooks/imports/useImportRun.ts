@@ -5,11 +5,11 @@ import {
   getRequestFailure,
   isTransientFailure,
 } from "@/lib/api/requestFailure";
+import type { RequestFailure } from "@/lib/api/types";
 import {
   importRemainingRows,
   type ImportCounts,
 } from "@/lib/imports/importRequests";
-import type { RequestFailure } from "@/lib/sync/types";
 
 const RETRY_DELAY_MS = 3_000;
 

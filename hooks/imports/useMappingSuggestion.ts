@@ -5,12 +5,12 @@ import { useWatch, type UseFormReturn } from "react-hook-form";
 import { useSession } from "@/context/SessionContext";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { isSameJson } from "@/lib/api/jsonShape";
-import { fetchStagedFile, type StagedFile } from "@/lib/imports/importRequests";
 import {
   getSheet,
   getSuggestedMapping,
   type MappingValues,
-} from "@/lib/imports/mappingForm";
+} from "@/lib/imports/columnMapping";
+import { fetchStagedFile, type StagedFile } from "@/lib/imports/importRequests";
 
 const CLIENT_NAME_DEBOUNCE_MS = 300;
 

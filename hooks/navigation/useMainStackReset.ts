@@ -4,7 +4,7 @@ import { CommonActions } from "expo-router/react-navigation";
 import {
   findMainStackState,
   type MainStackRoute,
-} from "@/lib/navigation/mainStack";
+} from "@/hooks/navigation/mainStack";
 
 /**
  * Returns `resetMainStack`, which leaves only the home screen below `route`, so that

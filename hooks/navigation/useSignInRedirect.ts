@@ -3,11 +3,8 @@ import type { NavigationState } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 
 import { useSessionManager, useSessionState } from "@/context/SessionContext";
-import { findMainStackState } from "@/lib/navigation/mainStack";
-import {
-  clearPendingLink,
-  getLinkedAssignmentId,
-} from "@/lib/navigation/pendingLink";
+import { findMainStackState } from "@/hooks/navigation/mainStack";
+import { clearPendingLink, getLinkedAssignmentId } from "@/lib/accounts/signIn";
 
 /** What was open when Sign In appeared. */
 interface SignedOutSnapshot {

@@ -1,7 +1,7 @@
 import { useSession } from "@/context/SessionContext";
 import { useImportPhoto } from "@/hooks/photos/usePhotoImports";
 import { useToast } from "@/hooks/useToast";
-import { selectGalleryPhotos } from "@/lib/photos/gallerySelection";
+import { selectGalleryPhotos } from "@/lib/evidence/gallerySelection";
 
 export const GALLERY_FAILURE_TOAST = {
   message:

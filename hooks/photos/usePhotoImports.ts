@@ -8,7 +8,7 @@ import {
   getImportRequests,
   type PhotoImport,
   type PhotoImportRequest,
-} from "@/lib/photos/photoImportQueue";
+} from "@/lib/evidence/photoImportQueue";
 
 export function usePhotoImports(assignmentId: string): PhotoImport[] {
   return useStore(

@@ -5,7 +5,7 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Photo } from "@/lib/api/types";
-import { getPhotoCacheKey, type PhotoSize } from "@/lib/photos/imageCache";
+import { getPhotoCacheKey, type PhotoSize } from "@/lib/device/adapters";
 
 export type PhotoReference = Pick<Photo, "id" | "remote_id">;
 

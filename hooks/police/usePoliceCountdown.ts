@@ -6,7 +6,7 @@ import type { Assignment } from "@/lib/api/types";
 import {
   getPoliceDeadlineMs,
   getUnreportedRepossession,
-} from "@/lib/police/deadline";
+} from "@/lib/assignments/towState";
 
 const REFRESH_INTERVAL_MS = 5_000;
 const URGENT_REMAINING_MS = 20 * millisecondsInMinute;

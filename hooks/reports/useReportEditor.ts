@@ -9,8 +9,7 @@ import { useDraftForm } from "@/hooks/useDraftForm";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useLocalWrite } from "@/hooks/useSave";
 import type { Assignment } from "@/lib/api/types";
-import { canDeleteReport } from "@/lib/assignments/statusRules";
-import { getDamageDraftKey } from "@/lib/reports/damageForm";
+import { getDamageDraftKey } from "@/lib/evidence/damage";
 import {
   buildReportDeletion,
   buildReportSave,
@@ -18,16 +17,17 @@ import {
   findReport,
   getFormContent,
   hasUnqueuedChanges,
-} from "@/lib/reports/reportContent";
+} from "@/lib/evidence/reportContent";
 import {
   isLocalDraftOutdated,
   isReportSubmitted,
   type ReportDraftReference,
-} from "@/lib/reports/reportDrafts";
+} from "@/lib/evidence/reportDrafts";
 import {
   reportFormSchema,
   type ReportFormValues,
-} from "@/lib/reports/reportForm";
+} from "@/lib/evidence/reportForm";
+import { canDeleteReport } from "@/lib/rules/statusRules";
 
 const SUBMIT_PROMPT = {
   title: "Submit this report?",

@@ -2,8 +2,10 @@ import { useMemo } from "react";
 
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { findCurrentRunList } from "@/lib/runLists/currentRunList";
-import type { RunListProgress } from "@/lib/runLists/progress";
+import {
+  findCurrentRunList,
+  type RunListProgress,
+} from "@/lib/runLists/progress";
 
 /** The list that the signed-in agent is working now. A manager has none. */
 export function useCurrentRunList(): RunListProgress | undefined {

@@ -4,8 +4,8 @@ import { useSession } from "@/context/SessionContext";
 import type { RouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useToast } from "@/hooks/useToast";
-import { describeOptimization } from "@/lib/routing/labels";
 import {
+  describeOptimization,
   measureRemainingRoute,
   optimizeStops,
 } from "@/lib/routing/remainingRoute";

@@ -4,7 +4,7 @@ import { useCallback, useState } from "react";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useForegroundListener } from "@/hooks/useForegroundListener";
 import type { Coordinates, LocationResult } from "@/lib/device/adapters";
-import { findPosition } from "@/lib/location/findPosition";
+import { findPosition } from "@/lib/location/position";
 
 export interface RouteOrigin {
   /** Unlike a position for evidence, it stays set during a lookup, so distances do not flicker. */

@@ -2,7 +2,7 @@ import { useSession } from "@/context/SessionContext";
 import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useToast } from "@/hooks/useToast";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { isRecoverable } from "@/lib/rules/statusRules";
 import { getStopTitle } from "@/lib/runLists/labels";
 import type { ResolvedStop } from "@/lib/runLists/progress";
 import { insertStops, removeStop } from "@/lib/runLists/stopOrder";

@@ -9,13 +9,13 @@ import { useSession } from "@/context/SessionContext";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
-import type { SignerRole } from "@/lib/signatures/labels";
 import {
   getDefaultSignerName,
   signatureFormSchema,
   signatureParametersSchema,
   type SignatureFormValues,
-} from "@/lib/signatures/signatureForm";
+  type SignerRole,
+} from "@/lib/evidence/signatures";
 
 interface SignatureForm {
   form: UseFormReturn<SignatureFormValues>;

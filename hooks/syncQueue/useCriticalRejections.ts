@@ -2,8 +2,8 @@ import { useMemo, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { QueuedOperation } from "@/lib/sync/types";
-import { isCriticalRejection } from "@/lib/syncQueue/criticalRejections";
+import type { QueuedOperation } from "@/lib/store/types";
+import { isCriticalRejection } from "@/lib/syncQueue/queueItems";
 
 const ACKNOWLEDGED_IDS_KEY = "acknowledged_rejections";
 

@@ -3,7 +3,7 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { useLocalWrite } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
 import { formatCount, joinDetails } from "@/lib/format/text";
-import { discardItems, requeueItems } from "@/lib/syncQueue/itemCommands";
+import { discardItems, requeueItems } from "@/lib/syncQueue/itemActions";
 import type { QueueItem } from "@/lib/syncQueue/queueItems";
 
 const DISCARD_WARNING =

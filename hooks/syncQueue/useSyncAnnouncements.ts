@@ -5,12 +5,12 @@ import { useSession } from "@/context/SessionContext";
 import { useInterruptionCheck } from "@/hooks/syncQueue/useInterruptionCheck";
 import { useToast } from "@/hooks/useToast";
 import type { SyncEvent } from "@/lib/sync/types";
-import { isCriticalRejection } from "@/lib/syncQueue/criticalRejections";
-import { describeRejections } from "@/lib/syncQueue/itemMessages";
+import { describeRejections } from "@/lib/syncQueue/itemActions";
 import {
   createOperationItem,
   createUploadItem,
   getCorrectionPath,
+  isCriticalRejection,
   type QueueItem,
 } from "@/lib/syncQueue/queueItems";
 import { CONFLICT_MESSAGE } from "@/lib/timeline/describeNote";

@@ -5,14 +5,13 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
-import type { Assignment } from "@/lib/api/types";
-import { buildPhoneConfirmation } from "@/lib/confirmations/phoneConfirmation";
-import type { OperationInput } from "@/lib/sync/types";
+import type { Assignment, OperationInput } from "@/lib/api/types";
+import { buildPhoneConfirmation } from "@/lib/towing/confirmAssignment";
 import {
   buildTowEventCreation,
   captureTimeAndPosition,
   type TimeAndPosition,
-} from "@/lib/towing/towOperations";
+} from "@/lib/towing/towEvents";
 
 interface TowStart {
   isBusy: boolean;

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSaveOperations } from "@/hooks/useSave";
-import { isVinMatch, type VinComparison } from "@/lib/vin/verifications";
+import { isVinMatch, type VinComparison } from "@/lib/towing/vinVerifications";
 
 type VinReading = Omit<VinComparison, "expected_vin">;
 

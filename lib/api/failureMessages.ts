@@ -1,8 +1,7 @@
-import { MAX_EXPORT_ROWS } from "@/constants/limits";
+import { MAX_EXPORT_ROWS, MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
 import { getRequestFailure } from "@/lib/api/requestFailure";
+import type { RecoveryRequirement, RequestFailure } from "@/lib/api/types";
 import { formatNumber } from "@/lib/format/text";
-import { describeMissingRequirements } from "@/lib/recoveries/recoveryGate";
-import type { RequestFailure } from "@/lib/sync/types";
 
 export const FAILURE_MESSAGES: Record<
   Exclude<RequestFailure["code"], "recovery_requirements_missing">,
@@ -45,6 +44,24 @@ export const FAILURE_MESSAGES: Record<
   unauthenticated: "Your session has ended. Sign in again.",
   validation_failed: "Some details weren’t accepted. Check them and try again.",
 };
+
+const RECOVERY_REQUIREMENT_LABELS: Record<RecoveryRequirement, string> = {
+  photos: `at least ${MIN_RECOVERY_PHOTO_COUNT} photos`,
+  report_id: "a submitted condition report",
+  agent_signature_id: "the agent’s signature",
+};
+
+/** Ignores a name that is not a `RecoveryRequirement`, which a newer server may send. */
+export function describeMissingRequirements(
+  requirementNames: string[],
+): string {
+  const labels = Object.entries(RECOVERY_REQUIREMENT_LABELS)
+    .filter(([requirement]) => requirementNames.includes(requirement))
+    .map(([, label]) => label);
+  return labels.length > 0
+    ? `This recovery still needs: ${labels.join(", ")}.`
+    : "This recovery is missing evidence.";
+}
 
 export function describeFailure(failure: RequestFailure): string {
   if (failure.code === "recovery_requirements_missing") {

@@ -1,8 +1,7 @@
 import { isAxiosError } from "axios";
 
 import { isJsonObject } from "@/lib/api/jsonShape";
-import type { ErrorResponse } from "@/lib/api/types";
-import type { RequestFailure } from "@/lib/sync/types";
+import type { ErrorResponse, RequestFailure } from "@/lib/api/types";
 
 type FailureCode = RequestFailure["code"];
 

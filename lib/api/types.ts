@@ -28,3 +28,18 @@ export type HoldAlert = Schemas["HoldAlertRecord"];
 export type SyncOperation = Schemas["SyncOperation"];
 export type ErrorResponse = Schemas["ErrorResponse"];
 export type ErrorCode = ErrorResponse["code"];
+
+type WithoutId<Operation> = Operation extends unknown
+  ? Omit<Operation, "id">
+  : never;
+
+/** A change as a screen describes it; the queue gives it its id. */
+export type OperationInput = WithoutId<SyncOperation>;
+
+/** The server's error, or `network_error` when no valid answer arrived. */
+export type RequestFailure = Omit<ErrorResponse, "code"> & {
+  code: ErrorResponse["code"] | "network_error";
+};
+
+/** Named as in the `fields` of the server's `recovery_requirements_missing`. */
+export type RecoveryRequirement = "photos" | "report_id" | "agent_signature_id";

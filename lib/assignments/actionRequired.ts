@@ -2,15 +2,16 @@
 import { millisecondsInHour } from "date-fns/constants";
 
 import type { Assignment, HoldAlert } from "@/lib/api/types";
-import { isRecoverable } from "@/lib/assignments/statusRules";
 import {
   getCreatedAtMs,
   getLastAttemptAtMs,
 } from "@/lib/assignments/timestamps";
-import { getUnreportedRepossession } from "@/lib/police/deadline";
+import {
+  getActiveTowEvent,
+  getUnreportedRepossession,
+} from "@/lib/assignments/towState";
+import { getUnresolvedFlags, isRecoverable } from "@/lib/rules/statusRules";
 import type { OfflineState } from "@/lib/store/types";
-import { getUnresolvedFlags } from "@/lib/timeline/flags";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
 
 const MAX_ATTEMPT_INTERVAL_HOURS = 48;
 

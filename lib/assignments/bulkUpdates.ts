@@ -4,9 +4,9 @@ import { z } from "zod";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import type { Assignment, CloseReason, Schemas } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
-import { isCloseReasonRequired } from "@/lib/assignments/statusRules";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import { createTextSchema } from "@/lib/forms/fieldSchemas";
+import { isCloseReasonRequired } from "@/lib/rules/statusRules";
 
 export interface BulkPartition {
   eligibleAssignments: Assignment[];

@@ -1,7 +1,7 @@
 import type { Assignment, User } from "@/lib/api/types";
+import { getAggregateId } from "@/lib/store/operationRules";
 import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
-import { getAggregateId } from "@/lib/sync/operationRules";
-import type { QueuedOperation } from "@/lib/sync/types";
+import type { QueuedOperation } from "@/lib/store/types";
 
 /** The last state of a reassigned or deleted assignment, kept for a screen that is open. */
 export type RemovedAssignment = Assignment & { is_removed: true };

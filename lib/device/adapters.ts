@@ -107,3 +107,10 @@ export interface Adapters extends SyncAdapters {
   /** Overrides the system's color scheme for this app's native dialogs. */
   setColorScheme(scheme: "light" | "dark" | "unspecified"): void;
 }
+
+export type PhotoSize = "thumbnail" | "full";
+
+/** The key of a photo in the device's image cache. An uploaded file never changes. */
+export function getPhotoCacheKey(photoId: string, size: PhotoSize): string {
+  return `photo-${photoId}-${size}`;
+}

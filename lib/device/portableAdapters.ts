@@ -3,9 +3,9 @@ import { randomUUID } from "expo-crypto";
 
 import type { Adapters } from "@/lib/device/adapters";
 import { subscribeToAppState } from "@/lib/device/appState";
+import { subscribeToLiveUpdates } from "@/lib/device/liveUpdates";
 import { locationService } from "@/lib/device/location";
 import { subscribeToNetworkChanges } from "@/lib/device/network";
-import { subscribeToLiveUpdates } from "@/lib/sync/liveUpdates";
 
 type PortableAdapters = Omit<
   Adapters,

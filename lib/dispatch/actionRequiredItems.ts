@@ -1,6 +1,7 @@
 /** The rows of "Needs you". Each uses the predicate of the list that it opens. */
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
+import { getUserName } from "@/lib/accounts/users";
 import type { Assignment, HoldAlert } from "@/lib/api/types";
 import {
   ACTION_REQUIRED_KINDS,
@@ -14,14 +15,13 @@ import {
   getCreatedAtMs,
   getLastAttemptAtMs,
 } from "@/lib/assignments/timestamps";
-import { formatDuration, formatTimeAgo } from "@/lib/format/dates";
-import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import {
   describePoliceCountdown,
   getPoliceDeadlineMs,
-} from "@/lib/police/deadline";
+} from "@/lib/assignments/towState";
+import { formatDuration, formatTimeAgo } from "@/lib/format/dates";
+import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import type { OfflineState } from "@/lib/store/types";
-import { getUserName } from "@/lib/users/labels";
 
 const MAX_LISTED_NAME_COUNT = 2;
 

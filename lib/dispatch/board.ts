@@ -1,25 +1,20 @@
 import type { HoldAlert } from "@/lib/api/types";
-import {
-  countByStatus,
-  type StatusCounts,
-} from "@/lib/assignments/statusCounts";
+import { countByStatus, type StatusCounts } from "@/lib/assignments/filters";
 import {
   listActionRequiredItems,
   listOrphanedAlerts,
   type ActionRequiredItem,
 } from "@/lib/dispatch/actionRequiredItems";
 import {
-  listAgentWorkloads,
-  type AgentWorkload,
-} from "@/lib/dispatch/agentWorkloads";
-import {
-  countDailyRecoveries,
-  type DailyRecoveryCount,
-} from "@/lib/dispatch/dailyRecoveries";
-import {
   listRecentActivity,
   type ActivityItem,
 } from "@/lib/dispatch/recentActivity";
+import {
+  countDailyRecoveries,
+  listAgentWorkloads,
+  type AgentWorkload,
+  type DailyRecoveryCount,
+} from "@/lib/dispatch/statistics";
 import type { OfflineState } from "@/lib/store/types";
 
 export const BOARD_STATE_KEYS = [

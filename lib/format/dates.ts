@@ -55,3 +55,15 @@ export function formatTimeAgo(instant: Instant, nowMs: number): string {
   const minuteCount = differenceInMinutes(nowMs, instant);
   return minuteCount < 1 ? "just now" : `${formatDuration(minuteCount)} ago`;
 }
+
+function getDayPeriod(hour: number): string {
+  // The hours after midnight are still the evening's shift.
+  if (hour < 4 || hour >= 17) return "evening";
+  return hour < 12 ? "morning" : "afternoon";
+}
+
+/** "Good evening, Marcus" */
+export function formatGreeting(displayName: string, nowMs: number): string {
+  const [firstName] = displayName.split(" ");
+  return `Good ${getDayPeriod(new Date(nowMs).getHours())}, ${firstName}`;
+}

@@ -1,5 +1,4 @@
-import type { ErrorCode } from "@/lib/api/types";
-import type { RequestFailure } from "@/lib/sync/types";
+import type { ErrorCode, RequestFailure } from "@/lib/api/types";
 
 /** The text shown under `field` when an error response with `code` names it. */
 export interface ServerFieldError<FieldName extends string> {

@@ -1,11 +1,54 @@
+import { z } from "zod";
+
+import { MAX_NAME_LENGTH } from "@/constants/limits";
+import type { AssetType } from "@/lib/api/types";
 import { quoteText } from "@/lib/format/text";
+import { createTextSchema } from "@/lib/forms/fieldSchemas";
 import { createOptions, type Option } from "@/lib/forms/options";
 import type {
+  CodePage,
   ColumnFields,
   ImportField,
   ImportSheet,
+  StagedFile,
 } from "@/lib/imports/importRequests";
-import { IMPORT_FIELD_LABELS } from "@/lib/imports/labels";
+
+export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
+  case_number: "Case number",
+  client_name: "Client name",
+  debtor_name: "Debtor name",
+  debtor_first_name: "First name",
+  debtor_middle_name: "Middle name",
+  debtor_last_name: "Last name",
+  address: "Address",
+  address_line_2: "Address line 2",
+  city: "City",
+  state: "State",
+  zip_code: "ZIP code",
+  year_make_model: "Year, make, model",
+  year: "Year",
+  make: "Make",
+  model: "Model",
+  vin: "VIN",
+  plate: "Plate",
+  colour: "Colour",
+  asset_type: "Asset type",
+  serial_number: "Serial number",
+  status: "Status",
+  notes: "Notes",
+  lat: "Latitude",
+  lng: "Longitude",
+};
+
+export const CODE_PAGE_LABELS: Record<CodePage, string> = {
+  cp1252: "Saved on Windows",
+  mac_roman: "Saved on a Mac",
+  cp850: "Saved as MS-DOS",
+  cp1250: "Central European",
+  cp1251: "Cyrillic",
+  cp1253: "Greek",
+  cp1254: "Turkish",
+};
 
 const REPEATABLE_FIELD: ImportField = "notes";
 const FIELD_DESCRIPTIONS: Partial<Record<ImportField, string>> = {
@@ -74,4 +117,62 @@ export function createFieldOptions(
         description: describeField(option.value),
       })),
   ];
+}
+
+const DEFAULT_ASSET_TYPE: AssetType = "car";
+
+export const mappingSchema = z
+  .object({
+    sheet_index: z.number(),
+    client_name: createTextSchema(MAX_NAME_LENGTH),
+    default_asset_type: z.custom<AssetType>(),
+    column_fields: z.custom<ColumnFields>(),
+  })
+  .superRefine(({ client_name, column_fields }, context) => {
+    if (!client_name && !column_fields.includes("client_name")) {
+      context.addIssue({
+        code: "custom",
+        path: ["client_name"],
+        message: "Enter the client who sent this list",
+      });
+    }
+    const missingLabels = listMissingFields(column_fields).map((field) =>
+      IMPORT_FIELD_LABELS[field].toLowerCase(),
+    );
+    if (missingLabels.length > 0) {
+      context.addIssue({
+        code: "custom",
+        path: ["column_fields"],
+        message: `Choose a column for the ${missingLabels.join(" and the ")}`,
+      });
+    }
+  });
+export type MappingValues = z.output<typeof mappingSchema>;
+
+export function getSheet(
+  { sheets }: StagedFile,
+  sheetIndex: number,
+): ImportSheet {
+  const sheet = sheets[sheetIndex];
+  if (!sheet)
+    throw new RangeError(
+      `sheetIndex must be less than ${sheets.length}, got ${sheetIndex}`,
+    );
+  return sheet;
+}
+
+export function getSuggestedMapping(
+  file: StagedFile,
+  sheetIndex = file.suggested_sheet_index,
+): MappingValues {
+  const { client_name, default_asset_type, column_fields } = getSheet(
+    file,
+    sheetIndex,
+  ).suggestion;
+  return {
+    sheet_index: sheetIndex,
+    client_name: client_name ?? "",
+    default_asset_type: default_asset_type ?? DEFAULT_ASSET_TYPE,
+    column_fields,
+  };
 }

@@ -3,8 +3,8 @@ import { MIN_YEAR, VIN_LENGTH } from "@/constants/limits";
 import type { Schemas } from "@/lib/api/types";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatNumber, joinDetails, quoteText } from "@/lib/format/text";
+import { IMPORT_FIELD_LABELS } from "@/lib/imports/columnMapping";
 import type { ImportRow } from "@/lib/imports/importRequests";
-import { IMPORT_FIELD_LABELS } from "@/lib/imports/labels";
 
 export function describeRowIssue({
   reason,

@@ -4,9 +4,8 @@ import { isAxiosError } from "axios";
 import { MAX_IMPORT_FILE_BYTES } from "@/constants/limits";
 import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
-import type { Schemas } from "@/lib/api/types";
+import type { RequestFailure, Schemas } from "@/lib/api/types";
 import { formatNumber } from "@/lib/format/text";
-import type { RequestFailure } from "@/lib/sync/types";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_FILE_SIZE_TEXT = `${MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE} MB`;

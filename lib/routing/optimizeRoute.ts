@@ -1,6 +1,6 @@
 /** The open travelling salesman problem from a fixed origin: nearest neighbour, then 2-opt. */
 import type { Coordinates } from "@/lib/device/adapters";
-import { getDistanceMiles, getRouteMiles } from "@/lib/routing/distance";
+import { getDistanceMiles, getRouteMiles } from "@/lib/location/distance";
 
 /** Exceeds floating-point error, so that 2-opt terminates and equal routes stay unchanged. */
 const MIN_IMPROVEMENT_MILES = 1e-6;

@@ -1,6 +1,6 @@
 /** Positions a run list's stops in a frame, north up, so that no marker covers another. */
 import type { Coordinates } from "@/lib/device/adapters";
-import { RADIANS_PER_DEGREE } from "@/lib/routing/distance";
+import { RADIANS_PER_DEGREE } from "@/lib/location/distance";
 import type { Waypoint } from "@/lib/routing/waypoints";
 import { isRemaining } from "@/lib/runLists/progress";
 

@@ -1,5 +1,7 @@
+/** Straight-line distances from the agent's position to assignments. */
 import type { Assignment } from "@/lib/api/types";
 import type { Coordinates } from "@/lib/device/adapters";
+import { formatMiles, getDistanceMiles } from "@/lib/location/distance";
 import type { ResolvedStop } from "@/lib/runLists/progress";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
@@ -35,4 +37,33 @@ export function createWaypoints(stops: ResolvedStop[]): Waypoint[] {
     const location = stop.assignment && getStopLocation(stop.assignment);
     return location ? { ...location, stop } : [];
   });
+}
+
+export function describeStopDistance(
+  assignment: Assignment,
+  origin: Coordinates | null,
+): string | null {
+  const location = getStopLocation(assignment);
+  if (!origin || !location) return null;
+  return formatMiles(
+    getDistanceMiles(origin, location),
+    location.isApproximate,
+  );
+}
+
+/** Nearest first. Assignments without a location go last, in the given order. */
+export function sortByDistance(
+  assignments: Assignment[],
+  origin: Coordinates,
+): Assignment[] {
+  return assignments
+    .map((assignment) => {
+      const location = getStopLocation(assignment);
+      const miles = location
+        ? getDistanceMiles(origin, location)
+        : Number.MAX_VALUE;
+      return { assignment, miles };
+    })
+    .sort((first, second) => first.miles - second.miles)
+    .map(({ assignment }) => assignment);
 }

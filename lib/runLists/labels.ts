@@ -7,7 +7,7 @@ import {
   splitAddress,
   STATUS_LABELS,
 } from "@/lib/assignments/labels";
-import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
+import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
 import { formatDay, formatTime, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
 import {

@@ -1,12 +1,55 @@
 /** A run list is always sent whole, with its stops at positions 1..n. */
-import type { RunList, Schemas } from "@/lib/api/types";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { z } from "zod";
+
+import { MAX_NAME_LENGTH } from "@/constants/limits";
+import type { OperationInput, RunList, Schemas } from "@/lib/api/types";
+import { createTextSchema } from "@/lib/forms/fieldSchemas";
 import {
   isRemaining,
   isUnfinished,
   type RunListProgress,
 } from "@/lib/runLists/progress";
-import type { RunListFields } from "@/lib/runLists/runListForm";
-import type { OperationInput } from "@/lib/sync/types";
+import { getLocalDate } from "@/lib/runLists/shifts";
+
+/** "Friday run" */
+export function getDefaultRunListName(date: string): string {
+  return `${format(parseISO(date), "EEEE")} run`;
+}
+
+export const runListFormSchema = z
+  .object({
+    name: createTextSchema(MAX_NAME_LENGTH),
+    date: z.iso.date("Choose a date"),
+  })
+  .transform(({ name, date }) => ({
+    name: name || getDefaultRunListName(date),
+    date,
+  }));
+
+export type RunListFields = z.output<typeof runListFormSchema>;
+
+/** A default name is left empty, so that it follows a change of date. */
+export function getEditableFields({
+  name,
+  date,
+}: RunListFields): RunListFields {
+  return { name: name === getDefaultRunListName(date) ? "" : name, date };
+}
+
+/** The same name, on the day after the list's date or today, whichever is later. */
+export function getCarryOverFields(
+  fields: RunListFields,
+  nowMs: number,
+): RunListFields {
+  const nextDate = getLocalDate(parseISO(fields.date).getTime(), 1);
+  const today = getLocalDate(nowMs);
+  return {
+    ...getEditableFields(fields),
+    date: nextDate > today ? nextDate : today,
+  };
+}
 
 interface RunListContent extends RunListFields {
   assignmentIds: string[];

@@ -1,11 +1,11 @@
 import type { Assignment, RunList } from "@/lib/api/types";
+import { describeAsset } from "@/lib/assignments/labels";
 import {
   normalizeSearchText,
   searchAssignments,
-} from "@/lib/assignmentList/search";
-import { describeAsset } from "@/lib/assignments/labels";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+} from "@/lib/assignments/search";
 import { getCreatedAtMs } from "@/lib/assignments/timestamps";
+import { isRecoverable } from "@/lib/rules/statusRules";
 import { listAssignmentIds } from "@/lib/runLists/runListOperations";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 

@@ -1,17 +1,10 @@
 import type { AxiosInstance } from "axios";
 import type { StoreApi } from "zustand";
 
-import type { Assignment, Schemas } from "@/lib/api/types";
+import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import type { Unsubscribe } from "@/lib/device/adapters";
-import type { OfflineState } from "@/lib/store/types";
-import type { OperationInput, SyncEvent } from "@/lib/sync/types";
-
-/** Unfinished form input of one user, by a key such as `attempt:<assignment id>`. */
-export interface DraftStore {
-  getDraft<Values>(key: string): Values | undefined;
-  saveDraft(key: string, values: unknown): Promise<void>;
-  deleteDraft(key: string): Promise<void>;
-}
+import type { DraftStore, OfflineState } from "@/lib/store/types";
+import type { SyncEvent } from "@/lib/sync/types";
 
 /** Everything that belongs to the signed-in user. */
 export interface UserSession {

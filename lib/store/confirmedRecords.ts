@@ -7,10 +7,10 @@ import type {
   Schemas,
   User,
 } from "@/lib/api/types";
+import { getUnresolvedFlags } from "@/lib/rules/statusRules";
 import { RecordTable, type SyncedRecord } from "@/lib/store/recordTable";
 import { createSerialExecutor } from "@/lib/store/serialExecutor";
 import type { UserStorage } from "@/lib/store/userStorage";
-import { getUnresolvedFlags } from "@/lib/timeline/flags";
 
 type ChangeSet = Omit<Schemas["PushResponse"], "results">;
 

@@ -1,4 +1,4 @@
-import type { DraftStore } from "@/lib/session/types";
+import type { DraftStore } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 /** Drafts are held in memory, so that a form reads its own while it first renders. */

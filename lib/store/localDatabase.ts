@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { User } from "@/lib/api/types";
 import type { SyncAdapters } from "@/lib/device/adapters";
-import type { DraftStore } from "@/lib/session/types";
 import { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import { loadDraftStore } from "@/lib/store/draftStore";
 import { OperationQueue } from "@/lib/store/operationQueue";
@@ -12,7 +11,7 @@ import {
   createSerialExecutor,
   type SerialExecutor,
 } from "@/lib/store/serialExecutor";
-import type { OfflineState } from "@/lib/store/types";
+import type { DraftStore, OfflineState } from "@/lib/store/types";
 import { UploadQueue } from "@/lib/store/uploadQueue";
 import { UserStorage } from "@/lib/store/userStorage";
 

@@ -1,7 +1,7 @@
 import { isJsonObject } from "@/lib/api/jsonShape";
-import type { SyncOperation } from "@/lib/api/types";
+import type { RequestFailure, SyncOperation } from "@/lib/api/types";
+import type { QueuedOperation } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
-import type { QueuedOperation, RequestFailure } from "@/lib/sync/types";
 
 /** A retry changes the operation's id but not this one, so it is one atomic write. */
 function getStorageId({ sequence, operation }: QueuedOperation): string {

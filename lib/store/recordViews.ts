@@ -3,6 +3,7 @@ import { isSameJson } from "@/lib/api/jsonShape";
 import type { RunList } from "@/lib/api/types";
 import type { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import type { OperationQueue } from "@/lib/store/operationQueue";
+import { getAggregateId, getAggregateTable } from "@/lib/store/operationRules";
 import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
 import { applyHoldAlertOperation } from "@/lib/store/pending/holdAlertOperations";
 import {
@@ -10,9 +11,7 @@ import {
   reconcileRunStops,
 } from "@/lib/store/pending/runListOperations";
 import type { OperationContext } from "@/lib/store/pending/types";
-import type { OfflineState } from "@/lib/store/types";
-import { getAggregateId, getAggregateTable } from "@/lib/sync/operationRules";
-import type { QueuedOperation } from "@/lib/sync/types";
+import type { OfflineState, QueuedOperation } from "@/lib/store/types";
 
 type RecordViews = Pick<
   OfflineState,

@@ -2,10 +2,11 @@ import type {
   Assignment,
   Company,
   HoldAlert,
+  RequestFailure,
   RunList,
+  SyncOperation,
   User,
 } from "@/lib/api/types";
-import type { PhotoUpload, QueuedOperation } from "@/lib/sync/types";
 
 /**
  * What screens read. Records are the confirmed state with the pending operations
@@ -34,4 +35,41 @@ export interface OfflineState {
   lastSyncedAtMs: number | null;
   /** Server time minus device time. */
   serverClockOffsetMs: number;
+}
+
+export interface QueuedOperation {
+  operation: SyncOperation;
+  /** Replay order. Device time never orders the queue. */
+  sequence: number;
+  enqueued_at: string;
+  /** The case number or run list name, kept for when the record leaves the phone. */
+  subject_label: string;
+  state: "pending" | "rejected";
+  attempts: number;
+  last_error: RequestFailure | null;
+  /** Set on a photo's record, so that one write queues both it and its upload. */
+  has_photo_file?: boolean;
+}
+
+/** A photo whose file is still only on this phone. */
+export interface PhotoUpload {
+  photo_id: string;
+  assignment_id: string;
+  subject_label: string;
+  /** Relative to the document directory, which an iOS update may move. */
+  local_uri: string;
+  local_thumbnail_uri: string;
+  upload_state: "queued" | "uploading" | "failed";
+  /** From 0 to 1. */
+  progress: number;
+  attempts: number;
+  last_error: RequestFailure | null;
+  next_retry_at_ms: number | null;
+}
+
+/** Unfinished form input of one user, by a key such as `attempt:<assignment id>`. */
+export interface DraftStore {
+  getDraft<Values>(key: string): Values | undefined;
+  saveDraft(key: string, values: unknown): Promise<void>;
+  deleteDraft(key: string): Promise<void>;
 }

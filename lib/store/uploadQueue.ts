@@ -1,10 +1,9 @@
 import { PHOTO_MAX_EDGE_PX, THUMBNAIL_MAX_EDGE_PX } from "@/constants/sync";
 import { isJsonObject } from "@/lib/api/jsonShape";
-import type { PhotoFileStore } from "@/lib/device/adapters";
-import { getPhotoCacheKey } from "@/lib/photos/imageCache";
+import { getPhotoCacheKey, type PhotoFileStore } from "@/lib/device/adapters";
+import { getAggregateId, isPhotoDeletion } from "@/lib/store/operationRules";
+import type { PhotoUpload, QueuedOperation } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
-import { getAggregateId, isPhotoDeletion } from "@/lib/sync/operationRules";
-import type { PhotoUpload, QueuedOperation } from "@/lib/sync/types";
 
 type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
 

@@ -1,7 +1,7 @@
 /** The server rejects an operation that references a discarded or deleted record. */
 import type { Assignment, SyncOperation } from "@/lib/api/types";
 import { hasRecord } from "@/lib/store/pending/childRecords";
-import type { QueuedOperation } from "@/lib/sync/types";
+import type { QueuedOperation } from "@/lib/store/types";
 
 /** Removes the optional references to records in neither `assignment` nor `retried`. */
 export function removeDanglingReferences(

@@ -7,14 +7,14 @@ import {
   isTransientFailure,
 } from "@/lib/api/requestFailure";
 import { postOperations } from "@/lib/api/syncRequests";
-import type { SyncOperation } from "@/lib/api/types";
+import type { RequestFailure, SyncOperation } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { getRemainingDelayMs, getRetryDelayMs } from "@/lib/sync/backoff";
 import {
-  type OperationResult,
   storeOperationResults,
+  type OperationResult,
 } from "@/lib/sync/operationResults";
-import type { RequestFailure, SyncEvent } from "@/lib/sync/types";
+import type { SyncEvent } from "@/lib/sync/types";
 
 /** Sends the queue in order, and decides when to try again after a failure. */
 export class OperationPusher {

@@ -1,15 +1,12 @@
-import type { Schemas } from "@/lib/api/types";
+import type { RequestFailure, Schemas } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import {
   isEvidenceDeleted,
   isPhotoDeletion,
   isSuperseded,
-} from "@/lib/sync/operationRules";
-import type {
-  QueuedOperation,
-  RequestFailure,
-  SyncEvent,
-} from "@/lib/sync/types";
+} from "@/lib/store/operationRules";
+import type { QueuedOperation } from "@/lib/store/types";
+import type { SyncEvent } from "@/lib/sync/types";
 
 export type OperationResult = Omit<Schemas["OperationResult"], "error"> & {
   error: RequestFailure | null;

@@ -5,12 +5,14 @@ import {
   isTransientFailure,
 } from "@/lib/api/requestFailure";
 import { postPhotoFile } from "@/lib/api/syncRequests";
+import type { RequestFailure } from "@/lib/api/types";
 import type { PhotoFileStore, UploadFile } from "@/lib/device/adapters";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { isPhotoCreation } from "@/lib/store/operationRules";
+import type { PhotoUpload } from "@/lib/store/types";
 import { getRemainingDelayMs, getRetryDelayMs } from "@/lib/sync/backoff";
-import { isPhotoCreation } from "@/lib/sync/operationRules";
 import { isUploadRejected } from "@/lib/sync/queueCounts";
-import type { PhotoUpload, RequestFailure, SyncEvent } from "@/lib/sync/types";
+import type { SyncEvent } from "@/lib/sync/types";
 
 type UploadResult = { remoteId: string } | { failure: RequestFailure };
 

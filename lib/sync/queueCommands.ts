@@ -1,15 +1,15 @@
 /** The changes that a user makes to the queue. None of them needs a connection. */
-import type { Schemas } from "@/lib/api/types";
-import { canDeletePhoto } from "@/lib/assignments/statusRules";
+import type { OperationInput, Schemas } from "@/lib/api/types";
+import { canDeletePhoto } from "@/lib/rules/statusRules";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
-import { removeDanglingReferences } from "@/lib/sync/danglingReferences";
 import {
   getAggregateId,
   isPhotoCreation,
   isRepeatedCreation,
   isSuperseded,
-} from "@/lib/sync/operationRules";
-import type { OperationInput, QueuedOperation } from "@/lib/sync/types";
+} from "@/lib/store/operationRules";
+import type { QueuedOperation } from "@/lib/store/types";
+import { removeDanglingReferences } from "@/lib/sync/danglingReferences";
 
 export class QueueCommands {
   constructor(

@@ -1,5 +1,8 @@
-import type { OfflineState } from "@/lib/store/types";
-import type { PhotoUpload, QueuedOperation } from "@/lib/sync/types";
+import type {
+  OfflineState,
+  PhotoUpload,
+  QueuedOperation,
+} from "@/lib/store/types";
 
 type QueueState = Pick<
   OfflineState,

@@ -1,11 +1,12 @@
 /** A queued operation in the users' words. */
-import type { Schemas, User } from "@/lib/api/types";
-import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
+import type { OperationInput, Schemas, User } from "@/lib/api/types";
+import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
+import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
-import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
-import type { OperationInput } from "@/lib/sync/types";
-import { describeFields } from "@/lib/timeline/describeFields";
-import { TOW_EVENT_LABELS } from "@/lib/timeline/fieldFormats";
+import {
+  describeFields,
+  TOW_EVENT_LABELS,
+} from "@/lib/timeline/describeFields";
 
 const DELETION_TITLES = {
   assignments: "Assignment deletion",

@@ -1,12 +1,12 @@
 /** Operations, photo uploads and unreadable keys, as the one list that users see. */
-import type { OfflineState } from "@/lib/store/types";
-import { getAggregateId, isPhotoCreation } from "@/lib/sync/operationRules";
-import { isUploadRejected } from "@/lib/sync/queueCounts";
+import type { RequestFailure } from "@/lib/api/types";
+import { getAggregateId, isPhotoCreation } from "@/lib/store/operationRules";
 import type {
+  OfflineState,
   PhotoUpload,
   QueuedOperation,
-  RequestFailure,
-} from "@/lib/sync/types";
+} from "@/lib/store/types";
+import { isUploadRejected } from "@/lib/sync/queueCounts";
 import { getOperationTitle } from "@/lib/syncQueue/operationLabels";
 
 export type QueueItemState =
@@ -137,4 +137,17 @@ export function getCorrectionPath({
   return op === "create"
     ? `/assignments/new?rejectedOperationId=${id}`
     : `/assignments/${record_id}/edit?rejectedOperationId=${id}`;
+}
+
+/** A refused recovery or tow event: the user may be towing a vehicle that they must not take. */
+export function isCriticalRejection({
+  state,
+  operation,
+}: QueuedOperation): boolean {
+  return (
+    state === "rejected" &&
+    (operation.table === "recoveries" ||
+      (operation.table === "tow_events" &&
+        operation.payload.event_type === "hooked"))
+  );
 }

@@ -1,6 +1,16 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { isSameDay } from "date-fns/isSameDay";
+
+import { getUserName } from "@/lib/accounts/users";
 import type { Assignment } from "@/lib/api/types";
-import { getAggregateId } from "@/lib/sync/operationRules";
-import type { QueuedOperation } from "@/lib/sync/types";
+import {
+  formatDateTime,
+  formatTime,
+  formatTimePhrase,
+} from "@/lib/format/dates";
+import { joinDetails } from "@/lib/format/text";
+import { getAggregateId } from "@/lib/store/operationRules";
+import type { QueuedOperation } from "@/lib/store/types";
 import { describeEvidence } from "@/lib/timeline/describeEvidence";
 import {
   describeCreation,
@@ -12,7 +22,6 @@ import type {
   TimelineContext,
   TimelineEntry,
 } from "@/lib/timeline/types";
-import { getUserName } from "@/lib/users/labels";
 
 /** A pending status event has its operation's id; any other pending record has its own. */
 export function getUnsentIds(
@@ -80,4 +89,25 @@ export function buildTimeline(
     context,
   );
   return [creation, ...entries.sort(compareEntries)].reverse();
+}
+
+const MIN_REPORTED_DELAY_MS = 10 * millisecondsInMinute;
+
+function describeDelay({
+  occurredAtMs,
+  receivedAtMs,
+}: TimelineEntry): string | null {
+  if (receivedAtMs - occurredAtMs < MIN_REPORTED_DELAY_MS) return null;
+  return isSameDay(occurredAtMs, receivedAtMs)
+    ? `received ${formatTime(receivedAtMs)}`
+    : `received ${formatTimePhrase(receivedAtMs)}`;
+}
+
+/** Who and when. A late arrival also gives the server's time, which explains its position. */
+export function describeAttribution(entry: TimelineEntry): string {
+  return joinDetails(
+    entry.authorName,
+    formatDateTime(entry.occurredAtMs),
+    !entry.isUnsent && describeDelay(entry),
+  );
 }

@@ -9,13 +9,13 @@ import type {
   TowEvent,
   VinVerification,
 } from "@/lib/api/types";
-import { ATTEMPT_RESULT_LABELS } from "@/lib/attempts/labels";
-import { describeConfirmation } from "@/lib/confirmations/labels";
+import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
+import { describeReport } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/locationValue";
-import { describeReport } from "@/lib/reports/labels";
-import { TOW_EVENT_LABELS } from "@/lib/timeline/fieldFormats";
+import { describeLocation } from "@/lib/location/position";
+import { TOW_EVENT_LABELS } from "@/lib/timeline/describeFields";
 import type { RecordDescription } from "@/lib/timeline/types";
+import { describeConfirmation } from "@/lib/towing/confirmationState";
 
 const CONFIRMATION_TITLES: Record<AssignmentConfirmation["result"], string> = {
   active: "Order confirmed active",

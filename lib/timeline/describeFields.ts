@@ -1,6 +1,133 @@
+/** The label and value format of each field that a timeline note or an operation holds. */
+import { parseISO } from "date-fns/parseISO";
+
+import { getUserName } from "@/lib/accounts/users";
 import type { Schemas, User } from "@/lib/api/types";
-import { formatCoordinates } from "@/lib/format/text";
-import { FIELD_FORMATS, type FieldFormat } from "@/lib/timeline/fieldFormats";
+import {
+  ASSET_TYPE_LABELS,
+  CLOSE_REASON_LABELS,
+  STATUS_LABELS,
+} from "@/lib/assignments/labels";
+import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
+import {
+  describeFuelLevel,
+  describeOdometer,
+  REPORT_STATE_LABELS,
+} from "@/lib/evidence/reportLabels";
+import { SIGNER_ROLE_LABELS } from "@/lib/evidence/signatures";
+import { formatDateTime, formatDay } from "@/lib/format/dates";
+import { formatCoordinates, quoteText } from "@/lib/format/text";
+
+type ValueFormatter = (
+  value: string,
+  users: ReadonlyMap<string, User>,
+) => string;
+
+export interface FieldFormat {
+  label: string;
+  formatValue?: ValueFormatter;
+}
+
+export const TOW_EVENT_LABELS = {
+  hooked: "On hook",
+  released: "Vehicle released",
+} as const;
+
+function createEnumFormatter(labels: Record<string, string>): ValueFormatter {
+  // A newer server may send a value that this build does not know.
+  return (value) => labels[value] ?? "Other";
+}
+
+const formatBoolean = createEnumFormatter({ true: "Yes", false: "No" });
+
+/** In display order. A field that is not listed, such as an id, is never shown. */
+export const FIELD_FORMATS: Record<string, FieldFormat> = {
+  case_number: { label: "Case number" },
+  client_name: { label: "Client" },
+  debtor_name: { label: "Debtor" },
+  address: { label: "Address" },
+  asset_type: {
+    label: "Type",
+    formatValue: createEnumFormatter(ASSET_TYPE_LABELS),
+  },
+  year: { label: "Year" },
+  make: { label: "Make" },
+  model: { label: "Model" },
+  vin: { label: "VIN" },
+  serial_number: { label: "Serial number" },
+  plate: { label: "Plate" },
+  colour: { label: "Colour" },
+  agent_id: {
+    label: "Agent",
+    formatValue: (agentId, users) => getUserName(users, agentId),
+  },
+  status: { label: "Status", formatValue: createEnumFormatter(STATUS_LABELS) },
+  close_reason: {
+    label: "Reason",
+    formatValue: createEnumFormatter(CLOSE_REASON_LABELS),
+  },
+
+  result: {
+    label: "Result",
+    formatValue: createEnumFormatter(ATTEMPT_RESULT_LABELS),
+  },
+  event_type: {
+    label: "Tow",
+    formatValue: createEnumFormatter(TOW_EVENT_LABELS),
+  },
+  release_reason: { label: "Reason" },
+  caption: { label: "Caption" },
+  contact_name: { label: "Confirmed by" },
+  observed_vin: { label: "On the vehicle" },
+  expected_vin: { label: "On the order" },
+  signer_name: { label: "Signed by" },
+  signer_role: {
+    label: "Role",
+    formatValue: createEnumFormatter(SIGNER_ROLE_LABELS),
+  },
+  agency: { label: "Agency" },
+  officer: { label: "Officer or badge" },
+  reference: { label: "Reference" },
+
+  state: {
+    label: "Report",
+    formatValue: createEnumFormatter(REPORT_STATE_LABELS),
+  },
+  odometer: {
+    label: "Odometer",
+    formatValue: (value) => describeOdometer(Number(value)),
+  },
+  fuel_pct: {
+    label: "Fuel",
+    formatValue: (value) => describeFuelLevel(Number(value)),
+  },
+  keys_present: { label: "Keys", formatValue: formatBoolean },
+  personal_property: { label: "Personal property", formatValue: formatBoolean },
+  property_list: { label: "Property found" },
+  damage_items: { label: "Damage items" },
+
+  at: { label: "Time", formatValue: formatDateTime },
+  confirmed_at: { label: "Time", formatValue: formatDateTime },
+  notified_at: { label: "Time", formatValue: formatDateTime },
+  signed_at: { label: "Time", formatValue: formatDateTime },
+  submitted_at: { label: "Time", formatValue: formatDateTime },
+  taken_at: { label: "Taken", formatValue: formatDateTime },
+  recovered_at: { label: "Recovered", formatValue: formatDateTime },
+  location_text: { label: "Location" },
+  coordinates: { label: "GPS" },
+  lat: { label: "Latitude" },
+  lng: { label: "Longitude" },
+  storage_destination: { label: "Taken to" },
+  tow_reference: { label: "Tow reference" },
+
+  name: { label: "Name" },
+  date: { label: "Date", formatValue: (value) => formatDay(parseISO(value)) },
+  stops: { label: "Stops" },
+
+  note: { label: "Note", formatValue: quoteText },
+  notes: { label: "Notes", formatValue: quoteText },
+  status_note: { label: "Note", formatValue: quoteText },
+};
 
 type FieldEntry = Schemas["TimelineNoteEntry"];
 

@@ -1,9 +1,9 @@
 /** The creation of an assignment and its status events. */
+import { getUserName } from "@/lib/accounts/users";
 import type { Assignment, StatusEvent } from "@/lib/api/types";
 import { CLOSE_REASON_LABELS, STATUS_LABELS } from "@/lib/assignments/labels";
 import { quoteText } from "@/lib/format/text";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
-import { getUserName } from "@/lib/users/labels";
 
 /** An attempt and the status event that it causes are stamped separately, in one transaction. */
 const SAME_TRANSACTION_TOLERANCE_MS = 2_000;

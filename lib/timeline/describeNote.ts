@@ -1,8 +1,8 @@
+import { getUserName } from "@/lib/accounts/users";
 import type { TimelineNote } from "@/lib/api/types";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { describeFields } from "@/lib/timeline/describeFields";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
-import { getUserName } from "@/lib/users/labels";
 
 type NoteText = Pick<RecordDescription, "kind" | "title" | "details">;
 

@@ -1,5 +1,5 @@
 import type { AssignmentStatus, User } from "@/lib/api/types";
-import type { AttemptResult } from "@/lib/attempts/labels";
+import type { AttemptResult } from "@/lib/evidence/attempts";
 
 export type TimelineEntryKind =
   | AssignmentStatus

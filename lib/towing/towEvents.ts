@@ -1,16 +1,92 @@
-import type { Assignment, TowEvent } from "@/lib/api/types";
+import { z } from "zod";
 
-/** The `hooked` event that no release has followed, whether or not a recovery has. */
-export function getUnreleasedTowEvent({
-  tow_events,
-}: Pick<Assignment, "tow_events">): TowEvent | null {
-  const latestEvent = tow_events.at(-1);
-  return latestEvent?.event_type === "hooked" ? latestEvent : null;
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
+import type {
+  Assignment,
+  OperationInput,
+  Schemas,
+  TowEvent,
+} from "@/lib/api/types";
+import {
+  getActiveTowEvent,
+  getUnreportedRepossession,
+} from "@/lib/assignments/towState";
+import type { LocationService } from "@/lib/device/adapters";
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+} from "@/lib/forms/fieldSchemas";
+import { findPosition } from "@/lib/location/position";
+
+/** The agent is about to drive off, so the event is saved without a later fix. */
+const TOW_LOCATION_TIMEOUT_MS = 3_000;
+
+export type TimeAndPosition = Pick<TowEvent, "at" | "lat" | "lng">;
+
+/** `at` is the time of the call, however long the position takes. */
+export async function captureTimeAndPosition(
+  locationService: LocationService,
+): Promise<TimeAndPosition> {
+  const at = new Date().toISOString();
+  const result = await findPosition(locationService, {
+    canPrompt: true,
+    timeoutMs: TOW_LOCATION_TIMEOUT_MS,
+  });
+  return result.status === "found"
+    ? { at, ...result.coordinates }
+    : { at, lat: null, lng: null };
 }
 
-/** The `hooked` event of an asset that is neither released nor recovered. */
-export function getActiveTowEvent(
-  assignment: Pick<Assignment, "tow_events" | "recovery">,
-): TowEvent | null {
-  return assignment.recovery ? null : getUnreleasedTowEvent(assignment);
+export function buildTowEventCreation(
+  towEventId: string,
+  payload: Schemas["TowEventPayload"],
+): OperationInput {
+  return { table: "tow_events", op: "create", record_id: towEventId, payload };
+}
+
+const OTHER_REASON = "Other";
+
+export const RELEASE_REASON_OPTIONS = [
+  "Hold or canceled",
+  "Wrong vehicle",
+  "Debtor objected",
+  "Debtor paid",
+  "Police request",
+  OTHER_REASON,
+].map((label) => ({ value: label, label }));
+
+/** The chosen reason and the typed details become one `release_reason`. */
+export const releaseSchema = z
+  .object({
+    reason: createRequiredTextSchema(MAX_NAME_LENGTH, "Choose a reason"),
+    details: createTextSchema(MAX_NOTE_LENGTH - MAX_NAME_LENGTH),
+  })
+  .refine(({ reason, details }) => reason !== OTHER_REASON || details !== "", {
+    path: ["details"],
+    message: "Say why you released it",
+  })
+  .transform(({ reason, details }) => ({
+    release_reason: details ? `${reason}: ${details}` : reason,
+  }));
+
+interface UrgentItems {
+  /** With a tow event, and neither released nor recovered. */
+  towedAssignments: Assignment[];
+  /** Newest first, so that old overdue notifications never hide one that can still be on time. */
+  unreportedAssignments: Assignment[];
+}
+
+export function findUrgentItems(assignments: Assignment[]): UrgentItems {
+  return {
+    towedAssignments: assignments.filter(getActiveTowEvent),
+    unreportedAssignments: assignments
+      .flatMap((assignment) => {
+        const repossession = getUnreportedRepossession(assignment);
+        return repossession
+          ? { assignment, atMs: Date.parse(repossession.at) }
+          : [];
+      })
+      .sort((first, second) => second.atMs - first.atMs)
+      .map(({ assignment }) => assignment),
+  };
 }

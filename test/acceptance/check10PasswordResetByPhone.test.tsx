@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { formatPhoneNumber } from "@/lib/format/phoneNumbers";
+import { formatPhoneNumber } from "@/lib/format/text";
 import { fillFields } from "@/test/support/fillFields";
 import { pressButton } from "@/test/support/pressButton";
 import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";

@@ -1,26 +1,26 @@
 import { z } from "zod";
 
-import { assignmentFieldSchemas } from "@/lib/assignmentForm/fieldSchemas";
-import { holdSchema } from "@/lib/assignments/bulkUpdates";
-import { notesSchema } from "@/lib/assignments/notesForm";
-import { attemptFormSchema } from "@/lib/attempts/attemptForm";
-import { invitationAcceptanceSchema } from "@/lib/auth/invitationAcceptance";
-import { passwordChangeSchema } from "@/lib/auth/passwordChange";
+import { companySettingsSchema } from "@/lib/accounts/companySettings";
+import { invitationAcceptanceSchema } from "@/lib/accounts/invitationAcceptance";
 import {
+  passwordChangeSchema,
   passwordResetSchema,
   resetAddressSchema,
-} from "@/lib/auth/passwordReset";
-import { signInSchema } from "@/lib/auth/signIn";
-import { companySettingsSchema } from "@/lib/company/settingsForm";
-import { phoneConfirmationSchema } from "@/lib/confirmations/phoneConfirmation";
-import { mappingSchema } from "@/lib/imports/mappingForm";
-import { captionFormSchema } from "@/lib/photos/captionForm";
-import { policeNotificationSchema } from "@/lib/police/notificationForm";
-import { recoveryFormSchema } from "@/lib/recoveries/recoveryForm";
-import { damageFormSchema } from "@/lib/reports/damageForm";
-import { runListFormSchema } from "@/lib/runLists/runListForm";
-import { signatureFormSchema } from "@/lib/signatures/signatureForm";
-import { contactDetailsSchema } from "@/lib/users/contactDetails";
+} from "@/lib/accounts/passwords";
+import { signInSchema } from "@/lib/accounts/signIn";
+import { contactDetailsSchema } from "@/lib/accounts/users";
+import { holdSchema } from "@/lib/assignments/bulkUpdates";
+import { assignmentFieldSchemas } from "@/lib/assignments/fieldSchemas";
+import { notesSchema } from "@/lib/assignments/updates";
+import { attemptFormSchema } from "@/lib/evidence/attempts";
+import { damageFormSchema } from "@/lib/evidence/damage";
+import { captionFormSchema } from "@/lib/evidence/photoCaptions";
+import { recoveryFormSchema } from "@/lib/evidence/recoveryForm";
+import { signatureFormSchema } from "@/lib/evidence/signatures";
+import { mappingSchema } from "@/lib/imports/columnMapping";
+import { runListFormSchema } from "@/lib/runLists/runListOperations";
+import { phoneConfirmationSchema } from "@/lib/towing/confirmAssignment";
+import { policeNotificationSchema } from "@/lib/towing/policeNotification";
 import openApiDocument from "@/server/openapi.json";
 
 const OVERLONG_TEXT = "a".repeat(10_000);

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from "node:events";
 
-import { subscribeToLiveUpdates } from "@/lib/sync/liveUpdates";
+import { subscribeToLiveUpdates } from "@/lib/device/liveUpdates";
 import { createContractCompany } from "@/test/contract/contractClient";
 import { getRealServerUrl } from "@/test/support/realServer/devClient";
 

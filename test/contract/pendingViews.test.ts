@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import type { OperationInput } from "@/lib/api/types";
 import type { OfflineState } from "@/lib/store/types";
-import type { OperationInput } from "@/lib/sync/types";
 import {
   type ContractCompany,
   createContractCompany,

@@ -5,7 +5,7 @@ import { DeviceEventEmitter, Networking } from "react-native";
 import { createApiClient } from "@/lib/api/client";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import { postPhotoFile } from "@/lib/api/syncRequests";
-import { downloadDocument } from "@/lib/documents/downloadDocument";
+import { downloadDocument } from "@/lib/assignments/documents";
 
 jest.mock("axios", () => {
   // axios reads both globals when it loads.

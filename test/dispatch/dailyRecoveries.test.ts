@@ -1,4 +1,4 @@
-import { countDailyRecoveries } from "@/lib/dispatch/dailyRecoveries";
+import { countDailyRecoveries } from "@/lib/dispatch/statistics";
 import {
   createAssignmentFixture,
   createRecoveryFixture,

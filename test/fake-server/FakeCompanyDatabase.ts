@@ -6,7 +6,7 @@ import type {
   Schemas,
   User,
 } from "@/lib/api/types";
-import type { AggregateTable } from "@/lib/sync/operationRules";
+import type { AggregateTable } from "@/lib/store/operationRules";
 
 interface Aggregates {
   assignments: Assignment;

@@ -6,11 +6,11 @@ import type {
   Assignment,
   Company,
   HoldAlert,
+  OperationInput,
   RunList,
   Schemas,
   User,
 } from "@/lib/api/types";
-import type { OperationInput } from "@/lib/sync/types";
 import { recordConfirmation } from "@/test/fake-server/confirmations";
 import { FakeAccounts } from "@/test/fake-server/FakeAccounts";
 import { requireCondition } from "@/test/fake-server/FakeApiError";

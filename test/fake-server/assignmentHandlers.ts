@@ -1,9 +1,9 @@
 /** Applies operations to an assignment and its evidence, conflicts included. */
 import type { Assignment, Schemas, SyncOperation } from "@/lib/api/types";
-import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
+import { isFieldWorkAllowed } from "@/lib/rules/statusRules";
+import { getAggregateId } from "@/lib/store/operationRules";
 import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
 import { createAssignment } from "@/lib/store/pending/assignmentOperations";
-import { getAggregateId } from "@/lib/sync/operationRules";
 import {
   FakeApiError,
   requireCondition,

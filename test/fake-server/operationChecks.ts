@@ -1,5 +1,6 @@
 /** The reasons for which the server rejects a well-formed operation on an assignment. */
 import type { Assignment, Schemas, SyncOperation, User } from "@/lib/api/types";
+import { getMissingRecoveryRequirements } from "@/lib/rules/recoveryGate";
 import {
   canDeleteAssignment,
   canDeleteAttempt,
@@ -7,8 +8,7 @@ import {
   canDeleteReport,
   canRequestStatus,
   isCloseReasonRequired,
-} from "@/lib/assignments/statusRules";
-import { getMissingRecoveryRequirements } from "@/lib/recoveries/recoveryGate";
+} from "@/lib/rules/statusRules";
 import { hasRecord } from "@/lib/store/pending/childRecords";
 import { requireCondition } from "@/test/fake-server/FakeApiError";
 import type { FakeCompanyDatabase } from "@/test/fake-server/FakeCompanyDatabase";

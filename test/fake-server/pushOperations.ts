@@ -1,8 +1,8 @@
 /** POST /sync/ops. The records change through the app's own pure functions. */
 import type { Schemas, SyncOperation } from "@/lib/api/types";
+import { getAggregateId, getAggregateTable } from "@/lib/store/operationRules";
 import { applyHoldAlertOperation } from "@/lib/store/pending/holdAlertOperations";
 import { applyRunListOperation } from "@/lib/store/pending/runListOperations";
-import { getAggregateId, getAggregateTable } from "@/lib/sync/operationRules";
 import {
   applyAssignmentUpdate,
   applyEvidenceOperation,

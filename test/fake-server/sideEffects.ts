@@ -8,10 +8,10 @@ import type {
   TimelineNote,
 } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { isRecoverable } from "@/lib/rules/statusRules";
+import { getAggregateId } from "@/lib/store/operationRules";
 import { reconcileRunStops } from "@/lib/store/pending/runListOperations";
 import type { OperationContext } from "@/lib/store/pending/types";
-import { getAggregateId } from "@/lib/sync/operationRules";
 import type { FakeCompanyDatabase } from "@/test/fake-server/FakeCompanyDatabase";
 import { createHoldAlertFixture } from "@/test/support/fixtures";
 

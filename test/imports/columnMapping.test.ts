@@ -1,6 +1,9 @@
-import { listMissingFields, setColumnField } from "@/lib/imports/columnMapping";
+import {
+  listMissingFields,
+  mappingSchema,
+  setColumnField,
+} from "@/lib/imports/columnMapping";
 import type { ColumnFields } from "@/lib/imports/importRequests";
-import { mappingSchema } from "@/lib/imports/mappingForm";
 
 const REQUIRED_FIELDS: ColumnFields = ["case_number", "debtor_name", "address"];
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { getDistanceMiles, getRouteMiles } from "@/lib/routing/distance";
+import { getDistanceMiles, getRouteMiles } from "@/lib/location/distance";
 import {
   optimizeRoute,
   orderByNearestNeighbour,

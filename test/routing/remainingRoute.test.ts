@@ -1,5 +1,5 @@
-import { describeLeg } from "@/lib/routing/labels";
 import {
+  describeLeg,
   measureRemainingRoute,
   optimizeStops,
 } from "@/lib/routing/remainingRoute";

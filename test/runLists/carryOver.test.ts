@@ -1,8 +1,8 @@
 import {
+  buildCarryOver,
   getCarryOverFields,
   runListFormSchema,
-} from "@/lib/runLists/runListForm";
-import { buildCarryOver } from "@/lib/runLists/runListOperations";
+} from "@/lib/runLists/runListOperations";
 import {
   createAttemptAt,
   createProgress,

@@ -1,5 +1,5 @@
 import type { Assignment } from "@/lib/api/types";
-import { findCurrentRunList } from "@/lib/runLists/currentRunList";
+import { findCurrentRunList } from "@/lib/runLists/progress";
 import {
   createAttemptAt,
   createDatedRunList,

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { millisecondsInDay } from "date-fns/constants";
 
-import { CONFIRMATION_TIMEOUT_MS } from "@/lib/confirmations/confirmAssignment";
-import { CONFIRMATION_VALIDITY_MS } from "@/lib/confirmations/confirmationState";
+import { CONFIRMATION_TIMEOUT_MS } from "@/lib/towing/confirmAssignment";
+import { CONFIRMATION_VALIDITY_MS } from "@/lib/towing/confirmationState";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import { buildRecoveryWithEvidence } from "@/test/support/operationInputs";

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { updateCompany } from "@/lib/company/updateCompany";
+import { updateCompany } from "@/lib/accounts/companySettings";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fillFields } from "@/test/support/fillFields";
 import { settleRequest } from "@/test/support/httpResponses";

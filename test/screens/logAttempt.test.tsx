@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { subHours } from "date-fns";
 
 import type { LocationResult } from "@/lib/device/adapters";
-import { LOCATION_TIMEOUT_MS } from "@/lib/location/findPosition";
+import { LOCATION_TIMEOUT_MS } from "@/lib/location/position";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
 import {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput } from "@/lib/api/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import {

@@ -1,6 +1,6 @@
 import type { Assignment } from "@/lib/api/types";
-import { getUnresolvedFlags } from "@/lib/timeline/flags";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { getUnresolvedFlags } from "@/lib/rules/statusRules";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
 import { fillField, pressButton } from "@/test/e2e/support/inputActions";

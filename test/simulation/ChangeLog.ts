@@ -1,4 +1,4 @@
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput } from "@/lib/api/types";
 
 export interface Change {
   input: OperationInput;

@@ -1,7 +1,6 @@
-import type { Schemas } from "@/lib/api/types";
-import { confirmAssignment } from "@/lib/confirmations/confirmAssignment";
+import type { OperationInput, Schemas } from "@/lib/api/types";
 import type { OfflineState } from "@/lib/store/types";
-import type { OperationInput } from "@/lib/sync/types";
+import { confirmAssignment } from "@/lib/towing/confirmAssignment";
 import type { ChangeLog } from "@/test/simulation/ChangeLog";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
 import type { SimulatedPhone } from "@/test/simulation/SimulatedPhone";

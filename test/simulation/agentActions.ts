@@ -1,8 +1,8 @@
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { isRecoverable } from "@/lib/rules/statusRules";
 import {
   buildAcknowledgement,
   listUnacknowledgedAlerts,
-} from "@/lib/holds/holdAlerts";
+} from "@/lib/towing/holdAlerts";
 import { FIELD_ACTION_WEIGHTS } from "@/test/simulation/fieldActions";
 import { editNotes } from "@/test/simulation/managerActions";
 import type { UserAction } from "@/test/simulation/SimulatedUser";

@@ -1,6 +1,6 @@
 /** What an agent does on one assignment. */
 import type { Assignment } from "@/lib/api/types";
-import { canDeletePhoto } from "@/lib/assignments/statusRules";
+import { canDeletePhoto } from "@/lib/rules/statusRules";
 import type { SimulatedUser } from "@/test/simulation/SimulatedUser";
 import {
   buildAttemptCreation,

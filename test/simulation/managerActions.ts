@@ -1,7 +1,10 @@
 import type { Assignment, AssignmentStatus, Schemas } from "@/lib/api/types";
-import { canDeleteAssignment } from "@/lib/assignments/statusRules";
+import {
+  buildFlagResolution,
+  canDeleteAssignment,
+  getUnresolvedFlags,
+} from "@/lib/rules/statusRules";
 import type { OfflineState } from "@/lib/store/types";
-import { buildFlagResolution, getUnresolvedFlags } from "@/lib/timeline/flags";
 import type {
   SimulatedUser,
   UserAction,

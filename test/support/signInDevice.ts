@@ -2,9 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { createApiClient } from "@/lib/api/client";
 import { fetchChanges, postOperations } from "@/lib/api/syncRequests";
-import type { Schemas } from "@/lib/api/types";
-import { fetchAssignment } from "@/lib/assignments/assignmentRequests";
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput, Schemas } from "@/lib/api/types";
+import { fetchAssignment } from "@/lib/assignments/updates";
 import {
   createInMemorySyncAdapters,
   type ServerConnection,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput } from "@/lib/api/types";
 import {
   buildAttemptCreation,
   buildPhotoCreation,

@@ -5,7 +5,7 @@ import { io, type Socket } from "socket.io-client";
 import {
   CONNECTION_CHECK_INTERVAL_MS,
   subscribeToLiveUpdates,
-} from "@/lib/sync/liveUpdates";
+} from "@/lib/device/liveUpdates";
 import { createContractCompany } from "@/test/contract/contractClient";
 import { getRealServerUrl } from "@/test/support/realServer/devClient";
 

@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
-import { getPhotoCacheKey } from "@/lib/photos/imageCache";
+import { getPhotoCacheKey } from "@/lib/device/adapters";
 import {
   countPendingItems,
   countRejectedItems,

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from "date-fns/constants";
 
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput } from "@/lib/api/types";
 import { settleRequest } from "@/test/support/httpResponses";
 import {
   buildAssignmentUpdate,

@@ -1,12 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import type {
-  OperationInput,
-  PhotoUpload,
-  QueuedOperation,
-  RequestFailure,
-} from "@/lib/sync/types";
-import { describeRejections } from "@/lib/syncQueue/itemMessages";
+import type { OperationInput, RequestFailure } from "@/lib/api/types";
+import type { PhotoUpload, QueuedOperation } from "@/lib/store/types";
+import { describeRejections } from "@/lib/syncQueue/itemActions";
 import { describeOperationInput } from "@/lib/syncQueue/operationLabels";
 import {
   createOperationItem,

@@ -1,5 +1,5 @@
-import { buildDeactivationRequest } from "@/lib/team/deactivation";
 import {
+  buildDeactivationRequest,
   groupUnfinishedAssignmentsByAgent,
   isLastActiveManager,
   matchesMemberSearch,

@@ -1,6 +1,8 @@
 import type { Assignment } from "@/lib/api/types";
-import { buildTimeline } from "@/lib/timeline/buildTimeline";
-import { describeAttribution } from "@/lib/timeline/describeAttribution";
+import {
+  buildTimeline,
+  describeAttribution,
+} from "@/lib/timeline/buildTimeline";
 import {
   createAssignmentFixture,
   createAttemptFixture,

@@ -1,5 +1,4 @@
-import { describeFields } from "@/lib/timeline/describeFields";
-import { FIELD_FORMATS } from "@/lib/timeline/fieldFormats";
+import { describeFields, FIELD_FORMATS } from "@/lib/timeline/describeFields";
 import openApi from "@/server/openapi.json";
 import { agent, users } from "@/test/timeline/timelineFixtures";
 

@@ -4,7 +4,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { SelectableRow } from "@/components/ui/ListRow";
-import type { AgentOption } from "@/lib/assignments/agentOptions";
+import type { AgentOption } from "@/lib/assignments/options";
 
 export function AgentOptionIcon({
   option,

@@ -11,9 +11,9 @@ import {
   describeSelection,
   type BulkPartition,
 } from "@/lib/assignments/bulkUpdates";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { formatCount } from "@/lib/format/text";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+import { isRecoverable } from "@/lib/rules/statusRules";
 
 const MAX_LISTED_CASE_COUNT = 5;
 

@@ -15,9 +15,9 @@ import {
   getCloseChanges,
 } from "@/lib/assignments/bulkUpdates";
 import { CLOSE_REASON_LABELS } from "@/lib/assignments/labels";
-import { isCloseReasonRequired } from "@/lib/assignments/statusRules";
 import { formatCount } from "@/lib/format/text";
 import { createOptions } from "@/lib/forms/options";
+import { isCloseReasonRequired } from "@/lib/rules/statusRules";
 
 const REASON_OPTIONS = createOptions(CLOSE_REASON_LABELS);
 

@@ -8,10 +8,7 @@ import {
   type BulkUpdateProps,
 } from "@/hooks/assignments/useBulkUpdate";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
-import {
-  UNASSIGNED_OPTION,
-  type AgentOption,
-} from "@/lib/assignments/agentOptions";
+import { UNASSIGNED_OPTION, type AgentOption } from "@/lib/assignments/options";
 import { joinDetails } from "@/lib/format/text";
 
 export function ReassignSheet(props: BulkUpdateProps): ReactNode {

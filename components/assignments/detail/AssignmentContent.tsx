@@ -19,10 +19,7 @@ import { TimelineCard } from "@/components/timeline/TimelineCard";
 import { TowBanner } from "@/components/towing/TowBanner";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
-import {
-  canEditAssignment,
-  isFieldWorkAllowed,
-} from "@/lib/assignments/statusRules";
+import { canEditAssignment, isFieldWorkAllowed } from "@/lib/rules/statusRules";
 
 /** Memoized, because the bottom bar's next stop depends on every other assignment. */
 export const AssignmentContent = memo(function AssignmentContent({

@@ -13,7 +13,7 @@ import { NextStopButton } from "@/components/runLists/NextStopButton";
 import { Button } from "@/components/ui/Button";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import { useIsManager } from "@/hooks/useOfflineState";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { isRecoverable } from "@/lib/rules/statusRules";
 import { hasUnsuccessfulAttempt } from "@/lib/runLists/progress";
 
 const MANAGER_SHEETS = {

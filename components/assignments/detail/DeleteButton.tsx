@@ -6,8 +6,8 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { useSaveOperations } from "@/hooks/useSave";
-import { buildAssignmentDeletion } from "@/lib/assignments/assignmentOperations";
-import { canDeleteAssignment } from "@/lib/assignments/statusRules";
+import { buildAssignmentDeletion } from "@/lib/assignments/updates";
+import { canDeleteAssignment } from "@/lib/rules/statusRules";
 
 /** Deletes after a confirmation, or offers to close an assignment that must be kept. */
 export function DeleteButton({

@@ -11,8 +11,8 @@ import { useShareDocument } from "@/hooks/useShareDocument";
 import {
   getPropertyInventoryDownload,
   getRecoveryReportDownload,
-} from "@/lib/documents/assignmentDocuments";
-import type { DocumentDownload } from "@/lib/documents/downloadDocument";
+  type DocumentDownload,
+} from "@/lib/assignments/documents";
 
 /** Both documents need a submitted condition report. */
 export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {

@@ -5,7 +5,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { AddToRunListSheet } from "@/components/runLists/AddToRunListSheet";
 import { ActionTiles, type TileAction } from "@/components/ui/ActionTiles";
 import { useIsManager } from "@/hooks/useOfflineState";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { isRecoverable } from "@/lib/rules/statusRules";
 
 export function FieldActions({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();

@@ -6,10 +6,10 @@ import { ListCard } from "@/components/ui/Card";
 import { DetailRow } from "@/components/ui/DetailRow";
 import { VinVerificationRow } from "@/components/vin/VinVerificationRow";
 import { useIsManager, useOfflineState } from "@/hooks/useOfflineState";
-import { isFieldWorkAllowed } from "@/lib/assignments/statusRules";
+import { getUserName } from "@/lib/accounts/users";
 import { formatCoordinates } from "@/lib/format/text";
-import { getCoordinates } from "@/lib/location/locationValue";
-import { getUserName } from "@/lib/users/labels";
+import { getCoordinates } from "@/lib/location/position";
+import { isFieldWorkAllowed } from "@/lib/rules/statusRules";
 
 /** The header may truncate a longer case number. */
 const MAX_HEADER_CASE_NUMBER_LENGTH = 14;

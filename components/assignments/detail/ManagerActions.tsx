@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { ActionTiles, type TileAction } from "@/components/ui/ActionTiles";
-import { isRecoverable } from "@/lib/assignments/statusRules";
+import { isRecoverable } from "@/lib/rules/statusRules";
 
 export type ManagerSheetName = "reassign" | "hold" | "close";
 

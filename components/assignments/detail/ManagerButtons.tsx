@@ -5,7 +5,7 @@ import type { ManagerActionProps } from "@/components/assignments/detail/Manager
 import { Button } from "@/components/ui/Button";
 import { useHoldRelease } from "@/hooks/assignments/useHoldRelease";
 import { useShareDocument } from "@/hooks/useShareDocument";
-import { getRecoveryReportDownload } from "@/lib/documents/assignmentDocuments";
+import { getRecoveryReportDownload } from "@/lib/assignments/documents";
 
 /** The manager's bottom bar for an assignment that is on hold or has a recovery. */
 export function ManagerButtons({

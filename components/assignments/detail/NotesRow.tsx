@@ -9,8 +9,8 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { getNotesDraftKey } from "@/lib/assignments/notesForm";
-import { canEditNotes } from "@/lib/assignments/statusRules";
+import { getNotesDraftKey } from "@/lib/assignments/updates";
+import { canEditNotes } from "@/lib/rules/statusRules";
 
 export function NotesRow({ assignment }: AssignmentProps): ReactNode {
   const { drafts } = useSession();

@@ -11,9 +11,12 @@ import { useDraftForm } from "@/hooks/useDraftForm";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
-import { buildAssignmentUpdate } from "@/lib/assignments/assignmentOperations";
-import { getNotesDraftKey, notesSchema } from "@/lib/assignments/notesForm";
-import { canEditNotes } from "@/lib/assignments/statusRules";
+import {
+  buildAssignmentUpdate,
+  getNotesDraftKey,
+  notesSchema,
+} from "@/lib/assignments/updates";
+import { canEditNotes } from "@/lib/rules/statusRules";
 
 export function NotesSheet({
   assignment,

@@ -5,7 +5,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { TowButton } from "@/components/towing/TowButton";
 import { Button } from "@/components/ui/Button";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 
 interface RecoveryButtonsProps extends AssignmentProps {
   /** Goes last, and makes the tow button secondary. */

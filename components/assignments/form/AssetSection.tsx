@@ -9,7 +9,7 @@ import { VinScanButton } from "@/components/vin/VinScanButton";
 import { VIN_LENGTH } from "@/constants/limits";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useLayout } from "@/hooks/useLayout";
-import { getVinWarning } from "@/lib/assignmentForm/warnings";
+import { getVinWarning } from "@/lib/assignments/formSchema";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { createOptions } from "@/lib/forms/options";
 

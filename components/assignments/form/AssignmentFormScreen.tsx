@@ -13,7 +13,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { useAssignmentForm } from "@/hooks/assignments/useAssignmentForm";
 import { useCurrentUser } from "@/hooks/useOfflineState";
-import { canEditAssignment } from "@/lib/assignments/statusRules";
+import { canEditAssignment } from "@/lib/rules/statusRules";
 
 type FormParams = { rejectedOperationId?: string };
 

@@ -9,7 +9,7 @@ import { TextField } from "@/components/form/TextField";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { UNASSIGNED_OPTION } from "@/lib/assignments/agentOptions";
+import { UNASSIGNED_OPTION } from "@/lib/assignments/options";
 
 function AgentField({ form: { control } }: AssignmentFormProps): ReactNode {
   const agentId = useWatch({ control, name: "agent_id" });

@@ -6,7 +6,7 @@ import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/theme";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { listClients, suggestClientNames } from "@/lib/assignments/clients";
+import { listClients, suggestClientNames } from "@/lib/assignments/options";
 
 interface ClientNameChipsProps {
   text: string;

@@ -11,8 +11,8 @@ import { useCurrentUser } from "@/hooks/useOfflineState";
 import {
   isBaselineOutdated,
   rebaseFormValues,
-} from "@/lib/assignmentForm/formValues";
-import { canEditAssignment, isRemoved } from "@/lib/assignments/statusRules";
+} from "@/lib/assignments/formValues";
+import { canEditAssignment, isRemoved } from "@/lib/rules/statusRules";
 
 /** Tells the user, beside Save, that the edit would be refused, or would conflict. */
 export function ConcurrentChangeNotice({

@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { FormSection } from "@/components/form/FormSection";
 import { TextField } from "@/components/form/TextField";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
-import { getCoordinatesWarning } from "@/lib/assignmentForm/warnings";
+import { getCoordinatesWarning } from "@/lib/assignments/formSchema";
 
 /** Autofill is off, since it would offer the manager's own name and address. */
 export function DebtorSection({

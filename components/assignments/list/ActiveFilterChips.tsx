@@ -5,11 +5,11 @@ import type { FilterProps } from "@/components/assignments/list/FilterSheet";
 import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/theme";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { ACTION_REQUIRED_LABELS } from "@/lib/assignments/actionRequired";
 import {
   DEFAULT_SORT_ORDER,
   SORT_ORDER_LABELS,
-} from "@/lib/assignmentList/sortOrders";
-import { ACTION_REQUIRED_LABELS } from "@/lib/assignments/actionRequired";
+} from "@/lib/assignments/sortOrders";
 
 function RemovableChip({
   label,

@@ -14,16 +14,16 @@ import { createStylesHook } from "@/hooks/createStylesHook";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import {
-  describeSortValue,
-  type SortOrder,
-} from "@/lib/assignmentList/sortOrders";
-import {
   ACTION_REQUIRED_LABELS,
   isFlagged,
   isPoliceNotificationDue,
 } from "@/lib/assignments/actionRequired";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
-import { getActiveTowEvent } from "@/lib/towing/towEvents";
+import {
+  describeSortValue,
+  type SortOrder,
+} from "@/lib/assignments/sortOrders";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 
 const AVATAR_SIZE = 26;
 

@@ -21,8 +21,8 @@ import {
   hasActiveFilter,
   type ListFilters,
   type ListParams,
-} from "@/lib/assignmentList/filters";
-import { DEFAULT_SORT_ORDER } from "@/lib/assignmentList/sortOrders";
+} from "@/lib/assignments/filters";
+import { DEFAULT_SORT_ORDER } from "@/lib/assignments/sortOrders";
 import { formatNumber } from "@/lib/format/text";
 
 const SEARCH_DEBOUNCE_MS = 300;

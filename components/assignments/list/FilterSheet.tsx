@@ -11,12 +11,12 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useFilterOptions } from "@/hooks/assignmentList/useFilterOptions";
 import { useLayout } from "@/hooks/useLayout";
 import { useIsManager } from "@/hooks/useOfflineState";
-import { EMPTY_FILTERS, type ListFilters } from "@/lib/assignmentList/filters";
+import { EMPTY_FILTERS, type ListFilters } from "@/lib/assignments/filters";
 import {
   DEFAULT_SORT_ORDER,
   SORT_ORDER_LABELS,
   type SortOrder,
-} from "@/lib/assignmentList/sortOrders";
+} from "@/lib/assignments/sortOrders";
 import { formatCount } from "@/lib/format/text";
 import { createOptions } from "@/lib/forms/options";
 

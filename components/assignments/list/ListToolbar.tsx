@@ -16,7 +16,7 @@ import { SPACING } from "@/constants/theme";
 import { useSearchPlaceholder } from "@/hooks/assignments/useSearchPlaceholder";
 import { useLayout } from "@/hooks/useLayout";
 import { useIsManager } from "@/hooks/useOfflineState";
-import type { StatusCounts } from "@/lib/assignments/statusCounts";
+import type { StatusCounts } from "@/lib/assignments/filters";
 
 interface ListToolbarProps extends FilterProps {
   searchText: string;

@@ -10,10 +10,7 @@ import { SPACING } from "@/constants/theme";
 import type { ListResults } from "@/hooks/assignmentList/useListResults";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import {
-  hasActiveFilter,
-  type ListFilters,
-} from "@/lib/assignmentList/filters";
+import { hasActiveFilter, type ListFilters } from "@/lib/assignments/filters";
 import { formatCount, quoteText } from "@/lib/format/text";
 
 interface ResultNoticesProps {

@@ -5,8 +5,7 @@ import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
 import type { AssignmentStatus } from "@/lib/api/types";
-import { STATUS_OPTIONS } from "@/lib/assignmentList/filters";
-import type { StatusCounts } from "@/lib/assignments/statusCounts";
+import { STATUS_OPTIONS, type StatusCounts } from "@/lib/assignments/filters";
 import { formatNumber } from "@/lib/format/text";
 
 const CHIP_OPTIONS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];

@@ -9,8 +9,7 @@ import {
 } from "@/components/reports/damage/diagramGeometry";
 import { FONTS } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
-import type { DiagramArea } from "@/lib/reports/damageAreas";
-import type { DamageEntry } from "@/lib/reports/damageForm";
+import type { DamageEntry, DiagramArea } from "@/lib/evidence/damage";
 
 const MARKER_RADIUS = 14;
 const MARKER_PITCH = 21;

@@ -20,10 +20,10 @@ import {
   AREAS_BY_ASSET_TYPE,
   DIAGRAM_AREAS,
   hasDamageDiagram,
+  type DamageEntry,
   type DiagramArea,
-} from "@/lib/reports/damageAreas";
-import type { DamageEntry } from "@/lib/reports/damageForm";
-import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
+} from "@/lib/evidence/damage";
+import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
 
 const PROMPT = "Tap the damaged area";
 /** The screen's padding and the card's border, on both sides. */

@@ -19,10 +19,10 @@ import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import {
   DIAGRAM_AREAS,
+  type DamageEntry,
   type DiagramArea,
   type DiagramAssetType,
-} from "@/lib/reports/damageAreas";
-import type { DamageEntry } from "@/lib/reports/damageForm";
+} from "@/lib/evidence/damage";
 
 function getFillColor(area: DiagramArea, items: DamageEntry[]): ColorName {
   const severities = items

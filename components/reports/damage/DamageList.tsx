@@ -8,9 +8,9 @@ import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { useLayout } from "@/hooks/useLayout";
+import type { DamageEntry } from "@/lib/evidence/damage";
+import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
-import type { DamageEntry } from "@/lib/reports/damageForm";
-import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
 
 interface DamageListProps {
   items: DamageEntry[];

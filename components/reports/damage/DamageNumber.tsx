@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import type { Tone } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
-import type { DamageSeverity } from "@/lib/reports/labels";
+import type { DamageSeverity } from "@/lib/evidence/reportLabels";
 
 export const SEVERITY_TONES: Record<DamageSeverity, Tone> = {
   minor: "neutral",

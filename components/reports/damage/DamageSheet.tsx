@@ -15,20 +15,18 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useLayout } from "@/hooks/useLayout";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
-import { joinDetails } from "@/lib/format/text";
-import { createOptions } from "@/lib/forms/options";
 import {
   AREAS_BY_ASSET_TYPE,
+  damageFormSchema,
   hasDamageDiagram,
   normalizeArea,
   OTHER_VEHICLE_AREAS,
-} from "@/lib/reports/damageAreas";
-import {
-  damageFormSchema,
   type DamageEntry,
   type DamageFormValues,
-} from "@/lib/reports/damageForm";
-import { DAMAGE_SEVERITY_LABELS } from "@/lib/reports/labels";
+} from "@/lib/evidence/damage";
+import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
+import { joinDetails } from "@/lib/format/text";
+import { createOptions } from "@/lib/forms/options";
 
 const SEVERITY_OPTIONS = createOptions(DAMAGE_SEVERITY_LABELS);
 

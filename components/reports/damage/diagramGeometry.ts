@@ -1,5 +1,5 @@
 /** Where the damage diagram's markers, labels and touch targets are, in diagram units. */
-import type { DiagramArea } from "@/lib/reports/damageAreas";
+import type { DiagramArea } from "@/lib/evidence/damage";
 
 const DIAGRAM_LONG_EDGE = 350;
 const DIAGRAM_SHORT_EDGE = 210;

@@ -1,5 +1,5 @@
 /** SVG paths in the units of diagramGeometry. The server's PDF has the same drawings. */
-import type { DiagramArea, DiagramAssetType } from "@/lib/reports/damageAreas";
+import type { DiagramArea, DiagramAssetType } from "@/lib/evidence/damage";
 
 interface VehicleShape {
   areaPaths: Record<DiagramArea, string>;

@@ -5,8 +5,8 @@ import { ChoiceField } from "@/components/form/ChoiceField";
 import { FuelField } from "@/components/reports/steps/FuelField";
 import { OdometerField } from "@/components/reports/steps/OdometerField";
 import { Card } from "@/components/ui/Card";
-import { YES_NO_OPTIONS } from "@/lib/reports/labels";
-import type { ReportFormValues } from "@/lib/reports/reportForm";
+import type { ReportFormValues } from "@/lib/evidence/reportForm";
+import { YES_NO_OPTIONS } from "@/lib/evidence/reportLabels";
 
 export function BasicsStep({
   control,

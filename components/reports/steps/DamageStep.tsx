@@ -15,8 +15,8 @@ import {
   getDamageDraftKey,
   type DamageEntry,
   type DamageFormValues,
-} from "@/lib/reports/damageForm";
-import type { ReportFormValues } from "@/lib/reports/reportForm";
+} from "@/lib/evidence/damage";
+import type { ReportFormValues } from "@/lib/evidence/reportForm";
 
 interface DamageStepProps extends AssignmentProps {
   reportId: string;

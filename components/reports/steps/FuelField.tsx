@@ -13,12 +13,12 @@ import { FUEL_STEP_PERCENT } from "@/constants/limits";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import type { ReportFormValues } from "@/lib/evidence/reportForm";
 import {
   describeFuelLevel,
   FUEL_LEVELS,
   UNREADABLE_LABEL,
-} from "@/lib/reports/labels";
-import type { ReportFormValues } from "@/lib/reports/reportForm";
+} from "@/lib/evidence/reportLabels";
 
 const THUMB_SIZE = 28;
 /** The five levels share one line under the slider. */

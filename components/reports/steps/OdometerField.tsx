@@ -7,10 +7,12 @@ import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Flex";
 import { TextInput } from "@/components/ui/TextInput";
 import { SPACING } from "@/constants/theme";
+import {
+  parseOdometer,
+  type ReportFormValues,
+} from "@/lib/evidence/reportForm";
+import { UNREADABLE_LABEL } from "@/lib/evidence/reportLabels";
 import { formatNumber } from "@/lib/format/text";
-import { UNREADABLE_LABEL } from "@/lib/reports/labels";
-import { parseOdometer } from "@/lib/reports/odometer";
-import type { ReportFormValues } from "@/lib/reports/reportForm";
 
 export function OdometerField({
   control,

@@ -4,8 +4,8 @@ import { useWatch, type Control } from "react-hook-form";
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { TextField } from "@/components/form/TextField";
 import { Card } from "@/components/ui/Card";
-import { YES_NO_OPTIONS } from "@/lib/reports/labels";
-import type { ReportFormValues } from "@/lib/reports/reportForm";
+import type { ReportFormValues } from "@/lib/evidence/reportForm";
+import { YES_NO_OPTIONS } from "@/lib/evidence/reportLabels";
 
 export function PropertyStep({
   control,

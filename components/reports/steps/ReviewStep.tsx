@@ -9,10 +9,10 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { MAX_SIGNATURES_PER_REPORT } from "@/constants/limits";
 import { useAdapters } from "@/context/AdaptersContext";
-import { isRemoved } from "@/lib/assignments/statusRules";
-import { getAgentSignatures } from "@/lib/recoveries/recoveryGate";
-import { getFormContent } from "@/lib/reports/reportContent";
-import type { ReportFormValues } from "@/lib/reports/reportForm";
+import { getFormContent } from "@/lib/evidence/reportContent";
+import type { ReportFormValues } from "@/lib/evidence/reportForm";
+import { getAgentSignatures } from "@/lib/rules/recoveryGate";
+import { isRemoved } from "@/lib/rules/statusRules";
 
 interface ReviewStepProps extends AssignmentProps {
   form: UseFormReturn<ReportFormValues>;

@@ -1,5 +1,5 @@
 import type { Assignment, SyncOperation } from "@/lib/api/types";
-import { canDeleteAssignment } from "@/lib/assignments/statusRules";
+import { canDeleteAssignment } from "@/lib/rules/statusRules";
 import {
   createAssignment,
   resolveFlag,

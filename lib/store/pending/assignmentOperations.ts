@@ -1,9 +1,6 @@
 /** Operations on an assignment's own fields and status. */
 import type { Assignment, AssignmentStatus, Schemas } from "@/lib/api/types";
-import {
-  canRequestStatus,
-  getReleasedStatus,
-} from "@/lib/assignments/statusRules";
+import { canRequestStatus, getReleasedStatus } from "@/lib/rules/statusRules";
 import type { OperationContext } from "@/lib/store/pending/types";
 
 export function createAssignment(

@@ -1,10 +1,7 @@
 /** Operations that append evidence to an assignment. */
 import type { Assignment, Schemas } from "@/lib/api/types";
-import {
-  isFieldWorkAllowed,
-  isRecoverable,
-} from "@/lib/assignments/statusRules";
-import { getMissingRecoveryRequirements } from "@/lib/recoveries/recoveryGate";
+import { getMissingRecoveryRequirements } from "@/lib/rules/recoveryGate";
+import { isFieldWorkAllowed, isRecoverable } from "@/lib/rules/statusRules";
 import { changeStatus } from "@/lib/store/pending/assignmentOperations";
 import {
   appendIfAbsent,

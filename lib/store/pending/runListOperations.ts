@@ -5,7 +5,7 @@ import type {
   Schemas,
   SyncOperation,
 } from "@/lib/api/types";
-import { isRecoverable, isRunStopDone } from "@/lib/assignments/statusRules";
+import { isRecoverable, isRunStopDone } from "@/lib/rules/statusRules";
 import type { OperationContext } from "@/lib/store/pending/types";
 
 type Assignments = ReadonlyMap<string, Assignment>;

@@ -1,4 +1,4 @@
-import type { QueuedOperation } from "@/lib/sync/types";
+import type { QueuedOperation } from "@/lib/store/types";
 import {
   type Change,
   type ChangeLog,

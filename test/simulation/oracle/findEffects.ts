@@ -1,6 +1,5 @@
 /** Finds a change in the server's records. It never consults an operation's result. */
-import type { Assignment } from "@/lib/api/types";
-import type { OperationInput } from "@/lib/sync/types";
+import type { Assignment, OperationInput } from "@/lib/api/types";
 import type { Change, ChangeLog } from "@/test/simulation/ChangeLog";
 import type { ServerView } from "@/test/simulation/ServerReader";
 

@@ -1,5 +1,4 @@
-import type { Schemas } from "@/lib/api/types";
-import type { OperationInput } from "@/lib/sync/types";
+import type { OperationInput, Schemas } from "@/lib/api/types";
 import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
 import {
   buildAssignmentCreation,

@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import { subscribeToLiveUpdates } from "@/lib/sync/liveUpdates";
+import { subscribeToLiveUpdates } from "@/lib/device/liveUpdates";
 import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
 import {
   createCompany,

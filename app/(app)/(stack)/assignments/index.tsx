@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { AssignmentListScreen } from "@/components/assignments/list/AssignmentListScreen";
 import { FocusedStateProvider } from "@/context/FocusedStateContext";
-import { listParamsSchema } from "@/lib/assignmentList/filters";
+import { listParamsSchema } from "@/lib/assignments/filters";
 
 export default function AssignmentListRoute(): ReactNode {
   const { select, ...listParams } = useLocalSearchParams();

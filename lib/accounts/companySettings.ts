@@ -1,0 +1,99 @@
+import type { AxiosInstance } from "axios";
+import { z } from "zod";
+
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_IDENTIFIER_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PHONE_LENGTH,
+  MAX_POLICE_DEADLINE_MINUTES,
+  MAX_REPORT_FOOTER_LENGTH,
+} from "@/constants/limits";
+import { INVALID_PHONE_MESSAGE } from "@/lib/accounts/users";
+import { isSameJson } from "@/lib/api/jsonShape";
+import type { Company, Schemas } from "@/lib/api/types";
+import { formatNumber, formatPhoneNumber } from "@/lib/format/text";
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+} from "@/lib/forms/fieldSchemas";
+import type { ServerFieldError } from "@/lib/forms/serverFieldErrors";
+
+const DEADLINE_RANGE_MESSAGE = `Enter whole minutes between 1 and ${formatNumber(MAX_POLICE_DEADLINE_MINUTES)}`;
+
+export const companySettingsSchema = z.object({
+  name: createRequiredTextSchema(MAX_NAME_LENGTH, "Enter your company’s name"),
+  office_phone: createTextSchema(MAX_PHONE_LENGTH).transform(
+    (phone) => phone || null,
+  ),
+  address: createTextSchema(MAX_ADDRESS_LENGTH),
+  licence_number: createTextSchema(MAX_IDENTIFIER_LENGTH),
+  time_zone: z.string(),
+  // useFieldArray supports only arrays of objects.
+  storage_lots: z
+    .array(z.object({ name: createTextSchema(MAX_ADDRESS_LENGTH) }))
+    .transform((lots) => lots.map(({ name }) => name).filter(Boolean)),
+  police_deadline_minutes: z
+    .string()
+    .transform((text) => Number(text.replaceAll(",", "")))
+    .pipe(
+      z
+        .int(DEADLINE_RANGE_MESSAGE)
+        .min(1, DEADLINE_RANGE_MESSAGE)
+        .max(MAX_POLICE_DEADLINE_MINUTES, DEADLINE_RANGE_MESSAGE),
+    ),
+  report_footer_text: createTextSchema(MAX_REPORT_FOOTER_LENGTH),
+});
+
+export type CompanyFormValues = z.input<typeof companySettingsSchema>;
+export type CompanySettings = z.output<typeof companySettingsSchema>;
+
+export const COMPANY_FIELD_ERRORS: ServerFieldError<"office_phone">[] = [
+  {
+    code: "validation_failed",
+    field: "office_phone",
+    message: INVALID_PHONE_MESSAGE,
+  },
+];
+
+export function createCompanyFormValues(company: Company): CompanyFormValues {
+  return {
+    name: company.name,
+    office_phone: formatPhoneNumber(company.office_phone ?? ""),
+    address: company.address,
+    licence_number: company.licence_number,
+    time_zone: company.time_zone,
+    storage_lots: company.storage_lots.map((name) => ({ name })),
+    police_deadline_minutes: String(company.police_deadline_minutes),
+    report_footer_text: company.report_footer_text,
+  };
+}
+
+/**
+ * PUT /company replaces every setting. Those left as in `initialCompany` are taken
+ * from `latestCompany`, which keeps what another manager saved while the form was open.
+ */
+export function buildCompanyUpdate(
+  settings: CompanySettings,
+  initialCompany: Company,
+  latestCompany: Company,
+): Schemas["CompanyUpdateRequest"] {
+  const initialSettings: Record<string, unknown> = {
+    ...initialCompany,
+    office_phone:
+      initialCompany.office_phone &&
+      formatPhoneNumber(initialCompany.office_phone),
+  };
+  const changedEntries = Object.entries(settings).filter(
+    ([name, value]) => !isSameJson(value, initialSettings[name]),
+  );
+  return { ...latestCompany, ...Object.fromEntries(changedEntries) };
+}
+
+export async function updateCompany(
+  api: AxiosInstance,
+  request: Schemas["CompanyUpdateRequest"],
+): Promise<Company> {
+  const response = await api.put<Company>("/company", request);
+  return response.data;
+}

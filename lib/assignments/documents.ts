@@ -1,0 +1,66 @@
+/** The PDFs that the server makes of an assignment. */
+import type {
+  AxiosInstance,
+  AxiosRequestConfig,
+  AxiosResponseHeaders,
+} from "axios";
+
+import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
+import type { Assignment } from "@/lib/api/types";
+import type { SharedDocument } from "@/lib/device/adapters";
+
+export interface DocumentDownload extends Omit<SharedDocument, "bytes"> {
+  request: AxiosRequestConfig;
+}
+
+/** An error's JSON body arrives as bytes too, and `getRequestFailure` needs it parsed. */
+function parseErrorBody(
+  body: ArrayBuffer,
+  headers: AxiosResponseHeaders,
+): unknown {
+  return headers["content-type"] === "application/json"
+    ? JSON.parse(new TextDecoder().decode(body))
+    : body;
+}
+
+export async function downloadDocument(
+  api: AxiosInstance,
+  { request, name, mimeType }: DocumentDownload,
+): Promise<SharedDocument> {
+  const { data, headers } = await sendWithProgressTimeout<ArrayBuffer>(api, {
+    ...request,
+    responseType: "arraybuffer",
+    transformResponse: parseErrorBody,
+  });
+  // A Wi-Fi login page also answers 200.
+  if (headers["content-type"] !== mimeType) {
+    throw new Error(
+      `${request.url} must return ${mimeType}, got ${headers["content-type"]}`,
+    );
+  }
+  return { name, mimeType, bytes: new Uint8Array(data) };
+}
+
+const PDF_MIME_TYPE = "application/pdf";
+
+export function getRecoveryReportDownload({
+  id,
+  case_number,
+}: Assignment): DocumentDownload {
+  return {
+    request: { url: `/assignments/${id}/recovery-report` },
+    name: `Recovery report ${case_number}.pdf`,
+    mimeType: PDF_MIME_TYPE,
+  };
+}
+
+export function getPropertyInventoryDownload({
+  id,
+  case_number,
+}: Assignment): DocumentDownload {
+  return {
+    request: { url: `/assignments/${id}/property-inventory` },
+    name: `Property inventory ${case_number}.pdf`,
+    mimeType: PDF_MIME_TYPE,
+  };
+}

@@ -1,0 +1,83 @@
+import { z } from "zod";
+
+import type { Assignment, AssignmentStatus } from "@/lib/api/types";
+import {
+  ACTION_REQUIRED_KINDS,
+  createActionRequiredPredicates,
+  type ActionRequiredContext,
+  type ActionRequiredKind,
+} from "@/lib/assignments/actionRequired";
+import { STATUS_LABELS } from "@/lib/assignments/labels";
+import { getClientKey } from "@/lib/assignments/options";
+import { createOptions } from "@/lib/forms/options";
+
+export interface ListFilters {
+  status: AssignmentStatus | null;
+  agentId: string | null;
+  clientName: string | null;
+  actionRequired: ActionRequiredKind | null;
+}
+
+export const EMPTY_FILTERS: ListFilters = {
+  status: null,
+  agentId: null,
+  clientName: null,
+  actionRequired: null,
+};
+
+export const STATUS_OPTIONS = createOptions(STATUS_LABELS);
+
+/** The parameters of `/assignments`. A missing or invalid one restricts nothing. */
+export const listParamsSchema = z.object({
+  status: z
+    .enum(STATUS_OPTIONS.map(({ value }) => value))
+    .nullable()
+    .catch(null),
+  agentId: z.guid().nullable().catch(null),
+  actionRequired: z.enum(ACTION_REQUIRED_KINDS).nullable().catch(null),
+  search: z.string().catch(""),
+  focusSearch: z.stringbool().catch(false),
+});
+export type ListParams = z.output<typeof listParamsSchema>;
+
+export function hasActiveFilter(filters: ListFilters): boolean {
+  return Object.values(filters).some((value) => value !== null);
+}
+
+/** Applies every filter but the status, whose chips show the counts of this result. */
+export function filterAssignments(
+  assignments: Assignment[],
+  { agentId, clientName, actionRequired }: ListFilters,
+  context: ActionRequiredContext,
+): Assignment[] {
+  let matches = assignments;
+  if (agentId) matches = matches.filter(({ agent_id }) => agent_id === agentId);
+  if (clientName) {
+    const clientKey = getClientKey(clientName);
+    matches = matches.filter(
+      ({ client_name }) => getClientKey(client_name) === clientKey,
+    );
+  }
+  if (actionRequired)
+    matches = matches.filter(
+      createActionRequiredPredicates(context)[actionRequired],
+    );
+  return matches;
+}
+
+export function filterByStatus(
+  assignments: Assignment[],
+  status: AssignmentStatus | null,
+): Assignment[] {
+  return status
+    ? assignments.filter((assignment) => assignment.status === status)
+    : assignments;
+}
+
+export type StatusCounts = Record<AssignmentStatus, number>;
+
+export function countByStatus(assignments: Iterable<Assignment>): StatusCounts {
+  const counts = { Open: 0, Located: 0, Recovered: 0, OnHold: 0, Closed: 0 };
+  for (const { status } of assignments) counts[status] += 1;
+  return counts;
+}

@@ -1,0 +1,159 @@
+/** Converts between an assignment and the text in its form. */
+import { isSameJson } from "@/lib/api/jsonShape";
+import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
+import type {
+  AssignmentFields,
+  AssignmentFormInput,
+  AssignmentFormOutput,
+} from "@/lib/assignments/formSchema";
+import { buildAssignmentUpdate } from "@/lib/assignments/updates";
+import type { QueuedOperation } from "@/lib/store/types";
+
+const EMPTY_FIELDS: AssignmentFields = {
+  case_number: "",
+  client_name: "",
+  agent_id: null,
+  debtor_name: "",
+  address: "",
+  lat: null,
+  lng: null,
+  asset_type: "car",
+  vin: null,
+  year: null,
+  make: "",
+  model: "",
+  plate: null,
+  colour: null,
+  serial_number: null,
+  notes: "",
+};
+
+function pickFields(assignment: Assignment): AssignmentFields {
+  const entries = Object.entries(assignment).filter(
+    ([name]) => name in EMPTY_FIELDS,
+  );
+  return { ...EMPTY_FIELDS, ...Object.fromEntries(entries) };
+}
+
+function formatFields({
+  lat,
+  lng,
+  ...fields
+}: AssignmentFields): Omit<AssignmentFormInput, "id" | "baseline"> {
+  return {
+    ...fields,
+    coordinates: lat === null ? "" : `${lat}, ${lng}`,
+    vin: fields.vin ?? "",
+    year: String(fields.year ?? ""),
+    plate: fields.plate ?? "",
+    colour: fields.colour ?? "",
+    serial_number: fields.serial_number ?? "",
+  };
+}
+
+/** The entries of `current` whose value differs in `original`. */
+export function pickChanges<Values extends object>(
+  original: Values,
+  current: Values,
+): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const name in current) {
+    if (current[name] !== original[name]) changes[name] = current[name];
+  }
+  return changes;
+}
+
+export function createFormValues(
+  id: string,
+  assignment?: Assignment,
+  changes: Partial<AssignmentFields> = {},
+): AssignmentFormInput {
+  const baseline = assignment
+    ? { version: assignment.version, fields: pickFields(assignment) }
+    : null;
+  return {
+    ...formatFields({ ...EMPTY_FIELDS, ...baseline?.fields, ...changes }),
+    id,
+    baseline,
+  };
+}
+
+function pickUserInput({
+  id,
+  baseline,
+  ...input
+}: AssignmentFormInput): Partial<AssignmentFormInput> {
+  return pickChanges(formatFields(baseline?.fields ?? EMPTY_FIELDS), input);
+}
+
+export function hasUserInput(values: AssignmentFormInput): boolean {
+  return Object.keys(pickUserInput(values)).length > 0;
+}
+
+/** A version that only confirms the user's own pending change does not count. */
+export function isBaselineOutdated(
+  baseline: AssignmentFormInput["baseline"],
+  assignment: Assignment,
+  userId: string,
+): boolean {
+  if (!baseline || baseline.version === assignment.version) return false;
+  return (
+    assignment.updated_by !== userId ||
+    !isSameJson(baseline.fields, pickFields(assignment))
+  );
+}
+
+/** Applies what the user changed to a newer version of the assignment. */
+export function rebaseFormValues(
+  values: AssignmentFormInput,
+  assignment: Assignment,
+): AssignmentFormInput {
+  return {
+    ...createFormValues(values.id, assignment),
+    ...pickUserInput(values),
+  };
+}
+
+export function getSubmittedFields({
+  id,
+  baseline,
+  coordinates,
+  ...fields
+}: AssignmentFormOutput): AssignmentFields {
+  return { ...fields, lat: null, lng: null, ...coordinates };
+}
+
+type FormOperation = Schemas[
+  "CreateAssignmentOperation" | "UpdateAssignmentOperation"];
+
+/** A create, an update with the changed fields, or nothing when no field changed. */
+export function buildFormOperations(
+  values: AssignmentFormOutput,
+): OperationInput[] {
+  const { id, baseline } = values;
+  const fields = getSubmittedFields(values);
+  if (!baseline)
+    return [
+      { table: "assignments", op: "create", record_id: id, payload: fields },
+    ];
+  const changes = pickChanges(baseline.fields, fields);
+  return Object.keys(changes).length > 0
+    ? [buildAssignmentUpdate({ id, version: baseline.version }, changes)]
+    : [];
+}
+
+/** The rejected update of `assignmentId`, or the rejected create when it is undefined. */
+export function findRejectedOperation(
+  queuedOperations: readonly QueuedOperation[],
+  operationId: string | undefined,
+  assignmentId: string | undefined,
+): FormOperation | undefined {
+  const operation = queuedOperations.find(
+    (queued) =>
+      queued.state === "rejected" && queued.operation.id === operationId,
+  )?.operation;
+  if (operation?.table !== "assignments" || operation.op === "delete")
+    return undefined;
+  const editedId = operation.op === "update" ? operation.record_id : undefined;
+  return editedId === assignmentId ? operation : undefined;
+}

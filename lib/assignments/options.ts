@@ -1,0 +1,81 @@
+/** Clients exist only as names on assignments. Letter case does not distinguish them. */
+import { compareUserNames } from "@/lib/accounts/users";
+import type { Assignment, User } from "@/lib/api/types";
+import { formatCount } from "@/lib/format/text";
+import type { Option } from "@/lib/forms/options";
+import { isRecoverable } from "@/lib/rules/statusRules";
+
+export type AgentOption = Option<string | null>;
+
+export const UNASSIGNED_OPTION: AgentOption = {
+  value: null,
+  label: "Unassigned",
+  description: "Decide later",
+};
+
+/** The active agents by name, each with the count of their Open and Located assignments. */
+export function createAgentOptions(
+  users: ReadonlyMap<string, User>,
+  assignments: ReadonlyMap<string, Assignment>,
+): Option<string>[] {
+  const countsByAgentId = new Map<string | null, number>();
+  for (const assignment of assignments.values()) {
+    if (!isRecoverable(assignment)) continue;
+    countsByAgentId.set(
+      assignment.agent_id,
+      (countsByAgentId.get(assignment.agent_id) ?? 0) + 1,
+    );
+  }
+  return [...users.values()]
+    .filter(({ role, active }) => role === "agent" && active)
+    .sort(compareUserNames)
+    .map(({ id, display_name }) => ({
+      value: id,
+      label: display_name,
+      description: formatCount(
+        countsByAgentId.get(id) ?? 0,
+        "active assignment",
+      ),
+    }));
+}
+
+const MAX_SUGGESTION_COUNT = 8;
+
+interface ClientSummary {
+  name: string;
+  assignmentCount: number;
+}
+
+export function getClientKey(clientName: string): string {
+  return clientName.toLowerCase();
+}
+
+/** The client with the most assignments comes first. */
+export function listClients(
+  assignments: Iterable<Assignment>,
+): ClientSummary[] {
+  const clientsByKey = new Map<string, ClientSummary>();
+  for (const { client_name } of assignments) {
+    const key = getClientKey(client_name);
+    const client = clientsByKey.get(key);
+    if (client) client.assignmentCount += 1;
+    else clientsByKey.set(key, { name: client_name, assignmentCount: 1 });
+  }
+  return [...clientsByKey.values()].sort(
+    (first, second) => second.assignmentCount - first.assignmentCount,
+  );
+}
+
+/** The busiest clients whose name contains `text`, until `text` is one of their names. */
+export function suggestClientNames(
+  clients: ClientSummary[],
+  text: string,
+): string[] {
+  const typedName = text.trim();
+  const names = clients.map(({ name }) => name);
+  if (names.includes(typedName)) return [];
+  const typedKey = getClientKey(typedName);
+  return names
+    .filter((name) => getClientKey(name).includes(typedKey))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}

@@ -1,0 +1,44 @@
+import type { AxiosInstance } from "axios";
+import { z } from "zod";
+
+import { MAX_NOTE_LENGTH } from "@/constants/limits";
+import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
+import { createTextSchema } from "@/lib/forms/fieldSchemas";
+
+/** `version` is the one that the user saw when the form opened. */
+export function buildAssignmentUpdate(
+  { id, version }: Pick<Assignment, "id" | "version">,
+  payload: Schemas["AssignmentChanges"],
+): OperationInput {
+  return {
+    table: "assignments",
+    op: "update",
+    record_id: id,
+    version,
+    payload,
+  };
+}
+
+export function buildAssignmentDeletion(assignmentId: string): OperationInput {
+  return { table: "assignments", op: "delete", record_id: assignmentId };
+}
+
+export const notesSchema = z.object({
+  notes: createTextSchema(MAX_NOTE_LENGTH),
+  /** The assignment's version when editing began. */
+  version: z.number(),
+});
+
+export function getNotesDraftKey(assignmentId: string): string {
+  return `notes:${assignmentId}`;
+}
+
+export async function fetchAssignment(
+  api: AxiosInstance,
+  assignmentId: string,
+): Promise<Assignment> {
+  const response = await api.get<Assignment>(
+    `/assignments/${encodeURIComponent(assignmentId)}`,
+  );
+  return response.data;
+}

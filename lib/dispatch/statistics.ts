@@ -1,0 +1,77 @@
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
+
+import { compareUserNames } from "@/lib/accounts/users";
+import type { Assignment, Recovery, User } from "@/lib/api/types";
+import { countByStatus, type StatusCounts } from "@/lib/assignments/filters";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
+
+export const WORKLOAD_STATUSES = ["Open", "Located", "Recovered"] as const;
+
+export interface AgentWorkload {
+  agent: User;
+  statusCounts: StatusCounts;
+}
+
+export function sumWorkload(statusCounts: StatusCounts): number {
+  return WORKLOAD_STATUSES.reduce(
+    (sum, status) => sum + statusCounts[status],
+    0,
+  );
+}
+
+/** The agents by name. A deactivated one is listed while they hold Open or Located work. */
+export function listAgentWorkloads(
+  assignments: Assignment[],
+  users: ReadonlyMap<string, User>,
+): AgentWorkload[] {
+  const agents = [...users.values()]
+    .filter(({ role }) => role === "agent")
+    .sort(compareUserNames);
+  const assignmentsByAgentId = new Map<string | null, Assignment[]>(
+    agents.map(({ id }) => [id, []]),
+  );
+  for (const assignment of assignments) {
+    assignmentsByAgentId.get(assignment.agent_id)?.push(assignment);
+  }
+  return agents
+    .map((agent) => ({
+      agent,
+      statusCounts: countByStatus(assignmentsByAgentId.get(agent.id) ?? []),
+    }))
+    .filter(
+      ({ agent, statusCounts }) =>
+        agent.active || statusCounts.Open + statusCounts.Located > 0,
+    );
+}
+
+const CHART_DAY_COUNT = 7;
+
+export interface DailyRecoveryCount {
+  dayStartMs: number;
+  recoveryCount: number;
+}
+
+/** `received_at` bounds `recovered_at`, since a phone's clock may run ahead. */
+const getRecoveredAtMs = memoizeByRecord(
+  ({ recovered_at, received_at }: Recovery) =>
+    Math.min(Date.parse(recovered_at), Date.parse(received_at)),
+);
+
+/** One count per calendar day of the phone's time zone, ending today. */
+export function countDailyRecoveries(
+  assignments: Assignment[],
+  nowMs: number,
+): DailyRecoveryCount[] {
+  const days = Array.from({ length: CHART_DAY_COUNT }, (_, dayOffset) => ({
+    dayStartMs: startOfDay(subDays(nowMs, dayOffset)).getTime(),
+    recoveryCount: 0,
+  }));
+  for (const { recovery } of assignments) {
+    if (!recovery) continue;
+    const recoveredAtMs = getRecoveredAtMs(recovery);
+    const day = days.find(({ dayStartMs }) => dayStartMs <= recoveredAtMs);
+    if (day) day.recoveryCount += 1;
+  }
+  return days.reverse();
+}

@@ -1,0 +1,154 @@
+import { z } from "zod";
+
+import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from "@/constants/limits";
+import type {
+  Assignment,
+  ConditionReport,
+  OperationInput,
+  Signature,
+  User,
+} from "@/lib/api/types";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  pastTimestampSchema,
+} from "@/lib/forms/fieldSchemas";
+import { listRecentValues } from "@/lib/forms/options";
+import {
+  EMPTY_LOCATION,
+  requiredLocationSchema,
+} from "@/lib/location/position";
+import {
+  getAgentSignatures,
+  getSubmittedReports,
+  type RecoveryLinks,
+} from "@/lib/rules/recoveryGate";
+import type { OfflineState } from "@/lib/store/types";
+
+export const recoveryFormSchema = z.object({
+  id: z.string(),
+  recovered_at: pastTimestampSchema,
+  location: requiredLocationSchema,
+  storage_destination: createRequiredTextSchema(
+    MAX_ADDRESS_LENGTH,
+    "Enter where it will be stored",
+  ),
+  tow_reference: createTextSchema(MAX_NAME_LENGTH),
+  /** Null links the latest submitted report. */
+  report_id: z.string().nullable(),
+  prefilled: z.object({
+    recovered_at: z.string(),
+    location_text: z.string(),
+    storage_destination: z.string(),
+  }),
+});
+
+export type RecoveryFormValues = z.infer<typeof recoveryFormSchema>;
+
+export interface RecoveryEvidence {
+  report: ConditionReport | undefined;
+  signature: Signature | undefined;
+}
+
+/** The paperwork may be done later and elsewhere, so the tow event gives the time and location. */
+export function createRecoveryFormValues(
+  id: string,
+  assignment: Assignment,
+  storageLots: string[],
+): RecoveryFormValues {
+  const towEvent = getActiveTowEvent(assignment);
+  const { lat, lng, location_text } = towEvent ?? EMPTY_LOCATION;
+  const recovered_at = towEvent?.at ?? new Date().toISOString();
+  const storage_destination =
+    storageLots.length === 1 ? (storageLots[0] ?? "") : "";
+  return {
+    id,
+    recovered_at,
+    location: { lat, lng, location_text },
+    storage_destination,
+    tow_reference: "",
+    report_id: null,
+    prefilled: { recovered_at, location_text, storage_destination },
+  };
+}
+
+/** Prefilled values and a GPS fix are not input. */
+export function hasRecoveryInput(values: RecoveryFormValues): boolean {
+  return (
+    values.recovered_at !== values.prefilled.recovered_at ||
+    values.location.location_text !== values.prefilled.location_text ||
+    values.storage_destination !== values.prefilled.storage_destination ||
+    Boolean(values.tow_reference || values.report_id)
+  );
+}
+
+/** A former agent's signature never signs for the present agent's recovery. */
+export function selectRecoveryEvidence(
+  assignment: Assignment,
+  user: User,
+  reportId: string | null,
+): RecoveryEvidence {
+  const reports = getSubmittedReports(assignment);
+  return {
+    report: reports.find(({ id }) => id === reportId) ?? reports.at(-1),
+    signature: getAgentSignatures(assignment)
+      .filter(
+        ({ created_by }) =>
+          created_by === user.id || created_by === assignment.agent_id,
+      )
+      .at(-1),
+  };
+}
+
+export function getRecoveryLinks({
+  report,
+  signature,
+}: RecoveryEvidence): RecoveryLinks {
+  return { report_id: report?.id, agent_signature_id: signature?.id };
+}
+
+export function buildRecoveryCreation(
+  assignmentId: string,
+  values: RecoveryFormValues,
+  evidence: RecoveryEvidence,
+): OperationInput {
+  return {
+    table: "recoveries",
+    op: "create",
+    record_id: values.id,
+    payload: {
+      assignment_id: assignmentId,
+      recovered_at: values.recovered_at,
+      ...values.location,
+      storage_destination: values.storage_destination,
+      tow_reference: values.tow_reference,
+      ...getRecoveryLinks(evidence),
+    },
+  };
+}
+
+interface RecoverySuggestions {
+  storageDestinations: string[];
+  towReferences: string[];
+}
+
+/** The company's storage lots, and what the user entered in their latest recoveries. */
+export function getRecoverySuggestions({
+  assignments,
+  company,
+  user,
+}: Pick<
+  OfflineState,
+  "assignments" | "company" | "user"
+>): RecoverySuggestions {
+  const ownRecoveries = [...assignments.values()].flatMap(({ recovery }) =>
+    recovery?.created_by === user.id ? recovery : [],
+  );
+  return {
+    storageDestinations: company?.storage_lots.length
+      ? company.storage_lots
+      : listRecentValues(ownRecoveries, "storage_destination"),
+    towReferences: listRecentValues(ownRecoveries, "tow_reference"),
+  };
+}

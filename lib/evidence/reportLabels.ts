@@ -1,0 +1,69 @@
+/** A condition report's values in the users' words. */
+import { getUserName } from "@/lib/accounts/users";
+import type { ConditionReport, DamageItem, User } from "@/lib/api/types";
+import { formatDateTime } from "@/lib/format/dates";
+import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
+
+export type DamageSeverity = DamageItem["severity"];
+
+export const UNREADABLE_LABEL = "Can’t read";
+
+export const REPORT_STATE_LABELS: Record<ConditionReport["state"], string> = {
+  draft: "Draft",
+  submitted: "Submitted",
+};
+
+export const DAMAGE_SEVERITY_LABELS: Record<DamageSeverity, string> = {
+  minor: "Minor",
+  moderate: "Moderate",
+  severe: "Severe",
+};
+
+export const YES_NO_OPTIONS = [
+  { value: true, label: "Yes" },
+  { value: false, label: "No" },
+];
+
+export const FUEL_LEVELS = [
+  { percent: 0, symbol: "E", label: "Empty" },
+  { percent: 25, symbol: "1/4", label: "1/4 tank" },
+  { percent: 50, symbol: "1/2", label: "1/2 tank" },
+  { percent: 75, symbol: "3/4", label: "3/4 tank" },
+  { percent: 100, symbol: "F", label: "Full" },
+] as const;
+
+export function describeFuelLevel(fuelPercent: number): string {
+  const level = FUEL_LEVELS.find(({ percent }) => percent === fuelPercent);
+  return level?.label ?? `${fuelPercent}%`;
+}
+
+/** "84,210 mi" */
+export function describeOdometer(odometer: number): string {
+  return `${formatNumber(odometer)} mi`;
+}
+
+/** "84,210 mi · 2 damage items". A draft never claims that there is no damage. */
+export function describeReport({
+  state,
+  odometer,
+  damage_items,
+}: ConditionReport): string {
+  const emptyDamageText = state === "submitted" ? "No damage" : "In progress";
+  return joinDetails(
+    odometer !== null && describeOdometer(odometer),
+    damage_items.length > 0
+      ? formatCount(damage_items.length, "damage item")
+      : emptyDamageText,
+  );
+}
+
+/** "Marcus Okafor · Today, 11:42 PM" */
+export function describeReportAuthor(
+  report: ConditionReport,
+  users: ReadonlyMap<string, User>,
+): string {
+  return joinDetails(
+    getUserName(users, report.created_by),
+    formatDateTime(report.submitted_at ?? report.received_at),
+  );
+}

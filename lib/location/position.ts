@@ -1,0 +1,95 @@
+/** Where something happened: GPS coordinates or typed text, named as in the payloads. */
+import { z } from "zod";
+
+import { MAX_ADDRESS_LENGTH } from "@/constants/limits";
+import type {
+  Coordinates,
+  LocationResult,
+  LocationService,
+} from "@/lib/device/adapters";
+import { formatCoordinates } from "@/lib/format/text";
+
+export interface LocationValue {
+  lat: number | null;
+  lng: number | null;
+  location_text: string;
+}
+
+export const EMPTY_LOCATION: LocationValue = {
+  lat: null,
+  lng: null,
+  location_text: "",
+};
+
+export function getCoordinates({
+  lat,
+  lng,
+}: Pick<LocationValue, "lat" | "lng">): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** The typed text, else the coordinates, else an empty string. */
+export function describeLocation(location: LocationValue): string {
+  const coordinates = getCoordinates(location);
+  return (
+    location.location_text ||
+    (coordinates ? formatCoordinates(coordinates) : "")
+  );
+}
+
+/** The rules refine the whole object, so that their errors belong to the one field. */
+export const locationSchema = z
+  .object({
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    location_text: z.string().trim(),
+  })
+  .refine(
+    ({ location_text }) => location_text.length <= MAX_ADDRESS_LENGTH,
+    `Use at most ${MAX_ADDRESS_LENGTH} characters`,
+  );
+
+export const requiredLocationSchema = locationSchema.refine(
+  (location) => describeLocation(location) !== "",
+  "Enter the address or nearest cross streets",
+);
+
+export const LOCATION_TIMEOUT_MS = 5_000;
+
+interface FindPositionOptions {
+  canPrompt: boolean;
+  timeoutMs?: number;
+  /** Receives a result that arrives after the timeout. */
+  onLateResult?(result: LocationResult): void;
+}
+
+/** Resolves within `timeoutMs` and never rejects, unlike `getPosition`. */
+export function findPosition(
+  locationService: LocationService,
+  {
+    canPrompt,
+    timeoutMs = LOCATION_TIMEOUT_MS,
+    onLateResult,
+  }: FindPositionOptions,
+): Promise<LocationResult> {
+  return new Promise((resolve) => {
+    let hasTimedOut = false;
+    const timer = setTimeout(() => {
+      hasTimedOut = true;
+      resolve({ status: "unavailable" });
+    }, timeoutMs);
+
+    function deliverResult(result: LocationResult): void {
+      clearTimeout(timer);
+      if (hasTimedOut) onLateResult?.(result);
+      else resolve(result);
+    }
+
+    locationService
+      .getPosition({ canPrompt })
+      .then(deliverResult, (error: unknown) => {
+        console.warn("getPosition failed", error);
+        deliverResult({ status: "unavailable" });
+      });
+  });
+}

@@ -1,0 +1,69 @@
+/** The evidence that Mark Recovered requires. The server enforces the same gate. */
+import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
+import type {
+  Assignment,
+  ConditionReport,
+  Photo,
+  RecoveryRequirement,
+  Schemas,
+  Signature,
+} from "@/lib/api/types";
+import { isRecoverable } from "@/lib/rules/statusRules";
+
+/** Every photo but the signature images. */
+export function getAssetPhotos({
+  photos,
+}: Pick<Assignment, "photos">): Photo[] {
+  return photos.filter(({ photo_type }) => photo_type === "asset");
+}
+
+/** How many more photos Mark Recovered needs; 0 when it does not apply. */
+export function countMissingPhotos(
+  assignment: Assignment,
+  photoCount: number,
+): number {
+  return isRecoverable(assignment)
+    ? Math.max(0, MIN_RECOVERY_PHOTO_COUNT - photoCount)
+    : 0;
+}
+
+export type RecoveryLinks = Pick<
+  Schemas["RecoveryPayload"],
+  "report_id" | "agent_signature_id"
+>;
+
+export function getSubmittedReports(assignment: Assignment): ConditionReport[] {
+  return assignment.condition_reports.filter(
+    ({ state }) => state === "submitted",
+  );
+}
+
+export function getAgentSignatures(assignment: Assignment): Signature[] {
+  return assignment.signatures.filter(
+    ({ signer_role }) => signer_role === "agent",
+  );
+}
+
+export function getMissingRecoveryRequirements(
+  assignment: Assignment,
+  links: RecoveryLinks,
+): RecoveryRequirement[] {
+  const missingRequirements: RecoveryRequirement[] = [];
+  // Photos count whether or not their files are uploaded.
+  if (getAssetPhotos(assignment).length < MIN_RECOVERY_PHOTO_COUNT) {
+    missingRequirements.push("photos");
+  }
+  if (
+    !getSubmittedReports(assignment).some(({ id }) => id === links.report_id)
+  ) {
+    missingRequirements.push("report_id");
+  }
+  if (
+    !getAgentSignatures(assignment).some(
+      ({ id }) => id === links.agent_signature_id,
+    )
+  ) {
+    missingRequirements.push("agent_signature_id");
+  }
+  return missingRequirements;
+}

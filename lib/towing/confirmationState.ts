@@ -1,0 +1,121 @@
+/** Whether the user may tow an asset now. */
+import { millisecondsInMinute } from "date-fns/constants";
+
+import type {
+  Assignment,
+  AssignmentConfirmation,
+  AssignmentStatus,
+} from "@/lib/api/types";
+import { formatTimePhrase } from "@/lib/format/dates";
+
+export const CONFIRMATION_VALIDITY_MS = 15 * millisecondsInMinute;
+/** A confirmation further in the future than this means that the clock was changed. */
+const MAX_CLOCK_SKEW_MS = millisecondsInMinute;
+
+export type RefusalReason = Exclude<AssignmentConfirmation["result"], "active">;
+
+/** The server's latest answer, and the assignment's `change_sequence` when it was given. */
+export interface ConfirmationAnswer {
+  result: AssignmentConfirmation["result"];
+  changeSequence: number;
+}
+
+export type ConfirmationState =
+  | {
+      status: "valid";
+      confirmation: AssignmentConfirmation;
+      remainingMs: number;
+    }
+  | { status: "refused"; reason: RefusalReason }
+  | { status: "unconfirmed" };
+
+interface ConfirmationContext {
+  userId: string;
+  deviceNowMs: number;
+  serverClockOffsetMs: number;
+  answer?: ConfirmationAnswer;
+}
+
+const REFUSAL_REASONS: Record<AssignmentStatus, RefusalReason | null> = {
+  Open: null,
+  Located: null,
+  Recovered: "recovered",
+  OnHold: "on_hold",
+  Closed: "closed",
+};
+
+/** A negative answer stands until the phone has a later version of the assignment. */
+export function getAnsweredRefusal(
+  assignment: Assignment,
+  answer: ConfirmationAnswer | undefined,
+): RefusalReason | null {
+  return answer &&
+    answer.result !== "active" &&
+    answer.changeSequence >= assignment.change_sequence
+    ? answer.result
+    : null;
+}
+
+function getConfirmationAgeMs(
+  { method, confirmed_at }: AssignmentConfirmation,
+  { deviceNowMs, serverClockOffsetMs }: ConfirmationContext,
+): number {
+  // The server stamps its own confirmations, and the device those given by phone.
+  const offsetMs = method === "server" ? serverClockOffsetMs : 0;
+  return deviceNowMs + offsetMs - Date.parse(confirmed_at);
+}
+
+function isConfirmationValid(
+  confirmation: AssignmentConfirmation,
+  context: ConfirmationContext,
+): boolean {
+  const ageMs = getConfirmationAgeMs(confirmation, context);
+  return (
+    confirmation.created_by === context.userId &&
+    confirmation.result === "active" &&
+    confirmation.voided_at === null &&
+    ageMs >= -MAX_CLOCK_SKEW_MS &&
+    ageMs < CONFIRMATION_VALIDITY_MS
+  );
+}
+
+/** `assignment` is undefined once it has left the phone. */
+export function getConfirmationState(
+  assignment: Assignment | undefined,
+  context: ConfirmationContext,
+): ConfirmationState {
+  if (!assignment) return { status: "refused", reason: "reassigned" };
+  const reason =
+    REFUSAL_REASONS[assignment.status] ??
+    getAnsweredRefusal(assignment, context.answer);
+  if (reason) return { status: "refused", reason };
+
+  const confirmation = assignment.assignment_confirmations.findLast(
+    (candidate) => isConfirmationValid(candidate, context),
+  );
+  if (!confirmation) return { status: "unconfirmed" };
+  const ageMs = Math.max(getConfirmationAgeMs(confirmation, context), 0);
+  return {
+    status: "valid",
+    confirmation,
+    remainingMs: CONFIRMATION_VALIDITY_MS - ageMs,
+  };
+}
+
+export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
+  on_hold: "This order is on hold.",
+  closed: "This order is closed.",
+  recovered: "This order is already marked recovered.",
+  reassigned: "This order is no longer yours. It was reassigned or deleted.",
+};
+
+/** "Confirmed at 11:42 PM" or "Dana confirmed by phone at 11:42 PM" */
+export function describeConfirmation({
+  method,
+  contact_name,
+  confirmed_at,
+}: AssignmentConfirmation): string {
+  const subject =
+    method === "phone" ? `${contact_name} confirmed by phone` : "Confirmed";
+  return `${subject} ${formatTimePhrase(confirmed_at)}`;
+}

@@ -1,0 +1,160 @@
+/** What a police dispatcher asks for, in the order in which they ask. */
+import { z } from "zod";
+
+import { MAX_NAME_LENGTH } from "@/constants/limits";
+import type { Assignment, Company, OperationInput } from "@/lib/api/types";
+import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
+import type { Repossession } from "@/lib/assignments/towState";
+import { formatPhoneNumber, joinDetails } from "@/lib/format/text";
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  pastTimestampSchema,
+} from "@/lib/forms/fieldSchemas";
+import { listRecentValues } from "@/lib/forms/options";
+import { getDistanceMiles } from "@/lib/location/distance";
+import {
+  describeLocation,
+  getCoordinates,
+  type LocationValue,
+} from "@/lib/location/position";
+
+export const policeNotificationSchema = z.object({
+  id: z.string(),
+  agency: createRequiredTextSchema(
+    MAX_NAME_LENGTH,
+    "Enter the agency you called",
+  ),
+  officer: createTextSchema(MAX_NAME_LENGTH),
+  reference: createTextSchema(MAX_NAME_LENGTH),
+  /** Null is the time of saving, since the form may be opened long before the call. */
+  notified_at: pastTimestampSchema
+    .nullable()
+    .transform((timestamp) => timestamp ?? new Date().toISOString()),
+});
+type PoliceNotificationValues = z.infer<typeof policeNotificationSchema>;
+
+export function buildPoliceNotification(
+  assignmentId: string,
+  { id, ...fields }: PoliceNotificationValues,
+): OperationInput {
+  return {
+    table: "police_notifications",
+    op: "create",
+    record_id: id,
+    payload: { assignment_id: assignmentId, ...fields },
+  };
+}
+
+export function listRecentAgencies(
+  assignments: Iterable<Assignment>,
+): string[] {
+  return listRecentValues(
+    [...assignments].flatMap(
+      ({ police_notifications }) => police_notifications,
+    ),
+    "agency",
+  );
+}
+
+export function getPoliceDraftKey(assignmentId: string): string {
+  return `police_notification:${assignmentId}`;
+}
+
+const MAX_ADDRESS_DISTANCE_MILES = 0.05;
+
+export interface ReadOutItem {
+  label: string;
+  value: string;
+  detail?: string;
+  isIdentifier?: boolean;
+}
+
+/** "Fri, Jan 8, 2027, 11:42 PM MST" */
+function formatZonedDateTime(timestamp: string, timeZone: string): string {
+  return new Date(timestamp).toLocaleString("en-US", {
+    timeZone,
+    weekday: "short",
+    year: "numeric",
+    month: "short",
+    day: "numeric",
+    hour: "numeric",
+    minute: "2-digit",
+    timeZoneName: "short",
+  });
+}
+
+/** An asset is often taken away from its address, so that is given only when it applies. */
+function describeRepossessionLocation(
+  location: LocationValue,
+  assignment: Assignment,
+): Omit<ReadOutItem, "label"> {
+  const { address } = assignment;
+  const recordedText = describeLocation(location);
+  if (recordedText === address) return { value: address };
+  if (!recordedText) {
+    return {
+      value: address,
+      detail: "The address on the order. Correct it if you took it elsewhere.",
+    };
+  }
+  const [position, addressPosition] = [location, assignment].map(
+    getCoordinates,
+  );
+  const isNearAddress =
+    position &&
+    addressPosition &&
+    getDistanceMiles(position, addressPosition) <= MAX_ADDRESS_DISTANCE_MILES;
+  return isNearAddress && !location.location_text
+    ? { value: `Near ${address}`, detail: `GPS ${recordedText}` }
+    : { value: recordedText, detail: `Address on the order: ${address}` };
+}
+
+function getIdentifierItem({ vin, serial_number }: Assignment): ReadOutItem {
+  if (vin)
+    return {
+      label: "Last six of the VIN",
+      value: getVinSuffix(vin),
+      detail: vin,
+      isIdentifier: true,
+    };
+  if (serial_number)
+    return { label: "Serial number", value: serial_number, isIdentifier: true };
+  return { label: "Last six of the VIN", value: "No VIN on the order" };
+}
+
+/** The recovery's time and location override the tow event's, since the agent reviewed them. */
+export function listReadOutItems(
+  assignment: Assignment,
+  repossession: Repossession,
+  company: Company,
+): ReadOutItem[] {
+  const { recovery, colour, plate } = assignment;
+  return [
+    {
+      label: "Location",
+      ...describeRepossessionLocation(recovery ?? repossession, assignment),
+    },
+    {
+      label: "Date and time",
+      value: formatZonedDateTime(
+        recovery?.recovered_at ?? repossession.at,
+        company.time_zone,
+      ),
+    },
+    {
+      label: "Year, make and model",
+      value: describeAsset(assignment),
+      detail: joinDetails(colour, plate && `Plate ${plate}`),
+    },
+    getIdentifierItem(assignment),
+    { label: "Debtor", value: assignment.debtor_name },
+    { label: "Client", value: assignment.client_name },
+    {
+      label: "Company name and phone",
+      value: company.office_phone
+        ? `${company.name}\n${formatPhoneNumber(company.office_phone)}`
+        : company.name,
+    },
+  ];
+}

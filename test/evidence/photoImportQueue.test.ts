@@ -1,0 +1,86 @@
+import { setImmediate as flushPromises } from "node:timers/promises";
+
+import { PhotoImportQueue } from "@/lib/evidence/photoImportQueue";
+import { captureWarnings } from "@/test/support/TestPhone";
+
+function createQueue() {
+  const addPhoto = jest.fn(async () => "");
+  const drafts = {
+    getDraft: jest.fn(),
+    saveDraft: jest.fn(),
+    deleteDraft: jest.fn(),
+  };
+  let idCount = 0;
+  const deleteTemporaryFile = jest.fn(async (_uri: string) => {});
+  const queue = new PhotoImportQueue(
+    { addPhoto, drafts },
+    { deleteTemporaryFile },
+    () => `photo-${++idCount}`,
+  );
+
+  function enqueuePhoto(sourceUri: string) {
+    const request = {
+      sourceUri,
+      payload: {
+        assignment_id: "assignment-1",
+        taken_at: new Date().toISOString(),
+      },
+      onStored: jest.fn(),
+    };
+    queue.enqueueImport(request);
+    return request;
+  }
+
+  const getStates = () =>
+    queue.store.getState().imports.map(({ state }) => state);
+  return { queue, addPhoto, deleteTemporaryFile, enqueuePhoto, getStates };
+}
+
+beforeEach(() => void captureWarnings());
+
+test("a photo waits until the previous one is stored", async () => {
+  const { addPhoto, enqueuePhoto } = createQueue();
+  addPhoto.mockReturnValueOnce(new Promise(() => {}));
+
+  enqueuePhoto("first.jpg");
+  enqueuePhoto("second.jpg");
+  await flushPromises();
+
+  expect(addPhoto).toHaveBeenCalledTimes(1);
+});
+
+test("a failed photo stays listed and does not stop the next", async () => {
+  const { addPhoto, enqueuePhoto, getStates } = createQueue();
+  addPhoto.mockRejectedValueOnce(new Error("cannot decode"));
+
+  enqueuePhoto("first.jpg");
+  const secondRequest = enqueuePhoto("second.jpg");
+  await flushPromises();
+
+  expect(getStates()).toEqual(["failed"]);
+  expect(secondRequest.onStored).toHaveBeenCalledWith("photo-2");
+});
+
+test("retrying twice stores the photo once", async () => {
+  const { queue, addPhoto, enqueuePhoto } = createQueue();
+  addPhoto.mockRejectedValueOnce(new Error("disk full"));
+  const request = enqueuePhoto("first.jpg");
+  await flushPromises();
+
+  queue.retryImport(request);
+  queue.retryImport(request);
+  await flushPromises();
+
+  expect(request.onStored).toHaveBeenCalledTimes(1);
+});
+
+test("only a stored photo's temporary file is deleted", async () => {
+  const { addPhoto, deleteTemporaryFile, enqueuePhoto } = createQueue();
+  addPhoto.mockRejectedValueOnce(new Error("disk full"));
+
+  enqueuePhoto("failed.jpg");
+  enqueuePhoto("stored.jpg");
+  await flushPromises();
+
+  expect(deleteTemporaryFile.mock.calls).toEqual([["stored.jpg"]]);
+});

@@ -1,0 +1,54 @@
+import type { LocationResult } from "@/lib/device/adapters";
+import { findPosition, LOCATION_TIMEOUT_MS } from "@/lib/location/position";
+import { captureWarnings } from "@/test/support/TestPhone";
+
+const FIX: LocationResult = {
+  status: "found",
+  coordinates: { lat: 33.4, lng: -111.8 },
+};
+
+function createDelayedService(delayMs: number) {
+  return {
+    getPosition: () =>
+      new Promise<LocationResult>((resolve) =>
+        setTimeout(resolve, delayMs, FIX),
+      ),
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test.each([
+  [LOCATION_TIMEOUT_MS - 1, FIX],
+  [LOCATION_TIMEOUT_MS + 1, { status: "unavailable" }],
+])("a fix after %i ms gives %j", async (delayMs, expectedResult) => {
+  const result = findPosition(createDelayedService(delayMs), {
+    canPrompt: true,
+  });
+
+  await jest.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+
+  expect(await result).toEqual(expectedResult);
+});
+
+test("a fix after the timeout goes to onLateResult", async () => {
+  const onLateResult = jest.fn();
+  void findPosition(createDelayedService(20_000), {
+    canPrompt: true,
+    onLateResult,
+  });
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(onLateResult).toHaveBeenCalledWith(FIX);
+});
+
+test("a rejected lookup is unavailable", async () => {
+  captureWarnings();
+  const getPosition = () =>
+    Promise.reject(new Error("permission query failed"));
+
+  expect(await findPosition({ getPosition }, { canPrompt: true })).toEqual({
+    status: "unavailable",
+  });
+});
