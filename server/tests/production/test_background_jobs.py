@@ -29,12 +29,12 @@ def test_emailed_code_arrives_after_a_temporary_smtp_failure(deployment, agent):
 def test_hold_alert_from_a_redis_outage_is_sent_afterwards(
     deployment, manager_client, agent, agent_client, assignment_id, advance_time
 ):
-    deployment.stop_redis()
+    deployment.redis.stop()
     push_accepted(manager_client, build_hold(assignment_id))
     advance_time(timedelta(seconds=30))
     wait_until(lambda: SCHEDULER_OUTAGE_PATTERN.search(deployment.log_path.read_text()))
 
-    deployment.start_redis()
+    deployment.redis.start()
 
     wait_until(lambda: pull_changes(agent_client)["hold_alerts"][0]["sms_sent_at"])
     assert [sms["to"] for sms in deployment.sms_gateway.messages] == [agent.phone]

@@ -44,7 +44,7 @@ def assert_sockets_and_jobs_resume(
     advance_time,
 ):
     # Its events reach gunicorn's sockets only through Redis.
-    writing_app = create_app_variant(redis_url=deployment.redis_url)
+    writing_app = create_app_variant(redis_url=deployment.redis.url)
     client = create_signed_in_client(writing_app, manager)
 
     def notify_every_socket():
@@ -145,12 +145,12 @@ def test_redis_outage_fails_no_sync_or_sign_in(
             "/auth/login", username=other_agent.username, password=password
         )
 
-    deployment.stop_redis()
+    deployment.redis.stop()
     traffic.wait_for_progress()
     response = sign_in(USER_PASSWORD)
     guess_responses = run_concurrently(sign_in, [WRONG_PASSWORD] * 20)
     outage_statuses = set(traffic.count_statuses())
-    deployment.start_redis()
+    deployment.redis.start()
 
     assert (response.status_code, outage_statuses) == (200, {200})
     assert list_sorted_statuses(guess_responses) == [401] * 4 + [423] * 16

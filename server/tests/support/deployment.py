@@ -1,7 +1,6 @@
 """The production processes, with their own Redis and message servers on loopback."""
 
 import os
-import subprocess
 import sys
 from contextlib import ExitStack, contextmanager
 
@@ -19,6 +18,7 @@ from tests.support.processes import (
     run_process,
     wait_until,
 )
+from tests.support.redis_server import run_redis_server
 
 GUNICORN_COMMAND = [
     sys.executable,
@@ -35,8 +35,7 @@ class Deployment:
         self._exit_stack = exit_stack
         self._api_port = find_free_port()
         self.api_url = f"http://127.0.0.1:{self._api_port}"
-        self._redis_port = find_free_port()
-        self.redis_url = f"redis://127.0.0.1:{self._redis_port}"
+        self.redis = exit_stack.enter_context(run_redis_server(directory))
         self.log_path = directory / "processes.log"
         self.mailbox = exit_stack.enter_context(run_smtp_server())
         self.sms_gateway = exit_stack.enter_context(run_sms_gateway())
@@ -44,7 +43,7 @@ class Deployment:
             "DATABASE_URL": settings.database_url.get_secret_value(),
             "SECRET_KEY": settings.secret_key.get_secret_value(),
             "MEDIA_DIRECTORY": str(settings.media_directory),
-            "REDIS_URL": self.redis_url,
+            "REDIS_URL": self.redis.url,
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(self.mailbox.port),
             "SMTP_SECURITY": "none",
@@ -52,19 +51,6 @@ class Deployment:
             "SMS_GATEWAY_URL": self.sms_gateway.url,
             "SMS_GATEWAY_TOKEN": GATEWAY_TOKEN,
         }
-
-    def start_redis(self):
-        options = ["--bind", "127.0.0.1", "--port", str(self._redis_port), "--save", ""]
-        self.redis_process = subprocess.Popen(
-            ["redis-server", *options],
-            cwd=self.log_path.parent,
-            stdout=subprocess.DEVNULL,
-        )
-        wait_until(lambda: is_port_open(self._redis_port))
-
-    def stop_redis(self):
-        self.redis_process.terminate()
-        self.redis_process.wait()
 
     def start_application(self, worker_count):
         self.gunicorn_process = self.start_process(
@@ -95,7 +81,5 @@ def run_deployment(settings, directory, worker_count=1):
     """Yield a running `Deployment` on the database and secret key of `settings`."""
     with ExitStack() as exit_stack:
         deployment = Deployment(settings, directory, exit_stack)
-        deployment.start_redis()
-        exit_stack.callback(deployment.stop_redis)
         deployment.start_application(worker_count)
         yield deployment

@@ -6,14 +6,15 @@ import time
 from contextlib import contextmanager
 from threading import Thread
 
+import ephemeral_port_reserve
 from werkzeug.serving import make_server
 
 WAIT_TIMEOUT_SECONDS = 90
 
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    """The port stays in TIME_WAIT, so the kernel assigns it to no parallel test."""
+    return ephemeral_port_reserve.reserve()
 
 
 def is_port_open(port):
