@@ -101,7 +101,7 @@ def serve_requests(app: Flask, host: str, port: int, stop_event: Event) -> None:
             f"cannot listen on {host}:{port}: {error.strerror}\n"
             "Stop the process that uses the port, or set API_PORT."
         ) from error
-    # Without it, each response on a kept-alive connection waits 40 ms for an ACK.
+    # Nagle's algorithm would delay each response on a keep-alive connection by 40 ms.
     server.socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     click.echo(f"Hookline API listening on http://{host}:{server.server_port}")
     stop_event.wait()

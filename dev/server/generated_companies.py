@@ -1,4 +1,4 @@
-"""Companies with generated accounts, so that each test has data of its own."""
+"""Companies with generated accounts, which isolate the data of each test."""
 
 import secrets
 
@@ -11,7 +11,7 @@ from hookline.companies.service import create_company
 from hookline.users.models import User, UserRole
 from hookline.users.schemas import UserRecord
 
-# One iteration keeps test suites quick; the product hashes with scrypt.
+# One PBKDF2 iteration minimizes CPU time; the product hashes with scrypt.
 FAST_HASH_METHOD = "pbkdf2:sha256:1"
 
 
@@ -55,7 +55,7 @@ def _build_user(request: GeneratedUserRequest, password: str) -> User:
         username=username,
         display_name=request.display_name or f"{request.role.title()} {suffix[:4]}",
         email=f"{username}@example.com",
-        # The area code 555 is assigned to no one.
+        # The area code 555 is unassigned.
         phone=f"+1555{2_000_000 + secrets.randbelow(8_000_000)}",
         role=request.role,
         password_hash=generate_password_hash(password, FAST_HASH_METHOD),

@@ -73,7 +73,7 @@ def sent_messages(app):
 
 @pytest.fixture
 def advance_time(app, company):
-    """Age every row of the `company` fixture by a timedelta."""
+    """Shift every timestamp of the `company` fixture back by a timedelta."""
 
     def shift_timestamps(duration):
         with app.app_context():

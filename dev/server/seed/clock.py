@@ -1,4 +1,4 @@
-"""The past times at which the seed's history takes place."""
+"""The simulated clock that timestamps the seed's history."""
 
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo

@@ -1,4 +1,4 @@
-"""A user's phone, which sends its work through the real sync and upload services."""
+"""A simulated client that calls the real push and upload services."""
 
 import time_machine
 from pydantic_core import to_jsonable_python
@@ -40,7 +40,7 @@ class SeedDevice:
         self._files_by_photo_id[photo_id] = content
 
     def flush_queue(self) -> None:
-        """Send the queue while the server's clock shows the seed clock's time."""
+        """Push the queue with the system time set to `clock.time`."""
         if not self._operations:
             return
         body = {

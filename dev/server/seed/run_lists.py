@@ -27,7 +27,7 @@ def create_run_lists(device: SeedDevice, assignments: list[SeedAssignment]) -> N
             clock.set_minutes_ago(CURRENT_SHIFT_AGE_MINUTES)
         payload = {
             "name": TEXTS["agents"][username]["run_list_name"],
-            # The developer's local date, which is the one that their phone shows.
+            # The developer's local date, which matches the date on their phone.
             "date": clock.seeded_at.astimezone().date() + timedelta(days=day_offset),
             "stops": [
                 {"id": generate_id(), "assignment_id": stop.id, "position": position}

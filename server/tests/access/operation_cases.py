@@ -1,4 +1,4 @@
-"""For each operation type: a valid operation, who may push it, and others' errors.
+"""For each operation type: a valid operation and each caller's expected outcome.
 
 Each operation sets every id field of its schema, from the `AgentRecords` it is given.
 """

@@ -1,4 +1,4 @@
-"""For each route: a valid request, who may make it, and what everyone else gets."""
+"""For each route: a valid request and each caller's expected outcome."""
 
 from collections.abc import Callable
 from dataclasses import dataclass

@@ -10,7 +10,7 @@ from hookline.database.base import Base, db
 from tests.support.database import delete_all_rows
 from tests.support.images import list_files
 
-# A refused request also records its caller's activity and its operation's result.
+# A rejected request also records its caller's activity and its operation's result.
 BOOKKEEPING_TABLES = {"applied_operations", "unknown_usernames"}
 BOOKKEEPING_COLUMNS = {"last_seen_at": None}
 

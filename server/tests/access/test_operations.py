@@ -118,7 +118,7 @@ def test_one_foreign_id_rejects_an_otherwise_valid_operation(scenario, name):
     assert foreign_ids
 
     for caller, token, own_records in list_peers(scenario, name):
-        # A refused recovery flags the caller's own assignment, by design.
+        # A rejected recovery flags the caller's own assignment, by design.
         flag_texts = [own_records.agent_id, "change_counters"]
         exempt_texts = flag_texts if name == "recoveries.create" else []
         with assert_state_unchanged(scenario.app, exempt_texts):

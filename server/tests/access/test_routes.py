@@ -19,7 +19,7 @@ PRIVATE_ROUTES = [route for route, case in ROUTE_CASES.items() if case.rule != P
 
 
 def get_outcome(scenario, route, caller, token):
-    """Return the refusal's status or `OWN_DATA`, after checking for leaks."""
+    """Return the rejection's status or `OWN_DATA`, after checking for leaks."""
     request = build_request(scenario, route)
     response = send_request(scenario, request, token)
     assert find_leaks(response, scenario.list_hidden_values(caller), str(request)) == []
@@ -127,7 +127,7 @@ def test_foreign_agent_cannot_receive_assignments(scenario, route, build_json):
 
 
 @pytest.mark.parametrize("caller", ["other_agent", "foreign_agent"])
-def test_confirmation_id_of_another_agent_is_refused(scenario, caller):
+def test_confirmation_id_of_another_agent_is_rejected(scenario, caller):
     path = f"/assignments/{scenario.records[caller].assignment_id}/confirmations"
     body = {"id": scenario.records["agent"].confirmation_id}
 

@@ -34,7 +34,7 @@ def connect_socket(app):
 
 
 @pytest.mark.parametrize("state", INVALID_TOKEN_STATES)
-def test_invalid_token_is_refused(scenario, connect_socket, state):
+def test_invalid_token_is_rejected(scenario, connect_socket, state):
     with pytest.raises(SocketConnectionError):
         connect_socket(token=scenario.create_invalid_tokens("agent")[state])
 
@@ -66,10 +66,10 @@ def test_oversized_message_closes_the_socket(scenario, connect_socket):
     assert wait_until(lambda: not client.connected)
 
 
-def test_socket_gets_a_refusal_without_the_database(scenario, create_app_variant):
-    """The app retries after a refusal. With no answer it would wait for ever."""
-    client, refusals = socketio.Client(reconnection=False, handle_sigint=False), []
-    client.on("connect_error", refusals.append)
+def test_socket_gets_a_rejection_without_the_database(scenario, create_app_variant):
+    """The app retries after a rejection. It would block on a missing reply."""
+    client, rejections = socketio.Client(reconnection=False, handle_sigint=False), []
+    client.on("connect_error", rejections.append)
     auth = {"token": scenario.create_token("agent")}
 
     with reserve_closed_port() as port:
@@ -80,4 +80,4 @@ def test_socket_gets_a_refusal_without_the_database(scenario, create_app_variant
         ):
             client.connect(url, auth=auth, transports=["websocket"], wait_timeout=10)
 
-    assert refusals == [{"message": "Connection rejected by server"}]
+    assert rejections == [{"message": "Connection rejected by server"}]

@@ -101,7 +101,7 @@ def test_operation_with_too_many_items_is_rejected(scenario, name, path, limit):
     list_limited_fields(ROUTE_BODY_SCHEMAS, "maxLength")
     + list_limited_fields(ROUTE_BODY_SCHEMAS, "maxItems"),
 )
-def test_route_refuses_a_value_past_its_limit(scenario, route, path, limit):
+def test_route_rejects_a_value_past_its_limit(scenario, route, path, limit):
     request = build_request(scenario, route)
     valid_value = reduce(getitem, path, request["json"]) or "a"
     request["json"] = replace_value(

@@ -35,7 +35,7 @@ def test_oversized_body_gets_413(agent_client, path, max_bytes):
     ],
     ids=["deep", "deeper_than_the_parser", "wide"],
 )
-def test_json_past_its_limits_is_refused(agent_client, text):
+def test_json_past_its_limits_is_rejected(agent_client, text):
     response = post_text(agent_client, "/sync/ops", text)
 
     assert response.status_code == 422

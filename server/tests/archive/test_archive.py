@@ -111,7 +111,7 @@ def test_archive_is_limited_to_visible_assignments(
 
 
 @pytest.mark.parametrize("cursor", ["é", "00000000-0000-0000-0000-000000000000"])
-def test_unknown_cursor_is_refused(manager_client, cursor):
+def test_unknown_cursor_is_rejected(manager_client, cursor):
     response = manager_client.get(
         "/archive/assignments", query_string={"cursor": cursor}
     )

@@ -96,7 +96,7 @@ def test_stale_hold_or_close_is_applied(
     assert body["assignments"][0]["status"] == expected_status
 
 
-def test_stale_hold_does_not_carry_edits_with_it(
+def test_stale_hold_does_not_apply_its_field_edits(
     manager_client, agent_client, assignment_id
 ):
     push_accepted(agent_client, build_assignment_update(assignment_id, notes="Agent"))

@@ -88,7 +88,7 @@ def test_retry_succeeds_after_reassignment_to_the_former_agent(
     assert body["assignments"][0]["status"] == "Recovered"
 
 
-def test_agent_who_never_held_it_causes_no_note(
+def test_never_assigned_agent_causes_no_note(
     manager_client, other_agent_client, assignment_id
 ):
     push_rejected(other_agent_client, build_attempt(assignment_id))

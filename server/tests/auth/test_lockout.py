@@ -41,7 +41,7 @@ def test_attempt_during_the_lock_does_not_extend_it(app, username):
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 423), (15, 200)])
-def test_correct_password_is_refused_for_15_minutes(
+def test_correct_password_is_rejected_for_15_minutes(
     app, agent, advance_time, minutes, expected_status
 ):
     fail_sign_in(app, agent.username, 5)

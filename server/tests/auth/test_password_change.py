@@ -50,7 +50,7 @@ def test_fifth_wrong_current_password_locks_the_account(agent_client):
 @pytest.mark.parametrize(
     "password", ["abcdefgh1", "abcdefghij", "1234567890", "a1" * 65]
 )
-def test_password_outside_the_rules_is_refused(agent_client, password):
+def test_password_outside_the_rules_is_rejected(agent_client, password):
     response = change_password(agent_client, new_password=password)
 
     assert list(response.json["fields"]) == ["new_password"]

@@ -83,7 +83,7 @@ def test_former_agent_gets_404_and_is_recorded(
 @pytest.mark.parametrize(
     "client_name", ["other_agent_client", "foreign_manager_client"]
 )
-def test_user_who_never_held_it_gets_404_and_no_record(
+def test_never_assigned_user_gets_404_and_no_record(
     request, client_name, manager_client, assignment_id
 ):
     response = request_confirmation(request.getfixturevalue(client_name), assignment_id)

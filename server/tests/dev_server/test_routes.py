@@ -36,7 +36,7 @@ def test_messages_are_listed_by_recipient(dev_app):
     assert [message["recipient"] for message in messages] == phones[:1]
 
 
-def test_time_shift_ages_one_company(
+def test_time_shift_affects_only_one_company(
     dev_app, company, agent_client, foreign_manager_client
 ):
     path = f"/dev/companies/{company.id}/shift-time"
@@ -47,7 +47,7 @@ def test_time_shift_ages_one_company(
     assert get_sync_status(foreign_manager_client) == 200
 
 
-def test_dev_routes_are_hidden_from_other_machines(dev_app):
+def test_dev_routes_reject_a_non_loopback_address(dev_app):
     response = dev_app.test_client().get(
         "/dev/messages",
         environ_overrides={"REMOTE_ADDR": "192.0.2.1"},

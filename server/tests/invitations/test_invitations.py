@@ -117,7 +117,7 @@ def test_wrong_code_does_not_reveal_an_existing_username(app, agent):
 
 
 @pytest.mark.parametrize("username", ["ab", "two words", "josé", "a" * 65])
-def test_username_outside_the_rules_is_refused(app, code, username):
+def test_username_outside_the_rules_is_rejected(app, code, username):
     assert list(accept_invitation(app, code, username).json["fields"]) == ["username"]
 
 
@@ -141,7 +141,7 @@ def test_resend_renews_an_expired_invitation(
     assert accept_invitation(app, new_code).status_code == 200
 
 
-def test_revoked_code_is_refused(app, manager_client, invitation, code):
+def test_revoked_code_is_rejected(app, manager_client, invitation, code):
     assert manager_client.delete(f"/invitations/{invitation['id']}").status_code == 204
     assert accept_invitation(app, code).json["code"] == "invalid_code"
 
@@ -157,13 +157,13 @@ def test_deactivating_a_manager_revokes_their_invitations(
 
 
 @pytest.mark.parametrize("field", ["email", "phone"])
-def test_contact_detail_of_a_member_is_refused(manager_client, agent, field):
+def test_contact_detail_of_a_member_is_rejected(manager_client, agent, field):
     response = send_invitation(manager_client, **{field: getattr(agent, field)})
 
     assert (response.status_code, list(response.json["fields"])) == (409, [field])
 
 
-def test_contact_detail_of_a_pending_invitation_is_refused(manager_client, invitation):
+def test_contact_detail_of_a_pending_invitation_is_rejected(manager_client, invitation):
     response = send_invitation(manager_client, email="other@example.com")
 
     assert (response.status_code, list(response.json["fields"])) == (409, ["phone"])
@@ -186,7 +186,9 @@ def test_member_of_another_company_can_be_invited(foreign_manager_client, agent)
     assert response.status_code == 201
 
 
-def test_another_company_cannot_reach_an_invitation(foreign_manager_client, invitation):
+def test_another_company_cannot_access_an_invitation(
+    foreign_manager_client, invitation
+):
     path = f"/invitations/{invitation['id']}"
 
     assert list_invitations(foreign_manager_client) == []
@@ -199,7 +201,7 @@ def test_agent_cannot_invite(agent_client):
 
 
 @pytest.mark.parametrize(("days", "expected_count"), [(36, 1), (38, 0)])
-def test_purge_waits_30_days_after_expiry(
+def test_purge_keeps_an_invitation_for_30_days_after_expiry(
     app, manager, invitation, advance_time, days, expected_count
 ):
     advance_time(timedelta(days=days))

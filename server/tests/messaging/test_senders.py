@@ -75,7 +75,7 @@ def test_mail_arrives_over_tls(trusted_context, security, server_option):
 
 
 @pytest.mark.parametrize(("security", "server_option"), TLS_MODES)
-def test_untrusted_certificate_is_refused(server_context, security, server_option):
+def test_untrusted_certificate_is_rejected(server_context, security, server_option):
     with (
         run_smtp_server(**{server_option: server_context}) as mailbox,
         pytest.raises(DeliveryError, match="SSLCertVerificationError"),

@@ -63,7 +63,7 @@ def test_access_follows_a_reassignment(
     assert other_agent_client.get(photo_url).status_code == 200
 
 
-def test_file_that_has_not_arrived_is_not_found(agent_client, photo_id):
+def test_file_that_is_not_yet_uploaded_is_not_found(agent_client, photo_id):
     assert agent_client.get(f"/photos/{photo_id}").status_code == 404
 
 

@@ -59,7 +59,7 @@ def test_conforming_file_is_stored_byte_for_byte(agent_client, photo_id, name):
 
 
 @pytest.mark.parametrize("name", INVALID_FILES)
-def test_truncated_or_non_jpeg_file_is_refused(agent_client, photo_id, name):
+def test_truncated_or_non_jpeg_file_is_rejected(agent_client, photo_id, name):
     response = upload_photo(agent_client, photo_id, INVALID_FILES[name])
 
     assert response.status_code == 422
@@ -113,7 +113,7 @@ def test_stored_sha256_is_that_of_the_served_file(
 
 
 @pytest.mark.parametrize("edge_pixels", [8000, 65_000])
-def test_too_many_pixels_are_refused_from_the_header(
+def test_too_many_pixels_are_rejected_from_the_header(
     agent_client, photo_id, edge_pixels
 ):
     content = create_jpeg_declaring_size(edge_pixels, edge_pixels)
@@ -124,7 +124,7 @@ def test_too_many_pixels_are_refused_from_the_header(
     assert str(limits.MAX_PHOTO_PIXEL_COUNT) in response.json["fields"]["file"]
 
 
-def test_too_many_bytes_are_refused(agent_client, photo_id):
+def test_too_many_bytes_are_rejected(agent_client, photo_id):
     content = create_jpeg() + bytes(limits.MAX_PHOTO_UPLOAD_BYTES)
 
     response = upload_photo(agent_client, photo_id, content)

@@ -23,7 +23,7 @@ pytestmark = pytest.mark.usefixtures("media_directory")
 
 
 def interrupt_upload(client, photo_id, module, function_name):
-    """End the request at a call, with no exception handler run, as a kill would."""
+    """Simulate SIGKILL: abort the request at a call, bypassing its handlers."""
     with (
         patch.object(module, function_name, side_effect=SystemExit),
         pytest.raises(SystemExit),

@@ -1,4 +1,4 @@
-"""What a release contains."""
+"""The contents of the built wheel."""
 
 import json
 import re

@@ -1,4 +1,4 @@
-"""A MySQL 8 server of the run's own, which it may kill."""
+"""A private MySQL 8 server that a test may kill."""
 
 import getpass
 import subprocess

@@ -20,9 +20,9 @@ from tests.support.operations import build_attempt, build_hold
 from tests.support.processes import wait_until
 from tests.support.sync import fetch_assignment, push_accepted
 
-# A phone keeps its work queued after each of these, and retries.
+# The app keeps an operation queued and retries it after each of these.
 EXPECTED_STATUSES = {200, 502, 503, "no_response"}
-OUTAGE_REFUSAL_COUNT = 20
+OUTAGE_REJECTION_COUNT = 20
 
 pytestmark = pytest.mark.resilience
 
@@ -126,7 +126,7 @@ def test_mysql_restart_causes_no_data_loss(
     signal_number,
 ):
     mysql_server.stop_process(signal_number)
-    wait_until(lambda: traffic.count_statuses()[503] >= OUTAGE_REFUSAL_COUNT)
+    wait_until(lambda: traffic.count_statuses()[503] >= OUTAGE_REJECTION_COUNT)
     mysql_server.start_process()
 
     assert_nothing_lost()
@@ -164,7 +164,7 @@ def test_unwritable_media_directory_causes_no_data_loss(
     directories = list(media_directory.glob("**/"))
     for directory in directories:
         directory.chmod(0o500)
-    wait_until(lambda: traffic.count_statuses()[503] >= OUTAGE_REFUSAL_COUNT)
+    wait_until(lambda: traffic.count_statuses()[503] >= OUTAGE_REJECTION_COUNT)
     for directory in directories:
         directory.chmod(0o700)
 

@@ -1,4 +1,4 @@
-"""Agents who work through the proxy, and repeat each request until it succeeds."""
+"""Simulated agents that send requests through the proxy and retry failures."""
 
 import os
 import time
@@ -39,7 +39,7 @@ def create_unique_jpeg():
 class AgentTraffic:
     def __init__(self, app, proxy, manager, agent):
         self.acknowledged_work = []
-        # What the agent's phone would hold: only incremental pulls fill it.
+        # The client-side replica, filled only by incremental pulls.
         self.pulled_assignments = {}
         self.status_counts = Counter()
         self._agent, self._cursor = agent, 0

@@ -12,7 +12,7 @@ from hookline.users.models import User
 from hookline.users.service import add_user
 
 USER_PASSWORD = "fixture-password-1"
-# One iteration keeps the suite quick; production hashes use scrypt.
+# One PBKDF2 iteration minimizes CPU time; production hashes use scrypt.
 USER_PASSWORD_HASH = generate_password_hash(USER_PASSWORD, "pbkdf2:sha256:1")
 
 user_numbers = count(1)

@@ -15,7 +15,7 @@ class FakeMailbox:
     def __init__(self):
         self.port = find_free_port()
         self.messages = []
-        # Each reply answers one message, in place of accepting it.
+        # SMTP error replies, consumed one per message.
         self.failure_replies = []
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
@@ -29,7 +29,7 @@ class FakeSmsGateway:
     def __init__(self):
         self.url = None
         self.messages = []
-        # Each status answers one request, in place of accepting it.
+        # HTTP error statuses, consumed one per request.
         self.failure_statuses = []
 
     @Request.application

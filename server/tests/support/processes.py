@@ -24,7 +24,7 @@ def is_port_open(port):
 
 @contextmanager
 def reserve_closed_port():
-    """Yield a port that refuses connections, and that no other process can take."""
+    """Yield a port that rejects connections, and that no other process can take."""
     with socket.socket() as reservation:
         reservation.bind(("127.0.0.1", 0))
         yield reservation.getsockname()[1]

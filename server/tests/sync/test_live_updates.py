@@ -44,7 +44,7 @@ def disable_listener_log():
 
 @pytest.fixture(scope="session")
 def unreachable_redis_url():
-    """The port refuses connections, and stays reserved while the listener retries."""
+    """The port rejects connections, and stays reserved while the listener retries."""
     with reserve_closed_port() as port:
         yield f"redis://127.0.0.1:{port}"
 
@@ -130,11 +130,11 @@ def assert_no_packet(connection):
 @pytest.mark.parametrize(
     "auth", [{}, {"token": "abc"}, {"token": 1}, {"token": "\ud83d"}, ["token"]]
 )
-def test_socket_without_a_valid_token_is_refused(app, open_socket, auth):
+def test_socket_without_a_valid_token_is_rejected(app, open_socket, auth):
     assert open_socket(app, auth).recv().startswith(CONNECT_ERROR_PREFIX)
 
 
-def test_socket_of_a_deactivated_user_is_refused(app, company, open_socket):
+def test_socket_of_a_deactivated_user_is_rejected(app, company, open_socket):
     token = create_token(app, create_user_fixture(app, company, active=False))
 
     assert open_socket(app, {"token": token}).recv().startswith(CONNECT_ERROR_PREFIX)

@@ -98,7 +98,7 @@ def test_cursor_past_the_counter_requires_full_sync(agent_client, since):
 
 
 @pytest.mark.parametrize("since", ["-1", "abc", "1.5"])
-def test_malformed_cursor_is_refused(agent_client, since):
+def test_malformed_cursor_is_rejected(agent_client, since):
     response = agent_client.get("/sync", query_string={"since": since})
 
     assert (response.status_code, list(response.json["fields"])) == (422, ["since"])

@@ -156,7 +156,7 @@ def test_version_is_ignored_on_evidence(agent_client, assignment_id, version):
     assert list_results(body) == ["ok"]
 
 
-def test_oversized_batch_is_refused(agent_client, assignment_id):
+def test_oversized_batch_is_rejected(agent_client, assignment_id):
     operations = [build_attempt(assignment_id)] * (limits.MAX_OPERATIONS_PER_BATCH + 1)
 
     response = agent_client.post(

@@ -48,7 +48,7 @@ def test_user_pulls_the_edited_details(manager_client, agent, agent_client):
 
 
 @pytest.mark.parametrize("field", ["email", "phone"])
-def test_contact_detail_of_another_member_is_refused(
+def test_contact_detail_of_another_member_is_rejected(
     manager_client, manager, agent, field
 ):
     response = update_member(manager_client, agent, **{field: getattr(manager, field)})

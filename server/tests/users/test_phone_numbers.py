@@ -23,6 +23,6 @@ def test_typed_number_becomes_e164(text, expected_number):
 @pytest.mark.parametrize(
     "text", ["", "none", "555-0142", "602555014", "60255501422", "602-555-0142 x12"]
 )
-def test_invalid_length_or_extension_is_refused(text):
+def test_invalid_length_or_extension_is_rejected(text):
     with pytest.raises(ValueError, match="phone number"):
         normalize_phone_number(text)

@@ -19,7 +19,7 @@ CORNER_SEGMENT_COUNT = 8
 
 
 class Canvas:
-    """Colours are `#RRGGBB`, or `#RRGGBBAA` to blend with what lies beneath."""
+    """Colours are `#RRGGBB`, or `#RRGGBBAA` for alpha blending."""
 
     def __init__(self, background: Image.Image) -> None:
         self.image = background.copy()
