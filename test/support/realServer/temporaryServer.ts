@@ -17,13 +17,28 @@ async function findFreeUrl() {
   return url;
 }
 
-export async function startTemporaryServer({ isSeeded = false } = {}) {
+export function startTemporaryServer({ isSeeded = false } = {}) {
+  const seedOptions = isSeeded ? ["--seed"] : [];
+  return startServerModule("dev.server", ["--temporary", ...seedOptions]);
+}
+
+export async function startServerModule(
+  moduleName: string,
+  options: string[] = [],
+) {
   const url = await findFreeUrl();
   const { hostname, port } = new URL(url);
   const serverProcess = spawn(
     "server/.venv/bin/python",
-    ["-m", "dev.server", "--temporary", ...(isSeeded ? ["--seed"] : [])],
-    { env: { ...process.env, API_HOST: hostname, API_PORT: port } },
+    ["-m", moduleName, ...options],
+    {
+      env: {
+        ...process.env,
+        PYTHONPATH: "server",
+        API_HOST: hostname,
+        API_PORT: port,
+      },
+    },
   );
   await once(serverProcess, "spawn");
   const closed = once(serverProcess, "close");

@@ -1,0 +1,163 @@
+"""The current server opens what Hookline 1.0.0 stored."""
+
+import json
+from io import BytesIO
+
+import flask_migrate
+import pytest
+
+from dev.server.settings import DEV_SECRET_KEY
+from hookline.app import create_app
+from tests.released_formats.released_database import (
+    FIXTURE_DIRECTORY,
+    INVITATION_CODE,
+    PASSWORD,
+    restore_released_storage,
+)
+from tests.support.documents import download_text
+from tests.support.settings import create_test_settings
+
+RELEASED_RESPONSES = json.loads((FIXTURE_DIRECTORY / "responses.json").read_bytes())
+RELEASED_ASSIGNMENTS = {
+    assignment["case_number"]: assignment
+    for path in ("/sync?since=0", "/archive/assignments")
+    for assignment in RELEASED_RESPONSES["nora"][path]["assignments"]
+}
+# A request or a migration may advance these.
+VOLATILE_FIELDS = {"change_sequence", "cursor", "last_sync_at", "server_time"}
+
+
+@pytest.fixture(scope="module")
+def upgraded_app():
+    """Shared by the tests that change no record."""
+    yield from create_upgraded_app()
+
+
+@pytest.fixture
+def writable_app():
+    yield from create_upgraded_app()
+
+
+def create_upgraded_app():
+    with restore_released_storage() as (database_url, media_directory):
+        app = create_app(
+            create_test_settings(
+                database_url=database_url,
+                media_directory=media_directory,
+                secret_key=DEV_SECRET_KEY,
+            )
+        )
+        with app.app_context():
+            flask_migrate.upgrade()
+        yield app
+        with app.app_context():
+            app.extensions["sqlalchemy"].engine.dispose()
+
+
+def sign_in(app, username):
+    client = app.test_client()
+    response = client.post(
+        "/auth/login", json={"username": username, "password": PASSWORD}
+    )
+    assert response.status_code == 200, response.text
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {response.json['token']}"
+    return client
+
+
+def assert_contains(actual, expected, path):
+    """Assert equality, except that `actual` may have additional fields."""
+    if isinstance(expected, dict):
+        for name in expected.keys() - VOLATILE_FIELDS:
+            assert name in actual, path
+            assert_contains(actual[name], expected[name], f"{path}.{name}")
+    elif isinstance(expected, list):
+        assert len(actual) == len(expected), path
+        for index, expected_item in enumerate(expected):
+            assert_contains(actual[index], expected_item, f"{path}[{index}]")
+    else:
+        assert actual == expected, path
+
+
+@pytest.mark.parametrize(
+    ("username", "path"),
+    [(name, path) for name, paths in RELEASED_RESPONSES.items() for path in paths],
+)
+def test_response_has_every_value_that_the_release_returned(
+    upgraded_app, username, path
+):
+    response = sign_in(upgraded_app, username).get(path)
+
+    assert response.status_code == 200, response.text
+    assert_contains(response.json, RELEASED_RESPONSES[username][path], path)
+
+
+def test_every_photo_file_is_served_unchanged(upgraded_app):
+    client = sign_in(upgraded_app, "nora")
+
+    served_files = {
+        photo["remote_id"] + suffix: client.get(
+            f"/photos/{photo['id']}?size={size}", buffered=True
+        ).data
+        for assignment in RELEASED_ASSIGNMENTS.values()
+        for photo in assignment["photos"]
+        if photo["remote_id"]
+        for size, suffix in [("full", ".jpg"), ("thumbnail", ".thumbnail.jpg")]
+    }
+
+    assert len(served_files) == 24
+    assert served_files == {
+        path.name: path.read_bytes() for path in FIXTURE_DIRECTORY.rglob("*.jpg")
+    }
+
+
+@pytest.mark.parametrize(
+    ("document_name", "expected_text"),
+    [
+        ("recovery-report", "Cracked below the plate"),
+        ("property-inventory", "Blue gym bag, 2 phone chargers"),
+    ],
+)
+def test_document_prints_the_stored_report(upgraded_app, document_name, expected_text):
+    client = sign_in(upgraded_app, "nora")
+
+    text = download_text(client, RELEASED_ASSIGNMENTS["FX-103"]["id"], document_name)
+
+    assert expected_text in text
+
+
+def test_pull_from_a_stored_cursor_reports_the_deleted_assignment(upgraded_app):
+    page = sign_in(upgraded_app, "nora").get("/sync?since=1").json
+
+    [alert] = [item for item in page["hold_alerts"] if item["case_number"] == "FX-102"]
+    assert page["tombstones"] == [
+        {"table": "assignments", "record_id": alert["assignment_id"]}
+    ]
+
+
+def test_saved_import_mapping_is_suggested(writable_app):
+    content = (
+        b"Ref,Who,Where,Tag,Unit\nFX-200,Uma Invented,2 Example St,,2020 Kia Rio\n"
+    )
+
+    response = sign_in(writable_app, "nora").post(
+        "/imports", data={"file": (BytesIO(content), "orders.csv")}
+    )
+
+    suggestion = response.json["sheets"][0]["suggestion"]
+    assert suggestion["client_name"] == "Placeholder Bank"
+    assert suggestion["column_fields"] == [
+        "case_number",
+        "debtor_name",
+        "address",
+        "vin",
+        "year_make_model",
+    ]
+
+
+def test_invitation_can_be_accepted(writable_app):
+    response = writable_app.test_client().post(
+        "/auth/invitation/accept",
+        json={"code": INVITATION_CODE, "username": "ravi", "password": PASSWORD},
+    )
+
+    assert response.json["user"]["display_name"] == "Ravi Invented"
