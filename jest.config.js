@@ -9,14 +9,16 @@ const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist"],
 };
 
-function createPhoneProject(displayName, preset) {
+function createPhoneProject(displayName, preset, testDirectories) {
   // Jest accepts `watchPlugins` only outside a project.
   const { watchPlugins, ...projectOptions } = preset;
   return {
     ...projectOptions,
     ...SHARED_OPTIONS,
     displayName,
-    testMatch: ["<rootDir>/test/{screens,acceptance,device}/**/*.test.tsx"],
+    testMatch: testDirectories.map(
+      (directory) => `<rootDir>/test/${directory}/**/*.test.tsx`,
+    ),
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIASES },
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpPhoneTests.ts"],
     clearMocks: true,
@@ -47,7 +49,12 @@ module.exports = {
       testPathIgnorePatterns: ["<rootDir>/test/e2e/"],
       moduleNameMapper: ALIASES,
     },
-    createPhoneProject("ios", getIOSPreset()),
-    createPhoneProject("android", getAndroidPreset()),
+    createPhoneProject("ios", getIOSPreset(), ["acceptance", "device"]),
+    // Screen tests run on Android, the platform with a back button.
+    createPhoneProject("android", getAndroidPreset(), [
+      "acceptance",
+      "device",
+      "screens",
+    ]),
   ],
 };
