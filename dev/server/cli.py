@@ -23,9 +23,9 @@ from dev.server.background_jobs import start_background_jobs
 from dev.server.database import create_database_if_missing, create_temporary_database
 from dev.server.seed import seed_database
 from dev.server.settings import DEV_SECRET_KEY, DevSettings
-from hookline.companies.models import Company
-from hookline.database.base import db
-from hookline.jobs.celery_app import get_celery_app
+from hookline.database import db
+from hookline.jobs import get_celery_app
+from hookline.models.accounts import Company
 from hookline.settings import Settings, load_settings
 
 LOOPBACK_HOST = "127.0.0.1"

@@ -5,11 +5,10 @@ import secrets
 from pydantic import BaseModel
 from werkzeug.security import generate_password_hash
 
+from hookline.accounts.companies import create_company
+from hookline.accounts.users import UserRecord
 from hookline.api.schema_types import RequiredName
-from hookline.companies.models import Company
-from hookline.companies.service import create_company
-from hookline.users.models import User, UserRole
-from hookline.users.schemas import UserRecord
+from hookline.models.accounts import Company, User, UserRole
 
 # One PBKDF2 iteration minimizes CPU time; the product hashes with scrypt.
 FAST_HASH_METHOD = "pbkdf2:sha256:1"

@@ -2,9 +2,8 @@
 
 from sqlalchemy import func, text, update
 
-from hookline.database.base import Base, db
-from hookline.database.column_types import UtcDateTime
-from hookline.database.transaction import begin_transaction
+from hookline.database import Base, begin_transaction, db
+from hookline.models.columns import UtcDateTime
 
 
 def shift_company_timestamps(company_id: str, seconds: int) -> None:

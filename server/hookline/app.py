@@ -11,7 +11,10 @@ from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from hookline.api.blueprints import SECURITY_SCHEME_NAME
+from hookline import archive, health
+from hookline.access.blueprints import SECURITY_SCHEME_NAME
+from hookline.accounts import companies, credentials, invitations, password_reset
+from hookline.aggregates import routes as aggregate_routes
 from hookline.api.error_handlers import (
     handle_request_validation_error,
     register_error_handlers,
@@ -20,16 +23,38 @@ from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
 from hookline.api.responses import prevent_caching
 from hookline.commands import COMMANDS
-from hookline.database.autocommit import register_autocommit_engine
-from hookline.database.base import db
-from hookline.database.engine import ENGINE_OPTIONS, register_idle_connection_ping
-from hookline.jobs.celery_app import register_jobs
+from hookline.database import ENGINE_OPTIONS, db
+from hookline.documents import routes as document_routes
+from hookline.exports import routes as export_routes
+from hookline.imports import routes as import_routes
+from hookline.jobs import register_jobs
+from hookline.media import routes as media_routes
 from hookline.rate_limits import register_rate_limits
-from hookline.routing import BLUEPRINTS
 from hookline.settings import Settings
+from hookline.sync import routes as sync_routes
 from hookline.sync.live_updates import register_live_updates
+from hookline.team import routes as team_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+BLUEPRINTS = [
+    aggregate_routes.blueprint,
+    aggregate_routes.confirmation_blueprint,
+    archive.blueprint,
+    companies.blueprint,
+    credentials.public_blueprint,
+    credentials.blueprint,
+    document_routes.blueprint,
+    export_routes.blueprint,
+    health.blueprint,
+    import_routes.upload_blueprint,
+    import_routes.blueprint,
+    invitations.public_blueprint,
+    invitations.blueprint,
+    media_routes.blueprint,
+    password_reset.blueprint,
+    sync_routes.blueprint,
+    team_routes.blueprint,
+]
 
 
 def create_app(settings: Settings) -> OpenAPI:
@@ -53,9 +78,6 @@ def create_app(settings: Settings) -> OpenAPI:
         COMPRESS_MIMETYPES=["application/json"],
     )
     db.init_app(app)
-    with app.app_context():
-        register_idle_connection_ping(db.engine)
-        register_autocommit_engine(app, db.engine)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
     Compress(app)

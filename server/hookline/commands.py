@@ -4,17 +4,14 @@ import click
 from flask.cli import with_appcontext
 from pydantic import ValidationError
 
+from hookline.accounts.companies import TimeZoneName, create_company
+from hookline.accounts.field_types import NewPassword, Username
+from hookline.accounts.passwords import hash_password
+from hookline.accounts.revocation import revoke_all_sessions
+from hookline.accounts.users import ContactDetails, DuplicateValueError
 from hookline.api.errors import convert_validation_error
 from hookline.api.schema_types import RequiredName
-from hookline.auth.passwords import hash_password
-from hookline.auth.revocation import revoke_all_sessions
-from hookline.companies.models import DEFAULT_TIME_ZONE, Company
-from hookline.companies.schemas import TimeZoneName
-from hookline.companies.service import create_company
-from hookline.users.field_types import NewPassword, Username
-from hookline.users.models import User
-from hookline.users.schemas import ContactDetails
-from hookline.users.service import DuplicateValueError
+from hookline.models.accounts import DEFAULT_TIME_ZONE, Company, User
 
 
 class CreateCompanyOptions(ContactDetails):

@@ -1,7 +1,7 @@
 """The production worker and scheduler: `celery --app hookline.worker worker|beat`."""
 
 from hookline.app import create_app
-from hookline.jobs.celery_app import get_celery_app
+from hookline.jobs import get_celery_app
 from hookline.log_redaction import install_log_redaction
 from hookline.messaging.senders import MessageSenders, register_message_senders
 from hookline.messaging.settings import MessagingSettings

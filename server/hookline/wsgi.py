@@ -3,13 +3,13 @@
 import gc
 
 from hookline.app import create_app
-from hookline.assignments.zip_centroids import load_centroid_table
+from hookline.assignments.zip_centroids import load_centroid
 from hookline.log_redaction import install_log_redaction
 from hookline.settings import Settings, load_settings
 
 app = create_app(load_settings(Settings))
-# Otherwise the first request to need the table would load it under a company lock.
-load_centroid_table()
+# The first lookup loads the ZIP code data, which must not occur under a company lock.
+load_centroid("10001")
 # A full garbage collection stops every request, and need not scan the loaded modules.
 gc.collect()
 gc.freeze()

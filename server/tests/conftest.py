@@ -10,8 +10,8 @@ import pytest
 from dev.server.message_senders import InMemoryMessageSender
 from dev.server.time_shift import shift_company_timestamps
 from hookline.app import create_app
-from hookline.database.base import db
-from hookline.jobs.celery_app import get_celery_app
+from hookline.database import db
+from hookline.jobs import get_celery_app
 from hookline.messaging.senders import MessageSenders, register_message_senders
 from tests.support.database import create_test_database, delete_all_rows
 from tests.support.factories import (

@@ -1,9 +1,8 @@
 import pytest
 from sqlalchemy import select
 
-from hookline.companies.models import Company
-from hookline.database.base import db
-from hookline.users.models import User
+from hookline.database import db
+from hookline.models.accounts import Company, User
 from tests.support.accounts import NEW_PASSWORD, get_sync_status, sign_in
 
 

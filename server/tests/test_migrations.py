@@ -1,7 +1,7 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from hookline.database.base import Base, db
+from hookline.database import Base, db
 
 
 def test_migrations_build_the_schema_of_the_models(app):

@@ -1,4 +1,4 @@
-from time import monotonic
+from datetime import timedelta
 
 import pytest
 
@@ -49,12 +49,12 @@ def test_each_session_has_its_own_request_rate(create_limited_app, agent):
 
 
 def test_request_count_restarts_after_the_window(
-    create_limited_app, agent, monkeypatch
+    create_limited_app, agent, time_machine
 ):
     client = create_signed_in_client(create_limited_app("REQUEST_RATE"), agent)
     assert [get_sync_status(client) for _ in range(3)][-1] == 429
 
-    monkeypatch.setattr(rate_limits, "monotonic", lambda: monotonic() + 3600)
+    time_machine.shift(timedelta(hours=1))
 
     assert get_sync_status(client) == 200
 

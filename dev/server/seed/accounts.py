@@ -4,10 +4,9 @@ import json
 from pathlib import Path
 
 from dev.server.seed.data_files import PROFILES
-from hookline.auth.passwords import hash_password
-from hookline.companies.models import Company
-from hookline.companies.service import create_company
-from hookline.users.models import User
+from hookline.accounts.companies import create_company
+from hookline.accounts.passwords import hash_password
+from hookline.models.accounts import Company, User
 
 ACCOUNTS_PATH = Path(__file__).parents[2] / "accounts.json"
 MANAGER_USERNAME = "d.price"

@@ -10,7 +10,7 @@ from pydantic import TypeAdapter
 
 from dev.server.seed.pictures.exterior import BodyStyle
 from hookline.assignments.schemas import AssignmentPayload
-from hookline.database.column_types import generate_id
+from hookline.models.columns import generate_id
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 

@@ -4,11 +4,10 @@ import time_machine
 from pydantic_core import to_jsonable_python
 
 from dev.server.seed.clock import SeedClock
-from hookline.database.column_types import generate_id
-from hookline.photos.upload import store_photo_file
-from hookline.sync.push import push_operations
-from hookline.sync.schemas import PushRequest
-from hookline.users.models import User
+from hookline.media.upload import store_photo_file
+from hookline.models.accounts import User
+from hookline.models.columns import generate_id
+from hookline.sync.push import PushRequest, push_operations
 
 
 class SeedDevice:

@@ -6,11 +6,11 @@ from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
 from dev.server.seed.pictures import exterior, interior
 from dev.server.seed.pictures.signature import draw_signature
-from hookline.companies.models import Company
-from hookline.confirmations.server_confirmation import confirm_assignment
-from hookline.database.base import db
-from hookline.database.column_types import generate_id
-from hookline.signatures.models import SignerRole
+from hookline.database import db
+from hookline.models.accounts import Company
+from hookline.models.columns import generate_id
+from hookline.models.evidence import SignerRole
+from hookline.towing.confirmations import confirm_assignment
 
 
 class EvidenceRecorder:

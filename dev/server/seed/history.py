@@ -11,9 +11,9 @@ from dev.server.seed.clock import NIGHT_SHIFT_HOUR, OFFICE_HOUR
 from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
 from dev.server.seed.evidence import EvidenceRecorder
-from hookline.assignments.access import get_visible_assignment
-from hookline.database.base import db
-from hookline.hold_alerts.models import HoldAlert
+from hookline.access.visibility import get_visible_assignment
+from hookline.database import db
+from hookline.models.hold_alerts import HoldAlert
 
 OFFICE_ACTIONS = ("close", "reassign", "release_hold")
 STALE_VERSION = 1

@@ -6,7 +6,7 @@ from datetime import timedelta
 from dev.server.seed.clock import NIGHT_SHIFT_HOUR
 from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
-from hookline.database.column_types import generate_id
+from hookline.models.columns import generate_id
 
 DAY_OFFSETS = {"yesterday": -1, "today": 0, "tomorrow": 1}
 CURRENT_SHIFT_AGE_MINUTES = 210

@@ -35,6 +35,7 @@ ErrorCode = Literal[
     "request_too_large",
     "service_unavailable",
     "unauthenticated",
+    "upgrade_required",
     "validation_failed",
 ]
 

@@ -64,5 +64,5 @@ UploadedFile = Annotated[
 
 
 def is_record_id(value: str) -> bool:
-    """Check an unvalidated id: MySQL refuses to compare an id with non-ASCII text."""
+    """Check an unvalidated id: MySQL cannot compare an id with non-ASCII text."""
     return re.fullmatch(RECORD_ID_PATTERN, value) is not None

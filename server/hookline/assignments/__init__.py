@@ -1,1 +1,1 @@
-"""Assignments: fields, status transitions, conflicts and visibility."""
+"""Assignments: fields, status transitions, conflicts and the timeline."""

@@ -1,7 +1,7 @@
 """Describe an assignment's asset in a few words."""
 
-from hookline.assignments.models import Assignment
 from hookline.assignments.schemas import AssignmentRecord
+from hookline.models.assignments import Assignment
 
 
 def describe_asset(assignment: Assignment | AssignmentRecord) -> str:

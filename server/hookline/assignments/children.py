@@ -1,68 +1,31 @@
-"""Read, add and remove the records inside an assignment aggregate."""
+"""Find, add and remove the records inside an assignment aggregate."""
 
-from typing import TypeVar
-
-from sqlalchemy import Select, inspect, select
+from collections.abc import Iterable
 
 from hookline import limits
-from hookline.api.errors import ApiError, InvalidFieldsError, NotFoundError
-from hookline.assignments.child_cache import get_child_cache, load_children
-from hookline.assignments.child_models import AssignmentChild
-from hookline.assignments.models import Assignment
-from hookline.database.base import db
-from hookline.sync.change_context import ChangeContext
-
-Child = TypeVar("Child", bound=AssignmentChild)
+from hookline.api.errors import ApiError, InvalidFieldsError
+from hookline.changes.transaction import ChangeContext
+from hookline.database import db
+from hookline.models.assignments import Assignment, Child
+from hookline.models.children import AssignmentChild
 
 
-def select_children(assignment: Assignment, model: type[Child]) -> Select[Child]:
-    return select(model).where(
-        model.company_id == assignment.company_id, model.assignment_id == assignment.id
-    )
-
-
-def list_children(assignment: Assignment, model: type[Child]) -> list[Child]:
-    children = list(load_children(assignment, model))
-    # The caller may reference any of them, and one flush ignores foreign key order.
-    if any(inspect(child).pending for child in children):
-        db.session.flush()
-    return children
-
-
-def list_child_ids(assignment: Assignment, model: type[AssignmentChild]) -> set[str]:
-    return {child.id for child in list_children(assignment, model)}
-
-
-def has_children(assignment: Assignment, model: type[AssignmentChild]) -> bool:
-    return bool(load_children(assignment, model))
-
-
-def find_child(
-    assignment: Assignment, model: type[Child], child_id: str | None
-) -> Child | None:
-    children = list_children(assignment, model)
+def find_child(children: Iterable[Child], child_id: str | None) -> Child | None:
     return next((child for child in children if child.id == child_id), None)
 
 
-def get_child(assignment: Assignment, model: type[Child], child_id: str) -> Child:
-    child = find_child(assignment, model, child_id)
-    if child is None:
-        raise NotFoundError(model.__tablename__, child_id)
-    return child
-
-
 def get_referenced_child(
-    assignment: Assignment, model: type[Child], child_id: str, *, field: str
+    children: Iterable[Child], child_id: str, *, field: str
 ) -> Child:
     """Return the child that a payload's `field` names, or reject that field."""
-    child = find_child(assignment, model, child_id)
+    child = find_child(children, child_id)
     if child is None:
-        raise InvalidFieldsError({field: describe_invalid_reference(model, child_id)})
+        raise InvalidFieldsError({field: describe_invalid_reference(child_id)})
     return child
 
 
-def describe_invalid_reference(model: type[AssignmentChild], child_id: str) -> str:
-    return f"must name one of the assignment's {model.__tablename__}, got {child_id}"
+def describe_invalid_reference(child_id: str) -> str:
+    return f"must name a record of the same assignment, got {child_id}"
 
 
 def has_child_capacity(assignment: Assignment) -> bool:
@@ -81,12 +44,8 @@ def require_child_capacity(assignment: Assignment) -> None:
 def add_child(
     context: ChangeContext, assignment: Assignment, child: AssignmentChild
 ) -> None:
-    child.company_id = assignment.company_id
-    child.assignment_id = assignment.id
+    child.assignment = assignment
     db.session.add(child)
-    cache = get_child_cache(type(child))
-    if assignment.id in cache:
-        cache[assignment.id].append(child)
     assignment.child_count += 1
     context.transaction.mark_changed(assignment)
 
@@ -97,6 +56,6 @@ def remove_child(
     # The caller's updates of rows that referenced the child have to be written first.
     db.session.flush()
     db.session.delete(child)
-    get_child_cache(type(child)).pop(assignment.id, None)
+    db.session.expire(assignment, [child.__tablename__])
     assignment.child_count -= 1
     context.transaction.mark_changed(assignment)

@@ -1,16 +1,37 @@
 """Create assignments, singly or in bulk."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 
-from sqlalchemy import insert
+from sqlalchemy import insert, select
 
-from hookline.assignments.models import Assignment
-from hookline.assignments.revisions import record_first_revisions
-from hookline.assignments.schemas import AssignmentPayload
+from hookline.access.visibility import require_manager
+from hookline.assignments.schemas import AssignmentPayload, CreateAssignmentOperation
+from hookline.assignments.validation import (
+    validate_agent_id,
+    validate_case_number,
+    validate_coordinates,
+)
 from hookline.assignments.zip_centroids import find_zip_centroid
+from hookline.changes.operations import DuplicateIdError
+from hookline.changes.transaction import AggregateKey, ChangeContext
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.sync.change_context import ChangeContext
+from hookline.database import db
+from hookline.models.assignments import Assignment, AssignmentRevision
+
+
+def apply_create(context: ChangeContext, operation: CreateAssignmentOperation) -> None:
+    require_manager(context.user)
+    stored_assignment = db.session.get(Assignment, operation.record_id)
+    if stored_assignment is not None:
+        if stored_assignment.revisions[0].created_by != context.user.id:
+            raise DuplicateIdError(operation.table, operation.record_id)
+        return
+
+    payload = operation.payload
+    validate_coordinates(payload.lat, payload.lng)
+    validate_case_number(context.user, payload.case_number, operation.record_id)
+    validate_agent_id(context.user, payload.agent_id)
+    create_assignments(context, {operation.record_id: payload})
 
 
 def create_assignments(
@@ -36,11 +57,29 @@ def create_assignments(
                 "created_at": now,
                 "updated_at": now,
                 "updated_by": context.user.id,
+                "updated_by_device_id": context.device_id,
                 "change_sequence": context.transaction.allocate_sequence(
-                    payload.agent_id
+                    AggregateKey("assignments", assignment_id), payload.agent_id
                 ),
             }
         )
-    db.session.flush()
-    db.session.connection().execute(insert(Assignment), rows)
-    record_first_revisions(context, payloads_by_id.keys())
+    db.session.execute(insert(Assignment).execution_options(render_nulls=True), rows)
+    record_first_revisions(payloads_by_id.keys())
+
+
+def record_first_revisions(assignment_ids: Collection[str]) -> None:
+    first_revisions = select(
+        Assignment.id.label("assignment_id"),
+        Assignment.version,
+        Assignment.company_id,
+        Assignment.updated_by_device_id.label("device_id"),
+        Assignment.updated_by.label("created_by"),
+        Assignment.created_at,
+        Assignment.agent_id,
+        Assignment.status,
+    ).where(Assignment.id.in_(assignment_ids))
+    db.session.execute(
+        insert(AssignmentRevision).from_select(
+            first_revisions.selected_columns.keys(), first_revisions
+        )
+    )

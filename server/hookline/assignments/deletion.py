@@ -3,45 +3,40 @@
 from itertools import chain, count
 
 from hookline import limits
-from hookline.assignments.children import has_children
-from hookline.assignments.models import Assignment
+from hookline.access.visibility import get_visible_assignment, require_manager
 from hookline.assignments.revisions import increment_version
+from hookline.assignments.schemas import DeleteAssignmentOperation
+from hookline.assignments.status_transitions import add_status_event
+from hookline.assignments.timeline import add_note, create_entry, has_unresolved_flag
 from hookline.assignments.validation import is_case_number_reserved
 from hookline.assignments.withdrawal import withdraw_from_agent
-from hookline.attempts.models import Attempt
+from hookline.changes.operations import DeletionNotAllowedError
+from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
-from hookline.condition_reports.models import ConditionReport
-from hookline.photos.models import Photo
-from hookline.police_notifications.models import PoliceNotification
-from hookline.run_lists.stops import remove_stops
-from hookline.sync.change_context import ChangeContext
-from hookline.sync.errors import DeletionNotAllowedError
-from hookline.timeline.entries import create_entry
-from hookline.timeline.notes import add_note, has_unresolved_flag
-from hookline.timeline.status_events import add_status_event
-from hookline.tow_events.models import TowEvent
-from hookline.vin_verifications.models import VinVerification
+from hookline.database import db
+from hookline.models.assignments import Assignment
+from hookline.run_lists import remove_stops
 
-# A signature always has a photo, so it needs no entry.
-MODELS_THAT_PREVENT_DELETION = (
-    Attempt,
-    Photo,
-    ConditionReport,
-    TowEvent,
-    VinVerification,
-    PoliceNotification,
-)
+
+def apply_delete(context: ChangeContext, operation: DeleteAssignmentOperation) -> None:
+    require_manager(context.user)
+    stored_assignment = db.session.get(Assignment, operation.record_id)
+    is_already_deleted = (
+        stored_assignment is not None
+        and stored_assignment.company_id == context.user.company_id
+        and stored_assignment.deleted_at is not None
+    )
+    if not is_already_deleted:
+        delete_assignment(
+            context, get_visible_assignment(context.user, operation.record_id)
+        )
 
 
 def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
     if assignment.status != "Open":
         raise DeletionNotAllowedError(f"status must be Open, got {assignment.status}")
-    for model in MODELS_THAT_PREVENT_DELETION:
-        if has_children(assignment, model):
-            raise DeletionNotAllowedError(
-                f"assignment {assignment.id} has {model.__tablename__}"
-            )
-
+    if has_evidence(assignment):
+        raise DeletionNotAllowedError(f"assignment {assignment.id} has evidence")
     # The flag can have arrived while the deletion was queued, and would go unseen.
     if has_unresolved_flag(assignment):
         raise DeletionNotAllowedError(
@@ -52,6 +47,18 @@ def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
     assignment.deleted_at = get_current_time()
     increment_version(context, assignment)
     context.transaction.add_tombstone(assignment, is_deletion=True)
+
+
+def has_evidence(assignment: Assignment) -> bool:
+    """A signature implies a photo, and a confirmation records no field work."""
+    return bool(
+        assignment.attempts
+        or assignment.photos
+        or assignment.condition_reports
+        or assignment.tow_events
+        or assignment.vin_verifications
+        or assignment.police_notifications
+    )
 
 
 def restore_assignment(context: ChangeContext, assignment: Assignment) -> None:

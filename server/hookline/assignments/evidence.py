@@ -5,44 +5,26 @@ from typing import TypeVar
 from hookline.api.errors import ForbiddenError, NotFoundError
 from hookline.assignments.children import add_child, require_child_capacity
 from hookline.assignments.late_operations import resolve_operation_assignment
-from hookline.assignments.models import Assignment
-from hookline.attempts.models import Attempt
+from hookline.assignments.schemas import EvidenceOperation
+from hookline.changes.operations import DuplicateIdError
+from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
-from hookline.condition_reports.models import ConditionReport
-from hookline.confirmations.models import AssignmentConfirmation
-from hookline.photos.models import Photo
-from hookline.police_notifications.models import PoliceNotification
-from hookline.recoveries.models import Recovery
-from hookline.signatures.models import Signature
-from hookline.sync.change_context import ChangeContext
-from hookline.sync.errors import DuplicateIdError
-from hookline.sync.operation_context import OperationContext
-from hookline.sync.operation_schemas import EvidenceOperation
-from hookline.tow_events.models import TowEvent
-from hookline.vin_verifications.models import VinVerification
+from hookline.database import db
+from hookline.models.assignments import Assignment
+from hookline.models.children import Evidence
+from hookline.models.towing import Recovery
 
-AnyEvidence = (
-    Attempt
-    | Photo
-    | ConditionReport
-    | Signature
-    | Recovery
-    | AssignmentConfirmation
-    | TowEvent
-    | VinVerification
-    | PoliceNotification
-)
-EvidenceModel = TypeVar("EvidenceModel", bound=AnyEvidence)
+EvidenceModel = TypeVar("EvidenceModel", bound=Evidence)
 
 
 def find_stored_evidence(
-    context: OperationContext, model: type[EvidenceModel], operation: EvidenceOperation
+    context: ChangeContext, model: type[EvidenceModel], operation: EvidenceOperation
 ) -> EvidenceModel | None:
     """Return the record that an earlier operation of the same author created.
 
     Raises `DuplicateIdError` if the id belongs to another author or assignment.
     """
-    evidence = context.find_record(model, operation.record_id)
+    evidence = db.session.get(model, operation.record_id)
     if evidence is not None and (
         evidence.created_by != context.user.id
         or evidence.assignment_id != operation.payload.assignment_id
@@ -52,7 +34,7 @@ def find_stored_evidence(
 
 
 def get_evidence_assignment(
-    context: OperationContext, operation: EvidenceOperation
+    context: ChangeContext, operation: EvidenceOperation
 ) -> Assignment:
     return resolve_operation_assignment(
         context, operation.payload.assignment_id, operation
@@ -60,9 +42,9 @@ def get_evidence_assignment(
 
 
 def add_evidence(
-    context: ChangeContext, assignment: Assignment, evidence: AnyEvidence
+    context: ChangeContext, assignment: Assignment, evidence: Evidence
 ) -> None:
-    # An assignment has one recovery at most, so the limit need not refuse it.
+    # An assignment has one recovery at most, so the limit need not reject it.
     if not isinstance(evidence, Recovery):
         require_child_capacity(assignment)
     evidence.received_at = get_current_time()
@@ -70,13 +52,13 @@ def add_evidence(
 
 
 def find_own_evidence(
-    context: OperationContext,
+    context: ChangeContext,
     assignment: Assignment,
     model: type[EvidenceModel],
     record_id: str,
 ) -> EvidenceModel | None:
     """Return evidence for its author to change, or None if no record has that id."""
-    evidence = context.find_record(model, record_id)
+    evidence = db.session.get(model, record_id)
     if evidence is None:
         return None
     table = evidence.__tablename__

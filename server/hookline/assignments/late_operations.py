@@ -1,33 +1,56 @@
-"""Resolve the assignment of an operation queued before a deletion or reassignment."""
+"""Handle an operation that was queued before a deletion, reassignment or hold."""
 
-from hookline.api.errors import NotFoundError
-from hookline.assignments.access import find_former_assignment
+from hookline.access.visibility import find_former_assignment, find_visible_assignment
+from hookline.api.errors import ApiError, NotFoundError
 from hookline.assignments.deletion import restore_assignment
-from hookline.assignments.models import Assignment
-from hookline.sync.operation_context import OperationContext
-from hookline.sync.operation_schemas import EvidenceOperation, UpdateAssignmentOperation
-from hookline.timeline.notes import flag_operation
+from hookline.assignments.schemas import EvidenceOperation, UpdateAssignmentOperation
+from hookline.assignments.timeline import flag_operation
+from hookline.changes.transaction import ChangeContext
+from hookline.models.assignments import Assignment, TimelineNoteKind
+
+
+class FlaggedRejectionError(Exception):
+    """Rejects an operation with `error`, and shows managers what it reported."""
+
+    def __init__(
+        self,
+        error: ApiError,
+        assignment: Assignment,
+        note_kind: TimelineNoteKind,
+        operation: EvidenceOperation | UpdateAssignmentOperation,
+    ) -> None:
+        super().__init__(str(error))
+        self.error = error
+        self._assignment = assignment
+        self._note_kind = note_kind
+        self._operation = operation
+
+    def write_flag(self, context: ChangeContext) -> None:
+        """Call after the operation's savepoint has been rolled back."""
+        if self._assignment.deleted_at is not None:
+            restore_assignment(context, self._assignment)
+        flag_operation(context, self._assignment, self._note_kind, self._operation)
 
 
 def resolve_operation_assignment(
-    context: OperationContext,
+    context: ChangeContext,
     assignment_id: str,
     operation: EvidenceOperation | UpdateAssignmentOperation,
 ) -> Assignment:
     """Return the assignment with `assignment_id`, for `operation` to change.
 
     If the user once held it, a deleted assignment is restored, and one that is now
-    another agent's gets a flagged note before the operation is rejected.
+    another agent's rejects the operation with a flag.
     """
-    assignment = context.find_assignment(assignment_id)
-    if assignment is not None:
+    if assignment := find_visible_assignment(context.user, assignment_id):
         return assignment
-
-    former_assignment = find_former_assignment(context.user, assignment_id)
-    if former_assignment is not None:
-        if former_assignment.deleted_at is not None:
-            restore_assignment(context, former_assignment)
-        if former_assignment.agent_id == context.user.id:
-            return former_assignment
-        flag_operation(context, former_assignment, "former_agent_operation", operation)
-    raise NotFoundError("assignments", assignment_id)
+    error = NotFoundError("assignments", assignment_id)
+    assignment = find_former_assignment(context.user, assignment_id)
+    if assignment is None:
+        raise error
+    if assignment.agent_id != context.user.id:
+        raise FlaggedRejectionError(
+            error, assignment, "former_agent_operation", operation
+        )
+    restore_assignment(context, assignment)
+    return assignment

@@ -1,46 +1,24 @@
-"""Count an assignment's versions, and record which device made each."""
+"""Count an assignment's versions, and decide which part of an update conflicts."""
 
-from collections.abc import Collection
-
-from sqlalchemy import insert, literal, select
-
-from hookline.assignments.models import Assignment, AssignmentRevision
+from hookline.assignments.schemas import AssignmentChanges
+from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.sync.change_context import ChangeContext
-
-
-def record_first_revisions(
-    context: ChangeContext, assignment_ids: Collection[str]
-) -> None:
-    first_revisions = select(
-        Assignment.id.label("assignment_id"),
-        Assignment.version,
-        Assignment.company_id,
-        literal(context.device_id).label("device_id"),
-        Assignment.updated_by.label("created_by"),
-        Assignment.created_at,
-        Assignment.agent_id,
-        Assignment.status,
-    ).where(Assignment.id.in_(assignment_ids))
-    db.session.execute(
-        insert(AssignmentRevision).from_select(
-            first_revisions.selected_columns.keys(), first_revisions
-        )
-    )
+from hookline.database import db
+from hookline.models.assignments import Assignment, AssignmentRevision
 
 
 def increment_version(context: ChangeContext, assignment: Assignment) -> None:
     """Call once after changing the assignment's own fields or status."""
+    assignment.previous_author_version = get_last_foreign_version(context, assignment)
     assignment.version += 1
     assignment.updated_at = get_current_time()
     assignment.updated_by = context.user.id
+    assignment.updated_by_device_id = context.device_id
     context.transaction.mark_changed(assignment)
     db.session.add(
         AssignmentRevision(
-            assignment_id=assignment.id,
+            assignment=assignment,
             version=assignment.version,
-            company_id=assignment.company_id,
             device_id=context.device_id,
             created_by=context.user.id,
             created_at=assignment.updated_at,
@@ -50,11 +28,55 @@ def increment_version(context: ChangeContext, assignment: Assignment) -> None:
     )
 
 
-def list_revisions(assignment: Assignment) -> list[AssignmentRevision]:
-    """Return the assignment's revisions, oldest first."""
-    statement = (
-        select(AssignmentRevision)
-        .where(AssignmentRevision.assignment_id == assignment.id)
-        .order_by(AssignmentRevision.version)
+def get_last_foreign_version(context: ChangeContext, assignment: Assignment) -> int:
+    """Return the last version by another user or device than that of `context`."""
+    author = (assignment.updated_by, assignment.updated_by_device_id)
+    if author == (context.user.id, context.device_id):
+        return assignment.previous_author_version
+    return assignment.version
+
+
+def is_recovery_unseen(
+    context: ChangeContext, assignment: Assignment, base_version: int
+) -> bool:
+    """Return whether another device recovered the asset after `base_version`."""
+    revision = next(
+        (row for row in assignment.revisions if row.status == "Recovered"), None
     )
-    return list(db.session.scalars(statement))
+    return (
+        revision is not None
+        and revision.version > base_version
+        and (revision.created_by, revision.device_id)
+        != (context.user.id, context.device_id)
+    )
+
+
+def filter_applicable_changes(
+    context: ChangeContext,
+    assignment: Assignment,
+    changes: AssignmentChanges,
+    base_version: int,
+) -> AssignmentChanges:
+    """Return the part of `changes` that applies to a user who saw `base_version`.
+
+    That is all of it unless another device has made a revision since. Then only a
+    hold or a close applies, because delaying either could tow the wrong vehicle.
+    """
+    if base_version >= get_last_foreign_version(context, assignment):
+        return changes
+    status = changes.get("status")
+    if status == "OnHold" or (
+        status == "Closed" and not is_recovery_unseen(context, assignment, base_version)
+    ):
+        return extract_status_change(changes)
+    return {}
+
+
+def extract_status_change(changes: AssignmentChanges) -> AssignmentChanges:
+    status_change: AssignmentChanges = {
+        "status": changes["status"],
+        "status_note": changes.get("status_note", ""),
+    }
+    if "close_reason" in changes:
+        status_change["close_reason"] = changes["close_reason"]
+    return status_change

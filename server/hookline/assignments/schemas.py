@@ -1,5 +1,7 @@
+"""An assignment's own record and operations, and the base schemas of its children."""
+
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field, with_config
 from typing_extensions import TypedDict
@@ -17,8 +19,9 @@ from hookline.api.schema_types import (
     RequiredName,
     ResponseSchema,
 )
-from hookline.assignments.models import AssetType, AssignmentStatus, CloseReason
+from hookline.changes.operations import Operation
 from hookline.clock import get_current_time
+from hookline.models.assignments import AssetType, AssignmentStatus, CloseReason
 
 
 def normalize_vin(value: object) -> object:
@@ -114,5 +117,44 @@ class AssignmentRecord(ResponseSchema):
     created_at: datetime
     updated_at: datetime
     updated_by: str
+    updated_by_device_id: str | None
+    previous_author_version: int = Field(
+        description="The last version by another user or device than the current one's"
+    )
     closed_at: datetime | None
     change_sequence: int
+
+
+class CreateAssignmentOperation(Operation):
+    table: Literal["assignments"]
+    op: Literal["create"]
+    payload: AssignmentPayload
+
+
+class UpdateAssignmentOperation(Operation):
+    table: Literal["assignments"]
+    op: Literal["update"]
+    version: int = Field(ge=0, description="The version shown when the form opened")
+    payload: AssignmentChanges
+
+
+class DeleteAssignmentOperation(Operation):
+    table: Literal["assignments"]
+    op: Literal["delete"]
+
+
+class EvidencePayload(RequestSchema):
+    assignment_id: RecordId
+
+
+class ChildRecord(ResponseSchema):
+    id: str
+    assignment_id: str
+
+
+class EvidenceRecord(ChildRecord):
+    received_at: datetime
+
+
+class EvidenceOperation(Operation):
+    payload: EvidencePayload

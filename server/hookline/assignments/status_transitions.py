@@ -1,12 +1,23 @@
 """Change an assignment's status, and apply the transition's side effects."""
 
-from hookline.archive.search_index import index_closed_assignment
-from hookline.assignments.models import Assignment, AssignmentStatus
+from datetime import datetime
+
+from hookline.assignments.children import add_child
+from hookline.assignments.schemas import ChildRecord
+from hookline.assignments.search_text import build_search_text
 from hookline.assignments.withdrawal import withdraw_from_agent
+from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
-from hookline.run_lists.stops import mark_stops_done
-from hookline.sync.change_context import ChangeContext
-from hookline.timeline.status_events import add_status_event
+from hookline.models.assignments import Assignment, AssignmentStatus, StatusEvent
+from hookline.run_lists import mark_stops_done
+
+
+class StatusEventRecord(ChildRecord):
+    from_status: AssignmentStatus
+    to_status: AssignmentStatus
+    at: datetime
+    by: str
+    note: str
 
 
 def transition_status(
@@ -21,8 +32,31 @@ def transition_status(
     if to_status == "Closed":
         withdraw_from_agent(context, assignment, "closed", note)
         assignment.closed_at = get_current_time()
-        index_closed_assignment(assignment)
+        assignment.search_text = build_search_text(assignment)
     add_status_event(context, assignment, to_status, note)
     assignment.status = to_status
     if to_status in ("Recovered", "Closed"):
         mark_stops_done(context, assignment)
+
+
+def add_status_event(
+    context: ChangeContext,
+    assignment: Assignment,
+    to_status: AssignmentStatus,
+    note: str,
+) -> None:
+    """Record the transition from the assignment's current status to `to_status`.
+
+    A second hold changes no status, so it is recorded only to keep a new note.
+    """
+    is_second_hold = to_status == assignment.status
+    if is_second_hold and note in ("", assignment.status_events[-1].note):
+        return
+    event = StatusEvent(
+        from_status=assignment.status,
+        to_status=to_status,
+        at=get_current_time(),
+        by=context.user.id,
+        note=note,
+    )
+    add_child(context, assignment, event)

@@ -1,11 +1,16 @@
 """Apply field edits, a reassignment and a manager's status change."""
 
-from hookline.api.errors import ApiError, InvalidFieldsError
-from hookline.assignments.children import has_children, require_child_capacity
-from hookline.assignments.models import Assignment, AssignmentStatus
-from hookline.assignments.revisions import increment_version
-from hookline.assignments.schemas import AssignmentChanges, AssignmentPayload
+from hookline.api.errors import ApiError, ForbiddenError, InvalidFieldsError
+from hookline.assignments.children import require_child_capacity
+from hookline.assignments.late_operations import resolve_operation_assignment
+from hookline.assignments.revisions import filter_applicable_changes, increment_version
+from hookline.assignments.schemas import (
+    AssignmentChanges,
+    AssignmentPayload,
+    UpdateAssignmentOperation,
+)
 from hookline.assignments.status_transitions import transition_status
+from hookline.assignments.timeline import add_note, create_entry
 from hookline.assignments.validation import (
     require_not_closed,
     validate_agent_id,
@@ -14,24 +19,57 @@ from hookline.assignments.validation import (
 )
 from hookline.assignments.withdrawal import withdraw_from_agent
 from hookline.assignments.zip_centroids import find_zip_centroid
-from hookline.recoveries.models import Recovery
-from hookline.run_lists.stops import remove_stops
-from hookline.sync.change_context import ChangeContext
-from hookline.timeline.entries import create_entry
-from hookline.timeline.notes import add_note
+from hookline.changes.operations import Conflict
+from hookline.changes.transaction import ChangeContext
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment, AssignmentStatus
+from hookline.run_lists import remove_stops
+
+AGENT_EDITABLE_FIELDS = {"notes"}
 
 EDITABLE_FIELDS = [
     name for name in AssignmentPayload.model_fields if name != "agent_id"
 ]
 
 
+def apply_update(
+    context: ChangeContext, operation: UpdateAssignmentOperation
+) -> Conflict | None:
+    changes = operation.payload
+    assignment = resolve_operation_assignment(context, operation.record_id, operation)
+    require_not_closed(assignment)
+    require_editable_fields(context.user, changes)
+
+    applicable_changes = filter_applicable_changes(
+        context, assignment, changes, operation.version
+    )
+    conflict_entries = [
+        create_entry(field, value)
+        for field, value in changes.items()
+        if field not in applicable_changes
+    ]
+    if applicable_changes:
+        update_assignment(context, assignment, applicable_changes)
+    else:
+        require_child_capacity(assignment)
+    if conflict_entries:
+        add_note(context, assignment, "conflict", conflict_entries)
+        return "conflict"
+    return None
+
+
+def require_editable_fields(user: User, changes: AssignmentChanges) -> None:
+    restricted_fields = sorted(changes.keys() - AGENT_EDITABLE_FIELDS)
+    if restricted_fields and user.role != "manager":
+        raise ForbiddenError(
+            f"role must be manager to change {', '.join(restricted_fields)}"
+        )
+
+
 def update_assignment(
     context: ChangeContext, assignment: Assignment, changes: AssignmentChanges
 ) -> None:
-    """Apply `changes` as one revision, or raise `ApiError` before any write.
-
-    The caller has checked the user's role and the version.
-    """
+    """Apply `changes` as one revision. The caller has checked role and version."""
     require_not_closed(assignment)
     edits = {
         field: value
@@ -69,13 +107,13 @@ def resolve_target_status(
     if requested_status is None or requested_status == "OnHold":
         return requested_status
     if requested_status == "Closed":
-        if "close_reason" not in changes and not has_children(assignment, Recovery):
+        if "close_reason" not in changes and assignment.recovery is None:
             raise InvalidFieldsError(
                 {"close_reason": "is required when the assignment has no recovery"}
             )
         return "Closed"
     if requested_status == "Open" and assignment.status == "OnHold":
-        return "Recovered" if has_children(assignment, Recovery) else "Open"
+        return "Recovered" if assignment.recovery else "Open"
     message = (
         f"an update cannot change status {assignment.status} to {requested_status}"
     )

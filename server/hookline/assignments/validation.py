@@ -2,11 +2,11 @@
 
 from sqlalchemy import select
 
+from hookline.access.visibility import select_visible_users
 from hookline.api.errors import ApiError, InvalidFieldsError
-from hookline.assignments.models import Assignment
-from hookline.database.base import db
-from hookline.users.access import select_visible_users
-from hookline.users.models import User
+from hookline.database import db
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment
 
 
 def is_case_number_reserved(
@@ -33,9 +33,7 @@ def validate_case_number(user: User, case_number: str, assignment_id: str) -> No
 
 
 def validate_agent_id(user: User, agent_id: str | None) -> None:
-    """Query once per agent and transaction, since a batch often names one agent."""
-    valid_ids: set[str] = db.session.info.setdefault("valid_agent_ids", set())
-    if agent_id is None or agent_id in valid_ids:
+    if agent_id is None:
         return
     statement = (
         select_visible_users(user)
@@ -46,7 +44,6 @@ def validate_agent_id(user: User, agent_id: str | None) -> None:
         raise InvalidFieldsError(
             {"agent_id": f"must name an active agent of the company, got {agent_id}"}
         )
-    valid_ids.add(agent_id)
 
 
 def validate_coordinates(lat: float | None, lng: float | None) -> None:

@@ -1,6 +1,5 @@
 """The list of personal property that the company gives to the debtor."""
 
-from hookline.condition_reports.schemas import ConditionReportRecord
 from hookline.documents.formatting import format_phone
 from hookline.documents.layout import theme
 from hookline.documents.layout.blocks import (
@@ -15,6 +14,7 @@ from hookline.documents.layout.theme import CONTENT_WIDTH, GAP, MARGIN
 from hookline.documents.sections.asset import draw_asset
 from hookline.documents.sections.letterhead import draw_closing_text, draw_letterhead
 from hookline.documents.source import DocumentSource
+from hookline.evidence.condition_reports import ConditionReportRecord
 
 TITLE = "Personal property inventory"
 ITEM_INDENT = 14

@@ -17,7 +17,7 @@ from hookline.documents.sections.letterhead import draw_closing_text, draw_lette
 from hookline.documents.sections.photos import draw_photos
 from hookline.documents.sections.signatures import draw_signatures
 from hookline.documents.source import DocumentSource
-from hookline.recoveries.schemas import RecoveryRecord
+from hookline.towing.recoveries import RecoveryRecord
 
 TITLE = "Recovery report"
 ADDRESS_SPAN = 1.45

@@ -4,11 +4,11 @@ from flask import Response, send_file
 from flask_openapi3.types import ResponseDict
 from werkzeug.utils import secure_filename
 
-from hookline.api.blueprints import create_authenticated_blueprint
+from hookline.access.authentication import get_current_user
+from hookline.access.blueprints import create_authenticated_blueprint
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import describe_file_response
 from hookline.assignments.schemas import AssignmentPath
-from hookline.auth.authentication import get_current_user
 from hookline.documents.service import (
     PdfFile,
     create_property_inventory,

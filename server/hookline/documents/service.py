@@ -5,22 +5,20 @@ from http import HTTPStatus
 
 from sqlalchemy import select
 
+from hookline.access.visibility import select_visible_users
+from hookline.accounts.companies import CompanyRecord
+from hookline.aggregates.reads import get_assignment_aggregate
+from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.errors import ApiError
-from hookline.assignments.aggregate_schema import AssignmentAggregate
-from hookline.assignments.aggregates import get_assignment_aggregate
 from hookline.blocking import run_in_child_process
 from hookline.clock import get_current_time
-from hookline.companies.models import Company
-from hookline.companies.schemas import CompanyRecord
-from hookline.database.base import db
-from hookline.database.transaction import begin_transaction
+from hookline.database import begin_transaction, db
 from hookline.documents.property_inventory import render_property_inventory
 from hookline.documents.recovery_report import render_recovery_report
 from hookline.documents.source import DocumentSource, PhotoFile
-from hookline.photos.models import Photo
-from hookline.photos.storage import convert_storage_errors, get_photo_paths
-from hookline.users.access import select_visible_users
-from hookline.users.models import User
+from hookline.media.storage import convert_storage_errors, get_photo_paths
+from hookline.models.accounts import Company, User
+from hookline.models.evidence import Photo
 
 
 @dataclass(frozen=True)

@@ -7,11 +7,11 @@ from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
 
-from hookline.assignments.aggregate_schema import AssignmentAggregate
-from hookline.companies.schemas import CompanyRecord
-from hookline.condition_reports.schemas import ConditionReportRecord
-from hookline.photos.images import resize_jpeg
-from hookline.photos.storage import is_file_intact
+from hookline.accounts.companies import CompanyRecord
+from hookline.aggregates.schemas import AssignmentAggregate
+from hookline.evidence.condition_reports import ConditionReportRecord
+from hookline.media.images import resize_jpeg
+from hookline.media.storage import is_file_intact
 
 # 1024 pixels print at over 300 dpi in the photo grid.
 EMBEDDED_EDGE_PIXELS = 1024

@@ -7,11 +7,11 @@ from typing import get_args
 from sqlalchemy import func, select
 from sqlalchemy.sql import SQLColumnExpression
 
-from hookline.assignments.models import AssetType, Assignment, CloseReason
-from hookline.attempts.models import Attempt
 from hookline.documents.formatting import format_enum
-from hookline.recoveries.models import Recovery
-from hookline.users.models import User
+from hookline.models.accounts import User
+from hookline.models.assignments import AssetType, Assignment, CloseReason
+from hookline.models.evidence import Attempt
+from hookline.models.towing import Recovery
 
 STATUS_LABELS = {"OnHold": "On hold"}
 ASSET_TYPE_LABELS = {value: format_enum(value) for value in get_args(AssetType)}

@@ -2,7 +2,7 @@ from pydantic import Field
 
 from hookline import limits
 from hookline.api.schema_types import RecordId, RequestSchema
-from hookline.archive.schemas import ArchiveFilter
+from hookline.archive import ArchiveFilter
 
 
 class AssignmentExportRequest(RequestSchema):

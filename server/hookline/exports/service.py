@@ -4,17 +4,16 @@ from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
 from hookline import limits
+from hookline.access.visibility import select_visible_assignments
 from hookline.api.errors import ApiError
-from hookline.archive.pages import select_archived_ids
-from hookline.assignments.access import select_visible_assignments
-from hookline.assignments.models import Assignment
+from hookline.archive import select_archived_ids
 from hookline.blocking import run_in_child_process
-from hookline.companies.models import Company
-from hookline.database.base import db
+from hookline.database import db
 from hookline.exports.columns import EXPORT_COLUMNS
 from hookline.exports.schemas import AssignmentExportRequest
 from hookline.exports.workbook import build_workbook
-from hookline.users.models import User
+from hookline.models.accounts import Company, User
+from hookline.models.assignments import Assignment
 
 # Between queries, a gevent worker serves its other requests.
 ROWS_PER_QUERY = 200

@@ -10,13 +10,13 @@ from datetime import timedelta
 from flask import current_app
 from sqlalchemy import Select, or_, select
 
+from hookline.changes.transaction import begin_company_transaction
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.hold_alerts.models import HoldAlert, HoldAlertReason
-from hookline.jobs.queue import enqueue_job
+from hookline.database import db
+from hookline.job_queue import enqueue_job
 from hookline.messaging.senders import DeliveryError, get_message_senders
-from hookline.sync.company_transaction import begin_company_transaction
-from hookline.users.models import User
+from hookline.models.accounts import User
+from hookline.models.hold_alerts import HoldAlert, HoldAlertReason
 
 ESCALATION_DELAY = timedelta(seconds=30)
 SCAN_INTERVAL = timedelta(seconds=3)

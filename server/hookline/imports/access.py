@@ -5,9 +5,9 @@ from sqlalchemy import Select, select
 from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import is_record_id
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.imports.models import SpreadsheetImport
-from hookline.users.models import User
+from hookline.database import db
+from hookline.models.accounts import User
+from hookline.models.imports import SpreadsheetImport
 
 
 def select_visible_imports(user: User) -> Select[SpreadsheetImport]:

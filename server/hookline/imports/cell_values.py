@@ -3,10 +3,10 @@
 import re
 
 from hookline import limits
-from hookline.assignments.models import AssetType
-from hookline.imports.fields import ImportField
 from hookline.imports.reader.sheets import UNCALCULATED_FORMULA
 from hookline.imports.schemas import IssueReason
+from hookline.models.assignments import AssetType
+from hookline.models.imports import ImportField
 
 IDENTIFIER_FIELDS = {"case_number", "vin", "serial_number", "plate", "zip_code"}
 # Excel converts the model "9-3" to a date.

@@ -8,13 +8,13 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Mapped
 
-from hookline.assignments.access import select_visible_assignments
-from hookline.assignments.models import Assignment
-from hookline.database.base import db
+from hookline.access.visibility import select_visible_assignments
+from hookline.database import db
 from hookline.imports.issues import create_issue
-from hookline.imports.models import ImportPreviewRow, JsonObject, RowOutcome
 from hookline.imports.schemas import ImportRowIssue
-from hookline.users.models import User
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment
+from hookline.models.imports import ImportPreviewRow, JsonObject, RowOutcome
 
 
 def update_outcomes(

@@ -9,22 +9,20 @@ from hookline.api.errors import ApiError
 from hookline.assignments.creation import create_assignments
 from hookline.assignments.schemas import AssignmentPayload
 from hookline.assignments.validation import validate_agent_id
-from hookline.database.base import db
-from hookline.database.column_types import generate_id
-from hookline.database.transaction import begin_transaction
+from hookline.changes.transaction import ChangeContext, begin_company_transaction
+from hookline.database import begin_transaction, db
 from hookline.imports.access import get_visible_import
 from hookline.imports.duplicates import mark_existing_case_numbers
 from hookline.imports.mappings import save_mapping
-from hookline.imports.models import ImportPreviewRow
 from hookline.imports.preview import (
     count_outcomes,
     get_sheet_layout,
     select_preview_rows,
 )
 from hookline.imports.schemas import ImportCounts, ImportPreviewRequest
-from hookline.sync.change_context import ChangeContext
-from hookline.sync.company_transaction import begin_company_transaction
-from hookline.users.models import User
+from hookline.models.accounts import User
+from hookline.models.columns import generate_id
+from hookline.models.imports import ImportPreviewRow
 
 
 class MissingStepError(ApiError):

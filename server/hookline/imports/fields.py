@@ -2,34 +2,9 @@
 
 import re
 from collections.abc import Sequence
-from typing import Literal
 
-ImportField = Literal[
-    "case_number",
-    "client_name",
-    "debtor_name",
-    "debtor_first_name",
-    "debtor_middle_name",
-    "debtor_last_name",
-    "address",
-    "address_line_2",
-    "city",
-    "state",
-    "zip_code",
-    "lat",
-    "lng",
-    "asset_type",
-    "year_make_model",
-    "year",
-    "make",
-    "model",
-    "vin",
-    "serial_number",
-    "plate",
-    "colour",
-    "status",
-    "notes",
-]
+from hookline.models.imports import ImportField
+
 ColumnFields = list[ImportField | None]
 
 # Normalized headers, best first: of two columns for one field, the earlier alias wins.

@@ -1,8 +1,8 @@
 """Describe why a row is not imported."""
 
 from hookline import limits
-from hookline.imports.fields import ImportField
 from hookline.imports.schemas import ImportRowIssue, IssueReason
+from hookline.models.imports import ImportField
 
 
 def create_issue(

@@ -8,9 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.dialects.mysql import insert
 
 from hookline.clock import get_current_time
-from hookline.database.base import db
+from hookline.database import db
 from hookline.imports.fields import normalize_header, suggest_column_fields
-from hookline.imports.models import SavedMapping, SpreadsheetImport
 from hookline.imports.schemas import (
     ImportFileResponse,
     ImportMappingSuggestion,
@@ -18,6 +17,7 @@ from hookline.imports.schemas import (
     ImportSheet,
     ImportSheetLayout,
 )
+from hookline.models.imports import SavedMapping, SpreadsheetImport
 
 
 def get_column_keys(layout: ImportSheetLayout) -> list[str]:

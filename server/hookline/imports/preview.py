@@ -8,20 +8,13 @@ from sqlalchemy import Select, delete, func, select
 from hookline import limits
 from hookline.api.errors import InvalidFieldsError
 from hookline.blocking import run_in_child_process
-from hookline.database.base import db
-from hookline.database.transaction import begin_transaction
+from hookline.database import begin_transaction, db
 from hookline.imports.access import get_visible_import
 from hookline.imports.duplicates import (
     mark_existing_case_numbers,
     mark_repeated_case_numbers,
 )
 from hookline.imports.fields import is_repeatable_field
-from hookline.imports.models import (
-    ImportPreviewRow,
-    JsonObject,
-    RowOutcome,
-    SpreadsheetImport,
-)
 from hookline.imports.reader.sheets import SourceRow
 from hookline.imports.row_classification import classify_rows
 from hookline.imports.schemas import (
@@ -35,7 +28,13 @@ from hookline.imports.schemas import (
     ImportSheetLayout,
 )
 from hookline.imports.staging import insert_staged_rows, load_source_rows
-from hookline.users.models import User
+from hookline.models.accounts import User
+from hookline.models.imports import (
+    ImportPreviewRow,
+    JsonObject,
+    RowOutcome,
+    SpreadsheetImport,
+)
 
 
 def get_sheet_layout(

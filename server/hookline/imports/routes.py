@@ -4,10 +4,10 @@ from flask import Response, request
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from hookline import limits
-from hookline.api.blueprints import create_manager_blueprint
+from hookline.access.authentication import get_current_user
+from hookline.access.blueprints import create_manager_blueprint
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
-from hookline.auth.authentication import get_current_user
 from hookline.imports.access import get_visible_import
 from hookline.imports.execution import confirm_preview, import_next_batch
 from hookline.imports.mappings import describe_import

@@ -8,7 +8,6 @@ from typing import NamedTuple
 from hookline.imports.fields import normalize_header
 from hookline.imports.issues import create_row_issue
 from hookline.imports.layout import is_header_row
-from hookline.imports.models import RowOutcome
 from hookline.imports.reader.sheets import SourceRow
 from hookline.imports.row_conversion import convert_row
 from hookline.imports.schemas import (
@@ -16,6 +15,7 @@ from hookline.imports.schemas import (
     ImportRowIssue,
     ImportSheetLayout,
 )
+from hookline.models.imports import RowOutcome
 
 TOTAL_LABEL_PATTERN = re.compile(
     r"(grand |sub-?)?totals?( (accounts|orders|records|rows|units))?(:? [\d,]+|:)?",

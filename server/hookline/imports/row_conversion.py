@@ -14,9 +14,9 @@ from hookline.imports.composite_values import (
     compose_debtor_name,
     split_year_make_model,
 )
-from hookline.imports.fields import ImportField
 from hookline.imports.issues import create_issue
 from hookline.imports.schemas import ImportPreviewRequest, ImportRowIssue, IssueReason
+from hookline.models.imports import ImportField
 
 PAYLOAD_FIELD_NAMES = set(AssignmentPayload.model_fields)
 FIELDS_BY_NAME: dict[str | int, ImportField] = {

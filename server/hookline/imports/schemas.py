@@ -12,11 +12,11 @@ from hookline.api.schema_types import (
     ResponseSchema,
     UploadedFile,
 )
-from hookline.assignments.models import AssetType
-from hookline.imports.fields import ColumnFields, ImportField
-from hookline.imports.models import RowOutcome
+from hookline.imports.fields import ColumnFields
 from hookline.imports.reader.code_pages import CodePage
 from hookline.imports.reader.refusals import RefusalCause
+from hookline.models.assignments import AssetType
+from hookline.models.imports import ImportField, RowOutcome
 
 DEFAULT_PAGE_SIZE = 100
 MAX_PAGE_SIZE = 500

@@ -7,22 +7,21 @@ from sqlalchemy import delete, insert, select
 
 from hookline import limits
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.database.transaction import begin_transaction
+from hookline.database import begin_transaction, db
 from hookline.imports.access import get_visible_import, select_visible_imports
 from hookline.imports.layout import describe_sheet
-from hookline.imports.models import (
-    ImportSourceRow,
-    JsonObject,
-    SpreadsheetImport,
-    StagedRow,
-)
 from hookline.imports.reader.code_pages import CodePage
 from hookline.imports.reader.process import read_spreadsheet
 from hookline.imports.reader.refusals import SpreadsheetRefusedError
 from hookline.imports.reader.sheets import SourceRow, enforce_row_limit
 from hookline.imports.schemas import ImportSheetLayout
-from hookline.users.models import User
+from hookline.models.accounts import User
+from hookline.models.imports import (
+    ImportSourceRow,
+    JsonObject,
+    SpreadsheetImport,
+    StagedRow,
+)
 
 IMPORT_LIFETIME = timedelta(hours=12)
 MAX_STAGED_IMPORTS_PER_USER = 5

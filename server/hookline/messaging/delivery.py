@@ -11,8 +11,8 @@ from typing import Literal
 from cryptography.fernet import Fernet
 from pydantic import BaseModel
 
-from hookline.auth.keyed_hashes import compute_keyed_hash
-from hookline.jobs.queue import enqueue_job
+from hookline.job_queue import enqueue_job
+from hookline.keyed_hashes import compute_keyed_hash
 from hookline.messaging.senders import get_message_senders
 
 MessageChannel = Literal["email", "mobile"]

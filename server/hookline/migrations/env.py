@@ -5,8 +5,8 @@ from typing import Literal
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
 
-from hookline.database.base import Base, db
-from hookline.database.column_types import UtcDateTime
+from hookline.database import Base, db
+from hookline.models.columns import UtcDateTime
 
 
 def render_item(

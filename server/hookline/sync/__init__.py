@@ -1,1 +1,1 @@
-"""The sync protocol: change counter, pull, push and live updates."""
+"""The sync protocol: pull, push and live updates."""

@@ -1,18 +1,35 @@
 """Load the current state of aggregates for a response."""
 
 from collections.abc import Collection
-from typing import NamedTuple
 
-from hookline.assignments.aggregates import load_assignment_aggregates
-from hookline.hold_alerts.records import load_hold_alert_records
-from hookline.run_lists.aggregates import load_run_list_aggregates
-from hookline.sync.schemas import ChangeSet, TombstoneRecord
-from hookline.users.models import User
+from hookline.access.visibility import (
+    select_visible_hold_alerts,
+    select_visible_run_lists,
+)
+from hookline.aggregates.reads import load_aggregates, load_assignment_aggregates
+from hookline.aggregates.schemas import AssignmentAggregate
+from hookline.api.schema_types import (
+    ResponseSchema,
+)
+from hookline.changes.transaction import AggregateKey
+from hookline.hold_alerts.acknowledgement import HoldAlertRecord
+from hookline.models.accounts import User
+from hookline.models.change_log import SyncedTable
+from hookline.run_lists import RunListAggregate
 
 
-class AggregateKey(NamedTuple):
-    table: str
+class TombstoneRecord(ResponseSchema):
+    table: SyncedTable
     record_id: str
+
+
+class ChangeSet(ResponseSchema):
+    """Phones apply the tombstones first, then store the records."""
+
+    assignments: list[AssignmentAggregate]
+    run_lists: list[RunListAggregate]
+    hold_alerts: list[HoldAlertRecord]
+    tombstones: list[TombstoneRecord]
 
 
 def load_change_set(user: User, keys: Collection[AggregateKey]) -> ChangeSet:
@@ -22,8 +39,12 @@ def load_change_set(user: User, keys: Collection[AggregateKey]) -> ChangeSet:
         return [key.record_id for key in keys if key.table == table]
 
     assignments = load_assignment_aggregates(user, list_ids("assignments"))
-    run_lists = load_run_list_aggregates(user, list_ids("run_lists"))
-    hold_alerts = load_hold_alert_records(user, list_ids("hold_alerts"))
+    run_lists = load_aggregates(
+        user, RunListAggregate, select_visible_run_lists(user), list_ids("run_lists")
+    )
+    hold_alerts = load_aggregates(
+        user, HoldAlertRecord, select_visible_hold_alerts(user), list_ids("hold_alerts")
+    )
     visible_keys = {
         *(AggregateKey("assignments", record.id) for record in assignments),
         *(AggregateKey("run_lists", record.id) for record in run_lists),

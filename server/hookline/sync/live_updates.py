@@ -10,10 +10,10 @@ from socketio import Manager, RedisManager
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+from hookline.access.authentication import decode_session_id
+from hookline.access.sessions import load_live_session
 from hookline.api.errors import UnauthenticatedError
-from hookline.auth.authentication import decode_session_id
-from hookline.auth.sessions import load_live_session
-from hookline.sync.notifications import list_rooms
+from hookline.changes.notifications import list_rooms
 
 # A phone sends nothing but its token.
 MAX_MESSAGE_BYTES = 4096
@@ -46,7 +46,7 @@ def accept_connection(auth: object = None) -> bool:
     try:
         user = load_live_session(session_id).user
     except (UnauthenticatedError, OperationalError, PoolTimeoutError):
-        # The app reconnects after a refusal. An exception would send no reply at all.
+        # The app reconnects after a rejection. An exception would send no reply.
         return False
     for room in list_rooms(user, session_id):
         join_room(room)

@@ -1,18 +1,38 @@
 """Return one page of the changes after a pull's cursor."""
 
+from datetime import datetime
+
+from pydantic import Field
+
+from hookline.access.sessions import LastSequences
+from hookline.access.visibility import select_visible_users
+from hookline.accounts.companies import CompanyRecord
+from hookline.accounts.users import UserRecord
+from hookline.api.schema_types import (
+    QuerySchema,
+)
 from hookline.clock import get_current_time
-from hookline.companies.models import Company
-from hookline.companies.schemas import CompanyRecord
-from hookline.database.base import db
-from hookline.sync.change_log import list_changes
-from hookline.sync.change_sets import load_change_set
-from hookline.sync.last_sequences import LastSequences
-from hookline.sync.schemas import PullResponse
-from hookline.users.access import select_visible_users
-from hookline.users.models import User
-from hookline.users.schemas import UserRecord
+from hookline.database import db
+from hookline.models.accounts import Company, User
+from hookline.sync.change_sets import ChangeSet, load_change_set
+from hookline.sync.visible_changes import list_changes
 
 PULL_PAGE_SIZE = 250
+
+
+class PullQuery(QuerySchema):
+    since: int = Field(default=0, ge=0, description="The last pull's cursor")
+
+
+class PullResponse(ChangeSet):
+    """`company` and `users` are sent only when they changed."""
+
+    cursor: int
+    has_more: bool
+    requires_full_sync: bool
+    server_time: datetime
+    company: CompanyRecord | None
+    users: list[UserRecord]
 
 
 def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:

@@ -1,37 +1,64 @@
 """Apply a batch of operations, each exactly once."""
 
-from typing import get_args
+from functools import reduce
+from operator import or_
+from typing import Annotated, get_args
 
-from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import bindparam, select
+from pydantic import Field, PlainValidator, TypeAdapter, ValidationError
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
+from typing_extensions import TypeAliasType
 
-from hookline.api.errors import ApiError
-from hookline.api.schema_types import RecordId, RequestSchema
-from hookline.database.base import db
-from hookline.sync.change_sets import AggregateKey, load_change_set
-from hookline.sync.company_transaction import begin_company_transaction
-from hookline.sync.errors import VersionConflictError
-from hookline.sync.models import AppliedOperation, SyncedTable
-from hookline.sync.operation_context import OperationContext
-from hookline.sync.operation_handlers import dispatch_operation
-from hookline.sync.schemas import (
-    OperationEnvelope,
-    OperationResult,
-    PushRequest,
-    PushResponse,
+from hookline import limits
+from hookline.api.errors import ApiError, ErrorResponse
+from hookline.api.schema_types import (
+    RecordId,
+    RequestSchema,
+    RequiredIdentifier,
+    ResponseSchema,
 )
-from hookline.users.models import User
+from hookline.assignments.late_operations import FlaggedRejectionError
+from hookline.changes.transaction import (
+    AggregateKey,
+    ChangeContext,
+    begin_company_transaction,
+)
+from hookline.database import db
+from hookline.models.accounts import User
+from hookline.models.change_log import AppliedOperation, OperationOutcome, SyncedTable
+from hookline.sync.change_sets import ChangeSet, load_change_set
+from hookline.sync.handlers import HANDLERS, OperationEnvelope, get_handler
 
 RECORD_ID_ADAPTER: TypeAdapter[str] = TypeAdapter(
     RecordId, config=RequestSchema.model_config
 )
-STORED_RESULTS_STATEMENT = select(
-    AppliedOperation.id, AppliedOperation.result, AppliedOperation.error
-).where(
-    AppliedOperation.user_id == bindparam("user_id"),
-    AppliedOperation.id.in_(bindparam("ids")),
-)
+
+# Only the OpenAPI document uses this type, so it is built at run time.
+OPERATION_UNION = reduce(or_, [handler.schema for handler in HANDLERS])
+SyncOperation = TypeAliasType("SyncOperation", OPERATION_UNION)  # type: ignore[valid-type]
+
+
+class PushRequest(RequestSchema):
+    device_id: RequiredIdentifier
+    operations: list[
+        Annotated[
+            OperationEnvelope,
+            PlainValidator(
+                lambda value: OperationEnvelope.model_validate(value),
+                json_schema_input_type=SyncOperation,
+            ),
+        ]
+    ] = Field(max_length=limits.MAX_OPERATIONS_PER_BATCH)
+
+
+class OperationResult(ResponseSchema):
+    id: str
+    result: OperationOutcome
+    error: ErrorResponse | None
+
+
+class PushResponse(ChangeSet):
+    results: list[OperationResult]
 
 
 def push_operations(user: User, request: PushRequest) -> PushResponse:
@@ -44,63 +71,53 @@ def push_operations(user: User, request: PushRequest) -> PushResponse:
 
 
 def apply_batch(user: User, request: PushRequest) -> PushResponse:
-    envelopes = request.operations
-    named_keys = set(filter(None, map(find_aggregate_key, envelopes)))
-    assignment_ids = [key.record_id for key in named_keys if key.table == "assignments"]
-    record_ids = set(filter(None, (parse_id(item.record_id) for item in envelopes)))
-
     with begin_company_transaction(user.company_id) as transaction:
-        context = OperationContext(
-            transaction,
-            user,
-            request.device_id,
-            assignment_ids=assignment_ids,
-            record_ids=record_ids,
-        )
-        results = apply_operations(context, envelopes)
+        context = ChangeContext(transaction, user, request.device_id)
+        results = apply_operations(context, request.operations)
 
-    changed_keys = {
-        AggregateKey(record.__tablename__, record.id)
-        for record in transaction.changed_aggregates
-    }
+    named_keys = set(filter(None, map(find_aggregate_key, request.operations)))
+    changed_keys = {change.key for change in transaction.changes}
     change_set = load_change_set(user, named_keys | changed_keys)
     return PushResponse(**dict(change_set), results=results)
 
 
 def apply_operations(
-    context: OperationContext, envelopes: list[OperationEnvelope]
+    context: ChangeContext, envelopes: list[OperationEnvelope]
 ) -> list[OperationResult]:
     """Apply each operation whose id is new, and store its result with its effects."""
-    stored_rows = db.session.connection().execute(
-        STORED_RESULTS_STATEMENT,
-        {"user_id": context.user.id, "ids": [envelope.id for envelope in envelopes]},
+    stored_rows = db.session.scalars(
+        select(AppliedOperation).where(
+            AppliedOperation.user_id == context.user.id,
+            AppliedOperation.id.in_([envelope.id for envelope in envelopes]),
+        )
     )
-    results_by_id = {row.id: OperationResult.model_validate(row) for row in stored_rows}
-    new_rows = []
+    rows_by_id = {row.id: row for row in stored_rows}
     for envelope in envelopes:
-        if envelope.id not in results_by_id:
-            result = results_by_id[envelope.id] = apply_operation(context, envelope)
-            new_rows.append(
-                AppliedOperation(
-                    user_id=context.user.id,
-                    company_id=context.user.company_id,
-                    **result.model_dump(),
-                )
+        if envelope.id not in rows_by_id:
+            rows_by_id[envelope.id] = AppliedOperation(
+                user_id=context.user.id,
+                company_id=context.user.company_id,
+                **apply_operation(context, envelope).model_dump(),
             )
-    db.session.add_all(new_rows)
-    return [results_by_id[envelope.id] for envelope in envelopes]
+    db.session.add_all(rows_by_id.values())
+    return [OperationResult.model_validate(rows_by_id[item.id]) for item in envelopes]
 
 
 def apply_operation(
-    context: OperationContext, envelope: OperationEnvelope
+    context: ChangeContext, envelope: OperationEnvelope
 ) -> OperationResult:
+    """Run the handler in a savepoint, so that a rejection leaves only its flag."""
     try:
-        dispatch_operation(context, envelope)
-    except VersionConflictError:
-        return OperationResult(id=envelope.id, result="conflict", error=None)
+        with context.transaction.begin_savepoint():
+            conflict = get_handler(envelope).apply_envelope(context, envelope)
+    except FlaggedRejectionError as rejection:
+        rejection.write_flag(context)
+        return OperationResult(
+            id=envelope.id, result="rejected", error=rejection.error.body
+        )
     except ApiError as error:
         return OperationResult(id=envelope.id, result="rejected", error=error.body)
-    return OperationResult(id=envelope.id, result="ok", error=None)
+    return OperationResult(id=envelope.id, result=conflict or "ok", error=None)
 
 
 def find_aggregate_key(envelope: OperationEnvelope) -> AggregateKey | None:

@@ -1,11 +1,13 @@
+"""The routes under /sync."""
+
 from flask import Response
 
-from hookline.api.blueprints import create_authenticated_blueprint
+from hookline.access.authentication import get_current_session, get_current_user
+from hookline.access.blueprints import create_authenticated_blueprint
 from hookline.api.responses import create_json_response
-from hookline.auth.authentication import get_current_session, get_current_user
 from hookline.sync import push
-from hookline.sync.pull import pull_page
-from hookline.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
+from hookline.sync.pull import PullQuery, PullResponse, pull_page
+from hookline.sync.push import PushRequest, PushResponse
 
 blueprint = create_authenticated_blueprint("sync")
 

@@ -2,23 +2,40 @@
 
 from http import HTTPStatus
 
+from hookline.access.visibility import get_visible_user, select_visible_users
+from hookline.accounts.invitations import revoke_invitations_sent_by
+from hookline.accounts.revocation import revoke_user_sessions
+from hookline.accounts.users import UserRecord
 from hookline.api.errors import ApiError, InvalidFieldsError
-from hookline.assignments.models import Assignment
+from hookline.api.schema_types import RecordId, RequestSchema, ResponseSchema
 from hookline.assignments.updates import update_assignment
 from hookline.assignments.validation import validate_agent_id
-from hookline.auth.revocation import revoke_user_sessions
-from hookline.database.base import db
-from hookline.invitations.service import revoke_invitations_sent_by
-from hookline.sync.change_context import ChangeContext
-from hookline.sync.company_transaction import begin_company_transaction
-from hookline.sync.notifications import disconnect_sessions
+from hookline.changes.notifications import disconnect_sessions
+from hookline.changes.transaction import ChangeContext, begin_company_transaction
+from hookline.database import db
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment
 from hookline.team.members import select_unfinished_assignments
-from hookline.team.schemas import DeactivationResponse, ReassignmentTarget
-from hookline.users.access import get_visible_user, select_visible_users
-from hookline.users.models import User
 
 # Other writes of the company proceed between batches.
 REASSIGNMENT_BATCH_SIZE = 50
+
+
+class ReassignmentTarget(RequestSchema):
+    """An `agent_id` of null leaves the assignments unassigned."""
+
+    agent_id: RecordId | None
+
+
+class DeactivationRequest(RequestSchema):
+    """Without `reassignment`, the assignments stay with the deactivated agent."""
+
+    reassignment: ReassignmentTarget | None = None
+
+
+class DeactivationResponse(ResponseSchema):
+    user: UserRecord
+    reassigned_count: int
 
 
 def deactivate_user(
@@ -77,8 +94,6 @@ def _reassign_batch(manager: User, agent: User, target: ReassignmentTarget) -> i
             .limit(REASSIGNMENT_BATCH_SIZE)
         ).all()
         context = ChangeContext(transaction, manager)
-        # No update reads another's rows, so the batch's inserts can go out together.
-        with db.session.no_autoflush:
-            for assignment in assignments:
-                update_assignment(context, assignment, {"agent_id": target.agent_id})
+        for assignment in assignments:
+            update_assignment(context, assignment, {"agent_id": target.agent_id})
     return len(assignments)

@@ -1,18 +1,28 @@
 """List a company's users and edit their contact details."""
 
-from sqlalchemy import Select, exists, func, select
+from datetime import datetime
 
-from hookline.assignments.access import select_visible_assignments
-from hookline.assignments.models import ACTIVE_STATUSES, Assignment
-from hookline.auth.models import UserSession
-from hookline.database.base import db
-from hookline.recoveries.models import Recovery
-from hookline.sync.company_transaction import begin_company_transaction
-from hookline.team.schemas import TeamMemberRecord
-from hookline.users.access import get_visible_user, select_visible_users
-from hookline.users.models import User
-from hookline.users.schemas import ContactDetails, UserRecord
-from hookline.users.service import require_unused_contact_details
+from sqlalchemy import Select, func, select
+
+from hookline.access.visibility import (
+    get_visible_user,
+    select_visible_assignments,
+    select_visible_users,
+)
+from hookline.accounts.users import (
+    ContactDetails,
+    UserRecord,
+    require_unused_contact_details,
+)
+from hookline.changes.transaction import begin_company_transaction
+from hookline.database import db
+from hookline.models.accounts import User, UserSession
+from hookline.models.assignments import ACTIVE_STATUSES, Assignment
+
+
+class TeamMemberRecord(UserRecord):
+    last_sync_at: datetime | None
+    active_assignment_count: int
 
 
 def select_unfinished_assignments(manager: User) -> Select[Assignment]:
@@ -21,7 +31,7 @@ def select_unfinished_assignments(manager: User) -> Select[Assignment]:
         # Follows from the status, and lets an index skip the archive.
         Assignment.closed_at.is_(None),
         Assignment.status.in_([*ACTIVE_STATUSES, "OnHold"]),
-        ~exists().where(Recovery.assignment_id == Assignment.id),
+        ~Assignment.recovery.has(),
     )
 
 

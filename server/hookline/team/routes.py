@@ -1,20 +1,34 @@
+"""The routes under /team."""
+
 from flask import Response
 
-from hookline.api.blueprints import create_manager_blueprint
+from hookline.access.authentication import get_current_user
+from hookline.access.blueprints import create_manager_blueprint
+from hookline.accounts.users import ContactDetails, UserRecord
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
-from hookline.auth.authentication import get_current_user
-from hookline.team.deactivation import deactivate_user, reactivate_user
-from hookline.team.members import list_team_members, update_contact_details
-from hookline.team.schemas import (
+from hookline.api.schema_types import RecordId, RequestSchema, ResponseSchema
+from hookline.team.deactivation import (
     DeactivationRequest,
     DeactivationResponse,
-    TeamMemberPath,
-    TeamResponse,
+    deactivate_user,
+    reactivate_user,
 )
-from hookline.users.schemas import ContactDetails, UserRecord
+from hookline.team.members import (
+    TeamMemberRecord,
+    list_team_members,
+    update_contact_details,
+)
 
 blueprint = create_manager_blueprint("team")
+
+
+class TeamMemberPath(RequestSchema):
+    user_id: RecordId
+
+
+class TeamResponse(ResponseSchema):
+    members: list[TeamMemberRecord]
 
 
 @blueprint.get("/team", responses={200: TeamResponse})

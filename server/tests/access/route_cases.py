@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from io import BytesIO
 
-from hookline.database.column_types import generate_id
+from hookline.models.columns import generate_id
 from tests.access.scenario import AGENTS, FOREIGN_CALLERS
 from tests.support.accounts import NEW_PASSWORD
 from tests.support.factories import USER_PASSWORD

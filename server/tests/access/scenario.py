@@ -9,13 +9,12 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from hookline.assignments.models import Assignment
-from hookline.auth.authentication import decode_session_id
-from hookline.auth.models import UserSession
-from hookline.auth.sessions import SESSION_IDLE_TIMEOUT, create_session_token
+from hookline.access.authentication import decode_session_id
+from hookline.access.sessions import SESSION_IDLE_TIMEOUT, create_session_token
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.database.transaction import begin_transaction
+from hookline.database import begin_transaction, db
+from hookline.models.accounts import UserSession
+from hookline.models.assignments import Assignment
 from tests.support import operations
 from tests.support.accounts import (
     extract_invitation_code,

@@ -6,7 +6,7 @@ from zipfile import ZipFile, is_zipfile
 
 from sqlalchemy import select, text
 
-from hookline.database.base import Base, db
+from hookline.database import Base, db
 from tests.support.database import delete_all_rows
 from tests.support.images import list_files
 

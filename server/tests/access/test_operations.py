@@ -5,7 +5,7 @@ from operator import getitem
 import pytest
 
 from hookline.api.schema_types import RECORD_ID_PATTERN
-from hookline.users.models import User
+from hookline.models.accounts import User
 from tests.access.operation_cases import OPERATION_CASES
 from tests.access.route_cases import send_request
 from tests.access.scenario import INVALID_TOKEN_STATES

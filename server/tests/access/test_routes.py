@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from hookline.users.models import User
+from hookline.models.accounts import User
 from tests.access.route_cases import (
     OWN_DATA,
     PUBLIC,

@@ -6,8 +6,8 @@ import pytest
 import socketio
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
+from hookline.changes.notifications import list_rooms
 from hookline.sync.live_updates import MAX_MESSAGE_BYTES
-from hookline.sync.notifications import list_rooms
 from tests.access.route_cases import UNRELATED_CALLERS
 from tests.access.scenario import INVALID_TOKEN_STATES
 from tests.support.operations import build_attempt

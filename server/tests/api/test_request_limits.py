@@ -7,7 +7,7 @@ from hookline.api.request_limits import (
     MAX_PUBLIC_REQUEST_BYTES,
     MAX_REQUEST_BYTES,
 )
-from hookline.database.column_types import generate_id
+from hookline.models.columns import generate_id
 from tests.support.operations import build_damage_item, build_report
 from tests.support.sync import push_operations
 

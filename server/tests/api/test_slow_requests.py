@@ -2,7 +2,7 @@ from io import BytesIO
 
 import pytest
 
-from hookline.database.base import db
+from hookline.database import db
 
 
 class ConnectionCountingStream(BytesIO):

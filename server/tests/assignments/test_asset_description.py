@@ -1,7 +1,7 @@
 import pytest
 
 from hookline.assignments.asset_description import describe_asset
-from hookline.assignments.models import Assignment
+from hookline.models.assignments import Assignment
 
 
 @pytest.mark.parametrize(

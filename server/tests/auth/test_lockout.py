@@ -4,11 +4,11 @@ import pytest
 import time_machine
 from sqlalchemy import func, select
 
-from hookline.auth import credentials
-from hookline.auth.lockout import purge_unknown_usernames
-from hookline.auth.models import UnknownUsername
+from hookline.accounts import credentials
+from hookline.accounts.lockout import purge_unknown_usernames
 from hookline.clock import get_current_time
-from hookline.database.base import db
+from hookline.database import db
+from hookline.models.accounts import UnknownUsername
 from tests.support.accounts import WRONG_PASSWORD, fail_sign_in, sign_in
 from tests.support.concurrency import list_sorted_statuses, run_concurrently
 

@@ -4,9 +4,9 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from hookline.auth.models import UserSession
-from hookline.auth.revocation import purge_expired_sessions
-from hookline.database.base import db
+from hookline.accounts.revocation import purge_expired_sessions
+from hookline.database import db
+from hookline.models.accounts import UserSession
 from tests.support.accounts import get_sync_status
 from tests.support.factories import create_signed_in_client
 

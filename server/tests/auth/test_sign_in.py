@@ -1,7 +1,7 @@
 import pytest
 
-from hookline.auth import credentials, passwords
-from hookline.database.base import db
+from hookline.accounts import credentials, passwords
+from hookline.database import db
 from tests.support.accounts import WRONG_PASSWORD, sign_in
 from tests.support.factories import USER_PASSWORD, create_user_fixture
 from tests.support.statements import record_statements

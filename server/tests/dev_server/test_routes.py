@@ -1,7 +1,7 @@
 import pytest
 
 from dev.server.app import create_dev_app
-from hookline.jobs.celery_app import get_celery_app
+from hookline.jobs import get_celery_app
 from tests.support.accounts import get_sync_status, request_reset, sign_in
 
 

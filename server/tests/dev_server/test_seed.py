@@ -9,15 +9,13 @@ from sqlalchemy import func, select
 
 from dev.server.seed import seed_database
 from dev.server.seed.accounts import ACCOUNTS_PATH
-from hookline.assignments.models import Assignment, AssignmentStatus
-from hookline.database.base import Base, db
-from hookline.database.column_types import UtcDateTime
-from hookline.hold_alerts.models import HoldAlert
-from hookline.photos.models import Photo
-from hookline.police_notifications.models import PoliceNotification
-from hookline.recoveries.models import Recovery
-from hookline.timeline.models import TimelineNote
-from hookline.users.models import User
+from hookline.database import Base, db
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment, AssignmentStatus, TimelineNote
+from hookline.models.columns import UtcDateTime
+from hookline.models.evidence import Photo
+from hookline.models.hold_alerts import HoldAlert
+from hookline.models.towing import PoliceNotification, Recovery
 from tests.support.database import delete_all_rows
 
 ACCOUNTS = json.loads(ACCOUNTS_PATH.read_text())

@@ -6,14 +6,12 @@ import pytest
 from python_calamine import CalamineWorkbook
 from sqlalchemy import update
 
-from hookline import limits
-from hookline.archive import pages
-from hookline.assignments.models import Assignment
-from hookline.attempts.models import Attempt
+from hookline import archive, limits
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.database.column_types import generate_id
-from hookline.database.transaction import begin_transaction
+from hookline.database import begin_transaction, db
+from hookline.models.assignments import Assignment
+from hookline.models.columns import generate_id
+from hookline.models.evidence import Attempt
 from tests.support.spreadsheets import (
     ImportDriver,
     build_csv,
@@ -204,7 +202,7 @@ def test_id_count_over_the_limit_is_refused(manager_client):
 def test_archive_filter_appends_every_page_without_repeats(
     app, monkeypatch, manager_client, assignment_ids
 ):
-    monkeypatch.setattr(pages, "ARCHIVE_PAGE_SIZE", 1)
+    monkeypatch.setattr(archive, "ARCHIVE_PAGE_SIZE", 1)
     archive_assignments(app, assignment_ids)
 
     rows = export_rows(manager_client, assignment_ids[-1:], archive_filter={})

@@ -4,13 +4,12 @@ import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import OperationalError
 
-from hookline.assignments.models import Assignment
+from hookline.changes.transaction import begin_company_transaction
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.database.transaction import begin_transaction
+from hookline.database import begin_transaction, db
 from hookline.imports import execution
-from hookline.sync.company_transaction import begin_company_transaction
-from hookline.users.models import User
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
     create_company_fixture,

@@ -3,13 +3,13 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
-from hookline.database.base import db
-from hookline.imports.models import ImportPreviewRow, ImportSourceRow, SpreadsheetImport
+from hookline.database import db
 from hookline.imports.staging import (
     IMPORT_LIFETIME,
     MAX_STAGED_IMPORTS_PER_USER,
     purge_expired_imports,
 )
+from hookline.models.imports import ImportPreviewRow, ImportSourceRow, SpreadsheetImport
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,

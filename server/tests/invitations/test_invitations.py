@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from hookline.invitations.service import purge_expired_invitations
+from hookline.accounts.invitations import purge_expired_invitations
 from tests.support.accounts import (
     NEW_PASSWORD,
     accept_invitation,

@@ -4,7 +4,7 @@ from unittest.mock import Mock
 
 import pytest
 
-from hookline.password_reset import service
+from hookline.accounts import password_reset
 from tests.support.accounts import (
     NEW_PASSWORD,
     confirm_reset,
@@ -83,7 +83,7 @@ def test_code_allows_five_attempts(
 
 def test_concurrent_guesses_get_five_comparisons(app, agent, wrong_code, monkeypatch):
     compare_digest = Mock(return_value=False)
-    monkeypatch.setattr(service, "hmac", Mock(compare_digest=compare_digest))
+    monkeypatch.setattr(password_reset, "hmac", Mock(compare_digest=compare_digest))
 
     run_concurrently(lambda _: confirm_reset(app, agent.email, wrong_code), range(12))
 

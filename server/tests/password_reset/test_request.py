@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
-from hookline.database.base import db
-from hookline.password_reset.models import PasswordResetCode
-from hookline.password_reset.service import purge_reset_codes
+from hookline.accounts.password_reset import purge_reset_codes
+from hookline.database import db
+from hookline.models.accounts import PasswordResetCode
 from tests.support.accounts import request_reset
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_user_fixture

@@ -5,8 +5,8 @@ import pytest
 from PIL import ExifTags, Image, ImageOps
 
 from hookline import limits
-from hookline.database.base import db
-from hookline.photos.models import Photo
+from hookline.database import db
+from hookline.models.evidence import Photo
 from tests.support.images import (
     create_jpeg,
     create_oriented_jpeg,

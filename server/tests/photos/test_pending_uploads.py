@@ -7,14 +7,10 @@ import time_machine
 from sqlalchemy import delete
 
 from hookline.clock import get_current_time
-from hookline.database.base import db
-from hookline.database.transaction import begin_transaction
-from hookline.photos import upload
-from hookline.photos.models import Photo
-from hookline.photos.pending_uploads import (
-    ABANDONED_UPLOAD_AGE,
-    purge_abandoned_uploads,
-)
+from hookline.database import begin_transaction, db
+from hookline.media import upload
+from hookline.media.pending_uploads import ABANDONED_UPLOAD_AGE, purge_abandoned_uploads
+from hookline.models.evidence import Photo
 from tests.support.images import create_jpeg, list_files, upload_photo
 
 JPEG = create_jpeg()

@@ -7,9 +7,9 @@ from unittest.mock import Mock
 
 import pytest
 
-from hookline.database.column_types import generate_id
-from hookline.photos import upload
-from hookline.photos.storage import write_photo_files
+from hookline.media import upload
+from hookline.media.storage import write_photo_files
+from hookline.models.columns import generate_id
 from tests.support.factories import create_signed_in_client
 from tests.support.images import create_jpeg, list_files, upload_photo
 from tests.support.operations import (
@@ -166,7 +166,7 @@ def test_retry_succeeds_once_the_media_directory_is_remounted(
 def test_full_disk_leaves_no_partial_file(
     agent_client, photo_id, media_directory, monkeypatch
 ):
-    monkeypatch.setattr("hookline.photos.storage.sync_directory", Mock())
+    monkeypatch.setattr("hookline.media.storage.sync_directory", Mock())
     monkeypatch.setattr(os, "fsync", Mock(side_effect=[None, OSError(ENOSPC, "full")]))
 
     response = upload_photo(agent_client, photo_id, JPEG)

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 import pytest
 import requests
 
-from hookline.database.base import db
+from hookline.database import db
 from tests.support.accounts import (
     NEW_PASSWORD,
     WRONG_PASSWORD,

@@ -9,8 +9,8 @@ import pytest
 import requests
 import socketio
 
-from hookline.auth.sessions import create_session_token
-from hookline.sync.notifications import CHANGES_AVAILABLE_EVENT
+from hookline.access.sessions import create_session_token
+from hookline.changes.notifications import CHANGES_AVAILABLE_EVENT
 from tests.resilience.mysql_server import MysqlServer
 from tests.resilience.traffic import AgentTraffic, Traffic
 from tests.support import deployment as deployment_module

@@ -8,10 +8,7 @@ import pytest
 import time_machine
 
 from hookline.clock import get_current_time
-from hookline.photos.pending_uploads import (
-    ABANDONED_UPLOAD_AGE,
-    purge_abandoned_uploads,
-)
+from hookline.media.pending_uploads import ABANDONED_UPLOAD_AGE, purge_abandoned_uploads
 from tests.support.accounts import WRONG_PASSWORD
 from tests.support.concurrency import list_sorted_statuses, run_concurrently
 from tests.support.factories import USER_PASSWORD, create_signed_in_client

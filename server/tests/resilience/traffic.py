@@ -10,7 +10,7 @@ from threading import Event
 import requests
 from PIL import Image
 
-from hookline.auth.sessions import create_session_token
+from hookline.access.sessions import create_session_token
 from tests.support.images import encode_image
 from tests.support.operations import build_assignment, build_attempt, build_photo
 from tests.support.processes import wait_until

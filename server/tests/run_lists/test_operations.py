@@ -1,6 +1,6 @@
 import pytest
 
-from hookline.database.column_types import generate_id
+from hookline.models.columns import generate_id
 from tests.support.operations import (
     build_assignment_delete,
     build_assignment_update,

@@ -6,7 +6,7 @@ from sqlalchemy import make_url, text
 
 from dev.server.database import create_temporary_database
 from dev.server.settings import DevSettings
-from hookline.database.base import Base
+from hookline.database import Base
 
 
 @contextmanager

@@ -4,12 +4,11 @@ from itertools import count
 
 from werkzeug.security import generate_password_hash
 
-from hookline.auth.sessions import create_session_token
-from hookline.companies.models import Company
-from hookline.companies.service import create_company
-from hookline.sync.company_transaction import begin_company_transaction
-from hookline.users.models import User
-from hookline.users.service import add_user
+from hookline.access.sessions import create_session_token
+from hookline.accounts.companies import create_company
+from hookline.accounts.users import add_user
+from hookline.changes.transaction import begin_company_transaction
+from hookline.models.accounts import Company, User
 
 USER_PASSWORD = "fixture-password-1"
 # One PBKDF2 iteration minimizes CPU time; production hashes use scrypt.

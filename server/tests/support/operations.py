@@ -6,7 +6,7 @@ record's id is `operation["record_id"]`.
 
 from itertools import count
 
-from hookline.database.column_types import generate_id
+from hookline.models.columns import generate_id
 
 DEVICE_TIME = "2027-01-08T03:15:00Z"
 VALID_VIN = "1HGCM82633A004352"

@@ -6,8 +6,8 @@ import io
 import openpyxl
 from sqlalchemy import select
 
-from hookline.assignments.models import Assignment
-from hookline.database.base import db
+from hookline.database import db
+from hookline.models.assignments import Assignment
 
 ROW_DEFAULTS = {"Borrower": "Ana Ruiz", "Address": "12 Elm St, Mesa, AZ 85201"}
 PREVIEW_DEFAULTS = {"client_name": "Fixture Finance", "default_asset_type": "car"}

@@ -4,8 +4,7 @@ from contextlib import contextmanager
 
 from sqlalchemy import event
 
-from hookline.database.autocommit import get_autocommit_engine
-from hookline.database.base import db
+from hookline.database import db
 
 
 @contextmanager
@@ -16,11 +15,9 @@ def record_statements(app):
         statements.append(statement)
 
     with app.app_context():
-        engines = [db.engine, get_autocommit_engine()]
-    for engine in engines:
-        event.listen(engine, "before_cursor_execute", record_statement)
+        engine = db.engine
+    event.listen(engine, "before_cursor_execute", record_statement)
     try:
         yield statements
     finally:
-        for engine in engines:
-            event.remove(engine, "before_cursor_execute", record_statement)
+        event.remove(engine, "before_cursor_execute", record_statement)

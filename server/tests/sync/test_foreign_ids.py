@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from hookline.assignments import operations as assignment_operations
+from hookline.assignments import creation as assignment_creation
 from tests.support.operations import (
     build_assignment,
     build_assignment_delete,
@@ -96,7 +96,7 @@ def test_id_that_another_company_commits_first_rejects_only_its_operation(
     manager_client, foreign_manager_client, monkeypatch
 ):
     creation = build_assignment()
-    create_assignments = assignment_operations.create_assignments
+    create_assignments = assignment_creation.create_assignments
 
     def create_after_foreign_commit(*arguments):
         monkeypatch.undo()
@@ -105,7 +105,7 @@ def test_id_that_another_company_commits_first_rejects_only_its_operation(
         create_assignments(*arguments)
 
     monkeypatch.setattr(
-        assignment_operations, "create_assignments", create_after_foreign_commit
+        assignment_creation, "create_assignments", create_after_foreign_commit
     )
 
     body = push_operations(manager_client, creation, build_assignment())

@@ -8,9 +8,9 @@ import pytest
 import websocket
 from redis import Redis
 
-from hookline.auth.authentication import decode_session_id
-from hookline.auth.sessions import create_session_token
-from hookline.sync.notifications import disconnect_sessions
+from hookline.access.authentication import decode_session_id
+from hookline.access.sessions import create_session_token
+from hookline.changes.notifications import disconnect_sessions
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,

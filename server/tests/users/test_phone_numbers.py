@@ -1,6 +1,6 @@
 import pytest
 
-from hookline.users.field_types import normalize_phone_number
+from hookline.accounts.field_types import normalize_phone_number
 
 
 @pytest.mark.parametrize(

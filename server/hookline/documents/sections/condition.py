@@ -1,6 +1,5 @@
 """A submitted condition report, without its confidential property list."""
 
-from hookline.condition_reports.schemas import ConditionReportRecord
 from hookline.documents.layout import theme
 from hookline.documents.layout.blocks import (
     Field,
@@ -11,6 +10,7 @@ from hookline.documents.layout.blocks import (
 from hookline.documents.layout.document import Document, Paragraph
 from hookline.documents.sections.damage import PANEL_HEIGHT, draw_damage
 from hookline.documents.source import DocumentSource
+from hookline.evidence.condition_reports import ConditionReportRecord
 
 UNREADABLE_GAUGE_TEXT = "Could not be read"
 READINGS_AND_FIRST_ROW_HEIGHT = 110

@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 from pathlib import Path
 
-from hookline.condition_reports.models import DamageSeverity
-from hookline.condition_reports.schemas import DamageItemRecord
 from hookline.documents.formatting import format_enum, join_details
 from hookline.documents.layout import theme
 from hookline.documents.layout.blocks import (
@@ -18,6 +16,8 @@ from hookline.documents.layout.document import Box, Document, Paragraph
 from hookline.documents.layout.theme import CONTENT_RIGHT, CONTENT_WIDTH, GAP, MARGIN
 from hookline.documents.sections.photos import get_photo_numbers
 from hookline.documents.source import DocumentSource
+from hookline.evidence.condition_reports import DamageItemRecord
+from hookline.models.evidence import DamageSeverity
 
 DIAGRAM_PATHS_BY_ASSET_TYPE = {
     "car": Path(__file__).with_name("car_top_view.svg"),

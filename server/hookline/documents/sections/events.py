@@ -3,17 +3,17 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from hookline.attempts.schemas import AttemptRecord
-from hookline.confirmations.schemas import AssignmentConfirmationRecord
 from hookline.documents.formatting import format_enum, format_position, join_details
 from hookline.documents.layout import theme
 from hookline.documents.layout.blocks import begin_row, draw_heading, draw_notice
 from hookline.documents.layout.document import Document, Paragraph
 from hookline.documents.source import DocumentSource
-from hookline.police_notifications.schemas import PoliceNotificationRecord
-from hookline.recoveries.schemas import RecoveryRecord
-from hookline.tow_events.schemas import TowEventRecord
-from hookline.vin_verifications.schemas import VinVerificationRecord
+from hookline.evidence.attempts import AttemptRecord
+from hookline.towing.confirmations import AssignmentConfirmationRecord
+from hookline.towing.police_notifications import PoliceNotificationRecord
+from hookline.towing.recoveries import RecoveryRecord
+from hookline.towing.tow_events import TowEventRecord
+from hookline.towing.vin_verifications import VinVerificationRecord
 
 TIME_WIDTH = 140
 MARKER_X = theme.MARGIN + 162

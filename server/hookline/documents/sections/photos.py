@@ -13,8 +13,8 @@ from hookline.documents.layout.figures import (
     draw_figure_section,
 )
 from hookline.documents.source import DocumentSource
-from hookline.photos.models import SHA256_HEX_LENGTH
-from hookline.photos.schemas import PhotoRecord
+from hookline.evidence.photos import PhotoRecord
+from hookline.models.evidence import SHA256_HEX_LENGTH
 
 PHOTO_FRAME = FrameStyle(
     min_height=FIGURE_WIDTH * 9 / 16,

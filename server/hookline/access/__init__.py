@@ -1,0 +1,1 @@
+"""Who calls a route, and which records they may see."""

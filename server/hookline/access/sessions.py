@@ -1,0 +1,88 @@
+"""Create sessions and resolve them to users."""
+
+from datetime import timedelta
+from typing import NamedTuple
+
+from flask_jwt_extended import create_access_token
+from sqlalchemy import bindparam, case, func, select, update
+
+from hookline.api.errors import UnauthenticatedError
+from hookline.clock import get_current_time
+from hookline.database import begin_transaction, db
+from hookline.models.accounts import User, UserSession
+from hookline.models.change_log import AgentChangeSequence, ChangeCounter
+
+SESSION_IDLE_TIMEOUT = timedelta(hours=12)
+LAST_SEEN_WRITE_INTERVAL = timedelta(minutes=1)
+
+OWN_CHANGE_COLUMN = (
+    select(AgentChangeSequence.value)
+    .where(AgentChangeSequence.agent_id == User.id)
+    .scalar_subquery()
+)
+# For a statement that joins a user to their company's counter.
+VISIBLE_CHANGE_COLUMN = case(
+    (User.role == "manager", ChangeCounter.value),
+    else_=func.greatest(
+        ChangeCounter.company_wide_value, func.coalesce(OWN_CHANGE_COLUMN, 0)
+    ),
+)
+
+# Built once, because every request runs it. Most requests are idle pulls, which the
+# change sequences answer without a second statement.
+LIVE_SESSION_STATEMENT = (
+    select(
+        User,
+        UserSession.last_seen_at,
+        ChangeCounter.value,
+        ChangeCounter.company_wide_value,
+        VISIBLE_CHANGE_COLUMN,
+    )
+    .join_from(UserSession, User)
+    .join(ChangeCounter, ChangeCounter.company_id == User.company_id)
+    .where(
+        UserSession.id == bindparam("session_id"),
+        UserSession.revoked_at.is_(None),
+        UserSession.last_seen_at > bindparam("idle_cutoff"),
+        User.active,
+    )
+)
+
+
+class LastSequences(NamedTuple):
+    any_change: int
+    company_wide_change: int
+    visible_change: int
+
+
+class LiveSession(NamedTuple):
+    user: User
+    last_sequences: LastSequences
+
+
+def create_session_token(user: User) -> str:
+    user_session = UserSession(company_id=user.company_id, user_id=user.id)
+    with begin_transaction():
+        db.session.add(user_session)
+    token: str = create_access_token(identity=user_session.id, expires_delta=False)
+    return token
+
+
+def load_live_session(session_id: str) -> LiveSession:
+    """Raise unless the session is live, and record it as seen.
+
+    The transaction ends here: a request holds no connection while its body arrives,
+    and a session's row lock would deadlock with a company lock.
+    """
+    now = get_current_time()
+    parameters = {"session_id": session_id, "idle_cutoff": now - SESSION_IDLE_TIMEOUT}
+    with begin_transaction():
+        row = db.session.execute(LIVE_SESSION_STATEMENT, parameters).one_or_none()
+        if row is None:
+            raise UnauthenticatedError("the session has expired or been revoked")
+        user, last_seen_at, *sequences = row
+        if now - last_seen_at >= LAST_SEEN_WRITE_INTERVAL:
+            db.session.execute(
+                update(UserSession).filter_by(id=session_id).values(last_seen_at=now)
+            )
+    return LiveSession(user, LastSequences(*sequences))

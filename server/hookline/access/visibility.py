@@ -1,0 +1,120 @@
+"""Which records a user may read. Features load records only through this module."""
+
+from sqlalchemy import Select, select
+
+from hookline.api.errors import ForbiddenError, NotFoundError
+from hookline.api.schema_types import is_record_id
+from hookline.database import db
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment
+from hookline.models.evidence import Photo
+from hookline.models.hold_alerts import HoldAlert
+from hookline.models.run_lists import RunList
+
+
+def require_manager(user: User) -> None:
+    if user.role != "manager":
+        raise ForbiddenError(f"role must be manager, got {user.role}")
+
+
+def select_visible_users(user: User) -> Select[User]:
+    return select(User).where(User.company_id == user.company_id)
+
+
+def get_visible_user(user: User, user_id: str) -> User:
+    visible_user = db.session.scalar(
+        select_visible_users(user).where(User.id == user_id)
+    )
+    if visible_user is None:
+        raise NotFoundError("users", user_id)
+    return visible_user
+
+
+def select_visible_assignments(user: User) -> Select[Assignment]:
+    statement = select(Assignment).where(
+        Assignment.company_id == user.company_id, Assignment.deleted_at.is_(None)
+    )
+    if user.role == "manager":
+        return statement
+    return statement.where(Assignment.agent_id == user.id)
+
+
+def find_visible_assignment(user: User, assignment_id: str) -> Assignment | None:
+    if not is_record_id(assignment_id):
+        return None
+    return db.session.scalar(
+        select_visible_assignments(user).where(Assignment.id == assignment_id)
+    )
+
+
+def get_visible_assignment(user: User, assignment_id: str) -> Assignment:
+    assignment = find_visible_assignment(user, assignment_id)
+    if assignment is None:
+        raise NotFoundError("assignments", assignment_id)
+    return assignment
+
+
+def find_former_assignment(user: User, assignment_id: str) -> Assignment | None:
+    """Return an assignment that `user` once held, even if reassigned or deleted since.
+
+    It is for recording the user's late work. Never send it to that user.
+    """
+    if not is_record_id(assignment_id):
+        return None
+    return db.session.scalar(
+        select(Assignment).where(
+            Assignment.company_id == user.company_id,
+            Assignment.id == assignment_id,
+            Assignment.revisions.any(agent_id=user.id),
+        )
+    )
+
+
+def get_visible_photo(user: User, photo_id: str) -> Photo:
+    if not is_record_id(photo_id):
+        raise NotFoundError("photos", photo_id)
+    is_visible = (
+        select_visible_assignments(user)
+        .where(Assignment.id == Photo.assignment_id)
+        .exists()
+    )
+    photo = db.session.scalar(select(Photo).where(Photo.id == photo_id, is_visible))
+    if photo is None:
+        raise NotFoundError("photos", photo_id)
+    return photo
+
+
+def get_authored_photo(user: User, photo_id: str) -> Photo:
+    """Return the current row, even if its assignment has since been reassigned."""
+    photo = db.session.scalar(
+        select(Photo)
+        .where(Photo.id == photo_id, Photo.created_by == user.id)
+        .execution_options(populate_existing=True)
+    )
+    if photo is None:
+        visible_photo = get_visible_photo(user, photo_id)
+        raise ForbiddenError(f"only its author may upload photo {visible_photo.id}")
+    return photo
+
+
+def select_visible_run_lists(user: User) -> Select[RunList]:
+    statement = select(RunList).where(RunList.company_id == user.company_id)
+    if user.role == "manager":
+        return statement
+    return statement.where(RunList.agent_id == user.id)
+
+
+def select_visible_hold_alerts(user: User) -> Select[HoldAlert]:
+    statement = select(HoldAlert).where(HoldAlert.company_id == user.company_id)
+    if user.role == "manager":
+        return statement
+    return statement.where(HoldAlert.agent_id == user.id)
+
+
+def get_visible_hold_alert(user: User, alert_id: str) -> HoldAlert:
+    alert = db.session.scalar(
+        select_visible_hold_alerts(user).where(HoldAlert.id == alert_id)
+    )
+    if alert is None:
+        raise NotFoundError("hold_alerts", alert_id)
+    return alert

@@ -1,0 +1,1 @@
+"""Companies, users, sign-in, invitations and password reset."""

@@ -1,0 +1,109 @@
+"""Create companies and change their settings."""
+
+from collections.abc import Iterable
+from datetime import datetime
+from functools import cache
+from typing import Annotated
+from zoneinfo import available_timezones
+
+from flask import Response
+from pydantic import AfterValidator, Field
+
+from hookline.access.authentication import get_current_user
+from hookline.access.blueprints import create_manager_blueprint
+from hookline.accounts.field_types import PhoneNumber
+from hookline.accounts.users import add_user
+from hookline.api.responses import create_json_response
+from hookline.api.schema_types import (
+    Address,
+    Identifier,
+    RequestSchema,
+    RequiredAddress,
+    RequiredName,
+    ResponseSchema,
+)
+from hookline.changes.transaction import begin_company_transaction
+from hookline.database import db
+from hookline.models.accounts import Company, User
+from hookline.models.change_log import ChangeCounter
+
+MAX_STORAGE_LOT_COUNT = 50
+MAX_POLICE_DEADLINE_MINUTES = 72 * 60
+MAX_REPORT_FOOTER_LENGTH = 500
+
+blueprint = create_manager_blueprint("company")
+
+
+@cache
+def list_time_zone_names() -> set[str]:
+    # The operating system's database has these two entries, which phones do not know.
+    return available_timezones() - {"Factory", "localtime"}
+
+
+def require_known_time_zone(name: str) -> str:
+    if name not in list_time_zone_names():
+        raise ValueError(f"time_zone must be an IANA time zone name, got {name!r}")
+    return name
+
+
+def remove_duplicates(values: list[str]) -> list[str]:
+    return list(dict.fromkeys(values))
+
+
+TimeZoneName = Annotated[Identifier, AfterValidator(require_known_time_zone)]
+
+
+class CompanyUpdateRequest(RequestSchema):
+    name: RequiredName
+    office_phone: PhoneNumber | None
+    address: Address
+    licence_number: Identifier
+    time_zone: TimeZoneName
+    storage_lots: Annotated[
+        list[RequiredAddress],
+        Field(max_length=MAX_STORAGE_LOT_COUNT),
+        AfterValidator(remove_duplicates),
+    ]
+    police_deadline_minutes: int = Field(ge=1, le=MAX_POLICE_DEADLINE_MINUTES)
+    report_footer_text: str = Field(max_length=MAX_REPORT_FOOTER_LENGTH)
+
+
+class CompanyRecord(ResponseSchema):
+    id: str
+    name: str
+    created_at: datetime
+    office_phone: str | None
+    address: str
+    licence_number: str
+    time_zone: str
+    storage_lots: list[str]
+    police_deadline_minutes: int
+    report_footer_text: str
+
+
+def create_company(company: Company, users: Iterable[User]) -> None:
+    """Store `company` with its first `users` in one transaction, and set their ids."""
+    db.session.add(company)
+    db.session.flush()
+    db.session.add(ChangeCounter(company_id=company.id))
+    with begin_company_transaction(company.id) as transaction:
+        transaction.mark_changed(company)
+        for user in users:
+            user.company_id = company.id
+            add_user(transaction, user)
+
+
+def update_company(company_id: str, changes: CompanyUpdateRequest) -> Company:
+    with begin_company_transaction(company_id) as transaction:
+        company = db.session.get_one(Company, company_id)
+        for field_name, value in changes:
+            setattr(company, field_name, value)
+        transaction.mark_changed(company)
+    return company
+
+
+@blueprint.put("/company", responses={200: CompanyRecord})
+def replace_company_settings(body: CompanyUpdateRequest) -> Response:
+    """Replace the settings of the caller's company."""
+    company = update_company(get_current_user().company_id, body)
+    return create_json_response(CompanyRecord.model_validate(company))

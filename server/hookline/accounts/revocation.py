@@ -1,0 +1,64 @@
+"""Revoke sessions, and purge expired ones."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy.orm import aliased
+
+from hookline.access.sessions import SESSION_IDLE_TIMEOUT
+from hookline.changes.notifications import disconnect_sessions
+from hookline.clock import get_current_time
+from hookline.database import begin_transaction, db
+from hookline.models.accounts import User, UserSession
+
+
+def revoke_session(session_id: str) -> None:
+    with begin_transaction():
+        session_ids = _revoke_sessions(UserSession.id == session_id)
+    disconnect_sessions(session_ids)
+
+
+def revoke_all_sessions() -> int:
+    """For use while the server is stopped, so no socket needs disconnecting."""
+    with begin_transaction():
+        return len(_revoke_sessions())
+
+
+def revoke_user_sessions(
+    user: User, *, excluded_session_id: str | None = None
+) -> Sequence[str]:
+    """Revoke in the caller's transaction; return the ids to disconnect after it."""
+    return _revoke_sessions(
+        UserSession.company_id == user.company_id,
+        UserSession.user_id == user.id,
+        UserSession.id != excluded_session_id,
+    )
+
+
+def purge_expired_sessions() -> None:
+    """Each user's latest session stays, because it holds their last sync time."""
+    later_session = aliased(UserSession)
+    with begin_transaction():
+        session_ids = db.session.scalars(
+            select(UserSession.id).where(
+                UserSession.last_seen_at < get_current_time() - SESSION_IDLE_TIMEOUT,
+                exists().where(
+                    later_session.company_id == UserSession.company_id,
+                    later_session.user_id == UserSession.user_id,
+                    later_session.last_seen_at > UserSession.last_seen_at,
+                ),
+            )
+        ).all()
+        db.session.execute(delete(UserSession).where(UserSession.id.in_(session_ids)))
+
+
+def _revoke_sessions(*conditions: ColumnElement[bool]) -> Sequence[str]:
+    session_ids = db.session.scalars(
+        select(UserSession.id).where(UserSession.revoked_at.is_(None), *conditions)
+    ).all()
+    db.session.execute(
+        update(UserSession)
+        .where(UserSession.id.in_(session_ids))
+        .values(revoked_at=get_current_time())
+    )
+    return session_ids

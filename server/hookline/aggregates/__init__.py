@@ -1,0 +1,1 @@
+"""Read assignments, run lists and hold alerts with all their records."""

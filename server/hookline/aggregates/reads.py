@@ -1,0 +1,198 @@
+"""Read aggregates in bulk, as JSON that MySQL builds.
+
+PyMySQL decodes each column in Python, so ORM objects would make a first sync several
+times slower. A schema's fields select the model's columns and relationships of the
+same name, and the result equals `schema.model_validate(orm_object)`.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection
+from dataclasses import dataclass
+from functools import cache
+from operator import itemgetter
+from typing import TypeVar, get_args
+
+from pydantic import BaseModel
+from pydantic_core import from_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    String,
+    bindparam,
+    func,
+    literal,
+    select,
+    union_all,
+)
+from sqlalchemy.orm import RelationshipProperty
+
+from hookline.access.visibility import select_visible_assignments
+from hookline.aggregates.schemas import AssignmentAggregate
+from hookline.api.errors import NotFoundError
+from hookline.api.schema_types import is_record_id
+from hookline.database import Base, db
+from hookline.models.accounts import User
+from hookline.models.columns import UUID_TYPE, UtcDateTime
+
+Model = TypeVar("Model", bound=Base)
+Schema = TypeVar("Schema", bound=BaseModel)
+RowValues = dict[str, object]
+
+
+@dataclass(frozen=True)
+class ChildField:
+    """A schema field that a relationship fills."""
+
+    name: str
+    model: type[Base]
+    schema: type[BaseModel]
+    parent_id_column: str
+    order_columns: list[str]
+    is_list: bool
+
+
+def get_assignment_aggregate(user: User, assignment_id: str) -> AssignmentAggregate:
+    valid_ids = [assignment_id] if is_record_id(assignment_id) else []
+    aggregates = load_assignment_aggregates(user, valid_ids)
+    if not aggregates:
+        raise NotFoundError("assignments", assignment_id)
+    return aggregates[0]
+
+
+def load_assignment_aggregates(
+    user: User, ids: Collection[str]
+) -> list[AssignmentAggregate]:
+    return load_aggregates(
+        user, AssignmentAggregate, select_visible_assignments(user), ids
+    )
+
+
+def load_aggregates(
+    user: User, schema: type[Schema], visible_rows: Select[Model], ids: Collection[str]
+) -> list[Schema]:
+    """Return those of `visible_rows` that `ids` names, in change order.
+
+    Parents are read before their children. An aggregate that changes in between
+    therefore carries its earlier `change_sequence`, and the next pull replaces it.
+    """
+    if not ids:
+        return []
+    model = visible_rows.column_descriptions[0]["entity"]
+    statement = visible_rows.with_only_columns(build_json_array(model, schema))
+    documents = db.session.scalars(statement.where(model.id.in_(ids)))
+    rows = parse_rows(model, schema, documents.all())
+    rows.sort(key=itemgetter("change_sequence"))
+    attach_children(user.company_id, model, schema, rows)
+    return [schema.model_validate(row) for row in rows]
+
+
+def attach_children(
+    company_id: str, model: type[Base], schema: type[BaseModel], rows: list[RowValues]
+) -> None:
+    """Fill the child fields of `rows`, with one query for each level of nesting."""
+    fields = list_child_fields(model, schema)
+    if not rows or not fields:
+        return
+    parameters = {"company_id": company_id, "parent_ids": [row["id"] for row in rows]}
+    documents_by_field = defaultdict(list)
+    for name, document in db.session.execute(
+        build_children_statement(model, schema), parameters
+    ):
+        documents_by_field[name].append(document)
+    for field in fields:
+        child_rows = parse_rows(
+            field.model, field.schema, documents_by_field[field.name]
+        )
+        attach_children(company_id, field.model, field.schema, child_rows)
+        fill_field(rows, field, child_rows)
+
+
+def fill_field(
+    rows: list[RowValues], field: ChildField, child_rows: list[RowValues]
+) -> None:
+    if field.is_list:
+        child_rows.sort(key=itemgetter(*field.order_columns))
+    children_by_parent_id = defaultdict(list)
+    for child_row in child_rows:
+        children_by_parent_id[child_row[field.parent_id_column]].append(child_row)
+    for row in rows:
+        children = children_by_parent_id[row["id"]]
+        row[field.name] = children if field.is_list else next(iter(children), None)
+
+
+def parse_rows(
+    model: type[Base], schema: type[BaseModel], documents: Collection[str]
+) -> list[RowValues]:
+    names = list_column_names(model, schema)
+    return [dict(zip(names, from_json(text), strict=True)) for text in documents]
+
+
+@cache
+def list_column_names(model: type[Base], schema: type[BaseModel]) -> list[str]:
+    """`position` orders the rows of a model even where its schema omits it."""
+    names = {*schema.model_fields, "position"}
+    return [column.key for column in model.__table__.c if column.key in names]
+
+
+@cache
+def list_child_fields(model: type[Base], schema: type[BaseModel]) -> list[ChildField]:
+    return [
+        describe_child_field(relationship, schema)
+        for relationship in model.__mapper__.relationships
+        if relationship.key in schema.model_fields
+    ]
+
+
+def describe_child_field(
+    relationship: RelationshipProperty[Base], schema: type[BaseModel]
+) -> ChildField:
+    child_columns = {
+        parent.key: child.key for parent, child in relationship.synchronize_pairs
+    }
+    return ChildField(
+        name=relationship.key,
+        model=relationship.mapper.class_,
+        # The annotation is `list[Record]` or `Record | None`.
+        schema=get_args(schema.model_fields[relationship.key].annotation)[0],
+        parent_id_column=str(child_columns["id"]),
+        order_columns=[str(column.key) for column in relationship.order_by or ()],
+        is_list=bool(relationship.uselist),
+    )
+
+
+@cache
+def build_children_statement(
+    model: type[Base], schema: type[BaseModel]
+) -> CompoundSelect[str, str]:
+    company_id = bindparam("company_id", type_=UUID_TYPE)
+    parent_ids = bindparam("parent_ids", type_=UUID_TYPE, expanding=True)
+    return union_all(
+        *(
+            select(
+                literal(field.name), build_json_array(field.model, field.schema)
+            ).where(
+                field.model.__table__.c.company_id == company_id,
+                field.model.__table__.c[field.parent_id_column].in_(parent_ids),
+            )
+            for field in list_child_fields(model, schema)
+        )
+    )
+
+
+@cache
+def build_json_array(model: type[Base], schema: type[BaseModel]) -> ColumnElement[str]:
+    columns = [model.__table__.c[name] for name in list_column_names(model, schema)]
+    return func.json_array(*map(build_json_value, columns), type_=String)
+
+
+def build_json_value(
+    column: ColumnElement[object],
+) -> ColumnElement[object] | ColumnElement[str]:
+    if isinstance(column.type, UtcDateTime):
+        return func.concat(column, "Z")
+    if isinstance(column.type, JSON):
+        # MariaDB stores JSON as text, which it could otherwise quote as a string.
+        return func.json_extract(column, "$")
+    return column

@@ -1,0 +1,30 @@
+"""The assignment aggregate: the unit in which an assignment syncs."""
+
+from hookline.assignments.schemas import AssignmentRecord
+from hookline.assignments.status_transitions import StatusEventRecord
+from hookline.assignments.timeline import TimelineNoteRecord
+from hookline.evidence.attempts import AttemptRecord
+from hookline.evidence.condition_reports import ConditionReportRecord
+from hookline.evidence.photos import PhotoRecord
+from hookline.evidence.signatures import SignatureRecord
+from hookline.towing.confirmations import AssignmentConfirmationRecord
+from hookline.towing.police_notifications import PoliceNotificationRecord
+from hookline.towing.recoveries import RecoveryRecord
+from hookline.towing.tow_events import TowEventRecord
+from hookline.towing.vin_verifications import VinVerificationRecord
+
+
+class AssignmentAggregate(AssignmentRecord):
+    """Each list is in the order that the server received it, oldest first."""
+
+    status_events: list[StatusEventRecord]
+    timeline_notes: list[TimelineNoteRecord]
+    attempts: list[AttemptRecord]
+    photos: list[PhotoRecord]
+    condition_reports: list[ConditionReportRecord]
+    signatures: list[SignatureRecord]
+    recovery: RecoveryRecord | None
+    assignment_confirmations: list[AssignmentConfirmationRecord]
+    tow_events: list[TowEventRecord]
+    vin_verifications: list[VinVerificationRecord]
+    police_notifications: list[PoliceNotificationRecord]

@@ -1,0 +1,119 @@
+"""List and search the Closed assignments that phones no longer keep."""
+
+from flask import Response
+from pydantic import Field
+from sqlalchemy import ColumnElement, Select, and_, func, or_, true
+
+from hookline.access.authentication import get_current_user
+from hookline.access.blueprints import create_authenticated_blueprint
+from hookline.access.visibility import (
+    find_visible_assignment,
+    select_visible_assignments,
+)
+from hookline.aggregates.reads import load_assignment_aggregates
+from hookline.aggregates.schemas import AssignmentAggregate
+from hookline.api.errors import InvalidFieldsError
+from hookline.api.responses import create_json_response
+from hookline.api.schema_types import (
+    Name,
+    QuerySchema,
+    RecordId,
+    RequestSchema,
+    ResponseSchema,
+)
+from hookline.assignments.search_text import NAME_SEPARATOR, normalize_text, split_name
+from hookline.changes.retention import get_retention_cutoff
+from hookline.database import db
+from hookline.models.accounts import User
+from hookline.models.assignments import Assignment
+
+blueprint = create_authenticated_blueprint("archive")
+
+ARCHIVE_PAGE_SIZE = 25
+
+
+class ArchiveFilter(RequestSchema):
+    search: Name = Field(
+        default="",
+        description="Part of a case number, VIN, plate, serial number or debtor name",
+    )
+    agent_id: RecordId | None = None
+    client_name: Name | None = Field(
+        default=None, description="The whole name, in any letter case"
+    )
+
+
+class ArchiveQuery(ArchiveFilter, QuerySchema):
+    cursor: RecordId | None = Field(
+        default=None, description="The previous page's next_cursor"
+    )
+
+
+class ArchivePage(ResponseSchema):
+    """The most recently closed come first. `next_cursor` is null on the last page."""
+
+    assignments: list[AssignmentAggregate]
+    next_cursor: str | None
+
+
+@blueprint.get("/archive/assignments", responses={200: ArchivePage})
+def list_archived_assignments(query: ArchiveQuery) -> Response:
+    """Return one page of the assignments that were closed over 30 days ago."""
+    return create_json_response(load_archive_page(get_current_user(), query))
+
+
+def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str]:
+    """Select the ids that match `archive_filter`, the most recently closed first."""
+    statement = (
+        select_visible_assignments(user)
+        .with_only_columns(Assignment.id)
+        .where(
+            Assignment.closed_at <= get_retention_cutoff(),
+            build_search_condition(archive_filter.search),
+        )
+        .order_by(Assignment.closed_at.desc(), Assignment.id.desc())
+    )
+    if archive_filter.agent_id is not None:
+        statement = statement.where(Assignment.agent_id == archive_filter.agent_id)
+    if archive_filter.client_name is not None:
+        statement = statement.where(
+            Assignment.client_name == archive_filter.client_name
+        )
+    return statement
+
+
+def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
+    statement = select_archived_ids(user, query).limit(ARCHIVE_PAGE_SIZE + 1)
+    if query.cursor is not None:
+        statement = statement.where(build_cursor_condition(user, query.cursor))
+    matching_ids = db.session.scalars(statement).all()
+    page_ids = matching_ids[:ARCHIVE_PAGE_SIZE]
+    aggregates = load_assignment_aggregates(user, page_ids)
+    return ArchivePage(
+        assignments=sorted(aggregates, key=lambda record: page_ids.index(record.id)),
+        next_cursor=page_ids[-1] if len(matching_ids) > ARCHIVE_PAGE_SIZE else None,
+    )
+
+
+def build_cursor_condition(user: User, cursor: str) -> ColumnElement[bool]:
+    """Continue after the assignment whose id is `cursor`; its sort key is final."""
+    cursor_row = find_visible_assignment(user, cursor)
+    if cursor_row is None or cursor_row.closed_at is None:
+        raise InvalidFieldsError({"cursor": f"must be a next_cursor, got {cursor}"})
+    return and_(
+        Assignment.closed_at <= cursor_row.closed_at,
+        or_(Assignment.closed_at < cursor_row.closed_at, Assignment.id < cursor_row.id),
+    )
+
+
+def build_search_condition(search: str) -> ColumnElement[bool]:
+    """Match `search` within one identifier, or all its words within the debtor name."""
+    whole_text = normalize_text(search)
+    if not whole_text:
+        return true()
+    words = split_name(search) or [whole_text]
+    name_text = func.substring_index(Assignment.search_text, NAME_SEPARATOR, -1)
+    return or_(
+        func.instr(Assignment.search_text, whole_text) > 0,
+        and_(*(func.instr(name_text, word) > 0 for word in words)),
+    )

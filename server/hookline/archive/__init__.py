@@ -1,1 +1,0 @@
-"""Search of the Closed assignments that phones no longer keep."""

@@ -1,0 +1,38 @@
+"""Build the text that an archive search matches."""
+
+import re
+import unicodedata
+
+from hookline.models.assignments import MAX_SEARCH_TEXT_LENGTH, Assignment
+
+# In `search_text`, identifiers come before this separator and name words after it.
+NAME_SEPARATOR = "\n"
+# Whitespace, hyphens and dashes, apostrophes, and the accents that NFKD splits off.
+IGNORED_CHARACTERS = re.compile(r"[\s\-\u2010-\u2015'\u2019\u0300-\u036f]")
+
+
+def normalize_text(text: str) -> str:
+    return IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text).casefold())
+
+
+def split_name(name: str) -> list[str]:
+    words = map(normalize_text, name.replace(",", " ").split())
+    return [word for word in words if word]
+
+
+def build_search_text(assignment: Assignment) -> str:
+    identifiers = filter(
+        None,
+        [
+            assignment.case_number,
+            assignment.vin,
+            assignment.plate,
+            assignment.serial_number,
+        ],
+    )
+    search_text = (
+        " ".join(map(normalize_text, identifiers))
+        + NAME_SEPARATOR
+        + " ".join(split_name(assignment.debtor_name))
+    )
+    return search_text[:MAX_SEARCH_TEXT_LENGTH]

@@ -1,1 +1,0 @@
-"""Attempts to locate an asset."""

@@ -1,0 +1,1 @@
+"""The change log: the company transaction, operations and their notifications."""

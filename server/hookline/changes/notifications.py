@@ -1,0 +1,53 @@
+"""Send Socket.IO messages after a commit.
+
+Each is sent from a background task, so an unreachable Redis delays no request. A
+message lost that way is harmless, because phones also pull on a timer.
+"""
+
+from collections.abc import Iterable
+
+from flask import current_app
+from flask_socketio import SocketIO
+
+from hookline.models.accounts import User
+
+CHANGES_AVAILABLE_EVENT = "changes_available"
+
+
+def list_rooms(user: User, session_id: str) -> list[str]:
+    """Return the rooms that a socket of `user` joins."""
+    role_room = (
+        f"managers:{user.company_id}" if user.role == "manager" else f"agent:{user.id}"
+    )
+    return [f"session:{session_id}", f"company:{user.company_id}", role_room]
+
+
+def notify_company(company_id: str) -> None:
+    emit_changes_available([f"company:{company_id}"])
+
+
+def notify_managers_and_agents(company_id: str, agent_ids: Iterable[str]) -> None:
+    agent_rooms = [f"agent:{agent_id}" for agent_id in agent_ids]
+    emit_changes_available([*agent_rooms, f"managers:{company_id}"])
+
+
+def emit_changes_available(rooms: list[str]) -> None:
+    if socketio := find_socketio():
+        # The stubs omit that `to` takes a list, which costs one Redis message.
+        socketio.start_background_task(
+            socketio.emit,
+            CHANGES_AVAILABLE_EVENT,
+            to=rooms,  # type: ignore[arg-type]
+        )
+
+
+def disconnect_sessions(session_ids: Iterable[str]) -> None:
+    """Disconnect the sockets of the given sessions, on every worker."""
+    if socketio := find_socketio():
+        for session_id in session_ids:
+            socketio.start_background_task(socketio.close_room, f"session:{session_id}")
+
+
+def find_socketio() -> SocketIO | None:
+    socketio: SocketIO | None = current_app.extensions.get("socketio")
+    return socketio

@@ -1,0 +1,132 @@
+"""The transaction in which every synced record is written."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from sqlalchemy.dialects.mysql import insert
+
+from hookline.changes.notifications import notify_company, notify_managers_and_agents
+from hookline.database import begin_transaction, db
+from hookline.models.accounts import Company, User
+from hookline.models.assignments import Assignment
+from hookline.models.change_log import AgentChangeSequence, ChangeCounter, Tombstone
+from hookline.models.hold_alerts import HoldAlert
+from hookline.models.run_lists import RunList
+
+AggregateRoot = Assignment | RunList | HoldAlert
+# Every phone of the company receives the rows of these tables.
+COMPANY_WIDE_TABLES = ("companies", "users")
+
+AGENT_SEQUENCE_INSERT = insert(AgentChangeSequence)
+AGENT_SEQUENCE_UPSERT = AGENT_SEQUENCE_INSERT.on_duplicate_key_update(
+    value=AGENT_SEQUENCE_INSERT.inserted.value
+)
+
+
+class AggregateKey(NamedTuple):
+    table: str
+    record_id: str
+
+
+class Change(NamedTuple):
+    sequence: int
+    key: AggregateKey
+    # The agent who receives the change, besides the managers.
+    agent_id: str | None
+
+
+class CompanyTransaction:
+    def __init__(self, counter: ChangeCounter) -> None:
+        self.changes: list[Change] = []
+        self._counter = counter
+
+    def mark_changed(self, record: AggregateRoot | User | Company) -> None:
+        """Give `record` the next change sequence, so that phones pull it again."""
+        agent_id = record.agent_id if isinstance(record, AggregateRoot) else None
+        key = AggregateKey(record.__tablename__, record.id)
+        record.change_sequence = self.allocate_sequence(key, agent_id)
+
+    def add_tombstone(self, record: AggregateRoot, *, is_deletion: bool) -> None:
+        """Remove `record` from its agent's phone, and from managers' if deleted."""
+        key = AggregateKey(record.__tablename__, record.id)
+        db.session.add(
+            Tombstone(
+                company_id=record.company_id,
+                change_sequence=self.allocate_sequence(key, record.agent_id),
+                table=key.table,
+                record_id=key.record_id,
+                agent_id=record.agent_id,
+                is_deletion=is_deletion,
+            )
+        )
+
+    def allocate_sequence(self, key: AggregateKey, agent_id: str | None) -> int:
+        sequence = self._counter.value + len(self.changes) + 1
+        self.changes.append(Change(sequence, key, agent_id))
+        return sequence
+
+    @contextmanager
+    def begin_savepoint(self) -> Iterator[None]:
+        """Roll back the block's rows and changes if it raises."""
+        change_count = len(self.changes)
+        try:
+            with db.session.begin_nested():
+                yield
+        except Exception:
+            del self.changes[change_count:]
+            raise
+
+
+@dataclass(frozen=True)
+class ChangeContext:
+    """Who makes a change, and in which transaction."""
+
+    transaction: CompanyTransaction
+    user: User
+    # None for a change made outside the sync queue; it conflicts with every device.
+    device_id: str | None = None
+
+
+@contextmanager
+def begin_company_transaction(company_id: str) -> Iterator[CompanyTransaction]:
+    """Lock the company's change counter, so that sequence order is commit order.
+
+    Load the records to change inside the block, and do no file, image or network
+    work in it. The affected users' sockets are notified after the commit.
+    """
+    with begin_transaction():
+        counter = db.session.get_one(
+            ChangeCounter, company_id, with_for_update=True, populate_existing=True
+        )
+        transaction = CompanyTransaction(counter)
+        yield transaction
+        store_sequences(counter, transaction.changes)
+    notify_affected_users(company_id, transaction.changes)
+
+
+def store_sequences(counter: ChangeCounter, changes: list[Change]) -> None:
+    sequences_by_agent_id = {}
+    for change in changes:
+        counter.value = change.sequence
+        if change.key.table in COMPANY_WIDE_TABLES:
+            counter.company_wide_value = change.sequence
+        if change.agent_id is not None:
+            sequences_by_agent_id[change.agent_id] = change.sequence
+    if sequences_by_agent_id:
+        db.session.execute(
+            AGENT_SEQUENCE_UPSERT,
+            [
+                {"agent_id": agent_id, "value": sequence}
+                for agent_id, sequence in sequences_by_agent_id.items()
+            ],
+        )
+
+
+def notify_affected_users(company_id: str, changes: list[Change]) -> None:
+    if any(change.key.table in COMPANY_WIDE_TABLES for change in changes):
+        notify_company(company_id)
+    elif changes:
+        agent_ids = {change.agent_id for change in changes if change.agent_id}
+        notify_managers_and_agents(company_id, agent_ids)

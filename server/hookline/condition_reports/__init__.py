@@ -1,1 +1,0 @@
-"""Condition reports and their damage items."""

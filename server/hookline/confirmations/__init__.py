@@ -1,1 +1,0 @@
-"""Confirmations that an assignment is still active."""

@@ -1,1 +1,0 @@
-"""SQLAlchemy set-up, column types and the transaction boundary."""

@@ -1,0 +1,1 @@
+"""Attempts, photos, condition reports and signatures."""

@@ -1,1 +1,0 @@
-"""The health check for load balancers and monitors."""

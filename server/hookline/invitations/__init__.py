@@ -1,1 +1,0 @@
-"""Invitations, through which every user but the first joins a company."""

@@ -1,0 +1,89 @@
+"""The Celery application: its broker, tasks and schedule."""
+
+from datetime import timedelta
+from functools import wraps
+
+from celery import Celery
+from flask import Flask
+from sqlalchemy.exc import OperationalError
+
+from hookline.accounts.invitations import purge_expired_invitations
+from hookline.accounts.lockout import purge_unknown_usernames
+from hookline.accounts.password_reset import issue_reset_codes, purge_reset_codes
+from hookline.accounts.revocation import purge_expired_sessions
+from hookline.hold_alerts.sms_escalation import (
+    SCAN_INTERVAL,
+    scan_hold_alerts,
+    send_hold_alert_sms,
+)
+from hookline.imports.staging import purge_expired_imports
+from hookline.job_queue import Job, get_task_name
+from hookline.media.pending_uploads import purge_abandoned_uploads
+from hookline.messaging.delivery import deliver_message
+from hookline.messaging.senders import DeliveryError
+from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
+
+PURGE_INTERVAL = timedelta(hours=1)
+# Discards the runs that accumulate while no worker is running.
+SCHEDULED_JOB_EXPIRY_SECONDS = 60
+MAX_RETRY_COUNT = 20
+MAX_RETRY_DELAY_SECONDS = 300
+
+QUEUED_JOBS: list[Job] = [deliver_message, issue_reset_codes, send_hold_alert_sms]
+SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
+    purge_abandoned_uploads: PURGE_INTERVAL,
+    purge_expired_imports: PURGE_INTERVAL,
+    purge_expired_invitations: PURGE_INTERVAL,
+    purge_expired_sessions: PURGE_INTERVAL,
+    purge_reset_codes: PURGE_INTERVAL,
+    purge_unknown_usernames: PURGE_INTERVAL,
+    scan_hold_alerts: SCAN_INTERVAL,
+}
+
+
+def register_jobs(app: Flask, settings: Settings) -> None:
+    celery = Celery("hookline", set_as_current=False)
+    celery.conf.update(
+        broker_url=settings.get_redis_url() or "memory://localhost",
+        broker_connection_max_retries=None,
+        # A request that cannot queue its job fails at once, and the user retries.
+        task_publish_retry=False,
+        broker_transport_options={
+            "max_retries": 0,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        task_ignore_result=True,
+    )
+    for job in QUEUED_JOBS:
+        celery.task(
+            name=get_task_name(job),
+            shared=False,
+            autoretry_for=(DeliveryError, OperationalError),
+            max_retries=MAX_RETRY_COUNT,
+            retry_backoff=True,
+            retry_backoff_max=MAX_RETRY_DELAY_SECONDS,
+        )(_wrap_in_app_context(app, job))
+    for job, interval in SCHEDULED_JOB_INTERVALS.items():
+        name = get_task_name(job)
+        celery.task(name=name, shared=False)(_wrap_in_app_context(app, job))
+        celery.conf.beat_schedule[name] = {
+            "task": name,
+            "schedule": interval,
+            "options": {"expires": SCHEDULED_JOB_EXPIRY_SECONDS},
+        }
+    app.extensions["celery"] = celery
+
+
+def get_celery_app(app: Flask) -> Celery:
+    celery: Celery = app.extensions["celery"]
+    return celery
+
+
+def _wrap_in_app_context(app: Flask, job: Job) -> Job:
+    @wraps(job)
+    def run_job(*arguments: str) -> None:
+        with app.app_context():
+            job(*arguments)
+
+    return run_job

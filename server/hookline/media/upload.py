@@ -1,0 +1,58 @@
+"""Attach an uploaded file to its photo record, exactly once."""
+
+from hookline.access.visibility import get_authored_photo
+from hookline.api.errors import ApiError
+from hookline.blocking import run_in_thread_pool
+from hookline.changes.transaction import begin_company_transaction
+from hookline.database import begin_transaction
+from hookline.media.images import ProcessedImage, process_image
+from hookline.media.pending_uploads import PendingUpload, begin_upload, finish_upload
+from hookline.media.storage import (
+    convert_storage_errors,
+    get_photo_paths,
+    write_photo_files,
+)
+from hookline.models.accounts import User
+from hookline.models.columns import generate_id
+
+
+def store_photo_file(user: User, photo_id: str, content: bytes) -> str:
+    """Return the photo's `remote_id`. A repeat gets that of the first upload."""
+    # Ending the transaction frees the database connection during the image work.
+    with begin_transaction():
+        photo = get_authored_photo(user, photo_id)
+    if photo.remote_id is not None:
+        return photo.remote_id
+
+    image = run_in_thread_pool(process_image, content)
+    upload = PendingUpload(user.company_id, photo_id, remote_id=generate_id())
+    with convert_storage_errors():
+        begin_upload(upload)
+        # After a database error the commit may have succeeded, so the upload stays
+        # pending until `purge_abandoned_uploads` can read its outcome.
+        try:
+            write_upload(upload, image)
+            remote_id = record_upload(user, photo_id, upload.remote_id, image.sha256)
+        except ApiError:
+            finish_upload(upload, stored_remote_id=None)
+            raise
+        finish_upload(upload, remote_id)
+    return remote_id
+
+
+def write_upload(upload: PendingUpload, image: ProcessedImage) -> None:
+    paths = get_photo_paths(upload.company_id, upload.remote_id)
+    with convert_storage_errors():
+        run_in_thread_pool(write_photo_files, paths, image)
+
+
+def record_upload(user: User, photo_id: str, remote_id: str, sha256: str) -> str:
+    """Return `remote_id`, or that of an overlapping upload that committed first."""
+    with begin_company_transaction(user.company_id) as transaction:
+        photo = get_authored_photo(user, photo_id)
+        if photo.remote_id is None:
+            photo.remote_id = remote_id
+            photo.sha256 = sha256
+            photo.upload_state = "done"
+            transaction.mark_changed(photo.assignment)
+        return photo.remote_id

@@ -1,0 +1,142 @@
+"""Companies, users and their credentials."""
+
+from typing import Literal
+
+from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hookline.database import Base
+from hookline.models.columns import (
+    TABLE_OPTIONS,
+    AddressColumn,
+    EmailColumn,
+    IdColumn,
+    IdentifierColumn,
+    KeyedHashColumn,
+    NameColumn,
+    NoteColumn,
+    PhoneColumn,
+    PrimaryKeyColumn,
+    SequenceColumn,
+    ServerTimeColumn,
+    TimestampColumn,
+    create_company_foreign_key,
+)
+
+DEFAULT_TIME_ZONE = "America/New_York"
+DEFAULT_POLICE_DEADLINE_MINUTES = 60
+
+
+class Company(Base):
+    __tablename__ = "companies"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    id: Mapped[PrimaryKeyColumn]
+    name: Mapped[NameColumn]
+    created_at: Mapped[ServerTimeColumn]
+    office_phone: Mapped[PhoneColumn | None]
+    address: Mapped[AddressColumn] = mapped_column(default="")
+    licence_number: Mapped[IdentifierColumn] = mapped_column(default="")
+    time_zone: Mapped[IdentifierColumn] = mapped_column(default=DEFAULT_TIME_ZONE)
+    storage_lots: Mapped[list[str]] = mapped_column(JSON, default=list)
+    police_deadline_minutes: Mapped[int] = mapped_column(
+        default=DEFAULT_POLICE_DEADLINE_MINUTES
+    )
+    report_footer_text: Mapped[NoteColumn]
+    change_sequence: Mapped[SequenceColumn]
+
+
+UserRole = Literal["agent", "manager"]
+
+
+class LockoutState:
+    """The columns that count wrong passwords."""
+
+    failed_logins: Mapped[int] = mapped_column(default=0)
+    last_failed_login_at: Mapped[TimestampColumn | None]
+    locked_until: Mapped[TimestampColumn | None]
+
+
+class User(LockoutState, Base):
+    __tablename__ = "users"
+    __table_args__ = (
+        UniqueConstraint("company_id", "id"),
+        UniqueConstraint("email", "company_id"),
+        UniqueConstraint("phone", "company_id"),
+        Index(None, "company_id", "change_sequence"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn] = mapped_column(ForeignKey("companies.id"))
+    username: Mapped[IdentifierColumn] = mapped_column(unique=True)
+    display_name: Mapped[NameColumn]
+    email: Mapped[EmailColumn]
+    phone: Mapped[PhoneColumn]
+    role: Mapped[UserRole]
+    active: Mapped[bool] = mapped_column(default=True)
+    password_hash: Mapped[str] = mapped_column(String(255))
+    change_sequence: Mapped[SequenceColumn]
+
+
+class UserSession(Base):
+    """The row that a bearer token names, so that it can expire and be revoked."""
+
+    __tablename__ = "user_sessions"
+    __table_args__ = (create_company_foreign_key("user_id", "users"), TABLE_OPTIONS)
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn]
+    user_id: Mapped[IdColumn]
+    created_at: Mapped[ServerTimeColumn]
+    last_seen_at: Mapped[ServerTimeColumn]
+    revoked_at: Mapped[TimestampColumn | None]
+
+
+class UnknownUsername(LockoutState, Base):
+    """Locks a username without an account, so that sign-in reveals no usernames.
+
+    The name is hashed because it can be a password typed into the wrong field.
+    """
+
+    __tablename__ = "unknown_usernames"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    username_hash: Mapped[KeyedHashColumn] = mapped_column(primary_key=True)
+
+
+class PasswordResetCode(Base):
+    """One reset request. The row outlives its code, to count in the hourly limit."""
+
+    __tablename__ = "password_reset_codes"
+    __table_args__ = (create_company_foreign_key("user_id", "users"), TABLE_OPTIONS)
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn]
+    user_id: Mapped[IdColumn]
+    code_hash: Mapped[KeyedHashColumn]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[ServerTimeColumn]
+
+
+class Invitation(Base):
+    """A pending invitation. Accepting or revoking it deletes the row."""
+
+    __tablename__ = "invitations"
+    __table_args__ = (
+        create_company_foreign_key("sent_by", "users"),
+        UniqueConstraint("company_id", "email"),
+        UniqueConstraint("company_id", "phone"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn]
+    display_name: Mapped[NameColumn]
+    email: Mapped[EmailColumn]
+    phone: Mapped[PhoneColumn]
+    role: Mapped[UserRole]
+    code_hash: Mapped[KeyedHashColumn] = mapped_column(unique=True)
+    sent_by: Mapped[IdColumn]
+    sent_at: Mapped[TimestampColumn]
+    expires_at: Mapped[TimestampColumn]

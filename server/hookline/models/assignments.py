@@ -1,0 +1,228 @@
+"""Assignments, their revisions and their timeline."""
+
+from datetime import datetime
+from typing import Literal, TypeVar
+
+from sqlalchemy import JSON, Computed, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from hookline import limits
+from hookline.database import Base
+from hookline.models.children import AssignmentChild, create_child_table_args
+from hookline.models.columns import (
+    TABLE_OPTIONS,
+    AddressColumn,
+    CoordinateColumn,
+    IdColumn,
+    IdentifierColumn,
+    NameColumn,
+    NoteColumn,
+    PlateColumn,
+    PrimaryKeyColumn,
+    SequenceColumn,
+    ServerTimeColumn,
+    TimestampColumn,
+    create_company_foreign_key,
+)
+from hookline.models.evidence import Attempt, ConditionReport, Photo, Signature
+from hookline.models.towing import (
+    AssignmentConfirmation,
+    PoliceNotification,
+    Recovery,
+    TowEvent,
+    VinVerification,
+)
+
+MAX_SEARCH_TEXT_LENGTH = 300
+
+AssignmentStatus = Literal["Open", "Located", "Recovered", "OnHold", "Closed"]
+AssetType = Literal["car", "truck", "motorcycle", "boat", "equipment", "other"]
+CloseReason = Literal["cancelled_by_client", "paid", "bankruptcy", "not_found", "other"]
+
+# The statuses in which the asset may be recovered.
+ACTIVE_STATUSES: tuple[AssignmentStatus, ...] = ("Open", "Located")
+# The statuses in which a manager has forbidden that.
+WITHDRAWN_STATUSES: tuple[AssignmentStatus, ...] = ("OnHold", "Closed")
+
+TimelineNoteKind = Literal[
+    "conflict",
+    "field_edit",
+    "reassignment",
+    "deleted_attempt",
+    "rejected_recovery",
+    "former_agent_operation",
+    "restored_assignment",
+    "late_tow_event",
+]
+NoteValue = str | bool | int | float | None
+
+
+class StatusEvent(AssignmentChild):
+    __tablename__ = "status_events"
+    __table_args__ = create_child_table_args(author_column="by")
+
+    from_status: Mapped[AssignmentStatus]
+    to_status: Mapped[AssignmentStatus]
+    at: Mapped[ServerTimeColumn]
+    by: Mapped[IdColumn]
+    note: Mapped[NoteColumn]
+
+
+class TimelineNote(AssignmentChild):
+    """A structured history entry. The app renders it from `kind` and `entries`."""
+
+    __tablename__ = "timeline_notes"
+    __table_args__ = create_child_table_args(
+        create_company_foreign_key("resolved_by", "users"),
+        Index(
+            "ix_timeline_notes_flags",
+            "company_id",
+            "is_flagged",
+            "resolved_at",
+            "assignment_id",
+        ),
+        author_column="by",
+    )
+
+    kind: Mapped[TimelineNoteKind]
+    # The record that the note is about; a retried operation finds its note by these.
+    source_table: Mapped[IdentifierColumn]
+    source_record_id: Mapped[IdColumn]
+    entries: Mapped[list[dict[str, NoteValue]]] = mapped_column(JSON, default=list)
+    at: Mapped[ServerTimeColumn]
+    by: Mapped[IdColumn]
+    is_flagged: Mapped[bool] = mapped_column(default=False)
+    resolved_at: Mapped[TimestampColumn | None]
+    resolved_by: Mapped[IdColumn | None]
+
+
+Child = TypeVar("Child", bound=AssignmentChild)
+
+
+def relate_children(
+    model: type[Child], arrival_time: Mapped[datetime]
+) -> Mapped[list[Child]]:
+    """Relate an assignment to its rows of `model`, oldest first."""
+    return relationship(back_populates="assignment", order_by=[arrival_time, model.id])
+
+
+class Assignment(Base):
+    __tablename__ = "assignments"
+    __table_args__ = (
+        UniqueConstraint("company_id", "id"),
+        UniqueConstraint("company_id", "reserved_case_number"),
+        create_company_foreign_key("agent_id", "users"),
+        create_company_foreign_key("updated_by", "users"),
+        # With closed_at in the index, a pull skips the archive without reading rows.
+        Index(None, "company_id", "change_sequence", "closed_at"),
+        Index(None, "company_id", "agent_id", "change_sequence", "closed_at"),
+        # Lists one agent's archive, and their assignments that are not closed.
+        Index(None, "company_id", "agent_id", "closed_at", "id"),
+        # Covers an archive search, which then reads no rows.
+        Index(
+            "ix_assignments_archive",
+            "company_id",
+            "closed_at",
+            "id",
+            "agent_id",
+            "deleted_at",
+            "client_name",
+            "search_text",
+        ),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn] = mapped_column(ForeignKey("companies.id"))
+    case_number: Mapped[IdentifierColumn]
+    # NULL after deletion, which frees the case number for another assignment.
+    reserved_case_number: Mapped[IdentifierColumn | None] = mapped_column(
+        Computed("if(deleted_at is null, case_number, NULL)", persisted=True)
+    )
+    client_name: Mapped[NameColumn]
+    debtor_name: Mapped[NameColumn]
+    address: Mapped[AddressColumn]
+    lat: Mapped[CoordinateColumn]
+    lng: Mapped[CoordinateColumn]
+    # The centroid of the address's ZIP code, derived by the server.
+    zip_lat: Mapped[CoordinateColumn]
+    zip_lng: Mapped[CoordinateColumn]
+    asset_type: Mapped[AssetType]
+    make: Mapped[IdentifierColumn] = mapped_column(default="")
+    model: Mapped[IdentifierColumn] = mapped_column(default="")
+    year: Mapped[int | None]
+    vin: Mapped[str | None] = mapped_column(String(limits.VIN_LENGTH))
+    serial_number: Mapped[IdentifierColumn | None]
+    plate: Mapped[PlateColumn]
+    colour: Mapped[IdentifierColumn | None]
+    notes: Mapped[NoteColumn]
+    agent_id: Mapped[IdColumn | None]
+    status: Mapped[AssignmentStatus] = mapped_column(default="Open")
+    close_reason: Mapped[CloseReason | None]
+    version: Mapped[int] = mapped_column(default=1)
+    created_at: Mapped[ServerTimeColumn]
+    updated_at: Mapped[ServerTimeColumn]
+    updated_by: Mapped[IdColumn]
+    # NULL for a revision made outside the sync queue, such as by an import.
+    updated_by_device_id: Mapped[IdentifierColumn | None]
+    # The last version by another user or device than the current one's, or 0.
+    previous_author_version: Mapped[int] = mapped_column(default=0)
+    closed_at: Mapped[TimestampColumn | None]
+    deleted_at: Mapped[TimestampColumn | None]
+    change_sequence: Mapped[SequenceColumn]
+    # The number of records in the aggregate, kept by assignments/children.py.
+    child_count: Mapped[int] = mapped_column(default=0)
+    # What an archive search matches; written when the assignment closes.
+    search_text: Mapped[str] = mapped_column(
+        String(MAX_SEARCH_TEXT_LENGTH, collation="utf8mb4_bin"), default=""
+    )
+
+    revisions: Mapped[list["AssignmentRevision"]] = relationship(
+        back_populates="assignment", order_by="AssignmentRevision.version"
+    )
+    recovery: Mapped[Recovery | None] = relationship(back_populates="assignment")
+    status_events: Mapped[list[StatusEvent]] = relate_children(
+        StatusEvent, StatusEvent.at
+    )
+    timeline_notes: Mapped[list[TimelineNote]] = relate_children(
+        TimelineNote, TimelineNote.at
+    )
+    attempts: Mapped[list[Attempt]] = relate_children(Attempt, Attempt.received_at)
+    photos: Mapped[list[Photo]] = relate_children(Photo, Photo.received_at)
+    condition_reports: Mapped[list[ConditionReport]] = relate_children(
+        ConditionReport, ConditionReport.received_at
+    )
+    signatures: Mapped[list[Signature]] = relate_children(
+        Signature, Signature.received_at
+    )
+    assignment_confirmations: Mapped[list[AssignmentConfirmation]] = relate_children(
+        AssignmentConfirmation, AssignmentConfirmation.received_at
+    )
+    tow_events: Mapped[list[TowEvent]] = relate_children(TowEvent, TowEvent.received_at)
+    vin_verifications: Mapped[list[VinVerification]] = relate_children(
+        VinVerification, VinVerification.received_at
+    )
+    police_notifications: Mapped[list[PoliceNotification]] = relate_children(
+        PoliceNotification, PoliceNotification.received_at
+    )
+
+
+class AssignmentRevision(Base):
+    """Which device made each version of an assignment, and who held it afterwards."""
+
+    __tablename__ = "assignment_revisions"
+    __table_args__ = (
+        create_company_foreign_key("assignment_id", "assignments"),
+        TABLE_OPTIONS,
+    )
+
+    assignment_id: Mapped[IdColumn] = mapped_column(primary_key=True)
+    version: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    company_id: Mapped[IdColumn]
+    device_id: Mapped[IdentifierColumn | None]
+    created_by: Mapped[IdColumn]
+    created_at: Mapped[ServerTimeColumn]
+    agent_id: Mapped[IdColumn | None]
+    status: Mapped[AssignmentStatus]
+
+    assignment: Mapped[Assignment] = relationship(back_populates="revisions")

@@ -1,0 +1,54 @@
+"""Alerts that tell an agent to stop working an assignment."""
+
+from typing import Literal
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hookline.clock import get_current_time
+from hookline.database import Base
+from hookline.models.columns import (
+    TABLE_OPTIONS,
+    AddressColumn,
+    IdColumn,
+    IdentifierColumn,
+    NoteColumn,
+    PlateColumn,
+    PrimaryKeyColumn,
+    SequenceColumn,
+    ServerTimeColumn,
+    TimestampColumn,
+    create_company_foreign_key,
+)
+
+HoldAlertReason = Literal["on_hold", "closed", "deleted", "reassigned"]
+
+
+class HoldAlert(Base):
+    """Copies what it shows, so that it outlives the assignment on the agent's phone."""
+
+    __tablename__ = "hold_alerts"
+    __table_args__ = (
+        create_company_foreign_key("agent_id", "users"),
+        create_company_foreign_key("assignment_id", "assignments"),
+        Index(None, "company_id", "change_sequence"),
+        Index(None, "company_id", "agent_id", "change_sequence"),
+        Index(None, "created_at"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn]
+    agent_id: Mapped[IdColumn]
+    assignment_id: Mapped[IdColumn]
+    reason: Mapped[HoldAlertReason]
+    case_number: Mapped[IdentifierColumn]
+    asset_summary: Mapped[AddressColumn]
+    plate: Mapped[PlateColumn]
+    note: Mapped[NoteColumn]
+    created_at: Mapped[ServerTimeColumn]
+    updated_at: Mapped[ServerTimeColumn] = mapped_column(onupdate=get_current_time)
+    acknowledged_at: Mapped[TimestampColumn | None]
+    sms_attempted_at: Mapped[TimestampColumn | None]
+    sms_sent_at: Mapped[TimestampColumn | None]
+    change_sequence: Mapped[SequenceColumn]

@@ -1,1 +1,0 @@
-"""Password reset by a code sent to an e-mail address or mobile number."""

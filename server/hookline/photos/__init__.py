@@ -1,1 +1,0 @@
-"""Photo records and their files."""

@@ -1,1 +1,0 @@
-"""Police notifications of a recovery."""

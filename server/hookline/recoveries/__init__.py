@@ -1,1 +1,0 @@
-"""Recoveries and the recovery gate."""

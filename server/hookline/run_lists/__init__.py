@@ -1,1 +1,0 @@
-"""Run lists and their stops."""

@@ -1,0 +1,128 @@
+"""Every operation that a phone may push, with its handler."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import TypeVar, get_args
+
+from pydantic import BaseModel, ValidationError
+
+from hookline import run_lists
+from hookline.api.errors import InvalidFieldsError, convert_validation_error
+from hookline.api.schema_types import RecordId
+from hookline.assignments import creation, deletion, timeline, updates
+from hookline.assignments.schemas import (
+    CreateAssignmentOperation,
+    DeleteAssignmentOperation,
+    UpdateAssignmentOperation,
+)
+from hookline.changes.operations import Conflict, Operation
+from hookline.changes.transaction import ChangeContext
+from hookline.evidence import attempts, photos, signatures
+from hookline.evidence import condition_reports as reports
+from hookline.hold_alerts import acknowledgement
+from hookline.towing import (
+    confirmations,
+    police_notifications,
+    recoveries,
+    tow_events,
+    vin_verifications,
+)
+
+OperationType = TypeVar("OperationType", bound=Operation)
+
+
+class OperationEnvelope(BaseModel):
+    """An operation of which only the id has been validated.
+
+    The rest is validated per operation, so an invalid one does not fail its batch.
+    """
+
+    id: RecordId
+    table: object = None
+    op: object = None
+    record_id: object = None
+    version: object = None
+    payload: object = None
+
+
+@dataclass(frozen=True)
+class Handler:
+    schema: type[Operation]
+    apply_envelope: Callable[[ChangeContext, OperationEnvelope], Conflict | None]
+
+    def list_allowed_values(self, field: str) -> tuple[str, ...]:
+        return get_args(self.schema.model_fields[field].annotation)
+
+
+def bind_schema(
+    schema: type[OperationType],
+    apply_operation: Callable[[ChangeContext, OperationType], Conflict | None],
+) -> Handler:
+    return Handler(
+        schema,
+        lambda context, envelope: apply_operation(
+            context, parse_operation(schema, envelope)
+        ),
+    )
+
+
+HANDLERS = [
+    bind_schema(CreateAssignmentOperation, creation.apply_create),
+    bind_schema(UpdateAssignmentOperation, updates.apply_update),
+    bind_schema(DeleteAssignmentOperation, deletion.apply_delete),
+    bind_schema(timeline.ResolveFlagOperation, timeline.resolve_flag),
+    bind_schema(attempts.CreateAttemptOperation, attempts.create_attempt),
+    bind_schema(attempts.DeleteAttemptOperation, attempts.delete_attempt),
+    bind_schema(photos.CreatePhotoOperation, photos.create_photo),
+    bind_schema(photos.UpdatePhotoOperation, photos.update_caption),
+    bind_schema(photos.DeletePhotoOperation, photos.delete_photo),
+    bind_schema(reports.SaveConditionReportOperation, reports.save_report),
+    bind_schema(reports.DeleteConditionReportOperation, reports.delete_report),
+    bind_schema(signatures.CreateSignatureOperation, signatures.create_signature),
+    bind_schema(recoveries.CreateRecoveryOperation, recoveries.create_recovery),
+    bind_schema(
+        confirmations.CreatePhoneConfirmationOperation,
+        confirmations.create_phone_confirmation,
+    ),
+    bind_schema(tow_events.CreateTowEventOperation, tow_events.create_tow_event),
+    bind_schema(
+        vin_verifications.CreateVinVerificationOperation,
+        vin_verifications.create_vin_verification,
+    ),
+    bind_schema(
+        police_notifications.CreatePoliceNotificationOperation,
+        police_notifications.create_police_notification,
+    ),
+    bind_schema(
+        acknowledgement.AcknowledgeHoldAlertOperation, acknowledgement.acknowledge_alert
+    ),
+    bind_schema(run_lists.SaveRunListOperation, run_lists.save_run_list),
+    bind_schema(run_lists.DeleteRunListOperation, run_lists.delete_run_list),
+]
+
+
+def get_handler(envelope: OperationEnvelope) -> Handler:
+    table_handlers = [
+        handler
+        for handler in HANDLERS
+        if envelope.table in handler.list_allowed_values("table")
+    ]
+    if not table_handlers:
+        raise InvalidFieldsError({"table": "must name a table that has operations"})
+    for handler in table_handlers:
+        if envelope.op in handler.list_allowed_values("op"):
+            return handler
+    raise InvalidFieldsError({"op": f"must name an operation of {envelope.table}"})
+
+
+def parse_operation(
+    schema: type[OperationType], envelope: OperationEnvelope
+) -> OperationType:
+    """Validate `envelope`, naming invalid fields as the app's forms do."""
+    try:
+        return schema.model_validate(dict(envelope))
+    except ValidationError as error:
+        fields = convert_validation_error(error).body.fields
+        raise InvalidFieldsError(
+            {name.removeprefix("payload."): reason for name, reason in fields.items()}
+        ) from error

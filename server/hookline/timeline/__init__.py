@@ -1,1 +1,0 @@
-"""Status events and timeline notes."""

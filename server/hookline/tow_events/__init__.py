@@ -1,1 +1,0 @@
-"""Tow events: `hooked` starts a tow, and `released` aborts it."""

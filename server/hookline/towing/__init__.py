@@ -1,0 +1,1 @@
+"""The records of a tow, from its confirmation to the police notification."""

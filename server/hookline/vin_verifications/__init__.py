@@ -1,1 +1,0 @@
-"""Comparisons of a scanned or typed VIN with the assignment's."""
