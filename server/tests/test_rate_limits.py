@@ -54,7 +54,7 @@ def test_request_count_restarts_after_the_window(
     client = create_signed_in_client(create_limited_app("REQUEST_RATE"), agent)
     assert [get_sync_status(client) for _ in range(3)][-1] == 429
 
-    time_machine.shift(timedelta(hours=1))
+    time_machine.move_to(timedelta(hours=1))
 
     assert get_sync_status(client) == 200
 
