@@ -1,5 +1,10 @@
 """Start the development server: `npm run dev:server`."""
 
+import sys
+
+# Under PYTHONDONTWRITEBYTECODE, every start would compile every library again.
+sys.dont_write_bytecode = False
+
 try:
     from gevent import monkey
 

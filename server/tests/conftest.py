@@ -4,11 +4,18 @@ No application context stays open, so each request has its own database session,
 in production. Use `with app.app_context()` to read or change rows directly.
 """
 
+import gc
+import operator
+from datetime import UTC, datetime
+from unittest.mock import patch
+
 import flask_migrate
 import pytest
+from werkzeug.security import generate_password_hash
 
 from dev.server.message_senders import InMemoryMessageSender
 from dev.server.time_shift import shift_company_timestamps
+from hookline.accounts import passwords
 from hookline.app import create_app
 from hookline.database import db
 from hookline.jobs import get_celery_app
@@ -23,6 +30,22 @@ from tests.support.settings import create_test_settings
 from tests.support.sync import create_assignment
 
 
+def pytest_collection_finish():
+    """Exclude the imported modules from every later garbage collection."""
+    gc.freeze()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def reduce_scrypt_cost():
+    """A hash states its own cost parameters, so verification needs no patch."""
+
+    def generate_low_cost_hash(password, method):
+        return generate_password_hash(password, f"{method}:256:1:1")
+
+    with patch.object(passwords, "generate_password_hash", generate_low_cost_hash):
+        yield
+
+
 @pytest.fixture(scope="session")
 def migrated_app(tmp_path_factory):
     with create_test_database() as database_url:
@@ -33,6 +56,8 @@ def migrated_app(tmp_path_factory):
             )
         )
         get_celery_app(app).conf.task_always_eager = True
+        # Socket events are also sent inside the request, so their order is fixed.
+        app.extensions["socketio"].start_background_task = operator.call
         with app.app_context():
             flask_migrate.upgrade()
         yield app
@@ -69,6 +94,13 @@ def sent_messages(app):
     sender = InMemoryMessageSender()
     register_message_senders(app, MessageSenders(mail=sender, sms=sender))
     return sender.messages
+
+
+@pytest.fixture
+def frozen_time(time_machine):
+    """Stop the clock, so that the duration of the test cannot cross a threshold."""
+    time_machine.move_to(datetime(2027, 1, 8, 12, tzinfo=UTC), tick=False)
+    return datetime.now(UTC)
 
 
 @pytest.fixture

@@ -11,7 +11,12 @@ from hookline.sync.live_updates import MAX_MESSAGE_BYTES
 from tests.access.route_cases import UNRELATED_CALLERS
 from tests.access.scenario import INVALID_TOKEN_STATES
 from tests.support.operations import build_attempt
-from tests.support.processes import reserve_closed_port, serve_wsgi_app, wait_until
+from tests.support.processes import (
+    WAIT_TIMEOUT_SECONDS,
+    reserve_closed_port,
+    serve_wsgi_app,
+    wait_until,
+)
 from tests.support.sync import push_accepted
 
 
@@ -26,7 +31,12 @@ def connect_socket(app):
                 [],
             )
             client.on("*", lambda *event: events.append(event))
-            client.connect(url, auth=auth, transports=["websocket"], wait_timeout=10)
+            client.connect(
+                url,
+                auth=auth,
+                transports=["websocket"],
+                wait_timeout=WAIT_TIMEOUT_SECONDS,
+            )
             exit_stack.callback(client.disconnect)
             return client, events
 
@@ -43,7 +53,7 @@ def test_invalid_token_is_rejected(scenario, connect_socket, state):
 def test_socket_cannot_choose_its_rooms(scenario, connect_socket, caller):
     agent = scenario.users["agent"]
     _, agent_events = connect_socket(token=scenario.create_token("agent"))
-    client, events = connect_socket(
+    _, events = connect_socket(
         token=scenario.create_token(caller),
         user_id=agent.id,
         company_id=agent.company_id,
@@ -54,8 +64,9 @@ def test_socket_cannot_choose_its_rooms(scenario, connect_socket, caller):
     push_accepted(scenario.clients["agent"], operation)
 
     assert wait_until(lambda: agent_events) == [("changes_available",)]
-    client.sleep(0.3)
-    assert events == []
+    scenario.app.extensions["socketio"].emit("sentinel")
+    wait_until(lambda: ("sentinel",) in events)
+    assert events == [("sentinel",)]
 
 
 def test_oversized_message_closes_the_socket(scenario, connect_socket):
@@ -78,6 +89,11 @@ def test_socket_gets_a_rejection_without_the_database(scenario, create_app_varia
             serve_wsgi_app(create_app_variant(database_url=database_url)) as url,
             pytest.raises(SocketConnectionError),
         ):
-            client.connect(url, auth=auth, transports=["websocket"], wait_timeout=10)
+            client.connect(
+                url,
+                auth=auth,
+                transports=["websocket"],
+                wait_timeout=WAIT_TIMEOUT_SECONDS,
+            )
 
     assert rejections == [{"message": "Connection rejected by server"}]

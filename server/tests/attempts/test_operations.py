@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -63,10 +63,9 @@ def test_attempts_keep_device_time_and_arrival_order(agent_client, assignment_id
 
 @pytest.mark.parametrize("offset_days", [-1, 1])
 def test_device_time_and_server_time_are_both_stored(
-    agent_client, assignment_id, offset_days
+    frozen_time, agent_client, assignment_id, offset_days
 ):
-    started_at = datetime.now(UTC)
-    device_time = started_at + timedelta(days=offset_days)
+    device_time = frozen_time + timedelta(days=offset_days)
 
     body = push_accepted(
         agent_client, build_attempt(assignment_id, at=device_time.isoformat())
@@ -74,11 +73,7 @@ def test_device_time_and_server_time_are_both_stored(
 
     [attempt] = body["assignments"][0]["attempts"]
     assert datetime.fromisoformat(attempt["at"]) == device_time
-    assert (
-        started_at
-        <= datetime.fromisoformat(attempt["received_at"])
-        <= datetime.now(UTC)
-    )
+    assert datetime.fromisoformat(attempt["received_at"]) == frozen_time
 
 
 def test_author_comes_from_the_session(agent_client, agent, other_agent, assignment_id):

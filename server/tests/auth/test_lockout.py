@@ -41,6 +41,7 @@ def test_attempt_during_the_lock_does_not_extend_it(app, username):
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 423), (15, 200)])
+@pytest.mark.usefixtures("frozen_time")
 def test_correct_password_is_rejected_for_15_minutes(
     app, agent, advance_time, minutes, expected_status
 ):

@@ -10,7 +10,7 @@ from tests.support.accounts import (
     request_reset,
 )
 from tests.support.factories import USER_PASSWORD, create_signed_in_client
-from tests.support.processes import serve_wsgi_app, wait_until
+from tests.support.processes import WAIT_TIMEOUT_SECONDS, serve_wsgi_app, wait_until
 
 
 @pytest.fixture
@@ -19,7 +19,10 @@ def agent_socket(app, agent_client):
     client = socketio.Client(reconnection=False, handle_sigint=False)
     with serve_wsgi_app(app) as url:
         client.connect(
-            url, auth={"token": token}, transports=["websocket"], wait_timeout=10
+            url,
+            auth={"token": token},
+            transports=["websocket"],
+            wait_timeout=WAIT_TIMEOUT_SECONDS,
         )
         yield client
         client.disconnect()

@@ -59,6 +59,7 @@ def test_message_names_the_case_and_vehicle_and_no_debtor(
 @pytest.mark.parametrize(
     ("seconds", "expected_count"), [(15, 0), (30, 1), (23 * 3600, 1), (25 * 3600, 0)]
 )
+@pytest.mark.usefixtures("frozen_time")
 def test_alert_is_sent_between_30_seconds_and_24_hours(
     hold_assignment, run_scan_after, sent_messages, seconds, expected_count
 ):
@@ -134,6 +135,7 @@ def test_long_batch_is_counted_within_five_sms_segments(
     assert f"and {30 - message.body.count('(on hold)')} more" in message.body
 
 
+@pytest.mark.usefixtures("frozen_time")
 def test_failed_message_is_sent_again_after_a_minute(
     hold_assignment, run_scan_after, sent_messages
 ):

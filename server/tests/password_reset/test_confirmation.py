@@ -63,6 +63,7 @@ def test_code_works_once_under_concurrency(app, agent, code):
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(9, 200), (10, 422)])
+@pytest.mark.usefixtures("frozen_time")
 def test_code_expires_after_10_minutes(
     app, agent, code, advance_time, minutes, expected_status
 ):

@@ -76,6 +76,7 @@ def test_concurrent_requests_get_three_codes(app, agent, sent_messages):
 
 
 @pytest.mark.parametrize(("minutes", "expected_count"), [(59, 3), (60, 4)])
+@pytest.mark.usefixtures("frozen_time")
 def test_limit_lasts_an_hour(
     app, agent, sent_messages, advance_time, minutes, expected_count
 ):
@@ -89,6 +90,7 @@ def test_limit_lasts_an_hour(
 
 
 @pytest.mark.parametrize(("minutes", "expected_count"), [(59, 1), (61, 0)])
+@pytest.mark.usefixtures("frozen_time")
 def test_purge_keeps_codes_that_count_toward_the_limit(
     app, agent, advance_time, minutes, expected_count
 ):

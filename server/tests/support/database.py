@@ -6,7 +6,7 @@ from sqlalchemy import make_url, text
 
 from dev.server.database import create_temporary_database
 from dev.server.settings import DevSettings
-from hookline.database import Base
+from hookline.database import Base, db
 
 
 @contextmanager
@@ -23,3 +23,12 @@ def delete_all_rows(engine):
         for table in Base.metadata.tables.values():
             connection.execute(table.delete())
         connection.execute(text("SET FOREIGN_KEY_CHECKS = 1"))
+
+
+def has_pending_lock_request(app):
+    query = text(
+        "SELECT COUNT(*) FROM information_schema.processlist "
+        "WHERE db = DATABASE() AND info LIKE '%FOR UPDATE'"
+    )
+    with app.app_context():
+        return db.session.scalar(query) > 0

@@ -17,7 +17,12 @@ from tests.support.factories import (
     create_user_fixture,
 )
 from tests.support.operations import build_assignment_update, build_attempt
-from tests.support.processes import reserve_closed_port, serve_wsgi_app, wait_until
+from tests.support.processes import (
+    WAIT_TIMEOUT_SECONDS,
+    reserve_closed_port,
+    serve_wsgi_app,
+    wait_until,
+)
 from tests.support.redis_server import run_redis_server
 from tests.support.sync import (
     create_assignment,
@@ -26,12 +31,11 @@ from tests.support.sync import (
     push_rejected,
 )
 
-RECEIVE_TIMEOUT_SECONDS = 10
-NO_PACKET_TIMEOUT_SECONDS = 0.3
 # Packets of the Socket.IO protocol, version 5.
 CONNECT_PREFIX = "40"
 DISCONNECT_PACKET = "41"
 CHANGES_AVAILABLE_PACKET = '42["changes_available"]'
+SENTINEL_PACKET = '42["sentinel"]'
 CONNECT_ERROR_PREFIX = "44"
 
 
@@ -70,7 +74,7 @@ def open_socket(exit_stack):
         url = exit_stack.enter_context(serve_wsgi_app(worker_app))
         connection = websocket.create_connection(
             url.replace("http:", "ws:") + "/socket.io/?EIO=4&transport=websocket",
-            timeout=RECEIVE_TIMEOUT_SECONDS,
+            timeout=WAIT_TIMEOUT_SECONDS,
             # Android sends the public origin, which differs from the proxied host.
             origin="https://api.example.com",
             header={"Sec-WebSocket-Extensions": "permessage-deflate"},
@@ -120,11 +124,10 @@ def disconnect_token(app, token):
         disconnect_sessions([decode_session_id(token)])
 
 
-def assert_no_packet(connection):
-    connection.settimeout(NO_PACKET_TIMEOUT_SECONDS)
-    with pytest.raises(websocket.WebSocketTimeoutException):
-        connection.recv()
-    connection.settimeout(RECEIVE_TIMEOUT_SECONDS)
+def assert_no_packet(app, connection):
+    """Packets arrive in order, so a pending one would precede the sentinel."""
+    app.extensions["socketio"].emit("sentinel")
+    assert connection.recv() == SENTINEL_PACKET
 
 
 @pytest.mark.parametrize(
@@ -163,7 +166,7 @@ def test_unaffected_users_are_not_notified(
     push_accepted(agent_client, build_attempt(assignment_id))
 
     for connection in connections:
-        assert_no_packet(connection)
+        assert_no_packet(app, connection)
 
 
 def test_rejected_operation_emits_no_event(
@@ -173,7 +176,7 @@ def test_rejected_operation_emits_no_event(
 
     push_rejected(agent_client, build_attempt(assignment_id, result="unknown"))
 
-    assert_no_packet(connection)
+    assert_no_packet(app, connection)
 
 
 def test_new_user_notifies_every_agent(app, connect_user, company, agent):
@@ -192,7 +195,7 @@ def test_only_the_named_session_is_disconnected(app, connect_user, agent):
     disconnect_token(app, token)
 
     assert named_connection.recv() == DISCONNECT_PACKET
-    assert_no_packet(other_connection)
+    assert_no_packet(app, other_connection)
 
 
 def test_event_reaches_another_worker(

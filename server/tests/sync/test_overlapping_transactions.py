@@ -1,21 +1,19 @@
-from concurrent.futures import ThreadPoolExecutor, wait
+from concurrent.futures import ThreadPoolExecutor
 from threading import Event
 
 import pytest
 
 from hookline.sync import push
+from tests.support.database import has_pending_lock_request
 from tests.support.factories import create_signed_in_client
 from tests.support.operations import build_attempt, build_photo
+from tests.support.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from tests.support.sync import (
     create_assignment,
     fetch_assignment,
     pull_changes,
     push_accepted,
 )
-
-EVENT_TIMEOUT_SECONDS = 30
-# How long the second push may run. It ends sooner only if no lock blocks it.
-OVERLAP_SECONDS = 1
 
 
 @pytest.fixture
@@ -28,7 +26,7 @@ def overlap_pushes(app, agent, monkeypatch):
         results = apply_operations(*args)
         if not first_applied_event.is_set():
             first_applied_event.set()
-            commit_event.wait(EVENT_TIMEOUT_SECONDS)
+            commit_event.wait(WAIT_TIMEOUT_SECONDS)
         return results
 
     def run_pushes(slow_operations, fast_operations, on_overlap=lambda: None):
@@ -38,9 +36,9 @@ def overlap_pushes(app, agent, monkeypatch):
         monkeypatch.setattr(push, "apply_operations", apply_and_suspend_first)
         with ThreadPoolExecutor() as executor:
             slow_push = executor.submit(push_accepted, slow_client, *slow_operations)
-            assert first_applied_event.wait(EVENT_TIMEOUT_SECONDS)
+            assert first_applied_event.wait(WAIT_TIMEOUT_SECONDS)
             fast_push = executor.submit(push_accepted, fast_client, *fast_operations)
-            wait([fast_push], timeout=OVERLAP_SECONDS)
+            wait_until(lambda: fast_push.done() or has_pending_lock_request(app))
             overlap_result = on_overlap()
             commit_event.set()
         slow_push.result()
