@@ -6,6 +6,7 @@ in production. Use `with app.app_context()` to read or change rows directly.
 
 import gc
 import operator
+from contextlib import ExitStack
 from datetime import UTC, datetime
 from unittest.mock import patch
 
@@ -27,6 +28,7 @@ from tests.support.factories import (
     create_user_fixture,
 )
 from tests.support.settings import create_test_settings
+from tests.support.sockets import connect_websocket
 from tests.support.sync import create_assignment
 
 
@@ -94,6 +96,13 @@ def sent_messages(app):
     sender = InMemoryMessageSender()
     register_message_senders(app, MessageSenders(mail=sender, sms=sender))
     return sender.messages
+
+
+@pytest.fixture
+def open_socket():
+    """Call `connect_websocket`, and close the websocket after the test."""
+    with ExitStack() as stack:
+        yield lambda app, auth: stack.enter_context(connect_websocket(app, auth))
 
 
 @pytest.fixture

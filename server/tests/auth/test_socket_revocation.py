@@ -1,7 +1,6 @@
 """Each way of ending a session closes its real websocket."""
 
 import pytest
-import socketio
 
 from tests.support.accounts import (
     NEW_PASSWORD,
@@ -10,34 +9,28 @@ from tests.support.accounts import (
     request_reset,
 )
 from tests.support.factories import USER_PASSWORD, create_signed_in_client
-from tests.support.processes import WAIT_TIMEOUT_SECONDS, serve_wsgi_app, wait_until
+from tests.support.processes import wait_until
+from tests.support.sockets import CONNECT_PREFIX, DISCONNECT_PACKET
 
 
 @pytest.fixture
-def agent_socket(app, agent_client):
+def agent_socket(app, agent_client, open_socket):
     token = agent_client.environ_base["HTTP_AUTHORIZATION"].removeprefix("Bearer ")
-    client = socketio.Client(reconnection=False, handle_sigint=False)
-    with serve_wsgi_app(app) as url:
-        client.connect(
-            url,
-            auth={"token": token},
-            transports=["websocket"],
-            wait_timeout=WAIT_TIMEOUT_SECONDS,
-        )
-        yield client
-        client.disconnect()
+    connection = open_socket(app, {"token": token})
+    assert connection.recv().startswith(CONNECT_PREFIX)
+    return connection
 
 
 def test_sign_out_closes_the_socket(agent_client, agent_socket):
     agent_client.post("/auth/logout")
 
-    assert wait_until(lambda: not agent_socket.connected)
+    assert wait_until(lambda: agent_socket.recv() == DISCONNECT_PACKET)
 
 
 def test_deactivation_closes_the_socket(manager_client, agent, agent_socket):
     manager_client.post(f"/team/{agent.id}/deactivate", json={})
 
-    assert wait_until(lambda: not agent_socket.connected)
+    assert wait_until(lambda: agent_socket.recv() == DISCONNECT_PACKET)
 
 
 def test_password_change_on_another_phone_closes_the_socket(app, agent, agent_socket):
@@ -45,7 +38,7 @@ def test_password_change_on_another_phone_closes_the_socket(app, agent, agent_so
 
     create_signed_in_client(app, agent).post("/auth/password", json=body)
 
-    assert wait_until(lambda: not agent_socket.connected)
+    assert wait_until(lambda: agent_socket.recv() == DISCONNECT_PACKET)
 
 
 def test_password_reset_closes_the_socket(app, agent, agent_socket, sent_messages):
@@ -53,4 +46,4 @@ def test_password_reset_closes_the_socket(app, agent, agent_socket, sent_message
 
     confirm_reset(app, agent.email, extract_reset_code(sent_messages[0].body))
 
-    assert wait_until(lambda: not agent_socket.connected)
+    assert wait_until(lambda: agent_socket.recv() == DISCONNECT_PACKET)

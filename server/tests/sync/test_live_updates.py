@@ -1,11 +1,8 @@
 """Each worker is a real HTTP server on loopback, reached through a real websocket."""
 
-import json
 import logging
-from contextlib import ExitStack
 
 import pytest
-import websocket
 from redis import Redis
 
 from hookline.access.authentication import decode_session_id
@@ -18,25 +15,23 @@ from tests.support.factories import (
 )
 from tests.support.operations import build_assignment_update, build_attempt
 from tests.support.processes import (
-    WAIT_TIMEOUT_SECONDS,
     reserve_closed_port,
-    serve_wsgi_app,
     wait_until,
 )
 from tests.support.redis_server import run_redis_server
+from tests.support.sockets import (
+    CHANGES_AVAILABLE_PACKET,
+    CONNECT_ERROR_PREFIX,
+    CONNECT_PREFIX,
+    DISCONNECT_PACKET,
+    assert_no_packet,
+)
 from tests.support.sync import (
     create_assignment,
     pull_changes,
     push_accepted,
     push_rejected,
 )
-
-# Packets of the Socket.IO protocol, version 5.
-CONNECT_PREFIX = "40"
-DISCONNECT_PACKET = "41"
-CHANGES_AVAILABLE_PACKET = '42["changes_available"]'
-SENTINEL_PACKET = '42["sentinel"]'
-CONNECT_ERROR_PREFIX = "44"
 
 
 @pytest.fixture(scope="module", autouse=True)
@@ -58,33 +53,6 @@ def redis_url(tmp_path_factory):
     """Session-scoped, because the listener thread of an application never stops."""
     with run_redis_server(tmp_path_factory.mktemp("redis")) as server:
         yield server.url
-
-
-@pytest.fixture
-def exit_stack():
-    with ExitStack() as stack:
-        yield stack
-
-
-@pytest.fixture
-def open_socket(exit_stack):
-    """Serve an application, and return a socket that has sent `auth` to it."""
-
-    def send_connect_packet(worker_app, auth):
-        url = exit_stack.enter_context(serve_wsgi_app(worker_app))
-        connection = websocket.create_connection(
-            url.replace("http:", "ws:") + "/socket.io/?EIO=4&transport=websocket",
-            timeout=WAIT_TIMEOUT_SECONDS,
-            # Android sends the public origin, which differs from the proxied host.
-            origin="https://api.example.com",
-            header={"Sec-WebSocket-Extensions": "permessage-deflate"},
-        )
-        exit_stack.callback(connection.shutdown)
-        connection.recv()
-        connection.send(CONNECT_PREFIX + json.dumps(auth))
-        return connection
-
-    return send_connect_packet
 
 
 @pytest.fixture
@@ -122,12 +90,6 @@ def create_token(app, user):
 def disconnect_token(app, token):
     with app.app_context():
         disconnect_sessions([decode_session_id(token)])
-
-
-def assert_no_packet(app, connection):
-    """Packets arrive in order, so a pending one would precede the sentinel."""
-    app.extensions["socketio"].emit("sentinel")
-    assert connection.recv() == SENTINEL_PACKET
 
 
 @pytest.mark.parametrize(
