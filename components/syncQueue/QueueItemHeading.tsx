@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 
 import { PhotoImage } from "@/components/photos/PhotoImage";
 import { Column, Row } from "@/components/ui/Flex";
-import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Pill, type PillProps } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -12,9 +11,9 @@ import { RADII, SIZES } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { SyncOperation } from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
+import { TABLE_ICONS } from "@/lib/syncQueue/operationLabels";
 import type { QueueItem, QueueItemState } from "@/lib/syncQueue/queueItems";
 
 const STATE_PILLS: Record<QueueItemState, PillProps> = {
@@ -23,22 +22,6 @@ const STATE_PILLS: Record<QueueItemState, PillProps> = {
   failed: { label: "Failed", tone: "danger", icon: "warning" },
   rejected: { label: "Rejected", tone: "danger", icon: "alert-circle" },
   unreadable: { label: "Unreadable", tone: "danger", icon: "help-circle" },
-};
-
-const TABLE_ICONS: Record<SyncOperation["table"], IconName> = {
-  assignments: "car-sport",
-  assignment_confirmations: "shield-checkmark",
-  attempts: "create",
-  condition_reports: "clipboard",
-  hold_alerts: "hand-left",
-  photos: "camera",
-  police_notifications: "call",
-  recoveries: "checkmark-circle",
-  run_lists: "list",
-  signatures: "pencil",
-  timeline_notes: "flag",
-  tow_events: "link",
-  vin_verifications: "barcode-outline",
 };
 
 /** Names the item, and opens its assignment while that is on the phone. */

@@ -1,6 +1,6 @@
 import type { Assignment, User } from "@/lib/api/types";
 import { getAggregateId } from "@/lib/store/operationRules";
-import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
+import { applyChildOperation } from "@/lib/store/pending/childOperations";
 import type { QueuedOperation } from "@/lib/store/types";
 
 /** The last state of a reassigned or deleted assignment, kept for a screen that is open. */
@@ -19,13 +19,11 @@ export function buildRemovedAssignment(
   for (const { operation, enqueued_at } of queuedOperations) {
     if (
       getAggregateId(operation) !== assignment.id ||
-      operation.table === "assignments" ||
       operation.table === "recoveries"
     )
       continue;
     const context = { user, operationId: operation.id, timestamp: enqueued_at };
-    assignment =
-      applyAssignmentOperation(assignment, operation, context) ?? assignment;
+    assignment = applyChildOperation(assignment, operation, context);
   }
   return {
     ...assignment,

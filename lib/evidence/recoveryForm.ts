@@ -22,6 +22,7 @@ import {
 import {
   getAgentSignatures,
   getSubmittedReports,
+  isValidRecoverySigner,
   type RecoveryLinks,
 } from "@/lib/rules/recoveryGate";
 import type { OfflineState } from "@/lib/store/types";
@@ -83,7 +84,6 @@ export function hasRecoveryInput(values: RecoveryFormValues): boolean {
   );
 }
 
-/** A former agent's signature never signs for the present agent's recovery. */
 export function selectRecoveryEvidence(
   assignment: Assignment,
   user: User,
@@ -93,10 +93,7 @@ export function selectRecoveryEvidence(
   return {
     report: reports.find(({ id }) => id === reportId) ?? reports.at(-1),
     signature: getAgentSignatures(assignment)
-      .filter(
-        ({ created_by }) =>
-          created_by === user.id || created_by === assignment.agent_id,
-      )
+      .filter((signature) => isValidRecoverySigner(user, assignment, signature))
       .at(-1),
   };
 }

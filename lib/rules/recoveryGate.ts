@@ -7,6 +7,7 @@ import type {
   RecoveryRequirement,
   Schemas,
   Signature,
+  User,
 } from "@/lib/api/types";
 import { isRecoverable } from "@/lib/rules/statusRules";
 
@@ -42,6 +43,15 @@ export function getAgentSignatures(assignment: Assignment): Signature[] {
   return assignment.signatures.filter(
     ({ signer_role }) => signer_role === "agent",
   );
+}
+
+/** A former agent's signature is not valid for the present agent's recovery. */
+export function isValidRecoverySigner(
+  user: User,
+  assignment: Assignment,
+  { created_by }: Signature,
+): boolean {
+  return created_by === user.id || created_by === assignment.agent_id;
 }
 
 export function getMissingRecoveryRequirements(

@@ -98,15 +98,10 @@ export function canDeleteAssignment(
   user: Actor,
   assignment: Assignment,
 ): boolean {
-  const evidenceLists = [
-    assignment.attempts,
-    assignment.photos,
-    assignment.condition_reports,
-    assignment.signatures,
-    assignment.tow_events,
-    assignment.vin_verifications,
-    assignment.police_notifications,
-  ];
+  // Every other child list is evidence.
+  const { status_events, timeline_notes, assignment_confirmations, ...fields } =
+    assignment;
+  const evidenceLists = Object.values(fields).filter(Array.isArray);
   return (
     user.role === "manager" &&
     assignment.status === "Open" &&

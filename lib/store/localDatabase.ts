@@ -99,7 +99,7 @@ export async function openLocalDatabase(
     const activeUploads = uploadQueue.getActiveUploads(queue.operations);
     const nextState: OfflineState = {
       ...state,
-      ...computeRecordViews(state, confirmed, queue),
+      ...computeRecordViews(state, confirmed, queue, deviceId),
       queuedOperations: queue.operations,
       unreadableOperationKeys: queue.unreadableKeys,
       photoUploads: shallow(state.photoUploads, activeUploads)

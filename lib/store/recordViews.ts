@@ -10,7 +10,7 @@ import {
   applyRunListOperation,
   reconcileRunStops,
 } from "@/lib/store/pending/runListOperations";
-import type { OperationContext } from "@/lib/store/pending/types";
+import type { DeviceOperationContext } from "@/lib/store/pending/types";
 import type { OfflineState, QueuedOperation } from "@/lib/store/types";
 
 type RecordViews = Pick<
@@ -63,6 +63,7 @@ export function computeRecordViews(
   previous: RecordViews,
   confirmed: ConfirmedRecords,
   queue: OperationQueue,
+  deviceId: string,
 ): RecordViews {
   const user = confirmed.users.records.get(previous.user.id) ?? previous.user;
   const { notFoundAssignments } = confirmed;
@@ -86,13 +87,14 @@ export function computeRecordViews(
     applyOperation: (
       row: Row | undefined,
       operation: QueuedOperation["operation"],
-      context: OperationContext,
+      context: DeviceOperationContext,
     ) => Row | undefined,
   ): Row | undefined {
     return (operationsByAggregateId.get(id) ?? []).reduce(
       (row, { operation, enqueued_at }) =>
         applyOperation(row, operation, {
           user,
+          deviceId,
           operationId: operation.id,
           timestamp: enqueued_at,
         }),

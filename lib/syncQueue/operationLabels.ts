@@ -1,4 +1,4 @@
-/** A queued operation in the users' words. */
+/** The icon, title and details of a queued operation. */
 import type { OperationInput, Schemas, User } from "@/lib/api/types";
 import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
 import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
@@ -7,6 +7,22 @@ import {
   describeFields,
   TOW_EVENT_LABELS,
 } from "@/lib/timeline/describeFields";
+
+export const TABLE_ICONS = {
+  assignments: "car-sport",
+  assignment_confirmations: "shield-checkmark",
+  attempts: "create",
+  condition_reports: "clipboard",
+  hold_alerts: "hand-left",
+  photos: "camera",
+  police_notifications: "call",
+  recoveries: "checkmark-circle",
+  run_lists: "list",
+  signatures: "pencil",
+  timeline_notes: "flag",
+  tow_events: "link",
+  vin_verifications: "barcode-outline",
+} as const satisfies Record<OperationInput["table"], string>;
 
 const DELETION_TITLES = {
   assignments: "Assignment deletion",

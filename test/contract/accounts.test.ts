@@ -32,7 +32,7 @@ describe.each(SERVER_KINDS)("accounts on the %s server", (serverKind) => {
     expect((Date.parse(locked_until) - Date.now()) / 60_000).toBeCloseTo(15, 0);
   });
 
-  test("a token is refused after sign-out", async () => {
+  test("a token is rejected after sign-out", async () => {
     const { agent } = await createContractCompany(serverKind);
 
     await agent.api.post("/auth/logout");
@@ -58,7 +58,7 @@ describe.each(SERVER_KINDS)("accounts on the %s server", (serverKind) => {
     }
   });
 
-  test("a reset with a code that was never sent is refused", async () => {
+  test("a reset with a code that was never sent is rejected", async () => {
     const { publicApi, agent } = await createContractCompany(serverKind);
     const request = {
       channel: "email",

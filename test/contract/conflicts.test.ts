@@ -2,19 +2,25 @@ import {
   createContractCompany,
   SERVER_KINDS,
 } from "@/test/contract/contractClient";
+import { updateOnBothSides } from "@/test/contract/predictions";
 import {
   buildAssignmentUpdate,
   buildRecoveryWithEvidence,
 } from "@/test/support/operationInputs";
 
+const HOLD = { status: "OnHold" } as const;
+const RELEASE = { status: "Open" } as const;
+const CLOSE = { status: "Closed", close_reason: "paid" } as const;
+const EDIT = { notes: "Gate code 4411" };
+
 describe.each(SERVER_KINDS)("conflicts on the %s server", (serverKind) => {
   test("a stale edit becomes a timeline note", async () => {
     const { manager, agent, id } = await createContractCompany(serverKind);
-    await manager.updateAssignment(id, { status: "OnHold" });
+    await manager.updateAssignment(id, HOLD);
 
-    const outcome = await agent.pushOperation(
-      buildAssignmentUpdate({ id, version: 1 }, { notes: "Gate code 4411" }),
-    );
+    const outcome = await updateOnBothSides(agent, id, EDIT, {
+      baseVersion: 1,
+    });
 
     expect(outcome).toBe("conflict");
     expect(await agent.getAssignment(id)).toMatchObject({
@@ -24,7 +30,7 @@ describe.each(SERVER_KINDS)("conflicts on the %s server", (serverKind) => {
         {
           kind: "conflict",
           by: agent.user.id,
-          entries: [{ field: "notes", value: "Gate code 4411" }],
+          entries: [{ field: "notes", value: EDIT.notes }],
         },
       ],
     });
@@ -32,31 +38,25 @@ describe.each(SERVER_KINDS)("conflicts on the %s server", (serverKind) => {
 
   test("a device does not conflict with itself", async () => {
     const { agent, id } = await createContractCompany(serverKind);
+    await agent.updateAssignment(id, { notes: "First" });
 
-    await agent.pushOperations(
-      ["First", "Second"].map((notes) =>
-        buildAssignmentUpdate({ id, version: 1 }, { notes }),
-      ),
-    );
+    await agent.pushOperation(buildAssignmentUpdate({ id, version: 1 }, EDIT));
 
     expect(await agent.getAssignment(id)).toMatchObject({
-      notes: "Second",
+      ...EDIT,
       version: 3,
     });
   });
 
-  test.each([
-    { status: "OnHold" },
-    { status: "Closed", close_reason: "paid" },
-  ] as const)("a stale %j is applied", async (changes) => {
+  test.each([HOLD, CLOSE])("a stale %j is applied", async (changes) => {
     const { manager, agent, id } = await createContractCompany(serverKind);
-    await agent.updateAssignment(id, { notes: "Parked in the garage" });
+    await agent.updateAssignment(id, EDIT);
 
-    expect(
-      await manager.pushOperation(
-        buildAssignmentUpdate({ id, version: 1 }, changes),
-      ),
-    ).toBe("ok");
+    const outcome = await updateOnBothSides(manager, id, changes, {
+      baseVersion: 1,
+    });
+
+    expect(outcome).toBe("ok");
     expect(await manager.getAssignment(id)).toMatchObject(changes);
   });
 
@@ -65,29 +65,61 @@ describe.each(SERVER_KINDS)("conflicts on the %s server", (serverKind) => {
     const { evidence, recovery } = buildRecoveryWithEvidence(id);
     await agent.pushOperations([...evidence, recovery]);
 
-    const outcome = await manager.pushOperation(
-      buildAssignmentUpdate(
-        { id, version: 1 },
-        { status: "Closed", close_reason: "paid" },
-      ),
-    );
+    const outcome = await updateOnBothSides(manager, id, CLOSE, {
+      baseVersion: 1,
+    });
 
     expect(outcome).toBe("conflict");
     expect((await manager.getAssignment(id)).status).toBe("Recovered");
   });
 
-  test("a release conflicts with a second hold from another device", async () => {
-    const { manager, addDevice, id } = await createContractCompany(serverKind);
-    await manager.updateAssignment(id, { status: "OnHold" });
-    await (
-      await addDevice(manager.user)
-    ).updateAssignment(id, { status: "OnHold" });
+  test("a stale close is applied after a recovery that the manager has seen", async () => {
+    const { manager, agent, id } = await createContractCompany(serverKind);
+    const { evidence, recovery } = buildRecoveryWithEvidence(id);
+    await agent.pushOperations([...evidence, recovery]);
+    await agent.updateAssignment(id, EDIT);
 
-    expect(
-      await manager.pushOperation(
-        buildAssignmentUpdate({ id, version: 2 }, { status: "Open" }),
-      ),
-    ).toBe("conflict");
-    expect((await manager.getAssignment(id)).status).toBe("OnHold");
+    await updateOnBothSides(
+      manager,
+      id,
+      { status: "Closed" },
+      { baseVersion: 2 },
+    );
+
+    expect((await manager.getAssignment(id)).status).toBe("Closed");
+  });
+
+  describe("between two devices of one manager", () => {
+    test.each([
+      {
+        authors: ["phone", "tablet"],
+        expectedOutcome: "conflict",
+        expectedStatus: "OnHold",
+      },
+      {
+        authors: ["phone", "tablet", "phone"],
+        expectedOutcome: "conflict",
+        expectedStatus: "OnHold",
+      },
+    ] as const)(
+      "after holds from $authors, the phone's release of the first gives $expectedOutcome",
+      async ({ authors, expectedOutcome, expectedStatus }) => {
+        const { manager, addDevice, id } =
+          await createContractCompany(serverKind);
+        const devices = {
+          phone: manager,
+          tablet: await addDevice(manager.user),
+        };
+        for (const author of authors)
+          await devices[author].updateAssignment(id, HOLD);
+
+        const outcome = await updateOnBothSides(devices.phone, id, RELEASE, {
+          baseVersion: 2,
+        });
+
+        expect(outcome).toBe(expectedOutcome);
+        expect((await manager.getAssignment(id)).status).toBe(expectedStatus);
+      },
+    );
   });
 });

@@ -1,4 +1,4 @@
-/** Runs the same cases on the fake and the real server, through HTTP calls alone. */
+/** Signed-in devices on the real or the fake server, which use HTTP calls alone. */
 import { createApiClient } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
@@ -32,11 +32,12 @@ async function createRealCompany() {
   };
 }
 
+/** For the behaviour that the fake server implements itself. */
 export const SERVER_KINDS = ["fake", "real"] as const;
 
 /** A new company, in which `agent` has one Open assignment at version 1. */
 export async function createContractCompany(
-  serverKind: (typeof SERVER_KINDS)[number],
+  serverKind: (typeof SERVER_KINDS)[number] = "real",
 ) {
   const { connection, ...users } = await (serverKind === "fake"
     ? createFakeCompany()
@@ -70,4 +71,5 @@ export async function createContractCompany(
   };
 }
 
+export type ContractDevice = Awaited<ReturnType<typeof signInDevice>>;
 export type ContractCompany = Awaited<ReturnType<typeof createContractCompany>>;

@@ -7,7 +7,7 @@ import { getRealServerUrl } from "@/test/support/realServer/devClient";
 const EVENT_TIMEOUT_MS = 20_000;
 
 test("the real server's socket requests a pull on connection and after a hold", async () => {
-  const { manager, agent, id } = await createContractCompany("real");
+  const { manager, agent, id } = await createContractCompany();
   const emitter = new EventEmitter();
   const waitForNotification = () =>
     once(emitter, "notification", {

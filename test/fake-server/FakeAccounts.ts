@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 import type { Schemas, User } from "@/lib/api/types";
 import {
@@ -6,24 +6,16 @@ import {
   requireCondition,
 } from "@/test/fake-server/FakeApiError";
 
-const MINUTE_MS = 60_000;
 const MAX_FAILED_LOGINS = 5;
-const LOCKOUT_DURATION_MS = 15 * MINUTE_MS;
-const RESET_CODE_LIFETIME_MS = 10 * MINUTE_MS;
-const MAX_RESET_CODE_ATTEMPTS = 5;
-const MAX_RESET_REQUESTS_PER_HOUR = 3;
-
-interface ResetAddress {
-  channel: "email" | "mobile";
-  address: string;
-}
+const LOCKOUT_DURATION_MS = 15 * 60_000;
+const RESET_CODE = "482913";
 
 interface Account {
   getUser(): User;
   password: string;
   failedLoginCount: number;
   lockedUntilMs: number;
-  resetCodes: { code: string; createdAtMs: number; attemptCount: number }[];
+  resetCode?: string;
 }
 
 /** Passwords, sessions and reset codes. */
@@ -37,7 +29,6 @@ export class FakeAccounts {
       password,
       failedLoginCount: 0,
       lockedUntilMs: 0,
-      resetCodes: [],
     });
   }
 
@@ -86,60 +77,31 @@ export class FakeAccounts {
     });
   }
 
-  requestResetCode(resetAddress: ResetAddress) {
-    for (const { resetCodes } of this.findAccountsAtAddress(resetAddress)) {
-      const recentCodes = resetCodes.filter(
-        ({ createdAtMs }) => Date.now() - createdAtMs < 60 * MINUTE_MS,
-      );
-      if (recentCodes.length >= MAX_RESET_REQUESTS_PER_HOUR) continue;
-      resetCodes.push({
-        code: String(randomInt(100_000, 1_000_000)),
-        createdAtMs: Date.now(),
-        attemptCount: 0,
-      });
-    }
+  requestResetCode(request: Schemas["ResetCodeRequest"]) {
+    for (const account of this.findAccountsAtAddress(request))
+      account.resetCode = RESET_CODE;
     return { message: "If an account matches, a code was sent" };
   }
 
   /** The code that the user would have received last. */
   getResetCode(userId: string) {
-    return this.accountsByUserId.get(userId)?.resetCodes.at(-1)?.code;
+    return this.accountsByUserId.get(userId)?.resetCode;
   }
 
-  resetPassword(
-    request: ResetAddress & { code: string; new_password: string },
-  ) {
-    const isStrongPassword = /^(?=.*\p{L})(?=.*\d).{10,}$/u.test(
-      request.new_password,
-    );
-    requireCondition(isStrongPassword, "validation_failed", "new_password");
-    for (const account of this.findAccountsAtAddress(request)) {
-      const resetCode = account.resetCodes.at(-1);
-      if (
-        !resetCode ||
-        Date.now() - resetCode.createdAtMs >= RESET_CODE_LIFETIME_MS
-      )
-        continue;
-      resetCode.attemptCount += 1;
-      if (
-        resetCode.attemptCount > MAX_RESET_CODE_ATTEMPTS ||
-        resetCode.code !== request.code
-      )
-        continue;
-
-      resetCode.attemptCount = MAX_RESET_CODE_ATTEMPTS;
-      Object.assign(account, {
-        password: request.new_password,
-        failedLoginCount: 0,
-        lockedUntilMs: 0,
-      });
-      this.revokeSessions(account.getUser().id);
-      return { username: account.getUser().username };
-    }
-    throw new FakeApiError("invalid_code", ["code"]);
+  resetPassword(request: Schemas["PasswordResetRequest"]) {
+    const [account] = this.findAccountsAtAddress(request);
+    if (account?.resetCode !== request.code)
+      throw new FakeApiError("invalid_code", ["code"]);
+    const { id, username } = account.getUser();
+    this.revokeSessions(id);
+    this.addAccount(account.getUser, request.new_password);
+    return { username };
   }
 
-  private findAccountsAtAddress({ channel, address }: ResetAddress) {
+  private findAccountsAtAddress({
+    channel,
+    address,
+  }: Schemas["ResetCodeRequest"]) {
     const digits = address.replace(/\D/g, "");
     return this.findActiveAccounts(({ email, phone }) =>
       channel === "email"

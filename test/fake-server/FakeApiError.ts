@@ -22,7 +22,7 @@ export class FakeApiError extends Error {
     fieldNames: string[] = [],
     extraProperties: object = {},
   ) {
-    super(`request refused with code ${code}`);
+    super(`request rejected with code ${code}`);
     this.status = STATUSES_BY_CODE[code] ?? 422;
     const fields = Object.fromEntries(
       fieldNames.map((name) => [name, "is invalid"]),
@@ -34,7 +34,6 @@ export class FakeApiError extends Error {
 export function requireCondition(
   condition: unknown,
   code: ErrorCode,
-  ...fieldNames: string[]
 ): asserts condition {
-  if (!condition) throw new FakeApiError(code, fieldNames);
+  if (!condition) throw new FakeApiError(code);
 }

@@ -7,6 +7,7 @@ import type {
   User,
 } from "@/lib/api/types";
 import type { AggregateTable } from "@/lib/store/operationRules";
+import { requireCondition } from "@/test/fake-server/FakeApiError";
 
 interface Aggregates {
   assignments: Assignment;
@@ -28,11 +29,6 @@ export class FakeCompanyDatabase {
     hold_alerts: new Map(),
   };
   readonly operationResults = new Map<string, Schemas["OperationResult"]>();
-  /** By assignment id. */
-  readonly revisions = new Map<
-    string,
-    { version: number; deviceId: string; isRecovery: boolean }[]
-  >();
   /** The last change of each aggregate by record id, oldest first. */
   private readonly changes = new Map<
     string,
@@ -84,6 +80,12 @@ export class FakeCompanyDatabase {
     return user.role === "manager" || record?.agent_id === user.id
       ? record
       : undefined;
+  }
+
+  getVisibleAssignment(user: User, id: string) {
+    const assignment = this.findVisibleAggregate(user, "assignments", id);
+    requireCondition(assignment, "not_found");
+    return assignment;
   }
 
   listChanges(user: User, since: number) {

@@ -5,6 +5,7 @@ import type { AxiosAdapter } from "axios";
 import type {
   Assignment,
   Company,
+  ErrorCode,
   HoldAlert,
   OperationInput,
   RunList,
@@ -13,11 +14,17 @@ import type {
 } from "@/lib/api/types";
 import { recordConfirmation } from "@/test/fake-server/confirmations";
 import { FakeAccounts } from "@/test/fake-server/FakeAccounts";
-import { requireCondition } from "@/test/fake-server/FakeApiError";
+import {
+  FakeApiError,
+  requireCondition,
+} from "@/test/fake-server/FakeApiError";
 import { FakeCompanyDatabase } from "@/test/fake-server/FakeCompanyDatabase";
 import { FakeRouter, type RouteHandler } from "@/test/fake-server/FakeRouter";
-import { pushOperations } from "@/test/fake-server/pushOperations";
-import { parseRequest } from "@/test/fake-server/requestSchemas";
+import {
+  type OperationFilter,
+  pushOperations,
+  type ScriptedRejection,
+} from "@/test/fake-server/pushOperations";
 import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
 import {
   createAssignmentFixture,
@@ -31,6 +38,8 @@ import type { Account } from "@/test/support/realServer/devClient";
 /**
  * The API in memory, as an axios adapter. Where a method takes a user, it acts in that
  * user's company. Wrap it in a FakeNetwork to go offline or lose a response.
+ * It rejects only operations on records that the user cannot see. A test scripts every
+ * other rejection with `rejectOperations`.
  */
 export class FakeServer implements ServerConnection {
   readonly accounts = new FakeAccounts();
@@ -43,25 +52,26 @@ export class FakeServer implements ServerConnection {
   );
   private readonly databases = new Map<string, FakeCompanyDatabase>();
   private readonly liveUpdateListeners = new Set<() => void>();
+  private readonly rejections = new Set<ScriptedRejection>();
 
   constructor() {
     const { accounts } = this;
-    this.addRoute("POST /auth/login", ({ body }) =>
-      accounts.signIn(parseRequest("LoginRequest", body)),
+    this.addRoute<Schemas["LoginRequest"]>("POST /auth/login", ({ body }) =>
+      accounts.signIn(body),
     );
     this.addRoute(
       "POST /auth/logout",
       ({ token }) => accounts.revokeToken(token),
       204,
     );
-    this.addRoute(
+    this.addRoute<Schemas["ResetCodeRequest"]>(
       "POST /auth/reset/request",
-      ({ body }) =>
-        accounts.requestResetCode(parseRequest("ResetCodeRequest", body)),
+      ({ body }) => accounts.requestResetCode(body),
       202,
     );
-    this.addRoute("POST /auth/reset/confirm", ({ body }) =>
-      accounts.resetPassword(parseRequest("PasswordResetRequest", body)),
+    this.addRoute<Schemas["PasswordResetRequest"]>(
+      "POST /auth/reset/confirm",
+      ({ body }) => accounts.resetPassword(body),
     );
     this.addRoute("GET /sync", ({ user, query }): Schemas["PullResponse"] => ({
       ...this.getDatabase(user).pullPage(
@@ -90,15 +100,9 @@ export class FakeServer implements ServerConnection {
           body.id,
         ),
     );
-    this.addRoute("GET /assignments/{id}", ({ user, params }) => {
-      const assignment = this.getDatabase(user).findVisibleAggregate(
-        user,
-        "assignments",
-        params.id!,
-      );
-      requireCondition(assignment, "not_found");
-      return assignment;
-    });
+    this.addRoute("GET /assignments/{id}", ({ user, params }) =>
+      this.getDatabase(user).getVisibleAssignment(user, params.id!),
+    );
   }
 
   httpAdapter: AxiosAdapter = (config) => this.router.handleRequest(config);
@@ -115,6 +119,17 @@ export class FakeServer implements ServerConnection {
     status?: number,
   ) {
     this.router.addRoute(route, handler, status);
+  }
+
+  /** Rejects the operations that match `filter`, until the returned function is called. */
+  rejectOperations(
+    filter: OperationFilter,
+    code: ErrorCode,
+    fieldNames?: string[],
+  ) {
+    const rejection = { ...filter, error: new FakeApiError(code, fieldNames) };
+    this.rejections.add(rejection);
+    return () => void this.rejections.delete(rejection);
   }
 
   /** Creates a company with one manager and two agents. */
@@ -161,7 +176,7 @@ export class FakeServer implements ServerConnection {
     return { ...user, password };
   }
 
-  /** Stores an assignment without validation. An agent as `owner` is assigned to it. */
+  /** An agent as `owner` is assigned to it. */
   addAssignment(owner: User, overrides: Partial<Assignment> = {}) {
     const agent_id = owner.role === "agent" ? owner.id : null;
     const assignment = createAssignmentFixture({
@@ -256,6 +271,7 @@ export class FakeServer implements ServerConnection {
         timestamp: this.getTimestamp(),
       },
       operations,
+      this.rejections,
     );
   }
 

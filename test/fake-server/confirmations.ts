@@ -3,8 +3,7 @@ import type {
   AssignmentStatus,
   Schemas,
 } from "@/lib/api/types";
-import { requireCondition } from "@/test/fake-server/FakeApiError";
-import type { PushContext } from "@/test/fake-server/sideEffects";
+import type { PushContext } from "@/test/fake-server/assignmentChanges";
 import { createConfirmationFixture } from "@/test/support/fixtures";
 
 const RESULTS_BY_STATUS: Record<
@@ -27,12 +26,7 @@ export function recordConfirmation(
   assignmentId: string,
   confirmationId: string,
 ): Schemas["ConfirmationResponse"] {
-  const assignment = database.findVisibleAggregate(
-    user,
-    "assignments",
-    assignmentId,
-  );
-  requireCondition(assignment, "not_found");
+  const assignment = database.getVisibleAssignment(user, assignmentId);
   const confirmation = createConfirmationFixture({
     id: confirmationId,
     assignment_id: assignmentId,

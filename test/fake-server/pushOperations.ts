@@ -1,88 +1,90 @@
-/** POST /sync/ops. The records change through the app's own pure functions. */
+/** POST /sync/ops. Records change through the app's reducers, and nothing is validated. */
 import type { Schemas, SyncOperation } from "@/lib/api/types";
 import { getAggregateId, getAggregateTable } from "@/lib/store/operationRules";
+import { createAssignment } from "@/lib/store/pending/applyAssignmentOperation";
 import { applyHoldAlertOperation } from "@/lib/store/pending/holdAlertOperations";
 import { applyRunListOperation } from "@/lib/store/pending/runListOperations";
 import {
-  applyAssignmentUpdate,
-  applyEvidenceOperation,
-  createOrDeleteAssignment,
-} from "@/test/fake-server/assignmentHandlers";
+  type PushContext,
+  saveAssignmentChange,
+} from "@/test/fake-server/assignmentChanges";
 import {
   FakeApiError,
   requireCondition,
 } from "@/test/fake-server/FakeApiError";
-import { parseOperation } from "@/test/fake-server/requestSchemas";
-import type { PushContext } from "@/test/fake-server/sideEffects";
 
-function saveRunListChange(context: PushContext, operation: SyncOperation) {
+export interface OperationFilter {
+  table: SyncOperation["table"];
+  op?: SyncOperation["op"];
+}
+
+export interface ScriptedRejection extends OperationFilter {
+  error: FakeApiError;
+}
+
+function applyOperation(context: PushContext, operation: SyncOperation) {
   const { database, user } = context;
-  const before = database.tables.run_lists.get(operation.record_id);
-  requireCondition(user.role === "agent", "forbidden");
-  requireCondition(!before || before.agent_id === user.id, "not_found");
-  const after = applyRunListOperation(
-    before,
-    operation,
-    context,
-    database.tables.assignments,
-  );
-  if (after) database.saveAggregate("run_lists", after);
-  else if (before) database.deleteAggregate("run_lists", before);
+  const { assignments, run_lists } = database.tables;
+  const id = getAggregateId(operation);
+  if (operation.table === "run_lists") {
+    const before = run_lists.get(id);
+    const after = applyRunListOperation(
+      before,
+      operation,
+      context,
+      assignments,
+    );
+    if (after) database.saveAggregate("run_lists", after);
+    else if (before) database.deleteAggregate("run_lists", before);
+  } else if (operation.table === "hold_alerts") {
+    const before = database.findVisibleAggregate(user, "hold_alerts", id);
+    const after = applyHoldAlertOperation(before, operation);
+    requireCondition(after, "not_found");
+    database.saveAggregate("hold_alerts", after);
+  } else if (operation.table === "assignments" && operation.op === "create") {
+    database.saveAggregate(
+      "assignments",
+      assignments.get(id) ?? createAssignment(id, operation.payload, context),
+    );
+  } else {
+    const before = database.getVisibleAssignment(user, id);
+    return saveAssignmentChange(context, before, operation);
+  }
+  return "ok";
 }
 
-function acknowledgeHoldAlert(
-  { database, user }: PushContext,
-  operation: SyncOperation,
-) {
-  const holdAlert = database.findVisibleAggregate(
-    user,
-    "hold_alerts",
-    operation.record_id,
-  );
-  requireCondition(holdAlert, "not_found");
-  requireCondition(holdAlert.agent_id === user.id, "forbidden");
-  database.saveAggregate(
-    "hold_alerts",
-    applyHoldAlertOperation(holdAlert, operation)!,
-  );
-}
-
-function applyOperation(
+function executeOperation(
   context: PushContext,
-  envelope: SyncOperation,
+  operation: SyncOperation,
+  rejections: Iterable<ScriptedRejection>,
 ): Schemas["OperationResult"] {
+  const { id } = operation;
   try {
-    const operation = parseOperation(envelope);
-    if (operation.table === "run_lists") saveRunListChange(context, operation);
-    else if (operation.table === "hold_alerts")
-      acknowledgeHoldAlert(context, operation);
-    else if (operation.table !== "assignments")
-      applyEvidenceOperation(context, operation);
-    else if (operation.op !== "update")
-      createOrDeleteAssignment(context, operation);
-    else
-      return {
-        id: envelope.id,
-        result: applyAssignmentUpdate(context, operation),
-        error: null,
-      };
-    return { id: envelope.id, result: "ok", error: null };
+    for (const { table, op = operation.op, error } of rejections) {
+      if (table === operation.table && op === operation.op) throw error;
+    }
+    return { id, result: applyOperation(context, operation), error: null };
   } catch (error) {
     if (!(error instanceof FakeApiError)) throw error;
-    return { id: envelope.id, result: "rejected", error: error.body };
+    return { id, result: "rejected", error: error.body };
   }
 }
 
 export function pushOperations(
   context: Omit<PushContext, "operationId">,
   operations: SyncOperation[],
+  rejections: Iterable<ScriptedRejection>,
 ): Schemas["PushResponse"] {
   const { database, user } = context;
   const initialSequence = database.sequence;
   const results = operations.map((operation) => {
     const result =
       database.operationResults.get(operation.id) ??
-      applyOperation({ ...context, operationId: operation.id }, operation);
+      executeOperation(
+        { ...context, operationId: operation.id },
+        operation,
+        rejections,
+      );
     database.operationResults.set(operation.id, result);
     return result;
   });

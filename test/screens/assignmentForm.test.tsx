@@ -199,18 +199,23 @@ describe("when another user's change is pulled during an edit", () => {
 test.each(["new", "edit"] as const)(
   "a duplicate found at sync reopens the %s form with its input",
   async (mode) => {
-    const { server, manager, phone } = await renderForm(mode, {
+    const { server, phone } = await renderForm(mode, {
       isOffline: true,
     });
     await fillAssignmentForm({ "Case number": "C-2", Plate: "CKT 4821" });
     await pressButton("Save");
     await screen.findByLabelText("Sync status: Offline · 1 pending");
-    server.addAssignment(manager, { case_number: "c-2" });
+    const stopRejecting = server.rejectOperations(
+      { table: "assignments" },
+      "duplicate_case_number",
+      ["case_number"],
+    );
     await phone.goOnline();
 
     await within(await screen.findByTestId("field:Case number")).findByText(
       /^Already used/,
     );
+    stopRejecting();
     enterText("Case number", "C-3");
     await pressButton("Save");
 
@@ -224,13 +229,15 @@ test.each(["new", "edit"] as const)(
 );
 
 test("a duplicate found during other input waits for Fix", async () => {
-  const { server, manager, id, phone } = await renderForm("new", {
+  const { server, id, phone } = await renderForm("new", {
     isOffline: true,
   });
   await fillAssignmentForm({ "Case number": "C-2" });
   await pressButton("Save");
   await screen.findByLabelText("Sync status: Offline · 1 pending");
-  server.addAssignment(manager, { case_number: "C-2" });
+  server.rejectOperations({ table: "assignments" }, "duplicate_case_number", [
+    "case_number",
+  ]);
   await phone.openUrl(`/assignments/${id}/edit`);
 
   await phone.goOnline();

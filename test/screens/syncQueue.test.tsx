@@ -164,9 +164,10 @@ test("lists an unreadable item until it is discarded", async () => {
 test("leads from a duplicate case number to the form with its input", async () => {
   const server = new FakeServer();
   const { manager } = server.createCompany();
-  const { case_number } = server.addAssignment(manager);
+  server.rejectOperations({ table: "assignments" }, "duplicate_case_number", [
+    "case_number",
+  ]);
   const duplicate = buildAssignmentCreation({
-    case_number,
     debtor_name: "Ana Delgado",
   });
   await renderApp({
@@ -194,9 +195,10 @@ test("mounts only the visible rows of 500 items", async () => {
 
 describe("the alert of a refused recovery", () => {
   async function renderRefusedRecovery() {
-    const { phone } = await renderOfflineQueue(queueRecovery, {
+    const { server, phone } = await renderOfflineQueue(queueRecovery, {
       status: "Closed",
     });
+    server.rejectOperations({ table: "recoveries" }, "assignment_closed");
     await phone.goOnline();
     await screen.findByText("Recovery not accepted");
     return phone;

@@ -18,7 +18,7 @@ import type {
   User,
   VinVerification,
 } from "@/lib/api/types";
-import { createAssignment } from "@/lib/store/pending/assignmentOperations";
+import { createAssignment } from "@/lib/store/pending/applyAssignmentOperation";
 
 let fixtureCount = 0;
 

@@ -40,6 +40,7 @@ export async function signInDevice(
   return {
     user: { ...login.user, password },
     login,
+    deviceId: device_id,
     api,
     pushOperations,
     pushOperation,

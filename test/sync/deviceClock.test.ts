@@ -1,10 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import {
-  buildAttemptCreation,
-  buildRecoveryCreation,
-} from "@/test/support/operationInputs";
+import { buildAttemptCreation } from "@/test/support/operationInputs";
 import { createSyncedPhone } from "@/test/support/TestPhone";
+import { createNoteFixture } from "@/test/timeline/timelineFixtures";
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -55,12 +53,13 @@ test.each([
 );
 
 test("a closed assignment with an unresolved flag does not expire", async () => {
-  const { server, phone, manager, assignment } = await createSyncedPhone();
-  server.updateAssignment(manager, assignment.id, {
+  const { server, phone, agent, assignment } = await createSyncedPhone();
+  server.addAssignment(agent, {
+    id: assignment.id,
     status: "Closed",
-    close_reason: "paid",
+    closed_at: new Date().toISOString(),
+    timeline_notes: [createNoteFixture({ is_flagged: true })],
   });
-  await phone.session.enqueueOperations([buildRecoveryCreation(assignment.id)]);
   await phone.session.syncNow();
 
   server.clockOffsetMs = 31 * millisecondsInDay;

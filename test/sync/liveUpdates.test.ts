@@ -17,7 +17,7 @@ let token: string;
 let unsubscribe: () => void;
 
 beforeAll(async () => {
-  token = (await createContractCompany("real")).agent.login.token;
+  token = (await createContractCompany()).agent.login.token;
 });
 beforeEach(() =>
   jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] }),
@@ -47,7 +47,7 @@ function stallHandshake(socket: Socket) {
 }
 
 test.each([
-  ["is refused", sendInvalidToken],
+  ["is rejected", sendInvalidToken],
   ["gets no answer", stallHandshake],
 ])("a socket whose handshake %s connects again", async (_, failHandshake) => {
   const { socket, emitter } = await subscribeOnRealServer();

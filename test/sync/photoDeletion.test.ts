@@ -1,9 +1,6 @@
 import { countRejectedItems, countUnsentItems } from "@/lib/sync/queueCounts";
 import { FakeApiError } from "@/test/fake-server/FakeApiError";
-import {
-  buildEvidenceDeletion,
-  buildRecoveryWithEvidence,
-} from "@/test/support/operationInputs";
+import { buildEvidenceDeletion } from "@/test/support/operationInputs";
 import { createSyncedPhone, type TestPhone } from "@/test/support/TestPhone";
 
 beforeEach(() => jest.useFakeTimers());
@@ -39,8 +36,10 @@ test("a photo whose deletion is rejected is uploaded, also after a restart", asy
   const { server, phone, assignment } = await createSyncedPhone();
   phone.network.isOffline = true;
   const photoId = await phone.addPhoto(assignment.id);
-  const { evidence, recovery } = buildRecoveryWithEvidence(assignment.id);
-  await phone.session.enqueueOperations([...evidence, recovery]);
+  server.rejectOperations(
+    { table: "photos", op: "delete" },
+    "deletion_not_allowed",
+  );
   await deletePhoto(phone, assignment.id, photoId);
   await phone.restartApp();
 
@@ -69,7 +68,7 @@ test("a photo is not uploaded while its deletion is pending", async () => {
   expect(phone.network.getRequests("/photos")).toEqual([]);
 });
 
-test("a refused upload that is discarded offline no longer counts as rejected", async () => {
+test("a rejected upload that is discarded offline no longer counts as rejected", async () => {
   const { phone, assignment } = await createSyncedPhone();
   const { body } = new FakeApiError("invalid_image");
   phone.network.stubResponses("/photos", 422, body);

@@ -158,7 +158,7 @@ test("after a lost response, the file is not sent again", async () => {
   expect(phone.network.getRequests("/photos")).toHaveLength(1);
 });
 
-test("a refused upload is announced, and stays failed across a restart until Retry", async () => {
+test("a rejected upload is announced, and stays failed across a restart until Retry", async () => {
   const { phone, assignment } = await createSyncedPhone();
   const restoreServer = phone.network.stubResponses(
     "/photos",

@@ -54,7 +54,7 @@ test("an assignment reassigned while offline leaves the phone, and its work is k
   expect(phone.adapters.photoFiles.files.size).toBe(2);
 });
 
-test("rejected work blocks nothing", async () => {
+test("a rejected operation does not block the queue", async () => {
   const { server, phone, agent } = await createRejectedWork();
   const { id } = server.addAssignment(agent);
 
@@ -91,15 +91,18 @@ test("discarding a rejected photo record removes its files", async () => {
 });
 
 test("a duplicate case number keeps its payload until a corrected create is accepted", async () => {
-  const { phone, assignment } = await createSyncedPhone("manager");
-  const creation = buildAssignmentCreation({
-    case_number: assignment.case_number,
-  });
+  const { server, phone } = await createSyncedPhone("manager");
+  const creation = buildAssignmentCreation();
+  const stopRejecting = server.rejectOperations(
+    { table: "assignments" },
+    "duplicate_case_number",
+  );
   await phone.session.enqueueOperations([creation]);
   await phone.session.syncNow();
   expect(phone.state.queuedOperations).toMatchObject([
     { operation: creation, last_error: { code: "duplicate_case_number" } },
   ]);
+  stopRejecting();
 
   await phone.session.enqueueOperations([
     { ...creation, payload: { ...creation.payload, case_number: "NEW-1" } },
@@ -112,8 +115,13 @@ test("a duplicate case number keeps its payload until a corrected create is acce
   );
 });
 
-test("a refused recovery is announced with what it lacks", async () => {
-  const { phone, assignment } = await createSyncedPhone();
+test("a rejected recovery is announced with what it lacks", async () => {
+  const { server, phone, assignment } = await createSyncedPhone();
+  server.rejectOperations(
+    { table: "recoveries" },
+    "recovery_requirements_missing",
+    ["photos", "report_id", "agent_signature_id"],
+  );
 
   await phone.session.enqueueOperations([buildRecoveryCreation(assignment.id)]);
   await phone.session.syncNow();

@@ -1,27 +1,48 @@
-import type { Assignment, SyncOperation } from "@/lib/api/types";
+import type { Assignment, Schemas, SyncOperation } from "@/lib/api/types";
 import { canDeleteAssignment } from "@/lib/rules/statusRules";
+import { updateAssignment } from "@/lib/store/pending/assignmentOperations";
 import {
-  createAssignment,
-  resolveFlag,
-  updateAssignment,
-} from "@/lib/store/pending/assignmentOperations";
-import {
-  createAttempt,
-  createPhoneConfirmation,
-  createPoliceNotification,
-  createRecovery,
-  createSignature,
-  createTowEvent,
-  createVinVerification,
-  deleteAttempt,
-} from "@/lib/store/pending/evidenceOperations";
-import {
-  createPhoto,
-  deletePhoto,
-  updatePhoto,
-} from "@/lib/store/pending/photoOperations";
-import { deleteReport, saveReport } from "@/lib/store/pending/reportOperations";
-import type { OperationContext } from "@/lib/store/pending/types";
+  applyChildOperation,
+  createEmptyChildRecords,
+} from "@/lib/store/pending/childOperations";
+import type {
+  DeviceOperationContext,
+  OperationContext,
+} from "@/lib/store/pending/types";
+
+export function createAssignment(
+  assignmentId: string,
+  payload: Schemas["AssignmentPayload"],
+  { user, timestamp }: OperationContext,
+): Assignment {
+  return {
+    lat: null,
+    lng: null,
+    make: "",
+    model: "",
+    year: null,
+    vin: null,
+    serial_number: null,
+    plate: null,
+    colour: null,
+    notes: "",
+    agent_id: null,
+    ...payload,
+    id: assignmentId,
+    company_id: user.company_id,
+    zip_lat: null,
+    zip_lng: null,
+    status: "Open",
+    close_reason: null,
+    version: 1,
+    created_at: timestamp,
+    updated_at: timestamp,
+    updated_by: user.id,
+    closed_at: null,
+    change_sequence: 0,
+    ...createEmptyChildRecords(),
+  };
+}
 
 /**
  * Predicts the server's aggregate after `operation`, without the timeline notes that
@@ -31,7 +52,7 @@ import type { OperationContext } from "@/lib/store/pending/types";
 export function applyAssignmentOperation(
   assignment: Assignment | undefined,
   operation: SyncOperation,
-  context: OperationContext,
+  context: DeviceOperationContext,
 ): Assignment | undefined {
   if (operation.table === "assignments" && operation.op === "create") {
     return (
@@ -40,43 +61,9 @@ export function applyAssignmentOperation(
     );
   }
   if (!assignment) return undefined;
-
-  switch (operation.table) {
-    case "assignments":
-      if (operation.op === "update")
-        return updateAssignment(assignment, operation, context);
-      return canDeleteAssignment(context.user, assignment)
-        ? undefined
-        : assignment;
-    case "timeline_notes":
-      return resolveFlag(assignment, operation.record_id, context);
-    case "attempts":
-      if (operation.op === "delete")
-        return deleteAttempt(assignment, operation.record_id);
-      return createAttempt(assignment, operation, context);
-    case "photos":
-      if (operation.op === "delete")
-        return deletePhoto(assignment, operation.record_id);
-      if (operation.op === "update") return updatePhoto(assignment, operation);
-      return createPhoto(assignment, operation, context);
-    case "condition_reports":
-      if (operation.op === "delete")
-        return deleteReport(assignment, operation.record_id);
-      return saveReport(assignment, operation, context);
-    case "signatures":
-      return createSignature(assignment, operation, context);
-    case "recoveries":
-      return createRecovery(assignment, operation, context);
-    case "assignment_confirmations":
-      return createPhoneConfirmation(assignment, operation, context);
-    case "tow_events":
-      return createTowEvent(assignment, operation, context);
-    case "vin_verifications":
-      return createVinVerification(assignment, operation, context);
-    case "police_notifications":
-      return createPoliceNotification(assignment, operation, context);
-    case "hold_alerts":
-    case "run_lists":
-      return assignment;
-  }
+  if (operation.table !== "assignments")
+    return applyChildOperation(assignment, operation, context);
+  if (operation.op === "update")
+    return updateAssignment(assignment, operation, context);
+  return canDeleteAssignment(context.user, assignment) ? undefined : assignment;
 }

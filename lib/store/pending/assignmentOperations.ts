@@ -1,51 +1,22 @@
 /** Operations on an assignment's own fields and status. */
-import type { Assignment, AssignmentStatus, Schemas } from "@/lib/api/types";
-import { canRequestStatus, getReleasedStatus } from "@/lib/rules/statusRules";
-import type { OperationContext } from "@/lib/store/pending/types";
-
-export function createAssignment(
-  assignmentId: string,
-  payload: Schemas["AssignmentPayload"],
-  { user, timestamp }: OperationContext,
-): Assignment {
-  return {
-    lat: null,
-    lng: null,
-    make: "",
-    model: "",
-    year: null,
-    vin: null,
-    serial_number: null,
-    plate: null,
-    colour: null,
-    notes: "",
-    agent_id: null,
-    ...payload,
-    id: assignmentId,
-    company_id: user.company_id,
-    zip_lat: null,
-    zip_lng: null,
-    status: "Open",
-    close_reason: null,
-    version: 1,
-    created_at: timestamp,
-    updated_at: timestamp,
-    updated_by: user.id,
-    closed_at: null,
-    change_sequence: 0,
-    status_events: [],
-    timeline_notes: [],
-    attempts: [],
-    photos: [],
-    condition_reports: [],
-    signatures: [],
-    recovery: null,
-    assignment_confirmations: [],
-    tow_events: [],
-    vin_verifications: [],
-    police_notifications: [],
-  };
-}
+import type {
+  Assignment,
+  AssignmentStatus,
+  Schemas,
+  User,
+} from "@/lib/api/types";
+import {
+  canEditAssignment,
+  canEditNotes,
+  canRequestStatus,
+  getReleasedStatus,
+  isCloseReasonRequired,
+} from "@/lib/rules/statusRules";
+import { filterApplicableChanges } from "@/lib/store/pending/conflicts";
+import type {
+  DeviceOperationContext,
+  OperationContext,
+} from "@/lib/store/pending/types";
 
 export function changeStatus(
   assignment: Assignment,
@@ -93,8 +64,7 @@ function applyRequestedStatus(
   { status, status_note, close_reason }: Schemas["AssignmentChanges"],
   context: OperationContext,
 ): Assignment {
-  if (!status || !canRequestStatus(context.user, assignment, status))
-    return assignment;
+  if (!status) return assignment;
   if (status === "Open")
     return changeStatus(
       assignment,
@@ -122,35 +92,53 @@ function applyFieldChanges(
   context: OperationContext,
 ): Assignment {
   const { status, status_note, close_reason, ...fields } = changes;
-  const updated = { ...assignment, ...fields, updated_at: context.timestamp };
+  const hasNewAddress =
+    fields.address !== undefined && fields.address !== assignment.address;
+  const updated = {
+    ...assignment,
+    ...fields,
+    // Only the server can find the ZIP centroid of the new `address`.
+    ...(hasNewAddress && { zip_lat: null, zip_lng: null }),
+    updated_at: context.timestamp,
+  };
   return updated.agent_id === assignment.agent_id
     ? updated
     : voidConfirmations(updated, context);
 }
 
+/** The server rejects a whole update for one change that is not allowed. */
+function canApplyChanges(
+  user: User,
+  assignment: Assignment,
+  changes: Schemas["AssignmentChanges"],
+): boolean {
+  const { status, close_reason } = changes;
+  if (status === "Closed" && !close_reason && isCloseReasonRequired(assignment))
+    return false;
+  if (status) return canRequestStatus(user, assignment, status);
+  return Object.keys(changes).every((name) => name === "notes")
+    ? canEditNotes(assignment)
+    : canEditAssignment(user, assignment);
+}
+
 /**
- * `version` and `updated_by` stay as confirmed: screens send that version, and the two
- * together show that another user's change will make this update conflict.
+ * `version` and the fields that name its author stay as confirmed: screens send that
+ * version, and the conflict prediction compares it with the server's.
  */
 export function updateAssignment(
   assignment: Assignment,
-  { version, payload }: Schemas["UpdateAssignmentOperation"],
-  context: OperationContext,
+  operation: Schemas["UpdateAssignmentOperation"],
+  context: DeviceOperationContext,
 ): Assignment {
-  if (assignment.status === "Closed") return assignment;
-  const isStale =
-    version < assignment.version && assignment.updated_by !== context.user.id;
-  if (isStale) {
-    const overridesConflict =
-      payload.status === "OnHold" ||
-      (payload.status === "Closed" && assignment.recovery === null);
-    return overridesConflict
-      ? applyRequestedStatus(assignment, payload, context)
-      : assignment;
-  }
+  const changes = filterApplicableChanges(assignment, operation, context);
+  if (
+    Object.keys(changes).length === 0 ||
+    !canApplyChanges(context.user, assignment, changes)
+  )
+    return assignment;
   return applyRequestedStatus(
-    applyFieldChanges(assignment, payload, context),
-    payload,
+    applyFieldChanges(assignment, changes, context),
+    changes,
     context,
   );
 }
@@ -163,7 +151,7 @@ export function resolveFlag(
   return {
     ...assignment,
     timeline_notes: assignment.timeline_notes.map((note) =>
-      note.id === noteId && note.resolved_at === null
+      note.id === noteId && note.is_flagged && note.resolved_at === null
         ? { ...note, resolved_at: timestamp, resolved_by: user.id }
         : note,
     ),

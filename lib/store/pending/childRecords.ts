@@ -17,6 +17,13 @@ export function getEvidenceFields(
   return { id: recordId, created_by: user.id, received_at: timestamp };
 }
 
+export function findRecord<Row extends ChildRecord>(
+  records: readonly Row[],
+  recordId: string | null | undefined,
+): Row | undefined {
+  return records.find(({ id }) => id === recordId);
+}
+
 export function hasRecord(
   records: readonly ChildRecord[],
   recordId: string,

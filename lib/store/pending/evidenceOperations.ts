@@ -1,11 +1,15 @@
 /** Operations that append evidence to an assignment. */
 import type { Assignment, Schemas } from "@/lib/api/types";
-import { getMissingRecoveryRequirements } from "@/lib/rules/recoveryGate";
+import {
+  getMissingRecoveryRequirements,
+  isValidRecoverySigner,
+} from "@/lib/rules/recoveryGate";
 import { isFieldWorkAllowed, isRecoverable } from "@/lib/rules/statusRules";
 import { changeStatus } from "@/lib/store/pending/assignmentOperations";
 import {
   appendIfAbsent,
   excludeRecord,
+  findRecord,
   getEvidenceFields,
   hasRecord,
 } from "@/lib/store/pending/childRecords";
@@ -37,10 +41,14 @@ export function createAttempt(
     : updated;
 }
 
+/** Ignores the deletion window, since `timestamp` is device time and may be wrong. */
 export function deleteAttempt(
   assignment: Assignment,
   attemptId: string,
+  { user }: OperationContext,
 ): Assignment {
+  const attempt = findRecord(assignment.attempts, attemptId);
+  if (attempt?.agent_id !== user.id) return assignment;
   return {
     ...assignment,
     attempts: excludeRecord(assignment.attempts, attemptId),
@@ -70,6 +78,9 @@ export function createRecovery(
   if (!isRecoverable(assignment) || !report_id || !agent_signature_id)
     return assignment;
   if (getMissingRecoveryRequirements(assignment, payload).length > 0)
+    return assignment;
+  const signature = findRecord(assignment.signatures, agent_signature_id);
+  if (!signature || !isValidRecoverySigner(context.user, assignment, signature))
     return assignment;
   const recovery = {
     location_text: "",
@@ -109,16 +120,21 @@ export function createTowEvent(
   { record_id, payload }: Schemas["CreateTowEventOperation"],
   context: OperationContext,
 ): Assignment {
+  const confirmation = findRecord(
+    assignment.assignment_confirmations,
+    payload.confirmation_id,
+  );
   return {
     ...assignment,
     tow_events: appendIfAbsent(assignment.tow_events, {
       lat: null,
       lng: null,
       location_text: "",
-      confirmation_id: null,
       release_reason: "",
       ...payload,
       ...getEvidenceFields(record_id, context),
+      confirmation_id:
+        confirmation?.result === "active" ? confirmation.id : null,
     }),
   };
 }

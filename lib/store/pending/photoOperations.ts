@@ -1,7 +1,9 @@
 import type { Assignment, Schemas } from "@/lib/api/types";
+import { canDeletePhoto } from "@/lib/rules/statusRules";
 import {
   appendIfAbsent,
   excludeRecord,
+  findRecord,
   getEvidenceFields,
 } from "@/lib/store/pending/childRecords";
 import type { OperationContext } from "@/lib/store/pending/types";
@@ -31,11 +33,14 @@ export function createPhoto(
 export function updatePhoto(
   assignment: Assignment,
   { record_id, payload }: Schemas["UpdatePhotoOperation"],
+  { user }: OperationContext,
 ): Assignment {
   return {
     ...assignment,
     photos: assignment.photos.map((photo) =>
-      photo.id === record_id ? { ...photo, caption: payload.caption } : photo,
+      photo.id === record_id && photo.created_by === user.id
+        ? { ...photo, caption: payload.caption }
+        : photo,
     ),
   };
 }
@@ -43,7 +48,10 @@ export function updatePhoto(
 export function deletePhoto(
   assignment: Assignment,
   photoId: string,
+  { user }: OperationContext,
 ): Assignment {
+  const photo = findRecord(assignment.photos, photoId);
+  if (!photo || !canDeletePhoto(user, assignment, photo)) return assignment;
   const unlinkPhoto = <Row extends { photo_id: string | null }>(
     record: Row,
   ): Row =>

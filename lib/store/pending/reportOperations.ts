@@ -1,6 +1,8 @@
 import type { Assignment, ConditionReport, Schemas } from "@/lib/api/types";
+import { canDeleteReport } from "@/lib/rules/statusRules";
 import {
   excludeRecord,
+  findRecord,
   getEvidenceFields,
 } from "@/lib/store/pending/childRecords";
 import type { OperationContext } from "@/lib/store/pending/types";
@@ -49,7 +51,7 @@ export function saveReport(
   context: OperationContext,
 ): Assignment {
   const reports = assignment.condition_reports;
-  const storedReport = reports.find(({ id }) => id === record_id);
+  const storedReport = findRecord(reports, record_id);
   if (storedReport?.state === "submitted") return assignment;
 
   const isSubmitted = payload.state === "submitted";
@@ -90,9 +92,10 @@ export function saveReport(
 export function deleteReport(
   assignment: Assignment,
   reportId: string,
+  { user }: OperationContext,
 ): Assignment {
   const reports = assignment.condition_reports;
-  if (reports.find(({ id }) => id === reportId)?.state !== "draft")
-    return assignment;
+  const report = findRecord(reports, reportId);
+  if (!report || !canDeleteReport(user, report)) return assignment;
   return replaceReports(assignment, excludeRecord(reports, reportId));
 }

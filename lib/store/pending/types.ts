@@ -8,3 +8,8 @@ export interface OperationContext {
   /** Stands in for the server's time, as ISO 8601. */
   timestamp: string;
 }
+
+/** Only an assignment's update depends on the device that sends it. */
+export interface DeviceOperationContext extends OperationContext {
+  deviceId: string;
+}

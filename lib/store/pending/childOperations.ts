@@ -1,0 +1,84 @@
+/** Lists every type of child record: its empty value, and the reducers of its operations. */
+import type { Assignment, SyncOperation } from "@/lib/api/types";
+import { resolveFlag } from "@/lib/store/pending/assignmentOperations";
+import {
+  createAttempt,
+  createPhoneConfirmation,
+  createPoliceNotification,
+  createRecovery,
+  createSignature,
+  createTowEvent,
+  createVinVerification,
+  deleteAttempt,
+} from "@/lib/store/pending/evidenceOperations";
+import {
+  createPhoto,
+  deletePhoto,
+  updatePhoto,
+} from "@/lib/store/pending/photoOperations";
+import { deleteReport, saveReport } from "@/lib/store/pending/reportOperations";
+import type { OperationContext } from "@/lib/store/pending/types";
+
+type ChildListName = {
+  [Name in keyof Assignment]: Assignment[Name] extends unknown[] ? Name : never;
+}[keyof Assignment];
+
+type ChildRecords = Pick<Assignment, ChildListName | "recovery">;
+
+export function createEmptyChildRecords(): ChildRecords {
+  return {
+    status_events: [],
+    timeline_notes: [],
+    attempts: [],
+    photos: [],
+    condition_reports: [],
+    signatures: [],
+    recovery: null,
+    assignment_confirmations: [],
+    tow_events: [],
+    vin_verifications: [],
+    police_notifications: [],
+  };
+}
+
+/** Returns `assignment` itself for an operation that is not on a child record. */
+export function applyChildOperation(
+  assignment: Assignment,
+  operation: SyncOperation,
+  context: OperationContext,
+): Assignment {
+  switch (operation.table) {
+    case "timeline_notes":
+      return resolveFlag(assignment, operation.record_id, context);
+    case "attempts":
+      if (operation.op === "delete")
+        return deleteAttempt(assignment, operation.record_id, context);
+      return createAttempt(assignment, operation, context);
+    case "photos":
+      if (operation.op === "delete")
+        return deletePhoto(assignment, operation.record_id, context);
+      if (operation.op === "update")
+        return updatePhoto(assignment, operation, context);
+      return createPhoto(assignment, operation, context);
+    case "condition_reports":
+      if (operation.op === "delete")
+        return deleteReport(assignment, operation.record_id, context);
+      return saveReport(assignment, operation, context);
+    case "signatures":
+      return createSignature(assignment, operation, context);
+    case "recoveries":
+      return createRecovery(assignment, operation, context);
+    case "assignment_confirmations":
+      return createPhoneConfirmation(assignment, operation, context);
+    case "tow_events":
+      return createTowEvent(assignment, operation, context);
+    case "vin_verifications":
+      return createVinVerification(assignment, operation, context);
+    case "police_notifications":
+      return createPoliceNotification(assignment, operation, context);
+    case "assignments":
+    case "hold_alerts":
+    case "run_lists":
+      return assignment;
+  }
+}

@@ -1,0 +1,39 @@
+/** Predicts which part of an update conflicts with another device's changes. */
+import type { Assignment, Schemas } from "@/lib/api/types";
+import type { DeviceOperationContext } from "@/lib/store/pending/types";
+
+/** A record cached in storage format 1 lacks both fields. */
+export interface RevisionFields {
+  updated_by_device_id?: string | null;
+  previous_author_version?: number;
+}
+
+/** The latest `version` made by another user or device, or 0 if there is none. */
+export function getLastForeignVersion(
+  assignment: Assignment & RevisionFields,
+  { user, deviceId }: DeviceOperationContext,
+): number {
+  const isLatestAuthor =
+    assignment.updated_by === user.id &&
+    assignment.updated_by_device_id === deviceId;
+  return isLatestAuthor
+    ? (assignment.previous_author_version ?? 0)
+    : assignment.version;
+}
+
+/** Returns all of `payload` unless `version` is stale. Then only a hold or a close applies. */
+export function filterApplicableChanges(
+  assignment: Assignment,
+  { version, payload }: Schemas["UpdateAssignmentOperation"],
+  context: DeviceOperationContext,
+): Schemas["AssignmentChanges"] {
+  if (version >= getLastForeignVersion(assignment, context)) return payload;
+
+  const { status, status_note, close_reason } = payload;
+  // The app sends `close_reason` exactly when its user sees no recovery.
+  const isRecoveryUnseen =
+    assignment.recovery !== null && close_reason !== undefined;
+  return status === "OnHold" || (status === "Closed" && !isRecoveryUnseen)
+    ? { status, status_note, close_reason }
+    : {};
+}
