@@ -1,10 +1,11 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-
 import type { SyncAdapters } from "@/lib/device/adapters";
 import { createSessionManager } from "@/lib/session/sessionManager";
 import type { SessionManager } from "@/lib/session/types";
 import { createPhotoBytes } from "@/test/simulation/photoBytes";
+import type { VirtualClock } from "@/test/simulation/VirtualClock";
 import type { InMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
+
+const WRITE_DURATION_MS = 1;
 
 /** One run of the app. It is killed before the write that exceeds `remainingWriteCount`. */
 export class AppProcess {
@@ -13,7 +14,10 @@ export class AppProcess {
   isKilled = false;
   private interruptTask = () => {};
 
-  constructor(device: InMemorySyncAdapters) {
+  constructor(
+    device: InMemorySyncAdapters,
+    private readonly clock: VirtualClock,
+  ) {
     this.sessionManager = createSessionManager(this.createAdapters(device));
   }
 
@@ -42,7 +46,7 @@ export class AppProcess {
 
   /** After the kill a write never settles, so no `catch` or `finally` block can run. */
   private async performWrite(write: () => Promise<void>) {
-    await yieldToEventLoop();
+    await this.clock.waitForMs(WRITE_DURATION_MS);
     if (this.remainingWriteCount-- === 0) this.killProcess();
     return this.isKilled ? new Promise<void>(() => {}) : write();
   }

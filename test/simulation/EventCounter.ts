@@ -1,7 +1,7 @@
 export class EventCounter {
   readonly counts: Record<string, number> = {};
 
-  incrementCount(name: string) {
-    this.counts[name] = (this.counts[name] ?? 0) + 1;
+  incrementCount(name: string, amount = 1) {
+    this.counts[name] = (this.counts[name] ?? 0) + amount;
   }
 }

@@ -1,5 +1,11 @@
 import { createHash } from "node:crypto";
 
+type WeightedItems<Item> = readonly (readonly [Item, weight: number])[];
+
+function repeatByWeight<Item>(entries: WeightedItems<Item>) {
+  return entries.flatMap(([item, weight]) => Array<Item>(weight).fill(item));
+}
+
 /** The same `seed` gives the same sequence of choices. */
 export class SeededRandom {
   private drawCount = 0;
@@ -24,10 +30,17 @@ export class SeededRandom {
     return items[this.drawInteger(0, items.length - 1)];
   }
 
-  pickWeighted<Item>(entries: readonly (readonly [Item, weight: number])[]) {
-    return this.pickItem(
-      entries.flatMap(([item, weight]) => Array<Item>(weight).fill(item)),
-    )!;
+  pickWeighted<Item>(entries: WeightedItems<Item>) {
+    return this.pickItem(repeatByWeight(entries))!;
+  }
+
+  /** Draws without replacement, so each cycle yields each item exactly `weight` times. */
+  *cycleWeighted<Item>(entries: WeightedItems<Item>): Generator<Item, never> {
+    while (true) {
+      const items = repeatByWeight(entries);
+      while (items.length > 0)
+        yield* items.splice(this.drawInteger(0, items.length - 1), 1);
+    }
   }
 
   private drawFraction() {

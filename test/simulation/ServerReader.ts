@@ -8,6 +8,8 @@ import type {
   Schemas,
   User,
 } from "@/lib/api/types";
+import type { SimulationEnvironment } from "@/test/simulation/UnreliableNetwork";
+import type { VirtualClock } from "@/test/simulation/VirtualClock";
 
 export interface ServerView {
   cursor: number;
@@ -32,15 +34,23 @@ function indexById<Row extends { id: string }>(rows: Row[]) {
 }
 
 export class ServerReader {
-  private constructor(private readonly api: AxiosInstance) {}
+  private constructor(
+    private readonly api: AxiosInstance,
+    private readonly clock: VirtualClock,
+  ) {}
 
   static async signIn(
-    apiBaseUrl: string,
+    { apiBaseUrl, clock }: SimulationEnvironment,
     credentials: Schemas["LoginRequest"],
   ) {
-    const { token } = await requestLogin(apiBaseUrl, credentials);
+    const { token } = await clock.runIoTask(() =>
+      requestLogin(apiBaseUrl, credentials),
+    );
     const headers = { Authorization: `Bearer ${token}` };
-    return new ServerReader(axios.create({ baseURL: apiBaseUrl, headers }));
+    return new ServerReader(
+      axios.create({ baseURL: apiBaseUrl, headers }),
+      clock,
+    );
   }
 
   /** Everything that the server shows this user on a new device. */
@@ -65,16 +75,20 @@ export class ServerReader {
   }
 
   async fetchPhotoFile(photoId: string) {
-    const { data } = await this.api.get<Buffer>(`/photos/${photoId}`, {
-      responseType: "arraybuffer",
-    });
+    const { data } = await this.clock.runIoTask(() =>
+      this.api.get<Buffer>(`/photos/${photoId}`, {
+        responseType: "arraybuffer",
+      }),
+    );
     return data;
   }
 
   private async fetchPage(since: number) {
-    const { data } = await this.api.get<Schemas["PullResponse"]>("/sync", {
-      params: { since },
-    });
+    const { data } = await this.clock.runIoTask(() =>
+      this.api.get<Schemas["PullResponse"]>("/sync", {
+        params: { since },
+      }),
+    );
     return data;
   }
 }

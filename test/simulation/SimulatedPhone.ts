@@ -1,9 +1,11 @@
 import { countPendingItems } from "@/lib/sync/queueCounts";
 import { AppProcess } from "@/test/simulation/AppProcess";
-import type { EventCounter } from "@/test/simulation/EventCounter";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
 import { requestLogin } from "@/test/simulation/ServerReader";
-import { UnreliableNetwork } from "@/test/simulation/UnreliableNetwork";
+import {
+  type SimulationEnvironment,
+  UnreliableNetwork,
+} from "@/test/simulation/UnreliableNetwork";
 import { createInMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
 import type { Account } from "@/test/support/realServer/devClient";
 
@@ -28,31 +30,33 @@ export class SimulatedPhone {
 
   constructor(
     readonly account: Account,
-    private readonly apiBaseUrl: string,
     random: SeededRandom,
-    private readonly faultCounter: EventCounter,
+    private readonly environment: SimulationEnvironment,
   ) {
     this.modeRandom = random.createStream("modes");
     this.killRandom = random.createStream("kills");
     this.network = new UnreliableNetwork(
       random.createStream("requests"),
-      faultCounter,
+      environment,
     );
     this.device = createInMemorySyncAdapters({
-      apiBaseUrl,
+      apiBaseUrl: environment.apiBaseUrl,
       httpAdapter: (config) => this.network.sendRequest(config),
     });
-    this.process = new AppProcess(this.device);
+    this.process = new AppProcess(this.device, environment.clock);
   }
 
   /** Restarts the app and signs in, as often as kills and 401s require. */
   async openSession() {
+    const { apiBaseUrl, clock, faultCounter } = this.environment;
     while (!this.process.session) {
       if (this.process.isKilled) {
-        this.faultCounter.incrementCount("process_kill");
+        faultCounter.incrementCount("process_kill");
         await this.restartApp();
       } else {
-        const login = await requestLogin(this.apiBaseUrl, this.account);
+        const login = await clock.runIoTask(() =>
+          requestLogin(apiBaseUrl, this.account),
+        );
         await this.process.runTask(() =>
           this.process.sessionManager.startSession(login),
         );
@@ -112,7 +116,7 @@ export class SimulatedPhone {
 
   private async restartApp() {
     this.process.killProcess();
-    this.process = new AppProcess(this.device);
+    this.process = new AppProcess(this.device, this.environment.clock);
     this.scheduleKill();
     await this.process.runTask(this.process.sessionManager.restoreSession);
   }

@@ -1,5 +1,3 @@
-import { setTimeout as waitForMs } from "node:timers/promises";
-
 import axios, {
   AxiosError,
   AxiosHeaders,
@@ -9,9 +7,10 @@ import axios, {
 
 import type { EventCounter } from "@/test/simulation/EventCounter";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
+import type { VirtualClock } from "@/test/simulation/VirtualClock";
 import { settleRequest } from "@/test/support/httpResponses";
 
-/** Each weight is a percentage of the requests. */
+/** The occurrences of each fault in every 100 requests in mode `unreliable`. */
 export const FAULT_WEIGHTS = [
   ["none", 74],
   ["lost_request", 4],
@@ -24,9 +23,23 @@ export const FAULT_WEIGHTS = [
   ["login_page", 1],
   ["revoked_session", 1],
 ] as const;
-const MAX_DELAY_MS = 200;
+const MAX_LATENCY_MS = 40;
+const MAX_DELAY_MS = 1000;
 
-/** One phone's link to the real server, which fails at random. */
+/** What the phones of one run share. */
+export interface SimulationEnvironment {
+  apiBaseUrl: string;
+  clock: VirtualClock;
+  faults: Iterator<(typeof FAULT_WEIGHTS)[number][0], never>;
+  faultCounter: EventCounter;
+}
+
+interface DeliveryOptions {
+  delayMs?: number;
+  copyCount?: number;
+}
+
+/** One phone's link to the real server, with the faults and latencies that the seed decides. */
 export class UnreliableNetwork {
   mode: "reliable" | "unreliable" | "failing_pushes" | "offline" = "reliable";
   /** The 500s that the server itself sent. */
@@ -35,7 +48,7 @@ export class UnreliableNetwork {
 
   constructor(
     private readonly random: SeededRandom,
-    private readonly faultCounter: EventCounter,
+    private readonly environment: SimulationEnvironment,
   ) {}
 
   async sendRequest(
@@ -48,7 +61,7 @@ export class UnreliableNetwork {
     );
     if (this.mode === "offline") throw networkError;
     const fault = this.drawFault(config);
-    this.faultCounter.incrementCount(fault);
+    this.environment.faultCounter.incrementCount(fault);
 
     switch (fault) {
       case "none":
@@ -59,14 +72,15 @@ export class UnreliableNetwork {
         await this.deliverRequest(config);
         throw networkError;
       case "concurrent_duplicate":
-        void this.deliverRequest(config);
-        return this.forwardRequest(config);
+        return this.forwardRequest(config, { copyCount: 2 });
       case "late_delivery":
-        void this.deliverRequest(config, this.drawDelayMs());
+        void this.deliverRequest(config, { delayMs: this.drawDelayMs() });
         throw networkError;
       case "slow_response": {
         const delayMs = this.drawDelayMs();
-        return this.forwardRequest(config).finally(() => waitForMs(delayMs));
+        return this.forwardRequest(config).finally(() =>
+          this.environment.clock.waitForMs(delayMs),
+        );
       }
       case "status_503":
         return settleRequest(config, 503, "");
@@ -87,8 +101,7 @@ export class UnreliableNetwork {
   }
 
   private drawFault({ url }: InternalAxiosRequestConfig) {
-    if (this.mode === "unreliable")
-      return this.random.pickWeighted(FAULT_WEIGHTS);
+    if (this.mode === "unreliable") return this.environment.faults.next().value;
     return this.mode === "failing_pushes" && url === "/sync/ops"
       ? "status_500_after_commit"
       : "none";
@@ -111,30 +124,62 @@ export class UnreliableNetwork {
     });
   }
 
-  private async forwardRequest(config: InternalAxiosRequestConfig) {
-    const { status, data } = await this.deliverRequest(config);
+  private async forwardRequest(
+    config: InternalAxiosRequestConfig,
+    options?: DeliveryOptions,
+  ) {
+    const { status, data } = await this.deliverRequest(config, options);
     return settleRequest(config, status, data);
   }
 
   /** A request that has left the phone reaches the server, even if the app is killed. */
-  private deliverRequest(config: InternalAxiosRequestConfig, delayMs = 0) {
-    const request = waitForMs(delayMs).then(async () => {
-      const response = await axios.getAdapter("http")({
-        ...config,
-        headers: new AxiosHeaders(config.headers),
-        signal: undefined,
-        timeout: 0,
-        validateStatus: null,
-      });
-      // 503 is the correct answer to a lock timeout, which a loaded machine can cause.
-      if (response.status === 503)
-        this.faultCounter.incrementCount("uninjected_status_503");
-      else if (response.status >= 500)
-        this.serverErrors.push(`${config.url} returned ${response.status}`);
-      this.openRequests.delete(request);
-      return response;
-    });
+  private deliverRequest(
+    config: InternalAxiosRequestConfig,
+    { delayMs = 0, copyCount = 1 }: DeliveryOptions = {},
+  ) {
+    const { clock } = this.environment;
+    const latencyMs = this.random.drawInteger(1, MAX_LATENCY_MS);
+    const request: Promise<AxiosResponse> = clock
+      .runIoTask(() => this.sendCopies(config, copyCount), delayMs + latencyMs)
+      .finally(() => clock.waitForMs(latencyMs))
+      .finally(() => this.openRequests.delete(request));
     this.openRequests.add(request);
     return request;
+  }
+
+  /**
+   * The copies race on the server. The winner's response also lists the side effects, so
+   * returning the longest gives the same result whichever copy wins.
+   */
+  private async sendCopies(
+    config: InternalAxiosRequestConfig,
+    copyCount: number,
+  ) {
+    const responses = await Promise.all(
+      Array.from({ length: copyCount }, () => this.sendToServer(config)),
+    );
+    return responses.sort(
+      (first, second) => second.data.length - first.data.length,
+    )[0]!;
+  }
+
+  private async sendToServer(config: InternalAxiosRequestConfig) {
+    const response = await axios.getAdapter("http")({
+      ...config,
+      headers: new AxiosHeaders(config.headers).set(
+        "Accept-Encoding",
+        "identity",
+      ),
+      maxRedirects: 0,
+      signal: undefined,
+      timeout: 0,
+      validateStatus: null,
+    });
+    // 503 is the correct answer to a lock timeout, which a loaded machine can cause.
+    if (response.status === 503)
+      this.environment.faultCounter.incrementCount("uninjected_status_503");
+    else if (response.status >= 500)
+      this.serverErrors.push(`${config.url} returned ${response.status}`);
+    return response;
   }
 }

@@ -1,40 +1,120 @@
-/** `npm run simulate -- [--operations COUNT] [--seed TEXT]` */
+/** `npm run simulate -- [--operations COUNT] [--seed NUMBER] [--workers COUNT]` */
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
-import { runSimulation } from "@/test/simulation/runSimulation";
+import { z } from "zod";
+
+import { EventCounter } from "@/test/simulation/EventCounter";
+import type {
+  SimulationOptions,
+  SimulationReport,
+} from "@/test/simulation/runSimulation";
 import { startTemporaryServer } from "@/test/support/realServer/temporaryServer";
 
-async function runCommand() {
-  const { seed, operations } = parseArgs({
-    options: {
-      seed: { type: "string", default: "1" },
-      operations: { type: "string", default: "10000" },
-    },
-  }).values;
-  const operationCount = Number(operations);
-  if (!Number.isInteger(operationCount) || operationCount < 1)
-    throw new Error(
-      `--operations must be a positive integer, got ${operations}`,
-    );
+/** Each check reads the whole company, so one company would take quadratic time. */
+const OPERATIONS_PER_COMPANY = 1000;
 
+const countSchema = z.coerce.number().int().positive();
+const argumentsSchema = z.object({
+  seed: countSchema.default(1),
+  operations: countSchema.default(10_000),
+  workers: countSchema.default(availableParallelism()),
+});
+
+function parseArguments() {
+  const { values } = parseArgs({
+    options: {
+      seed: { type: "string" },
+      operations: { type: "string" },
+      workers: { type: "string" },
+    },
+  });
+  return argumentsSchema.parse(values);
+}
+
+/** Company number n uses `seed + n`, so each can be replayed alone. */
+function listCompanyRuns(
+  seed: number,
+  operationCount: number,
+): SimulationOptions[] {
+  const length = Math.ceil(operationCount / OPERATIONS_PER_COMPANY);
+  return Array.from({ length }, (_, index) => ({
+    seed: seed + index,
+    operationCount: Math.min(
+      OPERATIONS_PER_COMPANY,
+      operationCount - index * OPERATIONS_PER_COMPANY,
+    ),
+  }));
+}
+
+/** Takes runs from `pendingRuns` until it is empty, in one process with one server. */
+async function runWorker(pendingRuns: SimulationOptions[]) {
   const server = process.env.TEST_API_URL
     ? undefined
     : await startTemporaryServer();
-  if (server) process.env.TEST_API_URL = server.url;
+  const worker = fork(require.resolve("./worker"), {
+    env: { TEST_API_URL: server?.url, ...process.env },
+  });
+  const exitController = new AbortController();
+  worker.once("exit", (code) =>
+    exitController.abort(`worker exited with code ${code}`),
+  );
+  const reports: SimulationReport[] = [];
   try {
-    const startedAtMs = Date.now();
-    const report = await runSimulation({
-      seed,
-      operationCount,
-      onRoundChecked: (count, violations) =>
-        console.error(`Violations after ${count} operations:`, violations),
-    });
-    const durationSeconds = Math.round((Date.now() - startedAtMs) / 1000);
-    console.log(JSON.stringify({ seed, durationSeconds, ...report }, null, 2));
-    if (report.violations.length > 0) process.exitCode = 1;
+    for (let run = pendingRuns.shift(); run; run = pendingRuns.shift()) {
+      worker.send(run);
+      const [report] = await once(worker, "message", {
+        signal: exitController.signal,
+      });
+      console.error(`Violations with seed ${run.seed}:`, report.violations);
+      reports.push(report);
+    }
+    return reports;
   } finally {
+    worker.kill();
     await server?.stopServer();
   }
 }
 
-void runCommand();
+function sumCounts(countsList: Record<string, number>[]) {
+  const counter = new EventCounter();
+  for (const [name, count] of countsList.flatMap(Object.entries))
+    counter.incrementCount(name, count);
+  return counter.counts;
+}
+
+async function runCommand() {
+  const { seed, operations, workers } = parseArguments();
+  const pendingRuns = listCompanyRuns(seed, operations);
+  const length = Math.min(workers, pendingRuns.length);
+  const startedAtMs = Date.now();
+  const reports = (
+    await Promise.all(Array.from({ length }, () => runWorker(pendingRuns)))
+  ).flat();
+
+  const summary = {
+    seed,
+    durationSeconds: Math.round((Date.now() - startedAtMs) / 1000),
+    ...sumCounts(
+      reports.map(({ operationCount, verifiedPhotoCount }) => ({
+        operationCount,
+        verifiedPhotoCount,
+      })),
+    ),
+    faultCounts: sumCounts(reports.map(({ faultCounts }) => faultCounts)),
+    outcomeCounts: sumCounts(reports.map(({ outcomeCounts }) => outcomeCounts)),
+    violations: reports.flatMap(({ seed, violations }) =>
+      violations.map((violation) => ({ seed, ...violation })),
+    ),
+  };
+  console.log(JSON.stringify(summary, null, 2));
+  if (summary.violations.length > 0) process.exitCode = 1;
+}
+
+// Catching lets the other workers stop their servers before the process exits.
+runCommand().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});

@@ -22,6 +22,11 @@ import { ServerReader } from "@/test/simulation/ServerReader";
 import { SimulatedPhone } from "@/test/simulation/SimulatedPhone";
 import { SimulatedUser } from "@/test/simulation/SimulatedUser";
 import {
+  FAULT_WEIGHTS,
+  type SimulationEnvironment,
+} from "@/test/simulation/UnreliableNetwork";
+import { VirtualClock } from "@/test/simulation/VirtualClock";
+import {
   createCompany,
   getRealServerUrl,
 } from "@/test/support/realServer/devClient";
@@ -31,11 +36,12 @@ const OPERATIONS_PER_ROUND = 200;
 const INITIAL_ASSIGNMENT_COUNT = 8;
 const MAX_ACTIONS_PER_STEP = 5;
 
-interface SimulationOptions {
-  seed: string;
+export interface SimulationOptions {
+  seed: number;
   operationCount: number;
-  onRoundChecked?(operationCount: number, violations: Violation[]): void;
 }
+
+export type SimulationReport = Awaited<ReturnType<typeof runRounds>>;
 
 interface Participant {
   user: SimulatedUser;
@@ -45,27 +51,23 @@ interface Participant {
 
 /** The manager is first. */
 async function createParticipants(
-  seed: string,
+  seed: number,
   changeLog: ChangeLog,
-  faultCounter: EventCounter,
+  environment: SimulationEnvironment,
 ) {
-  const apiBaseUrl = await getRealServerUrl();
-  const { users: accounts } = await createCompany({
-    users: [
-      { role: "manager", display_name: "Manager" },
-      { role: "agent", display_name: "Agent A" },
-      { role: "agent", display_name: "Agent B" },
-    ],
-  });
+  const { users: accounts } = await environment.clock.runIoTask(() =>
+    createCompany({
+      users: [
+        { role: "manager", display_name: "Manager" },
+        { role: "agent", display_name: "Agent A" },
+        { role: "agent", display_name: "Agent B" },
+      ],
+    }),
+  );
   return Promise.all(
     accounts.map(async (account): Promise<Participant> => {
-      const random = new SeededRandom(seed).createStream(account.display_name);
-      const phone = new SimulatedPhone(
-        account,
-        apiBaseUrl,
-        random,
-        faultCounter,
-      );
+      const random = new SeededRandom(`${seed}/${account.display_name}`);
+      const phone = new SimulatedPhone(account, random, environment);
       return {
         phone,
         user: new SimulatedUser(
@@ -73,7 +75,7 @@ async function createParticipants(
           random.createStream("actions"),
           changeLog,
         ),
-        reader: await ServerReader.signIn(apiBaseUrl, account),
+        reader: await ServerReader.signIn(environment, account),
       };
     }),
   );
@@ -155,14 +157,12 @@ async function checkRound(
   return { violations, outcomeCounts };
 }
 
-export async function runSimulation({
-  seed,
-  operationCount,
-  onRoundChecked,
-}: SimulationOptions) {
+async function runRounds(
+  { seed, operationCount }: SimulationOptions,
+  environment: SimulationEnvironment,
+) {
   const changeLog = new ChangeLog();
-  const faultCounter = new EventCounter();
-  const participants = await createParticipants(seed, changeLog, faultCounter);
+  const participants = await createParticipants(seed, changeLog, environment);
   const photoChecker = new PhotoFileChecker(participants[0]!.reader, changeLog);
 
   try {
@@ -180,13 +180,13 @@ export async function runSimulation({
       for (const violation of round.violations)
         violationsByMessage.set(violation.message, violation);
       outcomeCounts = round.outcomeCounts;
-      onRoundChecked?.(changeLog.changeCount, round.violations);
     } while (changeLog.changeCount < operationCount);
 
     return {
+      seed,
       operationCount: changeLog.changeCount,
       verifiedPhotoCount: photoChecker.verifiedPhotoIds.size,
-      faultCounts: faultCounter.counts,
+      faultCounts: environment.faultCounter.counts,
       outcomeCounts,
       violations: [...violationsByMessage.values()],
     };
@@ -196,4 +196,17 @@ export async function runSimulation({
       participants.map(({ phone }) => phone.network.waitForOpenRequests()),
     );
   }
+}
+
+/** Simulates one new company. The same `options` give the same sequence of events. */
+export async function runSimulation(options: SimulationOptions) {
+  const environment: SimulationEnvironment = {
+    apiBaseUrl: await getRealServerUrl(),
+    clock: new VirtualClock(),
+    faults: new SeededRandom(`${options.seed}/faults`).cycleWeighted(
+      FAULT_WEIGHTS,
+    ),
+    faultCounter: new EventCounter(),
+  };
+  return environment.clock.runTask(() => runRounds(options, environment));
 }

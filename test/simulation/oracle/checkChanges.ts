@@ -12,7 +12,7 @@ import {
 import type { UserSnapshot, Violation } from "@/test/simulation/oracle/types";
 import type { ServerView } from "@/test/simulation/ServerReader";
 
-/** Managers must learn of a refused recovery, and of a former agent's new evidence. */
+/** Managers must learn of a rejected recovery, and of a former agent's new evidence. */
 function isFlagMissing(
   { input }: Change,
   { last_error }: QueuedOperation,
