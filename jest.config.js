@@ -48,6 +48,7 @@ module.exports = {
       testMatch: ["<rootDir>/test/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/test/e2e/"],
       moduleNameMapper: ALIASES,
+      fakeTimers: { now: new Date("2027-01-08T12:00").getTime() },
     },
     createPhoneProject("ios", getIOSPreset(), ["acceptance", "device"]),
     // Screen tests run on Android, the platform with a back button.

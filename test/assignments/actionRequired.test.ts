@@ -14,6 +14,8 @@ import {
 } from "@/test/support/fixtures";
 import { createNoteFixture } from "@/test/timeline/timelineFixtures";
 
+jest.useFakeTimers();
+
 const agent = createUserFixture();
 const deactivatedAgent = createUserFixture({ active: false });
 

@@ -5,6 +5,8 @@ import {
 } from "@/lib/assignments/filters";
 import { createAssignmentFixture } from "@/test/support/fixtures";
 
+jest.useFakeTimers();
+
 const CONTEXT = {
   holdAlerts: new Map(),
   users: new Map(),

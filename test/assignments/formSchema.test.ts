@@ -11,6 +11,8 @@ import {
   createUserFixture,
 } from "@/test/support/fixtures";
 
+jest.useFakeTimers();
+
 const NEXT_YEAR = new Date().getFullYear() + 1;
 const assignment = createAssignmentFixture();
 const otherAssignment = createAssignmentFixture({ case_number: "AB-100" });

@@ -7,8 +7,10 @@ const ACCEPT_ANY_STATUS = { validateStatus: () => true };
 
 describe.each(SERVER_KINDS)("accounts on the %s server", (serverKind) => {
   test("the fifth wrong password locks the account for 15 minutes", async () => {
-    const { publicApi, agent } = await createContractCompany(serverKind);
+    const { publicApi, agent, getServerTimeMs } =
+      await createContractCompany(serverKind);
     const { username } = agent.user;
+    const startedAtMs = await getServerTimeMs();
 
     const responses = [];
     for (const password of [
@@ -29,7 +31,9 @@ describe.each(SERVER_KINDS)("accounts on the %s server", (serverKind) => {
     ]);
     const { code, locked_until } = responses.at(-1)!.data;
     expect(code).toBe("account_locked");
-    expect((Date.parse(locked_until) - Date.now()) / 60_000).toBeCloseTo(15, 0);
+    const lockedAtMs = Date.parse(locked_until) - 15 * 60_000;
+    expect(lockedAtMs).toBeGreaterThanOrEqual(startedAtMs);
+    expect(lockedAtMs).toBeLessThanOrEqual(await getServerTimeMs());
   });
 
   test("a token is rejected after sign-out", async () => {

@@ -67,6 +67,8 @@ export async function createContractCompany(
     otherAgent,
     addAssignment,
     addDevice: (user: Account) => signInDevice(connection, user),
+    getServerTimeMs: async () =>
+      Date.parse((await manager.pullChanges()).server_time),
     id: await addAssignment(),
   };
 }

@@ -6,8 +6,6 @@ import {
   buildReportCreation,
 } from "@/test/support/operationInputs";
 
-const NEXT_YEAR = new Date().getUTCFullYear() + 1;
-
 test.each([
   [{ vin: "1HGCM82633A00435O" }, "validation_failed vin"],
   [{ vin: "1HGCM82633A00435" }, "validation_failed vin"],
@@ -15,8 +13,6 @@ test.each([
   [{ vin: null }, "ok"],
   [{ lat: 39.96 }, "validation_failed lng"],
   [{ year: MIN_YEAR - 1 }, "validation_failed year"],
-  [{ year: NEXT_YEAR }, "ok"],
-  [{ year: NEXT_YEAR + 1 }, "validation_failed year"],
   [{ debtor_name: "  " }, "validation_failed debtor_name"],
 ])("an assignment with %j gives %s", async (fields, expectedOutcome) => {
   const { manager } = await createContractCompany();
@@ -25,6 +21,22 @@ test.each([
     expectedOutcome,
   );
 });
+
+test.each([
+  [1, "ok"],
+  [2, "validation_failed year"],
+])(
+  "a model year %i years ahead gives %s",
+  async (yearOffset, expectedOutcome) => {
+    const { manager, getServerTimeMs } = await createContractCompany();
+    const year =
+      new Date(await getServerTimeMs()).getUTCFullYear() + yearOffset;
+
+    expect(await manager.pushOperation(buildAssignmentCreation({ year }))).toBe(
+      expectedOutcome,
+    );
+  },
+);
 
 test.each([
   [{ odometer: MAX_ODOMETER, fuel_pct: 75 }, "ok"],

@@ -9,6 +9,8 @@ import {
   createUserFixture,
 } from "@/test/support/fixtures";
 
+jest.useFakeTimers();
+
 const NOW_MS = Date.now();
 const agent = createUserFixture({ display_name: "Tess Rivera" });
 

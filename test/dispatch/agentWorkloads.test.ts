@@ -5,6 +5,8 @@ import {
   createUserFixture,
 } from "@/test/support/fixtures";
 
+jest.useFakeTimers();
+
 function computeWorkloads(records: Parameters<typeof createBoardState>[0]) {
   return computeBoard(createBoardState(records), Date.now()).agentWorkloads;
 }

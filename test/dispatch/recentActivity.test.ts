@@ -9,6 +9,8 @@ import { buildTimeline } from "@/lib/timeline/buildTimeline";
 import { createBoardState } from "@/test/dispatch/boardState";
 import * as fixtures from "@/test/support/fixtures";
 
+fc.configureGlobal({ seed: 1 });
+
 const CHILD_FACTORIES: ((received_at: string) => Partial<Assignment>)[] = [
   () => ({}),
   (received_at) => ({

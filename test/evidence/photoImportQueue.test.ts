@@ -3,6 +3,8 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 import { PhotoImportQueue } from "@/lib/evidence/photoImportQueue";
 import { captureWarnings } from "@/test/support/TestPhone";
 
+jest.useFakeTimers();
+
 function createQueue() {
   const addPhoto = jest.fn(async () => "");
   const drafts = {

@@ -13,6 +13,8 @@ import {
   createUserFixture,
 } from "@/test/support/fixtures";
 
+jest.useFakeTimers();
+
 const agent = createUserFixture();
 const assignment = createAssignmentFixture({ agent_id: agent.id });
 const defaultValues = createRecoveryFormValues("recovery-id", assignment, []);

@@ -6,6 +6,8 @@ import {
   orderByNearestNeighbour,
 } from "@/lib/routing/optimizeRoute";
 
+fc.configureGlobal({ seed: 1 });
+
 const TOLERANCE_MILES = 1e-5;
 /** A coarse grid, so that stops often share a position. */
 const pointArbitrary = fc

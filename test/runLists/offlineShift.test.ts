@@ -10,7 +10,8 @@ import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany
 test("after one batch on the real server, an attempt counts only on the list made before it", async () => {
   const { manager, agent } = await createCompanyOnRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
-  const date = getLocalDate(Date.now());
+  const nowMs = Date.parse((await agent.pullChanges()).server_time);
+  const date = getLocalDate(nowMs);
 
   await agent.pushOperations([
     buildRunListCreation([id], { name: "before", date }),
@@ -21,8 +22,7 @@ test("after one batch on the real server, an attempt counts only on the list mad
   const { run_lists, assignments } = await agent.pullChanges();
   const states = run_lists.map((runList) => [
     runList.name,
-    getRunListProgress(runList, indexById(assignments), Date.now()).stops[0]
-      ?.state,
+    getRunListProgress(runList, indexById(assignments), nowMs).stops[0]?.state,
   ]);
   expect(Object.fromEntries(states)).toEqual({
     before: "attempted",

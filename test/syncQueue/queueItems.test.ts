@@ -17,6 +17,8 @@ import {
   buildReportCreation,
 } from "@/test/support/operationInputs";
 
+jest.useFakeTimers();
+
 function createQueuedOperation(
   input: OperationInput,
   state: QueuedOperation["state"] = "pending",
