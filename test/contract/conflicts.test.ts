@@ -3,10 +3,7 @@ import {
   SERVER_KINDS,
 } from "@/test/contract/contractClient";
 import { updateOnBothSides } from "@/test/contract/predictions";
-import {
-  buildAssignmentUpdate,
-  buildRecoveryWithEvidence,
-} from "@/test/support/operationInputs";
+import { buildRecoveryWithEvidence } from "@/test/support/operationInputs";
 
 const HOLD = { status: "OnHold" } as const;
 const RELEASE = { status: "Open" } as const;
@@ -40,7 +37,7 @@ describe.each(SERVER_KINDS)("conflicts on the %s server", (serverKind) => {
     const { agent, id } = await createContractCompany(serverKind);
     await agent.updateAssignment(id, { notes: "First" });
 
-    await agent.pushOperation(buildAssignmentUpdate({ id, version: 1 }, EDIT));
+    await updateOnBothSides(agent, id, EDIT, { baseVersion: 1 });
 
     expect(await agent.getAssignment(id)).toMatchObject({
       ...EDIT,
@@ -100,6 +97,11 @@ describe.each(SERVER_KINDS)("conflicts on the %s server", (serverKind) => {
         authors: ["phone", "tablet", "phone"],
         expectedOutcome: "conflict",
         expectedStatus: "OnHold",
+      },
+      {
+        authors: ["tablet", "phone", "phone"],
+        expectedOutcome: "ok",
+        expectedStatus: "Open",
       },
     ] as const)(
       "after holds from $authors, the phone's release of the first gives $expectedOutcome",

@@ -38,6 +38,8 @@ export function createAssignment(
     created_at: timestamp,
     updated_at: timestamp,
     updated_by: user.id,
+    updated_by_device_id: null,
+    previous_author_version: 0,
     closed_at: null,
     change_sequence: 0,
     ...createEmptyChildRecords(),

@@ -2,22 +2,19 @@
 import type { Assignment, Schemas } from "@/lib/api/types";
 import type { DeviceOperationContext } from "@/lib/store/pending/types";
 
-/** A record cached in storage format 1 lacks both fields. */
-export interface RevisionFields {
-  updated_by_device_id?: string | null;
-  previous_author_version?: number;
-}
-
-/** The latest `version` made by another user or device, or 0 if there is none. */
+/**
+ * The latest `version` made by another user or device, or 0 if there is none. A cached
+ * record without `updated_by_device_id` counts as another device's.
+ */
 export function getLastForeignVersion(
-  assignment: Assignment & RevisionFields,
+  assignment: Assignment,
   { user, deviceId }: DeviceOperationContext,
 ): number {
   const isLatestAuthor =
     assignment.updated_by === user.id &&
     assignment.updated_by_device_id === deviceId;
   return isLatestAuthor
-    ? (assignment.previous_author_version ?? 0)
+    ? assignment.previous_author_version
     : assignment.version;
 }
 
