@@ -1,6 +1,7 @@
 """The tests' database, on the MySQL server that the development server uses."""
 
 from contextlib import contextmanager
+from itertools import compress
 
 from sqlalchemy import make_url, text
 
@@ -17,10 +18,18 @@ def create_test_database():
         yield url.render_as_string(hide_password=False)
 
 
+def list_populated_tables(connection):
+    tables = Base.metadata.tables.values()
+    conditions = ", ".join(f"EXISTS (SELECT 1 FROM `{table}`)" for table in tables)
+    return list(
+        compress(tables, connection.execute(text(f"SELECT {conditions}")).one())
+    )
+
+
 def delete_all_rows(engine):
     with engine.begin() as connection:
         connection.execute(text("SET FOREIGN_KEY_CHECKS = 0"))
-        for table in Base.metadata.tables.values():
+        for table in list_populated_tables(connection):
             connection.execute(table.delete())
         connection.execute(text("SET FOREIGN_KEY_CHECKS = 1"))
 
