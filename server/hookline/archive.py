@@ -113,7 +113,11 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
         return true()
     words = split_name(search) or [whole_text]
     name_text = func.substring_index(Assignment.search_text, NAME_SEPARATOR, -1)
-    return or_(
-        func.instr(Assignment.search_text, whole_text) > 0,
-        and_(*(func.instr(name_text, word) > 0 for word in words)),
+    return and_(
+        # Implied by the next condition; it excludes most rows at half the cost.
+        *(func.instr(Assignment.search_text, word) > 0 for word in words),
+        or_(
+            func.instr(Assignment.search_text, whole_text) > 0,
+            and_(*(func.instr(name_text, word) > 0 for word in words)),
+        ),
     )
