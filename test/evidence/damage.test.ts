@@ -4,7 +4,7 @@ import { DIAGRAM_AREAS } from "@/lib/evidence/damage";
 
 test("the diagram's areas are those that the PDF positions", () => {
   const source = readFileSync(
-    "server/hookline/documents/sections/damage.py",
+    "server/hookline/documents/damage_diagram.py",
     "utf8",
   );
   const pdfAreas = [...source.matchAll(/^ {4}"(.+)": \(\d+, \d+\),$/gm)].map(

@@ -1,13 +1,26 @@
 """Format values for the reader of a document."""
 
+import re
+import unicodedata
+from typing import Literal
+
 import phonenumbers
 from phonenumbers import PhoneNumberFormat
 
 NORTH_AMERICA_COUNTRY_CODE = 1
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f]")
 
 
-def join_details(*details: str | None) -> str:
-    return " · ".join(detail for detail in details if detail)
+def normalize_text(text: str) -> str:
+    """Compose accents, convert line breaks to line feeds and remove control codes."""
+    lines = unicodedata.normalize("NFC", text).splitlines()
+    return CONTROL_CHARACTER_PATTERN.sub("", "\n".join(lines))
+
+
+def get_text_direction(text: str) -> Literal["ltr", "rtl"]:
+    """Return the direction of the first letter. WeasyPrint ignores `dir="auto"`."""
+    first_letter = next(filter(str.isalpha, text), "A")
+    return "rtl" if unicodedata.bidirectional(first_letter) in ("R", "AL") else "ltr"
 
 
 def format_position(lat: float | None, lng: float | None) -> str:

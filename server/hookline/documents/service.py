@@ -13,8 +13,10 @@ from hookline.api.errors import ApiError
 from hookline.blocking import run_in_child_process
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
-from hookline.documents.property_inventory import render_property_inventory
-from hookline.documents.recovery_report import render_recovery_report
+from hookline.documents.rendering import (
+    render_property_inventory,
+    render_recovery_report,
+)
 from hookline.documents.source import DocumentSource, PhotoFile
 from hookline.media.storage import convert_storage_errors, get_photo_paths
 from hookline.models.accounts import Company, User

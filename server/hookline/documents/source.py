@@ -1,7 +1,6 @@
 """Everything that a document prints, detached from the database and from Flask."""
 
 from datetime import datetime
-from functools import cached_property
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
@@ -10,6 +9,7 @@ from pydantic import BaseModel
 from hookline.accounts.companies import CompanyRecord
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.evidence.condition_reports import ConditionReportRecord
+from hookline.evidence.photos import PhotoRecord
 from hookline.media.images import resize_jpeg
 from hookline.media.storage import is_file_intact
 
@@ -21,10 +21,6 @@ EMBEDDED_JPEG_QUALITY = 72
 class PhotoFile(BaseModel):
     path: Path
     sha256: str
-
-    @cached_property
-    def is_intact(self) -> bool:
-        return is_file_intact(self.path, self.sha256)
 
 
 class DocumentSource(BaseModel):
@@ -39,17 +35,19 @@ class DocumentSource(BaseModel):
         reports = self.assignment.condition_reports
         return [report for report in reports if report.state == "submitted"]
 
-    def load_jpeg(self, photo_id: str) -> bytes | None:
-        photo_file = self.photo_files_by_id.get(photo_id)
-        if photo_file is None or not photo_file.is_intact:
-            return None
-        content = photo_file.path.read_bytes()
-        return resize_jpeg(content, EMBEDDED_EDGE_PIXELS, EMBEDDED_JPEG_QUALITY)
+    def get_asset_photos(self) -> list[PhotoRecord]:
+        photos = self.assignment.photos
+        return [photo for photo in photos if photo.photo_type == "asset"]
 
-    def get_placeholder_text(self, photo_id: str) -> str:
-        """Return what to print where `load_jpeg` gives no image."""
-        is_uploaded = photo_id in self.photo_files_by_id
-        return "File missing or damaged" if is_uploaded else "Not received yet"
+    def load_jpegs_by_photo_id(self) -> dict[str, bytes]:
+        """Return a print-size copy of each file that matches its SHA-256."""
+        return {
+            photo_id: resize_jpeg(
+                file.path.read_bytes(), EMBEDDED_EDGE_PIXELS, EMBEDDED_JPEG_QUALITY
+            )
+            for photo_id, file in self.photo_files_by_id.items()
+            if is_file_intact(file.path, file.sha256)
+        }
 
     def format_time(self, time: datetime) -> str:
         """Return `time` in the company's time zone, as `Jan 8, 2027, 1:05 AM MST`."""

@@ -1,6 +1,6 @@
 import pytest
 
-from hookline.documents.sections.damage import (
+from hookline.documents.damage_diagram import (
     DIAGRAM_HEIGHT,
     DIAGRAM_WIDTH,
     get_marker_positions,
@@ -22,7 +22,7 @@ def test_only_cars_and_trucks_get_the_diagram(manager_client, asset_type, has_di
 
     text = download_text(manager_client, assignment_id)
 
-    assert "Windshield Shattered" in text
+    assert "1 Windshield Severe Shattered" in text
     assert ("FRONT REAR" in text) == has_diagram
 
 

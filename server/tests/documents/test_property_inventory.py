@@ -1,4 +1,7 @@
-from tests.support.documents import download_text
+import pytest
+
+from tests.support.documents import download_pdf, download_text
+from tests.support.factories import create_company_fixture
 from tests.support.operations import build_report
 from tests.support.sync import push_accepted
 
@@ -48,7 +51,7 @@ def test_states_that_no_property_was_found(agent_client, assignment_id):
     assert "No personal property was found." in text
 
 
-def test_omits_the_notes_meant_for_the_client(agent_client, assignment_id):
+def test_omits_the_condition_notes(agent_client, assignment_id):
     submit_report(agent_client, assignment_id, "Umbrella", notes="Neighbour called us")
 
     assert "Neighbour" not in download_inventory(agent_client, assignment_id)
@@ -58,3 +61,21 @@ def test_long_list_continues_on_later_pages(agent_client, assignment_id):
     submit_report(agent_client, assignment_id, "Wrench\n" * 200)
 
     assert download_inventory(agent_client, assignment_id).count("Wrench") == 200
+
+
+class TestCompanyFooter:
+    @pytest.fixture(params=[20, 250])
+    def company(self, app, request):
+        return create_company_fixture(app, report_footer_text="§\n" * request.param)
+
+    @pytest.mark.parametrize("item_count", [6, 9, 10])
+    def test_is_not_alone_on_the_last_page(
+        self, agent_client, assignment_id, item_count
+    ):
+        submit_report(agent_client, assignment_id, "Wrench\n" * item_count)
+
+        pdf = download_pdf(agent_client, assignment_id, "property-inventory")
+
+        last_page_text = pdf.pages[-1].extract_text()
+        assert "§" in last_page_text
+        assert "Receipt" in last_page_text

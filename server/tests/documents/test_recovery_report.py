@@ -166,7 +166,7 @@ def test_photo_has_caption_time_source_position_and_sha256(agent_client, assignm
     assert sha256(create_jpeg()).hexdigest() in text.replace(" ", "")
 
 
-def test_names_the_photos_that_have_not_arrived(agent_client, assignment_id):
+def test_names_the_photos_that_are_not_uploaded(agent_client, assignment_id):
     photo_ids = recover_assignment(agent_client, assignment_id)
     for photo_id in photo_ids[::2]:
         upload_photo(agent_client, photo_id, create_jpeg())
@@ -205,7 +205,8 @@ def test_rotated_photo_is_upright(agent_client, assignment_id, orientation):
 
     pdf = download_pdf(agent_client, assignment_id)
 
-    [embedded_file] = [image for page in pdf.pages for image in page.images]
+    # All pages share one resource dictionary.
+    [embedded_file] = pdf.pages[0].images
     assert is_upright(embedded_file.image)
 
 

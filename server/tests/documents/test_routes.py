@@ -13,7 +13,7 @@ def document_url(agent_client, assignment_id, name):
     return f"/assignments/{assignment_id}/{name}"
 
 
-def test_agent_downloads_a_pdf_that_no_cache_keeps(agent_client, document_url):
+def test_response_is_an_uncacheable_pdf(agent_client, document_url):
     response = agent_client.get(document_url)
 
     assert response.mimetype == "application/pdf"
@@ -28,15 +28,15 @@ def test_closed_assignment_keeps_its_document(
     assert manager_client.get(document_url).status_code == 200
 
 
-def test_download_needs_a_session(anonymous_client, document_url):
+def test_download_requires_a_session(anonymous_client, document_url):
     assert anonymous_client.get(document_url).status_code == 401
 
 
-def test_other_agent_does_not_find_the_document(other_agent_client, document_url):
+def test_other_agent_gets_404(other_agent_client, document_url):
     assert other_agent_client.get(document_url).status_code == 404
 
 
-def test_other_company_does_not_find_the_document(foreign_manager_client, document_url):
+def test_other_company_gets_404(foreign_manager_client, document_url):
     assert foreign_manager_client.get(document_url).status_code == 404
 
 

@@ -26,8 +26,7 @@ def download_pdf(client, assignment_id, document_name="recovery-report"):
 def extract_text(pdf):
     """Return the text of all pages, with each run of white space as one space."""
     text = " ".join(page.extract_text() for page in pdf.pages)
-    # pypdf reads the two-byte codes of the CJK font one byte at a time.
-    return " ".join(text.replace("\0", "").split())
+    return " ".join(text.split())
 
 
 def download_text(client, assignment_id, document_name="recovery-report"):

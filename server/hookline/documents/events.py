@@ -1,0 +1,88 @@
+"""Two chronological lists: the recovery's events, and the attempts."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Literal
+
+from hookline.documents.formatting import format_enum, format_position
+from hookline.documents.source import DocumentSource
+from hookline.evidence.attempts import AttemptRecord
+from hookline.towing.confirmations import AssignmentConfirmationRecord
+from hookline.towing.police_notifications import PoliceNotificationRecord
+from hookline.towing.recoveries import RecoveryRecord
+from hookline.towing.tow_events import TowEventRecord
+from hookline.towing.vin_verifications import VinVerificationRecord
+
+
+@dataclass(frozen=True)
+class Event:
+    at: datetime
+    title: str
+    details: list[str]
+    # A class in document.css.
+    tone: Literal["neutral", "success", "warning", "danger"] = "success"
+    note: str = ""
+
+
+def list_recovery_events(
+    source: DocumentSource, recovery: RecoveryRecord
+) -> list[Event]:
+    assignment = source.assignment
+    agent_name = source.user_names_by_id[recovery.created_by]
+    return [
+        *map(describe_confirmation, assignment.assignment_confirmations),
+        *map(describe_vin_verification, assignment.vin_verifications),
+        *map(describe_tow_event, assignment.tow_events),
+        Event(recovery.recovered_at, "Recovered", [f"Recorded by {agent_name}"]),
+        *map(describe_police_notification, assignment.police_notifications),
+    ]
+
+
+def list_attempt_events(source: DocumentSource) -> list[Event]:
+    return [
+        describe_attempt(attempt, source.user_names_by_id[attempt.agent_id])
+        for attempt in source.assignment.attempts
+    ]
+
+
+def describe_confirmation(confirmation: AssignmentConfirmationRecord) -> Event:
+    at = confirmation.confirmed_at
+    method = "Checked online against the office's records"
+    if confirmation.method == "phone":
+        method = f"By phone with {confirmation.contact_name}"
+    if confirmation.result == "active":
+        return Event(at, "Order confirmed active", [method])
+    title = f"Order checked: {format_enum(confirmation.result).lower()}"
+    return Event(at, title, [method], "warning")
+
+
+def describe_vin_verification(verification: VinVerificationRecord) -> Event:
+    details = [f"{format_enum(verification.method)} {verification.observed_vin}"]
+    if verification.is_match:
+        return Event(verification.at, "VIN matched", details)
+    return Event(verification.at, "VIN did not match", details, "danger")
+
+
+def describe_tow_event(event: TowEventRecord) -> Event:
+    details = [event.location_text, format_position(event.lat, event.lng)]
+    if event.event_type == "released":
+        return Event(event.at, "Released", details, "neutral", event.release_reason)
+    if event.confirmation_id is None:
+        return Event(event.at, "On hook, order not confirmed", details, "warning")
+    return Event(event.at, "On hook, order confirmed", details)
+
+
+def describe_police_notification(notification: PoliceNotificationRecord) -> Event:
+    reference = notification.reference and f"Ref. {notification.reference}"
+    details = [notification.agency, notification.officer, reference]
+    return Event(notification.notified_at, "Police notified", details)
+
+
+def describe_attempt(attempt: AttemptRecord, agent_name: str) -> Event:
+    return Event(
+        attempt.at,
+        format_enum(attempt.result),
+        [agent_name, attempt.location_text, format_position(attempt.lat, attempt.lng)],
+        "warning" if attempt.result == "asset_located" else "neutral",
+        attempt.note,
+    )

@@ -1,1 +1,0 @@
-"""Fonts, pages and blocks. This package does not depend on assignments."""

@@ -1,0 +1,90 @@
+"""Render each document's template as a PDF. All of it is CPU-bound."""
+
+from collections.abc import Mapping
+from itertools import dropwhile
+
+from jinja2 import Environment, PackageLoader, StrictUndefined, Template
+
+from hookline.assignments.asset_description import describe_asset
+from hookline.documents import damage_diagram, formatting
+from hookline.documents.events import list_attempt_events, list_recovery_events
+from hookline.documents.source import DocumentSource
+from hookline.evidence.condition_reports import ConditionReportRecord
+from hookline.towing.recoveries import RecoveryRecord
+
+
+def normalize_output(value: object) -> object:
+    # A macro returns a subclass of str, which must keep its type to remain HTML.
+    return formatting.normalize_text(value) if type(value) is str else value
+
+
+environment = Environment(
+    loader=PackageLoader("hookline.documents"),
+    autoescape=True,
+    finalize=normalize_output,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+environment.globals.update(
+    damage_diagram=damage_diagram,
+    describe_asset=describe_asset,
+    format_enum=formatting.format_enum,
+    format_phone=formatting.format_phone,
+    format_position=formatting.format_position,
+    get_text_direction=formatting.get_text_direction,
+)
+
+
+def render_recovery_report(source: DocumentSource, recovery: RecoveryRecord) -> bytes:
+    # A report submitted after the one that the recovery names corrects it.
+    reports = dropwhile(
+        lambda report: report.id != recovery.report_id, source.get_submitted_reports()
+    )
+    return render_document(
+        "recovery_report.html.jinja",
+        source,
+        source.load_jpegs_by_photo_id(),
+        recovery=recovery,
+        reports=list(reports),
+        recovery_events=list_recovery_events(source, recovery),
+        attempt_events=list_attempt_events(source),
+    )
+
+
+def render_property_inventory(
+    source: DocumentSource, report: ConditionReportRecord
+) -> bytes:
+    return render_document("property_inventory.html.jinja", source, {}, report=report)
+
+
+def render_document(
+    template_name: str,
+    source: DocumentSource,
+    jpegs_by_photo_id: Mapping[str, bytes],
+    **variables: object,
+) -> bytes:
+    """Render a template that extends base.html.jinja."""
+    return print_template(
+        environment.get_template(template_name),
+        jpegs_by_photo_id,
+        source=source,
+        company=source.company,
+        assignment=source.assignment,
+        format_time=source.format_time,
+        **variables,
+    )
+
+
+def print_template(
+    template: Template, jpegs_by_photo_id: Mapping[str, bytes], **variables: object
+) -> bytes:
+    # Imported here so that only a process that renders loads WeasyPrint and Pango.
+    from hookline.documents.printing import print_pdf
+
+    urls_by_photo_id = {photo_id: f"photo:{photo_id}" for photo_id in jpegs_by_photo_id}
+    jpegs_by_url = {
+        urls_by_photo_id[photo_id]: jpeg for photo_id, jpeg in jpegs_by_photo_id.items()
+    }
+    html = template.render(urls_by_photo_id=urls_by_photo_id, **variables)
+    return print_pdf(html, jpegs_by_url)

@@ -1,1 +1,0 @@
-"""The sections that the documents are composed of."""
