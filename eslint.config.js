@@ -75,8 +75,8 @@ function restrictImports(files, forbiddenDirectories) {
     },
     { regex: "^\\.\\.?/", message: "Import through the @/ alias." },
     {
-      regex: "^date-fns$",
-      message: "Import date-fns/<function>: Metro bundles the whole index.",
+      regex: "^(date-fns|lodash)$",
+      message: "Import <package>/<function>: Metro bundles the whole index.",
     },
   ];
   return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };

@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import isEqual from "fast-deep-equal";
 import { useEffect, useRef } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useDebounce } from "use-debounce";
 
 import { useSession } from "@/context/SessionContext";
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
-import { isSameJson } from "@/lib/api/jsonShape";
 import {
   getSheet,
   getSuggestedMapping,
@@ -27,7 +27,7 @@ export function useMappingSuggestion(
     control,
     name: ["sheet_index", "client_name", "column_fields"],
   });
-  const clientName = useDebouncedValue(
+  const [clientName] = useDebounce(
     typedClientName.trim(),
     CLIENT_NAME_DEBOUNCE_MS,
   );
@@ -47,7 +47,7 @@ export function useMappingSuggestion(
     const values = getValues();
     if (
       sheetIndex !== previousSuggestion.sheet_index ||
-      isSameJson(values.column_fields, previousSuggestion.column_fields)
+      isEqual(values.column_fields, previousSuggestion.column_fields)
     ) {
       setValue("column_fields", suggestion.column_fields, {
         shouldValidate: true,
@@ -62,5 +62,5 @@ export function useMappingSuggestion(
     clientFile,
     sheetIndex,
   ).suggestion;
-  return is_remembered && isSameJson(column_fields, columnFields);
+  return is_remembered && isEqual(column_fields, columnFields);
 }

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import debounce from "lodash/debounce";
 import { useEffect, useEffectEvent } from "react";
 
 import { useSession } from "@/context/SessionContext";
@@ -80,18 +81,17 @@ export function useSyncAnnouncements(): void {
 
   useEffect(() => {
     const events: SyncEvent[] = [];
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const scheduleAnnouncement = debounce(
+      () => announceEvents(events.splice(0)),
+      DEBOUNCE_DELAY_MS,
+    );
     const unsubscribe = session.subscribeToSyncEvents((event) => {
       events.push(event);
-      clearTimeout(timer);
-      timer = setTimeout(
-        () => announceEvents(events.splice(0)),
-        DEBOUNCE_DELAY_MS,
-      );
+      scheduleAnnouncement();
     });
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      scheduleAnnouncement.cancel();
     };
   }, [session]);
 }

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from "axios";
+import isEqual from "fast-deep-equal";
 import { z } from "zod";
 
 import {
@@ -10,7 +11,6 @@ import {
   MAX_REPORT_FOOTER_LENGTH,
 } from "@/constants/limits";
 import { INVALID_PHONE_MESSAGE } from "@/lib/accounts/users";
-import { isSameJson } from "@/lib/api/jsonShape";
 import type { Company, Schemas } from "@/lib/api/types";
 import { formatNumber, formatPhoneNumber } from "@/lib/format/text";
 import {
@@ -85,7 +85,7 @@ export function buildCompanyUpdate(
       formatPhoneNumber(initialCompany.office_phone),
   };
   const changedEntries = Object.entries(settings).filter(
-    ([name, value]) => !isSameJson(value, initialSettings[name]),
+    ([name, value]) => !isEqual(value, initialSettings[name]),
   );
   return { ...latestCompany, ...Object.fromEntries(changedEntries) };
 }

@@ -1,5 +1,6 @@
 /** Converts between an assignment and the text in its form. */
-import { isSameJson } from "@/lib/api/jsonShape";
+import isEqual from "fast-deep-equal";
+
 import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import type {
   AssignmentFields,
@@ -99,7 +100,7 @@ export function isBaselineOutdated(
   if (!baseline || baseline.version === assignment.version) return false;
   return (
     assignment.updated_by !== userId ||
-    !isSameJson(baseline.fields, pickFields(assignment))
+    !isEqual(baseline.fields, pickFields(assignment))
   );
 }
 

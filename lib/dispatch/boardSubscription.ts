@@ -1,3 +1,4 @@
+import throttle from "lodash/throttle";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Unsubscribe } from "@/lib/device/adapters";
@@ -12,48 +13,31 @@ const REFRESH_INTERVAL_MS = 15_000;
 export const BOARD_THROTTLE_MS = 500;
 
 /**
- * Calls `listener` with the board now, and again as records change and time passes. A board
- * reads every record, so changes that follow another within `BOARD_THROTTLE_MS`, such as
- * the pages of a first sync, are computed together.
+ * Calls `listener` immediately, on each change and every `REFRESH_INTERVAL_MS`. Updates are
+ * throttled, because `computeBoard` reads every record and a first sync has many pages.
  */
 export function subscribeToBoard(
   store: StoreApi<OfflineState>,
   listener: (board: Board) => void,
   agentId?: string,
 ): Unsubscribe {
-  let computedState = store.getState();
-  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
-
   function updateBoard(): void {
-    computedState = store.getState();
-    listener(
-      computeBoard(
-        computedState,
-        Date.now() + computedState.serverClockOffsetMs,
-        agentId,
-      ),
-    );
-  }
-
-  function updateOutdatedBoard(): void {
     const state = store.getState();
-    const isOutdated = BOARD_STATE_KEYS.some(
-      (key) => state[key] !== computedState[key],
+    listener(
+      computeBoard(state, Date.now() + state.serverClockOffsetMs, agentId),
     );
-    if (!isOutdated || throttleTimer !== undefined) return;
-    updateBoard();
-    throttleTimer = setTimeout(() => {
-      throttleTimer = undefined;
-      updateOutdatedBoard();
-    }, BOARD_THROTTLE_MS);
   }
 
   updateBoard();
+  const scheduleUpdate = throttle(updateBoard, BOARD_THROTTLE_MS);
   const refreshTimer = setInterval(updateBoard, REFRESH_INTERVAL_MS);
-  const unsubscribe = store.subscribe(updateOutdatedBoard);
+  const unsubscribe = store.subscribe((state, previousState) => {
+    if (BOARD_STATE_KEYS.some((key) => state[key] !== previousState[key]))
+      scheduleUpdate();
+  });
   return () => {
     clearInterval(refreshTimer);
-    clearTimeout(throttleTimer);
+    scheduleUpdate.cancel();
     unsubscribe();
   };
 }

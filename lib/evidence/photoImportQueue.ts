@@ -1,9 +1,9 @@
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import type { Schemas } from "@/lib/api/types";
 import type { PhotoFileStore } from "@/lib/device/adapters";
 import type { UserSession } from "@/lib/session/types";
-import { createSerialExecutor } from "@/lib/store/serialExecutor";
 
 const UNSTORED_IMPORTS_DRAFT_KEY = "photo_imports";
 
@@ -32,7 +32,7 @@ export class PhotoImportQueue {
   readonly store = createStore<{ imports: PhotoImport[] }>(() => ({
     imports: [],
   }));
-  private readonly runSerially = createSerialExecutor();
+  private readonly importMutex = new Mutex();
   private isSuspended = false;
 
   constructor(
@@ -86,7 +86,9 @@ export class PhotoImportQueue {
       ...entries.map((entry): PhotoImport => ({ ...entry, state: "pending" })),
     ]);
     for (const { photoId, request } of entries)
-      void this.runSerially(() => this.processImport(photoId, request));
+      void this.importMutex.runExclusive(() =>
+        this.processImport(photoId, request),
+      );
   }
 
   private async processImport(

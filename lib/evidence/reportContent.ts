@@ -1,6 +1,7 @@
 /** Conversions between a report's form values, content and operations. */
+import isEqual from "fast-deep-equal";
+
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
-import { isSameJson } from "@/lib/api/jsonShape";
 import type {
   Assignment,
   ConditionReport,
@@ -39,7 +40,7 @@ function truncateNote(text: string): string {
 }
 
 /**
- * Returns content that the server accepts, with a fixed key order for comparison.
+ * Returns only the content fields, with values that the server accepts.
  * It omits the ids of deleted photos and of signatures that were never saved.
  */
 export function normalizeContent(
@@ -113,7 +114,7 @@ export function hasUnqueuedChanges(
   assignment: Assignment,
   values: ReportFormValues,
 ): boolean {
-  return !isSameJson(
+  return !isEqual(
     getFormContent(assignment, values),
     normalizeContent(assignment, values.baseContent),
   );

@@ -1,5 +1,6 @@
 /** Which draft report a user continues, and whether its local or synced copy is newer. */
-import { isSameJson } from "@/lib/api/jsonShape";
+import isEqual from "fast-deep-equal";
+
 import type { Assignment } from "@/lib/api/types";
 import {
   findReport,
@@ -70,7 +71,7 @@ export function isLocalDraftOutdated(
     queuedOperations.some(({ operation }) => operation.record_id === values.id)
   )
     return false;
-  return !isSameJson(
+  return !isEqual(
     getStoredContent(assignment, values.id),
     normalizeContent(assignment, values.baseContent),
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { useDebounce } from "use-debounce";
 
 import { ArchiveStatus } from "@/components/assignments/list/ArchiveStatus";
 import { AssignmentGrid } from "@/components/assignments/list/AssignmentGrid";
@@ -14,7 +15,6 @@ import { useArchive } from "@/hooks/assignmentList/useArchive";
 import { useListExport } from "@/hooks/assignmentList/useListExport";
 import { useListResults } from "@/hooks/assignmentList/useListResults";
 import { useSelection } from "@/hooks/assignmentList/useSelection";
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useIsManager, useOfflineState } from "@/hooks/useOfflineState";
 import {
   EMPTY_FILTERS,
@@ -47,7 +47,8 @@ export function AssignmentListScreen({
   const [sortOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
 
   const search = searchText.trim();
-  const isTyping = useDebouncedValue(search, SEARCH_DEBOUNCE_MS) !== search;
+  const [debouncedSearch] = useDebounce(search, SEARCH_DEBOUNCE_MS);
+  const isTyping = debouncedSearch !== search;
   const query = { search, isTyping, filters, sortOrder };
   const results = useListResults(query);
   const archive = useArchive(query);
