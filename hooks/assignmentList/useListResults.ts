@@ -16,10 +16,7 @@ import {
   searchAssignments,
   selectBySurnames,
 } from "@/lib/assignments/search";
-import {
-  createAssignmentSorter,
-  type SortOrder,
-} from "@/lib/assignments/sortOrders";
+import { sortAssignments, type SortOrder } from "@/lib/assignments/sortOrders";
 
 export interface ListQuery {
   search: string;
@@ -42,13 +39,9 @@ export interface ListResults {
 
 function useSortedAssignments(sortOrder: SortOrder): Assignment[] {
   const assignments = useOfflineState((state) => state.assignments);
-  const sortAssignments = useMemo(
-    () => createAssignmentSorter(sortOrder),
-    [sortOrder],
-  );
   return useMemo(
-    () => sortAssignments(assignments),
-    [assignments, sortAssignments],
+    () => sortAssignments(assignments.values(), sortOrder),
+    [assignments, sortOrder],
   );
 }
 

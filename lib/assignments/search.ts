@@ -22,7 +22,6 @@ function normalizeWords(text: string): string {
 const getSearchEntry = memoizeByRecord((assignment: Assignment) => {
   const { case_number, vin, plate, serial_number, debtor_name } = assignment;
   return {
-    assignment,
     identifiers: normalizeSearchText(
       [case_number, vin, plate, serial_number].join(TERM_SEPARATOR),
     ),
@@ -30,29 +29,22 @@ const getSearchEntry = memoizeByRecord((assignment: Assignment) => {
   };
 });
 
-/** Cached per array too, so that a keystroke reads no record. */
-const getSearchEntries = memoizeByRecord((assignments: Assignment[]) =>
-  assignments.map(getSearchEntry),
-);
-
 /** Keeps those with `search` inside one identifier, or all its words inside the debtor's name. */
 export function searchAssignments(
   assignments: Assignment[],
   search: string,
 ): Assignment[] {
-  const wholeText = normalizeSearchText(search);
-  if (!wholeText) return assignments;
+  const normalizedSearch = normalizeSearchText(search);
+  if (!normalizedSearch) return assignments;
   const words = normalizeWords(search).split(TERM_SEPARATOR).filter(Boolean);
-  const [firstWord = wholeText, ...otherWords] = words;
 
-  return getSearchEntries(assignments)
-    .filter(
-      ({ identifiers, name }) =>
-        identifiers.includes(wholeText) ||
-        (name.includes(firstWord) &&
-          otherWords.every((word) => name.includes(word))),
-    )
-    .map(({ assignment }) => assignment);
+  return assignments.filter((assignment) => {
+    const { identifiers, name } = getSearchEntry(assignment);
+    return (
+      identifiers.includes(normalizedSearch) ||
+      (words.length > 0 && words.every((word) => name.includes(word)))
+    );
+  });
 }
 
 const MIN_SURNAME_LENGTH = 4;

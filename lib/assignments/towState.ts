@@ -7,7 +7,6 @@ import type {
   TowEvent,
 } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/dates";
-import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
 /** The `hooked` event that no release has followed, whether or not a recovery has. */
 export function getUnreleasedTowEvent({
@@ -54,14 +53,14 @@ export function getCurrentPoliceNotification({
 }
 
 /** The duty to report outlasts a hold or close. */
-export const getUnreportedRepossession = memoizeByRecord(
-  (assignment: Assignment): Repossession | null => {
-    const repossession = getRepossession(assignment);
-    return repossession && !getCurrentPoliceNotification(assignment)
-      ? repossession
-      : null;
-  },
-);
+export function getUnreportedRepossession(
+  assignment: Assignment,
+): Repossession | null {
+  const repossession = getRepossession(assignment);
+  return repossession && !getCurrentPoliceNotification(assignment)
+    ? repossession
+    : null;
+}
 
 /** The deadline in server time, or null when no notification is due. */
 export function getPoliceDeadlineMs(

@@ -31,21 +31,17 @@ const getLastActivityMs = memoizeByRecord((assignment: Assignment) => {
   return findLatestTimeMs(timestamps) ?? 0;
 });
 
-/** Takes linear time, which sorting every assignment would not. */
+/** Only these can own the newest entries. On equal times, the later record comes first. */
 function selectRecentAssignments(assignments: Assignment[]): Assignment[] {
-  const selection: Assignment[] = [];
-  let cutoffMs = -Infinity;
-  // Records are stored roughly oldest first, so in reverse few of them pass the cutoff.
-  for (const assignment of [...assignments].reverse()) {
-    if (getLastActivityMs(assignment) <= cutoffMs) continue;
-    selection.push(assignment);
-    selection.sort(
-      (first, second) => getLastActivityMs(second) - getLastActivityMs(first),
-    );
-    const [evictedAssignment] = selection.splice(RECENT_ACTIVITY_COUNT);
-    if (evictedAssignment) cutoffMs = getLastActivityMs(evictedAssignment);
-  }
-  return selection;
+  return assignments
+    .map((assignment) => ({
+      assignment,
+      timeMs: getLastActivityMs(assignment),
+    }))
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .slice(-RECENT_ACTIVITY_COUNT)
+    .reverse()
+    .map(({ assignment }) => assignment);
 }
 
 /** The newest timeline entries of all `assignments`, in the order that the server received them. */

@@ -4,7 +4,6 @@ import { subDays } from "date-fns/subDays";
 import { compareUserNames } from "@/lib/accounts/users";
 import type { Assignment, Recovery, User } from "@/lib/api/types";
 import { countByStatus, type StatusCounts } from "@/lib/assignments/filters";
-import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
 export const WORKLOAD_STATUSES = ["Open", "Located", "Recovered"] as const;
 
@@ -53,10 +52,9 @@ export interface DailyRecoveryCount {
 }
 
 /** `received_at` bounds `recovered_at`, since a phone's clock may run ahead. */
-const getRecoveredAtMs = memoizeByRecord(
-  ({ recovered_at, received_at }: Recovery) =>
-    Math.min(Date.parse(recovered_at), Date.parse(received_at)),
-);
+function getRecoveredAtMs({ recovered_at, received_at }: Recovery): number {
+  return Math.min(Date.parse(recovered_at), Date.parse(received_at));
+}
 
 /** One count per calendar day of the phone's time zone, ending today. */
 export function countDailyRecoveries(

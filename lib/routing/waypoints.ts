@@ -3,7 +3,6 @@ import type { Assignment } from "@/lib/api/types";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatMiles, getDistanceMiles } from "@/lib/location/distance";
 import type { ResolvedStop } from "@/lib/runLists/progress";
-import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
 interface StopLocation extends Coordinates {
   /** The centre of the address's ZIP code. */
@@ -15,21 +14,18 @@ export interface Waypoint extends StopLocation {
 }
 
 /** The form's coordinates, else where the asset was last located, else the ZIP centre. */
-export const getStopLocation = memoizeByRecord(
-  (assignment: Assignment): StopLocation | null => {
-    const locatedAttempts = assignment.attempts.filter(
-      ({ result }) => result === "asset_located",
-    );
-    for (const { lat, lng } of [assignment, ...locatedAttempts.reverse()]) {
-      if (lat !== null && lng !== null)
-        return { lat, lng, isApproximate: false };
-    }
-    const { zip_lat: lat, zip_lng: lng } = assignment;
-    return lat !== null && lng !== null
-      ? { lat, lng, isApproximate: true }
-      : null;
-  },
-);
+export function getStopLocation(assignment: Assignment): StopLocation | null {
+  const locatedAttempts = assignment.attempts.filter(
+    ({ result }) => result === "asset_located",
+  );
+  for (const { lat, lng } of [assignment, ...locatedAttempts.reverse()]) {
+    if (lat !== null && lng !== null) return { lat, lng, isApproximate: false };
+  }
+  const { zip_lat: lat, zip_lng: lng } = assignment;
+  return lat !== null && lng !== null
+    ? { lat, lng, isApproximate: true }
+    : null;
+}
 
 /** The stops that have a location, in the same order. */
 export function createWaypoints(stops: ResolvedStop[]): Waypoint[] {
