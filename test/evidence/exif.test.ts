@@ -1,7 +1,4 @@
-import {
-  parseExifCoordinates,
-  parseExifTime,
-} from "@/lib/evidence/gallerySelection";
+import { parseExifCoordinates, parseExifTime } from "@/lib/evidence/exif";
 
 test("a time with an offset is exact", () => {
   const exif = {
