@@ -9,7 +9,7 @@ const APPLICATION_ID = "com.hookline.app";
 const CAMERA_PURPOSE =
   "Hookline uses the camera to photograph assets and scan VIN barcodes.";
 
-// A release with a wrong API address fails while it is bundled, not on a user's phone.
+// Validates the API URL at bundle time, so that an invalid release fails to build.
 if (process.env.NODE_ENV === "production") {
   parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
 }

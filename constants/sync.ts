@@ -18,7 +18,7 @@ export const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 export const MAX_INTERNAL_ERROR_COUNT = 5;
 export const CLOCK_OFFSET_TOLERANCE_MS = SECOND_MS;
 
-/** How long closed assignments, past run lists and acknowledged alerts stay. */
+/** The retention period of closed assignments, past run lists and acknowledged alerts. */
 export const RECORD_RETENTION_MS = 30 * DAY_MS;
 export const RETENTION_CHECK_INTERVAL_MS = HOUR_MS;
 export const ATTEMPT_DELETION_WINDOW_MS = 24 * HOUR_MS;

@@ -1,7 +1,7 @@
 /** Design tokens. LOOK.md explains them. */
 import type { TextStyle } from "react-native";
 
-/** Colour carries status only: Open, Located, Recovered, On hold, Closed. */
+/** One tone per status: Open, Located, Recovered, OnHold, Closed. */
 export type Tone = "info" | "warning" | "success" | "danger" | "neutral";
 
 const lightColors = {

@@ -26,7 +26,7 @@ interface ThemeSetting {
   setPreference(preference: ThemePreference): Promise<void>;
 }
 
-/** Provide it again to draw one part, such as an ink banner, in the other scheme. */
+/** Nest a provider to render a subtree, such as a dark banner, in the other scheme. */
 export const ColorSchemeContext = createContext<ColorScheme>("light");
 const ThemeSettingContext = createContext<ThemeSetting | null>(null);
 

@@ -1,4 +1,4 @@
-/** `npm run generate:icons`: draws the icon and splash images in assets/ from the mark. */
+/** `npm run generate:icons`: renders the icon and splash images in assets/ from the logo. */
 import { chromium } from "@playwright/test";
 
 import { LOGO_EYE, LOGO_HOOK, LOGO_TILE_RADIUS } from "@/constants/logo";

@@ -9,7 +9,7 @@ function isResponding(url: string, signal: AbortSignal): Promise<boolean> {
   );
 }
 
-/** Resolves to true once `url` answers with a 2xx, or to false once `signal` aborts. */
+/** Resolves to true once `url` responds with a 2xx, or to false once `signal` aborts. */
 export async function waitUntilResponding(
   url: string,
   signal: AbortSignal,

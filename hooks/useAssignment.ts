@@ -12,15 +12,15 @@ export type AssignmentLookup =
   | { status: "not_found" }
   | { status: "failed"; error: unknown; retry(): void };
 
-/** Finds an assignment on the phone, else on the server, which keeps old closed ones. */
+/** Looks up an assignment in the local store, then in the server's archive. */
 export function useAssignment(assignmentId: string): AssignmentLookup {
   const { api } = useSession();
   const storedAssignment = useOfflineState((state) =>
     state.assignments.get(assignmentId),
   );
   const query = useQuery({
-    // The key changes when the assignment leaves the phone, so that an answer from
-    // before a reassignment is never shown after it.
+    // The key changes when the assignment is removed locally, so that a response cached
+    // before a reassignment is not reused.
     queryKey: [
       "assignment",
       assignmentId,

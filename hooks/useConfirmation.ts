@@ -5,7 +5,7 @@ import {
   type ConfirmationPrompt,
 } from "@/context/OverlayContext";
 
-/** Returns `requestConfirmation`, which resolves to the user's answer. */
+/** Returns `requestConfirmation`, which resolves to whether the user confirmed. */
 export function useConfirmation(): (
   prompt: ConfirmationPrompt,
 ) => Promise<boolean> {

@@ -29,7 +29,7 @@ export function useCurrentTimeMs(
   return timeMs;
 }
 
-/** The server's time, for comparison with server timestamps on a wrong phone clock. */
+/** The device time plus the server clock offset, for comparison with server timestamps. */
 export function useServerTimeMs(intervalMs?: number): number {
   return (
     useCurrentTimeMs(intervalMs) +

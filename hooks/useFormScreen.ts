@@ -20,7 +20,7 @@ interface FormScreenOptions<
   successMessage: string;
   /** Leaves the screen. Defaults to going back. */
   onSaved?(values: Output): void;
-  /** For a form that the device fills in part. By default, every change is input. */
+  /** Distinguishes user input from prefilled values. By default, every change is user input. */
   hasUserInput?(values: Input): boolean;
 }
 
@@ -29,7 +29,7 @@ interface FormScreen<Input extends FieldValues, Output extends FieldValues> {
   submitForm(): Promise<void>;
 }
 
-/** A screen that saves one form offline: draft, discard prompt, single save, toast. */
+/** The state of an offline form screen: draft, discard prompt, single save and toast. */
 export function useFormScreen<
   Input extends FieldValues,
   Output extends FieldValues,
@@ -61,7 +61,7 @@ export function useFormScreen<
   }
 
   async function saveAndLeave(values: Output): Promise<void> {
-    // The button stays pressable while the screen animates away.
+    // The button stays pressable during the exit transition.
     if (isSavedRef.current) return;
     if (!(await runLocalWrite(() => saveValues(values), successMessage)))
       return;

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useCallback } from "react";
 
-/** Returns `goBack`. A screen opened by a link may have no history; it goes home. */
+/** Returns `goBack`, which opens the home screen when there is no history, as after a deep link. */
 export function useGoBack(): () => void {
   const router = useRouter();
   return useCallback(() => {

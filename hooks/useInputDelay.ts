@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
 /**
- * True for `delayMs` after mount. Disable a control with it, so that a tap aimed at
- * whatever it has just covered does not press it.
+ * True for `delayMs` after mount. Use it to disable a control, so that it ignores a tap
+ * meant for the view that it replaced.
  */
 export function useInputDelay(delayMs: number): boolean {
   const [isDelayed, setIsDelayed] = useState(true);

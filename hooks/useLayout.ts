@@ -12,7 +12,7 @@ interface Layout {
   isTablet: boolean;
   /** Rows of text should stack instead of sharing a line. */
   hasLargeText: boolean;
-  /** A phone in landscape: the keyboard leaves no room for a bar above it. */
+  /** A phone in landscape, where no footer fits above the keyboard. */
   hasCompactHeight: boolean;
   isLandscape: boolean;
   /** The width beside the drawer and inside the safe area. */

@@ -1,7 +1,7 @@
 import { useToast } from "@/hooks/useToast";
 import { openInMaps, type MapDestination } from "@/lib/device/externalLinks";
 
-/** Returns `openMap`, which tells the user when no app takes the address. */
+/** Returns `openMap`, which shows an error when no installed app handles the address. */
 export function useMapLink(): (destination: MapDestination) => void {
   const showToast = useToast();
   return function openMap(destination) {

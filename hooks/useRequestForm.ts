@@ -37,7 +37,7 @@ export interface Submission {
   error: Error | null;
 }
 
-/** A form that needs a connection. A failed request leaves its input as it is. */
+/** A form that submits an API request. A failed request keeps the input. */
 export function useRequestForm<
   Input extends FieldValues,
   Output extends FieldValues,

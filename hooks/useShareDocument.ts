@@ -23,7 +23,7 @@ export function useShareDocument(): DocumentSharing {
   const showToast = useToast();
   const { mutate, isPending } = useMutation({
     async mutationFn(download: DocumentDownload) {
-      // The server makes the file, so it needs this phone's changes first.
+      // The server generates the file, so pending operations are pushed first.
       const { queuedOperations } = session.store.getState();
       if (queuedOperations.some(({ state }) => state === "pending"))
         await session.syncNow();

@@ -1,7 +1,7 @@
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { DISCARD_PROMPT } from "@/hooks/useDiscardPrompt";
 
-/** Returns `dismissSheet`, which asks before it discards typed input. */
+/** Returns `dismissSheet`, which prompts before it discards input. */
 export function useSheetDismissal(
   hasUnsavedInput: boolean,
   onClose: () => void,

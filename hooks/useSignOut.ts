@@ -4,7 +4,7 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { formatCount } from "@/lib/format/text";
 import { countUnsentItems } from "@/lib/sync/queueCounts";
 
-/** Returns `signOut`, which asks first and names what would be lost. */
+/** Returns `signOut`, which first prompts with the unsent items that it would delete. */
 export function useSignOut(): () => Promise<void> {
   const sessionManager = useSessionManager();
   const { store } = useSession();

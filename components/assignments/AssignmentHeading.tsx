@@ -9,7 +9,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { describeAsset, splitAddress } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 
-/** Names the asset at the top of one of its screens. Its child is a `Pill`. */
+/** The asset heading of an assignment's subscreens. `children` is a `Pill`. */
 export function AssignmentHeading({
   assignment,
   children,

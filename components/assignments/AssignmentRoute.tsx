@@ -22,11 +22,11 @@ export interface AssignmentProps {
 
 interface AssignmentRouteProps {
   screen: ComponentType<AssignmentProps>;
-  /** For a screen that is not a form. A form stays, so that its input can be saved. */
+  /** Not for forms, which stay visible so that their input can be saved. */
   isHiddenOnRemoval?: boolean;
 }
 
-/** Shows `screen` with the assignment that the route's `id` names, once it is found. */
+/** Renders `screen` once the assignment of the `id` route parameter has loaded. */
 export function AssignmentRoute({
   screen: AssignmentScreen,
   isHiddenOnRemoval = false,

@@ -18,7 +18,7 @@ import {
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { joinDetails } from "@/lib/format/text";
 
-/** What identifies an assignment at a glance; the content of a list card. */
+/** An assignment's identifying fields, as shown on a list card. */
 export function AssignmentSummary({
   assignment,
 }: {

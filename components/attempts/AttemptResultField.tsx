@@ -20,7 +20,7 @@ import {
 } from "@/lib/evidence/attempts";
 
 const LABEL = "What happened?";
-/** The two usual results share the first row, and the other three the second. */
+/** The two most frequent results share the first row, and the other three the second. */
 const WIDE_TILE_COUNT = 2;
 
 interface AttemptResultFieldProps {

@@ -14,7 +14,7 @@ import {
 } from "@/lib/accounts/passwords";
 import { describeRequestError } from "@/lib/api/failureMessages";
 
-/** A new code voids the one in transit, and an account gets only three an hour. */
+/** A new code invalidates the previous one, and each account is limited to three per hour. */
 const RESEND_DELAY_SECONDS = 30;
 
 export function ResendCodeButton({

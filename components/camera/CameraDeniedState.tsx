@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 
 interface CameraDeniedStateProps extends PropsWithChildren {
-  /** Says what the camera is for, and what works without it. */
+  /** Explains the permission's purpose and the alternative to granting it. */
   message: string;
   onRequestAccess(): void;
 }

@@ -27,7 +27,7 @@ import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 interface CameraOverlayProps {
   assignment: Assignment;
   title: string;
-  /** Given to the next photo. */
+  /** The caption of the next photo. */
   caption: string;
   /** Shown on the viewfinder. */
   badge?: ReactNode;
@@ -43,7 +43,7 @@ interface CameraOverlayProps {
   onClose(): void;
 }
 
-/** The full-screen camera. It runs for as long as this is mounted. */
+/** The full-screen camera, active while mounted. */
 export function CameraOverlay({
   assignment,
   title,

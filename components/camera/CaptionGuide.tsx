@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
 
-/** Keeps part of the previous chip in view. */
+/** Keeps part of the previous chip visible. */
 const SCROLL_INSET = 72;
 
 interface CaptionGuideProps {
@@ -20,7 +20,7 @@ interface CaptionGuideProps {
   onSkip(): void;
 }
 
-/** Names the view to photograph next, and lets the user skip it or jump to another. */
+/** Shows the next guided caption, with controls to skip it or select another. */
 export function CaptionGuide({
   captions,
   currentCaption,

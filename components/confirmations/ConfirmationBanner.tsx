@@ -22,11 +22,11 @@ import {
   REFUSAL_MESSAGES,
 } from "@/lib/towing/confirmationState";
 
-/** Says whether the assignment is confirmed as active, and offers to confirm it. */
+/** Shows the confirmation state, with a button that requests a confirmation. */
 export function ConfirmationBanner({ assignment }: AssignmentProps): ReactNode {
   const { generateId } = useAdapters();
   const saveOperations = useSaveOperations();
-  // Kept above the status, so that a restored connection discards no typed name.
+  // Independent of the connection state, so that reconnecting keeps the typed name.
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (isSheetOpen && !isRecoverable(assignment)) setIsSheetOpen(false);
 
@@ -113,7 +113,7 @@ function ConfirmationStatus({
       />
     );
   }
-  // One height online and offline, so that a lost connection moves no button below it.
+  // Has the same height online and offline, so that a connection change causes no layout shift.
   return (
     <ActionBanner
       tone={isOffline ? "warning" : "neutral"}

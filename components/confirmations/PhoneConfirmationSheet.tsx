@@ -20,12 +20,12 @@ interface PhoneConfirmationSheetProps {
   title: string;
   submitLabel: string;
   onSubmit(contactName: string): Promise<void>;
-  /** Replaces the submit button for as long as no name is typed. */
+  /** Replaces the submit button while the name is empty. */
   skipAction?: ButtonProps;
   onClose(): void;
 }
 
-/** Records who confirmed the assignment by phone when the server gave no answer. */
+/** Records a phone confirmation after the server confirmation request failed. */
 export function PhoneConfirmationSheet({
   title,
   submitLabel,

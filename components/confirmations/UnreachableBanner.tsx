@@ -14,7 +14,7 @@ interface UnreachableBannerProps {
   onConfirmByPhone(): void;
 }
 
-/** Shown after a confirmation request that the server did not answer. */
+/** Shown after a confirmation request that got no response. */
 export function UnreachableBanner({
   isRetrying,
   onRetry,

@@ -9,7 +9,7 @@ interface DateTimePickerSheetProps extends PropsWithChildren {
   onCancel(): void;
 }
 
-/** Frames a picker that has no dialog of its own. */
+/** Wraps a picker that has no native dialog. */
 export function DateTimePickerSheet({
   title,
   onConfirm,

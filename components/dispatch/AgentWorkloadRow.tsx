@@ -20,7 +20,7 @@ import { formatNumber, joinDetails } from "@/lib/format/text";
 interface AgentWorkloadRowProps extends StatusCounts {
   agent: User;
   lastSyncText: string | undefined;
-  /** The workload that fills the bar. */
+  /** The workload that corresponds to a full-width bar. */
   maxWorkload: number;
 }
 

@@ -17,7 +17,7 @@ export function AgentsCard({
 }): ReactNode {
   const router = useRouter();
   const teamQuery = useTeam();
-  // After a failed request, the old times would show connected agents as out of touch.
+  // After a failed request, stale sync times would make connected agents appear offline.
   const members = teamQuery.isSuccess ? teamQuery.data : [];
   const maxWorkload = Math.max(
     1,

@@ -16,7 +16,7 @@ function OfflineBanner(): ReactNode {
   );
 }
 
-/** Says why the figures below it may be behind the server's. */
+/** Warns that the board's counts may be stale or incomplete. */
 export function IncompleteDataBanner(): ReactNode {
   const isOffline = useIsOffline();
   const hasCompletedFirstSync = useOfflineState(

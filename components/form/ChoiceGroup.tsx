@@ -28,7 +28,7 @@ export interface ChoiceGroupProps<Value> {
   columnCount?: keyof typeof MIN_WIDTH_BY_COLUMN_COUNT;
 }
 
-/** One choice among a few, each a single tap away. */
+/** A radio group that shows all of its options. */
 export function ChoiceGroup<Value>({
   label,
   options,

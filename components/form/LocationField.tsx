@@ -36,11 +36,14 @@ interface LocationFieldProps<
   Values extends FieldValues,
   Output,
 > extends BoundFieldProps<Values, Output> {
-  /** Offered in one tap while the field is an empty text input. */
+  /** A suggestion, shown while the field is in text mode and empty. */
   suggestedAddress: string;
   /** Replaces earlier coordinates, such as a restored draft's, with the device's present ones. */
   followsDevice?: boolean;
-  /** For an earlier event, which the user may have driven away from: GPS fills it only on request. */
+  /**
+   * For a past event, whose location may differ from the current one: GPS is used only on
+   * request.
+   */
   isPastLocation?: boolean;
 }
 

@@ -14,7 +14,7 @@ interface PickerButtonProps extends Pick<InputFrameProps, "icon" | "hasError"> {
   onPress(): void;
 }
 
-/** Looks like an input, shows a value, and opens its picker. */
+/** A button styled as an input, which shows a value and opens its picker. */
 export function PickerButton({
   label,
   valueText,

@@ -21,7 +21,7 @@ interface SelectFieldProps<
   placeholder?: string;
 }
 
-/** One choice among many, made in a sheet. */
+/** A single-select field whose options open in a sheet. */
 export function SelectField<
   Values extends FieldValues,
   Output,

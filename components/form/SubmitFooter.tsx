@@ -9,17 +9,17 @@ import { describeRequestError } from "@/lib/api/failureMessages";
 
 interface SubmitFooterProps extends Omit<ButtonProps, "onPress" | "isLoading"> {
   submission: Submission;
-  /** Says what did not happen, such as "Not saved". */
+  /** The error banner's title, such as "Not saved". */
   errorTitle: string;
 }
 
-/** The button of a `useRequestForm`, with its error above it, always in view. */
+/** The sticky submit button and error banner of a `useRequestForm`. */
 export function SubmitFooter({
   submission,
   errorTitle,
   ...buttonProps
 }: SubmitFooterProps): ReactNode {
-  // The footer rises with the keyboard, and must leave room for the focused field.
+  // The footer moves with the keyboard, and must not cover the focused field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Column fill>

@@ -13,7 +13,7 @@ import {
   listAssignmentAlerts,
 } from "@/lib/towing/holdAlerts";
 
-/** Tells a manager whether each alerted agent has acknowledged, or was sent a text. */
+/** Shows a manager each alerted agent's acknowledgement or SMS status. */
 export function AlertDeliveryBanners({
   assignment,
 }: AssignmentProps): ReactNode {

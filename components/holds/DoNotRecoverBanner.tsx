@@ -9,7 +9,7 @@ import { useIsManager } from "@/hooks/useOfflineState";
 import { isFieldWorkAllowed, isRemoved } from "@/lib/rules/statusRules";
 import { describeWithdrawnStatus } from "@/lib/towing/holdAlerts";
 
-/** Shows a hold or close, and tells managers whether the agent knows of it. */
+/** Shows a hold or close and, to managers, its alerts' delivery status. */
 export function DoNotRecoverBanner({ assignment }: AssignmentProps): ReactNode {
   const isManager = useIsManager();
   if (isRemoved(assignment)) return <RemovalNotice assignment={assignment} />;
@@ -25,7 +25,7 @@ export function DoNotRecoverBanner({ assignment }: AssignmentProps): ReactNode {
 
 function WithdrawnStatus({ assignment }: AssignmentProps): ReactNode {
   const message = describeWithdrawnStatus(assignment);
-  // Closing after a recovery is the normal end of an assignment, and no cause for alarm.
+  // Closing after a recovery is the normal final state, so it is not styled as an alert.
   return assignment.status === "Closed" && assignment.recovery ? (
     <Banner
       tone="neutral"

@@ -13,7 +13,7 @@ import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { quoteText } from "@/lib/format/text";
 import { HOLD_REASON_LABELS, isAlertSuperseded } from "@/lib/towing/holdAlerts";
 
-/** Names the asset from the alert itself, since its assignment may have left the phone. */
+/** Reads the asset from the alert, since the assignment may be absent from the local store. */
 export function HoldAlertCard({ alert }: { alert: HoldAlert }): ReactNode {
   return (
     <Card>

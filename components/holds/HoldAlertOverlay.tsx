@@ -18,7 +18,10 @@ import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
 import { buildAlertBatch, describeAlertBatch } from "@/lib/towing/holdAlerts";
 
-/** A tap that was aimed at the screen below lands within this time, and is ignored. */
+/**
+ * Input is ignored for this long after mount, so that a tap meant for the previous screen
+ * does not acknowledge.
+ */
 const INPUT_DELAY_MS = 1_200;
 const MAX_CONTENT_WIDTH = 480;
 

@@ -58,7 +58,7 @@ function HomeContent(): ReactNode {
       <Greeting />
       <UrgentItemsCard />
       <RunListBanner />
-      {/* Below the next stop, whose touch target must not move when the connection drops. */}
+      {/* Rendered below the next stop, so that a connection change does not shift that touch target. */}
       {isOffline && <OfflineBanner />}
       <SearchShortcut />
       <Text variant="title" role="heading" style={{ marginTop: SPACING.tiny }}>

@@ -10,7 +10,7 @@ import { VinScanButton } from "@/components/vin/VinScanButton";
 import { SPACING } from "@/constants/theme";
 import { useSearchPlaceholder } from "@/hooks/assignments/useSearchPlaceholder";
 
-/** Looks like the search bar of Assignments, and opens it with the keyboard up. */
+/** A button styled as a search bar, which opens Assignments with the search input focused. */
 export function SearchShortcut(): ReactNode {
   const router = useRouter();
   const placeholder = useSearchPlaceholder();

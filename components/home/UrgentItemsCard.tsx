@@ -50,7 +50,7 @@ function TowRow({ assignment }: AssignmentProps): ReactNode {
   );
 }
 
-/** Renders nothing while nothing is urgent. */
+/** Renders nothing when there are no urgent items. */
 export function UrgentItemsCard(): ReactNode {
   const router = useRouter();
   const assignments = useOfflineState((state) => state.assignments);

@@ -34,7 +34,7 @@ export function AgentStep({
 }: AgentStepProps): ReactNode {
   const agentOptions = useAgentOptions();
   const isInputDelayed = useInputDelay(INPUT_DELAY_MS);
-  // The chosen agent can be deactivated meanwhile.
+  // The selected agent may have been deactivated since the selection.
   const hasSelection =
     agentId === null || agentOptions.some(({ value }) => value === agentId);
   return (

@@ -94,7 +94,7 @@ export function ColumnMappingField({
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   return (
     <Column gap={SPACING.small} style={styles.field}>
-      {/* The list is a sibling, so that the error shows above it and not 20 rows down. */}
+      {/* The list is a sibling of the field, so that the error renders above the rows. */}
       <Field
         label="Columns"
         hint={`${isRemembered ? "Matched as you did last time." : "Matched by their headings."} Tap one to change it.`}

@@ -13,7 +13,7 @@ import { describeAsset } from "@/lib/assignments/labels";
 import { formatNumber, joinDetails, quoteText } from "@/lib/format/text";
 import type { InactiveStatuses } from "@/lib/imports/importRequests";
 
-/** A sheet renders all of its rows, so a long list is shown in parts. */
+/** A sheet is not virtualized, so a long list is paginated. */
 const PAGE_SIZE = 50;
 
 /** Holds the checked assignments, each with the status from its row as the note. */

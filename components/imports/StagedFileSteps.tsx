@@ -29,7 +29,7 @@ interface StagedFileStepsProps {
   upload: SpreadsheetUpload;
 }
 
-/** Holds the input of every step after the upload, so that going back loses none. */
+/** Owns the state of every step after the upload, so that it survives back navigation. */
 export function StagedFileSteps({
   file,
   upload,

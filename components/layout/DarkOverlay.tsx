@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { COLORS, SPACING } from "@/constants/theme";
 import { ColorSchemeContext } from "@/context/ThemeContext";
 
-/** Text around a picture grows only this much, so that the picture keeps its room. */
+/** Caps the font scale of overlay text, so that the image keeps its space. */
 export const MAX_OVERLAY_FONT_SCALE = 1.3;
 
 interface DarkOverlayProps extends PropsWithChildren {
@@ -47,7 +47,7 @@ interface DarkOverlayHeaderProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** Its children go opposite the title. */
+/** `children` render opposite the title. */
 export function DarkOverlayHeader({
   title,
   closeLabel,

@@ -24,7 +24,7 @@ interface NotFoundScreenProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** Its children go above the message. */
+/** `children` render above the message. */
 export function NotFoundScreen({
   title,
   message,

@@ -23,11 +23,11 @@ interface ScreenProps
   badge?: ReactNode;
   /** An `IconButton` after the badge. */
   headerAction?: ReactNode;
-  /** The main actions: a row of buttons within a thumb's reach, above the keyboard. */
+  /** The primary actions: a button row at the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
 }
 
-/** The frame of every screen. Its child is a `ScrollContent` or a list. */
+/** The layout of every screen. `children` is a `ScrollContent` or a list. */
 export function Screen({
   badge,
   headerAction,

@@ -16,7 +16,7 @@ import { ScrollToViewContext } from "@/context/ScrollContext";
 import { useScrollToView } from "@/hooks/useScrollToView";
 import type { RefreshState } from "@/hooks/useSyncRefresh";
 
-/** Leaves room for a focused field's error above the footer. */
+/** Reserves space above the footer for the focused field's error. */
 const FOCUSED_FIELD_CLEARANCE = 48;
 
 export const FooterHeightContext = createContext(0);

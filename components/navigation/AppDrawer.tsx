@@ -23,7 +23,7 @@ export function AppDrawer(): ReactNode {
         },
         overlayColor: colors.backdrop,
         overlayAccessibilityLabel: "Close menu",
-        // The left edge belongs to the back gesture; a swipe still closes the drawer.
+        // Edge swipes are reserved for the back gesture; a swipe still closes the drawer.
         swipeEdgeWidth: 0,
       }}
     />

@@ -20,7 +20,7 @@ interface PhotoButtonProps extends PropsWithChildren {
   style: StyleProp<ViewStyle>;
 }
 
-/** A square thumbnail with its upload state. Its children go below it. */
+/** A square thumbnail with its upload state. `children` render below it. */
 export function PhotoButton({
   photo,
   onPress,

@@ -17,7 +17,7 @@ interface PhotoChooserSheetProps {
   onClose(): void;
 }
 
-/** Offers the assignment's photos, newest first. It closes before it reports the choice. */
+/** Lists the assignment's photos, newest first. It closes before it reports the selection. */
 export function PhotoChooserSheet({
   photos,
   onSelect,

@@ -24,11 +24,11 @@ interface PhotoFieldProps<
   Output,
 > extends BoundFieldProps<Values, Output> {
   assignment: Assignment;
-  /** Given to a photo that is taken or picked here. */
+  /** The caption of a photo that is captured or picked here. */
   caption: string;
 }
 
-/** Holds the id of one of the assignment's photos, or null. A new photo joins the assignment at once. */
+/** The value is a photo id or null. A new photo is added to the assignment immediately. */
 export function PhotoField<Values extends FieldValues, Output>({
   control,
   name,

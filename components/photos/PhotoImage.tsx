@@ -69,7 +69,7 @@ function PhotoLayer({
       source={source}
       recyclingKey={photo.id}
       cachePolicy={size === "thumbnail" ? "memory-disk" : "disk"}
-      // A full photo is zoomed, so it keeps more pixels than its view has.
+      // A full photo can be zoomed, so it is not downscaled to its view.
       allowDownscaling={size === "thumbnail"}
       contentFit={contentFit}
       accessibilityLabel=""

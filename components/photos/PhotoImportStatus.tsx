@@ -16,7 +16,7 @@ import {
 } from "@/lib/evidence/photoImportQueue";
 import { formatCount } from "@/lib/format/text";
 
-/** The assignment's photos that are being stored, and those that could not be. */
+/** Shows the assignment's pending and failed photo imports. */
 export function PhotoImportStatus({
   assignmentId,
 }: {

@@ -24,7 +24,7 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
-/** The assignment's photos at full screen, open for as long as it is mounted. */
+/** A full-screen viewer of the assignment's photos, open while mounted. */
 export function PhotoViewer({
   assignment,
   initialPhotoId,
@@ -36,7 +36,7 @@ export function PhotoViewer({
   const [photoId, setPhotoId] = useState(initialPhotoId);
   const [isEditingCaption, setIsEditingCaption] = useState(false);
   const photos = getAssetPhotos(assignment);
-  // The first photo replaces one that its author deletes on another phone.
+  // Falls back to the first photo when the current one is deleted on another device.
   const index = Math.max(
     0,
     photos.findIndex(({ id }) => id === photoId),

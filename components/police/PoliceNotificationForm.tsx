@@ -20,7 +20,7 @@ import {
   policeNotificationSchema,
 } from "@/lib/towing/policeNotification";
 
-/** The screen that records a call to the police. Its children go above the fields. */
+/** The police notification form screen. `children` render above the fields. */
 export function PoliceNotificationForm({
   assignment,
   children,

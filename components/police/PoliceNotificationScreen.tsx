@@ -31,7 +31,7 @@ export function PoliceNotificationScreen({
   const { drafts } = useSession();
   const company = useOfflineState((state) => state.company);
   const repossession = getRepossession(assignment);
-  // Decided once, so that a colleague's notification does not close a half-typed form.
+  // Evaluated once, so that a pulled notification does not unmount a form with unsaved input.
   const [isFormOpen, setIsFormOpen] = useState(
     () =>
       !getCurrentPoliceNotification(assignment) ||

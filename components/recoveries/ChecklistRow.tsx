@@ -8,7 +8,7 @@ interface ChecklistRowProps {
   title: string;
   subtitle: string;
   isDone: boolean;
-  /** Without a button, the whole row takes the press. */
+  /** Without a button, the whole row is pressable. */
   button?: Pick<ButtonProps, "label" | "accessibilityLabel">;
   onPress(): void;
 }

@@ -57,7 +57,7 @@ export function RecoveryChecklist({
 function PhotosRow({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
   const pendingCount = usePendingImportCount(assignment.id);
-  // Photos that are still being stored count here, or the agent would take them again.
+  // Includes pending photo imports, so that the agent does not retake them.
   const photoCount = getAssetPhotos(assignment).length + pendingCount;
   const pendingText = pendingCount > 0 && "saving…";
   const missingCount = MIN_RECOVERY_PHOTO_COUNT - photoCount;

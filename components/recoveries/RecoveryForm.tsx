@@ -53,7 +53,7 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
         session.store.getState().company?.storage_lots ?? [],
       ),
     hasUserInput: hasRecoveryInput,
-    // Otherwise an earlier look at this screen would keep its time and position.
+    // Otherwise the draft of an earlier visit would keep its stale time and position.
     canRestoreDraft: hasRecoveryInput,
     saveValues: (values) =>
       session.enqueueOperations([
@@ -87,7 +87,8 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
     if (canRecover) {
       return (
         <DelayedButton
-          // Signature's Save has the same position, so the delay restarts with the focus.
+          // The Signature screen's Save button has the same position, so the input delay
+          // restarts on focus.
           key={String(isFocused)}
           label="Confirm recovery"
           fill
@@ -96,7 +97,8 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
         />
       );
     }
-    // The vehicle may be towed already. The server's refusal flags that, gate met or not.
+    // The vehicle may already be towed. The server flags the rejected recovery even if
+    // requirements are missing.
     if (isRemoved(assignment))
       return (
         <Button label="Save and tell the office" fill onPress={submitForm} />

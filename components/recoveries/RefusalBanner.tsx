@@ -11,7 +11,7 @@ import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { ScrollToViewContext } from "@/context/ScrollContext";
 
-/** Scrolls into view and announces itself on mount. Give each refusal a new `key`. */
+/** Scrolls into view and announces `message` on mount. Change `key` to repeat both. */
 export function RefusalBanner({ message }: { message: string }): ReactNode {
   const scrollToView = useContext(ScrollToViewContext);
   const viewRef = useRef<View>(null);

@@ -28,7 +28,7 @@ const UNANSWERED_TEXT = "Nothing entered yet";
 
 interface ReportSummaryProps extends AssignmentProps {
   content: ReportContent;
-  /** False for an unfinished draft, in which an empty value is not yet an answer. */
+  /** False for a draft, in which an empty value means that the field is not filled in yet. */
   isComplete: boolean;
   onEditStep?(stepIndex: number): void;
 }

@@ -7,7 +7,7 @@ import {
 } from "react";
 
 function createQueryClient(): QueryClient {
-  // A request fails at once without a signal, and its screen offers Try again.
+  // Requests fail immediately while offline, and the screen shows a retry button.
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: "always", retry: false },
@@ -16,7 +16,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Holds a query cache for as long as it is mounted, so none outlives its user. */
+/** Owns a query cache while mounted, so that cached data ends with the session. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);

@@ -8,7 +8,7 @@ import { FONT_ASSETS } from "@/constants/fonts";
 import { useSessionState } from "@/context/SessionContext";
 import { useSignInRedirect } from "@/hooks/navigation/useSignInRedirect";
 
-/** Keeps the splash screen up until it knows whether to open Sign In or the app. */
+/** Keeps the splash screen visible until the session state has loaded. */
 export function RootNavigator(): ReactNode {
   const { status } = useSessionState();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

@@ -11,7 +11,7 @@ import {
   useSessionState,
 } from "@/context/SessionContext";
 
-/** The state that belongs to one user. All of it is dropped when the session ends. */
+/** Provides the per-user state, which is discarded when the session ends. */
 export function SignedInProviders({ children }: PropsWithChildren): ReactNode {
   const sessionManager = useSessionManager();
   const sessionState = useSessionState();

@@ -24,8 +24,8 @@ function isNotice({ tone = "success", action }: Toast): boolean {
 }
 
 /**
- * Shows the toast of `useToast` below the header, where no keyboard covers it.
- * While an urgent overlay is open, the toast waits.
+ * Renders the toast of `useToast` below the header, clear of the keyboard. It is deferred
+ * while an urgent overlay is open.
  */
 export function ToastView(): ReactNode {
   const styles = useStyles();

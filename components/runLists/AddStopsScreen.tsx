@@ -27,7 +27,7 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
   const { hasLargeText } = useLayout();
   const updateStops = useStopUpdate();
   const [search, setSearch] = useState("");
-  // Keeps the added rows on screen while it closes.
+  // Keeps the added rows rendered during the exit transition.
   const [runListBeforeSave, setRunListBeforeSave] = useState<RunList | null>(
     null,
   );

@@ -23,7 +23,7 @@ export function CandidateList({
   const { listedCandidates, selectedIds, isAtLimit, canSelectMore } = selection;
   const showToast = useToast();
   const { origin, updateOrigin } = useRouteOrigin();
-  // Fixed at the tap, so that a later position moves no row during the selection.
+  // Captured on press, so that a position update does not reorder rows during selection.
   const [sortOrigin, setSortOrigin] = useState<Coordinates | null>(null);
   const candidates = useMemo(
     () =>
@@ -81,7 +81,7 @@ export function CandidateList({
         )}
       </Row>
       <FlashList
-        // A new key returns to the top.
+        // Changing the key resets the scroll position.
         key={sortOrigin ? "distance" : "default"}
         data={candidates}
         keyExtractor={({ id }) => id}

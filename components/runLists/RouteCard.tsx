@@ -87,6 +87,6 @@ export function RouteCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: 10 },
-  // Outgrows the button on a shared line, so that the button fills only a line of its own.
+  // Has a larger flex-grow than the button, so that the button stretches only when it wraps.
   summary: { flexGrow: 100, maxWidth: "100%" },
 });

@@ -35,7 +35,7 @@ export function RunListMenu({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Leaves first, or the screen would show "Not found" while it closes.
+    // Navigates first, or the screen would render "Not found" during its exit transition.
     goBack();
     await saveOperations([buildRunListDeletion(runList.id)], "List deleted");
   }

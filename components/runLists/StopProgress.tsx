@@ -13,7 +13,7 @@ interface StopsProps {
 
 export function StopSegments({ stops }: StopsProps): ReactNode {
   if (stops.length === 0) return null;
-  // Before any visit, a marked next stop would read as progress.
+  // The next stop is not highlighted before the first visit, where it would look like progress.
   const hasVisits = stops.some(isVisited);
   const segmentColors = stops.map(
     ({ state }) =>

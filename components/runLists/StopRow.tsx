@@ -165,6 +165,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  // The text runs under the empty part of this touch target.
+  // The text may overlap the transparent part of this touch target.
   menuControl: { marginLeft: -SPACING.large, paddingLeft: SPACING.large },
 }));

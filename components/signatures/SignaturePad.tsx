@@ -40,7 +40,7 @@ function createDrawingGesture(
   });
   let points: Point[] = [];
 
-  // With no minimum distance, the pad takes the touch before the scroll view can.
+  // With no minimum distance, this gesture activates before the scroll view's.
   return Gesture.Pan()
     .withTestId("signature-pad")
     .runOnJS(true)
@@ -63,7 +63,7 @@ function createDrawingGesture(
 interface SignaturePadProps extends StrokeListeners {
   strokes: Stroke[];
   hasError: boolean;
-  /** An opaque, square-cornered view that holds the ink alone. */
+  /** An opaque view without border radius that contains only the strokes. */
   canvasRef: Ref<View>;
 }
 

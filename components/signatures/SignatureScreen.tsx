@@ -50,7 +50,7 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
   const startStroke = useCallback(() => setIsDrawing(true), []);
   const appendStroke = useCallback(
     (stroke: Stroke) => {
-      // Dismissing the keyboard any earlier would move the pad under the finger.
+      // Dismissing the keyboard earlier would shift the pad during a stroke.
       Keyboard.dismiss();
       setIsDrawing(false);
       replaceStrokes([...getValues("strokes"), stroke]);

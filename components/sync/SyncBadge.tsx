@@ -15,7 +15,7 @@ import { countPendingItems, countRejectedItems } from "@/lib/sync/queueCounts";
 const MIN_FULL_LABEL_WIDTH = 360;
 
 interface Badge extends PillProps {
-  /** Shown where `label` would leave too little room for the screen's title. */
+  /** Replaces `label` when the header is too narrow for it and the title. */
   shortLabel?: string;
 }
 

@@ -8,7 +8,7 @@ import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
 import { describeRetryDelay } from "@/lib/syncQueue/itemActions";
 import type { QueueItem } from "@/lib/syncQueue/queueItems";
 
-/** When a pending item goes out, or how far its upload is. */
+/** Shows a pending item's next retry time or upload progress. */
 export function NextRetryCaption({
   item: { source, state },
 }: {

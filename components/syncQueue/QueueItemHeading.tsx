@@ -24,7 +24,7 @@ const STATE_PILLS: Record<QueueItemState, PillProps> = {
   unreadable: { label: "Unreadable", tone: "danger", icon: "help-circle" },
 };
 
-/** Names the item, and opens its assignment while that is on the phone. */
+/** The item's title, which links to its assignment if that is in the local store. */
 export function QueueItemHeading({ item }: { item: QueueItem }): ReactNode {
   const { source, state, title, subjectLabel, aggregateId, photoId } = item;
   const styles = useStyles();

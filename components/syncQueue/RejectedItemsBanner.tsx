@@ -6,7 +6,7 @@ import { ActionBanner } from "@/components/ui/ActionBanner";
 import { useQueueItems } from "@/hooks/syncQueue/useQueueItems";
 import { formatCount } from "@/lib/format/text";
 
-/** Says where work went that vanished from the assignment when the server refused it. */
+/** Points to the sync queue, since rejected operations no longer appear on the assignment. */
 export function RejectedItemsBanner({
   assignment,
 }: AssignmentProps): ReactNode {

@@ -25,7 +25,10 @@ interface RejectionAlertProps {
   onAcknowledge(): void;
 }
 
-/** A refused recovery or tow event. Only its buttons close it, not a tap beside it or Android back. */
+/**
+ * Reports a rejected recovery or tow event. Backdrop taps and Android's back button do not
+ * dismiss it.
+ */
 export function RejectionAlert({
   rejections,
   onAcknowledge,

@@ -4,7 +4,7 @@ import { RejectionAlert } from "@/components/syncQueue/RejectionAlert";
 import { useCriticalRejections } from "@/hooks/syncQueue/useCriticalRejections";
 import { useSyncAnnouncements } from "@/hooks/syncQueue/useSyncAnnouncements";
 
-/** Tells the user, on any screen, what the server did not accept. */
+/** Reports sync conflicts and rejections on any screen. */
 export function SyncAnnouncements(): ReactNode {
   useSyncAnnouncements();
   const { rejections, acknowledgeRejections } = useCriticalRejections();

@@ -28,7 +28,7 @@ interface ContactDetailsSheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** The name, e-mail and phone form of a member or an invitation. Its children follow the fields. */
+/** The contact details form of a member or an invitation. `children` render after the fields. */
 export function ContactDetailsSheet({
   submitLabel,
   successMessage,

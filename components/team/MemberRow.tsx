@@ -20,7 +20,7 @@ import { reactivateMember } from "@/lib/team/teamRequests";
 interface MemberRowProps {
   member: User;
   unfinishedCount: number;
-  /** Undefined until the server has answered. */
+  /** Undefined until the team query has loaded. */
   lastSyncText: string | undefined;
 }
 

@@ -20,8 +20,8 @@ import { describeNote } from "@/lib/timeline/describeNote";
 const COLLAPSED_NOTE_COUNT = 2;
 
 /**
- * The notes that await a manager, newest first. One late recovery leaves a note per
- * photo, so they are resolved together, once all of them are on the screen.
+ * The unresolved flagged notes, newest first. A late recovery creates one note per photo, so
+ * they are resolved together, once all are visible.
  */
 export function FlaggedNotesCard({ assignment }: AssignmentProps): ReactNode {
   const styles = useStyles();

@@ -17,7 +17,7 @@ export function TimelineCard({ assignment }: AssignmentProps): ReactNode {
     [assignment, context],
   );
   const [entryLimit, setEntryLimit] = useState(COLLAPSED_ENTRY_COUNT);
-  // One more row takes no more space than the button that would reveal it.
+  // A single hidden row would be no taller than the expand button, so it is shown.
   const visibleEntries =
     entries.length > entryLimit + 1 ? entries.slice(0, entryLimit) : entries;
   const hiddenCount = entries.length - visibleEntries.length;

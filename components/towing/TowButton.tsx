@@ -13,7 +13,7 @@ import { getVinMismatch } from "@/lib/towing/vinVerifications";
 
 type TowButtonProps = AssignmentProps & Pick<ButtonProps, "variant">;
 
-/** A saved tow event or a refusal unmounts the button, which also closes its sheet. */
+/** A saved tow event or a rejected confirmation unmounts the button and its sheet. */
 export function TowButton({ assignment, variant }: TowButtonProps): ReactNode {
   const { state } = useAssignmentConfirmation(assignment);
   if (state.status === "refused" || getActiveTowEvent(assignment)) return null;

@@ -14,7 +14,10 @@ interface VinMismatchSheetProps {
   onClose(): void;
 }
 
-/** The safe choice covers `TowButton`, so that a double tap cannot override the mismatch. */
+/**
+ * The cancelling action is positioned over `TowButton`, so that a double tap cannot override
+ * the mismatch.
+ */
 export function VinMismatchSheet({
   mismatch,
   onContinue,

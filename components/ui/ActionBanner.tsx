@@ -13,7 +13,7 @@ interface ActionBannerProps extends Omit<
   action?: ButtonProps;
 }
 
-/** A banner with one button: beside the text, or below it where space is short. */
+/** A banner with one button, beside the text or, on narrow screens, below it. */
 export function ActionBanner({
   action,
   ...bannerProps

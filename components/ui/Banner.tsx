@@ -24,7 +24,7 @@ interface BannerProps extends PropsWithChildren {
   trailing?: ReactNode;
 }
 
-/** A tinted notice. Its children, such as buttons, go below the text. */
+/** A tinted notice. `children` render below the text. */
 export function Banner({
   tone,
   title,

@@ -5,7 +5,7 @@ import { useInputDelay } from "@/hooks/useInputDelay";
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
-/** Disabled briefly after mount, so that a double tap on the button it replaces misses it. */
+/** Disabled briefly after mount, so that it ignores a double tap on the button that it replaces. */
 export function DelayedButton(props: Omit<ButtonProps, "disabled">): ReactNode {
   return <Button {...props} disabled={useInputDelay(DOUBLE_TAP_INTERVAL_MS)} />;
 }

@@ -11,12 +11,12 @@ import { useLayout } from "@/hooks/useLayout";
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
-  /** Says what to do next. */
+  /** Describes the user's next step. */
   message: string;
   tone?: Tone;
 }
 
-/** Fills a screen that has nothing to list. Its children are the actions. */
+/** A full-screen empty state. `children` are the action buttons. */
 export function EmptyState({
   icon,
   title,

@@ -7,7 +7,7 @@ interface FlexProps extends ViewProps {
   gap?: number;
   align?: ViewStyle["alignItems"];
   justify?: ViewStyle["justifyContent"];
-  /** Takes the space that its siblings leave. */
+  /** Grows to fill the remaining space. */
   fill?: boolean;
 }
 

@@ -12,7 +12,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the text or control beside it carries the meaning. */
+/** Hidden from screen readers: the adjacent text or control provides the label. */
 export function Icon({
   name,
   size = 20,

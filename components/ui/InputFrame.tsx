@@ -10,7 +10,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 
-/** Cards and sheets provide `true`, so that the inputs on them stand out. */
+/** Cards and sheets provide `true`, which gives their inputs a contrasting background. */
 export const IsOnSurfaceContext = createContext(false);
 
 export interface InputFrameProps {

@@ -46,7 +46,7 @@ function getRowLabel({ title, subtitle }: RowContentProps): string {
 
 interface ListRowProps extends RowContentProps {
   onPress?(): void;
-  /** Set it when `trailing` says something that the title and subtitle do not. */
+  /** Set it when `trailing` has information that the title and subtitle lack. */
   accessibilityLabel?: string;
   /** Tells a screen reader that the row leads to the current screen. */
   isCurrent?: boolean;

@@ -5,7 +5,7 @@ import { LOGO_EYE, LOGO_HOOK, LOGO_TILE_RADIUS } from "@/constants/logo";
 import { COLORS } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 
-/** The mark: a tow hook with an amber eye on an ink tile. */
+/** The app logo: a tow hook on a dark tile. */
 export function Logo({ size = 88 }: { size?: number }): ReactNode {
   const { scheme } = useTheme();
   return (

@@ -19,7 +19,7 @@ interface ProminentBannerProps extends PropsWithChildren {
   message: string;
 }
 
-/** A solid block for an answer that decides whether the asset may be taken. */
+/** A solid-colour banner for a result that permits or forbids a recovery. */
 export function ProminentBanner({
   tone,
   icon,

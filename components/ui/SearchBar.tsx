@@ -9,7 +9,7 @@ interface SearchBarProps extends Partial<TextInputProps> {
   onChangeText(text: string): void;
 }
 
-/** `trailing` gives way to a clear button once there is text. */
+/** A clear button replaces `trailing` while the input has text. */
 export function SearchBar({ trailing, ...props }: SearchBarProps): ReactNode {
   const clearButton = (
     <IconButton

@@ -32,7 +32,7 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. Its content scrolls. */
+/** A bottom sheet with scrolling content, open while mounted. */
 export function Sheet(props: SheetProps): ReactNode {
   return (
     <Overlay onRequestClose={props.onClose}>

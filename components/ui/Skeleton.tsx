@@ -28,7 +28,7 @@ export function SkeletonBlock({
   );
 }
 
-/** Stands in for a screen's cards while they load. */
+/** A loading placeholder for a screen's cards. */
 export function SkeletonCards({ count = 4 }: { count?: number }): ReactNode {
   return (
     <Column accessible role="progressbar" aria-label="Loading">

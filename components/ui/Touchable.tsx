@@ -12,7 +12,7 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of everything that can be tapped: labelled, and visibly pressed. */
+/** The base of every pressable control, with an accessibility label and pressed feedback. */
 export function Touchable({
   accessibilityLabel,
   role = "button",

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { RADII } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 
-/** Inset label and value cells. They wrap rather than cut a plate short. */
+/** Inset label and value cells, which wrap instead of truncating. */
 export function ValueCells({ cells }: { cells: LabelledValue[] }): ReactNode {
   const styles = useStyles();
   return (

@@ -21,7 +21,7 @@ const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ["code39", "code128", "datamatrix", "qr"],
 };
 const TARGET_HEIGHT = 150;
-/** Leaves room for the hint or warning below the target on a phone in landscape. */
+/** Reserves space for the hint or warning below the target in landscape. */
 const COMPACT_TARGET_HEIGHT = 90;
 
 export interface VinScannerProps {

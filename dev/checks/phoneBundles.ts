@@ -1,4 +1,4 @@
-/** Exports the iOS and Android release bundles, and fails if they ship too much. */
+/** Exports the iOS and Android release bundles, and fails on any bundle violation. */
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import path from "node:path";

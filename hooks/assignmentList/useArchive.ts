@@ -14,7 +14,7 @@ import {
 export interface Archive {
   /** `partial`: more pages exist, and none is being fetched. */
   status: "disabled" | "loading" | "failed" | "partial" | "complete";
-  /** What the list asks of the archive. Null while `status` is `disabled`. */
+  /** The archive request's filter. Null while `status` is `disabled`. */
   filter: ArchiveFilter | null;
   /** The pages loaded so far. */
   assignments: Assignment[];
@@ -23,7 +23,7 @@ export interface Archive {
   loadMore(): void;
 }
 
-/** The server's old closed assignments, for the Closed filter, a search or an empty phone. */
+/** Fetches archived assignments for the Closed filter, a search or an empty local store. */
 export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
   const { api } = useSession();
   const isOffline = useIsOffline();
@@ -55,7 +55,7 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
 
   const pages = isEnabled ? query.data?.pages : undefined;
   const assignments = useMemo(
-    // Around its 30th day an assignment is both on the phone and in the archive.
+    // Near the retention limit, an assignment can be in both the local store and the archive.
     () =>
       (pages ?? [])
         .flatMap((page) => page.assignments)

@@ -19,7 +19,7 @@ interface FilterOptions {
   actionRequiredKinds: Option<ActionRequiredKind | null>[];
 }
 
-/** The choices of a manager's filters. The first of each restricts nothing. */
+/** The options of a manager's filters. The first option of each disables the filter. */
 export function useFilterOptions(): FilterOptions {
   const assignments = useOfflineState((state) => state.assignments);
   const holdAlerts = useOfflineState((state) => state.holdAlerts);

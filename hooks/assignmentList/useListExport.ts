@@ -9,7 +9,7 @@ import { formatCount } from "@/lib/format/text";
 
 export interface ListExport {
   canExport: boolean;
-  /** Says what the file will hold. */
+  /** Describes the export's content. */
   description: string;
   isExporting: boolean;
   exportList(): void;

@@ -20,7 +20,7 @@ import { sortAssignments, type SortOrder } from "@/lib/assignments/sortOrders";
 
 export interface ListQuery {
   search: string;
-  /** The fuzzy search and the archive wait until typing pauses. */
+  /** While true, the fuzzy search and the archive request are deferred. */
   isTyping: boolean;
   filters: ListFilters;
   sortOrder: SortOrder;
@@ -28,7 +28,7 @@ export interface ListQuery {
 
 export interface ListResults {
   assignments: Assignment[];
-  /** What the filters admit, whatever the search. */
+  /** The assignments that match the filters, ignoring the search. */
   filteredAssignments: Assignment[];
   statusCounts: StatusCounts;
   /** Nothing matched exactly, and `assignments` have surnames close to the search. */

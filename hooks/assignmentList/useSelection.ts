@@ -26,8 +26,8 @@ export interface Selection {
 }
 
 /**
- * A selection outlasts searches, so that a manager can collect cases one by one.
- * An assignment that stops passing the filters drops out of it.
+ * The selection persists across searches. An assignment that no longer matches the filters
+ * is excluded from it.
  */
 export function useSelection(
   results: ListResults,

@@ -10,7 +10,7 @@ import {
 import { buildAssignmentUpdate } from "@/lib/assignments/updates";
 
 export interface BulkUpdateProps {
-  /** The current records, so that a hook that arrives while the sheet is open shows in it. */
+  /** The current records, so that the sheet shows a tow event that is pulled while it is open. */
   assignments: Assignment[];
   onClose(): void;
   /** Called after a save, following `onClose`. */

@@ -25,7 +25,7 @@ function getReleasePrompt(assignments: Assignment[]): ConfirmationPrompt {
   };
 }
 
-/** Returns `releaseHolds`, which asks first and resolves to whether the updates were queued. */
+/** Returns `releaseHolds`, which prompts and resolves to whether the updates were queued. */
 export function useHoldRelease(): (
   assignments: Assignment[],
 ) => Promise<boolean> {

@@ -18,7 +18,7 @@ export function useRemovedAssignment(
   if (storedAssignment && storedAssignment !== lastAssignment)
     setLastAssignment(storedAssignment);
 
-  // A closed assignment leaves the phone only for the archive.
+  // A closed assignment is removed from the local store only when it is archived.
   const hasLeftPhone =
     !storedAssignment &&
     lastAssignment?.id === assignmentId &&

@@ -19,13 +19,13 @@ const EXPIRY_CHECK_INTERVAL_MS = 5_000;
 
 interface AssignmentConfirmationControls {
   state: ConfirmationState;
-  /** Set when the user asked and the server said no. */
+  /** The reason in the server's latest response, if it rejected the confirmation. */
   answeredRefusal: RefusalReason | null;
   isRequesting: boolean;
   hasRequestFailed: boolean;
-  /** Reads the store instead of the last render, which a hold may have overtaken. */
+  /** Reads the store, because a hold may have arrived since the last render. */
   getCurrentState(): ConfirmationState;
-  /** Announces a refusal. Resolves to `unconfirmed` when no answer arrives. */
+  /** Shows a toast on rejection. Resolves to `unconfirmed` when no response arrives. */
   requestServerConfirmation(): Promise<ConfirmationState>;
 }
 
@@ -42,7 +42,7 @@ export function useAssignmentConfirmation(
   );
   const deviceNowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
 
-  // A disabled query, not a mutation, so that every caller shares one request and answer.
+  // A disabled query, not a mutation, so that all callers share one request and response.
   const options = queryOptions({
     queryKey: ["assignment_confirmation", assignment.id],
     queryFn: () => confirmAssignment(session, assignment, generateId()),

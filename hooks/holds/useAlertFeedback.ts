@@ -8,7 +8,7 @@ function playErrorHaptic(): void {
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
 }
 
-/** Tells the screen reader once, and vibrates for as long as the caller is mounted. */
+/** Makes one screen reader announcement, and vibrates while the caller is mounted. */
 export function useAlertFeedback(announcement: string): void {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);

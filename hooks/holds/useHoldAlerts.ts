@@ -10,7 +10,7 @@ import {
   listUnacknowledgedAlerts,
 } from "@/lib/towing/holdAlerts";
 
-/** The signed-in user's own alerts that are waiting to be acknowledged. */
+/** The signed-in user's unacknowledged alerts. */
 export function useHoldAlerts(): {
   alerts: HoldAlert[];
   acknowledgeAlerts(): Promise<void>;

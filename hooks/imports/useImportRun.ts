@@ -14,8 +14,8 @@ import {
 const RETRY_DELAY_MS = 3_000;
 
 /**
- * Imports the previewed rows for as long as it is mounted, and retries a transient failure.
- * Returns the last failure, until a request succeeds again.
+ * Imports the previewed rows while mounted, and retries transient failures. Returns the last
+ * failure until a request succeeds.
  */
 export function useImportRun(
   importId: string,

@@ -31,7 +31,7 @@ export function usePreviewRows(
     getNextPageParam: ({ rows, has_more }) =>
       has_more ? rows.at(-1)?.row_number : undefined,
     select: flattenPages,
-    // Another preview or a batch replaces the rows, so none are kept once they leave the screen.
+    // A new preview or batch invalidates the rows, so they are not cached after unmount.
     gcTime: 0,
   });
 }

@@ -6,7 +6,7 @@ import { useSessionManager, useSessionState } from "@/context/SessionContext";
 import { findMainStackState } from "@/hooks/navigation/mainStack";
 import { clearPendingLink, getLinkedAssignmentId } from "@/lib/accounts/signIn";
 
-/** What was open when Sign In appeared. */
+/** The navigation state at the time that the session ended. */
 interface SignedOutSnapshot {
   expiredUsername: string | null;
   stackState: NavigationState | undefined;
@@ -52,7 +52,7 @@ export function useSignInRedirect(): void {
     } else if (snapshot?.stackState && snapshot.expiredUsername === username) {
       navigationRef.reset(snapshot.stackState);
     }
-    // From here on the router opens each link itself, which changes its state.
+    // The router now handles each link itself, which changes its state.
     return navigationRef.addListener("state", clearPendingLink);
   }, [navigationRef, router, sessionState]);
 }

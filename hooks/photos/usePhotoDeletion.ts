@@ -11,7 +11,7 @@ const DELETION_PROMPT = {
   isDestructive: true,
 } as const;
 
-/** Returns `deletePhoto`, which asks first and deletes only a photo that is still unsent. */
+/** Returns `deletePhoto`, which prompts and deletes the photo only if it is still unsent. */
 export function usePhotoDeletion(
   onDeleted: () => void,
 ): (photo: Photo) => Promise<void> {

@@ -21,7 +21,7 @@ export function usePhotoImports(assignmentId: string): PhotoImport[] {
   );
 }
 
-/** How many of the assignment's photos are taken or picked, but not stored yet. */
+/** The number of the assignment's pending photo imports. */
 export function usePendingImportCount(assignmentId: string): number {
   return getImportRequests(usePhotoImports(assignmentId), "pending").length;
 }

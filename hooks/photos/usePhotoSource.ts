@@ -9,7 +9,10 @@ import { getPhotoCacheKey, type PhotoSize } from "@/lib/device/adapters";
 
 export type PhotoReference = Pick<Photo, "id" | "remote_id">;
 
-/** The local file until it is uploaded, then the server's. Null while another phone has it. */
+/**
+ * The local file until it is uploaded, then the server's URL. Null until another device
+ * uploads it.
+ */
 export function usePhotoSource(
   { id, remote_id }: PhotoReference,
   size: PhotoSize,

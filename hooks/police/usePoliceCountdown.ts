@@ -34,7 +34,7 @@ export function usePoliceCountdown(
   const serverDeadlineMs = getPoliceDeadlineMs(assignment, company);
   if (!company || !repossession || serverDeadlineMs === null) return null;
 
-  // The phone that stamped the event counts on its own clock, right or wrong.
+  // For the event's author, the countdown uses the device clock that stamped it.
   const isOwnEvent = repossession.created_by === userId;
   const durationMs = company.police_deadline_minutes * millisecondsInMinute;
   const deadlineMs = isOwnEvent

@@ -7,7 +7,7 @@ import {
   type RunListProgress,
 } from "@/lib/runLists/progress";
 
-/** The list that the signed-in agent is working now. A manager has none. */
+/** The signed-in agent's current run list. Managers have none. */
 export function useCurrentRunList(): RunListProgress | undefined {
   const userId = useOfflineState((state) => state.user.id);
   const runLists = useOfflineState((state) => state.runLists);

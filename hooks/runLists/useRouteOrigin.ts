@@ -12,7 +12,7 @@ export interface RouteOrigin {
   updateOrigin(options: { canPrompt: boolean }): Promise<Coordinates | null>;
 }
 
-/** The agent's position, looked up without a prompt each time the screen comes into view. */
+/** The agent's position, looked up without a permission prompt on each screen focus. */
 export function useRouteOrigin(): RouteOrigin {
   const { location } = useAdapters();
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { getStopTitle } from "@/lib/runLists/labels";
 import type { ResolvedStop } from "@/lib/runLists/progress";
 import { insertStops, removeStop } from "@/lib/runLists/stopOrder";
 
-/** Returns `requestRemoval`. It offers Undo, or asks first when the stop cannot be added again. */
+/** Returns `requestRemoval`, which offers Undo, or prompts if the stop cannot be added again. */
 export function useStopRemoval(
   runListId: string,
 ): (stop: ResolvedStop) => Promise<void> {

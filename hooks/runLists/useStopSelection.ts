@@ -13,7 +13,7 @@ export interface StopSelection {
   candidateCount: number;
   /** The candidates that match the search. */
   listedCandidates: Assignment[];
-  /** In the order selected, across searches. An assignment that is held meanwhile drops out. */
+  /** In selection order, across searches. Excludes assignments that have since been put on hold. */
   selectedIds: ReadonlySet<string>;
   isAtLimit: boolean;
   canSelectMore: boolean;

@@ -12,7 +12,7 @@ interface CriticalRejections {
   acknowledgeRejections(): void;
 }
 
-/** Read from the queue, not from events, so that a restart before the user has looked loses none. */
+/** Derived from the queue instead of events, so that unacknowledged rejections survive a restart. */
 export function useCriticalRejections(): CriticalRejections {
   const { drafts } = useSession();
   const queuedOperations = useOfflineState((state) => state.queuedOperations);
@@ -27,7 +27,7 @@ export function useCriticalRejections(): CriticalRejections {
   function acknowledgeRejections(): void {
     const operationIds = allRejections.map(({ operation }) => operation.id);
     setAcknowledgedIds(operationIds);
-    // On a full phone, the alert is only shown once more after a restart.
+    // If the write fails, the only effect is that the alert reappears after a restart.
     drafts
       .saveDraft(ACKNOWLEDGED_IDS_KEY, operationIds)
       .catch((error: unknown) =>

@@ -16,7 +16,7 @@ import {
 } from "@/lib/syncQueue/queueItems";
 import { CONFLICT_MESSAGE } from "@/lib/timeline/describeNote";
 
-/** After an outage the queue goes out in several requests, whose results share one message. */
+/** After an outage the queue is pushed in several requests, whose results share one toast. */
 const DEBOUNCE_DELAY_MS = 700;
 
 /** Empty when the batch opens `RejectionAlert`, which leads to all of its items. */

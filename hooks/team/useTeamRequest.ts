@@ -9,7 +9,7 @@ import { describeRequestError } from "@/lib/api/failureMessages";
 interface TeamRequest {
   sendRequest(api: AxiosInstance): Promise<void>;
   successMessage: string;
-  /** Says what did not happen, such as "Invitation not sent". */
+  /** The failure toast's title, such as "Invitation not sent". */
   errorTitle: string;
 }
 

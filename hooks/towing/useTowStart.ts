@@ -15,7 +15,7 @@ import {
 
 interface TowStart {
   isBusy: boolean;
-  /** The server gave no answer, and the user chooses how to continue. */
+  /** The confirmation request failed, and the user must choose how to continue. */
   isAwaitingDecision: boolean;
   startTow(): Promise<void>;
   continueUnconfirmed(): Promise<void>;
@@ -46,7 +46,10 @@ export function useTowStart(assignment: Assignment): TowStart {
     });
   }
 
-  /** A hold that arrives while this waits for GPS stops nothing: the server flags it. */
+  /**
+   * A hold that arrives during the GPS lookup does not cancel the save: the server flags the
+   * event.
+   */
   async function saveTowEvent(
     capture: Promise<TimeAndPosition>,
     confirmationId: string | null,
@@ -83,7 +86,7 @@ export function useTowStart(assignment: Assignment): TowStart {
 
   async function continueUnconfirmed(): Promise<void> {
     if (!unconfirmedCapture) return;
-    // A pull may have brought the answer to a request that timed out.
+    // A pull may have delivered the confirmation of a request that timed out.
     const state = getCurrentState();
     await saveTowEvent(
       unconfirmedCapture,

@@ -64,7 +64,7 @@ export async function changePassword(
 
 export type ResetRecipient = Schemas["ResetCodeRequest"];
 
-/** The same for every address, so that it reveals no account. */
+/** Identical for every address, which prevents account enumeration. */
 export const RESET_CODE_SENT_MESSAGE = "If an account matches, a code was sent";
 
 export const resetAddressSchema = z.object({

@@ -27,7 +27,10 @@ export async function requestSignIn(
   return response.data;
 }
 
-/** Rounded up, so that sign-in works in the minute shown. Null for any other error. */
+/**
+ * Rounded up to the minute, so that the lockout has ended at the displayed time. Null for
+ * other errors.
+ */
 export function getLockoutEnd(error: unknown): Date | null {
   if (
     getRequestFailure(error).code !== "account_locked" ||

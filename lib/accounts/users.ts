@@ -41,7 +41,7 @@ export const INVALID_EMAIL_MESSAGE =
 export const INVALID_PHONE_MESSAGE =
   "Enter the full number, with its area code and no extension";
 
-/** The server alone checks the format of an address or number, and names the field. */
+/** Only the server validates the e-mail and phone formats, and it returns a field error. */
 export const contactDetailsSchema = z.object({
   display_name: createRequiredTextSchema(MAX_NAME_LENGTH, "Enter a name"),
   email: createRequiredTextSchema(MAX_EMAIL_LENGTH, "Enter an e-mail address"),

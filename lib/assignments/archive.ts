@@ -22,7 +22,7 @@ export async function fetchArchivePage(
     params,
     signal,
   });
-  // A Wi-Fi login page also answers 200.
+  // A captive portal also responds with status 200.
   if (!hasArrayFields(response.data, ["assignments"])) {
     throw new Error("/archive/assignments must return an assignments array");
   }

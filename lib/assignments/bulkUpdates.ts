@@ -34,7 +34,7 @@ export function createCloseSchema(
   );
 }
 
-/** An assignment with a recovery takes no reason, even when closed together with others. */
+/** An assignment with a recovery gets no close reason, even in a bulk close. */
 export function getCloseChanges(
   assignment: Assignment,
   { close_reason, status_note }: z.output<typeof closeSchema>,

@@ -1,4 +1,4 @@
-/** The PDFs that the server makes of an assignment. */
+/** Downloads of the files that the server generates. */
 import type {
   AxiosInstance,
   AxiosRequestConfig,
@@ -32,7 +32,7 @@ export async function downloadDocument(
     responseType: "arraybuffer",
     transformResponse: parseErrorBody,
   });
-  // A Wi-Fi login page also answers 200.
+  // A captive portal also responds with status 200.
   if (headers["content-type"] !== mimeType) {
     throw new Error(
       `${request.url} must return ${mimeType}, got ${headers["content-type"]}`,

@@ -27,7 +27,7 @@ export const EMPTY_FILTERS: ListFilters = {
 
 export const STATUS_OPTIONS = createOptions(STATUS_LABELS);
 
-/** The parameters of `/assignments`. A missing or invalid one restricts nothing. */
+/** The route parameters of `/assignments`. A missing or invalid one is ignored. */
 export const listParamsSchema = z.object({
   status: z
     .enum(STATUS_OPTIONS.map(({ value }) => value))

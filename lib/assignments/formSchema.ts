@@ -1,4 +1,4 @@
-/** Input that is probably a mistake, and does not block Save. */
+/** The assignment form's schema, and its non-blocking warnings. */
 import { z } from "zod";
 
 import { VIN_PATTERN } from "@/constants/limits";
@@ -26,8 +26,8 @@ function getCaseNumberKey(caseNumber: string): string {
 }
 
 /**
- * Adds the rules that depend on the phone's records at the time of saving.
- * `rejectedCaseNumber` is one that the server holds, perhaps only in its archive.
+ * Adds the rules that depend on the local records at save time. `rejectedCaseNumber` exists
+ * on the server, possibly only in its archive.
  */
 export function createAssignmentFormSchema(
   getState: () => Pick<OfflineState, "assignments" | "users">,

@@ -1,4 +1,4 @@
-/** Converts between an assignment and the text in its form. */
+/** Converts between an assignment, its form values and its operations. */
 import isEqual from "fast-deep-equal";
 
 import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";

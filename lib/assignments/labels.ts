@@ -1,4 +1,4 @@
-/** An assignment's values in the users' words. */
+/** Display text for an assignment's values. */
 import type {
   AssetType,
   Assignment,

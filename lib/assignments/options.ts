@@ -1,4 +1,4 @@
-/** Clients exist only as names on assignments. Letter case does not distinguish them. */
+/** Agent and client options. A client is only a case-insensitive name on assignments. */
 import { compareUserNames } from "@/lib/accounts/users";
 import type { Assignment, User } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/text";
@@ -66,7 +66,7 @@ export function listClients(
   );
 }
 
-/** The busiest clients whose name contains `text`, until `text` is one of their names. */
+/** The most frequent client names that contain `text`. Empty when `text` equals one. */
 export function suggestClientNames(
   clients: ClientSummary[],
   text: string,

@@ -8,7 +8,7 @@ import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 /** Whitespace, hyphens and dashes, apostrophes, and the accents that NFKD splits off. */
 const IGNORED_CHARACTERS = /[\u0300-\u036f\s\-\u2010-\u2015'\u2019]/g;
 const WORD_BOUNDARIES = /[\s,]+/g;
-/** No keyboard produces it, so no match spans two identifiers or two words. */
+/** Cannot be typed, so no match spans two identifiers or two words. */
 const TERM_SEPARATOR = "\0";
 
 export function normalizeSearchText(text: string): string {
@@ -29,7 +29,7 @@ const getSearchEntry = memoizeByRecord((assignment: Assignment) => {
   };
 });
 
-/** Keeps those with `search` inside one identifier, or all its words inside the debtor's name. */
+/** Matches if one identifier contains `search`, or `debtor_name` contains all of its words. */
 export function searchAssignments(
   assignments: Assignment[],
   search: string,

@@ -28,7 +28,7 @@ export type Repossession = Pick<
   "at" | "received_at" | "created_by" | "lat" | "lng" | "location_text"
 >;
 
-/** When and where the asset was taken: its tow event, or else its recovery. */
+/** The time and location of the tow event, or else of the recovery. */
 export function getRepossession(assignment: Assignment): Repossession | null {
   const { recovery } = assignment;
   return (
@@ -52,7 +52,7 @@ export function getCurrentPoliceNotification({
   return isReleasedSince ? null : notification;
 }
 
-/** The duty to report outlasts a hold or close. */
+/** A police notification is still required after a hold or close. */
 export function getUnreportedRepossession(
   assignment: Assignment,
 ): Repossession | null {

@@ -1,4 +1,4 @@
-/** What the app needs from its device. The entry point hands in an implementation. */
+/** The device interfaces. The entry point injects their implementations. */
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 import type { CreateAxiosDefaults } from "axios";
 import type { ComponentType } from "react";

@@ -4,7 +4,7 @@ import type { Unsubscribe } from "@/lib/device/adapters";
 
 export const CONNECTION_CHECK_INTERVAL_MS = 15_000;
 
-/** Calls `listener` when a pull would bring something new. Events carry no records. */
+/** Calls `listener` when changes may be available to pull. Events contain no records. */
 export function subscribeToLiveUpdates(
   apiBaseUrl: string,
   token: string,

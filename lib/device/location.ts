@@ -2,7 +2,7 @@ import * as Location from "expo-location";
 
 import type { LocationResult, LocationService } from "@/lib/device/adapters";
 
-/** An approximate-location permission or a cell tower gives a fix that is streets away. */
+/** An approximate-location permission or a cell tower fix is too inaccurate to record. */
 const MAX_UNCERTAINTY_METERS = 200;
 
 async function obtainPermission(canPrompt: boolean): Promise<boolean> {

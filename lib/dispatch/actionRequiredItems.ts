@@ -1,4 +1,4 @@
-/** The rows of "Needs you". Each uses the predicate of the list that it opens. */
+/** The action-required items. Each uses the predicate of the list filter that it opens. */
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import { getUserName } from "@/lib/accounts/users";

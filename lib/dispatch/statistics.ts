@@ -19,7 +19,7 @@ export function sumWorkload(statusCounts: StatusCounts): number {
   );
 }
 
-/** The agents by name. A deactivated one is listed while they hold Open or Located work. */
+/** Sorted by name. Includes a deactivated agent who has Open or Located assignments. */
 export function listAgentWorkloads(
   assignments: Assignment[],
   users: ReadonlyMap<string, User>,

@@ -93,7 +93,7 @@ export function hasDamageDiagram(
   return assetType === "car" || assetType === "truck";
 }
 
-/** Turns a typed "hood" into "Hood", so that it gets its marker. */
+/** Normalizes "hood" to "Hood", so that it matches a diagram area. */
 export function normalizeArea(area: string, assetType: AssetType): string {
   const lowercaseArea = area.toLowerCase();
   return (

@@ -1,4 +1,4 @@
-/** When and where a gallery photo was taken. The phone's present position says neither. */
+/** Parses a gallery photo's capture time and coordinates from its EXIF tags. */
 import { isValid } from "date-fns/isValid";
 import { parse } from "date-fns/parse";
 import { z } from "zod";
@@ -36,7 +36,7 @@ export function parseExifTime(exif: unknown): Date | null {
 
 export function parseExifCoordinates(exif: unknown): Coordinates | null {
   const { data: tags } = positionTagsSchema.safeParse(exif);
-  // Android's picker withholds the position by zeroing it.
+  // Android's picker redacts the coordinates to zero.
   if (!tags || (tags.GPSLatitude === 0 && tags.GPSLongitude === 0)) return null;
   // Android's values are signed, and those of iOS are not.
   return {

@@ -1,4 +1,4 @@
-/** The views that the camera offers in turn. Each becomes its photo's caption. */
+/** Photo labels, the camera's guided captions and the caption form. */
 import { z } from "zod";
 
 import { MAX_CAPTION_LENGTH } from "@/constants/limits";

@@ -23,9 +23,9 @@ export interface PhotoImport {
 }
 
 /**
- * Resizes and stores photos one at a time, since each decoded photo holds about 50 MB.
- * It lives as long as the session, so leaving a screen cancels nothing, and keeps its
- * list as a draft, so the next session finishes what a kill interrupted.
+ * Resizes and stores photos serially, since each decoded photo uses about 50 MB. The queue
+ * is scoped to the session, so navigation cancels nothing, and is persisted as a draft, so
+ * the next session resumes it after a process kill.
  */
 export class PhotoImportQueue {
   /** Stored imports stay listed while any is pending, to measure progress. */
@@ -109,7 +109,7 @@ export class PhotoImportQueue {
     }
     const draftWrite = this.setImportState(request, "stored");
     request.onStored?.(photoId);
-    // The source goes last, so that no listed import is ever without it.
+    // The source file is deleted last, so that every persisted import still has one.
     await draftWrite;
     await this.photoFiles
       .deleteTemporaryFile(request.sourceUri)

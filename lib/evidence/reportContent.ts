@@ -94,7 +94,7 @@ export function getFormContent(
   });
 }
 
-/** A stored null is either unanswered or "Can’t read", so that gauge is asked again. */
+/** A stored null means either unset or "Can’t read", so the field is reset to unset. */
 export function createReportFormValues(
   assignment: Assignment,
   reportId: string,

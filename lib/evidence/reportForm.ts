@@ -22,7 +22,7 @@ export function parseOdometer(text: string): number | null {
 export const STEP_INDEXES = { basics: 0, damage: 1, property: 2, review: 3 };
 export const STEP_TITLES = ["Basics", "Damage", "Property", "Review"];
 
-/** What a report says, named as in its record and payload. */
+/** A report's content fields, named as in its record and payload. */
 export interface ReportContent {
   odometer: number | null;
   fuel_pct: number | null;
@@ -40,7 +40,7 @@ export interface ReportFormValues extends Omit<
 > {
   id: string;
   stepIndex: number;
-  /** For both gauges, "" is unanswered and null is "Can’t read". */
+  /** For both gauges, "" means unset and null means "Can’t read". */
   odometer: string | null;
   fuel_pct: number | "" | null;
   /** The content that this phone last queued or loaded. */

@@ -1,4 +1,4 @@
-/** A condition report's values in the users' words. */
+/** Display text for a condition report's values. */
 import { getUserName } from "@/lib/accounts/users";
 import type { ConditionReport, DamageItem, User } from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
@@ -42,7 +42,7 @@ export function describeOdometer(odometer: number): string {
   return `${formatNumber(odometer)} mi`;
 }
 
-/** "84,210 mi · 2 damage items". A draft never claims that there is no damage. */
+/** "84,210 mi · 2 damage items". A draft without damage items is not described as undamaged. */
 export function describeReport({
   state,
   odometer,

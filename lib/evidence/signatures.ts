@@ -17,7 +17,7 @@ export const SIGNER_ROLE_LABELS: Record<SignerRole, string> = {
 
 export const PAD_WIDTH = 600;
 export const PAD_HEIGHT = 400;
-/** A stray touch is shorter than this, and initials are longer. */
+/** The minimum stroke length, which excludes an accidental touch and admits initials. */
 const MIN_SIGNATURE_LENGTH = 80;
 
 export interface Point {
@@ -67,7 +67,7 @@ const signerRoleSchema = z.enum([
   "storage_lot",
 ]);
 
-/** The route's parameters, which a link can set to anything. */
+/** The route parameters, which are untrusted because a deep link can set them. */
 export const signatureParametersSchema = z.object({
   /** The id that a report has reserved for this signature. */
   signatureId: z.uuid().optional().catch(undefined),

@@ -1,4 +1,4 @@
-/** Dates and times in the users' words, in the phone's time zone. */
+/** Formats dates and times for display, in the device's time zone. */
 import { minutesInDay, minutesInHour } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
@@ -57,7 +57,7 @@ export function formatTimeAgo(instant: Instant, nowMs: number): string {
 }
 
 function getDayPeriod(hour: number): string {
-  // The hours after midnight are still the evening's shift.
+  // The hours after midnight count as evening.
   if (hour < 4 || hour >= 17) return "evening";
   return hour < 12 ? "morning" : "afternoon";
 }

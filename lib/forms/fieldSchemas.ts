@@ -1,4 +1,4 @@
-/** Field rules that the forms share, with their messages in the users' words. */
+/** Shared field schemas with user-facing error messages. */
 import { millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 

@@ -1,4 +1,4 @@
-/** A previewed row, and why it is not imported, in the manager's words. */
+/** Display text for a preview row and its errors. */
 import { MIN_YEAR, VIN_LENGTH } from "@/constants/limits";
 import type { Schemas } from "@/lib/api/types";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";

@@ -1,4 +1,4 @@
-/** Why a file was not accepted, and what the manager can do about it. */
+/** User-facing messages for rejected uploads. */
 import { isAxiosError } from "axios";
 
 import { MAX_IMPORT_FILE_BYTES } from "@/constants/limits";

@@ -1,4 +1,4 @@
-/** Where something happened: GPS coordinates or typed text, named as in the payloads. */
+/** An event's location, as GPS coordinates or typed text, and the position lookup. */
 import { z } from "zod";
 
 import { MAX_ADDRESS_LENGTH } from "@/constants/limits";

@@ -81,7 +81,7 @@ export function optimizeStops(
   };
 }
 
-/** Anything less rounds to zero. */
+/** Smaller distances round to zero. */
 const MIN_DISPLAYED_MILES = 0.05;
 
 export function describeRouteMiles({

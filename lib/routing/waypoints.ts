@@ -1,4 +1,4 @@
-/** Straight-line distances from the agent's position to assignments. */
+/** Stop locations, and their great-circle distances from the agent's position. */
 import type { Assignment } from "@/lib/api/types";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatMiles, getDistanceMiles } from "@/lib/location/distance";

@@ -1,4 +1,4 @@
-/** Run lists and their stops in the users' words. */
+/** Display text for run lists and their stops. */
 import { parseISO } from "date-fns/parseISO";
 
 import type { Assignment, RunList } from "@/lib/api/types";
@@ -62,7 +62,7 @@ export function getStopTitle(assignment: Assignment | undefined): string {
   return assignment ? describeAsset(assignment) : "Assignment";
 }
 
-/** What happened at the stop, or its street while it is still to be visited. */
+/** The stop's outcome, or its street address while it is unvisited. */
 export function describeStop({
   assignment,
   state,

@@ -1,4 +1,4 @@
-/** Derives the state of each stop from its assignment. */
+/** Derives the stop states and the current run list from the assignments. */
 import type { Assignment, Attempt, RunList, RunStop } from "@/lib/api/types";
 import { getActiveTowEvent, getRepossession } from "@/lib/assignments/towState";
 import { isRunStopDone } from "@/lib/rules/statusRules";
@@ -10,7 +10,7 @@ import {
 } from "@/lib/runLists/shifts";
 import type { OfflineState } from "@/lib/store/types";
 
-/** `unavailable`: the first sync has not brought the assignment yet. */
+/** `unavailable`: the first sync has not pulled the assignment yet. */
 export type StopState =
   | "done"
   | "on_hook"
@@ -22,7 +22,7 @@ export type StopState =
 
 export interface ResolvedStop {
   assignmentId: string;
-  /** Also undefined once a closed assignment has left the phone. */
+  /** Also undefined once a closed assignment has been removed from the local store. */
   assignment: Assignment | undefined;
   position: number;
   state: StopState;
@@ -50,7 +50,7 @@ export function isUnfinished(stop: ResolvedStop): boolean {
   return isRemaining(stop) || stop.state === "attempted";
 }
 
-/** The latest attempt of the shift left no asset to tow. */
+/** The shift's latest attempt did not locate the asset. */
 export function hasUnsuccessfulAttempt({
   state,
   attempt,

@@ -1,4 +1,4 @@
-/** A run list is always sent whole, with its stops at positions 1..n. */
+/** The run list form and operations. A payload has the whole list, with stops at positions 1..n. */
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";

@@ -5,7 +5,7 @@ import { formatCount } from "@/lib/format/text";
 import type { UserSession } from "@/lib/session/types";
 import type { QueueItem } from "@/lib/syncQueue/queueItems";
 
-/** Makes refused items pending again. Pending ones are sent by `syncNow`. */
+/** Resets rejected items to pending. `syncNow` sends the pending ones. */
 export async function requeueItems(
   session: UserSession,
   items: QueueItem[],
@@ -32,7 +32,7 @@ export async function discardItems(
   }
 }
 
-/** Why the item has not been sent. Null for one that only awaits its turn. */
+/** The item's failure message. Null for a pending item without an error. */
 export function describeItemFailure({
   state,
   failure,

@@ -1,4 +1,4 @@
-/** Operations, photo uploads and unreadable keys, as the one list that users see. */
+/** Combines operations, photo uploads and unreadable keys into one list of queue items. */
 import type { RequestFailure } from "@/lib/api/types";
 import { getAggregateId, isPhotoCreation } from "@/lib/store/operationRules";
 import type {
@@ -27,7 +27,7 @@ export interface QueueItem {
   failure: RequestFailure | null;
 }
 
-/** An item keeps its identity while its source does, so that its row does not render again. */
+/** Cached per source object, so that a memoized row does not render again. */
 const itemsBySource = new WeakMap<object, QueueItem>();
 
 function getCachedItem<Source extends object>(
@@ -39,7 +39,7 @@ function getCachedItem<Source extends object>(
   return item;
 }
 
-/** Having no signal is normal, so it does not count as a failure. */
+/** A network error is expected offline, so it is not shown as a failure. */
 function getOperationState({
   state,
   last_error,
@@ -123,7 +123,7 @@ export function isActionRequired({ state }: QueueItem): boolean {
   return state === "rejected" || state === "unreadable";
 }
 
-/** The form that reopens with the input of an item whose case number is taken. */
+/** The path of the form that corrects an item's duplicate case number. */
 export function getCorrectionPath({
   source,
   failure,

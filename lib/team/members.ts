@@ -69,7 +69,10 @@ export function isLastActiveManager(
   );
 }
 
-/** `agentId` is who gets the unfinished assignments: null for nobody, or the member's own id. */
+/**
+ * `agentId` receives the unfinished assignments: null unassigns them, and the member's id
+ * keeps them.
+ */
 export const deactivationSchema = z.object({
   agentId: z.string("Choose who gets them").nullable(),
 });

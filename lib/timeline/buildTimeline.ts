@@ -103,7 +103,7 @@ function describeDelay({
     : `received ${formatTimePhrase(receivedAtMs)}`;
 }
 
-/** Who and when. A late arrival also gives the server's time, which explains its position. */
+/** The author and time. A delayed entry also shows the server time, by which it is sorted. */
 export function describeAttribution(entry: TimelineEntry): string {
   return joinDetails(
     entry.authorName,

@@ -1,4 +1,4 @@
-/** The records that agents make in the field. */
+/** Timeline entries for evidence records. */
 import type {
   Assignment,
   AssignmentConfirmation,
@@ -134,7 +134,7 @@ function describePoliceNotification(
   };
 }
 
-/** In the order of a recovery's steps, which decides between equal times. */
+/** Listed in workflow order, which breaks ties between equal times. */
 export function describeEvidence(assignment: Assignment): RecordDescription[] {
   const { assignment_confirmations, condition_reports, recovery } = assignment;
   return [

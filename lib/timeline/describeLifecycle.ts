@@ -31,7 +31,7 @@ export function describeCreation(
   };
 }
 
-/** Whether the entry of the attempt or recovery that caused `event` already stands for it. */
+/** Whether `event` is already represented by the entry of the attempt or recovery that caused it. */
 function hasEvidenceEntry(
   event: StatusEvent,
   { attempts, recovery }: Assignment,

@@ -20,7 +20,7 @@ export type TimelineEntryKind =
   | "report_submission"
   | "police_notification";
 
-/** One event of an assignment's history, in the users' words. */
+/** One timeline entry, formatted for display. */
 export interface TimelineEntry {
   id: string;
   kind: TimelineEntryKind;

@@ -11,7 +11,7 @@ import type { UserSession } from "@/lib/session/types";
 import type { OfflineState } from "@/lib/store/types";
 import type { ConfirmationAnswer } from "@/lib/towing/confirmationState";
 
-/** Short, since the agent waits at the vehicle. A slower answer arrives with a pull. */
+/** Short, since the agent waits at the vehicle. A later pull delivers a late confirmation. */
 export const CONFIRMATION_TIMEOUT_MS = 4_000;
 
 async function postConfirmation(
@@ -33,7 +33,7 @@ async function postConfirmation(
   return data;
 }
 
-/** Asks the server and stores its answer. Rejects when no answer arrives. */
+/** Requests a server confirmation and stores the response. Rejects when no response arrives. */
 export async function confirmAssignment(
   session: UserSession,
   assignment: Assignment,
@@ -51,7 +51,7 @@ export async function confirmAssignment(
       changeSequence: response.assignment.change_sequence,
     };
   } catch (error) {
-    // The server also answers 404 for an assignment whose creation is still queued.
+    // The server also returns 404 for an assignment whose creation is still queued.
     const isCreationPending = assignment.change_sequence === 0;
     if (getRequestFailure(error).code !== "not_found" || isCreationPending)
       throw error;

@@ -14,7 +14,7 @@ const MAX_CLOCK_SKEW_MS = millisecondsInMinute;
 
 export type RefusalReason = Exclude<AssignmentConfirmation["result"], "active">;
 
-/** The server's latest answer, and the assignment's `change_sequence` when it was given. */
+/** The server's latest result, and the assignment's `change_sequence` at that time. */
 export interface ConfirmationAnswer {
   result: AssignmentConfirmation["result"];
   changeSequence: number;
@@ -44,7 +44,7 @@ const REFUSAL_REASONS: Record<AssignmentStatus, RefusalReason | null> = {
   Closed: "closed",
 };
 
-/** A negative answer stands until the phone has a later version of the assignment. */
+/** A rejection applies until the local store has a later version of the assignment. */
 export function getAnsweredRefusal(
   assignment: Assignment,
   answer: ConfirmationAnswer | undefined,
@@ -60,7 +60,7 @@ function getConfirmationAgeMs(
   { method, confirmed_at }: AssignmentConfirmation,
   { deviceNowMs, serverClockOffsetMs }: ConfirmationContext,
 ): number {
-  // The server stamps its own confirmations, and the device those given by phone.
+  // `confirmed_at` is server time for method `server`, and device time for method `phone`.
   const offsetMs = method === "server" ? serverClockOffsetMs : 0;
   return deviceNowMs + offsetMs - Date.parse(confirmed_at);
 }
@@ -79,7 +79,7 @@ function isConfirmationValid(
   );
 }
 
-/** `assignment` is undefined once it has left the phone. */
+/** `assignment` is undefined once it has been removed from the local store. */
 export function getConfirmationState(
   assignment: Assignment | undefined,
   context: ConfirmationContext,

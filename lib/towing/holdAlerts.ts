@@ -72,7 +72,7 @@ export function listAssignmentAlerts(
   );
 }
 
-/** Whether the assignment became active and the agent's again after `alert`. */
+/** Whether, after `alert`, the assignment became active and assigned to its agent again. */
 export function isAlertSuperseded(
   alert: HoldAlert,
   assignment: Assignment,

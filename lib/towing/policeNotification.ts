@@ -1,4 +1,4 @@
-/** What a police dispatcher asks for, in the order in which they ask. */
+/** The police notification form, and the read-out items in a dispatcher's order. */
 import { z } from "zod";
 
 import { MAX_NAME_LENGTH } from "@/constants/limits";
@@ -84,7 +84,10 @@ function formatZonedDateTime(timestamp: string, timeZone: string): string {
   });
 }
 
-/** An asset is often taken away from its address, so that is given only when it applies. */
+/**
+ * An asset is often repossessed away from its address, so the address is shown only when it
+ * applies.
+ */
 function describeRepossessionLocation(
   location: LocationValue,
   assignment: Assignment,

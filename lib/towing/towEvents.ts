@@ -18,12 +18,12 @@ import {
 } from "@/lib/forms/fieldSchemas";
 import { findPosition } from "@/lib/location/position";
 
-/** The agent is about to drive off, so the event is saved without a later fix. */
+/** Short, since the agent is about to drive. After it, the event is saved without coordinates. */
 const TOW_LOCATION_TIMEOUT_MS = 3_000;
 
 export type TimeAndPosition = Pick<TowEvent, "at" | "lat" | "lng">;
 
-/** `at` is the time of the call, however long the position takes. */
+/** `at` is captured before the position lookup. */
 export async function captureTimeAndPosition(
   locationService: LocationService,
 ): Promise<TimeAndPosition> {
@@ -72,7 +72,7 @@ export const releaseSchema = z
 interface UrgentItems {
   /** With a tow event, and neither released nor recovered. */
   towedAssignments: Assignment[];
-  /** Newest first, so that old overdue notifications never hide one that can still be on time. */
+  /** Newest first, so that overdue notifications do not displace one that is not yet overdue. */
   unreportedAssignments: Assignment[];
 }
 

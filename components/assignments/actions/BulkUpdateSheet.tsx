@@ -22,12 +22,12 @@ interface BulkUpdateSheetProps extends PropsWithChildren {
   assignments: Assignment[];
   partition: BulkPartition;
   submitButton: ButtonProps;
-  /** Replaces the button's label while an eligible assignment is on hook. */
+  /** Replaces the submit label while an eligible assignment has an active tow event. */
   overrideLabel: string;
   onClose(): void;
 }
 
-/** The frame of a manager's update: what is on hook, what is skipped, and the button. */
+/** The layout of a bulk update: active tows, skipped assignments and the submit button. */
 export function BulkUpdateSheet({
   title,
   assignments,

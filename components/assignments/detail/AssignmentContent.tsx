@@ -52,7 +52,7 @@ export const AssignmentContent = memo(function AssignmentContent({
         <ManagerActions assignment={assignment} onOpenSheet={onOpenSheet} />
       )}
       {!isManager && fieldActions}
-      {/* After a hold or close, what happened matters more than the fields. */}
+      {/* After a hold or close, the timeline takes priority over the fields. */}
       {!hasFieldActions && <TimelineCard assignment={assignment} />}
       <FieldsCard assignment={assignment} />
       {hasFieldActions && <TimelineCard assignment={assignment} />}

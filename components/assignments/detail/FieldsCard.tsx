@@ -14,7 +14,7 @@ import { isFieldWorkAllowed } from "@/lib/rules/statusRules";
 /** The header may truncate a longer case number. */
 const MAX_HEADER_CASE_NUMBER_LENGTH = 14;
 
-/** The VIN check, and the fields that the summary leaves out. */
+/** The VIN verification row, and the fields that `SummaryCard` omits. */
 export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
   const { agent_id, case_number, serial_number, vin_verifications } =
     assignment;

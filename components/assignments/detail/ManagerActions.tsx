@@ -11,7 +11,7 @@ export interface ManagerActionProps extends AssignmentProps {
   onOpenSheet(sheetName: ManagerSheetName): void;
 }
 
-/** The manager's actions that the bottom bar does not hold in this status. */
+/** The manager actions that the footer omits for the current status. */
 export function ManagerActions({
   assignment,
   onOpenSheet,

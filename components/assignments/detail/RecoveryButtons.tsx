@@ -8,7 +8,7 @@ import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentCo
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 
 interface RecoveryButtonsProps extends AssignmentProps {
-  /** Goes last, and makes the tow button secondary. */
+  /** Rendered last. When set, the tow button uses the secondary variant. */
   primaryButton: ReactNode;
 }
 

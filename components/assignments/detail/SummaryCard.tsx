@@ -22,7 +22,7 @@ import {
 /** Longer text takes the card's whole width, and its pill or button moves below it. */
 const MAX_SHARED_LINE_LENGTH = 36;
 
-/** What to look for, and where. */
+/** The asset's identifiers and address. */
 export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
   const openMap = useMapLink();
   const { hasLargeText } = useLayout();

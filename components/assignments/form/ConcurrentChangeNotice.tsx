@@ -14,7 +14,7 @@ import {
 } from "@/lib/assignments/formValues";
 import { canEditAssignment, isRemoved } from "@/lib/rules/statusRules";
 
-/** Tells the user, beside Save, that the edit would be refused, or would conflict. */
+/** Warns that saving the edit would be rejected or would conflict. */
 export function ConcurrentChangeNotice({
   form,
   assignment,

@@ -30,7 +30,7 @@ function RemovableChip({
   );
 }
 
-/** Every choice that the status chips do not show. Absent in the default view. */
+/** One chip per active filter or sort order other than the status. Renders nothing by default. */
 export function ActiveFilterChips({
   filters,
   sortOrder,

@@ -36,7 +36,7 @@ function ArchiveFailure({ archive }: { archive: Archive }): ReactNode {
   );
 }
 
-/** Ends the list while there is more of the archive to load. */
+/** The list footer while the archive has more pages to load. */
 export function ArchiveStatus({ archive }: { archive: Archive }): ReactNode {
   const { colors } = useTheme();
   if (archive.status === "disabled" || archive.status === "complete")

@@ -40,9 +40,9 @@ interface AssignmentGridProps {
 }
 
 /**
- * FlashList keeps the first visible key in place when items above it come or go. The
- * top item has a constant key, so that a list at its top shows a new assignment. The
- * other keys include `queryKey`, so that a new query is not anchored to an old card.
+ * FlashList anchors the scroll position to the first visible key. The top item has a
+ * constant key, so that a list scrolled to the top shows a new assignment. The other keys
+ * include `queryKey`, so that a new query is not anchored to an old card.
  */
 function getItemKey(item: GridItem, index: number, queryKey: string): string {
   if (index === 0) return "top";

@@ -55,7 +55,7 @@ export function AssignmentListScreen({
   const selection = useSelection(results, isManager && startsInSelectionMode);
   const listExport = useListExport(results.assignments, archive);
 
-  // A count or search on another screen opens the list with parameters, and leads back there.
+  // When another screen opens the list with route parameters, the header navigates back to it.
   const navigationButton =
     initialSearch || focusSearch || hasActiveFilter(initialFilters)
       ? "back"

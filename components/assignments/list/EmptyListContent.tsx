@@ -45,7 +45,7 @@ function NoAssignmentsState(): ReactNode {
   );
 }
 
-/** Fills the screen while the phone holds no assignment. */
+/** The empty state while the local store has no assignment. */
 export function EmptyListContent(): ReactNode {
   const refresh = useSyncRefresh();
   const isOffline = useIsOffline();

@@ -110,7 +110,7 @@ function ManagerFilterSheet({
   );
 }
 
-/** Each choice applies at once. An agent only sorts. */
+/** Each change applies immediately. Agents get only the sort options. */
 export function FilterSheet(props: FilterSheetProps): ReactNode {
   return useIsManager() ? (
     <ManagerFilterSheet {...props} />

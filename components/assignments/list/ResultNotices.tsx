@@ -82,7 +82,7 @@ function NoResultsState({
   );
 }
 
-/** Says above the cards why they are not simply all the matches. */
+/** Notices above the list that qualify the search results. */
 export function ResultNotices(props: ResultNoticesProps): ReactNode {
   const { search, results, archivedCount, onClearFilters } = props;
   const isIncomplete = useOfflineState((state) => !state.hasCompletedFirstSync);

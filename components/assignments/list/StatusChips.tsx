@@ -9,7 +9,7 @@ import { STATUS_OPTIONS, type StatusCounts } from "@/lib/assignments/filters";
 import { formatNumber } from "@/lib/format/text";
 
 const CHIP_OPTIONS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];
-/** Leaves the previous chip in view beside the selected one. */
+/** Keeps part of the previous chip visible. */
 const SELECTED_CHIP_OFFSET = 96;
 
 interface StatusChipsProps {

@@ -92,7 +92,7 @@ export function DamageAreaPicker({
             items={items}
             orientation={orientation}
           >
-            {/* Native views, which screen readers reach, unlike SVG paths. */}
+            {/* Native views, because screen readers cannot focus SVG paths. */}
             {DIAGRAM_AREAS.map((area) => (
               <Pressable
                 key={area}

@@ -39,7 +39,7 @@ interface DamageDiagramProps extends PropsWithChildren {
   orientation?: DiagramOrientation;
 }
 
-/** A vehicle from above with numbered damage markers. Its children lie above the drawing. */
+/** A top view of the vehicle with numbered damage markers. `children` overlay the drawing. */
 export function DamageDiagram({
   assetType,
   items,

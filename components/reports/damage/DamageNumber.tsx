@@ -17,7 +17,7 @@ interface DamageNumberProps {
   severity: DamageSeverity;
 }
 
-/** The number that ties a list row to its marker on the diagram. */
+/** The number that links a list row to its diagram marker. */
 export function DamageNumber({
   number,
   severity,

@@ -1,4 +1,4 @@
-/** Where the damage diagram's markers, labels and touch targets are, in diagram units. */
+/** The positions of the damage diagram's markers, labels and touch targets, in diagram units. */
 import type { DiagramArea } from "@/lib/evidence/damage";
 
 const DIAGRAM_LONG_EDGE = 350;

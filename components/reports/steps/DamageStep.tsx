@@ -35,7 +35,7 @@ export function DamageStep({
     field: { value: items, onChange },
   } = useController({ control, name: "damage_items" });
   const draftKey = getDamageDraftKey(reportId);
-  // A sheet that was open when the app stopped opens again.
+  // Reopens the sheet that was open when the process ended.
   const [sheetValues, setSheetValues] = useState(
     () => drafts.getDraft<DamageFormValues>(draftKey) ?? null,
   );

@@ -71,7 +71,7 @@ export function FuelField({
           value={hasReading ? value : 0}
           tapToSeek
           onValueChange={changeLevel}
-          // An unset slider rests at 0, so choosing Empty fires no onValueChange.
+          // An unset slider has the value 0, so selecting Empty fires no onValueChange.
           onSlidingComplete={changeLevel}
           thumbSize={THUMB_SIZE}
           thumbTintColor={hasReading ? colors.primary : colors.neutralFill}
