@@ -14,7 +14,7 @@ import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import { useAssignment } from "@/hooks/useAssignment";
 import { useIsManager } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
-import { REFUSAL_MESSAGES } from "@/lib/towing/confirmationState";
+import { REJECTION_MESSAGES } from "@/lib/towing/confirmationState";
 
 export interface AssignmentProps {
   assignment: Assignment;
@@ -85,7 +85,7 @@ function AssignmentNotFoundScreen({
       }
     >
       {wasRemoved && !isManager && (
-        <DoNotRecoverNotice message={REFUSAL_MESSAGES.reassigned} />
+        <DoNotRecoverNotice message={REJECTION_MESSAGES.reassigned} />
       )}
     </NotFoundScreen>
   );

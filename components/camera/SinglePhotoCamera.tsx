@@ -27,7 +27,7 @@ export function SinglePhotoCamera({
   const pickPhotos = useGalleryPicker(assignment.id);
   const isStoring = usePendingImportCount(assignment.id) > 0;
 
-  function deliverPhoto(photoId: string): void {
+  function handlePhotoStored(photoId: string): void {
     onStored(photoId);
     onClose();
   }
@@ -39,9 +39,11 @@ export function SinglePhotoCamera({
       caption={caption}
       isShutterDisabled={isStoring}
       onCaptured={(request) =>
-        importPhoto({ ...request, onStored: deliverPhoto })
+        importPhoto({ ...request, onStored: handlePhotoStored })
       }
-      onOpenGallery={() => void pickPhotos({ caption, onStored: deliverPhoto })}
+      onOpenGallery={() =>
+        void pickPhotos({ caption, onStored: handlePhotoStored })
+      }
       onClose={onClose}
     />
   );

@@ -19,7 +19,7 @@ import { isFieldWorkAllowed, isRecoverable } from "@/lib/rules/statusRules";
 import { buildPhoneConfirmation } from "@/lib/towing/confirmAssignment";
 import {
   describeConfirmation,
-  REFUSAL_MESSAGES,
+  REJECTION_MESSAGES,
 } from "@/lib/towing/confirmationState";
 
 /** Shows the confirmation state, with a button that requests a confirmation. */
@@ -67,7 +67,7 @@ function ConfirmationStatus({
   const showToast = useToast();
   const {
     state,
-    answeredRefusal,
+    serverRejectionReason,
     isRequesting,
     hasRequestFailed,
     requestServerConfirmation,
@@ -83,10 +83,10 @@ function ConfirmationStatus({
       });
   }
 
-  if (state.status === "refused") {
+  if (state.status === "rejected") {
     // DoNotRecoverBanner already shows a hold or close that the phone has stored.
-    return answeredRefusal && isFieldWorkAllowed(assignment) ? (
-      <DoNotRecoverNotice message={REFUSAL_MESSAGES[answeredRefusal]} />
+    return serverRejectionReason && isFieldWorkAllowed(assignment) ? (
+      <DoNotRecoverNotice message={REJECTION_MESSAGES[serverRejectionReason]} />
     ) : null;
   }
   if (getActiveTowEvent(assignment)) return null;

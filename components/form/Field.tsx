@@ -59,7 +59,7 @@ export function Field({
     [scrollToView],
   );
 
-  const problem = error ?? warning;
+  const validationMessage = error ?? warning;
   return (
     <View
       ref={viewRef}
@@ -69,15 +69,20 @@ export function Field({
     >
       <Text variant="label">{label}</Text>
       {children}
-      {problem ? (
-        <FieldProblem text={problem} tone={error ? "danger" : "warning"} />
+      {validationMessage ? (
+        <FieldMessage
+          text={validationMessage}
+          tone={error ? "danger" : "warning"}
+        />
       ) : null}
-      {hint && !problem ? <Text variant="caption">{hint}</Text> : null}
+      {hint && !validationMessage ? (
+        <Text variant="caption">{hint}</Text>
+      ) : null}
     </View>
   );
 }
 
-function FieldProblem({ text, tone }: { text: string; tone: Tone }): ReactNode {
+function FieldMessage({ text, tone }: { text: string; tone: Tone }): ReactNode {
   const { hasLargeText } = useLayout();
   return (
     <Row gap={6} align="flex-start" role="alert" aria-live="polite">

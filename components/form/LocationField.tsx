@@ -65,42 +65,42 @@ export function LocationField<Values extends FieldValues, Output>({
   const { status, coordinates, refreshLocation } = useDeviceLocation({
     canPrompt: true,
   });
-  const [acceptsFix, setAcceptsFix] = useState(
+  const [isGpsMode, setIsGpsMode] = useState(
     !isPastLocation && location.location_text === "",
   );
   const [shouldFocusInput, setShouldFocusInput] = useState(false);
   const storedCoordinates = getCoordinates(location);
-  const needsFix = acceptsFix && storedCoordinates === null;
+  const needsCoordinates = isGpsMode && storedCoordinates === null;
   const isOutdated =
     followsDevice &&
     storedCoordinates !== null &&
     (location.lat !== coordinates?.lat || location.lng !== coordinates?.lng);
 
   useEffect(() => {
-    if (isOutdated || (needsFix && coordinates))
+    if (isOutdated || (needsCoordinates && coordinates))
       onChange({ ...EMPTY_LOCATION, ...coordinates });
-  }, [coordinates, isOutdated, needsFix, onChange]);
+  }, [coordinates, isOutdated, needsCoordinates, onChange]);
 
   function switchToTextInput(): void {
-    setAcceptsFix(false);
+    setIsGpsMode(false);
     setShouldFocusInput(true);
     onChange({ ...location, lat: null, lng: null });
   }
 
   function switchToGps(): void {
     refreshLocation();
-    setAcceptsFix(true);
+    setIsGpsMode(true);
     setShouldFocusInput(false);
   }
 
   function changeText(text: string): void {
-    setAcceptsFix(false);
+    setIsGpsMode(false);
     onChange({ ...EMPTY_LOCATION, location_text: text });
   }
 
   if (
     storedCoordinates ||
-    (needsFix && (status === "locating" || status === "found"))
+    (needsCoordinates && (status === "locating" || status === "found"))
   ) {
     return (
       <Field
@@ -132,7 +132,7 @@ export function LocationField<Values extends FieldValues, Output>({
         returnKeyType="done"
         value={location.location_text}
         hasError={fieldState.invalid}
-        onFocus={() => setAcceptsFix(false)}
+        onFocus={() => setIsGpsMode(false)}
         onChangeText={changeText}
         onBlur={onBlur}
         trailing={

@@ -26,7 +26,7 @@ export function CodePageBanner({
   upload,
   disabled,
 }: CodePageBannerProps): ReactNode {
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <ActionBanner
@@ -40,7 +40,7 @@ export function CodePageBanner({
           variant: "surface",
           disabled,
           isLoading: upload.isPending,
-          onPress: () => setIsChoosing(true),
+          onPress: () => setIsPickerOpen(true),
         }}
       />
       {upload.error && (
@@ -50,7 +50,7 @@ export function CodePageBanner({
           message={describeUploadError(upload.error).message}
         />
       )}
-      {isChoosing && (
+      {isPickerOpen && (
         <OptionSheet
           title="Which looks right?"
           subtitle="CSV files store accents in several ways. If none fits, save it as Excel."
@@ -70,7 +70,7 @@ export function CodePageBanner({
           ]}
           selectedValue={null}
           onSelect={(codePage) => codePage && upload.repeatUpload(codePage)}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -23,7 +23,7 @@ interface ProgressStepProps {
   onDiscardFile(): void;
 }
 
-function isAgentRefused(failure: RequestFailure): boolean {
+function isAgentRejected(failure: RequestFailure): boolean {
   return "agent_id" in failure.fields;
 }
 
@@ -32,7 +32,7 @@ function describeInterruption(failure: RequestFailure): string {
     return "The signal dropped. The import continues by itself when it’s back.";
   if (isTransientFailure(failure))
     return "The server isn’t responding. The import continues by itself when it’s back.";
-  if (isAgentRefused(failure))
+  if (isAgentRejected(failure))
     return "The agent you chose is no longer active. Choose who gets the remaining assignments.";
   return describeImportFailure(failure);
 }
@@ -64,7 +64,7 @@ export function ProgressStep({
   function renderFooter(): ReactNode {
     if (!failure || isTransientFailure(failure))
       return <Button label="Stop" variant="secondary" fill onPress={goBack} />;
-    return isAgentRefused(failure) ? (
+    return isAgentRejected(failure) ? (
       <Button label="Choose another agent" fill onPress={onChooseAgent} />
     ) : (
       <Button label="Choose the file again" fill onPress={onDiscardFile} />

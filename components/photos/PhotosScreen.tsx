@@ -117,7 +117,7 @@ function PhotosHeader({
   assignment,
   photos,
 }: AssignmentProps & { photos: Photo[] }): ReactNode {
-  const isWaitingForSignal = useOfflineState(
+  const isWaitingForConnection = useOfflineState(
     (state) =>
       state.connectionState === "offline" &&
       photos.some(({ id }) => state.photoUploads.has(id)),
@@ -131,7 +131,7 @@ function PhotosHeader({
           <StatusPill status={assignment.status} />
         )}
       </AssignmentHeading>
-      {isWaitingForSignal && (
+      {isWaitingForConnection && (
         <Banner
           tone="neutral"
           icon="cloud-offline"

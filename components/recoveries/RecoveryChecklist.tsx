@@ -96,7 +96,7 @@ function ReportRow({
   const router = useRouter();
   const session = useSession();
   const users = useOfflineState((state) => state.users);
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   // The draft store has no subscription, so the row renders again when focus returns.
   useIsFocused();
   const reports = getSubmittedReports(assignment);
@@ -131,13 +131,13 @@ function ReportRow({
         }
         onPress={() =>
           hasSeveralReports
-            ? setIsChoosing(true)
+            ? setIsPickerOpen(true)
             : router.push(
                 `/assignments/${assignment.id}/report?reportId=${report.id}`,
               )
         }
       />
-      {isChoosing && (
+      {isPickerOpen && (
         <OptionSheet
           title="Linked report"
           subtitle="The one that goes with this recovery"
@@ -148,7 +148,7 @@ function ReportRow({
           }))}
           selectedValue={report.id}
           onSelect={onSelectReport}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

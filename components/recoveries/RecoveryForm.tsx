@@ -7,9 +7,9 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { MissingRequirementsBanner } from "@/components/recoveries/MissingRequirementsBanner";
 import { RecoveryChecklist } from "@/components/recoveries/RecoveryChecklist";
 import { RecoveryFields } from "@/components/recoveries/RecoveryFields";
-import { RefusalBanner } from "@/components/recoveries/RefusalBanner";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { DelayedButton } from "@/components/ui/DelayedButton";
@@ -39,7 +39,7 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   const { generateId } = useAdapters();
   const isFocused = useIsFocused();
   const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
-  const [refusalCount, setRefusalCount] = useState(0);
+  const [rejectedSubmitCount, setRejectionCount] = useState(0);
   const {
     form: { control },
     submitForm,
@@ -79,7 +79,8 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   const canRecover = isRecoverable(assignment);
 
   async function confirmRecovery(): Promise<void> {
-    if (missingRequirements.length > 0) setRefusalCount(refusalCount + 1);
+    if (missingRequirements.length > 0)
+      setRejectionCount(rejectedSubmitCount + 1);
     else await submitForm();
   }
 
@@ -123,12 +124,14 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
       <ScrollContent>
         {!canRecover && <DoNotRecoverBanner assignment={assignment} />}
         <AssignmentHeading assignment={assignment} />
-        {canRecover && refusalCount > 0 && missingRequirements.length > 0 && (
-          <RefusalBanner
-            key={refusalCount}
-            message={describeMissingRequirements(missingRequirements)}
-          />
-        )}
+        {canRecover &&
+          rejectedSubmitCount > 0 &&
+          missingRequirements.length > 0 && (
+            <MissingRequirementsBanner
+              key={rejectedSubmitCount}
+              message={describeMissingRequirements(missingRequirements)}
+            />
+          )}
         {canRecover && (
           <RecoveryChecklist
             assignment={assignment}

@@ -24,7 +24,7 @@ import {
   UNREADABLE_LABEL,
 } from "@/lib/evidence/reportLabels";
 
-const UNANSWERED_TEXT = "Nothing entered yet";
+const EMPTY_VALUE_TEXT = "Nothing entered yet";
 
 interface ReportSummaryProps extends AssignmentProps {
   content: ReportContent;
@@ -94,14 +94,14 @@ export function ReportSummary({
         {damage_items.length > 0 ? (
           <DamageSummary assignment={assignment} items={damage_items} />
         ) : (
-          <Text>{isComplete ? "No damage recorded" : UNANSWERED_TEXT}</Text>
+          <Text>{isComplete ? "No damage recorded" : EMPTY_VALUE_TEXT}</Text>
         )}
       </Card>
       <Card {...getSectionProps("Personal property", STEP_INDEXES.property)}>
         <Text selectable>
           {personal_property === false
             ? "None found"
-            : property_list || UNANSWERED_TEXT}
+            : property_list || EMPTY_VALUE_TEXT}
         </Text>
       </Card>
       {notes ? (

@@ -13,7 +13,7 @@ export function ConfirmationSheet(): ReactNode {
   const confirmation = useStore(store, (state) => state.confirmation);
   if (!confirmation) return null;
 
-  function answerPrompt(isConfirmed: boolean): void {
+  function resolvePrompt(isConfirmed: boolean): void {
     store.setState({ confirmation: null });
     confirmation?.resolve(isConfirmed);
   }
@@ -21,20 +21,20 @@ export function ConfirmationSheet(): ReactNode {
   return (
     <Sheet
       title={confirmation.title}
-      onClose={() => answerPrompt(false)}
+      onClose={() => resolvePrompt(false)}
       footer={
         <>
           <Button
             label={confirmation.cancelLabel ?? "Cancel"}
             variant="secondary"
             fill
-            onPress={() => answerPrompt(false)}
+            onPress={() => resolvePrompt(false)}
           />
           <DelayedButton
             label={confirmation.confirmLabel}
             variant={confirmation.isDestructive ? "destructive" : "primary"}
             fill
-            onPress={() => answerPrompt(true)}
+            onPress={() => resolvePrompt(true)}
           />
         </>
       }

@@ -17,7 +17,7 @@ export function SignedInProviders({ children }: PropsWithChildren): ReactNode {
   const sessionState = useSessionState();
   if (sessionState.status !== "signed_in") return null;
 
-  function observeTouch(): boolean {
+  function recordTouchActivity(): boolean {
     sessionManager.recordActivity();
     return false;
   }
@@ -30,7 +30,7 @@ export function SignedInProviders({ children }: PropsWithChildren): ReactNode {
       <QueryProvider>
         <View
           style={styles.container}
-          onStartShouldSetResponderCapture={observeTouch}
+          onStartShouldSetResponderCapture={recordTouchActivity}
         >
           <PhotoImportProvider>
             <OverlayHost>

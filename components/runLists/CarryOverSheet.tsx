@@ -31,7 +31,7 @@ export function CarryOverSheet({
     "stop",
   );
 
-  async function carryStops(fields: RunListFields): Promise<void> {
+  async function saveCarryOver(fields: RunListFields): Promise<void> {
     const operations = buildCarryOver(progress, newRunListId, fields);
     if (!(await saveOperations(operations, `${countText} carried over`)))
       return;
@@ -45,7 +45,7 @@ export function CarryOverSheet({
       subtitle="Takes the stops you haven’t reached, and those you only attempted."
       submitLabel={`Carry ${countText}`}
       initialFields={getCarryOverFields(progress.runList, nowMs)}
-      onSubmit={carryStops}
+      onSubmit={saveCarryOver}
       onClose={onClose}
     />
   );

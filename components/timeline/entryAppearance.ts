@@ -18,7 +18,7 @@ export const ENTRY_APPEARANCE: Record<
   unresolved_flag: { icon: "flag", tone: "danger" },
   resolved_flag: { icon: "flag-outline", tone: "neutral" },
   confirmation: { icon: "shield-checkmark", tone: "success" },
-  refused_confirmation: { icon: "shield", tone: "danger" },
+  rejected_confirmation: { icon: "shield", tone: "danger" },
   hooked: { icon: "link", tone: "info" },
   released: { icon: "unlink", tone: "neutral" },
   vin_match: { icon: "barcode-outline", tone: "success" },

@@ -16,7 +16,7 @@ type TowButtonProps = AssignmentProps & Pick<ButtonProps, "variant">;
 /** A saved tow event or a rejected confirmation unmounts the button and its sheet. */
 export function TowButton({ assignment, variant }: TowButtonProps): ReactNode {
   const { state } = useAssignmentConfirmation(assignment);
-  if (state.status === "refused" || getActiveTowEvent(assignment)) return null;
+  if (state.status === "rejected" || getActiveTowEvent(assignment)) return null;
   return <TowStartControls assignment={assignment} variant={variant} />;
 }
 

@@ -19,12 +19,12 @@ export function useRemovedAssignment(
     setLastAssignment(storedAssignment);
 
   // A closed assignment is removed from the local store only when it is archived.
-  const hasLeftPhone =
+  const isRemovedLocally =
     !storedAssignment &&
     lastAssignment?.id === assignmentId &&
     lastAssignment.status !== "Closed";
   const queuedOperations = useOfflineState((state) =>
-    hasLeftPhone ? state.queuedOperations : null,
+    isRemovedLocally ? state.queuedOperations : null,
   );
 
   return useMemo(

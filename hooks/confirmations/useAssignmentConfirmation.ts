@@ -8,11 +8,11 @@ import { useToast } from "@/hooks/useToast";
 import type { Assignment } from "@/lib/api/types";
 import { confirmAssignment } from "@/lib/towing/confirmAssignment";
 import {
-  getAnsweredRefusal,
+  getRejectionReason,
   getConfirmationState,
-  REFUSAL_MESSAGES,
+  REJECTION_MESSAGES,
   type ConfirmationState,
-  type RefusalReason,
+  type RejectionReason,
 } from "@/lib/towing/confirmationState";
 
 const EXPIRY_CHECK_INTERVAL_MS = 5_000;
@@ -20,7 +20,7 @@ const EXPIRY_CHECK_INTERVAL_MS = 5_000;
 interface AssignmentConfirmationControls {
   state: ConfirmationState;
   /** The reason in the server's latest response, if it rejected the confirmation. */
-  answeredRefusal: RefusalReason | null;
+  serverRejectionReason: RejectionReason | null;
   isRequesting: boolean;
   hasRequestFailed: boolean;
   /** Reads the store, because a hold may have arrived since the last render. */
@@ -57,16 +57,16 @@ export function useAssignmentConfirmation(
       userId,
       deviceNowMs: Date.now(),
       serverClockOffsetMs: offlineState.serverClockOffsetMs,
-      answer: queryClient.getQueryData(options.queryKey),
+      response: queryClient.getQueryData(options.queryKey),
     });
   }
 
   async function requestServerConfirmation(): Promise<ConfirmationState> {
     await query.refetch({ cancelRefetch: false });
     const state = getCurrentState();
-    if (state.status === "refused") {
+    if (state.status === "rejected") {
       showToast({
-        message: `Do not recover. ${REFUSAL_MESSAGES[state.reason]}`,
+        message: `Do not recover. ${REJECTION_MESSAGES[state.reason]}`,
         tone: "danger",
       });
     }
@@ -78,9 +78,9 @@ export function useAssignmentConfirmation(
       userId,
       deviceNowMs,
       serverClockOffsetMs,
-      answer: query.data,
+      response: query.data,
     }),
-    answeredRefusal: getAnsweredRefusal(assignment, query.data),
+    serverRejectionReason: getRejectionReason(assignment, query.data),
     isRequesting: query.isFetching,
     hasRequestFailed:
       query.isFetchedAfterMount && query.errorUpdatedAt > query.dataUpdatedAt,

@@ -94,7 +94,7 @@ export function useReportEditor(
   const stepIndex = useWatch({ control: form.control, name: "stepIndex" });
 
   /** Resolves to false when there are changes that could not be queued. */
-  async function queueDraft(): Promise<boolean> {
+  async function enqueueDraft(): Promise<boolean> {
     const values = form.getValues();
     if (
       isFinishedRef.current ||
@@ -113,7 +113,7 @@ export function useReportEditor(
 
   usePreventRemove(true, async ({ data }) => {
     if (
-      (await queueDraft()) ||
+      (await enqueueDraft()) ||
       (await requestConfirmation(LEAVE_UNSAVED_PROMPT))
     ) {
       navigation.dispatch(data.action);
@@ -121,7 +121,7 @@ export function useReportEditor(
   });
 
   async function openStep(newStepIndex: number): Promise<void> {
-    if (await queueDraft()) form.setValue("stepIndex", newStepIndex);
+    if (await enqueueDraft()) form.setValue("stepIndex", newStepIndex);
   }
 
   async function finishEditing(

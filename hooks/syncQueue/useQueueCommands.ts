@@ -32,12 +32,12 @@ export function useQueueCommands(): QueueCommands {
   }
 
   async function confirmDiscard(items: QueueItem[]): Promise<void> {
-    const soleItem = items.length === 1 ? items[0] : undefined;
+    const singleItem = items.length === 1 ? items[0] : undefined;
     const countText = formatCount(items.length, "item");
     const isConfirmed = await requestConfirmation({
-      title: soleItem ? "Discard this item?" : `Discard ${countText}?`,
-      message: soleItem
-        ? `${joinDetails(soleItem.title, soleItem.subjectLabel)}\n\n${DISCARD_WARNING}`
+      title: singleItem ? "Discard this item?" : `Discard ${countText}?`,
+      message: singleItem
+        ? `${joinDetails(singleItem.title, singleItem.subjectLabel)}\n\n${DISCARD_WARNING}`
         : DISCARD_WARNING,
       confirmLabel: "Discard",
       cancelLabel: "Keep",

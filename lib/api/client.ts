@@ -44,7 +44,7 @@ function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
-/** Calls `listener` when the server refuses the client's token. */
+/** Calls `listener` when the server rejects the client's token. */
 export function interceptUnauthenticated(
   client: AxiosInstance,
   listener: () => void,

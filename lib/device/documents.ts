@@ -27,7 +27,7 @@ export const documentService: DocumentService = {
     return {
       name,
       byteCount: size ?? null,
-      // Android refuses a multipart file that has no type.
+      // Android rejects a multipart file that has no type.
       file: { uri, name, type: mimeType ?? UNKNOWN_MIME_TYPE },
     };
   },

@@ -21,7 +21,7 @@ export function subscribeToLiveUpdates(
   socket.on("changes_available", listener);
   // Events that were emitted while the socket was down are not replayed.
   socket.on("connect", listener);
-  // socket.io reconnects only a broken transport. It does not retry a refused handshake,
+  // socket.io reconnects only a broken transport. It does not retry a rejected handshake,
   // and has no timeout for a connect handler that raised.
   const checkTimer = setInterval(() => {
     if (!socket.connected) socket.disconnect().connect();

@@ -34,7 +34,7 @@ export function findReport(
   return assignment.condition_reports.find(({ id }) => id === reportId);
 }
 
-/** Applies only to a synced draft: the local draft keeps the full text, and Submit refuses it. */
+/** Applies only to a synced draft: the local draft keeps the full text, and Submit rejects it. */
 function truncateNote(text: string): string {
   return [...text.trim()].slice(0, MAX_NOTE_LENGTH).join("").trim();
 }

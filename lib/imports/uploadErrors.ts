@@ -16,7 +16,7 @@ const COPY_ORDERS_TEXT =
   "Copy just the list into a new workbook and choose that.";
 const SPLIT_FILE_TEXT = "Split it into smaller files and import each one.";
 
-type Refusal = Schemas["SpreadsheetRefusalResponse"];
+type SpreadsheetRejection = Schemas["SpreadsheetRefusalResponse"];
 
 interface ErrorText {
   title: string;
@@ -37,13 +37,13 @@ const FILE_TOO_LARGE_TEXT: ErrorText = {
 };
 
 /** Undefined for a cause that a newer server has added. */
-function describeRefusal({
+function describeRejection({
   cause,
   limit,
   row_number,
-}: Refusal): ErrorText | undefined {
+}: SpreadsheetRejection): ErrorText | undefined {
   const limitText = formatNumber(limit ?? 0);
-  const textsByCause: Record<Refusal["cause"], ErrorText> = {
+  const textsByCause: Record<SpreadsheetRejection["cause"], ErrorText> = {
     damaged_file: {
       title: "This file is damaged",
       message:
@@ -124,12 +124,13 @@ export function describeUploadError(error: unknown): ErrorText {
     failure.code === "request_too_large"
   )
     return FILE_TOO_LARGE_TEXT;
-  const refusal =
-    failure.code === "invalid_spreadsheet" && isAxiosError<Refusal>(error)
+  const rejection =
+    failure.code === "invalid_spreadsheet" &&
+    isAxiosError<SpreadsheetRejection>(error)
       ? error.response?.data
       : undefined;
   return (
-    (refusal && describeRefusal(refusal)) ?? {
+    (rejection && describeRejection(rejection)) ?? {
       title: "This file wasn’t uploaded",
       message: describeFailure(failure),
     }

@@ -13,7 +13,7 @@ const FRAME_PADDING = 22;
 const MAX_FULLY_NUMBERED_COUNT = 20;
 const UPCOMING_NUMBERED_COUNT = 3;
 /** Lets a north-south route use more of a wide frame. */
-const MAX_AXIS_STRETCH = 2.5;
+const MAX_AXIS_SCALE_RATIO = 2.5;
 const MIN_SPAN_DEGREES = 0.002;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const SPIRAL_SPACING = 3;
@@ -69,8 +69,8 @@ function createProjection(
     (width - 2 * FRAME_PADDING) / (lngRange.span * lngFactor);
   const fittedYScale = (height - 2 * FRAME_PADDING) / latRange.span;
   const xScale =
-    Math.min(fittedXScale, fittedYScale * MAX_AXIS_STRETCH) * lngFactor;
-  const yScale = Math.min(fittedYScale, fittedXScale * MAX_AXIS_STRETCH);
+    Math.min(fittedXScale, fittedYScale * MAX_AXIS_SCALE_RATIO) * lngFactor;
+  const yScale = Math.min(fittedYScale, fittedXScale * MAX_AXIS_SCALE_RATIO);
   return ({ lat, lng }) => ({
     x: clampToFrame(width / 2 + (lng - lngRange.centre) * xScale, width),
     y: clampToFrame(height / 2 - (lat - latRange.centre) * yScale, height),
@@ -86,7 +86,7 @@ function createCircleAllocator({
   // Circles with the same target resume the search, which would otherwise be cubic.
   const lastStepByCell = new Map<string, number>();
 
-  function isFree({ x, y, radius }: Circle): boolean {
+  function isPositionAvailable({ x, y, radius }: Circle): boolean {
     const clearance = radius + MARKER_GAP;
     return (
       Math.min(x, y, width - x, height - y) >= clearance &&
@@ -104,7 +104,7 @@ function createCircleAllocator({
       .join();
     let step = lastStepByCell.get(cell) ?? 0;
     let circle = { ...target, radius };
-    while (!isFree(circle) && step < MAX_SPIRAL_STEP) {
+    while (!isPositionAvailable(circle) && step < MAX_SPIRAL_STEP) {
       step += 1;
       const distance = SPIRAL_SPACING * Math.sqrt(step);
       circle = {

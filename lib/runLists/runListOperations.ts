@@ -120,7 +120,7 @@ export function buildCarryOver(
   const carriedIds = stops
     .filter(isUnfinished)
     .map((stop) => stop.assignmentId);
-  const keptIds = stops
+  const retainedIds = stops
     .filter((stop) => !isRemaining(stop))
     .map((stop) => stop.assignmentId);
   return [
@@ -128,6 +128,6 @@ export function buildCarryOver(
       ...fields,
       assignmentIds: carriedIds,
     }),
-    buildRunListUpdate(runList, { assignmentIds: keptIds }),
+    buildRunListUpdate(runList, { assignmentIds: retainedIds }),
   ];
 }

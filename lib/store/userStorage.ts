@@ -99,7 +99,7 @@ export class UserStorage {
     await this.runExclusively(() => this.storage.multiRemove(keys));
   }
 
-  /** Removes every key of the user, and refuses any later write. */
+  /** Removes every key of the user, and rejects any later write. */
   eraseAll(): Promise<void> {
     this.isErased = true;
     return this.runExclusively(async () => {

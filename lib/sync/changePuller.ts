@@ -46,7 +46,7 @@ export class ChangePuller {
       .catch((error: unknown) =>
         console.warn("Cannot remove the stored cursor", error),
       );
-    // A server that refuses its own cursors must not be asked in a tight loop.
+    // A server that rejects its own cursors must not be asked in a tight loop.
     if (this.hasRestartedFullSync) return this.reportOffline();
     this.hasRestartedFullSync = true;
     return "has_more";

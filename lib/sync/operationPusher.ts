@@ -99,7 +99,7 @@ export class OperationPusher {
       ]);
       return;
     }
-    // A refused batch says nothing about any one operation, so each is tried at once.
+    // A rejected batch says nothing about any one operation, so each is tried at once.
     if (!isTransientFailure(failure)) return;
     this.database.queue.recordFailedAttempt(
       new Set(operations.map(({ id }) => id)),

@@ -105,7 +105,7 @@ export class QueueCommands {
   }
 
   /**
-   * The server answers a known id with its stored result, so a refused operation needs a
+   * The server answers a known id with its stored result, so a rejected operation needs a
    * new one. A 500 may follow the commit, and then only the old id prevents a repeat.
    */
   private getRetryId({ operation, last_error }: QueuedOperation): string {

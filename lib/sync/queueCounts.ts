@@ -9,7 +9,7 @@ type QueueState = Pick<
   "queuedOperations" | "photoUploads" | "unreadableOperationKeys"
 >;
 
-/** The server refused the file, so only the user's Retry sends it again. */
+/** The server rejected the file, so only the user's Retry sends it again. */
 export function isUploadRejected(upload: PhotoUpload): boolean {
   return upload.upload_state === "failed" && upload.next_retry_at_ms === null;
 }
@@ -35,7 +35,7 @@ export function countUnsentItems(state: QueueState): number {
   );
 }
 
-/** Items that wait for the user: refused by the server, or unreadable. */
+/** Items that wait for the user: rejected by the server, or unreadable. */
 export function countRejectedItems(state: QueueState): number {
   const operations = state.queuedOperations.filter(
     (queued) => queued.state === "rejected",

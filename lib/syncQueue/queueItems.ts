@@ -139,7 +139,7 @@ export function getCorrectionPath({
     : `/assignments/${record_id}/edit?rejectedOperationId=${id}`;
 }
 
-/** A refused recovery or tow event: the user may be towing a vehicle that they must not take. */
+/** A rejected recovery or tow event: the user may be towing a vehicle that they must not take. */
 export function isCriticalRejection({
   state,
   operation,

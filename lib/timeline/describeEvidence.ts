@@ -25,7 +25,7 @@ const CONFIRMATION_TITLES: Record<AssignmentConfirmation["result"], string> = {
   reassigned: "Order checked: reassigned",
 };
 
-function getReceipt({
+function getRecordMetadata({
   id,
   created_by,
   received_at,
@@ -56,8 +56,8 @@ function describeConfirmationResult(
 ): RecordDescription {
   const { result, method, contact_name, confirmed_at } = confirmation;
   return {
-    ...getReceipt(confirmation),
-    kind: result === "active" ? "confirmation" : "refused_confirmation",
+    ...getRecordMetadata(confirmation),
+    kind: result === "active" ? "confirmation" : "rejected_confirmation",
     title: CONFIRMATION_TITLES[result],
     details: [method === "phone" && `By phone, with ${contact_name}`],
     deviceTime: confirmed_at,
@@ -75,7 +75,7 @@ function describeTowEvent(
     ? describeConfirmation(confirmation)
     : "Without a confirmation";
   return {
-    ...getReceipt(towEvent),
+    ...getRecordMetadata(towEvent),
     kind: towEvent.event_type,
     title: TOW_EVENT_LABELS[towEvent.event_type],
     details: [
@@ -93,7 +93,7 @@ function describeVinVerification(
 ): RecordDescription {
   const { is_match, method, observed_vin, at } = verification;
   return {
-    ...getReceipt(verification),
+    ...getRecordMetadata(verification),
     kind: is_match ? "vin_match" : "vin_mismatch",
     title: is_match ? "VIN matched" : "VIN did not match",
     details: [`${method === "scanned" ? "Scanned" : "Typed"} ${observed_vin}`],
@@ -103,7 +103,7 @@ function describeVinVerification(
 
 function describeReportSubmission(report: ConditionReport): RecordDescription {
   return {
-    ...getReceipt(report),
+    ...getRecordMetadata(report),
     kind: "report_submission",
     title: "Condition report submitted",
     details: [describeReport(report)],
@@ -113,7 +113,7 @@ function describeReportSubmission(report: ConditionReport): RecordDescription {
 
 function describeRecovery(recovery: Recovery): RecordDescription {
   return {
-    ...getReceipt(recovery),
+    ...getRecordMetadata(recovery),
     kind: "Recovered",
     title: "Asset recovered",
     details: [`Taken to ${recovery.storage_destination}`],
@@ -126,7 +126,7 @@ function describePoliceNotification(
 ): RecordDescription {
   const { agency, officer, reference, notified_at } = notification;
   return {
-    ...getReceipt(notification),
+    ...getRecordMetadata(notification),
     kind: "police_notification",
     title: "Reported to police",
     details: [joinDetails(agency, officer, reference && `Ref. ${reference}`)],

@@ -12,7 +12,7 @@ export type TimelineEntryKind =
   | "unresolved_flag"
   | "resolved_flag"
   | "confirmation"
-  | "refused_confirmation"
+  | "rejected_confirmation"
   | "hooked"
   | "released"
   | "vin_match"

@@ -9,7 +9,7 @@ import { createRequiredTextSchema } from "@/lib/forms/fieldSchemas";
 import { listRecentValues } from "@/lib/forms/options";
 import type { UserSession } from "@/lib/session/types";
 import type { OfflineState } from "@/lib/store/types";
-import type { ConfirmationAnswer } from "@/lib/towing/confirmationState";
+import type { ServerConfirmationResult } from "@/lib/towing/confirmationState";
 
 /** Short, since the agent waits at the vehicle. A later pull delivers a late confirmation. */
 export const CONFIRMATION_TIMEOUT_MS = 4_000;
@@ -38,7 +38,7 @@ export async function confirmAssignment(
   session: UserSession,
   assignment: Assignment,
   confirmationId: string,
-): Promise<ConfirmationAnswer> {
+): Promise<ServerConfirmationResult> {
   try {
     const response = await postConfirmation(
       session.api,

@@ -12,10 +12,13 @@ export const CONFIRMATION_VALIDITY_MS = 15 * millisecondsInMinute;
 /** A confirmation further in the future than this means that the clock was changed. */
 const MAX_CLOCK_SKEW_MS = millisecondsInMinute;
 
-export type RefusalReason = Exclude<AssignmentConfirmation["result"], "active">;
+export type RejectionReason = Exclude<
+  AssignmentConfirmation["result"],
+  "active"
+>;
 
 /** The server's latest result, and the assignment's `change_sequence` at that time. */
-export interface ConfirmationAnswer {
+export interface ServerConfirmationResult {
   result: AssignmentConfirmation["result"];
   changeSequence: number;
 }
@@ -26,17 +29,17 @@ export type ConfirmationState =
       confirmation: AssignmentConfirmation;
       remainingMs: number;
     }
-  | { status: "refused"; reason: RefusalReason }
+  | { status: "rejected"; reason: RejectionReason }
   | { status: "unconfirmed" };
 
 interface ConfirmationContext {
   userId: string;
   deviceNowMs: number;
   serverClockOffsetMs: number;
-  answer?: ConfirmationAnswer;
+  response?: ServerConfirmationResult;
 }
 
-const REFUSAL_REASONS: Record<AssignmentStatus, RefusalReason | null> = {
+const REJECTION_REASONS: Record<AssignmentStatus, RejectionReason | null> = {
   Open: null,
   Located: null,
   Recovered: "recovered",
@@ -45,14 +48,14 @@ const REFUSAL_REASONS: Record<AssignmentStatus, RefusalReason | null> = {
 };
 
 /** A rejection applies until the local store has a later version of the assignment. */
-export function getAnsweredRefusal(
+export function getRejectionReason(
   assignment: Assignment,
-  answer: ConfirmationAnswer | undefined,
-): RefusalReason | null {
-  return answer &&
-    answer.result !== "active" &&
-    answer.changeSequence >= assignment.change_sequence
-    ? answer.result
+  response: ServerConfirmationResult | undefined,
+): RejectionReason | null {
+  return response &&
+    response.result !== "active" &&
+    response.changeSequence >= assignment.change_sequence
+    ? response.result
     : null;
 }
 
@@ -84,11 +87,11 @@ export function getConfirmationState(
   assignment: Assignment | undefined,
   context: ConfirmationContext,
 ): ConfirmationState {
-  if (!assignment) return { status: "refused", reason: "reassigned" };
+  if (!assignment) return { status: "rejected", reason: "reassigned" };
   const reason =
-    REFUSAL_REASONS[assignment.status] ??
-    getAnsweredRefusal(assignment, context.answer);
-  if (reason) return { status: "refused", reason };
+    REJECTION_REASONS[assignment.status] ??
+    getRejectionReason(assignment, context.response);
+  if (reason) return { status: "rejected", reason };
 
   const confirmation = assignment.assignment_confirmations.findLast(
     (candidate) => isConfirmationValid(candidate, context),
@@ -102,7 +105,7 @@ export function getConfirmationState(
   };
 }
 
-export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
+export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   on_hold: "This order is on hold.",
   closed: "This order is closed.",
   recovered: "This order is already marked recovered.",

@@ -5,7 +5,7 @@ import { pressButton } from "@/test/support/pressButton";
 import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 
-test("with 3 photos and no submitted report, Mark Recovered is refused and lists what is missing", async () => {
+test("with 3 photos and no submitted report, Mark Recovered is rejected and lists what is missing", async () => {
   const { server, manager, agent } = await createCompanyOnRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   await agent.pushOperations(

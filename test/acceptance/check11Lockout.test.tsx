@@ -8,7 +8,7 @@ import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 import { submitSignIn } from "@/test/support/submitSignIn";
 
 /** Delays the response until the previous message has gone, so that it cannot match again. */
-async function expectRefusal(
+async function expectRejection(
   network: FakeNetwork,
   credentials: Schemas["LoginRequest"],
   expectedMessage: string | RegExp,
@@ -22,22 +22,22 @@ async function expectRefusal(
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 }
 
-test("after 5 wrong passwords, sign-in is refused for 15 minutes", async () => {
+test("after 5 wrong passwords, sign-in is rejected for 15 minutes", async () => {
   const { server, agent } = await createCompanyOnRealServer();
   const wrongCredentials = { ...agent, password: `wrong-${agent.password}` };
   const { network } = await renderApp({ server });
 
   for (let attemptNumber = 1; attemptNumber <= 4; attemptNumber++) {
-    await expectRefusal(
+    await expectRejection(
       network,
       wrongCredentials,
       "Username or password is incorrect",
     );
   }
-  await expectRefusal(network, wrongCredentials, /^Locked until \d/);
+  await expectRejection(network, wrongCredentials, /^Locked until \d/);
 
   await shiftTime(agent.company_id, 14 * 60);
-  await expectRefusal(network, agent, /^Locked until \d/);
+  await expectRejection(network, agent, /^Locked until \d/);
 
   await shiftTime(agent.company_id, 60);
   await submitSignIn(agent);

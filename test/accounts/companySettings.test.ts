@@ -20,7 +20,7 @@ function parseSettings(changes: Partial<CompanyFormValues>) {
 }
 
 test.each(["", "0", "-5", "1.5", "4321", "2 hours"])(
-  "a deadline of %j is refused with the range",
+  "a deadline of %j is rejected with the range",
   (police_deadline_minutes) => {
     expect(
       parseSettings({ police_deadline_minutes }).error?.issues[0]?.message,

@@ -13,6 +13,6 @@ test.each([
   ["no digit", "abcdefghij"],
   ["no letter", "1234567890"],
   ["129 characters", `${"a".repeat(128)}1`],
-])("a password with %s is refused", (_description, password) => {
+])("a password with %s is rejected", (_description, password) => {
   expect(newPasswordSchema.safeParse(password).success).toBe(false);
 });

@@ -27,7 +27,7 @@ test.each([getRecoveryReportDownload, getPropertyInventoryDownload])(
   },
 );
 
-test("a refusal keeps the server's error code", async () => {
+test("a rejection keeps the server's error code", async () => {
   const { manager } = await createCompanyOnRealServer();
   const download = getRecoveryReportDownload(await manager.createAssignment());
 
@@ -38,7 +38,7 @@ test("a refusal keeps the server's error code", async () => {
   expect(failure).toMatchObject({ code: "nothing_to_report" });
 });
 
-test("a Wi-Fi login page is not taken for the document", async () => {
+test("a captive portal page is rejected as a document", async () => {
   const api = createApiClient({
     apiBaseUrl: "",
     httpAdapter: (config) => settleRequest(config, 200, "<html>"),

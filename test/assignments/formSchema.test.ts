@@ -67,7 +67,7 @@ test.each([
   ["coordinates", "-111.78, 33.39"],
   ["coordinates", "33.39, 181"],
   ["agent_id", deactivatedAgent.id],
-])("%s %j is refused", (name, value) => {
+])("%s %j is rejected", (name, value) => {
   expect(listInvalidFields(createInput({ [name]: value }))).toEqual([name]);
 });
 

@@ -6,7 +6,7 @@ test.each([
   "api.example.com",
   "https://",
   "http://api.example.com",
-])("a release refuses the address %p", (value) => {
+])("a release rejects the address %p", (value) => {
   expect(() => parseApiBaseUrl(value, { isRelease: true })).toThrow(
     "EXPO_PUBLIC_API_URL must be an https:// URL",
   );

@@ -29,7 +29,7 @@ test("a granted prompt yields the coordinates", async () => {
   });
 });
 
-test("a refused prompt yields denied", async () => {
+test("a rejected prompt yields denied", async () => {
   requestPermission.mockResolvedValue({ granted: false });
 
   expect(await locationService.getPosition({ canPrompt: true })).toEqual({

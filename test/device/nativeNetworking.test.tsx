@@ -97,7 +97,7 @@ test("a binary download keeps its bytes", async () => {
   expect([...(await download).bytes]).toEqual([0, 128, 255]);
 });
 
-test("a refused download yields the server's error", async () => {
+test("a rejected download yields the server's error", async () => {
   const error = { code: "nothing_to_report", message: "", fields: {} };
   const failure = downloadDocument(api, PDF_DOWNLOAD).catch(getRequestFailure);
 

@@ -24,7 +24,7 @@ test.each([
   ["location", { location: defaultValues.location }],
   ["storage_destination", { storage_destination: " " }],
   ["recovered_at", { recovered_at: addHours(new Date(), 1).toISOString() }],
-])("an invalid %s is refused", (fieldName, overrides) => {
+])("an invalid %s is rejected", (fieldName, overrides) => {
   const { error } = recoveryFormSchema.safeParse({
     ...defaultValues,
     location,

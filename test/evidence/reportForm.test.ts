@@ -46,7 +46,7 @@ describe("parseOdometer", () => {
   });
 
   test.each(["", "-4", "2000001", "84210.5", "84,21", "84k", "1e5"])(
-    "refuses %p",
+    "rejects %p",
     (text) => {
       expect(parseOdometer(text)).toBeNull();
     },
@@ -54,7 +54,7 @@ describe("parseOdometer", () => {
 });
 
 describe("validation", () => {
-  test("the first step requires only its own answers", () => {
+  test("the first step requires only its own fields", () => {
     expect(getInvalidFields({})).toEqual([
       "odometer",
       "fuel_pct",
@@ -62,7 +62,7 @@ describe("validation", () => {
     ]);
   });
 
-  test("an unreadable gauge is an answer", () => {
+  test("an unreadable gauge is a valid value", () => {
     expect(
       getInvalidFields({ ...basics, odometer: null, fuel_pct: null }),
     ).toEqual([]);
@@ -134,11 +134,11 @@ describe("content", () => {
 
   test("opening a synced draft is not a change", () => {
     const report = createConditionReportFixture({ state: "draft" });
-    const withDraft = { ...assignment, condition_reports: [report] };
+    const assignmentWithDraft = { ...assignment, condition_reports: [report] };
     expect(
       hasUnqueuedChanges(
-        withDraft,
-        createReportFormValues(withDraft, report.id),
+        assignmentWithDraft,
+        createReportFormValues(assignmentWithDraft, report.id),
       ),
     ).toBe(false);
   });

@@ -2,7 +2,7 @@ import type { LocationResult } from "@/lib/device/adapters";
 import { findPosition, LOCATION_TIMEOUT_MS } from "@/lib/location/position";
 import { captureWarnings } from "@/test/support/TestPhone";
 
-const FIX: LocationResult = {
+const FOUND_RESULT: LocationResult = {
   status: "found",
   coordinates: { lat: 33.4, lng: -111.8 },
 };
@@ -11,7 +11,7 @@ function createDelayedService(delayMs: number) {
   return {
     getPosition: () =>
       new Promise<LocationResult>((resolve) =>
-        setTimeout(resolve, delayMs, FIX),
+        setTimeout(resolve, delayMs, FOUND_RESULT),
       ),
   };
 }
@@ -19,7 +19,7 @@ function createDelayedService(delayMs: number) {
 beforeEach(() => jest.useFakeTimers());
 
 test.each([
-  [LOCATION_TIMEOUT_MS - 1, FIX],
+  [LOCATION_TIMEOUT_MS - 1, FOUND_RESULT],
   [LOCATION_TIMEOUT_MS + 1, { status: "unavailable" }],
 ])("a fix after %i ms gives %j", async (delayMs, expectedResult) => {
   const result = findPosition(createDelayedService(delayMs), {
@@ -40,7 +40,7 @@ test("a fix after the timeout goes to onLateResult", async () => {
 
   await jest.advanceTimersByTimeAsync(20_000);
 
-  expect(onLateResult).toHaveBeenCalledWith(FIX);
+  expect(onLateResult).toHaveBeenCalledWith(FOUND_RESULT);
 });
 
 test("a rejected lookup is unavailable", async () => {

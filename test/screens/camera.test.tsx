@@ -98,7 +98,7 @@ describe("Camera", () => {
     expect(screen.getByTestId("camera-view")).toBeOnTheScreen();
   });
 
-  test("a photo that full storage refused is saved by Retry", async () => {
+  test("a photo that full storage rejected is saved by Retry", async () => {
     captureWarnings();
     const { phone, waitForServerAssignment } =
       await renderAssignmentScreen("/camera");

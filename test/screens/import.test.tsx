@@ -47,7 +47,7 @@ test("imported assignments reach the chosen agent", async () => {
   ]);
 });
 
-test("an oversized file is refused without an upload", async () => {
+test("an oversized file is rejected without an upload", async () => {
   const { phone } = await renderImport(
     new Uint8Array(MAX_IMPORT_FILE_BYTES + 1),
   );
@@ -56,7 +56,7 @@ test("an oversized file is refused without an upload", async () => {
   expect(phone.network.getRequests("/imports")).toEqual([]);
 });
 
-test("a refusal names its cause", async () => {
+test("a rejection names its cause", async () => {
   await renderImport(`${buildCleanCsv(5)}\nA-6,"Ana Ruiz,12 Elm St`);
 
   expect(

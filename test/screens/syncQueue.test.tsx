@@ -193,8 +193,8 @@ test("mounts only the visible rows of 500 items", async () => {
   expect(screen.getAllByText("Attempt (no contact)").length).toBeLessThan(50);
 });
 
-describe("the alert of a refused recovery", () => {
-  async function renderRefusedRecovery() {
+describe("the alert of a rejected recovery", () => {
+  async function renderRejectedRecovery() {
     const { server, phone } = await renderOfflineQueue(queueRecovery, {
       status: "Closed",
     });
@@ -205,7 +205,7 @@ describe("the alert of a refused recovery", () => {
   }
 
   test("returns with its reason after a restart", async () => {
-    const phone = await renderRefusedRecovery();
+    const phone = await renderRejectedRecovery();
 
     await phone.restartApp();
 
@@ -215,7 +215,7 @@ describe("the alert of a refused recovery", () => {
   });
 
   test("stays closed after a restart once acknowledged", async () => {
-    const phone = await renderRefusedRecovery();
+    const phone = await renderRejectedRecovery();
     await pressButton("Got it");
 
     await phone.restartApp();

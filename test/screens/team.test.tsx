@@ -199,7 +199,7 @@ describe("deactivation", () => {
     expect(await fetchAgent()).toMatchObject({ active: true });
   });
 
-  test("is refused for the last active manager", async () => {
+  test("is rejected for the last active manager", async () => {
     await renderTeam();
 
     await selectRowAction("Dana Price", "Deactivate");

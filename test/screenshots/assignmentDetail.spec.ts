@@ -65,7 +65,7 @@ test("manager sheets", async ({ seededCompany: { manager }, openPhone }) => {
   await pressButton(page, "Dismiss");
 
   await pressButton(page, "Delete assignment");
-  await captureScreen(page, "detail-sheet-delete-refused");
+  await captureScreen(page, "detail-sheet-delete-rejected");
   await pressButton(page, "Close instead");
   await pressButton(page, "Close assignment");
   await expect(page.getByText("Choose a reason")).toBeVisible();

@@ -20,7 +20,7 @@ test("import steps", async ({ company: { manager }, openPhone }) => {
 
   await chooseSpreadsheet(page, "Week 2.pdf", Buffer.from("%PDF-1.7"));
   await expect(page.getByText("This is a PDF")).toBeVisible();
-  await captureScreen(page, "import-refused");
+  await captureScreen(page, "import-rejected");
 
   await chooseSpreadsheet(page, "Sun Valley week 2.csv", buildUntidyCsv(500));
   await page.getByText("Match the columns").waitFor();

@@ -17,7 +17,7 @@ test("recovery with evidence missing", async ({
   await expect(page.getByText(/left to do/)).toBeVisible();
   await captureScreen(page, "recover-missing", { allSizes: true });
   await pressButton(page, "Confirm recovery");
-  await captureScreen(page, "recover-refused", { height: 1100 });
+  await captureScreen(page, "recover-rejected", { height: 1100 });
 });
 
 test("recovery after a hook, then a hold", async ({

@@ -52,7 +52,7 @@ test("offline tow", async ({ company, openPhone }) => {
   await captureScreen(page, "tow-unconfirmed", { allSizes: true });
 });
 
-test("refused confirmation", async ({ company, openPhone }) => {
+test("rejected confirmation", async ({ company, openPhone }) => {
   const { id } = await createTruckAssignment(company);
   const { page } = await openPhone(company.agent, `/assignments/${id}`);
   await page.route("**/sync?*", (route) => route.abort());
@@ -61,7 +61,7 @@ test("refused confirmation", async ({ company, openPhone }) => {
 
   await pressButton(page, "On hook");
   await waitUntilToastHidden(page);
-  await captureScreen(page, "confirmation-refused");
+  await captureScreen(page, "confirmation-rejected");
 });
 
 test("tow after a VIN mismatch", async ({ company, openPhone }) => {

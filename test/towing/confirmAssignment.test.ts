@@ -37,10 +37,10 @@ test("a 404 voids an earlier confirmation across a restart with no pull", async 
   await requestConfirmation();
   await phone.restartApp();
 
-  expect(getStatus()).toBe("refused");
+  expect(getStatus()).toBe("rejected");
 });
 
-test("a pull that the server answered before the reassignment does not undo a 404", async () => {
+test("a pull that the server handled before the reassignment does not undo a 404", async () => {
   const {
     server,
     phone,
@@ -60,10 +60,10 @@ test("a pull that the server answered before the reassignment does not undo a 40
   deliverPull();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(getStatus()).toBe("refused");
+  expect(getStatus()).toBe("rejected");
 });
 
-test("an assignment that was given back before a slow 404 arrived returns unconfirmed", async () => {
+test("an assignment that was reassigned back before a slow 404 arrived returns unconfirmed", async () => {
   const {
     phone,
     agent,
@@ -72,16 +72,16 @@ test("an assignment that was given back before a slow 404 arrived returns unconf
     requestConfirmation,
     getStatus,
   } = await createConfirmedAssignment();
-  const deliverAnswer = phone.network.delayResponses(
+  const deliverResponse = phone.network.delayResponses(
     `/assignments/${assignment.id}/confirmations`,
   );
   assignAgent(null);
-  const answer = requestConfirmation();
+  const response = requestConfirmation();
   await jest.advanceTimersByTimeAsync(0);
   assignAgent(agent.id);
   await phone.session.syncNow();
-  deliverAnswer();
-  expect((await answer).result).toBe("reassigned");
+  deliverResponse();
+  expect((await response).result).toBe("reassigned");
 
   await phone.session.syncNow();
   phone.network.isOffline = true;

@@ -74,7 +74,10 @@ describe.each([0, millisecondsInDay, -millisecondsInDay])(
 test.each<[string, Partial<AssignmentConfirmation>]>([
   ["a void confirmation", { voided_at: CONFIRMED_AT }],
   ["another user's confirmation", { created_by: "manager" }],
-  ["a negative answer from before a hold was released", { result: "on_hold" }],
+  [
+    "a negative response from before a hold was released",
+    { result: "on_hold" },
+  ],
 ])("%s confirms nothing", (_, overrides) => {
   expect(
     getConfirmationState(createConfirmedAssignment(overrides), context),
@@ -88,20 +91,20 @@ test.each([
 ] as const)("status %s overrides a confirmation", (status, reason) => {
   const assignment = { ...createConfirmedAssignment(), status };
   expect(getConfirmationState(assignment, context)).toEqual({
-    status: "refused",
+    status: "rejected",
     reason,
   });
 });
 
 test.each([
-  [5, "refused"],
+  [5, "rejected"],
   [4, "valid"],
 ])(
-  "a negative answer at sequence %i leaves an assignment at sequence 5 %s",
+  "a negative response at sequence %i leaves an assignment at sequence 5 %s",
   (changeSequence, expectedStatus) => {
     const state = getConfirmationState(createConfirmedAssignment(), {
       ...context,
-      answer: { result: "reassigned", changeSequence },
+      response: { result: "reassigned", changeSequence },
     });
     expect(state.status).toBe(expectedStatus);
   },

@@ -21,7 +21,7 @@ test.each([
   ["OO4352", "A VIN never has I, O or Q. Look again for 1 or 0"],
   ["00435é", "Use only letters and digits"],
   ["1HGCM82633A0043521", "A VIN has only 17 characters"],
-])("typed text %s is refused", (observed_vin, expectedMessage) => {
+])("typed text %s is rejected", (observed_vin, expectedMessage) => {
   const { error } = typedVinSchema.safeParse({ observed_vin });
   expect(error?.issues[0]?.message).toBe(expectedMessage);
 });

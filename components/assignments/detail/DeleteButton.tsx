@@ -39,7 +39,7 @@ export function DeleteButton({
       goBack();
   }
 
-  async function offerClose(): Promise<void> {
+  async function promptToClose(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: "This one can’t be deleted",
       message:
@@ -56,7 +56,7 @@ export function DeleteButton({
       variant="destructiveSecondary"
       size="small"
       onPress={
-        canDeleteAssignment(user, assignment) ? deleteAssignment : offerClose
+        canDeleteAssignment(user, assignment) ? deleteAssignment : promptToClose
       }
     />
   );

@@ -25,7 +25,7 @@ export function RecoveryButtons({
         label="Mark Recovered"
         variant={getActiveTowEvent(assignment) ? "primary" : "secondary"}
         fill
-        disabled={confirmation.state.status === "refused"}
+        disabled={confirmation.state.status === "rejected"}
         onPress={() => router.push(`/assignments/${assignment.id}/recover`)}
       />
       <TowButton

@@ -60,7 +60,8 @@ export function AssignmentListScreen({
     initialSearch || focusSearch || hasActiveFilter(initialFilters)
       ? "back"
       : "menu";
-  const isNarrowed = search !== "" || isTyping || hasActiveFilter(filters);
+  const hasSearchOrFilter =
+    search !== "" || isTyping || hasActiveFilter(filters);
 
   function updateFilters(changes: Partial<ListFilters>): void {
     setFilters((previousFilters) => ({ ...previousFilters, ...changes }));
@@ -82,7 +83,7 @@ export function AssignmentListScreen({
   if (
     isStoreEmpty &&
     (!hasCompletedFirstSync ||
-      (!isNarrowed && archive.assignments.length === 0))
+      (!hasSearchOrFilter && archive.assignments.length === 0))
   ) {
     return (
       <Screen title="Assignments" navigationButton={navigationButton}>

@@ -33,7 +33,7 @@ export function SelectionActions({
   const areAllOnHold =
     !isEmpty && assignments.every(({ status }) => status === "OnHold");
 
-  async function releaseSelection(): Promise<void> {
+  async function releaseSelectedHolds(): Promise<void> {
     if (await releaseHolds(assignments)) selection.endSelection();
   }
 
@@ -78,7 +78,9 @@ export function SelectionActions({
           variant="secondary"
           fill={hasLargeText}
           disabled={isEmpty}
-          onPress={areAllOnHold ? releaseSelection : () => setSheetName("hold")}
+          onPress={
+            areAllOnHold ? releaseSelectedHolds : () => setSheetName("hold")
+          }
         />
         <Button
           label="Assign"

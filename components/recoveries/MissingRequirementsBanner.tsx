@@ -12,17 +12,21 @@ import { Banner } from "@/components/ui/Banner";
 import { ScrollToViewContext } from "@/context/ScrollContext";
 
 /** Scrolls into view and announces `message` on mount. Change `key` to repeat both. */
-export function RefusalBanner({ message }: { message: string }): ReactNode {
+export function MissingRequirementsBanner({
+  message,
+}: {
+  message: string;
+}): ReactNode {
   const scrollToView = useContext(ScrollToViewContext);
   const viewRef = useRef<View>(null);
 
-  const announceRefusal = useEffectEvent(() => {
+  const announceMessage = useEffectEvent(() => {
     Keyboard.dismiss();
     if (viewRef.current) scrollToView?.(viewRef.current);
     AccessibilityInfo.announceForAccessibility(message);
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
   });
-  useEffect(() => announceRefusal(), []);
+  useEffect(() => announceMessage(), []);
 
   return (
     <View ref={viewRef} collapsable={false}>
