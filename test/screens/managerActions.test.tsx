@@ -129,18 +129,19 @@ describe("a manager", () => {
   });
 
   test("resolves the flag of a rejected recovery", async () => {
-    const flag = createNoteFixture({
-      kind: "rejected_recovery",
-      is_flagged: true,
-    });
     const { manager, waitForServerAssignment } = await renderAssignmentScreen(
       "",
       {
         role: "manager",
-        getOverrides: () => ({
-          id: flag.assignment_id,
+        getOverrides: (_, assignment_id) => ({
           status: "OnHold",
-          timeline_notes: [flag],
+          timeline_notes: [
+            createNoteFixture({
+              assignment_id,
+              kind: "rejected_recovery",
+              is_flagged: true,
+            }),
+          ],
         }),
       },
     );
