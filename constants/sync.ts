@@ -3,8 +3,8 @@ const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
-/** Part of every storage key. Raise it, with a migration, when a stored shape changes. */
-export const STORAGE_FORMAT_VERSION = 1;
+/** Sent with every request. Additions to the API do not raise the version. */
+export const PROTOCOL_HEADERS = { "Hookline-Protocol-Version": "1" };
 
 export const PULL_INTERVAL_MS = 3 * SECOND_MS;
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;

@@ -43,6 +43,13 @@ export function useSessionState(): SessionState {
   return useStore(useSessionManager().store);
 }
 
+export function useIsUpgradeRequired(): boolean {
+  return useStore(
+    useSessionManager().upgradeStore,
+    (state) => state.isUpgradeRequired,
+  );
+}
+
 /** The signed-in user's session; available on every screen behind Sign In. */
 export function useSession(): UserSession {
   return useRequiredContext(UserSessionContext, "UserSessionContext");

@@ -3,12 +3,14 @@ import type { ReactNode } from "react";
 import { HoldAlertOverlay } from "@/components/holds/HoldAlertOverlay";
 import { AppDrawer } from "@/components/navigation/AppDrawer";
 import { SignedInProviders } from "@/components/root/SignedInProviders";
+import { SignedInUpdateScreen } from "@/components/root/UpdateScreen";
 import { SyncAnnouncements } from "@/components/syncQueue/SyncAnnouncements";
 
 export default function SignedInLayout(): ReactNode {
   return (
     <SignedInProviders>
       <AppDrawer />
+      <SignedInUpdateScreen />
       <HoldAlertOverlay />
       <SyncAnnouncements />
     </SignedInProviders>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { PlainStack } from "@/components/navigation/PlainStack";
 import { OverlayHost } from "@/components/root/OverlayHost";
 import { QueryProvider } from "@/components/root/QueryProvider";
+import { SignedOutUpdateScreen } from "@/components/root/UpdateScreen";
 
 export const unstable_settings = { anchor: "sign-in" };
 
@@ -11,6 +12,7 @@ export default function SignedOutLayout(): ReactNode {
     <QueryProvider>
       <OverlayHost>
         <PlainStack />
+        <SignedOutUpdateScreen />
       </OverlayHost>
     </QueryProvider>
   );

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { getRequestHeaders } from "@/lib/api/client";
 import type { Photo } from "@/lib/api/types";
 import { getPhotoCacheKey, type PhotoSize } from "@/lib/device/adapters";
 
@@ -29,7 +30,7 @@ export function usePhotoSource(
     if (!remote_id) return null;
     return {
       uri: `${apiBaseUrl}/photos/${id}?size=${size}`,
-      headers: { Authorization: `Bearer ${token}` },
+      headers: getRequestHeaders(token),
       cacheKey: getPhotoCacheKey(id, size),
     };
   }, [apiBaseUrl, id, localPath, photoFiles, remote_id, size, token]);

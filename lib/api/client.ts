@@ -5,11 +5,18 @@ import axios, {
   CanceledError,
 } from "axios";
 
-import { REQUEST_TIMEOUT_MS } from "@/constants/sync";
+import { PROTOCOL_HEADERS, REQUEST_TIMEOUT_MS } from "@/constants/sync";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { SyncAdapters } from "@/lib/device/adapters";
 
 type HttpAdapters = Pick<SyncAdapters, "apiBaseUrl" | "httpAdapter">;
+
+export function getRequestHeaders(token?: string): Record<string, string> {
+  return {
+    ...PROTOCOL_HEADERS,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+}
 
 /** Once `signal` aborts, no request of the client resolves. */
 export function createApiClient(
@@ -20,7 +27,7 @@ export function createApiClient(
     baseURL: apiBaseUrl,
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: getRequestHeaders(token),
     signal,
   });
   // A request's own signal replaces the client's, so the response is checked too.
@@ -53,4 +60,21 @@ export function interceptUnauthenticated(
     if (getRequestFailure(error).code === "unauthenticated") listener();
     throw error;
   });
+}
+
+/** Reports true after a response with status 426, and false after a successful one. */
+export function interceptUpgradeRequired(
+  client: AxiosInstance,
+  listener: (isUpgradeRequired: boolean) => void,
+): void {
+  client.interceptors.response.use(
+    (response) => {
+      listener(false);
+      return response;
+    },
+    (error: unknown) => {
+      if (getRequestFailure(error).code === "upgrade_required") listener(true);
+      throw error;
+    },
+  );
 }

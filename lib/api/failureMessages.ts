@@ -42,6 +42,8 @@ export const FAILURE_MESSAGES: Record<
   service_unavailable:
     "The server is unavailable right now. Try again shortly.",
   unauthenticated: "Your session has ended. Sign in again.",
+  upgrade_required:
+    "Update Hookline to continue. Your work is safe on this phone.",
   validation_failed: "Some details weren’t accepted. Check them and try again.",
 };
 

@@ -14,8 +14,9 @@ export function hasArrayFields(
   );
 }
 
-export function isSameJson(first: unknown, second: unknown): boolean {
-  if (first === second) return true;
-  if (first === undefined || second === undefined) return false;
-  return JSON.stringify(first) === JSON.stringify(second);
+/** Returns the objects in `list`, and none when a response has no array there. */
+export function getJsonObjects<Item>(list: readonly Item[]): Item[] {
+  return Array.isArray(list)
+    ? list.filter((item): boolean => isJsonObject(item))
+    : [];
 }

@@ -11,6 +11,7 @@ type FailureCode = RequestFailure["code"];
  */
 const PROXY_FAILURE_CODES: Record<number, FailureCode> = {
   413: "request_too_large",
+  426: "upgrade_required",
   429: "rate_limited",
   500: "internal_error",
   502: "service_unavailable",
@@ -24,6 +25,7 @@ const TRANSIENT_FAILURE_CODES: readonly FailureCode[] = [
   "rate_limited",
   "service_unavailable",
   "unauthenticated",
+  "upgrade_required",
 ];
 
 function isErrorResponse(body: unknown): body is ErrorResponse {

@@ -1,9 +1,13 @@
 /** The sync routes. Each body is checked, since a Wi-Fi login page also answers 200. */
 import { type AxiosInstance, toFormData } from "axios";
 
-import { hasArrayFields, isJsonObject } from "@/lib/api/jsonShape";
+import {
+  getJsonObjects,
+  hasArrayFields,
+  isJsonObject,
+} from "@/lib/api/jsonShape";
 import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
-import type { Schemas } from "@/lib/api/types";
+import type { HoldAlert, Schemas } from "@/lib/api/types";
 import type { UploadFile } from "@/lib/device/adapters";
 
 const CHANGE_SET_FIELDS = [
@@ -12,6 +16,16 @@ const CHANGE_SET_FIELDS = [
   "hold_alerts",
   "tombstones",
 ];
+
+/** A sync response that cannot be applied. Its hold alerts must be stored even so. */
+export class InvalidSyncResponseError extends Error {
+  readonly holdAlerts: HoldAlert[];
+
+  constructor(message: string, body: { hold_alerts?: HoldAlert[] } | null) {
+    super(message);
+    this.holdAlerts = getJsonObjects(body?.hold_alerts ?? []);
+  }
+}
 
 export async function fetchChanges(
   api: AxiosInstance,
@@ -25,7 +39,10 @@ export async function fetchChanges(
     !hasArrayFields(data, [...CHANGE_SET_FIELDS, "users"]) ||
     !Number.isInteger(data.cursor)
   ) {
-    throw new Error("GET /sync returned a body that is not a PullResponse");
+    throw new InvalidSyncResponseError(
+      "GET /sync returned a body that is not a PullResponse",
+      data,
+    );
   }
   return data;
 }
@@ -39,17 +56,20 @@ export async function postOperations(
     request,
   );
   if (!hasArrayFields(data, [...CHANGE_SET_FIELDS, "results"])) {
-    throw new Error(
+    throw new InvalidSyncResponseError(
       "POST /sync/ops returned a body that is not a PushResponse",
+      data,
     );
   }
   const firstOperationId = request.operations[0]?.id;
-  if (!data.results.some(({ id }) => id === firstOperationId)) {
-    throw new Error(
+  const results = getJsonObjects(data.results);
+  if (!results.some(({ id }) => id === firstOperationId)) {
+    throw new InvalidSyncResponseError(
       `POST /sync/ops returned no result for operation ${firstOperationId}`,
+      data,
     );
   }
-  return data;
+  return { ...data, results };
 }
 
 /** Returns the photo's `remote_id`. */

@@ -6,6 +6,7 @@ import { hasArrayFields } from "@/lib/api/jsonShape";
 import type { paths } from "@/lib/api/schema";
 import type { Assignment, Schemas } from "@/lib/api/types";
 import type { DocumentDownload } from "@/lib/assignments/documents";
+import { normalizeAssignment } from "@/lib/store/recordNormalization";
 
 export type ArchiveFilter = Schemas["ArchiveFilter"];
 export type ArchiveQuery = NonNullable<
@@ -26,7 +27,10 @@ export async function fetchArchivePage(
   if (!hasArrayFields(response.data, ["assignments"])) {
     throw new Error("/archive/assignments must return an assignments array");
   }
-  return response.data;
+  return {
+    ...response.data,
+    assignments: response.data.assignments.map(normalizeAssignment),
+  };
 }
 
 const XLSX_MIME_TYPE =

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import { createTextSchema } from "@/lib/forms/fieldSchemas";
+import { normalizeAssignment } from "@/lib/store/recordNormalization";
 
 /** `version` is the one that the user saw when the form opened. */
 export function buildAssignmentUpdate(
@@ -40,5 +41,5 @@ export async function fetchAssignment(
   const response = await api.get<Assignment>(
     `/assignments/${encodeURIComponent(assignmentId)}`,
   );
-  return response.data;
+  return normalizeAssignment(response.data);
 }

@@ -1,5 +1,6 @@
 import { io } from "socket.io-client";
 
+import { PROTOCOL_HEADERS } from "@/constants/sync";
 import type { Unsubscribe } from "@/lib/device/adapters";
 
 export const CONNECTION_CHECK_INTERVAL_MS = 15_000;
@@ -16,6 +17,7 @@ export function subscribeToLiveUpdates(
     path: `${pathname.replace(/\/$/, "")}/socket.io`,
     transports: ["websocket"],
     auth: { token },
+    extraHeaders: PROTOCOL_HEADERS,
     forceNew: true,
   });
   socket.on("changes_available", listener);

@@ -1,6 +1,7 @@
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
-import { createApiClient } from "@/lib/api/client";
+import { createApiClient, interceptUpgradeRequired } from "@/lib/api/client";
 import {
   getRequestFailure,
   isTransientFailure,
@@ -27,7 +28,7 @@ import {
   type LocalDatabase,
   openLocalDatabase,
 } from "@/lib/store/localDatabase";
-import { createSerialExecutor } from "@/lib/store/serialExecutor";
+import { normalizeUser } from "@/lib/store/recordNormalization";
 
 interface ActiveSession {
   token: string;
@@ -43,7 +44,10 @@ interface SessionCredentials {
 
 export function createSessionManager(adapters: SyncAdapters): SessionManager {
   const store = createStore<SessionState>(() => ({ status: "loading" }));
-  const runExclusively = createSerialExecutor();
+  const upgradeStore = createStore(() => ({ isUpgradeRequired: false }));
+  const publicApi = createApiClient(adapters);
+  interceptUpgradeRequired(publicApi, setUpgradeRequired);
+  const mutex = new Mutex();
   let activeSession: ActiveSession | null = null;
   // It outlives an expired session, so that a save which finishes late is not missed.
   let openDatabase: LocalDatabase | null = null;
@@ -55,6 +59,10 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
       openDatabase = await openLocalDatabase(adapters, user);
     }
     return openDatabase;
+  }
+
+  function setUpgradeRequired(isUpgradeRequired: boolean): void {
+    upgradeStore.setState({ isUpgradeRequired });
   }
 
   function stopSession(): void {
@@ -77,11 +85,11 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
       if (signal.aborted) return;
       stopSession();
       publishSignedOut(record.user.username);
-      void runExclusively(() => deleteToken(adapters));
+      void mutex.runExclusive(() => deleteToken(adapters));
     }
 
     function saveActivityTime(lastActivityAtMs: number): void {
-      void runExclusively(async () => {
+      void mutex.runExclusive(async () => {
         if (!isTokenSaved || signal.aborted) return;
         await saveSessionRecord(adapters, {
           ...record,
@@ -103,6 +111,7 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
       token,
       signal,
       onUnauthenticated: expireSession,
+      setUpgradeRequired,
     });
     activeSession = { token, abortController, idleTimer };
     store.setState({ status: "signed_in", session }, true);
@@ -138,9 +147,10 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
   }
 
   async function startSession(
-    { token, user }: Schemas["LoginResponse"],
+    { token, user: receivedUser }: Schemas["LoginResponse"],
     disposalSignal: AbortSignal,
   ): Promise<void> {
+    const user = normalizeUser(receivedUser);
     if (activeSession) {
       stopSession();
       publishSignedOut(null);
@@ -188,16 +198,17 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
 
   return {
     store,
-    publicApi: createApiClient(adapters),
+    upgradeStore,
+    publicApi,
     restoreSession: () => {
       const { signal } = disposalController;
-      return runExclusively(() => restoreSession(signal));
+      return mutex.runExclusive(() => restoreSession(signal));
     },
     startSession: (login) => {
       const { signal } = disposalController;
-      return runExclusively(() => startSession(login, signal));
+      return mutex.runExclusive(() => startSession(login, signal));
     },
-    signOut: () => runExclusively(signOut),
+    signOut: () => mutex.runExclusive(signOut),
     recordActivity: () => activeSession?.idleTimer.recordActivity(),
     dispose: () => {
       stopSession();

@@ -1,10 +1,9 @@
-/** What lets a session survive a restart: the token, and a record of its user. */
-import { STORAGE_FORMAT_VERSION } from "@/constants/sync";
+/** Persists the session token and the record of its user across restarts. */
 import { isJsonObject } from "@/lib/api/jsonShape";
 import type { User } from "@/lib/api/types";
 import type { SyncAdapters } from "@/lib/device/adapters";
 
-const SESSION_KEY = `session:v${STORAGE_FORMAT_VERSION}`;
+const SESSION_KEY = "session:v1";
 
 type SessionAdapters = Pick<SyncAdapters, "storage" | "tokenStore">;
 

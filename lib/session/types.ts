@@ -48,11 +48,13 @@ export type SessionState =
 
 export interface SessionManager {
   store: StoreApi<SessionState>;
+  /** Whether the server has stopped serving the protocol version of this build. */
+  upgradeStore: StoreApi<{ isUpgradeRequired: boolean }>;
   /** Client for the routes that take no token. */
   publicApi: AxiosInstance;
   /** Opens the stored session, if there is a usable one. */
   restoreSession(): Promise<void>;
-  /** Takes the answer of a sign-in or an accepted invitation. */
+  /** Takes the response of a sign-in or an accepted invitation. */
   startSession(login: Schemas["LoginResponse"]): Promise<void>;
   /** Erases the user's data on this phone, unsent items included. */
   signOut(): Promise<void>;

@@ -1,4 +1,8 @@
-import { createApiClient, interceptUnauthenticated } from "@/lib/api/client";
+import {
+  createApiClient,
+  interceptUnauthenticated,
+  interceptUpgradeRequired,
+} from "@/lib/api/client";
 import type { SyncAdapters } from "@/lib/device/adapters";
 import type { UserSession } from "@/lib/session/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
@@ -12,6 +16,7 @@ interface UserSessionOptions {
   /** Ends the session's requests. A form that is closing can still save locally. */
   signal: AbortSignal;
   onUnauthenticated(): void;
+  setUpgradeRequired(isUpgradeRequired: boolean): void;
 }
 
 export function startUserSession({
@@ -20,9 +25,11 @@ export function startUserSession({
   token,
   signal,
   onUnauthenticated,
+  setUpgradeRequired,
 }: UserSessionOptions): UserSession {
   const api = createApiClient(adapters, { token, signal });
   interceptUnauthenticated(api, onUnauthenticated);
+  interceptUpgradeRequired(api, setUpgradeRequired);
   const commands = new QueueCommands(database, () => adapters.generateId());
   const engine = startSyncEngine({ adapters, database, api, token, signal });
   const { confirmed, queue } = database;

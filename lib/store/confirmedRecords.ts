@@ -1,4 +1,7 @@
+import { Mutex } from "async-mutex";
+
 import { RECORD_RETENTION_MS } from "@/constants/sync";
+import { getJsonObjects } from "@/lib/api/jsonShape";
 import type {
   Assignment,
   Company,
@@ -8,8 +11,14 @@ import type {
   User,
 } from "@/lib/api/types";
 import { getUnresolvedFlags } from "@/lib/rules/statusRules";
+import {
+  normalizeAssignment,
+  normalizeCompany,
+  normalizeHoldAlert,
+  normalizeRunList,
+  normalizeUser,
+} from "@/lib/store/recordNormalization";
 import { RecordTable, type SyncedRecord } from "@/lib/store/recordTable";
-import { createSerialExecutor } from "@/lib/store/serialExecutor";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 type ChangeSet = Omit<Schemas["PushResponse"], "results">;
@@ -28,19 +37,27 @@ export class ConfirmedRecords {
   readonly notFoundAssignments: RecordTable<SyncedRecord>;
 
   private readonly tables;
-  private readonly runExclusively = createSerialExecutor();
+  private readonly saveMutex = new Mutex();
   private currentCursor = 0;
   private savedCursor = 0;
 
   constructor(private readonly storage: UserStorage) {
-    this.assignments = new RecordTable(storage, "assignments", [
-      "attempts",
-      "photos",
+    this.assignments = new RecordTable(
+      storage,
+      "assignments",
+      normalizeAssignment,
+      ["case_number"],
+    );
+    this.run_lists = new RecordTable(storage, "run_lists", normalizeRunList, [
+      "date",
     ]);
-    this.run_lists = new RecordTable(storage, "run_lists", ["stops"]);
-    this.hold_alerts = new RecordTable(storage, "hold_alerts");
-    this.users = new RecordTable(storage, "users");
-    this.companies = new RecordTable(storage, "companies");
+    this.hold_alerts = new RecordTable(
+      storage,
+      "hold_alerts",
+      normalizeHoldAlert,
+    );
+    this.users = new RecordTable(storage, "users", normalizeUser);
+    this.companies = new RecordTable(storage, "companies", normalizeCompany);
     this.notFoundAssignments = new RecordTable(
       storage,
       "not_found_assignments",
@@ -81,21 +98,22 @@ export class ConfirmedRecords {
   startFullSync(): Promise<void> {
     this.currentCursor = 0;
     for (const table of this.tables) table.markAllUnordered();
-    return this.runExclusively(async () => {
+    return this.saveMutex.runExclusive(async () => {
       await this.storage.removeEntries("metadata", ["cursor"]);
       this.savedCursor = 0;
     });
   }
 
   applyChangeSet(changeSet: ChangeSet): void {
-    for (const { table, record_id } of changeSet.tombstones)
-      this[table].removeRecord(record_id);
-    for (const record of changeSet.assignments)
-      this.assignments.upsertRecord(record);
-    for (const record of changeSet.run_lists)
-      this.run_lists.upsertRecord(record);
-    for (const record of changeSet.hold_alerts)
-      this.hold_alerts.upsertRecord(record);
+    for (const { table, record_id } of getJsonObjects(changeSet.tombstones)) {
+      // A newer server may name a table that this build does not have.
+      this.tables
+        .find(({ collection }) => collection === table)
+        ?.removeRecord(record_id);
+    }
+    this.hold_alerts.upsertRecords(changeSet.hold_alerts);
+    this.assignments.upsertRecords(changeSet.assignments);
+    this.run_lists.upsertRecords(changeSet.run_lists);
   }
 
   applyPullPage(page: Schemas["PullResponse"]): void {
@@ -104,7 +122,7 @@ export class ConfirmedRecords {
       for (const table of this.tables) table.markAllStale();
     }
     this.applyChangeSet(page);
-    for (const user of page.users) this.users.upsertRecord(user);
+    this.users.upsertRecords(page.users);
     if (page.company) this.companies.upsertRecord(page.company);
     if (!page.has_more) {
       for (const table of this.tables) table.removeStaleRecords();
@@ -155,7 +173,7 @@ export class ConfirmedRecords {
    * remain, so that an interrupted full sync starts again.
    */
   saveChanges(): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.saveMutex.runExclusive(async () => {
       const cursor = this.hasStaleRecords ? 0 : this.currentCursor;
       // An assignment is removed from storage before the 404 that hides it.
       const changedTables = [...this.tables, this.notFoundAssignments].filter(

@@ -1,19 +1,20 @@
+import { Mutex } from "async-mutex";
+import isEqual from "fast-deep-equal";
 import { shallow } from "zustand/vanilla/shallow";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { User } from "@/lib/api/types";
+import type { HoldAlert, User } from "@/lib/api/types";
 import type { SyncAdapters } from "@/lib/device/adapters";
 import { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import { loadDraftStore } from "@/lib/store/draftStore";
+import { openMigratedStorage } from "@/lib/store/migrationRunner";
 import { OperationQueue } from "@/lib/store/operationQueue";
+import { CACHE_FORMAT } from "@/lib/store/recordNormalization";
 import { computeRecordViews } from "@/lib/store/recordViews";
-import {
-  createSerialExecutor,
-  type SerialExecutor,
-} from "@/lib/store/serialExecutor";
 import type { DraftStore, OfflineState } from "@/lib/store/types";
 import { UploadQueue } from "@/lib/store/uploadQueue";
-import { UserStorage } from "@/lib/store/userStorage";
+import type { UserStorage } from "@/lib/store/userStorage";
+import { WORK_MIGRATIONS } from "@/lib/store/workMigrations";
 
 /** Everything that the phone stores for one user, and the state derived from it. */
 export interface LocalDatabase {
@@ -25,8 +26,10 @@ export interface LocalDatabase {
   drafts: DraftStore;
   /** Brings the store up to date with the records and queues, in one update. */
   publishState(changes?: Partial<OfflineState>): void;
-  /** Runs a task that changes the queue, with no other beside it, then publishes. */
-  updateQueue: SerialExecutor;
+  /** Runs `task` under the queue mutex, then publishes the state. */
+  updateQueue<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Publishes and saves the alerts of a response that is otherwise invalid. */
+  storeHoldAlerts(alerts: HoldAlert[]): Promise<void>;
   saveLastSyncTime(): Promise<void>;
   eraseAll(): Promise<void>;
 }
@@ -50,8 +53,9 @@ async function saveMetadata(
 export async function openLocalDatabase(
   adapters: SyncAdapters,
   user: User,
+  migrations = WORK_MIGRATIONS,
 ): Promise<LocalDatabase> {
-  const storage = await UserStorage.openStorage(adapters.storage, user.id);
+  const storage = await openMigratedStorage(adapters, user.id, migrations);
   const metadataEntries = await storage.loadEntries("metadata");
   const metadata = new Map(metadataEntries.map(({ id, value }) => [id, value]));
 
@@ -64,12 +68,18 @@ export async function openLocalDatabase(
   const confirmed = new ConfirmedRecords(storage);
   const queue = new OperationQueue(storage);
   const uploadQueue = new UploadQueue(storage, adapters.photoFiles, user.id);
+  const isCacheCurrent = isEqual(metadata.get("cache_format"), CACHE_FORMAT);
   const [drafts] = await Promise.all([
     loadDraftStore(storage),
-    confirmed.loadRecords(parseNumber(metadata.get("cursor"))),
+    confirmed.loadRecords(
+      isCacheCurrent ? parseNumber(metadata.get("cursor")) : null,
+    ),
     queue.loadOperations(),
     uploadQueue.loadUploads(),
   ]);
+  // `loadRecords` has removed the cursor, so a restart also begins with a full sync.
+  if (!isCacheCurrent)
+    await saveMetadata(storage, { cache_format: CACHE_FORMAT });
   uploadQueue.addUploads(queue.operations);
   // An unreadable operation may be the only reference to a photo file.
   if (queue.unreadableKeys.length === 0)
@@ -110,7 +120,7 @@ export async function openLocalDatabase(
   }
   publishState();
 
-  const runExclusively = createSerialExecutor();
+  const queueMutex = new Mutex();
   return {
     deviceId,
     store,
@@ -120,7 +130,16 @@ export async function openLocalDatabase(
     drafts,
     publishState,
     updateQueue: (task) =>
-      runExclusively(() => task().finally(() => publishState())),
+      queueMutex.runExclusive(() => task().finally(() => publishState())),
+    storeHoldAlerts: async (alerts) => {
+      confirmed.hold_alerts.upsertRecords(alerts);
+      publishState();
+      await confirmed
+        .saveChanges()
+        .catch((error: unknown) =>
+          console.warn(`Cannot save ${alerts.length} hold alerts`, error),
+        );
+    },
     saveLastSyncTime: () =>
       saveMetadata(storage, {
         last_synced_at_ms: store.getState().lastSyncedAtMs,

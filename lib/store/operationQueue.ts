@@ -4,11 +4,17 @@ import type { QueuedOperation } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 /** A retry changes the operation's id but not this one, so it is one atomic write. */
-function getStorageId({ sequence, operation }: QueuedOperation): string {
+export function getStorageId({
+  sequence,
+  operation,
+}: {
+  sequence: number;
+  operation: { record_id: string };
+}): string {
   return `${sequence}-${operation.record_id}`;
 }
 
-function isQueuedOperation(value: unknown): value is QueuedOperation {
+export function isQueuedOperation(value: unknown): value is QueuedOperation {
   if (!isJsonObject(value) || !isJsonObject(value.operation)) return false;
   const { id, record_id, op, payload } = value.operation;
   return (

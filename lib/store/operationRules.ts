@@ -1,5 +1,6 @@
 /** How operations relate to aggregates and to each other. */
-import { isSameJson } from "@/lib/api/jsonShape";
+import isEqual from "fast-deep-equal";
+
 import type { OperationInput, Schemas } from "@/lib/api/types";
 import type { QueuedOperation } from "@/lib/store/types";
 
@@ -34,7 +35,7 @@ export function isRepeatedCreation(
   return (
     input.op === "create" &&
     previous?.op === "create" &&
-    isSameJson(input.payload, previous.payload)
+    isEqual(input.payload, previous.payload)
   );
 }
 

@@ -1,4 +1,6 @@
-import { hasArrayFields, isSameJson } from "@/lib/api/jsonShape";
+import isEqual from "fast-deep-equal";
+
+import { getJsonObjects, isJsonObject } from "@/lib/api/jsonShape";
 import type { Collection, UserStorage } from "@/lib/store/userStorage";
 
 const SAVE_BATCH_SIZE = 250;
@@ -23,8 +25,9 @@ export class RecordTable<Row extends SyncedRecord> {
 
   constructor(
     private readonly storage: UserStorage,
-    private readonly collection: Collection,
-    private readonly arrayFieldNames: readonly (keyof Row & string)[] = [],
+    readonly collection: Collection,
+    private readonly normalizeRecord: (record: Row) => Row = (record) => record,
+    private readonly requiredTextFields: readonly (keyof Row & string)[] = [],
   ) {}
 
   get records(): ReadonlyMap<string, Row> {
@@ -44,21 +47,34 @@ export class RecordTable<Row extends SyncedRecord> {
     for (const { id, value } of await this.storage.loadEntries(
       this.collection,
     )) {
-      if (this.isRow(value, id)) this.rows.set(id, value);
+      if (this.isRow(value) && value.id === id)
+        this.rows.set(id, this.normalizeRecord(value));
       else this.staleIds.add(id);
       this.changedIds.add(id);
     }
   }
 
-  upsertRecord(record: Row): void {
-    const current = this.rows.get(record.id);
-    this.staleIds.delete(record.id);
-    const wasUnordered = this.unorderedIds.delete(record.id);
+  /** An unreadable version removes the record, whose stored status may be outdated. */
+  upsertRecord(receivedRecord: Row): void {
+    const { id } = receivedRecord;
+    if (!this.isRow(receivedRecord)) {
+      console.warn(`Cannot read record ${id} of ${this.collection}`);
+      this.removeRecord(id);
+      return;
+    }
+    const record = this.normalizeRecord(receivedRecord);
+    const current = this.rows.get(id);
+    this.staleIds.delete(id);
+    const wasUnordered = this.unorderedIds.delete(id);
     const isOutdated =
       !wasUnordered &&
       (record.change_sequence ?? 0) < (current?.change_sequence ?? 0);
-    if (isOutdated || isSameJson(current, record)) return;
+    if (isOutdated || isEqual(current, record)) return;
     this.replaceRecord(record);
+  }
+
+  upsertRecords(records: readonly Row[]): void {
+    for (const record of getJsonObjects(records)) this.upsertRecord(record);
   }
 
   replaceRecord(record: Row): void {
@@ -125,7 +141,12 @@ export class RecordTable<Row extends SyncedRecord> {
     this.unsavedIds.add(id);
   }
 
-  private isRow(value: unknown, id: string): value is Row {
-    return hasArrayFields(value, this.arrayFieldNames) && value.id === id;
+  private isRow(value: unknown): value is Row {
+    return (
+      isJsonObject(value) &&
+      ["id", ...this.requiredTextFields].every(
+        (name) => typeof value[name] === "string",
+      )
+    );
   }
 }

@@ -1,5 +1,6 @@
 /** Derives what screens show, recomputing only the aggregates that changed. */
-import { isSameJson } from "@/lib/api/jsonShape";
+import isEqual from "fast-deep-equal";
+
 import type { RunList } from "@/lib/api/types";
 import type { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import type { OperationQueue } from "@/lib/store/operationQueue";
@@ -27,7 +28,7 @@ function updateViews<Row>(
   let updatedViews: Map<string, Row> | undefined;
   for (const id of changedIds) {
     const view = computeView(id);
-    if (isSameJson(views.get(id), view)) continue;
+    if (isEqual(views.get(id), view)) continue;
     updatedViews ??= new Map(views);
     if (view) updatedViews.set(id, view);
     else updatedViews.delete(id);

@@ -15,6 +15,10 @@ function isPhotoUpload(value: unknown): value is PhotoUpload {
   );
 }
 
+export function getPhotoDirectory(userId: string): string {
+  return `photos/${userId}`;
+}
+
 /** The photo files that the server does not have yet. */
 export class UploadQueue {
   uploads: ReadonlyMap<string, PhotoUpload> = new Map();
@@ -25,7 +29,7 @@ export class UploadQueue {
     private readonly photoFiles: PhotoFileStore,
     userId: string,
   ) {
-    this.directory = `photos/${userId}`;
+    this.directory = getPhotoDirectory(userId);
   }
 
   async loadUploads(): Promise<void> {
@@ -89,7 +93,7 @@ export class UploadQueue {
     );
   }
 
-  /** The files go last, so that no stored upload is ever without them. */
+  /** Deletes the files last, so that every stored upload has its files. */
   async removeUpload(photoId: string): Promise<void> {
     if (!this.uploads.has(photoId)) return;
     const remainingUploads = new Map(this.uploads);

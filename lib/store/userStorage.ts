@@ -1,22 +1,26 @@
-import { STORAGE_FORMAT_VERSION } from "@/constants/sync";
+import { Mutex } from "async-mutex";
+
 import type { KeyValueStorage } from "@/lib/device/adapters";
-import { createSerialExecutor } from "@/lib/store/serialExecutor";
 
 const READ_BATCH_SIZE = 500;
 
+/** The user's unsent work, which exists nowhere else. */
+export const WORK_COLLECTIONS = ["operations", "uploads", "drafts"] as const;
+
+export type WorkCollection = (typeof WORK_COLLECTIONS)[number];
+
 export type Collection =
+  | WorkCollection
   | "assignments"
   | "run_lists"
   | "hold_alerts"
   | "users"
   | "companies"
   | "not_found_assignments"
-  | "operations"
-  | "uploads"
-  | "drafts"
+  | "migrations"
   | "metadata";
 
-interface StoredEntry {
+export interface StoredEntry {
   key: string;
   id: string;
   /** Undefined when the key cannot be read or parsed. */
@@ -25,34 +29,44 @@ interface StoredEntry {
 
 /**
  * One user's JSON values, under `user:<user id>:v<format version>:<collection>:<id>`.
- * The version is in the key, so no build overwrites the data of another format.
+ * Work has its format version there, so no build overwrites work in another format. The
+ * other collections always have 1, so that they stay readable after an upgrade.
  */
 export class UserStorage {
-  private readonly runExclusively = createSerialExecutor();
+  private readonly writeMutex = new Mutex();
   private isErased = false;
 
   private constructor(
     private readonly storage: KeyValueStorage,
     private readonly userPrefix: string,
+    private readonly workFormatVersion: number,
     private readonly initialKeys: readonly string[],
   ) {}
 
   static async openStorage(
     storage: KeyValueStorage,
     userId: string,
+    workFormatVersion: number,
   ): Promise<UserStorage> {
     const userPrefix = `user:${userId}:`;
     return new UserStorage(
       storage,
       userPrefix,
-      await listKeys(storage, userPrefix),
+      workFormatVersion,
+      await findKeys(storage, userPrefix),
     );
+  }
+
+  /** The keys that existed when the storage was opened. */
+  listKeys(collection: Collection): string[] {
+    const prefix = this.getKey(collection, "");
+    return this.initialKeys.filter((key) => key.startsWith(prefix));
   }
 
   /** Reads the entries that existed when the storage was opened. */
   async loadEntries(collection: Collection): Promise<StoredEntry[]> {
     const prefix = this.getKey(collection, "");
-    const keys = this.initialKeys.filter((key) => key.startsWith(prefix));
+    const keys = this.listKeys(collection);
     const entries: StoredEntry[] = [];
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
       const values = await this.readValues(
@@ -87,7 +101,7 @@ export class UserStorage {
       this.getKey(collection, id),
       JSON.stringify(value),
     ]);
-    await this.runExclusively(() => this.storage.multiSet(pairs));
+    await this.writeMutex.runExclusive(() => this.storage.multiSet(pairs));
   }
 
   removeEntries(collection: Collection, ids: string[]): Promise<void> {
@@ -96,20 +110,22 @@ export class UserStorage {
 
   async removeKeys(keys: string[]): Promise<void> {
     if (keys.length === 0 || this.isErased) return;
-    await this.runExclusively(() => this.storage.multiRemove(keys));
+    await this.writeMutex.runExclusive(() => this.storage.multiRemove(keys));
   }
 
   /** Removes every key of the user, and rejects any later write. */
   eraseAll(): Promise<void> {
     this.isErased = true;
-    return this.runExclusively(async () => {
-      const keys = await listKeys(this.storage, this.userPrefix);
+    return this.writeMutex.runExclusive(async () => {
+      const keys = await findKeys(this.storage, this.userPrefix);
       if (keys.length > 0) await this.storage.multiRemove(keys);
     });
   }
 
   private getKey(collection: Collection, id: string): string {
-    return `${this.userPrefix}v${STORAGE_FORMAT_VERSION}:${collection}:${id}`;
+    const isWork = WORK_COLLECTIONS.some((name) => name === collection);
+    const version = isWork ? this.workFormatVersion : 1;
+    return `${this.userPrefix}v${version}:${collection}:${id}`;
   }
 
   /** One bad key fails a whole multiGet on Android, so a failed batch is bisected. */
@@ -133,7 +149,7 @@ export class UserStorage {
   }
 }
 
-async function listKeys(
+async function findKeys(
   storage: KeyValueStorage,
   prefix: string,
 ): Promise<string[]> {

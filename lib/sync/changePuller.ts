@@ -4,7 +4,7 @@ import {
   CLOCK_OFFSET_TOLERANCE_MS,
   RETENTION_CHECK_INTERVAL_MS,
 } from "@/constants/sync";
-import { fetchChanges } from "@/lib/api/syncRequests";
+import { fetchChanges, InvalidSyncResponseError } from "@/lib/api/syncRequests";
 import type { Schemas } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 
@@ -30,7 +30,11 @@ export class ChangePuller {
         page.requires_full_sync
           ? this.restartFullSync()
           : this.storePage(page, requestedAtMs, priorNotFoundIds),
-      () => this.reportOffline(),
+      async (error: unknown) => {
+        if (error instanceof InvalidSyncResponseError)
+          await this.database.storeHoldAlerts(error.holdAlerts);
+        return this.reportOffline();
+      },
     );
   }
 
@@ -46,7 +50,7 @@ export class ChangePuller {
       .catch((error: unknown) =>
         console.warn("Cannot remove the stored cursor", error),
       );
-    // A server that rejects its own cursors must not be asked in a tight loop.
+    // A server that rejects its own cursors must not be polled in a tight loop.
     if (this.hasRestartedFullSync) return this.reportOffline();
     this.hasRestartedFullSync = true;
     return "has_more";

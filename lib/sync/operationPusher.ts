@@ -6,7 +6,10 @@ import {
   getRequestFailure,
   isTransientFailure,
 } from "@/lib/api/requestFailure";
-import { postOperations } from "@/lib/api/syncRequests";
+import {
+  InvalidSyncResponseError,
+  postOperations,
+} from "@/lib/api/syncRequests";
 import type { RequestFailure, SyncOperation } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { getRemainingDelayMs, getRetryDelayMs } from "@/lib/sync/backoff";
@@ -19,7 +22,7 @@ import type { SyncEvent } from "@/lib/sync/types";
 /** Sends the queue in order, and decides when to try again after a failure. */
 export class OperationPusher {
   private failureCount = 0;
-  /** After a failure, operations go one at a time until the server answers one. */
+  /** After a failure, the batch size is 1 until a push succeeds. */
   private batchSize = MAX_OPERATIONS_PER_BATCH;
   private readonly internalErrorCounts = new Map<string, number>();
 
@@ -70,8 +73,11 @@ export class OperationPusher {
         this.database.confirmed.applyChangeSet(response);
         return this.handleResults(response.results);
       },
-      (error: unknown) =>
-        this.handleFailure(operations, getRequestFailure(error)),
+      async (error: unknown) => {
+        if (error instanceof InvalidSyncResponseError)
+          await this.database.storeHoldAlerts(error.holdAlerts);
+        await this.handleFailure(operations, getRequestFailure(error));
+      },
     );
   }
 
@@ -99,7 +105,8 @@ export class OperationPusher {
       ]);
       return;
     }
-    // A rejected batch says nothing about any one operation, so each is tried at once.
+    // A rejected batch does not identify the invalid operation, so each is sent alone
+    // without a backoff.
     if (!isTransientFailure(failure)) return;
     this.database.queue.recordFailedAttempt(
       new Set(operations.map(({ id }) => id)),

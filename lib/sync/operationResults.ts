@@ -24,12 +24,17 @@ export async function storeOperationResults(
     // The user may have discarded the operation while it was in flight.
     const queued = queue.findOperation(id);
     if (!queued) continue;
-    if (result === "rejected") {
+    // An unknown result does not prove that the server has the operation, so it is kept.
+    if (result !== "ok" && result !== "conflict") {
       const queuedOperation: QueuedOperation = {
         ...queued,
         state: "rejected",
         attempts: queued.attempts + 1,
-        last_error: error,
+        last_error: error ?? {
+          code: "invalid_request",
+          message: `operation ${id} has result ${result}`,
+          fields: {},
+        },
       };
       rejected.push(queuedOperation);
       events.push({ type: "rejection", queuedOperation });

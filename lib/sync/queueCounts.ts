@@ -35,7 +35,7 @@ export function countUnsentItems(state: QueueState): number {
   );
 }
 
-/** Items that wait for the user: rejected by the server, or unreadable. */
+/** Items that need a user action: rejected by the server, or unreadable. */
 export function countRejectedItems(state: QueueState): number {
   const operations = state.queuedOperations.filter(
     (queued) => queued.state === "rejected",
@@ -44,7 +44,7 @@ export function countRejectedItems(state: QueueState): number {
   return countItems(operations, uploads) + state.unreadableOperationKeys.length;
 }
 
-/** Items that will be sent without the user's help. */
+/** Items that will be sent automatically. */
 export function countPendingItems(state: QueueState): number {
   return countUnsentItems(state) - countRejectedItems(state);
 }

@@ -3,7 +3,7 @@ import { PULL_INTERVAL_MS } from "@/constants/sync";
 interface TaskLoopOptions {
   signal: AbortSignal;
   runTask(): Promise<void>;
-  /** Asked after each run. With Infinity, the loop waits for `requestRun`. */
+  /** Called after each run. With Infinity, the loop waits for `requestRun`. */
   getDelayMs(): number;
 }
 
@@ -12,7 +12,7 @@ interface TaskLoop {
   requestRun(): Promise<void>;
 }
 
-/** Repeats a task, never twice at once. Requests during a run share the next run. */
+/** Repeats a task without overlapping runs. Requests during a run share the next run. */
 export function createTaskLoop({
   signal,
   runTask,

@@ -8,6 +8,7 @@ import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import { createRequiredTextSchema } from "@/lib/forms/fieldSchemas";
 import { listRecentValues } from "@/lib/forms/options";
 import type { UserSession } from "@/lib/session/types";
+import { normalizeConfirmationResult } from "@/lib/store/recordNormalization";
 import type { OfflineState } from "@/lib/store/types";
 import type { ServerConfirmationResult } from "@/lib/towing/confirmationState";
 
@@ -47,7 +48,7 @@ export async function confirmAssignment(
     );
     await session.storeNewerAssignment(response.assignment);
     return {
-      result: response.confirmation.result,
+      result: normalizeConfirmationResult(response.confirmation.result),
       changeSequence: response.assignment.change_sequence,
     };
   } catch (error) {

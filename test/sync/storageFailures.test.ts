@@ -1,4 +1,4 @@
-import { STORAGE_FORMAT_VERSION } from "@/constants/sync";
+import { WORK_FORMAT_VERSION } from "@/lib/store/workMigrations";
 import { countUnsentItems } from "@/lib/sync/queueCounts";
 import { buildAttemptCreation } from "@/test/support/operationInputs";
 import { captureWarnings, createSyncedPhone } from "@/test/support/TestPhone";
@@ -144,7 +144,7 @@ describe("when one key cannot be read", () => {
 test("data of a newer format survives a full sync, and its operations are reported", async () => {
   const { server, phone, agent, assignment } = await createSyncedPhone();
   const { storage } = phone.adapters;
-  const prefix = `user:${agent.id}:v${STORAGE_FORMAT_VERSION + 1}`;
+  const prefix = `user:${agent.id}:v${WORK_FORMAT_VERSION + 1}`;
   const newerKeys = [
     `${prefix}:operations:1`,
     `${prefix}:assignments:${assignment.id}`,

@@ -23,6 +23,8 @@ RELEASED_ASSIGNMENTS = {
     for path in ("/sync?since=0", "/archive/assignments")
     for assignment in RELEASED_RESPONSES["nora"][path]["assignments"]
 }
+AGENT_DEVICE_ID = "864fb319-ef2c-4c07-9949-ef6758ca7d2b"
+MANAGER_DEVICE_ID = "f731b9c4-33e2-4d19-b528-a670dbff594a"
 # A request or a migration may advance these.
 VOLATILE_FIELDS = {"change_sequence", "cursor", "last_sync_at", "server_time"}
 
@@ -89,6 +91,21 @@ def test_response_has_every_value_that_the_release_returned(
 
     assert response.status_code == 200, response.text
     assert_contains(response.json, RELEASED_RESPONSES[username][path], path)
+
+
+@pytest.mark.parametrize(
+    ("case_number", "expected_device_id", "expected_version"),
+    [("FX-103", AGENT_DEVICE_ID, 1), ("FX-108", MANAGER_DEVICE_ID, 0)],
+)
+def test_assignment_names_the_device_of_its_last_change(
+    upgraded_app, case_number, expected_device_id, expected_version
+):
+    assignment_id = RELEASED_ASSIGNMENTS[case_number]["id"]
+
+    assignment = sign_in(upgraded_app, "nora").get(f"/assignments/{assignment_id}").json
+
+    assert assignment["updated_by_device_id"] == expected_device_id
+    assert assignment["previous_author_version"] == expected_version
 
 
 def test_every_photo_file_is_served_unchanged(upgraded_app):

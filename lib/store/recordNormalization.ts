@@ -1,0 +1,230 @@
+/**
+ * Makes a record from an older cache or a newer server satisfy this build's types. An
+ * absent field gets its default. An unknown enum value is replaced by a safe one, and a
+ * child record that has no meaning without it is omitted.
+ */
+import { getJsonObjects } from "@/lib/api/jsonShape";
+import type {
+  Assignment,
+  AssignmentConfirmation,
+  Company,
+  ConditionReport,
+  HoldAlert,
+  Photo,
+  RunList,
+  User,
+} from "@/lib/api/types";
+import { createEmptyChildRecords } from "@/lib/store/pending/childOperations";
+
+/** A list that lacks a value of the generated type fails to compile where it is used. */
+const ENUMS = {
+  alertReason: ["on_hold", "closed", "deleted", "reassigned"],
+  assetType: ["car", "truck", "motorcycle", "boat", "equipment", "other"],
+  attemptResult: [
+    "no_contact",
+    "asset_not_present",
+    "asset_located",
+    "refused",
+    "other",
+  ],
+  captureSource: ["camera", "gallery"],
+  closeReason: [
+    "cancelled_by_client",
+    "paid",
+    "bankruptcy",
+    "not_found",
+    "other",
+  ],
+  confirmationMethod: ["server", "phone"],
+  confirmationResult: [
+    "active",
+    "on_hold",
+    "closed",
+    "recovered",
+    "reassigned",
+  ],
+  noteKind: [
+    "conflict",
+    "field_edit",
+    "reassignment",
+    "deleted_attempt",
+    "rejected_recovery",
+    "former_agent_operation",
+    "restored_assignment",
+    "late_tow_event",
+  ],
+  photoType: ["asset", "signature"],
+  reportState: ["draft", "submitted"],
+  severity: ["minor", "moderate", "severe"],
+  signerRole: ["agent", "debtor", "tow_driver", "storage_lot"],
+  status: ["Open", "Located", "Recovered", "OnHold", "Closed"],
+  towEventType: ["hooked", "released"],
+  uploadState: ["queued", "uploading", "done", "failed"],
+  userRole: ["agent", "manager"],
+  vinMethod: ["scanned", "typed"],
+} as const;
+
+/**
+ * A cache in another format may lack what its build ignored, so a full sync replaces it.
+ * Raise `version` for a new table, or a new field whose default is not its real value.
+ */
+export const CACHE_FORMAT = {
+  version: 2,
+  enums: ENUMS,
+  child_records: createEmptyChildRecords(),
+};
+
+/** Requires a default for each nullable field of `Row`. */
+type FieldDefaults<Row> = Partial<Row> & {
+  [Name in keyof Row as null extends Row[Name] ? Name : never]: Row[Name];
+};
+
+function applyDefaults<Row>(
+  record: Row,
+  defaults: FieldDefaults<NoInfer<Row>>,
+): Row {
+  return { ...defaults, ...record };
+}
+
+function isKnown<Value>(
+  value: NoInfer<Value>,
+  knownValues: readonly Value[],
+): boolean {
+  return knownValues.includes(value);
+}
+
+function replaceUnknown<Value>(
+  value: NoInfer<Value>,
+  knownValues: readonly Value[],
+  fallback: NoInfer<Value>,
+): Value {
+  return isKnown(value, knownValues) ? value : fallback;
+}
+
+function applyAssignmentDefaults(record: Assignment): Assignment {
+  const childLists = Object.entries(CACHE_FORMAT.child_records)
+    .filter(([, emptyValue]) => Array.isArray(emptyValue))
+    .map(([name]) => [name, getJsonObjects(Reflect.get(record, name))]);
+  return applyDefaults<Assignment>(
+    { ...record, ...Object.fromEntries(childLists) },
+    {
+      ...createEmptyChildRecords(),
+      agent_id: null,
+      close_reason: null,
+      closed_at: null,
+      colour: null,
+      lat: null,
+      lng: null,
+      plate: null,
+      previous_author_version: 0,
+      serial_number: null,
+      updated_by_device_id: null,
+      vin: null,
+      year: null,
+      zip_lat: null,
+      zip_lng: null,
+    },
+  );
+}
+
+function normalizePhoto(photo: Photo): Photo {
+  return {
+    ...photo,
+    capture_source: replaceUnknown(
+      photo.capture_source,
+      ENUMS.captureSource,
+      "gallery",
+    ),
+    upload_state: replaceUnknown(
+      photo.upload_state,
+      ENUMS.uploadState,
+      photo.remote_id ? "done" : "queued",
+    ),
+  };
+}
+
+function normalizeReport(report: ConditionReport): ConditionReport {
+  return {
+    ...report,
+    damage_items: getJsonObjects(report.damage_items).map((item) => ({
+      ...item,
+      severity: replaceUnknown(item.severity, ENUMS.severity, "moderate"),
+    })),
+  };
+}
+
+/** An unknown status becomes OnHold, so that no screen offers to recover the asset. */
+export function normalizeAssignment(record: Assignment): Assignment {
+  const assignment = applyAssignmentDefaults(record);
+  const { status, asset_type, close_reason } = assignment;
+  return {
+    ...assignment,
+    status: replaceUnknown(status, ENUMS.status, "OnHold"),
+    asset_type: replaceUnknown(asset_type, ENUMS.assetType, "other"),
+    close_reason:
+      close_reason && replaceUnknown(close_reason, ENUMS.closeReason, "other"),
+    assignment_confirmations: assignment.assignment_confirmations.filter(
+      ({ method, result }) =>
+        isKnown(method, ENUMS.confirmationMethod) &&
+        isKnown(result, ENUMS.confirmationResult),
+    ),
+    attempts: assignment.attempts.map((attempt) => ({
+      ...attempt,
+      result: replaceUnknown(attempt.result, ENUMS.attemptResult, "other"),
+    })),
+    condition_reports: assignment.condition_reports
+      .filter(({ state }) => isKnown(state, ENUMS.reportState))
+      .map(normalizeReport),
+    photos: assignment.photos
+      .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
+      .map(normalizePhoto),
+    signatures: assignment.signatures.filter(({ signer_role }) =>
+      isKnown(signer_role, ENUMS.signerRole),
+    ),
+    status_events: assignment.status_events
+      .filter(({ to_status }) => isKnown(to_status, ENUMS.status))
+      .map((event) => ({
+        ...event,
+        from_status: replaceUnknown(event.from_status, ENUMS.status, "Open"),
+      })),
+    timeline_notes: assignment.timeline_notes.filter(({ kind }) =>
+      isKnown(kind, ENUMS.noteKind),
+    ),
+    tow_events: assignment.tow_events.filter(({ event_type }) =>
+      isKnown(event_type, ENUMS.towEventType),
+    ),
+    vin_verifications: assignment.vin_verifications.map((verification) => ({
+      ...verification,
+      method: replaceUnknown(verification.method, ENUMS.vinMethod, "typed"),
+    })),
+  };
+}
+
+export function normalizeConfirmationResult(
+  result: AssignmentConfirmation["result"],
+): AssignmentConfirmation["result"] {
+  return replaceUnknown(result, ENUMS.confirmationResult, "on_hold");
+}
+
+export function normalizeHoldAlert(alert: HoldAlert): HoldAlert {
+  return {
+    ...applyDefaults(alert, {
+      acknowledged_at: null,
+      plate: null,
+      sms_sent_at: null,
+    }),
+    reason: replaceUnknown(alert.reason, ENUMS.alertReason, "on_hold"),
+  };
+}
+
+export function normalizeRunList(runList: RunList): RunList {
+  return { ...runList, stops: getJsonObjects(runList.stops) };
+}
+
+export function normalizeUser(user: User): User {
+  return { ...user, role: replaceUnknown(user.role, ENUMS.userRole, "agent") };
+}
+
+export function normalizeCompany(company: Company): Company {
+  return applyDefaults(company, { office_phone: null, storage_lots: [] });
+}
