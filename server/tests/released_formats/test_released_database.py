@@ -2,6 +2,7 @@
 
 import json
 from io import BytesIO
+from operator import itemgetter
 
 import flask_migrate
 import pytest
@@ -27,6 +28,8 @@ AGENT_DEVICE_ID = "864fb319-ef2c-4c07-9949-ef6758ca7d2b"
 MANAGER_DEVICE_ID = "f731b9c4-33e2-4d19-b528-a670dbff594a"
 # A request or a migration may advance these.
 VOLATILE_FIELDS = {"change_sequence", "cursor", "last_sync_at", "server_time"}
+# A pull returns the records of these tables in no defined order.
+UNORDERED_LISTS = (".hold_alerts", ".run_lists", ".users", "since=0.assignments")
 
 
 @pytest.fixture(scope="module")
@@ -74,6 +77,9 @@ def assert_contains(actual, expected, path):
             assert_contains(actual[name], expected[name], f"{path}.{name}")
     elif isinstance(expected, list):
         assert len(actual) == len(expected), path
+        if path.endswith(UNORDERED_LISTS):
+            actual = sorted(actual, key=itemgetter("id"))
+            expected = sorted(expected, key=itemgetter("id"))
         for index, expected_item in enumerate(expected):
             assert_contains(actual[index], expected_item, f"{path}[{index}]")
     else:
