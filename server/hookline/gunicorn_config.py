@@ -3,6 +3,8 @@
 Command-line options, such as `--bind` and `--workers`, override these values.
 """
 
+from multiprocessing import forkserver
+
 from hookline.settings import Settings, load_settings
 
 wsgi_app = "hookline.wsgi:app"
@@ -21,3 +23,8 @@ control_socket_disable = True
 def on_starting(_arbiter: object) -> None:
     """Report invalid settings once, before any worker starts."""
     load_settings(Settings)
+
+
+def post_worker_init(_worker: object) -> None:
+    """Start the fork server now, so that no request waits for its imports."""
+    forkserver.ensure_running()

@@ -5,6 +5,7 @@ in production. Use `with app.app_context()` to read or change rows directly.
 """
 
 import gc
+import multiprocessing
 import operator
 from contextlib import ExitStack
 from datetime import UTC, datetime
@@ -18,6 +19,7 @@ from dev.server.message_senders import InMemoryMessageSender
 from dev.server.time_shift import shift_company_timestamps
 from hookline.accounts import passwords
 from hookline.app import create_app
+from hookline.blocking import PRELOADED_MODULES
 from hookline.database import db
 from hookline.jobs import get_celery_app
 from hookline.messaging.senders import MessageSenders, register_message_senders
@@ -30,6 +32,9 @@ from tests.support.factories import (
 from tests.support.settings import create_test_settings
 from tests.support.sockets import connect_websocket
 from tests.support.sync import create_assignment
+
+# Every child process runs the imports of the main script.
+multiprocessing.set_forkserver_preload([*PRELOADED_MODULES, "pytest"])
 
 
 def pytest_collection_finish():

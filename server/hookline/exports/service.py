@@ -7,8 +7,8 @@ from hookline import limits
 from hookline.access.visibility import select_visible_assignments
 from hookline.api.errors import ApiError
 from hookline.archive import select_archived_ids
-from hookline.blocking import run_in_child_process
-from hookline.database import db
+from hookline.blocking import SPREADSHEET_POOL, run_in_child_process
+from hookline.database import begin_transaction, db
 from hookline.exports.columns import EXPORT_COLUMNS
 from hookline.exports.schemas import AssignmentExportRequest
 from hookline.exports.workbook import build_workbook
@@ -50,6 +50,7 @@ def load_export_rows(
 
 
 def create_export(user: User, request: AssignmentExportRequest) -> bytes:
-    time_zone = ZoneInfo(db.session.get_one(Company, user.company_id).time_zone)
-    rows = load_export_rows(user, list_export_ids(user, request))
-    return run_in_child_process(build_workbook, rows, time_zone)
+    with begin_transaction():
+        time_zone = ZoneInfo(db.session.get_one(Company, user.company_id).time_zone)
+        rows = load_export_rows(user, list_export_ids(user, request))
+    return run_in_child_process(build_workbook, rows, time_zone, pool=SPREADSHEET_POOL)

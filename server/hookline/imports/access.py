@@ -25,9 +25,11 @@ def get_visible_import(
     if not is_record_id(import_id):
         raise NotFoundError("imports", import_id)
     statement = select_visible_imports(user).where(SpreadsheetImport.id == import_id)
-    spreadsheet_import = db.session.scalar(
-        statement.with_for_update() if for_update else statement
-    )
+    if for_update:
+        statement = statement.with_for_update().execution_options(
+            populate_existing=True
+        )
+    spreadsheet_import = db.session.scalar(statement)
     if spreadsheet_import is None:
         raise NotFoundError("imports", import_id)
     return spreadsheet_import

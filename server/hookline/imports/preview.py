@@ -7,7 +7,7 @@ from sqlalchemy import Select, delete, func, select
 
 from hookline import limits
 from hookline.api.errors import InvalidFieldsError
-from hookline.blocking import run_in_child_process
+from hookline.blocking import SPREADSHEET_POOL, run_in_child_process
 from hookline.database import begin_transaction, db
 from hookline.imports.access import get_visible_import
 from hookline.imports.duplicates import (
@@ -116,13 +116,20 @@ def create_preview(
 ) -> ImportPreviewResponse:
     """Replace the import's preview; the new one needs its own confirmation."""
     with begin_transaction():
-        spreadsheet_import = get_visible_import(user, import_id, for_update=True)
+        spreadsheet_import = get_visible_import(user, import_id)
         layout = get_sheet_layout(spreadsheet_import, request.sheet_index)
         validate_mapping(request, len(layout.columns))
         source_rows = load_source_rows(import_id, request.sheet_index)
-        preview_rows = run_in_child_process(
-            build_preview_rows, import_id, source_rows, layout, request
-        )
+    preview_rows = run_in_child_process(
+        build_preview_rows,
+        import_id,
+        source_rows,
+        layout,
+        request,
+        pool=SPREADSHEET_POOL,
+    )
+    with begin_transaction():
+        spreadsheet_import = get_visible_import(user, import_id, for_update=True)
         spreadsheet_import.preview_request = request.model_dump()
         spreadsheet_import.is_confirmed = False
         db.session.execute(delete(ImportPreviewRow).filter_by(import_id=import_id))

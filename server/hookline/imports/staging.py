@@ -11,7 +11,7 @@ from hookline.database import begin_transaction, db
 from hookline.imports.access import get_visible_import, select_visible_imports
 from hookline.imports.layout import describe_sheet
 from hookline.imports.reader.code_pages import CodePage
-from hookline.imports.reader.process import read_spreadsheet
+from hookline.imports.reader.file_format import read_spreadsheet
 from hookline.imports.reader.refusals import SpreadsheetRefusedError
 from hookline.imports.reader.sheets import SourceRow, enforce_row_limit
 from hookline.imports.schemas import ImportSheetLayout
@@ -48,6 +48,8 @@ def validate_layouts(layouts: Sequence[ImportSheetLayout]) -> None:
 def stage_file(
     user: User, content: bytes, code_page: CodePage | None
 ) -> SpreadsheetImport:
+    # Releases the connection that authentication used.
+    db.session.commit()
     sheets = [
         (sheet, describe_sheet(sheet)) for sheet in read_spreadsheet(content, code_page)
     ]

@@ -1,6 +1,8 @@
 """Validate, orient and resize JPEG images. All of it is CPU-bound."""
 
 import struct
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from hashlib import sha256
 from io import BytesIO
@@ -13,6 +15,8 @@ from hookline.api.errors import ApiError
 JPEG_QUALITY = 80
 THUMBNAIL_EDGE_PIXELS = 480
 DISPLAYABLE_MODES = ("RGB", "L")
+DCT_COEFFICIENT_BYTES = 2
+CODEC_OVERHEAD_BYTES = 32 * 1024 * 1024
 
 # ImageOps.exif_transpose also rewrites the other EXIF tags, and fails on invalid ones.
 TRANSPOSITIONS_BY_ORIENTATION = {
@@ -69,18 +73,36 @@ def resize_jpeg(
     icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
     scale = min(max_edge_pixels / max(image.size), 1)
     width, height = (max(round(edge * scale), 1) for edge in image.size)
-    # Lets the decoder skip the detail that the resize would discard.
-    image.draft(None, (width, height))
-    image = image.convert("RGB").resize((width, height))
-    if transposition is not None:
-        image = image.transpose(transposition)
     output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=True, icc_profile=icc_profile)
+    with detect_allocation_failure(image):
+        # Lets the decoder skip the detail that the resize would discard.
+        image.draft(None, (width, height))
+        image = image.convert("RGB").resize((width, height))
+        if transposition is not None:
+            image = image.transpose(transposition)
+        image.save(
+            output, "JPEG", quality=quality, optimize=True, icc_profile=icc_profile
+        )
     return output.getvalue()
 
 
+@contextmanager
+def detect_allocation_failure(image: Image.Image) -> Iterator[None]:
+    """Replace an OSError by MemoryError if libjpeg's buffers for `image` do not fit.
+
+    Pillow raises the same OSError for a failed allocation as for corrupt data.
+    """
+    sample_count = image.width * image.height * len(image.getbands())
+    try:
+        yield
+    except OSError:
+        # Reserves the memory without writing to it, or raises MemoryError.
+        bytes(sample_count * DCT_COEFFICIENT_BYTES + CODEC_OVERHEAD_BYTES)
+        raise
+
+
 def open_jpeg(content: bytes) -> Image.Image:
-    """Read the header only, and refuse too many pixels before any is decoded."""
+    """Read the header only, and reject too many pixels before any is decoded."""
     pixel_limit_reason = f"must have at most {limits.MAX_PHOTO_PIXEL_COUNT} pixels"
     try:
         image = Image.open(BytesIO(content), formats=["JPEG"])

@@ -2,7 +2,7 @@
 
 from hookline.access.visibility import get_authored_photo
 from hookline.api.errors import ApiError
-from hookline.blocking import run_in_thread_pool
+from hookline.blocking import PHOTO_POOL, run_in_child_process, run_in_thread_pool
 from hookline.changes.transaction import begin_company_transaction
 from hookline.database import begin_transaction
 from hookline.media.images import ProcessedImage, process_image
@@ -18,13 +18,12 @@ from hookline.models.columns import generate_id
 
 def store_photo_file(user: User, photo_id: str, content: bytes) -> str:
     """Return the photo's `remote_id`. A repeat gets that of the first upload."""
-    # Ending the transaction frees the database connection during the image work.
     with begin_transaction():
         photo = get_authored_photo(user, photo_id)
     if photo.remote_id is not None:
         return photo.remote_id
 
-    image = run_in_thread_pool(process_image, content)
+    image = run_in_child_process(process_image, content, pool=PHOTO_POOL)
     upload = PendingUpload(user.company_id, photo_id, remote_id=generate_id())
     with convert_storage_errors():
         begin_upload(upload)

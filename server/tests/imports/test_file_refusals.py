@@ -6,7 +6,9 @@ import pytest
 import xlsxwriter
 
 from hookline import limits
-from hookline.imports.reader import process
+from hookline.blocking import SPREADSHEET_POOL
+from hookline.imports.reader import file_format
+from tests.support.child_functions import block_forever, kill_own_process
 from tests.support.spreadsheets import (
     build_csv,
     build_xlsx,
@@ -107,7 +109,7 @@ def test_workbook_past_the_unpacked_limit_is_refused(manager_client):
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="only Linux enforces RLIMIT_AS")
-@pytest.mark.parametrize("coordinate", ["BZ1048576", "XFD1048576"])
+@pytest.mark.parametrize("coordinate", ["J1048576", "BZ1048576", "XFD1048576"])
 def test_distant_cell_does_not_exhaust_memory(manager_client, coordinate):
     workbook = create_workbook(Orders=create_rows(1))
     workbook["Orders"][coordinate] = "x"
@@ -128,11 +130,18 @@ def test_workbook_past_the_character_limit_is_refused(manager_client):
 
 
 def test_reader_is_stopped_at_its_timeout(manager_client, monkeypatch):
-    monkeypatch.setattr(process, "READER_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(SPREADSHEET_POOL, "timeout_seconds", 0)
+    monkeypatch.setattr(file_format, "read_sheets_or_reject", block_forever)
 
     refusal = get_refusal(manager_client, build_csv(create_rows(1)))
 
     assert refusal["cause"] == "sheet_too_large"
+
+
+def test_valid_file_gets_503_when_its_reader_is_killed(manager_client, monkeypatch):
+    monkeypatch.setattr(file_format, "read_sheets_or_reject", kill_own_process)
+
+    assert upload_file(manager_client, build_csv(create_rows(1))).status_code == 503
 
 
 @pytest.mark.parametrize("text", ["text", "[" * 5000], ids=["text", "nested JSON"])

@@ -1,4 +1,6 @@
 import struct
+import sys
+from functools import partial
 from hashlib import sha256
 
 import pytest
@@ -6,7 +8,12 @@ from PIL import ExifTags, Image, ImageOps
 
 from hookline import limits
 from hookline.database import db
+from hookline.media import upload
 from hookline.models.evidence import Photo
+from tests.support.child_functions import (
+    kill_own_process,
+    process_image_with_free_memory,
+)
 from tests.support.images import (
     create_jpeg,
     create_oriented_jpeg,
@@ -131,3 +138,21 @@ def test_too_many_bytes_are_rejected(agent_client, photo_id):
 
     assert response.status_code == 413
     assert response.json["code"] == "request_too_large"
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="only Linux enforces RLIMIT_DATA")
+def test_valid_photo_gets_503_when_libjpeg_cannot_allocate(
+    agent_client, photo_id, monkeypatch
+):
+    # Pillow's buffer takes 17 MB, and libjpeg's coefficients 101 MB.
+    content = create_jpeg((4096, 4096), progressive=True, subsampling=0)
+    process_image = partial(process_image_with_free_memory, 50_000_000)
+    monkeypatch.setattr(upload, "process_image", process_image)
+
+    assert upload_photo(agent_client, photo_id, content).status_code == 503
+
+
+def test_photo_gets_503_when_its_process_is_killed(agent_client, photo_id, monkeypatch):
+    monkeypatch.setattr(upload, "process_image", kill_own_process)
+
+    assert upload_photo(agent_client, photo_id, create_jpeg()).status_code == 503

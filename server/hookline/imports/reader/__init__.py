@@ -1,4 +1,1 @@
-"""Turn a file into rows of text, in a child process with limited memory and time.
-
-These modules import neither Flask nor pydantic, so that the process starts quickly.
-"""
+"""Convert a CSV or XLSX file to rows of text."""

@@ -1,9 +1,11 @@
 """Choose the reader from a file's content; its name and declared type are not used."""
 
-from collections.abc import Iterable
+import logging
 
+from hookline.blocking import SPREADSHEET_POOL, ResourceLimitError, run_in_child_process
+from hookline.imports.reader.csv_file import read_csv_sheet
 from hookline.imports.reader.refusals import SpreadsheetRefusedError
-from hookline.imports.reader.sheets import Sheet
+from hookline.imports.reader.sheets import Sheet, collect_sheets
 from hookline.imports.reader.xlsx_file import read_xlsx_sheets
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -12,18 +14,43 @@ PDF_SIGNATURE = b"%PDF-"
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 
+logger = logging.getLogger(__name__)
 
-def read_sheets(content: bytes, code_page: str | None) -> Iterable[Sheet]:
+
+def read_sheets(content: bytes, code_page: str | None) -> list[Sheet]:
     if content.startswith(ZIP_SIGNATURE):
-        return read_xlsx_sheets(content)
+        return collect_sheets(read_xlsx_sheets(content))
     if content.startswith(PDF_SIGNATURE):
         raise SpreadsheetRefusedError("pdf_file", "file is a PDF document")
     if content.startswith(OLE_SIGNATURE):
         if ENCRYPTED_STREAM_NAME in content:
             raise SpreadsheetRefusedError("password_protected", "file is encrypted")
         raise SpreadsheetRefusedError("legacy_xls", "file is in Office 97-2003 format")
+    return collect_sheets([read_csv_sheet(content, code_page)])
 
-    # Importing CleverCSV takes longer than reading a usual workbook.
-    from hookline.imports.reader.csv_file import read_csv_sheet
 
-    return [read_csv_sheet(content, code_page)]
+def read_sheets_or_reject(content: bytes, code_page: str | None) -> list[Sheet]:
+    try:
+        return read_sheets(content, code_page)
+    except (SpreadsheetRefusedError, MemoryError):
+        raise
+    # A Rust panic in calamine is not a subclass of Exception.
+    except BaseException as error:
+        logger.exception("spreadsheet reader failed")
+        message = f"file cannot be read: {type(error).__name__}"
+        raise SpreadsheetRefusedError("damaged_file", message) from error
+
+
+def read_spreadsheet(content: bytes, code_page: str | None) -> list[Sheet]:
+    """Read `content` in a child process with limited memory and time.
+
+    calamine allocates the whole rectangle between a sheet's first and last cell, so a
+    5 KB workbook can request gigabytes, and a failed allocation aborts the process.
+    """
+    try:
+        return run_in_child_process(
+            read_sheets_or_reject, content, code_page, pool=SPREADSHEET_POOL
+        )
+    except ResourceLimitError as error:
+        message = "reading exceeded the memory limit or the timeout"
+        raise SpreadsheetRefusedError("sheet_too_large", message) from error

@@ -32,7 +32,8 @@ class SpreadsheetRefusedError(Exception):
         limit: int | None = None,
         row_number: int | None = None,
     ) -> None:
-        super().__init__(message)
+        # Unpickling calls the constructor with these arguments.
+        super().__init__(cause, message)
         self.cause = cause
         self.message = message
         self.limit = limit

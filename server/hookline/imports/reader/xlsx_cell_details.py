@@ -10,6 +10,8 @@ from collections import defaultdict
 from dataclasses import dataclass, field
 from zipfile import ZipFile
 
+import openpyxl
+
 FORMULA_WITHOUT_RESULT_PATTERN = re.compile(rb"f>\s*(<v ?/>|<v></v>)?\s*</(\w+:)?c>")
 ZERO_PADDING_STYLE_PATTERN = re.compile(rb'formatCode="0[0\\ -]*0"')
 ZERO_PADDING_FORMAT_PATTERN = re.compile(r"0[0\\ -]*0")
@@ -53,9 +55,6 @@ def read_cell_details(content: bytes) -> defaultdict[str, CellDetails]:
     details_by_sheet: defaultdict[str, CellDetails] = defaultdict(CellDetails)
     if not has_cell_details(content):
         return details_by_sheet
-    # Importing openpyxl takes longer than reading a usual workbook without it.
-    import openpyxl
-
     for worksheet in openpyxl.load_workbook(io.BytesIO(content), read_only=True):
         details = details_by_sheet[worksheet.title]
         # The dimensions that a file declares can be wrong.

@@ -7,6 +7,8 @@ from typing import IO
 from xml.etree.ElementTree import iterparse
 from zipfile import ZipFile
 
+from openpyxl.reader.workbook import WorkbookParser
+
 HIDDEN_ATTRIBUTE_PATTERN = re.compile(rb"""hidden=["'](1|true)""")
 
 
@@ -35,9 +37,6 @@ def read_hidden_rows(content: bytes) -> defaultdict[str, set[int]]:
         ]
         if not candidate_paths:
             return row_numbers_by_sheet
-        # Importing openpyxl takes longer than reading a usual workbook without it.
-        from openpyxl.reader.workbook import WorkbookParser
-
         parser = WorkbookParser(archive, "xl/workbook.xml", keep_links=False)
         parser.parse()
         for sheet, relationship in parser.find_sheets():
