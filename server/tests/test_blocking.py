@@ -15,6 +15,7 @@ from hookline import blocking
 from hookline.api.errors import ServiceUnavailableError
 from hookline.blocking import (
     DOCUMENT_POOL,
+    PHOTO_POOL,
     SPREADSHEET_POOL,
     ProcessPool,
     ResourceLimitError,
@@ -31,6 +32,7 @@ from tests.support.factories import create_signed_in_client
 from tests.support.images import create_jpeg, upload_photo
 from tests.support.operations import build_hold, build_photo
 from tests.support.processes import wait_until
+from tests.support.spreadsheets import build_csv, create_rows, upload_file
 from tests.support.sync import create_assignment, push_accepted
 
 GEVENT_WORKER_PRELUDE = """
@@ -59,6 +61,13 @@ def app_context(migrated_app):
 @pytest.fixture
 def pool():
     return ProcessPool("fixture", process_count=1, queue_length=1, timeout_seconds=90)
+
+
+@pytest.fixture
+def photo_id(agent_client, assignment_id):
+    operation = build_photo(assignment_id)
+    push_accepted(agent_client, operation)
+    return operation["record_id"]
 
 
 @contextmanager
@@ -130,23 +139,29 @@ def test_child_is_terminated_at_its_timeout(app_context, pool):
     assert fork_server.children() == []
 
 
-def test_queued_call_is_rejected_at_the_queue_timeout(app_context, pool, monkeypatch):
-    monkeypatch.setattr(blocking, "QUEUE_TIMEOUT_SECONDS", 0)
-
-    with pool.reserve_process(), pytest.raises(ServiceUnavailableError):
-        run_in_child_process(os.getpid, pool=pool)
-
-
-def test_photo_is_stored_while_every_document_process_is_busy(
-    agent_client, assignment_id
-):
-    operation = build_photo(assignment_id)
-    push_accepted(agent_client, operation)
-
+def test_photo_is_stored_while_every_document_process_is_busy(agent_client, photo_id):
     with DOCUMENT_POOL.reserve_process(), DOCUMENT_POOL.reserve_process():
-        response = upload_photo(agent_client, operation["record_id"], create_jpeg())
+        response = upload_photo(agent_client, photo_id, create_jpeg())
 
     assert response.status_code == 200
+
+
+def test_one_photo_is_decoded_at_a_time(agent_client, photo_id, monkeypatch):
+    monkeypatch.setattr(blocking, "QUEUE_TIMEOUT_SECONDS", 0)
+
+    with PHOTO_POOL.reserve_process():
+        response = upload_photo(agent_client, photo_id, create_jpeg())
+
+    assert response.status_code == 503
+
+
+def test_one_spreadsheet_is_read_at_a_time(manager_client, monkeypatch):
+    monkeypatch.setattr(blocking, "QUEUE_TIMEOUT_SECONDS", 0)
+
+    with SPREADSHEET_POOL.reserve_process():
+        response = upload_file(manager_client, build_csv(create_rows(1)))
+
+    assert response.status_code == 503
 
 
 def test_full_export_queue_holds_no_connection_and_rejects_the_excess(

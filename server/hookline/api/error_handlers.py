@@ -46,8 +46,14 @@ def handle_database_error(error: OperationalError | PoolTimeoutError) -> Respons
     return handle_api_error(ServiceUnavailableError("the database"))
 
 
+def handle_memory_error(_error: MemoryError) -> Response:
+    current_app.logger.warning("memory allocation failed")
+    return handle_api_error(ServiceUnavailableError("memory"))
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(OperationalError, handle_database_error)
     app.register_error_handler(PoolTimeoutError, handle_database_error)
+    app.register_error_handler(MemoryError, handle_memory_error)

@@ -2,6 +2,7 @@ import struct
 import sys
 from functools import partial
 from hashlib import sha256
+from unittest.mock import Mock
 
 import pytest
 from PIL import ExifTags, Image, ImageOps
@@ -154,5 +155,13 @@ def test_valid_photo_gets_503_when_libjpeg_cannot_allocate(
 
 def test_photo_gets_503_when_its_process_is_killed(agent_client, photo_id, monkeypatch):
     monkeypatch.setattr(upload, "process_image", kill_own_process)
+
+    assert upload_photo(agent_client, photo_id, create_jpeg()).status_code == 503
+
+
+def test_photo_gets_503_when_the_worker_cannot_allocate(
+    agent_client, photo_id, monkeypatch
+):
+    monkeypatch.setattr(upload, "run_in_child_process", Mock(side_effect=MemoryError))
 
     assert upload_photo(agent_client, photo_id, create_jpeg()).status_code == 503
