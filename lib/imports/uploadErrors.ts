@@ -16,7 +16,7 @@ const COPY_ORDERS_TEXT =
   "Copy just the list into a new workbook and choose that.";
 const SPLIT_FILE_TEXT = "Split it into smaller files and import each one.";
 
-type SpreadsheetRejection = Schemas["SpreadsheetRefusalResponse"];
+type SpreadsheetRejection = Schemas["InvalidSpreadsheetResponse"];
 
 interface ErrorText {
   title: string;

@@ -5,8 +5,7 @@ from flask import Response, send_file
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.api.responses import describe_file_response
-from hookline.exports.schemas import AssignmentExportRequest
-from hookline.exports.service import create_export
+from hookline.exports.service import AssignmentExportRequest, create_export
 from hookline.exports.workbook import XLSX_MEDIA_TYPE
 
 blueprint = create_manager_blueprint("exports")

@@ -1,22 +1,30 @@
-"""Export the assignments that a user may see."""
+"""Export the assignments that are visible to a user."""
 
 from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
+from pydantic import Field
+
 from hookline import limits
 from hookline.access.visibility import select_visible_assignments
 from hookline.api.errors import ApiError
-from hookline.archive import select_archived_ids
+from hookline.api.schema_types import RecordId, RequestSchema
+from hookline.archive import ArchiveFilter, select_archived_ids
 from hookline.blocking import SPREADSHEET_POOL, run_in_child_process
 from hookline.database import begin_transaction, db
-from hookline.exports.columns import EXPORT_COLUMNS
-from hookline.exports.schemas import AssignmentExportRequest
-from hookline.exports.workbook import build_workbook
+from hookline.exports.workbook import EXPORT_COLUMNS, build_workbook
 from hookline.models.accounts import Company, User
 from hookline.models.assignments import Assignment
 
-# Between queries, a gevent worker serves its other requests.
+# A gevent worker can switch to other requests between queries.
 ROWS_PER_QUERY = 200
+
+
+class AssignmentExportRequest(RequestSchema):
+    assignment_ids: list[RecordId] = Field(max_length=limits.MAX_EXPORT_ROWS)
+    archive_filter: ArchiveFilter | None = Field(
+        default=None, description="Append every archived assignment that matches."
+    )
 
 
 def list_export_ids(user: User, request: AssignmentExportRequest) -> list[str]:

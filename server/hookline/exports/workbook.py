@@ -1,19 +1,89 @@
-"""Write rows of `EXPORT_COLUMNS` values as an XLSX workbook."""
+"""The exported columns and their XLSX form, with headers that the import recognizes."""
 
 import io
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
+from typing import get_args
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import func, select
+from sqlalchemy.sql import SQLColumnExpression
 from xlsxwriter import Workbook
 
-from hookline.exports.columns import EXPORT_COLUMNS
+from hookline.documents.formatting import format_enum
+from hookline.models.accounts import User
+from hookline.models.assignments import AssetType, Assignment, CloseReason
+from hookline.models.evidence import Attempt
+from hookline.models.towing import Recovery
+
+STATUS_LABELS = {"OnHold": "On hold"}
+ASSET_TYPE_LABELS = {value: format_enum(value) for value in get_args(AssetType)}
+CLOSE_REASON_LABELS = {
+    **{value: format_enum(value) for value in get_args(CloseReason)},
+    "cancelled_by_client": "Canceled by client",
+}
 
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#111111"}
 # Keeps a value such as =1+1 or 00123 as text after someone edits the cell, too.
 TEXT_FORMAT = {"quote_prefix": True}
 TIME_FORMAT = {"num_format": "mmm d, yyyy h:mm AM/PM"}
+
+
+@dataclass(frozen=True)
+class ExportColumn:
+    header: str
+    width_characters: int
+    expression: SQLColumnExpression[object]
+    labels: Mapping[str, str] = field(default_factory=dict)
+
+
+def select_child_value(
+    model: type[Attempt | Recovery], expression: SQLColumnExpression[object]
+) -> SQLColumnExpression[object]:
+    return (
+        select(expression)
+        .where(model.company_id == Assignment.company_id)
+        .where(model.assignment_id == Assignment.id)
+        .scalar_subquery()
+    )
+
+
+AGENT_NAME = (
+    select(User.display_name).where(User.id == Assignment.agent_id).scalar_subquery()
+)
+ATTEMPT_COUNT = select_child_value(Attempt, func.count(Attempt.id))
+LAST_ATTEMPT_TIME = select_child_value(Attempt, func.max(Attempt.at))
+RECOVERY_TIME = select_child_value(Recovery, Recovery.recovered_at)
+STORAGE_DESTINATION = select_child_value(Recovery, Recovery.storage_destination)
+
+EXPORT_COLUMNS = [
+    ExportColumn("Case number", 18, Assignment.case_number),
+    ExportColumn("Status", 11, Assignment.status, STATUS_LABELS),
+    ExportColumn("Client", 26, Assignment.client_name),
+    ExportColumn("Debtor", 24, Assignment.debtor_name),
+    ExportColumn("Address", 44, Assignment.address),
+    ExportColumn("Asset type", 13, Assignment.asset_type, ASSET_TYPE_LABELS),
+    ExportColumn("Year", 8, Assignment.year),
+    ExportColumn("Make", 15, Assignment.make),
+    ExportColumn("Model", 18, Assignment.model),
+    ExportColumn("Colour", 11, Assignment.colour),
+    ExportColumn("VIN", 22, Assignment.vin),
+    ExportColumn("Serial number", 17, Assignment.serial_number),
+    ExportColumn("Plate", 11, Assignment.plate),
+    ExportColumn("Agent", 20, AGENT_NAME),
+    ExportColumn("Created", 22, Assignment.created_at),
+    ExportColumn("Attempts", 12, ATTEMPT_COUNT),
+    ExportColumn("Last attempt", 22, LAST_ATTEMPT_TIME),
+    ExportColumn("Recovered", 22, RECOVERY_TIME),
+    ExportColumn("Storage destination", 28, STORAGE_DESTINATION),
+    ExportColumn("Closed", 22, Assignment.closed_at),
+    ExportColumn("Close reason", 20, Assignment.close_reason, CLOSE_REASON_LABELS),
+    ExportColumn("Latitude", 12, Assignment.lat),
+    ExportColumn("Longitude", 13, Assignment.lng),
+    ExportColumn("Notes", 60, Assignment.notes),
+]
 
 
 def build_workbook(rows: Sequence[Sequence[object]], time_zone: ZoneInfo) -> bytes:

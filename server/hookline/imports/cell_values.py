@@ -1,10 +1,11 @@
-"""Undo what spreadsheets do to a value, or report that it cannot be undone."""
+"""Normalize, validate, join and split the values of cells."""
 
 import re
+from collections.abc import Mapping
 
 from hookline import limits
-from hookline.imports.reader.sheets import UNCALCULATED_FORMULA
 from hookline.imports.schemas import IssueReason
+from hookline.imports.sheets import UNCALCULATED_FORMULA
 from hookline.models.assignments import AssetType
 from hookline.models.imports import ImportField
 
@@ -13,7 +14,7 @@ IDENTIFIER_FIELDS = {"case_number", "vin", "serial_number", "plate", "zip_code"}
 DATE_CONVERTIBLE_FIELDS = IDENTIFIER_FIELDS | {"model"}
 NAME_FIELDS = {"debtor_first_name", "debtor_last_name"}
 EMPTY_SYMBOLS = {"n/a", "-", "--", "—", "?", "\\n"}
-# Null and Na are also people's names, so these words stay in NAME_FIELDS.
+# Null and Na are valid personal names, so NAME_FIELDS keep these values.
 EMPTY_WORDS = {"na", "nan", "none", "null", "tbd", "unk", "unknown"}
 
 CELL_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|DIV/0!|[A-Z]+!|#{2,})")
@@ -27,7 +28,7 @@ TEXT_GUARD_PATTERN = re.compile(r"=\"(.*)\"|'(\d[\d-]*)")
 FORMATTED_INTEGER_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?")
 ACCOUNTING_NEGATIVE_PATTERN = re.compile(r"\(([\d.]+)\)|([\d.]+)-")
 ZIP_CODE_PATTERN = re.compile(r"(\d{3,5})(?:[- ]?(\d{4}))?")
-# The end of an address in a state whose ZIP codes start with 0, with that 0 missing.
+# Matches the state before a trailing ZIP code that has lost its leading zero.
 TRUNCATED_ZIP_CODE_PATTERN = re.compile(
     r"\b((?:CT|MA|ME|NH|NJ|RI|VT),? )(?=\d{4}(-\d{4})?$)", re.IGNORECASE
 )
@@ -52,6 +53,20 @@ ASSET_TYPES_BY_ALIAS = {
     for alias in aliases.split(", ")
 }
 
+YEAR_MAKE_MODEL_PATTERN = re.compile(
+    r"""
+    (?:'?(?P<year>\d{4}|\d{2})(?:[\s/,|-]+|$))?
+    (?P<make>
+        (?:alfa\ romeo|am\ general|arctic\ cat|aston\ martin|boston\ whaler|can\ am
+        |forest\ river|harley\ davidson|john\ deere|land\ rover|mercedes\ benz
+        |new\ holland|rolls\ royce|royal\ enfield|sea\ doo|sea\ ray|western\ star)\b
+        |[^\s/,|]*
+    )
+    [\s/,|-]*(?P<model>.*)
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
+
 
 def restore_zip_code(text: str) -> str:
     match = ZIP_CODE_PATTERN.fullmatch(text)
@@ -67,7 +82,7 @@ def normalize_coordinate(text: str) -> str:
 
 
 def expand_year(text: str) -> str:
-    """Expand two digits to the one year from MIN_YEAR on that ends in them."""
+    """Expand a two-digit year into the range MIN_YEAR to MIN_YEAR + 99."""
     if len(text) != 2 or not text.isdecimal():
         return text
     return str(limits.MIN_YEAR + (int(text) - limits.MIN_YEAR) % 100)
@@ -121,3 +136,37 @@ def find_value_issue(field: ImportField, text: str) -> IssueReason | None:
     if field == "status" and INACTIVE_STATUS_PATTERN.search(text.replace("_", " ")):
         return "inactive_status"
     return None
+
+
+def join_parts(separator: str, *parts: str | None) -> str:
+    return separator.join(filter(None, parts))
+
+
+def compose_debtor_name(values: Mapping[str, str]) -> str:
+    full_name = values.get("debtor_name", "")
+    last_name = values.get("debtor_last_name", "")
+    if re.search(rf"\b{re.escape(last_name)}(?!\w)", full_name, re.IGNORECASE):
+        return full_name
+    # With a "Surname" column, a "Name" column holds the first name.
+    first_name = values.get("debtor_first_name", full_name)
+    return join_parts(" ", first_name, values.get("debtor_middle_name"), last_name)
+
+
+def compose_address(values: Mapping[str, str]) -> str:
+    """Return "street, city, state ZIP", or "" when the street is missing."""
+    street = values.get("address")
+    if street is None:
+        return ""
+    region = join_parts(" ", values.get("state"), values.get("zip_code"))
+    locality = join_parts(", ", values.get("city"), region)
+    # Some lists repeat the end of a full address in columns of their own.
+    if "zip_code" in values and street.endswith(f" {values['zip_code']}"):
+        locality = ""
+    return join_parts(", ", street, values.get("address_line_2"), locality)
+
+
+def split_year_make_model(text: str) -> dict[str, str]:
+    match = YEAR_MAKE_MODEL_PATTERN.fullmatch(text)
+    if match is None:
+        return {"model": text}
+    return match.groupdict("") | {"year": expand_year(match["year"] or "")}

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped
 
 from hookline.access.visibility import select_visible_assignments
 from hookline.database import db
-from hookline.imports.issues import create_issue
+from hookline.imports.rows import create_issue
 from hookline.imports.schemas import ImportRowIssue
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment

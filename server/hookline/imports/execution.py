@@ -11,7 +11,6 @@ from hookline.assignments.schemas import AssignmentPayload
 from hookline.assignments.validation import validate_agent_id
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.database import begin_transaction, db
-from hookline.imports.access import get_visible_import
 from hookline.imports.duplicates import mark_existing_case_numbers
 from hookline.imports.mappings import save_mapping
 from hookline.imports.preview import (
@@ -20,6 +19,7 @@ from hookline.imports.preview import (
     select_preview_rows,
 )
 from hookline.imports.schemas import ImportCounts, ImportPreviewRequest
+from hookline.imports.staging import get_visible_import
 from hookline.models.accounts import User
 from hookline.models.columns import generate_id
 from hookline.models.imports import ImportPreviewRow

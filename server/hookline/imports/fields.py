@@ -1,4 +1,4 @@
-"""What a column can hold, and the headers under which lenders' lists name it."""
+"""Match column headers to import fields."""
 
 import re
 from collections.abc import Sequence
@@ -7,7 +7,7 @@ from hookline.models.imports import ImportField
 
 ColumnFields = list[ImportField | None]
 
-# Normalized headers, best first: of two columns for one field, the earlier alias wins.
+# In priority order: if two columns match one field, the earlier alias is mapped.
 HEADER_ALIASES: dict[ImportField, str] = {
     "case_number": "case, account, client account, loan, contract, order, assignment,"
     " reference, ref, file, customer account, lender account, client ref, id",

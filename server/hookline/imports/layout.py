@@ -5,13 +5,12 @@ from collections.abc import Sequence
 
 from hookline import limits
 from hookline.imports.fields import count_known_fields
-from hookline.imports.reader.code_pages import CodePageSamples
-from hookline.imports.reader.sheets import Sheet, SourceRow
 from hookline.imports.schemas import (
     CodePageAlternative,
     ImportColumn,
     ImportSheetLayout,
 )
+from hookline.imports.sheets import CodePageSamples, Sheet, SourceRow
 
 # An assignment needs a case number, a debtor and an address.
 MIN_COLUMN_COUNT = 3

@@ -70,7 +70,7 @@ def suggest_mapping(
         if column_key in fields_by_column_key
     }
     column_fields = suggest_column_fields(layout.get_headers(), saved_fields)
-    # Headers that several clients use do not tell whose list this is.
+    # A header digest that several clients share identifies none of them.
     if not client_name and len(mappings) == 1 and "client_name" not in column_fields:
         client_name = mappings[0].client_name
     return ImportMappingSuggestion(

@@ -9,14 +9,12 @@ from hookline import limits
 from hookline.api.errors import InvalidFieldsError
 from hookline.blocking import SPREADSHEET_POOL, run_in_child_process
 from hookline.database import begin_transaction, db
-from hookline.imports.access import get_visible_import
 from hookline.imports.duplicates import (
     mark_existing_case_numbers,
     mark_repeated_case_numbers,
 )
 from hookline.imports.fields import is_repeatable_field
-from hookline.imports.reader.sheets import SourceRow
-from hookline.imports.row_classification import classify_rows
+from hookline.imports.rows import classify_rows
 from hookline.imports.schemas import (
     ImportCounts,
     ImportPreviewRequest,
@@ -27,7 +25,12 @@ from hookline.imports.schemas import (
     ImportRowsResponse,
     ImportSheetLayout,
 )
-from hookline.imports.staging import insert_staged_rows, load_source_rows
+from hookline.imports.sheets import SourceRow
+from hookline.imports.staging import (
+    get_visible_import,
+    insert_staged_rows,
+    load_source_rows,
+)
 from hookline.models.accounts import User
 from hookline.models.imports import (
     ImportPreviewRow,

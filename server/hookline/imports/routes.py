@@ -8,11 +8,9 @@ from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
-from hookline.imports.access import get_visible_import
 from hookline.imports.execution import confirm_preview, import_next_batch
 from hookline.imports.mappings import describe_import
 from hookline.imports.preview import create_preview, load_preview_page
-from hookline.imports.reader.refusals import SpreadsheetRefusedError
 from hookline.imports.schemas import (
     ImportConfirmationRequest,
     ImportCounts,
@@ -24,9 +22,10 @@ from hookline.imports.schemas import (
     ImportRowsQuery,
     ImportRowsResponse,
     ImportUploadForm,
-    SpreadsheetRefusalResponse,
+    InvalidSpreadsheetResponse,
 )
-from hookline.imports.staging import discard_import, stage_file
+from hookline.imports.sheets import InvalidSpreadsheetError
+from hookline.imports.staging import discard_import, get_visible_import, stage_file
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
@@ -39,9 +38,9 @@ def set_upload_size_limit() -> None:
     request.max_content_length = limits.MAX_IMPORT_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
 
 
-@upload_blueprint.errorhandler(SpreadsheetRefusedError)
-def handle_refusal(error: SpreadsheetRefusedError) -> Response:
-    body = SpreadsheetRefusalResponse(
+@upload_blueprint.errorhandler(InvalidSpreadsheetError)
+def handle_invalid_spreadsheet(error: InvalidSpreadsheetError) -> Response:
+    body = InvalidSpreadsheetResponse(
         code="invalid_spreadsheet",
         message=error.message,
         fields={"file": error.cause},
@@ -56,13 +55,13 @@ def handle_refusal(error: SpreadsheetRefusedError) -> Response:
 def handle_oversized_upload(error: RequestEntityTooLarge) -> Response:
     limit = limits.MAX_IMPORT_FILE_BYTES
     message = f"file must be at most {limit} bytes"
-    return handle_refusal(
-        SpreadsheetRefusedError("file_too_large", message, limit=limit)
+    return handle_invalid_spreadsheet(
+        InvalidSpreadsheetError("file_too_large", message, limit=limit)
     )
 
 
 @upload_blueprint.post(
-    "/imports", responses={201: ImportFileResponse, 400: SpreadsheetRefusalResponse}
+    "/imports", responses={201: ImportFileResponse, 400: InvalidSpreadsheetResponse}
 )
 def upload_spreadsheet(form: ImportUploadForm) -> Response:
     """Stage a CSV or XLSX file, and return its columns with a suggested mapping."""

@@ -13,8 +13,7 @@ from hookline.api.schema_types import (
     UploadedFile,
 )
 from hookline.imports.fields import ColumnFields
-from hookline.imports.reader.code_pages import CodePage
-from hookline.imports.reader.refusals import RefusalCause
+from hookline.imports.sheets import CodePage, RejectionCause
 from hookline.models.assignments import AssetType
 from hookline.models.imports import ImportField, RowOutcome
 
@@ -48,10 +47,10 @@ IssueReason = Literal[
 ]
 
 
-class SpreadsheetRefusalResponse(ErrorResponse):
-    """`limit` is the limit that the file passed; `row_number` is where it broke."""
+class InvalidSpreadsheetResponse(ErrorResponse):
+    """`limit` is the exceeded limit; `row_number` is the row that failed to parse."""
 
-    cause: RefusalCause
+    cause: RejectionCause
     limit: int | None
     row_number: int | None
 

@@ -1,20 +1,24 @@
-"""Keep an uploaded file's rows in the database between requests, for a limited time."""
+"""Store an uploaded file's rows until they expire. Only the uploader can read them."""
 
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import Select, delete, insert, select
 
 from hookline import limits
+from hookline.api.errors import NotFoundError
+from hookline.api.schema_types import is_record_id
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
-from hookline.imports.access import get_visible_import, select_visible_imports
 from hookline.imports.layout import describe_sheet
-from hookline.imports.reader.code_pages import CodePage
-from hookline.imports.reader.file_format import read_spreadsheet
-from hookline.imports.reader.refusals import SpreadsheetRefusedError
-from hookline.imports.reader.sheets import SourceRow, enforce_row_limit
+from hookline.imports.reader import read_spreadsheet
 from hookline.imports.schemas import ImportSheetLayout
+from hookline.imports.sheets import (
+    CodePage,
+    InvalidSpreadsheetError,
+    SourceRow,
+    enforce_row_limit,
+)
 from hookline.models.accounts import User
 from hookline.models.imports import (
     ImportSourceRow,
@@ -27,8 +31,33 @@ IMPORT_LIFETIME = timedelta(hours=12)
 MAX_STAGED_IMPORTS_PER_USER = 5
 
 
+def select_visible_imports(user: User) -> Select[SpreadsheetImport]:
+    return select(SpreadsheetImport).where(
+        SpreadsheetImport.company_id == user.company_id,
+        SpreadsheetImport.created_by == user.id,
+        SpreadsheetImport.expires_at > get_current_time(),
+    )
+
+
+def get_visible_import(
+    user: User, import_id: str, *, for_update: bool = False
+) -> SpreadsheetImport:
+    """`for_update` serializes concurrent changes to one import."""
+    if not is_record_id(import_id):
+        raise NotFoundError("imports", import_id)
+    statement = select_visible_imports(user).where(SpreadsheetImport.id == import_id)
+    if for_update:
+        statement = statement.with_for_update().execution_options(
+            populate_existing=True
+        )
+    spreadsheet_import = db.session.scalar(statement)
+    if spreadsheet_import is None:
+        raise NotFoundError("imports", import_id)
+    return spreadsheet_import
+
+
 def insert_staged_rows(model: type[StagedRow], rows: Sequence[JsonObject]) -> None:
-    """Insert in batches, between which a gevent worker serves its other requests."""
+    """Insert in batches, so that a gevent worker can switch to other requests."""
     for start in range(0, len(rows), limits.IMPORT_BATCH_SIZE):
         db.session.connection().execute(
             insert(model),
@@ -38,10 +67,10 @@ def insert_staged_rows(model: type[StagedRow], rows: Sequence[JsonObject]) -> No
 
 def validate_layouts(layouts: Sequence[ImportSheetLayout]) -> None:
     if not layouts:
-        raise SpreadsheetRefusedError("no_header", "no sheet has a header row")
+        raise InvalidSpreadsheetError("no_header", "no sheet has a header row")
     row_count = sum(layout.row_count for layout in layouts)
     if row_count == 0:
-        raise SpreadsheetRefusedError("no_data_rows", "no row follows the header")
+        raise InvalidSpreadsheetError("no_data_rows", "no row follows the header")
     enforce_row_limit(row_count)
 
 

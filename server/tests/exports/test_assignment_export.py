@@ -191,7 +191,7 @@ def test_agent_cannot_export(agent_client):
     assert request_export(agent_client, [generate_id()]).status_code == 403
 
 
-def test_id_count_over_the_limit_is_refused(manager_client):
+def test_id_count_over_the_limit_is_rejected(manager_client):
     id_count = limits.MAX_EXPORT_ROWS + 1
 
     response = request_export(manager_client, [generate_id()] * id_count)
@@ -227,7 +227,7 @@ def test_archive_of_another_company_has_no_rows(
     assert export_rows(foreign_manager_client, [], archive_filter={}) == []
 
 
-def test_archive_over_the_row_limit_is_refused(
+def test_archive_over_the_row_limit_is_rejected(
     app, monkeypatch, manager_client, assignment_ids
 ):
     monkeypatch.setattr(limits, "MAX_EXPORT_ROWS", 2)

@@ -60,7 +60,7 @@ def test_unambiguous_file_has_no_samples(manager_client, encoding, debtor_name):
     assert sheet["non_ascii_words"] == sheet["code_page_alternatives"] == []
 
 
-def test_code_page_that_cannot_decode_the_file_is_refused(manager_client):
+def test_code_page_that_cannot_decode_the_file_is_rejected(manager_client):
     content = build_debtor_csv("Müller", "cp850")
 
     response = upload_file(manager_client, content, code_page="cp1252")
@@ -68,7 +68,7 @@ def test_code_page_that_cannot_decode_the_file_is_refused(manager_client):
     assert (response.status_code, response.json["cause"]) == (400, "wrong_code_page")
 
 
-def test_unknown_code_page_is_refused(manager_client):
+def test_unknown_code_page_is_rejected(manager_client):
     content = build_debtor_csv("Ruiz", "ascii")
 
     response = upload_file(manager_client, content, code_page="zlib")

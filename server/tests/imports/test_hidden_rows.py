@@ -3,7 +3,7 @@ import io
 import pytest
 import xlsxwriter
 
-from hookline.imports.reader.xlsx_hidden_rows import read_hidden_row_numbers
+from hookline.imports.xlsx_file import read_hidden_row_numbers
 from tests.support.spreadsheets import (
     ImportDriver,
     create_rows,

@@ -143,7 +143,7 @@ def test_chosen_agent_pulls_the_assignments(manager_client, agent, agent_client)
     ]
 
 
-def test_agent_of_another_company_is_refused(app, manager_client):
+def test_agent_of_another_company_is_rejected(app, manager_client):
     foreign_agent = create_user_fixture(app, create_company_fixture(app))
 
     response = preview_rows(manager_client, 1).request_confirmation(foreign_agent.id)

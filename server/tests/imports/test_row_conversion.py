@@ -1,9 +1,9 @@
 import pytest
 
 from hookline.imports.fields import suggest_column_fields
-from hookline.imports.reader.sheets import normalize_cell
-from hookline.imports.row_conversion import convert_row
+from hookline.imports.rows import convert_row
 from hookline.imports.schemas import ImportPreviewRequest
+from hookline.imports.sheets import normalize_cell
 from tests.support.spreadsheets import PREVIEW_DEFAULTS, create_single_row_table
 
 SPLIT_ADDRESS = {"Address": "9 Oak St", "City": "Boston", "State": "ma"}

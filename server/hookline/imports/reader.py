@@ -1,12 +1,11 @@
-"""Choose the reader from a file's content; its name and declared type are not used."""
+"""Select the reader by a file's content, ignoring its name and declared type."""
 
 import logging
 
 from hookline.blocking import SPREADSHEET_POOL, ResourceLimitError, run_in_child_process
-from hookline.imports.reader.csv_file import read_csv_sheet
-from hookline.imports.reader.refusals import SpreadsheetRefusedError
-from hookline.imports.reader.sheets import Sheet, collect_sheets
-from hookline.imports.reader.xlsx_file import read_xlsx_sheets
+from hookline.imports.csv_file import read_csv_sheet
+from hookline.imports.sheets import InvalidSpreadsheetError, Sheet, collect_sheets
+from hookline.imports.xlsx_file import read_xlsx_sheets
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 PDF_SIGNATURE = b"%PDF-"
@@ -21,24 +20,24 @@ def read_sheets(content: bytes, code_page: str | None) -> list[Sheet]:
     if content.startswith(ZIP_SIGNATURE):
         return collect_sheets(read_xlsx_sheets(content))
     if content.startswith(PDF_SIGNATURE):
-        raise SpreadsheetRefusedError("pdf_file", "file is a PDF document")
+        raise InvalidSpreadsheetError("pdf_file", "file is a PDF document")
     if content.startswith(OLE_SIGNATURE):
         if ENCRYPTED_STREAM_NAME in content:
-            raise SpreadsheetRefusedError("password_protected", "file is encrypted")
-        raise SpreadsheetRefusedError("legacy_xls", "file is in Office 97-2003 format")
+            raise InvalidSpreadsheetError("password_protected", "file is encrypted")
+        raise InvalidSpreadsheetError("legacy_xls", "file is in Office 97-2003 format")
     return collect_sheets([read_csv_sheet(content, code_page)])
 
 
 def read_sheets_or_reject(content: bytes, code_page: str | None) -> list[Sheet]:
     try:
         return read_sheets(content, code_page)
-    except (SpreadsheetRefusedError, MemoryError):
+    except (InvalidSpreadsheetError, MemoryError):
         raise
     # A Rust panic in calamine is not a subclass of Exception.
     except BaseException as error:
         logger.exception("spreadsheet reader failed")
         message = f"file cannot be read: {type(error).__name__}"
-        raise SpreadsheetRefusedError("damaged_file", message) from error
+        raise InvalidSpreadsheetError("damaged_file", message) from error
 
 
 def read_spreadsheet(content: bytes, code_page: str | None) -> list[Sheet]:
@@ -53,4 +52,4 @@ def read_spreadsheet(content: bytes, code_page: str | None) -> list[Sheet]:
         )
     except ResourceLimitError as error:
         message = "reading exceeded the memory limit or the timeout"
-        raise SpreadsheetRefusedError("sheet_too_large", message) from error
+        raise InvalidSpreadsheetError("sheet_too_large", message) from error

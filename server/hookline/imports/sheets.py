@@ -1,15 +1,36 @@
-"""The form in which both file formats are read: sheets of numbered text rows."""
+"""The result of reading either file format: sheets of text rows, or a rejection."""
 
 import re
 import unicodedata
 from collections.abc import Iterable, Iterator
-from typing import NamedTuple
+from typing import Literal, NamedTuple
 
 from hookline import limits
-from hookline.imports.reader.code_pages import CodePageSamples
-from hookline.imports.reader.refusals import SpreadsheetRefusedError, enforce_limit
 
-# Stands for a formula that has no saved result, in the style of an Excel error value.
+CodePage = Literal[
+    "cp1252", "mac_roman", "cp850", "cp1250", "cp1251", "cp1253", "cp1254"
+]
+RejectionCause = Literal[
+    "damaged_file",
+    "empty_file",
+    "file_too_large",
+    "legacy_xls",
+    "malformed_csv",
+    "no_data_rows",
+    "no_header",
+    "password_protected",
+    "pdf_file",
+    "sheet_too_large",
+    "too_many_columns",
+    "too_many_rows",
+    "too_many_sheets",
+    "unknown_delimiter",
+    "unpacked_too_large",
+    "unsupported_format",
+    "wrong_code_page",
+]
+
+# Placeholder for a formula without a cached result, formatted as an Excel error value.
 UNCALCULATED_FORMULA = "#FORMULA!"
 # Control characters other than whitespace, soft hyphens, and zero-width marks.
 INVISIBLE_CHARACTER_PATTERN = re.compile(
@@ -17,12 +38,40 @@ INVISIBLE_CHARACTER_PATTERN = re.compile(
 )
 
 
+class InvalidSpreadsheetError(Exception):
+    def __init__(
+        self,
+        cause: RejectionCause,
+        message: str,
+        *,
+        limit: int | None = None,
+        row_number: int | None = None,
+    ) -> None:
+        # Unpickling calls the constructor with these arguments.
+        super().__init__(cause, message)
+        self.cause = cause
+        self.message = message
+        self.limit = limit
+        self.row_number = row_number
+
+
+def enforce_limit(cause: RejectionCause, name: str, value: int, limit: int) -> None:
+    if value > limit:
+        message = f"{name} must be at most {limit}, got {value}"
+        raise InvalidSpreadsheetError(cause, message, limit=limit)
+
+
 class SourceRow(NamedTuple):
-    """`row_number` is the one that a spreadsheet program shows."""
+    """`row_number` is one-based, as in a spreadsheet program."""
 
     row_number: int
     cells: list[str]
     is_hidden: bool = False
+
+
+class CodePageSamples(NamedTuple):
+    decoded_words: list[str]
+    alternative_words: dict[CodePage, list[str]]
 
 
 class Sheet(NamedTuple):
@@ -69,7 +118,7 @@ def collect_sheets(sheets: Iterable[Sheet]) -> list[Sheet]:
             character_count += sum(map(len, row.cells))
             if character_count > limits.MAX_IMPORT_CHARACTERS:
                 message = f"cells exceed {limits.MAX_IMPORT_CHARACTERS} characters"
-                raise SpreadsheetRefusedError("sheet_too_large", message)
+                raise InvalidSpreadsheetError("sheet_too_large", message)
             # The exact count is checked later, when the header row is known.
             if len(rows) > limits.MAX_IMPORT_HEADER_SEARCH_ROWS:
                 row_count += 1
@@ -77,13 +126,13 @@ def collect_sheets(sheets: Iterable[Sheet]) -> list[Sheet]:
         if rows:
             collected_sheets.append(sheet._replace(rows=rows))
     if not collected_sheets:
-        raise SpreadsheetRefusedError("empty_file", "file has no cell with a value")
+        raise InvalidSpreadsheetError("empty_file", "file has no cell with a value")
     return collected_sheets
 
 
 def enforce_row_limit(row_count: int) -> None:
     if row_count > limits.MAX_IMPORT_ROWS:
-        raise SpreadsheetRefusedError(
+        raise InvalidSpreadsheetError(
             "too_many_rows",
             f"file has more than {limits.MAX_IMPORT_ROWS} data rows",
             limit=limits.MAX_IMPORT_ROWS,

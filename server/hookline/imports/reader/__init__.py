@@ -1,1 +1,0 @@
-"""Convert a CSV or XLSX file to rows of text."""
