@@ -1,3 +1,5 @@
+import isEqual from "fast-deep-equal";
+
 import type { UserSnapshot, Violation } from "@/test/simulation/oracle/types";
 import type { ServerView } from "@/test/simulation/ServerReader";
 
@@ -7,7 +9,7 @@ const AGGREGATE_TABLES = ["assignments", "runLists", "holdAlerts"] as const;
 
 function listDifferingIds(first: Records, second: Records) {
   return [...new Set([...first.keys(), ...second.keys()])].filter(
-    (id) => JSON.stringify(first.get(id)) !== JSON.stringify(second.get(id)),
+    (id) => !isEqual(first.get(id), second.get(id)),
   );
 }
 
