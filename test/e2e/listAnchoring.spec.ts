@@ -20,6 +20,8 @@ const test = base.extend<{ listPage: Page }>({
   },
 });
 
+test.use({ hasFakeClock: true });
+
 function getCard(page: Page, caseNumberPattern: string) {
   return page.getByRole("button", {
     name: new RegExp(`, ${caseNumberPattern},`),
@@ -48,12 +50,12 @@ test("an assignment added above the viewport moves no visible card", async ({
   await expect
     .poll(() => getLabelsAtCenter(page))
     .toContainEqual(expect.stringContaining("C-1"));
-  await page.waitForTimeout(SCROLL_END_DELAY_MS);
+  await page.clock.runFor(SCROLL_END_DELAY_MS);
   const expectedLabels = await getLabelsAtCenter(page);
 
   await manager.createAssignment({ case_number: "C-200" });
   await page.getByRole("radio", { name: "All 51" }).waitFor();
-  await page.waitForTimeout(SCROLL_END_DELAY_MS);
+  await page.clock.runFor(SCROLL_END_DELAY_MS);
 
   expect(await getLabelsAtCenter(page)).toEqual(expectedLabels);
 });
@@ -72,7 +74,7 @@ test("clearing a search returns to the top", async ({ listPage: page }) => {
   await page.getByRole("radio", { name: "All 1", exact: true }).waitFor();
 
   await page.getByRole("searchbox").clear();
-  await page.waitForTimeout(SCROLL_END_DELAY_MS);
+  await page.clock.runFor(SCROLL_END_DELAY_MS);
 
   await expect(page.getByTestId("assignment-list")).toHaveJSProperty(
     "scrollTop",

@@ -4,7 +4,12 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import axios from "axios";
 
-import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
+import {
+  expect,
+  submitSignIn,
+  test,
+  waitUntilSynced,
+} from "@/test/e2e/support/fixtures";
 import {
   chooseSpreadsheet,
   submitMapping,
@@ -46,7 +51,9 @@ test("a manager takes an empty company from a spreadsheet to a shared recovery r
 }) => {
   test.slow();
   const { users } = await createCompany({ users: [{ role: "manager" }] });
-  const { page } = await openPhone(users[0]!);
+  const { page } = await openPhone(null);
+  await submitSignIn(page, users[0]!);
+  await waitUntilSynced(page);
 
   const agent = await test.step("invite an agent", async () => {
     const email = `${randomUUID()}@example.com`;

@@ -30,7 +30,6 @@ async function createAssignment(page: Page, agentName: string) {
 }
 
 async function openAssignment(page: Page) {
-  await page.goto("/assignments");
   await page.getByRole("button", { name: CASE_NUMBER }).click();
 }
 
@@ -79,8 +78,9 @@ test("a recovery made offline survives a restart and reaches the manager", async
   test.slow();
   const { page: managerPage } = await openPhone(manager, "/assignments");
   await createAssignment(managerPage, agent.display_name);
+  await managerPage.goto("/assignments");
   await openAssignment(managerPage);
-  const { page, goOffline, goOnline } = await openPhone(agent);
+  const { page, goOffline, goOnline } = await openPhone(agent, "/assignments");
   await openAssignment(page);
 
   await goOffline();

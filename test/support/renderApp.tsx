@@ -8,7 +8,6 @@ import "@/app/_layout";
 import { AdaptersContext } from "@/context/AdaptersContext";
 import type { Schemas } from "@/lib/api/types";
 import type { Adapters } from "@/lib/device/adapters";
-import { createSessionManager } from "@/lib/session/sessionManager";
 import type { UserSession } from "@/lib/session/types";
 import {
   createInMemoryAdapters,
@@ -16,6 +15,7 @@ import {
 } from "@/test/support/createInMemoryAdapters";
 import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
 import { FakeNetwork } from "@/test/support/FakeNetwork";
+import { startSyncedSession } from "@/test/support/startSyncedSession";
 
 /** The first render also transforms and loads the screen's modules. */
 const FIRST_RENDER_TIMEOUT_MS = 100_000;
@@ -36,24 +36,6 @@ interface RenderAppOptions {
 }
 
 afterEach(() => jest.useRealTimers());
-
-async function startSyncedSession(
-  adapters: Adapters,
-  { username, password }: Schemas["LoginRequest"],
-) {
-  const sessionManager = createSessionManager(adapters);
-  const { data: login } = await sessionManager.publicApi.post("/auth/login", {
-    username,
-    password,
-  });
-  await sessionManager.startSession(login);
-  const state = sessionManager.store.getState();
-  if (state.status !== "signed_in") {
-    throw new Error(`expected status signed_in, got ${state.status}`);
-  }
-  await state.session.syncNow();
-  return { session: state.session, stopSession: sessionManager.dispose };
-}
 
 async function mountApp(
   adapters: Adapters,

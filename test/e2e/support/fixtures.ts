@@ -6,20 +6,27 @@ import {
 } from "@playwright/test";
 
 import accounts from "@/dev/accounts.json";
-import { API_URL_STORAGE_KEY } from "@/dev/preview/storageKeys";
+import {
+  API_URL_STORAGE_KEY,
+  TOKEN_STORAGE_KEY,
+} from "@/dev/preview/storageKeys";
 import type { Schemas } from "@/lib/api/types";
 import { interceptApiConnection } from "@/test/e2e/support/apiConnection";
+import { createInMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
 import { getRealServerUrl } from "@/test/support/realServer/devClient";
 import {
   createCompanyOnRealServer,
   signInCompany,
   type TestCompany,
 } from "@/test/support/realServer/testCompany";
+import { startSyncedSession } from "@/test/support/startSyncedSession";
 
 type Credentials = Schemas["LoginRequest"];
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
 interface Fixtures {
+  /** Enables `page.clock` on each phone. The clock still advances by itself. */
+  hasFakeClock: boolean;
   company: TestCompany;
   /** The first company of the development seed. Tests share it, so they only read it. */
   seededCompany: TestCompany;
@@ -27,7 +34,28 @@ interface Fixtures {
   openPhone(user: Credentials | null, path?: string): Promise<Phone>;
 }
 
-async function createPhone(browser: Browser) {
+/** The localStorage entries of a phone on which `user` has signed in and synced. */
+async function createSessionEntries(apiBaseUrl: string, user: Credentials) {
+  const adapters = createInMemorySyncAdapters({
+    apiBaseUrl,
+    httpAdapter: "http",
+  });
+  const { stopSession } = await startSyncedSession(adapters, user);
+  stopSession();
+  return [
+    { name: TOKEN_STORAGE_KEY, value: adapters.tokenStore.token! },
+    ...Array.from(adapters.storage.values, ([name, value]) => ({
+      name,
+      value,
+    })),
+  ];
+}
+
+async function createPhone(
+  browser: Browser,
+  user: Credentials | null,
+  hasFakeClock: boolean,
+) {
   const previewUrl = new URL(process.env.PREVIEW_URL!);
   const apiUrl = await getRealServerUrl();
   const context = await browser.newContext({
@@ -37,11 +65,15 @@ async function createPhone(browser: Browser) {
       origins: [
         {
           origin: previewUrl.origin,
-          localStorage: [{ name: API_URL_STORAGE_KEY, value: apiUrl }],
+          localStorage: [
+            { name: API_URL_STORAGE_KEY, value: apiUrl },
+            ...(user ? await createSessionEntries(apiUrl, user) : []),
+          ],
         },
       ],
     },
   });
+  if (hasFakeClock) await context.clock.install();
   // Leaves Metro's sockets unconnected, so that saving a file reloads no page.
   await context.routeWebSocket(
     (url) => url.host === previewUrl.host,
@@ -70,6 +102,8 @@ export async function waitUntilSynced(page: Page) {
 }
 
 export const test = base.extend<Fixtures>({
+  hasFakeClock: [false, { option: true }],
+
   company: async ({}, provideFixture) => {
     await provideFixture(await createCompanyOnRealServer());
   },
@@ -78,19 +112,15 @@ export const test = base.extend<Fixtures>({
     await provideFixture(await signInCompany(accounts.slice(0, 3)));
   },
 
-  openPhone: async ({ browser }, provideFixture) => {
+  openPhone: async ({ browser, hasFakeClock }, provideFixture) => {
     const phones: Phone[] = [];
     const uncaughtErrors: Error[] = [];
     await provideFixture(async (user, path = "/") => {
-      const phone = await createPhone(browser);
+      const phone = await createPhone(browser, user, hasFakeClock);
       phones.push(phone);
       phone.page.on("pageerror", (error) => uncaughtErrors.push(error));
-      if (user) {
-        await phone.page.goto("/");
-        await submitSignIn(phone.page, user);
-        await waitUntilSynced(phone.page);
-      }
-      if (!user || path !== "/") await phone.page.goto(path);
+      await phone.page.goto(path);
+      if (user && path === "/") await waitUntilSynced(phone.page);
       return phone;
     });
     await Promise.all(phones.map((phone) => phone.context.close()));

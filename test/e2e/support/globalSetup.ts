@@ -3,6 +3,7 @@ import { execFile } from "node:child_process";
 import { createServer } from "node:http";
 import { promisify } from "node:util";
 
+import type { FullConfig } from "@playwright/test";
 import sirv from "sirv";
 
 import { listenOnLoopback } from "@/test/support/listenOnLoopback";
@@ -12,18 +13,21 @@ async function serveStaticPreview() {
   await promisify(execFile)("npx", [
     "expo",
     "export",
+    "--no-minify",
+    "--platform=web",
+    "--output-dir=dist",
     "dev/preview",
-    "--platform",
-    "web",
   ]);
   const handleRequest = sirv("dev/preview/dist", { single: true });
   return listenOnLoopback(createServer(handleRequest).unref());
 }
 
-export default async function startServers() {
+export default async function startServers({ metadata }: FullConfig) {
   process.env.PREVIEW_URL ??= await serveStaticPreview();
   if (process.env.TEST_API_URL) return;
-  const { url, stopServer } = await startTemporaryServer({ isSeeded: true });
+  const { url, stopServer } = await startTemporaryServer({
+    isSeeded: metadata.isSeeded,
+  });
   process.env.TEST_API_URL = url;
   return stopServer;
 }

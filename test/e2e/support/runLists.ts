@@ -53,7 +53,7 @@ export async function dragStop(
   const from = (await handle.boundingBox())!;
   const to = (await getDragHandle(page, toPosition).boundingBox())!;
   await page.mouse.down();
-  // The lifted row is drawn larger.
+  // The dragged row is drawn larger.
   await test.expect
     .poll(async () => (await handle.boundingBox())!.x)
     .toBeGreaterThan(from.x);
