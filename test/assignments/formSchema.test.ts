@@ -13,7 +13,9 @@ import {
 
 jest.useFakeTimers();
 
-const NEXT_YEAR = new Date().getFullYear() + 1;
+jest.useFakeTimers({ now: new Date("2027-06-01") });
+
+const NEXT_YEAR = 2028;
 const assignment = createAssignmentFixture();
 const otherAssignment = createAssignmentFixture({ case_number: "AB-100" });
 const deactivatedAgent = createUserFixture({ active: false });

@@ -1,5 +1,3 @@
-import fc from "fast-check";
-
 import type { Assignment } from "@/lib/api/types";
 import {
   listRecentActivity,
@@ -8,6 +6,7 @@ import {
 import { buildTimeline } from "@/lib/timeline/buildTimeline";
 import { createBoardState } from "@/test/dispatch/boardState";
 import * as fixtures from "@/test/support/fixtures";
+import { fc } from "@/test/support/seededFastCheck";
 
 fc.configureGlobal({ seed: 1 });
 

@@ -1,10 +1,9 @@
-import fc from "fast-check";
-
 import { getDistanceMiles, getRouteMiles } from "@/lib/location/distance";
 import {
   optimizeRoute,
   orderByNearestNeighbour,
 } from "@/lib/routing/optimizeRoute";
+import { fc } from "@/test/support/seededFastCheck";
 
 fc.configureGlobal({ seed: 1 });
 
