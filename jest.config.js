@@ -9,6 +9,13 @@ const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist"],
 };
 
+// Published as plain CommonJS. Babel need not transform them.
+const PRECOMPILED_MODULE_PATTERNS = [
+  "/node_modules/expo-router/build/.*\\.js$",
+  "/node_modules/react-native-[^/]+/lib/commonjs/.*\\.js$",
+  "/node_modules/react-native/Libraries/Renderer/implementations/",
+];
+
 function createPhoneProject(displayName, preset, testDirectories) {
   // Jest accepts `watchPlugins` only outside a project.
   const { watchPlugins, ...projectOptions } = preset;
@@ -20,10 +27,18 @@ function createPhoneProject(displayName, preset, testDirectories) {
       (directory) => `<rootDir>/test/${directory}/**/*.test.tsx`,
     ),
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIASES },
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns,
+      ...PRECOMPILED_MODULE_PATTERNS,
+    ],
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpPhoneTests.ts"],
     clearMocks: true,
-    // React's scheduler stalls if a callback of these is dropped with the fake timers.
+    // Rendering reads these constantly, and a global lookup in the sandbox is slow.
+    sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
     fakeTimers: {
+      enableGlobally: true,
+      now: new Date("2027-01-08T21:30").getTime(),
+      // React's scheduler stalls if a callback of these is dropped with the fake timers.
       doNotFake: [
         "nextTick",
         "queueMicrotask",
@@ -37,7 +52,10 @@ function createPhoneProject(displayName, preset, testDirectories) {
 module.exports = {
   globalSetup: "<rootDir>/test/support/realServer/globalSetup.ts",
   globalTeardown: "<rootDir>/test/support/realServer/globalTeardown.ts",
-  testTimeout: 120_000,
+  // On a cold cache, the first test of a file also transforms the modules that it uses.
+  testTimeout: 300_000,
+  // The default leaves a core to the main process, which is idle.
+  maxWorkers: "100%",
   // A worker keeps the modules of every file that it ran, so it is restarted in time.
   workerIdleMemoryLimit: "1GB",
   projects: [

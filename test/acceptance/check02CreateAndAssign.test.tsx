@@ -3,14 +3,14 @@ import { screen, waitFor, within } from "@testing-library/react-native";
 import { fillAssignmentForm } from "@/test/support/assignmentForm";
 import { pullToRefresh } from "@/test/support/assignmentList";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 import { selectOption } from "@/test/support/selectOption";
 
 const VIN = "1HGCM82633A004352";
 
 test("an agent pulls to refresh and sees the manager's new assignment as Open", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   // Offline, the agent's phone cannot receive the assignment before the refresh.
   const agentPhone = await renderApp({
     server,

@@ -2,11 +2,11 @@ import { screen, within } from "@testing-library/react-native";
 
 import { fillAssignmentForm } from "@/test/support/assignmentForm";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 
 test("a VIN with the letter O blocks Save, with the error under its field", async () => {
-  const { server, manager } = await createCompanyOnRealServer();
+  const { server, manager } = await connectToRealServer();
   const phone = await renderApp({
     server,
     user: manager,

@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 import {
-  dropStop,
-  liftStop,
+  endStopDrag,
+  startStopDrag,
   waitForStopOrder,
 } from "@/test/support/runListScreen";
 
 test("stop 3 dragged to the top is first when the list is reopened, with positions 1 to 3", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const models = ["Accord", "Civic", "Pilot"];
   const [accord, civic, pilot] = await Promise.all(
     models.map((model) =>
@@ -34,8 +34,8 @@ test("stop 3 dragged to the top is first when the list is reopened, with positio
   await pressButton("Add 3 stops");
   await waitForStopOrder(models);
 
-  await liftStop(3);
-  dropStop(3, 1);
+  await startStopDrag(3);
+  endStopDrag(3, 1);
 
   await waitFor(async () =>
     expect((await agent.pullChanges()).run_lists[0]?.stops).toMatchObject([

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 import { takeGuidedPhotos } from "@/test/support/takeGuidedPhotos";
 
 const CAPTIONS = ["Front", "Rear", "Left side", "Right side"];
 
 test("photos and a draft report made offline are pending, then upload when the network returns", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   const phone = await renderApp({
     server,

@@ -2,11 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildPhotoCreation } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 
 test("with 3 photos and no submitted report, Mark Recovered is rejected and lists what is missing", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   await agent.pushOperations(
     Array.from({ length: 3 }, () => buildPhotoCreation(id)),

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { completeRecovery } from "@/test/support/completeRecovery";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 
 test("with 4 photos, a submitted report and a signature, Mark Recovered writes a Recovery and a StatusEvent", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   await renderApp({ server, user: agent, initialUrl: `/assignments/${id}` });
 

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 
 const EXPECTED_MESSAGE =
   "Updated by someone else; your change was saved as a note";
 
 test("notes changed offline during a hold end up on the timeline", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   const phone = await renderApp({
     server,

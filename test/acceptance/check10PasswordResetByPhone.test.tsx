@@ -3,14 +3,14 @@ import { screen } from "@testing-library/react-native";
 import { formatPhoneNumber } from "@/lib/format/text";
 import { fillFields } from "@/test/support/fillFields";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { waitForCode } from "@/test/support/realServer/waitForCode";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 import { selectOption } from "@/test/support/selectOption";
 import { submitSignIn } from "@/test/support/submitSignIn";
 
 test("after a reset by phone, only the new password signs in", async () => {
-  const { server, agent } = await createCompanyOnRealServer();
+  const { server, agent } = await connectToRealServer();
   const newPassword = `new-${agent.password}`;
   await renderApp({ server });
 

@@ -2,8 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Schemas } from "@/lib/api/types";
 import type { FakeNetwork } from "@/test/support/FakeNetwork";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { shiftTime } from "@/test/support/realServer/devClient";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 import { submitSignIn } from "@/test/support/submitSignIn";
 
@@ -23,7 +23,7 @@ async function expectRejection(
 }
 
 test("after 5 wrong passwords, sign-in is rejected for 15 minutes", async () => {
-  const { server, agent } = await createCompanyOnRealServer();
+  const { server, agent } = await connectToRealServer();
   const wrongCredentials = { ...agent, password: `wrong-${agent.password}` };
   const { network } = await renderApp({ server });
 

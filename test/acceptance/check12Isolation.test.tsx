@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 
 test("a link to another agent's assignment shows Not found", async () => {
-  const { server, manager, agent, otherAgent } =
-    await createCompanyOnRealServer();
+  const { server, manager, agent, otherAgent } = await connectToRealServer();
   const { id, case_number } = await manager.createAssignment({
     agent_id: agent.id,
   });

@@ -2,11 +2,11 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 
 test("a hold interrupts an agent in the middle of a report, and the typed input is kept", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   await renderApp({ server, user: agent, initialUrl: `/assignments/${id}` });
   await pressButton("Condition Report");

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { completeRecovery } from "@/test/support/completeRecovery";
 import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 
 const UPLOAD_TIMEOUT_MS = 30_000;
@@ -27,7 +27,7 @@ async function notifyPolice() {
 }
 
 test("an offline tow event on a held assignment reaches the manager flagged, with all its evidence", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   const initialUrl = `/assignments/${id}`;
   const phone = await renderApp({

@@ -4,7 +4,7 @@ import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fillFields } from "@/test/support/fillFields";
 import { findFieldText } from "@/test/support/findFieldText";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { waitForCode } from "@/test/support/realServer/waitForCode";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 import { selectOption } from "@/test/support/selectOption";
@@ -50,11 +50,10 @@ describe("Sign In", () => {
 });
 
 describe("Reset Password", () => {
-  async function renderCodeStep({ hasFakeTimers = false } = {}) {
+  async function renderCodeStep() {
     const phone = await renderApp({
       server: new FakeServer(),
       initialUrl: "/reset-password",
-      hasFakeTimers,
     });
     await fillFields({ "E-mail address": "unknown@example.com" });
     await pressButton("Send code");
@@ -94,7 +93,7 @@ describe("Reset Password", () => {
   });
 
   test("offers a new code after 30 seconds", async () => {
-    const { network } = await renderCodeStep({ hasFakeTimers: true });
+    const { network } = await renderCodeStep();
     expect(
       screen.getByRole("button", { name: /^Send a new code in/ }),
     ).toBeDisabled();
@@ -110,7 +109,7 @@ describe("Reset Password", () => {
 
 describe("Accept invitation", () => {
   async function renderWithInvitation() {
-    const { server, manager } = await createCompanyOnRealServer();
+    const { server, manager } = await connectToRealServer();
     const email = `invitee.${manager.email}`;
     await manager.api.post("/invitations", {
       display_name: "Noor Haddad",
@@ -149,7 +148,7 @@ describe("Accept invitation", () => {
 
 describe("Profile", () => {
   test("changes the password", async () => {
-    const { server, agent } = await createCompanyOnRealServer();
+    const { server, agent } = await connectToRealServer();
     await renderApp({ server, user: agent, initialUrl: "/profile" });
     await pressButton("Change password");
     await fillFields({
@@ -168,7 +167,7 @@ describe("Profile", () => {
   });
 
   test("reports a wrong current password under its field", async () => {
-    const { server, agent } = await createCompanyOnRealServer();
+    const { server, agent } = await connectToRealServer();
     await renderApp({ server, user: agent, initialUrl: "/change-password" });
     await fillFields({
       "Current password": "incorrect",

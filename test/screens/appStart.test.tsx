@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { FakeServer } from "@/test/fake-server/FakeServer";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
 
 function createCompanyOnFakeServer() {
@@ -35,7 +35,7 @@ test("a restart without a connection keeps the user signed in", async () => {
 
 test("an app resumed after 12 idle hours opens Sign In", async () => {
   const { server, agent } = createCompanyOnFakeServer();
-  const phone = await renderApp({ server, user: agent, hasFakeTimers: true });
+  const phone = await renderApp({ server, user: agent });
   jest.setSystemTime(Date.now() + 12 * 60 * 60 * 1000);
 
   await act(async () => phone.adapters.emitAppState(true));
@@ -44,7 +44,7 @@ test("an app resumed after 12 idle hours opens Sign In", async () => {
 });
 
 test("a photo left unsent by the last run reaches the real server", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   const photo = { assignment_id: id, taken_at: new Date().toISOString() };
   const phone = await renderApp({

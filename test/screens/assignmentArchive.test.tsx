@@ -10,9 +10,9 @@ import {
   buildAssignmentUpdate,
 } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { shiftTime } from "@/test/support/realServer/devClient";
 import { signInUser } from "@/test/support/realServer/signInUser";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
 import { renderApp } from "@/test/support/renderApp";
 
 const ARCHIVE_URL = "/archive/assignments";
@@ -20,7 +20,7 @@ const ARCHIVE_PAGE_SIZE = 25;
 
 /** C-1 belongs to the agent; the others have none. */
 async function createArchive(assignmentCount = 2) {
-  const company = await createCompanyOnRealServer();
+  const company = await connectToRealServer();
   const { manager, agent } = company;
   const creations = Array.from({ length: assignmentCount }, (_, index) =>
     buildAssignmentCreation({

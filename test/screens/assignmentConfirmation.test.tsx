@@ -22,7 +22,7 @@ test("one tap confirms the assignment for 15 minutes on a phone whose clock is a
 });
 
 test("a confirmation expires while the screen is open", async () => {
-  await renderAssignmentScreen("", { hasFakeTimers: true });
+  await renderAssignmentScreen("");
   await pressButton("Confirm order");
   await screen.findByText("Order is active");
 
@@ -109,9 +109,7 @@ describe("when only the confirmation gets through", () => {
 });
 
 test("a request that gets no response shows Not confirmed after the short timeout", async () => {
-  const { phone, assignmentId } = await renderAssignmentScreen("", {
-    hasFakeTimers: true,
-  });
+  const { phone, assignmentId } = await renderAssignmentScreen("", {});
   phone.network.interceptRequests(
     `/assignments/${assignmentId}/confirmations`,
     () => new Promise(() => {}),

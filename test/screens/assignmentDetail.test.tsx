@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import {

@@ -5,7 +5,7 @@ import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fillFields } from "@/test/support/fillFields";
 import { settleRequest } from "@/test/support/httpResponses";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 import { selectDrawerItem } from "@/test/support/selectDrawerItem";
 import { selectOption } from "@/test/support/selectOption";
@@ -22,7 +22,7 @@ async function renderEditedSettings() {
 }
 
 test("edited settings reach the server", async () => {
-  const { server, manager } = await createCompanyOnRealServer();
+  const { server, manager } = await connectToRealServer();
   const { company } = await manager.pullChanges();
   await updateCompany(manager.api, {
     ...company!,

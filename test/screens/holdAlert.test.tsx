@@ -77,7 +77,7 @@ test("one tap acknowledges a whole batch", async () => {
 });
 
 test("a tap that lands as the alert opens is ignored", async () => {
-  await renderHoldAlert({ hasFakeTimers: true });
+  await renderHoldAlert();
 
   fireEvent.press(screen.getByText("I understand"));
 
@@ -85,7 +85,7 @@ test("a tap that lands as the alert opens is ignored", async () => {
 });
 
 test("an alert that joins the batch disables the button again", async () => {
-  const { server, agent } = await renderHoldAlert({ hasFakeTimers: true });
+  const { server, agent } = await renderHoldAlert();
   await screen.findByRole("button", { name: "I understand", disabled: false });
 
   server.addHoldAlert(agent);

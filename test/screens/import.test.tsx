@@ -2,13 +2,13 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { MAX_IMPORT_FILE_BYTES } from "@/constants/limits";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 import { selectOption } from "@/test/support/selectOption";
 import { buildCleanCsv } from "@/test/support/spreadsheets";
 
 async function renderImport(content: BlobPart) {
-  const company = await createCompanyOnRealServer();
+  const company = await connectToRealServer();
   const phone = await renderApp({
     server: company.server,
     user: company.manager,

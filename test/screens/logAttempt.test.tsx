@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 
 import type { LocationResult } from "@/lib/device/adapters";
 import { LOCATION_TIMEOUT_MS } from "@/lib/location/position";
@@ -59,7 +59,6 @@ describe("Log Attempt", () => {
     const { phone } = await renderAssignmentScreen("/attempt", {
       locationResult: { status: "pending" },
       isOffline: true,
-      hasFakeTimers: true,
     });
     await screen.findByText("Finding your location…");
 
@@ -165,7 +164,6 @@ describe("location field", () => {
   test("becomes a text input when the lookup times out", async () => {
     await renderAssignmentScreen("/attempt", {
       locationResult: { status: "pending" },
-      hasFakeTimers: true,
     });
     await screen.findByText("Finding your location…");
 

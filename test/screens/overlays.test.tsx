@@ -10,8 +10,6 @@ import type { Toast } from "@/context/OverlayContext";
 import { useToast } from "@/hooks/useToast";
 import { spyOnHardwareBack } from "@/test/support/spyOnHardwareBack";
 
-beforeEach(() => jest.useFakeTimers());
-
 describe("Android's back button", () => {
   test("closes only the topmost sheet", async () => {
     const pressHardwareBack = spyOnHardwareBack();

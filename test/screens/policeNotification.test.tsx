@@ -61,7 +61,6 @@ test("a notification is still due after a close, and can be recorded", async () 
 test("a form opened before the call records the time of saving", async () => {
   const { waitForServerAssignment } = await renderAssignmentScreen("/police", {
     getOverrides: () => ({ tow_events }),
-    hasFakeTimers: true,
   });
   fireEvent.changeText(await screen.findByLabelText("Agency"), "Mesa Police");
   const savedAt = new Date(Date.now() + millisecondsInHour);

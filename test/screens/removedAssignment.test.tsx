@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { buildAssignmentDeletion } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
-import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { renderApp } from "@/test/support/renderApp";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 import { selectOption } from "@/test/support/selectOption";
@@ -70,7 +70,7 @@ test("an attempt typed before a reassignment is saved offline, then sent and kep
 });
 
 test("an attempt typed before a deletion restores the assignment on hold", async () => {
-  const { server, manager, agent } = await createCompanyOnRealServer();
+  const { server, manager, agent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   await renderApp({
     server,

@@ -43,7 +43,6 @@ async function renderScreen(
     server,
     user: users[role],
     initialUrl: path.replace("{id}", id).replace("{runListId}", runList.id),
-    hasFakeTimers: true,
     isOffline: hasQueuedPhoto,
     prepareSession: async (session) =>
       hasQueuedPhoto &&

@@ -8,8 +8,8 @@ import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import { pressButton } from "@/test/support/pressButton";
 import {
-  dropStop,
-  liftStop,
+  endStopDrag,
+  startStopDrag,
   renderRunList,
   waitForStopOrder,
 } from "@/test/support/runListScreen";
@@ -71,7 +71,6 @@ describe("a list", () => {
   test("syncs on pull to refresh", async () => {
     const { phone } = await renderRunList(STOPS, {
       isOffline: true,
-      hasFakeTimers: true,
     });
     await waitForStopOrder(INITIAL_ORDER);
     phone.network.isOffline = false;
@@ -224,9 +223,9 @@ describe("reordering", () => {
 
   test("a drop shows the new order before it is stored", async () => {
     await renderRunList(STOPS);
-    await liftStop(3);
+    await startStopDrag(3);
 
-    dropStop(3, 1);
+    endStopDrag(3, 1);
 
     expect(
       screen.getByLabelText(/^Stop 1, 2003 Honda Pilot/),
@@ -238,8 +237,8 @@ describe("reordering", () => {
     const warning = jest.spyOn(console, "warn").mockImplementation();
     phone.adapters.storage.isFull = true;
 
-    await liftStop(3);
-    dropStop(3, 1);
+    await startStopDrag(3);
+    endStopDrag(3, 1);
 
     expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
     await waitForStopOrder(INITIAL_ORDER);
@@ -248,7 +247,7 @@ describe("reordering", () => {
 
   test("a scroll that starts on a handle cancels the drag", async () => {
     const { server, manager, assignmentIds } = await renderRunList(STOPS);
-    await liftStop(3);
+    await startStopDrag(3);
 
     fireEvent(screen.getByLabelText(/^Stop 3/), "scrollBeginDrag", {
       nativeEvent: {},
@@ -262,14 +261,14 @@ describe("reordering", () => {
   test("a stop reassigned during a drag leaves only after the drop", async () => {
     const { server, manager, otherAgent, assignmentIds } =
       await renderRunList(STOPS);
-    await liftStop(3);
+    await startStopDrag(3);
 
     server.updateAssignment(manager, assignmentIds[0]!, {
       agent_id: otherAgent.id,
     });
     await acknowledgeHoldAlert();
     await waitForStopOrder(INITIAL_ORDER);
-    dropStop(3, 1);
+    endStopDrag(3, 1);
 
     await waitForStopOrder(["Pilot", "Civic"]);
   });

@@ -29,7 +29,7 @@ async function renderWithUnsentAttempt() {
   };
 }
 
-async function renderWithOpenForm({ hasFakeTimers = false } = {}) {
+async function renderWithOpenForm() {
   const server = new FakeServer();
   const company = server.createCompany();
   const assignmentPath = `/assignments/${server.addAssignment(company.agent).id}`;
@@ -37,7 +37,6 @@ async function renderWithOpenForm({ hasFakeTimers = false } = {}) {
     server,
     user: company.agent,
     initialUrl: assignmentPath,
-    hasFakeTimers,
   });
   await pressButton("Log Attempt");
   await fillFields({ Note: "Gate is locked" });
@@ -94,7 +93,7 @@ describe("after a 401", () => {
 });
 
 test("after the idle timeout, the same user returns to the form", async () => {
-  const { agent, phone } = await renderWithOpenForm({ hasFakeTimers: true });
+  const { agent, phone } = await renderWithOpenForm();
   jest.setSystemTime(Date.now() + SESSION_IDLE_TIMEOUT_MS);
   await act(async () => phone.adapters.emitAppState(true));
 

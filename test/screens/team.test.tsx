@@ -7,11 +7,9 @@ import { fillFields } from "@/test/support/fillFields";
 import { findFieldText } from "@/test/support/findFieldText";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import { pressButton } from "@/test/support/pressButton";
+import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
 import { shiftTime } from "@/test/support/realServer/devClient";
-import {
-  createCompanyOnRealServer,
-  type TestCompany,
-} from "@/test/support/realServer/testCompany";
+import type { TestCompany } from "@/test/support/realServer/testCompany";
 import { renderApp } from "@/test/support/renderApp";
 import { selectOption } from "@/test/support/selectOption";
 
@@ -25,7 +23,7 @@ const INVITEE = {
 let company: TestCompany;
 
 beforeEach(async () => {
-  company = await createCompanyOnRealServer();
+  company = await connectToRealServer();
 });
 
 function renderTeam({ isOffline = false } = {}) {

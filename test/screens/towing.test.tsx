@@ -58,7 +58,7 @@ test("a double tap records one tow event", async () => {
 });
 
 test("the second half of a double tap on Save attempt starts no tow", async () => {
-  await renderAssignmentScreen("", { hasFakeTimers: true });
+  await renderAssignmentScreen("");
   await screen.findByRole("button", { name: "On hook", disabled: false });
 
   await logAttempt("Asset located");
@@ -69,7 +69,6 @@ test("the second half of a double tap on Save attempt starts no tow", async () =
 test("without a GPS fix the tow event is saved with the time of the tap", async () => {
   const { waitForServerAssignment } = await renderAssignmentScreen("", {
     locationResult: { status: "pending" },
-    hasFakeTimers: true,
   });
 
   await pressButton("On hook");
@@ -95,9 +94,7 @@ test("a negative answer stops the tow event", async () => {
 });
 
 test("leaving before the request fails says that the tow event was not recorded", async () => {
-  const { phone, assignmentId } = await renderAssignmentScreen("", {
-    hasFakeTimers: true,
-  });
+  const { phone, assignmentId } = await renderAssignmentScreen("", {});
   phone.network.interceptRequests(
     `/assignments/${assignmentId}/confirmations`,
     () => new Promise(() => {}),
@@ -125,7 +122,7 @@ describe("offline and unconfirmed", () => {
   });
 
   test("the second half of a double tap does not skip the confirmation", async () => {
-    await renderAssignmentScreen("", { isOffline: true, hasFakeTimers: true });
+    await renderAssignmentScreen("", { isOffline: true });
 
     await pressButton("On hook");
 

@@ -2,9 +2,6 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 
-// Loaded here, where no test timeout applies to transforming them on a cold cache.
-import "@/app/(app)/_layout";
-import "@/app/_layout";
 import { AdaptersContext } from "@/context/AdaptersContext";
 import type { Schemas } from "@/lib/api/types";
 import type { Adapters } from "@/lib/device/adapters";
@@ -21,7 +18,7 @@ import { startSyncedSession } from "@/test/support/startSyncedSession";
 const FIRST_RENDER_TIMEOUT_MS = 100_000;
 
 interface RenderAppOptions {
-  /** A FakeServer, or the `server` of createCompanyOnRealServer. */
+  /** A FakeServer, or the `server` of connectToRealServer. */
   server: ServerConnection;
   /** Signed in and synced before the app opens. Omit it to start signed out. */
   user?: Schemas["LoginRequest"];
@@ -31,11 +28,7 @@ interface RenderAppOptions {
   /** Takes effect after a signed-in user's first sync. */
   isOffline?: boolean;
   locationResult?: FakeLocationResult;
-  /** Keeps Jest's fake timers on, which only the fake server supports. */
-  hasFakeTimers?: boolean;
 }
-
-afterEach(() => jest.useRealTimers());
 
 async function mountApp(
   adapters: Adapters,
@@ -62,11 +55,9 @@ async function mountApp(
 
 /** Renders the whole app on in-memory adapters, and returns the controls of its phone. */
 export async function renderApp(options: RenderAppOptions) {
-  const {
-    initialUrl = "/",
-    isOffline = false,
-    hasFakeTimers = false,
-  } = options;
+  const { initialUrl = "/", isOffline = false } = options;
+  const hasFakeTimers = options.server.httpAdapter !== "http";
+  if (!hasFakeTimers) jest.useRealTimers();
   const network = new FakeNetwork(options.server);
   const adapters = createInMemoryAdapters(network);
   if (options.locationResult) adapters.location.result = options.locationResult;

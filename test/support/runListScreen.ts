@@ -56,7 +56,7 @@ export function waitForStopOrder(models: string[]) {
   });
 }
 
-export async function liftStop(position: number) {
+export async function startStopDrag(position: number) {
   fireEvent(
     await screen.findByLabelText(`Drag stop ${position}`, {
       includeHiddenElements: true,
@@ -66,7 +66,7 @@ export async function liftStop(position: number) {
 }
 
 /** Jest has no layout or worklets, so this emits the event that ends the list's gesture. */
-export function dropStop(fromPosition: number, toPosition: number) {
+export function endStopDrag(fromPosition: number, toPosition: number) {
   const list = screen.UNSAFE_getByType(DraggableFlatList);
   const [from, to] = [fromPosition - 1, toPosition - 1];
   const data = [...list.props.data];

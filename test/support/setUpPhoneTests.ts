@@ -2,6 +2,7 @@
 import "react-native-gesture-handler/jestSetup";
 
 import { configure } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { fakeCamera } from "@/test/support/mocks/camera";
 import { fakeGallery } from "@/test/support/mocks/imagePicker";
@@ -67,9 +68,18 @@ console.warn = (...args) => {
   }
 };
 
+// Babel inlines this variable, but jest.config.js exempts expo-router from Babel.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
 configure({ asyncUtilTimeout: 10_000 });
 
+// React captures a stack trace for each element, at a cost that grows with this limit.
+// Jest raises it to 100.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
+  // Resets the clock and discards the timers of the previous test.
+  jest.useFakeTimers();
   fakeCamera.resetState();
   fakeGallery.resetState();
   fakeLinking.resetState();
