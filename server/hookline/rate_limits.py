@@ -45,5 +45,5 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
         (password_reset.blueprint, CODE_RATE),
         (invitations.public_blueprint, CODE_RATE),
     ]:
-        limiter.limit(rate, key_func=get_remote_address)(blueprint)
-    limiter.limit(INVITATION_SENDING_RATE)(invitations.blueprint)
+        limiter.limit(rate, key_func=get_remote_address, methods=["POST"])(blueprint)
+    limiter.limit(INVITATION_SENDING_RATE, methods=["POST"])(invitations.blueprint)

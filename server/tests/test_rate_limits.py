@@ -39,6 +39,13 @@ def test_request_over_the_routes_rate_gets_429(
     assert responses[-1].json["code"] == "rate_limited"
 
 
+def test_listing_invitations_does_not_count_as_sending(create_limited_app, manager):
+    limited_app = create_limited_app("INVITATION_SENDING_RATE")
+    client = create_signed_in_client(limited_app, manager)
+
+    assert [client.get("/invitations").status_code for _ in range(3)] == [200] * 3
+
+
 def test_each_session_has_its_own_request_rate(create_limited_app, agent):
     limited_app = create_limited_app("REQUEST_RATE")
     first_client = create_signed_in_client(limited_app, agent)
