@@ -15,6 +15,8 @@ from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.assignments import Assignment
+from hookline.models.children import Evidence
+from hookline.models.towing import AssignmentConfirmation
 from hookline.run_lists import remove_stops
 
 
@@ -50,14 +52,12 @@ def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
 
 
 def has_evidence(assignment: Assignment) -> bool:
-    """A signature implies a photo, and a confirmation records no field work."""
-    return bool(
-        assignment.attempts
-        or assignment.photos
-        or assignment.condition_reports
-        or assignment.tow_events
-        or assignment.vin_verifications
-        or assignment.police_notifications
+    """A confirmation does not count, because it records no field work."""
+    return any(
+        getattr(assignment, relationship.key)
+        for relationship in Assignment.__mapper__.relationships
+        if issubclass(relationship.mapper.class_, Evidence)
+        and relationship.mapper.class_ is not AssignmentConfirmation
     )
 
 
