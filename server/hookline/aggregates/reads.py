@@ -6,7 +6,7 @@ same name, and the result equals `schema.model_validate(orm_object)`.
 """
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from functools import cache
 from operator import itemgetter
@@ -18,11 +18,11 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     CompoundSelect,
+    Executable,
     Select,
     String,
     bindparam,
     func,
-    literal,
     select,
     union_all,
 )
@@ -81,8 +81,9 @@ def load_aggregates(
         return []
     model = visible_rows.column_descriptions[0]["entity"]
     statement = visible_rows.with_only_columns(build_json_array(model, schema))
-    documents = db.session.scalars(statement.where(model.id.in_(ids)))
-    rows = parse_rows(model, schema, documents.all())
+    rows = convert_arrays(
+        model, schema, fetch_arrays(statement.where(model.id.in_(ids)))
+    )
     rows.sort(key=itemgetter("change_sequence"))
     attach_children(user.company_id, model, schema, rows)
     return [schema.model_validate(row) for row in rows]
@@ -96,15 +97,12 @@ def attach_children(
     if not rows or not fields:
         return
     parameters = {"company_id": company_id, "parent_ids": [row["id"] for row in rows]}
-    documents_by_field = defaultdict(list)
-    for name, document in db.session.execute(
-        build_children_statement(model, schema), parameters
-    ):
-        documents_by_field[name].append(document)
+    arrays_by_table = defaultdict(list)
+    for array in fetch_arrays(build_children_statement(model, schema), parameters):
+        arrays_by_table[array[0]].append(array)
     for field in fields:
-        child_rows = parse_rows(
-            field.model, field.schema, documents_by_field[field.name]
-        )
+        arrays = arrays_by_table[field.model.__tablename__]
+        child_rows = convert_arrays(field.model, field.schema, arrays)
         attach_children(company_id, field.model, field.schema, child_rows)
         fill_field(rows, field, child_rows)
 
@@ -122,11 +120,19 @@ def fill_field(
         row[field.name] = children if field.is_list else next(iter(children), None)
 
 
-def parse_rows(
-    model: type[Base], schema: type[BaseModel], documents: Collection[str]
+def fetch_arrays(
+    statement: Executable, parameters: Mapping[str, object] | None = None
+) -> list[list[object]]:
+    documents = db.session.connection().scalars(statement, parameters).all()
+    arrays: list[list[object]] = from_json(f"[{','.join(documents)}]")
+    return arrays
+
+
+def convert_arrays(
+    model: type[Base], schema: type[BaseModel], arrays: list[list[object]]
 ) -> list[RowValues]:
-    names = list_column_names(model, schema)
-    return [dict(zip(names, from_json(text), strict=True)) for text in documents]
+    names = ["table", *list_column_names(model, schema)]
+    return [dict(zip(names, array, strict=True)) for array in arrays]
 
 
 @cache
@@ -170,9 +176,7 @@ def build_children_statement(
     parent_ids = bindparam("parent_ids", type_=UUID_TYPE, expanding=True)
     return union_all(
         *(
-            select(
-                literal(field.name), build_json_array(field.model, field.schema)
-            ).where(
+            select(build_json_array(field.model, field.schema)).where(
                 field.model.__table__.c.company_id == company_id,
                 field.model.__table__.c[field.parent_id_column].in_(parent_ids),
             )
@@ -184,7 +188,9 @@ def build_children_statement(
 @cache
 def build_json_array(model: type[Base], schema: type[BaseModel]) -> ColumnElement[str]:
     columns = [model.__table__.c[name] for name in list_column_names(model, schema)]
-    return func.json_array(*map(build_json_value, columns), type_=String)
+    return func.json_array(
+        model.__tablename__, *map(build_json_value, columns), type_=String
+    )
 
 
 def build_json_value(
