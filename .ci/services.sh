@@ -1,4 +1,4 @@
-# MySQL and Redis for one CI run, on free loopback ports. Sourced by .ci/run.
+# MySQL for one CI run, on a free loopback port. Sourced by .ci/run.
 
 readonly START_TIMEOUT_SECONDS=60
 service_pids=()
@@ -28,16 +28,6 @@ start_mysql() {
   service_pids+=($!)
   wait_until_listening "$port" "$data_directory/mysql.log"
   export DATABASE_URL="mysql+pymysql://root@127.0.0.1:$port/hookline_ci"
-}
-
-start_redis() {
-  local bin_directory=$1 data_directory=$2 port
-  port=$(find_free_port)
-  "$bin_directory/redis-server" --bind 127.0.0.1 --port "$port" --save "" \
-    --dir "$data_directory" &>"$data_directory/redis.log" &
-  service_pids+=($!)
-  wait_until_listening "$port" "$data_directory/redis.log"
-  export REDIS_URL="redis://127.0.0.1:$port/0"
 }
 
 stop_services() {
