@@ -17,16 +17,20 @@ from concurrent.futures import Future, wait
 from contextlib import ExitStack, contextmanager
 from functools import partial
 from pathlib import Path
+from tempfile import gettempdir
 from threading import BoundedSemaphore, Thread
 from typing import TypeVar, TypeVarTuple
 
+import filelock
 import pebble
 from gevent import get_hub, monkey
 
 from hookline import limits
 from hookline.api.errors import ServiceUnavailableError
 from hookline.database import db
+from hookline.keyed_hashes import compute_keyed_hash
 from hookline.log_redaction import describe_error, install_log_redaction
+from hookline.settings import get_settings
 
 # Shorter than the app's 15-second request timeout, so that a phone gets the 503.
 QUEUE_TIMEOUT_SECONDS = 10
@@ -61,10 +65,12 @@ class ProcessPool:
         queue_length: int,
         timeout_seconds: float,
         max_memory_bytes: int | None = None,
+        is_host_exclusive: bool = False,
     ) -> None:
         self.name = name
         self.timeout_seconds = timeout_seconds
         self.max_memory_bytes = max_memory_bytes
+        self._is_host_exclusive = is_host_exclusive
         self._call_slots = BoundedSemaphore(process_count + queue_length)
         self._process_slots = BoundedSemaphore(process_count)
 
@@ -79,7 +85,22 @@ class ProcessPool:
                 logger.warning("%s: queued call timed out", self.name)
                 raise ServiceUnavailableError(self.name)
             exit_stack.callback(self._process_slots.release)
+            if self._is_host_exclusive:
+                try:
+                    exit_stack.enter_context(create_host_lock())
+                except filelock.Timeout as error:
+                    logger.warning("%s: another worker holds the lock", self.name)
+                    raise ServiceUnavailableError(self.name) from error
             yield
+
+
+def create_host_lock() -> filelock.BaseFileLock:
+    """Return the lock that all workers of this deployment on this host share."""
+    deployment_key = compute_keyed_hash(
+        "host_lock", str(get_settings().media_directory)
+    )
+    path = Path(gettempdir()) / f"hookline-{deployment_key}.lock"
+    return filelock.FileLock(path, timeout=QUEUE_TIMEOUT_SECONDS)
 
 
 # Separate pools, so that no kind of work waits for another.
@@ -89,12 +110,14 @@ DOCUMENT_POOL = ProcessPool(
 PHOTO_POOL = ProcessPool(
     "photo processing", process_count=1, queue_length=32, timeout_seconds=30
 )
-SPREADSHEET_POOL = ProcessPool(
-    "spreadsheet processing",
+# A small spreadsheet or oversized JPEG can take hundreds of megabytes to decode.
+LARGE_FILE_POOL = ProcessPool(
+    "large file processing",
     process_count=1,
     queue_length=12,
     timeout_seconds=30,
     max_memory_bytes=limits.MAX_IMPORT_READER_MEMORY_BYTES,
+    is_host_exclusive=True,
 )
 
 

@@ -3,7 +3,7 @@ import signal
 import subprocess
 import sys
 from concurrent.futures import ThreadPoolExecutor, as_completed
-from contextlib import contextmanager, suppress
+from contextlib import ExitStack, contextmanager, suppress
 from itertools import islice
 from textwrap import dedent
 
@@ -15,8 +15,8 @@ from hookline import blocking
 from hookline.api.errors import ServiceUnavailableError
 from hookline.blocking import (
     DOCUMENT_POOL,
+    LARGE_FILE_POOL,
     PHOTO_POOL,
-    SPREADSHEET_POOL,
     ProcessPool,
     ResourceLimitError,
     run_in_child_process,
@@ -84,6 +84,13 @@ def run_gevent_worker(app, script):
             yield worker
         finally:
             worker.kill()
+
+
+def reserve_large_file_process(app):
+    exit_stack = ExitStack()
+    with app.app_context():
+        exit_stack.enter_context(LARGE_FILE_POOL.reserve_process())
+    return exit_stack
 
 
 def count_used_connections(app):
@@ -155,10 +162,10 @@ def test_one_photo_is_decoded_at_a_time(agent_client, photo_id, monkeypatch):
     assert response.status_code == 503
 
 
-def test_one_spreadsheet_is_read_at_a_time(manager_client, monkeypatch):
+def test_one_spreadsheet_is_read_at_a_time(app, manager_client, monkeypatch):
     monkeypatch.setattr(blocking, "QUEUE_TIMEOUT_SECONDS", 0)
 
-    with SPREADSHEET_POOL.reserve_process():
+    with reserve_large_file_process(app):
         response = upload_file(manager_client, build_csv(create_rows(1)))
 
     assert response.status_code == 503
@@ -167,14 +174,14 @@ def test_one_spreadsheet_is_read_at_a_time(manager_client, monkeypatch):
 def test_full_export_queue_holds_no_connection_and_rejects_the_excess(
     app, manager, foreign_manager_client, monkeypatch
 ):
-    monkeypatch.setattr(blocking, "QUEUE_TIMEOUT_SECONDS", None)
+    monkeypatch.setattr(blocking, "QUEUE_TIMEOUT_SECONDS", 600)
     hold = build_hold(create_assignment(foreign_manager_client))
     clients = [create_signed_in_client(app, manager) for _ in range(24)]
 
     def request_export(client):
         return client.post("/exports/assignments", json={"assignment_ids": []})
 
-    with ThreadPoolExecutor(24) as executor, SPREADSHEET_POOL.reserve_process():
+    with ThreadPoolExecutor(24) as executor, reserve_large_file_process(app):
         futures = [executor.submit(request_export, client) for client in clients]
         list(islice(as_completed(futures), 12))
         connection_count = count_used_connections(app)
@@ -232,3 +239,19 @@ def test_worker_shuts_down_after_gevent_reaps_its_fork_server(migrated_app):
     """
     with run_gevent_worker(migrated_app, script) as worker:
         assert worker.wait() == -signal.SIGTERM
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_status"), [((2048, 8), 200), ((2049, 8), 503)]
+)
+def test_only_an_oversized_photo_waits_for_another_workers_large_file(
+    app, agent_client, photo_id, monkeypatch, size, expected_status
+):
+    monkeypatch.setattr(blocking, "QUEUE_TIMEOUT_SECONDS", 0)
+    with app.app_context():
+        host_lock = blocking.create_host_lock()
+
+    with host_lock:
+        response = upload_photo(agent_client, photo_id, create_jpeg(size))
+
+    assert response.status_code == expected_status

@@ -10,7 +10,7 @@ from hookline.access.visibility import select_visible_assignments
 from hookline.api.errors import ApiError
 from hookline.api.schema_types import RecordId, RequestSchema
 from hookline.archive import ArchiveFilter, select_archived_ids
-from hookline.blocking import SPREADSHEET_POOL, run_in_child_process
+from hookline.blocking import LARGE_FILE_POOL, run_in_child_process
 from hookline.database import begin_transaction, db
 from hookline.exports.workbook import EXPORT_COLUMNS, build_workbook
 from hookline.models.accounts import Company, User
@@ -61,4 +61,4 @@ def create_export(user: User, request: AssignmentExportRequest) -> bytes:
     with begin_transaction():
         time_zone = ZoneInfo(db.session.get_one(Company, user.company_id).time_zone)
         rows = load_export_rows(user, list_export_ids(user, request))
-    return run_in_child_process(build_workbook, rows, time_zone, pool=SPREADSHEET_POOL)
+    return run_in_child_process(build_workbook, rows, time_zone, pool=LARGE_FILE_POOL)

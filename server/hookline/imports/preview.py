@@ -7,7 +7,7 @@ from sqlalchemy import Select, delete, func, select
 
 from hookline import limits
 from hookline.api.errors import InvalidFieldsError
-from hookline.blocking import SPREADSHEET_POOL, run_in_child_process
+from hookline.blocking import LARGE_FILE_POOL, run_in_child_process
 from hookline.database import begin_transaction, db
 from hookline.imports.duplicates import (
     mark_existing_case_numbers,
@@ -129,7 +129,7 @@ def create_preview(
         source_rows,
         layout,
         request,
-        pool=SPREADSHEET_POOL,
+        pool=LARGE_FILE_POOL,
     )
     with begin_transaction():
         spreadsheet_import = get_visible_import(user, import_id, for_update=True)

@@ -2,7 +2,7 @@
 
 import logging
 
-from hookline.blocking import SPREADSHEET_POOL, ResourceLimitError, run_in_child_process
+from hookline.blocking import LARGE_FILE_POOL, ResourceLimitError, run_in_child_process
 from hookline.imports.csv_file import read_csv_sheet
 from hookline.imports.sheets import InvalidSpreadsheetError, Sheet, collect_sheets
 from hookline.imports.xlsx_file import read_xlsx_sheets
@@ -48,7 +48,7 @@ def read_spreadsheet(content: bytes, code_page: str | None) -> list[Sheet]:
     """
     try:
         return run_in_child_process(
-            read_sheets_or_reject, content, code_page, pool=SPREADSHEET_POOL
+            read_sheets_or_reject, content, code_page, pool=LARGE_FILE_POOL
         )
     except ResourceLimitError as error:
         message = "reading exceeded the memory limit or the timeout"

@@ -40,6 +40,9 @@ ZERO_PADDING_STYLE_PATTERN = re.compile(rb'formatCode="0[0\\ -]*0"')
 ZERO_PADDING_FORMAT_PATTERN = re.compile(r"0[0\\ -]*0")
 # Excel keeps 15 significant digits, so a longer number has lost its last ones.
 MAX_EXACT_NUMBER = 10**15 - 1
+MAX_CELL_COUNT = (
+    limits.MAX_IMPORT_ROWS + limits.MAX_IMPORT_HEADER_SEARCH_ROWS
+) * limits.MAX_IMPORT_COLUMNS
 
 HIDDEN_ATTRIBUTE_PATTERN = re.compile(rb"""hidden=["'](1|true)""")
 
@@ -185,8 +188,11 @@ def validate_archive(archive: ZipFile) -> None:
     )
 
 
-def validate_sheet_height(sheet: CalamineSheet) -> None:
-    """Reject a sheet over the row limit before the slower steps read it."""
+def validate_sheet_size(sheet: CalamineSheet) -> None:
+    """Reject a sheet over a size limit before the slower steps read it."""
+    enforce_limit(
+        "sheet_too_large", "cell count", sheet.height * sheet.width, MAX_CELL_COUNT
+    )
     if sheet.height > limits.MAX_IMPORT_ROWS:
         row_count = sum(map(any, sheet.iter_rows()))
         enforce_row_limit(row_count - limits.MAX_IMPORT_HEADER_SEARCH_ROWS)
@@ -212,7 +218,7 @@ def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
             if metadata.typ == SheetTypeEnum.WorkSheet
         ]
         for _, sheet in sheets:
-            validate_sheet_height(sheet)
+            validate_sheet_size(sheet)
         details_by_sheet = read_cell_details(content)
         hidden_rows_by_sheet = read_hidden_rows(content)
         for metadata, sheet in sheets:

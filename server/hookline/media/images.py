@@ -13,6 +13,7 @@ from hookline import limits
 from hookline.api.errors import ApiError
 
 JPEG_QUALITY = 80
+MAX_HEADER_BYTES = 128 * 1024
 THUMBNAIL_EDGE_PIXELS = 480
 DISPLAYABLE_MODES = ("RGB", "L")
 DCT_COEFFICIENT_BYTES = 2
@@ -53,6 +54,15 @@ def process_image(content: bytes) -> ProcessedImage:
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError("must be a complete JPEG image") from error
     return ProcessedImage(full, thumbnail, sha256(full).hexdigest())
+
+
+def is_small_jpeg(content: bytes) -> bool:
+    """Read only a bounded prefix, so that an API worker can call it."""
+    try:
+        image = open_jpeg(content[:MAX_HEADER_BYTES])
+    except (OSError, SyntaxError, ValueError):
+        return False
+    return max(image.size) <= limits.MAX_PHOTO_EDGE_PIXELS
 
 
 def is_conforming_jpeg(content: bytes) -> bool:

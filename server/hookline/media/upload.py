@@ -2,10 +2,15 @@
 
 from hookline.access.visibility import get_authored_photo
 from hookline.api.errors import ApiError
-from hookline.blocking import PHOTO_POOL, run_in_child_process, run_in_thread_pool
+from hookline.blocking import (
+    LARGE_FILE_POOL,
+    PHOTO_POOL,
+    run_in_child_process,
+    run_in_thread_pool,
+)
 from hookline.changes.transaction import begin_company_transaction
 from hookline.database import begin_transaction
-from hookline.media.images import ProcessedImage, process_image
+from hookline.media.images import ProcessedImage, is_small_jpeg, process_image
 from hookline.media.pending_uploads import PendingUpload, begin_upload, finish_upload
 from hookline.media.storage import (
     convert_storage_errors,
@@ -23,7 +28,8 @@ def store_photo_file(user: User, photo_id: str, content: bytes) -> str:
     if photo.remote_id is not None:
         return photo.remote_id
 
-    image = run_in_child_process(process_image, content, pool=PHOTO_POOL)
+    pool = PHOTO_POOL if is_small_jpeg(content) else LARGE_FILE_POOL
+    image = run_in_child_process(process_image, content, pool=pool)
     upload = PendingUpload(user.company_id, photo_id, remote_id=generate_id())
     with convert_storage_errors():
         begin_upload(upload)

@@ -6,7 +6,7 @@ import pytest
 import xlsxwriter
 
 from hookline import limits
-from hookline.blocking import SPREADSHEET_POOL
+from hookline.blocking import LARGE_FILE_POOL
 from hookline.imports import reader
 from tests.support.child_functions import block_forever, kill_own_process
 from tests.support.spreadsheets import (
@@ -109,7 +109,7 @@ def test_workbook_past_the_unpacked_limit_is_rejected(manager_client):
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="only Linux enforces RLIMIT_AS")
-@pytest.mark.parametrize("coordinate", ["BZ1048576", "XFD1048576"])
+@pytest.mark.parametrize("coordinate", ["J1048576", "BZ1048576", "XFD1048576"])
 def test_distant_cell_does_not_exhaust_memory(manager_client, coordinate):
     workbook = create_workbook(Orders=create_rows(1))
     workbook["Orders"][coordinate] = "x"
@@ -132,7 +132,7 @@ def test_workbook_past_the_character_limit_is_rejected(manager_client):
 
 
 def test_reader_is_stopped_at_its_timeout(manager_client, monkeypatch):
-    monkeypatch.setattr(SPREADSHEET_POOL, "timeout_seconds", 0)
+    monkeypatch.setattr(LARGE_FILE_POOL, "timeout_seconds", 0)
     monkeypatch.setattr(reader, "read_sheets_or_reject", block_forever)
 
     rejection = get_rejection(manager_client, build_csv(create_rows(1)))
