@@ -65,7 +65,7 @@ export function AgentScreen({ agentId }: { agentId: string }): ReactNode {
       </Screen>
     );
   }
-  if (agent?.role !== "agent")
+  if (!agent)
     return (
       <NotFoundScreen
         title="Agent"

@@ -23,6 +23,7 @@ import {
   hasAttemptInput,
 } from "@/lib/evidence/attempts";
 import { formatTime } from "@/lib/format/dates";
+import { attachRunList } from "@/lib/runLists/currentRunList";
 
 /** Records the time of saving and the latest position, also for a restored draft. */
 export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
@@ -40,7 +41,10 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
     hasUserInput: hasAttemptInput,
     saveValues: (values) =>
       session.enqueueOperations([
-        buildAttemptCreation(assignment.id, values, new Date()),
+        attachRunList(
+          buildAttemptCreation(assignment.id, values, new Date()),
+          session.store.getState(),
+        ),
       ]),
     successMessage: "Attempt saved",
   });

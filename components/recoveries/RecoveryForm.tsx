@@ -31,6 +31,7 @@ import {
 } from "@/lib/evidence/recoveryForm";
 import { getMissingRecoveryRequirements } from "@/lib/rules/recoveryGate";
 import { isRecoverable, isRemoved } from "@/lib/rules/statusRules";
+import { attachRunList } from "@/lib/runLists/currentRunList";
 
 export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
@@ -57,10 +58,13 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
     canRestoreDraft: hasRecoveryInput,
     saveValues: (values) =>
       session.enqueueOperations([
-        buildRecoveryCreation(
-          assignment.id,
-          values,
-          selectRecoveryEvidence(assignment, user, values.report_id),
+        attachRunList(
+          buildRecoveryCreation(
+            assignment.id,
+            values,
+            selectRecoveryEvidence(assignment, user, values.report_id),
+          ),
+          session.store.getState(),
         ),
       ]),
     successMessage: isRemoved(assignment)

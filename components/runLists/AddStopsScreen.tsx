@@ -13,19 +13,18 @@ import { Column } from "@/components/ui/Flex";
 import { SearchBar } from "@/components/ui/SearchBar";
 import { MAX_NAME_LENGTH, MAX_STOPS_PER_RUN_LIST } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
+import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useStopSelection } from "@/hooks/runLists/useStopSelection";
-import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useLayout } from "@/hooks/useLayout";
 import type { RunList } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/text";
-import { insertStops } from "@/lib/runLists/stopOrder";
 
 export function AddStopsScreen({ runList }: RunListProps): ReactNode {
   const goBack = useGoBack();
   const { hasLargeText } = useLayout();
-  const updateStops = useStopUpdate();
+  const updateRunList = useRunListUpdate();
   const [search, setSearch] = useState("");
   // Keeps the added rows rendered during the exit transition.
   const [runListBeforeSave, setRunListBeforeSave] = useState<RunList | null>(
@@ -38,9 +37,9 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
 
   async function addStops(): Promise<void> {
     setRunListBeforeSave(runList);
-    const isSaved = await updateStops(
+    const isSaved = await updateRunList(
       runList.id,
-      (assignmentIds) => insertStops(assignmentIds, [...selectedIds]),
+      { added_assignment_ids: [...selectedIds] },
       `${countText} added`,
     );
     if (!isSaved) {

@@ -9,7 +9,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
-import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { RunList } from "@/lib/api/types";
@@ -17,15 +17,15 @@ import { describeAsset } from "@/lib/assignments/labels";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import { formatRunListDate } from "@/lib/runLists/labels";
+import { getRemainingCapacity } from "@/lib/runLists/runListOperations";
 import { compareShifts, hasShiftEnded } from "@/lib/runLists/shifts";
-import { getRemainingCapacity, insertStops } from "@/lib/runLists/stopOrder";
 
 /** Offers the lists whose shift has not ended, or a new list when there is none. */
 export function AddToRunListSheet({
   assignment,
   onClose,
 }: AssignmentProps & { onClose(): void }): ReactNode {
-  const updateStops = useStopUpdate();
+  const updateRunList = useRunListUpdate();
   const nowMs = useCurrentTimeMs();
   const runLists = useOfflineState((state) => state.runLists);
   const activeRunLists = [...runLists.values()]
@@ -34,9 +34,9 @@ export function AddToRunListSheet({
   const [isCreating, setIsCreating] = useState(activeRunLists.length === 0);
 
   async function addStop({ id, name }: RunList): Promise<void> {
-    const isSaved = await updateStops(
+    const isSaved = await updateRunList(
       id,
-      (assignmentIds) => insertStops(assignmentIds, [assignment.id]),
+      { added_assignment_ids: [assignment.id] },
       `Added to ${name}`,
     );
     if (isSaved) onClose();

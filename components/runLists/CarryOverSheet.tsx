@@ -32,7 +32,12 @@ export function CarryOverSheet({
   );
 
   async function saveCarryOver(fields: RunListFields): Promise<void> {
-    const operations = buildCarryOver(progress, newRunListId, fields);
+    const operations = buildCarryOver(
+      progress,
+      newRunListId,
+      fields,
+      Date.now(),
+    );
     if (!(await saveOperations(operations, `${countText} carried over`)))
       return;
     onClose();

@@ -8,9 +8,9 @@ import { StopRow, type StopCommands } from "@/components/runLists/StopRow";
 import { ThemedGestureRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { useRouteOptimization } from "@/hooks/runLists/useRouteOptimization";
 import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
+import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useStopDrag } from "@/hooks/runLists/useStopDrag";
 import { useStopRemoval } from "@/hooks/runLists/useStopRemoval";
-import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import {
   describeLeg,
@@ -18,7 +18,6 @@ import {
 } from "@/lib/routing/remainingRoute";
 import { formatRunListDate } from "@/lib/runLists/labels";
 import type { RunListProgress } from "@/lib/runLists/progress";
-import { moveStop } from "@/lib/runLists/stopOrder";
 
 /** Reanimated 4 ignores the list's rest thresholds, and a drop is reported only once its spring ends. */
 const DRAG_SPRING_CONFIG = { stiffness: 500 };
@@ -31,7 +30,7 @@ export function EditableStopList({
   const runListId = progress.runList.id;
   const { origin, updateOrigin } = useRouteOrigin();
   const optimization = useRouteOptimization(runListId, updateOrigin);
-  const updateStops = useStopUpdate();
+  const updateRunList = useRunListUpdate();
   const requestRemoval = useStopRemoval(runListId);
   const refresh = useSyncRefresh();
   const { displayedStops: stops, listProps } = useStopDrag(progress);
@@ -48,15 +47,14 @@ export function EditableStopList({
       openMenu: setMenuAssignmentId,
       moveToPosition(assignmentId, position) {
         if (position < 1 || position > stopCount) return;
-        void updateStops(
+        void updateRunList(
           runListId,
-          (assignmentIds) =>
-            moveStop(assignmentIds, assignmentId, position - 1),
+          { moves: [{ assignment_id: assignmentId, position }] },
           `Now stop ${position} of ${stopCount}`,
         );
       },
     }),
-    [runListId, stopCount, updateStops],
+    [runListId, stopCount, updateRunList],
   );
 
   return (

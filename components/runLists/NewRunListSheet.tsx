@@ -26,10 +26,11 @@ export function NewRunListSheet({
   const [runListId] = useState(useAdapters().generateId);
 
   async function createRunList(fields: RunListFields): Promise<void> {
-    const operation = buildRunListCreation(runListId, {
-      ...fields,
-      assignmentIds: assignment ? [assignment.id] : [],
-    });
+    const operation = buildRunListCreation(
+      runListId,
+      { ...fields, assignmentIds: assignment ? [assignment.id] : [] },
+      Date.now(),
+    );
     const message = assignment ? `Added to ${fields.name}` : "List created";
     if (!(await saveOperations([operation], message))) return;
     onClose();

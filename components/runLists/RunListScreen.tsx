@@ -4,9 +4,9 @@ import { useState, type ReactNode } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { CarryOverSheet } from "@/components/runLists/CarryOverSheet";
+import { ContinueRunListButton } from "@/components/runLists/ContinueRunListButton";
 import { EditableStopList } from "@/components/runLists/EditableStopList";
-import { NextStopButton } from "@/components/runLists/NextStopButton";
-import { RunListFormSheet } from "@/components/runLists/RunListFormSheet";
+import { EditRunListSheet } from "@/components/runLists/EditRunListSheet";
 import { RunListMenu } from "@/components/runLists/RunListMenu";
 import type { RunListProps } from "@/components/runLists/RunListRoute";
 import { Button } from "@/components/ui/Button";
@@ -14,20 +14,13 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { useRunListProgress } from "@/hooks/runLists/useRunListProgress";
 import { useLayout } from "@/hooks/useLayout";
-import { useSaveOperations } from "@/hooks/useSave";
 import { isUnfinished } from "@/lib/runLists/progress";
-import {
-  buildRunListUpdate,
-  getEditableFields,
-  type RunListFields,
-} from "@/lib/runLists/runListOperations";
 
 /** Below this width, both footer buttons fit on one line only without the first icon. */
 const MIN_WIDTH_FOR_BOTH_ICONS = 360;
 
 export function RunListScreen({ runList }: RunListProps): ReactNode {
   const router = useRouter();
-  const saveOperations = useSaveOperations();
   const { contentWidth } = useLayout();
   const progress = useRunListProgress(runList);
   const { stops, nextAssignment } = progress;
@@ -37,11 +30,6 @@ export function RunListScreen({ runList }: RunListProps): ReactNode {
   >(null);
   const closeSheet = (): void => setSheetName(null);
   const openCarryOverSheet = (): void => setSheetName("carryOver");
-
-  async function saveFields(fields: RunListFields): Promise<void> {
-    const operation = buildRunListUpdate(runList, fields);
-    if (await saveOperations([operation], "List saved")) closeSheet();
-  }
 
   return (
     <Screen
@@ -64,12 +52,7 @@ export function RunListScreen({ runList }: RunListProps): ReactNode {
               router.navigate(`/run-lists/${runList.id}/add-stops`)
             }
           />
-          {nextAssignment && (
-            <NextStopButton
-              nextAssignment={nextAssignment}
-              navigationMethod="navigate"
-            />
-          )}
+          {nextAssignment && <ContinueRunListButton runListId={runList.id} />}
           {!nextAssignment && canCarryOver && (
             <Button
               label="Carry over"
@@ -101,13 +84,7 @@ export function RunListScreen({ runList }: RunListProps): ReactNode {
         />
       )}
       {sheetName === "edit" && (
-        <RunListFormSheet
-          title="Edit list"
-          submitLabel="Save"
-          initialFields={getEditableFields(runList)}
-          onSubmit={saveFields}
-          onClose={closeSheet}
-        />
+        <EditRunListSheet runList={runList} onClose={closeSheet} />
       )}
       {sheetName === "carryOver" && (
         <CarryOverSheet progress={progress} onClose={closeSheet} />

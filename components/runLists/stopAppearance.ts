@@ -19,12 +19,19 @@ const PENDING_APPEARANCE: StopAppearance = {
 };
 
 export const STOP_APPEARANCE: Record<StopState, StopAppearance> = {
-  done: {
+  recovered: {
     segmentColor: "successFill",
     markerColor: "success",
     badgeColor: "successSurface",
     badgeContentColor: "success",
     badgeIcon: "checkmark",
+  },
+  closed: {
+    segmentColor: "neutralFill",
+    markerColor: "secondaryText",
+    badgeColor: "inset",
+    badgeContentColor: "secondaryText",
+    badgeIcon: "close",
   },
   on_hook: {
     segmentColor: "infoFill",

@@ -2,10 +2,8 @@ import { useMemo } from "react";
 
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import {
-  findCurrentRunList,
-  type RunListProgress,
-} from "@/lib/runLists/progress";
+import { findCurrentRunList } from "@/lib/runLists/currentRunList";
+import type { RunListProgress } from "@/lib/runLists/progress";
 
 /** The signed-in agent's current run list. Managers have none. */
 export function useCurrentRunList(): RunListProgress | undefined {

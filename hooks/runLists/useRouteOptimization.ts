@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import type { RouteOrigin } from "@/hooks/runLists/useRouteOrigin";
-import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useToast } from "@/hooks/useToast";
 import {
   describeOptimization,
@@ -10,8 +10,7 @@ import {
   optimizeStops,
 } from "@/lib/routing/remainingRoute";
 import { getRunListProgress } from "@/lib/runLists/progress";
-import { listAssignmentIds } from "@/lib/runLists/runListOperations";
-import { applyStopOrder } from "@/lib/runLists/stopOrder";
+import { listAssignmentIds, listMoves } from "@/lib/runLists/runListOperations";
 
 export interface RouteOptimization {
   isOptimizing: boolean;
@@ -24,13 +23,11 @@ export function useRouteOptimization(
 ): RouteOptimization {
   const { store } = useSession();
   const showToast = useToast();
-  const updateStops = useStopUpdate();
+  const updateRunList = useRunListUpdate();
   const [isOptimizing, setIsOptimizing] = useState(false);
 
   function saveOrder(orderedIds: string[]): Promise<boolean> {
-    return updateStops(runListId, (assignmentIds) =>
-      applyStopOrder(assignmentIds, orderedIds),
-    );
+    return updateRunList(runListId, { moves: listMoves(orderedIds) });
   }
 
   async function optimizeRunList(): Promise<void> {

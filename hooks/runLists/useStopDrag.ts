@@ -2,9 +2,9 @@ import * as Haptics from "expo-haptics";
 import { useMemo, useState } from "react";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
 
-import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import type { ResolvedStop, RunListProgress } from "@/lib/runLists/progress";
-import { applyStopOrder } from "@/lib/runLists/stopOrder";
+import { listAssignmentIds, listMoves } from "@/lib/runLists/runListOperations";
 
 const DRAG_ACTIVATION_DISTANCE = 1;
 /** Exceeds any swipe, so that the pan gesture blocks neither scrolling nor pull to refresh. */
@@ -26,7 +26,7 @@ interface StopDrag {
  * the start of a drag until the new order is stored.
  */
 export function useStopDrag({ runList, stops }: RunListProgress): StopDrag {
-  const updateStops = useStopUpdate();
+  const updateRunList = useRunListUpdate();
   const [snapshot, setSnapshot] = useState<ResolvedStop[] | null>(null);
   const [draggedId, setDraggedId] = useState<string>();
   const [keyVersions, setKeyVersions] = useState<Record<string, number>>({});
@@ -51,17 +51,26 @@ export function useStopDrag({ runList, stops }: RunListProgress): StopDrag {
     setSnapshot(null);
   }
 
-  async function saveDrop(droppedItems: StopItem[]): Promise<void> {
+  async function saveDrop(
+    droppedItems: StopItem[],
+    dropIndex: number,
+  ): Promise<void> {
     const droppedStops = droppedItems.map(({ stop }, index) => ({
       ...stop,
       position: index + 1,
     }));
-    const orderedIds = droppedStops.map((stop) => stop.assignmentId);
+    // A pull may have removed stops during the drag.
+    const listedIds = new Set(listAssignmentIds(runList));
+    const orderedIds = droppedStops
+      .map((stop) => stop.assignmentId)
+      .filter((id) => listedIds.has(id));
+    const movedId = droppedStops[dropIndex]?.assignmentId;
+    const moves = listMoves(orderedIds).filter(
+      (move) => move.assignment_id === movedId,
+    );
     setDraggedId(undefined);
     setSnapshot(droppedStops);
-    await updateStops(runList.id, (assignmentIds) =>
-      applyStopOrder(assignmentIds, orderedIds),
-    );
+    await updateRunList(runList.id, { moves });
     setSnapshot((current) => (current === droppedStops ? null : current));
   }
 
@@ -84,7 +93,7 @@ export function useStopDrag({ runList, stops }: RunListProgress): StopDrag {
       onScrollBeginDrag: cancelDrag,
       onDragEnd({ data, from, to }) {
         if (from === to) cancelDrag();
-        else void saveDrop(data);
+        else void saveDrop(data, to);
       },
     },
   };

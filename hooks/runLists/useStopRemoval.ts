@@ -1,11 +1,10 @@
 import { useSession } from "@/context/SessionContext";
-import { useStopUpdate } from "@/hooks/runLists/useStopUpdate";
+import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useToast } from "@/hooks/useToast";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import { getStopTitle } from "@/lib/runLists/labels";
 import type { ResolvedStop } from "@/lib/runLists/progress";
-import { insertStops, removeStop } from "@/lib/runLists/stopOrder";
 
 /** Returns `requestRemoval`, which offers Undo, or prompts if the stop cannot be added again. */
 export function useStopRemoval(
@@ -14,7 +13,7 @@ export function useStopRemoval(
   const { store } = useSession();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const updateStops = useStopUpdate();
+  const updateRunList = useRunListUpdate();
 
   function canAddStop(assignmentId: string): boolean {
     const assignment = store.getState().assignments.get(assignmentId);
@@ -23,9 +22,10 @@ export function useStopRemoval(
 
   function restoreStop({ assignmentId, position }: ResolvedStop): void {
     if (canAddStop(assignmentId)) {
-      void updateStops(runListId, (assignmentIds) =>
-        insertStops(assignmentIds, [assignmentId], position - 1),
-      );
+      void updateRunList(runListId, {
+        added_assignment_ids: [assignmentId],
+        moves: [{ assignment_id: assignmentId, position }],
+      });
     } else {
       showToast({
         message: "That order is no longer active, so it can’t be added back.",
@@ -47,9 +47,9 @@ export function useStopRemoval(
         isDestructive: true,
       }));
     if (!isConfirmed) return;
-    const isSaved = await updateStops(runListId, (assignmentIds) =>
-      removeStop(assignmentIds, stop.assignmentId),
-    );
+    const isSaved = await updateRunList(runListId, {
+      removed_assignment_ids: [stop.assignmentId],
+    });
     if (!isSaved) return;
     showToast({
       message: `${title} removed`,

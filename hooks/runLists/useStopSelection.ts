@@ -3,11 +3,11 @@ import { useCallback, useMemo, useState } from "react";
 
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment, RunList } from "@/lib/api/types";
+import { getRemainingCapacity } from "@/lib/runLists/runListOperations";
 import {
   listStopCandidates,
   searchStopCandidates,
 } from "@/lib/runLists/stopCandidates";
-import { getRemainingCapacity } from "@/lib/runLists/stopOrder";
 
 export interface StopSelection {
   candidateCount: number;

@@ -2,10 +2,12 @@ import { useNavigation } from "expo-router";
 import { useRef, useState } from "react";
 
 import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
 import type { Assignment, OperationInput } from "@/lib/api/types";
+import { attachRunList } from "@/lib/runLists/currentRunList";
 import { buildPhoneConfirmation } from "@/lib/towing/confirmAssignment";
 import {
   buildTowEventCreation,
@@ -26,6 +28,7 @@ interface TowStart {
 /** Requests a confirmation unless one is valid, then saves the tow event. */
 export function useTowStart(assignment: Assignment): TowStart {
   const { generateId, location } = useAdapters();
+  const { store } = useSession();
   const navigation = useNavigation();
   const showToast = useToast();
   const saveOperations = useSaveOperations();
@@ -61,7 +64,10 @@ export function useTowStart(assignment: Assignment): TowStart {
       event_type: "hooked",
       confirmation_id: confirmationId,
     });
-    await saveOperations([...precedingOperations, operation], "Hook recorded");
+    await saveOperations(
+      [...precedingOperations, attachRunList(operation, store.getState())],
+      "Hook recorded",
+    );
   }
 
   function requestDecision(capture: Promise<TimeAndPosition>): void {

@@ -22,6 +22,7 @@ export type TowEvent = Schemas["TowEventRecord"];
 export type VinVerification = Schemas["VinVerificationRecord"];
 export type PoliceNotification = Schemas["PoliceNotificationRecord"];
 export type RunList = Schemas["RunListAggregate"];
+export type RunListChanges = Schemas["RunListChanges"];
 export type RunStop = Schemas["RunStopRecord"];
 export type HoldAlert = Schemas["HoldAlertRecord"];
 
@@ -35,6 +36,11 @@ type WithoutId<Operation> = Operation extends unknown
 
 /** A change as a screen describes it; the queue gives it its id. */
 export type OperationInput = WithoutId<SyncOperation>;
+
+export type CreationInput<Table extends OperationInput["table"]> = Extract<
+  OperationInput,
+  { table: Table; op: "create" }
+>;
 
 /** The server's error, or `network_error` when no valid answer arrived. */
 export type RequestFailure = Omit<ErrorResponse, "code"> & {

@@ -40,6 +40,8 @@ export interface ActionRequiredContext extends Pick<
   "holdAlerts" | "users"
 > {
   serverNowMs: number;
+  /** Restricts the alerts to those of one recipient. */
+  agentId?: string | null;
 }
 
 export function isFlagged(assignment: Assignment): boolean {
@@ -54,10 +56,13 @@ export function isPoliceNotificationDue(assignment: Assignment): boolean {
 export function listPendingAlerts({
   holdAlerts,
   users,
-}: Pick<OfflineState, "holdAlerts" | "users">): HoldAlert[] {
+  agentId,
+}: Omit<ActionRequiredContext, "serverNowMs">): HoldAlert[] {
   return [...holdAlerts.values()].filter(
     ({ acknowledged_at, agent_id }) =>
-      acknowledged_at === null && users.get(agent_id)?.active,
+      acknowledged_at === null &&
+      users.get(agent_id)?.active &&
+      (!agentId || agent_id === agentId),
   );
 }
 

@@ -44,6 +44,14 @@ export function hasActiveFilter(filters: ListFilters): boolean {
   return Object.values(filters).some((value) => value !== null);
 }
 
+/** An assignment counts under the author of its recovery, or else its assignee. */
+export function getAttributedAgentId({
+  recovery,
+  agent_id,
+}: Assignment): string | null {
+  return recovery?.created_by ?? agent_id;
+}
+
 /** Applies every filter but the status, whose chips show the counts of this result. */
 export function filterAssignments(
   assignments: Assignment[],
@@ -51,7 +59,11 @@ export function filterAssignments(
   context: ActionRequiredContext,
 ): Assignment[] {
   let matches = assignments;
-  if (agentId) matches = matches.filter(({ agent_id }) => agent_id === agentId);
+  // An alert counts under its recipient, whoever has the assignment now.
+  if (agentId && actionRequired !== "unacknowledged_hold")
+    matches = matches.filter(
+      (match) => getAttributedAgentId(match) === agentId,
+    );
   if (clientName) {
     const clientKey = getClientKey(clientName);
     matches = matches.filter(
@@ -60,7 +72,7 @@ export function filterAssignments(
   }
   if (actionRequired)
     matches = matches.filter(
-      createActionRequiredPredicates(context)[actionRequired],
+      createActionRequiredPredicates({ ...context, agentId })[actionRequired],
     );
   return matches;
 }

@@ -1,4 +1,4 @@
-/** The action-required items. Each uses the predicate of the list filter that it opens. */
+/** The action-required items. Each uses the list filter that it opens. */
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import { getUserName } from "@/lib/accounts/users";
@@ -6,11 +6,11 @@ import type { Assignment, HoldAlert } from "@/lib/api/types";
 import {
   ACTION_REQUIRED_KINDS,
   ACTION_REQUIRED_LABELS,
-  createActionRequiredPredicates,
   listPendingAlerts,
   type ActionRequiredContext,
   type ActionRequiredKind,
 } from "@/lib/assignments/actionRequired";
+import { EMPTY_FILTERS, filterAssignments } from "@/lib/assignments/filters";
 import {
   getCreatedAtMs,
   getLastAttemptAtMs,
@@ -141,9 +141,13 @@ export function listActionRequiredItems(
   assignments: Assignment[],
   context: ItemContext,
 ): ActionRequiredItem[] {
-  const predicates = createActionRequiredPredicates(context);
+  const { agentId = null } = context;
   return ACTION_REQUIRED_KINDS.flatMap((kind) => {
-    const matches = assignments.filter(predicates[kind]);
+    const matches = filterAssignments(
+      assignments,
+      { ...EMPTY_FILTERS, agentId, actionRequired: kind },
+      context,
+    );
     return matches.length === 0
       ? []
       : { kind, ...describeMatches(kind, matches, context) };
@@ -152,7 +156,7 @@ export function listActionRequiredItems(
 
 /** The pending alerts that no list can show, one per agent and deleted assignment. */
 export function listOrphanedAlerts(
-  state: Pick<OfflineState, "assignments" | "holdAlerts" | "users">,
+  state: ActionRequiredContext & Pick<OfflineState, "assignments">,
 ): HoldAlert[] {
   const alertsByKey = new Map(
     listPendingAlerts(state)

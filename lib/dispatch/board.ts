@@ -1,5 +1,10 @@
 import type { HoldAlert } from "@/lib/api/types";
-import { countByStatus, type StatusCounts } from "@/lib/assignments/filters";
+import {
+  countByStatus,
+  EMPTY_FILTERS,
+  filterAssignments,
+  type StatusCounts,
+} from "@/lib/assignments/filters";
 import {
   listActionRequiredItems,
   listOrphanedAlerts,
@@ -45,25 +50,21 @@ export function computeBoard(
   serverNowMs: number,
   agentId?: string,
 ): Board {
-  function filterByAgent<Row extends { agent_id: string | null }>(
-    records: Row[],
-  ): Row[] {
-    return agentId
-      ? records.filter(({ agent_id }) => agent_id === agentId)
-      : records;
-  }
-  const assignments = filterByAgent([...state.assignments.values()]);
+  const context = { ...state, serverNowMs, agentId };
+  const companyAssignments = [...state.assignments.values()];
+  const assignments = filterAssignments(
+    companyAssignments,
+    { ...EMPTY_FILTERS, agentId: agentId ?? null },
+    context,
+  );
   return {
     agentId,
     serverNowMs,
     statusCounts: countByStatus(assignments),
-    actionRequiredItems: listActionRequiredItems(assignments, {
-      ...state,
-      serverNowMs,
-    }),
+    actionRequiredItems: listActionRequiredItems(companyAssignments, context),
     // During the first sync, an alert can arrive a page before its assignment.
     orphanedAlerts: state.hasCompletedFirstSync
-      ? filterByAgent(listOrphanedAlerts(state))
+      ? listOrphanedAlerts(context)
       : [],
     dailyRecoveries: countDailyRecoveries(assignments, serverNowMs),
     agentWorkloads: listAgentWorkloads(assignments, state.users),

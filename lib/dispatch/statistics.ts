@@ -3,7 +3,11 @@ import { subDays } from "date-fns/subDays";
 
 import { compareUserNames } from "@/lib/accounts/users";
 import type { Assignment, Recovery, User } from "@/lib/api/types";
-import { countByStatus, type StatusCounts } from "@/lib/assignments/filters";
+import {
+  countByStatus,
+  getAttributedAgentId,
+  type StatusCounts,
+} from "@/lib/assignments/filters";
 
 export const WORKLOAD_STATUSES = ["Open", "Located", "Recovered"] as const;
 
@@ -19,19 +23,19 @@ export function sumWorkload(statusCounts: StatusCounts): number {
   );
 }
 
-/** Sorted by name. Includes a deactivated agent who has Open or Located assignments. */
+/** Sorted by name. Includes a deactivated or promoted agent who has Open or Located assignments. */
 export function listAgentWorkloads(
   assignments: Assignment[],
   users: ReadonlyMap<string, User>,
 ): AgentWorkload[] {
-  const agents = [...users.values()]
-    .filter(({ role }) => role === "agent")
-    .sort(compareUserNames);
+  const agents = [...users.values()].sort(compareUserNames);
   const assignmentsByAgentId = new Map<string | null, Assignment[]>(
     agents.map(({ id }) => [id, []]),
   );
   for (const assignment of assignments) {
-    assignmentsByAgentId.get(assignment.agent_id)?.push(assignment);
+    assignmentsByAgentId
+      .get(getAttributedAgentId(assignment))
+      ?.push(assignment);
   }
   return agents
     .map((agent) => ({
@@ -40,7 +44,8 @@ export function listAgentWorkloads(
     }))
     .filter(
       ({ agent, statusCounts }) =>
-        agent.active || statusCounts.Open + statusCounts.Located > 0,
+        (agent.active && agent.role === "agent") ||
+        statusCounts.Open + statusCounts.Located > 0,
     );
 }
 

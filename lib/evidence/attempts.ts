@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
-import type { Attempt, OperationInput } from "@/lib/api/types";
+import type { Attempt, CreationInput, OperationInput } from "@/lib/api/types";
 import { createTextSchema } from "@/lib/forms/fieldSchemas";
 import { createOptions } from "@/lib/forms/options";
 import { EMPTY_LOCATION, locationSchema } from "@/lib/location/position";
@@ -58,7 +58,7 @@ export function buildAttemptCreation(
   assignmentId: string,
   { id, location, ...fields }: AttemptFormOutput,
   time: Date,
-): OperationInput {
+): CreationInput<"attempts"> {
   return {
     table: "attempts",
     op: "create",

@@ -4,7 +4,7 @@ import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from "@/constants/limits";
 import type {
   Assignment,
   ConditionReport,
-  OperationInput,
+  CreationInput,
   Signature,
   User,
 } from "@/lib/api/types";
@@ -109,7 +109,7 @@ export function buildRecoveryCreation(
   assignmentId: string,
   values: RecoveryFormValues,
   evidence: RecoveryEvidence,
-): OperationInput {
+): CreationInput<"recoveries"> {
   return {
     table: "recoveries",
     op: "create",

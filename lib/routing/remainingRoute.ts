@@ -8,11 +8,7 @@ import {
 } from "@/lib/location/distance";
 import { optimizeRoute } from "@/lib/routing/optimizeRoute";
 import { createWaypoints } from "@/lib/routing/waypoints";
-import {
-  isRemaining,
-  isVisited,
-  type ResolvedStop,
-} from "@/lib/runLists/progress";
+import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
 
 export interface RouteLeg {
   /** From the previous remaining stop or the origin. Null for the first without an origin. */
@@ -58,7 +54,12 @@ export function measureRemainingRoute(
   };
 }
 
-/** Visited stops, then the optimized route, then held stops, then those with no location. */
+/** The stop may become a remaining one, after a release or a pull. */
+function isDeferred({ state }: ResolvedStop): boolean {
+  return state === "on_hold" || state === "unavailable";
+}
+
+/** Visited and done stops, then the optimized route, then held stops, then those with no location. */
 export function optimizeStops(
   stops: ResolvedStop[],
   origin: Coordinates | null,
@@ -70,9 +71,9 @@ export function optimizeStops(
   const routedStops = new Set(route.map(({ stop }) => stop));
   return {
     assignmentIds: [
-      ...stops.filter(isVisited),
+      ...stops.filter((stop) => !isRemaining(stop) && !isDeferred(stop)),
       ...routedStops,
-      ...stops.filter((stop) => !isVisited(stop) && !isRemaining(stop)),
+      ...stops.filter(isDeferred),
       ...remainingStops.filter((stop) => !routedStops.has(stop)),
     ].map((stop) => stop.assignmentId),
     savedMiles: start

@@ -14,6 +14,7 @@ import {
   isRemaining,
   isVisited,
   type ResolvedStop,
+  type StopState,
 } from "@/lib/runLists/progress";
 
 const STATE_AND_ZIP_PATTERN = /,\s*[A-Z]{2}(\s+\d{5}(-\d{4})?)?$/;
@@ -42,16 +43,14 @@ export function describeVisitedStops(stops: ResolvedStop[]): string {
 
 /** "2 recovered, 5 attempted, 1 on hold", without the counts that are zero. */
 export function describeOutcomes(stops: ResolvedStop[]): string {
-  const doneStops = stops.filter(({ state }) => state === "done");
-  const recoveredCount = doneStops.filter(
-    ({ assignment }) => assignment?.recovery,
-  ).length;
+  const countStops = (expectedState: StopState): number =>
+    stops.filter(({ state }) => state === expectedState).length;
   return Object.entries({
-    recovered: recoveredCount,
-    "on hook": stops.filter(({ state }) => state === "on_hook").length,
-    attempted: stops.filter(({ state }) => state === "attempted").length,
-    "on hold": stops.filter(({ state }) => state === "on_hold").length,
-    closed: doneStops.length - recoveredCount,
+    recovered: countStops("recovered"),
+    "on hook": countStops("on_hook"),
+    attempted: countStops("attempted"),
+    "on hold": countStops("on_hold"),
+    closed: countStops("closed"),
   })
     .filter(([, count]) => count > 0)
     .map(([outcome, count]) => `${count} ${outcome}`)
@@ -68,15 +67,14 @@ export function describeStop({
   state,
   attempt,
 }: ResolvedStop): string {
-  if (state === "done") {
-    return assignment?.recovery
-      ? `Recovered ${formatTimePhrase(assignment.recovery.recovered_at)}`
-      : STATUS_LABELS.Closed;
-  }
+  if (assignment?.recovery)
+    return `Recovered ${formatTimePhrase(assignment.recovery.recovered_at)}`;
+  if (state === "closed") return STATUS_LABELS.Closed;
   if (!assignment) return "Not on this phone yet";
   if (state === "on_hold") return "Do not recover";
   if (state === "on_hook") return "On hook";
   if (attempt)
     return `${ATTEMPT_RESULT_LABELS[attempt.result]} at ${formatTime(attempt.at)}`;
+  if (state === "attempted") return "Vehicle released";
   return splitAddress(assignment.address).street;
 }

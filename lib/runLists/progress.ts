@@ -1,18 +1,14 @@
-/** Derives the stop states and the current run list from the assignments. */
+/** Derives the states of a run list's stops from their assignments. */
 import type { Assignment, Attempt, RunList, RunStop } from "@/lib/api/types";
-import { getActiveTowEvent, getRepossession } from "@/lib/assignments/towState";
+import { findLatestTimeMs } from "@/lib/assignments/timestamps";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { isRunStopDone } from "@/lib/rules/statusRules";
-import {
-  compareShifts,
-  getLocalDate,
-  hasShiftEnded,
-  isDuringShift,
-} from "@/lib/runLists/shifts";
-import type { OfflineState } from "@/lib/store/types";
+import { hasShiftEnded } from "@/lib/runLists/shifts";
 
 /** `unavailable`: the first sync has not pulled the assignment yet. */
 export type StopState =
-  | "done"
+  | "recovered"
+  | "closed"
   | "on_hook"
   | "attempted"
   | "on_hold"
@@ -26,8 +22,10 @@ export interface ResolvedStop {
   assignment: Assignment | undefined;
   position: number;
   state: StopState;
-  /** The latest attempt during this list's shift. */
+  /** The latest attempt that names this list. */
   attempt: Attempt | undefined;
+  /** The device time of the latest attempt, tow event or recovery that names this list. */
+  visitedAtMs: number | null;
 }
 
 export interface RunListProgress {
@@ -41,8 +39,8 @@ export function isRemaining({ state }: Pick<ResolvedStop, "state">): boolean {
   return state === "next" || state === "pending";
 }
 
-export function isVisited({ state }: Pick<ResolvedStop, "state">): boolean {
-  return state === "done" || state === "on_hook" || state === "attempted";
+export function isVisited({ visitedAtMs }: ResolvedStop): boolean {
+  return visitedAtMs !== null;
 }
 
 /** The asset is still to be recovered, and its assignment may be added to a list. */
@@ -50,7 +48,7 @@ export function isUnfinished(stop: ResolvedStop): boolean {
   return isRemaining(stop) || stop.state === "attempted";
 }
 
-/** The shift's latest attempt did not locate the asset. */
+/** The list's latest attempt did not locate the asset. */
 export function hasUnsuccessfulAttempt({
   state,
   attempt,
@@ -61,14 +59,36 @@ export function hasUnsuccessfulAttempt({
 function getStopState(
   stop: RunStop,
   assignment: Assignment | undefined,
-  attempt: Attempt | undefined,
+  hasVisit: boolean,
 ): StopState {
+  if (assignment?.recovery) return "recovered";
   // An assignment can be stored before the list that marks its stop done.
-  if (stop.done || (assignment && isRunStopDone(assignment))) return "done";
+  if (stop.done || (assignment && isRunStopDone(assignment))) return "closed";
   if (!assignment) return "unavailable";
   if (assignment.status === "OnHold") return "on_hold";
   if (getActiveTowEvent(assignment)) return "on_hook";
-  return attempt ? "attempted" : "pending";
+  return hasVisit ? "attempted" : "pending";
+}
+
+function resolveStop(
+  stop: RunStop,
+  assignment: Assignment | undefined,
+): ResolvedStop {
+  const isVisit = ({ run_list_id }: Pick<Attempt, "run_list_id">): boolean =>
+    run_list_id === stop.run_list_id;
+  const { attempts = [], tow_events = [], recovery } = assignment ?? {};
+  const visitedAtMs = findLatestTimeMs([
+    ...[...attempts, ...tow_events].filter(isVisit).map(({ at }) => at),
+    recovery && isVisit(recovery) ? recovery.recovered_at : undefined,
+  ]);
+  return {
+    assignmentId: stop.assignment_id,
+    assignment,
+    position: stop.position,
+    state: getStopState(stop, assignment, visitedAtMs !== null),
+    attempt: attempts.filter(isVisit).at(-1),
+    visitedAtMs,
+  };
 }
 
 export function getRunListProgress(
@@ -76,67 +96,12 @@ export function getRunListProgress(
   assignments: ReadonlyMap<string, Assignment>,
   nowMs: number,
 ): RunListProgress {
-  const stops = runList.stops.map((stop): ResolvedStop => {
-    const assignment = assignments.get(stop.assignment_id);
-    const attempt = assignment?.attempts
-      .filter((candidate) => isDuringShift(runList, candidate))
-      .at(-1);
-    return {
-      assignmentId: stop.assignment_id,
-      assignment,
-      position: stop.position,
-      state: getStopState(stop, assignment, attempt),
-      attempt,
-    };
-  });
+  const stops = runList.stops.map((stop) =>
+    resolveStop(stop, assignments.get(stop.assignment_id)),
+  );
   const nextStop = hasShiftEnded(runList, nowMs)
     ? undefined
     : stops.find(isRemaining);
   if (nextStop) nextStop.state = "next";
   return { runList, stops, nextAssignment: nextStop?.assignment };
-}
-
-/** The times of the agent's own work on the list. A close by a manager is excluded. */
-export function listVisitTimes({ runList, stops }: RunListProgress): string[] {
-  return stops.flatMap(({ assignment, attempt }) => {
-    const visit = attempt ?? (assignment && getRepossession(assignment));
-    return visit && isDuringShift(runList, visit) ? [visit.at] : [];
-  });
-}
-
-/**
- * Yesterday's list until noon, if it has been started and has stops left. Otherwise
- * today's: a started one with stops left, else any with stops left, else the newest.
- */
-export function findCurrentRunList(
-  agentId: string,
-  { runLists, assignments }: Pick<OfflineState, "runLists" | "assignments">,
-  nowMs: number,
-): RunListProgress | undefined {
-  function listProgressByDate(date: string): RunListProgress[] {
-    return [...runLists.values()]
-      .filter(
-        (runList) => runList.agent_id === agentId && runList.date === date,
-      )
-      .sort(compareShifts)
-      .map((runList) => getRunListProgress(runList, assignments, nowMs));
-  }
-
-  const todaysLists = listProgressByDate(getLocalDate(nowMs));
-  // A morning visit to a stop that is on both days' lists does not start yesterday's.
-  const todaysVisitTimes = new Set(todaysLists.flatMap(listVisitTimes));
-  const overnightList = listProgressByDate(getLocalDate(nowMs, -1)).find(
-    (progress) =>
-      progress.nextAssignment &&
-      listVisitTimes(progress).some((time) => !todaysVisitTimes.has(time)),
-  );
-  const unfinishedLists = todaysLists.filter(
-    ({ nextAssignment }) => nextAssignment,
-  );
-  return (
-    overnightList ??
-    unfinishedLists.find((progress) => listVisitTimes(progress).length > 0) ??
-    unfinishedLists[0] ??
-    todaysLists.at(-1)
-  );
 }

@@ -1,17 +1,22 @@
-/** The run list form and operations. A payload has the whole list, with stops at positions 1..n. */
+/** The run list form and operations. An update names only the fields and stops that it changes. */
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
-import { MAX_NAME_LENGTH } from "@/constants/limits";
-import type { OperationInput, RunList, Schemas } from "@/lib/api/types";
+import { MAX_NAME_LENGTH, MAX_STOPS_PER_RUN_LIST } from "@/constants/limits";
+import type {
+  OperationInput,
+  RunList,
+  RunListChanges,
+  Schemas,
+} from "@/lib/api/types";
 import { createTextSchema } from "@/lib/forms/fieldSchemas";
 import {
   isRemaining,
   isUnfinished,
   type RunListProgress,
 } from "@/lib/runLists/progress";
-import { getLocalDate } from "@/lib/runLists/shifts";
+import { getLocalDate, hasShiftStarted } from "@/lib/runLists/shifts";
 
 /** "Friday run" */
 export function getDefaultRunListName(date: string): string {
@@ -59,49 +64,67 @@ export function listAssignmentIds({ stops }: RunList): string[] {
   return stops.map((stop) => stop.assignment_id);
 }
 
-function buildPayload({
-  name,
-  date,
-  assignmentIds,
-}: RunListContent): Schemas["RunListPayload"] {
+export function getRemainingCapacity(stopCount: number): number {
+  return MAX_STOPS_PER_RUN_LIST - stopCount;
+}
+
+/** The moves that put the stops of `orderedIds` at positions 1..n. */
+export function listMoves(orderedIds: string[]): Schemas["RunStopMove"][] {
+  return orderedIds.map((assignment_id, index) => ({
+    assignment_id,
+    position: index + 1,
+  }));
+}
+
+/** Planning a later day does not replace the current list. */
+function getSelectionTime(date: string, nowMs: number): string | null {
+  return hasShiftStarted({ date }, nowMs)
+    ? new Date(nowMs).toISOString()
+    : null;
+}
+
+export function getFieldChanges(
+  initialFields: RunListFields,
+  { name, date }: RunListFields,
+  nowMs: number,
+): RunListChanges {
   return {
-    name,
-    date,
-    // A stop's id is unique within its list only, as its assignment's id is.
-    stops: assignmentIds.map((id, index) => ({
-      id,
-      assignment_id: id,
-      position: index + 1,
-    })),
+    ...(name !== initialFields.name && { name }),
+    ...(date !== initialFields.date && {
+      date,
+      selected_at: getSelectionTime(date, nowMs),
+    }),
   };
 }
 
 export function buildRunListCreation(
   runListId: string,
-  content: RunListContent,
+  { name, date, assignmentIds }: RunListContent,
+  nowMs: number,
 ): OperationInput {
   return {
     table: "run_lists",
     op: "create",
     record_id: runListId,
-    payload: buildPayload(content),
+    payload: {
+      name,
+      date,
+      selected_at: getSelectionTime(date, nowMs),
+      // A stop's id is unique within its list only, as its assignment's id is.
+      stops: assignmentIds.map((id, index) => ({
+        id,
+        assignment_id: id,
+        position: index + 1,
+      })),
+    },
   };
 }
 
 export function buildRunListUpdate(
-  runList: RunList,
-  changes: Partial<RunListContent>,
+  runListId: string,
+  payload: RunListChanges,
 ): OperationInput {
-  return {
-    table: "run_lists",
-    op: "update",
-    record_id: runList.id,
-    payload: buildPayload({
-      ...runList,
-      assignmentIds: listAssignmentIds(runList),
-      ...changes,
-    }),
-  };
+  return { table: "run_lists", op: "update", record_id: runListId, payload };
 }
 
 export function buildRunListDeletion(runListId: string): OperationInput {
@@ -116,18 +139,20 @@ export function buildCarryOver(
   { runList, stops }: RunListProgress,
   newRunListId: string,
   fields: RunListFields,
+  nowMs: number,
 ): OperationInput[] {
   const carriedIds = stops
     .filter(isUnfinished)
     .map((stop) => stop.assignmentId);
-  const retainedIds = stops
-    .filter((stop) => !isRemaining(stop))
+  const unvisitedIds = stops
+    .filter(isRemaining)
     .map((stop) => stop.assignmentId);
   return [
-    buildRunListCreation(newRunListId, {
-      ...fields,
-      assignmentIds: carriedIds,
-    }),
-    buildRunListUpdate(runList, { assignmentIds: retainedIds }),
+    buildRunListCreation(
+      newRunListId,
+      { ...fields, assignmentIds: carriedIds },
+      nowMs,
+    ),
+    buildRunListUpdate(runList.id, { removed_assignment_ids: unvisitedIds }),
   ];
 }

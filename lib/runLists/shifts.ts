@@ -23,23 +23,15 @@ const getShift = memoizeByRecord(({ date, created_at }: RunList) => {
   };
 });
 
-export function hasShiftEnded(runList: RunList, nowMs: number): boolean {
-  return nowMs >= getShift(runList).endMs;
+export function hasShiftStarted(
+  { date }: Pick<RunList, "date">,
+  nowMs: number,
+): boolean {
+  return date <= getLocalDate(nowMs);
 }
 
-/**
- * The server stamps `created_at` when a list made offline arrives, which may be hours
- * after the work on it. So it is compared with `received_at`, and never with `at`.
- */
-export function isDuringShift(
-  runList: RunList,
-  { at, received_at }: { at: string; received_at: string },
-): boolean {
-  const { startMs, endMs, createdAtMs } = getShift(runList);
-  const atMs = Date.parse(at);
-  return (
-    atMs >= startMs && atMs < endMs && Date.parse(received_at) >= createdAtMs
-  );
+export function hasShiftEnded(runList: RunList, nowMs: number): boolean {
+  return nowMs >= getShift(runList).endMs;
 }
 
 /** Orders by date, then by creation time. */

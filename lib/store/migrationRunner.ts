@@ -5,6 +5,7 @@
 import { isJsonObject } from "@/lib/api/jsonShape";
 import type { SyncAdapters } from "@/lib/device/adapters";
 import { getStorageId, isQueuedOperation } from "@/lib/store/operationQueue";
+import type { MigrationContext } from "@/lib/store/types";
 import { getPhotoDirectory } from "@/lib/store/uploadQueue";
 import {
   type StoredEntry,
@@ -12,10 +13,7 @@ import {
   WORK_COLLECTIONS,
   type WorkCollection,
 } from "@/lib/store/userStorage";
-import type {
-  MigrationContext,
-  WorkMigration,
-} from "@/lib/store/workMigrations";
+import type { WorkMigration } from "@/lib/store/workMigrations";
 
 /** A migration's entry lists the obsolete keys from its commit until it has this value. */
 const COMPLETED = "completed";
@@ -63,6 +61,30 @@ function getSequence({ value }: StoredEntry): number {
   return isQueuedOperation(value) ? value.sequence : 0;
 }
 
+async function loadOrderedEntries(
+  storage: UserStorage,
+  collection: WorkCollection,
+): Promise<StoredEntry[]> {
+  const entries = await storage.loadEntries(collection);
+  return entries.sort(
+    (first, second) => getSequence(first) - getSequence(second),
+  );
+}
+
+async function loadContext(
+  adapters: SyncAdapters,
+  userId: string,
+  source: UserStorage,
+): Promise<MigrationContext> {
+  const entries = await loadOrderedEntries(source, "operations");
+  return {
+    userId,
+    generateId: () => adapters.generateId(),
+    queue: entries.map(({ value }) => value).filter(isQueuedOperation),
+    cachedRunLists: await source.loadEntries("run_lists"),
+  };
+}
+
 /** Returns the keys in `source` whose entries are now in `target`. */
 async function copyWork(
   source: UserStorage,
@@ -71,10 +93,8 @@ async function copyWork(
 ): Promise<string[]> {
   const copiedKeys: string[] = [];
   for (const collection of WORK_COLLECTIONS) {
-    const entries = await source.loadEntries(collection);
-    entries.sort((first, second) => getSequence(first) - getSequence(second));
     const convertedEntries: ReturnType<EntryConverter> = [];
-    for (const entry of entries) {
+    for (const entry of await loadOrderedEntries(source, collection)) {
       try {
         convertedEntries.push(...converters[collection](entry));
         copiedKeys.push(entry.key);
@@ -97,7 +117,6 @@ export async function openMigratedStorage(
 ): Promise<UserStorage> {
   const openFormat = (version: number): Promise<UserStorage> =>
     UserStorage.openStorage(adapters.storage, userId, version);
-  const context = { userId, generateId: () => adapters.generateId() };
   const latestVersion = migrations.length + 1;
   let storage = await openFormat(latestVersion);
   const commits = await storage.loadEntries("migrations");
@@ -114,10 +133,14 @@ export async function openMigratedStorage(
         adapters.photoFiles,
         getPhotoDirectory(userId),
       );
+      const source = await openFormat(targetVersion - 1);
       obsoleteKeys = await copyWork(
-        await openFormat(targetVersion - 1),
+        source,
         await openFormat(targetVersion),
-        createConverters(migration, context),
+        createConverters(
+          migration,
+          await loadContext(adapters, userId, source),
+        ),
       );
       await storage.saveEntries("migrations", [[commitId, obsoleteKeys]]);
     }

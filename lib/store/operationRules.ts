@@ -42,7 +42,6 @@ export function isRepeatedCreation(
 /** A write or deletion that the next write of the same record replaces entirely. */
 function isReplaceableWrite(operation: OperationInput): boolean {
   return (
-    operation.table === "run_lists" ||
     (operation.table === "photos" && operation.op === "update") ||
     (operation.table === "condition_reports" &&
       (operation.op === "delete" || operation.payload.state !== "submitted"))
@@ -60,6 +59,8 @@ export function isSuperseded(
       candidate.sequence > queued.sequence &&
       candidate.operation.record_id === operation.record_id &&
       (isReplaceableWrite(operation) ||
+        (operation.table === "run_lists" &&
+          candidate.operation.op === "delete") ||
         (operation.table === "assignments" &&
           operation.op === "create" &&
           candidate.operation.op === "create")),

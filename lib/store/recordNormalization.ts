@@ -127,6 +127,12 @@ function applyAssignmentDefaults(record: Assignment): Assignment {
   );
 }
 
+function normalizeVisit<Visit extends { run_list_id: string | null }>(
+  visit: Visit,
+): Visit {
+  return { ...visit, run_list_id: visit.run_list_id ?? null };
+}
+
 function normalizePhoto(photo: Photo): Photo {
   return {
     ...photo,
@@ -169,7 +175,7 @@ export function normalizeAssignment(record: Assignment): Assignment {
         isKnown(result, ENUMS.confirmationResult),
     ),
     attempts: assignment.attempts.map((attempt) => ({
-      ...attempt,
+      ...normalizeVisit(attempt),
       result: replaceUnknown(attempt.result, ENUMS.attemptResult, "other"),
     })),
     condition_reports: assignment.condition_reports
@@ -178,6 +184,7 @@ export function normalizeAssignment(record: Assignment): Assignment {
     photos: assignment.photos
       .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
       .map(normalizePhoto),
+    recovery: assignment.recovery && normalizeVisit(assignment.recovery),
     signatures: assignment.signatures.filter(({ signer_role }) =>
       isKnown(signer_role, ENUMS.signerRole),
     ),
@@ -185,14 +192,15 @@ export function normalizeAssignment(record: Assignment): Assignment {
       .filter(({ to_status }) => isKnown(to_status, ENUMS.status))
       .map((event) => ({
         ...event,
+        attempt_id: event.attempt_id ?? null,
         from_status: replaceUnknown(event.from_status, ENUMS.status, "Open"),
       })),
     timeline_notes: assignment.timeline_notes.filter(({ kind }) =>
       isKnown(kind, ENUMS.noteKind),
     ),
-    tow_events: assignment.tow_events.filter(({ event_type }) =>
-      isKnown(event_type, ENUMS.towEventType),
-    ),
+    tow_events: assignment.tow_events
+      .filter(({ event_type }) => isKnown(event_type, ENUMS.towEventType))
+      .map(normalizeVisit),
     vin_verifications: assignment.vin_verifications.map((verification) => ({
       ...verification,
       method: replaceUnknown(verification.method, ENUMS.vinMethod, "typed"),
@@ -218,7 +226,10 @@ export function normalizeHoldAlert(alert: HoldAlert): HoldAlert {
 }
 
 export function normalizeRunList(runList: RunList): RunList {
-  return { ...runList, stops: getJsonObjects(runList.stops) };
+  return {
+    ...applyDefaults(runList, { selected_at: null }),
+    stops: getJsonObjects(runList.stops),
+  };
 }
 
 export function normalizeUser(user: User): User {

@@ -73,3 +73,24 @@ export interface DraftStore {
   saveDraft(key: string, values: unknown): Promise<void>;
   deleteDraft(key: string): Promise<void>;
 }
+
+/** An operation in an earlier format, which the generated types no longer describe. */
+export interface StoredOperation {
+  id: string;
+  table: string;
+  op: string;
+  record_id: string;
+  version?: number;
+  payload?: Record<string, unknown>;
+}
+
+export interface MigrationContext {
+  userId: string;
+  generateId(): string;
+  /** Every readable operation in the earlier format, in replay order. */
+  queue: readonly {
+    operation: StoredOperation;
+    state: QueuedOperation["state"];
+  }[];
+  cachedRunLists: readonly { id: string; value: unknown }[];
+}

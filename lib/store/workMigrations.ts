@@ -1,20 +1,7 @@
 /** The format changes of the user's unsent work: operations, uploads, drafts and photo files. */
 import type { PhotoFileStore } from "@/lib/device/adapters";
-
-/** An operation in an earlier format, which the generated types no longer describe. */
-export interface StoredOperation {
-  id: string;
-  table: string;
-  op: string;
-  record_id: string;
-  version?: number;
-  payload?: Record<string, unknown>;
-}
-
-export interface MigrationContext {
-  userId: string;
-  generateId(): string;
-}
+import { migrateRunListOperation } from "@/lib/store/runListMigration";
+import type { MigrationContext, StoredOperation } from "@/lib/store/types";
 
 /**
  * Converts one format to the next. An omitted step copies its entries unchanged, and an
@@ -42,6 +29,8 @@ export interface WorkMigration {
 }
 
 /** Append only: the entry at index 0 converts format 1 to format 2. */
-export const WORK_MIGRATIONS: readonly WorkMigration[] = [];
+export const WORK_MIGRATIONS: readonly WorkMigration[] = [
+  { migrateOperation: migrateRunListOperation },
+];
 
 export const WORK_FORMAT_VERSION = WORK_MIGRATIONS.length + 1;

@@ -178,7 +178,7 @@ export class QueueCommands {
   private getSubjectLabel(input: OperationInput): string {
     if (input.table === "assignments" && input.op === "create")
       return input.payload.case_number;
-    if (input.table === "run_lists" && input.op !== "delete")
+    if (input.table === "run_lists" && input.op === "create")
       return input.payload.name;
 
     const { assignments, runLists, holdAlerts } =

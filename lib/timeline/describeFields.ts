@@ -122,7 +122,11 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
 
   name: { label: "Name" },
   date: { label: "Date", formatValue: (value) => formatDay(parseISO(value)) },
+  selected_at: { label: "In use since", formatValue: formatDateTime },
   stops: { label: "Stops" },
+  added_assignment_ids: { label: "Stops added" },
+  removed_assignment_ids: { label: "Stops removed" },
+  moves: { label: "Stops moved" },
 
   note: { label: "Note", formatValue: quoteText },
   notes: { label: "Notes", formatValue: quoteText },

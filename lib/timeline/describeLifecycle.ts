@@ -5,9 +5,6 @@ import { CLOSE_REASON_LABELS, STATUS_LABELS } from "@/lib/assignments/labels";
 import { quoteText } from "@/lib/format/text";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
 
-/** An attempt and the status event that it causes are stamped separately, in one transaction. */
-const SAME_TRANSACTION_TOLERANCE_MS = 2_000;
-
 export function describeCreation(
   { id, agent_id, created_at, timeline_notes }: Assignment,
   { users }: TimelineContext,
@@ -38,15 +35,7 @@ function hasEvidenceEntry(
 ): boolean {
   if (event.to_status === "Recovered")
     return event.from_status !== "OnHold" && recovery !== null;
-  return (
-    event.to_status === "Located" &&
-    attempts.some(
-      ({ result, received_at }) =>
-        result === "asset_located" &&
-        Math.abs(Date.parse(received_at) - Date.parse(event.at)) <
-          SAME_TRANSACTION_TOLERANCE_MS,
-    )
-  );
+  return attempts.some(({ id }) => id === event.attempt_id);
 }
 
 function getStatusEventTitle(

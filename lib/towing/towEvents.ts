@@ -3,7 +3,7 @@ import { z } from "zod";
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
 import type {
   Assignment,
-  OperationInput,
+  CreationInput,
   Schemas,
   TowEvent,
 } from "@/lib/api/types";
@@ -40,7 +40,7 @@ export async function captureTimeAndPosition(
 export function buildTowEventCreation(
   towEventId: string,
   payload: Schemas["TowEventPayload"],
-): OperationInput {
+): CreationInput<"tow_events"> {
   return { table: "tow_events", op: "create", record_id: towEventId, payload };
 }
 

@@ -2,7 +2,7 @@
 
 from flask import Response
 from pydantic import Field
-from sqlalchemy import ColumnElement, Select, and_, func, or_, true
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
 
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_authenticated_blueprint
@@ -26,6 +26,7 @@ from hookline.changes.retention import get_retention_cutoff
 from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
+from hookline.models.towing import Recovery
 
 blueprint = create_authenticated_blueprint("archive")
 
@@ -74,7 +75,7 @@ def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str
         .order_by(Assignment.closed_at.desc(), Assignment.id.desc())
     )
     if archive_filter.agent_id is not None:
-        statement = statement.where(Assignment.agent_id == archive_filter.agent_id)
+        statement = statement.where(build_agent_condition(archive_filter.agent_id))
     if archive_filter.client_name is not None:
         statement = statement.where(
             Assignment.client_name == archive_filter.client_name
@@ -104,6 +105,14 @@ def build_cursor_condition(user: User, cursor: str) -> ColumnElement[bool]:
         Assignment.closed_at <= cursor_row.closed_at,
         or_(Assignment.closed_at < cursor_row.closed_at, Assignment.id < cursor_row.id),
     )
+
+
+def build_agent_condition(agent_id: str) -> ColumnElement[bool]:
+    """An assignment counts under the author of its recovery, or else its assignee."""
+    author_id = select(Recovery.created_by).where(
+        Recovery.assignment_id == Assignment.id
+    )
+    return func.coalesce(author_id.scalar_subquery(), Assignment.agent_id) == agent_id
 
 
 def build_search_condition(search: str) -> ColumnElement[bool]:

@@ -1,15 +1,22 @@
 """Run lists, and their consistency with the assignments that they contain."""
 
 import datetime as dt
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field
-from sqlalchemy import select
+from pydantic import BeforeValidator, Field, with_config
+from sqlalchemy import exists, select
+from typing_extensions import TypedDict
 
 from hookline import limits
 from hookline.access.visibility import select_visible_assignments
-from hookline.api.errors import ForbiddenError, InvalidFieldsError, NotFoundError
+from hookline.api.errors import (
+    ApiError,
+    ForbiddenError,
+    InvalidFieldsError,
+    NotFoundError,
+)
 from hookline.api.schema_types import (
+    DeviceTime,
     RecordId,
     RequestSchema,
     RequiredName,
@@ -20,7 +27,10 @@ from hookline.changes.transaction import ChangeContext
 from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import ACTIVE_STATUSES, Assignment
+from hookline.models.change_log import Tombstone
 from hookline.models.run_lists import RunList, RunStop
+
+STOP_COUNT_LIMIT = Field(max_length=limits.MAX_STOPS_PER_RUN_LIST)
 
 
 class RunStopPayload(RequestSchema):
@@ -30,13 +40,34 @@ class RunStopPayload(RequestSchema):
 
 
 class RunListPayload(RequestSchema):
-    """The whole run list; it replaces the stored one."""
+    name: RequiredName
+    date: dt.date
+    selected_at: DeviceTime | None = None
+    stops: Annotated[list[RunStopPayload], STOP_COUNT_LIMIT] = Field(default=[])
+
+
+class RunStopMove(RequestSchema):
+    assignment_id: RecordId
+    position: int = Field(ge=1, le=limits.MAX_STOPS_PER_RUN_LIST)
+
+
+@with_config(RequestSchema.model_config)
+class RunListChanges(TypedDict, total=False):
+    """Only what the user changed. Stops are removed, then appended, then moved."""
 
     name: RequiredName
     date: dt.date
-    stops: list[RunStopPayload] = Field(
-        default=[], max_length=limits.MAX_STOPS_PER_RUN_LIST
-    )
+    selected_at: DeviceTime | None
+    removed_assignment_ids: Annotated[list[RecordId], STOP_COUNT_LIMIT]
+    added_assignment_ids: Annotated[list[RecordId], STOP_COUNT_LIMIT]
+    moves: Annotated[list[RunStopMove], STOP_COUNT_LIMIT]
+
+
+def reject_whole_list(payload: object) -> object:
+    """Ignoring `stops`, like any unknown field, would report a lost edit as `ok`."""
+    if isinstance(payload, dict) and "stops" in payload:
+        raise ApiError("upgrade_required", "an update must not contain stops")
+    return payload
 
 
 class RunStopRecord(ResponseSchema):
@@ -52,15 +83,22 @@ class RunListAggregate(ResponseSchema):
     agent_id: str
     name: str
     date: dt.date
+    selected_at: dt.datetime | None
     created_at: dt.datetime
     change_sequence: int
     stops: list[RunStopRecord]
 
 
-class SaveRunListOperation(Operation):
+class CreateRunListOperation(Operation):
     table: Literal["run_lists"]
-    op: Literal["create", "update"]
+    op: Literal["create"]
     payload: RunListPayload
+
+
+class UpdateRunListOperation(Operation):
+    table: Literal["run_lists"]
+    op: Literal["update"]
+    payload: Annotated[RunListChanges, BeforeValidator(reject_whole_list)]
 
 
 class DeleteRunListOperation(Operation):
@@ -68,68 +106,110 @@ class DeleteRunListOperation(Operation):
     op: Literal["delete"]
 
 
-def save_run_list(context: ChangeContext, operation: SaveRunListOperation) -> None:
-    """Create the run list, or replace it."""
+def create_run_list(context: ChangeContext, operation: CreateRunListOperation) -> None:
     user, payload = context.user, operation.payload
-    run_list = find_own_run_list(context, operation.record_id)
+    if user.role != "agent":
+        raise ForbiddenError(f"role must be agent, got {user.role}")
+    run_list_id = operation.record_id
+    if find_own_run_list(user, run_list_id) or is_run_list_deleted(user, run_list_id):
+        return
     if len({stop.id for stop in payload.stops}) < len(payload.stops):
         raise InvalidFieldsError({"stops": "each stop must have a unique id"})
 
-    stops = merge_stops(user, run_list.stops if run_list else [], payload.stops)
+    run_list = RunList(
+        id=run_list_id,
+        company_id=user.company_id,
+        agent_id=user.id,
+        **payload.model_dump(exclude={"stops"}),
+    )
+    stops = sorted(payload.stops, key=lambda stop: stop.position)
+    append_stops(user, run_list, {stop.assignment_id: stop.id for stop in stops})
+    renumber_stops(run_list.stops)
+    db.session.add(run_list)
+    context.transaction.mark_changed(run_list)
+
+
+def update_run_list(context: ChangeContext, operation: UpdateRunListOperation) -> None:
+    user, changes = context.user, operation.payload
+    run_list = find_own_run_list(user, operation.record_id)
     if run_list is None:
-        run_list = RunList(
-            id=operation.record_id,
-            company_id=user.company_id,
-            agent_id=user.id,
-        )
-        db.session.add(run_list)
-    run_list.name = payload.name
-    run_list.date = payload.date
-    run_list.stops = stops
+        if is_run_list_deleted(user, operation.record_id):
+            return
+        raise NotFoundError("run_lists", operation.record_id)
+
+    run_list.name = changes.get("name", run_list.name)
+    run_list.date = changes.get("date", run_list.date)
+    run_list.selected_at = changes.get("selected_at", run_list.selected_at)
+    removed_ids = set(changes.get("removed_assignment_ids", []))
+    run_list.stops = [
+        stop for stop in run_list.stops if stop.assignment_id not in removed_ids
+    ]
+    added_ids = changes.get("added_assignment_ids", [])
+    append_stops(user, run_list, {added_id: added_id for added_id in added_ids})
+    run_list.stops = move_stops(run_list.stops, changes.get("moves", []))
+    renumber_stops(run_list.stops)
     context.transaction.mark_changed(run_list)
 
 
 def delete_run_list(context: ChangeContext, operation: DeleteRunListOperation) -> None:
-    run_list = find_own_run_list(context, operation.record_id)
+    run_list = find_own_run_list(context.user, operation.record_id)
     if run_list is not None:
         db.session.delete(run_list)
         context.transaction.add_tombstone(run_list, is_deletion=True)
 
 
-def find_own_run_list(context: ChangeContext, run_list_id: str) -> RunList | None:
+def find_own_run_list(user: User, run_list_id: str) -> RunList | None:
     """Return a run list for its agent to change, or None if no list has that id."""
-    if context.user.role != "agent":
-        raise ForbiddenError(f"role must be agent, got {context.user.role}")
     run_list = db.session.get(RunList, run_list_id)
-    if run_list is not None and run_list.agent_id != context.user.id:
+    if run_list is not None and run_list.agent_id != user.id:
         raise NotFoundError("run_lists", run_list_id)
     return run_list
 
 
-def merge_stops(
-    user: User, stored_stops: list[RunStop], requested_stops: list[RunStopPayload]
-) -> list[RunStop]:
-    """Return the requested stops at positions 1..n, each assignment once.
+def validate_visited_run_list(user: User, run_list_id: str | None) -> None:
+    """Accept a missing list, so that its deletion never rejects evidence."""
+    if run_list_id is not None:
+        find_own_run_list(user, run_list_id)
 
-    A stored stop stays whatever its assignment's status. A new one is dropped unless
-    its assignment is the user's, and Open or Located.
-    """
-    stored_stops_by_assignment_id = {stop.assignment_id: stop for stop in stored_stops}
-    addable_ids = filter_addable_ids(
-        user, [stop.assignment_id for stop in requested_stops]
+
+def is_run_list_deleted(user: User, run_list_id: str) -> bool:
+    has_tombstone = exists().where(
+        Tombstone.company_id == user.company_id,
+        Tombstone.agent_id == user.id,
+        Tombstone.table == "run_lists",
+        Tombstone.record_id == run_list_id,
     )
-    stops_by_assignment_id: dict[str, RunStop] = {}
-    for requested_stop in sorted(requested_stops, key=lambda stop: stop.position):
-        assignment_id = requested_stop.assignment_id
-        stop = stored_stops_by_assignment_id.get(assignment_id)
-        if stop is None and assignment_id in addable_ids:
-            stop = RunStop(company_id=user.company_id, assignment_id=assignment_id)
-        if stop is not None and assignment_id not in stops_by_assignment_id:
-            stop.id = requested_stop.id
-            stops_by_assignment_id[assignment_id] = stop
-    stops = list(stops_by_assignment_id.values())
-    renumber_stops(stops)
-    return stops
+    return bool(db.session.scalar(select(has_tombstone)))
+
+
+def append_stops(
+    user: User, run_list: RunList, stop_ids_by_assignment_id: dict[str, str]
+) -> None:
+    """Skip an assignment that is listed, not the user's, or not Open or Located."""
+    listed_ids = {stop.assignment_id for stop in run_list.stops}
+    new_ids = filter_addable_ids(user, list(stop_ids_by_assignment_id)) - listed_ids
+    stop_count = len(listed_ids) + len(new_ids)
+    if stop_count > limits.MAX_STOPS_PER_RUN_LIST:
+        raise ApiError(
+            "limit_exceeded",
+            f"run list {run_list.id} must have at most "
+            f"{limits.MAX_STOPS_PER_RUN_LIST} stops, got {stop_count}",
+        )
+    run_list.stops.extend(
+        RunStop(id=stop_id, company_id=user.company_id, assignment_id=assignment_id)
+        for assignment_id, stop_id in stop_ids_by_assignment_id.items()
+        if assignment_id in new_ids
+    )
+
+
+def move_stops(stops: list[RunStop], moves: list[RunStopMove]) -> list[RunStop]:
+    """Put each named stop at its position, or last. The others keep their order."""
+    positions = {move.assignment_id: move.position for move in moves}
+    ordered_stops = [stop for stop in stops if stop.assignment_id not in positions]
+    moved_stops = [stop for stop in stops if stop.assignment_id in positions]
+    for stop in sorted(moved_stops, key=lambda stop: positions[stop.assignment_id]):
+        ordered_stops.insert(positions[stop.assignment_id] - 1, stop)
+    return ordered_stops
 
 
 def filter_addable_ids(user: User, assignment_ids: list[str]) -> set[str]:

@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import type { OperationInput } from "@/lib/api/types";
+import {
+  buildRunListUpdate,
+  listMoves,
+} from "@/lib/runLists/runListOperations";
 import type { OfflineState } from "@/lib/store/types";
 import {
   type ContractCompany,
@@ -293,17 +297,34 @@ const SCENARIOS: Scenario[] = [
         buildRunListCreation([id]),
       ];
       await agent.pushOperations([reordered, deleted]);
-      const stops = reordered.payload.stops.map((stop, index) => ({
-        ...stop,
-        position: index === 1 ? -5 : 10 + index,
-      }));
       return [
-        {
-          ...reordered,
-          op: "update",
-          payload: { ...reordered.payload, stops },
-        },
+        buildRunListUpdate(reordered.record_id, {
+          moves: [{ assignment_id: id, position: 9 }],
+        }),
         { table: "run_lists", op: "delete", record_id: deleted.record_id },
+        buildRunListUpdate(deleted.record_id, { name: "East side" }),
+      ];
+    },
+  ],
+  [
+    "renaming a run list, and adding, removing, moving and visiting its stops",
+    "agent",
+    async ({ addAssignment, id }) => {
+      const [removedId, addedId] = [
+        await addAssignment(),
+        await addAssignment(),
+      ];
+      const creation = buildRunListCreation([removedId, id]);
+      const run_list_id = creation.record_id;
+      return [
+        creation,
+        ...[
+          { name: "East side", selected_at: at },
+          { added_assignment_ids: [id, addedId, addedId] },
+          { removed_assignment_ids: [removedId] },
+          { moves: listMoves([addedId, removedId, id]) },
+        ].map((changes) => buildRunListUpdate(run_list_id, changes)),
+        buildAttemptCreation(id, { run_list_id }),
       ];
     },
   ],

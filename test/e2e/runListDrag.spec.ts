@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { buildRunListUpdate } from "@/lib/runLists/runListOperations";
 import { expect, test } from "@/test/e2e/support/fixtures";
 import { createRunList, dragStop } from "@/test/e2e/support/runLists";
 import type { TestCompany } from "@/test/support/realServer/testCompany";
@@ -51,32 +52,21 @@ test("a pull that adds a stop during a drag disturbs neither", async ({
   openPhone,
 }) => {
   const { manager, agent } = company;
-  const { url } = await createRunList(company, ASSIGNMENTS);
+  const { url, runListId } = await createRunList(company, ASSIGNMENTS);
   const { id } = await manager.createAssignment({
     agent_id: agent.id,
     model: "Odyssey",
   });
-  const {
-    id: record_id,
-    name,
-    date,
-    stops,
-  } = (await agent.pullChanges()).run_lists[0]!;
   const { page } = await openPhone(agent, url);
 
   await dragStop(page, 1, 3);
-  const payloadStops = [...stops, { id, assignment_id: id, position: 4 }].map(
-    ({ id, assignment_id, position }) => ({ id, assignment_id, position }),
-  );
   await agent.pushOperations([
-    {
-      table: "run_lists",
-      op: "update",
-      record_id,
-      payload: { name: `${name} 2`, date, stops: payloadStops },
-    },
+    buildRunListUpdate(runListId, {
+      name: "East side",
+      added_assignment_ids: [id],
+    }),
   ]);
-  await page.getByRole("heading", { name: `${name} 2` }).waitFor();
+  await page.getByRole("heading", { name: "East side" }).waitFor();
   await page.mouse.up();
 
   await expect(getStopRows(page)).toHaveText([

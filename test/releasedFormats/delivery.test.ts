@@ -133,6 +133,17 @@ test("the run list saves and deletion arrive", () => {
   });
 });
 
+test("the queued visits arrive with their run list", () => {
+  const visit = {
+    run_list_id: agent.serverRecords.run_lists.find(
+      ({ name }) => name === "Mesa late run",
+    )!.id,
+  };
+
+  expect(findAssignment("FX-107")?.attempts).toMatchObject([visit]);
+  expect(findAssignment("FX-106")?.recovery).toMatchObject(visit);
+});
+
 test("the hold alert's acknowledgement arrives", () => {
   expect(manager.serverRecords.hold_alerts).toContainEqual(
     expect.objectContaining({

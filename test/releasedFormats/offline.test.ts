@@ -15,6 +15,14 @@ async function startReleasedPhone(role: Role) {
   return phone;
 }
 
+/** Migrations renumber the queue, and rewrite the payload of a run list update. */
+function omitMigratedValues({ sequence, ...queued }: QueuedOperation) {
+  const { operation } = queued;
+  return operation.table === "run_lists" && operation.op === "update"
+    ? { ...queued, operation: { ...operation, payload: {} } }
+    : queued;
+}
+
 describe.each([
   {
     role: "agent",
@@ -107,8 +115,7 @@ describe.each([
         ]
           .filter(hasState)
           .sort((first, second) => first.sequence - second.sequence)
-          // A migration may renumber the queue.
-          .map(({ sequence, ...queued }) => queued);
+          .map(omitMigratedValues);
 
         const { state } = await startReleasedPhone(role);
 

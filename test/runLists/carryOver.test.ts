@@ -19,29 +19,24 @@ const [creation, update] = buildCarryOver(
   }),
   "new-list",
   { name: "Second pass", date: "2027-01-09" },
+  Date.parse(SHIFT_TIME),
 );
 
-function buildExpectedPayload(assignmentIds: string[]) {
-  return {
-    payload: {
-      stops: assignmentIds.map((assignment_id, index) => ({
-        assignment_id,
-        position: index + 1,
-      })),
-    },
-  };
-}
-
 test("the new list gets the attempted and unvisited stops", () => {
-  expect(creation).toMatchObject(
-    buildExpectedPayload(["attempted", "pending"]),
-  );
+  expect(creation).toMatchObject({
+    payload: {
+      stops: [
+        { assignment_id: "attempted", position: 1 },
+        { assignment_id: "pending", position: 2 },
+      ],
+    },
+  });
 });
 
 test("the old list loses only its unvisited stops", () => {
-  expect(update).toMatchObject(
-    buildExpectedPayload(["recovered", "attempted", "held"]),
-  );
+  expect(update).toHaveProperty("payload", {
+    removed_assignment_ids: ["pending"],
+  });
 });
 
 test.each([

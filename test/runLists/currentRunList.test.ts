@@ -1,104 +1,166 @@
-import type { Assignment } from "@/lib/api/types";
-import { findCurrentRunList } from "@/lib/runLists/progress";
+import type { Assignment, RunList } from "@/lib/api/types";
+import {
+  attachRunList,
+  findCurrentRunList,
+} from "@/lib/runLists/currentRunList";
 import {
   createAttemptAt,
   createDatedRunList,
   formatTimestamp,
   indexById,
-  SHIFT_TIME,
 } from "@/test/runLists/runListFixtures";
 import {
   createAssignmentFixture,
-  createRecoveryFixture,
+  createUserFixture,
 } from "@/test/support/fixtures";
+import { buildAttemptCreation } from "@/test/support/operationInputs";
+
+const DATES = { friday: "2027-01-08", saturday: "2027-01-09" };
+const BEFORE_MIDNIGHT = "2027-01-08T23:35";
+const AFTER_MIDNIGHT = "2027-01-09T00:20";
+
+type ListId = keyof typeof DATES;
+type Lists = Partial<
+  Record<ListId, { stops: Assignment[]; selectedAt?: string }>
+>;
 
 const pending = createAssignmentFixture();
-const attempted = createAssignmentFixture({
-  attempts: [createAttemptAt(SHIFT_TIME)],
-});
-const attemptedToday = createAssignmentFixture({
-  attempts: [createAttemptAt("2027-01-09T01:00")],
-});
-const closed = createAssignmentFixture({ status: "Closed" });
-const recovered = createAssignmentFixture({
-  status: "Recovered",
-  recovery: createRecoveryFixture({
-    recovered_at: formatTimestamp(SHIFT_TIME),
-    received_at: formatTimestamp(SHIFT_TIME),
-  }),
-});
 
-/** The list named "yesterday" is dated January 8, and every other January 9. */
-function findCurrentName(
-  lists: Record<string, Assignment[]>,
-  time = "02:00",
-  agentId = "agent",
-) {
-  const runLists = Object.entries(lists).map(([name, assignments]) =>
-    createDatedRunList(assignments, {
-      name,
-      date: name === "yesterday" ? "2027-01-08" : "2027-01-09",
-    }),
-  );
-  const state = {
-    runLists: indexById(runLists),
-    assignments: indexById(Object.values(lists).flat()),
-  };
-  return findCurrentRunList(agentId, state, Date.parse(`2027-01-09T${time}`))
-    ?.runList.name;
+function createAttempted(listId: ListId, localTime = AFTER_MIDNIGHT) {
+  return createAssignmentFixture({
+    attempts: [createAttemptAt(localTime, listId)],
+  });
 }
 
-test.each([
-  ["11:59", "yesterday"],
-  ["12:00", "today"],
-])(
-  "at %s, with yesterday's list under way, the current list is %s's",
-  (time, expectedName) => {
-    expect(
-      findCurrentName(
-        { yesterday: [attempted, pending], today: [pending] },
-        time,
-      ),
-    ).toBe(expectedName);
-  },
-);
-
-test("a recovery starts a list", () => {
-  expect(findCurrentName({ yesterday: [recovered, pending] })).toBe(
-    "yesterday",
+function createState(lists: Lists) {
+  const runLists = Object.entries(lists).map(
+    ([id, { stops, selectedAt }]): RunList =>
+      createDatedRunList(stops, {
+        id,
+        date: DATES[id as ListId],
+        selected_at: selectedAt ? formatTimestamp(selectedAt) : null,
+      }),
   );
+  return {
+    user: createUserFixture({ id: "agent" }),
+    runLists: indexById(runLists),
+    assignments: indexById(Object.values(lists).flatMap(({ stops }) => stops)),
+  };
+}
+
+function findCurrentId(lists: Lists, localTime = AFTER_MIDNIGHT) {
+  return findCurrentRunList("agent", createState(lists), Date.parse(localTime))
+    ?.runList.id;
+}
+
+describe("the current list", () => {
+  test.each([
+    ["00:00", "friday"],
+    ["11:59", "friday"],
+    ["12:00", undefined],
+  ])(
+    "on Saturday at %s, after one was made at 23:35, is %s",
+    (time, expectedId) => {
+      const friday = { stops: [pending], selectedAt: BEFORE_MIDNIGHT };
+
+      expect(findCurrentId({ friday }, `2027-01-09T${time}`)).toBe(expectedId);
+    },
+  );
+
+  test("does not change at midnight between two lists made in advance", () => {
+    const list = { stops: [pending] };
+
+    expect(findCurrentId({ saturday: list, friday: list })).toBe("friday");
+  });
+
+  test.each([
+    ["2027-01-09T00:10", "friday"],
+    ["2027-01-09T00:30", "saturday"],
+  ])(
+    "after a visit on Friday's at 00:20 and a selection of Saturday's at %s is %s",
+    (selectedAt, expectedId) => {
+      const lists = {
+        friday: { stops: [createAttempted("friday"), pending] },
+        saturday: { stops: [pending], selectedAt },
+      };
+
+      expect(findCurrentId(lists, "2027-01-09T01:00")).toBe(expectedId);
+    },
+  );
+
+  test("is the next one once a list is finished", () => {
+    expect(
+      findCurrentId({
+        friday: { stops: [createAttempted("friday")] },
+        saturday: { stops: [pending] },
+      }),
+    ).toBe("saturday");
+  });
+
+  test.each([
+    ["friday", undefined],
+    ["saturday", "saturday"],
+  ] as const)(
+    "on Saturday, with only %s's finished list, is %s",
+    (id, expectedId) => {
+      expect(findCurrentId({ [id]: { stops: [createAttempted(id)] } })).toBe(
+        expectedId,
+      );
+    },
+  );
+
+  test.each([
+    [undefined, undefined],
+    [BEFORE_MIDNIGHT, "saturday"],
+  ])(
+    "with only tomorrow's list, selected at %s, is %s",
+    (selectedAt, expectedId) => {
+      const saturday = { stops: [pending], selectedAt };
+
+      expect(findCurrentId({ saturday }, BEFORE_MIDNIGHT)).toBe(expectedId);
+    },
+  );
+
+  test("is never another agent's", () => {
+    const state = createState({ saturday: { stops: [pending] } });
+
+    expect(
+      findCurrentRunList("manager", state, Date.parse(AFTER_MIDNIGHT)),
+    ).toBeUndefined();
+  });
 });
 
-test.each([
-  ["was never started", [pending]],
-  ["has no stops left", [attempted]],
-  ["only had a stop closed by the office", [closed, pending]],
-])("yesterday's list is not current when it %s", (_, yesterday) => {
-  expect(findCurrentName({ yesterday })).toBeUndefined();
-});
+describe("a visit", () => {
+  afterEach(() => jest.useRealTimers());
 
-test("work on today's list does not start yesterday's through a shared stop", () => {
-  const stops = [attemptedToday, pending];
+  test.each([
+    ["on both lists", [pending], AFTER_MIDNIGHT, "friday"],
+    [
+      "only on another started list",
+      [createAssignmentFixture()],
+      AFTER_MIDNIGHT,
+      "saturday",
+    ],
+    [
+      "only on tomorrow's list",
+      [createAssignmentFixture()],
+      BEFORE_MIDNIGHT,
+      null,
+    ],
+  ])(
+    "to a stop %s names one list at most",
+    (_, fridayStops, localTime, expectedId) => {
+      jest.useFakeTimers({ now: Date.parse(localTime) });
+      const state = createState({
+        friday: { stops: fridayStops },
+        saturday: { stops: [pending] },
+      });
 
-  expect(findCurrentName({ yesterday: stops, today: stops })).toBe("today");
-});
-
-test("among today's lists, the one under way comes first", () => {
-  expect(
-    findCurrentName({
-      finished: [attemptedToday],
-      unstarted: [pending],
-      started: [attemptedToday, pending],
-    }),
-  ).toBe("started");
-});
-
-test("today's finished list stays current", () => {
-  expect(findCurrentName({ finished: [attemptedToday] })).toBe("finished");
-});
-
-test("another agent's list is never current", () => {
-  expect(
-    findCurrentName({ today: [pending] }, "02:00", "manager"),
-  ).toBeUndefined();
+      expect(
+        attachRunList(buildAttemptCreation(pending.id), state),
+      ).toMatchObject({
+        payload: { run_list_id: expectedId },
+      });
+    },
+  );
 });

@@ -1,15 +1,21 @@
+import type { Assignment } from "@/lib/api/types";
+import { describeVisitedStops } from "@/lib/runLists/labels";
 import { hasUnsuccessfulAttempt } from "@/lib/runLists/progress";
 import {
   createAttemptAt,
   createProgress,
-  formatTimestamp,
+  LIST_ID,
   SHIFT_TIME,
 } from "@/test/runLists/runListFixtures";
-import { createTowEventFixture } from "@/test/support/fixtures";
+import {
+  createRecoveryFixture,
+  createTowEventFixture,
+} from "@/test/support/fixtures";
 
 test("the next stop is the first that is not done, on hold, attempted or towed", () => {
   const { stops, nextAssignment } = createProgress({
-    recovered: { status: "Recovered" },
+    recovered: { status: "Recovered", recovery: createRecoveryFixture() },
+    closed: { status: "Closed" },
     held: { status: "OnHold" },
     attempted: { attempts: [createAttemptAt(SHIFT_TIME)] },
     towed: { tow_events: [createTowEventFixture()] },
@@ -18,7 +24,8 @@ test("the next stop is the first that is not done, on hold, attempted or towed",
   });
 
   expect(stops.map(({ state }) => state)).toEqual([
-    "done",
+    "recovered",
+    "closed",
     "on_hold",
     "attempted",
     "on_hook",
@@ -50,43 +57,49 @@ test("a hold shows on a stop that was already attempted", () => {
   expect(stops[0]?.state).toBe("on_hold");
 });
 
-test.each([
-  ["2027-01-07T23:59", "next"],
-  ["2027-01-08T00:00", "attempted"],
-  ["2027-01-09T11:59", "attempted"],
-  ["2027-01-09T12:00", "next"],
-])(
-  "an attempt at %s leaves a stop of January 8 %s",
-  (attemptTime, expectedState) => {
-    const { stops } = createProgress({
-      stop: { attempts: [createAttemptAt(attemptTime)] },
-    });
+describe.each<[string, (run_list_id: string) => Partial<Assignment>]>([
+  ["an attempt", (id) => ({ attempts: [createAttemptAt(SHIFT_TIME, id)] })],
+  [
+    "a tow event",
+    (run_list_id) => ({ tow_events: [createTowEventFixture({ run_list_id })] }),
+  ],
+  [
+    "a recovery",
+    (run_list_id) => ({ recovery: createRecoveryFixture({ run_list_id }) }),
+  ],
+])("%s", (_, createFields) => {
+  test("is a visit on the list that it names", () => {
+    const { stops } = createProgress({ stop: createFields(LIST_ID) });
 
-    expect(stops[0]?.state).toBe(expectedState);
-  },
-);
+    expect(describeVisitedStops(stops)).toBe("1 of 1 visited");
+  });
 
-test("an attempt from before the list was made does not count", () => {
-  const { stops } = createProgress(
-    { stop: { attempts: [createAttemptAt("2027-01-08T02:00")] } },
-    { created_at: formatTimestamp("2027-01-08T04:00") },
-  );
+  test("is no visit on another list with the same stop", () => {
+    const { stops } = createProgress({ stop: createFields("other-list") });
 
-  expect(stops[0]?.state).toBe("next");
+    expect(describeVisitedStops(stops)).toBe("0 of 1 visited");
+  });
 });
 
-test("an attempt still counts after a list made offline reaches the server", () => {
-  const { stops } = createProgress(
-    {
-      stop: {
-        attempts: [createAttemptAt("2027-01-08T20:00", "2027-01-08T21:30:01")],
-      },
-    },
-    { created_at: formatTimestamp("2027-01-08T21:30:00") },
-  );
+test("an attempt is a visit whatever its device time", () => {
+  const { stops } = createProgress({
+    stop: { attempts: [createAttemptAt("2001-01-01T00:00")] },
+  });
 
   expect(stops[0]?.state).toBe("attempted");
 });
+
+test.each(["Closed", "OnHold"] as const)(
+  "a stop that became %s is visited only if it was before",
+  (status) => {
+    const { stops } = createProgress({
+      visited: { status, attempts: [createAttemptAt(SHIFT_TIME)] },
+      unvisited: { status },
+    });
+
+    expect(describeVisitedStops(stops)).toBe("1 of 2 visited");
+  },
+);
 
 test("a list whose shift has ended has no next stop", () => {
   const { nextAssignment } = createProgress(

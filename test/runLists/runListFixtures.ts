@@ -6,6 +6,7 @@ import {
   createRunListFixture,
 } from "@/test/support/fixtures";
 
+export const LIST_ID = "run-list";
 /** Local times, so that the tests pass in any time zone. */
 export const LIST_DATE = "2027-01-08";
 export const SHIFT_TIME = "2027-01-08T22:00";
@@ -14,11 +15,12 @@ export function formatTimestamp(localTime: string) {
   return new Date(localTime).toISOString();
 }
 
-export function createAttemptAt(localTime: string, receivedTime = localTime) {
-  return createAttemptFixture({
-    at: formatTimestamp(localTime),
-    received_at: formatTimestamp(receivedTime),
-  });
+export function createAttemptAt(
+  localTime: string,
+  run_list_id: string | null = LIST_ID,
+) {
+  const at = formatTimestamp(localTime);
+  return createAttemptFixture({ at, received_at: at, run_list_id });
 }
 
 export function createDatedRunList(
@@ -27,6 +29,7 @@ export function createDatedRunList(
 ): RunList {
   return createRunListFixture(
     {
+      id: LIST_ID,
       agent_id: "agent",
       date: LIST_DATE,
       created_at: formatTimestamp("2027-01-07T18:00"),

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { getLocalDate } from "@/lib/runLists/shifts";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
 import {
@@ -147,4 +148,33 @@ test("a list with no stop left says how it ended", async () => {
 
   expect(await screen.findByText("List finished")).toBeOnTheScreen();
   expect(screen.getByText("1 recovered, 1 on hold")).toBeOnTheScreen();
+});
+
+test("Use this list moves another list to Home, and its visits count there", async () => {
+  const { server, agent, phone, assignmentIds } = await renderHome([{}, {}]);
+  const { id } = server.addRunList(agent, assignmentIds, {
+    name: "West side",
+    date: getLocalDate(Date.now(), 1),
+  });
+  await phone.openUrl(`/run-lists/${id}`);
+
+  await pressButton("Use this list");
+  await pressButton("Go to next stop");
+  await logAttempt("No contact");
+  await phone.restartApp("/");
+
+  expect(
+    await screen.findByLabelText(/West side, 1 of 2 visited$/),
+  ).toBeOnTheScreen();
+});
+
+test("a hook is a visit on the current list", async () => {
+  await renderHome([{}, {}]);
+  await pressButton(/^Next stop/);
+
+  await pressButton("On hook");
+  await screen.findByText("Hook recorded");
+  await pressButton("Go back");
+
+  expect(await screen.findByLabelText(/1 of 2 visited$/)).toBeOnTheScreen();
 });

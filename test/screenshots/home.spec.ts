@@ -38,11 +38,13 @@ test("home with a finished list and a vehicle on hook", async ({
 }) => {
   const {
     assignmentIds: [attemptedId, towedId],
+    runListId: run_list_id,
   } = await createRunList(company, [{}, { model: "Pilot" }]);
   await company.agent.pushOperations([
-    buildAttemptCreation(attemptedId!),
+    buildAttemptCreation(attemptedId!, { run_list_id }),
     buildCreation("tow_events", {
       assignment_id: towedId!,
+      run_list_id,
       event_type: "hooked" as const,
       at: new Date().toISOString(),
     }),

@@ -53,8 +53,11 @@ test("adding an assignment to a run list", async ({
 test("a stop after an unsuccessful attempt", async ({ company, openPhone }) => {
   const {
     assignmentIds: [attemptedId],
+    runListId: run_list_id,
   } = await createRunList(company, [{}, {}]);
-  await company.agent.pushOperations([buildAttemptCreation(attemptedId!)]);
+  await company.agent.pushOperations([
+    buildAttemptCreation(attemptedId!, { run_list_id }),
+  ]);
   const { page } = await openPhone(
     company.agent,
     `/assignments/${attemptedId}`,

@@ -12,6 +12,7 @@ import {
   checkVisibility,
 } from "@/test/simulation/oracle/checkConvergence";
 import { checkHistory } from "@/test/simulation/oracle/checkHistory";
+import { checkRunStops } from "@/test/simulation/oracle/checkRunStops";
 import {
   checkOrphanedFiles,
   PhotoFileChecker,
@@ -143,6 +144,7 @@ async function checkRound(
     company,
   );
   violations.push(
+    ...checkRunStops(changeLog, snapshots, company),
     ...snapshots.flatMap(checkConvergence),
     ...snapshots.flatMap((snapshot) => checkVisibility(snapshot, company)),
     ...[...company.assignments.values()].flatMap((assignment) =>

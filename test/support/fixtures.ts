@@ -114,6 +114,7 @@ export function createAttemptFixture(
     lng: null,
     location_text: "",
     photo_id: null,
+    run_list_id: null,
     ...overrides,
   };
 }
@@ -177,6 +178,7 @@ export function createRecoveryFixture(
     lng: null,
     storage_destination: "Main lot",
     tow_reference: "",
+    run_list_id: null,
     report_id: randomUUID(),
     agent_signature_id: randomUUID(),
     ...overrides,
@@ -195,6 +197,7 @@ export function createRunListFixture(
     agent_id: randomUUID(),
     name: "Night run",
     date: createdAt.slice(0, 10),
+    selected_at: null,
     created_at: createdAt,
     change_sequence: 0,
     stops: assignmentIds.map((assignment_id, index) => ({
@@ -254,6 +257,7 @@ export function createTowEventFixture(
     location_text: "",
     confirmation_id: null,
     release_reason: "",
+    run_list_id: null,
     ...overrides,
   };
 }

@@ -131,20 +131,32 @@ test("names the first agent in the creation after a reassignment", () => {
 });
 
 test("lists a located attempt and its status event once", () => {
+  const attempt = createAttemptFixture({ result: "asset_located" });
+
   const titles = listTitles({
-    attempts: [createAttemptFixture({ result: "asset_located" })],
-    status_events: [createStatusEventFixture({ to_status: "Located" })],
+    attempts: [attempt],
+    status_events: [
+      createStatusEventFixture({
+        to_status: "Located",
+        attempt_id: attempt.id,
+      }),
+    ],
   });
 
   expect(titles).toEqual(["Asset located", "Created"]);
 });
 
-test("lists the status event of a located attempt that was deleted", () => {
-  expect(
-    listTitles({
-      status_events: [createStatusEventFixture({ to_status: "Located" })],
-    }),
-  ).toContain("Status changed to Located");
+test("lists the status event of a deleted attempt beside another of the same time", () => {
+  const attempt = createAttemptFixture({ result: "asset_located" });
+  const event = createStatusEventFixture({
+    to_status: "Located",
+    attempt_id: "deleted-attempt",
+    at: attempt.received_at,
+  });
+
+  expect(listTitles({ attempts: [attempt], status_events: [event] })).toContain(
+    "Status changed to Located",
+  );
 });
 
 test("distinguishes a released hold from the recovery before it", () => {

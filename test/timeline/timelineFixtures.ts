@@ -30,6 +30,7 @@ export function createStatusEventFixture(
     to_status: "OnHold",
     by: manager.id,
     note: "",
+    attempt_id: null,
     ...overrides,
   };
 }

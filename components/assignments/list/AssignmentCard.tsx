@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { getUserName } from "@/lib/accounts/users";
 import type { Assignment } from "@/lib/api/types";
 import {
   ACTION_REQUIRED_LABELS,
@@ -44,13 +45,18 @@ export const AssignmentCard = memo(function AssignmentCard({
   onLongPress,
 }: AssignmentCardProps): ReactNode {
   const styles = useStyles();
-  const { id, agent_id } = assignment;
+  const { id, agent_id, recovery } = assignment;
   const agentName = useOfflineState(({ user, users }) => {
     if (user.role !== "manager") return null;
     return agent_id
       ? (users.get(agent_id)?.display_name ?? "Agent")
       : "Unassigned";
   });
+  const recoveryAuthorText = useOfflineState(({ users }) =>
+    recovery && recovery.created_by !== agent_id
+      ? `Recovered by ${getUserName(users, recovery.created_by)}`
+      : null,
+  );
   const hasFlag = agentName !== null && isFlagged(assignment);
   const isPoliceDue = isPoliceNotificationDue(assignment);
   const sortValue = describeSortValue(assignment, sortOrder);
@@ -65,6 +71,7 @@ export const AssignmentCard = memo(function AssignmentCard({
     assignment.plate && `plate ${assignment.plate}`,
     assignment.address,
     sortValue,
+    recoveryAuthorText,
     agentName,
   ];
 
@@ -79,6 +86,9 @@ export const AssignmentCard = memo(function AssignmentCard({
     >
       <AssignmentSummary assignment={assignment} />
       {sortValue && <IconCaption icon="time" text={sortValue} />}
+      {recoveryAuthorText && (
+        <IconCaption icon="checkmark-circle" text={recoveryAuthorText} />
+      )}
       {(agentName !== null || isPoliceDue) && (
         <Row style={styles.footer}>
           <Row gap={6} wrap fill>

@@ -14,6 +14,7 @@ class SeedDevice:
     def __init__(self, user: User, clock: SeedClock) -> None:
         self.user = user
         self.clock = clock
+        self.run_list_ids_by_day: dict[str, str] = {}
         self._operations: list[dict[str, object]] = []
         self._files_by_photo_id: dict[str, bytes] = {}
 

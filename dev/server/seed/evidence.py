@@ -16,6 +16,7 @@ from hookline.towing.confirmations import confirm_assignment
 class EvidenceRecorder:
     def __init__(self, assignment: SeedAssignment, device: SeedDevice) -> None:
         self.device = device
+        self.run_list_id: str | None = None
         self._assignment = assignment
         self._fields = assignment.fields
         self._random = assignment.random
@@ -32,6 +33,7 @@ class EvidenceRecorder:
             photo_id = self._add_photo("As found", jpeg)
         self._add_record(
             "attempts",
+            run_list_id=self.run_list_id,
             result=result,
             note=self._random.choice(TEXTS["attempt_notes"][result]),
             at=self._clock.time,
@@ -55,6 +57,7 @@ class EvidenceRecorder:
     def add_tow_event(self, event_type: str, **fields: str) -> None:
         self._add_record(
             "tow_events",
+            run_list_id=self.run_list_id,
             event_type=event_type,
             at=self._clock.advance_minutes(3),
             location_text=self._fields.address,
@@ -116,6 +119,7 @@ class EvidenceRecorder:
         storage_lots = db.session.get_one(Company, agent.company_id).storage_lots
         self._add_record(
             "recoveries",
+            run_list_id=self.run_list_id,
             agent_signature_id=self._add_signature(agent.display_name, "agent"),
             recovered_at=self._clock.advance_minutes(1),
             location_text=self._fields.address,

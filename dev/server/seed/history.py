@@ -11,6 +11,7 @@ from dev.server.seed.clock import NIGHT_SHIFT_HOUR, OFFICE_HOUR
 from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
 from dev.server.seed.evidence import EvidenceRecorder
+from dev.server.seed.run_lists import find_visited_run_list_id
 from hookline.access.visibility import get_visible_assignment
 from hookline.database import db
 from hookline.models.hold_alerts import HoldAlert
@@ -38,6 +39,9 @@ class AssignmentHistory:
             if time:
                 self._set_time(
                     time, OFFICE_HOUR if action in OFFICE_ACTIONS else NIGHT_SHIFT_HOUR
+                )
+                recorder.run_list_id = find_visited_run_list_id(
+                    recorder.device, self._assignment, time
                 )
             self._apply_action(recorder, action, argument)
             recorder.device.flush_queue()

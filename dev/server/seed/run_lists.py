@@ -29,12 +29,13 @@ def create_run_lists(device: SeedDevice, assignments: list[SeedAssignment]) -> N
             "name": TEXTS["agents"][username]["run_list_name"],
             # The developer's local date, which matches the date on their phone.
             "date": clock.seeded_at.astimezone().date() + timedelta(days=day_offset),
+            "selected_at": None if day == "tomorrow" else clock.time,
             "stops": [
                 {"id": generate_id(), "assignment_id": stop.id, "position": position}
                 for position, stop in enumerate(stops, start=1)
             ],
         }
-        device.enqueue_create("run_lists", payload)
+        device.run_list_ids_by_day[day] = device.enqueue_create("run_lists", payload)
         device.flush_queue()
 
 
@@ -42,3 +43,11 @@ def get_minutes_since_visit(assignment: SeedAssignment) -> int:
     """Return 0 for an assignment that has no step in the current shift."""
     match = re.search(r"@(\d+)m", " ".join(assignment.history))
     return int(match[1]) if match else 0
+
+
+def find_visited_run_list_id(
+    device: SeedDevice, assignment: SeedAssignment, step_time: str
+) -> str | None:
+    """Return the list of the shift in which a history step with `step_time` falls."""
+    day = "today" if step_time.endswith("m") else {"1d": "yesterday"}.get(step_time, "")
+    return device.run_list_ids_by_day[day] if day in assignment.run_lists else None

@@ -23,6 +23,7 @@ export function changeStatus(
   status: AssignmentStatus,
   { user, operationId, timestamp }: OperationContext,
   note = "",
+  attemptId: string | null = null,
 ): Assignment {
   // A second hold moves nothing, so it is recorded only to keep a new note.
   const hasNewNote =
@@ -36,6 +37,7 @@ export function changeStatus(
     at: timestamp,
     by: user.id,
     note,
+    attempt_id: attemptId,
   };
   return {
     ...assignment,

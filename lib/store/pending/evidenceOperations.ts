@@ -27,6 +27,7 @@ export function createAttempt(
     lng: null,
     location_text: "",
     photo_id: null,
+    run_list_id: null,
     ...payload,
     id: record_id,
     agent_id: context.user.id,
@@ -37,7 +38,7 @@ export function createAttempt(
     attempts: [...assignment.attempts, attempt],
   };
   return payload.result === "asset_located" && assignment.status === "Open"
-    ? changeStatus(updated, "Located", context)
+    ? changeStatus(updated, "Located", context, "", record_id)
     : updated;
 }
 
@@ -87,6 +88,7 @@ export function createRecovery(
     lat: null,
     lng: null,
     tow_reference: "",
+    run_list_id: null,
     ...payload,
     ...getEvidenceFields(record_id, context),
     report_id,
@@ -131,6 +133,7 @@ export function createTowEvent(
       lng: null,
       location_text: "",
       release_reason: "",
+      run_list_id: null,
       ...payload,
       ...getEvidenceFields(record_id, context),
       confirmation_id:

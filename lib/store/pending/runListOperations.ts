@@ -1,6 +1,8 @@
+import { MAX_STOPS_PER_RUN_LIST } from "@/constants/limits";
 import type {
   Assignment,
   RunList,
+  RunListChanges,
   RunStop,
   Schemas,
   SyncOperation,
@@ -14,43 +16,92 @@ function renumberStops(stops: RunStop[]): RunStop[] {
   return stops.map((stop, index) => ({ ...stop, position: index + 1 }));
 }
 
-function saveRunList(
-  runList: RunList | undefined,
-  { record_id, payload }: Schemas["SaveRunListOperation"],
+/** Skips an assignment that is listed, not the agent's, or not Open or Located. */
+function appendStops(
+  runList: RunList,
+  addedStops: Pick<RunStop, "id" | "assignment_id">[],
+  assignments: Assignments,
+): RunStop[] {
+  const listedIds = new Set(runList.stops.map((stop) => stop.assignment_id));
+  const newStops = new Map<string, RunStop>();
+  for (const { id, assignment_id } of addedStops) {
+    const assignment = assignments.get(assignment_id);
+    const canAdd =
+      assignment?.agent_id === runList.agent_id && isRecoverable(assignment);
+    if (!canAdd || listedIds.has(assignment_id)) continue;
+    newStops.set(assignment_id, {
+      id,
+      run_list_id: runList.id,
+      assignment_id,
+      position: 0,
+      done: false,
+    });
+  }
+  return renumberStops([...runList.stops, ...newStops.values()]);
+}
+
+/** Puts each named stop at its position, or last. The others keep their order. */
+function moveStops(
+  stops: RunStop[],
+  moves: Schemas["RunStopMove"][],
+): RunStop[] {
+  const positions = new Map(
+    moves.map(({ assignment_id, position }) => [assignment_id, position]),
+  );
+  const orderedStops = stops.filter(
+    (stop) => !positions.has(stop.assignment_id),
+  );
+  const movedStops = stops
+    .flatMap((stop) => {
+      const position = positions.get(stop.assignment_id);
+      return position ? { ...stop, position } : [];
+    })
+    .sort((first, second) => first.position - second.position);
+  for (const stop of movedStops)
+    orderedStops.splice(stop.position - 1, 0, stop);
+  return renumberStops(orderedStops);
+}
+
+function createRunList(
+  { record_id, payload }: Schemas["CreateRunListOperation"],
   { user, timestamp }: OperationContext,
   assignments: Assignments,
 ): RunList {
-  const storedStops = new Map(
-    runList?.stops.map((stop) => [stop.assignment_id, stop]),
-  );
-  const requestedStops = [...(payload.stops ?? [])].sort(
-    (first, second) => first.position - second.position,
-  );
-  const stops = new Map<string, RunStop>();
-  for (const { id, assignment_id, position } of requestedStops) {
-    const storedStop = storedStops.get(assignment_id);
-    const assignment = assignments.get(assignment_id);
-    const canAdd =
-      assignment?.agent_id === user.id && isRecoverable(assignment);
-    if (stops.has(assignment_id) || !(storedStop || canAdd)) continue;
-    stops.set(assignment_id, {
-      id,
-      run_list_id: record_id,
-      assignment_id,
-      position,
-      done: storedStop?.done ?? false,
-    });
-  }
-  return {
+  const runList = {
+    selected_at: null,
+    ...payload,
     id: record_id,
     agent_id: user.id,
     created_at: timestamp,
     change_sequence: 0,
-    ...runList,
-    name: payload.name,
-    date: payload.date,
-    stops: renumberStops([...stops.values()]),
+    stops: [],
   };
+  const addedStops = [...(payload.stops ?? [])].sort(
+    (first, second) => first.position - second.position,
+  );
+  return { ...runList, stops: appendStops(runList, addedStops, assignments) };
+}
+
+function updateRunList(
+  runList: RunList,
+  {
+    removed_assignment_ids: removedIds = [],
+    added_assignment_ids: addedIds = [],
+    moves = [],
+    ...fields
+  }: RunListChanges,
+  assignments: Assignments,
+): RunList {
+  const retainedStops = runList.stops.filter(
+    (stop) => !removedIds.includes(stop.assignment_id),
+  );
+  const stops = appendStops(
+    { ...runList, stops: retainedStops },
+    addedIds.map((id) => ({ id, assignment_id: id })),
+    assignments,
+  );
+  if (stops.length > MAX_STOPS_PER_RUN_LIST) return runList;
+  return { ...runList, ...fields, stops: moveStops(stops, moves) };
 }
 
 export function applyRunListOperation(
@@ -60,9 +111,14 @@ export function applyRunListOperation(
   assignments: Assignments,
 ): RunList | undefined {
   if (operation.table !== "run_lists") return runList;
-  return operation.op === "delete"
-    ? undefined
-    : saveRunList(runList, operation, context, assignments);
+  switch (operation.op) {
+    case "create":
+      return runList ?? createRunList(operation, context, assignments);
+    case "update":
+      return runList && updateRunList(runList, operation.payload, assignments);
+    case "delete":
+      return undefined;
+  }
 }
 
 /**

@@ -11,8 +11,9 @@ from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.assignments import Assignment
-from hookline.models.children import Evidence
+from hookline.models.children import Evidence, Visit
 from hookline.models.towing import Recovery
+from hookline.run_lists import validate_visited_run_list
 
 EvidenceModel = TypeVar("EvidenceModel", bound=Evidence)
 
@@ -47,6 +48,8 @@ def add_evidence(
     # An assignment has one recovery at most, so the limit need not reject it.
     if not isinstance(evidence, Recovery):
         require_child_capacity(assignment)
+    if isinstance(evidence, Visit):
+        validate_visited_run_list(context.user, evidence.run_list_id)
     evidence.received_at = get_current_time()
     add_child(context, assignment, evidence)
 

@@ -147,6 +147,10 @@ class EvidencePayload(RequestSchema):
     assignment_id: RecordId
 
 
+class VisitPayload(EvidencePayload):
+    run_list_id: RecordId | None = None
+
+
 class ChildRecord(ResponseSchema):
     id: str
     assignment_id: str
@@ -154,6 +158,10 @@ class ChildRecord(ResponseSchema):
 
 class EvidenceRecord(ChildRecord):
     received_at: datetime
+
+
+class VisitRecord(EvidenceRecord):
+    run_list_id: str | None
 
 
 class EvidenceOperation(Operation):

@@ -18,6 +18,7 @@ class StatusEventRecord(ChildRecord):
     at: datetime
     by: str
     note: str
+    attempt_id: str | None
 
 
 def transition_status(
@@ -25,6 +26,8 @@ def transition_status(
     assignment: Assignment,
     to_status: AssignmentStatus,
     note: str = "",
+    *,
+    attempt_id: str | None = None,
 ) -> None:
     """The caller has validated the transition, and increments the version."""
     if to_status == "OnHold":
@@ -33,7 +36,7 @@ def transition_status(
         withdraw_from_agent(context, assignment, "closed", note)
         assignment.closed_at = get_current_time()
         assignment.search_text = build_search_text(assignment)
-    add_status_event(context, assignment, to_status, note)
+    add_status_event(context, assignment, to_status, note, attempt_id)
     assignment.status = to_status
     if to_status in ("Recovered", "Closed"):
         mark_stops_done(context, assignment)
@@ -44,6 +47,7 @@ def add_status_event(
     assignment: Assignment,
     to_status: AssignmentStatus,
     note: str,
+    attempt_id: str | None = None,
 ) -> None:
     """Record the transition from the assignment's current status to `to_status`.
 
@@ -58,5 +62,6 @@ def add_status_event(
         at=get_current_time(),
         by=context.user.id,
         note=note,
+        attempt_id=attempt_id,
     )
     add_child(context, assignment, event)

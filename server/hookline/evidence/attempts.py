@@ -22,8 +22,8 @@ from hookline.assignments.evidence import (
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.schemas import (
     EvidenceOperation,
-    EvidencePayload,
-    EvidenceRecord,
+    VisitPayload,
+    VisitRecord,
 )
 from hookline.assignments.status_transitions import transition_status
 from hookline.assignments.timeline import add_note, list_payload_entries
@@ -35,7 +35,7 @@ from hookline.models.evidence import Attempt, AttemptResult
 DELETION_WINDOW_HOURS = 24
 
 
-class AttemptPayload(EvidencePayload):
+class AttemptPayload(VisitPayload):
     result: AttemptResult
     note: Note = ""
     at: DeviceTime
@@ -45,7 +45,7 @@ class AttemptPayload(EvidencePayload):
     photo_id: RecordId | None = None
 
 
-class AttemptRecord(EvidenceRecord):
+class AttemptRecord(VisitRecord):
     agent_id: str
     result: AttemptResult
     note: str
@@ -78,7 +78,7 @@ def create_attempt(context: ChangeContext, operation: CreateAttemptOperation) ->
     attempt = Attempt(id=operation.record_id, agent_id=context.user.id, **dict(payload))
     add_evidence(context, assignment, attempt)
     if payload.result == "asset_located" and assignment.status == "Open":
-        transition_status(context, assignment, "Located")
+        transition_status(context, assignment, "Located", attempt_id=attempt.id)
         increment_version(context, assignment)
 
 

@@ -56,6 +56,10 @@ AGENT_NAME = (
 ATTEMPT_COUNT = select_child_value(Attempt, func.count(Attempt.id))
 LAST_ATTEMPT_TIME = select_child_value(Attempt, func.max(Attempt.at))
 RECOVERY_TIME = select_child_value(Recovery, Recovery.recovered_at)
+RECOVERY_AUTHOR_NAME = select_child_value(
+    Recovery,
+    select(User.display_name).where(User.id == Recovery.created_by).scalar_subquery(),
+)
 STORAGE_DESTINATION = select_child_value(Recovery, Recovery.storage_destination)
 
 EXPORT_COLUMNS = [
@@ -77,6 +81,7 @@ EXPORT_COLUMNS = [
     ExportColumn("Attempts", 12, ATTEMPT_COUNT),
     ExportColumn("Last attempt", 22, LAST_ATTEMPT_TIME),
     ExportColumn("Recovered", 22, RECOVERY_TIME),
+    ExportColumn("Recovered by", 20, RECOVERY_AUTHOR_NAME),
     ExportColumn("Storage destination", 28, STORAGE_DESTINATION),
     ExportColumn("Closed", 22, Assignment.closed_at),
     ExportColumn("Close reason", 20, Assignment.close_reason, CLOSE_REASON_LABELS),

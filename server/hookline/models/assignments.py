@@ -66,6 +66,8 @@ class StatusEvent(AssignmentChild):
     at: Mapped[ServerTimeColumn]
     by: Mapped[IdColumn]
     note: Mapped[NoteColumn]
+    # The attempt that made it Located. No foreign key, since that may be deleted.
+    attempt_id: Mapped[IdColumn | None]
 
 
 class TimelineNote(AssignmentChild):

@@ -41,6 +41,15 @@ class Evidence(AssignmentChild):
     received_at: Mapped[ServerTimeColumn] = mapped_column(sort_order=1)
 
 
+class Visit(Evidence):
+    """Evidence that its author was at the assignment's stop of one run list."""
+
+    __abstract__ = True
+
+    # No foreign key: the list may be deleted, or arrive after the visit.
+    run_list_id: Mapped[IdColumn | None]
+
+
 def create_child_table_args(
     *schema_items: SchemaItem, author_column: str = "created_by"
 ) -> tuple[object, ...]:

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship, synonym
 
 from hookline import limits
 from hookline.database import Base
-from hookline.models.children import Evidence, create_child_table_args
+from hookline.models.children import Evidence, Visit, create_child_table_args
 from hookline.models.columns import (
     TABLE_OPTIONS,
     AddressColumn,
@@ -27,7 +27,7 @@ AttemptResult = Literal[
 ]
 
 
-class Attempt(Evidence):
+class Attempt(Visit):
     __tablename__ = "attempts"
     __table_args__ = create_child_table_args(
         create_company_foreign_key("photo_id", "photos"), author_column="agent_id"

@@ -14,6 +14,7 @@ from hookline.models.columns import (
     PrimaryKeyColumn,
     SequenceColumn,
     ServerTimeColumn,
+    TimestampColumn,
     create_company_foreign_key,
 )
 
@@ -50,6 +51,8 @@ class RunList(Base):
     agent_id: Mapped[IdColumn]
     name: Mapped[NameColumn]
     date: Mapped[dt.date]
+    # The device time at which its agent last made it the current list.
+    selected_at: Mapped[TimestampColumn | None]
     created_at: Mapped[ServerTimeColumn]
     updated_at: Mapped[ServerTimeColumn] = mapped_column(onupdate=get_current_time)
     change_sequence: Mapped[SequenceColumn]

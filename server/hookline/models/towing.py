@@ -6,7 +6,7 @@ from sqlalchemy import String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline import limits
-from hookline.models.children import Evidence, create_child_table_args
+from hookline.models.children import Evidence, Visit, create_child_table_args
 from hookline.models.columns import (
     AddressColumn,
     CoordinateColumn,
@@ -55,7 +55,7 @@ class VinVerification(Evidence):
 TowEventType = Literal["hooked", "released"]
 
 
-class TowEvent(Evidence):
+class TowEvent(Visit):
     __tablename__ = "tow_events"
     __table_args__ = create_child_table_args(
         create_company_foreign_key("confirmation_id", "assignment_confirmations")
@@ -71,7 +71,7 @@ class TowEvent(Evidence):
     release_reason: Mapped[NoteColumn]
 
 
-class Recovery(Evidence):
+class Recovery(Visit):
     __tablename__ = "recoveries"
     __table_args__ = create_child_table_args(
         UniqueConstraint("assignment_id"),

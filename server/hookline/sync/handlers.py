@@ -96,7 +96,8 @@ HANDLERS = [
     bind_schema(
         acknowledgement.AcknowledgeHoldAlertOperation, acknowledgement.acknowledge_alert
     ),
-    bind_schema(run_lists.SaveRunListOperation, run_lists.save_run_list),
+    bind_schema(run_lists.CreateRunListOperation, run_lists.create_run_list),
+    bind_schema(run_lists.UpdateRunListOperation, run_lists.update_run_list),
     bind_schema(run_lists.DeleteRunListOperation, run_lists.delete_run_list),
 ]
 

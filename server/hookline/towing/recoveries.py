@@ -24,8 +24,8 @@ from hookline.assignments.late_operations import FlaggedRejectionError
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.schemas import (
     EvidenceOperation,
-    EvidencePayload,
-    EvidenceRecord,
+    VisitPayload,
+    VisitRecord,
 )
 from hookline.assignments.status_transitions import transition_status
 from hookline.assignments.validation import require_not_closed
@@ -35,7 +35,7 @@ from hookline.models.assignments import Assignment
 from hookline.models.towing import Recovery
 
 
-class RecoveryPayload(EvidencePayload):
+class RecoveryPayload(VisitPayload):
     recovered_at: DeviceTime
     location_text: Address = ""
     lat: Latitude | None = None
@@ -47,7 +47,7 @@ class RecoveryPayload(EvidencePayload):
     agent_signature_id: RecordId | None = None
 
 
-class RecoveryRecord(EvidenceRecord):
+class RecoveryRecord(VisitRecord):
     created_by: str
     recovered_at: datetime
     location_text: str

@@ -20,8 +20,8 @@ from hookline.assignments.evidence import (
 )
 from hookline.assignments.schemas import (
     EvidenceOperation,
-    EvidencePayload,
-    EvidenceRecord,
+    VisitPayload,
+    VisitRecord,
 )
 from hookline.assignments.timeline import flag_operation
 from hookline.changes.transaction import ChangeContext
@@ -29,7 +29,7 @@ from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment
 from hookline.models.towing import TowEvent, TowEventType
 
 
-class TowEventPayload(EvidencePayload):
+class TowEventPayload(VisitPayload):
     event_type: TowEventType
     at: DeviceTime
     lat: Latitude | None = None
@@ -39,7 +39,7 @@ class TowEventPayload(EvidencePayload):
     release_reason: Note = ""
 
 
-class TowEventRecord(EvidenceRecord):
+class TowEventRecord(VisitRecord):
     created_by: str
     event_type: TowEventType
     at: datetime

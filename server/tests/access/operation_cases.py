@@ -25,7 +25,7 @@ MANAGER_OF_AGENT = AccessRule(
 )
 ANY_AGENT = AccessRule("agent", dict.fromkeys(MANAGERS, "forbidden"))
 RUN_LIST_OWNER = AccessRule(
-    "agent", ASSIGNED_AGENT.expected_outcomes | ANY_AGENT.expected_outcomes
+    "agent", ASSIGNED_AGENT.expected_outcomes | {"manager": "not_found"}
 )
 
 
@@ -82,7 +82,9 @@ OPERATION_CASES = {
     "attempts.create": OperationCase(
         ASSIGNED_AGENT,
         lambda records: operations.build_attempt(
-            records.assignment_id, photo_id=records.photo_id
+            records.assignment_id,
+            photo_id=records.photo_id,
+            run_list_id=records.run_list_id,
         ),
     ),
     "attempts.delete": OperationCase(
@@ -131,6 +133,7 @@ OPERATION_CASES = {
             records.assignment_id,
             report_id=records.report_id,
             agent_signature_id=records.signature_id,
+            run_list_id=records.run_list_id,
         ),
     ),
     "assignment_confirmations.create": OperationCase(
@@ -140,7 +143,9 @@ OPERATION_CASES = {
     "tow_events.create": OperationCase(
         ASSIGNED_AGENT,
         lambda records: operations.build_tow_event(
-            records.assignment_id, confirmation_id=records.confirmation_id
+            records.assignment_id,
+            confirmation_id=records.confirmation_id,
+            run_list_id=records.run_list_id,
         ),
     ),
     "vin_verifications.create": OperationCase(
@@ -160,8 +165,11 @@ OPERATION_CASES = {
     ),
     "run_lists.update": OperationCase(
         RUN_LIST_OWNER,
-        lambda records: convert_to_update(
-            operations.build_run_list([records.assignment_id]), records.run_list_id
+        lambda records: operations.build_run_list_update(
+            records.run_list_id,
+            removed_assignment_ids=[records.assignment_id],
+            added_assignment_ids=[records.empty_assignment_id],
+            moves=[{"assignment_id": records.empty_assignment_id, "position": 1}],
         ),
     ),
     "run_lists.delete": OperationCase(

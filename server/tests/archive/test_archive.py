@@ -4,7 +4,12 @@ import pytest
 
 from hookline import archive
 from tests.support.factories import create_signed_in_client
-from tests.support.operations import VALID_VIN, build_close
+from tests.support.operations import (
+    VALID_VIN,
+    build_assignment_update,
+    build_close,
+    build_recovery_operations,
+)
 from tests.support.sync import create_assignment, push_accepted
 
 
@@ -130,6 +135,22 @@ def test_agent_id_restricts_the_page(archive_assignments, manager_client, agent)
     client = archive_assignments({"case_number": "A"})
 
     assert list_case_numbers(fetch_page(client, agent_id=agent.id)) == ["A"]
+
+
+def test_agent_id_matches_a_recovery_by_its_author(
+    archive_assignments, manager_client, agent_client, agent, other_agent
+):
+    assignment_id = create_assignment(manager_client, agent, case_number="A")
+    push_accepted(agent_client, *build_recovery_operations(assignment_id))
+    push_accepted(
+        manager_client,
+        build_assignment_update(assignment_id, version=2, agent_id=other_agent.id),
+        build_assignment_update(assignment_id, version=3, status="Closed"),
+    )
+    client = archive_assignments()
+
+    assert list_case_numbers(fetch_page(client, agent_id=agent.id)) == ["A"]
+    assert list_case_numbers(fetch_page(client, agent_id=other_agent.id)) == []
 
 
 def test_client_name_restricts_the_page(archive_assignments):

@@ -150,3 +150,11 @@ def test_only_the_author_deletes_an_attempt(
     push_accepted(manager_client, attempt)
 
     assert push_rejected(agent_client, build_delete(attempt))["code"] == "forbidden"
+
+
+def test_located_event_names_its_attempt(agent_client, assignment_id):
+    attempt = build_attempt(assignment_id, result="asset_located")
+
+    [assignment] = push_accepted(agent_client, attempt)["assignments"]
+
+    assert assignment["status_events"][0]["attempt_id"] == attempt["record_id"]

@@ -12,6 +12,7 @@ from hookline.database import begin_transaction, db
 from hookline.models.assignments import Assignment
 from hookline.models.columns import generate_id
 from hookline.models.evidence import Attempt
+from tests.support.operations import build_assignment_update, build_recovery_operations
 from tests.support.spreadsheets import (
     ImportDriver,
     build_csv,
@@ -19,6 +20,7 @@ from tests.support.spreadsheets import (
     load_assignments,
     preview_file,
 )
+from tests.support.sync import push_accepted
 
 WINTER_TIME = datetime(2027, 1, 8, 3, 30, tzinfo=UTC)
 SUMMER_TIME = datetime(2026, 7, 8, 3, 30, tzinfo=UTC)
@@ -106,6 +108,19 @@ def test_agent_is_exported_by_name(app, manager_client, agent, assignment_ids):
     rows = export_rows(manager_client, assignment_ids)
 
     assert [row["Agent"] for row in rows] == [agent.display_name, "", ""]
+
+
+def test_recovery_is_exported_with_its_author(
+    manager_client, agent_client, agent, assignment_id
+):
+    push_accepted(agent_client, *build_recovery_operations(assignment_id))
+    push_accepted(
+        manager_client, build_assignment_update(assignment_id, version=2, agent_id=None)
+    )
+
+    [row] = export_rows(manager_client, [assignment_id])
+
+    assert (row["Agent"], row["Recovered by"]) == ("", agent.display_name)
 
 
 def test_attempts_are_summarized(app, manager_client, agent, assignment_ids):

@@ -114,6 +114,23 @@ def test_assignment_names_the_device_of_its_last_change(
     assert assignment["previous_author_version"] == expected_version
 
 
+def test_visits_name_the_run_list_of_their_shift(upgraded_app):
+    page = sign_in(upgraded_app, "owen").get("/sync?since=0").json
+
+    [run_list] = [row for row in page["run_lists"] if row["name"] == "Mesa night run"]
+    [record] = [row for row in page["assignments"] if row["case_number"] == "FX-103"]
+    visits = [*record["attempts"], *record["tow_events"], record["recovery"]]
+    assert {visit["run_list_id"] for visit in visits} == {run_list["id"]}
+
+
+def test_located_event_names_its_attempt(upgraded_app):
+    assignment_id = RELEASED_ASSIGNMENTS["FX-103"]["id"]
+
+    record = sign_in(upgraded_app, "nora").get(f"/assignments/{assignment_id}").json
+
+    assert record["status_events"][0]["attempt_id"] == record["attempts"][0]["id"]
+
+
 def test_every_photo_file_is_served_unchanged(upgraded_app):
     client = sign_in(upgraded_app, "nora")
 

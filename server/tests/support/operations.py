@@ -189,3 +189,7 @@ def build_run_list(assignment_ids=(), **fields):
         "stops": build_stops(assignment_ids),
     }
     return build_operation("run_lists", "create", payload=defaults | fields)
+
+
+def build_run_list_update(run_list_id, **changes):
+    return build_operation("run_lists", "update", run_list_id, changes)

@@ -35,7 +35,8 @@ export async function createRunList(
   });
   const creation = buildRunListCreation(assignmentIds, { name, date });
   await agent.pushOperations([creation]);
-  return { assignmentIds, url: `/run-lists/${creation.record_id}` };
+  const runListId = creation.record_id;
+  return { assignmentIds, runListId, url: `/run-lists/${runListId}` };
 }
 
 function getDragHandle(page: Page, position: number) {

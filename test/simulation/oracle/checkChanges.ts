@@ -86,9 +86,7 @@ export function checkChanges(
 function isReplacedDraft(change: Change, changeLog: ChangeLog) {
   const { table, op } = change.input;
   const isSentWhole =
-    table === "condition_reports" ||
-    table === "run_lists" ||
-    (table === "photos" && op === "update");
+    table === "condition_reports" || (table === "photos" && op === "update");
   return (
     isSentWhole &&
     change.wasShownRejected &&

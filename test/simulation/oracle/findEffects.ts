@@ -9,8 +9,13 @@ type Effect = "applied" | "conflict_note" | "overwritten";
 type Fields = Record<string, unknown>;
 
 const TIMESTAMP_FIELD_PATTERN = /(^|_)at$/;
-/** The server drops a stop whose assignment is no longer the agent's. */
-const UNCOMPARED_FIELDS = ["stops"];
+/** `checkRunStops` checks a list's stops. */
+const UNCOMPARED_FIELDS = [
+  "stops",
+  "added_assignment_ids",
+  "removed_assignment_ids",
+  "moves",
+];
 
 export function getAssignmentId(input: OperationInput) {
   if (input.table === "run_lists" || input.table === "hold_alerts")
@@ -98,13 +103,24 @@ function findEffectsOnDeletedAssignment(
   return isDeletable ? ["overwritten"] : [];
 }
 
-/** A deletion may remove a later caption with its photo, but never a later draft. */
+/** A deletion also ends a later caption or run list change, but never a later draft. */
 function isDeletedByUser(change: Change, changeLog: ChangeLog) {
-  if (change.input.table === "photos")
+  if (change.input.table === "photos" || change.input.table === "run_lists")
     return changeLog.hasDeletion(change.input.record_id);
   return [change, ...changeLog.listLaterChanges(change)].some(
     ({ input }) => input.op === "delete",
   );
+}
+
+/** Retry sends a rejected run list change after those that the user made later. */
+function listOverwritingChanges(change: Change, changeLog: ChangeLog) {
+  const retriedChanges = changeLog
+    .listRecordChanges(change.input.record_id)
+    .filter(
+      ({ input, wasShownRejected }) =>
+        input.table === "run_lists" && wasShownRejected,
+    );
+  return [...changeLog.listLaterChanges(change), ...retriedChanges];
 }
 
 export function findEffects(
@@ -130,9 +146,9 @@ export function findEffects(
     if (input.table === "timeline_notes")
       return record.resolved_at ? ["applied"] : [];
     if (hasPayloadValues(record, input)) return ["applied"];
-    const isOverwritten = changeLog
-      .listLaterChanges(change)
-      .some((laterChange) => hasPayloadValues(record, laterChange.input));
+    const isOverwritten = listOverwritingChanges(change, changeLog).some(
+      (laterChange) => hasPayloadValues(record, laterChange.input),
+    );
     return isOverwritten ? ["overwritten"] : [];
   });
 }
