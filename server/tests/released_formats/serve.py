@@ -11,6 +11,8 @@ from tests.released_formats.released_database import (  # noqa: E402
     restore_released_storage,
 )
 
-with restore_released_storage() as (database_url, media_directory):
-    os.environ.update(DATABASE_URL=database_url, MEDIA_DIRECTORY=media_directory)
-    run_dev_server()
+# Each child process of the fork server imports this module again.
+if __name__ == "__main__":
+    with restore_released_storage() as (database_url, media_directory):
+        os.environ.update(DATABASE_URL=database_url, MEDIA_DIRECTORY=media_directory)
+        run_dev_server()
