@@ -17,6 +17,7 @@ import {
 } from "@/lib/assignments/labels";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { joinDetails } from "@/lib/format/text";
+import { isRemoved } from "@/lib/rules/statusRules";
 
 /** An assignment's identifying fields, as shown on a list card. */
 export function AssignmentSummary({
@@ -53,7 +54,11 @@ export function AssignmentSummary({
           gap={SPACING.tiny}
           align={hasLargeText ? "flex-start" : "flex-end"}
         >
-          <StatusPill status={assignment.status} />
+          {isRemoved(assignment) ? (
+            <Pill label="Not yours" tone="danger" icon="hand-left" />
+          ) : (
+            <StatusPill status={assignment.status} />
+          )}
           {getActiveTowEvent(assignment) && (
             <Pill label="On hook" tone="info" icon="link" />
           )}

@@ -9,6 +9,8 @@ import type { HoldAlert } from "@/lib/api/types";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
 import {
+  describeSmsStatus,
+  hasSmsFailed,
   HOLD_REASON_LABELS,
   listAssignmentAlerts,
 } from "@/lib/towing/holdAlerts";
@@ -48,15 +50,10 @@ export function AlertDeliveryBanner({
   }
   return (
     <ActionBanner
-      tone="warning"
+      tone={hasSmsFailed(alert) ? "danger" : "warning"}
       icon="notifications"
       title={`${agentName} hasn’t acknowledged`}
-      message={joinDetails(
-        reasonLabel,
-        alert.sms_sent_at
-          ? `Text sent ${formatTimePhrase(alert.sms_sent_at)}`
-          : "No text sent yet",
-      )}
+      message={joinDetails(reasonLabel, describeSmsStatus(alert))}
       action={
         agent && {
           label: "Call",

@@ -9,9 +9,9 @@ import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
-import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { quoteText } from "@/lib/format/text";
-import { HOLD_REASON_LABELS, isAlertSuperseded } from "@/lib/towing/holdAlerts";
+import { hasVehicle } from "@/lib/rules/custody";
+import { HOLD_REASON_LABELS } from "@/lib/towing/holdAlerts";
 
 /** Reads the asset from the alert, since the assignment may be absent from the local store. */
 export function HoldAlertCard({ alert }: { alert: HoldAlert }): ReactNode {
@@ -32,31 +32,21 @@ export function HoldAlertCard({ alert }: { alert: HoldAlert }): ReactNode {
         ]}
       />
       {alert.note ? <Text>{quoteText(alert.note)}</Text> : null}
-      <AssignmentStateBanner alert={alert} />
+      <CustodyBanner alert={alert} />
     </Card>
   );
 }
 
-function AssignmentStateBanner({ alert }: { alert: HoldAlert }): ReactNode {
+function CustodyBanner({ alert }: { alert: HoldAlert }): ReactNode {
   const assignment = useOfflineState((state) =>
     state.assignments.get(alert.assignment_id),
   );
-  if (!assignment) return null;
-  if (isAlertSuperseded(alert, assignment)) {
-    return (
-      <Banner
-        tone="info"
-        title="Active again since. Confirm the order before you hook."
-      />
-    );
-  }
+  if (!assignment || !hasVehicle(assignment, alert.agent_id)) return null;
   return (
-    getActiveTowEvent(assignment) && (
-      <Banner
-        tone="danger"
-        icon="link"
-        title="You have it on hook. Call the office now."
-      />
-    )
+    <Banner
+      tone="danger"
+      icon="link"
+      title={`You have ${assignment.recovery ? "this vehicle" : "it on hook"}. Call the office now.`}
+    />
   );
 }

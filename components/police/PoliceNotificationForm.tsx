@@ -13,11 +13,13 @@ import { Text } from "@/components/ui/Text";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useFormScreen } from "@/hooks/useFormScreen";
+import { findCurrentTowId } from "@/lib/rules/custody";
 import {
   buildPoliceNotification,
+  createPoliceNotificationSchema,
+  getEarliestRepossessionMs,
   getPoliceDraftKey,
   listRecentAgencies,
-  policeNotificationSchema,
 } from "@/lib/towing/policeNotification";
 
 /** The police notification form screen. `children` render above the fields. */
@@ -35,7 +37,9 @@ export function PoliceNotificationForm({
     submitForm,
   } = useFormScreen({
     draftKey: getPoliceDraftKey(assignment.id),
-    schema: policeNotificationSchema,
+    schema: createPoliceNotificationSchema(
+      getEarliestRepossessionMs(assignment, session.store.getState()),
+    ),
     getDefaultValues: () => ({
       id: generateId(),
       agency: "",
@@ -45,7 +49,11 @@ export function PoliceNotificationForm({
     }),
     saveValues: (values) =>
       session.enqueueOperations([
-        buildPoliceNotification(assignment.id, values),
+        buildPoliceNotification(
+          assignment.id,
+          findCurrentTowId(assignment, session.store.getState().user.id),
+          values,
+        ),
       ]),
     successMessage: "Police notification saved",
   });

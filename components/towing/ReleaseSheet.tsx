@@ -9,8 +9,10 @@ import { TextField } from "@/components/form/TextField";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useAdapters } from "@/context/AdaptersContext";
+import { useSession } from "@/context/SessionContext";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import { findCurrentTowId } from "@/lib/rules/custody";
 import {
   buildTowEventCreation,
   captureTimeAndPosition,
@@ -23,6 +25,7 @@ export function ReleaseSheet({
   onClose,
 }: AssignmentProps & { onClose(): void }): ReactNode {
   const { generateId, location } = useAdapters();
+  const session = useSession();
   const saveOperations = useSaveOperations();
   const [towEventId] = useState(generateId);
   const { control, handleSubmit, formState } = useForm({
@@ -35,9 +38,12 @@ export function ReleaseSheet({
   );
 
   const submitRelease = handleSubmit(async ({ release_reason }) => {
+    const { user, serverClockOffsetMs } = session.store.getState();
     const operation = buildTowEventCreation(towEventId, {
       ...(await captureTimeAndPosition(location)),
       assignment_id: assignment.id,
+      tow_id: findCurrentTowId(assignment, user.id),
+      clock_offset_ms: serverClockOffsetMs,
       event_type: "released",
       release_reason,
     });

@@ -12,6 +12,7 @@ import { buildPhoneConfirmation } from "@/lib/towing/confirmAssignment";
 import {
   buildTowEventCreation,
   captureTimeAndPosition,
+  getHookContext,
   type TimeAndPosition,
 } from "@/lib/towing/towEvents";
 
@@ -60,6 +61,7 @@ export function useTowStart(assignment: Assignment): TowStart {
   ): Promise<void> {
     const operation = buildTowEventCreation(generateId(), {
       ...(await capture),
+      ...getHookContext(store.getState(), assignment),
       assignment_id: assignment.id,
       event_type: "hooked",
       confirmation_id: confirmationId,

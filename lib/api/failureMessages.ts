@@ -45,6 +45,8 @@ export const FAILURE_MESSAGES: Record<
   upgrade_required:
     "Update Hookline to continue. Your work is safe on this phone.",
   validation_failed: "Some details weren’t accepted. Check them and try again.",
+  vehicle_released:
+    "This vehicle was released. If you take it again, record a new hook and recovery.",
 };
 
 const RECOVERY_REQUIREMENT_LABELS: Record<RecoveryRequirement, string> = {

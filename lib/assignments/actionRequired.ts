@@ -52,15 +52,16 @@ export function isPoliceNotificationDue(assignment: Assignment): boolean {
   return getUnreportedRepossession(assignment) !== null;
 }
 
-/** The unacknowledged alerts, without those of deactivated agents, who cannot sign in. */
+/** The alerts that await an acknowledgement, which a deactivated agent cannot give. */
 export function listPendingAlerts({
   holdAlerts,
   users,
   agentId,
 }: Omit<ActionRequiredContext, "serverNowMs">): HoldAlert[] {
   return [...holdAlerts.values()].filter(
-    ({ acknowledged_at, agent_id }) =>
+    ({ acknowledged_at, superseded_at, agent_id }) =>
       acknowledged_at === null &&
+      superseded_at === null &&
       users.get(agent_id)?.active &&
       (!agentId || agent_id === agentId),
   );

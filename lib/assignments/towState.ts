@@ -7,13 +7,21 @@ import type {
   TowEvent,
 } from "@/lib/api/types";
 import { formatDuration } from "@/lib/format/dates";
+import {
+  isSameTow,
+  listUnreleasedRecords,
+  type CustodyRecord,
+} from "@/lib/rules/custody";
 
-/** The `hooked` event that no release has followed, whether or not a recovery has. */
-export function getUnreleasedTowEvent({
-  tow_events,
-}: Pick<Assignment, "tow_events">): TowEvent | null {
-  const latestEvent = tow_events.at(-1);
-  return latestEvent?.event_type === "hooked" ? latestEvent : null;
+/** The latest `hooked` event that no release has ended, with or without a recovery. */
+function getUnreleasedTowEvent(
+  assignment: Pick<Assignment, "tow_events" | "recovery">,
+): TowEvent | null {
+  return (
+    listUnreleasedRecords(assignment).findLast(
+      (record) => "event_type" in record,
+    ) ?? null
+  );
 }
 
 /** The `hooked` event of an asset that is neither released nor recovered. */
@@ -28,28 +36,28 @@ export type Repossession = Pick<
   "at" | "received_at" | "created_by" | "lat" | "lng" | "location_text"
 >;
 
-/** The time and location of the tow event, or else of the recovery. */
-export function getRepossession(assignment: Assignment): Repossession | null {
-  const { recovery } = assignment;
-  return (
-    getUnreleasedTowEvent(assignment) ??
-    (recovery && { ...recovery, at: recovery.recovered_at })
-  );
+/** When the vehicle was taken, by the clock of the record's author. */
+export function getRepossessionTime(record: CustodyRecord): string {
+  return "at" in record ? record.at : record.recovered_at;
 }
 
-/** The latest notification, unless it reported a tow that was released afterwards. */
-export function getCurrentPoliceNotification({
-  police_notifications,
-  tow_events,
-}: Assignment): PoliceNotification | null {
-  const notification = police_notifications.at(-1);
-  if (!notification) return null;
-  const isReleasedSince = tow_events.some(
-    ({ event_type, received_at }) =>
-      event_type === "released" &&
-      Date.parse(received_at) > Date.parse(notification.received_at),
+/** The time and location of the tow event, or else of the recovery. Null after a release. */
+export function getRepossession(assignment: Assignment): Repossession | null {
+  const record =
+    getUnreleasedTowEvent(assignment) ?? listUnreleasedRecords(assignment)[0];
+  return record ? { ...record, at: getRepossessionTime(record) } : null;
+}
+
+/** The latest notification of a tow that has not been released. */
+export function getCurrentPoliceNotification(
+  assignment: Assignment,
+): PoliceNotification | null {
+  const records = listUnreleasedRecords(assignment);
+  return (
+    assignment.police_notifications.findLast((notification) =>
+      records.some((record) => isSameTow(notification, record)),
+    ) ?? null
   );
-  return isReleasedSince ? null : notification;
 }
 
 /** A police notification is still required after a hold or close. */

@@ -22,6 +22,7 @@ import {
 import { formatDuration, formatTimeAgo } from "@/lib/format/dates";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import type { OfflineState } from "@/lib/store/types";
+import { hasSmsFailed } from "@/lib/towing/holdAlerts";
 
 const MAX_LISTED_NAME_COUNT = 2;
 
@@ -50,7 +51,10 @@ export function describeAlertedAgents(
   users: OfflineState["users"],
 ): string {
   const agentIds = [...new Set(alerts.map(({ agent_id }) => agent_id))];
-  return `Waiting for ${summarizeNames(agentIds.map((id) => getUserName(users, id)))}`;
+  return joinDetails(
+    alerts.some(hasSmsFailed) && "Text failed",
+    `Waiting for ${summarizeNames(agentIds.map((id) => getUserName(users, id)))}`,
+  );
 }
 
 function getMinimum(

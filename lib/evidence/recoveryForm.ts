@@ -19,6 +19,7 @@ import {
   EMPTY_LOCATION,
   requiredLocationSchema,
 } from "@/lib/location/position";
+import { findCurrentTowId } from "@/lib/rules/custody";
 import {
   getAgentSignatures,
   getSubmittedReports,
@@ -50,6 +51,7 @@ export type RecoveryFormValues = z.infer<typeof recoveryFormSchema>;
 export interface RecoveryEvidence {
   report: ConditionReport | undefined;
   signature: Signature | undefined;
+  towId: string | null;
 }
 
 /** The paperwork may be done later and elsewhere, so the tow event gives the time and location. */
@@ -95,6 +97,7 @@ export function selectRecoveryEvidence(
     signature: getAgentSignatures(assignment)
       .filter((signature) => isValidRecoverySigner(user, assignment, signature))
       .at(-1),
+    towId: findCurrentTowId(assignment, user.id),
   };
 }
 
@@ -120,6 +123,7 @@ export function buildRecoveryCreation(
       ...values.location,
       storage_destination: values.storage_destination,
       tow_reference: values.tow_reference,
+      tow_id: evidence.towId,
       ...getRecoveryLinks(evidence),
     },
   };

@@ -35,7 +35,7 @@ type Actor = Pick<User, "id" | "role">;
 type WithStatus = Pick<Assignment, "status"> & { is_removed?: true };
 type WithRecovery = Pick<Assignment, "status" | "recovery">;
 
-/** Whether an open screen has kept this assignment after its reassignment or deletion. */
+/** Whether it was reassigned or deleted, and is kept for an open screen or a tow. */
 export function isRemoved({ is_removed }: WithStatus): boolean {
   return is_removed === true;
 }

@@ -162,8 +162,8 @@ export class ConfirmedRecords {
       ({ date, created_at }) => isExpired(date) && isExpired(created_at),
     );
     this.hold_alerts.removeMatchingRecords(
-      ({ acknowledged_at, created_at }) =>
-        acknowledged_at !== null && isExpired(created_at),
+      ({ acknowledged_at, superseded_at, created_at }) =>
+        (acknowledged_at ?? superseded_at) !== null && isExpired(created_at),
     );
   }
 

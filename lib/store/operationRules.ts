@@ -48,7 +48,19 @@ function isReplaceableWrite(operation: OperationInput): boolean {
   );
 }
 
-/** Whether sending `queued` again would repeat or overwrite one of `candidates`. */
+function isReleaseOfRecovery(
+  release: OperationInput,
+  recovery: OperationInput,
+): boolean {
+  return (
+    recovery.table === "recoveries" &&
+    release.table === "tow_events" &&
+    release.payload.event_type === "released" &&
+    release.payload.assignment_id === recovery.payload.assignment_id
+  );
+}
+
+/** Whether sending `queued` again would repeat, overwrite or contradict one of `candidates`. */
 export function isSuperseded(
   queued: QueuedOperation,
   candidates: readonly QueuedOperation[],
@@ -57,13 +69,14 @@ export function isSuperseded(
   return candidates.some(
     (candidate) =>
       candidate.sequence > queued.sequence &&
-      candidate.operation.record_id === operation.record_id &&
-      (isReplaceableWrite(operation) ||
-        (operation.table === "run_lists" &&
-          candidate.operation.op === "delete") ||
-        (operation.table === "assignments" &&
-          operation.op === "create" &&
-          candidate.operation.op === "create")),
+      (isReleaseOfRecovery(candidate.operation, operation) ||
+        (candidate.operation.record_id === operation.record_id &&
+          (isReplaceableWrite(operation) ||
+            (operation.table === "run_lists" &&
+              candidate.operation.op === "delete") ||
+            (operation.table === "assignments" &&
+              operation.op === "create" &&
+              candidate.operation.op === "create")))),
   );
 }
 

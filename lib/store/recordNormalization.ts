@@ -11,14 +11,17 @@ import type {
   ConditionReport,
   HoldAlert,
   Photo,
+  PoliceNotification,
+  Recovery,
   RunList,
+  TowEvent,
   User,
 } from "@/lib/api/types";
 import { createEmptyChildRecords } from "@/lib/store/pending/childOperations";
 
 /** A list that lacks a value of the generated type fails to compile where it is used. */
 const ENUMS = {
-  alertReason: ["on_hold", "closed", "deleted", "reassigned"],
+  alertReason: ["on_hold", "closed", "deleted", "reassigned", "vin_changed"],
   assetType: ["car", "truck", "motorcycle", "boat", "equipment", "other"],
   attemptResult: [
     "no_contact",
@@ -52,6 +55,10 @@ const ENUMS = {
     "former_agent_operation",
     "restored_assignment",
     "late_tow_event",
+    "unseen_recovery",
+    "released_recovery",
+    "vin_mismatch",
+    "vin_change",
   ],
   photoType: ["asset", "signature"],
   reportState: ["draft", "submitted"],
@@ -159,6 +166,17 @@ function normalizeReport(report: ConditionReport): ConditionReport {
   };
 }
 
+/** The time of receipt orders the records that were cached without `position`. */
+function normalizeTowRecord<
+  Row extends TowEvent | Recovery | PoliceNotification,
+>(record: Row): Row {
+  return {
+    ...record,
+    position: record.position ?? Date.parse(record.received_at),
+    tow_id: record.tow_id ?? null,
+  };
+}
+
 /** An unknown status becomes OnHold, so that no screen offers to recover the asset. */
 export function normalizeAssignment(record: Assignment): Assignment {
   const assignment = applyAssignmentDefaults(record);
@@ -184,7 +202,11 @@ export function normalizeAssignment(record: Assignment): Assignment {
     photos: assignment.photos
       .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
       .map(normalizePhoto),
-    recovery: assignment.recovery && normalizeVisit(assignment.recovery),
+    police_notifications:
+      assignment.police_notifications.map(normalizeTowRecord),
+    recovery:
+      assignment.recovery &&
+      normalizeTowRecord(normalizeVisit(assignment.recovery)),
     signatures: assignment.signatures.filter(({ signer_role }) =>
       isKnown(signer_role, ENUMS.signerRole),
     ),
@@ -200,7 +222,8 @@ export function normalizeAssignment(record: Assignment): Assignment {
     ),
     tow_events: assignment.tow_events
       .filter(({ event_type }) => isKnown(event_type, ENUMS.towEventType))
-      .map(normalizeVisit),
+      .map(normalizeVisit)
+      .map(normalizeTowRecord),
     vin_verifications: assignment.vin_verifications.map((verification) => ({
       ...verification,
       method: replaceUnknown(verification.method, ENUMS.vinMethod, "typed"),
@@ -219,7 +242,9 @@ export function normalizeHoldAlert(alert: HoldAlert): HoldAlert {
     ...applyDefaults(alert, {
       acknowledged_at: null,
       plate: null,
+      sms_failed_at: null,
       sms_sent_at: null,
+      superseded_at: null,
     }),
     reason: replaceUnknown(alert.reason, ENUMS.alertReason, "on_hold"),
   };

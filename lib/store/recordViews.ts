@@ -1,7 +1,7 @@
 /** Derives what screens show, recomputing only the aggregates that changed. */
 import isEqual from "fast-deep-equal";
 
-import type { RunList } from "@/lib/api/types";
+import type { Assignment, RunList, User } from "@/lib/api/types";
 import type { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import type { OperationQueue } from "@/lib/store/operationQueue";
 import { getAggregateId, getAggregateTable } from "@/lib/store/operationRules";
@@ -59,6 +59,16 @@ function findRunListsWithStops(
   );
 }
 
+/** The server still sends a reassigned assignment to the agent who has its vehicle. */
+function markIfReassigned(
+  assignment: Assignment | undefined,
+  user: User,
+): (Assignment & { is_removed?: true }) | undefined {
+  return assignment && user.role === "agent" && assignment.agent_id !== user.id
+    ? { ...assignment, is_removed: true }
+    : assignment;
+}
+
 /** Consumes the changes that `confirmed` and `queue` have recorded. */
 export function computeRecordViews(
   previous: RecordViews,
@@ -72,6 +82,7 @@ export function computeRecordViews(
     assignments: new Set([
       ...confirmed.assignments.takeChangedIds(),
       ...notFoundAssignments.takeChangedIds(),
+      ...(user.role === previous.user.role ? [] : previous.assignments.keys()),
     ]),
     run_lists: confirmed.run_lists.takeChangedIds(),
     hold_alerts: confirmed.hold_alerts.takeChangedIds(),
@@ -110,10 +121,13 @@ export function computeRecordViews(
     (id) =>
       notFoundAssignments.records.has(id)
         ? undefined
-        : applyPendingOperations(
-            confirmedAssignments,
-            id,
-            applyAssignmentOperation,
+        : markIfReassigned(
+            applyPendingOperations(
+              confirmedAssignments,
+              id,
+              applyAssignmentOperation,
+            ),
+            user,
           ),
   );
 

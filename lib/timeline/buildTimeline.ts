@@ -45,7 +45,9 @@ export function createTimelineEntry(
     title,
     details,
     authorId,
+    position,
     deviceTime,
+    clockOffsetMs = null,
     serverTime,
   }: RecordDescription,
   { users, unsentIds = [] }: TimelineContext,
@@ -56,11 +58,14 @@ export function createTimelineEntry(
     kind,
     title,
     details: details.flatMap((detail) => detail || []),
+    authorId,
     authorName: authorId && getUserName(users, authorId),
     occurredAtMs: deviceTime
-      ? Math.min(Date.parse(deviceTime), receivedAtMs)
+      ? Math.min(Date.parse(deviceTime) + (clockOffsetMs ?? 0), receivedAtMs)
       : receivedAtMs,
+    hasClockOffset: clockOffsetMs !== null,
     receivedAtMs,
+    position,
     isUnsent: unsentIds.includes(id),
   };
 }
@@ -70,8 +75,30 @@ function compareEntries(first: TimelineEntry, second: TimelineEntry): number {
   return (
     Number(first.isUnsent) - Number(second.isUnsent) ||
     first.receivedAtMs - second.receivedAtMs ||
-    first.occurredAtMs - second.occurredAtMs
+    (first.position && second.position
+      ? first.position - second.position
+      : first.occurredAtMs - second.occurredAtMs)
   );
+}
+
+/**
+ * Moves a delayed entry whose clock offset is known back to when it happened. Its author's
+ * earlier entries move with it, since a phone sends in order. Both lists are newest first.
+ */
+function sortByOccurrence(entries: TimelineEntry[]): TimelineEntry[] {
+  const timesByAuthorId = new Map<string | null, number>();
+  return entries
+    .map((entry) => {
+      if (entry.isUnsent) return { entry, timeMs: Number.MAX_SAFE_INTEGER };
+      const timeMs = Math.min(
+        entry.hasClockOffset ? entry.occurredAtMs : entry.receivedAtMs,
+        timesByAuthorId.get(entry.authorId) ?? Infinity,
+      );
+      timesByAuthorId.set(entry.authorId, timeMs);
+      return { entry, timeMs };
+    })
+    .sort((first, second) => second.timeMs - first.timeMs)
+    .map(({ entry }) => entry);
 }
 
 /** The assignment's history, newest first, with unsent entries on top. */
@@ -88,7 +115,10 @@ export function buildTimeline(
     describeCreation(assignment, context),
     context,
   );
-  return [creation, ...entries.sort(compareEntries)].reverse();
+  return [
+    ...sortByOccurrence(entries.sort(compareEntries).reverse()),
+    creation,
+  ];
 }
 
 const MIN_REPORTED_DELAY_MS = 10 * millisecondsInMinute;

@@ -84,7 +84,9 @@ function describeTowEvent(
         : towEvent.release_reason,
       describeLocation(towEvent),
     ],
+    position: towEvent.position,
     deviceTime: towEvent.at,
+    clockOffsetMs: towEvent.clock_offset_ms,
   };
 }
 
@@ -117,6 +119,7 @@ function describeRecovery(recovery: Recovery): RecordDescription {
     kind: "Recovered",
     title: "Asset recovered",
     details: [`Taken to ${recovery.storage_destination}`],
+    position: recovery.position,
     deviceTime: recovery.recovered_at,
   };
 }
@@ -130,6 +133,7 @@ function describePoliceNotification(
     kind: "police_notification",
     title: "Reported to police",
     details: [joinDetails(agency, officer, reference && `Ref. ${reference}`)],
+    position: notification.position,
     deviceTime: notified_at,
   };
 }
@@ -141,9 +145,10 @@ export function describeEvidence(assignment: Assignment): RecordDescription[] {
     ...assignment.attempts.map(describeAttempt),
     ...assignment.vin_verifications.map(describeVinVerification),
     ...assignment_confirmations.map(describeConfirmationResult),
-    ...assignment.tow_events.map((towEvent) =>
-      describeTowEvent(towEvent, assignment_confirmations),
-    ),
+    // The flag of its rejected recovery represents an implied hook.
+    ...assignment.tow_events
+      .filter(({ is_implied }) => !is_implied)
+      .map((towEvent) => describeTowEvent(towEvent, assignment_confirmations)),
     ...condition_reports
       .filter(({ state }) => state === "submitted")
       .map(describeReportSubmission),

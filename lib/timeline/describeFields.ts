@@ -113,6 +113,8 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   submitted_at: { label: "Time", formatValue: formatDateTime },
   taken_at: { label: "Taken", formatValue: formatDateTime },
   recovered_at: { label: "Recovered", formatValue: formatDateTime },
+  withdrawal_started_at: { label: "Stopped", formatValue: formatDateTime },
+  withdrawal_ended_at: { label: "Active again", formatValue: formatDateTime },
   location_text: { label: "Location" },
   coordinates: { label: "GPS" },
   lat: { label: "Latitude" },

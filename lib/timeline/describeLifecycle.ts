@@ -39,13 +39,15 @@ function hasEvidenceEntry(
 }
 
 function getStatusEventTitle(
-  { from_status, to_status }: StatusEvent,
+  { from_status, to_status, is_automatic }: StatusEvent,
   { close_reason }: Assignment,
 ): string {
   if (to_status === "Closed")
     return close_reason
       ? `Closed: ${CLOSE_REASON_LABELS[close_reason]}`
       : "Assignment closed";
+  if (to_status === "OnHold" && is_automatic)
+    return "Put on hold automatically";
   if (to_status === "OnHold")
     return from_status === "OnHold" ? "Hold updated" : "Put on hold";
   if (from_status === "OnHold")
@@ -63,7 +65,7 @@ export function describeStatusEvents(
       kind: event.to_status,
       title: getStatusEventTitle(event, assignment),
       details: [event.note && quoteText(event.note)],
-      authorId: event.by,
+      authorId: event.is_automatic ? null : event.by,
       serverTime: event.at,
     }));
 }

@@ -14,6 +14,10 @@ const FLAG_TITLES = {
   late_tow_event: "Reported on hook after a hold or close",
   restored_assignment:
     "Deleted, then restored because the agent’s work arrived",
+  unseen_recovery: "Stopped too late; the vehicle was already recovered",
+  released_recovery: "Marked recovered, but also released",
+  vin_mismatch: "Taken although the VIN didn’t match",
+  vin_change: "VIN changed; the wrong vehicle may have been taken",
 } as const;
 
 const REPORTED_WORK_BY_TABLE: Record<string, string> = {
@@ -62,6 +66,24 @@ function describeFlag(
   };
 }
 
+function describeTowEventFlag(
+  note: TimelineNote,
+  title: string,
+  context: TimelineContext,
+): NoteText {
+  const entries = note.entries.filter(
+    ({ field }) => field !== "event_type" && field !== "expected_vin",
+  );
+  return describeFlag({ ...note, entries }, title, context);
+}
+
+function getLateHookTitle({ entries }: TimelineNote): string {
+  const reason = entries.find(({ field }) => field === "withdrawal_reason");
+  return reason?.value === "reassigned"
+    ? "Reported on hook after a reassignment"
+    : FLAG_TITLES.late_tow_event;
+}
+
 function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
   const { kind, entries } = note;
   const { users, viewerId } = context;
@@ -98,14 +120,9 @@ function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
         context,
       );
     case "late_tow_event":
-      return describeFlag(
-        {
-          ...note,
-          entries: entries.filter(({ field }) => field !== "event_type"),
-        },
-        FLAG_TITLES[kind],
-        context,
-      );
+      return describeTowEventFlag(note, getLateHookTitle(note), context);
+    case "released_recovery":
+      return describeTowEventFlag(note, FLAG_TITLES[kind], context);
     default:
       return describeFlag(note, FLAG_TITLES[kind], context);
   }

@@ -26,23 +26,28 @@ export interface TimelineEntry {
   kind: TimelineEntryKind;
   title: string;
   details: string[];
+  authorId: string | null;
   authorName: string | null;
   /** By the author's clock, unless that time is impossible. */
   occurredAtMs: number;
-  /** By the server's clock, once sent. Entries are ordered by it. */
+  /** Whether `occurredAtMs` has been converted to the server's clock. */
+  hasClockOffset: boolean;
+  /** By the server's clock, once sent. */
   receivedAtMs: number;
+  /** The stored order of a tow event, recovery or police notification. */
+  position?: number;
   isUnsent: boolean;
 }
 
 /** What one record contributes to its entry. Empty details are dropped. */
 export interface RecordDescription extends Pick<
   TimelineEntry,
-  "id" | "kind" | "title"
+  "id" | "kind" | "title" | "authorId" | "position"
 > {
   details: (string | false | null | undefined)[];
-  authorId: string | null;
   /** Omitted for a record that the server writes. */
   deviceTime?: string | null;
+  clockOffsetMs?: number | null;
   serverTime: string;
 }
 

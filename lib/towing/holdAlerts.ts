@@ -1,9 +1,9 @@
 import type { Assignment, HoldAlert, OperationInput } from "@/lib/api/types";
 import { CLOSE_REASON_LABELS } from "@/lib/assignments/labels";
-import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { quoteText } from "@/lib/format/text";
-import { isFieldWorkAllowed, isRecoverable } from "@/lib/rules/statusRules";
+import { hasVehicle } from "@/lib/rules/custody";
+import { isRecoverable } from "@/lib/rules/statusRules";
 import type { OfflineState } from "@/lib/store/types";
 
 /** An acknowledgement that the server rejected stays in the queue, and still counts. */
@@ -13,9 +13,10 @@ export function listUnacknowledgedAlerts({
   queuedOperations,
 }: OfflineState): HoldAlert[] {
   return [...holdAlerts.values()].filter(
-    ({ id, agent_id, acknowledged_at }) =>
+    ({ id, agent_id, acknowledged_at, superseded_at }) =>
       agent_id === user.id &&
       acknowledged_at === null &&
+      superseded_at === null &&
       !queuedOperations.some(({ operation }) => operation.record_id === id),
   );
 }
@@ -38,49 +39,58 @@ function getLatestAlerts(
   return [...latestAlerts.values()];
 }
 
-/** One alert per assignment. Those with an active tow event go first. */
+/** One alert per assignment. Those whose recipient has the vehicle go first. */
 export function buildAlertBatch(
   alerts: HoldAlert[],
   assignments: OfflineState["assignments"],
 ): HoldAlert[] {
-  function hasActiveTowEvent({ assignment_id }: HoldAlert): boolean {
+  function isForCustodian({ assignment_id, agent_id }: HoldAlert): boolean {
     const assignment = assignments.get(assignment_id);
-    return Boolean(assignment && getActiveTowEvent(assignment));
+    return assignment !== undefined && hasVehicle(assignment, agent_id);
   }
   const latestAlerts = getLatestAlerts(alerts, "assignment_id");
   return [
-    ...latestAlerts.filter(hasActiveTowEvent),
-    ...latestAlerts.filter((alert) => !hasActiveTowEvent(alert)),
+    ...latestAlerts.filter(isForCustodian),
+    ...latestAlerts.filter((alert) => !isForCustodian(alert)),
   ];
 }
 
-/** For managers: each agent's latest alert, while it is unacknowledged or still applies. */
+/** For managers: each recipient's latest alert, while it is unacknowledged or still applies. */
 export function listAssignmentAlerts(
   holdAlerts: OfflineState["holdAlerts"],
   assignment: Assignment,
 ): HoldAlert[] {
   const alerts = [...holdAlerts.values()].filter(
-    ({ assignment_id }) => assignment_id === assignment.id,
+    ({ assignment_id, superseded_at }) =>
+      assignment_id === assignment.id && superseded_at === null,
   );
   return getLatestAlerts(alerts, "agent_id").filter(
     ({ acknowledged_at, agent_id }) => {
-      if (acknowledged_at === null) return true;
-      return agent_id === assignment.agent_id
-        ? !isFieldWorkAllowed(assignment) && !assignment.recovery
-        : isRecoverable(assignment);
+      if (acknowledged_at === null || assignment.status === "OnHold")
+        return true;
+      return isRecoverable(assignment)
+        ? agent_id !== assignment.agent_id
+        : !assignment.recovery;
     },
   );
 }
 
-/** Whether, after `alert`, the assignment became active and assigned to its agent again. */
-export function isAlertSuperseded(
-  alert: HoldAlert,
-  assignment: Assignment,
-): boolean {
-  return (
-    assignment.change_sequence > alert.change_sequence &&
-    isRecoverable(assignment)
-  );
+/** The server retries a failed text, so it may have been sent since. */
+export function hasSmsFailed({
+  sms_failed_at,
+  sms_sent_at,
+}: HoldAlert): boolean {
+  return sms_failed_at !== null && sms_sent_at === null;
+}
+
+export function describeSmsStatus({
+  sms_failed_at,
+  sms_sent_at,
+}: HoldAlert): string {
+  if (sms_sent_at) return `Text sent ${formatTimePhrase(sms_sent_at)}`;
+  return sms_failed_at
+    ? `Text failed ${formatTimePhrase(sms_failed_at)}`
+    : "No text sent yet";
 }
 
 export function buildAcknowledgement({ id }: HoldAlert): OperationInput {
@@ -97,6 +107,7 @@ export const HOLD_REASON_LABELS: Record<HoldAlert["reason"], string> = {
   closed: "Closed",
   deleted: "Canceled",
   reassigned: "Reassigned",
+  vin_changed: "VIN changed",
 };
 
 const WITHDRAWAL_PHRASES: Record<HoldAlert["reason"], string> = {
@@ -104,6 +115,7 @@ const WITHDRAWAL_PHRASES: Record<HoldAlert["reason"], string> = {
   closed: "closed this order",
   deleted: "canceled this order",
   reassigned: "took you off this order",
+  vin_changed: "changed this order’s VIN",
 };
 
 /** "The office put this order on hold at 11:37 PM." */
@@ -130,10 +142,12 @@ export function describeWithdrawnStatus({
     ({ to_status }) => to_status === status,
   );
   return [
-    describeWithdrawal(
-      status === "OnHold" ? "on_hold" : "closed",
-      statusEvent?.at ?? updated_at,
-    ),
+    statusEvent?.is_automatic
+      ? `The office deleted this order. It came back on hold ${formatTimePhrase(statusEvent.at)}, when the agent’s work arrived.`
+      : describeWithdrawal(
+          status === "OnHold" ? "on_hold" : "closed",
+          statusEvent?.at ?? updated_at,
+        ),
     close_reason && `Reason: ${CLOSE_REASON_LABELS[close_reason]}`,
     statusEvent?.note && quoteText(statusEvent.note),
   ]

@@ -1,10 +1,15 @@
 /** The police notification form, and the read-out items in a dispatcher's order. */
+import { startOfMinute } from "date-fns/startOfMinute";
 import { z } from "zod";
 
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import type { Assignment, Company, OperationInput } from "@/lib/api/types";
 import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
-import type { Repossession } from "@/lib/assignments/towState";
+import {
+  getRepossessionTime,
+  type Repossession,
+} from "@/lib/assignments/towState";
+import { formatTimePhrase } from "@/lib/format/dates";
 import { formatPhoneNumber, joinDetails } from "@/lib/format/text";
 import {
   createRequiredTextSchema,
@@ -18,8 +23,10 @@ import {
   getCoordinates,
   type LocationValue,
 } from "@/lib/location/position";
+import { listUnreleasedRecords } from "@/lib/rules/custody";
+import type { OfflineState } from "@/lib/store/types";
 
-export const policeNotificationSchema = z.object({
+const policeNotificationSchema = z.object({
   id: z.string(),
   agency: createRequiredTextSchema(
     MAX_NAME_LENGTH,
@@ -34,15 +41,51 @@ export const policeNotificationSchema = z.object({
 });
 type PoliceNotificationValues = z.infer<typeof policeNotificationSchema>;
 
+/** The earliest time at which the vehicle may have been taken, by this phone's clock. */
+export function getEarliestRepossessionMs(
+  assignment: Assignment,
+  {
+    user,
+    serverClockOffsetMs,
+  }: Pick<OfflineState, "user" | "serverClockOffsetMs">,
+): number {
+  const timesMs = listUnreleasedRecords(assignment).map((record) => {
+    const authorTimeMs = Date.parse(getRepossessionTime(record));
+    if (record.created_by === user.id) return authorTimeMs;
+    const authorOffsetMs = "event_type" in record ? record.clock_offset_ms : 0;
+    const serverTimeMs = Math.min(
+      authorTimeMs + (authorOffsetMs ?? 0),
+      Date.parse(record.received_at),
+    );
+    return serverTimeMs - serverClockOffsetMs;
+  });
+  return Math.min(Date.now(), ...timesMs);
+}
+
+/** Rejects a call before `repossessedAtMs`, to the minute, which is the picker's precision. */
+export function createPoliceNotificationSchema(
+  repossessedAtMs: number,
+): typeof policeNotificationSchema {
+  return policeNotificationSchema.refine(
+    ({ notified_at }) =>
+      Date.parse(notified_at) >= startOfMinute(repossessedAtMs).getTime(),
+    {
+      path: ["notified_at"],
+      error: `Choose a time after the vehicle was taken ${formatTimePhrase(repossessedAtMs)}`,
+    },
+  );
+}
+
 export function buildPoliceNotification(
   assignmentId: string,
+  towId: string | null,
   { id, ...fields }: PoliceNotificationValues,
 ): OperationInput {
   return {
     table: "police_notifications",
     op: "create",
     record_id: id,
-    payload: { assignment_id: assignmentId, ...fields },
+    payload: { assignment_id: assignmentId, tow_id: towId, ...fields },
   };
 }
 

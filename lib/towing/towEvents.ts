@@ -17,6 +17,7 @@ import {
   createTextSchema,
 } from "@/lib/forms/fieldSchemas";
 import { findPosition } from "@/lib/location/position";
+import type { OfflineState } from "@/lib/store/types";
 
 /** Short, since the agent is about to drive. After it, the event is saved without coordinates. */
 const TOW_LOCATION_TIMEOUT_MS = 3_000;
@@ -35,6 +36,14 @@ export async function captureTimeAndPosition(
   return result.status === "found"
     ? { at, ...result.coordinates }
     : { at, lat: null, lng: null };
+}
+
+/** Lets the server flag a hook that a hold or a VIN edit may have preceded. */
+export function getHookContext(
+  { serverClockOffsetMs }: Pick<OfflineState, "serverClockOffsetMs">,
+  { vin }: Assignment,
+): Pick<Schemas["TowEventPayload"], "clock_offset_ms" | "expected_vin"> {
+  return { clock_offset_ms: serverClockOffsetMs, expected_vin: vin };
 }
 
 export function buildTowEventCreation(

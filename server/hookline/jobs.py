@@ -15,6 +15,7 @@ from hookline.hold_alerts.sms_escalation import (
     SCAN_INTERVAL,
     scan_hold_alerts,
     send_hold_alert_sms,
+    send_hold_release_sms,
 )
 from hookline.imports.staging import purge_expired_imports
 from hookline.job_queue import Job, get_task_name
@@ -29,7 +30,12 @@ SCHEDULED_JOB_EXPIRY_SECONDS = 60
 MAX_RETRY_COUNT = 20
 MAX_RETRY_DELAY_SECONDS = 300
 
-QUEUED_JOBS: list[Job] = [deliver_message, issue_reset_codes, send_hold_alert_sms]
+QUEUED_JOBS: list[Job] = [
+    deliver_message,
+    issue_reset_codes,
+    send_hold_alert_sms,
+    send_hold_release_sms,
+]
 SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     purge_abandoned_uploads: PURGE_INTERVAL,
     purge_expired_imports: PURGE_INTERVAL,

@@ -139,6 +139,11 @@ def manager(app, company):
 
 
 @pytest.fixture
+def other_manager(app, company):
+    return create_user_fixture(app, company, "manager")
+
+
+@pytest.fixture
 def agent(app, company):
     return create_user_fixture(app, company, "agent")
 
@@ -156,6 +161,11 @@ def anonymous_client(app):
 @pytest.fixture
 def manager_client(app, manager):
     return create_signed_in_client(app, manager)
+
+
+@pytest.fixture
+def other_manager_client(app, other_manager):
+    return create_signed_in_client(app, other_manager)
 
 
 @pytest.fixture

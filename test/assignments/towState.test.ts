@@ -70,6 +70,31 @@ test.each<[string, Partial<Assignment>, string]>([
     },
     "16:30",
   ],
+  [
+    "a second tow event received in the same millisecond",
+    {
+      tow_events: [
+        towEvent,
+        { ...release, received_at: notification.received_at },
+        createTowEventAt("10:10"),
+      ],
+      police_notifications: [notification],
+    },
+    "11:40",
+  ],
+  [
+    "a second tow event when the first one's notification arrives late",
+    {
+      tow_events: [towEvent, release, createTowEventAt("15:00")],
+      police_notifications: [
+        createPoliceNotificationFixture({
+          tow_id: towEvent.id,
+          received_at: createTimestamp("15:10"),
+        }),
+      ],
+    },
+    "16:30",
+  ],
 ])("the deadline counts from %s", (_, overrides, expectedTime) => {
   expect(getPoliceDeadlineMs(createAssignmentFixture(overrides), company)).toBe(
     Date.parse(createTimestamp(expectedTime)),
@@ -82,6 +107,10 @@ test.each<[string, Partial<Assignment>]>([
   [
     "after a notification",
     { tow_events: [towEvent], recovery, police_notifications: [notification] },
+  ],
+  [
+    "after the release of a recovered vehicle",
+    { recovery, tow_events: [{ ...release, tow_id: recovery.id }] },
   ],
 ])("nothing is due %s", (_, overrides) => {
   expect(

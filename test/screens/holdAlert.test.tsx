@@ -160,7 +160,9 @@ test("a rejected acknowledgement does not bring the alert back", async () => {
 
 test("an agent with an active tow event is told to call the office", async () => {
   await renderHoldAlert({
-    getOverrides: () => ({ tow_events: [createTowEventFixture()] }),
+    getOverrides: (agent) => ({
+      tow_events: [createTowEventFixture({ created_by: agent.id })],
+    }),
   });
 
   expect(

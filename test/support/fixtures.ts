@@ -31,6 +31,11 @@ function createEvidenceFields() {
   };
 }
 
+/** Tow records are ordered as their fixtures are created. */
+function createTowRecordFields() {
+  return { ...createEvidenceFields(), position: ++fixtureCount, tow_id: null };
+}
+
 export function createCompanyFixture(
   overrides: Partial<Company> = {},
 ): Company {
@@ -171,7 +176,7 @@ export function createRecoveryFixture(
   overrides: Partial<Recovery> = {},
 ): Recovery {
   return {
-    ...createEvidenceFields(),
+    ...createTowRecordFields(),
     recovered_at: new Date().toISOString(),
     location_text: "100 Example Street",
     lat: null,
@@ -225,7 +230,9 @@ export function createHoldAlertFixture(
     note: "",
     created_at: new Date().toISOString(),
     acknowledged_at: null,
+    superseded_at: null,
     sms_sent_at: null,
+    sms_failed_at: null,
     change_sequence: 0,
     ...overrides,
   };
@@ -249,7 +256,7 @@ export function createTowEventFixture(
   overrides: Partial<TowEvent> = {},
 ): TowEvent {
   return {
-    ...createEvidenceFields(),
+    ...createTowRecordFields(),
     event_type: "hooked",
     at: new Date().toISOString(),
     lat: null,
@@ -258,6 +265,8 @@ export function createTowEventFixture(
     confirmation_id: null,
     release_reason: "",
     run_list_id: null,
+    clock_offset_ms: null,
+    is_implied: false,
     ...overrides,
   };
 }
@@ -280,7 +289,7 @@ export function createPoliceNotificationFixture(
   overrides: Partial<PoliceNotification> = {},
 ): PoliceNotification {
   return {
-    ...createEvidenceFields(),
+    ...createTowRecordFields(),
     agency: "Example Police Department",
     officer: "",
     reference: "",

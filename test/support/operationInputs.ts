@@ -115,6 +115,29 @@ export function buildSignatureCreations(
   return [image, signature] as const;
 }
 
+export function buildHookCreation(
+  assignment_id: string,
+  overrides: Partial<Schemas["TowEventPayload"]> = {},
+) {
+  return buildCreation("tow_events", {
+    assignment_id,
+    event_type: "hooked" as const,
+    at: new Date().toISOString(),
+    ...overrides,
+  });
+}
+
+export function buildReleaseCreation(
+  assignmentId: string,
+  tow_id: string | null = null,
+) {
+  return buildHookCreation(assignmentId, {
+    event_type: "released",
+    release_reason: "Debtor paid",
+    tow_id,
+  });
+}
+
 export function buildRecoveryCreation(
   assignment_id: string,
   overrides: Partial<Schemas["RecoveryPayload"]> = {},

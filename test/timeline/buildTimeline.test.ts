@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { Assignment } from "@/lib/api/types";
 import {
   buildTimeline,
@@ -180,7 +182,77 @@ test("distinguishes a released hold from the recovery before it", () => {
   ]);
 });
 
+test("names no author for the hold of a restored assignment", () => {
+  const [entry] = buildEntries({
+    status_events: [
+      createStatusEventFixture({ by: agent.id, is_automatic: true }),
+    ],
+  });
+
+  expect(entry).toMatchObject({
+    title: "Put on hold automatically",
+    authorName: null,
+  });
+});
+
+test("orders tow records of the same millisecond by position", () => {
+  const time = createTimestamp(5, 2);
+  const times = { at: time, received_at: time };
+
+  const titles = listTitles({
+    tow_events: [
+      createTowEventFixture({ ...times, position: 1 }),
+      createTowEventFixture({ ...times, position: 3, event_type: "released" }),
+    ],
+    police_notifications: [
+      createPoliceNotificationFixture({ received_at: time, position: 2 }),
+    ],
+  });
+
+  expect(titles).toEqual([
+    "Vehicle released",
+    "Reported to police",
+    "On hook",
+    "Created",
+  ]);
+});
+
 describe("with a wrong phone clock", () => {
+  test("lists an offline hook, and what led to it, at its server time", () => {
+    const offlineFields = {
+      created_by: agent.id,
+      at: createTimestamp(6, 2),
+      received_at: createTimestamp(5, 4),
+    };
+
+    const titles = listTitles({
+      vin_verifications: [createVinVerificationFixture(offlineFields)],
+      tow_events: [
+        createTowEventFixture({
+          ...offlineFields,
+          clock_offset_ms: -millisecondsInDay,
+          received_at: createTimestamp(5, 5),
+        }),
+      ],
+      status_events: [
+        createStatusEventFixture({ at: createTimestamp(5, 1) }),
+        createStatusEventFixture({
+          at: createTimestamp(5, 3),
+          from_status: "OnHold",
+          to_status: "Open",
+        }),
+      ],
+    });
+
+    expect(titles).toEqual([
+      "Hold released, back to Open",
+      "On hook",
+      "VIN matched",
+      "Put on hold",
+      "Created",
+    ]);
+  });
+
   test.each([4, 6])(
     "orders by server time when the phone's day is %i instead of 5",
     (phoneDay) => {

@@ -3,7 +3,7 @@ import openApi from "@/server/openapi.json";
 import { agent, users } from "@/test/timeline/timelineFixtures";
 
 const HIDDEN_FIELD_PATTERN =
-  /(^|_)ids?$|^(acknowledged_at|capture_source|is_resolved|method|photo_type)$/;
+  /(^|_)ids?$|^(acknowledged_at|capture_source|clock_offset_ms|is_resolved|method|photo_type)$/;
 const NESTED_SCHEMA_NAMES = ["DamageItemPayload", "RunStopPayload"];
 
 test.each([

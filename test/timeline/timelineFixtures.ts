@@ -31,6 +31,7 @@ export function createStatusEventFixture(
     by: manager.id,
     note: "",
     attempt_id: null,
+    is_automatic: false,
     ...overrides,
   };
 }

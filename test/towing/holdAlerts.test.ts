@@ -1,13 +1,11 @@
 import type { Assignment } from "@/lib/api/types";
-import {
-  buildAlertBatch,
-  isAlertSuperseded,
-  listAssignmentAlerts,
-} from "@/lib/towing/holdAlerts";
+import { listPendingAlerts } from "@/lib/assignments/actionRequired";
+import { buildAlertBatch, listAssignmentAlerts } from "@/lib/towing/holdAlerts";
 import {
   createAssignmentFixture,
   createHoldAlertFixture,
   createTowEventFixture,
+  createUserFixture,
 } from "@/test/support/fixtures";
 
 test("a batch shows only the latest alert of an assignment", () => {
@@ -22,9 +20,12 @@ test("a batch shows only the latest alert of an assignment", () => {
 
 test("a batch starts with the asset that is being towed", () => {
   const assignment = createAssignmentFixture({
-    tow_events: [createTowEventFixture()],
+    tow_events: [createTowEventFixture({ created_by: "agent" })],
   });
-  const alert = createHoldAlertFixture({ assignment_id: assignment.id });
+  const alert = createHoldAlertFixture({
+    assignment_id: assignment.id,
+    agent_id: "agent",
+  });
 
   const batch = buildAlertBatch(
     [createHoldAlertFixture(), alert],
@@ -34,23 +35,21 @@ test("a batch starts with the asset that is being towed", () => {
   expect(batch[0]).toBe(alert);
 });
 
-test.each([
-  ["Open", 6, true],
-  ["Open", 4, false],
-  ["OnHold", 6, false],
-] as const)(
-  "an assignment %s at sequence %i supersedes an alert at sequence 5: %s",
-  (status, change_sequence, expectedResult) => {
-    const alert = createHoldAlertFixture({ change_sequence: 5 });
+test("a superseded alert is neither counted nor shown to managers", () => {
+  const agent = createUserFixture();
+  const assignment = createAssignmentFixture({ agent_id: agent.id });
+  const alert = createHoldAlertFixture({
+    assignment_id: assignment.id,
+    agent_id: agent.id,
+    superseded_at: assignment.updated_at,
+  });
+  const holdAlerts = new Map([[alert.id, alert]]);
 
-    expect(
-      isAlertSuperseded(
-        alert,
-        createAssignmentFixture({ status, change_sequence }),
-      ),
-    ).toBe(expectedResult);
-  },
-);
+  expect(listAssignmentAlerts(holdAlerts, assignment)).toEqual([]);
+  expect(
+    listPendingAlerts({ holdAlerts, users: new Map([[agent.id, agent]]) }),
+  ).toEqual([]);
+});
 
 test.each<[string, Partial<Assignment>, number]>([
   ["stays during the hold", { status: "OnHold", agent_id: "agent" }, 1],

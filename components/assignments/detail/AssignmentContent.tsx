@@ -16,10 +16,15 @@ import { PoliceBanner } from "@/components/police/PoliceBanner";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { FlaggedNotesCard } from "@/components/timeline/FlaggedNotesCard";
 import { TimelineCard } from "@/components/timeline/TimelineCard";
+import { FormerAgentNotice } from "@/components/towing/FormerAgentNotice";
 import { TowBanner } from "@/components/towing/TowBanner";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
-import { canEditAssignment, isFieldWorkAllowed } from "@/lib/rules/statusRules";
+import {
+  canEditAssignment,
+  isFieldWorkAllowed,
+  isRemoved,
+} from "@/lib/rules/statusRules";
 
 /** Memoized, because the bottom bar's next stop depends on every other assignment. */
 export const AssignmentContent = memo(function AssignmentContent({
@@ -33,6 +38,7 @@ export const AssignmentContent = memo(function AssignmentContent({
     assignments.has(assignment.id),
   );
   const isManager = user.role === "manager";
+  const isFormerAgent = isStored && isRemoved(assignment);
   const canManage = canEditAssignment(user, assignment);
   const hasFieldActions = isFieldWorkAllowed(assignment);
   const fieldActions = hasFieldActions && (
@@ -42,24 +48,30 @@ export const AssignmentContent = memo(function AssignmentContent({
   return (
     <ScrollContent refresh={refresh}>
       {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
-      <DoNotRecoverBanner assignment={assignment} />
+      {isFormerAgent ? (
+        <FormerAgentNotice assignment={assignment} />
+      ) : (
+        <DoNotRecoverBanner assignment={assignment} />
+      )}
       <SummaryCard assignment={assignment} />
       <RejectedItemsBanner assignment={assignment} />
       {isStored && <TowBanner assignment={assignment} />}
       {isStored && <PoliceBanner assignment={assignment} />}
-      <ConfirmationBanner assignment={assignment} />
+      {!isFormerAgent && <ConfirmationBanner assignment={assignment} />}
       {canManage && (
         <ManagerActions assignment={assignment} onOpenSheet={onOpenSheet} />
       )}
       {!isManager && fieldActions}
       {/* After a hold or close, the timeline takes priority over the fields. */}
       {!hasFieldActions && <TimelineCard assignment={assignment} />}
-      <FieldsCard assignment={assignment} />
+      {!isFormerAgent && <FieldsCard assignment={assignment} />}
       {hasFieldActions && <TimelineCard assignment={assignment} />}
-      <EvidenceSection
-        assignment={assignment}
-        actions={isManager && fieldActions}
-      />
+      {!isFormerAgent && (
+        <EvidenceSection
+          assignment={assignment}
+          actions={isManager && fieldActions}
+        />
+      )}
       {canManage && !assignment.recovery && (
         <DeleteButton assignment={assignment} onOpenSheet={onOpenSheet} />
       )}

@@ -6,6 +6,7 @@ import { TowButton } from "@/components/towing/TowButton";
 import { Button } from "@/components/ui/Button";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { isVehicleReleased } from "@/lib/rules/custody";
 
 interface RecoveryButtonsProps extends AssignmentProps {
   /** Rendered last. When set, the tow button uses the secondary variant. */
@@ -25,7 +26,10 @@ export function RecoveryButtons({
         label="Mark Recovered"
         variant={getActiveTowEvent(assignment) ? "primary" : "secondary"}
         fill
-        disabled={confirmation.state.status === "rejected"}
+        disabled={
+          confirmation.state.status === "rejected" ||
+          isVehicleReleased(assignment)
+        }
         onPress={() => router.push(`/assignments/${assignment.id}/recover`)}
       />
       <TowButton

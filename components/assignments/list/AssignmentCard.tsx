@@ -25,6 +25,7 @@ import {
   type SortOrder,
 } from "@/lib/assignments/sortOrders";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { isRemoved } from "@/lib/rules/statusRules";
 
 const AVATAR_SIZE = 26;
 
@@ -63,7 +64,7 @@ export const AssignmentCard = memo(function AssignmentCard({
   const labelParts = [
     describeAsset(assignment),
     assignment.case_number,
-    STATUS_LABELS[assignment.status],
+    isRemoved(assignment) ? "Not yours" : STATUS_LABELS[assignment.status],
     getActiveTowEvent(assignment) && "On hook",
     hasFlag && ACTION_REQUIRED_LABELS.flagged,
     isPoliceDue && ACTION_REQUIRED_LABELS.police_due,

@@ -38,6 +38,7 @@ export function changeStatus(
     by: user.id,
     note,
     attempt_id: attemptId,
+    is_automatic: false,
   };
   return {
     ...assignment,

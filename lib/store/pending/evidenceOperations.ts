@@ -1,5 +1,6 @@
 /** Operations that append evidence to an assignment. */
 import type { Assignment, Schemas } from "@/lib/api/types";
+import { findOwnTowId, isRecoveryReleased } from "@/lib/rules/custody";
 import {
   getMissingRecoveryRequirements,
   isValidRecoverySigner,
@@ -70,6 +71,17 @@ export function createSignature(
   };
 }
 
+function getNextTowPosition({
+  tow_events,
+  recovery,
+  police_notifications,
+}: Assignment): number {
+  const positions = [...tow_events, ...police_notifications].map(
+    ({ position }) => position,
+  );
+  return Math.max(recovery?.position ?? 0, ...positions) + 1;
+}
+
 export function createRecovery(
   assignment: Assignment,
   { record_id, payload }: Schemas["CreateRecoveryOperation"],
@@ -78,6 +90,7 @@ export function createRecovery(
   const { report_id, agent_signature_id } = payload;
   if (!isRecoverable(assignment) || !report_id || !agent_signature_id)
     return assignment;
+  if (isRecoveryReleased(assignment, { record_id, payload })) return assignment;
   if (getMissingRecoveryRequirements(assignment, payload).length > 0)
     return assignment;
   const signature = findRecord(assignment.signatures, agent_signature_id);
@@ -91,6 +104,8 @@ export function createRecovery(
     run_list_id: null,
     ...payload,
     ...getEvidenceFields(record_id, context),
+    position: getNextTowPosition(assignment),
+    tow_id: payload.tow_id ?? findOwnTowId(assignment, context.user.id),
     report_id,
     agent_signature_id,
   };
@@ -126,6 +141,11 @@ export function createTowEvent(
     assignment.assignment_confirmations,
     payload.confirmation_id,
   );
+  const { expected_vin, ...fields } = payload;
+  const defaultTowId =
+    payload.event_type === "released"
+      ? findOwnTowId(assignment, context.user.id)
+      : null;
   return {
     ...assignment,
     tow_events: appendIfAbsent(assignment.tow_events, {
@@ -134,8 +154,12 @@ export function createTowEvent(
       location_text: "",
       release_reason: "",
       run_list_id: null,
-      ...payload,
+      clock_offset_ms: null,
+      ...fields,
       ...getEvidenceFields(record_id, context),
+      position: getNextTowPosition(assignment),
+      tow_id: payload.tow_id ?? defaultTowId,
+      is_implied: false,
       confirmation_id:
         confirmation?.result === "active" ? confirmation.id : null,
     }),
@@ -167,8 +191,10 @@ export function createPoliceNotification(
     police_notifications: appendIfAbsent(assignment.police_notifications, {
       officer: "",
       reference: "",
+      tow_id: null,
       ...payload,
       ...getEvidenceFields(record_id, context),
+      position: getNextTowPosition(assignment),
     }),
   };
 }

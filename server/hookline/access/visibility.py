@@ -1,6 +1,6 @@
 """Which records a user may read. Features load records only through this module."""
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, or_, select
 
 from hookline.api.errors import ForbiddenError, NotFoundError
 from hookline.api.schema_types import is_record_id
@@ -37,6 +37,20 @@ def select_visible_assignments(user: User) -> Select[Assignment]:
     if user.role == "manager":
         return statement
     return statement.where(Assignment.agent_id == user.id)
+
+
+def select_synced_assignments(user: User) -> Select[Assignment]:
+    """Select the visible assignments, and those whose vehicle `user` still has.
+
+    A former agent reads the latter only to record their release or police call.
+    """
+    if user.role == "manager":
+        return select_visible_assignments(user)
+    return select(Assignment).where(
+        Assignment.company_id == user.company_id,
+        Assignment.deleted_at.is_(None),
+        or_(Assignment.agent_id == user.id, Assignment.custodian_id == user.id),
+    )
 
 
 def find_visible_assignment(user: User, assignment_id: str) -> Assignment | None:

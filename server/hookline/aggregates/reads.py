@@ -28,7 +28,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import RelationshipProperty
 
-from hookline.access.visibility import select_visible_assignments
+from hookline.access.visibility import select_synced_assignments
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import is_record_id
@@ -65,7 +65,7 @@ def load_assignment_aggregates(
     user: User, ids: Collection[str]
 ) -> list[AssignmentAggregate]:
     return load_aggregates(
-        user, AssignmentAggregate, select_visible_assignments(user), ids
+        user, AssignmentAggregate, select_synced_assignments(user), ids
     )
 
 

@@ -37,6 +37,7 @@ ErrorCode = Literal[
     "unauthenticated",
     "upgrade_required",
     "validation_failed",
+    "vehicle_released",
 ]
 
 

@@ -73,7 +73,7 @@ def restore_assignment(context: ChangeContext, assignment: Assignment) -> None:
     assignment.case_number = case_number
     assignment.deleted_at = None
     add_note(context, assignment, "restored_assignment", entries)
-    add_status_event(context, assignment, "OnHold", note="")
+    add_status_event(context, assignment, "OnHold", note="", is_automatic=True)
     assignment.status = "OnHold"
     # The server makes this revision, so the agent's own device has not seen it.
     increment_version(ChangeContext(context.transaction, context.user), assignment)

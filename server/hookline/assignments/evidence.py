@@ -1,9 +1,15 @@
 """The steps that all operations on evidence share."""
 
+from collections.abc import Sequence
 from typing import TypeVar
 
+from hookline import limits
 from hookline.api.errors import ForbiddenError, NotFoundError
-from hookline.assignments.children import add_child, require_child_capacity
+from hookline.assignments.children import (
+    add_child,
+    has_child_capacity,
+    require_child_capacity,
+)
 from hookline.assignments.late_operations import resolve_operation_assignment
 from hookline.assignments.schemas import EvidenceOperation
 from hookline.changes.operations import DuplicateIdError
@@ -12,7 +18,8 @@ from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.assignments import Assignment
 from hookline.models.children import Evidence, Visit
-from hookline.models.towing import Recovery
+from hookline.models.evidence import ConditionReport, Photo, Signature
+from hookline.models.towing import AssignmentConfirmation, TowRecord, VinVerification
 from hookline.run_lists import validate_visited_run_list
 
 EvidenceModel = TypeVar("EvidenceModel", bound=Evidence)
@@ -45,13 +52,30 @@ def get_evidence_assignment(
 def add_evidence(
     context: ChangeContext, assignment: Assignment, evidence: Evidence
 ) -> None:
-    # An assignment has one recovery at most, so the limit need not reject it.
-    if not isinstance(evidence, Recovery):
+    if not (has_child_capacity(assignment) or is_limit_exempt(assignment, evidence)):
         require_child_capacity(assignment)
     if isinstance(evidence, Visit):
         validate_visited_run_list(context.user, evidence.run_list_id)
     evidence.received_at = get_current_time()
     add_child(context, assignment, evidence)
+
+
+def is_limit_exempt(assignment: Assignment, evidence: Evidence) -> bool:
+    """The child limit blocks no record of a tow, nor what a recovery needs."""
+    peers: Sequence[Evidence]
+    match evidence:
+        case AssignmentConfirmation() | VinVerification() | TowRecord():
+            return True
+        case Photo(photo_type=photo_type):
+            peers = [row for row in assignment.photos if row.photo_type == photo_type]
+        case Signature(signer_role=role):
+            peers = [row for row in assignment.signatures if row.signer_role == role]
+        case ConditionReport():
+            peers = assignment.condition_reports
+        case _:
+            return False
+    own_count = sum(peer.created_by == evidence.created_by for peer in peers)
+    return own_count < limits.RESERVED_EVIDENCE_PER_KIND
 
 
 def find_own_evidence(

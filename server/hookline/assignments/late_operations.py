@@ -6,6 +6,7 @@ from hookline.assignments.deletion import restore_assignment
 from hookline.assignments.schemas import EvidenceOperation, UpdateAssignmentOperation
 from hookline.assignments.timeline import flag_operation
 from hookline.changes.transaction import ChangeContext
+from hookline.models.accounts import User
 from hookline.models.assignments import Assignment, TimelineNoteKind
 
 
@@ -32,6 +33,24 @@ class FlaggedRejectionError(Exception):
         flag_operation(context, self._assignment, self._note_kind, self._operation)
 
 
+def resolve_current_or_former_assignment(
+    context: ChangeContext, assignment_id: str
+) -> Assignment:
+    """Return an assignment that the user sees or once held, restored if deleted."""
+    if assignment := find_visible_assignment(context.user, assignment_id):
+        return assignment
+    assignment = find_former_assignment(context.user, assignment_id)
+    if assignment is None:
+        raise NotFoundError("assignments", assignment_id)
+    if assignment.deleted_at is not None:
+        restore_assignment(context, assignment)
+    return assignment
+
+
+def is_former_agent(user: User, assignment: Assignment) -> bool:
+    return user.role == "agent" and assignment.agent_id != user.id
+
+
 def resolve_operation_assignment(
     context: ChangeContext,
     assignment_id: str,
@@ -42,15 +61,10 @@ def resolve_operation_assignment(
     If the user once held it, a deleted assignment is restored, and one that is now
     another agent's rejects the operation with a flag.
     """
-    if assignment := find_visible_assignment(context.user, assignment_id):
-        return assignment
-    error = NotFoundError("assignments", assignment_id)
-    assignment = find_former_assignment(context.user, assignment_id)
-    if assignment is None:
-        raise error
-    if assignment.agent_id != context.user.id:
+    assignment = resolve_current_or_former_assignment(context, assignment_id)
+    if is_former_agent(context.user, assignment):
+        error = NotFoundError("assignments", assignment_id)
         raise FlaggedRejectionError(
             error, assignment, "former_agent_operation", operation
         )
-    restore_assignment(context, assignment)
     return assignment

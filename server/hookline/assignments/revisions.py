@@ -40,6 +40,8 @@ def is_recovery_unseen(
     context: ChangeContext, assignment: Assignment, base_version: int
 ) -> bool:
     """Return whether another device recovered the asset after `base_version`."""
+    if base_version >= get_last_foreign_version(context, assignment):
+        return False
     revision = next(
         (row for row in assignment.revisions if row.status == "Recovered"), None
     )

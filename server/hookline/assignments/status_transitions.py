@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from hookline.assignments.children import add_child
+from hookline.assignments.custody import update_custodian
 from hookline.assignments.schemas import ChildRecord
 from hookline.assignments.search_text import build_search_text
 from hookline.assignments.withdrawal import withdraw_from_agent
@@ -19,6 +20,7 @@ class StatusEventRecord(ChildRecord):
     by: str
     note: str
     attempt_id: str | None
+    is_automatic: bool
 
 
 def transition_status(
@@ -38,6 +40,8 @@ def transition_status(
         assignment.search_text = build_search_text(assignment)
     add_status_event(context, assignment, to_status, note, attempt_id)
     assignment.status = to_status
+    if to_status == "Closed" and assignment.custodian_id is not None:
+        update_custodian(context, assignment)
     if to_status in ("Recovered", "Closed"):
         mark_stops_done(context, assignment)
 
@@ -48,6 +52,8 @@ def add_status_event(
     to_status: AssignmentStatus,
     note: str,
     attempt_id: str | None = None,
+    *,
+    is_automatic: bool = False,
 ) -> None:
     """Record the transition from the assignment's current status to `to_status`.
 
@@ -63,5 +69,6 @@ def add_status_event(
         by=context.user.id,
         note=note,
         attempt_id=attempt_id,
+        is_automatic=is_automatic,
     )
     add_child(context, assignment, event)

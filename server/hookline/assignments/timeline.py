@@ -8,11 +8,7 @@ from pydantic_core import to_jsonable_python
 from hookline.access.visibility import get_visible_assignment, require_manager
 from hookline.api.errors import InvalidFieldsError, NotFoundError
 from hookline.api.schema_types import ResponseSchema
-from hookline.assignments.children import (
-    add_child,
-    find_child,
-    has_child_capacity,
-)
+from hookline.assignments.children import add_child, find_child
 from hookline.assignments.schemas import (
     AssignmentChanges,
     ChildRecord,
@@ -35,6 +31,10 @@ FLAGGED_KINDS: set[TimelineNoteKind] = {
     "former_agent_operation",
     "restored_assignment",
     "late_tow_event",
+    "unseen_recovery",
+    "released_recovery",
+    "vin_mismatch",
+    "vin_change",
 }
 
 
@@ -138,7 +138,7 @@ def flag_operation(
     if unresolved_notes and operation.table != "assignments":
         unresolved_notes[0].entries = entries
         context.transaction.mark_changed(assignment)
-    elif has_child_capacity(assignment):
+    else:
         add_note(context, assignment, kind, entries, source=source)
 
 

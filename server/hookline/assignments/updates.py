@@ -2,27 +2,35 @@
 
 from hookline.api.errors import ApiError, ForbiddenError, InvalidFieldsError
 from hookline.assignments.children import require_child_capacity
+from hookline.assignments.custody_flags import (
+    flag_vin_change,
+    renew_released_recovery_flag,
+)
 from hookline.assignments.late_operations import resolve_operation_assignment
-from hookline.assignments.revisions import filter_applicable_changes, increment_version
+from hookline.assignments.revisions import (
+    filter_applicable_changes,
+    increment_version,
+    is_recovery_unseen,
+)
 from hookline.assignments.schemas import (
     AssignmentChanges,
     AssignmentPayload,
     UpdateAssignmentOperation,
 )
 from hookline.assignments.status_transitions import transition_status
-from hookline.assignments.timeline import add_note, create_entry
+from hookline.assignments.timeline import add_note, create_entry, flag_operation
 from hookline.assignments.validation import (
     require_not_closed,
     validate_agent_id,
     validate_case_number,
     validate_coordinates,
 )
-from hookline.assignments.withdrawal import withdraw_from_agent
+from hookline.assignments.withdrawal import supersede_alerts, withdraw_from_agent
 from hookline.assignments.zip_centroids import find_zip_centroid
 from hookline.changes.operations import Conflict
 from hookline.changes.transaction import ChangeContext
 from hookline.models.accounts import User
-from hookline.models.assignments import Assignment, AssignmentStatus
+from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment, AssignmentStatus
 from hookline.run_lists import remove_stops
 
 AGENT_EDITABLE_FIELDS = {"notes"}
@@ -52,6 +60,10 @@ def apply_update(
         update_assignment(context, assignment, applicable_changes)
     else:
         require_child_capacity(assignment)
+    if changes.get("status") in WITHDRAWN_STATUSES and is_recovery_unseen(
+        context, assignment, operation.version
+    ):
+        flag_operation(context, assignment, "unseen_recovery", operation)
     if conflict_entries:
         add_note(context, assignment, "conflict", conflict_entries)
         return "conflict"
@@ -93,8 +105,12 @@ def update_assignment(
         transition_status(
             context, assignment, to_status, changes.get("status_note", "")
         )
+        if to_status == "Recovered":
+            renew_released_recovery_flag(context, assignment)
     if is_reassignment:
         reassign_agent(context, assignment, agent_id)
+    if to_status is not None or is_reassignment:
+        supersede_alerts(context, assignment)
     if edits or to_status is not None or is_reassignment:
         increment_version(context, assignment)
 
@@ -135,6 +151,7 @@ def validate_edits(
 def edit_fields(
     context: ChangeContext, assignment: Assignment, edits: dict[str, object]
 ) -> None:
+    previous_vin = assignment.vin
     entries = []
     for field, value in edits.items():
         entries.append(create_entry(field, value, getattr(assignment, field)))
@@ -142,6 +159,7 @@ def edit_fields(
     if "address" in edits:
         assignment.zip_lat, assignment.zip_lng = find_zip_centroid(assignment.address)
     add_note(context, assignment, "field_edit", entries)
+    flag_vin_change(context, assignment, previous_vin)
 
 
 def reassign_agent(

@@ -1,12 +1,23 @@
-"""Void confirmations and alert the agent who may no longer recover the asset."""
+"""Alert those who may no longer take or keep a vehicle, and end those alerts."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
 
 from hookline.assignments.asset_description import describe_asset
+from hookline.assignments.custody import get_custodian_ids
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.database import db
-from hookline.models.assignments import ACTIVE_STATUSES, Assignment
+from hookline.models.accounts import User
+from hookline.models.assignments import ACTIVE_STATUSES, Assignment, AssignmentStatus
 from hookline.models.columns import generate_id
 from hookline.models.hold_alerts import HoldAlert, HoldAlertReason
+
+WITHDRAWAL_REASONS_BY_STATUS: dict[AssignmentStatus, HoldAlertReason] = {
+    "OnHold": "on_hold",
+    "Closed": "closed",
+}
 
 
 def withdraw_from_agent(
@@ -17,8 +28,16 @@ def withdraw_from_agent(
 ) -> None:
     """Call before the assignment's `status` or `agent_id` changes."""
     void_confirmations(assignment)
+    recipient_ids = set()
     if assignment.agent_id is not None and assignment.status in ACTIVE_STATUSES:
-        create_hold_alert(context, assignment, reason, note)
+        recipient_ids.add(assignment.agent_id)
+    is_new_hold = reason == "on_hold" and assignment.status != "OnHold"
+    # A close after a recovery is the normal end of an assignment.
+    is_cancellation = reason == "closed" and assignment.recovery is None
+    if is_new_hold or is_cancellation:
+        recipient_ids |= get_custodian_ids(assignment)
+    for recipient_id in recipient_ids - {context.user.id}:
+        create_hold_alert(context, assignment, recipient_id, reason, note)
 
 
 def void_confirmations(assignment: Assignment) -> None:
@@ -27,13 +46,27 @@ def void_confirmations(assignment: Assignment) -> None:
             confirmation.voided_at = get_current_time()
 
 
+def alert_new_custodian(context: ChangeContext, assignment: Assignment) -> None:
+    """Alert the user, who has reported a tow, of a hold or close that missed them."""
+    reason = WITHDRAWAL_REASONS_BY_STATUS.get(assignment.status)
+    if reason and all(
+        alert.agent_id != context.user.id for alert in list_current_alerts(assignment)
+    ):
+        note = assignment.status_events[-1].note
+        create_hold_alert(context, assignment, context.user.id, reason, note)
+
+
 def create_hold_alert(
-    context: ChangeContext, assignment: Assignment, reason: HoldAlertReason, note: str
+    context: ChangeContext,
+    assignment: Assignment,
+    recipient_id: str,
+    reason: HoldAlertReason,
+    note: str = "",
 ) -> None:
     alert = HoldAlert(
         id=generate_id(),
         company_id=assignment.company_id,
-        agent_id=assignment.agent_id,
+        agent_id=recipient_id,
         assignment_id=assignment.id,
         reason=reason,
         case_number=assignment.case_number,
@@ -43,3 +76,35 @@ def create_hold_alert(
     )
     db.session.add(alert)
     context.transaction.mark_changed(alert)
+
+
+def list_current_alerts(assignment: Assignment) -> Sequence[HoldAlert]:
+    """Return the alerts of the withdrawals that have not been undone."""
+    return db.session.scalars(
+        select(HoldAlert).where(
+            HoldAlert.company_id == assignment.company_id,
+            HoldAlert.assignment_id == assignment.id,
+            HoldAlert.reason != "vin_changed",
+            HoldAlert.superseded_at.is_(None),
+        )
+    ).all()
+
+
+def supersede_alerts(context: ChangeContext, assignment: Assignment) -> None:
+    """Call after the assignment's `status` or `agent_id` has changed."""
+    if assignment.status in WITHDRAWAL_REASONS_BY_STATUS:
+        return
+    for alert in list_current_alerts(assignment):
+        if is_withdrawal_undone(alert, assignment):
+            alert.superseded_at = get_current_time()
+            context.transaction.mark_changed(alert)
+
+
+def is_withdrawal_undone(alert: HoldAlert, assignment: Assignment) -> bool:
+    """A former agent's alert remains for as long as they could take the vehicle."""
+    if alert.agent_id == assignment.agent_id:
+        return True
+    return alert.reason == "on_hold" and (
+        assignment.recovery is not None
+        or db.session.get_one(User, alert.agent_id).role == "manager"
+    )

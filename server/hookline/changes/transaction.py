@@ -33,8 +33,8 @@ class AggregateKey(NamedTuple):
 class Change(NamedTuple):
     sequence: int
     key: AggregateKey
-    # The agent who receives the change, besides the managers.
-    agent_id: str | None
+    # The agents who receive the change, besides the managers.
+    agent_ids: set[str]
 
 
 class CompanyTransaction:
@@ -45,26 +45,33 @@ class CompanyTransaction:
     def mark_changed(self, record: AggregateRoot | User | Company) -> None:
         """Give `record` the next change sequence, so that phones pull it again."""
         agent_id = record.agent_id if isinstance(record, AggregateRoot) else None
+        custodian_id = record.custodian_id if isinstance(record, Assignment) else None
         key = AggregateKey(record.__tablename__, record.id)
-        record.change_sequence = self.allocate_sequence(key, agent_id)
+        record.change_sequence = self.allocate_sequence(key, agent_id, custodian_id)
 
-    def add_tombstone(self, record: AggregateRoot, *, is_deletion: bool) -> None:
-        """Remove `record` from its agent's phone, and from managers' if deleted."""
+    def add_tombstone(
+        self, record: AggregateRoot, *, is_deletion: bool, agent_id: str | None = None
+    ) -> None:
+        """Remove `record` from an agent's phone, and from managers' if deleted.
+
+        `agent_id` defaults to the record's agent.
+        """
+        agent_id = agent_id or record.agent_id
         key = AggregateKey(record.__tablename__, record.id)
         db.session.add(
             Tombstone(
                 company_id=record.company_id,
-                change_sequence=self.allocate_sequence(key, record.agent_id),
+                change_sequence=self.allocate_sequence(key, agent_id),
                 table=key.table,
                 record_id=key.record_id,
-                agent_id=record.agent_id,
+                agent_id=agent_id,
                 is_deletion=is_deletion,
             )
         )
 
-    def allocate_sequence(self, key: AggregateKey, agent_id: str | None) -> int:
+    def allocate_sequence(self, key: AggregateKey, *agent_ids: str | None) -> int:
         sequence = self._counter.value + len(self.changes) + 1
-        self.changes.append(Change(sequence, key, agent_id))
+        self.changes.append(Change(sequence, key, set(filter(None, agent_ids))))
         return sequence
 
     @contextmanager
@@ -112,8 +119,8 @@ def store_sequences(counter: ChangeCounter, changes: list[Change]) -> None:
         counter.value = change.sequence
         if change.key.table in COMPANY_WIDE_TABLES:
             counter.company_wide_value = change.sequence
-        if change.agent_id is not None:
-            sequences_by_agent_id[change.agent_id] = change.sequence
+        for agent_id in change.agent_ids:
+            sequences_by_agent_id[agent_id] = change.sequence
     if sequences_by_agent_id:
         db.session.execute(
             AGENT_SEQUENCE_UPSERT,
@@ -128,5 +135,5 @@ def notify_affected_users(company_id: str, changes: list[Change]) -> None:
     if any(change.key.table in COMPANY_WIDE_TABLES for change in changes):
         notify_company(company_id)
     elif changes:
-        agent_ids = {change.agent_id for change in changes if change.agent_id}
+        agent_ids = {agent_id for change in changes for agent_id in change.agent_ids}
         notify_managers_and_agents(company_id, agent_ids)

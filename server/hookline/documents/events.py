@@ -29,10 +29,11 @@ def list_recovery_events(
 ) -> list[Event]:
     assignment = source.assignment
     agent_name = source.user_names_by_id[recovery.created_by]
+    tow_events = [event for event in assignment.tow_events if not event.is_implied]
     return [
         *map(describe_confirmation, assignment.assignment_confirmations),
         *map(describe_vin_verification, assignment.vin_verifications),
-        *map(describe_tow_event, assignment.tow_events),
+        *map(describe_tow_event, tow_events),
         Event(recovery.recovered_at, "Recovered", [f"Recorded by {agent_name}"]),
         *map(describe_police_notification, assignment.police_notifications),
     ]

@@ -6,6 +6,7 @@ from itertools import dropwhile
 from jinja2 import Environment, PackageLoader, StrictUndefined, Template
 
 from hookline.assignments.asset_description import describe_asset
+from hookline.assignments.custody import is_released
 from hookline.documents import damage_diagram, formatting
 from hookline.documents.events import list_attempt_events, list_recovery_events
 from hookline.documents.source import DocumentSource
@@ -46,6 +47,7 @@ def render_recovery_report(source: DocumentSource, recovery: RecoveryRecord) -> 
         source,
         source.load_jpegs_by_photo_id(),
         recovery=recovery,
+        is_vehicle_released=is_released(recovery, source.assignment.tow_events),
         reports=list(reports),
         recovery_events=list_recovery_events(source, recovery),
         attempt_events=list_attempt_events(source),

@@ -26,7 +26,9 @@ class HoldAlertRecord(ResponseSchema):
     note: str
     created_at: datetime
     acknowledged_at: datetime | None
+    superseded_at: datetime | None
     sms_sent_at: datetime | None
+    sms_failed_at: datetime | None
     change_sequence: int
 
 

@@ -53,6 +53,10 @@ TimelineNoteKind = Literal[
     "former_agent_operation",
     "restored_assignment",
     "late_tow_event",
+    "unseen_recovery",
+    "released_recovery",
+    "vin_mismatch",
+    "vin_change",
 ]
 NoteValue = str | bool | int | float | None
 
@@ -68,6 +72,8 @@ class StatusEvent(AssignmentChild):
     note: Mapped[NoteColumn]
     # The attempt that made it Located. No foreign key, since that may be deleted.
     attempt_id: Mapped[IdColumn | None]
+    # The server made the transition, while it applied an operation of `by`.
+    is_automatic: Mapped[bool] = mapped_column(default=False)
 
 
 class TimelineNote(AssignmentChild):
@@ -102,10 +108,10 @@ Child = TypeVar("Child", bound=AssignmentChild)
 
 
 def relate_children(
-    model: type[Child], arrival_time: Mapped[datetime]
+    model: type[Child], arrival_order: Mapped[datetime] | Mapped[int]
 ) -> Mapped[list[Child]]:
     """Relate an assignment to its rows of `model`, oldest first."""
-    return relationship(back_populates="assignment", order_by=[arrival_time, model.id])
+    return relationship(back_populates="assignment", order_by=[arrival_order, model.id])
 
 
 class Assignment(Base):
@@ -115,6 +121,8 @@ class Assignment(Base):
         UniqueConstraint("company_id", "reserved_case_number"),
         create_company_foreign_key("agent_id", "users"),
         create_company_foreign_key("updated_by", "users"),
+        create_company_foreign_key("custodian_id", "users"),
+        Index(None, "company_id", "custodian_id", "change_sequence"),
         # With closed_at in the index, a pull skips the archive without reading rows.
         Index(None, "company_id", "change_sequence", "closed_at"),
         Index(None, "company_id", "agent_id", "change_sequence", "closed_at"),
@@ -159,6 +167,8 @@ class Assignment(Base):
     colour: Mapped[IdentifierColumn | None]
     notes: Mapped[NoteColumn]
     agent_id: Mapped[IdColumn | None]
+    # The agent or manager who has the vehicle, kept by assignments/custody.py.
+    custodian_id: Mapped[IdColumn | None]
     status: Mapped[AssignmentStatus] = mapped_column(default="Open")
     close_reason: Mapped[CloseReason | None]
     version: Mapped[int] = mapped_column(default=1)
@@ -200,12 +210,12 @@ class Assignment(Base):
     assignment_confirmations: Mapped[list[AssignmentConfirmation]] = relate_children(
         AssignmentConfirmation, AssignmentConfirmation.received_at
     )
-    tow_events: Mapped[list[TowEvent]] = relate_children(TowEvent, TowEvent.received_at)
+    tow_events: Mapped[list[TowEvent]] = relate_children(TowEvent, TowEvent.position)
     vin_verifications: Mapped[list[VinVerification]] = relate_children(
         VinVerification, VinVerification.received_at
     )
     police_notifications: Mapped[list[PoliceNotification]] = relate_children(
-        PoliceNotification, PoliceNotification.received_at
+        PoliceNotification, PoliceNotification.position
     )
 
 

@@ -21,7 +21,7 @@ from hookline.models.columns import (
     create_company_foreign_key,
 )
 
-HoldAlertReason = Literal["on_hold", "closed", "deleted", "reassigned"]
+HoldAlertReason = Literal["on_hold", "closed", "deleted", "reassigned", "vin_changed"]
 
 
 class HoldAlert(Base):
@@ -34,11 +34,13 @@ class HoldAlert(Base):
         Index(None, "company_id", "change_sequence"),
         Index(None, "company_id", "agent_id", "change_sequence"),
         Index(None, "created_at"),
+        Index(None, "superseded_at"),
         TABLE_OPTIONS,
     )
 
     id: Mapped[PrimaryKeyColumn]
     company_id: Mapped[IdColumn]
+    # The recipient, who can be a manager who has the vehicle.
     agent_id: Mapped[IdColumn]
     assignment_id: Mapped[IdColumn]
     reason: Mapped[HoldAlertReason]
@@ -49,6 +51,11 @@ class HoldAlert(Base):
     created_at: Mapped[ServerTimeColumn]
     updated_at: Mapped[ServerTimeColumn] = mapped_column(onupdate=get_current_time)
     acknowledged_at: Mapped[TimestampColumn | None]
+    # When the hold was released, or the assignment returned to the recipient.
+    superseded_at: Mapped[TimestampColumn | None]
+    # When a worker claimed the alert for a message; NULL again once that is sent.
     sms_attempted_at: Mapped[TimestampColumn | None]
     sms_sent_at: Mapped[TimestampColumn | None]
+    sms_failed_at: Mapped[TimestampColumn | None]
+    release_sms_sent_at: Mapped[TimestampColumn | None]
     change_sequence: Mapped[SequenceColumn]

@@ -2,7 +2,7 @@
 
 from typing import TYPE_CHECKING, Literal
 
-from sqlalchemy import String, UniqueConstraint
+from sqlalchemy import BigInteger, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline import limits
@@ -52,10 +52,22 @@ class VinVerification(Evidence):
     at: Mapped[TimestampColumn]
 
 
+class TowRecord(Evidence):
+    """A hook, release, recovery or police notification."""
+
+    __abstract__ = True
+
+    # Orders all the tow records of an assignment as they arrived, from 1.
+    position: Mapped[int]
+    # The id of the hook or recovery that began the tow. It has no foreign key, because
+    # that record may have been rejected or discarded.
+    tow_id: Mapped[IdColumn | None]
+
+
 TowEventType = Literal["hooked", "released"]
 
 
-class TowEvent(Visit):
+class TowEvent(Visit, TowRecord):
     __tablename__ = "tow_events"
     __table_args__ = create_child_table_args(
         create_company_foreign_key("confirmation_id", "assignment_confirmations")
@@ -69,9 +81,13 @@ class TowEvent(Visit):
     # The confirmation that was valid at this event; NULL means not confirmed.
     confirmation_id: Mapped[IdColumn | None]
     release_reason: Mapped[NoteColumn]
+    # Server time minus device time, as the phone last measured it.
+    clock_offset_ms: Mapped[int | None] = mapped_column(BigInteger)
+    # A hook that the server derived from the rejected recovery with the same id.
+    is_implied: Mapped[bool] = mapped_column(default=False)
 
 
-class Recovery(Visit):
+class Recovery(Visit, TowRecord):
     __tablename__ = "recoveries"
     __table_args__ = create_child_table_args(
         UniqueConstraint("assignment_id"),
@@ -91,7 +107,7 @@ class Recovery(Visit):
     assignment: Mapped["Assignment"] = relationship(back_populates="recovery")
 
 
-class PoliceNotification(Evidence):
+class PoliceNotification(TowRecord):
     __tablename__ = "police_notifications"
     __table_args__ = create_child_table_args()
 

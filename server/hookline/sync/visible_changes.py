@@ -12,6 +12,7 @@ from sqlalchemy import (
 )
 
 from hookline.access.visibility import (
+    select_synced_assignments,
     select_visible_assignments,
     select_visible_hold_alerts,
     select_visible_run_lists,
@@ -45,6 +46,8 @@ def list_changes(
         select_run_list_changes(user, cutoff),
         select_hold_alert_changes(user, cutoff),
     ]
+    if user.role == "agent":
+        sources.append(select_custody_changes(user, cutoff))
     if since > 0:
         sources.append(select_tombstone_changes(user))
     pages = []
@@ -66,6 +69,24 @@ def select_assignment_changes(user: User, cutoff: datetime) -> ChangeSelect:
     return (
         select_visible_assignments(user)
         .where(or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff))
+        .with_only_columns(
+            Assignment.change_sequence, literal("assignments"), Assignment.id
+        )
+    )
+
+
+def select_custody_changes(user: User, cutoff: datetime) -> ChangeSelect:
+    """An agent keeps a reassigned assignment while they have its vehicle.
+
+    As a condition of `select_assignment_changes`, it would defeat the agent's index.
+    """
+    return (
+        select_synced_assignments(user)
+        .where(
+            Assignment.custodian_id == user.id,
+            Assignment.agent_id.is_distinct_from(user.id),
+            or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff),
+        )
         .with_only_columns(
             Assignment.change_sequence, literal("assignments"), Assignment.id
         )
@@ -112,7 +133,7 @@ def select_hold_alert_changes(user: User, cutoff: datetime) -> ChangeSelect:
         select_visible_hold_alerts(user)
         .where(
             or_(
-                HoldAlert.acknowledged_at.is_(None),
+                HoldAlert.acknowledged_at.is_(None) & HoldAlert.superseded_at.is_(None),
                 HoldAlert.updated_at > cutoff,
             )
         )

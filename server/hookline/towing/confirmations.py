@@ -6,7 +6,6 @@ from typing import Literal
 from hookline.access.visibility import find_former_assignment, find_visible_assignment
 from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import DeviceTime, RequiredName
-from hookline.assignments.children import has_child_capacity
 from hookline.assignments.evidence import (
     add_evidence,
     find_stored_evidence,
@@ -95,7 +94,7 @@ def record_former_agent_confirmation(
     context: ChangeContext, assignment_id: str, confirmation_id: str
 ) -> None:
     assignment = find_former_assignment(context.user, assignment_id)
-    if assignment and assignment.deleted_at is None and has_child_capacity(assignment):
+    if assignment and assignment.deleted_at is None:
         record_confirmation(context, assignment, confirmation_id, "reassigned")
 
 

@@ -4,29 +4,26 @@ from datetime import datetime
 from typing import Literal
 
 from hookline.api.schema_types import DeviceTime, Name, RequiredName
-from hookline.assignments.evidence import (
-    add_evidence,
-    find_stored_evidence,
-    get_evidence_assignment,
-)
-from hookline.assignments.schemas import (
-    EvidenceOperation,
-    EvidencePayload,
-    EvidenceRecord,
-)
+from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.late_operations import resolve_current_or_former_assignment
+from hookline.assignments.schemas import EvidenceOperation
 from hookline.changes.transaction import ChangeContext
 from hookline.models.towing import PoliceNotification
+from hookline.towing.tow_records import (
+    TowEvidencePayload,
+    TowEvidenceRecord,
+    add_tow_record,
+)
 
 
-class PoliceNotificationPayload(EvidencePayload):
+class PoliceNotificationPayload(TowEvidencePayload):
     agency: RequiredName
     officer: Name = ""
     reference: Name = ""
     notified_at: DeviceTime
 
 
-class PoliceNotificationRecord(EvidenceRecord):
-    created_by: str
+class PoliceNotificationRecord(TowEvidenceRecord):
     agency: str
     officer: str
     reference: str
@@ -44,8 +41,9 @@ def create_police_notification(
 ) -> None:
     if find_stored_evidence(context, PoliceNotification, operation):
         return
-    assignment = get_evidence_assignment(context, operation)
+    payload = operation.payload
+    assignment = resolve_current_or_former_assignment(context, payload.assignment_id)
     notification = PoliceNotification(
-        id=operation.record_id, created_by=context.user.id, **dict(operation.payload)
+        id=operation.record_id, created_by=context.user.id, **dict(payload)
     )
-    add_evidence(context, assignment, notification)
+    add_tow_record(context, assignment, notification)

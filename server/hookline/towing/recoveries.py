@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Literal
 
 from hookline import limits
-from hookline.api.errors import ApiError, InvalidFieldsError
+from hookline.api.errors import ApiError, InvalidFieldsError, NotFoundError
 from hookline.api.schema_types import (
     Address,
     DeviceTime,
@@ -15,12 +15,14 @@ from hookline.api.schema_types import (
     RequiredAddress,
 )
 from hookline.assignments.children import find_child
-from hookline.assignments.evidence import (
-    add_evidence,
-    find_stored_evidence,
-    get_evidence_assignment,
+from hookline.assignments.custody import get_custodian_ids
+from hookline.assignments.custody_flags import flag_vin_mismatch
+from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.late_operations import (
+    FlaggedRejectionError,
+    is_former_agent,
+    resolve_current_or_former_assignment,
 )
-from hookline.assignments.late_operations import FlaggedRejectionError
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.schemas import (
     EvidenceOperation,
@@ -30,12 +32,20 @@ from hookline.assignments.schemas import (
 from hookline.assignments.status_transitions import transition_status
 from hookline.assignments.validation import require_not_closed
 from hookline.changes.transaction import ChangeContext
+from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
-from hookline.models.towing import Recovery
+from hookline.models.towing import Recovery, TowEvent
+from hookline.towing.tow_events import add_hook
+from hookline.towing.tow_records import (
+    TowEvidencePayload,
+    TowEvidenceRecord,
+    add_tow_record,
+    find_own_tow_id,
+)
 
 
-class RecoveryPayload(VisitPayload):
+class RecoveryPayload(VisitPayload, TowEvidencePayload):
     recovered_at: DeviceTime
     location_text: Address = ""
     lat: Latitude | None = None
@@ -47,8 +57,7 @@ class RecoveryPayload(VisitPayload):
     agent_signature_id: RecordId | None = None
 
 
-class RecoveryRecord(VisitRecord):
-    created_by: str
+class RecoveryRecord(VisitRecord, TowEvidenceRecord):
     recovered_at: datetime
     location_text: str
     lat: float | None
@@ -65,33 +74,94 @@ class CreateRecoveryOperation(EvidenceOperation):
     payload: RecoveryPayload
 
 
+class RejectedRecoveryError(FlaggedRejectionError):
+    """Also records that the recovery's author has the vehicle, if no hook says so."""
+
+    _operation: CreateRecoveryOperation
+
+    def write_flag(self, context: ChangeContext) -> None:
+        super().write_flag(context)
+        assignment, operation = self._assignment, self._operation
+        if (
+            context.user.id in get_custodian_ids(assignment)
+            or is_tow_released(assignment, operation)
+            or db.session.get(TowEvent, operation.record_id) is not None
+        ):
+            return
+        payload = operation.payload
+        hook = TowEvent(
+            id=operation.record_id,
+            created_by=context.user.id,
+            event_type="hooked",
+            is_implied=True,
+            at=payload.recovered_at,
+            **payload.model_dump(include={"tow_id", "lat", "lng", "location_text"}),
+        )
+        add_hook(context, assignment, hook)
+
+
 def create_recovery(context: ChangeContext, operation: CreateRecoveryOperation) -> None:
     if find_stored_evidence(context, Recovery, operation):
         return
-    assignment = get_evidence_assignment(context, operation)
-    try:
-        validate_recovery(context.user, assignment, operation.payload)
-    except ApiError as error:
-        # The asset may already be towed, so the rejection is flagged for managers,
-        # unless this user's earlier recovery is stored.
-        if assignment.recovery and assignment.recovery.created_by == context.user.id:
-            raise
-        raise FlaggedRejectionError(
-            error, assignment, "rejected_recovery", operation
-        ) from error
-
+    payload = operation.payload
+    assignment = get_recoverable_assignment(context, operation)
     recovery = Recovery(
-        id=operation.record_id, created_by=context.user.id, **dict(operation.payload)
+        id=operation.record_id, created_by=context.user.id, **dict(payload)
     )
-    add_evidence(context, assignment, recovery)
+    recovery.tow_id = payload.tow_id or find_own_tow_id(context, assignment)
+    add_tow_record(context, assignment, recovery)
+    # A hook has made this check already.
+    if find_child(assignment.tow_events, recovery.tow_id) is None:
+        flag_vin_mismatch(context, assignment)
     transition_status(context, assignment, "Recovered")
     increment_version(context, assignment)
 
 
+def get_recoverable_assignment(
+    context: ChangeContext, operation: CreateRecoveryOperation
+) -> Assignment:
+    """The asset may already be towed, so a rejection is flagged for managers."""
+    assignment_id = operation.payload.assignment_id
+    assignment = resolve_current_or_former_assignment(context, assignment_id)
+    if is_former_agent(context.user, assignment):
+        raise RejectedRecoveryError(
+            NotFoundError("assignments", assignment_id),
+            assignment,
+            "former_agent_operation",
+            operation,
+        )
+    try:
+        validate_recovery(context.user, assignment, operation)
+    except ApiError as error:
+        if assignment.recovery and assignment.recovery.created_by == context.user.id:
+            raise
+        raise RejectedRecoveryError(
+            error, assignment, "rejected_recovery", operation
+        ) from error
+    return assignment
+
+
+def is_tow_released(assignment: Assignment, operation: CreateRecoveryOperation) -> bool:
+    """After a release, only the recovery of a new hook is valid."""
+    released_tow_ids = {
+        event.tow_id
+        for event in assignment.tow_events
+        if event.event_type == "released"
+    }
+    if released_tow_ids and assignment.custodian_id is None:
+        return True
+    return (operation.payload.tow_id or operation.record_id) in released_tow_ids
+
+
 def validate_recovery(
-    user: User, assignment: Assignment, payload: RecoveryPayload
+    user: User, assignment: Assignment, operation: CreateRecoveryOperation
 ) -> None:
+    payload = operation.payload
     require_not_closed(assignment)
+    if is_tow_released(assignment, operation):
+        raise ApiError(
+            "vehicle_released", f"the vehicle of {assignment.id} has been released"
+        )
     if assignment.status == "OnHold":
         raise ApiError("assignment_on_hold", f"assignment {assignment.id} is OnHold")
     if assignment.status == "Recovered":

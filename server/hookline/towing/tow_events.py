@@ -1,7 +1,13 @@
-"""Tow events: `hooked` starts a tow, and `released` aborts it."""
+"""Tow events: `hooked` starts a tow, and `released` ends it.
+
+Both report what has already happened to a vehicle, so they are stored for anyone who
+ever held the assignment.
+"""
 
 from datetime import datetime
 from typing import Literal
+
+from pydantic import Field
 
 from hookline.api.errors import InvalidFieldsError
 from hookline.api.schema_types import (
@@ -12,24 +18,39 @@ from hookline.api.schema_types import (
     Note,
     RecordId,
 )
-from hookline.assignments.children import get_referenced_child
-from hookline.assignments.evidence import (
-    add_evidence,
-    find_stored_evidence,
-    get_evidence_assignment,
-)
+from hookline.assignments.children import find_child
+from hookline.assignments.custody_flags import flag_vin_change, flag_vin_mismatch
+from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.late_operations import resolve_current_or_former_assignment
 from hookline.assignments.schemas import (
     EvidenceOperation,
+    Vin,
     VisitPayload,
     VisitRecord,
 )
-from hookline.assignments.timeline import flag_operation
+from hookline.assignments.timeline import (
+    add_note,
+    create_entry,
+    flag_operation,
+    list_payload_entries,
+)
+from hookline.assignments.withdrawal import alert_new_custodian
 from hookline.changes.transaction import ChangeContext
-from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment
+from hookline.models.assignments import Assignment
 from hookline.models.towing import TowEvent, TowEventType
+from hookline.towing.late_hooks import Withdrawal, find_overlapping_withdrawal
+from hookline.towing.tow_records import (
+    TowEvidencePayload,
+    TowEvidenceRecord,
+    add_tow_record,
+    find_own_tow_id,
+)
+
+# Spans every valid `DeviceTime`.
+MAX_CLOCK_OFFSET_MS = 10**15
 
 
-class TowEventPayload(VisitPayload):
+class TowEventPayload(VisitPayload, TowEvidencePayload):
     event_type: TowEventType
     at: DeviceTime
     lat: Latitude | None = None
@@ -37,10 +58,18 @@ class TowEventPayload(VisitPayload):
     location_text: Address = ""
     confirmation_id: RecordId | None = None
     release_reason: Note = ""
+    clock_offset_ms: int | None = Field(
+        default=None,
+        ge=-MAX_CLOCK_OFFSET_MS,
+        le=MAX_CLOCK_OFFSET_MS,
+        description="Server time minus device time, or null if unknown",
+    )
+    expected_vin: Vin | None = Field(
+        default=None, description="The assignment's VIN as the phone had it"
+    )
 
 
-class TowEventRecord(VisitRecord):
-    created_by: str
+class TowEventRecord(VisitRecord, TowEvidenceRecord):
     event_type: TowEventType
     at: datetime
     lat: float | None
@@ -48,6 +77,10 @@ class TowEventRecord(VisitRecord):
     location_text: str
     confirmation_id: str | None
     release_reason: str
+    clock_offset_ms: int | None
+    is_implied: bool = Field(
+        description="A hook derived from the rejected recovery with the same id"
+    )
 
 
 class CreateTowEventOperation(EvidenceOperation):
@@ -62,33 +95,66 @@ def create_tow_event(
     if find_stored_evidence(context, TowEvent, operation):
         return
     payload = operation.payload
-    assignment = get_evidence_assignment(context, operation)
-    if payload.event_type == "released" and not payload.release_reason:
-        raise InvalidFieldsError(
-            {"release_reason": "is required when event_type is released"}
-        )
-
+    assignment = resolve_current_or_former_assignment(context, payload.assignment_id)
     tow_event = TowEvent(
         id=operation.record_id,
         created_by=context.user.id,
         confirmation_id=resolve_confirmation_id(assignment, payload.confirmation_id),
-        **payload.model_dump(exclude={"confirmation_id"}),
+        **payload.model_dump(exclude={"confirmation_id", "expected_vin"}),
     )
-    add_evidence(context, assignment, tow_event)
-    if payload.event_type == "hooked" and assignment.status in WITHDRAWN_STATUSES:
-        flag_operation(context, assignment, "late_tow_event", operation)
+    if payload.event_type == "released":
+        add_release(context, assignment, tow_event)
+        if assignment.recovery is not None:
+            flag_operation(context, assignment, "released_recovery", operation)
+        return
+
+    add_hook(context, assignment, tow_event)
+    if withdrawal := find_overlapping_withdrawal(context.user, assignment, tow_event):
+        flag_late_hook(context, assignment, operation, withdrawal)
+    if payload.expected_vin is not None:
+        flag_vin_change(context, assignment, payload.expected_vin)
+
+
+def add_hook(context: ChangeContext, assignment: Assignment, hook: TowEvent) -> None:
+    add_tow_record(context, assignment, hook)
+    alert_new_custodian(context, assignment)
+    flag_vin_mismatch(context, assignment)
+
+
+def add_release(
+    context: ChangeContext, assignment: Assignment, release: TowEvent
+) -> None:
+    if not release.release_reason:
+        raise InvalidFieldsError(
+            {"release_reason": "is required when event_type is released"}
+        )
+    release.tow_id = release.tow_id or find_own_tow_id(context, assignment)
+    add_tow_record(context, assignment, release)
+
+
+def flag_late_hook(
+    context: ChangeContext,
+    assignment: Assignment,
+    operation: CreateTowEventOperation,
+    withdrawal: Withdrawal,
+) -> None:
+    entries = [
+        *list_payload_entries(operation.payload),
+        create_entry("withdrawal_reason", withdrawal.reason),
+        create_entry("withdrawal_started_at", withdrawal.started_at),
+    ]
+    if withdrawal.ended_at is not None:
+        entries.append(create_entry("withdrawal_ended_at", withdrawal.ended_at))
+    source = (operation.table, operation.record_id)
+    add_note(context, assignment, "late_tow_event", entries, source=source)
 
 
 def resolve_confirmation_id(
     assignment: Assignment, confirmation_id: str | None
 ) -> str | None:
-    """Return `confirmation_id` only if that confirmation's `result` is `active`.
+    """Return `confirmation_id` only if the assignment has it, with `result` active.
 
     One voided since is kept, because it is the result that the agent received.
     """
-    if confirmation_id is None:
-        return None
-    confirmation = get_referenced_child(
-        assignment.assignment_confirmations, confirmation_id, field="confirmation_id"
-    )
-    return confirmation.id if confirmation.result == "active" else None
+    confirmation = find_child(assignment.assignment_confirmations, confirmation_id)
+    return confirmation_id if confirmation and confirmation.result == "active" else None

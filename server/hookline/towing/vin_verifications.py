@@ -6,6 +6,7 @@ from typing import Literal
 from pydantic import Field
 
 from hookline.api.schema_types import DeviceTime
+from hookline.assignments.custody_flags import flag_vin_mismatch
 from hookline.assignments.evidence import (
     add_evidence,
     find_stored_evidence,
@@ -59,3 +60,4 @@ def create_vin_verification(
         **dict(payload),
     )
     add_evidence(context, assignment, verification)
+    flag_vin_mismatch(context, assignment)

@@ -6,6 +6,7 @@ Each operation sets every id field of its schema, from the `AgentRecords` it is 
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from hookline.models.columns import generate_id
 from tests.access.route_cases import UNRELATED_CALLERS, AccessRule
 from tests.access.scenario import AGENTS, MANAGERS
 from tests.support import operations
@@ -134,6 +135,7 @@ OPERATION_CASES = {
             report_id=records.report_id,
             agent_signature_id=records.signature_id,
             run_list_id=records.run_list_id,
+            tow_id=generate_id(),
         ),
     ),
     "assignment_confirmations.create": OperationCase(
@@ -146,6 +148,7 @@ OPERATION_CASES = {
             records.assignment_id,
             confirmation_id=records.confirmation_id,
             run_list_id=records.run_list_id,
+            tow_id=generate_id(),
         ),
     ),
     "vin_verifications.create": OperationCase(
@@ -154,7 +157,9 @@ OPERATION_CASES = {
     ),
     "police_notifications.create": OperationCase(
         ASSIGNED_AGENT,
-        lambda records: operations.build_police_notification(records.assignment_id),
+        lambda records: operations.build_police_notification(
+            records.assignment_id, tow_id=generate_id()
+        ),
     ),
     "hold_alerts.update": OperationCase(
         AUTHOR,

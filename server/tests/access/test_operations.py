@@ -11,7 +11,7 @@ from tests.access.route_cases import send_request
 from tests.access.scenario import INVALID_TOKEN_STATES
 from tests.access.stored_state import assert_state_unchanged, find_leaks
 from tests.support.openapi import OPERATION_SCHEMAS, walk_schema
-from tests.support.operations import build_attempt, build_run_list
+from tests.support.operations import build_attempt, build_run_list, build_tow_event
 from tests.support.sync import pull_changes, push_accepted
 
 CREATE_NAMES = [name for name in OPERATION_CASES if name.endswith(".create")]
@@ -103,9 +103,14 @@ def assert_every_operation_unauthenticated(scenario, token):
     assert outcomes == {"unauthenticated"}
 
 
-# A stop with a foreign assignment is dropped instead; the next test covers that.
+# A stop's foreign assignment and a hook's foreign confirmation are dropped instead.
 @pytest.mark.parametrize(
-    "name", [name for name in OPERATION_CASES if not name.startswith("run_lists.")]
+    "name",
+    [
+        name
+        for name in OPERATION_CASES
+        if not name.startswith(("run_lists.", "tow_events."))
+    ],
 )
 def test_one_foreign_id_rejects_an_otherwise_valid_operation(scenario, name):
     build_operation = OPERATION_CASES[name].build_operation
@@ -139,6 +144,18 @@ def test_stop_with_a_foreign_assignment_is_dropped(scenario, caller):
     [run_list] = body["run_lists"]
     assert [stop["assignment_id"] for stop in run_list["stops"]] == [own_id]
     assert body["assignments"] == []
+
+
+@pytest.mark.parametrize("caller", ["other_agent", "foreign_agent"])
+def test_foreign_confirmation_of_a_hook_is_dropped(scenario, caller):
+    operation = build_tow_event(
+        scenario.records[caller].assignment_id,
+        confirmation_id=scenario.records["agent"].confirmation_id,
+    )
+
+    [assignment] = push_accepted(scenario.clients[caller], operation)["assignments"]
+
+    assert assignment["tow_events"][-1]["confirmation_id"] is None
 
 
 @pytest.mark.parametrize("name", CREATE_NAMES)

@@ -9,9 +9,9 @@ from tests.support.operations import (
     build_recovery_operations,
     build_report,
     build_retry,
-    build_tow_event,
 )
 from tests.support.sync import (
+    fetch_assignment,
     get_note_values,
     list_flagged_notes,
     list_results,
@@ -96,12 +96,12 @@ def test_never_assigned_agent_causes_no_note(
     assert list_flagged_notes(manager_client, assignment_id) == []
 
 
-def test_former_agents_tow_event_on_a_deleted_assignment_is_flagged(
+def test_former_agents_work_on_a_deleted_assignment_is_flagged(
     manager_client, agent_client, reassigned_id
 ):
     push_accepted(manager_client, build_assignment_delete(reassigned_id))
 
-    push_rejected(agent_client, build_tow_event(reassigned_id))
+    push_rejected(agent_client, build_attempt(reassigned_id))
 
     kinds = [note["kind"] for note in list_flagged_notes(manager_client, reassigned_id)]
     assert kinds == ["restored_assignment", "former_agent_operation"]
@@ -123,7 +123,7 @@ def test_new_content_after_a_resolution_gets_a_new_flag(
 
 
 def test_unresolved_flag_prevents_deletion(manager_client, agent_client, reassigned_id):
-    push_rejected(agent_client, build_tow_event(reassigned_id))
+    push_rejected(agent_client, build_attempt(reassigned_id))
 
     error = push_rejected(manager_client, build_assignment_delete(reassigned_id))
 
@@ -131,7 +131,7 @@ def test_unresolved_flag_prevents_deletion(manager_client, agent_client, reassig
 
 
 def test_resolved_flag_allows_deletion(manager_client, agent_client, reassigned_id):
-    push_rejected(agent_client, build_tow_event(reassigned_id))
+    push_rejected(agent_client, build_attempt(reassigned_id))
     [note] = list_flagged_notes(manager_client, reassigned_id)
 
     body = push_operations(
@@ -141,3 +141,14 @@ def test_resolved_flag_allows_deletion(manager_client, agent_client, reassigned_
     )
 
     assert list_results(body) == ["ok", "ok"]
+
+
+def test_hold_of_a_restored_assignment_is_automatic(
+    manager_client, agent_client, assignment_id
+):
+    push_accepted(manager_client, build_assignment_delete(assignment_id))
+
+    push_accepted(agent_client, build_attempt(assignment_id))
+
+    [event] = fetch_assignment(manager_client, assignment_id)["status_events"]
+    assert (event["to_status"], event["is_automatic"]) == ("OnHold", True)

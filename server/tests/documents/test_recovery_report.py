@@ -17,6 +17,7 @@ from tests.support.operations import (
     build_police_notification,
     build_report,
     build_tow_event,
+    build_vehicle_release,
     build_vin_verification,
 )
 from tests.support.sync import create_assignment, push_accepted
@@ -94,6 +95,13 @@ def test_marks_a_tow_event_with_a_confirmation(agent_client, assignment_id):
     recover_assignment(agent_client, assignment_id)
 
     assert "On hook, order confirmed" in download_text(agent_client, assignment_id)
+
+
+def test_says_that_a_recovered_vehicle_was_released(agent_client, assignment_id):
+    recover_assignment(agent_client, assignment_id)
+    push_accepted(agent_client, build_vehicle_release(assignment_id))
+
+    assert "released after this recovery" in download_text(agent_client, assignment_id)
 
 
 def test_names_the_steps_that_were_not_recorded(agent_client, assignment_id):

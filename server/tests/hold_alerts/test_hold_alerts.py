@@ -7,6 +7,7 @@ from tests.support.operations import (
     build_assignment_update,
     build_close,
     build_hold,
+    build_hold_release,
     build_recovery_operations,
 )
 from tests.support.sync import (
@@ -87,6 +88,37 @@ def test_closing_a_recovered_assignment_causes_no_alert(manager_client, assignme
 
 def test_second_hold_causes_no_alert(manager_client, assignment_id, alert_id):
     assert push_accepted(manager_client, build_hold(assignment_id))["hold_alerts"] == []
+
+
+def test_hold_release_supersedes_the_alert(manager_client, assignment_id, alert_id):
+    body = push_accepted(manager_client, build_hold_release(assignment_id))
+
+    [alert] = body["hold_alerts"]
+    assert alert["id"] == alert_id
+    assert alert["superseded_at"] is not None
+
+
+def test_undone_reassignment_supersedes_only_the_first_agents_alert(
+    manager_client, agent, other_agent, assignment_id
+):
+    body = push_accepted(
+        manager_client,
+        build_assignment_update(assignment_id, agent_id=other_agent.id),
+        build_assignment_update(assignment_id, agent_id=agent.id),
+    )
+
+    assert {
+        alert["agent_id"]: bool(alert["superseded_at"]) for alert in body["hold_alerts"]
+    } == {agent.id: True, other_agent.id: False}
+
+
+@pytest.mark.usefixtures("alert_id")
+def test_hold_release_keeps_the_alert_of_a_former_agent(manager_client, assignment_id):
+    push_accepted(manager_client, build_assignment_update(assignment_id, agent_id=None))
+
+    body = push_accepted(manager_client, build_hold_release(assignment_id))
+
+    assert body["hold_alerts"] == []
 
 
 def test_acknowledgement_after_reassignment_reaches_managers(

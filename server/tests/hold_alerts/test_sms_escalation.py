@@ -11,6 +11,8 @@ from tests.support.operations import (
     build_alert_acknowledgement,
     build_assignment,
     build_hold,
+    build_hold_release,
+    build_tow_event,
 )
 from tests.support.sync import create_assignment, pull_changes, push_accepted
 
@@ -156,3 +158,86 @@ def test_send_time_syncs(agent_client, hold_assignment, run_scan_after):
 
     [alert] = pull_changes(agent_client, cursor)["hold_alerts"]
     assert alert["sms_sent_at"] is not None
+
+
+def test_failure_reaches_managers(manager_client, hold_assignment, run_scan_after):
+    hold_assignment()
+    cursor = pull_changes(manager_client)["cursor"]
+
+    with patch.object(InMemoryMessageSender, "send_sms", side_effect=DeliveryError):
+        run_scan_after(30)
+
+    [alert] = pull_changes(manager_client, cursor)["hold_alerts"]
+    assert alert["sms_failed_at"] is not None
+
+
+def test_message_tells_the_custodian_to_call(
+    manager_client, agent_client, assignment_id, run_scan_after, sent_messages
+):
+    push_accepted(agent_client, build_tow_event(assignment_id))
+    push_accepted(manager_client, build_hold(assignment_id))
+
+    run_scan_after(30)
+
+    assert "(on hold). You have it: call the office now." in sent_messages[0].body
+
+
+def test_released_hold_is_not_sent(
+    manager_client, assignment_id, run_scan_after, sent_messages
+):
+    push_accepted(
+        manager_client, build_hold(assignment_id), build_hold_release(assignment_id)
+    )
+
+    run_scan_after(32)
+
+    assert sent_messages == []
+
+
+def test_release_follows_a_sent_message_once(
+    manager_client, agent, run_scan_after, sent_messages
+):
+    assignment_id = create_assignment(manager_client, agent, case_number="AZ-1042")
+    push_accepted(manager_client, build_hold(assignment_id))
+    run_scan_after(30)
+    push_accepted(manager_client, build_hold_release(assignment_id))
+
+    run_scan_after(3)
+    _, release_message = sent_messages
+    run_scan_after(300)
+
+    assert len(sent_messages) == 2
+    assert release_message.body.splitlines() == [
+        "Hookline: no longer stopped",
+        "AZ-1042, 2019 Ford F-150",
+        "Open the app before your next hook.",
+    ]
+
+
+def test_release_follows_a_message_that_may_have_been_delivered(
+    manager_client, assignment_id, run_scan_after, sent_messages
+):
+    push_accepted(manager_client, build_hold(assignment_id))
+    with patch.object(InMemoryMessageSender, "send_sms", side_effect=DeliveryError):
+        run_scan_after(30)
+    push_accepted(manager_client, build_hold_release(assignment_id))
+
+    run_scan_after(61)
+
+    [message] = sent_messages
+    assert message.body.startswith("Hookline: no longer stopped")
+
+
+def test_release_is_not_sent_after_another_hold(
+    manager_client, assignment_id, run_scan_after, sent_messages
+):
+    push_accepted(manager_client, build_hold(assignment_id))
+    run_scan_after(30)
+    push_accepted(
+        manager_client, build_hold_release(assignment_id), build_hold(assignment_id)
+    )
+
+    run_scan_after(30)
+
+    headings = [message.body.splitlines()[0] for message in sent_messages]
+    assert headings == ["Hookline: DO NOT RECOVER"] * 2

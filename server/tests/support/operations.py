@@ -150,6 +150,11 @@ def build_tow_event(assignment_id, **fields):
     return build_evidence("tow_events", assignment_id, defaults | fields)
 
 
+def build_vehicle_release(assignment_id, **fields):
+    defaults = {"event_type": "released", "release_reason": "Paid"}
+    return build_tow_event(assignment_id, **defaults | fields)
+
+
 def build_vin_verification(assignment_id, **fields):
     defaults = {
         "method": "scanned",

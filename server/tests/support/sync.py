@@ -60,3 +60,11 @@ def get_note_values(note):
 def list_flagged_notes(client, assignment_id):
     notes = fetch_assignment(client, assignment_id)["timeline_notes"]
     return [note for note in notes if note["is_flagged"]]
+
+
+def list_flag_kinds(client, assignment_id):
+    return [note["kind"] for note in list_flagged_notes(client, assignment_id)]
+
+
+def list_alert_recipients(body):
+    return [(alert["agent_id"], alert["reason"]) for alert in body["hold_alerts"]]

@@ -1,0 +1,49 @@
+"""What hooks, releases, recoveries and police notifications share."""
+
+from pydantic import Field
+
+from hookline.api.schema_types import RecordId
+from hookline.assignments.custody import list_custody_records, update_custodian
+from hookline.assignments.evidence import add_evidence
+from hookline.assignments.schemas import EvidencePayload, EvidenceRecord
+from hookline.changes.transaction import ChangeContext
+from hookline.models.assignments import Assignment
+from hookline.models.towing import TowRecord
+
+
+class TowEvidencePayload(EvidencePayload):
+    tow_id: RecordId | None = Field(
+        default=None, description="The id of the hook or recovery that began the tow"
+    )
+
+
+class TowEvidenceRecord(EvidenceRecord):
+    created_by: str
+    tow_id: str | None
+    position: int = Field(
+        description="Orders an assignment's tow events, recovery and notifications"
+    )
+
+
+def find_own_tow_id(context: ChangeContext, assignment: Assignment) -> str | None:
+    """Return the default `tow_id`: that of the user's latest unreleased tow."""
+    tow_ids = [
+        record.tow_id or record.id
+        for record in list_custody_records(assignment)
+        if record.created_by == context.user.id
+    ]
+    return tow_ids[-1] if tow_ids else None
+
+
+def add_tow_record(
+    context: ChangeContext, assignment: Assignment, record: TowRecord
+) -> None:
+    # No tow record is ever deleted.
+    record_count = (
+        len(assignment.tow_events)
+        + len(assignment.police_notifications)
+        + (assignment.recovery is not None)
+    )
+    record.position = record_count + 1
+    add_evidence(context, assignment, record)
+    update_custodian(context, assignment)
