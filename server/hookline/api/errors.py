@@ -1,11 +1,16 @@
 """The error format of every response and rejected operation."""
 
 from http import HTTPStatus
+from itertools import islice
 from typing import Literal
 
-from pydantic import ValidationError
+from pydantic import ValidationError, field_validator
 
 from hookline.api.schema_types import ResponseSchema
+
+MAX_ERROR_MESSAGE_LENGTH = 1000
+MAX_ERROR_FIELD_COUNT = 30
+MAX_ERROR_FIELD_LENGTH = 200
 
 ErrorCode = Literal[
     "account_locked",
@@ -47,6 +52,20 @@ class ErrorResponse(ResponseSchema):
     code: ErrorCode
     message: str
     fields: dict[str, str]
+
+    @field_validator("message")
+    @classmethod
+    def truncate_message(cls, message: str) -> str:
+        return message[:MAX_ERROR_MESSAGE_LENGTH]
+
+    @field_validator("fields")
+    @classmethod
+    def truncate_fields(cls, fields: dict[str, str]) -> dict[str, str]:
+        """Both a name and a reason can quote the request."""
+        return {
+            name[:MAX_ERROR_FIELD_LENGTH]: reason[:MAX_ERROR_FIELD_LENGTH]
+            for name, reason in islice(fields.items(), MAX_ERROR_FIELD_COUNT)
+        }
 
 
 class ApiError(Exception):

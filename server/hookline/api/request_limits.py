@@ -10,12 +10,15 @@ MAX_PUBLIC_REQUEST_BYTES = 8 * 1024
 MAX_JSON_DEPTH = 16
 # Bounds the number of values before parsing, which takes seconds for millions.
 MAX_JSON_DELIMITER_COUNT = 500_000
+# Bounds validation, which reports each unknown field of an update.
+MAX_JSON_FIELD_COUNT = 100
 
 
 class JsonLimitError(InvalidFieldsError):
     def __init__(self) -> None:
         reason = (
-            f"JSON must have at most {MAX_JSON_DEPTH} levels of nesting "
+            f"JSON must have at most {MAX_JSON_DEPTH} levels of nesting, "
+            f"{MAX_JSON_FIELD_COUNT} fields per object, "
             f"and {MAX_JSON_DELIMITER_COUNT} commas and opening brackets"
         )
         super().__init__({"body": reason})
@@ -31,7 +34,10 @@ class LimitedJsonRequest(Request):
             document: object = super().get_json(force, silent, cache)
         except RecursionError as error:
             raise JsonLimitError from error
-        _check_nesting_depth(document, depth=1)
+        if isinstance(document, str):
+            # flask-openapi3 would parse the string as JSON, without these limits.
+            raise InvalidFieldsError({"body": "must be a JSON object, got a string"})
+        _check_structure_limits(document, depth=1)
         return document
 
 
@@ -39,10 +45,12 @@ def limit_public_request_size() -> None:
     request.max_content_length = MAX_PUBLIC_REQUEST_BYTES
 
 
-def _check_nesting_depth(value: object, depth: int) -> None:
+def _check_structure_limits(value: object, depth: int) -> None:
     if not isinstance(value, (dict, list)):
         return
     if depth > MAX_JSON_DEPTH:
         raise JsonLimitError
+    if isinstance(value, dict) and len(value) > MAX_JSON_FIELD_COUNT:
+        raise JsonLimitError
     for child in value.values() if isinstance(value, dict) else value:
-        _check_nesting_depth(child, depth + 1)
+        _check_structure_limits(child, depth + 1)

@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from hookline import limits
@@ -32,8 +34,9 @@ def test_oversized_body_gets_413(agent_client, path, max_bytes):
         "[" * (MAX_JSON_DEPTH + 1) + "]" * (MAX_JSON_DEPTH + 1),
         '{"a":' * 100_000,
         str([[]] * MAX_JSON_DELIMITER_COUNT),
+        json.dumps({"operations": [{"payload": dict.fromkeys(range(1000))}]}),
     ],
-    ids=["deep", "deeper_than_the_parser", "wide"],
+    ids=["deep", "deeper_than_the_parser", "wide", "many_fields"],
 )
 def test_json_past_its_limits_is_rejected(agent_client, text):
     response = post_text(agent_client, "/sync/ops", text)
@@ -45,6 +48,12 @@ def test_json_past_its_limits_is_rejected(agent_client, text):
 @pytest.mark.parametrize("text", ["", "{", "[]", '"text"', "9" * 5000, b"\xff\xfe\xfd"])
 def test_body_that_is_no_json_object_gets_422(anonymous_client, text):
     assert post_text(anonymous_client, "/auth/login", text).status_code == 422
+
+
+def test_object_encoded_as_a_string_is_rejected(agent_client):
+    body = json.dumps({"device_id": "phone", "operations": []})
+
+    assert agent_client.post("/sync/ops", json=body).status_code == 422
 
 
 def test_batch_of_the_largest_reports_is_within_the_limits(agent_client):
