@@ -6,11 +6,12 @@ from contextlib import contextmanager
 
 from flask_sqlalchemy import SQLAlchemy
 from flask_sqlalchemy.session import Session
-from sqlalchemy import MetaData
+from sqlalchemy import Engine, MetaData, NullPool, create_engine
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
 
-# Every wait is shorter than the app's 15-second timeout, so a phone gets a 503.
+# If MySQL hangs, a request waits twice: for the pool or the ping, then for a new
+# connection. The sum is below the app's 15-second timeout, so a phone gets a 503.
 ENGINE_OPTIONS = {
     # Under REPEATABLE READ, the authentication query makes later reads stale.
     "isolation_level": "READ COMMITTED",
@@ -20,11 +21,14 @@ ENGINE_OPTIONS = {
     # opened and closed for each request, exactly when the load is highest.
     "pool_size": 20,
     "max_overflow": 0,
-    "pool_timeout": 10,
+    "pool_timeout": 7,
     "pool_pre_ping": True,
     "connect_args": {
         "connect_timeout": 5,
-        "init_command": "SET SESSION innodb_lock_wait_timeout = 10",
+        "read_timeout": 6,
+        "write_timeout": 6,
+        # Below `read_timeout`, so that a lock timeout keeps its connection.
+        "init_command": "SET SESSION innodb_lock_wait_timeout = 5",
     },
 }
 
@@ -59,6 +63,16 @@ db = SQLAlchemy(
     metadata=Base.metadata,
     session_options={"class_": DisconnectTolerantSession, "expire_on_commit": False},
 )
+
+
+def create_maintenance_engine() -> Engine:
+    """Return an engine without timeouts, for statements that rewrite whole tables."""
+    return create_engine(
+        db.engine.url,
+        isolation_level="READ COMMITTED",
+        hide_parameters=True,
+        poolclass=NullPool,
+    )
 
 
 @contextmanager

@@ -1,10 +1,16 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from pathlib import Path
 from typing import Annotated, TypeVar
 
 from flask import current_app
-from pydantic import AfterValidator, Field, RedisDsn, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    DirectoryPath,
+    Field,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -48,7 +54,7 @@ class Settings(BaseSettings):
 
     database_url: DatabaseUrl
     secret_key: Annotated[SecretStr, AfterValidator(require_strong_secret)]
-    media_directory: Path
+    media_directory: DirectoryPath
     # None keeps jobs, rate limits and socket events inside one process. The
     # environment cannot express it, so a deployment always has Redis.
     redis_url: RedisDsn | None = Field(repr=False)

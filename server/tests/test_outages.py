@@ -8,6 +8,9 @@ from tests.support.accounts import fail_sign_in, request_reset, send_invitation,
 from tests.support.factories import create_signed_in_client
 from tests.support.processes import reserve_closed_port
 from tests.support.sync import create_assignment, pull_changes
+from tests.support.tcp_proxy import run_tcp_proxy
+
+APP_REQUEST_TIMEOUT_SECONDS = 15
 
 
 @pytest.fixture
@@ -26,6 +29,41 @@ def test_health_check_gets_503_without_the_database(create_app_variant):
         response = client.get("/health")
 
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+
+
+@pytest.fixture
+def database_proxy(app):
+    with app.app_context():
+        url = db.engine.url
+    with run_tcp_proxy(url.host, url.port or 3306) as proxy:
+        yield proxy
+
+
+@pytest.fixture
+def proxied_app(app, create_app_variant, database_proxy, monkeypatch):
+    connect_args = ENGINE_OPTIONS["connect_args"]
+    monkeypatch.setitem(connect_args, "read_timeout", connect_args["read_timeout"] / 3)
+    with app.app_context():
+        url = db.engine.url.set(host="127.0.0.1", port=database_proxy.port)
+    return create_app_variant(database_url=url.render_as_string(hide_password=False))
+
+
+def test_unresponsive_database_gets_503_until_it_resumes(proxied_app, database_proxy):
+    client = proxied_app.test_client()
+    client.get("/health")
+
+    with database_proxy.suspend_forwarding():
+        response = client.get("/health")
+
+    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+    assert client.get("/health").status_code == 200
+
+
+def test_consecutive_database_timeouts_end_before_the_timeout_of_the_app():
+    read_timeout = ENGINE_OPTIONS["connect_args"]["read_timeout"]
+    first_timeout = max(ENGINE_OPTIONS["pool_timeout"], read_timeout)
+
+    assert first_timeout + read_timeout < APP_REQUEST_TIMEOUT_SECONDS
 
 
 def test_idle_connection_closed_by_mysql_is_replaced(app, create_app_variant):

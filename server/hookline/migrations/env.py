@@ -5,7 +5,7 @@ from typing import Literal
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
 
-from hookline.database import Base, db
+from hookline.database import Base, create_maintenance_engine
 from hookline.models.columns import UtcDateTime
 
 
@@ -19,7 +19,7 @@ def render_item(
     return False
 
 
-with db.engine.connect() as connection:
+with create_maintenance_engine().connect() as connection:
     context.configure(
         connection=connection, target_metadata=Base.metadata, render_item=render_item
     )

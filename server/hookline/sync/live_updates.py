@@ -1,12 +1,14 @@
 """The Socket.IO endpoint that tells phones when to pull."""
 
+import socket
 from collections.abc import Iterable
+from contextlib import suppress
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from gevent import monkey
-from socketio import Manager, RedisManager
+from socketio import Manager, RedisManager, Server
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -17,6 +19,7 @@ from hookline.changes.notifications import list_rooms
 
 # A phone sends nothing but its token.
 MAX_MESSAGE_BYTES = 4096
+AUTHENTICATION_TIMEOUT_SECONDS = 15
 
 
 class DisconnectingManager(Manager):
@@ -53,6 +56,35 @@ def accept_connection(auth: object = None) -> bool:
     return True
 
 
+def close_when_unauthenticated(
+    server: Server, engine_id: str, environ: WSGIEnvironment
+) -> None:
+    """Close a transport that has no session: never sent, rejected or ended."""
+    server.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+    while server.manager.sid_from_eio_sid(engine_id, "/"):
+        server.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+    if transport := server.eio.sockets.get(engine_id):
+        transport.close(wait=False)
+    server.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+    # simple-websocket waits without a timeout for the reply to its close frame.
+    if tcp_socket := environ.get("gunicorn.socket"):
+        with suppress(OSError):
+            tcp_socket.shutdown(socket.SHUT_RDWR)
+
+
+def register_authentication_timeout(server: Server) -> None:
+    """python-socketio keeps any transport open for as long as it answers pings."""
+    open_transport = server.eio.handlers["connect"]
+
+    def open_monitored_transport(engine_id: str, environ: WSGIEnvironment) -> None:
+        open_transport(engine_id, environ)
+        server.start_background_task(
+            close_when_unauthenticated, server, engine_id, environ
+        )
+
+    server.eio.on("connect", open_monitored_transport)
+
+
 def decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
     """Hide a client's offer of permessage-deflate, which Engine.IO always accepts.
 
@@ -87,5 +119,6 @@ def register_live_updates(app: Flask, message_queue_url: str | None) -> SocketIO
         max_http_buffer_size=MAX_MESSAGE_BYTES,
     )
     socketio.on_event("connect", accept_connection)
+    register_authentication_timeout(socketio.server)
     app.wsgi_app = decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     return socketio

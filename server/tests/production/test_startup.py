@@ -43,6 +43,7 @@ def test_every_missing_setting_is_named(monkeypatch, settings_class, names):
         (Settings, "SECRET_KEY", "changeme" * 8, "must have at"),
         (Settings, "DATABASE_URL", "user:hunter2", "must have the form"),
         (Settings, "DATABASE_URL", "sqlite:///hookline.db", "must have the form"),
+        (Settings, "MEDIA_DIRECTORY", "/unmounted/media", "Path does not point to a"),
         (Settings, "REDIS_URL", "memory://", "URL scheme"),
         (Settings, "REDIS_URL", "null", "Input should be a valid URL"),
         (MessagingSettings, "SMS_GATEWAY_URL", "http://example.com", "must use https"),

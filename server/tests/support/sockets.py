@@ -17,7 +17,7 @@ CONNECT_ERROR_PREFIX = "44"
 
 @contextmanager
 def connect_websocket(app, auth):
-    """Serve `app`, and yield a websocket that has sent `auth` to it."""
+    """Serve `app`, and yield a websocket that has sent `auth`, unless that is None."""
     with serve_wsgi_app(app) as url:
         connection = websocket.create_connection(
             url.replace("http:", "ws:") + "/socket.io/?EIO=4&transport=websocket",
@@ -28,7 +28,8 @@ def connect_websocket(app, auth):
         )
         try:
             connection.recv()
-            connection.send(CONNECT_PREFIX + json.dumps(auth))
+            if auth is not None:
+                connection.send(CONNECT_PREFIX + json.dumps(auth))
             yield connection
         finally:
             connection.shutdown()
