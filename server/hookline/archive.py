@@ -10,7 +10,8 @@ from hookline.access.visibility import (
     find_visible_assignment,
     select_visible_assignments,
 )
-from hookline.aggregates.reads import load_assignment_aggregates
+from hookline.aggregates.page_limits import limit_by_byte_count, limit_by_child_count
+from hookline.aggregates.reads import load_assignment_rows, validate_rows
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.errors import InvalidFieldsError
 from hookline.api.responses import create_json_response
@@ -77,8 +78,10 @@ def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str
     if archive_filter.agent_id is not None:
         statement = statement.where(build_agent_condition(archive_filter.agent_id))
     if archive_filter.client_name is not None:
+        # The column's own collation would also ignore accents, unlike the app's filter.
+        client_key = func.lower(Assignment.client_name).collate("utf8mb4_bin")
         statement = statement.where(
-            Assignment.client_name == archive_filter.client_name
+            client_key == func.lower(archive_filter.client_name)
         )
     return statement
 
@@ -88,11 +91,13 @@ def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
     if query.cursor is not None:
         statement = statement.where(build_cursor_condition(user, query.cursor))
     matching_ids = db.session.scalars(statement).all()
-    page_ids = matching_ids[:ARCHIVE_PAGE_SIZE]
-    aggregates = load_assignment_aggregates(user, page_ids)
+    loaded_ids = limit_by_child_count(user.company_id, matching_ids[:ARCHIVE_PAGE_SIZE])
+    rows = load_assignment_rows(user, loaded_ids)
+    page_ids = limit_by_byte_count(loaded_ids, rows)
+    aggregates = validate_rows(AssignmentAggregate, rows, page_ids)
     return ArchivePage(
         assignments=sorted(aggregates, key=lambda record: page_ids.index(record.id)),
-        next_cursor=page_ids[-1] if len(matching_ids) > ARCHIVE_PAGE_SIZE else None,
+        next_cursor=page_ids[-1] if len(matching_ids) > len(page_ids) else None,
     )
 
 

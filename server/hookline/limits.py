@@ -23,6 +23,11 @@ MAX_DAMAGE_ITEMS_PER_REPORT = 50
 MAX_SIGNATURES_PER_REPORT = 20
 MAX_STOPS_PER_RUN_LIST = 200
 
+# Per pull, push response or archive page. Its first aggregate may exceed both.
+# The bytes are those of the JSON values, without the field names.
+MAX_PAGE_BYTES = 2 * 1024 * 1024
+MAX_PAGE_CHILD_COUNT = 5000
+
 MAX_PHOTO_UPLOAD_BYTES = 15 * 1024 * 1024
 MAX_PHOTO_PIXEL_COUNT = 52_000_000
 MAX_PHOTO_EDGE_PIXELS = 2048

@@ -10,7 +10,7 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from functools import cache
 from operator import itemgetter
-from typing import TypeVar, get_args
+from typing import TypeVar, cast, get_args
 
 from pydantic import BaseModel
 from pydantic_core import from_json
@@ -38,6 +38,7 @@ from hookline.models.columns import UUID_TYPE, UtcDateTime
 
 Model = TypeVar("Model", bound=Base)
 Schema = TypeVar("Schema", bound=BaseModel)
+# The fields of a schema, and `byte_count`: the size of all values, children included.
 RowValues = dict[str, object]
 
 
@@ -55,23 +56,29 @@ class ChildField:
 
 def get_assignment_aggregate(user: User, assignment_id: str) -> AssignmentAggregate:
     valid_ids = [assignment_id] if is_record_id(assignment_id) else []
-    aggregates = load_assignment_aggregates(user, valid_ids)
-    if not aggregates:
+    rows = load_assignment_rows(user, valid_ids)
+    if not rows:
         raise NotFoundError("assignments", assignment_id)
-    return aggregates[0]
+    return AssignmentAggregate.model_validate(rows[0])
 
 
-def load_assignment_aggregates(
-    user: User, ids: Collection[str]
-) -> list[AssignmentAggregate]:
-    return load_aggregates(
-        user, AssignmentAggregate, select_synced_assignments(user), ids
-    )
+def load_assignment_rows(user: User, ids: Collection[str]) -> list[RowValues]:
+    return load_rows(user, AssignmentAggregate, select_synced_assignments(user), ids)
 
 
-def load_aggregates(
-    user: User, schema: type[Schema], visible_rows: Select[Model], ids: Collection[str]
+def validate_rows(
+    schema: type[Schema], rows: list[RowValues], ids: Collection[str]
 ) -> list[Schema]:
+    """Convert those of `rows` that `ids` names."""
+    return [schema.model_validate(row) for row in rows if row["id"] in ids]
+
+
+def load_rows(
+    user: User,
+    schema: type[BaseModel],
+    visible_rows: Select[Model],
+    ids: Collection[str],
+) -> list[RowValues]:
     """Return those of `visible_rows` that `ids` names, in change order.
 
     Parents are read before their children. An aggregate that changes in between
@@ -86,7 +93,7 @@ def load_aggregates(
     )
     rows.sort(key=itemgetter("change_sequence"))
     attach_children(user.company_id, model, schema, rows)
-    return [schema.model_validate(row) for row in rows]
+    return rows
 
 
 def attach_children(
@@ -118,20 +125,29 @@ def fill_field(
     for row in rows:
         children = children_by_parent_id[row["id"]]
         row[field.name] = children if field.is_list else next(iter(children), None)
+        if children:
+            row["byte_count"] = sum(map(get_byte_count, [row, *children]))
+
+
+def get_byte_count(row: RowValues) -> int:
+    return cast(int, row["byte_count"])
 
 
 def fetch_arrays(
     statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> list[list[object]]:
+    """Return each row's array, with its size in bytes appended."""
     documents = db.session.connection().scalars(statement, parameters).all()
     arrays: list[list[object]] = from_json(f"[{','.join(documents)}]")
+    for array, document in zip(arrays, documents, strict=True):
+        array.append(len(document.encode()))
     return arrays
 
 
 def convert_arrays(
     model: type[Base], schema: type[BaseModel], arrays: list[list[object]]
 ) -> list[RowValues]:
-    names = ["table", *list_column_names(model, schema)]
+    names = ["table", *list_column_names(model, schema), "byte_count"]
     return [dict(zip(names, array, strict=True)) for array in arrays]
 
 

@@ -9,7 +9,7 @@ MAX_REQUEST_BYTES = 16 * 1024 * 1024
 MAX_PUBLIC_REQUEST_BYTES = 8 * 1024
 MAX_JSON_DEPTH = 16
 # Bounds the number of values before parsing, which takes seconds for millions.
-MAX_JSON_DELIMITER_COUNT = 500_000
+MAX_JSON_DELIMITER_COUNT = 100_000
 # Bounds validation, which reports each unknown field of an update.
 MAX_JSON_FIELD_COUNT = 100
 

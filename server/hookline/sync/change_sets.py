@@ -1,12 +1,13 @@
 """Load the current state of aggregates for a response."""
 
-from collections.abc import Collection
+from collections.abc import Sequence
 
 from hookline.access.visibility import (
     select_visible_hold_alerts,
     select_visible_run_lists,
 )
-from hookline.aggregates.reads import load_aggregates, load_assignment_aggregates
+from hookline.aggregates.page_limits import limit_by_byte_count, limit_by_child_count
+from hookline.aggregates.reads import load_assignment_rows, load_rows, validate_rows
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.schema_types import (
     ResponseSchema,
@@ -32,30 +33,50 @@ class ChangeSet(ResponseSchema):
     tombstones: list[TombstoneRecord]
 
 
-def load_change_set(user: User, keys: Collection[AggregateKey]) -> ChangeSet:
-    """Return each aggregate in `keys`, or a tombstone where `user` cannot see it."""
+def load_change_set(
+    user: User, keys: Sequence[AggregateKey]
+) -> tuple[ChangeSet, set[AggregateKey]]:
+    """Return a change set for the leading `keys` that fit a page, and the other keys.
+
+    It has each aggregate, or a tombstone where `user` cannot see it.
+    """
+    distinct_ids = list(dict.fromkeys(key.record_id for key in keys))
+    loaded_ids = limit_by_child_count(user.company_id, distinct_ids)
+    distinct_keys = set(keys)
 
     def list_ids(table: str) -> list[str]:
-        return [key.record_id for key in keys if key.table == table]
+        return [
+            record_id
+            for record_id in loaded_ids
+            if AggregateKey(table, record_id) in distinct_keys
+        ]
 
-    assignments = load_assignment_aggregates(user, list_ids("assignments"))
-    run_lists = load_aggregates(
+    assignment_rows = load_assignment_rows(user, list_ids("assignments"))
+    run_list_rows = load_rows(
         user, RunListAggregate, select_visible_run_lists(user), list_ids("run_lists")
     )
-    hold_alerts = load_aggregates(
+    alert_rows = load_rows(
         user, HoldAlertRecord, select_visible_hold_alerts(user), list_ids("hold_alerts")
     )
+    page_ids = set(
+        limit_by_byte_count(loaded_ids, assignment_rows + run_list_rows + alert_rows)
+    )
+    assignments = validate_rows(AssignmentAggregate, assignment_rows, page_ids)
+    run_lists = validate_rows(RunListAggregate, run_list_rows, page_ids)
+    hold_alerts = validate_rows(HoldAlertRecord, alert_rows, page_ids)
     visible_keys = {
         *(AggregateKey("assignments", record.id) for record in assignments),
         *(AggregateKey("run_lists", record.id) for record in run_lists),
         *(AggregateKey("hold_alerts", record.id) for record in hold_alerts),
     }
-    return ChangeSet(
+    page_keys = {key for key in keys if key.record_id in page_ids}
+    change_set = ChangeSet(
         assignments=assignments,
         run_lists=run_lists,
         hold_alerts=hold_alerts,
         tombstones=[
             TombstoneRecord.model_validate(key)
-            for key in sorted(set(keys) - visible_keys)
+            for key in sorted(page_keys - visible_keys)
         ],
     )
+    return change_set, distinct_keys - page_keys

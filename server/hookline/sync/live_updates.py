@@ -119,6 +119,6 @@ def register_live_updates(app: Flask, message_queue_url: str | None) -> SocketIO
         max_http_buffer_size=MAX_MESSAGE_BYTES,
     )
     socketio.on_event("connect", accept_connection)
-    register_authentication_timeout(socketio.server)
+    register_authentication_timeout(socketio.server)  # type: ignore[attr-defined]  # the stubs omit `server`
     app.wsgi_app = decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     return socketio

@@ -1,6 +1,7 @@
 """Return one page of the changes after a pull's cursor."""
 
 from datetime import datetime
+from itertools import takewhile
 
 from pydantic import Field
 
@@ -48,10 +49,12 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
 
     changes = list_changes(user, since, sequences.any_change, limit=PULL_PAGE_SIZE + 1)
     page = changes[:PULL_PAGE_SIZE]
-    has_more = len(changes) > PULL_PAGE_SIZE
+    change_set, omitted_keys = load_change_set(user, [change.key for change in page])
+    page = list(takewhile(lambda change: change.key not in omitted_keys, page))
+    has_more = len(changes) > len(page)
     has_company_wide_change = since < sequences.company_wide_change
     return PullResponse(
-        **dict(load_change_set(user, {change.key for change in page})),
+        **dict(change_set),
         cursor=page[-1].sequence if has_more else sequences.any_change,
         has_more=has_more,
         requires_full_sync=False,

@@ -1,6 +1,7 @@
 """Apply a batch of operations, each exactly once."""
 
 from functools import reduce
+from itertools import takewhile
 from operator import or_
 from typing import Annotated, get_args
 
@@ -75,10 +76,15 @@ def apply_batch(user: User, request: PushRequest) -> PushResponse:
         context = ChangeContext(transaction, user, request.device_id)
         results = apply_operations(context, request.operations)
 
-    named_keys = set(filter(None, map(find_aggregate_key, request.operations)))
-    changed_keys = {change.key for change in transaction.changes}
-    change_set = load_change_set(user, named_keys | changed_keys)
-    return PushResponse(**dict(change_set), results=results)
+    named_keys = [find_aggregate_key(envelope) for envelope in request.operations]
+    changed_keys = [change.key for change in transaction.changes]
+    change_set, omitted_keys = load_change_set(
+        user, [*filter(None, named_keys), *changed_keys]
+    )
+    # A phone removes an operation once it has the result, and would show the old state
+    # without the aggregate. An operation without a result is sent again.
+    answered_keys = list(takewhile(lambda key: key not in omitted_keys, named_keys))
+    return PushResponse(**dict(change_set), results=results[: len(answered_keys)])
 
 
 def apply_operations(

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from hookline import archive
+from hookline import archive, limits
 from tests.support.factories import create_signed_in_client
 from tests.support.operations import (
     VALID_VIN,
@@ -160,3 +160,25 @@ def test_client_name_restricts_the_page(archive_assignments):
     )
 
     assert list_case_numbers(fetch_page(client, client_name="copper state")) == ["A"]
+
+
+def test_client_name_distinguishes_accents(archive_assignments):
+    client = archive_assignments(
+        {"case_number": "A", "client_name": "Peña Motors"},
+        {"case_number": "B", "client_name": "Pena Motors"},
+    )
+
+    assert list_case_numbers(fetch_page(client, client_name="PEÑA motors")) == ["A"]
+
+
+def test_page_ends_at_its_size_limit(monkeypatch, archive_assignments):
+    client = archive_assignments(
+        *[{"case_number": number, "notes": "a" * 4000} for number in "ABC"]
+    )
+    monkeypatch.setattr(limits, "MAX_PAGE_BYTES", 12_000)
+
+    first_page = fetch_page(client)
+    second_page = fetch_page(client, cursor=first_page["next_cursor"])
+
+    assert list_case_numbers(first_page) == ["C", "B"]
+    assert list_case_numbers(second_page) == ["A"]

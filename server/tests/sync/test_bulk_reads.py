@@ -3,7 +3,7 @@
 import pytest
 
 from hookline.access import visibility
-from hookline.aggregates.reads import load_aggregates
+from hookline.aggregates.reads import load_rows
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.database import db
 from hookline.hold_alerts.acknowledgement import HoldAlertRecord
@@ -54,6 +54,7 @@ def test_bulk_read_equals_the_orm_result(app, manager, schema, select_visible_ro
             row.id: schema.model_validate(row) for row in db.session.scalars(statement)
         }
 
-        records = load_aggregates(manager, schema, statement, list(expected_records))
+        rows = load_rows(manager, schema, statement, list(expected_records))
 
+    records = map(schema.model_validate, rows)
     assert {record.id: record for record in records} == expected_records != {}
