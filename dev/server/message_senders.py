@@ -5,6 +5,7 @@ import logging
 from pydantic import BaseModel
 
 from hookline.messaging.delivery import MessageChannel
+from hookline.messaging.senders import DeliveryError
 
 logger = logging.getLogger(__name__)
 
@@ -20,6 +21,7 @@ class InMemoryMessageSender:
 
     def __init__(self) -> None:
         self.messages: list[SentMessage] = []
+        self.undeliverable_recipients: set[str] = set()
 
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         self._record_message("email", recipient, body)
@@ -30,6 +32,8 @@ class InMemoryMessageSender:
     def _record_message(
         self, channel: MessageChannel, recipient: str, body: str
     ) -> None:
+        if recipient in self.undeliverable_recipients:
+            raise DeliveryError("recipient is in undeliverable_recipients")
         logger.info("Message to %s: %s", recipient, body)
         self.messages.append(
             SentMessage(channel=channel, recipient=recipient, body=body)

@@ -31,6 +31,10 @@ class MessageQuery(BaseModel):
     recipient: str | None = None
 
 
+class RecipientRequest(BaseModel):
+    recipient: str
+
+
 def require_loopback_caller() -> None:
     if not request.remote_addr or not ip_address(request.remote_addr).is_loopback:
         abort(HTTPStatus.NOT_FOUND)
@@ -57,5 +61,10 @@ def create_dev_blueprint(message_sender: InMemoryMessageSender) -> APIBlueprint:
             if query.recipient in (None, message.recipient)
         ]
         return create_json_response(RootModel[list[SentMessage]](messages))
+
+    @blueprint.post("/undeliverable-recipients")
+    def add_undeliverable_recipient(body: RecipientRequest) -> Response:
+        message_sender.undeliverable_recipients.add(body.recipient)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
     return blueprint

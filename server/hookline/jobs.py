@@ -7,6 +7,7 @@ from celery import Celery
 from flask import Flask
 from sqlalchemy.exc import OperationalError
 
+from hookline.accounts.invitation_delivery import deliver_invitation
 from hookline.accounts.invitations import purge_expired_invitations
 from hookline.accounts.lockout import purge_unknown_usernames
 from hookline.accounts.password_reset import issue_reset_codes, purge_reset_codes
@@ -31,6 +32,7 @@ MAX_RETRY_COUNT = 20
 MAX_RETRY_DELAY_SECONDS = 300
 
 QUEUED_JOBS: list[Job] = [
+    deliver_invitation,
     deliver_message,
     issue_reset_codes,
     send_hold_alert_sms,

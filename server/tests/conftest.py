@@ -96,11 +96,16 @@ def create_app_variant(app):
 
 
 @pytest.fixture
-def sent_messages(app):
-    """The e-mail and text messages sent so far. Queued jobs run inside the request."""
+def message_sender(app):
     sender = InMemoryMessageSender()
     register_message_senders(app, MessageSenders(mail=sender, sms=sender))
-    return sender.messages
+    return sender
+
+
+@pytest.fixture
+def sent_messages(message_sender):
+    """The e-mail and text messages sent so far. Queued jobs run inside the request."""
+    return message_sender.messages
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""Create sessions and resolve them to users."""
+"""Create sessions, resolve them to users, and store what their pulls report."""
 
 from datetime import timedelta
 from typing import NamedTuple
@@ -34,6 +34,8 @@ LIVE_SESSION_STATEMENT = (
     select(
         User,
         UserSession.last_seen_at,
+        UserSession.synced_role_version,
+        UserSession.unsent_count,
         ChangeCounter.value,
         ChangeCounter.company_wide_value,
         VISIBLE_CHANGE_COLUMN,
@@ -56,12 +58,20 @@ class LastSequences(NamedTuple):
 
 
 class LiveSession(NamedTuple):
+    id: str
     user: User
     last_sequences: LastSequences
+    # Whether the phone's records were pulled before the user's last role change.
+    has_role_changed: bool
+    unsent_count: int | None
 
 
 def create_session_token(user: User) -> str:
-    user_session = UserSession(company_id=user.company_id, user_id=user.id)
+    user_session = UserSession(
+        company_id=user.company_id,
+        user_id=user.id,
+        synced_role_version=user.role_version,
+    )
     with begin_transaction():
         db.session.add(user_session)
     token: str = create_access_token(identity=user_session.id, expires_delta=False)
@@ -79,10 +89,59 @@ def load_live_session(session_id: str) -> LiveSession:
     with begin_transaction():
         row = db.session.execute(LIVE_SESSION_STATEMENT, parameters).one_or_none()
         if row is None:
-            raise UnauthenticatedError("the session has expired or been revoked")
-        user, last_seen_at, *sequences = row
+            raise _create_session_error(session_id)
+        user, last_seen_at, synced_role_version, unsent_count, *sequences = row
         if now - last_seen_at >= LAST_SEEN_WRITE_INTERVAL:
             db.session.execute(
                 update(UserSession).filter_by(id=session_id).values(last_seen_at=now)
             )
-    return LiveSession(user, LastSequences(*sequences))
+    return LiveSession(
+        id=session_id,
+        user=user,
+        last_sequences=LastSequences(*sequences),
+        has_role_changed=synced_role_version != user.role_version,
+        unsent_count=unsent_count,
+    )
+
+
+def store_synced_role_version(session: LiveSession) -> None:
+    with begin_transaction():
+        db.session.execute(
+            update(UserSession)
+            .filter_by(id=session.id)
+            .values(synced_role_version=session.user.role_version)
+        )
+
+
+def store_unsent_count(session: LiveSession, device_id: str, unsent_count: int) -> None:
+    """Write a changed count. It replaces those of the device's earlier sessions."""
+    if unsent_count == session.unsent_count:
+        return
+    with begin_transaction():
+        session_ids = db.session.scalars(
+            select(UserSession.id).filter_by(
+                company_id=session.user.company_id,
+                user_id=session.user.id,
+                device_id=device_id,
+            )
+        )
+        # One statement locks the rows in key order, as a revocation does.
+        db.session.execute(
+            update(UserSession)
+            .where(UserSession.id.in_([session.id, *session_ids]))
+            .values(
+                device_id=device_id,
+                unsent_count=case((UserSession.id == session.id, unsent_count)),
+            )
+        )
+
+
+def _create_session_error(session_id: str) -> UnauthenticatedError:
+    is_deactivated = db.session.scalar(
+        select(~User.active)
+        .join_from(UserSession, User)
+        .where(UserSession.id == session_id)
+    )
+    if is_deactivated:
+        return UnauthenticatedError("the user is deactivated", {"active": "is false"})
+    return UnauthenticatedError("the session has expired or been revoked")

@@ -1,18 +1,20 @@
 """Create companies and change their settings."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import datetime
 from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
 from flask import Response
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, ConfigDict, Field, RootModel, with_config
+from typing_extensions import TypedDict
 
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.accounts.field_types import PhoneNumber
 from hookline.accounts.users import add_user
+from hookline.api.errors import ApiError
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import (
     Address,
@@ -51,6 +53,8 @@ def remove_duplicates(values: list[str]) -> list[str]:
 
 
 TimeZoneName = Annotated[Identifier, AfterValidator(require_known_time_zone)]
+PoliceDeadlineMinutes = Annotated[int, Field(ge=1, le=MAX_POLICE_DEADLINE_MINUTES)]
+ReportFooterText = Annotated[str, Field(max_length=MAX_REPORT_FOOTER_LENGTH)]
 
 
 class CompanyUpdateRequest(RequestSchema):
@@ -64,8 +68,34 @@ class CompanyUpdateRequest(RequestSchema):
         Field(max_length=MAX_STORAGE_LOT_COUNT),
         AfterValidator(remove_duplicates),
     ]
-    police_deadline_minutes: int = Field(ge=1, le=MAX_POLICE_DEADLINE_MINUTES)
-    report_footer_text: str = Field(max_length=MAX_REPORT_FOOTER_LENGTH)
+    police_deadline_minutes: PoliceDeadlineMinutes
+    report_footer_text: ReportFooterText
+
+
+class StorageLotChange(RequestSchema):
+    """An `old_name` of null adds a lot, and a `new_name` of null removes one."""
+
+    old_name: RequiredAddress | None
+    new_name: RequiredAddress | None
+
+
+@with_config(RequestSchema.model_config | ConfigDict(extra="forbid"))
+class CompanyChanges(TypedDict, total=False):
+    name: RequiredName
+    office_phone: PhoneNumber | None
+    address: Address
+    licence_number: Identifier
+    time_zone: TimeZoneName
+    # Enough to remove every lot and add as many.
+    storage_lot_changes: Annotated[
+        list[StorageLotChange], Field(max_length=2 * MAX_STORAGE_LOT_COUNT)
+    ]
+    police_deadline_minutes: PoliceDeadlineMinutes
+    report_footer_text: ReportFooterText
+
+
+class CompanyPatchRequest(RootModel[CompanyChanges]):
+    """Only the settings that the user changed."""
 
 
 class CompanyRecord(ResponseSchema):
@@ -93,11 +123,26 @@ def create_company(company: Company, users: Iterable[User]) -> None:
             add_user(transaction, user)
 
 
-def update_company(company_id: str, changes: CompanyUpdateRequest) -> Company:
+def apply_lot_changes(lots: list[str], changes: list[StorageLotChange]) -> list[str]:
+    """A renamed lot keeps its index, or is appended if `lots` no longer has it."""
+    new_names = {change.old_name: change.new_name for change in changes}
+    names = [new_names.get(name, name) for name in lots]
+    names += [change.new_name for change in changes]
+    changed_lots = remove_duplicates([name for name in names if name is not None])
+    if len(changed_lots) > MAX_STORAGE_LOT_COUNT:
+        message = f"storage_lots must have at most {MAX_STORAGE_LOT_COUNT} items"
+        raise ApiError("limit_exceeded", f"{message}, got {len(changed_lots)}")
+    return changed_lots
+
+
+def update_company(
+    company_id: str, values: Mapping[str, object], lot_changes: list[StorageLotChange]
+) -> Company:
     with begin_company_transaction(company_id) as transaction:
         company = db.session.get_one(Company, company_id)
-        for field_name, value in changes:
+        for field_name, value in values.items():
             setattr(company, field_name, value)
+        company.storage_lots = apply_lot_changes(company.storage_lots, lot_changes)
         transaction.mark_changed(company)
     return company
 
@@ -105,5 +150,13 @@ def update_company(company_id: str, changes: CompanyUpdateRequest) -> Company:
 @blueprint.put("/company", responses={200: CompanyRecord})
 def replace_company_settings(body: CompanyUpdateRequest) -> Response:
     """Replace the settings of the caller's company."""
-    company = update_company(get_current_user().company_id, body)
+    company = update_company(get_current_user().company_id, dict(body), lot_changes=[])
+    return create_json_response(CompanyRecord.model_validate(company))
+
+
+@blueprint.patch("/company", responses={200: CompanyRecord})
+def change_company_settings(body: CompanyPatchRequest) -> Response:
+    """Change the given settings and storage lots, and keep the others."""
+    lot_changes = body.root.pop("storage_lot_changes", [])
+    company = update_company(get_current_user().company_id, body.root, lot_changes)
     return create_json_response(CompanyRecord.model_validate(company))

@@ -22,14 +22,19 @@ from hookline.accounts.lockout import (
     count_password_attempt,
 )
 from hookline.accounts.passwords import hash_password, verify_password
-from hookline.accounts.revocation import revoke_session, revoke_user_sessions
+from hookline.accounts.revocation import revoke_user_sessions, sign_out_session
 from hookline.accounts.users import UserRecord, lock_user_row
-from hookline.api.errors import ApiError, ErrorResponse, InvalidFieldsError
+from hookline.api.errors import (
+    ApiError,
+    ErrorResponse,
+    ForbiddenError,
+    InvalidFieldsError,
+)
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import RequestSchema, RequiredIdentifier, ResponseSchema
 from hookline.changes.notifications import disconnect_sessions
 from hookline.database import begin_transaction, db
-from hookline.models.accounts import User
+from hookline.models.accounts import Company, User
 
 public_blueprint = create_public_blueprint("sign_in")
 blueprint = create_authenticated_blueprint("account")
@@ -50,9 +55,29 @@ class PasswordChangeRequest(RequestSchema):
     new_password: NewPassword
 
 
+class AccountDeactivatedResponse(ErrorResponse):
+    office_phone: str | None
+
+
+class AccountDeactivatedError(ApiError):
+    """Raise it only after the password has matched, since it reveals the account."""
+
+    def __init__(self, office_phone: str | None) -> None:
+        message = "a manager has deactivated the account"
+        super().__init__("account_deactivated", message, status=HTTPStatus.FORBIDDEN)
+        self.body = AccountDeactivatedResponse(
+            **self.body.model_dump(), office_phone=office_phone
+        )
+
+
 @public_blueprint.post(
     "/auth/login",
-    responses={200: LoginResponse, 401: ErrorResponse, 423: AccountLockedResponse},
+    responses={
+        200: LoginResponse,
+        401: ErrorResponse,
+        403: AccountDeactivatedResponse,
+        423: AccountLockedResponse,
+    },
 )
 def sign_in_user(body: LoginRequest) -> Response:
     """Exchange a username and password for a bearer token."""
@@ -62,7 +87,7 @@ def sign_in_user(body: LoginRequest) -> Response:
 @blueprint.post("/auth/logout", responses={204: None})
 def sign_out_user() -> Response:
     """End the caller's session."""
-    revoke_session(get_current_session_id())
+    sign_out_session(get_current_session_id())
     return Response(status=HTTPStatus.NO_CONTENT)
 
 
@@ -81,10 +106,10 @@ def change_own_password(body: PasswordChangeRequest) -> Response:
 def sign_in_with_password(username: str, password: str) -> LoginResponse:
     mismatch_error = ApiError(
         "invalid_credentials",
-        "username or password does not match an active account",
+        "username or password does not match an account",
         status=HTTPStatus.UNAUTHORIZED,
     )
-    user = _find_active_user(username)
+    user = _find_user(username)
     verified_hash = _check_password_attempt(username, user, password)
     if user is None or verified_hash is None:
         raise mismatch_error
@@ -94,7 +119,11 @@ def sign_in_with_password(username: str, password: str) -> LoginResponse:
         if not _lock_unchanged_account(user, verified_hash):
             raise mismatch_error
         clear_lockout(user)
-        return LoginResponse(token=create_session_token(user), user=user)
+        if user.active:
+            return LoginResponse(token=create_session_token(user), user=user)
+    # Raised after the commit, which clears the counted attempt.
+    company = db.session.get_one(Company, user.company_id)
+    raise AccountDeactivatedError(company.office_phone)
 
 
 def change_password(
@@ -112,18 +141,20 @@ def change_password(
     with begin_transaction():
         if not _lock_unchanged_account(user, verified_hash):
             raise mismatch_error
+        if not user.active:
+            raise ForbiddenError(f"user {user.id} was deactivated during the request")
         clear_lockout(user)
         user.password_hash = new_password_hash
         revoked_session_ids = revoke_user_sessions(user, excluded_session_id=session_id)
     disconnect_sessions(revoked_session_ids)
 
 
-def _find_active_user(username: str) -> User | None:
+def _find_user(username: str) -> User | None:
     # The collation equates accented and plain letters. A variant spelling that shared
     # an account's failure count would reveal that the account exists.
     if not re.fullmatch(USERNAME_PATTERN, username):
         return None
-    return db.session.scalar(select(User).where(User.username == username, User.active))
+    return db.session.scalar(select(User).where(User.username == username))
 
 
 def _check_password_attempt(
@@ -140,6 +171,5 @@ def _check_password_attempt(
 
 
 def _lock_unchanged_account(user: User, verified_hash: str) -> bool:
-    """Lock the user's row; return whether it is active and has `verified_hash`."""
-    locked_user = lock_user_row(user.id)
-    return locked_user.active and locked_user.password_hash == verified_hash
+    """Reload `user` under a row lock; return whether it still has `verified_hash`."""
+    return lock_user_row(user.id).password_hash == verified_hash

@@ -6,21 +6,22 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 
 from flask import Response
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, delete, select, update
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import selectinload
 
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint, create_public_blueprint
 from hookline.access.sessions import create_session_token
 from hookline.accounts.credentials import LoginResponse
 from hookline.accounts.field_types import NewPassword, Username
+from hookline.accounts.invitation_delivery import enqueue_invitation_messages
 from hookline.accounts.passwords import hash_password
 from hookline.accounts.users import (
     ContactDetails,
     DuplicateValueError,
     add_user,
     require_unused_contact_details,
-    require_unused_values,
 )
 from hookline.api.errors import ErrorResponse, InvalidCodeError, NotFoundError
 from hookline.api.responses import create_json_response
@@ -34,8 +35,14 @@ from hookline.changes.transaction import begin_company_transaction
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.keyed_hashes import compute_keyed_hash
-from hookline.messaging.delivery import MessageChannel, OutgoingMessage, enqueue_message
-from hookline.models.accounts import Company, Invitation, User, UserRole
+from hookline.models.accounts import (
+    Company,
+    DeliveryStatus,
+    Invitation,
+    InvitationDelivery,
+    User,
+    UserRole,
+)
 
 public_blueprint = create_public_blueprint("invitation_acceptance")
 blueprint = create_manager_blueprint("invitations")
@@ -69,8 +76,12 @@ class InvitationRecord(ResponseSchema):
     email: str
     phone: str
     role: UserRole
+    sent_by: str
     sent_at: datetime
     expires_at: datetime
+    is_canceled: bool
+    email_status: DeliveryStatus
+    sms_status: DeliveryStatus
 
 
 class InvitationListResponse(ResponseSchema):
@@ -81,9 +92,9 @@ class InvitationListResponse(ResponseSchema):
 def list_invitations() -> Response:
     """List the company's unaccepted invitations, expired ones included."""
     invitations = db.session.scalars(
-        select_visible_invitations(get_current_user()).order_by(
-            Invitation.sent_at.desc()
-        )
+        select_visible_invitations(get_current_user())
+        .options(selectinload(Invitation.deliveries))
+        .order_by(Invitation.sent_at.desc())
     ).all()
     return create_json_response(InvitationListResponse(invitations=invitations))
 
@@ -135,11 +146,7 @@ def accept_invitation(body: InvitationAcceptanceRequest) -> Response:
 def invite_user(manager: User, request: InvitationRequest) -> Invitation:
     invitation = Invitation(company_id=manager.company_id, **request.model_dump())
     with begin_transaction():
-        require_unused_contact_details(manager.company_id, request.email, request.phone)
-        require_unused_values(
-            select_visible_invitations(manager).with_only_columns(Invitation.id),
-            {Invitation.email: request.email, Invitation.phone: request.phone},
-        )
+        require_unused_contact_details(manager.company_id, dict(request))
         try:
             _send_new_code(manager, invitation)
         except IntegrityError as error:
@@ -148,12 +155,17 @@ def invite_user(manager: User, request: InvitationRequest) -> Invitation:
     return invitation
 
 
-def revoke_invitations_sent_by(user: User) -> None:
-    """Runs in the caller's transaction."""
+def cancel_invitations_sent_by(user: User) -> None:
+    """Stop the codes with which a former manager could regain access.
+
+    Runs in the caller's transaction. The invitations stay listed, for a resend.
+    """
+    now = get_current_time()
     db.session.execute(
-        delete(Invitation).where(
-            Invitation.company_id == user.company_id, Invitation.sent_by == user.id
-        )
+        update(Invitation)
+        .filter_by(company_id=user.company_id, sent_by=user.id)
+        .where(Invitation.expires_at > now)
+        .values(is_canceled=True, expires_at=now)
     )
 
 
@@ -171,8 +183,9 @@ def create_invited_user(request: InvitationAcceptanceRequest) -> User:
             role=invitation.role,
             password_hash=password_hash,
         )
-        add_user(transaction, user)
+        # Deleted first, which frees its e-mail address and phone number.
         db.session.delete(invitation)
+        add_user(transaction, user)
     return user
 
 
@@ -180,12 +193,18 @@ def purge_expired_invitations() -> None:
     cutoff = get_current_time() - EXPIRED_INVITATION_RETENTION
     with begin_transaction():
         db.session.execute(delete(Invitation).where(Invitation.expires_at < cutoff))
+        db.session.execute(
+            delete(InvitationDelivery).where(
+                InvitationDelivery.created_at < cutoff - INVITATION_LIFETIME
+            )
+        )
 
 
 def _get_valid_invitation(code: str, *, for_update: bool = False) -> Invitation:
     statement = select(Invitation).where(
         Invitation.code_hash == hash_invitation_code(code),
         Invitation.expires_at > get_current_time(),
+        ~Invitation.is_canceled,
     )
     if for_update:
         statement = statement.with_for_update()
@@ -202,6 +221,7 @@ def _send_new_code(manager: User, invitation: Invitation) -> None:
     invitation.sent_by = manager.id
     invitation.sent_at = get_current_time()
     invitation.expires_at = invitation.sent_at + INVITATION_LIFETIME
+    invitation.is_canceled = False
     db.session.add(invitation)
     db.session.flush()
 
@@ -211,18 +231,7 @@ def _send_new_code(manager: User, invitation: Invitation) -> None:
         f"Open the app and enter the invitation code {code}. "
         f"It expires in {INVITATION_LIFETIME.days} days."
     )
-    recipients: dict[MessageChannel, str] = {
-        "email": invitation.email,
-        "mobile": invitation.phone,
-    }
-    for channel, recipient in recipients.items():
-        message = OutgoingMessage(
-            channel=channel,
-            recipient=recipient,
-            email_subject="Your invitation to Hookline",
-            body=body,
-        )
-        enqueue_message(message, invitation.expires_at)
+    enqueue_invitation_messages(invitation, body)
 
 
 def select_visible_invitations(manager: User) -> Select[Invitation]:

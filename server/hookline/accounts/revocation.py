@@ -1,8 +1,9 @@
 """Revoke sessions, and purge expired ones."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import ColumnElement, delete, exists, func, or_, select, update
 from sqlalchemy.orm import aliased
 
 from hookline.access.sessions import SESSION_IDLE_TIMEOUT
@@ -11,10 +12,17 @@ from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import User, UserSession
 
+# How long a device's unsent count is shown after its user has moved to another.
+UNSENT_COUNT_RETENTION = timedelta(days=7)
 
-def revoke_session(session_id: str) -> None:
+
+def sign_out_session(session_id: str) -> None:
+    """The app erases its unsent items on sign-out, so their count is cleared."""
     with begin_transaction():
         session_ids = _revoke_sessions(UserSession.id == session_id)
+        db.session.execute(
+            update(UserSession).filter_by(id=session_id).values(unsent_count=0)
+        )
     disconnect_sessions(session_ids)
 
 
@@ -38,10 +46,15 @@ def revoke_user_sessions(
 def purge_expired_sessions() -> None:
     """Each user's latest session stays, because it holds their last sync time."""
     later_session = aliased(UserSession)
+    now = get_current_time()
     with begin_transaction():
         session_ids = db.session.scalars(
             select(UserSession.id).where(
-                UserSession.last_seen_at < get_current_time() - SESSION_IDLE_TIMEOUT,
+                UserSession.last_seen_at < now - SESSION_IDLE_TIMEOUT,
+                or_(
+                    func.coalesce(UserSession.unsent_count, 0) == 0,
+                    UserSession.last_seen_at < now - UNSENT_COUNT_RETENTION,
+                ),
                 exists().where(
                     later_session.company_id == UserSession.company_id,
                     later_session.user_id == UserSession.user_id,

@@ -1,18 +1,17 @@
 """Add users and keep their usernames and contact details unique."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from http import HTTPStatus
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import InstrumentedAttribute
 
 from hookline.accounts.field_types import EmailAddress, PhoneNumber
 from hookline.api.errors import ApiError
 from hookline.api.schema_types import RequestSchema, RequiredName, ResponseSchema
 from hookline.changes.transaction import CompanyTransaction
 from hookline.database import db
-from hookline.models.accounts import User, UserRole
+from hookline.models.accounts import Invitation, User, UserRole
 
 
 class ContactDetails(RequestSchema):
@@ -44,7 +43,9 @@ class DuplicateValueError(ApiError):
 
 
 def add_user(transaction: CompanyTransaction, user: User) -> None:
-    require_unused_contact_details(user.company_id, user.email, user.phone)
+    require_unused_contact_details(
+        user.company_id, {"email": user.email, "phone": user.phone}
+    )
     db.session.add(user)
     transaction.mark_changed(user)
     try:
@@ -55,22 +56,22 @@ def add_user(transaction: CompanyTransaction, user: User) -> None:
 
 
 def require_unused_contact_details(
-    company_id: str, email: str, phone: str, *, excluded_user_id: str | None = None
+    company_id: str, details: Mapping[str, object], *, owner_id: str | None = None
 ) -> None:
-    other_users = select(User.id).where(
-        User.company_id == company_id, User.id != excluded_user_id
-    )
-    require_unused_values(other_users, {User.email: email, User.phone: phone})
+    """Reject an `email` or `phone` of any user or invitation but `owner_id`."""
 
+    def is_used(model: type[User] | type[Invitation], field_name: str) -> bool:
+        statement = select(model.id).where(
+            model.company_id == company_id,
+            model.id != owner_id,
+            getattr(model, field_name) == details[field_name],
+        )
+        return db.session.scalar(statement) is not None
 
-def require_unused_values(
-    row_ids: Select[str], values: dict[InstrumentedAttribute[str], str]
-) -> None:
-    """Name every column in which one of the rows already has the given value."""
     duplicate_fields = [
-        column.key
-        for column, value in values.items()
-        if db.session.scalar(row_ids.where(column == value))
+        name
+        for name in ("email", "phone")
+        if name in details and (is_used(User, name) or is_used(Invitation, name))
     ]
     if duplicate_fields:
         raise DuplicateValueError(duplicate_fields)

@@ -13,6 +13,7 @@ MAX_ERROR_FIELD_COUNT = 30
 MAX_ERROR_FIELD_LENGTH = 200
 
 ErrorCode = Literal[
+    "account_deactivated",
     "account_locked",
     "already_recovered",
     "assignment_closed",
@@ -96,8 +97,10 @@ class ForbiddenError(ApiError):
 
 
 class UnauthenticatedError(ApiError):
-    def __init__(self, message: str) -> None:
-        super().__init__("unauthenticated", message, status=HTTPStatus.UNAUTHORIZED)
+    def __init__(self, message: str, fields: dict[str, str] | None = None) -> None:
+        super().__init__(
+            "unauthenticated", message, fields=fields, status=HTTPStatus.UNAUTHORIZED
+        )
 
 
 class ServiceUnavailableError(ApiError):

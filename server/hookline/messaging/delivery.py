@@ -26,8 +26,11 @@ class OutgoingMessage(BaseModel):
 
 
 def enqueue_message(message: OutgoingMessage, expires_at: datetime) -> None:
-    encrypted_message = _create_cipher().encrypt(message.model_dump_json().encode())
-    enqueue_job(deliver_message, encrypted_message.decode(), expires_at=expires_at)
+    enqueue_job(deliver_message, encrypt_message(message), expires_at=expires_at)
+
+
+def encrypt_message(message: OutgoingMessage) -> str:
+    return _create_cipher().encrypt(message.model_dump_json().encode()).decode()
 
 
 def deliver_message(encrypted_message: str) -> None:

@@ -3,9 +3,10 @@
 from typing import Literal
 
 from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline.database import Base
+from hookline.messaging.delivery import MessageChannel
 from hookline.models.columns import (
     TABLE_OPTIONS,
     AddressColumn,
@@ -74,6 +75,8 @@ class User(LockoutState, Base):
     email: Mapped[EmailColumn]
     phone: Mapped[PhoneColumn]
     role: Mapped[UserRole]
+    # Counts the changes of `role`.
+    role_version: Mapped[int] = mapped_column(default=0)
     active: Mapped[bool] = mapped_column(default=True)
     password_hash: Mapped[str] = mapped_column(String(255))
     change_sequence: Mapped[SequenceColumn]
@@ -91,6 +94,11 @@ class UserSession(Base):
     created_at: Mapped[ServerTimeColumn]
     last_seen_at: Mapped[ServerTimeColumn]
     revoked_at: Mapped[TimestampColumn | None]
+    # The user's `role_version` when this session last started a full sync.
+    synced_role_version: Mapped[int] = mapped_column(default=0)
+    # As reported by the session's last pull.
+    device_id: Mapped[IdentifierColumn | None]
+    unsent_count: Mapped[int | None]
 
 
 class UnknownUsername(LockoutState, Base):
@@ -119,6 +127,25 @@ class PasswordResetCode(Base):
     created_at: Mapped[ServerTimeColumn]
 
 
+DeliveryStatus = Literal["pending", "sent", "failed"]
+
+
+class InvitationDelivery(Base):
+    """The result of the last attempt to send one code on one channel.
+
+    It has no foreign key to its invitation, which may not have been committed yet.
+    """
+
+    __tablename__ = "invitation_deliveries"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    code_hash: Mapped[KeyedHashColumn] = mapped_column(primary_key=True)
+    channel: Mapped[MessageChannel] = mapped_column(primary_key=True)
+    company_id: Mapped[IdColumn] = mapped_column(ForeignKey("companies.id"))
+    status: Mapped[DeliveryStatus] = mapped_column(default="pending")
+    created_at: Mapped[ServerTimeColumn]
+
+
 class Invitation(Base):
     """A pending invitation. Accepting or revoking it deletes the row."""
 
@@ -140,3 +167,22 @@ class Invitation(Base):
     sent_by: Mapped[IdColumn]
     sent_at: Mapped[TimestampColumn]
     expires_at: Mapped[TimestampColumn]
+    # Its sender is no longer an active manager. A resend renews it.
+    is_canceled: Mapped[bool] = mapped_column(default=False)
+
+    deliveries: Mapped[list[InvitationDelivery]] = relationship(
+        primaryjoin="foreign(InvitationDelivery.code_hash) == Invitation.code_hash",
+        viewonly=True,
+    )
+
+    @property
+    def email_status(self) -> DeliveryStatus:
+        return self._get_delivery_status("email")
+
+    @property
+    def sms_status(self) -> DeliveryStatus:
+        return self._get_delivery_status("mobile")
+
+    def _get_delivery_status(self, channel: MessageChannel) -> DeliveryStatus:
+        statuses = {delivery.channel: delivery.status for delivery in self.deliveries}
+        return statuses.get(channel, "pending")

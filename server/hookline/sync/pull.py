@@ -11,6 +11,7 @@ from hookline.accounts.companies import CompanyRecord
 from hookline.accounts.users import UserRecord
 from hookline.api.schema_types import (
     QuerySchema,
+    RequiredIdentifier,
 )
 from hookline.clock import get_current_time
 from hookline.database import db
@@ -19,10 +20,19 @@ from hookline.sync.change_sets import ChangeSet, load_change_set
 from hookline.sync.visible_changes import list_changes
 
 PULL_PAGE_SIZE = 250
+# The column's range, so that no phone's count can fail its pull.
+MAX_UNSENT_COUNT = 2**31 - 1
 
 
 class PullQuery(QuerySchema):
     since: int = Field(default=0, ge=0, description="The last pull's cursor")
+    device_id: RequiredIdentifier | None = None
+    unsent_count: int | None = Field(
+        default=None,
+        ge=0,
+        le=MAX_UNSENT_COUNT,
+        description="The items that exist only on that device, for managers to see",
+    )
 
 
 class PullResponse(ChangeSet):

@@ -8,13 +8,16 @@ from hookline.accounts.users import ContactDetails, UserRecord
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import RecordId, RequestSchema, ResponseSchema
-from hookline.team.deactivation import (
+from hookline.team.access_changes import (
+    AccessChangeResponse,
     DeactivationRequest,
-    DeactivationResponse,
+    RoleChangeRequest,
+    change_role,
     deactivate_user,
     reactivate_user,
 )
 from hookline.team.members import (
+    ContactPatchRequest,
     TeamMemberRecord,
     list_team_members,
     update_contact_details,
@@ -41,13 +44,30 @@ def get_team() -> Response:
 @blueprint.put("/team/<user_id>", responses={200: UserRecord, 409: ErrorResponse})
 def update_team_member(path: TeamMemberPath, body: ContactDetails) -> Response:
     """Replace a user's name, e-mail address and phone number."""
-    user = update_contact_details(get_current_user(), path.user_id, body)
+    user = update_contact_details(get_current_user(), path.user_id, dict(body))
     return create_json_response(UserRecord.model_validate(user))
+
+
+@blueprint.patch("/team/<user_id>", responses={200: UserRecord, 409: ErrorResponse})
+def change_contact_details(path: TeamMemberPath, body: ContactPatchRequest) -> Response:
+    """Change the given contact details of a user, and keep the others."""
+    user = update_contact_details(get_current_user(), path.user_id, body.root)
+    return create_json_response(UserRecord.model_validate(user))
+
+
+@blueprint.put(
+    "/team/<user_id>/role", responses={200: AccessChangeResponse, 409: ErrorResponse}
+)
+def change_member_role(path: TeamMemberPath, body: RoleChangeRequest) -> Response:
+    """Set a user's role, and optionally reassign their unfinished assignments."""
+    return create_json_response(
+        change_role(get_current_user(), path.user_id, body.role, body.reassignment)
+    )
 
 
 @blueprint.post(
     "/team/<user_id>/deactivate",
-    responses={200: DeactivationResponse, 409: ErrorResponse},
+    responses={200: AccessChangeResponse, 409: ErrorResponse},
 )
 def deactivate_team_member(path: TeamMemberPath, body: DeactivationRequest) -> Response:
     """End a user's access, and optionally reassign their unfinished assignments."""

@@ -53,9 +53,11 @@ COMPANY_SETTINGS = {
     "address": "",
     "licence_number": "",
     "time_zone": "America/Denver",
-    "storage_lots": ["North lot"],
     "police_deadline_minutes": 60,
     "report_footer_text": "",
+}
+COMPANY_CHANGES = COMPANY_SETTINGS | {
+    "storage_lot_changes": [{"old_name": "North lot", "new_name": "South lot"}]
 }
 
 ROUTE_CASES = {
@@ -116,9 +118,16 @@ ROUTE_CASES = {
             "file": (BytesIO(create_jpeg()), "photo.jpg"),
         },
     ),
-    "PUT /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_SETTINGS),
+    "PUT /company": RouteCase(
+        ANY_MANAGER, lambda _: COMPANY_SETTINGS | {"storage_lots": ["North lot"]}
+    ),
+    "PATCH /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_CHANGES),
     "GET /team": RouteCase(ANY_MANAGER),
     "PUT /team/{user_id}": RouteCase(COMPANY_MANAGER, lambda _: CONTACT),
+    "PATCH /team/{user_id}": RouteCase(COMPANY_MANAGER, lambda _: CONTACT),
+    "PUT /team/{user_id}/role": RouteCase(
+        COMPANY_MANAGER, lambda _: {"role": "manager"}
+    ),
     "POST /team/{user_id}/deactivate": RouteCase(COMPANY_MANAGER, lambda _: {}),
     "POST /team/{user_id}/reactivate": RouteCase(COMPANY_MANAGER),
     "GET /invitations": RouteCase(ANY_MANAGER),

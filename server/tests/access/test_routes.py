@@ -113,6 +113,10 @@ def test_other_users_read_and_change_nothing(scenario, route):
     [
         ("PUT /imports/{import_id}/confirmation", lambda target: target),
         ("POST /team/{user_id}/deactivate", lambda target: {"reassignment": target}),
+        (
+            "PUT /team/{user_id}/role",
+            lambda target: {"role": "manager", "reassignment": target},
+        ),
     ],
 )
 def test_foreign_agent_cannot_receive_assignments(scenario, route, build_json):

@@ -3,7 +3,11 @@ import pytest
 from hookline.accounts import credentials, passwords
 from hookline.database import db
 from tests.support.accounts import WRONG_PASSWORD, sign_in
-from tests.support.factories import USER_PASSWORD, create_user_fixture
+from tests.support.factories import (
+    USER_PASSWORD,
+    create_company_fixture,
+    create_user_fixture,
+)
 from tests.support.statements import record_statements
 
 
@@ -56,10 +60,31 @@ def test_unknown_username_runs_as_many_statements_as_a_known_one(app, agent):
     assert len(unknown_statements) == len(known_statements)
 
 
-def test_deactivated_user_cannot_sign_in(app, company):
+def test_deactivated_user_with_the_right_password_gets_the_office_phone(app):
+    company = create_company_fixture(app, office_phone="+16025550100")
     user = create_user_fixture(app, company, active=False)
 
-    assert sign_in(app, user.username).json["code"] == "invalid_credentials"
+    response = sign_in(app, user.username)
+
+    assert (response.status_code, response.json["code"]) == (403, "account_deactivated")
+    assert response.json["office_phone"] == "+16025550100"
+
+
+def test_wrong_passwords_do_not_reveal_a_deactivated_account(app, company, frozen_time):
+    user = create_user_fixture(app, company, active=False)
+
+    deactivated_errors, unknown_errors = (
+        [sign_in(app, username, WRONG_PASSWORD).json for _ in range(6)]
+        for username in (user.username, "unknown")
+    )
+
+    assert deactivated_errors == unknown_errors
+
+
+def test_right_password_never_locks_a_deactivated_account(app, company):
+    user = create_user_fixture(app, company, active=False)
+
+    assert {sign_in(app, user.username).status_code for _ in range(6)} == {403}
 
 
 def test_no_connection_is_held_during_hashing(app, agent, monkeypatch):

@@ -1,4 +1,4 @@
-"""Each way of ending a session closes its real websocket."""
+"""The end of a session, or a change of role, closes its real websocket."""
 
 import pytest
 
@@ -30,6 +30,13 @@ def test_sign_out_closes_the_socket(agent_client, agent_socket):
 def test_deactivation_closes_the_socket(manager_client, agent, agent_socket):
     manager_client.post(f"/team/{agent.id}/deactivate", json={})
 
+    assert wait_until(lambda: agent_socket.recv() == DISCONNECT_PACKET)
+
+
+def test_role_change_closes_the_socket(manager_client, agent, agent_socket):
+    response = manager_client.put(f"/team/{agent.id}/role", json={"role": "manager"})
+
+    assert response.status_code == 200
     assert wait_until(lambda: agent_socket.recv() == DISCONNECT_PACKET)
 
 

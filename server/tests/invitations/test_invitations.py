@@ -31,6 +31,11 @@ def code(invitation, sent_messages):
     return extract_invitation_code(sent_messages[0].body)
 
 
+@pytest.fixture
+def other_manager_client(app, company):
+    return create_signed_in_client(app, create_user_fixture(app, company, "manager"))
+
+
 def list_invitations(client):
     return client.get("/invitations").json["invitations"]
 
@@ -146,14 +151,48 @@ def test_revoked_code_is_rejected(app, manager_client, invitation, code):
     assert accept_invitation(app, code).json["code"] == "invalid_code"
 
 
-def test_deactivating_a_manager_revokes_their_invitations(
-    app, company, manager, manager_client, code
+@pytest.mark.parametrize(
+    ("method", "action", "body"),
+    [("POST", "deactivate", {}), ("PUT", "role", {"role": "agent"})],
+)
+def test_invitation_of_a_former_manager_is_listed_as_canceled(
+    app, manager, other_manager_client, code, method, action, body
 ):
-    create_user_fixture(app, company, "manager")
+    other_manager_client.open(f"/team/{manager.id}/{action}", method=method, json=body)
 
-    manager_client.post(f"/team/{manager.id}/deactivate", json={})
-
+    [invitation] = list_invitations(other_manager_client)
+    assert invitation["is_canceled"] is True
     assert accept_invitation(app, code).json["code"] == "invalid_code"
+
+
+def test_resend_renews_a_canceled_invitation(
+    app, manager, other_manager_client, invitation, sent_messages
+):
+    other_manager_client.post(f"/team/{manager.id}/deactivate", json={})
+
+    other_manager_client.post(f"/invitations/{invitation['id']}/resend")
+
+    new_code = extract_invitation_code(sent_messages[-1].body)
+    assert accept_invitation(app, new_code).status_code == 200
+
+
+def test_list_names_the_channel_that_failed(manager_client, message_sender):
+    message_sender.undeliverable_recipients.add("nia@example.com")
+
+    send_invitation(manager_client, email="nia@example.com")
+
+    [invitation] = list_invitations(manager_client)
+    assert (invitation["email_status"], invitation["sms_status"]) == ("failed", "sent")
+
+
+def test_resend_replaces_a_failed_delivery(manager_client, message_sender):
+    message_sender.undeliverable_recipients.add("nia@example.com")
+    invitation_id = send_invitation(manager_client, email="nia@example.com").json["id"]
+    message_sender.undeliverable_recipients.clear()
+
+    manager_client.post(f"/invitations/{invitation_id}/resend")
+
+    assert list_invitations(manager_client)[0]["email_status"] == "sent"
 
 
 @pytest.mark.parametrize("field", ["email", "phone"])

@@ -194,6 +194,12 @@ def test_saved_import_mapping_is_suggested(writable_app):
     ]
 
 
+def test_invitation_is_not_reported_as_unsent(upgraded_app):
+    [invitation] = sign_in(upgraded_app, "nora").get("/invitations").json["invitations"]
+
+    assert (invitation["email_status"], invitation["sms_status"]) == ("sent", "sent")
+
+
 def test_invitation_can_be_accepted(writable_app):
     response = writable_app.test_client().post(
         "/auth/invitation/accept",

@@ -14,7 +14,9 @@ ROUTE_DEFINITIONS = {
 
 
 def resolve_schema(schema):
-    return SCHEMAS[schema["$ref"].rpartition("/")[2]] if "$ref" in schema else schema
+    while "$ref" in schema:
+        schema = SCHEMAS[schema["$ref"].rpartition("/")[2]]
+    return schema
 
 
 def walk_schema(schema, path=()):

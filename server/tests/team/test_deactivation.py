@@ -1,6 +1,6 @@
 import pytest
 
-from hookline.team import deactivation
+from hookline.team import reassignment
 from tests.support.accounts import get_sync_status, sign_in
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
@@ -25,7 +25,21 @@ def test_deactivation_ends_access(app, manager_client, agent, agent_client):
     deactivate_user(manager_client, agent)
 
     assert get_sync_status(agent_client) == 401
-    assert sign_in(app, agent.username).status_code == 401
+    assert sign_in(app, agent.username).status_code == 403
+
+
+def test_rejected_token_names_the_deactivation(manager_client, agent, agent_client):
+    deactivate_user(manager_client, agent)
+
+    error = agent_client.get("/sync").json
+
+    assert (error["code"], list(error["fields"])) == ("unauthenticated", ["active"])
+
+
+def test_token_that_was_signed_out_names_no_deactivation(agent_client):
+    agent_client.post("/auth/logout")
+
+    assert agent_client.get("/sync").json["fields"] == {}
 
 
 def test_deactivation_syncs(manager_client, agent):
@@ -65,7 +79,7 @@ def test_assignments_stay_unless_reassignment_is_requested(
 def test_reassignment_moves_unfinished_assignments_in_batches(
     manager_client, agent, other_agent, other_agent_client, monkeypatch
 ):
-    monkeypatch.setattr(deactivation, "REASSIGNMENT_BATCH_SIZE", 2)
+    monkeypatch.setattr(reassignment, "REASSIGNMENT_BATCH_SIZE", 2)
     closed_id, *moved_ids = (create_assignment(manager_client, agent) for _ in range(4))
     push_accepted(manager_client, build_close(closed_id), build_hold(moved_ids[0]))
 

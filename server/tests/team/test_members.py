@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.accounts import send_invitation
 from tests.support.operations import build_close, build_hold
 from tests.support.sync import create_assignment, pull_changes, push_accepted
 
@@ -54,6 +55,24 @@ def test_contact_detail_of_another_member_is_rejected(
     response = update_member(manager_client, agent, **{field: getattr(manager, field)})
 
     assert (response.status_code, list(response.json["fields"])) == (409, [field])
+
+
+@pytest.mark.usefixtures("sent_messages")
+@pytest.mark.parametrize("field", ["email", "phone"])
+def test_contact_detail_of_an_invitation_is_rejected(manager_client, agent, field):
+    invitation = send_invitation(manager_client).json
+
+    response = update_member(manager_client, agent, **{field: invitation[field]})
+
+    assert (response.status_code, list(response.json["fields"])) == (409, [field])
+
+
+def test_patch_changes_only_the_given_details(manager_client, agent):
+    user = update_member(manager_client, agent, phone="602 555 0142").json
+
+    response = manager_client.patch(f"/team/{agent.id}", json={"display_name": "Kim"})
+
+    assert response.json == user | {"display_name": "Kim"}
 
 
 @pytest.mark.parametrize(

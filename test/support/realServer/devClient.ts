@@ -48,6 +48,11 @@ export async function getMessages(recipient: string) {
   return response.data;
 }
 
+/** Makes every later e-mail or text message to `recipient` fail. */
+export async function rejectMessages(recipient: string) {
+  await axios.post(await getDevUrl("undeliverable-recipients"), { recipient });
+}
+
 /** Moves every stored timestamp of the company `seconds` into the past. */
 export async function shiftTime(companyId: string, seconds: number) {
   await axios.post(await getDevUrl(`companies/${companyId}/shift-time`), {
