@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import {
   useForm,
   type DefaultValues,
@@ -11,12 +11,22 @@ import {
 import { AccessibilityInfo, Keyboard } from "react-native";
 import type { ZodType } from "zod";
 
+import type { ConfirmationPrompt } from "@/context/OverlayContext";
+import { DISCARD_PROMPT } from "@/hooks/useDiscardPrompt";
 import { describeRequestError } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
+import { UnknownOutcomeError } from "@/lib/api/writeRequests";
 import {
   findServerFieldErrors,
   type ServerFieldError,
 } from "@/lib/forms/serverFieldErrors";
+
+const UNCONFIRMED_REQUEST_PROMPT: ConfirmationPrompt = {
+  title: "Leave without a confirmation?",
+  message: "This may already have gone through, and leaving won’t undo it.",
+  confirmLabel: "Leave",
+  cancelLabel: "Stay",
+};
 
 interface RequestFormOptions<
   Input extends FieldValues,
@@ -26,7 +36,8 @@ interface RequestFormOptions<
   schema: ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
   serverFieldErrors?: ServerFieldError<FieldPath<NoInfer<Input>>>[];
-  sendRequest(values: NoInfer<Output>): Promise<Result>;
+  /** `isRepeat` is true when an earlier request of this form may have been applied. */
+  sendRequest(values: NoInfer<Output>, isRepeat: boolean): Promise<Result>;
   onSuccess?(result: Result, values: NoInfer<Output>): void;
 }
 
@@ -35,6 +46,8 @@ export interface Submission {
   isPending: boolean;
   /** The last request's error, unless a field shows it. */
   error: Error | null;
+  /** True from an `UnknownOutcomeError` until a request succeeds. */
+  isOutcomeUnknown: boolean;
 }
 
 /** A form that submits an API request. A failed request keeps the input. */
@@ -51,10 +64,13 @@ export function useRequestForm<
 }: RequestFormOptions<Input, Output, Result>): {
   form: UseFormReturn<Input, unknown, Output>;
   submission: Submission;
+  /** The prompt to show before the form's input is discarded. */
+  leavePrompt: ConfirmationPrompt;
   clearError(): void;
 } {
   // `isPending` changes a render too late to stop a double tap or a second return key.
   const isSendingRef = useRef(false);
+  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
@@ -65,6 +81,7 @@ export function useRequestForm<
   }
 
   function reportError(error: Error): void {
+    if (error instanceof UnknownOutcomeError) setIsOutcomeUnknown(true);
     const fieldErrors = findFieldErrors(error);
     fieldErrors.forEach(({ field, message }, index) =>
       form.setError(field, { message }, { shouldFocus: index === 0 }),
@@ -76,7 +93,8 @@ export function useRequestForm<
   }
 
   const { mutate, reset, isPending, error } = useMutation({
-    mutationFn: sendRequest,
+    mutationFn: (values: Output) => sendRequest(values, isOutcomeUnknown),
+    onSuccess: () => setIsOutcomeUnknown(false),
     onError: reportError,
     onSettled: () => {
       isSendingRef.current = false;
@@ -97,7 +115,12 @@ export function useRequestForm<
       submitForm: () => form.handleSubmit(sendValues)(),
       isPending,
       error: error && findFieldErrors(error).length === 0 ? error : null,
+      isOutcomeUnknown,
     },
+    leavePrompt:
+      isPending || isOutcomeUnknown
+        ? UNCONFIRMED_REQUEST_PROMPT
+        : DISCARD_PROMPT,
     clearError: reset,
   };
 }

@@ -1,3 +1,4 @@
+import type { ConfirmationPrompt } from "@/context/OverlayContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { DISCARD_PROMPT } from "@/hooks/useDiscardPrompt";
 
@@ -5,10 +6,10 @@ import { DISCARD_PROMPT } from "@/hooks/useDiscardPrompt";
 export function useSheetDismissal(
   hasUnsavedInput: boolean,
   onClose: () => void,
+  prompt: ConfirmationPrompt = DISCARD_PROMPT,
 ): () => Promise<void> {
   const requestConfirmation = useConfirmation();
   return async function dismissSheet() {
-    if (!hasUnsavedInput || (await requestConfirmation(DISCARD_PROMPT)))
-      onClose();
+    if (!hasUnsavedInput || (await requestConfirmation(prompt))) onClose();
   };
 }

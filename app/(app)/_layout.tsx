@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { HoldAlertOverlay } from "@/components/holds/HoldAlertOverlay";
 import { AppDrawer } from "@/components/navigation/AppDrawer";
+import { RoleBoundary } from "@/components/root/RoleBoundary";
 import { SignedInProviders } from "@/components/root/SignedInProviders";
 import { SignedInUpdateScreen } from "@/components/root/UpdateScreen";
 import { SyncAnnouncements } from "@/components/syncQueue/SyncAnnouncements";
@@ -9,7 +10,9 @@ import { SyncAnnouncements } from "@/components/syncQueue/SyncAnnouncements";
 export default function SignedInLayout(): ReactNode {
   return (
     <SignedInProviders>
-      <AppDrawer />
+      <RoleBoundary>
+        <AppDrawer />
+      </RoleBoundary>
       <SignedInUpdateScreen />
       <HoldAlertOverlay />
       <SyncAnnouncements />

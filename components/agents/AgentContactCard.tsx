@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { useTeam } from "@/hooks/team/useTeam";
 import type { User } from "@/lib/api/types";
 import { formatPhoneNumber } from "@/lib/format/text";
-import { describeLastSync } from "@/lib/team/invitations";
+import { describeLastSync } from "@/lib/team/openWork";
 
 interface AgentContactCardProps {
   agent: User;

@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { FormIntroduction } from "@/components/auth/FormIntroduction";
@@ -8,26 +9,43 @@ import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useSessionManager } from "@/context/SessionContext";
-import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
 import { useRequestForm } from "@/hooks/useRequestForm";
+import { useToast } from "@/hooks/useToast";
 import {
   acceptInvitation,
   INVITATION_ACCEPTANCE_FIELD_ERRORS,
   invitationAcceptanceSchema,
 } from "@/lib/accounts/invitationAcceptance";
+import type { Schemas } from "@/lib/api/types";
 
 export function AcceptInvitationScreen(): ReactNode {
+  const router = useRouter();
   const sessionManager = useSessionManager();
-  const { form, submission } = useRequestForm({
+  const showToast = useToast();
+  const { form, submission, leavePrompt } = useRequestForm({
     schema: invitationAcceptanceSchema,
     defaultValues: { code: "", username: "", password: "" },
     serverFieldErrors: INVITATION_ACCEPTANCE_FIELD_ERRORS,
     sendRequest: async (values) =>
-      sessionManager.startSession(
-        await acceptInvitation(sessionManager.publicApi, values),
-      ),
+      startSession(await acceptInvitation(sessionManager.publicApi, values)),
   });
-  useDiscardPrompt(form.formState.isDirty);
+  const allowLeaving = useLeavePrompt(form.formState.isDirty, leavePrompt);
+
+  async function startSession(login: Schemas["LoginResponse"]): Promise<void> {
+    try {
+      await sessionManager.startSession(login);
+    } catch (error) {
+      console.warn(`Cannot start a session for user ${login.user.id}`, error);
+      showToast({
+        message:
+          "Your account was created, but this phone couldn’t sign in. It may be out of space.",
+        tone: "warning",
+      });
+      allowLeaving();
+      router.dismissTo("/sign-in");
+    }
+  }
 
   return (
     <Screen
@@ -36,6 +54,11 @@ export function AcceptInvitationScreen(): ReactNode {
         <SubmitFooter
           label="Create account"
           errorTitle="Couldn’t finish"
+          unknownOutcomeText={{
+            title: "Your account may have been created",
+            message:
+              "Try signing in with this username and password. If that fails, enter the code again.",
+          }}
           submission={submission}
         />
       }

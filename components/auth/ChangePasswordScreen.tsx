@@ -8,7 +8,7 @@ import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useSession } from "@/context/SessionContext";
-import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import { useToast } from "@/hooks/useToast";
@@ -16,20 +16,24 @@ import {
   changePassword,
   PASSWORD_CHANGE_FIELD_ERRORS,
   passwordChangeSchema,
+  repeatPasswordChange,
 } from "@/lib/accounts/passwords";
 
 export function ChangePasswordScreen(): ReactNode {
   const { api } = useSession();
   const goBack = useGoBack();
   const showToast = useToast();
-  const { form, submission } = useRequestForm({
+  const { form, submission, leavePrompt } = useRequestForm({
     schema: passwordChangeSchema,
     defaultValues: { current_password: "", new_password: "" },
     serverFieldErrors: PASSWORD_CHANGE_FIELD_ERRORS,
-    sendRequest: (values) => changePassword(api, values),
+    sendRequest: (values, isRepeat) =>
+      isRepeat
+        ? repeatPasswordChange(api, values)
+        : changePassword(api, values),
     onSuccess: confirmAndLeave,
   });
-  const allowLeaving = useDiscardPrompt(form.formState.isDirty);
+  const allowLeaving = useLeavePrompt(form.formState.isDirty, leavePrompt);
 
   function confirmAndLeave(): void {
     showToast({ message: "Password changed" });
@@ -44,6 +48,10 @@ export function ChangePasswordScreen(): ReactNode {
         <SubmitFooter
           label="Save new password"
           errorTitle="Password not changed"
+          unknownOutcomeText={{
+            title: "Your password may have changed",
+            message: "The server didn’t confirm it. Save again to be sure.",
+          }}
           submission={submission}
         />
       }

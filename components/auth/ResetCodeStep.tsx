@@ -11,7 +11,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useSessionManager } from "@/context/SessionContext";
-import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import {
   PASSWORD_RESET_FIELD_ERRORS,
@@ -23,17 +23,20 @@ import {
 
 interface ResetCodeStepProps {
   recipient: ResetRecipient;
+  /** False when the user already had a code, so that none was requested. */
+  wasCodeRequested: boolean;
   onEditRecipient(): void;
 }
 
 export function ResetCodeStep({
   recipient,
+  wasCodeRequested,
   onEditRecipient,
 }: ResetCodeStepProps): ReactNode {
   const router = useRouter();
   const { publicApi } = useSessionManager();
   const isEmail = recipient.channel === "email";
-  const { form, submission } = useRequestForm({
+  const { form, submission, leavePrompt } = useRequestForm({
     schema: passwordResetSchema,
     defaultValues: { code: "", new_password: "" },
     serverFieldErrors: PASSWORD_RESET_FIELD_ERRORS,
@@ -41,7 +44,7 @@ export function ResetCodeStep({
       resetPassword(publicApi, { ...recipient, ...values }),
     onSuccess: returnToSignIn,
   });
-  const allowLeaving = useDiscardPrompt(form.formState.isDirty);
+  const allowLeaving = useLeavePrompt(form.formState.isDirty, leavePrompt);
 
   function returnToSignIn(resetUsername: string): void {
     allowLeaving();
@@ -55,6 +58,11 @@ export function ResetCodeStep({
         <SubmitFooter
           label="Set new password"
           errorTitle="Password not changed"
+          unknownOutcomeText={{
+            title: "Your password may have changed",
+            message:
+              "Try signing in with the new one. If that fails, enter the code again.",
+          }}
           submission={submission}
         />
       }
@@ -63,7 +71,11 @@ export function ResetCodeStep({
         <Banner
           tone="info"
           icon={isEmail ? "mail" : "chatbubble"}
-          title={RESET_CODE_SENT_MESSAGE}
+          title={
+            wasCodeRequested
+              ? RESET_CODE_SENT_MESSAGE
+              : "Enter the code you have"
+          }
           message={`Look for ${isEmail ? "an e-mail" : "a text"} to ${recipient.address}. The code works for 10 minutes.`}
         />
         <FormSection>

@@ -6,12 +6,17 @@ import type { ResetRecipient } from "@/lib/accounts/passwords";
 
 export function ResetPasswordScreen(): ReactNode {
   const [step, setStep] = useState<"recipient" | "code">("recipient");
+  const [wasCodeRequested, setWasCodeRequested] = useState(false);
   const [recipient, setRecipient] = useState<ResetRecipient>({
     channel: "email",
     address: "",
   });
 
-  function openCodeStep(newRecipient: ResetRecipient): void {
+  function openCodeStep(
+    newRecipient: ResetRecipient,
+    hasNewCode: boolean,
+  ): void {
+    setWasCodeRequested(hasNewCode);
     setRecipient(newRecipient);
     setStep("code");
   }
@@ -19,11 +24,13 @@ export function ResetPasswordScreen(): ReactNode {
   return step === "recipient" ? (
     <ResetRecipientStep
       initialRecipient={recipient}
-      onContinue={openCodeStep}
+      onCodeRequested={(newRecipient) => openCodeStep(newRecipient, true)}
+      onSkipRequest={(newRecipient) => openCodeStep(newRecipient, false)}
     />
   ) : (
     <ResetCodeStep
       recipient={recipient}
+      wasCodeRequested={wasCodeRequested}
       onEditRecipient={() => setStep("recipient")}
     />
   );

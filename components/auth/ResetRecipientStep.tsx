@@ -16,14 +16,11 @@ import { Button } from "@/components/ui/Button";
 import { useSessionManager } from "@/context/SessionContext";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import {
+  createResetAddressSchema,
+  INVALID_ADDRESS_MESSAGES,
   requestResetCode,
-  resetAddressSchema,
   type ResetRecipient,
 } from "@/lib/accounts/passwords";
-import {
-  INVALID_EMAIL_MESSAGE,
-  INVALID_PHONE_MESSAGE,
-} from "@/lib/accounts/users";
 
 const CHANNEL_OPTIONS: ChoiceOption<ResetRecipient["channel"]>[] = [
   { value: "email", label: "E-mail", icon: "mail" },
@@ -41,29 +38,30 @@ const ADDRESS_FIELD_PROPS = {
 
 interface ResetRecipientStepProps {
   initialRecipient: ResetRecipient;
-  onContinue(recipient: ResetRecipient): void;
+  onCodeRequested(recipient: ResetRecipient): void;
+  onSkipRequest(recipient: ResetRecipient): void;
 }
 
 export function ResetRecipientStep({
   initialRecipient,
-  onContinue,
+  onCodeRequested,
+  onSkipRequest,
 }: ResetRecipientStepProps): ReactNode {
   const { publicApi } = useSessionManager();
   const [channel, setChannel] = useState(initialRecipient.channel);
   const { form, submission } = useRequestForm({
-    schema: resetAddressSchema,
+    schema: createResetAddressSchema(channel),
     defaultValues: { address: initialRecipient.address },
     serverFieldErrors: [
       {
         code: "validation_failed",
         field: "address",
-        message:
-          channel === "email" ? INVALID_EMAIL_MESSAGE : INVALID_PHONE_MESSAGE,
+        message: INVALID_ADDRESS_MESSAGES[channel],
       },
     ],
     sendRequest: ({ address }) =>
       requestResetCode(publicApi, { channel, address }),
-    onSuccess: (_result, { address }) => onContinue({ channel, address }),
+    onSuccess: (_result, { address }) => onCodeRequested({ channel, address }),
   });
 
   function selectChannel(newChannel: ResetRecipient["channel"]): void {
@@ -78,6 +76,11 @@ export function ResetRecipientStep({
         <SubmitFooter
           label="Send code"
           errorTitle="Code not sent"
+          unknownOutcomeText={{
+            title: "A code may be on its way",
+            message:
+              "If one arrives, tap “I already have a code”. Otherwise try again.",
+          }}
           submission={submission}
         />
       }
@@ -110,7 +113,7 @@ export function ResetRecipientStep({
           variant="plain"
           size="small"
           onPress={form.handleSubmit(({ address }) =>
-            onContinue({ channel, address }),
+            onSkipRequest({ channel, address }),
           )}
         />
       </ScrollContent>

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { DeactivationBanner } from "@/components/auth/DeactivationBanner";
 import { SignInErrorBanner } from "@/components/auth/SignInErrorBanner";
 import { PasswordField } from "@/components/form/PasswordField";
 import { TextField } from "@/components/form/TextField";
@@ -10,7 +11,11 @@ import { Column } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
 import { useSessionManager, useSessionState } from "@/context/SessionContext";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { requestSignIn, signInSchema } from "@/lib/accounts/signIn";
+import {
+  getDeactivation,
+  requestSignIn,
+  signInSchema,
+} from "@/lib/accounts/signIn";
 
 interface SignInFormProps {
   /** The account whose password was just reset. */
@@ -21,8 +26,9 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
   const router = useRouter();
   const sessionManager = useSessionManager();
   const sessionState = useSessionState();
-  const expiredUsername =
-    sessionState.status === "signed_out" ? sessionState.expiredUsername : null;
+  const endedSession =
+    sessionState.status === "signed_out" ? sessionState : null;
+  const expiredUsername = endedSession?.expiredUsername;
   const { form, submission, clearError } = useRequestForm({
     schema: signInSchema,
     defaultValues: {
@@ -35,6 +41,8 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
       ),
   });
 
+  const signInDeactivation = getDeactivation(submission.error);
+
   function openPasswordReset(): void {
     clearError();
     form.resetField("password");
@@ -42,6 +50,8 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
   }
 
   function renderNotice(): ReactNode {
+    if (signInDeactivation)
+      return <DeactivationBanner {...signInDeactivation} />;
     if (resetUsername) {
       return (
         <Banner
@@ -51,12 +61,14 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
         />
       );
     }
+    if (endedSession?.deactivation)
+      return <DeactivationBanner {...endedSession.deactivation} />;
     if (!expiredUsername) return null;
     return (
       <Banner
         tone="info"
         title="Your session ended"
-        message="Anything not sent yet is safe, and goes out when you sign in."
+        message="Anything unsent is still on this phone. Sign in to send it."
       />
     );
   }
@@ -81,7 +93,9 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
         returnKeyType="go"
         onSubmitEditing={submission.submitForm}
       />
-      {submission.error && <SignInErrorBanner error={submission.error} />}
+      {submission.error && !signInDeactivation && (
+        <SignInErrorBanner error={submission.error} />
+      )}
       <Column gap={SPACING.tiny}>
         <Button
           label="Sign in"

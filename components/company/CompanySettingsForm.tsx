@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 
 import { CompanyDetailsSection } from "@/components/company/CompanyDetailsSection";
 import { StorageLotsSection } from "@/components/company/StorageLotsSection";
@@ -9,12 +9,12 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Banner } from "@/components/ui/Banner";
 import { useSession } from "@/context/SessionContext";
-import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
 import { useIsOffline } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import { useToast } from "@/hooks/useToast";
 import {
-  buildCompanyUpdate,
+  buildCompanyChanges,
   COMPANY_FIELD_ERRORS,
   companySettingsSchema,
   createCompanyFormValues,
@@ -31,22 +31,35 @@ export function CompanySettingsForm({
   const showToast = useToast();
   const isOffline = useIsOffline();
   const [initialCompany, setInitialCompany] = useState(company);
-  const { form, submission } = useRequestForm({
+  const { form, submission, leavePrompt } = useRequestForm({
     schema: companySettingsSchema,
     defaultValues: createCompanyFormValues(initialCompany),
     serverFieldErrors: COMPANY_FIELD_ERRORS,
     sendRequest: (settings) =>
-      updateCompany(
-        session.api,
-        buildCompanyUpdate(settings, initialCompany, company),
-      ),
+      updateCompany(session.api, buildCompanyChanges(settings, initialCompany)),
     onSuccess: showSavedCompany,
   });
-  useDiscardPrompt(form.formState.isDirty);
+  useLeavePrompt(form.formState.isDirty, leavePrompt);
 
-  function showSavedCompany(savedCompany: Company): void {
+  function resetForm(savedCompany: Company): void {
     setInitialCompany(savedCompany);
     form.reset(createCompanyFormValues(savedCompany));
+  }
+
+  const showPulledCompany = useEffectEvent((pulledCompany: Company) => {
+    if (!form.formState.isDirty) resetForm(pulledCompany);
+  });
+  useEffect(
+    () =>
+      session.store.subscribe((state, previousState) => {
+        if (state.company && state.company !== previousState.company)
+          showPulledCompany(state.company);
+      }),
+    [session],
+  );
+
+  function showSavedCompany(savedCompany: Company): void {
+    resetForm(savedCompany);
     showToast({ message: "Company settings saved" });
     void session.syncNow();
   }
@@ -59,6 +72,10 @@ export function CompanySettingsForm({
         <SubmitFooter
           label="Save"
           errorTitle="Not saved"
+          unknownOutcomeText={{
+            title: "This may have been saved",
+            message: "The server didn’t confirm it. Save again to be sure.",
+          }}
           submission={submission}
           disabled={!form.formState.isDirty}
         />

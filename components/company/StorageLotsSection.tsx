@@ -49,7 +49,7 @@ export function StorageLotsSection({
           icon="add"
           variant="dashed"
           size="small"
-          onPress={() => append({ name: "" })}
+          onPress={() => append({ name: "", savedName: null })}
         />
       ) : (
         <Text variant="caption">

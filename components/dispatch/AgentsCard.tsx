@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useTeam } from "@/hooks/team/useTeam";
 import type { Board } from "@/lib/dispatch/board";
 import { sumWorkload } from "@/lib/dispatch/statistics";
-import { describeLastSync } from "@/lib/team/invitations";
+import { describeLastSync } from "@/lib/team/openWork";
 
 export function AgentsCard({
   board: { agentWorkloads, serverNowMs },

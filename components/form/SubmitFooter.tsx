@@ -6,31 +6,44 @@ import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
 import type { Submission } from "@/hooks/useRequestForm";
 import { describeRequestError } from "@/lib/api/failureMessages";
+import { UnknownOutcomeError } from "@/lib/api/writeRequests";
 
-interface SubmitFooterProps extends Omit<ButtonProps, "onPress" | "isLoading"> {
+export interface SubmitFooterProps extends Omit<
+  ButtonProps,
+  "onPress" | "isLoading"
+> {
   submission: Submission;
-  /** The error banner's title, such as "Not saved". */
+  /** The banner's title after an unsent or rejected request, such as "Not saved". */
   errorTitle: string;
+  /** The banner after a request that may have been applied. */
+  unknownOutcomeText: { title: string; message: string };
 }
 
 /** The sticky submit button and error banner of a `useRequestForm`. */
 export function SubmitFooter({
   submission,
   errorTitle,
+  unknownOutcomeText,
   ...buttonProps
 }: SubmitFooterProps): ReactNode {
   // The footer moves with the keyboard, and must not cover the focused field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { error, isOutcomeUnknown } = submission;
+  const errorMessage =
+    error && !(error instanceof UnknownOutcomeError)
+      ? describeRequestError(error)
+      : null;
+  // A failed repeat says nothing about the earlier request, so its title stays.
   return (
     <Column fill>
-      {submission.error && (
+      {(error || isOutcomeUnknown) && (
         <Banner
-          tone="danger"
-          title={errorTitle}
+          tone={isOutcomeUnknown ? "warning" : "danger"}
+          title={isOutcomeUnknown ? unknownOutcomeText.title : errorTitle}
           message={
             isKeyboardVisible
               ? undefined
-              : describeRequestError(submission.error)
+              : (errorMessage ?? unknownOutcomeText.message)
           }
         />
       )}

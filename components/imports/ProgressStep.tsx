@@ -33,7 +33,7 @@ function describeInterruption(failure: RequestFailure): string {
   if (isTransientFailure(failure))
     return "The server isn’t responding. The import continues by itself when it’s back.";
   if (isAgentRejected(failure))
-    return "The agent you chose is no longer active. Choose who gets the remaining assignments.";
+    return "The person you chose is no longer an active agent. Choose who gets the remaining assignments.";
   return describeImportFailure(failure);
 }
 
@@ -42,7 +42,7 @@ function describeProgress(
   failure: RequestFailure | null,
 ): string {
   const ratioText = `${formatNumber(imported_count)} of ${formatCount(imported_count + new_count, "assignment")}`;
-  if (!failure || !isTransientFailure(failure)) return `${ratioText} added`;
+  if (!failure) return `${ratioText} added`;
   // A batch whose response was lost may have been committed.
   return imported_count > 0
     ? `At least ${ratioText} added`

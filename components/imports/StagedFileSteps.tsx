@@ -41,6 +41,8 @@ export function StagedFileSteps({
     {},
   );
   const [agentId, setAgentId] = useState<string | null>(null);
+  // `counts` cannot tell, because a batch whose response was lost is missing from it.
+  const [hasStarted, setHasStarted] = useState(false);
   const { form, submission } = useRequestForm({
     schema: mappingSchema,
     defaultValues: getSuggestedMapping(file),
@@ -55,7 +57,6 @@ export function StagedFileSteps({
   });
   const isRemembered = useMappingSuggestion(file, form);
 
-  const hasStarted = step === "progress" || Boolean(counts?.imported_count);
   useLeavePrompt(step === "mapping" || Boolean(counts?.new_count), {
     title: "Stop this import?",
     message: hasStarted
@@ -65,6 +66,11 @@ export function StagedFileSteps({
     cancelLabel: "Keep going",
     isDestructive: true,
   });
+
+  function startImport(): void {
+    setHasStarted(true);
+    setStep("progress");
+  }
 
   function updateProgress(progressCounts: ImportCounts): void {
     setCounts(progressCounts);
@@ -107,7 +113,7 @@ export function StagedFileSteps({
           agentId={agentId}
           onChangeAgentId={setAgentId}
           onBack={() => setStep("preview")}
-          onConfirm={() => setStep("progress")}
+          onConfirm={startImport}
         />
       );
     case "progress":

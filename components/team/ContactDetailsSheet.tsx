@@ -4,7 +4,10 @@ import {
   EMAIL_INPUT_PROPS,
   PHONE_INPUT_PROPS,
 } from "@/components/form/contactInputProps";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import {
+  SubmitFooter,
+  type SubmitFooterProps,
+} from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Sheet } from "@/components/ui/Sheet";
 import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
@@ -23,6 +26,7 @@ interface ContactDetailsSheetProps extends PropsWithChildren {
   submitLabel: string;
   successMessage: string;
   errorTitle: string;
+  unknownOutcomeText: SubmitFooterProps["unknownOutcomeText"];
   defaultValues: Schemas["ContactDetails"];
   sendRequest(details: Schemas["ContactDetails"]): Promise<void>;
   onClose(): void;
@@ -33,6 +37,7 @@ export function ContactDetailsSheet({
   submitLabel,
   successMessage,
   errorTitle,
+  unknownOutcomeText,
   defaultValues,
   sendRequest,
   onClose,
@@ -41,18 +46,22 @@ export function ContactDetailsSheet({
 }: ContactDetailsSheetProps): ReactNode {
   const showToast = useToast();
   const refreshTeam = useTeamRefresh();
-  const { form, submission } = useRequestForm({
+  const { form, submission, leavePrompt } = useRequestForm({
     schema: contactDetailsSchema,
     defaultValues,
     serverFieldErrors: CONTACT_FIELD_ERRORS,
-    sendRequest,
+    sendRequest: (details) =>
+      sendRequest(details).finally(() => void refreshTeam()),
     onSuccess: () => {
-      void refreshTeam();
       showToast({ message: successMessage });
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(form.formState.isDirty, onClose);
+  const dismissSheet = useSheetDismissal(
+    form.formState.isDirty,
+    onClose,
+    leavePrompt,
+  );
 
   // Autofill is off because it would offer the manager's own details.
   return (
@@ -63,6 +72,7 @@ export function ContactDetailsSheet({
         <SubmitFooter
           label={submitLabel}
           errorTitle={errorTitle}
+          unknownOutcomeText={unknownOutcomeText}
           submission={submission}
         />
       }

@@ -1,5 +1,4 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import { isAfter } from "date-fns/isAfter";
 import type { ReactNode } from "react";
 
 import { TeamRow, type TeamRowStatus } from "@/components/team/TeamRow";
@@ -8,7 +7,10 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { ROLE_LABELS } from "@/lib/accounts/users";
 import { formatPhoneNumber, joinDetails } from "@/lib/format/text";
 import {
+  describeDeliveryFailure,
   describeInvitationError,
+  isDeliveryPending,
+  isExpired,
   resendInvitation,
   revokeInvitation,
   type Invitation,
@@ -19,30 +21,44 @@ interface InvitationRowProps {
   serverNowMs: number;
 }
 
+function getInvitationStatus(
+  invitation: Invitation,
+  serverNowMs: number,
+): TeamRowStatus {
+  if (invitation.is_canceled)
+    return {
+      icon: "warning",
+      text: "Its sender is no longer a manager. Resend it.",
+      tone: "warning",
+    };
+  if (isExpired(invitation, serverNowMs))
+    return { icon: "warning", text: "Expired", tone: "warning" };
+  const failureText = describeDeliveryFailure(invitation);
+  if (failureText)
+    return { icon: "alert-circle", text: failureText, tone: "danger" };
+  if (isDeliveryPending(invitation))
+    return { icon: "paper-plane-outline", text: "Sending…", tone: "neutral" };
+  return {
+    icon: "time-outline",
+    text: `Expires in ${formatDistanceStrict(invitation.expires_at, serverNowMs)}`,
+    tone: "neutral",
+  };
+}
+
 export function InvitationRow({
   invitation,
   serverNowMs,
 }: InvitationRowProps): ReactNode {
-  const { id, display_name, email, phone, role, expires_at } = invitation;
+  const { id, display_name, email, phone, role } = invitation;
   const requestConfirmation = useConfirmation();
   const { runRequest, isPending } = useTeamRequest(describeInvitationError);
-  const status: TeamRowStatus = isAfter(expires_at, serverNowMs)
-    ? {
-        icon: "time-outline",
-        text: `Expires in ${formatDistanceStrict(expires_at, serverNowMs)}`,
-        tone: "neutral",
-      }
-    : {
-        icon: "warning",
-        text: "Expired",
-        tone: "warning",
-      };
 
   function sendNewCode(): void {
     runRequest({
       sendRequest: (api) => resendInvitation(api, id),
-      successMessage: `New code sent to ${display_name}`,
-      errorTitle: "Invitation not sent",
+      successMessage: `Sending a new code to ${display_name}`,
+      errorTitle: "Couldn’t resend it",
+      unknownOutcomeMessage: `A new code may have gone to ${display_name}. Only the newest one works.`,
     });
   }
 
@@ -57,7 +73,9 @@ export function InvitationRow({
     runRequest({
       sendRequest: (api) => revokeInvitation(api, id),
       successMessage: "Invitation revoked",
-      errorTitle: "Invitation not revoked",
+      errorTitle: "Couldn’t revoke it",
+      unknownOutcomeMessage:
+        "The invitation may have been revoked. If it stays listed, revoke it again.",
     });
   }
 
@@ -65,7 +83,7 @@ export function InvitationRow({
     <TeamRow
       name={display_name}
       details={joinDetails(ROLE_LABELS[role], formatPhoneNumber(phone))}
-      status={status}
+      statuses={[getInvitationStatus(invitation, serverNowMs)]}
       isMuted
       isLoading={isPending}
       menuSubtitle={joinDetails(email, formatPhoneNumber(phone))}

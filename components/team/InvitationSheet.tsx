@@ -23,8 +23,13 @@ export function InvitationSheet({ onClose }: { onClose(): void }): ReactNode {
       title="Invite a teammate"
       subtitle="They get a code by e-mail and text."
       submitLabel="Send invitation"
-      successMessage="Invitation sent"
+      successMessage="Sending the invitation"
       errorTitle="Invitation not sent"
+      unknownOutcomeText={{
+        title: "The invitation may have been sent",
+        message:
+          "Close this and look under Invited. If it isn’t there, send it again.",
+      }}
       defaultValues={{ display_name: "", email: "", phone: "" }}
       sendRequest={(details) => createInvitation(api, { ...details, role })}
       onClose={onClose}

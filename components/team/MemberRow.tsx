@@ -1,9 +1,8 @@
 import { useRouter } from "expo-router";
-import { memo, useState, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
-import { DeactivationSheet } from "@/components/team/DeactivationSheet";
-import { EditMemberSheet } from "@/components/team/EditMemberSheet";
-import { TeamRow } from "@/components/team/TeamRow";
+import type { MemberAction } from "@/components/team/MemberSheet";
+import { TeamRow, type TeamRowStatus } from "@/components/team/TeamRow";
 import type { SheetAction } from "@/components/ui/ActionSheet";
 import { useTeamRequest } from "@/hooks/team/useTeamRequest";
 import { useCurrentUser } from "@/hooks/useOfflineState";
@@ -22,20 +21,23 @@ interface MemberRowProps {
   unfinishedCount: number;
   /** Undefined until the team query has loaded. */
   lastSyncText: string | undefined;
+  hasUnsentWork: boolean;
+  openDutiesText: string;
+  onSelectAction(action: MemberAction): void;
 }
 
 export const MemberRow = memo(function MemberRow({
   member,
   unfinishedCount,
   lastSyncText,
+  hasUnsentWork,
+  openDutiesText,
+  onSelectAction,
 }: MemberRowProps): ReactNode {
   const router = useRouter();
   const callNumber = usePhoneCall();
   const isCurrentUser = useCurrentUser().id === member.id;
   const { runRequest, isPending } = useTeamRequest();
-  const [openSheet, setOpenSheet] = useState<"edit" | "deactivation" | null>(
-    null,
-  );
   const isAgent = member.role === "agent";
 
   const callAction: SheetAction = {
@@ -47,13 +49,19 @@ export const MemberRow = memo(function MemberRow({
   const editAction: SheetAction = {
     icon: "create",
     label: "Edit contact details",
-    onPress: () => setOpenSheet("edit"),
+    onPress: () => onSelectAction({ type: "edit", member }),
+  };
+  const roleAction: SheetAction = {
+    icon: "swap-vertical",
+    label: isAgent ? "Change role to manager" : "Change role to agent",
+    onPress: () =>
+      onSelectAction({ type: isAgent ? "promote" : "demote", member }),
   };
   const deactivateAction: SheetAction = {
     icon: "person-remove",
     label: "Deactivate",
     isDestructive: true,
-    onPress: () => setOpenSheet("deactivation"),
+    onPress: () => onSelectAction({ type: "deactivate", member }),
   };
   const reactivateAction: SheetAction = {
     icon: "person-add",
@@ -63,7 +71,8 @@ export const MemberRow = memo(function MemberRow({
       runRequest({
         sendRequest: (api) => reactivateMember(api, member.id),
         successMessage: `${member.display_name} can sign in again`,
-        errorTitle: "Not reactivated",
+        errorTitle: "Couldn’t reactivate them",
+        unknownOutcomeMessage: `${member.display_name} may have been reactivated. If they stay under Deactivated, try again.`,
       }),
   };
 
@@ -71,36 +80,39 @@ export const MemberRow = memo(function MemberRow({
     router.navigate({ pathname: "/agents/[id]", params: { id: member.id } });
   }
 
+  const statuses: TeamRowStatus[] = [];
+  if (openDutiesText)
+    statuses.push({ icon: "link", text: openDutiesText, tone: "warning" });
+  if (lastSyncText && hasUnsentWork)
+    statuses.push({
+      icon: "cloud-upload",
+      text: lastSyncText,
+      tone: "warning",
+    });
+  else if (lastSyncText && member.active)
+    statuses.push({ icon: "sync", text: lastSyncText, tone: "neutral" });
+
   return (
-    <>
-      <TeamRow
-        name={member.display_name}
-        details={joinDetails(
-          ROLE_LABELS[member.role],
-          isCurrentUser && "You",
-          isAgent && `${formatNumber(unfinishedCount)} unfinished`,
-        )}
-        status={
-          member.active && lastSyncText
-            ? { icon: "sync", text: lastSyncText, tone: "neutral" }
-            : null
-        }
-        isMuted={!member.active}
-        isLoading={isPending}
-        menuSubtitle={joinDetails(member.username, member.email)}
-        menuActions={[
-          ...(isCurrentUser ? [] : [callAction]),
-          editAction,
-          member.active ? deactivateAction : reactivateAction,
-        ]}
-        onPress={isAgent ? openAgent : undefined}
-      />
-      {openSheet === "edit" && (
-        <EditMemberSheet member={member} onClose={() => setOpenSheet(null)} />
+    <TeamRow
+      name={member.display_name}
+      details={joinDetails(
+        ROLE_LABELS[member.role],
+        isCurrentUser && "You",
+        (isAgent || unfinishedCount > 0) &&
+          `${formatNumber(unfinishedCount)} unfinished`,
       )}
-      {openSheet === "deactivation" && (
-        <DeactivationSheet member={member} onClose={() => setOpenSheet(null)} />
-      )}
-    </>
+      statuses={statuses}
+      isMuted={!member.active}
+      isLoading={isPending}
+      menuSubtitle={joinDetails(member.username, member.email)}
+      menuActions={[
+        ...(isCurrentUser ? [] : [callAction]),
+        editAction,
+        ...(member.active
+          ? [roleAction, deactivateAction]
+          : [reactivateAction]),
+      ]}
+      onPress={isAgent ? openAgent : undefined}
+    />
   );
 });

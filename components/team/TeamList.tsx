@@ -2,29 +2,37 @@ import { useMemo, type ReactNode } from "react";
 
 import { InvitationRow } from "@/components/team/InvitationRow";
 import { MemberRow } from "@/components/team/MemberRow";
+import type { MemberAction } from "@/components/team/MemberSheet";
 import { ListCard } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { User } from "@/lib/api/types";
-import { describeLastSync, type Invitation } from "@/lib/team/invitations";
+import type { Invitation } from "@/lib/team/invitations";
 import {
   groupMembers,
   groupUnfinishedAssignmentsByAgent,
 } from "@/lib/team/members";
+import {
+  describeLastSync,
+  describeOpenDuties,
+  listOpenDuties,
+} from "@/lib/team/openWork";
 import type { TeamMember } from "@/lib/team/teamRequests";
 
 interface TeamListProps {
   users: User[];
   invitations: Invitation[];
-  lastSyncTimes: Pick<TeamMember, "id" | "last_sync_at">[];
+  syncReports: TeamMember[];
+  onSelectAction(action: MemberAction): void;
 }
 
 export function TeamList({
   users,
   invitations,
-  lastSyncTimes,
+  syncReports,
+  onSelectAction,
 }: TeamListProps): ReactNode {
   const serverNowMs = useServerTimeMs();
   const assignments = useOfflineState((state) => state.assignments);
@@ -32,16 +40,27 @@ export function TeamList({
     () => groupUnfinishedAssignmentsByAgent(assignments.values()),
     [assignments],
   );
-  const lastSyncTextsByUserId = useMemo(
-    () =>
-      new Map(
-        lastSyncTimes.map((entry) => [
-          entry.id,
-          describeLastSync(entry, serverNowMs),
-        ]),
-      ),
-    [lastSyncTimes, serverNowMs],
+  const duties = useMemo(
+    () => listOpenDuties(assignments.values()),
+    [assignments],
   );
+
+  function renderMember(member: User): ReactNode {
+    const syncReport = syncReports.find(({ id }) => id === member.id);
+    return (
+      <MemberRow
+        key={member.id}
+        member={member}
+        unfinishedCount={assignmentsByAgentId.get(member.id)?.length ?? 0}
+        lastSyncText={syncReport && describeLastSync(syncReport, serverNowMs)}
+        hasUnsentWork={Boolean(syncReport?.unsent_count)}
+        openDutiesText={describeOpenDuties(
+          duties.filter(({ userId }) => userId === member.id),
+        )}
+        onSelectAction={onSelectAction}
+      />
+    );
+  }
 
   if (users.length + invitations.length === 0) {
     return (
@@ -74,14 +93,7 @@ export function TeamList({
           title={title}
           accessory={<Text variant="label">{members.length}</Text>}
         >
-          {members.map((member) => (
-            <MemberRow
-              key={member.id}
-              member={member}
-              unfinishedCount={assignmentsByAgentId.get(member.id)?.length ?? 0}
-              lastSyncText={lastSyncTextsByUserId.get(member.id)}
-            />
-          ))}
+          {members.map(renderMember)}
         </ListCard>
       ))}
     </>

@@ -21,7 +21,7 @@ export interface TeamRowStatus {
 interface TeamRowProps {
   name: string;
   details: string;
-  status: TeamRowStatus | null;
+  statuses: TeamRowStatus[];
   isMuted: boolean;
   isLoading: boolean;
   menuSubtitle: string;
@@ -34,7 +34,7 @@ interface TeamRowProps {
 export function TeamRow({
   name,
   details,
-  status,
+  statuses,
   isMuted,
   isLoading,
   menuSubtitle,
@@ -47,9 +47,11 @@ export function TeamRow({
   return (
     <Row gap={0} style={styles.row}>
       <Touchable
-        accessibilityLabel={[name, details, status?.text]
-          .filter(Boolean)
-          .join(", ")}
+        accessibilityLabel={[
+          name,
+          details,
+          ...statuses.map(({ text }) => text),
+        ].join(", ")}
         disabled={isLoading}
         onPress={onPress ?? (() => setIsMenuOpen(true))}
         style={styles.summary}
@@ -58,14 +60,14 @@ export function TeamRow({
         <Column gap={1} fill>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption">{details}</Text>
-          {status && (
-            <Row gap={5}>
-              <Icon name={status.icon} size={14} color={status.tone} />
-              <Text variant="caption" color={status.tone}>
-                {status.text}
+          {statuses.map(({ icon, text, tone }) => (
+            <Row key={icon} gap={5}>
+              <Icon name={icon} size={14} color={tone} />
+              <Text variant="caption" color={tone}>
+                {text}
               </Text>
             </Row>
-          )}
+          ))}
         </Column>
       </Touchable>
       {isLoading ? (

@@ -3,6 +3,7 @@ import { useState, useTransition, type ReactNode } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { InvitationSheet } from "@/components/team/InvitationSheet";
+import { MemberSheet, type MemberAction } from "@/components/team/MemberSheet";
 import { TeamList } from "@/components/team/TeamList";
 import { ActionBanner } from "@/components/ui/ActionBanner";
 import { Button } from "@/components/ui/Button";
@@ -30,6 +31,8 @@ export function TeamScreen(): ReactNode {
   const [isRefreshing, startTransition] = useTransition();
   const [searchText, setSearchText] = useState("");
   const [isInviting, setIsInviting] = useState(false);
+  // Not in the row, which unmounts when a pull moves its member to another section.
+  const [memberAction, setMemberAction] = useState<MemberAction | null>(null);
   const invitations = invitationsQuery.data ?? [];
   const isSearchable =
     users.length + invitations.length >= MIN_SEARCHABLE_ROW_COUNT ||
@@ -87,7 +90,8 @@ export function TeamScreen(): ReactNode {
             invitations={invitations.filter((invitation) =>
               matchesMemberSearch(invitation, searchText),
             )}
-            lastSyncTimes={teamQuery.data ?? []}
+            syncReports={teamQuery.data ?? []}
+            onSelectAction={setMemberAction}
           />
         ) : (
           <SkeletonCards count={3} />
@@ -101,6 +105,9 @@ export function TeamScreen(): ReactNode {
         )}
       </ScrollContent>
       {isInviting && <InvitationSheet onClose={() => setIsInviting(false)} />}
+      {memberAction && (
+        <MemberSheet {...memberAction} onClose={() => setMemberAction(null)} />
+      )}
     </Screen>
   );
 }

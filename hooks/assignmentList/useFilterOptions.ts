@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { describeFormerAgent } from "@/lib/accounts/users";
 import {
   ACTION_REQUIRED_KINDS,
   ACTION_REQUIRED_LABELS,
@@ -34,12 +35,15 @@ export function useFilterOptions(): FilterOptions {
       users,
       serverNowMs,
     });
-    const deactivatedAgents = [...users.values()]
-      .filter(({ role, active }) => role === "agent" && !active)
-      .map(({ id, display_name }) => ({
-        value: id,
-        label: display_name,
-        description: "Deactivated",
+    const assigneeIds = new Set(records.map(({ agent_id }) => agent_id));
+    const formerAgents = [...users.values()]
+      .filter(({ id, role, active }) =>
+        role === "agent" ? !active : assigneeIds.has(id),
+      )
+      .map((user) => ({
+        value: user.id,
+        label: user.display_name,
+        description: describeFormerAgent(user),
       }));
     const clients = listClients(records).map(({ name, assignmentCount }) => ({
       value: name,
@@ -58,7 +62,7 @@ export function useFilterOptions(): FilterOptions {
       agents: [
         { value: null, label: "Any agent" },
         ...activeAgents,
-        ...deactivatedAgents,
+        ...formerAgents,
       ],
       clients: [{ value: null, label: "Any client" }, ...clients],
       actionRequiredKinds: [{ value: null, label: "Everything" }, ...kinds],

@@ -3,7 +3,13 @@ import { useIsFocused } from "expo-router";
 
 import { useSession } from "@/context/SessionContext";
 import { TEAM_QUERY_KEY, TEAM_REFETCH_INTERVAL_MS } from "@/hooks/team/useTeam";
-import { fetchInvitations, type Invitation } from "@/lib/team/invitations";
+import {
+  fetchInvitations,
+  isDeliveryPending,
+  type Invitation,
+} from "@/lib/team/invitations";
+
+const PENDING_DELIVERY_REFETCH_INTERVAL_MS = 3_000;
 
 /** The unaccepted invitations, expired ones included. */
 export function useInvitations(): UseQueryResult<Invitation[]> {
@@ -11,7 +17,10 @@ export function useInvitations(): UseQueryResult<Invitation[]> {
   return useQuery({
     queryKey: [...TEAM_QUERY_KEY, "invitations"],
     queryFn: () => fetchInvitations(api),
-    refetchInterval: TEAM_REFETCH_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.some(isDeliveryPending)
+        ? PENDING_DELIVERY_REFETCH_INTERVAL_MS
+        : TEAM_REFETCH_INTERVAL_MS,
     subscribed: useIsFocused(),
   });
 }

@@ -5,12 +5,15 @@ import { useSession } from "@/context/SessionContext";
 import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
 import { useToast } from "@/hooks/useToast";
 import { describeRequestError } from "@/lib/api/failureMessages";
+import { UnknownOutcomeError } from "@/lib/api/writeRequests";
 
 interface TeamRequest {
   sendRequest(api: AxiosInstance): Promise<void>;
   successMessage: string;
-  /** The failure toast's title, such as "Invitation not sent". */
+  /** Starts the toast after an unsent or rejected request. */
   errorTitle: string;
+  /** The toast after a request that may have been applied. */
+  unknownOutcomeMessage: string;
 }
 
 /** Runs a team change that has no form, and reports its outcome in a toast. */
@@ -25,11 +28,15 @@ export function useTeamRequest(describeError = describeRequestError): {
     mutationFn: (request: TeamRequest) => request.sendRequest(api),
     onSuccess: (_result, { successMessage }) =>
       showToast({ message: successMessage }),
-    onError: (error, { errorTitle }) =>
-      showToast({
-        message: `${errorTitle}. ${describeError(error)}`,
-        tone: "danger",
-      }),
+    onError: (error, { errorTitle, unknownOutcomeMessage }) =>
+      showToast(
+        error instanceof UnknownOutcomeError
+          ? { message: unknownOutcomeMessage, tone: "warning" }
+          : {
+              message: `${errorTitle}. ${describeError(error)}`,
+              tone: "danger",
+            },
+      ),
     onSettled: refreshTeam,
   });
   return { runRequest: mutate, isPending };

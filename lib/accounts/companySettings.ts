@@ -1,5 +1,4 @@
 import type { AxiosInstance } from "axios";
-import isEqual from "fast-deep-equal";
 import { z } from "zod";
 
 import {
@@ -12,7 +11,9 @@ import {
 } from "@/constants/limits";
 import { INVALID_PHONE_MESSAGE } from "@/lib/accounts/users";
 import type { Company, Schemas } from "@/lib/api/types";
+import { sendWriteRequest } from "@/lib/api/writeRequests";
 import { formatNumber, formatPhoneNumber } from "@/lib/format/text";
+import { pickChangedValues } from "@/lib/forms/changedValues";
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -29,10 +30,13 @@ export const companySettingsSchema = z.object({
   address: createTextSchema(MAX_ADDRESS_LENGTH),
   licence_number: createTextSchema(MAX_IDENTIFIER_LENGTH),
   time_zone: z.string(),
-  // useFieldArray supports only arrays of objects.
-  storage_lots: z
-    .array(z.object({ name: createTextSchema(MAX_ADDRESS_LENGTH) }))
-    .transform((lots) => lots.map(({ name }) => name).filter(Boolean)),
+  // `savedName` is the lot's name when the form opened, or null for an added row.
+  storage_lots: z.array(
+    z.object({
+      name: createTextSchema(MAX_ADDRESS_LENGTH),
+      savedName: z.string().nullable(),
+    }),
+  ),
   police_deadline_minutes: z
     .string()
     .transform((text) => Number(text.replaceAll(",", "")))
@@ -63,37 +67,55 @@ export function createCompanyFormValues(company: Company): CompanyFormValues {
     address: company.address,
     licence_number: company.licence_number,
     time_zone: company.time_zone,
-    storage_lots: company.storage_lots.map((name) => ({ name })),
+    storage_lots: company.storage_lots.map((name) => ({
+      name,
+      savedName: name,
+    })),
     police_deadline_minutes: String(company.police_deadline_minutes),
     report_footer_text: company.report_footer_text,
   };
 }
 
-/**
- * PUT /company replaces every setting. Those left as in `initialCompany` are taken
- * from `latestCompany`, which keeps what another manager saved while the form was open.
- */
-export function buildCompanyUpdate(
-  settings: CompanySettings,
-  initialCompany: Company,
-  latestCompany: Company,
-): Schemas["CompanyUpdateRequest"] {
-  const initialSettings: Record<string, unknown> = {
-    ...initialCompany,
-    office_phone:
-      initialCompany.office_phone &&
-      formatPhoneNumber(initialCompany.office_phone),
-  };
-  const changedEntries = Object.entries(settings).filter(
-    ([name, value]) => !isEqual(value, initialSettings[name]),
-  );
-  return { ...latestCompany, ...Object.fromEntries(changedEntries) };
+function listStorageLotChanges(
+  rows: CompanySettings["storage_lots"],
+  savedNames: string[],
+): Schemas["StorageLotChange"][] {
+  const removedRows = savedNames
+    .filter((savedName) => rows.every((row) => row.savedName !== savedName))
+    .map((savedName) => ({ savedName, name: "" }));
+  return [...removedRows, ...rows]
+    .map(({ savedName, name }) => ({
+      old_name: savedName,
+      new_name: name || null,
+    }))
+    .filter(({ old_name, new_name }) => old_name !== new_name);
 }
 
-export async function updateCompany(
+/** Only what differs from `initialCompany`, so that another manager's changes stay. */
+export function buildCompanyChanges(
+  { storage_lots, ...settings }: CompanySettings,
+  initialCompany: Company,
+): Schemas["CompanyChanges"] {
+  const { office_phone } = initialCompany;
+  return {
+    ...pickChangedValues(settings, {
+      ...initialCompany,
+      office_phone: office_phone && formatPhoneNumber(office_phone),
+    }),
+    storage_lot_changes: listStorageLotChanges(
+      storage_lots,
+      initialCompany.storage_lots,
+    ),
+  };
+}
+
+export function updateCompany(
   api: AxiosInstance,
-  request: Schemas["CompanyUpdateRequest"],
+  changes: Schemas["CompanyChanges"],
 ): Promise<Company> {
-  const response = await api.put<Company>("/company", request);
-  return response.data;
+  return sendWriteRequest(api, {
+    method: "patch",
+    url: "/company",
+    data: changes,
+  });
 }

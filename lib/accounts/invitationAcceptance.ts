@@ -8,6 +8,7 @@ import {
 } from "@/constants/limits";
 import { newPasswordSchema } from "@/lib/accounts/passwords";
 import type { Schemas } from "@/lib/api/types";
+import { sendWriteRequest } from "@/lib/api/writeRequests";
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -44,13 +45,13 @@ export const INVITATION_ACCEPTANCE_FIELD_ERRORS: ServerFieldError<
   },
 ];
 
-export async function acceptInvitation(
+export function acceptInvitation(
   api: AxiosInstance,
   request: Schemas["InvitationAcceptanceRequest"],
 ): Promise<Schemas["LoginResponse"]> {
-  const response = await api.post<Schemas["LoginResponse"]>(
-    "/auth/invitation/accept",
-    request,
-  );
-  return response.data;
+  return sendWriteRequest(api, {
+    method: "post",
+    url: "/auth/invitation/accept",
+    data: request,
+  });
 }

@@ -7,7 +7,13 @@ import {
   MIN_PASSWORD_LENGTH,
   RESET_CODE_PATTERN,
 } from "@/constants/limits";
+import {
+  INVALID_EMAIL_MESSAGE,
+  INVALID_PHONE_MESSAGE,
+} from "@/lib/accounts/users";
+import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { Schemas } from "@/lib/api/types";
+import { sendWriteRequest } from "@/lib/api/writeRequests";
 import { createRequiredTextSchema } from "@/lib/forms/fieldSchemas";
 import type { ServerFieldError } from "@/lib/forms/serverFieldErrors";
 
@@ -59,7 +65,27 @@ export async function changePassword(
   api: AxiosInstance,
   request: Schemas["PasswordChangeRequest"],
 ): Promise<void> {
-  await api.post("/auth/password", request);
+  await sendWriteRequest(api, {
+    method: "post",
+    url: "/auth/password",
+    data: request,
+  });
+}
+
+/** If the first request was applied, `new_password` is already the current one. */
+export async function repeatPasswordChange(
+  api: AxiosInstance,
+  request: Schemas["PasswordChangeRequest"],
+): Promise<void> {
+  try {
+    await changePassword(api, request);
+  } catch (error) {
+    if (!("current_password" in getRequestFailure(error).fields)) throw error;
+    await changePassword(api, {
+      ...request,
+      current_password: request.new_password,
+    });
+  }
 }
 
 export type ResetRecipient = Schemas["ResetCodeRequest"];
@@ -74,6 +100,27 @@ export const resetAddressSchema = z.object({
   ),
 });
 
+export const INVALID_ADDRESS_MESSAGES = {
+  email: INVALID_EMAIL_MESSAGE,
+  mobile: INVALID_PHONE_MESSAGE,
+};
+
+/** Looser than the server's check, which an existing code reaches only in the next step. */
+function isPlausibleAddress({ channel, address }: ResetRecipient): boolean {
+  return channel === "email"
+    ? /.@.+\../.test(address)
+    : /^(\+\d{7,}|\d{10,})$/.test(address.replace(/[^\p{L}\d+]/gu, ""));
+}
+
+export function createResetAddressSchema(
+  channel: ResetRecipient["channel"],
+): typeof resetAddressSchema {
+  return resetAddressSchema.refine(
+    ({ address }) => isPlausibleAddress({ channel, address }),
+    { path: ["address"], message: INVALID_ADDRESS_MESSAGES[channel] },
+  );
+}
+
 export const passwordResetSchema = z.object({
   code: z
     .string()
@@ -86,7 +133,8 @@ export const PASSWORD_RESET_FIELD_ERRORS: ServerFieldError<"code">[] = [
   {
     code: "invalid_code",
     field: "code",
-    message: "That code is wrong or has expired. Check it, or send a new one.",
+    message:
+      "That code is wrong, used or expired. Check it, or send a new one.",
   },
 ];
 
@@ -94,7 +142,11 @@ export async function requestResetCode(
   api: AxiosInstance,
   recipient: ResetRecipient,
 ): Promise<void> {
-  await api.post("/auth/reset/request", recipient);
+  await sendWriteRequest(api, {
+    method: "post",
+    url: "/auth/reset/request",
+    data: recipient,
+  });
 }
 
 /** Resolves to the account's username. */
@@ -102,9 +154,9 @@ export async function resetPassword(
   api: AxiosInstance,
   request: Schemas["PasswordResetRequest"],
 ): Promise<string> {
-  const response = await api.post<Schemas["PasswordResetResponse"]>(
-    "/auth/reset/confirm",
-    request,
+  const { username } = await sendWriteRequest<Schemas["PasswordResetResponse"]>(
+    api,
+    { method: "post", url: "/auth/reset/confirm", data: request },
   );
-  return response.data.username;
+  return username;
 }

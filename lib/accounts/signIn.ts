@@ -7,6 +7,7 @@ import { currentPasswordSchema } from "@/lib/accounts/passwords";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { Schemas } from "@/lib/api/types";
 import { createRequiredTextSchema } from "@/lib/forms/fieldSchemas";
+import type { Deactivation } from "@/lib/session/types";
 
 export const signInSchema = z.object({
   username: createRequiredTextSchema(
@@ -41,6 +42,16 @@ export function getLockoutEnd(error: unknown): Date | null {
   return roundToNearestMinutes(error.response.data.locked_until, {
     roundingMethod: "ceil",
   });
+}
+
+/** Null for other errors. */
+export function getDeactivation(error: unknown): Deactivation | null {
+  if (
+    getRequestFailure(error).code !== "account_deactivated" ||
+    !isAxiosError<Schemas["AccountDeactivatedResponse"]>(error)
+  )
+    return null;
+  return { officePhone: error.response?.data.office_phone ?? null };
 }
 
 /** The latest incoming link. It is module state because links arrive before React mounts. */

@@ -14,6 +14,16 @@ export const ROLE_LABELS: Record<User["role"], string> = {
   manager: "Manager",
 };
 
+/** Whether `user` can be given assignments. */
+export function isActiveAgent(user: User | undefined): boolean {
+  return user?.role === "agent" && user.active;
+}
+
+/** Why a user who has assignments can be given no more. */
+export function describeFormerAgent({ active }: User): string {
+  return active ? "Now a manager" : "Deactivated";
+}
+
 export function getUserName(
   users: ReadonlyMap<string, User>,
   userId: string,

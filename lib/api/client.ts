@@ -54,10 +54,11 @@ function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
 /** Calls `listener` when the server rejects the client's token. */
 export function interceptUnauthenticated(
   client: AxiosInstance,
-  listener: () => void,
+  listener: (isDeactivated: boolean) => void,
 ): void {
   client.interceptors.response.use(undefined, (error: unknown) => {
-    if (getRequestFailure(error).code === "unauthenticated") listener();
+    const { code, fields } = getRequestFailure(error);
+    if (code === "unauthenticated") listener("active" in fields);
     throw error;
   });
 }

@@ -1,12 +1,14 @@
 import { MAX_EXPORT_ROWS, MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { RecoveryRequirement, RequestFailure } from "@/lib/api/types";
+import { UnknownOutcomeError } from "@/lib/api/writeRequests";
 import { formatNumber } from "@/lib/format/text";
 
 export const FAILURE_MESSAGES: Record<
   Exclude<RequestFailure["code"], "recovery_requirements_missing">,
   string
 > = {
+  account_deactivated: "Your account was deactivated. Call the office.",
   account_locked:
     "This account is locked for 15 minutes. Try again later, or reset your password.",
   already_recovered: "This asset is already marked recovered.",
@@ -76,5 +78,7 @@ export function describeFailure(failure: RequestFailure): string {
 }
 
 export function describeRequestError(error: unknown): string {
-  return describeFailure(getRequestFailure(error));
+  return error instanceof UnknownOutcomeError
+    ? "The server didn’t confirm this, but it may have gone through."
+    : describeFailure(getRequestFailure(error));
 }

@@ -30,10 +30,11 @@ export class InvalidSyncResponseError extends Error {
 export async function fetchChanges(
   api: AxiosInstance,
   since: number,
+  deviceReport?: { device_id: string; unsent_count: number },
 ): Promise<Schemas["PullResponse"]> {
   const { data } = await sendWithProgressTimeout<Schemas["PullResponse"]>(api, {
     url: "/sync",
-    params: { since },
+    params: { since, ...deviceReport },
   });
   if (
     !hasArrayFields(data, [...CHANGE_SET_FIELDS, "users"]) ||

@@ -2,6 +2,7 @@
 import { z } from "zod";
 
 import { VIN_PATTERN } from "@/constants/limits";
+import { isActiveAgent } from "@/lib/accounts/users";
 import type { Schemas } from "@/lib/api/types";
 import { assignmentFieldSchemas } from "@/lib/assignments/fieldSchemas";
 import { describeAsset } from "@/lib/assignments/labels";
@@ -61,12 +62,12 @@ export function createAssignmentFormSchema(
       if (
         agent_id &&
         agent_id !== baseline?.fields.agent_id &&
-        !getState().users.get(agent_id)?.active
+        !isActiveAgent(getState().users.get(agent_id))
       ) {
         context.addIssue({
           code: "custom",
           path: ["agent_id"],
-          message: "This agent was deactivated. Choose another.",
+          message: "They’re no longer an active agent. Choose another.",
         });
       }
     },

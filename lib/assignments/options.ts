@@ -1,5 +1,5 @@
 /** Agent and client options. A client is only a case-insensitive name on assignments. */
-import { compareUserNames } from "@/lib/accounts/users";
+import { compareUserNames, isActiveAgent } from "@/lib/accounts/users";
 import type { Assignment, User } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/text";
 import type { Option } from "@/lib/forms/options";
@@ -27,7 +27,7 @@ export function createAgentOptions(
     );
   }
   return [...users.values()]
-    .filter(({ role, active }) => role === "agent" && active)
+    .filter(isActiveAgent)
     .sort(compareUserNames)
     .map(({ id, display_name }) => ({
       value: id,

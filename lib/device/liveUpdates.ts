@@ -23,6 +23,13 @@ export function subscribeToLiveUpdates(
   socket.on("changes_available", listener);
   // Events that were emitted while the socket was down are not replayed.
   socket.on("connect", listener);
+  // The server disconnects a session that has ended or whose role has changed. The pull
+  // finds out which, and a new connection joins the rooms of the new role.
+  socket.on("disconnect", (reason) => {
+    if (reason !== "io server disconnect") return;
+    listener();
+    socket.connect();
+  });
   // socket.io reconnects only a broken transport. It does not retry a rejected handshake,
   // and has no timeout for a connect handler that raised.
   const checkTimer = setInterval(() => {

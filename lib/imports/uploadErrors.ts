@@ -131,7 +131,7 @@ export function describeUploadError(error: unknown): ErrorText {
       : undefined;
   return (
     (rejection && describeRejection(rejection)) ?? {
-      title: "This file wasn’t uploaded",
+      title: "The upload didn’t finish",
       message: describeFailure(failure),
     }
   );

@@ -22,7 +22,11 @@ import {
   saveToken,
   type SessionRecord,
 } from "@/lib/session/storedSession";
-import type { SessionManager, SessionState } from "@/lib/session/types";
+import type {
+  Deactivation,
+  SessionManager,
+  SessionState,
+} from "@/lib/session/types";
 import { startUserSession } from "@/lib/session/userSession";
 import {
   type LocalDatabase,
@@ -70,8 +74,14 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
     activeSession = null;
   }
 
-  function publishSignedOut(expiredUsername: string | null): void {
-    store.setState({ status: "signed_out", expiredUsername }, true);
+  function publishSignedOut(
+    expiredUsername: string | null,
+    deactivation?: Deactivation,
+  ): void {
+    store.setState(
+      { status: "signed_out", expiredUsername, deactivation },
+      true,
+    );
   }
 
   function activateSession(
@@ -81,10 +91,15 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
     const abortController = new AbortController();
     const { signal } = abortController;
 
-    function expireSession(): void {
+    function expireSession(isDeactivated = false): void {
       if (signal.aborted) return;
       stopSession();
-      publishSignedOut(record.user.username);
+      const officePhone =
+        database.store.getState().company?.office_phone ?? null;
+      publishSignedOut(
+        record.user.username,
+        isDeactivated ? { officePhone } : undefined,
+      );
       void mutex.runExclusive(() => deleteToken(adapters));
     }
 

@@ -40,10 +40,19 @@ export interface UserSession {
   subscribeToSyncEvents(listener: (event: SyncEvent) => void): Unsubscribe;
 }
 
+/** What a deactivated user needs in order to reach their office. */
+export interface Deactivation {
+  officePhone: string | null;
+}
+
 export type SessionState =
   | { status: "loading" }
   /** `expiredUsername` is set when the session ended without a sign-out. */
-  | { status: "signed_out"; expiredUsername: string | null }
+  | {
+      status: "signed_out";
+      expiredUsername: string | null;
+      deactivation?: Deactivation;
+    }
   | { status: "signed_in"; session: UserSession };
 
 export interface SessionManager {

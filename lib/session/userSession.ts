@@ -15,7 +15,7 @@ interface UserSessionOptions {
   token: string;
   /** Ends the session's requests. A form that is closing can still save locally. */
   signal: AbortSignal;
-  onUnauthenticated(): void;
+  onUnauthenticated(isDeactivated: boolean): void;
   setUpgradeRequired(isUpgradeRequired: boolean): void;
 }
 

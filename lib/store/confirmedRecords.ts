@@ -10,6 +10,7 @@ import type {
   Schemas,
   User,
 } from "@/lib/api/types";
+import { hasVehicle } from "@/lib/rules/custody";
 import { getUnresolvedFlags } from "@/lib/rules/statusRules";
 import {
   normalizeAssignment,
@@ -165,6 +166,15 @@ export class ConfirmedRecords {
       ({ acknowledged_at, superseded_at, created_at }) =>
         (acknowledged_at ?? superseded_at) !== null && isExpired(created_at),
     );
+  }
+
+  removeRecordsOfOtherAgents(agentId: string): void {
+    this.assignments.removeMatchingRecords(
+      (assignment) =>
+        assignment.agent_id !== agentId && !hasVehicle(assignment, agentId),
+    );
+    for (const table of [this.run_lists, this.hold_alerts])
+      table.removeMatchingRecords(({ agent_id }) => agent_id !== agentId);
   }
 
   /**

@@ -87,7 +87,8 @@ export async function openLocalDatabase(
 
   const lastSyncedAtMs = parseNumber(metadata.get("last_synced_at_ms"));
   const store = createStore<OfflineState>(() => ({
-    user,
+    // The cached user has the role under which the other records were pulled.
+    user: confirmed.users.records.get(user.id) ?? user,
     company: null,
     users: new Map(confirmed.users.records),
     assignments: new Map(confirmed.assignments.records),
@@ -104,8 +105,16 @@ export async function openLocalDatabase(
       parseNumber(metadata.get("server_clock_offset_ms")) ?? 0,
   }));
 
+  /** A full sync follows a role change, but a demotion must not wait for its last page. */
+  function applyRoleChange(state: OfflineState): OfflineState {
+    const { role } = confirmed.users.records.get(user.id) ?? state.user;
+    if (role === state.user.role) return state;
+    if (role === "agent") confirmed.removeRecordsOfOtherAgents(user.id);
+    return { ...state, hasCompletedFirstSync: false };
+  }
+
   function publishState(changes: Partial<OfflineState> = {}): void {
-    const state = { ...store.getState(), ...changes };
+    const state = { ...applyRoleChange(store.getState()), ...changes };
     const activeUploads = uploadQueue.getActiveUploads(queue.operations);
     const nextState: OfflineState = {
       ...state,

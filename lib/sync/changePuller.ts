@@ -7,6 +7,7 @@ import {
 import { fetchChanges, InvalidSyncResponseError } from "@/lib/api/syncRequests";
 import type { Schemas } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { countUnsentItems } from "@/lib/sync/queueCounts";
 
 export type PullResult = "complete" | "has_more" | "failed";
 
@@ -25,7 +26,11 @@ export class ChangePuller {
     const { cursor, notFoundAssignments } = this.database.confirmed;
     const requestedAtMs = Date.now();
     const priorNotFoundIds = [...notFoundAssignments.records.keys()];
-    return fetchChanges(this.api, cursor).then(
+    const deviceReport = {
+      device_id: this.database.deviceId,
+      unsent_count: countUnsentItems(this.database.store.getState()),
+    };
+    return fetchChanges(this.api, cursor, deviceReport).then(
       (page) =>
         page.requires_full_sync
           ? this.restartFullSync()

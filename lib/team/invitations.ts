@@ -3,8 +3,7 @@ import type { AxiosInstance } from "axios";
 import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { Schemas } from "@/lib/api/types";
-import { formatTimeAgo } from "@/lib/format/dates";
-import type { TeamMember } from "@/lib/team/teamRequests";
+import { sendWriteRequest } from "@/lib/api/writeRequests";
 
 export type Invitation = Schemas["InvitationRecord"];
 
@@ -20,31 +19,57 @@ export async function createInvitation(
   api: AxiosInstance,
   request: Schemas["InvitationRequest"],
 ): Promise<void> {
-  await api.post("/invitations", request);
+  await sendWriteRequest(api, {
+    method: "post",
+    url: "/invitations",
+    data: request,
+  });
 }
 
 export async function resendInvitation(
   api: AxiosInstance,
   invitationId: string,
 ): Promise<void> {
-  await api.post(`/invitations/${invitationId}/resend`);
+  await sendWriteRequest(api, {
+    method: "post",
+    url: `/invitations/${invitationId}/resend`,
+  });
 }
 
 export async function revokeInvitation(
   api: AxiosInstance,
   invitationId: string,
 ): Promise<void> {
-  await api.delete(`/invitations/${invitationId}`);
+  await sendWriteRequest(api, {
+    method: "delete",
+    url: `/invitations/${invitationId}`,
+  });
 }
 
-/** "Synced 42 min ago". The time comes from a session, so sign-out clears it. */
-export function describeLastSync(
-  { last_sync_at }: Pick<TeamMember, "last_sync_at">,
+export function isDeliveryPending({
+  email_status,
+  sms_status,
+}: Invitation): boolean {
+  return [email_status, sms_status].includes("pending");
+}
+
+/** Null unless the last attempt on a channel failed. */
+export function describeDeliveryFailure({
+  email_status,
+  sms_status,
+}: Invitation): string | null {
+  if (email_status !== "failed")
+    return sms_status === "failed" ? "Text couldn’t be sent" : null;
+  return sms_status === "failed"
+    ? "E-mail and text couldn’t be sent"
+    : "E-mail couldn’t be sent";
+}
+
+export function isExpired(
+  { expires_at }: Invitation,
   serverNowMs: number,
-): string {
-  return last_sync_at
-    ? `Synced ${formatTimeAgo(last_sync_at, serverNowMs)}`
-    : "Not signed in";
+): boolean {
+  return Date.parse(expires_at) <= serverNowMs;
 }
 
 export function describeInvitationError(error: unknown): string {

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { compareUserNames } from "@/lib/accounts/users";
 import type { Assignment, Schemas, User } from "@/lib/api/types";
+import { UNASSIGNED_OPTION } from "@/lib/assignments/options";
 import { normalizeSearchText } from "@/lib/assignments/search";
 import { formatCount } from "@/lib/format/text";
 import type { Option } from "@/lib/forms/options";
@@ -42,7 +43,7 @@ export function groupMembers(users: User[]): MemberSection[] {
   ].filter(({ members }) => members.length > 0);
 }
 
-/** What a deactivation can reassign: Open, Located, and OnHold without a recovery. */
+/** What a deactivation or promotion can reassign: Open, Located, and OnHold without a recovery. */
 export function groupUnfinishedAssignmentsByAgent(
   assignments: Iterable<Assignment>,
 ): Map<string, Assignment[]> {
@@ -73,38 +74,41 @@ export function isLastActiveManager(
  * `agentId` receives the unfinished assignments: null unassigns them, and the member's id
  * keeps them.
  */
-export const deactivationSchema = z.object({
+export const reassignmentSchema = z.object({
   agentId: z.string("Choose who gets them").nullable(),
 });
 
+/** `keepDescription` says what becomes of the assignments that stay with `member`. */
 export function createReassignmentOptions(
   member: User,
   agentOptions: Option<string>[],
+  keepDescription: string,
 ): Option<string | null>[] {
   return [
     ...agentOptions.filter(({ value }) => value !== member.id),
-    { value: null, label: "Unassigned", description: "Decide later" },
+    UNASSIGNED_OPTION,
     {
       value: member.id,
       label: `Leave with ${member.display_name}`,
-      description: "Nobody works them meanwhile",
+      description: keepDescription,
     },
   ];
 }
 
-export function buildDeactivationRequest(
+export function buildReassignmentTarget(
   member: User,
   agentId: string | null,
-): Schemas["DeactivationRequest"] {
-  return agentId === member.id ? {} : { reassignment: { agent_id: agentId } };
+): Schemas["ReassignmentTarget"] | null {
+  return agentId === member.id ? null : { agent_id: agentId };
 }
 
-export function describeDeactivation(
-  member: User,
+/** "3 assignments moved to Tess Rivera". `agentName` is null if they were unassigned. */
+export function describeReassignment(
   reassignedCount: number,
+  agentName: string | null,
 ): string {
-  const summary = `${member.display_name} deactivated`;
-  return reassignedCount > 0
-    ? `${summary}, ${formatCount(reassignedCount, "assignment")} moved`
-    : summary;
+  const subject = formatCount(reassignedCount, "assignment");
+  return agentName
+    ? `${subject} moved to ${agentName}`
+    : `${subject} now unassigned`;
 }

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from "axios";
 
 import type { Schemas } from "@/lib/api/types";
+import { sendWriteRequest } from "@/lib/api/writeRequests";
 
 export type TeamMember = Schemas["TeamMemberRecord"];
 
@@ -14,27 +15,45 @@ export async function fetchTeamMembers(
 export async function updateContactDetails(
   api: AxiosInstance,
   userId: string,
-  details: Schemas["ContactDetails"],
+  changes: Schemas["ContactChanges"],
 ): Promise<void> {
-  await api.put(`/team/${userId}`, details);
+  await sendWriteRequest(api, {
+    method: "patch",
+    url: `/team/${userId}`,
+    data: changes,
+  });
 }
 
-/** Resolves to the number of reassigned assignments. */
-export async function deactivateMember(
+export function changeMemberRole(
+  api: AxiosInstance,
+  userId: string,
+  request: Schemas["RoleChangeRequest"],
+): Promise<Schemas["AccessChangeResponse"]> {
+  return sendWriteRequest(api, {
+    method: "put",
+    url: `/team/${userId}/role`,
+    data: request,
+  });
+}
+
+export function deactivateMember(
   api: AxiosInstance,
   userId: string,
   request: Schemas["DeactivationRequest"],
-): Promise<number> {
-  const response = await api.post<Schemas["DeactivationResponse"]>(
-    `/team/${userId}/deactivate`,
-    request,
-  );
-  return response.data.reassigned_count;
+): Promise<Schemas["AccessChangeResponse"]> {
+  return sendWriteRequest(api, {
+    method: "post",
+    url: `/team/${userId}/deactivate`,
+    data: request,
+  });
 }
 
 export async function reactivateMember(
   api: AxiosInstance,
   userId: string,
 ): Promise<void> {
-  await api.post(`/team/${userId}/reactivate`);
+  await sendWriteRequest(api, {
+    method: "post",
+    url: `/team/${userId}/reactivate`,
+  });
 }

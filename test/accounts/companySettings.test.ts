@@ -1,5 +1,5 @@
 import {
-  buildCompanyUpdate,
+  buildCompanyChanges,
   companySettingsSchema,
   createCompanyFormValues,
   type CompanyFormValues,
@@ -11,6 +11,7 @@ const company = createCompanyFixture({
   office_phone: "+14805550100",
   storage_lots: ["North lot"],
 });
+const NORTH_LOT = { savedName: "North lot", name: "North lot" };
 
 function parseSettings(changes: Partial<CompanyFormValues>) {
   return companySettingsSchema.safeParse({
@@ -28,37 +29,34 @@ test.each(["", "0", "-5", "1.5", "4321", "2 hours"])(
   },
 );
 
-test("a blank storage lot is dropped", () => {
-  const { data } = parseSettings({
-    storage_lots: [{ name: " " }, { name: " South lot " }],
-  });
+test.each([
+  ["an unchanged lot", [NORTH_LOT], []],
+  ["a blank new row", [NORTH_LOT, { savedName: null, name: " " }], []],
+  [
+    "an added lot",
+    [NORTH_LOT, { savedName: null, name: " South lot " }],
+    [{ old_name: null, new_name: "South lot" }],
+  ],
+  [
+    "a renamed lot",
+    [{ ...NORTH_LOT, name: "East lot" }],
+    [{ old_name: "North lot", new_name: "East lot" }],
+  ],
+  ["a removed lot", [], [{ old_name: "North lot", new_name: null }]],
+])("%s is sent as its difference", (_, storage_lots, expectedChanges) => {
+  const settings = parseSettings({ storage_lots }).data!;
 
-  expect(data?.storage_lots).toEqual(["South lot"]);
+  expect(buildCompanyChanges(settings, company)).toEqual({
+    storage_lot_changes: expectedChanges,
+  });
 });
 
-test("a cleared office phone is sent as null", () => {
+test("a cleared office phone is sent as null, without the other settings", () => {
   const settings = parseSettings({ office_phone: "" }).data!;
 
-  expect(
-    buildCompanyUpdate(settings, company, company).office_phone,
-  ).toBeNull();
-});
-
-test("an update keeps what another manager saved in the other fields", () => {
-  const settings = parseSettings({ address: "12 Quarry Rd" }).data!;
-  const concurrentChanges = {
-    office_phone: "+16025550111",
-    storage_lots: ["East lot"],
-  };
-
-  const update = buildCompanyUpdate(settings, company, {
-    ...company,
-    ...concurrentChanges,
-  });
-
-  expect(update).toMatchObject({
-    address: "12 Quarry Rd",
-    ...concurrentChanges,
+  expect(buildCompanyChanges(settings, company)).toEqual({
+    office_phone: null,
+    storage_lot_changes: [],
   });
 });
 

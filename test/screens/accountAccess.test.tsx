@@ -23,6 +23,27 @@ describe("Sign In", () => {
     expect(screen.getByLabelText("Password")).toHaveDisplayValue(NEW_PASSWORD);
   });
 
+  test("tells a deactivated user with the right password to call the office", async () => {
+    const { server, manager, agent } = await connectToRealServer();
+    await manager.api.post(`/team/${agent.id}/deactivate`, {});
+    await renderApp({ server });
+
+    await submitSignIn(agent);
+
+    expect(await screen.findByText(/^Call the office/)).toBeVisible();
+  });
+
+  test("says that a deactivation ended the session", async () => {
+    const { server, manager, agent } = await connectToRealServer();
+    await renderApp({ server, user: agent });
+
+    await manager.api.post(`/team/${agent.id}/deactivate`, {});
+
+    expect(
+      await screen.findByText("Your account was deactivated"),
+    ).toBeVisible();
+  });
+
   test("names a storage failure as the cause", async () => {
     const server = new FakeServer();
     const { adapters } = await renderApp({ server });
@@ -69,6 +90,25 @@ describe("Reset Password", () => {
     ).toBeVisible();
   });
 
+  test.each([
+    ["E-mail", "E-mail address", /like name@example.com/],
+    ["Mobile", "Mobile number", /area code/],
+  ])(
+    "rejects a username as the %s recipient of an existing code",
+    async (channel, label, expectedMessage) => {
+      await renderApp({
+        server: new FakeServer(),
+        initialUrl: "/reset-password",
+      });
+      await selectOption(channel);
+      await fillFields({ [label]: "m.okafor" });
+
+      await pressButton("I already have a code");
+
+      expect(await findFieldText(label, expectedMessage)).toBeVisible();
+    },
+  );
+
   test("updates the password rules while typing", async () => {
     await renderCodeStep();
 
@@ -88,7 +128,7 @@ describe("Reset Password", () => {
     await pressButton("Set new password");
 
     expect(
-      await findFieldText("6-digit code", /wrong or has expired/),
+      await findFieldText("6-digit code", /wrong, used or expired/),
     ).toBeVisible();
   });
 
@@ -164,6 +204,43 @@ describe("Profile", () => {
       password: NEW_PASSWORD,
     });
     expect(user.id).toBe(agent.id);
+  });
+
+  describe("after the response to a password change is lost", () => {
+    async function losePasswordChangeResponse() {
+      const { server, agent } = await connectToRealServer();
+      const phone = await renderApp({
+        server,
+        user: agent,
+        initialUrl: "/change-password",
+      });
+      await fillFields({
+        "Current password": agent.password,
+        "New password": NEW_PASSWORD,
+      });
+      phone.network.loseNextResponse("/auth/password");
+      await pressButton("Save new password");
+      await screen.findByText("Your password may have changed");
+      return phone;
+    }
+
+    test("saving again confirms it", async () => {
+      await losePasswordChangeResponse();
+
+      await pressButton("Save new password");
+
+      expect(await screen.findByText("Password changed")).toBeVisible();
+    });
+
+    test("an unsent repeat does not deny it", async () => {
+      const phone = await losePasswordChangeResponse();
+      await phone.goOffline();
+
+      await pressButton("Save new password");
+
+      await screen.findByText(/^Can’t reach the server/);
+      expect(screen.getByText("Your password may have changed")).toBeVisible();
+    });
   });
 
   test("reports a wrong current password under its field", async () => {

@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { updateCompany } from "@/lib/accounts/companySettings";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fillFields } from "@/test/support/fillFields";
 import { settleRequest } from "@/test/support/httpResponses";
@@ -24,7 +23,7 @@ async function renderEditedSettings() {
 test("edited settings reach the server", async () => {
   const { server, manager } = await connectToRealServer();
   const { company } = await manager.pullChanges();
-  await updateCompany(manager.api, {
+  await manager.api.put("/company", {
     ...company!,
     storage_lots: ["North lot", "South lot"],
   });
@@ -51,6 +50,37 @@ test("edited settings reach the server", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });
 
+test("a storage lot that another manager added meanwhile stays", async () => {
+  const { server, manager } = await connectToRealServer();
+  const { company } = await manager.pullChanges();
+  await renderApp({ server, user: manager, initialUrl: "/company" });
+  await pressButton("Add a storage lot");
+  await fillFields({ "Lot 1": "Harbor lot" });
+  await manager.api.put("/company", {
+    ...company,
+    storage_lots: ["North lot"],
+  });
+
+  await pressButton("Save");
+
+  await screen.findByText("Company settings saved");
+  expect((await manager.pullChanges()).company?.storage_lots).toEqual([
+    "North lot",
+    "Harbor lot",
+  ]);
+});
+
+test("an untouched form shows what another manager saves", async () => {
+  const server = new FakeServer();
+  const { company, manager } = server.createCompany();
+  await renderApp({ server, user: manager, initialUrl: "/company" });
+  await screen.findByDisplayValue(company.name);
+
+  server.getDatabase(manager).saveCompany({ ...company, name: "Mesa Towing" });
+
+  expect(await screen.findByDisplayValue("Mesa Towing")).toBeVisible();
+});
+
 test("a save without a connection says so and keeps the input", async () => {
   const phone = await renderEditedSettings();
   await phone.goOffline();
@@ -63,7 +93,7 @@ test("a save without a connection says so and keeps the input", async () => {
 
 test("a Wi-Fi login page's answer is not taken for a save", async () => {
   const { network } = await renderEditedSettings();
-  network.interceptRequests("/company", async (config) => ({
+  network.interceptRequests("/health", async (config) => ({
     ...(await settleRequest(config, 200, "<html></html>")),
     headers: { "content-type": "text/html; charset=utf-8" },
   }));

@@ -136,6 +136,22 @@ test("an agent deactivated before the confirmation can be replaced", async () =>
   expect(await screen.findByText("Assigned to Tess Rivera.")).toBeOnTheScreen();
 });
 
+test("leaving an interrupted import does not claim that nothing was added", async () => {
+  const { phone, manager, agent } = await renderImport(buildCleanCsv(1));
+  await submitMapping();
+  await pressButton(/^Continue with/);
+  await selectOption(/^Marcus Okafor/);
+  await phone.goOffline();
+  await pressButton("Import 1 assignment");
+  await manager.api.post(`/team/${agent.id}/deactivate`, {});
+  await phone.goOnline();
+  await pressButton("Choose another agent");
+
+  await pressButton("Close");
+
+  expect(await screen.findByText(/added so far stay/)).toBeOnTheScreen();
+});
+
 test("leaving before the confirmation asks first and creates nothing", async () => {
   const { manager } = await renderImport(buildCleanCsv(1));
   await submitMapping();

@@ -6,9 +6,10 @@ import { deactivateMember, fetchTeamMembers } from "@/lib/team/teamRequests";
 import { fillFields } from "@/test/support/fillFields";
 import { findFieldText } from "@/test/support/findFieldText";
 import { fakeLinking } from "@/test/support/mocks/linking";
+import { buildCreation } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
 import { connectToRealServer } from "@/test/support/realServer/connectToRealServer";
-import { shiftTime } from "@/test/support/realServer/devClient";
+import { rejectMessages, shiftTime } from "@/test/support/realServer/devClient";
 import type { TestCompany } from "@/test/support/realServer/testCompany";
 import { renderApp } from "@/test/support/renderApp";
 import { selectOption } from "@/test/support/selectOption";
@@ -98,6 +99,22 @@ test("edited contact details reach the server", async () => {
   expect(await fetchAgent()).toMatchObject({ phone: "+14805550199" });
 });
 
+test("an edit keeps the detail that another manager changed meanwhile", async () => {
+  const { manager, agent } = company;
+  await renderTeam();
+  await selectRowAction("Marcus Okafor", "Edit contact details");
+  await fillFields({ Name: "Marc Okafor" });
+  await manager.api.put(`/team/${agent.id}`, {
+    ...(await fetchAgent()),
+    phone: "+14805550199",
+  });
+
+  await pressButton("Save");
+
+  await screen.findByText("Marc Okafor");
+  expect(await fetchAgent()).toMatchObject({ phone: "+14805550199" });
+});
+
 describe("an invitation", () => {
   test("is listed with its role and expiry once sent", async () => {
     await renderTeam();
@@ -142,6 +159,28 @@ describe("an invitation", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Noor Haddad");
   });
 
+  test("whose response is lost is not called unsent", async () => {
+    const { network } = await renderTeam();
+    await fillInvitation();
+    network.loseNextResponse("/invitations");
+
+    await pressButton("Send invitation");
+
+    expect(
+      await screen.findByText("The invitation may have been sent"),
+    ).toBeVisible();
+  });
+
+  test("names the channel that failed", async () => {
+    const email = `undeliverable.${company.manager.email}`;
+    await rejectMessages(email);
+    await createInvitation(company.manager.api, { ...INVITEE, email });
+
+    await renderTeam();
+
+    expect(await screen.findByText("E-mail couldn’t be sent")).toBeVisible();
+  });
+
   test("that has expired is valid again after a resend", async () => {
     await createInvitation(company.manager.api, INVITEE);
     await shiftTime(company.manager.company_id, secondsInWeek + 60);
@@ -167,9 +206,10 @@ describe("an invitation", () => {
 
 describe("deactivation", () => {
   async function openDeactivationSheet() {
-    await renderTeam();
+    const phone = await renderTeam();
     await selectRowAction("Marcus Okafor", "Deactivate");
     await screen.findByText("Deactivate Marcus Okafor?");
+    return phone;
   }
 
   test("gives the unfinished assignments to the chosen agent", async () => {
@@ -185,6 +225,65 @@ describe("deactivation", () => {
     expect(await manager.getAssignment(id)).toMatchObject({
       agent_id: otherAgent.id,
     });
+  });
+
+  test("confirms the reassignment although a pull arrives before the response", async () => {
+    const { manager, agent } = company;
+    await manager.createAssignment({ agent_id: agent.id });
+    const { network } = await openDeactivationSheet();
+    await pressButton(/^Give 1 unfinished assignment to/);
+    await selectOption(/^Tess Rivera/);
+    const deliverResponse = network.delayResponses(
+      `/team/${agent.id}/deactivate`,
+    );
+
+    await pressButton("Deactivate");
+    await screen.findByText("Deactivated", { includeHiddenElements: true });
+    deliverResponse();
+
+    expect(
+      await screen.findByText(/1 assignment moved to Tess Rivera/),
+    ).toBeVisible();
+  });
+
+  test("warns of the items that the agent's phone has not sent", async () => {
+    await company.agent.api.get("/sync", {
+      params: { device_id: "phone", unsent_count: 5 },
+    });
+
+    await openDeactivationSheet();
+
+    expect(await screen.findByText("5 items not sent yet")).toBeVisible();
+  });
+
+  test("warns of an open tow and police call", async () => {
+    const { manager, agent } = company;
+    const { id } = await manager.createAssignment({ agent_id: agent.id });
+    await agent.pushOperations([
+      buildCreation("tow_events", {
+        assignment_id: id,
+        event_type: "hooked" as const,
+        at: new Date().toISOString(),
+      }),
+    ]);
+
+    await openDeactivationSheet();
+
+    expect(
+      screen.getByText("1 vehicle on hook · 1 police call due"),
+    ).toBeVisible();
+  });
+
+  test("warns that a manager's invitations will stop working", async () => {
+    const { manager, agent } = company;
+    await manager.api.put(`/team/${agent.id}/role`, { role: "manager" });
+    await createInvitation(agent.api, INVITEE);
+
+    await openDeactivationSheet();
+
+    expect(
+      await screen.findByText("1 invitation will stop working"),
+    ).toBeVisible();
   });
 
   test("requires a decision about unfinished assignments", async () => {
@@ -214,5 +313,39 @@ describe("deactivation", () => {
 
     await screen.findByText("Marcus Okafor can sign in again");
     expect(await fetchAgent()).toMatchObject({ active: true });
+  });
+});
+
+describe("a role change", () => {
+  test("can leave a promoted agent their assignments", async () => {
+    await company.manager.createAssignment({ agent_id: company.agent.id });
+    await renderTeam();
+    await selectRowAction("Marcus Okafor", "Change role to manager");
+    await pressButton(/^Give 1 unfinished assignment to/);
+    await selectOption(/^Leave with Marcus Okafor/);
+
+    await pressButton("Make manager");
+
+    expect(
+      await screen.findByLabelText(/^Marcus Okafor, Manager · 1 unfinished/),
+    ).toBeVisible();
+  });
+
+  test("closes a demoted manager's form for another agent's assignment", async () => {
+    const { server, manager, agent, otherAgent } = company;
+    const { id } = await manager.createAssignment({ agent_id: otherAgent.id });
+    await manager.api.put(`/team/${agent.id}/role`, { role: "manager" });
+    await renderApp({
+      server,
+      user: manager,
+      initialUrl: `/assignments/${id}/attempt`,
+    });
+    await screen.findByRole("button", { name: "Save attempt" });
+
+    await agent.api.put(`/team/${manager.id}/role`, { role: "agent" });
+
+    await screen.findByText("You’re now an agent");
+    await pressButton("Got it");
+    expect(await screen.findByText(/isn’t in your list/)).toBeVisible();
   });
 });

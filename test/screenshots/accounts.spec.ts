@@ -1,6 +1,6 @@
-import { deactivateMember } from "@/lib/team/teamRequests";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, submitSignIn, test } from "@/test/e2e/support/fixtures";
+import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import { getMessages } from "@/test/support/realServer/devClient";
 
 test("sign in", async ({ company: { agent }, openPhone }) => {
@@ -115,8 +115,49 @@ test("end of a session with unsent work", async ({
   await expect(page.getByText("1 item not sent yet")).toBeVisible();
   await captureScreen(page, "sign-out-unsent");
 
-  await deactivateMember(manager.api, agent.id, {});
+  await agent.api.post("/auth/password", {
+    current_password: agent.password,
+    new_password: "nightshift7",
+  });
   await goOnline();
   await expect(page.getByText("Your session ended")).toBeVisible();
   await captureScreen(page, "sign-in-session-ended");
+});
+
+test("a password change whose response is lost", async ({
+  company: { agent },
+  openPhone,
+}) => {
+  const { page } = await openPhone(agent, "/change-password");
+  await fillField(page, "Current password", agent.password);
+  await fillField(page, "New password", "nightshift7");
+  await page.route(
+    "**/auth/password",
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await pressButton(page, "Save new password");
+  await expect(page.getByText("Your password may have changed")).toBeVisible();
+  await captureScreen(page, "change-password-unconfirmed");
+
+  await pressButton(page, "Save new password");
+  await expect(page.getByText("Password changed")).toBeVisible();
+});
+
+test("an existing reset code needs an address, not a username", async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone(null, "/reset-password");
+  await fillField(page, "E-mail address", "m.okafor");
+  await pressButton(page, "I already have a code");
+  await expect(page.getByText("like name@example.com")).toBeVisible();
+
+  await fillField(page, "E-mail address", "marcus@example.com");
+  await pressButton(page, "I already have a code");
+  await expect(page.getByText("Enter the code you have")).toBeVisible();
+  await captureScreen(page, "reset-existing-code");
 });

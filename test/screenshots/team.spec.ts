@@ -67,7 +67,6 @@ test("invitations and long names", async ({
   openPhone,
 }) => {
   await updateContactDetails(manager.api, agent.id, {
-    ...agent,
     display_name: "Maximiliana Featherstonehaugh-Villanueva de la Cruz",
   });
   await createInvitation(manager.api, {
@@ -100,7 +99,7 @@ test("invitations and long names", async ({
 
   await goOffline();
   await pressButton(page, /^Resend invitation/);
-  await expect(page.getByText("Invitation not sent")).toBeVisible();
+  await expect(page.getByText("Couldn’t resend it")).toBeVisible();
   await captureScreen(page, "team-request-failed");
 });
 

@@ -27,10 +27,12 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-async function subscribeOnRealServer() {
+async function subscribeOnRealServer(sessionToken = token) {
   const emitter = new EventEmitter();
-  unsubscribe = subscribeToLiveUpdates(await getRealServerUrl(), token, () =>
-    emitter.emit("notification"),
+  unsubscribe = subscribeToLiveUpdates(
+    await getRealServerUrl(),
+    sessionToken,
+    () => emitter.emit("notification"),
   );
   const socket: Socket = jest.mocked(io).mock.results.at(-1)!.value;
   return { socket, emitter };
@@ -68,4 +70,19 @@ test("unsubscribing ends the attempts to connect", async () => {
   jest.advanceTimersByTime(CONNECTION_CHECK_INTERVAL_MS);
 
   expect(socket.active).toBe(false);
+});
+
+test("a socket that a role change disconnects is reconnected without a delay", async () => {
+  const { manager, agent } = await createContractCompany();
+  const { socket, emitter } = await subscribeOnRealServer(agent.login.token);
+  await once(emitter, "notification");
+  const initialSocketId = socket.id;
+  const reconnection = new Promise<void>((resolve) =>
+    socket.once("connect", resolve),
+  );
+
+  await manager.api.put(`/team/${agent.user.id}/role`, { role: "manager" });
+  await reconnection;
+
+  expect(socket.id).not.toBe(initialSocketId);
 });

@@ -123,3 +123,16 @@ test("a slow pull never replaces the hold that a confirmation's response brought
 
   expect(phone.state.assignments.get(assignment.id)?.status).toBe("OnHold");
 });
+
+test("a pull reports the phone's unsent count", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  phone.network.stubResponses("/photos", 503);
+  await phone.addPhoto(assignment.id);
+
+  await phone.session.syncNow();
+
+  expect(phone.network.getRequests("/sync").at(-1)?.params).toMatchObject({
+    device_id: expect.any(String),
+    unsent_count: 1,
+  });
+});

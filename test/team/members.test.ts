@@ -1,5 +1,5 @@
 import {
-  buildDeactivationRequest,
+  buildReassignmentTarget,
   groupUnfinishedAssignmentsByAgent,
   isLastActiveManager,
   matchesMemberSearch,
@@ -61,11 +61,9 @@ test.each([true, false])(
 );
 
 test("leaving assignments with the member requests no reassignment", () => {
-  expect(buildDeactivationRequest(agent, agent.id)).toEqual({});
+  expect(buildReassignmentTarget(agent, agent.id)).toBeNull();
 });
 
 test("choosing nobody requests a reassignment to null", () => {
-  expect(buildDeactivationRequest(agent, null)).toEqual({
-    reassignment: { agent_id: null },
-  });
+  expect(buildReassignmentTarget(agent, null)).toEqual({ agent_id: null });
 });

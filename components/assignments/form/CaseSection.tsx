@@ -9,6 +9,7 @@ import { TextField } from "@/components/form/TextField";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { describeFormerAgent, isActiveAgent } from "@/lib/accounts/users";
 import { UNASSIGNED_OPTION } from "@/lib/assignments/options";
 
 function AgentField({ form: { control } }: AssignmentFormProps): ReactNode {
@@ -18,13 +19,13 @@ function AgentField({ form: { control } }: AssignmentFormProps): ReactNode {
   );
   const activeOptions = useAgentOptions();
   const agentOptions =
-    agent && !agent.active
+    agent && !isActiveAgent(agent)
       ? [
           ...activeOptions,
           {
             value: agent.id,
             label: agent.display_name,
-            description: "Deactivated",
+            description: describeFormerAgent(agent),
           },
         ]
       : activeOptions;
