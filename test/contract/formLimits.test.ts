@@ -20,7 +20,7 @@ import { signatureFormSchema } from "@/lib/evidence/signatures";
 import { mappingSchema } from "@/lib/imports/columnMapping";
 import { runListFormSchema } from "@/lib/runLists/runListOperations";
 import { phoneConfirmationSchema } from "@/lib/towing/confirmAssignment";
-import { policeNotificationSchema } from "@/lib/towing/policeNotification";
+import { createPoliceNotificationSchema } from "@/lib/towing/policeNotification";
 import openApiDocument from "@/server/openapi.json";
 
 const OVERLONG_TEXT = "a".repeat(10_000);
@@ -68,7 +68,7 @@ const FORMS: [z.ZodType, keyof typeof serverSchemas, string[]][] = [
   ],
   [phoneConfirmationSchema, "PhoneConfirmationPayload", ["contact_name"]],
   [
-    policeNotificationSchema,
+    createPoliceNotificationSchema(0),
     "PoliceNotificationPayload",
     ["agency", "officer", "reference"],
   ],
