@@ -16,6 +16,10 @@ export const INITIAL_RETRY_DELAYS_MS = [
 export const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 /** Responses with status 500 after which an operation counts as rejected. */
 export const MAX_INTERNAL_ERROR_COUNT = 5;
+/** Urgent operations are retried at this interval, without a backoff. */
+export const URGENT_RETRY_DELAY_MS = 5 * SECOND_MS;
+/** How long a save waits for its results before it is reported as unanswered. */
+export const SAVE_RESULT_TIMEOUT_MS = 2 * SECOND_MS;
 export const CLOCK_OFFSET_TOLERANCE_MS = SECOND_MS;
 
 /** The retention period of closed assignments, past run lists and acknowledged alerts. */

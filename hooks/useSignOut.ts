@@ -1,4 +1,3 @@
-import { usePhotoImportQueue } from "@/context/PhotoImportContext";
 import { useSession, useSessionManager } from "@/context/SessionContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { formatCount } from "@/lib/format/text";
@@ -8,13 +7,10 @@ import { countUnsentItems } from "@/lib/sync/queueCounts";
 export function useSignOut(): () => Promise<void> {
   const sessionManager = useSessionManager();
   const { store } = useSession();
-  const photoImportQueue = usePhotoImportQueue();
   const requestConfirmation = useConfirmation();
 
   return async function signOut() {
-    const unsentCount =
-      countUnsentItems(store.getState()) +
-      photoImportQueue.countUnstoredPhotos();
+    const unsentCount = countUnsentItems(store.getState());
     const isConfirmed = await requestConfirmation(
       unsentCount > 0
         ? {

@@ -30,7 +30,10 @@ function listRejectedItems(events: SyncEvent[]): QueueItem[] {
   )
     return [];
   return events
-    .filter(({ type }) => type !== "conflict")
+    .filter(
+      (event) =>
+        event.type === "rejection" || event.type === "upload_rejection",
+    )
     .map((event) =>
       event.type === "upload_rejection"
         ? createUploadItem(event.upload)

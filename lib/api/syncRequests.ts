@@ -64,7 +64,7 @@ export async function postOperations(
   }
   const firstOperationId = request.operations[0]?.id;
   const results = getJsonObjects(data.results);
-  if (!results.some(({ id }) => id === firstOperationId)) {
+  if (firstOperationId && !results.some(({ id }) => id === firstOperationId)) {
     throw new InvalidSyncResponseError(
       `POST /sync/ops returned no result for operation ${firstOperationId}`,
       data,

@@ -20,8 +20,11 @@ export function buildAssignmentUpdate(
   };
 }
 
-export function buildAssignmentDeletion(assignmentId: string): OperationInput {
-  return { table: "assignments", op: "delete", record_id: assignmentId };
+export function buildAssignmentDeletion({
+  id,
+  version,
+}: Assignment): OperationInput {
+  return { table: "assignments", op: "delete", record_id: id, version };
 }
 
 export const notesSchema = z.object({

@@ -4,8 +4,7 @@ import { createStore } from "zustand/vanilla";
 import type { Schemas } from "@/lib/api/types";
 import type { PhotoFileStore } from "@/lib/device/adapters";
 import type { UserSession } from "@/lib/session/types";
-
-const UNSTORED_IMPORTS_DRAFT_KEY = "photo_imports";
+import { PHOTO_IMPORTS_DRAFT_KEY } from "@/lib/store/draftStore";
 
 export interface PhotoImportRequest {
   /** A temporary file from the camera or the gallery. */
@@ -46,7 +45,7 @@ export class PhotoImportQueue {
     this.isSuspended = false;
     if (this.store.getState().imports.length > 0) return;
     const imports = this.session.drafts.getDraft<PhotoImport[]>(
-      UNSTORED_IMPORTS_DRAFT_KEY,
+      PHOTO_IMPORTS_DRAFT_KEY,
     );
     if (imports) this.startImports(imports);
   }
@@ -72,12 +71,6 @@ export class PhotoImportQueue {
     );
     void this.setImports(remainingImports);
     return remainingImports.length < imports.length;
-  }
-
-  countUnstoredPhotos(): number {
-    return this.store
-      .getState()
-      .imports.filter(({ state }) => state !== "stored").length;
   }
 
   private startImports(entries: Omit<PhotoImport, "state">[]): void {
@@ -146,11 +139,11 @@ export class PhotoImportQueue {
       }));
     try {
       if (unstoredImports.length === 0)
-        await drafts.deleteDraft(UNSTORED_IMPORTS_DRAFT_KEY);
-      else await drafts.saveDraft(UNSTORED_IMPORTS_DRAFT_KEY, unstoredImports);
+        await drafts.deleteDraft(PHOTO_IMPORTS_DRAFT_KEY);
+      else await drafts.saveDraft(PHOTO_IMPORTS_DRAFT_KEY, unstoredImports);
     } catch (error) {
       // The imports continue, and each reports its own failure.
-      console.warn(`Cannot save draft ${UNSTORED_IMPORTS_DRAFT_KEY}`, error);
+      console.warn(`Cannot save draft ${PHOTO_IMPORTS_DRAFT_KEY}`, error);
     }
   }
 }

@@ -4,7 +4,11 @@ import type { StoreApi } from "zustand";
 import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import type { Unsubscribe } from "@/lib/device/adapters";
 import type { DraftStore, OfflineState } from "@/lib/store/types";
-import type { SyncEvent } from "@/lib/sync/types";
+import type {
+  DiscardResult,
+  ResultFormatter,
+  SyncEvent,
+} from "@/lib/sync/types";
 
 /** Everything that belongs to the signed-in user. */
 export interface UserSession {
@@ -14,8 +18,14 @@ export interface UserSession {
   store: StoreApi<OfflineState>;
   drafts: DraftStore;
 
-  /** Resolves once the operations are stored, and rejects if they could not be. */
-  enqueueOperations(inputs: OperationInput[]): Promise<void>;
+  /**
+   * Resolves once the operations are stored, and rejects if they could not be. With
+   * `formatResult`, `save_result` events then report what the server made of them.
+   */
+  enqueueOperations(
+    inputs: OperationInput[],
+    formatResult?: ResultFormatter,
+  ): Promise<void>;
   /**
    * Stores the resized file, queues its record and upload, and returns its id.
    * A repeat with the same `photoId` adds nothing.
@@ -26,10 +36,11 @@ export interface UserSession {
     photoId?: string,
   ): Promise<string>;
   retryOperation(operationId: string): Promise<void>;
-  discardOperation(operationId: string): Promise<void>;
+  discardOperation(operationId: string): Promise<DiscardResult>;
   discardUnreadableOperation(storageKey: string): Promise<void>;
   retryPhotoUpload(photoId: string): void;
-  discardPhotoUpload(photoId: string): Promise<void>;
+  discardPhotoUpload(photoId: string): Promise<DiscardResult>;
+  dismissConflicts(operationIds: string[]): Promise<void>;
 
   /** Ends any backoff, and resolves after one push and pull, successful or not. */
   syncNow(): Promise<void>;

@@ -34,11 +34,11 @@ export function startUserSession({
   const engine = startSyncEngine({ adapters, database, api, token, signal });
   const { confirmed, queue } = database;
 
-  async function syncAfter<Result>(
+  async function pushAfter<Result>(
     localWrite: Promise<Result>,
   ): Promise<Result> {
     const result = await localWrite;
-    engine.requestSync();
+    engine.requestPush();
     return result;
   }
 
@@ -58,21 +58,29 @@ export function startUserSession({
     store: database.store,
     drafts: database.drafts,
 
-    enqueueOperations: (inputs) =>
-      syncAfter(commands.enqueueOperations(inputs)),
+    enqueueOperations: async (inputs, formatResult) => {
+      const saved = await commands.enqueueOperations(inputs);
+      if (formatResult) engine.trackSave(saved, formatResult);
+      engine.requestPush();
+    },
     addPhoto: (sourceUri, payload, photoId = adapters.generateId()) =>
-      syncAfter(commands.addPhoto(sourceUri, payload, photoId)),
+      pushAfter(commands.addPhoto(sourceUri, payload, photoId)),
     retryOperation: async (operationId) => {
       await commands.retryOperation(operationId);
       void engine.syncNow();
     },
     discardOperation: (operationId) =>
-      syncAfter(commands.discardOperation(operationId)),
+      pushAfter(commands.discardOperation(operationId)),
     discardUnreadableOperation: (storageKey) =>
       database.updateQueue(() => queue.removeUnreadableKey(storageKey)),
     retryPhotoUpload: engine.retryPhotoUpload,
     discardPhotoUpload: (photoId) =>
-      syncAfter(commands.discardPhotoUpload(photoId)),
+      pushAfter(commands.discardPhotoUpload(photoId)),
+    dismissConflicts: (operationIds) => {
+      for (const id of operationIds) confirmed.conflicts.removeRecord(id);
+      database.publishState();
+      return confirmed.saveChanges();
+    },
 
     syncNow: engine.syncNow,
     storeNewerAssignment: async (assignment) => {
@@ -87,9 +95,10 @@ export function startUserSession({
       confirmed.assignments.upsertRecord(assignment);
       await publishAndSaveAssignment(assignment.id);
     },
-    markAssignmentNotFound: (assignmentId) => {
+    markAssignmentNotFound: async (assignmentId) => {
       confirmed.notFoundAssignments.replaceRecord({ id: assignmentId });
-      return syncAfter(publishAndSaveAssignment(assignmentId));
+      await publishAndSaveAssignment(assignmentId);
+      engine.requestPull();
     },
     subscribeToSyncEvents: engine.subscribeToSyncEvents,
   };

@@ -20,9 +20,10 @@ import {
   normalizeUser,
 } from "@/lib/store/recordNormalization";
 import { RecordTable, type SyncedRecord } from "@/lib/store/recordTable";
+import type { OperationConflict } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
 
-type ChangeSet = Omit<Schemas["PushResponse"], "results">;
+export type ChangeSet = Omit<Schemas["PushResponse"], "results">;
 
 /** What the server has confirmed, and the pull cursor that it corresponds to. */
 export class ConfirmedRecords {
@@ -36,8 +37,11 @@ export class ConfirmedRecords {
    * not removed, because a pull in flight may be older or newer than that answer.
    */
   readonly notFoundAssignments: RecordTable<SyncedRecord>;
+  readonly conflicts: RecordTable<OperationConflict>;
 
   private readonly tables;
+  /** `tables`, then those that no pull fills. */
+  private readonly storedTables;
   private readonly saveMutex = new Mutex();
   private currentCursor = 0;
   private savedCursor = 0;
@@ -63,12 +67,18 @@ export class ConfirmedRecords {
       storage,
       "not_found_assignments",
     );
+    this.conflicts = new RecordTable(storage, "conflicts");
     this.tables = [
       this.hold_alerts,
       this.assignments,
       this.run_lists,
       this.users,
       this.companies,
+    ];
+    this.storedTables = [
+      ...this.tables,
+      this.conflicts,
+      this.notFoundAssignments,
     ];
   }
 
@@ -85,11 +95,7 @@ export class ConfirmedRecords {
   }
 
   async loadRecords(storedCursor: number | null): Promise<void> {
-    await Promise.all(
-      [...this.tables, this.notFoundAssignments].map((table) =>
-        table.loadRecords(),
-      ),
-    );
+    await Promise.all(this.storedTables.map((table) => table.loadRecords()));
     this.currentCursor = this.savedCursor = storedCursor ?? 0;
     if (storedCursor === null || this.hasStaleRecords)
       await this.startFullSync();
@@ -186,7 +192,7 @@ export class ConfirmedRecords {
     return this.saveMutex.runExclusive(async () => {
       const cursor = this.hasStaleRecords ? 0 : this.currentCursor;
       // An assignment is removed from storage before the 404 that hides it.
-      const changedTables = [...this.tables, this.notFoundAssignments].filter(
+      const changedTables = this.storedTables.filter(
         (table) => table.hasUnsavedChanges,
       );
       for (const table of changedTables) await table.saveChanges();

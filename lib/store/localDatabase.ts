@@ -98,7 +98,10 @@ export async function openLocalDatabase(
     nextRetryAtMs: null,
     unreadableOperationKeys: queue.unreadableKeys,
     photoUploads: uploadQueue.uploads,
+    conflicts: new Map(),
+    ...drafts.summaryStore.getState(),
     connectionState: "connecting",
+    pullFailureCode: null,
     hasCompletedFirstSync: lastSyncedAtMs !== null,
     lastSyncedAtMs,
     serverClockOffsetMs:
@@ -128,6 +131,7 @@ export async function openLocalDatabase(
     if (!shallow(store.getState(), nextState)) store.setState(nextState);
   }
   publishState();
+  drafts.summaryStore.subscribe((summary) => store.setState(summary));
 
   const queueMutex = new Mutex();
   return {

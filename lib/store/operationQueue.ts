@@ -26,7 +26,12 @@ export function isQueuedOperation(value: unknown): value is QueuedOperation {
   );
 }
 
-/** The operations in replay order. An async method takes effect once it has saved. */
+/**
+ * The operations in replay order. An async method takes effect once it has saved.
+ *
+ * `is_unsent` is stored as a marker key of its own, because a key can be removed even when
+ * storage is full. An operation without a marker counts as possibly sent.
+ */
 export class OperationQueue {
   operations: readonly QueuedOperation[] = [];
   unreadableKeys: readonly string[] = [];
@@ -42,8 +47,14 @@ export class OperationQueue {
       ...this.storage.listOtherFormatKeys("operations"),
       ...this.storage.listOtherFormatKeys("uploads"),
     ];
+    const markers = await this.storage.loadEntries("unsent_markers");
+    const unsentIds = new Set(markers.map(({ id }) => id));
     for (const { key, value } of await this.storage.loadEntries("operations")) {
-      if (isQueuedOperation(value)) operations.push(value);
+      if (isQueuedOperation(value))
+        operations.push({
+          ...value,
+          is_unsent: unsentIds.has(value.operation.id),
+        });
       else unreadableKeys.push(key);
     }
     operations.sort((first, second) => first.sequence - second.sequence);
@@ -68,6 +79,7 @@ export class OperationQueue {
     const appended = entries.map((entry) => ({
       ...entry,
       sequence: ++this.lastSequence,
+      is_unsent: true,
     }));
     try {
       await this.saveOperations(appended);
@@ -79,8 +91,36 @@ export class OperationQueue {
       );
       throw error;
     }
+    await this.storage
+      .saveEntries(
+        "unsent_markers",
+        appended.map(({ operation }) => [operation.id, true]),
+      )
+      .catch((error: unknown) =>
+        console.warn(
+          `Cannot mark ${appended.length} operations as unsent`,
+          error,
+        ),
+      );
     this.setOperations([...this.operations, ...appended], appended);
     return appended;
+  }
+
+  /** Call before a request leaves. Returns the operations of `batch` that are still pending. */
+  async markAsSent(batch: QueuedOperation[]): Promise<SyncOperation[]> {
+    const batchIds = new Set(batch.map(({ operation }) => operation.id));
+    const pending = this.getPendingOperations().filter(({ operation }) =>
+      batchIds.has(operation.id),
+    );
+    const unsent = pending.filter(({ is_unsent }) => is_unsent);
+    // A phone whose storage has failed must still send its holds.
+    await this.removeUnsentMarkers(unsent).catch((error: unknown) =>
+      console.warn(`Cannot mark ${unsent.length} operations as sent`, error),
+    );
+    this.replaceInMemory(
+      unsent.map((queued) => ({ ...queued, is_unsent: false })),
+    );
+    return pending.map(({ operation }) => operation);
   }
 
   /** Replaces the operations that have the same `sequence`. */
@@ -102,6 +142,9 @@ export class OperationQueue {
   }
 
   async removeOperations(removed: QueuedOperation[]): Promise<void> {
+    await this.removeUnsentMarkers(
+      removed.filter(({ is_unsent }) => is_unsent),
+    );
     await this.storage.removeEntries("operations", removed.map(getStorageId));
     this.removeFromMemory(removed);
   }
@@ -156,7 +199,17 @@ export class OperationQueue {
   private saveOperations(operations: QueuedOperation[]): Promise<void> {
     return this.storage.saveEntries(
       "operations",
-      operations.map((queued) => [getStorageId(queued), queued]),
+      operations.map(({ is_unsent, ...stored }) => [
+        getStorageId(stored),
+        stored,
+      ]),
+    );
+  }
+
+  private removeUnsentMarkers(operations: QueuedOperation[]): Promise<void> {
+    return this.storage.removeEntries(
+      "unsent_markers",
+      operations.map(({ operation }) => operation.id),
     );
   }
 

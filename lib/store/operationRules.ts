@@ -1,7 +1,11 @@
 /** How operations relate to aggregates and to each other. */
 import isEqual from "fast-deep-equal";
 
-import type { OperationInput, Schemas } from "@/lib/api/types";
+import type {
+  AssignmentStatus,
+  OperationInput,
+  Schemas,
+} from "@/lib/api/types";
 import type { QueuedOperation } from "@/lib/store/types";
 
 export type AggregateTable = Schemas["TombstoneRecord"]["table"];
@@ -25,6 +29,60 @@ export function isPhotoCreation({ table, op }: OperationInput): boolean {
 
 export function isPhotoDeletion({ table, op }: OperationInput): boolean {
   return table === "photos" && op === "delete";
+}
+
+function getRequestedStatus(
+  operation: OperationInput,
+): AssignmentStatus | undefined {
+  return operation.table === "assignments" && operation.op === "update"
+    ? operation.payload.status
+    : undefined;
+}
+
+export function isHoldRelease(operation: OperationInput): boolean {
+  return getRequestedStatus(operation) === "Open";
+}
+
+/** A hold, close or deletion: until it arrives, the agent may take the wrong vehicle. */
+export function isWithdrawal(operation: OperationInput): boolean {
+  const status = getRequestedStatus(operation);
+  return (
+    status === "OnHold" ||
+    status === "Closed" ||
+    (operation.table === "assignments" && operation.op === "delete")
+  );
+}
+
+/** Whether the operation is sent ahead of the queue. */
+export function isUrgent(operation: OperationInput): boolean {
+  return (
+    isWithdrawal(operation) ||
+    operation.table === "tow_events" ||
+    operation.table === "hold_alerts"
+  );
+}
+
+/** Whether the result of `queued` is unknown. A 500 may follow the server's commit. */
+export function isPossiblyApplied({
+  state,
+  is_unsent,
+  last_error,
+}: QueuedOperation): boolean {
+  return state === "pending"
+    ? !is_unsent
+    : last_error?.code === "internal_error";
+}
+
+/**
+ * A request with an assignment's change may still be on its way. The change must stay
+ * queued, so that the request of a later hold repeats it first.
+ */
+export function canDiscardOperation(queued: QueuedOperation): boolean {
+  return (
+    queued.operation.table !== "assignments" ||
+    queued.state === "rejected" ||
+    !isPossiblyApplied(queued)
+  );
 }
 
 /** Whether `input` only repeats the create that was last queued for its record. */
@@ -60,6 +118,18 @@ function isReleaseOfRecovery(
   );
 }
 
+function isReplacedBy(earlier: OperationInput, later: OperationInput): boolean {
+  if (later.record_id !== earlier.record_id) return false;
+  if (earlier.table === "assignments")
+    return earlier.op === "create"
+      ? later.op === "create"
+      : isHoldRelease(earlier) && getRequestedStatus(later) === "OnHold";
+  return (
+    isReplaceableWrite(earlier) ||
+    (earlier.table === "run_lists" && later.op === "delete")
+  );
+}
+
 /** Whether sending `queued` again would repeat, overwrite or contradict one of `candidates`. */
 export function isSuperseded(
   queued: QueuedOperation,
@@ -70,13 +140,7 @@ export function isSuperseded(
     (candidate) =>
       candidate.sequence > queued.sequence &&
       (isReleaseOfRecovery(candidate.operation, operation) ||
-        (candidate.operation.record_id === operation.record_id &&
-          (isReplaceableWrite(operation) ||
-            (operation.table === "run_lists" &&
-              candidate.operation.op === "delete") ||
-            (operation.table === "assignments" &&
-              operation.op === "create" &&
-              candidate.operation.op === "create")))),
+        isReplacedBy(operation, candidate.operation)),
   );
 }
 

@@ -16,7 +16,13 @@ import type { OfflineState, QueuedOperation } from "@/lib/store/types";
 
 type RecordViews = Pick<
   OfflineState,
-  "user" | "company" | "users" | "assignments" | "runLists" | "holdAlerts"
+  | "user"
+  | "company"
+  | "users"
+  | "assignments"
+  | "runLists"
+  | "holdAlerts"
+  | "conflicts"
 >;
 
 /** Returns `views` itself unless the content of a record differs. */
@@ -188,6 +194,11 @@ export function computeRecordViews(
         id,
         applyHoldAlertOperation,
       ),
+    ),
+    conflicts: updateViews(
+      previous.conflicts,
+      confirmed.conflicts.takeChangedIds(),
+      (id) => confirmed.conflicts.records.get(id),
     ),
   };
 }

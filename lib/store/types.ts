@@ -28,9 +28,17 @@ export interface OfflineState {
   unreadableOperationKeys: readonly string[];
   /** Excludes the photos whose deletion is pending. */
   photoUploads: ReadonlyMap<string, PhotoUpload>;
+  /** The conflicts that the user has not dismissed, by operation id. */
+  conflicts: ReadonlyMap<string, OperationConflict>;
+  /** The keys of the drafts that hold a form's input. */
+  formDraftKeys: readonly string[];
+  /** Photos that were taken or picked, and are not queued yet. */
+  unstoredPhotoCount: number;
 
   /** Decided by whether the last pull succeeded, not by NetInfo. */
   connectionState: "connecting" | "online" | "offline";
+  /** Why the latest failed pull failed. Read it only while offline. */
+  pullFailureCode: RequestFailure["code"] | null;
   hasCompletedFirstSync: boolean;
   lastSyncedAtMs: number | null;
   /** Server time minus device time. */
@@ -49,6 +57,13 @@ export interface QueuedOperation {
   last_error: RequestFailure | null;
   /** Set on a photo's record, so that one write queues both it and its upload. */
   has_photo_file?: boolean;
+  /** True only if no request has carried the operation. Otherwise the server may have it. */
+  is_unsent?: boolean;
+}
+
+/** An operation that the server answered with `conflict`. `id` is the operation's. */
+export interface OperationConflict extends QueuedOperation {
+  id: string;
 }
 
 /** A photo whose file is still only on this phone. */
@@ -80,7 +95,7 @@ export interface StoredOperation {
   table: string;
   op: string;
   record_id: string;
-  version?: number;
+  version?: number | null;
   payload?: Record<string, unknown>;
 }
 

@@ -17,6 +17,8 @@ export type Collection =
   | "users"
   | "companies"
   | "not_found_assignments"
+  | "conflicts"
+  | "unsent_markers"
   | "migrations"
   | "metadata";
 

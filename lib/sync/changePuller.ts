@@ -4,10 +4,12 @@ import {
   CLOCK_OFFSET_TOLERANCE_MS,
   RETENTION_CHECK_INTERVAL_MS,
 } from "@/constants/sync";
+import { getRequestFailure } from "@/lib/api/requestFailure";
 import { fetchChanges, InvalidSyncResponseError } from "@/lib/api/syncRequests";
-import type { Schemas } from "@/lib/api/types";
+import type { RequestFailure, Schemas } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { countUnsentItems } from "@/lib/sync/queueCounts";
+import type { ResponseGuard } from "@/lib/sync/responseGuard";
 
 export type PullResult = "complete" | "has_more" | "failed";
 
@@ -20,6 +22,7 @@ export class ChangePuller {
     private readonly database: LocalDatabase,
     private readonly api: AxiosInstance,
     private readonly signal: AbortSignal,
+    private readonly responseGuard: ResponseGuard,
   ) {}
 
   pullPage(): Promise<PullResult> {
@@ -30,7 +33,11 @@ export class ChangePuller {
       device_id: this.database.deviceId,
       unsent_count: countUnsentItems(this.database.store.getState()),
     };
-    return fetchChanges(this.api, cursor, deviceReport).then(
+    const request = this.responseGuard.sendRequest(
+      () => fetchChanges(this.api, cursor, deviceReport),
+      { isFullSync: cursor === 0 },
+    );
+    return request.then(
       (page) =>
         page.requires_full_sync
           ? this.restartFullSync()
@@ -38,14 +45,17 @@ export class ChangePuller {
       async (error: unknown) => {
         if (error instanceof InvalidSyncResponseError)
           await this.database.storeHoldAlerts(error.holdAlerts);
-        return this.reportOffline();
+        return this.reportOffline(getRequestFailure(error).code);
       },
     );
   }
 
-  private reportOffline(): PullResult {
+  private reportOffline(pullFailureCode: RequestFailure["code"]): PullResult {
     if (!this.signal.aborted)
-      this.database.publishState({ connectionState: "offline" });
+      this.database.publishState({
+        connectionState: "offline",
+        pullFailureCode,
+      });
     return "failed";
   }
 
@@ -56,7 +66,7 @@ export class ChangePuller {
         console.warn("Cannot remove the stored cursor", error),
       );
     // A server that rejects its own cursors must not be polled in a tight loop.
-    if (this.hasRestartedFullSync) return this.reportOffline();
+    if (this.hasRestartedFullSync) return this.reportOffline("internal_error");
     this.hasRestartedFullSync = true;
     return "has_more";
   }

@@ -1,23 +1,11 @@
-import type { AxiosInstance } from "axios";
-
 import { MAX_OPERATIONS_PER_BATCH } from "@/constants/limits";
 import { MAX_INTERNAL_ERROR_COUNT } from "@/constants/sync";
-import {
-  getRequestFailure,
-  isTransientFailure,
-} from "@/lib/api/requestFailure";
-import {
-  InvalidSyncResponseError,
-  postOperations,
-} from "@/lib/api/syncRequests";
-import type { RequestFailure, SyncOperation } from "@/lib/api/types";
+import { isTransientFailure } from "@/lib/api/requestFailure";
+import type { RequestFailure } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
+import type { QueuedOperation } from "@/lib/store/types";
 import { getRemainingDelayMs, getRetryDelayMs } from "@/lib/sync/backoff";
-import {
-  storeOperationResults,
-  type OperationResult,
-} from "@/lib/sync/operationResults";
-import type { SyncEvent } from "@/lib/sync/types";
+import type { BatchSender } from "@/lib/sync/batchSender";
 
 /** Sends the queue in order, and decides when to try again after a failure. */
 export class OperationPusher {
@@ -28,9 +16,8 @@ export class OperationPusher {
 
   constructor(
     private readonly database: LocalDatabase,
-    private readonly api: AxiosInstance,
+    private readonly sender: BatchSender,
     private readonly signal: AbortSignal,
-    private readonly emitEvent: (event: SyncEvent) => void,
   ) {}
 
   /** Zero when a push is due, and Infinity when nothing is pending. */
@@ -50,69 +37,59 @@ export class OperationPusher {
     this.database.publishState({ nextRetryAtMs: null });
   }
 
-  /** Sends at most one full batch, so that a long queue never delays a pull. */
+  /** Sends at most one full batch. */
   async pushOperations(): Promise<void> {
-    // The user may have discarded the operations that were failing.
+    // The operations that were failing may have been discarded, or sent as urgent.
     if (this.getDelayMs() === Infinity && this.batchSize === 1) {
       this.resetFailures();
     }
+    if (this.getDelayMs() === 0) await this.probeConnection();
     if (this.getDelayMs() === 0 && this.batchSize === 1) await this.pushBatch();
     if (this.getDelayMs() === 0) await this.pushBatch();
   }
 
-  private async pushBatch(): Promise<void> {
-    const operations = this.database.queue
-      .getPendingOperations()
-      .slice(0, this.batchSize)
-      .map(({ operation }) => operation);
-    await postOperations(this.api, {
-      device_id: this.database.deviceId,
-      operations,
-    }).then(
-      (response) => {
-        this.database.confirmed.applyChangeSet(response);
-        return this.handleResults(response.results);
-      },
-      async (error: unknown) => {
-        if (error instanceof InvalidSyncResponseError)
-          await this.database.storeHoldAlerts(error.holdAlerts);
-        await this.handleFailure(operations, getRequestFailure(error));
-      },
-    );
+  private getNextBatch(): QueuedOperation[] {
+    return this.database.queue.getPendingOperations().slice(0, this.batchSize);
   }
 
-  private async handleResults(results: OperationResult[]): Promise<void> {
-    const events = await this.database.updateQueue(() =>
-      storeOperationResults(this.database, results),
-    );
-    this.resetFailures();
-    events.forEach((event) => this.emitEvent(event));
+  /**
+   * A failed request may have arrived. Unless the phone is online, an empty push therefore
+   * goes first, so that work saved without signal stays known to be unsent.
+   */
+  private async probeConnection(): Promise<void> {
+    const batch = this.getNextBatch();
+    if (this.isOnline || !batch.some(({ is_unsent }) => is_unsent)) return;
+    const failure = await this.sender.sendBatch([]);
+    if (failure && !this.signal.aborted) this.startBackoff(batch, failure);
+  }
+
+  private async pushBatch(): Promise<void> {
+    const batch = this.getNextBatch();
+    const failure = await this.sender.sendBatch(batch);
+    if (!failure) this.resetFailures();
+    else if (!this.signal.aborted) await this.handleFailure(batch, failure);
   }
 
   private async handleFailure(
-    operations: SyncOperation[],
+    batch: QueuedOperation[],
     failure: RequestFailure,
   ): Promise<void> {
-    if (this.signal.aborted) return;
     this.batchSize = 1;
-    const soleOperation = operations.length === 1 ? operations[0] : undefined;
-    if (
-      soleOperation &&
-      this.recordSoleFailure(soleOperation.id, failure) === "permanent"
-    ) {
-      await this.handleResults([
-        { id: soleOperation.id, result: "rejected", error: failure },
+    const soleId = batch.length === 1 ? batch[0]?.operation.id : undefined;
+    if (soleId && this.recordSoleFailure(soleId, failure) === "permanent") {
+      await this.sender.storeResults([
+        { id: soleId, result: "rejected", error: failure },
       ]);
+      this.resetFailures();
       return;
     }
     // A rejected batch does not identify the invalid operation, so each is sent alone
     // without a backoff.
-    if (!isTransientFailure(failure)) return;
-    this.database.queue.recordFailedAttempt(
-      new Set(operations.map(({ id }) => id)),
-      failure,
-    );
-    this.startBackoff();
+    if (isTransientFailure(failure)) this.startBackoff(batch, failure);
+  }
+
+  private get isOnline(): boolean {
+    return this.database.store.getState().connectionState === "online";
   }
 
   /** A 500 counts against an operation only while pulls show that the server works. */
@@ -121,15 +98,20 @@ export class OperationPusher {
     failure: RequestFailure,
   ): "permanent" | "transient" {
     if (!isTransientFailure(failure)) return "permanent";
-    const isOnline =
-      this.database.store.getState().connectionState === "online";
-    if (failure.code !== "internal_error" || !isOnline) return "transient";
+    if (failure.code !== "internal_error" || !this.isOnline) return "transient";
     const errorCount = (this.internalErrorCounts.get(operationId) ?? 0) + 1;
     this.internalErrorCounts.set(operationId, errorCount);
     return errorCount < MAX_INTERNAL_ERROR_COUNT ? "transient" : "permanent";
   }
 
-  private startBackoff(): void {
+  private startBackoff(
+    batch: QueuedOperation[],
+    failure: RequestFailure,
+  ): void {
+    this.database.queue.recordFailedAttempt(
+      new Set(batch.map(({ operation }) => operation.id)),
+      failure,
+    );
     this.batchSize = 1;
     this.failureCount += 1;
     this.database.publishState({

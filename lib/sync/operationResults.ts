@@ -3,6 +3,7 @@ import type { LocalDatabase } from "@/lib/store/localDatabase";
 import {
   isEvidenceDeleted,
   isPhotoDeletion,
+  isPossiblyApplied,
   isSuperseded,
 } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
@@ -21,11 +22,12 @@ export async function storeOperationResults(
   const completed: QueuedOperation[] = [];
   const rejected: QueuedOperation[] = [];
   for (const { id, result, error } of results) {
-    // The user may have discarded the operation while it was in flight.
+    // The operation may have been discarded, or answered by an overlapping push.
     const queued = queue.findOperation(id);
     if (!queued) continue;
     // An unknown result does not prove that the server has the operation, so it is kept.
     if (result !== "ok" && result !== "conflict") {
+      if (queued.state === "rejected" && !isPossiblyApplied(queued)) continue;
       const queuedOperation: QueuedOperation = {
         ...queued,
         state: "rejected",
@@ -40,8 +42,10 @@ export async function storeOperationResults(
       events.push({ type: "rejection", queuedOperation });
     } else {
       completed.push(queued);
-      if (result === "conflict")
+      if (result === "conflict") {
+        confirmed.conflicts.replaceRecord({ ...queued, id });
         events.push({ type: "conflict", queuedOperation: queued });
+      }
     }
   }
   const superseded = [...queue.operations, ...rejected].filter(

@@ -3,13 +3,17 @@ import type { OperationInput, Schemas } from "@/lib/api/types";
 import { canDeletePhoto } from "@/lib/rules/statusRules";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import {
+  canDiscardOperation,
   getAggregateId,
   isPhotoCreation,
+  isPossiblyApplied,
   isRepeatedCreation,
   isSuperseded,
 } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
 import { removeDanglingReferences } from "@/lib/sync/danglingReferences";
+import { isUploadRejected } from "@/lib/sync/queueCounts";
+import type { DiscardResult } from "@/lib/sync/types";
 
 export class QueueCommands {
   constructor(
@@ -17,7 +21,7 @@ export class QueueCommands {
     private readonly generateId: () => string,
   ) {}
 
-  enqueueOperations(inputs: OperationInput[]): Promise<void> {
+  enqueueOperations(inputs: OperationInput[]): Promise<QueuedOperation[]> {
     // The copy is what storage will hold, and the caller can no longer mutate it.
     const copiedInputs: OperationInput[] = JSON.parse(JSON.stringify(inputs));
     return this.database.updateQueue(() => this.appendOperations(copiedInputs));
@@ -84,23 +88,27 @@ export class QueueCommands {
     });
   }
 
-  discardOperation(operationId: string): Promise<void> {
+  /** The queue mutex keeps a push from taking the operation meanwhile. */
+  discardOperation(operationId: string): Promise<DiscardResult> {
     const { queue, updateQueue } = this.database;
     return updateQueue(async () => {
       const target = queue.findOperation(operationId);
-      if (!target) return;
+      if (!target || !canDiscardOperation(target)) return "not_discarded";
       const { operation } = target;
       if (isPhotoCreation(operation))
         await this.discardPhoto(operation.record_id, getAggregateId(operation));
       else await queue.removeOperations([target]);
+      return isPossiblyApplied(target) ? "possibly_applied" : "discarded";
     });
   }
 
-  discardPhotoUpload(photoId: string): Promise<void> {
+  discardPhotoUpload(photoId: string): Promise<DiscardResult> {
     const { store, updateQueue } = this.database;
     return updateQueue(async () => {
       const upload = store.getState().photoUploads.get(photoId);
-      if (upload) await this.discardPhoto(photoId, upload.assignment_id);
+      if (!upload) return "not_discarded";
+      await this.discardPhoto(photoId, upload.assignment_id);
+      return isUploadRejected(upload) ? "discarded" : "possibly_applied";
     });
   }
 
@@ -145,7 +153,7 @@ export class QueueCommands {
   private async appendOperations(
     inputs: OperationInput[],
     attributes: Pick<QueuedOperation, "has_photo_file"> = {},
-  ): Promise<void> {
+  ): Promise<QueuedOperation[]> {
     const { queue, uploadQueue } = this.database;
     const lastPendingByRecordId = new Map(
       queue
@@ -173,6 +181,7 @@ export class QueueCommands {
         })),
     );
     uploadQueue.addUploads(appended);
+    return appended;
   }
 
   private getSubjectLabel(input: OperationInput): string {

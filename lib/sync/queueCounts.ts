@@ -1,10 +1,7 @@
-import type {
-  OfflineState,
-  PhotoUpload,
-  QueuedOperation,
-} from "@/lib/store/types";
+import { isPhotoCreation } from "@/lib/store/operationRules";
+import type { OfflineState, PhotoUpload } from "@/lib/store/types";
 
-type QueueState = Pick<
+export type QueueState = Pick<
   OfflineState,
   "queuedOperations" | "photoUploads" | "unreadableOperationKeys"
 >;
@@ -14,37 +11,47 @@ export function isUploadRejected(upload: PhotoUpload): boolean {
   return upload.upload_state === "failed" && upload.next_retry_at_ms === null;
 }
 
-/** A photo's operations and its file share one id, and so count as one item. */
-function countItems(
-  operations: readonly QueuedOperation[],
-  uploads: PhotoUpload[],
-): number {
-  return new Set([
-    ...operations.map(({ operation }) =>
-      operation.table === "photos" ? operation.record_id : operation.id,
-    ),
-    ...uploads.map(({ photo_id }) => photo_id),
-  ]).size;
+/** The uploads that are items of their own. While its record is queued, a photo is one item. */
+export function listSeparateUploads({
+  queuedOperations,
+  photoUploads,
+}: QueueState): PhotoUpload[] {
+  const queuedPhotoIds = new Set(
+    queuedOperations
+      .filter(({ operation }) => isPhotoCreation(operation))
+      .map(({ operation }) => operation.record_id),
+  );
+  return [...photoUploads.values()].filter(
+    ({ photo_id }) => !queuedPhotoIds.has(photo_id),
+  );
 }
 
-/** Everything that a sign-out would lose. */
-export function countUnsentItems(state: QueueState): number {
+/** Items that will be sent automatically. */
+export function countPendingItems(state: QueueState): number {
   return (
-    countItems(state.queuedOperations, [...state.photoUploads.values()]) +
-    state.unreadableOperationKeys.length
+    state.queuedOperations.filter((queued) => queued.state === "pending")
+      .length +
+    listSeparateUploads(state).filter((upload) => !isUploadRejected(upload))
+      .length
   );
 }
 
 /** Items that need a user action: rejected by the server, or unreadable. */
 export function countRejectedItems(state: QueueState): number {
-  const operations = state.queuedOperations.filter(
-    (queued) => queued.state === "rejected",
+  return (
+    state.queuedOperations.filter((queued) => queued.state === "rejected")
+      .length +
+    listSeparateUploads(state).filter(isUploadRejected).length +
+    state.unreadableOperationKeys.length
   );
-  const uploads = [...state.photoUploads.values()].filter(isUploadRejected);
-  return countItems(operations, uploads) + state.unreadableOperationKeys.length;
 }
 
-/** Items that will be sent automatically. */
-export function countPendingItems(state: QueueState): number {
-  return countUnsentItems(state) - countRejectedItems(state);
+/** Everything that a sign-out would erase: operations, photos and drafts. */
+export function countUnsentItems(state: OfflineState): number {
+  return (
+    countPendingItems(state) +
+    countRejectedItems(state) +
+    state.unstoredPhotoCount +
+    state.formDraftKeys.length
+  );
 }

@@ -3,11 +3,15 @@ import type { AxiosInstance } from "axios";
 import { PULL_INTERVAL_MS } from "@/constants/sync";
 import type { SyncAdapters, Unsubscribe } from "@/lib/device/adapters";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { BatchSender } from "@/lib/sync/batchSender";
 import { ChangePuller, type PullResult } from "@/lib/sync/changePuller";
 import { OperationPusher } from "@/lib/sync/operationPusher";
 import { PhotoUploader } from "@/lib/sync/photoUploader";
+import { ResponseGuard } from "@/lib/sync/responseGuard";
+import { SaveTracker } from "@/lib/sync/saveTracker";
 import { createTaskLoop } from "@/lib/sync/taskLoop";
 import type { SyncEvent } from "@/lib/sync/types";
+import { UrgentPusher } from "@/lib/sync/urgentPusher";
 
 interface SyncEngineOptions {
   adapters: SyncAdapters;
@@ -19,14 +23,16 @@ interface SyncEngineOptions {
 }
 
 interface SyncEngine {
-  /** Starts a push and pull soon. The queue's backoff still applies. */
-  requestSync(): void;
+  /** Starts a push soon. The queue's backoff still applies, except to urgent operations. */
+  requestPush(): void;
+  requestPull(): void;
+  trackSave: SaveTracker["trackSave"];
   syncNow(): Promise<void>;
   retryPhotoUpload(photoId: string): void;
   subscribeToSyncEvents(listener: (event: SyncEvent) => void): Unsubscribe;
 }
 
-/** Runs two loops: one pushes and then pulls, the other uploads photo files. */
+/** Runs pulls, urgent pushes, the queue's pushes and photo uploads, each in its own loop. */
 export function startSyncEngine({
   adapters,
   database,
@@ -38,8 +44,18 @@ export function startSyncEngine({
   const emitEvent = (event: SyncEvent): void => {
     if (!signal.aborted) eventListeners.forEach((listener) => listener(event));
   };
-  const pusher = new OperationPusher(database, api, signal, emitEvent);
-  const puller = new ChangePuller(database, api, signal);
+  const responseGuard = new ResponseGuard(database);
+  const saveTracker = new SaveTracker(database, signal, emitEvent);
+  const sender = new BatchSender(
+    database,
+    api,
+    responseGuard,
+    saveTracker,
+    emitEvent,
+  );
+  const pusher = new OperationPusher(database, sender, signal);
+  const urgentPusher = new UrgentPusher(database.queue, sender, requestRetry);
+  const puller = new ChangePuller(database, api, signal, responseGuard);
   const uploader = new PhotoUploader(
     database,
     api,
@@ -55,43 +71,70 @@ export function startSyncEngine({
     runTask: () => uploader.uploadNextPhoto(),
     getDelayMs: () => uploader.getDelayMs(),
   });
-  const syncLoop = createTaskLoop({
+  const pullLoop = createTaskLoop({
     signal,
-    runTask: runSyncCycle,
-    getDelayMs: () =>
-      Math.min(pusher.getDelayMs(), isForeground ? PULL_INTERVAL_MS : Infinity),
+    runTask: pullChanges,
+    getDelayMs: () => (isForeground ? PULL_INTERVAL_MS : Infinity),
+  });
+  const urgentPushLoop = createTaskLoop({
+    signal,
+    runTask: async () => urgentPusher.startPush(),
+    getDelayMs: () => urgentPusher.getDelayMs(),
+  });
+  const pushLoop = createTaskLoop({
+    signal,
+    runTask: pushQueue,
+    getDelayMs: () => pusher.getDelayMs(),
   });
 
-  function endBackoff(): void {
-    pusher.endBackoff();
-    uploader.endBackoff();
-  }
-
-  async function runSyncCycle(): Promise<void> {
-    // Ending the backoff here also ends one that the previous cycle has just started.
-    if (isRetryRequested) endBackoff();
-    isRetryRequested = false;
-    await pusher.pushOperations();
-
-    // A long pull yields between pages to an operation that is due.
+  async function pullChanges(): Promise<void> {
     let pullResult: PullResult;
     do {
       const wasOffline =
         database.store.getState().connectionState === "offline";
       pullResult = await puller.pullPage();
-      if (wasOffline && pullResult !== "failed") endBackoff();
-    } while (pullResult === "has_more" && pusher.getDelayMs() > 0);
-
+      if (wasOffline && pullResult !== "failed") void requestRetry();
+    } while (pullResult === "has_more");
     void uploadLoop.requestRun();
   }
 
+  async function pushQueue(): Promise<void> {
+    await urgentPusher.waitForOpenPushes();
+    // Ending the backoff here also ends one that the previous run has just started.
+    if (isRetryRequested) {
+      pusher.endBackoff();
+      uploader.endBackoff();
+    }
+    isRetryRequested = false;
+    const isPushDue = pusher.getDelayMs() === 0;
+    await pusher.pushOperations();
+    if (isPushDue) requestPull();
+    void uploadLoop.requestRun();
+  }
+
+  function requestPull(): void {
+    void pullLoop.requestRun();
+  }
+
+  function requestPush(): Promise<void> {
+    void urgentPushLoop.requestRun();
+    return pushLoop.requestRun();
+  }
+
+  /** Ends the backoff, and pushes. */
+  function requestRetry(): Promise<void> {
+    isRetryRequested = true;
+    return requestPush();
+  }
+
   function requestSync(): void {
-    void syncLoop.requestRun();
+    void requestPush();
+    requestPull();
   }
 
   const subscriptions = [
     adapters.subscribeToNetworkChanges(requestSync),
-    adapters.subscribeToLiveUpdates(token, requestSync),
+    adapters.subscribeToLiveUpdates(token, requestPull),
     adapters.subscribeToAppState((isNowForeground) => {
       isForeground = isNowForeground;
       if (isForeground) requestSync();
@@ -105,10 +148,13 @@ export function startSyncEngine({
   requestSync();
 
   return {
-    requestSync,
-    syncNow: () => {
-      isRetryRequested = true;
-      return syncLoop.requestRun();
+    requestPush,
+    requestPull,
+    trackSave: (saved, formatResult) =>
+      saveTracker.trackSave(saved, formatResult),
+    syncNow: async () => {
+      await requestRetry();
+      await pullLoop.requestRun();
     },
     retryPhotoUpload: (photoId) => {
       uploader.requeueUpload(photoId);

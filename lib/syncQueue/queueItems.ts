@@ -1,12 +1,12 @@
 /** Combines operations, photo uploads and unreadable keys into one list of queue items. */
 import type { RequestFailure } from "@/lib/api/types";
 import { getAggregateId, isPhotoCreation } from "@/lib/store/operationRules";
-import type {
-  OfflineState,
-  PhotoUpload,
-  QueuedOperation,
-} from "@/lib/store/types";
-import { isUploadRejected } from "@/lib/sync/queueCounts";
+import type { PhotoUpload, QueuedOperation } from "@/lib/store/types";
+import {
+  isUploadRejected,
+  listSeparateUploads,
+  type QueueState,
+} from "@/lib/sync/queueCounts";
 import { getOperationTitle } from "@/lib/syncQueue/operationLabels";
 
 export type QueueItemState =
@@ -95,26 +95,16 @@ function createUnreadableItem(storageKey: string): QueueItem {
   };
 }
 
-/** In sending order. A photo whose record is still queued is listed once, as that operation. */
-export function listQueueItems({
-  queuedOperations,
-  photoUploads,
-  unreadableOperationKeys,
-}: Pick<
-  OfflineState,
-  "queuedOperations" | "photoUploads" | "unreadableOperationKeys"
->): QueueItem[] {
-  const operationItems = queuedOperations.map((queued) =>
-    getCachedItem(queued, createOperationItem),
-  );
-  const queuedPhotoIds = new Set(operationItems.map(({ photoId }) => photoId));
-  const uploadItems = [...photoUploads.values()]
-    .filter(({ photo_id }) => !queuedPhotoIds.has(photo_id))
-    .map((upload) => getCachedItem(upload, createUploadItem));
+/** In queue order. */
+export function listQueueItems(state: QueueState): QueueItem[] {
   return [
-    ...unreadableOperationKeys.map(createUnreadableItem),
-    ...uploadItems,
-    ...operationItems,
+    ...state.unreadableOperationKeys.map(createUnreadableItem),
+    ...listSeparateUploads(state).map((upload) =>
+      getCachedItem(upload, createUploadItem),
+    ),
+    ...state.queuedOperations.map((queued) =>
+      getCachedItem(queued, createOperationItem),
+    ),
   ];
 }
 

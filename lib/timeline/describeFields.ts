@@ -66,6 +66,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     label: "Reason",
     formatValue: createEnumFormatter(CLOSE_REASON_LABELS),
   },
+  is_deleted: { label: "Change", formatValue: () => "Delete this assignment" },
 
   result: {
     label: "Result",

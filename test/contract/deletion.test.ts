@@ -28,6 +28,21 @@ test("an agent cannot delete an assignment", async () => {
   );
 });
 
+test.each([
+  [1, "conflict"],
+  [undefined, "conflict"],
+  [2, "ok"],
+])(
+  "after another user's edit, a deletion with version %s has result %s",
+  async (version, expectedResult) => {
+    const { manager, agent, id } = await createContractCompany();
+    await agent.updateAssignment(id, { notes: "Gate code 4411" });
+    const deletion = { ...buildAssignmentDeletion(id), version };
+
+    expect(await applyOnBothSides(manager, deletion)).toBe(expectedResult);
+  },
+);
+
 test.each(DELETABLE_EVIDENCE)(
   "an assignment with %s cannot be deleted",
   async (_, buildEvidence) => {

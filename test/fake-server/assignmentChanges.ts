@@ -13,6 +13,7 @@ import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOpe
 import {
   filterApplicableChanges,
   getLastForeignVersion,
+  isDeletionStale,
 } from "@/lib/store/pending/conflicts";
 import { reconcileRunStops } from "@/lib/store/pending/runListOperations";
 import type { DeviceOperationContext } from "@/lib/store/pending/types";
@@ -33,16 +34,30 @@ function getNextRevision(context: PushContext, assignment: Assignment) {
   };
 }
 
+function listConflictingFields(
+  context: PushContext,
+  assignment: Assignment,
+  operation: SyncOperation,
+): [field: string, value: TimelineNote["entries"][number]["value"]][] {
+  if (operation.table !== "assignments" || operation.op === "create") return [];
+  if (operation.op === "delete")
+    return isDeletionStale(assignment, operation, context)
+      ? [["is_deleted", true]]
+      : [];
+  const changes = filterApplicableChanges(assignment, operation, context);
+  return Object.entries(operation.payload).filter(
+    ([field]) => !(field in changes),
+  );
+}
+
 function buildConflictNote(
   context: PushContext,
   assignment: Assignment,
   operation: SyncOperation,
 ): TimelineNote | undefined {
-  if (operation.table !== "assignments" || operation.op !== "update") return;
-  const changes = filterApplicableChanges(assignment, operation, context);
-  const entries = Object.entries(operation.payload)
-    .filter(([field]) => !(field in changes))
-    .map(([field, value]) => ({ field, value, previous_value: null }));
+  const entries = listConflictingFields(context, assignment, operation).map(
+    ([field, value]) => ({ field, value, previous_value: null }),
+  );
   if (entries.length === 0) return;
   return {
     id: randomUUID(),

@@ -125,6 +125,13 @@ describe.each([
       },
     );
 
+    test("counts every queued operation as possibly sent", async () => {
+      const { state } = await startReleasedPhone(role);
+
+      const flags = state.queuedOperations.map(({ is_unsent }) => is_unsent);
+      expect(new Set(flags)).toEqual(new Set([false]));
+    });
+
     test("keeps its drafts", async () => {
       const expectedDrafts = readReleasedEntries<object>(role, "drafts");
 

@@ -14,6 +14,7 @@ test("the app opens offline with its stored records", async () => {
   expect(phone.state).toEqual({
     ...stateBeforeRestart,
     connectionState: "offline",
+    pullFailureCode: "network_error",
   });
 });
 

@@ -126,7 +126,9 @@ const deleteAssignment: UserAction = async (user, state) => {
     ),
   );
   if (assignment)
-    await user.saveChanges(buildAssignmentDeletion(assignment.id));
+    await user.saveChanges(
+      buildAssignmentDeletion(assignment.id, assignment.version),
+    );
 };
 
 const resolveFlag: UserAction = async (user, { assignments }) => {

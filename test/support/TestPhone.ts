@@ -64,11 +64,15 @@ export class TestPhone {
     });
   }
 
-  /** The number of operations in each push so far. */
-  getBatchSizes(): number[] {
+  /** The operations of each push so far. */
+  getBatches(): Schemas["SyncOperation"][][] {
     return this.network
       .getRequests("/sync/ops")
-      .map(({ data }) => JSON.parse(data).operations.length);
+      .map(({ data }) => JSON.parse(data).operations);
+  }
+
+  getBatchSizes() {
+    return this.getBatches().map((operations) => operations.length);
   }
 
   private startSessionManager() {

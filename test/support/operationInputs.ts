@@ -39,11 +39,12 @@ export function buildAssignmentUpdate(
   } as const;
 }
 
-export function buildAssignmentDeletion(assignmentId: string) {
+export function buildAssignmentDeletion(assignmentId: string, version = 1) {
   return {
     table: "assignments",
     op: "delete",
     record_id: assignmentId,
+    version,
   } as const;
 }
 

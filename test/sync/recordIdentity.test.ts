@@ -47,13 +47,14 @@ test("a pulled change replaces one assignment, and not one with pending operatio
   );
 });
 
-test("a local save is one storage write", async () => {
+test("an offline save writes only its operation and its unsent marker", async () => {
   const { phone, assignment } = await createSyncedPhone();
-  const initialWriteCount = phone.adapters.storage.writeCount;
   phone.network.isOffline = true;
+  await phone.session.syncNow();
+  const initialWriteCount = phone.adapters.storage.writeCount;
 
   await phone.addPhoto(assignment.id);
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(phone.adapters.storage.writeCount).toBe(initialWriteCount + 1);
+  expect(phone.adapters.storage.writeCount).toBe(initialWriteCount + 2);
 });

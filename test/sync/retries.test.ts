@@ -53,6 +53,22 @@ test("Retry after repeated 500s does not repeat a hold that the server had commi
   expect(phone.state.queuedOperations).toEqual([]);
 });
 
+test("Retry does not release a newer hold", async () => {
+  const { server, phone, assignment } = await createSyncedPhone("manager");
+  await saveAsRejected(
+    phone,
+    buildAssignmentUpdate(assignment, { status: "Open" }),
+  );
+  await saveAndSync(
+    phone,
+    buildAssignmentUpdate(assignment, { status: "OnHold" }),
+  );
+
+  await retryAll(phone);
+
+  expect(server.getAssignment(assignment.id).status).toBe("OnHold");
+});
+
 test("Retry does not overwrite a newer caption", async () => {
   const { server, phone, assignment } = await createSyncedPhone();
   const record_id = await phone.addPhoto(assignment.id);

@@ -1,4 +1,4 @@
-import { PULL_INTERVAL_MS, REQUEST_TIMEOUT_MS } from "@/constants/sync";
+import { PULL_INTERVAL_MS } from "@/constants/sync";
 import { buildAttemptCreation } from "@/test/support/operationInputs";
 import { createSyncedPhone, TestPhone } from "@/test/support/TestPhone";
 
@@ -79,13 +79,13 @@ test("a hold arrives after the first batch of 500 queued operations", async () =
   expect(server.getAssignment(assignment.id).attempts).toHaveLength(500);
 });
 
-test("a hanging push delays a hold by one timeout at most", async () => {
+test("a hanging push does not keep a hold from arriving", async () => {
   const { server, phone, manager, assignment } = await createSyncedPhone();
   phone.network.delayResponses("/sync/ops");
   await phone.session.enqueueOperations([buildAttemptCreation(assignment.id)]);
 
   server.updateAssignment(manager, assignment.id, { status: "OnHold" });
-  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
 
   expect(phone.state.holdAlerts.size).toBe(1);
 });

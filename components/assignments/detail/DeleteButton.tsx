@@ -18,7 +18,7 @@ export function DeleteButton({
   const goBack = useGoBack();
   const requestConfirmation = useConfirmation();
   const saveOperations = useSaveOperations();
-  const { id, agent_id, case_number } = assignment;
+  const { agent_id, case_number } = assignment;
 
   async function deleteAssignment(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -32,7 +32,7 @@ export function DeleteButton({
     if (!isConfirmed) return;
     if (
       await saveOperations(
-        [buildAssignmentDeletion(id)],
+        [buildAssignmentDeletion(assignment)],
         `${case_number} deleted`,
       )
     )

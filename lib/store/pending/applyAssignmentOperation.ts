@@ -5,6 +5,7 @@ import {
   applyChildOperation,
   createEmptyChildRecords,
 } from "@/lib/store/pending/childOperations";
+import { isDeletionStale } from "@/lib/store/pending/conflicts";
 import type {
   DeviceOperationContext,
   OperationContext,
@@ -67,5 +68,8 @@ export function applyAssignmentOperation(
     return applyChildOperation(assignment, operation, context);
   if (operation.op === "update")
     return updateAssignment(assignment, operation, context);
-  return canDeleteAssignment(context.user, assignment) ? undefined : assignment;
+  const isDeleted =
+    canDeleteAssignment(context.user, assignment) &&
+    !isDeletionStale(assignment, operation, context);
+  return isDeleted ? undefined : assignment;
 }

@@ -1,4 +1,4 @@
-/** Predicts which part of an update conflicts with another device's changes. */
+/** Predicts which part of an update or deletion conflicts with another device's changes. */
 import type { Assignment, Schemas } from "@/lib/api/types";
 import type { DeviceOperationContext } from "@/lib/store/pending/types";
 
@@ -33,4 +33,13 @@ export function filterApplicableChanges(
   return status === "OnHold" || (status === "Closed" && !isRecoveryUnseen)
     ? { status, status_note, close_reason }
     : {};
+}
+
+/** Whether another device has made a version that the deleting user did not see. */
+export function isDeletionStale(
+  assignment: Assignment,
+  { version }: Schemas["DeleteAssignmentOperation"],
+  context: DeviceOperationContext,
+): boolean {
+  return (version ?? 1) < getLastForeignVersion(assignment, context);
 }

@@ -4,13 +4,14 @@ from itertools import chain, count
 
 from hookline import limits
 from hookline.access.visibility import get_visible_assignment, require_manager
-from hookline.assignments.revisions import increment_version
+from hookline.assignments.children import require_child_capacity
+from hookline.assignments.revisions import get_last_foreign_version, increment_version
 from hookline.assignments.schemas import DeleteAssignmentOperation
 from hookline.assignments.status_transitions import add_status_event
 from hookline.assignments.timeline import add_note, create_entry, has_unresolved_flag
 from hookline.assignments.validation import is_case_number_reserved
 from hookline.assignments.withdrawal import withdraw_from_agent
-from hookline.changes.operations import DeletionNotAllowedError
+from hookline.changes.operations import Conflict, DeletionNotAllowedError
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.database import db
@@ -20,7 +21,9 @@ from hookline.models.towing import AssignmentConfirmation
 from hookline.run_lists import remove_stops
 
 
-def apply_delete(context: ChangeContext, operation: DeleteAssignmentOperation) -> None:
+def apply_delete(
+    context: ChangeContext, operation: DeleteAssignmentOperation
+) -> Conflict | None:
     require_manager(context.user)
     stored_assignment = db.session.get(Assignment, operation.record_id)
     is_already_deleted = (
@@ -28,13 +31,19 @@ def apply_delete(context: ChangeContext, operation: DeleteAssignmentOperation) -
         and stored_assignment.company_id == context.user.company_id
         and stored_assignment.deleted_at is not None
     )
-    if not is_already_deleted:
-        delete_assignment(
-            context, get_visible_assignment(context.user, operation.record_id)
-        )
+    if is_already_deleted:
+        return None
+    assignment = get_visible_assignment(context.user, operation.record_id)
+    require_deletable(assignment)
+    if (operation.version or 1) < get_last_foreign_version(context, assignment):
+        require_child_capacity(assignment)
+        add_note(context, assignment, "conflict", [create_entry("is_deleted", True)])
+        return "conflict"
+    delete_assignment(context, assignment)
+    return None
 
 
-def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
+def require_deletable(assignment: Assignment) -> None:
     if assignment.status != "Open":
         raise DeletionNotAllowedError(f"status must be Open, got {assignment.status}")
     if has_evidence(assignment):
@@ -44,6 +53,9 @@ def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
         raise DeletionNotAllowedError(
             f"assignment {assignment.id} has an unresolved flag"
         )
+
+
+def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
     withdraw_from_agent(context, assignment, "deleted")
     remove_stops(context, assignment)
     assignment.deleted_at = get_current_time()

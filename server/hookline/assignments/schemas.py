@@ -141,6 +141,11 @@ class UpdateAssignmentOperation(Operation):
 class DeleteAssignmentOperation(Operation):
     table: Literal["assignments"]
     op: Literal["delete"]
+    version: int | None = Field(
+        default=None,
+        ge=1,
+        description="The version shown to the user. If absent, it is the first.",
+    )
 
 
 class EvidencePayload(RequestSchema):

@@ -3,6 +3,7 @@ import pytest
 from tests.support.operations import (
     build_assignment,
     build_assignment_delete,
+    build_assignment_update,
     build_attempt,
     build_hold,
     build_photo,
@@ -60,6 +61,37 @@ def test_only_an_open_assignment_without_evidence_can_be_deleted(
     error = push_rejected(manager_client, build_assignment_delete(assignment_id))
 
     assert error["code"] == "deletion_not_allowed"
+
+
+@pytest.mark.parametrize("version", [1, None])
+def test_deletion_conflicts_with_an_unseen_edit(
+    manager_client, agent_client, assignment_id, version
+):
+    push_accepted(agent_client, build_assignment_update(assignment_id, notes="Gate 4"))
+
+    body = push_operations(
+        manager_client, build_assignment_delete(assignment_id, version)
+    )
+
+    assert list_results(body) == ["conflict"]
+    [assignment] = body["assignments"]
+    [note] = [row for row in assignment["timeline_notes"] if row["kind"] == "conflict"]
+    assert assignment["notes"] == "Gate 4"
+    assert [entry["field"] for entry in note["entries"]] == ["is_deleted"]
+    assert body["hold_alerts"] == []
+
+
+@pytest.mark.parametrize("version", [1, None])
+def test_deletion_does_not_conflict_with_an_edit_from_its_own_device(
+    manager_client, assignment_id, version
+):
+    body = push_operations(
+        manager_client,
+        build_assignment_update(assignment_id, notes="Gate 4"),
+        build_assignment_delete(assignment_id, version),
+    )
+
+    assert list_results(body) == ["ok", "ok"]
 
 
 def test_second_deletion_adds_nothing(manager_client, assignment_id):

@@ -73,8 +73,8 @@ def build_close(assignment_id, version=1, **changes):
     return build_assignment_update(assignment_id, version, **defaults | changes)
 
 
-def build_assignment_delete(assignment_id):
-    return build_operation("assignments", "delete", assignment_id)
+def build_assignment_delete(assignment_id, version=1):
+    return build_operation("assignments", "delete", assignment_id, version=version)
 
 
 def build_evidence(table, assignment_id, fields):

@@ -72,7 +72,8 @@ export function checkChanges(
     }
     if (effects[0]) return effects[0];
     if (change.state !== "saved") return change.state;
-    return isReplacedDraft(change, changeLog)
+    return isReplacedDraft(change, changeLog) ||
+      isReplacedHoldRelease(change, changeLog)
       ? "overwritten"
       : reportViolation("lost_change");
   }
@@ -91,5 +92,22 @@ function isReplacedDraft(change: Change, changeLog: ChangeLog) {
     isSentWhole &&
     change.wasShownRejected &&
     changeLog.listLaterChanges(change).length > 0
+  );
+}
+
+function getRequestedStatus({ input }: Change) {
+  return input.table === "assignments" && input.op === "update"
+    ? input.payload.status
+    : undefined;
+}
+
+/** A later hold drops a rejected hold release, which Retry would apply over it. */
+function isReplacedHoldRelease(change: Change, changeLog: ChangeLog) {
+  return (
+    getRequestedStatus(change) === "Open" &&
+    changeLog
+      .listLaterChanges(change)
+      .map(getRequestedStatus)
+      .includes("OnHold")
   );
 }

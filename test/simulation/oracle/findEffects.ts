@@ -85,9 +85,10 @@ function findAssignmentEffects(
       input.payload.status_note ?? input.payload.notes,
       assignment,
     );
-  return assignment.timeline_notes
-    .filter(({ kind }) => kind === "restored_assignment")
-    .map(() => "applied");
+  return assignment.timeline_notes.flatMap(({ kind, entries }): Effect[] => {
+    if (kind === "restored_assignment") return ["applied"];
+    return entries[0]?.field === "is_deleted" ? ["conflict_note"] : [];
+  });
 }
 
 function findEffectsOnDeletedAssignment(
