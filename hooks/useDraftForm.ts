@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import {
   useForm,
   type DefaultValues,
@@ -8,6 +8,7 @@ import {
 } from "react-hook-form";
 import type { ZodType } from "zod";
 
+import { usePhotoImportQueue } from "@/context/PhotoImportContext";
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
 
@@ -20,9 +21,17 @@ export interface DraftFormOptions<
   schema: ZodType<Output, Input>;
   /** Called once. Include the new record's id and the version shown, so a draft keeps them. */
   getDefaultValues(): DefaultValues<Input>;
-  /** Return false to start from the default values although a draft is stored. */
-  canRestoreDraft?(values: Input): boolean;
+  /** Distinguishes user input from prefilled values. By default, every change is user input. */
+  hasUserInput?(values: Input): boolean;
+  /** Returns the draft's user input over values prefilled anew, or null to ignore the draft. */
+  restoreDraft?(draft: Input): DefaultValues<Input> | null;
   onDraftWrite?(result: "saved" | "failed"): void;
+}
+
+interface DraftForm<Input extends FieldValues, Output extends FieldValues> {
+  form: UseFormReturn<Input, unknown, Output>;
+  /** Deletes the draft with its unqueued photo. Later changes are not stored. */
+  deleteDraft(): Promise<void>;
 }
 
 /** A form whose input is stored as it is typed, and restored after a restart. */
@@ -33,14 +42,18 @@ export function useDraftForm<
   draftKey,
   schema,
   getDefaultValues,
-  canRestoreDraft = () => true,
+  hasUserInput = () => true,
+  restoreDraft,
   onDraftWrite,
-}: DraftFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> {
-  const { drafts } = useSession();
+}: DraftFormOptions<Input, Output>): DraftForm<Input, Output> {
+  const { drafts, draftPhotos } = useSession();
+  const photoImportQueue = usePhotoImportQueue();
+  const isDeletedRef = useRef(false);
   const showToast = useToast();
   const [defaultValues] = useState(() => {
     const draft = drafts.getDraft<Input & DefaultValues<Input>>(draftKey);
-    return draft && canRestoreDraft(draft) ? draft : getDefaultValues();
+    if (!draft || !hasUserInput(draft)) return getDefaultValues();
+    return restoreDraft ? (restoreDraft(draft) ?? getDefaultValues()) : draft;
   });
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
@@ -49,6 +62,11 @@ export function useDraftForm<
   const { subscribe } = form;
   const reportWrite = useEffectEvent((result: "saved" | "failed") =>
     onDraftWrite?.(result),
+  );
+  const writeDraft = useEffectEvent((values: Input) =>
+    hasUserInput(values)
+      ? drafts.saveDraft(draftKey, values)
+      : drafts.deleteDraft(draftKey),
   );
 
   useEffect(() => {
@@ -67,12 +85,21 @@ export function useDraftForm<
 
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) =>
-        void drafts
-          .saveDraft(draftKey, values)
-          .then(() => reportWrite("saved"), reportFailure),
+      callback: ({ values }) => {
+        if (isDeletedRef.current) return;
+        void writeDraft(values).then(() => reportWrite("saved"), reportFailure);
+      },
     });
-  }, [draftKey, drafts, showToast, subscribe]);
+  }, [draftKey, showToast, subscribe]);
 
-  return form;
+  async function deleteDraft(): Promise<void> {
+    isDeletedRef.current = true;
+    photoImportQueue.cancelImports(draftKey);
+    await Promise.all([
+      draftPhotos.deletePhoto(draftKey),
+      drafts.deleteDraft(draftKey),
+    ]);
+  }
+
+  return { form, deleteDraft };
 }

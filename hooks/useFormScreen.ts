@@ -20,8 +20,6 @@ interface FormScreenOptions<
   successMessage: string;
   /** Leaves the screen. Defaults to going back. */
   onSaved?(values: Output): void;
-  /** Distinguishes user input from prefilled values. By default, every change is user input. */
-  hasUserInput?(values: Input): boolean;
 }
 
 interface FormScreen<Input extends FieldValues, Output extends FieldValues> {
@@ -47,7 +45,7 @@ export function useFormScreen<
   const [isRestoredDraft] = useState(
     () => drafts.getDraft(draftOptions.draftKey) !== undefined,
   );
-  const form = useDraftForm(draftOptions);
+  const { form, deleteDraft } = useDraftForm({ ...draftOptions, hasUserInput });
   // react-hook-form tracks `isDirty` only if it was read before the first change.
   const { isDirty } = form.formState;
   const hasInput = useWatch({ control: form.control, compute: hasUserInput });
@@ -55,10 +53,6 @@ export function useFormScreen<
     hasInput && (isDirty || isRestoredDraft),
     deleteDraft,
   );
-
-  function deleteDraft(): Promise<void> {
-    return drafts.deleteDraft(draftOptions.draftKey);
-  }
 
   async function saveAndLeave(values: Output): Promise<void> {
     // The button stays pressable during the exit transition.

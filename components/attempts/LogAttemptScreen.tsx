@@ -21,8 +21,10 @@ import {
   buildAttemptCreation,
   createAttemptFormValues,
   hasAttemptInput,
+  restoreAttemptDraft,
 } from "@/lib/evidence/attempts";
 import { formatTime } from "@/lib/format/dates";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { attachRunList } from "@/lib/runLists/currentRunList";
 
 /** Records the time of saving and the latest position, also for a restored draft. */
@@ -31,16 +33,19 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
   const { generateId } = useAdapters();
   const currentTimeMs = useCurrentTimeMs();
   const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
+  const draftKey = `attempt:${assignment.id}`;
   const {
     form: { control },
     submitForm,
   } = useFormScreen({
-    draftKey: `attempt:${assignment.id}`,
+    draftKey,
     schema: attemptFormSchema,
     getDefaultValues: () => createAttemptFormValues(generateId()),
     hasUserInput: hasAttemptInput,
+    restoreDraft: (draft) => restoreAttemptDraft(draft, assignment),
     saveValues: (values) =>
       session.enqueueOperations([
+        ...session.draftPhotos.buildCreations(values.photo_id),
         attachRunList(
           buildAttemptCreation(assignment.id, values, new Date()),
           session.store.getState(),
@@ -80,6 +85,7 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
           name="note"
           label="Note"
           placeholder="What you saw, who you spoke to (optional)"
+          hint={AUDIENCE_HINTS.internal}
           multiline
         />
         <PhotoField
@@ -88,6 +94,7 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
           label="Photo (optional)"
           assignment={assignment}
           caption="Attempt"
+          draftKey={draftKey}
         />
       </ScrollContent>
     </Screen>

@@ -20,6 +20,7 @@ interface SinglePhotoCameraProps extends SinglePhotoRequest {
 export function SinglePhotoCamera({
   assignment,
   caption,
+  draftKey,
   onStored,
   onClose,
 }: SinglePhotoCameraProps): ReactNode {
@@ -39,10 +40,10 @@ export function SinglePhotoCamera({
       caption={caption}
       isShutterDisabled={isStoring}
       onCaptured={(request) =>
-        importPhoto({ ...request, onStored: handlePhotoStored })
+        importPhoto({ ...request, draftKey, onStored: handlePhotoStored })
       }
       onOpenGallery={() =>
-        void pickPhotos({ caption, onStored: handlePhotoStored })
+        void pickPhotos({ caption, draftKey, onStored: handlePhotoStored })
       }
       onClose={onClose}
     />

@@ -13,6 +13,7 @@ import {
   captionFormSchema,
   GUIDED_CAPTIONS,
 } from "@/lib/evidence/photoCaptions";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 
 interface CaptionSheetProps {
   photo: Photo;
@@ -52,6 +53,7 @@ export function CaptionSheet({
         name="caption"
         label="Caption"
         placeholder="What does this photo show?"
+        hint={AUDIENCE_HINTS.client}
         suggestions={GUIDED_CAPTIONS[assetType]}
         returnKeyType="done"
         onSubmitEditing={() => void saveCaption()}

@@ -20,6 +20,10 @@ export function GallerySelectionRecovery(): null {
       const assignmentId = requests[0]?.payload.assignment_id;
       if (!assignmentId) return;
       for (const request of requests) queue.enqueueImport(request);
+      if (requests[0]?.draftKey) {
+        showToast({ message: "The photo you picked is in your unsaved form" });
+        return;
+      }
       showToast({
         message: `Adding the ${formatCount(requests.length, "photo")} you picked`,
         action: {

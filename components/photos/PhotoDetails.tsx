@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 
 import { UploadRetryButton } from "@/components/photos/UploadStatus";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconCaption } from "@/components/ui/IconCaption";
@@ -31,9 +32,7 @@ export function PhotoDetails({
   const styles = useStyles();
   const { isLandscape, hasLargeText } = useLayout();
   const isAuthor = useCurrentUser().id === photo.created_by;
-  const authorName = useOfflineState((state) =>
-    getUserName(state.users, photo.created_by),
-  );
+  const users = useOfflineState((state) => state.users);
   const uploadFailure = useOfflineState((state) => {
     const upload = state.photoUploads.get(photo.id);
     return upload?.upload_state === "failed" ? upload.last_error : null;
@@ -67,6 +66,17 @@ export function PhotoDetails({
             />
           )}
         </Row>
+        {photo.withdrawn_at && photo.withdrawn_by && (
+          <Banner
+            tone="warning"
+            icon="eye-off"
+            title={`Withdrawn: ${photo.withdrawal_reason}`}
+            message={joinDetails(
+              getUserName(users, photo.withdrawn_by),
+              formatDateTime(photo.withdrawn_at),
+            )}
+          />
+        )}
         {uploadFailure && (
           <Row justify="space-between" wrap={hasLargeText}>
             <Text variant="captionStrong" color="danger">
@@ -88,7 +98,7 @@ export function PhotoDetails({
           icon={photo.capture_source === "camera" ? "camera" : "images"}
           text={joinDetails(
             CAPTURE_SOURCE_LABELS[photo.capture_source],
-            authorName,
+            getUserName(users, photo.created_by),
           )}
         />
       </Column>

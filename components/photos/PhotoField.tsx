@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { SinglePhotoCamera } from "@/components/camera/SinglePhotoCamera";
 import { Field, type BoundFieldProps } from "@/components/form/Field";
+import { DraftPhotoThumbnail } from "@/components/photos/DraftPhotoThumbnail";
 import { PhotoChooserSheet } from "@/components/photos/PhotoChooserSheet";
 import { PhotoImportStatus } from "@/components/photos/PhotoImportStatus";
 import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
@@ -13,11 +14,15 @@ import { IconButton } from "@/components/ui/IconButton";
 import { InputFrame } from "@/components/ui/InputFrame";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { useSession } from "@/context/SessionContext";
 import { useGalleryPicker } from "@/hooks/photos/useGalleryPicker";
+import { usePhotoImports } from "@/hooks/photos/usePhotoImports";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { Assignment, Photo } from "@/lib/api/types";
+import type { Assignment, Schemas } from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
 import { getAssetPhotos } from "@/lib/rules/recoveryGate";
+import type { DraftPhoto } from "@/lib/store/draftPhotos";
+import { hasRecord } from "@/lib/store/pending/childRecords";
 
 interface PhotoFieldProps<
   Values extends FieldValues,
@@ -26,9 +31,24 @@ interface PhotoFieldProps<
   assignment: Assignment;
   /** The caption of a photo that is captured or picked here. */
   caption: string;
+  draftKey: string;
 }
 
-/** The value is a photo id or null. A new photo is added to the assignment immediately. */
+/** Ignores a photo that was queued just before the process was killed. */
+function useDraftPhoto(
+  assignment: Assignment,
+  draftKey: string,
+): DraftPhoto | undefined {
+  // The draft store has no subscription, so the field renders again when an import ends.
+  usePhotoImports(assignment.id);
+  const photo = useSession().draftPhotos.findPhoto(draftKey);
+  return photo && !hasRecord(assignment.photos, photo.id) ? photo : undefined;
+}
+
+/**
+ * The value is a photo id or null. A new photo stays with the form's draft, and the form
+ * queues `draftPhotos.buildCreations` when it is saved.
+ */
 export function PhotoField<Values extends FieldValues, Output>({
   control,
   name,
@@ -36,6 +56,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   hint,
   assignment,
   caption,
+  draftKey,
 }: PhotoFieldProps<Values, Output>): ReactNode {
   const {
     field: { ref, value, onChange },
@@ -44,6 +65,8 @@ export function PhotoField<Values extends FieldValues, Output>({
   const [openPicker, setOpenPicker] = useState<"camera" | "chooser" | null>(
     null,
   );
+  const { draftPhotos } = useSession();
+  const draftPhoto = useDraftPhoto(assignment, draftKey);
   const pickPhotos = useGalleryPicker(assignment.id);
   const photos = getAssetPhotos(assignment);
   const linkedPhoto = photos.find(({ id }) => id === value);
@@ -56,15 +79,31 @@ export function PhotoField<Values extends FieldValues, Output>({
         ?.photos.every(({ id }) => id !== value),
   );
 
-  // The server rejects a record that links a deleted photo.
   useEffect(() => {
-    if (isPhotoDeleted) onChange(null);
-  }, [isPhotoDeleted, onChange]);
+    // The import may have finished after a restart, without this field.
+    if (draftPhoto && value !== draftPhoto.id) onChange(draftPhoto.id);
+    // The server rejects a record that links a deleted photo.
+    if (!draftPhoto && isPhotoDeleted) onChange(null);
+  }, [draftPhoto, isPhotoDeleted, onChange, value]);
 
   const closePicker = (): void => setOpenPicker(null);
-  const openGallery = (): void =>
-    void pickPhotos({ caption, onStored: onChange });
 
+  function openGallery(): void {
+    // Stores the form's draft, since Android may end the process behind the picker.
+    onChange(null);
+    void pickPhotos({ caption, draftKey, onStored: onChange });
+  }
+
+  function removePhoto(): void {
+    draftPhotos
+      .deletePhoto(draftKey)
+      .catch((error: unknown) =>
+        console.warn(`Cannot delete the photo of draft ${draftKey}`, error),
+      );
+    onChange(null);
+  }
+
+  const shownPhoto = draftPhoto?.payload ?? linkedPhoto;
   return (
     <Field
       label={label}
@@ -72,11 +111,17 @@ export function PhotoField<Values extends FieldValues, Output>({
       error={fieldState.error?.message}
       focusRef={ref}
     >
-      {linkedPhoto ? (
+      {shownPhoto ? (
         <LinkedPhoto
-          assignment={assignment}
-          photo={linkedPhoto}
-          onUnlink={() => onChange(null)}
+          photo={shownPhoto}
+          thumbnail={
+            draftPhoto ? (
+              <DraftPhotoThumbnail photo={draftPhoto} />
+            ) : (
+              <PhotoThumbnail assignment={assignment} photoId={value} />
+            )
+          }
+          onRemove={removePhoto}
         />
       ) : (
         <Row gap={SPACING.small} wrap>
@@ -104,6 +149,7 @@ export function PhotoField<Values extends FieldValues, Output>({
         <SinglePhotoCamera
           assignment={assignment}
           caption={caption}
+          draftKey={draftKey}
           onStored={onChange}
           onClose={closePicker}
         />
@@ -121,15 +167,15 @@ export function PhotoField<Values extends FieldValues, Output>({
 }
 
 interface LinkedPhotoProps {
-  assignment: Assignment;
-  photo: Photo;
-  onUnlink(): void;
+  photo: Pick<Schemas["PhotoPayload"], "caption" | "taken_at">;
+  thumbnail: ReactNode;
+  onRemove(): void;
 }
 
 function LinkedPhoto({
-  assignment,
   photo,
-  onUnlink,
+  thumbnail,
+  onRemove,
 }: LinkedPhotoProps): ReactNode {
   return (
     <InputFrame
@@ -137,12 +183,12 @@ function LinkedPhoto({
         <IconButton
           icon="close"
           accessibilityLabel="Remove photo"
-          onPress={onUnlink}
+          onPress={onRemove}
         />
       }
     >
       <Row fill style={styles.linkedPhoto}>
-        <PhotoThumbnail assignment={assignment} photoId={photo.id} />
+        {thumbnail}
         <Column gap={1} fill>
           <Text variant="bodyStrong" numberOfLines={2}>
             {photo.caption || "Photo"}

@@ -4,19 +4,22 @@ import { StyleSheet } from "react-native";
 import { PhotoButton } from "@/components/photos/PhotoButton";
 import { PhotoViewer } from "@/components/photos/PhotoViewer";
 import type { Assignment } from "@/lib/api/types";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
+
+export const THUMBNAIL_WIDTH = 56;
 
 interface PhotoThumbnailProps {
   assignment: Assignment;
   photoId: string | null;
 }
 
-/** A record's linked photo, if it has one. It opens the viewer. */
+/** A record's linked photo, unless it has been withdrawn. It opens the viewer. */
 export function PhotoThumbnail({
   assignment,
   photoId,
 }: PhotoThumbnailProps): ReactNode {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const photo = assignment.photos.find(({ id }) => id === photoId);
+  const photo = getAssetPhotos(assignment).find(({ id }) => id === photoId);
   if (!photo) return null;
   return (
     <>
@@ -36,4 +39,4 @@ export function PhotoThumbnail({
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 56 } });
+const styles = StyleSheet.create({ thumbnail: { width: THUMBNAIL_WIDTH } });

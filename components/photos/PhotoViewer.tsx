@@ -9,17 +9,19 @@ import { CaptionSheet } from "@/components/photos/CaptionSheet";
 import { PhotoDetails } from "@/components/photos/PhotoDetails";
 import { PhotoPager } from "@/components/photos/PhotoPager";
 import { UploadPill } from "@/components/photos/UploadStatus";
+import { WithdrawalSheet } from "@/components/photos/WithdrawalSheet";
 import { Column } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { usePhotoDeletion } from "@/hooks/photos/usePhotoDeletion";
 import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser } from "@/hooks/useOfflineState";
-import type { Assignment } from "@/lib/api/types";
+import type { Assignment, Photo } from "@/lib/api/types";
 import { getAssetPhotos } from "@/lib/rules/recoveryGate";
-import { canDeletePhoto } from "@/lib/rules/statusRules";
+import { canDeletePhoto, canWithdrawPhoto } from "@/lib/rules/statusRules";
 
 interface PhotoViewerProps {
   assignment: Assignment;
+  photos?: Photo[];
   initialPhotoId: string;
   onClose(): void;
 }
@@ -27,6 +29,7 @@ interface PhotoViewerProps {
 /** A full-screen viewer of the assignment's photos, open while mounted. */
 export function PhotoViewer({
   assignment,
+  photos = getAssetPhotos(assignment),
   initialPhotoId,
   onClose,
 }: PhotoViewerProps): ReactNode {
@@ -35,7 +38,8 @@ export function PhotoViewer({
   const deletePhoto = usePhotoDeletion(onClose);
   const [photoId, setPhotoId] = useState(initialPhotoId);
   const [isEditingCaption, setIsEditingCaption] = useState(false);
-  const photos = getAssetPhotos(assignment);
+  // Holds the photo itself, so that a pull cannot point the open sheet at another.
+  const [photoToWithdraw, setPhotoToWithdraw] = useState<Photo | null>(null);
   // Falls back to the first photo when the current one is deleted on another device.
   const index = Math.max(
     0,
@@ -44,6 +48,8 @@ export function PhotoViewer({
   const photo = photos[index];
 
   if (!photo) return null;
+  const canDelete =
+    !photo.withdrawn_at && canDeletePhoto(user, assignment, photo);
   return (
     <>
       <DarkOverlay accessibilityLabel="Photo viewer" onClose={onClose}>
@@ -53,13 +59,22 @@ export function PhotoViewer({
           onClose={onClose}
         >
           <UploadPill photo={photo} />
-          {canDeletePhoto(user, assignment, photo) && (
+          {canDelete && (
             <IconButton
               icon="trash"
               variant="secondary"
               color="danger"
               accessibilityLabel="Delete photo"
               onPress={() => void deletePhoto(photo)}
+            />
+          )}
+          {!canDelete && canWithdrawPhoto(user, photo) && (
+            <IconButton
+              icon="trash"
+              variant="secondary"
+              color="danger"
+              accessibilityLabel="Withdraw photo"
+              onPress={() => setPhotoToWithdraw(photo)}
             />
           )}
         </DarkOverlayHeader>
@@ -77,6 +92,13 @@ export function PhotoViewer({
           />
         </Column>
       </DarkOverlay>
+      {photoToWithdraw && (
+        <WithdrawalSheet
+          photo={photoToWithdraw}
+          onWithdrawn={onClose}
+          onClose={() => setPhotoToWithdraw(null)}
+        />
+      )}
       {isEditingCaption && (
         <CaptionSheet
           photo={photo}

@@ -7,13 +7,15 @@ import { PhotoButton } from "@/components/photos/PhotoButton";
 import { PhotoCountPill } from "@/components/photos/PhotoCountPill";
 import { PhotoImportStatus } from "@/components/photos/PhotoImportStatus";
 import { PhotoViewer } from "@/components/photos/PhotoViewer";
+import { WithdrawnPhotosButton } from "@/components/photos/WithdrawnPhotosButton";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
 import { IconCaption } from "@/components/ui/IconCaption";
 import { usePhotoImports } from "@/hooks/photos/usePhotoImports";
-import { useOfflineState } from "@/hooks/useOfflineState";
+import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { describeUnsentPhotos } from "@/lib/evidence/photoCaptions";
+import { getWithdrawnPhotos } from "@/lib/evidence/photoWithdrawals";
 import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 
 const PREVIEW_PHOTO_COUNT = 4;
@@ -26,7 +28,8 @@ export function PhotosCard({ assignment }: AssignmentProps): ReactNode {
   const unsentSummary = useOfflineState((state) =>
     describeUnsentPhotos(photos, state.photoUploads),
   );
-  if (photos.length === 0 && !hasImports) return null;
+  const withdrawnPhotos = getWithdrawnPhotos(useCurrentUser(), assignment);
+  if (photos.length + withdrawnPhotos.length === 0 && !hasImports) return null;
 
   return (
     <Card title="Photos" accessory={<PhotoCountPill assignment={assignment} />}>
@@ -51,6 +54,7 @@ export function PhotosCard({ assignment }: AssignmentProps): ReactNode {
         size="small"
         onPress={() => router.push(`/assignments/${assignment.id}/photos`)}
       />
+      <WithdrawnPhotosButton assignment={assignment} />
       {viewedPhotoId && (
         <PhotoViewer
           assignment={assignment}

@@ -12,6 +12,7 @@ import { PhotoCountPill } from "@/components/photos/PhotoCountPill";
 import { PhotoImportStatus } from "@/components/photos/PhotoImportStatus";
 import { PhotoTile, TILE_MARGIN } from "@/components/photos/PhotoTile";
 import { PhotoViewer } from "@/components/photos/PhotoViewer";
+import { WithdrawnPhotosButton } from "@/components/photos/WithdrawnPhotosButton";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -139,6 +140,7 @@ function PhotosHeader({
         />
       )}
       <PhotoImportStatus assignmentId={assignment.id} />
+      <WithdrawnPhotosButton assignment={assignment} />
     </Column>
   );
 }

@@ -9,12 +9,14 @@ import { useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
 import { formatDateTime } from "@/lib/format/dates";
 import { describeLocation } from "@/lib/location/position";
+import { getCurrentReport } from "@/lib/rules/recoveryGate";
 
 export function RecoveryCard({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
   const users = useOfflineState((state) => state.users);
   const { recovery } = assignment;
   if (!recovery) return null;
+  const reportId = getCurrentReport(assignment)?.id ?? recovery.report_id;
   return (
     <ListCard title="Recovery">
       <DetailRow
@@ -35,9 +37,12 @@ export function RecoveryCard({ assignment }: AssignmentProps): ReactNode {
       ) : null}
       <ListRow
         title="Condition at recovery"
+        subtitle={
+          reportId === recovery.report_id ? undefined : "Corrected since"
+        }
         onPress={() =>
           router.push(
-            `/assignments/${assignment.id}/report?reportId=${recovery.report_id}`,
+            `/assignments/${assignment.id}/report?reportId=${reportId}`,
           )
         }
       />

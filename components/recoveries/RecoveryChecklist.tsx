@@ -1,39 +1,34 @@
 import { useIsFocused, useRouter } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { ChecklistRow } from "@/components/recoveries/ChecklistRow";
 import { ListCard } from "@/components/ui/Card";
-import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Text } from "@/components/ui/Text";
 import { VinVerificationRow } from "@/components/vin/VinVerificationRow";
 import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
-import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { RecoveryEvidence } from "@/lib/evidence/recoveryForm";
 import { findReportDraft } from "@/lib/evidence/reportDrafts";
-import {
-  describeReport,
-  describeReportAuthor,
-} from "@/lib/evidence/reportLabels";
 import { formatDateTime, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
-import { getAssetPhotos, getSubmittedReports } from "@/lib/rules/recoveryGate";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 
-interface ReportRowProps extends AssignmentProps {
+interface RecoveryChecklistProps extends AssignmentProps {
   evidence: RecoveryEvidence;
-  onSelectReport(reportId: string): void;
+  missingCount: number;
 }
 
 /** The VIN row is shown for reference, and never counts as missing. */
 export function RecoveryChecklist({
+  assignment,
+  evidence,
   missingCount,
-  ...props
-}: ReportRowProps & { missingCount: number }): ReactNode {
-  const { assignment, evidence } = props;
+}: RecoveryChecklistProps): ReactNode {
   return (
     <ListCard>
       <View>
@@ -44,7 +39,7 @@ export function RecoveryChecklist({
         </Text>
         <PhotosRow assignment={assignment} />
       </View>
-      <ReportRow {...props} />
+      <ReportRow assignment={assignment} report={evidence.report} />
       <AgentSignatureRow
         assignment={assignment}
         signature={evidence.signature}
@@ -90,17 +85,12 @@ function PhotosRow({ assignment }: AssignmentProps): ReactNode {
 
 function ReportRow({
   assignment,
-  evidence: { report },
-  onSelectReport,
-}: ReportRowProps): ReactNode {
+  report,
+}: AssignmentProps & Pick<RecoveryEvidence, "report">): ReactNode {
   const router = useRouter();
   const session = useSession();
-  const users = useOfflineState((state) => state.users);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   // The draft store has no subscription, so the row renders again when focus returns.
   useIsFocused();
-  const reports = getSubmittedReports(assignment);
-  const hasSeveralReports = reports.length > 1;
 
   if (!report) {
     const hasDraft = findReportDraft(session, assignment) !== null;
@@ -116,42 +106,16 @@ function ReportRow({
     );
   }
   return (
-    <>
-      <ChecklistRow
-        title="Condition report"
-        subtitle={`Submitted ${formatTimePhrase(report.submitted_at ?? report.received_at)}`}
-        isDone
-        button={
-          hasSeveralReports
-            ? {
-                label: "Change",
-                accessibilityLabel: "Change the linked report",
-              }
-            : undefined
-        }
-        onPress={() =>
-          hasSeveralReports
-            ? setIsPickerOpen(true)
-            : router.push(
-                `/assignments/${assignment.id}/report?reportId=${report.id}`,
-              )
-        }
-      />
-      {isPickerOpen && (
-        <OptionSheet
-          title="Linked report"
-          subtitle="The one that goes with this recovery"
-          options={reports.map((option) => ({
-            value: option.id,
-            label: describeReport(option),
-            description: describeReportAuthor(option, users),
-          }))}
-          selectedValue={report.id}
-          onSelect={onSelectReport}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+    <ChecklistRow
+      title="Condition report"
+      subtitle={`Submitted ${formatTimePhrase(report.submitted_at ?? report.received_at)}`}
+      isDone
+      onPress={() =>
+        router.push(
+          `/assignments/${assignment.id}/report?reportId=${report.id}`,
+        )
+      }
+    />
   );
 }
 

@@ -1,6 +1,5 @@
 import { useIsFocused, useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useController } from "react-hook-form";
 
 import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
@@ -8,6 +7,7 @@ import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { MissingRequirementsBanner } from "@/components/recoveries/MissingRequirementsBanner";
+import { OtherSignatures } from "@/components/recoveries/OtherSignatures";
 import { RecoveryChecklist } from "@/components/recoveries/RecoveryChecklist";
 import { RecoveryFields } from "@/components/recoveries/RecoveryFields";
 import { Banner } from "@/components/ui/Banner";
@@ -27,6 +27,7 @@ import {
   getRecoveryLinks,
   hasRecoveryInput,
   recoveryFormSchema,
+  restoreRecoveryDraft,
   selectRecoveryEvidence,
 } from "@/lib/evidence/recoveryForm";
 import { getMissingRecoveryRequirements } from "@/lib/rules/recoveryGate";
@@ -41,6 +42,8 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   const isFocused = useIsFocused();
   const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
   const [rejectedSubmitCount, setRejectionCount] = useState(0);
+  const storageLots = session.store.getState().company?.storage_lots ?? [];
+  const evidence = selectRecoveryEvidence(assignment, user);
   const {
     form: { control },
     submitForm,
@@ -48,22 +51,14 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
     draftKey: `recovery:${assignment.id}`,
     schema: recoveryFormSchema,
     getDefaultValues: () =>
-      createRecoveryFormValues(
-        generateId(),
-        assignment,
-        session.store.getState().company?.storage_lots ?? [],
-      ),
+      createRecoveryFormValues(generateId(), assignment, storageLots),
     hasUserInput: hasRecoveryInput,
-    // Otherwise the draft of an earlier visit would keep its stale time and position.
-    canRestoreDraft: hasRecoveryInput,
+    restoreDraft: (draft) =>
+      restoreRecoveryDraft(draft, assignment, storageLots),
     saveValues: (values) =>
       session.enqueueOperations([
         attachRunList(
-          buildRecoveryCreation(
-            assignment.id,
-            values,
-            selectRecoveryEvidence(assignment, user, values.report_id),
-          ),
+          buildRecoveryCreation(assignment.id, values, evidence),
           session.store.getState(),
         ),
       ]),
@@ -72,10 +67,6 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
       : "Marked recovered",
     onSaved: () => router.dismissTo(`/assignments/${assignment.id}`),
   });
-  const {
-    field: { value: reportId, onChange: selectReport },
-  } = useController({ control, name: "report_id" });
-  const evidence = selectRecoveryEvidence(assignment, user, reportId);
   const missingRequirements = getMissingRecoveryRequirements(
     assignment,
     getRecoveryLinks(evidence),
@@ -141,10 +132,10 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
             assignment={assignment}
             evidence={evidence}
             missingCount={missingRequirements.length}
-            onSelectReport={selectReport}
           />
         )}
         <RecoveryFields assignment={assignment} control={control} />
+        {canRecover && <OtherSignatures assignment={assignment} />}
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { SignedReportBanner } from "@/components/reports/SignedReportBanner";
 import { BasicsStep } from "@/components/reports/steps/BasicsStep";
 import { DamageStep } from "@/components/reports/steps/DamageStep";
 import { PropertyStep } from "@/components/reports/steps/PropertyStep";
@@ -24,6 +25,7 @@ import { describeAsset } from "@/lib/assignments/labels";
 import type { ReportDraftReference } from "@/lib/evidence/reportDrafts";
 import { STEP_INDEXES, STEP_TITLES } from "@/lib/evidence/reportForm";
 import { joinDetails } from "@/lib/format/text";
+import { getCurrentReport } from "@/lib/rules/recoveryGate";
 
 /** From iOS 26 the back swipe covers the whole screen, and would compete with the slider. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
@@ -48,6 +50,8 @@ export function ReportEditor({
     submitReport,
     deleteReport,
   } = useReportEditor(assignment, draft);
+  const currentReport = getCurrentReport(assignment);
+  const isCorrection = currentReport && currentReport.id !== draft.reportId;
   return (
     <Screen
       title="Condition Report"
@@ -98,9 +102,16 @@ export function ReportEditor({
             }
           />
           <Text variant="caption">
-            {joinDetails(assignment.case_number, describeAsset(assignment))}
+            {joinDetails(
+              isCorrection && "Correction",
+              assignment.case_number,
+              describeAsset(assignment),
+            )}
           </Text>
         </Column>
+        {stepIndex < STEP_INDEXES.review && (
+          <SignedReportBanner assignment={assignment} form={form} />
+        )}
         {stepIndex === STEP_INDEXES.basics && (
           <BasicsStep control={form.control} />
         )}

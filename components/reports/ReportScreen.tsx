@@ -13,11 +13,11 @@ import {
   getNewReportDraftKey,
   type ReportDraftReference,
 } from "@/lib/evidence/reportDrafts";
-import { getSubmittedReports } from "@/lib/rules/recoveryGate";
+import { getCurrentReport } from "@/lib/rules/recoveryGate";
 
 /**
  * Opens the report that the `reportId` parameter names. Without one, it opens the
- * user's draft, else the latest submitted report, else a new report.
+ * user's draft, else the current report, else a new report.
  */
 export function ReportScreen({ assignment }: AssignmentProps): ReactNode {
   const { reportId } = useLocalSearchParams<{ reportId?: string }>();
@@ -38,7 +38,7 @@ function SelectedReport({
   const { generateId } = useAdapters();
   const report = reportId
     ? findReport(assignment, reportId)
-    : getSubmittedReports(assignment).at(-1);
+    : getCurrentReport(assignment);
 
   function createDraft(): ReportDraftReference {
     return {
@@ -68,13 +68,15 @@ function SelectedReport({
     );
   }
   const existingDraft = findReportDraft(session, assignment);
+  const newReportLabel =
+    report.state === "submitted"
+      ? "Correct this report"
+      : "Start your own report";
   return (
     <ReadOnlyReport
       assignment={assignment}
       report={report}
-      actionLabel={
-        existingDraft ? "Continue your draft" : "Start another report"
-      }
+      actionLabel={existingDraft ? "Continue your draft" : newReportLabel}
       onAction={() => setDraft(existingDraft ?? createDraft())}
     />
   );

@@ -21,6 +21,7 @@ import {
   DAMAGE_SEVERITY_LABELS,
   describeFuelLevel,
   describeOdometer,
+  ODOMETER_UNITS,
   UNREADABLE_LABEL,
 } from "@/lib/evidence/reportLabels";
 
@@ -39,17 +40,7 @@ export function ReportSummary({
   isComplete,
   onEditStep,
 }: ReportSummaryProps): ReactNode {
-  const {
-    odometer,
-    fuel_pct,
-    keys_present,
-    damage_items,
-    personal_property,
-    property_list,
-    notes,
-  } = content;
-  const emptyGaugeText = isComplete ? UNREADABLE_LABEL : null;
-  const keysText = keys_present ? "Yes" : "No";
+  const { damage_items, personal_property, property_list, notes } = content;
 
   function getSectionProps(
     title: string,
@@ -72,23 +63,7 @@ export function ReportSummary({
   return (
     <>
       <Card {...getSectionProps("Basics", STEP_INDEXES.basics)}>
-        <ValueCells
-          cells={[
-            {
-              label: "Odometer",
-              value:
-                odometer === null ? emptyGaugeText : describeOdometer(odometer),
-            },
-            {
-              label: "Fuel",
-              value:
-                fuel_pct === null
-                  ? emptyGaugeText
-                  : describeFuelLevel(fuel_pct),
-            },
-            { label: "Keys", value: keys_present === null ? null : keysText },
-          ]}
-        />
+        <BasicsSummary content={content} isComplete={isComplete} />
       </Card>
       <Card {...getSectionProps("Damage", STEP_INDEXES.damage)}>
         {damage_items.length > 0 ? (
@@ -110,6 +85,40 @@ export function ReportSummary({
         </Card>
       ) : null}
     </>
+  );
+}
+
+function BasicsSummary({
+  content,
+  isComplete,
+}: Pick<ReportSummaryProps, "content" | "isComplete">): ReactNode {
+  const { odometer, odometer_unit, fuel_pct, keys_present } = content;
+  const keysText = keys_present ? "Yes" : "No";
+
+  function getOdometerText(): string | null {
+    if (odometer_unit === "none") return ODOMETER_UNITS.none.label;
+    if (odometer !== null) return describeOdometer(odometer, odometer_unit);
+    return isComplete || content.is_odometer_unreadable
+      ? UNREADABLE_LABEL
+      : null;
+  }
+
+  function getFuelText(): string | null {
+    if (fuel_pct !== null) return describeFuelLevel(fuel_pct);
+    return isComplete || content.is_fuel_unreadable ? UNREADABLE_LABEL : null;
+  }
+
+  return (
+    <ValueCells
+      cells={[
+        {
+          label: ODOMETER_UNITS[odometer_unit].meterLabel,
+          value: getOdometerText(),
+        },
+        { label: "Fuel", value: getFuelText() },
+        { label: "Keys", value: keys_present === null ? null : keysText },
+      ]}
+    />
   );
 }
 

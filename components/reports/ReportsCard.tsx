@@ -2,14 +2,15 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
-import { ReportStatePill } from "@/components/reports/ReportStatePill";
+import { ReportStatusPill } from "@/components/reports/ReportStatusPill";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import {
   describeReport,
   describeReportAuthor,
-  REPORT_STATE_LABELS,
+  getReportStatus,
+  REPORT_STATUS_LABELS,
 } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
 
@@ -26,11 +27,13 @@ export function ReportsCard({ assignment }: AssignmentProps): ReactNode {
           title={describeReport(report)}
           subtitle={describeReportAuthor(report, users)}
           accessibilityLabel={joinDetails(
-            REPORT_STATE_LABELS[report.state],
+            REPORT_STATUS_LABELS[getReportStatus(assignment, report)],
             describeReport(report),
             describeReportAuthor(report, users),
           )}
-          trailing={<ReportStatePill state={report.state} />}
+          trailing={
+            <ReportStatusPill status={getReportStatus(assignment, report)} />
+          }
           onPress={() =>
             router.push(
               `/assignments/${assignment.id}/report?reportId=${report.id}`,

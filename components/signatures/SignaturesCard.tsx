@@ -3,15 +3,18 @@ import type { ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { SignatureRow } from "@/components/signatures/SignatureRow";
 import { ListCard } from "@/components/ui/Card";
+import { isSignatureDetached } from "@/lib/evidence/signatures";
 
 interface SignaturesCardProps extends AssignmentProps {
-  /** Restricts the card to one report's signatures. */
+  /** Restricts the card to the signatures of one report or recovery. */
   signatureIds?: string[];
+  onRemove?(signatureId: string): void;
 }
 
 export function SignaturesCard({
   assignment,
   signatureIds,
+  onRemove,
 }: SignaturesCardProps): ReactNode {
   const signatures = assignment.signatures.filter(
     ({ id }) => signatureIds?.includes(id) ?? true,
@@ -24,6 +27,10 @@ export function SignaturesCard({
           key={signature.id}
           assignment={assignment}
           signature={signature}
+          isDetached={
+            !signatureIds && isSignatureDetached(assignment, signature)
+          }
+          onRemove={onRemove}
         />
       ))}
     </ListCard>

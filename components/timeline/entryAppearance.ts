@@ -23,6 +23,7 @@ export const ENTRY_APPEARANCE: Record<
   released: { icon: "unlink", tone: "neutral" },
   vin_match: { icon: "barcode-outline", tone: "success" },
   vin_mismatch: { icon: "barcode-outline", tone: "danger" },
+  photo_withdrawal: { icon: "eye-off", tone: "neutral" },
   report_submission: { icon: "clipboard", tone: "neutral" },
   police_notification: { icon: "call", tone: "neutral" },
 };

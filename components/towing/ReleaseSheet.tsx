@@ -12,6 +12,7 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { findCurrentTowId } from "@/lib/rules/custody";
 import {
   buildTowEventCreation,
@@ -76,6 +77,7 @@ export function ReleaseSheet({
         name="details"
         label="Details"
         placeholder="What happened, and where you left it"
+        hint={AUDIENCE_HINTS.internal}
         multiline
       />
     </Sheet>

@@ -12,7 +12,7 @@ export interface ListExport {
   /** Describes the export's content. */
   description: string;
   isExporting: boolean;
-  exportList(): void;
+  exportList(includeInternalNotes: boolean): void;
 }
 
 /** Shares the listed rows and every match in the archive as a spreadsheet. */
@@ -26,7 +26,7 @@ export function useListExport(
   const isListComplete =
     archive.status === "disabled" || archive.status === "complete";
 
-  function exportList(): void {
+  function exportList(includeInternalNotes: boolean): void {
     if (rowCount > MAX_EXPORT_ROWS) {
       showToast({
         message: FAILURE_MESSAGES.export_too_large,
@@ -34,7 +34,9 @@ export function useListExport(
       });
       return;
     }
-    shareDocument(getExportDownload(assignments, archive.filter));
+    shareDocument(
+      getExportDownload(assignments, archive.filter, includeInternalNotes),
+    );
   }
 
   return {

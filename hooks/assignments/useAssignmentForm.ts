@@ -15,6 +15,7 @@ import {
   createFormValues,
   findRejectedOperation,
   hasUserInput,
+  restoreEditDraft,
 } from "@/lib/assignments/formValues";
 
 export interface AssignmentFormProps {
@@ -46,11 +47,12 @@ export function useAssignmentForm(
     ),
   );
 
-  function canRestoreDraft(values: AssignmentFormInput): boolean {
+  function restoreDraft(
+    draft: AssignmentFormInput,
+  ): AssignmentFormInput | null {
+    if (assignment) return restoreEditDraft(draft, assignment);
     // The process may have been killed between a create and the deletion of its draft.
-    const isAlreadyCreated =
-      !values.baseline && getState().assignments.has(values.id);
-    return hasUserInput(values) && !isAlreadyCreated;
+    return getState().assignments.has(draft.id) ? null : draft;
   }
 
   const { form, submitForm } = useFormScreen({
@@ -62,7 +64,7 @@ export function useAssignmentForm(
         assignment,
         rejectedOperation?.payload,
       ),
-    canRestoreDraft,
+    restoreDraft,
     hasUserInput,
     async saveValues(values) {
       await session.enqueueOperations(buildFormOperations(values));

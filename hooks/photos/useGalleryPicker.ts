@@ -12,10 +12,11 @@ export const GALLERY_FAILURE_TOAST = {
 /** Asks for exactly one photo, as a form field does. */
 export interface SinglePhotoRequest {
   caption: string;
+  draftKey: string;
   onStored(photoId: string): void;
 }
 
-/** Returns `pickPhotos`, which adds the user's selection to the assignment. */
+/** Returns `pickPhotos`, which adds the user's selection to the assignment or form. */
 export function useGalleryPicker(
   assignmentId: string,
 ): (singlePhoto?: SinglePhotoRequest) => Promise<void> {
@@ -27,7 +28,11 @@ export function useGalleryPicker(
     try {
       const requests = await selectGalleryPhotos(
         drafts,
-        { assignment_id: assignmentId, caption: singlePhoto?.caption ?? "" },
+        {
+          assignment_id: assignmentId,
+          caption: singlePhoto?.caption ?? "",
+          draftKey: singlePhoto?.draftKey,
+        },
         { allowsMultipleSelection: !singlePhoto },
       );
       for (const request of requests) {

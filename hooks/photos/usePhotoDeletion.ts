@@ -27,7 +27,8 @@ export function usePhotoDeletion(
     const photos = store.getState().assignments.get(assignment_id)?.photos;
     if (photos?.find((photo) => photo.id === id)?.remote_id) {
       showToast({
-        message: "This photo was just sent, so it stays in the record.",
+        message:
+          "This photo was just sent, so it stays in the record. You can withdraw it.",
         tone: "warning",
       });
       return;

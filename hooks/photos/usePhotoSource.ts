@@ -7,22 +7,26 @@ import { useOfflineState } from "@/hooks/useOfflineState";
 import { getRequestHeaders } from "@/lib/api/client";
 import type { Photo } from "@/lib/api/types";
 import { getPhotoCacheKey, type PhotoSize } from "@/lib/device/adapters";
+import type { PhotoPaths } from "@/lib/store/uploadQueue";
 
-export type PhotoReference = Pick<Photo, "id" | "remote_id">;
+/** The photo of an unsaved form has no upload, and carries its own paths. */
+export type PhotoReference = Pick<Photo, "id"> &
+  Partial<Pick<Photo, "remote_id"> & PhotoPaths>;
 
 /**
  * The local file until it is uploaded, then the server's URL. Null until another device
  * uploads it.
  */
 export function usePhotoSource(
-  { id, remote_id }: PhotoReference,
+  photo: PhotoReference,
   size: PhotoSize,
 ): ImageSource | null {
+  const { id, remote_id } = photo;
   const { apiBaseUrl, photoFiles } = useAdapters();
   const { token } = useSession();
   const localPath = useOfflineState((state) => {
-    const upload = state.photoUploads.get(id);
-    return size === "full" ? upload?.local_uri : upload?.local_thumbnail_uri;
+    const paths = state.photoUploads.get(id) ?? photo;
+    return size === "full" ? paths.local_uri : paths.local_thumbnail_uri;
   });
 
   return useMemo(() => {

@@ -16,25 +16,43 @@ import {
   createReportFormValues,
   findReport,
   getFormContent,
+  getOutdatedSignatureIds,
   hasUnqueuedChanges,
 } from "@/lib/evidence/reportContent";
 import {
-  isLocalDraftOutdated,
   isReportSubmitted,
+  restoreReportDraft,
   type ReportDraftReference,
 } from "@/lib/evidence/reportDrafts";
 import {
   reportFormSchema,
   type ReportFormValues,
 } from "@/lib/evidence/reportForm";
+import { getCurrentReport } from "@/lib/rules/recoveryGate";
 import { canDeleteReport } from "@/lib/rules/statusRules";
 
 const SUBMIT_PROMPT = {
   title: "Submit this report?",
   message:
-    "A submitted report is locked. To correct it later, you submit another one.",
+    "A submitted report is locked. To change it later, you submit a correction.",
   confirmLabel: "Submit",
   cancelLabel: "Keep editing",
+};
+
+const CORRECTION_PROMPT = {
+  ...SUBMIT_PROMPT,
+  title: "Submit this correction?",
+  message:
+    "It becomes the current report. The earlier one is kept, and marked as replaced.",
+};
+
+const SIGNED_CHANGE_PROMPT = {
+  title: "Change a signed report?",
+  message:
+    "A signature counts only for what was signed. Everyone who signed will have to sign again.",
+  confirmLabel: "Remove signatures",
+  cancelLabel: "Keep editing",
+  isDestructive: true,
 };
 
 const DELETE_PROMPT = {
@@ -78,20 +96,32 @@ export function useReportEditor(
   const runLocalWrite = useLocalWrite();
   const isFinishedRef = useRef(false);
   const [draftStatus, setDraftStatus] = useState<DraftStatus>("unchanged");
-  const form = useDraftForm<ReportFormValues, ReportFormValues>({
+  const { form, deleteDraft } = useDraftForm<
+    ReportFormValues,
+    ReportFormValues
+  >({
     draftKey,
     schema: reportFormSchema,
     getDefaultValues: () => createReportFormValues(assignment, reportId),
-    canRestoreDraft: (values) =>
-      values.id === reportId &&
-      !isLocalDraftOutdated(
-        assignment,
-        values,
-        session.store.getState().queuedOperations,
-      ),
+    restoreDraft: (draft) =>
+      draft.id === reportId
+        ? restoreReportDraft(
+            assignment,
+            draft,
+            session.store.getState().queuedOperations,
+          )
+        : null,
     onDraftWrite: setDraftStatus,
   });
   const stepIndex = useWatch({ control: form.control, name: "stepIndex" });
+
+  async function confirmSignedChange(): Promise<boolean> {
+    return (
+      isFinishedRef.current ||
+      getOutdatedSignatureIds(assignment, form.getValues()).length === 0 ||
+      requestConfirmation(SIGNED_CHANGE_PROMPT)
+    );
+  }
 
   /** Resolves to false when there are changes that could not be queued. */
   async function enqueueDraft(): Promise<boolean> {
@@ -107,11 +137,14 @@ export function useReportEditor(
       await session.enqueueOperations([
         buildReportSave(assignment, values, "draft"),
       ]);
-      form.setValue("baseContent", getFormContent(assignment, values));
+      const content = getFormContent(assignment, values);
+      form.setValue("signature_ids", content.signature_ids);
+      form.setValue("baseContent", content);
     });
   }
 
   usePreventRemove(true, async ({ data }) => {
+    if (!(await confirmSignedChange())) return;
     if (
       (await enqueueDraft()) ||
       (await requestConfirmation(LEAVE_UNSAVED_PROMPT))
@@ -121,7 +154,8 @@ export function useReportEditor(
   });
 
   async function openStep(newStepIndex: number): Promise<void> {
-    if (await enqueueDraft()) form.setValue("stepIndex", newStepIndex);
+    if ((await confirmSignedChange()) && (await enqueueDraft()))
+      form.setValue("stepIndex", newStepIndex);
   }
 
   async function finishEditing(
@@ -133,14 +167,17 @@ export function useReportEditor(
     isFinishedRef.current = true;
     goBack();
     await Promise.all([
-      session.drafts.deleteDraft(draftKey),
+      deleteDraft(),
       session.drafts.deleteDraft(getDamageDraftKey(reportId)),
+      session.draftPhotos.deletePhoto(getDamageDraftKey(reportId)),
     ]);
   }
 
   async function confirmAndSubmit(values: ReportFormValues): Promise<void> {
-    if (isFinishedRef.current || !(await requestConfirmation(SUBMIT_PROMPT)))
-      return;
+    const prompt = getCurrentReport(assignment)
+      ? CORRECTION_PROMPT
+      : SUBMIT_PROMPT;
+    if (isFinishedRef.current || !(await requestConfirmation(prompt))) return;
     await finishEditing(
       () =>
         session.enqueueOperations([

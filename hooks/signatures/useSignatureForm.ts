@@ -79,6 +79,7 @@ export function useSignatureForm(
           signer_role: values.signer_role,
           image_photo_id: imagePhotoId,
           signed_at: signedAt,
+          is_for_report: signatureId !== undefined,
         },
       },
     ]);

@@ -39,10 +39,12 @@ const XLSX_MIME_TYPE =
 export function getExportDownload(
   assignments: Assignment[],
   archiveFilter: ArchiveFilter | null,
+  includeInternalNotes: boolean,
 ): DocumentDownload {
   const data: Schemas["AssignmentExportRequest"] = {
     assignment_ids: assignments.map(({ id }) => id),
     archive_filter: archiveFilter,
+    include_internal_notes: includeInternalNotes,
   };
   return {
     request: { method: "post", url: "/exports/assignments", data },

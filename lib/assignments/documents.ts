@@ -6,7 +6,7 @@ import type {
 } from "axios";
 
 import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
-import type { Assignment } from "@/lib/api/types";
+import type { Assignment, User } from "@/lib/api/types";
 import type { SharedDocument } from "@/lib/device/adapters";
 
 export interface DocumentDownload extends Omit<SharedDocument, "bytes"> {
@@ -43,12 +43,28 @@ export async function downloadDocument(
 
 const PDF_MIME_TYPE = "application/pdf";
 
-export function getRecoveryReportDownload({
-  id,
-  case_number,
-}: Assignment): DocumentDownload {
+/** Whether the recovery report has internal text, and the user may choose to print it. */
+export function canIncludeInternalNotes(
+  user: User,
+  { notes, attempts, tow_events }: Assignment,
+): boolean {
+  const texts = [
+    notes,
+    ...attempts.map(({ note }) => note),
+    ...tow_events.map(({ release_reason }) => release_reason),
+  ];
+  return user.role === "manager" && texts.some(Boolean);
+}
+
+export function getRecoveryReportDownload(
+  { id, case_number }: Assignment,
+  includeInternalNotes = false,
+): DocumentDownload {
   return {
-    request: { url: `/assignments/${id}/recovery-report` },
+    request: {
+      url: `/assignments/${id}/recovery-report`,
+      params: { include_internal_notes: includeInternalNotes },
+    },
     name: `Recovery report ${case_number}.pdf`,
     mimeType: PDF_MIME_TYPE,
   };

@@ -115,6 +115,20 @@ export function rebaseFormValues(
   };
 }
 
+/** Keeps the old baseline if an edited field has changed, so that the user decides. */
+export function restoreEditDraft(
+  draft: AssignmentFormInput,
+  assignment: Assignment,
+): AssignmentFormInput {
+  const laterChanges = pickUserInput({
+    ...createFormValues(draft.id, assignment),
+    baseline: draft.baseline,
+  });
+  return Object.keys(pickUserInput(draft)).some((name) => name in laterChanges)
+    ? draft
+    : rebaseFormValues(draft, assignment);
+}
+
 export function getSubmittedFields({
   id,
   baseline,

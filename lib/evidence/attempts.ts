@@ -1,7 +1,12 @@
 import { z } from "zod";
 
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
-import type { Attempt, CreationInput, OperationInput } from "@/lib/api/types";
+import type {
+  Assignment,
+  Attempt,
+  CreationInput,
+  OperationInput,
+} from "@/lib/api/types";
 import { createTextSchema } from "@/lib/forms/fieldSchemas";
 import { createOptions } from "@/lib/forms/options";
 import { EMPTY_LOCATION, locationSchema } from "@/lib/location/position";
@@ -52,6 +57,15 @@ export function hasAttemptInput({
   location,
 }: AttemptFormInput): boolean {
   return Boolean(result || note || photo_id || location.location_text);
+}
+
+/** Null if the process was killed between the save and the deletion of its draft. */
+export function restoreAttemptDraft(
+  draft: AttemptFormInput,
+  { attempts }: Assignment,
+): AttemptFormInput | null {
+  if (attempts.some(({ id }) => id === draft.id)) return null;
+  return { ...draft, location: { ...draft.location, lat: null, lng: null } };
 }
 
 export function buildAttemptCreation(

@@ -8,16 +8,21 @@ import type { DraftStore } from "@/lib/store/types";
 /** Holds the target while the picker is open, when Android may end the process. */
 const TARGET_DRAFT_KEY = "gallery_target";
 
-type GalleryTarget = Pick<Schemas["PhotoPayload"], "assignment_id" | "caption">;
+type GalleryTarget = Pick<
+  Schemas["PhotoPayload"],
+  "assignment_id" | "caption"
+> &
+  Pick<PhotoImportRequest, "draftKey">;
 
 function buildImportRequest(
   { uri, exif }: ImagePicker.ImagePickerAsset,
-  target: GalleryTarget,
+  { draftKey, ...fields }: GalleryTarget,
 ): PhotoImportRequest {
   return {
     sourceUri: uri,
+    draftKey,
     payload: {
-      ...target,
+      ...fields,
       ...parseExifCoordinates(exif),
       capture_source: "gallery",
       taken_at: (parseExifTime(exif) ?? new Date()).toISOString(),

@@ -10,6 +10,8 @@ export interface PhotoImportRequest {
   /** A temporary file from the camera or the gallery. */
   sourceUri: string;
   payload: Schemas["PhotoPayload"];
+  /** Set for a form's photo, which stays with that draft until the form is saved. */
+  draftKey?: string;
   onStored?(photoId: string): void;
   onFailed?(): void;
 }
@@ -19,6 +21,10 @@ export interface PhotoImport {
   photoId: string;
   request: PhotoImportRequest;
   state: "pending" | "stored" | "failed";
+}
+
+interface ImportSession extends Pick<UserSession, "addPhoto" | "drafts"> {
+  draftPhotos: Pick<UserSession["draftPhotos"], "savePhoto" | "deletePhoto">;
 }
 
 /**
@@ -35,7 +41,7 @@ export class PhotoImportQueue {
   private isSuspended = false;
 
   constructor(
-    private readonly session: Pick<UserSession, "addPhoto" | "drafts">,
+    private readonly session: ImportSession,
     private readonly photoFiles: Pick<PhotoFileStore, "deleteTemporaryFile">,
     private readonly generateId: () => string,
   ) {}
@@ -73,6 +79,22 @@ export class PhotoImportQueue {
     return remainingImports.length < imports.length;
   }
 
+  /** Drops the imports of a form that has been closed. */
+  cancelImports(draftKey: string): void {
+    const { imports } = this.store.getState();
+    const remainingImports = imports.filter(
+      ({ request }) => request.draftKey !== draftKey,
+    );
+    if (remainingImports.length === imports.length) return;
+    void this.setImports(remainingImports);
+    // A scheduled import cannot be interrupted, so its result is deleted after it.
+    this.importMutex
+      .runExclusive(() => this.session.draftPhotos.deletePhoto(draftKey))
+      .catch((error: unknown) =>
+        console.warn(`Cannot delete the photo of draft ${draftKey}`, error),
+      );
+  }
+
   private startImports(entries: Omit<PhotoImport, "state">[]): void {
     void this.setImports([
       ...this.store.getState().imports,
@@ -89,11 +111,18 @@ export class PhotoImportQueue {
     request: PhotoImportRequest,
   ): Promise<void> {
     if (this.isSuspended) return;
+    const { sourceUri, payload, draftKey } = request;
     try {
-      await this.session.addPhoto(request.sourceUri, request.payload, photoId);
+      if (draftKey)
+        await this.session.draftPhotos.savePhoto(sourceUri, {
+          id: photoId,
+          draftKey,
+          payload,
+        });
+      else await this.session.addPhoto(sourceUri, payload, photoId);
     } catch (error) {
       console.warn(
-        `addPhoto failed for assignment ${request.payload.assignment_id}`,
+        `Cannot store a photo of assignment ${payload.assignment_id}`,
         error,
       );
       void this.setImportState(request, "failed");
@@ -105,7 +134,7 @@ export class PhotoImportQueue {
     // The source file is deleted last, so that every persisted import still has one.
     await draftWrite;
     await this.photoFiles
-      .deleteTemporaryFile(request.sourceUri)
+      .deleteTemporaryFile(sourceUri)
       .catch((error: unknown) =>
         console.warn(`Cannot delete the source of photo ${photoId}`, error),
       );
@@ -133,10 +162,15 @@ export class PhotoImportQueue {
     const { drafts } = this.session;
     const unstoredImports = imports
       .filter(({ state }) => state !== "stored")
-      .map(({ request: { sourceUri, payload }, ...entry }): PhotoImport => ({
-        ...entry,
-        request: { sourceUri, payload },
-      }));
+      .map(
+        ({
+          request: { sourceUri, payload, draftKey },
+          ...entry
+        }): PhotoImport => ({
+          ...entry,
+          request: { sourceUri, payload, draftKey },
+        }),
+      );
     try {
       if (unstoredImports.length === 0)
         await drafts.deleteDraft(PHOTO_IMPORTS_DRAFT_KEY);

@@ -9,6 +9,7 @@ import type {
   User,
 } from "@/lib/api/types";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { isSignatureDetached } from "@/lib/evidence/signatures";
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -22,7 +23,7 @@ import {
 import { findCurrentTowId } from "@/lib/rules/custody";
 import {
   getAgentSignatures,
-  getSubmittedReports,
+  getCurrentReport,
   isValidRecoverySigner,
   type RecoveryLinks,
 } from "@/lib/rules/recoveryGate";
@@ -37,8 +38,6 @@ export const recoveryFormSchema = z.object({
     "Enter where it will be stored",
   ),
   tow_reference: createTextSchema(MAX_NAME_LENGTH),
-  /** Null links the latest submitted report. */
-  report_id: z.string().nullable(),
   prefilled: z.object({
     recovered_at: z.string(),
     location_text: z.string(),
@@ -71,31 +70,53 @@ export function createRecoveryFormValues(
     location: { lat, lng, location_text },
     storage_destination,
     tow_reference: "",
-    report_id: null,
     prefilled: { recovered_at, location_text, storage_destination },
   };
 }
 
 /** Prefilled values and a GPS fix are not input. */
+function pickRecoveryInput({
+  recovered_at,
+  location: { location_text },
+  storage_destination,
+  tow_reference,
+  prefilled,
+}: RecoveryFormValues): Partial<RecoveryFormValues> {
+  const input: Partial<RecoveryFormValues> = {};
+  if (recovered_at !== prefilled.recovered_at)
+    input.recovered_at = recovered_at;
+  if (location_text && location_text !== prefilled.location_text)
+    input.location = { ...EMPTY_LOCATION, location_text };
+  if (storage_destination !== prefilled.storage_destination)
+    input.storage_destination = storage_destination;
+  if (tow_reference) input.tow_reference = tow_reference;
+  return input;
+}
+
 export function hasRecoveryInput(values: RecoveryFormValues): boolean {
-  return (
-    values.recovered_at !== values.prefilled.recovered_at ||
-    values.location.location_text !== values.prefilled.location_text ||
-    values.storage_destination !== values.prefilled.storage_destination ||
-    Boolean(values.tow_reference || values.report_id)
-  );
+  return Object.keys(pickRecoveryInput(values)).length > 0;
+}
+
+export function restoreRecoveryDraft(
+  draft: RecoveryFormValues,
+  assignment: Assignment,
+  storageLots: string[],
+): RecoveryFormValues {
+  return {
+    ...createRecoveryFormValues(draft.id, assignment, storageLots),
+    ...pickRecoveryInput(draft),
+  };
 }
 
 export function selectRecoveryEvidence(
   assignment: Assignment,
   user: User,
-  reportId: string | null,
 ): RecoveryEvidence {
-  const reports = getSubmittedReports(assignment);
   return {
-    report: reports.find(({ id }) => id === reportId) ?? reports.at(-1),
+    report: getCurrentReport(assignment),
     signature: getAgentSignatures(assignment)
       .filter((signature) => isValidRecoverySigner(user, assignment, signature))
+      .filter((signature) => !isSignatureDetached(assignment, signature))
       .at(-1),
     towId: findCurrentTowId(assignment, user.id),
   };

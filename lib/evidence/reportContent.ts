@@ -11,14 +11,19 @@ import {
   parseOdometer,
   STEP_INDEXES,
   type ReportContent,
+  type ReportFields,
   type ReportFormValues,
 } from "@/lib/evidence/reportForm";
 import { formatNumber } from "@/lib/format/text";
+import { getCurrentReport } from "@/lib/rules/recoveryGate";
 import { hasRecord } from "@/lib/store/pending/childRecords";
 
-const EMPTY_CONTENT: ReportContent = {
+export const EMPTY_CONTENT: ReportContent = {
   odometer: null,
+  odometer_unit: "miles",
+  is_odometer_unreadable: false,
   fuel_pct: null,
+  is_fuel_unreadable: false,
   keys_present: null,
   damage_items: [],
   personal_property: null,
@@ -49,7 +54,10 @@ export function normalizeContent(
 ): ReportContent {
   return {
     odometer: content.odometer,
+    odometer_unit: content.odometer_unit,
+    is_odometer_unreadable: content.is_odometer_unreadable,
     fuel_pct: content.fuel_pct,
+    is_fuel_unreadable: content.is_fuel_unreadable,
     keys_present: content.keys_present,
     damage_items: content.damage_items.map(
       ({ id, area, severity, note, photo_id }) => ({
@@ -72,40 +80,108 @@ export function normalizeContent(
   };
 }
 
-/** The report's content with pending operations applied; empty when it has no record. */
-export function getStoredContent(
+/** A correction starts as an unsigned copy of the current report. */
+function getInitialContent(assignment: Assignment): ReportContent {
+  const report = getCurrentReport(assignment);
+  if (!report) {
+    const hasHourMeter = ["boat", "equipment"].includes(assignment.asset_type);
+    return {
+      ...EMPTY_CONTENT,
+      odometer_unit: hasHourMeter ? "hours" : "miles",
+    };
+  }
+  return {
+    ...report,
+    is_odometer_unreadable:
+      report.odometer === null && report.odometer_unit !== "none",
+    is_fuel_unreadable: report.fuel_pct === null,
+    signature_ids: [],
+  };
+}
+
+/** The report's content with pending operations applied, or a new report's. */
+function getStoredContent(
   assignment: Assignment,
   reportId: string,
 ): ReportContent {
   return normalizeContent(
     assignment,
-    findReport(assignment, reportId) ?? EMPTY_CONTENT,
+    findReport(assignment, reportId) ?? getInitialContent(assignment),
   );
+}
+
+function parseFields(
+  assignment: Assignment,
+  fields: ReportFields,
+): ReportContent {
+  const odometerText = fields.odometer_unit === "none" ? "" : fields.odometer;
+  return normalizeContent(assignment, {
+    ...fields,
+    odometer: parseOdometer(odometerText ?? ""),
+    is_odometer_unreadable: odometerText === null,
+    fuel_pct: fields.fuel_pct === "" ? null : fields.fuel_pct,
+    is_fuel_unreadable: fields.fuel_pct === null,
+  });
+}
+
+export function formatFields({
+  odometer,
+  is_odometer_unreadable,
+  fuel_pct,
+  is_fuel_unreadable,
+  ...fields
+}: ReportContent): ReportFields {
+  const odometerText = odometer === null ? "" : formatNumber(odometer);
+  return {
+    ...fields,
+    odometer: is_odometer_unreadable ? null : odometerText,
+    fuel_pct: is_fuel_unreadable ? null : (fuel_pct ?? ""),
+  };
+}
+
+function getSignedContent({
+  is_odometer_unreadable,
+  is_fuel_unreadable,
+  signature_ids,
+  ...signedContent
+}: ReportContent): Partial<ReportContent> {
+  return signedContent;
+}
+
+/** The signatures whose content the form has changed. The server detaches the same ones. */
+export function getOutdatedSignatureIds(
+  assignment: Assignment,
+  values: ReportFormValues,
+): string[] {
+  const baseContent = normalizeContent(assignment, values.baseContent);
+  const content = parseFields(assignment, values);
+  return isEqual(getSignedContent(content), getSignedContent(baseContent))
+    ? []
+    : baseContent.signature_ids;
 }
 
 export function getFormContent(
   assignment: Assignment,
   values: ReportFormValues,
 ): ReportContent {
-  return normalizeContent(assignment, {
+  const outdatedIds = getOutdatedSignatureIds(assignment, values);
+  return parseFields(assignment, {
     ...values,
-    odometer: values.odometer === null ? null : parseOdometer(values.odometer),
-    fuel_pct: values.fuel_pct === "" ? null : values.fuel_pct,
+    signature_ids: values.signature_ids.filter(
+      (id) => !outdatedIds.includes(id),
+    ),
   });
 }
 
-/** A stored null means either unset or "Can’t read", so the field is reset to unset. */
 export function createReportFormValues(
   assignment: Assignment,
   reportId: string,
 ): ReportFormValues {
   const content = getStoredContent(assignment, reportId);
   return {
-    ...content,
+    ...formatFields(content),
     id: reportId,
     stepIndex: STEP_INDEXES.basics,
-    odometer: content.odometer === null ? "" : formatNumber(content.odometer),
-    fuel_pct: content.fuel_pct ?? "",
     baseContent: content,
   };
 }

@@ -1,11 +1,13 @@
-/** Which draft report a user continues, and whether its local or synced copy is newer. */
+/** Which draft report a user continues, and how its local and synced copies merge. */
 import isEqual from "fast-deep-equal";
 
 import type { Assignment } from "@/lib/api/types";
 import {
+  createReportFormValues,
+  EMPTY_CONTENT,
   findReport,
-  getStoredContent,
-  hasUnqueuedChanges,
+  formatFields,
+  getFormContent,
   normalizeContent,
 } from "@/lib/evidence/reportContent";
 import type { ReportFormValues } from "@/lib/evidence/reportForm";
@@ -60,19 +62,35 @@ export function isReportSubmitted(
   return findReport(assignment, reportId)?.state === "submitted";
 }
 
-/** True when the server has all of `values`, and another device has changed the report since. */
-export function isLocalDraftOutdated(
+/** If another device has changed the report, only the fields entered since are restored. */
+export function restoreReportDraft(
   assignment: Assignment,
-  values: ReportFormValues,
+  storedDraft: ReportFormValues,
   queuedOperations: readonly QueuedOperation[],
-): boolean {
-  if (hasUnqueuedChanges(assignment, values)) return false;
+): ReportFormValues {
+  // A draft that an earlier release stored lacks the fields added since.
+  const baseContent = normalizeContent(assignment, {
+    ...EMPTY_CONTENT,
+    ...storedDraft.baseContent,
+  });
+  const baseFields = formatFields(baseContent);
+  const draft = { ...baseFields, ...storedDraft, baseContent };
+
+  const syncedValues = createReportFormValues(assignment, draft.id);
   if (
-    queuedOperations.some(({ operation }) => operation.record_id === values.id)
-  )
-    return false;
-  return !isEqual(
-    getStoredContent(assignment, values.id),
-    normalizeContent(assignment, values.baseContent),
+    isEqual(syncedValues.baseContent, baseContent) ||
+    queuedOperations.some(({ operation }) => operation.record_id === draft.id)
+  ) {
+    return draft;
+  }
+  const { signature_ids, ...fields } = formatFields(
+    getFormContent(assignment, draft),
   );
+  const enteredEntries = Object.entries(fields).filter(
+    ([name, value]) => !isEqual(value, Reflect.get(baseFields, name)),
+  );
+  const input = Object.fromEntries(enteredEntries);
+  // A reading keeps the unit in which it was entered.
+  if ("odometer" in input) input.odometer_unit = fields.odometer_unit;
+  return { ...syncedValues, ...input };
 }

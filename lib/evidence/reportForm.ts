@@ -3,7 +3,10 @@ import { z } from "zod";
 
 import { MAX_NOTE_LENGTH, MAX_ODOMETER } from "@/constants/limits";
 import type { DamageEntry } from "@/lib/evidence/damage";
-import { UNREADABLE_LABEL } from "@/lib/evidence/reportLabels";
+import {
+  UNREADABLE_LABEL,
+  type OdometerUnit,
+} from "@/lib/evidence/reportLabels";
 import { formatNumber } from "@/lib/format/text";
 import {
   createRequiredTextSchema,
@@ -25,7 +28,10 @@ export const STEP_TITLES = ["Basics", "Damage", "Property", "Review"];
 /** A report's content fields, named as in its record and payload. */
 export interface ReportContent {
   odometer: number | null;
+  odometer_unit: OdometerUnit;
+  is_odometer_unreadable: boolean;
   fuel_pct: number | null;
+  is_fuel_unreadable: boolean;
   keys_present: boolean | null;
   damage_items: DamageEntry[];
   personal_property: boolean | null;
@@ -34,33 +40,44 @@ export interface ReportContent {
   signature_ids: string[];
 }
 
-export interface ReportFormValues extends Omit<
+/** The content as the form's inputs hold it. */
+export interface ReportFields extends Omit<
   ReportContent,
-  "odometer" | "fuel_pct"
+  "odometer" | "is_odometer_unreadable" | "fuel_pct" | "is_fuel_unreadable"
 > {
-  id: string;
-  stepIndex: number;
   /** For both gauges, "" means unset and null means "Can’t read". */
   odometer: string | null;
   fuel_pct: number | "" | null;
+}
+
+export interface ReportFormValues extends ReportFields {
+  id: string;
+  stepIndex: number;
   /** The content that this phone last queued or loaded. */
   baseContent: ReportContent;
 }
 
+function createOdometerSchema(unit: OdometerUnit): z.ZodType {
+  if (unit === "none") return z.object({});
+  const noun = unit === "miles" ? "mileage" : "reading";
+  return z.object({
+    odometer: z
+      .string()
+      .trim()
+      .min(1, `Enter the ${noun}, or tap ${UNREADABLE_LABEL}`)
+      .refine(
+        (text) => !text.includes("."),
+        `Enter whole ${unit}, without a decimal point`,
+      )
+      .refine(
+        (text) => parseOdometer(text) !== null,
+        `Enter a ${noun} between 0 and ${formatNumber(MAX_ODOMETER)}`,
+      )
+      .nullable(),
+  });
+}
+
 const basicsSchema = z.object({
-  odometer: z
-    .string()
-    .trim()
-    .min(1, `Enter the mileage, or tap ${UNREADABLE_LABEL}`)
-    .refine(
-      (text) => !text.includes("."),
-      "Enter whole miles, without a decimal point",
-    )
-    .refine(
-      (text) => parseOdometer(text) !== null,
-      `Enter a mileage between 0 and ${formatNumber(MAX_ODOMETER)}`,
-    )
-    .nullable(),
   fuel_pct: z
     .number(`Set the fuel level, or tap ${UNREADABLE_LABEL}`)
     .nullable(),
@@ -81,11 +98,13 @@ const propertyListSchema = z.object({
 
 function getApplicableSchemas({
   stepIndex,
+  odometer_unit,
   personal_property,
 }: ReportFormValues): z.ZodType[] {
-  if (stepIndex < STEP_INDEXES.property) return [basicsSchema];
-  if (!personal_property) return [basicsSchema, propertySchema];
-  return [basicsSchema, propertySchema, propertyListSchema];
+  const schemas = [createOdometerSchema(odometer_unit), basicsSchema];
+  if (stepIndex < STEP_INDEXES.property) return schemas;
+  if (!personal_property) return [...schemas, propertySchema];
+  return [...schemas, propertySchema, propertyListSchema];
 }
 
 /** Validates the steps up to `stepIndex`, so that a later step opens without errors. */

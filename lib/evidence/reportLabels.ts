@@ -1,17 +1,53 @@
 /** Display text for a condition report's values. */
 import { getUserName } from "@/lib/accounts/users";
-import type { ConditionReport, DamageItem, User } from "@/lib/api/types";
+import type {
+  Assignment,
+  ConditionReport,
+  DamageItem,
+  User,
+} from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
+import { getCurrentReport } from "@/lib/rules/recoveryGate";
 
 export type DamageSeverity = DamageItem["severity"];
+export type OdometerUnit = ConditionReport["odometer_unit"];
+export type ReportStatus = ConditionReport["state"] | "replaced";
 
 export const UNREADABLE_LABEL = "Can’t read";
 
-export const REPORT_STATE_LABELS: Record<ConditionReport["state"], string> = {
+export const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
   draft: "Draft",
   submitted: "Submitted",
+  replaced: "Replaced",
 };
+
+export const ODOMETER_UNITS = {
+  miles: {
+    value: "miles",
+    label: "Miles",
+    symbol: "mi",
+    meterLabel: "Odometer",
+  },
+  kilometers: {
+    value: "kilometers",
+    label: "Kilometers",
+    symbol: "km",
+    meterLabel: "Odometer",
+  },
+  hours: {
+    value: "hours",
+    label: "Hours",
+    symbol: "hr",
+    meterLabel: "Hour meter",
+  },
+  none: {
+    value: "none",
+    label: "No meter",
+    symbol: "",
+    meterLabel: "Odometer",
+  },
+} as const satisfies Record<OdometerUnit, object>;
 
 export const DAMAGE_SEVERITY_LABELS: Record<DamageSeverity, string> = {
   minor: "Minor",
@@ -38,19 +74,29 @@ export function describeFuelLevel(fuelPercent: number): string {
 }
 
 /** "84,210 mi" */
-export function describeOdometer(odometer: number): string {
-  return `${formatNumber(odometer)} mi`;
+export function describeOdometer(odometer: number, unit: OdometerUnit): string {
+  return `${formatNumber(odometer)} ${ODOMETER_UNITS[unit].symbol}`;
+}
+
+export function getReportStatus(
+  assignment: Assignment,
+  { id, state }: ConditionReport,
+): ReportStatus {
+  return state === "submitted" && id !== getCurrentReport(assignment)?.id
+    ? "replaced"
+    : state;
 }
 
 /** "84,210 mi · 2 damage items". A draft without damage items is not described as undamaged. */
 export function describeReport({
   state,
   odometer,
+  odometer_unit,
   damage_items,
 }: ConditionReport): string {
   const emptyDamageText = state === "submitted" ? "No damage" : "In progress";
   return joinDetails(
-    odometer !== null && describeOdometer(odometer),
+    odometer !== null && describeOdometer(odometer, odometer_unit),
     damage_items.length > 0
       ? formatCount(damage_items.length, "damage item")
       : emptyDamageText,

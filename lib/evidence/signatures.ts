@@ -98,3 +98,14 @@ export function getDefaultSignerName(
   if (role === "agent") return user.display_name;
   return role === "debtor" ? assignment.debtor_name : "";
 }
+
+/** It was taken for a report that has since changed, removed it or been deleted. */
+export function isSignatureDetached(
+  { condition_reports }: Assignment,
+  { id, is_for_report }: Signature,
+): boolean {
+  return (
+    is_for_report &&
+    !condition_reports.some(({ signature_ids }) => signature_ids.includes(id))
+  );
+}

@@ -11,11 +11,13 @@ import type {
 } from "@/lib/api/types";
 import { isRecoverable } from "@/lib/rules/statusRules";
 
-/** Every photo but the signature images. */
+/** Every photo but the signature images and the withdrawn ones. */
 export function getAssetPhotos({
   photos,
 }: Pick<Assignment, "photos">): Photo[] {
-  return photos.filter(({ photo_type }) => photo_type === "asset");
+  return photos.filter(
+    ({ photo_type, withdrawn_at }) => photo_type === "asset" && !withdrawn_at,
+  );
 }
 
 /** How many more photos Mark Recovered needs; 0 when it does not apply. */
@@ -37,6 +39,13 @@ export function getSubmittedReports(assignment: Assignment): ConditionReport[] {
   return assignment.condition_reports.filter(
     ({ state }) => state === "submitted",
   );
+}
+
+/** Each submitted report replaces the earlier ones. */
+export function getCurrentReport(
+  assignment: Assignment,
+): ConditionReport | undefined {
+  return getSubmittedReports(assignment).at(-1);
 }
 
 export function getAgentSignatures(assignment: Assignment): Signature[] {

@@ -145,6 +145,14 @@ export function canDeletePhoto(
   );
 }
 
+export function canWithdrawPhoto(user: Actor, photo: Photo): boolean {
+  return (
+    (user.role === "manager" || photo.created_by === user.id) &&
+    photo.photo_type === "asset" &&
+    photo.withdrawn_at === null
+  );
+}
+
 export function canDeleteReport(user: Actor, report: ConditionReport): boolean {
   return report.created_by === user.id && report.state === "draft";
 }

@@ -3,6 +3,7 @@ import type { StoreApi } from "zustand";
 
 import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import type { Unsubscribe } from "@/lib/device/adapters";
+import type { DraftPhotos } from "@/lib/store/draftPhotos";
 import type { DraftStore, OfflineState } from "@/lib/store/types";
 import type {
   DiscardResult,
@@ -17,6 +18,7 @@ export interface UserSession {
   api: AxiosInstance;
   store: StoreApi<OfflineState>;
   drafts: DraftStore;
+  draftPhotos: DraftPhotos;
 
   /**
    * Resolves once the operations are stored, and rejects if they could not be. With

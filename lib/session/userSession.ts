@@ -57,6 +57,7 @@ export function startUserSession({
     api,
     store: database.store,
     drafts: database.drafts,
+    draftPhotos: database.draftPhotos,
 
     enqueueOperations: async (inputs, formatResult) => {
       const saved = await commands.enqueueOperations(inputs);

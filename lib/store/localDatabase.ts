@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { HoldAlert, User } from "@/lib/api/types";
 import type { SyncAdapters } from "@/lib/device/adapters";
 import { ConfirmedRecords } from "@/lib/store/confirmedRecords";
+import { DraftPhotos } from "@/lib/store/draftPhotos";
 import { loadDraftStore } from "@/lib/store/draftStore";
 import { openMigratedStorage } from "@/lib/store/migrationRunner";
 import { OperationQueue } from "@/lib/store/operationQueue";
@@ -24,6 +25,7 @@ export interface LocalDatabase {
   queue: OperationQueue;
   uploadQueue: UploadQueue;
   drafts: DraftStore;
+  draftPhotos: DraftPhotos;
   /** Brings the store up to date with the records and queues, in one update. */
   publishState(changes?: Partial<OfflineState>): void;
   /** Runs `task` under the queue mutex, then publishes the state. */
@@ -81,9 +83,10 @@ export async function openLocalDatabase(
   if (!isCacheCurrent)
     await saveMetadata(storage, { cache_format: CACHE_FORMAT });
   uploadQueue.addUploads(queue.operations);
+  const draftPhotos = new DraftPhotos(drafts, uploadQueue);
   // An unreadable operation may be the only reference to a photo file.
   if (queue.unreadableKeys.length === 0)
-    await uploadQueue.deleteOrphanedFiles();
+    await uploadQueue.deleteOrphanedFiles(draftPhotos.listPhotoIds());
 
   const lastSyncedAtMs = parseNumber(metadata.get("last_synced_at_ms"));
   const store = createStore<OfflineState>(() => ({
@@ -141,6 +144,7 @@ export async function openLocalDatabase(
     queue,
     uploadQueue,
     drafts,
+    draftPhotos,
     publishState,
     updateQueue: (task) =>
       queueMutex.runExclusive(() => task().finally(() => publishState())),

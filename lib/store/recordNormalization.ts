@@ -60,6 +60,7 @@ const ENUMS = {
     "vin_mismatch",
     "vin_change",
   ],
+  odometerUnit: ["miles", "kilometers", "hours", "none"],
   photoType: ["asset", "signature"],
   reportState: ["draft", "submitted"],
   severity: ["minor", "moderate", "severe"],
@@ -143,6 +144,9 @@ function normalizeVisit<Visit extends { run_list_id: string | null }>(
 function normalizePhoto(photo: Photo): Photo {
   return {
     ...photo,
+    withdrawn_at: photo.withdrawn_at ?? null,
+    withdrawn_by: photo.withdrawn_by ?? null,
+    withdrawal_reason: photo.withdrawal_reason ?? "",
     capture_source: replaceUnknown(
       photo.capture_source,
       ENUMS.captureSource,
@@ -159,6 +163,13 @@ function normalizePhoto(photo: Photo): Photo {
 function normalizeReport(report: ConditionReport): ConditionReport {
   return {
     ...report,
+    odometer_unit: replaceUnknown(
+      report.odometer_unit,
+      ENUMS.odometerUnit,
+      "miles",
+    ),
+    is_odometer_unreadable: report.is_odometer_unreadable ?? false,
+    is_fuel_unreadable: report.is_fuel_unreadable ?? false,
     damage_items: getJsonObjects(report.damage_items).map((item) => ({
       ...item,
       severity: replaceUnknown(item.severity, ENUMS.severity, "moderate"),
@@ -207,9 +218,12 @@ export function normalizeAssignment(record: Assignment): Assignment {
     recovery:
       assignment.recovery &&
       normalizeTowRecord(normalizeVisit(assignment.recovery)),
-    signatures: assignment.signatures.filter(({ signer_role }) =>
-      isKnown(signer_role, ENUMS.signerRole),
-    ),
+    signatures: assignment.signatures
+      .filter(({ signer_role }) => isKnown(signer_role, ENUMS.signerRole))
+      .map((signature) => ({
+        ...signature,
+        is_for_report: signature.is_for_report ?? false,
+      })),
     status_events: assignment.status_events
       .filter(({ to_status }) => isKnown(to_status, ENUMS.status))
       .map((event) => ({

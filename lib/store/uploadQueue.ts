@@ -5,7 +5,7 @@ import { getAggregateId, isPhotoDeletion } from "@/lib/store/operationRules";
 import type { PhotoUpload, QueuedOperation } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
 
-type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
+export type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
 
 function isPhotoUpload(value: unknown): value is PhotoUpload {
   return (
@@ -108,7 +108,7 @@ export class UploadQueue {
     }
   }
 
-  async saveFiles(photoId: string, sourceUri: string): Promise<void> {
+  async saveFiles(photoId: string, sourceUri: string): Promise<PhotoPaths> {
     const { local_uri, local_thumbnail_uri } = this.getPhotoPaths(photoId);
     await this.photoFiles.saveJpeg(sourceUri, local_uri, PHOTO_MAX_EDGE_PX);
     await this.photoFiles.saveJpeg(
@@ -116,6 +116,7 @@ export class UploadQueue {
       local_thumbnail_uri,
       THUMBNAIL_MAX_EDGE_PX,
     );
+    return { local_uri, local_thumbnail_uri };
   }
 
   /** Lets screens switch to the server's copy without a download or a blank frame. */
@@ -143,9 +144,9 @@ export class UploadQueue {
   }
 
   /** A kill can leave files before their upload is queued, or after it is removed. */
-  async deleteOrphanedFiles(): Promise<void> {
+  async deleteOrphanedFiles(draftPhotoIds: string[]): Promise<void> {
     const referencedPaths = new Set(
-      [...this.uploads.keys()].flatMap((photoId) =>
+      [...this.uploads.keys(), ...draftPhotoIds].flatMap((photoId) =>
         Object.values(this.getPhotoPaths(photoId)),
       ),
     );

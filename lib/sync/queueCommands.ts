@@ -177,11 +177,17 @@ export class QueueCommands {
           state: "pending",
           attempts: 0,
           last_error: null,
+          ...(this.isDraftPhotoCreation(input) && { has_photo_file: true }),
           ...attributes,
         })),
     );
     uploadQueue.addUploads(appended);
     return appended;
+  }
+
+  private isDraftPhotoCreation(input: OperationInput): boolean {
+    const photoIds = this.database.draftPhotos.listPhotoIds();
+    return isPhotoCreation(input) && photoIds.includes(input.record_id);
   }
 
   private getSubjectLabel(input: OperationInput): string {

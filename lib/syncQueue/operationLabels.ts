@@ -14,6 +14,7 @@ export const TABLE_ICONS = {
   attempts: "create",
   condition_reports: "clipboard",
   hold_alerts: "hand-left",
+  photo_withdrawals: "eye-off",
   photos: "camera",
   police_notifications: "call",
   recoveries: "checkmark-circle",
@@ -61,6 +62,8 @@ export function getOperationTitle(operation: OperationInput): string {
         : "Draft condition report";
     case "hold_alerts":
       return "Reply to a hold alert";
+    case "photo_withdrawals":
+      return "Photo withdrawal";
     case "photos":
       if (operation.op === "update") return "Photo caption";
       return operation.payload.photo_type === "signature"

@@ -4,6 +4,7 @@ import type {
   AssignmentConfirmation,
   Attempt,
   ConditionReport,
+  Photo,
   PoliceNotification,
   Recovery,
   TowEvent,
@@ -44,7 +45,7 @@ function describeAttempt(attempt: Attempt): RecordDescription {
       attempt.result === "other"
         ? "Attempt made"
         : ATTEMPT_RESULT_LABELS[attempt.result],
-    details: [attempt.note],
+    details: [attempt.note, describeLocation(attempt)],
     authorId: attempt.agent_id,
     deviceTime: attempt.at,
     serverTime: attempt.received_at,
@@ -103,14 +104,35 @@ function describeVinVerification(
   };
 }
 
-function describeReportSubmission(report: ConditionReport): RecordDescription {
+function describeReportSubmission(
+  report: ConditionReport,
+  index: number,
+  submittedReports: ConditionReport[],
+): RecordDescription {
   return {
     ...getRecordMetadata(report),
     kind: "report_submission",
-    title: "Condition report submitted",
-    details: [describeReport(report)],
+    title: `Condition report ${index === 0 ? "submitted" : "corrected"}`,
+    details: [
+      describeReport(report),
+      report !== submittedReports.at(-1) && "Replaced by a correction",
+    ],
     deviceTime: report.submitted_at,
   };
+}
+
+function describePhotoWithdrawal(photo: Photo): RecordDescription[] {
+  if (!photo.withdrawn_at) return [];
+  return [
+    {
+      id: photo.id,
+      kind: "photo_withdrawal",
+      title: "Photo withdrawn",
+      details: [joinDetails(photo.caption, photo.withdrawal_reason)],
+      authorId: photo.withdrawn_by,
+      serverTime: photo.withdrawn_at,
+    },
+  ];
 }
 
 function describeRecovery(recovery: Recovery): RecordDescription {
@@ -149,6 +171,7 @@ export function describeEvidence(assignment: Assignment): RecordDescription[] {
     ...assignment.tow_events
       .filter(({ is_implied }) => !is_implied)
       .map((towEvent) => describeTowEvent(towEvent, assignment_confirmations)),
+    ...assignment.photos.flatMap(describePhotoWithdrawal),
     ...condition_reports
       .filter(({ state }) => state === "submitted")
       .map(describeReportSubmission),

@@ -12,7 +12,8 @@ import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
 import {
   describeFuelLevel,
   describeOdometer,
-  REPORT_STATE_LABELS,
+  ODOMETER_UNITS,
+  REPORT_STATUS_LABELS,
 } from "@/lib/evidence/reportLabels";
 import { SIGNER_ROLE_LABELS } from "@/lib/evidence/signatures";
 import { formatDateTime, formatDay } from "@/lib/format/dates";
@@ -36,6 +37,13 @@ export const TOW_EVENT_LABELS = {
 function createEnumFormatter(labels: Record<string, string>): ValueFormatter {
   // A newer server may send a value that this build does not know.
   return (value) => labels[value] ?? "Other";
+}
+
+function createOdometerFormat(unit: keyof typeof ODOMETER_UNITS): FieldFormat {
+  return {
+    label: ODOMETER_UNITS[unit].meterLabel,
+    formatValue: (value) => describeOdometer(Number(value), unit),
+  };
 }
 
 const formatBoolean = createEnumFormatter({ true: "Yes", false: "No" });
@@ -78,6 +86,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   },
   release_reason: { label: "Reason" },
   caption: { label: "Caption" },
+  reason: { label: "Reason" },
   contact_name: { label: "Confirmed by" },
   observed_vin: { label: "On the vehicle" },
   expected_vin: { label: "On the order" },
@@ -92,12 +101,11 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
 
   state: {
     label: "Report",
-    formatValue: createEnumFormatter(REPORT_STATE_LABELS),
+    formatValue: createEnumFormatter(REPORT_STATUS_LABELS),
   },
-  odometer: {
-    label: "Odometer",
-    formatValue: (value) => describeOdometer(Number(value)),
-  },
+  odometer: createOdometerFormat("miles"),
+  odometer_kilometers: createOdometerFormat("kilometers"),
+  odometer_hours: createOdometerFormat("hours"),
   fuel_pct: {
     label: "Fuel",
     formatValue: (value) => describeFuelLevel(Number(value)),
@@ -153,6 +161,15 @@ function mergeCoordinates(entriesByField: Map<string, FieldEntry>): void {
   });
 }
 
+/** A reading that was stored without a unit is in miles. */
+function mergeOdometerUnit(entriesByField: Map<string, FieldEntry>): void {
+  const reading = entriesByField.get("odometer");
+  const unit = entriesByField.get("odometer_unit")?.value ?? "miles";
+  if (!reading || unit === "miles") return;
+  entriesByField.delete("odometer");
+  entriesByField.set(`odometer_${unit}`, reading);
+}
+
 function describeEntry(
   entry: FieldEntry,
   { label, formatValue = String }: FieldFormat,
@@ -173,6 +190,7 @@ export function describeFields(
 ): string[] {
   const entriesByField = new Map(entries.map((entry) => [entry.field, entry]));
   mergeCoordinates(entriesByField);
+  mergeOdometerUnit(entriesByField);
   return ORDERED_FORMATS.flatMap(([field, format]) => {
     const entry = entriesByField.get(field);
     return entry ? describeEntry(entry, format, users) : [];

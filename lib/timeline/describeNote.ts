@@ -24,6 +24,7 @@ const REPORTED_WORK_BY_TABLE: Record<string, string> = {
   assignment_confirmations: "a phone confirmation",
   attempts: "an attempt",
   condition_reports: "a condition report",
+  photo_withdrawals: "a photo withdrawal",
   photos: "a photo",
   police_notifications: "a police notification",
   recoveries: "a recovery",

@@ -17,6 +17,7 @@ export type TimelineEntryKind =
   | "released"
   | "vin_match"
   | "vin_mismatch"
+  | "photo_withdrawal"
   | "report_submission"
   | "police_notification";
 

@@ -5,6 +5,8 @@ import { applyOnBothSides } from "@/test/contract/predictions";
 import {
   buildCreation,
   buildPhotoCreation,
+  buildReportCreation,
+  buildSignatureCreations,
 } from "@/test/support/operationInputs";
 
 test("only a photo's author can change its caption", async () => {
@@ -19,6 +21,43 @@ test("only a photo's author can change its caption", async () => {
   });
 
   expect(outcome).toBe("forbidden");
+});
+
+test.each([
+  ["agent", "agent", "ok"],
+  ["agent", "manager", "ok"],
+  ["manager", "agent", "forbidden"],
+] as const)(
+  "the %s's photo withdrawn by the %s is %s",
+  async (author, caller, expected) => {
+    const company = await createContractCompany();
+    const photo = buildPhotoCreation(company.id);
+    await company[author].pushOperation(photo);
+
+    const outcome = await applyOnBothSides(company[caller], {
+      ...photo,
+      table: "photo_withdrawals",
+      payload: { assignment_id: company.id, reason: "Wrong vehicle" },
+    });
+
+    expect(outcome).toBe(expected);
+  },
+);
+
+test("a signature that a report lists becomes a report's signature", async () => {
+  const { agent, id } = await createContractCompany();
+  const [image, signature] = buildSignatureCreations(id);
+  await agent.pushOperation(image);
+  await applyOnBothSides(agent, signature);
+
+  await applyOnBothSides(
+    agent,
+    buildReportCreation(id, { signature_ids: [signature.record_id] }),
+  );
+
+  expect((await agent.getAssignment(id)).signatures).toMatchObject([
+    { is_for_report: true },
+  ]);
 });
 
 test("a tow event drops a confirmation whose result is not active", async () => {

@@ -12,17 +12,19 @@ function createQueue() {
     saveDraft: jest.fn(),
     deleteDraft: jest.fn(),
   };
+  const draftPhotos = { savePhoto: jest.fn(), deletePhoto: jest.fn() };
   let idCount = 0;
   const deleteTemporaryFile = jest.fn(async (_uri: string) => {});
   const queue = new PhotoImportQueue(
-    { addPhoto, drafts },
+    { addPhoto, drafts, draftPhotos },
     { deleteTemporaryFile },
     () => `photo-${++idCount}`,
   );
 
-  function enqueuePhoto(sourceUri: string) {
+  function enqueuePhoto(sourceUri: string, draftKey?: string) {
     const request = {
       sourceUri,
+      draftKey,
       payload: {
         assignment_id: "assignment-1",
         taken_at: new Date().toISOString(),
@@ -35,7 +37,14 @@ function createQueue() {
 
   const getStates = () =>
     queue.store.getState().imports.map(({ state }) => state);
-  return { queue, addPhoto, deleteTemporaryFile, enqueuePhoto, getStates };
+  return {
+    queue,
+    addPhoto,
+    draftPhotos,
+    deleteTemporaryFile,
+    enqueuePhoto,
+    getStates,
+  };
 }
 
 beforeEach(() => void captureWarnings());
@@ -85,4 +94,17 @@ test("only a stored photo's temporary file is deleted", async () => {
   await flushPromises();
 
   expect(deleteTemporaryFile.mock.calls).toEqual([["stored.jpg"]]);
+});
+
+test("a photo that is stored after its form was discarded is deleted", async () => {
+  const { queue, draftPhotos, enqueuePhoto } = createQueue();
+  const events: string[] = [];
+  draftPhotos.savePhoto.mockImplementation(() => events.push("saved"));
+  draftPhotos.deletePhoto.mockImplementation(() => events.push("deleted"));
+  enqueuePhoto("first.jpg", "attempt:assignment-1");
+
+  queue.cancelImports("attempt:assignment-1");
+  await flushPromises();
+
+  expect(events).toEqual(["saved", "deleted"]);
 });

@@ -4,6 +4,7 @@ import {
   createRecoveryFormValues,
   hasRecoveryInput,
   recoveryFormSchema,
+  restoreRecoveryDraft,
   selectRecoveryEvidence,
 } from "@/lib/evidence/recoveryForm";
 import {
@@ -59,7 +60,28 @@ test("a prefilled destination is not user input", () => {
   expect(hasRecoveryInput(values)).toBe(false);
 });
 
-test("the latest submitted report is linked by default", () => {
+test("a restored draft keeps a time and a location that the user entered", () => {
+  const input = {
+    recovered_at: addHours(new Date(), -1).toISOString(),
+    location: { lat: null, lng: null, location_text: "Alder and 8th" },
+  };
+
+  expect(
+    restoreRecoveryDraft({ ...defaultValues, ...input }, assignment, []),
+  ).toMatchObject(input);
+});
+
+test("a signature that was detached from its report is not linked", () => {
+  const signatures = [
+    createSignatureFixture({ created_by: agent.id, is_for_report: true }),
+  ];
+
+  expect(
+    selectRecoveryEvidence({ ...assignment, signatures }, agent).signature,
+  ).toBeUndefined();
+});
+
+test("the latest submitted report is linked", () => {
   const latestReport = createConditionReportFixture();
   const condition_reports = [
     createConditionReportFixture(),
@@ -67,16 +89,14 @@ test("the latest submitted report is linked by default", () => {
     createConditionReportFixture({ state: "draft" }),
   ];
   expect(
-    selectRecoveryEvidence({ ...assignment, condition_reports }, agent, null)
-      .report,
+    selectRecoveryEvidence({ ...assignment, condition_reports }, agent).report,
   ).toBe(latestReport);
 });
 
 test("a former agent's signature is not linked", () => {
   const signatures = [createSignatureFixture()];
   expect(
-    selectRecoveryEvidence({ ...assignment, signatures }, agent, null)
-      .signature,
+    selectRecoveryEvidence({ ...assignment, signatures }, agent).signature,
   ).toBeUndefined();
 });
 
@@ -84,10 +104,7 @@ test("a manager's recovery links the assigned agent's signature", () => {
   const manager = createUserFixture({ role: "manager" });
   const signature = createSignatureFixture({ created_by: agent.id });
   expect(
-    selectRecoveryEvidence(
-      { ...assignment, signatures: [signature] },
-      manager,
-      null,
-    ).signature,
+    selectRecoveryEvidence({ ...assignment, signatures: [signature] }, manager)
+      .signature,
   ).toBe(signature);
 });

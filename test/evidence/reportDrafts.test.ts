@@ -1,9 +1,10 @@
 import { createReportFormValues } from "@/lib/evidence/reportContent";
-import { isLocalDraftOutdated } from "@/lib/evidence/reportDrafts";
+import { restoreReportDraft } from "@/lib/evidence/reportDrafts";
 import type { QueuedOperation } from "@/lib/store/types";
 import {
   createAssignmentFixture,
   createConditionReportFixture,
+  createSignatureFixture,
 } from "@/test/support/fixtures";
 import { buildReportCreation } from "@/test/support/operationInputs";
 
@@ -15,25 +16,35 @@ const changedAssignment = {
   condition_reports: [{ ...report, notes: "From the tablet" }],
 };
 
-test("a local draft that equals the synced one is current", () => {
-  expect(isLocalDraftOutdated(assignment, localValues, [])).toBe(false);
+test("a local draft of an unchanged report is restored whole", () => {
+  const draft = { ...localValues, odometer: "84k", stepIndex: 1 };
+
+  expect(restoreReportDraft(assignment, draft, [])).toEqual(draft);
 });
 
-test("a change on another device outdates a synced local draft", () => {
-  expect(isLocalDraftOutdated(changedAssignment, localValues, [])).toBe(true);
+test("only unqueued input is restored over another device's change", () => {
+  const draft = { ...localValues, fuel_pct: 100 };
+
+  expect(restoreReportDraft(changedAssignment, draft, [])).toMatchObject({
+    fuel_pct: 100,
+    notes: "From the tablet",
+  });
 });
 
-test("unqueued input is never outdated", () => {
-  expect(
-    isLocalDraftOutdated(
-      changedAssignment,
-      { ...localValues, notes: "From the phone" },
-      [],
-    ),
-  ).toBe(false);
+test("an unqueued signature is not restored over another device's change", () => {
+  const signature = createSignatureFixture();
+  const draft = { ...localValues, signature_ids: [signature.id] };
+
+  const values = restoreReportDraft(
+    { ...changedAssignment, signatures: [signature] },
+    draft,
+    [],
+  );
+
+  expect(values.signature_ids).toEqual([]);
 });
 
-test("a draft whose save was rejected is never outdated", () => {
+test("a draft whose save was rejected is restored whole", () => {
   const rejectedSave: QueuedOperation = {
     operation: {
       ...buildReportCreation(assignment.id),
@@ -48,6 +59,6 @@ test("a draft whose save was rejected is never outdated", () => {
     last_error: null,
   };
   expect(
-    isLocalDraftOutdated(changedAssignment, localValues, [rejectedSave]),
-  ).toBe(false);
+    restoreReportDraft(changedAssignment, localValues, [rejectedSave]),
+  ).toEqual(localValues);
 });

@@ -68,6 +68,12 @@ describe("validation", () => {
     ).toEqual([]);
   });
 
+  test("an asset without a meter needs no reading", () => {
+    expect(
+      getInvalidFields({ ...basics, odometer: "", odometer_unit: "none" }),
+    ).toEqual([]);
+  });
+
   test("found property requires its list", () => {
     expect(
       getInvalidFields({
@@ -96,6 +102,45 @@ describe("content", () => {
     expect(getContent({ odometer: "0", fuel_pct: 0 })).toMatchObject({
       odometer: 0,
       fuel_pct: 0,
+    });
+  });
+
+  test("No meter omits a typed reading", () => {
+    expect(
+      getContent({ odometer: "412", odometer_unit: "none" }).odometer,
+    ).toBeNull();
+  });
+
+  test("a correction copies everything but the signatures", () => {
+    const item = {
+      id: "item-id",
+      area: "Hood",
+      severity: "minor",
+      note: "Hail",
+      photo_id: null,
+    } as const;
+    const fields = {
+      odometer: null,
+      odometer_unit: "kilometers",
+      fuel_pct: null,
+      personal_property: true,
+      property_list: "Child seat",
+    } as const;
+    const report = createConditionReportFixture({
+      ...fields,
+      damage_items: [{ ...item, report_id: "report-id" }],
+      signature_ids: [signature.id],
+    });
+
+    const values = createReportFormValues(
+      { ...assignment, condition_reports: [report] },
+      "correction-id",
+    );
+
+    expect(values).toMatchObject({
+      ...fields,
+      damage_items: [item],
+      signature_ids: [],
     });
   });
 

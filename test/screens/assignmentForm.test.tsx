@@ -114,6 +114,19 @@ test("a reverted edit leaves no draft that hides a later change", async () => {
   expect(await screen.findByDisplayValue("Gate code 4471")).toBeOnTheScreen();
 });
 
+test("a restored draft shows a later change to a field that it did not edit", async () => {
+  const { server, agent, id, phone } = await renderForm("edit");
+  enterText("Plate", "CKT 4821");
+  await phone.restartApp(`/assignments/${id}`);
+  server.updateAssignment(agent, id, { notes: "Gate code 4471" });
+  await screen.findByText("Gate code 4471");
+
+  await phone.openUrl(`/assignments/${id}/edit`);
+
+  expect(await screen.findByDisplayValue("Gate code 4471")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Plate")).toHaveDisplayValue("CKT 4821");
+});
+
 test("closing a form with input asks first", async () => {
   await renderForm("new");
   enterText("Plate", "CKT 4821");

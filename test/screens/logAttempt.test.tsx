@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { subHours } from "date-fns/subHours";
+import { launchImageLibraryAsync } from "expo-image-picker";
 
 import type { LocationResult } from "@/lib/device/adapters";
 import { LOCATION_TIMEOUT_MS } from "@/lib/location/position";
@@ -9,6 +10,7 @@ import {
   createAttemptFixture,
   createPhotoFixture,
 } from "@/test/support/fixtures";
+import { fakeGallery } from "@/test/support/mocks/imagePicker";
 import { pressButton } from "@/test/support/pressButton";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 
@@ -236,19 +238,77 @@ describe("photo field", () => {
     await waitForServerAssignment({ attempts: [{ photo_id: photo.id }] });
   });
 
-  test("unlinks a deleted photo", async () => {
-    const { phone, waitForServerAssignment } = await renderAssignmentScreen(
-      "/attempt",
-      { isOffline: true },
-    );
+  test("queues neither a removed photo nor that of a discarded form", async () => {
+    const { server, assignmentId, phone } =
+      await renderAssignmentScreen("/attempt");
+    await takeAttemptPhoto();
+    await pressButton("Remove photo");
     await takeAttemptPhoto();
 
-    await pressButton(/^Photo: Attempt/);
+    await pressButton("Close");
+    await pressButton("Discard");
+
+    await waitFor(() => expect(phone.adapters.photoFiles.files.size).toBe(0));
+    expect(server.getAssignment(assignmentId).photos).toEqual([]);
+  });
+
+  test("keeps an unsaved photo through a restart", async () => {
+    const { server, assignmentId, phone, url, waitForServerAssignment } =
+      await renderAssignmentScreen("/attempt");
+    await takeAttemptPhoto();
+
+    await phone.restartApp(url);
+    await screen.findByLabelText("Remove photo");
+    expect(server.getAssignment(assignmentId).photos).toEqual([]);
+    await saveAttempt();
+
+    await waitForServerAssignment({
+      attempts: [{ photo_id: expect.any(String) }],
+      photos: [{ upload_state: "done" }],
+    });
+  });
+
+  test("receives a gallery selection that outlived the process", async () => {
+    const { server, assignmentId, phone, url } =
+      await renderAssignmentScreen("/attempt");
+    jest
+      .mocked(launchImageLibraryAsync)
+      .mockReturnValueOnce(new Promise(() => {}));
+    await pressButton("Choose photo");
+    await waitFor(() => expect(launchImageLibraryAsync).toHaveBeenCalled());
+
+    fakeGallery.setPendingPhotos(1);
+    await phone.restartApp(url);
+
+    expect(await screen.findByLabelText("Remove photo")).toBeVisible();
+    expect(server.getAssignment(assignmentId).photos).toEqual([]);
+  });
+
+  test("unlinks a deleted photo", async () => {
+    const { waitForServerAssignment } = await renderAssignmentScreen(
+      "/attempt",
+      {
+        getOverrides: (agent, assignment_id) => ({
+          photos: [
+            createPhotoFixture({
+              assignment_id,
+              caption: "Front",
+              created_by: agent.id,
+              remote_id: null,
+            }),
+          ],
+        }),
+      },
+    );
+    await pressButton("Choose photo");
+    await pressButton(/^Photo: Front/);
+    await screen.findByLabelText("Remove photo");
+
+    await pressButton(/^Photo: Front/);
     await pressButton("Delete photo");
     await pressButton("Delete");
     await screen.findByText("Photo deleted");
     await saveAttempt();
-    await phone.goOnline();
 
     await waitForServerAssignment({
       attempts: [{ photo_id: null }],

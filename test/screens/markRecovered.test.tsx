@@ -11,7 +11,6 @@ import {
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp } from "@/test/support/renderApp";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
-import { selectOption } from "@/test/support/selectOption";
 import { suspendNextSave } from "@/test/support/suspendNextSave";
 import { takeGuidedPhotos } from "@/test/support/takeGuidedPhotos";
 
@@ -27,7 +26,7 @@ async function renderWithEvidence(
     ...buildRecoveryWithEvidence(id).evidence,
     ...buildMoreEvidence(id),
   ]);
-  await renderApp({
+  const phone = await renderApp({
     server,
     user: agent,
     initialUrl: `/assignments/${id}/recover`,
@@ -42,7 +41,7 @@ async function renderWithEvidence(
     return server.getAssignment(id);
   }
 
-  return { server, manager, id, confirmRecovery };
+  return { server, agent, manager, phone, id, confirmRecovery };
 }
 
 test("a selected storage lot becomes the destination", async () => {
@@ -86,16 +85,44 @@ test("a tow event without a position is not given the phone's present one", asyn
   ).toBeVisible();
 });
 
-test("an earlier report can be linked", async () => {
-  const { confirmRecovery } = await renderWithEvidence((id) => [
-    buildReportCreation(id, { odometer: 500 }),
+test("a restored draft takes its time and position from a later hook", async () => {
+  const { server, agent, phone, id, confirmRecovery } =
+    await renderWithEvidence();
+  await screen.findByText("GPS");
+  fireEvent.changeText(screen.getByLabelText("Tow reference"), "Truck 4");
+  await phone.restartApp(`/assignments/${id}`);
+  jest.setSystemTime(Date.now() + 20 * 60_000);
+  const at = new Date().toISOString();
+  const coordinates = { lat: 12.5, lng: -34.5 };
+  server.applyOperations(agent, [
+    buildCreation("tow_events", {
+      assignment_id: id,
+      event_type: "hooked" as const,
+      at,
+      ...coordinates,
+    }),
   ]);
+  await screen.findByText("Release vehicle");
 
-  await pressButton("Change the linked report");
-  await selectOption(/^No damage/);
-  const { recovery, condition_reports } = await confirmRecovery();
+  await pressButton("Mark Recovered");
+  const { recovery } = await confirmRecovery();
 
-  expect(recovery?.report_id).toBe(condition_reports[0]!.id);
+  expect(recovery).toMatchObject({
+    tow_reference: "Truck 4",
+    recovered_at: at,
+    ...coordinates,
+  });
+});
+
+test("a recovery opens the correction of its report", async () => {
+  const { server, agent, id, confirmRecovery } = await renderWithEvidence();
+  await confirmRecovery();
+  server.applyOperations(agent, [buildReportCreation(id, { odometer: 500 })]);
+  await screen.findAllByText("500 mi · No damage");
+
+  await pressButton(/^Condition at recovery/);
+
+  expect(await screen.findByText("500 mi")).toBeVisible();
 });
 
 test("a hold blocks the recovery and keeps the input", async () => {

@@ -153,6 +153,40 @@ describe("photo viewer", () => {
     expect(screen.queryByLabelText("Delete photo")).toBeNull();
   });
 
+  test("withdraws an uploaded photo from the gallery and the count", async () => {
+    const { waitForServerAssignment } = await openUploadedPhoto();
+
+    await pressButton("Withdraw photo");
+    fireEvent.press(await screen.findByLabelText("Wrong vehicle"));
+    await pressButton("Withdraw");
+
+    await waitForServerAssignment({
+      photos: [{ withdrawal_reason: "Wrong vehicle" }, { withdrawn_at: null }],
+    });
+    expect(await screen.findByText(/^1 of 4/)).toBeVisible();
+    expect(screen.queryByLabelText("Photo: Front")).toBeNull();
+    expect(screen.queryByLabelText("1 withdrawn photo")).toBeNull();
+  });
+
+  test("shows a manager a withdrawn photo with its reason", async () => {
+    await renderAssignmentScreen("", {
+      role: "manager",
+      getOverrides: (agent) => ({
+        photos: [
+          createPhotoFixture({
+            withdrawn_at: new Date().toISOString(),
+            withdrawn_by: agent.id,
+            withdrawal_reason: "Wrong vehicle",
+          }),
+        ],
+      }),
+    });
+
+    await pressButton("1 withdrawn photo");
+
+    expect(await screen.findByText("Withdrawn: Wrong vehicle")).toBeVisible();
+  });
+
   test("keeps a photo that uploads while the deletion prompt is open", async () => {
     const { phone } = await renderAssignmentScreen("/photos", {
       isOffline: true,

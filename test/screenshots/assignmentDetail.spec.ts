@@ -88,6 +88,7 @@ test("PDF progress and failure", async ({
   await waitUntilSynced(page);
   const download = page.waitForEvent("download");
   await pressButton(page, "Share report");
+  await pressButton(page, /^Without internal notes/);
   expect((await download).suggestedFilename()).toMatch(
     /^Recovery report .+\.pdf$/,
   );
@@ -96,6 +97,7 @@ test("PDF progress and failure", async ({
   await pressButton(page, "Property inventory, For the debtor only");
   await goOffline();
   await pressButton(page, "Share report");
+  await pressButton(page, /^Without internal notes/);
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureScreen(page, "detail-share");
 });

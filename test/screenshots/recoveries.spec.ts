@@ -4,7 +4,6 @@ import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import {
   buildCreation,
   buildRecoveryWithEvidence,
-  buildReportCreation,
 } from "@/test/support/operationInputs";
 
 test("recovery with evidence missing", async ({
@@ -27,7 +26,6 @@ test("recovery after a hook, then a hold", async ({
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   await agent.pushOperations([
     ...buildRecoveryWithEvidence(id).evidence,
-    buildReportCreation(id, { odometer: 84_210 }),
     buildCreation("tow_events", {
       assignment_id: id,
       event_type: "hooked" as const,
@@ -40,9 +38,6 @@ test("recovery after a hook, then a hold", async ({
   await fillField(page, "Storage destination", "Main lot, Broadway Rd");
   await expect(page.getByText("Evidence complete")).toBeVisible();
   await captureScreen(page, "recover-ready");
-  await pressButton(page, "Change the linked report");
-  await captureScreen(page, "recover-linked-report");
-  await pressButton(page, "Dismiss");
   await manager.updateAssignment(id, { status: "OnHold" });
   await pressButton(page, "I understand");
   await captureScreen(page, "recover-on-hold");

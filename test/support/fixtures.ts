@@ -136,6 +136,9 @@ export function createPhotoFixture(overrides: Partial<Photo> = {}): Photo {
     lng: null,
     upload_state: "done",
     remote_id: randomUUID(),
+    withdrawn_at: null,
+    withdrawn_by: null,
+    withdrawal_reason: "",
     ...overrides,
   };
 }
@@ -146,7 +149,10 @@ export function createConditionReportFixture(
   return {
     ...createEvidenceFields(),
     odometer: 84_200,
+    odometer_unit: "miles",
+    is_odometer_unreadable: false,
     fuel_pct: 50,
+    is_fuel_unreadable: false,
     keys_present: false,
     personal_property: false,
     property_list: "",
@@ -168,6 +174,7 @@ export function createSignatureFixture(
     signer_role: "agent",
     image_photo_id: randomUUID(),
     signed_at: new Date().toISOString(),
+    is_for_report: false,
     ...overrides,
   };
 }

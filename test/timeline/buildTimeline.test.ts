@@ -315,3 +315,20 @@ describe("with a wrong phone clock", () => {
     },
   );
 });
+
+test("an attempt's entry has its location", () => {
+  const attempts = [createAttemptFixture({ location_text: "Alder and 8th" })];
+
+  expect(buildEntries({ attempts })[0]!.details).toEqual(["Alder and 8th"]);
+});
+
+test("a corrected report's entry says that it was replaced", () => {
+  const condition_reports = [1, 2].map((hour) =>
+    createConditionReportFixture({ received_at: createTimestamp(5, hour) }),
+  );
+
+  const [correction, original] = buildEntries({ condition_reports });
+
+  expect(correction!.title).toBe("Condition report corrected");
+  expect(original!.details).toContain("Replaced by a correction");
+});

@@ -3,7 +3,7 @@ import openApi from "@/server/openapi.json";
 import { agent, users } from "@/test/timeline/timelineFixtures";
 
 const HIDDEN_FIELD_PATTERN =
-  /(^|_)ids?$|^(acknowledged_at|capture_source|clock_offset_ms|is_resolved|method|photo_type)$/;
+  /(^|_)ids?$|^(acknowledged_at|capture_source|clock_offset_ms|is_for_report|is_resolved|is_\w+_unreadable|method|odometer_unit|photo_type)$/;
 const NESTED_SCHEMA_NAMES = ["DamageItemPayload", "RunStopPayload"];
 
 test.each([
@@ -34,6 +34,15 @@ test("joins latitude and longitude", () => {
   ];
 
   expect(describeFields(entries, users)).toEqual(["GPS: 33.39871, -111.78402"]);
+});
+
+test("joins a reading and its unit", () => {
+  const entries = [
+    { field: "odometer", value: 412, previous_value: null },
+    { field: "odometer_unit", value: "hours", previous_value: null },
+  ];
+
+  expect(describeFields(entries, users)).toEqual(["Hour meter: 412 hr"]);
 });
 
 test("omits a field that this build does not know", () => {

@@ -16,6 +16,7 @@ import {
 } from "@/lib/assignments/bulkUpdates";
 import { CLOSE_REASON_LABELS } from "@/lib/assignments/labels";
 import { formatCount } from "@/lib/format/text";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { createOptions } from "@/lib/forms/options";
 import { isCloseReasonRequired } from "@/lib/rules/statusRules";
 
@@ -68,7 +69,7 @@ export function CloseSheet(props: BulkUpdateProps): ReactNode {
         name="status_note"
         label="Note"
         placeholder="Optional"
-        hint="A closed assignment can’t be reopened or edited."
+        hint={`${AUDIENCE_HINTS.history} A closed assignment can’t be reopened or edited.`}
         multiline
       />
     </BulkUpdateSheet>

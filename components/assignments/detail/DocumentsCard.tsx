@@ -2,37 +2,42 @@ import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RecoveryReportSharing } from "@/components/assignments/detail/RecoveryReportSharing";
 import { ListCard } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useTheme } from "@/context/ThemeContext";
 import { useShareDocument } from "@/hooks/useShareDocument";
-import {
-  getPropertyInventoryDownload,
-  getRecoveryReportDownload,
-  type DocumentDownload,
-} from "@/lib/assignments/documents";
+import { getPropertyInventoryDownload } from "@/lib/assignments/documents";
 
 /** Both documents need a submitted condition report. */
 export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {
+  const { shareDocument, isSharing } = useShareDocument();
   if (!assignment.condition_reports.some(({ state }) => state === "submitted"))
     return null;
   return (
     <ListCard title="Share as PDF">
       {assignment.recovery && (
-        <DocumentRow
-          icon="document-text"
-          title="Recovery report"
-          subtitle="For the client"
-          download={getRecoveryReportDownload(assignment)}
+        <RecoveryReportSharing
+          assignment={assignment}
+          renderControl={(startSharing, isSharingReport) => (
+            <DocumentRow
+              icon="document-text"
+              title="Recovery report"
+              subtitle="For the client"
+              isSharing={isSharingReport}
+              onPress={startSharing}
+            />
+          )}
         />
       )}
       <DocumentRow
         icon="briefcase"
         title="Property inventory"
         subtitle="For the debtor only"
-        download={getPropertyInventoryDownload(assignment)}
+        isSharing={isSharing}
+        onPress={() => shareDocument(getPropertyInventoryDownload(assignment))}
       />
     </ListCard>
   );
@@ -42,17 +47,18 @@ interface DocumentRowProps {
   icon: IconName;
   title: string;
   subtitle: string;
-  download: DocumentDownload;
+  isSharing: boolean;
+  onPress(): void;
 }
 
 function DocumentRow({
   icon,
   title,
   subtitle,
-  download,
+  isSharing,
+  onPress,
 }: DocumentRowProps): ReactNode {
   const { colors } = useTheme();
-  const { shareDocument, isSharing } = useShareDocument();
   return (
     <ListRow
       title={title}
@@ -65,7 +71,7 @@ function DocumentRow({
           <Icon name="share-outline" />
         )
       }
-      onPress={isSharing ? undefined : () => shareDocument(download)}
+      onPress={isSharing ? undefined : onPress}
     />
   );
 }

@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import type { ManagerActionProps } from "@/components/assignments/detail/ManagerActions";
+import { RecoveryReportSharing } from "@/components/assignments/detail/RecoveryReportSharing";
 import { Button } from "@/components/ui/Button";
 import { useHoldRelease } from "@/hooks/assignments/useHoldRelease";
-import { useShareDocument } from "@/hooks/useShareDocument";
-import { getRecoveryReportDownload } from "@/lib/assignments/documents";
 
 /** The manager's bottom bar for an assignment that is on hold or has a recovery. */
 export function ManagerButtons({
@@ -46,14 +45,18 @@ function ReleaseHoldButton({ assignment }: AssignmentProps): ReactNode {
 }
 
 function ShareReportButton({ assignment }: AssignmentProps): ReactNode {
-  const { shareDocument, isSharing } = useShareDocument();
   return (
-    <Button
-      label="Share report"
-      icon="share-outline"
-      fill
-      isLoading={isSharing}
-      onPress={() => shareDocument(getRecoveryReportDownload(assignment))}
+    <RecoveryReportSharing
+      assignment={assignment}
+      renderControl={(startSharing, isSharing) => (
+        <Button
+          label="Share report"
+          icon="share-outline"
+          fill
+          isLoading={isSharing}
+          onPress={startSharing}
+        />
+      )}
     />
   );
 }

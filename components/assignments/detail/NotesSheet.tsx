@@ -16,6 +16,7 @@ import {
   getNotesDraftKey,
   notesSchema,
 } from "@/lib/assignments/updates";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { canEditNotes } from "@/lib/rules/statusRules";
 
 export function NotesSheet({
@@ -26,13 +27,17 @@ export function NotesSheet({
   const user = useCurrentUser();
   const saveOperations = useSaveOperations();
   const draftKey = getNotesDraftKey(assignment.id);
-  const { control, handleSubmit, formState } = useDraftForm({
+  const {
+    form: { control, handleSubmit, formState },
+    deleteDraft,
+  } = useDraftForm({
     draftKey,
     schema: notesSchema,
     getDefaultValues: () => ({
       notes: assignment.notes,
       version: assignment.version,
     }),
+    hasUserInput: ({ notes }) => notes.trim() !== assignment.notes,
   });
   const [typedNotes, version] = useWatch({
     control,
@@ -45,7 +50,7 @@ export function NotesSheet({
 
   async function closeAndDeleteDraft(): Promise<void> {
     onClose();
-    await drafts.deleteDraft(draftKey);
+    await deleteDraft();
   }
 
   function getWarning(): string | undefined {
@@ -68,7 +73,6 @@ export function NotesSheet({
   return (
     <Sheet
       title="Edit notes"
-      subtitle="The office and the agent both see these."
       onClose={dismissSheet}
       footer={
         <Button
@@ -86,6 +90,7 @@ export function NotesSheet({
         name="notes"
         label="Notes"
         placeholder="Gate code, work hours, where it parks"
+        hint={AUDIENCE_HINTS.internal}
         warning={getWarning()}
         multiline
         autoFocus

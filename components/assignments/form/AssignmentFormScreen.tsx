@@ -13,6 +13,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { useAssignmentForm } from "@/hooks/assignments/useAssignmentForm";
 import { useCurrentUser } from "@/hooks/useOfflineState";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { canEditAssignment } from "@/lib/rules/statusRules";
 
 type FormParams = { rejectedOperationId?: string };
@@ -55,6 +56,7 @@ function AssignmentForm({
             name="notes"
             label="Notes"
             placeholder="Gate codes, work hours, warnings"
+            hint={AUDIENCE_HINTS.internal}
             multiline
           />
         </FormSection>

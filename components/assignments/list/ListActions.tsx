@@ -21,12 +21,20 @@ export function ListActions({
   const router = useRouter();
   const { hasLargeText } = useLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const exportAction: SheetAction = {
-    icon: "share-outline",
-    label: "Export this list",
-    description: listExport.description,
-    onPress: listExport.exportList,
-  };
+  const exportActions: SheetAction[] = [
+    {
+      icon: "share-outline",
+      label: "Export this list",
+      description: listExport.description,
+      onPress: () => listExport.exportList(false),
+    },
+    {
+      icon: "lock-open",
+      label: "Export with internal notes",
+      description: "The same list, with each order’s notes",
+      onPress: () => listExport.exportList(true),
+    },
+  ];
   const importAction: SheetAction = {
     icon: "document-attach",
     label: "Import a spreadsheet",
@@ -60,7 +68,9 @@ export function ListActions({
         <ActionSheet
           title="Spreadsheets"
           actions={
-            listExport.canExport ? [exportAction, importAction] : [importAction]
+            listExport.canExport
+              ? [...exportActions, importAction]
+              : [importAction]
           }
           onClose={() => setIsMenuOpen(false)}
         />

@@ -8,17 +8,20 @@ import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { useLayout } from "@/hooks/useLayout";
+import type { Photo } from "@/lib/api/types";
 import type { DamageEntry } from "@/lib/evidence/damage";
 import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
 
 interface DamageListProps {
   items: DamageEntry[];
+  photos: Photo[];
   onSelectItem(item: DamageEntry): void;
 }
 
 export function DamageList({
   items,
+  photos,
   onSelectItem,
 }: DamageListProps): ReactNode {
   if (items.length === 0) return null;
@@ -29,6 +32,7 @@ export function DamageList({
           key={item.id}
           item={item}
           number={index + 1}
+          hasPhoto={photos.some(({ id }) => id === item.photo_id)}
           onPress={() => onSelectItem(item)}
         />
       ))}
@@ -39,17 +43,19 @@ export function DamageList({
 interface DamageRowProps {
   item: DamageEntry;
   number: number;
+  hasPhoto: boolean;
   onPress(): void;
 }
 
 function DamageRow({
-  item: { area, severity, note, photo_id },
+  item: { area, severity, note },
   number,
+  hasPhoto,
   onPress,
 }: DamageRowProps): ReactNode {
   const { hasLargeText } = useLayout();
   const severityLabel = DAMAGE_SEVERITY_LABELS[severity];
-  const details = joinDetails(note, photo_id && "1 photo");
+  const details = joinDetails(note, hasPhoto && "1 photo");
   return (
     <ListRow
       title={area}

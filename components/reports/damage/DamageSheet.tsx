@@ -14,6 +14,7 @@ import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useLayout } from "@/hooks/useLayout";
+import { useSaveOperations } from "@/hooks/useSave";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import {
   AREAS_BY_ASSET_TYPE,
@@ -26,6 +27,7 @@ import {
 } from "@/lib/evidence/damage";
 import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { createOptions } from "@/lib/forms/options";
 
 const SEVERITY_OPTIONS = createOptions(DAMAGE_SEVERITY_LABELS);
@@ -54,16 +56,20 @@ export function DamageSheet({
   onRemove,
   onClose,
 }: DamageSheetProps): ReactNode {
-  const { drafts } = useSession();
+  const { drafts, draftPhotos } = useSession();
+  const saveOperations = useSaveOperations();
   const { hasLargeText } = useLayout();
   const requestConfirmation = useConfirmation();
   const [isRestoredDraft] = useState(
     () => drafts.getDraft(draftKey) !== undefined,
   );
   const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
+    form: {
+      control,
+      handleSubmit,
+      formState: { isDirty },
+    },
+    deleteDraft,
   } = useDraftForm({
     draftKey,
     schema: damageFormSchema,
@@ -82,10 +88,13 @@ export function DamageSheet({
 
   async function closeSheet(): Promise<void> {
     onClose();
-    await drafts.deleteDraft(draftKey);
+    await deleteDraft();
   }
 
   async function saveItem(item: DamageEntry): Promise<void> {
+    const photoCreations = draftPhotos.buildCreations(item.photo_id);
+    if (photoCreations.length > 0 && !(await saveOperations(photoCreations)))
+      return;
     onSave({ ...item, area: normalizeArea(item.area, assetType) });
     await closeSheet();
   }
@@ -142,6 +151,7 @@ export function DamageSheet({
         name="note"
         label="Note"
         placeholder="Dent, scratch, crack… (optional)"
+        hint={AUDIENCE_HINTS.client}
         multiline
       />
       <PhotoField
@@ -150,6 +160,7 @@ export function DamageSheet({
         label="Photo (optional)"
         assignment={assignment}
         caption={joinDetails("Damage", area.trim())}
+        draftKey={draftKey}
       />
     </Sheet>
   );

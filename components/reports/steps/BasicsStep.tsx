@@ -6,7 +6,7 @@ import { FuelField } from "@/components/reports/steps/FuelField";
 import { OdometerField } from "@/components/reports/steps/OdometerField";
 import { Card } from "@/components/ui/Card";
 import type { ReportFormValues } from "@/lib/evidence/reportForm";
-import { YES_NO_OPTIONS } from "@/lib/evidence/reportLabels";
+import { ODOMETER_UNITS, YES_NO_OPTIONS } from "@/lib/evidence/reportLabels";
 
 export function BasicsStep({
   control,
@@ -17,6 +17,13 @@ export function BasicsStep({
     <>
       <Card>
         <OdometerField control={control} />
+        <ChoiceField
+          control={control}
+          name="odometer_unit"
+          label="Meter shows"
+          options={Object.values(ODOMETER_UNITS)}
+          columnCount={4}
+        />
       </Card>
       <Card>
         <FuelField control={control} />

@@ -17,6 +17,7 @@ import {
   type DamageFormValues,
 } from "@/lib/evidence/damage";
 import type { ReportFormValues } from "@/lib/evidence/reportForm";
+import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 
 interface DamageStepProps extends AssignmentProps {
   reportId: string;
@@ -73,7 +74,11 @@ export function DamageStep({
         items={items}
         onSelectArea={selectArea}
       />
-      <DamageList items={items} onSelectItem={setSheetValues} />
+      <DamageList
+        photos={getAssetPhotos(assignment)}
+        items={items}
+        onSelectItem={setSheetValues}
+      />
       <Button
         label="Add other damage"
         icon="add"

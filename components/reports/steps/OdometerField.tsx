@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { useController, type Control } from "react-hook-form";
+import { useController, useWatch, type Control } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Field } from "@/components/form/Field";
@@ -11,7 +11,7 @@ import {
   parseOdometer,
   type ReportFormValues,
 } from "@/lib/evidence/reportForm";
-import { UNREADABLE_LABEL } from "@/lib/evidence/reportLabels";
+import { ODOMETER_UNITS, UNREADABLE_LABEL } from "@/lib/evidence/reportLabels";
 import { formatNumber } from "@/lib/format/text";
 
 export function OdometerField({
@@ -24,6 +24,8 @@ export function OdometerField({
     fieldState,
   } = useController({ control, name: "odometer" });
   const [previousText, setPreviousText] = useState("");
+  const unit = useWatch({ control, name: "odometer_unit" });
+  const { label: unitLabel, meterLabel } = ODOMETER_UNITS[unit];
 
   function toggleUnreadable(): void {
     Keyboard.dismiss();
@@ -38,15 +40,16 @@ export function OdometerField({
     if (text !== value) onChange(text);
   }
 
+  if (unit === "none") return null;
   return (
-    <Field label="Odometer" error={fieldState.error?.message}>
+    <Field label={meterLabel} error={fieldState.error?.message}>
       <Row gap={SPACING.small} wrap>
         <View style={styles.input}>
           <TextInput
             ref={ref}
-            accessibilityLabel="Odometer"
+            accessibilityLabel={meterLabel}
             icon="speedometer"
-            placeholder="Miles"
+            placeholder={unitLabel}
             keyboardType="number-pad"
             value={value ?? ""}
             hasError={fieldState.invalid}
@@ -57,7 +60,7 @@ export function OdometerField({
         <Chip
           role="checkbox"
           label={UNREADABLE_LABEL}
-          accessibilityLabel={`${UNREADABLE_LABEL} the odometer`}
+          accessibilityLabel={`${UNREADABLE_LABEL} the ${meterLabel.toLowerCase()}`}
           isSelected={value === null}
           onPress={toggleUnreadable}
         />

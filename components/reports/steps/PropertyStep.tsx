@@ -6,6 +6,7 @@ import { TextField } from "@/components/form/TextField";
 import { Card } from "@/components/ui/Card";
 import type { ReportFormValues } from "@/lib/evidence/reportForm";
 import { YES_NO_OPTIONS } from "@/lib/evidence/reportLabels";
+import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 
 export function PropertyStep({
   control,
@@ -28,7 +29,7 @@ export function PropertyStep({
             name="property_list"
             label="What you found"
             placeholder={"Child seat, back row\nToolbox, trunk"}
-            hint="One item per line. This becomes the property inventory."
+            hint={`One item per line. ${AUDIENCE_HINTS.debtor}`}
             multiline
           />
         )}
@@ -39,6 +40,7 @@ export function PropertyStep({
           name="notes"
           label="General notes"
           placeholder="Anything else about its condition (optional)"
+          hint={AUDIENCE_HINTS.client}
           multiline
         />
       </Card>

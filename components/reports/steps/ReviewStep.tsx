@@ -58,6 +58,12 @@ export function ReviewStep({
       <SignaturesCard
         assignment={assignment}
         signatureIds={content.signature_ids}
+        onRemove={(signatureId) =>
+          form.setValue(
+            "signature_ids",
+            reservedIds.filter((id) => id !== signatureId),
+          )
+        }
       />
       {content.signature_ids.length < MAX_SIGNATURES_PER_REPORT ? (
         <Button

@@ -15,6 +15,7 @@ import {
   createPhoto,
   deletePhoto,
   updatePhoto,
+  withdrawPhoto,
 } from "@/lib/store/pending/photoOperations";
 import { deleteReport, saveReport } from "@/lib/store/pending/reportOperations";
 import type { OperationContext } from "@/lib/store/pending/types";
@@ -60,6 +61,8 @@ export function applyChildOperation(
       if (operation.op === "update")
         return updatePhoto(assignment, operation, context);
       return createPhoto(assignment, operation, context);
+    case "photo_withdrawals":
+      return withdrawPhoto(assignment, operation, context);
     case "condition_reports":
       if (operation.op === "delete")
         return deleteReport(assignment, operation.record_id, context);

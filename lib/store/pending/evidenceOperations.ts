@@ -65,6 +65,7 @@ export function createSignature(
   return {
     ...assignment,
     signatures: appendIfAbsent(assignment.signatures, {
+      is_for_report: false,
       ...payload,
       ...getEvidenceFields(record_id, context),
     }),

@@ -1,5 +1,5 @@
 import type { Assignment, Schemas } from "@/lib/api/types";
-import { canDeletePhoto } from "@/lib/rules/statusRules";
+import { canDeletePhoto, canWithdrawPhoto } from "@/lib/rules/statusRules";
 import {
   appendIfAbsent,
   excludeRecord,
@@ -26,6 +26,9 @@ export function createPhoto(
       report_id: null,
       upload_state: "queued",
       remote_id: null,
+      withdrawn_at: null,
+      withdrawn_by: null,
+      withdrawal_reason: "",
     }),
   };
 }
@@ -40,6 +43,26 @@ export function updatePhoto(
     photos: assignment.photos.map((photo) =>
       photo.id === record_id && photo.created_by === user.id
         ? { ...photo, caption: payload.caption }
+        : photo,
+    ),
+  };
+}
+
+export function withdrawPhoto(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["WithdrawPhotoOperation"],
+  { user, timestamp }: OperationContext,
+): Assignment {
+  return {
+    ...assignment,
+    photos: assignment.photos.map((photo) =>
+      photo.id === record_id && canWithdrawPhoto(user, photo)
+        ? {
+            ...photo,
+            withdrawn_at: timestamp,
+            withdrawn_by: user.id,
+            withdrawal_reason: payload.reason,
+          }
         : photo,
     ),
   };

@@ -34,6 +34,11 @@ function replaceReports(
   return {
     ...assignment,
     condition_reports: reports,
+    signatures: assignment.signatures.map((signature) =>
+      reports.some(({ signature_ids }) => signature_ids.includes(signature.id))
+        ? { ...signature, is_for_report: true }
+        : signature,
+    ),
     photos: assignment.photos.map((photo) => {
       const reportId =
         owners.find(({ photoIds }) => photoIds.includes(photo.id))?.reportId ??
@@ -45,6 +50,7 @@ function replaceReports(
   };
 }
 
+/** Keeps `signature_ids` as sent: the form omits those that the server would detach. */
 export function saveReport(
   assignment: Assignment,
   { record_id, payload }: Schemas["SaveConditionReportOperation"],
@@ -57,7 +63,10 @@ export function saveReport(
   const isSubmitted = payload.state === "submitted";
   const report: ConditionReport = {
     odometer: null,
+    odometer_unit: "miles",
+    is_odometer_unreadable: false,
     fuel_pct: null,
+    is_fuel_unreadable: false,
     keys_present: null,
     personal_property: null,
     property_list: "",

@@ -93,7 +93,7 @@ def get_visible_photo(user: User, photo_id: str) -> Photo:
         .exists()
     )
     photo = db.session.scalar(select(Photo).where(Photo.id == photo_id, is_visible))
-    if photo is None:
+    if photo is None or (photo.withdrawn_at and user.role != "manager"):
         raise NotFoundError("photos", photo_id)
     return photo
 

@@ -21,7 +21,7 @@ class Event:
     details: list[str]
     # A class in document.css.
     tone: Literal["neutral", "success", "warning", "danger"] = "success"
-    note: str = ""
+    internal_note: str = ""
 
 
 def list_recovery_events(

@@ -9,12 +9,21 @@ from phonenumbers import PhoneNumberFormat
 
 NORTH_AMERICA_COUNTRY_CODE = 1
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f]")
+# An emoji, with any variation selector or skin tone.
+EMOJI_PATTERN = re.compile(
+    r"([\u2190-\u2bff\U0001f000-\U0001faff])[\ufe0e\ufe0f\U0001f3fb-\U0001f3ff]*"
+)
 
 
 def normalize_text(text: str) -> str:
     """Compose accents, convert line breaks to line feeds and remove control codes."""
     lines = unicodedata.normalize("NFC", text).splitlines()
     return CONTROL_CHARACTER_PATTERN.sub("", "\n".join(lines))
+
+
+def make_emoji_monochrome(text: str) -> str:
+    """Request text presentation: WeasyPrint draws a colour emoji on a green square."""
+    return EMOJI_PATTERN.sub("\\1\N{VARIATION SELECTOR-15}", text)
 
 
 def get_text_direction(text: str) -> Literal["ltr", "rtl"]:

@@ -1,7 +1,6 @@
 """Render each document's template as a PDF. All of it is CPU-bound."""
 
 from collections.abc import Mapping
-from itertools import dropwhile
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, Template
 
@@ -16,7 +15,9 @@ from hookline.towing.recoveries import RecoveryRecord
 
 def normalize_output(value: object) -> object:
     # A macro returns a subclass of str, which must keep its type to remain HTML.
-    return formatting.normalize_text(value) if type(value) is str else value
+    if type(value) is not str:
+        return value
+    return formatting.make_emoji_monochrome(formatting.normalize_text(value))
 
 
 environment = Environment(
@@ -38,20 +39,35 @@ environment.globals.update(
 
 
 def render_recovery_report(source: DocumentSource, recovery: RecoveryRecord) -> bytes:
-    # A report submitted after the one that the recovery names corrects it.
-    reports = dropwhile(
-        lambda report: report.id != recovery.report_id, source.get_submitted_reports()
-    )
+    *earlier_reports, report = source.get_submitted_reports()
     return render_document(
         "recovery_report.html.jinja",
         source,
         source.load_jpegs_by_photo_id(),
         recovery=recovery,
         is_vehicle_released=is_released(recovery, source.assignment.tow_events),
-        reports=list(reports),
+        report=report,
+        # These remain evidence of what was signed, or known at the recovery.
+        replaced_reports=[
+            earlier_report
+            for earlier_report in earlier_reports
+            if earlier_report.signature_ids or earlier_report.id == recovery.report_id
+        ],
+        recovery_signature_ids=list_recovery_signature_ids(source, recovery),
         recovery_events=list_recovery_events(source, recovery),
         attempt_events=list_attempt_events(source),
     )
+
+
+def list_recovery_signature_ids(
+    source: DocumentSource, recovery: RecoveryRecord
+) -> list[str]:
+    other_signature_ids = [
+        signature.id
+        for signature in source.assignment.signatures
+        if signature.signer_role != "agent" and not signature.is_for_report
+    ]
+    return [recovery.agent_signature_id, *other_signature_ids]
 
 
 def render_property_inventory(

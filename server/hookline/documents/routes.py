@@ -2,12 +2,14 @@ from io import BytesIO
 
 from flask import Response, send_file
 from flask_openapi3.types import ResponseDict
+from pydantic import Field
 from werkzeug.utils import secure_filename
 
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_authenticated_blueprint
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import describe_file_response
+from hookline.api.schema_types import QuerySchema
 from hookline.assignments.schemas import AssignmentPath
 from hookline.documents.service import (
     PdfFile,
@@ -25,10 +27,19 @@ PDF_RESPONSES: ResponseDict = {
 blueprint = create_authenticated_blueprint("documents")
 
 
+class RecoveryReportQuery(QuerySchema):
+    include_internal_notes: bool = Field(default=False, description="Managers only.")
+
+
 @blueprint.get("/assignments/<assignment_id>/recovery-report", responses=PDF_RESPONSES)
-def download_recovery_report(path: AssignmentPath) -> Response:
+def download_recovery_report(
+    path: AssignmentPath, query: RecoveryReportQuery
+) -> Response:
     """Return the client's report of a recovered assignment."""
-    return send_pdf(create_recovery_report(get_current_user(), path.assignment_id))
+    pdf_file = create_recovery_report(
+        get_current_user(), path.assignment_id, query.include_internal_notes
+    )
+    return send_pdf(pdf_file)
 
 
 @blueprint.get(

@@ -5,7 +5,7 @@ from http import HTTPStatus
 
 from sqlalchemy import select
 
-from hookline.access.visibility import select_visible_users
+from hookline.access.visibility import require_manager, select_visible_users
 from hookline.accounts.companies import CompanyRecord
 from hookline.aggregates.reads import get_assignment_aggregate
 from hookline.aggregates.schemas import AssignmentAggregate
@@ -35,8 +35,10 @@ class NothingToReportError(ApiError):
         super().__init__("nothing_to_report", message, status=HTTPStatus.CONFLICT)
 
 
-def create_recovery_report(user: User, assignment_id: str) -> PdfFile:
-    source = load_document_source(user, assignment_id)
+def create_recovery_report(
+    user: User, assignment_id: str, include_internal_notes: bool
+) -> PdfFile:
+    source = load_document_source(user, assignment_id, include_internal_notes)
     recovery = source.assignment.recovery
     if recovery is None:
         raise NothingToReportError(assignment_id, "recovery")
@@ -54,7 +56,11 @@ def create_property_inventory(user: User, assignment_id: str) -> PdfFile:
     return PdfFile(f"property-inventory-{source.assignment.case_number}.pdf", content)
 
 
-def load_document_source(user: User, assignment_id: str) -> DocumentSource:
+def load_document_source(
+    user: User, assignment_id: str, include_internal_notes: bool = False
+) -> DocumentSource:
+    if include_internal_notes:
+        require_manager(user)
     # Ending the transaction frees the database connection during the rendering.
     with begin_transaction():
         assignment = get_assignment_aggregate(user, assignment_id)
@@ -68,12 +74,13 @@ def load_document_source(user: User, assignment_id: str) -> DocumentSource:
             },
             photo_files_by_id=load_photo_files(assignment),
             generated_at=get_current_time(),
+            include_internal_notes=include_internal_notes,
         )
 
 
 def load_photo_files(assignment: AssignmentAggregate) -> dict[str, PhotoFile]:
     statement = select(Photo).filter_by(
-        company_id=assignment.company_id, assignment_id=assignment.id
+        company_id=assignment.company_id, assignment_id=assignment.id, withdrawn_at=None
     )
     return {
         photo.id: PhotoFile(

@@ -30,14 +30,18 @@ class DocumentSource(BaseModel):
     # Only the photos whose file has been uploaded.
     photo_files_by_id: dict[str, PhotoFile]
     generated_at: datetime
+    include_internal_notes: bool
 
     def get_submitted_reports(self) -> list[ConditionReportRecord]:
         reports = self.assignment.condition_reports
         return [report for report in reports if report.state == "submitted"]
 
     def get_asset_photos(self) -> list[PhotoRecord]:
-        photos = self.assignment.photos
-        return [photo for photo in photos if photo.photo_type == "asset"]
+        return [
+            photo
+            for photo in self.assignment.photos
+            if photo.photo_type == "asset" and photo.withdrawn_at is None
+        ]
 
     def load_jpegs_by_photo_id(self) -> dict[str, bytes]:
         """Return a print-size copy of each file that matches its SHA-256."""

@@ -37,11 +37,21 @@ from hookline.models.evidence import (
     ConditionReport,
     DamageItem,
     DamageSeverity,
+    OdometerUnit,
     ReportState,
 )
 
 Odometer = Annotated[int, Field(ge=0, le=limits.MAX_ODOMETER)]
 FuelPercent = Annotated[int, Field(ge=0, le=100, multiple_of=limits.FUEL_STEP_PERCENT)]
+
+# A change to any other field of a draft detaches its signatures.
+UNSIGNED_FIELDS = {
+    "is_fuel_unreadable",
+    "is_odometer_unreadable",
+    "signature_ids",
+    "state",
+    "submitted_at",
+}
 
 
 class DamageItemPayload(RequestSchema):
@@ -56,7 +66,10 @@ class ConditionReportPayload(EvidencePayload):
     """The whole report; it replaces the stored draft."""
 
     odometer: Odometer | None = None
+    odometer_unit: OdometerUnit = "miles"
+    is_odometer_unreadable: bool = False
     fuel_pct: FuelPercent | None = None
+    is_fuel_unreadable: bool = False
     keys_present: bool | None = None
     personal_property: bool | None = None
     property_list: Note = ""
@@ -83,7 +96,10 @@ class DamageItemRecord(ResponseSchema):
 class ConditionReportRecord(EvidenceRecord):
     created_by: str
     odometer: int | None
+    odometer_unit: OdometerUnit
+    is_odometer_unreadable: bool
     fuel_pct: int | None
+    is_fuel_unreadable: bool
     keys_present: bool | None
     personal_property: bool | None
     property_list: str
@@ -109,13 +125,14 @@ def save_report(
     context: ChangeContext, operation: SaveConditionReportOperation
 ) -> None:
     """Create the report, or replace its draft."""
-    payload = operation.payload
     assignment = get_evidence_assignment(context, operation)
     report = find_own_evidence(
         context, assignment, ConditionReport, operation.record_id
     )
+    payload = omit_outdated_signatures(assignment, report, operation.payload)
     if report is not None and report.state == "submitted":
-        if has_same_content(report, payload):
+        # `submitted_at` differs when Submit is tapped twice.
+        if has_same_values(report, payload, ignored_fields={"submitted_at"}):
             return
         raise ApiError("report_submitted", f"report {report.id} has been submitted")
     validate_report(assignment, payload)
@@ -124,6 +141,7 @@ def save_report(
         report = ConditionReport(id=operation.record_id, created_by=context.user.id)
         add_evidence(context, assignment, report)
     replace_content(report, payload)
+    mark_signatures_attached(assignment, report)
     # A photo can reference only a report that has been inserted.
     db.session.flush()
     link_photos_to_reports(assignment, assignment.condition_reports)
@@ -149,12 +167,35 @@ def delete_report(
     remove_child(context, assignment, report)
 
 
-def has_same_content(report: ConditionReport, payload: ConditionReportPayload) -> bool:
-    """Ignore `submitted_at`, which differs when Submit is tapped twice."""
+def has_same_values(
+    report: ConditionReport, payload: ConditionReportPayload, ignored_fields: set[str]
+) -> bool:
     stored_payload = ConditionReportPayload.model_validate(report, from_attributes=True)
-    ignored_fields = {"submitted_at"}
-    stored_content = stored_payload.model_dump(exclude=ignored_fields)
-    return stored_content == payload.model_dump(exclude=ignored_fields)
+    stored_values = stored_payload.model_dump(exclude=ignored_fields)
+    return stored_values == payload.model_dump(exclude=ignored_fields)
+
+
+def omit_outdated_signatures(
+    assignment: Assignment,
+    report: ConditionReport | None,
+    payload: ConditionReportPayload,
+) -> ConditionReportPayload:
+    """A signature is valid only for the content with which a report first listed it.
+
+    The report is not rejected, because a queued recovery may depend on it.
+    """
+    outdated_ids = {row.id for row in assignment.signatures if row.attached_at}
+    if report is not None and has_same_values(report, payload, UNSIGNED_FIELDS):
+        outdated_ids -= set(report.signature_ids)
+    signature_ids = [key for key in payload.signature_ids if key not in outdated_ids]
+    return payload.model_copy(update={"signature_ids": signature_ids})
+
+
+def mark_signatures_attached(assignment: Assignment, report: ConditionReport) -> None:
+    for signature in assignment.signatures:
+        if signature.id in report.signature_ids and signature.attached_at is None:
+            signature.attached_at = get_current_time()
+            signature.is_for_report = True
 
 
 def replace_content(report: ConditionReport, payload: ConditionReportPayload) -> None:
@@ -200,6 +241,7 @@ FieldErrors = Iterator[tuple[str, str]]
 def validate_report(assignment: Assignment, payload: ConditionReportPayload) -> None:
     fields = dict(
         [
+            *find_odometer_errors(payload),
             *find_required_field_errors(payload),
             *find_damage_item_errors(assignment, payload),
             *find_signature_errors(assignment, payload),
@@ -207,6 +249,11 @@ def validate_report(assignment: Assignment, payload: ConditionReportPayload) -> 
     )
     if fields:
         raise InvalidFieldsError(fields)
+
+
+def find_odometer_errors(payload: ConditionReportPayload) -> FieldErrors:
+    if payload.odometer_unit == "none" and payload.odometer is not None:
+        yield "odometer", "must be null when odometer_unit is none"
 
 
 def find_required_field_errors(payload: ConditionReportPayload) -> FieldErrors:

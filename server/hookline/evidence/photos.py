@@ -8,7 +8,7 @@ from sqlalchemy import update
 
 from hookline import limits
 from hookline.access.visibility import get_visible_assignment
-from hookline.api.errors import NotFoundError
+from hookline.api.errors import ForbiddenError, InvalidFieldsError, NotFoundError
 from hookline.api.schema_types import (
     DeviceTime,
     Latitude,
@@ -31,6 +31,7 @@ from hookline.assignments.schemas import (
 )
 from hookline.changes.operations import DeletionNotAllowedError
 from hookline.changes.transaction import ChangeContext
+from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.assignments import Assignment
 from hookline.models.evidence import (
@@ -58,6 +59,10 @@ class PhotoCaptionPayload(EvidencePayload):
     caption: Caption
 
 
+class PhotoWithdrawalPayload(EvidencePayload):
+    reason: Annotated[Caption, Field(min_length=1)]
+
+
 class PhotoRecord(EvidenceRecord):
     created_by: str
     report_id: str | None
@@ -69,6 +74,9 @@ class PhotoRecord(EvidenceRecord):
     lng: float | None
     upload_state: UploadState
     remote_id: str | None
+    withdrawn_at: datetime | None
+    withdrawn_by: str | None
+    withdrawal_reason: str
 
 
 class CreatePhotoOperation(EvidenceOperation):
@@ -88,6 +96,14 @@ class DeletePhotoOperation(EvidenceOperation):
     op: Literal["delete"]
 
 
+class WithdrawPhotoOperation(EvidenceOperation):
+    """`record_id` is the photo's id."""
+
+    table: Literal["photo_withdrawals"]
+    op: Literal["create"]
+    payload: PhotoWithdrawalPayload
+
+
 def create_photo(context: ChangeContext, operation: CreatePhotoOperation) -> None:
     if find_stored_evidence(context, Photo, operation):
         return
@@ -105,6 +121,26 @@ def update_caption(context: ChangeContext, operation: UpdatePhotoOperation) -> N
         raise NotFoundError(operation.table, operation.record_id)
     photo.caption = operation.payload.caption
     context.transaction.mark_changed(assignment)
+
+
+def withdraw_photo(context: ChangeContext, operation: WithdrawPhotoOperation) -> None:
+    user = context.user
+    assignment = get_evidence_assignment(context, operation)
+    photo = find_child(assignment.photos, operation.record_id)
+    if photo is None:
+        raise NotFoundError("photos", operation.record_id)
+    if user.role != "manager" and photo.created_by != user.id:
+        raise ForbiddenError(f"photo {photo.id} has another author")
+    if photo.photo_type != "asset":
+        raise InvalidFieldsError(
+            {"record_id": f"photo_type must be asset, got {photo.photo_type}"}
+        )
+
+    if photo.withdrawn_at is None:
+        photo.withdrawn_at = get_current_time()
+        photo.withdrawn_by = user.id
+        photo.withdrawal_reason = operation.payload.reason
+        context.transaction.mark_changed(assignment)
 
 
 def delete_photo(context: ChangeContext, operation: DeletePhotoOperation) -> None:

@@ -25,6 +25,7 @@ class SignaturePayload(EvidencePayload):
     signer_role: SignerRole
     image_photo_id: RecordId
     signed_at: DeviceTime
+    is_for_report: bool = False
 
 
 class SignatureRecord(EvidenceRecord):
@@ -33,6 +34,7 @@ class SignatureRecord(EvidenceRecord):
     signer_role: SignerRole
     image_photo_id: str
     signed_at: datetime
+    is_for_report: bool
 
 
 class CreateSignatureOperation(EvidenceOperation):

@@ -25,6 +25,7 @@ class AssignmentExportRequest(RequestSchema):
     archive_filter: ArchiveFilter | None = Field(
         default=None, description="Append every archived assignment that matches."
     )
+    include_internal_notes: bool = False
 
 
 def list_export_ids(user: User, request: AssignmentExportRequest) -> list[str]:
@@ -61,4 +62,10 @@ def create_export(user: User, request: AssignmentExportRequest) -> bytes:
     with begin_transaction():
         time_zone = ZoneInfo(db.session.get_one(Company, user.company_id).time_zone)
         rows = load_export_rows(user, list_export_ids(user, request))
-    return run_in_child_process(build_workbook, rows, time_zone, pool=LARGE_FILE_POOL)
+    return run_in_child_process(
+        build_workbook,
+        rows,
+        time_zone,
+        request.include_internal_notes,
+        pool=LARGE_FILE_POOL,
+    )

@@ -37,6 +37,7 @@ class ExportColumn:
     width_characters: int
     expression: SQLColumnExpression[object]
     labels: Mapping[str, str] = field(default_factory=dict)
+    is_internal: bool = False
 
 
 def select_child_value(
@@ -87,11 +88,19 @@ EXPORT_COLUMNS = [
     ExportColumn("Close reason", 20, Assignment.close_reason, CLOSE_REASON_LABELS),
     ExportColumn("Latitude", 12, Assignment.lat),
     ExportColumn("Longitude", 13, Assignment.lng),
-    ExportColumn("Notes", 60, Assignment.notes),
+    ExportColumn("Notes", 60, Assignment.notes, is_internal=True),
 ]
 
 
-def build_workbook(rows: Sequence[Sequence[object]], time_zone: ZoneInfo) -> bytes:
+def build_workbook(
+    rows: Sequence[Sequence[object]], time_zone: ZoneInfo, include_internal_notes: bool
+) -> bytes:
+    """Each row has a value for every one of EXPORT_COLUMNS."""
+    columns = [
+        (value_index, column)
+        for value_index, column in enumerate(EXPORT_COLUMNS)
+        if include_internal_notes or not column.is_internal
+    ]
     output = io.BytesIO()
     # `in_memory` keeps debtor details out of temporary files.
     with Workbook(output, {"in_memory": True, "remove_timezone": True}) as workbook:
@@ -100,14 +109,14 @@ def build_workbook(rows: Sequence[Sequence[object]], time_zone: ZoneInfo) -> byt
         time_format = workbook.add_format(TIME_FORMAT)
         sheet = workbook.add_worksheet("Assignments")
         sheet.freeze_panes(1, 1)
-        sheet.autofilter(0, 0, len(rows), len(EXPORT_COLUMNS) - 1)
+        sheet.autofilter(0, 0, len(rows), len(columns) - 1)
         sheet.ignore_errors({"number_stored_as_text": "A1:XFD1048576"})
 
-        for column_index, column in enumerate(EXPORT_COLUMNS):
+        for column_index, (value_index, column) in enumerate(columns):
             sheet.set_column(column_index, column_index, column.width_characters)
             sheet.write_string(0, column_index, column.header, header_format)
             for row_index, row in enumerate(rows, start=1):
-                value = row[column_index]
+                value = row[value_index]
                 if isinstance(value, datetime):
                     time = value.astimezone(time_zone)
                     sheet.write_datetime(row_index, column_index, time, time_format)

@@ -54,7 +54,8 @@ class Photo(Evidence):
 
     __tablename__ = "photos"
     __table_args__ = create_child_table_args(
-        create_company_foreign_key("report_id", "condition_reports")
+        create_company_foreign_key("report_id", "condition_reports"),
+        create_company_foreign_key("withdrawn_by", "users"),
     )
 
     report_id: Mapped[IdColumn | None]
@@ -68,9 +69,16 @@ class Photo(Evidence):
     upload_state: Mapped[UploadState] = mapped_column(default="queued")
     remote_id: Mapped[IdentifierColumn | None]
     sha256: Mapped[str | None] = mapped_column(String(SHA256_HEX_LENGTH))
+    # A withdrawn photo keeps its file and its links, and only managers can open it.
+    withdrawn_at: Mapped[TimestampColumn | None]
+    withdrawn_by: Mapped[IdColumn | None]
+    withdrawal_reason: Mapped[str] = mapped_column(
+        String(limits.MAX_CAPTION_LENGTH), default=""
+    )
 
 
 ReportState = Literal["draft", "submitted"]
+OdometerUnit = Literal["miles", "kilometers", "hours", "none"]
 DamageSeverity = Literal["minor", "moderate", "severe"]
 
 
@@ -96,9 +104,13 @@ class ConditionReport(Evidence):
     __tablename__ = "condition_reports"
     __table_args__ = create_child_table_args()
 
-    # NULL means that the gauge could not be read.
+    # NULL means that the gauge could not be read or, with unit "none", does not exist.
     odometer: Mapped[int | None]
+    odometer_unit: Mapped[OdometerUnit] = mapped_column(default="miles")
     fuel_pct: Mapped[int | None]
+    # In a draft, these distinguish an unreadable gauge from one that is not set yet.
+    is_odometer_unreadable: Mapped[bool] = mapped_column(default=False)
+    is_fuel_unreadable: Mapped[bool] = mapped_column(default=False)
     # NULL means not set yet, which only a draft allows.
     keys_present: Mapped[bool | None]
     personal_property: Mapped[bool | None]
@@ -126,3 +138,7 @@ class Signature(Evidence):
     signer_role: Mapped[SignerRole]
     image_photo_id: Mapped[IdColumn]
     signed_at: Mapped[TimestampColumn]
+    # False for a signature that was taken for the recovery.
+    is_for_report: Mapped[bool] = mapped_column(default=False)
+    # When a report first listed it. It stays set after the signature is detached.
+    attached_at: Mapped[TimestampColumn | None]

@@ -76,6 +76,7 @@ HANDLERS = [
     bind_schema(photos.CreatePhotoOperation, photos.create_photo),
     bind_schema(photos.UpdatePhotoOperation, photos.update_caption),
     bind_schema(photos.DeletePhotoOperation, photos.delete_photo),
+    bind_schema(photos.WithdrawPhotoOperation, photos.withdraw_photo),
     bind_schema(reports.SaveConditionReportOperation, reports.save_report),
     bind_schema(reports.DeleteConditionReportOperation, reports.delete_report),
     bind_schema(signatures.CreateSignatureOperation, signatures.create_signature),

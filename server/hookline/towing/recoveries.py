@@ -182,7 +182,7 @@ def find_missing_requirements(
     user: User, assignment: Assignment, payload: RecoveryPayload
 ) -> dict[str, str]:
     missing_requirements = {}
-    photos = assignment.photos
+    photos = [photo for photo in assignment.photos if photo.withdrawn_at is None]
     photo_count = sum(photo.photo_type == "asset" for photo in photos)
     if photo_count < limits.MIN_RECOVERY_PHOTO_COUNT:
         missing_requirements["photos"] = (

@@ -109,6 +109,12 @@ OPERATION_CASES = {
             "photos", "delete", records.photo_id, records
         ),
     ),
+    "photo_withdrawals.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: operations.build_photo_withdrawal(
+            records.assignment_id, records.photo_id
+        ),
+    ),
     "condition_reports.create": OperationCase(ASSIGNED_AGENT, build_linked_report),
     "condition_reports.update": OperationCase(
         AUTHOR,

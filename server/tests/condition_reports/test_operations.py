@@ -60,6 +60,19 @@ def test_save_replaces_the_damage_items(agent_client, assignment_id):
     ] == [("roof", "minor", None), ("hood", "severe", None)]
 
 
+def test_draft_keeps_an_unreadable_gauge_apart_from_an_unset_one(
+    agent_client, assignment_id
+):
+    draft = build_report(
+        assignment_id, odometer=None, fuel_pct=None, is_odometer_unreadable=True
+    )
+
+    report = get_report(push_accepted(agent_client, draft))
+
+    assert report["is_odometer_unreadable"]
+    assert not report["is_fuel_unreadable"]
+
+
 def test_unreadable_gauges_may_be_submitted(agent_client, assignment_id):
     report = build_report(
         assignment_id, state="submitted", odometer=None, fuel_pct=None
@@ -72,6 +85,7 @@ def test_unreadable_gauges_may_be_submitted(agent_client, assignment_id):
     ("fields", "expected_field"),
     [
         ({"odometer": 2_000_001}, "odometer"),
+        ({"odometer_unit": "none"}, "odometer"),
         ({"fuel_pct": 30}, "fuel_pct"),
         ({"keys_present": None}, "keys_present"),
         ({"personal_property": None}, "personal_property"),

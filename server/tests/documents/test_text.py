@@ -89,8 +89,12 @@ def test_decomposed_accent_is_composed():
     assert "René" in extract_text(render_text("Rene\u0301"))
 
 
-def test_emoji_is_printed():
-    assert "🚗" in extract_text(render_text("a🚗b"))
+@pytest.mark.parametrize("emoji", ["🚗", "👍🏽", "⚠\ufe0f", "✅"])
+def test_emoji_is_printed_in_a_monochrome_font(emoji):
+    pdf = render_text(f"a{emoji}b")
+
+    assert emoji[0] in extract_text(pdf)
+    assert any(name.startswith("Symbola") for name in list_font_names(pdf))
 
 
 def test_character_without_a_glyph_keeps_its_code_point():

@@ -46,16 +46,28 @@ def archive_assignments(app, assignment_ids):
         set_fields(app, assignment_id, status="Closed", closed_at=closed_at)
 
 
-def request_export(client, assignment_ids, archive_filter=None):
+def request_export(client, assignment_ids, archive_filter=None, **options):
     body = {"assignment_ids": assignment_ids, "archive_filter": archive_filter}
-    return client.post("/exports/assignments", json=body)
+    return client.post("/exports/assignments", json=body | options)
 
 
-def export_rows(client, assignment_ids, archive_filter=None):
-    content = request_export(client, assignment_ids, archive_filter).data
+def export_rows(client, assignment_ids, archive_filter=None, **options):
+    content = request_export(client, assignment_ids, archive_filter, **options).data
     workbook = CalamineWorkbook.from_filelike(io.BytesIO(content))
     header, *rows = workbook.get_sheet_by_index(0, load_merged_cells=False).to_python()
     return [dict(zip(header, row, strict=True)) for row in rows]
+
+
+def test_internal_notes_are_exported_only_on_request(
+    app, manager_client, assignment_ids
+):
+    set_fields(app, assignment_ids[0], notes="Gate code 4471")
+
+    default_rows = export_rows(manager_client, assignment_ids)
+    rows = export_rows(manager_client, assignment_ids, include_internal_notes=True)
+
+    assert "Notes" not in default_rows[0]
+    assert rows[0]["Notes"] == "Gate code 4471"
 
 
 def test_rows_follow_the_requested_order_once_each(manager_client, assignment_ids):

@@ -165,6 +165,20 @@ def test_document_prints_the_stored_report(upgraded_app, document_name, expected
     assert expected_text in text
 
 
+def test_stored_report_is_in_miles_and_owns_its_signature(upgraded_app):
+    path = f"/assignments/{RELEASED_ASSIGNMENTS['FX-103']['id']}"
+
+    assignment = sign_in(upgraded_app, "nora").get(path).json
+
+    [report] = assignment["condition_reports"]
+    assert report["odometer_unit"] == "miles"
+    assert report["signature_ids"] == [
+        signature["id"]
+        for signature in assignment["signatures"]
+        if signature["is_for_report"]
+    ]
+
+
 def test_pull_from_a_stored_cursor_reports_the_deleted_assignment(upgraded_app):
     page = sign_in(upgraded_app, "nora").get("/sync?since=1").json
 

@@ -17,8 +17,9 @@ def recover_assignment(client, assignment_id, **payload_changes_by_table):
     return [item["record_id"] for item in operations if item["table"] == "photos"]
 
 
-def download_pdf(client, assignment_id, document_name="recovery-report"):
-    response = client.get(f"/assignments/{assignment_id}/{document_name}")
+def download_pdf(client, assignment_id, document_name="recovery-report", **query):
+    path = f"/assignments/{assignment_id}/{document_name}"
+    response = client.get(path, query_string=query)
     assert response.status_code == 200, response.text
     return PdfReader(BytesIO(response.data), strict=True)
 
@@ -29,5 +30,5 @@ def extract_text(pdf):
     return " ".join(text.split())
 
 
-def download_text(client, assignment_id, document_name="recovery-report"):
-    return extract_text(download_pdf(client, assignment_id, document_name))
+def download_text(client, assignment_id, document_name="recovery-report", **query):
+    return extract_text(download_pdf(client, assignment_id, document_name, **query))

@@ -91,6 +91,11 @@ def build_photo(assignment_id, **fields):
     return build_evidence("photos", assignment_id, {"taken_at": DEVICE_TIME} | fields)
 
 
+def build_photo_withdrawal(assignment_id, photo_id, reason="Wrong vehicle"):
+    payload = {"assignment_id": assignment_id, "reason": reason}
+    return build_operation("photo_withdrawals", "create", photo_id, payload)
+
+
 def build_damage_item(**fields):
     return {"id": generate_id(), "area": "front_bumper", "severity": "minor"} | fields
 

@@ -35,6 +35,7 @@
     "Noto Sans",
     "Noto Sans Arabic",
     "Noto Sans Hebrew",
+    Symbola,
     sans-serif;
   font-variant-ligatures: no-common-ligatures;
   overflow-wrap: break-word;
@@ -235,7 +236,8 @@ footer {
   padding-top: 4pt;
   border-top: 0.75pt solid var(--border);
 }
-.readings {
+.readings,
+.replacement {
   break-after: avoid;
 }
 
