@@ -23,6 +23,8 @@ ENGINE_OPTIONS = {
     "max_overflow": 0,
     "pool_timeout": 7,
     "pool_pre_ping": True,
+    # Closing a session or connection rolls back; the pool would do it a second time.
+    "pool_reset_on_return": None,
     "connect_args": {
         "connect_timeout": 5,
         "read_timeout": 6,

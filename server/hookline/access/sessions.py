@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from flask_jwt_extended import create_access_token
 from sqlalchemy import bindparam, case, func, select, update
+from sqlalchemy.orm import load_only
 
 from hookline.api.errors import UnauthenticatedError
 from hookline.clock import get_current_time
@@ -40,6 +41,7 @@ LIVE_SESSION_STATEMENT = (
         ChangeCounter.company_wide_value,
         VISIBLE_CHANGE_COLUMN,
     )
+    .options(load_only(User.company_id, User.role, User.role_version))
     .join_from(UserSession, User)
     .join(ChangeCounter, ChangeCounter.company_id == User.company_id)
     .where(

@@ -18,8 +18,6 @@ from hookline.models.assignments import Assignment
 
 def limit_by_child_count(company_id: str, ids: Sequence[str]) -> Sequence[str]:
     """Bound the rows to read, before their size is known."""
-    if len(ids) <= 1:
-        return ids
     counts = func.json_objectagg(Assignment.id, Assignment.child_count, type_=JSON)
     counts_by_id = db.session.scalar(
         select(counts).where(

@@ -122,7 +122,7 @@ def store_sequences(counter: ChangeCounter, changes: list[Change]) -> None:
         for agent_id in change.agent_ids:
             sequences_by_agent_id[agent_id] = change.sequence
     if sequences_by_agent_id:
-        db.session.execute(
+        db.session.connection().execute(
             AGENT_SEQUENCE_UPSERT,
             [
                 {"agent_id": agent_id, "value": sequence}

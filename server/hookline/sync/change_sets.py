@@ -40,9 +40,10 @@ def load_change_set(
 
     It has each aggregate, or a tombstone where `user` cannot see it.
     """
-    distinct_ids = list(dict.fromkeys(key.record_id for key in keys))
-    loaded_ids = limit_by_child_count(user.company_id, distinct_ids)
     distinct_keys = set(keys)
+    loaded_ids: Sequence[str] = list(dict.fromkeys(key.record_id for key in keys))
+    if sum(key.table == "assignments" for key in distinct_keys) > 1:
+        loaded_ids = limit_by_child_count(user.company_id, loaded_ids)
 
     def list_ids(table: str) -> list[str]:
         return [

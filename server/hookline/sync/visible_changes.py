@@ -1,33 +1,57 @@
-"""List which aggregates changed for a user, in commit order."""
+"""List which aggregates changed for a user, in commit order.
 
-from datetime import datetime
+It selects ids only. The aggregates are then loaded through the visibility queries.
+"""
+
+from functools import cache
 from typing import NamedTuple
 
 from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
     Select,
+    bindparam,
+    func,
     literal,
     or_,
     select,
     union_all,
 )
 
-from hookline.access.visibility import (
-    select_synced_assignments,
-    select_visible_assignments,
-    select_visible_hold_alerts,
-    select_visible_run_lists,
-)
 from hookline.changes.retention import get_retention_cutoff
-from hookline.changes.transaction import AggregateKey
+from hookline.changes.transaction import AggregateKey, AggregateRoot
 from hookline.database import db
-from hookline.models.accounts import User
+from hookline.models.accounts import User, UserRole
 from hookline.models.assignments import Assignment, TimelineNote
 from hookline.models.change_log import Tombstone
+from hookline.models.columns import UUID_TYPE, UtcDateTime
 from hookline.models.hold_alerts import HoldAlert
 from hookline.models.run_lists import RunList
 
 # Selects change_sequence, table name and record id.
 ChangeSelect = Select[int, str, str]
+
+COMPANY_ID = bindparam("company_id", type_=UUID_TYPE)
+USER_ID = bindparam("user_id", type_=UUID_TYPE)
+CUTOFF = bindparam("retention_cutoff", type_=UtcDateTime)
+
+IS_NOT_DELETED = Assignment.deleted_at.is_(None)
+IS_NOT_ARCHIVED = or_(Assignment.closed_at.is_(None), Assignment.closed_at > CUTOFF)
+# A flag stays on phones until it is resolved, however old its assignment is.
+IS_ARCHIVED_WITH_FLAG = (Assignment.closed_at <= CUTOFF) & Assignment.id.in_(
+    select(TimelineNote.assignment_id).where(
+        TimelineNote.company_id == COMPANY_ID,
+        TimelineNote.is_flagged,
+        or_(TimelineNote.resolved_at.is_(None), TimelineNote.resolved_at > CUTOFF),
+    )
+)
+IS_RETAINED_RUN_LIST = or_(
+    RunList.date >= func.date(CUTOFF), RunList.updated_at > CUTOFF
+)
+IS_RETAINED_ALERT = or_(
+    HoldAlert.acknowledged_at.is_(None) & HoldAlert.superseded_at.is_(None),
+    HoldAlert.updated_at > CUTOFF,
+)
 
 
 class VisibleChange(NamedTuple):
@@ -39,114 +63,76 @@ def list_changes(
     user: User, since: int, until: int, *, limit: int
 ) -> list[VisibleChange]:
     """Return the first `limit` changes in `since` < change_sequence <= `until`."""
-    cutoff = get_retention_cutoff()
-    sources = [
-        select_assignment_changes(user, cutoff),
-        select_flagged_archive_changes(user, cutoff),
-        select_run_list_changes(user, cutoff),
-        select_hold_alert_changes(user, cutoff),
+    statement = build_changes_statement(user.role, limit, has_tombstones=since > 0)
+    parameters = {
+        "company_id": user.company_id,
+        "user_id": user.id,
+        "retention_cutoff": get_retention_cutoff(),
+        "since": since,
+        "until": until,
+    }
+    rows = db.session.connection().execute(statement, parameters)
+    return [
+        VisibleChange(sequence, AggregateKey(table, record_id))
+        for sequence, table, record_id in rows
     ]
-    if user.role == "agent":
-        sources.append(select_custody_changes(user, cutoff))
-    if since > 0:
-        sources.append(select_tombstone_changes(user))
+
+
+@cache
+def build_changes_statement(
+    role: UserRole, limit: int, *, has_tombstones: bool
+) -> CompoundSelect[int, str, str]:
+    """Cached because building it takes longer than running it, and delays each hold."""
+    # Combined into one condition, the assignment sources would use no index.
+    sources = [
+        select_changes(role, Assignment, IS_NOT_DELETED & IS_NOT_ARCHIVED),
+        select_changes(role, Assignment, IS_NOT_DELETED & IS_ARCHIVED_WITH_FLAG),
+        select_changes(role, RunList, IS_RETAINED_RUN_LIST),
+        select_changes(role, HoldAlert, IS_RETAINED_ALERT),
+    ]
+    if role == "agent":
+        sources.append(select_custody_changes())
+    if has_tombstones:
+        sources.append(select_tombstone_changes(role))
     pages = []
     for source in sources:
         sequence = source.selected_columns.change_sequence
         pages.append(
-            source.where(sequence.between(since + 1, until))
+            source.where(sequence > bindparam("since"), sequence <= bindparam("until"))
             .order_by(sequence)
             .limit(limit)
         )
-    statement = union_all(*pages).order_by("change_sequence").limit(limit)
-    return [
-        VisibleChange(sequence, AggregateKey(table, record_id))
-        for sequence, table, record_id in db.session.execute(statement)
-    ]
+    return union_all(*pages).order_by("change_sequence").limit(limit)
 
 
-def select_assignment_changes(user: User, cutoff: datetime) -> ChangeSelect:
-    return (
-        select_visible_assignments(user)
-        .where(or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff))
-        .with_only_columns(
-            Assignment.change_sequence, literal("assignments"), Assignment.id
-        )
+def select_company_changes(model: type[AggregateRoot]) -> ChangeSelect:
+    statement = select(model.change_sequence, literal(model.__tablename__), model.id)
+    return statement.where(model.company_id == COMPANY_ID)
+
+
+def select_changes(
+    role: UserRole, model: type[AggregateRoot], condition: ColumnElement[bool]
+) -> ChangeSelect:
+    statement = select_company_changes(model).where(condition)
+    if role == "manager":
+        return statement
+    return statement.where(model.agent_id == USER_ID)
+
+
+def select_custody_changes() -> ChangeSelect:
+    """An agent keeps a reassigned assignment while they have its vehicle."""
+    return select_company_changes(Assignment).where(
+        Assignment.custodian_id == USER_ID,
+        Assignment.agent_id.is_distinct_from(USER_ID),
+        IS_NOT_DELETED,
+        IS_NOT_ARCHIVED,
     )
 
 
-def select_custody_changes(user: User, cutoff: datetime) -> ChangeSelect:
-    """An agent keeps a reassigned assignment while they have its vehicle.
-
-    As a condition of `select_assignment_changes`, it would defeat the agent's index.
-    """
-    return (
-        select_synced_assignments(user)
-        .where(
-            Assignment.custodian_id == user.id,
-            Assignment.agent_id.is_distinct_from(user.id),
-            or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff),
-        )
-        .with_only_columns(
-            Assignment.change_sequence, literal("assignments"), Assignment.id
-        )
-    )
-
-
-def select_flagged_archive_changes(user: User, cutoff: datetime) -> ChangeSelect:
-    """A flag stays on phones until it is resolved, however old its assignment is.
-
-    As a condition of `select_assignment_changes`, it would read every archived row.
-    """
-    flagged_ids = select(TimelineNote.assignment_id).where(
-        TimelineNote.company_id == user.company_id,
-        TimelineNote.is_flagged,
-        or_(
-            TimelineNote.resolved_at.is_(None),
-            TimelineNote.resolved_at > cutoff,
-        ),
-    )
-    return (
-        select_visible_assignments(user)
-        .where(Assignment.closed_at <= cutoff, Assignment.id.in_(flagged_ids))
-        .with_only_columns(
-            Assignment.change_sequence, literal("assignments"), Assignment.id
-        )
-    )
-
-
-def select_run_list_changes(user: User, cutoff: datetime) -> ChangeSelect:
-    return (
-        select_visible_run_lists(user)
-        .where(
-            or_(
-                RunList.date >= cutoff.date(),
-                RunList.updated_at > cutoff,
-            )
-        )
-        .with_only_columns(RunList.change_sequence, literal("run_lists"), RunList.id)
-    )
-
-
-def select_hold_alert_changes(user: User, cutoff: datetime) -> ChangeSelect:
-    return (
-        select_visible_hold_alerts(user)
-        .where(
-            or_(
-                HoldAlert.acknowledged_at.is_(None) & HoldAlert.superseded_at.is_(None),
-                HoldAlert.updated_at > cutoff,
-            )
-        )
-        .with_only_columns(
-            HoldAlert.change_sequence, literal("hold_alerts"), HoldAlert.id
-        )
-    )
-
-
-def select_tombstone_changes(user: User) -> ChangeSelect:
+def select_tombstone_changes(role: UserRole) -> ChangeSelect:
     statement = select(
         Tombstone.change_sequence, Tombstone.table, Tombstone.record_id
-    ).where(Tombstone.company_id == user.company_id)
-    if user.role == "manager":
+    ).where(Tombstone.company_id == COMPANY_ID)
+    if role == "manager":
         return statement.where(Tombstone.is_deletion)
-    return statement.where(Tombstone.agent_id == user.id)
+    return statement.where(Tombstone.agent_id == USER_ID)
