@@ -9,6 +9,7 @@ import pytest
 
 from dev.server.settings import DEV_SECRET_KEY
 from hookline.app import create_app
+from hookline.database import db
 from tests.released_formats.released_database import (
     FIXTURE_DIRECTORY,
     INVITATION_CODE,
@@ -43,7 +44,8 @@ def writable_app():
     yield from create_upgraded_app()
 
 
-def create_upgraded_app():
+def create_upgraded_app(*statements):
+    """`statements` change the released rows before the migrations run."""
     with restore_released_storage() as (database_url, media_directory):
         app = create_app(
             create_test_settings(
@@ -53,6 +55,9 @@ def create_upgraded_app():
             )
         )
         with app.app_context():
+            with db.engine.begin() as connection:
+                for statement in statements:
+                    connection.exec_driver_sql(statement)
             flask_migrate.upgrade()
         yield app
         with app.app_context():
@@ -121,6 +126,27 @@ def test_visits_name_the_run_list_of_their_shift(upgraded_app):
     [record] = [row for row in page["assignments"] if row["case_number"] == "FX-103"]
     visits = [*record["attempts"], *record["tow_events"], record["recovery"]]
     assert {visit["run_list_id"] for visit in visits} == {run_list["id"]}
+
+
+@pytest.fixture
+def overlapping_lists_app():
+    """Spare run becomes the previous night's list, with FX-103 as its stop."""
+    yield from create_upgraded_app(
+        f"""
+        UPDATE run_lists JOIN run_stops ON run_stops.run_list_id = run_lists.id
+        SET date = '2027-01-08',
+            assignment_id = '{RELEASED_ASSIGNMENTS["FX-103"]["id"]}'
+        WHERE name = 'Spare run'
+        """
+    )
+
+
+def test_visit_during_two_shifts_names_the_earlier_list(overlapping_lists_app):
+    page = sign_in(overlapping_lists_app, "owen").get("/sync?since=0").json
+
+    [run_list] = [row for row in page["run_lists"] if row["name"] == "Spare run"]
+    [record] = [row for row in page["assignments"] if row["case_number"] == "FX-103"]
+    assert record["attempts"][0]["run_list_id"] == run_list["id"]
 
 
 def test_located_event_names_its_attempt(upgraded_app):
