@@ -4,6 +4,7 @@ import { NextStopButton } from "@/components/runLists/NextStopButton";
 import { Button } from "@/components/ui/Button";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
+import { getNextSelectionTime } from "@/lib/runLists/currentRunList";
 
 /** Leads to the next stop only on the current list, since a visit counts there first. */
 export function ContinueRunListButton({
@@ -30,7 +31,7 @@ export function ContinueRunListButton({
       onPress={() =>
         updateRunList(
           runListId,
-          { selected_at: new Date().toISOString() },
+          { selected_at: getNextSelectionTime(current, Date.now()) },
           "Now on Home. Your visits count on this list.",
         )
       }

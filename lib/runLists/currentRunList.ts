@@ -61,6 +61,15 @@ export function findCurrentRunList(
   );
 }
 
+/** A `selected_at` that outranks `current`, even if a fast clock dated its last use. */
+export function getNextSelectionTime(
+  current: RunListProgress | undefined,
+  nowMs: number,
+): string {
+  const lastUseMs = current ? getLastUseMs(current) : 0;
+  return new Date(Math.max(nowMs, lastUseMs + 1)).toISOString();
+}
+
 /** Sets `run_list_id` to the first active list that has the assignment as a stop. */
 export function attachRunList<Creation extends VisitCreation>(
   creation: Creation,

@@ -2,6 +2,7 @@ import type { Assignment, RunList } from "@/lib/api/types";
 import {
   attachRunList,
   findCurrentRunList,
+  getNextSelectionTime,
 } from "@/lib/runLists/currentRunList";
 import {
   createAttemptAt,
@@ -87,6 +88,20 @@ describe("the current list", () => {
       expect(findCurrentId(lists, "2027-01-09T01:00")).toBe(expectedId);
     },
   );
+
+  test("is the selected one even after a visit dated in the future", () => {
+    const friday = {
+      stops: [createAttempted("friday", "2027-01-09T09:00"), pending],
+    };
+    const nowMs = Date.parse(AFTER_MIDNIGHT);
+    const current = findCurrentRunList("agent", createState({ friday }), nowMs);
+
+    const selectedAt = getNextSelectionTime(current, nowMs);
+
+    expect(
+      findCurrentId({ friday, saturday: { stops: [pending], selectedAt } }),
+    ).toBe("saturday");
+  });
 
   test("is the next one once a list is finished", () => {
     expect(
