@@ -15,6 +15,7 @@ const SERVER_ASSIGNED_FIELDS = [
   "previous_author_version",
   "zip_lat",
   "zip_lng",
+  "superseded_at",
 ];
 
 /** Reduces each time to whether it is set, and drops what only the server can know. */

@@ -1,6 +1,10 @@
 /** Operations that append evidence to an assignment. */
-import type { Assignment, Schemas } from "@/lib/api/types";
-import { findOwnTowId, isRecoveryReleased } from "@/lib/rules/custody";
+import type { Assignment, Recovery, Schemas } from "@/lib/api/types";
+import {
+  findOwnTowId,
+  hasVehicle,
+  isRecoveryReleased,
+} from "@/lib/rules/custody";
 import {
   getMissingRecoveryRequirements,
   isValidRecoverySigner,
@@ -83,21 +87,21 @@ function getNextTowPosition({
   return Math.max(recovery?.position ?? 0, ...positions) + 1;
 }
 
-export function createRecovery(
+/** Returns null for a recovery that the server will reject. */
+function buildAcceptedRecovery(
   assignment: Assignment,
   { record_id, payload }: Schemas["CreateRecoveryOperation"],
   context: OperationContext,
-): Assignment {
+): Recovery | null {
   const { report_id, agent_signature_id } = payload;
   if (!isRecoverable(assignment) || !report_id || !agent_signature_id)
-    return assignment;
-  if (isRecoveryReleased(assignment, { record_id, payload })) return assignment;
+    return null;
   if (getMissingRecoveryRequirements(assignment, payload).length > 0)
-    return assignment;
+    return null;
   const signature = findRecord(assignment.signatures, agent_signature_id);
   if (!signature || !isValidRecoverySigner(context.user, assignment, signature))
-    return assignment;
-  const recovery = {
+    return null;
+  return {
     location_text: "",
     lat: null,
     lng: null,
@@ -110,7 +114,51 @@ export function createRecovery(
     report_id,
     agent_signature_id,
   };
-  return changeStatus({ ...assignment, recovery }, "Recovered", context);
+}
+
+/** The author of a rejected recovery has the vehicle, even without a hook. */
+function addImpliedHook(
+  assignment: Assignment,
+  { record_id, payload }: Schemas["CreateRecoveryOperation"],
+  context: OperationContext,
+): Assignment {
+  if (hasVehicle(assignment, context.user.id)) return assignment;
+  const { lat = null, lng = null, location_text = "", tow_id = null } = payload;
+  return {
+    ...assignment,
+    tow_events: appendIfAbsent(assignment.tow_events, {
+      ...getEvidenceFields(record_id, context),
+      assignment_id: assignment.id,
+      position: getNextTowPosition(assignment),
+      tow_id,
+      event_type: "hooked",
+      is_implied: true,
+      at: payload.recovered_at,
+      lat,
+      lng,
+      location_text,
+      clock_offset_ms: null,
+      confirmation_id: null,
+      release_reason: "",
+      run_list_id: null,
+    }),
+  };
+}
+
+export function createRecovery(
+  assignment: Assignment,
+  operation: Schemas["CreateRecoveryOperation"],
+  context: OperationContext,
+): Assignment {
+  if (
+    assignment.recovery?.created_by === context.user.id ||
+    isRecoveryReleased(assignment, operation)
+  )
+    return assignment;
+  const recovery = buildAcceptedRecovery(assignment, operation, context);
+  return recovery
+    ? changeStatus({ ...assignment, recovery }, "Recovered", context)
+    : addImpliedHook(assignment, operation, context);
 }
 
 export function createPhoneConfirmation(
