@@ -78,6 +78,11 @@ function restrictImports(files, forbiddenDirectories) {
       regex: "^(date-fns|lodash)$",
       message: "Import <package>/<function>: Metro bundles the whole index.",
     },
+    {
+      regex: "^(react-native|react-native-gesture-handler|expo-router)$",
+      importNamePattern: "^(Pressable|Touchable.*|.*Button|Link)$",
+      message: "Use components/ui/Touchable, which filters double taps.",
+    },
   ];
   return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }

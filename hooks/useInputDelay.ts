@@ -1,14 +1,16 @@
 import { useEffect, useState } from "react";
 
+const INPUT_DELAY_MS = 1_200;
+
 /**
- * True for `delayMs` after mount. Use it to disable a control, so that it ignores a tap
- * meant for the view that it replaced.
+ * True for `INPUT_DELAY_MS` after mount. A warning that the network opens, at any moment,
+ * disables its buttons with it, so that a tap meant for the screen below does not answer it.
  */
-export function useInputDelay(delayMs: number): boolean {
+export function useInputDelay(): boolean {
   const [isDelayed, setIsDelayed] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setIsDelayed(false), delayMs);
+    const timer = setTimeout(() => setIsDelayed(false), INPUT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [delayMs]);
+  }, []);
   return isDelayed;
 }

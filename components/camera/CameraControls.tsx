@@ -66,6 +66,7 @@ export function ShutterButton({
   return (
     <Touchable
       accessibilityLabel="Take photo"
+      isRepeatable
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.shutterRing}

@@ -5,10 +5,10 @@ import { useForm, useWatch } from "react-hook-form";
 import { CallOfficeButton } from "@/components/confirmations/CallOfficeButton";
 import { SuggestionField } from "@/components/form/SuggestionField";
 import { Banner } from "@/components/ui/Banner";
-import type { ButtonProps } from "@/components/ui/Button";
-import { DelayedButton } from "@/components/ui/DelayedButton";
+import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
+import { useInputDelay } from "@/hooks/useInputDelay";
 import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import {
@@ -34,6 +34,7 @@ export function PhoneConfirmationSheet({
   onClose,
 }: PhoneConfirmationSheetProps): ReactNode {
   const lastSyncMessage = useLastSyncMessage();
+  const isInputDelayed = useInputDelay();
   const { store } = useSession();
   const [contactNames] = useState(() => listContactNames(store.getState()));
   const { control, handleSubmit, formState } = useForm({
@@ -57,10 +58,11 @@ export function PhoneConfirmationSheet({
       title={title}
       onClose={dismissSheet}
       footer={
-        <DelayedButton
-          fill
-          {...(skipAction && !hasName ? skipAction : submitAction)}
-        />
+        skipAction && !hasName ? (
+          <Button fill disabled={isInputDelayed} {...skipAction} />
+        ) : (
+          <Button fill {...submitAction} />
+        )
       }
     >
       <Banner

@@ -18,11 +18,6 @@ import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
 import { buildAlertBatch, describeAlertBatch } from "@/lib/towing/holdAlerts";
 
-/**
- * Input is ignored for this long after mount, so that a tap meant for the previous screen
- * does not acknowledge.
- */
-const INPUT_DELAY_MS = 1_200;
 const MAX_CONTENT_WIDTH = 480;
 
 /** Covers every screen, which stays mounted below it, until the agent acknowledges. */
@@ -50,7 +45,7 @@ function HoldAlertPanel({
 }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isInputDelayed = useInputDelay(INPUT_DELAY_MS);
+  const isInputDelayed = useInputDelay();
   const assignments = useOfflineState((state) => state.assignments);
   const batch = buildAlertBatch(alerts, assignments);
   const message = describeAlertBatch(batch);

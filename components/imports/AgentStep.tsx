@@ -10,12 +10,8 @@ import { Button } from "@/components/ui/Button";
 import { IconCaption } from "@/components/ui/IconCaption";
 import { StepHeading } from "@/components/ui/StepHeading";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
-import { useInputDelay } from "@/hooks/useInputDelay";
 import { UNASSIGNED_OPTION } from "@/lib/assignments/options";
 import { formatCount } from "@/lib/format/text";
-
-/** Import replaces Continue in the footer, and a double tap must not confirm. */
-const INPUT_DELAY_MS = 500;
 
 interface AgentStepProps {
   newCount: number;
@@ -33,7 +29,6 @@ export function AgentStep({
   onConfirm,
 }: AgentStepProps): ReactNode {
   const agentOptions = useAgentOptions();
-  const isInputDelayed = useInputDelay(INPUT_DELAY_MS);
   // The selected agent may have been deactivated since the selection.
   const hasSelection =
     agentId === null || agentOptions.some(({ value }) => value === agentId);
@@ -44,7 +39,7 @@ export function AgentStep({
         <Button
           label={`Import ${formatCount(newCount, "assignment")}`}
           fill
-          disabled={isInputDelayed || !hasSelection}
+          disabled={!hasSelection}
           onPress={onConfirm}
         />
       }

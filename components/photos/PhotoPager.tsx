@@ -67,6 +67,7 @@ export function PhotoPager({
             icon="chevron-back"
             variant="secondary"
             accessibilityLabel="Previous photo"
+            isRepeatable
             disabled={index === 0}
             onPress={() => showPhoto(index - 1)}
           />
@@ -74,6 +75,7 @@ export function PhotoPager({
             icon="chevron-forward"
             variant="secondary"
             accessibilityLabel="Next photo"
+            isRepeatable
             disabled={index === photos.length - 1}
             onPress={() => showPhoto(index + 1)}
           />

@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
@@ -12,7 +12,6 @@ import { RecoveryChecklist } from "@/components/recoveries/RecoveryChecklist";
 import { RecoveryFields } from "@/components/recoveries/RecoveryFields";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { DelayedButton } from "@/components/ui/DelayedButton";
 import { Column } from "@/components/ui/Flex";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
@@ -39,7 +38,6 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   const session = useSession();
   const user = useCurrentUser();
   const { generateId } = useAdapters();
-  const isFocused = useIsFocused();
   const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
   const [rejectedSubmitCount, setRejectionCount] = useState(0);
   const storageLots = session.store.getState().company?.storage_lots ?? [];
@@ -82,10 +80,7 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
   function renderFooter(): ReactNode {
     if (canRecover) {
       return (
-        <DelayedButton
-          // The Signature screen's Save button has the same position, so the input delay
-          // restarts on focus.
-          key={String(isFocused)}
+        <Button
           label="Confirm recovery"
           fill
           isLoading={isStoringPhoto}

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
-import { DelayedButton } from "@/components/ui/DelayedButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useOverlayStore } from "@/context/OverlayContext";
@@ -30,7 +29,7 @@ export function ConfirmationSheet(): ReactNode {
             fill
             onPress={() => resolvePrompt(false)}
           />
-          <DelayedButton
+          <Button
             label={confirmation.confirmLabel}
             variant={confirmation.isDestructive ? "destructive" : "primary"}
             fill

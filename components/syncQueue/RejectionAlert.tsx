@@ -4,8 +4,8 @@ import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { CallOfficeButton } from "@/components/confirmations/CallOfficeButton";
+import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
-import { DelayedButton } from "@/components/ui/DelayedButton";
 import { Row } from "@/components/ui/Flex";
 import { ListRow } from "@/components/ui/ListRow";
 import { Overlay } from "@/components/ui/Overlay";
@@ -13,6 +13,7 @@ import { ProminentBanner } from "@/components/ui/ProminentBanner";
 import { RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useAlertFeedback } from "@/hooks/holds/useAlertFeedback";
+import { useInputDelay } from "@/hooks/useInputDelay";
 import { joinDetails } from "@/lib/format/text";
 import type { QueuedOperation } from "@/lib/store/types";
 import { describeItemFailure } from "@/lib/syncQueue/itemActions";
@@ -35,6 +36,7 @@ export function RejectionAlert({
 }: RejectionAlertProps): ReactNode {
   const styles = useStyles();
   const router = useRouter();
+  const isInputDelayed = useInputDelay();
   const title = rejections.some(
     ({ operation }) => operation.table === "recoveries",
   )
@@ -79,13 +81,19 @@ export function RejectionAlert({
             </ListCard>
           </ScrollView>
           <Row gap={10} wrap>
-            <DelayedButton
+            <Button
               label="Got it"
               variant="secondary"
               fill
+              disabled={isInputDelayed}
               onPress={onAcknowledge}
             />
-            <DelayedButton label="Review" fill onPress={openSyncQueue} />
+            <Button
+              label="Review"
+              fill
+              disabled={isInputDelayed}
+              onPress={openSyncQueue}
+            />
           </Row>
         </Card>
       </SafeAreaView>

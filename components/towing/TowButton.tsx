@@ -1,11 +1,10 @@
-import { useIsFocused, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { PhoneConfirmationSheet } from "@/components/confirmations/PhoneConfirmationSheet";
 import { VinMismatchSheet } from "@/components/towing/VinMismatchSheet";
-import type { ButtonProps } from "@/components/ui/Button";
-import { DelayedButton } from "@/components/ui/DelayedButton";
+import { Button, type ButtonProps } from "@/components/ui/Button";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useTowStart } from "@/hooks/towing/useTowStart";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
@@ -22,15 +21,12 @@ export function TowButton({ assignment, variant }: TowButtonProps): ReactNode {
 
 function TowStartControls({ assignment, variant }: TowButtonProps): ReactNode {
   const router = useRouter();
-  const isFocused = useIsFocused();
   const towStart = useTowStart(assignment);
   const [isMismatchShown, setIsMismatchShown] = useState(false);
   const mismatch = getVinMismatch(assignment);
   return (
     <>
-      <DelayedButton
-        // Restarts the delay on return from a screen whose main button covered this one.
-        key={String(isFocused)}
+      <Button
         label="On hook"
         icon="link"
         variant={variant}

@@ -14,10 +14,6 @@ interface VinMismatchSheetProps {
   onClose(): void;
 }
 
-/**
- * The cancelling action is positioned over `TowButton`, so that a double tap cannot override
- * the mismatch.
- */
 export function VinMismatchSheet({
   mismatch,
   onContinue,

@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
-import { Touchable } from "@/components/ui/Touchable";
+import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import { SIZES, type ColorName } from "@/constants/theme";
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, "isRepeatable"> {
   icon: IconName;
   accessibilityLabel: string;
   onPress(): void;

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import {
   KeyboardAvoidingView,
   useKeyboardState,
@@ -16,6 +16,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
 import { SheetContent } from "@/components/ui/SheetContent";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
@@ -97,12 +98,15 @@ function SheetPanel({
       keyboardVerticalOffset={SPACING.gap - bottomPadding}
       style={[styles.backdrop, { paddingTop: insets.top + SPACING.large }]}
     >
-      <Pressable
+      <Touchable
+        role="none"
+        accessibilityLabel="Backdrop"
         aria-hidden
         accessible={false}
         focusable={false}
         onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
+        pressedStyle={null}
       />
       <Animated.View
         role="dialog"

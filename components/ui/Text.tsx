@@ -16,7 +16,7 @@ import { useTheme } from "@/context/ThemeContext";
 /** A bar that cannot grow, such as the header, provides a lower limit. */
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, "onPress"> {
   variant?: TextVariant;
   /** Captions and labels default to secondary text. */
   color?: ColorName;

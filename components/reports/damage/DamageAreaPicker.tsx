@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { DamageDiagram } from "@/components/reports/damage/DamageDiagram";
 import {
@@ -12,6 +12,7 @@ import {
 import { Card } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
@@ -94,15 +95,12 @@ export function DamageAreaPicker({
           >
             {/* Native views, because screen readers cannot focus SVG paths. */}
             {DIAGRAM_AREAS.map((area) => (
-              <Pressable
+              <Touchable
                 key={area}
-                role="button"
-                aria-label={describeArea(area, items)}
+                accessibilityLabel={describeArea(area, items)}
                 onPress={() => onSelectArea(area)}
-                style={({ pressed }) => [
-                  getTargetStyle(area, orientation),
-                  pressed && styles.pressedTarget,
-                ]}
+                style={getTargetStyle(area, orientation)}
+                pressedStyle={styles.pressedTarget}
               />
             ))}
           </DamageDiagram>

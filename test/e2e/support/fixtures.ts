@@ -12,6 +12,7 @@ import {
 } from "@/dev/preview/storageKeys";
 import type { Schemas } from "@/lib/api/types";
 import { interceptApiConnection } from "@/test/e2e/support/apiConnection";
+import { CLICK_TIMESTAMP_SCRIPT } from "@/test/e2e/support/clickTimestamps";
 import { createInMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
 import { getRealServerUrl } from "@/test/support/realServer/devClient";
 import {
@@ -74,6 +75,7 @@ async function createPhone(
     },
   });
   if (hasFakeClock) await context.clock.install();
+  await context.addInitScript(CLICK_TIMESTAMP_SCRIPT);
   // Leaves Metro's sockets unconnected, so that saving a file reloads no page.
   await context.routeWebSocket(
     (url) => url.host === previewUrl.host,
