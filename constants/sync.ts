@@ -7,6 +7,8 @@ const DAY_MS = 24 * HOUR_MS;
 export const PROTOCOL_HEADERS = { "Hookline-Protocol-Version": "1" };
 
 export const PULL_INTERVAL_MS = 3 * SECOND_MS;
+/** The age of the last complete pull at which the phone stops counting as online. */
+export const MAX_PULL_AGE_MS = 7 * SECOND_MS;
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 export const INITIAL_RETRY_DELAYS_MS = [
   5 * SECOND_MS,

@@ -25,6 +25,11 @@ export function useIsManager(): boolean {
   return useOfflineState((state) => state.user.role === "manager");
 }
 
+/** Stricter than `!useIsOffline()`: the records are current. Anything green requires it. */
+export function useIsOnline(): boolean {
+  return useOfflineState((state) => state.connectionState === "online");
+}
+
 export function useIsOffline(): boolean {
   return useOfflineState((state) => state.connectionState === "offline");
 }

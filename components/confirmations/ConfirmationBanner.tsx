@@ -10,7 +10,7 @@ import { Banner } from "@/components/ui/Banner";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
-import { useIsOffline } from "@/hooks/useOfflineState";
+import { useIsOnline } from "@/hooks/useOfflineState";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
@@ -62,7 +62,7 @@ function ConfirmationStatus({
   assignment,
   onConfirmByPhone,
 }: AssignmentProps & { onConfirmByPhone(): void }): ReactNode {
-  const isOffline = useIsOffline();
+  const isOnline = useIsOnline();
   const lastSyncMessage = useLastSyncMessage();
   const showToast = useToast();
   const {
@@ -90,7 +90,21 @@ function ConfirmationStatus({
     ) : null;
   }
   if (getActiveTowEvent(assignment)) return null;
-  if (state.status === "valid") {
+  // A failed request discredits a server confirmation, but is the usual reason for a call.
+  if (
+    state.status === "valid" &&
+    (!hasRequestFailed || state.confirmation.method === "phone")
+  ) {
+    if (!isOnline) {
+      return (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title="Can’t check for a new hold"
+          message={describeConfirmation(state.confirmation)}
+        />
+      );
+    }
     const minuteCount = Math.ceil(state.remainingMs / millisecondsInMinute);
     return (
       <Banner
@@ -116,10 +130,10 @@ function ConfirmationStatus({
   // Has the same height online and offline, so that a connection change causes no layout shift.
   return (
     <ActionBanner
-      tone={isOffline ? "warning" : "neutral"}
-      icon={isOffline ? "cloud-offline" : "shield-outline"}
-      title={isOffline ? "Not confirmed" : "Still active?"}
-      message={isOffline ? lastSyncMessage : "Check before you hook"}
+      tone={isOnline ? "neutral" : "warning"}
+      icon={isOnline ? "shield-outline" : "cloud-offline"}
+      title={isOnline ? "Still active?" : "Not confirmed"}
+      message={isOnline ? "Check before you hook" : lastSyncMessage}
       action={{
         label: "Confirm order",
         variant: "surface",

@@ -8,8 +8,8 @@ import { Banner } from "@/components/ui/Banner";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
+import { useUnreachableMessage } from "@/hooks/confirmations/useUnreachableMessage";
 import { useInputDelay } from "@/hooks/useInputDelay";
-import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import {
   listContactNames,
@@ -18,6 +18,7 @@ import {
 
 interface PhoneConfirmationSheetProps {
   title: string;
+  subtitle?: string;
   submitLabel: string;
   onSubmit(contactName: string): Promise<void>;
   /** Replaces the submit button while the name is empty. */
@@ -28,12 +29,13 @@ interface PhoneConfirmationSheetProps {
 /** Records a phone confirmation after the server confirmation request failed. */
 export function PhoneConfirmationSheet({
   title,
+  subtitle,
   submitLabel,
   onSubmit,
   skipAction,
   onClose,
 }: PhoneConfirmationSheetProps): ReactNode {
-  const lastSyncMessage = useLastSyncMessage();
+  const unreachableMessage = useUnreachableMessage();
   const isInputDelayed = useInputDelay();
   const { store } = useSession();
   const [contactNames] = useState(() => listContactNames(store.getState()));
@@ -56,6 +58,7 @@ export function PhoneConfirmationSheet({
   return (
     <Sheet
       title={title}
+      subtitle={subtitle}
       onClose={dismissSheet}
       footer={
         skipAction && !hasName ? (
@@ -68,7 +71,7 @@ export function PhoneConfirmationSheet({
       <Banner
         tone="warning"
         icon="cloud-offline"
-        title={`No signal. ${lastSyncMessage}.`}
+        title={unreachableMessage}
         message="The order may have been put on hold since. Call the office to check."
       />
       <CallOfficeButton variant="secondary" />

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { SPACING } from "@/constants/theme";
-import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
+import { useUnreachableMessage } from "@/hooks/confirmations/useUnreachableMessage";
 
 interface UnreachableBannerProps {
   isRetrying: boolean;
@@ -20,13 +20,13 @@ export function UnreachableBanner({
   onRetry,
   onConfirmByPhone,
 }: UnreachableBannerProps): ReactNode {
-  const lastSyncMessage = useLastSyncMessage();
+  const unreachableMessage = useUnreachableMessage();
   return (
     <Banner
       tone="warning"
       icon="cloud-offline"
       title="Not confirmed"
-      message={isRetrying ? "Trying again…" : `No signal. ${lastSyncMessage}.`}
+      message={isRetrying ? "Trying again…" : unreachableMessage}
       trailing={
         <IconButton
           icon="refresh"

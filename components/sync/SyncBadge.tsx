@@ -48,8 +48,9 @@ function selectBadge(state: OfflineState): Badge {
       icon: "cloud-upload",
     };
   }
-  if (state.connectionState === "connecting" || !state.hasCompletedFirstSync) {
-    return { label: "Syncing", tone: "neutral", icon: "sync" };
+  if (state.connectionState === "connecting") {
+    const label = state.hasCompletedFirstSync ? "Connecting" : "Syncing";
+    return { label, tone: "neutral", icon: "sync" };
   }
   return { label: "Synced", tone: "success", icon: "cloud-done" };
 }

@@ -8,6 +8,7 @@ import { Button, type ButtonProps } from "@/components/ui/Button";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useTowStart } from "@/hooks/towing/useTowStart";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { describeConfirmation } from "@/lib/towing/confirmationState";
 import { getVinMismatch } from "@/lib/towing/vinVerifications";
 
 type TowButtonProps = AssignmentProps & Pick<ButtonProps, "variant">;
@@ -22,6 +23,7 @@ export function TowButton({ assignment, variant }: TowButtonProps): ReactNode {
 function TowStartControls({ assignment, variant }: TowButtonProps): ReactNode {
   const router = useRouter();
   const towStart = useTowStart(assignment);
+  const { phoneConfirmation } = towStart;
   const [isMismatchShown, setIsMismatchShown] = useState(false);
   const mismatch = getVinMismatch(assignment);
   return (
@@ -44,14 +46,25 @@ function TowStartControls({ assignment, variant }: TowButtonProps): ReactNode {
       )}
       {towStart.isAwaitingDecision && (
         <PhoneConfirmationSheet
-          title="Not confirmed"
+          title={
+            phoneConfirmation
+              ? "Not confirmed since your call"
+              : "Not confirmed"
+          }
+          subtitle={
+            phoneConfirmation
+              ? describeConfirmation(phoneConfirmation)
+              : undefined
+          }
           submitLabel="Confirm and hook"
           onSubmit={towStart.continueWithPhoneConfirmation}
           skipAction={{
-            label: "Hook without confirmation",
-            variant: "destructive",
+            label: phoneConfirmation
+              ? "Hook without calling again"
+              : "Hook without confirmation",
+            variant: phoneConfirmation ? "primary" : "destructive",
             isLoading: towStart.isBusy,
-            onPress: towStart.continueUnconfirmed,
+            onPress: towStart.continueWithoutCall,
           }}
           onClose={towStart.cancelTow}
         />

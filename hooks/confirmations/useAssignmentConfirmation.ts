@@ -23,9 +23,10 @@ interface AssignmentConfirmationControls {
   serverRejectionReason: RejectionReason | null;
   isRequesting: boolean;
   hasRequestFailed: boolean;
-  /** Reads the store, because a hold may have arrived since the last render. */
-  getCurrentState(): ConfirmationState;
-  /** Shows a toast on rejection. Resolves to `unconfirmed` when no response arrives. */
+  /**
+   * Shows a toast on rejection. Without a response it resolves to `unconfirmed`, even if an
+   * earlier confirmation is valid: a hold may have voided that on the server.
+   */
   requestServerConfirmation(): Promise<ConfirmationState>;
 }
 
@@ -51,6 +52,7 @@ export function useAssignmentConfirmation(
   });
   const query = useQuery(options);
 
+  /** Reads the store, because a hold may have arrived since the last render. */
   function getCurrentState(): ConfirmationState {
     const offlineState = session.store.getState();
     return getConfirmationState(offlineState.assignments.get(assignment.id), {
@@ -62,15 +64,16 @@ export function useAssignmentConfirmation(
   }
 
   async function requestServerConfirmation(): Promise<ConfirmationState> {
-    await query.refetch({ cancelRefetch: false });
+    const { isError } = await query.refetch({ cancelRefetch: false });
     const state = getCurrentState();
     if (state.status === "rejected") {
       showToast({
         message: `Do not recover. ${REJECTION_MESSAGES[state.reason]}`,
         tone: "danger",
       });
+      return state;
     }
-    return state;
+    return isError ? { status: "unconfirmed" } : state;
   }
 
   return {
@@ -84,7 +87,6 @@ export function useAssignmentConfirmation(
     isRequesting: query.isFetching,
     hasRequestFailed:
       query.isFetchedAfterMount && query.errorUpdatedAt > query.dataUpdatedAt,
-    getCurrentState,
     requestServerConfirmation,
   };
 }

@@ -6,7 +6,11 @@ import { useSession } from "@/context/SessionContext";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
-import type { Assignment, OperationInput } from "@/lib/api/types";
+import type {
+  Assignment,
+  AssignmentConfirmation,
+  OperationInput,
+} from "@/lib/api/types";
 import { attachRunList } from "@/lib/runLists/currentRunList";
 import { buildPhoneConfirmation } from "@/lib/towing/confirmAssignment";
 import {
@@ -20,21 +24,28 @@ interface TowStart {
   isBusy: boolean;
   /** The confirmation request failed, and the user must choose how to continue. */
   isAwaitingDecision: boolean;
+  /** The user's valid confirmation, if it was by phone. */
+  phoneConfirmation: AssignmentConfirmation | null;
   startTow(): Promise<void>;
-  continueUnconfirmed(): Promise<void>;
+  /** Saves the tow event under `phoneConfirmation`, or else as unconfirmed. */
+  continueWithoutCall(): Promise<void>;
   continueWithPhoneConfirmation(contactName: string): Promise<void>;
   cancelTow(): void;
 }
 
-/** Requests a confirmation unless one is valid, then saves the tow event. */
+/** Requests a new confirmation, then saves the tow event. */
 export function useTowStart(assignment: Assignment): TowStart {
   const { generateId, location } = useAdapters();
   const { store } = useSession();
   const navigation = useNavigation();
   const showToast = useToast();
   const saveOperations = useSaveOperations();
-  const { getCurrentState, requestServerConfirmation } =
+  const { state, requestServerConfirmation } =
     useAssignmentConfirmation(assignment);
+  const phoneConfirmation =
+    state.status === "valid" && state.confirmation.method === "phone"
+      ? state.confirmation
+      : null;
   const [unconfirmedCapture, setUnconfirmedCapture] =
     useState<Promise<TimeAndPosition> | null>(null);
   const [isBusy, setIsBusy] = useState(false);
@@ -85,21 +96,15 @@ export function useTowStart(assignment: Assignment): TowStart {
 
   async function startTow(): Promise<void> {
     const capture = captureTimeAndPosition(location);
-    let state = getCurrentState();
-    if (state.status !== "valid") state = await requestServerConfirmation();
-    if (state.status === "valid")
-      await saveTowEvent(capture, state.confirmation.id);
-    if (state.status === "unconfirmed") requestDecision(capture);
+    const result = await requestServerConfirmation();
+    if (result.status === "valid")
+      await saveTowEvent(capture, result.confirmation.id);
+    if (result.status === "unconfirmed") requestDecision(capture);
   }
 
-  async function continueUnconfirmed(): Promise<void> {
+  async function continueWithoutCall(): Promise<void> {
     if (!unconfirmedCapture) return;
-    // A pull may have delivered the confirmation of a request that timed out.
-    const state = getCurrentState();
-    await saveTowEvent(
-      unconfirmedCapture,
-      state.status === "valid" ? state.confirmation.id : null,
-    );
+    await saveTowEvent(unconfirmedCapture, phoneConfirmation?.id ?? null);
   }
 
   /** The call preceded the tow, so time and position are captured again. */
@@ -119,8 +124,9 @@ export function useTowStart(assignment: Assignment): TowStart {
   return {
     isBusy,
     isAwaitingDecision: unconfirmedCapture !== null,
+    phoneConfirmation,
     startTow: () => runExclusively(startTow),
-    continueUnconfirmed: () => runExclusively(continueUnconfirmed),
+    continueWithoutCall: () => runExclusively(continueWithoutCall),
     continueWithPhoneConfirmation: (contactName) =>
       runExclusively(() => continueWithPhoneConfirmation(contactName)),
     cancelTow: () => setUnconfirmedCapture(null),

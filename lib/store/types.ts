@@ -35,7 +35,10 @@ export interface OfflineState {
   /** Photos that were taken or picked, and are not queued yet. */
   unstoredPhotoCount: number;
 
-  /** Decided by whether the last pull succeeded, not by NetInfo. */
+  /**
+   * `online`: a pull completed within `MAX_PULL_AGE_MS`. `offline`: the last pull failed.
+   * NetInfo decides neither.
+   */
   connectionState: "connecting" | "online" | "offline";
   /** Why the latest failed pull failed. Read it only while offline. */
   pullFailureCode: RequestFailure["code"] | null;

@@ -91,7 +91,7 @@ export class ChangePuller {
     }
     const hasChanges = confirmed.hasUnsavedChanges;
     publishState({
-      connectionState: "online",
+      connectionState: isComplete ? "online" : "connecting",
       serverClockOffsetMs: this.estimateClockOffsetMs(
         serverNowMs,
         requestedAtMs,

@@ -7,6 +7,7 @@ import { BatchSender } from "@/lib/sync/batchSender";
 import { ChangePuller, type PullResult } from "@/lib/sync/changePuller";
 import { OperationPusher } from "@/lib/sync/operationPusher";
 import { PhotoUploader } from "@/lib/sync/photoUploader";
+import { watchPullTimeout } from "@/lib/sync/pullTimeout";
 import { ResponseGuard } from "@/lib/sync/responseGuard";
 import { SaveTracker } from "@/lib/sync/saveTracker";
 import { createTaskLoop } from "@/lib/sync/taskLoop";
@@ -133,6 +134,7 @@ export function startSyncEngine({
   }
 
   const subscriptions = [
+    watchPullTimeout(database, adapters),
     adapters.subscribeToNetworkChanges(requestSync),
     adapters.subscribeToLiveUpdates(token, requestPull),
     adapters.subscribeToAppState((isNowForeground) => {

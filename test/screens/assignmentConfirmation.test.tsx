@@ -178,9 +178,7 @@ describe("offline", () => {
     await pressButton("Save confirmation");
 
     expect(
-      await screen.findByText(
-        /^Dana confirmed by phone .* good for 15 more min/,
-      ),
+      await screen.findByText(/^Dana confirmed by phone at/),
     ).toBeOnTheScreen();
   });
 });

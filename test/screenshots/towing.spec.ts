@@ -1,6 +1,6 @@
 import { captureScreen } from "@/test/e2e/support/captureScreen";
-import { test } from "@/test/e2e/support/fixtures";
-import { pressButton } from "@/test/e2e/support/inputActions";
+import { expect, test } from "@/test/e2e/support/fixtures";
+import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import {
   waitForText,
   waitUntilToastHidden,
@@ -50,6 +50,65 @@ test("offline tow", async ({ company, openPhone }) => {
   await pressButton(page, "On hook");
   await waitForText(page, "Hook without confirmation");
   await captureScreen(page, "tow-unconfirmed", { allSizes: true });
+});
+
+test("hold after a confirmation, without signal", async ({
+  company,
+  openPhone,
+}) => {
+  const { manager, agent } = company;
+  const { id } = await createTruckAssignment(company);
+  const { page, goOffline, goOnline } = await openPhone(
+    agent,
+    `/assignments/${id}`,
+  );
+  await pressButton(page, "Confirm order");
+  await waitUntilToastHidden(page);
+  await goOffline();
+  await manager.updateAssignment(id, { status: "OnHold" });
+  await waitForText(page, "Can’t check for a new hold");
+  await captureScreen(page, "confirmation-stale");
+
+  await pressButton(page, "On hook");
+  await pressButton(page, "Hook without confirmation");
+  await goOnline();
+
+  await expect
+    .poll(async () => (await manager.getAssignment(id)).tow_events)
+    .toMatchObject([{ confirmation_id: null }]);
+});
+
+test("hanging server after a confirmation", async ({ company, openPhone }) => {
+  const { id } = await createTruckAssignment(company);
+  const { page } = await openPhone(company.agent, `/assignments/${id}`);
+  await pressButton(page, "Confirm order");
+  await waitForText(page, "Order is active");
+
+  await page.route(/\/(sync|confirmations)/, () => {});
+  await page.getByLabel("Sync status: Connecting").waitFor();
+  await expect(page.getByText("Order is active")).toBeHidden();
+  await captureScreen(page, "confirmation-hanging", { allSizes: true });
+
+  await pressButton(page, "On hook");
+  await waitForText(page, "Hook without confirmation");
+});
+
+test("tow after a confirmation by phone", async ({ company, openPhone }) => {
+  const { id } = await createTruckAssignment(company);
+  const { page, goOffline } = await openPhone(
+    company.agent,
+    `/assignments/${id}`,
+  );
+  await goOffline();
+  await pressButton(page, "Confirm order");
+  await pressButton(page, "Confirm by phone");
+  await fillField(page, "Who confirmed by phone?", "Dana");
+  await pressButton(page, "Save confirmation");
+  await waitUntilToastHidden(page);
+
+  await pressButton(page, "On hook");
+  await expect(page.getByLabel("Hook without calling again")).toBeEnabled();
+  await captureScreen(page, "tow-after-call", { allSizes: true });
 });
 
 test("rejected confirmation", async ({ company, openPhone }) => {

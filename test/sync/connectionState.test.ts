@@ -1,0 +1,48 @@
+import { MAX_PULL_AGE_MS, PULL_INTERVAL_MS } from "@/constants/sync";
+import { createSyncedPhone } from "@/test/support/TestPhone";
+
+beforeEach(() => jest.useFakeTimers());
+
+test.each([
+  [6_999, "online"],
+  [7_000, "connecting"],
+])("%i ms into a hang the state is %s", async (elapsedMs, expectedState) => {
+  const { phone } = await createSyncedPhone();
+  phone.network.delayResponses("/sync");
+
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(phone.state.connectionState).toBe(expectedState);
+});
+
+test("regular pulls keep the phone online", async () => {
+  const { phone } = await createSyncedPhone();
+
+  await jest.advanceTimersByTimeAsync(MAX_PULL_AGE_MS);
+
+  expect(phone.state.connectionState).toBe("online");
+});
+
+test("a suspended app is not online until it has pulled again", async () => {
+  const { phone } = await createSyncedPhone();
+  phone.adapters.emitAppState(false);
+  jest.setSystemTime(Date.now() + 60_000);
+
+  phone.adapters.emitAppState(true);
+
+  expect(phone.state.connectionState).toBe("connecting");
+});
+
+test("the phone is not online while pages remain", async () => {
+  const { phone } = await createSyncedPhone();
+  phone.network.interceptRequests("/sync", async (_, forwardRequest) => {
+    phone.network.delayResponses("/sync");
+    const response = await forwardRequest();
+    const page = { ...JSON.parse(response.data), has_more: true };
+    return { ...response, data: page };
+  });
+
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
+
+  expect(phone.state.connectionState).toBe("connecting");
+});
