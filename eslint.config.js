@@ -75,7 +75,7 @@ function restrictImports(files, forbiddenDirectories) {
     },
     { regex: "^\\.\\.?/", message: "Import through the @/ alias." },
     {
-      regex: "^(date-fns|lodash)$",
+      regex: "^(date-fns|date-fns-tz|lodash)$",
       message: "Import <package>/<function>: Metro bundles the whole index.",
     },
     {

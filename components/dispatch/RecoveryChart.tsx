@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { FONTS, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { DailyRecoveryCount } from "@/lib/dispatch/statistics";
+import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { formatCount, formatNumber } from "@/lib/format/text";
 
 const MAX_BAR_HEIGHT = 58;
@@ -32,6 +33,7 @@ export function RecoveryChart({
     >
       <Row gap={0} align="flex-end" style={styles.columns}>
         {days.map(({ dayStartMs, recoveryCount }, index) => {
+          const date = toDisplayDate(dayStartMs);
           const isToday = index === days.length - 1;
           return (
             <Column
@@ -40,7 +42,7 @@ export function RecoveryChart({
               fill
               accessible
               role="img"
-              aria-label={`${isToday ? "Today" : format(dayStartMs, "EEEE")}: ${formatCount(recoveryCount, "recovery", "recoveries")}`}
+              aria-label={`${isToday ? "Today" : format(date, "EEEE")}: ${formatCount(recoveryCount, "recovery", "recoveries")}`}
             >
               <Text
                 variant="badge"
@@ -69,7 +71,7 @@ export function RecoveryChart({
                 maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.dayLabel}
               >
-                {format(dayStartMs, "EEE")}
+                {format(date, "EEE")}
               </Text>
             </Column>
           );

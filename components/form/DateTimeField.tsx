@@ -8,6 +8,7 @@ import { PickerButton } from "@/components/form/PickerButton";
 import { useAdapters } from "@/context/AdaptersContext";
 import type { DateTimePickerProps } from "@/lib/device/adapters";
 import { formatDateTime, formatDay } from "@/lib/format/dates";
+import { fromDisplayDate, toDisplayDate } from "@/lib/format/displayTimeZone";
 
 type DateTimeFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
   Values,
@@ -37,12 +38,17 @@ export function DateTimeField<Values extends FieldValues, Output>({
   const isDateOnly = mode === "date";
   const formatDate = isDateOnly ? formatDay : formatDateTime;
 
+  /** Pickers work in the device's time zone. */
+  function toPickerDate(fieldDate: Date): Date {
+    return isDateOnly ? fieldDate : toDisplayDate(fieldDate);
+  }
+
   function confirmDate(newDate: Date): void {
     setPickerDate(null);
     onChange(
       isDateOnly
         ? formatISO(newDate, { representation: "date" })
-        : newDate.toISOString(),
+        : fromDisplayDate(newDate).toISOString(),
     );
   }
 
@@ -64,8 +70,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
         <DateTimePicker
           mode={mode}
           title={label}
-          value={pickerDate}
-          maximumDate={maximumDate}
+          value={toPickerDate(pickerDate)}
+          maximumDate={maximumDate && toPickerDate(maximumDate)}
           onConfirm={confirmDate}
           onCancel={() => setPickerDate(null)}
         />

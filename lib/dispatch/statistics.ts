@@ -8,6 +8,7 @@ import {
   getAttributedAgentId,
   type StatusCounts,
 } from "@/lib/assignments/filters";
+import { fromDisplayDate, toDisplayDate } from "@/lib/format/displayTimeZone";
 
 export const WORKLOAD_STATUSES = ["Open", "Located", "Recovered"] as const;
 
@@ -61,13 +62,16 @@ function getRecoveredAtMs({ recovered_at, received_at }: Recovery): number {
   return Math.min(Date.parse(recovered_at), Date.parse(received_at));
 }
 
-/** One count per calendar day of the phone's time zone, ending today. */
+/** One count per calendar day of the display time zone, ending today. */
 export function countDailyRecoveries(
   assignments: Assignment[],
   nowMs: number,
 ): DailyRecoveryCount[] {
+  const today = toDisplayDate(nowMs);
   const days = Array.from({ length: CHART_DAY_COUNT }, (_, dayOffset) => ({
-    dayStartMs: startOfDay(subDays(nowMs, dayOffset)).getTime(),
+    dayStartMs: fromDisplayDate(
+      startOfDay(subDays(today, dayOffset)),
+    ).getTime(),
     recoveryCount: 0,
   }));
   for (const { recovery } of assignments) {

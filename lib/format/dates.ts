@@ -1,45 +1,63 @@
-/** Formats dates and times for display, in the device's time zone. */
+/** Formats dates and times. Instants are shown in the display time zone. */
 import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
-import { isThisYear } from "date-fns/isThisYear";
-import { isToday } from "date-fns/isToday";
-import { isTomorrow } from "date-fns/isTomorrow";
-import { isYesterday } from "date-fns/isYesterday";
+import { isEqual } from "date-fns/isEqual";
+import { isSameYear } from "date-fns/isSameYear";
 
+import {
+  getDisplayTimeZone,
+  toDisplayDate,
+  type Instant,
+} from "@/lib/format/displayTimeZone";
 import { formatCount } from "@/lib/format/text";
 
-/** A Date, epoch milliseconds or an ISO timestamp. Pass a date-only string through `parseISO`. */
-type Instant = Date | number | string;
-
-/** "11:42 PM", with a no-break space so that "PM" never wraps alone. */
+/**
+ * "11:42 PM", or "10:42 PM CST" when the device's clock reads otherwise. The no-break space
+ * keeps "PM" from wrapping alone.
+ */
 export function formatTime(instant: Instant): string {
-  return format(instant, "h:mm\u00A0a");
+  if (isEqual(toDisplayDate(instant), instant))
+    return format(instant, "h:mm\u00A0a");
+  return new Date(instant)
+    .toLocaleTimeString("en-US", {
+      timeZone: getDisplayTimeZone(),
+      hour: "numeric",
+      minute: "2-digit",
+      timeZoneName: "short",
+    })
+    .replace(/\s/, "\u00A0");
 }
 
-function formatDate(instant: Instant): string {
-  return format(instant, isThisYear(instant) ? "MMM d" : "MMM d, yyyy");
+/** A calendar date as "Today", "Yesterday", "Tomorrow", "Jan 6" or "Dec 30, 2026". */
+export function formatDay(date: Date, today = new Date()): string {
+  const dayOffset = differenceInCalendarDays(date, today);
+  if (dayOffset === 0) return "Today";
+  if (dayOffset === -1) return "Yesterday";
+  if (dayOffset === 1) return "Tomorrow";
+  return formatDate(date, today);
 }
 
-/** "Today", "Yesterday", "Tomorrow", "Jan 6" or "Dec 30, 2026" */
-export function formatDay(instant: Instant): string {
-  if (isToday(instant)) return "Today";
-  if (isYesterday(instant)) return "Yesterday";
-  if (isTomorrow(instant)) return "Tomorrow";
-  return formatDate(instant);
+function formatDate(date: Date, today: Date): string {
+  return format(date, isSameYear(date, today) ? "MMM d" : "MMM d, yyyy");
 }
 
 /** "Yesterday, 2:15 AM" */
 export function formatDateTime(instant: Instant): string {
-  return `${formatDay(instant)}, ${formatTime(instant)}`;
+  const day = formatDay(toDisplayDate(instant), toDisplayDate(Date.now()));
+  return `${day}, ${formatTime(instant)}`;
 }
 
 /** For use inside a sentence: "at 11:42 PM", "yesterday at 11:42 PM" or "on Jan 6 at 2:15 AM". */
 export function formatTimePhrase(instant: Instant): string {
+  const date = toDisplayDate(instant);
+  const today = toDisplayDate(Date.now());
+  const dayOffset = differenceInCalendarDays(date, today);
   const timePhrase = `at ${formatTime(instant)}`;
-  if (isToday(instant)) return timePhrase;
-  if (isYesterday(instant)) return `yesterday ${timePhrase}`;
-  return `on ${formatDate(instant)} ${timePhrase}`;
+  if (dayOffset === 0) return timePhrase;
+  if (dayOffset === -1) return `yesterday ${timePhrase}`;
+  return `on ${formatDate(date, today)} ${timePhrase}`;
 }
 
 /** "42 min", "3 hours" or "2 days" */

@@ -4,6 +4,7 @@ import {
   interceptUpgradeRequired,
 } from "@/lib/api/client";
 import type { SyncAdapters } from "@/lib/device/adapters";
+import { setDisplayTimeZone } from "@/lib/format/displayTimeZone";
 import type { UserSession } from "@/lib/session/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { QueueCommands } from "@/lib/sync/queueCommands";
@@ -17,6 +18,21 @@ interface UserSessionOptions {
   signal: AbortSignal;
   onUnauthenticated(isDeactivated: boolean): void;
   setUpgradeRequired(isUpgradeRequired: boolean): void;
+}
+
+function applyCompanyTimeZone(
+  { store }: LocalDatabase,
+  signal: AbortSignal,
+): void {
+  setDisplayTimeZone(store.getState().company?.time_zone);
+  const unsubscribe = store.subscribe(({ company }, previousState) => {
+    if (company !== previousState.company)
+      setDisplayTimeZone(company?.time_zone);
+  });
+  signal.addEventListener("abort", () => {
+    unsubscribe();
+    setDisplayTimeZone(undefined);
+  });
 }
 
 export function startUserSession({
@@ -33,6 +49,7 @@ export function startUserSession({
   const commands = new QueueCommands(database, () => adapters.generateId());
   const engine = startSyncEngine({ adapters, database, api, token, signal });
   const { confirmed, queue } = database;
+  applyCompanyTimeZone(database, signal);
 
   async function pushAfter<Result>(
     localWrite: Promise<Result>,

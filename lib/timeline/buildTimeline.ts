@@ -8,6 +8,7 @@ import {
   formatTime,
   formatTimePhrase,
 } from "@/lib/format/dates";
+import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { joinDetails } from "@/lib/format/text";
 import { getAggregateId } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
@@ -128,7 +129,7 @@ function describeDelay({
   receivedAtMs,
 }: TimelineEntry): string | null {
   if (receivedAtMs - occurredAtMs < MIN_REPORTED_DELAY_MS) return null;
-  return isSameDay(occurredAtMs, receivedAtMs)
+  return isSameDay(toDisplayDate(occurredAtMs), toDisplayDate(receivedAtMs))
     ? `received ${formatTime(receivedAtMs)}`
     : `received ${formatTimePhrase(receivedAtMs)}`;
 }

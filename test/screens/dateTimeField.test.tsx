@@ -3,6 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { AdaptersContext } from "@/context/AdaptersContext";
+import { setDisplayTimeZone } from "@/lib/format/displayTimeZone";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { createInMemoryAdapters } from "@/test/support/createInMemoryAdapters";
 import {
@@ -32,6 +33,8 @@ async function openPicker(mode: "date" | "datetime") {
   return form;
 }
 
+afterEach(() => setDisplayTimeZone(undefined));
+
 test.each([
   ["date", "2027-01-09"],
   ["datetime", LATE_EVENING.toISOString()],
@@ -45,6 +48,15 @@ test.each([
     expect(form.getValues("date")).toBe(expectedValue);
   },
 );
+
+test("a time is picked in the company's time zone", async () => {
+  setDisplayTimeZone("America/Chicago");
+  const form = await openPicker("datetime");
+
+  await confirmDatePicker(LATE_EVENING);
+
+  expect(form.getValues("date")).toBe("2027-01-10T05:30:00.000Z");
+});
 
 test("canceling the picker keeps the value", async () => {
   const form = await openPicker("date");

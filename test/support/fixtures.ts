@@ -46,7 +46,7 @@ export function createCompanyFixture(
     office_phone: null,
     address: "",
     licence_number: "",
-    time_zone: "UTC",
+    time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     storage_lots: [],
     police_deadline_minutes: 60,
     report_footer_text: "",
