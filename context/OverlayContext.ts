@@ -27,11 +27,19 @@ export interface ConfirmationPrompt {
   isDestructive?: boolean;
 }
 
+interface ActiveDownload {
+  name: string;
+  /** From 0 to 1, or null until the server starts to send the file. */
+  progress: number | null;
+  cancelDownload(): void;
+}
+
 /** Everything that is drawn above the screens. */
 interface OverlayState {
   /** From the lowest to the topmost. */
   overlays: OverlayEntry[];
   toast: Toast | null;
+  download: ActiveDownload | null;
   confirmation:
     (ConfirmationPrompt & { resolve(isConfirmed: boolean): void }) | null;
 }
@@ -44,6 +52,7 @@ export function createOverlayStore(): StoreApi<OverlayState> {
   return createStore<OverlayState>(() => ({
     overlays: [],
     toast: null,
+    download: null,
     confirmation: null,
   }));
 }

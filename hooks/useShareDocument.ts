@@ -1,35 +1,30 @@
-import { useMutation } from "@tanstack/react-query";
-
 import { useAdapters } from "@/context/AdaptersContext";
+import { useOverlayStore } from "@/context/OverlayContext";
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
-import { describeRequestError } from "@/lib/api/failureMessages";
+import { describeFailure } from "@/lib/api/failureMessages";
+import { getRequestFailure } from "@/lib/api/requestFailure";
+import type { RequestFailure } from "@/lib/api/types";
 import {
   downloadDocument,
   type DocumentDownload,
 } from "@/lib/assignments/documents";
 import type { SharedDocument } from "@/lib/device/adapters";
 
-interface DocumentSharing {
-  shareDocument(download: DocumentDownload): void;
-  /** True until the download ends. */
-  isSharing: boolean;
-}
+type FailureHandlers = Partial<Record<RequestFailure["code"], () => void>>;
 
-/** Downloads a file and opens the share sheet. A failure is shown in a toast. */
-export function useShareDocument(): DocumentSharing {
+/** A failure without an entry in `failureHandlers` is shown in a toast. */
+type ShareDocument = (
+  download: DocumentDownload,
+  failureHandlers?: FailureHandlers,
+) => void;
+
+/** Downloads a file, with its progress in `DownloadSheet`, and opens the share sheet. */
+export function useShareDocument(): ShareDocument {
   const { documents } = useAdapters();
   const session = useSession();
+  const overlayStore = useOverlayStore();
   const showToast = useToast();
-  const { mutate, isPending } = useMutation({
-    async mutationFn(download: DocumentDownload) {
-      // The server generates the file, so pending operations are pushed first.
-      const { queuedOperations } = session.store.getState();
-      if (queuedOperations.some(({ state }) => state === "pending"))
-        await session.syncNow();
-      return downloadDocument(session.api, download);
-    },
-  });
 
   function openShareSheet(document: SharedDocument): void {
     documents.shareDocument(document).catch((error: unknown) => {
@@ -41,21 +36,60 @@ export function useShareDocument(): DocumentSharing {
     });
   }
 
-  function shareDocument(download: DocumentDownload): void {
-    // Callbacks passed here do not run once the user has left the screen.
-    mutate(download, {
-      onSuccess: openShareSheet,
-      onError: (error) =>
-        showToast({
-          message: describeRequestError(error),
-          tone: "danger",
-          action: {
-            label: "Try again",
-            onPress: () => shareDocument(download),
-          },
-        }),
+  function hideProgress(): void {
+    overlayStore.setState({ download: null });
+  }
+
+  async function downloadWithProgress(
+    download: DocumentDownload,
+    abortController: AbortController,
+  ): Promise<SharedDocument> {
+    function cancelDownload(): void {
+      abortController.abort();
+      hideProgress();
+    }
+    function showProgress(progress: number | null): void {
+      overlayStore.setState({
+        download: { name: download.name, progress, cancelDownload },
+      });
+    }
+
+    showProgress(null);
+    // The server generates the file, so pending operations are pushed first.
+    const { queuedOperations } = session.store.getState();
+    if (queuedOperations.some(({ state }) => state === "pending"))
+      await session.syncNow();
+    return downloadDocument(session.api, download, {
+      signal: abortController.signal,
+      onDownloadProgress: ({ progress }) => showProgress(progress ?? null),
     });
   }
 
-  return { shareDocument, isSharing: isPending };
+  async function shareDocument(
+    download: DocumentDownload,
+    failureHandlers: FailureHandlers = {},
+  ): Promise<void> {
+    const abortController = new AbortController();
+    try {
+      const document = await downloadWithProgress(download, abortController);
+      hideProgress();
+      openShareSheet(document);
+    } catch (error) {
+      if (abortController.signal.aborted) return;
+      hideProgress();
+      const failure = getRequestFailure(error);
+      const handleFailure = failureHandlers[failure.code];
+      if (handleFailure) return handleFailure();
+      showToast({
+        message: describeFailure(failure),
+        tone: "danger",
+        action: {
+          label: "Try again",
+          onPress: () => shareDocument(download, failureHandlers),
+        },
+      });
+    }
+  }
+
+  return shareDocument;
 }

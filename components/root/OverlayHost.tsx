@@ -8,6 +8,7 @@ import { BackHandler, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { ConfirmationSheet } from "@/components/root/ConfirmationSheet";
+import { DownloadSheet } from "@/components/root/DownloadSheet";
 import { ToastView } from "@/components/root/ToastView";
 import {
   createOverlayStore,
@@ -41,6 +42,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </View>
       <ConfirmationSheet />
+      <DownloadSheet />
       <OverlayStack />
       <ToastView />
     </OverlayContext>

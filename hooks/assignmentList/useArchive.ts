@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import type { ListQuery } from "@/hooks/assignmentList/useListResults";
@@ -11,19 +11,34 @@ import {
   type ArchiveQuery,
 } from "@/lib/assignments/archive";
 
+const NO_ASSIGNMENTS: Assignment[] = [];
+
 export interface Archive {
-  /** `partial`: more pages exist, and none is being fetched. */
-  status: "disabled" | "loading" | "failed" | "partial" | "complete";
+  /**
+   * `disabled`: the filters exclude the archive. `idle`: it loads at the user's request,
+   * and is `empty` if that finds nothing. `partial`: more pages exist.
+   */
+  status:
+    | "disabled"
+    | "idle"
+    | "loading"
+    | "failed"
+    | "partial"
+    | "complete"
+    | "empty";
   /** The archive request's filter. Null while `status` is `disabled`. */
   filter: ArchiveFilter | null;
-  /** The pages loaded so far. */
+  /** The pages loaded so far. Empty while `status` is `disabled`. */
   assignments: Assignment[];
+  /** The matches loaded so far, even if the status filter excludes them. */
+  matchCount: number;
+  hasMoreMatches: boolean;
   error: unknown;
   /** Fetches the next page, or repeats the request that failed. */
   loadMore(): void;
 }
 
-/** Fetches archived assignments for the Closed filter, a search or an empty local store. */
+/** Fetches the archived assignments that match the list's search and filters. */
 export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
   const { api } = useSession();
   const isOffline = useIsOffline();
@@ -31,11 +46,17 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
   const isStoreEmpty = useOfflineState(
     (state) => state.hasCompletedFirstSync && state.assignments.size === 0,
   );
+  const [hasUserRequested, setHasUserRequested] = useState(false);
+  const isListed =
+    !filters.actionRequired && (!filters.status || filters.status === "Closed");
   const isRequested =
     !filters.actionRequired &&
     (search !== "" ||
       filters.status === "Closed" ||
-      (isStoreEmpty && !filters.status));
+      filters.agentId !== null ||
+      filters.clientName !== null ||
+      isStoreEmpty ||
+      hasUserRequested);
   const isEnabled = isRequested && !isTyping;
 
   const firstPageQuery: ArchiveQuery = {
@@ -64,18 +85,20 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
   );
 
   function getStatus(): Archive["status"] {
-    if (!isRequested) return "disabled";
+    if (!isListed) return "disabled";
+    if (!isRequested) return "idle";
     if (isTyping || query.isPending || query.isFetching) return "loading";
     if (query.isError) return "failed";
-    return query.hasNextPage ? "partial" : "complete";
+    if (query.hasNextPage) return "partial";
+    return hasUserRequested && assignments.length === 0 ? "empty" : "complete";
   }
 
-  function loadMore(): void {
+  function fetchPage(): void {
     void (query.hasNextPage ? query.fetchNextPage() : query.refetch());
   }
 
   const retryFailedRequest = useEffectEvent(() => {
-    if (getStatus() === "failed") loadMore();
+    if (getStatus() === "failed") fetchPage();
   });
   useEffect(() => {
     if (!isOffline) retryFailedRequest();
@@ -83,9 +106,11 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
 
   return {
     status: getStatus(),
-    filter: isRequested ? firstPageQuery : null,
-    assignments,
+    filter: isListed ? firstPageQuery : null,
+    assignments: isListed ? assignments : NO_ASSIGNMENTS,
+    matchCount: assignments.length,
+    hasMoreMatches: isEnabled && query.hasNextPage,
     error: query.error,
-    loadMore,
+    loadMore: isRequested ? fetchPage : () => setHasUserRequested(true),
   };
 }

@@ -1,50 +1,85 @@
 import { MAX_EXPORT_ROWS } from "@/constants/limits";
 import type { Archive } from "@/hooks/assignmentList/useArchive";
+import type { ListResults } from "@/hooks/assignmentList/useListResults";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import { useShareDocument } from "@/hooks/useShareDocument";
 import { useToast } from "@/hooks/useToast";
 import { FAILURE_MESSAGES } from "@/lib/api/failureMessages";
-import type { Assignment } from "@/lib/api/types";
 import { getExportDownload } from "@/lib/assignments/archive";
-import { formatCount } from "@/lib/format/text";
+import { formatCount, formatNumber } from "@/lib/format/text";
 
 export interface ListExport {
   canExport: boolean;
   /** Describes the export's content. */
   description: string;
-  isExporting: boolean;
   exportList(includeInternalNotes: boolean): void;
 }
 
-/** Shares the listed rows and every match in the archive as a spreadsheet. */
+/** Shares the exact matches on the phone and in the archive as a spreadsheet. */
 export function useListExport(
-  assignments: Assignment[],
+  { exactAssignments, similarAssignments }: ListResults,
   archive: Archive,
 ): ListExport {
-  const { shareDocument, isSharing } = useShareDocument();
+  const shareDocument = useShareDocument();
   const showToast = useToast();
-  const rowCount = assignments.length + archive.assignments.length;
-  const isListComplete =
-    archive.status === "disabled" || archive.status === "complete";
+  const requestConfirmation = useConfirmation();
+  const isStoreComplete = useOfflineState(
+    (state) => state.hasCompletedFirstSync,
+  );
+  const rowCount = exactAssignments.length + archive.assignments.length;
+  const isListComplete = ["disabled", "complete", "empty"].includes(
+    archive.status,
+  );
+  const contentText = isListComplete
+    ? `${formatCount(rowCount, "assignment")} as an Excel file`
+    : "Every match as an Excel file, older closed ones included";
+
+  function findExportError(): string | null {
+    if (!isStoreComplete)
+      return "Assignments are still downloading. Export when they’re all here.";
+    return exactAssignments.length > MAX_EXPORT_ROWS
+      ? FAILURE_MESSAGES.export_too_large
+      : null;
+  }
+
+  async function offerExportWithoutArchive(
+    includeInternalNotes: boolean,
+  ): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Too many to export",
+      message: `An export holds at most ${formatNumber(MAX_EXPORT_ROWS)} assignments. Leave out those closed over 30 days ago?`,
+      confirmLabel: `Export ${formatCount(exactAssignments.length, "assignment")}`,
+    });
+    if (isConfirmed)
+      shareDocument(
+        getExportDownload(exactAssignments, null, includeInternalNotes),
+      );
+  }
 
   function exportList(includeInternalNotes: boolean): void {
-    if (rowCount > MAX_EXPORT_ROWS) {
-      showToast({
-        message: FAILURE_MESSAGES.export_too_large,
-        tone: "danger",
-      });
+    const message = findExportError();
+    if (message) {
+      showToast({ message, tone: "danger" });
       return;
     }
     shareDocument(
-      getExportDownload(assignments, archive.filter, includeInternalNotes),
+      getExportDownload(exactAssignments, archive.filter, includeInternalNotes),
+      exactAssignments.length > 0
+        ? {
+            export_too_large: () =>
+              offerExportWithoutArchive(includeInternalNotes),
+          }
+        : {},
     );
   }
 
   return {
     canExport: rowCount > 0 || !isListComplete,
-    description: isListComplete
-      ? `${formatCount(rowCount, "assignment")} as an Excel file`
-      : "Every match as an Excel file, older closed ones included",
-    isExporting: isSharing,
+    description:
+      similarAssignments.length > 0
+        ? `${contentText}, without the similar names`
+        : contentText,
     exportList,
   };
 }

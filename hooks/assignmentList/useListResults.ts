@@ -31,8 +31,10 @@ export interface ListResults {
   /** The assignments that match the filters, ignoring the search. */
   filteredAssignments: Assignment[];
   statusCounts: StatusCounts;
-  /** Nothing matched exactly, and `assignments` have surnames close to the search. */
-  isFuzzyResult: boolean;
+  /** Those of `assignments` that match the search. */
+  exactAssignments: Assignment[];
+  /** Those whose name is close to it. Empty if anything on the phone matches exactly. */
+  similarAssignments: Assignment[];
   /** The matches of the search that a filter excludes. */
   excludedMatchCount: number;
 }
@@ -97,7 +99,8 @@ export function useListResults({
       assignments,
       filteredAssignments,
       statusCounts: countByStatus(matchesInAnyStatus),
-      isFuzzyResult,
+      exactAssignments: isFuzzyResult ? [] : assignments,
+      similarAssignments: isFuzzyResult ? assignments : [],
       excludedMatchCount:
         search && !isFuzzyResult ? matches.length - assignments.length : 0,
     };

@@ -13,6 +13,11 @@ function getMaxBufferDrainMs(loadedByteCount: number): number {
   );
 }
 
+interface TransferConfig extends AxiosRequestConfig {
+  /** Replaces `timeout` until the first progress. */
+  initialTimeout?: number;
+}
+
 /**
  * Times out after `timeout` milliseconds without progress. axios's own timeout covers the
  * whole transfer, so a photo or a full page would never finish on a slow link.
@@ -20,18 +25,23 @@ function getMaxBufferDrainMs(loadedByteCount: number): number {
 export async function sendWithProgressTimeout<Body>(
   api: AxiosInstance,
   {
+    onDownloadProgress,
     onUploadProgress,
+    signal,
     timeout = REQUEST_TIMEOUT_MS,
+    initialTimeout = timeout,
     ...config
-  }: AxiosRequestConfig,
+  }: TransferConfig,
 ): Promise<AxiosResponse<Body>> {
   const abortController = new AbortController();
   const abortRequest = (): void => abortController.abort();
-  const clientSignal = api.defaults.signal;
-  if (clientSignal?.aborted) abortRequest();
-  clientSignal?.addEventListener?.("abort", abortRequest);
+  const sourceSignals = [api.defaults.signal, signal];
+  for (const sourceSignal of sourceSignals) {
+    if (sourceSignal?.aborted) abortRequest();
+    sourceSignal?.addEventListener?.("abort", abortRequest);
+  }
 
-  let timer = setTimeout(abortRequest, timeout);
+  let timer = setTimeout(abortRequest, initialTimeout);
   let isSettled = false;
   function restartTimer(delayMs: number): void {
     clearTimeout(timer);
@@ -44,7 +54,10 @@ export async function sendWithProgressTimeout<Body>(
       ...config,
       timeout: 0,
       signal: abortController.signal,
-      onDownloadProgress: () => restartTimer(timeout),
+      onDownloadProgress: (event) => {
+        restartTimer(timeout);
+        if (!isSettled) onDownloadProgress?.(event);
+      },
       onUploadProgress:
         onUploadProgress &&
         ((event) => {
@@ -55,6 +68,7 @@ export async function sendWithProgressTimeout<Body>(
   } finally {
     isSettled = true;
     clearTimeout(timer);
-    clientSignal?.removeEventListener?.("abort", abortRequest);
+    for (const sourceSignal of sourceSignals)
+      sourceSignal?.removeEventListener?.("abort", abortRequest);
   }
 }

@@ -52,10 +52,11 @@ export async function postOperations(
   api: AxiosInstance,
   request: Schemas["PushRequest"],
 ): Promise<Schemas["PushResponse"]> {
-  const { data } = await api.post<Schemas["PushResponse"]>(
-    "/sync/ops",
-    request,
-  );
+  const { data } = await sendWithProgressTimeout<Schemas["PushResponse"]>(api, {
+    method: "post",
+    url: "/sync/ops",
+    data: request,
+  });
   if (!hasArrayFields(data, [...CHANGE_SET_FIELDS, "results"])) {
     throw new InvalidSyncResponseError(
       "POST /sync/ops returned a body that is not a PushResponse",

@@ -3,6 +3,7 @@ import type { AxiosInstance } from "axios";
 import { format } from "date-fns/format";
 
 import { hasArrayFields } from "@/lib/api/jsonShape";
+import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
 import type { paths } from "@/lib/api/schema";
 import type { Assignment, Schemas } from "@/lib/api/types";
 import type { DocumentDownload } from "@/lib/assignments/documents";
@@ -19,7 +20,8 @@ export async function fetchArchivePage(
   params: ArchiveQuery,
   signal: AbortSignal,
 ): Promise<ArchivePage> {
-  const response = await api.get<ArchivePage>("/archive/assignments", {
+  const response = await sendWithProgressTimeout<ArchivePage>(api, {
+    url: "/archive/assignments",
     params,
     signal,
   });

@@ -9,6 +9,9 @@ import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
 import type { Assignment, User } from "@/lib/api/types";
 import type { SharedDocument } from "@/lib/device/adapters";
 
+/** The server waits up to 10 seconds for a process, and renders for up to 120. */
+const GENERATION_TIMEOUT_MS = 150_000;
+
 export interface DocumentDownload extends Omit<SharedDocument, "bytes"> {
   request: AxiosRequestConfig;
 }
@@ -26,9 +29,12 @@ function parseErrorBody(
 export async function downloadDocument(
   api: AxiosInstance,
   { request, name, mimeType }: DocumentDownload,
+  options: Pick<AxiosRequestConfig, "signal" | "onDownloadProgress"> = {},
 ): Promise<SharedDocument> {
   const { data, headers } = await sendWithProgressTimeout<ArrayBuffer>(api, {
     ...request,
+    ...options,
+    initialTimeout: GENERATION_TIMEOUT_MS,
     responseType: "arraybuffer",
     transformResponse: parseErrorBody,
   });

@@ -2,6 +2,7 @@ import type { AxiosInstance } from "axios";
 import { z } from "zod";
 
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
+import { sendWithProgressTimeout } from "@/lib/api/progressTimeout";
 import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import { createTextSchema } from "@/lib/forms/fieldSchemas";
 import { normalizeAssignment } from "@/lib/store/recordNormalization";
@@ -41,8 +42,8 @@ export async function fetchAssignment(
   api: AxiosInstance,
   assignmentId: string,
 ): Promise<Assignment> {
-  const response = await api.get<Assignment>(
-    `/assignments/${encodeURIComponent(assignmentId)}`,
-  );
+  const response = await sendWithProgressTimeout<Assignment>(api, {
+    url: `/assignments/${encodeURIComponent(assignmentId)}`,
+  });
   return normalizeAssignment(response.data);
 }

@@ -100,6 +100,10 @@ export class FakeServer implements ServerConnection {
           body.id,
         ),
     );
+    this.addRoute("GET /archive/assignments", (): Schemas["ArchivePage"] => ({
+      assignments: [],
+      next_cursor: null,
+    }));
     this.addRoute("GET /assignments/{id}", ({ user, params }) =>
       this.getDatabase(user).getVisibleAssignment(user, params.id!),
     );

@@ -156,5 +156,6 @@ test("an export requests the phone's matches and those of the archive", async ()
   expect(JSON.parse(request!.data)).toEqual({
     assignment_ids: [id],
     archive_filter: { search: "C-1", agent_id: null, client_name: null },
+    include_internal_notes: false,
   });
 });

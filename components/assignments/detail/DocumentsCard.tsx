@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { RecoveryReportSharing } from "@/components/assignments/detail/RecoveryReportSharing";
@@ -7,13 +6,12 @@ import { ListCard } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { useTheme } from "@/context/ThemeContext";
 import { useShareDocument } from "@/hooks/useShareDocument";
 import { getPropertyInventoryDownload } from "@/lib/assignments/documents";
 
 /** Both documents need a submitted condition report. */
 export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {
-  const { shareDocument, isSharing } = useShareDocument();
+  const shareDocument = useShareDocument();
   if (!assignment.condition_reports.some(({ state }) => state === "submitted"))
     return null;
   return (
@@ -21,12 +19,11 @@ export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {
       {assignment.recovery && (
         <RecoveryReportSharing
           assignment={assignment}
-          renderControl={(startSharing, isSharingReport) => (
+          renderControl={(startSharing) => (
             <DocumentRow
               icon="document-text"
               title="Recovery report"
               subtitle="For the client"
-              isSharing={isSharingReport}
               onPress={startSharing}
             />
           )}
@@ -36,7 +33,6 @@ export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {
         icon="briefcase"
         title="Property inventory"
         subtitle="For the debtor only"
-        isSharing={isSharing}
         onPress={() => shareDocument(getPropertyInventoryDownload(assignment))}
       />
     </ListCard>
@@ -47,7 +43,6 @@ interface DocumentRowProps {
   icon: IconName;
   title: string;
   subtitle: string;
-  isSharing: boolean;
   onPress(): void;
 }
 
@@ -55,23 +50,15 @@ function DocumentRow({
   icon,
   title,
   subtitle,
-  isSharing,
   onPress,
 }: DocumentRowProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <ListRow
       title={title}
-      subtitle={isSharing ? "Preparing the PDF…" : subtitle}
+      subtitle={subtitle}
       leading={<IconTile icon={icon} />}
-      trailing={
-        isSharing ? (
-          <ActivityIndicator color={colors.text} />
-        ) : (
-          <Icon name="share-outline" />
-        )
-      }
-      onPress={isSharing ? undefined : onPress}
+      trailing={<Icon name="share-outline" />}
+      onPress={onPress}
     />
   );
 }

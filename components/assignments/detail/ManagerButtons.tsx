@@ -48,12 +48,11 @@ function ShareReportButton({ assignment }: AssignmentProps): ReactNode {
   return (
     <RecoveryReportSharing
       assignment={assignment}
-      renderControl={(startSharing, isSharing) => (
+      renderControl={(startSharing) => (
         <Button
           label="Share report"
           icon="share-outline"
           fill
-          isLoading={isSharing}
           onPress={startSharing}
         />
       )}

@@ -10,7 +10,7 @@ import {
 } from "@/lib/assignments/documents";
 
 interface RecoveryReportSharingProps extends AssignmentProps {
-  renderControl(startSharing: () => void, isSharing: boolean): ReactNode;
+  renderControl(startSharing: () => void): ReactNode;
 }
 
 /** Shares the recovery report, after asking a manager about any internal notes. */
@@ -19,7 +19,7 @@ export function RecoveryReportSharing({
   renderControl,
 }: RecoveryReportSharingProps): ReactNode {
   const user = useCurrentUser();
-  const { shareDocument, isSharing } = useShareDocument();
+  const shareDocument = useShareDocument();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function shareReport(includeInternalNotes: boolean): void {
@@ -33,7 +33,7 @@ export function RecoveryReportSharing({
 
   return (
     <>
-      {renderControl(startSharing, isSharing)}
+      {renderControl(startSharing)}
       {isSheetOpen && (
         <ActionSheet
           title="Share the recovery report"

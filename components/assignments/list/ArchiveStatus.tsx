@@ -43,6 +43,18 @@ export function ArchiveStatus({ archive }: { archive: Archive }): ReactNode {
     return null;
   return (
     <View style={styles.container}>
+      {archive.status === "idle" && (
+        <Button
+          label="Show older closed ones"
+          variant="plain"
+          onPress={archive.loadMore}
+        />
+      )}
+      {archive.status === "empty" && (
+        <Row justify="center" style={styles.progress}>
+          <Text variant="caption">No older closed assignments</Text>
+        </Row>
+      )}
       {archive.status === "loading" && (
         <Row gap={10} justify="center" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.secondaryText} />

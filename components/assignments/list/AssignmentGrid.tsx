@@ -12,9 +12,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AssignmentCard } from "@/components/assignments/list/AssignmentCard";
+import { SimilarNamesBanner } from "@/components/assignments/list/SimilarNamesBanner";
 import { Text } from "@/components/ui/Text";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { SPACING } from "@/constants/theme";
@@ -27,16 +28,30 @@ import type { Assignment } from "@/lib/api/types";
 
 const MIN_TWO_COLUMN_WIDTH = 680;
 const ARCHIVE_HEADING = "Closed over 30 days ago";
+const SIMILAR_NAMES_HEADING = "Similar names";
 
-type GridItem = Assignment | typeof ARCHIVE_HEADING;
+type Heading = typeof ARCHIVE_HEADING | typeof SIMILAR_NAMES_HEADING;
+type GridItem = Assignment | Heading;
 
 interface AssignmentGridProps {
   query: ListQuery;
-  assignments: Assignment[];
+  exactAssignments: Assignment[];
+  similarAssignments: Assignment[];
   archive: Archive;
   selection: Selection;
   header: ReactElement;
   footer: ReactElement;
+}
+
+function isHeading(item: GridItem): item is Heading {
+  return typeof item === "string";
+}
+
+function createSection(
+  heading: Heading,
+  assignments: Assignment[],
+): GridItem[] {
+  return assignments.length > 0 ? [heading, ...assignments] : [];
 }
 
 /**
@@ -46,17 +61,18 @@ interface AssignmentGridProps {
  */
 function getItemKey(item: GridItem, index: number, queryKey: string): string {
   if (index === 0) return "top";
-  return queryKey + (item === ARCHIVE_HEADING ? item : item.id);
+  return queryKey + (isHeading(item) ? item : item.id);
 }
 
 function getItemType(item: GridItem): string {
-  return item === ARCHIVE_HEADING ? "heading" : "card";
+  return isHeading(item) ? item : "card";
 }
 
-/** The cards of the phone's assignments, followed by those of the archive. */
+/** The phone's exact matches, then those of the archive, then similar names. */
 export function AssignmentGrid({
   query: { search, filters, sortOrder },
-  assignments,
+  exactAssignments,
+  similarAssignments,
   archive,
   selection: { selectedIds, isSelectable, toggleAssignment },
   header,
@@ -69,11 +85,12 @@ export function AssignmentGrid({
   const columnCount =
     contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText ? 2 : 1;
   const items = useMemo(
-    (): GridItem[] =>
-      archive.assignments.length > 0
-        ? [...assignments, ARCHIVE_HEADING, ...archive.assignments]
-        : assignments,
-    [archive.assignments, assignments],
+    (): GridItem[] => [
+      ...exactAssignments,
+      ...createSection(ARCHIVE_HEADING, archive.assignments),
+      ...createSection(SIMILAR_NAMES_HEADING, similarAssignments),
+    ],
+    [archive.assignments, exactAssignments, similarAssignments],
   );
 
   const queryKey = JSON.stringify([search, filters, sortOrder]);
@@ -94,6 +111,13 @@ export function AssignmentGrid({
           </Text>
         );
       }
+      if (item === SIMILAR_NAMES_HEADING) {
+        return (
+          <View style={styles.banner}>
+            <SimilarNamesBanner search={search} />
+          </View>
+        );
+      }
       const canSelect = isSelectable(item);
       return (
         <AssignmentCard
@@ -107,7 +131,14 @@ export function AssignmentGrid({
         />
       );
     },
-    [isSelectable, openAssignment, selectedIds, sortOrder, toggleAssignment],
+    [
+      isSelectable,
+      openAssignment,
+      search,
+      selectedIds,
+      sortOrder,
+      toggleAssignment,
+    ],
   );
 
   return (
@@ -120,7 +151,7 @@ export function AssignmentGrid({
       getItemType={getItemType}
       numColumns={columnCount}
       overrideItemLayout={(layout, item) => {
-        layout.span = item === ARCHIVE_HEADING ? columnCount : 1;
+        layout.span = isHeading(item) ? columnCount : 1;
       }}
       onEndReached={() => {
         if (archive.status === "partial") archive.loadMore();
@@ -145,6 +176,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.tiny,
   },
   section: { paddingHorizontal: SPACING.gap / 2 },
+  banner: { paddingHorizontal: SPACING.gap / 2, paddingBottom: SPACING.gap },
   heading: {
     paddingHorizontal: SPACING.small,
     paddingTop: SPACING.small,

@@ -53,7 +53,7 @@ export function AssignmentListScreen({
   const results = useListResults(query);
   const archive = useArchive(query);
   const selection = useSelection(results, isManager && startsInSelectionMode);
-  const listExport = useListExport(results.assignments, archive);
+  const listExport = useListExport(results, archive);
 
   // When another screen opens the list with route parameters, the header navigates back to it.
   const navigationButton =
@@ -114,7 +114,11 @@ export function AssignmentListScreen({
           autoFocus={focusSearch}
           filters={filters}
           sortOrder={sortOrder}
-          statusCounts={results.statusCounts}
+          statusCounts={{
+            ...results.statusCounts,
+            Closed: results.statusCounts.Closed + archive.matchCount,
+          }}
+          hasMoreClosed={archive.hasMoreMatches}
           resultCount={results.assignments.length + archive.assignments.length}
           onChangeSearchText={setSearchText}
           onChangeFilters={updateFilters}
@@ -123,7 +127,8 @@ export function AssignmentListScreen({
       </MaxFontScaleContext>
       <AssignmentGrid
         query={query}
-        assignments={results.assignments}
+        exactAssignments={results.exactAssignments}
+        similarAssignments={results.similarAssignments}
         archive={archive}
         selection={selection}
         header={
@@ -131,7 +136,7 @@ export function AssignmentListScreen({
             search={search}
             results={results}
             filters={filters}
-            archivedCount={archive.assignments.length}
+            archive={archive}
             onClearFilters={() => setFilters(EMPTY_FILTERS)}
           />
         }

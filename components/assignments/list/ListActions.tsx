@@ -48,7 +48,6 @@ export function ListActions({
         label="More"
         variant="secondary"
         fill={hasLargeText}
-        isLoading={listExport.isExporting}
         onPress={() => setIsMenuOpen(true)}
       />
       <Button

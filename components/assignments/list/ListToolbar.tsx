@@ -22,6 +22,7 @@ interface ListToolbarProps extends FilterProps {
   searchText: string;
   autoFocus: boolean;
   statusCounts: StatusCounts;
+  hasMoreClosed: boolean;
   resultCount: number;
   onChangeSearchText(text: string): void;
 }
@@ -30,6 +31,7 @@ export function ListToolbar({
   searchText,
   autoFocus,
   statusCounts,
+  hasMoreClosed,
   resultCount,
   onChangeSearchText,
   ...filterProps
@@ -65,6 +67,7 @@ export function ListToolbar({
           <StatusChips
             status={filterProps.filters.status}
             counts={statusCounts}
+            hasMoreClosed={hasMoreClosed}
             onChange={(status) => filterProps.onChangeFilters({ status })}
           />
         </Row>

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
+import type { Archive } from "@/hooks/assignmentList/useArchive";
 import type { ListResults } from "@/hooks/assignmentList/useListResults";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useOfflineState } from "@/hooks/useOfflineState";
@@ -16,28 +17,36 @@ import { formatCount, quoteText } from "@/lib/format/text";
 interface ResultNoticesProps {
   search: string;
   results: ListResults;
-  archivedCount: number;
+  archive: Archive;
   filters: ListFilters;
   onClearFilters(): void;
 }
 
-function describeExcludedMatches(matchCount: number): string {
-  return `${formatCount(matchCount, "match is", "matches are")} hidden by filters`;
-}
-
-function NoResultsState({
+/** Null if the filters hide no match of the search. */
+function describeExcludedMatches({
   search,
   results,
-  filters,
-  onClearFilters,
-}: ResultNoticesProps): ReactNode {
+  archive,
+}: ResultNoticesProps): string | null {
+  const archivedCount = search
+    ? archive.matchCount - archive.assignments.length
+    : 0;
+  const matchCount = results.excludedMatchCount + archivedCount;
+  if (matchCount === 0) return null;
+  const prefix = archivedCount > 0 && archive.hasMoreMatches ? "Over " : "";
+  return `${prefix}${formatCount(matchCount, "match is", "matches are")} hidden by filters`;
+}
+
+function NoResultsState(props: ResultNoticesProps): ReactNode {
+  const { search, filters, onClearFilters } = props;
   const goBack = useGoBack();
-  if (results.excludedMatchCount > 0) {
+  const excludedMatchesText = describeExcludedMatches(props);
+  if (excludedMatchesText) {
     return (
       <EmptyState
         icon="options"
         title="Not in this view"
-        message={describeExcludedMatches(results.excludedMatchCount)}
+        message={excludedMatchesText}
       >
         <Button label="Show all" onPress={onClearFilters} />
       </EmptyState>
@@ -84,14 +93,11 @@ function NoResultsState({
 
 /** Notices above the list that qualify the search results. */
 export function ResultNotices(props: ResultNoticesProps): ReactNode {
-  const { search, results, archivedCount, onClearFilters } = props;
+  const { results, archive, onClearFilters } = props;
   const isIncomplete = useOfflineState((state) => !state.hasCompletedFirstSync);
-  const isEmpty = results.assignments.length + archivedCount === 0;
-  const hasSimilarNames =
-    results.isFuzzyResult && results.assignments.length > 0;
-  const hasExcludedMatches = results.excludedMatchCount > 0 && !isEmpty;
-  if (!isIncomplete && !isEmpty && !hasSimilarNames && !hasExcludedMatches)
-    return null;
+  const isEmpty = results.assignments.length + archive.assignments.length === 0;
+  const excludedMatchesText = describeExcludedMatches(props);
+  if (!isIncomplete && !isEmpty && !excludedMatchesText) return null;
 
   return (
     <Column style={styles.notices}>
@@ -102,24 +108,16 @@ export function ResultNotices(props: ResultNoticesProps): ReactNode {
           title="More assignments are still to download"
         />
       )}
-      {hasExcludedMatches && (
+      {excludedMatchesText !== null && !isEmpty && (
         <ActionBanner
           tone="neutral"
           icon="options"
-          title={describeExcludedMatches(results.excludedMatchCount)}
+          title={excludedMatchesText}
           action={{
             label: "Show all",
             variant: "surface",
             onPress: onClearFilters,
           }}
-        />
-      )}
-      {hasSimilarNames && (
-        <Banner
-          tone="warning"
-          icon="help-circle"
-          title="Similar names"
-          message={`These don’t match ${quoteText(search)} exactly. Check the plate and VIN.`}
         />
       )}
       {isEmpty && <NoResultsState {...props} />}

@@ -15,6 +15,8 @@ const SELECTED_CHIP_OFFSET = 96;
 interface StatusChipsProps {
   status: AssignmentStatus | null;
   counts: StatusCounts;
+  /** The archive has matches that `counts` does not include yet. */
+  hasMoreClosed: boolean;
   onChange(status: AssignmentStatus | null): void;
 }
 
@@ -22,6 +24,7 @@ interface StatusChipsProps {
 export function StatusChips({
   status,
   counts,
+  hasMoreClosed,
   onChange,
 }: StatusChipsProps): ReactNode {
   const { contentWidth } = useLayout();
@@ -36,6 +39,12 @@ export function StatusChips({
       x: Math.max(0, position - SELECTED_CHIP_OFFSET),
     });
   }, [contentWidth, isMeasured, status]);
+
+  function formatChipCount(value: AssignmentStatus | null): string {
+    const countText = formatNumber(value ? counts[value] : totalCount);
+    const includesClosed = value === null || value === "Closed";
+    return includesClosed && hasMoreClosed ? `${countText}+` : countText;
+  }
 
   function recordPosition(
     value: AssignmentStatus | null,
@@ -63,7 +72,7 @@ export function StatusChips({
           }
         >
           <Chip
-            label={`${label} ${formatNumber(value ? counts[value] : totalCount)}`}
+            label={`${label} ${formatChipCount(value)}`}
             isSelected={value === status}
             onPress={() => onChange(value)}
           />
