@@ -13,6 +13,8 @@ interface OverlayEntry {
 }
 
 export interface Toast {
+  /** Shown above `message`, except in a plain success toast. */
+  title?: string;
   message: string;
   /** Defaults to success. */
   tone?: Tone;

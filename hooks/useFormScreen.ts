@@ -17,7 +17,8 @@ interface FormScreenOptions<
 > extends DraftFormOptions<Input, Output> {
   /** Writes to the phone, normally with `session.enqueueOperations`. */
   saveValues(values: Output): Promise<unknown>;
-  successMessage: string;
+  /** Omit it when `saveValues` has the server's result reported. */
+  successMessage?: string;
   /** Leaves the screen. Defaults to going back. */
   onSaved?(values: Output): void;
 }

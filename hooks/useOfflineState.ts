@@ -3,6 +3,10 @@ import { useStore } from "zustand";
 
 import { FocusedStateContext } from "@/context/FocusedStateContext";
 import { useSession } from "@/context/SessionContext";
+import {
+  getOfflineWording,
+  type OfflineWording,
+} from "@/lib/api/failureMessages";
 import type { User } from "@/lib/api/types";
 import type { OfflineState } from "@/lib/store/types";
 
@@ -32,4 +36,8 @@ export function useIsOnline(): boolean {
 
 export function useIsOffline(): boolean {
   return useOfflineState((state) => state.connectionState === "offline");
+}
+
+export function useOfflineWording(): OfflineWording {
+  return useOfflineState((state) => getOfflineWording(state.pullFailureCode));
 }

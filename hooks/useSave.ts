@@ -3,6 +3,7 @@ import { useCallback, useRef } from "react";
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
 import type { OperationInput } from "@/lib/api/types";
+import type { ResultFormatter } from "@/lib/sync/types";
 
 const SAVE_FAILURE_MESSAGE =
   "Not saved. Your phone may be out of space. Free some up and try again.";
@@ -38,7 +39,10 @@ export function useLocalWrite(): (
   );
 }
 
-/** Returns `saveOperations`, which queues operations through `useLocalWrite`. */
+/**
+ * Returns `saveOperations`, which queues operations through `useLocalWrite`. `successMessage`
+ * shows before anything is sent, so it must claim no result.
+ */
 export function useSaveOperations(): (
   inputs: OperationInput[],
   successMessage?: string,
@@ -50,4 +54,15 @@ export function useSaveOperations(): (
       runLocalWrite(() => session.enqueueOperations(inputs), successMessage),
     [runLocalWrite, session],
   );
+}
+
+/** Returns `submitOperations`, which is `saveOperations` with a toast of the server's result. */
+export function useSubmitOperations(): (
+  inputs: OperationInput[],
+  formatResult: ResultFormatter,
+) => Promise<boolean> {
+  const session = useSession();
+  const runLocalWrite = useLocalWrite();
+  return (inputs, formatResult) =>
+    runLocalWrite(() => session.enqueueOperations(inputs, formatResult));
 }

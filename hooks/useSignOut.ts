@@ -14,9 +14,9 @@ export function useSignOut(): () => Promise<void> {
     const isConfirmed = await requestConfirmation(
       unsentCount > 0
         ? {
-            title: `${formatCount(unsentCount, "item")} not sent yet`,
+            title: `${formatCount(unsentCount, "item")} not synced`,
             message:
-              "Signing out erases unsent photos and changes from this phone for good. Stay signed in, and they go out as soon as you have a signal.",
+              "Signing out erases the photos, changes and drafts that are only on this phone, for good. Stay signed in to keep them: the sync queue lists each one.",
             confirmLabel: "Erase and sign out",
             cancelLabel: "Stay signed in",
             isDestructive: true,

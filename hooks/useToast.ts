@@ -11,7 +11,9 @@ export function useToast(): (toast: Toast) => void {
     (toast) => {
       const isSuccess = (toast.tone ?? "success") === "success";
       store.setState({ toast });
-      AccessibilityInfo.announceForAccessibility(toast.message);
+      AccessibilityInfo.announceForAccessibility(
+        toast.title ? `${toast.title}. ${toast.message}` : toast.message,
+      );
       void Haptics.notificationAsync(
         isSuccess
           ? Haptics.NotificationFeedbackType.Success

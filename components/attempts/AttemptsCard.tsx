@@ -15,7 +15,7 @@ import { SPACING } from "@/constants/theme";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
-import { useSaveOperations } from "@/hooks/useSave";
+import { useSubmitOperations } from "@/hooks/useSave";
 import { getUserName } from "@/lib/accounts/users";
 import type { Attempt } from "@/lib/api/types";
 import {
@@ -80,7 +80,7 @@ function AttemptRow({
   canDelete,
 }: AttemptRowProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const saveOperations = useSaveOperations();
+  const submitOperations = useSubmitOperations();
   const authorName = useOfflineState((state) =>
     getUserName(state.users, attempt.agent_id),
   );
@@ -89,7 +89,10 @@ function AttemptRow({
 
   async function deleteAttempt(): Promise<void> {
     if (!(await requestConfirmation(DELETION_PROMPT))) return;
-    await saveOperations([buildAttemptDeletion(attempt)], "Attempt deleted");
+    await submitOperations(
+      [buildAttemptDeletion(attempt)],
+      () => "Attempt deleted",
+    );
   }
 
   return (

@@ -10,7 +10,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Banner } from "@/components/ui/Banner";
 import { useSession } from "@/context/SessionContext";
 import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
-import { useIsOffline } from "@/hooks/useOfflineState";
+import { useIsOffline, useOfflineWording } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
 import { useToast } from "@/hooks/useToast";
 import {
@@ -29,6 +29,7 @@ export function CompanySettingsForm({
 }): ReactNode {
   const session = useSession();
   const showToast = useToast();
+  const { requirement } = useOfflineWording();
   const isOffline = useIsOffline();
   const [initialCompany, setInitialCompany] = useState(company);
   const { form, submission, leavePrompt } = useRequestForm({
@@ -89,7 +90,7 @@ export function CompanySettingsForm({
           <Banner
             tone="warning"
             icon="cloud-offline"
-            title="You’re offline. Saving these needs a signal."
+            title={`You’re offline. Saving these needs ${requirement}.`}
           />
         )}
         <CompanyDetailsSection

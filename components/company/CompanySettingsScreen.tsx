@@ -5,10 +5,15 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SkeletonCards } from "@/components/ui/Skeleton";
-import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
+import {
+  useIsOffline,
+  useOfflineState,
+  useOfflineWording,
+} from "@/hooks/useOfflineState";
 
 export function CompanySettingsScreen(): ReactNode {
   const company = useOfflineState((state) => state.company);
+  const { requirement, endCondition } = useOfflineWording();
   const isOffline = useIsOffline();
   if (company) return <CompanySettingsForm company={company} />;
   return (
@@ -17,8 +22,8 @@ export function CompanySettingsScreen(): ReactNode {
         {isOffline ? (
           <EmptyState
             icon="cloud-offline"
-            title="This needs a signal"
-            message="Your settings appear as soon as you have a signal."
+            title={`This needs ${requirement}`}
+            message={`Your settings appear as soon as ${endCondition}.`}
           />
         ) : (
           <SkeletonCards count={3} />

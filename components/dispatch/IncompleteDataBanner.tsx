@@ -2,16 +2,21 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
-import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
+import {
+  useIsOffline,
+  useOfflineState,
+  useOfflineWording,
+} from "@/hooks/useOfflineState";
 
 function OfflineBanner(): ReactNode {
+  const { endCondition } = useOfflineWording();
   const lastSyncMessage = useLastSyncMessage();
   return (
     <Banner
       tone="neutral"
       icon="cloud-offline"
       title="You’re offline"
-      message={`${lastSyncMessage}. Your agents’ new work won’t show until you have a signal.`}
+      message={`${lastSyncMessage}. Your agents’ new work won’t show until ${endCondition}.`}
     />
   );
 }

@@ -20,6 +20,7 @@ import {
   useCurrentUser,
   useIsOffline,
   useOfflineState,
+  useOfflineWording,
 } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { formatGreeting } from "@/lib/format/dates";
@@ -38,13 +39,14 @@ function Greeting(): ReactNode {
 }
 
 function OfflineBanner(): ReactNode {
+  const { endCondition } = useOfflineWording();
   const lastSyncMessage = useLastSyncMessage();
   return (
     <Banner
       tone="neutral"
       icon="cloud-offline"
       title="Offline. Your work is saved on this phone."
-      message={`${lastSyncMessage}. New holds won’t show until you have a signal.`}
+      message={`${lastSyncMessage}. New holds won’t show until ${endCondition}.`}
     />
   );
 }

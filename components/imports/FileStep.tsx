@@ -21,7 +21,7 @@ import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
-import { useIsOffline } from "@/hooks/useOfflineState";
+import { useIsOffline, useOfflineWording } from "@/hooks/useOfflineState";
 import {
   getRequestFailure,
   isTransientFailure,
@@ -82,6 +82,7 @@ function FilePickerCard({ upload: { pickFile } }: UploadProps): ReactNode {
 function UploadNotice({
   upload: { error, repeatUpload },
 }: UploadProps): ReactNode {
+  const { requirement } = useOfflineWording();
   const isOffline = useIsOffline();
   if (error) {
     const canRetry =
@@ -104,7 +105,7 @@ function UploadNotice({
       <Banner
         tone="warning"
         icon="cloud-offline"
-        title="Importing needs a signal"
+        title={`Importing needs ${requirement}`}
         message="You can still add assignments one at a time."
       />
     )

@@ -22,7 +22,7 @@ import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
 import { useGalleryPicker } from "@/hooks/photos/useGalleryPicker";
 import { useLayout } from "@/hooks/useLayout";
-import { useOfflineState } from "@/hooks/useOfflineState";
+import { useOfflineState, useOfflineWording } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import type { Photo } from "@/lib/api/types";
 import { getAssetPhotos } from "@/lib/rules/recoveryGate";
@@ -118,6 +118,7 @@ function PhotosHeader({
   assignment,
   photos,
 }: AssignmentProps & { photos: Photo[] }): ReactNode {
+  const { endCondition } = useOfflineWording();
   const isWaitingForConnection = useOfflineState(
     (state) =>
       state.connectionState === "offline" &&
@@ -136,7 +137,7 @@ function PhotosHeader({
         <Banner
           tone="neutral"
           icon="cloud-offline"
-          title="Saved on this phone. They’ll send when you have a signal."
+          title={`Saved on this phone. They’ll send when ${endCondition}.`}
         />
       )}
       <PhotoImportStatus assignmentId={assignment.id} />

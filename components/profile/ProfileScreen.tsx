@@ -44,7 +44,7 @@ export function ProfileScreen(): ReactNode {
             title="Sync queue"
             subtitle={
               unsentCount > 0
-                ? `${formatCount(unsentCount, "item")} not sent yet`
+                ? `${formatCount(unsentCount, "item")} not synced`
                 : "Everything is sent"
             }
             leading={

@@ -62,7 +62,7 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
       ]),
     successMessage: isRemoved(assignment)
       ? "Saved for the office"
-      : "Marked recovered",
+      : "Recovery saved",
     onSaved: () => router.dismissTo(`/assignments/${assignment.id}`),
   });
   const missingRequirements = getMissingRecoveryRequirements(

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 
 import { TONE_ICONS } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Flex";
+import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -77,6 +77,7 @@ function SuccessToast({ message }: { message: string }): ReactNode {
 }
 
 function NoticeToast({
+  title,
   message,
   tone = "success",
   action,
@@ -102,12 +103,15 @@ function NoticeToast({
           hasLargeText && action && styles.stackedContent,
         ]}
       >
-        <Text
-          variant="bodyStrong"
+        <Column
+          gap={2}
           style={[styles.message, hasLargeText && styles.fullWidthMessage]}
         >
-          {message}
-        </Text>
+          {title ? <Text variant="bodyStrong">{title}</Text> : null}
+          <Text variant={title ? "caption" : "bodyStrong"} color="text">
+            {message}
+          </Text>
+        </Column>
         {action && (
           <Button
             label={action.label}

@@ -41,6 +41,13 @@ function selectBadge(state: OfflineState): Badge {
       icon: "alert-circle",
     };
   }
+  if (state.conflicts.size > 0) {
+    return {
+      label: `${state.conflicts.size} to review`,
+      tone: "warning",
+      icon: "git-merge",
+    };
+  }
   if (pendingCount > 0) {
     return {
       label: `${pendingCount} pending`,

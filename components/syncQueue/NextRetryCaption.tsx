@@ -4,7 +4,11 @@ import type { ReactNode } from "react";
 import { ProgressBar } from "@/components/ui/Progress";
 import { Text } from "@/components/ui/Text";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
-import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
+import {
+  useIsOffline,
+  useOfflineState,
+  useOfflineWording,
+} from "@/hooks/useOfflineState";
 import { describeRetryDelay } from "@/lib/syncQueue/itemActions";
 import type { QueueItem } from "@/lib/syncQueue/queueItems";
 
@@ -14,6 +18,7 @@ export function NextRetryCaption({
 }: {
   item: QueueItem;
 }): ReactNode {
+  const { requirement } = useOfflineWording();
   const isOffline = useIsOffline();
   const retryAtMs = useOfflineState(({ nextRetryAtMs }) =>
     source.type === "upload" ? source.upload.next_retry_at_ms : nextRetryAtMs,
@@ -27,7 +32,7 @@ export function NextRetryCaption({
       />
     );
   }
-  if (isOffline) return <Text variant="caption">Needs a signal</Text>;
+  if (isOffline) return <Text variant="caption">{`Needs ${requirement}`}</Text>;
   if (retryAtMs === null)
     return <Text variant="caption">{describeRetryDelay(0)}</Text>;
   return <RetryCountdown retryAtMs={retryAtMs} />;

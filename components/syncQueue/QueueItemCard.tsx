@@ -1,55 +1,39 @@
-import { useRouter } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { NextRetryCaption } from "@/components/syncQueue/NextRetryCaption";
 import { OperationInputPanel } from "@/components/syncQueue/OperationInputPanel";
+import {
+  NextStepText,
+  QueueItemButtons,
+} from "@/components/syncQueue/QueueItemActions";
 import { QueueItemHeading } from "@/components/syncQueue/QueueItemHeading";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
-import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
-import { useQueueCommands } from "@/hooks/syncQueue/useQueueCommands";
 import { useLayout } from "@/hooks/useLayout";
 import { joinDetails } from "@/lib/format/text";
-import { describeItemFailure } from "@/lib/syncQueue/itemActions";
-import {
-  getCorrectionPath,
-  isActionRequired,
-  type QueueItem,
-} from "@/lib/syncQueue/queueItems";
+import { isActionRequired, type QueueItem } from "@/lib/syncQueue/queueItems";
 
 export const QueueItemCard = memo(function QueueItemCard({
   item,
+  isGrouped,
 }: {
   item: QueueItem;
+  isGrouped: boolean;
 }): ReactNode {
-  const router = useRouter();
   const { hasLargeText } = useLayout();
-  const { retryItems, confirmDiscard } = useQueueCommands();
   const { source, state } = item;
-  const itemName = joinDetails(item.title, item.subjectLabel);
-  const failureText = describeItemFailure(item);
-  const correctionPath = getCorrectionPath(item);
-  const isPending = !isActionRequired(item);
-  const hasFullWidthButtons = hasLargeText || !isPending;
-  const canRetry =
-    !correctionPath && state !== "unreadable" && state !== "uploading";
 
   return (
-    <Card style={styles.card}>
+    <Card style={isGrouped && styles.groupedCard}>
       <QueueItemHeading item={item} />
-      {failureText ? (
-        <Text variant="captionStrong" color="danger">
-          {failureText}
-        </Text>
-      ) : null}
+      <NextStepText items={[item]} />
       {source.type === "operation" && state === "rejected" && (
         <OperationInputPanel operation={source.queued.operation} />
       )}
       <Row gap={SPACING.small} justify="flex-end" wrap>
-        {isPending && (
+        {!isActionRequired(item) && (
           <Column
             fill
             style={hasLargeText ? styles.fullWidthCaption : styles.caption}
@@ -57,39 +41,18 @@ export const QueueItemCard = memo(function QueueItemCard({
             <NextRetryCaption item={item} />
           </Column>
         )}
-        <Button
-          label="Discard"
-          accessibilityLabel={`Discard ${itemName}`}
-          variant={isPending ? "plain" : "destructiveSecondary"}
-          size="small"
-          fill={hasFullWidthButtons}
-          onPress={() => confirmDiscard([item])}
+        <QueueItemButtons
+          items={[item]}
+          name={joinDetails(item.title, item.subjectLabel)}
+          isGrouped={isGrouped}
         />
-        {canRetry && (
-          <Button
-            label="Retry"
-            accessibilityLabel={`Retry ${itemName}`}
-            variant="secondary"
-            size="small"
-            fill={hasFullWidthButtons}
-            onPress={() => retryItems([item])}
-          />
-        )}
-        {correctionPath && (
-          <Button
-            label="Fix case number"
-            size="small"
-            fill
-            onPress={() => router.push(correctionPath)}
-          />
-        )}
       </Row>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { marginTop: 10 },
+  groupedCard: { marginLeft: SPACING.screen },
   caption: { minWidth: "35%" },
   fullWidthCaption: { minWidth: "100%" },
 });

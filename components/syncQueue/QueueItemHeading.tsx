@@ -24,9 +24,25 @@ const STATE_PILLS: Record<QueueItemState, PillProps> = {
   unreadable: { label: "Unreadable", tone: "danger", icon: "help-circle" },
 };
 
+function getStatePill({
+  state,
+  isPossiblyApplied,
+  source,
+}: QueueItem): PillProps {
+  return isPossiblyApplied && source.type === "operation"
+    ? { ...STATE_PILLS[state], label: "No answer" }
+    : STATE_PILLS[state];
+}
+
 /** The item's title, which links to its assignment if that is in the local store. */
-export function QueueItemHeading({ item }: { item: QueueItem }): ReactNode {
-  const { source, state, title, subjectLabel, aggregateId, photoId } = item;
+export function QueueItemHeading({
+  item,
+  pill = getStatePill(item),
+}: {
+  item: QueueItem;
+  pill?: PillProps;
+}): ReactNode {
+  const { source, title, subjectLabel, aggregateId, photoId } = item;
   const styles = useStyles();
   const router = useRouter();
   const { hasLargeText } = useLayout();
@@ -55,7 +71,7 @@ export function QueueItemHeading({ item }: { item: QueueItem }): ReactNode {
       <Column gap={1} fill>
         <Row gap={6} justify="space-between" wrap={hasLargeText}>
           <Text variant="bodyStrong">{title}</Text>
-          <Pill {...STATE_PILLS[state]} />
+          <Pill {...pill} />
         </Row>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </Column>
@@ -64,11 +80,7 @@ export function QueueItemHeading({ item }: { item: QueueItem }): ReactNode {
   if (!hasAssignment) return heading;
   return (
     <Touchable
-      accessibilityLabel={joinDetails(
-        title,
-        subtitle,
-        STATE_PILLS[state].label,
-      )}
+      accessibilityLabel={joinDetails(title, subtitle, pill.label)}
       accessibilityHint="Opens the assignment"
       onPress={() => router.push(`/assignments/${aggregateId}`)}
     >

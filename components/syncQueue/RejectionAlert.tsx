@@ -14,10 +14,15 @@ import { RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useAlertFeedback } from "@/hooks/holds/useAlertFeedback";
 import { useInputDelay } from "@/hooks/useInputDelay";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import { joinDetails } from "@/lib/format/text";
+import { isPossiblyApplied } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
-import { describeItemFailure } from "@/lib/syncQueue/itemActions";
-import { createOperationItem } from "@/lib/syncQueue/queueItems";
+import { describeNextStep, getNextStep } from "@/lib/syncQueue/nextSteps";
+import {
+  createOperationItem,
+  type QueueItem,
+} from "@/lib/syncQueue/queueItems";
 
 const MAX_DIALOG_WIDTH = 440;
 
@@ -37,11 +42,12 @@ export function RejectionAlert({
   const styles = useStyles();
   const router = useRouter();
   const isInputDelayed = useInputDelay();
-  const title = rejections.some(
+  const subject = rejections.some(
     ({ operation }) => operation.table === "recoveries",
   )
-    ? "Recovery not accepted"
-    : "Hook not accepted";
+    ? "Recovery"
+    : "Hook";
+  const title = `${subject} ${rejections.every(isPossiblyApplied) ? "may not be recorded" : "not accepted"}`;
   useAlertFeedback(title);
 
   function openSyncQueue(): void {
@@ -72,11 +78,7 @@ export function RejectionAlert({
             </ProminentBanner>
             <ListCard>
               {rejections.map(createOperationItem).map((item) => (
-                <ListRow
-                  key={item.key}
-                  title={joinDetails(item.title, item.subjectLabel)}
-                  subtitle={describeItemFailure(item) ?? undefined}
-                />
+                <RejectionRow key={item.key} item={item} />
               ))}
             </ListCard>
           </ScrollView>
@@ -98,6 +100,16 @@ export function RejectionAlert({
         </Card>
       </SafeAreaView>
     </Overlay>
+  );
+}
+
+function RejectionRow({ item }: { item: QueueItem }): ReactNode {
+  const nextStep = useOfflineState((state) => getNextStep([item], state));
+  return (
+    <ListRow
+      title={joinDetails(item.title, item.subjectLabel)}
+      subtitle={describeNextStep([item], nextStep) ?? undefined}
+    />
   );
 }
 

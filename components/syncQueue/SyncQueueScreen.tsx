@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import {
   useMemo,
+  useState,
   useTransition,
   type ReactElement,
   type ReactNode,
@@ -9,7 +10,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { ConflictCard } from "@/components/syncQueue/ConflictCard";
+import { DraftCard } from "@/components/syncQueue/DraftCard";
 import { QueueItemCard } from "@/components/syncQueue/QueueItemCard";
+import { RejectionGroupCard } from "@/components/syncQueue/RejectionGroupCard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -17,23 +21,50 @@ import { Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { SIZES, SPACING } from "@/constants/theme";
+import { useSession } from "@/context/SessionContext";
 import { useQueueCommands } from "@/hooks/syncQueue/useQueueCommands";
 import { useQueueItems } from "@/hooks/syncQueue/useQueueItems";
 import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
-import { useIsOffline } from "@/hooks/useOfflineState";
+import {
+  useIsOffline,
+  useIsOnline,
+  useOfflineState,
+  useOfflineWording,
+} from "@/hooks/useOfflineState";
+import { useLocalWrite } from "@/hooks/useSave";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { formatNumber } from "@/lib/format/text";
-import { isActionRequired, type QueueItem } from "@/lib/syncQueue/queueItems";
+import { listDraftItems } from "@/lib/syncQueue/draftItems";
+import {
+  createQueueEntries,
+  type QueueEntry,
+  type SectionName,
+} from "@/lib/syncQueue/listEntries";
+import { isActionRequired } from "@/lib/syncQueue/queueItems";
 
-interface Section {
-  key: "action_required" | "pending";
-  title: string;
-  items: QueueItem[];
-}
-type ListEntry = Section | QueueItem;
+const SECTION_TITLES: Record<SectionName, string> = {
+  action_required: "Needs you",
+  conflicts: "To review",
+  pending: "Waiting to send",
+  drafts: "Drafts",
+};
 
 export function SyncQueueScreen(): ReactNode {
   const items = useQueueItems();
+  const conflicts = useOfflineState((state) => state.conflicts);
+  const formDraftKeys = useOfflineState((state) => state.formDraftKeys);
+  const assignments = useOfflineState((state) => state.assignments);
+  const [expandedKey, setExpandedKey] = useState<string | null>(null);
+  const entries = useMemo(
+    () =>
+      createQueueEntries({
+        items,
+        conflicts: [...conflicts.values()],
+        drafts: listDraftItems({ formDraftKeys, assignments }),
+        expandedKey,
+      }),
+    [assignments, conflicts, expandedKey, formDraftKeys, items],
+  );
   const { retryItems } = useQueueCommands();
   const [isRetrying, startRetrying] = useTransition();
   const hasItems = items.length > 0;
@@ -52,63 +83,75 @@ export function SyncQueueScreen(): ReactNode {
         />
       }
     >
-      {hasItems ? <QueueList items={items} /> : <EmptyQueue />}
+      {entries.length > 0 ? (
+        <QueueList entries={entries} onExpand={setExpandedKey} />
+      ) : (
+        <EmptyQueue />
+      )}
     </Screen>
   );
 }
 
 function EmptyQueue(): ReactNode {
   const isOffline = useIsOffline();
+  const isOnline = useIsOnline();
+  const { reason } = useOfflineWording();
   const lastSyncMessage = useLastSyncMessage();
   return (
     <ScrollContent refresh={useSyncRefresh()}>
       <EmptyState
         icon={isOffline ? "cloud-offline" : "cloud-done"}
-        tone={isOffline ? "neutral" : "success"}
+        tone={isOnline ? "success" : "neutral"}
         title="Nothing to send"
-        message={`${isOffline ? "No signal. New work will wait here." : "Everything you saved has been sent."}\n${lastSyncMessage}.`}
+        message={`${isOffline ? `${reason}. New work will wait here.` : "Everything you saved has been sent."}\n${lastSyncMessage}.`}
       />
     </ScrollContent>
   );
 }
 
-function createListEntries(items: QueueItem[]): ListEntry[] {
-  const sections: Section[] = [
-    {
-      key: "action_required",
-      title: "Needs you",
-      items: items.filter(isActionRequired),
-    },
-    {
-      key: "pending",
-      title: "Waiting to send",
-      items: items.filter((item) => !isActionRequired(item)),
-    },
-  ];
-  return sections.flatMap((section) =>
-    section.items.length > 0 ? [section, ...section.items] : [],
-  );
+interface QueueListProps {
+  entries: QueueEntry[];
+  onExpand(groupKey: string | null): void;
 }
 
-function renderListEntry({
-  item: entry,
-}: ListRenderItemInfo<ListEntry>): ReactElement {
-  return "items" in entry ? (
-    <SectionHeader section={entry} />
-  ) : (
-    <QueueItemCard item={entry} />
-  );
-}
-
-function QueueList({ items }: { items: QueueItem[] }): ReactNode {
+function QueueList({ entries, onExpand }: QueueListProps): ReactNode {
   const refresh = useSyncRefresh();
-  const entries = useMemo(() => createListEntries(items), [items]);
+
+  function renderContent(entry: QueueEntry): ReactNode {
+    switch (entry.type) {
+      case "section":
+        return <SectionHeader name={entry.key} count={entry.count} />;
+      case "group":
+        return (
+          <RejectionGroupCard
+            items={entry.items}
+            isExpanded={entry.isExpanded}
+            onToggle={() => onExpand(entry.isExpanded ? null : entry.key)}
+          />
+        );
+      case "item":
+        return <QueueItemCard item={entry.item} isGrouped={entry.isGrouped} />;
+      case "conflict":
+        return <ConflictCard conflict={entry.conflict} />;
+      case "draft":
+        return <DraftCard draft={entry.draft} />;
+    }
+  }
+
+  function renderListEntry({
+    item,
+  }: ListRenderItemInfo<QueueEntry>): ReactElement {
+    return <View style={styles.entry}>{renderContent(item)}</View>;
+  }
+
   return (
     <View style={styles.column}>
       <FlashList
         data={entries}
         keyExtractor={({ key }) => key}
-        getItemType={(entry) => ("items" in entry ? "section" : entry.state)}
+        getItemType={(entry) =>
+          entry.type === "item" ? entry.item.state : entry.type
+        }
         renderItem={renderListEntry}
         ListHeaderComponent={OfflineBanner}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -120,6 +163,7 @@ function QueueList({ items }: { items: QueueItem[] }): ReactNode {
 }
 
 function OfflineBanner(): ReactNode {
+  const { reason } = useOfflineWording();
   const lastSyncMessage = useLastSyncMessage();
   return (
     useIsOffline() && (
@@ -127,30 +171,46 @@ function OfflineBanner(): ReactNode {
         tone="neutral"
         icon="cloud-offline"
         title="Your work is safe on this phone"
-        message={`No signal. ${lastSyncMessage}.`}
+        message={`${reason}. ${lastSyncMessage}.`}
       />
     )
   );
 }
 
 function SectionHeader({
-  section: { key, title, items },
+  name,
+  count,
 }: {
-  section: Section;
+  name: SectionName;
+  count: number;
 }): ReactNode {
+  const session = useSession();
+  const items = useQueueItems();
+  const conflicts = useOfflineState((state) => state.conflicts);
   const { confirmDiscard } = useQueueCommands();
+  const runLocalWrite = useLocalWrite();
   return (
-    <Row justify="space-between" wrap style={styles.sectionHeader}>
+    <Row justify="space-between" wrap>
       <Text
         variant="title"
         role="heading"
-      >{`${title} (${formatNumber(items.length)})`}</Text>
-      {key === "action_required" && items.length > 1 && (
+      >{`${SECTION_TITLES[name]} (${formatNumber(count)})`}</Text>
+      {name === "action_required" && count > 1 && (
         <Button
           label="Discard all"
           variant="secondary"
           size="small"
-          onPress={() => confirmDiscard(items)}
+          onPress={() => confirmDiscard(items.filter(isActionRequired))}
+        />
+      )}
+      {name === "conflicts" && count > 1 && (
+        <Button
+          label="Dismiss all"
+          variant="secondary"
+          size="small"
+          onPress={() =>
+            runLocalWrite(() => session.dismissConflicts([...conflicts.keys()]))
+          }
         />
       )}
     </Row>
@@ -165,5 +225,5 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.maxContentWidth,
   },
   list: { padding: SPACING.screen },
-  sectionHeader: { marginTop: SPACING.gap },
+  entry: { paddingTop: SPACING.gap },
 });

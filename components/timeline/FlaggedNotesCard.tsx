@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useTimelineContext } from "@/hooks/timeline/useTimelineContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
-import { useSaveOperations } from "@/hooks/useSave";
+import { useSubmitOperations } from "@/hooks/useSave";
 import { formatCount } from "@/lib/format/text";
 import {
   buildFlagResolution,
@@ -27,7 +27,7 @@ export function FlaggedNotesCard({ assignment }: AssignmentProps): ReactNode {
   const styles = useStyles();
   const context = useTimelineContext(assignment.id);
   const requestConfirmation = useConfirmation();
-  const saveOperations = useSaveOperations();
+  const submitOperations = useSubmitOperations();
   const [isExpanded, setIsExpanded] = useState(false);
   const notes = getUnresolvedFlags(assignment).reverse();
   if (notes.length === 0) return null;
@@ -43,9 +43,9 @@ export function FlaggedNotesCard({ assignment }: AssignmentProps): ReactNode {
       confirmLabel: "Mark resolved",
     });
     if (isConfirmed)
-      await saveOperations(
+      await submitOperations(
         notes.map(buildFlagResolution),
-        `${formatCount(notes.length, "flag")} resolved`,
+        (acceptedCount) => `${formatCount(acceptedCount, "flag")} resolved`,
       );
   }
 

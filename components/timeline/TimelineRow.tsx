@@ -24,7 +24,7 @@ export function TimelineRow({ entry, subject }: TimelineRowProps): ReactNode {
         <Row gap={SPACING.tiny} justify="space-between" wrap>
           <Text variant="bodyStrong">{entry.title}</Text>
           {entry.isUnsent && (
-            <Pill label="Not sent yet" tone="warning" icon="cloud-upload" />
+            <Pill label="Pending" tone="warning" icon="cloud-upload" />
           )}
         </Row>
         {lines.map((line, index) => (

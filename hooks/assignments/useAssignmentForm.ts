@@ -4,6 +4,7 @@ import type { UseFormReturn } from "react-hook-form";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useFormScreen } from "@/hooks/useFormScreen";
+import { useToast } from "@/hooks/useToast";
 import type { Assignment } from "@/lib/api/types";
 import {
   createAssignmentFormSchema,
@@ -15,6 +16,7 @@ import {
   createFormValues,
   findRejectedOperation,
   hasUserInput,
+  listDependentUpdates,
   restoreEditDraft,
 } from "@/lib/assignments/formValues";
 
@@ -33,6 +35,7 @@ export function useAssignmentForm(
   const session = useSession();
   const { getState } = session.store;
   const { generateId } = useAdapters();
+  const showToast = useToast();
   const [rejectedOperation] = useState(() =>
     findRejectedOperation(
       getState().queuedOperations,
@@ -55,6 +58,22 @@ export function useAssignmentForm(
     return getState().assignments.has(draft.id) ? null : draft;
   }
 
+  async function saveValues(values: AssignmentFormOutput): Promise<void> {
+    const inputs = buildFormOperations(values);
+    const dependents = listDependentUpdates(
+      getState().queuedOperations,
+      rejectedOperation,
+    );
+    if (inputs.length === 0) showToast({ message: "No changes to save" });
+    else
+      await session.enqueueOperations([...inputs, ...dependents], () =>
+        assignment ? "Changes saved" : "Assignment created",
+      );
+    if (!rejectedOperation) return;
+    for (const { id } of [rejectedOperation, ...dependents])
+      await session.discardOperation(id);
+  }
+
   const { form, submitForm } = useFormScreen({
     draftKey: `assignment:${rejectedOperation?.id ?? assignment?.id ?? "new"}`,
     schema,
@@ -66,12 +85,7 @@ export function useAssignmentForm(
       ),
     restoreDraft,
     hasUserInput,
-    async saveValues(values) {
-      await session.enqueueOperations(buildFormOperations(values));
-      if (rejectedOperation)
-        await session.discardOperation(rejectedOperation.id);
-    },
-    successMessage: assignment ? "Changes saved" : "Assignment created",
+    saveValues,
   });
 
   const { trigger } = form;

@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { useSaveOperations } from "@/hooks/useSave";
+import { useSubmitOperations } from "@/hooks/useSave";
 import type { Assignment, Schemas } from "@/lib/api/types";
 import {
-  getSelectionName,
+  describeBulkResult,
   partitionAssignments,
   type BulkPartition,
 } from "@/lib/assignments/bulkUpdates";
@@ -31,7 +31,7 @@ export function useBulkUpdate(
   { assignments, onClose, onSaved }: BulkUpdateProps,
   getSkipReason?: (assignment: Assignment) => string | null,
 ): BulkUpdate {
-  const saveOperations = useSaveOperations();
+  const submitOperations = useSubmitOperations();
   const [initialVersions] = useState(
     () => new Map(assignments.map(({ id, version }) => [id, version])),
   );
@@ -50,13 +50,10 @@ export function useBulkUpdate(
           getChanges(assignment),
         ),
       );
-      if (
-        !(await saveOperations(
-          operations,
-          `${getSelectionName(eligibleAssignments)} ${resultPhrase}`,
-        ))
-      )
-        return;
+      const isQueued = await submitOperations(operations, (acceptedCount) =>
+        describeBulkResult(eligibleAssignments, acceptedCount, resultPhrase),
+      );
+      if (!isQueued) return;
       onClose();
       onSaved?.();
     },

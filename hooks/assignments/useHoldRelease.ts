@@ -1,7 +1,8 @@
 import type { ConfirmationPrompt } from "@/context/OverlayContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
-import { useSaveOperations } from "@/hooks/useSave";
+import { useSubmitOperations } from "@/hooks/useSave";
 import type { Assignment } from "@/lib/api/types";
+import { describeBulkResult } from "@/lib/assignments/bulkUpdates";
 import { buildAssignmentUpdate } from "@/lib/assignments/updates";
 import { formatCount } from "@/lib/format/text";
 
@@ -30,18 +31,17 @@ export function useHoldRelease(): (
   assignments: Assignment[],
 ) => Promise<boolean> {
   const requestConfirmation = useConfirmation();
-  const saveOperations = useSaveOperations();
+  const submitOperations = useSubmitOperations();
 
   return async function releaseHolds(assignments) {
     if (!(await requestConfirmation(getReleasePrompt(assignments))))
       return false;
-    return saveOperations(
+    return submitOperations(
       assignments.map((assignment) =>
         buildAssignmentUpdate(assignment, { status: "Open" }),
       ),
-      assignments.length === 1
-        ? "Hold released"
-        : `${formatCount(assignments.length, "hold")} released`,
+      (acceptedCount) =>
+        describeBulkResult(assignments, acceptedCount, "released from hold"),
     );
   };
 }

@@ -1,8 +1,9 @@
 import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
-import { useIsOffline } from "@/hooks/useOfflineState";
+import { useIsOffline, useOfflineWording } from "@/hooks/useOfflineState";
 
 /** Explains a failed confirmation request, in words that agree with the sync badge. */
 export function useUnreachableMessage(): string {
-  const reason = useIsOffline() ? "No signal" : "No answer";
+  const wording = useOfflineWording();
+  const reason = useIsOffline() ? wording.reason : "No answer";
   return `${reason}. ${useLastSyncMessage()}.`;
 }

@@ -6,7 +6,12 @@ import { useSession } from "@/context/SessionContext";
 import { useInterruptionCheck } from "@/hooks/syncQueue/useInterruptionCheck";
 import { useToast } from "@/hooks/useToast";
 import type { SyncEvent } from "@/lib/sync/types";
-import { describeRejections } from "@/lib/syncQueue/itemActions";
+import {
+  describeConflicts,
+  describeRejections,
+  describeUnanswered,
+  mergeAnnouncements,
+} from "@/lib/syncQueue/announcements";
 import {
   createOperationItem,
   createUploadItem,
@@ -14,7 +19,6 @@ import {
   isCriticalRejection,
   type QueueItem,
 } from "@/lib/syncQueue/queueItems";
-import { CONFLICT_MESSAGE } from "@/lib/timeline/describeNote";
 
 /** After an outage the queue is pushed in several requests, whose results share one toast. */
 const DEBOUNCE_DELAY_MS = 700;
@@ -29,21 +33,18 @@ function listRejectedItems(events: SyncEvent[]): QueueItem[] {
     )
   )
     return [];
-  return events
-    .filter(
-      (event) =>
-        event.type === "rejection" || event.type === "upload_rejection",
-    )
-    .map((event) =>
-      event.type === "upload_rejection"
-        ? createUploadItem(event.upload)
-        : createOperationItem(event.queuedOperation),
-    );
+  return events.flatMap((event) => {
+    if (event.type === "upload_rejection")
+      return createUploadItem(event.upload);
+    return event.type === "rejection"
+      ? createOperationItem(event.queuedOperation)
+      : [];
+  });
 }
 
 /**
- * Announces conflicts and rejections in a toast, whichever screen is open. A duplicate
- * case number also reopens its form, unless that would interrupt other input.
+ * Announces the results of saves, conflicts and rejections in a toast, whichever screen is
+ * open. A duplicate case number also reopens its form, unless that would interrupt other input.
  */
 export function useSyncAnnouncements(): void {
   const session = useSession();
@@ -52,34 +53,44 @@ export function useSyncAnnouncements(): void {
   const canInterrupt = useInterruptionCheck();
 
   const announceEvents = useEffectEvent((events: SyncEvent[]) => {
-    const hasConflict = events.some(({ type }) => type === "conflict");
+    const saveResults = events.filter((event) => event.type === "save_result");
+    const acceptedMessage = saveResults.at(-1)?.acceptedMessage ?? "";
+    const unanswered = saveResults.at(-1)?.unanswered ?? [];
+    const conflicts = events.flatMap((event) =>
+      event.type === "conflict" ? event.queuedOperation : [],
+    );
     const items = listRejectedItems(events);
-    const [firstItem] = items;
-    if (!firstItem) {
-      if (hasConflict)
-        showToast({ message: CONFLICT_MESSAGE, tone: "warning" });
-      return;
-    }
-    const correctionPath =
-      items.length === 1 ? getCorrectionPath(firstItem) : null;
-    const conflictSuffix = hasConflict ? `\n\n${CONFLICT_MESSAGE}` : "";
-    if (correctionPath && canInterrupt()) {
-      router.navigate(correctionPath);
-      // A longer toast would cover the case number field.
-      showToast({
-        message: `This case number is taken${conflictSuffix}`,
-        tone: "danger",
-      });
-      return;
-    }
-    showToast({
-      message: describeRejections(items) + conflictSuffix,
-      tone: "danger",
-      action: {
-        label: correctionPath ? "Fix" : "Review",
-        onPress: () => router.navigate(correctionPath ?? "/sync-queue"),
+    const correctionPath = items.map(getCorrectionPath).find(Boolean);
+    const isFormOpened = correctionPath && items.length === 1 && canInterrupt();
+    const announcement = mergeAnnouncements([
+      { title: acceptedMessage },
+      conflicts.length > 0 && describeConflicts(conflicts),
+      unanswered.length > 0 && describeUnanswered(unanswered),
+      items.length > 0 && {
+        // A longer toast would cover the case number field.
+        message: isFormOpened
+          ? "This case number is taken"
+          : describeRejections(items),
       },
-    });
+    ]);
+
+    if (isFormOpened) {
+      router.navigate(correctionPath);
+      showToast({ ...announcement, tone: "danger" });
+    } else if (items.length + conflicts.length > 0) {
+      showToast({
+        ...announcement,
+        tone: items.length > 0 ? "danger" : "warning",
+        action: {
+          label: correctionPath ? "Fix" : "Review",
+          onPress: () => router.navigate(correctionPath ?? "/sync-queue"),
+        },
+      });
+    } else if (unanswered.length > 0) {
+      showToast({ ...announcement, tone: "warning" });
+    } else if (acceptedMessage) {
+      showToast({ message: acceptedMessage });
+    }
   });
 
   useEffect(() => {
@@ -91,6 +102,8 @@ export function useSyncAnnouncements(): void {
     const unsubscribe = session.subscribeToSyncEvents((event) => {
       events.push(event);
       scheduleAnnouncement();
+      if (events.every(({ type }) => type === "save_result"))
+        scheduleAnnouncement.flush();
     });
     return () => {
       unsubscribe();

@@ -82,3 +82,33 @@ export function describeRequestError(error: unknown): string {
     ? "The server didn’t confirm this, but it may have gone through."
     : describeFailure(getRequestFailure(error));
 }
+
+/** The phrases that name why the phone is offline. */
+export interface OfflineWording {
+  reason: string;
+  /** Follows "needs" or "waiting for". */
+  requirement: string;
+  /** Follows "until" or "when". */
+  endCondition: string;
+}
+
+const NO_SIGNAL_WORDING: OfflineWording = {
+  reason: "No signal",
+  requirement: "a signal",
+  endCondition: "you have a signal",
+};
+
+const SERVER_FAILURE_WORDING: OfflineWording = {
+  reason: "Server unavailable",
+  requirement: "the server",
+  endCondition: "the server is back",
+};
+
+/** Any code but `network_error` came in a response, so the signal is not the cause. */
+export function getOfflineWording(
+  failureCode: RequestFailure["code"] | null,
+): OfflineWording {
+  return failureCode === null || failureCode === "network_error"
+    ? NO_SIGNAL_WORDING
+    : SERVER_FAILURE_WORDING;
+}

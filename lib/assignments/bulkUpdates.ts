@@ -71,7 +71,7 @@ export function partitionAssignments(
 }
 
 /** "27-01142" or "12 assignments" */
-export function getSelectionName(assignments: Assignment[]): string {
+function getSelectionName(assignments: Assignment[]): string {
   const [assignment] = assignments;
   return assignment && assignments.length === 1
     ? assignment.case_number
@@ -85,4 +85,17 @@ export function describeSelection(assignments: Assignment[]): string {
     getSelectionName(assignments),
     assignment && assignments.length === 1 && describeAsset(assignment),
   );
+}
+
+/** "27-01142 closed", "12 assignments closed" or "11 of 12 assignments closed" */
+export function describeBulkResult(
+  assignments: Assignment[],
+  acceptedCount: number,
+  resultPhrase: string,
+): string {
+  const prefix =
+    acceptedCount < assignments.length
+      ? `${formatNumber(acceptedCount)} of `
+      : "";
+  return `${prefix}${getSelectionName(assignments)} ${resultPhrase}`;
 }

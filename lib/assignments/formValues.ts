@@ -172,3 +172,19 @@ export function findRejectedOperation(
   const editedId = operation.op === "update" ? operation.record_id : undefined;
   return editedId === assignmentId ? operation : undefined;
 }
+
+/** The updates, such as a hold, that were rejected only because `operation` did not create their assignment. */
+export function listDependentUpdates(
+  queuedOperations: readonly QueuedOperation[],
+  operation: FormOperation | undefined,
+): Schemas["UpdateAssignmentOperation"][] {
+  if (operation?.op !== "create") return [];
+  return queuedOperations.flatMap(({ state, operation: other }) =>
+    state === "rejected" &&
+    other.table === "assignments" &&
+    other.op === "update" &&
+    other.record_id === operation.record_id
+      ? other
+      : [],
+  );
+}

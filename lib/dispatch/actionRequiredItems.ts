@@ -20,11 +20,14 @@ import {
   getPoliceDeadlineMs,
 } from "@/lib/assignments/towState";
 import { formatDuration, formatTimeAgo } from "@/lib/format/dates";
-import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
+import {
+  formatCount,
+  formatNumber,
+  joinDetails,
+  summarizeNames,
+} from "@/lib/format/text";
 import type { OfflineState } from "@/lib/store/types";
 import { hasSmsFailed } from "@/lib/towing/holdAlerts";
-
-const MAX_LISTED_NAME_COUNT = 2;
 
 type ItemContext = ActionRequiredContext & Pick<OfflineState, "company">;
 
@@ -35,15 +38,6 @@ interface ItemText {
 
 export interface ActionRequiredItem extends ItemText {
   kind: ActionRequiredKind;
-}
-
-/** "27-01101, 27-01102 and 3 more" */
-function summarizeNames(names: string[]): string {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(", ");
-  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
-  return unlistedCount > 0
-    ? `${listedNames} and ${formatNumber(unlistedCount)} more`
-    : listedNames;
 }
 
 export function describeAlertedAgents(

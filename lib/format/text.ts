@@ -1,6 +1,7 @@
 import type { Coordinates } from "@/lib/device/adapters";
 
 const COORDINATE_DECIMAL_COUNT = 5;
+const MAX_LISTED_NAME_COUNT = 2;
 const numberFormat = new Intl.NumberFormat("en-US");
 
 /** "84,210" */
@@ -22,6 +23,15 @@ export function joinDetails(
   ...details: (string | false | null | undefined)[]
 ): string {
   return details.filter(Boolean).join(" · ");
+}
+
+/** "27-01101, 27-01102 and 3 more" */
+export function summarizeNames(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(", ");
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return unlistedCount > 0
+    ? `${listedNames} and ${formatNumber(unlistedCount)} more`
+    : listedNames;
 }
 
 /** "33.39871, -111.78402" */

@@ -1,8 +1,12 @@
 import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants";
 
 import { describeFailure } from "@/lib/api/failureMessages";
-import { formatCount } from "@/lib/format/text";
+import type { OperationInput } from "@/lib/api/types";
+import { buildAssignmentUpdate } from "@/lib/assignments/updates";
 import type { UserSession } from "@/lib/session/types";
+import { canDiscardOperation, isHoldRelease } from "@/lib/store/operationRules";
+import type { OfflineState } from "@/lib/store/types";
+import type { DiscardResult } from "@/lib/sync/types";
 import type { QueueItem } from "@/lib/syncQueue/queueItems";
 
 /** Resets rejected items to pending. `syncNow` sends the pending ones. */
@@ -18,18 +22,42 @@ export async function requeueItems(
   }
 }
 
-export async function discardItems(
+export function canDiscardItem({ source }: QueueItem): boolean {
+  return source.type !== "operation" || canDiscardOperation(source.queued);
+}
+
+export async function discardItem(
   session: UserSession,
+  { source }: QueueItem,
+): Promise<DiscardResult> {
+  if (source.type === "operation")
+    return session.discardOperation(source.queued.operation.id);
+  if (source.type === "upload")
+    return session.discardPhotoUpload(source.upload.photo_id);
+  await session.discardUnreadableOperation(source.storageKey);
+  return "discarded";
+}
+
+export function isHoldReleaseItem({ source }: QueueItem): boolean {
+  return source.type === "operation" && isHoldRelease(source.queued.operation);
+}
+
+/** Returns a hold for each hold release in `items`, with the note of the released hold. */
+export function buildReplacementHolds(
   items: QueueItem[],
-): Promise<void> {
-  for (const { source } of items) {
-    if (source.type === "operation")
-      await session.discardOperation(source.queued.operation.id);
-    if (source.type === "upload")
-      await session.discardPhotoUpload(source.upload.photo_id);
-    if (source.type === "unreadable")
-      await session.discardUnreadableOperation(source.storageKey);
-  }
+  { assignments }: OfflineState,
+): OperationInput[] {
+  return items.filter(isHoldReleaseItem).flatMap(({ aggregateId }) => {
+    const assignment = aggregateId && assignments.get(aggregateId);
+    if (!assignment) return [];
+    const holdEvent = assignment.status_events
+      .filter(({ to_status }) => to_status === "OnHold")
+      .at(-1);
+    return buildAssignmentUpdate(assignment, {
+      status: "OnHold",
+      status_note: holdEvent?.note ?? "",
+    });
+  });
 }
 
 /** The item's failure message. Null for a pending item without an error. */
@@ -38,7 +66,7 @@ export function describeItemFailure({
   failure,
 }: QueueItem): string | null {
   if (state === "unreadable")
-    return "This phone can’t read it, so it wasn’t sent. Check your recent work and enter what’s missing again.";
+    return "This phone can’t read it, so it can’t send it. Check your recent work and enter what’s missing again.";
   return failure && (state === "failed" || state === "rejected")
     ? describeFailure(failure)
     : null;
@@ -49,21 +77,4 @@ export function describeRetryDelay(delayMs: number): string {
   return delayMs < millisecondsInMinute
     ? `Next try in ${Math.ceil(delayMs / millisecondsInSecond)} sec`
     : `Next try in ${Math.ceil(delayMs / millisecondsInMinute)} min`;
-}
-
-function getSharedValue(values: (string | null)[]): string | null {
-  return new Set(values).size === 1 ? (values[0] ?? null) : null;
-}
-
-/** One message for a batch, with the subject and the reason where all items share them. */
-export function describeRejections(items: QueueItem[]): string {
-  const [firstItem] = items;
-  const subjectLabel = getSharedValue(items.map((item) => item.subjectLabel));
-  const subjectPhrase = subjectLabel ? ` for ${subjectLabel}` : "";
-  const reason =
-    getSharedValue(items.map(describeItemFailure)) ??
-    "The sync queue says why.";
-  return firstItem && items.length === 1
-    ? `${firstItem.title}${subjectPhrase} wasn’t accepted. ${reason}`
-    : `${formatCount(items.length, "item")}${subjectPhrase} weren’t accepted. ${reason}`;
 }

@@ -1,6 +1,10 @@
 /** Combines operations, photo uploads and unreadable keys into one list of queue items. */
 import type { RequestFailure } from "@/lib/api/types";
-import { getAggregateId, isPhotoCreation } from "@/lib/store/operationRules";
+import {
+  getAggregateId,
+  isPhotoCreation,
+  isPossiblyApplied,
+} from "@/lib/store/operationRules";
 import type { PhotoUpload, QueuedOperation } from "@/lib/store/types";
 import {
   isUploadRejected,
@@ -25,6 +29,8 @@ export interface QueueItem {
   aggregateId: string | null;
   photoId: string | null;
   failure: RequestFailure | null;
+  /** A request has carried the item, and its result is unknown. */
+  isPossiblyApplied: boolean;
 }
 
 /** Cached per source object, so that a memoized row does not render again. */
@@ -61,6 +67,7 @@ export function createOperationItem(queued: QueuedOperation): QueueItem {
     aggregateId: getAggregateId(operation),
     photoId: isPhotoCreation(operation) ? operation.record_id : null,
     failure: queued.last_error,
+    isPossiblyApplied: isPossiblyApplied(queued),
   };
 }
 
@@ -79,6 +86,8 @@ export function createUploadItem(upload: PhotoUpload): QueueItem {
     aggregateId: upload.assignment_id,
     photoId: upload.photo_id,
     failure: upload.last_error,
+    // The server has the photo's record already.
+    isPossiblyApplied: !isUploadRejected(upload),
   };
 }
 
@@ -92,6 +101,7 @@ function createUnreadableItem(storageKey: string): QueueItem {
     aggregateId: null,
     photoId: null,
     failure: null,
+    isPossiblyApplied: false,
   };
 }
 

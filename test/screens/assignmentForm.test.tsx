@@ -153,7 +153,7 @@ test("an edit without changes sends nothing", async () => {
 
   await pressButton("Save");
 
-  await screen.findByText("Changes saved");
+  await screen.findByText("No changes to save");
   await waitUntilSynced();
   expect(getSentOperations(phone.network)).toEqual([]);
 });

@@ -42,7 +42,7 @@ describe("a manager", () => {
     });
   });
 
-  test("sees a release made offline marked as unsent", async () => {
+  test("sees a release made offline marked as pending", async () => {
     await renderAssignmentScreen("", {
       role: "manager",
       getOverrides: () => ({ status: "OnHold" }),
@@ -54,7 +54,7 @@ describe("a manager", () => {
     await pressButton("Release hold");
 
     await screen.findByText("Hold released, back to Open");
-    expect(screen.getByText("Not sent yet")).toBeOnTheScreen();
+    expect(screen.getByText("Pending")).toBeOnTheScreen();
   });
 
   test.each(["Put on hold", "Close", "Reassign"])(

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { SESSION_IDLE_TIMEOUT_MS } from "@/constants/sync";
 import { FakeServer } from "@/test/fake-server/FakeServer";
@@ -6,6 +6,7 @@ import { fillFields } from "@/test/support/fillFields";
 import { buildAttemptCreation } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp, waitUntilSynced } from "@/test/support/renderApp";
+import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 import { submitSignIn } from "@/test/support/submitSignIn";
 
 /** Opens Profile offline, with one attempt in the queue. */
@@ -106,7 +107,7 @@ describe("sign-out with an unsent item", () => {
   test("keeps the session and the item when the user declines the loss", async () => {
     const { phone, getServerAttempts } = await renderWithUnsentAttempt();
     await pressButton("Sign out");
-    await screen.findByRole("heading", { name: "1 item not sent yet" });
+    await screen.findByRole("heading", { name: "1 item not synced" });
 
     await pressButton("Stay signed in");
 
@@ -126,6 +127,19 @@ describe("sign-out with an unsent item", () => {
     await waitUntilSynced();
     expect(getServerAttempts()).toEqual([]);
   });
+});
+
+test("sign-out warns of a report whose draft is only on the phone", async () => {
+  const { phone } = await renderAssignmentScreen("/report");
+  fireEvent.changeText(await screen.findByLabelText(/^Odometer/), "84210");
+  await screen.findByText("Draft saved");
+  await phone.restartApp("/profile");
+
+  await pressButton("Sign out");
+
+  expect(
+    await screen.findByRole("heading", { name: "1 item not synced" }),
+  ).toBeOnTheScreen();
 });
 
 describe("the secure store", () => {

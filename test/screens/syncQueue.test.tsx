@@ -91,6 +91,65 @@ test("shows the reason and next try of a failed item", async () => {
   expect(await screen.findByText(/^Next try in \d+ sec$/)).toBeOnTheScreen();
 });
 
+test("blames status 503 on the server, not on the signal", async () => {
+  const { phone } = await renderOfflineQueue(queueAttempt);
+  phone.network.stubResponses("/sync", 503);
+  phone.network.stubResponses("/sync/ops", 503);
+  await phone.goOnline();
+
+  await pressButton("Retry all");
+
+  await screen.findByText(/^Server unavailable\. Your work stays saved/);
+  expect(screen.queryAllByText(/signal/).length).toBe(0);
+});
+
+test("says that an unanswered item may have been sent before it is discarded", async () => {
+  const { phone } = await renderOfflineQueue(queueAttempt);
+  phone.network.delayResponses("/sync/ops");
+  await phone.goOnline();
+  await screen.findByText("No answer");
+
+  await pressButton(/^Discard Attempt/);
+
+  expect(
+    await screen.findByText("This may already have been sent"),
+  ).toBeOnTheScreen();
+  expect(screen.queryAllByText(/won’t be sent/).length).toBe(0);
+});
+
+test("lists a draft until it is discarded", async () => {
+  await renderOfflineQueue((session, id) =>
+    session.drafts.saveDraft(`notes:${id}`, { notes: "Blue tarp", version: 1 }),
+  );
+
+  await pressButton("Discard Notes · HL-1");
+  await pressButton("Discard");
+
+  expect(await screen.findByText("Nothing to send")).toBeOnTheScreen();
+});
+
+test("one Retry sends all the rejected items of an assignment", async () => {
+  const { server, manager, agent, id } = await renderQueueAfterReassignment(
+    (session, id) =>
+      session.enqueueOperations([
+        buildAttemptCreation(id),
+        buildAttemptCreation(id),
+      ]),
+  );
+  await screen.findByText(/^This assignment isn’t yours now/);
+  server.updateAssignment(manager, id, { agent_id: agent.id });
+  await screen.findByText(/^This assignment is back in your list/);
+  expect(screen.queryAllByRole("button", { name: /^Retry Attempt/ })).toEqual(
+    [],
+  );
+
+  await pressButton("Retry 2 items · HL-1");
+
+  await waitFor(() =>
+    expect(server.getAssignment(id).attempts).toHaveLength(2),
+  );
+});
+
 test("shows a rejected item's input after its assignment left the phone", async () => {
   await renderQueueAfterReassignment(queueAttempt);
 

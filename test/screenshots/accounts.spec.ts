@@ -112,7 +112,7 @@ test("end of a session with unsent work", async ({
   await page.getByRole("button", { name: "Save attempt" }).click();
   await page.getByRole("button", { name: "Open menu" }).click();
   await page.getByRole("button", { name: "Sign out" }).click();
-  await expect(page.getByText("1 item not sent yet")).toBeVisible();
+  await expect(page.getByText("1 item not synced")).toBeVisible();
   await captureScreen(page, "sign-out-unsent");
 
   await agent.api.post("/auth/password", {

@@ -115,7 +115,7 @@ test("unsent work and a conflict", async ({
   await pressButton(page, "Save notes");
   await pressButton(page, "On hook");
   await pressButton(page, "Hook without confirmation");
-  await expect(page.getByText("Not sent yet")).toBeVisible();
+  await expect(page.getByText("Pending", { exact: true })).toBeVisible();
   await captureScreen(page, "detail-unsent", { height: 1300 });
 
   await manager.updateAssignment(id, { colour: "Silver" });

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { OperationInput, RequestFailure } from "@/lib/api/types";
 import type { PhotoUpload, QueuedOperation } from "@/lib/store/types";
-import { describeRejections } from "@/lib/syncQueue/itemActions";
+import { describeRejections } from "@/lib/syncQueue/announcements";
 import { describeOperationInput } from "@/lib/syncQueue/operationLabels";
 import {
   createOperationItem,

@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
 import { IconCaption } from "@/components/ui/IconCaption";
 import { Sheet } from "@/components/ui/Sheet";
-import { useIsOffline } from "@/hooks/useOfflineState";
+import { useIsOffline, useOfflineWording } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import {
   describeSelection,
@@ -37,6 +37,7 @@ export function BulkUpdateSheet({
   onClose,
   children,
 }: BulkUpdateSheetProps): ReactNode {
+  const { reason, endCondition } = useOfflineWording();
   const isOffline = useIsOffline();
   const hasAffectedAgent = eligibleAssignments.some(
     (assignment) => assignment.agent_id !== null && isRecoverable(assignment),
@@ -72,8 +73,8 @@ export function BulkUpdateSheet({
         <Banner
           tone="warning"
           icon="cloud-offline"
-          title="No signal"
-          message="The agent won’t get this until you have a signal. Call them if it can’t wait."
+          title={reason}
+          message={`The agent won’t get this until ${endCondition}. Call them if it can’t wait.`}
         />
       )}
       {children}

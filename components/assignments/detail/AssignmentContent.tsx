@@ -14,6 +14,7 @@ import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
+import { RejectedRecoveryBanner } from "@/components/syncQueue/RejectedRecoveryBanner";
 import { FlaggedNotesCard } from "@/components/timeline/FlaggedNotesCard";
 import { TimelineCard } from "@/components/timeline/TimelineCard";
 import { FormerAgentNotice } from "@/components/towing/FormerAgentNotice";
@@ -53,6 +54,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       ) : (
         <DoNotRecoverBanner assignment={assignment} />
       )}
+      {isManager && <RejectedRecoveryBanner assignment={assignment} />}
       <SummaryCard assignment={assignment} />
       <RejectedItemsBanner assignment={assignment} />
       {isStored && <TowBanner assignment={assignment} />}

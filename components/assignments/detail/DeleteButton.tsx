@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useCurrentUser } from "@/hooks/useOfflineState";
-import { useSaveOperations } from "@/hooks/useSave";
+import { useSubmitOperations } from "@/hooks/useSave";
 import { buildAssignmentDeletion } from "@/lib/assignments/updates";
 import { canDeleteAssignment } from "@/lib/rules/statusRules";
 
@@ -17,7 +17,7 @@ export function DeleteButton({
   const user = useCurrentUser();
   const goBack = useGoBack();
   const requestConfirmation = useConfirmation();
-  const saveOperations = useSaveOperations();
+  const submitOperations = useSubmitOperations();
   const { agent_id, case_number } = assignment;
 
   async function deleteAssignment(): Promise<void> {
@@ -31,9 +31,9 @@ export function DeleteButton({
     });
     if (!isConfirmed) return;
     if (
-      await saveOperations(
+      await submitOperations(
         [buildAssignmentDeletion(assignment)],
-        `${case_number} deleted`,
+        () => `${case_number} deleted`,
       )
     )
       goBack();

@@ -8,10 +8,12 @@ import { Text } from "@/components/ui/Text";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import type { Archive } from "@/hooks/assignmentList/useArchive";
+import { useOfflineWording } from "@/hooks/useOfflineState";
 import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 
 function ArchiveFailure({ archive }: { archive: Archive }): ReactNode {
+  const { requirement } = useOfflineWording();
   const failure = getRequestFailure(archive.error);
   const action = {
     label: "Try again",
@@ -22,7 +24,7 @@ function ArchiveFailure({ archive }: { archive: Archive }): ReactNode {
     <ActionBanner
       tone="neutral"
       icon="cloud-offline"
-      title="Older ones need a signal"
+      title={`Older ones need ${requirement}`}
       message="This phone keeps closed assignments for 30 days."
       action={action}
     />

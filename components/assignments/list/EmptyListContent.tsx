@@ -10,6 +10,7 @@ import {
   useIsManager,
   useIsOffline,
   useOfflineState,
+  useOfflineWording,
 } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 
@@ -48,6 +49,7 @@ function NoAssignmentsState(): ReactNode {
 /** The empty state while the local store has no assignment. */
 export function EmptyListContent(): ReactNode {
   const refresh = useSyncRefresh();
+  const { requirement } = useOfflineWording();
   const isOffline = useIsOffline();
   const hasCompletedFirstSync = useOfflineState(
     (state) => state.hasCompletedFirstSync,
@@ -59,7 +61,7 @@ export function EmptyListContent(): ReactNode {
       return (
         <EmptyState
           icon="cloud-offline"
-          title="Waiting for a signal"
+          title={`Waiting for ${requirement}`}
           message="Your assignments aren’t on this phone yet. Once they download, they work offline."
         >
           <Button

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-export async function waitForText(page: Page, text: string) {
+export async function waitForText(page: Page, text: string | RegExp) {
   await expect(
     page.getByText(text).filter({ visible: true }).first(),
   ).toBeVisible();
