@@ -1,8 +1,9 @@
 import { isAxiosError } from "axios";
 import type { ReactNode } from "react";
 
+import { DeactivationBanner } from "@/components/auth/DeactivationBanner";
 import { Banner } from "@/components/ui/Banner";
-import { getLockoutEnd } from "@/lib/accounts/signIn";
+import { getDeactivation, getLockoutEnd } from "@/lib/accounts/signIn";
 import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import { formatTime } from "@/lib/format/dates";
@@ -17,6 +18,8 @@ export function SignInErrorBanner({ error }: { error: Error }): ReactNode {
       />
     );
   }
+  const deactivation = getDeactivation(error);
+  if (deactivation) return <DeactivationBanner {...deactivation} />;
   const failure = getRequestFailure(error);
   const lockoutEnd = getLockoutEnd(error);
   if (lockoutEnd) {

@@ -41,8 +41,6 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
       ),
   });
 
-  const signInDeactivation = getDeactivation(submission.error);
-
   function openPasswordReset(): void {
     clearError();
     form.resetField("password");
@@ -50,8 +48,8 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
   }
 
   function renderNotice(): ReactNode {
-    if (signInDeactivation)
-      return <DeactivationBanner {...signInDeactivation} />;
+    // The error banner, beside the button, supersedes every notice.
+    if (getDeactivation(submission.error)) return null;
     if (resetUsername) {
       return (
         <Banner
@@ -93,9 +91,7 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
         returnKeyType="go"
         onSubmitEditing={submission.submitForm}
       />
-      {submission.error && !signInDeactivation && (
-        <SignInErrorBanner error={submission.error} />
-      )}
+      {submission.error && <SignInErrorBanner error={submission.error} />}
       <Column gap={SPACING.tiny}>
         <Button
           label="Sign in"
