@@ -7,6 +7,7 @@ from flask import Flask, Response, request
 from flask_cors import CORS
 
 from dev.server.message_senders import InMemoryMessageSender
+from dev.server.request_time import reset_request_time, set_request_time
 from dev.server.routes import create_dev_blueprint
 from hookline.app import create_app
 from hookline.messaging.senders import MessageSenders, register_message_senders
@@ -25,6 +26,8 @@ def create_dev_app(settings: Settings) -> Flask:
         app, MessageSenders(mail=message_sender, sms=message_sender)
     )
     app.register_api(create_dev_blueprint(message_sender))
+    app.before_request(set_request_time)
+    app.teardown_request(reset_request_time)
     app.after_request(log_write_or_failure)
     CORS(
         app,

@@ -47,6 +47,20 @@ def test_time_shift_affects_only_one_company(
     assert get_sync_status(foreign_manager_client) == 200
 
 
+def test_time_header_affects_only_its_request(dev_app, frozen_time):
+    _, agent = generate_users(dev_app)
+    token = sign_in(dev_app, agent["username"], agent["password"]).json["token"]
+    client, headers = dev_app.test_client(), {"Authorization": f"Bearer {token}"}
+
+    responses = [
+        client.get("/sync", headers=headers | {"Dev-Time": "2027-01-08T15:00:00Z"}),
+        client.get("/sync", headers=headers),
+    ]
+
+    times = [response.json["server_time"][:19] for response in responses]
+    assert times == ["2027-01-08T15:00:00", "2027-01-08T12:00:00"]
+
+
 def test_dev_routes_reject_a_non_loopback_address(dev_app):
     response = dev_app.test_client().get(
         "/dev/messages",
