@@ -56,7 +56,12 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
     saveValues: (values) =>
       session.enqueueOperations([
         attachRunList(
-          buildRecoveryCreation(assignment.id, values, evidence),
+          buildRecoveryCreation(
+            assignment.id,
+            values,
+            evidence,
+            session.store.getState().serverClockOffsetMs,
+          ),
           session.store.getState(),
         ),
       ]),

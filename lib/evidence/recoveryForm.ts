@@ -133,6 +133,7 @@ export function buildRecoveryCreation(
   assignmentId: string,
   values: RecoveryFormValues,
   evidence: RecoveryEvidence,
+  serverClockOffsetMs: number,
 ): CreationInput<"recoveries"> {
   return {
     table: "recoveries",
@@ -141,6 +142,7 @@ export function buildRecoveryCreation(
     payload: {
       assignment_id: assignmentId,
       recovered_at: values.recovered_at,
+      clock_offset_ms: serverClockOffsetMs,
       ...values.location,
       storage_destination: values.storage_destination,
       tow_reference: values.tow_reference,

@@ -57,6 +57,7 @@ const ENUMS = {
     "late_tow_event",
     "unseen_recovery",
     "released_recovery",
+    "disputed_release",
     "vin_mismatch",
     "vin_change",
   ],

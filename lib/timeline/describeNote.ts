@@ -16,6 +16,7 @@ const FLAG_TITLES = {
     "Deleted, then restored because the agent’s work arrived",
   unseen_recovery: "Stopped too late; the vehicle was already recovered",
   released_recovery: "Marked recovered, but also released",
+  disputed_release: "Reported both taken and released; check who has it",
   vin_mismatch: "Taken although the VIN didn’t match",
   vin_change: "VIN changed; the wrong vehicle may have been taken",
 } as const;

@@ -101,13 +101,14 @@ function buildAcceptedRecovery(
   const signature = findRecord(assignment.signatures, agent_signature_id);
   if (!signature || !isValidRecoverySigner(context.user, assignment, signature))
     return null;
+  const { clock_offset_ms, ...fields } = payload;
   return {
     location_text: "",
     lat: null,
     lng: null,
     tow_reference: "",
     run_list_id: null,
-    ...payload,
+    ...fields,
     ...getEvidenceFields(record_id, context),
     position: getNextTowPosition(assignment),
     tow_id: payload.tow_id ?? findOwnTowId(assignment, context.user.id),
@@ -137,7 +138,7 @@ function addImpliedHook(
       lat,
       lng,
       location_text,
-      clock_offset_ms: null,
+      clock_offset_ms: payload.clock_offset_ms ?? null,
       confirmation_id: null,
       release_reason: "",
       run_list_id: null,

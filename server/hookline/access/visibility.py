@@ -84,6 +84,19 @@ def find_former_assignment(user: User, assignment_id: str) -> Assignment | None:
     )
 
 
+def find_deleted_assignment(user: User, assignment_id: str) -> Assignment | None:
+    """Return a deleted assignment for a manager's tow record to restore."""
+    if user.role != "manager":
+        return None
+    return db.session.scalar(
+        select(Assignment).where(
+            Assignment.company_id == user.company_id,
+            Assignment.id == assignment_id,
+            Assignment.deleted_at.is_not(None),
+        )
+    )
+
+
 def get_visible_photo(user: User, photo_id: str) -> Photo:
     if not is_record_id(photo_id):
         raise NotFoundError("photos", photo_id)

@@ -6,6 +6,7 @@ in any order.
 """
 
 from collections.abc import Iterable
+from datetime import datetime
 from typing import Protocol
 
 from hookline.changes.transaction import ChangeContext
@@ -55,10 +56,50 @@ def list_custody_records(assignment: Assignment) -> list[TowRecord]:
 
 
 def get_custodian_ids(assignment: Assignment) -> set[str]:
-    """Return everyone who may have the vehicle. `custodian_id` is the latest one."""
+    """Return the authors of the custody records. `custodian_id` is the latest one."""
     if assignment.custodian_id is None:
         return set()
     return {record.created_by for record in list_custody_records(assignment)}
+
+
+def get_possible_custodian_ids(assignment: Assignment) -> set[str]:
+    """Also return who reported a recovery, and has recorded no release since.
+
+    Another user's release rejects or ends that recovery, but may have preceded it.
+    """
+    reports = [
+        (note.by, note.at)
+        for note in assignment.timeline_notes
+        if note.source_table == "recoveries"
+    ]
+    if recovery := assignment.recovery:
+        reports.append((recovery.created_by, recovery.received_at))
+    return get_custodian_ids(assignment) | {
+        user_id
+        for user_id, reported_at in reports
+        if not has_released_since(assignment, user_id, reported_at)
+    }
+
+
+def has_released_since(assignment: Assignment, user_id: str, since: datetime) -> bool:
+    return any(
+        event.event_type == "released"
+        and event.created_by == user_id
+        and event.received_at >= since
+        for event in assignment.tow_events
+    )
+
+
+def get_recovered_tow_author_ids(assignment: Assignment) -> set[str]:
+    """Return the authors of the unreleased recovery and of its hook."""
+    recovery = assignment.recovery
+    if recovery is None:
+        return set()
+    return {
+        record.created_by
+        for record in list_custody_records(assignment)
+        if record.id in (recovery.id, recovery.tow_id)
+    }
 
 
 def update_custodian(context: ChangeContext, assignment: Assignment) -> None:

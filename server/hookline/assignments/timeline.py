@@ -33,6 +33,7 @@ FLAGGED_KINDS: set[TimelineNoteKind] = {
     "late_tow_event",
     "unseen_recovery",
     "released_recovery",
+    "disputed_release",
     "vin_mismatch",
     "vin_change",
 }

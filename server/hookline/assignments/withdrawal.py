@@ -5,7 +5,10 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from hookline.assignments.asset_description import describe_asset
-from hookline.assignments.custody import get_custodian_ids
+from hookline.assignments.custody import (
+    get_possible_custodian_ids,
+    get_recovered_tow_author_ids,
+)
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.database import db
@@ -31,11 +34,12 @@ def withdraw_from_agent(
     recipient_ids = set()
     if assignment.agent_id is not None and assignment.status in ACTIVE_STATUSES:
         recipient_ids.add(assignment.agent_id)
-    is_new_hold = reason == "on_hold" and assignment.status != "OnHold"
-    # A close after a recovery is the normal end of an assignment.
-    is_cancellation = reason == "closed" and assignment.recovery is None
-    if is_new_hold or is_cancellation:
-        recipient_ids |= get_custodian_ids(assignment)
+    if reason == "on_hold" and assignment.status != "OnHold":
+        recipient_ids |= get_possible_custodian_ids(assignment)
+    if reason == "closed":
+        recipient_ids |= get_possible_custodian_ids(assignment)
+        # A close is the normal end of their recovery.
+        recipient_ids -= get_recovered_tow_author_ids(assignment)
     for recipient_id in recipient_ids - {context.user.id}:
         create_hold_alert(context, assignment, recipient_id, reason, note)
 

@@ -55,6 +55,7 @@ TimelineNoteKind = Literal[
     "late_tow_event",
     "unseen_recovery",
     "released_recovery",
+    "disputed_release",
     "vin_mismatch",
     "vin_change",
 ]

@@ -2,10 +2,15 @@
 
 from datetime import datetime, timedelta
 from itertools import dropwhile, groupby
-from typing import NamedTuple
+from typing import Annotated, NamedTuple
+
+from pydantic import Field
 
 from hookline.assignments.children import find_child
+from hookline.assignments.schemas import EvidenceOperation
+from hookline.assignments.timeline import add_note, create_entry, list_payload_entries
 from hookline.assignments.withdrawal import WITHDRAWAL_REASONS_BY_STATUS
+from hookline.changes.transaction import ChangeContext
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment, AssignmentRevision
 from hookline.models.hold_alerts import HoldAlertReason
@@ -13,12 +18,44 @@ from hookline.models.towing import TowEvent
 
 # Covers the latency of the pull that measured the offset, and drift since then.
 CLOCK_TOLERANCE = timedelta(minutes=1)
+# Spans every valid `DeviceTime`.
+MAX_CLOCK_OFFSET_MS = 10**15
+
+ClockOffset = Annotated[
+    int | None,
+    Field(
+        ge=-MAX_CLOCK_OFFSET_MS,
+        le=MAX_CLOCK_OFFSET_MS,
+        description="Server time minus device time, or null if unknown",
+    ),
+]
 
 
 class Withdrawal(NamedTuple):
     reason: HoldAlertReason
     started_at: datetime
     ended_at: datetime | None
+
+
+def flag_late_hook(
+    context: ChangeContext,
+    assignment: Assignment,
+    operation: EvidenceOperation,
+    hook: TowEvent,
+) -> None:
+    """Flag `operation` if a withdrawal may have been in force at its `hook`."""
+    withdrawal = find_overlapping_withdrawal(context.user, assignment, hook)
+    if withdrawal is None:
+        return
+    entries = [
+        *list_payload_entries(operation.payload),
+        create_entry("withdrawal_reason", withdrawal.reason),
+        create_entry("withdrawal_started_at", withdrawal.started_at),
+    ]
+    if withdrawal.ended_at is not None:
+        entries.append(create_entry("withdrawal_ended_at", withdrawal.ended_at))
+    source = (operation.table, operation.record_id)
+    add_note(context, assignment, "late_tow_event", entries, source=source)
 
 
 def find_overlapping_withdrawal(

@@ -15,13 +15,12 @@ from hookline.api.schema_types import (
     RequiredAddress,
 )
 from hookline.assignments.children import find_child
-from hookline.assignments.custody import get_custodian_ids
+from hookline.assignments.custody import get_custodian_ids, is_released
 from hookline.assignments.custody_flags import flag_vin_mismatch
 from hookline.assignments.evidence import find_stored_evidence
 from hookline.assignments.late_operations import (
     FlaggedRejectionError,
     is_former_agent,
-    resolve_current_or_former_assignment,
 )
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.schemas import (
@@ -31,22 +30,27 @@ from hookline.assignments.schemas import (
 )
 from hookline.assignments.status_transitions import transition_status
 from hookline.assignments.validation import require_not_closed
+from hookline.assignments.withdrawal import alert_new_custodian
 from hookline.changes.transaction import ChangeContext
+from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
 from hookline.models.towing import Recovery, TowEvent
+from hookline.towing.late_hooks import ClockOffset, flag_late_hook
 from hookline.towing.tow_events import add_hook
 from hookline.towing.tow_records import (
     TowEvidencePayload,
     TowEvidenceRecord,
     add_tow_record,
     find_own_tow_id,
+    resolve_tow_assignment,
 )
 
 
 class RecoveryPayload(VisitPayload, TowEvidencePayload):
     recovered_at: DeviceTime
+    clock_offset_ms: ClockOffset = None
     location_text: Address = ""
     lat: Latitude | None = None
     lng: Longitude | None = None
@@ -82,22 +86,29 @@ class RejectedRecoveryError(FlaggedRejectionError):
     def write_flag(self, context: ChangeContext) -> None:
         super().write_flag(context)
         assignment, operation = self._assignment, self._operation
+        alert_new_custodian(context, assignment)
         if (
             context.user.id in get_custodian_ids(assignment)
             or is_tow_released(assignment, operation)
             or db.session.get(TowEvent, operation.record_id) is not None
         ):
             return
-        payload = operation.payload
-        hook = TowEvent(
-            id=operation.record_id,
-            created_by=context.user.id,
-            event_type="hooked",
-            is_implied=True,
-            at=payload.recovered_at,
-            **payload.model_dump(include={"tow_id", "lat", "lng", "location_text"}),
-        )
-        add_hook(context, assignment, hook)
+        add_hook(context, assignment, build_implied_hook(context.user, operation))
+
+
+def build_implied_hook(user: User, operation: CreateRecoveryOperation) -> TowEvent:
+    payload = operation.payload
+    return TowEvent(
+        id=operation.record_id,
+        created_by=user.id,
+        event_type="hooked",
+        is_implied=True,
+        at=payload.recovered_at,
+        received_at=get_current_time(),
+        **payload.model_dump(
+            include={"tow_id", "lat", "lng", "location_text", "clock_offset_ms"}
+        ),
+    )
 
 
 def create_recovery(context: ChangeContext, operation: CreateRecoveryOperation) -> None:
@@ -106,13 +117,17 @@ def create_recovery(context: ChangeContext, operation: CreateRecoveryOperation) 
     payload = operation.payload
     assignment = get_recoverable_assignment(context, operation)
     recovery = Recovery(
-        id=operation.record_id, created_by=context.user.id, **dict(payload)
+        id=operation.record_id,
+        created_by=context.user.id,
+        **payload.model_dump(exclude={"clock_offset_ms"}),
     )
     recovery.tow_id = payload.tow_id or find_own_tow_id(context, assignment)
     add_tow_record(context, assignment, recovery)
-    # A hook has made this check already.
+    # A hook has made these checks already.
     if find_child(assignment.tow_events, recovery.tow_id) is None:
         flag_vin_mismatch(context, assignment)
+        hook = build_implied_hook(context.user, operation)
+        flag_late_hook(context, assignment, operation, hook)
     transition_status(context, assignment, "Recovered")
     increment_version(context, assignment)
 
@@ -122,7 +137,7 @@ def get_recoverable_assignment(
 ) -> Assignment:
     """The asset may already be towed, so a rejection is flagged for managers."""
     assignment_id = operation.payload.assignment_id
-    assignment = resolve_current_or_former_assignment(context, assignment_id)
+    assignment = resolve_tow_assignment(context, assignment_id)
     if is_former_agent(context.user, assignment):
         raise RejectedRecoveryError(
             NotFoundError("assignments", assignment_id),
@@ -133,12 +148,21 @@ def get_recoverable_assignment(
     try:
         validate_recovery(context.user, assignment, operation)
     except ApiError as error:
-        if assignment.recovery and assignment.recovery.created_by == context.user.id:
+        if is_repeated_recovery(context.user, assignment):
             raise
         raise RejectedRecoveryError(
             error, assignment, "rejected_recovery", operation
         ) from error
     return assignment
+
+
+def is_repeated_recovery(user: User, assignment: Assignment) -> bool:
+    recovery = assignment.recovery
+    return (
+        recovery is not None
+        and recovery.created_by == user.id
+        and not is_released(recovery, assignment.tow_events)
+    )
 
 
 def is_tow_released(assignment: Assignment, operation: CreateRecoveryOperation) -> bool:

@@ -21,7 +21,6 @@ from hookline.api.schema_types import (
 from hookline.assignments.children import find_child
 from hookline.assignments.custody_flags import flag_vin_change, flag_vin_mismatch
 from hookline.assignments.evidence import find_stored_evidence
-from hookline.assignments.late_operations import resolve_current_or_former_assignment
 from hookline.assignments.schemas import (
     EvidenceOperation,
     Vin,
@@ -29,25 +28,20 @@ from hookline.assignments.schemas import (
     VisitRecord,
 )
 from hookline.assignments.timeline import (
-    add_note,
-    create_entry,
     flag_operation,
-    list_payload_entries,
 )
 from hookline.assignments.withdrawal import alert_new_custodian
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment
 from hookline.models.towing import TowEvent, TowEventType
-from hookline.towing.late_hooks import Withdrawal, find_overlapping_withdrawal
+from hookline.towing.late_hooks import ClockOffset, flag_late_hook
 from hookline.towing.tow_records import (
     TowEvidencePayload,
     TowEvidenceRecord,
     add_tow_record,
     find_own_tow_id,
+    resolve_tow_assignment,
 )
-
-# Spans every valid `DeviceTime`.
-MAX_CLOCK_OFFSET_MS = 10**15
 
 
 class TowEventPayload(VisitPayload, TowEvidencePayload):
@@ -58,12 +52,7 @@ class TowEventPayload(VisitPayload, TowEvidencePayload):
     location_text: Address = ""
     confirmation_id: RecordId | None = None
     release_reason: Note = ""
-    clock_offset_ms: int | None = Field(
-        default=None,
-        ge=-MAX_CLOCK_OFFSET_MS,
-        le=MAX_CLOCK_OFFSET_MS,
-        description="Server time minus device time, or null if unknown",
-    )
+    clock_offset_ms: ClockOffset = None
     expected_vin: Vin | None = Field(
         default=None, description="The assignment's VIN as the phone had it"
     )
@@ -95,7 +84,7 @@ def create_tow_event(
     if find_stored_evidence(context, TowEvent, operation):
         return
     payload = operation.payload
-    assignment = resolve_current_or_former_assignment(context, payload.assignment_id)
+    assignment = resolve_tow_assignment(context, payload.assignment_id)
     tow_event = TowEvent(
         id=operation.record_id,
         created_by=context.user.id,
@@ -109,8 +98,7 @@ def create_tow_event(
         return
 
     add_hook(context, assignment, tow_event)
-    if withdrawal := find_overlapping_withdrawal(context.user, assignment, tow_event):
-        flag_late_hook(context, assignment, operation, withdrawal)
+    flag_late_hook(context, assignment, operation, tow_event)
     if payload.expected_vin is not None:
         flag_vin_change(context, assignment, payload.expected_vin)
 
@@ -130,23 +118,6 @@ def add_release(
         )
     release.tow_id = release.tow_id or find_own_tow_id(context, assignment)
     add_tow_record(context, assignment, release)
-
-
-def flag_late_hook(
-    context: ChangeContext,
-    assignment: Assignment,
-    operation: CreateTowEventOperation,
-    withdrawal: Withdrawal,
-) -> None:
-    entries = [
-        *list_payload_entries(operation.payload),
-        create_entry("withdrawal_reason", withdrawal.reason),
-        create_entry("withdrawal_started_at", withdrawal.started_at),
-    ]
-    if withdrawal.ended_at is not None:
-        entries.append(create_entry("withdrawal_ended_at", withdrawal.ended_at))
-    source = (operation.table, operation.record_id)
-    add_note(context, assignment, "late_tow_event", entries, source=source)
 
 
 def resolve_confirmation_id(

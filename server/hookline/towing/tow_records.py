@@ -2,13 +2,17 @@
 
 from pydantic import Field
 
+from hookline.access.visibility import find_deleted_assignment
 from hookline.api.schema_types import RecordId
 from hookline.assignments.custody import list_custody_records, update_custodian
+from hookline.assignments.deletion import restore_assignment
 from hookline.assignments.evidence import add_evidence
+from hookline.assignments.late_operations import resolve_current_or_former_assignment
 from hookline.assignments.schemas import EvidencePayload, EvidenceRecord
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment
 from hookline.models.towing import TowRecord
+from hookline.towing.disputed_releases import flag_disputed_release
 
 
 class TowEvidencePayload(EvidencePayload):
@@ -23,6 +27,13 @@ class TowEvidenceRecord(EvidenceRecord):
     position: int = Field(
         description="Orders an assignment's tow events, recovery and notifications"
     )
+
+
+def resolve_tow_assignment(context: ChangeContext, assignment_id: str) -> Assignment:
+    """Unlike their other work, a manager's tow restores a deleted assignment."""
+    if deleted_assignment := find_deleted_assignment(context.user, assignment_id):
+        restore_assignment(context, deleted_assignment)
+    return resolve_current_or_former_assignment(context, assignment_id)
 
 
 def find_own_tow_id(context: ChangeContext, assignment: Assignment) -> str | None:
@@ -47,3 +58,4 @@ def add_tow_record(
     record.position = record_count + 1
     add_evidence(context, assignment, record)
     update_custodian(context, assignment)
+    flag_disputed_release(context, assignment, record)

@@ -10,6 +10,7 @@ from tests.support.operations import (
     build_assignment_update,
     build_hold,
     build_hold_release,
+    build_recovery_operations,
     build_tow_event,
 )
 from tests.support.sync import (
@@ -95,6 +96,22 @@ def test_released_hold_flags_a_hook_without_a_usable_offset(
 
     [note] = list_flagged_notes(agent_client, released_id)
     assert get_note_values(note)["withdrawal_ended_at"] == "2027-01-08T11:30:00Z"
+
+
+@pytest.mark.parametrize(
+    ("age_minutes", "expected_kinds"), [(45, ["late_tow_event"]), (28, [])]
+)
+def test_released_hold_flags_a_recovery_without_a_hook_by_its_server_time(
+    agent_client, released_id, frozen_time, age_minutes, expected_kinds
+):
+    device_time = frozen_time - timedelta(hours=1, minutes=age_minutes)
+    operations = build_recovery_operations(
+        released_id, recovered_at=device_time.isoformat(), clock_offset_ms=3_600_000
+    )
+
+    push_accepted(agent_client, *operations)
+
+    assert list_flag_kinds(agent_client, released_id) == expected_kinds
 
 
 def test_hook_that_the_server_confirmed_after_the_release_is_not_flagged(
