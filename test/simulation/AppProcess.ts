@@ -17,6 +17,7 @@ export class AppProcess {
   constructor(
     device: InMemorySyncAdapters,
     private readonly clock: VirtualClock,
+    private readonly clockSkewMs: number,
   ) {
     this.sessionManager = createSessionManager(this.createAdapters(device));
   }
@@ -35,12 +36,14 @@ export class AppProcess {
     this.interruptTask();
   }
 
-  /** Resolves to whether `task` finished before the kill. One task runs at a time. */
-  runTask(task: () => Promise<unknown>) {
-    if (this.isKilled) return Promise.resolve(false);
-    return new Promise<boolean>((resolve, reject) => {
-      this.interruptTask = () => resolve(false);
-      task().then(() => resolve(true), reject);
+  /** Resolves to null if the kill comes before `task` finishes. One task runs at a time. */
+  async runTask<Result>(task: () => Promise<Result>) {
+    if (this.isKilled) return null;
+    return new Promise<{ result: Result } | null>((resolve, reject) => {
+      this.interruptTask = () => resolve(null);
+      this.clock
+        .runWithSkew(this.clockSkewMs, task)
+        .then((result) => resolve({ result }), reject);
     });
   }
 

@@ -3,16 +3,27 @@ import type { OperationInput } from "@/lib/api/types";
 export interface Change {
   input: OperationInput;
   userId: string;
-  /** `interrupted` means that a kill came before the app reported the save. */
-  state: "interrupted" | "saved" | "discarded";
+  /**
+   * What the app reported of the save or the Discard. `interrupted` means that a kill
+   * came first.
+   */
+  state: "interrupted" | "saved" | "discarded" | "possibly_applied";
   /** The user pressed Retry or Discard while the queue showed it as rejected. */
   wasShownRejected: boolean;
+}
+
+/** Retry adds empty lists to a report's payload. */
+function omitEmptyList(_key: string, value: unknown) {
+  return Array.isArray(value) && value.length === 0 ? undefined : value;
 }
 
 /** Identifies a change without its operation id, which the code under test assigns. */
 export function getChangeKey(input: OperationInput) {
   const payload = "payload" in input ? input.payload : null;
-  return JSON.stringify([input.table, input.op, input.record_id, payload]);
+  return JSON.stringify(
+    [input.table, input.op, input.record_id, payload],
+    omitEmptyList,
+  );
 }
 
 /** What the users did, recorded outside the app. */

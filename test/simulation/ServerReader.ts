@@ -20,13 +20,17 @@ export interface ServerView {
 }
 
 export async function requestLogin(
-  apiBaseUrl: string,
+  { apiBaseUrl, clock }: SimulationEnvironment,
   { username, password }: Schemas["LoginRequest"],
 ) {
-  const url = `${apiBaseUrl}/auth/login`;
-  return (
-    await axios.post<Schemas["LoginResponse"]>(url, { username, password })
-  ).data;
+  const { data } = await clock.runIoTask(() =>
+    axios.post<Schemas["LoginResponse"]>(
+      `${apiBaseUrl}/auth/login`,
+      { username, password },
+      { headers: clock.requestHeaders },
+    ),
+  );
+  return data;
 }
 
 function indexById<Row extends { id: string }>(rows: Row[]) {
@@ -40,12 +44,11 @@ export class ServerReader {
   ) {}
 
   static async signIn(
-    { apiBaseUrl, clock }: SimulationEnvironment,
+    environment: SimulationEnvironment,
     credentials: Schemas["LoginRequest"],
   ) {
-    const { token } = await clock.runIoTask(() =>
-      requestLogin(apiBaseUrl, credentials),
-    );
+    const { apiBaseUrl, clock } = environment;
+    const { token } = await requestLogin(environment, credentials);
     const headers = { Authorization: `Bearer ${token}` };
     return new ServerReader(
       axios.create({ baseURL: apiBaseUrl, headers }),
@@ -77,6 +80,7 @@ export class ServerReader {
   async fetchPhotoFile(photoId: string) {
     const { data } = await this.clock.runIoTask(() =>
       this.api.get<Buffer>(`/photos/${photoId}`, {
+        headers: this.clock.requestHeaders,
         responseType: "arraybuffer",
       }),
     );
@@ -86,6 +90,7 @@ export class ServerReader {
   private async fetchPage(since: number) {
     const { data } = await this.clock.runIoTask(() =>
       this.api.get<Schemas["PullResponse"]>("/sync", {
+        headers: this.clock.requestHeaders,
         params: { since },
       }),
     );

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { countPendingItems } from "@/lib/sync/queueCounts";
 import { AppProcess } from "@/test/simulation/AppProcess";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
@@ -9,31 +11,41 @@ import {
 import { createInMemorySyncAdapters } from "@/test/support/createInMemorySyncAdapters";
 import type { Account } from "@/test/support/realServer/devClient";
 
-const NETWORK_MODE_WEIGHTS = [
-  ["unreliable", 13],
-  ["offline", 6],
-  ["failing_pushes", 1],
+/** The network during a step's actions, and during the sync that follows them. */
+const SIGNAL_WEIGHTS = [
+  [{ actionMode: "unreliable", syncMode: "unreliable" }, 4],
+  [{ actionMode: "offline", syncMode: "unreliable" }, 16],
+  [{ actionMode: "offline", syncMode: "failing_pushes" }, 1],
+  [{ actionMode: "offline", syncMode: "offline" }, 19],
 ] as const;
-const MAX_STEPS_PER_MODE = 10;
-const MAX_WRITES_PER_PROCESS = 120;
+const MAX_STEPS_PER_SIGNAL = 2;
+const MAX_CLOCK_SKEW_MS = 24 * millisecondsInHour;
+const MAX_WRITES_PER_PROCESS = 300;
 const MAX_DRAIN_CYCLE_COUNT = 500;
+
+type Signal = (typeof SIGNAL_WEIGHTS)[number][0];
 
 /** A device whose storage outlives its app processes. */
 export class SimulatedPhone {
   readonly network: UnreliableNetwork;
   readonly device;
+  readonly clockSkewMs: number;
   process: AppProcess;
-  private remainingModeStepCount = 0;
+  private signal: Signal = SIGNAL_WEIGHTS[0][0];
+  private remainingSignalStepCount = 0;
   private hasFaults = false;
-  private readonly modeRandom: SeededRandom;
+  private readonly signalRandom: SeededRandom;
   private readonly killRandom: SeededRandom;
 
   constructor(
     readonly account: Account,
     random: SeededRandom,
-    private readonly environment: SimulationEnvironment,
+    readonly environment: SimulationEnvironment,
   ) {
-    this.modeRandom = random.createStream("modes");
+    this.clockSkewMs = random
+      .createStream("clock")
+      .drawInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS);
+    this.signalRandom = random.createStream("signals");
     this.killRandom = random.createStream("kills");
     this.network = new UnreliableNetwork(
       random.createStream("requests"),
@@ -43,20 +55,21 @@ export class SimulatedPhone {
       apiBaseUrl: environment.apiBaseUrl,
       httpAdapter: (config) => this.network.sendRequest(config),
     });
-    this.process = new AppProcess(this.device, environment.clock);
+    this.process = new AppProcess(
+      this.device,
+      environment.clock,
+      this.clockSkewMs,
+    );
   }
 
   /** Restarts the app and signs in, as often as kills and 401s require. */
   async openSession() {
-    const { apiBaseUrl, clock, faultCounter } = this.environment;
     while (!this.process.session) {
       if (this.process.isKilled) {
-        faultCounter.incrementCount("process_kill");
+        this.environment.faultCounter.incrementCount("process_kill");
         await this.restartApp();
       } else {
-        const login = await clock.runIoTask(() =>
-          requestLogin(apiBaseUrl, this.account),
-        );
+        const login = await requestLogin(this.environment, this.account);
         await this.process.runTask(() =>
           this.process.sessionManager.startSession(login),
         );
@@ -69,24 +82,39 @@ export class SimulatedPhone {
     return (await this.openSession()).store.getState();
   }
 
+  /** Whether a write that names `recordId` has reached storage. */
+  hasStoredRecord(recordId: string) {
+    return [...this.device.storage.values.values()].some((value) =>
+      value.includes(recordId),
+    );
+  }
+
   async syncNow() {
     const session = await this.openSession();
     await this.process.runTask(session.syncNow);
   }
 
-  /** Called once per step. A network mode lasts several steps. */
-  advanceFaults() {
+  /** A signal lasts one or more steps. */
+  startStep() {
     if (!this.hasFaults) {
       this.hasFaults = true;
       this.scheduleKill();
     }
-    if (this.remainingModeStepCount-- > 0) return;
-    this.network.mode = this.modeRandom.pickWeighted(NETWORK_MODE_WEIGHTS);
-    this.remainingModeStepCount = this.modeRandom.drawInteger(
-      1,
-      MAX_STEPS_PER_MODE,
-    );
+    if (--this.remainingSignalStepCount <= 0) {
+      this.signal = this.signalRandom.pickWeighted<Signal>(SIGNAL_WEIGHTS);
+      this.remainingSignalStepCount = this.signalRandom.drawInteger(
+        1,
+        MAX_STEPS_PER_SIGNAL,
+      );
+    }
+    this.network.mode = this.signal.actionMode;
     this.device.emitNetworkChange();
+  }
+
+  /** Pull to refresh ends the backoff, which would otherwise outlast the round. */
+  async finishStep() {
+    this.network.mode = this.signal.syncMode;
+    await this.syncNow();
   }
 
   /** Ends the faults, and syncs until the badge counts nothing as pending. */
@@ -94,7 +122,7 @@ export class SimulatedPhone {
     this.hasFaults = false;
     this.scheduleKill();
     this.network.mode = "reliable";
-    this.remainingModeStepCount = 0;
+    this.remainingSignalStepCount = 0;
     for (let cycle = 0; cycle < MAX_DRAIN_CYCLE_COUNT; cycle++) {
       await this.syncNow();
       await this.network.waitForOpenRequests();
@@ -116,7 +144,11 @@ export class SimulatedPhone {
 
   private async restartApp() {
     this.process.killProcess();
-    this.process = new AppProcess(this.device, this.environment.clock);
+    this.process = new AppProcess(
+      this.device,
+      this.environment.clock,
+      this.clockSkewMs,
+    );
     this.scheduleKill();
     await this.process.runTask(this.process.sessionManager.restoreSession);
   }

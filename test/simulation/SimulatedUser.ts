@@ -1,9 +1,10 @@
-import type { OperationInput, Schemas } from "@/lib/api/types";
-import type { OfflineState } from "@/lib/store/types";
+import type { OperationInput } from "@/lib/api/types";
+import type { OfflineState, QueuedOperation } from "@/lib/store/types";
 import { confirmAssignment } from "@/lib/towing/confirmAssignment";
 import type { ChangeLog } from "@/test/simulation/ChangeLog";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
 import type { SimulatedPhone } from "@/test/simulation/SimulatedPhone";
+import type { VehicleRegistry } from "@/test/simulation/Vehicle";
 import type { buildPhotoCreation } from "@/test/support/operationInputs";
 
 /** `state` is what the phone shows, which may be out of date. */
@@ -12,16 +13,35 @@ export type UserAction = (
   state: OfflineState,
 ) => Promise<void>;
 
+type OperationFilter = (queued: QueuedOperation) => boolean;
+
+const isRejected: OperationFilter = ({ state }) => state === "rejected";
+
+/** No server can learn of a hook, release or recovery that its user erases unsent. */
+const isPendingWithoutMovement: OperationFilter = ({ state, operation }) =>
+  state === "pending" &&
+  operation.table !== "tow_events" &&
+  operation.table !== "recoveries";
+
 /** Calls the session as the screens do, and logs what the app reported as saved. */
 export class SimulatedUser {
   constructor(
     readonly phone: SimulatedPhone,
     readonly random: SeededRandom,
+    readonly vehicles: VehicleRegistry,
     private readonly changeLog: ChangeLog,
   ) {}
 
   get id() {
     return this.phone.account.id;
+  }
+
+  get isManager() {
+    return this.phone.account.role === "manager";
+  }
+
+  generateId() {
+    return this.phone.device.generateId();
   }
 
   createMarker() {
@@ -46,51 +66,77 @@ export class SimulatedUser {
     );
   }
 
+  /**
+   * Calls `moveVehicle` with the true time if the last of `inputs` was stored, which it
+   * may be although a kill came before the app reported the save.
+   */
+  async saveMovement(
+    inputs: OperationInput[],
+    moveVehicle: (atMs: number) => void,
+  ) {
+    const { trueTimeMs } = this.phone.environment.clock;
+    const isSaved = await this.saveChanges(...inputs);
+    if (isSaved || this.phone.hasStoredRecord(inputs.at(-1)!.record_id))
+      moveVehicle(trueTimeMs);
+  }
+
   /** Its response races with the sync loop's. Without one, the user sees "Not confirmed". */
-  async requestConfirmation(assignment: Schemas["AssignmentAggregate"]) {
+  async requestConfirmation(assignmentId: string) {
     const session = await this.phone.openSession();
-    const confirmationId = this.phone.device.generateId();
-    await this.phone.process.runTask(() =>
+    const assignment = session.store.getState().assignments.get(assignmentId);
+    if (!assignment) return undefined;
+    const task = await this.phone.process.runTask(() =>
       Promise.allSettled([
-        confirmAssignment(session, assignment, confirmationId),
+        confirmAssignment(session, assignment, this.generateId()),
       ]),
     );
+    const [request] = task?.result ?? [];
+    return request?.status === "fulfilled" ? request.value : undefined;
   }
 
   async retryRejectedOperation() {
     const session = await this.phone.openSession();
-    const operation = this.pickRejectedOperation(session.store.getState());
+    const operation = this.pickOperation(session.store.getState(), isRejected);
     if (operation)
       await this.phone.process.runTask(() =>
         session.retryOperation(operation.id),
       );
   }
 
-  async discardRejectedOperation() {
+  discardRejectedOperation() {
+    return this.discardOperation(isRejected);
+  }
+
+  discardPendingOperation() {
+    return this.discardOperation(isPendingWithoutMovement);
+  }
+
+  private async discardOperation(isEligible: OperationFilter) {
     const session = await this.phone.openSession();
-    const operation = this.pickRejectedOperation(session.store.getState());
+    const operation = this.pickOperation(session.store.getState(), isEligible);
     if (!operation) return;
     const discardedChanges =
       operation.table === "photos" && operation.op === "create"
         ? this.changeLog.listRecordChanges(operation.record_id)
         : [this.changeLog.findChange(operation)];
-    for (const change of discardedChanges) {
-      if (change) change.state = "discarded";
-    }
-    await this.phone.process.runTask(() =>
+    const task = await this.phone.process.runTask(() =>
       session.discardOperation(operation.id),
     );
+    if (task?.result === "not_discarded") return;
+    for (const change of discardedChanges) {
+      if (change) change.state = task?.result ?? "interrupted";
+    }
   }
 
-  private pickRejectedOperation({ queuedOperations }: OfflineState) {
-    const rejected = queuedOperations.filter(
-      ({ state }) => state === "rejected",
-    );
-    for (const { operation } of rejected) {
+  private pickOperation(
+    { queuedOperations }: OfflineState,
+    isEligible: OperationFilter,
+  ) {
+    for (const { operation } of queuedOperations.filter(isRejected)) {
       const change = this.changeLog.findChange(operation);
       if (change) change.wasShownRejected = true;
     }
-    return this.random.pickItem(rejected)?.operation;
+    return this.random.pickItem(queuedOperations.filter(isEligible))?.operation;
   }
 
   /** Resolves to whether the app reported the save. */
@@ -101,7 +147,7 @@ export class SimulatedUser {
     const changes = inputs.map((input) =>
       this.changeLog.addChange(this.id, input),
     );
-    const isSaved = await this.phone.process.runTask(save);
+    const isSaved = (await this.phone.process.runTask(save)) !== null;
     if (isSaved) {
       for (const change of changes) change.state = "saved";
     }

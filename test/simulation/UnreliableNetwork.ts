@@ -166,10 +166,10 @@ export class UnreliableNetwork {
   private async sendToServer(config: InternalAxiosRequestConfig) {
     const response = await axios.getAdapter("http")({
       ...config,
-      headers: new AxiosHeaders(config.headers).set(
-        "Accept-Encoding",
-        "identity",
-      ),
+      headers: new AxiosHeaders(config.headers).set({
+        ...this.environment.clock.requestHeaders,
+        "Accept-Encoding": "identity",
+      }),
       maxRedirects: 0,
       signal: undefined,
       timeout: 0,

@@ -1,13 +1,13 @@
 /** What an agent does on one assignment. */
 import type { Assignment } from "@/lib/api/types";
-import { canDeletePhoto } from "@/lib/rules/statusRules";
+import { buildPhotoWithdrawal } from "@/lib/evidence/photoWithdrawals";
+import { canDeletePhoto, canWithdrawPhoto } from "@/lib/rules/statusRules";
 import type { SimulatedUser } from "@/test/simulation/SimulatedUser";
 import {
   buildAttemptCreation,
   buildCreation,
   buildEvidenceDeletion,
   buildPhotoCreation,
-  buildRecoveryWithEvidence,
   buildReportCreation,
 } from "@/test/support/operationInputs";
 
@@ -36,6 +36,15 @@ const editCaption: FieldAction = async (user, { id, photos }) => {
     record_id: photo.id,
     payload: { assignment_id: id, caption: user.createMarker() },
   });
+};
+
+const withdrawPhoto: FieldAction = async (user, { photos }) => {
+  const photo = photos.find(
+    (candidate) =>
+      candidate.remote_id && canWithdrawPhoto(user.phone.account, candidate),
+  );
+  if (photo)
+    await user.saveChanges(buildPhotoWithdrawal(photo, user.createMarker()));
 };
 
 function findDraftReport(
@@ -79,57 +88,24 @@ const deleteEvidence: FieldAction = async (user, assignment) => {
     );
 };
 
-const recordTow: FieldAction = async (user, { id: assignment_id, vin }) => {
-  const at = new Date().toISOString();
-  await user.saveChanges(
+const verifyVin: FieldAction = (user, { id, vin }) =>
+  user.saveChanges(
     buildCreation("vin_verifications", {
-      assignment_id,
-      at,
+      assignment_id: id,
+      at: new Date().toISOString(),
       method: "scanned" as const,
       expected_vin: vin!,
       observed_vin: vin!,
     }),
   );
-  const confirmation = buildCreation("assignment_confirmations", {
-    assignment_id,
-    confirmed_at: at,
-    contact_name: user.createMarker(),
-  });
-  await user.saveChanges(
-    confirmation,
-    buildCreation("tow_events", {
-      assignment_id,
-      at,
-      event_type: "hooked" as const,
-      confirmation_id: confirmation.record_id,
-    }),
-  );
-  await user.saveChanges(
-    buildCreation("police_notifications", {
-      assignment_id,
-      notified_at: at,
-      agency: user.createMarker(),
-    }),
-  );
-};
-
-const recoverAsset: FieldAction = async (user, { id }) => {
-  const { evidence, recovery } = buildRecoveryWithEvidence(id);
-  for (const input of [...evidence, recovery]) {
-    const isSaved = await (input.table === "photos"
-      ? user.savePhoto(input)
-      : user.saveChanges(input));
-    if (!isSaved) return;
-  }
-};
 
 export const FIELD_ACTION_WEIGHTS: [FieldAction, number][] = [
   [logAttempt, 14],
-  [addPhoto, 6],
+  [addPhoto, 2],
   [editCaption, 4],
+  [withdrawPhoto, 1],
   [saveReport, 10],
   [deleteEvidence, 8],
-  [recordTow, 2],
-  [recoverAsset, 1],
-  [(user, assignment) => user.requestConfirmation(assignment), 4],
+  [verifyVin, 3],
+  [(user, { id }) => user.requestConfirmation(id), 1],
 ];

@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
+import sumBy from "lodash/sumBy";
 import { z } from "zod";
 
 import { EventCounter } from "@/test/simulation/EventCounter";
@@ -50,7 +51,10 @@ function listCompanyRuns(
 }
 
 /** Takes runs from `pendingRuns` until it is empty, in one process with one server. */
-async function runWorker(pendingRuns: SimulationOptions[]) {
+async function runWorker(
+  pendingRuns: SimulationOptions[],
+  onReport: (report: SimulationReport) => void,
+) {
   const server = process.env.TEST_API_URL
     ? undefined
     : await startTemporaryServer();
@@ -61,17 +65,14 @@ async function runWorker(pendingRuns: SimulationOptions[]) {
   worker.once("exit", (code) =>
     exitController.abort(`worker exited with code ${code}`),
   );
-  const reports: SimulationReport[] = [];
   try {
     for (let run = pendingRuns.shift(); run; run = pendingRuns.shift()) {
       worker.send(run);
       const [report] = await once(worker, "message", {
         signal: exitController.signal,
       });
-      console.error(`Violations with seed ${run.seed}:`, report.violations);
-      reports.push(report);
+      onReport(report);
     }
-    return reports;
   } finally {
     worker.kill();
     await server?.stopServer();
@@ -85,31 +86,50 @@ function sumCounts(countsList: Record<string, number>[]) {
   return counter.counts;
 }
 
-async function runCommand() {
-  const { seed, operations, workers } = parseArguments();
-  const pendingRuns = listCompanyRuns(seed, operations);
-  const length = Math.min(workers, pendingRuns.length);
-  const startedAtMs = Date.now();
-  const reports = (
-    await Promise.all(Array.from({ length }, () => runWorker(pendingRuns)))
-  ).flat();
-
-  const summary = {
-    seed,
-    durationSeconds: Math.round((Date.now() - startedAtMs) / 1000),
-    ...sumCounts(
-      reports.map(({ operationCount, verifiedPhotoCount }) => ({
-        operationCount,
-        verifiedPhotoCount,
-      })),
+function summarizeReports(reports: SimulationReport[]) {
+  return {
+    durationSeconds: Math.round(process.uptime()),
+    operationCount: sumBy(reports, "operationCount"),
+    verifiedPhotoCount: sumBy(reports, "verifiedPhotoCount"),
+    faultCounts: sumCounts(reports.map((report) => report.faultCounts)),
+    outcomeCounts: sumCounts(reports.map((report) => report.outcomeCounts)),
+    vehicleCheckCounts: sumCounts(
+      reports.map((report) => report.vehicleCheckCounts),
     ),
-    faultCounts: sumCounts(reports.map(({ faultCounts }) => faultCounts)),
-    outcomeCounts: sumCounts(reports.map(({ outcomeCounts }) => outcomeCounts)),
     violations: reports.flatMap(({ seed, violations }) =>
       violations.map((violation) => ({ seed, ...violation })),
     ),
   };
-  console.log(JSON.stringify(summary, null, 2));
+}
+
+function printProgress(
+  { seed, violations }: SimulationReport,
+  reports: SimulationReport[],
+) {
+  for (const { kind, message } of violations)
+    console.error(`Seed ${seed}: ${kind}: ${message}`);
+  const totals = summarizeReports(reports);
+  console.error(
+    `Seed ${seed} finished. Totals: ${totals.operationCount} operations, ${totals.violations.length} violations, ${totals.durationSeconds} s`,
+  );
+}
+
+async function runCommand() {
+  const { seed, operations, workers } = parseArguments();
+  const pendingRuns = listCompanyRuns(seed, operations);
+  const length = Math.min(workers, pendingRuns.length);
+  const reports: SimulationReport[] = [];
+  await Promise.all(
+    Array.from({ length }, () =>
+      runWorker(pendingRuns, (report) => {
+        reports.push(report);
+        printProgress(report, reports);
+      }),
+    ),
+  );
+
+  const summary = summarizeReports(reports);
+  console.log(JSON.stringify({ seed, ...summary }, null, 2));
   if (summary.violations.length > 0) process.exitCode = 1;
 }
 

@@ -10,13 +10,20 @@ import type {
   UserAction,
 } from "@/test/simulation/SimulatedUser";
 import {
+  acknowledgeAlerts,
+  hookParkedVehicle,
+  recoverHookedVehicle,
+  releaseAnyVehicle,
+  releaseWithdrawnVehicle,
+} from "@/test/simulation/towActions";
+import {
   buildAssignmentCreation,
   buildAssignmentDeletion,
   buildAssignmentUpdate,
 } from "@/test/support/operationInputs";
 
-/** Few enough that the three users often change the same assignment. */
-const MAX_ACTIVE_ASSIGNMENT_COUNT = 10;
+/** Few enough that the users often change the same assignment. */
+const MAX_ACTIVE_ASSIGNMENT_COUNT = 8;
 const BULK_HOLD_SIZE = 3;
 
 function listAssignments(
@@ -41,7 +48,7 @@ function pickOtherAgentId(
 
 export const createAssignment: UserAction = async (user, state) => {
   if (
-    listAssignments(state, ["Open", "Located"]).length >=
+    listAssignments(state, ["Open", "Located", "OnHold"]).length >=
     MAX_ACTIVE_ASSIGNMENT_COUNT
   )
     return;
@@ -139,15 +146,21 @@ const resolveFlag: UserAction = async (user, { assignments }) => {
 };
 
 export const MANAGER_ACTION_WEIGHTS: [UserAction, number][] = [
-  [createAssignment, 16],
-  [editNotes, 8],
+  [createAssignment, 20],
+  [editNotes, 16],
   [reassignAssignment, 12],
-  [holdAssignment, 6],
+  [holdAssignment, 18],
   [holdSeveralAssignments, 1],
-  [releaseHold, 10],
-  [closeAssignment, 9],
-  [deleteAssignment, 3],
-  [resolveFlag, 3],
-  [(user) => user.retryRejectedOperation(), 4],
-  [(user) => user.discardRejectedOperation(), 2],
+  [releaseHold, 50],
+  [closeAssignment, 8],
+  [deleteAssignment, 4],
+  [resolveFlag, 30],
+  [hookParkedVehicle, 5],
+  [recoverHookedVehicle, 1],
+  [releaseWithdrawnVehicle, 4],
+  [releaseAnyVehicle, 4],
+  [acknowledgeAlerts, 4],
+  [(user) => user.retryRejectedOperation(), 6],
+  [(user) => user.discardRejectedOperation(), 8],
+  [(user) => user.discardPendingOperation(), 6],
 ];

@@ -1,4 +1,8 @@
 /** Alternates random work under faults with a check of every phone against the server. */
+import { setMaxListeners } from "node:events";
+
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { AGENT_ACTION_WEIGHTS } from "@/test/simulation/agentActions";
 import { ChangeLog } from "@/test/simulation/ChangeLog";
 import { EventCounter } from "@/test/simulation/EventCounter";
@@ -13,6 +17,7 @@ import {
 } from "@/test/simulation/oracle/checkConvergence";
 import { checkHistory } from "@/test/simulation/oracle/checkHistory";
 import { checkRunStops } from "@/test/simulation/oracle/checkRunStops";
+import { checkVehicles } from "@/test/simulation/oracle/checkVehicles";
 import {
   checkOrphanedFiles,
   PhotoFileChecker,
@@ -26,16 +31,21 @@ import {
   FAULT_WEIGHTS,
   type SimulationEnvironment,
 } from "@/test/simulation/UnreliableNetwork";
+import { VehicleRegistry } from "@/test/simulation/Vehicle";
 import { VirtualClock } from "@/test/simulation/VirtualClock";
 import {
   createCompany,
   getRealServerUrl,
 } from "@/test/support/realServer/devClient";
 
-/** A later change can repair a diverged record, so one check at the end is not enough. */
-const OPERATIONS_PER_ROUND = 200;
-const INITIAL_ASSIGNMENT_COUNT = 8;
-const MAX_ACTIONS_PER_STEP = 5;
+/**
+ * A later change can repair a diverged record, so one check at the end is not enough.
+ * Short steps interleave the users more, and long ones need fewer requests.
+ */
+const SHORT_STEPS = { maxActionsPerStep: 24, operationsPerRound: 250 };
+const LONG_STEPS = { maxActionsPerStep: 72, operationsPerRound: 500 };
+const INITIAL_ASSIGNMENT_COUNT = 6;
+const STEP_INTERVAL_MS = 3 * millisecondsInMinute;
 
 export interface SimulationOptions {
   seed: number;
@@ -50,16 +60,18 @@ interface Participant {
   reader: ServerReader;
 }
 
-/** The manager is first. */
+/** A manager is first. */
 async function createParticipants(
   seed: number,
+  vehicles: VehicleRegistry,
   changeLog: ChangeLog,
   environment: SimulationEnvironment,
 ) {
   const { users: accounts } = await environment.clock.runIoTask(() =>
     createCompany({
       users: [
-        { role: "manager", display_name: "Manager" },
+        { role: "manager", display_name: "Manager A" },
+        { role: "manager", display_name: "Manager B" },
         { role: "agent", display_name: "Agent A" },
         { role: "agent", display_name: "Agent B" },
       ],
@@ -74,6 +86,7 @@ async function createParticipants(
         user: new SimulatedUser(
           phone,
           random.createStream("actions"),
+          vehicles,
           changeLog,
         ),
         reader: await ServerReader.signIn(environment, account),
@@ -91,17 +104,31 @@ async function createInitialAssignments(participants: Participant[]) {
 }
 
 /** The sync loop also runs by itself, during and between steps. */
-async function runStep({ user, phone }: Participant) {
+async function runStep({ user, phone }: Participant, maxActionCount: number) {
   const weights =
     phone.account.role === "manager"
       ? MANAGER_ACTION_WEIGHTS
       : AGENT_ACTION_WEIGHTS;
-  phone.advanceFaults();
-  const actionCount = user.random.drawInteger(1, MAX_ACTIONS_PER_STEP);
+  phone.startStep();
+  const actionCount = user.random.drawInteger(1, maxActionCount);
   for (let index = 0; index < actionCount; index++)
     await user.random.pickWeighted(weights)(user, await phone.getState());
-  // Pull to refresh ends the backoff, which would otherwise outlast the round.
-  if (user.random.drawBoolean(0.7)) await phone.syncNow();
+  await phone.finishStep();
+}
+
+async function runSteps(
+  participants: Participant[],
+  clock: VirtualClock,
+  maxActionCount: number,
+) {
+  clock.skipTime(STEP_INTERVAL_MS);
+  await Promise.all(
+    participants.map((participant) =>
+      clock.runWithSkew(participant.phone.clockSkewMs, () =>
+        runStep(participant, maxActionCount),
+      ),
+    ),
+  );
 }
 
 async function takeSnapshot({
@@ -118,20 +145,21 @@ async function takeSnapshot({
   };
 }
 
-/** Starts again if the server changed meanwhile, as when it texts an old hold alert. */
+/** Starts again if the server changed meanwhile, as when a phone reports its unsent count. */
 async function takeSnapshots(
   participants: Participant[],
 ): Promise<UserSnapshot[]> {
-  const [manager, ...agents] = participants;
+  const [manager, ...others] = participants;
   const managerSnapshot = await takeSnapshot(manager!);
-  const agentSnapshots = await Promise.all(agents.map(takeSnapshot));
+  const otherSnapshots = await Promise.all(others.map(takeSnapshot));
   return (await manager!.reader.hasChangedSince(managerSnapshot.server))
     ? takeSnapshots(participants)
-    : [managerSnapshot, ...agentSnapshots];
+    : [managerSnapshot, ...otherSnapshots];
 }
 
 async function checkRound(
   participants: Participant[],
+  vehicles: VehicleRegistry,
   changeLog: ChangeLog,
   photoChecker: PhotoFileChecker,
 ) {
@@ -143,7 +171,9 @@ async function checkRound(
     snapshots,
     company,
   );
+  const vehicleCheck = checkVehicles(vehicles.listVehicles(), company);
   violations.push(
+    ...vehicleCheck.violations,
     ...checkRunStops(changeLog, snapshots, company),
     ...snapshots.flatMap(checkConvergence),
     ...snapshots.flatMap((snapshot) => checkVisibility(snapshot, company)),
@@ -156,41 +186,51 @@ async function checkRound(
       .flatMap(({ phone }) => phone.network.serverErrors)
       .map((message): Violation => ({ kind: "server_error", message })),
   );
-  return { violations, outcomeCounts };
+  return {
+    violations,
+    outcomeCounts,
+    vehicleCheckCounts: vehicleCheck.checkCounts,
+  };
 }
 
 async function runRounds(
   { seed, operationCount }: SimulationOptions,
   environment: SimulationEnvironment,
 ) {
+  const { maxActionsPerStep, operationsPerRound } =
+    seed % 4 === 1 ? SHORT_STEPS : LONG_STEPS;
   const changeLog = new ChangeLog();
-  const participants = await createParticipants(seed, changeLog, environment);
+  const vehicles = new VehicleRegistry();
+  const participants = await createParticipants(
+    seed,
+    vehicles,
+    changeLog,
+    environment,
+  );
   const photoChecker = new PhotoFileChecker(participants[0]!.reader, changeLog);
 
   try {
     await createInitialAssignments(participants);
-    const violationsByMessage = new Map<string, Violation>();
-    let outcomeCounts: Record<string, number> = {};
+    let round;
     do {
       const targetCount = Math.min(
-        changeLog.changeCount + OPERATIONS_PER_ROUND,
+        changeLog.changeCount + operationsPerRound,
         operationCount,
       );
       while (changeLog.changeCount < targetCount)
-        await Promise.all(participants.map(runStep));
-      const round = await checkRound(participants, changeLog, photoChecker);
-      for (const violation of round.violations)
-        violationsByMessage.set(violation.message, violation);
-      outcomeCounts = round.outcomeCounts;
-    } while (changeLog.changeCount < operationCount);
+        await runSteps(participants, environment.clock, maxActionsPerStep);
+      round = await checkRound(participants, vehicles, changeLog, photoChecker);
+    } while (
+      changeLog.changeCount < operationCount &&
+      round.violations.length === 0
+    );
 
     return {
       seed,
       operationCount: changeLog.changeCount,
       verifiedPhotoCount: photoChecker.verifiedPhotoIds.size,
       faultCounts: environment.faultCounter.counts,
-      outcomeCounts,
-      violations: [...violationsByMessage.values()],
+      ...round,
     };
   } finally {
     for (const { phone } of participants) phone.process.killProcess();
@@ -200,8 +240,13 @@ async function runRounds(
   }
 }
 
-/** Simulates one new company. The same `options` give the same sequence of events. */
+/**
+ * Simulates one new company, up to the first check that finds a violation.
+ * The same `options` give the same sequence of events.
+ */
 export async function runSimulation(options: SimulationOptions) {
+  // Each open request listens to its session's AbortSignal, and Node warns at 11.
+  setMaxListeners(100);
   const environment: SimulationEnvironment = {
     apiBaseUrl: await getRealServerUrl(),
     clock: new VirtualClock(),

@@ -6,7 +6,7 @@ const OPERATION_COUNT = 400;
 const TIMEOUT_MS = 300_000;
 
 test(
-  "three phones lose and repeat nothing under network faults and process kills",
+  "four phones lose nothing and record every tow under network faults and process kills",
   async () => {
     const report = await runSimulation({
       seed: 1,
@@ -15,6 +15,11 @@ test(
 
     expect(report.violations).toEqual([]);
     expect(report.outcomeCounts.applied).toBeGreaterThan(OPERATION_COUNT / 3);
+    expect(report.vehicleCheckCounts).toMatchObject({
+      unstored_hook: expect.any(Number),
+      unflagged_late_tow: expect.any(Number),
+      missing_alert: expect.any(Number),
+    });
     expect(Object.keys(report.faultCounts)).toEqual(
       expect.arrayContaining([
         ...FAULT_WEIGHTS.map(([name]) => name),

@@ -14,13 +14,15 @@ import type { ServerView } from "@/test/simulation/ServerReader";
 
 /** Managers must learn of a rejected recovery, and of a former agent's new evidence. */
 function isFlagMissing(
-  { input }: Change,
+  { input, userId }: Change,
   { last_error }: QueuedOperation,
   company: ServerView,
 ) {
+  const isFormerAgent =
+    last_error?.code === "not_found" &&
+    company.users.get(userId)?.role === "agent";
   const needsFlag =
-    input.op === "create" &&
-    (input.table === "recoveries" || last_error?.code === "not_found");
+    input.op === "create" && (input.table === "recoveries" || isFormerAgent);
   const assignment = company.assignments.get(getAssignmentId(input) ?? "");
   return (
     needsFlag &&
@@ -70,10 +72,16 @@ export function checkChanges(
         return reportViolation("missing_flag");
       return "shown_as_rejected";
     }
+    if (
+      isDiscardedAsUnsent(change) &&
+      effects.some((effect) => effect !== "overwritten")
+    )
+      return reportViolation("applied_discard");
     if (effects[0]) return effects[0];
     if (change.state !== "saved") return change.state;
     return isReplacedDraft(change, changeLog) ||
-      isReplacedHoldRelease(change, changeLog)
+      isReplacedHoldRelease(change, changeLog) ||
+      isReleasedRecovery(change, changeLog)
       ? "overwritten"
       : reportViolation("lost_change");
   }
@@ -81,6 +89,26 @@ export function checkChanges(
   for (const change of changeLog.listChanges())
     outcomeCounter.incrementCount(classifyChange(change));
   return { violations, outcomeCounts: outcomeCounter.counts };
+}
+
+/** Discarding a photo queues its deletion, which the server may reject. */
+function isDiscardedAsUnsent({ state, input }: Change) {
+  return state === "discarded" && input.table !== "photos";
+}
+
+/** The user's release of the vehicle drops their rejected recovery. */
+function isReleasedRecovery(change: Change, changeLog: ChangeLog) {
+  if (change.input.table !== "recoveries") return false;
+  const changes = changeLog.listChanges();
+  return changes
+    .slice(changes.indexOf(change))
+    .some(
+      ({ userId, input }) =>
+        userId === change.userId &&
+        input.table === "tow_events" &&
+        input.payload.event_type === "released" &&
+        getAssignmentId(input) === getAssignmentId(change.input),
+    );
 }
 
 /** Retry drops a rejected draft or caption when the user has written a newer one. */

@@ -1,5 +1,11 @@
 import isEqual from "fast-deep-equal";
+import maxBy from "lodash/maxBy";
 
+import type { Assignment } from "@/lib/api/types";
+import {
+  listPossessionRecords,
+  listReleasesOf,
+} from "@/test/simulation/oracle/recordExpectations";
 import type { UserSnapshot, Violation } from "@/test/simulation/oracle/types";
 import type { ServerView } from "@/test/simulation/ServerReader";
 
@@ -13,14 +19,33 @@ function listDifferingIds(first: Records, second: Records) {
   );
 }
 
+/** The phone marks an assignment that a former agent keeps for its vehicle. */
+function markRemovedAssignments({
+  server,
+  runningState: { user },
+}: UserSnapshot) {
+  return new Map(
+    [...server.assignments].map(([id, assignment]) => [
+      id,
+      user.role === "agent" && assignment.agent_id !== user.id
+        ? { ...assignment, is_removed: true }
+        : assignment,
+    ]),
+  );
+}
+
 /** The phone equals the server's view for its user, in memory and in storage. */
 export function checkConvergence(snapshot: UserSnapshot): Violation[] {
   const userName = snapshot.runningState.user.display_name;
+  const expected = {
+    ...snapshot.server,
+    assignments: markRemovedAssignments(snapshot),
+  };
   return (["runningState", "restartedState"] as const).flatMap((stateName) =>
     [...AGGREGATE_TABLES, "users" as const].flatMap((table) => {
       const [phoneRecords, serverRecords] = [
         snapshot[stateName][table],
-        snapshot.server[table],
+        expected[table],
       ];
       return listDifferingIds(phoneRecords, serverRecords).map(
         (id): Violation => ({
@@ -32,7 +57,20 @@ export function checkConvergence(snapshot: UserSnapshot): Violation[] {
   );
 }
 
-/** The server shows an agent exactly those of the company's records that are theirs. */
+/** The author of the latest hook or recovery that no release or close has ended. */
+function findCustodianId(assignment: Assignment) {
+  const { status, recovery } = assignment;
+  const lastClosedPosition =
+    status === "Closed" ? (recovery?.position ?? 0) : 0;
+  const records = listPossessionRecords(assignment).filter(
+    (record) =>
+      record.position > lastClosedPosition &&
+      listReleasesOf(record, assignment).length === 0,
+  );
+  return maxBy(records, "position")?.created_by;
+}
+
+/** The server shows an agent exactly their own records, and those whose vehicle they have. */
 export function checkVisibility(
   { server, runningState: { user } }: UserSnapshot,
   company: ServerView,
@@ -40,7 +78,9 @@ export function checkVisibility(
   if (user.role === "manager") return [];
   return AGGREGATE_TABLES.flatMap((table) => {
     const ownEntries = [...company[table]].filter(
-      ([, { agent_id }]) => agent_id === user.id,
+      ([, record]) =>
+        record.agent_id === user.id ||
+        ("tow_events" in record && findCustodianId(record) === user.id),
     );
     return listDifferingIds(
       server[table],

@@ -1,4 +1,6 @@
 /** Finds a change in the server's records. It never consults an operation's result. */
+import omit from "lodash/omit";
+
 import type { Assignment, OperationInput } from "@/lib/api/types";
 import type { Change, ChangeLog } from "@/test/simulation/ChangeLog";
 import type { ServerView } from "@/test/simulation/ServerReader";
@@ -17,6 +19,12 @@ const UNCOMPARED_FIELDS = [
   "moves",
 ];
 
+/** Payload fields that a record may lack. `checkVehicles` checks `confirmation_id`. */
+const UNSTORED_FIELDS_BY_TABLE: Record<string, string[]> = {
+  tow_events: ["confirmation_id", "expected_vin"],
+  recoveries: ["clock_offset_ms"],
+};
+
 export function getAssignmentId(input: OperationInput) {
   if (input.table === "run_lists" || input.table === "hold_alerts")
     return undefined;
@@ -27,10 +35,18 @@ export function getAssignmentId(input: OperationInput) {
 
 function hasPayloadValues(record: Fields, input: OperationInput) {
   if (input.op === "delete") return false;
-  return Object.entries(input.payload).every(([field, value]) =>
+  if (input.table === "photo_withdrawals")
+    return record.withdrawal_reason === input.payload.reason;
+  const fields = omit(
+    input.payload,
+    UNSTORED_FIELDS_BY_TABLE[input.table] ?? [],
+  );
+  return Object.entries(fields).every(([field, value]) =>
     TIMESTAMP_FIELD_PATTERN.test(field)
       ? Date.parse(String(record[field])) === Date.parse(String(value))
-      : UNCOMPARED_FIELDS.includes(field) || record[field] === value,
+      : UNCOMPARED_FIELDS.includes(field) ||
+        record[field] === value ||
+        (field === "tow_id" && value === null),
   );
 }
 
@@ -44,6 +60,7 @@ function findRecords(
     if (table === "hold_alerts") return [company.holdAlerts.get(record_id)];
     if (table === "assignments") return [assignment];
     if (table === "recoveries") return [assignment?.recovery];
+    if (table === "photo_withdrawals") return assignment?.photos ?? [];
     return assignment?.[table] ?? [];
   }
   return listCandidates().flatMap((record) =>
@@ -113,8 +130,13 @@ function isDeletedByUser(change: Change, changeLog: ChangeLog) {
   );
 }
 
-/** Retry sends a rejected run list change after those that the user made later. */
+/**
+ * Retry sends a rejected run list change after those that the user made later, and
+ * only the first acknowledgement of an alert or withdrawal of a photo is stored.
+ */
 function listOverwritingChanges(change: Change, changeLog: ChangeLog) {
+  if (["hold_alerts", "photo_withdrawals"].includes(change.input.table))
+    return changeLog.listRecordChanges(change.input.record_id);
   const retriedChanges = changeLog
     .listRecordChanges(change.input.record_id)
     .filter(

@@ -8,12 +8,24 @@ export interface Violation {
     | "lost_change"
     | "duplicated_change"
     | "applied_rejection"
+    | "applied_discard"
     | "missing_flag"
+    | "unstored_hook"
+    | "unrecorded_tow"
+    | "unrecorded_storage"
+    | "unflagged_return"
+    | "unflagged_late_tow"
+    | "missing_alert"
     | "inconsistent_history"
     | "lost_photo_file"
     | "orphaned_photo_file"
     | "server_error";
   message: string;
+}
+
+/** A violation unless `isMet`. */
+export interface Expectation extends Violation {
+  isMet: boolean;
 }
 
 /** One user's phone and server view, taken while nothing changes. */
