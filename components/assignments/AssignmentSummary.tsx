@@ -10,11 +10,7 @@ import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
 import type { Assignment } from "@/lib/api/types";
-import {
-  describeAsset,
-  getDebtorSurname,
-  getVinSuffix,
-} from "@/lib/assignments/labels";
+import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { joinDetails } from "@/lib/format/text";
 import { isRemoved } from "@/lib/rules/statusRules";
@@ -44,10 +40,7 @@ export function AssignmentSummary({
             {describeAsset(assignment)}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            {joinDetails(
-              assignment.case_number,
-              getDebtorSurname(assignment.debtor_name),
-            )}
+            {joinDetails(assignment.case_number, assignment.debtor_name)}
           </Text>
         </Column>
         <Column

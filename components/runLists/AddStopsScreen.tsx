@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SimilarNamesBanner } from "@/components/assignments/list/SimilarNamesBanner";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { CandidateList } from "@/components/runLists/CandidateList";
@@ -91,6 +92,7 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
             maxLength={MAX_NAME_LENGTH}
             onChangeText={setSearch}
           />
+          {selection.isFuzzyResult && <SimilarNamesBanner search={search} />}
           {selection.isAtLimit && (
             <Banner
               tone="warning"

@@ -8,11 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import type { Assignment } from "@/lib/api/types";
-import {
-  describeAsset,
-  getDebtorSurname,
-  STATUS_LABELS,
-} from "@/lib/assignments/labels";
+import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 
 interface CandidateRowProps {
@@ -56,11 +52,7 @@ export const CandidateRow = memo(function CandidateRow({
           <StatusPill status={status} />
         </Row>
         <Text variant="caption">
-          {joinDetails(
-            case_number,
-            getDebtorSurname(debtor_name),
-            distanceText,
-          )}
+          {joinDetails(case_number, debtor_name, distanceText)}
         </Text>
         <Text variant="caption" numberOfLines={2}>
           {address}

@@ -14,7 +14,7 @@ import { useInvitations } from "@/hooks/team/useInvitations";
 import { useTeam } from "@/hooks/team/useTeam";
 import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
 import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
-import { matchesMemberSearch } from "@/lib/team/members";
+import { searchMembers } from "@/lib/team/members";
 
 const MIN_SEARCHABLE_ROW_COUNT = 10;
 
@@ -37,6 +37,7 @@ export function TeamScreen(): ReactNode {
   const isSearchable =
     users.length + invitations.length >= MIN_SEARCHABLE_ROW_COUNT ||
     searchText !== "";
+  const matches = searchMembers([...users, ...invitations], searchText);
   const hasNoAgents =
     invitationsQuery.isSuccess &&
     [...users, ...invitations].every(({ role }) => role !== "agent");
@@ -84,11 +85,9 @@ export function TeamScreen(): ReactNode {
         )}
         {hasCompletedFirstSync ? (
           <TeamList
-            users={users.filter((user) =>
-              matchesMemberSearch(user, searchText),
-            )}
+            users={users.filter((user) => matches.has(user))}
             invitations={invitations.filter((invitation) =>
-              matchesMemberSearch(invitation, searchText),
+              matches.has(invitation),
             )}
             syncReports={teamQuery.data ?? []}
             onSelectAction={setMemberAction}

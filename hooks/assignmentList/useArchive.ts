@@ -1,10 +1,17 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import type { ListQuery } from "@/hooks/assignmentList/useListResults";
+import type {
+  ListQuery,
+  ListResults,
+} from "@/hooks/assignmentList/useListResults";
 import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
-import type { Assignment } from "@/lib/api/types";
+import type { Assignment, Schemas } from "@/lib/api/types";
 import {
   fetchArchivePage,
   type ArchiveFilter,
@@ -30,6 +37,8 @@ export interface Archive {
   filter: ArchiveFilter | null;
   /** The pages loaded so far. Empty while `status` is `disabled`. */
   assignments: Assignment[];
+  /** Those with a similar name. Empty if the phone or the archive has an exact match. */
+  similarAssignments: Assignment[];
   /** The matches loaded so far, even if the status filter excludes them. */
   matchCount: number;
   hasMoreMatches: boolean;
@@ -38,11 +47,44 @@ export interface Archive {
   loadMore(): void;
 }
 
-/** Fetches the archived assignments that match the list's search and filters. */
-export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
+function useArchivePages(
+  firstPageQuery: ArchiveQuery,
+  isEnabled: boolean,
+): {
+  query: UseInfiniteQueryResult<InfiniteData<Schemas["ArchivePage"]>>;
+  assignments: Assignment[];
+} {
   const { api } = useSession();
-  const isOffline = useIsOffline();
   const storedAssignments = useOfflineState((state) => state.assignments);
+  const query = useInfiniteQuery({
+    queryKey: ["archive", firstPageQuery],
+    queryFn: ({ pageParam, signal }) =>
+      fetchArchivePage(api, pageParam, signal),
+    initialPageParam: firstPageQuery,
+    getNextPageParam: ({ next_cursor }) =>
+      next_cursor ? { ...firstPageQuery, cursor: next_cursor } : null,
+    enabled: isEnabled,
+  });
+
+  const pages = isEnabled ? query.data?.pages : undefined;
+  const assignments = useMemo(
+    // Near the retention limit, an assignment can be in both the local store and the archive.
+    () =>
+      (pages ?? [])
+        .flatMap((page) => page.assignments)
+        .filter(({ id }) => !storedAssignments.has(id)),
+    [pages, storedAssignments],
+  );
+
+  return { query, assignments };
+}
+
+/** Fetches the archived assignments that match the list's search and filters. */
+export function useArchive(
+  { search, isTyping, filters }: ListQuery,
+  results: ListResults,
+): Archive {
+  const isOffline = useIsOffline();
   const isStoreEmpty = useOfflineState(
     (state) => state.hasCompletedFirstSync && state.assignments.size === 0,
   );
@@ -64,25 +106,18 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
     agent_id: filters.agentId,
     client_name: filters.clientName,
   };
-  const query = useInfiniteQuery({
-    queryKey: ["archive", firstPageQuery],
-    queryFn: ({ pageParam, signal }) =>
-      fetchArchivePage(api, pageParam, signal),
-    initialPageParam: firstPageQuery,
-    getNextPageParam: ({ next_cursor }) =>
-      next_cursor ? { ...firstPageQuery, cursor: next_cursor } : null,
-    enabled: isEnabled,
-  });
-
-  const pages = isEnabled ? query.data?.pages : undefined;
-  const assignments = useMemo(
-    // Near the retention limit, an assignment can be in both the local store and the archive.
-    () =>
-      (pages ?? [])
-        .flatMap((page) => page.assignments)
-        .filter(({ id }) => !storedAssignments.has(id)),
-    [pages, storedAssignments],
+  const exact = useArchivePages(firstPageQuery, isEnabled);
+  const isFuzzySearch =
+    isEnabled &&
+    isListed &&
+    search !== "" &&
+    results.exactAssignments.length + results.excludedMatchCount === 0 &&
+    exact.query.data?.pages[0]?.assignments.length === 0;
+  const similar = useArchivePages(
+    { ...firstPageQuery, search: "", similar_name: search },
+    isFuzzySearch,
   );
+  const { query, assignments } = isFuzzySearch ? similar : exact;
 
   function getStatus(): Archive["status"] {
     if (!isListed) return "disabled";
@@ -107,9 +142,10 @@ export function useArchive({ search, isTyping, filters }: ListQuery): Archive {
   return {
     status: getStatus(),
     filter: isListed ? firstPageQuery : null,
-    assignments: isListed ? assignments : NO_ASSIGNMENTS,
-    matchCount: assignments.length,
-    hasMoreMatches: isEnabled && query.hasNextPage,
+    assignments: isListed ? exact.assignments : NO_ASSIGNMENTS,
+    similarAssignments: similar.assignments,
+    matchCount: exact.assignments.length,
+    hasMoreMatches: isEnabled && exact.query.hasNextPage,
     error: query.error,
     loadMore: isRequested ? fetchPage : () => setHasUserRequested(true),
   };

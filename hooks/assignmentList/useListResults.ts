@@ -11,11 +11,11 @@ import {
   type ListFilters,
   type StatusCounts,
 } from "@/lib/assignments/filters";
+import { searchAssignments } from "@/lib/assignments/search";
 import {
-  findSimilarSurnames,
-  searchAssignments,
-  selectBySurnames,
-} from "@/lib/assignments/search";
+  findSimilarDebtorNames,
+  selectByDebtorNames,
+} from "@/lib/assignments/similarNames";
 import { sortAssignments, type SortOrder } from "@/lib/assignments/sortOrders";
 
 export interface ListQuery {
@@ -48,10 +48,10 @@ function useSortedAssignments(sortOrder: SortOrder): Assignment[] {
 }
 
 /** Computed once per search text, so that a pulled change never runs the fuzzy search. */
-function useSimilarSurnames(search: string): string[] {
+function useSimilarNames(search: string): string[] {
   const { store } = useSession();
   return useMemo(
-    () => findSimilarSurnames(store.getState().assignments.values(), search),
+    () => findSimilarDebtorNames(store.getState().assignments.values(), search),
     [search, store],
   );
 }
@@ -84,14 +84,14 @@ export function useListResults({
     () => searchAssignments(sortedAssignments, search),
     [search, sortedAssignments],
   );
-  const similarSurnames = useSimilarSurnames(
+  const similarNames = useSimilarNames(
     exactMatches.length === 0 && !isTyping ? search : "",
   );
 
   return useMemo(() => {
-    const isFuzzyResult = similarSurnames.length > 0;
+    const isFuzzyResult = similarNames.length > 0;
     const matches = isFuzzyResult
-      ? selectBySurnames(sortedAssignments, similarSurnames)
+      ? selectByDebtorNames(sortedAssignments, similarNames)
       : exactMatches;
     const matchesInAnyStatus = filterAssignments(matches, filters, context);
     const assignments = filterByStatus(matchesInAnyStatus, filters.status);
@@ -110,7 +110,7 @@ export function useListResults({
     filteredAssignments,
     filters,
     search,
-    similarSurnames,
+    similarNames,
     sortedAssignments,
   ]);
 }

@@ -13,6 +13,8 @@ export interface StopSelection {
   candidateCount: number;
   /** The candidates that match the search. */
   listedCandidates: Assignment[];
+  /** Nothing matched, and `listedCandidates` have debtor names close to the search. */
+  isFuzzyResult: boolean;
   /** In selection order, across searches. Excludes assignments that have since been put on hold. */
   selectedIds: ReadonlySet<string>;
   isAtLimit: boolean;
@@ -32,7 +34,7 @@ export function useStopSelection(
     () => listStopCandidates(runList, assignments.values()),
     [assignments, runList],
   );
-  const listedCandidates = useMemo(
+  const { matches: listedCandidates, isFuzzyResult } = useMemo(
     () => searchStopCandidates(candidates, search),
     [candidates, search],
   );
@@ -58,6 +60,7 @@ export function useStopSelection(
   return {
     candidateCount: candidates.length,
     listedCandidates,
+    isFuzzyResult,
     selectedIds,
     isAtLimit,
     canSelectMore: !isAtLimit && listedIds.some((id) => !selectedIds.has(id)),

@@ -8,9 +8,6 @@ import type {
 
 export const VIN_SUFFIX_LENGTH = 6;
 
-const NAME_SUFFIX_PATTERN = /,?\s+(jr|sr|ii|iii|iv)\.?$/i;
-const BUSINESS_SUFFIX_PATTERN = /\s(llc|inc|co|corp|ltd)\.?$/i;
-
 export const STATUS_LABELS: Record<AssignmentStatus, string> = {
   Open: "Open",
   Located: "Located",
@@ -45,16 +42,6 @@ export function describeAsset({
 }: Pick<Assignment, "year" | "make" | "model" | "asset_type">): string {
   const name = `${make} ${model}`.trim() || ASSET_TYPE_LABELS[asset_type];
   return year ? `${year} ${name}` : name;
-}
-
-/** The surname in "Ana Delgado Jr." or "Delgado, Ana". A business keeps its whole name. */
-export function getDebtorSurname(debtorName: string): string {
-  if (BUSINESS_SUFFIX_PATTERN.test(debtorName)) return debtorName;
-  const name = debtorName.replace(NAME_SUFFIX_PATTERN, "");
-  const commaIndex = name.indexOf(",");
-  return commaIndex > 0
-    ? name.slice(0, commaIndex)
-    : name.slice(name.lastIndexOf(" ") + 1);
 }
 
 export function getVinSuffix(vin: string): string {

@@ -1,9 +1,15 @@
+import union from "lodash/union";
+
 import type { Assignment, RunList } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
 import {
   normalizeSearchText,
   searchAssignments,
 } from "@/lib/assignments/search";
+import {
+  findSimilarDebtorNames,
+  selectByDebtorNames,
+} from "@/lib/assignments/similarNames";
 import { getCreatedAtMs } from "@/lib/assignments/timestamps";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import { listAssignmentIds } from "@/lib/runLists/runListOperations";
@@ -36,13 +42,18 @@ export function listStopCandidates(
 export function searchStopCandidates(
   candidates: Assignment[],
   search: string,
-): Assignment[] {
+): { matches: Assignment[]; isFuzzyResult: boolean } {
   const searchText = normalizeSearchText(search);
-  if (!searchText) return candidates;
-  const identifierMatches = new Set(searchAssignments(candidates, search));
-  return candidates.filter(
-    (candidate) =>
-      identifierMatches.has(candidate) ||
+  const matches = union(
+    searchAssignments(candidates, search),
+    candidates.filter((candidate) =>
       getSearchTerms(candidate).some((term) => term.includes(searchText)),
+    ),
   );
+  if (matches.length > 0) return { matches, isFuzzyResult: false };
+  const similarNames = findSimilarDebtorNames(candidates, search);
+  return {
+    matches: selectByDebtorNames(candidates, similarNames),
+    isFuzzyResult: similarNames.length > 0,
+  };
 }

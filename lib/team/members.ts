@@ -4,6 +4,7 @@ import { compareUserNames } from "@/lib/accounts/users";
 import type { Assignment, Schemas, User } from "@/lib/api/types";
 import { UNASSIGNED_OPTION } from "@/lib/assignments/options";
 import { normalizeSearchText } from "@/lib/assignments/search";
+import { findSimilarNames } from "@/lib/assignments/similarNames";
 import { formatCount } from "@/lib/format/text";
 import type { Option } from "@/lib/forms/options";
 import { isRunStopDone } from "@/lib/rules/statusRules";
@@ -13,13 +14,26 @@ interface MemberSection {
   members: User[];
 }
 
-export function matchesMemberSearch(
-  { display_name, email }: Pick<User, "display_name" | "email">,
+type Person = Pick<User, "display_name" | "email">;
+
+/** Matches part of a name or e-mail address, or else a misspelt name. */
+export function searchMembers(
+  people: Person[],
   searchText: string,
-): boolean {
+): Set<Person> {
   const query = normalizeSearchText(searchText);
-  return [display_name, email].some((text) =>
-    normalizeSearchText(text).includes(query),
+  const matches = people.filter(({ display_name, email }) =>
+    [display_name, email].some((text) =>
+      normalizeSearchText(text).includes(query),
+    ),
+  );
+  if (matches.length > 0) return new Set(matches);
+  const similarNames = findSimilarNames(
+    people.map(({ display_name }) => display_name),
+    searchText,
+  );
+  return new Set(
+    people.filter(({ display_name }) => similarNames.includes(display_name)),
   );
 }
 

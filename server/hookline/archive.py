@@ -2,7 +2,7 @@
 
 from flask import Response
 from pydantic import Field
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_authenticated_blueprint
@@ -22,7 +22,12 @@ from hookline.api.schema_types import (
     RequestSchema,
     ResponseSchema,
 )
-from hookline.assignments.search_text import NAME_SEPARATOR, normalize_text, split_name
+from hookline.assignments.search_conditions import (
+    build_exact_condition,
+    build_search_condition,
+    build_similar_name_condition,
+    has_homoglyphs,
+)
 from hookline.changes.retention import get_retention_cutoff
 from hookline.database import db
 from hookline.models.accounts import User
@@ -39,6 +44,10 @@ class ArchiveFilter(RequestSchema):
         default="",
         description="Part of a case number, VIN, plate, serial number or debtor name",
     )
+    similar_name: Name | None = Field(
+        default=None,
+        description="Words of the debtor name, each with at most one typo",
+    )
     agent_id: RecordId | None = None
     client_name: Name | None = Field(
         default=None, description="The whole name, in any letter case"
@@ -52,7 +61,10 @@ class ArchiveQuery(ArchiveFilter, QuerySchema):
 
 
 class ArchivePage(ResponseSchema):
-    """The most recently closed come first. `next_cursor` is null on the last page."""
+    """Exact matches come first, then the most recently closed.
+
+    `next_cursor` is null on the last page.
+    """
 
     assignments: list[AssignmentAggregate]
     next_cursor: str | None
@@ -65,7 +77,7 @@ def list_archived_assignments(query: ArchiveQuery) -> Response:
 
 
 def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str]:
-    """Select the ids that match `archive_filter`, the most recently closed first."""
+    """Select the matching ids: exact matches first, then the most recently closed."""
     statement = (
         select_visible_assignments(user)
         .with_only_columns(Assignment.id)
@@ -73,8 +85,11 @@ def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str
             Assignment.closed_at <= get_retention_cutoff(),
             build_search_condition(archive_filter.search),
         )
-        .order_by(Assignment.closed_at.desc(), Assignment.id.desc())
     )
+    if archive_filter.similar_name is not None:
+        statement = statement.where(
+            build_similar_name_condition(archive_filter.similar_name)
+        )
     if archive_filter.agent_id is not None:
         statement = statement.where(build_agent_condition(archive_filter.agent_id))
     if archive_filter.client_name is not None:
@@ -83,13 +98,18 @@ def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str
         statement = statement.where(
             client_key == func.lower(archive_filter.client_name)
         )
-    return statement
+    # Otherwise every match is exact, and the index already has the order.
+    if has_homoglyphs(archive_filter.search):
+        statement = statement.order_by(
+            build_exact_condition(archive_filter.search).desc()
+        )
+    return statement.order_by(Assignment.closed_at.desc(), Assignment.id.desc())
 
 
 def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
     statement = select_archived_ids(user, query).limit(ARCHIVE_PAGE_SIZE + 1)
     if query.cursor is not None:
-        statement = statement.where(build_cursor_condition(user, query.cursor))
+        statement = statement.where(build_cursor_condition(user, query, query.cursor))
     matching_ids = db.session.scalars(statement).all()
     loaded_ids = limit_by_child_count(user.company_id, matching_ids[:ARCHIVE_PAGE_SIZE])
     rows = load_assignment_rows(user, loaded_ids)
@@ -101,15 +121,22 @@ def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
     )
 
 
-def build_cursor_condition(user: User, cursor: str) -> ColumnElement[bool]:
+def build_cursor_condition(
+    user: User, archive_filter: ArchiveFilter, cursor: str
+) -> ColumnElement[bool]:
     """Continue after the assignment whose id is `cursor`; its sort key is final."""
     cursor_row = find_visible_assignment(user, cursor)
     if cursor_row is None or cursor_row.closed_at is None:
         raise InvalidFieldsError({"cursor": f"must be a next_cursor, got {cursor}"})
-    return and_(
+    is_older = and_(
         Assignment.closed_at <= cursor_row.closed_at,
         or_(Assignment.closed_at < cursor_row.closed_at, Assignment.id < cursor_row.id),
     )
+    if not has_homoglyphs(archive_filter.search):
+        return is_older
+    is_exact = build_exact_condition(archive_filter.search)
+    is_cursor_exact = db.session.scalar(select(is_exact).where(Assignment.id == cursor))
+    return or_(~is_exact, is_older) if is_cursor_exact else and_(~is_exact, is_older)
 
 
 def build_agent_condition(agent_id: str) -> ColumnElement[bool]:
@@ -118,20 +145,3 @@ def build_agent_condition(agent_id: str) -> ColumnElement[bool]:
         Recovery.assignment_id == Assignment.id
     )
     return func.coalesce(author_id.scalar_subquery(), Assignment.agent_id) == agent_id
-
-
-def build_search_condition(search: str) -> ColumnElement[bool]:
-    """Match `search` within one identifier, or all its words within the debtor name."""
-    whole_text = normalize_text(search)
-    if not whole_text:
-        return true()
-    words = split_name(search) or [whole_text]
-    name_text = func.substring_index(Assignment.search_text, NAME_SEPARATOR, -1)
-    return and_(
-        # Implied by the next condition; it excludes most rows at half the cost.
-        *(func.instr(Assignment.search_text, word) > 0 for word in words),
-        or_(
-            func.instr(Assignment.search_text, whole_text) > 0,
-            and_(*(func.instr(name_text, word) > 0 for word in words)),
-        ),
-    )

@@ -1,8 +1,8 @@
+import { searchAssignments } from "@/lib/assignments/search";
 import {
-  findSimilarSurnames,
-  searchAssignments,
-  selectBySurnames,
-} from "@/lib/assignments/search";
+  findSimilarDebtorNames,
+  selectByDebtorNames,
+} from "@/lib/assignments/similarNames";
 import { createAssignmentFixture } from "@/test/support/fixtures";
 
 const assignment = createAssignmentFixture({
@@ -49,32 +49,58 @@ test("a missing plate does not match the word null", () => {
   ).toEqual([]);
 });
 
-describe("similar surnames", () => {
+describe("homoglyphs", () => {
+  const vehicle = createAssignmentFixture({
+    plate: "B0X 1I7",
+    vin: "1HGCM82633A004352",
+  });
+
+  test.each(["BOX1I7", "b0x117", "AOO4352", "I1HGCM82633A004352"])(
+    "%s finds the vehicle",
+    (search) => {
+      expect(searchAssignments([vehicle], search)).toEqual([vehicle]);
+    },
+  );
+
+  test("an exact match comes first", () => {
+    const exactMatch = createAssignmentFixture({ plate: "BOX 117" });
+
+    expect(searchAssignments([vehicle, exactMatch], "box117")).toEqual([
+      exactMatch,
+      vehicle,
+    ]);
+  });
+});
+
+describe("similar names", () => {
   const assignments = [
     "Ana Delgado",
     "Delgado, Luis",
     "Kim Smith Jr.",
-    "Lee Nakamura",
+    "Juan Gonzalez Lopez",
+    "NAKAMURA JUAN G",
+    "Pat Castillo-Reyes",
   ].map((debtor_name) => createAssignmentFixture({ debtor_name }));
 
   test.each([
-    ["Delgardo", "delgado"],
-    ["Ana Delgato", "delgado"],
-    ["Smtih", "smith"],
-    ["nakamora", "nakamura"],
-  ])("%s suggests %s once", (search, expectedSurname) => {
-    expect(findSimilarSurnames(assignments, search)).toEqual([expectedSurname]);
+    ["Delgardo", ["Ana Delgado", "Delgado, Luis"]],
+    ["Luis Delgato", ["Delgado, Luis"]],
+    ["Kimberly Smtih", ["Kim Smith Jr."]],
+    ["Gonzales", ["Juan Gonzalez Lopez"]],
+    ["Juan Nakamora", ["NAKAMURA JUAN G"]],
+    ["Castilo", ["Pat Castillo-Reyes"]],
+    ["SMITH1", []],
+    ["smi", []],
+    ["Whitfield", []],
+  ])("%s suggests %j", (search, expectedNames) => {
+    expect(findSimilarDebtorNames(assignments, search)).toEqual(expectedNames);
   });
 
-  test.each(["SMITH1", "smi", "Whitfield"])("%s suggests nothing", (search) => {
-    expect(findSimilarSurnames(assignments, search)).toEqual([]);
-  });
+  test("assignments follow the order of the names", () => {
+    const names = ["Kim Smith Jr.", "Ana Delgado"];
 
-  test("assignments follow the order of the surnames", () => {
-    const names = selectBySurnames(assignments, ["smith", "delgado"]).map(
-      ({ debtor_name }) => debtor_name,
-    );
+    const matches = selectByDebtorNames(assignments, names);
 
-    expect(names).toEqual(["Kim Smith Jr.", "Ana Delgado", "Delgado, Luis"]);
+    expect(matches.map(({ debtor_name }) => debtor_name)).toEqual(names);
   });
 });

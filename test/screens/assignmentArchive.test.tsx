@@ -26,6 +26,7 @@ async function createArchive(assignmentCount = 2) {
     buildAssignmentCreation({
       case_number: `C-${index + 1}`,
       agent_id: index === 0 ? agent.id : null,
+      debtor_name: "Juan Gonzalez Lopez",
     }),
   );
   await manager.pushOperations(creations);
@@ -60,6 +61,19 @@ test("a search finds an archived assignment, which opens", async () => {
 
   expect(screen).toHavePathname(`/assignments/${archivedId}`);
   expect(await screen.findByText("Example Auto Finance")).toBeOnTheScreen();
+});
+
+test("a misspelt name finds an archived assignment, labelled as similar", async () => {
+  const { server, manager } = await createArchive(1);
+
+  await renderApp({
+    server,
+    user: manager,
+    initialUrl: "/assignments?search=Gonzales",
+  });
+
+  await screen.findByText("Similar names");
+  await waitFor(() => expect(getListedCaseNumbers()).toEqual(["C-1"]));
 });
 
 test("the Closed filter loads the archive page by page", async () => {

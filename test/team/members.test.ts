@@ -2,7 +2,7 @@ import {
   buildReassignmentTarget,
   groupUnfinishedAssignmentsByAgent,
   isLastActiveManager,
-  matchesMemberSearch,
+  searchMembers,
 } from "@/lib/team/members";
 import {
   createAssignmentFixture,
@@ -18,10 +18,11 @@ const agent = createUserFixture({
 test.each([
   ["jose oneil", true],
   ["NIGHTS@", true],
+  ["Oneal", true],
   ["", true],
   ["rivera", false],
 ])("a search for %j matches: %s", (searchText, expectedResult) => {
-  expect(matchesMemberSearch(agent, searchText)).toBe(expectedResult);
+  expect(searchMembers([agent], searchText).has(agent)).toBe(expectedResult);
 });
 
 test.each([

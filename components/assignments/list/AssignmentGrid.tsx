@@ -88,9 +88,17 @@ export function AssignmentGrid({
     (): GridItem[] => [
       ...exactAssignments,
       ...createSection(ARCHIVE_HEADING, archive.assignments),
-      ...createSection(SIMILAR_NAMES_HEADING, similarAssignments),
+      ...createSection(SIMILAR_NAMES_HEADING, [
+        ...similarAssignments,
+        ...archive.similarAssignments,
+      ]),
     ],
-    [archive.assignments, exactAssignments, similarAssignments],
+    [
+      archive.assignments,
+      archive.similarAssignments,
+      exactAssignments,
+      similarAssignments,
+    ],
   );
 
   const queryKey = JSON.stringify([search, filters, sortOrder]);

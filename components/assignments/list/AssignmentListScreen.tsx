@@ -51,7 +51,7 @@ export function AssignmentListScreen({
   const isTyping = debouncedSearch !== search;
   const query = { search, isTyping, filters, sortOrder };
   const results = useListResults(query);
-  const archive = useArchive(query);
+  const archive = useArchive(query, results);
   const selection = useSelection(results, isManager && startsInSelectionMode);
   const listExport = useListExport(results, archive);
 
@@ -116,10 +116,17 @@ export function AssignmentListScreen({
           sortOrder={sortOrder}
           statusCounts={{
             ...results.statusCounts,
-            Closed: results.statusCounts.Closed + archive.matchCount,
+            Closed:
+              results.statusCounts.Closed +
+              archive.matchCount +
+              archive.similarAssignments.length,
           }}
           hasMoreClosed={archive.hasMoreMatches}
-          resultCount={results.assignments.length + archive.assignments.length}
+          resultCount={
+            results.assignments.length +
+            archive.assignments.length +
+            archive.similarAssignments.length
+          }
           onChangeSearchText={setSearchText}
           onChangeFilters={updateFilters}
           onChangeSortOrder={setSortOrder}

@@ -95,7 +95,11 @@ function NoResultsState(props: ResultNoticesProps): ReactNode {
 export function ResultNotices(props: ResultNoticesProps): ReactNode {
   const { results, archive, onClearFilters } = props;
   const isIncomplete = useOfflineState((state) => !state.hasCompletedFirstSync);
-  const isEmpty = results.assignments.length + archive.assignments.length === 0;
+  const isEmpty =
+    results.assignments.length +
+      archive.assignments.length +
+      archive.similarAssignments.length ===
+    0;
   const excludedMatchesText = describeExcludedMatches(props);
   if (!isIncomplete && !isEmpty && !excludedMatchesText) return null;
 

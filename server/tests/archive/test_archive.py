@@ -64,6 +64,10 @@ def test_pages_continue_newest_first(monkeypatch, archive_assignments):
         (VALID_VIN.lower(), ["HL-2041"]),
         ("2" + VALID_VIN[1:], []),
         ("82633", ["HL-2041"]),
+        ("AOO4352", ["HL-2041"]),
+        ("HL-2O4I", ["HL-2041"]),
+        ("I" + VALID_VIN, ["HL-2041"]),
+        ("ru1z", []),
         ("abc-123", ["HL-2041"]),
         ("abc", ["50%_X", "HL-2041"]),
         ("abc 2041", []),
@@ -93,6 +97,46 @@ def test_search_matches_identifiers_and_names(
     )
 
     assert list_case_numbers(fetch_page(client, search=search)) == expected_case_numbers
+
+
+def test_exact_matches_come_first_across_pages(monkeypatch, archive_assignments):
+    monkeypatch.setattr(archive, "ARCHIVE_PAGE_SIZE", 1)
+    plates = {"A": "B0X 1I7", "B": "BOX 117", "C": "BOX 117", "D": "B0X 1I7"}
+    client = archive_assignments(
+        *[{"case_number": number, "plate": plate} for number, plate in plates.items()]
+    )
+
+    pages = [fetch_page(client, search="box117")]
+    while cursor := pages[-1]["next_cursor"]:
+        pages.append(fetch_page(client, search="box117", cursor=cursor))
+
+    assert list(map(list_case_numbers, pages)) == [["C"], ["B"], ["D"], ["A"]]
+
+
+@pytest.mark.parametrize(
+    ("similar_name", "expected_case_numbers"),
+    [
+        ("Gonzales", ["A"]),
+        ("Jaun Gonzallez", ["A"]),
+        ("Castilo", ["B"]),
+        ("Reyez", ["B"]),
+        ("Maria Gonzales", []),
+        ("Gonzales 1", []),
+        ("(.*)[", []),
+        ("a" * 100, []),
+    ],
+)
+def test_similar_name_allows_one_typo_in_each_word(
+    archive_assignments, similar_name, expected_case_numbers
+):
+    client = archive_assignments(
+        {"case_number": "A", "debtor_name": "Juan González Lopez"},
+        {"case_number": "B", "debtor_name": "Pat Castillo-Reyes"},
+    )
+
+    page = fetch_page(client, similar_name=similar_name)
+
+    assert list_case_numbers(page) == expected_case_numbers
 
 
 @pytest.mark.parametrize("search", ["", "old"])

@@ -1,0 +1,94 @@
+"""Match a search against `Assignment.search_text` in SQL."""
+
+import re
+
+from sqlalchemy import ColumnElement, and_, false, func, or_, true
+
+from hookline.assignments.search_text import NAME_SEPARATOR, normalize_text, split_name
+from hookline.models.assignments import Assignment
+
+IDENTIFIER_TEXT = func.substring_index(Assignment.search_text, NAME_SEPARATOR, 1)
+NAME_TEXT = func.substring_index(Assignment.search_text, NAME_SEPARATOR, -1)
+# The I that a door label's barcode puts before the 17 characters of a VIN.
+VIN_PREFIX = re.compile(r"^i(?=[a-z\d]{17}$)")
+HOMOGLYPHS = re.compile("[o0i1]")
+# The upper bound limits the size of a word's regular expression.
+SIMILAR_WORD_LENGTHS = range(4, 25)
+
+
+def build_search_condition(search: str) -> ColumnElement[bool]:
+    """Match exactly, or within one identifier with O for 0 and I for 1."""
+    identifier = normalize_identifier(search)
+    if not identifier:
+        return true()
+    # Every match contains these. Testing them first excludes most rows cheaply.
+    fragments = [max(HOMOGLYPHS.split(word), key=len) for word in split_name(search)]
+    return and_(
+        *(func.instr(Assignment.search_text, fragment) > 0 for fragment in fragments),
+        or_(
+            build_exact_condition(search),
+            func.instr(fold_homoglyphs(IDENTIFIER_TEXT), fold_homoglyphs(identifier))
+            > 0,
+        ),
+    )
+
+
+def build_exact_condition(search: str) -> ColumnElement[bool]:
+    """Match `search` within one identifier, or all its words within the debtor name."""
+    identifier = normalize_identifier(search)
+    words = split_name(search) or [identifier]
+    return or_(
+        func.instr(Assignment.search_text, identifier) > 0,
+        and_(*(func.instr(NAME_TEXT, word) > 0 for word in words)),
+    )
+
+
+def has_homoglyphs(search: str) -> bool:
+    return HOMOGLYPHS.search(normalize_identifier(search)) is not None
+
+
+def normalize_identifier(search: str) -> str:
+    return VIN_PREFIX.sub("", normalize_text(search))
+
+
+def fold_homoglyphs(text: ColumnElement[str] | str) -> ColumnElement[str]:
+    return func.replace(func.replace(text, "o", "0"), "i", "1")
+
+
+def build_similar_name_condition(search: str) -> ColumnElement[bool]:
+    """Match a debtor name that has each longer word of `search`, up to one typo."""
+    words = [
+        word
+        for word in split_name(search)
+        if word.isalpha() and len(word) in SIMILAR_WORD_LENGTHS
+    ]
+    if not words or any(map(str.isdigit, search)):
+        return false()
+    return and_(*map(build_similar_word_condition, words))
+
+
+def build_similar_word_condition(word: str) -> ColumnElement[bool]:
+    middle_index = len(word) // 2
+    pattern = build_typo_pattern(word)
+    return and_(
+        # One typo leaves one half intact, which is cheaper to test than the pattern.
+        or_(
+            func.instr(Assignment.search_text, word[:middle_index]) > 0,
+            func.instr(Assignment.search_text, word[middle_index + 1 :]) > 0,
+        ),
+        # A hyphenated name is stored as one word, so one boundary is enough.
+        NAME_TEXT.regexp_match(f"(^| )({pattern})|({pattern})( |$)"),
+    )
+
+
+def build_typo_pattern(word: str) -> str:
+    """Return a regular expression for `word`, all letters, with at most one typo."""
+    alternatives = []
+    for index, letter in enumerate(word):
+        prefix, suffix = word[:index], word[index + 1 :]
+        alternatives += [
+            f"{prefix}.?{suffix}",  # Substitution or deletion
+            f"{prefix}.{letter}{suffix}",  # Insertion
+            f"{prefix}{suffix[:1]}{letter}{suffix[1:]}",  # Transposition
+        ]
+    return "|".join(alternatives)
