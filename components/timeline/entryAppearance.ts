@@ -17,7 +17,7 @@ export const ENTRY_APPEARANCE: Record<
   deleted_attempt: { icon: "trash", tone: "neutral" },
   unresolved_flag: { icon: "flag", tone: "danger" },
   resolved_flag: { icon: "flag-outline", tone: "neutral" },
-  confirmation: { icon: "shield-checkmark", tone: "success" },
+  confirmation: { icon: "shield-checkmark", tone: "neutral" },
   rejected_confirmation: { icon: "shield", tone: "danger" },
   hooked: { icon: "link", tone: "info" },
   released: { icon: "unlink", tone: "neutral" },
