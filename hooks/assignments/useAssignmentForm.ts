@@ -12,6 +12,7 @@ import {
   type AssignmentFormOutput,
 } from "@/lib/assignments/formSchema";
 import {
+  addMissingFields,
   buildFormOperations,
   createFormValues,
   findRejectedOperation,
@@ -51,8 +52,9 @@ export function useAssignmentForm(
   );
 
   function restoreDraft(
-    draft: AssignmentFormInput,
+    storedDraft: AssignmentFormInput,
   ): AssignmentFormInput | null {
+    const draft = addMissingFields(storedDraft, assignment);
     if (assignment) return restoreEditDraft(draft, assignment);
     // The process may have been killed between a create and the deletion of its draft.
     return getState().assignments.has(draft.id) ? null : draft;

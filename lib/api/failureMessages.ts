@@ -14,6 +14,8 @@ export const FAILURE_MESSAGES: Record<
   already_recovered: "This asset is already marked recovered.",
   assignment_closed: "This assignment was closed. Do not recover.",
   assignment_on_hold: "This assignment is on hold. Do not recover.",
+  assignment_restricted:
+    "This order has a legal restriction. Clear it before you release the hold.",
   deletion_not_allowed:
     "This is part of the record and can no longer be deleted.",
   duplicate_case_number: "Another assignment already has this case number.",

@@ -5,6 +5,7 @@ export type Schemas = components["schemas"];
 
 export type Company = Schemas["CompanyRecord"];
 export type User = Schemas["UserRecord"];
+export type Client = Schemas["ClientRecord"];
 export type Assignment = Schemas["AssignmentAggregate"];
 export type AssignmentStatus = Assignment["status"];
 export type AssetType = Assignment["asset_type"];
@@ -21,6 +22,8 @@ export type AssignmentConfirmation = Schemas["AssignmentConfirmationRecord"];
 export type TowEvent = Schemas["TowEventRecord"];
 export type VinVerification = Schemas["VinVerificationRecord"];
 export type PoliceNotification = Schemas["PoliceNotificationRecord"];
+export type Restriction = Schemas["RestrictionRecord"];
+export type RestrictionKind = Restriction["kind"];
 export type RunList = Schemas["RunListAggregate"];
 export type RunListChanges = Schemas["RunListChanges"];
 export type RunStop = Schemas["RunStopRecord"];

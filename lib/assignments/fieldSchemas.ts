@@ -92,6 +92,9 @@ export const assignmentFieldSchemas = {
     MAX_NAME_LENGTH,
     "Enter the client’s name",
   ),
+  client_reference: createTextSchema(MAX_IDENTIFIER_LENGTH),
+  lienholder_name:
+    createTextSchema(MAX_NAME_LENGTH).transform(convertEmptyToNull),
   agent_id: z.string().nullable(),
   debtor_name: createRequiredTextSchema(
     MAX_NAME_LENGTH,

@@ -8,7 +8,7 @@ import {
   type ActionRequiredKind,
 } from "@/lib/assignments/actionRequired";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
-import { getClientKey } from "@/lib/assignments/options";
+import { getClientKey } from "@/lib/assignments/clients";
 import { createOptions } from "@/lib/forms/options";
 
 export interface ListFilters {

@@ -13,6 +13,8 @@ import type { QueuedOperation } from "@/lib/store/types";
 const EMPTY_FIELDS: AssignmentFields = {
   case_number: "",
   client_name: "",
+  client_reference: "",
+  lienholder_name: null,
   agent_id: null,
   debtor_name: "",
   address: "",
@@ -44,6 +46,7 @@ function formatFields({
   return {
     ...fields,
     coordinates: lat === null ? "" : `${lat}, ${lng}`,
+    lienholder_name: fields.lienholder_name ?? "",
     vin: fields.vin ?? "",
     year: String(fields.year ?? ""),
     plate: fields.plate ?? "",
@@ -113,6 +116,19 @@ export function rebaseFormValues(
     ...createFormValues(values.id, assignment),
     ...pickUserInput(values),
   };
+}
+
+/** Adds the fields that the build which stored `draft` did not have. */
+export function addMissingFields(
+  draft: AssignmentFormInput,
+  assignment?: Assignment,
+): AssignmentFormInput {
+  const defaults = createFormValues(draft.id, assignment);
+  const baseline = draft.baseline && {
+    ...draft.baseline,
+    fields: { ...defaults.baseline?.fields, ...draft.baseline.fields },
+  };
+  return { ...defaults, ...draft, baseline };
 }
 
 /** Keeps the old baseline if an edited field has changed, so that the user decides. */

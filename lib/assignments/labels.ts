@@ -4,6 +4,7 @@ import type {
   Assignment,
   AssignmentStatus,
   CloseReason,
+  RestrictionKind,
 } from "@/lib/api/types";
 
 export const VIN_SUFFIX_LENGTH = 6;
@@ -31,6 +32,13 @@ export const CLOSE_REASON_LABELS: Record<CloseReason, string> = {
   bankruptcy: "Bankruptcy",
   not_found: "Not found",
   other: "Other",
+};
+
+export const RESTRICTION_KIND_LABELS: Record<RestrictionKind, string> = {
+  bankruptcy: "Bankruptcy",
+  military_service: "Military service",
+  tribal_land: "Tribal land",
+  other_legal: "Other legal",
 };
 
 /** "2019 Ford F-150", or the asset type when make and model are unknown. */

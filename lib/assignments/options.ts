@@ -1,6 +1,7 @@
-/** Agent and client options. A client is only a case-insensitive name on assignments. */
+/** Agent and client options. */
 import { compareUserNames, isActiveAgent } from "@/lib/accounts/users";
 import type { Assignment, User } from "@/lib/api/types";
+import { getClientKey } from "@/lib/assignments/clients";
 import { formatCount } from "@/lib/format/text";
 import type { Option } from "@/lib/forms/options";
 import { isRecoverable } from "@/lib/rules/statusRules";
@@ -44,10 +45,6 @@ const MAX_SUGGESTION_COUNT = 8;
 interface ClientSummary {
   name: string;
   assignmentCount: number;
-}
-
-export function getClientKey(clientName: string): string {
-  return clientName.toLowerCase();
 }
 
 /** The client with the most assignments comes first. */

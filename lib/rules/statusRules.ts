@@ -10,6 +10,7 @@ import type {
   TimelineNote,
   User,
 } from "@/lib/api/types";
+import { isRestricted } from "@/lib/rules/restrictions";
 
 export function getUnresolvedFlags({
   timeline_notes,
@@ -70,11 +71,13 @@ export function getReleasedStatus({
  */
 export function canRequestStatus(
   user: Actor,
-  { status }: WithStatus,
+  assignment: Assignment,
   requestedStatus: AssignmentStatus,
 ): boolean {
+  const { status } = assignment;
   if (user.role !== "manager" || status === "Closed") return false;
-  if (requestedStatus === "Open") return status === "OnHold";
+  if (requestedStatus === "Open")
+    return status === "OnHold" && !isRestricted(assignment);
   return requestedStatus === "OnHold" || requestedStatus === "Closed";
 }
 

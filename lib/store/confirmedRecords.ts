@@ -4,6 +4,7 @@ import { RECORD_RETENTION_MS } from "@/constants/sync";
 import { getJsonObjects } from "@/lib/api/jsonShape";
 import type {
   Assignment,
+  Client,
   Company,
   HoldAlert,
   RunList,
@@ -32,6 +33,7 @@ export class ConfirmedRecords {
   readonly hold_alerts: RecordTable<HoldAlert>;
   readonly users: RecordTable<User>;
   readonly companies: RecordTable<Company>;
+  readonly clients: RecordTable<Client>;
   /**
    * Assignments that the server answered with 404 outside the sync loop. They are hidden,
    * not removed, because a pull in flight may be older or newer than that answer.
@@ -63,6 +65,9 @@ export class ConfirmedRecords {
     );
     this.users = new RecordTable(storage, "users", normalizeUser);
     this.companies = new RecordTable(storage, "companies", normalizeCompany);
+    this.clients = new RecordTable<Client>(storage, "clients", undefined, [
+      "name",
+    ]);
     this.notFoundAssignments = new RecordTable(
       storage,
       "not_found_assignments",
@@ -74,6 +79,7 @@ export class ConfirmedRecords {
       this.run_lists,
       this.users,
       this.companies,
+      this.clients,
     ];
     this.storedTables = [
       ...this.tables,
@@ -130,6 +136,7 @@ export class ConfirmedRecords {
     }
     this.applyChangeSet(page);
     this.users.upsertRecords(page.users);
+    this.clients.upsertRecords(page.clients);
     if (page.company) this.companies.upsertRecord(page.company);
     if (!page.has_more) {
       for (const table of this.tables) table.removeStaleRecords();

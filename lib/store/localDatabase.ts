@@ -94,6 +94,7 @@ export async function openLocalDatabase(
     user: confirmed.users.records.get(user.id) ?? user,
     company: null,
     users: new Map(confirmed.users.records),
+    clients: new Map(confirmed.clients.records),
     assignments: new Map(confirmed.assignments.records),
     runLists: new Map(confirmed.run_lists.records),
     holdAlerts: new Map(confirmed.hold_alerts.records),

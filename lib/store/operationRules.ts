@@ -43,12 +43,18 @@ export function isHoldRelease(operation: OperationInput): boolean {
   return getRequestedStatus(operation) === "Open";
 }
 
+function isHold(operation: OperationInput): boolean {
+  return (
+    getRequestedStatus(operation) === "OnHold" ||
+    (operation.table === "assignment_restrictions" && operation.op === "create")
+  );
+}
+
 /** A hold, close or deletion: until it arrives, the agent may take the wrong vehicle. */
 export function isWithdrawal(operation: OperationInput): boolean {
-  const status = getRequestedStatus(operation);
   return (
-    status === "OnHold" ||
-    status === "Closed" ||
+    isHold(operation) ||
+    getRequestedStatus(operation) === "Closed" ||
     (operation.table === "assignments" && operation.op === "delete")
   );
 }
@@ -78,8 +84,9 @@ export function isPossiblyApplied({
  * queued, so that the request of a later hold repeats it first.
  */
 export function canDiscardOperation(queued: QueuedOperation): boolean {
+  const { table } = queued.operation;
   return (
-    queued.operation.table !== "assignments" ||
+    (table !== "assignments" && table !== "assignment_restrictions") ||
     queued.state === "rejected" ||
     !isPossiblyApplied(queued)
   );
@@ -119,11 +126,11 @@ function isReleaseOfRecovery(
 }
 
 function isReplacedBy(earlier: OperationInput, later: OperationInput): boolean {
+  if (isHoldRelease(earlier))
+    return isHold(later) && getAggregateId(later) === earlier.record_id;
   if (later.record_id !== earlier.record_id) return false;
   if (earlier.table === "assignments")
-    return earlier.op === "create"
-      ? later.op === "create"
-      : isHoldRelease(earlier) && getRequestedStatus(later) === "OnHold";
+    return earlier.op === "create" && later.op === "create";
   return (
     isReplaceableWrite(earlier) ||
     (earlier.table === "run_lists" && later.op === "delete")

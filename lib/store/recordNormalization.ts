@@ -64,6 +64,12 @@ const ENUMS = {
   odometerUnit: ["miles", "kilometers", "hours", "none"],
   photoType: ["asset", "signature"],
   reportState: ["draft", "submitted"],
+  restrictionKind: [
+    "bankruptcy",
+    "military_service",
+    "tribal_land",
+    "other_legal",
+  ],
   severity: ["minor", "moderate", "severe"],
   signerRole: ["agent", "debtor", "tow_driver", "storage_lot"],
   status: ["Open", "Located", "Recovered", "OnHold", "Closed"],
@@ -78,7 +84,7 @@ const ENUMS = {
  * Raise `version` for a new table, or a new field whose default is not its real value.
  */
 export const CACHE_FORMAT = {
-  version: 2,
+  version: 3,
   enums: ENUMS,
   child_records: createEmptyChildRecords(),
 };
@@ -119,10 +125,13 @@ function applyAssignmentDefaults(record: Assignment): Assignment {
     {
       ...createEmptyChildRecords(),
       agent_id: null,
+      client_id: "",
+      client_reference: record.case_number,
       close_reason: null,
       closed_at: null,
       colour: null,
       lat: null,
+      lienholder_name: null,
       lng: null,
       plate: null,
       previous_author_version: 0,
@@ -203,6 +212,16 @@ export function normalizeAssignment(record: Assignment): Assignment {
       ({ method, result }) =>
         isKnown(method, ENUMS.confirmationMethod) &&
         isKnown(result, ENUMS.confirmationResult),
+    ),
+    assignment_restrictions: assignment.assignment_restrictions.map(
+      (restriction) => ({
+        ...restriction,
+        kind: replaceUnknown(
+          restriction.kind,
+          ENUMS.restrictionKind,
+          "other_legal",
+        ),
+      }),
     ),
     attempts: assignment.attempts.map((attempt) => ({
       ...normalizeVisit(attempt),

@@ -19,6 +19,7 @@ type RecordViews = Pick<
   | "user"
   | "company"
   | "users"
+  | "clients"
   | "assignments"
   | "runLists"
   | "holdAlerts"
@@ -185,6 +186,11 @@ export function computeRecordViews(
     company: confirmed.companies.records.get(user.company_id) ?? null,
     users: updateViews(previous.users, confirmed.users.takeChangedIds(), (id) =>
       confirmed.users.records.get(id),
+    ),
+    clients: updateViews(
+      previous.clients,
+      confirmed.clients.takeChangedIds(),
+      (id) => confirmed.clients.records.get(id),
     ),
     assignments,
     runLists,

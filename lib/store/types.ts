@@ -1,5 +1,6 @@
 import type {
   Assignment,
+  Client,
   Company,
   HoldAlert,
   RequestFailure,
@@ -17,6 +18,8 @@ export interface OfflineState {
   /** Null until the first pull brings it. */
   company: Company | null;
   users: ReadonlyMap<string, User>;
+  /** Includes the former names of clients, which have `merged_into_id`. */
+  clients: ReadonlyMap<string, Client>;
   assignments: ReadonlyMap<string, Assignment>;
   runLists: ReadonlyMap<string, RunList>;
   holdAlerts: ReadonlyMap<string, HoldAlert>;

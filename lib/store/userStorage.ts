@@ -16,6 +16,7 @@ export type Collection =
   | "hold_alerts"
   | "users"
   | "companies"
+  | "clients"
   | "not_found_assignments"
   | "conflicts"
   | "unsent_markers"

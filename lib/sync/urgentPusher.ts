@@ -17,6 +17,7 @@ const MAX_BATCH_ERROR_COUNT = 3;
 const ORDERED_TABLES: readonly SyncOperation["table"][] = [
   "assignments",
   "assignment_confirmations",
+  "assignment_restrictions",
   "hold_alerts",
   "tow_events",
   "vin_verifications",

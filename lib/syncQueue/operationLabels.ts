@@ -1,5 +1,6 @@
 /** The icon, title and details of a queued operation. */
 import type { OperationInput, Schemas, User } from "@/lib/api/types";
+import { RESTRICTION_KIND_LABELS } from "@/lib/assignments/labels";
 import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
 import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
@@ -11,6 +12,7 @@ import {
 export const TABLE_ICONS = {
   assignments: "car-sport",
   assignment_confirmations: "shield-checkmark",
+  assignment_restrictions: "lock-closed",
   attempts: "create",
   condition_reports: "clipboard",
   hold_alerts: "hand-left",
@@ -54,6 +56,10 @@ export function getOperationTitle(operation: OperationInput): string {
         : getUpdateTitle(operation.payload);
     case "assignment_confirmations":
       return "Phone confirmation";
+    case "assignment_restrictions":
+      return operation.op === "create"
+        ? `Restriction (${RESTRICTION_KIND_LABELS[operation.payload.kind].toLowerCase()})`
+        : "Clearing a restriction";
     case "attempts":
       return `Attempt (${ATTEMPT_RESULT_LABELS[operation.payload.result].toLowerCase()})`;
     case "condition_reports":

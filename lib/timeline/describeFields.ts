@@ -52,6 +52,8 @@ const formatBoolean = createEnumFormatter({ true: "Yes", false: "No" });
 export const FIELD_FORMATS: Record<string, FieldFormat> = {
   case_number: { label: "Case number" },
   client_name: { label: "Client" },
+  client_reference: { label: "Account number" },
+  lienholder_name: { label: "Lienholder" },
   debtor_name: { label: "Debtor" },
   address: { label: "Address" },
   asset_type: {
@@ -73,6 +75,10 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   close_reason: {
     label: "Reason",
     formatValue: createEnumFormatter(CLOSE_REASON_LABELS),
+  },
+  authority: {
+    label: "Authority to clear the restriction",
+    formatValue: quoteText,
   },
   is_deleted: { label: "Change", formatValue: () => "Delete this assignment" },
 

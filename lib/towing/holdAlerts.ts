@@ -1,4 +1,10 @@
-import type { Assignment, HoldAlert, OperationInput } from "@/lib/api/types";
+import type {
+  Assignment,
+  HoldAlert,
+  OperationInput,
+  StatusEvent,
+  TimelineNote,
+} from "@/lib/api/types";
 import { CLOSE_REASON_LABELS } from "@/lib/assignments/labels";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { quoteText } from "@/lib/format/text";
@@ -131,10 +137,22 @@ export function describeAlertBatch(alerts: HoldAlert[]): string {
     : `The office stopped ${alerts.length} of your orders.`;
 }
 
+function describeAutomaticHold(
+  { at, by }: StatusEvent,
+  notes: TimelineNote[],
+): string {
+  return notes.some(
+    (note) => note.kind === "restored_assignment" && note.by === by,
+  )
+    ? `The office deleted this order. It came back on hold ${formatTimePhrase(at)}, when the agent’s work arrived.`
+    : `This order went on hold automatically ${formatTimePhrase(at)}.`;
+}
+
 /** Explains the status of an assignment that is OnHold or Closed. */
 export function describeWithdrawnStatus({
   status,
   status_events,
+  timeline_notes,
   close_reason,
   updated_at,
 }: Assignment): string {
@@ -143,7 +161,7 @@ export function describeWithdrawnStatus({
   );
   return [
     statusEvent?.is_automatic
-      ? `The office deleted this order. It came back on hold ${formatTimePhrase(statusEvent.at)}, when the agent’s work arrived.`
+      ? describeAutomaticHold(statusEvent, timeline_notes)
       : describeWithdrawal(
           status === "OnHold" ? "on_hold" : "closed",
           statusEvent?.at ?? updated_at,

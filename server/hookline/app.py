@@ -22,6 +22,7 @@ from hookline.api.error_handlers import (
 from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
 from hookline.api.responses import prevent_caching
+from hookline.clients import routes as client_routes
 from hookline.commands import COMMANDS
 from hookline.database import ENGINE_OPTIONS, db
 from hookline.documents import routes as document_routes
@@ -40,6 +41,7 @@ BLUEPRINTS = [
     aggregate_routes.blueprint,
     aggregate_routes.confirmation_blueprint,
     archive.blueprint,
+    client_routes.blueprint,
     companies.blueprint,
     credentials.public_blueprint,
     credentials.blueprint,

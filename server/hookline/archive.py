@@ -50,7 +50,7 @@ class ArchiveFilter(RequestSchema):
     )
     agent_id: RecordId | None = None
     client_name: Name | None = Field(
-        default=None, description="The whole name, in any letter case"
+        default=None, description="The whole name, ignoring letter case and accents"
     )
 
 
@@ -93,10 +93,8 @@ def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str
     if archive_filter.agent_id is not None:
         statement = statement.where(build_agent_condition(archive_filter.agent_id))
     if archive_filter.client_name is not None:
-        # The column's own collation would also ignore accents, unlike the app's filter.
-        client_key = func.lower(Assignment.client_name).collate("utf8mb4_bin")
         statement = statement.where(
-            client_key == func.lower(archive_filter.client_name)
+            Assignment.client_name == archive_filter.client_name
         )
     # Otherwise every match is exact, and the index already has the order.
     if has_homoglyphs(archive_filter.search):

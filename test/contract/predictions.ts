@@ -10,6 +10,7 @@ import { buildAssignmentUpdate } from "@/test/support/operationInputs";
 const SERVER_ASSIGNED_FIELDS = [
   "version",
   "change_sequence",
+  "client_id",
   "updated_by",
   "updated_by_device_id",
   "previous_author_version",
@@ -24,7 +25,7 @@ export function getPredictableValues(records: object | undefined) {
     JSON.stringify(records ?? null, (key, value) => {
       if (SERVER_ASSIGNED_FIELDS.includes(key)) return undefined;
       if (key === "at" || key.endsWith("_at")) return value !== null;
-      if (key === "status_events")
+      if (key === "status_events" || key === "assignment_restrictions")
         return value.map((event: object) => ({ ...event, id: undefined }));
       if (key === "timeline_notes")
         return value.filter(

@@ -1,5 +1,6 @@
 import type {
   Assignment,
+  Client,
   Company,
   HoldAlert,
   RunList,
@@ -21,6 +22,7 @@ type AggregateKey = Schemas["TombstoneRecord"];
 export class FakeCompanyDatabase {
   sequence = 0;
   readonly users = new Map<string, User>();
+  readonly clients = new Map<string, Client>();
   readonly tables: {
     [Table in AggregateTable]: Map<string, Aggregates[Table]>;
   } = {
@@ -48,6 +50,11 @@ export class FakeCompanyDatabase {
 
   saveUser(user: User) {
     this.users.set(user.id, user);
+    this.companyWideSequence = this.advanceSequence();
+  }
+
+  saveClient(client: Client) {
+    this.clients.set(client.id, client);
     this.companyWideSequence = this.advanceSequence();
   }
 
@@ -131,6 +138,7 @@ export class FakeCompanyDatabase {
       requires_full_sync: since > this.sequence,
       company: hasCompanyWideChange ? this.company : null,
       users: hasCompanyWideChange ? [...this.users.values()] : [],
+      clients: hasCompanyWideChange ? [...this.clients.values()] : [],
     };
   }
 

@@ -5,12 +5,14 @@ import type {
   Assignment,
   AssignmentConfirmation,
   Attempt,
+  Client,
   Company,
   ConditionReport,
   HoldAlert,
   Photo,
   PoliceNotification,
   Recovery,
+  Restriction,
   RunList,
   Schemas,
   Signature,
@@ -70,6 +72,20 @@ export function createUserFixture(overrides: Partial<User> = {}): User {
   };
 }
 
+export function createClientFixture(overrides: Partial<Client> = {}): Client {
+  return {
+    id: randomUUID(),
+    name: "Example Auto Finance",
+    address: "",
+    phone: null,
+    email: null,
+    active: true,
+    merged_into_id: null,
+    change_sequence: 0,
+    ...overrides,
+  };
+}
+
 export function createAssignmentPayloadFixture(
   overrides: Partial<Schemas["AssignmentPayload"]> = {},
 ): Schemas["AssignmentPayload"] {
@@ -101,6 +117,22 @@ export function createAssignmentFixture(
       createAssignmentPayloadFixture(),
       context,
     ),
+    ...overrides,
+  };
+}
+
+export function createRestrictionFixture(
+  overrides: Partial<Restriction> = {},
+): Restriction {
+  return {
+    ...createEvidenceFields(),
+    kind: "bankruptcy",
+    vin: "1HGCM82633A004352",
+    is_inherited: false,
+    note: "",
+    cleared_at: null,
+    cleared_by: null,
+    authority: "",
     ...overrides,
   };
 }

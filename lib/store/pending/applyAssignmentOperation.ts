@@ -6,6 +6,10 @@ import {
   createEmptyChildRecords,
 } from "@/lib/store/pending/childOperations";
 import { isDeletionStale } from "@/lib/store/pending/conflicts";
+import {
+  clearRestriction,
+  createRestriction,
+} from "@/lib/store/pending/restrictionOperations";
 import type {
   DeviceOperationContext,
   OperationContext,
@@ -17,6 +21,7 @@ export function createAssignment(
   { user, timestamp }: OperationContext,
 ): Assignment {
   return {
+    lienholder_name: null,
     lat: null,
     lng: null,
     make: "",
@@ -31,6 +36,9 @@ export function createAssignment(
     ...payload,
     id: assignmentId,
     company_id: user.company_id,
+    // Only the server finds or creates the client of `client_name`.
+    client_id: "",
+    client_reference: payload.client_reference || payload.case_number,
     zip_lat: null,
     zip_lng: null,
     status: "Open",
@@ -64,6 +72,10 @@ export function applyAssignmentOperation(
     );
   }
   if (!assignment) return undefined;
+  if (operation.table === "assignment_restrictions")
+    return operation.op === "create"
+      ? createRestriction(assignment, operation, context)
+      : clearRestriction(assignment, operation, context);
   if (operation.table !== "assignments")
     return applyChildOperation(assignment, operation, context);
   if (operation.op === "update")

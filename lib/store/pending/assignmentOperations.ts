@@ -5,6 +5,7 @@ import type {
   Schemas,
   User,
 } from "@/lib/api/types";
+import { getRestrictedVin } from "@/lib/rules/restrictions";
 import {
   canEditAssignment,
   canEditNotes,
@@ -12,6 +13,7 @@ import {
   getReleasedStatus,
   isCloseReasonRequired,
 } from "@/lib/rules/statusRules";
+import { getEvidenceFields } from "@/lib/store/pending/childRecords";
 import { filterApplicableChanges } from "@/lib/store/pending/conflicts";
 import type {
   DeviceOperationContext,
@@ -62,7 +64,36 @@ function voidConfirmations(
   };
 }
 
-function applyRequestedStatus(
+export function addRestriction(
+  assignment: Assignment,
+  {
+    id,
+    kind,
+    note,
+  }: Pick<Schemas["RestrictionRecord"], "id" | "kind" | "note">,
+  context: OperationContext,
+): Assignment {
+  const restriction = {
+    ...getEvidenceFields(id, context),
+    assignment_id: assignment.id,
+    kind,
+    vin: getRestrictedVin(kind, assignment),
+    is_inherited: false,
+    note,
+    cleared_at: null,
+    cleared_by: null,
+    authority: "",
+  };
+  return {
+    ...assignment,
+    assignment_restrictions: [
+      ...assignment.assignment_restrictions,
+      restriction,
+    ],
+  };
+}
+
+export function applyRequestedStatus(
   assignment: Assignment,
   { status, status_note, close_reason }: Schemas["AssignmentChanges"],
   context: OperationContext,
@@ -80,13 +111,19 @@ function applyRequestedStatus(
     changeStatus(assignment, status, context, status_note),
     context,
   );
-  return status === "Closed"
-    ? {
-        ...stopped,
-        closed_at: context.timestamp,
-        close_reason: close_reason ?? null,
-      }
-    : stopped;
+  if (status !== "Closed") return stopped;
+  const closed = {
+    ...stopped,
+    closed_at: context.timestamp,
+    close_reason: close_reason ?? null,
+  };
+  return close_reason === "bankruptcy"
+    ? addRestriction(
+        closed,
+        { id: context.operationId, kind: "bankruptcy", note: "" },
+        context,
+      )
+    : closed;
 }
 
 function applyFieldChanges(
@@ -102,6 +139,10 @@ function applyFieldChanges(
     ...fields,
     // Only the server can find the ZIP centroid of the new `address`.
     ...(hasNewAddress && { zip_lat: null, zip_lng: null }),
+    ...(fields.client_name !== undefined && { client_id: "" }),
+    ...(fields.client_reference === "" && {
+      client_reference: fields.case_number ?? assignment.case_number,
+    }),
     updated_at: context.timestamp,
   };
   return updated.agent_id === assignment.agent_id

@@ -39,10 +39,11 @@ export function createEmptyChildRecords(): ChildRecords {
     tow_events: [],
     vin_verifications: [],
     police_notifications: [],
+    assignment_restrictions: [],
   };
 }
 
-/** Returns `assignment` itself for an operation that is not on a child record. */
+/** Returns `assignment` itself for an operation that is not on evidence or a flag. */
 export function applyChildOperation(
   assignment: Assignment,
   operation: SyncOperation,
@@ -79,6 +80,7 @@ export function applyChildOperation(
       return createVinVerification(assignment, operation, context);
     case "police_notifications":
       return createPoliceNotification(assignment, operation, context);
+    case "assignment_restrictions":
     case "assignments":
     case "hold_alerts":
     case "run_lists":

@@ -7,6 +7,7 @@ from hookline.api.schema_types import is_record_id
 from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
+from hookline.models.clients import Client
 from hookline.models.evidence import Photo
 from hookline.models.hold_alerts import HoldAlert
 from hookline.models.run_lists import RunList
@@ -28,6 +29,20 @@ def get_visible_user(user: User, user_id: str) -> User:
     if visible_user is None:
         raise NotFoundError("users", user_id)
     return visible_user
+
+
+def select_visible_clients(user: User) -> Select[Client]:
+    return select(Client).where(Client.company_id == user.company_id)
+
+
+def get_visible_client(user: User, client_id: str) -> Client:
+    """A merged client is not found."""
+    client = db.session.scalar(
+        select_visible_clients(user).filter_by(id=client_id, merged_into_id=None)
+    )
+    if client is None:
+        raise NotFoundError("clients", client_id)
+    return client
 
 
 def select_visible_assignments(user: User) -> Select[Assignment]:

@@ -1,5 +1,6 @@
 """The assignment aggregate: the unit in which an assignment syncs."""
 
+from hookline.assignments.restriction_operations import RestrictionRecord
 from hookline.assignments.schemas import AssignmentRecord
 from hookline.assignments.status_transitions import StatusEventRecord
 from hookline.assignments.timeline import TimelineNoteRecord
@@ -28,3 +29,4 @@ class AssignmentAggregate(AssignmentRecord):
     tow_events: list[TowEventRecord]
     vin_verifications: list[VinVerificationRecord]
     police_notifications: list[PoliceNotificationRecord]
+    assignment_restrictions: list[RestrictionRecord]

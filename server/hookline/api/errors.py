@@ -18,6 +18,7 @@ ErrorCode = Literal[
     "already_recovered",
     "assignment_closed",
     "assignment_on_hold",
+    "assignment_restricted",
     "deletion_not_allowed",
     "duplicate_case_number",
     "duplicate_id",

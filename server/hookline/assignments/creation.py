@@ -5,6 +5,8 @@ from collections.abc import Collection, Mapping
 from sqlalchemy import insert, select
 
 from hookline.access.visibility import require_manager
+from hookline.assignments.client_lookup import find_or_create_clients
+from hookline.assignments.initial_holds import Hold, NewAssignment, hold_new_assignments
 from hookline.assignments.schemas import AssignmentPayload, CreateAssignmentOperation
 from hookline.assignments.validation import (
     validate_agent_id,
@@ -35,23 +37,36 @@ def apply_create(context: ChangeContext, operation: CreateAssignmentOperation) -
 
 
 def create_assignments(
-    context: ChangeContext, payloads_by_id: Mapping[str, AssignmentPayload]
+    context: ChangeContext,
+    payloads_by_id: Mapping[str, AssignmentPayload],
+    holds_by_id: Mapping[str, Hold] | None = None,
 ) -> None:
-    """Insert Open assignments. The caller has checked case numbers and agents.
+    """Insert assignments. The caller has checked case numbers and agents.
 
     No ORM objects are built, because they would double an import's lock time.
     """
     if not payloads_by_id:
         return
     now = get_current_time()
+    client_names = dict.fromkeys(row.client_name for row in payloads_by_id.values())
+    clients_by_name = find_or_create_clients(context, client_names)
     rows = []
+    assignments = []
     for assignment_id, payload in payloads_by_id.items():
+        client = clients_by_name[payload.client_name]
+        reference = payload.client_reference or payload.case_number
+        assignments.append(
+            NewAssignment(assignment_id, client.id, reference, payload.vin)
+        )
         zip_lat, zip_lng = find_zip_centroid(payload.address)
         rows.append(
             {
                 **payload.model_dump(),
                 "id": assignment_id,
                 "company_id": context.user.company_id,
+                "client_id": client.id,
+                "client_name": client.name,
+                "client_reference": reference,
                 "zip_lat": zip_lat,
                 "zip_lng": zip_lng,
                 "created_at": now,
@@ -64,6 +79,7 @@ def create_assignments(
             }
         )
     db.session.execute(insert(Assignment).execution_options(render_nulls=True), rows)
+    hold_new_assignments(context, assignments, holds_by_id or {})
     record_first_revisions(payloads_by_id.keys())
 
 

@@ -5,6 +5,7 @@ from itertools import chain, count
 from hookline import limits
 from hookline.access.visibility import get_visible_assignment, require_manager
 from hookline.assignments.children import require_child_capacity
+from hookline.assignments.restrictions import apply_vin_restrictions
 from hookline.assignments.revisions import get_last_foreign_version, increment_version
 from hookline.assignments.schemas import DeleteAssignmentOperation
 from hookline.assignments.status_transitions import add_status_event
@@ -85,10 +86,12 @@ def restore_assignment(context: ChangeContext, assignment: Assignment) -> None:
     assignment.case_number = case_number
     assignment.deleted_at = None
     add_note(context, assignment, "restored_assignment", entries)
-    add_status_event(context, assignment, "OnHold", note="", is_automatic=True)
-    assignment.status = "OnHold"
     # The server makes this revision, so the agent's own device has not seen it.
-    increment_version(ChangeContext(context.transaction, context.user), assignment)
+    server_context = ChangeContext(context.transaction, context.user, is_automatic=True)
+    add_status_event(server_context, assignment, "OnHold", note="")
+    assignment.status = "OnHold"
+    apply_vin_restrictions(server_context, assignment)
+    increment_version(server_context, assignment)
 
 
 def find_available_case_number(assignment: Assignment) -> str:

@@ -11,6 +11,7 @@ from hookline.api.schema_types import (
     Identifier,
     Latitude,
     Longitude,
+    Name,
     Note,
     RecordId,
     RequestSchema,
@@ -40,11 +41,16 @@ Vin = Annotated[
 ]
 Year = Annotated[int, Field(ge=limits.MIN_YEAR), AfterValidator(validate_year)]
 Plate = Annotated[str, Field(max_length=limits.MAX_PLATE_LENGTH)]
+ClientReference = Annotated[
+    Identifier, Field(description="If empty, the case number is stored")
+]
 
 
 class AssignmentPayload(RequestSchema):
     case_number: RequiredIdentifier
     client_name: RequiredName
+    client_reference: ClientReference = ""
+    lienholder_name: Name | None = None
     debtor_name: RequiredName
     address: RequiredAddress
     lat: Latitude | None = None
@@ -67,6 +73,8 @@ class AssignmentChanges(TypedDict, total=False):
 
     case_number: RequiredIdentifier
     client_name: RequiredName
+    client_reference: ClientReference
+    lienholder_name: Name | None
     debtor_name: RequiredName
     address: RequiredAddress
     lat: Latitude | None
@@ -94,7 +102,10 @@ class AssignmentRecord(ResponseSchema):
     id: str
     company_id: str
     case_number: str
+    client_id: str
     client_name: str
+    client_reference: str
+    lienholder_name: str | None
     debtor_name: str
     address: str
     lat: float | None

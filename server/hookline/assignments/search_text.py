@@ -21,6 +21,7 @@ def split_name(name: str) -> list[str]:
 
 
 def build_search_text(assignment: Assignment) -> str:
+    reference = assignment.client_reference
     identifiers = filter(
         None,
         [
@@ -28,6 +29,7 @@ def build_search_text(assignment: Assignment) -> str:
             assignment.vin,
             assignment.plate,
             assignment.serial_number,
+            reference if reference != assignment.case_number else None,
         ],
     )
     search_text = (

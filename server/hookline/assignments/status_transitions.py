@@ -52,8 +52,6 @@ def add_status_event(
     to_status: AssignmentStatus,
     note: str,
     attempt_id: str | None = None,
-    *,
-    is_automatic: bool = False,
 ) -> None:
     """Record the transition from the assignment's current status to `to_status`.
 
@@ -69,6 +67,6 @@ def add_status_event(
         by=context.user.id,
         note=note,
         attempt_id=attempt_id,
-        is_automatic=is_automatic,
+        is_automatic=context.is_automatic,
     )
     add_child(context, assignment, event)

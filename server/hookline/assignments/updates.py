@@ -2,11 +2,13 @@
 
 from hookline.api.errors import ApiError, ForbiddenError, InvalidFieldsError
 from hookline.assignments.children import require_child_capacity
+from hookline.assignments.client_lookup import find_or_create_client
 from hookline.assignments.custody_flags import (
     flag_vin_change,
     renew_released_recovery_flag,
 )
 from hookline.assignments.late_operations import resolve_operation_assignment
+from hookline.assignments.restrictions import apply_vin_restrictions, place_restriction
 from hookline.assignments.revisions import (
     filter_applicable_changes,
     increment_version,
@@ -21,6 +23,7 @@ from hookline.assignments.status_transitions import transition_status
 from hookline.assignments.timeline import add_note, create_entry, flag_operation
 from hookline.assignments.validation import (
     require_not_closed,
+    require_unrestricted,
     validate_agent_id,
     validate_case_number,
     validate_coordinates,
@@ -58,6 +61,10 @@ def apply_update(
     ]
     if applicable_changes:
         update_assignment(context, assignment, applicable_changes)
+    elif is_bankruptcy_close(changes):
+        # The close conflicts with a recovery, to which the bankruptcy also applies.
+        place_restriction(context, assignment, "bankruptcy")
+        increment_version(context, assignment)
     else:
         require_child_capacity(assignment)
     if changes.get("status") in WITHDRAWN_STATUSES and is_recovery_unseen(
@@ -68,6 +75,13 @@ def apply_update(
         add_note(context, assignment, "conflict", conflict_entries)
         return "conflict"
     return None
+
+
+def is_bankruptcy_close(changes: AssignmentChanges) -> bool:
+    return (
+        changes.get("status") == "Closed"
+        and changes.get("close_reason") == "bankruptcy"
+    )
 
 
 def require_editable_fields(user: User, changes: AssignmentChanges) -> None:
@@ -83,6 +97,7 @@ def update_assignment(
 ) -> None:
     """Apply `changes` as one revision. The caller has checked role and version."""
     require_not_closed(assignment)
+    changes = resolve_client_fields(context, assignment, changes)
     edits = {
         field: value
         for field, value in changes.items()
@@ -100,19 +115,44 @@ def update_assignment(
         edit_fields(context, assignment, edits)
     # `status` changes before `agent_id`, so that a hold alerts the previous agent.
     if to_status is not None:
-        if to_status == "Closed":
-            assignment.close_reason = changes.get("close_reason")
-        transition_status(
-            context, assignment, to_status, changes.get("status_note", "")
-        )
-        if to_status == "Recovered":
-            renew_released_recovery_flag(context, assignment)
+        change_status(context, assignment, to_status, changes)
     if is_reassignment:
         reassign_agent(context, assignment, agent_id)
     if to_status is not None or is_reassignment:
         supersede_alerts(context, assignment)
     if edits or to_status is not None or is_reassignment:
         increment_version(context, assignment)
+
+
+def resolve_client_fields(
+    context: ChangeContext, assignment: Assignment, changes: AssignmentChanges
+) -> AssignmentChanges:
+    """Return `changes` with the client's current name, and no empty reference."""
+    changes = changes.copy()
+    if "client_name" in changes:
+        client = find_or_create_client(context, changes["client_name"])
+        is_unchanged = client.id == assignment.client_id
+        changes["client_name"] = assignment.client_name if is_unchanged else client.name
+    if changes.get("client_reference") == "":
+        changes["client_reference"] = changes.get("case_number", assignment.case_number)
+    return changes
+
+
+def change_status(
+    context: ChangeContext,
+    assignment: Assignment,
+    to_status: AssignmentStatus,
+    changes: AssignmentChanges,
+) -> None:
+    if to_status not in WITHDRAWN_STATUSES:
+        require_unrestricted(assignment)
+    if to_status == "Closed":
+        assignment.close_reason = changes.get("close_reason")
+    transition_status(context, assignment, to_status, changes.get("status_note", ""))
+    if to_status == "Recovered":
+        renew_released_recovery_flag(context, assignment)
+    if is_bankruptcy_close(changes):
+        place_restriction(context, assignment, "bankruptcy")
 
 
 def resolve_target_status(
@@ -156,10 +196,14 @@ def edit_fields(
     for field, value in edits.items():
         entries.append(create_entry(field, value, getattr(assignment, field)))
         setattr(assignment, field, value)
+    if "client_name" in edits:
+        assignment.client_id = find_or_create_client(context, assignment.client_name).id
     if "address" in edits:
         assignment.zip_lat, assignment.zip_lng = find_zip_centroid(assignment.address)
     add_note(context, assignment, "field_edit", entries)
     flag_vin_change(context, assignment, previous_vin)
+    if "vin" in edits:
+        apply_vin_restrictions(context, assignment)
 
 
 def reassign_agent(

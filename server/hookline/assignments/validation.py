@@ -52,6 +52,14 @@ def validate_coordinates(lat: float | None, lng: float | None) -> None:
         raise InvalidFieldsError({missing_field: "lat and lng must be given together"})
 
 
+def require_unrestricted(assignment: Assignment) -> None:
+    if kinds := sorted({row.kind for row in assignment.active_restrictions}):
+        raise ApiError(
+            "assignment_restricted",
+            f"assignment {assignment.id} is restricted for {', '.join(kinds)}",
+        )
+
+
 def require_not_closed(assignment: Assignment) -> None:
     if assignment.status == "Closed":
         raise ApiError("assignment_closed", f"assignment {assignment.id} is Closed")

@@ -40,7 +40,9 @@ def withdraw_from_agent(
         recipient_ids |= get_possible_custodian_ids(assignment)
         # A close is the normal end of their recovery.
         recipient_ids -= get_recovered_tow_author_ids(assignment)
-    for recipient_id in recipient_ids - {context.user.id}:
+    if not context.is_automatic:
+        recipient_ids.discard(context.user.id)
+    for recipient_id in recipient_ids:
         create_hold_alert(context, assignment, recipient_id, reason, note)
 
 

@@ -12,12 +12,13 @@ from hookline.database import begin_transaction, db
 from hookline.models.accounts import Company, User
 from hookline.models.assignments import Assignment
 from hookline.models.change_log import AgentChangeSequence, ChangeCounter, Tombstone
+from hookline.models.clients import Client
 from hookline.models.hold_alerts import HoldAlert
 from hookline.models.run_lists import RunList
 
 AggregateRoot = Assignment | RunList | HoldAlert
 # Every phone of the company receives the rows of these tables.
-COMPANY_WIDE_TABLES = ("companies", "users")
+COMPANY_WIDE_TABLES = ("companies", "users", "clients")
 
 AGENT_SEQUENCE_INSERT = insert(AgentChangeSequence)
 AGENT_SEQUENCE_UPSERT = AGENT_SEQUENCE_INSERT.on_duplicate_key_update(
@@ -42,7 +43,7 @@ class CompanyTransaction:
         self.changes: list[Change] = []
         self._counter = counter
 
-    def mark_changed(self, record: AggregateRoot | User | Company) -> None:
+    def mark_changed(self, record: AggregateRoot | User | Company | Client) -> None:
         """Give `record` the next change sequence, so that phones pull it again."""
         agent_id = record.agent_id if isinstance(record, AggregateRoot) else None
         custodian_id = record.custodian_id if isinstance(record, Assignment) else None
@@ -94,6 +95,8 @@ class ChangeContext:
     user: User
     # None for a change made outside the sync queue; it conflicts with every device.
     device_id: str | None = None
+    # The server makes the change in the name of `user`, who has not asked for it.
+    is_automatic: bool = False
 
 
 @contextmanager

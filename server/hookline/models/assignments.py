@@ -25,6 +25,7 @@ from hookline.models.columns import (
     create_company_foreign_key,
 )
 from hookline.models.evidence import Attempt, ConditionReport, Photo, Signature
+from hookline.models.restrictions import AssignmentRestriction
 from hookline.models.towing import (
     AssignmentConfirmation,
     PoliceNotification,
@@ -123,6 +124,9 @@ class Assignment(Base):
         create_company_foreign_key("agent_id", "users"),
         create_company_foreign_key("updated_by", "users"),
         create_company_foreign_key("custodian_id", "users"),
+        create_company_foreign_key("client_id", "clients"),
+        Index(None, "company_id", "client_id", "client_reference"),
+        Index(None, "company_id", "vin"),
         Index(None, "company_id", "custodian_id", "change_sequence"),
         # With closed_at in the index, a pull skips the archive without reading rows.
         Index(None, "company_id", "change_sequence", "closed_at"),
@@ -150,7 +154,13 @@ class Assignment(Base):
     reserved_case_number: Mapped[IdentifierColumn | None] = mapped_column(
         Computed("if(deleted_at is null, case_number, NULL)", persisted=True)
     )
+    client_id: Mapped[IdColumn]
+    # A copy of the client's name, kept by clients/assignment_names.py.
     client_name: Mapped[NameColumn]
+    # The client's own number for the account, by which its holds find the assignment.
+    client_reference: Mapped[IdentifierColumn]
+    # The legal owner, if that is not the client.
+    lienholder_name: Mapped[NameColumn | None]
     debtor_name: Mapped[NameColumn]
     address: Mapped[AddressColumn]
     lat: Mapped[CoordinateColumn]
@@ -218,6 +228,13 @@ class Assignment(Base):
     police_notifications: Mapped[list[PoliceNotification]] = relate_children(
         PoliceNotification, PoliceNotification.position
     )
+    assignment_restrictions: Mapped[list[AssignmentRestriction]] = relate_children(
+        AssignmentRestriction, AssignmentRestriction.received_at
+    )
+
+    @property
+    def active_restrictions(self) -> list[AssignmentRestriction]:
+        return [row for row in self.assignment_restrictions if row.cleared_at is None]
 
 
 class AssignmentRevision(Base):

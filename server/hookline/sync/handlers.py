@@ -10,6 +10,7 @@ from hookline import run_lists
 from hookline.api.errors import InvalidFieldsError, convert_validation_error
 from hookline.api.schema_types import RecordId
 from hookline.assignments import creation, deletion, timeline, updates
+from hookline.assignments import restriction_operations as restrictions
 from hookline.assignments.schemas import (
     CreateAssignmentOperation,
     DeleteAssignmentOperation,
@@ -70,6 +71,10 @@ HANDLERS = [
     bind_schema(CreateAssignmentOperation, creation.apply_create),
     bind_schema(UpdateAssignmentOperation, updates.apply_update),
     bind_schema(DeleteAssignmentOperation, deletion.apply_delete),
+    bind_schema(
+        restrictions.CreateRestrictionOperation, restrictions.create_restriction
+    ),
+    bind_schema(restrictions.ClearRestrictionOperation, restrictions.clear_restriction),
     bind_schema(timeline.ResolveFlagOperation, timeline.resolve_flag),
     bind_schema(attempts.CreateAttemptOperation, attempts.create_attempt),
     bind_schema(attempts.DeleteAttemptOperation, attempts.delete_attempt),

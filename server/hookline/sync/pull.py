@@ -6,16 +6,18 @@ from itertools import takewhile
 from pydantic import Field
 
 from hookline.access.sessions import LastSequences
-from hookline.access.visibility import select_visible_users
+from hookline.access.visibility import select_visible_clients, select_visible_users
 from hookline.accounts.companies import CompanyRecord
 from hookline.accounts.users import UserRecord
 from hookline.api.schema_types import (
     QuerySchema,
     RequiredIdentifier,
 )
+from hookline.clients.schemas import ClientRecord
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import Company, User
+from hookline.models.clients import Client
 from hookline.sync.change_sets import ChangeSet, load_change_set
 from hookline.sync.visible_changes import list_changes
 
@@ -36,7 +38,7 @@ class PullQuery(QuerySchema):
 
 
 class PullResponse(ChangeSet):
-    """`company` and `users` are sent only when they changed."""
+    """`company`, `users` and `clients` are sent only when they changed."""
 
     cursor: int
     has_more: bool
@@ -44,6 +46,7 @@ class PullResponse(ChangeSet):
     server_time: datetime
     company: CompanyRecord | None
     users: list[UserRecord]
+    clients: list[ClientRecord]
 
 
 def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
@@ -62,15 +65,19 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
     change_set, omitted_keys = load_change_set(user, [change.key for change in page])
     page = list(takewhile(lambda change: change.key not in omitted_keys, page))
     has_more = len(changes) > len(page)
+    cursor = page[-1].sequence if has_more else sequences.any_change
     has_company_wide_change = since < sequences.company_wide_change
     return PullResponse(
         **dict(change_set),
-        cursor=page[-1].sequence if has_more else sequences.any_change,
+        cursor=cursor,
         has_more=has_more,
         requires_full_sync=False,
         server_time=get_current_time(),
         company=load_changed_company(user, since) if has_company_wide_change else None,
         users=load_changed_users(user, since) if has_company_wide_change else [],
+        clients=(
+            load_changed_clients(user, since, cursor) if has_company_wide_change else []
+        ),
     )
 
 
@@ -87,6 +94,13 @@ def load_changed_users(user: User, since: int) -> list[UserRecord]:
     return [UserRecord.model_validate(row) for row in db.session.scalars(statement)]
 
 
+def load_changed_clients(user: User, since: int, until: int) -> list[ClientRecord]:
+    statement = select_visible_clients(user).where(
+        Client.change_sequence > since, Client.change_sequence <= until
+    )
+    return [ClientRecord.model_validate(row) for row in db.session.scalars(statement)]
+
+
 def create_empty_response(*, cursor: int, requires_full_sync: bool) -> PullResponse:
     return PullResponse(
         assignments=[],
@@ -99,4 +113,5 @@ def create_empty_response(*, cursor: int, requires_full_sync: bool) -> PullRespo
         server_time=get_current_time(),
         company=None,
         users=[],
+        clients=[],
     )

@@ -70,6 +70,16 @@ OPERATION_CASES = {
         COMPANY_MANAGER,
         lambda records: operations.build_assignment_delete(records.empty_assignment_id),
     ),
+    "assignment_restrictions.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: operations.build_restriction(records.assignment_id),
+    ),
+    "assignment_restrictions.update": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: operations.build_clearance(
+            records.archived_assignment_id, records.restriction_id, scope="assignment"
+        ),
+    ),
     "timeline_notes.update": OperationCase(
         COMPANY_MANAGER,
         lambda records: build_child_operation(

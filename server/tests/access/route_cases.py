@@ -47,6 +47,12 @@ class RouteCase:
 
 UPLOADED_ROWS = [["Case", "Debtor", "Address"], ["B-1", "Lee Park", "9 Oak St"]]
 CONTACT = {"display_name": "Kim", "email": "kim@example.com", "phone": "+16025550177"}
+CLIENT = {
+    "name": "Renamed Bank",
+    "address": "1 Main St",
+    "phone": "+16025550188",
+    "email": "desk@example.com",
+}
 COMPANY_SETTINGS = {
     "name": "Renamed Recovery",
     "office_phone": None,
@@ -122,6 +128,11 @@ ROUTE_CASES = {
         ANY_MANAGER, lambda _: COMPANY_SETTINGS | {"storage_lots": ["North lot"]}
     ),
     "PATCH /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_CHANGES),
+    "POST /clients": RouteCase(ANY_MANAGER, lambda _: CLIENT),
+    "PATCH /clients/{client_id}": RouteCase(COMPANY_MANAGER, lambda _: CLIENT),
+    "POST /clients/{client_id}/merge": RouteCase(
+        COMPANY_MANAGER, lambda scenario: {"target_id": scenario.other_client_id}
+    ),
     "GET /team": RouteCase(ANY_MANAGER),
     "PUT /team/{user_id}": RouteCase(COMPANY_MANAGER, lambda _: CONTACT),
     "PATCH /team/{user_id}": RouteCase(COMPANY_MANAGER, lambda _: CONTACT),

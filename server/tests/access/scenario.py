@@ -32,6 +32,7 @@ from tests.support.images import create_jpeg, upload_photo
 from tests.support.spreadsheets import build_csv, create_single_row_table, preview_file
 from tests.support.sync import (
     create_assignment,
+    find_client_id,
     list_flagged_notes,
     pull_changes,
     push_accepted,
@@ -55,6 +56,8 @@ class AgentRecords:
     empty_assignment_id: str
     recovered_assignment_id: str
     archived_assignment_id: str
+    # It belongs to the archived assignment.
+    restriction_id: str
     uploaded_photo_id: str
     photo_id: str
     signature_image_id: str
@@ -95,7 +98,11 @@ class Scenario:
         self.invitation_code = extract_invitation_code(sent_messages[-1].body)
         request_reset(app, self.users["agent"].email)
         self.reset_code = extract_reset_code(sent_messages[-1].body)
+        self.other_client_id = manager_client.post(
+            "/clients", json={"name": "Target Bank"}
+        ).json["id"]
         self.path_parameters = {
+            "client_id": find_client_id(manager_client, "Mesa Credit Union"),
             "assignment_id": self.records["agent"].recovered_assignment_id,
             "photo_id": self.records["agent"].uploaded_photo_id,
             "user_id": self.users["agent"].id,
@@ -120,6 +127,7 @@ class Scenario:
                 SAME_COMPANY_CALLERS,
                 [self.company.id, self.company.name, agent.id, agent.email],
             ),
+            (SAME_COMPANY_CALLERS, [self.other_client_id, "Target Bank"]),
         ]
         return [
             value
@@ -164,7 +172,8 @@ class Scenario:
             for _ in range(4)
         )
         recover_assignment(client, recovered_id)
-        push_accepted(manager_client, operations.build_close(archived_id))
+        restriction = operations.build_restriction(archived_id)
+        push_accepted(manager_client, operations.build_close(archived_id), restriction)
         closed_at = get_current_time() - timedelta(days=60)
         self.update_row(Assignment, archived_id, closed_at=closed_at)
 
@@ -192,6 +201,7 @@ class Scenario:
             empty_assignment_id=empty_id,
             recovered_assignment_id=recovered_id,
             archived_assignment_id=archived_id,
+            restriction_id=restriction["record_id"],
             flagged_note_id=list_flagged_notes(client, open_id)[0]["id"],
             hold_alert_id=pull_changes(client)["hold_alerts"][0]["id"],
             **{name: creation["record_id"] for name, creation in creations.items()},

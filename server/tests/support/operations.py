@@ -82,6 +82,27 @@ def build_evidence(table, assignment_id, fields):
     return build_operation(table, "create", payload=payload)
 
 
+def build_restriction(assignment_id, kind="bankruptcy", **fields):
+    return build_evidence(
+        "assignment_restrictions", assignment_id, {"kind": kind} | fields
+    )
+
+
+def build_clearance(assignment_id, restriction_id, version=1, **fields):
+    defaults = {
+        "assignment_id": assignment_id,
+        "authority": "Relief from stay, docket 41",
+        "scope": "vin",
+    }
+    return build_operation(
+        "assignment_restrictions",
+        "update",
+        restriction_id,
+        defaults | fields,
+        version=version,
+    )
+
+
 def build_attempt(assignment_id, **fields):
     defaults = {"result": "no_contact", "at": DEVICE_TIME}
     return build_evidence("attempts", assignment_id, defaults | fields)

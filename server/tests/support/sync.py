@@ -53,6 +53,11 @@ def create_assignment(manager_client, agent=None, **fields):
     return operation["record_id"]
 
 
+def find_client_id(api_client, name):
+    clients = pull_changes(api_client)["clients"]
+    return next(client["id"] for client in clients if client["name"] == name)
+
+
 def get_note_values(note):
     return {entry["field"]: entry["value"] for entry in note["entries"]}
 

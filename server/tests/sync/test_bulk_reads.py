@@ -30,7 +30,8 @@ def records_of_every_table(manager_client, agent_client, agent, assignment_id):
         operations.build_tow_event(assignment_id),
     )
     push_accepted(
-        manager_client, operations.build_hold(create_assignment(manager_client, agent))
+        manager_client,
+        operations.build_restriction(create_assignment(manager_client, agent)),
     )
     push_accepted(
         agent_client,

@@ -1,0 +1,45 @@
+"""The lenders and forwarders that send a company its assignments."""
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hookline.database import Base
+from hookline.models.columns import (
+    TABLE_OPTIONS,
+    AddressColumn,
+    EmailColumn,
+    IdColumn,
+    NameColumn,
+    PhoneColumn,
+    PrimaryKeyColumn,
+    SequenceColumn,
+    create_company_foreign_key,
+)
+
+
+class Client(Base):
+    """A client, or with `merged_into_id` a former name of one.
+
+    Files and queued operations keep using a name after a merge or rename.
+    """
+
+    __tablename__ = "clients"
+    __table_args__ = (
+        UniqueConstraint("company_id", "id"),
+        UniqueConstraint("company_id", "name"),
+        create_company_foreign_key("merged_into_id", "clients"),
+        Index(None, "company_id", "change_sequence"),
+        TABLE_OPTIONS,
+    )
+
+    id: Mapped[PrimaryKeyColumn]
+    company_id: Mapped[IdColumn] = mapped_column(ForeignKey("companies.id"))
+    name: Mapped[NameColumn]
+    # `address` and `phone` are the legal owner's, for which the police ask.
+    address: Mapped[AddressColumn] = mapped_column(default="")
+    phone: Mapped[PhoneColumn | None]
+    email: Mapped[EmailColumn | None]
+    active: Mapped[bool] = mapped_column(default=True)
+    # Never names a row that is itself merged.
+    merged_into_id: Mapped[IdColumn | None]
+    change_sequence: Mapped[SequenceColumn]
