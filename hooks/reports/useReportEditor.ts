@@ -18,6 +18,7 @@ import {
   getFormContent,
   getOutdatedSignatureIds,
   hasUnqueuedChanges,
+  isSignedContentChanged,
 } from "@/lib/evidence/reportContent";
 import {
   isReportSubmitted,
@@ -28,6 +29,7 @@ import {
   reportFormSchema,
   type ReportFormValues,
 } from "@/lib/evidence/reportForm";
+import { getSignatureDraftKey } from "@/lib/evidence/signatures";
 import { getCurrentReport } from "@/lib/rules/recoveryGate";
 import { canDeleteReport } from "@/lib/rules/statusRules";
 
@@ -134,6 +136,13 @@ export function useReportEditor(
       return true;
     }
     return runLocalWrite(async () => {
+      // Strokes that a process kill left unsaved were drawn for the earlier content.
+      if (isSignedContentChanged(assignment, values)) {
+        for (const role of ["agent", "debtor"] as const)
+          await session.drafts.deleteDraft(
+            getSignatureDraftKey(assignment.id, role),
+          );
+      }
       await session.enqueueOperations([
         buildReportSave(assignment, values, "draft"),
       ]);

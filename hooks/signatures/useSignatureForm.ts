@@ -11,6 +11,7 @@ import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import {
   getDefaultSignerName,
+  getSignatureDraftKey,
   signatureFormSchema,
   signatureParametersSchema,
   type SignatureFormValues,
@@ -37,7 +38,7 @@ export function useSignatureForm(
     SignatureFormValues,
     SignatureFormValues
   >({
-    draftKey: `signature:${assignment.id}:${role}`,
+    draftKey: getSignatureDraftKey(assignment.id, role),
     schema: signatureFormSchema,
     getDefaultValues: () => ({
       id: generateId(),

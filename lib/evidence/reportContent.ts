@@ -148,16 +148,24 @@ function getSignedContent({
   return signedContent;
 }
 
+export function isSignedContentChanged(
+  assignment: Assignment,
+  values: ReportFormValues,
+): boolean {
+  return !isEqual(
+    getSignedContent(parseFields(assignment, values)),
+    getSignedContent(normalizeContent(assignment, values.baseContent)),
+  );
+}
+
 /** The signatures whose content the form has changed. The server detaches the same ones. */
 export function getOutdatedSignatureIds(
   assignment: Assignment,
   values: ReportFormValues,
 ): string[] {
-  const baseContent = normalizeContent(assignment, values.baseContent);
-  const content = parseFields(assignment, values);
-  return isEqual(getSignedContent(content), getSignedContent(baseContent))
-    ? []
-    : baseContent.signature_ids;
+  return isSignedContentChanged(assignment, values)
+    ? normalizeContent(assignment, values.baseContent).signature_ids
+    : [];
 }
 
 export function getFormContent(

@@ -90,6 +90,14 @@ export const signatureFormSchema = z.object({
 
 export type SignatureFormValues = z.infer<typeof signatureFormSchema>;
 
+/** `role` is the one with which the form opened. */
+export function getSignatureDraftKey(
+  assignmentId: string,
+  role: SignerRole,
+): string {
+  return `signature:${assignmentId}:${role}`;
+}
+
 export function getDefaultSignerName(
   role: SignerRole,
   assignment: Assignment,

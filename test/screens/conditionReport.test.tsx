@@ -326,6 +326,21 @@ describe("a signed draft", () => {
   });
 });
 
+test("an unsaved signature is not restored under changed content", async () => {
+  const { phone, url } = await renderStoredReport("draft");
+  await openReviewStep();
+  await pressButton(/^Add a signature/);
+  await drawSignature();
+  await phone.restartApp(url);
+  await pressButton("Edit basics");
+  await enterText("Odometer", "500");
+
+  await openReviewStep();
+  await pressButton(/^Add a signature/);
+
+  expect(await screen.findByLabelText("Signature pad, empty")).toBeVisible();
+});
+
 test("a correction starts as a copy of the submitted report", async () => {
   await renderStoredReport("submitted");
 

@@ -22,7 +22,6 @@ export function BasicsStep({
           name="odometer_unit"
           label="Meter shows"
           options={Object.values(ODOMETER_UNITS)}
-          columnCount={4}
         />
       </Card>
       <Card>
