@@ -4,7 +4,13 @@ import { agent, users } from "@/test/timeline/timelineFixtures";
 
 const HIDDEN_FIELD_PATTERN =
   /(^|_)ids?$|^(acknowledged_at|capture_source|clock_offset_ms|is_for_report|is_resolved|is_\w+_unreadable|method|odometer_unit|photo_type)$/;
-const NESTED_SCHEMA_NAMES = ["DamageItemPayload", "RunStopPayload"];
+/** Items nested in a payload, and the bodies of direct requests. */
+const UNDESCRIBED_SCHEMA_NAMES = [
+  "DamageItemPayload",
+  "RunStopPayload",
+  "CompanyChanges",
+  "ContactChanges",
+];
 
 test.each([
   ["colour", "White", "Silver", "Colour: White (was Silver)"],
@@ -58,7 +64,8 @@ test("has a label for every field that users enter", () => {
   const unlabelledFields = Object.entries(openApi.components.schemas)
     .filter(
       ([name]) =>
-        /(Payload|Changes)$/.test(name) && !NESTED_SCHEMA_NAMES.includes(name),
+        /(Payload|Changes)$/.test(name) &&
+        !UNDESCRIBED_SCHEMA_NAMES.includes(name),
     )
     .flatMap(([, schema]) =>
       "properties" in schema ? Object.keys(schema.properties) : [],
