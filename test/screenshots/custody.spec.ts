@@ -14,6 +14,7 @@ import {
   saveCompanySettings,
 } from "@/test/e2e/support/towRecords";
 import {
+  buildAssignmentDeletion,
   buildCreation,
   buildRecoveryWithEvidence,
 } from "@/test/support/operationInputs";
@@ -73,6 +74,54 @@ test("a release ends the recovery that a hold rejected", async ({
   await waitForText(page, "Tap On hook again");
   await captureScreen(page, "custody-released");
   expect((await manager.getAssignment(id)).recovery).toBeNull();
+});
+
+test("a hook restores its deleted order with a hold in nobody's name", async ({
+  company,
+  openPhone,
+}) => {
+  const { manager, agent } = company;
+  const { id } = await createTruckAssignment(company);
+  const { page, goOffline, goOnline } = await openPhone(
+    agent,
+    `/assignments/${id}`,
+  );
+  await goOffline();
+  await manager.pushOperations([buildAssignmentDeletion(id)]);
+  await hookUnconfirmed(page);
+
+  await goOnline();
+
+  const office = await openPhone(manager, `/assignments/${id}`);
+  await waitForText(office.page, "Put on hold automatically");
+  await captureScreen(office.page, "custody-restored", { height: 1800 });
+});
+
+test("a vehicle recovered offline is released offline", async ({
+  company,
+  openPhone,
+}) => {
+  const { manager, agent } = company;
+  const { id } = await createTruckAssignment(company);
+  await agent.pushOperations(buildRecoveryWithEvidence(id).evidence);
+  const { page, goOffline, goOnline } = await openPhone(
+    agent,
+    `/assignments/${id}`,
+  );
+  await goOffline();
+  await manager.updateAssignment(id, { status: "OnHold" });
+  await markRecovered(page);
+
+  await releaseVehicle(page);
+  await waitForText(page, "Vehicle released at");
+  await goOnline();
+  await pressButton(page, "I understand");
+
+  await waitUntilSynced(page);
+  expect(await manager.getAssignment(id)).toMatchObject({
+    recovery: null,
+    tow_events: [{ is_implied: true }, { event_type: "released" }],
+  });
 });
 
 test("a hold just after a recovery alerts its author and is flagged", async ({
