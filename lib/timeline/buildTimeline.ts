@@ -54,6 +54,7 @@ export function createTimelineEntry(
   { users, unsentIds = [] }: TimelineContext,
 ): TimelineEntry {
   const receivedAtMs = Date.parse(serverTime);
+  const deviceTimeSource = clockOffsetMs === null ? "device" : "corrected";
   return {
     id,
     kind,
@@ -64,7 +65,7 @@ export function createTimelineEntry(
     occurredAtMs: deviceTime
       ? Math.min(Date.parse(deviceTime) + (clockOffsetMs ?? 0), receivedAtMs)
       : receivedAtMs,
-    hasClockOffset: clockOffsetMs !== null,
+    timeSource: deviceTime ? deviceTimeSource : "server",
     receivedAtMs,
     position,
     isUnsent: unsentIds.includes(id),
@@ -84,15 +85,19 @@ function compareEntries(first: TimelineEntry, second: TimelineEntry): number {
 
 /**
  * Moves a delayed entry whose clock offset is known back to when it happened. Its author's
- * earlier entries move with it, since a phone sends in order. Both lists are newest first.
+ * earlier evidence moves with it, since a phone sends in order. Both lists are newest first.
  */
 function sortByOccurrence(entries: TimelineEntry[]): TimelineEntry[] {
   const timesByAuthorId = new Map<string | null, number>();
   return entries
     .map((entry) => {
       if (entry.isUnsent) return { entry, timeMs: Number.MAX_SAFE_INTEGER };
+      if (entry.timeSource === "server")
+        return { entry, timeMs: entry.receivedAtMs };
       const timeMs = Math.min(
-        entry.hasClockOffset ? entry.occurredAtMs : entry.receivedAtMs,
+        entry.timeSource === "corrected"
+          ? entry.occurredAtMs
+          : entry.receivedAtMs,
         timesByAuthorId.get(entry.authorId) ?? Infinity,
       );
       timesByAuthorId.set(entry.authorId, timeMs);

@@ -31,8 +31,8 @@ export interface TimelineEntry {
   authorName: string | null;
   /** By the author's clock, unless that time is impossible. */
   occurredAtMs: number;
-  /** Whether `occurredAtMs` has been converted to the server's clock. */
-  hasClockOffset: boolean;
+  /** The source of `occurredAtMs`. "corrected" is device time plus its clock offset. */
+  timeSource: "server" | "device" | "corrected";
   /** By the server's clock, once sent. */
   receivedAtMs: number;
   /** The stored order of a tow event, recovery or police notification. */

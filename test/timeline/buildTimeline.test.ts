@@ -195,6 +195,27 @@ test("names no author for the hold of a restored assignment", () => {
   });
 });
 
+test("lists a restoration after the offline hook that caused it", () => {
+  const [title] = listTitles({
+    timeline_notes: [
+      createNoteFixture({
+        kind: "restored_assignment",
+        at: createTimestamp(5, 3),
+      }),
+    ],
+    tow_events: [
+      createTowEventFixture({
+        created_by: agent.id,
+        at: createTimestamp(5, 2),
+        clock_offset_ms: 0,
+        received_at: createTimestamp(5, 4),
+      }),
+    ],
+  });
+
+  expect(title).toMatch(/^Deleted, then restored/);
+});
+
 test("orders tow records of the same millisecond by position", () => {
   const time = createTimestamp(5, 2);
   const times = { at: time, received_at: time };
