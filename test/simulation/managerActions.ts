@@ -1,3 +1,5 @@
+import sortBy from "lodash/sortBy";
+
 import type { Assignment, AssignmentStatus, Schemas } from "@/lib/api/types";
 import {
   buildFlagResolution,
@@ -43,7 +45,8 @@ function pickOtherAgentId(
   const agents = [...users.values()].filter(
     ({ id, role }) => role === "agent" && id !== agentId,
   );
-  return user.random.pickItem(agents)!.id;
+  // The order of `users` depends on their random ids.
+  return user.random.pickItem(sortBy(agents, "display_name"))!.id;
 }
 
 export const createAssignment: UserAction = async (user, state) => {

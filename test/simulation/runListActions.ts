@@ -1,4 +1,6 @@
-import type { Assignment } from "@/lib/api/types";
+import sortBy from "lodash/sortBy";
+
+import type { Assignment, RunList } from "@/lib/api/types";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import {
   buildRunListUpdate,
@@ -19,6 +21,14 @@ function listRecoverableIds(assignments: ReadonlyMap<string, Assignment>) {
   return [...assignments.values()].filter(isRecoverable).map(({ id }) => id);
 }
 
+/** Sorted, because the order in which the server changes lists depends on their ids. */
+function pickRunList(
+  user: SimulatedUser,
+  runLists: ReadonlyMap<string, RunList>,
+) {
+  return user.random.pickItem(sortBy([...runLists.values()], "name"));
+}
+
 export const createRunList: UserAction = async (user, { assignments }) => {
   const assignmentIds = sampleIds(user, listRecoverableIds(assignments), 0.7);
   await user.saveChanges(
@@ -27,7 +37,7 @@ export const createRunList: UserAction = async (user, { assignments }) => {
 };
 
 export const updateRunList: UserAction = async (user, state) => {
-  const runList = user.random.pickItem([...state.runLists.values()]);
+  const runList = pickRunList(user, state.runLists);
   if (!runList) return;
   const listedIds = listAssignmentIds(runList);
   const unlistedIds = listRecoverableIds(state.assignments).filter(
@@ -44,7 +54,7 @@ export const updateRunList: UserAction = async (user, state) => {
 };
 
 export const deleteRunList: UserAction = async (user, { runLists }) => {
-  const record_id = user.random.pickItem([...runLists.keys()]);
+  const record_id = pickRunList(user, runLists)?.id;
   if (record_id)
     await user.saveChanges({ table: "run_lists", op: "delete", record_id });
 };
