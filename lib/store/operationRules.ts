@@ -79,14 +79,23 @@ export function isPossiblyApplied({
     : last_error?.code === "internal_error";
 }
 
+/** Whether the operation, arriving late, could undo a later one. */
+function isOrderSensitive(operation: OperationInput): boolean {
+  return (
+    operation.op !== "create" ||
+    operation.table === "assignments" ||
+    operation.table === "assignment_restrictions" ||
+    isReplaceableWrite(operation)
+  );
+}
+
 /**
- * A request with an assignment's change may still be on its way. The change must stay
- * queued, so that the request of a later hold repeats it first.
+ * A request with an order-sensitive operation may still be on its way. The operation must
+ * stay queued, so that it is repeated before any later one, such as a hold.
  */
 export function canDiscardOperation(queued: QueuedOperation): boolean {
-  const { table } = queued.operation;
   return (
-    (table !== "assignments" && table !== "assignment_restrictions") ||
+    !isOrderSensitive(queued.operation) ||
     queued.state === "rejected" ||
     !isPossiblyApplied(queued)
   );

@@ -1,6 +1,7 @@
 import {
   buildAssignmentUpdate,
   buildAttemptCreation,
+  buildReportCreation,
 } from "@/test/support/operationInputs";
 import {
   captureWarnings,
@@ -79,6 +80,23 @@ test("a release that the server has accepted is not reported as discarded", asyn
 
   expect(result).toBe("not_discarded");
 });
+
+test.each(["create", "update"] as const)(
+  "a draft report's %s stays queued after a lost response, since it could arrive late",
+  async (op) => {
+    const { phone, assignment } = await createSyncedPhone();
+    const draft = buildReportCreation(assignment.id, { state: "draft" });
+    phone.network.loseNextResponse("/sync/ops");
+    await phone.session.enqueueOperations([{ ...draft, op }]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    const result = await phone.session.discardOperation(
+      phone.state.queuedOperations[0]!.operation.id,
+    );
+
+    expect(result).toBe("not_discarded");
+  },
+);
 
 test("an attempt whose response was lost is discarded as possibly applied", async () => {
   const { phone, assignment } = await createSyncedPhone();
