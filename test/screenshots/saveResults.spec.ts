@@ -133,6 +133,8 @@ test("the agent and the manager are shown how to get a rejected recovery recorde
   await manager.updateAssignment(id, { agent_id: otherAgent.id });
   await goOnline();
   await pressButton(page, "I understand");
+  await waitForText(page, "Recovery not accepted");
+  await captureScreen(page, "sync-queue-alert", { allSizes: true });
   await pressButton(page, "Review");
   await waitForText(page, /^This assignment isn’t yours now/);
   await waitForText(managerPage, /^To accept it, assign this back to/);
@@ -150,7 +152,8 @@ test("the agent and the manager are shown how to get a rejected recovery recorde
   await captureScreen(page, "recovery-next-step-agent");
   await pressButton(page, "Retry rejected items");
 
-  await waitUntilSynced(page);
+  // The notes edit predates the reassignments, so it conflicts.
+  await waitForText(page, "1 to review");
   expect((await manager.getAssignment(id)).status).toBe("Recovered");
 });
 

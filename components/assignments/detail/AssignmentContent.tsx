@@ -52,9 +52,9 @@ export const AssignmentContent = memo(function AssignmentContent({
       {isFormerAgent ? (
         <FormerAgentNotice assignment={assignment} />
       ) : (
-        <DoNotRecoverBanner assignment={assignment} />
+        {isManager && <RejectedRecoveryBanner assignment={assignment} />}
+      <DoNotRecoverBanner assignment={assignment} />
       )}
-      {isManager && <RejectedRecoveryBanner assignment={assignment} />}
       <SummaryCard assignment={assignment} />
       <RejectedItemsBanner assignment={assignment} />
       {isStored && <TowBanner assignment={assignment} />}
