@@ -9,6 +9,10 @@ import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { HoldAlert } from "@/lib/api/types";
+import {
+  getRestrictionTitle,
+  listDistinctRestrictions,
+} from "@/lib/assignments/restrictions";
 import { quoteText } from "@/lib/format/text";
 import { hasVehicle } from "@/lib/rules/custody";
 import { HOLD_REASON_LABELS } from "@/lib/towing/holdAlerts";
@@ -32,9 +36,25 @@ export function HoldAlertCard({ alert }: { alert: HoldAlert }): ReactNode {
         ]}
       />
       {alert.note ? <Text>{quoteText(alert.note)}</Text> : null}
+      <RestrictionNotices alert={alert} />
       <CustodyBanner alert={alert} />
     </Card>
   );
+}
+
+function RestrictionNotices({ alert }: { alert: HoldAlert }): ReactNode {
+  const assignment = useOfflineState((state) =>
+    state.assignments.get(alert.assignment_id),
+  );
+  if (!assignment) return null;
+  return listDistinctRestrictions(assignment).map((restriction) => (
+    <Banner
+      key={restriction.id}
+      tone="danger"
+      icon="lock-closed"
+      title={getRestrictionTitle(restriction)}
+    />
+  ));
 }
 
 function CustodyBanner({ alert }: { alert: HoldAlert }): ReactNode {

@@ -32,6 +32,12 @@ export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
     { label: "Dispatch", icon: "grid", pathname: "/", route: null },
     ASSIGNMENTS_DESTINATION,
     {
+      label: "Clients",
+      icon: "briefcase",
+      pathname: "/clients",
+      route: { name: "(manager)", params: { screen: "clients/index" } },
+    },
+    {
       label: "Team",
       icon: "people",
       pathname: "/team",

@@ -30,6 +30,7 @@ export function PoliceNotificationScreen({
   const goBack = useGoBack();
   const { drafts } = useSession();
   const company = useOfflineState((state) => state.company);
+  const clients = useOfflineState((state) => state.clients);
   const repossession = getRepossession(assignment);
   // Evaluated once, so that a pulled notification does not unmount a form with unsaved input.
   const [isFormOpen, setIsFormOpen] = useState(
@@ -55,7 +56,9 @@ export function PoliceNotificationScreen({
   }
 
   const readOutCard = (
-    <ReadOutCard items={listReadOutItems(assignment, repossession, company)} />
+    <ReadOutCard
+      items={listReadOutItems(assignment, repossession, company, clients)}
+    />
   );
   if (isFormOpen) {
     return (

@@ -23,6 +23,8 @@ export const ENTRY_APPEARANCE: Record<
   released: { icon: "unlink", tone: "neutral" },
   vin_match: { icon: "barcode-outline", tone: "success" },
   vin_mismatch: { icon: "barcode-outline", tone: "danger" },
+  restriction: { icon: "lock-closed", tone: "danger" },
+  restriction_clearance: { icon: "lock-open", tone: "neutral" },
   photo_withdrawal: { icon: "eye-off", tone: "neutral" },
   report_submission: { icon: "clipboard", tone: "neutral" },
   police_notification: { icon: "call", tone: "neutral" },

@@ -14,6 +14,7 @@ import {
 import {
   addMissingFields,
   buildFormOperations,
+  buildVinHolds,
   createFormValues,
   findRejectedOperation,
   hasUserInput,
@@ -62,6 +63,7 @@ export function useAssignmentForm(
 
   async function saveValues(values: AssignmentFormOutput): Promise<void> {
     const inputs = buildFormOperations(values);
+    const holds = buildVinHolds(values, getState().assignments);
     const dependents = listDependentUpdates(
       getState().queuedOperations,
       rejectedOperation,
@@ -71,6 +73,7 @@ export function useAssignmentForm(
       await session.enqueueOperations([...inputs, ...dependents], () =>
         assignment ? "Changes saved" : "Assignment created",
       );
+    if (holds.length > 0) await session.enqueueOperations(holds);
     if (!rejectedOperation) return;
     for (const { id } of [rejectedOperation, ...dependents])
       await session.discardOperation(id);

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useSubmitOperations } from "@/hooks/useSave";
-import type { Assignment, Schemas } from "@/lib/api/types";
+import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import {
   describeBulkResult,
   partitionAssignments,
@@ -23,6 +23,12 @@ interface BulkUpdate {
   saveUpdates(
     getChanges: (assignment: Assignment) => Schemas["AssignmentChanges"],
     resultPhrase: string,
+    additionalHolds?: Assignment[],
+  ): Promise<void>;
+  saveOperations(
+    buildOperation: (assignment: Assignment) => OperationInput,
+    resultPhrase: string,
+    additionalHolds?: Assignment[],
   ): Promise<void>;
 }
 
@@ -37,25 +43,44 @@ export function useBulkUpdate(
   );
   const partition = partitionAssignments(assignments, getSkipReason);
 
+  async function saveOperations(
+    buildOperation: (assignment: Assignment) => OperationInput,
+    resultPhrase: string,
+    additionalHolds: Assignment[] = [],
+  ): Promise<void> {
+    const { eligibleAssignments } = partition;
+    const operations = eligibleAssignments.map((assignment) =>
+      buildOperation({
+        ...assignment,
+        version: initialVersions.get(assignment.id) ?? assignment.version,
+      }),
+    );
+    const isQueued = await submitOperations(operations, (acceptedCount) =>
+      describeBulkResult(eligibleAssignments, acceptedCount, resultPhrase),
+    );
+    if (!isQueued) return;
+    if (additionalHolds.length > 0) {
+      await submitOperations(
+        additionalHolds.map((assignment) =>
+          buildAssignmentUpdate(assignment, { status: "OnHold" }),
+        ),
+        (acceptedCount) =>
+          describeBulkResult(additionalHolds, acceptedCount, "put on hold too"),
+      );
+    }
+    onClose();
+    onSaved?.();
+  }
+
   return {
     partition,
-    async saveUpdates(getChanges, resultPhrase) {
-      const { eligibleAssignments } = partition;
-      const operations = eligibleAssignments.map((assignment) =>
-        buildAssignmentUpdate(
-          {
-            id: assignment.id,
-            version: initialVersions.get(assignment.id) ?? assignment.version,
-          },
-          getChanges(assignment),
-        ),
-      );
-      const isQueued = await submitOperations(operations, (acceptedCount) =>
-        describeBulkResult(eligibleAssignments, acceptedCount, resultPhrase),
-      );
-      if (!isQueued) return;
-      onClose();
-      onSaved?.();
-    },
+    saveOperations,
+    saveUpdates: (getChanges, resultPhrase, additionalHolds) =>
+      saveOperations(
+        (assignment) =>
+          buildAssignmentUpdate(assignment, getChanges(assignment)),
+        resultPhrase,
+        additionalHolds,
+      ),
   };
 }

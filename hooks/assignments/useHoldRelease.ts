@@ -1,8 +1,10 @@
 import type { ConfirmationPrompt } from "@/context/OverlayContext";
+import { useSession } from "@/context/SessionContext";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useSubmitOperations } from "@/hooks/useSave";
 import type { Assignment } from "@/lib/api/types";
 import { describeBulkResult } from "@/lib/assignments/bulkUpdates";
+import { isReleaseBlocked } from "@/lib/assignments/restrictions";
 import { buildAssignmentUpdate } from "@/lib/assignments/updates";
 import { formatCount } from "@/lib/format/text";
 
@@ -30,12 +32,20 @@ function getReleasePrompt(assignments: Assignment[]): ConfirmationPrompt {
 export function useHoldRelease(): (
   assignments: Assignment[],
 ) => Promise<boolean> {
+  const { store } = useSession();
   const requestConfirmation = useConfirmation();
   const submitOperations = useSubmitOperations();
 
-  return async function releaseHolds(assignments) {
-    if (!(await requestConfirmation(getReleasePrompt(assignments))))
-      return false;
+  return async function releaseHolds(selection) {
+    const assignments = selection.filter(
+      (assignment) =>
+        !isReleaseBlocked(store.getState().assignments, assignment),
+    );
+    const blockedCount = selection.length - assignments.length;
+    const prompt = getReleasePrompt(assignments);
+    if (blockedCount > 0)
+      prompt.message += ` ${formatCount(blockedCount, "restricted order stays", "restricted orders stay")} on hold.`;
+    if (!(await requestConfirmation(prompt))) return false;
     return submitOperations(
       assignments.map((assignment) =>
         buildAssignmentUpdate(assignment, { status: "Open" }),

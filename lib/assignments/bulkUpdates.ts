@@ -2,10 +2,16 @@
 import { z } from "zod";
 
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
-import type { Assignment, CloseReason, Schemas } from "@/lib/api/types";
+import type {
+  Assignment,
+  CloseReason,
+  RestrictionKind,
+  Schemas,
+} from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import { createTextSchema } from "@/lib/forms/fieldSchemas";
+import { isVinRestrictionKind } from "@/lib/rules/restrictions";
 import { isCloseReasonRequired } from "@/lib/rules/statusRules";
 
 export interface BulkPartition {
@@ -17,6 +23,25 @@ export interface BulkPartition {
 export const holdSchema = z.object({
   status_note: createTextSchema(MAX_NOTE_LENGTH),
 });
+
+const restrictableHoldSchema = holdSchema.extend({
+  restriction_kind: z.custom<RestrictionKind | null>(),
+});
+
+export function createHoldSchema(
+  isKindRequired: boolean,
+): typeof restrictableHoldSchema {
+  return restrictableHoldSchema.refine(
+    ({ restriction_kind }) => !isKindRequired || restriction_kind !== null,
+    { path: ["restriction_kind"], error: "Choose a restriction" },
+  );
+}
+
+export function describeRestrictionEffect(kind: RestrictionKind): string {
+  return isVinRestrictionKind(kind)
+    ? "Holds every order with the same VIN, later ones too, until a manager clears it."
+    : "The hold can’t be released until a manager clears this.";
+}
 
 const closeSchema = holdSchema.extend({
   close_reason: z.custom<CloseReason | null>(),
@@ -34,12 +59,13 @@ export function createCloseSchema(
   );
 }
 
-/** An assignment with a recovery gets no close reason, even in a bulk close. */
+/** In a bulk close, a recovered assignment gets only the reason that restricts its VIN. */
 export function getCloseChanges(
   assignment: Assignment,
   { close_reason, status_note }: z.output<typeof closeSchema>,
 ): Schemas["AssignmentChanges"] {
-  return close_reason && isCloseReasonRequired(assignment)
+  return close_reason &&
+    (close_reason === "bankruptcy" || isCloseReasonRequired(assignment))
     ? { status: "Closed", status_note, close_reason }
     : { status: "Closed", status_note };
 }

@@ -1,4 +1,5 @@
 /** Finds clients among the synced records, which include their former names. */
+import countBy from "lodash/countBy";
 import memoize from "lodash/memoize";
 
 import type { Assignment, Client } from "@/lib/api/types";
@@ -48,5 +49,36 @@ export function findAssignmentClient(
 ): Client | undefined {
   return (
     findClient(clients, client_id) ?? findClientByName(clients, client_name)
+  );
+}
+
+export function listFormerNames(clients: Clients, { id }: Client): string[] {
+  return [...clients.values()]
+    .filter(({ merged_into_id }) => merged_into_id === id)
+    .map(({ name }) => name);
+}
+
+/** The number of unclosed assignments, by client id. */
+export function countClientAssignments(
+  clients: Clients,
+  assignments: Iterable<Assignment>,
+): Record<string, number> {
+  return countBy(
+    [...assignments].filter(({ status }) => status !== "Closed"),
+    (assignment) => findAssignmentClient(clients, assignment)?.id,
+  );
+}
+
+/** The lienholder, or else the client. A lienholder has details only if it is also a client. */
+export function getLegalOwner(
+  clients: Clients,
+  assignment: Assignment,
+): Pick<Client, "name" | "address" | "phone"> {
+  const { lienholder_name, client_name } = assignment;
+  const owner = lienholder_name
+    ? findClientByName(clients, lienholder_name)
+    : findAssignmentClient(clients, assignment);
+  return (
+    owner ?? { name: lienholder_name || client_name, address: "", phone: null }
   );
 }

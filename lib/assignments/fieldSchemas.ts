@@ -25,7 +25,7 @@ const COORDINATES_PATTERN = /^\(?(-?\d+(?:\.\d+)?)[,\s]+(-?\d+(?:\.\d+)?)\)?$/;
 /** "33,39" is one number written with a decimal comma. */
 const DECIMAL_COMMA_PATTERN = /^-?\d+,\d+$/;
 
-function convertEmptyToNull(text: string): string | null {
+export function convertEmptyToNull(text: string): string | null {
   return text || null;
 }
 

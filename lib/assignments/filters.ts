@@ -34,6 +34,7 @@ export const listParamsSchema = z.object({
     .nullable()
     .catch(null),
   agentId: z.guid().nullable().catch(null),
+  clientName: z.string().nullable().catch(null),
   actionRequired: z.enum(ACTION_REQUIRED_KINDS).nullable().catch(null),
   search: z.string().catch(""),
   focusSearch: z.stringbool().catch(false),

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { VIN_PATTERN } from "@/constants/limits";
 import { isActiveAgent } from "@/lib/accounts/users";
 import type { Schemas } from "@/lib/api/types";
+import { findClientByName, getClientKey } from "@/lib/assignments/clients";
 import { assignmentFieldSchemas } from "@/lib/assignments/fieldSchemas";
 import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
@@ -80,6 +81,30 @@ export function getVinWarning(text: string): string | undefined {
   const vin = normalizeVin(text);
   return VIN_PATTERN.test(vin) && !hasValidCheckDigit(vin)
     ? "The check digit doesn’t add up. Look for a typo, or save it as it is."
+    : undefined;
+}
+
+export function getClientWarning(
+  clients: OfflineState["clients"],
+  name: string,
+): string | undefined {
+  const client = findClientByName(clients, name);
+  if (!client) return undefined;
+  if (!client.active) return `${client.name} is marked inactive.`;
+  return getClientKey(client.name) === getClientKey(name)
+    ? undefined
+    : `This client is now called ${client.name}.`;
+}
+
+export function getReferenceWarning({
+  case_number,
+  client_reference,
+  baseline,
+}: AssignmentFormInput): string | undefined {
+  const previousCaseNumber = baseline?.fields.case_number;
+  return client_reference === previousCaseNumber &&
+    case_number.trim() !== previousCaseNumber
+    ? "This is still the old case number. If that was a typo, correct it here too."
     : undefined;
 }
 

@@ -7,8 +7,9 @@ import type {
   AssignmentFormInput,
   AssignmentFormOutput,
 } from "@/lib/assignments/formSchema";
+import { isVinRestricted } from "@/lib/assignments/restrictions";
 import { buildAssignmentUpdate } from "@/lib/assignments/updates";
-import type { QueuedOperation } from "@/lib/store/types";
+import type { OfflineState, QueuedOperation } from "@/lib/store/types";
 
 const EMPTY_FIELDS: AssignmentFields = {
   case_number: "",
@@ -171,6 +172,17 @@ export function buildFormOperations(
   return Object.keys(changes).length > 0
     ? [buildAssignmentUpdate({ id, version: baseline.version }, changes)]
     : [];
+}
+
+/** The hold that the server gives a restricted VIN, so that the phone never shows Open. */
+export function buildVinHolds(
+  { id, vin, baseline }: AssignmentFormOutput,
+  assignments: OfflineState["assignments"],
+): OperationInput[] {
+  if (vin === baseline?.fields.vin || !isVinRestricted(assignments, vin))
+    return [];
+  const version = baseline?.version ?? 1;
+  return [buildAssignmentUpdate({ id, version }, { status: "OnHold" })];
 }
 
 /** The rejected update of `assignmentId`, or the rejected create when it is undefined. */

@@ -1,7 +1,11 @@
 /** Agent and client options. */
 import { compareUserNames, isActiveAgent } from "@/lib/accounts/users";
-import type { Assignment, User } from "@/lib/api/types";
-import { getClientKey } from "@/lib/assignments/clients";
+import type { Assignment, Client, User } from "@/lib/api/types";
+import {
+  findClientByName,
+  getClientKey,
+  listCurrentClients,
+} from "@/lib/assignments/clients";
 import { formatCount } from "@/lib/format/text";
 import type { Option } from "@/lib/forms/options";
 import { isRecoverable } from "@/lib/rules/statusRules";
@@ -63,13 +67,23 @@ export function listClients(
   );
 }
 
-/** The most frequent client names that contain `text`. Empty when `text` equals one. */
-export function suggestClientNames(
-  clients: ClientSummary[],
-  text: string,
+/** The active clients, the most used first, and the names that only unsynced assignments have. */
+export function listSuggestedClientNames(
+  clients: ReadonlyMap<string, Client>,
+  assignments: Iterable<Assignment>,
 ): string[] {
+  const usedClients = listClients(assignments).map(
+    ({ name }) => findClientByName(clients, name) ?? { name, active: true },
+  );
+  const names = [...usedClients, ...listCurrentClients(clients)]
+    .filter(({ active }) => active)
+    .map(({ name }) => name);
+  return [...new Set(names)];
+}
+
+/** The first of `names` that contain `text`. Empty when `text` equals one. */
+export function suggestClientNames(names: string[], text: string): string[] {
   const typedName = text.trim();
-  const names = clients.map(({ name }) => name);
   if (names.includes(typedName)) return [];
   const typedKey = getClientKey(typedName);
   return names

@@ -26,7 +26,9 @@ function foldHomoglyphs(normalizedText: string): string {
 const getSearchEntry = memoizeByRecord((assignment: Assignment) => {
   const { case_number, vin, plate, serial_number, debtor_name } = assignment;
   const identifiers = normalizeSearchText(
-    [case_number, vin, plate, serial_number].join(TERM_SEPARATOR),
+    [case_number, vin, plate, serial_number, assignment.client_reference].join(
+      TERM_SEPARATOR,
+    ),
   );
   return {
     identifiers,

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { isSameDay } from "date-fns/isSameDay";
 
 import { getUserName } from "@/lib/accounts/users";
-import type { Assignment } from "@/lib/api/types";
+import type { Assignment, SyncOperation } from "@/lib/api/types";
 import {
   formatDateTime,
   formatTime,
@@ -18,6 +18,10 @@ import {
   describeStatusEvents,
 } from "@/lib/timeline/describeLifecycle";
 import { describeNote } from "@/lib/timeline/describeNote";
+import {
+  describeRestrictions,
+  getClearanceEntryId,
+} from "@/lib/timeline/describeRestrictions";
 import type {
   RecordDescription,
   TimelineContext,
@@ -25,6 +29,13 @@ import type {
 } from "@/lib/timeline/types";
 
 /** A pending status event has its operation's id; any other pending record has its own. */
+function getEntryId({ table, op, id, record_id }: SyncOperation): string {
+  if (op !== "update") return record_id;
+  if (table === "assignment_restrictions")
+    return getClearanceEntryId(record_id);
+  return table === "assignments" ? id : record_id;
+}
+
 export function getUnsentIds(
   queuedOperations: readonly QueuedOperation[],
   assignmentId: string,
@@ -34,9 +45,7 @@ export function getUnsentIds(
       ({ state, operation }) =>
         state === "pending" && getAggregateId(operation) === assignmentId,
     )
-    .map(({ operation: { table, op, id, record_id } }) =>
-      table === "assignments" && op === "update" ? id : record_id,
-    );
+    .map(({ operation }) => getEntryId(operation));
 }
 
 export function createTimelineEntry(
@@ -114,6 +123,7 @@ export function buildTimeline(
 ): TimelineEntry[] {
   const entries = [
     ...describeEvidence(assignment),
+    ...describeRestrictions(assignment),
     ...describeStatusEvents(assignment),
     ...assignment.timeline_notes.map((note) => describeNote(note, context)),
   ].map((description) => createTimelineEntry(description, context));

@@ -17,6 +17,8 @@ export type TimelineEntryKind =
   | "released"
   | "vin_match"
   | "vin_mismatch"
+  | "restriction"
+  | "restriction_clearance"
   | "photo_withdrawal"
   | "report_submission"
   | "police_notification";

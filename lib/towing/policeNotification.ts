@@ -3,7 +3,13 @@ import { startOfMinute } from "date-fns/startOfMinute";
 import { z } from "zod";
 
 import { MAX_NAME_LENGTH } from "@/constants/limits";
-import type { Assignment, Company, OperationInput } from "@/lib/api/types";
+import type {
+  Assignment,
+  Client,
+  Company,
+  OperationInput,
+} from "@/lib/api/types";
+import { getLegalOwner } from "@/lib/assignments/clients";
 import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
 import {
   getRepossessionTime,
@@ -174,8 +180,10 @@ export function listReadOutItems(
   assignment: Assignment,
   repossession: Repossession,
   company: Company,
+  clients: ReadonlyMap<string, Client>,
 ): ReadOutItem[] {
-  const { recovery, colour, plate } = assignment;
+  const { recovery, colour, plate, lienholder_name, client_name } = assignment;
+  const owner = getLegalOwner(clients, assignment);
   return [
     {
       label: "Location",
@@ -195,7 +203,15 @@ export function listReadOutItems(
     },
     getIdentifierItem(assignment),
     { label: "Debtor", value: assignment.debtor_name },
-    { label: "Client", value: assignment.client_name },
+    {
+      label: "Legal owner",
+      value: owner.name,
+      detail: joinDetails(
+        owner.address,
+        owner.phone && formatPhoneNumber(owner.phone),
+        lienholder_name && `Ordered by ${client_name}`,
+      ),
+    },
     {
       label: "Company name and phone",
       value: company.office_phone

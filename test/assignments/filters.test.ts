@@ -47,6 +47,7 @@ test("invalid link parameters restrict nothing", () => {
   expect(params).toEqual({
     status: null,
     agentId: null,
+    clientName: null,
     actionRequired: null,
     search: "",
     focusSearch: false,

@@ -117,6 +117,7 @@ export function createAssignmentFixture(
       createAssignmentPayloadFixture(),
       context,
     ),
+    ...(overrides.case_number && { client_reference: overrides.case_number }),
     ...overrides,
   };
 }

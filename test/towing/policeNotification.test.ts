@@ -17,7 +17,12 @@ const towEvent = createTowEventFixture({
 });
 
 test("the read-out follows the dispatcher's order, in the company's time zone", () => {
-  const items = listReadOutItems(createAssignmentFixture(), towEvent, company);
+  const items = listReadOutItems(
+    createAssignmentFixture(),
+    towEvent,
+    company,
+    new Map(),
+  );
 
   expect(items.map(({ value }) => value)).toEqual([
     "33.41520, -111.83150",
@@ -35,16 +40,21 @@ test("the recovery's location replaces the tow event's", () => {
     recovery: createRecoveryFixture({ location_text: "Main St and 5th" }),
   });
 
-  expect(listReadOutItems(assignment, towEvent, company)[0]?.value).toBe(
-    "Main St and 5th",
-  );
+  expect(
+    listReadOutItems(assignment, towEvent, company, new Map())[0]?.value,
+  ).toBe("Main St and 5th");
 });
 
 test("a tow event without a position reads out the address, marked as the assignment's", () => {
   const assignment = createAssignmentFixture();
 
   expect(
-    listReadOutItems(assignment, createTowEventFixture(), company)[0],
+    listReadOutItems(
+      assignment,
+      createTowEventFixture(),
+      company,
+      new Map(),
+    )[0],
   ).toMatchObject({
     value: assignment.address,
     detail: expect.stringContaining("The address on the order"),
@@ -63,9 +73,9 @@ test.each([
       lng: towEvent.lng,
     });
 
-    expect(listReadOutItems(assignment, towEvent, company)[0]?.value).toBe(
-      expectedValue,
-    );
+    expect(
+      listReadOutItems(assignment, towEvent, company, new Map())[0]?.value,
+    ).toBe(expectedValue);
   },
 );
 
@@ -75,7 +85,9 @@ test("the serial number replaces a missing VIN", () => {
     serial_number: "SN-20931",
   });
 
-  expect(listReadOutItems(assignment, towEvent, company)[3]).toMatchObject({
+  expect(
+    listReadOutItems(assignment, towEvent, company, new Map())[3],
+  ).toMatchObject({
     label: "Serial number",
     value: "SN-20931",
   });

@@ -1,17 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 
 import { BulkUpdateSheet } from "@/components/assignments/actions/BulkUpdateSheet";
+import { SharedVinField } from "@/components/assignments/actions/SharedVinField";
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { TextField } from "@/components/form/TextField";
 import {
   useBulkUpdate,
   type BulkUpdateProps,
 } from "@/hooks/assignments/useBulkUpdate";
+import { useSharedVins } from "@/hooks/assignments/useSharedVins";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import {
   createCloseSchema,
+  describeRestrictionEffect,
   getCloseChanges,
 } from "@/lib/assignments/bulkUpdates";
 import { CLOSE_REASON_LABELS } from "@/lib/assignments/labels";
@@ -30,12 +33,19 @@ export function CloseSheet(props: BulkUpdateProps): ReactNode {
     resolver: zodResolver(createCloseSchema(isReasonRequired)),
     defaultValues: { close_reason: null, status_note: "" },
   });
+  const isBankruptcy =
+    useWatch({ control, name: "close_reason" }) === "bankruptcy";
+  const sharedVins = useSharedVins(eligibleAssignments, isBankruptcy);
   const dismissSheet = useSheetDismissal(
     Boolean(formState.dirtyFields.status_note),
     props.onClose,
   );
   const submitClose = handleSubmit((values) =>
-    saveUpdates((assignment) => getCloseChanges(assignment, values), "closed"),
+    saveUpdates(
+      (assignment) => getCloseChanges(assignment, values),
+      "closed",
+      sharedVins.selectedAssignments,
+    ),
   );
   const submitLabel =
     props.assignments.length === 1
@@ -56,11 +66,15 @@ export function CloseSheet(props: BulkUpdateProps): ReactNode {
       overrideLabel="Close anyway"
       onClose={dismissSheet}
     >
+      <SharedVinField sharedVins={sharedVins} />
       {isReasonRequired && (
         <ChoiceField
           control={control}
           name="close_reason"
           label="Reason"
+          hint={
+            isBankruptcy ? describeRestrictionEffect("bankruptcy") : undefined
+          }
           options={REASON_OPTIONS}
         />
       )}

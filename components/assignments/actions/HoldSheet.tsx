@@ -1,44 +1,99 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useState, type ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
 
 import { BulkUpdateSheet } from "@/components/assignments/actions/BulkUpdateSheet";
+import { SharedVinField } from "@/components/assignments/actions/SharedVinField";
+import { ChoiceField } from "@/components/form/ChoiceField";
 import { TextField } from "@/components/form/TextField";
+import { useAdapters } from "@/context/AdaptersContext";
 import {
   useBulkUpdate,
   type BulkUpdateProps,
 } from "@/hooks/assignments/useBulkUpdate";
+import { useSharedVins } from "@/hooks/assignments/useSharedVins";
 import { useSheetDismissal } from "@/hooks/useSheetDismissal";
-import { holdSchema } from "@/lib/assignments/bulkUpdates";
+import {
+  createHoldSchema,
+  describeRestrictionEffect,
+} from "@/lib/assignments/bulkUpdates";
+import { RESTRICTION_KIND_LABELS } from "@/lib/assignments/labels";
+import { buildRestrictionCreation } from "@/lib/assignments/restrictions";
+import { buildAssignmentUpdate } from "@/lib/assignments/updates";
+import { createOptions } from "@/lib/forms/options";
+import { isVinRestrictionKind } from "@/lib/rules/restrictions";
 
+const KIND_OPTIONS = createOptions(RESTRICTION_KIND_LABELS);
+const NO_RESTRICTION_OPTION = { value: null, label: "None" };
+
+/** For assignments that are all on hold already, it only adds a restriction. */
 export function HoldSheet(props: BulkUpdateProps): ReactNode {
-  const { partition, saveUpdates } = useBulkUpdate(props, ({ status }) =>
-    status === "OnHold" ? "already on hold" : null,
+  const { generateId } = useAdapters();
+  const [isKindRequired] = useState(() =>
+    props.assignments.every(({ status }) => status === "OnHold"),
   );
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(holdSchema),
-    defaultValues: { status_note: "" },
+    resolver: zodResolver(createHoldSchema(isKindRequired)),
+    defaultValues: { restriction_kind: null, status_note: "" },
   });
-  const dismissSheet = useSheetDismissal(formState.isDirty, props.onClose);
-  const submitHold = handleSubmit(({ status_note }) =>
-    saveUpdates(() => ({ status: "OnHold", status_note }), "put on hold"),
+  const kind = useWatch({ control, name: "restriction_kind" });
+  const { partition, saveOperations } = useBulkUpdate(props, ({ status }) =>
+    status === "OnHold" && !kind && !isKindRequired ? "already on hold" : null,
   );
+  const sharedVins = useSharedVins(
+    partition.eligibleAssignments,
+    kind !== null && isVinRestrictionKind(kind),
+  );
+  const dismissSheet = useSheetDismissal(
+    Boolean(formState.dirtyFields.status_note),
+    props.onClose,
+  );
+  const submitHold = handleSubmit(({ status_note }) =>
+    saveOperations(
+      (assignment) =>
+        kind
+          ? buildRestrictionCreation(generateId(), {
+              assignment_id: assignment.id,
+              kind,
+              note: status_note,
+            })
+          : buildAssignmentUpdate(assignment, {
+              status: "OnHold",
+              status_note,
+            }),
+      kind ? "restricted and on hold" : "put on hold",
+      sharedVins.selectedAssignments,
+    ),
+  );
+  const title = isKindRequired ? "Add restriction" : "Put on hold";
 
   return (
     <BulkUpdateSheet
-      title="Put on hold"
+      title={title}
       assignments={props.assignments}
       partition={partition}
       submitButton={{
-        label: "Put on hold",
-        icon: "hand-left",
+        label: title,
+        icon: kind || isKindRequired ? "lock-closed" : "hand-left",
         variant: "destructive",
         isLoading: formState.isSubmitting,
         onPress: submitHold,
       }}
-      overrideLabel="Hold anyway"
+      overrideLabel={isKindRequired ? title : "Hold anyway"}
       onClose={dismissSheet}
     >
+      <SharedVinField sharedVins={sharedVins} />
+      <ChoiceField
+        control={control}
+        name="restriction_kind"
+        label="Legal restriction"
+        hint={kind ? describeRestrictionEffect(kind) : undefined}
+        options={
+          isKindRequired
+            ? KIND_OPTIONS
+            : [...KIND_OPTIONS, NO_RESTRICTION_OPTION]
+        }
+      />
       <TextField
         control={control}
         name="status_note"

@@ -11,8 +11,10 @@ import {
 import { SummaryCard } from "@/components/assignments/detail/SummaryCard";
 import { ConfirmationBanner } from "@/components/confirmations/ConfirmationBanner";
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
+import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
+import { RestrictionBanners } from "@/components/restrictions/RestrictionBanners";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { RejectedRecoveryBanner } from "@/components/syncQueue/RejectedRecoveryBanner";
 import { FlaggedNotesCard } from "@/components/timeline/FlaggedNotesCard";
@@ -49,11 +51,15 @@ export const AssignmentContent = memo(function AssignmentContent({
   return (
     <ScrollContent refresh={refresh}>
       {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
+      {isManager && <RejectedRecoveryBanner assignment={assignment} />}
       {isFormerAgent ? (
         <FormerAgentNotice assignment={assignment} />
       ) : (
-        {isManager && <RejectedRecoveryBanner assignment={assignment} />}
-      <DoNotRecoverBanner assignment={assignment} />
+        <DoNotRecoverBanner assignment={assignment} />
+      )}
+      <RestrictionBanners assignment={assignment} />
+      {isManager && isStored && !hasFieldActions && (
+        <SharedVinBanner assignment={assignment} />
       )}
       <SummaryCard assignment={assignment} />
       <RejectedItemsBanner assignment={assignment} />

@@ -35,6 +35,16 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
       )}
       <DetailRow label="Debtor" value={assignment.debtor_name} />
       <DetailRow label="Client" value={assignment.client_name} />
+      {assignment.client_reference !== case_number && (
+        <DetailRow
+          label="Account number"
+          value={assignment.client_reference}
+          isIdentifier
+        />
+      )}
+      {assignment.lienholder_name ? (
+        <DetailRow label="Lienholder" value={assignment.lienholder_name} />
+      ) : null}
       {isManager && <DetailRow label="Agent" value={agentName} />}
       {serial_number ? (
         <DetailRow label="Serial number" value={serial_number} isIdentifier />

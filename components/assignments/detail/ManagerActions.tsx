@@ -17,6 +17,7 @@ export function ManagerActions({
   onOpenSheet,
 }: ManagerActionProps): ReactNode {
   const router = useRouter();
+  const isOnHold = assignment.status === "OnHold";
   const actions: TileAction[] = [
     {
       icon: "create-outline",
@@ -28,13 +29,12 @@ export function ManagerActions({
       label: assignment.agent_id ? "Reassign" : "Assign",
       onPress: () => onOpenSheet("reassign"),
     },
-  ];
-  if (assignment.status !== "OnHold")
-    actions.push({
-      icon: "hand-left",
-      label: "Put on hold",
+    {
+      icon: isOnHold ? "lock-closed" : "hand-left",
+      label: isOnHold ? "Restrict" : "Put on hold",
       onPress: () => onOpenSheet("hold"),
-    });
+    },
+  ];
   if (isRecoverable(assignment))
     actions.push({
       icon: "archive",

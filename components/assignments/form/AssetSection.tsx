@@ -9,9 +9,12 @@ import { VinScanButton } from "@/components/vin/VinScanButton";
 import { VIN_LENGTH } from "@/constants/limits";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useLayout } from "@/hooks/useLayout";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import { getVinWarning } from "@/lib/assignments/formSchema";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
+import { isVinRestricted } from "@/lib/assignments/restrictions";
 import { createOptions } from "@/lib/forms/options";
+import { normalizeVin } from "@/lib/rules/vin";
 
 const ASSET_TYPE_OPTIONS = createOptions(ASSET_TYPE_LABELS);
 
@@ -31,7 +34,13 @@ function FieldRow({ children }: PropsWithChildren): ReactNode {
 function VinField({
   form: { control, setValue },
 }: AssignmentFormProps): ReactNode {
-  const warning = useWatch({ control, name: "vin", compute: getVinWarning });
+  const vin = useWatch({ control, name: "vin", compute: normalizeVin });
+  const isRestricted = useOfflineState(({ assignments }) =>
+    isVinRestricted(assignments, vin),
+  );
+  const warning = isRestricted
+    ? "This VIN has a legal restriction, so an order with it stays on hold."
+    : getVinWarning(vin);
   return (
     <TextField
       control={control}
@@ -42,8 +51,11 @@ function VinField({
       warning={warning}
       trailing={
         <VinScanButton
-          onScan={(vin) =>
-            setValue("vin", vin, { shouldDirty: true, shouldValidate: true })
+          onScan={(scannedVin) =>
+            setValue("vin", scannedVin, {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
           }
         />
       }

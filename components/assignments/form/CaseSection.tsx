@@ -10,6 +10,10 @@ import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm"
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { describeFormerAgent, isActiveAgent } from "@/lib/accounts/users";
+import {
+  getClientWarning,
+  getReferenceWarning,
+} from "@/lib/assignments/formSchema";
 import { UNASSIGNED_OPTION } from "@/lib/assignments/options";
 
 function AgentField({ form: { control } }: AssignmentFormProps): ReactNode {
@@ -44,6 +48,47 @@ function AgentField({ form: { control } }: AssignmentFormProps): ReactNode {
   );
 }
 
+function ClientFields({ form }: AssignmentFormProps): ReactNode {
+  const { control } = form;
+  const clientName = useWatch({ control, name: "client_name" });
+  const clients = useOfflineState((state) => state.clients);
+  const referenceWarning = useWatch({ control, compute: getReferenceWarning });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="client_name"
+        label="Client name"
+        placeholder="Lender or forwarder"
+        warning={getClientWarning(clients, clientName)}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <ClientSuggestions form={form} />
+      <TextField
+        control={control}
+        name="client_reference"
+        label="Client’s account number"
+        placeholder="Same as the case number"
+        hint="The client’s files and holds find the order by this."
+        warning={referenceWarning}
+        isIdentifier
+        autoComplete="off"
+      />
+      <TextField
+        control={control}
+        name="lienholder_name"
+        label="Lienholder"
+        placeholder="Only if it isn’t the client"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+    </>
+  );
+}
+
 export function CaseSection({ form }: AssignmentFormProps): ReactNode {
   const { control } = form;
   return (
@@ -55,16 +100,7 @@ export function CaseSection({ form }: AssignmentFormProps): ReactNode {
         isIdentifier
         autoComplete="off"
       />
-      <TextField
-        control={control}
-        name="client_name"
-        label="Client name"
-        placeholder="Lender or forwarder"
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoComplete="off"
-      />
-      <ClientSuggestions form={form} />
+      <ClientFields form={form} />
       <AgentField form={form} />
     </FormSection>
   );

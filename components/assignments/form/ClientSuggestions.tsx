@@ -6,7 +6,10 @@ import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/theme";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { listClients, suggestClientNames } from "@/lib/assignments/options";
+import {
+  listSuggestedClientNames,
+  suggestClientNames,
+} from "@/lib/assignments/options";
 
 interface ClientNameChipsProps {
   text: string;
@@ -19,11 +22,12 @@ export function ClientNameChips({
   onSelect,
 }: ClientNameChipsProps): ReactNode {
   const assignments = useOfflineState((state) => state.assignments);
-  const clients = useMemo(
-    () => listClients(assignments.values()),
-    [assignments],
+  const clients = useOfflineState((state) => state.clients);
+  const allNames = useMemo(
+    () => listSuggestedClientNames(clients, assignments.values()),
+    [clients, assignments],
   );
-  const names = suggestClientNames(clients, text);
+  const names = suggestClientNames(allNames, text);
   if (names.length === 0) return null;
 
   return (

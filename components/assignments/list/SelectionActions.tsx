@@ -13,6 +13,8 @@ import { SIZES, SPACING } from "@/constants/theme";
 import type { Selection } from "@/hooks/assignmentList/useSelection";
 import { useHoldRelease } from "@/hooks/assignments/useHoldRelease";
 import { useLayout } from "@/hooks/useLayout";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { isReleaseBlocked } from "@/lib/assignments/restrictions";
 import { formatNumber } from "@/lib/format/text";
 
 const SHEETS = { assign: ReassignSheet, hold: HoldSheet, close: CloseSheet };
@@ -32,6 +34,14 @@ export function SelectionActions({
   const isEmpty = assignments.length === 0;
   const areAllOnHold =
     !isEmpty && assignments.every(({ status }) => status === "OnHold");
+  const areAllRestricted = useOfflineState(
+    (state) =>
+      areAllOnHold &&
+      assignments.every((assignment) =>
+        isReleaseBlocked(state.assignments, assignment),
+      ),
+  );
+  const holdLabel = areAllOnHold ? "Release" : "Hold";
 
   async function releaseSelectedHolds(): Promise<void> {
     if (await releaseHolds(assignments)) selection.endSelection();
@@ -74,10 +84,10 @@ export function SelectionActions({
           onPress={() => setSheetName("close")}
         />
         <Button
-          label={areAllOnHold ? "Release" : "Hold"}
+          label={areAllRestricted ? "Restricted" : holdLabel}
           variant="secondary"
           fill={hasLargeText}
-          disabled={isEmpty}
+          disabled={isEmpty || areAllRestricted}
           onPress={
             areAllOnHold ? releaseSelectedHolds : () => setSheetName("hold")
           }

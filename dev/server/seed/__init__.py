@@ -1,7 +1,8 @@
 """Fictional development data, written through the server's own services."""
 
-from dev.server.seed.accounts import create_accounts
+from dev.server.seed.accounts import MANAGER_USERNAME, create_accounts
 from dev.server.seed.assignments import create_assignments
+from dev.server.seed.clients import create_clients
 from dev.server.seed.clock import SeedClock
 from dev.server.seed.data_files import load_assignments
 from dev.server.seed.device import SeedDevice
@@ -13,6 +14,7 @@ def seed_database() -> None:
     """Fill an empty database. Needs an application context."""
     clock = SeedClock()
     devices = {user.username: SeedDevice(user, clock) for user in create_accounts()}
+    create_clients(devices[MANAGER_USERNAME].user)
     assignments = load_assignments()
     create_assignments(assignments, devices)
     # A run list accepts only assignments that are still Open or Located.

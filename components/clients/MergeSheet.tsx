@@ -1,0 +1,90 @@
+import type { ReactNode } from "react";
+
+import { SelectField } from "@/components/form/SelectField";
+import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { Banner } from "@/components/ui/Banner";
+import { Sheet } from "@/components/ui/Sheet";
+import { useSession } from "@/context/SessionContext";
+import { useClientAssignmentCounts } from "@/hooks/useClientAssignmentCounts";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import { useToast } from "@/hooks/useToast";
+import type { Client } from "@/lib/api/types";
+import { mergeClient, mergeSchema } from "@/lib/assignments/clientForm";
+import { listCurrentClients } from "@/lib/assignments/clients";
+import { formatCount, joinDetails, quoteText } from "@/lib/format/text";
+
+interface MergeSheetProps {
+  client: Client;
+  onClose(): void;
+}
+
+export function MergeSheet({ client, onClose }: MergeSheetProps): ReactNode {
+  const session = useSession();
+  const showToast = useToast();
+  const clients = useOfflineState((state) => state.clients);
+  const countsByClientId = useClientAssignmentCounts();
+  const { form, submission, leavePrompt } = useRequestForm({
+    schema: mergeSchema,
+    defaultValues: { target_id: "" },
+    sendRequest: (values) =>
+      mergeClient(session.api, client.id, values).finally(
+        () => void session.syncNow(),
+      ),
+    onSuccess: (target) => {
+      showToast({ message: `Merged into ${target.name}` });
+      onClose();
+    },
+  });
+  const dismissSheet = useSheetDismissal(
+    submission.isPending || submission.isOutcomeUnknown,
+    onClose,
+    leavePrompt,
+  );
+  const options = listCurrentClients(clients)
+    .filter(({ id }) => id !== client.id)
+    .map(({ id, name, active }) => ({
+      value: id,
+      label: name,
+      description: joinDetails(
+        !active && "Inactive",
+        formatCount(countsByClientId[id] ?? 0, "current order"),
+      ),
+    }));
+
+  return (
+    <Sheet
+      title="Merge into another client"
+      subtitle={client.name}
+      onClose={dismissSheet}
+      footer={
+        <SubmitFooter
+          label="Merge"
+          icon="git-merge"
+          variant="destructive"
+          errorTitle="Not merged"
+          unknownOutcomeText={{
+            title: "They may have been merged",
+            message: "Tap Merge again to be sure.",
+          }}
+          submission={submission}
+        />
+      }
+    >
+      <SelectField
+        control={form.control}
+        name="target_id"
+        label="Client to keep"
+        icon="briefcase"
+        placeholder="Choose a client"
+        options={options}
+      />
+      <Banner
+        tone="warning"
+        title="This can’t be undone"
+        message={`Everything that belongs to ${quoteText(client.name)} moves to the client that you keep. Files with the old name still find their orders.`}
+      />
+    </Sheet>
+  );
+}
