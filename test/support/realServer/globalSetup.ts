@@ -14,6 +14,8 @@ declare global {
 export default async function startServerLauncher() {
   let serverPromise: Promise<TemporaryServer> | undefined;
   const launcher = createServer(async (_request, response) => {
+    // A busy worker can reuse a kept-alive socket just as its idle timeout closes it.
+    response.setHeader("Connection", "close");
     serverPromise ??= startTemporaryServer();
     try {
       response.end(JSON.stringify({ url: (await serverPromise).url }));
