@@ -10,7 +10,9 @@ import {
 import { signInSchema } from "@/lib/accounts/signIn";
 import { contactDetailsSchema } from "@/lib/accounts/users";
 import { holdSchema } from "@/lib/assignments/bulkUpdates";
+import { clientSchema } from "@/lib/assignments/clientForm";
 import { assignmentFieldSchemas } from "@/lib/assignments/fieldSchemas";
+import { clearanceSchema } from "@/lib/assignments/restrictions";
 import { notesSchema } from "@/lib/assignments/updates";
 import { attemptFormSchema } from "@/lib/evidence/attempts";
 import { damageFormSchema } from "@/lib/evidence/damage";
@@ -41,6 +43,8 @@ const FORMS: [z.ZodType, keyof typeof serverSchemas, string[]][] = [
     [
       "case_number",
       "client_name",
+      "client_reference",
+      "lienholder_name",
       "debtor_name",
       "address",
       "make",
@@ -53,6 +57,8 @@ const FORMS: [z.ZodType, keyof typeof serverSchemas, string[]][] = [
   ],
   [notesSchema, "AssignmentChanges", ["notes"]],
   [holdSchema, "AssignmentChanges", ["status_note"]],
+  [clearanceSchema, "ClearancePayload", ["authority"]],
+  [clientSchema, "ClientChanges", ["name", "address", "phone", "email"]],
   [attemptFormSchema, "AttemptPayload", ["note"]],
   [captionFormSchema, "PhotoCaptionPayload", ["caption"]],
   [damageFormSchema, "DamageItemPayload", ["area", "note"]],
