@@ -12,6 +12,8 @@ NAME_TEXT = func.substring_index(Assignment.search_text, NAME_SEPARATOR, -1)
 # The I that a door label's barcode puts before the 17 characters of a VIN.
 VIN_PREFIX = re.compile(r"^i(?=[a-z\d]{17}$)")
 HOMOGLYPHS = re.compile("[o0i1]")
+# Homoglyphs, and the characters that are special in a LIKE pattern.
+WILDCARDS = re.compile(r"[o0i1%_\\]")
 # The upper bound limits the size of a word's regular expression.
 SIMILAR_WORD_LENGTHS = range(4, 25)
 
@@ -21,15 +23,22 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
     identifier = normalize_identifier(search)
     if not identifier:
         return true()
-    # Every match contains these. Testing them first excludes most rows cheaply.
-    fragments = [max(HOMOGLYPHS.split(word), key=len) for word in split_name(search)]
     return and_(
-        *(func.instr(Assignment.search_text, fragment) > 0 for fragment in fragments),
+        *map(build_prefilter, split_name(search)),
         or_(
             build_exact_condition(search),
             func.instr(fold_homoglyphs(IDENTIFIER_TEXT), fold_homoglyphs(identifier))
             > 0,
         ),
+    )
+
+
+def build_prefilter(word: str) -> ColumnElement[bool]:
+    """Return a cheap condition that every match of `word` meets, and few other rows."""
+    fragments = WILDCARDS.split(word)
+    return and_(
+        func.instr(Assignment.search_text, max(fragments, key=len)) > 0,
+        Assignment.search_text.like(f"%{'_'.join(fragments)}%"),
     )
 
 
