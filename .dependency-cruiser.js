@@ -4,7 +4,7 @@ const { readdirSync } = require("node:fs");
 const LIB_LAYERS = [
   ["dispatch", "imports", "routing", "syncQueue", "team"],
   ["runLists", "timeline"],
-  ["evidence", "towing"],
+  ["evidence", "holdLinks", "towing"],
   ["assignments"],
   ["accounts"],
   ["session"],

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { OrphanedAlertsRow } from "@/components/dispatch/OrphanedAlertsRow";
+import { UnseenHoldsRow } from "@/components/holdLinks/UnseenHoldsRow";
 import { ListCard } from "@/components/ui/Card";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -22,13 +23,20 @@ const KIND_APPEARANCE: Record<
 };
 
 export function ActionRequiredCard({
-  board: { actionRequiredItems, orphanedAlerts, agentId },
+  board: { actionRequiredItems, orphanedAlerts, unseenClientHolds, agentId },
 }: {
   board: Board;
 }): ReactNode {
   const router = useRouter();
+  const itemCount =
+    actionRequiredItems.length +
+    orphanedAlerts.length +
+    unseenClientHolds.length;
   return (
     <ListCard title="Needs you">
+      {unseenClientHolds.length > 0 && (
+        <UnseenHoldsRow holds={unseenClientHolds} />
+      )}
       {orphanedAlerts.length > 0 && (
         <OrphanedAlertsRow alerts={orphanedAlerts} />
       )}
@@ -46,7 +54,7 @@ export function ActionRequiredCard({
           }
         />
       ))}
-      {actionRequiredItems.length + orphanedAlerts.length === 0 && (
+      {itemCount === 0 && (
         <ListRow
           title="All clear"
           subtitle="Nothing needs you right now"

@@ -25,7 +25,9 @@ function DispatchContent(): ReactNode {
     (state) => state.hasCompletedFirstSync,
   );
   if (!board) return null;
-  if (!hasAssignments && board.orphanedAlerts.length === 0) {
+  const alertCount =
+    board.orphanedAlerts.length + board.unseenClientHolds.length;
+  if (!hasAssignments && alertCount === 0) {
     return hasCompletedFirstSync ? (
       <FirstRunContent agentCount={board.agentWorkloads.length} />
     ) : (

@@ -48,7 +48,7 @@ function HoldAlertPanel({
   const isInputDelayed = useInputDelay();
   const assignments = useOfflineState((state) => state.assignments);
   const batch = buildAlertBatch(alerts, assignments);
-  const message = describeAlertBatch(batch);
+  const message = describeAlertBatch(batch, assignments);
   useAlertFeedback(`Do not recover. ${message}`);
 
   return (

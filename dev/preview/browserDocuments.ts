@@ -19,4 +19,7 @@ export const browserDocuments: DocumentService = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  /** Copies the text, in place of the share sheet. */
+  shareText: (text) => navigator.clipboard.writeText(text),
 };

@@ -6,6 +6,7 @@ export type Schemas = components["schemas"];
 export type Company = Schemas["CompanyRecord"];
 export type User = Schemas["UserRecord"];
 export type Client = Schemas["ClientRecord"];
+export type ClientHold = Schemas["ClientHoldRecord"];
 export type Assignment = Schemas["AssignmentAggregate"];
 export type AssignmentStatus = Assignment["status"];
 export type AssetType = Assignment["asset_type"];

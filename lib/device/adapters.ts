@@ -75,6 +75,7 @@ export interface DocumentService {
   /** Resolves to null when the user cancels. */
   pickSpreadsheet(): Promise<PickedDocument | null>;
   shareDocument(document: SharedDocument): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface DateTimePickerProps {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 import type { DocumentService } from "@/lib/device/adapters";
 
@@ -42,5 +43,9 @@ export const documentService: DocumentService = {
     file.write(bytes);
     // The file stays until sign-out: on Android the receiving app reads it later.
     await shareAsync(file.uri, { mimeType });
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 };

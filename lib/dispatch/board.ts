@@ -1,4 +1,4 @@
-import type { HoldAlert } from "@/lib/api/types";
+import type { ClientHold, HoldAlert } from "@/lib/api/types";
 import {
   countByStatus,
   EMPTY_FILTERS,
@@ -20,10 +20,12 @@ import {
   type AgentWorkload,
   type DailyRecoveryCount,
 } from "@/lib/dispatch/statistics";
+import { listUnseenHolds } from "@/lib/holdLinks/clientHolds";
 import type { OfflineState } from "@/lib/store/types";
 
 export const BOARD_STATE_KEYS = [
   "assignments",
+  "clientHolds",
   "company",
   "hasCompletedFirstSync",
   "holdAlerts",
@@ -40,6 +42,7 @@ export interface Board {
   statusCounts: StatusCounts;
   actionRequiredItems: ActionRequiredItem[];
   orphanedAlerts: HoldAlert[];
+  unseenClientHolds: ClientHold[];
   dailyRecoveries: DailyRecoveryCount[];
   agentWorkloads: AgentWorkload[];
   recentActivity: ActivityItem[];
@@ -66,6 +69,7 @@ export function computeBoard(
     orphanedAlerts: state.hasCompletedFirstSync
       ? listOrphanedAlerts(context)
       : [],
+    unseenClientHolds: agentId ? [] : listUnseenHolds(state.clientHolds),
     dailyRecoveries: countDailyRecoveries(assignments, serverNowMs),
     agentWorkloads: listAgentWorkloads(assignments, state.users),
     recentActivity: listRecentActivity(assignments, state),

@@ -5,6 +5,7 @@ import { getJsonObjects } from "@/lib/api/jsonShape";
 import type {
   Assignment,
   Client,
+  ClientHold,
   Company,
   HoldAlert,
   RunList,
@@ -34,6 +35,7 @@ export class ConfirmedRecords {
   readonly users: RecordTable<User>;
   readonly companies: RecordTable<Company>;
   readonly clients: RecordTable<Client>;
+  readonly client_holds: RecordTable<ClientHold>;
   /**
    * Assignments that the server answered with 404 outside the sync loop. They are hidden,
    * not removed, because a pull in flight may be older or newer than that answer.
@@ -68,6 +70,7 @@ export class ConfirmedRecords {
     this.clients = new RecordTable<Client>(storage, "clients", undefined, [
       "name",
     ]);
+    this.client_holds = new RecordTable(storage, "client_holds");
     this.notFoundAssignments = new RecordTable(
       storage,
       "not_found_assignments",
@@ -80,6 +83,7 @@ export class ConfirmedRecords {
       this.users,
       this.companies,
       this.clients,
+      this.client_holds,
     ];
     this.storedTables = [
       ...this.tables,
@@ -137,6 +141,7 @@ export class ConfirmedRecords {
     this.applyChangeSet(page);
     this.users.upsertRecords(page.users);
     this.clients.upsertRecords(page.clients);
+    this.client_holds.upsertRecords(page.client_holds);
     if (page.company) this.companies.upsertRecord(page.company);
     if (!page.has_more) {
       for (const table of this.tables) table.removeStaleRecords();
@@ -178,6 +183,9 @@ export class ConfirmedRecords {
     this.hold_alerts.removeMatchingRecords(
       ({ acknowledged_at, superseded_at, created_at }) =>
         (acknowledged_at ?? superseded_at) !== null && isExpired(created_at),
+    );
+    this.client_holds.removeMatchingRecords(
+      ({ is_pending, seen_at }) => !is_pending && isExpired(seen_at),
     );
   }
 

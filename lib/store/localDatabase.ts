@@ -95,6 +95,7 @@ export async function openLocalDatabase(
     company: null,
     users: new Map(confirmed.users.records),
     clients: new Map(confirmed.clients.records),
+    clientHolds: new Map(confirmed.client_holds.records),
     assignments: new Map(confirmed.assignments.records),
     runLists: new Map(confirmed.run_lists.records),
     holdAlerts: new Map(confirmed.hold_alerts.records),

@@ -20,6 +20,7 @@ type RecordViews = Pick<
   | "company"
   | "users"
   | "clients"
+  | "clientHolds"
   | "assignments"
   | "runLists"
   | "holdAlerts"
@@ -191,6 +192,11 @@ export function computeRecordViews(
       previous.clients,
       confirmed.clients.takeChangedIds(),
       (id) => confirmed.clients.records.get(id),
+    ),
+    clientHolds: updateViews(
+      previous.clientHolds,
+      confirmed.client_holds.takeChangedIds(),
+      (id) => confirmed.client_holds.records.get(id),
     ),
     assignments,
     runLists,

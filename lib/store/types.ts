@@ -1,6 +1,7 @@
 import type {
   Assignment,
   Client,
+  ClientHold,
   Company,
   HoldAlert,
   RequestFailure,
@@ -20,6 +21,8 @@ export interface OfflineState {
   users: ReadonlyMap<string, User>;
   /** Includes the former names of clients, which have `merged_into_id`. */
   clients: ReadonlyMap<string, Client>;
+  /** Empty on an agent's phone. */
+  clientHolds: ReadonlyMap<string, ClientHold>;
   assignments: ReadonlyMap<string, Assignment>;
   runLists: ReadonlyMap<string, RunList>;
   holdAlerts: ReadonlyMap<string, HoldAlert>;

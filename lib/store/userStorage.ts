@@ -17,6 +17,7 @@ export type Collection =
   | "users"
   | "companies"
   | "clients"
+  | "client_holds"
   | "not_found_assignments"
   | "conflicts"
   | "unsent_markers"

@@ -39,13 +39,14 @@ function hasEvidenceEntry(
 }
 
 function getStatusEventTitle(
-  { from_status, to_status, is_automatic }: StatusEvent,
+  { from_status, to_status, is_automatic, clerk_name }: StatusEvent,
   { close_reason }: Assignment,
 ): string {
   if (to_status === "Closed")
     return close_reason
       ? `Closed: ${CLOSE_REASON_LABELS[close_reason]}`
       : "Assignment closed";
+  if (clerk_name) return "Put on hold by the client";
   if (to_status === "OnHold" && is_automatic)
     return "Put on hold automatically";
   if (to_status === "OnHold")
@@ -64,7 +65,10 @@ export function describeStatusEvents(
       id: event.id,
       kind: event.to_status,
       title: getStatusEventTitle(event, assignment),
-      details: [event.note && quoteText(event.note)],
+      details: [
+        event.note && quoteText(event.note),
+        event.clerk_name && `${event.clerk_name}, through the hold link`,
+      ],
       authorId: event.is_automatic ? null : event.by,
       serverTime: event.at,
     }));

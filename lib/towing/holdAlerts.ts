@@ -125,15 +125,27 @@ const WITHDRAWAL_PHRASES: Record<HoldAlert["reason"], string> = {
 };
 
 /** "The office put this order on hold at 11:37 PM." */
-function describeWithdrawal(reason: HoldAlert["reason"], at: string): string {
-  return `The office ${WITHDRAWAL_PHRASES[reason]} ${formatTimePhrase(at)}.`;
+function describeWithdrawal(
+  reason: HoldAlert["reason"],
+  at: string,
+  statusEvent: StatusEvent | undefined,
+): string {
+  const isFromClient = reason === "on_hold" && statusEvent?.clerk_name;
+  return `The ${isFromClient ? "client" : "office"} ${WITHDRAWAL_PHRASES[reason]} ${formatTimePhrase(at)}.`;
 }
 
 /** `alerts` holds one alert per assignment. */
-export function describeAlertBatch(alerts: HoldAlert[]): string {
+export function describeAlertBatch(
+  alerts: HoldAlert[],
+  assignments: ReadonlyMap<string, Assignment>,
+): string {
   const [alert] = alerts;
   return alert && alerts.length === 1
-    ? describeWithdrawal(alert.reason, alert.created_at)
+    ? describeWithdrawal(
+        alert.reason,
+        alert.created_at,
+        assignments.get(alert.assignment_id)?.status_events.at(-1),
+      )
     : `The office stopped ${alerts.length} of your orders.`;
 }
 
@@ -160,11 +172,12 @@ export function describeWithdrawnStatus({
     ({ to_status }) => to_status === status,
   );
   return [
-    statusEvent?.is_automatic
+    statusEvent?.is_automatic && !statusEvent.clerk_name
       ? describeAutomaticHold(statusEvent, timeline_notes)
       : describeWithdrawal(
           status === "OnHold" ? "on_hold" : "closed",
           statusEvent?.at ?? updated_at,
+          statusEvent,
         ),
     close_reason && `Reason: ${CLOSE_REASON_LABELS[close_reason]}`,
     statusEvent?.note && quoteText(statusEvent.note),

@@ -27,6 +27,9 @@ from hookline.commands import COMMANDS
 from hookline.database import ENGINE_OPTIONS, db
 from hookline.documents import routes as document_routes
 from hookline.exports import routes as export_routes
+from hookline.hold_links import json_routes as hold_routes
+from hookline.hold_links import management as hold_link_management
+from hookline.hold_links import page as hold_page
 from hookline.imports import routes as import_routes
 from hookline.jobs import register_jobs
 from hookline.media import routes as media_routes
@@ -48,6 +51,8 @@ BLUEPRINTS = [
     document_routes.blueprint,
     export_routes.blueprint,
     health.blueprint,
+    hold_link_management.blueprint,
+    hold_routes.blueprint,
     import_routes.upload_blueprint,
     import_routes.blueprint,
     invitations.public_blueprint,
@@ -63,7 +68,10 @@ def create_app(settings: Settings) -> OpenAPI:
     app = OpenAPI(
         __name__,
         info=Info(title="Hookline API", version=version("hookline")),
-        security_schemes={SECURITY_SCHEME_NAME: {"type": "http", "scheme": "bearer"}},
+        security_schemes={
+            name: {"type": "http", "scheme": "bearer"}
+            for name in (SECURITY_SCHEME_NAME, hold_routes.SECURITY_SCHEME_NAME)
+        },
         validation_error_model=ErrorResponse,
         validation_error_callback=handle_request_validation_error,
         doc_ui=False,
@@ -90,6 +98,8 @@ def create_app(settings: Settings) -> OpenAPI:
     register_live_updates(app, settings.get_redis_url())
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
+    app.register_blueprint(hold_page.blueprint)
+    app.register_blueprint(hold_page.asset_blueprint)
     for command in COMMANDS:
         app.cli.add_command(command)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented hook

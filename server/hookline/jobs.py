@@ -18,6 +18,7 @@ from hookline.hold_alerts.sms_escalation import (
     send_hold_alert_sms,
     send_hold_release_sms,
 )
+from hookline.hold_links.emails import EMAIL_SCAN_INTERVAL, scan_client_holds
 from hookline.imports.staging import purge_expired_imports
 from hookline.job_queue import Job, get_task_name
 from hookline.media.pending_uploads import purge_abandoned_uploads
@@ -45,6 +46,7 @@ SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     purge_expired_sessions: PURGE_INTERVAL,
     purge_reset_codes: PURGE_INTERVAL,
     purge_unknown_usernames: PURGE_INTERVAL,
+    scan_client_holds: EMAIL_SCAN_INTERVAL,
     scan_hold_alerts: SCAN_INTERVAL,
 }
 

@@ -13,6 +13,8 @@ from gevent import get_hub, monkey
 from pymysql import MySQLError
 
 QUERY_STRING_PATTERN = re.compile(r"\?\S+")
+# They quote request lines, whose query string can hold a hold link's token.
+GUNICORN_LOGGER_NAMES = ("gunicorn.access", "gunicorn.error")
 MAX_CAUSE_COUNT = 10
 STACK_FRAME_PREFIX = '  File "'
 
@@ -33,12 +35,13 @@ def install_log_redaction() -> None:
 def redact_record(record: logging.LogRecord) -> logging.LogRecord:
     _, error, traceback = record.exc_info or (None, None, None)
     if error is None:
+        if record.name in GUNICORN_LOGGER_NAMES:
+            _remove_query_strings(record)
         return record
     # Celery repeats the exception in its message, and gunicorn the request's URL.
     if isinstance(record.args, dict):
         record.args = record.args | {"exc": describe_error(error)}
-    record.msg = QUERY_STRING_PATTERN.sub("", record.getMessage())
-    record.args = ()
+    _remove_query_strings(record)
     record.exc_info = None
     record.exc_text = _format_error_chain(error, traceback)
     return record
@@ -51,6 +54,11 @@ def describe_error(error: BaseException) -> str:
     if isinstance(error, OSError | MySQLError) and isinstance(number, int):
         return f"{name} {number}"
     return name
+
+
+def _remove_query_strings(record: logging.LogRecord) -> None:
+    record.msg = QUERY_STRING_PATTERN.sub("", record.getMessage())
+    record.args = ()
 
 
 def _format_error_chain(error: BaseException, traceback: TracebackType | None) -> str:

@@ -4,23 +4,32 @@ They bound load and bulk guessing. The limits on one account's password and code
 in MySQL, and hold without Redis.
 """
 
-from flask import Flask
+from flask import Blueprint, Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
 from hookline.access.authentication import find_request_session_id
 from hookline.accounts import credentials, invitations, password_reset
+from hookline.hold_links import json_routes as hold_routes
+from hookline.hold_links import page as hold_page
+from hookline.hold_links.tokens import find_request_link
 from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
 
-# Per session, or IP address for a request without a valid token.
+# Per session or hold link, or IP address for a request without a valid token.
 REQUEST_RATE = "3000 per minute"
 INVITATION_SENDING_RATE = "200 per hour"
 # Per IP address and route; a whole office shares one address.
 SIGN_IN_RATE = "120 per minute"
 CODE_RATE = "100 per 10 minutes"
+# One address cannot exhaust a link's rate, and an unknown token counts against no link.
+HOLD_RATE_PER_ADDRESS = "300 per hour"
+HOLD_RATE_PER_LINK = "1000 per hour"
+UNKNOWN_LINK_RATE = "100 per 10 minutes"
 
 
 def get_caller_key() -> str:
+    if link := find_request_link():
+        return link.id
     return find_request_session_id() or get_remote_address()
 
 
@@ -47,3 +56,24 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
     ]:
         limiter.limit(rate, key_func=get_remote_address, methods=["POST"])(blueprint)
     limiter.limit(INVITATION_SENDING_RATE, methods=["POST"])(invitations.blueprint)
+    for hold_blueprint in (hold_page.blueprint, hold_routes.blueprint):
+        limit_hold_requests(limiter, hold_blueprint)
+
+
+def limit_hold_requests(limiter: Limiter, blueprint: Blueprint) -> None:
+    """The page and the JSON routes share each count."""
+    limiter.shared_limit(
+        HOLD_RATE_PER_ADDRESS,
+        scope="holds_by_address",
+        key_func=lambda: f"{get_caller_key()}/{get_remote_address()}",
+        methods=["POST"],
+    )(blueprint)
+    limiter.shared_limit(HOLD_RATE_PER_LINK, scope="holds_by_link", methods=["POST"])(
+        blueprint
+    )
+    limiter.shared_limit(
+        UNKNOWN_LINK_RATE,
+        scope="unknown_links",
+        key_func=get_remote_address,
+        exempt_when=lambda: find_request_link() is not None,
+    )(blueprint)

@@ -39,3 +39,12 @@ def test_query_string_is_removed_from_a_logged_url():
     text = format_logged_error("Error handling request %s %s", "GET", url)
 
     assert text.startswith("Error handling request GET /archive/assignments\n")
+
+
+@pytest.mark.parametrize("logger_name", ["gunicorn.access", "gunicorn.error"])
+def test_query_string_is_removed_from_a_request_line_without_an_error(logger_name):
+    record = logging.makeLogRecord(
+        {"name": logger_name, "msg": "%s", "args": ("GET /hold?token=1f2e HTTP/1.1",)}
+    )
+
+    assert redact_record(record).getMessage() == "GET /hold HTTP/1.1"

@@ -3,9 +3,16 @@
 import pytest
 from sqlalchemy import text
 
+from hookline.api.errors import ServiceUnavailableError
 from hookline.database import ENGINE_OPTIONS, db
 from tests.support.accounts import fail_sign_in, request_reset, send_invitation, sign_in
 from tests.support.factories import create_signed_in_client
+from tests.support.hold_links import (
+    ACCOUNT_NUMBER,
+    HOLD_FIELDS,
+    HoldLinkDriver,
+    run_email_scan,
+)
 from tests.support.processes import reserve_closed_port
 from tests.support.sync import create_assignment, pull_changes
 from tests.support.tcp_proxy import run_tcp_proxy
@@ -131,3 +138,34 @@ def test_invitation_is_not_stored_without_redis(app_without_redis, manager):
 
     assert send_invitation(client).status_code == 503
     assert client.get("/invitations").json == {"invitations": []}
+
+
+def test_hold_link_works_without_redis(app_without_redis, manager):
+    client = create_signed_in_client(app_without_redis, manager)
+    create_assignment(client, client_reference=ACCOUNT_NUMBER)
+
+    assert HoldLinkDriver(client).place_hold()["state"] == "held"
+
+
+def test_hold_is_emailed_when_redis_returns(
+    app, app_without_redis, manager_client, sent_messages
+):
+    HoldLinkDriver(manager_client).place_hold()
+    with pytest.raises(ServiceUnavailableError):
+        run_email_scan(app_without_redis)
+
+    run_email_scan(app)
+
+    assert len(sent_messages) == 1
+
+
+def test_hold_page_says_to_call_without_the_database(create_app_variant):
+    with reserve_closed_port() as port:
+        database_url = f"mysql+pymysql://root@127.0.0.1:{port}/hookline"
+        client = create_app_variant(database_url=database_url).test_client()
+
+        response = client.post("/hold?token=1f2e", data=HOLD_FIELDS)
+
+    assert response.status_code == 503
+    assert "may not have been placed" in response.text
+    assert "call the recovery agency" in response.text

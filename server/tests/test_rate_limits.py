@@ -5,6 +5,7 @@ import pytest
 from hookline import rate_limits
 from tests.support.accounts import get_sync_status
 from tests.support.factories import create_signed_in_client
+from tests.support.hold_links import HOLD_FIELDS, HoldLinkDriver
 
 
 @pytest.fixture
@@ -89,3 +90,68 @@ def test_forwarded_address_counts_only_behind_a_trusted_proxy(
         )
 
     assert response.status_code == expected_status
+
+
+def submit_holds(app, page_url, addresses):
+    """Return the status of one form submission from each of `addresses`."""
+    client = app.test_client()
+    return [
+        client.post(
+            page_url, data=HOLD_FIELDS, environ_base={"REMOTE_ADDR": address}
+        ).status_code
+        for address in addresses
+    ]
+
+
+def test_each_hold_link_has_its_own_rate(create_limited_app, manager_client):
+    limited_app = create_limited_app("HOLD_RATE_PER_LINK")
+    addresses = ["192.0.2.1", "192.0.2.2", "192.0.2.3"]
+
+    for link in [HoldLinkDriver(manager_client), HoldLinkDriver(manager_client)]:
+        assert submit_holds(limited_app, link.page_url, addresses) == [303, 303, 429]
+
+
+def test_page_and_json_route_share_a_rate(create_limited_app, manager):
+    limited_app = create_limited_app("HOLD_RATE_PER_LINK")
+    link = HoldLinkDriver(create_signed_in_client(limited_app, manager))
+    assert [link.request_hold().status_code for _ in range(3)] == [200, 200, 429]
+
+    response = limited_app.test_client().post(link.page_url, data=HOLD_FIELDS)
+
+    assert response.status_code == 429
+    assert "Your hold was not placed" in response.text
+
+
+def test_one_address_cannot_exhaust_a_hold_link(
+    create_limited_app, manager_client, monkeypatch
+):
+    monkeypatch.setattr(rate_limits, "HOLD_RATE_PER_LINK", "3 per hour")
+    limited_app = create_limited_app("HOLD_RATE_PER_ADDRESS")
+    link = HoldLinkDriver(manager_client)
+
+    statuses = submit_holds(
+        limited_app, link.page_url, ["192.0.2.1"] * 4 + ["192.0.2.2"]
+    )
+
+    assert statuses == [303, 303, 429, 429, 303]
+
+
+@pytest.mark.parametrize(
+    "rate_name",
+    [
+        "UNKNOWN_LINK_RATE",
+        "REQUEST_RATE",
+        "HOLD_RATE_PER_ADDRESS",
+        "HOLD_RATE_PER_LINK",
+    ],
+)
+def test_unknown_tokens_block_no_hold_from_their_address(
+    create_limited_app, manager_client, rate_name
+):
+    limited_app = create_limited_app(rate_name)
+    link = HoldLinkDriver(manager_client)
+
+    statuses = submit_holds(limited_app, "/hold?token=1f2e", ["192.0.2.1"] * 3)
+
+    assert statuses == [404, 404, 429]
+    assert submit_holds(limited_app, link.page_url, ["192.0.2.1"]) == [303]

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 import { documentService } from "@/lib/device/documents";
 
@@ -53,4 +54,14 @@ test.each([
   const { uri } = await sharePdf(name);
 
   expect(uri.split("/SharedDocuments/")[1]).toBe(expectedName);
+});
+
+test("text is shared as a message, since Android ignores a url", async () => {
+  const share = jest
+    .spyOn(Share, "share")
+    .mockResolvedValue({ action: "sharedAction" });
+
+  await documentService.shareText("https://example.com/hold");
+
+  expect(share).toHaveBeenCalledWith({ message: "https://example.com/hold" });
 });

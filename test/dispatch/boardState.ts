@@ -1,4 +1,4 @@
-import type { Assignment, HoldAlert, User } from "@/lib/api/types";
+import type { Assignment, ClientHold, HoldAlert, User } from "@/lib/api/types";
 import type { BoardState } from "@/lib/dispatch/board";
 import {
   createCompanyFixture,
@@ -11,6 +11,7 @@ function indexById<Row extends { id: string }>(records: Row[] = []) {
 
 export function createBoardState(records: {
   assignments?: Assignment[];
+  clientHolds?: ClientHold[];
   holdAlerts?: HoldAlert[];
   users?: User[];
 }): BoardState {
@@ -18,6 +19,7 @@ export function createBoardState(records: {
     user: createUserFixture({ role: "manager" }),
     company: createCompanyFixture({ police_deadline_minutes: 60 }),
     assignments: indexById(records.assignments),
+    clientHolds: indexById(records.clientHolds),
     holdAlerts: indexById(records.holdAlerts),
     users: indexById(records.users),
     queuedOperations: [],

@@ -139,6 +139,7 @@ export class FakeCompanyDatabase {
       company: hasCompanyWideChange ? this.company : null,
       users: hasCompanyWideChange ? [...this.users.values()] : [],
       clients: hasCompanyWideChange ? [...this.clients.values()] : [],
+      client_holds: [],
     };
   }
 

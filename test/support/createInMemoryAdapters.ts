@@ -36,6 +36,7 @@ class FakeDocumentService implements DocumentService {
   /** Null until `selectDocument`: the user cancels the picker. */
   pickedDocument: PickedDocument | null = null;
   sharedDocuments: SharedDocument[] = [];
+  shareText = jest.fn(async (_text: string) => {});
 
   selectDocument(name: string, content: BlobPart) {
     const file = new File([content], name);

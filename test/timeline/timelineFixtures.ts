@@ -32,6 +32,7 @@ export function createStatusEventFixture(
     note: "",
     attempt_id: null,
     is_automatic: false,
+    clerk_name: null,
     ...overrides,
   };
 }

@@ -41,6 +41,7 @@ export function changeStatus(
     note,
     attempt_id: attemptId,
     is_automatic: false,
+    clerk_name: null,
   };
   return {
     ...assignment,

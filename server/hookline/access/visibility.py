@@ -10,6 +10,7 @@ from hookline.models.assignments import Assignment
 from hookline.models.clients import Client
 from hookline.models.evidence import Photo
 from hookline.models.hold_alerts import HoldAlert
+from hookline.models.hold_links import ClientHold, HoldLink
 from hookline.models.run_lists import RunList
 
 
@@ -43,6 +44,23 @@ def get_visible_client(user: User, client_id: str) -> Client:
     if client is None:
         raise NotFoundError("clients", client_id)
     return client
+
+
+def select_visible_hold_links(user: User) -> Select[HoldLink]:
+    require_manager(user)
+    return select(HoldLink).where(HoldLink.company_id == user.company_id)
+
+
+def select_visible_client_holds(user: User) -> Select[ClientHold]:
+    require_manager(user)
+    return select(ClientHold).where(ClientHold.company_id == user.company_id)
+
+
+def get_visible_client_hold(user: User, hold_id: str) -> ClientHold:
+    hold = db.session.scalar(select_visible_client_holds(user).filter_by(id=hold_id))
+    if hold is None:
+        raise NotFoundError("client_holds", hold_id)
+    return hold
 
 
 def select_visible_assignments(user: User) -> Select[Assignment]:

@@ -5,6 +5,7 @@ from itertools import chain, count
 from hookline import limits
 from hookline.access.visibility import get_visible_assignment, require_manager
 from hookline.assignments.children import require_child_capacity
+from hookline.assignments.client_holds import apply_initial_client_holds
 from hookline.assignments.restrictions import apply_vin_restrictions
 from hookline.assignments.revisions import get_last_foreign_version, increment_version
 from hookline.assignments.schemas import DeleteAssignmentOperation
@@ -91,6 +92,7 @@ def restore_assignment(context: ChangeContext, assignment: Assignment) -> None:
     add_status_event(server_context, assignment, "OnHold", note="")
     assignment.status = "OnHold"
     apply_vin_restrictions(server_context, assignment)
+    apply_initial_client_holds(server_context, [assignment])
     increment_version(server_context, assignment)
 
 

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from sqlalchemy import func, insert, select, update
 
+from hookline.assignments.client_holds import apply_initial_client_holds
 from hookline.assignments.restrictions import (
     find_restricted_vins,
     get_restricted_vin,
@@ -42,7 +43,7 @@ def hold_new_assignments(
     assignments: Sequence[NewAssignment],
     holds_by_id: Mapping[str, Hold],
 ) -> None:
-    """Hold those of `assignments` that are in `holds_by_id` or have a restricted VIN.
+    """Hold the `assignments` in `holds_by_id`, or with a restricted VIN or client hold.
 
     Call between their INSERT and their first revision, so that none was ever Open.
     """
@@ -51,8 +52,16 @@ def hold_new_assignments(
     automatic_notes_by_id = dict.fromkeys(inheriting_ids, "")
     requested_notes_by_id = {key: hold.note for key, hold in holds_by_id.items()}
     notes_by_id = automatic_notes_by_id | requested_notes_by_id
-    if not notes_by_id:
-        return
+    if notes_by_id:
+        store_holds(context, notes_by_id, holds_by_id)
+    apply_initial_client_holds(context, assignments)
+
+
+def store_holds(
+    context: ChangeContext,
+    notes_by_id: Mapping[str, str],
+    holds_by_id: Mapping[str, Hold],
+) -> None:
     events = [
         {
             "company_id": context.user.company_id,

@@ -21,6 +21,7 @@ class StatusEventRecord(ChildRecord):
     note: str
     attempt_id: str | None
     is_automatic: bool
+    clerk_name: str | None
 
 
 def transition_status(
@@ -55,9 +56,9 @@ def add_status_event(
 ) -> None:
     """Record the transition from the assignment's current status to `to_status`.
 
-    A second hold changes no status, so it is recorded only to keep a new note.
+    A second hold changes no status, so a manager's is recorded only for a new note.
     """
-    is_second_hold = to_status == assignment.status
+    is_second_hold = to_status == assignment.status and context.clerk_name is None
     if is_second_hold and note in ("", assignment.status_events[-1].note):
         return
     event = StatusEvent(
@@ -68,5 +69,6 @@ def add_status_event(
         note=note,
         attempt_id=attempt_id,
         is_automatic=context.is_automatic,
+        clerk_name=context.clerk_name,
     )
     add_child(context, assignment, event)

@@ -2,6 +2,7 @@
 
 from hookline.api.errors import ApiError, ForbiddenError, InvalidFieldsError
 from hookline.assignments.children import require_child_capacity
+from hookline.assignments.client_holds import apply_earlier_holds
 from hookline.assignments.client_lookup import find_or_create_client
 from hookline.assignments.custody_flags import (
     flag_vin_change,
@@ -37,6 +38,7 @@ from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment, Assignme
 from hookline.run_lists import remove_stops
 
 AGENT_EDITABLE_FIELDS = {"notes"}
+HOLD_MATCHING_FIELDS = {"client_name", "client_reference", "vin"}
 
 EDITABLE_FIELDS = [
     name for name in AssignmentPayload.model_fields if name != "agent_id"
@@ -122,6 +124,8 @@ def update_assignment(
         supersede_alerts(context, assignment)
     if edits or to_status is not None or is_reassignment:
         increment_version(context, assignment)
+    if edits.keys() & HOLD_MATCHING_FIELDS:
+        apply_earlier_holds(context, [assignment])
 
 
 def resolve_client_fields(

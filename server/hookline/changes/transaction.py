@@ -14,6 +14,7 @@ from hookline.models.assignments import Assignment
 from hookline.models.change_log import AgentChangeSequence, ChangeCounter, Tombstone
 from hookline.models.clients import Client
 from hookline.models.hold_alerts import HoldAlert
+from hookline.models.hold_links import ClientHold
 from hookline.models.run_lists import RunList
 
 AggregateRoot = Assignment | RunList | HoldAlert
@@ -43,7 +44,9 @@ class CompanyTransaction:
         self.changes: list[Change] = []
         self._counter = counter
 
-    def mark_changed(self, record: AggregateRoot | User | Company | Client) -> None:
+    def mark_changed(
+        self, record: AggregateRoot | User | Company | Client | ClientHold
+    ) -> None:
         """Give `record` the next change sequence, so that phones pull it again."""
         agent_id = record.agent_id if isinstance(record, AggregateRoot) else None
         custodian_id = record.custodian_id if isinstance(record, Assignment) else None
@@ -97,6 +100,8 @@ class ChangeContext:
     device_id: str | None = None
     # The server makes the change in the name of `user`, who has not asked for it.
     is_automatic: bool = False
+    # The client's employee who asked for an automatic hold, through a hold link.
+    clerk_name: str | None = None
 
 
 @contextmanager

@@ -4,15 +4,22 @@ from sqlalchemy import delete, select, update
 
 from hookline.access.visibility import get_visible_client
 from hookline.api.errors import InvalidFieldsError
-from hookline.changes.transaction import CompanyTransaction, begin_company_transaction
+from hookline.assignments.client_holds import apply_earlier_holds
+from hookline.assignments.client_lookup import select_unclosed_assignments
+from hookline.changes.transaction import (
+    ChangeContext,
+    CompanyTransaction,
+    begin_company_transaction,
+)
 from hookline.clients.assignment_names import update_assignment_names
 from hookline.database import Base, db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
 from hookline.models.clients import Client
+from hookline.models.hold_links import ClientHold, HoldLink
 
 # Every model with a `client_id`, other than Assignment.
-CLIENT_OWNED_MODELS: list[type[Base]] = []
+CLIENT_OWNED_MODELS: list[type[Base]] = [ClientHold, HoldLink]
 
 
 def merge_clients(manager: User, source_id: str, target_id: str) -> Client:
@@ -25,6 +32,7 @@ def merge_clients(manager: User, source_id: str, target_id: str) -> Client:
         target = get_visible_client(manager, target_id)
         if all(row.id != source_id for row in list_merged_clients(target)):
             apply_merge(transaction, get_visible_client(manager, source_id), target)
+            apply_merged_holds(ChangeContext(transaction, manager), target)
     update_assignment_names(target)
     return target
 
@@ -48,6 +56,14 @@ def apply_merge(
     target.email = target.email or source.email
     target.active = target.active or source.active
     transaction.mark_changed(target)
+
+
+def apply_merged_holds(context: ChangeContext, target: Client) -> None:
+    """A hold of either client can match an assignment of the other."""
+    statement = select_unclosed_assignments(target).with_only_columns(
+        Assignment.id, Assignment.client_id, Assignment.client_reference, Assignment.vin
+    )
+    apply_earlier_holds(context, db.session.execute(statement).all())
 
 
 def move_client_rows(source: Client, target: Client) -> None:

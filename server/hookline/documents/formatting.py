@@ -2,7 +2,9 @@
 
 import re
 import unicodedata
+from datetime import datetime
 from typing import Literal
+from zoneinfo import ZoneInfo
 
 import phonenumbers
 from phonenumbers import PhoneNumberFormat
@@ -46,3 +48,11 @@ def format_phone(e164_number: str) -> str:
     if number.country_code == NORTH_AMERICA_COUNTRY_CODE:
         return phonenumbers.format_number(number, PhoneNumberFormat.NATIONAL)
     return phonenumbers.format_number(number, PhoneNumberFormat.INTERNATIONAL)
+
+
+def format_time(time: datetime, time_zone: str) -> str:
+    """Return `time` in `time_zone`, as `Jan 8, 2027, 1:05 AM MST`."""
+    local_time = time.astimezone(ZoneInfo(time_zone))
+    hour = local_time.hour % 12 or 12
+    date_text = f"{local_time:%b} {local_time.day}, {local_time.year}"
+    return f"{date_text}, {hour}:{local_time:%M %p %Z}"

@@ -2,12 +2,12 @@
 
 from datetime import datetime
 from pathlib import Path
-from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
 
 from hookline.accounts.companies import CompanyRecord
 from hookline.aggregates.schemas import AssignmentAggregate
+from hookline.documents.formatting import format_time
 from hookline.evidence.condition_reports import ConditionReportRecord
 from hookline.evidence.photos import PhotoRecord
 from hookline.media.images import resize_jpeg
@@ -54,8 +54,4 @@ class DocumentSource(BaseModel):
         }
 
     def format_time(self, time: datetime) -> str:
-        """Return `time` in the company's time zone, as `Jan 8, 2027, 1:05 AM MST`."""
-        local_time = time.astimezone(ZoneInfo(self.company.time_zone))
-        hour = local_time.hour % 12 or 12
-        date_text = f"{local_time:%b} {local_time.day}, {local_time.year}"
-        return f"{date_text}, {hour}:{local_time:%M %p %Z}"
+        return format_time(time, self.company.time_zone)

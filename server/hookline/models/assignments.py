@@ -76,6 +76,8 @@ class StatusEvent(AssignmentChild):
     attempt_id: Mapped[IdColumn | None]
     # The server made the transition, while it applied an operation of `by`.
     is_automatic: Mapped[bool] = mapped_column(default=False)
+    # Set if the hold came through a hold link. It is then also automatic.
+    clerk_name: Mapped[NameColumn | None]
 
 
 class TimelineNote(AssignmentChild):

@@ -1,6 +1,7 @@
 """Load the current state of aggregates for a response."""
 
 from collections.abc import Sequence
+from typing import get_args
 
 from hookline.access.visibility import (
     select_visible_hold_alerts,
@@ -38,8 +39,10 @@ def load_change_set(
 ) -> tuple[ChangeSet, set[AggregateKey]]:
     """Return a change set for the leading `keys` that fit a page, and the other keys.
 
-    It has each aggregate, or a tombstone where `user` cannot see it.
+    It has each aggregate, or a tombstone where `user` cannot see it. The keys of
+    other tables are ignored.
     """
+    keys = [key for key in keys if key.table in get_args(SyncedTable)]
     distinct_keys = set(keys)
     loaded_ids: Sequence[str] = list(dict.fromkeys(key.record_id for key in keys))
     if sum(key.table == "assignments" for key in distinct_keys) > 1:

@@ -6,20 +6,26 @@ from itertools import takewhile
 from pydantic import Field
 
 from hookline.access.sessions import LastSequences
-from hookline.access.visibility import select_visible_clients, select_visible_users
+from hookline.access.visibility import (
+    select_visible_client_holds,
+    select_visible_clients,
+    select_visible_users,
+)
 from hookline.accounts.companies import CompanyRecord
 from hookline.accounts.users import UserRecord
 from hookline.api.schema_types import (
     QuerySchema,
     RequiredIdentifier,
 )
+from hookline.assignments.client_holds import ClientHoldRecord
 from hookline.clients.schemas import ClientRecord
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import Company, User
 from hookline.models.clients import Client
+from hookline.models.hold_links import ClientHold
 from hookline.sync.change_sets import ChangeSet, load_change_set
-from hookline.sync.visible_changes import list_changes
+from hookline.sync.visible_changes import VisibleChange, list_changes
 
 PULL_PAGE_SIZE = 250
 # The column's range, so that no phone's count can fail its pull.
@@ -47,6 +53,7 @@ class PullResponse(ChangeSet):
     company: CompanyRecord | None
     users: list[UserRecord]
     clients: list[ClientRecord]
+    client_holds: list[ClientHoldRecord] = Field(description="Only managers get these")
 
 
 def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
@@ -78,6 +85,7 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
         clients=(
             load_changed_clients(user, since, cursor) if has_company_wide_change else []
         ),
+        client_holds=load_client_holds(user, page),
     )
 
 
@@ -101,6 +109,16 @@ def load_changed_clients(user: User, since: int, until: int) -> list[ClientRecor
     return [ClientRecord.model_validate(row) for row in db.session.scalars(statement)]
 
 
+def load_client_holds(user: User, page: list[VisibleChange]) -> list[ClientHoldRecord]:
+    hold_ids = [key.record_id for _, key in page if key.table == "client_holds"]
+    if not hold_ids:
+        return []
+    holds = db.session.scalars(
+        select_visible_client_holds(user).where(ClientHold.id.in_(hold_ids))
+    )
+    return [ClientHoldRecord.model_validate(hold) for hold in holds]
+
+
 def create_empty_response(*, cursor: int, requires_full_sync: bool) -> PullResponse:
     return PullResponse(
         assignments=[],
@@ -114,4 +132,5 @@ def create_empty_response(*, cursor: int, requires_full_sync: bool) -> PullRespo
         company=None,
         users=[],
         clients=[],
+        client_holds=[],
     )

@@ -20,7 +20,6 @@ from hookline.api.schema_types import (
 )
 from hookline.assignments.late_operations import FlaggedRejectionError
 from hookline.changes.transaction import (
-    COMPANY_WIDE_TABLES,
     AggregateKey,
     ChangeContext,
     begin_company_transaction,
@@ -78,11 +77,7 @@ def apply_batch(user: User, request: PushRequest) -> PushResponse:
         results = apply_operations(context, request.operations)
 
     named_keys = [find_aggregate_key(envelope) for envelope in request.operations]
-    changed_keys = [
-        change.key
-        for change in transaction.changes
-        if change.key.table not in COMPANY_WIDE_TABLES
-    ]
+    changed_keys = [change.key for change in transaction.changes]
     change_set, omitted_keys = load_change_set(
         user, [*filter(None, named_keys), *changed_keys]
     )

@@ -26,6 +26,7 @@ from hookline.models.assignments import Assignment, TimelineNote
 from hookline.models.change_log import Tombstone
 from hookline.models.columns import UUID_TYPE, UtcDateTime
 from hookline.models.hold_alerts import HoldAlert
+from hookline.models.hold_links import ClientHold
 from hookline.models.run_lists import RunList
 
 # Selects change_sequence, table name and record id.
@@ -51,6 +52,12 @@ IS_RETAINED_RUN_LIST = or_(
 IS_RETAINED_ALERT = or_(
     HoldAlert.acknowledged_at.is_(None) & HoldAlert.superseded_at.is_(None),
     HoldAlert.updated_at > CUTOFF,
+)
+IS_RETAINED_CLIENT_HOLD = or_(
+    ClientHold.seen_at.is_(None),
+    (func.json_length(ClientHold.assignment_ids) == 0)
+    & ClientHold.dismissed_at.is_(None),
+    ClientHold.updated_at > CUTOFF,
 )
 
 
@@ -92,6 +99,10 @@ def build_changes_statement(
     ]
     if role == "agent":
         sources.append(select_custody_changes())
+    else:
+        sources.append(
+            select_company_changes(ClientHold).where(IS_RETAINED_CLIENT_HOLD)
+        )
     if has_tombstones:
         sources.append(select_tombstone_changes(role))
     pages = []
@@ -105,7 +116,7 @@ def build_changes_statement(
     return union_all(*pages).order_by("change_sequence").limit(limit)
 
 
-def select_company_changes(model: type[AggregateRoot]) -> ChangeSelect:
+def select_company_changes(model: type[AggregateRoot | ClientHold]) -> ChangeSelect:
     statement = select(model.change_sequence, literal(model.__tablename__), model.id)
     return statement.where(model.company_id == COMPANY_ID)
 

@@ -8,6 +8,7 @@ from hookline.models.columns import generate_id
 from tests.access.scenario import AGENTS, FOREIGN_CALLERS
 from tests.support.accounts import NEW_PASSWORD
 from tests.support.factories import USER_PASSWORD
+from tests.support.hold_links import HOLD_FIELDS
 from tests.support.images import create_jpeg
 from tests.support.operations import build_attempt
 from tests.support.spreadsheets import PREVIEW_DEFAULTS, build_csv
@@ -24,6 +25,8 @@ class AccessRule:
 
 
 PUBLIC = AccessRule(None, {})
+# The rejections of a link's routes are tested in tests/hold_links.
+HOLD_LINK = AccessRule("hold_link", {})
 ANY_USER = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, OWN_DATA))
 ASSIGNED_AGENT = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, 404))
 ANY_MANAGER = AccessRule(
@@ -133,6 +136,15 @@ ROUTE_CASES = {
     "POST /clients/{client_id}/merge": RouteCase(
         COMPANY_MANAGER, lambda scenario: {"target_id": scenario.other_client_id}
     ),
+    "GET /clients/{client_id}/hold-links": RouteCase(COMPANY_MANAGER),
+    "POST /clients/{client_id}/hold-links": RouteCase(COMPANY_MANAGER),
+    "DELETE /hold-links/{hold_link_id}": RouteCase(COMPANY_MANAGER),
+    "POST /client-holds/review": RouteCase(
+        COMPANY_MANAGER, lambda scenario: {"hold_ids": [scenario.hold_id]}
+    ),
+    "POST /client-holds/{hold_id}/dismiss": RouteCase(COMPANY_MANAGER),
+    "POST /holds": RouteCase(HOLD_LINK, lambda _: HOLD_FIELDS),
+    "GET /holds/{hold_id}": RouteCase(HOLD_LINK),
     "GET /team": RouteCase(ANY_MANAGER),
     "PUT /team/{user_id}": RouteCase(COMPANY_MANAGER, lambda _: CONTACT),
     "PATCH /team/{user_id}": RouteCase(COMPANY_MANAGER, lambda _: CONTACT),

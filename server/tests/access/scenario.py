@@ -28,6 +28,7 @@ from tests.support.factories import (
     create_signed_in_client,
     create_user_fixture,
 )
+from tests.support.hold_links import HoldLinkDriver
 from tests.support.images import create_jpeg, upload_photo
 from tests.support.spreadsheets import build_csv, create_single_row_table, preview_file
 from tests.support.sync import (
@@ -101,7 +102,12 @@ class Scenario:
         self.other_client_id = manager_client.post(
             "/clients", json={"name": "Target Bank"}
         ).json["id"]
+        self.hold_link = HoldLinkDriver(manager_client)
+        self.hold_id = self.hold_link.place_hold()["id"]
+        self.clients["hold_link"] = self.hold_link.api_client
         self.path_parameters = {
+            "hold_link_id": self.hold_link.id,
+            "hold_id": self.hold_id,
             "client_id": find_client_id(manager_client, "Mesa Credit Union"),
             "assignment_id": self.records["agent"].recovered_assignment_id,
             "photo_id": self.records["agent"].uploaded_photo_id,
@@ -119,6 +125,7 @@ class Scenario:
                 ["manager", "other_manager"],
                 [self.invitation["id"], self.invitation["email"]],
             ),
+            (["manager", "other_manager"], [self.hold_link.id, self.hold_id]),
             (
                 ["manager", "other_manager", "agent"],
                 set(astuple(self.records["agent"])) - {agent.id},
@@ -137,6 +144,8 @@ class Scenario:
         ]
 
     def create_token(self, caller, **session_values):
+        if caller == "hold_link":
+            return self.hold_link.token
         with self.app.app_context():
             token = create_session_token(self.users[caller])
             session_id = decode_session_id(token)

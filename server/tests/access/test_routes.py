@@ -4,6 +4,7 @@ import pytest
 
 from hookline.models.accounts import User
 from tests.access.route_cases import (
+    HOLD_LINK,
     OWN_DATA,
     PUBLIC,
     ROUTE_CASES,
@@ -15,7 +16,11 @@ from tests.access.scenario import FOREIGN_CALLERS
 from tests.access.stored_state import assert_state_unchanged, find_leaks
 from tests.support.openapi import ROUTE_DEFINITIONS
 
-PRIVATE_ROUTES = [route for route, case in ROUTE_CASES.items() if case.rule != PUBLIC]
+PRIVATE_ROUTES = [
+    route for route, case in ROUTE_CASES.items() if case.rule not in (PUBLIC, HOLD_LINK)
+]
+# Not part of the API, and tested in tests/hold_links.
+PAGE_ROUTES = {"GET /hold", "POST /hold", "GET /hold/assets/{name}"}
 
 
 def get_outcome(scenario, route, caller, token):
@@ -37,7 +42,7 @@ def test_every_served_route_has_a_case(app):
         for method in rule.methods - {"HEAD", "OPTIONS"}
     }
 
-    assert served_routes == ROUTE_CASES.keys()
+    assert served_routes == ROUTE_CASES.keys() | PAGE_ROUTES
 
 
 @pytest.mark.parametrize("route", ROUTE_CASES)

@@ -8,7 +8,7 @@ from operator import getitem
 import pytest
 
 from tests.access.operation_cases import OPERATION_CASES
-from tests.access.route_cases import build_request
+from tests.access.route_cases import HOLD_LINK, ROUTE_CASES, build_request
 from tests.support.openapi import OPERATION_SCHEMAS, ROUTE_DEFINITIONS, walk_schema
 from tests.support.sync import push_accepted, push_rejected
 
@@ -107,8 +107,9 @@ def test_route_rejects_a_value_past_its_limit(scenario, route, path, limit):
     request["json"] = replace_value(
         request["json"], path, valid_value[:1] * (limit + 1)
     )
+    caller = "hold_link" if ROUTE_CASES[route].rule == HOLD_LINK else "manager"
 
-    response = scenario.clients["manager"].open(**request)
+    response = scenario.clients[caller].open(**request)
 
     assert response.status_code == 422
     assert list(response.json["fields"]) == [format_path(path)]

@@ -14,6 +14,7 @@ from tests.support.accounts import (
     extract_invitation_code,
     extract_reset_code,
 )
+from tests.support.hold_links import HOLD_FIELDS, HoldLinkDriver
 from tests.support.message_servers import GATEWAY_TOKEN
 from tests.support.nginx import start_nginx
 from tests.support.operations import build_assignment, build_photo
@@ -118,6 +119,19 @@ def test_failed_request_logs_no_debtor_detail(app, deployment, post_as_manager, 
     assert_absent(log, token, *DEBTOR_DETAILS.values())
 
 
+def test_failed_hold_logs_no_token(app, deployment, manager_client):
+    link = HoldLinkDriver(manager_client)
+
+    with change_column_to_integer(app, "client_holds", "reason"):
+        response = requests.post(deployment.api_url + link.page_url, data=HOLD_FIELDS)
+
+    log = deployment.log_path.read_text()
+    assert response.status_code == 500
+    assert "may not have been placed" in response.text
+    assert "in place_hold" in log
+    assert_absent(log, link.token, *HOLD_FIELDS.values())
+
+
 def test_failed_job_logs_no_exception_message(app, deployment, agent):
     with change_column_to_integer(app, "password_reset_codes", "code_hash"):
         deployment.post_json(
@@ -164,3 +178,16 @@ def test_nginx_logs_no_search_text(
     assert f"GET /archive/assignments {expected_status}" in access_log
     for path in [deployment.log_path, *tmp_path.glob("*.log")]:
         assert_absent(path.read_text(), DEBTOR_SURNAME, token)
+
+
+@pytest.mark.skipif(not shutil.which("nginx"), reason="nginx is not on PATH")
+def test_nginx_logs_no_hold_link_token(deployment, manager_client, tmp_path):
+    link = HoldLinkDriver(manager_client)
+
+    with reserve_closed_port() as port:
+        proxy = start_nginx(deployment, tmp_path, f"http://127.0.0.1:{port}")
+        proxy.create_session().get(proxy.url + link.page_url)
+
+    assert "GET /hold 502" in wait_until((tmp_path / "hookline.access.log").read_text)
+    for path in tmp_path.glob("*.log"):
+        assert_absent(path.read_text(), link.token)

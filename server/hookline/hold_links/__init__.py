@@ -1,0 +1,1 @@
+"""The links with which clients place holds without an account."""
