@@ -69,7 +69,7 @@ function FilePickerCard({ upload: { pickFile } }: UploadProps): ReactNode {
       <IconTile icon="document-attach" size={64} />
       <Column gap={2}>
         <Text variant="title" align="center">
-          Excel (.xlsx) or CSV
+          Excel or CSV
         </Text>
         <Text variant="caption" align="center">
           Up to {MAX_FILE_SIZE_TEXT} and {formatCount(MAX_IMPORT_ROWS, "row")}
@@ -141,13 +141,13 @@ export function FileStep({ upload }: UploadProps): ReactNode {
           />
           <ListRow
             title="You check it first"
-            subtitle="Nothing is added until you confirm"
+            subtitle="Nothing changes until you confirm"
             leading={<IconTile icon="eye" />}
           />
           <ListRow
-            title="No duplicates"
-            subtitle="Assignments you already have are skipped"
-            leading={<IconTile icon="copy" />}
+            title="It updates the orders you have"
+            subtitle="Holds and closes go first, and nothing is added twice"
+            leading={<IconTile icon="sync" />}
           />
         </ListCard>
       </ScrollContent>

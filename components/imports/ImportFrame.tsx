@@ -8,23 +8,25 @@ import { useLayout } from "@/hooks/useLayout";
 export const IMPORT_STEP_TITLES = [
   "Choose a file",
   "Match the columns",
-  "Check the rows",
-  "Choose an agent",
+  "What do these mean?",
+  "Review changes",
 ];
 
 interface ImportFrameProps extends PropsWithChildren {
   footer: ReactNode;
   /** Returns to the previous step. */
   onBack?(): void;
+  isBackDisabled?: boolean;
 }
 
 export function ImportFrame({
   footer,
   onBack,
+  isBackDisabled,
   children,
 }: ImportFrameProps): ReactNode {
   const { hasLargeText } = useLayout();
-  useHardwareBack(onBack);
+  useHardwareBack(isBackDisabled ? undefined : onBack);
   return (
     <Screen
       title="Import"
@@ -36,6 +38,7 @@ export function ImportFrame({
               label="Back"
               variant="secondary"
               fill={hasLargeText}
+              disabled={isBackDisabled}
               onPress={onBack}
             />
           )}

@@ -2,12 +2,14 @@ import { useRouter } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { getAnswerPill } from "@/components/imports/answerAppearance";
 import { Card, TouchableCard } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SPACING, type Tone } from "@/constants/theme";
+import { joinDetails } from "@/lib/format/text";
 import type { ImportRow } from "@/lib/imports/importRequests";
 import { describeRowIssue, summarizeRow } from "@/lib/imports/rowMessages";
 
@@ -26,6 +28,8 @@ export const PreviewRowCard = memo(function PreviewRowCard({
   const rowLabel = `Row ${row.row_number}`;
   const messages = row.issues.map(describeRowIssue);
   const assignmentId = row.issues[0]?.assignment_id;
+  const [status] = row.statuses;
+  const pill = status?.answer && getAnswerPill(status.answer);
   const content = (
     <>
       <Row gap={SPACING.small} align="flex-start">
@@ -43,6 +47,12 @@ export const PreviewRowCard = memo(function PreviewRowCard({
         </Column>
         <Pill label={rowLabel} tone={tone} />
       </Row>
+      {status && (
+        <Row gap={SPACING.small} wrap>
+          {pill && <Pill {...pill} />}
+          <Text variant="caption">{status.label}</Text>
+        </Row>
+      )}
       {messages.map((message, index) => (
         <Row key={index} gap={SPACING.small} justify="space-between">
           <Text variant="captionStrong" color={tone}>
@@ -58,7 +68,13 @@ export const PreviewRowCard = memo(function PreviewRowCard({
   if (!assignmentId) return <Card style={styles.card}>{content}</Card>;
   return (
     <TouchableCard
-      accessibilityLabel={[rowLabel, title, ...messages].join(", ")}
+      accessibilityLabel={joinDetails(
+        rowLabel,
+        title,
+        status?.label,
+        pill?.label,
+        ...messages,
+      )}
       onPress={() => router.push(`/assignments/${assignmentId}`)}
       style={styles.card}
     >

@@ -1,83 +1,94 @@
 import type { ReactNode } from "react";
 
+import type { SelectionControl } from "@/components/imports/ChangeCard";
 import {
   IMPORT_STEP_TITLES,
   ImportFrame,
 } from "@/components/imports/ImportFrame";
-import { InactiveStatusBanner } from "@/components/imports/InactiveStatusBanner";
-import { PreviewRowList } from "@/components/imports/PreviewRowList";
+import { PreviewList } from "@/components/imports/PreviewList";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
 import { StepHeading } from "@/components/ui/StepHeading";
-import { formatCount, formatNumber } from "@/lib/format/text";
-import type {
-  ImportCounts,
-  InactiveStatuses,
-} from "@/lib/imports/importRequests";
+import { formatCount } from "@/lib/format/text";
+import { describeImportAction } from "@/lib/imports/changeMessages";
+import { countSelectedChanges } from "@/lib/imports/changeSelection";
+import type { ImportPreview } from "@/lib/imports/importRequests";
 
 interface PreviewStepProps {
   importId: string;
-  counts: ImportCounts;
-  inactiveStatuses: InactiveStatuses;
-  hiddenRowCount: number;
+  preview: ImportPreview;
+  control: SelectionControl;
+  agentName: string | null;
+  onChooseAgent(): void;
   onBack(): void;
-  onNext(): void;
+  onConfirm(): void;
   onDiscardFile(): void;
 }
 
 export function PreviewStep({
   importId,
-  counts,
-  inactiveStatuses,
-  hiddenRowCount,
+  preview,
+  control,
+  agentName,
+  onChooseAgent,
   onBack,
-  onNext,
+  onConfirm,
   onDiscardFile,
 }: PreviewStepProps): ReactNode {
-  const hasNewRows = counts.new_count > 0;
+  const { new_count, duplicate_count, taken_case_number_count } = preview;
+  const changeCount = countSelectedChanges(preview, control.selection);
+  // An unchanged row still records that the client lists its order as active.
+  const hasEffect = changeCount + new_count + duplicate_count > 0;
   return (
     <ImportFrame
       onBack={onBack}
       footer={
-        hasNewRows ? (
+        hasEffect ? (
           <Button
-            label={`Continue with ${formatNumber(counts.new_count)}`}
+            label={describeImportAction(changeCount, new_count)}
             fill
-            onPress={onNext}
+            onPress={onConfirm}
           />
         ) : (
           <Button label="Choose another file" fill onPress={onDiscardFile} />
         )
       }
     >
-      <PreviewRowList
+      <PreviewList
         importId={importId}
-        counts={counts}
-        acceptedOutcome="new"
+        counts={preview}
+        control={control}
         header={
           <>
-            <StepHeading titles={IMPORT_STEP_TITLES} stepIndex={2} />
-            <InactiveStatusBanner statuses={inactiveStatuses} />
-            {!hasNewRows && (
+            <StepHeading titles={IMPORT_STEP_TITLES} stepIndex={3} />
+            {!hasEffect && (
               <Banner
                 tone="info"
-                title="Nothing new to import"
-                message={
-                  counts.invalid_count > counts.duplicate_count
-                    ? "If the rows look fine in the file, go back and check the columns."
-                    : "Each row below says why."
-                }
+                title="Nothing to import"
+                message="If the rows look fine in the file, go back and check the columns."
               />
             )}
-            {hiddenRowCount > 0 && (
+            {taken_case_number_count > 0 && (
               <Banner
                 tone="warning"
-                icon="eye-off"
-                title={`${formatCount(hiddenRowCount, "hidden row is", "hidden rows are")} left out`}
-                message="A row that the client hid or filtered out may be a canceled order."
+                title={`Another client has ${formatCount(taken_case_number_count, "case number")} in this file`}
+                message="Each is added as a separate order. If it’s the same client, go back and choose the name you already use."
               />
             )}
           </>
+        }
+        newRowsHeader={
+          <ListCard>
+            <ListRow
+              title="Agent for new orders"
+              subtitle={agentName ?? "Unassigned"}
+              leading={<IconTile icon="person" />}
+              onPress={onChooseAgent}
+            />
+          </ListCard>
         }
       />
     </ImportFrame>

@@ -11,12 +11,16 @@ import { useGoBack } from "@/hooks/useGoBack";
 import { isTransientFailure } from "@/lib/api/requestFailure";
 import type { RequestFailure } from "@/lib/api/types";
 import { formatCount, formatNumber } from "@/lib/format/text";
-import type { ImportCounts } from "@/lib/imports/importRequests";
+import type {
+  ChangeSelection,
+  ImportCounts,
+} from "@/lib/imports/importRequests";
 import { describeImportFailure } from "@/lib/imports/uploadErrors";
 
 interface ProgressStepProps {
   importId: string;
   agentId: string | null;
+  selection: ChangeSelection;
   counts: ImportCounts;
   onProgress(counts: ImportCounts): void;
   onChooseAgent(): void;
@@ -38,28 +42,40 @@ function describeInterruption(failure: RequestFailure): string {
 }
 
 function describeProgress(
-  { imported_count, new_count }: ImportCounts,
+  counts: ImportCounts,
   failure: RequestFailure | null,
 ): string {
-  const ratioText = `${formatNumber(imported_count)} of ${formatCount(imported_count + new_count, "assignment")}`;
-  if (!failure) return `${ratioText} added`;
+  const [doneCount, remainingCount, noun, verb] =
+    counts.pending_change_count > 0
+      ? [
+          counts.applied_change_count,
+          counts.pending_change_count,
+          "change",
+          "applied",
+        ]
+      : [counts.imported_count, counts.new_count, "assignment", "added"];
+  if (remainingCount === 0) return "";
+  const ratioText = `${formatNumber(doneCount)} of ${formatCount(doneCount + remainingCount, noun)}`;
+  if (!failure) return `${ratioText} ${verb}`;
   // A batch whose response was lost may have been committed.
-  return imported_count > 0
-    ? `At least ${ratioText} added`
+  return doneCount > 0
+    ? `At least ${ratioText} ${verb}`
     : `${ratioText} confirmed so far`;
 }
 
 export function ProgressStep({
   importId,
   agentId,
+  selection,
   counts,
   onProgress,
   onChooseAgent,
   onDiscardFile,
 }: ProgressStepProps): ReactNode {
   const goBack = useGoBack();
-  const failure = useImportRun(importId, agentId, onProgress);
-  const { imported_count, new_count } = counts;
+  const failure = useImportRun(importId, agentId, selection, onProgress);
+  const doneCount = counts.imported_count + counts.applied_change_count;
+  const totalCount = doneCount + counts.new_count + counts.pending_change_count;
 
   function renderFooter(): ReactNode {
     if (!failure || isTransientFailure(failure))
@@ -85,7 +101,7 @@ export function ProgressStep({
           }
         >
           <ProgressBar
-            progress={imported_count / (imported_count + new_count)}
+            progress={doneCount / Math.max(totalCount, 1)}
             color={failure ? "warningFill" : "primary"}
             accessibilityLabel="Import progress"
           />

@@ -4,43 +4,54 @@ import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { ImportFrame } from "@/components/imports/ImportFrame";
-import { InactiveStatusBanner } from "@/components/imports/InactiveStatusBanner";
-import { PreviewRowList } from "@/components/imports/PreviewRowList";
+import { PreviewList } from "@/components/imports/PreviewList";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useLayout } from "@/hooks/useLayout";
-import { useOfflineState } from "@/hooks/useOfflineState";
-import { getUserName } from "@/lib/accounts/users";
 import { formatCount } from "@/lib/format/text";
-import type {
-  ImportCounts,
-  InactiveStatuses,
-} from "@/lib/imports/importRequests";
+import type { ImportCounts } from "@/lib/imports/importRequests";
 
 interface ResultStepProps {
   importId: string;
   agentId: string | null;
   counts: ImportCounts;
-  inactiveStatuses: InactiveStatuses;
+  agentName: string | null;
   /** Set when the file has another sheet. */
   onChooseSheet?(): void;
   onDiscardFile(): void;
+}
+
+function describeResult(
+  { imported_count, applied_change_count }: ImportCounts,
+  agentName: string | null,
+): { title: string; message: string } {
+  const changeText = `${formatCount(applied_change_count, "change")} applied`;
+  if (imported_count === 0)
+    return { title: changeText, message: "No new orders were added." };
+  const agentText = agentName
+    ? `Assigned to ${agentName}.`
+    : "They don’t have an agent yet.";
+  return {
+    title: `${formatCount(imported_count, "assignment")} imported`,
+    message:
+      applied_change_count > 0 ? `${agentText} ${changeText}.` : agentText,
+  };
 }
 
 export function ResultStep({
   importId,
   agentId,
   counts,
-  inactiveStatuses,
+  agentName,
   onChooseSheet,
   onDiscardFile,
 }: ResultStepProps): ReactNode {
   const router = useRouter();
   const { hasLargeText } = useLayout();
-  const agentName = useOfflineState(
-    (state) => agentId && getUserName(state.users, agentId),
-  );
-  const title = `${formatCount(counts.imported_count, "assignment")} imported`;
+  const goBack = useGoBack();
+  const { title, message } = describeResult(counts, agentName);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -66,30 +77,35 @@ export function ResultStep({
             variant="secondary"
             onPress={onDiscardFile}
           />
-          <Button
-            label={agentId ? "View them" : "Assign them"}
-            fill
-            onPress={openList}
-          />
+          {counts.imported_count > 0 ? (
+            <Button
+              label={agentId ? "View them" : "Assign them"}
+              fill
+              onPress={openList}
+            />
+          ) : (
+            <Button label="Done" fill onPress={goBack} />
+          )}
         </>
       }
     >
-      <PreviewRowList
+      <PreviewList
         importId={importId}
         counts={counts}
-        acceptedOutcome="imported"
         header={
           <>
-            <InactiveStatusBanner statuses={inactiveStatuses} />
+            {counts.blocked_change_count > 0 && (
+              <Banner
+                tone="warning"
+                title={`${formatCount(counts.blocked_change_count, "change")} couldn’t be applied`}
+                message="Each one says why, under Changed or Missing."
+              />
+            )}
             <EmptyState
               icon="checkmark-circle"
               tone="success"
               title={title}
-              message={
-                agentName
-                  ? `Assigned to ${agentName}.`
-                  : "They don’t have an agent yet."
-              }
+              message={message}
             >
               {onChooseSheet && (
                 <Button

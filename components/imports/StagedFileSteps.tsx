@@ -1,28 +1,33 @@
 import { useState, type ReactNode } from "react";
 
-import { AgentStep } from "@/components/imports/AgentStep";
+import { ImportAgentSheet } from "@/components/imports/ImportAgentSheet";
 import { MappingStep } from "@/components/imports/MappingStep";
 import { PreviewStep } from "@/components/imports/PreviewStep";
 import { ProgressStep } from "@/components/imports/ProgressStep";
 import { ResultStep } from "@/components/imports/ResultStep";
+import { StatusStep } from "@/components/imports/StatusStep";
 import { useSession } from "@/context/SessionContext";
 import { useMappingSuggestion } from "@/hooks/imports/useMappingSuggestion";
 import type { SpreadsheetUpload } from "@/hooks/imports/useSpreadsheetUpload";
 import { useLeavePrompt } from "@/hooks/useDiscardPrompt";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
+import { getUserName } from "@/lib/accounts/users";
+import { DEFAULT_SELECTION } from "@/lib/imports/changeSelection";
 import {
-  getSheet,
   getSuggestedMapping,
   mappingSchema,
 } from "@/lib/imports/columnMapping";
 import {
   createPreview,
+  hasPendingWork,
   type ImportCounts,
-  type InactiveStatuses,
+  type ImportPreview,
   type StagedFile,
 } from "@/lib/imports/importRequests";
+import type { ChosenAnswers } from "@/lib/imports/statusAnswers";
 
-type ImportStep = "mapping" | "preview" | "agent" | "progress" | "result";
+type ImportStep = "mapping" | "statuses" | "preview" | "progress" | "result";
 
 interface StagedFileStepsProps {
   file: StagedFile;
@@ -36,48 +41,53 @@ export function StagedFileSteps({
 }: StagedFileStepsProps): ReactNode {
   const { api } = useSession();
   const [step, setStep] = useState<ImportStep>("mapping");
-  const [counts, setCounts] = useState<ImportCounts | null>(null);
-  const [inactiveStatuses, setInactiveStatuses] = useState<InactiveStatuses>(
-    {},
-  );
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const [chosenAnswers, setChosenAnswers] = useState<ChosenAnswers>({});
+  const [selection, setSelection] = useState(DEFAULT_SELECTION);
   const [agentId, setAgentId] = useState<string | null>(null);
-  // `counts` cannot tell, because a batch whose response was lost is missing from it.
-  const [hasStarted, setHasStarted] = useState(false);
+  const [isAgentSheetOpen, setIsAgentSheetOpen] = useState(false);
+  const agentName = useOfflineState(
+    ({ users }) => agentId && getUserName(users, agentId),
+  );
   const { form, submission } = useRequestForm({
     schema: mappingSchema,
     defaultValues: getSuggestedMapping(file),
     sendRequest: (mapping) => createPreview(api, file.id, mapping),
-    onSuccess: ({ inactive_statuses, ...previewCounts }, mapping) => {
+    onSuccess: (newPreview, mapping) => {
       // Drops any edit made during the request, which the preview does not reflect.
       form.reset(mapping, { keepDefaultValues: true });
-      setCounts(previewCounts);
-      setInactiveStatuses(inactive_statuses);
-      setStep("preview");
+      const needsAnswers = newPreview.statuses.some(
+        ({ id, is_remembered }) => !is_remembered || id in chosenAnswers,
+      );
+      showPreview(newPreview, needsAnswers ? "statuses" : "preview");
     },
   });
   const isRemembered = useMappingSuggestion(file, form);
 
-  useLeavePrompt(step === "mapping" || Boolean(counts?.new_count), {
+  useLeavePrompt(step !== "result", {
     title: "Stop this import?",
-    message: hasStarted
-      ? "The assignments added so far stay. Import the same file again to add the rest."
-      : "No assignments have been added yet.",
+    message:
+      step === "progress"
+        ? "What was changed or added so far stays. Import the same file again to apply the rest."
+        : "Nothing has been changed or added yet.",
     confirmLabel: "Stop import",
     cancelLabel: "Keep going",
     isDestructive: true,
   });
 
-  function startImport(): void {
-    setHasStarted(true);
-    setStep("progress");
+  function showPreview(newPreview: ImportPreview, nextStep: ImportStep): void {
+    setPreview(newPreview);
+    // Each preview numbers its changes anew.
+    setSelection(DEFAULT_SELECTION);
+    setStep(nextStep);
   }
 
-  function updateProgress(progressCounts: ImportCounts): void {
-    setCounts(progressCounts);
-    if (progressCounts.new_count === 0) setStep("result");
+  function updateProgress(counts: ImportCounts): void {
+    setPreview((current) => current && { ...current, ...counts });
+    if (!hasPendingWork(counts)) setStep("result");
   }
 
-  if (step === "mapping" || !counts) {
+  if (step === "mapping" || !preview) {
     return (
       <MappingStep
         file={file}
@@ -88,52 +98,61 @@ export function StagedFileSteps({
       />
     );
   }
-  const stepProps = {
-    importId: file.id,
-    counts,
-    inactiveStatuses,
-    onDiscardFile: upload.discardFile,
-  };
-  switch (step) {
-    case "preview":
-      return (
+  const stepProps = { importId: file.id, onDiscardFile: upload.discardFile };
+  return (
+    <>
+      {step === "statuses" && (
+        <StatusStep
+          importId={file.id}
+          mapping={form.getValues()}
+          statuses={preview.statuses}
+          chosenAnswers={chosenAnswers}
+          onChangeAnswers={setChosenAnswers}
+          onBack={() => setStep("mapping")}
+          onPreview={(newPreview) => showPreview(newPreview, "preview")}
+        />
+      )}
+      {step === "preview" && (
         <PreviewStep
           {...stepProps}
-          hiddenRowCount={
-            getSheet(file, form.getValues("sheet_index")).hidden_row_count
+          preview={preview}
+          control={{ selection, onChange: setSelection }}
+          agentName={agentName}
+          onChooseAgent={() => setIsAgentSheetOpen(true)}
+          onBack={() =>
+            setStep(preview.statuses.length > 0 ? "statuses" : "mapping")
           }
-          onBack={() => setStep("mapping")}
-          onNext={() => setStep("agent")}
+          onConfirm={() => setStep("progress")}
         />
-      );
-    case "agent":
-      return (
-        <AgentStep
-          newCount={counts.new_count}
-          agentId={agentId}
-          onChangeAgentId={setAgentId}
-          onBack={() => setStep("preview")}
-          onConfirm={startImport}
-        />
-      );
-    case "progress":
-      return (
+      )}
+      {step === "progress" && (
         <ProgressStep
           {...stepProps}
+          counts={preview}
           agentId={agentId}
+          selection={selection}
           onProgress={updateProgress}
-          onChooseAgent={() => setStep("agent")}
+          onChooseAgent={() => setIsAgentSheetOpen(true)}
         />
-      );
-    case "result":
-      return (
+      )}
+      {step === "result" && (
         <ResultStep
           {...stepProps}
+          counts={preview}
           agentId={agentId}
+          agentName={agentName}
           onChooseSheet={
             file.sheets.length > 1 ? () => setStep("mapping") : undefined
           }
         />
-      );
-  }
+      )}
+      {isAgentSheetOpen && (
+        <ImportAgentSheet
+          agentId={agentId}
+          onSelect={setAgentId}
+          onClose={() => setIsAgentSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }

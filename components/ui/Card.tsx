@@ -11,20 +11,26 @@ import { Row } from "@/components/ui/Flex";
 import { IsOnSurfaceContext } from "@/components/ui/InputFrame";
 import { Text } from "@/components/ui/Text";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
-import { CARD_SHADOW, RADII, SPACING } from "@/constants/theme";
+import { CARD_SHADOW, RADII, SPACING, type ColorName } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 
 interface CardProps extends PropsWithChildren {
   title?: string;
+  titleColor?: ColorName;
   /** Shown opposite the title. */
   accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-function CardHeader({ title, accessory, style }: CardProps): ReactNode {
+function CardHeader({
+  title,
+  titleColor,
+  accessory,
+  style,
+}: CardProps): ReactNode {
   return (
     <Row gap={SPACING.small} justify="space-between" wrap style={style}>
-      <Text variant="label" role="heading">
+      <Text variant="label" color={titleColor} role="heading">
         {title}
       </Text>
       {accessory}
@@ -38,6 +44,7 @@ export function Divider(): ReactNode {
 
 export function Card({
   title,
+  titleColor,
   accessory,
   style,
   children,
@@ -45,7 +52,13 @@ export function Card({
   const styles = useStyles();
   return (
     <View style={[styles.surface, styles.padded, style]}>
-      {title ? <CardHeader title={title} accessory={accessory} /> : null}
+      {title ? (
+        <CardHeader
+          title={title}
+          titleColor={titleColor}
+          accessory={accessory}
+        />
+      ) : null}
       <IsOnSurfaceContext value={true}>{children}</IsOnSurfaceContext>
     </View>
   );
@@ -61,6 +74,7 @@ export function TouchableCard({ style, ...props }: TouchableProps): ReactNode {
 /** A card of full-width rows, such as `ListRow`, with a divider between them. */
 export function ListCard({
   title,
+  titleColor,
   accessory,
   style,
   children,
@@ -71,6 +85,7 @@ export function ListCard({
       {title ? (
         <CardHeader
           title={title}
+          titleColor={titleColor}
           accessory={accessory}
           style={styles.listHeader}
         />

@@ -4,16 +4,20 @@ import { AccessibilityInfo } from "react-native";
 import { Column, Row } from "@/components/ui/Flex";
 import { SegmentedProgress } from "@/components/ui/Progress";
 import { Text } from "@/components/ui/Text";
+import { joinDetails } from "@/lib/format/text";
 
 interface StepHeadingProps {
   titles: readonly string[];
   stepIndex: number;
+  /** Follows the step number. */
+  detail?: string;
   accessory?: ReactNode;
 }
 
 export function StepHeading({
   titles,
   stepIndex,
+  detail,
   accessory,
 }: StepHeadingProps): ReactNode {
   const progressText = `Step ${stepIndex + 1} of ${titles.length}`;
@@ -33,7 +37,7 @@ export function StepHeading({
       />
       <Row>
         <Column gap={0} fill>
-          <Text variant="label">{progressText}</Text>
+          <Text variant="label">{joinDetails(progressText, detail)}</Text>
           <Text variant="heading" role="heading">
             {title}
           </Text>

@@ -8,18 +8,20 @@ import {
 import type { RequestFailure } from "@/lib/api/types";
 import {
   importRemainingRows,
+  type ChangeSelection,
   type ImportCounts,
 } from "@/lib/imports/importRequests";
 
 const RETRY_DELAY_MS = 3_000;
 
 /**
- * Imports the previewed rows while mounted, and retries transient failures. Returns the last
+ * Applies the preview while mounted, and retries transient failures. Returns the last
  * failure until a request succeeds.
  */
 export function useImportRun(
   importId: string,
   agentId: string | null,
+  selection: ChangeSelection,
   onProgress: (counts: ImportCounts) => void,
 ): RequestFailure | null {
   const session = useSession();
@@ -38,6 +40,7 @@ export function useImportRun(
       try {
         await importRemainingRows(session.api, importId, {
           agentId,
+          selection,
           signal,
           onProgress: (counts) => reportProgress(counts),
         });
@@ -55,7 +58,7 @@ export function useImportRun(
       abortController.abort();
       clearTimeout(retryTimer);
     };
-  }, [agentId, importId, session]);
+  }, [agentId, importId, selection, session]);
 
   return failure;
 }

@@ -16,6 +16,7 @@ import type {
 export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   case_number: "Case number",
   client_name: "Client name",
+  lienholder_name: "Lienholder",
   debtor_name: "Debtor name",
   debtor_first_name: "First name",
   debtor_middle_name: "Middle name",
@@ -50,10 +51,11 @@ export const CODE_PAGE_LABELS: Record<CodePage, string> = {
   cp1254: "Turkish",
 };
 
-const REPEATABLE_FIELD: ImportField = "notes";
+const REPEATABLE_FIELDS: ColumnFields = ["notes", "status"];
 const FIELD_DESCRIPTIONS: Partial<Record<ImportField, string>> = {
   address: "The whole address, or just the street",
-  status: "Catches orders that are on hold, paid or closed",
+  status: "You say next what each of its values means",
+  lienholder_name: "The legal owner, if that isn’t the client",
   notes: "Can take several columns",
 };
 
@@ -72,7 +74,7 @@ export function setColumnField(
 ): ColumnFields {
   return columnFields.map((currentField, index) => {
     if (index === columnIndex) return field;
-    return currentField === field && field !== REPEATABLE_FIELD
+    return currentField === field && !REPEATABLE_FIELDS.includes(field)
       ? null
       : currentField;
   });
@@ -82,7 +84,10 @@ export function listMissingFields(columnFields: ColumnFields): ImportField[] {
   const nameField = columnFields.includes("debtor_last_name")
     ? "debtor_last_name"
     : "debtor_name";
-  const requiredFields: ImportField[] = ["case_number", nameField, "address"];
+  // A list of case numbers and statuses can still update existing assignments.
+  const requiredFields: ImportField[] = columnFields.includes("status")
+    ? ["case_number"]
+    : ["case_number", nameField, "address"];
   return requiredFields.filter((field) => !columnFields.includes(field));
 }
 
@@ -98,7 +103,7 @@ export function createFieldOptions(
     const mappedIndex = columnFields.indexOf(field);
     return mappedIndex === -1 ||
       mappedIndex === columnIndex ||
-      field === REPEATABLE_FIELD
+      REPEATABLE_FIELDS.includes(field)
       ? FIELD_DESCRIPTIONS[field]
       : `Instead of ${quoteText(getColumnName(sheet, mappedIndex))}`;
   }

@@ -15,11 +15,16 @@ export type PreviewRequest = Schemas["ImportPreviewRequest"];
 export type ColumnFields = PreviewRequest["column_fields"];
 export type ImportField = NonNullable<ColumnFields[number]>;
 export type ImportCounts = Schemas["ImportCounts"];
-type ImportPreview = Schemas["ImportPreviewResponse"];
-export type InactiveStatuses = ImportPreview["inactive_statuses"];
+export type ImportPreview = Schemas["ImportPreviewResponse"];
+export type ImportStatus = Schemas["ImportStatus"];
+export type StatusAnswer = Schemas["ImportStatusAnswer"]["answer"];
 export type ImportRow = Schemas["ImportRow"];
-export type RowOutcome =
-  "new" | "imported" | "duplicate" | "invalid" | "skipped";
+export type ImportChange = Schemas["ImportChangeRecord"];
+export type ChangeSelection = Required<Schemas["ImportSelection"]>;
+export type PreviewTab =
+  "changed" | "new" | "imported" | "missing" | "same" | "invalid" | "skipped";
+export type PreviewPage = Schemas["ImportRowsResponse"] &
+  Schemas["ImportChangesResponse"];
 
 export async function uploadSpreadsheet(
   api: AxiosInstance,
@@ -62,37 +67,55 @@ export async function createPreview(
   return data;
 }
 
-export async function fetchPreviewRows(
+/** `afterNumber` is that of the previous page's last row or change. */
+export async function fetchPreviewPage(
   api: AxiosInstance,
   importId: string,
-  params: { outcome: RowOutcome; after_row_number: number },
-): Promise<Schemas["ImportRowsResponse"]> {
+  tab: PreviewTab,
+  afterNumber: number,
+): Promise<PreviewPage> {
+  if (tab === "changed" || tab === "missing") {
+    const { data } = await api.get<Schemas["ImportChangesResponse"]>(
+      `/imports/${importId}/changes`,
+      { params: { group: tab, after_number: afterNumber } },
+    );
+    return { ...data, rows: [] };
+  }
+  const filter =
+    tab === "same"
+      ? { outcome: "duplicate", exclude_changed: true }
+      : { outcome: tab };
   const { data } = await api.get<Schemas["ImportRowsResponse"]>(
     `/imports/${importId}/rows`,
-    { params },
+    { params: { ...filter, after_row_number: afterNumber } },
   );
-  return data;
+  return { ...data, changes: [] };
+}
+
+export function hasPendingWork(counts: ImportCounts): boolean {
+  return counts.new_count + counts.pending_change_count > 0;
 }
 
 interface ImportRunOptions {
   agentId: string | null;
+  selection: ChangeSelection;
   /** Checked between batches. */
   signal: AbortSignal;
   onProgress(counts: ImportCounts): void;
 }
 
-/** Confirms the preview and imports its remaining rows. After a failure, call it again. */
+/** Confirms the preview and applies what remains of it. After a failure, call it again. */
 export async function importRemainingRows(
   api: AxiosInstance,
   importId: string,
-  { agentId, signal, onProgress }: ImportRunOptions,
+  { agentId, selection, signal, onProgress }: ImportRunOptions,
 ): Promise<void> {
   let response = await api.put<ImportCounts>(
     `/imports/${importId}/confirmation`,
-    { agent_id: agentId },
+    { agent_id: agentId, selection },
   );
   onProgress(response.data);
-  while (response.data.new_count > 0 && !signal.aborted) {
+  while (hasPendingWork(response.data) && !signal.aborted) {
     response = await api.post<ImportCounts>(`/imports/${importId}/batches`);
     onProgress(response.data);
   }

@@ -12,7 +12,6 @@ export function describeRowIssue({
   value,
   max_length,
   related_row_number,
-  assignment_id,
 }: Schemas["ImportRowIssue"]): string {
   const label = field ? IMPORT_FIELD_LABELS[field] : "A value";
   const subject = `${label} ${quoteText(value)}`;
@@ -23,10 +22,14 @@ export function describeRowIssue({
       return "Not an assignment: it repeats the headings.";
     case "total_row":
       return "Not an assignment: it’s a total.";
-    case "hidden_row":
-      return "Hidden or filtered out in the file. Unhide it to import it.";
+    case "heading":
+      return "Not an assignment: it’s a heading.";
+    case "inactive_status":
+      return "Not added, because of its status.";
+    case "unanswered_status":
+      return "Not added until you say what its status means.";
     case "already_exists":
-      return "You already have this case number. That assignment isn’t changed.";
+      return `You have this order as ${value}.`;
     case "repeated_in_file":
       return `Same case number as row ${related_row_number}, which is used instead.`;
     case "cell_error":
@@ -37,12 +40,6 @@ export function describeRowIssue({
       return `A list with other columns starts at row ${related_row_number}. Move it to its own sheet.`;
     case "extra_cells":
       return "This row has more values than there are headings. Look for an extra comma.";
-    case "inactive_status":
-      if (related_row_number)
-        return `Row ${related_row_number} has the same case number, and its status ${quoteText(value)} says not to recover. Ask the client which row is right.`;
-      return assignment_id
-        ? `${subject} says not to recover, and you already have this case number.`
-        : `${subject} says not to recover. Change it only if the client confirms the order is active.`;
     case "invalid_coordinate":
       return `${subject} isn’t a map position. Use decimal degrees, or clear it.`;
     case "invalid_value":

@@ -54,10 +54,6 @@ function describeRejection({
       message: "Check that you chose the right file and that it was saved.",
     },
     file_too_large: FILE_TOO_LARGE_TEXT,
-    legacy_xls: {
-      title: "This is an old Excel file (.xls)",
-      message: SAVE_AGAIN_TEXT,
-    },
     malformed_csv: {
       title: `Row ${row_number} has a stray quotation mark`,
       message: "Remove it, or ask the client for the list as Excel (.xlsx).",
@@ -139,6 +135,8 @@ export function describeUploadError(error: unknown): ErrorText {
 
 /** For a request that names a staged file. */
 export function describeImportFailure(failure: RequestFailure): string {
+  if ("status_count" in failure.fields)
+    return "This sheet has too many different statuses. Check which column is matched to Status, or split the file by client.";
   return failure.code === "not_found"
     ? "This upload has expired. Choose the file again; nothing will be added twice."
     : describeFailure(failure);

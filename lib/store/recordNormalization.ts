@@ -127,6 +127,7 @@ function applyAssignmentDefaults(record: Assignment): Assignment {
       agent_id: null,
       client_id: "",
       client_reference: record.case_number,
+      client_confirmed_active_at: null,
       close_reason: null,
       closed_at: null,
       colour: null,

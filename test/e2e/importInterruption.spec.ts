@@ -14,7 +14,6 @@ test("an import that loses a batch's response resumes and adds each assignment o
   const { restoreConnection } = await interruptSecondBatch(page);
   await chooseSpreadsheet(page, "orders.csv", Buffer.from(buildCleanCsv(450)));
   await submitMapping(page);
-  await page.getByRole("button", { name: "Continue with 450" }).click();
 
   await page.getByRole("button", { name: "Import 450 assignments" }).click();
   await expect(

@@ -72,13 +72,13 @@ test("a manager takes an empty company from a spreadsheet to a shared recovery r
     await getButton(page, /^Import a spreadsheet/).click();
     await chooseSpreadsheet(page, "Week 2.csv", buildUntidyCsv(500));
     await submitMapping(page);
+    await getButton(page, "Review changes").click();
     await expect(page.getByRole("radio")).toContainText([
-      "495New",
-      "1Duplicate",
-      "4Invalid",
-      "2Left out",
+      "New 495",
+      "Same 1",
+      "Invalid 3",
+      "Left out 3",
     ]);
-    await getButton(page, "Continue with 495").click();
     await getButton(page, "Import 495 assignments").click();
     await getButton(page, "Assign them").click();
   });

@@ -1,11 +1,18 @@
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test } from "@/test/e2e/support/fixtures";
 import {
+  answerStatus,
   chooseSpreadsheet,
+  importMondayFile,
   interruptSecondBatch,
   submitMapping,
 } from "@/test/e2e/support/importActions";
-import { buildCleanCsv, buildUntidyCsv } from "@/test/support/spreadsheets";
+import { pressButton, selectOption } from "@/test/e2e/support/inputActions";
+import {
+  buildCleanCsv,
+  buildUntidyCsv,
+  TUESDAY_CSV,
+} from "@/test/support/spreadsheets";
 
 test("import steps", async ({ company: { manager }, openPhone }) => {
   test.slow();
@@ -35,15 +42,17 @@ test("import steps", async ({ company: { manager }, openPhone }) => {
   await page.getByRole("radio", { name: /^Notes/ }).click();
 
   await submitMapping(page);
-  await expect(page.getByText("Row 500")).toBeVisible();
+  await pressButton(page, "Review changes");
+  await expect(page.getByText("Row 501")).toBeVisible();
   await captureScreen(page, "import-invalid-rows", { allSizes: true });
 
-  await page.getByRole("radio", { name: "495 New" }).click();
+  await page.getByRole("radio", { name: "New 495" }).click();
   await expect(page.getByText("Row 4", { exact: true })).toBeVisible();
   await captureScreen(page, "import-new-rows");
 
-  await page.getByRole("button", { name: "Continue with" }).click();
+  await pressButton(page, /^Agent for new orders/);
   await captureScreen(page, "import-agent");
+  await pressButton(page, "Dismiss");
 
   const { restoreConnection } = await interruptSecondBatch(page);
   await page.getByRole("button", { name: "Import 495 assignments" }).click();
@@ -69,7 +78,7 @@ test("import of a workbook with hidden content", async ({
     const { data: file } = await manager.api.post("/imports", form);
     const [sheet] = file.sheets;
     const sheets = [
-      { ...sheet, name: "Current", hidden_row_count: 12 },
+      { ...sheet, name: "Current" },
       { ...sheet, name: "Old", is_hidden: true },
     ];
     await route.fulfill({
@@ -80,10 +89,44 @@ test("import of a workbook with hidden content", async ({
   await chooseSpreadsheet(page, "Orders.xlsx", Buffer.from("PK"));
   await page.getByText("Choose a column for the case number").waitFor();
   await captureScreen(page, "import-missing-column");
+});
 
-  await page.getByRole("button", { name: "Docket: Not imported" }).click();
-  await page.getByRole("radio", { name: "Case number" }).click();
+test("import of a file that changes orders", async ({
+  company: { manager },
+  openPhone,
+}) => {
+  const { page } = await openPhone(manager, "/import");
+  await importMondayFile(page);
+  await chooseSpreadsheet(page, "Tuesday.csv", Buffer.from(TUESDAY_CSV));
   await submitMapping(page);
-  await expect(page.getByText("12 hidden rows are left out")).toBeVisible();
-  await captureScreen(page, "import-hidden-rows");
+  await page.getByText("1 left to answer").waitFor();
+  await captureScreen(page, "import-statuses", { allSizes: true });
+
+  await answerStatus(page, "PEND-L2", "Hold");
+  await pressButton(page, /^Reason for “PEND-L2”/);
+  await captureScreen(page, "import-status-reason");
+  await page.getByRole("radio", { name: "Other legal" }).click();
+  await pressButton(page, "Review changes");
+  const release = page.getByRole("checkbox", { name: /CR-V.*Release/ });
+  await release.waitFor();
+  await captureScreen(page, "import-changes", { allSizes: true });
+  await release.click();
+
+  await selectOption(page, "Missing 1");
+  await expect(page.getByRole("checkbox", { name: /Soul/ })).not.toBeChecked();
+  await captureScreen(page, "import-missing");
+
+  const { assignments } = await manager.pullChanges();
+  const { id } = assignments.find(({ status }) => status === "OnHold")!;
+  await manager.updateAssignment(id, { status: "OnHold" });
+  const { restoreConnection } = await interruptSecondBatch(page);
+  await pressButton(page, "Apply 5 and add 2");
+  await expect(page.getByText("At least 2 of 5 changes applied")).toBeVisible();
+  await restoreConnection();
+  await expect(page.getByText("1 change couldn’t be applied")).toBeVisible();
+  await captureScreen(page, "import-changes-result", { height: 1300 });
+
+  await pressButton(page, /Escape/);
+  await expect(page.getByText("Active in client’s file")).toBeVisible();
+  await captureScreen(page, "assignment-imported", { height: 1300 });
 });

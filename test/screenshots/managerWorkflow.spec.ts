@@ -11,10 +11,10 @@ import { buildRecoveryWithEvidence } from "@/test/support/operationInputs";
 import { buildUntidyCsv } from "@/test/support/spreadsheets";
 
 const STATUS_UPDATE_CSV = [
-  "Account #,Borrower,Address,Status",
-  "SV-40001,Jose Pena,100 Alder Court,Paid",
-  "SV-40002,Ana Whitfield,101 W Juniper Ave,On hold",
-  "SV-40003,Marcus Brandt,102 N Quarry Rd,Active",
+  "Account #,Status",
+  "SV-40001,On hold",
+  "SV-40002,On hold",
+  "SV-40003,Active",
 ].join("\n");
 
 async function selectAll(page: Page) {
@@ -38,7 +38,7 @@ test("a manager works 150 assignments on an intermittent connection", async ({
     await pressButton(page, "Import");
     await chooseSpreadsheet(page, "Week 2.csv", buildUntidyCsv(155));
     await submitMapping(page);
-    await pressButton(page, "Continue with 150");
+    await pressButton(page, "Review changes");
     await pressButton(page, "Import 150 assignments");
     await pressButton(page, "Assign them");
     await page.getByRole("radio", { name: "All 150" }).waitFor();
@@ -72,12 +72,9 @@ test("a manager works 150 assignments on an intermittent connection", async ({
     await chooseSpreadsheet(page, "Week 3.csv", Buffer.from(STATUS_UPDATE_CSV));
     await pressButton(page, "Use client Sun Valley Credit");
     await pressButton(page, "Check rows");
-    await page.getByText("Row 2", { exact: true }).waitFor();
-    await captureScreen(page, "import-inactive-statuses");
-    await pressButton(page, "Review and hold");
-    await captureScreen(page, "import-inactive-statuses-sheet");
-    await pressButton(page, "Put 2 on hold");
-    await pressButton(page, "Close");
+    await pressButton(page, "Review changes");
+    await pressButton(page, "Apply 2 changes");
+    await pressButton(page, "Done");
     await pressButton(page, /^2 holds not acknowledged/);
     await captureScreen(page, "assignments-unacknowledged");
     await pressButton(page, "Go back");

@@ -42,7 +42,7 @@ function createAssignmentCells(index: number, overrides = {}) {
 
 /**
  * A Windows-1252 list with semicolons, a title, empty rows and a total. Of its `rowCount`
- * rows, the last 4 are invalid and the one before them repeats the first.
+ * rows, the last 3 are invalid, and the 2 before them are paid and a repeat of the first.
  */
 export function buildUntidyCsv(rowCount: number) {
   const defects = [
@@ -68,3 +68,26 @@ export function buildUntidyCsv(rowCount: number) {
   ];
   return Buffer.from(lines.join("\r\n"), "latin1");
 }
+
+const DAILY_HEADER = "Account #,Borrower,Address,Vehicle,Plate,Repo Status";
+
+export const MONDAY_CSV = `${DAILY_HEADER}
+CS-1,Ana Ruiz,12 Elm St,2021 Nissan Altima,HHJ 3207,Active
+CS-2,Lee Marsh,9 Oak St,2020 Kia Sorento,DHM 7302,Active
+CS-3,Dale Brandt,418 Alder Court,2018 Ram 1500,CKT 4821,Active
+CS-4,Priya Nair,77 W Quail Run,2022 Ford Escape,TMP 1180,Active
+CS-5,Tom Whitfield,5 Fir St,2017 Honda CR-V,AAB 1200,Hold
+CS-6,Pat Doe,31 Ash St,2019 Ford F-150,AAC 4410,Active
+CS-7,Al Roe,7 Fir St,2018 Kia Soul,AAD 9031,Active`;
+
+/** Stops CS-1 and CS-2, edits CS-3 and CS-4, resumes CS-5, omits CS-7 and adds three. */
+export const TUESDAY_CSV = `${DAILY_HEADER}
+CS-1,Ana Ruiz,12 Elm St,2021 Nissan Altima,HHJ 3207,Ch 13
+CS-2,Lee Marsh,9 Oak St,2020 Kia Sorento,DHM 7302,Reinstated
+CS-3,Dale Brandt,2210 S Kiln Rd,2018 Ram 1500,CKT 4821,Active
+CS-4,Priya Nair,77 W Quail Run,2022 Ford Escape,BRV 6604,Active
+CS-5,Tom Whitfield,5 Fir St,2017 Honda CR-V,AAB 1200,Active
+CS-6,Pat Doe,31 Ash St,2019 Ford F-150,,Active
+CS-8,Sam Lowe,60 Pine St,2020 Jeep Wrangler,AAE 5512,Active
+CS-9,Kim Vance,14 Birch St,2023 Nissan Sentra,AAF 7720,PEND-L2
+CS-10,Jo Hale,,2016 Honda Civic,AAG 1008,Hold`;

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { ClientConfirmationRow } from "@/components/assignments/detail/ClientConfirmationRow";
 import { NotesRow } from "@/components/assignments/detail/NotesRow";
 import { ListCard } from "@/components/ui/Card";
 import { DetailRow } from "@/components/ui/DetailRow";
@@ -52,6 +53,12 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
       {coordinates && (
         <DetailRow label="Coordinates" value={formatCoordinates(coordinates)} />
       )}
+      {assignment.client_confirmed_active_at ? (
+        <ClientConfirmationRow
+          assignmentId={assignment.id}
+          storedTime={assignment.client_confirmed_active_at}
+        />
+      ) : null}
     </ListCard>
   );
 }

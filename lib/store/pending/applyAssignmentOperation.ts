@@ -22,6 +22,7 @@ export function createAssignment(
 ): Assignment {
   return {
     lienholder_name: null,
+    client_confirmed_active_at: null,
     lat: null,
     lng: null,
     make: "",

@@ -132,6 +132,9 @@ class AssignmentRecord(ResponseSchema):
     previous_author_version: int = Field(
         description="The last version by another user or device than the current one's"
     )
+    client_confirmed_active_at: datetime | None = Field(
+        description="When a file last listed it as active. Causes no pull by itself."
+    )
     closed_at: datetime | None
     change_sequence: int
 

@@ -1,6 +1,6 @@
 """Merge one client into another."""
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, func, select, update
 
 from hookline.access.visibility import get_visible_client
 from hookline.api.errors import InvalidFieldsError
@@ -17,9 +17,10 @@ from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
 from hookline.models.clients import Client
 from hookline.models.hold_links import ClientHold, HoldLink
+from hookline.models.imports import SavedStatusAnswer
 
 # Every model with a `client_id`, other than Assignment.
-CLIENT_OWNED_MODELS: list[type[Base]] = [ClientHold, HoldLink]
+CLIENT_OWNED_MODELS: list[type[Base]] = [ClientHold, HoldLink, SavedStatusAnswer]
 
 
 def merge_clients(manager: User, source_id: str, target_id: str) -> Client:
@@ -47,6 +48,7 @@ def list_merged_clients(client: Client) -> list[Client]:
 def apply_merge(
     transaction: CompanyTransaction, source: Client, target: Client
 ) -> None:
+    delete_conflicting_answers(source, target)
     move_client_rows(source, target)
     for client in [source, *list_merged_clients(source)]:
         client.merged_into_id = target.id
@@ -64,6 +66,25 @@ def apply_merged_holds(context: ChangeContext, target: Client) -> None:
         Assignment.id, Assignment.client_id, Assignment.client_reference, Assignment.vin
     )
     apply_earlier_holds(context, db.session.execute(statement).all())
+
+
+def delete_conflicting_answers(source: Client, target: Client) -> None:
+    """The next import asks again about a status with two meanings."""
+    conditions = [
+        SavedStatusAnswer.company_id == source.company_id,
+        SavedStatusAnswer.client_id.in_([source.id, target.id]),
+    ]
+    digests = db.session.scalars(
+        select(SavedStatusAnswer.mark_digest)
+        .where(*conditions)
+        .group_by(SavedStatusAnswer.mark_digest)
+        .having(func.count(SavedStatusAnswer.answer.distinct()) > 1)
+    ).all()
+    db.session.connection().execute(
+        delete(SavedStatusAnswer).where(
+            *conditions, SavedStatusAnswer.mark_digest.in_(digests)
+        )
+    )
 
 
 def move_client_rows(source: Client, target: Client) -> None:

@@ -1,6 +1,7 @@
 """Normalize, validate, join and split the values of cells."""
 
 import re
+import unicodedata
 from collections.abc import Mapping
 
 from hookline import limits
@@ -32,16 +33,12 @@ ZIP_CODE_PATTERN = re.compile(r"(\d{3,5})(?:[- ]?(\d{4}))?")
 TRUNCATED_ZIP_CODE_PATTERN = re.compile(
     r"\b((?:CT|MA|ME|NH|NJ|RI|VT),? )(?=\d{4}(-\d{4})?$)", re.IGNORECASE
 )
-INACTIVE_STATUS_PATTERN = re.compile(
-    r"(?<!not )\b((on)?hold|closed?|cancel\w*|paid|bankrupt\w*|bk|recovered"
-    r"|repossessed|inactive|do not)\b",
-    re.IGNORECASE,
-)
 
 ASSET_TYPE_ALIASES: dict[AssetType, str] = {
     "car": "car, auto, automobile, vehicle, passenger, sedan, coupe, hatchback, wagon,"
-    " convertible, suv, crossover, van, minivan",
-    "truck": "truck, pickup, pickup truck, box truck, semi, semi truck",
+    " convertible, suv, sport utility, crossover, van, minivan",
+    "truck": "truck, pickup, pickup truck, box truck, semi, semi truck, cab,"
+    " supercab, supercrew, crewmax",
     "motorcycle": "motorcycle, motorbike, bike, scooter, moped",
     "boat": "boat, vessel, marine, watercraft, jet ski, pwc",
     "equipment": "equipment, heavy equipment, machinery, forklift, excavator",
@@ -66,6 +63,36 @@ YEAR_MAKE_MODEL_PATTERN = re.compile(
     """,
     re.IGNORECASE | re.VERBOSE,
 )
+LEADING_COLOUR_PATTERN = re.compile(
+    r"((?:(?:dark|light) )?(?:beige|black|blue(?! bird)|brown|burgundy|gold|gr[ae]y"
+    r"|green|maroon|orange|purple|red|silver|tan|white|yellow))[\s/,|-]+(.+)",
+    re.IGNORECASE,
+)
+# A make and a model precede the year, so that "Peugeot 2008" keeps its model.
+TRAILING_YEAR_PATTERN = re.compile(
+    r"([^\d\s']\S* .+?)[\s/,|(-]+(19[5-9]\d|20[0-4]\d)\)?"
+)
+
+
+def get_match_key(text: str) -> str:
+    """Ignore letter case and accents, as the database's collation does."""
+    if text.isascii():
+        return text.lower()
+    characters = unicodedata.normalize("NFKD", text.casefold())
+    return "".join(item for item in characters if not unicodedata.combining(item))
+
+
+def normalize_asset_type(text: str) -> str:
+    """Find the type of a body style such as "4D Sedan", unless it names several."""
+    if asset_type := ASSET_TYPES_BY_ALIAS.get(text.lower()):
+        return asset_type
+    words = " ".join(re.findall(r"\w+", text.lower()))
+    asset_types = {
+        asset_type
+        for alias, asset_type in ASSET_TYPES_BY_ALIAS.items()
+        if f" {alias} " in f" {words} " and alias != "vehicle"
+    }
+    return asset_types.pop() if len(asset_types) == 1 else text
 
 
 def restore_zip_code(text: str) -> str:
@@ -114,7 +141,7 @@ def normalize_value(field: ImportField, cell: str) -> str:
         case "lat" | "lng":
             return normalize_coordinate(text)
         case "asset_type":
-            return ASSET_TYPES_BY_ALIAS.get(lowercase_text, text)
+            return normalize_asset_type(text)
         case "vin" | "plate":
             return text.upper()
         case "state" if len(text) == 2:
@@ -132,9 +159,6 @@ def find_value_issue(field: ImportField, text: str) -> IssueReason | None:
         return "scientific_notation"
     if field in DATE_CONVERTIBLE_FIELDS and DATE_PATTERN.fullmatch(text):
         return "converted_to_date"
-    # Every imported assignment starts as Open, which would authorize its recovery.
-    if field == "status" and INACTIVE_STATUS_PATTERN.search(text.replace("_", " ")):
-        return "inactive_status"
     return None
 
 
@@ -166,7 +190,12 @@ def compose_address(values: Mapping[str, str]) -> str:
 
 
 def split_year_make_model(text: str) -> dict[str, str]:
+    values = {}
+    if match := LEADING_COLOUR_PATTERN.fullmatch(text):
+        values["colour"], text = match.groups()
+    if match := TRAILING_YEAR_PATTERN.fullmatch(text):
+        text = f"{match[2]} {match[1]}"
     match = YEAR_MAKE_MODEL_PATTERN.fullmatch(text)
     if match is None:
-        return {"model": text}
-    return match.groupdict("") | {"year": expand_year(match["year"] or "")}
+        return values | {"model": text}
+    return values | match.groupdict("") | {"year": expand_year(match["year"] or "")}

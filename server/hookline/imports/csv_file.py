@@ -70,7 +70,7 @@ def detect_encoding(content: bytes) -> str:
         no_match_encoding=None,
     )
     if detection["encoding"] is None:
-        message = f"file must be CSV or XLSX, got {detection['mime_type']}"
+        message = f"file must be CSV, XLSX or XLS, got {detection['mime_type']}"
         raise InvalidSpreadsheetError("unsupported_format", message)
     return detection["encoding"]
 
@@ -96,7 +96,7 @@ def read_csv_rows(text: str) -> Iterator[SourceRow]:
     if not sample:
         return
     if sample.startswith("<"):
-        message = "file must be CSV or XLSX, got HTML or XML"
+        message = "file must be CSV, XLSX or XLS, got HTML or XML"
         raise InvalidSpreadsheetError("unsupported_format", message)
     dialect = clevercsv.Sniffer().sniff(sample, DELIMITERS)
     if dialect is None or not dialect.delimiter:

@@ -36,7 +36,8 @@ HEADER_ALIASES: dict[ImportField, str] = {
     "serial_number": "serial, hin, hull",
     "plate": "license plate, licence plate, plate, lic plate, tag, license tag",
     "colour": "color, colour, exterior color",
-    "status": "status, order status, assignment status, account status",
+    "status": "status, order status, assignment status, account status, case status,"
+    " repo status, loan status",
     "notes": "notes, note, comments, comment, instructions, special instructions,"
     " remarks, memo",
 }
@@ -86,7 +87,7 @@ def count_known_fields(headers: Sequence[str]) -> int:
 
 
 def is_repeatable_field(field: ImportField | None) -> bool:
-    return field in (None, "notes")
+    return field in (None, "notes", "status")
 
 
 def suggest_column_fields(

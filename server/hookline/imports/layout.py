@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 
 from hookline import limits
-from hookline.imports.fields import count_known_fields
+from hookline.imports.fields import count_known_fields, suggest_column_fields
 from hookline.imports.schemas import (
     CodePageAlternative,
     ImportColumn,
@@ -31,7 +31,9 @@ def find_header_row(rows: Sequence[SourceRow]) -> SourceRow | None:
     """Return the row that names the most fields, or else the first wide row."""
     candidates = rows[: limits.MAX_IMPORT_HEADER_SEARCH_ROWS]
     best_row = max(candidates, key=lambda row: count_known_fields(row.cells))
-    if count_known_fields(best_row.cells) >= MIN_COLUMN_COUNT:
+    fields = set(suggest_column_fields(best_row.cells, {})) - {None}
+    # A list of stops needs no other column.
+    if len(fields) >= MIN_COLUMN_COUNT or fields == {"case_number", "status"}:
         return best_row
 
     min_value_count = max(MIN_COLUMN_COUNT, max(map(count_values, candidates)) // 2)
@@ -47,9 +49,9 @@ def is_header_row(row: SourceRow) -> bool:
 
 def get_sample_values(rows: Sequence[SourceRow], column_index: int) -> list[str]:
     sample_values: list[str] = []
-    for _, cells, is_hidden in rows:
-        if not is_hidden and column_index < len(cells) and cells[column_index]:
-            sample_values.append(cells[column_index][: limits.MAX_NAME_LENGTH])
+    for row in rows:
+        if not row.is_hidden and (cell := row.get_cell(column_index)):
+            sample_values.append(cell[: limits.MAX_NAME_LENGTH])
             if len(sample_values) == SAMPLE_VALUE_COUNT:
                 break
     return sample_values

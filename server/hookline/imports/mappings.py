@@ -7,6 +7,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.dialects.mysql import insert
 
+from hookline.assignments.client_lookup import find_client
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.imports.fields import normalize_header, suggest_column_fields
@@ -17,6 +18,8 @@ from hookline.imports.schemas import (
     ImportSheet,
     ImportSheetLayout,
 )
+from hookline.imports.status_words import has_status_word
+from hookline.models.clients import Client
 from hookline.models.imports import SavedMapping, SpreadsheetImport
 
 
@@ -44,12 +47,34 @@ def get_first_client_name(layout: ImportSheetLayout) -> str:
     return sample_values[0] if sample_values else ""
 
 
+def find_client_mapping(company_id: str, client_name: str) -> SavedMapping | None:
+    """Return the newest mapping saved under any current or former name."""
+    names = [client_name]
+    if client := find_client(company_id, client_name):
+        former_names = select(Client.name).filter_by(
+            company_id=company_id, merged_into_id=client.id
+        )
+        names = [client.name, *db.session.scalars(former_names)]
+    return db.session.scalar(
+        select(SavedMapping)
+        .filter_by(company_id=company_id)
+        .where(SavedMapping.client_name.in_(names))
+        .order_by(SavedMapping.updated_at.desc())
+        .limit(1)
+    )
+
+
+def get_current_name(mapping: SavedMapping) -> str:
+    client = find_client(mapping.company_id, mapping.client_name)
+    return client.name if client else mapping.client_name
+
+
 def find_saved_mappings(
     company_id: str, layout: ImportSheetLayout, client_name: str
 ) -> Sequence[SavedMapping]:
     """Return the client's mapping, or else the newest two for the same headers."""
-    primary_key = (company_id, client_name or get_first_client_name(layout))
-    if client_mapping := db.session.get(SavedMapping, primary_key):
+    client_name = client_name or get_first_client_name(layout)
+    if client_mapping := find_client_mapping(company_id, client_name):
         return [client_mapping]
     return db.session.scalars(
         select(SavedMapping)
@@ -70,9 +95,15 @@ def suggest_mapping(
         if column_key in fields_by_column_key
     }
     column_fields = suggest_column_fields(layout.get_headers(), saved_fields)
+    # The header "State" can name either a part of the address or a status.
+    if "state" in column_fields:
+        index = column_fields.index("state")
+        if any(map(has_status_word, layout.columns[index].sample_values)):
+            column_fields[index] = "status"
     # A header digest that several clients share identifies none of them.
-    if not client_name and len(mappings) == 1 and "client_name" not in column_fields:
-        client_name = mappings[0].client_name
+    names = set(map(get_current_name, mappings))
+    if not client_name and len(names) == 1 and "client_name" not in column_fields:
+        client_name = names.pop()
     return ImportMappingSuggestion(
         column_fields=column_fields,
         client_name=client_name or None,

@@ -1,43 +1,33 @@
 """Apply a mapping to a staged sheet, and report what an import would do."""
 
 from collections import Counter
-from collections.abc import Sequence
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import delete, func, select
 
 from hookline import limits
 from hookline.api.errors import InvalidFieldsError
 from hookline.blocking import LARGE_FILE_POOL, run_in_child_process
 from hookline.database import begin_transaction, db
-from hookline.imports.duplicates import (
-    mark_existing_case_numbers,
-    mark_repeated_case_numbers,
-)
-from hookline.imports.fields import is_repeatable_field
-from hookline.imports.rows import classify_rows
+from hookline.imports.cell_values import get_match_key
+from hookline.imports.fields import is_repeatable_field, suggest_column_fields
+from hookline.imports.matching import load_assignment_index, load_sheet_clients
+from hookline.imports.preview_building import PreviewInput, build_preview
+from hookline.imports.results import count_outcomes
+from hookline.imports.rows import read_field
+from hookline.imports.saved_answers import load_saved_answers
 from hookline.imports.schemas import (
-    ImportCounts,
     ImportPreviewRequest,
     ImportPreviewResponse,
-    ImportRow,
-    ImportRowIssue,
-    ImportRowsQuery,
-    ImportRowsResponse,
     ImportSheetLayout,
 )
-from hookline.imports.sheets import SourceRow
 from hookline.imports.staging import (
     get_visible_import,
     insert_staged_rows,
     load_source_rows,
 )
 from hookline.models.accounts import User
-from hookline.models.imports import (
-    ImportPreviewRow,
-    JsonObject,
-    RowOutcome,
-    SpreadsheetImport,
-)
+from hookline.models.assignments import Assignment
+from hookline.models.imports import ImportChange, ImportPreviewRow, SpreadsheetImport
 
 
 def get_sheet_layout(
@@ -59,11 +49,14 @@ def validate_mapping(request: ImportPreviewRequest, column_count: int) -> None:
     }
     if len(fields) != column_count:
         errors["column_fields"] = f"must have {column_count} items, got {len(fields)}"
-    for field in ("case_number", "address"):
-        if field not in fields:
-            errors[field] = "must be mapped to a column"
-    if "debtor_name" not in fields and "debtor_last_name" not in fields:
-        errors["debtor_name"] = "must be mapped to a column unless debtor_last_name is"
+    if "case_number" not in fields:
+        errors["case_number"] = "must be mapped to a column"
+    # A list of case numbers and statuses can still update existing assignments.
+    if "status" not in fields:
+        if "address" not in fields:
+            errors["address"] = "must be mapped to a column"
+        if "debtor_name" not in fields and "debtor_last_name" not in fields:
+            errors["debtor_name"] = "must be mapped unless debtor_last_name is"
     if "client_name" not in fields and not request.client_name:
         errors["client_name"] = "is required unless a column is mapped to client_name"
     if "asset_type" not in fields and not request.default_asset_type:
@@ -72,46 +65,57 @@ def validate_mapping(request: ImportPreviewRequest, column_count: int) -> None:
         raise InvalidFieldsError(errors)
 
 
-def get_comparable_case_number(text: str) -> str | None:
-    return text if 0 < len(text) <= limits.MAX_IDENTIFIER_LENGTH else None
-
-
-def build_preview_rows(
-    import_id: str,
-    source_rows: Sequence[SourceRow],
-    layout: ImportSheetLayout,
-    request: ImportPreviewRequest,
-) -> list[JsonObject]:
-    preview_rows: list[JsonObject] = []
-    case_number_index = request.column_fields.index("case_number")
-    for row in classify_rows(source_rows, layout, request):
-        case_number = row.field_values.get("case_number", "")
-        row_number, cells, _ = row.source
-        cell = cells[case_number_index] if case_number_index < len(cells) else ""
-        source_case_number = cell if row.field_values and cell != case_number else ""
-        preview_rows.append(
-            {
-                "import_id": import_id,
-                "row_number": row_number,
-                "outcome": row.outcome,
-                "case_number": get_comparable_case_number(case_number),
-                "source_case_number": get_comparable_case_number(source_case_number),
-                "field_values": row.field_values,
-                "issues": [issue.model_dump() for issue in row.issues],
-            }
+def load_other_sheet_references(
+    spreadsheet_import: SpreadsheetImport, request: ImportPreviewRequest
+) -> dict[str, set[str]]:
+    """Return the match keys of each other sheet's case numbers, by sheet name."""
+    layouts = list(map(ImportSheetLayout.model_validate, spreadsheet_import.sheets))
+    own_headers = layouts[request.sheet_index].get_headers()
+    case_number_header = own_headers[request.column_fields.index("case_number")]
+    references_by_sheet = {}
+    for sheet_index, layout in enumerate(layouts):
+        if sheet_index == request.sheet_index:
+            continue
+        rows = load_source_rows(spreadsheet_import.id, sheet_index)
+        headers = layout.get_headers()
+        fields = suggest_column_fields(
+            headers,
+            {headers.index(case_number_header): "case_number"}
+            if case_number_header in headers
+            else {},
         )
-    return preview_rows
+        references = {read_field(row, fields, "case_number") for row in rows} - {""}
+        references_by_sheet[layout.name] = set(map(get_match_key, references))
+    return references_by_sheet
 
 
-def get_inactive_statuses(preview_rows: list[JsonObject]) -> dict[int, str]:
-    """Return the text of each inactive status cell, by row number."""
-    rows = (ImportRow.model_validate(row) for row in preview_rows if row["issues"])
-    return {
-        row.row_number: issue.value
-        for row in rows
-        for issue in row.issues
-        if issue.reason == "inactive_status"
-    }
+def load_preview_input(
+    spreadsheet_import: SpreadsheetImport, request: ImportPreviewRequest
+) -> PreviewInput:
+    layout = get_sheet_layout(spreadsheet_import, request.sheet_index)
+    validate_mapping(request, len(layout.columns))
+    company_id = spreadsheet_import.company_id
+    rows = load_source_rows(spreadsheet_import.id, request.sheet_index)
+    clients_by_key = load_sheet_clients(company_id, rows, request)
+    return PreviewInput(
+        request,
+        spreadsheet_import.uploaded_at,
+        layout,
+        rows,
+        load_other_sheet_references(spreadsheet_import, request),
+        load_assignment_index(company_id, clients_by_key, rows, request),
+        load_saved_answers(company_id, clients_by_key.values()),
+    )
+
+
+def count_taken_case_numbers(company_id: str, import_id: str) -> int:
+    statement = select(func.count()).where(
+        ImportPreviewRow.import_id == import_id,
+        ImportPreviewRow.outcome == "new",
+        Assignment.company_id == company_id,
+        Assignment.reserved_case_number == ImportPreviewRow.case_number,
+    )
+    return db.session.execute(statement).scalar_one()
 
 
 def create_preview(
@@ -119,80 +123,27 @@ def create_preview(
 ) -> ImportPreviewResponse:
     """Replace the import's preview; the new one needs its own confirmation."""
     with begin_transaction():
-        spreadsheet_import = get_visible_import(user, import_id)
-        layout = get_sheet_layout(spreadsheet_import, request.sheet_index)
-        validate_mapping(request, len(layout.columns))
-        source_rows = load_source_rows(import_id, request.sheet_index)
-    preview_rows = run_in_child_process(
-        build_preview_rows,
-        import_id,
-        source_rows,
-        layout,
-        request,
-        pool=LARGE_FILE_POOL,
-    )
+        preview_input = load_preview_input(get_visible_import(user, import_id), request)
+    preview = run_in_child_process(build_preview, preview_input, pool=LARGE_FILE_POOL)
+    if (status_count := len(preview.statuses)) > limits.MAX_IMPORT_STATUSES:
+        reason = f"must be at most {limits.MAX_IMPORT_STATUSES}, got {status_count}"
+        raise InvalidFieldsError({"status_count": reason})
     with begin_transaction():
         spreadsheet_import = get_visible_import(user, import_id, for_update=True)
         spreadsheet_import.preview_request = request.model_dump()
+        spreadsheet_import.statuses = [row.model_dump() for row in preview.statuses]
+        spreadsheet_import.active_assignment_ids = preview.active_ids
+        spreadsheet_import.stopped_assignment_ids = preview.stopped_ids
         spreadsheet_import.is_confirmed = False
         db.session.execute(delete(ImportPreviewRow).filter_by(import_id=import_id))
-        insert_staged_rows(ImportPreviewRow, preview_rows)
-        # An existing assignment needs no correction, even if its row is invalid.
-        match_issues: dict[int, ImportRowIssue] = {}
-        for column in (
-            ImportPreviewRow.case_number,
-            ImportPreviewRow.source_case_number,
-        ):
-            match_issues |= mark_existing_case_numbers(
-                user, import_id, column.is_not(None), column
-            )
-        mark_repeated_case_numbers(import_id, get_inactive_statuses(preview_rows))
+        db.session.execute(delete(ImportChange).filter_by(import_id=import_id))
+        insert_staged_rows(ImportPreviewRow, import_id, preview.rows)
+        insert_staged_rows(ImportChange, import_id, preview.changes)
         return ImportPreviewResponse(
             **count_outcomes(import_id).model_dump(),
-            inactive_statuses={
-                issue.assignment_id: issue.value
-                for issue in match_issues.values()
-                if issue.assignment_id and issue.reason == "inactive_status"
-            },
+            statuses=preview.statuses,
+            inactive_statuses=preview.stop_labels_by_id,
+            taken_case_number_count=count_taken_case_numbers(
+                user.company_id, import_id
+            ),
         )
-
-
-def count_outcomes(import_id: str) -> ImportCounts:
-    rows = db.session.execute(
-        select(ImportPreviewRow.outcome, func.count())
-        .filter_by(import_id=import_id)
-        .group_by(ImportPreviewRow.outcome)
-    )
-    counts = {row[0]: row[1] for row in rows}
-    return ImportCounts(
-        new_count=counts.get("new", 0),
-        imported_count=counts.get("imported", 0),
-        duplicate_count=counts.get("duplicate", 0),
-        invalid_count=counts.get("invalid", 0),
-        skipped_count=counts.get("skipped", 0),
-    )
-
-
-def select_preview_rows(
-    import_id: str, outcome: RowOutcome
-) -> Select[ImportPreviewRow]:
-    return (
-        select(ImportPreviewRow)
-        .filter_by(import_id=import_id, outcome=outcome)
-        .order_by(ImportPreviewRow.row_number)
-    )
-
-
-def load_preview_page(
-    user: User, import_id: str, query: ImportRowsQuery
-) -> ImportRowsResponse:
-    spreadsheet_import = get_visible_import(user, import_id)
-    rows = db.session.scalars(
-        select_preview_rows(spreadsheet_import.id, query.outcome)
-        .where(ImportPreviewRow.row_number > query.after_row_number)
-        .limit(query.limit + 1)
-    ).all()
-    return ImportRowsResponse(
-        rows=[ImportRow.model_validate(row) for row in rows[: query.limit]],
-        has_more=len(rows) > query.limit,
-    )

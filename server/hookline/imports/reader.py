@@ -5,6 +5,7 @@ import logging
 from hookline.blocking import LARGE_FILE_POOL, ResourceLimitError, run_in_child_process
 from hookline.imports.csv_file import read_csv_sheet
 from hookline.imports.sheets import InvalidSpreadsheetError, Sheet, collect_sheets
+from hookline.imports.xls_file import read_xls_sheets
 from hookline.imports.xlsx_file import read_xlsx_sheets
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -24,7 +25,7 @@ def read_sheets(content: bytes, code_page: str | None) -> list[Sheet]:
     if content.startswith(OLE_SIGNATURE):
         if ENCRYPTED_STREAM_NAME in content:
             raise InvalidSpreadsheetError("password_protected", "file is encrypted")
-        raise InvalidSpreadsheetError("legacy_xls", "file is in Office 97-2003 format")
+        return collect_sheets(read_xls_sheets(content))
     return collect_sheets([read_csv_sheet(content, code_page)])
 
 

@@ -8,10 +8,14 @@ from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
-from hookline.imports.execution import confirm_preview, import_next_batch
+from hookline.imports.confirmation import confirm_preview
+from hookline.imports.execution import import_next_batch
 from hookline.imports.mappings import describe_import
-from hookline.imports.preview import create_preview, load_preview_page
+from hookline.imports.preview import create_preview
+from hookline.imports.results import load_change_page, load_row_page
 from hookline.imports.schemas import (
+    ImportChangesQuery,
+    ImportChangesResponse,
     ImportConfirmationRequest,
     ImportCounts,
     ImportFileResponse,
@@ -64,7 +68,7 @@ def handle_oversized_upload(error: RequestEntityTooLarge) -> Response:
     "/imports", responses={201: ImportFileResponse, 400: InvalidSpreadsheetResponse}
 )
 def upload_spreadsheet(form: ImportUploadForm) -> Response:
-    """Stage a CSV or XLSX file, and return its columns with a suggested mapping."""
+    """Stage a spreadsheet, and return its columns with a suggested mapping."""
     content = form.file.read()
     if len(content) > limits.MAX_IMPORT_FILE_BYTES:
         raise RequestEntityTooLarge
@@ -81,7 +85,7 @@ def get_import(path: ImportPath, query: ImportQuery) -> Response:
 
 @blueprint.put("/imports/<import_id>/preview", responses={200: ImportPreviewResponse})
 def preview_import(path: ImportPath, body: ImportPreviewRequest) -> Response:
-    """Apply a mapping to one sheet and count the outcomes. Creates no assignment."""
+    """Apply a mapping and status answers to one sheet. Changes no assignment."""
     return create_json_response(
         create_preview(get_current_user(), path.import_id, body)
     )
@@ -90,7 +94,14 @@ def preview_import(path: ImportPath, body: ImportPreviewRequest) -> Response:
 @blueprint.get("/imports/<import_id>/rows", responses={200: ImportRowsResponse})
 def list_import_rows(path: ImportPath, query: ImportRowsQuery) -> Response:
     """Return one page of the previewed rows that have `outcome`."""
-    page = load_preview_page(get_current_user(), path.import_id, query)
+    page = load_row_page(get_current_user(), path.import_id, query)
+    return create_json_response(page)
+
+
+@blueprint.get("/imports/<import_id>/changes", responses={200: ImportChangesResponse})
+def list_import_changes(path: ImportPath, query: ImportChangesQuery) -> Response:
+    """Return one page of the previewed changes, in the order of their application."""
+    page = load_change_page(get_current_user(), path.import_id, query)
     return create_json_response(page)
 
 
@@ -99,8 +110,8 @@ def list_import_rows(path: ImportPath, query: ImportRowsQuery) -> Response:
     responses={200: ImportCounts, 409: ErrorResponse},
 )
 def confirm_import(path: ImportPath, body: ImportConfirmationRequest) -> Response:
-    """Accept the preview, choose the agent and remember the mapping."""
-    counts = confirm_preview(get_current_user(), path.import_id, body.agent_id)
+    """Accept the preview, and remember its mapping and status answers."""
+    counts = confirm_preview(get_current_user(), path.import_id, body)
     return create_json_response(counts)
 
 
@@ -108,12 +119,12 @@ def confirm_import(path: ImportPath, body: ImportConfirmationRequest) -> Respons
     "/imports/<import_id>/batches", responses={200: ImportCounts, 409: ErrorResponse}
 )
 def import_batch(path: ImportPath) -> Response:
-    """Create the next 200 assignments. Repeat until `new_count` is 0."""
+    """Apply one batch. Repeat until `new_count` and `pending_change_count` are 0."""
     return create_json_response(import_next_batch(get_current_user(), path.import_id))
 
 
 @blueprint.delete("/imports/<import_id>", responses={204: None})
 def delete_import(path: ImportPath) -> Response:
-    """Delete the staged rows. The assignments that were created stay."""
+    """Delete the staged rows. What was applied stays."""
     discard_import(get_current_user(), path.import_id)
     return Response(status=HTTPStatus.NO_CONTENT)

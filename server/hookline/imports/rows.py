@@ -1,14 +1,13 @@
 """Convert each row to assignment fields and an outcome: new, invalid or skipped."""
 
-import re
 from collections.abc import Sequence
-from statistics import mode
+from dataclasses import dataclass
+from dataclasses import field as dataclass_field
 from typing import NamedTuple, get_args
 
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 
-from hookline import limits
 from hookline.api.errors import InvalidFieldsError
 from hookline.assignments.schemas import AssignmentPayload
 from hookline.assignments.validation import validate_coordinates
@@ -19,16 +18,18 @@ from hookline.imports.cell_values import (
     normalize_value,
     split_year_make_model,
 )
-from hookline.imports.fields import normalize_header
-from hookline.imports.layout import is_header_row
+from hookline.imports.fields import ColumnFields, suggest_column_fields
 from hookline.imports.schemas import (
     ImportPreviewRequest,
     ImportRowIssue,
+    ImportRowStatus,
     ImportSheetLayout,
     IssueReason,
+    StatusSource,
 )
 from hookline.imports.sheets import SourceRow
-from hookline.models.imports import ImportField, RowOutcome
+from hookline.imports.structure import create_issue, find_structure_issues
+from hookline.models.imports import ImportField, RowOutcome, StatusAnswer
 
 PAYLOAD_FIELD_NAMES = set(AssignmentPayload.model_fields)
 FIELDS_BY_NAME: dict[str | int, ImportField] = {
@@ -42,39 +43,7 @@ REASONS_BY_FIELD: dict[ImportField | None, IssueReason] = {
     "year": "invalid_year",
 }
 
-TOTAL_LABEL_PATTERN = re.compile(
-    r"(grand |sub-?)?totals?( (accounts|orders|records|rows|units))?(:? [\d,]+|:)?",
-    re.IGNORECASE,
-)
-SKIP_REASONS = {"above_header", "hidden_row", "repeated_header", "total_row"}
-
-
-def create_issue(
-    reason: IssueReason,
-    field: ImportField | None,
-    value: str,
-    *,
-    max_length: int | None = None,
-    related_row_number: int | None = None,
-    assignment_id: str | None = None,
-) -> ImportRowIssue:
-    if len(value) > limits.MAX_NAME_LENGTH:
-        value = value[: limits.MAX_NAME_LENGTH] + "…"
-    return ImportRowIssue(
-        reason=reason,
-        field=field,
-        value=value,
-        max_length=max_length,
-        related_row_number=related_row_number,
-        assignment_id=assignment_id,
-    )
-
-
-def create_row_issue(
-    reason: IssueReason, cells: list[str], related_row_number: int | None = None
-) -> ImportRowIssue:
-    value = ", ".join(filter(None, cells))
-    return create_issue(reason, None, value, related_row_number=related_row_number)
+SKIP_REASONS = {"above_header", "heading", "repeated_header", "total_row"}
 
 
 def read_cells(
@@ -161,53 +130,85 @@ def convert_row(
     return field_values, issues
 
 
-class ClassifiedRow(NamedTuple):
+class Mark(NamedTuple):
+    """Something in the file that gives a row a status."""
+
+    # Equal for marks that differ only in letter case, spacing or a date.
+    digest: str
+    source: StatusSource
+    header: str
+    value: str
+    label: str
+    suggestion: StatusAnswer | None
+
+
+@dataclass(slots=True)
+class ClassifiedRow:
+    """A row of the preview. Its marks, statuses and final outcome are set later."""
+
     source: SourceRow
     outcome: RowOutcome
     field_values: dict[str, str]
     issues: list[ImportRowIssue]
+    # False if the cells are not under their headers.
+    is_aligned: bool = False
+    # False if `field_values` has the request's default.
+    has_asset_type: bool = False
+    # The case number cell before normalization: "100234.0" for "100234".
+    source_reference: str = ""
+    # Empty if the row has no valid client name.
+    client_name: str = ""
+    marks: list[Mark] = dataclass_field(default_factory=list)
+    statuses: list[ImportRowStatus] = dataclass_field(default_factory=list)
+    has_changes: bool = False
+
+    @property
+    def reference(self) -> str:
+        return self.field_values.get("case_number", "")
+
+    @property
+    def vin(self) -> str | None:
+        return self.field_values.get("vin")
+
+    def has_issue(self, reason: IssueReason) -> bool:
+        return any(issue.reason == reason for issue in self.issues)
 
 
-def get_header_positions(row: SourceRow) -> dict[int, str]:
-    return {
-        index: normalize_header(cell) for index, cell in enumerate(row.cells) if cell
-    }
+def read_field(row: SourceRow, column_fields: ColumnFields, field: ImportField) -> str:
+    if field not in column_fields:
+        return ""
+    return normalize_value(field, row.get_cell(column_fields.index(field)))
 
 
-def find_structure_issues(
-    rows: Sequence[SourceRow], header_row: SourceRow
-) -> dict[int, ImportRowIssue]:
-    """Return, by row number, the rows whose cells do not align with the header."""
-    issues = {}
-    column_count = len(header_row.cells)
-    # Some exports end every data row with a delimiter.
-    expected_cell_count = max(column_count, mode(len(row.cells) for row in rows[::-1]))
-    other_header_row_number = None
-    for row in rows:
-        row_number, cells, is_hidden = row
-        if row_number < header_row.row_number:
-            issues[row_number] = create_row_issue("above_header", cells)
-            continue
-        if cells == header_row.cells or is_header_row(row):
-            if get_header_positions(row) == get_header_positions(header_row):
-                other_header_row_number = None
-                issues[row_number] = create_row_issue("repeated_header", cells)
-                continue
-            other_header_row_number = row_number
+def classify_aligned_row(
+    row: SourceRow, headers: list[str], request: ImportPreviewRequest
+) -> ClassifiedRow:
+    field_values, issues = convert_row(row.cells, headers, request)
+    has_client = all(issue.field != "client_name" for issue in issues)
+    return ClassifiedRow(
+        row,
+        "invalid" if issues else "new",
+        field_values,
+        issues,
+        is_aligned=True,
+        has_asset_type=bool(read_field(row, request.column_fields, "asset_type")),
+        source_reference=row.get_cell(request.column_fields.index("case_number")),
+        client_name=field_values["client_name"] if has_client else "",
+    )
 
-        if is_hidden:
-            # A client may hide its cancelled assignments instead of deleting them.
-            issues[row_number] = create_row_issue("hidden_row", cells)
-        elif TOTAL_LABEL_PATTERN.fullmatch(next(filter(None, cells))):
-            issues[row_number] = create_row_issue("total_row", cells)
-        elif other_header_row_number:
-            issues[row_number] = create_row_issue(
-                "different_header", cells, other_header_row_number
-            )
-        elif len(cells) > expected_cell_count or any(cells[column_count:]):
-            # An unquoted delimiter has moved the later values to the wrong columns.
-            issues[row_number] = create_row_issue("extra_cells", cells)
-    return issues
+
+def classify_misaligned_row(
+    row: SourceRow,
+    issue: ImportRowIssue,
+    column_fields: ColumnFields,
+    request: ImportPreviewRequest,
+) -> ClassifiedRow:
+    """Read only the case number, by which a stop can still find its assignment."""
+    field_values = {"case_number": read_field(row, column_fields, "case_number")}
+    client_name = None if "client_name" in column_fields else request.client_name
+    return ClassifiedRow(
+        row, "invalid", field_values, [issue], client_name=client_name or ""
+    )
 
 
 def classify_rows(
@@ -216,17 +217,22 @@ def classify_rows(
     """Return one result for each of `rows` except the header."""
     headers = layout.get_headers()
     header_row = next(row for row in rows if row.row_number == layout.header_row_number)
-    structure_issues = find_structure_issues(rows, header_row)
+    structure_issues = find_structure_issues(rows, header_row, request.column_fields)
+    fields_by_header_row: dict[int | None, ColumnFields] = {None: request.column_fields}
     classified_rows = []
-    outcome: RowOutcome
     for row in rows:
         if row is header_row:
             continue
-        if issue := structure_issues.get(row.row_number):
-            outcome = "skipped" if issue.reason in SKIP_REASONS else "invalid"
-            classified_rows.append(ClassifiedRow(row, outcome, {}, [issue]))
-            continue
-        field_values, issues = convert_row(row.cells, headers, request)
-        outcome = "invalid" if issues else "new"
-        classified_rows.append(ClassifiedRow(row, outcome, field_values, issues))
+        issue = structure_issues.get(row.row_number)
+        if issue is None:
+            classified_rows.append(classify_aligned_row(row, headers, request))
+        elif issue.reason in SKIP_REASONS:
+            classified_rows.append(ClassifiedRow(row, "skipped", {}, [issue]))
+        else:
+            if issue.related_row_number == row.row_number:
+                fields_by_header_row[row.row_number] = suggest_column_fields(
+                    row.cells, {}
+                )
+            fields = fields_by_header_row[issue.related_row_number]
+            classified_rows.append(classify_misaligned_row(row, issue, fields, request))
     return classified_rows

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import Field
 
@@ -12,20 +12,31 @@ from hookline.api.schema_types import (
     ResponseSchema,
     UploadedFile,
 )
+from hookline.assignments.timeline import TimelineNoteEntry
 from hookline.imports.fields import ColumnFields
 from hookline.imports.sheets import CodePage, RejectionCause
 from hookline.models.assignments import AssetType
-from hookline.models.imports import ImportField, RowOutcome
+from hookline.models.imports import (
+    ChangeBlocker,
+    ChangeKind,
+    ImportField,
+    RowOutcome,
+    StatusAnswer,
+)
 
 DEFAULT_PAGE_SIZE = 100
 MAX_PAGE_SIZE = 500
 
+StatusSource = Literal["column", "heading", "sheet_name", "hidden_row", "strikethrough"]
+ChangeNumber = Annotated[int, Field(ge=0, lt=2**31)]
 IssueReason = Literal[
     # Skipped rows
     "above_header",
-    "hidden_row",
+    "heading",
+    "inactive_status",
     "repeated_header",
     "total_row",
+    "unanswered_status",
     # Duplicate rows
     "already_exists",
     "repeated_in_file",
@@ -34,7 +45,6 @@ IssueReason = Literal[
     "converted_to_date",
     "different_header",
     "extra_cells",
-    "inactive_status",
     "invalid_coordinate",
     "invalid_value",
     "invalid_vin",
@@ -124,6 +134,29 @@ class ImportFileResponse(ResponseSchema):
     )
 
 
+class ImportRowStatus(ResponseSchema):
+    label: str = Field(description="Display text for what marks the row.")
+    answer: StatusAnswer | None = Field(description="Null until a manager answers.")
+
+
+class ImportStatus(ImportRowStatus):
+    """One distinct mark of one client's rows."""
+
+    id: str
+    client_name: str
+    source: StatusSource
+    header: str
+    value: str
+    row_count: int
+    suggestion: StatusAnswer | None = Field(description="Has no effect by itself.")
+    is_remembered: bool
+
+
+class ImportStatusAnswer(RequestSchema):
+    id: Name
+    answer: StatusAnswer
+
+
 class ImportPreviewRequest(RequestSchema):
     """`client_name` and `default_asset_type` apply to rows that have none."""
 
@@ -131,32 +164,63 @@ class ImportPreviewRequest(RequestSchema):
     column_fields: ColumnFields = Field(max_length=limits.MAX_IMPORT_COLUMNS)
     client_name: Name | None = None
     default_asset_type: AssetType | None = None
+    status_answers: list[ImportStatusAnswer] = Field(
+        default=[],
+        max_length=limits.MAX_IMPORT_STATUSES,
+        description="For `statuses` of an earlier preview. They replace saved answers.",
+    )
+
+
+class ImportSelection(RequestSchema):
+    """The changes that are applied or omitted in spite of `is_preselected`."""
+
+    selected_numbers: list[ChangeNumber] = Field(default=[])
+    deselected_numbers: list[ChangeNumber] = Field(default=[])
 
 
 class ImportConfirmationRequest(RequestSchema):
     agent_id: RecordId | None = None
+    selection: ImportSelection | None = Field(
+        default=None, description="If absent, stops are the only changes applied."
+    )
 
 
 class ImportCounts(ResponseSchema):
-    """Each batch moves rows out of `new_count`; the import is complete at 0."""
+    """The import is complete when `new_count` and `pending_change_count` are 0."""
 
     new_count: int
     imported_count: int
     duplicate_count: int
     invalid_count: int
     skipped_count: int
+    same_count: int = Field(description="The duplicate rows that have no change.")
+    changed_count: int = Field(description="The changes that rows ask for.")
+    missing_count: int = Field(description="The clients' assignments without a row.")
+    pending_change_count: int
+    applied_change_count: int
+    blocked_change_count: int = Field(description="Selected, but then not applicable.")
 
 
 class ImportPreviewResponse(ImportCounts):
+    statuses: list[ImportStatus]
     inactive_statuses: dict[str, str] = Field(
-        description="By id of an existing assignment: the text of its row's status"
-        " cell, where that says not to recover."
+        description="By id of an assignment that the file stops: its status label."
+    )
+    taken_case_number_count: int = Field(
+        description="The new rows whose case number will get a suffix."
     )
 
 
 class ImportRowsQuery(RequestSchema):
     outcome: RowOutcome
+    exclude_changed: bool = False
     after_row_number: int = Field(default=0, ge=0, lt=2**31)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class ImportChangesQuery(RequestSchema):
+    group: Literal["changed", "missing"]
+    after_number: ChangeNumber = 0
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
@@ -166,11 +230,10 @@ class ImportRowIssue(ResponseSchema):
     value: str
     max_length: int | None = Field(description="Set for `too_long`.")
     related_row_number: int | None = Field(
-        description="Set for `repeated_in_file`, `different_header`, and an"
-        " `inactive_status` that is in another row."
+        description="Set for `repeated_in_file` and `different_header`."
     )
     assignment_id: str | None = Field(
-        description="Set when an assignment has the row's case number."
+        description="Set when an assignment matches the row."
     )
 
 
@@ -180,8 +243,28 @@ class ImportRow(ResponseSchema):
         description="The text of each assignment field that has a value."
     )
     issues: list[ImportRowIssue]
+    statuses: list[ImportRowStatus] = Field(description="Most restrictive first.")
 
 
 class ImportRowsResponse(ResponseSchema):
     rows: list[ImportRow]
+    has_more: bool
+
+
+class ImportChangeRecord(ResponseSchema):
+    number: int
+    kind: ChangeKind
+    row_number: int | None
+    assignment_id: str | None
+    case_number: str
+    debtor_name: str
+    statuses: list[ImportRowStatus]
+    edits: list[TimelineNoteEntry]
+    blocker: ChangeBlocker | None = Field(description="Why it cannot be applied.")
+    is_preselected: bool
+    is_applied: bool
+
+
+class ImportChangesResponse(ResponseSchema):
+    changes: list[ImportChangeRecord]
     has_more: bool

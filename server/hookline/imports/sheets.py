@@ -1,8 +1,8 @@
-"""The result of reading either file format: sheets of text rows, or a rejection."""
+"""The result of reading any file format: sheets of text rows, or a rejection."""
 
 import re
 import unicodedata
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from typing import Literal, NamedTuple
 
 from hookline import limits
@@ -14,7 +14,6 @@ RejectionCause = Literal[
     "damaged_file",
     "empty_file",
     "file_too_large",
-    "legacy_xls",
     "malformed_csv",
     "no_data_rows",
     "no_header",
@@ -67,6 +66,17 @@ class SourceRow(NamedTuple):
     row_number: int
     cells: list[str]
     is_hidden: bool = False
+    struck_columns: Sequence[int] = ()
+
+    def get_cell(self, column_index: int) -> str:
+        """A CSV row may omit its trailing empty cells."""
+        return self.cells[column_index] if column_index < len(self.cells) else ""
+
+
+class MergedRange(NamedTuple):
+    first_row_number: int
+    last_row_number: int
+    first_column_index: int
 
 
 class CodePageSamples(NamedTuple):
@@ -93,17 +103,33 @@ def normalize_cell(text: str) -> str:
     return text
 
 
+def fill_merged_cells(
+    rows: Iterable[SourceRow], merged_ranges: Iterable[MergedRange]
+) -> Iterable[SourceRow]:
+    """Copy a merged cell's value to each row that it covers and that has content."""
+    rows_by_number = {row.row_number: row for row in rows if any(row.cells)}
+    max_row_number = max(rows_by_number, default=0)
+    for first_row_number, last_row_number, column_index in merged_ranges:
+        first_row = rows_by_number.get(first_row_number)
+        if first_row is None or not (value := first_row.get_cell(column_index)):
+            continue
+        for number in range(first_row_number, min(last_row_number, max_row_number) + 1):
+            if number in rows_by_number:
+                rows_by_number[number].cells[column_index] = value
+    return rows_by_number.values()
+
+
 def normalize_rows(rows: Iterable[SourceRow]) -> Iterator[SourceRow]:
-    for row_number, raw_cells, is_hidden in rows:
+    for row in rows:
         enforce_limit(
             "too_many_columns",
             "column count",
-            len(raw_cells),
+            len(row.cells),
             limits.MAX_IMPORT_COLUMNS,
         )
-        cells = [normalize_cell(cell) for cell in raw_cells]
+        cells = [normalize_cell(cell) for cell in row.cells]
         if any(cells):
-            yield SourceRow(row_number, cells, is_hidden)
+            yield row._replace(cells=cells)
 
 
 def collect_sheets(sheets: Iterable[Sheet]) -> list[Sheet]:

@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from http import HTTPStatus
 
 from sqlalchemy import Select, delete, insert, select
 
 from hookline import limits
-from hookline.api.errors import NotFoundError
+from hookline.api.errors import ApiError, NotFoundError
 from hookline.api.schema_types import is_record_id
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
@@ -24,11 +25,17 @@ from hookline.models.imports import (
     ImportSourceRow,
     JsonObject,
     SpreadsheetImport,
-    StagedRow,
+    StagedRecord,
 )
 
 IMPORT_LIFETIME = timedelta(hours=12)
 MAX_STAGED_IMPORTS_PER_USER = 5
+
+
+class MissingStepError(ApiError):
+    def __init__(self, import_id: str, step: str) -> None:
+        message = f"import {import_id} has no {step}"
+        super().__init__("invalid_request", message, status=HTTPStatus.CONFLICT)
 
 
 def select_visible_imports(user: User) -> Select[SpreadsheetImport]:
@@ -56,12 +63,14 @@ def get_visible_import(
     return spreadsheet_import
 
 
-def insert_staged_rows(model: type[StagedRow], rows: Sequence[JsonObject]) -> None:
+def insert_staged_rows(
+    model: type[StagedRecord], import_id: str, rows: Sequence[JsonObject]
+) -> None:
     """Insert in batches, so that a gevent worker can switch to other requests."""
     for start in range(0, len(rows), limits.IMPORT_BATCH_SIZE):
+        batch = rows[start : start + limits.IMPORT_BATCH_SIZE]
         db.session.connection().execute(
-            insert(model),
-            rows[start : start + limits.IMPORT_BATCH_SIZE],
+            insert(model), [{"import_id": import_id, **row} for row in batch]
         )
 
 
@@ -77,6 +86,7 @@ def validate_layouts(layouts: Sequence[ImportSheetLayout]) -> None:
 def stage_file(
     user: User, content: bytes, code_page: CodePage | None
 ) -> SpreadsheetImport:
+    uploaded_at = get_current_time()
     # Releases the connection that authentication used.
     db.session.commit()
     sheets = [
@@ -87,6 +97,7 @@ def stage_file(
     spreadsheet_import = SpreadsheetImport(
         company_id=user.company_id,
         created_by=user.id,
+        uploaded_at=uploaded_at,
         expires_at=get_current_time() + IMPORT_LIFETIME,
         sheets=[layout.model_dump() for _, layout in tables],
         headerless_sheet_names=[sheet.name for sheet, layout in sheets if not layout],
@@ -97,16 +108,11 @@ def stage_file(
     with begin_transaction():
         insert_staged_rows(
             ImportSourceRow,
+            spreadsheet_import.id,
             [
-                {
-                    "import_id": spreadsheet_import.id,
-                    "sheet_index": sheet_index,
-                    "row_number": row_number,
-                    "cells": cells,
-                    "is_hidden": is_hidden,
-                }
+                {"sheet_index": sheet_index, **row._asdict()}
                 for sheet_index, (sheet, _) in enumerate(tables)
-                for row_number, cells, is_hidden in sheet.rows
+                for row in sheet.rows
             ],
         )
     delete_oldest_imports(user)
@@ -116,7 +122,10 @@ def stage_file(
 def load_source_rows(import_id: str, sheet_index: int) -> list[SourceRow]:
     rows = db.session.execute(
         select(
-            ImportSourceRow.row_number, ImportSourceRow.cells, ImportSourceRow.is_hidden
+            ImportSourceRow.row_number,
+            ImportSourceRow.cells,
+            ImportSourceRow.is_hidden,
+            ImportSourceRow.struck_columns,
         )
         .filter_by(import_id=import_id, sheet_index=sheet_index)
         .order_by(ImportSourceRow.row_number)

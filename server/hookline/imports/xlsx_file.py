@@ -1,7 +1,7 @@
 """Read an XLSX workbook with calamine.
 
-calamine reports no formulas, number formats or hidden rows. openpyxl is about ten times
-slower, so it runs only when a pattern finds one of them in the workbook's XML.
+calamine reports no formulas or number formats. openpyxl is about ten times slower, so
+it runs only when a pattern finds one of them in the workbook's XML.
 """
 
 import io
@@ -10,12 +10,9 @@ import zlib
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass, field
-from typing import IO
-from xml.etree.ElementTree import iterparse
 from zipfile import BadZipFile, ZipFile
 
 import openpyxl
-from openpyxl.reader.workbook import WorkbookParser
 from python_calamine import (
     CalamineError,
     CalamineSheet,
@@ -29,11 +26,14 @@ from hookline import limits
 from hookline.imports.sheets import (
     UNCALCULATED_FORMULA,
     InvalidSpreadsheetError,
+    MergedRange,
     Sheet,
     SourceRow,
     enforce_limit,
     enforce_row_limit,
+    fill_merged_cells,
 )
+from hookline.imports.xlsx_row_styles import RowStyles, read_row_styles
 
 FORMULA_WITHOUT_RESULT_PATTERN = re.compile(rb"f>\s*(<v ?/>|<v></v>)?\s*</(\w+:)?c>")
 ZERO_PADDING_STYLE_PATTERN = re.compile(rb'formatCode="0[0\\ -]*0"')
@@ -43,8 +43,6 @@ MAX_EXACT_NUMBER = 10**15 - 1
 MAX_CELL_COUNT = (
     limits.MAX_IMPORT_ROWS + limits.MAX_IMPORT_HEADER_SEARCH_ROWS
 ) * limits.MAX_IMPORT_COLUMNS
-
-HIDDEN_ATTRIBUTE_PATTERN = re.compile(rb"""hidden=["'](1|true)""")
 
 
 @dataclass
@@ -67,6 +65,11 @@ def has_cell_details(content: bytes) -> bool:
             for name in names
             if name.startswith("xl/worksheets/")
         )
+
+
+def is_zero_padded(number: int, number_format: str) -> bool:
+    has_padding = ZERO_PADDING_FORMAT_PATTERN.fullmatch(number_format) is not None
+    return has_padding and 0 <= number <= MAX_EXACT_NUMBER
 
 
 def pad_number(number: int, number_format: str) -> str:
@@ -92,50 +95,13 @@ def read_cell_details(content: bytes) -> defaultdict[str, CellDetails]:
                 if cell.data_type == "f":
                     columns = details.formula_columns.setdefault(row_index, [])
                     columns.append(column_index)
-                elif (
-                    type(cell.value) is int
-                    and 0 <= cell.value <= MAX_EXACT_NUMBER
-                    and ZERO_PADDING_FORMAT_PATTERN.fullmatch(cell.number_format)
+                elif type(cell.value) is int and is_zero_padded(
+                    cell.value, cell.number_format
                 ):
                     details.padded_numbers.setdefault(row_index, []).append(
                         (column_index, pad_number(cell.value, cell.number_format))
                     )
     return details_by_sheet
-
-
-def read_hidden_row_numbers(worksheet_xml: IO[bytes]) -> set[int]:
-    hidden_row_numbers = set()
-    row_number = 0
-    for _, element in iterparse(worksheet_xml):
-        if element.tag.endswith("}row"):
-            # A row without the `r` attribute follows the previous one.
-            row_number = int(element.get("r", row_number + 1))
-            if element.get("hidden") in ("1", "true"):
-                hidden_row_numbers.add(row_number)
-            element.clear()
-    return hidden_row_numbers
-
-
-def read_hidden_rows(content: bytes) -> defaultdict[str, set[int]]:
-    """Return the hidden row numbers by sheet name."""
-    row_numbers_by_sheet: defaultdict[str, set[int]] = defaultdict(set)
-    with ZipFile(io.BytesIO(content)) as archive:
-        candidate_paths = [
-            path
-            for path in archive.namelist()
-            if path.endswith(".xml")
-            and HIDDEN_ATTRIBUTE_PATTERN.search(archive.read(path))
-        ]
-        if not candidate_paths:
-            return row_numbers_by_sheet
-        parser = WorkbookParser(archive, "xl/workbook.xml", keep_links=False)
-        parser.parse()
-        for sheet, relationship in parser.find_sheets():
-            if relationship.Target in candidate_paths:
-                with archive.open(relationship.Target) as worksheet_xml:
-                    row_numbers = read_hidden_row_numbers(worksheet_xml)
-                row_numbers_by_sheet[sheet.name] = row_numbers
-    return row_numbers_by_sheet
 
 
 def format_cell(value: object) -> str:
@@ -151,7 +117,7 @@ def format_cell(value: object) -> str:
 
 
 def read_sheet_rows(
-    sheet: CalamineSheet, details: CellDetails, hidden_row_numbers: set[int]
+    sheet: CalamineSheet, details: CellDetails, styles: RowStyles
 ) -> Iterator[SourceRow]:
     rows = sheet.to_python(
         skip_empty_area=False, preserve_errors=True, empty_as_none=True
@@ -173,7 +139,12 @@ def read_sheet_rows(
         if values.count(None) < width:
             row_number = row_index + 1
             cells = [format_cell(value) for value in values]
-            yield SourceRow(row_number, cells, row_number in hidden_row_numbers)
+            yield SourceRow(
+                row_number,
+                cells,
+                is_hidden=row_number in styles.hidden_row_numbers,
+                struck_columns=styles.struck_columns.get(row_number, ()),
+            )
 
 
 def validate_archive(archive: ZipFile) -> None:
@@ -212,7 +183,7 @@ def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
         sheets = [
             (
                 metadata,
-                workbook.get_sheet_by_name(metadata.name, load_merged_cells=False),
+                workbook.get_sheet_by_name(metadata.name, load_merged_cells=True),
             )
             for metadata in workbook.sheets_metadata
             if metadata.typ == SheetTypeEnum.WorkSheet
@@ -220,16 +191,18 @@ def read_xlsx_sheets(content: bytes) -> Iterator[Sheet]:
         for _, sheet in sheets:
             validate_sheet_size(sheet)
         details_by_sheet = read_cell_details(content)
-        hidden_rows_by_sheet = read_hidden_rows(content)
+        styles_by_sheet = read_row_styles(content)
         for metadata, sheet in sheets:
+            name = metadata.name
+            rows = read_sheet_rows(sheet, details_by_sheet[name], styles_by_sheet[name])
+            merged_ranges = [
+                MergedRange(start[0] + 1, end[0] + 1, start[1])
+                for start, end in sheet.merged_cell_ranges
+            ]
             yield Sheet(
-                metadata.name,
+                name,
                 is_hidden=metadata.visible != SheetVisibleEnum.Visible,
-                rows=read_sheet_rows(
-                    sheet,
-                    details_by_sheet[metadata.name],
-                    hidden_rows_by_sheet[metadata.name],
-                ),
+                rows=fill_merged_cells(rows, merged_ranges),
             )
     except (BadZipFile, CalamineError, zlib.error) as error:
         if "Cell limit exceeded" in str(error):

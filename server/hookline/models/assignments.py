@@ -192,6 +192,10 @@ class Assignment(Base):
     updated_by_device_id: Mapped[IdentifierColumn | None]
     # The last version by another user or device than the current one's, or 0.
     previous_author_version: Mapped[int] = mapped_column(default=0)
+    # The upload times of the client's last files that listed it as active and as
+    # stopped. Neither moves `change_sequence`, so a phone's copy can be older.
+    client_confirmed_active_at: Mapped[TimestampColumn | None]
+    client_confirmed_hold_at: Mapped[TimestampColumn | None]
     closed_at: Mapped[TimestampColumn | None]
     deleted_at: Mapped[TimestampColumn | None]
     change_sequence: Mapped[SequenceColumn]

@@ -178,6 +178,9 @@ ROUTE_CASES = {
         },
     ),
     "GET /imports/{import_id}/rows": RouteCase(UPLOADING_MANAGER, query="outcome=new"),
+    "GET /imports/{import_id}/changes": RouteCase(
+        UPLOADING_MANAGER, query="group=changed"
+    ),
     "PUT /imports/{import_id}/confirmation": RouteCase(
         UPLOADING_MANAGER, lambda _: {"agent_id": None}
     ),

@@ -183,9 +183,9 @@ def test_export_imports_as_all_duplicates(app, manager_client, assignment_ids):
 
     driver = ImportDriver(manager_client, content)
     driver.request_preview(client_name=None, default_asset_type=None)
-    counts = driver.import_rows()
+    counts = driver.answer_statuses().import_rows()
 
-    assert counts["duplicate_count"] == sum(counts.values()) == 3
+    assert (counts["same_count"], counts["changed_count"]) == (3, 0)
 
 
 @pytest.mark.parametrize("case_number", ["1234.0", "1,234", "A  7", "1.23E+15", "N/A"])
@@ -195,7 +195,7 @@ def test_typed_case_number_that_import_would_normalize_is_a_duplicate(
     set_fields(app, assignment_ids[0], case_number=case_number)
     content = request_export(manager_client, assignment_ids[:1]).data
 
-    driver = preview_file(manager_client, content)
+    driver = preview_file(manager_client, content).answer_statuses()
 
     assert driver.list_reasons("duplicate") == [(2, "already_exists")]
 

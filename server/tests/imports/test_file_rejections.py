@@ -45,7 +45,7 @@ def get_rejection(client, content):
         ("no_data_rows", build_csv(create_rows(0))),
         ("unknown_delimiter", b"Please see the attached list\nThanks\n"),
         ("pdf_file", b"%PDF-1.7\n"),
-        ("legacy_xls", OLE_HEADER + "Workbook".encode("utf-16-le")),
+        ("damaged_file", OLE_HEADER + "Workbook".encode("utf-16-le")),
         ("password_protected", OLE_HEADER + "EncryptedPackage".encode("utf-16-le")),
         ("unsupported_format", b"\xff\xd8\xff\xe0\x00\x10JFIF\x00"),
         ("unsupported_format", b"<html><table><tr><td>a, b</td></tr></table></html>"),

@@ -3,7 +3,7 @@ import io
 import pytest
 import xlsxwriter
 
-from hookline.imports.xlsx_file import read_hidden_row_numbers
+from hookline.imports.xlsx_row_styles import StruckIndexes, read_sheet_styles
 from tests.support.spreadsheets import (
     ImportDriver,
     create_rows,
@@ -19,7 +19,7 @@ def filtered_workbook():
     """Cases A-1 and A-2, with a filter that hides A-1 in row 2."""
     output = io.BytesIO()
     with xlsxwriter.Workbook(output) as workbook:
-        sheet = workbook.add_worksheet("Orders & holds")
+        sheet = workbook.add_worksheet("Cars & trucks")
         for row_index, cells in enumerate(create_rows(2)):
             sheet.write_row(row_index, 0, cells)
         sheet.autofilter("A1:C3")
@@ -38,7 +38,18 @@ def test_hidden_row_is_listed_with_its_reason(manager_client, filtered_workbook)
     driver = preview_file(manager_client, filtered_workbook)
 
     assert driver.sheet["hidden_row_count"] == 1
-    assert driver.list_reasons("skipped") == [(2, "hidden_row")]
+    assert driver.list_reasons("skipped") == [(2, "unanswered_status")]
+
+
+@pytest.mark.parametrize(("answer", "expected_count"), [("active", 2), ("skip", 1)])
+def test_answer_decides_whether_a_hidden_row_is_new(
+    manager_client, filtered_workbook, answer, expected_count
+):
+    driver = preview_file(manager_client, filtered_workbook)
+
+    driver.answer_statuses({"": answer})
+
+    assert driver.preview["new_count"] == expected_count
 
 
 def test_hidden_row_gives_no_sample_value(manager_client, filtered_workbook):
@@ -75,4 +86,6 @@ def test_hidden_column_is_read(manager_client):
 def test_row_attribute_variants_are_read(rows_xml, expected_row_numbers):
     worksheet_xml = f'<sheetData xmlns="urn:test">{rows_xml}</sheetData>'.encode()
 
-    assert read_hidden_row_numbers(io.BytesIO(worksheet_xml)) == expected_row_numbers
+    styles = read_sheet_styles(io.BytesIO(worksheet_xml), StruckIndexes(set(), set()))
+
+    assert styles.hidden_row_numbers == expected_row_numbers

@@ -58,7 +58,9 @@ def convert_cells(cells_by_header):
         ({"VIN": "N/A"}, "vin", None),
         ({"Notes": "=Gate 4\r\nDog"}, "notes", "=Gate 4\nDog"),
         ({"Notes": "Dog", "Memo": "Gate"}, "notes", "Notes: Dog\nMemo: Gate"),
-        ({"Status": "Open - not recovered"}, "case_number", "A-1"),
+        ({"Body Style": "4D Sedan"}, "asset_type", "car"),
+        ({"Body Style": "Crew Cab"}, "asset_type", "truck"),
+        ({"Vehicle": "Silver 2020 Honda Civic"}, "colour", "Silver"),
     ],
 )
 def test_cells_give_the_field_value(cells, field, expected_value):
@@ -75,6 +77,9 @@ def test_cells_give_the_field_value(cells, field, expected_value):
         ("2021/Ford/F-150", ["2021", "Ford", "F-150"]),
         ("2018 LAND ROVER Discovery", ["2018", "LAND ROVER", "Discovery"]),
         ("'17 Mercedes-Benz C 300", ["2017", "Mercedes-Benz", "C 300"]),
+        ("Silver 2020 Honda Civic", ["2020", "Honda", "Civic"]),
+        ("Ford F-150 2019", ["2019", "Ford", "F-150"]),
+        ("Peugeot 2008", [None, "Peugeot", "2008"]),
         ("Ram 1500", [None, "Ram", "1500"]),
     ],
 )
@@ -104,8 +109,6 @@ def test_year_make_model_is_split(text, expected_values):
         ({"Asset Type": "Piano"}, ("unknown_asset_type", "asset_type", "Piano")),
         ({"Plate": "A" * 17}, ("too_long", "plate", "A" * 17)),
         ({"Notes": "n" * 9000}, ("too_long", "notes", "n" * 120 + "…")),
-        ({"Status": "ON_HOLD"}, ("inactive_status", "status", "ON_HOLD")),
-        ({"Status": "Bankruptcy"}, ("inactive_status", "status", "Bankruptcy")),
     ],
 )
 def test_issue_names_the_reason_field_and_value(cells, expected_issue):

@@ -105,7 +105,7 @@ def test_every_sheet_with_content_is_reported(manager_client):
 
 def test_second_sheet_imports_from_the_same_upload(app, manager_client):
     workbook = create_workbook(
-        East=create_rows(1), West=create_single_row_table({"Account #": "W-1"})
+        Sheet1=create_rows(1), Sheet2=create_single_row_table({"Account #": "W-1"})
     )
     driver = preview_file(manager_client, serialize_workbook(workbook))
     driver.import_rows()

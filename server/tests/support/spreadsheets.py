@@ -28,6 +28,16 @@ def create_single_row_table(cells_by_header):
     return [list(cells), list(cells.values())]
 
 
+def create_table(cells_by_header):
+    """Return valid rows, numbered from A-1, with added or replaced columns."""
+    row_count = len(next(iter(cells_by_header.values())))
+    columns = {
+        header: cells for header, *cells in zip(*create_rows(row_count), strict=True)
+    }
+    columns |= cells_by_header
+    return [list(columns), *map(list, zip(*columns.values(), strict=True))]
+
+
 def build_csv(rows, encoding="utf-8", delimiter=","):
     output = io.StringIO()
     csv.writer(output, delimiter=delimiter).writerows(rows)
@@ -75,7 +85,25 @@ class ImportDriver:
             "sheet_index": self.file["suggested_sheet_index"],
             "column_fields": self.sheet["suggestion"]["column_fields"],
         }
-        return self.client.put(f"{self.url}/preview", json=body | overrides)
+        response = self.client.put(f"{self.url}/preview", json=body | overrides)
+        self.preview = response.json
+        return response
+
+    def answer_statuses(self, answers_by_value=None):
+        """Accept the suggestion for each value that is not in `answers_by_value`."""
+        answers = [
+            {"id": row["id"], "answer": answer}
+            for row in self.preview["statuses"]
+            if (answer := (answers_by_value or {}).get(row["value"], row["suggestion"]))
+        ]
+        assert self.request_preview(status_answers=answers).status_code == 200
+        return self
+
+    def find_change(self, kind):
+        group = "missing" if kind == "missing" else "changed"
+        changes = self.client.get(f"{self.url}/changes?group={group}").json["changes"]
+        [change] = [row for row in changes if row["kind"] == kind]
+        return change
 
     def request_rows(self, outcome, **query):
         query_string = {"outcome": outcome} | query
@@ -91,17 +119,23 @@ class ImportDriver:
             for issue in row["issues"]
         ]
 
-    def request_confirmation(self, agent_id=None):
-        return self.client.put(f"{self.url}/confirmation", json={"agent_id": agent_id})
+    def request_confirmation(self, agent_id=None, **fields):
+        body = {"agent_id": agent_id} | fields
+        return self.client.put(f"{self.url}/confirmation", json=body)
 
     def request_batch(self):
         return self.client.post(f"{self.url}/batches")
 
-    def import_rows(self, agent_id=None):
-        counts = self.request_confirmation(agent_id).json
-        while counts["new_count"]:
+    def import_rows(self, agent_id=None, **fields):
+        counts = self.request_confirmation(agent_id, **fields).json
+        while counts["new_count"] or counts["pending_change_count"]:
             counts = self.request_batch().json
         return counts
+
+    def apply_changes(self, *selected_kinds):
+        """Import with the preselected changes and those of `selected_kinds`."""
+        numbers = [self.find_change(kind)["number"] for kind in selected_kinds]
+        return self.import_rows(selection={"selected_numbers": numbers})
 
 
 def preview_file(client, content, **overrides):
@@ -111,7 +145,21 @@ def preview_file(client, content, **overrides):
     return driver
 
 
+def preview_table(client, cells_by_header):
+    return preview_file(client, build_csv(create_table(cells_by_header)))
+
+
+def import_table(client, cells_by_header, answers_by_value=None):
+    driver = preview_table(client, cells_by_header)
+    return driver.answer_statuses(answers_by_value).apply_changes()
+
+
 def load_assignments(app):
     with app.app_context():
         statement = select(Assignment).order_by(Assignment.change_sequence)
         return db.session.scalars(statement).all()
+
+
+def load_statuses(app):
+    """Return each assignment's status, ordered by case number."""
+    return dict(sorted((row.case_number, row.status) for row in load_assignments(app)))

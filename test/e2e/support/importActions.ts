@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton } from "@/test/e2e/support/inputActions";
+import { MONDAY_CSV } from "@/test/support/spreadsheets";
+
 export async function chooseSpreadsheet(
   page: Page,
   name: string,
@@ -15,6 +18,24 @@ export async function submitMapping(page: Page) {
     .getByRole("textbox", { name: "Client name" })
     .fill("Sun Valley Credit");
   await page.getByRole("button", { name: "Check rows" }).click();
+}
+
+export async function answerStatus(page: Page, status: string, answer: string) {
+  await page
+    .getByRole("radiogroup", { name: status })
+    .getByRole("radio", { name: answer })
+    .click();
+}
+
+/** Assigns the rows to Marcus Okafor, and returns to the first step. */
+export async function importMondayFile(page: Page) {
+  await chooseSpreadsheet(page, "Monday.csv", Buffer.from(MONDAY_CSV));
+  await submitMapping(page);
+  await pressButton(page, "Review changes");
+  await pressButton(page, /^Agent for new orders/);
+  await page.getByRole("radio", { name: "Marcus Okafor" }).click();
+  await pressButton(page, "Import 7 assignments");
+  await pressButton(page, "Another file");
 }
 
 /** The server commits the second batch, but its response and every later request are lost. */

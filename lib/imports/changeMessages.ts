@@ -1,0 +1,108 @@
+/** Display text for the changes that a file makes to existing assignments. */
+import { getUserName } from "@/lib/accounts/users";
+import type { Assignment, User } from "@/lib/api/types";
+import { STATUS_LABELS } from "@/lib/assignments/labels";
+import { formatTimePhrase } from "@/lib/format/dates";
+import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
+import type { ImportChange } from "@/lib/imports/importRequests";
+import { FIELD_FORMATS } from "@/lib/timeline/describeFields";
+
+export const CHANGE_KIND_TITLES: Record<ImportChange["kind"], string> = {
+  stop: "Stop · applied first",
+  missing: "Missing from this file · check to close",
+  details: "New details",
+  vehicle: "Different vehicle · check each one",
+  release: "Active again · check each one",
+  reopening: "Closed here, active in the file",
+  second_address: "Second address",
+};
+
+const IDENTIFIER_FIELDS = ["plate", "vin", "serial_number"];
+
+export interface EditText {
+  label: string;
+  previousText: string;
+  text: string;
+  isIdentifier: boolean;
+}
+
+export function describeEdit({
+  field,
+  value,
+  previous_value,
+}: ImportChange["edits"][number]): EditText {
+  const { label = field, formatValue = String } = FIELD_FORMATS[field] ?? {};
+  const isIdentifier = IDENTIFIER_FIELDS.includes(field);
+  if (field === "notes") {
+    // A file only appends to the notes.
+    const text = String(value).replace(String(previous_value), "").trim();
+    return {
+      label: "Adds to the notes:",
+      previousText: "",
+      text,
+      isIdentifier,
+    };
+  }
+  const [text, previousText = ""] = [value, previous_value].map((item) =>
+    item === null || item === ""
+      ? undefined
+      : formatValue(String(item), new Map()),
+  );
+  return { label, previousText, text: text ?? "none", isIdentifier };
+}
+
+export function describeChangeContext(
+  { kind, statuses }: ImportChange,
+  assignment: Assignment | undefined,
+  users: ReadonlyMap<string, User>,
+): string {
+  if (kind === "release") {
+    const hold = assignment?.status_events.at(-1);
+    if (hold?.to_status !== "OnHold") return "";
+    const subject = hold.is_automatic
+      ? "Held"
+      : `${getUserName(users, hold.by)} held it`;
+    return joinDetails(`${subject} ${formatTimePhrase(hold.at)}`, hold.note);
+  }
+  if (kind !== "stop" && kind !== "missing") return "";
+  return joinDetails(
+    statuses[0]?.label,
+    assignment &&
+      assignment.status !== "Open" &&
+      STATUS_LABELS[assignment.status],
+    assignment?.agent_id && `with ${getUserName(users, assignment.agent_id)}`,
+  );
+}
+
+export function describeBlocker({ kind, blocker }: ImportChange): string {
+  switch (blocker) {
+    case null:
+      return "";
+    case "changed_since_upload":
+      return "Not applied: it was held or changed after you uploaded this file.";
+    case "recovered_since_upload":
+      return "Held instead: it was recovered after you uploaded this file. Call the client.";
+    case "restricted":
+      return "Stays on hold until a manager clears its restriction.";
+    case "history_full":
+      return "Not applied: this order’s history is full.";
+    case "unsupported":
+      return kind === "reopening"
+        ? "Stays closed. If the client reopened it, add a new assignment."
+        : "Not added. Put it in the order’s notes if the agent needs it.";
+  }
+}
+
+export function describeImportAction(
+  changeCount: number,
+  newCount: number,
+): string {
+  if (changeCount > 0) {
+    return newCount > 0
+      ? `Apply ${formatNumber(changeCount)} and add ${formatNumber(newCount)}`
+      : `Apply ${formatCount(changeCount, "change")}`;
+  }
+  return newCount > 0
+    ? `Import ${formatCount(newCount, "assignment")}`
+    : "Finish with no changes";
+}

@@ -1,0 +1,116 @@
+"""Compare a row with its assignment. An empty or invalid cell changes nothing."""
+
+import re
+
+from pydantic import TypeAdapter
+
+from hookline import limits
+from hookline.assignments.schemas import AssignmentChanges
+from hookline.assignments.timeline import NoteEntry, create_entry
+from hookline.imports.cell_values import get_match_key
+from hookline.imports.matching import AssignmentSnapshot
+from hookline.imports.rows import ClassifiedRow
+
+CHANGES_ADAPTER = TypeAdapter(AssignmentChanges)
+
+IDENTITY_FIELDS = {"vin", "serial_number"}
+ASSET_FIELDS = IDENTITY_FIELDS | {
+    "asset_type",
+    "year",
+    "make",
+    "model",
+    "plate",
+    "colour",
+}
+COORDINATE_FIELDS = ["lat", "lng"]
+# These are joined from several cells, of which some can be empty.
+COMPOSED_FIELDS = {"debtor_name", "address"}
+# The assignment fields that an issue with an import field makes unreliable.
+DEPENDENT_FIELDS: dict[str | None, list[str]] = {
+    "debtor_first_name": ["debtor_name"],
+    "debtor_middle_name": ["debtor_name"],
+    "debtor_last_name": ["debtor_name"],
+    "address_line_2": ["address"],
+    "city": ["address"],
+    "state": ["address"],
+    "zip_code": ["address"],
+    "lat": COORDINATE_FIELDS,
+    "lng": COORDINATE_FIELDS,
+    "year_make_model": ["year", "make", "model"],
+}
+
+
+def split_words(text: str) -> list[str]:
+    return re.findall(r"\w+", get_match_key(text))
+
+
+def is_same_text(field: str, text: str, current_text: str) -> bool:
+    """Ignore letter case, punctuation, and the parts that `text` merely omits."""
+    if text == current_text:
+        return True
+    words, current_words = split_words(text), split_words(current_text)
+    if field in COMPOSED_FIELDS:
+        remaining_words = iter(current_words)
+        return all(word in remaining_words for word in words)
+    return "".join(words) == "".join(current_words)
+
+
+def has_address(row: ClassifiedRow, address: str) -> bool:
+    return is_same_text("address", row.field_values.get("address", ""), address)
+
+
+def append_notes(current_notes: str, text: str) -> str:
+    """Agents write notes too, so a file only adds lines."""
+    new_lines = [line for line in text.splitlines() if line not in current_notes]
+    notes = "\n".join([current_notes, *new_lines]).strip()
+    return notes if len(notes) <= limits.MAX_NOTE_LENGTH else current_notes
+
+
+def get_stated_values(row: ClassifiedRow) -> dict[str, str]:
+    """Return the valid details that the row itself has."""
+    excluded_fields: set[str | None] = {"case_number", "client_name"}
+    if not row.has_asset_type:
+        excluded_fields.add("asset_type")
+    for issue in row.issues:
+        excluded_fields.update([issue.field], DEPENDENT_FIELDS.get(issue.field, []))
+    return {
+        field: text
+        for field, text in row.field_values.items()
+        if field not in excluded_fields
+    }
+
+
+def list_edits(row: ClassifiedRow, assignment: AssignmentSnapshot) -> list[NoteEntry]:
+    values = get_stated_values(row)
+    candidates: dict[str, str | None] = {}
+    for field, text in values.items():
+        if field == "notes":
+            candidates[field] = append_notes(assignment.notes, text)
+        elif field in COORDINATE_FIELDS or not is_same_text(
+            field, text, str(getattr(assignment, field) or "")
+        ):
+            candidates[field] = text
+    if "address" in candidates and "lat" not in values:
+        # The stored coordinates would direct the agent to the previous address.
+        candidates |= dict.fromkeys(COORDINATE_FIELDS)
+    return [
+        create_entry(field, value, getattr(assignment, field))
+        for field, value in CHANGES_ADAPTER.validate_python(candidates).items()
+        if value != getattr(assignment, field)
+    ]
+
+
+def split_vehicle_edits(
+    edits: list[NoteEntry],
+) -> tuple[list[NoteEntry], list[NoteEntry]]:
+    """Return the edits that describe another vehicle, and the others.
+
+    A replaced VIN takes the make and plate with it, so that no assignment describes
+    parts of two vehicles.
+    """
+    if not any(
+        edit["field"] in IDENTITY_FIELDS and edit["previous_value"] for edit in edits
+    ):
+        return [], edits
+    vehicle_edits = [edit for edit in edits if edit["field"] in ASSET_FIELDS]
+    return vehicle_edits, [edit for edit in edits if edit not in vehicle_edits]

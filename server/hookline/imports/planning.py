@@ -1,0 +1,252 @@
+"""Decide each row's outcome, and the changes that a sheet makes to assignments."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from typing import NamedTuple, get_args
+
+from hookline.assignments.initial_holds import Hold
+from hookline.assignments.timeline import NoteEntry, create_entry
+from hookline.assignments.withdrawal_requests import Close
+from hookline.imports.cell_values import get_match_key
+from hookline.imports.field_edits import has_address, list_edits, split_vehicle_edits
+from hookline.imports.matching import AssignmentIndex, AssignmentSnapshot, Snapshots
+from hookline.imports.rows import ClassifiedRow
+from hookline.imports.schemas import IssueReason
+from hookline.imports.statuses import is_active, list_withdrawals, sort_statuses
+from hookline.imports.structure import create_issue
+from hookline.models.imports import ChangeBlocker, ChangeKind
+from hookline.models.restrictions import VIN_RESTRICTION_KINDS
+
+# The rows with one client and reference. They share their statuses.
+RowGroup = list[ClassifiedRow]
+
+
+class PlannedChange(NamedTuple):
+    kind: ChangeKind
+    row: ClassifiedRow | None
+    assignment: AssignmentSnapshot | None
+    edits: Sequence[NoteEntry] = ()
+    blocker: ChangeBlocker | None = None
+
+
+def group_rows(rows: Sequence[ClassifiedRow]) -> list[RowGroup]:
+    groups: dict[tuple[str, str | int], RowGroup] = defaultdict(list)
+    for row in rows:
+        is_identified = all(issue.field != "case_number" for issue in row.issues)
+        reference_key = get_match_key(row.reference) if is_identified else ""
+        key = (get_match_key(row.client_name), reference_key or row.source.row_number)
+        groups[key].append(row)
+    for group in groups.values():
+        statuses = sort_statuses(status for row in group for status in row.statuses)
+        for row in group:
+            row.statuses = statuses
+    return list(groups.values())
+
+
+def skip_rows(rows: RowGroup) -> None:
+    status = rows[0].statuses[0]
+    reason: IssueReason = "inactive_status" if status.answer else "unanswered_status"
+    for row in rows:
+        row.outcome = "skipped"
+        row.issues = [create_issue(reason, "status", status.label)]
+
+
+def mark_existing(rows: RowGroup, assignment: AssignmentSnapshot) -> None:
+    """An existing assignment needs no complete row, so only unusable values remain."""
+    match_issue = create_issue(
+        "already_exists",
+        "case_number",
+        assignment.case_number,
+        assignment_id=assignment.id,
+    )
+    for row in rows:
+        if row.is_aligned:
+            row.outcome = "duplicate"
+            row.issues = [match_issue] + [
+                issue
+                for issue in row.issues
+                if issue.reason != "missing_value" and issue.field != "case_number"
+            ]
+
+
+def select_closest_row(rows: RowGroup, assignment: AssignmentSnapshot) -> ClassifiedRow:
+    return max(
+        rows,
+        key=lambda row: (
+            row.is_aligned,
+            row.field_values.get("vin", "") == assignment.vin,
+            row.outcome != "invalid",
+            has_address(row, assignment.address),
+        ),
+    )
+
+
+class ImportPlanner:
+    """Sets the outcome of each row, and collects the changes and the listed ids."""
+
+    def __init__(self, index: AssignmentIndex, uploaded_at: datetime) -> None:
+        self.changes: list[PlannedChange] = []
+        self.active_ids: set[str] = set()
+        self.stopped_ids: set[str] = set()
+        self._listed_ids: set[str] = set()
+        self._index = index
+        self._uploaded_at = uploaded_at
+
+    def plan_rows(
+        self, rows: Sequence[ClassifiedRow], other_sheet_references: set[str]
+    ) -> None:
+        groups = [(group, self._match_group(group)) for group in group_rows(rows)]
+        self._listed_ids = {row.id for _, matches in groups for row in matches}
+        for group, matches in groups:
+            self._plan_group(group, matches)
+        client_ids = {self._index.get_client_id(row.client_name) for row in rows}
+        for assignment in self._index.list_unrecovered():
+            if assignment.client_id in client_ids and not (
+                assignment.id in self._listed_ids
+                or assignment.id in self.stopped_ids
+                or get_match_key(assignment.client_reference) in other_sheet_references
+            ):
+                blocker = self._find_staleness(assignment)
+                self._add(PlannedChange("missing", None, assignment, blocker=blocker))
+        self.changes.sort(key=lambda change: get_args(ChangeKind).index(change.kind))
+
+    def _add(self, change: PlannedChange) -> None:
+        self.changes.append(change)
+        if change.row:
+            change.row.has_changes = True
+
+    def _match_group(self, rows: RowGroup) -> Snapshots:
+        row = rows[0]
+        return self._index.find_by_reference(
+            row.client_name, row.source_reference, row.reference
+        )
+
+    def _plan_group(self, rows: RowGroup, matches: Snapshots) -> None:
+        withdrawals = list_withdrawals(rows[0].statuses)
+        unclosed_matches = [row for row in matches if row.status != "Closed"]
+        if not withdrawals and not is_active(rows[0].statuses):
+            skip_rows(rows)
+        elif unclosed_matches:
+            self._plan_existing(rows, unclosed_matches, withdrawals)
+        elif matches:
+            if not withdrawals and rows[0].is_aligned:
+                self._add(
+                    PlannedChange("reopening", rows[0], matches[0], (), "unsupported")
+                )
+            self._plan_vin_restriction(rows[0], withdrawals)
+            mark_existing(rows, matches[0])
+        elif withdrawals:
+            self._plan_unmatched_stop(rows, withdrawals)
+        else:
+            self._plan_creation(rows)
+
+    def _plan_existing(
+        self, rows: RowGroup, matches: Snapshots, withdrawals: list[Hold | Close]
+    ) -> None:
+        is_closing = any(isinstance(request, Close) for request in withdrawals)
+        used_rows = [select_closest_row(rows, assignment) for assignment in matches]
+        for row, assignment in zip(used_rows, matches, strict=True):
+            if withdrawals:
+                self._plan_stop(row, assignment, withdrawals)
+            elif row.is_aligned:
+                self._plan_activity(row, assignment)
+            if not is_closing:
+                self._plan_edits(row, assignment)
+        if not is_closing:
+            self._list_second_addresses(rows, used_rows, matches[0])
+        mark_existing(rows, matches[0])
+
+    def _plan_unmatched_stop(
+        self, rows: RowGroup, withdrawals: list[Hold | Close]
+    ) -> None:
+        """The VIN finds an assignment whose reference is different or unreadable."""
+        row = rows[0]
+        matches = [
+            assignment
+            for assignment in self._index.find_unclosed_by_vin(row.vin)
+            if assignment.client_id == self._index.get_client_id(row.client_name)
+            and assignment.id not in self._listed_ids
+        ]
+        for assignment in matches:
+            self._plan_stop(row, assignment, withdrawals)
+        if matches:
+            mark_existing(rows, matches[0])
+        elif isinstance(withdrawals[0], Close):
+            skip_rows(rows)
+        elif any(row.outcome == "new" for row in rows):
+            self._plan_creation(rows)
+        else:
+            self._plan_vin_restriction(row, withdrawals)
+
+    def _plan_vin_restriction(
+        self, row: ClassifiedRow, withdrawals: list[Hold | Close]
+    ) -> None:
+        """Restrict the vehicle of a row that has no unclosed assignment of its own."""
+        if withdrawals and row.statuses[0].answer in VIN_RESTRICTION_KINDS:
+            for assignment in self._index.find_unclosed_by_vin(row.vin):
+                self._plan_stop(row, assignment, withdrawals)
+
+    def _plan_stop(
+        self,
+        row: ClassifiedRow,
+        assignment: AssignmentSnapshot,
+        withdrawals: list[Hold | Close],
+    ) -> None:
+        self.stopped_ids.add(assignment.id)
+        kinds = {None, *self._index.restriction_kinds[assignment.id]}
+        if assignment.status != "OnHold" or any(
+            isinstance(request, Close) or request.restriction_kind not in kinds
+            for request in withdrawals
+        ):
+            self._add(PlannedChange("stop", row, assignment))
+
+    def _plan_activity(
+        self, row: ClassifiedRow, assignment: AssignmentSnapshot
+    ) -> None:
+        self.active_ids.add(assignment.id)
+        if assignment.status == "OnHold":
+            blocker = self._find_staleness(assignment)
+            if self._index.restriction_kinds[assignment.id]:
+                blocker = "restricted"
+            self._add(PlannedChange("release", row, assignment, blocker=blocker))
+
+    def _plan_edits(self, row: ClassifiedRow, assignment: AssignmentSnapshot) -> None:
+        vehicle_edits, other_edits = split_vehicle_edits(list_edits(row, assignment))
+        if vehicle_edits:
+            self._add(PlannedChange("vehicle", row, assignment, vehicle_edits))
+        if other_edits:
+            self._add(PlannedChange("details", row, assignment, other_edits))
+
+    def _plan_creation(self, rows: RowGroup) -> None:
+        valid_rows = [row for row in rows if row.outcome == "new"]
+        for row in valid_rows[1:]:
+            row.outcome = "duplicate"
+            row.issues = [
+                create_issue(
+                    "repeated_in_file",
+                    "case_number",
+                    row.reference,
+                    related_row_number=valid_rows[0].source.row_number,
+                )
+            ]
+        self._list_second_addresses(valid_rows, valid_rows[:1], None)
+
+    def _list_second_addresses(
+        self, rows: RowGroup, used_rows: RowGroup, assignment: AssignmentSnapshot | None
+    ) -> None:
+        addresses = [row.field_values.get("address", "") for row in used_rows]
+        for row in rows:
+            if not any(has_address(row, address) for address in addresses):
+                edits = [create_entry("address", row.field_values["address"])]
+                self._add(
+                    PlannedChange(
+                        "second_address", row, assignment, edits, "unsupported"
+                    )
+                )
+
+    def _find_staleness(self, assignment: AssignmentSnapshot) -> ChangeBlocker | None:
+        times = filter(
+            None, [assignment.updated_at, assignment.client_confirmed_hold_at]
+        )
+        return "changed_since_upload" if max(times) >= self._uploaded_at else None
