@@ -112,8 +112,14 @@ function findEffectsOnDeletedAssignment(
   { input }: Change,
   changeLog: ChangeLog,
 ): Effect[] {
-  if (input.table === "assignments")
-    return [input.op === "delete" ? "applied" : "overwritten"];
+  if (input.table === "assignments") {
+    // An assignment whose creation was discarded is absent without any deletion.
+    const creation = changeLog
+      .listRecordChanges(input.record_id)
+      .find((change) => change.input.op === "create");
+    const isDeletion = input.op === "delete" && creation?.state !== "discarded";
+    return [isDeletion ? "applied" : "overwritten"];
+  }
   // Any other evidence prevents the deletion, or restores the assignment.
   const isDeletable =
     input.table === "assignment_confirmations" ||
