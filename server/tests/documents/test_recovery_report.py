@@ -61,6 +61,13 @@ def test_identifies_the_assignment_and_asset(manager_client):
         assert expected in text
 
 
+def test_names_a_lienholder_as_the_legal_owner(manager_client):
+    assignment_id = create_assignment(manager_client, lienholder_name="Mesa Trust")
+    recover_assignment(manager_client, assignment_id)
+
+    assert "LEGAL OWNER Mesa Trust" in download_text(manager_client, assignment_id)
+
+
 def test_times_are_in_the_company_time_zone(agent_client, assignment_id):
     recover_assignment(agent_client, assignment_id)
 
