@@ -3,7 +3,6 @@ import {
   createAssignmentFixture,
   createAttemptFixture,
 } from "@/test/support/fixtures";
-import { fc } from "@/test/support/seededFastCheck";
 
 function createTimestamp(day: number) {
   return new Date(Date.UTC(2027, 0, day)).toISOString();

@@ -137,12 +137,19 @@ function isDeletedByUser(change: Change, changeLog: ChangeLog) {
 }
 
 /**
- * Retry sends a rejected run list change after those that the user made later, and
+ * Retry sends a rejected run list change or submitted report after later changes, and
  * only the first acknowledgement of an alert or withdrawal of a photo is stored.
  */
 function listOverwritingChanges(change: Change, changeLog: ChangeLog) {
   if (["hold_alerts", "photo_withdrawals"].includes(change.input.table))
     return changeLog.listRecordChanges(change.input.record_id);
+  if (change.input.table === "condition_reports")
+    return [
+      ...changeLog.listLaterChanges(change),
+      ...changeLog
+        .listRecordChanges(change.input.record_id)
+        .filter(isRetriedSubmission),
+    ];
   const retriedChanges = changeLog
     .listRecordChanges(change.input.record_id)
     .filter(
@@ -180,4 +187,14 @@ export function findEffects(
     );
     return isOverwritten ? ["overwritten"] : [];
   });
+}
+
+function isRetriedSubmission({ input, state, wasShownRejected }: Change) {
+  return (
+    wasShownRejected &&
+    state !== "discarded" &&
+    input.table === "condition_reports" &&
+    input.op !== "delete" &&
+    input.payload.state === "submitted"
+  );
 }
