@@ -56,7 +56,15 @@ function expectLateTowFlag(
     "late_tow_event",
     ...(hook ? [] : REJECTION_FLAG_KINDS),
   ] as const;
-  const isMet = hasFlag(assignment, kinds, [id], startedAtMs);
+  // A phone that missed another user's release records the recovery under its old hook.
+  const { recovery } = assignment;
+  const recordedHookId = recovery?.id === id ? recovery.tow_id : null;
+  const isMet = hasFlag(
+    assignment,
+    kinds,
+    [id, recordedHookId ?? id],
+    startedAtMs,
+  );
   const message = `tow ${id} began while ${withdrawal.reason}`;
   return [{ kind: "unflagged_late_tow", isMet, message }];
 }
