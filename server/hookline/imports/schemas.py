@@ -26,6 +26,7 @@ from hookline.models.imports import (
 
 DEFAULT_PAGE_SIZE = 100
 MAX_PAGE_SIZE = 500
+MAX_SELECTION_LENGTH = 2 * limits.MAX_IMPORT_ROWS
 
 StatusSource = Literal["column", "heading", "sheet_name", "hidden_row", "strikethrough"]
 ChangeNumber = Annotated[int, Field(ge=0, lt=2**31)]
@@ -174,8 +175,12 @@ class ImportPreviewRequest(RequestSchema):
 class ImportSelection(RequestSchema):
     """The changes that are applied or omitted in spite of `is_preselected`."""
 
-    selected_numbers: list[ChangeNumber] = Field(default=[])
-    deselected_numbers: list[ChangeNumber] = Field(default=[])
+    selected_numbers: list[ChangeNumber] = Field(
+        default=[], max_length=MAX_SELECTION_LENGTH
+    )
+    deselected_numbers: list[ChangeNumber] = Field(
+        default=[], max_length=MAX_SELECTION_LENGTH
+    )
 
 
 class ImportConfirmationRequest(RequestSchema):

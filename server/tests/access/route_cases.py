@@ -161,7 +161,7 @@ ROUTE_CASES = {
         ANY_MANAGER,
         lambda scenario: {
             "assignment_ids": [scenario.records["agent"].assignment_id],
-            "archive_filter": {"search": "", "client_name": None},
+            "archive_filter": {"search": "", "client_name": None, "similar_name": None},
         },
     ),
     "POST /imports": RouteCase(
@@ -175,6 +175,7 @@ ROUTE_CASES = {
             **PREVIEW_DEFAULTS,
             "sheet_index": 0,
             "column_fields": ["case_number", "debtor_name", "address"],
+            "status_answers": [{"id": "0" * 64, "answer": "hold"}],
         },
     ),
     "GET /imports/{import_id}/rows": RouteCase(UPLOADING_MANAGER, query="outcome=new"),
@@ -182,7 +183,11 @@ ROUTE_CASES = {
         UPLOADING_MANAGER, query="group=changed"
     ),
     "PUT /imports/{import_id}/confirmation": RouteCase(
-        UPLOADING_MANAGER, lambda _: {"agent_id": None}
+        UPLOADING_MANAGER,
+        lambda _: {
+            "agent_id": None,
+            "selection": {"selected_numbers": [1], "deselected_numbers": [2]},
+        },
     ),
     "POST /imports/{import_id}/batches": RouteCase(UPLOADING_MANAGER),
     "DELETE /imports/{import_id}": RouteCase(UPLOADING_MANAGER),

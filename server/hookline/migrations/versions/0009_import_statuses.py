@@ -1,4 +1,4 @@
-"""Store the statuses and changes of imports. Staged uploads are deleted."""
+"""Store the statuses and changes of imports. Uploads need a new preview."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -20,9 +20,14 @@ def upgrade() -> None:
 
 
 def alter_staging_tables() -> None:
-    op.execute("DELETE FROM imports")
+    op.execute("DELETE FROM import_preview_rows")
+    op.execute("UPDATE imports SET preview_request = NULL, is_confirmed = FALSE")
     op.drop_column("import_preview_rows", "source_case_number")
-    op.add_column("imports", sa.Column("uploaded_at", TIMESTAMP_TYPE, nullable=False))
+    op.add_column("imports", sa.Column("uploaded_at", TIMESTAMP_TYPE))
+    op.execute("UPDATE imports SET uploaded_at = expires_at - INTERVAL 12 HOUR")
+    op.alter_column(
+        "imports", "uploaded_at", existing_type=TIMESTAMP_TYPE, nullable=False
+    )
     for table, name in [
         ("imports", "statuses"),
         ("imports", "active_assignment_ids"),
@@ -30,7 +35,9 @@ def alter_staging_tables() -> None:
         ("import_source_rows", "struck_columns"),
         ("import_preview_rows", "statuses"),
     ]:
-        op.add_column(table, sa.Column(name, sa.JSON(), nullable=False))
+        op.add_column(table, sa.Column(name, sa.JSON()))
+        op.execute(f"UPDATE {table} SET {name} = '[]'")
+        op.alter_column(table, name, existing_type=sa.JSON(), nullable=False)
     for name in ("is_active", "has_changes"):
         op.add_column(
             "import_preview_rows", sa.Column(name, sa.Boolean(), nullable=False)
