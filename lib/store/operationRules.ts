@@ -160,14 +160,14 @@ export function isSuperseded(
   );
 }
 
-/** Whether sending `queued` again would bring back evidence that one of `accepted` deleted. */
+/** Whether sending `queued` again would bring back evidence that one of `candidates` deletes. */
 export function isEvidenceDeleted(
   { operation, sequence }: QueuedOperation,
-  accepted: readonly QueuedOperation[],
+  candidates: readonly QueuedOperation[],
 ): boolean {
   return (
     (operation.table === "attempts" || operation.table === "photos") &&
-    accepted.some(
+    candidates.some(
       (candidate) =>
         candidate.sequence > sequence &&
         candidate.operation.record_id === operation.record_id &&

@@ -4,6 +4,7 @@ import { canDeletePhoto } from "@/lib/rules/statusRules";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import {
   canDiscardOperation,
+  isEvidenceDeleted,
   getAggregateId,
   isPhotoCreation,
   isPossiblyApplied,
@@ -97,6 +98,12 @@ export class QueueCommands {
       const { operation } = target;
       if (isPhotoCreation(operation))
         await this.discardPhoto(operation.record_id, getAggregateId(operation));
+      // Arriving after its own deletion, the operation would bring the record back.
+      else if (
+        isPossiblyApplied(target) &&
+        isEvidenceDeleted(target, queue.getPendingOperations())
+      )
+        return "not_discarded";
       else await queue.removeOperations([target]);
       return isPossiblyApplied(target) ? "possibly_applied" : "discarded";
     });

@@ -98,6 +98,23 @@ test.each(["create", "update"] as const)(
   },
 );
 
+test("a possibly sent attempt stays queued ahead of its deletion", async () => {
+  const { phone, assignment } = await createSyncedPhone();
+  const attempt = buildAttemptCreation(assignment.id);
+  phone.network.loseNextResponse("/sync/ops");
+  await phone.session.enqueueOperations([
+    attempt,
+    { ...attempt, op: "delete" },
+  ]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const result = await phone.session.discardOperation(
+    phone.state.queuedOperations[0]!.operation.id,
+  );
+
+  expect(result).toBe("not_discarded");
+});
+
 test("an attempt whose response was lost is discarded as possibly applied", async () => {
   const { phone, assignment } = await createSyncedPhone();
   phone.network.loseNextResponse("/sync/ops");
