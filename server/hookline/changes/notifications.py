@@ -4,6 +4,7 @@ Each is sent from a background task, so an unreachable Redis delays no request. 
 message lost that way is harmless, because phones also pull on a timer.
 """
 
+import time
 from collections.abc import Iterable
 
 from flask import current_app
@@ -12,6 +13,7 @@ from flask_socketio import SocketIO
 from hookline.models.accounts import User
 
 CHANGES_AVAILABLE_EVENT = "changes_available"
+MANAGER_DELAY_SECONDS = 0.05
 
 
 def list_rooms(user: User, session_id: str) -> list[str]:
@@ -31,14 +33,21 @@ def notify_managers_and_agents(company_id: str, agent_ids: Iterable[str]) -> Non
     emit_changes_available([*agent_rooms, f"managers:{company_id}"])
 
 
-def emit_changes_available(rooms: list[str]) -> None:
-    if socketio := find_socketio():
+def notify_agents_before_managers(company_id: str, agent_ids: Iterable[str]) -> None:
+    """Keep the managers' pulls from competing with those that deliver a hold alert."""
+    emit_changes_available([f"agent:{agent_id}" for agent_id in agent_ids])
+    emit_changes_available([f"managers:{company_id}"], MANAGER_DELAY_SECONDS)
+
+
+def emit_changes_available(rooms: list[str], delay_seconds: float = 0) -> None:
+    def emit_event(socketio: SocketIO) -> None:
+        if delay_seconds:
+            time.sleep(delay_seconds)
         # The stubs omit that `to` takes a list, which costs one Redis message.
-        socketio.start_background_task(
-            socketio.emit,
-            CHANGES_AVAILABLE_EVENT,
-            to=rooms,  # type: ignore[arg-type]
-        )
+        socketio.emit(CHANGES_AVAILABLE_EVENT, to=rooms)  # type: ignore[arg-type]
+
+    if socketio := find_socketio():
+        socketio.start_background_task(emit_event, socketio)
 
 
 def disconnect_sessions(session_ids: Iterable[str]) -> None:

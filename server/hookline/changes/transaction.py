@@ -7,7 +7,11 @@ from typing import NamedTuple
 
 from sqlalchemy.dialects.mysql import insert
 
-from hookline.changes.notifications import notify_company, notify_managers_and_agents
+from hookline.changes.notifications import (
+    notify_agents_before_managers,
+    notify_company,
+    notify_managers_and_agents,
+)
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import Company, User
 from hookline.models.assignments import Assignment
@@ -140,8 +144,11 @@ def store_sequences(counter: ChangeCounter, changes: list[Change]) -> None:
 
 
 def notify_affected_users(company_id: str, changes: list[Change]) -> None:
-    if any(change.key.table in COMPANY_WIDE_TABLES for change in changes):
+    tables = {change.key.table for change in changes}
+    agent_ids = {agent_id for change in changes for agent_id in change.agent_ids}
+    if tables.intersection(COMPANY_WIDE_TABLES):
         notify_company(company_id)
+    elif "hold_alerts" in tables:
+        notify_agents_before_managers(company_id, agent_ids)
     elif changes:
-        agent_ids = {agent_id for change in changes for agent_id in change.agent_ids}
         notify_managers_and_agents(company_id, agent_ids)
