@@ -78,7 +78,8 @@ def create_assignments(
                 ),
             }
         )
-    db.session.execute(insert(Assignment).execution_options(render_nulls=True), rows)
+    db.session.flush()
+    db.session.connection().execute(insert(Assignment), rows)
     hold_new_assignments(context, assignments, holds_by_id or {})
     record_first_revisions(payloads_by_id.keys())
 
