@@ -74,8 +74,8 @@ test("a manager takes an empty company from a spreadsheet to a shared recovery r
     await submitMapping(page);
     await getButton(page, "Review changes").click();
     await expect(page.getByRole("radio")).toContainText([
+      "Changed 1",
       "New 495",
-      "Same 1",
       "Invalid 3",
       "Left out 3",
     ]);
