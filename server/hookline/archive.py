@@ -81,6 +81,8 @@ def select_archived_ids(user: User, archive_filter: ArchiveFilter) -> Select[str
     statement = (
         select_visible_assignments(user)
         .with_only_columns(Assignment.id)
+        # With another sort order, MySQL would choose an index that reads every row.
+        .with_hint(Assignment, "FORCE INDEX (ix_assignments_archive)")
         .where(
             Assignment.closed_at <= get_retention_cutoff(),
             build_search_condition(archive_filter.search),
