@@ -43,6 +43,7 @@ test("import steps", async ({ company: { manager }, openPhone }) => {
 
   await submitMapping(page);
   await pressButton(page, "Review changes");
+  await page.getByRole("radio", { name: "Invalid 3" }).click();
   await expect(page.getByText("Row 501")).toBeVisible();
   await captureScreen(page, "import-invalid-rows", { allSizes: true });
 

@@ -85,7 +85,7 @@ test("hanging server after a confirmation", async ({ company, openPhone }) => {
   await waitForText(page, "Order is active");
 
   await page.route(/\/(sync|confirmations)/, () => {});
-  await page.getByLabel("Sync status: Connecting").waitFor();
+  await page.getByRole("button", { name: "Sync status: Connecting" }).waitFor();
   await expect(page.getByText("Order is active")).toBeHidden();
   await captureScreen(page, "confirmation-hanging", { allSizes: true });
 
