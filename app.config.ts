@@ -48,6 +48,8 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "@react-native-community/datetimepicker",
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       {
@@ -84,10 +86,13 @@ const config: ExpoConfig = {
           "Hookline records where attempts, photos and recoveries happen, and shows how far away your stops are.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so App Store Connect requires this text.
+        motionUsagePermission:
+          "Hookline's location service can use motion activity to tell driving from standing still. Hookline does not record it.",
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
+    "./plugins/withAndroidReleaseBuild.ts",
     "./plugins/withAsyncStorageSize.ts",
     "./plugins/withDocumentsExcludedFromBackup.ts",
   ],

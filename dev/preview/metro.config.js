@@ -3,6 +3,7 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
 config.watchFolders = [
   "app",
   "assets",

@@ -21,7 +21,7 @@ function introspectConfig(environment = {}) {
 const { ios, android } = introspectConfig();
 const { manifest } = android.manifest;
 
-test("iOS declares only the camera, photo library and foreground location", () => {
+test("iOS declares only the camera, photo library, foreground location and linked Core Motion", () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) =>
     key.endsWith("UsageDescription"),
   );
@@ -29,7 +29,18 @@ test("iOS declares only the camera, photo library and foreground location", () =
   expect(usageKeys.sort()).toEqual([
     "NSCameraUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    "NSMotionUsageDescription",
     "NSPhotoLibraryUsageDescription",
+  ]);
+});
+
+test("iOS uses the scene life cycle", () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({
+      UISceneDelegateClassName: "EXExpoAppSceneDelegate",
+    }),
   ]);
 });
 
