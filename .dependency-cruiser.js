@@ -3,7 +3,7 @@ const { readdirSync } = require("node:fs");
 /** From top to bottom. A directory of lib/ imports only from itself and from lower layers. */
 const LIB_LAYERS = [
   ["dispatch", "imports", "routing", "syncQueue", "team"],
-  ["runLists", "timeline"],
+  ["runLists", "shifts", "timeline"],
   ["evidence", "holdLinks", "towing"],
   ["assignments"],
   ["accounts"],

@@ -11,7 +11,7 @@ from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from hookline import archive, health
+from hookline import archive, health, shifts
 from hookline.access.blueprints import SECURITY_SCHEME_NAME
 from hookline.accounts import companies, credentials, invitations, password_reset
 from hookline.aggregates import routes as aggregate_routes
@@ -59,6 +59,8 @@ BLUEPRINTS = [
     invitations.blueprint,
     media_routes.blueprint,
     password_reset.blueprint,
+    shifts.blueprint,
+    shifts.manager_blueprint,
     sync_routes.blueprint,
     team_routes.blueprint,
 ]

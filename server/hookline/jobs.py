@@ -25,6 +25,7 @@ from hookline.media.pending_uploads import purge_abandoned_uploads
 from hookline.messaging.delivery import deliver_message
 from hookline.messaging.senders import DeliveryError
 from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
+from hookline.shifts import POSITION_PURGE_INTERVAL, purge_off_shift_positions
 
 PURGE_INTERVAL = timedelta(hours=1)
 # Discards the runs that accumulate while no worker is running.
@@ -44,6 +45,7 @@ SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     purge_expired_imports: PURGE_INTERVAL,
     purge_expired_invitations: PURGE_INTERVAL,
     purge_expired_sessions: PURGE_INTERVAL,
+    purge_off_shift_positions: POSITION_PURGE_INTERVAL,
     purge_reset_codes: PURGE_INTERVAL,
     purge_unknown_usernames: PURGE_INTERVAL,
     scan_client_holds: EMAIL_SCAN_INTERVAL,

@@ -11,6 +11,7 @@ from hookline.changes.notifications import disconnect_sessions
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import User, UserSession
+from hookline.shifts import erase_off_shift_positions
 
 # How long a device's unsent count is shown after its user has moved to another.
 UNSENT_COUNT_RETENTION = timedelta(days=7)
@@ -74,4 +75,5 @@ def _revoke_sessions(*conditions: ColumnElement[bool]) -> Sequence[str]:
         .where(UserSession.id.in_(session_ids))
         .values(revoked_at=get_current_time())
     )
+    erase_off_shift_positions()
     return session_ids

@@ -16,6 +16,7 @@ from hookline.api.schema_types import RequestSchema, ResponseSchema
 from hookline.changes.notifications import disconnect_sessions
 from hookline.database import db
 from hookline.models.accounts import User, UserRole, UserSession
+from hookline.shifts import erase_off_shift_positions
 from hookline.team.members import begin_team_transaction
 from hookline.team.reassignment import (
     ReassignmentTarget,
@@ -79,6 +80,7 @@ def change_role(
             user.role = role
             user.role_version += 1
             transaction.mark_changed(user)
+            erase_off_shift_positions()
         session_ids = db.session.scalars(
             select(UserSession.id).filter_by(
                 company_id=user.company_id, user_id=user.id, revoked_at=None

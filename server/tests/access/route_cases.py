@@ -11,6 +11,7 @@ from tests.support.factories import USER_PASSWORD
 from tests.support.hold_links import HOLD_FIELDS
 from tests.support.images import create_jpeg
 from tests.support.operations import build_attempt
+from tests.support.shifts import SHIFT_REPORT
 from tests.support.spreadsheets import PREVIEW_DEFAULTS, build_csv
 
 UNRELATED_CALLERS = ["other_agent", *FOREIGN_CALLERS]
@@ -112,6 +113,8 @@ ROUTE_CASES = {
             "operations": [build_attempt(scenario.records["agent"].assignment_id)],
         },
     ),
+    "PUT /shift": RouteCase(ANY_USER, lambda _: SHIFT_REPORT),
+    "GET /shifts": RouteCase(ANY_MANAGER),
     "GET /archive/assignments": RouteCase(ANY_USER),
     "GET /assignments/{assignment_id}": RouteCase(ASSIGNED_AGENT),
     "GET /assignments/{assignment_id}/recovery-report": RouteCase(ASSIGNED_AGENT),
