@@ -4,6 +4,8 @@ const ALIASES = {
   "^@/(.*)$": "<rootDir>/$1",
   // Only axios's Node build has the `http` adapter that reaches a real server.
   "^axios$": require.resolve("axios"),
+  // The package exports only an ES module, which Jest cannot load.
+  "^supercluster$": "<rootDir>/node_modules/supercluster/dist/supercluster.js",
 };
 const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist"],

@@ -70,6 +70,33 @@ const darkColors: Colors = {
 export const COLORS = { light: lightColors, dark: darkColors } as const;
 export type ColorScheme = keyof typeof COLORS;
 
+const lightMapColors = {
+  water: "#C3D3DC",
+  foreignLand: "#E2E0DA",
+  land: "#ECEAE4",
+  urbanArea: "#E2DFD4",
+  countyLine: "#B3B0A5",
+  stateLine: "#8C897F",
+  road: "#C4C1B5",
+  freeway: "#B3AE9E",
+};
+
+export type MapColors = typeof lightMapColors;
+
+export const MAP_COLORS: Record<ColorScheme, MapColors> = {
+  light: lightMapColors,
+  dark: {
+    water: "#17252F",
+    foreignLand: "#1A1917",
+    land: "#121110",
+    urbanArea: "#1F1E1B",
+    countyLine: "#4A4842",
+    stateLine: "#77746C",
+    road: "#3D3B36",
+    freeway: "#524F48",
+  },
+};
+
 /** The same in both colour schemes, because a signature is printed in PDFs. */
 export const SIGNATURE_COLORS = {
   ink: "#0D0D0D",
