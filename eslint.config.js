@@ -83,6 +83,11 @@ function restrictImports(files, forbiddenDirectories) {
       importNamePattern: "^(Pressable|Touchable.*|.*Button|Link)$",
       message: "Use components/ui/Touchable, which filters double taps.",
     },
+    {
+      regex: "^@shopify/flash-list$",
+      importNames: ["FlashList"],
+      message: "Use components/ui/FlashList, which filters late layout events.",
+    },
   ];
   return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }

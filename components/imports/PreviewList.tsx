@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 
 import {
@@ -9,6 +8,7 @@ import { PreviewRowCard } from "@/components/imports/PreviewRowCard";
 import { listStyles } from "@/components/runLists/listStyles";
 import { ActionBanner } from "@/components/ui/ActionBanner";
 import { Chip } from "@/components/ui/Chip";
+import { FlashList } from "@/components/ui/FlashList";
 import { Column, Row } from "@/components/ui/Flex";
 import { SkeletonCards } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
@@ -12,6 +11,7 @@ import { StatusCard } from "@/components/imports/StatusCard";
 import { listStyles } from "@/components/runLists/listStyles";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
+import { FlashList } from "@/components/ui/FlashList";
 import { Column } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";

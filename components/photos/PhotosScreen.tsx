@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -16,6 +15,7 @@ import { WithdrawnPhotosButton } from "@/components/photos/WithdrawnPhotosButton
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FlashList } from "@/components/ui/FlashList";
 import { Column } from "@/components/ui/Flex";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { MIN_RECOVERY_PHOTO_COUNT } from "@/constants/limits";

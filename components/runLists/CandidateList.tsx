@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,6 +5,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { CandidateRow } from "@/components/runLists/CandidateRow";
 import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FlashList } from "@/components/ui/FlashList";
 import { Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
 import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,6 +6,7 @@ import { listStyles } from "@/components/runLists/listStyles";
 import { RouteCard } from "@/components/runLists/RouteCard";
 import type { RunListProps } from "@/components/runLists/RunListRoute";
 import { StopRow } from "@/components/runLists/StopRow";
+import { FlashList } from "@/components/ui/FlashList";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { useRunListProgress } from "@/hooks/runLists/useRunListProgress";
 import { useOfflineState } from "@/hooks/useOfflineState";

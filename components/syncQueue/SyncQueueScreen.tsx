@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import {
   useMemo,
   useState,
@@ -17,6 +17,7 @@ import { RejectionGroupCard } from "@/components/syncQueue/RejectionGroupCard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FlashList } from "@/components/ui/FlashList";
 import { Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";

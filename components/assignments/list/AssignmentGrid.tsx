@@ -1,8 +1,4 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import {
   useCallback,
@@ -16,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AssignmentCard } from "@/components/assignments/list/AssignmentCard";
 import { SimilarNamesBanner } from "@/components/assignments/list/SimilarNamesBanner";
+import { FlashList } from "@/components/ui/FlashList";
 import { Text } from "@/components/ui/Text";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { SPACING } from "@/constants/theme";
