@@ -5,7 +5,7 @@ import {
 } from "expo-camera";
 import * as Haptics from "expo-haptics";
 import { useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { MAX_OVERLAY_FONT_SCALE } from "@/components/layout/DarkOverlay";
 import { Banner } from "@/components/ui/Banner";
@@ -20,6 +20,11 @@ import { extractVin } from "@/lib/rules/vin";
 const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ["code39", "code128", "datamatrix", "qr"],
 };
+/**
+ * About 2×, for lenses that cannot focus as close as a small barcode needs. iOS raises its
+ * maximum zoom factor to this power, and Android multiplies its own by it.
+ */
+const CLOSE_UP_ZOOM = Platform.OS === "ios" ? 0.16 : 0.3;
 const TARGET_HEIGHT = 150;
 /** Reserves space for the hint or warning below the target in landscape. */
 const COMPACT_TARGET_HEIGHT = 90;
@@ -33,6 +38,7 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
   const styles = useStyles();
   const { hasCompactHeight } = useLayout();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isZoomedIn, setIsZoomedIn] = useState(false);
   const [warning, setWarning] = useState<string | null>(null);
   // The camera reports a barcode on every frame until it unmounts.
   const hasScannedRef = useRef(false);
@@ -56,6 +62,7 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
         <CameraView
           style={StyleSheet.absoluteFill}
           enableTorch={isTorchOn}
+          zoom={isZoomedIn ? CLOSE_UP_ZOOM : 0}
           barcodeScannerSettings={BARCODE_SETTINGS}
           onBarcodeScanned={handleBarcode}
           onMountError={() =>
@@ -75,7 +82,8 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
                 align="center"
                 maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
               >
-                Line up the barcode on the driver’s door label or the dash.
+                Line up the barcode on the driver’s door label or the dash. If
+                it blurs, move back and zoom in.
               </Text>
             )}
           </View>
@@ -83,10 +91,12 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
       </View>
       <Row gap={10} wrap style={styles.column}>
         <Button
-          label="Type it instead"
-          variant="secondary"
+          label="Zoom"
+          accessibilityLabel={isZoomedIn ? "Zoom out" : "Zoom in"}
+          icon="search"
+          variant={isZoomedIn ? "primary" : "secondary"}
           fill
-          onPress={onClose}
+          onPress={() => setIsZoomedIn(!isZoomedIn)}
         />
         <Button
           label="Flashlight"
@@ -97,6 +107,12 @@ export function VinViewfinder({ onScan, onClose }: VinScannerProps): ReactNode {
           variant={isTorchOn ? "primary" : "secondary"}
           fill
           onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+        <Button
+          label="Type it instead"
+          variant="secondary"
+          fill
+          onPress={onClose}
         />
       </Row>
     </>

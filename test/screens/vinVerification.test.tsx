@@ -51,6 +51,14 @@ test("the scanner turns the torch on", async () => {
   expect(screen.getByTestId("camera-view")).toHaveProp("enableTorch", true);
 });
 
+test("the scanner zooms in", async () => {
+  await renderScanner();
+
+  await pressButton("Zoom in");
+
+  expect(screen.getByTestId("camera-view").props.zoom).toBeGreaterThan(0);
+});
+
 test("a denied camera leads to the settings", async () => {
   fakeCamera.setPermission("denied");
   await renderAssignmentScreen("/vin");
