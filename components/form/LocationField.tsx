@@ -3,6 +3,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { Field, type BoundFieldProps } from "@/components/form/Field";
+import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { IconButton } from "@/components/ui/IconButton";
 import { InputFrame } from "@/components/ui/InputFrame";
@@ -16,6 +17,7 @@ import {
   type DeviceLocation,
 } from "@/hooks/useDeviceLocation";
 import type { Coordinates } from "@/lib/device/adapters";
+import { openAppSettings } from "@/lib/device/externalLinks";
 import { formatCoordinates } from "@/lib/format/text";
 import {
   EMPTY_LOCATION,
@@ -29,6 +31,7 @@ const TEXT_INPUT_HINTS: Record<DeviceLocation["status"], string | undefined> = {
   locating: undefined,
   found: undefined,
   denied: "Location is off for Hookline, so type where you are.",
+  approximate: "Precise location is off for Hookline, so type where you are.",
   unavailable: "No GPS signal, so type where you are.",
 };
 
@@ -117,40 +120,51 @@ export function LocationField<Values extends FieldValues, Output>({
     );
   }
   return (
-    <Field
-      label={label}
-      hint={isPastLocation ? hint : (TEXT_INPUT_HINTS[status] ?? hint)}
-      error={fieldState.error?.message}
-    >
-      <TextInput
-        ref={ref}
-        accessibilityLabel={label}
-        icon="location"
-        placeholder="Address or cross streets"
-        autoCapitalize="words"
-        autoFocus={shouldFocusInput}
-        returnKeyType="done"
-        value={location.location_text}
-        hasError={fieldState.invalid}
-        onFocus={() => setIsGpsMode(false)}
-        onChangeText={changeText}
-        onBlur={onBlur}
-        trailing={
-          <IconButton
-            icon="locate"
-            accessibilityLabel="Use GPS"
-            onPress={switchToGps}
+    <>
+      <Field
+        label={label}
+        hint={isPastLocation ? hint : (TEXT_INPUT_HINTS[status] ?? hint)}
+        error={fieldState.error?.message}
+      >
+        <TextInput
+          ref={ref}
+          accessibilityLabel={label}
+          icon="location"
+          placeholder="Address or cross streets"
+          autoCapitalize="words"
+          autoFocus={shouldFocusInput}
+          returnKeyType="done"
+          value={location.location_text}
+          hasError={fieldState.invalid}
+          onFocus={() => setIsGpsMode(false)}
+          onChangeText={changeText}
+          onBlur={onBlur}
+          trailing={
+            <IconButton
+              icon="locate"
+              accessibilityLabel="Use GPS"
+              onPress={switchToGps}
+            />
+          }
+        />
+        {location.location_text === "" && (
+          <ChipGroup
+            labels={[suggestedAddress]}
+            selectedLabels={[]}
+            onSelect={changeText}
           />
-        }
-      />
-      {location.location_text === "" && (
-        <ChipGroup
-          labels={[suggestedAddress]}
-          selectedLabels={[]}
-          onSelect={changeText}
+        )}
+      </Field>
+      {!isPastLocation && (status === "denied" || status === "approximate") && (
+        <Button
+          label="Open settings"
+          icon="settings"
+          variant="secondary"
+          size="small"
+          onPress={openAppSettings}
         />
       )}
-    </Field>
+    </>
   );
 }
 

@@ -2,8 +2,10 @@ import { useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useState } from "react";
 
 import { useAdapters } from "@/context/AdaptersContext";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import { useForegroundListener } from "@/hooks/useForegroundListener";
 import type { Coordinates, LocationResult } from "@/lib/device/adapters";
+import { openAppSettings } from "@/lib/device/externalLinks";
 import { findPosition } from "@/lib/location/position";
 
 export interface RouteOrigin {
@@ -16,22 +18,33 @@ export interface RouteOrigin {
 export function useRouteOrigin(): RouteOrigin {
   const { location } = useAdapters();
   const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
   const [origin, setOrigin] = useState<Coordinates | null>(null);
 
   const updateOrigin = useCallback<RouteOrigin["updateOrigin"]>(
-    ({ canPrompt }) => {
+    async ({ canPrompt }) => {
       function storeResult(result: LocationResult): Coordinates | null {
         const coordinates =
           result.status === "found" ? result.coordinates : null;
         setOrigin(coordinates);
         return coordinates;
       }
-      return findPosition(location, {
+      const result = await findPosition(location, {
         canPrompt,
         onLateResult: storeResult,
-      }).then(storeResult);
+      });
+      if (canPrompt && result.status === "approximate") {
+        const isConfirmed = await requestConfirmation({
+          title: "Precise location is off",
+          message: "Turn it on for Hookline to measure from where you are.",
+          confirmLabel: "Open settings",
+          cancelLabel: "Not now",
+        });
+        if (isConfirmed) await openAppSettings();
+      }
+      return storeResult(result);
     },
-    [location],
+    [location, requestConfirmation],
   );
 
   useFocusEffect(

@@ -49,14 +49,23 @@ export interface Coordinates {
   lng: number;
 }
 
+export type LocationAccess = "precise" | "approximate" | "denied";
+
 export type LocationResult =
   | { status: "found"; coordinates: Coordinates }
-  | { status: "denied" }
+  | { status: Exclude<LocationAccess, "precise"> }
   | { status: "unavailable" };
 
 export interface LocationService {
   /** May never settle; callers apply their own timeout. */
   getPosition(options: { canPrompt: boolean }): Promise<LocationResult>;
+  /** The system's last known position, if it is recent enough to record. */
+  getRecentPosition(): Promise<Coordinates | null>;
+  /** While a watch has a fix, `getPosition` returns it at once. */
+  watchPosition(options: {
+    canPrompt: boolean;
+    onAccess(access: LocationAccess): void;
+  }): Unsubscribe;
 }
 
 export interface PickedDocument {

@@ -63,9 +63,12 @@ interface FindPositionOptions {
   onLateResult?(result: LocationResult): void;
 }
 
-/** Resolves within `timeoutMs` and never rejects, unlike `getPosition`. */
+/**
+ * Resolves within `timeoutMs` and never rejects, unlike `getPosition`. Without a new fix,
+ * it falls back on a recent one.
+ */
 export function findPosition(
-  locationService: LocationService,
+  locationService: Pick<LocationService, "getPosition" | "getRecentPosition">,
   {
     canPrompt,
     timeoutMs = LOCATION_TIMEOUT_MS,
@@ -73,13 +76,24 @@ export function findPosition(
   }: FindPositionOptions,
 ): Promise<LocationResult> {
   return new Promise((resolve) => {
+    let fallbackResult: LocationResult = { status: "unavailable" };
+    const fallbackLookup = locationService.getRecentPosition().then(
+      (coordinates) => {
+        if (coordinates) fallbackResult = { status: "found", coordinates };
+      },
+      (error: unknown) => console.warn("getRecentPosition failed", error),
+    );
     let hasTimedOut = false;
     const timer = setTimeout(() => {
       hasTimedOut = true;
-      resolve({ status: "unavailable" });
+      resolve(fallbackResult);
     }, timeoutMs);
 
-    function deliverResult(result: LocationResult): void {
+    async function deliverResult(newResult: LocationResult): Promise<void> {
+      const result =
+        newResult.status === "unavailable"
+          ? await fallbackLookup.then(() => fallbackResult)
+          : newResult;
       clearTimeout(timer);
       if (hasTimedOut) onLateResult?.(result);
       else resolve(result);
@@ -89,7 +103,7 @@ export function findPosition(
       .getPosition({ canPrompt })
       .then(deliverResult, (error: unknown) => {
         console.warn("getPosition failed", error);
-        deliverResult({ status: "unavailable" });
+        return deliverResult({ status: "unavailable" });
       });
   });
 }

@@ -13,6 +13,7 @@ function createDelayedService(delayMs: number) {
       new Promise<LocationResult>((resolve) =>
         setTimeout(resolve, delayMs, FOUND_RESULT),
       ),
+    getRecentPosition: async () => null,
   };
 }
 
@@ -48,7 +49,45 @@ test("a rejected lookup is unavailable", async () => {
   const getPosition = () =>
     Promise.reject(new Error("permission query failed"));
 
-  expect(await findPosition({ getPosition }, { canPrompt: true })).toEqual({
+  expect(
+    await findPosition(
+      { getPosition, getRecentPosition: async () => null },
+      { canPrompt: true },
+    ),
+  ).toEqual({
     status: "unavailable",
+  });
+});
+
+describe("with a recent position", () => {
+  const RECENT_RESULT = {
+    status: "found",
+    coordinates: { lat: 33, lng: -111 },
+  };
+  const getRecentPosition = async () => RECENT_RESULT.coordinates;
+
+  test.each([
+    [LOCATION_TIMEOUT_MS - 1, FOUND_RESULT],
+    [LOCATION_TIMEOUT_MS + 1, RECENT_RESULT],
+  ])("a fix after %i ms gives %j", async (delayMs, expectedResult) => {
+    const result = findPosition(
+      { ...createDelayedService(delayMs), getRecentPosition },
+      { canPrompt: true },
+    );
+
+    await jest.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+
+    expect(await result).toEqual(expectedResult);
+  });
+
+  test("a lookup without a fix gives it", async () => {
+    const getPosition = async () => ({ status: "unavailable" as const });
+
+    expect(
+      await findPosition(
+        { getPosition, getRecentPosition },
+        { canPrompt: true },
+      ),
+    ).toEqual(RECENT_RESULT);
   });
 });

@@ -1,6 +1,8 @@
 import type {
   Adapters,
+  Coordinates,
   DocumentService,
+  LocationAccess,
   LocationResult,
   LocationService,
   PickedDocument,
@@ -22,6 +24,8 @@ class FakeLocationService implements LocationService {
     status: "found",
     coordinates: DEFAULT_COORDINATES,
   };
+  recentPosition: Coordinates | null = null;
+  watchCount = 0;
   requests: { canPrompt: boolean }[] = [];
 
   async getPosition(options: { canPrompt: boolean }) {
@@ -29,6 +33,21 @@ class FakeLocationService implements LocationService {
     return this.result.status === "pending"
       ? new Promise<never>(() => {})
       : this.result;
+  }
+
+  async getRecentPosition() {
+    return this.recentPosition;
+  }
+
+  watchPosition({ onAccess }: { onAccess(access: LocationAccess): void }) {
+    const { status } = this.result;
+    onAccess(
+      status === "denied" || status === "approximate" ? status : "precise",
+    );
+    this.watchCount += 1;
+    return () => {
+      this.watchCount -= 1;
+    };
   }
 }
 

@@ -13,6 +13,7 @@ import { ConfirmationBanner } from "@/components/confirmations/ConfirmationBanne
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { PositionWatch } from "@/components/location/PositionWatch";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
 import { RestrictionBanners } from "@/components/restrictions/RestrictionBanners";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
@@ -23,6 +24,7 @@ import { FormerAgentNotice } from "@/components/towing/FormerAgentNotice";
 import { TowBanner } from "@/components/towing/TowBanner";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
+import { hasVehicle } from "@/lib/rules/custody";
 import {
   canEditAssignment,
   isFieldWorkAllowed,
@@ -66,6 +68,9 @@ export const AssignmentContent = memo(function AssignmentContent({
       {isStored && <TowBanner assignment={assignment} />}
       {isStored && <PoliceBanner assignment={assignment} />}
       {!isFormerAgent && <ConfirmationBanner assignment={assignment} />}
+      {(hasFieldActions || hasVehicle(assignment, user.id)) && (
+        <PositionWatch />
+      )}
       {canManage && (
         <ManagerActions assignment={assignment} onOpenSheet={onOpenSheet} />
       )}
