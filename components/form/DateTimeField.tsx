@@ -14,11 +14,11 @@ type DateTimeFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
   Values,
   Output
 > &
-  Pick<DateTimePickerProps, "mode" | "maximumDate">;
+  Pick<DateTimePickerProps, "mode" | "maximumDate"> & { nullText?: string };
 
 /**
  * Its value is "2027-01-08" in `date` mode and an ISO timestamp in `datetime` mode.
- * Null shows "Now", for a form that takes the time when it is saved.
+ * Null shows `nullText`: by default "Now", for a form that takes the time when it is saved.
  */
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
@@ -27,6 +27,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   hint,
   mode,
   maximumDate,
+  nullText = "Now",
 }: DateTimeFieldProps<Values, Output>): ReactNode {
   const { DateTimePicker } = useAdapters();
   const {
@@ -62,7 +63,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
       <PickerButton
         label={label}
         icon={isDateOnly ? "calendar" : "time"}
-        valueText={date ? formatDate(date) : "Now"}
+        valueText={date ? formatDate(date) : nullText}
         hasError={fieldState.invalid}
         onPress={() => setPickerDate(date ?? new Date())}
       />

@@ -22,10 +22,13 @@ export class UnknownOutcomeError extends Error {}
 export async function sendWriteRequest<Body = void>(
   api: AxiosInstance,
   config: AxiosRequestConfig,
+  sendRequest: (
+    config: AxiosRequestConfig,
+  ) => Promise<{ data: Body }> = api.request,
 ): Promise<Body> {
   await requireAvailableServer(api);
   try {
-    return (await api.request<Body>(config)).data;
+    return (await sendRequest(config)).data;
   } catch (error) {
     const { code } = getRequestFailure(error);
     if (!INCONCLUSIVE_FAILURE_CODES.includes(code)) throw error;
