@@ -1,13 +1,16 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import type { DocumentService } from "@/lib/device/adapters";
+import type { DocumentService, PickedDocument } from "@/lib/device/adapters";
+
+async function pickDocument(): Promise<PickedDocument | null> {
+  const { assets } = await getDocumentAsync({ base64: false });
+  const file = assets?.[0]?.file;
+  return file ? { name: file.name, byteCount: file.size, file } : null;
+}
 
 export const browserDocuments: DocumentService = {
-  async pickSpreadsheet() {
-    const { assets } = await getDocumentAsync({ base64: false });
-    const file = assets?.[0]?.file;
-    return file ? { name: file.name, byteCount: file.size, file } : null;
-  },
+  pickSpreadsheet: pickDocument,
+  pickPdf: pickDocument,
 
   /** Downloads the document, in place of the share sheet. */
   async shareDocument({ name, mimeType, bytes }) {

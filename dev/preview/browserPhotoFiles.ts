@@ -10,6 +10,11 @@ export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
     storedFiles.map(([path, blob]) => [path, URL.createObjectURL(blob)]),
   );
 
+  async function saveBlob(path: string, blob: Blob): Promise<void> {
+    await set(path, blob);
+    objectUrls.set(path, URL.createObjectURL(blob));
+  }
+
   async function listFiles(directoryPath: string): Promise<string[]> {
     return [...objectUrls.keys()].filter((path) =>
       path.startsWith(`${directoryPath}/`),
@@ -26,10 +31,9 @@ export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
   return {
     async saveJpeg(sourceUri, path, maxEdgePx) {
       const response = await fetch(await encodeJpeg(sourceUri, maxEdgePx));
-      const blob = await response.blob();
-      await set(path, blob);
-      objectUrls.set(path, URL.createObjectURL(blob));
+      await saveBlob(path, await response.blob());
     },
+    saveBytes: (path, bytes) => saveBlob(path, new Blob([bytes.slice()])),
     resolveUri: (path) => objectUrls.get(path) ?? "",
     async getUploadFile(path) {
       const blob = await get<Blob>(path);

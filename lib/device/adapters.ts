@@ -29,6 +29,8 @@ export type UploadFile = { uri: string; name: string; type: string } | Blob;
 export interface PhotoFileStore {
   /** Stores an upright JPEG whose long edge is at most `maxEdgePx`. */
   saveJpeg(sourceUri: string, path: string, maxEdgePx: number): Promise<void>;
+  /** `path` exists only once all of `bytes` are written. */
+  saveBytes(path: string, bytes: Uint8Array): Promise<void>;
   resolveUri(path: string): string;
   getUploadFile(path: string): Promise<UploadFile>;
   /** The paths of a directory's files; none when it does not exist. */
@@ -81,8 +83,9 @@ export interface SharedDocument {
 }
 
 export interface DocumentService {
-  /** Resolves to null when the user cancels. */
+  /** This and `pickPdf` resolve to null when the user cancels. */
   pickSpreadsheet(): Promise<PickedDocument | null>;
+  pickPdf(): Promise<PickedDocument | null>;
   shareDocument(document: SharedDocument): Promise<void>;
   shareText(text: string): Promise<void>;
 }

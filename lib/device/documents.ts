@@ -3,7 +3,7 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-import type { DocumentService } from "@/lib/device/adapters";
+import type { DocumentService, PickedDocument } from "@/lib/device/adapters";
 
 export const SHARED_DOCUMENTS_DIRECTORY_NAME = "SharedDocuments";
 
@@ -19,19 +19,23 @@ const SPREADSHEET_MIME_TYPES = [
 /** File names include case numbers. On Android, `URI.create` also throws on `[`, `]` and `^`. */
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\p{L}\p{N} ._()-]/gu;
 
+async function pickDocument(type: string[]): Promise<PickedDocument | null> {
+  const { assets } = await getDocumentAsync({ type });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  const { uri, name, size, mimeType } = asset;
+  return {
+    name,
+    byteCount: size ?? null,
+    // Android rejects a multipart file that has no type.
+    file: { uri, name, type: mimeType ?? UNKNOWN_MIME_TYPE },
+  };
+}
+
 export const documentService: DocumentService = {
-  async pickSpreadsheet() {
-    const { assets } = await getDocumentAsync({ type: SPREADSHEET_MIME_TYPES });
-    const asset = assets?.[0];
-    if (!asset) return null;
-    const { uri, name, size, mimeType } = asset;
-    return {
-      name,
-      byteCount: size ?? null,
-      // Android rejects a multipart file that has no type.
-      file: { uri, name, type: mimeType ?? UNKNOWN_MIME_TYPE },
-    };
-  },
+  pickSpreadsheet: () => pickDocument(SPREADSHEET_MIME_TYPES),
+
+  pickPdf: () => pickDocument(["application/pdf", UNKNOWN_MIME_TYPE]),
 
   async shareDocument({ name, mimeType, bytes }) {
     const file = new File(

@@ -33,6 +33,13 @@ export const photoFileStore: PhotoFileStore = {
     await encodedFile.move(destination, { overwrite: true });
   },
 
+  async saveBytes(path, bytes) {
+    const temporaryFile = resolveFile(`${path}.tmp`);
+    temporaryFile.create({ intermediates: true, overwrite: true });
+    temporaryFile.write(bytes);
+    await temporaryFile.move(resolveFile(path), { overwrite: true });
+  },
+
   resolveUri: (path) => resolveFile(path).uri,
 
   async getUploadFile(path) {

@@ -28,6 +28,15 @@ test("the encoded photo is stored in the document directory", async () => {
   expect(await new File(Paths.document, PHOTO_PATH).text()).toBe("encoded");
 });
 
+test("saved bytes leave one file in a new directory", async () => {
+  const path = "cached/user-1/page.jpg";
+
+  await photoFileStore.saveBytes(path, Uint8Array.from([1, 2]));
+
+  expect(await photoFileStore.listFiles("cached/user-1")).toEqual([path]);
+  expect([...(await new File(Paths.document, path).bytes())]).toEqual([1, 2]);
+});
+
 test("a photo can still be uploaded after the system clears the cache", async () => {
   for (const entry of Paths.cache.list()) entry.delete();
 

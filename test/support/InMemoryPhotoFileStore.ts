@@ -17,6 +17,10 @@ export class InMemoryPhotoFileStore implements PhotoFileStore {
     this.files.set(path, { sourceUri, maxEdgePx });
   }
 
+  async saveBytes(path: string) {
+    this.files.set(path, { sourceUri: "", maxEdgePx: Infinity });
+  }
+
   resolveUri(path: string) {
     return `${this.documentDirectory}/${path}`;
   }

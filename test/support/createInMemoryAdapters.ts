@@ -66,6 +66,10 @@ class FakeDocumentService implements DocumentService {
     return this.pickedDocument;
   }
 
+  async pickPdf() {
+    return this.pickedDocument;
+  }
+
   async shareDocument(document: SharedDocument) {
     this.sharedDocuments.push(document);
   }
