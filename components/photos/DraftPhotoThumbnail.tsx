@@ -9,13 +9,13 @@ import { PhotoImage } from "@/components/photos/PhotoImage";
 import { THUMBNAIL_WIDTH } from "@/components/photos/PhotoThumbnail";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADII } from "@/constants/theme";
-import type { DraftPhoto } from "@/lib/store/draftPhotos";
+import type { PhotoFile } from "@/lib/store/types";
 
-/** The photo of an unsaved form. It opens at full size. */
+/** A photo that is not queued. It opens at full size. */
 export function DraftPhotoThumbnail({
   photo,
 }: {
-  photo: DraftPhoto;
+  photo: PhotoFile;
 }): ReactNode {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const closeViewer = (): void => setIsViewerOpen(false);

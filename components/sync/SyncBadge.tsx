@@ -41,9 +41,10 @@ function selectBadge(state: OfflineState): Badge {
       icon: "alert-circle",
     };
   }
-  if (state.conflicts.size > 0) {
+  const reviewCount = state.conflicts.size + state.orphanedPhotos.length;
+  if (reviewCount > 0) {
     return {
-      label: `${state.conflicts.size} to review`,
+      label: `${reviewCount} to review`,
       tone: "warning",
       icon: "git-merge",
     };

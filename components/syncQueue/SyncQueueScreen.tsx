@@ -12,6 +12,8 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { ConflictCard } from "@/components/syncQueue/ConflictCard";
 import { DraftCard } from "@/components/syncQueue/DraftCard";
+import { OrphanedPhotoCard } from "@/components/syncQueue/OrphanedPhotoCard";
+import { OrphanedPhotosBanner } from "@/components/syncQueue/OrphanedPhotosBanner";
 import { QueueItemCard } from "@/components/syncQueue/QueueItemCard";
 import { RejectionGroupCard } from "@/components/syncQueue/RejectionGroupCard";
 import { Banner } from "@/components/ui/Banner";
@@ -35,6 +37,7 @@ import {
 import { useLocalWrite } from "@/hooks/useSave";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { formatNumber } from "@/lib/format/text";
+import { listOrphanedPhotos } from "@/lib/store/orphanedPhotos";
 import { listDraftItems } from "@/lib/syncQueue/draftItems";
 import {
   createQueueEntries,
@@ -45,6 +48,7 @@ import { isActionRequired } from "@/lib/syncQueue/queueItems";
 
 const SECTION_TITLES: Record<SectionName, string> = {
   action_required: "Needs you",
+  orphaned_photos: "Photos found",
   conflicts: "To review",
   pending: "Waiting to send",
   drafts: "Drafts",
@@ -55,16 +59,18 @@ export function SyncQueueScreen(): ReactNode {
   const conflicts = useOfflineState((state) => state.conflicts);
   const formDraftKeys = useOfflineState((state) => state.formDraftKeys);
   const assignments = useOfflineState((state) => state.assignments);
+  const orphanedPhotos = useOfflineState((state) => state.orphanedPhotos);
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const entries = useMemo(
     () =>
       createQueueEntries({
         items,
+        orphanedPhotos: listOrphanedPhotos({ assignments, orphanedPhotos }),
         conflicts: [...conflicts.values()],
         drafts: listDraftItems({ formDraftKeys, assignments }),
         expandedKey,
       }),
-    [assignments, conflicts, expandedKey, formDraftKeys, items],
+    [assignments, conflicts, expandedKey, formDraftKeys, items, orphanedPhotos],
   );
   const { retryItems } = useQueueCommands();
   const [isRetrying, startRetrying] = useTransition();
@@ -132,6 +138,11 @@ function QueueList({ entries, onExpand }: QueueListProps): ReactNode {
         );
       case "item":
         return <QueueItemCard item={entry.item} isGrouped={entry.isGrouped} />;
+      case "orphan_banner":
+        return <OrphanedPhotosBanner photos={entry.photos} />;
+      case "orphan":
+        // The key keeps a recycled cell's open sheet from moving to another photo.
+        return <OrphanedPhotoCard key={entry.key} photo={entry.photo} />;
       case "conflict":
         return <ConflictCard conflict={entry.conflict} />;
       case "draft":

@@ -42,6 +42,11 @@ export interface UserSession {
   discardUnreadableOperation(storageKey: string): Promise<void>;
   retryPhotoUpload(photoId: string): void;
   discardPhotoUpload(photoId: string): Promise<DiscardResult>;
+  sendOrphanedPhoto(
+    photoId: string,
+    payload: Schemas["PhotoPayload"],
+  ): Promise<void>;
+  discardOrphanedPhoto(photoId: string): Promise<void>;
   dismissConflicts(operationIds: string[]): Promise<void>;
 
   /** Ends any backoff, and resolves after one push and pull, successful or not. */

@@ -94,6 +94,9 @@ export function startUserSession({
     retryPhotoUpload: engine.retryPhotoUpload,
     discardPhotoUpload: (photoId) =>
       pushAfter(commands.discardPhotoUpload(photoId)),
+    sendOrphanedPhoto: (photoId, payload) =>
+      pushAfter(commands.sendOrphanedPhoto(photoId, payload)),
+    discardOrphanedPhoto: database.deleteOrphanedPhoto,
     dismissConflicts: (operationIds) => {
       for (const id of operationIds) confirmed.conflicts.removeRecord(id);
       database.publishState();

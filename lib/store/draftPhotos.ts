@@ -32,7 +32,11 @@ export class DraftPhotos {
     photo: Omit<DraftPhoto, keyof PhotoPaths>,
   ): Promise<void> {
     await this.deletePhoto(photo.draftKey);
-    const paths = await this.uploadQueue.saveFiles(photo.id, sourceUri);
+    const paths = await this.uploadQueue.saveFiles(
+      photo.id,
+      sourceUri,
+      photo.payload,
+    );
     await this.savePhotos([...this.listPhotos(), { ...photo, ...paths }]);
   }
 

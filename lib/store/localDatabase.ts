@@ -10,6 +10,7 @@ import { DraftPhotos } from "@/lib/store/draftPhotos";
 import { loadDraftStore } from "@/lib/store/draftStore";
 import { openMigratedStorage } from "@/lib/store/migrationRunner";
 import { OperationQueue } from "@/lib/store/operationQueue";
+import { deleteOrphansOnceUploaded } from "@/lib/store/orphanedPhotos";
 import { CACHE_FORMAT } from "@/lib/store/recordNormalization";
 import { computeRecordViews } from "@/lib/store/recordViews";
 import type { DraftStore, OfflineState } from "@/lib/store/types";
@@ -30,6 +31,8 @@ export interface LocalDatabase {
   publishState(changes?: Partial<OfflineState>): void;
   /** Runs `task` under the queue mutex, then publishes the state. */
   updateQueue<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Does nothing once the photo has been queued. */
+  deleteOrphanedPhoto(photoId: string): Promise<void>;
   /** Publishes and saves the alerts of a response that is otherwise invalid. */
   storeHoldAlerts(alerts: HoldAlert[]): Promise<void>;
   saveLastSyncTime(): Promise<void>;
@@ -84,9 +87,7 @@ export async function openLocalDatabase(
     await saveMetadata(storage, { cache_format: CACHE_FORMAT });
   uploadQueue.addUploads(queue.operations);
   const draftPhotos = new DraftPhotos(drafts, uploadQueue);
-  // An unreadable operation may be the only reference to a photo file.
-  if (queue.unreadableKeys.length === 0)
-    await uploadQueue.deleteOrphanedFiles(draftPhotos.listPhotoIds());
+  uploadQueue.collectOrphans(draftPhotos.listPhotoIds());
 
   const lastSyncedAtMs = parseNumber(metadata.get("last_synced_at_ms"));
   const store = createStore<OfflineState>(() => ({
@@ -103,6 +104,7 @@ export async function openLocalDatabase(
     nextRetryAtMs: null,
     unreadableOperationKeys: queue.unreadableKeys,
     photoUploads: uploadQueue.uploads,
+    orphanedPhotos: uploadQueue.orphans,
     conflicts: new Map(),
     ...drafts.summaryStore.getState(),
     connectionState: "connecting",
@@ -132,6 +134,7 @@ export async function openLocalDatabase(
       photoUploads: shallow(state.photoUploads, activeUploads)
         ? state.photoUploads
         : activeUploads,
+      orphanedPhotos: uploadQueue.orphans,
     };
     if (!shallow(store.getState(), nextState)) store.setState(nextState);
   }
@@ -139,6 +142,17 @@ export async function openLocalDatabase(
   drafts.summaryStore.subscribe((summary) => store.setState(summary));
 
   const queueMutex = new Mutex();
+  function updateQueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    return queueMutex.runExclusive(() => task().finally(() => publishState()));
+  }
+
+  function deleteOrphanedPhoto(photoId: string): Promise<void> {
+    return updateQueue(async () => {
+      if (uploadQueue.isOrphan(photoId)) await uploadQueue.deleteFiles(photoId);
+    });
+  }
+  deleteOrphansOnceUploaded(store, deleteOrphanedPhoto);
+
   return {
     deviceId,
     store,
@@ -148,8 +162,8 @@ export async function openLocalDatabase(
     drafts,
     draftPhotos,
     publishState,
-    updateQueue: (task) =>
-      queueMutex.runExclusive(() => task().finally(() => publishState())),
+    updateQueue,
+    deleteOrphanedPhoto,
     storeHoldAlerts: async (alerts) => {
       confirmed.hold_alerts.upsertRecords(alerts);
       publishState();

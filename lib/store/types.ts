@@ -6,6 +6,7 @@ import type {
   HoldAlert,
   RequestFailure,
   RunList,
+  Schemas,
   SyncOperation,
   User,
 } from "@/lib/api/types";
@@ -34,6 +35,8 @@ export interface OfflineState {
   unreadableOperationKeys: readonly string[];
   /** Excludes the photos whose deletion is pending. */
   photoUploads: ReadonlyMap<string, PhotoUpload>;
+  /** Files whose queue entry was lost. The user sends or discards each. */
+  orphanedPhotos: readonly PhotoFile[];
   /** The conflicts that the user has not dismissed, by operation id. */
   conflicts: ReadonlyMap<string, OperationConflict>;
   /** The keys of the drafts that hold a form's input. */
@@ -89,6 +92,16 @@ export interface PhotoUpload {
   attempts: number;
   last_error: RequestFailure | null;
   next_retry_at_ms: number | null;
+}
+
+export interface PhotoFile extends Pick<
+  PhotoUpload,
+  "local_uri" | "local_thumbnail_uri"
+> {
+  /** The photo's id. */
+  id: string;
+  /** Null if the file's name does not hold it. */
+  payload: Schemas["PhotoPayload"] | null;
 }
 
 /** Unfinished form input of one user, by a key such as `attempt:<assignment id>`. */

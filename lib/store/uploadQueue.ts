@@ -1,8 +1,14 @@
 import { PHOTO_MAX_EDGE_PX, THUMBNAIL_MAX_EDGE_PX } from "@/constants/sync";
 import { isJsonObject } from "@/lib/api/jsonShape";
+import type { Schemas } from "@/lib/api/types";
 import { getPhotoCacheKey, type PhotoFileStore } from "@/lib/device/adapters";
 import { getAggregateId, isPhotoDeletion } from "@/lib/store/operationRules";
-import type { PhotoUpload, QueuedOperation } from "@/lib/store/types";
+import { createPhotoFile, parsePhotoFiles } from "@/lib/store/photoFileNames";
+import type {
+  PhotoFile,
+  PhotoUpload,
+  QueuedOperation,
+} from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 export type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
@@ -22,6 +28,9 @@ export function getPhotoDirectory(userId: string): string {
 /** The photo files that the server does not have yet. */
 export class UploadQueue {
   uploads: ReadonlyMap<string, PhotoUpload> = new Map();
+  /** The files that no upload or draft refers to, after a kill or a loss of storage. */
+  orphans: readonly PhotoFile[] = [];
+  private readonly files = new Map<string, PhotoFile>();
   private readonly directory: string;
 
   constructor(
@@ -33,12 +42,15 @@ export class UploadQueue {
   }
 
   async loadUploads(): Promise<void> {
+    await this.loadFiles();
     const entries = await this.storage.loadEntries("uploads");
     // The photo's id is all that an upload needs, so an unreadable entry loses nothing.
     this.uploads = new Map(
       entries.map(({ id, value }) => [
         id,
-        isPhotoUpload(value) ? value : this.createUpload(id, "", ""),
+        isPhotoUpload(value)
+          ? { ...value, ...this.getPhotoPaths(id) }
+          : this.createUpload(id, "", ""),
       ]),
     );
   }
@@ -57,6 +69,7 @@ export class UploadQueue {
       ]);
     if (addedEntries.length > 0)
       this.uploads = new Map([...this.uploads, ...addedEntries]);
+    for (const [photoId] of addedEntries) this.removeOrphan(photoId);
   }
 
   /** A pending deletion only suspends an upload, since the server may reject it. */
@@ -108,7 +121,12 @@ export class UploadQueue {
     }
   }
 
-  async saveFiles(photoId: string, sourceUri: string): Promise<PhotoPaths> {
+  async saveFiles(
+    photoId: string,
+    sourceUri: string,
+    payload: Schemas["PhotoPayload"],
+  ): Promise<PhotoPaths> {
+    this.files.set(photoId, createPhotoFile(this.directory, photoId, payload));
     const { local_uri, local_thumbnail_uri } = this.getPhotoPaths(photoId);
     await this.photoFiles.saveJpeg(sourceUri, local_uri, PHOTO_MAX_EDGE_PX);
     await this.photoFiles.saveJpeg(
@@ -116,6 +134,7 @@ export class UploadQueue {
       local_thumbnail_uri,
       THUMBNAIL_MAX_EDGE_PX,
     );
+    this.removeOrphan(photoId);
     return { local_uri, local_thumbnail_uri };
   }
 
@@ -137,37 +156,54 @@ export class UploadQueue {
     }
   }
 
+  /** The thumbnail goes first, since `parsePhotoFiles` would not find it alone. */
   async deleteFiles(photoId: string): Promise<void> {
-    for (const path of Object.values(this.getPhotoPaths(photoId))) {
-      await this.photoFiles.deleteFile(path);
-    }
+    const file = this.files.get(photoId);
+    if (!file) return;
+    await this.photoFiles.deleteFile(file.local_thumbnail_uri);
+    await this.photoFiles.deleteFile(file.local_uri);
+    this.files.delete(photoId);
+    this.removeOrphan(photoId);
   }
 
-  /** A kill can leave files before their upload is queued, or after it is removed. */
-  async deleteOrphanedFiles(draftPhotoIds: string[]): Promise<void> {
-    const referencedPaths = new Set(
-      [...this.uploads.keys(), ...draftPhotoIds].flatMap((photoId) =>
-        Object.values(this.getPhotoPaths(photoId)),
-      ),
+  /** Call once, after the uploads and drafts have been loaded. */
+  collectOrphans(draftPhotoIds: string[]): void {
+    this.orphans = [...this.files.values()].filter(
+      ({ id }) => !this.uploads.has(id) && !draftPhotoIds.includes(id),
     );
-    try {
-      for (const path of await this.photoFiles.listFiles(this.directory)) {
-        if (!referencedPaths.has(path)) await this.photoFiles.deleteFile(path);
-      }
-    } catch (error) {
-      // They only occupy space, and the next start tries again.
-      console.warn(`Cannot delete orphaned files in ${this.directory}`, error);
-    }
+  }
+
+  isOrphan(photoId: string): boolean {
+    return this.orphans.some(({ id }) => id === photoId);
   }
 
   deleteAllFiles(): Promise<void> {
     return this.photoFiles.deleteDirectory(this.directory);
   }
 
+  private async loadFiles(): Promise<void> {
+    try {
+      const paths = await this.photoFiles.listFiles(this.directory);
+      for (const file of parsePhotoFiles(this.directory, paths))
+        this.files.set(file.id, file);
+    } catch (error) {
+      // The app must still open and receive holds. The next start tries again.
+      console.warn(`Cannot list the files in ${this.directory}`, error);
+    }
+  }
+
+  private removeOrphan(photoId: string): void {
+    if (this.isOrphan(photoId))
+      this.orphans = this.orphans.filter(({ id }) => id !== photoId);
+  }
+
+  /** A photo without a file gets a path that does not exist, so its upload fails visibly. */
   private getPhotoPaths(photoId: string): PhotoPaths {
+    const file = this.files.get(photoId);
+    const missingPath = `${this.directory}/${photoId}.jpg`;
     return {
-      local_uri: `${this.directory}/${photoId}.jpg`,
-      local_thumbnail_uri: `${this.directory}/${photoId}-thumbnail.jpg`,
+      local_uri: file?.local_uri ?? missingPath,
+      local_thumbnail_uri: file?.local_thumbnail_uri ?? missingPath,
     };
   }
 

@@ -24,7 +24,7 @@ export interface WorkMigration {
     values: unknown,
     context: MigrationContext,
   ): [key: string, values: unknown][];
-  /** Only adds files. Those in `directory` that no upload references are deleted later. */
+  /** Only adds files. Those in `directory` that no upload references are offered to the user. */
   copyPhotoFiles?(photoFiles: PhotoFileStore, directory: string): Promise<void>;
 }
 

@@ -35,22 +35,29 @@ export class QueueCommands {
   ): Promise<string> {
     const { uploadQueue, updateQueue } = this.database;
     if (uploadQueue.uploads.has(photoId)) return photoId;
-    const input: OperationInput = {
-      table: "photos",
-      op: "create",
-      record_id: photoId,
-      payload: { ...payload },
-    };
+    if (uploadQueue.isOrphan(photoId)) {
+      await this.sendOrphanedPhoto(photoId, payload);
+      return photoId;
+    }
     try {
-      await uploadQueue.saveFiles(photoId, sourceUri);
-      await updateQueue(() =>
-        this.appendOperations([input], { has_photo_file: true }),
-      );
+      await uploadQueue.saveFiles(photoId, sourceUri, payload);
+      await updateQueue(() => this.appendPhotoCreation(photoId, payload));
     } catch (error) {
       await uploadQueue.deleteFiles(photoId);
       throw error;
     }
     return photoId;
+  }
+
+  sendOrphanedPhoto(
+    photoId: string,
+    payload: Schemas["PhotoPayload"],
+  ): Promise<void> {
+    const { uploadQueue, updateQueue } = this.database;
+    return updateQueue(async () => {
+      if (uploadQueue.isOrphan(photoId))
+        await this.appendPhotoCreation(photoId, payload);
+    });
   }
 
   /** Makes every rejected operation of the same aggregate pending again. */
@@ -155,6 +162,19 @@ export class QueueCommands {
       ),
     );
     await uploadQueue.removeUpload(photoId);
+  }
+
+  private async appendPhotoCreation(
+    photoId: string,
+    payload: Schemas["PhotoPayload"],
+  ): Promise<void> {
+    const input: OperationInput = {
+      table: "photos",
+      op: "create",
+      record_id: photoId,
+      payload: { ...payload },
+    };
+    await this.appendOperations([input], { has_photo_file: true });
   }
 
   private async appendOperations(

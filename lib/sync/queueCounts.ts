@@ -52,6 +52,7 @@ export function countUnsentItems(state: OfflineState): number {
     countPendingItems(state) +
     countRejectedItems(state) +
     state.unstoredPhotoCount +
+    state.orphanedPhotos.length +
     state.formDraftKeys.length
   );
 }

@@ -1,23 +1,26 @@
 /** The rows of the sync queue screen. */
 import groupBy from "lodash/groupBy";
 
-import type { OperationConflict } from "@/lib/store/types";
+import type { OperationConflict, PhotoFile } from "@/lib/store/types";
 import type { DraftItem } from "@/lib/syncQueue/draftItems";
 import { isActionRequired, type QueueItem } from "@/lib/syncQueue/queueItems";
 
 export type SectionName =
-  "action_required" | "conflicts" | "pending" | "drafts";
+  "action_required" | "orphaned_photos" | "conflicts" | "pending" | "drafts";
 
 export type QueueEntry =
   | { type: "section"; key: SectionName; count: number }
   /** The rejected items of one aggregate, which `key` names. */
   | { type: "group"; key: string; items: QueueItem[]; isExpanded: boolean }
   | { type: "item"; key: string; item: QueueItem; isGrouped: boolean }
+  | { type: "orphan_banner"; key: string; photos: PhotoFile[] }
+  | { type: "orphan"; key: string; photo: PhotoFile }
   | { type: "conflict"; key: string; conflict: OperationConflict }
   | { type: "draft"; key: string; draft: DraftItem };
 
 interface QueueContent {
   items: QueueItem[];
+  orphanedPhotos: PhotoFile[];
   conflicts: OperationConflict[];
   drafts: DraftItem[];
   /** The key of the group whose items are listed. */
@@ -51,6 +54,17 @@ function createGroupedEntries(
   });
 }
 
+function createOrphanEntries(photos: PhotoFile[]): QueueEntry[] {
+  return [
+    { type: "orphan_banner", key: "orphan_banner", photos },
+    ...photos.map((photo): QueueEntry => ({
+      type: "orphan",
+      key: `orphan:${photo.id}`,
+      photo,
+    })),
+  ];
+}
+
 function createSection(
   key: SectionName,
   entries: QueueEntry[],
@@ -61,6 +75,7 @@ function createSection(
 
 export function createQueueEntries({
   items,
+  orphanedPhotos,
   conflicts,
   drafts,
   expandedKey,
@@ -71,6 +86,11 @@ export function createQueueEntries({
       "action_required",
       createGroupedEntries(actionRequiredItems, expandedKey),
       actionRequiredItems.length,
+    ),
+    ...createSection(
+      "orphaned_photos",
+      createOrphanEntries(orphanedPhotos),
+      orphanedPhotos.length,
     ),
     ...createSection(
       "conflicts",

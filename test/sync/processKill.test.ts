@@ -46,6 +46,12 @@ test("a kill between any two storage writes loses no saved change and no photo f
 
     await restartedPhone.restartApp();
     await jest.advanceTimersByTimeAsync(3000);
+    // A photo whose save the kill interrupted is offered again.
+    for (const { id, payload } of restartedPhone.state.orphanedPhotos) {
+      expect(savedIds).not.toContain(id);
+      await restartedPhone.session.sendOrphanedPhoto(id, payload!);
+    }
+    await jest.advanceTimersByTimeAsync(3000);
 
     const serverAssignment = server.getAssignment(assignment.id);
     const { photos, attempts } = serverAssignment;

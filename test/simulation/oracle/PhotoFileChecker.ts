@@ -16,11 +16,12 @@ function isKeptForRetry(photoId: string, snapshot: UserSnapshot) {
   );
 }
 
-/** With nothing pending, only a rejected record or upload has files on the phone. */
+/** With nothing pending, a file belongs to a rejected record or upload, or is offered to its user. */
 export function checkOrphanedFiles(snapshot: UserSnapshot): Violation[] {
   const queuedRecordIds = [
     ...listQueuedRecordIds(snapshot),
     ...snapshot.restartedState.photoUploads.keys(),
+    ...snapshot.restartedState.orphanedPhotos.map(({ id }) => id),
   ];
   return [...snapshot.files.keys()]
     .filter((path) => !queuedRecordIds.some((id) => path.includes(id)))
