@@ -1,28 +1,24 @@
-import { Stack } from "expo-router";
 import { useCallback, useRef, useState, type ReactNode } from "react";
-import { useController } from "react-hook-form";
-import { Keyboard, type View } from "react-native";
+import { useWatch } from "react-hook-form";
+import type { View } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
 import { ChoiceField } from "@/components/form/ChoiceField";
-import { Field } from "@/components/form/Field";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { SignaturePad } from "@/components/signatures/SignaturePad";
+import { SignatureField } from "@/components/signatures/SignatureField";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { useSignatureForm } from "@/hooks/signatures/useSignatureForm";
 import { useLayout } from "@/hooks/useLayout";
 import { describeAsset } from "@/lib/assignments/labels";
-import { SIGNER_ROLE_LABELS, type Stroke } from "@/lib/evidence/signatures";
+import { SIGNER_ROLE_LABELS } from "@/lib/evidence/signatures";
 import { joinDetails } from "@/lib/format/text";
 import { createOptions } from "@/lib/forms/options";
 
 const ROLE_OPTIONS = createOptions(SIGNER_ROLE_LABELS);
-/** On iOS a stroke to the right would otherwise swipe back. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
   const { isLandscape } = useLayout();
@@ -30,33 +26,24 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
   const { form, submitForm } = useSignatureForm(assignment, canvasRef);
   const {
     control,
-    getValues,
     setValue,
     formState: { isSubmitting },
   } = form;
-  const {
-    field: { ref, value: strokes, onChange },
-    fieldState,
-  } = useController({ control, name: "strokes" });
+  const strokes = useWatch({ control, name: "strokes" });
   const [isDrawing, setIsDrawing] = useState(false);
 
-  const replaceStrokes = useCallback(
-    (newStrokes: Stroke[]) => {
+  const handleDrawingChange = useCallback(
+    (isStrokeActive: boolean) => {
       setValue("image_photo_id", null);
-      onChange(newStrokes);
+      setIsDrawing(isStrokeActive);
     },
-    [onChange, setValue],
+    [setValue],
   );
-  const startStroke = useCallback(() => setIsDrawing(true), []);
-  const appendStroke = useCallback(
-    (stroke: Stroke) => {
-      // Dismissing the keyboard earlier would shift the pad during a stroke.
-      Keyboard.dismiss();
-      setIsDrawing(false);
-      replaceStrokes([...getValues("strokes"), stroke]);
-    },
-    [getValues, replaceStrokes],
-  );
+
+  function clearSignature(): void {
+    setValue("image_photo_id", null);
+    setValue("strokes", [], { shouldDirty: true });
+  }
 
   return (
     <Screen
@@ -69,7 +56,7 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
             icon="refresh"
             variant="secondary"
             disabled={strokes.length === 0 || isSubmitting}
-            onPress={() => replaceStrokes([])}
+            onPress={clearSignature}
           />
           <Button
             label="Save"
@@ -80,7 +67,6 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
         </>
       }
     >
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <ScrollContent scrollEnabled={!isDrawing}>
         <FieldWorkNotice assignment={assignment} />
         <ChoiceField
@@ -100,23 +86,17 @@ export function SignatureScreen({ assignment }: AssignmentProps): ReactNode {
           returnKeyType="done"
         />
         <Card>
-          <Field
+          <SignatureField
+            control={control}
+            name="strokes"
             label="Signature"
             hint={joinDetails(
               assignment.case_number,
               describeAsset(assignment),
             )}
-            error={fieldState.error?.message}
-            focusRef={ref}
-          >
-            <SignaturePad
-              strokes={strokes}
-              hasError={fieldState.invalid}
-              canvasRef={canvasRef}
-              onStrokeStart={startStroke}
-              onStrokeEnd={appendStroke}
-            />
-          </Field>
+            canvasRef={canvasRef}
+            onDrawingChange={handleDrawingChange}
+          />
         </Card>
       </ScrollContent>
     </Screen>

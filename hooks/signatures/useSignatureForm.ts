@@ -2,10 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import type { View } from "react-native";
-import { captureRef, releaseCapture } from "react-native-view-shot";
 
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
+import { useSignatureImage } from "@/hooks/signatures/useSignatureImage";
 import { useFormScreen } from "@/hooks/useFormScreen";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
@@ -31,6 +31,7 @@ export function useSignatureForm(
   const session = useSession();
   const user = useCurrentUser();
   const { generateId } = useAdapters();
+  const storeImage = useSignatureImage(assignment.id, canvasRef);
   const { signatureId, role } = signatureParametersSchema.parse(
     useLocalSearchParams(),
   );
@@ -50,20 +51,6 @@ export function useSignatureForm(
     saveValues: saveSignature,
     successMessage: "Signature saved",
   });
-
-  async function storeImage(signedAt: string): Promise<string> {
-    // Full quality, because addPhoto compresses it again.
-    const imageUri = await captureRef(canvasRef, { format: "jpg", quality: 1 });
-    try {
-      return await session.addPhoto(imageUri, {
-        assignment_id: assignment.id,
-        photo_type: "signature",
-        taken_at: signedAt,
-      });
-    } finally {
-      releaseCapture(imageUri);
-    }
-  }
 
   async function saveSignature(values: SignatureFormValues): Promise<void> {
     const signedAt = new Date().toISOString();
