@@ -2,9 +2,10 @@ const { readdirSync } = require("node:fs");
 
 /** From top to bottom. A directory of lib/ imports only from itself and from lower layers. */
 const LIB_LAYERS = [
-  ["dispatch", "imports", "routing", "syncQueue", "team"],
+  ["dispatch", "imports", "map", "nearby", "routing", "syncQueue", "team"],
   ["runLists", "shifts", "timeline"],
   ["evidence", "holdLinks", "towing"],
+  ["addresses"],
   ["assignments"],
   ["accounts"],
   ["session"],

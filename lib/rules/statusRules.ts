@@ -102,8 +102,13 @@ export function canDeleteAssignment(
   assignment: Assignment,
 ): boolean {
   // Every other child list is evidence.
-  const { status_events, timeline_notes, assignment_confirmations, ...fields } =
-    assignment;
+  const {
+    assignment_addresses,
+    status_events,
+    timeline_notes,
+    assignment_confirmations,
+    ...fields
+  } = assignment;
   const evidenceLists = Object.values(fields).filter(Array.isArray);
   return (
     user.role === "manager" &&

@@ -6,6 +6,7 @@
 import { getJsonObjects } from "@/lib/api/jsonShape";
 import type {
   Assignment,
+  AssignmentAddress,
   AssignmentConfirmation,
   Company,
   ConditionReport,
@@ -17,10 +18,12 @@ import type {
   TowEvent,
   User,
 } from "@/lib/api/types";
+import { ensurePrimaryAddress } from "@/lib/store/pending/addressOperations";
 import { createEmptyChildRecords } from "@/lib/store/pending/childOperations";
 
 /** A list that lacks a value of the generated type fails to compile where it is used. */
 const ENUMS = {
+  addressType: ["home", "work", "relative", "other"],
   alertReason: ["on_hold", "closed", "deleted", "reassigned", "vin_changed"],
   assetType: ["car", "truck", "motorcycle", "boat", "equipment", "other"],
   attemptResult: [
@@ -28,6 +31,13 @@ const ENUMS = {
     "asset_not_present",
     "asset_located",
     "refused",
+    "other",
+  ],
+  badAddressReason: [
+    "vacant",
+    "moved",
+    "debtor_unknown",
+    "no_such_address",
     "other",
   ],
   captureSource: ["camera", "gallery"],
@@ -46,6 +56,7 @@ const ENUMS = {
     "recovered",
     "reassigned",
   ],
+  coordinatePrecision: ["pin", "given", "zip_code", "city"],
   noteKind: [
     "conflict",
     "field_edit",
@@ -76,6 +87,7 @@ const ENUMS = {
   towEventType: ["hooked", "released"],
   uploadState: ["queued", "uploading", "done", "failed"],
   userRole: ["agent", "manager"],
+  verificationStatus: ["unverified", "verified", "bad"],
   vinMethod: ["scanned", "typed"],
 } as const;
 
@@ -152,6 +164,24 @@ function normalizeVisit<Visit extends { run_list_id: string | null }>(
   return { ...visit, run_list_id: visit.run_list_id ?? null };
 }
 
+function normalizeAddress(address: AssignmentAddress): AssignmentAddress {
+  const { address_type, bad_reason, coordinate_precision } = address;
+  return {
+    ...address,
+    address_type: replaceUnknown(address_type, ENUMS.addressType, "other"),
+    bad_reason:
+      bad_reason && replaceUnknown(bad_reason, ENUMS.badAddressReason, "other"),
+    coordinate_precision:
+      coordinate_precision &&
+      replaceUnknown(coordinate_precision, ENUMS.coordinatePrecision, "given"),
+    verification_status: replaceUnknown(
+      address.verification_status,
+      ENUMS.verificationStatus,
+      "unverified",
+    ),
+  };
+}
+
 function normalizePhoto(photo: Photo): Photo {
   return {
     ...photo,
@@ -201,7 +231,7 @@ function normalizeTowRecord<
 
 /** An unknown status becomes OnHold, so that no screen offers to recover the asset. */
 export function normalizeAssignment(record: Assignment): Assignment {
-  const assignment = applyAssignmentDefaults(record);
+  const assignment = ensurePrimaryAddress(applyAssignmentDefaults(record));
   const { status, asset_type, close_reason } = assignment;
   return {
     ...assignment,
@@ -209,6 +239,7 @@ export function normalizeAssignment(record: Assignment): Assignment {
     asset_type: replaceUnknown(asset_type, ENUMS.assetType, "other"),
     close_reason:
       close_reason && replaceUnknown(close_reason, ENUMS.closeReason, "other"),
+    assignment_addresses: assignment.assignment_addresses.map(normalizeAddress),
     assignment_confirmations: assignment.assignment_confirmations.filter(
       ({ method, result }) =>
         isKnown(method, ENUMS.confirmationMethod) &&
@@ -226,6 +257,8 @@ export function normalizeAssignment(record: Assignment): Assignment {
     ),
     attempts: assignment.attempts.map((attempt) => ({
       ...normalizeVisit(attempt),
+      address_id:
+        attempt.address_id === undefined ? record.id : attempt.address_id,
       result: replaceUnknown(attempt.result, ENUMS.attemptResult, "other"),
     })),
     condition_reports: assignment.condition_reports
@@ -288,7 +321,9 @@ export function normalizeHoldAlert(alert: HoldAlert): HoldAlert {
 export function normalizeRunList(runList: RunList): RunList {
   return {
     ...applyDefaults(runList, { selected_at: null }),
-    stops: getJsonObjects(runList.stops),
+    stops: getJsonObjects(runList.stops).map((stop) =>
+      applyDefaults(stop, { address_id: null }),
+    ),
   };
 }
 

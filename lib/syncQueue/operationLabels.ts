@@ -11,6 +11,7 @@ import {
 
 export const TABLE_ICONS = {
   assignments: "car-sport",
+  assignment_addresses: "location",
   assignment_confirmations: "shield-checkmark",
   assignment_restrictions: "lock-closed",
   attempts: "create",
@@ -29,6 +30,7 @@ export const TABLE_ICONS = {
 
 const DELETION_TITLES = {
   assignments: "Assignment deletion",
+  assignment_addresses: "Address removal",
   attempts: "Attempt deletion",
   condition_reports: "Draft report deletion",
   photos: "Photo deletion",
@@ -54,6 +56,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return operation.op === "create"
         ? "New assignment"
         : getUpdateTitle(operation.payload);
+    case "assignment_addresses":
+      return operation.op === "create" ? "New address" : "Address update";
     case "assignment_confirmations":
       return "Phone confirmation";
     case "assignment_restrictions":

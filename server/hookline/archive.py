@@ -42,7 +42,7 @@ ARCHIVE_PAGE_SIZE = 25
 class ArchiveFilter(RequestSchema):
     search: Name = Field(
         default="",
-        description="Part of a case number, VIN, plate, serial number or debtor name",
+        description="Part of an identifier, the debtor name or an address",
     )
     similar_name: Name | None = Field(
         default=None,

@@ -4,7 +4,7 @@ import datetime as dt
 from typing import Annotated, Literal
 
 from pydantic import BeforeValidator, Field, with_config
-from sqlalchemy import exists, select
+from sqlalchemy import exists, select, tuple_
 from typing_extensions import TypedDict
 
 from hookline import limits
@@ -26,6 +26,7 @@ from hookline.changes.operations import Operation
 from hookline.changes.transaction import ChangeContext
 from hookline.database import db
 from hookline.models.accounts import User
+from hookline.models.addresses import AssignmentAddress
 from hookline.models.assignments import ACTIVE_STATUSES, Assignment
 from hookline.models.change_log import Tombstone
 from hookline.models.run_lists import RunList, RunStop
@@ -39,11 +40,19 @@ class RunStopPayload(RequestSchema):
     position: int = Field(description="Sort key; the server renumbers to 1..n")
 
 
+class RunStopAddress(RequestSchema):
+    assignment_id: RecordId
+    address_id: RecordId
+
+
 class RunListPayload(RequestSchema):
     name: RequiredName
     date: dt.date
     selected_at: DeviceTime | None = None
     stops: Annotated[list[RunStopPayload], STOP_COUNT_LIMIT] = Field(default=[])
+    stop_addresses: Annotated[list[RunStopAddress], STOP_COUNT_LIMIT] = Field(
+        default=[]
+    )
 
 
 class RunStopMove(RequestSchema):
@@ -61,6 +70,7 @@ class RunListChanges(TypedDict, total=False):
     removed_assignment_ids: Annotated[list[RecordId], STOP_COUNT_LIMIT]
     added_assignment_ids: Annotated[list[RecordId], STOP_COUNT_LIMIT]
     moves: Annotated[list[RunStopMove], STOP_COUNT_LIMIT]
+    stop_addresses: Annotated[list[RunStopAddress], STOP_COUNT_LIMIT]
 
 
 def reject_whole_list(payload: object) -> object:
@@ -74,6 +84,7 @@ class RunStopRecord(ResponseSchema):
     id: str
     run_list_id: str
     assignment_id: str
+    address_id: str | None
     position: int
     done: bool
 
@@ -120,11 +131,12 @@ def create_run_list(context: ChangeContext, operation: CreateRunListOperation) -
         id=run_list_id,
         company_id=user.company_id,
         agent_id=user.id,
-        **payload.model_dump(exclude={"stops"}),
+        **payload.model_dump(exclude={"stops", "stop_addresses"}),
     )
     stops = sorted(payload.stops, key=lambda stop: stop.position)
     append_stops(user, run_list, {stop.assignment_id: stop.id for stop in stops})
     renumber_stops(run_list.stops)
+    set_stop_addresses(run_list, payload.stop_addresses)
     db.session.add(run_list)
     context.transaction.mark_changed(run_list)
 
@@ -148,6 +160,7 @@ def update_run_list(context: ChangeContext, operation: UpdateRunListOperation) -
     append_stops(user, run_list, {added_id: added_id for added_id in added_ids})
     run_list.stops = move_stops(run_list.stops, changes.get("moves", []))
     renumber_stops(run_list.stops)
+    set_stop_addresses(run_list, changes.get("stop_addresses", []))
     context.transaction.mark_changed(run_list)
 
 
@@ -210,6 +223,23 @@ def move_stops(stops: list[RunStop], moves: list[RunStopMove]) -> list[RunStop]:
     for stop in sorted(moved_stops, key=lambda stop: positions[stop.assignment_id]):
         ordered_stops.insert(positions[stop.assignment_id] - 1, stop)
     return ordered_stops
+
+
+def set_stop_addresses(run_list: RunList, selections: list[RunStopAddress]) -> None:
+    """Skip an address that was removed, or is not that of the stop's assignment."""
+    if not selections:
+        return
+    columns = (AssignmentAddress.assignment_id, AssignmentAddress.id)
+    pairs = [(item.assignment_id, item.address_id) for item in selections]
+    stored_pairs = set(
+        map(
+            tuple,
+            db.session.execute(select(*columns).where(tuple_(*columns).in_(pairs))),
+        )
+    )
+    address_ids = dict(pair for pair in pairs if pair in stored_pairs)
+    for stop in run_list.stops:
+        stop.address_id = address_ids.get(stop.assignment_id, stop.address_id)
 
 
 def filter_addable_ids(user: User, assignment_ids: list[str]) -> set[str]:

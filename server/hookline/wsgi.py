@@ -3,13 +3,13 @@
 import gc
 
 from hookline.app import create_app
-from hookline.assignments.zip_centroids import load_centroid
+from hookline.assignments.address_parsing import load_zip_codes
 from hookline.log_redaction import install_log_redaction
 from hookline.settings import Settings, load_settings
 
 app = create_app(load_settings(Settings))
-# The first lookup loads the ZIP code data, which must not occur under a company lock.
-load_centroid("10001")
+# Otherwise the first lookup would load the data under a company lock.
+load_zip_codes()
 # A full garbage collection stops every request, and need not scan the loaded modules.
 gc.collect()
 gc.freeze()

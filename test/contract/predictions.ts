@@ -1,7 +1,12 @@
 /** Compares the result of the app's reducers with the server's. */
 import { randomUUID } from "node:crypto";
 
-import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
+import type {
+  Assignment,
+  AssignmentAddress,
+  OperationInput,
+  Schemas,
+} from "@/lib/api/types";
 import { getAggregateId } from "@/lib/store/operationRules";
 import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
 import type { ContractDevice } from "@/test/contract/contractClient";
@@ -19,6 +24,14 @@ const SERVER_ASSIGNED_FIELDS = [
   "superseded_at",
 ];
 
+function omitParsedFields(address: AssignmentAddress) {
+  const { city, state, zip_code, centroid_lat, centroid_lng, ...fields } =
+    address;
+  return address.lat === null
+    ? { ...fields, coordinate_precision: undefined }
+    : fields;
+}
+
 /** Reduces each time to whether it is set, and drops what only the server can know. */
 export function getPredictableValues(records: object | undefined) {
   return JSON.parse(
@@ -27,6 +40,7 @@ export function getPredictableValues(records: object | undefined) {
       if (key === "at" || key.endsWith("_at")) return value !== null;
       if (key === "status_events" || key === "assignment_restrictions")
         return value.map((event: object) => ({ ...event, id: undefined }));
+      if (key === "assignment_addresses") return value.map(omitParsedFields);
       if (key === "timeline_notes")
         return value.filter(
           (note: { resolved_by: string | null }) => note.resolved_by,

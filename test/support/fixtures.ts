@@ -20,6 +20,7 @@ import type {
   User,
   VinVerification,
 } from "@/lib/api/types";
+import { ensurePrimaryAddress } from "@/lib/store/pending/addressOperations";
 import { createAssignment } from "@/lib/store/pending/applyAssignmentOperation";
 
 let fixtureCount = 0;
@@ -111,15 +112,16 @@ export function createAssignmentFixture(
     operationId: randomUUID(),
     timestamp: new Date().toISOString(),
   };
-  return {
+  return ensurePrimaryAddress({
     ...createAssignment(
       randomUUID(),
       createAssignmentPayloadFixture(),
       context,
     ),
     ...(overrides.case_number && { client_reference: overrides.case_number }),
+    assignment_addresses: [],
     ...overrides,
-  };
+  });
 }
 
 export function createRestrictionFixture(
@@ -151,6 +153,7 @@ export function createAttemptFixture(
     lat: null,
     lng: null,
     location_text: "",
+    address_id: null,
     photo_id: null,
     run_list_id: null,
     ...overrides,
@@ -249,6 +252,7 @@ export function createRunListFixture(
       id: randomUUID(),
       run_list_id: id,
       assignment_id,
+      address_id: null,
       position: index + 1,
       done: false,
     })),

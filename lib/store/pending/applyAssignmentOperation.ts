@@ -1,5 +1,6 @@
 import type { Assignment, Schemas, SyncOperation } from "@/lib/api/types";
 import { canDeleteAssignment } from "@/lib/rules/statusRules";
+import { ensurePrimaryAddress } from "@/lib/store/pending/addressOperations";
 import { updateAssignment } from "@/lib/store/pending/assignmentOperations";
 import {
   applyChildOperation,
@@ -20,7 +21,7 @@ export function createAssignment(
   payload: Schemas["AssignmentPayload"],
   { user, timestamp }: OperationContext,
 ): Assignment {
-  return {
+  return ensurePrimaryAddress({
     lienholder_name: null,
     client_confirmed_active_at: null,
     lat: null,
@@ -53,7 +54,7 @@ export function createAssignment(
     closed_at: null,
     change_sequence: 0,
     ...createEmptyChildRecords(),
-  };
+  });
 }
 
 /**

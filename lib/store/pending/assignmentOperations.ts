@@ -13,6 +13,7 @@ import {
   getReleasedStatus,
   isCloseReasonRequired,
 } from "@/lib/rules/statusRules";
+import { editPrimaryAddress } from "@/lib/store/pending/addressOperations";
 import { getEvidenceFields } from "@/lib/store/pending/childRecords";
 import { filterApplicableChanges } from "@/lib/store/pending/conflicts";
 import type {
@@ -132,14 +133,11 @@ function applyFieldChanges(
   changes: Schemas["AssignmentChanges"],
   context: OperationContext,
 ): Assignment {
-  const { status, status_note, close_reason, ...fields } = changes;
-  const hasNewAddress =
-    fields.address !== undefined && fields.address !== assignment.address;
+  const { status, status_note, close_reason, address, lat, lng, ...fields } =
+    changes;
   const updated = {
-    ...assignment,
+    ...editPrimaryAddress(assignment, changes, context),
     ...fields,
-    // Only the server can find the ZIP centroid of the new `address`.
-    ...(hasNewAddress && { zip_lat: null, zip_lng: null }),
     ...(fields.client_name !== undefined && { client_id: "" }),
     ...(fields.client_reference === "" && {
       client_reference: fields.case_number ?? assignment.case_number,

@@ -1,5 +1,10 @@
 /** Lists every type of child record: its empty value, and the reducers of its operations. */
 import type { Assignment, SyncOperation } from "@/lib/api/types";
+import {
+  createAddress,
+  deleteAddress,
+  updateAddress,
+} from "@/lib/store/pending/addressOperations";
 import { resolveFlag } from "@/lib/store/pending/assignmentOperations";
 import {
   createAttempt,
@@ -28,6 +33,7 @@ type ChildRecords = Pick<Assignment, ChildListName | "recovery">;
 
 export function createEmptyChildRecords(): ChildRecords {
   return {
+    assignment_addresses: [],
     status_events: [],
     timeline_notes: [],
     attempts: [],
@@ -52,6 +58,12 @@ export function applyChildOperation(
   switch (operation.table) {
     case "timeline_notes":
       return resolveFlag(assignment, operation.record_id, context);
+    case "assignment_addresses":
+      if (operation.op === "delete")
+        return deleteAddress(assignment, operation.record_id, context);
+      if (operation.op === "update")
+        return updateAddress(assignment, operation, context);
+      return createAddress(assignment, operation, context);
     case "attempts":
       if (operation.op === "delete")
         return deleteAttempt(assignment, operation.record_id, context);

@@ -26,6 +26,7 @@ export function createAttempt(
   context: OperationContext,
 ): Assignment {
   if (hasRecord(assignment.attempts, record_id)) return assignment;
+  const { address_id = assignment.id } = payload;
   const attempt = {
     note: "",
     lat: null,
@@ -35,6 +36,8 @@ export function createAttempt(
     run_list_id: null,
     ...payload,
     id: record_id,
+    address_id:
+      findRecord(assignment.assignment_addresses, address_id)?.id ?? null,
     agent_id: context.user.id,
     received_at: context.timestamp,
   };

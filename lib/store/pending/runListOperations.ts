@@ -8,6 +8,7 @@ import type {
   SyncOperation,
 } from "@/lib/api/types";
 import { isRecoverable, isRunStopDone } from "@/lib/rules/statusRules";
+import { hasRecord } from "@/lib/store/pending/childRecords";
 import type { OperationContext } from "@/lib/store/pending/types";
 
 type Assignments = ReadonlyMap<string, Assignment>;
@@ -33,6 +34,7 @@ function appendStops(
       id,
       run_list_id: runList.id,
       assignment_id,
+      address_id: null,
       position: 0,
       done: false,
     });
@@ -62,14 +64,33 @@ function moveStops(
   return renumberStops(orderedStops);
 }
 
+/** Skips an address that was removed, or is not that of the stop's assignment. */
+function setStopAddresses(
+  stops: RunStop[],
+  selections: Schemas["RunStopAddress"][],
+  assignments: Assignments,
+): RunStop[] {
+  const addressIds = new Map<string, string>();
+  for (const { assignment_id, address_id } of selections) {
+    const addresses = assignments.get(assignment_id)?.assignment_addresses;
+    if (hasRecord(addresses ?? [], address_id))
+      addressIds.set(assignment_id, address_id);
+  }
+  return stops.map((stop) => ({
+    ...stop,
+    address_id: addressIds.get(stop.assignment_id) ?? stop.address_id,
+  }));
+}
+
 function createRunList(
   { record_id, payload }: Schemas["CreateRunListOperation"],
   { user, timestamp }: OperationContext,
   assignments: Assignments,
 ): RunList {
+  const { stop_addresses = [], ...fields } = payload;
   const runList = {
     selected_at: null,
-    ...payload,
+    ...fields,
     id: record_id,
     agent_id: user.id,
     created_at: timestamp,
@@ -79,7 +100,11 @@ function createRunList(
   const addedStops = [...(payload.stops ?? [])].sort(
     (first, second) => first.position - second.position,
   );
-  return { ...runList, stops: appendStops(runList, addedStops, assignments) };
+  const stops = appendStops(runList, addedStops, assignments);
+  return {
+    ...runList,
+    stops: setStopAddresses(stops, stop_addresses, assignments),
+  };
 }
 
 function updateRunList(
@@ -88,6 +113,7 @@ function updateRunList(
     removed_assignment_ids: removedIds = [],
     added_assignment_ids: addedIds = [],
     moves = [],
+    stop_addresses = [],
     ...fields
   }: RunListChanges,
   assignments: Assignments,
@@ -101,7 +127,15 @@ function updateRunList(
     assignments,
   );
   if (stops.length > MAX_STOPS_PER_RUN_LIST) return runList;
-  return { ...runList, ...fields, stops: moveStops(stops, moves) };
+  return {
+    ...runList,
+    ...fields,
+    stops: setStopAddresses(
+      moveStops(stops, moves),
+      stop_addresses,
+      assignments,
+    ),
+  };
 }
 
 export function applyRunListOperation(

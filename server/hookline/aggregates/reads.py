@@ -34,6 +34,7 @@ from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import is_record_id
 from hookline.database import Base, db
 from hookline.models.accounts import User
+from hookline.models.assignments import PRIMARY_ADDRESS_COLUMNS
 from hookline.models.columns import UUID_TYPE, UtcDateTime
 
 Model = TypeVar("Model", bound=Base)
@@ -93,7 +94,16 @@ def load_rows(
     )
     rows.sort(key=itemgetter("change_sequence"))
     attach_children(user.company_id, model, schema, rows)
+    if schema is AssignmentAggregate:
+        copy_primary_addresses(rows)
     return rows
+
+
+def copy_primary_addresses(assignment_rows: list[RowValues]) -> None:
+    for row in assignment_rows:
+        primary_address = cast(list[RowValues], row["assignment_addresses"])[0]
+        for field, column in PRIMARY_ADDRESS_COLUMNS.items():
+            row[field] = primary_address[column]
 
 
 def attach_children(

@@ -1,5 +1,6 @@
 """The assignment aggregate: the unit in which an assignment syncs."""
 
+from hookline.assignments.address_operations import AddressRecord
 from hookline.assignments.restriction_operations import RestrictionRecord
 from hookline.assignments.schemas import AssignmentRecord
 from hookline.assignments.status_transitions import StatusEventRecord
@@ -18,6 +19,7 @@ from hookline.towing.vin_verifications import VinVerificationRecord
 class AssignmentAggregate(AssignmentRecord):
     """Each list is in the order that the server received it, oldest first."""
 
+    assignment_addresses: list[AddressRecord]
     status_events: list[StatusEventRecord]
     timeline_notes: list[TimelineNoteRecord]
     attempts: list[AttemptRecord]

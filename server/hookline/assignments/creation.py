@@ -1,10 +1,11 @@
 """Create assignments, singly or in bulk."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 
 from sqlalchemy import insert, select
 
 from hookline.access.visibility import require_manager
+from hookline.assignments.addresses import NewAddress, insert_addresses
 from hookline.assignments.client_lookup import find_or_create_clients
 from hookline.assignments.initial_holds import Hold, NewAssignment, hold_new_assignments
 from hookline.assignments.schemas import AssignmentPayload, CreateAssignmentOperation
@@ -13,11 +14,11 @@ from hookline.assignments.validation import (
     validate_case_number,
     validate_coordinates,
 )
-from hookline.assignments.zip_centroids import find_zip_centroid
 from hookline.changes.operations import DuplicateIdError
 from hookline.changes.transaction import AggregateKey, ChangeContext
 from hookline.clock import get_current_time
 from hookline.database import db
+from hookline.models.addresses import AssignmentAddress
 from hookline.models.assignments import Assignment, AssignmentRevision
 
 
@@ -28,6 +29,9 @@ def apply_create(context: ChangeContext, operation: CreateAssignmentOperation) -
         if stored_assignment.revisions[0].created_by != context.user.id:
             raise DuplicateIdError(operation.table, operation.record_id)
         return
+    # The primary address takes the assignment's id.
+    if db.session.get(AssignmentAddress, operation.record_id):
+        raise DuplicateIdError(operation.table, operation.record_id)
 
     payload = operation.payload
     validate_coordinates(payload.lat, payload.lng)
@@ -40,9 +44,11 @@ def create_assignments(
     context: ChangeContext,
     payloads_by_id: Mapping[str, AssignmentPayload],
     holds_by_id: Mapping[str, Hold] | None = None,
+    addresses_by_id: Mapping[str, Sequence[NewAddress]] | None = None,
 ) -> None:
     """Insert assignments. The caller has checked case numbers and agents.
 
+    `addresses_by_id` lists the primary address first, and defaults to the payload's.
     No ORM objects are built, because they would double an import's lock time.
     """
     if not payloads_by_id:
@@ -58,17 +64,14 @@ def create_assignments(
         assignments.append(
             NewAssignment(assignment_id, client.id, reference, payload.vin)
         )
-        zip_lat, zip_lng = find_zip_centroid(payload.address)
         rows.append(
             {
-                **payload.model_dump(),
+                **payload.model_dump(exclude={"address", "lat", "lng"}),
                 "id": assignment_id,
                 "company_id": context.user.company_id,
                 "client_id": client.id,
                 "client_name": client.name,
                 "client_reference": reference,
-                "zip_lat": zip_lat,
-                "zip_lng": zip_lng,
                 "created_at": now,
                 "updated_at": now,
                 "updated_by": context.user.id,
@@ -80,6 +83,11 @@ def create_assignments(
         )
     db.session.flush()
     db.session.connection().execute(insert(Assignment), rows)
+    addresses_by_id = addresses_by_id or {
+        assignment_id: [NewAddress(payload.address, "home", payload.lat, payload.lng)]
+        for assignment_id, payload in payloads_by_id.items()
+    }
+    insert_addresses(context, addresses_by_id, now)
     hold_new_assignments(context, assignments, holds_by_id or {})
     record_first_revisions(payloads_by_id.keys())
 

@@ -4,11 +4,21 @@ import re
 
 from sqlalchemy import ColumnElement, and_, false, func, or_, true
 
-from hookline.assignments.search_text import NAME_SEPARATOR, normalize_text, split_name
+from hookline.assignments.search_text import (
+    DETAIL_SEPARATOR,
+    NAME_SEPARATOR,
+    normalize_text,
+    split_details,
+    split_name,
+)
 from hookline.models.assignments import Assignment
 
 IDENTIFIER_TEXT = func.substring_index(Assignment.search_text, NAME_SEPARATOR, 1)
-NAME_TEXT = func.substring_index(Assignment.search_text, NAME_SEPARATOR, -1)
+IDENTIFIER_AND_NAME_TEXT = func.substring_index(
+    Assignment.search_text, DETAIL_SEPARATOR, 1
+)
+NAME_TEXT = func.substring_index(IDENTIFIER_AND_NAME_TEXT, NAME_SEPARATOR, -1)
+DETAIL_TEXT = func.substring_index(Assignment.search_text, DETAIL_SEPARATOR, -1)
 # The I that a door label's barcode puts before the 17 characters of a VIN.
 VIN_PREFIX = re.compile(r"^i(?=[a-z\d]{17}$)")
 HOMOGLYPHS = re.compile("[o0i1]")
@@ -24,7 +34,7 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
     if not identifier:
         return true()
     return and_(
-        *map(build_prefilter, split_name(search)),
+        *map(build_prefilter, split_details(search)),
         or_(
             build_exact_condition(search),
             func.instr(fold_homoglyphs(IDENTIFIER_TEXT), fold_homoglyphs(identifier))
@@ -43,12 +53,14 @@ def build_prefilter(word: str) -> ColumnElement[bool]:
 
 
 def build_exact_condition(search: str) -> ColumnElement[bool]:
-    """Match `search` within one identifier, or all its words within the debtor name."""
+    """Match `search` in one identifier, or all its words in the name or the details."""
     identifier = normalize_identifier(search)
     words = split_name(search) or [identifier]
+    detail_words = split_details(search) or words
     return or_(
-        func.instr(Assignment.search_text, identifier) > 0,
+        func.instr(IDENTIFIER_AND_NAME_TEXT, identifier) > 0,
         and_(*(func.instr(NAME_TEXT, word) > 0 for word in words)),
+        and_(*(func.instr(DETAIL_TEXT, f" {word}") > 0 for word in detail_words)),
     )
 
 

@@ -7,6 +7,8 @@ from hookline.models.assignments import MAX_SEARCH_TEXT_LENGTH, Assignment
 
 # In `search_text`, identifiers come before this separator and name words after it.
 NAME_SEPARATOR = "\n"
+# The words of `list_detail_texts` follow this one, each after a space.
+DETAIL_SEPARATOR = "\t"
 # Whitespace, hyphens and dashes, apostrophes, and the accents that NFKD splits off.
 IGNORED_CHARACTERS = re.compile(r"[\s\-\u2010-\u2015'\u2019\u0300-\u036f]")
 
@@ -18,6 +20,26 @@ def normalize_text(text: str) -> str:
 def split_name(name: str) -> list[str]:
     words = map(normalize_text, name.replace(",", " ").split())
     return [word for word in words if word]
+
+
+def split_details(text: str) -> list[str]:
+    return split_name(re.sub("[.#]", " ", text))
+
+
+def list_detail_texts(assignment: Assignment) -> list[str]:
+    """Return the texts that match a search by the beginnings of their words."""
+    return [f"{row.address_text} {row.city}" for row in assignment.assignment_addresses]
+
+
+def build_detail_text(texts: list[str]) -> str:
+    distinct_words = dict.fromkeys(split_details(" ".join(texts)))
+    return " ".join([DETAIL_SEPARATOR, *distinct_words])
+
+
+def refresh_search_text(assignment: Assignment) -> None:
+    """Include a detail that arrives after the assignment was closed."""
+    if assignment.status == "Closed":
+        assignment.search_text = build_search_text(assignment)
 
 
 def build_search_text(assignment: Assignment) -> str:
@@ -36,5 +58,6 @@ def build_search_text(assignment: Assignment) -> str:
         " ".join(map(normalize_text, identifiers))
         + NAME_SEPARATOR
         + " ".join(split_name(assignment.debtor_name))
+        + build_detail_text(list_detail_texts(assignment))
     )
     return search_text[:MAX_SEARCH_TEXT_LENGTH]

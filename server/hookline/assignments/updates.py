@@ -1,6 +1,7 @@
 """Apply field edits, a reassignment and a manager's status change."""
 
 from hookline.api.errors import ApiError, ForbiddenError, InvalidFieldsError
+from hookline.assignments.addresses import edit_primary_address
 from hookline.assignments.children import require_child_capacity
 from hookline.assignments.client_holds import apply_earlier_holds
 from hookline.assignments.client_lookup import find_or_create_client
@@ -30,11 +31,15 @@ from hookline.assignments.validation import (
     validate_coordinates,
 )
 from hookline.assignments.withdrawal import supersede_alerts, withdraw_from_agent
-from hookline.assignments.zip_centroids import find_zip_centroid
 from hookline.changes.operations import Conflict
 from hookline.changes.transaction import ChangeContext
 from hookline.models.accounts import User
-from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment, AssignmentStatus
+from hookline.models.assignments import (
+    PRIMARY_ADDRESS_COLUMNS,
+    WITHDRAWN_STATUSES,
+    Assignment,
+    AssignmentStatus,
+)
 from hookline.run_lists import remove_stops
 
 AGENT_EDITABLE_FIELDS = {"notes"}
@@ -115,6 +120,8 @@ def update_assignment(
 
     if edits:
         edit_fields(context, assignment, edits)
+    if edits.keys() & PRIMARY_ADDRESS_COLUMNS.keys():
+        edit_primary_address(assignment, changes)
     # `status` changes before `agent_id`, so that a hold alerts the previous agent.
     if to_status is not None:
         change_status(context, assignment, to_status, changes)
@@ -199,11 +206,10 @@ def edit_fields(
     entries = []
     for field, value in edits.items():
         entries.append(create_entry(field, value, getattr(assignment, field)))
-        setattr(assignment, field, value)
+        if field not in PRIMARY_ADDRESS_COLUMNS:
+            setattr(assignment, field, value)
     if "client_name" in edits:
         assignment.client_id = find_or_create_client(context, assignment.client_name).id
-    if "address" in edits:
-        assignment.zip_lat, assignment.zip_lng = find_zip_centroid(assignment.address)
     add_note(context, assignment, "field_edit", entries)
     flag_vin_change(context, assignment, previous_vin)
     if "vin" in edits:

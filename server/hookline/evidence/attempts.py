@@ -3,6 +3,8 @@
 from datetime import datetime, timedelta
 from typing import Literal
 
+from pydantic import Field
+
 from hookline.access.visibility import get_visible_assignment
 from hookline.api.schema_types import (
     Address,
@@ -12,6 +14,7 @@ from hookline.api.schema_types import (
     Note,
     RecordId,
 )
+from hookline.assignments.addresses import find_address
 from hookline.assignments.children import get_referenced_child, remove_child
 from hookline.assignments.evidence import (
     add_evidence,
@@ -30,6 +33,7 @@ from hookline.assignments.timeline import add_note, list_payload_entries
 from hookline.changes.operations import DeletionNotAllowedError
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
+from hookline.models.assignments import Assignment
 from hookline.models.evidence import Attempt, AttemptResult
 
 DELETION_WINDOW_HOURS = 24
@@ -42,6 +46,9 @@ class AttemptPayload(VisitPayload):
     lat: Latitude | None = None
     lng: Longitude | None = None
     location_text: Address = ""
+    address_id: RecordId | None = Field(
+        default=None, description="If absent, the primary address; if null, none"
+    )
     photo_id: RecordId | None = None
 
 
@@ -53,6 +60,7 @@ class AttemptRecord(VisitRecord):
     lat: float | None
     lng: float | None
     location_text: str
+    address_id: str | None
     photo_id: str | None
 
 
@@ -76,10 +84,21 @@ def create_attempt(context: ChangeContext, operation: CreateAttemptOperation) ->
         get_referenced_child(assignment.photos, payload.photo_id, field="photo_id")
 
     attempt = Attempt(id=operation.record_id, agent_id=context.user.id, **dict(payload))
+    attempt.address_id = resolve_address_id(assignment, payload)
     add_evidence(context, assignment, attempt)
     if payload.result == "asset_located" and assignment.status == "Open":
         transition_status(context, assignment, "Located", attempt_id=attempt.id)
         increment_version(context, assignment)
+
+
+def resolve_address_id(assignment: Assignment, payload: AttemptPayload) -> str | None:
+    """A missing address gives None, so that its removal never rejects evidence."""
+    if "address_id" not in payload.model_fields_set:
+        return assignment.id
+    if payload.address_id is None or payload.address_id == assignment.id:
+        return payload.address_id
+    address = find_address(assignment, payload.address_id)
+    return address.id if address else None
 
 
 def delete_attempt(context: ChangeContext, operation: DeleteAttemptOperation) -> None:

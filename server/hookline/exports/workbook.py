@@ -13,6 +13,7 @@ from xlsxwriter import Workbook
 
 from hookline.documents.formatting import format_enum
 from hookline.models.accounts import User
+from hookline.models.addresses import AssignmentAddress
 from hookline.models.assignments import AssetType, Assignment, CloseReason
 from hookline.models.evidence import Attempt
 from hookline.models.towing import Recovery
@@ -51,6 +52,16 @@ def select_child_value(
     )
 
 
+def select_primary_address_value(
+    expression: SQLColumnExpression[object],
+) -> SQLColumnExpression[object]:
+    return (
+        select(expression)
+        .where(AssignmentAddress.id == Assignment.id)
+        .scalar_subquery()
+    )
+
+
 AGENT_NAME = (
     select(User.display_name).where(User.id == Assignment.agent_id).scalar_subquery()
 )
@@ -68,7 +79,9 @@ EXPORT_COLUMNS = [
     ExportColumn("Status", 11, Assignment.status, STATUS_LABELS),
     ExportColumn("Client", 26, Assignment.client_name),
     ExportColumn("Debtor", 24, Assignment.debtor_name),
-    ExportColumn("Address", 44, Assignment.address),
+    ExportColumn(
+        "Address", 44, select_primary_address_value(AssignmentAddress.address_text)
+    ),
     ExportColumn("Asset type", 13, Assignment.asset_type, ASSET_TYPE_LABELS),
     ExportColumn("Year", 8, Assignment.year),
     ExportColumn("Make", 15, Assignment.make),
@@ -86,8 +99,8 @@ EXPORT_COLUMNS = [
     ExportColumn("Storage destination", 28, STORAGE_DESTINATION),
     ExportColumn("Closed", 22, Assignment.closed_at),
     ExportColumn("Close reason", 20, Assignment.close_reason, CLOSE_REASON_LABELS),
-    ExportColumn("Latitude", 12, Assignment.lat),
-    ExportColumn("Longitude", 13, Assignment.lng),
+    ExportColumn("Latitude", 12, select_primary_address_value(AssignmentAddress.lat)),
+    ExportColumn("Longitude", 13, select_primary_address_value(AssignmentAddress.lng)),
     ExportColumn("Notes", 60, Assignment.notes, is_internal=True),
 ]
 

@@ -40,6 +40,7 @@ def apply_changes(
         select_visible_assignments(context.user)
         .where(Assignment.id.in_([change.assignment_id for change in changes]))
         .options(
+            selectinload(Assignment.assignment_addresses),
             selectinload(Assignment.assignment_confirmations),
             selectinload(Assignment.assignment_restrictions),
             selectinload(Assignment.recovery),

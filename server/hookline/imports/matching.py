@@ -13,7 +13,12 @@ from hookline.database import db
 from hookline.imports.cell_values import get_match_key, normalize_value
 from hookline.imports.schemas import ImportPreviewRequest
 from hookline.imports.sheets import SourceRow
-from hookline.models.assignments import Assignment, AssignmentStatus
+from hookline.models.addresses import AssignmentAddress
+from hookline.models.assignments import (
+    PRIMARY_ADDRESS_COLUMNS,
+    Assignment,
+    AssignmentStatus,
+)
 from hookline.models.clients import Client
 from hookline.models.imports import ImportField
 from hookline.models.restrictions import AssignmentRestriction, RestrictionKind
@@ -139,8 +144,17 @@ def load_sheet_clients(
 
 
 def load_snapshots(company_id: str, *conditions: ColumnElement[bool]) -> Snapshots:
-    columns = [getattr(Assignment, name) for name in AssignmentSnapshot._fields]
-    statement = select(*columns).filter_by(company_id=company_id, deleted_at=None)
+    columns = [
+        getattr(AssignmentAddress, PRIMARY_ADDRESS_COLUMNS[name])
+        if name in PRIMARY_ADDRESS_COLUMNS
+        else getattr(Assignment, name)
+        for name in AssignmentSnapshot._fields
+    ]
+    statement = (
+        select(*columns)
+        .join_from(Assignment, AssignmentAddress, AssignmentAddress.id == Assignment.id)
+        .where(Assignment.company_id == company_id, Assignment.deleted_at.is_(None))
+    )
     rows = db.session.connection().execute(statement.where(*conditions))
     return list(map(AssignmentSnapshot._make, rows))
 

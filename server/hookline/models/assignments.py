@@ -1,6 +1,7 @@
 """Assignments, their revisions and their timeline."""
 
 from datetime import datetime
+from operator import attrgetter
 from typing import Literal, TypeVar
 
 from sqlalchemy import JSON, Computed, ForeignKey, Index, String, UniqueConstraint
@@ -8,11 +9,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline import limits
 from hookline.database import Base
+from hookline.models.addresses import AssignmentAddress
 from hookline.models.children import AssignmentChild, create_child_table_args
 from hookline.models.columns import (
     TABLE_OPTIONS,
-    AddressColumn,
-    CoordinateColumn,
     IdColumn,
     IdentifierColumn,
     NameColumn,
@@ -34,7 +34,7 @@ from hookline.models.towing import (
     VinVerification,
 )
 
-MAX_SEARCH_TEXT_LENGTH = 300
+MAX_SEARCH_TEXT_LENGTH = 600
 
 AssignmentStatus = Literal["Open", "Located", "Recovered", "OnHold", "Closed"]
 AssetType = Literal["car", "truck", "motorcycle", "boat", "equipment", "other"]
@@ -118,6 +118,20 @@ def relate_children(
     return relationship(back_populates="assignment", order_by=[arrival_order, model.id])
 
 
+# The fields of an assignment's record that its primary address stores.
+PRIMARY_ADDRESS_COLUMNS = {
+    "address": "address_text",
+    "lat": "lat",
+    "lng": "lng",
+    "zip_lat": "centroid_lat",
+    "zip_lng": "centroid_lng",
+}
+
+
+def delegate_to_primary_address(field: str) -> property:
+    return property(attrgetter(f"primary_address.{PRIMARY_ADDRESS_COLUMNS[field]}"))
+
+
 class Assignment(Base):
     __tablename__ = "assignments"
     __table_args__ = (
@@ -164,12 +178,6 @@ class Assignment(Base):
     # The legal owner, if that is not the client.
     lienholder_name: Mapped[NameColumn | None]
     debtor_name: Mapped[NameColumn]
-    address: Mapped[AddressColumn]
-    lat: Mapped[CoordinateColumn]
-    lng: Mapped[CoordinateColumn]
-    # The centroid of the address's ZIP code, derived by the server.
-    zip_lat: Mapped[CoordinateColumn]
-    zip_lng: Mapped[CoordinateColumn]
     asset_type: Mapped[AssetType]
     make: Mapped[IdentifierColumn] = mapped_column(default="")
     model: Mapped[IdentifierColumn] = mapped_column(default="")
@@ -210,6 +218,9 @@ class Assignment(Base):
         back_populates="assignment", order_by="AssignmentRevision.version"
     )
     recovery: Mapped[Recovery | None] = relationship(back_populates="assignment")
+    assignment_addresses: Mapped[list[AssignmentAddress]] = relate_children(
+        AssignmentAddress, AssignmentAddress.position
+    )
     status_events: Mapped[list[StatusEvent]] = relate_children(
         StatusEvent, StatusEvent.at
     )
@@ -237,6 +248,16 @@ class Assignment(Base):
     assignment_restrictions: Mapped[list[AssignmentRestriction]] = relate_children(
         AssignmentRestriction, AssignmentRestriction.received_at
     )
+
+    @property
+    def primary_address(self) -> AssignmentAddress:
+        return self.assignment_addresses[0]
+
+    address = delegate_to_primary_address("address")
+    lat = delegate_to_primary_address("lat")
+    lng = delegate_to_primary_address("lng")
+    zip_lat = delegate_to_primary_address("zip_lat")
+    zip_lng = delegate_to_primary_address("zip_lng")
 
     @property
     def active_restrictions(self) -> list[AssignmentRestriction]:

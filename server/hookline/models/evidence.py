@@ -41,6 +41,8 @@ class Attempt(Visit):
     lat: Mapped[CoordinateColumn]
     lng: Mapped[CoordinateColumn]
     location_text: Mapped[AddressColumn] = mapped_column(default="")
+    # No foreign key: the address may be removed.
+    address_id: Mapped[IdColumn | None]
     photo_id: Mapped[IdColumn | None]
 
 

@@ -32,6 +32,8 @@ class RunStop(Base):
     # Unique within its list only, so a stop carried to a new list may keep its id.
     id: Mapped[IdColumn]
     company_id: Mapped[IdColumn]
+    # NULL, or a removed address, stands for the assignment's best address.
+    address_id: Mapped[IdColumn | None]
     position: Mapped[int]
     done: Mapped[bool] = mapped_column(default=False)
 

@@ -9,6 +9,7 @@ from pydantic import BaseModel, ValidationError
 from hookline import run_lists
 from hookline.api.errors import InvalidFieldsError, convert_validation_error
 from hookline.api.schema_types import RecordId
+from hookline.assignments import address_operations as addresses
 from hookline.assignments import creation, deletion, timeline, updates
 from hookline.assignments import restriction_operations as restrictions
 from hookline.assignments.schemas import (
@@ -75,6 +76,9 @@ HANDLERS = [
         restrictions.CreateRestrictionOperation, restrictions.create_restriction
     ),
     bind_schema(restrictions.ClearRestrictionOperation, restrictions.clear_restriction),
+    bind_schema(addresses.CreateAddressOperation, addresses.create_address),
+    bind_schema(addresses.UpdateAddressOperation, addresses.update_address),
+    bind_schema(addresses.DeleteAddressOperation, addresses.delete_address),
     bind_schema(timeline.ResolveFlagOperation, timeline.resolve_flag),
     bind_schema(attempts.CreateAttemptOperation, attempts.create_attempt),
     bind_schema(attempts.DeleteAttemptOperation, attempts.delete_attempt),

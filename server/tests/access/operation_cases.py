@@ -10,6 +10,7 @@ from hookline.models.columns import generate_id
 from tests.access.route_cases import UNRELATED_CALLERS, AccessRule
 from tests.access.scenario import AGENTS, MANAGERS
 from tests.support import operations
+from tests.support.addresses import WORK_ADDRESS, build_address
 from tests.support.operations import build_operation
 
 ASSIGNED_AGENT = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, "not_found"))
@@ -47,6 +48,10 @@ def build_linked_report(records):
         damage_items=[operations.build_damage_item(photo_id=records.photo_id)],
         signature_ids=[records.signature_id],
     )
+
+
+def list_stop_addresses(records):
+    return [{"assignment_id": records.assignment_id, "address_id": records.address_id}]
 
 
 def convert_to_update(operation, record_id):
@@ -90,10 +95,31 @@ OPERATION_CASES = {
             is_resolved=True,
         ),
     ),
+    "assignment_addresses.create": OperationCase(
+        ASSIGNED_AGENT, lambda records: build_address(records.assignment_id)
+    ),
+    "assignment_addresses.update": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: build_child_operation(
+            "assignment_addresses",
+            "update",
+            records.address_id,
+            records,
+            base_text=WORK_ADDRESS,
+            notes="Rear lot",
+        ),
+    ),
+    "assignment_addresses.delete": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: build_child_operation(
+            "assignment_addresses", "delete", records.address_id, records
+        ),
+    ),
     "attempts.create": OperationCase(
         ASSIGNED_AGENT,
         lambda records: operations.build_attempt(
             records.assignment_id,
+            address_id=records.address_id,
             photo_id=records.photo_id,
             run_list_id=records.run_list_id,
         ),
@@ -182,7 +208,10 @@ OPERATION_CASES = {
         lambda records: operations.build_alert_acknowledgement(records.hold_alert_id),
     ),
     "run_lists.create": OperationCase(
-        ANY_AGENT, lambda records: operations.build_run_list([records.assignment_id])
+        ANY_AGENT,
+        lambda records: operations.build_run_list(
+            [records.assignment_id], stop_addresses=list_stop_addresses(records)
+        ),
     ),
     "run_lists.update": OperationCase(
         RUN_LIST_OWNER,
@@ -191,6 +220,7 @@ OPERATION_CASES = {
             removed_assignment_ids=[records.assignment_id],
             added_assignment_ids=[records.empty_assignment_id],
             moves=[{"assignment_id": records.empty_assignment_id, "position": 1}],
+            stop_addresses=list_stop_addresses(records),
         ),
     ),
     "run_lists.delete": OperationCase(

@@ -22,6 +22,7 @@ from tests.support.accounts import (
     request_reset,
     send_invitation,
 )
+from tests.support.addresses import build_address
 from tests.support.documents import recover_assignment
 from tests.support.factories import (
     create_company_fixture,
@@ -65,6 +66,7 @@ class AgentRecords:
     signature_id: str
     report_id: str
     draft_report_id: str
+    address_id: str
     attempt_id: str
     confirmation_id: str
     flagged_note_id: str
@@ -197,6 +199,7 @@ class Scenario:
             "signature_id": signature,
             "report_id": report,
             "draft_report_id": operations.build_report(open_id),
+            "address_id": build_address(open_id),
             "attempt_id": operations.build_attempt(open_id),
             "confirmation_id": operations.build_phone_confirmation(open_id),
             "run_list_id": operations.build_run_list([open_id]),

@@ -178,7 +178,10 @@ def test_characters_illegal_in_xml_are_escaped(app, manager_client, assignment_i
 
 
 def test_export_imports_as_all_duplicates(app, manager_client, assignment_ids):
-    set_fields(app, assignment_ids[0], status="OnHold", lat=33.4, lng=-111.8)
+    set_fields(app, assignment_ids[0], status="OnHold")
+    push_accepted(
+        manager_client, build_assignment_update(assignment_ids[0], lat=33.4, lng=-111.8)
+    )
     content = request_export(manager_client, assignment_ids).data
 
     driver = ImportDriver(manager_client, content)

@@ -5,6 +5,7 @@ import io
 
 import openpyxl
 from sqlalchemy import select
+from sqlalchemy.orm import selectinload
 
 from hookline.database import db
 from hookline.models.assignments import Assignment
@@ -156,7 +157,11 @@ def import_table(client, cells_by_header, answers_by_value=None):
 
 def load_assignments(app):
     with app.app_context():
-        statement = select(Assignment).order_by(Assignment.change_sequence)
+        statement = (
+            select(Assignment)
+            .options(selectinload(Assignment.assignment_addresses))
+            .order_by(Assignment.change_sequence)
+        )
         return db.session.scalars(statement).all()
 
 

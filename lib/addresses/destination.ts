@@ -1,0 +1,163 @@
+/** Where an agent should go for an assignment. */
+import maxBy from "lodash/maxBy";
+import minBy from "lodash/minBy";
+import sortBy from "lodash/sortBy";
+
+import {
+  findAttemptAddress,
+  getAddressLocation,
+  getAttemptTimeMs,
+  isRoutable,
+  listAddressAttempts,
+  type AddressLocation,
+} from "@/lib/addresses/addresses";
+import type { Assignment, AssignmentAddress, Attempt } from "@/lib/api/types";
+import type { Coordinates } from "@/lib/device/adapters";
+import type { MapDestination } from "@/lib/device/externalLinks";
+import { getDistanceMiles } from "@/lib/location/distance";
+import { describeLocation, getCoordinates } from "@/lib/location/position";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
+
+/** Two positions this close are the same site. */
+export const SAME_SITE_MILES = 0.15;
+const STATE_AND_ZIP_PATTERN = /,\s*[A-Z]{2}(\s+\d{5}(-\d{4})?)?$/;
+
+export interface Destination {
+  /** "418 Alder Court, Mesa" or "Near 418 Alder Court, Mesa" */
+  title: string;
+  /** Empty if unknown. */
+  city: string;
+  /** Null if it cannot be placed on the map. */
+  location: AddressLocation | null;
+  /** The attempt that located the asset. Null if the destination is `address` itself. */
+  sighting: Attempt | null;
+  /** Null for a sighting away from every address. */
+  address: AssignmentAddress | null;
+  /** The attempts at `address`. */
+  attempts: Attempt[];
+}
+
+/** "418 Alder Court, Mesa" */
+export function shortenAddress(address: string): string {
+  return address.replace(STATE_AND_ZIP_PATTERN, "");
+}
+
+export function getAddressDestination(
+  assignment: Assignment,
+  address: AssignmentAddress,
+): Destination {
+  return {
+    title: shortenAddress(address.address_text),
+    city: address.city,
+    location: getAddressLocation(address),
+    sighting: null,
+    address,
+    attempts: listAddressAttempts(assignment, address),
+  };
+}
+
+function isSameSite(first: Attempt, second: Attempt): boolean {
+  const [from, to] = [first, second].map(getCoordinates);
+  return from && to
+    ? getDistanceMiles(from, to) <= SAME_SITE_MILES
+    : first.address_id === second.address_id;
+}
+
+/** The latest attempt that located the asset, unless it has since been missed there. */
+function findSighting({ attempts }: Assignment): Attempt | undefined {
+  // Reversed, so that the later arrival wins a tie.
+  const sighting = maxBy(
+    attempts.filter(({ result }) => result === "asset_located").reverse(),
+    getAttemptTimeMs,
+  );
+  const isOutdated =
+    sighting &&
+    attempts.some(
+      (attempt) =>
+        attempt.result === "asset_not_present" &&
+        getAttemptTimeMs(attempt) > getAttemptTimeMs(sighting) &&
+        isSameSite(attempt, sighting),
+    );
+  return isOutdated ? undefined : sighting;
+}
+
+function findSightingDestination(assignment: Assignment): Destination | null {
+  const sighting = findSighting(assignment);
+  if (!sighting) return null;
+  const address = findAttemptAddress(assignment, sighting);
+  const base = address && getAddressDestination(assignment, address);
+  const coordinates = getCoordinates(sighting);
+  const { location_text } = sighting;
+  if (!coordinates && ["", address?.address_text].includes(location_text))
+    return base && isRoutable(address) ? { ...base, sighting } : null;
+  return {
+    city: "",
+    address: null,
+    attempts: [],
+    ...base,
+    title:
+      base && !location_text
+        ? `Near ${base.title}`
+        : describeLocation(sighting),
+    location: coordinates
+      ? { ...coordinates, precision: "pin", isApproximate: false }
+      : (base?.location && { ...base.location, isApproximate: true }) || null,
+    sighting,
+  };
+}
+
+/** The sighting alone, or else the routable addresses: verified first, then those with a location. */
+const listDestinations = memoizeByRecord((assignment: Assignment) => {
+  const sighting = findSightingDestination(assignment);
+  if (sighting) return [sighting];
+  return sortBy(
+    assignment.assignment_addresses.filter(isRoutable),
+    ({ verification_status }) => verification_status !== "verified",
+    ({ coordinate_precision }) => coordinate_precision === null,
+  ).map((address) => getAddressDestination(assignment, address));
+});
+
+/**
+ * The latest sighting, else the address nearest to `origin`, else the best address.
+ * Null if the assignment has only bad addresses and PO boxes.
+ */
+export function getDestination(
+  assignment: Assignment,
+  origin: Coordinates | null = null,
+): Destination | null {
+  const destinations = listDestinations(assignment);
+  const destination =
+    origin && destinations.length > 1
+      ? minBy(destinations, ({ location }) =>
+          location ? getDistanceMiles(origin, location) : Infinity,
+        )
+      : destinations[0];
+  return destination ?? null;
+}
+
+/** The stop's own address, unless there is a sighting or that address has left the routes. */
+export function getStopDestination(
+  assignment: Assignment,
+  addressId: string | null,
+): Destination | null {
+  return (
+    listDestinations(assignment).find(
+      ({ address }) => address?.id === addressId,
+    ) ?? getDestination(assignment)
+  );
+}
+
+/** A map app gets a pin as coordinates, and searches for any other destination's text. */
+export function getMapDestination({
+  location,
+  sighting,
+  address,
+}: Destination): MapDestination {
+  const exactLocation = location?.isApproximate ? null : location;
+  const text = sighting?.location_text || address?.address_text || "";
+  return {
+    address: exactLocation?.precision === "pin" ? "" : text,
+    lat: exactLocation?.lat ?? null,
+    lng: exactLocation?.lng ?? null,
+  };
+}

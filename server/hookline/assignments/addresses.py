@@ -1,0 +1,157 @@
+"""Build and change the rows of `assignment_addresses`."""
+
+import re
+from collections.abc import Mapping, Sequence
+from datetime import datetime
+from typing import NamedTuple
+
+from sqlalchemy import insert
+
+from hookline import limits
+from hookline.api.errors import ApiError, NotFoundError
+from hookline.assignments.address_parsing import Locality, parse_locality
+from hookline.assignments.children import add_child, require_child_capacity
+from hookline.assignments.schemas import AssignmentChanges
+from hookline.changes.transaction import ChangeContext
+from hookline.clock import get_current_time
+from hookline.database import db
+from hookline.models.addresses import (
+    AddressType,
+    AssignmentAddress,
+    CoordinatePrecision,
+)
+from hookline.models.assignments import Assignment
+from hookline.models.columns import generate_id
+
+
+class NewAddress(NamedTuple):
+    address_text: str
+    address_type: AddressType
+    lat: float | None = None
+    lng: float | None = None
+    notes: str = ""
+    # Applies only if `lat` is set.
+    coordinate_precision: CoordinatePrecision = "given"
+
+
+def build_address_values(
+    context: ChangeContext, address: NewAddress, default_state: str = ""
+) -> Mapping[str, object]:
+    """Return the column values other than the ids, `position` and `created_at`."""
+    locality = parse_locality(address.address_text, default_state)
+    values = address._asdict() | locality._asdict() | {"created_by": context.user.id}
+    if address.lat is None:
+        values["coordinate_precision"] = get_centroid_precision(locality)
+    return values
+
+
+def get_centroid_precision(
+    locality: Locality | AssignmentAddress,
+) -> CoordinatePrecision | None:
+    if locality.centroid_lat is None:
+        return None
+    return "zip_code" if locality.zip_code else "city"
+
+
+def insert_addresses(
+    context: ChangeContext,
+    addresses_by_assignment_id: Mapping[str, Sequence[NewAddress]],
+    created_at: datetime,
+) -> None:
+    """Insert the addresses of new assignments, the first of each as its primary one."""
+    rows = []
+    for assignment_id, addresses in addresses_by_assignment_id.items():
+        default_state = ""
+        for position, address in enumerate(addresses):
+            values = build_address_values(context, address, default_state)
+            default_state = default_state or str(values["state"])
+            rows.append(
+                {
+                    **values,
+                    "id": generate_id() if position else assignment_id,
+                    "company_id": context.user.company_id,
+                    "assignment_id": assignment_id,
+                    "position": position,
+                    "created_at": created_at,
+                }
+            )
+    db.session.connection().execute(insert(AssignmentAddress), rows)
+
+
+def find_address(assignment: Assignment, address_id: str) -> AssignmentAddress | None:
+    """Return None if no address has that id, and reject another assignment's."""
+    address = db.session.get(AssignmentAddress, address_id)
+    if address is not None and address.assignment_id != assignment.id:
+        raise NotFoundError(address.__tablename__, address_id)
+    return address
+
+
+def has_address_capacity(assignment: Assignment) -> bool:
+    return len(assignment.assignment_addresses) < limits.MAX_ADDRESSES_PER_ASSIGNMENT
+
+
+def add_address(
+    context: ChangeContext, assignment: Assignment, address_id: str, address: NewAddress
+) -> None:
+    require_child_capacity(assignment)
+    if not has_address_capacity(assignment):
+        raise ApiError(
+            "limit_exceeded",
+            f"assignment {assignment.id} has reached the limit of "
+            f"{limits.MAX_ADDRESSES_PER_ASSIGNMENT} addresses",
+        )
+    row = AssignmentAddress(
+        id=address_id,
+        position=assignment.assignment_addresses[-1].position + 1,
+        **build_address_values(context, address, assignment.primary_address.state),
+    )
+    add_child(context, assignment, row)
+
+
+def is_same_location(first_text: str, second_text: str) -> bool:
+    """Return whether one text only adds words, such as a ZIP code, to the other."""
+    first_words, second_words = (
+        set(re.findall(r"[^\s,.#-]+", text.lower()))
+        for text in (first_text, second_text)
+    )
+    return first_words <= second_words or second_words <= first_words
+
+
+def set_address_text(
+    address: AssignmentAddress, text: str, default_state: str = ""
+) -> None:
+    """Another location inherits no coordinates, verification status or attempts."""
+    if not is_same_location(address.address_text, text):
+        address.lat = address.lng = address.bad_reason = None
+        address.verification_status = "unverified"
+        address.replaced_at = get_current_time()
+    address.address_text = text
+    for field, value in parse_locality(text, default_state)._asdict().items():
+        setattr(address, field, value)
+    if address.lat is None:
+        address.coordinate_precision = get_centroid_precision(address)
+
+
+def set_coordinates(
+    address: AssignmentAddress,
+    lat: float | None,
+    lng: float | None,
+    precision: CoordinatePrecision,
+) -> None:
+    address.lat, address.lng = lat, lng
+    address.coordinate_precision = (
+        get_centroid_precision(address) if lat is None else precision
+    )
+
+
+def edit_primary_address(assignment: Assignment, changes: AssignmentChanges) -> None:
+    """Apply `address`, `lat` and `lng`. Given coordinates change only if named."""
+    address = assignment.primary_address
+    coordinates = changes.get("lat", address.lat), changes.get("lng", address.lng)
+    has_unchanged_pin = address.coordinate_precision == "pin" and coordinates == (
+        address.lat,
+        address.lng,
+    )
+    set_address_text(address, changes.get("address", address.address_text))
+    if not has_unchanged_pin:
+        set_coordinates(address, *coordinates, "given")
