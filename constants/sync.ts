@@ -6,6 +6,9 @@ const DAY_MS = 24 * HOUR_MS;
 /** Sent with every request. Additions to the API do not raise the version. */
 export const PROTOCOL_HEADERS = { "Hookline-Protocol-Version": "1" };
 
+/** The epoch of a server that has never been restored. */
+export const INITIAL_EPOCH = "00000000-0000-0000-0000-000000000000";
+
 export const PULL_INTERVAL_MS = 3 * SECOND_MS;
 /** The age of the last complete pull at which the phone stops counting as online. */
 export const MAX_PULL_AGE_MS = 7 * SECOND_MS;
@@ -26,6 +29,10 @@ export const CLOCK_OFFSET_TOLERANCE_MS = SECOND_MS;
 
 /** The retention period of closed assignments, past run lists and acknowledged alerts. */
 export const RECORD_RETENTION_MS = 30 * DAY_MS;
+/** How long acknowledged operations and uploaded photos are kept, in case of a restore. */
+export const RESEND_RETENTION_MS = 7 * DAY_MS;
+/** Keeps uploaded photos from taking the space that new ones need. */
+export const MAX_UPLOADED_PHOTO_COUNT = 500;
 export const RETENTION_CHECK_INTERVAL_MS = HOUR_MS;
 export const ATTEMPT_DELETION_WINDOW_MS = 24 * HOUR_MS;
 

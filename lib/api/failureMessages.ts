@@ -21,6 +21,8 @@ export const FAILURE_MESSAGES: Record<
   duplicate_case_number: "Another assignment already has this case number.",
   duplicate_id: "This clashes with something already saved. Enter it again.",
   duplicate_value: "One of these details is already in use.",
+  epoch_changed:
+    "The server was restored from a backup. This is sent once your phone has caught up.",
   export_too_large: `An export holds at most ${formatNumber(MAX_EXPORT_ROWS)} assignments. Filter the list first.`,
   forbidden: "Your account isn’t allowed to do this. Ask your manager.",
   internal_error: "Something went wrong on the server. Try again.",
@@ -36,6 +38,8 @@ export const FAILURE_MESSAGES: Record<
   last_active_manager: "Your company needs at least one active manager.",
   limit_exceeded:
     "The limit for these has been reached, so no more can be added.",
+  missing_after_restore:
+    "The server was restored from a backup and lost what this belongs to. Tell the office. Your phone sends it as soon as that is back.",
   network_error: "Can’t reach the server. Check your signal and try again.",
   not_found: "Not found. It may have been reassigned or deleted.",
   nothing_to_report:
@@ -43,6 +47,8 @@ export const FAILURE_MESSAGES: Record<
   rate_limited: "Too many tries. Wait a few minutes and try again.",
   report_submitted: "This report was already submitted and can’t be changed.",
   request_too_large: "This is too large to send.",
+  restore_unreviewed:
+    "The server was restored from a backup, so a hold may be missing.",
   service_unavailable:
     "The server is unavailable right now. Try again shortly.",
   unauthenticated: "Your session has ended. Sign in again.",

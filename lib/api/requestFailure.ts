@@ -20,6 +20,7 @@ const PROXY_FAILURE_CODES: Record<number, FailureCode> = {
 };
 
 const TRANSIENT_FAILURE_CODES: readonly FailureCode[] = [
+  "epoch_changed",
   "internal_error",
   "network_error",
   "rate_limited",

@@ -1,12 +1,14 @@
 """The operator's `flask` commands."""
 
 import click
+import flask_migrate
 from flask.cli import with_appcontext
 from pydantic import ValidationError
 
 from hookline.accounts.companies import TimeZoneName, create_company
 from hookline.accounts.field_types import NewPassword, Username
 from hookline.accounts.passwords import hash_password
+from hookline.accounts.restores import finish_restore
 from hookline.accounts.revocation import revoke_all_sessions
 from hookline.accounts.users import ContactDetails, DuplicateValueError
 from hookline.api.errors import convert_validation_error
@@ -57,8 +59,17 @@ def run_create_company(**arguments: str) -> None:
 @click.command("revoke-sessions")
 @with_appcontext
 def run_revoke_sessions() -> None:
-    """Sign every user out. Run it after restoring a backup."""
+    """Sign every user out."""
     click.echo(f"Sessions revoked: {revoke_all_sessions()}")
 
 
-COMMANDS = [run_create_company, run_revoke_sessions]
+@click.command("finish-restore")
+@with_appcontext
+def run_finish_restore() -> None:
+    """Migrate a restored database, sign every user out, and start a new epoch."""
+    flask_migrate.upgrade()
+    finish_restore()
+    click.echo("Start the server, then have a manager of each company open Dispatch.")
+
+
+COMMANDS = [run_create_company, run_finish_restore, run_revoke_sessions]

@@ -1,3 +1,4 @@
+import { INITIAL_EPOCH } from "@/constants/sync";
 import type {
   Assignment,
   Client,
@@ -133,6 +134,7 @@ export class FakeCompanyDatabase {
     return {
       ...this.loadChangeSet(user, page),
       ...(since === 0 && { tombstones: [] }),
+      epoch: INITIAL_EPOCH,
       cursor: hasMore ? page.at(-1)!.sequence : this.sequence,
       has_more: hasMore,
       requires_full_sync: since > this.sequence,

@@ -37,6 +37,7 @@ LIVE_SESSION_STATEMENT = (
         UserSession.last_seen_at,
         UserSession.synced_role_version,
         UserSession.unsent_count,
+        ChangeCounter.epoch,
         ChangeCounter.value,
         ChangeCounter.company_wide_value,
         VISIBLE_CHANGE_COLUMN,
@@ -54,6 +55,7 @@ LIVE_SESSION_STATEMENT = (
 
 
 class LastSequences(NamedTuple):
+    epoch: str
     any_change: int
     company_wide_change: int
     visible_change: int
@@ -92,7 +94,7 @@ def load_live_session(session_id: str) -> LiveSession:
         row = db.session.execute(LIVE_SESSION_STATEMENT, parameters).one_or_none()
         if row is None:
             raise _create_session_error(session_id)
-        user, last_seen_at, synced_role_version, unsent_count, *sequences = row
+        user, last_seen_at, synced_role_version, unsent_count, epoch, *sequences = row
         if now - last_seen_at >= LAST_SEEN_WRITE_INTERVAL:
             db.session.execute(
                 update(UserSession).filter_by(id=session_id).values(last_seen_at=now)
@@ -100,7 +102,7 @@ def load_live_session(session_id: str) -> LiveSession:
     return LiveSession(
         id=session_id,
         user=user,
-        last_sequences=LastSequences(*sequences),
+        last_sequences=LastSequences(epoch, *sequences),
         has_role_changed=synced_role_version != user.role_version,
         unsent_count=unsent_count,
     )

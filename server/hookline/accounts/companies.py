@@ -13,6 +13,7 @@ from typing_extensions import TypedDict
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.accounts.field_types import PhoneNumber
+from hookline.accounts.restores import mark_restore_reviewed
 from hookline.accounts.users import add_user
 from hookline.api.errors import ApiError
 from hookline.api.responses import create_json_response
@@ -109,6 +110,8 @@ class CompanyRecord(ResponseSchema):
     storage_lots: list[str]
     police_deadline_minutes: int
     report_footer_text: str
+    restored_at: datetime | None = None
+    restore_reviewed_at: datetime | None = None
 
 
 def create_company(company: Company, users: Iterable[User]) -> None:
@@ -159,4 +162,11 @@ def change_company_settings(body: CompanyPatchRequest) -> Response:
     """Change the given settings and storage lots, and keep the others."""
     lot_changes = body.root.pop("storage_lot_changes", [])
     company = update_company(get_current_user().company_id, body.root, lot_changes)
+    return create_json_response(CompanyRecord.model_validate(company))
+
+
+@blueprint.post("/company/restore-review", responses={200: CompanyRecord})
+def finish_restore_review() -> Response:
+    """Record that a manager has reviewed the restore, so orders can be confirmed."""
+    company = mark_restore_reviewed(get_current_user().company_id)
     return create_json_response(CompanyRecord.model_validate(company))

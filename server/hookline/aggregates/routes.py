@@ -7,6 +7,7 @@ from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_authenticated_blueprint
 from hookline.aggregates.reads import get_assignment_aggregate
 from hookline.aggregates.schemas import AssignmentAggregate
+from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import RecordId, RequestSchema, ResponseSchema
 from hookline.assignments.schemas import AssignmentPath
@@ -37,7 +38,8 @@ def get_assignment(path: AssignmentPath) -> Response:
 
 
 @confirmation_blueprint.post(
-    "/assignments/<assignment_id>/confirmations", responses={200: ConfirmationResponse}
+    "/assignments/<assignment_id>/confirmations",
+    responses={200: ConfirmationResponse, 409: ErrorResponse},
 )
 def create_confirmation(path: AssignmentPath, body: ConfirmationRequest) -> Response:
     """Record, with server time, whether the assignment is active and the user's."""

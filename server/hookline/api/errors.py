@@ -23,6 +23,7 @@ ErrorCode = Literal[
     "duplicate_case_number",
     "duplicate_id",
     "duplicate_value",
+    "epoch_changed",
     "export_too_large",
     "forbidden",
     "internal_error",
@@ -34,12 +35,14 @@ ErrorCode = Literal[
     "invalid_status_transition",
     "last_active_manager",
     "limit_exceeded",
+    "missing_after_restore",
     "not_found",
     "nothing_to_report",
     "rate_limited",
     "recovery_requirements_missing",
     "report_submitted",
     "request_too_large",
+    "restore_unreviewed",
     "service_unavailable",
     "unauthenticated",
     "upgrade_required",
@@ -90,6 +93,8 @@ class NotFoundError(ApiError):
     def __init__(self, table: str, record_id: str) -> None:
         message = f"{table} has no visible record with id {record_id}"
         super().__init__("not_found", message, status=HTTPStatus.NOT_FOUND)
+        self.table = table
+        self.record_id = record_id
 
 
 class ForbiddenError(ApiError):

@@ -2,8 +2,11 @@
 
 from typing import Literal
 
+from pydantic import Field
+
 from hookline.api.errors import ApiError
-from hookline.api.schema_types import RecordId, RequestSchema
+from hookline.api.schema_types import RecordId, RequestSchema, RequiredIdentifier
+from hookline.models.change_log import INITIAL_EPOCH
 
 # A handler returns None for the result `ok`, and raises ApiError for `rejected`.
 Conflict = Literal["conflict"]
@@ -14,6 +17,12 @@ class Operation(RequestSchema):
     record_id: RecordId
     table: str
     op: str
+    epoch: RequiredIdentifier = Field(
+        default=INITIAL_EPOCH, description="That of the records shown to the user"
+    )
+    previous_result: Literal["ok", "conflict"] | None = Field(
+        default=None, description="Set when it is resent after a restore"
+    )
 
 
 class DuplicateIdError(ApiError):

@@ -46,6 +46,7 @@ class Change(NamedTuple):
 class CompanyTransaction:
     def __init__(self, counter: ChangeCounter) -> None:
         self.changes: list[Change] = []
+        self.epoch = counter.epoch
         self._counter = counter
 
     def mark_changed(
@@ -106,6 +107,8 @@ class ChangeContext:
     is_automatic: bool = False
     # The client's employee who asked for an automatic hold, through a hold link.
     clerk_name: str | None = None
+    # The server had accepted the operation before a restore lost it.
+    was_accepted: bool = False
 
 
 @contextmanager

@@ -1,6 +1,6 @@
 """Photo files under MEDIA_DIRECTORY.
 
-Each upload writes to a new `remote_id`, so no file is ever replaced. A file is served
+Each upload writes to a new `remote_id`, so no file ever changes. A file is served
 only after a committed photo row names it.
 
 MEDIA_DIRECTORY itself is never created. Its absence means an unmounted volume, and

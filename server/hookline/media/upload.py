@@ -10,9 +10,15 @@ from hookline.blocking import (
 )
 from hookline.changes.transaction import begin_company_transaction
 from hookline.database import begin_transaction
-from hookline.media.images import ProcessedImage, is_small_jpeg, process_image
+from hookline.media.images import (
+    InvalidImageError,
+    ProcessedImage,
+    is_small_jpeg,
+    process_image,
+)
 from hookline.media.pending_uploads import PendingUpload, begin_upload, finish_upload
 from hookline.media.storage import (
+    PhotoPaths,
     convert_storage_errors,
     get_photo_paths,
     write_photo_files,
@@ -26,10 +32,11 @@ def store_photo_file(user: User, photo_id: str, content: bytes) -> str:
     with begin_transaction():
         photo = get_authored_photo(user, photo_id)
     if photo.remote_id is not None:
+        paths = get_photo_paths(photo.company_id, photo.remote_id)
+        replace_missing_files(paths, photo.sha256, content)
         return photo.remote_id
 
-    pool = PHOTO_POOL if is_small_jpeg(content) else LARGE_FILE_POOL
-    image = run_in_child_process(process_image, content, pool=pool)
+    image = process_upload(content)
     upload = PendingUpload(user.company_id, photo_id, remote_id=generate_id())
     with convert_storage_errors():
         begin_upload(upload)
@@ -43,6 +50,25 @@ def store_photo_file(user: User, photo_id: str, content: bytes) -> str:
             raise
         finish_upload(upload, remote_id)
     return remote_id
+
+
+def process_upload(content: bytes) -> ProcessedImage:
+    pool = PHOTO_POOL if is_small_jpeg(content) else LARGE_FILE_POOL
+    return run_in_child_process(process_image, content, pool=pool)
+
+
+def replace_missing_files(
+    paths: PhotoPaths, expected_sha256: str | None, content: bytes
+) -> None:
+    """A restored media directory can be older than its database."""
+    with convert_storage_errors():
+        if paths.full.exists() and paths.thumbnail.exists():
+            return
+    image = process_upload(content)
+    if image.sha256 != expected_sha256:
+        raise InvalidImageError("must be the image that was first uploaded")
+    with convert_storage_errors():
+        run_in_thread_pool(write_photo_files, paths, image)
 
 
 def write_upload(upload: PendingUpload, image: ProcessedImage) -> None:

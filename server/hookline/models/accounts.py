@@ -44,7 +44,13 @@ class Company(Base):
         default=DEFAULT_POLICE_DEADLINE_MINUTES
     )
     report_footer_text: Mapped[NoteColumn]
+    restored_at: Mapped[TimestampColumn | None]
+    restore_reviewed_at: Mapped[TimestampColumn | None]
     change_sequence: Mapped[SequenceColumn]
+
+    @property
+    def has_unreviewed_restore(self) -> bool:
+        return self.restored_at is not None and self.restore_reviewed_at is None
 
 
 UserRole = Literal["agent", "manager"]

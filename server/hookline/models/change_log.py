@@ -17,6 +17,9 @@ from hookline.models.columns import (
 SyncedTable = Literal["assignments", "run_lists", "hold_alerts"]
 OperationOutcome = Literal["ok", "conflict", "rejected"]
 
+# The epoch of a database that has never been restored.
+INITIAL_EPOCH = "00000000-0000-0000-0000-000000000000"
+
 
 class ChangeCounter(Base):
     """A company's last change sequence; its row lock serializes the company's writes.
@@ -32,6 +35,8 @@ class ChangeCounter(Base):
     value: Mapped[SequenceColumn]
     # The last change to the company row or a user, which every phone receives.
     company_wide_value: Mapped[SequenceColumn]
+    # A restore replaces it. Sequences and versions are comparable only within one.
+    epoch: Mapped[IdColumn] = mapped_column(default=INITIAL_EPOCH)
 
 
 class AgentChangeSequence(Base):

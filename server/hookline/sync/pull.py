@@ -34,6 +34,9 @@ MAX_UNSENT_COUNT = 2**31 - 1
 
 class PullQuery(QuerySchema):
     since: int = Field(default=0, ge=0, description="The last pull's cursor")
+    epoch: RequiredIdentifier | None = Field(
+        default=None, description="The last pull's epoch"
+    )
     device_id: RequiredIdentifier | None = None
     unsent_count: int | None = Field(
         default=None,
@@ -46,6 +49,7 @@ class PullQuery(QuerySchema):
 class PullResponse(ChangeSet):
     """`company`, `users` and `clients` are sent only when they changed."""
 
+    epoch: str = Field(description="Changes when the database is restored")
     cursor: int
     has_more: bool
     requires_full_sync: bool
@@ -63,9 +67,11 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
     cursor, so a later page has it.
     """
     if since > sequences.any_change:
-        return create_empty_response(cursor=0, requires_full_sync=True)
+        return create_empty_response(sequences.epoch, cursor=0, requires_full_sync=True)
     if since > 0 and since >= sequences.visible_change:
-        return create_empty_response(cursor=since, requires_full_sync=False)
+        return create_empty_response(
+            sequences.epoch, cursor=since, requires_full_sync=False
+        )
 
     changes = list_changes(user, since, sequences.any_change, limit=PULL_PAGE_SIZE + 1)
     page = changes[:PULL_PAGE_SIZE]
@@ -76,6 +82,7 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
     has_company_wide_change = since < sequences.company_wide_change
     return PullResponse(
         **dict(change_set),
+        epoch=sequences.epoch,
         cursor=cursor,
         has_more=has_more,
         requires_full_sync=False,
@@ -119,12 +126,15 @@ def load_client_holds(user: User, page: list[VisibleChange]) -> list[ClientHoldR
     return [ClientHoldRecord.model_validate(hold) for hold in holds]
 
 
-def create_empty_response(*, cursor: int, requires_full_sync: bool) -> PullResponse:
+def create_empty_response(
+    epoch: str, *, cursor: int, requires_full_sync: bool
+) -> PullResponse:
     return PullResponse(
         assignments=[],
         run_lists=[],
         hold_alerts=[],
         tombstones=[],
+        epoch=epoch,
         cursor=cursor,
         has_more=False,
         requires_full_sync=requires_full_sync,

@@ -1,6 +1,7 @@
 """Apply a batch of operations, each exactly once."""
 
 from functools import reduce
+from http import HTTPStatus
 from itertools import takewhile
 from operator import or_
 from typing import Annotated, get_args
@@ -28,7 +29,8 @@ from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.change_log import AppliedOperation, OperationOutcome, SyncedTable
 from hookline.sync.change_sets import ChangeSet, load_change_set
-from hookline.sync.handlers import HANDLERS, OperationEnvelope, get_handler
+from hookline.sync.handlers import HANDLERS, get_handler
+from hookline.sync.other_epoch import EpochEnvelope, apply_from_other_epoch
 
 RECORD_ID_ADAPTER: TypeAdapter[str] = TypeAdapter(
     RecordId, config=RequestSchema.model_config
@@ -41,11 +43,14 @@ SyncOperation = TypeAliasType("SyncOperation", OPERATION_UNION)  # type: ignore[
 
 class PushRequest(RequestSchema):
     device_id: RequiredIdentifier
+    epoch: RequiredIdentifier | None = Field(
+        default=None, description="The last pull's epoch. An outdated one gets 409."
+    )
     operations: list[
         Annotated[
-            OperationEnvelope,
+            EpochEnvelope,
             PlainValidator(
-                lambda value: OperationEnvelope.model_validate(value),
+                lambda value: EpochEnvelope.model_validate(value),
                 json_schema_input_type=SyncOperation,
             ),
         ]
@@ -73,6 +78,10 @@ def push_operations(user: User, request: PushRequest) -> PushResponse:
 
 def apply_batch(user: User, request: PushRequest) -> PushResponse:
     with begin_company_transaction(user.company_id) as transaction:
+        # The phone must first queue its acknowledged operations ahead of these.
+        if request.epoch not in (None, transaction.epoch):
+            message = f"epoch must be {transaction.epoch}, got {request.epoch}"
+            raise ApiError("epoch_changed", message, status=HTTPStatus.CONFLICT)
         context = ChangeContext(transaction, user, request.device_id)
         results = apply_operations(context, request.operations)
 
@@ -88,7 +97,7 @@ def apply_batch(user: User, request: PushRequest) -> PushResponse:
 
 
 def apply_operations(
-    context: ChangeContext, envelopes: list[OperationEnvelope]
+    context: ChangeContext, envelopes: list[EpochEnvelope]
 ) -> list[OperationResult]:
     """Apply each operation whose id is new, and store its result with its effects."""
     stored_rows = db.session.scalars(
@@ -105,17 +114,23 @@ def apply_operations(
                 company_id=context.user.company_id,
                 **apply_operation(context, envelope).model_dump(),
             )
-    db.session.add_all(rows_by_id.values())
+    db.session.add_all(row for row in rows_by_id.values() if is_result_final(row))
     return [OperationResult.model_validate(rows_by_id[item.id]) for item in envelopes]
 
 
-def apply_operation(
-    context: ChangeContext, envelope: OperationEnvelope
-) -> OperationResult:
+def is_result_final(row: AppliedOperation) -> bool:
+    """Another phone may yet resend a record that a restore has lost."""
+    return row.error is None or row.error["code"] != "missing_after_restore"
+
+
+def apply_operation(context: ChangeContext, envelope: EpochEnvelope) -> OperationResult:
     """Run the handler in a savepoint, so that a rejection leaves only its flag."""
     try:
         with context.transaction.begin_savepoint():
-            conflict = get_handler(envelope).apply_envelope(context, envelope)
+            if envelope.epoch == context.transaction.epoch:
+                conflict = get_handler(envelope).apply_envelope(context, envelope)
+            else:
+                conflict = apply_from_other_epoch(context, envelope)
     except FlaggedRejectionError as rejection:
         rejection.write_flag(context)
         return OperationResult(
@@ -126,7 +141,7 @@ def apply_operation(
     return OperationResult(id=envelope.id, result=conflict or "ok", error=None)
 
 
-def find_aggregate_key(envelope: OperationEnvelope) -> AggregateKey | None:
+def find_aggregate_key(envelope: EpochEnvelope) -> AggregateKey | None:
     """Return the aggregate that an operation names, even if it is otherwise invalid."""
     if envelope.table in get_args(SyncedTable):
         table, record_id = str(envelope.table), parse_id(envelope.record_id)

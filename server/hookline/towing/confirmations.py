@@ -1,10 +1,11 @@
 """Confirmations that an assignment is still active, by the server or by phone."""
 
 from datetime import datetime
+from http import HTTPStatus
 from typing import Literal
 
 from hookline.access.visibility import find_former_assignment, find_visible_assignment
-from hookline.api.errors import NotFoundError
+from hookline.api.errors import ApiError, NotFoundError
 from hookline.api.schema_types import DeviceTime, RequiredName
 from hookline.assignments.evidence import (
     add_evidence,
@@ -20,7 +21,7 @@ from hookline.changes.operations import DuplicateIdError
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.clock import get_current_time
 from hookline.database import db
-from hookline.models.accounts import User
+from hookline.models.accounts import Company, User
 from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment, AssignmentStatus
 from hookline.models.towing import (
     AssignmentConfirmation,
@@ -82,12 +83,21 @@ def confirm_assignment(user: User, assignment_id: str, confirmation_id: str) -> 
         assignment = find_visible_assignment(user, assignment_id)
         if assignment is not None:
             result = RESULTS_BY_STATUS[assignment.status]
+            if result == "active":
+                require_reviewed_restore(user.company_id)
             record_confirmation(context, assignment, confirmation_id, result)
         else:
             record_former_agent_confirmation(context, assignment_id, confirmation_id)
     # Raised after the commit, which keeps the former agent's record.
     if assignment is None:
         raise NotFoundError("assignments", assignment_id)
+
+
+def require_reviewed_restore(company_id: str) -> None:
+    """Until the review, an active assignment may be one whose hold was lost."""
+    if db.session.get_one(Company, company_id).has_unreviewed_restore:
+        message = "no manager has reviewed the last restore"
+        raise ApiError("restore_unreviewed", message, status=HTTPStatus.CONFLICT)
 
 
 def record_former_agent_confirmation(

@@ -45,7 +45,7 @@ def flag_late_hook(
 ) -> None:
     """Flag `operation` if a withdrawal may have been in force at its `hook`."""
     withdrawal = find_overlapping_withdrawal(context.user, assignment, hook)
-    if withdrawal is None:
+    if withdrawal is None or precedes_resent_close(context, assignment):
         return
     entries = [
         *list_payload_entries(operation.payload),
@@ -56,6 +56,18 @@ def flag_late_hook(
         entries.append(create_entry("withdrawal_ended_at", withdrawal.ended_at))
     source = (operation.table, operation.record_id)
     add_note(context, assignment, "late_tow_event", entries, source=source)
+
+
+def precedes_resent_close(context: ChangeContext, assignment: Assignment) -> bool:
+    """Return whether the close that ended a tow was resent before that tow.
+
+    Only a manager who saw the recovery closes without a reason.
+    """
+    return (
+        context.was_accepted
+        and assignment.status == "Closed"
+        and assignment.close_reason is None
+    )
 
 
 def find_overlapping_withdrawal(

@@ -29,15 +29,20 @@ from hookline.assignments.schemas import (
     VisitRecord,
 )
 from hookline.assignments.status_transitions import transition_status
+from hookline.assignments.timeline import flag_operation
 from hookline.assignments.validation import require_not_closed
 from hookline.assignments.withdrawal import alert_new_custodian
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import User
-from hookline.models.assignments import Assignment
+from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment
 from hookline.models.towing import Recovery, TowEvent
-from hookline.towing.late_hooks import ClockOffset, flag_late_hook
+from hookline.towing.late_hooks import (
+    ClockOffset,
+    flag_late_hook,
+    precedes_resent_close,
+)
 from hookline.towing.tow_events import add_hook
 from hookline.towing.tow_records import (
     TowEvidencePayload,
@@ -128,7 +133,11 @@ def create_recovery(context: ChangeContext, operation: CreateRecoveryOperation) 
         flag_vin_mismatch(context, assignment)
         hook = build_implied_hook(context.user, operation)
         flag_late_hook(context, assignment, operation, hook)
-    transition_status(context, assignment, "Recovered")
+    if assignment.status not in WITHDRAWN_STATUSES:
+        transition_status(context, assignment, "Recovered")
+    elif not precedes_resent_close(context, assignment):
+        flag_operation(context, assignment, "unseen_recovery", operation)
+        alert_new_custodian(context, assignment)
     increment_version(context, assignment)
 
 
@@ -146,7 +155,7 @@ def get_recoverable_assignment(
             operation,
         )
     try:
-        validate_recovery(context.user, assignment, operation)
+        validate_recovery(context, assignment, operation)
     except ApiError as error:
         if is_repeated_recovery(context.user, assignment):
             raise
@@ -178,17 +187,19 @@ def is_tow_released(assignment: Assignment, operation: CreateRecoveryOperation) 
 
 
 def validate_recovery(
-    user: User, assignment: Assignment, operation: CreateRecoveryOperation
+    context: ChangeContext, assignment: Assignment, operation: CreateRecoveryOperation
 ) -> None:
-    payload = operation.payload
-    require_not_closed(assignment)
+    """After a restore, a later hold or close may be resent before the recovery."""
+    user, payload = context.user, operation.payload
+    if not context.was_accepted:
+        require_not_closed(assignment)
     if is_tow_released(assignment, operation):
         raise ApiError(
             "vehicle_released", f"the vehicle of {assignment.id} has been released"
         )
-    if assignment.status == "OnHold":
+    if assignment.status == "OnHold" and not context.was_accepted:
         raise ApiError("assignment_on_hold", f"assignment {assignment.id} is OnHold")
-    if assignment.status == "Recovered":
+    if assignment.recovery is not None:
         raise ApiError("already_recovered", f"assignment {assignment.id} is Recovered")
 
     missing_requirements = find_missing_requirements(user, assignment, payload)

@@ -133,6 +133,7 @@ ROUTE_CASES = {
     "PUT /company": RouteCase(
         ANY_MANAGER, lambda _: COMPANY_SETTINGS | {"storage_lots": ["North lot"]}
     ),
+    "POST /company/restore-review": RouteCase(ANY_MANAGER),
     "PATCH /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_CHANGES),
     "POST /clients": RouteCase(ANY_MANAGER, lambda _: CLIENT),
     "PATCH /clients/{client_id}": RouteCase(COMPANY_MANAGER, lambda _: CLIENT),
