@@ -26,6 +26,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    entitlements: {
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    },
     icon: { light: "./assets/icon.png", dark: "./assets/icon-dark.png" },
   },
   android: {
@@ -46,6 +49,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    "./plugins/withoutUnusedCapabilities.ts",
     "expo-router",
     "@react-native-community/datetimepicker",
     // An app built with Xcode 27 crashes at launch without the scene life cycle.
@@ -83,12 +87,30 @@ const config: ExpoConfig = {
       "expo-location",
       {
         locationWhenInUsePermission:
-          "Hookline records where attempts, photos and recoveries happen, and shows how far away your stops are.",
+          "Hookline records where attempts, photos and recoveries happen, and shows how far away your stops are. On shift, it also shows your office where you are and keeps holds arriving in other apps.",
+        // A shift starts in the foreground, so neither platform needs "Always".
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         // expo-location links Core Motion, so App Store Connect requires this text.
         motionUsagePermission:
           "Hookline's location service can use motion activity to tell driving from standing still. Hookline does not record it.",
+      },
+    ],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/icon-dark.png",
+        sounds: ["./assets/hold_alert.wav"],
+      },
+    ],
+    [
+      "expo-audio",
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],

@@ -2,8 +2,11 @@ import { Appearance } from "react-native";
 
 import { DateTimePicker } from "@/components/device/DateTimePicker";
 import { registerApp } from "@/components/root/registerApp";
+import { keepScreenAwake, startAlarm } from "@/lib/device/alarm";
 import { parseApiBaseUrl } from "@/lib/device/apiBaseUrl";
 import { documentService } from "@/lib/device/documents";
+import { locationTask } from "@/lib/device/locationTask";
+import { notificationService } from "@/lib/device/notifications";
 import { photoFileStore } from "@/lib/device/photoFiles";
 import { createPortableAdapters } from "@/lib/device/portableAdapters";
 import { secureTokenStore } from "@/lib/device/tokenStore";
@@ -17,6 +20,10 @@ registerApp({
   tokenStore: secureTokenStore,
   photoFiles: photoFileStore,
   documents: documentService,
+  locationTask,
+  notifications: notificationService,
+  startAlarm,
+  keepScreenAwake,
   DateTimePicker,
   setColorScheme: Appearance.setColorScheme,
 });

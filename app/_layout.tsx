@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { RootNavigator } from "@/components/root/RootNavigator";
-import { SessionProvider } from "@/context/SessionContext";
 import { ThemeProvider } from "@/context/ThemeContext";
 
 export { CrashScreen as ErrorBoundary } from "@/components/root/CrashScreen";
@@ -16,9 +15,7 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider>
-          <SessionProvider>
-            <RootNavigator />
-          </SessionProvider>
+          <RootNavigator />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -36,12 +36,18 @@ interface ActiveDownload {
   cancelDownload(): void;
 }
 
+export interface ShiftPrompt {
+  /** Set when the prompt interrupted a visit to the map app. */
+  openMap?(): void;
+}
+
 /** Everything that is drawn above the screens. */
 interface OverlayState {
   /** From the lowest to the topmost. */
   overlays: OverlayEntry[];
   toast: Toast | null;
   download: ActiveDownload | null;
+  shiftPrompt: ShiftPrompt | null;
   confirmation:
     (ConfirmationPrompt & { resolve(isConfirmed: boolean): void }) | null;
 }
@@ -55,6 +61,7 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     overlays: [],
     toast: null,
     download: null,
+    shiftPrompt: null,
     confirmation: null,
   }));
 }

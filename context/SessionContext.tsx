@@ -1,42 +1,18 @@
-import {
-  createContext,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from "react";
+import { createContext } from "react";
 import { useStore } from "zustand";
 
-import { useAdapters } from "@/context/AdaptersContext";
+import { useRuntime } from "@/context/RuntimeContext";
 import { useRequiredContext } from "@/context/useRequiredContext";
-import { createSessionManager } from "@/lib/session/sessionManager";
 import type {
   SessionManager,
   SessionState,
   UserSession,
 } from "@/lib/session/types";
 
-const SessionManagerContext = createContext<SessionManager | null>(null);
 export const UserSessionContext = createContext<UserSession | null>(null);
 
-export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-  const adapters = useAdapters();
-  const [sessionManager] = useState(() => createSessionManager(adapters));
-
-  useEffect(() => {
-    void sessionManager.restoreSession();
-    return () => sessionManager.dispose();
-  }, [sessionManager]);
-
-  return (
-    <SessionManagerContext value={sessionManager}>
-      {children}
-    </SessionManagerContext>
-  );
-}
-
 export function useSessionManager(): SessionManager {
-  return useRequiredContext(SessionManagerContext, "SessionProvider");
+  return useRuntime().sessionManager;
 }
 
 export function useSessionState(): SessionState {

@@ -1,10 +1,18 @@
+import { useOverlayStore } from "@/context/OverlayContext";
+import { useRuntime } from "@/context/RuntimeContext";
 import { useToast } from "@/hooks/useToast";
 import { openInMaps, type MapDestination } from "@/lib/device/externalLinks";
 
-/** Returns `openMap`, which shows an error when no installed app handles the address. */
+/**
+ * Returns `openMap`, which first offers a shift to an agent who has none, and shows an error
+ * when no installed app handles the address.
+ */
 export function useMapLink(): (destination: MapDestination) => void {
   const showToast = useToast();
-  return function openMap(destination) {
+  const { shiftManager } = useRuntime();
+  const overlayStore = useOverlayStore();
+
+  function openMapApp(destination: MapDestination): void {
     openInMaps(destination).catch((error: unknown) => {
       console.info("openInMaps failed", error);
       showToast({
@@ -12,5 +20,15 @@ export function useMapLink(): (destination: MapDestination) => void {
         tone: "warning",
       });
     });
+  }
+
+  return function openMap(destination) {
+    if (shiftManager.consumeShiftOffer()) {
+      overlayStore.setState({
+        shiftPrompt: { openMap: () => openMapApp(destination) },
+      });
+    } else {
+      openMapApp(destination);
+    }
   };
 }

@@ -5,6 +5,7 @@ import { AppDrawer } from "@/components/navigation/AppDrawer";
 import { RoleBoundary } from "@/components/root/RoleBoundary";
 import { SignedInProviders } from "@/components/root/SignedInProviders";
 import { SignedInUpdateScreen } from "@/components/root/UpdateScreen";
+import { ShiftHost } from "@/components/shifts/ShiftHost";
 import { SyncAnnouncements } from "@/components/syncQueue/SyncAnnouncements";
 
 export default function SignedInLayout(): ReactNode {
@@ -14,6 +15,7 @@ export default function SignedInLayout(): ReactNode {
         <AppDrawer />
       </RoleBoundary>
       <SignedInUpdateScreen />
+      <ShiftHost />
       <HoldAlertOverlay />
       <SyncAnnouncements />
     </SignedInProviders>

@@ -11,6 +11,7 @@ import { StatusCountTiles } from "@/components/dispatch/StatusCountTiles";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { AgentShiftCard } from "@/components/shifts/AgentShiftStatus";
 import { Button } from "@/components/ui/Button";
 import { SkeletonCards } from "@/components/ui/Skeleton";
 import { useBoard } from "@/hooks/dispatch/useBoard";
@@ -34,6 +35,7 @@ function AgentContent({ agent }: { agent: User }): ReactNode {
         <>
           {board.actionRequiredItems.length + board.orphanedAlerts.length >
             0 && <ActionRequiredCard board={board} />}
+          <AgentShiftCard agentId={agent.id} />
           <AgentRunLists agentId={agent.id} />
         </>
       }

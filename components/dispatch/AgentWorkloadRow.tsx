@@ -3,6 +3,10 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { STATUS_APPEARANCE } from "@/components/assignments/StatusPill";
+import {
+  AgentShiftStatus,
+  describeAgentShift,
+} from "@/components/shifts/AgentShiftStatus";
 import { Avatar } from "@/components/ui/Avatar";
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
@@ -15,11 +19,13 @@ import type { StatusCounts } from "@/lib/assignments/filters";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
 import { WORKLOAD_STATUSES } from "@/lib/dispatch/statistics";
 import { formatNumber, joinDetails } from "@/lib/format/text";
+import type { AgentShift } from "@/lib/shifts/agentShifts";
 
 /** The counts are separate props, so that `memo` compares their values. */
 interface AgentWorkloadRowProps extends StatusCounts {
   agent: User;
   lastSyncText: string | undefined;
+  shift: AgentShift | undefined;
   /** The workload that corresponds to a full-width bar. */
   maxWorkload: number;
 }
@@ -27,6 +33,7 @@ interface AgentWorkloadRowProps extends StatusCounts {
 export const AgentWorkloadRow = memo(function AgentWorkloadRow({
   agent,
   lastSyncText,
+  shift,
   maxWorkload,
   ...statusCounts
 }: AgentWorkloadRowProps): ReactNode {
@@ -46,7 +53,12 @@ export const AgentWorkloadRow = memo(function AgentWorkloadRow({
   const stateText = agent.active ? lastSyncText : "Deactivated";
   return (
     <Touchable
-      accessibilityLabel={[agent.display_name, workloadText, stateText]
+      accessibilityLabel={[
+        agent.display_name,
+        workloadText,
+        stateText,
+        shift && describeAgentShift(shift),
+      ]
         .filter(Boolean)
         .join(", ")}
       onPress={() => router.navigate(`/agents/${agent.id}`)}
@@ -78,6 +90,7 @@ export const AgentWorkloadRow = memo(function AgentWorkloadRow({
         <Text variant="caption" style={styles.workload}>
           {workloadText}
         </Text>
+        {shift && <AgentShiftStatus shift={shift} />}
       </Column>
     </Touchable>
   );

@@ -5,6 +5,7 @@ import { AgentWorkloadRow } from "@/components/dispatch/AgentWorkloadRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
+import { useAgentShifts } from "@/hooks/shifts/useAgentShifts";
 import { useTeam } from "@/hooks/team/useTeam";
 import type { Board } from "@/lib/dispatch/board";
 import { sumWorkload } from "@/lib/dispatch/statistics";
@@ -16,6 +17,7 @@ export function AgentsCard({
   board: Board;
 }): ReactNode {
   const router = useRouter();
+  const shifts = useAgentShifts();
   const teamQuery = useTeam();
   // After a failed request, stale sync times would make connected agents appear offline.
   const members = teamQuery.isSuccess ? teamQuery.data : [];
@@ -32,6 +34,7 @@ export function AgentsCard({
             key={agent.id}
             agent={agent}
             lastSyncText={member && describeLastSync(member, serverNowMs)}
+            shift={shifts?.get(agent.id)}
             maxWorkload={maxWorkload}
             {...statusCounts}
           />

@@ -9,6 +9,7 @@ import { StatusCountGrid } from "@/components/home/StatusCountGrid";
 import { UrgentItemsCard } from "@/components/home/UrgentItemsCard";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { StartShiftStrip } from "@/components/shifts/ShiftStrip";
 import { ActionTiles } from "@/components/ui/ActionTiles";
 import { Banner } from "@/components/ui/Banner";
 import { Column } from "@/components/ui/Flex";
@@ -96,6 +97,7 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <Screen title="Home" navigationButton="menu">
+      <StartShiftStrip />
       {isAwaitingFirstPage ? <EmptyListContent /> : <HomeContent />}
     </Screen>
   );

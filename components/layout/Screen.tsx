@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Header, type HeaderProps } from "@/components/layout/Header";
 import { FooterHeightContext } from "@/components/layout/ScrollContent";
+import { ShiftStrip } from "@/components/shifts/ShiftStrip";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { Row } from "@/components/ui/Flex";
 import { SIZES, SPACING } from "@/constants/theme";
@@ -54,6 +55,9 @@ export function Screen({
           </>
         }
       />
+      {isSignedIn && (
+        <ShiftStrip isWarningOnly={headerProps.navigationButton !== "menu"} />
+      )}
       <FooterHeightContext value={isFooterSticky ? footerHeight : 0}>
         <View
           style={[

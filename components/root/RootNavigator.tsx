@@ -5,16 +5,18 @@ import { useEffect, type ReactNode } from "react";
 
 import { SystemTheme } from "@/components/root/SystemTheme";
 import { FONT_ASSETS } from "@/constants/fonts";
-import { useSessionState } from "@/context/SessionContext";
+import { useSessionManager, useSessionState } from "@/context/SessionContext";
 import { useSignInRedirect } from "@/hooks/navigation/useSignInRedirect";
 
-/** Keeps the splash screen visible until the session state has loaded. */
+/** Opens the stored session, and keeps the splash screen visible until then. */
 export function RootNavigator(): ReactNode {
+  const sessionManager = useSessionManager();
   const { status } = useSessionState();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady =
     status !== "loading" && (areFontsLoaded || fontError !== null);
 
+  useEffect(() => void sessionManager.restoreSession(), [sessionManager]);
   useSignInRedirect();
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -2,7 +2,11 @@ import { registerRootComponent } from "expo";
 
 import { AppRoot } from "@/components/root/AppRoot";
 import type { Adapters } from "@/lib/device/adapters";
+import { createAppRuntime } from "@/lib/shifts/appRuntime";
 
 export function registerApp(adapters: Adapters): void {
-  registerRootComponent(() => <AppRoot adapters={adapters} />);
+  const runtime = createAppRuntime(adapters);
+  registerRootComponent(() => (
+    <AppRoot adapters={adapters} runtime={runtime} />
+  ));
 }

@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 
 import { registerApp } from "@/components/root/registerApp";
+import { browserBackground } from "@/dev/preview/browserBackground";
 import { BrowserDateTimePicker } from "@/dev/preview/BrowserDateTimePicker";
 import { browserDocuments } from "@/dev/preview/browserDocuments";
 import { loadBrowserPhotoFiles } from "@/dev/preview/browserPhotoFiles";
@@ -33,6 +34,7 @@ enableFontScaling();
 void loadBrowserPhotoFiles().then((photoFiles) =>
   registerApp({
     ...createPortableAdapters(apiBaseUrl),
+    ...browserBackground,
     tokenStore: browserTokenStore,
     photoFiles,
     documents: browserDocuments,

@@ -1,19 +1,19 @@
-import * as Haptics from "expo-haptics";
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-const HAPTIC_INTERVAL_MS = 1_500;
+import { useAdapters } from "@/context/AdaptersContext";
+import { useShiftState } from "@/hooks/shifts/useShiftState";
 
-function playErrorHaptic(): void {
-  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
-}
-
-/** Makes one screen reader announcement, and vibrates while the caller is mounted. */
+/**
+ * Makes a screen reader announcement, and sounds the alarm while the caller is mounted. In
+ * the background, a notification sounds instead.
+ */
 export function useAlertFeedback(announcement: string): void {
+  const { startAlarm } = useAdapters();
+  const isForeground = useShiftState((state) => state.isForeground);
   useEffect(() => {
+    if (!isForeground) return;
     AccessibilityInfo.announceForAccessibility(announcement);
-    playErrorHaptic();
-    const timer = setInterval(playErrorHaptic, HAPTIC_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [announcement]);
+    return startAlarm();
+  }, [announcement, isForeground, startAlarm]);
 }

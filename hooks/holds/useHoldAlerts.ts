@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
+import { useRuntime } from "@/context/RuntimeContext";
 import { useSession } from "@/context/SessionContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useToast } from "@/hooks/useToast";
@@ -16,6 +17,7 @@ export function useHoldAlerts(): {
   acknowledgeAlerts(): Promise<void>;
 } {
   const session = useSession();
+  const { shiftManager } = useRuntime();
   const showToast = useToast();
   // Held in memory, so that the alert closes even when storage is full.
   const [dismissedIds, setDismissedIds] = useState<ReadonlySet<string>>(
@@ -26,7 +28,9 @@ export function useHoldAlerts(): {
   );
 
   async function acknowledgeAlerts(): Promise<void> {
-    setDismissedIds((ids) => new Set([...ids, ...alerts.map(({ id }) => id)]));
+    const alertIds = alerts.map(({ id }) => id);
+    setDismissedIds((ids) => new Set([...ids, ...alertIds]));
+    shiftManager.muteRecords(alertIds);
     try {
       await session.enqueueOperations(alerts.map(buildAcknowledgement));
     } catch (error) {

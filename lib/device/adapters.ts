@@ -3,6 +3,8 @@ import type { AsyncStorageStatic } from "@react-native-async-storage/async-stora
 import type { CreateAxiosDefaults } from "axios";
 import type { ComponentType } from "react";
 
+import type { BackgroundAdapters } from "@/lib/device/backgroundAdapters";
+
 export type Unsubscribe = () => void;
 
 export type KeyValueStorage = Pick<
@@ -108,11 +110,12 @@ export interface SyncAdapters {
   photoFiles: PhotoFileStore;
   generateId(): string;
   subscribeToNetworkChanges(listener: () => void): Unsubscribe;
+  /** In the background, it also calls `listener` at once. */
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
   subscribeToLiveUpdates(token: string, listener: () => void): Unsubscribe;
 }
 
-export interface Adapters extends SyncAdapters {
+export interface Adapters extends SyncAdapters, BackgroundAdapters {
   location: LocationService;
   documents: DocumentService;
   /** Shows the platform's picker for as long as it is mounted. */

@@ -9,5 +9,7 @@ export function subscribeToAppState(
   const subscription = AppState.addEventListener("change", (state) =>
     listener(state !== "background"),
   );
+  // A headless start has no change event.
+  if (AppState.currentState === "background") listener(false);
   return () => subscription.remove();
 }

@@ -3,12 +3,14 @@ import { randomUUID } from "expo-crypto";
 
 import type { Adapters } from "@/lib/device/adapters";
 import { subscribeToAppState } from "@/lib/device/appState";
+import type { BackgroundAdapters } from "@/lib/device/backgroundAdapters";
 import { subscribeToLiveUpdates } from "@/lib/device/liveUpdates";
 import { locationService } from "@/lib/device/location";
 import { subscribeToNetworkChanges } from "@/lib/device/network";
 
 type PortableAdapters = Omit<
   Adapters,
+  | keyof BackgroundAdapters
   | "tokenStore"
   | "photoFiles"
   | "documents"
@@ -16,7 +18,7 @@ type PortableAdapters = Omit<
   | "setColorScheme"
 >;
 
-/** The adapters that need no keychain, file system or native dialog. */
+/** The adapters that need no keychain, file system, native dialog or background mode. */
 export function createPortableAdapters(apiBaseUrl: string): PortableAdapters {
   return {
     apiBaseUrl,

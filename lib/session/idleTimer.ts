@@ -14,6 +14,8 @@ interface IdleTimerOptions {
 
 export interface IdleTimer {
   recordActivity(): void;
+  /** Calls `onTimeout` if it is due, and returns the remaining milliseconds. */
+  checkTimeout(): number;
 }
 
 export function getRemainingIdleMs(lastActivityAtMs: number): number {
@@ -39,10 +41,12 @@ export function startIdleTimer({
     );
   }
 
-  function checkTimeout(): void {
+  function checkTimeout(): number {
     clearTimeout(timer);
-    if (getRemainingIdleMs(lastActivityAtMs) <= 0) onTimeout();
+    const remainingMs = getRemainingIdleMs(lastActivityAtMs);
+    if (remainingMs <= 0) onTimeout();
     else timer = scheduleCheck();
+    return remainingMs;
   }
 
   function saveActivity(): void {
@@ -60,6 +64,7 @@ export function startIdleTimer({
   });
 
   return {
+    checkTimeout,
     recordActivity: () => {
       if (getRemainingIdleMs(lastActivityAtMs) <= 0) {
         onTimeout();

@@ -55,7 +55,7 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
   let activeSession: ActiveSession | null = null;
   // It outlives an expired session, so that a save which finishes late is not missed.
   let openDatabase: LocalDatabase | null = null;
-  // Replaced by `dispose`, since React may run an effect again after its cleanup.
+  // Replaced by `dispose`, so that the manager can restore its session afterwards.
   let disposalController = new AbortController();
 
   async function getDatabase(user: User): Promise<LocalDatabase> {
@@ -225,6 +225,7 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
     },
     signOut: () => mutex.runExclusive(signOut),
     recordActivity: () => activeSession?.idleTimer.recordActivity(),
+    checkIdleTimeout: () => activeSession?.idleTimer.checkTimeout() ?? 0,
     dispose: () => {
       stopSession();
       disposalController.abort();

@@ -21,8 +21,8 @@ function isSessionRecord(value: unknown): value is SessionRecord {
   );
 }
 
-/** Resolves to null on failure: at worst the user signs in again, and loses nothing. */
-async function tryStorageCall<Result>(
+/** Resolves to null on failure: at worst the user starts again, and loses no work. */
+export async function tryStorageCall<Result>(
   description: string,
   call: () => Promise<Result>,
 ): Promise<Result | null> {

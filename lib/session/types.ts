@@ -51,6 +51,8 @@ export interface UserSession {
 
   /** Ends any backoff, and resolves after one push and pull, successful or not. */
   syncNow(): Promise<void>;
+  /** Resolves after a pull and the pushes and uploads that are due. It needs no timer. */
+  syncInBackground(): Promise<void>;
   /** Stores a response's aggregate, unless the phone has a newer one or none. */
   storeNewerAssignment(assignment: Assignment): Promise<void>;
   /** Hides the assignment, across restarts too, until a later pull completes. */
@@ -87,6 +89,8 @@ export interface SessionManager {
   signOut(): Promise<void>;
   /** Restarts the idle timeout. Cheap enough to call on every touch. */
   recordActivity(): void;
+  /** Ends an idle session without a timer. Returns the milliseconds until the timeout. */
+  checkIdleTimeout(): number;
   /** Stops timers and requests, and changes nothing that is stored. */
   dispose(): void;
 }

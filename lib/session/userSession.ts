@@ -104,6 +104,7 @@ export function startUserSession({
     },
 
     syncNow: engine.syncNow,
+    syncInBackground: engine.syncInBackground,
     storeNewerAssignment: async (assignment) => {
       // Without this check, a late response would bring back a reassigned assignment.
       const current = confirmed.assignments.records.get(assignment.id);

@@ -5,6 +5,7 @@ import type { SyncAdapters, Unsubscribe } from "@/lib/device/adapters";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { BatchSender } from "@/lib/sync/batchSender";
 import { ChangePuller, type PullResult } from "@/lib/sync/changePuller";
+import { addNativeTimeouts } from "@/lib/sync/nativeTimeout";
 import { OperationPusher } from "@/lib/sync/operationPusher";
 import { PhotoUploader } from "@/lib/sync/photoUploader";
 import { watchPullTimeout } from "@/lib/sync/pullTimeout";
@@ -29,6 +30,7 @@ interface SyncEngine {
   requestPull(): void;
   trackSave: SaveTracker["trackSave"];
   syncNow(): Promise<void>;
+  syncInBackground(): Promise<void>;
   retryPhotoUpload(photoId: string): void;
   subscribeToSyncEvents(listener: (event: SyncEvent) => void): Unsubscribe;
 }
@@ -133,6 +135,14 @@ export function startSyncEngine({
     requestPull();
   }
 
+  async function syncInBackground(): Promise<void> {
+    await pullLoop.requestRun();
+    await requestPush();
+    for (let count = database.uploadQueue.uploads.size; count > 0; count--)
+      await uploadLoop.requestRun();
+  }
+
+  addNativeTimeouts(api, () => isForeground);
   const subscriptions = [
     watchPullTimeout(database, adapters),
     adapters.subscribeToNetworkChanges(requestSync),
@@ -158,6 +168,7 @@ export function startSyncEngine({
       await requestRetry();
       await pullLoop.requestRun();
     },
+    syncInBackground,
     retryPhotoUpload: (photoId) => {
       uploader.requeueUpload(photoId);
       void uploadLoop.requestRun();

@@ -44,6 +44,16 @@ test("iOS uses the scene life cycle", () => {
   ]);
 });
 
+test("iOS runs in the background only for location updates", () => {
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(["location"]);
+});
+
+test("iOS is entitled to time-sensitive notifications, and not to push", () => {
+  expect(ios.entitlements).toEqual({
+    "com.apple.developer.usernotifications.time-sensitive": true,
+  });
+});
+
 test("Android requests only the permissions in use", () => {
   const elements: { $: Record<string, string> }[] = manifest["uses-permission"];
 
@@ -55,7 +65,10 @@ test("Android requests only the permissions in use", () => {
     "android.permission.ACCESS_COARSE_LOCATION",
     "android.permission.ACCESS_FINE_LOCATION",
     "android.permission.CAMERA",
+    "android.permission.FOREGROUND_SERVICE",
+    "android.permission.FOREGROUND_SERVICE_LOCATION",
     "android.permission.INTERNET",
+    "android.permission.MODIFY_AUDIO_SETTINGS",
     "android.permission.VIBRATE",
   ]);
 });

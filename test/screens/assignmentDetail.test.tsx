@@ -52,6 +52,7 @@ test("opens the address in the map app", async () => {
   await renderAssignmentScreen("");
 
   await pressButton("Open in maps");
+  await pressButton("Not now");
 
   expect(fakeLinking.getOpenedUrls()).toEqual([
     expect.stringContaining("100%20Example%20Street"),

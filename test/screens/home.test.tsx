@@ -70,6 +70,7 @@ test("the navigate button opens the next stop's address in the map app", async (
   });
 
   await pressButton("Navigate to next stop");
+  await pressButton("Not now");
 
   expect(fakeLinking.getOpenedUrls()).toEqual([
     expect.stringContaining("418%20Alder%20Court"),
@@ -160,6 +161,7 @@ test("Use this list moves another list to Home, and its visits count there", asy
 
   await pressButton("Use this list");
   await pressButton("Go to next stop");
+  await pressButton("Not now");
   await logAttempt("No contact");
   await phone.restartApp("/");
 

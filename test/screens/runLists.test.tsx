@@ -106,6 +106,7 @@ describe("a list", () => {
     ]);
 
     await pressButton("Go to next stop");
+    await pressButton("Not now");
 
     expect(screen).toHavePathname(`/assignments/${assignmentIds[1]}`);
     expect(fakeLinking.getOpenedUrls()).toEqual([

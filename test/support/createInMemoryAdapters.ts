@@ -8,6 +8,7 @@ import type {
   PickedDocument,
   SharedDocument,
 } from "@/lib/device/adapters";
+import { createFakeBackgroundAdapters } from "@/test/support/createFakeBackgroundAdapters";
 import {
   createInMemorySyncAdapters,
   type ServerConnection,
@@ -78,6 +79,7 @@ class FakeDocumentService implements DocumentService {
 export function createInMemoryAdapters(connection: ServerConnection) {
   return {
     ...createInMemorySyncAdapters(connection),
+    ...createFakeBackgroundAdapters(),
     location: new FakeLocationService(),
     documents: new FakeDocumentService(),
     DateTimePicker: FakeDateTimePicker,

@@ -1,11 +1,14 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
+import { type PropsWithChildren, useEffect } from "react";
 
 import { AdaptersContext } from "@/context/AdaptersContext";
+import { RuntimeContext } from "@/context/RuntimeContext";
 import type { Schemas } from "@/lib/api/types";
 import type { Adapters } from "@/lib/device/adapters";
 import type { UserSession } from "@/lib/session/types";
+import { createAppRuntime } from "@/lib/shifts/appRuntime";
 import {
   createInMemoryAdapters,
   type FakeLocationResult,
@@ -35,12 +38,25 @@ async function mountApp(
   initialUrl: string,
   hasFakeTimers: boolean,
 ) {
-  renderRouter("./app", {
-    initialUrl,
-    wrapper: ({ children }) => (
-      <AdaptersContext value={adapters}>{children}</AdaptersContext>
-    ),
-  });
+  const runtime = createAppRuntime(adapters);
+
+  /** An unmount stands for the end of the process. */
+  function AppProcess({ children }: PropsWithChildren) {
+    useEffect(
+      () => () => {
+        runtime.shiftManager.dispose();
+        runtime.sessionManager.dispose();
+      },
+      [],
+    );
+    return (
+      <AdaptersContext value={adapters}>
+        <RuntimeContext value={runtime}>{children}</RuntimeContext>
+      </AdaptersContext>
+    );
+  }
+
+  renderRouter("./app", { initialUrl, wrapper: AppProcess });
   // renderRouter always installs fake timers.
   if (!hasFakeTimers) {
     act(() => jest.advanceTimersByTime(0));

@@ -1,0 +1,4 @@
+declare module "*.wav" {
+  const assetId: number;
+  export default assetId;
+}
