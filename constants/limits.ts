@@ -15,6 +15,7 @@ export const FUEL_STEP_PERCENT = 25;
 export const MIN_RECOVERY_PHOTO_COUNT = 4;
 
 export const MAX_OPERATIONS_PER_BATCH = 50;
+export const MAX_ALERTS_PER_RECEIPT = 50;
 export const MAX_ADDRESSES_PER_ASSIGNMENT = 20;
 export const MAX_DAMAGE_ITEMS_PER_REPORT = 50;
 export const MAX_SIGNATURES_PER_REPORT = 20;

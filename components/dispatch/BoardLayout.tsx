@@ -2,6 +2,7 @@ import { useTransition, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { IncompleteDataBanner } from "@/components/dispatch/IncompleteDataBanner";
+import { TextOutageBanner } from "@/components/dispatch/TextOutageBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Column } from "@/components/ui/Flex";
 import { SIZES } from "@/constants/theme";
@@ -31,6 +32,7 @@ export function BoardLayout({
       refresh={{ refreshing, onRefresh: () => startRefreshing(refreshTeam) }}
       style={isWide && styles.wideContent}
     >
+      <TextOutageBanner />
       <IncompleteDataBanner />
       {header}
       <Column style={isWide && styles.wideColumns}>

@@ -8,6 +8,7 @@ import { usePhoneCall } from "@/hooks/usePhoneCall";
 import type { HoldAlert } from "@/lib/api/types";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
+import { getAcknowledgementTime } from "@/lib/towing/alertTimes";
 import {
   describeSmsStatus,
   hasSmsFailed,
@@ -34,8 +35,9 @@ export function AlertDeliveryBanner({
   const callNumber = usePhoneCall();
   const agentName = agent?.display_name ?? "The agent";
   const reasonLabel = HOLD_REASON_LABELS[alert.reason];
+  const acknowledgedAt = getAcknowledgementTime(alert);
 
-  if (alert.acknowledged_at) {
+  if (acknowledgedAt) {
     return (
       <Banner
         tone="success"
@@ -43,7 +45,7 @@ export function AlertDeliveryBanner({
         title={`${agentName} saw the alert`}
         message={joinDetails(
           reasonLabel,
-          `Acknowledged ${formatTimePhrase(alert.acknowledged_at)}`,
+          `Acknowledged ${formatTimePhrase(acknowledgedAt)}`,
         )}
       />
     );
@@ -53,7 +55,11 @@ export function AlertDeliveryBanner({
       tone={hasSmsFailed(alert) ? "danger" : "warning"}
       icon="notifications"
       title={`${agentName} hasn’t acknowledged`}
-      message={joinDetails(reasonLabel, describeSmsStatus(alert))}
+      message={joinDetails(
+        reasonLabel,
+        alert.stored_at ? "Reached their phone" : "No answer from their phone",
+        describeSmsStatus(alert),
+      )}
       action={
         agent && {
           label: "Call",

@@ -5,6 +5,12 @@ from threading import Thread
 from celery import Celery
 from celery.beat import Scheduler, Service
 
+from hookline.health.texts import (
+    record_default_queue_heartbeat,
+    record_hold_queue_heartbeat,
+)
+from hookline.job_queue import get_task_name
+
 BROKER_POLL_INTERVAL_SECONDS = 0.1
 
 
@@ -14,6 +20,9 @@ def start_background_jobs(celery: Celery) -> None:
     celery.conf.broker_transport_options = {
         "polling_interval": BROKER_POLL_INTERVAL_SECONDS
     }
+    # The scheduler waits one interval before its first heartbeat.
+    for job in (record_default_queue_heartbeat, record_hold_queue_heartbeat):
+        celery.tasks[get_task_name(job)].apply()
     worker = celery.WorkController(
         pool_cls="solo",
         without_gossip=True,

@@ -17,14 +17,18 @@ import { formatCount } from "@/lib/format/text";
  * "11:42 PM", or "10:42 PM CST" when the device's clock reads otherwise. The no-break space
  * keeps "PM" from wrapping alone.
  */
-export function formatTime(instant: Instant): string {
+export function formatTime(
+  instant: Instant,
+  { hasSeconds = false } = {},
+): string {
   if (isEqual(toDisplayDate(instant), instant))
-    return format(instant, "h:mm\u00A0a");
+    return format(instant, hasSeconds ? "h:mm:ss\u00A0a" : "h:mm\u00A0a");
   return new Date(instant)
     .toLocaleTimeString("en-US", {
       timeZone: getDisplayTimeZone(),
       hour: "numeric",
       minute: "2-digit",
+      second: hasSeconds ? "2-digit" : undefined,
       timeZoneName: "short",
     })
     .replace(/\s/, "\u00A0");

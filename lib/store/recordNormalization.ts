@@ -309,9 +309,12 @@ export function normalizeHoldAlert(alert: HoldAlert): HoldAlert {
   return {
     ...applyDefaults(alert, {
       acknowledged_at: null,
+      acknowledgement_received_at: null,
+      manager_sms_sent_at: null,
       plate: null,
       sms_failed_at: null,
       sms_sent_at: null,
+      stored_at: null,
       superseded_at: null,
     }),
     reason: replaceUnknown(alert.reason, ENUMS.alertReason, "on_hold"),

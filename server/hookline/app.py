@@ -9,9 +9,8 @@ from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
-from werkzeug.middleware.proxy_fix import ProxyFix
 
-from hookline import archive, health, shifts
+from hookline import archive, shifts
 from hookline.access.blueprints import SECURITY_SCHEME_NAME
 from hookline.accounts import companies, credentials, invitations, password_reset
 from hookline.aggregates import routes as aggregate_routes
@@ -27,13 +26,15 @@ from hookline.commands import COMMANDS
 from hookline.database import ENGINE_OPTIONS, db
 from hookline.documents import routes as document_routes
 from hookline.exports import routes as export_routes
+from hookline.health import routes as health_routes
+from hookline.hold_alerts import receipts as alert_receipts
 from hookline.hold_links import json_routes as hold_routes
 from hookline.hold_links import management as hold_link_management
 from hookline.hold_links import page as hold_page
 from hookline.imports import routes as import_routes
 from hookline.jobs import register_jobs
 from hookline.media import routes as media_routes
-from hookline.rate_limits import register_rate_limits
+from hookline.rate_limits import register_rate_limits, trust_proxies
 from hookline.settings import Settings
 from hookline.sync import routes as sync_routes
 from hookline.sync.live_updates import register_live_updates
@@ -43,6 +44,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 BLUEPRINTS = [
     aggregate_routes.blueprint,
     aggregate_routes.confirmation_blueprint,
+    alert_receipts.blueprint,
     archive.blueprint,
     client_routes.blueprint,
     companies.blueprint,
@@ -50,7 +52,7 @@ BLUEPRINTS = [
     credentials.blueprint,
     document_routes.blueprint,
     export_routes.blueprint,
-    health.blueprint,
+    health_routes.blueprint,
     hold_link_management.blueprint,
     hold_routes.blueprint,
     import_routes.upload_blueprint,
@@ -97,16 +99,14 @@ def create_app(settings: Settings) -> OpenAPI:
     register_error_handlers(app)
     register_rate_limits(app, settings)
     register_jobs(app, settings)
-    register_live_updates(app, settings.get_redis_url())
+    register_live_updates(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     app.register_blueprint(hold_page.blueprint)
     app.register_blueprint(hold_page.asset_blueprint)
     for command in COMMANDS:
         app.cli.add_command(command)
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented hook
-        app.wsgi_app,
-        x_for=settings.trusted_proxy_count,
-        x_proto=settings.trusted_proxy_count,
+    app.wsgi_app = trust_proxies(  # type: ignore[method-assign, assignment]  # Flask's documented hook
+        app.wsgi_app, settings.trusted_proxy_count
     )
     return app

@@ -13,6 +13,7 @@ from hookline.accounts.revocation import revoke_all_sessions
 from hookline.accounts.users import ContactDetails, DuplicateValueError
 from hookline.api.errors import convert_validation_error
 from hookline.api.schema_types import RequiredName
+from hookline.health.commands import run_send_test_messages
 from hookline.models.accounts import DEFAULT_TIME_ZONE, Company, User
 
 
@@ -72,4 +73,9 @@ def run_finish_restore() -> None:
     click.echo("Start the server, then have a manager of each company open Dispatch.")
 
 
-COMMANDS = [run_create_company, run_finish_restore, run_revoke_sessions]
+COMMANDS = [
+    run_create_company,
+    run_finish_restore,
+    run_revoke_sessions,
+    run_send_test_messages,
+]

@@ -3,6 +3,8 @@
 Command-line options, such as `--bind` and `--workers`, override these values.
 """
 
+import subprocess
+import sys
 from multiprocessing import forkserver
 
 from hookline.settings import Settings, load_settings
@@ -21,8 +23,12 @@ control_socket_disable = True
 
 
 def on_starting(_arbiter: object) -> None:
-    """Report invalid settings once, before any worker starts."""
+    """Report invalid settings or a missing Pango once, before any worker starts."""
     load_settings(Settings)
+    # In another process, because gevent must patch each worker before such imports.
+    result = subprocess.run([sys.executable, "-c", "import weasyprint"], check=False)
+    if result.returncode != 0:
+        raise SystemExit("WeasyPrint cannot be imported; check that Pango is installed")
 
 
 def post_worker_init(_worker: object) -> None:

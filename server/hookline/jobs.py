@@ -4,7 +4,9 @@ from datetime import timedelta
 from functools import wraps
 
 from celery import Celery
+from celery.exceptions import SoftTimeLimitExceeded
 from flask import Flask
+from kombu import Queue
 from sqlalchemy.exc import OperationalError
 
 from hookline.accounts.invitation_delivery import deliver_invitation
@@ -12,6 +14,16 @@ from hookline.accounts.invitations import purge_expired_invitations
 from hookline.accounts.lockout import purge_unknown_usernames
 from hookline.accounts.password_reset import issue_reset_codes, purge_reset_codes
 from hookline.accounts.revocation import purge_expired_sessions
+from hookline.health.texts import (
+    HEARTBEAT_INTERVAL,
+    record_default_queue_heartbeat,
+    record_hold_queue_heartbeat,
+)
+from hookline.hold_alerts.manager_escalation import (
+    MANAGER_SCAN_INTERVAL,
+    scan_overdue_alerts,
+    send_manager_sms,
+)
 from hookline.hold_alerts.sms_escalation import (
     SCAN_INTERVAL,
     scan_hold_alerts,
@@ -30,8 +42,24 @@ from hookline.shifts import POSITION_PURGE_INTERVAL, purge_off_shift_positions
 PURGE_INTERVAL = timedelta(hours=1)
 # Discards the runs that accumulate while no worker is running.
 SCHEDULED_JOB_EXPIRY_SECONDS = 60
-MAX_RETRY_COUNT = 20
-MAX_RETRY_DELAY_SECONDS = 300
+MAX_RETRY_COUNT = 60
+MAX_RETRY_DELAY_SECONDS = 60
+QUEUED_JOB_TIMEOUT_SECONDS = 45
+# A killed worker's jobs are queued again after this. It exceeds a retry's delay plus
+# its timeout, or a live worker's job would run twice.
+VISIBILITY_TIMEOUT_SECONDS = 180
+
+DEFAULT_QUEUE = "default"
+HOLD_TEXT_QUEUE = "hold_texts"
+# These have their own worker, so that no other job can delay them.
+HOLD_TEXT_JOBS: list[Job] = [
+    record_hold_queue_heartbeat,
+    scan_hold_alerts,
+    scan_overdue_alerts,
+    send_hold_alert_sms,
+    send_hold_release_sms,
+    send_manager_sms,
+]
 
 QUEUED_JOBS: list[Job] = [
     deliver_invitation,
@@ -39,6 +67,7 @@ QUEUED_JOBS: list[Job] = [
     issue_reset_codes,
     send_hold_alert_sms,
     send_hold_release_sms,
+    send_manager_sms,
 ]
 SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     purge_abandoned_uploads: PURGE_INTERVAL,
@@ -48,8 +77,11 @@ SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     purge_off_shift_positions: POSITION_PURGE_INTERVAL,
     purge_reset_codes: PURGE_INTERVAL,
     purge_unknown_usernames: PURGE_INTERVAL,
+    record_default_queue_heartbeat: HEARTBEAT_INTERVAL,
+    record_hold_queue_heartbeat: HEARTBEAT_INTERVAL,
     scan_client_holds: EMAIL_SCAN_INTERVAL,
     scan_hold_alerts: SCAN_INTERVAL,
+    scan_overdue_alerts: MANAGER_SCAN_INTERVAL,
 }
 
 
@@ -64,14 +96,29 @@ def register_jobs(app: Flask, settings: Settings) -> None:
             "max_retries": 0,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "global_keyprefix": f"{settings.get_redis_namespace()}:",
+            "visibility_timeout": VISIBILITY_TIMEOUT_SECONDS,
+            # Checks that timeout every 10 seconds, instead of every 100.
+            "unacked_restore_throttle": 1,
         },
+        task_default_queue=DEFAULT_QUEUE,
+        # A worker that is started without --queues consumes both.
+        task_queues=[
+            Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, HOLD_TEXT_QUEUE)
+        ],
+        task_routes={get_task_name(job): HOLD_TEXT_QUEUE for job in HOLD_TEXT_JOBS},
+        # A job stays in Redis until it ends, and is received only when it can start.
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        worker_prefetch_multiplier=1,
         task_ignore_result=True,
     )
     for job in QUEUED_JOBS:
         celery.task(
             name=get_task_name(job),
             shared=False,
-            autoretry_for=(DeliveryError, OperationalError),
+            autoretry_for=(DeliveryError, OperationalError, SoftTimeLimitExceeded),
+            soft_time_limit=QUEUED_JOB_TIMEOUT_SECONDS,
             max_retries=MAX_RETRY_COUNT,
             retry_backoff=True,
             retry_backoff_max=MAX_RETRY_DELAY_SECONDS,

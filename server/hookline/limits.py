@@ -26,6 +26,7 @@ MAX_SIGNATURES_PER_REPORT = 20
 MAX_STOPS_PER_RUN_LIST = 200
 MAX_HOLD_LINKS_PER_CLIENT = 5
 MAX_HOLDS_PER_REVIEW = 50
+MAX_ALERTS_PER_RECEIPT = 50
 
 # Per pull, push response or archive page. Its first aggregate may exceed both.
 # The bytes are those of the JSON values, without the field names.

@@ -4,9 +4,13 @@ They bound load and bulk guessing. The limits on one account's password and code
 in MySQL, and hold without Redis.
 """
 
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
 from flask import Blueprint, Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from hookline.access.authentication import find_request_session_id
 from hookline.accounts import credentials, invitations, password_reset
@@ -26,6 +30,26 @@ HOLD_RATE_PER_ADDRESS = "300 per hour"
 HOLD_RATE_PER_LINK = "1000 per hour"
 UNKNOWN_LINK_RATE = "100 per 10 minutes"
 
+LOOPBACK_ADDRESSES = {"127.0.0.1", "::1", "::ffff:127.0.0.1"}
+
+
+def trust_proxies(
+    wsgi_app: WSGIApplication, proxy_count: int | None
+) -> WSGIApplication:
+    """Read the caller's address from X-Forwarded-For, so that each has its own rate."""
+    if proxy_count is not None:
+        return ProxyFix(wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    proxied_app = trust_proxies(wsgi_app, proxy_count=1)
+
+    def handle_request(
+        environ: WSGIEnvironment, start_response: StartResponse
+    ) -> Iterable[bytes]:
+        if environ.get("REMOTE_ADDR") in LOOPBACK_ADDRESSES:
+            return proxied_app(environ, start_response)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
+
 
 def get_caller_key() -> str:
     if link := find_request_link():
@@ -39,6 +63,7 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
         app=app,
         application_limits=[REQUEST_RATE],
         enabled=settings.rate_limits_enabled,
+        key_prefix=settings.get_redis_namespace(),
         storage_uri=settings.get_redis_url() or "memory://",
         storage_options={
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,

@@ -2,9 +2,10 @@
 
 import datetime as dt
 from typing import Annotated, Literal
+from zoneinfo import ZoneInfo
 
 from pydantic import BeforeValidator, Field, with_config
-from sqlalchemy import exists, select, tuple_
+from sqlalchemy import exists, select, tuple_, update
 from typing_extensions import TypedDict
 
 from hookline import limits
@@ -24,14 +25,18 @@ from hookline.api.schema_types import (
 )
 from hookline.changes.operations import Operation
 from hookline.changes.transaction import ChangeContext
+from hookline.clock import get_current_time
 from hookline.database import db
-from hookline.models.accounts import User
+from hookline.models.accounts import Company, User
 from hookline.models.addresses import AssignmentAddress
 from hookline.models.assignments import ACTIVE_STATUSES, Assignment
 from hookline.models.change_log import Tombstone
+from hookline.models.hold_alerts import HoldAlert
 from hookline.models.run_lists import RunList, RunStop
 
 STOP_COUNT_LIMIT = Field(max_length=limits.MAX_STOPS_PER_RUN_LIST)
+# From the start of a list's date until noon of the next day.
+ACTIVE_PERIOD = dt.timedelta(hours=36)
 
 
 class RunStopPayload(RequestSchema):
@@ -282,3 +287,27 @@ def remove_stops(context: ChangeContext, assignment: Assignment) -> None:
         run_list.stops.remove(stop)
         renumber_stops(run_list.stops)
         context.transaction.mark_changed(run_list)
+        mark_alerts_of_removed_stop(run_list, assignment)
+
+
+def mark_alerts_of_removed_stop(run_list: RunList, assignment: Assignment) -> None:
+    company = db.session.get_one(Company, run_list.company_id)
+    if is_run_list_active(run_list, company.time_zone):
+        db.session.execute(
+            update(HoldAlert)
+            .filter_by(
+                company_id=company.id,
+                assignment_id=assignment.id,
+                agent_id=run_list.agent_id,
+                acknowledged_at=None,
+            )
+            .values(was_on_active_run_list=True)
+        )
+
+
+def is_run_list_active(run_list: RunList, time_zone: str) -> bool:
+    """Return whether its agent can be working the list. A selection starts it."""
+    local_time = get_current_time().astimezone(ZoneInfo(time_zone))
+    start = dt.datetime.combine(run_list.date, dt.time(), local_time.tzinfo)
+    has_started = run_list.selected_at is not None or local_time >= start
+    return has_started and local_time - start < ACTIVE_PERIOD

@@ -1,5 +1,7 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import hmac
+import json
 from typing import Annotated, TypeVar
 
 from flask import current_app
@@ -20,6 +22,7 @@ MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
 DATABASE_DRIVER_NAME = "mysql+pymysql"
 # The longest that a request waits for an unresponsive Redis.
 REDIS_TIMEOUT_SECONDS = 1
+REDIS_NAMESPACE_BYTES = 6
 
 
 def require_mysql_url(database_url: SecretStr) -> SecretStr:
@@ -58,12 +61,28 @@ class Settings(BaseSettings):
     # None keeps jobs, rate limits and socket events inside one process. The
     # environment cannot express it, so a deployment always has Redis.
     redis_url: RedisDsn | None = Field(repr=False)
-    # The number of reverse proxies whose X-Forwarded-For entries are trusted.
-    trusted_proxy_count: int = Field(default=0, ge=0)
+    # The number of reverse proxies whose X-Forwarded-For entries are trusted. None
+    # trusts one proxy, and only if it connects from a loopback address.
+    trusted_proxy_count: int | None = Field(default=None, ge=0)
     rate_limits_enabled: bool = True
 
     def get_redis_url(self) -> str | None:
         return str(self.redis_url) if self.redis_url else None
+
+    def get_redis_namespace(self) -> str:
+        """Return the prefix of this deployment's keys and channels in a shared Redis.
+
+        It omits host names, which each host of one deployment may spell differently.
+        """
+        database_name = make_url(self.database_url.get_secret_value()).database
+        # Channels ignore the Redis database number.
+        redis_database = self.redis_url.path if self.redis_url else None
+        digest = hmac.digest(
+            self.secret_key.get_secret_value().encode(),
+            json.dumps(["redis_namespace", database_name, redis_database]).encode(),
+            "sha256",
+        )
+        return f"hookline-{digest[:REDIS_NAMESPACE_BYTES].hex()}"
 
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)

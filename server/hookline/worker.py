@@ -1,6 +1,7 @@
-"""The production worker and scheduler: `celery --app hookline.worker worker|beat`."""
+"""The production workers and scheduler: `celery --app hookline.worker worker|beat`."""
 
 from hookline.app import create_app
+from hookline.health.texts import MonitoredSmsSender
 from hookline.jobs import get_celery_app
 from hookline.log_redaction import install_log_redaction
 from hookline.messaging.senders import MessageSenders, register_message_senders
@@ -15,7 +16,7 @@ register_message_senders(
     flask_app,
     MessageSenders(
         mail=SmtpMailSender(flask_app, messaging_settings),
-        sms=GatewaySmsSender(messaging_settings),
+        sms=MonitoredSmsSender(GatewaySmsSender(messaging_settings)),
     ),
 )
 

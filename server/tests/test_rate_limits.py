@@ -92,6 +92,23 @@ def test_forwarded_address_counts_only_behind_a_trusted_proxy(
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize(
+    ("peer_address", "expected_status"), [("127.0.0.1", 422), ("198.51.100.7", 429)]
+)
+def test_by_default_only_a_proxy_on_loopback_is_trusted(
+    create_limited_app, peer_address, expected_status
+):
+    client = create_limited_app("SIGN_IN_RATE").test_client()
+    client.environ_base["REMOTE_ADDR"] = peer_address
+
+    for index in range(3):
+        response = client.post(
+            "/auth/login", json={}, headers={"X-Forwarded-For": f"192.0.2.{index}"}
+        )
+
+    assert response.status_code == expected_status
+
+
 def submit_holds(app, page_url, addresses):
     """Return the status of one form submission from each of `addresses`."""
     client = app.test_client()

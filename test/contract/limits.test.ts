@@ -42,6 +42,10 @@ test.each([
     "ConditionReportPayload.properties.signature_ids.maxItems",
     limits.MAX_SIGNATURES_PER_REPORT,
   ],
+  [
+    "AlertReceiptRequest.properties.alert_ids.maxItems",
+    limits.MAX_ALERTS_PER_RECEIPT,
+  ],
   ["RunListPayload.properties.stops.maxItems", limits.MAX_STOPS_PER_RUN_LIST],
   [
     "PushRequest.properties.operations.maxItems",

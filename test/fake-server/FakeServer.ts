@@ -100,6 +100,12 @@ export class FakeServer implements ServerConnection {
           body.id,
         ),
     );
+    this.addRoute<Schemas["AlertReceiptRequest"]>(
+      "POST /hold-alerts/receipts",
+      ({ user, body }) => this.storeAlertReceipt(user, body.alert_ids),
+      204,
+    );
+    this.addRoute("GET /health/texts", () => ({ status: "ok" }));
     this.addRoute("GET /archive/assignments", (): Schemas["ArchivePage"] => ({
       assignments: [],
       next_cursor: null,
@@ -277,6 +283,16 @@ export class FakeServer implements ServerConnection {
       operations,
       this.rejections,
     );
+  }
+
+  private storeAlertReceipt(user: User, alertIds: string[]) {
+    const database = this.getDatabase(user);
+    for (const id of alertIds) {
+      const alert = database.tables.hold_alerts.get(id);
+      if (alert?.stored_at !== null) continue;
+      const stored_at = this.getTimestamp();
+      database.saveAggregate("hold_alerts", { ...alert, stored_at });
+    }
   }
 
   private storePhotoFile(user: User, photoId: string) {

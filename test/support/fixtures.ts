@@ -273,10 +273,13 @@ export function createHoldAlertFixture(
     plate: null,
     note: "",
     created_at: new Date().toISOString(),
+    stored_at: null,
     acknowledged_at: null,
+    acknowledgement_received_at: null,
     superseded_at: null,
     sms_sent_at: null,
     sms_failed_at: null,
+    manager_sms_sent_at: null,
     change_sequence: 0,
     ...overrides,
   };

@@ -16,10 +16,9 @@ from hookline.access.blueprints import (
 from hookline.access.sessions import create_session_token
 from hookline.accounts.field_types import USERNAME_PATTERN, NewPassword, Password
 from hookline.accounts.lockout import (
-    AccountLockedError,
     AccountLockedResponse,
     clear_lockout,
-    count_password_attempt,
+    run_password_check,
 )
 from hookline.accounts.passwords import hash_password, verify_password
 from hookline.accounts.revocation import revoke_user_sessions, sign_out_session
@@ -121,7 +120,7 @@ def sign_in_with_password(username: str, password: str) -> LoginResponse:
         clear_lockout(user)
         if user.active:
             return LoginResponse(token=create_session_token(user), user=user)
-    # Raised after the commit, which clears the counted attempt.
+    # Raised after the commit, which clears the failure count.
     company = db.session.get_one(Company, user.company_id)
     raise AccountDeactivatedError(company.office_phone)
 
@@ -161,13 +160,11 @@ def _check_password_attempt(
     username: str, user: User | None, password: str
 ) -> str | None:
     """Count the attempt toward the lockout; return the hash that `password` matched."""
-    locked_until = count_password_attempt(username, user)
     password_hash = user.password_hash if user else None
-    if verify_password(password, password_hash):
-        return password_hash
-    if locked_until:
-        raise AccountLockedError(locked_until)
-    return None
+    is_correct = run_password_check(
+        username, user, lambda: verify_password(password, password_hash)
+    )
+    return password_hash if is_correct else None
 
 
 def _lock_unchanged_account(user: User, verified_hash: str) -> bool:

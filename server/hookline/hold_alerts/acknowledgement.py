@@ -8,6 +8,7 @@ from hookline.api.errors import ForbiddenError
 from hookline.api.schema_types import DeviceTime, RequestSchema, ResponseSchema
 from hookline.changes.operations import Operation
 from hookline.changes.transaction import ChangeContext
+from hookline.clock import get_current_time
 from hookline.models.hold_alerts import HoldAlertReason
 
 
@@ -25,10 +26,13 @@ class HoldAlertRecord(ResponseSchema):
     plate: str | None
     note: str
     created_at: datetime
+    stored_at: datetime | None
     acknowledged_at: datetime | None
+    acknowledgement_received_at: datetime | None
     superseded_at: datetime | None
     sms_sent_at: datetime | None
     sms_failed_at: datetime | None
+    manager_sms_sent_at: datetime | None
     change_sequence: int
 
 
@@ -46,4 +50,5 @@ def acknowledge_alert(
         raise ForbiddenError(f"only its agent may acknowledge hold alert {alert.id}")
     if alert.acknowledged_at is None:
         alert.acknowledged_at = operation.payload.acknowledged_at
+        alert.acknowledgement_received_at = get_current_time()
         context.transaction.mark_changed(alert)

@@ -11,6 +11,15 @@ SEND_TIMEOUT_SECONDS = 10
 class DeliveryError(Exception):
     """A message was not accepted. The text is logged, so it quotes none of it."""
 
+    def __init__(self, *args: object, reply: str = "") -> None:
+        super().__init__(*args)
+        # The server's own words, which can quote the message. Never log them.
+        self.reply = reply
+
+
+class MessageRejectedError(DeliveryError):
+    """The gateway rejected this message, and may accept others."""
+
 
 class MailSender(Protocol):
     def send_mail(self, recipient: str, subject: str, body: str) -> None:

@@ -1,8 +1,16 @@
-"""Settings of the SMTP server and the SMS gateway. Only the worker reads them."""
+"""Settings of the SMTP server and the SMS gateway. The API does not read them."""
 
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, HttpUrl, NameEmail, SecretStr
+from pydantic import (
+    AfterValidator,
+    Field,
+    HttpUrl,
+    NameEmail,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings
 
 from hookline.settings import Settings
@@ -27,3 +35,24 @@ class MessagingSettings(BaseSettings):
     mail_from: NameEmail
     sms_gateway_url: Annotated[HttpUrl, AfterValidator(require_https_or_loopback)]
     sms_gateway_token: SecretStr
+    sms_gateway_format: Literal["json", "form"] = "json"
+    sms_gateway_auth: Literal["bearer", "basic"] = "bearer"
+    sms_gateway_username: str = ""
+    sms_from: str = ""
+    sms_to_field: str = "to"
+    sms_from_field: str = "from"
+    sms_body_field: str = "body"
+
+    @field_validator("sms_gateway_username")
+    @classmethod
+    def require_username_for_basic(cls, username: str, info: ValidationInfo) -> str:
+        if bool(username) != (info.data.get("sms_gateway_auth") == "basic"):
+            raise ValueError("must be set if, and only if, SMS_GATEWAY_AUTH is basic")
+        return username
+
+    @field_validator("sms_from_field", "sms_body_field")
+    @classmethod
+    def require_distinct_field_name(cls, name: str, info: ValidationInfo) -> str:
+        if name in (info.data.get("sms_to_field"), info.data.get("sms_from_field")):
+            raise ValueError("must differ from the other field names")
+        return name

@@ -24,10 +24,10 @@ class SmtpMailSender:
             with VerifiedConnection(self._mail, self._settings) as connection:
                 connection.send(message)
         except OSError as error:
-            # The server's reply text can quote the message.
             reply_code = getattr(error, "smtp_code", None)
             raise DeliveryError(
-                f"SMTP failed with {type(error).__name__}, reply code {reply_code}"
+                f"SMTP failed with {type(error).__name__}, reply code {reply_code}",
+                reply=str(error),
             ) from None
 
 

@@ -62,6 +62,8 @@ class LockoutState:
     failed_logins: Mapped[int] = mapped_column(default=0)
     last_failed_login_at: Mapped[TimestampColumn | None]
     locked_until: Mapped[TimestampColumn | None]
+    running_check_count: Mapped[int] = mapped_column(default=0)
+    last_check_started_at: Mapped[TimestampColumn | None]
 
 
 class User(LockoutState, Base):

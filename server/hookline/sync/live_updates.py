@@ -16,6 +16,7 @@ from hookline.access.authentication import decode_session_id
 from hookline.access.sessions import load_live_session
 from hookline.api.errors import UnauthenticatedError
 from hookline.changes.notifications import list_rooms
+from hookline.settings import Settings
 
 # A phone sends nothing but its token.
 MAX_MESSAGE_BYTES = 4096
@@ -100,15 +101,16 @@ def decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
     return handle_request
 
 
-def register_live_updates(app: Flask, message_queue_url: str | None) -> SocketIO:
-    """Serve /socket.io. Without `message_queue_url`, events stay in this process."""
+def register_live_updates(app: Flask, settings: Settings) -> SocketIO:
+    """Serve /socket.io. Without Redis, events stay in this process."""
+    redis_url = settings.get_redis_url()
     # The stubs omit `transports`, which Flask-SocketIO passes on to Engine.IO.
     socketio = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
         client_manager=(
-            DisconnectingRedisManager(message_queue_url, channel="hookline")
-            if message_queue_url
+            DisconnectingRedisManager(redis_url, channel=settings.get_redis_namespace())
+            if redis_url
             else DisconnectingManager()
         ),
         # Long polling would need sticky sessions.

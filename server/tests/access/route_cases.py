@@ -72,6 +72,7 @@ COMPANY_CHANGES = COMPANY_SETTINGS | {
 
 ROUTE_CASES = {
     "GET /health": RouteCase(PUBLIC),
+    "GET /health/texts": RouteCase(PUBLIC),
     "POST /auth/login": RouteCase(
         PUBLIC,
         lambda scenario: {
@@ -115,6 +116,10 @@ ROUTE_CASES = {
     ),
     "PUT /shift": RouteCase(ANY_USER, lambda _: SHIFT_REPORT),
     "GET /shifts": RouteCase(ANY_MANAGER),
+    "POST /hold-alerts/receipts": RouteCase(
+        ANY_USER,
+        lambda scenario: {"alert_ids": [scenario.records["agent"].hold_alert_id]},
+    ),
     "GET /archive/assignments": RouteCase(ANY_USER),
     "GET /assignments/{assignment_id}": RouteCase(ASSIGNED_AGENT),
     "GET /assignments/{assignment_id}/recovery-report": RouteCase(ASSIGNED_AGENT),

@@ -1,16 +1,20 @@
 from datetime import datetime, timedelta
+from threading import Event
+from types import SimpleNamespace
+from unittest.mock import patch
 
 import pytest
 import time_machine
 from sqlalchemy import func, select
 
-from hookline.accounts import credentials
+from hookline.accounts import credentials, lockout
 from hookline.accounts.lockout import purge_unknown_usernames
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import UnknownUsername
 from tests.support.accounts import WRONG_PASSWORD, fail_sign_in, sign_in
 from tests.support.concurrency import list_sorted_statuses, run_concurrently
+from tests.support.processes import WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture(params=["known", "unknown"])
@@ -93,6 +97,41 @@ def test_concurrent_guesses_get_five_password_checks(app, username, monkeypatch)
 
     assert len(checked_passwords) == 5
     assert list_sorted_statuses(responses) == [401] * 4 + [423] * 12
+
+
+@pytest.mark.parametrize("failure_count", [0, 4])
+def test_concurrent_correct_sign_ins_all_succeed(
+    app, agent, monkeypatch, failure_count
+):
+    fail_sign_in(app, agent.username, failure_count)
+    has_waiting_request = Event()
+    monkeypatch.setattr(
+        lockout, "time", SimpleNamespace(sleep=lambda _: has_waiting_request.set())
+    )
+    # No check ends before every remaining attempt is reserved.
+    monkeypatch.setattr(
+        credentials,
+        "verify_password",
+        lambda *_: has_waiting_request.wait(WAIT_TIMEOUT_SECONDS),
+    )
+
+    responses = run_concurrently(lambda _: sign_in(app, agent.username), range(12))
+
+    assert list_sorted_statuses(responses) == [200] * 12
+
+
+@pytest.mark.parametrize(("seconds", "expected_status"), [(1, 503), (60, 200)])
+@pytest.mark.usefixtures("frozen_time")
+def test_interrupted_checks_delay_sign_in_and_lock_nothing(
+    app, agent, advance_time, monkeypatch, seconds, expected_status
+):
+    monkeypatch.setattr(lockout, "MAX_RESERVATION_POLL_COUNT", 1)
+    with patch.object(credentials, "verify_password", side_effect=RuntimeError):
+        fail_sign_in(app, agent.username, 5)
+
+    advance_time(timedelta(seconds=seconds))
+
+    assert sign_in(app, agent.username).status_code == expected_status
 
 
 def test_purge_deletes_only_expired_failure_counts(app):

@@ -7,6 +7,8 @@ from dev.server.message_senders import InMemoryMessageSender
 from hookline.hold_alerts.sms_escalation import scan_hold_alerts
 from hookline.messaging.senders import DeliveryError
 from tests.support.concurrency import run_concurrently
+from tests.support.factories import create_signed_in_client
+from tests.support.hold_alerts import send_alert_receipt
 from tests.support.operations import (
     build_alert_acknowledgement,
     build_assignment,
@@ -18,12 +20,14 @@ from tests.support.sync import create_assignment, pull_changes, push_accepted
 
 
 @pytest.fixture
-def hold_assignment(manager_client, agent):
-    def create_held_assignment(assignee=agent, **fields):
+def hold_assignment(app, manager_client, agent):
+    def create_held_assignment(assignee=agent, has_receipt=True, **fields):
         assignment_id = create_assignment(manager_client, assignee, **fields)
         push_accepted(
             manager_client, build_hold(assignment_id, status_note="Whitlock paid")
         )
+        if has_receipt:
+            send_alert_receipt(create_signed_in_client(app, assignee))
 
     return create_held_assignment
 
@@ -62,7 +66,7 @@ def test_message_names_the_case_and_vehicle_and_no_debtor(
     ("seconds", "expected_count"), [(15, 0), (30, 1), (23 * 3600, 1), (25 * 3600, 0)]
 )
 @pytest.mark.usefixtures("frozen_time")
-def test_alert_is_sent_between_30_seconds_and_24_hours(
+def test_stored_alert_is_sent_between_30_seconds_and_24_hours(
     hold_assignment, run_scan_after, sent_messages, seconds, expected_count
 ):
     hold_assignment()
@@ -70,6 +74,54 @@ def test_alert_is_sent_between_30_seconds_and_24_hours(
     run_scan_after(seconds)
 
     assert len(sent_messages) == expected_count
+
+
+@pytest.mark.parametrize(("seconds", "expected_count"), [(4, 0), (5, 1)])
+@pytest.mark.usefixtures("frozen_time", "agent_client")
+def test_alert_without_a_receipt_is_sent_after_5_seconds(
+    hold_assignment, run_scan_after, sent_messages, seconds, expected_count
+):
+    hold_assignment(has_receipt=False)
+
+    run_scan_after(seconds)
+
+    assert len(sent_messages) == expected_count
+
+
+@pytest.mark.parametrize(("idle_seconds", "expected_count"), [(89, 0), (90, 1)])
+@pytest.mark.usefixtures("frozen_time", "agent_client")
+def test_alert_is_sent_at_once_after_90_seconds_without_a_request(
+    hold_assignment, run_scan_after, sent_messages, idle_seconds, expected_count
+):
+    run_scan_after(idle_seconds)
+    hold_assignment(has_receipt=False)
+
+    run_scan_after(0)
+
+    assert len(sent_messages) == expected_count
+
+
+@pytest.mark.usefixtures("frozen_time")
+def test_alert_is_sent_at_once_after_sign_out(
+    agent_client, hold_assignment, run_scan_after, sent_messages
+):
+    agent_client.post("/auth/logout")
+    hold_assignment(has_receipt=False)
+
+    run_scan_after(0)
+
+    assert len(sent_messages) == 1
+
+
+@pytest.mark.usefixtures("frozen_time")
+def test_alerts_within_5_seconds_of_a_message_share_the_next(
+    hold_assignment, run_scan_after, sent_messages
+):
+    for _ in range(6):
+        hold_assignment(has_receipt=False)
+        run_scan_after(1)
+
+    assert [message.body.count("(on hold)") for message in sent_messages] == [1, 5]
 
 
 def test_acknowledged_alert_is_not_sent(
@@ -241,3 +293,28 @@ def test_release_is_not_sent_after_another_hold(
 
     headings = [message.body.splitlines()[0] for message in sent_messages]
     assert headings == ["Hookline: DO NOT RECOVER"] * 2
+
+
+@pytest.mark.usefixtures("frozen_time")
+def test_new_hold_does_not_overtake_a_release_that_is_being_sent(
+    manager_client, assignment_id, run_scan_after, message_sender, sent_messages
+):
+    push_accepted(manager_client, build_hold(assignment_id))
+    run_scan_after(0)
+    push_accepted(manager_client, build_hold_release(assignment_id))
+
+    def hold_during_send(recipient, body):
+        del message_sender.send_sms
+        push_accepted(manager_client, build_hold(assignment_id))
+        run_scan_after(10)
+        message_sender.send_sms(recipient, body)
+
+    message_sender.send_sms = hold_during_send
+    run_scan_after(1)
+    run_scan_after(1)
+
+    assert [message.body.splitlines()[0] for message in sent_messages] == [
+        "Hookline: DO NOT RECOVER",
+        "Hookline: no longer stopped",
+        "Hookline: DO NOT RECOVER",
+    ]

@@ -12,6 +12,8 @@ def running_deployment(migrated_app, tmp_path_factory):
 
 @pytest.fixture
 def deployment(running_deployment):
-    running_deployment.mailbox.messages.clear()
-    running_deployment.sms_gateway.messages.clear()
+    for server in (running_deployment.mailbox, running_deployment.sms_gateway):
+        server.messages.clear()
+        server.unanswered_messages.clear()
+        server.is_hanging = False
     return running_deployment

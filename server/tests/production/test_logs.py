@@ -16,7 +16,7 @@ from tests.support.accounts import (
 )
 from tests.support.hold_links import HOLD_FIELDS, HoldLinkDriver
 from tests.support.message_servers import GATEWAY_TOKEN
-from tests.support.nginx import start_nginx
+from tests.support.nginx import run_nginx
 from tests.support.operations import build_assignment, build_photo
 from tests.support.processes import reserve_closed_port, wait_until
 from tests.support.settings import TEST_SECRET_KEY
@@ -168,11 +168,11 @@ def test_nginx_logs_no_search_text(
 ):
     with reserve_closed_port() as port:
         upstream_url = deployment.api_url if is_api_up else f"http://127.0.0.1:{port}"
-        proxy = start_nginx(deployment, tmp_path, upstream_url)
-        proxy.create_session().get(
-            f"{proxy.url}/archive/assignments?search={DEBTOR_SURNAME}",
-            headers={"Authorization": f"Bearer {token}"},
-        )
+        with run_nginx(tmp_path, upstream_url) as proxy:
+            proxy.create_session().get(
+                f"{proxy.url}/archive/assignments?search={DEBTOR_SURNAME}",
+                headers={"Authorization": f"Bearer {token}"},
+            )
 
     access_log = wait_until((tmp_path / "hookline.access.log").read_text)
     assert f"GET /archive/assignments {expected_status}" in access_log
@@ -181,11 +181,13 @@ def test_nginx_logs_no_search_text(
 
 
 @pytest.mark.skipif(not shutil.which("nginx"), reason="nginx is not on PATH")
-def test_nginx_logs_no_hold_link_token(deployment, manager_client, tmp_path):
+def test_nginx_logs_no_hold_link_token(manager_client, tmp_path):
     link = HoldLinkDriver(manager_client)
 
-    with reserve_closed_port() as port:
-        proxy = start_nginx(deployment, tmp_path, f"http://127.0.0.1:{port}")
+    with (
+        reserve_closed_port() as port,
+        run_nginx(tmp_path, f"http://127.0.0.1:{port}") as proxy,
+    ):
         proxy.create_session().get(proxy.url + link.page_url)
 
     assert "GET /hold 502" in wait_until((tmp_path / "hookline.access.log").read_text)

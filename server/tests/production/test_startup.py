@@ -7,7 +7,7 @@ import pytest
 from hookline.messaging.settings import MessagingSettings
 from hookline.settings import Settings, load_settings
 from tests.support.deployment import CELERY_COMMAND, FLASK_COMMAND, GUNICORN_COMMAND
-from tests.support.processes import WAIT_TIMEOUT_SECONDS
+from tests.support.processes import WAIT_TIMEOUT_SECONDS, reserve_closed_port
 
 REQUIRED_VARIABLES = {
     Settings: ["DATABASE_URL", "SECRET_KEY", "MEDIA_DIRECTORY", "REDIS_URL"],
@@ -47,6 +47,8 @@ def test_every_missing_setting_is_named(monkeypatch, settings_class, names):
         (Settings, "REDIS_URL", "memory://", "URL scheme"),
         (Settings, "REDIS_URL", "null", "Input should be a valid URL"),
         (MessagingSettings, "SMS_GATEWAY_URL", "http://example.com", "must use https"),
+        (MessagingSettings, "SMS_GATEWAY_FORMAT", "xml", "Input should be 'json'"),
+        (MessagingSettings, "SMS_GATEWAY_USERNAME", "AC42", "must be set if"),
     ],
 )
 def test_invalid_setting_is_named_without_its_value(
@@ -84,3 +86,26 @@ def test_weak_secret_stops_the_process_without_a_traceback(command):
     assert "SECRET_KEY: must have" in result.stderr
     assert "Traceback" not in result.stderr
     assert secret_key not in result.stderr
+
+
+def test_missing_pango_stops_the_api(tmp_path):
+    (tmp_path / "weasyprint.py").write_text("raise OSError('cannot load libpango')")
+
+    with reserve_closed_port() as port:
+        result = subprocess.run(
+            [*GUNICORN_COMMAND, "--bind=127.0.0.1:0"],
+            env=os.environ
+            | {
+                "PYTHONPATH": str(tmp_path),
+                "DATABASE_URL": f"mysql+pymysql://hookline@127.0.0.1:{port}/hookline",
+                "SECRET_KEY": secrets.token_urlsafe(),
+                "MEDIA_DIRECTORY": str(tmp_path),
+                "REDIS_URL": f"redis://127.0.0.1:{port}",
+            },
+            capture_output=True,
+            text=True,
+            timeout=WAIT_TIMEOUT_SECONDS,
+        )
+
+    assert result.returncode == 1
+    assert "check that Pango is installed" in result.stderr

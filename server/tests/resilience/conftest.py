@@ -15,7 +15,7 @@ from tests.resilience.mysql_server import MysqlServer
 from tests.resilience.traffic import AgentTraffic, Traffic
 from tests.support import deployment as deployment_module
 from tests.support.factories import create_user_fixture
-from tests.support.nginx import start_nginx
+from tests.support.nginx import run_nginx
 
 AGENT_COUNT = 4
 # Enough that each of the two workers almost certainly holds one.
@@ -58,7 +58,10 @@ def deployment(mysql_server, migrated_app, tmp_path_factory):
 def proxy(deployment, tmp_path_factory):
     # gunicorn listens before its workers have loaded the application.
     requests.get(f"{deployment.api_url}/health").raise_for_status()
-    return start_nginx(deployment, tmp_path_factory.mktemp("nginx"))
+    with run_nginx(
+        tmp_path_factory.mktemp("nginx"), deployment.api_url
+    ) as running_proxy:
+        yield running_proxy
 
 
 @pytest.fixture

@@ -1,16 +1,19 @@
 """The production processes, with their own Redis and message servers on loopback."""
 
 import os
+import re
 import sys
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack, contextmanager, suppress
 
+import psutil
 import requests
 
 from tests.support.message_servers import (
-    GATEWAY_TOKEN,
+    build_messaging_environment,
     run_sms_gateway,
     run_smtp_server,
 )
+from tests.support.openapi import SERVER_DIRECTORY
 from tests.support.processes import (
     WAIT_TIMEOUT_SECONDS,
     find_free_port,
@@ -44,13 +47,9 @@ class Deployment:
             "SECRET_KEY": settings.secret_key.get_secret_value(),
             "MEDIA_DIRECTORY": str(settings.media_directory),
             "REDIS_URL": self.redis.url,
-            "SMTP_HOST": "127.0.0.1",
-            "SMTP_PORT": str(self.mailbox.port),
-            "SMTP_SECURITY": "none",
-            "MAIL_FROM": "dispatch@example.com",
-            "SMS_GATEWAY_URL": self.sms_gateway.url,
-            "SMS_GATEWAY_TOKEN": GATEWAY_TOKEN,
+            **build_messaging_environment(self.mailbox, self.sms_gateway),
         }
+        self.unit_processes = {}
 
     def start_application(self, worker_count):
         self.gunicorn_process = self.start_process(
@@ -58,11 +57,28 @@ class Deployment:
             f"--bind=127.0.0.1:{self._api_port}",
             f"--workers={worker_count}",
         )
-        self.start_process(
-            *CELERY_COMMAND, "worker", "--concurrency=2", "--loglevel=DEBUG"
-        )
-        self.start_process(*CELERY_COMMAND, "beat")
+        self.start_unit("worker", "--loglevel=DEBUG")
+        self.start_unit("hold-worker", "--loglevel=DEBUG")
+        self.start_unit("scheduler")
         wait_until(lambda: is_port_open(self._api_port))
+
+    def start_unit(self, name, *options):
+        """Run the Celery command of deploy/hookline-`name`.service."""
+        unit = (SERVER_DIRECTORY / "deploy" / f"hookline-{name}.service").read_text()
+        arguments = re.search(r"/celery --app hookline.worker (.+)", unit)[1]
+        self.unit_processes[name] = self.start_process(
+            *CELERY_COMMAND, *arguments.replace("%H", "localhost").split(), *options
+        )
+
+    def kill_unit(self, name):
+        """Send SIGKILL to the unit's main process, then to its pool."""
+        process = self.unit_processes[name]
+        pool_processes = psutil.Process(process.pid).children()
+        process.kill()
+        process.wait()
+        for pool_process in pool_processes:
+            with suppress(psutil.NoSuchProcess):
+                pool_process.kill()
 
     def post_json(self, path, **body):
         url = f"{self.api_url}{path}"

@@ -1,6 +1,7 @@
-"""nginx with deploy/nginx-site.conf, on a loopback port with its own certificate."""
+"""nginx with the files of deploy/, on a loopback port with its own certificate."""
 
 import getpass
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -8,7 +9,12 @@ import requests
 
 from tests.support.certificates import create_certificate
 from tests.support.openapi import SERVER_DIRECTORY
-from tests.support.processes import find_free_port, is_port_open, wait_until
+from tests.support.processes import (
+    find_free_port,
+    is_port_open,
+    run_process,
+    wait_until,
+)
 
 TEMPORARY_PATH_KINDS = ["client_body", "proxy", "fastcgi", "uwsgi", "scgi"]
 
@@ -25,28 +31,47 @@ class Proxy:
         return session
 
 
-def start_nginx(deployment, directory, upstream_url=None):
-    """Start nginx as a process of `deployment`, by default in front of its API."""
+def read_example_file(name, replacements):
+    text = (SERVER_DIRECTORY / "deploy" / name).read_text()
+    for original, replacement in replacements.items():
+        assert original in text, f"{name} no longer contains {original}"
+        text = text.replace(original, replacement)
+    return text
+
+
+@contextmanager
+def run_nginx(directory, upstream_url):
     port = find_free_port()
     create_certificate(directory)
-    upstream_address = (upstream_url or deployment.api_url).removeprefix("http://")
-    site = (SERVER_DIRECTORY / "deploy" / "nginx-site.conf").read_text()
-    for original, replacement in {
-        "listen 443": f"listen 127.0.0.1:{port}",
-        "127.0.0.1:8000": upstream_address,
-        "/etc/hookline": str(directory),
-        "/var/log/nginx": str(directory),
-    }.items():
-        assert original in site, f"nginx-site.conf no longer contains {original}"
-        site = site.replace(original, replacement)
+    upstream_address = upstream_url.removeprefix("http://")
+    site = read_example_file(
+        "nginx-site.conf",
+        {
+            "listen 443": f"listen 127.0.0.1:{port}",
+            "127.0.0.1:8000": upstream_address,
+            "/etc/hookline": str(directory),
+            "/var/log/nginx": str(directory),
+        },
+    )
     temporary_paths = "".join(
         f"{kind}_temp_path {directory / kind};" for kind in TEMPORARY_PATH_KINDS
     )
-    config_path = directory / "nginx.conf"
-    config_path.write_text(
-        f"daemon off; user {getpass.getuser()}; pid nginx.pid; error_log stderr;\n"
-        f"events {{}} http {{ {temporary_paths}\n{site} }}"
+    config = read_example_file(
+        "nginx.conf",
+        {
+            "user www-data;": f"daemon off; user {getpass.getuser()};",
+            "worker_processes auto": "worker_processes 1",
+            "/run/nginx.pid": "nginx.pid",
+            "/var/log/nginx/error.log": "stderr",
+            "/var/log/nginx": str(directory),
+            "include /etc/nginx/mime.types;": temporary_paths,
+            "include /etc/nginx/conf.d/*.conf;": site,
+            "/etc/nginx": str(directory),
+        },
     )
-    deployment.start_process("nginx", "-p", directory, "-c", config_path)
-    wait_until(lambda: is_port_open(port))
-    return Proxy(f"https://127.0.0.1:{port}", directory)
+    config_path = directory / "nginx.conf"
+    config_path.write_text(config)
+    command = ["nginx", "-p", directory, "-c", config_path]
+    with run_process(command, directory / "stderr.log"):
+        wait_until(lambda: is_port_open(port))
+        yield Proxy(f"https://127.0.0.1:{port}", directory)

@@ -1,4 +1,4 @@
-"""A private Redis on loopback, since channels ignore the database number."""
+"""A private Redis on loopback."""
 
 import subprocess
 from contextlib import contextmanager
