@@ -5,6 +5,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { useStopDestination } from "@/hooks/addresses/useStopDestination";
 import { useLayout } from "@/hooks/useLayout";
 import { describeAsset, splitAddress } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
@@ -15,6 +16,7 @@ export function AssignmentHeading({
   children,
 }: PropsWithChildren<AssignmentProps>): ReactNode {
   const { hasLargeText } = useLayout();
+  const destination = useStopDestination(assignment);
   return (
     <Row
       gap={SPACING.small}
@@ -28,7 +30,9 @@ export function AssignmentHeading({
         <Text variant="caption" numberOfLines={2}>
           {joinDetails(
             assignment.case_number,
-            splitAddress(assignment.address).street,
+            splitAddress(
+              destination?.address?.address_text ?? assignment.address,
+            ).street,
           )}
         </Text>
       </Column>

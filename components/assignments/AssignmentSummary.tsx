@@ -1,16 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { AssetCells } from "@/components/assignments/AssetCells";
 import { StatusPill } from "@/components/assignments/StatusPill";
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
-import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
+import { getBestAddressText } from "@/lib/addresses/destination";
+import { describeOtherAddresses } from "@/lib/addresses/labels";
 import type { Assignment } from "@/lib/api/types";
-import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
+import { describeAsset } from "@/lib/assignments/labels";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { joinDetails } from "@/lib/format/text";
 import { isRemoved } from "@/lib/rules/statusRules";
@@ -22,11 +24,7 @@ export function AssignmentSummary({
   assignment: Assignment;
 }): ReactNode {
   const { hasLargeText } = useLayout();
-  const { vin, serial_number } = assignment;
-  const identifierCell =
-    !vin && serial_number
-      ? { label: "Serial ends", value: getVinSuffix(serial_number) }
-      : { label: "VIN ends", value: vin && getVinSuffix(vin) };
+  const addressRemark = describeOtherAddresses(assignment);
 
   return (
     <>
@@ -57,18 +55,19 @@ export function AssignmentSummary({
           )}
         </Column>
       </Row>
-      <ValueCells
-        cells={[
-          { label: "Plate", value: assignment.plate, isIdentifier: true },
-          { ...identifierCell, isIdentifier: true },
-          { label: "Colour", value: assignment.colour },
-        ]}
-      />
+      <AssetCells assignment={assignment} />
       <Row gap={6}>
         <Icon name="location" size={15} color="secondaryText" />
-        <Text variant="caption" numberOfLines={2}>
-          {assignment.address}
-        </Text>
+        <Column gap={0} fill>
+          <Text variant="caption" numberOfLines={2}>
+            {getBestAddressText(assignment)}
+          </Text>
+          {addressRemark ? (
+            <Text variant="captionStrong" color="secondaryText">
+              {addressRemark}
+            </Text>
+          ) : null}
+        </Column>
       </Row>
     </>
   );

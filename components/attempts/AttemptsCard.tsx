@@ -24,7 +24,7 @@ import {
 } from "@/lib/evidence/attempts";
 import { formatDateTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/position";
+import { describeAttemptLocation } from "@/lib/addresses/attemptAddress";
 import { canDeleteAttempt } from "@/lib/rules/statusRules";
 
 const COLLAPSED_ATTEMPT_COUNT = 3;
@@ -85,7 +85,7 @@ function AttemptRow({
     getUserName(state.users, attempt.agent_id),
   );
   const resultLabel = ATTEMPT_RESULT_LABELS[attempt.result];
-  const locationText = describeLocation(attempt);
+  const locationText = describeAttemptLocation(assignment, attempt);
 
   async function deleteAttempt(): Promise<void> {
     if (!(await requestConfirmation(DELETION_PROMPT))) return;

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 
 import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
+import { AttemptAddressField } from "@/components/attempts/AttemptAddressField";
 import { AttemptResultField } from "@/components/attempts/AttemptResultField";
 import { LocationField } from "@/components/form/LocationField";
 import { TextField } from "@/components/form/TextField";
@@ -13,19 +15,23 @@ import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
+import { useStopDestination } from "@/hooks/addresses/useStopDestination";
 import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useFormScreen } from "@/hooks/useFormScreen";
+import { findDefaultAddress } from "@/lib/addresses/attemptAddress";
 import {
   attemptFormSchema,
   buildAttemptCreation,
   createAttemptFormValues,
   hasAttemptInput,
   restoreAttemptDraft,
+  type AttemptFormInput,
 } from "@/lib/evidence/attempts";
 import { formatTime } from "@/lib/format/dates";
 import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { attachRunList } from "@/lib/runLists/currentRunList";
+import { findRecord } from "@/lib/store/pending/childRecords";
 
 /** Records the time of saving and the latest position, also for a restored draft. */
 export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
@@ -34,8 +40,20 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
   const currentTimeMs = useCurrentTimeMs();
   const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
   const draftKey = `attempt:${assignment.id}`;
+  const destinationAddress = useStopDestination(assignment)?.address ?? null;
+
+  function getAddressId({
+    address_id,
+    location,
+  }: Pick<AttemptFormInput, "address_id" | "location">): string | null {
+    if (address_id !== undefined) return address_id;
+    return (
+      findDefaultAddress(assignment, location, destinationAddress)?.id ?? null
+    );
+  }
+
   const {
-    form: { control },
+    form: { control, setValue },
     submitForm,
   } = useFormScreen({
     draftKey,
@@ -47,12 +65,22 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
       session.enqueueOperations([
         ...session.draftPhotos.buildCreations(values.photo_id),
         attachRunList(
-          buildAttemptCreation(assignment.id, values, new Date()),
+          buildAttemptCreation(
+            assignment.id,
+            { ...values, address_id: getAddressId(values) },
+            new Date(),
+          ),
           session.store.getState(),
         ),
       ]),
     successMessage: "Attempt saved",
   });
+  const [address_id, location] = useWatch({
+    control,
+    name: ["address_id", "location"],
+  });
+  const addressId = getAddressId({ address_id, location });
+  const address = findRecord(assignment.assignment_addresses, addressId);
 
   return (
     <Screen
@@ -73,11 +101,16 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
           <Pill label={formatTime(currentTimeMs)} icon="time" />
         </AssignmentHeading>
         <AttemptResultField control={control} status={assignment.status} />
+        <AttemptAddressField
+          assignment={assignment}
+          addressId={addressId}
+          onChange={(id) => setValue("address_id", id)}
+        />
         <LocationField
           control={control}
           name="location"
           label="Location"
-          suggestedAddress={assignment.address}
+          suggestedAddress={address?.address_text ?? assignment.address}
           followsDevice
         />
         <TextField

@@ -7,25 +7,26 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
+import { useStopDestination } from "@/hooks/addresses/useStopDestination";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useStopNavigation } from "@/hooks/runLists/useStopNavigation";
+import { describeDistance } from "@/lib/addresses/labels";
 import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
-import { describeStopDistance } from "@/lib/routing/waypoints";
-import { shortenAddress } from "@/lib/runLists/labels";
 
 export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const navigateToStop = useStopNavigation("navigate");
   const { origin } = useRouteOrigin();
+  const destination = useStopDestination(assignment);
   const label = joinDetails(
     "Next stop",
-    describeStopDistance(assignment, origin),
+    describeDistance(destination?.location ?? null, origin),
   );
   const title = describeAsset(assignment);
-  const address = shortenAddress(assignment.address);
+  const address = destination?.title;
   return (
     <Row gap={0} style={styles.panel}>
       <Touchable

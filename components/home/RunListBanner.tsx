@@ -7,10 +7,10 @@ import { StopSegments, VisitedCount } from "@/components/runLists/StopProgress";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Flex";
+import { InverseCard } from "@/components/ui/InverseCard";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { ColorSchemeContext, useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import {
@@ -113,29 +113,18 @@ function MissingRunList(): ReactNode {
   );
 }
 
-/** Dark in both themes. */
 export function RunListBanner(): ReactNode {
   const styles = useStyles();
-  const { scheme } = useTheme();
   const progress = useCurrentRunList();
   return (
-    <Column style={[styles.banner, scheme === "dark" && styles.darkBanner]}>
-      <ColorSchemeContext value="dark">
-        {progress ? <CurrentRunList {...progress} /> : <MissingRunList />}
-      </ColorSchemeContext>
-    </Column>
+    <InverseCard style={styles.banner}>
+      {progress ? <CurrentRunList {...progress} /> : <MissingRunList />}
+    </InverseCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  banner: {
-    padding: SPACING.screen,
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.primary,
-    backgroundColor: colors.primary,
-  },
-  darkBanner: { borderColor: colors.border, backgroundColor: colors.surface },
+const useStyles = createStylesHook(() => ({
+  banner: { padding: SPACING.screen, borderRadius: RADII.pill },
   summary: { gap: SPACING.gap, minHeight: SIZES.touchTarget },
   heading: { flexShrink: 1 },
   title: { fontSize: 20, lineHeight: 25 },

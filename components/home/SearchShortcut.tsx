@@ -25,7 +25,7 @@ export function SearchShortcut(): ReactNode {
       }
     >
       <Touchable
-        accessibilityLabel="Search by plate, VIN, case or surname"
+        accessibilityLabel="Search by plate, VIN, case, name or address"
         onPress={() => router.navigate("/assignments?focusSearch=1")}
         style={styles.button}
       >

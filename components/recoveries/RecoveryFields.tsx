@@ -3,6 +3,7 @@ import { useWatch, type Control } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { DateTimeField } from "@/components/form/DateTimeField";
+import { getBestAddressText } from "@/lib/addresses/destination";
 import { LocationField } from "@/components/form/LocationField";
 import { SuggestionField } from "@/components/form/SuggestionField";
 import { useSession } from "@/context/SessionContext";
@@ -57,7 +58,7 @@ export function RecoveryFields({
         name="location"
         label="Location"
         hint={getLocationHint(towEvent, location)}
-        suggestedAddress={assignment.address}
+        suggestedAddress={getBestAddressText(assignment)}
         isPastLocation={towEvent !== null}
       />
       <SuggestionField

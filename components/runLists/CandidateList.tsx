@@ -13,7 +13,7 @@ import type { StopSelection } from "@/hooks/runLists/useStopSelection";
 import { useToast } from "@/hooks/useToast";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatNumber } from "@/lib/format/text";
-import { describeStopDistance, sortByDistance } from "@/lib/routing/waypoints";
+import { sortByDistance } from "@/lib/routing/waypoints";
 
 export function CandidateList({
   selection,
@@ -88,7 +88,7 @@ export function CandidateList({
         renderItem={({ item }) => (
           <CandidateRow
             assignment={item}
-            distanceText={describeStopDistance(item, origin)}
+            origin={origin}
             isSelected={selectedIds.has(item.id)}
             disabled={isAtLimit && !selectedIds.has(item.id)}
             onToggle={selection.toggleCandidate}

@@ -7,13 +7,16 @@ import { SelectionMark } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { getDestination } from "@/lib/addresses/destination";
+import { describeDistance, NO_DESTINATION_TEXT } from "@/lib/addresses/labels";
 import type { Assignment } from "@/lib/api/types";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
+import type { Coordinates } from "@/lib/device/adapters";
 import { joinDetails } from "@/lib/format/text";
 
 interface CandidateRowProps {
   assignment: Assignment;
-  distanceText: string | null;
+  origin: Coordinates | null;
   isSelected: boolean;
   disabled: boolean;
   onToggle(assignmentId: string): void;
@@ -21,13 +24,18 @@ interface CandidateRowProps {
 
 export const CandidateRow = memo(function CandidateRow({
   assignment,
-  distanceText,
+  origin,
   isSelected,
   disabled,
   onToggle,
 }: CandidateRowProps): ReactNode {
   const styles = useStyles();
-  const { id, address, case_number, debtor_name, status } = assignment;
+  const { id, case_number, debtor_name, status } = assignment;
+  const destination = getDestination(assignment, origin);
+  const address = destination
+    ? (destination.address?.address_text ?? destination.title)
+    : NO_DESTINATION_TEXT;
+  const distanceText = describeDistance(destination?.location ?? null, origin);
   const title = describeAsset(assignment);
   return (
     <TouchableCard

@@ -3,6 +3,7 @@ import DraggableFlatList from "react-native-draggable-flatlist";
 
 import { listStyles } from "@/components/runLists/listStyles";
 import { RouteCard } from "@/components/runLists/RouteCard";
+import { StopAddressSheet } from "@/components/runLists/StopAddressSheet";
 import { StopMenu } from "@/components/runLists/StopMenu";
 import { StopRow, type StopCommands } from "@/components/runLists/StopRow";
 import { ThemedGestureRefreshControl } from "@/components/ui/ThemedRefreshControl";
@@ -17,7 +18,7 @@ import {
   measureRemainingRoute,
 } from "@/lib/routing/remainingRoute";
 import { formatRunListDate } from "@/lib/runLists/labels";
-import type { RunListProgress } from "@/lib/runLists/progress";
+import type { ResolvedStop, RunListProgress } from "@/lib/runLists/progress";
 
 /** Reanimated 4 ignores the list's rest thresholds, and a drop is reported only once its spring ends. */
 const DRAG_SPRING_CONFIG = { stiffness: 500 };
@@ -41,6 +42,9 @@ export function EditableStopList({
   );
   const [menuAssignmentId, setMenuAssignmentId] = useState<string | null>(null);
   const menuStop = stops.find((stop) => stop.assignmentId === menuAssignmentId);
+  const [addressSheetStop, setAddressSheetStop] = useState<ResolvedStop | null>(
+    null,
+  );
 
   const commands = useMemo<StopCommands>(
     () => ({
@@ -92,8 +96,16 @@ export function EditableStopList({
           onMove={(position) =>
             commands.moveToPosition(menuStop.assignmentId, position)
           }
+          onChangeAddress={() => setAddressSheetStop(menuStop)}
           onRemove={() => requestRemoval(menuStop)}
           onClose={() => setMenuAssignmentId(null)}
+        />
+      )}
+      {addressSheetStop && (
+        <StopAddressSheet
+          runListId={runListId}
+          stop={addressSheetStop}
+          onClose={() => setAddressSheetStop(null)}
         />
       )}
     </>

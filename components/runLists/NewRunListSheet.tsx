@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import { RunListFormSheet } from "@/components/runLists/RunListFormSheet";
 import { useAdapters } from "@/context/AdaptersContext";
+import { useNearestAddresses } from "@/hooks/runLists/useNearestAddresses";
 import { useSaveOperations } from "@/hooks/useSave";
 import type { Assignment } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
@@ -23,12 +24,18 @@ export function NewRunListSheet({
 }: NewRunListSheetProps): ReactNode {
   const router = useRouter();
   const saveOperations = useSaveOperations();
+  const findNearestAddresses = useNearestAddresses();
   const [runListId] = useState(useAdapters().generateId);
 
   async function createRunList(fields: RunListFields): Promise<void> {
+    const assignmentIds = assignment ? [assignment.id] : [];
     const operation = buildRunListCreation(
       runListId,
-      { ...fields, assignmentIds: assignment ? [assignment.id] : [] },
+      {
+        ...fields,
+        assignmentIds,
+        ...(await findNearestAddresses(assignmentIds)),
+      },
       Date.now(),
     );
     const message = assignment ? `Added to ${fields.name}` : "List created";

@@ -2,6 +2,10 @@ import type { ReactNode } from "react";
 
 import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet";
 import { useMapLink } from "@/hooks/useMapLink";
+import {
+  getMapDestination,
+  listDestinations,
+} from "@/lib/addresses/destination";
 import { joinDetails } from "@/lib/format/text";
 import { getStopTitle } from "@/lib/runLists/labels";
 import { isUnfinished, type ResolvedStop } from "@/lib/runLists/progress";
@@ -10,6 +14,7 @@ interface StopMenuProps {
   stop: ResolvedStop;
   stops: ResolvedStop[];
   onMove(position: number): void;
+  onChangeAddress(): void;
   onRemove(): void;
   onClose(): void;
 }
@@ -18,19 +23,31 @@ export function StopMenu({
   stop,
   stops,
   onMove,
+  onChangeAddress,
   onRemove,
   onClose,
 }: StopMenuProps): ReactNode {
   const openMap = useMapLink();
-  const { assignment, position, state } = stop;
+  const { assignment, destination, position, state } = stop;
   const nextStop = stops.find((candidate) => candidate.state === "next");
 
   const actions: SheetAction[] = [];
-  if (assignment && isUnfinished(stop)) {
+  if (destination && isUnfinished(stop)) {
     actions.push({
       icon: "navigate",
       label: "Open in maps",
-      onPress: () => openMap(assignment),
+      onPress: () => openMap(getMapDestination(destination)),
+    });
+  }
+  if (
+    assignment &&
+    isUnfinished(stop) &&
+    listDestinations(assignment).length > 1
+  ) {
+    actions.push({
+      icon: "location",
+      label: "Change address",
+      onPress: onChangeAddress,
     });
   }
   if (nextStop && state === "pending") {

@@ -60,4 +60,5 @@ export const STOP_APPEARANCE: Record<StopState, StopAppearance> = {
   },
   pending: PENDING_APPEARANCE,
   unavailable: PENDING_APPEARANCE,
+  unroutable: { ...PENDING_APPEARANCE, badgeIcon: "help" },
 };

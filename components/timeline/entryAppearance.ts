@@ -11,6 +11,7 @@ export const ENTRY_APPEARANCE: Record<
   ...STATUS_APPEARANCE,
   ...ATTEMPT_APPEARANCE,
   creation: { icon: "add", tone: "info" },
+  address: { icon: "location", tone: "neutral" },
   conflict: { icon: "git-merge", tone: "warning" },
   field_edit: { icon: "pencil", tone: "neutral" },
   reassignment: { icon: "person", tone: "info" },

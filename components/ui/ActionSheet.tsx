@@ -21,6 +21,28 @@ interface ActionSheetProps {
   onClose(): void;
 }
 
+export function ActionList({
+  actions,
+}: Pick<ActionSheetProps, "actions">): ReactNode {
+  return (
+    <ListCard>
+      {actions.map((action) => {
+        const tone = action.isDestructive ? "danger" : undefined;
+        return (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            titleColor={tone}
+            leading={<IconTile icon={action.icon} tone={tone} />}
+            onPress={action.onPress}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
+
 /** A menu that closes before it runs the chosen action. */
 export function ActionSheet({
   actions,
@@ -33,21 +55,12 @@ export function ActionSheet({
 
   return (
     <Sheet {...sheetProps}>
-      <ListCard>
-        {actions.map((action) => {
-          const tone = action.isDestructive ? "danger" : undefined;
-          return (
-            <ListRow
-              key={action.label}
-              title={action.label}
-              subtitle={action.description}
-              titleColor={tone}
-              leading={<IconTile icon={action.icon} tone={tone} />}
-              onPress={() => runAction(action)}
-            />
-          );
-        })}
-      </ListCard>
+      <ActionList
+        actions={actions.map((action) => ({
+          ...action,
+          onPress: () => runAction(action),
+        }))}
+      />
     </Sheet>
   );
 }

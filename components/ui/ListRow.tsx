@@ -12,6 +12,7 @@ interface RowContentProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  isStruckThrough?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -20,6 +21,7 @@ function RowContent({
   title,
   subtitle,
   titleColor,
+  isStruckThrough,
   leading,
   trailing,
 }: RowContentProps): ReactNode {
@@ -29,7 +31,11 @@ function RowContent({
       {leading}
       <Row fill wrap={hasLargeText} style={styles.content}>
         <Column gap={1} style={[styles.text, hasLargeText && styles.largeText]}>
-          <Text variant="bodyStrong" color={titleColor}>
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            style={isStruckThrough && styles.struckTitle}
+          >
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
@@ -130,6 +136,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: 10,
   },
+  struckTitle: { textDecorationLine: "line-through" },
   content: { rowGap: SPACING.small },
   text: { flexBasis: 0, flexGrow: 1 },
   // Anything wider than an icon button then wraps below the text.

@@ -8,5 +8,5 @@ export function useSearchPlaceholder(): string {
   if (hasLargeText) return "Search";
   return contentWidth < MIN_FULL_PLACEHOLDER_WIDTH
     ? "Plate, VIN, case, name"
-    : "Plate, VIN, case or surname";
+    : "Plate, VIN, case, name, address";
 }

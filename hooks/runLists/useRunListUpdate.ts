@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useNearestAddresses } from "@/hooks/runLists/useNearestAddresses";
 import { useSaveOperations } from "@/hooks/useSave";
 import type { RunListChanges } from "@/lib/api/types";
 import { buildRunListUpdate } from "@/lib/runLists/runListOperations";
@@ -13,15 +14,18 @@ export function useRunListUpdate(): (
 ) => Promise<boolean> {
   const { store } = useSession();
   const saveOperations = useSaveOperations();
+  const findNearestAddresses = useNearestAddresses();
   return useCallback(
     async (runListId, changes, successMessage) => {
       // A toast's Undo can outlive its list.
       if (!store.getState().runLists.has(runListId)) return false;
+      const addedIds = changes.added_assignment_ids;
+      const defaults = addedIds && (await findNearestAddresses(addedIds));
       return saveOperations(
-        [buildRunListUpdate(runListId, changes)],
+        [buildRunListUpdate(runListId, { ...defaults, ...changes })],
         successMessage,
       );
     },
-    [saveOperations, store],
+    [findNearestAddresses, saveOperations, store],
   );
 }

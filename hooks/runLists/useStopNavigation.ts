@@ -1,7 +1,13 @@
 import { useRouter } from "expo-router";
 
+import { useSession } from "@/context/SessionContext";
 import { useMapLink } from "@/hooks/useMapLink";
+import {
+  getMapDestination,
+  getStopDestination,
+} from "@/lib/addresses/destination";
 import type { Assignment } from "@/lib/api/types";
+import { findStopAddressId } from "@/lib/runLists/stopAddresses";
 
 /** `replace` on an assignment, so that a shift's stops do not accumulate in the stack. */
 export type NavigationMethod = "navigate" | "replace";
@@ -11,9 +17,12 @@ export function useStopNavigation(
   navigationMethod: NavigationMethod,
 ): (assignment: Assignment) => void {
   const router = useRouter();
+  const { store } = useSession();
   const openMap = useMapLink();
   return function navigateToStop(assignment) {
     router[navigationMethod](`/assignments/${assignment.id}`);
-    openMap(assignment);
+    const addressId = findStopAddressId(store.getState(), assignment);
+    const destination = getStopDestination(assignment, addressId);
+    if (destination) openMap(getMapDestination(destination));
   };
 }

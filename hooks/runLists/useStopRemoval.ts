@@ -5,6 +5,7 @@ import { useToast } from "@/hooks/useToast";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import { getStopTitle } from "@/lib/runLists/labels";
 import type { ResolvedStop } from "@/lib/runLists/progress";
+import { listStopAddresses } from "@/lib/runLists/stopAddresses";
 
 /** Returns `requestRemoval`, which offers Undo, or prompts if the stop cannot be added again. */
 export function useStopRemoval(
@@ -20,11 +21,13 @@ export function useStopRemoval(
     return assignment !== undefined && isRecoverable(assignment);
   }
 
-  function restoreStop({ assignmentId, position }: ResolvedStop): void {
+  function restoreStop(stop: ResolvedStop): void {
+    const { assignmentId, position } = stop;
     if (canAddStop(assignmentId)) {
       void updateRunList(runListId, {
         added_assignment_ids: [assignmentId],
         moves: [{ assignment_id: assignmentId, position }],
+        stop_addresses: listStopAddresses([stop]),
       });
     } else {
       showToast({

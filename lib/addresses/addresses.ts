@@ -9,6 +9,9 @@ const PO_BOX_PATTERN =
   /^\s*(p\.?\s*o\.?\s*(box|drawer|b\b)|post office box|(box|psc)\s*#?\d|general delivery)/i;
 const STREET_PATTERN = /^\s*\d+\S*\s+\S*[a-z]/i;
 
+const MAX_EXACT_ERROR_MILES = 0.5;
+const MAX_CENTROID_ERROR_MILES = 5;
+
 export interface AddressLocation extends Coordinates {
   precision: NonNullable<AssignmentAddress["coordinate_precision"]>;
   /** The centroid of a ZIP code or city. */
@@ -47,6 +50,21 @@ export function getAddressDistanceMiles(
 ): number {
   const location = getAddressLocation(address);
   return location ? getDistanceMiles(origin, location) : Infinity;
+}
+
+/** Whether `position` is too far from the address's known location to be at it. */
+export function isFarFromAddress(
+  address: AssignmentAddress,
+  position: Coordinates,
+): boolean {
+  const location = getAddressLocation(address);
+  return (
+    location !== null &&
+    getDistanceMiles(position, location) >
+      (location.isApproximate
+        ? MAX_CENTROID_ERROR_MILES
+        : MAX_EXACT_ERROR_MILES)
+  );
 }
 
 /** The first of `addresses` if none can be placed. */

@@ -7,6 +7,7 @@ import {
   findAttemptAddress,
   getAddressLocation,
   getAttemptTimeMs,
+  isFarFromAddress,
   isRoutable,
   listAddressAttempts,
   type AddressLocation,
@@ -58,18 +59,23 @@ export function getAddressDestination(
 
 function isSameSite(first: Attempt, second: Attempt): boolean {
   const [from, to] = [first, second].map(getCoordinates);
-  return from && to
-    ? getDistanceMiles(from, to) <= SAME_SITE_MILES
-    : first.address_id === second.address_id;
+  if (from && to && getDistanceMiles(from, to) <= SAME_SITE_MILES) return true;
+  // An agent may drive on before logging, so a shared address counts at any distance.
+  return (
+    first.address_id === second.address_id &&
+    (first.address_id !== null || !from || !to)
+  );
 }
 
-/** The latest attempt that located the asset, unless it has since been missed there. */
+/** The latest attempt that located the asset somewhere, unless it has since been missed there. */
 function findSighting({ attempts }: Assignment): Attempt | undefined {
-  // Reversed, so that the later arrival wins a tie.
-  const sighting = maxBy(
-    attempts.filter(({ result }) => result === "asset_located").reverse(),
-    getAttemptTimeMs,
+  const sightings = attempts.filter(
+    (attempt) =>
+      attempt.result === "asset_located" &&
+      (attempt.address_id || describeLocation(attempt)),
   );
+  // Reversed, so that the later arrival wins a tie.
+  const sighting = maxBy(sightings.reverse(), getAttemptTimeMs);
   const isOutdated =
     sighting &&
     attempts.some(
@@ -81,33 +87,53 @@ function findSighting({ attempts }: Assignment): Attempt | undefined {
   return isOutdated ? undefined : sighting;
 }
 
+/** Without GPS, it is the address's: exactly so unless the agent typed another location. */
+function getSightingLocation(
+  sighting: Attempt,
+  address: AssignmentAddress | undefined,
+): AddressLocation | null {
+  const coordinates = getCoordinates(sighting);
+  if (coordinates)
+    return { ...coordinates, precision: "pin", isApproximate: false };
+  const location = address && getAddressLocation(address);
+  if (!location) return null;
+  return ["", address.address_text].includes(sighting.location_text)
+    ? location
+    : { ...location, isApproximate: true };
+}
+
+function getSightingTitle(
+  sighting: Attempt,
+  address: AssignmentAddress | undefined,
+): string {
+  const coordinates = getCoordinates(sighting);
+  const isNearAddress =
+    address &&
+    !sighting.location_text &&
+    !(coordinates && isFarFromAddress(address, coordinates));
+  return isNearAddress
+    ? `Near ${shortenAddress(address.address_text)}`
+    : shortenAddress(describeLocation(sighting));
+}
+
 function findSightingDestination(assignment: Assignment): Destination | null {
   const sighting = findSighting(assignment);
   if (!sighting) return null;
   const address = findAttemptAddress(assignment, sighting);
-  const base = address && getAddressDestination(assignment, address);
-  const coordinates = getCoordinates(sighting);
-  const { location_text } = sighting;
-  if (!coordinates && ["", address?.address_text].includes(location_text))
-    return base && isRoutable(address) ? { ...base, sighting } : null;
+  const title = getSightingTitle(sighting, address);
+  if (!title) return null;
   return {
-    city: "",
-    address: null,
-    attempts: [],
-    ...base,
-    title:
-      base && !location_text
-        ? `Near ${base.title}`
-        : describeLocation(sighting),
-    location: coordinates
-      ? { ...coordinates, precision: "pin", isApproximate: false }
-      : (base?.location && { ...base.location, isApproximate: true }) || null,
+    title,
+    city: address?.city ?? "",
+    location: getSightingLocation(sighting, address),
     sighting,
+    address: address ?? null,
+    attempts: address ? listAddressAttempts(assignment, address) : [],
   };
 }
 
 /** The sighting alone, or else the routable addresses: verified first, then those with a location. */
-const listDestinations = memoizeByRecord((assignment: Assignment) => {
+export const listDestinations = memoizeByRecord((assignment: Assignment) => {
   const sighting = findSightingDestination(assignment);
   if (sighting) return [sighting];
   return sortBy(
@@ -133,6 +159,13 @@ export function getDestination(
         )
       : destinations[0];
   return destination ?? null;
+}
+
+/** The text of the destination's address, or else of the primary one. */
+export function getBestAddressText(assignment: Assignment): string {
+  return (
+    getDestination(assignment)?.address?.address_text ?? assignment.address
+  );
 }
 
 /** The stop's own address, unless there is a sighting or that address has left the routes. */

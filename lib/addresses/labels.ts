@@ -1,19 +1,32 @@
 /** Display text for addresses, their attempts and destinations. */
+import { getUserName } from "@/lib/accounts/users";
 import {
   getAttemptTimeMs,
   isPoBox,
   isRoutable,
+  type AddressLocation,
 } from "@/lib/addresses/addresses";
-import type { Destination } from "@/lib/addresses/destination";
+import {
+  getDestination,
+  SAME_SITE_MILES,
+  type Destination,
+} from "@/lib/addresses/destination";
 import type {
   AddressType,
+  Assignment,
   AssignmentAddress,
   Attempt,
   BadAddressReason,
+  User,
 } from "@/lib/api/types";
-import { formatTimeAgo } from "@/lib/format/dates";
+import { splitAddress } from "@/lib/assignments/labels";
+import type { Coordinates } from "@/lib/device/adapters";
+import { formatDateTime, formatTimeAgo } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { formatCount, joinDetails } from "@/lib/format/text";
+import { formatMiles, getDistanceMiles } from "@/lib/location/distance";
+import { getCoordinates } from "@/lib/location/position";
+import { isRecoverable } from "@/lib/rules/statusRules";
 
 const DAY_START_HOUR = 6;
 const NIGHT_START_HOUR = 18;
@@ -45,6 +58,13 @@ export const BAD_REASON_LABELS: Record<BadAddressReason, string> = {
   other: "Other reason",
 };
 
+export const PRECISION_LABELS: Record<AddressLocation["precision"], string> = {
+  pin: "Pin set on site",
+  given: "Coordinates on the order",
+  zip_code: "Center of its ZIP code",
+  city: "Center of its city",
+};
+
 export const NO_DESTINATION_TEXT = "No address to drive to";
 
 export function isNightAttempt(attempt: Attempt): boolean {
@@ -63,6 +83,13 @@ export function describeAttemptCounts(attempts: Attempt[]): string {
   const period = dayCount > 0 ? "by day" : "at night";
   if (attempts.length === 1) return `${total}, ${period}`;
   return `${total}, ${attempts.length === 2 ? "both" : "all"} ${period}`;
+}
+
+/** "2 tries, last: Jan 6, 11:40 PM" */
+export function describeAttempts(attempts: Attempt[]): string {
+  if (attempts.length === 0) return "Not tried";
+  const latestTimeMs = Math.max(...attempts.map(getAttemptTimeMs));
+  return `${formatCount(attempts.length, "try", "tries")}, last: ${formatDateTime(latestTimeMs)}`;
 }
 
 /** "Work · 2 tries, both by day" or "Bad address · vacant" */
@@ -102,6 +129,44 @@ export function describeDestination(
     address && ADDRESS_TYPE_LABELS[address.address_type],
     describeLastAttempt(attempts, nowMs),
   );
+}
+
+/** What a list card says below its one address: "Not on the map · 2 more addresses". */
+export function describeOtherAddresses(assignment: Assignment): string {
+  if (!isRecoverable(assignment)) return "";
+  const destination = getDestination(assignment);
+  if (!destination) return NO_DESTINATION_TEXT;
+  const otherCount = assignment.assignment_addresses.length - 1;
+  return joinDetails(
+    !destination.location && "Not on the map",
+    otherCount > 0 && formatCount(otherCount, "more address", "more addresses"),
+  );
+}
+
+export function describeDistance(
+  location: AddressLocation | null,
+  origin: Coordinates | null,
+): string | null {
+  return (
+    location &&
+    origin &&
+    formatMiles(getDistanceMiles(origin, location), location.isApproximate)
+  );
+}
+
+/** "By Jon Lindqvist, 0.2 mi from 2210 S Kiln Rd". A centroid gives no such distance. */
+export function describeSighting(
+  sighting: Attempt,
+  address: AssignmentAddress | null,
+  users: ReadonlyMap<string, User>,
+): string {
+  const author = `By ${getUserName(users, sighting.agent_id)}`;
+  if (!address) return author;
+  const [from, to] = [sighting, address].map(getCoordinates);
+  const miles = from && to ? getDistanceMiles(from, to) : 0;
+  const relation =
+    miles > SAME_SITE_MILES ? `${formatMiles(miles)} from` : "near";
+  return `${author}, ${relation} ${splitAddress(address.address_text).street}`;
 }
 
 export function getDestinationIcon({

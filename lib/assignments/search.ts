@@ -18,6 +18,19 @@ function normalizeWords(text: string): string {
   return normalizeSearchText(text.replace(WORD_BOUNDARIES, TERM_SEPARATOR));
 }
 
+function splitDetails(text: string): string[] {
+  return normalizeWords(text.replace(/[.#]/g, " "))
+    .split(TERM_SEPARATOR)
+    .filter(Boolean);
+}
+
+/** The texts that match a search by the beginnings of their words. */
+function listDetailTexts(assignment: Assignment): string[] {
+  return assignment.assignment_addresses.map(
+    ({ address_text, city }) => `${address_text} ${city}`,
+  );
+}
+
 /** O and 0, and I and 1, look alike on a plate or VIN label. */
 function foldHomoglyphs(normalizedText: string): string {
   return normalizedText.replaceAll("o", "0").replaceAll("i", "1");
@@ -34,12 +47,15 @@ const getSearchEntry = memoizeByRecord((assignment: Assignment) => {
     identifiers,
     foldedIdentifiers: foldHomoglyphs(identifiers),
     name: normalizeWords(debtor_name),
+    details: ["", ...splitDetails(listDetailTexts(assignment).join(" "))].join(
+      TERM_SEPARATOR,
+    ),
   };
 });
 
 /**
  * Matches if one identifier contains `search`, or `debtor_name` contains all of its words.
- * Identifiers that match only through homoglyphs come last.
+ * Then come identifiers that match only through homoglyphs, and last the details.
  */
 export function searchAssignments(
   assignments: Assignment[],
@@ -49,11 +65,16 @@ export function searchAssignments(
   if (!identifier) return assignments;
   const foldedIdentifier = foldHomoglyphs(identifier);
   const words = normalizeWords(search).split(TERM_SEPARATOR).filter(Boolean);
+  const detailPrefixes = splitDetails(search).map(
+    (word) => TERM_SEPARATOR + word,
+  );
 
   const exactMatches: Assignment[] = [];
   const homoglyphMatches: Assignment[] = [];
+  const detailMatches: Assignment[] = [];
   for (const assignment of assignments) {
-    const { identifiers, foldedIdentifiers, name } = getSearchEntry(assignment);
+    const { identifiers, foldedIdentifiers, name, details } =
+      getSearchEntry(assignment);
     if (
       identifiers.includes(identifier) ||
       (words.length > 0 && words.every((word) => name.includes(word)))
@@ -61,7 +82,12 @@ export function searchAssignments(
       exactMatches.push(assignment);
     } else if (foldedIdentifiers.includes(foldedIdentifier)) {
       homoglyphMatches.push(assignment);
+    } else if (
+      detailPrefixes.length > 0 &&
+      detailPrefixes.every((prefix) => details.includes(prefix))
+    ) {
+      detailMatches.push(assignment);
     }
   }
-  return exactMatches.concat(homoglyphMatches);
+  return exactMatches.concat(homoglyphMatches, detailMatches);
 }

@@ -34,6 +34,8 @@ export const attemptFormSchema = z.object({
   note: createTextSchema(MAX_NOTE_LENGTH),
   photo_id: z.string().nullable(),
   location: locationSchema,
+  /** Undefined until the user overrides the default. Null is none of the addresses. */
+  address_id: z.string().nullish(),
 });
 
 export type AttemptFormInput = z.input<typeof attemptFormSchema>;

@@ -54,9 +54,9 @@ export function measureRemainingRoute(
   };
 }
 
-/** The stop may become a remaining one, after a release or a pull. */
+/** The stop may become a remaining one, after a release, a pull or a new address. */
 function isDeferred({ state }: ResolvedStop): boolean {
-  return state === "on_hold" || state === "unavailable";
+  return ["on_hold", "unavailable", "unroutable"].includes(state);
 }
 
 /** Visited and done stops, then the optimized route, then held stops, then those with no location. */

@@ -1,6 +1,7 @@
 /** Display text for run lists and their stops. */
 import { parseISO } from "date-fns/parseISO";
 
+import { NO_DESTINATION_TEXT } from "@/lib/addresses/labels";
 import type { Assignment, RunList } from "@/lib/api/types";
 import {
   describeAsset,
@@ -16,13 +17,6 @@ import {
   type ResolvedStop,
   type StopState,
 } from "@/lib/runLists/progress";
-
-const STATE_AND_ZIP_PATTERN = /,\s*[A-Z]{2}(\s+\d{5}(-\d{4})?)?$/;
-
-/** "418 Alder Court, Mesa" */
-export function shortenAddress(address: string): string {
-  return address.replace(STATE_AND_ZIP_PATTERN, "");
-}
 
 export function formatRunListDate({ date }: Pick<RunList, "date">): string {
   return formatDay(parseISO(date));
@@ -51,6 +45,7 @@ export function describeOutcomes(stops: ResolvedStop[]): string {
     attempted: countStops("attempted"),
     "on hold": countStops("on_hold"),
     closed: countStops("closed"),
+    "without an address": countStops("unroutable"),
   })
     .filter(([, count]) => count > 0)
     .map(([outcome, count]) => `${count} ${outcome}`)
@@ -64,6 +59,7 @@ export function getStopTitle(assignment: Assignment | undefined): string {
 /** The stop's outcome, or its street address while it is unvisited. */
 export function describeStop({
   assignment,
+  destination,
   state,
   attempt,
 }: ResolvedStop): string {
@@ -76,5 +72,8 @@ export function describeStop({
   if (attempt)
     return `${ATTEMPT_RESULT_LABELS[attempt.result]} at ${formatTime(attempt.at)}`;
   if (state === "attempted") return "Vehicle released";
-  return splitAddress(assignment.address).street;
+  if (!destination) return NO_DESTINATION_TEXT;
+  return destination.sighting
+    ? `Seen: ${destination.title}`
+    : splitAddress(destination.title).street;
 }

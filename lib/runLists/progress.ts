@@ -1,11 +1,18 @@
 /** Derives the states of a run list's stops from their assignments. */
+import {
+  getStopDestination,
+  type Destination,
+} from "@/lib/addresses/destination";
 import type { Assignment, Attempt, RunList, RunStop } from "@/lib/api/types";
 import { findLatestTimeMs } from "@/lib/assignments/timestamps";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { isRunStopDone } from "@/lib/rules/statusRules";
 import { hasShiftEnded } from "@/lib/runLists/shifts";
 
-/** `unavailable`: the first sync has not pulled the assignment yet. */
+/**
+ * `unavailable`: the first sync has not pulled the assignment yet.
+ * `unroutable`: it has only bad addresses and PO boxes.
+ */
 export type StopState =
   | "recovered"
   | "closed"
@@ -14,12 +21,16 @@ export type StopState =
   | "on_hold"
   | "next"
   | "pending"
-  | "unavailable";
+  | "unavailable"
+  | "unroutable";
 
 export interface ResolvedStop {
   assignmentId: string;
   /** Also undefined once a closed assignment has been removed from the local store. */
   assignment: Assignment | undefined;
+  /** The address that the stop names. `destination` may differ from it. */
+  addressId: string | null;
+  destination: Destination | null;
   position: number;
   state: StopState;
   /** The latest attempt that names this list. */
@@ -59,6 +70,7 @@ export function hasUnsuccessfulAttempt({
 function getStopState(
   stop: RunStop,
   assignment: Assignment | undefined,
+  destination: Destination | null,
   hasVisit: boolean,
 ): StopState {
   if (assignment?.recovery) return "recovered";
@@ -67,7 +79,8 @@ function getStopState(
   if (!assignment) return "unavailable";
   if (assignment.status === "OnHold") return "on_hold";
   if (getActiveTowEvent(assignment)) return "on_hook";
-  return hasVisit ? "attempted" : "pending";
+  if (hasVisit) return "attempted";
+  return destination ? "pending" : "unroutable";
 }
 
 function resolveStop(
@@ -81,11 +94,16 @@ function resolveStop(
     ...[...attempts, ...tow_events].filter(isVisit).map(({ at }) => at),
     recovery && isVisit(recovery) ? recovery.recovered_at : undefined,
   ]);
+  const destination = assignment
+    ? getStopDestination(assignment, stop.address_id)
+    : null;
   return {
     assignmentId: stop.assignment_id,
     assignment,
+    addressId: stop.address_id,
+    destination,
     position: stop.position,
-    state: getStopState(stop, assignment, visitedAtMs !== null),
+    state: getStopState(stop, assignment, destination, visitedAtMs !== null),
     attempt: attempts.filter(isVisit).at(-1),
     visitedAtMs,
   };

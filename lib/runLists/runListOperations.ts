@@ -17,6 +17,10 @@ import {
   type RunListProgress,
 } from "@/lib/runLists/progress";
 import { getLocalDate, hasShiftStarted } from "@/lib/runLists/shifts";
+import {
+  listStopAddresses,
+  type StopAddress,
+} from "@/lib/runLists/stopAddresses";
 
 /** "Friday run" */
 export function getDefaultRunListName(date: string): string {
@@ -58,6 +62,7 @@ export function getCarryOverFields(
 
 interface RunListContent extends RunListFields {
   assignmentIds: string[];
+  stop_addresses?: StopAddress[];
 }
 
 export function listAssignmentIds({ stops }: RunList): string[] {
@@ -99,7 +104,7 @@ export function getFieldChanges(
 
 export function buildRunListCreation(
   runListId: string,
-  { name, date, assignmentIds }: RunListContent,
+  { name, date, assignmentIds, stop_addresses }: RunListContent,
   nowMs: number,
 ): OperationInput {
   return {
@@ -116,6 +121,7 @@ export function buildRunListCreation(
         assignment_id: id,
         position: index + 1,
       })),
+      ...(stop_addresses?.length && { stop_addresses }),
     },
   };
 }
@@ -141,16 +147,18 @@ export function buildCarryOver(
   fields: RunListFields,
   nowMs: number,
 ): OperationInput[] {
-  const carriedIds = stops
-    .filter(isUnfinished)
-    .map((stop) => stop.assignmentId);
+  const carriedStops = stops.filter(isUnfinished);
   const unvisitedIds = stops
     .filter(isRemaining)
     .map((stop) => stop.assignmentId);
   return [
     buildRunListCreation(
       newRunListId,
-      { ...fields, assignmentIds: carriedIds },
+      {
+        ...fields,
+        assignmentIds: carriedStops.map((stop) => stop.assignmentId),
+        stop_addresses: listStopAddresses(carriedStops),
+      },
       nowMs,
     ),
     buildRunListUpdate(runList.id, { removed_assignment_ids: unvisitedIds }),

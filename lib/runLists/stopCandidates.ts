@@ -15,8 +15,8 @@ import { isRecoverable } from "@/lib/rules/statusRules";
 import { listAssignmentIds } from "@/lib/runLists/runListOperations";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
-const getSearchTerms = memoizeByRecord((assignment: Assignment) =>
-  [assignment.address, describeAsset(assignment)].map(normalizeSearchText),
+const getAssetSearchText = memoizeByRecord((assignment: Assignment) =>
+  normalizeSearchText(describeAsset(assignment)),
 );
 
 /** The assignments that may be added: Located before Open, then oldest first. */
@@ -38,7 +38,7 @@ export function listStopCandidates(
     );
 }
 
-/** Also matches the address and asset, since a route is planned by town or ZIP code. */
+/** Also matches the asset's year, make and model. */
 export function searchStopCandidates(
   candidates: Assignment[],
   search: string,
@@ -47,7 +47,7 @@ export function searchStopCandidates(
   const matches = union(
     searchAssignments(candidates, search),
     candidates.filter((candidate) =>
-      getSearchTerms(candidate).some((term) => term.includes(searchText)),
+      getAssetSearchText(candidate).includes(searchText),
     ),
   );
   if (matches.length > 0) return { matches, isFuzzyResult: false };

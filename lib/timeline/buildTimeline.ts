@@ -12,6 +12,7 @@ import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { joinDetails } from "@/lib/format/text";
 import { getAggregateId } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
+import { describeAddedAddresses } from "@/lib/timeline/describeAddresses";
 import { describeEvidence } from "@/lib/timeline/describeEvidence";
 import {
   describeCreation,
@@ -33,7 +34,9 @@ function getEntryId({ table, op, id, record_id }: SyncOperation): string {
   if (op !== "update") return record_id;
   if (table === "assignment_restrictions")
     return getClearanceEntryId(record_id);
-  return table === "assignments" ? id : record_id;
+  return table === "assignments" || table === "assignment_addresses"
+    ? id
+    : record_id;
 }
 
 export function getUnsentIds(
@@ -122,6 +125,7 @@ export function buildTimeline(
   context: TimelineContext,
 ): TimelineEntry[] {
   const entries = [
+    ...describeAddedAddresses(assignment),
     ...describeEvidence(assignment),
     ...describeRestrictions(assignment),
     ...describeStatusEvents(assignment),

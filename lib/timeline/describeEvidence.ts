@@ -1,4 +1,5 @@
 /** Timeline entries for evidence records. */
+import { describeAttemptLocation } from "@/lib/addresses/attemptAddress";
 import type {
   Assignment,
   AssignmentConfirmation,
@@ -37,7 +38,10 @@ function getRecordMetadata({
   return { id, authorId: created_by, serverTime: received_at };
 }
 
-function describeAttempt(attempt: Attempt): RecordDescription {
+function describeAttempt(
+  attempt: Attempt,
+  assignment: Assignment,
+): RecordDescription {
   return {
     id: attempt.id,
     kind: attempt.result,
@@ -45,7 +49,7 @@ function describeAttempt(attempt: Attempt): RecordDescription {
       attempt.result === "other"
         ? "Attempt made"
         : ATTEMPT_RESULT_LABELS[attempt.result],
-    details: [attempt.note, describeLocation(attempt)],
+    details: [attempt.note, describeAttemptLocation(assignment, attempt)],
     authorId: attempt.agent_id,
     deviceTime: attempt.at,
     serverTime: attempt.received_at,
@@ -164,7 +168,9 @@ function describePoliceNotification(
 export function describeEvidence(assignment: Assignment): RecordDescription[] {
   const { assignment_confirmations, condition_reports, recovery } = assignment;
   return [
-    ...assignment.attempts.map(describeAttempt),
+    ...assignment.attempts.map((attempt) =>
+      describeAttempt(attempt, assignment),
+    ),
     ...assignment.vin_verifications.map(describeVinVerification),
     ...assignment_confirmations.map(describeConfirmationResult),
     // The flag of its rejected recovery represents an implied hook.

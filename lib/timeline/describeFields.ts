@@ -2,6 +2,11 @@
 import { parseISO } from "date-fns/parseISO";
 
 import { getUserName } from "@/lib/accounts/users";
+import {
+  ADDRESS_TYPE_LABELS,
+  BAD_REASON_LABELS,
+  VERIFICATION_STATUS_LABELS,
+} from "@/lib/addresses/labels";
 import type { Schemas, User } from "@/lib/api/types";
 import {
   ASSET_TYPE_LABELS,
@@ -56,6 +61,20 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   lienholder_name: { label: "Lienholder" },
   debtor_name: { label: "Debtor" },
   address: { label: "Address" },
+  base_text: { label: "For" },
+  address_text: { label: "Address" },
+  address_type: {
+    label: "Type",
+    formatValue: createEnumFormatter(ADDRESS_TYPE_LABELS),
+  },
+  verification_status: {
+    label: "Status",
+    formatValue: createEnumFormatter(VERIFICATION_STATUS_LABELS),
+  },
+  bad_reason: {
+    label: "Reason",
+    formatValue: createEnumFormatter(BAD_REASON_LABELS),
+  },
   asset_type: {
     label: "Type",
     formatValue: createEnumFormatter(ASSET_TYPE_LABELS),
@@ -144,6 +163,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   added_assignment_ids: { label: "Stops added" },
   removed_assignment_ids: { label: "Stops removed" },
   moves: { label: "Stops moved" },
+  stop_addresses: { label: "Addresses chosen" },
 
   note: { label: "Note", formatValue: quoteText },
   notes: { label: "Notes", formatValue: quoteText },

@@ -1,6 +1,7 @@
 import { getUserName } from "@/lib/accounts/users";
 import type { TimelineNote } from "@/lib/api/types";
 import { formatTimePhrase } from "@/lib/format/dates";
+import { describeAddressEdit } from "@/lib/timeline/describeAddresses";
 import { describeFields } from "@/lib/timeline/describeFields";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
 
@@ -22,6 +23,7 @@ const FLAG_TITLES = {
 } as const;
 
 const REPORTED_WORK_BY_TABLE: Record<string, string> = {
+  assignment_addresses: "an address change",
   assignment_confirmations: "a phone confirmation",
   attempts: "an attempt",
   condition_reports: "a condition report",
@@ -100,6 +102,8 @@ function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
         details: describeFields(entries, users),
       };
     case "field_edit":
+      if (note.source_table === "assignment_addresses")
+        return describeAddressEdit(note, users);
       return {
         kind,
         title: entries.every(({ field }) => field === "notes")

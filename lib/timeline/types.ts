@@ -5,6 +5,7 @@ export type TimelineEntryKind =
   | AssignmentStatus
   | AttemptResult
   | "creation"
+  | "address"
   | "conflict"
   | "field_edit"
   | "reassignment"

@@ -3,12 +3,9 @@ import {
   measureRemainingRoute,
   optimizeStops,
 } from "@/lib/routing/remainingRoute";
-import { getStopLocation } from "@/lib/routing/waypoints";
+import { createWaypoints } from "@/lib/routing/waypoints";
 import { createProgress } from "@/test/runLists/runListFixtures";
-import {
-  createAssignmentFixture,
-  createAttemptFixture,
-} from "@/test/support/fixtures";
+import { createAttemptFixture } from "@/test/support/fixtures";
 
 const ORIGIN = { lat: 33, lng: -112 };
 const NEAR = { lat: 33.1, lng: -112 };
@@ -20,14 +17,10 @@ const locatedAttempts = [NEAR, MIDDLE, {}].map((position) =>
 );
 
 test.each([
-  [
-    "the form's coordinates",
-    { ...NEAR, attempts: locatedAttempts },
-    { ...NEAR, isApproximate: false },
-  ],
+  ["the form's coordinates", NEAR, { ...NEAR, isApproximate: false }],
   [
     "the latest located attempt with a position",
-    { attempts: locatedAttempts },
+    { ...NEAR, attempts: locatedAttempts },
     { ...MIDDLE, isApproximate: false },
   ],
   [
@@ -36,9 +29,9 @@ test.each([
     { ...FAR, isApproximate: true },
   ],
 ])("a stop's location comes from %s", (_, fields, expectedLocation) => {
-  expect(
-    getStopLocation(createAssignmentFixture({ ...ZIP_CENTRE, ...fields })),
-  ).toEqual(expectedLocation);
+  const { stops } = createProgress({ stop: { ...ZIP_CENTRE, ...fields } });
+
+  expect(createWaypoints(stops)).toMatchObject([expectedLocation]);
 });
 
 test("visited stops go first, and held and unlocated ones last", () => {

@@ -1,5 +1,7 @@
 import { memo, type ReactNode } from "react";
 
+import { AddressesCard } from "@/components/addresses/AddressesCard";
+import { DestinationCard } from "@/components/addresses/DestinationCard";
 import { DeleteButton } from "@/components/assignments/detail/DeleteButton";
 import { EvidenceSection } from "@/components/assignments/detail/EvidenceSection";
 import { FieldActions } from "@/components/assignments/detail/FieldActions";
@@ -15,6 +17,7 @@ import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PositionWatch } from "@/components/location/PositionWatch";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
+import { StorageCard } from "@/components/recoveries/StorageCard";
 import { RestrictionBanners } from "@/components/restrictions/RestrictionBanners";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { RejectedRecoveryBanner } from "@/components/syncQueue/RejectedRecoveryBanner";
@@ -24,10 +27,13 @@ import { FormerAgentNotice } from "@/components/towing/FormerAgentNotice";
 import { TowBanner } from "@/components/towing/TowBanner";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
+import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { isPoliceNotificationDue } from "@/lib/assignments/actionRequired";
 import { hasVehicle } from "@/lib/rules/custody";
 import {
   canEditAssignment,
   isFieldWorkAllowed,
+  isRecoverable,
   isRemoved,
 } from "@/lib/rules/statusRules";
 
@@ -49,7 +55,12 @@ export const AssignmentContent = memo(function AssignmentContent({
   const fieldActions = hasFieldActions && (
     <FieldActions assignment={assignment} />
   );
+  const needsLocating =
+    isRecoverable(assignment) && !getActiveTowEvent(assignment);
+  const isPoliceDue = isPoliceNotificationDue(assignment);
+  const policeBanner = isStored && <PoliceBanner assignment={assignment} />;
 
+  // The order is: warnings, the vehicle, where it is, actions, then the record.
   return (
     <ScrollContent refresh={refresh}>
       {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
@@ -63,10 +74,13 @@ export const AssignmentContent = memo(function AssignmentContent({
       {isManager && isStored && !hasFieldActions && (
         <SharedVinBanner assignment={assignment} />
       )}
-      <SummaryCard assignment={assignment} />
       <RejectedItemsBanner assignment={assignment} />
+      {isPoliceDue && policeBanner}
+      <SummaryCard assignment={assignment} />
+      {needsLocating && <DestinationCard assignment={assignment} />}
+      <StorageCard assignment={assignment} />
       {isStored && <TowBanner assignment={assignment} />}
-      {isStored && <PoliceBanner assignment={assignment} />}
+      {!isPoliceDue && policeBanner}
       {!isFormerAgent && <ConfirmationBanner assignment={assignment} />}
       {(hasFieldActions || hasVehicle(assignment, user.id)) && (
         <PositionWatch />
@@ -74,6 +88,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       {canManage && (
         <ManagerActions assignment={assignment} onOpenSheet={onOpenSheet} />
       )}
+      {!isFormerAgent && <AddressesCard assignment={assignment} />}
       {!isManager && fieldActions}
       {/* After a hold or close, the timeline takes priority over the fields. */}
       {!hasFieldActions && <TimelineCard assignment={assignment} />}

@@ -8,6 +8,7 @@ import { DetailRow } from "@/components/ui/DetailRow";
 import { VinVerificationRow } from "@/components/vin/VinVerificationRow";
 import { useIsManager, useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
+import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatCoordinates } from "@/lib/format/text";
 import { getCoordinates } from "@/lib/location/position";
 import { isFieldWorkAllowed } from "@/lib/rules/statusRules";
@@ -17,7 +18,7 @@ const MAX_HEADER_CASE_NUMBER_LENGTH = 14;
 
 /** The VIN verification row, and the fields that `SummaryCard` omits. */
 export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
-  const { agent_id, case_number, serial_number, vin_verifications } =
+  const { agent_id, case_number, serial_number, vin, vin_verifications } =
     assignment;
   const isManager = useIsManager();
   const agentName = useOfflineState(({ users }) =>
@@ -47,6 +48,11 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
         <DetailRow label="Lienholder" value={assignment.lienholder_name} />
       ) : null}
       {isManager && <DetailRow label="Agent" value={agentName} />}
+      <DetailRow
+        label="Type"
+        value={ASSET_TYPE_LABELS[assignment.asset_type]}
+      />
+      {vin ? <DetailRow label="VIN" value={vin} isIdentifier /> : null}
       {serial_number ? (
         <DetailRow label="Serial number" value={serial_number} isIdentifier />
       ) : null}

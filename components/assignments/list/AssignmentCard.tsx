@@ -13,6 +13,7 @@ import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
+import { getBestAddressText } from "@/lib/addresses/destination";
 import type { Assignment } from "@/lib/api/types";
 import {
   ACTION_REQUIRED_LABELS,
@@ -70,7 +71,7 @@ export const AssignmentCard = memo(function AssignmentCard({
     isPoliceDue && ACTION_REQUIRED_LABELS.police_due,
     assignment.debtor_name,
     assignment.plate && `plate ${assignment.plate}`,
-    assignment.address,
+    getBestAddressText(assignment),
     sortValue,
     recoveryAuthorText,
     agentName,

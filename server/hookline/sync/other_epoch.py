@@ -9,7 +9,7 @@ from dataclasses import replace
 from hookline import run_lists
 from hookline.access.visibility import find_deleted_assignment, get_visible_assignment
 from hookline.api.errors import ApiError, NotFoundError
-from hookline.assignments import other_epoch, timeline
+from hookline.assignments import address_operations, other_epoch, timeline
 from hookline.assignments.children import require_child_capacity
 from hookline.assignments.schemas import (
     CreateAssignmentOperation,
@@ -34,6 +34,8 @@ from hookline.sync.handlers import (
 # Updates and deletions that apply as usual. None of them can make an order active.
 APPLIED_SCHEMAS: set[type[Operation]] = {
     acknowledgement.AcknowledgeHoldAlertOperation,
+    address_operations.DeleteAddressOperation,
+    address_operations.UpdateAddressOperation,
     attempts.DeleteAttemptOperation,
     photos.DeletePhotoOperation,
     photos.UpdatePhotoOperation,
