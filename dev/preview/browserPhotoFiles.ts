@@ -15,6 +15,12 @@ export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
     objectUrls.set(path, URL.createObjectURL(blob));
   }
 
+  async function loadBlob(path: string): Promise<Blob> {
+    const blob = await get<Blob>(path);
+    if (!blob) throw new Error(`photo file does not exist: ${path}`);
+    return blob;
+  }
+
   async function listFiles(directoryPath: string): Promise<string[]> {
     return [...objectUrls.keys()].filter((path) =>
       path.startsWith(`${directoryPath}/`),
@@ -35,11 +41,9 @@ export async function loadBrowserPhotoFiles(): Promise<PhotoFileStore> {
     },
     saveBytes: (path, bytes) => saveBlob(path, new Blob([bytes.slice()])),
     resolveUri: (path) => objectUrls.get(path) ?? "",
-    async getUploadFile(path) {
-      const blob = await get<Blob>(path);
-      if (!blob) throw new Error(`photo file does not exist: ${path}`);
-      return blob;
-    },
+    copyFile: async (sourcePath, path) =>
+      saveBlob(path, await loadBlob(sourcePath)),
+    getUploadFile: loadBlob,
     listFiles,
     deleteFile,
     async deleteDirectory(directoryPath) {

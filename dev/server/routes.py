@@ -7,6 +7,7 @@ from flask import Response, abort, request
 from flask_openapi3.blueprint import APIBlueprint
 from pydantic import BaseModel, Field, RootModel
 
+from dev.server.backups import Backup, create_backup, restore_backup
 from dev.server.generated_companies import (
     GeneratedCompanyRequest,
     create_generated_company,
@@ -27,6 +28,14 @@ class TimeShiftRequest(BaseModel):
     seconds: int = Field(gt=0, le=MAX_SHIFT_SECONDS)
 
 
+class BackupReference(CompanyPath):
+    index: int
+
+
+class RestoreRequest(BackupReference):
+    is_media_lost: bool = False
+
+
 class MessageQuery(BaseModel):
     recipient: str | None = None
 
@@ -43,6 +52,7 @@ def require_loopback_caller() -> None:
 def create_dev_blueprint(message_sender: InMemoryMessageSender) -> APIBlueprint:
     blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", doc_ui=False)
     blueprint.before_request(require_loopback_caller)
+    backups: list[Backup] = []
 
     @blueprint.post("/companies")
     def generate_company(body: GeneratedCompanyRequest) -> Response:
@@ -51,6 +61,19 @@ def create_dev_blueprint(message_sender: InMemoryMessageSender) -> APIBlueprint:
     @blueprint.post("/companies/<company_id>/shift-time")
     def shift_time(path: CompanyPath, body: TimeShiftRequest) -> Response:
         shift_company_timestamps(path.company_id, body.seconds)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+    @blueprint.post("/companies/<company_id>/backups")
+    def back_up_company(path: CompanyPath) -> Response:
+        backups.append(create_backup(path.company_id))
+        return create_json_response(
+            BackupReference(company_id=path.company_id, index=len(backups) - 1)
+        )
+
+    @blueprint.post("/restores")
+    def restore_company(body: RestoreRequest) -> Response:
+        backup = backups[body.index]
+        restore_backup(body.company_id, backup, is_media_lost=body.is_media_lost)
         return Response(status=HTTPStatus.NO_CONTENT)
 
     @blueprint.get("/messages")

@@ -30,7 +30,7 @@ export class InvalidSyncResponseError extends Error {
 export async function fetchChanges(
   api: AxiosInstance,
   since: number,
-  deviceReport?: { device_id: string; unsent_count: number },
+  deviceReport?: { epoch: string; device_id: string; unsent_count: number },
 ): Promise<Schemas["PullResponse"]> {
   const { data } = await sendWithProgressTimeout<Schemas["PullResponse"]>(api, {
     url: "/sync",
@@ -72,6 +72,18 @@ export async function postOperations(
     );
   }
   return { ...data, results };
+}
+
+/** False also after a failed request. `epoch` keeps an HTTP cache from answering. */
+export function hasPhotoFile(
+  api: AxiosInstance,
+  photoId: string,
+  epoch: string,
+): Promise<boolean> {
+  return api.head(`/photos/${photoId}`, { params: { epoch } }).then(
+    ({ headers }) => headers["content-type"] === "image/jpeg",
+    () => false,
+  );
 }
 
 /** Returns the photo's `remote_id`. */

@@ -38,6 +38,7 @@ export interface PhotoFileStore {
   /** The paths of a directory's files; none when it does not exist. */
   listFiles(directoryPath: string): Promise<string[]>;
   /** This and `deleteDirectory` succeed when the path does not exist. */
+  copyFile(sourcePath: string, path: string): Promise<void>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Deletes the copy that the camera or the gallery picker wrote to the cache. */

@@ -40,6 +40,15 @@ export const photoFileStore: PhotoFileStore = {
     await temporaryFile.move(resolveFile(path), { overwrite: true });
   },
 
+  async copyFile(sourcePath, path) {
+    const destination = resolveFile(path);
+    destination.parentDirectory.create({
+      intermediates: true,
+      idempotent: true,
+    });
+    await resolveFile(sourcePath).copy(destination, { overwrite: true });
+  },
+
   resolveUri: (path) => resolveFile(path).uri,
 
   async getUploadFile(path) {

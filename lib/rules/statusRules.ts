@@ -51,7 +51,11 @@ export function isFieldWorkAllowed({
   status,
   is_removed,
 }: WithStatus): boolean {
-  return !is_removed && status !== "OnHold" && status !== "Closed";
+  return !is_removed && !isStopped({ status });
+}
+
+export function isStopped({ status }: WithStatus): boolean {
+  return status === "OnHold" || status === "Closed";
 }
 
 export function isRunStopDone({ status, recovery }: WithRecovery): boolean {

@@ -48,6 +48,8 @@ export interface UserSession {
   ): Promise<void>;
   discardOrphanedPhoto(photoId: string): Promise<void>;
   dismissConflicts(operationIds: string[]): Promise<void>;
+  /** Removes what this phone knew before a restore from the review. */
+  markKnownRecordsReviewed(): Promise<void>;
 
   /** Ends any backoff, and resolves after one push and pull, successful or not. */
   syncNow(): Promise<void>;

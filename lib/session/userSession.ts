@@ -102,6 +102,11 @@ export function startUserSession({
       database.publishState();
       return confirmed.saveChanges();
     },
+    markKnownRecordsReviewed: () => {
+      confirmed.markKnownRecordsReviewed();
+      database.publishState();
+      return confirmed.saveChanges();
+    },
 
     syncNow: engine.syncNow,
     syncInBackground: engine.syncInBackground,

@@ -13,7 +13,7 @@ import type {
   User,
 } from "@/lib/api/types";
 import { hasVehicle } from "@/lib/rules/custody";
-import { getUnresolvedFlags } from "@/lib/rules/statusRules";
+import { getUnresolvedFlags, isStopped } from "@/lib/rules/statusRules";
 import {
   normalizeAssignment,
   normalizeCompany,
@@ -22,7 +22,7 @@ import {
   normalizeUser,
 } from "@/lib/store/recordNormalization";
 import { RecordTable, type SyncedRecord } from "@/lib/store/recordTable";
-import type { OperationConflict } from "@/lib/store/types";
+import type { KnownAssignment, OperationConflict } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 export type ChangeSet = Omit<Schemas["PushResponse"], "results">;
@@ -42,9 +42,11 @@ export class ConfirmedRecords {
    */
   readonly notFoundAssignments: RecordTable<SyncedRecord>;
   readonly conflicts: RecordTable<OperationConflict>;
+  readonly knownAssignments: RecordTable<KnownAssignment>;
+  readonly knownUsers: RecordTable<User>;
 
   private readonly tables;
-  /** `tables`, then those that no pull fills. */
+  /** `tables` and those that no pull fills, in the order in which they are saved. */
   private readonly storedTables;
   private readonly saveMutex = new Mutex();
   private currentCursor = 0;
@@ -76,6 +78,12 @@ export class ConfirmedRecords {
       "not_found_assignments",
     );
     this.conflicts = new RecordTable(storage, "conflicts");
+    this.knownAssignments = new RecordTable(
+      storage,
+      "known_assignments",
+      (known) => ({ ...known, ...normalizeAssignment(known) }),
+    );
+    this.knownUsers = new RecordTable(storage, "known_users", normalizeUser);
     this.tables = [
       this.hold_alerts,
       this.assignments,
@@ -86,6 +94,8 @@ export class ConfirmedRecords {
       this.client_holds,
     ];
     this.storedTables = [
+      this.knownAssignments,
+      this.knownUsers,
       ...this.tables,
       this.conflicts,
       this.notFoundAssignments,
@@ -119,6 +129,29 @@ export class ConfirmedRecords {
       await this.storage.removeEntries("metadata", ["cursor"]);
       this.savedCursor = 0;
     });
+  }
+
+  /** Call before a restored server's records arrive. A second restore loses no earlier stop. */
+  copyKnownRecords(copied_at: string): void {
+    for (const assignment of this.assignments.records.values()) {
+      const known = this.knownAssignments.records.get(assignment.id);
+      if (
+        !known ||
+        (known.is_checked && (known.is_reviewed || isStopped(assignment)))
+      )
+        this.knownAssignments.replaceRecord({ ...assignment, copied_at });
+    }
+    for (const user of this.users.records.values()) {
+      if (!this.knownUsers.records.has(user.id))
+        this.knownUsers.replaceRecord(user);
+    }
+  }
+
+  /** The assignments stay, because a missing one may yet come back without its hold. */
+  markKnownRecordsReviewed(): void {
+    for (const known of this.knownAssignments.records.values())
+      this.knownAssignments.replaceRecord({ ...known, is_reviewed: true });
+    this.knownUsers.removeMatchingRecords(() => true);
   }
 
   applyChangeSet(changeSet: ChangeSet): void {
@@ -184,6 +217,9 @@ export class ConfirmedRecords {
       ({ acknowledged_at, superseded_at, created_at }) =>
         (acknowledged_at ?? superseded_at) !== null && isExpired(created_at),
     );
+    this.knownAssignments.removeMatchingRecords(({ copied_at }) =>
+      isExpired(copied_at),
+    );
     this.client_holds.removeMatchingRecords(
       ({ is_pending, seen_at }) => !is_pending && isExpired(seen_at),
     );
@@ -194,7 +230,11 @@ export class ConfirmedRecords {
       (assignment) =>
         assignment.agent_id !== agentId && !hasVehicle(assignment, agentId),
     );
-    for (const table of [this.run_lists, this.hold_alerts])
+    for (const table of [
+      this.run_lists,
+      this.hold_alerts,
+      this.knownAssignments,
+    ])
       table.removeMatchingRecords(({ agent_id }) => agent_id !== agentId);
   }
 

@@ -5,15 +5,18 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { HoldAlert, User } from "@/lib/api/types";
 import type { SyncAdapters } from "@/lib/device/adapters";
+import { AcknowledgedOperations } from "@/lib/store/acknowledgedOperations";
 import { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import { DraftPhotos } from "@/lib/store/draftPhotos";
 import { loadDraftStore } from "@/lib/store/draftStore";
+import { type Epochs, parseEpochs } from "@/lib/store/epochs";
 import { openMigratedStorage } from "@/lib/store/migrationRunner";
 import { OperationQueue } from "@/lib/store/operationQueue";
 import { deleteOrphansOnceUploaded } from "@/lib/store/orphanedPhotos";
 import { CACHE_FORMAT } from "@/lib/store/recordNormalization";
 import { computeRecordViews } from "@/lib/store/recordViews";
 import type { DraftStore, OfflineState } from "@/lib/store/types";
+import { UploadedPhotos } from "@/lib/store/uploadedPhotos";
 import { UploadQueue } from "@/lib/store/uploadQueue";
 import type { UserStorage } from "@/lib/store/userStorage";
 import { WORK_MIGRATIONS } from "@/lib/store/workMigrations";
@@ -25,6 +28,9 @@ export interface LocalDatabase {
   confirmed: ConfirmedRecords;
   queue: OperationQueue;
   uploadQueue: UploadQueue;
+  acknowledged: AcknowledgedOperations;
+  uploadedPhotos: UploadedPhotos;
+  epochs: Epochs;
   drafts: DraftStore;
   draftPhotos: DraftPhotos;
   /** Brings the store up to date with the records and queues, in one update. */
@@ -36,6 +42,8 @@ export interface LocalDatabase {
   /** Publishes and saves the alerts of a response that is otherwise invalid. */
   storeHoldAlerts(alerts: HoldAlert[]): Promise<void>;
   saveLastSyncTime(): Promise<void>;
+  saveEpoch(name: keyof Epochs): Promise<void>;
+  getServerTimeMs(): number;
   eraseAll(): Promise<void>;
 }
 
@@ -70,9 +78,11 @@ export async function openLocalDatabase(
   if (deviceId !== storedDeviceId)
     await saveMetadata(storage, { device_id: deviceId });
 
+  const epochs = parseEpochs(metadata);
   const confirmed = new ConfirmedRecords(storage);
   const queue = new OperationQueue(storage);
   const uploadQueue = new UploadQueue(storage, adapters.photoFiles, user.id);
+  const uploadedPhotos = new UploadedPhotos(adapters.photoFiles, user.id);
   const isCacheCurrent = isEqual(metadata.get("cache_format"), CACHE_FORMAT);
   const [drafts] = await Promise.all([
     loadDraftStore(storage),
@@ -106,6 +116,8 @@ export async function openLocalDatabase(
     photoUploads: uploadQueue.uploads,
     orphanedPhotos: uploadQueue.orphans,
     conflicts: new Map(),
+    knownAssignments: new Map(),
+    knownUsers: new Map(),
     ...drafts.summaryStore.getState(),
     connectionState: "connecting",
     pullFailureCode: null,
@@ -128,7 +140,7 @@ export async function openLocalDatabase(
     const activeUploads = uploadQueue.getActiveUploads(queue.operations);
     const nextState: OfflineState = {
       ...state,
-      ...computeRecordViews(state, confirmed, queue, deviceId),
+      ...computeRecordViews(state, confirmed, queue, deviceId, epochs),
       queuedOperations: queue.operations,
       unreadableOperationKeys: queue.unreadableKeys,
       photoUploads: shallow(state.photoUploads, activeUploads)
@@ -159,6 +171,9 @@ export async function openLocalDatabase(
     confirmed,
     queue,
     uploadQueue,
+    acknowledged: new AcknowledgedOperations(storage),
+    uploadedPhotos,
+    epochs,
     drafts,
     draftPhotos,
     publishState,
@@ -178,9 +193,12 @@ export async function openLocalDatabase(
         last_synced_at_ms: store.getState().lastSyncedAtMs,
         server_clock_offset_ms: store.getState().serverClockOffsetMs,
       }),
+    saveEpoch: (name) => saveMetadata(storage, { [name]: epochs[name] }),
+    getServerTimeMs: () => Date.now() + store.getState().serverClockOffsetMs,
     eraseAll: async () => {
       await storage.eraseAll();
       await uploadQueue.deleteAllFiles();
+      await uploadedPhotos.deleteAllPhotos();
     },
   };
 }

@@ -106,6 +106,25 @@ export class OperationQueue {
     return appended;
   }
 
+  /**
+   * Puts the entries that are not queued yet before all others, in memory. Returns them last
+   * first: saved in that order, an interrupted call can be repeated without reordering them.
+   */
+  prependOperations(entries: QueuedOperation[]): QueuedOperation[] {
+    const queuedIds = new Set(
+      this.operations.map(({ operation }) => operation.id),
+    );
+    const firstSequence = Math.min(this.operations[0]?.sequence ?? 0, 0);
+    const prepended = entries
+      .filter(({ operation }) => !queuedIds.has(operation.id))
+      .map((entry, index, { length }) => ({
+        ...entry,
+        sequence: firstSequence - length + index,
+      }));
+    this.setOperations([...prepended, ...this.operations], prepended);
+    return prepended.reverse();
+  }
+
   /** Call before a request leaves. Returns the operations of `batch` that are still pending. */
   async markAsSent(batch: QueuedOperation[]): Promise<SyncOperation[]> {
     const batchIds = new Set(batch.map(({ operation }) => operation.id));

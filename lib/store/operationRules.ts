@@ -46,6 +46,7 @@ export function isHoldRelease(operation: OperationInput): boolean {
 function isHold(operation: OperationInput): boolean {
   return (
     getRequestedStatus(operation) === "OnHold" ||
+    operation.table === "reinstated_holds" ||
     (operation.table === "assignment_restrictions" && operation.op === "create")
   );
 }
@@ -77,6 +78,14 @@ export function isPossiblyApplied({
   return state === "pending"
     ? !is_unsent
     : last_error?.code === "internal_error";
+}
+
+/** Whether `queued` is retried automatically, once a record that a restore lost is back. */
+export function isAwaitingRecord({
+  state,
+  last_error,
+}: QueuedOperation): boolean {
+  return state === "rejected" && last_error?.code === "missing_after_restore";
 }
 
 /** Whether the operation, arriving late, could undo a later one. */

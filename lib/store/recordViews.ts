@@ -3,6 +3,7 @@ import isEqual from "fast-deep-equal";
 
 import type { Assignment, RunList, User } from "@/lib/api/types";
 import type { ConfirmedRecords } from "@/lib/store/confirmedRecords";
+import { hasEpochConflict, type Epochs } from "@/lib/store/epochs";
 import type { OperationQueue } from "@/lib/store/operationQueue";
 import { getAggregateId, getAggregateTable } from "@/lib/store/operationRules";
 import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
@@ -25,6 +26,8 @@ type RecordViews = Pick<
   | "runLists"
   | "holdAlerts"
   | "conflicts"
+  | "knownAssignments"
+  | "knownUsers"
 >;
 
 /** Returns `views` itself unless the content of a record differs. */
@@ -83,6 +86,7 @@ export function computeRecordViews(
   confirmed: ConfirmedRecords,
   queue: OperationQueue,
   deviceId: string,
+  epochs: Epochs,
 ): RecordViews {
   const user = confirmed.users.records.get(previous.user.id) ?? previous.user;
   const { notFoundAssignments } = confirmed;
@@ -98,7 +102,9 @@ export function computeRecordViews(
   for (const operation of queue.takeChangedOperations()) {
     changedIds[getAggregateTable(operation)].add(getAggregateId(operation));
   }
-  const pendingOperations = queue.getPendingOperations();
+  const pendingOperations = queue
+    .getPendingOperations()
+    .filter(({ operation }) => !hasEpochConflict(operation, epochs));
   const operationsByAggregateId = groupByAggregateId(pendingOperations);
 
   function applyPendingOperations<Row>(
@@ -206,6 +212,16 @@ export function computeRecordViews(
         id,
         applyHoldAlertOperation,
       ),
+    ),
+    knownAssignments: updateViews(
+      previous.knownAssignments,
+      confirmed.knownAssignments.takeChangedIds(),
+      (id) => confirmed.knownAssignments.records.get(id),
+    ),
+    knownUsers: updateViews(
+      previous.knownUsers,
+      confirmed.knownUsers.takeChangedIds(),
+      (id) => confirmed.knownUsers.records.get(id),
     ),
     conflicts: updateViews(
       previous.conflicts,

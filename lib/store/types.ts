@@ -27,6 +27,9 @@ export interface OfflineState {
   assignments: ReadonlyMap<string, Assignment>;
   runLists: ReadonlyMap<string, RunList>;
   holdAlerts: ReadonlyMap<string, HoldAlert>;
+  /** Copies from before a restore, of the records whose changes it has lost. */
+  knownAssignments: ReadonlyMap<string, KnownAssignment>;
+  knownUsers: ReadonlyMap<string, User>;
 
   /** Pending and rejected operations, in replay order. */
   queuedOperations: readonly QueuedOperation[];
@@ -55,6 +58,14 @@ export interface OfflineState {
   lastSyncedAtMs: number | null;
   /** Server time minus device time. */
   serverClockOffsetMs: number;
+}
+
+export interface KnownAssignment extends Assignment {
+  copied_at: string;
+  /** It has been compared with the restored record, and any lost hold is queued. */
+  is_checked?: true;
+  /** The review no longer lists it. */
+  is_reviewed?: true;
 }
 
 export interface QueuedOperation {
@@ -92,6 +103,8 @@ export interface PhotoUpload {
   attempts: number;
   last_error: RequestFailure | null;
   next_retry_at_ms: number | null;
+  /** The server had the file before a restore. Both paths name the phone's kept copy. */
+  is_resend?: true;
 }
 
 export interface PhotoFile extends Pick<

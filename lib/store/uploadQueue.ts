@@ -9,6 +9,7 @@ import type {
   PhotoUpload,
   QueuedOperation,
 } from "@/lib/store/types";
+import type { UploadedPhoto } from "@/lib/store/uploadedPhotos";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 export type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
@@ -49,7 +50,7 @@ export class UploadQueue {
       entries.map(({ id, value }) => [
         id,
         isPhotoUpload(value)
-          ? { ...value, ...this.getPhotoPaths(id) }
+          ? { ...value, ...(!value.is_resend && this.getPhotoPaths(id)) }
           : this.createUpload(id, "", ""),
       ]),
     );
@@ -70,6 +71,20 @@ export class UploadQueue {
     if (addedEntries.length > 0)
       this.uploads = new Map([...this.uploads, ...addedEntries]);
     for (const [photoId] of addedEntries) this.removeOrphan(photoId);
+  }
+
+  /** Adds in memory only. */
+  addResend(
+    { photo_id, assignment_id, local_uri }: UploadedPhoto,
+    subjectLabel: string,
+  ): void {
+    if (this.uploads.has(photo_id)) return;
+    this.uploads = new Map(this.uploads).set(photo_id, {
+      ...this.createUpload(photo_id, assignment_id, subjectLabel),
+      local_uri,
+      local_thumbnail_uri: local_uri,
+      is_resend: true,
+    });
   }
 
   /** A pending deletion only suspends an upload, since the server may reject it. */

@@ -20,6 +20,9 @@ export type Collection =
   | "client_holds"
   | "not_found_assignments"
   | "conflicts"
+  | "acknowledged_operations"
+  | "known_assignments"
+  | "known_users"
   | "unsent_markers"
   | "migrations"
   | "metadata";
@@ -67,10 +70,18 @@ export class UserStorage {
     return this.initialKeys.filter((key) => key.startsWith(prefix));
   }
 
-  /** Reads the entries that existed when the storage was opened. */
-  async loadEntries(collection: Collection): Promise<StoredEntry[]> {
+  listIds(collection: Collection): string[] {
     const prefix = this.getKey(collection, "");
-    const keys = this.listKeys(collection);
+    return this.listKeys(collection).map((key) => key.slice(prefix.length));
+  }
+
+  /** By default, reads the entries that existed when the storage was opened. */
+  async loadEntries(
+    collection: Collection,
+    ids = this.listIds(collection),
+  ): Promise<StoredEntry[]> {
+    const prefix = this.getKey(collection, "");
+    const keys = ids.map((id) => prefix + id);
     const entries: StoredEntry[] = [];
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
       const values = await this.readValues(

@@ -29,11 +29,13 @@ export class BatchSender {
   /** Resolves to null when the server has answered with results. */
   async sendBatch(batch: QueuedOperation[]): Promise<RequestFailure | null> {
     const { confirmed, deviceId, queue, updateQueue } = this.database;
+    // Read now, so that a batch chosen before a restore cannot overtake the resent ones.
+    const epoch = this.database.epochs.cursor_epoch;
     const operations = await updateQueue(() => queue.markAsSent(batch));
     let response: Schemas["PushResponse"];
     try {
       response = await this.responseGuard.sendRequest(() =>
-        postOperations(this.api, { device_id: deviceId, operations }),
+        postOperations(this.api, { device_id: deviceId, epoch, operations }),
       );
     } catch (error) {
       if (error instanceof InvalidSyncResponseError)

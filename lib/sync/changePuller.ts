@@ -10,6 +10,7 @@ import type { RequestFailure, Schemas } from "@/lib/api/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { countUnsentItems } from "@/lib/sync/queueCounts";
 import type { ResponseGuard } from "@/lib/sync/responseGuard";
+import type { RestoreReconciler } from "@/lib/sync/restoreReconciler";
 
 export type PullResult = "complete" | "has_more" | "failed";
 
@@ -23,6 +24,7 @@ export class ChangePuller {
     private readonly api: AxiosInstance,
     private readonly signal: AbortSignal,
     private readonly responseGuard: ResponseGuard,
+    private readonly reconciler: RestoreReconciler,
   ) {}
 
   pullPage(): Promise<PullResult> {
@@ -30,6 +32,7 @@ export class ChangePuller {
     const requestedAtMs = Date.now();
     const priorNotFoundIds = [...notFoundAssignments.records.keys()];
     const deviceReport = {
+      epoch: this.database.epochs.cursor_epoch,
       device_id: this.database.deviceId,
       unsent_count: countUnsentItems(this.database.store.getState()),
     };
@@ -40,7 +43,7 @@ export class ChangePuller {
     return request.then(
       (page) =>
         page.requires_full_sync
-          ? this.restartFullSync()
+          ? this.restartFullSync(page)
           : this.storePage(page, requestedAtMs, priorNotFoundIds),
       async (error: unknown) => {
         if (error instanceof InvalidSyncResponseError)
@@ -59,7 +62,11 @@ export class ChangePuller {
     return "failed";
   }
 
-  private async restartFullSync(): Promise<PullResult> {
+  private async restartFullSync(
+    page: Schemas["PullResponse"],
+  ): Promise<PullResult> {
+    if (page.epoch && page.epoch !== this.database.epochs.cursor_epoch)
+      await this.reconciler.adoptEpoch(page);
     await this.database.confirmed
       .startFullSync()
       .catch((error: unknown) =>
@@ -80,11 +87,16 @@ export class ChangePuller {
     const serverNowMs = Date.parse(page.server_time);
     const isComplete = !page.has_more;
     const isFirstSync = !store.getState().hasCompletedFirstSync;
+    const isRetentionDue =
+      serverNowMs - this.lastRetentionCheckAtMs >= RETENTION_CHECK_INTERVAL_MS;
 
     confirmed.applyPullPage(page);
     if (isComplete) {
       this.hasRestartedFullSync = false;
-      this.applyRetention(serverNowMs);
+      if (isRetentionDue) {
+        this.lastRetentionCheckAtMs = serverNowMs;
+        confirmed.removeExpiredRecords(serverNowMs);
+      }
       // Only a pull that began after a 404 is known to include its cause.
       for (const id of priorNotFoundIds)
         confirmed.notFoundAssignments.removeRecord(id);
@@ -106,6 +118,9 @@ export class ChangePuller {
       await confirmed.saveChanges();
       if (isComplete && (hasChanges || isFirstSync))
         await this.database.saveLastSyncTime();
+      if (isComplete) await this.reconciler.reconcileRecords();
+      if (isComplete && isRetentionDue)
+        await this.reconciler.removeExpiredCopies(serverNowMs);
     } catch (error) {
       // The records stay marked as unsaved, and the next pull saves them.
       console.warn(
@@ -114,13 +129,6 @@ export class ChangePuller {
       );
     }
     return isComplete ? "complete" : "has_more";
-  }
-
-  private applyRetention(serverNowMs: number): void {
-    if (serverNowMs - this.lastRetentionCheckAtMs < RETENTION_CHECK_INTERVAL_MS)
-      return;
-    this.lastRetentionCheckAtMs = serverNowMs;
-    this.database.confirmed.removeExpiredRecords(serverNowMs);
   }
 
   /** Keeps the current offset while latency can explain the difference. */

@@ -1,6 +1,10 @@
 import type { RequestFailure, Schemas } from "@/lib/api/types";
+import { isFromOtherEpoch } from "@/lib/store/epochs";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import {
+  getAggregateId,
+  getAggregateTable,
+  isAwaitingRecord,
   isEvidenceDeleted,
   isPhotoDeletion,
   isPossiblyApplied,
@@ -13,12 +17,59 @@ export type OperationResult = Omit<Schemas["OperationResult"], "error"> & {
   error: RequestFailure | null;
 };
 
+/** The file of a photo is resent apart from its record. */
+function createResend(
+  { has_photo_file, ...queued }: QueuedOperation,
+  previous_result: "ok" | "conflict",
+): QueuedOperation {
+  return {
+    ...queued,
+    operation: { ...queued.operation, previous_result },
+    state: "pending",
+    attempts: 0,
+    last_error: null,
+  };
+}
+
+/** If a lost aggregate came back between two batches, the later one would overtake the first. */
+function listAwaitingSuccessors(
+  { confirmed, epochs, queue }: LocalDatabase,
+  rejected: QueuedOperation[],
+  results: OperationResult[],
+): QueuedOperation[] {
+  const errorsByAggregateId = new Map(
+    rejected
+      .filter(isAwaitingRecord)
+      .filter(
+        ({ operation }) =>
+          !confirmed[getAggregateTable(operation)].records.has(
+            getAggregateId(operation),
+          ),
+      )
+      .map(({ operation, last_error }) => [
+        getAggregateId(operation),
+        last_error,
+      ]),
+  );
+  return queue.getPendingOperations().flatMap((queued): QueuedOperation[] => {
+    const { operation } = queued;
+    const last_error = errorsByAggregateId.get(getAggregateId(operation));
+    return last_error &&
+      isFromOtherEpoch(operation, epochs) &&
+      !results.some(({ id }) => id === operation.id)
+      ? [{ ...queued, state: "rejected", last_error }]
+      : [];
+  });
+}
+
 /** Removes completed operations, marks rejected ones, and returns what to announce. */
 export async function storeOperationResults(
-  { confirmed, queue, uploadQueue }: LocalDatabase,
+  database: LocalDatabase,
   results: OperationResult[],
 ): Promise<SyncEvent[]> {
+  const { acknowledged, confirmed, queue, uploadQueue } = database;
   const events: SyncEvent[] = [];
+  const resends: QueuedOperation[] = [];
   const completed: QueuedOperation[] = [];
   const rejected: QueuedOperation[] = [];
   for (const { id, result, error } of results) {
@@ -39,15 +90,18 @@ export async function storeOperationResults(
         },
       };
       rejected.push(queuedOperation);
-      events.push({ type: "rejection", queuedOperation });
+      if (!isAwaitingRecord(queuedOperation))
+        events.push({ type: "rejection", queuedOperation });
     } else {
       completed.push(queued);
+      resends.push(createResend(queued, result));
       if (result === "conflict") {
         confirmed.conflicts.replaceRecord({ ...queued, id });
         events.push({ type: "conflict", queuedOperation: queued });
       }
     }
   }
+  rejected.push(...listAwaitingSuccessors(database, rejected, results));
   const superseded = [...queue.operations, ...rejected].filter(
     (queued) =>
       queued.state === "rejected" &&
@@ -61,6 +115,7 @@ export async function storeOperationResults(
       await uploadQueue.removeUpload(operation.record_id);
   }
 
+  await acknowledged.appendOperations(resends, database.getServerTimeMs());
   try {
     await confirmed.saveChanges();
     await queue.replaceOperations(rejected);

@@ -1,10 +1,11 @@
 import type { AxiosInstance } from "axios";
+import minBy from "lodash/minBy";
 
 import {
   getRequestFailure,
   isTransientFailure,
 } from "@/lib/api/requestFailure";
-import { postPhotoFile } from "@/lib/api/syncRequests";
+import { hasPhotoFile, postPhotoFile } from "@/lib/api/syncRequests";
 import type { RequestFailure } from "@/lib/api/types";
 import type { PhotoFileStore, UploadFile } from "@/lib/device/adapters";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
@@ -59,8 +60,11 @@ export class PhotoUploader {
   }
 
   async uploadNextPhoto(): Promise<void> {
-    const upload = this.getEligibleUploads().find(
-      (candidate) => getUploadDelayMs(candidate) === 0,
+    const upload = minBy(
+      this.getEligibleUploads().filter(
+        (candidate) => getUploadDelayMs(candidate) === 0,
+      ),
+      ({ is_resend }) => (is_resend ? 1 : 0),
     );
     if (!upload) return;
     this.publishUpload(upload.photo_id, {
@@ -69,8 +73,7 @@ export class PhotoUploader {
       next_retry_at_ms: null,
     });
     const result = await this.sendFile(upload);
-    if ("remoteId" in result)
-      await this.database.uploadQueue.cacheFiles(upload.photo_id);
+    if ("remoteId" in result && !upload.is_resend) await this.copyFiles(upload);
     if (this.signal.aborted) {
       this.database.uploadQueue.updateUpload(upload.photo_id, upload);
       return;
@@ -78,6 +81,12 @@ export class PhotoUploader {
     if ("remoteId" in result)
       await this.completeUpload(upload, result.remoteId);
     else await this.recordFailure(upload, result.failure);
+  }
+
+  private async copyFiles(upload: PhotoUpload): Promise<void> {
+    const { uploadedPhotos, uploadQueue, getServerTimeMs } = this.database;
+    await uploadQueue.cacheFiles(upload.photo_id);
+    await uploadedPhotos.addPhoto(upload, getServerTimeMs());
   }
 
   /** Offline, a photo stays queued instead of failing. */
@@ -98,6 +107,7 @@ export class PhotoUploader {
     photo_id,
     assignment_id,
     local_uri,
+    is_resend,
   }: PhotoUpload): Promise<UploadResult> {
     // After a lost response, a pull may already have shown that the file arrived.
     const assignment =
@@ -105,7 +115,17 @@ export class PhotoUploader {
     const knownRemoteId = assignment?.photos.find(
       ({ id }) => id === photo_id,
     )?.remote_id;
-    if (knownRemoteId) return { remoteId: knownRemoteId };
+    // A restored database can name a file that the restored media directory lacks.
+    if (
+      knownRemoteId &&
+      (!is_resend ||
+        (await hasPhotoFile(
+          this.api,
+          photo_id,
+          this.database.epochs.cursor_epoch,
+        )))
+    )
+      return { remoteId: knownRemoteId };
 
     let file: UploadFile;
     try {

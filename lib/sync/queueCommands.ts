@@ -1,4 +1,5 @@
 /** The changes that a user makes to the queue. None of them needs a connection. */
+import { INITIAL_EPOCH } from "@/constants/sync";
 import type { OperationInput, Schemas } from "@/lib/api/types";
 import { canDeletePhoto } from "@/lib/rules/statusRules";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
@@ -187,6 +188,7 @@ export class QueueCommands {
         .getPendingOperations()
         .map(({ operation }) => [operation.record_id, operation]),
     );
+    const epoch = this.database.epochs.records_epoch;
     const enqueuedAt = new Date().toISOString();
     const appended = await queue.appendOperations(
       inputs
@@ -198,7 +200,11 @@ export class QueueCommands {
             ),
         )
         .map((input) => ({
-          operation: { ...input, id: this.generateId() },
+          operation: {
+            ...input,
+            id: this.generateId(),
+            ...(epoch !== INITIAL_EPOCH && { epoch }),
+          },
           enqueued_at: enqueuedAt,
           subject_label: this.getSubjectLabel(input),
           state: "pending",

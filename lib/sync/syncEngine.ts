@@ -10,6 +10,7 @@ import { OperationPusher } from "@/lib/sync/operationPusher";
 import { PhotoUploader } from "@/lib/sync/photoUploader";
 import { watchPullTimeout } from "@/lib/sync/pullTimeout";
 import { ResponseGuard } from "@/lib/sync/responseGuard";
+import { RestoreReconciler } from "@/lib/sync/restoreReconciler";
 import { SaveTracker } from "@/lib/sync/saveTracker";
 import { createTaskLoop } from "@/lib/sync/taskLoop";
 import type { SyncEvent } from "@/lib/sync/types";
@@ -58,7 +59,18 @@ export function startSyncEngine({
   );
   const pusher = new OperationPusher(database, sender, signal);
   const urgentPusher = new UrgentPusher(database.queue, sender, requestRetry);
-  const puller = new ChangePuller(database, api, signal, responseGuard);
+  const reconciler = new RestoreReconciler(
+    database,
+    () => adapters.generateId(),
+    requestRetry,
+  );
+  const puller = new ChangePuller(
+    database,
+    api,
+    signal,
+    responseGuard,
+    reconciler,
+  );
   const uploader = new PhotoUploader(
     database,
     api,

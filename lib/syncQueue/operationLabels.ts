@@ -21,6 +21,7 @@ export const TABLE_ICONS = {
   photos: "camera",
   police_notifications: "call",
   recoveries: "checkmark-circle",
+  reinstated_holds: "hand-left",
   run_lists: "list",
   signatures: "pencil",
   timeline_notes: "flag",
@@ -83,6 +84,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return "Police notification";
     case "recoveries":
       return "Recovery";
+    case "reinstated_holds":
+      return "Hold from before the restore";
     case "run_lists":
       return operation.op === "create" ? "New run list" : "Run list change";
     case "signatures":

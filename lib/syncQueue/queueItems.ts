@@ -2,6 +2,7 @@
 import type { RequestFailure } from "@/lib/api/types";
 import {
   getAggregateId,
+  isAwaitingRecord,
   isPhotoCreation,
   isPossiblyApplied,
 } from "@/lib/store/operationRules";
@@ -140,12 +141,11 @@ export function getCorrectionPath({
 }
 
 /** A rejected recovery or tow event: the user may be towing a vehicle that they must not take. */
-export function isCriticalRejection({
-  state,
-  operation,
-}: QueuedOperation): boolean {
+export function isCriticalRejection(queued: QueuedOperation): boolean {
+  const { state, operation } = queued;
   return (
     state === "rejected" &&
+    !isAwaitingRecord(queued) &&
     (operation.table === "recoveries" ||
       (operation.table === "tow_events" &&
         operation.payload.event_type === "hooked"))

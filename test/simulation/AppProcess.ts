@@ -88,6 +88,8 @@ export class AppProcess {
           this.performWrite(() =>
             photoFiles.saveJpeg(sourceUri, path, maxEdgePx),
           ),
+        copyFile: (sourcePath, path) =>
+          this.performWrite(() => photoFiles.copyFile(sourcePath, path)),
         deleteFile: (path) =>
           this.performWrite(() => photoFiles.deleteFile(path)),
         deleteDirectory: (path) =>

@@ -21,6 +21,18 @@ export class InMemoryPhotoFileStore implements PhotoFileStore {
     this.files.set(path, { sourceUri: "", maxEdgePx: Infinity });
   }
 
+  async copyFile(sourcePath: string, path: string) {
+    const file = this.files.get(sourcePath);
+    if (!file) throw new Error(`no file at path ${sourcePath}`);
+    this.files.set(path, file);
+  }
+
+  /** Leaves out the copies of files that the server has. */
+  countUnsentFiles() {
+    return [...this.files.keys()].filter((path) => path.startsWith("photos/"))
+      .length;
+  }
+
   resolveUri(path: string) {
     return `${this.documentDirectory}/${path}`;
   }

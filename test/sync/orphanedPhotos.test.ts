@@ -60,7 +60,7 @@ test("an orphaned photo that is sent twice is uploaded once", async () => {
     { ...payload, id: photoId, upload_state: "done" },
   ]);
   expect(countUnsentItems(phone.state)).toBe(0);
-  expect(phone.adapters.photoFiles.files.size).toBe(0);
+  expect(phone.adapters.photoFiles.countUnsentFiles()).toBe(0);
 });
 
 test("an orphaned photo that cannot be queued keeps its files", async () => {

@@ -41,7 +41,7 @@ test("a photo uploads after an update moves the app's directory", async () => {
   expect(server.getAssignment(assignment.id).photos).toMatchObject([
     { upload_state: "done" },
   ]);
-  expect(photoFiles.files.size).toBe(0);
+  expect(photoFiles.countUnsentFiles()).toBe(0);
 });
 
 test("an uploaded photo enters the image cache before its files are deleted", async () => {

@@ -66,7 +66,7 @@ test("a kill between any two storage writes loses no saved change and no photo f
     ]);
     expect(restartedPhone.state.holdAlerts.size).toBe(1);
     expect(countUnsentItems(restartedPhone.state)).toBe(0);
-    expect(restartedPhone.adapters.photoFiles.files.size).toBe(0);
+    expect(restartedPhone.adapters.photoFiles.countUnsentFiles()).toBe(0);
   }
 });
 

@@ -12,6 +12,7 @@ import {
   canRequestStatus,
   getReleasedStatus,
   isCloseReasonRequired,
+  isStopped,
 } from "@/lib/rules/statusRules";
 import { editPrimaryAddress } from "@/lib/store/pending/addressOperations";
 import { getEvidenceFields } from "@/lib/store/pending/childRecords";
@@ -182,6 +183,20 @@ export function updateAssignment(
   return applyRequestedStatus(
     applyFieldChanges(assignment, changes, context),
     changes,
+    context,
+  );
+}
+
+/** Its restrictions show once the server has placed them. */
+export function reinstateHold(
+  assignment: Assignment,
+  { payload }: Schemas["ReinstateHoldOperation"],
+  context: OperationContext,
+): Assignment {
+  if (isStopped(assignment)) return assignment;
+  return applyRequestedStatus(
+    assignment,
+    { status: "OnHold", status_note: payload.note },
     context,
   );
 }

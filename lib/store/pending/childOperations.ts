@@ -5,7 +5,10 @@ import {
   deleteAddress,
   updateAddress,
 } from "@/lib/store/pending/addressOperations";
-import { resolveFlag } from "@/lib/store/pending/assignmentOperations";
+import {
+  reinstateHold,
+  resolveFlag,
+} from "@/lib/store/pending/assignmentOperations";
 import {
   createAttempt,
   createPhoneConfirmation,
@@ -64,6 +67,8 @@ export function applyChildOperation(
       if (operation.op === "update")
         return updateAddress(assignment, operation, context);
       return createAddress(assignment, operation, context);
+    case "reinstated_holds":
+      return reinstateHold(assignment, operation, context);
     case "attempts":
       if (operation.op === "delete")
         return deleteAttempt(assignment, operation.record_id, context);

@@ -27,6 +27,7 @@ from hookline.assignments.timeline import add_note, create_entry, flag_operation
 from hookline.assignments.updates import (
     change_status,
     is_bankruptcy_close,
+    note_unapplied_changes,
     require_editable_fields,
 )
 from hookline.changes.operations import Conflict, DeletionNotAllowedError
@@ -70,15 +71,7 @@ def apply_update(
     else:
         require_child_capacity(assignment)
     applied_changes = extract_status_change(changes) if is_applicable else {}
-    entries = [
-        create_entry(*change)
-        for change in changes.items()
-        if change[0] not in applied_changes
-    ]
-    if not entries:
-        return None
-    add_note(context, assignment, "conflict", entries)
-    return "conflict"
+    return note_unapplied_changes(context, assignment, changes, applied_changes)
 
 
 def apply_delete(

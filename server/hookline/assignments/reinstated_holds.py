@@ -6,6 +6,7 @@ from typing import Literal, get_args
 from pydantic import Field
 
 from hookline.access.visibility import get_visible_assignment, require_manager
+from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import Note
 from hookline.assignments.initial_holds import Hold
 from hookline.assignments.schemas import EvidenceOperation, EvidencePayload
@@ -26,6 +27,8 @@ class ReinstatedHoldPayload(EvidencePayload):
 
 
 class ReinstateHoldOperation(EvidenceOperation):
+    """`record_id` is the assignment's id."""
+
     table: Literal["reinstated_holds"]
     op: Literal["create"]
     payload: ReinstatedHoldPayload
@@ -39,6 +42,8 @@ def create_reinstated_hold(
     if payload.restriction_kinds or not is_recently_restored(context.user.company_id):
         require_manager(context.user)
     assignment = get_visible_assignment(context.user, payload.assignment_id)
+    if operation.record_id != assignment.id:
+        raise NotFoundError("assignments", operation.record_id)
     reinstate_hold(context, assignment, payload.note)
     for kind in payload.restriction_kinds:
         withdraw_assignment(context, assignment, Hold(payload.note, kind))

@@ -61,11 +61,6 @@ def apply_update(
     applicable_changes = filter_applicable_changes(
         context, assignment, changes, operation.version
     )
-    conflict_entries = [
-        create_entry(field, value)
-        for field, value in changes.items()
-        if field not in applicable_changes
-    ]
     if applicable_changes:
         update_assignment(context, assignment, applicable_changes)
     elif is_bankruptcy_close(changes):
@@ -78,6 +73,20 @@ def apply_update(
         context, assignment, operation.version
     ):
         flag_operation(context, assignment, "unseen_recovery", operation)
+    return note_unapplied_changes(context, assignment, changes, applicable_changes)
+
+
+def note_unapplied_changes(
+    context: ChangeContext,
+    assignment: Assignment,
+    changes: AssignmentChanges,
+    applied_changes: AssignmentChanges,
+) -> Conflict | None:
+    conflict_entries = [
+        create_entry(field, value)
+        for field, value in changes.items()
+        if field not in applied_changes
+    ]
     if conflict_entries:
         add_note(context, assignment, "conflict", conflict_entries)
         return "conflict"

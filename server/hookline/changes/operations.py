@@ -5,7 +5,7 @@ from typing import Literal
 from pydantic import Field
 
 from hookline.api.errors import ApiError
-from hookline.api.schema_types import RecordId, RequestSchema, RequiredIdentifier
+from hookline.api.schema_types import RecordId, RequestSchema
 from hookline.models.change_log import INITIAL_EPOCH
 
 # A handler returns None for the result `ok`, and raises ApiError for `rejected`.
@@ -17,8 +17,10 @@ class Operation(RequestSchema):
     record_id: RecordId
     table: str
     op: str
-    epoch: RequiredIdentifier = Field(
-        default=INITIAL_EPOCH, description="That of the records shown to the user"
+    epoch: str = Field(
+        default=INITIAL_EPOCH,
+        pattern=r"^[0-9a-f-]{36}$",
+        description="That of the records shown to the user",
     )
     previous_result: Literal["ok", "conflict"] | None = Field(
         default=None, description="Set when it is resent after a restore"

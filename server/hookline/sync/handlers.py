@@ -12,6 +12,10 @@ from hookline.api.schema_types import RecordId
 from hookline.assignments import address_operations as addresses
 from hookline.assignments import creation, deletion, timeline, updates
 from hookline.assignments import restriction_operations as restrictions
+from hookline.assignments.reinstated_holds import (
+    ReinstateHoldOperation,
+    create_reinstated_hold,
+)
 from hookline.assignments.schemas import (
     CreateAssignmentOperation,
     DeleteAssignmentOperation,
@@ -22,6 +26,7 @@ from hookline.changes.transaction import ChangeContext
 from hookline.evidence import attempts, photos, signatures
 from hookline.evidence import condition_reports as reports
 from hookline.hold_alerts import acknowledgement
+from hookline.models.change_log import INITIAL_EPOCH
 from hookline.towing import (
     confirmations,
     police_notifications,
@@ -45,6 +50,8 @@ class OperationEnvelope(BaseModel):
     record_id: object = None
     version: object = None
     payload: object = None
+    epoch: object = INITIAL_EPOCH
+    previous_result: object = None
 
 
 @dataclass(frozen=True)
@@ -79,6 +86,7 @@ HANDLERS = [
     bind_schema(addresses.CreateAddressOperation, addresses.create_address),
     bind_schema(addresses.UpdateAddressOperation, addresses.update_address),
     bind_schema(addresses.DeleteAddressOperation, addresses.delete_address),
+    bind_schema(ReinstateHoldOperation, create_reinstated_hold),
     bind_schema(timeline.ResolveFlagOperation, timeline.resolve_flag),
     bind_schema(attempts.CreateAttemptOperation, attempts.create_attempt),
     bind_schema(attempts.DeleteAttemptOperation, attempts.delete_attempt),

@@ -12,6 +12,7 @@ from tests.access.scenario import AGENTS, MANAGERS
 from tests.support import operations
 from tests.support.addresses import WORK_ADDRESS, build_address
 from tests.support.operations import build_operation
+from tests.support.restores import build_reinstated_hold
 
 ASSIGNED_AGENT = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, "not_found"))
 AUTHOR = AccessRule(
@@ -83,6 +84,12 @@ OPERATION_CASES = {
         COMPANY_MANAGER,
         lambda records: operations.build_clearance(
             records.archived_assignment_id, records.restriction_id, scope="assignment"
+        ),
+    ),
+    "reinstated_holds.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: build_reinstated_hold(
+            records.assignment_id, restriction_kinds=["bankruptcy"]
         ),
     ),
     "timeline_notes.update": OperationCase(

@@ -3,7 +3,7 @@
 from hookline.accounts.restores import start_epoch
 from hookline.database import db
 from hookline.models.change_log import ChangeCounter
-from tests.support.operations import build_evidence
+from tests.support.operations import build_operation
 
 
 def start_company_epoch(app, company):
@@ -18,4 +18,5 @@ def build_resend(operation, previous_result="ok"):
 
 
 def build_reinstated_hold(assignment_id, **fields):
-    return build_evidence("reinstated_holds", assignment_id, fields)
+    payload = {"assignment_id": assignment_id} | fields
+    return build_operation("reinstated_holds", "create", assignment_id, payload)

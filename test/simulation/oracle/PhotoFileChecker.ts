@@ -24,6 +24,7 @@ export function checkOrphanedFiles(snapshot: UserSnapshot): Violation[] {
     ...snapshot.restartedState.orphanedPhotos.map(({ id }) => id),
   ];
   return [...snapshot.files.keys()]
+    .filter((path) => path.startsWith("photos/"))
     .filter((path) => !queuedRecordIds.some((id) => path.includes(id)))
     .map((path) => ({
       kind: "orphaned_photo_file",

@@ -58,7 +58,8 @@ function findRecords(
   function listCandidates() {
     if (table === "run_lists") return [company.runLists.get(record_id)];
     if (table === "hold_alerts") return [company.holdAlerts.get(record_id)];
-    if (table === "assignments") return [assignment];
+    if (table === "assignments" || table === "reinstated_holds")
+      return [assignment];
     if (table === "recoveries") return [assignment?.recovery];
     if (table === "photo_withdrawals") return assignment?.photos ?? [];
     return assignment?.[table] ?? [];

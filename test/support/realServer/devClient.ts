@@ -59,3 +59,24 @@ export async function shiftTime(companyId: string, seconds: number) {
     seconds,
   });
 }
+
+export interface Backup {
+  company_id: string;
+  index: number;
+}
+
+export async function createBackup(companyId: string) {
+  const url = await getDevUrl(`companies/${companyId}/backups`);
+  return (await axios.post<Backup>(url)).data;
+}
+
+/** Restores one company as `finish-restore` would, which ends its sessions. */
+export async function restoreBackup(
+  backup: Backup,
+  { isMediaLost = false } = {},
+) {
+  await axios.post(await getDevUrl("restores"), {
+    ...backup,
+    is_media_lost: isMediaLost,
+  });
+}
