@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { SPACING } from "@/constants/theme";
 import { useUnreachableMessage } from "@/hooks/confirmations/useUnreachableMessage";
+import { useHasUnreviewedRestore } from "@/hooks/restores/useRestoreReview";
 
 interface UnreachableBannerProps {
   isRetrying: boolean;
@@ -14,18 +15,19 @@ interface UnreachableBannerProps {
   onConfirmByPhone(): void;
 }
 
-/** Shown after a confirmation request that got no response. */
+/** Shown when the server cannot confirm the order. */
 export function UnreachableBanner({
   isRetrying,
   onRetry,
   onConfirmByPhone,
 }: UnreachableBannerProps): ReactNode {
   const unreachableMessage = useUnreachableMessage();
+  const hasUnreviewedRestore = useHasUnreviewedRestore();
   return (
     <Banner
       tone="warning"
-      icon="cloud-offline"
-      title="Not confirmed"
+      icon={hasUnreviewedRestore ? "call" : "cloud-offline"}
+      title={hasUnreviewedRestore ? "Call the office" : "Not confirmed"}
       message={isRetrying ? "Trying again…" : unreachableMessage}
       trailing={
         <IconButton

@@ -2,9 +2,11 @@ import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
+import { useHasUnreviewedRestore } from "@/hooks/restores/useRestoreReview";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useToast } from "@/hooks/useToast";
+import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { Assignment } from "@/lib/api/types";
 import { confirmAssignment } from "@/lib/towing/confirmAssignment";
 import {
@@ -22,6 +24,7 @@ interface AssignmentConfirmationControls {
   /** The reason in the server's latest response, if it rejected the confirmation. */
   serverRejectionReason: RejectionReason | null;
   isRequesting: boolean;
+  /** Also true while the server rejects every request, until a restore is reviewed. */
   hasRequestFailed: boolean;
   /**
    * Shows a toast on rejection. Without a response it resolves to `unconfirmed`, even if an
@@ -41,6 +44,7 @@ export function useAssignmentConfirmation(
   const serverClockOffsetMs = useOfflineState(
     (state) => state.serverClockOffsetMs,
   );
+  const hasUnreviewedRestore = useHasUnreviewedRestore();
   const deviceNowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
 
   // A disabled query, not a mutation, so that all callers share one request and response.
@@ -86,7 +90,10 @@ export function useAssignmentConfirmation(
     serverRejectionReason: getRejectionReason(assignment, query.data),
     isRequesting: query.isFetching,
     hasRequestFailed:
-      query.isFetchedAfterMount && query.errorUpdatedAt > query.dataUpdatedAt,
+      hasUnreviewedRestore ||
+      (query.isFetchedAfterMount &&
+        query.errorUpdatedAt > query.dataUpdatedAt &&
+        getRequestFailure(query.error).code !== "restore_unreviewed"),
     requestServerConfirmation,
   };
 }

@@ -1,3 +1,4 @@
+import { useHasUnreviewedRestore } from "@/hooks/restores/useRestoreReview";
 import { useLastSyncMessage } from "@/hooks/useLastSyncMessage";
 import { useIsOffline, useOfflineWording } from "@/hooks/useOfflineState";
 
@@ -5,5 +6,8 @@ import { useIsOffline, useOfflineWording } from "@/hooks/useOfflineState";
 export function useUnreachableMessage(): string {
   const wording = useOfflineWording();
   const reason = useIsOffline() ? wording.reason : "No answer";
-  return `${reason}. ${useLastSyncMessage()}.`;
+  const lastSyncMessage = useLastSyncMessage();
+  return useHasUnreviewedRestore()
+    ? "The server was restored from a backup, and may have lost a hold."
+    : `${reason}. ${lastSyncMessage}.`;
 }

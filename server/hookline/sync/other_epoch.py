@@ -23,7 +23,6 @@ from hookline.changes.transaction import ChangeContext
 from hookline.evidence import attempts, photos
 from hookline.evidence import condition_reports as reports
 from hookline.hold_alerts import acknowledgement
-from hookline.models.change_log import INITIAL_EPOCH
 from hookline.sync.handlers import (
     OperationEnvelope,
     bind_schema,
@@ -59,13 +58,8 @@ REPLACEMENT_HANDLERS = {
 SERVER_CREATED_TABLES = ("hold_alerts", "timeline_notes")
 
 
-class EpochEnvelope(OperationEnvelope):
-    epoch: object = INITIAL_EPOCH
-    previous_result: object = None
-
-
 def apply_from_other_epoch(
-    context: ChangeContext, envelope: EpochEnvelope
+    context: ChangeContext, envelope: OperationEnvelope
 ) -> Conflict | None:
     was_accepted = envelope.previous_result == "ok" and is_recently_restored(
         context.user.company_id

@@ -29,8 +29,8 @@ from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.change_log import AppliedOperation, OperationOutcome, SyncedTable
 from hookline.sync.change_sets import ChangeSet, load_change_set
-from hookline.sync.handlers import HANDLERS, get_handler
-from hookline.sync.other_epoch import EpochEnvelope, apply_from_other_epoch
+from hookline.sync.handlers import HANDLERS, OperationEnvelope, get_handler
+from hookline.sync.other_epoch import apply_from_other_epoch
 
 RECORD_ID_ADAPTER: TypeAdapter[str] = TypeAdapter(
     RecordId, config=RequestSchema.model_config
@@ -48,9 +48,9 @@ class PushRequest(RequestSchema):
     )
     operations: list[
         Annotated[
-            EpochEnvelope,
+            OperationEnvelope,
             PlainValidator(
-                lambda value: EpochEnvelope.model_validate(value),
+                lambda value: OperationEnvelope.model_validate(value),
                 json_schema_input_type=SyncOperation,
             ),
         ]
@@ -97,7 +97,7 @@ def apply_batch(user: User, request: PushRequest) -> PushResponse:
 
 
 def apply_operations(
-    context: ChangeContext, envelopes: list[EpochEnvelope]
+    context: ChangeContext, envelopes: list[OperationEnvelope]
 ) -> list[OperationResult]:
     """Apply each operation whose id is new, and store its result with its effects."""
     stored_rows = db.session.scalars(
@@ -123,7 +123,9 @@ def is_result_final(row: AppliedOperation) -> bool:
     return row.error is None or row.error["code"] != "missing_after_restore"
 
 
-def apply_operation(context: ChangeContext, envelope: EpochEnvelope) -> OperationResult:
+def apply_operation(
+    context: ChangeContext, envelope: OperationEnvelope
+) -> OperationResult:
     """Run the handler in a savepoint, so that a rejection leaves only its flag."""
     try:
         with context.transaction.begin_savepoint():
@@ -141,7 +143,7 @@ def apply_operation(context: ChangeContext, envelope: EpochEnvelope) -> Operatio
     return OperationResult(id=envelope.id, result=conflict or "ok", error=None)
 
 
-def find_aggregate_key(envelope: EpochEnvelope) -> AggregateKey | None:
+def find_aggregate_key(envelope: OperationEnvelope) -> AggregateKey | None:
     """Return the aggregate that an operation names, even if it is otherwise invalid."""
     if envelope.table in get_args(SyncedTable):
         table, record_id = str(envelope.table), parse_id(envelope.record_id)
