@@ -87,6 +87,16 @@ export class ServerReader {
     return data;
   }
 
+  async pushOperation(operation: Schemas["SyncOperation"]) {
+    await this.clock.runIoTask(() =>
+      this.api.post(
+        "/sync/ops",
+        { device_id: "server-reader", operations: [operation] },
+        { headers: this.clock.requestHeaders },
+      ),
+    );
+  }
+
   private async fetchPage(since: number) {
     const { data } = await this.clock.runIoTask(() =>
       this.api.get<Schemas["PullResponse"]>("/sync", {

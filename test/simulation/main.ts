@@ -1,4 +1,4 @@
-/** `npm run simulate -- [--operations COUNT] [--seed NUMBER] [--workers COUNT]` */
+/** `npm run simulate -- [--operations COUNT] [--seed NUMBER] [--workers COUNT] [--restores]` */
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { availableParallelism } from "node:os";
@@ -22,6 +22,7 @@ const argumentsSchema = z.object({
   seed: countSchema.default(1),
   operations: countSchema.default(10_000),
   workers: countSchema.default(availableParallelism()),
+  restores: z.boolean().default(false),
 });
 
 function parseArguments() {
@@ -30,6 +31,7 @@ function parseArguments() {
       seed: { type: "string" },
       operations: { type: "string" },
       workers: { type: "string" },
+      restores: { type: "boolean" },
     },
   });
   return argumentsSchema.parse(values);
@@ -39,10 +41,12 @@ function parseArguments() {
 function listCompanyRuns(
   seed: number,
   operationCount: number,
+  hasRestores: boolean,
 ): SimulationOptions[] {
   const length = Math.ceil(operationCount / OPERATIONS_PER_COMPANY);
   return Array.from({ length }, (_, index) => ({
     seed: seed + index,
+    hasRestores,
     operationCount: Math.min(
       OPERATIONS_PER_COMPANY,
       operationCount - index * OPERATIONS_PER_COMPANY,
@@ -115,8 +119,8 @@ function printProgress(
 }
 
 async function runCommand() {
-  const { seed, operations, workers } = parseArguments();
-  const pendingRuns = listCompanyRuns(seed, operations);
+  const { seed, operations, workers, restores } = parseArguments();
+  const pendingRuns = listCompanyRuns(seed, operations, restores);
   const length = Math.min(workers, pendingRuns.length);
   const reports: SimulationReport[] = [];
   await Promise.all(

@@ -16,6 +16,10 @@ import {
   checkVisibility,
 } from "@/test/simulation/oracle/checkConvergence";
 import { checkHistory } from "@/test/simulation/oracle/checkHistory";
+import {
+  checkRestore,
+  type Restore,
+} from "@/test/simulation/oracle/checkRestores";
 import { checkRunStops } from "@/test/simulation/oracle/checkRunStops";
 import { checkVehicles } from "@/test/simulation/oracle/checkVehicles";
 import {
@@ -23,6 +27,7 @@ import {
   PhotoFileChecker,
 } from "@/test/simulation/oracle/PhotoFileChecker";
 import type { UserSnapshot, Violation } from "@/test/simulation/oracle/types";
+import { RestoreSchedule } from "@/test/simulation/RestoreSchedule";
 import { SeededRandom } from "@/test/simulation/SeededRandom";
 import { ServerReader } from "@/test/simulation/ServerReader";
 import { SimulatedPhone } from "@/test/simulation/SimulatedPhone";
@@ -50,11 +55,13 @@ const STEP_INTERVAL_MS = 3 * millisecondsInMinute;
 export interface SimulationOptions {
   seed: number;
   operationCount: number;
+  /** Restores a backup once or twice in every round. */
+  hasRestores?: boolean;
 }
 
 export type SimulationReport = Awaited<ReturnType<typeof runRounds>>;
 
-interface Participant {
+export interface Participant {
   user: SimulatedUser;
   phone: SimulatedPhone;
   reader: ServerReader;
@@ -157,6 +164,12 @@ async function takeSnapshots(
     : [managerSnapshot, ...otherSnapshots];
 }
 
+function listServerErrors(participants: Participant[]) {
+  return participants
+    .flatMap(({ phone }) => phone.network.serverErrors)
+    .map((message): Violation => ({ kind: "server_error", message }));
+}
+
 async function checkRound(
   participants: Participant[],
   vehicles: VehicleRegistry,
@@ -182,9 +195,7 @@ async function checkRound(
     ),
     ...(await photoChecker.checkFiles(snapshots, company)),
     ...snapshots.flatMap(checkOrphanedFiles),
-    ...participants
-      .flatMap(({ phone }) => phone.network.serverErrors)
-      .map((message): Violation => ({ kind: "server_error", message })),
+    ...listServerErrors(participants),
   );
   return {
     violations,
@@ -193,8 +204,47 @@ async function checkRound(
   };
 }
 
+/** One phone's resent work can let another's apply. */
+async function drainUntilUnchanged(participants: Participant[]) {
+  const { reader } = participants[0]!;
+  const view = await reader.fetchView();
+  await Promise.all(participants.map(({ phone }) => phone.drainQueue()));
+  if (await reader.hasChangedSince(view))
+    await drainUntilUnchanged(participants);
+}
+
+/** A restore reorders the history and loses flags and alerts, so those are not checked. */
+async function checkRestoredRound(
+  participants: Participant[],
+  changeLog: ChangeLog,
+  photoChecker: PhotoFileChecker,
+  restores: Restore[],
+) {
+  await drainUntilUnchanged(participants);
+  const snapshots = await takeSnapshots(participants);
+  const company = snapshots[0]!.server;
+  const { violations, outcomeCounts } = checkChanges(
+    changeLog,
+    snapshots,
+    company,
+    { hasRestores: true },
+  );
+  violations.push(
+    ...restores.flatMap((restore) => checkRestore(restore, company)),
+    ...snapshots.flatMap(checkConvergence),
+    ...snapshots.flatMap((snapshot) => checkVisibility(snapshot, company)),
+    ...(await photoChecker.checkFiles(snapshots, company)),
+    ...listServerErrors(participants),
+  );
+  const vehicleCheckCounts = {
+    reactivated_assignment: restores.flatMap(({ stoppedIds }) => stoppedIds)
+      .length,
+  };
+  return { violations, outcomeCounts, vehicleCheckCounts };
+}
+
 async function runRounds(
-  { seed, operationCount }: SimulationOptions,
+  { seed, operationCount, hasRestores }: SimulationOptions,
   environment: SimulationEnvironment,
 ) {
   const { maxActionsPerStep, operationsPerRound } =
@@ -207,7 +257,17 @@ async function runRounds(
     changeLog,
     environment,
   );
-  const photoChecker = new PhotoFileChecker(participants[0]!.reader, changeLog);
+  const createPhotoChecker = () =>
+    new PhotoFileChecker(participants[0]!.reader, changeLog);
+  let photoChecker = createPhotoChecker();
+  const schedule = new RestoreSchedule(
+    participants,
+    changeLog,
+    new SeededRandom(`${seed}/restores`),
+    environment,
+  );
+  const runNextSteps = () =>
+    runSteps(participants, environment.clock, maxActionsPerStep);
 
   try {
     await createInitialAssignments(participants);
@@ -217,9 +277,19 @@ async function runRounds(
         changeLog.changeCount + operationsPerRound,
         operationCount,
       );
-      while (changeLog.changeCount < targetCount)
-        await runSteps(participants, environment.clock, maxActionsPerStep);
-      round = await checkRound(participants, vehicles, changeLog, photoChecker);
+      if (hasRestores) {
+        await schedule.runCycle(runNextSteps);
+        photoChecker = createPhotoChecker();
+      }
+      while (changeLog.changeCount < targetCount) await runNextSteps();
+      round = hasRestores
+        ? await checkRestoredRound(
+            participants,
+            changeLog,
+            photoChecker,
+            schedule.restores,
+          )
+        : await checkRound(participants, vehicles, changeLog, photoChecker);
     } while (
       changeLog.changeCount < operationCount &&
       round.violations.length === 0

@@ -29,3 +29,18 @@ test(
   },
   TIMEOUT_MS,
 );
+
+test(
+  "restores lose no operation and reactivate no stopped order",
+  async () => {
+    const report = await runSimulation({
+      seed: 1,
+      operationCount: 200,
+      hasRestores: true,
+    });
+
+    expect(report.violations).toEqual([]);
+    expect(report.vehicleCheckCounts.reactivated_assignment).toBeGreaterThan(0);
+  },
+  TIMEOUT_MS,
+);

@@ -41,6 +41,7 @@ export function checkChanges(
   changeLog: ChangeLog,
   snapshots: UserSnapshot[],
   company: ServerView,
+  { hasRestores = false } = {},
 ) {
   const rejectionsByKey = new Map(
     snapshots
@@ -65,6 +66,9 @@ export function checkChanges(
     // After repeated 500s, the phone cannot know whether the server committed.
     if (rejection?.last_error?.code === "internal_error")
       return "shown_as_rejected";
+    if (hasRestores && rejection) return "still_on_phone";
+    if (hasRestores && effects.length === 0 && isAnswerToServer(change))
+      return "subject_lost";
     if (rejection) {
       if (effects.some((effect) => effect !== "overwritten"))
         return reportViolation("applied_rejection");
@@ -89,6 +93,11 @@ export function checkChanges(
   for (const change of changeLog.listChanges())
     outcomeCounter.incrementCount(classifyChange(change));
   return { violations, outcomeCounts: outcomeCounter.counts };
+}
+
+/** The alert or flag that it answers gets a new id if a restore loses it. */
+function isAnswerToServer({ input }: Change) {
+  return input.table === "hold_alerts" || input.table === "timeline_notes";
 }
 
 /** Discarding a photo queues its deletion, which the server may reject. */

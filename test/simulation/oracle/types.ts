@@ -19,6 +19,7 @@ export interface Violation {
     | "inconsistent_history"
     | "lost_photo_file"
     | "orphaned_photo_file"
+    | "reactivated_assignment"
     | "server_error";
   message: string;
 }

@@ -1,0 +1,130 @@
+/** Restores the server in the middle of a round, and records what that must not undo. */
+import type { Assignment } from "@/lib/api/types";
+import type { Change, ChangeLog } from "@/test/simulation/ChangeLog";
+import {
+  isStopped,
+  type Restore,
+} from "@/test/simulation/oracle/checkRestores";
+import type { Participant } from "@/test/simulation/runSimulation";
+import type { SeededRandom } from "@/test/simulation/SeededRandom";
+import { ServerReader } from "@/test/simulation/ServerReader";
+import type { SimulationEnvironment } from "@/test/simulation/UnreliableNetwork";
+import { buildAssignmentUpdate } from "@/test/support/operationInputs";
+import {
+  type Backup,
+  createBackup,
+  restoreBackup,
+} from "@/test/support/realServer/devClient";
+
+export class RestoreSchedule {
+  readonly restores: Restore[] = [];
+
+  constructor(
+    private readonly participants: Participant[],
+    private readonly changeLog: ChangeLog,
+    private readonly random: SeededRandom,
+    private readonly environment: SimulationEnvironment,
+  ) {}
+
+  private get manager() {
+    return this.participants[0]!;
+  }
+
+  /** A second restore comes while the phones are still resending after the first. */
+  async runCycle(runSteps: () => Promise<void>) {
+    const { clock } = this.environment;
+    await runSteps();
+    const backup = await clock.runIoTask(() =>
+      createBackup(this.manager.phone.account.company_id),
+    );
+    const backedUpIds = [
+      ...(await this.manager.reader.fetchView()).assignments.keys(),
+    ];
+    await runSteps();
+    await this.placeClientHold();
+    await runSteps();
+    await this.random.pickItem(this.participants)!.phone.drainQueue();
+    for (let count = this.random.drawInteger(1, 2); count > 0; count--) {
+      await this.restoreServer(backup, backedUpIds);
+      await runSteps();
+    }
+  }
+
+  /** Like a hold link's or an import's, it is in no phone's queue. */
+  private async placeClientHold() {
+    const { reader, user } = this.manager;
+    const { assignments } = await reader.fetchView();
+    const assignment = this.random.pickItem(
+      [...assignments.values()].filter((candidate) => !isStopped(candidate)),
+    );
+    if (assignment)
+      await reader.pushOperation({
+        ...buildAssignmentUpdate(assignment, { status: "OnHold" }),
+        id: user.generateId(),
+      });
+  }
+
+  private async restoreServer(backup: Backup, backedUpIds: string[]) {
+    const { clock, faultCounter } = this.environment;
+    const phones = this.participants.map(({ phone }) => phone);
+    for (const { network } of phones) network.mode = "offline";
+    await Promise.all(
+      phones.map(({ network }) => network.waitForOpenRequests()),
+    );
+    const stoppedIds = await this.listStoppedIds(backedUpIds);
+    const isMediaLost = this.random.drawInteger(0, 3) === 0;
+
+    await clock.runIoTask(() => restoreBackup(backup, { isMediaLost }));
+
+    faultCounter.incrementCount(
+      isMediaLost ? "restore_without_media" : "restore",
+    );
+    this.restores.push({
+      atMs: clock.trueTimeMs,
+      stoppedIds,
+      statusNotes: this.listStatusNotes(this.changeLog.listChanges()),
+    });
+    for (const participant of this.participants)
+      participant.reader = await ServerReader.signIn(
+        this.environment,
+        participant.phone.account,
+      );
+  }
+
+  private listStatusNotes(changes: Change[]) {
+    return changes.flatMap(({ input }) =>
+      input.table === "assignments" && input.op === "update"
+        ? (input.payload.status_note ?? [])
+        : [],
+    );
+  }
+
+  /** Leaves out a client's hold that no phone has pulled, of which no copy exists. */
+  private async listStoppedIds(backedUpIds: string[]) {
+    const { assignments } = await this.manager.reader.fetchView();
+    const states = await Promise.all(
+      this.participants.map(({ phone }) => phone.getState()),
+    );
+    const savedNotes = this.listStatusNotes(
+      this.changeLog.listChanges().filter(({ state }) => state === "saved"),
+    );
+    function isStopOnPhone({ id, status_events }: Assignment) {
+      const event = status_events.at(-1)!;
+      return (
+        savedNotes.includes(event.note) ||
+        states.some((state) =>
+          state.assignments
+            .get(id)
+            ?.status_events.some((known) => known.id === event.id),
+        )
+      );
+    }
+    return [
+      ...backedUpIds.filter((id) => !assignments.has(id)),
+      ...[...assignments.values()]
+        .filter(isStopped)
+        .filter(isStopOnPhone)
+        .map(({ id }) => id),
+    ];
+  }
+}
