@@ -64,7 +64,7 @@ export function OrphanedPhotoCard({ photo }: { photo: PhotoFile }): ReactNode {
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption">
             {payload
-              ? `Taken ${formatDateTime(payload.taken_at)}`
+              ? formatDateTime(payload.taken_at)
               : "Its assignment isn’t known"}
           </Text>
           {payload && !caseNumber && (

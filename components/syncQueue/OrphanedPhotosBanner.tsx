@@ -25,8 +25,8 @@ export function OrphanedPhotosBanner({
     <ActionBanner
       tone="warning"
       icon="images"
-      title="These dropped out of the queue"
-      message="Send them again, and check that the work you saved with them arrived."
+      title="Missing from the queue"
+      message="Send or discard each photo, and check that your other work arrived."
       action={
         sendableCount > 1
           ? {
