@@ -61,6 +61,16 @@ export function SignInForm({ resetUsername }: SignInFormProps): ReactNode {
     }
     if (endedSession?.deactivation)
       return <DeactivationBanner {...endedSession.deactivation} />;
+    if (endedSession?.isErased) {
+      return (
+        <Banner
+          tone="warning"
+          icon="phone-portrait"
+          title="A manager signed this phone out"
+          message="Its orders were erased. Anything unsent is still here. Sign in to send it."
+        />
+      );
+    }
     if (!expiredUsername) return null;
     return (
       <Banner

@@ -57,6 +57,12 @@ export const MemberRow = memo(function MemberRow({
     onPress: () =>
       onSelectAction({ type: isAgent ? "promote" : "demote", member }),
   };
+  const lostPhoneAction: SheetAction = {
+    icon: "phone-portrait",
+    label: "Lost phone",
+    description: "Signs it out and erases its orders",
+    onPress: () => onSelectAction({ type: "revoke_devices", member }),
+  };
   const deactivateAction: SheetAction = {
     icon: "person-remove",
     label: "Deactivate",
@@ -109,7 +115,7 @@ export const MemberRow = memo(function MemberRow({
         ...(isCurrentUser ? [] : [callAction]),
         editAction,
         ...(member.active
-          ? [roleAction, deactivateAction]
+          ? [roleAction, lostPhoneAction, deactivateAction]
           : [reactivateAction]),
       ]}
       onPress={isAgent ? openAgent : undefined}

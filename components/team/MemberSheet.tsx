@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { AccessChangeSheet } from "@/components/team/AccessChangeSheet";
 import { ContactDetailsSheet } from "@/components/team/ContactDetailsSheet";
+import { LostPhoneSheet } from "@/components/team/LostPhoneSheet";
 import { useSession } from "@/context/SessionContext";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import type { User } from "@/lib/api/types";
@@ -14,7 +15,7 @@ import {
 } from "@/lib/team/teamRequests";
 
 export interface MemberAction {
-  type: "edit" | "promote" | "demote" | "deactivate";
+  type: "edit" | "promote" | "demote" | "revoke_devices" | "deactivate";
   /** As it was when the action was chosen. */
   member: User;
 }
@@ -36,6 +37,8 @@ export function MemberSheet({
       return <PromotionSheet {...props} />;
     case "demote":
       return <DemotionSheet {...props} />;
+    case "revoke_devices":
+      return <LostPhoneSheet {...props} />;
     case "deactivate":
       return <DeactivationSheet {...props} />;
   }
@@ -130,7 +133,7 @@ function DeactivationSheet({ member, onClose }: SheetProps): ReactNode {
       description={
         isCurrentUser
           ? "You’ll be signed out at once, and only another manager can reactivate you."
-          : "They’re signed out at once, and their history stays."
+          : "They’re signed out at once, and their phones erase their orders. Their history stays."
       }
       unsentWorkConsequence="Unsent work can’t arrive while the account is deactivated."
       keepDescription="Nobody works them meanwhile"

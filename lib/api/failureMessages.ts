@@ -18,6 +18,7 @@ export const FAILURE_MESSAGES: Record<
     "This order has a legal restriction. Clear it before you release the hold.",
   deletion_not_allowed:
     "This is part of the record and can no longer be deleted.",
+  device_revoked: "A manager signed this phone out. Sign in again.",
   duplicate_case_number: "Another assignment already has this case number.",
   duplicate_id: "This clashes with something already saved. Enter it again.",
   duplicate_value: "One of these details is already in use.",

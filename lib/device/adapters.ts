@@ -45,8 +45,11 @@ export interface PhotoFileStore {
   deleteTemporaryFile(uri: string): Promise<void>;
   /** A remote image with this `cacheKey` then loads without a download. */
   copyToImageCache(path: string, cacheKey: string): Promise<void>;
-  /** Removes cached images and temporary files. */
-  clearCaches(): Promise<void>;
+  /**
+   * Removes cached images and temporary files. Those of the camera and gallery picker may be
+   * unsent photos, which `keepsUnstoredPhotos` spares.
+   */
+  clearCaches(options?: { keepsUnstoredPhotos: boolean }): Promise<void>;
 }
 
 export interface Coordinates {

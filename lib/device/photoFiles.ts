@@ -5,13 +5,16 @@ import type { PhotoFileStore } from "@/lib/device/adapters";
 import { SHARED_DOCUMENTS_DIRECTORY_NAME } from "@/lib/device/documents";
 import { encodeJpeg } from "@/lib/device/encodeJpeg";
 
+const DOCUMENT_DIRECTORY_NAMES = [
+  "DocumentPicker",
+  SHARED_DOCUMENTS_DIRECTORY_NAME,
+];
 /** The cache directory also holds loaded fonts, so only these parts are deleted. */
 const TEMPORARY_DIRECTORY_NAMES = [
+  ...DOCUMENT_DIRECTORY_NAMES,
   "Camera",
-  "DocumentPicker",
   "ImageManipulator",
   "ImagePicker",
-  SHARED_DOCUMENTS_DIRECTORY_NAME,
 ];
 
 function resolveFile(path: string): File {
@@ -77,8 +80,11 @@ export const photoFileStore: PhotoFileStore = {
   copyToImageCache: (path, cacheKey) =>
     Image.writeToCacheAsync(resolveFile(path).uri, cacheKey),
 
-  async clearCaches() {
-    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+  async clearCaches(options) {
+    const directoryNames = options?.keepsUnstoredPhotos
+      ? DOCUMENT_DIRECTORY_NAMES
+      : TEMPORARY_DIRECTORY_NAMES;
+    for (const name of directoryNames) {
       deleteIfPresent(new Directory(Paths.cache, name));
     }
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);

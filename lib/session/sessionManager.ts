@@ -9,6 +9,11 @@ import {
 import type { Schemas, User } from "@/lib/api/types";
 import type { SyncAdapters } from "@/lib/device/adapters";
 import {
+  eraseRevokedUser,
+  saveRevocationState,
+  watchDeviceRevocations,
+} from "@/lib/session/deviceRevocation";
+import {
   getRemainingIdleMs,
   type IdleTimer,
   startIdleTimer,
@@ -57,6 +62,19 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
   let openDatabase: LocalDatabase | null = null;
   // Replaced by `dispose`, so that the manager can restore its session afterwards.
   let disposalController = new AbortController();
+  let revocationWatchSignal: AbortSignal | null = null;
+
+  function startRevocationWatch(disposalSignal: AbortSignal): void {
+    if (revocationWatchSignal === disposalSignal) return;
+    revocationWatchSignal = disposalSignal;
+    watchDeviceRevocations(store, disposalSignal, {
+      adapters,
+      onRevoked: (userId, signal) =>
+        mutex.runExclusive(async () => {
+          if (!signal.aborted) await eraseUserCache(userId);
+        }),
+    });
+  }
 
   async function getDatabase(user: User): Promise<LocalDatabase> {
     if (openDatabase?.store.getState().user.id !== user.id) {
@@ -162,7 +180,7 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
   }
 
   async function startSession(
-    { token, user: receivedUser }: Schemas["LoginResponse"],
+    { token, user: receivedUser, devices_revoked_at }: Schemas["LoginResponse"],
     disposalSignal: AbortSignal,
   ): Promise<void> {
     const user = normalizeUser(receivedUser);
@@ -171,6 +189,7 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
       publishSignedOut(null);
     }
     const database = await getDatabase(user);
+    await saveRevocationState(adapters, user.id, devices_revoked_at ?? null);
     await database.confirmed.startFullSync();
     database.confirmed.users.upsertRecord(user);
 
@@ -211,16 +230,31 @@ export function createSessionManager(adapters: SyncAdapters): SessionManager {
     await adapters.photoFiles.clearCaches();
   }
 
+  async function eraseUserCache(userId: string): Promise<void> {
+    if (openDatabase?.store.getState().user.id === userId) {
+      await openDatabase.closeCache();
+      openDatabase = null;
+    }
+    const isLastUser = (await loadSessionRecord(adapters))?.user.id === userId;
+    if (isLastUser) await deleteSessionRecord(adapters);
+    await eraseRevokedUser(adapters, userId);
+    const state = store.getState();
+    if (isLastUser && state.status === "signed_out")
+      store.setState({ ...state, isErased: true }, true);
+  }
+
   return {
     store,
     upgradeStore,
     publicApi,
     restoreSession: () => {
       const { signal } = disposalController;
+      startRevocationWatch(signal);
       return mutex.runExclusive(() => restoreSession(signal));
     },
     startSession: (login) => {
       const { signal } = disposalController;
+      startRevocationWatch(signal);
       return mutex.runExclusive(() => startSession(login, signal));
     },
     signOut: () => mutex.runExclusive(signOut),

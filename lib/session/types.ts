@@ -74,6 +74,8 @@ export type SessionState =
       status: "signed_out";
       expiredUsername: string | null;
       deactivation?: Deactivation;
+      /** A revocation has erased that user's cached records. */
+      isErased?: boolean;
     }
   | { status: "signed_in"; session: UserSession };
 

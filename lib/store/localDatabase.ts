@@ -10,6 +10,7 @@ import { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import { DraftPhotos } from "@/lib/store/draftPhotos";
 import { loadDraftStore } from "@/lib/store/draftStore";
 import { type Epochs, parseEpochs } from "@/lib/store/epochs";
+import { getCachedFileDirectory } from "@/lib/store/erasure";
 import { openMigratedStorage } from "@/lib/store/migrationRunner";
 import { OperationQueue } from "@/lib/store/operationQueue";
 import { deleteOrphansOnceUploaded } from "@/lib/store/orphanedPhotos";
@@ -44,6 +45,8 @@ export interface LocalDatabase {
   saveLastSyncTime(): Promise<void>;
   saveEpoch(name: keyof Epochs): Promise<void>;
   getServerTimeMs(): number;
+  /** From then on, only unsent work is saved. */
+  closeCache(): Promise<void>;
   eraseAll(): Promise<void>;
 }
 
@@ -195,10 +198,13 @@ export async function openLocalDatabase(
       }),
     saveEpoch: (name) => saveMetadata(storage, { [name]: epochs[name] }),
     getServerTimeMs: () => Date.now() + store.getState().serverClockOffsetMs,
+    closeCache: () => storage.closeCache(),
     eraseAll: async () => {
       await storage.eraseAll();
       await uploadQueue.deleteAllFiles();
-      await uploadedPhotos.deleteAllPhotos();
+      await adapters.photoFiles.deleteDirectory(
+        getCachedFileDirectory(user.id),
+      );
     },
   };
 }

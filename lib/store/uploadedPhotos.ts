@@ -5,6 +5,7 @@ import {
   RESEND_RETENTION_MS,
 } from "@/constants/sync";
 import type { PhotoFileStore } from "@/lib/device/adapters";
+import { getCachedFileDirectory } from "@/lib/store/erasure";
 import type { PhotoUpload } from "@/lib/store/types";
 
 export interface UploadedPhoto extends Pick<
@@ -22,7 +23,7 @@ export class UploadedPhotos {
     private readonly photoFiles: PhotoFileStore,
     userId: string,
   ) {
-    this.directory = `cached/${userId}/uploaded`;
+    this.directory = `${getCachedFileDirectory(userId)}/uploaded`;
   }
 
   async addPhoto(
@@ -36,10 +37,6 @@ export class UploadedPhotos {
       // The upload itself succeeded, and must not be reported as failed.
       console.warn(`Cannot keep a copy of photo ${photo_id}`, error);
     }
-  }
-
-  deleteAllPhotos(): Promise<void> {
-    return this.photoFiles.deleteDirectory(this.directory);
   }
 
   /** Oldest first. */

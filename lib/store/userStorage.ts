@@ -27,6 +27,30 @@ export type Collection =
   | "migrations"
   | "metadata";
 
+/** The work and what sending it needs. Any other entry is erased on a revoked phone. */
+const RETAINED_KEY_PREFIXES: `${Collection}:${string}`[] = [
+  ...WORK_COLLECTIONS.map((collection) => `${collection}:` as const),
+  "unsent_markers:",
+  "migrations:",
+  "metadata:device_id",
+];
+
+export function getUserPrefix(userId: string): string {
+  return `user:${userId}:`;
+}
+
+export function getKeyUserId(key: string): string {
+  return key.split(":")[1] ?? "";
+}
+
+export function isCacheKey(key: string): boolean {
+  const entryName = /^user:[^:]+:v\d+:(.*)/.exec(key)?.[1];
+  return (
+    entryName !== undefined &&
+    !RETAINED_KEY_PREFIXES.some((prefix) => entryName.startsWith(prefix))
+  );
+}
+
 export interface StoredEntry {
   key: string;
   id: string;
@@ -42,6 +66,7 @@ export interface StoredEntry {
 export class UserStorage {
   private readonly writeMutex = new Mutex();
   private isErased = false;
+  private isCacheClosed = false;
 
   private constructor(
     private readonly storage: KeyValueStorage,
@@ -55,7 +80,7 @@ export class UserStorage {
     userId: string,
     workFormatVersion: number,
   ): Promise<UserStorage> {
-    const userPrefix = `user:${userId}:`;
+    const userPrefix = getUserPrefix(userId);
     return new UserStorage(
       storage,
       userPrefix,
@@ -116,6 +141,7 @@ export class UserStorage {
       this.getKey(collection, id),
       JSON.stringify(value),
     ]);
+    if (this.isCacheClosed && pairs.some(([key]) => isCacheKey(key))) return;
     await this.writeMutex.runExclusive(() => this.storage.multiSet(pairs));
   }
 
@@ -126,6 +152,12 @@ export class UserStorage {
   async removeKeys(keys: string[]): Promise<void> {
     if (keys.length === 0 || this.isErased) return;
     await this.writeMutex.runExclusive(() => this.storage.multiRemove(keys));
+  }
+
+  /** Drops later writes of cached records, and resolves after the earlier ones. */
+  closeCache(): Promise<void> {
+    this.isCacheClosed = true;
+    return this.writeMutex.runExclusive(() => {});
   }
 
   /** Removes every key of the user, and rejects any later write. */

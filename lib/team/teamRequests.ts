@@ -57,3 +57,13 @@ export async function reactivateMember(
     url: `/team/${userId}/reactivate`,
   });
 }
+
+export async function revokeMemberDevices(
+  api: AxiosInstance,
+  userId: string,
+): Promise<void> {
+  await sendWriteRequest(api, {
+    method: "post",
+    url: `/team/${userId}/revoke-devices`,
+  });
+}

@@ -101,6 +101,18 @@ test.each([
   expect(file.exists).toBe(expected);
 });
 
+test.each([
+  ["Camera/1.jpg", true],
+  ["ImagePicker/1.jpg", true],
+  ["SharedDocuments/report.pdf", false],
+])("with keepsUnstoredPhotos, %s exists: %s", async (path, expected) => {
+  const file = createCacheFile(path);
+
+  await photoFileStore.clearCaches({ keepsUnstoredPhotos: true });
+
+  expect(file.exists).toBe(expected);
+});
+
 test("clearCaches empties the image caches", async () => {
   await photoFileStore.clearCaches();
 

@@ -22,6 +22,7 @@ interface Account {
 export class FakeAccounts {
   private readonly accountsByUserId = new Map<string, Account>();
   private readonly accountsByToken = new Map<string, Account>();
+  private readonly revocationTimesByUserId = new Map<string, string>();
 
   addAccount(getUser: () => User, password: string) {
     this.accountsByUserId.set(getUser().id, {
@@ -36,7 +37,11 @@ export class FakeAccounts {
     const account = this.accountsByUserId.get(userId)!;
     const token = randomUUID();
     this.accountsByToken.set(token, account);
-    return { token, user: account.getUser() };
+    return {
+      token,
+      user: account.getUser(),
+      devices_revoked_at: this.revocationTimesByUserId.get(userId),
+    };
   }
 
   authenticateToken(token: string) {
@@ -53,6 +58,16 @@ export class FakeAccounts {
     for (const [token, account] of this.accountsByToken) {
       if (account.getUser().id === userId) this.revokeToken(token);
     }
+  }
+
+  revokeDevices(userId: string) {
+    this.revocationTimesByUserId.set(userId, new Date().toISOString());
+    this.revokeSessions(userId);
+  }
+
+  checkDevice({ user_id, devices_revoked_at }: Schemas["DeviceCheckRequest"]) {
+    const revokedAt = this.revocationTimesByUserId.get(user_id) ?? "";
+    requireCondition(revokedAt <= (devices_revoked_at ?? ""), "device_revoked");
   }
 
   signIn({ username, password }: Schemas["LoginRequest"]) {

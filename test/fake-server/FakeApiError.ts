@@ -1,6 +1,7 @@
 import type { ErrorCode, ErrorResponse } from "@/lib/api/types";
 
 const STATUSES_BY_CODE: Partial<Record<ErrorCode, number>> = {
+  device_revoked: 401,
   invalid_credentials: 401,
   unauthenticated: 401,
   forbidden: 403,

@@ -59,6 +59,11 @@ export class FakeServer implements ServerConnection {
     this.addRoute<Schemas["LoginRequest"]>("POST /auth/login", ({ body }) =>
       accounts.signIn(body),
     );
+    this.addRoute<Schemas["DeviceCheckRequest"]>(
+      "POST /auth/device-check",
+      ({ body }) => accounts.checkDevice(body),
+      204,
+    );
     this.addRoute(
       "POST /auth/logout",
       ({ token }) => accounts.revokeToken(token),

@@ -1,11 +1,12 @@
 """Sign in with a password, change it and sign out."""
 
 import re
+from datetime import datetime
 from http import HTTPStatus
 from typing import Annotated
 
 from flask import Response
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 from sqlalchemy import select
 
 from hookline.access.authentication import get_current_session_id, get_current_user
@@ -14,6 +15,7 @@ from hookline.access.blueprints import (
     create_public_blueprint,
 )
 from hookline.access.sessions import create_session_token
+from hookline.accounts.device_revocation import require_unrevoked_device
 from hookline.accounts.field_types import USERNAME_PATTERN, NewPassword, Password
 from hookline.accounts.lockout import (
     AccountLockedResponse,
@@ -30,7 +32,13 @@ from hookline.api.errors import (
     InvalidFieldsError,
 )
 from hookline.api.responses import create_json_response
-from hookline.api.schema_types import RequestSchema, RequiredIdentifier, ResponseSchema
+from hookline.api.schema_types import (
+    DeviceTime,
+    RecordId,
+    RequestSchema,
+    RequiredIdentifier,
+    ResponseSchema,
+)
 from hookline.changes.notifications import disconnect_sessions
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import Company, User
@@ -47,6 +55,14 @@ class LoginRequest(RequestSchema):
 class LoginResponse(ResponseSchema):
     token: str
     user: UserRecord
+    devices_revoked_at: datetime | None = None
+
+
+class DeviceCheckRequest(RequestSchema):
+    user_id: RecordId
+    devices_revoked_at: DeviceTime | None = Field(
+        description="As returned by the user's last sign-in on this device."
+    )
 
 
 class PasswordChangeRequest(RequestSchema):
@@ -81,6 +97,13 @@ class AccountDeactivatedError(ApiError):
 def sign_in_user(body: LoginRequest) -> Response:
     """Exchange a username and password for a bearer token."""
     return create_json_response(sign_in_with_password(body.username, body.password))
+
+
+@public_blueprint.post("/auth/device-check", responses={204: None, 401: ErrorResponse})
+def check_device(body: DeviceCheckRequest) -> Response:
+    """Answer 401 `device_revoked` if the device must erase the user's records."""
+    require_unrevoked_device(body.user_id, body.devices_revoked_at)
+    return Response(status=HTTPStatus.NO_CONTENT)
 
 
 @blueprint.post("/auth/logout", responses={204: None})
@@ -119,7 +142,11 @@ def sign_in_with_password(username: str, password: str) -> LoginResponse:
             raise mismatch_error
         clear_lockout(user)
         if user.active:
-            return LoginResponse(token=create_session_token(user), user=user)
+            return LoginResponse(
+                token=create_session_token(user),
+                user=user,
+                devices_revoked_at=user.devices_revoked_at,
+            )
     # Raised after the commit, which clears the failure count.
     company = db.session.get_one(Company, user.company_id)
     raise AccountDeactivatedError(company.office_phone)

@@ -20,6 +20,7 @@ ErrorCode = Literal[
     "assignment_on_hold",
     "assignment_restricted",
     "deletion_not_allowed",
+    "device_revoked",
     "duplicate_case_number",
     "duplicate_id",
     "duplicate_value",

@@ -86,6 +86,8 @@ class User(LockoutState, Base):
     # Counts the changes of `role`.
     role_version: Mapped[int] = mapped_column(default=0)
     active: Mapped[bool] = mapped_column(default=True)
+    # A phone on which the user signed in before this erases their cached records.
+    devices_revoked_at: Mapped[TimestampColumn | None]
     password_hash: Mapped[str] = mapped_column(String(255))
     change_sequence: Mapped[SequenceColumn]
 

@@ -1,4 +1,4 @@
-"""Deactivate and reactivate users, and change their roles.
+"""Deactivate and reactivate users, change their roles and revoke their devices.
 
 Access changes before any reassignment. Repeating an interrupted call finishes that.
 """
@@ -8,8 +8,8 @@ from http import HTTPStatus
 from sqlalchemy import select
 
 from hookline.access.visibility import get_visible_user, select_visible_users
+from hookline.accounts.device_revocation import revoke_user_devices
 from hookline.accounts.invitations import cancel_invitations_sent_by
-from hookline.accounts.revocation import revoke_user_sessions
 from hookline.accounts.users import UserRecord
 from hookline.api.errors import ApiError
 from hookline.api.schema_types import RequestSchema, ResponseSchema
@@ -52,11 +52,17 @@ def deactivate_user(
         validate_target(user, target)
         user.active = False
         transaction.mark_changed(user)
-        revoked_session_ids = revoke_user_sessions(user)
+        revoked_session_ids = revoke_user_devices(user)
     disconnect_sessions(revoked_session_ids)
 
     reassigned_count = reassign_unfinished_assignments(manager, user, target)
     return AccessChangeResponse(user=user, reassigned_count=reassigned_count)
+
+
+def revoke_devices(manager: User, user_id: str) -> None:
+    with begin_team_transaction(manager):
+        session_ids = revoke_user_devices(get_visible_user(manager, user_id))
+    disconnect_sessions(session_ids)
 
 
 def reactivate_user(manager: User, user_id: str) -> User:

@@ -1,5 +1,7 @@
 """The routes under /team."""
 
+from http import HTTPStatus
+
 from flask import Response
 
 from hookline.access.authentication import get_current_user
@@ -15,6 +17,7 @@ from hookline.team.access_changes import (
     change_role,
     deactivate_user,
     reactivate_user,
+    revoke_devices,
 )
 from hookline.team.members import (
     ContactPatchRequest,
@@ -81,3 +84,10 @@ def reactivate_team_member(path: TeamMemberPath) -> Response:
     """Let a deactivated user sign in again."""
     user = reactivate_user(get_current_user(), path.user_id)
     return create_json_response(UserRecord.model_validate(user))
+
+
+@blueprint.post("/team/<user_id>/revoke-devices", responses={204: None})
+def revoke_member_devices(path: TeamMemberPath) -> Response:
+    """End a user's sessions, and have their phones erase their cached records."""
+    revoke_devices(get_current_user(), path.user_id)
+    return Response(status=HTTPStatus.NO_CONTENT)

@@ -101,6 +101,13 @@ ROUTE_CASES = {
             "password": NEW_PASSWORD,
         },
     ),
+    "POST /auth/device-check": RouteCase(
+        PUBLIC,
+        lambda scenario: {
+            "user_id": scenario.users["agent"].id,
+            "devices_revoked_at": None,
+        },
+    ),
     "POST /auth/logout": RouteCase(ANY_USER),
     "POST /auth/password": RouteCase(
         ANY_USER,
@@ -162,6 +169,7 @@ ROUTE_CASES = {
     ),
     "POST /team/{user_id}/deactivate": RouteCase(COMPANY_MANAGER, lambda _: {}),
     "POST /team/{user_id}/reactivate": RouteCase(COMPANY_MANAGER),
+    "POST /team/{user_id}/revoke-devices": RouteCase(COMPANY_MANAGER),
     "GET /invitations": RouteCase(ANY_MANAGER),
     "POST /invitations": RouteCase(ANY_MANAGER, lambda _: CONTACT | {"role": "agent"}),
     "POST /invitations/{invitation_id}/resend": RouteCase(COMPANY_MANAGER),

@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { z } from "zod";
+
+import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { UnsentWorkBanner } from "@/components/team/AccessChangeWarnings";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useSession } from "@/context/SessionContext";
+import { useCurrentUser } from "@/hooks/useOfflineState";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import { useToast } from "@/hooks/useToast";
+import type { User } from "@/lib/api/types";
+import { revokeMemberDevices } from "@/lib/team/teamRequests";
+
+const emptySchema = z.object({});
+
+interface LostPhoneSheetProps {
+  member: User;
+  onClose(): void;
+}
+
+export function LostPhoneSheet({
+  member,
+  onClose,
+}: LostPhoneSheetProps): ReactNode {
+  const { api } = useSession();
+  const showToast = useToast();
+  const isCurrentUser = useCurrentUser().id === member.id;
+  const name = member.display_name;
+  const { submission, leavePrompt } = useRequestForm({
+    schema: emptySchema,
+    defaultValues: {},
+    sendRequest: () => revokeMemberDevices(api, member.id),
+    onSuccess: () => {
+      showToast({ message: `${name} is signed out everywhere` });
+      onClose();
+    },
+  });
+  const dismissSheet = useSheetDismissal(
+    submission.isPending,
+    onClose,
+    leavePrompt,
+  );
+
+  return (
+    <Sheet
+      title={`Sign ${isCurrentUser ? "yourself" : name} out of every phone?`}
+      onClose={dismissSheet}
+      footer={
+        <SubmitFooter
+          label="Sign out and erase"
+          variant="destructive"
+          errorTitle="Not signed out"
+          unknownOutcomeText={{
+            title: "The phones may have been signed out",
+            message: "The server didn’t confirm it. Try again to be sure.",
+          }}
+          submission={submission}
+        />
+      }
+    >
+      <Text>
+        Each phone erases its orders, photos and documents the next time
+        Hookline connects. Unsent work is kept.
+      </Text>
+      <UnsentWorkBanner
+        memberId={member.id}
+        consequence="It arrives only after a new sign-in on that phone."
+      />
+      <Text color="secondaryText">
+        {isCurrentUser
+          ? "That includes this phone, where you can sign in again at once. Change your password if the lost one had it saved."
+          : "They can sign in again at once, and should change their password if the phone had it saved."}{" "}
+        If others used that phone, do this for them too.
+      </Text>
+    </Sheet>
+  );
+}
