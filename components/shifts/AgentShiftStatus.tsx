@@ -26,7 +26,7 @@ function describePositionAge({ positionAgeMs }: AgentShift): string {
 function describeUnreachablePhone(shift: AgentShift): string {
   return shift.can_alert
     ? `Last heard ${formatAge(shift.reportAgeMs)}`
-    : "No alerts outside Hookline";
+    : "Can’t sound alerts";
 }
 
 /** For managers: whether a hold would reach the agent. */

@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { isRunningInExpoGo } from "expo";
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
+import { Platform } from "react-native";
 
 import { SHIFT_CYCLE_INTERVAL_MS } from "@/constants/shifts";
 import type {
@@ -16,8 +17,8 @@ const OPEN_EVENT_DURATION_MS = 4 * 60_000;
 const TASK_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.High,
   timeInterval: SHIFT_CYCLE_INTERVAL_MS,
-  // iOS ignores `timeInterval`. A longer value would skip Android's early updates.
-  deferredUpdatesInterval: SHIFT_CYCLE_INTERVAL_MS - 2000,
+  // iOS ignores `timeInterval`. Android would defer an early update by a whole interval.
+  deferredUpdatesInterval: Platform.OS === "ios" ? SHIFT_CYCLE_INTERVAL_MS : 0,
   // Without these two, a parked truck gets no updates, and iOS suspends the app.
   distanceInterval: 0,
   pausesUpdatesAutomatically: false,

@@ -4,6 +4,7 @@ import {
   createBackgroundShift,
 } from "@/test/shifts/shiftPhone";
 import { SHIFT_COORDINATES } from "@/test/support/createFakeBackgroundAdapters";
+import { captureWarnings } from "@/test/support/TestPhone";
 
 const MINUTE_MS = 60_000;
 
@@ -115,6 +116,19 @@ test("a session that expired while the app was killed ends its shift", async () 
 
   expect(locationTask.isRunning).toBe(false);
   expect(phone.listNotificationTitles()).toEqual(["Your shift has ended"]);
+});
+
+test("an unreadable token ends the shift, and keeps the session for the next launch", async () => {
+  const { phone, tokenStore, runTaskAfter } = await createBackgroundShift();
+  captureWarnings();
+  jest.spyOn(tokenStore, "getToken").mockRejectedValueOnce(new Error("locked"));
+  phone.restartHeadless();
+
+  await runTaskAfter();
+  await phone.runtime.sessionManager.restoreSession();
+
+  expect(phone.listNotificationTitles()).toEqual(["Your shift has ended"]);
+  expect(phone.session.token).toBe(tokenStore.token);
 });
 
 test("a revoked session ends the shift with a notification", async () => {
