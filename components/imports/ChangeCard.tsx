@@ -19,7 +19,7 @@ import {
   CHANGE_KIND_TITLES,
   describeBlocker,
   describeChangeContext,
-  describeEdit,
+  describeEdits,
   type EditText,
 } from "@/lib/imports/changeMessages";
 import { isChangeSelected, toggleChange } from "@/lib/imports/changeSelection";
@@ -81,7 +81,7 @@ function ChangeRow({ change, control }: ChangeRowProps): ReactNode {
     assignment ? describeAsset(assignment) : debtor_name,
     case_number,
   );
-  const edits = change.edits.map(describeEdit);
+  const edits = describeEdits(change);
   const isApplicable = control ? !change.blocker : change.is_applied;
   const pill = isApplicable ? getChangePill(change) : null;
   const warning = isApplicable

@@ -1,4 +1,5 @@
 /** Display text for the changes that a file makes to existing assignments. */
+import { MAX_ADDRESSES_PER_ASSIGNMENT } from "@/constants/limits";
 import { getUserName } from "@/lib/accounts/users";
 import type { Assignment, User } from "@/lib/api/types";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
@@ -14,7 +15,7 @@ export const CHANGE_KIND_TITLES: Record<ImportChange["kind"], string> = {
   vehicle: "Different vehicle · check each one",
   release: "Active again · check each one",
   reopening: "Closed here, active in the file",
-  second_address: "Second address",
+  second_address: "New addresses",
 };
 
 const IDENTIFIER_FIELDS = ["plate", "vin", "serial_number"];
@@ -26,7 +27,7 @@ export interface EditText {
   isIdentifier: boolean;
 }
 
-export function describeEdit({
+function describeEdit({
   field,
   value,
   previous_value,
@@ -49,6 +50,23 @@ export function describeEdit({
       : formatValue(String(item), new Map()),
   );
   return { label, previousText, text: text ?? "none", isIdentifier };
+}
+
+export function describeEdits({ kind, edits }: ImportChange): EditText[] {
+  if (kind !== "second_address") return edits.map(describeEdit);
+  const values = new Map(edits.map(({ field, value }) => [field, value]));
+  const type = values.get("address_type");
+  return [
+    {
+      label:
+        type === "home" || type === "work"
+          ? `Adds ${type} address`
+          : "Adds address",
+      previousText: "",
+      text: String(values.get("address_text")),
+      isIdentifier: false,
+    },
+  ];
 }
 
 export function describeChangeContext(
@@ -89,7 +107,7 @@ export function describeBlocker({ kind, blocker }: ImportChange): string {
     case "unsupported":
       return kind === "reopening"
         ? "Stays closed. If the client reopened it, add a new assignment."
-        : "Not added. Put it in the order’s notes if the agent needs it.";
+        : `Not added: an order holds ${MAX_ADDRESSES_PER_ASSIGNMENT} addresses at most.`;
   }
 }
 

@@ -26,6 +26,9 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   city: "City",
   state: "State",
   zip_code: "ZIP code",
+  address_type: "Address type",
+  work_address: "Work address",
+  other_address: "Other address",
   year_make_model: "Year, make, model",
   year: "Year",
   make: "Make",
@@ -51,9 +54,17 @@ export const CODE_PAGE_LABELS: Record<CodePage, string> = {
   cp1254: "Turkish",
 };
 
-const REPEATABLE_FIELDS: ColumnFields = ["notes", "status"];
+const REPEATABLE_FIELDS: ColumnFields = [
+  "notes",
+  "status",
+  "work_address",
+  "other_address",
+];
 const FIELD_DESCRIPTIONS: Partial<Record<ImportField, string>> = {
   address: "The whole address, or just the street",
+  address_type: "Home, work or a relative’s",
+  work_address: "Can take several columns, from street to ZIP code",
+  other_address: "Can take several columns, from street to ZIP code",
   status: "You say next what each of its values means",
   lienholder_name: "The legal owner, if that isn’t the client",
   notes: "Can take several columns",

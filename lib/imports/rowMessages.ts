@@ -1,5 +1,6 @@
 /** Display text for a preview row and its errors. */
 import { MIN_YEAR, VIN_LENGTH } from "@/constants/limits";
+import { ADDRESS_TYPE_LABELS } from "@/lib/addresses/labels";
 import type { Schemas } from "@/lib/api/types";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatNumber, joinDetails, quoteText } from "@/lib/format/text";
@@ -62,17 +63,23 @@ export function describeRowIssue({
 }
 
 /** A row that was not mapped has no title, and its cells as its only detail. */
-export function summarizeRow({ field_values, issues }: ImportRow): {
+export function summarizeRow({ field_values, addresses, issues }: ImportRow): {
   title: string;
   details: string[];
 } {
   const { case_number, debtor_name, year, make, model, plate, address } =
     field_values;
   const asset = [year, make, model].filter(Boolean).join(" ");
+  const addressLines =
+    addresses.length > 0
+      ? addresses.map((row) =>
+          joinDetails(ADDRESS_TYPE_LABELS[row.address_type], row.address_text),
+        )
+      : [address];
   const cells = issues.find(({ field }) => field === null)?.value;
   return {
     title: joinDetails(case_number, debtor_name),
-    details: [joinDetails(asset, plate), address, cells].flatMap(
+    details: [joinDetails(asset, plate), ...addressLines, cells].flatMap(
       (detail) => detail || [],
     ),
   };

@@ -3,6 +3,7 @@
 from itertools import groupby
 
 from dev.server.seed.accounts import MANAGER_USERNAME
+from dev.server.seed.addresses import enqueue_addresses
 from dev.server.seed.clock import OFFICE_HOUR
 from dev.server.seed.data_files import SeedAssignment
 from dev.server.seed.device import SeedDevice
@@ -25,4 +26,5 @@ def create_assignments(
             manager_device.enqueue_create(
                 "assignments", assignment.fields, assignment.id
             )
+            enqueue_addresses(assignment, manager_device)
         manager_device.flush_queue()

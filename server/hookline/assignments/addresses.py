@@ -110,6 +110,8 @@ def add_address(
 
 def is_same_location(first_text: str, second_text: str) -> bool:
     """Return whether one text only adds words, such as a ZIP code, to the other."""
+    if first_text == second_text:
+        return True
     first_words, second_words = (
         set(re.findall(r"[^\s,.#-]+", text.lower()))
         for text in (first_text, second_text)

@@ -56,6 +56,11 @@ def create_assignments(
     now = get_current_time()
     client_names = dict.fromkeys(row.client_name for row in payloads_by_id.values())
     clients_by_name = find_or_create_clients(context, client_names)
+    addresses_by_id = {
+        assignment_id: (addresses_by_id or {}).get(assignment_id)
+        or [NewAddress(payload.address, "home", payload.lat, payload.lng)]
+        for assignment_id, payload in payloads_by_id.items()
+    }
     rows = []
     assignments = []
     for assignment_id, payload in payloads_by_id.items():
@@ -72,6 +77,8 @@ def create_assignments(
                 "client_id": client.id,
                 "client_name": client.name,
                 "client_reference": reference,
+                # The primary address is not counted.
+                "child_count": len(addresses_by_id[assignment_id]) - 1,
                 "created_at": now,
                 "updated_at": now,
                 "updated_by": context.user.id,
@@ -83,10 +90,6 @@ def create_assignments(
         )
     db.session.flush()
     db.session.connection().execute(insert(Assignment), rows)
-    addresses_by_id = addresses_by_id or {
-        assignment_id: [NewAddress(payload.address, "home", payload.lat, payload.lng)]
-        for assignment_id, payload in payloads_by_id.items()
-    }
     insert_addresses(context, addresses_by_id, now)
     hold_new_assignments(context, assignments, holds_by_id or {})
     record_first_revisions(payloads_by_id.keys())

@@ -82,7 +82,12 @@ def store_holds(
     db.session.connection().execute(
         update(Assignment)
         .where(Assignment.id.in_(notes_by_id))
-        .values(status="OnHold", child_count=restriction_count.scalar_subquery() + 1)
+        .values(
+            status="OnHold",
+            child_count=Assignment.child_count
+            + restriction_count.scalar_subquery()
+            + 1,
+        )
     )
 
 

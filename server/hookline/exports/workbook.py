@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import get_args
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import JSON, func, select
 from sqlalchemy.sql import SQLColumnExpression
 from xlsxwriter import Workbook
 
@@ -72,6 +72,14 @@ RECOVERY_AUTHOR_NAME = select_child_value(
     Recovery,
     select(User.display_name).where(User.id == Recovery.created_by).scalar_subquery(),
 )
+ADDITIONAL_ADDRESSES = (
+    select(func.json_arrayagg(AssignmentAddress.address_text, type_=JSON))
+    .where(AssignmentAddress.company_id == Assignment.company_id)
+    .where(AssignmentAddress.assignment_id == Assignment.id)
+    .where(AssignmentAddress.id != Assignment.id)
+    .where(AssignmentAddress.verification_status != "bad")
+    .scalar_subquery()
+)
 STORAGE_DESTINATION = select_child_value(Recovery, Recovery.storage_destination)
 
 EXPORT_COLUMNS = [
@@ -101,6 +109,7 @@ EXPORT_COLUMNS = [
     ExportColumn("Close reason", 20, Assignment.close_reason, CLOSE_REASON_LABELS),
     ExportColumn("Latitude", 12, select_primary_address_value(AssignmentAddress.lat)),
     ExportColumn("Longitude", 13, select_primary_address_value(AssignmentAddress.lng)),
+    ExportColumn("More addresses", 44, ADDITIONAL_ADDRESSES),
     ExportColumn("Notes", 60, Assignment.notes, is_internal=True),
 ]
 
@@ -130,6 +139,8 @@ def build_workbook(
             sheet.write_string(0, column_index, column.header, header_format)
             for row_index, row in enumerate(rows, start=1):
                 value = row[value_index]
+                if isinstance(value, list):
+                    value = "; ".join(sorted(value))
                 if isinstance(value, datetime):
                     time = value.astimezone(time_zone)
                     sheet.write_datetime(row_index, column_index, time, time_format)

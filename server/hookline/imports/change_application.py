@@ -6,16 +6,19 @@ from sqlalchemy import func, select, update
 from sqlalchemy.orm import selectinload
 
 from hookline.access.visibility import select_visible_assignments
+from hookline.assignments.addresses import add_address, has_address_capacity
 from hookline.assignments.children import has_child_capacity
 from hookline.assignments.initial_holds import Hold
 from hookline.assignments.updates import update_assignment
 from hookline.assignments.withdrawal_requests import Close, withdraw_assignment
 from hookline.changes.transaction import ChangeContext
 from hookline.database import db
+from hookline.imports.addresses import ADDRESS_ADAPTER, is_known_address
 from hookline.imports.field_edits import CHANGES_ADAPTER
 from hookline.imports.schemas import ImportRowStatus
 from hookline.imports.statuses import list_withdrawals
 from hookline.models.assignments import Assignment, AssignmentRevision
+from hookline.models.columns import generate_id
 from hookline.models.imports import (
     ChangeBlocker,
     ImportChange,
@@ -76,6 +79,8 @@ def apply_change(
         return apply_stop(context, spreadsheet_import, assignment, withdrawals)
     if change.kind in ("details", "vehicle"):
         return apply_edits(context, change, assignment)
+    if change.kind == "second_address":
+        return apply_address(context, change, assignment)
     if change.kind == "release" and assignment.active_restrictions:
         return "restricted"
     if is_changed_since_upload(spreadsheet_import, assignment):
@@ -123,6 +128,22 @@ def apply_edits(
         return "changed_since_upload"
     values = {edit["field"]: edit["value"] for edit in change.edits}
     update_assignment(context, assignment, CHANGES_ADAPTER.validate_python(values))
+    return None
+
+
+def apply_address(
+    context: ChangeContext, change: ImportChange, assignment: Assignment
+) -> ChangeBlocker | None:
+    values = {edit["field"]: edit["value"] for edit in change.edits}
+    address = ADDRESS_ADAPTER.validate_python(values)
+    known_texts = [row.address_text for row in assignment.assignment_addresses]
+    if is_known_address(address.address_text, known_texts):
+        return None
+    if not has_child_capacity(assignment):
+        return "history_full"
+    if not has_address_capacity(assignment):
+        return "unsupported"
+    add_address(context, assignment, generate_id(), address)
     return None
 
 

@@ -5,8 +5,10 @@ import re
 from pydantic import TypeAdapter
 
 from hookline import limits
+from hookline.assignments.addresses import is_same_location
 from hookline.assignments.schemas import AssignmentChanges
 from hookline.assignments.timeline import NoteEntry, create_entry
+from hookline.imports.addresses import is_known_address
 from hookline.imports.cell_values import get_match_key
 from hookline.imports.matching import AssignmentSnapshot
 from hookline.imports.rows import ClassifiedRow
@@ -80,7 +82,32 @@ def get_stated_values(row: ClassifiedRow) -> dict[str, str]:
     }
 
 
-def list_edits(row: ClassifiedRow, assignment: AssignmentSnapshot) -> list[NoteEntry]:
+def can_replace_address(row: ClassifiedRow, assignment: AssignmentSnapshot) -> bool:
+    """A workplace, for example, is added to a home instead."""
+    return all(
+        address.address_type in ("home", assignment.address_type)
+        for address in row.addresses[:1]
+    )
+
+
+def list_protected_fields(
+    row: ClassifiedRow, assignment: AssignmentSnapshot, additional_texts: list[str]
+) -> list[str]:
+    """Return the fields of the primary address that `row` must not change."""
+    text = row.field_values.get("address", "")
+    if is_same_location(text, assignment.address):
+        return COORDINATE_FIELDS if assignment.coordinate_precision == "pin" else []
+    if is_known_address(text, additional_texts) or not can_replace_address(
+        row, assignment
+    ):
+        return ["address", *COORDINATE_FIELDS]
+    return []
+
+
+def list_edits(
+    row: ClassifiedRow, assignment: AssignmentSnapshot, additional_texts: list[str]
+) -> list[NoteEntry]:
+    """`additional_texts` are those of the assignment's other addresses."""
     values = get_stated_values(row)
     candidates: dict[str, str | None] = {}
     for field, text in values.items():
@@ -93,6 +120,8 @@ def list_edits(row: ClassifiedRow, assignment: AssignmentSnapshot) -> list[NoteE
     if "address" in candidates and "lat" not in values:
         # The stored coordinates would direct the agent to the previous address.
         candidates |= dict.fromkeys(COORDINATE_FIELDS)
+    for field in list_protected_fields(row, assignment, additional_texts):
+        candidates.pop(field, None)
     return [
         create_entry(field, value, getattr(assignment, field))
         for field, value in CHANGES_ADAPTER.validate_python(candidates).items()

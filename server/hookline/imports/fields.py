@@ -7,6 +7,12 @@ from hookline.models.imports import ImportField
 
 ColumnFields = list[ImportField | None]
 
+
+def join_address_aliases(*prefixes: str) -> str:
+    parts = ["address", "street", "city", "state", "zip", "zip code"]
+    return ", ".join(f"{prefix} {part}" for prefix in prefixes for part in parts)
+
+
 # In priority order: if two columns match one field, the earlier alias is mapped.
 HEADER_ALIASES: dict[ImportField, str] = {
     "case_number": "case, account, client account, loan, contract, order, assignment,"
@@ -25,6 +31,9 @@ HEADER_ALIASES: dict[ImportField, str] = {
     "zip_code": "zip, zip code, postal code, postcode, postal, zip 4",
     "lat": "latitude, lat",
     "lng": "longitude, lng, lon, long",
+    "address_type": "address type, location type",
+    "work_address": join_address_aliases("work", "employer", "business", "poe"),
+    "other_address": join_address_aliases("other", "alternate", "alt", "secondary"),
     "asset_type": "asset type, collateral type, vehicle type, body type, body style",
     "year_make_model": "ymm, year make model, make model, vehicle, collateral, asset,"
     " vehicle description, collateral description, asset description",
@@ -87,7 +96,7 @@ def count_known_fields(headers: Sequence[str]) -> int:
 
 
 def is_repeatable_field(field: ImportField | None) -> bool:
-    return field in (None, "notes", "status")
+    return field in (None, "notes", "status", "work_address", "other_address")
 
 
 def suggest_column_fields(

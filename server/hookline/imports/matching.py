@@ -13,7 +13,11 @@ from hookline.database import db
 from hookline.imports.cell_values import get_match_key, normalize_value
 from hookline.imports.schemas import ImportPreviewRequest
 from hookline.imports.sheets import SourceRow
-from hookline.models.addresses import AssignmentAddress
+from hookline.models.addresses import (
+    AddressType,
+    AssignmentAddress,
+    CoordinatePrecision,
+)
 from hookline.models.assignments import (
     PRIMARY_ADDRESS_COLUMNS,
     Assignment,
@@ -24,6 +28,9 @@ from hookline.models.imports import ImportField
 from hookline.models.restrictions import AssignmentRestriction, RestrictionKind
 
 LOOKUP_BATCH_SIZE = 1000
+SNAPSHOT_ADDRESS_COLUMNS = PRIMARY_ADDRESS_COLUMNS | {
+    name: name for name in ("address_type", "coordinate_precision")
+}
 
 
 class AssignmentSnapshot(NamedTuple):
@@ -40,6 +47,8 @@ class AssignmentSnapshot(NamedTuple):
     address: str
     lat: float | None
     lng: float | None
+    address_type: AddressType
+    coordinate_precision: CoordinatePrecision | None
     asset_type: str
     make: str
     model: str
@@ -61,6 +70,7 @@ class AssignmentIndex:
         clients_by_key: Mapping[str, Client],
         assignments: Iterable[AssignmentSnapshot],
         restrictions: Iterable[tuple[str, RestrictionKind]],
+        additional_addresses: Iterable[tuple[str, str]],
     ) -> None:
         self._client_ids_by_key = {key: row.id for key, row in clients_by_key.items()}
         self._client_names_by_id = {row.id: row.name for row in clients_by_key.values()}
@@ -77,6 +87,9 @@ class AssignmentIndex:
         self.restriction_kinds: dict[str, set[RestrictionKind]] = defaultdict(set)
         for assignment_id, kind in restrictions:
             self.restriction_kinds[assignment_id].add(kind)
+        self.additional_address_texts: dict[str, list[str]] = defaultdict(list)
+        for assignment_id, text in additional_addresses:
+            self.additional_address_texts[assignment_id].append(text)
 
     def get_client_id(self, client_name: str) -> str | None:
         return self._client_ids_by_key.get(get_match_key(client_name))
@@ -145,8 +158,8 @@ def load_sheet_clients(
 
 def load_snapshots(company_id: str, *conditions: ColumnElement[bool]) -> Snapshots:
     columns = [
-        getattr(AssignmentAddress, PRIMARY_ADDRESS_COLUMNS[name])
-        if name in PRIMARY_ADDRESS_COLUMNS
+        getattr(AssignmentAddress, SNAPSHOT_ADDRESS_COLUMNS[name])
+        if name in SNAPSHOT_ADDRESS_COLUMNS
         else getattr(Assignment, name)
         for name in AssignmentSnapshot._fields
     ]
@@ -202,6 +215,15 @@ def load_assignment_index(
             AssignmentRestriction.assignment_id, AssignmentRestriction.kind
         ).filter_by(company_id=company_id, cleared_at=None)
     )
+    additional_addresses = db.session.execute(
+        select(AssignmentAddress.assignment_id, AssignmentAddress.address_text)
+        .join(AssignmentAddress.assignment)
+        .where(Assignment.company_id == company_id, has_client, is_unclosed)
+        .where(AssignmentAddress.id != Assignment.id)
+    )
     return AssignmentIndex(
-        clients_by_key, assignments, [(row[0], row[1]) for row in restrictions]
+        clients_by_key,
+        assignments,
+        [(row[0], row[1]) for row in restrictions],
+        [(row[0], row[1]) for row in additional_addresses],
     )

@@ -5,11 +5,19 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple, get_args
 
+from hookline import limits
+from hookline.assignments.addresses import NewAddress
 from hookline.assignments.initial_holds import Hold
 from hookline.assignments.timeline import NoteEntry, create_entry
 from hookline.assignments.withdrawal_requests import Close
+from hookline.imports.addresses import filter_new_addresses
 from hookline.imports.cell_values import get_match_key
-from hookline.imports.field_edits import has_address, list_edits, split_vehicle_edits
+from hookline.imports.field_edits import (
+    can_replace_address,
+    has_address,
+    list_edits,
+    split_vehicle_edits,
+)
 from hookline.imports.matching import AssignmentIndex, AssignmentSnapshot, Snapshots
 from hookline.imports.rows import ClassifiedRow
 from hookline.imports.schemas import IssueReason
@@ -70,6 +78,10 @@ def mark_existing(rows: RowGroup, assignment: AssignmentSnapshot) -> None:
             ]
 
 
+def list_addresses(rows: RowGroup) -> list[NewAddress]:
+    return [address for row in rows for address in row.addresses]
+
+
 def select_closest_row(rows: RowGroup, assignment: AssignmentSnapshot) -> ClassifiedRow:
     return max(
         rows,
@@ -78,6 +90,7 @@ def select_closest_row(rows: RowGroup, assignment: AssignmentSnapshot) -> Classi
             row.field_values.get("vin", "") == assignment.vin,
             row.outcome != "invalid",
             has_address(row, assignment.address),
+            can_replace_address(row, assignment),
         ),
     )
 
@@ -146,15 +159,15 @@ class ImportPlanner:
     ) -> None:
         is_closing = any(isinstance(request, Close) for request in withdrawals)
         used_rows = [select_closest_row(rows, assignment) for assignment in matches]
+        used_numbers = {row.source.row_number for row in used_rows}
+        unused_rows = [row for row in rows if row.source.row_number not in used_numbers]
         for row, assignment in zip(used_rows, matches, strict=True):
             if withdrawals:
                 self._plan_stop(row, assignment, withdrawals)
             elif row.is_aligned:
                 self._plan_activity(row, assignment)
             if not is_closing:
-                self._plan_edits(row, assignment)
-        if not is_closing:
-            self._list_second_addresses(rows, used_rows, matches[0])
+                self._plan_edits(row, unused_rows, assignment)
         mark_existing(rows, matches[0])
 
     def _plan_unmatched_stop(
@@ -211,12 +224,30 @@ class ImportPlanner:
                 blocker = "restricted"
             self._add(PlannedChange("release", row, assignment, blocker=blocker))
 
-    def _plan_edits(self, row: ClassifiedRow, assignment: AssignmentSnapshot) -> None:
-        vehicle_edits, other_edits = split_vehicle_edits(list_edits(row, assignment))
+    def _plan_edits(
+        self, row: ClassifiedRow, unused_rows: RowGroup, assignment: AssignmentSnapshot
+    ) -> None:
+        additional_texts = self._index.additional_address_texts[assignment.id]
+        edits = list_edits(row, assignment, additional_texts)
+        vehicle_edits, other_edits = split_vehicle_edits(edits)
         if vehicle_edits:
             self._add(PlannedChange("vehicle", row, assignment, vehicle_edits))
         if other_edits:
             self._add(PlannedChange("details", row, assignment, other_edits))
+
+        values = {edit["field"]: edit["value"] for edit in edits}
+        known_texts = [
+            str(values.get("address", assignment.address)),
+            *additional_texts,
+        ]
+        addresses = filter_new_addresses(
+            list_addresses([row, *unused_rows]), known_texts
+        )
+        for count, address in enumerate(addresses, start=len(known_texts) + 1):
+            is_excess = count > limits.MAX_ADDRESSES_PER_ASSIGNMENT
+            self._plan_address(
+                row, assignment, address, "unsupported" if is_excess else None
+            )
 
     def _plan_creation(self, rows: RowGroup) -> None:
         valid_rows = [row for row in rows if row.outcome == "new"]
@@ -230,20 +261,29 @@ class ImportPlanner:
                     related_row_number=valid_rows[0].source.row_number,
                 )
             ]
-        self._list_second_addresses(valid_rows, valid_rows[:1], None)
+        if valid_rows:
+            self._merge_addresses(valid_rows)
 
-    def _list_second_addresses(
-        self, rows: RowGroup, used_rows: RowGroup, assignment: AssignmentSnapshot | None
+    def _merge_addresses(self, rows: RowGroup) -> None:
+        """Give the first of `rows` the addresses of all, a home address first."""
+        addresses = filter_new_addresses(list_addresses(rows))
+        addresses.sort(key=lambda address: address.address_type != "home")
+        for row in rows[1:]:
+            row.has_changes = row.addresses != rows[0].addresses
+        max_count = limits.MAX_ADDRESSES_PER_ASSIGNMENT
+        rows[0].addresses = addresses[:max_count]
+        for address in addresses[max_count:]:
+            self._plan_address(rows[0], None, address, "unsupported")
+
+    def _plan_address(
+        self,
+        row: ClassifiedRow,
+        assignment: AssignmentSnapshot | None,
+        address: NewAddress,
+        blocker: ChangeBlocker | None,
     ) -> None:
-        addresses = [row.field_values.get("address", "") for row in used_rows]
-        for row in rows:
-            if not any(has_address(row, address) for address in addresses):
-                edits = [create_entry("address", row.field_values["address"])]
-                self._add(
-                    PlannedChange(
-                        "second_address", row, assignment, edits, "unsupported"
-                    )
-                )
+        edits = [create_entry(*item) for item in address._asdict().items()]
+        self._add(PlannedChange("second_address", row, assignment, edits, blocker))
 
     def _find_staleness(self, assignment: AssignmentSnapshot) -> ChangeBlocker | None:
         times = filter(

@@ -38,11 +38,16 @@ class Preview(NamedTuple):
 
 
 def serialize_row(row: ClassifiedRow) -> JsonObject:
+    address_types = [address.address_type for address in row.addresses]
+    addresses = (
+        row.addresses if row.outcome == "new" and address_types != ["home"] else []
+    )
     return {
         "row_number": row.source.row_number,
         "outcome": row.outcome,
         "case_number": row.reference if row.outcome == "new" else None,
         "field_values": row.field_values,
+        "addresses": [address._asdict() for address in addresses],
         "issues": [issue.model_dump() for issue in row.issues],
         "statuses": [status.model_dump() for status in row.statuses],
         "is_active": is_active(row.statuses),

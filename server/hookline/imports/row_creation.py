@@ -13,6 +13,7 @@ from hookline.assignments.schemas import AssignmentPayload
 from hookline.assignments.validation import is_case_number_reserved, validate_agent_id
 from hookline.changes.transaction import ChangeContext
 from hookline.database import db
+from hookline.imports.addresses import ADDRESS_ADAPTER
 from hookline.imports.cell_values import get_match_key
 from hookline.imports.change_application import apply_stop, parse_withdrawals
 from hookline.imports.structure import create_issue
@@ -108,7 +109,11 @@ def insert_assignments(
         if holds := [request for request in withdrawals if isinstance(request, Hold)]:
             holds_by_id[key] = holds
     first_holds_by_id = {key: holds[0] for key, holds in holds_by_id.items()}
-    create_assignments(context, payloads_by_id, first_holds_by_id)
+    addresses_by_id = {
+        key: list(map(ADDRESS_ADAPTER.validate_python, row.addresses))
+        for key, row in rows_by_id.items()
+    }
+    create_assignments(context, payloads_by_id, first_holds_by_id, addresses_by_id)
     for key, (_, *other_holds) in holds_by_id.items():
         if other_holds:
             assignment = db.session.get_one(Assignment, key)

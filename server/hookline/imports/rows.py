@@ -9,8 +9,15 @@ from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 
 from hookline.api.errors import InvalidFieldsError
+from hookline.assignments.addresses import NewAddress
 from hookline.assignments.schemas import AssignmentPayload
 from hookline.assignments.validation import validate_coordinates
+from hookline.imports.addresses import (
+    ADDRESS_TYPES_BY_FIELD,
+    append_address_part,
+    list_length_issues,
+    list_row_addresses,
+)
 from hookline.imports.cell_values import (
     compose_address,
     compose_debtor_name,
@@ -59,7 +66,9 @@ def read_cells(
             continue
         if reason := find_value_issue(field, text):
             issues.append(create_issue(reason, field, text))
-        if field != "notes":
+        if field in ADDRESS_TYPES_BY_FIELD and field in values:
+            values[field] = append_address_part(values[field], text)
+        elif field != "notes":
             values[field] = text
         elif has_several_note_columns and header:
             note_lines.append(f"{header}: {text}")
@@ -114,8 +123,8 @@ def validate_field_values(field_values: dict[str, str]) -> list[ImportRowIssue]:
 
 def convert_row(
     cells: list[str], headers: list[str], request: ImportPreviewRequest
-) -> tuple[dict[str, str], list[ImportRowIssue]]:
-    """Return the text of each assignment field, and at most one issue per cell."""
+) -> tuple[dict[str, str], list[NewAddress], list[ImportRowIssue]]:
+    """Return the text of each field, the addresses, and at most one issue per cell."""
     values, issues = read_cells(cells, headers, request)
     # Exports write 0, 0 for an address that was never geocoded.
     if not (values.get("lat", "") + values.get("lng", "")).strip("0."):
@@ -124,10 +133,11 @@ def convert_row(
     reported_fields = {issue.field for issue in issues}
     issues += [
         issue
-        for issue in validate_field_values(field_values)
+        for issue in validate_field_values(field_values) + list_length_issues(values)
         if issue.field not in reported_fields
     ]
-    return field_values, issues
+    addresses = list_row_addresses(values, field_values.get("address", ""), issues)
+    return field_values, addresses, issues
 
 
 class Mark(NamedTuple):
@@ -158,6 +168,8 @@ class ClassifiedRow:
     source_reference: str = ""
     # Empty if the row has no valid client name.
     client_name: str = ""
+    # For a new row, the planner adds those of the rows that repeat it.
+    addresses: list[NewAddress] = dataclass_field(default_factory=list)
     marks: list[Mark] = dataclass_field(default_factory=list)
     statuses: list[ImportRowStatus] = dataclass_field(default_factory=list)
     has_changes: bool = False
@@ -183,7 +195,7 @@ def read_field(row: SourceRow, column_fields: ColumnFields, field: ImportField) 
 def classify_aligned_row(
     row: SourceRow, headers: list[str], request: ImportPreviewRequest
 ) -> ClassifiedRow:
-    field_values, issues = convert_row(row.cells, headers, request)
+    field_values, addresses, issues = convert_row(row.cells, headers, request)
     has_client = all(issue.field != "client_name" for issue in issues)
     return ClassifiedRow(
         row,
@@ -194,6 +206,7 @@ def classify_aligned_row(
         has_asset_type=bool(read_field(row, request.column_fields, "asset_type")),
         source_reference=row.get_cell(request.column_fields.index("case_number")),
         client_name=field_values["client_name"] if has_client else "",
+        addresses=addresses,
     )
 
 

@@ -15,6 +15,7 @@ from hookline.api.schema_types import (
 from hookline.assignments.timeline import TimelineNoteEntry
 from hookline.imports.fields import ColumnFields
 from hookline.imports.sheets import CodePage, RejectionCause
+from hookline.models.addresses import AddressType
 from hookline.models.assignments import AssetType
 from hookline.models.imports import (
     ChangeBlocker,
@@ -242,10 +243,18 @@ class ImportRowIssue(ResponseSchema):
     )
 
 
+class ImportAddress(ResponseSchema):
+    address_type: AddressType
+    address_text: str
+
+
 class ImportRow(ResponseSchema):
     row_number: int
     field_values: dict[str, str] = Field(
         description="The text of each assignment field that has a value."
+    )
+    addresses: list[ImportAddress] = Field(
+        description="Those of a new row, unless it has only its own home address."
     )
     issues: list[ImportRowIssue]
     statuses: list[ImportRowStatus] = Field(description="Most restrictive first.")

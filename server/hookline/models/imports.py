@@ -32,6 +32,9 @@ ImportField = Literal[
     "zip_code",
     "lat",
     "lng",
+    "address_type",
+    "work_address",
+    "other_address",
     "asset_type",
     "year_make_model",
     "year",
@@ -69,9 +72,9 @@ CLOSE_REASONS_BY_ANSWER: dict[StatusAnswer | None, CloseReason] = {
 
 # In the order of application. `vehicle` replaces a VIN or serial number.
 ChangeKind = Literal[
-    "stop", "missing", "details", "vehicle", "release", "reopening", "second_address"
+    "stop", "missing", "details", "second_address", "vehicle", "release", "reopening"
 ]
-PRESELECTED_KINDS: tuple[ChangeKind, ...] = ("stop", "details")
+PRESELECTED_KINDS: tuple[ChangeKind, ...] = ("stop", "details", "second_address")
 ChangeBlocker = Literal[
     "changed_since_upload",
     "recovered_since_upload",
@@ -155,6 +158,8 @@ class ImportPreviewRow(StagedRow):
     case_number: Mapped[IdentifierColumn | None]
     # The text of each `AssignmentPayload` field that has a value.
     field_values: Mapped[dict[str, str]] = mapped_column(JSON)
+    # A new row's serialized `NewAddress`es, unless it has only its own home address.
+    addresses: Mapped[list[JsonObject]] = mapped_column(JSON)
     # Serialized `ImportRowIssue`s.
     issues: Mapped[list[JsonObject]] = mapped_column(JSON)
     # Serialized `ImportRowStatus`es.

@@ -12,6 +12,7 @@ from hookline.database import begin_transaction, db
 from hookline.models.assignments import Assignment
 from hookline.models.columns import generate_id
 from hookline.models.evidence import Attempt
+from tests.support.addresses import WORK_ADDRESS, build_address
 from tests.support.operations import build_assignment_update, build_recovery_operations
 from tests.support.spreadsheets import (
     ImportDriver,
@@ -68,6 +69,18 @@ def test_internal_notes_are_exported_only_on_request(
 
     assert "Notes" not in default_rows[0]
     assert rows[0]["Notes"] == "Gate code 4471"
+
+
+def test_additional_addresses_share_a_column(manager_client, assignment_ids):
+    push_accepted(
+        manager_client,
+        build_address(assignment_ids[0]),
+        build_address(assignment_ids[0], address_text="9 Peña St"),
+    )
+
+    rows = export_rows(manager_client, assignment_ids[:2])
+
+    assert [row["More addresses"] for row in rows] == [f"{WORK_ADDRESS}; 9 Peña St", ""]
 
 
 def test_rows_follow_the_requested_order_once_each(manager_client, assignment_ids):

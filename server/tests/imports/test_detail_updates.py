@@ -87,16 +87,16 @@ def test_edit_made_after_the_preview_stays(app, manager_client):
     assert load_assignments(app)[0].plate == "TYPED"
 
 
-def test_second_address_is_only_listed(app, manager_client):
+def test_order_of_address_rows_changes_nothing(app, manager_client):
     addresses = ["12 Elm St", "300 Kiln Rd"]
     import_table(manager_client, {"Account #": "11", "Address": addresses})
     driver = preview_table(
         manager_client, {"Account #": "11", "Address": addresses[::-1]}
     )
 
-    driver.apply_changes("second_address")
+    driver.apply_changes()
 
-    assert driver.find_change("second_address")["edits"][0]["value"] == "300 Kiln Rd"
+    assert driver.preview["changed_count"] == 0
     assert [row.address for row in load_assignments(app)] == ["12 Elm St"]
 
 
