@@ -3,6 +3,7 @@ import type { AxiosInstance } from "axios";
 import { PULL_INTERVAL_MS } from "@/constants/sync";
 import type { SyncAdapters, Unsubscribe } from "@/lib/device/adapters";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { AlertReceiptSender } from "@/lib/sync/alertReceiptSender";
 import { BatchSender } from "@/lib/sync/batchSender";
 import { ChangePuller, type PullResult } from "@/lib/sync/changePuller";
 import { addNativeTimeouts } from "@/lib/sync/nativeTimeout";
@@ -36,7 +37,7 @@ interface SyncEngine {
   subscribeToSyncEvents(listener: (event: SyncEvent) => void): Unsubscribe;
 }
 
-/** Runs pulls, urgent pushes, the queue's pushes and photo uploads, each in its own loop. */
+/** Runs pulls, receipts, urgent pushes, the queue's pushes and photo uploads, each in its own loop. */
 export function startSyncEngine({
   adapters,
   database,
@@ -71,6 +72,7 @@ export function startSyncEngine({
     responseGuard,
     reconciler,
   );
+  const receiptSender = new AlertReceiptSender(database, api);
   const uploader = new PhotoUploader(
     database,
     api,
@@ -91,6 +93,11 @@ export function startSyncEngine({
     runTask: pullChanges,
     getDelayMs: () => (isForeground ? PULL_INTERVAL_MS : Infinity),
   });
+  const receiptLoop = createTaskLoop({
+    signal,
+    runTask: () => receiptSender.sendReceipts(),
+    getDelayMs: () => Infinity,
+  });
   const urgentPushLoop = createTaskLoop({
     signal,
     runTask: async () => urgentPusher.startPush(),
@@ -108,6 +115,7 @@ export function startSyncEngine({
       const wasOffline =
         database.store.getState().connectionState === "offline";
       pullResult = await puller.pullPage();
+      void receiptLoop.requestRun();
       if (wasOffline && pullResult !== "failed") void requestRetry();
     } while (pullResult === "has_more");
     void uploadLoop.requestRun();
@@ -149,7 +157,7 @@ export function startSyncEngine({
 
   async function syncInBackground(): Promise<void> {
     await pullLoop.requestRun();
-    await requestPush();
+    await Promise.all([receiptLoop.requestRun(), requestPush()]);
     for (let count = database.uploadQueue.uploads.size; count > 0; count--)
       await uploadLoop.requestRun();
   }

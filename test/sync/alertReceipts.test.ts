@@ -1,6 +1,7 @@
 import { MAX_ALERTS_PER_RECEIPT } from "@/constants/limits";
 import { PULL_INTERVAL_MS } from "@/constants/sync";
 import { countUnsentItems } from "@/lib/sync/queueCounts";
+import { createBackgroundShift } from "@/test/shifts/shiftPhone";
 import { captureWarnings, createSyncedPhone } from "@/test/support/TestPhone";
 
 const RECEIPT_URL = "/hold-alerts/receipts";
@@ -8,16 +9,16 @@ const RECEIPT_URL = "/hold-alerts/receipts";
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
-test("a sync in the background sends the receipt without a timer", async () => {
-  const { server, phone, agent } = await createSyncedPhone();
-  phone.adapters.emitAppState(false);
+test("the background task sends the receipt without a timer", async () => {
+  const { server, network, agent, runTaskAfter } =
+    await createBackgroundShift();
   const { id } = server.addHoldAlert(agent);
 
-  await phone.session.syncNow();
+  await runTaskAfter();
 
   const alert = server.getDatabase(agent).tables.hold_alerts.get(id);
   expect(alert?.stored_at).toBe(new Date().toISOString());
-  expect(phone.network.getRequests(RECEIPT_URL)).toHaveLength(1);
+  expect(network.getRequests(RECEIPT_URL)).toHaveLength(1);
 });
 
 test("a failed receipt is no pending work", async () => {
@@ -25,7 +26,7 @@ test("a failed receipt is no pending work", async () => {
   phone.network.stubResponses(RECEIPT_URL, 503);
   server.addHoldAlert(agent);
 
-  await phone.session.syncNow();
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
 
   expect(countUnsentItems(phone.state)).toBe(0);
   expect(phone.state.connectionState).toBe("online");
@@ -35,7 +36,7 @@ test("a failed receipt is sent again after a restart", async () => {
   const { server, phone, agent } = await createSyncedPhone();
   const endOutage = phone.network.stubResponses(RECEIPT_URL, 503);
   const { id } = server.addHoldAlert(agent);
-  await phone.session.syncNow();
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
   endOutage();
 
   await phone.restartApp();
@@ -62,7 +63,7 @@ test("an alert that could not be stored gets no receipt", async () => {
   phone.adapters.storage.isFull = true;
   server.addHoldAlert(agent);
 
-  await phone.session.syncNow();
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
 
   expect(phone.network.getRequests(RECEIPT_URL)).toEqual([]);
 });
@@ -71,7 +72,7 @@ test("a manager's phone sends no receipt for an agent's alert", async () => {
   const { server, phone, agent } = await createSyncedPhone("manager");
   server.addHoldAlert(agent);
 
-  await phone.session.syncNow();
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
 
   expect(phone.network.getRequests(RECEIPT_URL)).toEqual([]);
 });
@@ -81,7 +82,7 @@ test("a bulk hold's receipts stay within the server's limit", async () => {
   for (let index = 0; index <= MAX_ALERTS_PER_RECEIPT; index++)
     server.addHoldAlert(agent);
 
-  await phone.session.syncNow();
+  await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
 
   expect(
     phone.network

@@ -12,6 +12,7 @@ import {
 } from "@/components/assignments/detail/ManagerActions";
 import { SummaryCard } from "@/components/assignments/detail/SummaryCard";
 import { ConfirmationBanner } from "@/components/confirmations/ConfirmationBanner";
+import { AlertTimesCard } from "@/components/holds/AlertTimesCard";
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -59,6 +60,12 @@ export const AssignmentContent = memo(function AssignmentContent({
     isRecoverable(assignment) && !getActiveTowEvent(assignment);
   const isPoliceDue = isPoliceNotificationDue(assignment);
   const policeBanner = isStored && <PoliceBanner assignment={assignment} />;
+  const historyCards = (
+    <>
+      {isManager && <AlertTimesCard assignment={assignment} />}
+      <TimelineCard assignment={assignment} />
+    </>
+  );
 
   // The order is: warnings, the vehicle, where it is, actions, then the record.
   return (
@@ -91,9 +98,9 @@ export const AssignmentContent = memo(function AssignmentContent({
       {!isFormerAgent && <AddressesCard assignment={assignment} />}
       {!isManager && fieldActions}
       {/* After a hold or close, the timeline takes priority over the fields. */}
-      {!hasFieldActions && <TimelineCard assignment={assignment} />}
+      {!hasFieldActions && historyCards}
       {!isFormerAgent && <FieldsCard assignment={assignment} />}
-      {hasFieldActions && <TimelineCard assignment={assignment} />}
+      {hasFieldActions && historyCards}
       {!isFormerAgent && (
         <EvidenceSection
           assignment={assignment}
