@@ -16,7 +16,10 @@ def convert_cells(cells_by_header):
         column_fields=suggest_column_fields(headers, {}),
         **PREVIEW_DEFAULTS,
     )
-    return convert_row([normalize_cell(cell) for cell in cells], headers, request)
+    field_values, _, issues = convert_row(
+        [normalize_cell(cell) for cell in cells], headers, request
+    )
+    return field_values, issues
 
 
 @pytest.mark.parametrize(
