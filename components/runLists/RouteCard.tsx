@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { RouteSketch } from "@/components/runLists/RouteSketch";
+import { RouteMapPreview } from "@/components/runLists/RouteMapPreview";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
@@ -49,7 +49,7 @@ export function RouteCard({
       accessory={<Text variant="label">{describeVisitedStops(stops)}</Text>}
       style={styles.card}
     >
-      <RouteSketch stops={stops} origin={origin} />
+      <RouteMapPreview stops={stops} origin={origin} />
       <Row gap={SPACING.small} justify="space-between" wrap>
         <Column gap={0} style={styles.summary}>
           <Text variant="title">

@@ -1,10 +1,10 @@
 import type { IconName } from "@/components/ui/Icon";
-import type { ColorName } from "@/constants/theme";
+import type { ColorName, Tone } from "@/constants/theme";
 import type { StopState } from "@/lib/runLists/progress";
 
 interface StopAppearance {
   segmentColor: ColorName;
-  markerColor: ColorName;
+  pinTone: Tone;
   badgeColor: ColorName;
   badgeContentColor: ColorName;
   /** Replaces the position in the badge. */
@@ -13,7 +13,7 @@ interface StopAppearance {
 
 const PENDING_APPEARANCE: StopAppearance = {
   segmentColor: "border",
-  markerColor: "surface",
+  pinTone: "info",
   badgeColor: "inset",
   badgeContentColor: "text",
 };
@@ -21,40 +21,40 @@ const PENDING_APPEARANCE: StopAppearance = {
 export const STOP_APPEARANCE: Record<StopState, StopAppearance> = {
   recovered: {
     segmentColor: "successFill",
-    markerColor: "success",
+    pinTone: "success",
     badgeColor: "successSurface",
     badgeContentColor: "success",
     badgeIcon: "checkmark",
   },
   closed: {
     segmentColor: "neutralFill",
-    markerColor: "secondaryText",
+    pinTone: "neutral",
     badgeColor: "inset",
     badgeContentColor: "secondaryText",
     badgeIcon: "close",
   },
   on_hook: {
     segmentColor: "infoFill",
-    markerColor: "info",
+    pinTone: "info",
     badgeColor: "infoSurface",
     badgeContentColor: "info",
     badgeIcon: "link",
   },
   attempted: {
     segmentColor: "warningFill",
-    markerColor: "warning",
+    pinTone: "warning",
     badgeColor: "warningSurface",
     badgeContentColor: "warning",
   },
   on_hold: {
     segmentColor: "dangerFill",
-    markerColor: "danger",
+    pinTone: "danger",
     badgeColor: "dangerSurface",
     badgeContentColor: "danger",
   },
   next: {
     segmentColor: "primary",
-    markerColor: "primary",
+    pinTone: "info",
     badgeColor: "primary",
     badgeContentColor: "onPrimary",
   },

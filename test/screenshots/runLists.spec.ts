@@ -92,7 +92,7 @@ test("a run list as a manager sees it", async ({
 }) => {
   const { run_lists } = await agent.pullChanges();
   const { page } = await openPhone(manager, `/run-lists/${run_lists[1]!.id}`);
-  await page.getByRole("img", { name: /^Route sketch/ }).waitFor();
+  await page.getByRole("button", { name: /^Map of/ }).waitFor();
   await captureScreen(page, "run-list-read-only");
 });
 

@@ -1,0 +1,190 @@
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from "react-native-reanimated";
+
+import { BaseMap } from "@/components/map/BaseMap";
+import { MapLabel } from "@/components/map/MapLabel";
+import {
+  getMarkerDiameter,
+  MapMarker,
+  POSITION_DIAMETER,
+  PositionMarker,
+} from "@/components/map/MapMarker";
+import { MapShapes, projectCircle } from "@/components/map/MapShapes";
+import type { MapCircle, MapContent, MapPin } from "@/components/map/types";
+import { SIZES } from "@/constants/theme";
+import {
+  containsPoint,
+  getScreenPoint,
+  getWorldSize,
+  type Camera,
+  type Point,
+  type Viewport,
+} from "@/lib/map/camera";
+import type { Cluster } from "@/lib/map/clusters";
+import {
+  findLabels,
+  getFrameLines,
+  LABEL_HEIGHT,
+  positionLabels,
+} from "@/lib/map/labels";
+
+/** Drawn beyond each edge, for a pan to reveal. */
+const OVERSCAN = 160;
+const MAX_LABEL_WIDTH = 240;
+const MIN_LABELLED_RADIUS = 28;
+
+function centreAt(
+  { x, y }: Point,
+  width: number = SIZES.touchTarget,
+): ViewStyle {
+  return {
+    position: "absolute",
+    left: x - width / 2,
+    top: y - SIZES.touchTarget / 2,
+    width,
+    height: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  };
+}
+
+function getCircleLabelPoint(
+  circle: MapCircle,
+  canvas: Viewport,
+): Point | null {
+  const { x, y, radius } = projectCircle(circle, canvas);
+  const point = { x, y: y - radius - LABEL_HEIGHT / 2 };
+  return radius >= MIN_LABELLED_RADIUS && containsPoint(canvas, point)
+    ? point
+    : null;
+}
+
+interface MapCanvasProps extends Omit<MapContent, "pins"> {
+  viewport: Viewport;
+  liveCamera: SharedValue<Camera>;
+  clusters: Cluster<MapPin>[];
+  onMarkerPress(pins: MapPin[]): void;
+}
+
+/**
+ * Draws everything for `viewport`, then follows `liveCamera` with a transform. Give it a
+ * key per viewport, so that a new drawing and its transform appear in the same frame.
+ */
+export function MapCanvas({
+  viewport,
+  liveCamera,
+  clusters,
+  circles,
+  lines,
+  position,
+  onMarkerPress,
+}: MapCanvasProps): ReactNode {
+  const canvas = useMemo(
+    () => ({
+      ...viewport,
+      width: viewport.width + 2 * OVERSCAN,
+      height: viewport.height + 2 * OVERSCAN,
+    }),
+    [viewport],
+  );
+  const cameraStyle = useAnimatedStyle(() => {
+    const { x, y, zoom } = liveCamera.get();
+    return {
+      transform: [
+        { translateX: (viewport.x - x) * getWorldSize(zoom) },
+        { translateY: (viewport.y - y) * getWorldSize(zoom) },
+        { scale: 2 ** (zoom - viewport.zoom) },
+      ],
+    };
+  });
+  const constantSizeStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 2 ** (viewport.zoom - liveCamera.get().zoom) }],
+  }));
+
+  const [initialPosition] = useState(position);
+  // Memoized as elements, so that a new position renders none of them.
+  const { markerViews, labelViews } = useMemo(() => {
+    const markers = clusters
+      .map(({ pins, ...coordinates }) => ({
+        ...getScreenPoint(coordinates, canvas),
+        width: getMarkerDiameter(pins),
+        height: getMarkerDiameter(pins),
+        pins,
+      }))
+      .filter((marker) => containsPoint(canvas, marker));
+    const obstacles = [...markers, ...getFrameLines(canvas, OVERSCAN)];
+    if (initialPosition) {
+      obstacles.push({
+        ...getScreenPoint(initialPosition, canvas),
+        width: POSITION_DIAMETER,
+        height: POSITION_DIAMETER,
+      });
+    }
+    return {
+      markerViews: markers.map((marker) => (
+        <Animated.View
+          key={marker.pins[0].id}
+          aria-hidden={
+            !containsPoint(canvas, marker, OVERSCAN + SIZES.touchTarget / 2)
+          }
+          style={[centreAt(marker), constantSizeStyle]}
+        >
+          <MapMarker pins={marker.pins} onPress={onMarkerPress} />
+        </Animated.View>
+      )),
+      labelViews: positionLabels(findLabels(canvas), obstacles).map((label) => (
+        <Animated.View
+          key={`${label.x},${label.y}`}
+          style={[centreAt(label, MAX_LABEL_WIDTH), constantSizeStyle]}
+        >
+          <MapLabel text={label.text} kind={label.kind} />
+        </Animated.View>
+      )),
+    };
+  }, [canvas, clusters, constantSizeStyle, initialPosition, onMarkerPress]);
+
+  return (
+    <Animated.View style={[styles.canvas, cameraStyle]}>
+      <View aria-hidden style={styles.drawing}>
+        <BaseMap viewport={canvas} />
+        <MapShapes circles={circles} lines={lines} viewport={canvas} />
+        {labelViews}
+      </View>
+      {markerViews}
+      <View aria-hidden style={styles.drawing}>
+        {circles?.map((circle) => {
+          const point = getCircleLabelPoint(circle, canvas);
+          return (
+            point && (
+              <Animated.View
+                key={circle.id}
+                style={[centreAt(point, MAX_LABEL_WIDTH), constantSizeStyle]}
+              >
+                <MapLabel text={circle.label} kind={circle.variant} />
+              </Animated.View>
+            )
+          );
+        })}
+        {position && (
+          <Animated.View
+            style={[
+              centreAt(getScreenPoint(position, canvas), POSITION_DIAMETER),
+              constantSizeStyle,
+            ]}
+          >
+            <PositionMarker />
+          </Animated.View>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: "absolute", inset: -OVERSCAN, pointerEvents: "box-none" },
+  drawing: { position: "absolute", inset: 0, pointerEvents: "none" },
+});

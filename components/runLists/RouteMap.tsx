@@ -1,0 +1,104 @@
+import { memo, useMemo, type ComponentProps, type ReactNode } from "react";
+import { shallow } from "zustand/shallow";
+
+import { OfflineMap } from "@/components/map/OfflineMap";
+import type { MapContent, MapPin } from "@/components/map/types";
+import { STOP_APPEARANCE } from "@/components/runLists/stopAppearance";
+import type { Coordinates } from "@/lib/device/adapters";
+import { createWaypoints, type Waypoint } from "@/lib/routing/waypoints";
+import { getStopTitle } from "@/lib/runLists/labels";
+import {
+  isRemaining,
+  isVisited,
+  type ResolvedStop,
+} from "@/lib/runLists/progress";
+
+function createStopPin({ stop, lat, lng, isApproximate }: Waypoint): MapPin {
+  return {
+    id: stop.assignmentId,
+    lat,
+    lng,
+    isApproximate,
+    accessibilityLabel: `Stop ${stop.position}, ${getStopTitle(stop.assignment)}`,
+    text: String(stop.position),
+    tone: STOP_APPEARANCE[stop.state].pinTone,
+    isSelected: stop.state === "next",
+  };
+}
+
+function createEndPin({ lat, lng }: Coordinates): MapPin {
+  return {
+    id: "end",
+    lat,
+    lng,
+    accessibilityLabel: "End of the route",
+    icon: "flag",
+    tone: "neutral",
+    isStandalone: true,
+  };
+}
+
+function createRouteContent(
+  stops: ResolvedStop[],
+  origin: Coordinates | null,
+  endPoint: Coordinates | null,
+): MapContent {
+  const waypoints = createWaypoints(stops);
+  const remaining = waypoints.filter(({ stop }) => isRemaining(stop));
+  const others = waypoints.filter(({ stop }) => !isRemaining(stop));
+  return {
+    // A cluster shows its first pin's number, which should be a remaining stop's.
+    pins: [
+      ...[...remaining, ...others].map(createStopPin),
+      ...(endPoint ? [createEndPin(endPoint)] : []),
+    ],
+    lines: [
+      {
+        id: "visited",
+        points: others.filter(({ stop }) => isVisited(stop)),
+        isMuted: true,
+      },
+      {
+        id: "remaining",
+        points: [origin, ...remaining, endPoint].filter(
+          (point) => point !== null,
+        ),
+      },
+    ],
+    position: origin,
+  };
+}
+
+interface RouteMapProps extends Pick<
+  ComponentProps<typeof OfflineMap>,
+  "isStatic" | "fitPadding" | "onPinsPress" | "onPress" | "style"
+> {
+  stops: ResolvedStop[];
+  origin: Coordinates | null;
+  endPoint?: Coordinates | null;
+}
+
+/** `stops` is a new array after any assignment changes, and when a drag starts. */
+function arePropsEqual(
+  { stops: previousStops, ...previous }: RouteMapProps,
+  { stops: nextStops, ...next }: RouteMapProps,
+): boolean {
+  return (
+    shallow(previous, next) &&
+    previousStops.length === nextStops.length &&
+    previousStops.every((stop, index) => shallow(stop, nextStops[index]))
+  );
+}
+
+export const RouteMap = memo(function RouteMap({
+  stops,
+  origin,
+  endPoint = null,
+  ...mapProps
+}: RouteMapProps): ReactNode {
+  const content = useMemo(
+    () => createRouteContent(stops, origin, endPoint),
+    [endPoint, origin, stops],
+  );
+  return <OfflineMap {...content} {...mapProps} />;
+}, arePropsEqual);

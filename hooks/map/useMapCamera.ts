@@ -1,0 +1,48 @@
+import { useMemo, useState } from "react";
+
+import type { Coordinates } from "@/lib/device/adapters";
+import {
+  fitCamera,
+  zoomCamera,
+  type Camera,
+  type Size,
+  type Viewport,
+} from "@/lib/map/camera";
+
+interface MapCamera {
+  viewport: Viewport;
+  /** The user has neither moved nor zoomed the map. */
+  isFitted: boolean;
+  moveCamera(camera: Camera): void;
+  /** A map that has not been moved still follows `fittedPoints` afterwards. */
+  changeZoom(zoomChange: number): void;
+  resetCamera(): void;
+}
+
+export function useMapCamera(
+  fittedPoints: readonly Coordinates[],
+  { width, height }: Size,
+  padding?: number,
+): MapCamera {
+  const [overrides, setOverrides] = useState<Partial<Camera> | null>(null);
+  const fittedCamera = useMemo(
+    () => fitCamera(fittedPoints, { width, height }, { padding }),
+    [fittedPoints, height, padding, width],
+  );
+  const { x, y, zoom } = { ...fittedCamera, ...overrides };
+  const viewport = useMemo(
+    () => ({ x, y, zoom, width, height }),
+    [height, width, x, y, zoom],
+  );
+  return {
+    viewport,
+    isFitted: overrides === null,
+    moveCamera: setOverrides,
+    changeZoom: (zoomChange) =>
+      setOverrides({
+        ...overrides,
+        zoom: zoomCamera(viewport, zoomChange, { x: 0, y: 0 }).zoom,
+      }),
+    resetCamera: () => setOverrides(null),
+  };
+}
