@@ -71,6 +71,11 @@ function HomeContent(): ReactNode {
       <ActionTiles
         actions={[
           {
+            icon: "map",
+            label: "Nearby",
+            onPress: () => router.navigate("/nearby"),
+          },
+          {
             icon: "car-sport",
             label: "Assignments",
             onPress: () => router.navigate("/assignments"),

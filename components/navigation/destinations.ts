@@ -20,6 +20,12 @@ const ASSIGNMENTS_DESTINATION: Destination = {
 export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
   agent: [
     { label: "Home", icon: "home", pathname: "/", route: null },
+    {
+      label: "Nearby",
+      icon: "map",
+      pathname: "/nearby",
+      route: { name: "(agent)", params: { screen: "nearby" } },
+    },
     ASSIGNMENTS_DESTINATION,
     {
       label: "Run Lists",

@@ -5,6 +5,7 @@ import { useMapLink } from "@/hooks/useMapLink";
 import {
   getMapDestination,
   getStopDestination,
+  type Destination,
 } from "@/lib/addresses/destination";
 import type { Assignment } from "@/lib/api/types";
 import { findStopAddressId } from "@/lib/runLists/stopAddresses";
@@ -15,14 +16,18 @@ export type NavigationMethod = "navigate" | "replace";
 /** Returns `navigateToStop`, which opens the map app above the assignment's screen. */
 export function useStopNavigation(
   navigationMethod: NavigationMethod,
-): (assignment: Assignment) => void {
+): (assignment: Assignment, destination?: Destination | null) => void {
   const router = useRouter();
   const { store } = useSession();
   const openMap = useMapLink();
-  return function navigateToStop(assignment) {
+  return function navigateToStop(
+    assignment,
+    destination = getStopDestination(
+      assignment,
+      findStopAddressId(store.getState(), assignment),
+    ),
+  ) {
     router[navigationMethod](`/assignments/${assignment.id}`);
-    const addressId = findStopAddressId(store.getState(), assignment);
-    const destination = getStopDestination(assignment, addressId);
     if (destination) openMap(getMapDestination(destination));
   };
 }

@@ -73,6 +73,7 @@ export interface LocationService {
   watchPosition(options: {
     canPrompt: boolean;
     onAccess(access: LocationAccess): void;
+    onPosition?(coordinates: Coordinates): void;
   }): Unsubscribe;
 }
 

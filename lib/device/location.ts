@@ -83,7 +83,7 @@ export const locationService: LocationService = {
     );
   },
 
-  watchPosition({ canPrompt, onAccess }) {
+  watchPosition({ canPrompt, onAccess, onPosition }) {
     async function startWatch(): Promise<Location.LocationSubscription | null> {
       // A user who has declined is not asked again at each assignment.
       const access = await obtainAccess(
@@ -101,6 +101,8 @@ export const locationService: LocationService = {
         },
         (fix) => {
           watchedFix = fix;
+          const coordinates = getAccurateCoordinates(fix);
+          if (coordinates) onPosition?.(coordinates);
         },
       );
     }

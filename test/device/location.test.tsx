@@ -107,11 +107,12 @@ test.each([
 describe("a watch", () => {
   const remove = jest.fn();
 
-  function startWatch() {
+  function startWatch(onPosition = () => {}) {
     watchPosition.mockResolvedValue({ remove });
     return locationService.watchPosition({
       canPrompt: true,
       onAccess: () => {},
+      onPosition,
     });
   }
 
@@ -132,6 +133,21 @@ describe("a watch", () => {
       status: "found",
       coordinates,
     });
+  });
+
+  test("reports only accurate fixes", async () => {
+    getPermission.mockResolvedValue({ granted: true });
+    const onPosition = jest.fn();
+    startWatch(onPosition);
+    await jest.advanceTimersByTimeAsync(0);
+
+    for (const accuracy of [12, 900]) {
+      watchPosition.mock.lastCall[1]({
+        coords: { latitude: 33.5, longitude: -111.9, accuracy },
+      });
+    }
+
+    expect(onPosition.mock.calls).toEqual([[{ lat: 33.5, lng: -111.9 }]]);
   });
 
   test("that is stopped before it has started is removed", async () => {

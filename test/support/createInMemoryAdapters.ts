@@ -2,7 +2,6 @@ import type {
   Adapters,
   Coordinates,
   DocumentService,
-  LocationAccess,
   LocationResult,
   LocationService,
   PickedDocument,
@@ -40,11 +39,19 @@ class FakeLocationService implements LocationService {
     return this.recentPosition;
   }
 
-  watchPosition({ onAccess }: { onAccess(access: LocationAccess): void }) {
+  /** Reports a fix to the latest watch. */
+  emitPosition = (_coordinates: Coordinates) => {};
+
+  watchPosition({
+    onAccess,
+    onPosition,
+  }: Parameters<LocationService["watchPosition"]>[0]) {
     const { status } = this.result;
     onAccess(
       status === "denied" || status === "approximate" ? status : "precise",
     );
+    this.emitPosition = (coordinates) => onPosition?.(coordinates);
+    if (status === "found") this.emitPosition(this.result.coordinates);
     this.watchCount += 1;
     return () => {
       this.watchCount -= 1;
