@@ -32,7 +32,7 @@ from hookline.assignments.updates import (
 )
 from hookline.changes.operations import Conflict, DeletionNotAllowedError
 from hookline.changes.transaction import ChangeContext
-from hookline.models.assignments import ACTIVE_STATUSES
+from hookline.models.assignments import WITHDRAWN_STATUSES
 
 
 def apply_create(context: ChangeContext, operation: CreateAssignmentOperation) -> None:
@@ -87,9 +87,15 @@ def apply_delete(
             require_deletable(assignment)
             delete_assignment(context, assignment)
             return None
-    if operation.previous_result != "conflict" and assignment.status in ACTIVE_STATUSES:
-        reinstate_hold(context, assignment)
-    else:
+    entries = [create_entry("is_deleted", True)]
+    if (
+        operation.previous_result == "conflict"
+        or assignment.status in WITHDRAWN_STATUSES
+    ):
         require_child_capacity(assignment)
-    add_note(context, assignment, "conflict", [create_entry("is_deleted", True)])
+    else:
+        reinstate_hold(context, assignment)
+        if assignment.recovery is not None:
+            add_note(context, assignment, "unseen_recovery", entries)
+    add_note(context, assignment, "conflict", entries)
     return "conflict"

@@ -161,7 +161,11 @@ def test_close_that_had_conflicted_conflicts_again(manager_client, assignment_id
 
 @pytest.mark.parametrize(
     ("build_stop", "expected_status"),
-    [(build_hold, "OnHold"), (build_close, "Recovered")],
+    [
+        (build_hold, "OnHold"),
+        (build_assignment_delete, "OnHold"),
+        (build_close, "Recovered"),
+    ],
 )
 def test_stop_of_a_recovered_order_is_flagged(
     manager_client, agent_client, assignment_id, build_stop, expected_status

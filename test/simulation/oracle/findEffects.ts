@@ -105,7 +105,9 @@ function findAssignmentEffects(
     );
   return assignment.timeline_notes.flatMap(({ kind, entries }): Effect[] => {
     if (kind === "restored_assignment") return ["applied"];
-    return entries[0]?.field === "is_deleted" ? ["conflict_note"] : [];
+    return kind === "conflict" && entries[0]?.field === "is_deleted"
+      ? ["conflict_note"]
+      : [];
   });
 }
 
