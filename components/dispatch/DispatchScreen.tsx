@@ -10,6 +10,7 @@ import { RecentActivityCard } from "@/components/dispatch/RecentActivityCard";
 import { RecoveryChart } from "@/components/dispatch/RecoveryChart";
 import { StatusCountTiles } from "@/components/dispatch/StatusCountTiles";
 import { Screen } from "@/components/layout/Screen";
+import { RestoreBanner } from "@/components/restores/RestoreBanner";
 import { Button } from "@/components/ui/Button";
 import { useBoard } from "@/hooks/dispatch/useBoard";
 import { useLayout } from "@/hooks/useLayout";
@@ -79,6 +80,7 @@ export function DispatchScreen(): ReactNode {
         </>
       }
     >
+      <RestoreBanner />
       <DispatchContent />
     </Screen>
   );
