@@ -9,12 +9,11 @@ import type {
   PhotoUpload,
   QueuedOperation,
 } from "@/lib/store/types";
-import type { UploadedPhoto } from "@/lib/store/uploadedPhotos";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 export type PhotoPaths = Pick<PhotoUpload, "local_uri" | "local_thumbnail_uri">;
 
-function isPhotoUpload(value: unknown): value is PhotoUpload {
+export function isPhotoUpload(value: unknown): value is PhotoUpload {
   return (
     isJsonObject(value) &&
     typeof value.photo_id === "string" &&
@@ -50,7 +49,7 @@ export class UploadQueue {
       entries.map(({ id, value }) => [
         id,
         isPhotoUpload(value)
-          ? { ...value, ...(!value.is_resend && this.getPhotoPaths(id)) }
+          ? { ...value, ...(this.files.has(id) && this.getPhotoPaths(id)) }
           : this.createUpload(id, "", ""),
       ]),
     );
@@ -75,7 +74,11 @@ export class UploadQueue {
 
   /** Adds in memory only. */
   addResend(
-    { photo_id, assignment_id, local_uri }: UploadedPhoto,
+    {
+      photo_id,
+      assignment_id,
+      local_uri,
+    }: Pick<PhotoUpload, "photo_id" | "assignment_id" | "local_uri">,
     subjectLabel: string,
   ): void {
     if (this.uploads.has(photo_id)) return;

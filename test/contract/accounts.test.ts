@@ -46,6 +46,21 @@ describe.each(SERVER_KINDS)("accounts on the %s server", (serverKind) => {
     });
   });
 
+  test("a device that signed in before a revocation is told to erase", async () => {
+    const { publicApi, manager, agent } =
+      await createContractCompany(serverKind);
+    const request = { user_id: agent.user.id, devices_revoked_at: null };
+    await publicApi.post("/auth/device-check", request);
+
+    await manager.api.post(`/team/${agent.user.id}/revoke-devices`);
+
+    await expect(
+      publicApi.post("/auth/device-check", request),
+    ).rejects.toMatchObject({
+      response: { status: 401, data: { code: "device_revoked" } },
+    });
+  });
+
   test("a reset request does not reveal whether the account exists", async () => {
     const { publicApi, agent } = await createContractCompany(serverKind);
 

@@ -65,6 +65,11 @@ export class FakeServer implements ServerConnection {
       204,
     );
     this.addRoute(
+      "POST /team/{userId}/revoke-devices",
+      ({ params }) => accounts.revokeDevices(params.userId!),
+      204,
+    );
+    this.addRoute(
       "POST /auth/logout",
       ({ token }) => accounts.revokeToken(token),
       204,

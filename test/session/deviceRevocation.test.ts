@@ -1,6 +1,7 @@
 import { SESSION_IDLE_TIMEOUT_MS } from "@/constants/sync";
 import { DEVICE_CHECK_INTERVAL_MS } from "@/lib/session/deviceRevocation";
 import { getCachedFileDirectory } from "@/lib/store/erasure";
+import { WORK_FORMAT_VERSION } from "@/lib/store/workMigrations";
 import { buildAttemptCreation } from "@/test/support/operationInputs";
 import {
   captureWarnings,
@@ -64,6 +65,26 @@ test("unsent work outlives the erasure, and is sent after the next sign-in", asy
   });
   expect(phone.state.formDraftKeys).toEqual(["attempt:1"]);
   expect(countAssignments(phone, agent.id)).toBe(1);
+});
+
+test("a cached photo that a restored server awaits outlives the erasure", async () => {
+  const context = await createSyncedPhone();
+  const { server, phone, agent } = context;
+  const { storage, photoFiles } = phone.adapters;
+  const local_uri = `${getCachedFileDirectory(agent.id)}/uploaded/1.jpg`;
+  await photoFiles.saveJpeg("shot.jpg", local_uri, 2048);
+  await storage.setItem(
+    `user:${agent.id}:v${WORK_FORMAT_VERSION}:uploads:photo-1`,
+    JSON.stringify({ photo_id: "photo-1", local_uri, is_resend: true }),
+  );
+  await revokeAndConnect(context);
+
+  phone.network.isOffline = true;
+  await phone.signIn(server.createLogin(agent));
+
+  expect([...photoFiles.files.keys()]).toEqual([
+    phone.state.photoUploads.get("photo-1")?.local_uri,
+  ]);
 });
 
 test("an ended session alone erases nothing, after an earlier revocation too", async () => {
