@@ -6,6 +6,7 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_ADDRESS_LENGTH = 255;
 export const MAX_CAPTION_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 4000;
+export const MAX_SLOT_LABEL_LENGTH = 12;
 
 export const VIN_LENGTH = 17;
 export const VIN_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
@@ -13,6 +14,8 @@ export const MIN_YEAR = 1950;
 export const MAX_ODOMETER = 2_000_000;
 export const FUEL_STEP_PERCENT = 25;
 export const MIN_RECOVERY_PHOTO_COUNT = 4;
+export const MAX_KEY_COUNT = 7;
+export const MAX_PROPERTY_QUANTITY = 999;
 
 export const MAX_OPERATIONS_PER_BATCH = 50;
 export const MAX_ALERTS_PER_RECEIPT = 50;
@@ -20,6 +23,7 @@ export const MAX_ADDRESSES_PER_ASSIGNMENT = 20;
 export const MAX_DAMAGE_ITEMS_PER_REPORT = 50;
 export const MAX_SIGNATURES_PER_REPORT = 20;
 export const MAX_STOPS_PER_RUN_LIST = 200;
+export const MAX_PROPERTY_ITEMS = 200;
 export const MAX_IMPORT_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 20_000;
 export const MAX_EXPORT_ROWS = MAX_IMPORT_ROWS;

@@ -97,7 +97,7 @@ export function CompanySettingsForm({
           control={form.control}
           savedTimeZone={initialCompany.time_zone}
         />
-        <StorageLotsSection control={form.control} />
+        <StorageLotsSection />
         <FormSection title="Police notification">
           <TextField
             control={form.control}

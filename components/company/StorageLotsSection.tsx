@@ -1,61 +1,48 @@
-import type { ReactNode } from "react";
-import { useFieldArray, type Control } from "react-hook-form";
+import { useState, type ReactNode } from "react";
 
-import { FormSection } from "@/components/form/FormSection";
-import { TextField } from "@/components/form/TextField";
-import { Button } from "@/components/ui/Button";
-import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
+import { StorageLotSheet } from "@/components/company/StorageLotSheet";
+import { ListCard } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
 import { MAX_STORAGE_LOT_COUNT } from "@/constants/limits";
-import type {
-  CompanyFormValues,
-  CompanySettings,
-} from "@/lib/accounts/companySettings";
+import { useStorageLots } from "@/hooks/lots/useStorageLots";
+import { listActiveLots } from "@/lib/accounts/storageLots";
+import type { StorageLot } from "@/lib/api/types";
 
-interface StorageLotsSectionProps {
-  control: Control<CompanyFormValues, unknown, CompanySettings>;
-}
-
-export function StorageLotsSection({
-  control,
-}: StorageLotsSectionProps): ReactNode {
-  const { fields, append, remove } = useFieldArray({
-    control,
-    name: "storage_lots",
-  });
+/** Each lot is saved from its own sheet, apart from the settings form. */
+export function StorageLotsSection(): ReactNode {
+  const lots = useStorageLots();
+  const [sheet, setSheet] = useState<{ lot?: StorageLot } | null>(null);
   return (
-    <FormSection title="Storage lots" caption="Offered in Mark Recovered">
-      {fields.map(({ id }, index) => (
-        <TextField
-          key={id}
-          control={control}
-          name={`storage_lots.${index}.name`}
-          label={`Lot ${index + 1}`}
-          placeholder="Name and address"
-          autoCapitalize="words"
-          trailing={
-            <IconButton
-              icon="trash-outline"
-              color="secondaryText"
-              accessibilityLabel={`Remove lot ${index + 1}`}
-              onPress={() => remove(index)}
-            />
-          }
-        />
-      ))}
-      {fields.length < MAX_STORAGE_LOT_COUNT ? (
-        <Button
-          label="Add a storage lot"
-          icon="add"
-          variant="dashed"
-          size="small"
-          onPress={() => append({ name: "", savedName: null })}
-        />
-      ) : (
-        <Text variant="caption">
-          You can list {MAX_STORAGE_LOT_COUNT} lots. Remove one to add another.
-        </Text>
+    <>
+      <ListCard title="Storage lots">
+        {lots.map((lot) => (
+          <ListRow
+            key={lot.id}
+            title={lot.name}
+            subtitle={
+              lot.active ? lot.address || "No address yet" : "No longer used"
+            }
+            leading={<IconTile icon="business" />}
+            onPress={() => setSheet({ lot })}
+          />
+        ))}
+        {listActiveLots(lots).length < MAX_STORAGE_LOT_COUNT ? (
+          <ListRow
+            title="Add a storage lot"
+            leading={<IconTile icon="add" />}
+            onPress={() => setSheet({})}
+          />
+        ) : (
+          <ListRow
+            title={`${MAX_STORAGE_LOT_COUNT} lots is the limit`}
+            subtitle="Mark one as no longer used to add another."
+          />
+        )}
+      </ListCard>
+      {sheet && (
+        <StorageLotSheet lot={sheet.lot} onClose={() => setSheet(null)} />
       )}
-    </FormSection>
+    </>
   );
 }

@@ -27,6 +27,8 @@ export const ENTRY_APPEARANCE: Record<
   restriction: { icon: "lock-closed", tone: "danger" },
   restriction_clearance: { icon: "lock-open", tone: "neutral" },
   photo_withdrawal: { icon: "eye-off", tone: "neutral" },
+  custody_event: { icon: "business", tone: "neutral" },
+  property: { icon: "cube", tone: "neutral" },
   report_submission: { icon: "clipboard", tone: "neutral" },
   police_notification: { icon: "call", tone: "neutral" },
 };

@@ -30,13 +30,6 @@ export const companySettingsSchema = z.object({
   address: createTextSchema(MAX_ADDRESS_LENGTH),
   licence_number: createTextSchema(MAX_IDENTIFIER_LENGTH),
   time_zone: z.string(),
-  // `savedName` is the lot's name when the form opened, or null for an added row.
-  storage_lots: z.array(
-    z.object({
-      name: createTextSchema(MAX_ADDRESS_LENGTH),
-      savedName: z.string().nullable(),
-    }),
-  ),
   police_deadline_minutes: z
     .string()
     .transform((text) => Number(text.replaceAll(",", "")))
@@ -67,46 +60,21 @@ export function createCompanyFormValues(company: Company): CompanyFormValues {
     address: company.address,
     licence_number: company.licence_number,
     time_zone: company.time_zone,
-    storage_lots: company.storage_lots.map((name) => ({
-      name,
-      savedName: name,
-    })),
     police_deadline_minutes: String(company.police_deadline_minutes),
     report_footer_text: company.report_footer_text,
   };
 }
 
-function listStorageLotChanges(
-  rows: CompanySettings["storage_lots"],
-  savedNames: string[],
-): Schemas["StorageLotChange"][] {
-  const removedRows = savedNames
-    .filter((savedName) => rows.every((row) => row.savedName !== savedName))
-    .map((savedName) => ({ savedName, name: "" }));
-  return [...removedRows, ...rows]
-    .map(({ savedName, name }) => ({
-      old_name: savedName,
-      new_name: name || null,
-    }))
-    .filter(({ old_name, new_name }) => old_name !== new_name);
-}
-
 /** Only what differs from `initialCompany`, so that another manager's changes stay. */
 export function buildCompanyChanges(
-  { storage_lots, ...settings }: CompanySettings,
+  settings: CompanySettings,
   initialCompany: Company,
 ): Schemas["CompanyChanges"] {
   const { office_phone } = initialCompany;
-  return {
-    ...pickChangedValues(settings, {
-      ...initialCompany,
-      office_phone: office_phone && formatPhoneNumber(office_phone),
-    }),
-    storage_lot_changes: listStorageLotChanges(
-      storage_lots,
-      initialCompany.storage_lots,
-    ),
-  };
+  return pickChangedValues(settings, {
+    ...initialCompany,
+    office_phone: office_phone && formatPhoneNumber(office_phone),
+  });
 }
 
 export function updateCompany(

@@ -45,6 +45,9 @@ export const FAILURE_MESSAGES: Record<
   not_found: "Not found. It may have been reassigned or deleted.",
   nothing_to_report:
     "There is no submitted condition report or recovery to share yet.",
+  property_not_held: "This item is no longer held, so it can’t be changed.",
+  property_retention_active:
+    "This property must be kept longer before you can dispose of it.",
   rate_limited: "Too many tries. Wait a few minutes and try again.",
   report_submitted: "This report was already submitted and can’t be changed.",
   request_too_large: "This is too large to send.",
@@ -56,6 +59,7 @@ export const FAILURE_MESSAGES: Record<
   upgrade_required:
     "Update Hookline to continue. Your work is safe on this phone.",
   validation_failed: "Some details weren’t accepted. Check them and try again.",
+  vehicle_not_towed: "This vehicle hasn’t been hooked or recovered.",
   vehicle_released:
     "This vehicle was released. If you take it again, record a new hook and recovery.",
 };

@@ -24,6 +24,10 @@ const getLastActivityMs = memoizeByRecord((assignment: Assignment) => {
     assignment.tow_events.at(-1)?.received_at,
     assignment.police_notifications.at(-1)?.received_at,
     assignment.recovery?.received_at,
+    assignment.custody_events.at(-1)?.received_at,
+    assignment.property_inventories.at(-1)?.received_at,
+    assignment.property_items.at(-1)?.received_at,
+    assignment.property_dispositions.at(-1)?.received_at,
   ];
   for (const { state, received_at } of assignment.condition_reports) {
     if (state === "submitted") timestamps.push(received_at);
@@ -50,14 +54,16 @@ export function listRecentActivity(
   {
     user,
     users,
+    company,
     queuedOperations,
-  }: Pick<OfflineState, "user" | "users" | "queuedOperations">,
+  }: Pick<OfflineState, "user" | "users" | "company" | "queuedOperations">,
 ): ActivityItem[] {
   return selectRecentAssignments(assignments)
     .flatMap((assignment) =>
       buildTimeline(assignment, {
         users,
         viewerId: user.id,
+        lots: company?.lots,
         unsentIds: getUnsentIds(queuedOperations, assignment.id),
       }).map((entry) => ({ assignment, entry })),
     )

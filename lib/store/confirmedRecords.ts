@@ -21,6 +21,7 @@ import {
   normalizeRunList,
   normalizeUser,
 } from "@/lib/store/recordNormalization";
+import { hasOpenLotStay } from "@/lib/rules/lotState";
 import { RecordTable, type SyncedRecord } from "@/lib/store/recordTable";
 import type { KnownAssignment, OperationConflict } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
@@ -208,7 +209,8 @@ export class ConfirmedRecords {
     this.assignments.removeMatchingRecords(
       (assignment) =>
         isExpired(assignment.closed_at) &&
-        getUnresolvedFlags(assignment).length === 0,
+        getUnresolvedFlags(assignment).length === 0 &&
+        !hasOpenLotStay(assignment),
     );
     this.run_lists.removeMatchingRecords(
       ({ date, created_at }) => isExpired(date) && isExpired(created_at),

@@ -57,11 +57,13 @@ const ENUMS = {
     "reassigned",
   ],
   coordinatePrecision: ["pin", "given", "zip_code", "city"],
+  custodyEventType: ["check_in", "move", "transfer", "release"],
   noteKind: [
     "conflict",
     "field_edit",
     "reassignment",
     "deleted_attempt",
+    "property_edit",
     "rejected_recovery",
     "former_agent_operation",
     "restored_assignment",
@@ -73,7 +75,18 @@ const ENUMS = {
     "vin_change",
   ],
   odometerUnit: ["miles", "kilometers", "hours", "none"],
-  photoType: ["asset", "signature"],
+  photoType: ["asset", "signature", "property"],
+  propertyCategory: [
+    "clothing",
+    "documents",
+    "electronics",
+    "tools",
+    "valuables",
+    "medication",
+    "weapon",
+    "other",
+  ],
+  propertyOutcome: ["returned", "handed_to_police", "disposed", "voided"],
   reportState: ["draft", "submitted"],
   restrictionKind: [
     "bankruptcy",
@@ -264,11 +277,21 @@ export function normalizeAssignment(record: Assignment): Assignment {
     condition_reports: assignment.condition_reports
       .filter(({ state }) => isKnown(state, ENUMS.reportState))
       .map(normalizeReport),
+    custody_events: assignment.custody_events.filter(({ event_type }) =>
+      isKnown(event_type, ENUMS.custodyEventType),
+    ),
     photos: assignment.photos
       .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
       .map(normalizePhoto),
     police_notifications:
       assignment.police_notifications.map(normalizeTowRecord),
+    property_dispositions: assignment.property_dispositions.filter(
+      ({ outcome }) => isKnown(outcome, ENUMS.propertyOutcome),
+    ),
+    property_items: assignment.property_items.map((item) => ({
+      ...item,
+      category: replaceUnknown(item.category, ENUMS.propertyCategory, "other"),
+    })),
     recovery:
       assignment.recovery &&
       normalizeTowRecord(normalizeVisit(assignment.recovery)),
@@ -335,5 +358,9 @@ export function normalizeUser(user: User): User {
 }
 
 export function normalizeCompany(company: Company): Company {
-  return applyDefaults(company, { office_phone: null, storage_lots: [] });
+  return applyDefaults(company, {
+    office_phone: null,
+    storage_lots: [],
+    lots: [],
+  });
 }

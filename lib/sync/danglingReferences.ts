@@ -22,6 +22,8 @@ export function removeDanglingReferences(
 
   if (operation.table === "attempts" && operation.op === "create")
     return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
+  if (operation.table === "property_items" && operation.op === "create")
+    return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
   if (operation.table === "condition_reports" && operation.op !== "delete") {
     const { payload } = operation;
     return {

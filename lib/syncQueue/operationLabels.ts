@@ -4,6 +4,7 @@ import { RESTRICTION_KIND_LABELS } from "@/lib/assignments/labels";
 import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
 import { DAMAGE_SEVERITY_LABELS } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
+import { CUSTODY_EVENT_LABELS, getDispositionTitle } from "@/lib/lots/labels";
 import {
   describeFields,
   TOW_EVENT_LABELS,
@@ -16,10 +17,14 @@ export const TABLE_ICONS = {
   assignment_restrictions: "lock-closed",
   attempts: "create",
   condition_reports: "clipboard",
+  custody_events: "business",
   hold_alerts: "hand-left",
   photo_withdrawals: "eye-off",
   photos: "camera",
   police_notifications: "call",
+  property_dispositions: "cube",
+  property_inventories: "cube",
+  property_items: "cube",
   recoveries: "checkmark-circle",
   reinstated_holds: "hand-left",
   run_lists: "list",
@@ -38,7 +43,7 @@ const DELETION_TITLES = {
   run_lists: "Run list deletion",
 } as const;
 
-const FIELDS_IN_TITLE = ["event_type", "result", "state"];
+const FIELDS_IN_TITLE = ["event_type", "outcome", "result", "state"];
 
 function getUpdateTitle(changes: Schemas["AssignmentChanges"]): string {
   if (changes.status === "OnHold") return "Hold";
@@ -71,6 +76,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return operation.payload.state === "submitted"
         ? "Condition report"
         : "Draft condition report";
+    case "custody_events":
+      return CUSTODY_EVENT_LABELS[operation.payload.event_type];
     case "hold_alerts":
       return "Reply to a hold alert";
     case "photo_withdrawals":
@@ -82,6 +89,12 @@ export function getOperationTitle(operation: OperationInput): string {
         : "Photo";
     case "police_notifications":
       return "Police notification";
+    case "property_dispositions":
+      return getDispositionTitle(operation.payload);
+    case "property_inventories":
+      return "Property inventory";
+    case "property_items":
+      return operation.op === "create" ? "Property item" : "Property item edit";
     case "recoveries":
       return "Recovery";
     case "reinstated_holds":

@@ -18,6 +18,7 @@ import {
   describeCreation,
   describeStatusEvents,
 } from "@/lib/timeline/describeLifecycle";
+import { describeLotRecords } from "@/lib/timeline/describeLotRecords";
 import { describeNote } from "@/lib/timeline/describeNote";
 import {
   describeRestrictions,
@@ -127,6 +128,7 @@ export function buildTimeline(
   const entries = [
     ...describeAddedAddresses(assignment),
     ...describeEvidence(assignment),
+    ...describeLotRecords(assignment, context),
     ...describeRestrictions(assignment),
     ...describeStatusEvents(assignment),
     ...assignment.timeline_notes.map((note) => describeNote(note, context)),

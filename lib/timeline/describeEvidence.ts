@@ -27,7 +27,7 @@ const CONFIRMATION_TITLES: Record<AssignmentConfirmation["result"], string> = {
   reassigned: "Order checked: reassigned",
 };
 
-function getRecordMetadata({
+export function getRecordMetadata({
   id,
   created_by,
   received_at,

@@ -23,6 +23,10 @@ import {
 import { SIGNER_ROLE_LABELS } from "@/lib/evidence/signatures";
 import { formatDateTime, formatDay } from "@/lib/format/dates";
 import { formatCoordinates, quoteText } from "@/lib/format/text";
+import {
+  PROPERTY_CATEGORY_LABELS,
+  PROPERTY_OUTCOME_LABELS,
+} from "@/lib/lots/labels";
 
 type ValueFormatter = (
   value: string,
@@ -139,6 +143,23 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   personal_property: { label: "Personal property", formatValue: formatBoolean },
   property_list: { label: "Property found" },
   damage_items: { label: "Damage items" },
+
+  space: { label: "Space" },
+  key_count: { label: "Keys" },
+  description: { label: "Description" },
+  category: {
+    label: "Category",
+    formatValue: createEnumFormatter(PROPERTY_CATEGORY_LABELS),
+  },
+  quantity: { label: "Quantity" },
+  bin: { label: "Bin" },
+  outcome: {
+    label: "Outcome",
+    formatValue: createEnumFormatter(PROPERTY_OUTCOME_LABELS),
+  },
+  item_ids: { label: "Items" },
+  recipient_name: { label: "Given to" },
+  receipt_number: { label: "Receipt" },
 
   at: { label: "Time", formatValue: formatDateTime },
   confirmed_at: { label: "Time", formatValue: formatDateTime },

@@ -117,6 +117,12 @@ function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
         title: "Attempt removed",
         details: describeFields(entries, users),
       };
+    case "property_edit":
+      return {
+        kind: "property",
+        title: "Property item edited",
+        details: describeFields(entries, users),
+      };
     case "reassignment":
       return describeReassignment(note, context);
     case "former_agent_operation":

@@ -1,4 +1,4 @@
-import type { AssignmentStatus, User } from "@/lib/api/types";
+import type { AssignmentStatus, StorageLot, User } from "@/lib/api/types";
 import type { AttemptResult } from "@/lib/evidence/attempts";
 
 export type TimelineEntryKind =
@@ -22,6 +22,8 @@ export type TimelineEntryKind =
   | "restriction_clearance"
   | "photo_withdrawal"
   | "report_submission"
+  | "custody_event"
+  | "property"
   | "police_notification";
 
 /** One timeline entry, formatted for display. */
@@ -58,6 +60,7 @@ export interface RecordDescription extends Pick<
 export interface TimelineContext {
   users: ReadonlyMap<string, User>;
   viewerId: string;
+  lots?: readonly StorageLot[];
   /** The ids of the pending operations, and of their records. */
   unsentIds?: readonly string[];
 }

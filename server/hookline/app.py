@@ -12,7 +12,13 @@ from flask_openapi3.openapi import OpenAPI
 
 from hookline import archive, shifts
 from hookline.access.blueprints import SECURITY_SCHEME_NAME
-from hookline.accounts import companies, credentials, invitations, password_reset
+from hookline.accounts import (
+    companies,
+    credentials,
+    invitations,
+    password_reset,
+    storage_lots,
+)
 from hookline.aggregates import routes as aggregate_routes
 from hookline.api.error_handlers import (
     handle_request_validation_error,
@@ -63,6 +69,7 @@ BLUEPRINTS = [
     password_reset.blueprint,
     shifts.blueprint,
     shifts.manager_blueprint,
+    storage_lots.blueprint,
     sync_routes.blueprint,
     team_routes.blueprint,
 ]

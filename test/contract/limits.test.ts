@@ -46,6 +46,19 @@ test.each([
     "AlertReceiptRequest.properties.alert_ids.maxItems",
     limits.MAX_ALERTS_PER_RECEIPT,
   ],
+  [
+    "CustodyEventPayload.properties.space.maxLength",
+    limits.MAX_SLOT_LABEL_LENGTH,
+  ],
+  ["CustodyEventPayload.properties.key_count.maximum", limits.MAX_KEY_COUNT],
+  [
+    "PropertyItemPayload.properties.quantity.maximum",
+    limits.MAX_PROPERTY_QUANTITY,
+  ],
+  [
+    "PropertyDispositionPayload.properties.item_ids.maxItems",
+    limits.MAX_PROPERTY_ITEMS,
+  ],
   ["RunListPayload.properties.stops.maxItems", limits.MAX_STOPS_PER_RUN_LIST],
   [
     "PushRequest.properties.operations.maxItems",

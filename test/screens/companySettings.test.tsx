@@ -22,21 +22,13 @@ async function renderEditedSettings() {
 
 test("edited settings reach the server", async () => {
   const { server, manager } = await connectToRealServer();
-  const { company } = await manager.pullChanges();
-  await manager.api.put("/company", {
-    ...company!,
-    storage_lots: ["North lot", "South lot"],
-  });
   await renderApp({ server, user: manager, initialUrl: "/company" });
   await pressButton(/^Time zone/);
   await selectOption(/^Hawaii Time/);
-  await pressButton("Add a storage lot");
   await fillFields({
-    "Lot 3": "Harbor lot",
     "Office phone": "808 555 0100",
     "Deadline in minutes": "120",
   });
-  await pressButton("Remove lot 1");
 
   await pressButton("Save");
 
@@ -44,7 +36,6 @@ test("edited settings reach the server", async () => {
   expect((await manager.pullChanges()).company).toMatchObject({
     office_phone: "+18085550100",
     time_zone: "Pacific/Honolulu",
-    storage_lots: ["South lot", "Harbor lot"],
     police_deadline_minutes: 120,
   });
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
@@ -55,15 +46,15 @@ test("a storage lot that another manager added meanwhile stays", async () => {
   const { company } = await manager.pullChanges();
   await renderApp({ server, user: manager, initialUrl: "/company" });
   await pressButton("Add a storage lot");
-  await fillFields({ "Lot 1": "Harbor lot" });
+  await fillFields({ "Lot name": "Harbor lot" });
   await manager.api.put("/company", {
     ...company,
     storage_lots: ["North lot"],
   });
 
-  await pressButton("Save");
+  await pressButton("Add lot");
 
-  await screen.findByText("Company settings saved");
+  await screen.findByText("Lot added");
   expect((await manager.pullChanges()).company?.storage_lots).toEqual([
     "North lot",
     "Harbor lot",

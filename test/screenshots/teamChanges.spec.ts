@@ -46,21 +46,17 @@ test("two managers each add a storage lot", async ({
   const { page: firstPage } = await openPhone(manager, "/company");
   const { page: secondPage } = await openPhone(agent, "/company");
   await pressButton(firstPage, "Add a storage lot");
-  await fillField(firstPage, "Lot 1", "North lot");
+  await fillField(firstPage, "Lot name", "North lot");
   await pressButton(secondPage, "Add a storage lot");
-  await fillField(secondPage, "Lot 1", "Harbor lot");
+  await fillField(secondPage, "Lot name", "Harbor lot");
 
-  await pressButton(firstPage, "Save");
-  await expect(firstPage.getByText("Company settings saved")).toBeVisible();
-  await pressButton(secondPage, "Save");
+  await pressButton(firstPage, "Add lot");
+  await expect(firstPage.getByText("Lot added")).toBeVisible();
+  await pressButton(secondPage, "Add lot");
 
   for (const page of [firstPage, secondPage]) {
-    await expect(page.getByRole("textbox", { name: "Lot 1" })).toHaveValue(
-      "North lot",
-    );
-    await expect(page.getByRole("textbox", { name: "Lot 2" })).toHaveValue(
-      "Harbor lot",
-    );
+    await expect(page.getByText("North lot")).toBeVisible();
+    await expect(page.getByText("Harbor lot")).toBeVisible();
   }
 });
 

@@ -51,6 +51,7 @@ export function createCompanyFixture(
     licence_number: "",
     time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     storage_lots: [],
+    lots: [],
     police_deadline_minutes: 60,
     report_footer_text: "",
     ...overrides,

@@ -6,6 +6,7 @@ from pathlib import Path
 from dev.server.seed.data_files import PROFILES
 from hookline.accounts.companies import create_company
 from hookline.accounts.passwords import hash_password
+from hookline.accounts.storage_lots import StorageLotCreationRequest, add_lot
 from hookline.models.accounts import Company, User
 
 ACCOUNTS_PATH = Path(__file__).parents[2] / "accounts.json"
@@ -19,7 +20,10 @@ def create_accounts() -> list[User]:
         users = [
             build_user(account) for account in accounts if account["company"] == name
         ]
-        create_company(Company(name=name, **settings), users)
+        company = Company(name=name, **settings)
+        for lot in PROFILES["storage_lots"].get(name, []):
+            add_lot(company, StorageLotCreationRequest(**lot))
+        create_company(company, users)
         all_users += users
     return all_users
 

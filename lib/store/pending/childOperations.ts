@@ -20,6 +20,13 @@ import {
   deleteAttempt,
 } from "@/lib/store/pending/evidenceOperations";
 import {
+  createCustodyEvent,
+  createPropertyDisposition,
+  createPropertyInventory,
+  createPropertyItem,
+  updatePropertyItem,
+} from "@/lib/store/pending/lotOperations";
+import {
   createPhoto,
   deletePhoto,
   updatePhoto,
@@ -49,6 +56,10 @@ export function createEmptyChildRecords(): ChildRecords {
     vin_verifications: [],
     police_notifications: [],
     assignment_restrictions: [],
+    custody_events: [],
+    property_inventories: [],
+    property_items: [],
+    property_dispositions: [],
   };
 }
 
@@ -95,6 +106,16 @@ export function applyChildOperation(
       return createTowEvent(assignment, operation, context);
     case "vin_verifications":
       return createVinVerification(assignment, operation, context);
+    case "custody_events":
+      return createCustodyEvent(assignment, operation, context);
+    case "property_inventories":
+      return createPropertyInventory(assignment, operation, context);
+    case "property_items":
+      if (operation.op === "update")
+        return updatePropertyItem(assignment, operation, context);
+      return createPropertyItem(assignment, operation, context);
+    case "property_dispositions":
+      return createPropertyDisposition(assignment, operation, context);
     case "police_notifications":
       return createPoliceNotification(assignment, operation, context);
     case "assignment_restrictions":

@@ -12,6 +12,7 @@ from hookline.models.evidence import Photo
 from hookline.models.hold_alerts import HoldAlert
 from hookline.models.hold_links import ClientHold, HoldLink
 from hookline.models.run_lists import RunList
+from hookline.models.storage_lots import StorageLot
 
 
 def require_manager(user: User) -> None:
@@ -44,6 +45,16 @@ def get_visible_client(user: User, client_id: str) -> Client:
     if client is None:
         raise NotFoundError("clients", client_id)
     return client
+
+
+def get_visible_storage_lot(user: User, lot_id: str) -> StorageLot:
+    """A removed lot is found too."""
+    lot = db.session.scalar(
+        select(StorageLot).filter_by(company_id=user.company_id, id=lot_id)
+    )
+    if lot is None:
+        raise NotFoundError("storage_lots", lot_id)
+    return lot
 
 
 def select_visible_hold_links(user: User) -> Select[HoldLink]:

@@ -14,8 +14,12 @@ from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.accounts.field_types import PhoneNumber
 from hookline.accounts.restores import mark_restore_reviewed
+from hookline.accounts.storage_lots import (
+    MAX_STORAGE_LOT_COUNT,
+    StorageLotRecord,
+    replace_lots,
+)
 from hookline.accounts.users import add_user
-from hookline.api.errors import ApiError
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import (
     Address,
@@ -30,7 +34,6 @@ from hookline.database import db
 from hookline.models.accounts import Company, User
 from hookline.models.change_log import ChangeCounter
 
-MAX_STORAGE_LOT_COUNT = 50
 MAX_POLICE_DEADLINE_MINUTES = 72 * 60
 MAX_REPORT_FOOTER_LENGTH = 500
 
@@ -73,13 +76,6 @@ class CompanyUpdateRequest(RequestSchema):
     report_footer_text: ReportFooterText
 
 
-class StorageLotChange(RequestSchema):
-    """An `old_name` of null adds a lot, and a `new_name` of null removes one."""
-
-    old_name: RequiredAddress | None
-    new_name: RequiredAddress | None
-
-
 @with_config(RequestSchema.model_config | ConfigDict(extra="forbid"))
 class CompanyChanges(TypedDict, total=False):
     name: RequiredName
@@ -87,10 +83,6 @@ class CompanyChanges(TypedDict, total=False):
     address: Address
     licence_number: Identifier
     time_zone: TimeZoneName
-    # Enough to remove every lot and add as many.
-    storage_lot_changes: Annotated[
-        list[StorageLotChange], Field(max_length=2 * MAX_STORAGE_LOT_COUNT)
-    ]
     police_deadline_minutes: PoliceDeadlineMinutes
     report_footer_text: ReportFooterText
 
@@ -107,7 +99,8 @@ class CompanyRecord(ResponseSchema):
     address: str
     licence_number: str
     time_zone: str
-    storage_lots: list[str]
+    storage_lots: list[str] = Field(description="The labels of the active `lots`")
+    lots: list[StorageLotRecord]
     police_deadline_minutes: int
     report_footer_text: str
     restored_at: datetime | None = None
@@ -126,26 +119,15 @@ def create_company(company: Company, users: Iterable[User]) -> None:
             add_user(transaction, user)
 
 
-def apply_lot_changes(lots: list[str], changes: list[StorageLotChange]) -> list[str]:
-    """A renamed lot keeps its index, or is appended if `lots` no longer has it."""
-    new_names = {change.old_name: change.new_name for change in changes}
-    names = [new_names.get(name, name) for name in lots]
-    names += [change.new_name for change in changes]
-    changed_lots = remove_duplicates([name for name in names if name is not None])
-    if len(changed_lots) > MAX_STORAGE_LOT_COUNT:
-        message = f"storage_lots must have at most {MAX_STORAGE_LOT_COUNT} items"
-        raise ApiError("limit_exceeded", f"{message}, got {len(changed_lots)}")
-    return changed_lots
-
-
 def update_company(
-    company_id: str, values: Mapping[str, object], lot_changes: list[StorageLotChange]
+    company_id: str, values: Mapping[str, object], lot_labels: list[str] | None = None
 ) -> Company:
     with begin_company_transaction(company_id) as transaction:
         company = db.session.get_one(Company, company_id)
         for field_name, value in values.items():
             setattr(company, field_name, value)
-        company.storage_lots = apply_lot_changes(company.storage_lots, lot_changes)
+        if lot_labels is not None:
+            replace_lots(company, lot_labels)
         transaction.mark_changed(company)
     return company
 
@@ -153,15 +135,15 @@ def update_company(
 @blueprint.put("/company", responses={200: CompanyRecord})
 def replace_company_settings(body: CompanyUpdateRequest) -> Response:
     """Replace the settings of the caller's company."""
-    company = update_company(get_current_user().company_id, dict(body), lot_changes=[])
+    values = body.model_dump(exclude={"storage_lots"})
+    company = update_company(get_current_user().company_id, values, body.storage_lots)
     return create_json_response(CompanyRecord.model_validate(company))
 
 
 @blueprint.patch("/company", responses={200: CompanyRecord})
 def change_company_settings(body: CompanyPatchRequest) -> Response:
-    """Change the given settings and storage lots, and keep the others."""
-    lot_changes = body.root.pop("storage_lot_changes", [])
-    company = update_company(get_current_user().company_id, body.root, lot_changes)
+    """Change the given settings, and keep the others."""
+    company = update_company(get_current_user().company_id, body.root)
     return create_json_response(CompanyRecord.model_validate(company))
 
 

@@ -9,6 +9,9 @@ from hookline.evidence.attempts import AttemptRecord
 from hookline.evidence.condition_reports import ConditionReportRecord
 from hookline.evidence.photos import PhotoRecord
 from hookline.evidence.signatures import SignatureRecord
+from hookline.lots.custody_events import CustodyEventRecord
+from hookline.lots.property_dispositions import PropertyDispositionRecord
+from hookline.lots.property_items import PropertyInventoryRecord, PropertyItemRecord
 from hookline.towing.confirmations import AssignmentConfirmationRecord
 from hookline.towing.police_notifications import PoliceNotificationRecord
 from hookline.towing.recoveries import RecoveryRecord
@@ -32,3 +35,7 @@ class AssignmentAggregate(AssignmentRecord):
     vin_verifications: list[VinVerificationRecord]
     police_notifications: list[PoliceNotificationRecord]
     assignment_restrictions: list[RestrictionRecord]
+    custody_events: list[CustodyEventRecord]
+    property_inventories: list[PropertyInventoryRecord]
+    property_items: list[PropertyItemRecord]
+    property_dispositions: list[PropertyDispositionRecord]

@@ -39,6 +39,8 @@ ErrorCode = Literal[
     "missing_after_restore",
     "not_found",
     "nothing_to_report",
+    "property_not_held",
+    "property_retention_active",
     "rate_limited",
     "recovery_requirements_missing",
     "report_submitted",
@@ -48,6 +50,7 @@ ErrorCode = Literal[
     "unauthenticated",
     "upgrade_required",
     "validation_failed",
+    "vehicle_not_towed",
     "vehicle_released",
 ]
 

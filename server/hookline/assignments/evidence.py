@@ -19,6 +19,7 @@ from hookline.database import db
 from hookline.models.assignments import Assignment
 from hookline.models.children import Evidence, Visit
 from hookline.models.evidence import ConditionReport, Photo, Signature
+from hookline.models.lots import LotRecord
 from hookline.models.towing import AssignmentConfirmation, TowRecord, VinVerification
 from hookline.run_lists import validate_visited_run_list
 
@@ -72,6 +73,8 @@ def is_limit_exempt(assignment: Assignment, evidence: Evidence) -> bool:
             peers = [row for row in assignment.signatures if row.signer_role == role]
         case ConditionReport():
             peers = assignment.condition_reports
+        case LotRecord():
+            peers = getattr(assignment, evidence.__tablename__)
         case _:
             return False
     own_count = sum(peer.created_by == evidence.created_by for peer in peers)

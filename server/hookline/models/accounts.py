@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline.database import Base
@@ -23,6 +23,7 @@ from hookline.models.columns import (
     TimestampColumn,
     create_company_foreign_key,
 )
+from hookline.models.storage_lots import StorageLot
 
 DEFAULT_TIME_ZONE = "America/New_York"
 DEFAULT_POLICE_DEADLINE_MINUTES = 60
@@ -39,7 +40,6 @@ class Company(Base):
     address: Mapped[AddressColumn] = mapped_column(default="")
     licence_number: Mapped[IdentifierColumn] = mapped_column(default="")
     time_zone: Mapped[IdentifierColumn] = mapped_column(default=DEFAULT_TIME_ZONE)
-    storage_lots: Mapped[list[str]] = mapped_column(JSON, default=list)
     police_deadline_minutes: Mapped[int] = mapped_column(
         default=DEFAULT_POLICE_DEADLINE_MINUTES
     )
@@ -51,6 +51,12 @@ class Company(Base):
     @property
     def has_unreviewed_restore(self) -> bool:
         return self.restored_at is not None and self.restore_reviewed_at is None
+
+    lots: Mapped[list[StorageLot]] = relationship(order_by=StorageLot.position)
+
+    @property
+    def storage_lots(self) -> list[str]:
+        return [lot.label for lot in self.lots if lot.active]
 
 
 UserRole = Literal["agent", "manager"]

@@ -25,6 +25,12 @@ from hookline.models.columns import (
     create_company_foreign_key,
 )
 from hookline.models.evidence import Attempt, ConditionReport, Photo, Signature
+from hookline.models.lots import (
+    CustodyEvent,
+    PropertyDisposition,
+    PropertyInventory,
+    PropertyItem,
+)
 from hookline.models.restrictions import AssignmentRestriction
 from hookline.models.towing import (
     AssignmentConfirmation,
@@ -50,6 +56,7 @@ TimelineNoteKind = Literal[
     "field_edit",
     "reassignment",
     "deleted_attempt",
+    "property_edit",
     "rejected_recovery",
     "former_agent_operation",
     "restored_assignment",
@@ -244,6 +251,18 @@ class Assignment(Base):
     )
     police_notifications: Mapped[list[PoliceNotification]] = relate_children(
         PoliceNotification, PoliceNotification.position
+    )
+    custody_events: Mapped[list[CustodyEvent]] = relate_children(
+        CustodyEvent, CustodyEvent.position
+    )
+    property_inventories: Mapped[list[PropertyInventory]] = relate_children(
+        PropertyInventory, PropertyInventory.position
+    )
+    property_items: Mapped[list[PropertyItem]] = relate_children(
+        PropertyItem, PropertyItem.position
+    )
+    property_dispositions: Mapped[list[PropertyDisposition]] = relate_children(
+        PropertyDisposition, PropertyDisposition.position
     )
     assignment_restrictions: Mapped[list[AssignmentRestriction]] = relate_children(
         AssignmentRestriction, AssignmentRestriction.received_at

@@ -26,6 +26,7 @@ from hookline.changes.transaction import ChangeContext
 from hookline.evidence import attempts, photos, signatures
 from hookline.evidence import condition_reports as reports
 from hookline.hold_alerts import acknowledgement
+from hookline.lots import custody_events, property_dispositions, property_items
 from hookline.models.change_log import INITIAL_EPOCH
 from hookline.towing import (
     confirmations,
@@ -113,6 +114,18 @@ HANDLERS = [
     ),
     bind_schema(
         acknowledgement.AcknowledgeHoldAlertOperation, acknowledgement.acknowledge_alert
+    ),
+    bind_schema(
+        custody_events.CreateCustodyEventOperation, custody_events.create_custody_event
+    ),
+    bind_schema(
+        property_items.CreatePropertyInventoryOperation, property_items.create_inventory
+    ),
+    bind_schema(property_items.CreatePropertyItemOperation, property_items.create_item),
+    bind_schema(property_items.UpdatePropertyItemOperation, property_items.update_item),
+    bind_schema(
+        property_dispositions.CreatePropertyDispositionOperation,
+        property_dispositions.create_disposition,
     ),
     bind_schema(run_lists.CreateRunListOperation, run_lists.create_run_list),
     bind_schema(run_lists.UpdateRunListOperation, run_lists.update_run_list),

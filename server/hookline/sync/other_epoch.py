@@ -23,6 +23,7 @@ from hookline.changes.transaction import ChangeContext
 from hookline.evidence import attempts, photos
 from hookline.evidence import condition_reports as reports
 from hookline.hold_alerts import acknowledgement
+from hookline.lots import property_items
 from hookline.sync.handlers import (
     OperationEnvelope,
     bind_schema,
@@ -38,6 +39,7 @@ APPLIED_SCHEMAS: set[type[Operation]] = {
     attempts.DeleteAttemptOperation,
     photos.DeletePhotoOperation,
     photos.UpdatePhotoOperation,
+    property_items.UpdatePropertyItemOperation,
     reports.DeleteConditionReportOperation,
     reports.SaveConditionReportOperation,
     run_lists.DeleteRunListOperation,

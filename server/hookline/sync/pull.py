@@ -4,6 +4,7 @@ from datetime import datetime
 from itertools import takewhile
 
 from pydantic import Field
+from sqlalchemy.orm import joinedload
 
 from hookline.access.sessions import LastSequences
 from hookline.access.visibility import (
@@ -97,7 +98,9 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
 
 
 def load_changed_company(user: User, since: int) -> CompanyRecord | None:
-    company = db.session.get_one(Company, user.company_id)
+    company = db.session.get_one(
+        Company, user.company_id, options=[joinedload(Company.lots)]
+    )
     if company.change_sequence <= since:
         return None
     return CompanyRecord.model_validate(company)

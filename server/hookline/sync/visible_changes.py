@@ -27,6 +27,7 @@ from hookline.models.change_log import Tombstone
 from hookline.models.columns import UUID_TYPE, UtcDateTime
 from hookline.models.hold_alerts import HoldAlert
 from hookline.models.hold_links import ClientHold
+from hookline.models.lots import LotStay
 from hookline.models.run_lists import RunList
 
 # Selects change_sequence, table name and record id.
@@ -44,6 +45,14 @@ IS_ARCHIVED_WITH_FLAG = (Assignment.closed_at <= CUTOFF) & Assignment.id.in_(
         TimelineNote.company_id == COMPANY_ID,
         TimelineNote.is_flagged,
         or_(TimelineNote.resolved_at.is_(None), TimelineNote.resolved_at > CUTOFF),
+    )
+)
+# So does a vehicle or property in a lot. Both then stay for the retention period, so
+# that every phone learns of their end.
+IS_ARCHIVED_IN_LOT = (Assignment.closed_at <= CUTOFF) & Assignment.id.in_(
+    select(LotStay.assignment_id).where(
+        LotStay.company_id == COMPANY_ID,
+        or_(LotStay.ended_at.is_(None), LotStay.ended_at > CUTOFF),
     )
 )
 IS_RETAINED_RUN_LIST = or_(
@@ -94,6 +103,7 @@ def build_changes_statement(
     sources = [
         select_changes(role, Assignment, IS_NOT_DELETED & IS_NOT_ARCHIVED),
         select_changes(role, Assignment, IS_NOT_DELETED & IS_ARCHIVED_WITH_FLAG),
+        select_changes(role, Assignment, IS_ARCHIVED_IN_LOT & ~IS_ARCHIVED_WITH_FLAG),
         select_changes(role, RunList, IS_RETAINED_RUN_LIST),
         select_changes(role, HoldAlert, IS_RETAINED_ALERT),
     ]

@@ -21,6 +21,7 @@ from hookline.api.schema_types import (
 from hookline.assignments.children import find_child
 from hookline.assignments.custody_flags import flag_vin_change, flag_vin_mismatch
 from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.lot_state import update_lot_stay
 from hookline.assignments.schemas import (
     EvidenceOperation,
     Vin,
@@ -118,6 +119,7 @@ def add_release(
         )
     release.tow_id = release.tow_id or find_own_tow_id(context, assignment)
     add_tow_record(context, assignment, release)
+    update_lot_stay(assignment)
 
 
 def resolve_confirmation_id(

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from hookline.models.columns import generate_id
 from tests.access.route_cases import UNRELATED_CALLERS, AccessRule
 from tests.access.scenario import AGENTS, MANAGERS
-from tests.support import operations
+from tests.support import lots, operations
 from tests.support.addresses import WORK_ADDRESS, build_address
 from tests.support.operations import build_operation
 from tests.support.restores import build_reinstated_hold
@@ -208,6 +208,43 @@ OPERATION_CASES = {
         ASSIGNED_AGENT,
         lambda records: operations.build_police_notification(
             records.assignment_id, tow_id=generate_id()
+        ),
+    ),
+    "custody_events.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: lots.build_custody_event(
+            records.recovered_assignment_id, generate_id(), records.storage_lot_id
+        ),
+    ),
+    "property_inventories.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: lots.build_inventory(
+            records.recovered_assignment_id, generate_id()
+        ),
+    ),
+    "property_items.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: lots.build_property_item(
+            records.recovered_assignment_id, photo_id=records.property_photo_id
+        ),
+    ),
+    "property_items.update": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: lots.build_item_update(
+            records.recovered_assignment_id,
+            records.property_item_id,
+            photo_id=records.property_photo_id,
+        ),
+    ),
+    "property_dispositions.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: lots.build_disposition(
+            records.recovered_assignment_id,
+            [records.property_item_id],
+            "handed_to_police",
+            recipient_name="Mesa Police",
+            receipt_number="27-118",
+            photo_id=records.property_photo_id,
         ),
     ),
     "hold_alerts.update": OperationCase(

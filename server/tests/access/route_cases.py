@@ -66,8 +66,11 @@ COMPANY_SETTINGS = {
     "police_deadline_minutes": 60,
     "report_footer_text": "",
 }
-COMPANY_CHANGES = COMPANY_SETTINGS | {
-    "storage_lot_changes": [{"old_name": "North lot", "new_name": "South lot"}]
+STORAGE_LOT = {
+    "name": "North lot",
+    "address": "1 Main St",
+    "phone": "+16025550188",
+    "hours": "8 to 5",
 }
 
 ROUTE_CASES = {
@@ -146,7 +149,11 @@ ROUTE_CASES = {
         ANY_MANAGER, lambda _: COMPANY_SETTINGS | {"storage_lots": ["North lot"]}
     ),
     "POST /company/restore-review": RouteCase(ANY_MANAGER),
-    "PATCH /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_CHANGES),
+    "PATCH /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_SETTINGS),
+    "POST /storage-lots": RouteCase(ANY_MANAGER, lambda _: STORAGE_LOT),
+    "PATCH /storage-lots/{storage_lot_id}": RouteCase(
+        COMPANY_MANAGER, lambda _: STORAGE_LOT
+    ),
     "POST /clients": RouteCase(ANY_MANAGER, lambda _: CLIENT),
     "PATCH /clients/{client_id}": RouteCase(COMPANY_MANAGER, lambda _: CLIENT),
     "POST /clients/{client_id}/merge": RouteCase(

@@ -15,7 +15,7 @@ from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import UserSession
 from hookline.models.assignments import Assignment
-from tests.support import operations
+from tests.support import lots, operations
 from tests.support.accounts import (
     extract_invitation_code,
     extract_reset_code,
@@ -72,6 +72,10 @@ class AgentRecords:
     flagged_note_id: str
     run_list_id: str
     hold_alert_id: str
+    storage_lot_id: str
+    # These belong to the recovered assignment.
+    property_photo_id: str
+    property_item_id: str
 
 
 class Scenario:
@@ -90,6 +94,10 @@ class Scenario:
         self.clients = {
             caller: create_signed_in_client(app, user)
             for caller, user in self.users.items()
+        }
+        self.storage_lot_ids = {
+            manager: lots.create_lot(self.clients[manager])
+            for manager in ("manager", "foreign_manager")
         }
         self.records = {caller: self._create_records(caller) for caller in AGENTS}
 
@@ -110,6 +118,7 @@ class Scenario:
         self.path_parameters = {
             "hold_link_id": self.hold_link.id,
             "hold_id": self.hold_id,
+            "storage_lot_id": self.storage_lot_ids["manager"],
             "client_id": find_client_id(manager_client, "Mesa Credit Union"),
             "assignment_id": self.records["agent"].recovered_assignment_id,
             "photo_id": self.records["agent"].uploaded_photo_id,
@@ -121,6 +130,7 @@ class Scenario:
     def list_hidden_values(self, caller):
         """Return the ids and texts that no response to `caller` may contain."""
         agent = self.users["agent"]
+        lot_id = self.storage_lot_ids["manager"]
         readers_and_values = [
             (["manager"], [self.import_driver.file["id"], IMPORTED_DEBTOR_NAME]),
             (
@@ -130,13 +140,13 @@ class Scenario:
             (["manager", "other_manager"], [self.hold_link.id, self.hold_id]),
             (
                 ["manager", "other_manager", "agent"],
-                set(astuple(self.records["agent"])) - {agent.id},
+                set(astuple(self.records["agent"])) - {lot_id, agent.id},
             ),
             (
                 SAME_COMPANY_CALLERS,
                 [self.company.id, self.company.name, agent.id, agent.email],
             ),
-            (SAME_COMPANY_CALLERS, [self.other_client_id, "Target Bank"]),
+            (SAME_COMPANY_CALLERS, [self.other_client_id, "Target Bank", lot_id]),
         ]
         return [
             value
@@ -193,6 +203,10 @@ class Scenario:
             open_id
         )
         creations = {
+            "property_photo_id": operations.build_photo(
+                recovered_id, photo_type="property"
+            ),
+            "property_item_id": lots.build_property_item(recovered_id),
             "uploaded_photo_id": photos[0],
             "photo_id": photos[1],
             "signature_image_id": image,
@@ -213,6 +227,7 @@ class Scenario:
             empty_assignment_id=empty_id,
             recovered_assignment_id=recovered_id,
             archived_assignment_id=archived_id,
+            storage_lot_id=self.storage_lot_ids[manager],
             restriction_id=restriction["record_id"],
             flagged_note_id=list_flagged_notes(client, open_id)[0]["id"],
             hold_alert_id=pull_changes(client)["hold_alerts"][0]["id"],

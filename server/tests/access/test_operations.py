@@ -127,7 +127,8 @@ def test_one_foreign_id_rejects_an_otherwise_valid_operation(scenario, name):
         flag_texts = [own_records.agent_id, "change_counters"]
         exempt_texts = flag_texts if name == "recoveries.create" else []
         with assert_state_unchanged(scenario.app, exempt_texts):
-            for field, foreign_id in foreign_ids.items():
+            # The agents of one company share its storage lot.
+            for field, foreign_id in foreign_ids.items() - asdict(own_records).items():
                 operation = build_operation(replace(own_records, **{field: foreign_id}))
                 outcome = get_outcome(scenario, operation, caller, token)
                 assert outcome not in {"ok", "conflict"}, (caller, field)

@@ -1,0 +1,132 @@
+import { useState, type ReactNode } from "react";
+import type { z } from "zod";
+
+import { ChoiceField } from "@/components/form/ChoiceField";
+import { PHONE_INPUT_PROPS } from "@/components/form/contactInputProps";
+import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { TextField } from "@/components/form/TextField";
+import { Sheet } from "@/components/ui/Sheet";
+import { useSession } from "@/context/SessionContext";
+import { useRequestForm } from "@/hooks/useRequestForm";
+import { useSheetDismissal } from "@/hooks/useSheetDismissal";
+import { useToast } from "@/hooks/useToast";
+import {
+  createStorageLot,
+  createStorageLotFormValues,
+  STORAGE_LOT_FIELD_ERRORS,
+  storageLotSchema,
+  updateStorageLot,
+} from "@/lib/accounts/storageLots";
+import type { StorageLot } from "@/lib/api/types";
+import { pickChangedValues } from "@/lib/forms/changedValues";
+
+const ACTIVE_OPTIONS = [
+  { value: true, label: "In use" },
+  { value: false, label: "No longer used" },
+];
+
+interface StorageLotSheetProps {
+  /** Undefined for a new lot. */
+  lot?: StorageLot;
+  onClose(): void;
+}
+
+export function StorageLotSheet({
+  lot,
+  onClose,
+}: StorageLotSheetProps): ReactNode {
+  const session = useSession();
+  const showToast = useToast();
+  const [defaultValues] = useState(() => createStorageLotFormValues(lot));
+
+  async function saveLot(
+    values: z.output<typeof storageLotSchema>,
+  ): Promise<void> {
+    if (lot) {
+      const savedValues = storageLotSchema.parse(defaultValues);
+      const changes = pickChangedValues(values, savedValues);
+      await updateStorageLot(session.api, lot.id, changes);
+    } else {
+      await createStorageLot(session.api, values);
+    }
+    void session.syncNow();
+  }
+
+  const { form, submission, leavePrompt } = useRequestForm({
+    schema: storageLotSchema,
+    defaultValues,
+    serverFieldErrors: STORAGE_LOT_FIELD_ERRORS,
+    sendRequest: saveLot,
+    onSuccess: () => {
+      showToast({ message: lot ? "Lot saved" : "Lot added" });
+      onClose();
+    },
+  });
+  const { control, formState } = form;
+  const dismissSheet = useSheetDismissal(
+    formState.isDirty,
+    onClose,
+    leavePrompt,
+  );
+
+  return (
+    <Sheet
+      title={lot ? "Edit storage lot" : "New storage lot"}
+      onClose={dismissSheet}
+      footer={
+        <SubmitFooter
+          label={lot ? "Save lot" : "Add lot"}
+          errorTitle="Not saved"
+          unknownOutcomeText={{
+            title: "This may have been saved",
+            message: "The server didn’t confirm it. Save again to be sure.",
+          }}
+          submission={submission}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Lot name"
+        placeholder="Main lot"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <TextField
+        control={control}
+        name="address"
+        label="Lot address"
+        hint="Include the ZIP code, so that a run list can end here."
+        icon="location"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label="Lot phone"
+        autoComplete="off"
+        {...PHONE_INPUT_PROPS}
+      />
+      <TextField
+        control={control}
+        name="hours"
+        label="Hours"
+        hint="Debtors read the address, phone and hours on their property list."
+        placeholder="Monday to Friday, 8 AM to 5 PM"
+        icon="time"
+        returnKeyType="done"
+      />
+      {lot && (
+        <ChoiceField
+          control={control}
+          name="active"
+          label="Status"
+          hint="A lot that is no longer used isn’t offered for new vehicles. Those in it stay listed."
+          options={ACTIVE_OPTIONS}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+/** The server's rules for the personal property that was found in a vehicle. */
+import { millisecondsInDay } from "date-fns/constants";
+
+import type {
+  Assignment,
+  PropertyDisposition,
+  PropertyItem,
+} from "@/lib/api/types";
+
+const DEFAULT_PROPERTY_RETENTION_DAYS = 60;
+
+/** Two phones may both end an item. The first disposition to arrive is its outcome. */
+export function findDisposition(
+  { property_dispositions }: Assignment,
+  itemId: string,
+): PropertyDisposition | undefined {
+  return property_dispositions.find(({ item_ids }) =>
+    item_ids.includes(itemId),
+  );
+}
+
+export function listHeldItems(assignment: Assignment): PropertyItem[] {
+  return assignment.property_items.filter(
+    ({ id }) => !findDisposition(assignment, id),
+  );
+}
+
+/** When `item` may be disposed of, by the server's clock. */
+export function getPropertyRetentionEndMs(item: PropertyItem): number {
+  return (
+    Date.parse(item.received_at) +
+    DEFAULT_PROPERTY_RETENTION_DAYS * millisecondsInDay
+  );
+}
+
+export function isDisposable(item: PropertyItem, serverNowMs: number): boolean {
+  return getPropertyRetentionEndMs(item) <= serverNowMs;
+}

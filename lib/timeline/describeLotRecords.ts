@@ -1,0 +1,114 @@
+/** Timeline entries for custody events and personal property. */
+import { getLotName } from "@/lib/accounts/storageLots";
+import type {
+  Assignment,
+  CustodyEvent,
+  PropertyDisposition,
+  PropertyInventory,
+  PropertyItem,
+} from "@/lib/api/types";
+import { formatCount, joinDetails, quoteText } from "@/lib/format/text";
+import {
+  describeItem,
+  describeKeys,
+  describeRecipient,
+  getDispositionTitle,
+} from "@/lib/lots/labels";
+import { getRecordMetadata } from "@/lib/timeline/describeEvidence";
+import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
+
+const TITLE_PREFIXES: Record<CustodyEvent["event_type"], string> = {
+  check_in: "Checked in at",
+  move: "Moved in",
+  transfer: "Sent to",
+  release: "Handed over from",
+};
+
+function describeCustodyEvent(
+  event: CustodyEvent,
+  { lots = [] }: TimelineContext,
+): RecordDescription {
+  const { event_type, storage_lot_id, space, key_count, note } = event;
+  return {
+    ...getRecordMetadata(event),
+    kind: "custody_event",
+    title: `${TITLE_PREFIXES[event_type]} ${getLotName(lots, storage_lot_id)}`,
+    details: [
+      joinDetails(space && `Space ${space}`, describeKeys(key_count)),
+      note && quoteText(note),
+    ],
+    deviceTime: event.at,
+  };
+}
+
+/** A phone queues an inventory after its items. */
+function isItemOfInventory(
+  item: PropertyItem,
+  inventory: PropertyInventory,
+): boolean {
+  return (
+    item.created_by === inventory.created_by &&
+    Date.parse(item.received_at) <= Date.parse(inventory.received_at)
+  );
+}
+
+function describeInventory(
+  inventory: PropertyInventory,
+  { property_items }: Assignment,
+): RecordDescription {
+  const itemCount = property_items.filter((item) =>
+    isItemOfInventory(item, inventory),
+  ).length;
+  return {
+    ...getRecordMetadata(inventory),
+    kind: "property",
+    title: "Property inventory taken",
+    details: [itemCount > 0 ? formatCount(itemCount, "item") : "Nothing found"],
+    deviceTime: inventory.taken_at,
+  };
+}
+
+function describeAddedItem(item: PropertyItem): RecordDescription {
+  return {
+    ...getRecordMetadata(item),
+    kind: "property",
+    title: "Property item added",
+    details: [describeItem(item)],
+  };
+}
+
+function describeDisposition(
+  disposition: PropertyDisposition,
+  { property_items }: Assignment,
+): RecordDescription {
+  const { item_ids, note, at } = disposition;
+  const items = property_items.filter(({ id }) => item_ids.includes(id));
+  return {
+    ...getRecordMetadata(disposition),
+    kind: "property",
+    title: getDispositionTitle(disposition),
+    details: [
+      describeRecipient(disposition),
+      items.map(describeItem).join("; "),
+      note && quoteText(note),
+    ],
+    deviceTime: at,
+  };
+}
+
+export function describeLotRecords(
+  assignment: Assignment,
+  context: TimelineContext,
+): RecordDescription[] {
+  const { custody_events, property_inventories, property_dispositions } =
+    assignment;
+  const addedItems = assignment.property_items.filter((item) =>
+    property_inventories.every((row) => !isItemOfInventory(item, row)),
+  );
+  return [
+    ...custody_events.map((event) => describeCustodyEvent(event, context)),
+    ...property_inventories.map((row) => describeInventory(row, assignment)),
+    ...addedItems.map(describeAddedItem),
+    ...property_dispositions.map((row) => describeDisposition(row, assignment)),
+  ];
+}

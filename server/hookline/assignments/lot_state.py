@@ -1,0 +1,89 @@
+"""Where a towed vehicle is kept, and which of its property the company still has.
+
+This is the company's custody in its lots. custody.py covers who has it on the hook.
+"""
+
+from dataclasses import dataclass
+from functools import reduce
+from typing import Literal
+
+from hookline.assignments.custody import is_released
+from hookline.clock import get_current_time
+from hookline.database import db
+from hookline.models.assignments import Assignment
+from hookline.models.lots import CustodyEvent, LotStay, PropertyItem
+from hookline.models.towing import TowRecord
+
+
+@dataclass(frozen=True)
+class LotPlacement:
+    """`event` names the lot, space and keys. In transit, its lot is the destination."""
+
+    status: Literal["stored", "in_transit"]
+    event: CustodyEvent
+
+
+def list_hooks_and_recovery(assignment: Assignment) -> list[TowRecord]:
+    hooks = [row for row in assignment.tow_events if row.event_type == "hooked"]
+    return [*hooks, *filter(None, [assignment.recovery])]
+
+
+def get_ended_tow_ids(assignment: Assignment) -> set[str]:
+    """Return the tows whose vehicle has left the company, from a hook or a lot."""
+    return {
+        record.tow_id or record.id
+        for record in list_hooks_and_recovery(assignment)
+        if is_released(record, assignment.tow_events)
+    } | {row.tow_id for row in assignment.custody_events if row.event_type == "release"}
+
+
+def find_lot_placement(assignment: Assignment) -> LotPlacement | None:
+    """Return None before the first check-in and after a release."""
+    ended_tow_ids = get_ended_tow_ids(assignment)
+    events = [
+        event
+        for event in assignment.custody_events
+        if event.event_type == "release" or event.tow_id not in ended_tow_ids
+    ]
+    return reduce(apply_custody_event, events, None)
+
+
+def apply_custody_event(
+    placement: LotPlacement | None, event: CustodyEvent
+) -> LotPlacement | None:
+    """A check-in or move from a phone that had missed a later event changes nothing."""
+    match event.event_type:
+        case "release":
+            return None
+        case "transfer":
+            return LotPlacement("in_transit", event)
+        case "check_in":
+            is_stale = placement is not None and placement.status == "stored"
+        case "move":
+            is_stale = (
+                placement is not None
+                and placement.event.storage_lot_id != event.storage_lot_id
+            )
+    return placement if is_stale else LotPlacement("stored", event)
+
+
+def list_held_items(assignment: Assignment) -> list[PropertyItem]:
+    ended_ids = {
+        item_id
+        for disposition in assignment.property_dispositions
+        for item_id in disposition.item_ids
+    }
+    return [item for item in assignment.property_items if item.id not in ended_ids]
+
+
+def update_lot_stay(assignment: Assignment) -> None:
+    """Call after any change to the placement or the held items of `assignment`."""
+    stay = db.session.get(LotStay, assignment.id)
+    if find_lot_placement(assignment) or list_held_items(assignment):
+        stay = stay or LotStay(
+            assignment_id=assignment.id, company_id=assignment.company_id
+        )
+        stay.ended_at = None
+        db.session.add(stay)
+    elif stay is not None:
+        stay.ended_at = get_current_time()
