@@ -9,6 +9,7 @@ const ALIASES = {
 };
 const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/raiseListenerLimit.ts"],
 };
 
 // Published as plain CommonJS. Babel need not transform them.
@@ -33,7 +34,10 @@ function createPhoneProject(displayName, preset, testDirectories) {
       ...preset.transformIgnorePatterns,
       ...PRECOMPILED_MODULE_PATTERNS,
     ],
-    setupFilesAfterEnv: ["<rootDir>/test/support/setUpPhoneTests.ts"],
+    setupFilesAfterEnv: [
+      ...SHARED_OPTIONS.setupFilesAfterEnv,
+      "<rootDir>/test/support/setUpPhoneTests.ts",
+    ],
     clearMocks: true,
     // Rendering reads these constantly, and a global lookup in the sandbox is slow.
     sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],

@@ -8,6 +8,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Tone } from "@/constants/theme";
+import { useTextProblems } from "@/hooks/dispatch/useTextProblems";
 import type { ActionRequiredKind } from "@/lib/assignments/actionRequired";
 import type { Board } from "@/lib/dispatch/board";
 
@@ -28,10 +29,13 @@ export function ActionRequiredCard({
   board: Board;
 }): ReactNode {
   const router = useRouter();
+  const hasTextProblem = useTextProblems().length > 0;
   const itemCount =
     actionRequiredItems.length +
     orphanedAlerts.length +
     unseenClientHolds.length;
+  // "All clear" would contradict the outage banner.
+  if (itemCount === 0 && hasTextProblem) return null;
   return (
     <ListCard title="Needs you">
       {unseenClientHolds.length > 0 && (

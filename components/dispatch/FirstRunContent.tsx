@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { TextOutageBanner } from "@/components/dispatch/TextOutageBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { InvitationSheet } from "@/components/team/InvitationSheet";
 import { ListCard } from "@/components/ui/Card";
@@ -55,6 +56,7 @@ export function FirstRunContent({
   );
   return (
     <ScrollContent refresh={refresh} style={styles.content}>
+      <TextOutageBanner />
       <Column gap={SPACING.small} align="center">
         <Logo size={72} />
         <Text

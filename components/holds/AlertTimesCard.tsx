@@ -4,9 +4,10 @@ import { useShallow } from "zustand/react/shallow";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Flex";
+import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { ValueCells } from "@/components/ui/ValueCells";
+import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
 import type { HoldAlert } from "@/lib/api/types";
@@ -15,7 +16,7 @@ import { joinDetails } from "@/lib/format/text";
 import { describeAlertTimes, listAlertHistory } from "@/lib/towing/alertTimes";
 import { HOLD_REASON_LABELS } from "@/lib/towing/holdAlerts";
 
-const CELLS_PER_ROW = 2;
+const CELL_GAP = 6;
 
 /** Shows a manager when each of the assignment's alerts reached its recipient. */
 export function AlertTimesCard({ assignment }: AssignmentProps): ReactNode {
@@ -36,8 +37,10 @@ function AlertTimes({ alert }: { alert: HoldAlert }): ReactNode {
   const recipientName = useOfflineState((state) =>
     getUserName(state.users, alert.agent_id),
   );
+  const { hasLargeText } = useLayout();
+  const rows = chunk(describeAlertTimes(alert), hasLargeText ? 1 : 2);
   return (
-    <Column gap={6}>
+    <Column gap={CELL_GAP}>
       <Column gap={0}>
         <Text variant="bodyStrong">To {recipientName}</Text>
         <Text variant="caption">
@@ -48,8 +51,14 @@ function AlertTimes({ alert }: { alert: HoldAlert }): ReactNode {
           )}
         </Text>
       </Column>
-      {chunk(describeAlertTimes(alert), CELLS_PER_ROW).map((cells, index) => (
-        <ValueCells key={index} cells={cells} />
+      {rows.map((cells, index) => (
+        <Row key={index} gap={CELL_GAP} align="flex-start">
+          {cells.map((cell) => (
+            <Column key={cell.label} fill>
+              <ValueCells cells={[cell]} />
+            </Column>
+          ))}
+        </Row>
       ))}
     </Column>
   );

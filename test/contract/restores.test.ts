@@ -1,5 +1,3 @@
-import { setMaxListeners } from "node:events";
-
 import type { OperationInput } from "@/lib/api/types";
 import {
   buildRecreation,
@@ -26,9 +24,6 @@ import {
 } from "@/test/support/realServer/testCompany";
 import { signInDevice } from "@/test/support/signInDevice";
 import { captureWarnings, TestPhone } from "@/test/support/TestPhone";
-
-// Each open request listens to its session's AbortSignal, and Node warns at 11.
-setMaxListeners(100);
 
 type Credentials = Pick<TestUser, "username" | "password">;
 

@@ -17,6 +17,7 @@ test.each([
   await renderApp({ server, user: manager });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText("All clear")).toBeNull();
 });
 
 test("a manager sees an alert's times after the hold was released", async () => {

@@ -30,7 +30,7 @@ test("an alert's times, from a phone without signal to its acknowledgement", asy
   await waitForText(page, "Reached their phone");
   await pressButton(agentPhone.page, "I understand");
   await waitForText(page, "saw the alert");
-  await captureScreen(page, "alert-times", { allSizes: true, height: 1300 });
+  await captureScreen(page, "alert-times", { height: 2600 });
 
   expect(await listHeadings(agent.phone)).toEqual(["Hookline: DO NOT RECOVER"]);
   expect(await listHeadings(manager.phone)).toEqual([

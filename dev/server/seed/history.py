@@ -113,10 +113,11 @@ class AssignmentHistory:
         device.flush_queue()
 
     def _acknowledge_alerts(self, device: SeedDevice) -> None:
-        statement = select(HoldAlert.id).filter_by(
+        statement = select(HoldAlert).filter_by(
             assignment_id=self._assignment.id, acknowledged_at=None
         )
-        for alert_id in db.session.scalars(statement):
+        for alert in db.session.scalars(statement):
+            alert.stored_at = self._clock.advance_minutes(0.02)
             payload = {"acknowledged_at": self._clock.advance_minutes(0.3)}
-            device.enqueue_update("hold_alerts", alert_id, payload)
+            device.enqueue_update("hold_alerts", alert.id, payload)
         device.flush_queue()
