@@ -12,7 +12,10 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StartShiftStrip } from "@/components/shifts/ShiftStrip";
 import { ActionTiles } from "@/components/ui/ActionTiles";
 import { Banner } from "@/components/ui/Banner";
+import { ListCard } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Flex";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
@@ -64,17 +67,20 @@ function HomeContent(): ReactNode {
       {/* Rendered below the next stop, so that a connection change does not shift that touch target. */}
       {isOffline && <OfflineBanner />}
       <SearchShortcut />
+      <ListCard>
+        <ListRow
+          title="Nearby"
+          subtitle="See what’s closest, on a map"
+          leading={<IconTile icon="map" />}
+          onPress={() => router.navigate("/nearby")}
+        />
+      </ListCard>
       <Text variant="title" role="heading" style={{ marginTop: SPACING.tiny }}>
         Your assignments
       </Text>
       <StatusCountGrid />
       <ActionTiles
         actions={[
-          {
-            icon: "map",
-            label: "Nearby",
-            onPress: () => router.navigate("/nearby"),
-          },
           {
             icon: "car-sport",
             label: "Assignments",

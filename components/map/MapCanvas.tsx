@@ -1,3 +1,4 @@
+import compact from "lodash/compact";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import Animated, {
@@ -30,6 +31,7 @@ import {
   getFrameLines,
   LABEL_HEIGHT,
   positionLabels,
+  type Box,
 } from "@/lib/map/labels";
 
 /** Drawn beyond each edge, for a pan to reveal. */
@@ -61,6 +63,25 @@ function getCircleLabelPoint(
   return radius >= MIN_LABELLED_RADIUS && containsPoint(canvas, point)
     ? point
     : null;
+}
+
+/** What labels avoid besides the markers. They do not move again as the phone does. */
+function listFixedObstacles(
+  canvas: Viewport,
+  { circles = [], position }: Pick<MapContent, "circles" | "position">,
+): Box[] {
+  const points = [
+    position && getScreenPoint(position, canvas),
+    ...circles.map((circle) => getCircleLabelPoint(circle, canvas)),
+  ];
+  return [
+    ...getFrameLines(canvas, OVERSCAN),
+    ...compact(points).map((point) => ({
+      ...point,
+      width: POSITION_DIAMETER,
+      height: POSITION_DIAMETER,
+    })),
+  ];
 }
 
 interface MapCanvasProps extends Omit<MapContent, "pins"> {
@@ -105,7 +126,9 @@ export function MapCanvas({
     transform: [{ scale: 2 ** (viewport.zoom - liveCamera.get().zoom) }],
   }));
 
-  const [initialPosition] = useState(position);
+  const [fixedObstacles] = useState(() =>
+    listFixedObstacles(canvas, { circles, position }),
+  );
   // Memoized as elements, so that a new position renders none of them.
   const { markerViews, labelViews } = useMemo(() => {
     const markers = clusters
@@ -116,14 +139,7 @@ export function MapCanvas({
         pins,
       }))
       .filter((marker) => containsPoint(canvas, marker));
-    const obstacles = [...markers, ...getFrameLines(canvas, OVERSCAN)];
-    if (initialPosition) {
-      obstacles.push({
-        ...getScreenPoint(initialPosition, canvas),
-        width: POSITION_DIAMETER,
-        height: POSITION_DIAMETER,
-      });
-    }
+    const obstacles = [...markers, ...fixedObstacles];
     return {
       markerViews: markers.map((marker) => (
         <Animated.View
@@ -145,7 +161,7 @@ export function MapCanvas({
         </Animated.View>
       )),
     };
-  }, [canvas, clusters, constantSizeStyle, initialPosition, onMarkerPress]);
+  }, [canvas, clusters, constantSizeStyle, fixedObstacles, onMarkerPress]);
 
   return (
     <Animated.View style={[styles.canvas, cameraStyle]}>
@@ -153,6 +169,16 @@ export function MapCanvas({
         <BaseMap viewport={canvas} />
         <MapShapes circles={circles} lines={lines} viewport={canvas} />
         {labelViews}
+        {position && (
+          <Animated.View
+            style={[
+              centreAt(getScreenPoint(position, canvas), POSITION_DIAMETER),
+              constantSizeStyle,
+            ]}
+          >
+            <PositionMarker />
+          </Animated.View>
+        )}
       </View>
       {markerViews}
       <View aria-hidden style={styles.drawing}>
@@ -169,16 +195,6 @@ export function MapCanvas({
             )
           );
         })}
-        {position && (
-          <Animated.View
-            style={[
-              centreAt(getScreenPoint(position, canvas), POSITION_DIAMETER),
-              constantSizeStyle,
-            ]}
-          >
-            <PositionMarker />
-          </Animated.View>
-        )}
       </View>
     </Animated.View>
   );

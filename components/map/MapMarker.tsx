@@ -1,3 +1,4 @@
+import uniq from "lodash/uniq";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -14,6 +15,7 @@ import type { Cluster } from "@/lib/map/clusters";
 export const POSITION_DIAMETER = 30;
 const PIN_DIAMETER = 30;
 const DIAMETER_PER_DIGIT = 6;
+const TONE_DOT_DIAMETER = 11;
 
 type Pins = Cluster<MapPin>["pins"];
 
@@ -69,6 +71,13 @@ export function MapMarker({ pins, onPress }: MapMarkerProps): ReactNode {
   const { fill, outline, content } = getMarkerColors(pins, isApproximate);
   const diameter = getMarkerDiameter(pins);
   const text = first.text ?? (isCluster ? formatNumber(pins.length) : null);
+  // A dot for each, so that a cluster does not conceal a hold or a sighting.
+  const otherTones =
+    isCluster && !first.text
+      ? uniq(pins.map(({ tone }) => tone)).filter(
+          (tone) => tone !== "info" && tone !== fill && tone !== content,
+        )
+      : [];
   return (
     <Touchable
       accessibilityLabel={describePins(pins, isApproximate)}
@@ -95,6 +104,18 @@ export function MapMarker({ pins, onPress }: MapMarkerProps): ReactNode {
         ) : (
           <Icon name={first.icon ?? "ellipse"} size={15} color={content} />
         )}
+        {otherTones.map((tone, index) => (
+          <View
+            key={tone}
+            style={[
+              styles.toneDot,
+              {
+                backgroundColor: colors[tone],
+                marginRight: index * TONE_DOT_DIAMETER,
+              },
+            ]}
+          />
+        ))}
       </View>
       {isCluster && first.text ? (
         <Text variant="badge" allowFontScaling={false} style={styles.count}>
@@ -127,6 +148,16 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: "center",
     borderWidth: 2,
     borderRadius: SIZES.touchTarget / 2,
+  },
+  toneDot: {
+    position: "absolute",
+    top: -6,
+    right: -4,
+    width: TONE_DOT_DIAMETER,
+    height: TONE_DOT_DIAMETER,
+    borderWidth: 1.5,
+    borderRadius: TONE_DOT_DIAMETER / 2,
+    borderColor: colors.background,
   },
   count: {
     position: "absolute",

@@ -103,7 +103,7 @@ function MeasuredMap({
   const { viewport, isFitted, moveCamera, changeZoom, resetCamera } =
     useMapCamera(fittedPoints, size, fitPadding);
   const { gesture, liveCamera } = useMapGestures(viewport, moveCamera);
-  const { x, y, zoom } = viewport;
+  const { zoom } = viewport;
   const clusters = useMemo(
     () =>
       clusterPins(
@@ -156,7 +156,7 @@ function MeasuredMap({
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
           <MapCanvas
-            key={[x, y, zoom].join()}
+            key={Object.values(viewport).join()}
             {...shapes}
             viewport={viewport}
             liveCamera={liveCamera}

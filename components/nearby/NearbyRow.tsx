@@ -21,6 +21,8 @@ import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 import type { NearbyAssignment } from "@/lib/nearby/nearbyAssignments";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 export function getNearbyAppearance({
   assignment: { status },
   destination,
@@ -68,9 +70,9 @@ export const NearbyRow = memo(function NearbyRow({
   const title = describeAsset(assignment);
   const caption = joinDetails(
     isHeld && "On hold · Do not recover",
+    destination?.location ? distanceText : "Not on the map",
     !isHeld && destination && describeDestination(destination, nowMs),
     !destination && NO_DESTINATION_TEXT,
-    destination?.location ? distanceText : "not on the map",
   );
   // Without a distance, only the address says where it is.
   const addressText = distanceText ? null : destination?.title;
@@ -86,14 +88,17 @@ export const NearbyRow = memo(function NearbyRow({
       >
         {!hasLargeText && <IconTile {...getNearbyAppearance(item)} size={40} />}
         <Column gap={1} fill>
-          <Row wrap gap={0} style={styles.titleLine}>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {title}
-            </Text>
+          <Text variant="bodyStrong">
+            {title}
             {assignment.plate ? (
-              <Text variant="identifier">{assignment.plate}</Text>
+              <>
+                {" · "}
+                <Text variant="identifier">
+                  {assignment.plate.replaceAll(" ", NO_BREAK_SPACE)}
+                </Text>
+              </>
             ) : null}
-          </Row>
+          </Text>
           <Text
             variant={isHeld ? "captionStrong" : "caption"}
             color={isHeld ? "danger" : undefined}
@@ -122,5 +127,4 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.gap,
     paddingVertical: SPACING.gap,
   },
-  titleLine: { columnGap: SPACING.small },
 }));

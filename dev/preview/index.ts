@@ -25,10 +25,10 @@ const browserTokenStore: TokenStore = {
   deleteToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
 };
 
-// A multiline input grows with its text, as on a phone.
+// As on a phone, a multiline input grows with its text, and focus cannot scroll a map.
 document.head.insertAdjacentHTML(
   "beforeend",
-  "<style>textarea { field-sizing: content }</style>",
+  "<style>textarea { field-sizing: content } [data-testid=map] { overflow: clip !important }</style>",
 );
 enableFontScaling();
 void loadBrowserPhotoFiles().then((photoFiles) =>

@@ -5,7 +5,7 @@ import type { Coordinates } from "@/lib/device/adapters";
 import { getWorldSize, MAX_ZOOM } from "@/lib/map/camera";
 
 /** Clusters change only at multiples of this, so a slight zoom does not regroup them. */
-const ZOOM_STEP = 0.5;
+const ZOOM_STEP = 0.25;
 
 interface ClusterablePin extends Coordinates {
   isStandalone?: boolean;

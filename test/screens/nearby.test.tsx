@@ -85,7 +85,7 @@ test("an assignment that cannot be placed is counted and listed", async () => {
 
   await waitForModels(["Odyssey"]);
   expect(
-    screen.getByLabelText(/not on the map, Behind the feed store/),
+    screen.getByLabelText(/Not on the map.*Behind the feed store/),
   ).toBeOnTheScreen();
 });
 

@@ -10,7 +10,7 @@ test("nearby of a working agent", async ({
 }) => {
   const { page } = await openPhone(agent);
   await captureScreen(page, "nearby-on-home", { height: 1200 });
-  await pressButton(page, "Nearby");
+  await pressButton(page, /^Nearby,/);
   await page.getByText(/within \d+ miles/).waitFor();
   await captureScreen(page, "nearby", { allSizes: true });
 
