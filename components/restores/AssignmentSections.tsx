@@ -87,7 +87,7 @@ export function AssignmentSections({
   const submitOperations = useSubmitOperations();
 
   function describeAgent({ agent_id }: Assignment): string {
-    return agent_id ? getUserName(users, agent_id) : "no agent";
+    return agent_id ? `with ${getUserName(users, agent_id)}` : "unassigned";
   }
 
   function renderPair(
@@ -116,7 +116,7 @@ export function AssignmentSections({
         renderRow={(pair) =>
           renderPair(
             pair,
-            `Was with ${describeAgent(pair.known)}, now with ${describeAgent(pair.current)}`,
+            `Was ${describeAgent(pair.known)}, now ${describeAgent(pair.current)}`,
             <IconTile icon="swap-horizontal" tone="info" />,
           )
         }

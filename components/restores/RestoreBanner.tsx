@@ -8,23 +8,24 @@ import {
   useHasUnreviewedRestore,
   useRestoreReview,
 } from "@/hooks/restores/useRestoreReview";
+import { useLayout } from "@/hooks/useLayout";
 
 /** Stays above Dispatch, also when the restored server has no assignments. */
 export function RestoreBanner(): ReactNode {
   const router = useRouter();
   const hasUnreviewedRestore = useHasUnreviewedRestore();
+  const { hasLargeText } = useLayout();
   if (!useRestoreReview()) return null;
+  const message = hasUnreviewedRestore
+    ? "Agents can’t confirm orders until you review it."
+    : "This phone knows of changes that were lost.";
   return (
     <View style={styles.container}>
       <ActionBanner
         tone={hasUnreviewedRestore ? "danger" : "warning"}
         icon="server"
         title="Server restored"
-        message={
-          hasUnreviewedRestore
-            ? "Agents can’t confirm orders until you review it."
-            : "This phone knows of changes that were lost."
-        }
+        message={hasLargeText ? undefined : message}
         action={{
           label: "Review",
           accessibilityLabel: "Review the restore",

@@ -21,10 +21,11 @@ import {
   useRestoreReview,
 } from "@/hooks/restores/useRestoreReview";
 import { useConfirmation } from "@/hooks/useConfirmation";
-import { useIsOnline } from "@/hooks/useOfflineState";
+import { useIsOnline, useOfflineState } from "@/hooks/useOfflineState";
 import { useWriteRequest } from "@/hooks/useWriteRequest";
 import { markRestoreReviewed } from "@/lib/dispatch/restoreReview";
 import { formatTimePhrase } from "@/lib/format/dates";
+import { isWithdrawal } from "@/lib/store/operationRules";
 
 const TITLE = "Restore review";
 
@@ -62,6 +63,11 @@ const MANUAL_CHECKS = [
 function FinishButton(): ReactNode {
   const session = useSession();
   const isOnline = useIsOnline();
+  const hasPendingHolds = useOfflineState(({ queuedOperations }) =>
+    queuedOperations.some(
+      ({ state, operation }) => state === "pending" && isWithdrawal(operation),
+    ),
+  );
   const hasUnreviewedRestore = useHasUnreviewedRestore();
   const requestConfirmation = useConfirmation();
   const { runRequest, isPending } = useWriteRequest(() => session.syncNow());
@@ -89,9 +95,9 @@ function FinishButton(): ReactNode {
 
   return (
     <Button
-      label="Finish review"
+      label={hasPendingHolds ? "Sending holds…" : "Finish review"}
       fill
-      disabled={!isOnline}
+      disabled={!isOnline || hasPendingHolds}
       isLoading={isPending}
       onPress={finishReview}
     />

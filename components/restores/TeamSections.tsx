@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { useTeam } from "@/hooks/team/useTeam";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import { usePhoneCall } from "@/hooks/usePhoneCall";
 import { ROLE_LABELS } from "@/lib/accounts/users";
 import type { RestoreReview } from "@/lib/dispatch/restoreReview";
@@ -49,6 +50,7 @@ export function SignedOutMembersSection({
   restoredAt: string;
 }): ReactNode {
   const { data: members, isError } = useTeam();
+  const knownUsers = useOfflineState((state) => state.knownUsers);
   const callNumber = usePhoneCall();
   if (!members)
     return (
@@ -62,8 +64,9 @@ export function SignedOutMembersSection({
       />
     );
   const signedOutMembers = members.filter(
-    ({ active, last_sync_at }) =>
+    ({ id, active, last_sync_at }) =>
       active &&
+      knownUsers.get(id)?.active !== false &&
       (!last_sync_at || Date.parse(last_sync_at) < Date.parse(restoredAt)),
   );
   return (

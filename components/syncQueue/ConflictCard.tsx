@@ -9,8 +9,8 @@ import { useSession } from "@/context/SessionContext";
 import { useLocalWrite } from "@/hooks/useSave";
 import { joinDetails } from "@/lib/format/text";
 import type { OperationConflict } from "@/lib/store/types";
+import { describeConflictCause } from "@/lib/syncQueue/announcements";
 import { createOperationItem } from "@/lib/syncQueue/queueItems";
-import { CONFLICT_MESSAGE } from "@/lib/timeline/describeNote";
 
 export function ConflictCard({
   conflict,
@@ -27,7 +27,7 @@ export function ConflictCard({
         pill={{ label: "Not applied", tone: "warning", icon: "git-merge" }}
       />
       <Text variant="captionStrong" color="warning">
-        {CONFLICT_MESSAGE}
+        {describeConflictCause([conflict])}
       </Text>
       <OperationInputPanel operation={conflict.operation} />
       <Button

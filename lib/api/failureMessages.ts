@@ -40,7 +40,7 @@ export const FAILURE_MESSAGES: Record<
   limit_exceeded:
     "The limit for these has been reached, so no more can be added.",
   missing_after_restore:
-    "The server was restored from a backup and lost what this belongs to. Tell the office. Your phone sends it as soon as that is back.",
+    "The server was restored from a backup and lost what this belongs to. Keep it, and tell the office. Your phone sends it as soon as they fix that.",
   network_error: "Can’t reach the server. Check your signal and try again.",
   not_found: "Not found. It may have been reassigned or deleted.",
   nothing_to_report:

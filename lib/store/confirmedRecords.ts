@@ -219,8 +219,9 @@ export class ConfirmedRecords {
       ({ acknowledged_at, superseded_at, created_at }) =>
         (acknowledged_at ?? superseded_at) !== null && isExpired(created_at),
     );
-    this.knownAssignments.removeMatchingRecords(({ copied_at }) =>
-      isExpired(copied_at),
+    this.knownAssignments.removeMatchingRecords(
+      ({ copied_at, closed_at }) =>
+        isExpired(copied_at) || isExpired(closed_at),
     );
     this.client_holds.removeMatchingRecords(
       ({ is_pending, seen_at }) => !is_pending && isExpired(seen_at),

@@ -95,7 +95,11 @@ export async function storeOperationResults(
     } else {
       completed.push(queued);
       resends.push(createResend(queued, result));
-      if (result === "conflict") {
+      // The user has already been told of a conflict that a resend repeats.
+      if (
+        result === "conflict" &&
+        queued.operation.previous_result !== result
+      ) {
         confirmed.conflicts.replaceRecord({ ...queued, id });
         events.push({ type: "conflict", queuedOperation: queued });
       }

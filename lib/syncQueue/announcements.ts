@@ -41,11 +41,17 @@ export function describeRejections(items: QueueItem[]): string {
   return `${getItemsName(items)} ${verb} accepted. ${reason}`;
 }
 
+export function describeConflictCause(conflicts: QueuedOperation[]): string {
+  return conflicts.some(({ operation }) => operation.previous_result)
+    ? "Lost when the server was restored. Make the change again if it still applies."
+    : CONFLICT_MESSAGE;
+}
+
 export function describeConflicts(conflicts: QueuedOperation[]): Announcement {
   const names = new Set(conflicts.map(({ subject_label }) => subject_label));
   return {
     title: `${summarizeNames([...names])} not changed`,
-    message: CONFLICT_MESSAGE,
+    message: describeConflictCause(conflicts),
   };
 }
 
