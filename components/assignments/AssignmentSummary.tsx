@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AssetCells } from "@/components/assignments/AssetCells";
+import { AssignmentTypePill } from "@/components/assignments/AssignmentTypePill";
 import { StatusPill } from "@/components/assignments/StatusPill";
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
@@ -55,6 +56,7 @@ export function AssignmentSummary({
           )}
         </Column>
       </Row>
+      <AssignmentTypePill assignment={assignment} />
       <AssetCells assignment={assignment} />
       <Row gap={6}>
         <Icon name="location" size={15} color="secondaryText" />

@@ -117,6 +117,15 @@ export function CompanySettingsForm({
             multiline
           />
         </FormSection>
+        <FormSection title="Voluntary surrender" caption="Optional">
+          <TextField
+            control={form.control}
+            name="surrender_form_text"
+            label="Your terms"
+            hint="Added to the form that the debtor signs. Hookline supplies no legal wording, so ask your attorney."
+            multiline
+          />
+        </FormSection>
       </ScrollContent>
     </Screen>
   );

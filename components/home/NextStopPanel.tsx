@@ -12,6 +12,7 @@ import { createStylesHook } from "@/hooks/createStylesHook";
 import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useStopNavigation } from "@/hooks/runLists/useStopNavigation";
 import { describeDistance } from "@/lib/addresses/labels";
+import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 
@@ -27,10 +28,13 @@ export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
   );
   const title = describeAsset(assignment);
   const address = destination?.title;
+  const typeText = describeAssignmentType(assignment);
   return (
     <Row gap={0} style={styles.panel}>
       <Touchable
-        accessibilityLabel={[label, title, address].join(", ")}
+        accessibilityLabel={[label, title, joinDetails(address, typeText)].join(
+          ", ",
+        )}
         onPress={() => router.navigate(`/assignments/${assignment.id}`)}
         style={styles.stop}
       >
@@ -43,6 +47,7 @@ export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
         <Text variant="caption" numberOfLines={2}>
           {address}
         </Text>
+        {typeText ? <Text variant="captionStrong">{typeText}</Text> : null}
       </Touchable>
       <IconButton
         icon="navigate"

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 
+import { AssignmentTypePill } from "@/components/assignments/AssignmentTypePill";
 import { StatusPill } from "@/components/assignments/StatusPill";
 import { TouchableCard } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
@@ -10,6 +11,7 @@ import { createStylesHook } from "@/hooks/createStylesHook";
 import { getDestination } from "@/lib/addresses/destination";
 import { describeDistance, NO_DESTINATION_TEXT } from "@/lib/addresses/labels";
 import type { Assignment } from "@/lib/api/types";
+import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import type { Coordinates } from "@/lib/device/adapters";
 import { joinDetails } from "@/lib/format/text";
@@ -45,14 +47,14 @@ export const CandidateRow = memo(function CandidateRow({
         title,
         case_number,
         STATUS_LABELS[status],
-        joinDetails(address, distanceText),
+        joinDetails(address, distanceText, describeAssignmentType(assignment)),
       ].join(", ")}
       disabled={disabled}
       onPress={() => onToggle(id)}
       style={[styles.card, isSelected && styles.selected]}
     >
       <SelectionMark isSelected={isSelected} />
-      <Column gap={0} fill>
+      <Column gap={1} fill>
         <Row gap={SPACING.tiny} justify="space-between" wrap>
           <Text variant="button" numberOfLines={2}>
             {title}
@@ -65,6 +67,7 @@ export const CandidateRow = memo(function CandidateRow({
         <Text variant="caption" numberOfLines={2}>
           {address}
         </Text>
+        <AssignmentTypePill assignment={assignment} />
       </Column>
     </TouchableCard>
   );

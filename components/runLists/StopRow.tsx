@@ -12,10 +12,11 @@ import { Touchable } from "@/components/ui/Touchable";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 import { describeStop, getStopTitle } from "@/lib/runLists/labels";
-import type { ResolvedStop } from "@/lib/runLists/progress";
+import { isUnfinished, type ResolvedStop } from "@/lib/runLists/progress";
 
 const BADGE_SIZE = 30;
 /** A larger number would stretch the badge into an oval. */
@@ -72,12 +73,17 @@ export const StopRow = memo(function StopRow({
   const { assignmentId, position, state } = stop;
   const title = getStopTitle(stop.assignment);
   const caption = joinDetails(describeStop(stop), legText);
+  const typeText =
+    stop.assignment &&
+    isUnfinished(stop) &&
+    describeAssignmentType(stop.assignment);
   const labelParts = [
     `Stop ${position}`,
     title,
     state === "next" && "Next",
     state === "on_hold" && STATUS_LABELS.OnHold,
     caption,
+    typeText,
   ];
 
   return (
@@ -107,6 +113,7 @@ export const StopRow = memo(function StopRow({
           ) : (
             <Text variant="caption">{caption}</Text>
           )}
+          {typeText ? <Text variant="captionStrong">{typeText}</Text> : null}
         </Column>
       </Touchable>
       {commands && (

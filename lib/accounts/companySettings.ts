@@ -8,6 +8,7 @@ import {
   MAX_PHONE_LENGTH,
   MAX_POLICE_DEADLINE_MINUTES,
   MAX_REPORT_FOOTER_LENGTH,
+  MAX_SURRENDER_FORM_TEXT_LENGTH,
 } from "@/constants/limits";
 import { INVALID_PHONE_MESSAGE } from "@/lib/accounts/users";
 import type { Company, Schemas } from "@/lib/api/types";
@@ -40,6 +41,7 @@ export const companySettingsSchema = z.object({
         .max(MAX_POLICE_DEADLINE_MINUTES, DEADLINE_RANGE_MESSAGE),
     ),
   report_footer_text: createTextSchema(MAX_REPORT_FOOTER_LENGTH),
+  surrender_form_text: createTextSchema(MAX_SURRENDER_FORM_TEXT_LENGTH),
 });
 
 export type CompanyFormValues = z.input<typeof companySettingsSchema>;
@@ -62,6 +64,7 @@ export function createCompanyFormValues(company: Company): CompanyFormValues {
     time_zone: company.time_zone,
     police_deadline_minutes: String(company.police_deadline_minutes),
     report_footer_text: company.report_footer_text,
+    surrender_form_text: company.surrender_form_text,
   };
 }
 

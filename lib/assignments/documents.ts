@@ -86,3 +86,14 @@ export function getPropertyInventoryDownload({
     mimeType: PDF_MIME_TYPE,
   };
 }
+
+export function getSurrenderFormDownload({
+  id,
+  case_number,
+}: Assignment): DocumentDownload {
+  return {
+    request: { url: `/assignments/${id}/surrender-form` },
+    name: `Surrender form ${case_number}.pdf`,
+    mimeType: PDF_MIME_TYPE,
+  };
+}

@@ -11,7 +11,7 @@ import {
   VIN_LENGTH,
   VIN_PATTERN,
 } from "@/constants/limits";
-import type { AssetType } from "@/lib/api/types";
+import type { AssetType, AssignmentType } from "@/lib/api/types";
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -102,6 +102,8 @@ export const assignmentFieldSchemas = {
   ),
   address: createRequiredTextSchema(MAX_ADDRESS_LENGTH, "Enter the address"),
   coordinates: coordinatesSchema,
+  assignment_type: z.custom<AssignmentType>(),
+  appointment_at: z.string().nullable(),
   asset_type: z.custom<AssetType>(),
   vin: vinSchema,
   year: yearSchema,

@@ -21,6 +21,8 @@ const EMPTY_FIELDS: AssignmentFields = {
   address: "",
   lat: null,
   lng: null,
+  assignment_type: "involuntary",
+  appointment_at: null,
   asset_type: "car",
   vin: null,
   year: null,

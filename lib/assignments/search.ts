@@ -1,6 +1,7 @@
 /** Substring search, by the same rules as the server's archive search. */
 import type { Assignment } from "@/lib/api/types";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
+import { listCurrentRecords } from "@/lib/store/pending/childRecords";
 
 /** Whitespace, hyphens and dashes, apostrophes, and the accents that NFKD splits off. */
 const IGNORED_CHARACTERS = /[\u0300-\u036f\s\-\u2010-\u2015'\u2019]/g;
@@ -9,6 +10,8 @@ const WORD_BOUNDARIES = /[\s,]+/g;
 const TERM_SEPARATOR = "\0";
 /** The I that a door label's barcode puts before the 17 characters of a VIN. */
 const VIN_PREFIX = /^i(?=[a-z\d]{17}$)/;
+/** Fewer digits would also match the middle of unrelated numbers. */
+const PHONE_DIGITS = /^\d{7,}$/;
 
 export function normalizeSearchText(text: string): string {
   return text.normalize("NFKD").toLowerCase().replace(IGNORED_CHARACTERS, "");
@@ -19,16 +22,21 @@ function normalizeWords(text: string): string {
 }
 
 function splitDetails(text: string): string[] {
-  return normalizeWords(text.replace(/[.#]/g, " "))
+  return normalizeWords(text.replace(/[.#()+]/g, " "))
     .split(TERM_SEPARATOR)
     .filter(Boolean);
 }
 
 /** The texts that match a search by the beginnings of their words. */
 function listDetailTexts(assignment: Assignment): string[] {
-  return assignment.assignment_addresses.map(
-    ({ address_text, city }) => `${address_text} ${city}`,
-  );
+  return [
+    ...assignment.assignment_addresses.map(
+      ({ address_text, city }) => `${address_text} ${city}`,
+    ),
+    ...listCurrentRecords(assignment.assignment_contacts).map(
+      ({ name, phone }) => `${name} ${phone}`,
+    ),
+  ];
 }
 
 /** O and 0, and I and 1, look alike on a plate or VIN label. */
@@ -68,6 +76,8 @@ export function searchAssignments(
   const detailPrefixes = splitDetails(search).map(
     (word) => TERM_SEPARATOR + word,
   );
+  const digits = splitDetails(search).join("");
+  const isPhoneNumber = PHONE_DIGITS.test(digits);
 
   const exactMatches: Assignment[] = [];
   const homoglyphMatches: Assignment[] = [];
@@ -83,8 +93,9 @@ export function searchAssignments(
     } else if (foldedIdentifiers.includes(foldedIdentifier)) {
       homoglyphMatches.push(assignment);
     } else if (
-      detailPrefixes.length > 0 &&
-      detailPrefixes.every((prefix) => details.includes(prefix))
+      (detailPrefixes.length > 0 &&
+        detailPrefixes.every((prefix) => details.includes(prefix))) ||
+      (isPhoneNumber && details.includes(digits))
     ) {
       detailMatches.push(assignment);
     }

@@ -38,6 +38,9 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   colour: "Colour",
   asset_type: "Asset type",
   serial_number: "Serial number",
+  assignment_type: "Assignment type",
+  appointment_at: "Appointment",
+  appointment_time: "Appointment time",
   status: "Status",
   notes: "Notes",
   lat: "Latitude",
@@ -67,6 +70,9 @@ const FIELD_DESCRIPTIONS: Partial<Record<ImportField, string>> = {
   other_address: "Can take several columns, from street to ZIP code",
   status: "You say next what each of its values means",
   lienholder_name: "The legal owner, if that isn’t the client",
+  assignment_type: "Involuntary, voluntary or impound",
+  appointment_at: "Its date, or its date and time",
+  appointment_time: "If the date is in another column",
   notes: "Can take several columns",
 };
 

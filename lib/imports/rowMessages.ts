@@ -2,6 +2,7 @@
 import { MIN_YEAR, VIN_LENGTH } from "@/constants/limits";
 import { ADDRESS_TYPE_LABELS } from "@/lib/addresses/labels";
 import type { Schemas } from "@/lib/api/types";
+import { ASSIGNMENT_TYPE_LABELS } from "@/lib/assignments/assignmentTypes";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatNumber, joinDetails, quoteText } from "@/lib/format/text";
 import { IMPORT_FIELD_LABELS } from "@/lib/imports/columnMapping";
@@ -41,6 +42,8 @@ export function describeRowIssue({
       return `A list with other columns starts at row ${related_row_number}. Move it to its own sheet.`;
     case "extra_cells":
       return "This row has more values than there are headings. Look for an extra comma.";
+    case "invalid_appointment":
+      return `${subject} needs a date and a time, like 1/12/2027 2:30 PM. Correct it or clear it.`;
     case "invalid_coordinate":
       return `${subject} isn’t a map position. Use decimal degrees, or clear it.`;
     case "invalid_value":
@@ -57,6 +60,8 @@ export function describeRowIssue({
       return `${label} is over ${formatNumber(max_length ?? 0)} characters. Shorten it.`;
     case "uncalculated_formula":
       return `${label} is a formula with no result. Open the file in Excel and save it.`;
+    case "unknown_assignment_type":
+      return `${subject} isn’t known. Use one of: ${Object.values(ASSIGNMENT_TYPE_LABELS).join(", ")}. Or don’t import that column.`;
     case "unknown_asset_type":
       return `${subject} isn’t known. Use one of: ${Object.values(ASSET_TYPE_LABELS).join(", ")}.`;
   }

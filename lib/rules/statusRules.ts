@@ -110,7 +110,9 @@ export function canDeleteAssignment(
     assignment_addresses,
     status_events,
     timeline_notes,
+    assignment_attachments,
     assignment_confirmations,
+    assignment_contacts,
     ...fields
   } = assignment;
   const evidenceLists = Object.values(fields).filter(Array.isArray);

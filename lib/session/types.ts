@@ -5,6 +5,7 @@ import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
 import type { Unsubscribe } from "@/lib/device/adapters";
 import type { DraftPhotos } from "@/lib/store/draftPhotos";
 import type { DraftStore, OfflineState } from "@/lib/store/types";
+import type { AttachmentCache } from "@/lib/sync/attachmentCache";
 import type {
   DiscardResult,
   ResultFormatter,
@@ -19,6 +20,7 @@ export interface UserSession {
   store: StoreApi<OfflineState>;
   drafts: DraftStore;
   draftPhotos: DraftPhotos;
+  attachmentCache: AttachmentCache;
 
   /**
    * Resolves once the operations are stored, and rejects if they could not be. With

@@ -7,6 +7,7 @@ import type { SyncAdapters } from "@/lib/device/adapters";
 import { setDisplayTimeZone } from "@/lib/format/displayTimeZone";
 import type { UserSession } from "@/lib/session/types";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
+import { AttachmentCache } from "@/lib/sync/attachmentCache";
 import { QueueCommands } from "@/lib/sync/queueCommands";
 import { startSyncEngine } from "@/lib/sync/syncEngine";
 
@@ -75,6 +76,12 @@ export function startUserSession({
     store: database.store,
     drafts: database.drafts,
     draftPhotos: database.draftPhotos,
+    attachmentCache: new AttachmentCache(
+      database.store,
+      api,
+      adapters.photoFiles,
+      signal,
+    ),
 
     enqueueOperations: async (inputs, formatResult) => {
       const saved = await commands.enqueueOperations(inputs);

@@ -19,6 +19,7 @@ const FORM_NAMES = [
   "recovery",
   "report",
   "signature",
+  "surrender_form",
 ] as const;
 
 export type FormName = (typeof FORM_NAMES)[number];

@@ -26,6 +26,8 @@ const ENUMS = {
   addressType: ["home", "work", "relative", "other"],
   alertReason: ["on_hold", "closed", "deleted", "reassigned", "vin_changed"],
   assetType: ["car", "truck", "motorcycle", "boat", "equipment", "other"],
+  assignmentType: ["involuntary", "voluntary", "impound"],
+  attachmentFormat: ["pdf", "jpg"],
   attemptResult: [
     "no_contact",
     "asset_not_present",
@@ -58,6 +60,7 @@ const ENUMS = {
   ],
   coordinatePrecision: ["pin", "given", "zip_code", "city"],
   custodyEventType: ["check_in", "move", "transfer", "release"],
+  contactType: ["co_borrower", "employer", "reference"],
   noteKind: [
     "conflict",
     "field_edit",
@@ -150,6 +153,7 @@ function applyAssignmentDefaults(record: Assignment): Assignment {
     {
       ...createEmptyChildRecords(),
       agent_id: null,
+      appointment_at: null,
       client_id: "",
       client_reference: record.case_number,
       client_confirmed_active_at: null,
@@ -249,6 +253,11 @@ export function normalizeAssignment(record: Assignment): Assignment {
   return {
     ...assignment,
     status: replaceUnknown(status, ENUMS.status, "OnHold"),
+    assignment_type: replaceUnknown(
+      assignment.assignment_type,
+      ENUMS.assignmentType,
+      "involuntary",
+    ),
     asset_type: replaceUnknown(asset_type, ENUMS.assetType, "other"),
     close_reason:
       close_reason && replaceUnknown(close_reason, ENUMS.closeReason, "other"),
@@ -258,6 +267,17 @@ export function normalizeAssignment(record: Assignment): Assignment {
         isKnown(method, ENUMS.confirmationMethod) &&
         isKnown(result, ENUMS.confirmationResult),
     ),
+    assignment_attachments: assignment.assignment_attachments.filter(
+      ({ file_format }) => isKnown(file_format, ENUMS.attachmentFormat),
+    ),
+    assignment_contacts: assignment.assignment_contacts.map((contact) => ({
+      ...contact,
+      contact_type: replaceUnknown(
+        contact.contact_type,
+        ENUMS.contactType,
+        "reference",
+      ),
+    })),
     assignment_restrictions: assignment.assignment_restrictions.map(
       (restriction) => ({
         ...restriction,
@@ -300,6 +320,7 @@ export function normalizeAssignment(record: Assignment): Assignment {
       .map((signature) => ({
         ...signature,
         is_for_report: signature.is_for_report ?? false,
+        surrender_statement: signature.surrender_statement ?? "",
       })),
     status_events: assignment.status_events
       .filter(({ to_status }) => isKnown(to_status, ENUMS.status))
@@ -346,7 +367,7 @@ export function normalizeHoldAlert(alert: HoldAlert): HoldAlert {
 
 export function normalizeRunList(runList: RunList): RunList {
   return {
-    ...applyDefaults(runList, { selected_at: null }),
+    ...applyDefaults(runList, { end_point: null, selected_at: null }),
     stops: getJsonObjects(runList.stops).map((stop) =>
       applyDefaults(stop, { address_id: null }),
     ),
@@ -361,6 +382,7 @@ export function normalizeCompany(company: Company): Company {
   return applyDefaults(company, {
     office_phone: null,
     storage_lots: [],
+    surrender_form_text: "",
     lots: [],
   });
 }

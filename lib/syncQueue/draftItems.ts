@@ -16,6 +16,7 @@ const FORMS: Record<FormName, { title: string; subpath: string }> = {
   recovery: { title: "Recovery", subpath: "/recover" },
   report: { title: "Condition report", subpath: "/report" },
   signature: { title: "Signature", subpath: "" },
+  surrender_form: { title: "Surrender form", subpath: "/surrender" },
 };
 
 export interface DraftItem {

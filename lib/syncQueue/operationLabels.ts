@@ -14,6 +14,7 @@ export const TABLE_ICONS = {
   assignments: "car-sport",
   assignment_addresses: "location",
   assignment_confirmations: "shield-checkmark",
+  assignment_contacts: "person",
   assignment_restrictions: "lock-closed",
   attempts: "create",
   condition_reports: "clipboard",
@@ -37,6 +38,7 @@ export const TABLE_ICONS = {
 const DELETION_TITLES = {
   assignments: "Assignment deletion",
   assignment_addresses: "Address removal",
+  assignment_contacts: "Contact removal",
   attempts: "Attempt deletion",
   condition_reports: "Draft report deletion",
   photos: "Photo deletion",
@@ -66,6 +68,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return operation.op === "create" ? "New address" : "Address update";
     case "assignment_confirmations":
       return "Phone confirmation";
+    case "assignment_contacts":
+      return operation.op === "create" ? "New contact" : "Contact edit";
     case "assignment_restrictions":
       return operation.op === "create"
         ? `Restriction (${RESTRICTION_KIND_LABELS[operation.payload.kind].toLowerCase()})`
@@ -102,7 +106,9 @@ export function getOperationTitle(operation: OperationInput): string {
     case "run_lists":
       return operation.op === "create" ? "New run list" : "Run list change";
     case "signatures":
-      return "Signature";
+      return operation.payload.surrender_statement
+        ? "Surrender form"
+        : "Signature";
     case "timeline_notes":
       return "Resolved flag";
     case "tow_events":

@@ -21,6 +21,10 @@ import {
 import { describeLotRecords } from "@/lib/timeline/describeLotRecords";
 import { describeNote } from "@/lib/timeline/describeNote";
 import {
+  describePaperwork,
+  getRemovalEntryId,
+} from "@/lib/timeline/describePaperwork";
+import {
   describeRestrictions,
   getClearanceEntryId,
 } from "@/lib/timeline/describeRestrictions";
@@ -32,6 +36,8 @@ import type {
 
 /** A pending status event has its operation's id; any other pending record has its own. */
 function getEntryId({ table, op, id, record_id }: SyncOperation): string {
+  if (table === "assignment_contacts" && op !== "create")
+    return op === "delete" ? getRemovalEntryId(record_id) : id;
   if (op !== "update") return record_id;
   if (table === "assignment_restrictions")
     return getClearanceEntryId(record_id);
@@ -129,6 +135,7 @@ export function buildTimeline(
     ...describeAddedAddresses(assignment),
     ...describeEvidence(assignment),
     ...describeLotRecords(assignment, context),
+    ...describePaperwork(assignment),
     ...describeRestrictions(assignment),
     ...describeStatusEvents(assignment),
     ...assignment.timeline_notes.map((note) => describeNote(note, context)),

@@ -8,6 +8,8 @@ import {
   VERIFICATION_STATUS_LABELS,
 } from "@/lib/addresses/labels";
 import type { Schemas, User } from "@/lib/api/types";
+import { ASSIGNMENT_TYPE_LABELS } from "@/lib/assignments/assignmentTypes";
+import { CONTACT_TYPE_LABELS } from "@/lib/assignments/contacts";
 import {
   ASSET_TYPE_LABELS,
   CLOSE_REASON_LABELS,
@@ -22,7 +24,11 @@ import {
 } from "@/lib/evidence/reportLabels";
 import { SIGNER_ROLE_LABELS } from "@/lib/evidence/signatures";
 import { formatDateTime, formatDay } from "@/lib/format/dates";
-import { formatCoordinates, quoteText } from "@/lib/format/text";
+import {
+  formatCoordinates,
+  formatPhoneNumber,
+  quoteText,
+} from "@/lib/format/text";
 import {
   PROPERTY_CATEGORY_LABELS,
   PROPERTY_OUTCOME_LABELS,
@@ -79,6 +85,11 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     label: "Reason",
     formatValue: createEnumFormatter(BAD_REASON_LABELS),
   },
+  assignment_type: {
+    label: "Assignment type",
+    formatValue: createEnumFormatter(ASSIGNMENT_TYPE_LABELS),
+  },
+  appointment_at: { label: "Appointment", formatValue: formatDateTime },
   asset_type: {
     label: "Type",
     formatValue: createEnumFormatter(ASSET_TYPE_LABELS),
@@ -124,6 +135,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     label: "Role",
     formatValue: createEnumFormatter(SIGNER_ROLE_LABELS),
   },
+  surrender_statement: { label: "Statement", formatValue: quoteText },
   agency: { label: "Agency" },
   officer: { label: "Officer or badge" },
   reference: { label: "Reference" },
@@ -178,8 +190,14 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   tow_reference: { label: "Tow reference" },
 
   name: { label: "Name" },
+  contact_type: {
+    label: "Relationship",
+    formatValue: createEnumFormatter(CONTACT_TYPE_LABELS),
+  },
+  phone: { label: "Phone", formatValue: formatPhoneNumber },
   date: { label: "Date", formatValue: (value) => formatDay(parseISO(value)) },
   selected_at: { label: "In use since", formatValue: formatDateTime },
+  end_point: { label: "End point", formatValue: () => "Changed" },
   stops: { label: "Stops" },
   added_assignment_ids: { label: "Stops added" },
   removed_assignment_ids: { label: "Stops removed" },

@@ -25,6 +25,7 @@ const FLAG_TITLES = {
 const REPORTED_WORK_BY_TABLE: Record<string, string> = {
   assignment_addresses: "an address change",
   assignment_confirmations: "a phone confirmation",
+  assignment_contacts: "a contact",
   attempts: "an attempt",
   condition_reports: "a condition report",
   photo_withdrawals: "a photo withdrawal",
@@ -104,6 +105,12 @@ function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
     case "field_edit":
       if (note.source_table === "assignment_addresses")
         return describeAddressEdit(note, users);
+      if (note.source_table === "assignment_contacts")
+        return {
+          kind: "contact",
+          title: "Contact edited",
+          details: describeFields(entries, users),
+        };
       return {
         kind,
         title: entries.every(({ field }) => field === "notes")

@@ -27,6 +27,7 @@ from hookline.api.error_handlers import (
 from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
 from hookline.api.responses import prevent_caching
+from hookline.attachments import routes as attachment_routes
 from hookline.clients import routes as client_routes
 from hookline.commands import COMMANDS
 from hookline.database import ENGINE_OPTIONS, db
@@ -52,6 +53,8 @@ BLUEPRINTS = [
     aggregate_routes.confirmation_blueprint,
     alert_receipts.blueprint,
     archive.blueprint,
+    attachment_routes.blueprint,
+    attachment_routes.manager_blueprint,
     client_routes.blueprint,
     companies.blueprint,
     credentials.public_blueprint,

@@ -18,8 +18,11 @@ from hookline.api.errors import (
 )
 from hookline.api.schema_types import (
     DeviceTime,
+    Latitude,
+    Longitude,
     RecordId,
     RequestSchema,
+    RequiredAddress,
     RequiredName,
     ResponseSchema,
 )
@@ -65,6 +68,12 @@ class RunStopMove(RequestSchema):
     position: int = Field(ge=1, le=limits.MAX_STOPS_PER_RUN_LIST)
 
 
+class EndPoint(RequestSchema):
+    name: RequiredAddress
+    lat: Latitude
+    lng: Longitude
+
+
 @with_config(RequestSchema.model_config)
 class RunListChanges(TypedDict, total=False):
     """Only what the user changed. Stops are removed, then appended, then moved."""
@@ -72,6 +81,7 @@ class RunListChanges(TypedDict, total=False):
     name: RequiredName
     date: dt.date
     selected_at: DeviceTime | None
+    end_point: EndPoint | None
     removed_assignment_ids: Annotated[list[RecordId], STOP_COUNT_LIMIT]
     added_assignment_ids: Annotated[list[RecordId], STOP_COUNT_LIMIT]
     moves: Annotated[list[RunStopMove], STOP_COUNT_LIMIT]
@@ -100,6 +110,7 @@ class RunListAggregate(ResponseSchema):
     name: str
     date: dt.date
     selected_at: dt.datetime | None
+    end_point: EndPoint | None
     created_at: dt.datetime
     change_sequence: int
     stops: list[RunStopRecord]
@@ -157,6 +168,9 @@ def update_run_list(context: ChangeContext, operation: UpdateRunListOperation) -
     run_list.name = changes.get("name", run_list.name)
     run_list.date = changes.get("date", run_list.date)
     run_list.selected_at = changes.get("selected_at", run_list.selected_at)
+    if "end_point" in changes:
+        end_point = changes["end_point"]
+        run_list.end_point = end_point.model_dump() if end_point else None
     removed_ids = set(changes.get("removed_assignment_ids", []))
     run_list.stops = [
         stop for stop in run_list.stops if stop.assignment_id not in removed_ids

@@ -121,6 +121,14 @@ test.each([
     "CompanyUpdateRequest.properties.report_footer_text.maxLength",
     limits.MAX_REPORT_FOOTER_LENGTH,
   ],
+  [
+    "CompanyChanges.properties.surrender_form_text.maxLength",
+    limits.MAX_SURRENDER_FORM_TEXT_LENGTH,
+  ],
+  [
+    "ContactPayload.properties.phone.pattern",
+    limits.CONTACT_PHONE_PATTERN.source,
+  ],
 ])("the app's limit equals the server's %s", (schemaPath, appLimit) => {
   expect(openApiDocument.components.schemas).toHaveProperty(
     schemaPath,

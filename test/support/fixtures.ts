@@ -54,6 +54,7 @@ export function createCompanyFixture(
     lots: [],
     police_deadline_minutes: 60,
     report_footer_text: "",
+    surrender_form_text: "",
     ...overrides,
   };
 }
@@ -212,6 +213,7 @@ export function createSignatureFixture(
     image_photo_id: randomUUID(),
     signed_at: new Date().toISOString(),
     is_for_report: false,
+    surrender_statement: "",
     ...overrides,
   };
 }
@@ -247,6 +249,7 @@ export function createRunListFixture(
     name: "Night run",
     date: createdAt.slice(0, 10),
     selected_at: null,
+    end_point: null,
     created_at: createdAt,
     change_sequence: 0,
     stops: assignmentIds.map((assignment_id, index) => ({

@@ -10,8 +10,10 @@ import {
   ManagerActions,
   type ManagerActionProps,
 } from "@/components/assignments/detail/ManagerActions";
+import { PaperworkCard } from "@/components/assignments/detail/PaperworkCard";
 import { SummaryCard } from "@/components/assignments/detail/SummaryCard";
 import { ConfirmationBanner } from "@/components/confirmations/ConfirmationBanner";
+import { ContactsCard } from "@/components/contacts/ContactsCard";
 import { AlertTimesCard } from "@/components/holds/AlertTimesCard";
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
@@ -97,9 +99,11 @@ export const AssignmentContent = memo(function AssignmentContent({
       )}
       {!isFormerAgent && <AddressesCard assignment={assignment} />}
       {!isManager && fieldActions}
+      <PaperworkCard assignment={assignment} />
       {/* After a hold or close, the timeline takes priority over the fields. */}
       {!hasFieldActions && historyCards}
       {!isFormerAgent && <FieldsCard assignment={assignment} />}
+      {!isFormerAgent && <ContactsCard assignment={assignment} />}
       {hasFieldActions && historyCards}
       {!isFormerAgent && (
         <EvidenceSection

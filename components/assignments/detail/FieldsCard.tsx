@@ -8,6 +8,7 @@ import { DetailRow } from "@/components/ui/DetailRow";
 import { VinVerificationRow } from "@/components/vin/VinVerificationRow";
 import { useIsManager, useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
+import { ASSIGNMENT_TYPE_LABELS } from "@/lib/assignments/assignmentTypes";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatCoordinates } from "@/lib/format/text";
 import { getCoordinates } from "@/lib/location/position";
@@ -35,6 +36,10 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
       {case_number.length > MAX_HEADER_CASE_NUMBER_LENGTH && (
         <DetailRow label="Case number" value={case_number} />
       )}
+      <DetailRow
+        label="Assignment type"
+        value={ASSIGNMENT_TYPE_LABELS[assignment.assignment_type]}
+      />
       <DetailRow label="Debtor" value={assignment.debtor_name} />
       <DetailRow label="Client" value={assignment.client_name} />
       {assignment.client_reference !== case_number && (

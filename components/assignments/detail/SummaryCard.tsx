@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { AssetCells } from "@/components/assignments/AssetCells";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { AssignmentTypePill } from "@/components/assignments/AssignmentTypePill";
 import { StatusPill } from "@/components/assignments/StatusPill";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
@@ -51,6 +52,7 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
           )}
         </Text>
       </Column>
+      <AssignmentTypePill assignment={assignment} />
       <AssetCells assignment={assignment} />
     </Card>
   );

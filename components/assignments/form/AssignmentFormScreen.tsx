@@ -6,6 +6,7 @@ import { AssetSection } from "@/components/assignments/form/AssetSection";
 import { CaseSection } from "@/components/assignments/form/CaseSection";
 import { ConcurrentChangeNotice } from "@/components/assignments/form/ConcurrentChangeNotice";
 import { DebtorSection } from "@/components/assignments/form/DebtorSection";
+import { TypeSection } from "@/components/assignments/form/TypeSection";
 import { FormSection } from "@/components/form/FormSection";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
@@ -48,6 +49,7 @@ function AssignmentForm({
     >
       <ScrollContent>
         <CaseSection form={form} />
+        <TypeSection form={form} />
         <DebtorSection form={form} />
         <AssetSection form={form} />
         <FormSection title="For the agent" caption="Optional">

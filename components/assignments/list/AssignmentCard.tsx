@@ -20,6 +20,7 @@ import {
   isFlagged,
   isPoliceNotificationDue,
 } from "@/lib/assignments/actionRequired";
+import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import {
   describeSortValue,
@@ -66,6 +67,7 @@ export const AssignmentCard = memo(function AssignmentCard({
     describeAsset(assignment),
     assignment.case_number,
     isRemoved(assignment) ? "Not yours" : STATUS_LABELS[assignment.status],
+    describeAssignmentType(assignment),
     getActiveTowEvent(assignment) && "On hook",
     hasFlag && ACTION_REQUIRED_LABELS.flagged,
     isPoliceDue && ACTION_REQUIRED_LABELS.police_due,

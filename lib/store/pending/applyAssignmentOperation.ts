@@ -23,6 +23,8 @@ export function createAssignment(
 ): Assignment {
   return ensurePrimaryAddress({
     lienholder_name: null,
+    assignment_type: "involuntary",
+    appointment_at: null,
     client_confirmed_active_at: null,
     lat: null,
     lng: null,

@@ -9,6 +9,7 @@ import {
   reinstateHold,
   resolveFlag,
 } from "@/lib/store/pending/assignmentOperations";
+import { applyContactOperation } from "@/lib/store/pending/contactOperations";
 import {
   createAttempt,
   createPhoneConfirmation,
@@ -56,6 +57,8 @@ export function createEmptyChildRecords(): ChildRecords {
     vin_verifications: [],
     police_notifications: [],
     assignment_restrictions: [],
+    assignment_contacts: [],
+    assignment_attachments: [],
     custody_events: [],
     property_inventories: [],
     property_items: [],
@@ -80,6 +83,8 @@ export function applyChildOperation(
       return createAddress(assignment, operation, context);
     case "reinstated_holds":
       return reinstateHold(assignment, operation, context);
+    case "assignment_contacts":
+      return applyContactOperation(assignment, operation, context);
     case "attempts":
       if (operation.op === "delete")
         return deleteAttempt(assignment, operation.record_id, context);

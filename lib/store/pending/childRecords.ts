@@ -45,3 +45,10 @@ export function excludeRecord<Row extends ChildRecord>(
 ): Row[] {
   return records.filter(({ id }) => id !== recordId);
 }
+
+/** Omits the removed records, which stay for the history. */
+export function listCurrentRecords<Row extends { removed_at: string | null }>(
+  records: readonly Row[],
+): Row[] {
+  return records.filter(({ removed_at }) => removed_at === null);
+}

@@ -73,6 +73,7 @@ export function createSignature(
     ...assignment,
     signatures: appendIfAbsent(assignment.signatures, {
       is_for_report: false,
+      surrender_statement: "",
       ...payload,
       ...getEvidenceFields(record_id, context),
     }),

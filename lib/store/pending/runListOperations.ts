@@ -90,6 +90,7 @@ function createRunList(
   const { stop_addresses = [], ...fields } = payload;
   const runList = {
     selected_at: null,
+    end_point: null,
     ...fields,
     id: record_id,
     agent_id: user.id,

@@ -7,6 +7,7 @@ from hookline.api.schema_types import is_record_id
 from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
+from hookline.models.attachments import AssignmentAttachment
 from hookline.models.clients import Client
 from hookline.models.evidence import Photo
 from hookline.models.hold_alerts import HoldAlert
@@ -166,6 +167,23 @@ def get_authored_photo(user: User, photo_id: str) -> Photo:
         visible_photo = get_visible_photo(user, photo_id)
         raise ForbiddenError(f"only its author may upload photo {visible_photo.id}")
     return photo
+
+
+def get_visible_attachment(user: User, attachment_id: str) -> AssignmentAttachment:
+    """A former agent who still has the vehicle may be asked to show it."""
+    if not is_record_id(attachment_id):
+        raise NotFoundError("assignment_attachments", attachment_id)
+    is_visible = (
+        select_synced_assignments(user)
+        .where(Assignment.id == AssignmentAttachment.assignment_id)
+        .exists()
+    )
+    attachment = db.session.scalar(
+        select(AssignmentAttachment).filter_by(id=attachment_id).where(is_visible)
+    )
+    if attachment is None or (attachment.removed_at and user.role != "manager"):
+        raise NotFoundError("assignment_attachments", attachment_id)
+    return attachment
 
 
 def select_visible_run_lists(user: User) -> Select[RunList]:

@@ -36,6 +36,8 @@ from hookline.models.change_log import ChangeCounter
 
 MAX_POLICE_DEADLINE_MINUTES = 72 * 60
 MAX_REPORT_FOOTER_LENGTH = 500
+# Leaves room in a signature's `surrender_statement` for the assignment's details.
+MAX_SURRENDER_FORM_TEXT_LENGTH = 3000
 
 blueprint = create_manager_blueprint("company")
 
@@ -85,6 +87,9 @@ class CompanyChanges(TypedDict, total=False):
     time_zone: TimeZoneName
     police_deadline_minutes: PoliceDeadlineMinutes
     report_footer_text: ReportFooterText
+    surrender_form_text: Annotated[
+        str, Field(max_length=MAX_SURRENDER_FORM_TEXT_LENGTH)
+    ]
 
 
 class CompanyPatchRequest(RootModel[CompanyChanges]):
@@ -103,6 +108,7 @@ class CompanyRecord(ResponseSchema):
     lots: list[StorageLotRecord]
     police_deadline_minutes: int
     report_footer_text: str
+    surrender_form_text: str
     restored_at: datetime | None = None
     restore_reviewed_at: datetime | None = None
 

@@ -1,10 +1,12 @@
 """The assignment aggregate: the unit in which an assignment syncs."""
 
 from hookline.assignments.address_operations import AddressRecord
+from hookline.assignments.contacts import ContactRecord
 from hookline.assignments.restriction_operations import RestrictionRecord
 from hookline.assignments.schemas import AssignmentRecord
 from hookline.assignments.status_transitions import StatusEventRecord
 from hookline.assignments.timeline import TimelineNoteRecord
+from hookline.attachments.service import AttachmentRecord
 from hookline.evidence.attempts import AttemptRecord
 from hookline.evidence.condition_reports import ConditionReportRecord
 from hookline.evidence.photos import PhotoRecord
@@ -35,6 +37,8 @@ class AssignmentAggregate(AssignmentRecord):
     vin_verifications: list[VinVerificationRecord]
     police_notifications: list[PoliceNotificationRecord]
     assignment_restrictions: list[RestrictionRecord]
+    assignment_contacts: list[ContactRecord]
+    assignment_attachments: list[AttachmentRecord]
     custody_events: list[CustodyEventRecord]
     property_inventories: list[PropertyInventoryRecord]
     property_items: list[PropertyItemRecord]

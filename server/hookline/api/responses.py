@@ -12,9 +12,10 @@ def create_json_response(
     return Response(body.model_dump_json(), status, mimetype="application/json")
 
 
-def describe_file_response(media_type: str) -> dict[str, object]:
+def describe_file_response(*media_types: str) -> dict[str, object]:
     """Describe a binary response body for a route's `responses`."""
-    return {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}
+    body = {"schema": {"type": "string", "format": "binary"}}
+    return {"content": dict.fromkeys(media_types, body)}
 
 
 def prevent_caching(response: Response) -> Response:

@@ -19,6 +19,7 @@ from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.assignments import Assignment
 from hookline.models.children import Evidence
+from hookline.models.contacts import AssignmentContact
 from hookline.models.towing import AssignmentConfirmation
 from hookline.run_lists import remove_stops
 
@@ -66,12 +67,13 @@ def delete_assignment(context: ChangeContext, assignment: Assignment) -> None:
 
 
 def has_evidence(assignment: Assignment) -> bool:
-    """A confirmation does not count, because it records no field work."""
+    """A confirmation or contact does not count, because it records no field work."""
     return any(
         getattr(assignment, relationship.key)
         for relationship in Assignment.__mapper__.relationships
         if issubclass(relationship.mapper.class_, Evidence)
-        and relationship.mapper.class_ is not AssignmentConfirmation
+        and relationship.mapper.class_
+        not in (AssignmentConfirmation, AssignmentContact)
     )
 
 

@@ -8,6 +8,7 @@ from typing_extensions import TypedDict
 
 from hookline import limits
 from hookline.api.schema_types import (
+    DeviceTime,
     Identifier,
     Latitude,
     Longitude,
@@ -22,7 +23,12 @@ from hookline.api.schema_types import (
 )
 from hookline.changes.operations import Operation
 from hookline.clock import get_current_time
-from hookline.models.assignments import AssetType, AssignmentStatus, CloseReason
+from hookline.models.assignments import (
+    AssetType,
+    AssignmentStatus,
+    AssignmentType,
+    CloseReason,
+)
 
 
 def normalize_vin(value: object) -> object:
@@ -55,6 +61,8 @@ class AssignmentPayload(RequestSchema):
     address: RequiredAddress
     lat: Latitude | None = None
     lng: Longitude | None = None
+    assignment_type: AssignmentType = "involuntary"
+    appointment_at: DeviceTime | None = None
     asset_type: AssetType
     make: Identifier = ""
     model: Identifier = ""
@@ -79,6 +87,8 @@ class AssignmentChanges(TypedDict, total=False):
     address: RequiredAddress
     lat: Latitude | None
     lng: Longitude | None
+    assignment_type: AssignmentType
+    appointment_at: DeviceTime | None
     asset_type: AssetType
     make: Identifier
     model: Identifier
@@ -112,6 +122,8 @@ class AssignmentRecord(ResponseSchema):
     lng: float | None
     zip_lat: float | None
     zip_lng: float | None
+    assignment_type: AssignmentType
+    appointment_at: datetime | None
     asset_type: AssetType
     make: str
     model: str

@@ -21,6 +21,8 @@ NAME_TEXT = func.substring_index(IDENTIFIER_AND_NAME_TEXT, NAME_SEPARATOR, -1)
 DETAIL_TEXT = func.substring_index(Assignment.search_text, DETAIL_SEPARATOR, -1)
 # The I that a door label's barcode puts before the 17 characters of a VIN.
 VIN_PREFIX = re.compile(r"^i(?=[a-z\d]{17}$)")
+# Fewer digits would also match the middle of unrelated numbers.
+PHONE_DIGITS = re.compile("[0-9]{7,}")
 HOMOGLYPHS = re.compile("[o0i1]")
 # Homoglyphs, and the characters that are special in a LIKE pattern.
 WILDCARDS = re.compile(r"[o0i1%_\\]")
@@ -57,10 +59,14 @@ def build_exact_condition(search: str) -> ColumnElement[bool]:
     identifier = normalize_identifier(search)
     words = split_name(search) or [identifier]
     detail_words = split_details(search) or words
+    digits = "".join(detail_words)
     return or_(
         func.instr(IDENTIFIER_AND_NAME_TEXT, identifier) > 0,
         and_(*(func.instr(NAME_TEXT, word) > 0 for word in words)),
         and_(*(func.instr(DETAIL_TEXT, f" {word}") > 0 for word in detail_words)),
+        func.instr(DETAIL_TEXT, digits) > 0
+        if PHONE_DIGITS.fullmatch(digits)
+        else false(),
     )
 
 

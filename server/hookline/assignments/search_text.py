@@ -23,12 +23,16 @@ def split_name(name: str) -> list[str]:
 
 
 def split_details(text: str) -> list[str]:
-    return split_name(re.sub("[.#]", " ", text))
+    return split_name(re.sub("[.#()+]", " ", text))
 
 
 def list_detail_texts(assignment: Assignment) -> list[str]:
     """Return the texts that match a search by the beginnings of their words."""
-    return [f"{row.address_text} {row.city}" for row in assignment.assignment_addresses]
+    addresses, contacts = assignment.assignment_addresses, assignment.current_contacts
+    return [
+        *(f"{row.address_text} {row.city}" for row in addresses),
+        *(f"{row.name} {row.phone}" for row in contacts),
+    ]
 
 
 def build_detail_text(texts: list[str]) -> str:

@@ -16,6 +16,7 @@ from hookline.documents.service import (
     create_property_inventory,
     create_recovery_report,
 )
+from hookline.documents.surrender_form import create_surrender_form
 
 PDF_MEDIA_TYPE = "application/pdf"
 PDF_RESPONSES: ResponseDict = {
@@ -48,6 +49,12 @@ def download_recovery_report(
 def download_property_inventory(path: AssignmentPath) -> Response:
     """Return the debtor's property list, from the latest submitted report."""
     return send_pdf(create_property_inventory(get_current_user(), path.assignment_id))
+
+
+@blueprint.get("/assignments/<assignment_id>/surrender-form", responses=PDF_RESPONSES)
+def download_surrender_form(path: AssignmentPath) -> Response:
+    """Return the latest signed form of a voluntary surrender."""
+    return send_pdf(create_surrender_form(get_current_user(), path.assignment_id))
 
 
 def send_pdf(pdf_file: PdfFile) -> Response:

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Literal
 
 from hookline.api.errors import InvalidFieldsError
-from hookline.api.schema_types import DeviceTime, RecordId, RequiredName
+from hookline.api.schema_types import DeviceTime, Note, RecordId, RequiredName
 from hookline.assignments.children import get_referenced_child
 from hookline.assignments.evidence import (
     add_evidence,
@@ -26,6 +26,7 @@ class SignaturePayload(EvidencePayload):
     image_photo_id: RecordId
     signed_at: DeviceTime
     is_for_report: bool = False
+    surrender_statement: Note = ""
 
 
 class SignatureRecord(EvidenceRecord):
@@ -35,6 +36,7 @@ class SignatureRecord(EvidenceRecord):
     image_photo_id: str
     signed_at: datetime
     is_for_report: bool
+    surrender_statement: str
 
 
 class CreateSignatureOperation(EvidenceOperation):

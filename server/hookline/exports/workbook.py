@@ -14,12 +14,20 @@ from xlsxwriter import Workbook
 from hookline.documents.formatting import format_enum
 from hookline.models.accounts import User
 from hookline.models.addresses import AssignmentAddress
-from hookline.models.assignments import AssetType, Assignment, CloseReason
+from hookline.models.assignments import (
+    AssetType,
+    Assignment,
+    AssignmentType,
+    CloseReason,
+)
 from hookline.models.evidence import Attempt
 from hookline.models.towing import Recovery
 
 STATUS_LABELS = {"OnHold": "On hold"}
 ASSET_TYPE_LABELS = {value: format_enum(value) for value in get_args(AssetType)}
+ASSIGNMENT_TYPE_LABELS = {
+    value: format_enum(value) for value in get_args(AssignmentType)
+}
 CLOSE_REASON_LABELS = {
     **{value: format_enum(value) for value in get_args(CloseReason)},
     "cancelled_by_client": "Canceled by client",
@@ -110,6 +118,10 @@ EXPORT_COLUMNS = [
     ExportColumn("Latitude", 12, select_primary_address_value(AssignmentAddress.lat)),
     ExportColumn("Longitude", 13, select_primary_address_value(AssignmentAddress.lng)),
     ExportColumn("More addresses", 44, ADDITIONAL_ADDRESSES),
+    ExportColumn(
+        "Assignment type", 18, Assignment.assignment_type, ASSIGNMENT_TYPE_LABELS
+    ),
+    ExportColumn("Appointment", 22, Assignment.appointment_at),
     ExportColumn("Notes", 60, Assignment.notes, is_internal=True),
 ]
 

@@ -5,6 +5,7 @@ import unicodedata
 from collections.abc import Mapping
 
 from hookline import limits
+from hookline.imports.appointments import normalize_assignment_type
 from hookline.imports.schemas import IssueReason
 from hookline.imports.sheets import UNCALCULATED_FORMULA
 from hookline.models.assignments import AssetType
@@ -142,6 +143,8 @@ def normalize_value(field: ImportField, cell: str) -> str:
             return normalize_coordinate(text)
         case "asset_type":
             return normalize_asset_type(text)
+        case "assignment_type":
+            return normalize_assignment_type(text)
         case "vin" | "plate":
             return text.upper()
         case "state" if len(text) == 2:

@@ -34,6 +34,10 @@ HEADER_ALIASES: dict[ImportField, str] = {
     "address_type": "address type, location type",
     "work_address": join_address_aliases("work", "employer", "business", "poe"),
     "other_address": join_address_aliases("other", "alternate", "alt", "secondary"),
+    "assignment_type": "assignment type, repo type, repossession type, recovery type,"
+    " order type, vol invol, voluntary involuntary",
+    "appointment_at": "appointment, appointment date time, appointment date",
+    "appointment_time": "appointment time",
     "asset_type": "asset type, collateral type, vehicle type, body type, body style",
     "year_make_model": "ymm, year make model, make model, vehicle, collateral, asset,"
     " vehicle description, collateral description, asset description",
@@ -50,7 +54,13 @@ HEADER_ALIASES: dict[ImportField, str] = {
     "notes": "notes, note, comments, comment, instructions, special instructions,"
     " remarks, memo",
 }
-ABBREVIATIONS = {"acct": "account", "addr": "address", "veh": "vehicle", "yr": "year"}
+ABBREVIATIONS = {
+    "acct": "account",
+    "addr": "address",
+    "appt": "appointment",
+    "veh": "vehicle",
+    "yr": "year",
+}
 # "Borrower City" names the same field as "City"; "Co-Borrower City" names none.
 OWNER_PREFIX_PATTERN = re.compile(
     r"^(primary|debtors?|borrowers?|customers?|home|vehicle|collateral|asset)"

@@ -95,8 +95,11 @@ def find_column_marks(
     header: str, field: ImportField | None, values: set[str]
 ) -> dict[str, Mark]:
     """Return the mark of each of a column's `values` that is one."""
-    # The header "State" can name either a part of the address or a status.
-    if field not in (None, "status", "notes", "state") or not any(values):
+    # The header "State" can name either a part of the address or a status, and
+    # an "Order type" can be "Close".
+    if field not in (None, "status", "notes", "state", "assignment_type") or not any(
+        values
+    ):
         return {}
     if has_stop_word(header) and not PAYMENT_HEADER_PATTERN.search(
         normalize_words(header)

@@ -49,6 +49,8 @@ class AssignmentSnapshot(NamedTuple):
     lng: float | None
     address_type: AddressType
     coordinate_precision: CoordinatePrecision | None
+    assignment_type: str
+    appointment_at: datetime | None
     asset_type: str
     make: str
     model: str

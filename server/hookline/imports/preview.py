@@ -1,6 +1,7 @@
 """Apply a mapping to a staged sheet, and report what an import would do."""
 
 from collections import Counter
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, func, select
 
@@ -25,7 +26,7 @@ from hookline.imports.staging import (
     insert_staged_rows,
     load_source_rows,
 )
-from hookline.models.accounts import User
+from hookline.models.accounts import Company, User
 from hookline.models.assignments import Assignment
 from hookline.models.imports import ImportChange, ImportPreviewRow, SpreadsheetImport
 
@@ -105,6 +106,7 @@ def load_preview_input(
         load_other_sheet_references(spreadsheet_import, request),
         load_assignment_index(company_id, clients_by_key, rows, request),
         load_saved_answers(company_id, clients_by_key.values()),
+        ZoneInfo(db.session.get_one(Company, company_id).time_zone),
     )
 
 

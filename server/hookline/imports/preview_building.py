@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import NamedTuple
+from zoneinfo import ZoneInfo
 
 from hookline.imports.marks import add_marks
 from hookline.imports.matching import AssignmentIndex
@@ -26,6 +27,7 @@ class PreviewInput(NamedTuple):
     references_by_other_sheet: Mapping[str, set[str]]
     assignment_index: AssignmentIndex
     saved_answers: SavedAnswers
+    time_zone: ZoneInfo
 
 
 class Preview(NamedTuple):
@@ -75,7 +77,9 @@ def serialize_change(number: int, change: PlannedChange) -> JsonObject:
 def build_preview(preview_input: PreviewInput) -> Preview:
     request, layout = preview_input.request, preview_input.layout
     index = preview_input.assignment_index
-    rows = classify_rows(preview_input.source_rows, layout, request)
+    rows = classify_rows(
+        preview_input.source_rows, layout, request, preview_input.time_zone
+    )
     add_marks(
         rows, layout, request.column_fields, preview_input.references_by_other_sheet
     )

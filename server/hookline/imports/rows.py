@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from dataclasses import field as dataclass_field
 from typing import NamedTuple, get_args
+from zoneinfo import ZoneInfo
 
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
@@ -18,6 +19,7 @@ from hookline.imports.addresses import (
     list_length_issues,
     list_row_addresses,
 )
+from hookline.imports.appointments import join_date_and_time, parse_appointment
 from hookline.imports.cell_values import (
     compose_address,
     compose_debtor_name,
@@ -44,6 +46,7 @@ FIELDS_BY_NAME: dict[str | int, ImportField] = {
 }
 REASONS_BY_FIELD: dict[ImportField | None, IssueReason] = {
     "asset_type": "unknown_asset_type",
+    "assignment_type": "unknown_assignment_type",
     "lat": "invalid_coordinate",
     "lng": "invalid_coordinate",
     "vin": "invalid_vin",
@@ -122,7 +125,10 @@ def validate_field_values(field_values: dict[str, str]) -> list[ImportRowIssue]:
 
 
 def convert_row(
-    cells: list[str], headers: list[str], request: ImportPreviewRequest
+    cells: list[str],
+    headers: list[str],
+    request: ImportPreviewRequest,
+    time_zone: ZoneInfo,
 ) -> tuple[dict[str, str], list[NewAddress], list[ImportRowIssue]]:
     """Return the text of each field, the addresses, and at most one issue per cell."""
     values, issues = read_cells(cells, headers, request)
@@ -130,6 +136,13 @@ def convert_row(
     if not (values.get("lat", "") + values.get("lng", "")).strip("0."):
         values |= {"lat": "", "lng": ""}
     field_values = compose_field_values(values, request)
+    if appointment_text := join_date_and_time(values):
+        if appointment := parse_appointment(appointment_text, time_zone):
+            field_values["appointment_at"] = appointment.isoformat()
+        elif all(issue.field != "appointment_at" for issue in issues):
+            issues.append(
+                create_issue("invalid_appointment", "appointment_at", appointment_text)
+            )
     reported_fields = {issue.field for issue in issues}
     issues += [
         issue
@@ -193,9 +206,14 @@ def read_field(row: SourceRow, column_fields: ColumnFields, field: ImportField) 
 
 
 def classify_aligned_row(
-    row: SourceRow, headers: list[str], request: ImportPreviewRequest
+    row: SourceRow,
+    headers: list[str],
+    request: ImportPreviewRequest,
+    time_zone: ZoneInfo,
 ) -> ClassifiedRow:
-    field_values, addresses, issues = convert_row(row.cells, headers, request)
+    field_values, addresses, issues = convert_row(
+        row.cells, headers, request, time_zone
+    )
     has_client = all(issue.field != "client_name" for issue in issues)
     return ClassifiedRow(
         row,
@@ -225,7 +243,10 @@ def classify_misaligned_row(
 
 
 def classify_rows(
-    rows: Sequence[SourceRow], layout: ImportSheetLayout, request: ImportPreviewRequest
+    rows: Sequence[SourceRow],
+    layout: ImportSheetLayout,
+    request: ImportPreviewRequest,
+    time_zone: ZoneInfo,
 ) -> list[ClassifiedRow]:
     """Return one result for each of `rows` except the header."""
     headers = layout.get_headers()
@@ -238,7 +259,9 @@ def classify_rows(
             continue
         issue = structure_issues.get(row.row_number)
         if issue is None:
-            classified_rows.append(classify_aligned_row(row, headers, request))
+            classified_rows.append(
+                classify_aligned_row(row, headers, request, time_zone)
+            )
         elif issue.reason in SKIP_REASONS:
             classified_rows.append(ClassifiedRow(row, "skipped", {}, [issue]))
         else:

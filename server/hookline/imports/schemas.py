@@ -47,6 +47,7 @@ IssueReason = Literal[
     "converted_to_date",
     "different_header",
     "extra_cells",
+    "invalid_appointment",
     "invalid_coordinate",
     "invalid_value",
     "invalid_vin",
@@ -56,6 +57,7 @@ IssueReason = Literal[
     "too_long",
     "uncalculated_formula",
     "unknown_asset_type",
+    "unknown_assignment_type",
 ]
 
 

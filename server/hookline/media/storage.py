@@ -1,4 +1,4 @@
-"""Photo files under MEDIA_DIRECTORY.
+"""Photo and attachment files under MEDIA_DIRECTORY.
 
 Each upload writes to a new `remote_id`, so no file ever changes. A file is served
 only after a committed photo row names it.
@@ -9,7 +9,7 @@ files written under the mount point would disappear when the volume returns.
 
 import logging
 import os
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
 from hashlib import sha256
@@ -35,8 +35,12 @@ def get_media_directory() -> Path:
     return get_settings().media_directory.absolute()
 
 
+def get_shard_directory(company_id: str, file_id: str) -> Path:
+    return get_media_directory() / company_id / file_id[:SHARD_PREFIX_LENGTH]
+
+
 def get_photo_paths(company_id: str, remote_id: str) -> PhotoPaths:
-    directory = get_media_directory() / company_id / remote_id[:SHARD_PREFIX_LENGTH]
+    directory = get_shard_directory(company_id, remote_id)
     return PhotoPaths(
         full=directory / f"{remote_id}.jpg",
         thumbnail=directory / f"{remote_id}.thumbnail.jpg",
@@ -73,17 +77,25 @@ def is_file_intact(path: Path, expected_sha256: str) -> bool:
 
 
 def write_photo_files(paths: PhotoPaths, image: ProcessedImage) -> None:
-    """Return once both files and their directory entries are flushed to disk."""
-    shard_directory = paths.full.parent
+    write_files({paths.full: image.full, paths.thumbnail: image.thumbnail})
+
+
+def write_files(contents_by_path: Mapping[Path, bytes]) -> None:
+    """Return once the files, all in one shard, and its entries are flushed to disk."""
+    [shard_directory] = {path.parent for path in contents_by_path}
     create_directory(shard_directory.parent)
     create_directory(shard_directory)
-    write_file_atomically(paths.full, image.full)
-    write_file_atomically(paths.thumbnail, image.thumbnail)
+    for path, content in contents_by_path.items():
+        write_file_atomically(path, content)
     sync_directory(shard_directory)
 
 
 def delete_photo_files(paths: PhotoPaths) -> None:
-    for path in (paths.full, paths.thumbnail):
+    delete_files([paths.full, paths.thumbnail])
+
+
+def delete_files(paths: Iterable[Path]) -> None:
+    for path in paths:
         path.unlink(missing_ok=True)
         path.with_suffix(TEMPORARY_SUFFIX).unlink(missing_ok=True)
 

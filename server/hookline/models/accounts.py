@@ -44,6 +44,7 @@ class Company(Base):
         default=DEFAULT_POLICE_DEADLINE_MINUTES
     )
     report_footer_text: Mapped[NoteColumn]
+    surrender_form_text: Mapped[NoteColumn]
     restored_at: Mapped[TimestampColumn | None]
     restore_reviewed_at: Mapped[TimestampColumn | None]
     change_sequence: Mapped[SequenceColumn]

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from hookline import limits
 from hookline.database import Base
 from hookline.models.addresses import AssignmentAddress
+from hookline.models.attachments import AssignmentAttachment
 from hookline.models.children import AssignmentChild, create_child_table_args
 from hookline.models.columns import (
     TABLE_OPTIONS,
@@ -24,6 +25,7 @@ from hookline.models.columns import (
     TimestampColumn,
     create_company_foreign_key,
 )
+from hookline.models.contacts import AssignmentContact
 from hookline.models.evidence import Attempt, ConditionReport, Photo, Signature
 from hookline.models.lots import (
     CustodyEvent,
@@ -43,6 +45,7 @@ from hookline.models.towing import (
 MAX_SEARCH_TEXT_LENGTH = 600
 
 AssignmentStatus = Literal["Open", "Located", "Recovered", "OnHold", "Closed"]
+AssignmentType = Literal["involuntary", "voluntary", "impound"]
 AssetType = Literal["car", "truck", "motorcycle", "boat", "equipment", "other"]
 CloseReason = Literal["cancelled_by_client", "paid", "bankruptcy", "not_found", "other"]
 
@@ -185,6 +188,8 @@ class Assignment(Base):
     # The legal owner, if that is not the client.
     lienholder_name: Mapped[NameColumn | None]
     debtor_name: Mapped[NameColumn]
+    assignment_type: Mapped[AssignmentType] = mapped_column(default="involuntary")
+    appointment_at: Mapped[TimestampColumn | None]
     asset_type: Mapped[AssetType]
     make: Mapped[IdentifierColumn] = mapped_column(default="")
     model: Mapped[IdentifierColumn] = mapped_column(default="")
@@ -264,6 +269,12 @@ class Assignment(Base):
     property_dispositions: Mapped[list[PropertyDisposition]] = relate_children(
         PropertyDisposition, PropertyDisposition.position
     )
+    assignment_contacts: Mapped[list[AssignmentContact]] = relate_children(
+        AssignmentContact, AssignmentContact.received_at
+    )
+    assignment_attachments: Mapped[list[AssignmentAttachment]] = relate_children(
+        AssignmentAttachment, AssignmentAttachment.created_at
+    )
     assignment_restrictions: Mapped[list[AssignmentRestriction]] = relate_children(
         AssignmentRestriction, AssignmentRestriction.received_at
     )
@@ -277,6 +288,10 @@ class Assignment(Base):
     lng = delegate_to_primary_address("lng")
     zip_lat = delegate_to_primary_address("zip_lat")
     zip_lng = delegate_to_primary_address("zip_lng")
+
+    @property
+    def current_contacts(self) -> list[AssignmentContact]:
+        return [row for row in self.assignment_contacts if row.removed_at is None]
 
     @property
     def active_restrictions(self) -> list[AssignmentRestriction]:

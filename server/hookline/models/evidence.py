@@ -142,5 +142,7 @@ class Signature(Evidence):
     signed_at: Mapped[TimestampColumn]
     # False for a signature that was taken for the recovery.
     is_for_report: Mapped[bool] = mapped_column(default=False)
+    # The text that the signer of a voluntary surrender was shown, or empty.
+    surrender_statement: Mapped[NoteColumn]
     # When a report first listed it. It stays set after the signature is detached.
     attached_at: Mapped[TimestampColumn | None]

@@ -2,7 +2,7 @@
 
 import datetime as dt
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import JSON, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline.clock import get_current_time
@@ -55,6 +55,10 @@ class RunList(Base):
     date: Mapped[dt.date]
     # The device time at which its agent last made it the current list.
     selected_at: Mapped[TimestampColumn | None]
+    # The `name`, `lat` and `lng` of where the agent goes after the last stop.
+    end_point: Mapped[dict[str, str | float] | None] = mapped_column(
+        JSON(none_as_null=True)
+    )
     created_at: Mapped[ServerTimeColumn]
     updated_at: Mapped[ServerTimeColumn] = mapped_column(onupdate=get_current_time)
     change_sequence: Mapped[SequenceColumn]

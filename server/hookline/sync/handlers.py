@@ -10,7 +10,7 @@ from hookline import run_lists
 from hookline.api.errors import InvalidFieldsError, convert_validation_error
 from hookline.api.schema_types import RecordId
 from hookline.assignments import address_operations as addresses
-from hookline.assignments import creation, deletion, timeline, updates
+from hookline.assignments import contacts, creation, deletion, timeline, updates
 from hookline.assignments import restriction_operations as restrictions
 from hookline.assignments.reinstated_holds import (
     ReinstateHoldOperation,
@@ -88,6 +88,9 @@ HANDLERS = [
     bind_schema(addresses.UpdateAddressOperation, addresses.update_address),
     bind_schema(addresses.DeleteAddressOperation, addresses.delete_address),
     bind_schema(ReinstateHoldOperation, create_reinstated_hold),
+    bind_schema(contacts.CreateContactOperation, contacts.create_contact),
+    bind_schema(contacts.UpdateContactOperation, contacts.update_contact),
+    bind_schema(contacts.DeleteContactOperation, contacts.delete_contact),
     bind_schema(timeline.ResolveFlagOperation, timeline.resolve_flag),
     bind_schema(attempts.CreateAttemptOperation, attempts.create_attempt),
     bind_schema(attempts.DeleteAttemptOperation, attempts.delete_attempt),

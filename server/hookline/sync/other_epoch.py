@@ -9,7 +9,7 @@ from dataclasses import replace
 from hookline import run_lists
 from hookline.access.visibility import find_deleted_assignment, get_visible_assignment
 from hookline.api.errors import ApiError, NotFoundError
-from hookline.assignments import address_operations, other_epoch, timeline
+from hookline.assignments import address_operations, contacts, other_epoch, timeline
 from hookline.assignments.children import require_child_capacity
 from hookline.assignments.schemas import (
     CreateAssignmentOperation,
@@ -37,6 +37,8 @@ APPLIED_SCHEMAS: set[type[Operation]] = {
     address_operations.DeleteAddressOperation,
     address_operations.UpdateAddressOperation,
     attempts.DeleteAttemptOperation,
+    contacts.DeleteContactOperation,
+    contacts.UpdateContactOperation,
     photos.DeletePhotoOperation,
     photos.UpdatePhotoOperation,
     property_items.UpdatePropertyItemOperation,

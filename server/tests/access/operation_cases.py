@@ -11,6 +11,7 @@ from tests.access.route_cases import UNRELATED_CALLERS, AccessRule
 from tests.access.scenario import AGENTS, MANAGERS
 from tests.support import lots, operations
 from tests.support.addresses import WORK_ADDRESS, build_address
+from tests.support.contacts import build_contact
 from tests.support.operations import build_operation
 from tests.support.restores import build_reinstated_hold
 
@@ -90,6 +91,21 @@ OPERATION_CASES = {
         COMPANY_MANAGER,
         lambda records: build_reinstated_hold(
             records.assignment_id, restriction_kinds=["bankruptcy"]
+        ),
+    ),
+    "assignment_contacts.create": OperationCase(
+        ASSIGNED_AGENT, lambda records: build_contact(records.assignment_id)
+    ),
+    "assignment_contacts.update": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: build_child_operation(
+            "assignment_contacts", "update", records.contact_id, records, note="Days"
+        ),
+    ),
+    "assignment_contacts.delete": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: build_child_operation(
+            "assignment_contacts", "delete", records.contact_id, records
         ),
     ),
     "timeline_notes.update": OperationCase(
@@ -261,6 +277,7 @@ OPERATION_CASES = {
         RUN_LIST_OWNER,
         lambda records: operations.build_run_list_update(
             records.run_list_id,
+            end_point={"name": "North lot", "lat": 33.5, "lng": -112.1},
             removed_assignment_ids=[records.assignment_id],
             added_assignment_ids=[records.empty_assignment_id],
             moves=[{"assignment_id": records.empty_assignment_id, "position": 1}],

@@ -137,6 +137,13 @@ ROUTE_CASES = {
     "POST /assignments/{assignment_id}/confirmations": RouteCase(
         ASSIGNED_AGENT, lambda _: {"id": generate_id()}
     ),
+    "GET /assignments/{assignment_id}/surrender-form": RouteCase(ASSIGNED_AGENT),
+    "PUT /assignments/{assignment_id}/attachment": RouteCase(
+        COMPANY_MANAGER,
+        build_form=lambda _: {"file": (BytesIO(create_jpeg(colour="red")), "a.jpg")},
+    ),
+    "GET /attachments/{attachment_id}": RouteCase(ASSIGNED_AGENT),
+    "DELETE /attachments/{attachment_id}": RouteCase(COMPANY_MANAGER),
     "GET /photos/{photo_id}": RouteCase(ASSIGNED_AGENT),
     "POST /photos": RouteCase(
         ASSIGNED_AGENT,

@@ -23,6 +23,8 @@ from tests.support.accounts import (
     send_invitation,
 )
 from tests.support.addresses import build_address
+from tests.support.attachments import attach_file
+from tests.support.contacts import build_contact
 from tests.support.documents import recover_assignment
 from tests.support.factories import (
     create_company_fixture,
@@ -68,6 +70,7 @@ class AgentRecords:
     draft_report_id: str
     address_id: str
     attempt_id: str
+    contact_id: str
     confirmation_id: str
     flagged_note_id: str
     run_list_id: str
@@ -122,6 +125,9 @@ class Scenario:
             "client_id": find_client_id(manager_client, "Mesa Credit Union"),
             "assignment_id": self.records["agent"].recovered_assignment_id,
             "photo_id": self.records["agent"].uploaded_photo_id,
+            "attachment_id": attach_file(
+                manager_client, self.records["agent"].assignment_id, create_jpeg()
+            ),
             "user_id": self.users["agent"].id,
             "import_id": self.import_driver.file["id"],
             "invitation_id": self.invitation["id"],
@@ -192,7 +198,9 @@ class Scenario:
             create_assignment(manager_client, agent, debtor_name=debtor_name)
             for _ in range(4)
         )
-        recover_assignment(client, recovered_id)
+        recover_assignment(
+            client, recovered_id, signatures={"surrender_statement": "Voluntary"}
+        )
         restriction = operations.build_restriction(archived_id)
         push_accepted(manager_client, operations.build_close(archived_id), restriction)
         closed_at = get_current_time() - timedelta(days=60)
@@ -214,6 +222,7 @@ class Scenario:
             "report_id": report,
             "draft_report_id": operations.build_report(open_id),
             "address_id": build_address(open_id),
+            "contact_id": build_contact(open_id),
             "attempt_id": operations.build_attempt(open_id),
             "confirmation_id": operations.build_phone_confirmation(open_id),
             "run_list_id": operations.build_run_list([open_id]),

@@ -1,3 +1,5 @@
+from zoneinfo import ZoneInfo
+
 import pytest
 
 from hookline.imports.fields import suggest_column_fields
@@ -17,7 +19,7 @@ def convert_cells(cells_by_header):
         **PREVIEW_DEFAULTS,
     )
     field_values, _, issues = convert_row(
-        [normalize_cell(cell) for cell in cells], headers, request
+        [normalize_cell(cell) for cell in cells], headers, request, ZoneInfo("UTC")
     )
     return field_values, issues
 
