@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from "react";
 import DraggableFlatList from "react-native-draggable-flatlist";
 
+import { EndPointPicker } from "@/components/runLists/EndPointPicker";
 import { listStyles } from "@/components/runLists/listStyles";
 import { RouteCard } from "@/components/runLists/RouteCard";
 import { StopAddressSheet } from "@/components/runLists/StopAddressSheet";
@@ -12,6 +13,7 @@ import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useStopDrag } from "@/hooks/runLists/useStopDrag";
 import { useStopRemoval } from "@/hooks/runLists/useStopRemoval";
+import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import {
   describeLeg,
@@ -28,7 +30,8 @@ export function EditableStopList({
 }: {
   progress: RunListProgress;
 }): ReactNode {
-  const runListId = progress.runList.id;
+  const { id: runListId, end_point: endPoint } = progress.runList;
+  const nowMs = useCurrentTimeMs();
   const { origin, updateOrigin } = useRouteOrigin();
   const optimization = useRouteOptimization(runListId, updateOrigin);
   const updateRunList = useRunListUpdate();
@@ -37,8 +40,8 @@ export function EditableStopList({
   const { displayedStops: stops, listProps } = useStopDrag(progress);
   const stopCount = stops.length;
   const route = useMemo(
-    () => measureRemainingRoute(stops, origin),
-    [origin, stops],
+    () => measureRemainingRoute(stops, origin, { endPoint, nowMs }),
+    [endPoint, nowMs, origin, stops],
   );
   const [menuAssignmentId, setMenuAssignmentId] = useState<string | null>(null);
   const menuStop = stops.find((stop) => stop.assignmentId === menuAssignmentId);
@@ -80,8 +83,15 @@ export function EditableStopList({
             stops={stops}
             route={route}
             origin={origin}
+            endPoint={endPoint}
             optimization={optimization}
-          />
+          >
+            <EndPointPicker
+              runList={progress.runList}
+              updateOrigin={updateOrigin}
+              onOptimize={optimization.startOptimization}
+            />
+          </RouteCard>
         }
         refreshControl={<ThemedGestureRefreshControl {...refresh} />}
         animationConfig={DRAG_SPRING_CONFIG}

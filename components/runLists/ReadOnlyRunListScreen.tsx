@@ -7,6 +7,7 @@ import { RouteCard } from "@/components/runLists/RouteCard";
 import type { RunListProps } from "@/components/runLists/RunListRoute";
 import { StopRow } from "@/components/runLists/StopRow";
 import { FlashList } from "@/components/ui/FlashList";
+import { IconCaption } from "@/components/ui/IconCaption";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { useRunListProgress } from "@/hooks/runLists/useRunListProgress";
 import { useOfflineState } from "@/hooks/useOfflineState";
@@ -22,7 +23,11 @@ import { formatRunListDate } from "@/lib/runLists/labels";
 export function ReadOnlyRunListScreen({ runList }: RunListProps): ReactNode {
   const refresh = useSyncRefresh();
   const { stops } = useRunListProgress(runList);
-  const route = useMemo(() => measureRemainingRoute(stops, null), [stops]);
+  const endPoint = runList.end_point;
+  const route = useMemo(
+    () => measureRemainingRoute(stops, null, { endPoint }),
+    [endPoint, stops],
+  );
   const agentName = useOfflineState(
     ({ users }) => users.get(runList.agent_id)?.display_name,
   );
@@ -41,7 +46,12 @@ export function ReadOnlyRunListScreen({ runList }: RunListProps): ReactNode {
               stops={stops}
               route={route}
               origin={null}
-            />
+              endPoint={endPoint}
+            >
+              {endPoint && (
+                <IconCaption icon="flag" text={`Ends at ${endPoint.name}`} />
+              )}
+            </RouteCard>
           }
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={<ThemedRefreshControl {...refresh} />}

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { RouteMapPreview } from "@/components/runLists/RouteMapPreview";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
@@ -12,6 +13,7 @@ import type { RouteOptimization } from "@/hooks/runLists/useRouteOptimization";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import {
+  describeLateness,
   describeRouteMiles,
   type RemainingRoute,
 } from "@/lib/routing/remainingRoute";
@@ -22,11 +24,13 @@ import {
 } from "@/lib/runLists/labels";
 import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
 
-interface RouteCardProps {
+/** `children` show the end point, while a stop remains. */
+interface RouteCardProps extends PropsWithChildren {
   title: string;
   stops: ResolvedStop[];
   route: RemainingRoute;
   origin: Coordinates | null;
+  endPoint: Coordinates | null;
   /** Omitted for a read-only list. */
   optimization?: RouteOptimization;
 }
@@ -36,7 +40,9 @@ export function RouteCard({
   stops,
   route,
   origin,
+  endPoint,
   optimization,
+  children,
 }: RouteCardProps): ReactNode {
   const { approximateCount, unlocatedCount } = route;
   const milesText = describeRouteMiles(route);
@@ -49,7 +55,7 @@ export function RouteCard({
       accessory={<Text variant="label">{describeVisitedStops(stops)}</Text>}
       style={styles.card}
     >
-      <RouteMapPreview stops={stops} origin={origin} />
+      <RouteMapPreview stops={stops} origin={origin} endPoint={endPoint} />
       <Row gap={SPACING.small} justify="space-between" wrap>
         <Column gap={0} style={styles.summary}>
           <Text variant="title">
@@ -69,6 +75,10 @@ export function RouteCard({
           />
         )}
       </Row>
+      {route.lateCount > 0 && (
+        <Banner tone="warning" icon="alarm" title={describeLateness(route)} />
+      )}
+      {stops.some(isRemaining) && children}
       {approximateCount > 0 && (
         <IconCaption
           icon="scan-circle-outline"

@@ -37,6 +37,7 @@ export function RouteMapScreen({
       <RouteMap
         stops={stops}
         origin={origin}
+        endPoint={runList.end_point}
         onPinsPress={setPressedPins}
         onPress={clearPressedPins}
         style={styles.map}

@@ -6,7 +6,6 @@ import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useToast } from "@/hooks/useToast";
 import {
   describeOptimization,
-  measureRemainingRoute,
   optimizeStops,
 } from "@/lib/routing/remainingRoute";
 import { getRunListProgress } from "@/lib/runLists/progress";
@@ -37,7 +36,11 @@ export function useRouteOptimization(
     const runList = runLists.get(runListId);
     if (!runList) return;
     const { stops } = getRunListProgress(runList, assignments, Date.now());
-    const route = measureRemainingRoute(stops, origin);
+    const result = optimizeStops(stops, origin, {
+      endPoint: runList.end_point,
+      nowMs: Date.now(),
+    });
+    const { assignmentIds, route } = result;
     if (route.legsByAssignmentId.size === 0) {
       showToast({
         message: "No stop has a location. Ask the office to add ZIP codes.",
@@ -47,16 +50,15 @@ export function useRouteOptimization(
     }
 
     const previousIds = listAssignmentIds(runList);
-    const { assignmentIds, savedMiles } = optimizeStops(stops, origin);
     if (assignmentIds.every((id, index) => id === previousIds[index])) {
       showToast({ message: "No shorter order found" });
     } else if (await saveOrder(assignmentIds)) {
       showToast({
         message: describeOptimization({
-          savedMiles,
-          route,
+          ...result,
           hasOrigin: origin !== null,
         }),
+        tone: route.lateCount > 0 ? "warning" : undefined,
         action: { label: "Undo", onPress: () => void saveOrder(previousIds) },
       });
     }

@@ -1,56 +1,92 @@
 /** The route through a run list's remaining stops. Without `origin`, it starts at the first. */
+import { millisecondsInMinute } from "date-fns/constants";
+
 import type { Coordinates } from "@/lib/device/adapters";
-import { formatCount } from "@/lib/format/text";
-import {
-  formatMiles,
-  getDistanceMiles,
-  getRouteMiles,
-} from "@/lib/location/distance";
+import { formatCount, joinDetails } from "@/lib/format/text";
+import { formatMiles, getDistanceMiles } from "@/lib/location/distance";
 import { optimizeRoute } from "@/lib/routing/optimizeRoute";
+import { getDepartureMinutes, getDriveMinutes } from "@/lib/routing/travelTime";
 import { createWaypoints } from "@/lib/routing/waypoints";
 import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
+
+/** After this long, an appointment counts as missed and no longer decides the order. */
+const MAX_OVERDUE_MINUTES = 60;
+
+export interface RouteConstraints {
+  endPoint?: Coordinates | null;
+  /** When the route starts. Without it, appointments are ignored. */
+  nowMs?: number;
+}
 
 export interface RouteLeg {
   /** From the previous remaining stop or the origin. Null for the first without an origin. */
   miles: number | null;
   isApproximate: boolean;
+  /** The estimated arrival is after the appointment. */
+  isLate: boolean;
 }
 
 export interface RemainingRoute {
   legsByAssignmentId: ReadonlyMap<string, RouteLeg>;
+  /** Includes the leg to the end point. */
   totalMiles: number;
   approximateCount: number;
   unlocatedCount: number;
+  lateCount: number;
 }
 
 interface OptimizedStops {
   assignmentIds: string[];
+  /** Negative if appointments lengthen the route. */
   savedMiles: number;
+  /** The stops that went last because they have no location. */
+  unlocatedCount: number;
+  route: RemainingRoute;
+}
+
+function getAppointmentMinutes(
+  { assignment }: ResolvedStop,
+  nowMs: number | undefined,
+): number | undefined {
+  if (nowMs === undefined || !assignment?.appointment_at) return undefined;
+  const minutes =
+    (Date.parse(assignment.appointment_at) - nowMs) / millisecondsInMinute;
+  return minutes < -MAX_OVERDUE_MINUTES ? undefined : minutes;
 }
 
 export function measureRemainingRoute(
   stops: ResolvedStop[],
   origin: Coordinates | null,
+  { endPoint, nowMs }: RouteConstraints = {},
 ): RemainingRoute {
   const remainingStops = stops.filter(isRemaining);
   const waypoints = createWaypoints(remainingStops);
   const legsByAssignmentId = new Map<string, RouteLeg>();
   let totalMiles = 0;
+  let departureMinutes = 0;
   waypoints.forEach((waypoint, index) => {
     const previous = waypoints[index - 1] ?? origin;
     const miles = previous && getDistanceMiles(previous, waypoint);
+    const arrivalMinutes = departureMinutes + getDriveMinutes(miles ?? 0);
+    const appointmentMinutes = getAppointmentMinutes(waypoint.stop, nowMs);
+    departureMinutes = getDepartureMinutes(arrivalMinutes, appointmentMinutes);
     totalMiles += miles ?? 0;
     legsByAssignmentId.set(waypoint.stop.assignmentId, {
       miles,
       isApproximate: waypoint.isApproximate,
+      isLate: arrivalMinutes > (appointmentMinutes ?? Infinity),
     });
   });
+  const lastWaypoint = waypoints.at(-1);
+  if (lastWaypoint && endPoint)
+    totalMiles += getDistanceMiles(lastWaypoint, endPoint);
+  const legs = [...legsByAssignmentId.values()];
   return {
     legsByAssignmentId,
     totalMiles,
-    approximateCount: waypoints.filter(({ isApproximate }) => isApproximate)
-      .length,
+    approximateCount: legs.filter(({ isApproximate }) => isApproximate).length,
     unlocatedCount: remainingStops.length - waypoints.length,
+    lateCount: legs.filter(({ isLate }) => isLate).length,
   };
 }
 
@@ -63,22 +99,36 @@ function isDeferred({ state }: ResolvedStop): boolean {
 export function optimizeStops(
   stops: ResolvedStop[],
   origin: Coordinates | null,
+  constraints: RouteConstraints = {},
 ): OptimizedStops {
   const remainingStops = stops.filter(isRemaining);
-  const waypoints = createWaypoints(remainingStops);
-  const start = origin ?? waypoints[0];
-  const route = start ? optimizeRoute(start, waypoints) : [];
-  const routedStops = new Set(route.map(({ stop }) => stop));
+  const start = origin ?? createWaypoints(remainingStops)[0] ?? null;
+  const waypoints = remainingStops.flatMap((stop) => {
+    const appointmentMinutes = getAppointmentMinutes(stop, constraints.nowMs);
+    // An appointment without a location still needs its time.
+    const fallback = appointmentMinutes === undefined ? null : start;
+    const location = createWaypoints([stop])[0] ?? fallback;
+    return location ? { ...location, stop, appointmentMinutes } : [];
+  });
+  const route = start
+    ? optimizeRoute(start, waypoints, constraints.endPoint)
+    : [];
+  const routedStops = route.map(({ stop }) => stop);
+  const unlocatedStops = remainingStops.filter(
+    (stop) => !routedStops.includes(stop),
+  );
+  const previousRoute = measureRemainingRoute(stops, start, constraints);
+  const newRoute = measureRemainingRoute(routedStops, start, constraints);
   return {
     assignmentIds: [
       ...stops.filter((stop) => !isRemaining(stop) && !isDeferred(stop)),
       ...routedStops,
       ...stops.filter(isDeferred),
-      ...remainingStops.filter((stop) => !routedStops.has(stop)),
+      ...unlocatedStops,
     ].map((stop) => stop.assignmentId),
-    savedMiles: start
-      ? getRouteMiles(start, waypoints) - getRouteMiles(start, route)
-      : 0,
+    savedMiles: previousRoute.totalMiles - newRoute.totalMiles,
+    unlocatedCount: unlocatedStops.length,
+    route: newRoute,
   };
 }
 
@@ -91,6 +141,13 @@ export function describeRouteMiles({
   return totalMiles < MIN_DISPLAYED_MILES ? null : formatMiles(totalMiles);
 }
 
+function describeLegDistance(leg: RouteLeg): string | null {
+  // Two stops that share a ZIP centre are not at the same address.
+  if (leg.isApproximate && (leg.miles ?? 0) < MIN_DISPLAYED_MILES)
+    return "approx.";
+  return leg.miles === null ? null : formatMiles(leg.miles, leg.isApproximate);
+}
+
 export function describeLeg(
   stop: ResolvedStop,
   { legsByAssignmentId }: RemainingRoute,
@@ -98,25 +155,34 @@ export function describeLeg(
   if (!isRemaining(stop)) return null;
   const leg = legsByAssignmentId.get(stop.assignmentId);
   if (!leg) return "no location";
-  // Two stops that share a ZIP centre are not at the same address.
-  if (leg.isApproximate && (leg.miles ?? 0) < MIN_DISPLAYED_MILES)
-    return "approx.";
-  return leg.miles === null ? null : formatMiles(leg.miles, leg.isApproximate);
+  return (
+    joinDetails(describeLegDistance(leg), leg.isLate && "you may be late") ||
+    null
+  );
 }
 
-export function describeOptimization({
-  savedMiles,
-  hasOrigin,
-  route: { approximateCount, unlocatedCount },
-}: {
-  savedMiles: number;
-  hasOrigin: boolean;
-  route: RemainingRoute;
-}): string {
+export function describeLateness({ lateCount }: RemainingRoute): string {
+  return `You may be late for ${formatCount(lateCount, "appointment")}`;
+}
+
+function describeSavedMiles({ savedMiles, route }: OptimizedStops): string {
+  if (Math.abs(savedMiles) < MIN_DISPLAYED_MILES) return "Stops reordered.";
+  const milesText = formatMiles(
+    Math.abs(savedMiles),
+    route.approximateCount > 0,
+  );
+  return savedMiles > 0
+    ? `Saved ${milesText} in a straight line.`
+    : `Ordered around your appointments, which adds ${milesText}.`;
+}
+
+export function describeOptimization(
+  result: OptimizedStops & { hasOrigin: boolean },
+): string {
+  const { hasOrigin, route, unlocatedCount } = result;
   return [
-    savedMiles < MIN_DISPLAYED_MILES
-      ? "Stops reordered."
-      : `Saved ${formatMiles(savedMiles, approximateCount > 0)} in a straight line.`,
+    describeSavedMiles(result),
+    route.lateCount > 0 && `${describeLateness(route)}.`,
     !hasOrigin && "No GPS position, so it starts from your first stop.",
     unlocatedCount > 0 &&
       `${formatCount(unlocatedCount, "stop")} with no location went last.`,
