@@ -30,7 +30,7 @@ export interface DraftFormOptions<
 
 interface DraftForm<Input extends FieldValues, Output extends FieldValues> {
   form: UseFormReturn<Input, unknown, Output>;
-  /** Deletes the draft with its unqueued photo. Later changes are not stored. */
+  /** Deletes the draft with its unqueued photos. Later changes are not stored. */
   deleteDraft(): Promise<void>;
 }
 
@@ -96,7 +96,7 @@ export function useDraftForm<
     isDeletedRef.current = true;
     photoImportQueue.cancelImports(draftKey);
     await Promise.all([
-      draftPhotos.deletePhoto(draftKey),
+      draftPhotos.deleteFormPhotos(draftKey),
       drafts.deleteDraft(draftKey),
     ]);
   }

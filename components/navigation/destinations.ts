@@ -17,6 +17,13 @@ const ASSIGNMENTS_DESTINATION: Destination = {
   route: { name: "assignments/index" },
 };
 
+const LOT_DESTINATION: Destination = {
+  label: "Lot",
+  icon: "key",
+  pathname: "/lot",
+  route: { name: "lot" },
+};
+
 export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
   agent: [
     { label: "Home", icon: "home", pathname: "/", route: null },
@@ -33,10 +40,12 @@ export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
       pathname: "/run-lists",
       route: { name: "(agent)", params: { screen: "run-lists/index" } },
     },
+    LOT_DESTINATION,
   ],
   manager: [
     { label: "Dispatch", icon: "grid", pathname: "/", route: null },
     ASSIGNMENTS_DESTINATION,
+    LOT_DESTINATION,
     {
       label: "Clients",
       icon: "briefcase",

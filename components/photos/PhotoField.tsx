@@ -18,7 +18,7 @@ import { useSession } from "@/context/SessionContext";
 import { useGalleryPicker } from "@/hooks/photos/useGalleryPicker";
 import { usePhotoImports } from "@/hooks/photos/usePhotoImports";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { Assignment, Schemas } from "@/lib/api/types";
+import type { Assignment, Photo, Schemas } from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
 import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 import type { DraftPhoto } from "@/lib/store/draftPhotos";
@@ -29,6 +29,8 @@ interface PhotoFieldProps<
   Output,
 > extends BoundFieldProps<Values, Output> {
   assignment: Assignment;
+  /** The stored photos that the field may link. */
+  photos?: Photo[];
   /** The caption of a photo that is captured or picked here. */
   caption: string;
   draftKey: string;
@@ -55,6 +57,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   label,
   hint,
   assignment,
+  photos = getAssetPhotos(assignment),
   caption,
   draftKey,
 }: PhotoFieldProps<Values, Output>): ReactNode {
@@ -68,7 +71,6 @@ export function PhotoField<Values extends FieldValues, Output>({
   const { draftPhotos } = useSession();
   const draftPhoto = useDraftPhoto(assignment, draftKey);
   const pickPhotos = useGalleryPicker(assignment.id);
-  const photos = getAssetPhotos(assignment);
   const linkedPhoto = photos.find(({ id }) => id === value);
   // Read from the store, since `assignment` is one render late inside a sheet.
   const isPhotoDeleted = useOfflineState(
@@ -118,7 +120,11 @@ export function PhotoField<Values extends FieldValues, Output>({
             draftPhoto ? (
               <DraftPhotoThumbnail photo={draftPhoto} />
             ) : (
-              <PhotoThumbnail assignment={assignment} photoId={value} />
+              <PhotoThumbnail
+                assignment={assignment}
+                photos={photos}
+                photoId={value}
+              />
             )
           }
           onRemove={removePhoto}

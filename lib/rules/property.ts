@@ -3,6 +3,7 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import type {
   Assignment,
+  Photo,
   PropertyDisposition,
   PropertyItem,
 } from "@/lib/api/types";
@@ -23,6 +24,11 @@ export function listHeldItems(assignment: Assignment): PropertyItem[] {
   return assignment.property_items.filter(
     ({ id }) => !findDisposition(assignment, id),
   );
+}
+
+/** These are in no gallery, count or client's document. */
+export function getPropertyPhotos({ photos }: Assignment): Photo[] {
+  return photos.filter(({ photo_type }) => photo_type === "property");
 }
 
 /** When `item` may be disposed of, by the server's clock. */

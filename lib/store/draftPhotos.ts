@@ -11,6 +11,11 @@ export interface DraftPhoto extends PhotoPaths {
   payload: Schemas["PhotoPayload"];
 }
 
+/** Lets a part of a form, such as one row of a list, hold a photo of its own. */
+export function getNestedDraftKey(draftKey: string, partId: string): string {
+  return `${draftKey}/${partId}`;
+}
+
 /** The photos of unsaved forms. Their files are stored, and nothing of them is queued. */
 export class DraftPhotos {
   constructor(
@@ -49,15 +54,27 @@ export class DraftPhotos {
       await this.uploadQueue.deleteFiles(photo.id);
   }
 
+  /** Deletes the photo of a form, and those under its nested keys. */
+  async deleteFormPhotos(draftKey: string): Promise<void> {
+    const prefix = getNestedDraftKey(draftKey, "");
+    for (const photo of this.listPhotos()) {
+      if (photo.draftKey === draftKey || photo.draftKey.startsWith(prefix))
+        await this.deletePhoto(photo.draftKey);
+    }
+  }
+
   /** What a saved form queues before the record that links `photoId`. Empty for any other photo. */
-  buildCreations(photoId: string | null): OperationInput[] {
+  buildCreations(
+    photoId: string | null,
+    photo_type?: "property",
+  ): OperationInput[] {
     return this.listPhotos()
       .filter(({ id }) => id === photoId)
       .map(({ id, payload }) => ({
         table: "photos",
         op: "create",
         record_id: id,
-        payload,
+        payload: { ...payload, ...(photo_type && { photo_type }) },
       }));
   }
 

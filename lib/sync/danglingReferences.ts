@@ -24,6 +24,10 @@ export function removeDanglingReferences(
     return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
   if (operation.table === "property_items" && operation.op === "create")
     return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
+  if (operation.table === "property_items")
+    return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
+  if (operation.table === "property_dispositions")
+    return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
   if (operation.table === "condition_reports" && operation.op !== "delete") {
     const { payload } = operation;
     return {

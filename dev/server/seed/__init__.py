@@ -7,6 +7,7 @@ from dev.server.seed.clock import SeedClock
 from dev.server.seed.data_files import load_assignments
 from dev.server.seed.device import SeedDevice
 from dev.server.seed.history import AssignmentHistory
+from dev.server.seed.lots import store_recovered_vehicles
 from dev.server.seed.run_lists import create_run_lists
 
 
@@ -24,3 +25,4 @@ def seed_database() -> None:
     for assignment in assignments:
         if assignment.history:
             AssignmentHistory(assignment, devices).replay_steps()
+    store_recovered_vehicles(devices)

@@ -1,0 +1,109 @@
+/** The Lot screen's lists, search and due rows. */
+import type { Assignment, User } from "@/lib/api/types";
+import { describeAsset } from "@/lib/assignments/labels";
+import {
+  normalizeSearchText,
+  searchAssignments,
+} from "@/lib/assignments/search";
+import { formatCount, summarizeNames } from "@/lib/format/text";
+import {
+  getLotEntry,
+  getLotStatus,
+  isDisposalDue,
+  isInventoryDue,
+  type LotEntry,
+} from "@/lib/lots/lotEntries";
+import { canRecordLotWork } from "@/lib/rules/lotState";
+
+export type DueView = "inventory_due" | "disposal_due";
+export type LotView = "stored" | "arriving" | "property" | DueView;
+
+/** `all` has every towed vehicle, so that a search also finds those that no view lists. */
+export type LotBoard = Record<LotView | "all", LotEntry[]>;
+
+/** Each list starts with the latest tow. */
+export function buildLotBoard(
+  assignments: Iterable<Assignment>,
+  user: User,
+  serverNowMs: number,
+): LotBoard {
+  const entries = [...assignments]
+    .filter((assignment) => canRecordLotWork(user, assignment))
+    .map(getLotEntry)
+    .sort((first, second) => (second.towedAtMs ?? 0) - (first.towedAtMs ?? 0));
+  return {
+    all: entries,
+    stored: entries.filter(
+      (entry) => getLotStatus(entry, serverNowMs) === "stored",
+    ),
+    arriving: entries.filter(
+      (entry) => getLotStatus(entry, serverNowMs) === "arriving",
+    ),
+    property: entries.filter(({ heldItems }) => heldItems.length > 0),
+    inventory_due: entries.filter((entry) =>
+      isInventoryDue(entry, serverNowMs),
+    ),
+    disposal_due:
+      user.role === "manager"
+        ? entries.filter((entry) => isDisposalDue(entry, serverNowMs))
+        : [],
+  };
+}
+
+function isInSlot({ placement, heldItems }: LotEntry, label: string): boolean {
+  return [placement?.event.space, ...heldItems.map(({ bin }) => bin)].some(
+    (slotLabel) => slotLabel && normalizeSearchText(slotLabel) === label,
+  );
+}
+
+/** A whole space or bin label matches first, since "B4" is also part of many VINs. */
+export function searchLotEntries(
+  entries: LotEntry[],
+  search: string,
+): LotEntry[] {
+  const label = normalizeSearchText(search);
+  const assignments = entries.map(({ assignment }) => assignment);
+  return [
+    ...new Set([
+      ...entries.filter((entry) => isInSlot(entry, label)),
+      ...searchAssignments(assignments, search).map(getLotEntry),
+    ]),
+  ];
+}
+
+/** Another vehicle that is stored in `space` of the lot. */
+export function findSpaceOccupant(
+  assignments: Iterable<Assignment>,
+  target: { assignmentId: string; lotId: string | null; space: string },
+): Assignment | undefined {
+  const label = normalizeSearchText(target.space);
+  if (!label) return undefined;
+  return [...assignments].find((assignment) => {
+    const { placement } = getLotEntry(assignment);
+    return (
+      placement?.status === "stored" &&
+      placement.event.storage_lot_id === target.lotId &&
+      normalizeSearchText(placement.event.space) === label &&
+      assignment.id !== target.assignmentId
+    );
+  });
+}
+
+const DUE_TITLE_FORMATTERS: Record<DueView, (count: number) => string> = {
+  inventory_due: (count) =>
+    `${formatCount(count, "inventory", "inventories")} not taken`,
+  disposal_due: (count) =>
+    `${formatCount(count, "order")} with unclaimed property`,
+};
+
+export function describeDueEntries(
+  view: DueView,
+  entries: LotEntry[],
+): { title: string; subtitle: string } {
+  return {
+    title: DUE_TITLE_FORMATTERS[view](entries.length),
+    subtitle: summarizeNames(
+      entries.map(({ assignment }) => describeAsset(assignment)),
+    ),
+  };
+}
