@@ -86,7 +86,9 @@ def test_phone_is_reachable_while_it_reports_and_can_alert(
     assert [shift["is_reachable"] for shift in list_shifts()] == [expected]
 
 
-@pytest.mark.parametrize("cause", ["report", "sign_out", "deactivation", "promotion"])
+@pytest.mark.parametrize(
+    "cause", ["report", "sign_out", "lost_phone", "deactivation", "promotion"]
+)
 def test_end_of_a_shift_erases_its_position(
     app, agent, agent_client, manager_client, list_shifts, cause
 ):
@@ -94,6 +96,7 @@ def test_end_of_a_shift_erases_its_position(
     requests = {
         "report": lambda: report_shift(agent_client, has_ended=True),
         "sign_out": lambda: agent_client.post("/auth/logout"),
+        "lost_phone": lambda: manager_client.post(f"{path}/revoke-devices"),
         "deactivation": lambda: manager_client.post(f"{path}/deactivate", json={}),
         "promotion": lambda: manager_client.put(
             f"{path}/role", json={"role": "manager"}
