@@ -155,6 +155,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   personal_property: { label: "Personal property", formatValue: formatBoolean },
   property_list: { label: "Property found" },
   damage_items: { label: "Damage items" },
+  restriction_kinds: { label: "Restrictions" },
 
   space: { label: "Space" },
   key_count: { label: "Keys" },
