@@ -150,11 +150,16 @@ export function canDeletePhoto(
       state === "submitted" &&
       damage_items.some(({ photo_id }) => photo_id === photo.id),
   );
+  const isInPropertyRecord = [
+    ...assignment.property_items,
+    ...assignment.property_dispositions,
+  ].some(({ photo_id }) => photo_id === photo.id);
   return (
     photo.created_by === user.id &&
     photo.remote_id === null &&
     assignment.recovery === null &&
     !isInSignature &&
+    !isInPropertyRecord &&
     !isInSubmittedReport
   );
 }

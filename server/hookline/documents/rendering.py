@@ -9,7 +9,6 @@ from hookline.assignments.custody import is_released
 from hookline.documents import damage_diagram, formatting
 from hookline.documents.events import list_attempt_events, list_recovery_events
 from hookline.documents.source import DocumentSource
-from hookline.evidence.condition_reports import ConditionReportRecord
 from hookline.towing.recoveries import RecoveryRecord
 
 
@@ -68,12 +67,6 @@ def list_recovery_signature_ids(
         if signature.signer_role != "agent" and not signature.is_for_report
     ]
     return [recovery.agent_signature_id, *other_signature_ids]
-
-
-def render_property_inventory(
-    source: DocumentSource, report: ConditionReportRecord
-) -> bytes:
-    return render_document("property_inventory.html.jinja", source, {}, report=report)
 
 
 def render_document(

@@ -47,7 +47,7 @@ def download_recovery_report(
     "/assignments/<assignment_id>/property-inventory", responses=PDF_RESPONSES
 )
 def download_property_inventory(path: AssignmentPath) -> Response:
-    """Return the debtor's property list, from the latest submitted report."""
+    """Return the debtor's property list, from the inventory or latest report."""
     return send_pdf(create_property_inventory(get_current_user(), path.assignment_id))
 
 

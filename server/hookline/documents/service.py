@@ -13,8 +13,12 @@ from hookline.api.errors import ApiError
 from hookline.blocking import run_in_child_process
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
-from hookline.documents.rendering import (
+from hookline.documents.property import (
+    find_property_listing,
+    omit_property,
     render_property_inventory,
+)
+from hookline.documents.rendering import (
     render_recovery_report,
 )
 from hookline.documents.source import DocumentSource, PhotoFile
@@ -43,16 +47,21 @@ def create_recovery_report(
     if recovery is None:
         raise NothingToReportError(assignment_id, "recovery")
     with convert_storage_errors():
-        content = run_in_child_process(render_recovery_report, source, recovery)
+        content = run_in_child_process(
+            render_recovery_report, omit_property(source), recovery
+        )
     return PdfFile(f"recovery-report-{source.assignment.case_number}.pdf", content)
 
 
 def create_property_inventory(user: User, assignment_id: str) -> PdfFile:
     source = load_document_source(user, assignment_id)
-    reports = source.get_submitted_reports()
-    if not reports:
-        raise NothingToReportError(assignment_id, "submitted condition report")
-    content = run_in_child_process(render_property_inventory, source, reports[-1])
+    listing = find_property_listing(source)
+    if listing is None:
+        raise NothingToReportError(
+            assignment_id, "inventory or submitted condition report"
+        )
+    with convert_storage_errors():
+        content = run_in_child_process(render_property_inventory, source, listing)
     return PdfFile(f"property-inventory-{source.assignment.case_number}.pdf", content)
 
 

@@ -167,6 +167,10 @@ def require_deletable(assignment: Assignment, photo: Photo) -> None:
     signatures = assignment.signatures
     if any(signature.image_photo_id == photo.id for signature in signatures):
         raise DeletionNotAllowedError(f"a signature uses photo {photo.id}")
+    property_photo_ids = [row.photo_id for row in assignment.property_items]
+    property_photo_ids += [row.photo_id for row in assignment.property_dispositions]
+    if photo.id in property_photo_ids:
+        raise DeletionNotAllowedError(f"a property record uses photo {photo.id}")
     report = find_child(assignment.condition_reports, photo.report_id)
     if report is not None and report.state == "submitted":
         raise DeletionNotAllowedError(f"a submitted report uses photo {photo.id}")
