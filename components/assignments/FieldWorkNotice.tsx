@@ -10,6 +10,8 @@ import { isFieldWorkAllowed, isRemoved } from "@/lib/rules/statusRules";
 export function FieldWorkNotice({ assignment }: AssignmentProps): ReactNode {
   if (isFieldWorkAllowed(assignment)) return null;
   if (isRemoved(assignment)) return <RemovalNotice assignment={assignment} />;
+  // Work in the lot goes on after the close.
+  if (assignment.status === "Closed" && assignment.recovery) return null;
   return (
     <Banner
       tone="danger"

@@ -37,7 +37,7 @@ export function LotCard({ assignment }: AssignmentProps): ReactNode {
   return <LotCardContent assignment={assignment} />;
 }
 
-export function PlacementCells({
+function PlacementCells({
   placement,
   serverNowMs,
 }: {

@@ -93,7 +93,7 @@ export const LotRow = memo(function LotRow({
 const useStyles = createStylesHook((colors) => ({
   spaceTile: {
     minWidth: TILE_SIZE,
-    maxWidth: "40%",
+    maxWidth: "33%",
     minHeight: TILE_SIZE,
     justifyContent: "center",
     paddingHorizontal: SPACING.small,

@@ -22,7 +22,7 @@ export function LotScreen(): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [isCheckInOpen, setIsCheckInOpen] = useState(false);
 
-  if (!hasCompletedFirstSync || lots.length === 0) {
+  if (lots.length === 0 || (!hasCompletedFirstSync && board.all.length === 0)) {
     return (
       <Screen title="Lot" navigationButton="menu">
         {hasCompletedFirstSync ? <NoLotsState /> : <EmptyListContent />}

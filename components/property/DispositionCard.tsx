@@ -12,7 +12,7 @@ import { getUserName } from "@/lib/accounts/users";
 import type { PropertyDisposition } from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
 import { formatCount, joinDetails, quoteText } from "@/lib/format/text";
-import { describeRecipient, PROPERTY_OUTCOME_LABELS } from "@/lib/lots/labels";
+import { PROPERTY_OUTCOME_LABELS } from "@/lib/lots/labels";
 import { findDisposition } from "@/lib/rules/property";
 
 export function DispositionCard({
@@ -21,6 +21,7 @@ export function DispositionCard({
 }: AssignmentProps & { disposition: PropertyDisposition }): ReactNode {
   const users = useOfflineState((state) => state.users);
   const { outcome, item_ids, photo_id, created_by, at, note } = disposition;
+  const { recipient_name, receipt_number } = disposition;
   const items = assignment.property_items.filter(({ id }) =>
     item_ids.includes(id),
   );
@@ -28,9 +29,12 @@ export function DispositionCard({
     <ListCard title={PROPERTY_OUTCOME_LABELS[outcome]}>
       <ListRow
         title={
-          describeRecipient(disposition) || formatCount(items.length, "item")
+          recipient_name
+            ? `To ${recipient_name}`
+            : formatCount(items.length, "item")
         }
         subtitle={joinDetails(
+          receipt_number && `Receipt ${receipt_number}`,
           getUserName(users, created_by),
           formatDateTime(at),
           note && quoteText(note),

@@ -77,8 +77,8 @@ export function PropertyScreen({ assignment }: AssignmentProps): ReactNode {
 
   const inventoryButton = canRecordLotWork(user, assignment) && (
     <Button
-      label={hasList ? "Add or edit items" : "Take inventory"}
-      icon={hasList ? "create" : "cube"}
+      label={isInventoryTaken ? "Add or edit items" : "Take inventory"}
+      icon={isInventoryTaken ? "create" : "cube"}
       variant={hasList ? "secondary" : "primary"}
       fill={!canEndItems}
       onPress={() => router.push(`/assignments/${id}/inventory`)}

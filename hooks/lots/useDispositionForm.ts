@@ -15,7 +15,6 @@ import {
   type DispositionFormValues,
   type PropertyOutcome,
 } from "@/lib/lots/dispositionForm";
-import { getDispositionTitle } from "@/lib/lots/labels";
 
 export interface DispositionTarget {
   assignment: Assignment;
@@ -60,7 +59,7 @@ export function useDispositionForm(
       createDispositionFormValues(generateId(), assignment, outcome, items),
     restoreDraft: (draft) => restoreDispositionDraft(draft, items),
     saveValues: saveDisposition,
-    successMessage: getDispositionTitle({ outcome }),
+    successMessage: "Property list updated",
   });
   return { ...formScreen, draftKey };
 }

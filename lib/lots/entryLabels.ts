@@ -1,6 +1,8 @@
 /** Display text for a towed vehicle's stay and property. */
+import { format } from "date-fns/format";
+
 import type { PropertyItem } from "@/lib/api/types";
-import { formatDay, formatTimeAgo } from "@/lib/format/dates";
+import { formatTimeAgo } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { formatCount, joinDetails, summarizeNames } from "@/lib/format/text";
 import { describeKeys, PROPERTY_CATEGORY_LABELS } from "@/lib/lots/labels";
@@ -57,5 +59,5 @@ export function describeRetention(
 ): string {
   if (isDisposable(item, serverNowMs)) return "May be disposed of";
   const endDate = toDisplayDate(getPropertyRetentionEndMs(item));
-  return `Keep until ${formatDay(endDate, toDisplayDate(serverNowMs))}`;
+  return `Keep until ${format(endDate, "MMM d")}`;
 }

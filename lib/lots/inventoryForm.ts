@@ -12,7 +12,7 @@ import { createRequiredTextSchema } from "@/lib/forms/fieldSchemas";
 import { createOptions } from "@/lib/forms/options";
 import { slotLabelSchema } from "@/lib/lots/custodyEventForm";
 import { PROPERTY_CATEGORY_LABELS } from "@/lib/lots/labels";
-import { findLotTowId, isInventoryTaken } from "@/lib/rules/lotState";
+import { findInventoryTowId, isInventoryTaken } from "@/lib/rules/lotState";
 import { listHeldItems } from "@/lib/rules/property";
 import { getCurrentReport } from "@/lib/rules/recoveryGate";
 import { hasRecord } from "@/lib/store/pending/childRecords";
@@ -138,7 +138,7 @@ export function buildInventoryOperations(
   const operations = items.flatMap((item) =>
     buildItemOperations(assignment.id, item, defaultBin),
   );
-  const tow_id = findLotTowId(assignment);
+  const tow_id = findInventoryTowId(assignment);
   if (tow_id && !isInventoryTaken(assignment)) {
     const taken_at = new Date().toISOString();
     operations.push({

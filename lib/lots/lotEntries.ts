@@ -56,10 +56,13 @@ export function getLotStatus(
   return assignment.status === "Closed" && isOld ? "untracked" : "arriving";
 }
 
+/** Not while the vehicle is only on the hook. */
 export function isInventoryDue(entry: LotEntry, serverNowMs: number): boolean {
-  const status = getLotStatus(entry, serverNowMs);
+  if (entry.isInventoryTaken) return false;
   return (
-    !entry.isInventoryTaken && (status === "stored" || status === "arriving")
+    entry.placement !== null ||
+    (entry.assignment.recovery !== null &&
+      getLotStatus(entry, serverNowMs) === "arriving")
   );
 }
 

@@ -50,7 +50,7 @@ export function isEventStale(
     : eventType === "check_in" && status === "stored";
 }
 
-function applyCustodyEvent(
+export function applyCustodyEvent(
   placement: LotPlacement | null,
   event: CustodyEvent,
 ): LotPlacement | null {
@@ -77,7 +77,7 @@ export function findLotPlacement(assignment: Assignment): LotPlacement | null {
     .reduce(applyCustodyEvent, null);
 }
 
-/** The `tow_id` for the next custody event or inventory; null if the company has no vehicle. */
+/** The `tow_id` for the next custody event; null if the company has no vehicle. */
 export function findLotTowId(assignment: Assignment): string | null {
   const placement = findLotPlacement(assignment);
   if (placement) return placement.event.tow_id;
@@ -86,6 +86,14 @@ export function findLotTowId(assignment: Assignment): string | null {
     listHooksAndRecovery(assignment)
       .map(getTowId)
       .findLast((towId) => !endedTowIds.has(towId)) ?? null
+  );
+}
+
+/** The `tow_id` for an inventory, which may be recorded after the vehicle has left. */
+export function findInventoryTowId(assignment: Assignment): string | undefined {
+  return (
+    findLotTowId(assignment) ??
+    listHooksAndRecovery(assignment).map(getTowId).at(-1)
   );
 }
 

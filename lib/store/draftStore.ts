@@ -13,12 +13,17 @@ export const PHOTO_IMPORTS_DRAFT_KEY = "photo_imports";
 const FORM_NAMES = [
   "assignment",
   "attempt",
+  "check_in",
+  "inventory",
+  "move",
   "new_report",
   "notes",
   "police_notification",
+  "property_disposition",
   "recovery",
   "report",
   "signature",
+  "transfer",
   "surrender_form",
 ] as const;
 

@@ -10,12 +10,17 @@ import type { OfflineState } from "@/lib/store/types";
 const FORMS: Record<FormName, { title: string; subpath: string }> = {
   assignment: { title: "Assignment", subpath: "/edit" },
   attempt: { title: "Attempt", subpath: "/attempt" },
+  check_in: { title: "Check-in", subpath: "/lot" },
+  inventory: { title: "Property inventory", subpath: "/inventory" },
+  move: { title: "Move in the lot", subpath: "/lot?event=move" },
   new_report: { title: "Condition report", subpath: "/report" },
   notes: { title: "Notes", subpath: "" },
   police_notification: { title: "Police notification", subpath: "/police" },
+  property_disposition: { title: "Property handover", subpath: "/property" },
   recovery: { title: "Recovery", subpath: "/recover" },
   report: { title: "Condition report", subpath: "/report" },
   signature: { title: "Signature", subpath: "" },
+  transfer: { title: "Transfer", subpath: "/lot?event=transfer" },
   surrender_form: { title: "Surrender form", subpath: "/surrender" },
 };
 
@@ -77,7 +82,7 @@ export async function discardDraft(
   const recordId = drafts.getDraft<{ id?: string }>(draftKey)?.id;
   const keys = recordId ? [getDamageDraftKey(recordId), draftKey] : [draftKey];
   for (const key of keys) {
-    await draftPhotos.deletePhoto(key);
+    await draftPhotos.deleteFormPhotos(key);
     await drafts.deleteDraft(key);
   }
 }

@@ -14,6 +14,7 @@ import {
   describeRecipient,
   getDispositionTitle,
 } from "@/lib/lots/labels";
+import { applyCustodyEvent, isEventStale } from "@/lib/rules/lotState";
 import { getRecordMetadata } from "@/lib/timeline/describeEvidence";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
 
@@ -26,15 +27,20 @@ const TITLE_PREFIXES: Record<CustodyEvent["event_type"], string> = {
 
 function describeCustodyEvent(
   event: CustodyEvent,
+  earlierEvents: CustodyEvent[],
   { lots = [] }: TimelineContext,
 ): RecordDescription {
   const { event_type, storage_lot_id, space, key_count, note } = event;
+  const placement = earlierEvents.reduce(applyCustodyEvent, null);
   return {
     ...getRecordMetadata(event),
     kind: "custody_event",
     title: `${TITLE_PREFIXES[event_type]} ${getLotName(lots, storage_lot_id)}`,
     details: [
       joinDetails(space && `Space ${space}`, describeKeys(key_count)),
+      placement &&
+        isEventStale(placement, event_type, storage_lot_id) &&
+        "Not applied: another phone had already recorded where it is",
       note && quoteText(note),
     ],
     deviceTime: event.at,
@@ -106,7 +112,9 @@ export function describeLotRecords(
     property_inventories.every((row) => !isItemOfInventory(item, row)),
   );
   return [
-    ...custody_events.map((event) => describeCustodyEvent(event, context)),
+    ...custody_events.map((event, index) =>
+      describeCustodyEvent(event, custody_events.slice(0, index), context),
+    ),
     ...property_inventories.map((row) => describeInventory(row, assignment)),
     ...addedItems.map(describeAddedItem),
     ...property_dispositions.map((row) => describeDisposition(row, assignment)),

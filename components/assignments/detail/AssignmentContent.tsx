@@ -20,7 +20,7 @@ import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PositionWatch } from "@/components/location/PositionWatch";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
-import { StorageCard } from "@/components/recoveries/StorageCard";
+import { LotCard } from "@/components/lots/LotCard";
 import { RestrictionBanners } from "@/components/restrictions/RestrictionBanners";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { RejectedRecoveryBanner } from "@/components/syncQueue/RejectedRecoveryBanner";
@@ -87,7 +87,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       {isPoliceDue && policeBanner}
       <SummaryCard assignment={assignment} />
       {needsLocating && <DestinationCard assignment={assignment} />}
-      <StorageCard assignment={assignment} />
+      <LotCard assignment={assignment} />
       {isStored && <TowBanner assignment={assignment} />}
       {!isPoliceDue && policeBanner}
       {!isFormerAgent && <ConfirmationBanner assignment={assignment} />}
