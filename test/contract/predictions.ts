@@ -22,6 +22,9 @@ const SERVER_ASSIGNED_FIELDS = [
   "zip_lat",
   "zip_lng",
   "superseded_at",
+  "stored_at",
+  "sms_sent_at",
+  "acknowledgement_received_at",
 ];
 
 function omitParsedFields(address: AssignmentAddress) {

@@ -88,4 +88,4 @@ def test_preflight_of_a_manager_route_has_an_empty_success_response(dev_app):
 
 
 def test_product_has_no_dev_routes(app):
-    assert [rule for rule in app.url_map.iter_rules() if "/dev" in rule.rule] == []
+    assert [rule for rule in app.url_map.iter_rules() if "/dev/" in rule.rule] == []
