@@ -10,6 +10,7 @@ import {
   describeAttempts,
   isNightAttempt,
   PRECISION_LABELS,
+  truncateHeading,
   VERIFICATION_STATUS_LABELS,
 } from "@/lib/addresses/labels";
 import type { AssignmentAddress, Attempt } from "@/lib/api/types";
@@ -49,7 +50,7 @@ function AddressNotice({ address }: { address: AssignmentAddress }): ReactNode {
       message={
         isUnsent
           ? "Hookline looks it up once it has synced. Your map app can search for it now."
-          : "Hookline can’t tell where this is. Add its city, state and ZIP code, or set a pin when you’re there."
+          : "Hookline can’t tell where this is. It needs a city and state, a ZIP code, or a pin set on site."
       }
     />
   );
@@ -62,11 +63,15 @@ export function AddressDetails({
   address: AssignmentAddress;
   attempts: Attempt[];
 }): ReactNode {
-  const { coordinate_precision, notes, verification_status } = address;
+  const { address_text, coordinate_precision, notes, verification_status } =
+    address;
   return (
     <>
       <AddressNotice address={address} />
       <ListCard>
+        {truncateHeading(address_text) !== address_text && (
+          <DetailRow label="Address" value={address_text} />
+        )}
         {notes ? <DetailRow label="Notes" value={notes} /> : null}
         <DetailRow
           label="By day"

@@ -22,6 +22,7 @@ import {
   createAddressFormSchema,
   type AddressFields,
 } from "@/lib/addresses/addressForm";
+import { truncateHeading } from "@/lib/addresses/labels";
 import type { AssignmentAddress } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
 import { pickChangedValues } from "@/lib/forms/changedValues";
@@ -84,7 +85,11 @@ export function AddressFormSheet({
   return (
     <Sheet
       title={address ? "Edit address" : "Add an address"}
-      subtitle={canEditText ? describeAsset(assignment) : address.address_text}
+      subtitle={
+        canEditText
+          ? describeAsset(assignment)
+          : truncateHeading(address.address_text)
+      }
       onClose={dismissSheet}
       footer={
         <Button

@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { useAddressCommands } from "@/hooks/addresses/useAddressCommands";
+import { useLayout } from "@/hooks/useLayout";
 import { useMapLink } from "@/hooks/useMapLink";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { isRoutable } from "@/lib/addresses/addresses";
@@ -16,7 +17,11 @@ import {
   getAddressDestination,
   getMapDestination,
 } from "@/lib/addresses/destination";
-import { ADDRESS_TYPE_LABELS, BAD_REASON_LABELS } from "@/lib/addresses/labels";
+import {
+  ADDRESS_TYPE_LABELS,
+  BAD_REASON_LABELS,
+  truncateHeading,
+} from "@/lib/addresses/labels";
 import type { AssignmentAddress } from "@/lib/api/types";
 import { splitAddress } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
@@ -38,6 +43,7 @@ export function AddressSheet({
 }: AddressSheetProps): ReactNode {
   const router = useRouter();
   const user = useCurrentUser();
+  const { hasLargeText } = useLayout();
   const openMap = useMapLink();
   const { isLocating, saveChanges, setPin, removeAddress } = useAddressCommands(
     address,
@@ -66,7 +72,7 @@ export function AddressSheet({
     return (
       <OptionSheet
         title="What’s wrong with it?"
-        subtitle={street}
+        subtitle={truncateHeading(street)}
         options={BAD_REASON_OPTIONS}
         onSelect={(bad_reason) =>
           saveChanges({ verification_status: "bad", bad_reason }, "Marked bad")
@@ -115,10 +121,10 @@ export function AddressSheet({
 
   return (
     <Sheet
-      title={street}
+      title={truncateHeading(street)}
       subtitle={joinDetails(
         ADDRESS_TYPE_LABELS[address.address_type],
-        locality,
+        truncateHeading(locality),
       )}
       onClose={onClose}
       footer={
@@ -128,6 +134,7 @@ export function AddressSheet({
               <Button
                 label="Set pin here"
                 variant="secondary"
+                fill={hasLargeText}
                 isLoading={isLocating}
                 onPress={setPin}
               />

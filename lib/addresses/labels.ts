@@ -1,4 +1,6 @@
 /** Display text for addresses, their attempts and destinations. */
+import truncate from "lodash/truncate";
+
 import { getUserName } from "@/lib/accounts/users";
 import {
   getAttemptTimeMs,
@@ -21,7 +23,7 @@ import type {
 } from "@/lib/api/types";
 import { splitAddress } from "@/lib/assignments/labels";
 import type { Coordinates } from "@/lib/device/adapters";
-import { formatDateTime, formatTimeAgo } from "@/lib/format/dates";
+import { formatTimeAgo, formatTimePhrase } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { formatMiles, getDistanceMiles } from "@/lib/location/distance";
@@ -30,6 +32,7 @@ import { isRecoverable } from "@/lib/rules/statusRules";
 
 const DAY_START_HOUR = 6;
 const NIGHT_START_HOUR = 18;
+const MAX_HEADING_LENGTH = 48;
 
 export const ADDRESS_TYPE_LABELS: Record<AddressType, string> = {
   home: "Home",
@@ -67,13 +70,18 @@ export const PRECISION_LABELS: Record<AddressLocation["precision"], string> = {
 
 export const NO_DESTINATION_TEXT = "No address to drive to";
 
+/** A sheet's heading does not scroll. */
+export function truncateHeading(text: string): string {
+  return truncate(text, { length: MAX_HEADING_LENGTH, omission: "…" });
+}
+
 export function isNightAttempt(attempt: Attempt): boolean {
   const hour = toDisplayDate(getAttemptTimeMs(attempt)).getHours();
   return hour < DAY_START_HOUR || hour >= NIGHT_START_HOUR;
 }
 
 /** "2 tries, both by day" or "4 tries, 1 by day, 3 at night" */
-export function describeAttemptCounts(attempts: Attempt[]): string {
+function describeAttemptCounts(attempts: Attempt[]): string {
   if (attempts.length === 0) return "not tried yet";
   const total = formatCount(attempts.length, "try", "tries");
   const nightCount = attempts.filter(isNightAttempt).length;
@@ -85,11 +93,17 @@ export function describeAttemptCounts(attempts: Attempt[]): string {
   return `${total}, ${attempts.length === 2 ? "both" : "all"} ${period}`;
 }
 
-/** "2 tries, last: Jan 6, 11:40 PM" */
+function getLatestTimeMs(attempts: Attempt[]): number {
+  return Math.max(...attempts.map(getAttemptTimeMs));
+}
+
+/** "Once, at 2:10 PM" or "2 tries, last on Jan 6 at 11:40 PM" */
 export function describeAttempts(attempts: Attempt[]): string {
   if (attempts.length === 0) return "Not tried";
-  const latestTimeMs = Math.max(...attempts.map(getAttemptTimeMs));
-  return `${formatCount(attempts.length, "try", "tries")}, last: ${formatDateTime(latestTimeMs)}`;
+  const timePhrase = formatTimePhrase(getLatestTimeMs(attempts));
+  return attempts.length === 1
+    ? `Once, ${timePhrase}`
+    : `${attempts.length} tries, last ${timePhrase}`;
 }
 
 /** "Work · 2 tries, both by day" or "Bad address · vacant" */
@@ -114,8 +128,7 @@ export function describeAddress(
 function describeLastAttempt(attempts: Attempt[], nowMs: number): string {
   if (attempts.length === 0) return "not tried yet";
   if (!attempts.some(isNightAttempt)) return "never tried at night";
-  const latestTimeMs = Math.max(...attempts.map(getAttemptTimeMs));
-  return `tried ${formatTimeAgo(latestTimeMs, nowMs)}`;
+  return `tried ${formatTimeAgo(getLatestTimeMs(attempts), nowMs)}`;
 }
 
 /** "Seen 14 min ago", "Work · never tried at night" or "Home · tried 2 days ago" */

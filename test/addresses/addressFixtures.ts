@@ -1,4 +1,3 @@
-
 import type { AssignmentAddress, Attempt } from "@/lib/api/types";
 import {
   createAssignmentFixture,

@@ -130,7 +130,9 @@ test.each([
   const location = { lng: -112, location_text: "", ...position };
   const { address } = getDestination(assignment)!;
 
-  expect(findDefaultAddress(assignment, location, address)?.id).toBe(expectedId);
+  expect(findDefaultAddress(assignment, location, address)?.id).toBe(
+    expectedId,
+  );
 });
 
 test.each([
@@ -140,7 +142,7 @@ test.each([
   ["85281", 1],
   ["empe", 0],
 ])("a search for %s finds %i by address", (search, expectedCount) => {
-  expect(searchAssignments([createTwoAddressAssignment()], search)).toHaveLength(
-    expectedCount,
-  );
+  expect(
+    searchAssignments([createTwoAddressAssignment()], search),
+  ).toHaveLength(expectedCount);
 });

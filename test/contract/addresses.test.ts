@@ -57,9 +57,9 @@ test.each([
     await applyOnBothSides(agent, buildAddressUpdate(home, PIN));
     await updateOnBothSides(manager, id, { address });
 
-    expect(await applyOnBothSides(agent, buildAddressUpdate(home, VACANT))).toBe(
-      expectedOutcome,
-    );
+    expect(
+      await applyOnBothSides(agent, buildAddressUpdate(home, VACANT)),
+    ).toBe(expectedOutcome);
   },
 );
 

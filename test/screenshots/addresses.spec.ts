@@ -29,6 +29,24 @@ test("a sighting and several addresses", async ({
   await captureScreen(page, "addresses-sheet", { allSizes: true });
 });
 
+test("a very long address", async ({ company, openPhone }) => {
+  const address = "The blue trailer past the second cattle guard ".repeat(5);
+  const { assignmentIds } = await createRunList(company, [{ address }]);
+  const { page } = await openPhone(
+    company.agent,
+    `/assignments/${assignmentIds[0]}`,
+  );
+  await waitUntilSynced(page);
+  await captureScreen(page, "addresses-long");
+
+  await pressButton(page, /^The blue trailer/);
+  await captureScreen(page, "addresses-long-sheet");
+  await pressButton(page, "Edit");
+  await fillField(page, "Notes", "Gate 4471");
+  await pressButton(page, "Save address");
+  await expect(page.getByText("Not on the map · Gate 4471")).toBeVisible();
+});
+
 test("without signal, an agent replaces a bad address and locates the car", async ({
   company,
   openPhone,

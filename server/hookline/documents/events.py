@@ -40,10 +40,7 @@ def list_recovery_events(
 
 
 def list_attempt_events(source: DocumentSource) -> list[Event]:
-    return [
-        describe_attempt(attempt, source.user_names_by_id[attempt.agent_id])
-        for attempt in source.assignment.attempts
-    ]
+    return [describe_attempt(source, attempt) for attempt in source.assignment.attempts]
 
 
 def describe_confirmation(confirmation: AssignmentConfirmationRecord) -> Event:
@@ -79,11 +76,22 @@ def describe_police_notification(notification: PoliceNotificationRecord) -> Even
     return Event(notification.notified_at, "Police notified", details)
 
 
-def describe_attempt(attempt: AttemptRecord, agent_name: str) -> Event:
+def find_additional_address_text(source: DocumentSource, attempt: AttemptRecord) -> str:
+    """Return the attempt's address, unless it is the one on the order."""
+    for address in source.assignment.assignment_addresses[1:]:
+        is_replaced = address.replaced_at and attempt.at < address.replaced_at
+        if address.id == attempt.address_id and not is_replaced:
+            return address.address_text
+    return ""
+
+
+def describe_attempt(source: DocumentSource, attempt: AttemptRecord) -> Event:
+    agent_name = source.user_names_by_id[attempt.agent_id]
+    location = attempt.location_text or find_additional_address_text(source, attempt)
     return Event(
         attempt.at,
         format_enum(attempt.result),
-        [agent_name, attempt.location_text, format_position(attempt.lat, attempt.lng)],
+        [agent_name, location, format_position(attempt.lat, attempt.lng)],
         "warning" if attempt.result == "asset_located" else "neutral",
         attempt.note,
     )

@@ -8,6 +8,7 @@ from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.assignments import Assignment
 from tests.support.addresses import build_address, build_address_update, fetch_addresses
+from tests.support.documents import download_text, recover_assignment
 from tests.support.operations import (
     build_assignment,
     build_assignment_update,
@@ -196,3 +197,12 @@ def test_archive_search_covers_every_address(
     )
 
     assert len(response.json["assignments"]) == expected_count
+
+
+def test_recovery_report_names_the_address_of_an_attempt(agent_client, assignment_id):
+    creation = build_address(assignment_id)
+    attempt = build_attempt(assignment_id, address_id=creation["record_id"])
+    push_accepted(agent_client, creation, attempt)
+    recover_assignment(agent_client, assignment_id)
+
+    assert "300 Kiln Rd" in download_text(agent_client, assignment_id)
