@@ -46,6 +46,7 @@ from hookline.settings import Settings
 from hookline.sync import routes as sync_routes
 from hookline.sync.live_updates import register_live_updates
 from hookline.team import routes as team_routes
+from hookline.zones import routes as zone_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 BLUEPRINTS = [
@@ -75,6 +76,7 @@ BLUEPRINTS = [
     storage_lots.blueprint,
     sync_routes.blueprint,
     team_routes.blueprint,
+    zone_routes.blueprint,
 ]
 
 

@@ -32,6 +32,8 @@ MAX_PROPERTY_ITEMS = 200
 MAX_HOLD_LINKS_PER_CLIENT = 5
 MAX_HOLDS_PER_REVIEW = 50
 MAX_ALERTS_PER_RECEIPT = 50
+MAX_ZONE_COUNT = 100
+MAX_ZONE_RADIUS_MILES = 200
 
 # Per pull, push response or archive page. Its first aggregate may exceed both.
 # The bytes are those of the JSON values, without the field names.

@@ -14,6 +14,7 @@ from hookline.models.hold_alerts import HoldAlert
 from hookline.models.hold_links import ClientHold, HoldLink
 from hookline.models.run_lists import RunList
 from hookline.models.storage_lots import StorageLot
+from hookline.models.zones import Zone
 
 
 def require_manager(user: User) -> None:
@@ -56,6 +57,18 @@ def get_visible_storage_lot(user: User, lot_id: str) -> StorageLot:
     if lot is None:
         raise NotFoundError("storage_lots", lot_id)
     return lot
+
+
+def select_visible_zones(user: User) -> Select[Zone]:
+    require_manager(user)
+    return select(Zone).where(Zone.company_id == user.company_id)
+
+
+def get_visible_zone(user: User, zone_id: str) -> Zone:
+    zone = db.session.scalar(select_visible_zones(user).filter_by(id=zone_id))
+    if zone is None:
+        raise NotFoundError("zones", zone_id)
+    return zone
 
 
 def select_visible_hold_links(user: User) -> Select[HoldLink]:

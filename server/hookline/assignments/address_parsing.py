@@ -15,6 +15,12 @@ ZIP_CODE_PATTERN = re.compile(r"([0-9]{5})(?:[- ]?[0-9]{4})?")
 NUMBER_LABEL_PATTERN = re.compile(
     r"(#|\b(BOX|APT|UNIT|SUITE|STE|LOT|ROUTE|HIGHWAY|HWY|CR|FM|COUNTY (ROAD|RD)))$"
 )
+PO_BOX_PATTERN = re.compile(
+    r"\s*(p\.?\s*o\.?\s*(box|drawer|b\b)|post office box|(box|psc)\s*#?\d"
+    r"|general delivery)",
+    re.IGNORECASE,
+)
+STREET_PATTERN = re.compile(r"\s*\d\S*\s+\S*[a-z]", re.IGNORECASE)
 CITY_ABBREVIATIONS = {"FT": "FORT", "MT": "MOUNT", "ST": "SAINT"}
 MAX_CITY_WORD_COUNT = 4
 MIN_STREET_WORD_COUNT = 3
@@ -53,6 +59,13 @@ def parse_locality(address_text: str, default_state: str = "") -> Locality:
     if final_zip_code and (city is None or city.state == final_zip_code.state):
         return final_zip_code
     return city or find_city([*tokens, default_state]) or Locality()
+
+
+def is_po_box(address_text: str) -> bool:
+    """Return False for an address that also has a street."""
+    lines = re.split(r"[,\n]", address_text)
+    has_street = any(map(STREET_PATTERN.match, lines))
+    return not has_street and any(map(PO_BOX_PATTERN.match, lines))
 
 
 def split_tokens(text: str) -> list[str]:

@@ -37,6 +37,7 @@ def confirm_preview(
             raise MissingStepError(import_id, "preview")
         validate_agent_id(user, confirmation.agent_id)
         spreadsheet_import.agent_id = confirmation.agent_id
+        spreadsheet_import.assign_by_zone = confirmation.assign_by_zone
         spreadsheet_import.is_confirmed = True
         store_selection(import_id, confirmation.selection)
         active_ids = spreadsheet_import.active_assignment_ids

@@ -26,10 +26,12 @@ from hookline.imports.schemas import (
     ImportRowsQuery,
     ImportRowsResponse,
     ImportUploadForm,
+    ImportZoneCounts,
     InvalidSpreadsheetResponse,
 )
 from hookline.imports.sheets import InvalidSpreadsheetError
 from hookline.imports.staging import discard_import, get_visible_import, stage_file
+from hookline.imports.zone_assignment import count_rows_by_zone
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
@@ -103,6 +105,12 @@ def list_import_changes(path: ImportPath, query: ImportChangesQuery) -> Response
     """Return one page of the previewed changes, in the order of their application."""
     page = load_change_page(get_current_user(), path.import_id, query)
     return create_json_response(page)
+
+
+@blueprint.get("/imports/<import_id>/zones", responses={200: ImportZoneCounts})
+def count_import_zones(path: ImportPath) -> Response:
+    """Count the previewed new rows in each zone."""
+    return create_json_response(count_rows_by_zone(get_current_user(), path.import_id))
 
 
 @blueprint.put(

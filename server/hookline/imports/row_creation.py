@@ -17,6 +17,7 @@ from hookline.imports.addresses import ADDRESS_ADAPTER
 from hookline.imports.cell_values import get_match_key
 from hookline.imports.change_application import apply_stop, parse_withdrawals
 from hookline.imports.structure import create_issue
+from hookline.imports.zone_assignment import find_zone_agent_ids
 from hookline.models.assignments import Assignment
 from hookline.models.columns import generate_id
 from hookline.models.imports import ImportPreviewRow, SpreadsheetImport
@@ -94,6 +95,11 @@ def insert_assignments(
 ) -> None:
     references = [row.field_values["case_number"] for row in rows_by_id.values()]
     case_numbers = allocate_case_numbers(context.user.company_id, references)
+    agent_ids = (
+        find_zone_agent_ids(context.user, rows_by_id)
+        if spreadsheet_import.assign_by_zone
+        else {}
+    )
     payloads_by_id = {}
     holds_by_id: dict[str, list[Hold]] = {}
     for (key, row), case_number in zip(rows_by_id.items(), case_numbers, strict=True):
@@ -102,7 +108,7 @@ def insert_assignments(
                 **row.field_values,
                 "case_number": case_number,
                 "client_reference": row.case_number,
-                "agent_id": spreadsheet_import.agent_id,
+                "agent_id": agent_ids.get(key, spreadsheet_import.agent_id),
             }
         )
         withdrawals = parse_withdrawals(row.statuses)

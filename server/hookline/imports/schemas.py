@@ -188,6 +188,10 @@ class ImportSelection(RequestSchema):
 
 class ImportConfirmationRequest(RequestSchema):
     agent_id: RecordId | None = None
+    assign_by_zone: bool = Field(
+        default=False,
+        description="A new row goes to its zone's active agent, or else to `agent_id`.",
+    )
     selection: ImportSelection | None = Field(
         default=None, description="If absent, stops are the only changes applied."
     )
@@ -217,6 +221,14 @@ class ImportPreviewResponse(ImportCounts):
     taken_case_number_count: int = Field(
         description="The new rows whose case number will get a suffix."
     )
+
+
+class ImportZoneCounts(ResponseSchema):
+    """The new rows by zone."""
+
+    counts_by_zone_id: dict[str, int]
+    outside_count: int
+    unlocated_count: int
 
 
 class ImportRowsQuery(RequestSchema):

@@ -115,6 +115,7 @@ class SpreadsheetImport(Base):
     )
     is_confirmed: Mapped[bool] = mapped_column(default=False)
     agent_id: Mapped[IdColumn | None]
+    assign_by_zone: Mapped[bool] = mapped_column(default=False)
 
 
 class StagedRecord(Base):

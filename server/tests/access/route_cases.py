@@ -13,6 +13,7 @@ from tests.support.images import create_jpeg
 from tests.support.operations import build_attempt
 from tests.support.shifts import SHIFT_REPORT
 from tests.support.spreadsheets import PREVIEW_DEFAULTS, build_csv
+from tests.support.zones import MESA_ADDRESS, MESA_ZONE
 
 UNRELATED_CALLERS = ["other_agent", *FOREIGN_CALLERS]
 # A 2xx response that reads and changes only the caller's own records.
@@ -161,6 +162,11 @@ ROUTE_CASES = {
     "PATCH /storage-lots/{storage_lot_id}": RouteCase(
         COMPANY_MANAGER, lambda _: STORAGE_LOT
     ),
+    "GET /zones": RouteCase(ANY_MANAGER),
+    "POST /zones": RouteCase(ANY_MANAGER, lambda _: MESA_ZONE),
+    "POST /zones/match": RouteCase(ANY_MANAGER, lambda _: {"address": MESA_ADDRESS}),
+    "PATCH /zones/{zone_id}": RouteCase(COMPANY_MANAGER, lambda _: MESA_ZONE),
+    "DELETE /zones/{zone_id}": RouteCase(COMPANY_MANAGER),
     "POST /clients": RouteCase(ANY_MANAGER, lambda _: CLIENT),
     "PATCH /clients/{client_id}": RouteCase(COMPANY_MANAGER, lambda _: CLIENT),
     "POST /clients/{client_id}/merge": RouteCase(
@@ -210,6 +216,7 @@ ROUTE_CASES = {
         },
     ),
     "GET /imports/{import_id}/rows": RouteCase(UPLOADING_MANAGER, query="outcome=new"),
+    "GET /imports/{import_id}/zones": RouteCase(UPLOADING_MANAGER),
     "GET /imports/{import_id}/changes": RouteCase(
         UPLOADING_MANAGER, query="group=changed"
     ),

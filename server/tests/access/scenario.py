@@ -15,7 +15,7 @@ from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import UserSession
 from hookline.models.assignments import Assignment
-from tests.support import lots, operations
+from tests.support import lots, operations, zones
 from tests.support.accounts import (
     extract_invitation_code,
     extract_reset_code,
@@ -118,7 +118,9 @@ class Scenario:
         self.hold_link = HoldLinkDriver(manager_client)
         self.hold_id = self.hold_link.place_hold()["id"]
         self.clients["hold_link"] = self.hold_link.api_client
+        self.zone_id = zones.create_zone(manager_client, name="Target Valley")
         self.path_parameters = {
+            "zone_id": self.zone_id,
             "hold_link_id": self.hold_link.id,
             "hold_id": self.hold_id,
             "storage_lot_id": self.storage_lot_ids["manager"],
@@ -144,6 +146,7 @@ class Scenario:
                 [self.invitation["id"], self.invitation["email"]],
             ),
             (["manager", "other_manager"], [self.hold_link.id, self.hold_id]),
+            (["manager", "other_manager"], [self.zone_id, "Target Valley"]),
             (
                 ["manager", "other_manager", "agent"],
                 set(astuple(self.records["agent"])) - {lot_id, agent.id},
