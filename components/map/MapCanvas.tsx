@@ -88,7 +88,7 @@ interface MapCanvasProps extends Omit<MapContent, "pins"> {
   viewport: Viewport;
   liveCamera: SharedValue<Camera>;
   clusters: Cluster<MapPin>[];
-  onMarkerPress(pins: MapPin[]): void;
+  onMarkerPress?(pins: MapPin[]): void;
 }
 
 /**
@@ -138,7 +138,10 @@ export function MapCanvas({
         height: getMarkerDiameter(pins),
         pins,
       }))
-      .filter((marker) => containsPoint(canvas, marker));
+      // Markers in the overscan would be two thirds of the cost of a drawing.
+      .filter((marker) =>
+        containsPoint(canvas, marker, OVERSCAN - marker.width / 2),
+      );
     const obstacles = [...markers, ...fixedObstacles];
     return {
       markerViews: markers.map((marker) => (

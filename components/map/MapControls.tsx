@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Column, Row } from "@/components/ui/Flex";
@@ -14,12 +14,12 @@ const STREET_ZOOM = 13;
 
 interface MapButtonsProps {
   zoom: number;
-  onZoom(zoomChange: number): void;
+  onZoom(zoom: number): void;
   /** Omitted while the map is at its initial view. */
   onRecenter?(): void;
 }
 
-export function MapButtons({
+export const MapButtons = memo(function MapButtons({
   zoom,
   onZoom,
   onRecenter,
@@ -42,7 +42,7 @@ export function MapButtons({
           accessibilityLabel="Zoom in"
           isRepeatable
           disabled={zoom >= MAX_ZOOM}
-          onPress={() => onZoom(1)}
+          onPress={() => onZoom(Math.min(zoom + 1, MAX_ZOOM))}
         />
         <View style={styles.divider} />
         <IconButton
@@ -50,15 +50,19 @@ export function MapButtons({
           accessibilityLabel="Zoom out"
           isRepeatable
           disabled={zoom <= MIN_ZOOM}
-          onPress={() => onZoom(-1)}
+          onPress={() => onZoom(Math.max(zoom - 1, MIN_ZOOM))}
         />
       </View>
     </Column>
   );
-}
+});
 
 /** The scale bar, and the credit that the license of the town names requires. */
-export function MapLegend({ viewport }: { viewport: Viewport }): ReactNode {
+export const MapLegend = memo(function MapLegend({
+  viewport,
+}: {
+  viewport: Viewport;
+}): ReactNode {
   const styles = useStyles();
   const { width, text } = getScaleBar(viewport);
   return (
@@ -74,7 +78,7 @@ export function MapLegend({ viewport }: { viewport: Viewport }): ReactNode {
       </Text>
     </Row>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   buttons: {

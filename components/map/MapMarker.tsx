@@ -45,24 +45,18 @@ function getMarkerColors(
     : colors;
 }
 
-function describePins(pins: Pins, isApproximate: boolean): string {
+function describePins(pins: Pins): string {
   return [
     pins[0].accessibilityLabel,
     pins.length > 1 && `and ${formatNumber(pins.length - 1)} more`,
-    isApproximate && "approximate",
+    pins.every((pin) => pin.isApproximate) && "approximate",
     "on the map",
   ]
     .filter(Boolean)
     .join(", ");
 }
 
-interface MapMarkerProps {
-  pins: Pins;
-  onPress(pins: MapPin[]): void;
-}
-
-/** One pin, or a cluster of several. */
-export function MapMarker({ pins, onPress }: MapMarkerProps): ReactNode {
+function MarkerDisc({ pins }: { pins: Pins }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const [first] = pins;
@@ -79,12 +73,7 @@ export function MapMarker({ pins, onPress }: MapMarkerProps): ReactNode {
         )
       : [];
   return (
-    <Touchable
-      accessibilityLabel={describePins(pins, isApproximate)}
-      aria-selected={fill === "primary"}
-      onPress={() => onPress(pins)}
-      style={styles.target}
-    >
+    <>
       <View
         style={[
           styles.disc,
@@ -122,6 +111,27 @@ export function MapMarker({ pins, onPress }: MapMarkerProps): ReactNode {
           +{pins.length - 1}
         </Text>
       ) : null}
+    </>
+  );
+}
+
+interface MapMarkerProps {
+  pins: Pins;
+  onPress?(pins: MapPin[]): void;
+}
+
+/** One pin, or a cluster of several. */
+export function MapMarker({ pins, onPress }: MapMarkerProps): ReactNode {
+  const styles = useStyles();
+  if (!onPress) return <MarkerDisc pins={pins} />;
+  return (
+    <Touchable
+      accessibilityLabel={describePins(pins)}
+      aria-selected={pins.every((pin) => pin.isSelected)}
+      onPress={() => onPress(pins)}
+      style={styles.target}
+    >
+      <MarkerDisc pins={pins} />
     </Touchable>
   );
 }
@@ -140,6 +150,8 @@ const useStyles = createStylesHook((colors) => ({
   target: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
+    // Creates a background on Android, without which the map's tap gesture takes the touch.
+    borderRadius: SIZES.touchTarget / 2,
     alignItems: "center",
     justifyContent: "center",
   },

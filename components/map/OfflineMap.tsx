@@ -29,9 +29,6 @@ import {
 } from "@/lib/map/camera";
 import { canSeparatePins, clusterPins } from "@/lib/map/clusters";
 
-const CLUSTER_RADIUS = 48;
-/** Markers that cannot be pressed need no room for a touch target. */
-const STATIC_CLUSTER_RADIUS = 28;
 const MAX_TAP_DISTANCE = 10;
 
 /** For a screen with a map. From iOS 26 the back swipe covers the whole screen. */
@@ -100,19 +97,14 @@ function MeasuredMap({
   ref,
   ...shapes
 }: Omit<OfflineMapProps, "style"> & { size: Size }): ReactNode {
-  const { viewport, isFitted, moveCamera, changeZoom, resetCamera } =
-    useMapCamera(fittedPoints, size, fitPadding);
+  const { viewport, isFitted, moveCamera, setZoom, resetCamera } = useMapCamera(
+    fittedPoints,
+    size,
+    fitPadding,
+  );
   const { gesture, liveCamera } = useMapGestures(viewport, moveCamera);
   const { zoom } = viewport;
-  const clusters = useMemo(
-    () =>
-      clusterPins(
-        pins,
-        zoom,
-        isStatic ? STATIC_CLUSTER_RADIUS : CLUSTER_RADIUS,
-      ),
-    [isStatic, pins, zoom],
-  );
+  const clusters = useMemo(() => clusterPins(pins, zoom), [pins, zoom]);
 
   useImperativeHandle(ref, () => ({
     showPoints: (points) => moveCamera(fitCamera(points, viewport)),
@@ -130,7 +122,7 @@ function MeasuredMap({
     (markerPins: MapPin[]) => {
       if (onClusterPress && markerPins.length > 1) {
         onClusterPress(markerPins);
-      } else if (canSeparatePins(markerPins, CLUSTER_RADIUS)) {
+      } else if (canSeparatePins(markerPins)) {
         const fitted = fitCamera(markerPins, viewport, { maxZoom: MAX_ZOOM });
         // On a small map, fitting a wide cluster would hardly zoom in.
         const minZoom = Math.min(viewport.zoom + 1, MAX_ZOOM);
@@ -141,6 +133,18 @@ function MeasuredMap({
     },
     [moveCamera, onClusterPress, onPinsPress, viewport],
   );
+
+  const canvas = (
+    <MapCanvas
+      key={Object.values(viewport).join()}
+      {...shapes}
+      viewport={viewport}
+      liveCamera={liveCamera}
+      clusters={clusters}
+      onMarkerPress={isStatic ? undefined : handleMarkerPress}
+    />
+  );
+  if (isStatic) return canvas;
 
   const tapGesture = Gesture.Tap()
     .withTestId("map-tap")
@@ -155,26 +159,16 @@ function MeasuredMap({
           <GestureDetector gesture={tapGesture}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
-          <MapCanvas
-            key={Object.values(viewport).join()}
-            {...shapes}
-            viewport={viewport}
-            liveCamera={liveCamera}
-            clusters={clusters}
-            onMarkerPress={handleMarkerPress}
-          />
+          {canvas}
         </View>
       </GestureDetector>
-      {!isStatic && (
-        <>
-          <MapLegend viewport={viewport} />
-          <MapButtons
-            zoom={zoom}
-            onZoom={changeZoom}
-            onRecenter={isFitted ? undefined : resetCamera}
-          />
-        </>
-      )}
+
+      <MapLegend viewport={viewport} />
+      <MapButtons
+        zoom={zoom}
+        onZoom={setZoom}
+        onRecenter={isFitted ? undefined : resetCamera}
+      />
     </>
   );
 }

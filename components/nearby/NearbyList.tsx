@@ -1,17 +1,27 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import {
+  NearbyListHeader,
+  type ListControls,
+} from "@/components/nearby/NearbyListHeader";
 import { NearbyRow } from "@/components/nearby/NearbyRow";
 import { ActionBanner } from "@/components/ui/ActionBanner";
 import { Banner } from "@/components/ui/Banner";
 import { FlashList } from "@/components/ui/FlashList";
 import { SPACING } from "@/constants/theme";
+import {
+  useRankedAssignments,
+  type NearbyArea,
+} from "@/hooks/nearby/useNearbyAssignments";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import type { LocationAccess } from "@/lib/device/adapters";
 import { openAppSettings } from "@/lib/device/externalLinks";
+import { formatCount, formatNumber } from "@/lib/format/text";
 import { formatMiles } from "@/lib/location/distance";
-import type { RankedAssignment } from "@/lib/nearby/nearbyAssignments";
 
+/** Half the default, because every mounted row can change with a new position. */
+const DRAW_DISTANCE = 125;
 /** Otherwise the list would scroll with its first row when a nearer one precedes it. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
@@ -48,43 +58,68 @@ function NoPositionBanner({
   );
 }
 
-interface NearbyListProps {
-  items: RankedAssignment[];
-  hasPosition: boolean;
-  access: LocationAccess | null;
+interface NearbyListProps extends ListControls {
+  area: NearbyArea;
+  selectedIds: ReadonlySet<string>;
 }
 
 export function NearbyList({
-  items,
-  hasPosition,
-  access,
+  area,
+  selectedIds,
+  ...controls
 }: NearbyListProps): ReactNode {
   const nowMs = useCurrentTimeMs();
+  const { rankedItems, itemsInRange } = useRankedAssignments(area);
+  const selectedItems = rankedItems.filter(({ assignment }) =>
+    selectedIds.has(assignment.id),
+  );
+  const hasSelection = selectedItems.length > 0;
+
+  function getTitle(): string {
+    const totalText = formatCount(rankedItems.length, "assignment");
+    if (hasSelection)
+      return `${formatNumber(selectedItems.length)} of ${totalText}`;
+    return area.rings
+      ? `${formatNumber(itemsInRange.length)} within ${area.rings.outerMiles} miles`
+      : totalText;
+  }
+
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ assignment }) => assignment.id}
-      renderItem={({ item: { miles, ...item }, index }) => (
-        <NearbyRow
-          {...item}
-          distanceText={
-            Number.isFinite(miles)
-              ? formatMiles(miles, item.destination?.location?.isApproximate)
-              : null
-          }
-          isFirst={index === 0}
-          nowMs={nowMs}
-        />
-      )}
-      ListHeaderComponent={
-        hasPosition ? null : (
-          <View style={styles.banner}>
-            <NoPositionBanner access={access} />
-          </View>
-        )
-      }
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-    />
+    <>
+      <NearbyListHeader
+        {...controls}
+        title={getTitle()}
+        items={area.items}
+        hasSelection={hasSelection}
+      />
+      <FlashList
+        // A new selection starts at the top.
+        key={selectedIds.values().next().value}
+        data={hasSelection ? selectedItems : rankedItems}
+        drawDistance={DRAW_DISTANCE}
+        keyExtractor={({ assignment }) => assignment.id}
+        renderItem={({ item: { miles, ...item }, index }) => (
+          <NearbyRow
+            {...item}
+            distanceText={
+              Number.isFinite(miles)
+                ? formatMiles(miles, item.destination?.location?.isApproximate)
+                : null
+            }
+            isFirst={index === 0}
+            nowMs={nowMs}
+          />
+        )}
+        ListHeaderComponent={
+          area.mapCentre && area.access === "precise" ? null : (
+            <View style={styles.banner}>
+              <NoPositionBanner access={area.access} />
+            </View>
+          )
+        }
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      />
+    </>
   );
 }
 

@@ -1,18 +1,19 @@
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
 
 import { OfflineMap } from "@/components/map/OfflineMap";
 import type { MapCircle, MapPin } from "@/components/map/types";
 import { getNearbyAppearance } from "@/components/nearby/NearbyRow";
 import { SPACING } from "@/constants/theme";
-import type { NearbyPosition } from "@/hooks/nearby/useNearbyPosition";
+import type { NearbyArea } from "@/hooks/nearby/useNearbyAssignments";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import { getCircleCorners } from "@/lib/map/camera";
-import type { NearbyAssignment, Rings } from "@/lib/nearby/nearbyAssignments";
+import type { NearbyAssignment } from "@/lib/nearby/nearbyAssignments";
 
 function createPins(
   items: NearbyAssignment[],
-  selectedIds: ReadonlySet<string> | null,
+  selectedIds: ReadonlySet<string>,
 ): MapPin[] {
   return items.flatMap((item) => {
     const { assignment, destination } = item;
@@ -27,30 +28,26 @@ function createPins(
       icon,
       tone,
       accessibilityLabel: `${describeAsset(assignment)}, ${STATUS_LABELS[assignment.status]}`,
-      isSelected: selectedIds?.has(assignment.id),
+      isSelected: selectedIds.has(assignment.id),
     };
   });
 }
 
-interface NearbyMapProps extends Omit<NearbyPosition, "access"> {
-  items: NearbyAssignment[];
-  /** Without rings, the map fits the pins instead of following the phone. */
-  rings: Rings | null;
-  selectedIds: ReadonlySet<string> | null;
+interface NearbyMapProps {
+  area: NearbyArea;
+  selectedIds: ReadonlySet<string>;
   isHidden: boolean;
-  onPinsPress(pins: MapPin[]): void;
-  onPress(): void;
+  onSelect(pins: MapPin[]): void;
 }
 
+/** Follows the phone, or fits the pins while there are no rings. */
 export function NearbyMap({
-  items,
-  rings,
+  area: { items, rings, mapCentre, positionStore },
   selectedIds,
-  mapCentre,
   isHidden,
-  ...mapProps
+  onSelect,
 }: NearbyMapProps): ReactNode {
-  const { position } = mapProps;
+  const position = useStore(positionStore);
   const pins = useMemo(
     () => createPins(items, selectedIds),
     [items, selectedIds],
@@ -73,10 +70,12 @@ export function NearbyMap({
   }, [position, rings]);
   return (
     <OfflineMap
-      {...mapProps}
       {...(fittedPoints && { fittedPoints, fitPadding: SPACING.large })}
       pins={pins}
       circles={circles}
+      position={position}
+      onPinsPress={onSelect}
+      onPress={selectedIds.size > 0 ? () => onSelect([]) : undefined}
       style={[styles.map, isHidden && styles.hidden]}
     />
   );

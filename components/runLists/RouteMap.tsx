@@ -13,6 +13,10 @@ import {
   type ResolvedStop,
 } from "@/lib/runLists/progress";
 
+/** A static map of more stops pins only the next few, or pins would hide the route. */
+const MAX_FULLY_PINNED_COUNT = 20;
+const UPCOMING_PIN_COUNT = 3;
+
 function createStopPin({ stop, lat, lng, isApproximate }: Waypoint): MapPin {
   return {
     id: stop.assignmentId,
@@ -42,14 +46,20 @@ function createRouteContent(
   stops: ResolvedStop[],
   origin: Coordinates | null,
   endPoint: Coordinates | null,
-): MapContent {
+  isStatic = false,
+): MapContent & { fittedPoints: Coordinates[] } {
   const waypoints = createWaypoints(stops);
   const remaining = waypoints.filter(({ stop }) => isRemaining(stop));
   const others = waypoints.filter(({ stop }) => !isRemaining(stop));
+  // A cluster shows its first pin's number, which should be a remaining stop's.
+  const pinned =
+    isStatic && waypoints.length > MAX_FULLY_PINNED_COUNT
+      ? remaining.slice(0, UPCOMING_PIN_COUNT)
+      : [...remaining, ...others];
   return {
-    // A cluster shows its first pin's number, which should be a remaining stop's.
+    fittedPoints: endPoint ? [...waypoints, endPoint] : waypoints,
     pins: [
-      ...[...remaining, ...others].map(createStopPin),
+      ...pinned.map(createStopPin),
       ...(endPoint ? [createEndPin(endPoint)] : []),
     ],
     lines: [
@@ -97,8 +107,8 @@ export const RouteMap = memo(function RouteMap({
   ...mapProps
 }: RouteMapProps): ReactNode {
   const content = useMemo(
-    () => createRouteContent(stops, origin, endPoint),
-    [endPoint, origin, stops],
+    () => createRouteContent(stops, origin, endPoint, mapProps.isStatic),
+    [endPoint, mapProps.isStatic, origin, stops],
   );
   return <OfflineMap {...content} {...mapProps} />;
 }, arePropsEqual);

@@ -1,9 +1,8 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import type { Coordinates } from "@/lib/device/adapters";
 import {
   fitCamera,
-  zoomCamera,
   type Camera,
   type Size,
   type Viewport,
@@ -15,7 +14,7 @@ interface MapCamera {
   isFitted: boolean;
   moveCamera(camera: Camera): void;
   /** A map that has not been moved still follows `fittedPoints` afterwards. */
-  changeZoom(zoomChange: number): void;
+  setZoom(zoom: number): void;
   resetCamera(): void;
 }
 
@@ -34,15 +33,17 @@ export function useMapCamera(
     () => ({ x, y, zoom, width, height }),
     [height, width, x, y, zoom],
   );
+  const setZoom = useCallback(
+    (newZoom: number) =>
+      setOverrides((previous) => ({ ...previous, zoom: newZoom })),
+    [],
+  );
+  const resetCamera = useCallback(() => setOverrides(null), []);
   return {
     viewport,
     isFitted: overrides === null,
     moveCamera: setOverrides,
-    changeZoom: (zoomChange) =>
-      setOverrides({
-        ...overrides,
-        zoom: zoomCamera(viewport, zoomChange, { x: 0, y: 0 }).zoom,
-      }),
-    resetCamera: () => setOverrides(null),
+    setZoom,
+    resetCamera,
   };
 }

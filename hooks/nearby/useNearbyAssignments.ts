@@ -1,53 +1,53 @@
 import takeWhile from "lodash/takeWhile";
 import { useMemo } from "react";
+import { useStore } from "zustand";
 
+import {
+  useNearbyPosition,
+  type NearbyPosition,
+} from "@/hooks/nearby/useNearbyPosition";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { Assignment } from "@/lib/api/types";
-import type { Coordinates } from "@/lib/device/adapters";
 import {
   listNearbyAssignments,
   rankByDistance,
   selectRings,
-  type NearbyAssignment,
   type RankedAssignment,
   type Rings,
 } from "@/lib/nearby/nearbyAssignments";
 
-interface NearbyAssignments {
-  /** These three change with `mapCentre`, and not with each position. */
-  items: NearbyAssignment[];
-  unplacedAssignments: Assignment[];
+/** Changes with `mapCentre`, and not with each position. */
+export interface NearbyArea extends NearbyPosition {
+  items: RankedAssignment[];
   rings: Rings | null;
-  rankedItems: RankedAssignment[];
-  /** Within the outer ring. */
-  itemsInRange: RankedAssignment[];
 }
 
-export function useNearbyAssignments(
-  position: Coordinates | null,
-  mapCentre: Coordinates | null,
-): NearbyAssignments {
+export function useNearbyArea(): NearbyArea {
+  const position = useNearbyPosition();
+  const { mapCentre, isLoading } = position;
   const assignments = useOfflineState((state) => state.assignments);
-  const area = useMemo(() => {
-    const items = rankByDistance(
-      listNearbyAssignments(assignments.values(), mapCentre),
-      mapCentre,
-    );
-    return {
-      items,
-      rings: selectRings(items),
-      unplacedAssignments: items
-        .filter(({ destination }) => !destination?.location)
-        .map(({ assignment }) => assignment),
-    };
-  }, [assignments, mapCentre]);
+  const items = useMemo(
+    () =>
+      rankByDistance(
+        isLoading ? [] : listNearbyAssignments(assignments.values(), mapCentre),
+        mapCentre,
+      ),
+    [assignments, isLoading, mapCentre],
+  );
+  return { ...position, items, rings: selectRings(items) };
+}
 
+/** Follows each position. `itemsInRange` are within the outer ring. */
+export function useRankedAssignments({
+  items,
+  rings,
+  positionStore,
+}: NearbyArea): Record<"rankedItems" | "itemsInRange", RankedAssignment[]> {
+  const position = useStore(positionStore);
   return useMemo(() => {
-    const { items, rings } = area;
     const rankedItems = rankByDistance(items, position);
     const itemsInRange = rings
       ? takeWhile(rankedItems, ({ miles }) => miles <= rings.outerMiles)
       : [];
-    return { ...area, rankedItems, itemsInRange };
-  }, [area, position]);
+    return { rankedItems, itemsInRange };
+  }, [items, position, rings]);
 }

@@ -6,6 +6,9 @@ import { getWorldSize, MAX_ZOOM } from "@/lib/map/camera";
 
 /** Clusters change only at multiples of this, so a slight zoom does not regroup them. */
 const ZOOM_STEP = 0.25;
+/** A few pins are grouped only when they would overlap. Many would hide the map that way. */
+const RADII = { few: 32, many: 52 };
+const MAX_FEW_PIN_COUNT = 200;
 
 interface ClusterablePin extends Coordinates {
   isStandalone?: boolean;
@@ -16,17 +19,16 @@ export interface Cluster<Pin> extends Coordinates {
   pins: [Pin, ...Pin[]];
 }
 
-/** Groups the pins within `radius` points of each other. Standalone pins come last. */
+/** Groups the pins that are close together at `zoom`. Standalone pins come last. */
 export function clusterPins<Pin extends ClusterablePin>(
   pins: readonly Pin[],
   zoom: number,
-  radius: number,
 ): Cluster<Pin>[] {
   const [standalonePins, otherPins] = partition(pins, "isStandalone");
   // An index of every zoom level would be rebuilt whenever one pin changes.
   const index = new Supercluster<{ pinIndex: number }, object>({
     maxZoom: 0,
-    radius,
+    radius: pins.length > MAX_FEW_PIN_COUNT ? RADII.many : RADII.few,
     extent: getWorldSize(Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP),
   }).load(
     otherPins.map(({ lat, lng }, pinIndex) => ({
@@ -60,9 +62,6 @@ export function clusterPins<Pin extends ClusterablePin>(
 }
 
 /** False for pins at one position, such as a ZIP code's centre. */
-export function canSeparatePins(
-  pins: readonly ClusterablePin[],
-  radius: number,
-): boolean {
-  return clusterPins(pins, MAX_ZOOM, radius).length > 1;
+export function canSeparatePins(pins: readonly ClusterablePin[]): boolean {
+  return clusterPins(pins, MAX_ZOOM).length > 1;
 }

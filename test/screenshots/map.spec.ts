@@ -38,7 +38,10 @@ test("a run list's map", async ({ seededCompany: { agent }, openPhone }) => {
   await pressButton(page, /^Map of/);
   await captureScreen(page, "map-route", { allSizes: true });
 
-  await page.mouse.move(100, 300);
+  await page
+    .getByRole("button", { name: /on the map$/ })
+    .first()
+    .hover();
   await page.mouse.down();
   await page.mouse.move(160, 340, { steps: 6 });
   await page.mouse.up();

@@ -19,7 +19,8 @@ test("nearby of a working agent", async ({
     .first()
     .click();
   await captureScreen(page, "nearby-selected");
-  await pressButton(page, "Show all");
+  await page.getByTestId("map").click({ position: { x: 30, y: 30 } });
+  await page.getByText(/within \d+ miles/).waitFor();
   await pressButton(page, "Hide map");
   await captureScreen(page, "nearby-list");
 });
