@@ -6,12 +6,16 @@ import {
   buildAddressDeletion,
   buildAddressUpdate,
 } from "@/lib/addresses/addressForm";
+import { applyRunListOperation } from "@/lib/store/pending/runListOperations";
 import { createContractCompany } from "@/test/contract/contractClient";
 import {
   applyOnBothSides,
   updateOnBothSides,
 } from "@/test/contract/predictions";
-import { buildCreation } from "@/test/support/operationInputs";
+import {
+  buildCreation,
+  buildRunListCreation,
+} from "@/test/support/operationInputs";
 
 const PIN = { lat: 39.96, lng: -83.01 };
 const VACANT = { verification_status: "bad", bad_reason: "vacant" } as const;
@@ -104,3 +108,26 @@ test("an address past the limit is rejected", async () => {
     "limit_exceeded",
   );
 });
+
+test.each([true, false])(
+  "a stop names an address only if that exists (%s)",
+  async (isStored) => {
+    const { agent, id, work } = await createCompanyWithAddresses();
+    const address_id = isStored ? work.id : randomUUID();
+    const creation = buildRunListCreation([id], {
+      stop_addresses: [{ assignment_id: id, address_id }],
+    });
+
+    const prediction = applyRunListOperation(
+      undefined,
+      { id: randomUUID(), ...creation },
+      { user: agent.user, operationId: "", timestamp: "" },
+      new Map([[id, await agent.getAssignment(id)]]),
+    );
+    await agent.pushOperation(creation);
+
+    const { run_lists } = await agent.pullChanges();
+    expect(prediction?.stops).toEqual(run_lists[0]?.stops);
+    expect(prediction?.stops[0]?.address_id).toBe(isStored ? work.id : null);
+  },
+);
