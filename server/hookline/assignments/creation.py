@@ -1,6 +1,7 @@
 """Create assignments, singly or in bulk."""
 
 from collections.abc import Collection, Mapping, Sequence
+from datetime import datetime
 
 from sqlalchemy import insert, select
 
@@ -45,6 +46,7 @@ def create_assignments(
     payloads_by_id: Mapping[str, AssignmentPayload],
     holds_by_id: Mapping[str, Hold] | None = None,
     addresses_by_id: Mapping[str, Sequence[NewAddress]] | None = None,
+    confirmed_active_at_by_id: Mapping[str, datetime] | None = None,
 ) -> None:
     """Insert assignments. The caller has checked case numbers and agents.
 
@@ -61,6 +63,7 @@ def create_assignments(
         or [NewAddress(payload.address, "home", payload.lat, payload.lng)]
         for assignment_id, payload in payloads_by_id.items()
     }
+    confirmed_times = confirmed_active_at_by_id or {}
     rows = []
     assignments = []
     for assignment_id, payload in payloads_by_id.items():
@@ -77,6 +80,7 @@ def create_assignments(
                 "client_id": client.id,
                 "client_name": client.name,
                 "client_reference": reference,
+                "client_confirmed_active_at": confirmed_times.get(assignment_id),
                 # The primary address is not counted.
                 "child_count": len(addresses_by_id[assignment_id]) - 1,
                 "created_at": now,

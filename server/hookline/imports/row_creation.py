@@ -36,15 +36,8 @@ def create_batch(
 
     rows_by_id = {generate_id(): row for row in rows if row.outcome == "new"}
     insert_assignments(context, spreadsheet_import, rows_by_id)
-    active_ids = [key for key, row in rows_by_id.items() if row.is_active]
-    connection = db.session.connection()
-    connection.execute(
-        update(Assignment)
-        .where(Assignment.id.in_(active_ids))
-        .values(client_confirmed_active_at=spreadsheet_import.uploaded_at)
-    )
     row_numbers = [row.row_number for row in rows_by_id.values()]
-    connection.execute(
+    db.session.connection().execute(
         update(ImportPreviewRow)
         .filter_by(import_id=spreadsheet_import.id)
         .where(ImportPreviewRow.row_number.in_(row_numbers))
@@ -119,7 +112,18 @@ def insert_assignments(
         key: list(map(ADDRESS_ADAPTER.validate_python, row.addresses))
         for key, row in rows_by_id.items()
     }
-    create_assignments(context, payloads_by_id, first_holds_by_id, addresses_by_id)
+    confirmed_active_at_by_id = {
+        key: spreadsheet_import.uploaded_at
+        for key, row in rows_by_id.items()
+        if row.is_active
+    }
+    create_assignments(
+        context,
+        payloads_by_id,
+        first_holds_by_id,
+        addresses_by_id,
+        confirmed_active_at_by_id,
+    )
     for key, (_, *other_holds) in holds_by_id.items():
         if other_holds:
             assignment = db.session.get_one(Assignment, key)
