@@ -13,7 +13,7 @@ import {
   createTextSchema,
 } from "@/lib/forms/fieldSchemas";
 import { createOptions } from "@/lib/forms/options";
-import { containsAllWords } from "@/lib/rules/addresses";
+import { containsAddress } from "@/lib/rules/addresses";
 
 export type AddressFields = Pick<
   AssignmentAddress,
@@ -35,7 +35,7 @@ export function createAddressFormSchema(
   const isNewText = (text: string): boolean =>
     text === "" ||
     text === currentText ||
-    !otherAddresses.some((row) => containsAllWords(row.address_text, text));
+    !otherAddresses.some((row) => containsAddress(row.address_text, text));
   return z.object({
     address_type: z.enum(ADDRESS_TYPE_OPTIONS.map(({ value }) => value)),
     address_text: createRequiredTextSchema(

@@ -53,6 +53,8 @@ test("an agent pins, rejects and restores the primary address", async () => {
 
 test.each([
   ["100 EXAMPLE STREET #4, Columbus, OH 43215", "ok"],
+  ["100 Example St, Columbus, OH 43215", "ok"],
+  ["4 Example Street #100, Columbus, OH 43215", "conflict"],
   ["9 Oak St, Mesa, AZ 85204", "conflict"],
 ])(
   "after the address becomes %s, a change of the old one is %s",

@@ -23,6 +23,28 @@ from hookline.models.addresses import (
 from hookline.models.assignments import Assignment
 from hookline.models.columns import generate_id
 
+ABBREVIATIONS = {
+    "north": "n",
+    "south": "s",
+    "east": "e",
+    "west": "w",
+    "street": "st",
+    "avenue": "ave",
+    "road": "rd",
+    "drive": "dr",
+    "boulevard": "blvd",
+    "lane": "ln",
+    "court": "ct",
+    "place": "pl",
+    "circle": "cir",
+    "parkway": "pkwy",
+    "highway": "hwy",
+    "trail": "trl",
+    "terrace": "ter",
+    "apartment": "apt",
+    "suite": "ste",
+}
+
 
 class NewAddress(NamedTuple):
     address_text: str
@@ -108,15 +130,29 @@ def add_address(
     add_child(context, assignment, row)
 
 
+def split_words(text: str) -> list[str]:
+    words = re.findall(r"[^\s,.#-]+", text.lower())
+    return [ABBREVIATIONS.get(word, word) for word in words]
+
+
+def contains_address(text: str, other_text: str) -> bool:
+    """Return whether `text` has the house number and every word of `other_text`."""
+    words, other_words = split_words(text), split_words(other_text)
+    has_same_number = find_first_number(other_words) in (None, find_first_number(words))
+    return has_same_number and set(other_words) <= set(words)
+
+
+def find_first_number(words: list[str]) -> str | None:
+    return next((word for word in words if re.match("[0-9]", word)), None)
+
+
 def is_same_location(first_text: str, second_text: str) -> bool:
     """Return whether one text only adds words, such as a ZIP code, to the other."""
-    if first_text == second_text:
-        return True
-    first_words, second_words = (
-        set(re.findall(r"[^\s,.#-]+", text.lower()))
-        for text in (first_text, second_text)
+    return (
+        first_text == second_text
+        or contains_address(first_text, second_text)
+        or contains_address(second_text, first_text)
     )
-    return first_words <= second_words or second_words <= first_words
 
 
 def set_address_text(

@@ -64,6 +64,8 @@ def test_pin_of_the_primary_address_is_the_assignment_position(agent_client, hom
     ("new_text", "expected"),
     [
         ("12 Elm St, Mesa, AZ 85204", ("bad", "pin", False)),
+        ("12 ELM STREET, Mesa, AZ", ("bad", "pin", False)),
+        ("4 Elm St, Apt 12, Mesa, AZ", ("unverified", "city", True)),
         ("9 Oak St, Tempe, AZ", ("unverified", "city", True)),
     ],
 )
