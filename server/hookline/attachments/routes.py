@@ -56,7 +56,8 @@ def upload_attachment(path: AssignmentPath, form: AttachmentUploadForm) -> Respo
     return Response(status=HTTPStatus.NO_CONTENT)
 
 
-@manager_blueprint.delete("/attachments/<attachment_id>", responses={204: None})
+# flask-openapi3 documents a path from only one blueprint.
+@blueprint.delete("/attachments/<attachment_id>", responses={204: None})
 def remove_attachment(path: AttachmentPath) -> Response:
     """Take the attachment off agents' phones. Managers can still download it."""
     service.remove_attachment(get_current_user(), path.attachment_id)

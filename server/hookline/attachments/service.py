@@ -4,7 +4,11 @@ from datetime import datetime
 from hashlib import sha256
 from pathlib import Path
 
-from hookline.access.visibility import get_visible_assignment, get_visible_attachment
+from hookline.access.visibility import (
+    get_visible_assignment,
+    get_visible_attachment,
+    require_manager,
+)
 from hookline.api.errors import ApiError
 from hookline.assignments.children import add_child, require_child_capacity
 from hookline.assignments.schemas import ChildRecord
@@ -93,6 +97,7 @@ def record_attachment(
 
 
 def remove_attachment(manager: User, attachment_id: str) -> None:
+    require_manager(manager)
     with begin_company_transaction(manager.company_id) as transaction:
         attachment = get_visible_attachment(manager, attachment_id)
         require_not_closed(attachment.assignment)

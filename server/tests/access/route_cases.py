@@ -157,7 +157,9 @@ ROUTE_CASES = {
         ANY_MANAGER, lambda _: COMPANY_SETTINGS | {"storage_lots": ["North lot"]}
     ),
     "POST /company/restore-review": RouteCase(ANY_MANAGER),
-    "PATCH /company": RouteCase(ANY_MANAGER, lambda _: COMPANY_SETTINGS),
+    "PATCH /company": RouteCase(
+        ANY_MANAGER, lambda _: COMPANY_SETTINGS | {"surrender_form_text": "Terms"}
+    ),
     "POST /storage-lots": RouteCase(ANY_MANAGER, lambda _: STORAGE_LOT),
     "PATCH /storage-lots/{storage_lot_id}": RouteCase(
         COMPANY_MANAGER, lambda _: STORAGE_LOT
