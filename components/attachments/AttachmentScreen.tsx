@@ -1,3 +1,4 @@
+import { Stack } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -28,6 +29,8 @@ import {
   isRemoved,
 } from "@/lib/rules/statusRules";
 
+/** On iOS, panning a zoomed page would otherwise swipe back. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
 const SOURCES = [
   { source: "pdf", icon: "document-text", label: "Choose a PDF" },
   { source: "gallery", icon: "images", label: "Choose a photo" },
@@ -82,6 +85,7 @@ export function AttachmentScreen({ assignment }: AssignmentProps): ReactNode {
         )
       }
     >
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <Column style={styles.notices}>
         {!isFieldWorkAllowed(assignment) && (
           <Banner

@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
+import { AppointmentsCard } from "@/components/home/AppointmentsCard";
 import { RunListBanner } from "@/components/home/RunListBanner";
 import { SearchShortcut } from "@/components/home/SearchShortcut";
 import { StatusCountGrid } from "@/components/home/StatusCountGrid";
@@ -66,6 +67,7 @@ function HomeContent(): ReactNode {
       <RunListBanner />
       {/* Rendered below the next stop, so that a connection change does not shift that touch target. */}
       {isOffline && <OfflineBanner />}
+      <AppointmentsCard />
       <SearchShortcut />
       <ListCard>
         <ListRow

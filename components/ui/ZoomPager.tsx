@@ -113,7 +113,7 @@ function FittedImage({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, overflow: "hidden" },
   arrows: {
     position: "absolute",
     left: SPACING.gap,

@@ -17,6 +17,7 @@ import type { Coordinates } from "@/lib/device/adapters";
 import type { MapDestination } from "@/lib/device/externalLinks";
 import { getDistanceMiles } from "@/lib/location/distance";
 import { describeLocation, getCoordinates } from "@/lib/location/position";
+import { isPrimaryAddress } from "@/lib/rules/addresses";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
 /** Two positions this close are the same site. */
@@ -144,14 +145,18 @@ export const listDestinations = memoizeByRecord((assignment: Assignment) => {
 });
 
 /**
- * The latest sighting, else the address nearest to `origin`, else the best address.
- * Null if the assignment has only bad addresses and PO boxes.
+ * The latest sighting, else the primary address for an appointment, else the address nearest to
+ * `origin`, else the best address. Null if the assignment has only bad addresses and PO boxes.
  */
 export function getDestination(
   assignment: Assignment,
   origin: Coordinates | null = null,
 ): Destination | null {
   const destinations = listDestinations(assignment);
+  const appointmentDestination =
+    assignment.appointment_at &&
+    destinations.find(({ address }) => address && isPrimaryAddress(address));
+  if (appointmentDestination) return appointmentDestination;
   const destination =
     origin && destinations.length > 1
       ? minBy(destinations, ({ location }) =>

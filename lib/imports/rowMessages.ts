@@ -2,7 +2,10 @@
 import { MIN_YEAR, VIN_LENGTH } from "@/constants/limits";
 import { ADDRESS_TYPE_LABELS } from "@/lib/addresses/labels";
 import type { Schemas } from "@/lib/api/types";
-import { ASSIGNMENT_TYPE_LABELS } from "@/lib/assignments/assignmentTypes";
+import {
+  ASSIGNMENT_TYPE_LABELS,
+  formatAppointment,
+} from "@/lib/assignments/assignmentTypes";
 import { ASSET_TYPE_LABELS } from "@/lib/assignments/labels";
 import { formatNumber, joinDetails, quoteText } from "@/lib/format/text";
 import { IMPORT_FIELD_LABELS } from "@/lib/imports/columnMapping";
@@ -81,11 +84,20 @@ export function summarizeRow({ field_values, addresses, issues }: ImportRow): {
           joinDetails(ADDRESS_TYPE_LABELS[row.address_type], row.address_text),
         )
       : [address];
+  const { assignment_type, appointment_at } = field_values;
+  const typeLabels: Record<string, string> = ASSIGNMENT_TYPE_LABELS;
+  const typeText = joinDetails(
+    assignment_type && typeLabels[assignment_type],
+    appointment_at && formatAppointment(appointment_at),
+  );
   const cells = issues.find(({ field }) => field === null)?.value;
   return {
     title: joinDetails(case_number, debtor_name),
-    details: [joinDetails(asset, plate), ...addressLines, cells].flatMap(
-      (detail) => detail || [],
-    ),
+    details: [
+      joinDetails(asset, plate),
+      ...addressLines,
+      typeText,
+      cells,
+    ].flatMap((detail) => detail || []),
   };
 }

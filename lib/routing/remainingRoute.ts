@@ -1,6 +1,5 @@
 /** The route through a run list's remaining stops. Without `origin`, it starts at the first. */
-import { millisecondsInMinute } from "date-fns/constants";
-
+import { getAppointmentMinutes } from "@/lib/assignments/assignmentTypes";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { formatMiles, getDistanceMiles } from "@/lib/location/distance";
@@ -8,9 +7,6 @@ import { optimizeRoute } from "@/lib/routing/optimizeRoute";
 import { getDepartureMinutes, getDriveMinutes } from "@/lib/routing/travelTime";
 import { createWaypoints } from "@/lib/routing/waypoints";
 import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
-
-/** After this long, an appointment counts as missed and no longer decides the order. */
-const MAX_OVERDUE_MINUTES = 60;
 
 export interface RouteConstraints {
   endPoint?: Coordinates | null;
@@ -44,14 +40,13 @@ interface OptimizedStops {
   route: RemainingRoute;
 }
 
-function getAppointmentMinutes(
+function getStopAppointmentMinutes(
   { assignment }: ResolvedStop,
   nowMs: number | undefined,
 ): number | undefined {
-  if (nowMs === undefined || !assignment?.appointment_at) return undefined;
-  const minutes =
-    (Date.parse(assignment.appointment_at) - nowMs) / millisecondsInMinute;
-  return minutes < -MAX_OVERDUE_MINUTES ? undefined : minutes;
+  return assignment && nowMs !== undefined
+    ? getAppointmentMinutes(assignment, nowMs)
+    : undefined;
 }
 
 export function measureRemainingRoute(
@@ -68,7 +63,7 @@ export function measureRemainingRoute(
     const previous = waypoints[index - 1] ?? origin;
     const miles = previous && getDistanceMiles(previous, waypoint);
     const arrivalMinutes = departureMinutes + getDriveMinutes(miles ?? 0);
-    const appointmentMinutes = getAppointmentMinutes(waypoint.stop, nowMs);
+    const appointmentMinutes = getStopAppointmentMinutes(waypoint.stop, nowMs);
     departureMinutes = getDepartureMinutes(arrivalMinutes, appointmentMinutes);
     totalMiles += miles ?? 0;
     legsByAssignmentId.set(waypoint.stop.assignmentId, {
@@ -104,7 +99,10 @@ export function optimizeStops(
   const remainingStops = stops.filter(isRemaining);
   const start = origin ?? createWaypoints(remainingStops)[0] ?? null;
   const waypoints = remainingStops.flatMap((stop) => {
-    const appointmentMinutes = getAppointmentMinutes(stop, constraints.nowMs);
+    const appointmentMinutes = getStopAppointmentMinutes(
+      stop,
+      constraints.nowMs,
+    );
     // An appointment without a location still needs its time.
     const fallback = appointmentMinutes === undefined ? null : start;
     const location = createWaypoints([stop])[0] ?? fallback;

@@ -1,5 +1,10 @@
 /** The history of an assignment's contacts, attachments and surrender forms. */
-import type { Assignment, Attachment, Contact } from "@/lib/api/types";
+import type {
+  Assignment,
+  Attachment,
+  Contact,
+  TimelineNote,
+} from "@/lib/api/types";
 import { describeContact } from "@/lib/assignments/contacts";
 import { formatCount } from "@/lib/format/text";
 import type { RecordDescription } from "@/lib/timeline/types";
@@ -20,7 +25,24 @@ function describeRemoval(
   ];
 }
 
-function describeContactChanges(contact: Contact): RecordDescription[] {
+/** Undoes the contact's edits, newest first. */
+function getOriginalContact(contact: Contact, notes: TimelineNote[]): Contact {
+  const previousValues = notes
+    .filter(
+      (note) =>
+        note.kind === "field_edit" && note.source_record_id === contact.id,
+    )
+    .flatMap(({ entries }) => entries)
+    .filter(({ previous_value }) => previous_value !== null)
+    .map(({ field, previous_value }) => [field, previous_value]);
+  return { ...contact, ...Object.fromEntries(previousValues.reverse()) };
+}
+
+function describeContactChanges(
+  contact: Contact,
+  notes: TimelineNote[],
+): RecordDescription[] {
+  const original = getOriginalContact(contact, notes);
   const addition: RecordDescription = {
     id: contact.id,
     kind: "contact",
@@ -29,7 +51,10 @@ function describeContactChanges(contact: Contact): RecordDescription[] {
     authorId: contact.created_by,
     serverTime: contact.received_at,
   };
-  return [addition, ...describeRemoval(contact, addition, "Contact removed")];
+  return [
+    { ...addition, details: [original.name, describeContact(original)] },
+    ...describeRemoval(contact, addition, "Contact removed"),
+  ];
 }
 
 /** A replacement has the `created_at` at which its predecessor was removed. */
@@ -64,7 +89,9 @@ function describeAttachmentChanges(
 
 export function describePaperwork(assignment: Assignment): RecordDescription[] {
   return [
-    ...assignment.assignment_contacts.flatMap(describeContactChanges),
+    ...assignment.assignment_contacts.flatMap((contact) =>
+      describeContactChanges(contact, assignment.timeline_notes),
+    ),
     ...assignment.assignment_attachments.flatMap(describeAttachmentChanges),
     ...assignment.signatures
       .filter(({ surrender_statement }) => surrender_statement)

@@ -2,21 +2,10 @@ import type { Contact } from "@/lib/api/types";
 import { parsePhoneNumber } from "@/lib/assignments/contacts";
 import { searchAssignments } from "@/lib/assignments/search";
 import { createAssignmentFixture } from "@/test/support/fixtures";
+import { createContactFixture } from "@/test/support/paperworkFixtures";
 
 function createAssignmentWithContact(overrides: Partial<Contact> = {}) {
-  const contact: Contact = {
-    id: "contact",
-    assignment_id: "assignment",
-    contact_type: "employer",
-    name: "Kiln Road Tires",
-    phone: "+14805550142",
-    note: "",
-    created_by: "agent",
-    received_at: "2027-01-08T05:00:00Z",
-    removed_at: null,
-    removed_by: null,
-    ...overrides,
-  };
+  const contact = createContactFixture(overrides);
   return createAssignmentFixture({
     case_number: "A",
     assignment_contacts: [contact],

@@ -95,6 +95,10 @@ test("an agent shows the client's order without signal", async ({
   await agent.goOnline();
   await agent.page.getByText("Page 1 of 1").waitFor();
 
+  await company.manager.updateAssignment(id, { status: "OnHold" });
+  await pressButton(agent.page, "I understand");
+  await captureScreen(agent.page, "attachment-held");
+
   await pressButton(page, "Remove");
   await pressButton(page, "Remove file");
   await expect(agent.page.getByText("No order attached")).toBeVisible();
@@ -234,4 +238,7 @@ test("best order keeps appointments and ends at a lot", async ({
   await pressButton(page, /^End point/);
   await pressButton(page, "End where I am now");
   await expect(page.getByText(/^Ends at Spot saved/)).toBeVisible();
+  await page.goto("/");
+  await page.getByRole("heading", { name: "Appointments" }).waitFor();
+  await captureScreen(page, "home-appointments", { height: 1100 });
 });

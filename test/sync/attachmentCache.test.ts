@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import type { Attachment } from "@/lib/api/types";
 import { settleRequest } from "@/test/support/httpResponses";
+import { createAttachmentFixture } from "@/test/support/paperworkFixtures";
 import { createSyncedPhone, type TestPhone } from "@/test/support/TestPhone";
 
 beforeEach(() => {
@@ -15,19 +14,10 @@ async function syncAndDownload(phone: TestPhone) {
 }
 
 /** A phone that has not pulled the assignment with a two-page attachment yet. */
-async function createAttachmentFixture(role: "agent" | "manager" = "agent") {
+async function createCacheFixture(role: "agent" | "manager" = "agent") {
   const fixture = await createSyncedPhone(role);
-  const { server, phone, agent, manager } = fixture;
-  const attachment: Attachment = {
-    id: randomUUID(),
-    assignment_id: randomUUID(),
-    file_format: "pdf",
-    page_count: 2,
-    created_by: manager.id,
-    created_at: new Date().toISOString(),
-    removed_at: null,
-    removed_by: null,
-  };
+  const { server, phone, agent } = fixture;
+  const attachment = createAttachmentFixture();
   const url = `/attachments/${attachment.id}`;
 
   function storeOnServer(changes: Partial<Attachment> = {}) {
@@ -54,7 +44,7 @@ function countStoredPages({ session }: TestPhone) {
 }
 
 test("an agent's phone downloads each page once", async () => {
-  const { phone, url } = await createAttachmentFixture();
+  const { phone, url } = await createCacheFixture();
 
   await jest.advanceTimersByTimeAsync(60_000);
 
@@ -63,7 +53,7 @@ test("an agent's phone downloads each page once", async () => {
 });
 
 test("the pages are available after a restart without signal", async () => {
-  const { phone } = await createAttachmentFixture();
+  const { phone } = await createCacheFixture();
   await syncAndDownload(phone);
 
   phone.network.isOffline = true;
@@ -74,7 +64,7 @@ test("the pages are available after a restart without signal", async () => {
 });
 
 test("a manager's phone downloads an attachment only when it is opened", async () => {
-  const { phone, attachment } = await createAttachmentFixture("manager");
+  const { phone, attachment } = await createCacheFixture("manager");
   await syncAndDownload(phone);
   expect(countStoredPages(phone)).toBe(0);
 
@@ -85,7 +75,7 @@ test("a manager's phone downloads an attachment only when it is opened", async (
 });
 
 test("a Wi-Fi login page is not stored, and the download is repeated", async () => {
-  const { phone, servePages } = await createAttachmentFixture();
+  const { phone, servePages } = await createCacheFixture();
   servePages("text/html");
   await syncAndDownload(phone);
   expect(countStoredPages(phone)).toBe(0);
@@ -97,7 +87,7 @@ test("a Wi-Fi login page is not stored, and the download is repeated", async () 
 });
 
 test("a page that cannot be written does not count as stored", async () => {
-  const { phone, photoFiles } = await createAttachmentFixture();
+  const { phone, photoFiles } = await createCacheFixture();
   jest.spyOn(photoFiles, "saveBytes").mockRejectedValue(new Error("ENOSPC"));
 
   await syncAndDownload(phone);
@@ -110,7 +100,7 @@ test.each([
   ["a close", { status: "Closed", close_reason: "paid" }],
 ] as const)("%s deletes the files", async (_, changes) => {
   const { server, phone, manager, attachment, photoFiles } =
-    await createAttachmentFixture();
+    await createCacheFixture();
   await syncAndDownload(phone);
   expect(photoFiles.files.size).toBe(2);
 
@@ -121,7 +111,7 @@ test.each([
 });
 
 test("a removed attachment's files are deleted", async () => {
-  const { phone, photoFiles, storeOnServer } = await createAttachmentFixture();
+  const { phone, photoFiles, storeOnServer } = await createCacheFixture();
   await syncAndDownload(phone);
 
   storeOnServer({ removed_at: new Date().toISOString() });
@@ -131,7 +121,7 @@ test("a removed attachment's files are deleted", async () => {
 });
 
 test("sign-out deletes the files", async () => {
-  const { phone, photoFiles } = await createAttachmentFixture();
+  const { phone, photoFiles } = await createCacheFixture();
   await syncAndDownload(phone);
 
   await phone.sessionManager.signOut();
@@ -139,8 +129,18 @@ test("sign-out deletes the files", async () => {
   expect(photoFiles.files.size).toBe(0);
 });
 
+test("a device revocation deletes the files", async () => {
+  const { server, phone, agent, photoFiles } = await createCacheFixture();
+  await syncAndDownload(phone);
+
+  server.accounts.revokeDevices(agent.id);
+  await syncAndDownload(phone);
+
+  expect(photoFiles.files.size).toBe(0);
+});
+
 test("a write that finishes after sign-out leaves no file", async () => {
-  const { phone, photoFiles } = await createAttachmentFixture();
+  const { phone, photoFiles } = await createCacheFixture();
   const saveBytes = photoFiles.saveBytes.bind(photoFiles);
   jest.spyOn(photoFiles, "saveBytes").mockImplementation(async (path) => {
     await phone.sessionManager.signOut();

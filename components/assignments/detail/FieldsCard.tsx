@@ -54,7 +54,7 @@ export function FieldsCard({ assignment }: AssignmentProps): ReactNode {
       ) : null}
       {isManager && <DetailRow label="Agent" value={agentName} />}
       <DetailRow
-        label="Type"
+        label="Asset type"
         value={ASSET_TYPE_LABELS[assignment.asset_type]}
       />
       {vin ? <DetailRow label="VIN" value={vin} isIdentifier /> : null}

@@ -49,7 +49,7 @@ export function TypeSection({
           hint={
             isPast
               ? "This time has passed."
-              : "Best order plans the agent’s route around it."
+              : "At the address below. The agent’s route is planned around it."
           }
         />
       )}

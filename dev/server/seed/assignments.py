@@ -5,6 +5,7 @@ from itertools import groupby
 from dev.server.seed.accounts import MANAGER_USERNAME
 from dev.server.seed.addresses import enqueue_addresses
 from dev.server.seed.clock import OFFICE_HOUR
+from dev.server.seed.contacts import enqueue_contacts, set_appointment
 from dev.server.seed.data_files import SeedAssignment
 from dev.server.seed.device import SeedDevice
 
@@ -23,8 +24,10 @@ def create_assignments(
         for assignment in batch:
             if assignment.agent_username:
                 assignment.fields.agent_id = devices[assignment.agent_username].user.id
+            set_appointment(assignment, manager_device)
             manager_device.enqueue_create(
                 "assignments", assignment.fields, assignment.id
             )
             enqueue_addresses(assignment, manager_device)
+            enqueue_contacts(assignment, manager_device)
         manager_device.flush_queue()

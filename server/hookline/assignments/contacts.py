@@ -103,6 +103,8 @@ def update_contact(context: ChangeContext, operation: UpdateContactOperation) ->
     require_child_capacity(contact.assignment)
     for field, value in changes.items():
         setattr(contact, field, value)
+    if all(entry["field"] != "name" for entry in entries):
+        entries.append(create_entry("name", contact.name))
     source = (operation.table, contact.id)
     add_note(context, contact.assignment, "field_edit", entries, source=source)
     refresh_search_text(contact.assignment)

@@ -46,7 +46,8 @@ def test_edit_keeps_the_previous_value_in_a_note(agent_client, assignment_id, cr
 
     [note] = fetch_assignment(agent_client, assignment_id)["timeline_notes"]
     assert note["entries"] == [
-        {"field": "phone", "value": "+16025550111", "previous_value": "+14805550142"}
+        {"field": "phone", "value": "+16025550111", "previous_value": "+14805550142"},
+        {"field": "name", "value": "Kiln Road Tires", "previous_value": None},
     ]
 
 

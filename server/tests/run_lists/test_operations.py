@@ -255,3 +255,22 @@ def test_only_its_agent_changes_a_list(request, run_list, build_change, client_n
     error = push_rejected(request.getfixturevalue(client_name), build_change(run_list))
 
     assert error["code"] == "not_found"
+
+
+END_POINT = {"name": "North lot", "lat": 33.68, "lng": -112.1}
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_end_point"),
+    [({"name": "Renamed"}, END_POINT), ({"end_point": None}, None)],
+)
+def test_end_point_stays_until_it_is_cleared(agent_client, changes, expected_end_point):
+    creation = build_run_list()
+    run_list_id = creation["record_id"]
+    push_accepted(
+        agent_client, creation, build_run_list_update(run_list_id, end_point=END_POINT)
+    )
+
+    body = push_accepted(agent_client, build_run_list_update(run_list_id, **changes))
+
+    assert body["run_lists"][0]["end_point"] == expected_end_point
