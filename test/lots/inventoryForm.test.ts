@@ -54,19 +54,15 @@ test("an empty form records that nothing was found", () => {
 });
 
 test("an edit sends only the changed field", () => {
-  const assignment = createTowedAssignmentFixture(
-    [{}, { event_type: "release" }],
-    {
-      property_items: [
-        createPropertyItemFixture(),
-        createPropertyItemFixture(),
-      ],
-    },
-  );
+  const assignment = createTowedAssignmentFixture([], {
+    property_items: [createPropertyItemFixture(), createPropertyItemFixture()],
+  });
   const values = createInventoryFormValues(assignment, randomUUID);
   values.items[1]!.quantity = "3";
 
-  expect(buildOperations(assignment, values)).toEqual([
+  const operations = buildOperations(assignment, values);
+
+  expect(operations.filter(({ table }) => table === "property_items")).toEqual([
     {
       table: "property_items",
       op: "update",

@@ -72,6 +72,9 @@ test("lot with vehicles", async ({ seededCompany, openPhone }) => {
   await captureScreen(page, "lot-no-results");
   await pressButton(page, "Check a vehicle in");
   await captureScreen(page, "lot-check-in-choice");
+  await page.goto("/company");
+  await waitForText(page, "Storage lots");
+  await captureScreen(page, "lot-settings", { height: 1200 });
 });
 
 test("first lot, then a vehicle from the archive", async ({
@@ -121,7 +124,7 @@ test("offline check-in and inventory meet a manager's", async ({
     `/assignments/${id}`,
   );
   await waitForText(page, "Arriving");
-  await captureScreen(page, "lot-card-arriving");
+  await captureScreen(page, "lot-card-arriving", { allSizes: true });
   await goOffline();
   await pressButton(page, "Check in");
   await fillField(page, "Space (optional)", "B4");
@@ -151,6 +154,10 @@ test("offline check-in and inventory meet a manager's", async ({
   await waitForText(page, "2 × Phone charger");
   await captureScreen(page, "property-inventory");
   await page.getByRole("button", { name: "Save inventory" }).dblclick();
+
+  await pressButton(page, /^Sync status/);
+  await waitForText(page, "Property inventory");
+  await captureScreen(page, "lot-sync-queue");
 
   const { page: managerPage } = await openPhone(company.manager, "/lot");
   await pressButton(managerPage, "Check a vehicle in");
@@ -182,8 +189,19 @@ test("property ends 40 days after the close", async ({
   company,
   openPhone,
 }) => {
-  await createStorageLot(company.manager.api, MAIN_LOT);
+  const lot = await createStorageLot(company.manager.api, MAIN_LOT);
   const assignment_id = await createRecovery(company);
+  const { recovery } = await company.agent.getAssignment(assignment_id);
+  await company.agent.pushOperations([
+    buildCreation("custody_events", {
+      assignment_id,
+      event_type: "check_in" as const,
+      at: new Date().toISOString(),
+      tow_id: recovery!.id,
+      storage_lot_id: lot.id,
+      key_count: 1,
+    }),
+  ]);
   await company.agent.pushOperations(
     PROPERTY.map((description) =>
       buildCreation("property_items", {

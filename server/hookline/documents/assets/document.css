@@ -236,6 +236,11 @@ footer {
   padding-top: 4pt;
   border-top: 0.75pt solid var(--border);
 }
+/* Keeps a signature on the page of the items for which it stands. */
+.disposition {
+  break-inside: avoid;
+}
+
 .readings,
 .replacement {
   break-after: avoid;
