@@ -40,6 +40,7 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MAX_PHONE_LENGTH = 32;
 export const CONTACT_PHONE_PATTERN = /^\+[1-9][0-9]{7,14}$/;
 
+export const MAX_ZONE_RADIUS_MILES = 200;
 export const MAX_STORAGE_LOT_COUNT = 50;
 export const MAX_POLICE_DEADLINE_MINUTES = 72 * 60;
 export const MAX_REPORT_FOOTER_LENGTH = 500;

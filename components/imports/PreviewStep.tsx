@@ -5,12 +5,13 @@ import {
   IMPORT_STEP_TITLES,
   ImportFrame,
 } from "@/components/imports/ImportFrame";
+import {
+  NewRowsAgentCard,
+  type NewRowsAgentControl,
+} from "@/components/imports/NewRowsAgentCard";
 import { PreviewList } from "@/components/imports/PreviewList";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { ListCard } from "@/components/ui/Card";
-import { IconTile } from "@/components/ui/IconTile";
-import { ListRow } from "@/components/ui/ListRow";
 import { StepHeading } from "@/components/ui/StepHeading";
 import { formatCount } from "@/lib/format/text";
 import { describeImportAction } from "@/lib/imports/changeMessages";
@@ -21,8 +22,7 @@ interface PreviewStepProps {
   importId: string;
   preview: ImportPreview;
   control: SelectionControl;
-  agentName: string | null;
-  onChooseAgent(): void;
+  agentControl: NewRowsAgentControl;
   onBack(): void;
   onConfirm(): void;
   onDiscardFile(): void;
@@ -32,8 +32,7 @@ export function PreviewStep({
   importId,
   preview,
   control,
-  agentName,
-  onChooseAgent,
+  agentControl,
   onBack,
   onConfirm,
   onDiscardFile,
@@ -81,14 +80,11 @@ export function PreviewStep({
           </>
         }
         newRowsHeader={
-          <ListCard>
-            <ListRow
-              title="Agent for new orders"
-              subtitle={agentName ?? "Unassigned"}
-              leading={<IconTile icon="person" />}
-              onPress={onChooseAgent}
-            />
-          </ListCard>
+          <NewRowsAgentCard
+            {...agentControl}
+            importId={importId}
+            rowCount={new_count}
+          />
         }
       />
     </ImportFrame>

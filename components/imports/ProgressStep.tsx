@@ -20,6 +20,7 @@ import { describeImportFailure } from "@/lib/imports/uploadErrors";
 interface ProgressStepProps {
   importId: string;
   agentId: string | null;
+  assignsByZone: boolean;
   selection: ChangeSelection;
   counts: ImportCounts;
   onProgress(counts: ImportCounts): void;
@@ -66,6 +67,7 @@ function describeProgress(
 export function ProgressStep({
   importId,
   agentId,
+  assignsByZone,
   selection,
   counts,
   onProgress,
@@ -73,7 +75,13 @@ export function ProgressStep({
   onDiscardFile,
 }: ProgressStepProps): ReactNode {
   const goBack = useGoBack();
-  const failure = useImportRun(importId, agentId, selection, onProgress);
+  const failure = useImportRun(
+    importId,
+    agentId,
+    assignsByZone,
+    selection,
+    onProgress,
+  );
   const doneCount = counts.imported_count + counts.applied_change_count;
   const totalCount = doneCount + counts.new_count + counts.pending_change_count;
 

@@ -10,12 +10,15 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useLayout } from "@/hooks/useLayout";
+import { useOfflineState } from "@/hooks/useOfflineState";
+import { isUnassigned } from "@/lib/assignments/actionRequired";
 import { formatCount } from "@/lib/format/text";
 import type { ImportCounts } from "@/lib/imports/importRequests";
 
 interface ResultStepProps {
   importId: string;
   agentId: string | null;
+  assignsByZone: boolean;
   counts: ImportCounts;
   agentName: string | null;
   /** Set when the file has another sheet. */
@@ -23,16 +26,24 @@ interface ResultStepProps {
   onDiscardFile(): void;
 }
 
+function describeAgents(
+  agentName: string | null,
+  assignsByZone: boolean,
+): string {
+  if (assignsByZone)
+    return `Assigned by zone${agentName ? `, and the rest to ${agentName}` : ""}.`;
+  return agentName
+    ? `Assigned to ${agentName}.`
+    : "They don’t have an agent yet.";
+}
+
 function describeResult(
   { imported_count, applied_change_count }: ImportCounts,
-  agentName: string | null,
+  agentText: string,
 ): { title: string; message: string } {
   const changeText = `${formatCount(applied_change_count, "change")} applied`;
   if (imported_count === 0)
     return { title: changeText, message: "No new orders were added." };
-  const agentText = agentName
-    ? `Assigned to ${agentName}.`
-    : "They don’t have an agent yet.";
   return {
     title: `${formatCount(imported_count, "assignment")} imported`,
     message:
@@ -43,6 +54,7 @@ function describeResult(
 export function ResultStep({
   importId,
   agentId,
+  assignsByZone,
   counts,
   agentName,
   onChooseSheet,
@@ -51,7 +63,15 @@ export function ResultStep({
   const router = useRouter();
   const { hasLargeText } = useLayout();
   const goBack = useGoBack();
-  const { title, message } = describeResult(counts, agentName);
+  const { title, message } = describeResult(
+    counts,
+    describeAgents(agentName, assignsByZone),
+  );
+  const hasUnassigned = useOfflineState(({ assignments }) =>
+    [...assignments.values()].some(isUnassigned),
+  );
+  const needsAgents = !agentId && (!assignsByZone || hasUnassigned);
+  const assignLabel = assignsByZone ? "Assign the rest" : "Assign them";
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -61,9 +81,9 @@ export function ResultStep({
   function openList(): void {
     router.dismissTo({
       pathname: "/assignments",
-      params: agentId
-        ? { agentId }
-        : { actionRequired: "unassigned", select: "1" },
+      params: needsAgents
+        ? { actionRequired: "unassigned", select: "1" }
+        : { agentId: assignsByZone ? undefined : agentId },
     });
   }
 
@@ -79,7 +99,7 @@ export function ResultStep({
           />
           {counts.imported_count > 0 ? (
             <Button
-              label={agentId ? "View them" : "Assign them"}
+              label={needsAgents ? assignLabel : "View them"}
               fill
               onPress={openList}
             />

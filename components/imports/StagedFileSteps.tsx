@@ -45,6 +45,7 @@ export function StagedFileSteps({
   const [chosenAnswers, setChosenAnswers] = useState<ChosenAnswers>({});
   const [selection, setSelection] = useState(DEFAULT_SELECTION);
   const [agentId, setAgentId] = useState<string | null>(null);
+  const [assignsByZone, setAssignsByZone] = useState(false);
   const [isAgentSheetOpen, setIsAgentSheetOpen] = useState(false);
   const agentName = useOfflineState(
     ({ users }) => agentId && getUserName(users, agentId),
@@ -117,8 +118,12 @@ export function StagedFileSteps({
           {...stepProps}
           preview={preview}
           control={{ selection, onChange: setSelection }}
-          agentName={agentName}
-          onChooseAgent={() => setIsAgentSheetOpen(true)}
+          agentControl={{
+            agentName,
+            assignsByZone,
+            onChooseAgent: () => setIsAgentSheetOpen(true),
+            onToggleZones: () => setAssignsByZone(!assignsByZone),
+          }}
           onBack={() =>
             setStep(preview.statuses.length > 0 ? "statuses" : "mapping")
           }
@@ -130,6 +135,7 @@ export function StagedFileSteps({
           {...stepProps}
           counts={preview}
           agentId={agentId}
+          assignsByZone={assignsByZone}
           selection={selection}
           onProgress={updateProgress}
           onChooseAgent={() => setIsAgentSheetOpen(true)}
@@ -140,6 +146,7 @@ export function StagedFileSteps({
           {...stepProps}
           counts={preview}
           agentId={agentId}
+          assignsByZone={assignsByZone}
           agentName={agentName}
           onChooseSheet={
             file.sheets.length > 1 ? () => setStep("mapping") : undefined

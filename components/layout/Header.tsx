@@ -8,8 +8,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MaxFontScaleContext, Text } from "@/components/ui/Text";
 import { SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useIsDrawerPermanent } from "@/hooks/navigation/useIsDrawerPermanent";
 import { useGoBack } from "@/hooks/useGoBack";
-import { useLayout } from "@/hooks/useLayout";
 
 const MAX_HEADER_FONT_SCALE = 1.3;
 
@@ -20,14 +20,24 @@ export interface HeaderProps {
   accessory?: ReactNode;
 }
 
+function MenuButton(): ReactNode {
+  const navigation = useNavigation();
+  return useIsDrawerPermanent() ? null : (
+    <IconButton
+      icon="menu"
+      variant="secondary"
+      accessibilityLabel="Open menu"
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
+}
+
 function NavigationButton({
   kind,
 }: {
   kind: HeaderProps["navigationButton"];
 }): ReactNode {
-  const navigation = useNavigation();
   const goBack = useGoBack();
-  const { isTablet } = useLayout();
 
   if (kind === "close") {
     return (
@@ -39,16 +49,7 @@ function NavigationButton({
       />
     );
   }
-  if (kind === "menu") {
-    return isTablet ? null : (
-      <IconButton
-        icon="menu"
-        variant="secondary"
-        accessibilityLabel="Open menu"
-        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-      />
-    );
-  }
+  if (kind === "menu") return <MenuButton />;
   return (
     <IconButton
       icon="chevron-back"

@@ -107,7 +107,11 @@ function MarkerDisc({ pins }: { pins: Pins }): ReactNode {
         ))}
       </View>
       {isCluster && first.text ? (
-        <Text variant="badge" allowFontScaling={false} style={styles.count}>
+        <Text
+          variant="badge"
+          allowFontScaling={false}
+          style={[styles.tag, styles.count]}
+        >
           +{pins.length - 1}
         </Text>
       ) : null}
@@ -132,6 +136,15 @@ export function MapMarker({ pins, onPress }: MapMarkerProps): ReactNode {
       style={styles.target}
     >
       <MarkerDisc pins={pins} />
+      {pins[0].caption ? (
+        <Text
+          variant="badge"
+          allowFontScaling={false}
+          style={[styles.tag, styles.caption]}
+        >
+          {pins[0].caption}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -171,10 +184,10 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: TONE_DOT_DIAMETER / 2,
     borderColor: colors.background,
   },
-  count: {
+  count: { top: 1, right: 0 },
+  caption: { bottom: -3 },
+  tag: {
     position: "absolute",
-    top: 1,
-    right: 0,
     paddingHorizontal: 3,
     fontSize: 10,
     lineHeight: 13,

@@ -9,6 +9,8 @@ export interface MapPin extends Coordinates {
   icon?: IconName;
   /** Initials or a stop's number. A cluster shows its first pin's, with "+2" for the rest. */
   text?: string;
+  /** Shown under the marker, such as the age of a position. */
+  caption?: string;
   /** Drawn hollow, with a dashed outline. */
   isApproximate?: boolean;
   /** Drawn in ink, as is a cluster of only such pins. A cluster with some gets an ink outline. */

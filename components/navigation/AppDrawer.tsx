@@ -4,18 +4,20 @@ import type { ReactNode } from "react";
 import { DrawerMenu } from "@/components/navigation/DrawerMenu";
 import { SIZES } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
+import { useIsDrawerPermanent } from "@/hooks/navigation/useIsDrawerPermanent";
 import { useLayout } from "@/hooks/useLayout";
 
-/** Wraps the whole stack, so that on a tablet it stays open beside every screen. */
+/** Wraps the whole stack, so that on a tablet it stays open beside the screens. */
 export function AppDrawer(): ReactNode {
   const { colors } = useTheme();
-  const { isTablet, contentWidth } = useLayout();
+  const { contentWidth } = useLayout();
+  const isPermanent = useIsDrawerPermanent();
   return (
     <Drawer
       drawerContent={(props) => <DrawerMenu {...props} />}
       screenOptions={{
         headerShown: false,
-        drawerType: isTablet ? "permanent" : "front",
+        drawerType: isPermanent ? "permanent" : "front",
         drawerStyle: {
           width: Math.min(SIZES.drawerWidth, contentWidth - SIZES.touchTarget),
           borderTopRightRadius: 0,

@@ -18,6 +18,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useIsDrawerPermanent } from "@/hooks/navigation/useIsDrawerPermanent";
 import { useMainStackReset } from "@/hooks/navigation/useMainStackReset";
 import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser } from "@/hooks/useOfflineState";
@@ -31,10 +32,11 @@ export function DrawerMenu({
   const insets = useSafeAreaInsets();
   const resetMainStack = useMainStackReset();
   const pathname = usePathname();
-  const { isTablet, hasCompactHeight } = useLayout();
+  const { hasCompactHeight } = useLayout();
+  const isPermanent = useIsDrawerPermanent();
   const user = useCurrentUser();
   const signOut = useSignOut();
-  const isVisible = isTablet || getDrawerStatusFromState(state) === "open";
+  const isVisible = isPermanent || getDrawerStatusFromState(state) === "open";
 
   function openDestination(destination: Destination): void {
     navigation.closeDrawer();

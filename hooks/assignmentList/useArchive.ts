@@ -89,10 +89,10 @@ export function useArchive(
     (state) => state.hasCompletedFirstSync && state.assignments.size === 0,
   );
   const [hasUserRequested, setHasUserRequested] = useState(false);
-  const isListed =
-    !filters.actionRequired && (!filters.status || filters.status === "Closed");
+  const canMatch = !filters.actionRequired && !filters.area;
+  const isListed = canMatch && (!filters.status || filters.status === "Closed");
   const isRequested =
-    !filters.actionRequired &&
+    canMatch &&
     (search !== "" ||
       filters.status === "Closed" ||
       filters.agentId !== null ||

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useSession } from "@/context/SessionContext";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { Assignment } from "@/lib/api/types";
+import type { Assignment, Zone } from "@/lib/api/types";
 import {
   countByStatus,
   filterAssignments,
@@ -17,6 +17,8 @@ import {
   selectByDebtorNames,
 } from "@/lib/assignments/similarNames";
 import { sortAssignments, type SortOrder } from "@/lib/assignments/sortOrders";
+import { sortByColumn, type ColumnSort } from "@/lib/dispatch/tableSort";
+import { filterByArea } from "@/lib/zones/matching";
 
 export interface ListQuery {
   search: string;
@@ -24,12 +26,16 @@ export interface ListQuery {
   isTyping: boolean;
   filters: ListFilters;
   sortOrder: SortOrder;
+  /** Takes precedence over `sortOrder`. */
+  columnSort: ColumnSort | null;
 }
 
 export interface ListResults {
   assignments: Assignment[];
   /** The assignments that match the filters, ignoring the search. */
   filteredAssignments: Assignment[];
+  /** What `assignments` would be without the area filter. */
+  matchesInAnyArea: Assignment[];
   statusCounts: StatusCounts;
   /** Those of `assignments` that match the search. */
   exactAssignments: Assignment[];
@@ -39,12 +45,16 @@ export interface ListResults {
   excludedMatchCount: number;
 }
 
-function useSortedAssignments(sortOrder: SortOrder): Assignment[] {
+function useSortedAssignments(
+  sortOrder: SortOrder,
+  columnSort: ColumnSort | null,
+): Assignment[] {
   const assignments = useOfflineState((state) => state.assignments);
-  return useMemo(
-    () => sortAssignments(assignments.values(), sortOrder),
-    [assignments, sortOrder],
-  );
+  const users = useOfflineState((state) => state.users);
+  return useMemo(() => {
+    const sorted = sortAssignments(assignments.values(), sortOrder);
+    return columnSort ? sortByColumn(sorted, columnSort, users) : sorted;
+  }, [assignments, columnSort, sortOrder, users]);
 }
 
 /** Computed once per search text, so that a pulled change never runs the fuzzy search. */
@@ -57,12 +67,10 @@ function useSimilarNames(search: string): string[] {
 }
 
 /** Sorts, searches, filters and counts the assignments that the phone holds. */
-export function useListResults({
-  search,
-  isTyping,
-  filters,
-  sortOrder,
-}: ListQuery): ListResults {
+export function useListResults(
+  { search, isTyping, filters, sortOrder, columnSort }: ListQuery,
+  zones: Zone[],
+): ListResults {
   const holdAlerts = useOfflineState((state) => state.holdAlerts);
   const users = useOfflineState((state) => state.users);
   const serverNowMs = useServerTimeMs();
@@ -71,14 +79,18 @@ export function useListResults({
     [holdAlerts, serverNowMs, users],
   );
 
-  const sortedAssignments = useSortedAssignments(sortOrder);
+  const sortedAssignments = useSortedAssignments(sortOrder, columnSort);
   const filteredAssignments = useMemo(
     () =>
       filterByStatus(
-        filterAssignments(sortedAssignments, filters, context),
+        filterByArea(
+          filterAssignments(sortedAssignments, filters, context),
+          filters.area,
+          zones,
+        ),
         filters.status,
       ),
-    [context, filters, sortedAssignments],
+    [context, filters, sortedAssignments, zones],
   );
   const exactMatches = useMemo(
     () => searchAssignments(sortedAssignments, search),
@@ -88,16 +100,27 @@ export function useListResults({
     exactMatches.length === 0 && !isTyping ? search : "",
   );
 
+  const isFuzzyResult = similarNames.length > 0;
+  const matches = useMemo(
+    () =>
+      isFuzzyResult
+        ? selectByDebtorNames(sortedAssignments, similarNames)
+        : exactMatches,
+    [exactMatches, isFuzzyResult, similarNames, sortedAssignments],
+  );
+
   return useMemo(() => {
-    const isFuzzyResult = similarNames.length > 0;
-    const matches = isFuzzyResult
-      ? selectByDebtorNames(sortedAssignments, similarNames)
-      : exactMatches;
-    const matchesInAnyStatus = filterAssignments(matches, filters, context);
+    const filteredMatches = filterAssignments(matches, filters, context);
+    const matchesInAnyStatus = filterByArea(
+      filteredMatches,
+      filters.area,
+      zones,
+    );
     const assignments = filterByStatus(matchesInAnyStatus, filters.status);
     return {
       assignments,
       filteredAssignments,
+      matchesInAnyArea: filterByStatus(filteredMatches, filters.status),
       statusCounts: countByStatus(matchesInAnyStatus),
       exactAssignments: isFuzzyResult ? [] : assignments,
       similarAssignments: isFuzzyResult ? assignments : [],
@@ -106,11 +129,11 @@ export function useListResults({
     };
   }, [
     context,
-    exactMatches,
     filteredAssignments,
     filters,
+    isFuzzyResult,
+    matches,
     search,
-    similarNames,
-    sortedAssignments,
+    zones,
   ]);
 }

@@ -19,6 +19,8 @@ export interface Selection {
   areAllSelected: boolean;
   isSelectable(assignment: Assignment): boolean;
   startSelection(): void;
+  /** Starts selection mode with every listed assignment. */
+  selectListed(): void;
   endSelection(): void;
   /** Also starts selection mode. */
   toggleAssignment(assignmentId: string): void;
@@ -92,6 +94,8 @@ export function useSelection(
     areAllSelected,
     isSelectable,
     startSelection: () => setSelectedIds(new Set()),
+    selectListed: () =>
+      setSelectedIds(new Set(results.assignments.map(({ id }) => id))),
     endSelection,
     toggleAssignment,
     toggleAll,

@@ -21,6 +21,7 @@ const RETRY_DELAY_MS = 3_000;
 export function useImportRun(
   importId: string,
   agentId: string | null,
+  assignsByZone: boolean,
   selection: ChangeSelection,
   onProgress: (counts: ImportCounts) => void,
 ): RequestFailure | null {
@@ -40,6 +41,7 @@ export function useImportRun(
       try {
         await importRemainingRows(session.api, importId, {
           agentId,
+          assignsByZone,
           selection,
           signal,
           onProgress: (counts) => reportProgress(counts),
@@ -58,7 +60,7 @@ export function useImportRun(
       abortController.abort();
       clearTimeout(retryTimer);
     };
-  }, [agentId, importId, selection, session]);
+  }, [agentId, assignsByZone, importId, selection, session]);
 
   return failure;
 }

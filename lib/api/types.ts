@@ -31,6 +31,7 @@ export type VinVerification = Schemas["VinVerificationRecord"];
 export type PoliceNotification = Schemas["PoliceNotificationRecord"];
 export type Restriction = Schemas["RestrictionRecord"];
 export type RestrictionKind = Restriction["kind"];
+export type Zone = Schemas["ZoneRecord"];
 export type StorageLot = Schemas["StorageLotRecord"];
 export type CustodyEvent = Schemas["CustodyEventRecord"];
 export type PropertyInventory = Schemas["PropertyInventoryRecord"];

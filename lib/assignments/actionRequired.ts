@@ -67,6 +67,22 @@ export function listPendingAlerts({
   );
 }
 
+export function isUnassigned(assignment: Assignment): boolean {
+  return assignment.agent_id === null && isRecoverable(assignment);
+}
+
+export function isAttemptOverdue(
+  assignment: Assignment,
+  serverNowMs: number,
+): boolean {
+  return (
+    isRecoverable(assignment) &&
+    (getLastAttemptAtMs(assignment) ?? getCreatedAtMs(assignment)) <=
+      serverNowMs - MAX_ATTEMPT_INTERVAL_HOURS * millisecondsInHour &&
+    !getActiveTowEvent(assignment)
+  );
+}
+
 export function createActionRequiredPredicates({
   serverNowMs,
   ...records
@@ -74,19 +90,13 @@ export function createActionRequiredPredicates({
   const alertedAssignmentIds = new Set(
     listPendingAlerts(records).map(({ assignment_id }) => assignment_id),
   );
-  const attemptCutoffMs =
-    serverNowMs - MAX_ATTEMPT_INTERVAL_HOURS * millisecondsInHour;
 
   return {
     flagged: isFlagged,
     unacknowledged_hold: ({ id }) => alertedAssignmentIds.has(id),
     police_due: isPoliceNotificationDue,
-    unassigned: (assignment) =>
-      assignment.agent_id === null && isRecoverable(assignment),
+    unassigned: isUnassigned,
     no_recent_attempt: (assignment) =>
-      isRecoverable(assignment) &&
-      (getLastAttemptAtMs(assignment) ?? getCreatedAtMs(assignment)) <=
-        attemptCutoffMs &&
-      !getActiveTowEvent(assignment),
+      isAttemptOverdue(assignment, serverNowMs),
   };
 }

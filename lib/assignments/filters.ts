@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { Assignment, AssignmentStatus } from "@/lib/api/types";
+import type { Assignment, AssignmentStatus, Zone } from "@/lib/api/types";
 import {
   ACTION_REQUIRED_KINDS,
   createActionRequiredPredicates,
@@ -11,11 +11,20 @@ import { STATUS_LABELS } from "@/lib/assignments/labels";
 import { getClientKey } from "@/lib/assignments/clients";
 import { createOptions } from "@/lib/forms/options";
 
+export type Circle = Pick<Zone, "lat" | "lng" | "radius_miles">;
+
+export type AreaFilter =
+  /** `zoneId` names the zone that the circle redraws. */
+  | { kind: "circle"; circle: Circle; zoneId?: string }
+  | { kind: "zone"; zoneId: string }
+  | { kind: "unlocated"; zoneId?: undefined };
+
 export interface ListFilters {
   status: AssignmentStatus | null;
   agentId: string | null;
   clientName: string | null;
   actionRequired: ActionRequiredKind | null;
+  area: AreaFilter | null;
 }
 
 export const EMPTY_FILTERS: ListFilters = {
@@ -23,6 +32,7 @@ export const EMPTY_FILTERS: ListFilters = {
   agentId: null,
   clientName: null,
   actionRequired: null,
+  area: null,
 };
 
 export const STATUS_OPTIONS = createOptions(STATUS_LABELS);
@@ -53,7 +63,7 @@ export function getAttributedAgentId({
   return recovery?.created_by ?? agent_id;
 }
 
-/** Applies every filter but the status, whose chips show the counts of this result. */
+/** Applies every filter but the area and the status, whose counts follow from this result. */
 export function filterAssignments(
   assignments: Assignment[],
   { agentId, clientName, actionRequired }: ListFilters,

@@ -1,5 +1,9 @@
 /** Formats dates and times. Instants are shown in the display time zone. */
-import { minutesInDay, minutesInHour } from "date-fns/constants";
+import {
+  millisecondsInMinute,
+  minutesInDay,
+  minutesInHour,
+} from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
@@ -70,6 +74,14 @@ export function formatDuration(minuteCount: number): string {
   if (minuteCount < 2 * minutesInDay)
     return formatCount(Math.floor(minuteCount / minutesInHour), "hour");
   return formatCount(Math.floor(minuteCount / minutesInDay), "day");
+}
+
+/** "now", "42 min", "33 h" or "6 d", for a table or a map. */
+export function formatShortDuration(durationMs: number): string {
+  const minuteCount = Math.floor(durationMs / millisecondsInMinute);
+  return minuteCount < 1
+    ? "now"
+    : formatDuration(minuteCount).replace("hours", "h").replace("days", "d");
 }
 
 /** "just now" or "42 min ago" */

@@ -92,12 +92,21 @@ export async function fetchPreviewPage(
   return { ...data, changes: [] };
 }
 
+export async function fetchZoneCounts(
+  api: AxiosInstance,
+  importId: string,
+): Promise<Schemas["ImportZoneCounts"]> {
+  const url = `/imports/${importId}/zones`;
+  return (await api.get<Schemas["ImportZoneCounts"]>(url)).data;
+}
+
 export function hasPendingWork(counts: ImportCounts): boolean {
   return counts.new_count + counts.pending_change_count > 0;
 }
 
 interface ImportRunOptions {
   agentId: string | null;
+  assignsByZone: boolean;
   selection: ChangeSelection;
   /** Checked between batches. */
   signal: AbortSignal;
@@ -108,11 +117,11 @@ interface ImportRunOptions {
 export async function importRemainingRows(
   api: AxiosInstance,
   importId: string,
-  { agentId, selection, signal, onProgress }: ImportRunOptions,
+  { agentId, assignsByZone, selection, signal, onProgress }: ImportRunOptions,
 ): Promise<void> {
   let response = await api.put<ImportCounts>(
     `/imports/${importId}/confirmation`,
-    { agent_id: agentId, selection },
+    { agent_id: agentId, assign_by_zone: assignsByZone, selection },
   );
   onProgress(response.data);
   while (hasPendingWork(response.data) && !signal.aborted) {

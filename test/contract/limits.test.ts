@@ -129,6 +129,10 @@ test.each([
     "ContactPayload.properties.phone.pattern",
     limits.CONTACT_PHONE_PATTERN.source,
   ],
+  [
+    "ZoneCreationRequest.properties.radius_miles.maximum",
+    limits.MAX_ZONE_RADIUS_MILES,
+  ],
 ])("the app's limit equals the server's %s", (schemaPath, appLimit) => {
   expect(openApiDocument.components.schemas).toHaveProperty(
     schemaPath,

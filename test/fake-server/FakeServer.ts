@@ -115,6 +115,7 @@ export class FakeServer implements ServerConnection {
       ({ user, body }) => this.storeAlertReceipt(user, body.alert_ids),
       204,
     );
+    this.addRoute("GET /zones", () => ({ zones: [] }));
     this.addRoute("GET /health/texts", () => ({ status: "ok" }));
     this.addRoute("GET /archive/assignments", (): Schemas["ArchivePage"] => ({
       assignments: [],

@@ -3,13 +3,13 @@ import { useWatch } from "react-hook-form";
 
 import { FormSection } from "@/components/form/FormSection";
 import { TextField } from "@/components/form/TextField";
+import { ZoneAgentOffer } from "@/components/zones/ZoneAgentOffer";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { getCoordinatesWarning } from "@/lib/assignments/formSchema";
 
 /** Autofill is off, since it would offer the manager's own name and address. */
-export function DebtorSection({
-  form: { control },
-}: AssignmentFormProps): ReactNode {
+export function DebtorSection({ form }: AssignmentFormProps): ReactNode {
+  const { control } = form;
   const coordinatesWarning = useWatch({
     control,
     compute: getCoordinatesWarning,
@@ -44,6 +44,7 @@ export function DebtorSection({
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
       />
+      <ZoneAgentOffer form={form} />
     </FormSection>
   );
 }

@@ -36,13 +36,15 @@ export function ActiveFilterChips({
   sortOrder,
   onChangeFilters,
   onChangeSortOrder,
-}: FilterProps): ReactNode {
+  areaLabel,
+}: FilterProps & { areaLabel: string | null }): ReactNode {
   const { actionRequired, agentId, clientName } = filters;
   const agentName = useOfflineState(
     ({ users }) => agentId && (users.get(agentId)?.display_name ?? "Agent"),
   );
   const isSorted = sortOrder !== DEFAULT_SORT_ORDER;
-  if (!actionRequired && !agentName && !clientName && !isSorted) return null;
+  if (!actionRequired && !agentName && !clientName && !areaLabel && !isSorted)
+    return null;
 
   return (
     <ScrollView
@@ -51,6 +53,12 @@ export function ActiveFilterChips({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.chips}
     >
+      {areaLabel && (
+        <RemovableChip
+          label={areaLabel}
+          onRemove={() => onChangeFilters({ area: null })}
+        />
+      )}
       {actionRequired && (
         <RemovableChip
           label={ACTION_REQUIRED_LABELS[actionRequired]}

@@ -11,6 +11,8 @@ import {
 import { StyleSheet, View } from "react-native";
 
 import { AssignmentCard } from "@/components/assignments/list/AssignmentCard";
+import { TableRow } from "@/components/assignments/list/AssignmentTable";
+import { CompactRow } from "@/components/assignments/list/CompactRow";
 import { SimilarNamesBanner } from "@/components/assignments/list/SimilarNamesBanner";
 import { FlashList } from "@/components/ui/FlashList";
 import { Text } from "@/components/ui/Text";
@@ -19,11 +21,13 @@ import { SPACING } from "@/constants/theme";
 import type { Archive } from "@/hooks/assignmentList/useArchive";
 import type { ListQuery } from "@/hooks/assignmentList/useListResults";
 import type { Selection } from "@/hooks/assignmentList/useSelection";
+import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useLayout } from "@/hooks/useLayout";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import type { Assignment } from "@/lib/api/types";
 
 const MIN_TWO_COLUMN_WIDTH = 680;
+const ROW_COMPONENTS = { compact: CompactRow, table: TableRow };
 const ARCHIVE_HEADING = "Closed over 30 days ago";
 const SIMILAR_NAMES_HEADING = "Similar names";
 
@@ -31,6 +35,7 @@ type Heading = typeof ARCHIVE_HEADING | typeof SIMILAR_NAMES_HEADING;
 type GridItem = Assignment | Heading;
 
 interface AssignmentGridProps {
+  variant: "cards" | keyof typeof ROW_COMPONENTS;
   query: ListQuery;
   exactAssignments: Assignment[];
   similarAssignments: Assignment[];
@@ -67,7 +72,8 @@ function getItemType(item: GridItem): string {
 
 /** The phone's exact matches, then those of the archive, then similar names. */
 export function AssignmentGrid({
-  query: { search, filters, sortOrder },
+  variant,
+  query: { search, filters, sortOrder, columnSort },
   exactAssignments,
   similarAssignments,
   archive,
@@ -79,8 +85,10 @@ export function AssignmentGrid({
   const refresh = useSyncRefresh();
   const { contentWidth, hasLargeText } = useLayout();
   const listRef = useRef<FlashListRef<GridItem>>(null);
+  const serverNowMs = useServerTimeMs();
+  const hasCards = variant === "cards";
   const columnCount =
-    contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText ? 2 : 1;
+    hasCards && contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText ? 2 : 1;
   const items = useMemo(
     (): GridItem[] => [
       ...exactAssignments,
@@ -98,7 +106,7 @@ export function AssignmentGrid({
     ],
   );
 
-  const queryKey = JSON.stringify([search, filters, sortOrder]);
+  const queryKey = JSON.stringify([search, filters, sortOrder, columnSort]);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [queryKey]);
@@ -124,13 +132,28 @@ export function AssignmentGrid({
         );
       }
       const canSelect = isSelectable(item);
+      // Remounting cancels a press that began on the previous top item.
+      const key = index === 0 ? item.id : undefined;
+      const isSelected = canSelect ? selectedIds?.has(item.id) : undefined;
+      if (variant !== "cards") {
+        const AssignmentRow = ROW_COMPONENTS[variant];
+        return (
+          <AssignmentRow
+            key={key}
+            assignment={item}
+            serverNowMs={serverNowMs}
+            isSelected={isSelected}
+            onOpen={openAssignment}
+            onToggle={canSelect ? toggleAssignment : undefined}
+          />
+        );
+      }
       return (
         <AssignmentCard
-          // Remounting cancels a press that began on the previous top card.
-          key={index === 0 ? item.id : undefined}
+          key={key}
           assignment={item}
           sortOrder={sortOrder}
-          isSelected={canSelect ? selectedIds?.has(item.id) : undefined}
+          isSelected={isSelected}
           onPress={canSelect && selectedIds ? toggleAssignment : openAssignment}
           onLongPress={canSelect ? toggleAssignment : undefined}
         />
@@ -141,8 +164,10 @@ export function AssignmentGrid({
       openAssignment,
       search,
       selectedIds,
+      serverNowMs,
       sortOrder,
       toggleAssignment,
+      variant,
     ],
   );
 
@@ -165,11 +190,11 @@ export function AssignmentGrid({
       refreshControl={<ThemedRefreshControl {...refresh} />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={hasCards ? styles.content : undefined}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.section}
+      ListHeaderComponentStyle={hasCards ? styles.section : styles.rowHeader}
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.section}
+      ListFooterComponentStyle={hasCards ? styles.section : styles.rowFooter}
     />
   );
 }
@@ -181,6 +206,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.tiny,
   },
   section: { paddingHorizontal: SPACING.gap / 2 },
+  rowHeader: { paddingHorizontal: SPACING.screen },
+  rowFooter: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap },
   banner: { paddingHorizontal: SPACING.gap / 2, paddingBottom: SPACING.gap },
   heading: {
     paddingHorizontal: SPACING.small,

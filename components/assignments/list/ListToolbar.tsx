@@ -24,6 +24,8 @@ interface ListToolbarProps extends FilterProps {
   statusCounts: StatusCounts;
   hasMoreClosed: boolean;
   resultCount: number;
+  /** Null without an area, and while the map shows it. */
+  areaLabel: string | null;
   onChangeSearchText(text: string): void;
 }
 
@@ -33,6 +35,7 @@ export function ListToolbar({
   statusCounts,
   hasMoreClosed,
   resultCount,
+  areaLabel,
   onChangeSearchText,
   ...filterProps
 }: ListToolbarProps): ReactNode {
@@ -72,7 +75,7 @@ export function ListToolbar({
           />
         </Row>
       </View>
-      <ActiveFilterChips {...filterProps} />
+      <ActiveFilterChips {...filterProps} areaLabel={areaLabel} />
       {isSheetOpen && (
         <FilterSheet
           {...filterProps}

@@ -26,7 +26,8 @@ export function SelectionActions({
   selection: Selection;
 }): ReactNode {
   const releaseHolds = useHoldRelease();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isTablet } = useLayout();
+  const isSingleLine = isTablet && !hasLargeText;
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   const { assignments, listedCount, unlistedCount, areAllSelected } = selection;
   const UpdateSheet = sheetName && SHEETS[sheetName];
@@ -48,8 +49,12 @@ export function SelectionActions({
   }
 
   return (
-    <Column gap={SPACING.tiny} fill style={styles.bar}>
-      <Row justify="space-between">
+    <Column
+      gap={SPACING.tiny}
+      fill
+      style={isSingleLine ? styles.singleLine : styles.bar}
+    >
+      <Row justify="space-between" fill={isSingleLine}>
         <Touchable
           role="checkbox"
           aria-checked={areAllSelected}
@@ -75,7 +80,7 @@ export function SelectionActions({
           onPress={selection.endSelection}
         />
       </Row>
-      <Row gap={10} wrap>
+      <Row gap={10} wrap style={isSingleLine && styles.inlineButtons}>
         <Button
           label="Close"
           variant="secondary"
@@ -113,6 +118,8 @@ export function SelectionActions({
 
 const styles = StyleSheet.create({
   bar: { marginTop: -SPACING.small },
+  singleLine: { flexDirection: "row", gap: 10 },
+  inlineButtons: { width: "56%" },
   selectAll: {
     flex: 1,
     flexDirection: "row",
