@@ -167,7 +167,7 @@ export function MapCanvas({
   }, [canvas, clusters, constantSizeStyle, fixedObstacles, onMarkerPress]);
 
   return (
-    <Animated.View style={[styles.canvas, cameraStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.canvas, cameraStyle]}>
       <View aria-hidden style={styles.drawing}>
         <BaseMap viewport={canvas} />
         <MapShapes circles={circles} lines={lines} viewport={canvas} />
@@ -204,6 +204,6 @@ export function MapCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: "absolute", inset: -OVERSCAN, pointerEvents: "box-none" },
+  canvas: { position: "absolute", inset: -OVERSCAN },
   drawing: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
@@ -47,7 +47,8 @@ export function NearbyMap({
   isHidden,
   onSelect,
 }: NearbyMapProps): ReactNode {
-  const position = useStore(positionStore);
+  // Deferred, so that the list and the map do not share one frame.
+  const position = useDeferredValue(useStore(positionStore));
   const pins = useMemo(
     () => createPins(items, selectedIds),
     [items, selectedIds],
