@@ -60,7 +60,7 @@ test("a disposal covers only the items whose retention has ended", async () => {
     property_items: [oldItem, createPropertyItemFixture()],
   });
   await pressButton(/^1 order with unclaimed property/);
-  await pressButton(/^2003 Honda Accord.*1 item/);
+  await pressButton(/^2003 Honda Accord.*2 items/);
   await pressButton("More");
   await pressButton(/^Dispose of/);
 
