@@ -167,7 +167,7 @@ export function canDeletePhoto(
 export function canWithdrawPhoto(user: Actor, photo: Photo): boolean {
   return (
     (user.role === "manager" || photo.created_by === user.id) &&
-    photo.photo_type === "asset" &&
+    (photo.photo_type === "asset" || photo.photo_type === "incident") &&
     photo.withdrawn_at === null
   );
 }

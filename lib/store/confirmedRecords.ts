@@ -13,6 +13,7 @@ import type {
   User,
 } from "@/lib/api/types";
 import { hasVehicle } from "@/lib/rules/custody";
+import { hasUnresolvedIncident } from "@/lib/rules/incidents";
 import { getUnresolvedFlags, isStopped } from "@/lib/rules/statusRules";
 import {
   normalizeAssignment,
@@ -210,6 +211,7 @@ export class ConfirmedRecords {
       (assignment) =>
         isExpired(assignment.closed_at) &&
         getUnresolvedFlags(assignment).length === 0 &&
+        !hasUnresolvedIncident(assignment) &&
         !hasOpenLotStay(assignment),
     );
     this.run_lists.removeMatchingRecords(

@@ -66,7 +66,7 @@ export class DraftPhotos {
   /** What a saved form queues before the record that links `photoId`. Empty for any other photo. */
   buildCreations(
     photoId: string | null,
-    photo_type?: "property",
+    photo_type?: "property" | "incident",
   ): OperationInput[] {
     return this.listPhotos()
       .filter(({ id }) => id === photoId)

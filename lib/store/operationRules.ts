@@ -65,6 +65,7 @@ export function isUrgent(operation: OperationInput): boolean {
   return (
     isWithdrawal(operation) ||
     operation.table === "tow_events" ||
+    operation.table === "tow_requests" ||
     operation.table === "hold_alerts"
   );
 }

@@ -61,12 +61,20 @@ const ENUMS = {
   coordinatePrecision: ["pin", "given", "zip_code", "city"],
   custodyEventType: ["check_in", "move", "transfer", "release"],
   contactType: ["co_borrower", "employer", "reference"],
+  incidentType: [
+    "objection",
+    "threat",
+    "damage",
+    "police_contact",
+    "complaint",
+  ],
   noteKind: [
     "conflict",
     "field_edit",
     "reassignment",
     "deleted_attempt",
     "property_edit",
+    "tow_request",
     "rejected_recovery",
     "former_agent_operation",
     "restored_assignment",
@@ -78,7 +86,7 @@ const ENUMS = {
     "vin_change",
   ],
   odometerUnit: ["miles", "kilometers", "hours", "none"],
-  photoType: ["asset", "signature", "property"],
+  photoType: ["asset", "signature", "property", "incident"],
   propertyCategory: [
     "clothing",
     "documents",
@@ -101,6 +109,15 @@ const ENUMS = {
   signerRole: ["agent", "debtor", "tow_driver", "storage_lot"],
   status: ["Open", "Located", "Recovered", "OnHold", "Closed"],
   towEventType: ["hooked", "released"],
+  towRequestState: [
+    "requested",
+    "dispatched",
+    "accepted",
+    "completed",
+    "canceled",
+    "superseded",
+    "expired",
+  ],
   uploadState: ["queued", "uploading", "done", "failed"],
   userRole: ["agent", "manager"],
   verificationStatus: ["unverified", "verified", "bad"],
@@ -300,6 +317,14 @@ export function normalizeAssignment(record: Assignment): Assignment {
     custody_events: assignment.custody_events.filter(({ event_type }) =>
       isKnown(event_type, ENUMS.custodyEventType),
     ),
+    incidents: assignment.incidents.map((incident) => ({
+      ...incident,
+      incident_type: replaceUnknown(
+        incident.incident_type,
+        ENUMS.incidentType,
+        "complaint",
+      ),
+    })),
     photos: assignment.photos
       .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
       .map(normalizePhoto),
@@ -336,6 +361,9 @@ export function normalizeAssignment(record: Assignment): Assignment {
       .filter(({ event_type }) => isKnown(event_type, ENUMS.towEventType))
       .map(normalizeVisit)
       .map(normalizeTowRecord),
+    tow_requests: assignment.tow_requests.filter(({ state }) =>
+      isKnown(state, ENUMS.towRequestState),
+    ),
     vin_verifications: assignment.vin_verifications.map((verification) => ({
       ...verification,
       method: replaceUnknown(verification.method, ENUMS.vinMethod, "typed"),

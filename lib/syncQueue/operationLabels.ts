@@ -9,6 +9,7 @@ import {
   describeFields,
   TOW_EVENT_LABELS,
 } from "@/lib/timeline/describeFields";
+import { TOW_REQUEST_ACTION_LABELS } from "@/lib/towing/towRequests";
 
 export const TABLE_ICONS = {
   assignments: "car-sport",
@@ -20,6 +21,7 @@ export const TABLE_ICONS = {
   condition_reports: "clipboard",
   custody_events: "business",
   hold_alerts: "hand-left",
+  incidents: "warning",
   photo_withdrawals: "eye-off",
   photos: "camera",
   police_notifications: "call",
@@ -32,6 +34,7 @@ export const TABLE_ICONS = {
   signatures: "pencil",
   timeline_notes: "flag",
   tow_events: "link",
+  tow_requests: "megaphone",
   vin_verifications: "barcode-outline",
 } as const satisfies Record<OperationInput["table"], string>;
 
@@ -84,6 +87,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return CUSTODY_EVENT_LABELS[operation.payload.event_type];
     case "hold_alerts":
       return "Reply to a hold alert";
+    case "incidents":
+      return operation.op === "create" ? "Incident" : "Resolved incident";
     case "photo_withdrawals":
       return "Photo withdrawal";
     case "photos":
@@ -113,6 +118,10 @@ export function getOperationTitle(operation: OperationInput): string {
       return "Resolved flag";
     case "tow_events":
       return TOW_EVENT_LABELS[operation.payload.event_type];
+    case "tow_requests":
+      return operation.op === "create"
+        ? "Truck request"
+        : TOW_REQUEST_ACTION_LABELS[operation.payload.action];
     case "vin_verifications":
       return "VIN check";
   }

@@ -15,6 +15,10 @@ import type { QueuedOperation } from "@/lib/store/types";
 import { describeAddedAddresses } from "@/lib/timeline/describeAddresses";
 import { describeEvidence } from "@/lib/timeline/describeEvidence";
 import {
+  describeIncidents,
+  getResolutionEntryId,
+} from "@/lib/timeline/describeIncidents";
+import {
   describeCreation,
   describeStatusEvents,
 } from "@/lib/timeline/describeLifecycle";
@@ -28,6 +32,7 @@ import {
   describeRestrictions,
   getClearanceEntryId,
 } from "@/lib/timeline/describeRestrictions";
+import { describeTowRequests } from "@/lib/timeline/describeTowRequests";
 import type {
   RecordDescription,
   TimelineContext,
@@ -39,6 +44,7 @@ function getEntryId({ table, op, id, record_id }: SyncOperation): string {
   if (table === "assignment_contacts" && op !== "create")
     return op === "delete" ? getRemovalEntryId(record_id) : id;
   if (op !== "update") return record_id;
+  if (table === "incidents") return getResolutionEntryId(record_id);
   if (table === "assignment_restrictions")
     return getClearanceEntryId(record_id);
   return table === "assignments" || table === "assignment_addresses"
@@ -134,10 +140,12 @@ export function buildTimeline(
   const entries = [
     ...describeAddedAddresses(assignment),
     ...describeEvidence(assignment),
+    ...describeIncidents(assignment),
     ...describeLotRecords(assignment, context),
     ...describePaperwork(assignment),
     ...describeRestrictions(assignment),
     ...describeStatusEvents(assignment),
+    ...describeTowRequests(assignment),
     ...assignment.timeline_notes.map((note) => describeNote(note, context)),
   ].map((description) => createTimelineEntry(description, context));
   const creation = createTimelineEntry(

@@ -16,6 +16,7 @@ import {
   STATUS_LABELS,
 } from "@/lib/assignments/labels";
 import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
+import { INCIDENT_TYPE_LABELS } from "@/lib/evidence/incidents";
 import {
   describeFuelLevel,
   describeOdometer,
@@ -139,6 +140,14 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   agency: { label: "Agency" },
   officer: { label: "Officer or badge" },
   reference: { label: "Reference" },
+  incident_type: {
+    label: "Incident",
+    formatValue: createEnumFormatter(INCIDENT_TYPE_LABELS),
+  },
+  was_on_hook: { label: "Vehicle on hook", formatValue: formatBoolean },
+  witnesses: { label: "Witnesses" },
+  photo_ids: { label: "Photos" },
+  resolution_note: { label: "What was done", formatValue: quoteText },
 
   state: {
     label: "Report",

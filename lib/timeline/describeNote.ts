@@ -3,6 +3,7 @@ import type { TimelineNote } from "@/lib/api/types";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { describeAddressEdit } from "@/lib/timeline/describeAddresses";
 import { describeFields } from "@/lib/timeline/describeFields";
+import { getRequestNoteTitle } from "@/lib/timeline/describeTowRequests";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
 
 type NoteText = Pick<RecordDescription, "kind" | "title" | "details">;
@@ -130,6 +131,8 @@ function getNoteText(note: TimelineNote, context: TimelineContext): NoteText {
         title: "Property item edited",
         details: describeFields(entries, users),
       };
+    case "tow_request":
+      return { kind, title: getRequestNoteTitle(note), details: [] };
     case "reassignment":
       return describeReassignment(note, context);
     case "former_agent_operation":

@@ -30,6 +30,11 @@ from hookline.hold_alerts.sms_escalation import (
     send_hold_alert_sms,
     send_hold_release_sms,
 )
+from hookline.hold_alerts.tow_request_sms import (
+    TOW_REQUEST_SCAN_INTERVAL,
+    scan_tow_requests,
+    send_tow_request_sms,
+)
 from hookline.hold_links.emails import EMAIL_SCAN_INTERVAL, scan_client_holds
 from hookline.imports.staging import purge_expired_imports
 from hookline.job_queue import Job, get_task_name
@@ -38,6 +43,7 @@ from hookline.messaging.delivery import deliver_message
 from hookline.messaging.senders import DeliveryError
 from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
 from hookline.shifts import POSITION_PURGE_INTERVAL, purge_off_shift_positions
+from hookline.towing.tow_requests import EXPIRY_SCAN_INTERVAL, expire_tow_requests
 
 PURGE_INTERVAL = timedelta(hours=1)
 # Discards the runs that accumulate while no worker is running.
@@ -56,9 +62,11 @@ HOLD_TEXT_JOBS: list[Job] = [
     record_hold_queue_heartbeat,
     scan_hold_alerts,
     scan_overdue_alerts,
+    scan_tow_requests,
     send_hold_alert_sms,
     send_hold_release_sms,
     send_manager_sms,
+    send_tow_request_sms,
 ]
 
 QUEUED_JOBS: list[Job] = [
@@ -68,8 +76,10 @@ QUEUED_JOBS: list[Job] = [
     send_hold_alert_sms,
     send_hold_release_sms,
     send_manager_sms,
+    send_tow_request_sms,
 ]
 SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
+    expire_tow_requests: EXPIRY_SCAN_INTERVAL,
     purge_abandoned_uploads: PURGE_INTERVAL,
     purge_expired_imports: PURGE_INTERVAL,
     purge_expired_invitations: PURGE_INTERVAL,
@@ -82,6 +92,7 @@ SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     scan_client_holds: EMAIL_SCAN_INTERVAL,
     scan_hold_alerts: SCAN_INTERVAL,
     scan_overdue_alerts: MANAGER_SCAN_INTERVAL,
+    scan_tow_requests: TOW_REQUEST_SCAN_INTERVAL,
 }
 
 

@@ -11,6 +11,7 @@ import {
   clearRestriction,
   createRestriction,
 } from "@/lib/store/pending/restrictionOperations";
+import { reconcileTowRequest } from "@/lib/store/pending/towRequestOperations";
 import type {
   DeviceOperationContext,
   OperationContext,
@@ -76,6 +77,15 @@ export function applyAssignmentOperation(
     );
   }
   if (!assignment) return undefined;
+  const changed = changeAssignment(assignment, operation, context);
+  return changed && reconcileTowRequest(changed, assignment.agent_id, context);
+}
+
+function changeAssignment(
+  assignment: Assignment,
+  operation: Exclude<SyncOperation, Schemas["CreateAssignmentOperation"]>,
+  context: DeviceOperationContext,
+): Assignment | undefined {
   if (operation.table === "assignment_restrictions")
     return operation.op === "create"
       ? createRestriction(assignment, operation, context)

@@ -52,7 +52,7 @@ export function changeStatus(
   };
 }
 
-function voidConfirmations(
+export function voidConfirmations(
   assignment: Assignment,
   { timestamp }: OperationContext,
 ): Assignment {

@@ -21,6 +21,10 @@ import {
   deleteAttempt,
 } from "@/lib/store/pending/evidenceOperations";
 import {
+  createIncident,
+  resolveIncident,
+} from "@/lib/store/pending/incidentOperations";
+import {
   createCustodyEvent,
   createPropertyDisposition,
   createPropertyInventory,
@@ -34,6 +38,10 @@ import {
   withdrawPhoto,
 } from "@/lib/store/pending/photoOperations";
 import { deleteReport, saveReport } from "@/lib/store/pending/reportOperations";
+import {
+  createTowRequest,
+  updateTowRequest,
+} from "@/lib/store/pending/towRequestOperations";
 import type { OperationContext } from "@/lib/store/pending/types";
 
 type ChildListName = {
@@ -59,6 +67,8 @@ export function createEmptyChildRecords(): ChildRecords {
     assignment_restrictions: [],
     assignment_contacts: [],
     assignment_attachments: [],
+    incidents: [],
+    tow_requests: [],
     custody_events: [],
     property_inventories: [],
     property_items: [],
@@ -109,6 +119,14 @@ export function applyChildOperation(
       return createPhoneConfirmation(assignment, operation, context);
     case "tow_events":
       return createTowEvent(assignment, operation, context);
+    case "tow_requests":
+      if (operation.op === "update")
+        return updateTowRequest(assignment, operation, context);
+      return createTowRequest(assignment, operation, context);
+    case "incidents":
+      if (operation.op === "update")
+        return resolveIncident(assignment, operation, context);
+      return createIncident(assignment, operation, context);
     case "vin_verifications":
       return createVinVerification(assignment, operation, context);
     case "custody_events":

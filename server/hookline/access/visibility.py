@@ -98,16 +98,21 @@ def select_visible_assignments(user: User) -> Select[Assignment]:
 
 
 def select_synced_assignments(user: User) -> Select[Assignment]:
-    """Select the visible assignments, and those whose vehicle `user` still has.
+    """Select the visible assignments, and those whose vehicle `user` has or spotted.
 
-    A former agent reads the latter only to record their release or police call.
+    A former agent reads the latter only to record their release or police call, or to
+    follow their tow request.
     """
     if user.role == "manager":
         return select_visible_assignments(user)
     return select(Assignment).where(
         Assignment.company_id == user.company_id,
         Assignment.deleted_at.is_(None),
-        or_(Assignment.agent_id == user.id, Assignment.custodian_id == user.id),
+        or_(
+            Assignment.agent_id == user.id,
+            Assignment.custodian_id == user.id,
+            Assignment.spotter_id == user.id,
+        ),
     )
 
 

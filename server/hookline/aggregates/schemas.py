@@ -15,9 +15,11 @@ from hookline.lots.custody_events import CustodyEventRecord
 from hookline.lots.property_dispositions import PropertyDispositionRecord
 from hookline.lots.property_items import PropertyInventoryRecord, PropertyItemRecord
 from hookline.towing.confirmations import AssignmentConfirmationRecord
+from hookline.towing.incidents import IncidentRecord
 from hookline.towing.police_notifications import PoliceNotificationRecord
 from hookline.towing.recoveries import RecoveryRecord
 from hookline.towing.tow_events import TowEventRecord
+from hookline.towing.tow_requests import TowRequestRecord
 from hookline.towing.vin_verifications import VinVerificationRecord
 
 
@@ -39,6 +41,8 @@ class AssignmentAggregate(AssignmentRecord):
     assignment_restrictions: list[RestrictionRecord]
     assignment_contacts: list[ContactRecord]
     assignment_attachments: list[AttachmentRecord]
+    incidents: list[IncidentRecord]
+    tow_requests: list[TowRequestRecord]
     custody_events: list[CustodyEventRecord]
     property_inventories: list[PropertyInventoryRecord]
     property_items: list[PropertyItemRecord]

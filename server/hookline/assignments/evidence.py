@@ -19,7 +19,9 @@ from hookline.database import db
 from hookline.models.assignments import Assignment
 from hookline.models.children import Evidence, Visit
 from hookline.models.evidence import ConditionReport, Photo, Signature
+from hookline.models.incidents import Incident
 from hookline.models.lots import LotRecord
+from hookline.models.tow_requests import TowRequest
 from hookline.models.towing import AssignmentConfirmation, TowRecord, VinVerification
 from hookline.run_lists import validate_visited_run_list
 
@@ -62,7 +64,7 @@ def add_evidence(
 
 
 def is_limit_exempt(assignment: Assignment, evidence: Evidence) -> bool:
-    """The child limit blocks no record of a tow, nor what a recovery needs."""
+    """The child limit blocks no tow record or incident, nor what a recovery needs."""
     peers: Sequence[Evidence]
     match evidence:
         case AssignmentConfirmation() | VinVerification() | TowRecord():
@@ -73,7 +75,7 @@ def is_limit_exempt(assignment: Assignment, evidence: Evidence) -> bool:
             peers = [row for row in assignment.signatures if row.signer_role == role]
         case ConditionReport():
             peers = assignment.condition_reports
-        case LotRecord():
+        case LotRecord() | Incident() | TowRequest():
             peers = getattr(assignment, evidence.__tablename__)
         case _:
             return False

@@ -6,10 +6,16 @@ from hookline.assignments.children import add_child
 from hookline.assignments.custody import update_custodian
 from hookline.assignments.schemas import ChildRecord
 from hookline.assignments.search_text import build_search_text
+from hookline.assignments.tow_request_state import end_open_request
 from hookline.assignments.withdrawal import withdraw_from_agent
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
-from hookline.models.assignments import Assignment, AssignmentStatus, StatusEvent
+from hookline.models.assignments import (
+    WITHDRAWN_STATUSES,
+    Assignment,
+    AssignmentStatus,
+    StatusEvent,
+)
 from hookline.run_lists import mark_stops_done
 
 
@@ -39,6 +45,8 @@ def transition_status(
         withdraw_from_agent(context, assignment, "closed", note)
         assignment.closed_at = get_current_time()
         assignment.search_text = build_search_text(assignment)
+    if to_status in WITHDRAWN_STATUSES:
+        end_open_request(context, assignment, "superseded")
     add_status_event(context, assignment, to_status, note, attempt_id)
     assignment.status = to_status
     if to_status == "Closed" and assignment.custodian_id is not None:

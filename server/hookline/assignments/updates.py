@@ -23,6 +23,10 @@ from hookline.assignments.schemas import (
 )
 from hookline.assignments.status_transitions import transition_status
 from hookline.assignments.timeline import add_note, create_entry, flag_operation
+from hookline.assignments.tow_request_state import (
+    end_open_request,
+    update_request_driver,
+)
 from hookline.assignments.validation import (
     require_not_closed,
     require_unrestricted,
@@ -226,12 +230,18 @@ def edit_fields(
 
 
 def reassign_agent(
-    context: ChangeContext, assignment: Assignment, agent_id: str | None
+    context: ChangeContext,
+    assignment: Assignment,
+    agent_id: str | None,
+    alert_note: str = "",
 ) -> None:
-    withdraw_from_agent(context, assignment, "reassigned")
+    if agent_id is None and assignment.agent_id == assignment.spotter_id:
+        end_open_request(context, assignment, "superseded")
+    withdraw_from_agent(context, assignment, "reassigned", alert_note)
     if assignment.agent_id is not None:
         remove_stops(context, assignment)
         context.transaction.add_tombstone(assignment, is_deletion=False)
     entry = create_entry("agent_id", agent_id, assignment.agent_id)
     assignment.agent_id = agent_id
     add_note(context, assignment, "reassignment", [entry])
+    update_request_driver(context, assignment)

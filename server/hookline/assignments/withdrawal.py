@@ -34,6 +34,11 @@ def withdraw_from_agent(
     recipient_ids = set()
     if assignment.agent_id is not None and assignment.status in ACTIVE_STATUSES:
         recipient_ids.add(assignment.agent_id)
+    if assignment.spotter_id is not None and reason != "reassigned":
+        recipient_ids.add(assignment.spotter_id)
+    elif assignment.spotter_id is not None:
+        # They have asked for this reassignment.
+        recipient_ids.discard(assignment.spotter_id)
     if reason == "on_hold" and assignment.status != "OnHold":
         recipient_ids |= get_possible_custodian_ids(assignment)
     if reason == "closed":

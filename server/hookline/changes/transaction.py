@@ -53,10 +53,11 @@ class CompanyTransaction:
         self, record: AggregateRoot | User | Company | Client | ClientHold
     ) -> None:
         """Give `record` the next change sequence, so that phones pull it again."""
-        agent_id = record.agent_id if isinstance(record, AggregateRoot) else None
-        custodian_id = record.custodian_id if isinstance(record, Assignment) else None
+        agent_ids = [record.agent_id] if isinstance(record, AggregateRoot) else []
+        if isinstance(record, Assignment):
+            agent_ids += [record.custodian_id, record.spotter_id]
         key = AggregateKey(record.__tablename__, record.id)
-        record.change_sequence = self.allocate_sequence(key, agent_id, custodian_id)
+        record.change_sequence = self.allocate_sequence(key, *agent_ids)
 
     def add_tombstone(
         self, record: AggregateRoot, *, is_deletion: bool, agent_id: str | None = None

@@ -52,14 +52,17 @@ def update_batch(client: Client, assignment_ids: Sequence[str]) -> None:
             select_outdated_assignments(client)
             .where(Assignment.id.in_(assignment_ids))
             .with_only_columns(
-                Assignment.id, Assignment.agent_id, Assignment.custodian_id
+                Assignment.id,
+                Assignment.agent_id,
+                Assignment.custodian_id,
+                Assignment.spotter_id,
             )
         )
         sequences_by_id = {
             assignment_id: transaction.allocate_sequence(
-                AggregateKey("assignments", assignment_id), agent_id, custodian_id
+                AggregateKey("assignments", assignment_id), *agent_ids
             )
-            for assignment_id, agent_id, custodian_id in rows
+            for assignment_id, *agent_ids in rows
         }
         if sequences_by_id:
             db.session.connection().execute(

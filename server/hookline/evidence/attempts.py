@@ -5,7 +5,6 @@ from typing import Literal
 
 from pydantic import Field
 
-from hookline.access.visibility import get_visible_assignment
 from hookline.api.schema_types import (
     Address,
     DeviceTime,
@@ -22,6 +21,7 @@ from hookline.assignments.evidence import (
     find_stored_evidence,
     get_evidence_assignment,
 )
+from hookline.assignments.late_operations import get_correctable_assignment
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.schemas import (
     EvidenceOperation,
@@ -102,7 +102,9 @@ def resolve_address_id(assignment: Assignment, payload: AttemptPayload) -> str |
 
 
 def delete_attempt(context: ChangeContext, operation: DeleteAttemptOperation) -> None:
-    assignment = get_visible_assignment(context.user, operation.payload.assignment_id)
+    assignment = get_correctable_assignment(
+        context.user, operation.payload.assignment_id
+    )
     attempt = find_own_evidence(context, assignment, Attempt, operation.record_id)
     if attempt is None:
         return

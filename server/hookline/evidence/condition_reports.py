@@ -7,7 +7,6 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from hookline import limits
-from hookline.access.visibility import get_visible_assignment
 from hookline.api.errors import ApiError, InvalidFieldsError
 from hookline.api.schema_types import (
     DeviceTime,
@@ -23,6 +22,7 @@ from hookline.assignments.evidence import (
     find_own_evidence,
     get_evidence_assignment,
 )
+from hookline.assignments.late_operations import get_correctable_assignment
 from hookline.assignments.schemas import (
     EvidenceOperation,
     EvidencePayload,
@@ -151,7 +151,9 @@ def save_report(
 def delete_report(
     context: ChangeContext, operation: DeleteConditionReportOperation
 ) -> None:
-    assignment = get_visible_assignment(context.user, operation.payload.assignment_id)
+    assignment = get_correctable_assignment(
+        context.user, operation.payload.assignment_id
+    )
     report = find_own_evidence(
         context, assignment, ConditionReport, operation.record_id
     )

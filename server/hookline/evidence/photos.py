@@ -7,7 +7,6 @@ from pydantic import Field
 from sqlalchemy import update
 
 from hookline import limits
-from hookline.access.visibility import get_visible_assignment
 from hookline.api.errors import ForbiddenError, InvalidFieldsError, NotFoundError
 from hookline.api.schema_types import (
     DeviceTime,
@@ -23,6 +22,10 @@ from hookline.assignments.evidence import (
     find_own_evidence,
     find_stored_evidence,
     get_evidence_assignment,
+)
+from hookline.assignments.late_operations import (
+    get_correctable_assignment,
+    resolve_event_assignment,
 )
 from hookline.assignments.schemas import (
     EvidenceOperation,
@@ -107,15 +110,19 @@ class WithdrawPhotoOperation(EvidenceOperation):
 def create_photo(context: ChangeContext, operation: CreatePhotoOperation) -> None:
     if find_stored_evidence(context, Photo, operation):
         return
-    assignment = get_evidence_assignment(context, operation)
-    photo = Photo(
-        id=operation.record_id, created_by=context.user.id, **dict(operation.payload)
-    )
+    payload = operation.payload
+    if payload.photo_type == "incident":
+        assignment = resolve_event_assignment(context, payload.assignment_id)
+    else:
+        assignment = get_evidence_assignment(context, operation)
+    photo = Photo(id=operation.record_id, created_by=context.user.id, **dict(payload))
     add_evidence(context, assignment, photo)
 
 
 def update_caption(context: ChangeContext, operation: UpdatePhotoOperation) -> None:
-    assignment = get_visible_assignment(context.user, operation.payload.assignment_id)
+    assignment = get_correctable_assignment(
+        context.user, operation.payload.assignment_id
+    )
     photo = find_own_evidence(context, assignment, Photo, operation.record_id)
     if photo is None:
         raise NotFoundError(operation.table, operation.record_id)
@@ -131,10 +138,9 @@ def withdraw_photo(context: ChangeContext, operation: WithdrawPhotoOperation) ->
         raise NotFoundError("photos", operation.record_id)
     if user.role != "manager" and photo.created_by != user.id:
         raise ForbiddenError(f"photo {photo.id} has another author")
-    if photo.photo_type != "asset":
-        raise InvalidFieldsError(
-            {"record_id": f"photo_type must be asset, got {photo.photo_type}"}
-        )
+    if photo.photo_type not in ("asset", "incident"):
+        reason = f"photo_type must be asset or incident, got {photo.photo_type}"
+        raise InvalidFieldsError({"record_id": reason})
 
     if photo.withdrawn_at is None:
         photo.withdrawn_at = get_current_time()
@@ -144,7 +150,9 @@ def withdraw_photo(context: ChangeContext, operation: WithdrawPhotoOperation) ->
 
 
 def delete_photo(context: ChangeContext, operation: DeletePhotoOperation) -> None:
-    assignment = get_visible_assignment(context.user, operation.payload.assignment_id)
+    assignment = get_correctable_assignment(
+        context.user, operation.payload.assignment_id
+    )
     photo = find_own_evidence(context, assignment, Photo, operation.record_id)
     if photo is None:
         return

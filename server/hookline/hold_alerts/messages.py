@@ -1,11 +1,13 @@
-"""Compose and send the text messages about hold alerts."""
+"""Compose and send the text messages about hold alerts and tow requests."""
 
 from collections.abc import Mapping, Sequence
 
 from flask import current_app
 
+from hookline.assignments.asset_description import describe_asset
 from hookline.messaging.senders import DeliveryError, get_message_senders
 from hookline.models.accounts import User
+from hookline.models.assignments import Assignment
 from hookline.models.hold_alerts import HoldAlert, HoldAlertReason
 
 # Keeps the message within five SMS segments of 153 characters.
@@ -61,6 +63,18 @@ def compose_manager_message(alerts_by_agent: Mapping[User, list[HoldAlert]]) -> 
     return _compose_message("NOT ACKNOWLEDGED", lines, "Call them before they hook.")
 
 
+def compose_driver_message(assignment: Assignment, spotter: User) -> str:
+    contact = f"{spotter.display_name} {spotter.phone} found it."
+    lines = [_describe_vehicle(assignment), contact]
+    return _compose_message("truck needed", lines, "Open the app to accept or decline.")
+
+
+def compose_spotter_message(assignment: Assignment, driver: User) -> str:
+    contact = f"The order is now with {driver.display_name} {driver.phone}."
+    lines = [_describe_vehicle(assignment), contact]
+    return _compose_message("driver chosen", lines, "Open the app for their answer.")
+
+
 def _compose_message(heading: str, lines: list[str], instruction: str) -> str:
     listing: list[str] = []
     for line in lines:
@@ -75,7 +89,12 @@ def _describe_alert(alert: HoldAlert) -> str:
     return f"{_describe_vehicle(alert)} ({REASON_LABELS[alert.reason]})"
 
 
-def _describe_vehicle(alert: HoldAlert) -> str:
-    """The alert's note is left out, because it can name the debtor."""
-    plate = f", plate {alert.plate}" if alert.plate else ""
-    return f"{alert.case_number}, {alert.asset_summary}{plate}"
+def _describe_vehicle(record: HoldAlert | Assignment) -> str:
+    """Notes are left out, because they can name the debtor."""
+    summary = (
+        record.asset_summary
+        if isinstance(record, HoldAlert)
+        else describe_asset(record)
+    )
+    plate = f", plate {record.plate}" if record.plate else ""
+    return f"{record.case_number}, {summary}{plate}"

@@ -27,6 +27,7 @@ from hookline.models.columns import (
 )
 from hookline.models.contacts import AssignmentContact
 from hookline.models.evidence import Attempt, ConditionReport, Photo, Signature
+from hookline.models.incidents import Incident
 from hookline.models.lots import (
     CustodyEvent,
     PropertyDisposition,
@@ -34,6 +35,7 @@ from hookline.models.lots import (
     PropertyItem,
 )
 from hookline.models.restrictions import AssignmentRestriction
+from hookline.models.tow_requests import TowRequest
 from hookline.models.towing import (
     AssignmentConfirmation,
     PoliceNotification,
@@ -60,6 +62,7 @@ TimelineNoteKind = Literal[
     "reassignment",
     "deleted_attempt",
     "property_edit",
+    "tow_request",
     "rejected_recovery",
     "former_agent_operation",
     "restored_assignment",
@@ -150,10 +153,12 @@ class Assignment(Base):
         create_company_foreign_key("agent_id", "users"),
         create_company_foreign_key("updated_by", "users"),
         create_company_foreign_key("custodian_id", "users"),
+        create_company_foreign_key("spotter_id", "users"),
         create_company_foreign_key("client_id", "clients"),
         Index(None, "company_id", "client_id", "client_reference"),
         Index(None, "company_id", "vin"),
         Index(None, "company_id", "custodian_id", "change_sequence"),
+        Index(None, "company_id", "spotter_id"),
         # With closed_at in the index, a pull skips the archive without reading rows.
         Index(None, "company_id", "change_sequence", "closed_at"),
         Index(None, "company_id", "agent_id", "change_sequence", "closed_at"),
@@ -202,6 +207,8 @@ class Assignment(Base):
     agent_id: Mapped[IdColumn | None]
     # The agent or manager who has the vehicle, kept by assignments/custody.py.
     custodian_id: Mapped[IdColumn | None]
+    # The author of the open tow request, who receives the assignment until it ends.
+    spotter_id: Mapped[IdColumn | None]
     status: Mapped[AssignmentStatus] = mapped_column(default="Open")
     close_reason: Mapped[CloseReason | None]
     version: Mapped[int] = mapped_column(default=1)
@@ -256,6 +263,10 @@ class Assignment(Base):
     )
     police_notifications: Mapped[list[PoliceNotification]] = relate_children(
         PoliceNotification, PoliceNotification.position
+    )
+    incidents: Mapped[list[Incident]] = relate_children(Incident, Incident.received_at)
+    tow_requests: Mapped[list[TowRequest]] = relate_children(
+        TowRequest, TowRequest.received_at
     )
     custody_events: Mapped[list[CustodyEvent]] = relate_children(
         CustodyEvent, CustodyEvent.position

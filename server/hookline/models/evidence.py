@@ -46,7 +46,7 @@ class Attempt(Visit):
     photo_id: Mapped[IdColumn | None]
 
 
-PhotoType = Literal["asset", "signature", "property"]
+PhotoType = Literal["asset", "signature", "property", "incident"]
 CaptureSource = Literal["camera", "gallery"]
 UploadState = Literal["queued", "uploading", "done", "failed"]
 

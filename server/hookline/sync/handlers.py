@@ -30,9 +30,11 @@ from hookline.lots import custody_events, property_dispositions, property_items
 from hookline.models.change_log import INITIAL_EPOCH
 from hookline.towing import (
     confirmations,
+    incidents,
     police_notifications,
     recoveries,
     tow_events,
+    tow_requests,
     vin_verifications,
 )
 
@@ -107,6 +109,10 @@ HANDLERS = [
         confirmations.create_phone_confirmation,
     ),
     bind_schema(tow_events.CreateTowEventOperation, tow_events.create_tow_event),
+    bind_schema(tow_requests.CreateTowRequestOperation, tow_requests.create_request),
+    bind_schema(tow_requests.UpdateTowRequestOperation, tow_requests.update_request),
+    bind_schema(incidents.CreateIncidentOperation, incidents.create_incident),
+    bind_schema(incidents.ResolveIncidentOperation, incidents.resolve_incident),
     bind_schema(
         vin_verifications.CreateVinVerificationOperation,
         vin_verifications.create_vin_verification,

@@ -30,6 +30,7 @@ from hookline.sync.handlers import (
     get_handler,
     parse_operation,
 )
+from hookline.towing import incidents, tow_requests
 
 # Updates and deletions that apply as usual. None of them can make an order active.
 APPLIED_SCHEMAS: set[type[Operation]] = {
@@ -39,6 +40,7 @@ APPLIED_SCHEMAS: set[type[Operation]] = {
     attempts.DeleteAttemptOperation,
     contacts.DeleteContactOperation,
     contacts.UpdateContactOperation,
+    incidents.ResolveIncidentOperation,
     photos.DeletePhotoOperation,
     photos.UpdatePhotoOperation,
     property_items.UpdatePropertyItemOperation,
@@ -55,6 +57,7 @@ REPLACEMENT_HANDLERS = {
         bind_schema(CreateAssignmentOperation, other_epoch.apply_create),
         bind_schema(UpdateAssignmentOperation, other_epoch.apply_update),
         bind_schema(DeleteAssignmentOperation, other_epoch.apply_delete),
+        bind_schema(tow_requests.UpdateTowRequestOperation, tow_requests.ignore_update),
     ]
 }
 

@@ -27,6 +27,7 @@ from hookline.models.change_log import Tombstone
 from hookline.models.columns import UUID_TYPE, UtcDateTime
 from hookline.models.hold_alerts import HoldAlert
 from hookline.models.hold_links import ClientHold
+from hookline.models.incidents import Incident
 from hookline.models.lots import LotStay
 from hookline.models.run_lists import RunList
 
@@ -47,12 +48,18 @@ IS_ARCHIVED_WITH_FLAG = (Assignment.closed_at <= CUTOFF) & Assignment.id.in_(
         or_(TimelineNote.resolved_at.is_(None), TimelineNote.resolved_at > CUTOFF),
     )
 )
-# So does a vehicle or property in a lot. Both then stay for the retention period, so
-# that every phone learns of their end.
+# So does an incident, and a vehicle or property in a lot. All then stay for the
+# retention period, so that every phone learns of their end.
 IS_ARCHIVED_IN_LOT = (Assignment.closed_at <= CUTOFF) & Assignment.id.in_(
     select(LotStay.assignment_id).where(
         LotStay.company_id == COMPANY_ID,
         or_(LotStay.ended_at.is_(None), LotStay.ended_at > CUTOFF),
+    )
+)
+IS_ARCHIVED_WITH_INCIDENT = (Assignment.closed_at <= CUTOFF) & Assignment.id.in_(
+    select(Incident.assignment_id).where(
+        Incident.company_id == COMPANY_ID,
+        or_(Incident.resolved_at.is_(None), Incident.resolved_at > CUTOFF),
     )
 )
 IS_RETAINED_RUN_LIST = or_(
@@ -104,11 +111,16 @@ def build_changes_statement(
         select_changes(role, Assignment, IS_NOT_DELETED & IS_NOT_ARCHIVED),
         select_changes(role, Assignment, IS_NOT_DELETED & IS_ARCHIVED_WITH_FLAG),
         select_changes(role, Assignment, IS_ARCHIVED_IN_LOT & ~IS_ARCHIVED_WITH_FLAG),
+        select_changes(
+            role,
+            Assignment,
+            IS_ARCHIVED_WITH_INCIDENT & ~IS_ARCHIVED_IN_LOT & ~IS_ARCHIVED_WITH_FLAG,
+        ),
         select_changes(role, RunList, IS_RETAINED_RUN_LIST),
         select_changes(role, HoldAlert, IS_RETAINED_ALERT),
     ]
     if role == "agent":
-        sources.append(select_custody_changes())
+        sources += [select_custody_changes(), select_spotter_changes()]
     else:
         sources.append(
             select_company_changes(ClientHold).where(IS_RETAINED_CLIENT_HOLD)
@@ -147,6 +159,13 @@ def select_custody_changes() -> ChangeSelect:
         Assignment.agent_id.is_distinct_from(USER_ID),
         IS_NOT_DELETED,
         IS_NOT_ARCHIVED,
+    )
+
+
+def select_spotter_changes() -> ChangeSelect:
+    """A spotter keeps a reassigned assignment while their tow request is open."""
+    return select_company_changes(Assignment).where(
+        Assignment.spotter_id == USER_ID, Assignment.agent_id.is_distinct_from(USER_ID)
     )
 
 

@@ -12,6 +12,7 @@ from hookline.assignments.evidence import (
     find_stored_evidence,
     get_evidence_assignment,
 )
+from hookline.assignments.late_operations import is_former_agent
 from hookline.assignments.schemas import (
     EvidenceOperation,
     EvidencePayload,
@@ -64,7 +65,9 @@ def create_phone_confirmation(
     if find_stored_evidence(context, AssignmentConfirmation, operation):
         return
     assignment = get_evidence_assignment(context, operation)
-    is_void = assignment.status in WITHDRAWN_STATUSES
+    is_void = assignment.status in WITHDRAWN_STATUSES or is_former_agent(
+        context.user, assignment
+    )
     confirmation = AssignmentConfirmation(
         id=operation.record_id,
         created_by=context.user.id,

@@ -5,6 +5,7 @@ from typing import Literal
 
 from hookline.api.schema_types import DeviceTime, Name, RequiredName
 from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.late_operations import resolve_event_assignment
 from hookline.assignments.schemas import EvidenceOperation
 from hookline.changes.transaction import ChangeContext
 from hookline.models.towing import PoliceNotification
@@ -12,7 +13,6 @@ from hookline.towing.tow_records import (
     TowEvidencePayload,
     TowEvidenceRecord,
     add_tow_record,
-    resolve_tow_assignment,
 )
 
 
@@ -42,7 +42,7 @@ def create_police_notification(
     if find_stored_evidence(context, PoliceNotification, operation):
         return
     payload = operation.payload
-    assignment = resolve_tow_assignment(context, payload.assignment_id)
+    assignment = resolve_event_assignment(context, payload.assignment_id)
     notification = PoliceNotification(
         id=operation.record_id, created_by=context.user.id, **dict(payload)
     )

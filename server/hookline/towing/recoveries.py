@@ -21,6 +21,7 @@ from hookline.assignments.evidence import find_stored_evidence
 from hookline.assignments.late_operations import (
     FlaggedRejectionError,
     is_former_agent,
+    resolve_event_assignment,
 )
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.schemas import (
@@ -49,8 +50,8 @@ from hookline.towing.tow_records import (
     TowEvidenceRecord,
     add_tow_record,
     find_own_tow_id,
-    resolve_tow_assignment,
 )
+from hookline.towing.tow_requests import complete_open_request
 
 
 class RecoveryPayload(VisitPayload, TowEvidencePayload):
@@ -146,7 +147,8 @@ def get_recoverable_assignment(
 ) -> Assignment:
     """The asset may already be towed, so a rejection is flagged for managers."""
     assignment_id = operation.payload.assignment_id
-    assignment = resolve_tow_assignment(context, assignment_id)
+    assignment = resolve_event_assignment(context, assignment_id)
+    complete_open_request(context, assignment)
     if is_former_agent(context.user, assignment):
         raise RejectedRecoveryError(
             NotFoundError("assignments", assignment_id),

@@ -21,6 +21,7 @@ from hookline.api.schema_types import (
 from hookline.assignments.children import find_child
 from hookline.assignments.custody_flags import flag_vin_change, flag_vin_mismatch
 from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.late_operations import resolve_event_assignment
 from hookline.assignments.lot_state import update_lot_stay
 from hookline.assignments.schemas import (
     EvidenceOperation,
@@ -41,8 +42,8 @@ from hookline.towing.tow_records import (
     TowEvidenceRecord,
     add_tow_record,
     find_own_tow_id,
-    resolve_tow_assignment,
 )
+from hookline.towing.tow_requests import complete_open_request
 
 
 class TowEventPayload(VisitPayload, TowEvidencePayload):
@@ -85,7 +86,7 @@ def create_tow_event(
     if find_stored_evidence(context, TowEvent, operation):
         return
     payload = operation.payload
-    assignment = resolve_tow_assignment(context, payload.assignment_id)
+    assignment = resolve_event_assignment(context, payload.assignment_id)
     tow_event = TowEvent(
         id=operation.record_id,
         created_by=context.user.id,
@@ -105,6 +106,7 @@ def create_tow_event(
 
 
 def add_hook(context: ChangeContext, assignment: Assignment, hook: TowEvent) -> None:
+    complete_open_request(context, assignment)
     add_tow_record(context, assignment, hook)
     alert_new_custodian(context, assignment)
     flag_vin_mismatch(context, assignment)

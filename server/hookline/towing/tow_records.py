@@ -2,12 +2,9 @@
 
 from pydantic import Field
 
-from hookline.access.visibility import find_deleted_assignment
 from hookline.api.schema_types import RecordId
 from hookline.assignments.custody import list_custody_records, update_custodian
-from hookline.assignments.deletion import restore_assignment
 from hookline.assignments.evidence import add_evidence
-from hookline.assignments.late_operations import resolve_current_or_former_assignment
 from hookline.assignments.schemas import EvidencePayload, EvidenceRecord
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment
@@ -27,13 +24,6 @@ class TowEvidenceRecord(EvidenceRecord):
     position: int = Field(
         description="Orders an assignment's tow events, recovery and notifications"
     )
-
-
-def resolve_tow_assignment(context: ChangeContext, assignment_id: str) -> Assignment:
-    """Unlike their other work, a manager's tow restores a deleted assignment."""
-    if deleted_assignment := find_deleted_assignment(context.user, assignment_id):
-        restore_assignment(context, deleted_assignment)
-    return resolve_current_or_former_assignment(context, assignment_id)
 
 
 def find_own_tow_id(context: ChangeContext, assignment: Assignment) -> str | None:

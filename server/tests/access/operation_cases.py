@@ -12,8 +12,10 @@ from tests.access.scenario import AGENTS, MANAGERS
 from tests.support import lots, operations
 from tests.support.addresses import WORK_ADDRESS, build_address
 from tests.support.contacts import build_contact
+from tests.support.incidents import build_incident
 from tests.support.operations import build_operation
 from tests.support.restores import build_reinstated_hold
+from tests.support.tow_requests import build_tow_request
 
 ASSIGNED_AGENT = AccessRule("agent", dict.fromkeys(UNRELATED_CALLERS, "not_found"))
 AUTHOR = AccessRule(
@@ -214,6 +216,29 @@ OPERATION_CASES = {
             confirmation_id=records.confirmation_id,
             run_list_id=records.run_list_id,
             tow_id=generate_id(),
+        ),
+    ),
+    "tow_requests.create": OperationCase(
+        AUTHOR, lambda records: build_tow_request(records.assignment_id)
+    ),
+    "tow_requests.update": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: build_child_operation(
+            "tow_requests", "update", records.tow_request_id, records, action="cancel"
+        ),
+    ),
+    "incidents.create": OperationCase(
+        ASSIGNED_AGENT,
+        lambda records: build_incident(
+            records.assignment_id,
+            address_id=records.address_id,
+            photo_ids=[records.photo_id],
+        ),
+    ),
+    "incidents.update": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: build_child_operation(
+            "incidents", "update", records.incident_id, records
         ),
     ),
     "vin_verifications.create": OperationCase(

@@ -33,6 +33,7 @@ from tests.support.factories import (
 )
 from tests.support.hold_links import HoldLinkDriver
 from tests.support.images import create_jpeg, upload_photo
+from tests.support.incidents import build_incident
 from tests.support.spreadsheets import build_csv, create_single_row_table, preview_file
 from tests.support.sync import (
     create_assignment,
@@ -42,6 +43,7 @@ from tests.support.sync import (
     push_accepted,
     push_rejected,
 )
+from tests.support.tow_requests import build_tow_request
 
 SAME_COMPANY_CALLERS = ["manager", "other_manager", "agent", "other_agent"]
 FOREIGN_CALLERS = ["foreign_manager", "foreign_agent"]
@@ -71,6 +73,8 @@ class AgentRecords:
     address_id: str
     attempt_id: str
     contact_id: str
+    incident_id: str
+    tow_request_id: str
     confirmation_id: str
     flagged_note_id: str
     run_list_id: str
@@ -226,6 +230,8 @@ class Scenario:
             "draft_report_id": operations.build_report(open_id),
             "address_id": build_address(open_id),
             "contact_id": build_contact(open_id),
+            "incident_id": build_incident(open_id),
+            "tow_request_id": build_tow_request(open_id),
             "attempt_id": operations.build_attempt(open_id),
             "confirmation_id": operations.build_phone_confirmation(open_id),
             "run_list_id": operations.build_run_list([open_id]),
