@@ -1,3 +1,4 @@
+import round from "lodash/round";
 import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -10,6 +11,9 @@ import type { NearbyArea } from "@/hooks/nearby/useNearbyAssignments";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import { getCircleCorners } from "@/lib/map/camera";
 import type { NearbyAssignment } from "@/lib/nearby/nearbyAssignments";
+
+/** About 100 m. Each move of the rings rasterizes a bitmap of the map's size on Android. */
+const RING_CENTRE_DECIMAL_COUNT = 3;
 
 function createPins(
   items: NearbyAssignment[],
@@ -57,18 +61,20 @@ export function NearbyMap({
     () => mapCentre && rings && getCircleCorners(mapCentre, rings.outerMiles),
     [mapCentre, rings],
   );
+  const lat = position && round(position.lat, RING_CENTRE_DECIMAL_COUNT);
+  const lng = position && round(position.lng, RING_CENTRE_DECIMAL_COUNT);
   const circles = useMemo(() => {
-    if (!position || !rings) return undefined;
+    if (lat === null || lng === null || !rings) return undefined;
     return [rings.innerMiles, rings.outerMiles].map(
       (radiusMiles): MapCircle => ({
         id: String(radiusMiles),
-        centre: position,
+        centre: { lat, lng },
         radiusMiles,
         label: `${radiusMiles} mi`,
         variant: "ring",
       }),
     );
-  }, [position, rings]);
+  }, [lat, lng, rings]);
   return (
     <OfflineMap
       {...(fittedPoints && { fittedPoints, fitPadding: SPACING.large })}

@@ -7,6 +7,7 @@ import {
   type NearbyPosition,
 } from "@/hooks/nearby/useNearbyPosition";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import type { Coordinates } from "@/lib/device/adapters";
 import {
   listNearbyAssignments,
   rankByDistance,
@@ -14,6 +15,7 @@ import {
   type RankedAssignment,
   type Rings,
 } from "@/lib/nearby/nearbyAssignments";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 
 /** Changes with `mapCentre`, and not with each position. */
 export interface NearbyArea extends NearbyPosition {
@@ -36,6 +38,11 @@ export function useNearbyArea(): NearbyArea {
   return { ...position, items, rings: selectRings(items) };
 }
 
+/** The list and the footer share one ranking per position. */
+const getMemoizedRanking = memoizeByRecord((items: RankedAssignment[]) =>
+  memoizeByRecord((position: Coordinates) => rankByDistance(items, position)),
+);
+
 /** Follows each position. `itemsInRange` are within the outer ring. */
 export function useRankedAssignments({
   items,
@@ -44,7 +51,7 @@ export function useRankedAssignments({
 }: NearbyArea): Record<"rankedItems" | "itemsInRange", RankedAssignment[]> {
   const position = useStore(positionStore);
   return useMemo(() => {
-    const rankedItems = rankByDistance(items, position);
+    const rankedItems = position ? getMemoizedRanking(items)(position) : items;
     const itemsInRange = rings
       ? takeWhile(rankedItems, ({ miles }) => miles <= rings.outerMiles)
       : [];
