@@ -41,12 +41,13 @@ export class RestoreSchedule {
       ...(await this.manager.reader.fetchView()).assignments.keys(),
     ];
     await runSteps();
-    await this.placeClientHold();
     await runSteps();
+    await this.placeClientHold();
     await this.random.pickItem(this.participants)!.phone.drainQueue();
     for (let count = this.random.drawInteger(1, 2); count > 0; count--) {
       await this.restoreServer(backup, backedUpIds);
-      await runSteps();
+      // A new hold would hide a lost one, so some restores are checked without new work.
+      if (this.random.drawInteger(0, 2) > 0) await runSteps();
     }
   }
 

@@ -280,16 +280,21 @@ async function runRounds(
       if (hasRestores) {
         await schedule.runCycle(runNextSteps);
         photoChecker = createPhotoChecker();
+        round = await checkRestoredRound(
+          participants,
+          changeLog,
+          photoChecker,
+          schedule.restores,
+        );
+      } else {
+        while (changeLog.changeCount < targetCount) await runNextSteps();
+        round = await checkRound(
+          participants,
+          vehicles,
+          changeLog,
+          photoChecker,
+        );
       }
-      while (changeLog.changeCount < targetCount) await runNextSteps();
-      round = hasRestores
-        ? await checkRestoredRound(
-            participants,
-            changeLog,
-            photoChecker,
-            schedule.restores,
-          )
-        : await checkRound(participants, vehicles, changeLog, photoChecker);
     } while (
       changeLog.changeCount < operationCount &&
       round.violations.length === 0
