@@ -33,6 +33,7 @@ export class RestoreSchedule {
   /** A second restore comes while the phones are still resending after the first. */
   async runCycle(runSteps: () => Promise<void>) {
     const { clock } = this.environment;
+    await this.manager.reader.finishRestoreReview();
     await runSteps();
     const backup = await clock.runIoTask(() =>
       createBackup(this.manager.phone.account.company_id),
@@ -75,7 +76,9 @@ export class RestoreSchedule {
     const stoppedIds = await this.listStoppedIds(backedUpIds);
     const isMediaLost = this.random.drawInteger(0, 3) === 0;
 
-    await clock.runIoTask(() => restoreBackup(backup, { isMediaLost }));
+    await clock.runIoTask(() =>
+      restoreBackup(backup, { isMediaLost, headers: clock.requestHeaders }),
+    );
 
     faultCounter.incrementCount(
       isMediaLost ? "restore_without_media" : "restore",

@@ -87,13 +87,20 @@ export class ServerReader {
     return data;
   }
 
-  async pushOperation(operation: Schemas["SyncOperation"]) {
+  pushOperation(operation: Schemas["SyncOperation"]) {
+    return this.postBody("/sync/ops", {
+      device_id: "server-reader",
+      operations: [operation],
+    });
+  }
+
+  finishRestoreReview() {
+    return this.postBody("/company/restore-review");
+  }
+
+  private async postBody(url: string, body?: unknown) {
     await this.clock.runIoTask(() =>
-      this.api.post(
-        "/sync/ops",
-        { device_id: "server-reader", operations: [operation] },
-        { headers: this.clock.requestHeaders },
-      ),
+      this.api.post(url, body, { headers: this.clock.requestHeaders }),
     );
   }
 

@@ -73,10 +73,14 @@ export async function createBackup(companyId: string) {
 /** Restores one company as `finish-restore` would, which ends its sessions. */
 export async function restoreBackup(
   backup: Backup,
-  { isMediaLost = false } = {},
+  { isMediaLost = false, headers = {} } = {},
 ) {
-  await axios.post(await getDevUrl("restores"), {
-    ...backup,
-    is_media_lost: isMediaLost,
-  });
+  await axios.post(
+    await getDevUrl("restores"),
+    {
+      ...backup,
+      is_media_lost: isMediaLost,
+    },
+    { headers },
+  );
 }
