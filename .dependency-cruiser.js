@@ -4,6 +4,7 @@ const { readdirSync } = require("node:fs");
 const LIB_LAYERS = [
   ["dispatch", "imports", "map", "nearby", "routing", "syncQueue", "team"],
   ["runLists", "shifts", "timeline"],
+  ["releases"],
   ["lots", "zones"],
   ["evidence", "holdLinks", "towing"],
   ["addresses"],

@@ -15,6 +15,7 @@ export const MAX_ODOMETER = 2_000_000;
 export const FUEL_STEP_PERCENT = 25;
 export const MIN_RECOVERY_PHOTO_COUNT = 4;
 export const MAX_KEY_COUNT = 7;
+export const MAX_HANDOVER_PHOTOS = 6;
 export const MAX_PROPERTY_QUANTITY = 999;
 
 export const MAX_OPERATIONS_PER_BATCH = 50;

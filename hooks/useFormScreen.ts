@@ -15,6 +15,8 @@ interface FormScreenOptions<
   Input extends FieldValues,
   Output extends FieldValues,
 > extends DraftFormOptions<Input, Output> {
+  /** Runs after validation. If it resolves to false, the form stays open and unsaved. */
+  confirmSave?(values: Output): Promise<boolean>;
   /** Writes to the phone, normally with `session.enqueueOperations`. */
   saveValues(values: Output): Promise<unknown>;
   /** Omit it when `saveValues` has the server's result reported. */
@@ -33,6 +35,7 @@ export function useFormScreen<
   Input extends FieldValues,
   Output extends FieldValues,
 >({
+  confirmSave,
   saveValues,
   successMessage,
   onSaved,
@@ -58,6 +61,7 @@ export function useFormScreen<
   async function saveAndLeave(values: Output): Promise<void> {
     // The button stays pressable during the exit transition.
     if (isSavedRef.current) return;
+    if (confirmSave && !(await confirmSave(values))) return;
     if (!(await runLocalWrite(() => saveValues(values), successMessage)))
       return;
     isSavedRef.current = true;

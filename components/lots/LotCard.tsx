@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { LotButtons } from "@/components/lots/LotButtons";
 import { LotContactRow } from "@/components/lots/LotContactRow";
+import { PlacementCells } from "@/components/lots/PlacementCells";
 import { LOT_STATUS_PILLS } from "@/components/lots/statusPills";
 import { ListCard } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Flex";
@@ -12,20 +13,16 @@ import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
-import { ValueCells } from "@/components/ui/ValueCells";
 import { SPACING } from "@/constants/theme";
 import { useStorageLots } from "@/hooks/lots/useStorageLots";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
-import { formatCount } from "@/lib/format/text";
 import { describeProperty } from "@/lib/lots/entryLabels";
 import {
-  countStoredDays,
   findEntryLot,
   getLotEntry,
   getLotStatus,
   isInventoryDue,
 } from "@/lib/lots/lotEntries";
-import type { LotPlacement } from "@/lib/rules/lotState";
 import { isRemoved } from "@/lib/rules/statusRules";
 
 /** Where a recovered vehicle and its personal property are. */
@@ -35,26 +32,6 @@ export function LotCard({ assignment }: AssignmentProps): ReactNode {
     recovery !== null || custody_events.length + property_items.length > 0;
   if (!isShown || isRemoved(assignment)) return null;
   return <LotCardContent assignment={assignment} />;
-}
-
-function PlacementCells({
-  placement,
-  serverNowMs,
-}: {
-  placement: LotPlacement;
-  serverNowMs: number;
-}): ReactNode {
-  const { space, key_count } = placement.event;
-  const dayCount = countStoredDays(placement, serverNowMs);
-  return (
-    <ValueCells
-      cells={[
-        { label: "Space", value: space, isIdentifier: true },
-        { label: "Keys", value: key_count > 0 ? String(key_count) : "None" },
-        { label: "Stored", value: formatCount(dayCount, "day") },
-      ]}
-    />
-  );
 }
 
 function LotCardContent({ assignment }: AssignmentProps): ReactNode {

@@ -27,6 +27,7 @@ import { findEntryLot, type LotEntry } from "@/lib/lots/lotEntries";
 
 /** Anchoring to a row would scroll the search bar away when the results change. */
 const SCROLL_ANCHORING = { disabled: true };
+const VEHICLE_VIEWS: LotView[] = ["stored", "arriving", "releasable"];
 
 export interface LotBoardProps {
   board: LotBoard;
@@ -46,7 +47,7 @@ export function LotList({ board, serverNowMs }: LotBoardProps): ReactNode {
   const [lotId, setLotId] = useState<string | null>(null);
   const [searchText, setSearchText] = useState("");
   const search = searchText.trim();
-  const isPropertyView = !search && view !== "stored" && view !== "arriving";
+  const isPropertyView = !search && !VEHICLE_VIEWS.includes(view);
 
   const entries = useMemo(() => {
     if (search) return searchLotEntries(board.all, search);

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { STATUS_APPEARANCE } from "@/components/assignments/StatusPill";
 import { LOT_STATUS_PILLS } from "@/components/lots/statusPills";
+import { VIEW_APPEARANCE } from "@/components/lots/viewAppearance";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill, type PillProps } from "@/components/ui/Pill";
@@ -19,6 +20,8 @@ import {
   type LotEntry,
   type LotStatus,
 } from "@/lib/lots/lotEntries";
+import { isReleasable } from "@/lib/rules/releaseState";
+import { isRestricted } from "@/lib/rules/restrictions";
 
 const TILE_SIZE = 44;
 
@@ -33,8 +36,11 @@ interface LotRowProps {
 function getPill(
   { assignment }: LotEntry,
   status: LotStatus,
+  serverNowMs: number,
 ): PillProps | null {
-  if (assignment.status === "OnHold" && status !== "released")
+  if (isReleasable(assignment, serverNowMs)) return VIEW_APPEARANCE.releasable;
+  const isHeld = assignment.status === "OnHold" || isRestricted(assignment);
+  if (isHeld && status !== "released")
     return { ...STATUS_APPEARANCE.OnHold, label: STATUS_LABELS.OnHold };
   return status === "stored" ? null : LOT_STATUS_PILLS[status];
 }
@@ -61,7 +67,7 @@ export const LotRow = memo(function LotRow({
   const lots = useStorageLots();
   const { assignment, placement } = entry;
   const status = getLotStatus(entry, serverNowMs);
-  const pill = getPill(entry, status);
+  const pill = getPill(entry, status, serverNowMs);
   const space = placement?.event.space;
   const title = describeAsset(assignment);
   const lines = [

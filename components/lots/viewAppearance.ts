@@ -2,7 +2,12 @@ import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import type { DueView, LotView } from "@/lib/lots/lotBoard";
 
-export const TILE_VIEWS: LotView[] = ["stored", "arriving", "property"];
+export const TILE_VIEWS: LotView[] = [
+  "stored",
+  "arriving",
+  "releasable",
+  "property",
+];
 export const DUE_VIEWS: DueView[] = ["inventory_due", "disposal_due"];
 
 interface ViewAppearance {
@@ -27,6 +32,14 @@ export const VIEW_APPEARANCE: Record<LotView, ViewAppearance> = {
     tone: "info",
     emptyTitle: "Nothing is arriving",
     emptyMessage: "A vehicle shows here from its hook until it is checked in.",
+  },
+  releasable: {
+    label: "Can leave",
+    icon: "checkmark-circle",
+    tone: "success",
+    emptyTitle: "Nothing can leave yet",
+    emptyMessage:
+      "A vehicle shows here once a manager records the client’s authorization on its order.",
   },
   property: {
     label: "Property",

@@ -97,3 +97,17 @@ export function getSurrenderFormDownload({
     mimeType: PDF_MIME_TYPE,
   };
 }
+
+export function getHandoverReceiptDownload(
+  { id, case_number }: Assignment,
+  handoverId: string,
+): DocumentDownload {
+  return {
+    request: {
+      url: `/assignments/${id}/handover-receipt`,
+      params: { handover_id: handoverId },
+    },
+    name: `Release receipt ${case_number}.pdf`,
+    mimeType: PDF_MIME_TYPE,
+  };
+}

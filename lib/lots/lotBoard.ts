@@ -14,9 +14,11 @@ import {
   type LotEntry,
 } from "@/lib/lots/lotEntries";
 import { canRecordLotWork } from "@/lib/rules/lotState";
+import { isReleasable } from "@/lib/rules/releaseState";
 
 export type DueView = "inventory_due" | "disposal_due";
-export type LotView = "stored" | "arriving" | "property" | DueView;
+export type LotView =
+  "stored" | "arriving" | "releasable" | "property" | DueView;
 
 /** `all` has every towed vehicle, so that a search also finds those that no view lists. */
 export type LotBoard = Record<LotView | "all", LotEntry[]>;
@@ -38,6 +40,9 @@ export function buildLotBoard(
     ),
     arriving: entries.filter(
       (entry) => getLotStatus(entry, serverNowMs) === "arriving",
+    ),
+    releasable: entries.filter(({ assignment }) =>
+      isReleasable(assignment, serverNowMs),
     ),
     property: entries.filter(({ heldItems }) => heldItems.length > 0),
     inventory_due: entries.filter((entry) =>

@@ -64,6 +64,8 @@ export function isWithdrawal(operation: OperationInput): boolean {
 export function isUrgent(operation: OperationInput): boolean {
   return (
     isWithdrawal(operation) ||
+    (operation.table === "release_authorizations" &&
+      operation.op === "update") ||
     operation.table === "tow_events" ||
     operation.table === "tow_requests" ||
     operation.table === "hold_alerts"

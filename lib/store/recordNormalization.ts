@@ -10,6 +10,7 @@ import type {
   AssignmentConfirmation,
   Company,
   ConditionReport,
+  Handover,
   HoldAlert,
   Photo,
   PoliceNotification,
@@ -25,6 +26,12 @@ import { createEmptyChildRecords } from "@/lib/store/pending/childOperations";
 const ENUMS = {
   addressType: ["home", "work", "relative", "other"],
   alertReason: ["on_hold", "closed", "deleted", "reassigned", "vin_changed"],
+  assetCheckMethod: [
+    "vin_scanned",
+    "vin_typed",
+    "serial_number",
+    "description",
+  ],
   assetType: ["car", "truck", "motorcycle", "boat", "equipment", "other"],
   assignmentType: ["involuntary", "voluntary", "impound"],
   attachmentFormat: ["pdf", "jpg"],
@@ -68,6 +75,7 @@ const ENUMS = {
     "police_contact",
     "complaint",
   ],
+  idDocumentType: ["drivers_license", "state_id", "passport", "other"],
   noteKind: [
     "conflict",
     "field_edit",
@@ -84,6 +92,11 @@ const ENUMS = {
     "disputed_release",
     "vin_mismatch",
     "vin_change",
+    "unconfirmed_handover",
+    "unauthorized_handover",
+    "duplicate_handover",
+    "hold_after_handover",
+    "hold_after_close",
   ],
   odometerUnit: ["miles", "kilometers", "hours", "none"],
   photoType: ["asset", "signature", "property", "incident"],
@@ -98,6 +111,7 @@ const ENUMS = {
     "other",
   ],
   propertyOutcome: ["returned", "handed_to_police", "disposed", "voided"],
+  recipientType: ["debtor", "transporter"],
   reportState: ["draft", "submitted"],
   restrictionKind: [
     "bankruptcy",
@@ -252,6 +266,36 @@ function normalizeReport(report: ConditionReport): ConditionReport {
   };
 }
 
+/** An unknown recipient is treated as a transporter, who may collect no property. */
+function normalizeRecipient<Row extends Pick<Handover, "recipient_type">>(
+  record: Row,
+): Row {
+  return {
+    ...record,
+    recipient_type: replaceUnknown(
+      record.recipient_type,
+      ENUMS.recipientType,
+      "transporter",
+    ),
+  };
+}
+
+function normalizeHandover(handover: Handover): Handover {
+  return {
+    ...normalizeRecipient(handover),
+    asset_check_method: replaceUnknown(
+      handover.asset_check_method,
+      ENUMS.assetCheckMethod,
+      "description",
+    ),
+    id_document_type: replaceUnknown(
+      handover.id_document_type,
+      ENUMS.idDocumentType,
+      "other",
+    ),
+  };
+}
+
 /** The time of receipt orders the records that were cached without `position`. */
 function normalizeTowRecord<
   Row extends TowEvent | Recovery | PoliceNotification,
@@ -325,6 +369,7 @@ export function normalizeAssignment(record: Assignment): Assignment {
         "complaint",
       ),
     })),
+    handovers: assignment.handovers.map(normalizeHandover),
     photos: assignment.photos
       .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
       .map(normalizePhoto),
@@ -340,6 +385,8 @@ export function normalizeAssignment(record: Assignment): Assignment {
     recovery:
       assignment.recovery &&
       normalizeTowRecord(normalizeVisit(assignment.recovery)),
+    release_authorizations:
+      assignment.release_authorizations.map(normalizeRecipient),
     signatures: assignment.signatures
       .filter(({ signer_role }) => isKnown(signer_role, ENUMS.signerRole))
       .map((signature) => ({

@@ -11,6 +11,7 @@ const FORMS: Record<FormName, { title: string; subpath: string }> = {
   assignment: { title: "Assignment", subpath: "/edit" },
   attempt: { title: "Attempt", subpath: "/attempt" },
   check_in: { title: "Check-in", subpath: "/lot" },
+  handover: { title: "Handover", subpath: "/handover" },
   inventory: { title: "Property inventory", subpath: "/inventory" },
   move: { title: "Move in the lot", subpath: "/lot?event=move" },
   new_report: { title: "Condition report", subpath: "/report" },
@@ -18,6 +19,10 @@ const FORMS: Record<FormName, { title: string; subpath: string }> = {
   police_notification: { title: "Police notification", subpath: "/police" },
   property_disposition: { title: "Property handover", subpath: "/property" },
   recovery: { title: "Recovery", subpath: "/recover" },
+  release_authorization: {
+    title: "Release authorization",
+    subpath: "/release-authorization",
+  },
   report: { title: "Condition report", subpath: "/report" },
   signature: { title: "Signature", subpath: "" },
   transfer: { title: "Transfer", subpath: "/lot?event=transfer" },

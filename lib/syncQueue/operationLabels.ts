@@ -20,6 +20,7 @@ export const TABLE_ICONS = {
   attempts: "create",
   condition_reports: "clipboard",
   custody_events: "business",
+  handovers: "key",
   hold_alerts: "hand-left",
   incidents: "warning",
   photo_withdrawals: "eye-off",
@@ -30,6 +31,7 @@ export const TABLE_ICONS = {
   property_items: "cube",
   recoveries: "checkmark-circle",
   reinstated_holds: "hand-left",
+  release_authorizations: "shield-checkmark",
   run_lists: "list",
   signatures: "pencil",
   timeline_notes: "flag",
@@ -85,6 +87,12 @@ export function getOperationTitle(operation: OperationInput): string {
         : "Draft condition report";
     case "custody_events":
       return CUSTODY_EVENT_LABELS[operation.payload.event_type];
+    case "handovers":
+      return CUSTODY_EVENT_LABELS.release;
+    case "release_authorizations":
+      return operation.op === "create"
+        ? "Release authorization"
+        : "Revoked authorization";
     case "hold_alerts":
       return "Reply to a hold alert";
     case "incidents":

@@ -1,5 +1,6 @@
 /** The label and value format of each field that a timeline note or an operation holds. */
 import { parseISO } from "date-fns/parseISO";
+import mapValues from "lodash/mapValues";
 
 import { getUserName } from "@/lib/accounts/users";
 import {
@@ -34,6 +35,11 @@ import {
   PROPERTY_CATEGORY_LABELS,
   PROPERTY_OUTCOME_LABELS,
 } from "@/lib/lots/labels";
+import {
+  ID_DOCUMENT_LABELS,
+  RECIPIENT_TYPE_LABELS,
+  RELEASE_STATE_TEXTS,
+} from "@/lib/releases/labels";
 
 type ValueFormatter = (
   value: string,
@@ -180,8 +186,25 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     formatValue: createEnumFormatter(PROPERTY_OUTCOME_LABELS),
   },
   item_ids: { label: "Items" },
+  release_state: {
+    label: "Problem",
+    formatValue: createEnumFormatter(mapValues(RELEASE_STATE_TEXTS, "title")),
+  },
+  recipient_type: {
+    label: "Recipient",
+    formatValue: createEnumFormatter(RECIPIENT_TYPE_LABELS),
+  },
   recipient_name: { label: "Given to" },
   receipt_number: { label: "Receipt" },
+  id_document_type: {
+    label: "Photo ID",
+    formatValue: createEnumFormatter(ID_DOCUMENT_LABELS),
+  },
+  expires_on: {
+    label: "Good through",
+    formatValue: (value) => formatDay(parseISO(value)),
+  },
+  clerk_name: { label: "Sent by" },
 
   at: { label: "Time", formatValue: formatDateTime },
   confirmed_at: { label: "Time", formatValue: formatDateTime },

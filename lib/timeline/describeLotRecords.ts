@@ -15,7 +15,12 @@ import {
   getDispositionTitle,
 } from "@/lib/lots/labels";
 import { applyCustodyEvent, isEventStale } from "@/lib/rules/lotState";
+import { findRecord } from "@/lib/store/pending/childRecords";
 import { getRecordMetadata } from "@/lib/timeline/describeEvidence";
+import {
+  describeAuthorizations,
+  listHandoverDetails,
+} from "@/lib/timeline/describeReleases";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
 
 const TITLE_PREFIXES: Record<CustodyEvent["event_type"], string> = {
@@ -27,16 +32,19 @@ const TITLE_PREFIXES: Record<CustodyEvent["event_type"], string> = {
 
 function describeCustodyEvent(
   event: CustodyEvent,
-  earlierEvents: CustodyEvent[],
+  { custody_events, handovers }: Assignment,
   { lots = [] }: TimelineContext,
 ): RecordDescription {
   const { event_type, storage_lot_id, space, key_count, note } = event;
+  const earlierEvents = custody_events.slice(0, custody_events.indexOf(event));
+  const handover = findRecord(handovers, event.id);
   const placement = earlierEvents.reduce(applyCustodyEvent, null);
   return {
     ...getRecordMetadata(event),
     kind: "custody_event",
     title: `${TITLE_PREFIXES[event_type]} ${getLotName(lots, storage_lot_id)}`,
     details: [
+      ...(handover ? listHandoverDetails(handover) : []),
       joinDetails(space && `Space ${space}`, describeKeys(key_count)),
       placement &&
         isEventStale(placement, event_type, storage_lot_id) &&
@@ -112,9 +120,10 @@ export function describeLotRecords(
     property_inventories.every((row) => !isItemOfInventory(item, row)),
   );
   return [
-    ...custody_events.map((event, index) =>
-      describeCustodyEvent(event, custody_events.slice(0, index), context),
+    ...custody_events.map((event) =>
+      describeCustodyEvent(event, assignment, context),
     ),
+    ...describeAuthorizations(assignment),
     ...property_inventories.map((row) => describeInventory(row, assignment)),
     ...addedItems.map(describeAddedItem),
     ...property_dispositions.map((row) => describeDisposition(row, assignment)),

@@ -21,6 +21,11 @@ const FLAG_TITLES = {
   disputed_release: "Reported both taken and released; check who has it",
   vin_mismatch: "Taken although the VIN didn’t match",
   vin_change: "VIN changed; the wrong vehicle may have been taken",
+  unconfirmed_handover: "Handed over without the server’s check",
+  unauthorized_handover: "Handed over without a valid authorization",
+  duplicate_handover: "Handed over on two phones; check who has it",
+  hold_after_handover: "Stopped too late; the vehicle was already handed over",
+  hold_after_close: "Stopped after the close; the vehicle is still in the lot",
 } as const;
 
 const REPORTED_WORK_BY_TABLE: Record<string, string> = {

@@ -51,6 +51,7 @@ test.each([
     limits.MAX_SLOT_LABEL_LENGTH,
   ],
   ["CustodyEventPayload.properties.key_count.maximum", limits.MAX_KEY_COUNT],
+  ["HandoverPayload.properties.photo_ids.maxItems", limits.MAX_HANDOVER_PHOTOS],
   [
     "PropertyItemPayload.properties.quantity.maximum",
     limits.MAX_PROPERTY_QUANTITY,

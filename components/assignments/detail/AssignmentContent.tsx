@@ -21,6 +21,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PositionWatch } from "@/components/location/PositionWatch";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
 import { LotCard } from "@/components/lots/LotCard";
+import { ReleaseCard } from "@/components/releases/ReleaseCard";
 import { RestrictionBanners } from "@/components/restrictions/RestrictionBanners";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { RejectedRecoveryBanner } from "@/components/syncQueue/RejectedRecoveryBanner";
@@ -88,6 +89,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       <SummaryCard assignment={assignment} />
       {needsLocating && <DestinationCard assignment={assignment} />}
       <LotCard assignment={assignment} />
+      <ReleaseCard assignment={assignment} />
       {isStored && <TowBanner assignment={assignment} />}
       {!isPoliceDue && policeBanner}
       {!isFormerAgent && <ConfirmationBanner assignment={assignment} />}

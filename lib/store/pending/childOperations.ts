@@ -37,6 +37,7 @@ import {
   updatePhoto,
   withdrawPhoto,
 } from "@/lib/store/pending/photoOperations";
+import { applyReleaseOperation } from "@/lib/store/pending/releaseOperations";
 import { deleteReport, saveReport } from "@/lib/store/pending/reportOperations";
 import {
   createTowRequest,
@@ -73,6 +74,8 @@ export function createEmptyChildRecords(): ChildRecords {
     property_inventories: [],
     property_items: [],
     property_dispositions: [],
+    release_authorizations: [],
+    handovers: [],
   };
 }
 
@@ -139,6 +142,9 @@ export function applyChildOperation(
       return createPropertyItem(assignment, operation, context);
     case "property_dispositions":
       return createPropertyDisposition(assignment, operation, context);
+    case "release_authorizations":
+    case "handovers":
+      return applyReleaseOperation(assignment, operation, context);
     case "police_notifications":
       return createPoliceNotification(assignment, operation, context);
     case "assignment_restrictions":

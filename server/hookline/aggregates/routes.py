@@ -1,5 +1,7 @@
 """The routes that answer with one assignment aggregate."""
 
+from datetime import datetime
+
 from flask import Response
 from pydantic import Field
 
@@ -10,10 +12,14 @@ from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import RecordId, RequestSchema, ResponseSchema
+from hookline.assignments.release_state import ReleaseState
 from hookline.assignments.schemas import AssignmentPath
+from hookline.clock import get_current_time
+from hookline.lots.handovers import check_release
 from hookline.towing.confirmations import (
     AssignmentConfirmationRecord,
     confirm_assignment,
+    require_reviewed_restore,
 )
 
 blueprint = create_authenticated_blueprint("assignments")
@@ -27,6 +33,16 @@ class ConfirmationRequest(RequestSchema):
 
 class ConfirmationResponse(ResponseSchema):
     confirmation: AssignmentConfirmationRecord
+    assignment: AssignmentAggregate
+
+
+class ReleaseCheckRequest(RequestSchema):
+    authorization_id: RecordId
+
+
+class ReleaseCheckResponse(ResponseSchema):
+    state: ReleaseState
+    checked_at: datetime
     assignment: AssignmentAggregate
 
 
@@ -51,4 +67,20 @@ def create_confirmation(path: AssignmentPath, body: ConfirmationRequest) -> Resp
     )
     return create_json_response(
         ConfirmationResponse(confirmation=confirmation, assignment=assignment)
+    )
+
+
+@confirmation_blueprint.post(
+    "/assignments/<assignment_id>/release-checks",
+    responses={200: ReleaseCheckResponse, 409: ErrorResponse},
+)
+def create_release_check(path: AssignmentPath, body: ReleaseCheckRequest) -> Response:
+    """Tell a manager whether the vehicle may be handed over now. Nothing is stored."""
+    user, checked_at = get_current_user(), get_current_time()
+    state = check_release(user, path.assignment_id, body.authorization_id, checked_at)
+    if state == "valid":
+        require_reviewed_restore(user.company_id)
+    assignment = get_assignment_aggregate(user, path.assignment_id)
+    return create_json_response(
+        ReleaseCheckResponse(state=state, checked_at=checked_at, assignment=assignment)
     )

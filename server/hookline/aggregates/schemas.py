@@ -12,8 +12,10 @@ from hookline.evidence.condition_reports import ConditionReportRecord
 from hookline.evidence.photos import PhotoRecord
 from hookline.evidence.signatures import SignatureRecord
 from hookline.lots.custody_events import CustodyEventRecord
+from hookline.lots.handovers import HandoverRecord
 from hookline.lots.property_dispositions import PropertyDispositionRecord
 from hookline.lots.property_items import PropertyInventoryRecord, PropertyItemRecord
+from hookline.lots.release_authorizations import ReleaseAuthorizationRecord
 from hookline.towing.confirmations import AssignmentConfirmationRecord
 from hookline.towing.incidents import IncidentRecord
 from hookline.towing.police_notifications import PoliceNotificationRecord
@@ -47,3 +49,5 @@ class AssignmentAggregate(AssignmentRecord):
     property_inventories: list[PropertyInventoryRecord]
     property_items: list[PropertyItemRecord]
     property_dispositions: list[PropertyDispositionRecord]
+    release_authorizations: list[ReleaseAuthorizationRecord]
+    handovers: list[HandoverRecord]

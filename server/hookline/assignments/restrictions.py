@@ -7,6 +7,8 @@ from dataclasses import replace
 from sqlalchemy import Select, select
 
 from hookline.assignments.children import add_child
+from hookline.assignments.late_holds import flag_hold_after_handover
+from hookline.assignments.lot_state import find_lot_placement
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.status_transitions import transition_status
 from hookline.changes.transaction import ChangeContext
@@ -69,6 +71,8 @@ def place_restriction(
     add_restriction(context, assignment, restriction)
     if assignment.status != "Closed":
         transition_status(context, assignment, "OnHold", note)
+    else:
+        flag_hold_after_handover(context, assignment, note)
     if vin:
         propagate_restrictions(context, {vin: [kind]}, except_ids=[assignment.id])
 
@@ -87,7 +91,8 @@ def propagate_restrictions(
         .where(Assignment.vin.in_(kinds_by_vin), Assignment.id.not_in(except_ids))
     )
     for assignment in assignments.all():
-        if assignment.vin and assignment.status != "Closed":
+        is_current = assignment.status != "Closed" or find_lot_placement(assignment)
+        if assignment.vin and is_current:
             inherit_restrictions(context, assignment, kinds_by_vin[assignment.vin])
         if assignment.active_restrictions:
             increment_version(context, assignment)

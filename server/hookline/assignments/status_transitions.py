@@ -4,6 +4,7 @@ from datetime import datetime
 
 from hookline.assignments.children import add_child
 from hookline.assignments.custody import update_custodian
+from hookline.assignments.late_holds import flag_hold_after_handover
 from hookline.assignments.schemas import ChildRecord
 from hookline.assignments.search_text import build_search_text
 from hookline.assignments.tow_request_state import end_open_request
@@ -11,6 +12,7 @@ from hookline.assignments.withdrawal import withdraw_from_agent
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.models.assignments import (
+    ACTIVE_STATUSES,
     WITHDRAWN_STATUSES,
     Assignment,
     AssignmentStatus,
@@ -41,6 +43,9 @@ def transition_status(
     """The caller has validated the transition, and increments the version."""
     if to_status == "OnHold":
         withdraw_from_agent(context, assignment, "on_hold", note)
+        # An active assignment's hold is on its way to an agent, and loads no more.
+        if assignment.status not in ACTIVE_STATUSES:
+            flag_hold_after_handover(context, assignment, note)
     if to_status == "Closed":
         withdraw_from_agent(context, assignment, "closed", note)
         assignment.closed_at = get_current_time()

@@ -36,6 +36,11 @@ FLAGGED_KINDS: set[TimelineNoteKind] = {
     "disputed_release",
     "vin_mismatch",
     "vin_change",
+    "unconfirmed_handover",
+    "unauthorized_handover",
+    "duplicate_handover",
+    "hold_after_handover",
+    "hold_after_close",
 }
 
 

@@ -9,6 +9,7 @@ from hookline.assignments.custody_flags import (
     flag_vin_change,
     renew_released_recovery_flag,
 )
+from hookline.assignments.late_holds import flag_hold_after_close
 from hookline.assignments.late_operations import resolve_operation_assignment
 from hookline.assignments.restrictions import apply_vin_restrictions, place_restriction
 from hookline.assignments.revisions import (
@@ -59,6 +60,10 @@ def apply_update(
 ) -> Conflict | None:
     changes = operation.payload
     assignment = resolve_operation_assignment(context, operation.record_id, operation)
+    if is_hold_of_closed_lot_vehicle(assignment, changes):
+        require_editable_fields(context.user, changes)
+        flag_hold_after_close(context, assignment, changes.get("status_note", ""))
+        return "conflict"
     require_not_closed(assignment)
     require_editable_fields(context.user, changes)
 
@@ -95,6 +100,16 @@ def note_unapplied_changes(
         add_note(context, assignment, "conflict", conflict_entries)
         return "conflict"
     return None
+
+
+def is_hold_of_closed_lot_vehicle(
+    assignment: Assignment, changes: AssignmentChanges
+) -> bool:
+    return (
+        assignment.status == "Closed"
+        and changes.get("status") == "OnHold"
+        and bool(assignment.custody_events)
+    )
 
 
 def is_bankruptcy_close(changes: AssignmentChanges) -> bool:

@@ -9,8 +9,9 @@ from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_authenticated_blueprint
 from hookline.api.errors import ErrorResponse
 from hookline.api.responses import describe_file_response
-from hookline.api.schema_types import QuerySchema
+from hookline.api.schema_types import QuerySchema, RecordId
 from hookline.assignments.schemas import AssignmentPath
+from hookline.documents.handover_receipt import create_handover_receipt
 from hookline.documents.service import (
     PdfFile,
     create_property_inventory,
@@ -30,6 +31,10 @@ blueprint = create_authenticated_blueprint("documents")
 
 class RecoveryReportQuery(QuerySchema):
     include_internal_notes: bool = Field(default=False, description="Managers only.")
+
+
+class HandoverReceiptQuery(QuerySchema):
+    handover_id: RecordId | None = Field(default=None, description="Default: the last.")
 
 
 @blueprint.get("/assignments/<assignment_id>/recovery-report", responses=PDF_RESPONSES)
@@ -55,6 +60,17 @@ def download_property_inventory(path: AssignmentPath) -> Response:
 def download_surrender_form(path: AssignmentPath) -> Response:
     """Return the latest signed form of a voluntary surrender."""
     return send_pdf(create_surrender_form(get_current_user(), path.assignment_id))
+
+
+@blueprint.get("/assignments/<assignment_id>/handover-receipt", responses=PDF_RESPONSES)
+def download_handover_receipt(
+    path: AssignmentPath, query: HandoverReceiptQuery
+) -> Response:
+    """Return, to a manager, the signed receipt for a vehicle that has left a lot."""
+    user = get_current_user()
+    return send_pdf(
+        create_handover_receipt(user, path.assignment_id, query.handover_id)
+    )
 
 
 def send_pdf(pdf_file: PdfFile) -> Response:

@@ -175,6 +175,8 @@ def require_deletable(assignment: Assignment, photo: Photo) -> None:
     signatures = assignment.signatures
     if any(signature.image_photo_id == photo.id for signature in signatures):
         raise DeletionNotAllowedError(f"a signature uses photo {photo.id}")
+    if any(row.signature_photo_id == photo.id for row in assignment.handovers):
+        raise DeletionNotAllowedError(f"a handover uses photo {photo.id}")
     property_photo_ids = [row.photo_id for row in assignment.property_items]
     property_photo_ids += [row.photo_id for row in assignment.property_dispositions]
     if photo.id in property_photo_ids:

@@ -4,8 +4,13 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from hookline.assignments.client_holds import apply_client_hold, is_hold_effective
+from hookline.assignments.client_holds import (
+    apply_client_hold,
+    create_clerk_context,
+    is_hold_effective,
+)
 from hookline.assignments.client_lookup import select_unclosed_assignments
+from hookline.assignments.late_holds import flag_hold_after_close
 from hookline.assignments.match_keys import compute_match_key, find_matching_assignments
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.clock import get_current_time
@@ -47,11 +52,17 @@ def place_hold(request_link: RequestLink, request: HoldRequest) -> ClientHold:
             assignment_ids=[],
             created_at=get_current_time(),
         )
-        if not assignments:
-            hold.closed_assignment_id = find_closed_assignment_id(client, match_key)
+        closed_assignments = (
+            [] if assignments else find_closed_assignments(client, match_key)
+        )
+        if closed_assignments:
+            hold.closed_assignment_id = closed_assignments[0].id
         context = ChangeContext(transaction, db.session.get_one(User, link.created_by))
         for assignment in assignments:
             apply_client_hold(context, hold, assignment)
+        clerk_context = create_clerk_context(context, hold)
+        for assignment in closed_assignments:
+            flag_hold_after_close(clerk_context, assignment, hold.reason)
         link.last_used_at = hold.created_at
         transaction.mark_changed(hold)
         db.session.add(hold)
@@ -76,11 +87,10 @@ def find_duplicate(
     return hold if hold and is_hold_effective(hold) else None
 
 
-def find_closed_assignment_id(client: Client, match_key: str) -> str | None:
+def find_closed_assignments(client: Client, match_key: str) -> list[Assignment]:
     statement = (
         select(Assignment)
         .filter_by(company_id=client.company_id, client_id=client.id, status="Closed")
         .order_by(Assignment.closed_at.desc())
     )
-    assignments = find_matching_assignments(statement, match_key)
-    return assignments[0].id if assignments else None
+    return find_matching_assignments(statement, match_key)

@@ -34,6 +34,7 @@ from hookline.models.lots import (
     PropertyInventory,
     PropertyItem,
 )
+from hookline.models.releases import Handover, ReleaseAuthorization
 from hookline.models.restrictions import AssignmentRestriction
 from hookline.models.tow_requests import TowRequest
 from hookline.models.towing import (
@@ -72,6 +73,11 @@ TimelineNoteKind = Literal[
     "disputed_release",
     "vin_mismatch",
     "vin_change",
+    "unconfirmed_handover",
+    "unauthorized_handover",
+    "duplicate_handover",
+    "hold_after_handover",
+    "hold_after_close",
 ]
 NoteValue = str | bool | int | float | None
 
@@ -280,6 +286,10 @@ class Assignment(Base):
     property_dispositions: Mapped[list[PropertyDisposition]] = relate_children(
         PropertyDisposition, PropertyDisposition.position
     )
+    release_authorizations: Mapped[list[ReleaseAuthorization]] = relate_children(
+        ReleaseAuthorization, ReleaseAuthorization.position
+    )
+    handovers: Mapped[list[Handover]] = relate_children(Handover, Handover.position)
     assignment_contacts: Mapped[list[AssignmentContact]] = relate_children(
         AssignmentContact, AssignmentContact.received_at
     )

@@ -26,7 +26,13 @@ from hookline.changes.transaction import ChangeContext
 from hookline.evidence import attempts, photos, signatures
 from hookline.evidence import condition_reports as reports
 from hookline.hold_alerts import acknowledgement
-from hookline.lots import custody_events, property_dispositions, property_items
+from hookline.lots import (
+    custody_events,
+    handovers,
+    property_dispositions,
+    property_items,
+)
+from hookline.lots import release_authorizations as authorizations
 from hookline.models.change_log import INITIAL_EPOCH
 from hookline.towing import (
     confirmations,
@@ -136,6 +142,15 @@ HANDLERS = [
         property_dispositions.CreatePropertyDispositionOperation,
         property_dispositions.create_disposition,
     ),
+    bind_schema(
+        authorizations.CreateReleaseAuthorizationOperation,
+        authorizations.create_authorization,
+    ),
+    bind_schema(
+        authorizations.RevokeReleaseAuthorizationOperation,
+        authorizations.revoke_authorization,
+    ),
+    bind_schema(handovers.CreateHandoverOperation, handovers.create_handover),
     bind_schema(run_lists.CreateRunListOperation, run_lists.create_run_list),
     bind_schema(run_lists.UpdateRunListOperation, run_lists.update_run_list),
     bind_schema(run_lists.DeleteRunListOperation, run_lists.delete_run_list),

@@ -23,7 +23,7 @@ from hookline.changes.transaction import ChangeContext
 from hookline.evidence import attempts, photos
 from hookline.evidence import condition_reports as reports
 from hookline.hold_alerts import acknowledgement
-from hookline.lots import property_items
+from hookline.lots import property_items, release_authorizations
 from hookline.sync.handlers import (
     OperationEnvelope,
     bind_schema,
@@ -44,6 +44,7 @@ APPLIED_SCHEMAS: set[type[Operation]] = {
     photos.DeletePhotoOperation,
     photos.UpdatePhotoOperation,
     property_items.UpdatePropertyItemOperation,
+    release_authorizations.RevokeReleaseAuthorizationOperation,
     reports.DeleteConditionReportOperation,
     reports.SaveConditionReportOperation,
     run_lists.DeleteRunListOperation,

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from hookline.models.columns import generate_id
 from tests.access.route_cases import UNRELATED_CALLERS, AccessRule
 from tests.access.scenario import AGENTS, MANAGERS
-from tests.support import lots, operations
+from tests.support import lots, operations, releases
 from tests.support.addresses import WORK_ADDRESS, build_address
 from tests.support.contacts import build_contact
 from tests.support.incidents import build_incident
@@ -286,6 +286,27 @@ OPERATION_CASES = {
             recipient_name="Mesa Police",
             receipt_number="27-118",
             photo_id=records.property_photo_id,
+        ),
+    ),
+    "release_authorizations.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: releases.build_authorization(
+            records.recovered_assignment_id, generate_id()
+        ),
+    ),
+    "release_authorizations.update": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: releases.build_revocation(
+            records.recovered_assignment_id, records.authorization_id
+        ),
+    ),
+    "handovers.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: releases.build_handover(
+            records.recovered_assignment_id,
+            records.storage_lot_id,
+            records.handover_image_id,
+            photo_ids=[records.property_photo_id],
         ),
     ),
     "hold_alerts.update": OperationCase(

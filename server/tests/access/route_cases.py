@@ -138,6 +138,10 @@ ROUTE_CASES = {
     "POST /assignments/{assignment_id}/confirmations": RouteCase(
         ASSIGNED_AGENT, lambda _: {"id": generate_id()}
     ),
+    "POST /assignments/{assignment_id}/release-checks": RouteCase(
+        COMPANY_MANAGER, lambda _: {"authorization_id": generate_id()}
+    ),
+    "GET /assignments/{assignment_id}/handover-receipt": RouteCase(COMPANY_MANAGER),
     "GET /assignments/{assignment_id}/surrender-form": RouteCase(ASSIGNED_AGENT),
     "PUT /assignments/{assignment_id}/attachment": RouteCase(
         COMPANY_MANAGER,

@@ -15,7 +15,8 @@ from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import UserSession
 from hookline.models.assignments import Assignment
-from tests.support import lots, operations, zones
+from hookline.models.columns import generate_id
+from tests.support import lots, operations, releases, zones
 from tests.support.accounts import (
     extract_invitation_code,
     extract_reset_code,
@@ -83,6 +84,8 @@ class AgentRecords:
     # These belong to the recovered assignment.
     property_photo_id: str
     property_item_id: str
+    authorization_id: str
+    handover_image_id: str
 
 
 class Scenario:
@@ -208,6 +211,11 @@ class Scenario:
         recover_assignment(
             client, recovered_id, signatures={"surrender_statement": "Voluntary"}
         )
+        authorization = releases.build_authorization(recovered_id, generate_id())
+        handover_image, handover = releases.build_handover_operations(
+            authorization, self.storage_lot_ids[manager]
+        )
+        push_accepted(manager_client, authorization, handover_image, handover)
         restriction = operations.build_restriction(archived_id)
         push_accepted(manager_client, operations.build_close(archived_id), restriction)
         closed_at = get_current_time() - timedelta(days=60)
@@ -246,6 +254,8 @@ class Scenario:
             recovered_assignment_id=recovered_id,
             archived_assignment_id=archived_id,
             storage_lot_id=self.storage_lot_ids[manager],
+            authorization_id=authorization["record_id"],
+            handover_image_id=handover_image["record_id"],
             restriction_id=restriction["record_id"],
             flagged_note_id=list_flagged_notes(client, open_id)[0]["id"],
             hold_alert_id=pull_changes(client)["hold_alerts"][0]["id"],

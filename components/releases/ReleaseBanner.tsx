@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import type { ReleaseAuthorization } from "@/lib/api/types";
+import {
+  describeAuthorization,
+  describeVehicleRecipient,
+  RELEASE_STATE_TEXTS,
+} from "@/lib/releases/labels";
+import type { ReleaseState } from "@/lib/rules/releaseState";
+
+interface ReleaseBannerProps {
+  authorization: ReleaseAuthorization;
+  state: ReleaseState;
+}
+
+export function ReleaseBanner({
+  authorization,
+  state,
+}: ReleaseBannerProps): ReactNode {
+  if (state !== "valid")
+    return (
+      <Banner tone="danger" icon="hand-left" {...RELEASE_STATE_TEXTS[state]} />
+    );
+  return (
+    <Banner
+      tone="success"
+      icon="shield-checkmark"
+      title={`${RELEASE_STATE_TEXTS.valid.title} to ${describeVehicleRecipient(authorization)}`}
+      message={describeAuthorization(authorization)}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+"""Flag a hold that arrives after its assignment's close or its vehicle's handover."""
+
+from hookline.assignments.children import has_child_capacity
+from hookline.assignments.lot_state import find_lot_placement
+from hookline.assignments.release_state import count_holds, is_handed_over
+from hookline.assignments.timeline import add_note, create_entry
+from hookline.changes.transaction import ChangeContext
+from hookline.models.assignments import Assignment, TimelineNoteKind
+
+
+def flag_hold_after_close(
+    context: ChangeContext, assignment: Assignment, note: str
+) -> None:
+    """Closed is final, so the flag stands for the hold: `count_holds` includes it."""
+    if find_lot_placement(assignment) is None:
+        flag_hold_after_handover(context, assignment, note)
+        return
+    known_counts = [row.known_hold_count for row in assignment.release_authorizations]
+    if has_child_capacity(assignment) or count_holds(assignment) in known_counts:
+        add_hold_flag(context, assignment, "hold_after_close", note)
+
+
+def flag_hold_after_handover(
+    context: ChangeContext, assignment: Assignment, note: str
+) -> None:
+    if is_handed_over(assignment) and not any(
+        row.kind == "hold_after_handover" and row.resolved_at is None
+        for row in assignment.timeline_notes
+    ):
+        add_hold_flag(context, assignment, "hold_after_handover", note)
+
+
+def add_hold_flag(
+    context: ChangeContext, assignment: Assignment, kind: TimelineNoteKind, note: str
+) -> None:
+    values = {"clerk_name": context.clerk_name, "status_note": note}
+    entries = [create_entry(field, value) for field, value in values.items() if value]
+    add_note(context, assignment, kind, entries)

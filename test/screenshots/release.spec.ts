@@ -1,0 +1,193 @@
+import { createStorageLot } from "@/lib/accounts/storageLots";
+import type { Schemas } from "@/lib/api/types";
+import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from "@/test/e2e/support/inputActions";
+import { waitForText } from "@/test/e2e/support/pageWaits";
+import { pressShutter } from "@/test/e2e/support/pressShutter";
+import { drawSignature } from "@/test/e2e/support/recoveryActions";
+import {
+  checkPhotoId,
+  checkVehicle,
+  fillAuthorization,
+} from "@/test/e2e/support/releaseActions";
+import { createTruckAssignment } from "@/test/e2e/support/towRecords";
+import {
+  buildCreation,
+  buildRecoveryWithEvidence,
+} from "@/test/support/operationInputs";
+import type { TestCompany } from "@/test/support/realServer/testCompany";
+import { buildAuthorizationInput } from "@/test/support/releaseInputs";
+
+const SUBMIT_LABEL = "Hand over and share receipt";
+
+async function createStoredVehicle(
+  company: TestCompany,
+  overrides: Partial<Schemas["AssignmentPayload"]> = {},
+) {
+  const lot = await createStorageLot(company.manager.api, {
+    name: "Main lot",
+    address: "2140 E Caliche Ave, Phoenix, AZ 85040",
+  });
+  const { id } = await createTruckAssignment(company, overrides);
+  const { evidence, recovery } = buildRecoveryWithEvidence(id);
+  const references = { assignment_id: id, tow_id: recovery.record_id };
+  const at = new Date().toISOString();
+  await company.agent.pushOperations([
+    ...evidence,
+    recovery,
+    buildCreation("police_notifications", {
+      ...references,
+      agency: "Mesa Police",
+      notified_at: at,
+    }),
+    buildCreation("custody_events", {
+      ...references,
+      event_type: "check_in" as const,
+      at,
+      storage_lot_id: lot.id,
+      space: "B4",
+      key_count: 2,
+    }),
+    buildCreation("property_items", {
+      assignment_id: id,
+      description: "Child car seat",
+      bin: "14",
+    }),
+    buildCreation("property_inventories", { ...references, taken_at: at }),
+  ]);
+  return { id, towId: recovery.record_id };
+}
+
+test("handover to the debtor survives a restart", async ({
+  company,
+  openPhone,
+}) => {
+  const { id } = await createStoredVehicle(company);
+  const { page } = await openPhone(company.manager, `/assignments/${id}`);
+  await pressButton(page, "Record authorization");
+  await pressButton(page, "Save authorization");
+  await captureScreen(page, "release-authorization-errors");
+  await fillAuthorization(page);
+  await captureScreen(page, "release-authorization");
+  await page.getByRole("button", { name: "Save authorization" }).dblclick();
+  await waitForText(page, /^Client allows release/);
+  await captureScreen(page, "release-card", { height: 1300 });
+  await page.goto("/lot");
+  await selectOption(page, "1 Can leave");
+  await captureScreen(page, "release-lot", { allSizes: true });
+  await pressButton(page, /^2019 Ford/);
+  await pressButton(page, "Hand over");
+  await captureScreen(page, "release-handover", { allSizes: true });
+
+  await checkVehicle(page, "C41878");
+  await captureScreen(page, "release-vin-mismatch");
+  await fillField(page, "VIN on the vehicle", "c41877");
+  await pressButton(page, "Compare");
+  await checkPhotoId(page);
+  await pressButton(page, "Add photos");
+  await pressButton(page, "Take photo");
+  await pressShutter(page);
+  await page.getByRole("button", { name: "Remove photo" }).waitFor();
+  await captureScreen(page, "release-photos");
+  await pressButton(page, "Done");
+  await drawSignature(page);
+  await page.reload();
+  await waitForText(page, "1 thing left to do");
+  await captureScreen(page, "release-handover-signed", { height: 1200 });
+
+  await page.getByRole("button", { name: SUBMIT_LABEL }).dblclick();
+  await captureScreen(page, "release-property-warning");
+  const download = page.waitForEvent("download");
+  await pressButton(page, "Hand over anyway");
+  await (await download).saveAs("screenshots/release-receipt-debtor.pdf");
+  await captureScreen(page, "release-summary");
+  expect(await company.manager.getAssignment(id)).toMatchObject({
+    release_authorizations: [{}],
+    handovers: [
+      { confirmed_at: expect.any(String), photo_ids: [expect.any(String)] },
+    ],
+    timeline_notes: [],
+  });
+});
+
+test("offline handover of equipment meets a hold", async ({
+  company,
+  openPhone,
+}) => {
+  const { id, towId } = await createStoredVehicle(company, {
+    asset_type: "equipment",
+    make: "Caterpillar",
+    model: "299D3 XE Land Management Compact Track Loader",
+    vin: null,
+    serial_number: "CAT0299DV-S1L00412",
+  });
+  await company.manager.pushOperations([
+    buildAuthorizationInput(id, towId, {
+      recipient_type: "transporter",
+      recipient_name: "Sonoran Heavy Haul and Auction Transport of Arizona",
+    }),
+  ]);
+  const { page, goOffline, goOnline } = await openPhone(
+    company.manager,
+    `/assignments/${id}/handover`,
+  );
+  await checkVehicle(page, "l00412", "Serial number");
+  await checkPhotoId(page, "Sam Okoro D04418276");
+  await captureScreen(page, "release-id-number");
+  await fillField(page, "Driver’s name", "Sam Okoro");
+  await pressButton(page, "ID matches");
+  await drawSignature(page);
+  await goOffline();
+  await company.manager.updateAssignment(id, { status: "OnHold" });
+  await pressButton(page, SUBMIT_LABEL);
+  await waitForText(page, "Release not confirmed");
+  await captureScreen(page, "release-unconfirmed");
+  await pressButton(page, "Hand over unconfirmed");
+  await waitForText(page, "The PDF receipt needs a connection");
+  await captureScreen(page, "release-summary-offline");
+
+  const download = page.waitForEvent("download");
+  await goOnline();
+  await (await download).saveAs("screenshots/release-receipt-transporter.pdf");
+  await page.goto(`/assignments/${id}`);
+  await waitForText(page, "Handed over without a valid authorization");
+  await captureScreen(page, "release-flagged", { height: 2600 });
+});
+
+test("revocation on a second phone stops an open handover", async ({
+  company,
+  openPhone,
+}) => {
+  const { id, towId } = await createStoredVehicle(company, { vin: null });
+  await company.manager.pushOperations([buildAuthorizationInput(id, towId)]);
+  await company.manager.updateAssignment(id, { status: "Closed" });
+  const { page } = await openPhone(
+    company.manager,
+    `/assignments/${id}/handover`,
+  );
+  await pressButton(page, SUBMIT_LABEL);
+  await captureScreen(page, "release-description-check");
+  await pressButton(page, "It matches");
+
+  const { page: officePage } = await openPhone(
+    company.manager,
+    `/assignments/${id}`,
+  );
+  await pressButton(officePage, "Revoke");
+  await selectOption(officePage, "Bankruptcy");
+  await fillField(officePage, "Reason", "Chapter 13 filed this morning");
+  await captureScreen(officePage, "release-revocation");
+  await pressButton(officePage, "Revoke authorization");
+  await waitUntilSynced(officePage);
+
+  await expect(
+    page.getByRole("button", { name: "Do not hand over" }),
+  ).toBeDisabled();
+  await captureScreen(page, "release-revoked");
+  await captureScreen(officePage, "release-card-revoked", { height: 1300 });
+});
