@@ -7,6 +7,7 @@ import { SignedInProviders } from "@/components/root/SignedInProviders";
 import { SignedInUpdateScreen } from "@/components/root/UpdateScreen";
 import { ShiftHost } from "@/components/shifts/ShiftHost";
 import { SyncAnnouncements } from "@/components/syncQueue/SyncAnnouncements";
+import { TowRequestHost } from "@/components/towRequests/TowRequestHost";
 
 export default function SignedInLayout(): ReactNode {
   return (
@@ -16,6 +17,7 @@ export default function SignedInLayout(): ReactNode {
       </RoleBoundary>
       <SignedInUpdateScreen />
       <ShiftHost />
+      <TowRequestHost />
       <HoldAlertOverlay />
       <SyncAnnouncements />
     </SignedInProviders>

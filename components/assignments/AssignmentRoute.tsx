@@ -7,10 +7,12 @@ import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { NextStopButton } from "@/components/runLists/NextStopButton";
+import { HandedOverScreen } from "@/components/towRequests/HandedOverScreen";
 import { RequestErrorState } from "@/components/ui/RequestErrorState";
 import { SkeletonCards } from "@/components/ui/Skeleton";
 import { useRemovedAssignment } from "@/hooks/assignments/useRemovedAssignment";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
+import { useIsHandedOver } from "@/hooks/towing/useTowRequests";
 import { useAssignment } from "@/hooks/useAssignment";
 import { useIsManager } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
@@ -45,7 +47,9 @@ export function AssignmentRoute({
         <View style={isHidden ? styles.hidden : styles.visible}>
           <AssignmentScreen key={id} assignment={assignment} />
         </View>
-        {isHidden && <AssignmentNotFoundScreen wasRemoved />}
+        {isHidden && (
+          <AssignmentNotFoundScreen removedAssignment={assignment} />
+        )}
       </>
     );
   }
@@ -64,27 +68,27 @@ export function AssignmentRoute({
 }
 
 function AssignmentNotFoundScreen({
-  wasRemoved = false,
+  removedAssignment,
 }: {
-  wasRemoved?: boolean;
+  removedAssignment?: Assignment;
 }): ReactNode {
   const isManager = useIsManager();
   const nextAssignment = useCurrentRunList()?.nextAssignment;
+  const isHandedOver = useIsHandedOver(removedAssignment);
+  const footer = removedAssignment && nextAssignment && (
+    <NextStopButton
+      nextAssignment={nextAssignment}
+      navigationMethod="replace"
+    />
+  );
+  if (isHandedOver) return <HandedOverScreen footer={footer} />;
   return (
     <NotFoundScreen
       title="Assignment"
       message="This assignment isn’t in your list. It may have been reassigned or deleted."
-      footer={
-        wasRemoved &&
-        nextAssignment && (
-          <NextStopButton
-            nextAssignment={nextAssignment}
-            navigationMethod="replace"
-          />
-        )
-      }
+      footer={footer}
     >
-      {wasRemoved && !isManager && (
+      {removedAssignment && !isManager && (
         <DoNotRecoverNotice message={REJECTION_MESSAGES.reassigned} />
       )}
     </NotFoundScreen>

@@ -2,13 +2,24 @@ import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Banner } from "@/components/ui/Banner";
+import { useIsHandedOver } from "@/hooks/towing/useTowRequests";
 import { useIsManager } from "@/hooks/useOfflineState";
 import { isRemoved } from "@/lib/rules/statusRules";
 
 /** Shown on a form whose assignment was reassigned or deleted while it was open. */
 export function RemovalNotice({ assignment }: AssignmentProps): ReactNode {
   const isManager = useIsManager();
+  const isHandedOver = useIsHandedOver(assignment);
   if (!isRemoved(assignment)) return null;
+  if (isHandedOver)
+    return (
+      <Banner
+        tone="info"
+        icon="megaphone"
+        title="This order is with someone else now"
+        message="What you save here is kept."
+      />
+    );
   return isManager ? (
     <Banner
       tone="danger"

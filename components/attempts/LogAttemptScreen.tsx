@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -15,41 +16,48 @@ import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
-import { useStopDestination } from "@/hooks/addresses/useStopDestination";
+import { useAddressSelection } from "@/hooks/addresses/useAddressSelection";
 import { usePendingImportCount } from "@/hooks/photos/usePhotoImports";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useFormScreen } from "@/hooks/useFormScreen";
-import { findDefaultAddress } from "@/lib/addresses/attemptAddress";
+import { useGoBack } from "@/hooks/useGoBack";
 import {
   attemptFormSchema,
   buildAttemptCreation,
   createAttemptFormValues,
   hasAttemptInput,
   restoreAttemptDraft,
-  type AttemptFormInput,
 } from "@/lib/evidence/attempts";
 import { formatTime } from "@/lib/format/dates";
 import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { attachRunList } from "@/lib/runLists/currentRunList";
 import { findRecord } from "@/lib/store/pending/childRecords";
 
+const INCIDENT_PROMPT = {
+  title: "Did anyone object or threaten you?",
+  message: "Report it, so that the office and the next agent know.",
+  confirmLabel: "Report incident",
+  cancelLabel: "No",
+};
+
 /** Records the time of saving and the latest position, also for a restored draft. */
 export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
   const session = useSession();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const requestConfirmation = useConfirmation();
   const { generateId } = useAdapters();
   const currentTimeMs = useCurrentTimeMs();
   const isStoringPhoto = usePendingImportCount(assignment.id) > 0;
   const draftKey = `attempt:${assignment.id}`;
-  const destinationAddress = useStopDestination(assignment)?.address ?? null;
+  const getAddressId = useAddressSelection(assignment);
 
-  function getAddressId({
-    address_id,
-    location,
-  }: Pick<AttemptFormInput, "address_id" | "location">): string | null {
-    if (address_id !== undefined) return address_id;
-    return (
-      findDefaultAddress(assignment, location, destinationAddress)?.id ?? null
-    );
+  async function offerIncidentReport(attemptId: string): Promise<void> {
+    if (await requestConfirmation(INCIDENT_PROMPT))
+      router.push(
+        `/assignments/${assignment.id}/incident?attemptId=${attemptId}`,
+      );
   }
 
   const {
@@ -74,6 +82,10 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
         ),
       ]),
     successMessage: "Attempt saved",
+    onSaved: ({ id, result }) => {
+      goBack();
+      if (result === "refused") void offerIncidentReport(id);
+    },
   });
   const [address_id, location] = useWatch({
     control,

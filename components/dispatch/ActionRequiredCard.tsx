@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { OrphanedAlertsRow } from "@/components/dispatch/OrphanedAlertsRow";
 import { UnseenHoldsRow } from "@/components/holdLinks/UnseenHoldsRow";
+import { DriverNeededRow } from "@/components/towRequests/TowRequestRows";
 import { ListCard } from "@/components/ui/Card";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -19,18 +20,26 @@ const KIND_APPEARANCE: Record<
   flagged: { icon: "flag", tone: "danger" },
   unacknowledged_hold: { icon: "hand-left", tone: "danger" },
   police_due: { icon: "alarm", tone: "danger" },
+  unresolved_incident: { icon: "warning", tone: "danger" },
   unassigned: { icon: "person-add", tone: "info" },
   no_recent_attempt: { icon: "hourglass", tone: "warning" },
 };
 
 export function ActionRequiredCard({
-  board: { actionRequiredItems, orphanedAlerts, unseenClientHolds, agentId },
+  board: {
+    requestsNeedingDriver,
+    actionRequiredItems,
+    orphanedAlerts,
+    unseenClientHolds,
+    agentId,
+  },
 }: {
   board: Board;
 }): ReactNode {
   const router = useRouter();
   const hasTextProblem = useTextProblems().length > 0;
   const itemCount =
+    requestsNeedingDriver.length +
     actionRequiredItems.length +
     orphanedAlerts.length +
     unseenClientHolds.length;
@@ -38,6 +47,9 @@ export function ActionRequiredCard({
   if (itemCount === 0 && hasTextProblem) return null;
   return (
     <ListCard title="Needs you">
+      {requestsNeedingDriver.map((item) => (
+        <DriverNeededRow key={item.request.id} {...item} />
+      ))}
       {unseenClientHolds.length > 0 && (
         <UnseenHoldsRow holds={unseenClientHolds} />
       )}

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { IncidentWarningLine } from "@/components/incidents/IncidentWarnings";
 import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -14,6 +15,7 @@ import { useStopNavigation } from "@/hooks/runLists/useStopNavigation";
 import { describeDistance } from "@/lib/addresses/labels";
 import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { describeAsset } from "@/lib/assignments/labels";
+import { getWarningTitle } from "@/lib/evidence/incidents";
 import { joinDetails } from "@/lib/format/text";
 
 export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
@@ -26,21 +28,25 @@ export function NextStopPanel({ assignment }: AssignmentProps): ReactNode {
     "Next stop",
     describeDistance(destination?.location ?? null, origin),
   );
+  const warningTitle = getWarningTitle(assignment);
   const title = describeAsset(assignment);
   const address = destination?.title;
   const typeText = describeAssignmentType(assignment);
   return (
     <Row gap={0} style={styles.panel}>
       <Touchable
-        accessibilityLabel={[label, title, joinDetails(address, typeText)].join(
-          ", ",
-        )}
+        accessibilityLabel={[
+          joinDetails(label, warningTitle),
+          title,
+          joinDetails(address, typeText),
+        ].join(", ")}
         onPress={() => router.navigate(`/assignments/${assignment.id}`)}
         style={styles.stop}
       >
         <Text variant="label" color="warning">
           {label}
         </Text>
+        <IncidentWarningLine title={warningTitle} />
         <Text variant="title" numberOfLines={2}>
           {title}
         </Text>

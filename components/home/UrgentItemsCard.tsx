@@ -2,10 +2,12 @@ import { useRouter } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { OwnRequestRow } from "@/components/towRequests/TowRequestRows";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
+import { useOwnTowRequests } from "@/hooks/towing/useTowRequests";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { ACTION_REQUIRED_LABELS } from "@/lib/assignments/actionRequired";
 import { describeAsset } from "@/lib/assignments/labels";
@@ -58,10 +60,20 @@ export function UrgentItemsCard(): ReactNode {
     () => findUrgentItems([...assignments.values()]),
     [assignments],
   );
+  const towRequests = useOwnTowRequests();
   const hiddenCount = unreportedAssignments.length - MAX_POLICE_ROW_COUNT;
-  if (towedAssignments.length + unreportedAssignments.length === 0) return null;
+  if (
+    towRequests.length +
+      towedAssignments.length +
+      unreportedAssignments.length ===
+    0
+  )
+    return null;
   return (
     <ListCard>
+      {towRequests.map((item) => (
+        <OwnRequestRow key={item.request.id} {...item} />
+      ))}
       {unreportedAssignments
         .slice(0, MAX_POLICE_ROW_COUNT)
         .map((assignment) => (

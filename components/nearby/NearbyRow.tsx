@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { memo, type ReactNode } from "react";
 
 import { STATUS_APPEARANCE } from "@/components/assignments/StatusPill";
+import { IncidentWarningLine } from "@/components/incidents/IncidentWarnings";
 import { Column, Row } from "@/components/ui/Flex";
 import type { IconName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -18,6 +19,7 @@ import {
   NO_DESTINATION_TEXT,
 } from "@/lib/addresses/labels";
 import { describeAsset } from "@/lib/assignments/labels";
+import { getWarningTitle } from "@/lib/evidence/incidents";
 import { joinDetails } from "@/lib/format/text";
 import type { NearbyAssignment } from "@/lib/nearby/nearbyAssignments";
 
@@ -67,6 +69,7 @@ export const NearbyRow = memo(function NearbyRow({
   const { hasLargeText } = useLayout();
   const { assignment, destination } = item;
   const isHeld = assignment.status === "OnHold";
+  const warningTitle = getWarningTitle(assignment);
   const title = describeAsset(assignment);
   const caption = joinDetails(
     isHeld && "On hold · Do not recover",
@@ -80,7 +83,13 @@ export const NearbyRow = memo(function NearbyRow({
   return (
     <Row gap={SPACING.small} style={[styles.row, !isFirst && styles.divided]}>
       <Touchable
-        accessibilityLabel={[title, assignment.plate, caption, addressText]
+        accessibilityLabel={[
+          warningTitle,
+          title,
+          assignment.plate,
+          caption,
+          addressText,
+        ]
           .filter(Boolean)
           .join(", ")}
         onPress={() => router.navigate(`/assignments/${assignment.id}`)}
@@ -88,6 +97,7 @@ export const NearbyRow = memo(function NearbyRow({
       >
         {!hasLargeText && <IconTile {...getNearbyAppearance(item)} size={40} />}
         <Column gap={1} fill>
+          <IncidentWarningLine title={warningTitle} />
           <Text variant="bodyStrong">
             {title}
             {assignment.plate ? (

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { StatusPill } from "@/components/assignments/StatusPill";
+import { IncidentWarningLine } from "@/components/incidents/IncidentWarnings";
 import { STOP_APPEARANCE } from "@/components/runLists/stopAppearance";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
@@ -14,6 +15,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
+import { getWarningTitle } from "@/lib/evidence/incidents";
 import { joinDetails } from "@/lib/format/text";
 import { describeStop, getStopTitle } from "@/lib/runLists/labels";
 import { isUnfinished, type ResolvedStop } from "@/lib/runLists/progress";
@@ -71,6 +73,7 @@ export const StopRow = memo(function StopRow({
   const styles = useStyles();
   const router = useRouter();
   const { assignmentId, position, state } = stop;
+  const warningTitle = stop.assignment && getWarningTitle(stop.assignment);
   const title = getStopTitle(stop.assignment);
   const caption = joinDetails(describeStop(stop), legText);
   const typeText =
@@ -79,6 +82,7 @@ export const StopRow = memo(function StopRow({
     describeAssignmentType(stop.assignment);
   const labelParts = [
     `Stop ${position}`,
+    warningTitle,
     title,
     state === "next" && "Next",
     state === "on_hold" && STATUS_LABELS.OnHold,
@@ -102,6 +106,7 @@ export const StopRow = memo(function StopRow({
       >
         <StopBadge {...stop} />
         <Column gap={0} fill>
+          <IncidentWarningLine title={warningTitle} />
           <Text variant="button" numberOfLines={2}>
             {title}
           </Text>

@@ -10,6 +10,7 @@ import {
   getActiveTowEvent,
   getUnreportedRepossession,
 } from "@/lib/assignments/towState";
+import { hasUnresolvedIncident } from "@/lib/rules/incidents";
 import { getUnresolvedFlags, isRecoverable } from "@/lib/rules/statusRules";
 import type { OfflineState } from "@/lib/store/types";
 
@@ -20,6 +21,7 @@ export const ACTION_REQUIRED_KINDS = [
   "flagged",
   "unacknowledged_hold",
   "police_due",
+  "unresolved_incident",
   "unassigned",
   "no_recent_attempt",
 ] as const;
@@ -29,6 +31,7 @@ export const ACTION_REQUIRED_LABELS: Record<ActionRequiredKind, string> = {
   flagged: "Flagged",
   unacknowledged_hold: "Hold not acknowledged",
   police_due: "Police not notified",
+  unresolved_incident: "Incident to resolve",
   unassigned: "Unassigned",
   no_recent_attempt: `No attempt in ${MAX_ATTEMPT_INTERVAL_HOURS} hours`,
 };
@@ -95,6 +98,7 @@ export function createActionRequiredPredicates({
     flagged: isFlagged,
     unacknowledged_hold: ({ id }) => alertedAssignmentIds.has(id),
     police_due: isPoliceNotificationDue,
+    unresolved_incident: hasUnresolvedIncident,
     unassigned: isUnassigned,
     no_recent_attempt: (assignment) =>
       isAttemptOverdue(assignment, serverNowMs),

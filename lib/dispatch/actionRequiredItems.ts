@@ -19,6 +19,7 @@ import {
   describePoliceCountdown,
   getPoliceDeadlineMs,
 } from "@/lib/assignments/towState";
+import { INCIDENT_TYPE_LABELS } from "@/lib/evidence/incidents";
 import { formatDuration, formatTimeAgo } from "@/lib/format/dates";
 import {
   formatCount,
@@ -26,6 +27,7 @@ import {
   joinDetails,
   summarizeNames,
 } from "@/lib/format/text";
+import { listUnresolvedIncidents } from "@/lib/rules/incidents";
 import type { OfflineState } from "@/lib/store/types";
 import { hasSmsFailed } from "@/lib/towing/holdAlerts";
 
@@ -100,6 +102,19 @@ function describeUnacknowledgedHolds(
   };
 }
 
+function describeUnresolvedIncidents(matches: Assignment[]): ItemText {
+  const names = matches.flatMap((assignment) =>
+    listUnresolvedIncidents(assignment).map(
+      ({ incident_type }) =>
+        `${INCIDENT_TYPE_LABELS[incident_type]} on ${assignment.case_number}`,
+    ),
+  );
+  return {
+    title: `${formatCount(names.length, "incident")} to resolve`,
+    subtitle: summarizeNames(names),
+  };
+}
+
 /** `matches` is not empty. */
 function describeMatches(
   kind: ActionRequiredKind,
@@ -117,6 +132,8 @@ function describeMatches(
       return describeUnacknowledgedHolds(matches, context);
     case "police_due":
       return describePoliceDue(matches, context);
+    case "unresolved_incident":
+      return describeUnresolvedIncidents(matches);
     case "unassigned":
       return {
         title: `${countText} unassigned`,

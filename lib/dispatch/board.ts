@@ -22,6 +22,11 @@ import {
 } from "@/lib/dispatch/statistics";
 import { listUnseenHolds } from "@/lib/holdLinks/clientHolds";
 import type { OfflineState } from "@/lib/store/types";
+import {
+  listOpenTowRequests,
+  needsDriver,
+  type OpenTowRequest,
+} from "@/lib/towing/towRequests";
 
 export const BOARD_STATE_KEYS = [
   "assignments",
@@ -40,6 +45,7 @@ export interface Board {
   agentId: string | undefined;
   serverNowMs: number;
   statusCounts: StatusCounts;
+  requestsNeedingDriver: OpenTowRequest[];
   actionRequiredItems: ActionRequiredItem[];
   orphanedAlerts: HoldAlert[];
   unseenClientHolds: ClientHold[];
@@ -64,6 +70,9 @@ export function computeBoard(
     agentId,
     serverNowMs,
     statusCounts: countByStatus(assignments),
+    requestsNeedingDriver: listOpenTowRequests(assignments).filter(
+      ({ request }) => needsDriver(request, serverNowMs),
+    ),
     actionRequiredItems: listActionRequiredItems(companyAssignments, context),
     // During the first sync, an alert can arrive a page before its assignment.
     orphanedAlerts: state.hasCompletedFirstSync

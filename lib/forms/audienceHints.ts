@@ -4,5 +4,6 @@ export const AUDIENCE_HINTS = {
     "Only your company sees this, unless a manager includes it in a file.",
   history: "Only your company sees this, in the history.",
   client: "The client sees this on the recovery report.",
+  caseFile: "The client may see this in the case file.",
   debtor: "The debtor sees this on the property inventory. The client doesn’t.",
 } as const;

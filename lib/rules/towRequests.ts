@@ -1,4 +1,5 @@
-import type { Assignment, Schemas } from "@/lib/api/types";
+import type { Assignment, Schemas, User } from "@/lib/api/types";
+import { listCustodyRecords } from "@/lib/rules/custody";
 
 export type TowRequest = Schemas["TowRequestRecord"];
 
@@ -20,5 +21,15 @@ export function hasHandedOver(assignment: Assignment, userId: string): boolean {
     assignment.agent_id !== userId &&
     (request.created_by === userId ||
       request.declined_driver_ids.includes(userId))
+  );
+}
+
+export function canRequestTow(user: User, assignment: Assignment): boolean {
+  return (
+    user.role === "agent" &&
+    assignment.agent_id === user.id &&
+    assignment.status === "Located" &&
+    listCustodyRecords(assignment).length === 0 &&
+    !findOpenTowRequest(assignment)
   );
 }

@@ -1,6 +1,7 @@
 /** Notifies the user of the records that need them, while the app is in the background. */
 import type { StoreApi } from "zustand";
 
+import type { TowRequest } from "@/lib/rules/towRequests";
 import type {
   LocalNotification,
   NotificationService,
@@ -8,13 +9,50 @@ import type {
 import type { ShiftState } from "@/lib/shifts/types";
 import type { OfflineState } from "@/lib/store/types";
 import { listUnacknowledgedAlerts } from "@/lib/towing/holdAlerts";
+import {
+  describeOwnRequest,
+  getRequestRevisionKey,
+  hasSpotterUpdate,
+  isAwaitingAnswer,
+  listOwnTowRequests,
+} from "@/lib/towing/towRequests";
 
 const MIN_ALARM_REPEAT_INTERVAL_MS = 10_000;
 
 /** All the records of one source share one notification. */
 interface NotificationSource extends Pick<LocalNotification, "id" | "kind"> {
   listRecords(state: OfflineState): { id: string }[];
-  describeRecords(count: number): Pick<LocalNotification, "title" | "body">;
+  describeRecords(
+    count: number,
+    state: OfflineState,
+  ): Pick<LocalNotification, "title" | "body">;
+}
+
+function createTowRequestSource(
+  id: string,
+  isListed: (request: TowRequest, userId: string) => boolean,
+  body: string,
+): NotificationSource {
+  const listRequests = (state: OfflineState): TowRequest[] =>
+    listOwnTowRequests(state)
+      .map(({ request }) => request)
+      .filter((request) => isListed(request, state.user.id));
+  return {
+    id,
+    kind: "notice",
+    listRecords: (state) =>
+      listRequests(state).map((request) => ({
+        id: getRequestRevisionKey(request),
+      })),
+    describeRecords: (count, state) => {
+      const [request] = listRequests(state);
+      const title =
+        request && count === 1
+          ? describeOwnRequest(request, state).title
+          : `${count} truck requests`;
+      return { title, body };
+    },
+  };
 }
 
 const NOTIFICATION_SOURCES: NotificationSource[] = [
@@ -30,6 +68,16 @@ const NOTIFICATION_SOURCES: NotificationSource[] = [
           : `You have ${count} alerts about stopped orders. Open Hookline to see which.`,
     }),
   },
+  createTowRequestSource(
+    "tow-request-driver",
+    isAwaitingAnswer,
+    "Open Hookline to accept or decline.",
+  ),
+  createTowRequestSource(
+    "tow-request-spotter",
+    hasSpotterUpdate,
+    "Open Hookline to follow your truck request.",
+  ),
 ];
 
 interface RecordNotifierOptions {
@@ -80,7 +128,7 @@ export function startRecordNotifier({
         (!canRepeat ||
           Date.now() - lastUpdate.atMs < MIN_ALARM_REPEAT_INTERVAL_MS);
       if (isCurrent) return;
-      const text = source.describeRecords(ids.length);
+      const text = source.describeRecords(ids.length, offlineStore.getState());
       void notifications.showNotification({ id, kind, ...text });
     }
     lastUpdates.set(id, { ids: new Set(ids), atMs: Date.now() });

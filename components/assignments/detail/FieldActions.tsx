@@ -2,14 +2,16 @@ import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { MarkRecoveredButton } from "@/components/assignments/detail/RecoveryButtons";
 import { AddToRunListSheet } from "@/components/runLists/AddToRunListSheet";
 import { ActionTiles, type TileAction } from "@/components/ui/ActionTiles";
-import { useIsManager } from "@/hooks/useOfflineState";
+import { useCurrentUser } from "@/hooks/useOfflineState";
 import { isRecoverable } from "@/lib/rules/statusRules";
+import { canRequestTow } from "@/lib/rules/towRequests";
 
 export function FieldActions({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
-  const isManager = useIsManager();
+  const user = useCurrentUser();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id } = assignment;
 
@@ -30,7 +32,7 @@ export function FieldActions({ assignment }: AssignmentProps): ReactNode {
       onPress: () => router.push(`/assignments/${id}/report`),
     },
   ];
-  if (!isManager && isRecoverable(assignment)) {
+  if (user.role === "agent" && isRecoverable(assignment)) {
     actions.push({
       icon: "list",
       label: "Add to\nRun List",
@@ -41,6 +43,10 @@ export function FieldActions({ assignment }: AssignmentProps): ReactNode {
   return (
     <>
       <ActionTiles actions={actions} />
+      {/* The bottom bar then has the tow request button instead. */}
+      {canRequestTow(user, assignment) && (
+        <MarkRecoveredButton assignment={assignment} />
+      )}
       {isSheetOpen && (
         <AddToRunListSheet
           assignment={assignment}

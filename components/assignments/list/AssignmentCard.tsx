@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 
 import { AssignmentSummary } from "@/components/assignments/AssignmentSummary";
+import { IncidentWarningLine } from "@/components/incidents/IncidentWarnings";
 import { Avatar } from "@/components/ui/Avatar";
 import { TouchableCard } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
@@ -27,6 +28,7 @@ import {
   type SortOrder,
 } from "@/lib/assignments/sortOrders";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
+import { getWarningTitle } from "@/lib/evidence/incidents";
 import { isRemoved } from "@/lib/rules/statusRules";
 
 const AVATAR_SIZE = 26;
@@ -63,7 +65,9 @@ export const AssignmentCard = memo(function AssignmentCard({
   const hasFlag = agentName !== null && isFlagged(assignment);
   const isPoliceDue = isPoliceNotificationDue(assignment);
   const sortValue = describeSortValue(assignment, sortOrder);
+  const warningTitle = getWarningTitle(assignment);
   const labelParts = [
+    warningTitle,
     describeAsset(assignment),
     assignment.case_number,
     isRemoved(assignment) ? "Not yours" : STATUS_LABELS[assignment.status],
@@ -88,6 +92,7 @@ export const AssignmentCard = memo(function AssignmentCard({
       onLongPress={onLongPress && (() => onLongPress(id))}
       style={[styles.card, isSelected && styles.selected]}
     >
+      <IncidentWarningLine title={warningTitle} />
       <AssignmentSummary assignment={assignment} />
       {sortValue && <IconCaption icon="time" text={sortValue} />}
       {recoveryAuthorText && (

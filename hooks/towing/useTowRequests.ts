@@ -1,0 +1,55 @@
+import { useMemo } from "react";
+
+import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
+import type { Assignment } from "@/lib/api/types";
+import type { TowRequest } from "@/lib/rules/towRequests";
+import { hasHandedOver } from "@/lib/rules/towRequests";
+import {
+  describeOwnRequest,
+  listOwnTowRequests,
+  type OpenTowRequest,
+  type RequestText,
+} from "@/lib/towing/towRequests";
+
+export function useOwnTowRequests(): OpenTowRequest[] {
+  const user = useCurrentUser();
+  const assignments = useOfflineState((state) => state.assignments);
+  return useMemo(
+    () => listOwnTowRequests({ user, assignments }),
+    [user, assignments],
+  );
+}
+
+/** For the request's spotter or driver. It says so while the office lacks their last step. */
+export function useOwnRequestText(
+  request: TowRequest,
+): RequestText & { tone: "info" | "warning" } {
+  const user = useCurrentUser();
+  const users = useOfflineState((state) => state.users);
+  const isUnsent = useOfflineState(({ queuedOperations }) =>
+    queuedOperations.some(
+      ({ state, operation }) =>
+        state === "pending" && operation.record_id === request.id,
+    ),
+  );
+  const text = describeOwnRequest(request, { user, users });
+  if (!isUnsent) return { ...text, tone: "info" };
+  return {
+    tone: "warning",
+    title: request.driver_id ? text.title : "Truck request not sent yet",
+    message: "The office doesn’t know yet. Your phone keeps trying.",
+  };
+}
+
+/** Whether the user gave up the assignment themselves, and has no alert about it. */
+export function useIsHandedOver(assignment: Assignment | undefined): boolean {
+  return useOfflineState(
+    ({ user, holdAlerts }) =>
+      assignment !== undefined &&
+      hasHandedOver(assignment, user.id) &&
+      ![...holdAlerts.values()].some(
+        (alert) =>
+          alert.assignment_id === assignment.id && !alert.superseded_at,
+      ),
+  );
+}
