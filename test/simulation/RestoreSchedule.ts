@@ -7,7 +7,7 @@ import {
 } from "@/test/simulation/oracle/checkRestores";
 import type { Participant } from "@/test/simulation/runSimulation";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
-import { ServerReader } from "@/test/simulation/ServerReader";
+import { ServerReader, type ServerView } from "@/test/simulation/ServerReader";
 import type { SimulationEnvironment } from "@/test/simulation/UnreliableNetwork";
 import { buildAssignmentUpdate } from "@/test/support/operationInputs";
 import {
@@ -38,15 +38,13 @@ export class RestoreSchedule {
     const backup = await clock.runIoTask(() =>
       createBackup(this.manager.phone.account.company_id),
     );
-    const backedUpIds = [
-      ...(await this.manager.reader.fetchView()).assignments.keys(),
-    ];
+    const backedUp = await this.manager.reader.fetchView();
     await runSteps();
     await runSteps();
     await this.placeClientHold();
     await this.random.pickItem(this.participants)!.phone.drainQueue();
     for (let count = this.random.drawInteger(1, 2); count > 0; count--) {
-      await this.restoreServer(backup, backedUpIds);
+      await this.restoreServer(backup, backedUp);
       // A new hold would hide a lost one, so some restores are checked without new work.
       if (this.random.drawInteger(0, 2) > 0) await runSteps();
     }
@@ -66,14 +64,14 @@ export class RestoreSchedule {
       });
   }
 
-  private async restoreServer(backup: Backup, backedUpIds: string[]) {
+  private async restoreServer(backup: Backup, backedUp: ServerView) {
     const { clock, faultCounter } = this.environment;
     const phones = this.participants.map(({ phone }) => phone);
     for (const { network } of phones) network.mode = "offline";
     await Promise.all(
       phones.map(({ network }) => network.waitForOpenRequests()),
     );
-    const stoppedIds = await this.listStoppedIds(backedUpIds);
+    const stoppedIds = await this.listStoppedIds(backedUp);
     const isMediaLost = this.random.drawInteger(0, 3) === 0;
 
     await clock.runIoTask(() =>
@@ -103,8 +101,8 @@ export class RestoreSchedule {
     );
   }
 
-  /** Leaves out a client's hold that no phone has pulled, of which no copy exists. */
-  private async listStoppedIds(backedUpIds: string[]) {
+  /** Leaves out a client's hold that neither a manager nor the backup's agent has pulled. */
+  private async listStoppedIds(backedUp: ServerView) {
     const { assignments } = await this.manager.reader.fetchView();
     const states = await Promise.all(
       this.participants.map(({ phone }) => phone.getState()),
@@ -116,15 +114,18 @@ export class RestoreSchedule {
       const event = status_events.at(-1)!;
       return (
         savedNotes.includes(event.note) ||
-        states.some((state) =>
-          state.assignments
-            .get(id)
-            ?.status_events.some((known) => known.id === event.id),
+        states.some(
+          (state) =>
+            (state.user.role === "manager" ||
+              backedUp.assignments.get(id)?.agent_id === state.user.id) &&
+            state.assignments
+              .get(id)
+              ?.status_events.some((known) => known.id === event.id),
         )
       );
     }
     return [
-      ...backedUpIds.filter((id) => !assignments.has(id)),
+      ...[...backedUp.assignments.keys()].filter((id) => !assignments.has(id)),
       ...[...assignments.values()]
         .filter(isStopped)
         .filter(isStopOnPhone)

@@ -54,4 +54,6 @@ def reinstate_hold(
 ) -> None:
     """Several phones report the same hold, and only the first changes anything."""
     if assignment.status not in WITHDRAWN_STATUSES:
-        withdraw_assignment(replace(context, is_automatic=True), assignment, Hold(note))
+        # Without a device, a release queued earlier on the same phone conflicts.
+        server_context = replace(context, device_id=None, is_automatic=True)
+        withdraw_assignment(server_context, assignment, Hold(note))

@@ -3,8 +3,15 @@ from datetime import timedelta
 import pytest
 
 from tests.support.factories import create_signed_in_client
+from tests.support.operations import build_hold_release
 from tests.support.restores import build_reinstated_hold
-from tests.support.sync import list_alert_recipients, push_accepted, push_rejected
+from tests.support.sync import (
+    list_alert_recipients,
+    list_results,
+    push_accepted,
+    push_operations,
+    push_rejected,
+)
 
 
 @pytest.fixture
@@ -43,6 +50,16 @@ def test_manager_adds_a_restriction_to_a_reinstated_hold(
     [assignment] = push_accepted(manager_client, operation)["assignments"]
 
     assert assignment["assignment_restrictions"][0]["kind"] == "bankruptcy"
+
+
+def test_earlier_release_from_the_same_phone_conflicts(
+    manager_client, assignment_id, epoch, build_operation
+):
+    release = build_hold_release(assignment_id) | {"epoch": epoch}
+
+    body = push_operations(manager_client, build_operation(), release)
+
+    assert list_results(body) == ["ok", "conflict"]
 
 
 def test_agent_cannot_restrict(agent_client, build_operation):
