@@ -46,7 +46,6 @@ export function isHoldRelease(operation: OperationInput): boolean {
 function isHold(operation: OperationInput): boolean {
   return (
     getRequestedStatus(operation) === "OnHold" ||
-    operation.table === "reinstated_holds" ||
     (operation.table === "assignment_restrictions" && operation.op === "create")
   );
 }
@@ -55,6 +54,7 @@ function isHold(operation: OperationInput): boolean {
 export function isWithdrawal(operation: OperationInput): boolean {
   return (
     isHold(operation) ||
+    operation.table === "reinstated_holds" ||
     getRequestedStatus(operation) === "Closed" ||
     (operation.table === "assignments" && operation.op === "delete")
   );
