@@ -8,7 +8,10 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
 import { useTowRequestActions } from "@/hooks/towing/useTowRequestActions";
-import { useOwnRequestText } from "@/hooks/towing/useTowRequests";
+import {
+  useIsRequestUnsent,
+  useOwnRequestText,
+} from "@/hooks/towing/useTowRequests";
 import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { usePhoneCall } from "@/hooks/usePhoneCall";
@@ -19,6 +22,11 @@ import {
 } from "@/lib/towing/towRequests";
 
 const BUTTON_PROPS = { variant: "surface", size: "small", fill: true } as const;
+
+const UNSENT_CHANGE_TEXT = {
+  title: "Your change isn’t sent yet",
+  message: "The agents don’t know. Your phone keeps trying.",
+};
 
 function CallButton({ userId }: { userId: string }): ReactNode {
   const user = useOfflineState(({ users }) => users.get(userId));
@@ -69,12 +77,14 @@ function ManagerBanner(props: OpenTowRequest): ReactNode {
   const serverTimeMs = useServerTimeMs();
   const users = useOfflineState((state) => state.users);
   const { cancelRequest } = useTowRequestActions(assignment, request);
+  const isUnsent = useIsRequestUnsent(request);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Banner
       tone={request.state === "accepted" ? "info" : "warning"}
       icon="megaphone"
       {...describeRequestForManager(request, users, serverTimeMs)}
+      {...(isUnsent && UNSENT_CHANGE_TEXT)}
     >
       <Row gap={SPACING.small} wrap>
         <CallButton userId={request.driver_id ?? request.created_by} />

@@ -1,7 +1,7 @@
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useMapLink } from "@/hooks/useMapLink";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { useSaveOperations } from "@/hooks/useSave";
+import { useSaveOperations, useSubmitOperations } from "@/hooks/useSave";
 import { getUserName } from "@/lib/accounts/users";
 import { getDestination, getMapDestination } from "@/lib/addresses/destination";
 import type { Assignment } from "@/lib/api/types";
@@ -17,12 +17,13 @@ interface TowRequestActions {
   cancelRequest(): Promise<void>;
 }
 
-/** None shows a toast, since a late action is `ok` without effect. The banner has the result. */
+/** No toast claims a result, since a late action is `ok` without effect. */
 export function useTowRequestActions(
   assignment: Assignment,
   request: TowRequest,
 ): TowRequestActions {
   const saveOperations = useSaveOperations();
+  const submitOperations = useSubmitOperations();
   const requestConfirmation = useConfirmation();
   const openMap = useMapLink();
   const driverName = useOfflineState(
@@ -55,7 +56,11 @@ export function useTowRequestActions(
         confirmLabel: "Yes, cancel it",
         cancelLabel: "Keep it",
       });
-      if (isConfirmed) await saveAction("cancel");
+      if (isConfirmed)
+        await submitOperations(
+          [buildTowRequestUpdate(request, "cancel")],
+          () => "Cancellation sent",
+        );
     },
   };
 }

@@ -20,18 +20,24 @@ export function useOwnTowRequests(): OpenTowRequest[] {
   );
 }
 
+/** Whether the server lacks this phone's last step, which may be the choice of driver. */
+export function useIsRequestUnsent({ id, assignment_id }: TowRequest): boolean {
+  return useOfflineState(({ queuedOperations }) =>
+    queuedOperations.some(
+      ({ state, operation }) =>
+        state === "pending" &&
+        [id, assignment_id].includes(operation.record_id),
+    ),
+  );
+}
+
 /** For the request's spotter or driver. It says so while the office lacks their last step. */
 export function useOwnRequestText(
   request: TowRequest,
 ): RequestText & { tone: "info" | "warning" } {
   const user = useCurrentUser();
   const users = useOfflineState((state) => state.users);
-  const isUnsent = useOfflineState(({ queuedOperations }) =>
-    queuedOperations.some(
-      ({ state, operation }) =>
-        state === "pending" && operation.record_id === request.id,
-    ),
-  );
+  const isUnsent = useIsRequestUnsent(request);
   const text = describeOwnRequest(request, { user, users });
   if (!isUnsent) return { ...text, tone: "info" };
   return {
