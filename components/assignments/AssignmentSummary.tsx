@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { useIsHandedOver } from "@/hooks/towing/useTowRequests";
 import { useLayout } from "@/hooks/useLayout";
 import { getBestAddressText } from "@/lib/addresses/destination";
 import { describeOtherAddresses } from "@/lib/addresses/labels";
@@ -25,6 +26,7 @@ export function AssignmentSummary({
   assignment: Assignment;
 }): ReactNode {
   const { hasLargeText } = useLayout();
+  const isHandedOver = useIsHandedOver(assignment);
   const addressRemark = describeOtherAddresses(assignment);
 
   return (
@@ -47,7 +49,11 @@ export function AssignmentSummary({
           align={hasLargeText ? "flex-start" : "flex-end"}
         >
           {isRemoved(assignment) ? (
-            <Pill label="Not yours" tone="danger" icon="hand-left" />
+            <Pill
+              label="Not yours"
+              tone={isHandedOver ? "neutral" : "danger"}
+              icon={isHandedOver ? "swap-horizontal" : "hand-left"}
+            />
           ) : (
             <StatusPill status={assignment.status} />
           )}

@@ -13,6 +13,7 @@ export const PHOTO_IMPORTS_DRAFT_KEY = "photo_imports";
 const FORM_NAMES = [
   "assignment",
   "attempt",
+  "incident",
   "check_in",
   "handover",
   "inventory",

@@ -10,6 +10,7 @@ import type { OfflineState } from "@/lib/store/types";
 const FORMS: Record<FormName, { title: string; subpath: string }> = {
   assignment: { title: "Assignment", subpath: "/edit" },
   attempt: { title: "Attempt", subpath: "/attempt" },
+  incident: { title: "Incident", subpath: "/incident" },
   check_in: { title: "Check-in", subpath: "/lot" },
   handover: { title: "Handover", subpath: "/handover" },
   inventory: { title: "Property inventory", subpath: "/inventory" },
