@@ -15,12 +15,18 @@ from hookline.clients.assignment_names import update_assignment_names
 from hookline.database import Base, db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
+from hookline.models.client_updates import ClientEmail, ClientUpdate
 from hookline.models.clients import Client
 from hookline.models.hold_links import ClientHold, HoldLink
 from hookline.models.imports import SavedStatusAnswer
 
-# Every model with a `client_id`, other than Assignment.
-CLIENT_OWNED_MODELS: list[type[Base]] = [ClientHold, HoldLink, SavedStatusAnswer]
+# Every model with a `client_id`, other than Assignment and ClientUpdate.
+CLIENT_OWNED_MODELS: list[type[Base]] = [
+    ClientEmail,
+    ClientHold,
+    HoldLink,
+    SavedStatusAnswer,
+]
 
 
 def merge_clients(manager: User, source_id: str, target_id: str) -> Client:
@@ -57,6 +63,9 @@ def apply_merge(
     target.phone = target.phone or source.phone
     target.email = target.email or source.email
     target.active = target.active or source.active
+    target.update_interval_days = (
+        target.update_interval_days or source.update_interval_days
+    )
     transaction.mark_changed(target)
 
 
@@ -97,6 +106,11 @@ def move_client_rows(source: Client, target: Client) -> None:
     connection.execute(
         update(Assignment)
         .filter_by(**source_key, closed_at=None)
+        .values(client_id=target.id)
+    )
+    connection.execute(
+        update(ClientUpdate)
+        .filter_by(**source_key, is_open=True)
         .values(client_id=target.id)
     )
     for model in CLIENT_OWNED_MODELS:

@@ -13,6 +13,7 @@ from hookline.models.columns import (
     PhoneColumn,
     PrimaryKeyColumn,
     SequenceColumn,
+    TimestampColumn,
     create_company_foreign_key,
 )
 
@@ -40,6 +41,11 @@ class Client(Base):
     phone: Mapped[PhoneColumn | None]
     email: Mapped[EmailColumn | None]
     active: Mapped[bool] = mapped_column(default=True)
+    # NULL if the client gets no updates.
+    update_interval_days: Mapped[int | None]
+    # When the client opted in to each automatic e-mail. Earlier tows send none.
+    hook_emails_enabled_at: Mapped[TimestampColumn | None]
+    report_emails_enabled_at: Mapped[TimestampColumn | None]
     # Never names a row that is itself merged.
     merged_into_id: Mapped[IdColumn | None]
     change_sequence: Mapped[SequenceColumn]

@@ -175,5 +175,6 @@ def test_merge_moves_every_table_that_has_a_client_id():
 
     assert tables == {
         "assignments",
+        "client_updates",
         *(model.__tablename__ for model in CLIENT_OWNED_MODELS),
     }
