@@ -8,7 +8,6 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { DetailRow } from "@/components/ui/DetailRow";
-import { ProminentBanner } from "@/components/ui/ProminentBanner";
 import { useStorageLots } from "@/hooks/lots/useStorageLots";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsOffline, useOfflineState } from "@/hooks/useOfflineState";
@@ -88,9 +87,8 @@ export function HandoverSummary({
       }
     >
       <ScrollContent>
-        <ProminentBanner
+        <Banner
           tone="success"
-          icon="checkmark-circle"
           title="Handed over"
           message={describeAsset(assignment)}
         />
@@ -107,6 +105,7 @@ export function HandoverSummary({
             }
           />
         )}
+        <ReceiptCard assignment={assignment} handover={handover} />
         {!isSent && (
           <Banner
             tone="neutral"
@@ -119,7 +118,6 @@ export function HandoverSummary({
             message="The recipient can photograph this screen. You can share the PDF later, from the order."
           />
         )}
-        <ReceiptCard assignment={assignment} handover={handover} />
       </ScrollContent>
     </Screen>
   );

@@ -16,6 +16,7 @@ import {
   listUnreleasedRecords,
   type CustodyRecord,
 } from "@/lib/rules/custody";
+import { findLotPlacement, findLotTowId } from "@/lib/rules/lotState";
 import { isFieldWorkAllowed, isRecoverable } from "@/lib/rules/statusRules";
 import { describeConfirmation } from "@/lib/towing/confirmationState";
 
@@ -24,6 +25,8 @@ export function TowBanner({ assignment }: AssignmentProps): ReactNode {
   const user = useCurrentUser();
   const record = findCurrentCustodyRecord(assignment, user.id);
   if (!record) return <ReleasedBanner assignment={assignment} />;
+  // From its check-in, a vehicle leaves only by an authorized handover.
+  if (findLotPlacement(assignment) || !findLotTowId(assignment)) return null;
   // Others release a recovered vehicle only under a hold.
   if (assignment.status === "Recovered" && record.created_by !== user.id)
     return null;

@@ -46,11 +46,11 @@ export function createReadingSchema(
     : createRequiredTextSchema(
         MAX_IDENTIFIER_LENGTH,
         "Enter the serial number",
-      );
+      ).toUpperCase();
   return z.object({
     reading: textSchema.refine(
       (reading) => isIdentifierMatch(assignment, reading),
-      `${getIdentifierLabel(assignment)} does not match. Do not hand this one over. Read it again`,
+      `${getIdentifierLabel(assignment)} does not match. Read it again before anything leaves`,
     ),
   });
 }

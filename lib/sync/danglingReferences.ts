@@ -28,6 +28,10 @@ export function removeDanglingReferences(
     return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
   if (operation.table === "property_dispositions")
     return { ...operation, payload: unlinkUnknownPhoto(operation.payload) };
+  if (operation.table === "handovers") {
+    const photo_ids = operation.payload.photo_ids.filter(isKnownRecord);
+    return { ...operation, payload: { ...operation.payload, photo_ids } };
+  }
   if (operation.table === "condition_reports" && operation.op !== "delete") {
     const { payload } = operation;
     return {

@@ -18,10 +18,12 @@ class SeedDevice:
         self._operations: list[dict[str, object]] = []
         self._files_by_photo_id: dict[str, bytes] = {}
 
-    def enqueue_create(self, table: str, payload: object, record_id: str = "") -> str:
+    def enqueue_create(
+        self, table: str, payload: object, record_id: str = "", **fields: object
+    ) -> str:
         record_id = record_id or generate_id()
         self._enqueue_operation(
-            table=table, op="create", record_id=record_id, payload=payload
+            table=table, op="create", record_id=record_id, payload=payload, **fields
         )
         return record_id
 

@@ -1,8 +1,12 @@
-"""Check some of the seeded recoveries in, and take their inventories."""
+"""Check some seeded recoveries in, take their inventories and authorize releases."""
+
+from datetime import timedelta
 
 from sqlalchemy import select
 
 from dev.server.seed.device import SeedDevice
+from hookline.assignments.release_state import count_holds
+from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import Company
 from hookline.models.assignments import Assignment
@@ -19,6 +23,7 @@ SPACES_BY_CASE_NUMBER = {
     "27-01074": "A5",
     "27-01081": "B2",
 }
+RECIPIENT_TYPES_BY_CASE_NUMBER = {"27-01069": "debtor", "27-01074": "transporter"}
 
 
 def store_recovered_vehicles(devices: dict[str, SeedDevice]) -> None:
@@ -31,6 +36,8 @@ def store_recovered_vehicles(devices: dict[str, SeedDevice]) -> None:
     )
     for bin_number, recovery in enumerate(db.session.scalars(statement).all(), 1):
         store_vehicle(devices_by_user_id[recovery.created_by], recovery, bin_number)
+        if recovery.assignment.case_number in RECIPIENT_TYPES_BY_CASE_NUMBER:
+            authorize_release(devices, recovery)
 
 
 def store_vehicle(device: SeedDevice, recovery: Recovery, bin_number: int) -> None:
@@ -53,4 +60,30 @@ def store_vehicle(device: SeedDevice, recovery: Recovery, bin_number: int) -> No
         device.enqueue_create("property_items", {"assignment_id": assignment.id} | item)
     taken_at = device.clock.advance_minutes(10)
     device.enqueue_create("property_inventories", references | {"taken_at": taken_at})
+    device.flush_queue()
+
+
+def authorize_release(devices: dict[str, SeedDevice], recovery: Recovery) -> None:
+    assignment = recovery.assignment
+    device = next(
+        device
+        for device in devices.values()
+        if (device.user.company_id, device.user.role)
+        == (recovery.company_id, "manager")
+    )
+    device.clock.time = recovery.received_at + timedelta(hours=2)
+    recipient_type = RECIPIENT_TYPES_BY_CASE_NUMBER[assignment.case_number]
+    is_debtor = recipient_type == "debtor"
+    authorization = {
+        "assignment_id": assignment.id,
+        "tow_id": recovery.tow_id,
+        "recipient_type": recipient_type,
+        "recipient_name": assignment.debtor_name if is_debtor else "Example Transport",
+        "reference": f"R-{assignment.case_number[-5:]}",
+        "expires_on": get_current_time().date() + timedelta(weeks=1),
+        "known_hold_count": count_holds(assignment),
+    }
+    device.enqueue_create(
+        "release_authorizations", authorization, version=assignment.version
+    )
     device.flush_queue()

@@ -1,11 +1,18 @@
 """Flag a hold that arrives after its assignment's close or its vehicle's handover."""
 
+from sqlalchemy import Select, select
+
 from hookline.assignments.children import has_child_capacity
 from hookline.assignments.lot_state import find_lot_placement
 from hookline.assignments.release_state import count_holds, is_handed_over
 from hookline.assignments.timeline import add_note, create_entry
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment, TimelineNoteKind
+from hookline.models.lots import LotStay
+
+
+def select_open_stay_ids(company_id: str) -> Select[str]:
+    return select(LotStay.assignment_id).filter_by(company_id=company_id, ended_at=None)
 
 
 def flag_hold_after_close(

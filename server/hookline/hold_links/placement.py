@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from hookline.assignments.client_holds import (
     apply_client_hold,
@@ -10,7 +10,7 @@ from hookline.assignments.client_holds import (
     is_hold_effective,
 )
 from hookline.assignments.client_lookup import select_unclosed_assignments
-from hookline.assignments.late_holds import flag_hold_after_close
+from hookline.assignments.late_holds import flag_hold_after_close, select_open_stay_ids
 from hookline.assignments.match_keys import compute_match_key, find_matching_assignments
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.clock import get_current_time
@@ -52,16 +52,13 @@ def place_hold(request_link: RequestLink, request: HoldRequest) -> ClientHold:
             assignment_ids=[],
             created_at=get_current_time(),
         )
-        closed_assignments = (
-            [] if assignments else find_closed_assignments(client, match_key)
-        )
-        if closed_assignments:
-            hold.closed_assignment_id = closed_assignments[0].id
+        if not assignments:
+            hold.closed_assignment_id = find_closed_assignment_id(client, match_key)
         context = ChangeContext(transaction, db.session.get_one(User, link.created_by))
         for assignment in assignments:
             apply_client_hold(context, hold, assignment)
         clerk_context = create_clerk_context(context, hold)
-        for assignment in closed_assignments:
+        for assignment in find_closed_lot_assignments(client, match_key):
             flag_hold_after_close(clerk_context, assignment, hold.reason)
         link.last_used_at = hold.created_at
         transaction.mark_changed(hold)
@@ -87,10 +84,20 @@ def find_duplicate(
     return hold if hold and is_hold_effective(hold) else None
 
 
-def find_closed_assignments(client: Client, match_key: str) -> list[Assignment]:
-    statement = (
-        select(Assignment)
-        .filter_by(company_id=client.company_id, client_id=client.id, status="Closed")
-        .order_by(Assignment.closed_at.desc())
+def select_closed_assignments(client: Client) -> Select[Assignment]:
+    return select(Assignment).filter_by(
+        company_id=client.company_id, client_id=client.id, status="Closed"
     )
-    return find_matching_assignments(statement, match_key)
+
+
+def find_closed_assignment_id(client: Client, match_key: str) -> str | None:
+    statement = select_closed_assignments(client).order_by(Assignment.closed_at.desc())
+    assignments = find_matching_assignments(statement, match_key)
+    return assignments[0].id if assignments else None
+
+
+def find_closed_lot_assignments(client: Client, match_key: str) -> list[Assignment]:
+    is_in_lot = Assignment.id.in_(select_open_stay_ids(client.company_id))
+    return find_matching_assignments(
+        select_closed_assignments(client).where(is_in_lot), match_key
+    )

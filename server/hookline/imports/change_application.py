@@ -53,7 +53,7 @@ def apply_changes(
     assignments_by_id = {row.id: row for row in assignments}
     for change in changes:
         assignment = assignments_by_id.get(change.assignment_id or "")
-        if assignment is None or assignment.status == "Closed":
+        if assignment is None or is_blocked_by_close(assignment, change):
             change.blocker = "changed_since_upload"
         else:
             change.blocker = apply_change(
@@ -64,6 +64,13 @@ def apply_changes(
         .filter_by(import_id=spreadsheet_import.id, blocker=None)
         .where(ImportChange.number.in_([change.number for change in changes]))
         .values(is_applied=True)
+    )
+
+
+def is_blocked_by_close(assignment: Assignment, change: ImportChange) -> bool:
+    """A stop still applies to a vehicle that has reached a lot."""
+    return assignment.status == "Closed" and not (
+        change.kind == "stop" and assignment.custody_events
     )
 
 

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hookline.assignments.client_lookup import resolve_merge
+from hookline.assignments.late_holds import select_open_stay_ids
 from hookline.database import db
 from hookline.imports.cell_values import get_match_key, normalize_value
 from hookline.imports.schemas import ImportPreviewRequest
@@ -73,7 +74,9 @@ class AssignmentIndex:
         assignments: Iterable[AssignmentSnapshot],
         restrictions: Iterable[tuple[str, RestrictionKind]],
         additional_addresses: Iterable[tuple[str, str]],
+        is_held_by_stored_id: Mapping[str, bool],
     ) -> None:
+        self.is_held_by_stored_id = is_held_by_stored_id
         self._client_ids_by_key = {key: row.id for key, row in clients_by_key.items()}
         self._client_names_by_id = {row.id: row.name for row in clients_by_key.values()}
         self._assignments = {row.id: row for row in assignments}
@@ -228,4 +231,15 @@ def load_assignment_index(
         assignments,
         [(row[0], row[1]) for row in restrictions],
         [(row[0], row[1]) for row in additional_addresses],
+        load_stored_hold_states(company_id),
     )
+
+
+def load_stored_hold_states(company_id: str) -> dict[str, bool]:
+    """Map each assignment in a lot to whether a hold followed its close."""
+    rows = db.session.execute(
+        select(Assignment.id, Assignment.timeline_notes.any(kind="hold_after_close"))
+        .where(Assignment.id.in_(select_open_stay_ids(company_id)))
+        .where(Assignment.custody_events.any(), ~Assignment.handovers.any())
+    )
+    return {row[0]: bool(row[1]) for row in rows}

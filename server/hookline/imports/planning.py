@@ -147,6 +147,8 @@ class ImportPlanner:
                 self._add(
                     PlannedChange("reopening", rows[0], matches[0], (), "unsupported")
                 )
+            for assignment in matches:
+                self._plan_closed_stop(rows[0], assignment, withdrawals)
             self._plan_vin_restriction(rows[0], withdrawals)
             mark_existing(rows, matches[0])
         elif withdrawals:
@@ -212,6 +214,24 @@ class ImportPlanner:
             isinstance(request, Close) or request.restriction_kind not in kinds
             for request in withdrawals
         ):
+            self._add(PlannedChange("stop", row, assignment))
+
+    def _plan_closed_stop(
+        self,
+        row: ClassifiedRow,
+        assignment: AssignmentSnapshot,
+        withdrawals: list[Hold | Close],
+    ) -> None:
+        """A new hold or restriction stops the release of a vehicle in a lot."""
+        is_held = self._index.is_held_by_stored_id.get(assignment.id)
+        if is_held is None:
+            return
+        kinds = {
+            hold.restriction_kind for hold in withdrawals if isinstance(hold, Hold)
+        }
+        if is_held:
+            kinds.discard(None)
+        if kinds - self._index.restriction_kinds[assignment.id]:
             self._add(PlannedChange("stop", row, assignment))
 
     def _plan_activity(
