@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { AgentOptionIcon } from "@/components/assignments/actions/AgentRadioList";
 import { SelectField } from "@/components/form/SelectField";
@@ -105,10 +105,6 @@ export function ZoneSheet({
     ? (edit.circle ?? edit.zone)
     : edit.circle;
   const agent = zone && findZoneAgent(zone, users);
-  const [defaultValues] = useState({
-    name: zone?.name ?? "",
-    agent_id: agent?.id ?? null,
-  });
 
   function showArea(area: AreaFilter | null): void {
     onClose();
@@ -119,7 +115,7 @@ export function ZoneSheet({
     try {
       return await (edit.zone
         ? updateZone(api, edit.zone.id, {
-            ...pickChangedValues(values, defaultValues),
+            ...pickChangedValues(values, edit.zone),
             ...edit.circle,
           })
         : createZone(api, { ...values, ...edit.circle }));
@@ -130,7 +126,7 @@ export function ZoneSheet({
 
   const { form, submission, leavePrompt } = useRequestForm({
     schema: zoneSchema,
-    defaultValues,
+    defaultValues: { name: zone?.name ?? "", agent_id: agent?.id ?? null },
     serverFieldErrors: ZONE_FIELD_ERRORS,
     sendRequest: saveZone,
     onSuccess: ({ id }) => {

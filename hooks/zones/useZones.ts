@@ -16,15 +16,15 @@ interface ZonesQuery {
   refreshZones(): Promise<void>;
 }
 
-/** The company's zones, which follow other managers' edits while `isEnabled`. Needs a manager. */
-export function useZones(isEnabled = true): ZonesQuery {
+/** The company's zones, which follow other managers' edits while `isPolled`. Needs a manager. */
+export function useZones({ isEnabled = true, isPolled = false } = {}): ZonesQuery {
   const { api } = useSession();
   const queryClient = useQueryClient();
   const { data, error } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => fetchZones(api),
     enabled: isEnabled,
-    refetchInterval: REFETCH_INTERVAL_MS,
+    refetchInterval: isPolled && REFETCH_INTERVAL_MS,
     gcTime: Infinity,
   });
   return {

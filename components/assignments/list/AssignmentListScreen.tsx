@@ -66,7 +66,7 @@ export function AssignmentListScreen({
   const hasTable = useHasTableLayout();
   const hasMap = hasTable || (isManager && isMapOpen);
   const { area } = filters;
-  const { zones } = useZones(hasMap || area !== null);
+  const { zones } = useZones({ isEnabled: area !== null });
 
   const search = searchText.trim();
   const [debouncedSearch] = useDebounce(search, SEARCH_DEBOUNCE_MS);
@@ -170,7 +170,6 @@ export function AssignmentListScreen({
         matches={results.matchesInAnyArea}
         selectedIds={selection.selectedIds}
         area={area}
-        zones={zones}
         onChangeArea={changeArea}
       />
     </MaxFontScaleContext>

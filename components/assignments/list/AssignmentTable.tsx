@@ -5,11 +5,12 @@ import { StyleSheet, View } from "react-native";
 import {
   describeRow,
   ROW_AVATAR_SIZE,
+  ROW_HEIGHT,
   RowStatusPill,
   RowTitle,
   useAgentName,
   type AssignmentRowProps,
-} from "@/components/assignments/list/CompactRow";
+} from "@/components/assignments/list/rowParts";
 import { Avatar } from "@/components/ui/Avatar";
 import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
@@ -165,12 +166,13 @@ const columnStyles = StyleSheet.create({
   city: { flex: 1 },
   agent: { width: SIZES.touchTarget },
   age: { width: SIZES.touchTarget },
-  lastAttempt: { width: SIZES.touchTarget },
+  lastAttempt: { width: 68 },
   status: { width: 100 },
 });
 
 const useStyles = createStylesHook((colors) => ({
   row: {
+    minHeight: ROW_HEIGHT,
     paddingRight: SPACING.tiny,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

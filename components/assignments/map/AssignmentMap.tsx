@@ -1,4 +1,4 @@
-import { Stack, useRouter } from "expo-router";
+import { Stack, useIsFocused, useRouter } from "expo-router";
 import compact from "lodash/compact";
 import countBy from "lodash/countBy";
 import {
@@ -30,7 +30,8 @@ import { ZonesSheet } from "@/components/zones/ZonesSheet";
 import { SPACING } from "@/constants/theme";
 import { useAgentShifts } from "@/hooks/shifts/useAgentShifts";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import type { Assignment, Zone } from "@/lib/api/types";
+import { useZones } from "@/hooks/zones/useZones";
+import type { Assignment } from "@/lib/api/types";
 import type { AreaFilter, Circle } from "@/lib/assignments/filters";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatNumber } from "@/lib/format/text";
@@ -52,7 +53,6 @@ interface AssignmentMapProps {
   matches: Assignment[];
   selectedIds: ReadonlySet<string> | null;
   area: AreaFilter | null;
-  zones: Zone[];
   onChangeArea(area: AreaFilter | null): void;
 }
 
@@ -61,12 +61,12 @@ export const AssignmentMap = memo(function AssignmentMap({
   matches,
   selectedIds: currentSelectedIds,
   area,
-  zones,
   onChangeArea,
 }: AssignmentMapProps): ReactNode {
   const router = useRouter();
   const users = useOfflineState((state) => state.users);
   const shiftsByAgentId = useAgentShifts();
+  const { zones } = useZones({ isPolled: useIsFocused() });
   const mapRef = useRef<MapHandle>(null);
   const initialRadiusRef = useRef(AGENT_RADIUS_MILES);
   const [sheetName, setSheetName] = useState<"zones" | "shifts" | null>(null);
