@@ -13,7 +13,7 @@ import {
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { UNASSIGNED_OPTION, type AgentOption } from "@/lib/assignments/options";
 import { joinDetails } from "@/lib/format/text";
-import type { DivisionMethod } from "@/lib/zones/division";
+import { getDivisionSkipReason, type DivisionMethod } from "@/lib/zones/division";
 
 /** Gives the assignments to one agent, or divides them among several. */
 export function ReassignSheet(props: BulkUpdateProps): ReactNode {
@@ -47,6 +47,10 @@ function SingleAgentSheet({
   const options = hasAgent
     ? [...agentOptions, UNASSIGNED_OPTION]
     : agentOptions;
+  const canDivide =
+    assignments.length > 1 &&
+    agentOptions.length > 1 &&
+    !assignments.every(getDivisionSkipReason);
 
   function submitSelection(): void {
     if (selection)
@@ -82,7 +86,7 @@ function SingleAgentSheet({
           message="Invite one from Team, then assign this work."
         />
       )}
-      {assignments.length > 1 && agentOptions.length > 1 && (
+      {canDivide && (
         <DivisionMethodList onSelect={onSelectMethod} />
       )}
       <KeepAssignedCheckbox
