@@ -17,7 +17,10 @@ interface ZonesQuery {
 }
 
 /** The company's zones, which follow other managers' edits while `isPolled`. Needs a manager. */
-export function useZones({ isEnabled = true, isPolled = false } = {}): ZonesQuery {
+export function useZones({
+  isEnabled = true,
+  isPolled = false,
+} = {}): ZonesQuery {
   const { api } = useSession();
   const queryClient = useQueryClient();
   const { data, error } = useQuery({

@@ -1,6 +1,13 @@
 import { findZone } from "@/lib/zones/matching";
-import { createZone, fetchAddressZone, fetchZones } from "@/lib/zones/zoneRequests";
-import { createContractCompany, type ContractCompany } from "@/test/contract/contractClient";
+import {
+  createZone,
+  fetchAddressZone,
+  fetchZones,
+} from "@/lib/zones/zoneRequests";
+import {
+  createContractCompany,
+  type ContractCompany,
+} from "@/test/contract/contractClient";
 import { EL_PASO, GLENDALE, MESA } from "@/test/zones/zoneFixtures";
 
 const ZONES = [
@@ -35,5 +42,8 @@ test.each([
     await fetchAddressZone(api, fields),
   ];
 
-  expect(matches.map((zone) => zone?.name)).toEqual([expectedName, expectedName]);
+  expect(matches.map((zone) => zone?.name)).toEqual([
+    expectedName,
+    expectedName,
+  ]);
 });

@@ -1,5 +1,8 @@
 import { sortByColumn } from "@/lib/dispatch/tableSort";
-import { createAssignmentFixture, createAttemptFixture } from "@/test/support/fixtures";
+import {
+  createAssignmentFixture,
+  createAttemptFixture,
+} from "@/test/support/fixtures";
 
 const ASSIGNMENTS = [
   createAssignmentFixture({ case_number: "closed", status: "Closed" }),
@@ -26,8 +29,17 @@ test.each([
   ["vehicle", false, "new old closed"],
   ["age", false, "new old closed"],
   ["lastAttempt", true, "new old closed"],
-] as const)("sorting by %s with isDescending %s gives %s", (column, isDescending, expectedOrder) => {
-  const sorted = sortByColumn(ASSIGNMENTS, { column, isDescending }, new Map());
+] as const)(
+  "sorting by %s with isDescending %s gives %s",
+  (column, isDescending, expectedOrder) => {
+    const sorted = sortByColumn(
+      ASSIGNMENTS,
+      { column, isDescending },
+      new Map(),
+    );
 
-  expect(sorted.map(({ case_number }) => case_number).join(" ")).toBe(expectedOrder);
-});
+    expect(sorted.map(({ case_number }) => case_number).join(" ")).toBe(
+      expectedOrder,
+    );
+  },
+);

@@ -48,7 +48,12 @@ test("a division skips assignments that have an agent or no location", async () 
   await pressButton("Assign 2 to 2 agents");
 
   await waitFor(() =>
-    expect(getAgentIds()).toEqual([otherAgent.id, otherAgent.id, agent.id, null]),
+    expect(getAgentIds()).toEqual([
+      otherAgent.id,
+      otherAgent.id,
+      agent.id,
+      null,
+    ]),
   );
 });
 

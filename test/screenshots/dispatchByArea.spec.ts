@@ -14,6 +14,7 @@ import { signInUser } from "@/test/support/realServer/signInUser";
 import { signInCompany } from "@/test/support/realServer/testCompany";
 
 const TABLET_SIZE = { width: 1180, height: 820 };
+const SHORT_PHONE_SIZE = { width: 375, height: 647 };
 const AGENT_NAMES = [
   "Marcus Okafor",
   "Tess Rivera",
@@ -51,11 +52,9 @@ async function previewMetroFile(page: Page, rowCount: number, prefix?: string) {
   await submitMapping(page);
 }
 
-async function pressLargestCluster(page: Page) {
-  await page
-    .getByRole("button", { name: /and \d{3} more/ })
-    .first()
-    .click();
+async function pressMesaCluster(page: Page) {
+  const clusters = page.getByRole("button", { name: /and \d{3} more, approx/ });
+  await clusters.first().click();
 }
 
 test.beforeEach(() => test.setTimeout(150_000));
@@ -98,6 +97,9 @@ test("a tablet divides 1,800 orders among 12 agents", async ({ openPhone }) => {
     .waitFor({ timeout: 90_000 });
   await waitUntilSynced(page);
   await captureScreen(page, "area-divided", { allSizes: true });
+  await pressButton(page, "Show map");
+  await pressButton(page, "2 on shift");
+  await captureScreen(page, "area-shifts");
 
   const counts = [];
   for (const agent of agents) {
@@ -115,9 +117,10 @@ test("a phone draws a zone, then imports by it", async ({ openPhone }) => {
   await pressButton(page, "Import 1,800 assignments");
   await pressButton(page, "Assign them");
   await page.getByRole("checkbox", { name: "Select all 1,800" }).waitFor();
-  await expect(
-    page.getByRole("checkbox", { name: /, SV-10006,/ }),
-  ).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(SHORT_PHONE_SIZE);
+  const seventhRow = page.getByRole("checkbox", { name: /, SV-11606,/ });
+  await expect(seventhRow).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, "area-rows", { allSizes: true });
   await pressButton(page, "Cancel");
   await pressButton(page, "Show map");
   await captureScreen(page, "area-map");
@@ -125,10 +128,12 @@ test("a phone draws a zone, then imports by it", async ({ openPhone }) => {
   await captureScreen(page, "area-unlocated");
   await pressButton(page, "Zones");
   await captureScreen(page, "area-no-zones");
-  await page.getByRole("button", { name: "Close" }).last().click();
+  await pressButton(page, "Dismiss");
 
-  await pressLargestCluster(page);
-  await pressButton(page, "Smaller area");
+  await page.getByTestId("map").click({ position: { x: 40, y: 90 } });
+  await page.getByText(/^Within \d+ miles/).waitFor();
+  await pressMesaCluster(page);
+  await pressButton(page, "Larger area");
   await captureScreen(page, "area-circle", { allSizes: true });
   await pressButton(page, "Save as a zone");
   await fillField(page, "Zone name", "East Valley");
@@ -175,6 +180,15 @@ test("a phone draws a zone, then imports by it", async ({ openPhone }) => {
   await captureScreen(page, "area-form");
   await offer.click();
   await page.getByText("Assigned to Marcus Okafor").waitFor();
+
+  await page.goto("/assignments");
+  await pressButton(page, "Show map");
+  await pressButton(page, "Zones");
+  await pressButton(page, /^East Valley/);
+  await pressButton(page, "Edit zone");
+  await pressButton(page, "Delete zone");
+  await pressButton(page, "Delete");
+  await page.getByText("Zone deleted").waitFor();
 });
 
 test("the table of a working company", async ({

@@ -6,7 +6,9 @@ import { createAssignmentFixture } from "@/test/support/fixtures";
 import { EL_PASO, GLENDALE, MESA } from "@/test/zones/zoneFixtures";
 
 test("the circle of pins at one position selects only those", () => {
-  const assignments = [MESA, MESA, { ...MESA, lat: 33.401 }].map(createAssignmentFixture);
+  const assignments = [MESA, MESA, { ...MESA, lat: 33.401 }].map(
+    createAssignmentFixture,
+  );
   const circle = getEnclosingCircle([MESA, MESA]);
 
   const matches = filterByArea(assignments, { kind: "circle", circle }, []);
@@ -27,7 +29,9 @@ test("a closed assignment is in no area", () => {
   const assignment = createAssignmentFixture({ ...MESA, status: "Closed" });
   const circle = { ...MESA, radius_miles: 5 };
 
-  expect(filterByArea([assignment], { kind: "circle", circle }, [])).toEqual([]);
+  expect(filterByArea([assignment], { kind: "circle", circle }, [])).toEqual(
+    [],
+  );
 });
 
 test("the map fits the city, and not one assignment in another state", () => {

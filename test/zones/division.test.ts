@@ -14,8 +14,15 @@ import {
 } from "@/test/support/fixtures";
 import { createZoneFixture, GLENDALE, MESA } from "@/test/zones/zoneFixtures";
 
-function getGroupSizes(mesaCount: number, glendaleCount: number, groupCount: number) {
-  const points = [...times(mesaCount, () => MESA), ...times(glendaleCount, () => GLENDALE)];
+function getGroupSizes(
+  mesaCount: number,
+  glendaleCount: number,
+  groupCount: number,
+) {
+  const points = [
+    ...times(mesaCount, () => MESA),
+    ...times(glendaleCount, () => GLENDALE),
+  ];
   return splitPoints(points, groupCount).map((group) => group.length);
 }
 
@@ -51,24 +58,30 @@ test("an agent gets the area of their current assignments", () => {
 
   const division = divideByArea(assignments, ["first", "second"], [current]);
 
-  expect(assignments.map(({ id }) => division.get(id))).toEqual(["first", "second"]);
+  expect(assignments.map(({ id }) => division.get(id))).toEqual([
+    "first",
+    "second",
+  ]);
 });
 
 test.each([
   [{}, 1],
   [{ active: false }, 0],
   [{ role: "manager" }, 0],
-] as const)("a default agent with %j gets %i assignments", (fields, expectedCount) => {
-  const agent = createUserFixture(fields);
+] as const)(
+  "a default agent with %j gets %i assignments",
+  (fields, expectedCount) => {
+    const agent = createUserFixture(fields);
 
-  const division = divideByZone(
-    [MESA, GLENDALE].map(createAssignmentFixture),
-    [createZoneFixture({ agent_id: agent.id })],
-    new Map([[agent.id, agent]]),
-  );
+    const division = divideByZone(
+      [MESA, GLENDALE].map(createAssignmentFixture),
+      [createZoneFixture({ agent_id: agent.id })],
+      new Map([[agent.id, agent]]),
+    );
 
-  expect(division.size).toBe(expectedCount);
-});
+    expect(division.size).toBe(expectedCount);
+  },
+);
 
 test.each([
   ["on hook", { tow_events: [createTowEventFixture()] }],

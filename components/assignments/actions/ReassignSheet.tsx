@@ -13,7 +13,10 @@ import {
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { UNASSIGNED_OPTION, type AgentOption } from "@/lib/assignments/options";
 import { joinDetails } from "@/lib/format/text";
-import { getDivisionSkipReason, type DivisionMethod } from "@/lib/zones/division";
+import {
+  getDivisionSkipReason,
+  type DivisionMethod,
+} from "@/lib/zones/division";
 
 /** Gives the assignments to one agent, or divides them among several. */
 export function ReassignSheet(props: BulkUpdateProps): ReactNode {
@@ -86,9 +89,7 @@ function SingleAgentSheet({
           message="Invite one from Team, then assign this work."
         />
       )}
-      {canDivide && (
-        <DivisionMethodList onSelect={onSelectMethod} />
-      )}
+      {canDivide && <DivisionMethodList onSelect={onSelectMethod} />}
       <KeepAssignedCheckbox
         assignments={assignments}
         isChecked={keepsAssigned}

@@ -156,6 +156,18 @@ export function AssignmentListScreen({
           archive.assignments.length +
           archive.similarAssignments.length
         }
+        mapButton={
+          isManager &&
+          !hasTable && (
+            <IconButton
+              icon={isMapOpen ? "list" : "map"}
+              variant="secondary"
+              accessibilityLabel={isMapOpen ? "Hide map" : "Show map"}
+              onPress={() => setIsMapOpen(!isMapOpen)}
+            />
+          )
+        }
+        isSelecting={!hasTable && selection.selectedIds !== null}
         onChangeSearchText={setSearchText}
         onChangeFilters={updateFilters}
         onChangeSortOrder={(sortOrder) =>
@@ -183,17 +195,6 @@ export function AssignmentListScreen({
           : "Assignments"
       }
       navigationButton={navigationButton}
-      headerAction={
-        isManager &&
-        !hasTable && (
-          <IconButton
-            icon={isMapOpen ? "list" : "map"}
-            variant="secondary"
-            accessibilityLabel={isMapOpen ? "Hide map" : "Show map"}
-            onPress={() => setIsMapOpen(!isMapOpen)}
-          />
-        )
-      }
       footer={
         footer && (
           <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>

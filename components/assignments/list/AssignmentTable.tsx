@@ -160,9 +160,9 @@ export const TableRow = memo(function TableRow({
 });
 
 const columnStyles = StyleSheet.create({
-  vehicle: { flex: 2 },
+  vehicle: { flex: 2.2 },
   plate: { width: 66 },
-  client: { flex: 1.2 },
+  client: { flex: 1.5 },
   city: { flex: 1 },
   agent: { width: SIZES.touchTarget },
   age: { width: SIZES.touchTarget },

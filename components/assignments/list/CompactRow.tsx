@@ -1,6 +1,14 @@
 import { memo, type ReactNode } from "react";
 
-import { describeRow, ROW_AVATAR_SIZE, ROW_HEIGHT, RowStatusPill, RowTitle, useAgentName, type AssignmentRowProps } from "@/components/assignments/list/rowParts";
+import {
+  describeRow,
+  ROW_AVATAR_SIZE,
+  ROW_HEIGHT,
+  RowStatusPill,
+  RowTitle,
+  useAgentName,
+  type AssignmentRowProps,
+} from "@/components/assignments/list/rowParts";
 import { Avatar } from "@/components/ui/Avatar";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";

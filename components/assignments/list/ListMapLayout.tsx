@@ -5,7 +5,7 @@ import { useHasTableLayout } from "@/hooks/assignmentList/useHasTableLayout";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 
-const MIN_TABLE_WIDTH = 680;
+const MIN_TABLE_WIDTH = 700;
 
 interface ListMapLayoutProps extends PropsWithChildren {
   toolbar: ReactNode;
@@ -42,11 +42,13 @@ const useStyles = createStylesHook((colors) => ({
   pane: { flex: 1 },
   tablePane: { flex: 1.6, minWidth: MIN_TABLE_WIDTH },
   upperMap: {
-    flex: 2.4,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 240,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  tableUpperMap: { flex: 0.9 },
+  tableUpperMap: { flexGrow: 0.4 },
   sideMap: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ActiveFilterChips } from "@/components/assignments/list/ActiveFilterChips";
 import {
@@ -18,6 +18,9 @@ import { useLayout } from "@/hooks/useLayout";
 import { useIsManager } from "@/hooks/useOfflineState";
 import type { StatusCounts } from "@/lib/assignments/filters";
 
+/** A shorter phone has no room for seven selection rows under two lines. */
+const MIN_TWO_LINE_SELECTION_HEIGHT = 800;
+
 interface ListToolbarProps extends FilterProps {
   searchText: string;
   autoFocus: boolean;
@@ -26,6 +29,8 @@ interface ListToolbarProps extends FilterProps {
   resultCount: number;
   /** Null without an area, and while the map shows it. */
   areaLabel: string | null;
+  mapButton: ReactNode;
+  isSelecting: boolean;
   onChangeSearchText(text: string): void;
 }
 
@@ -36,17 +41,22 @@ export function ListToolbar({
   hasMoreClosed,
   resultCount,
   areaLabel,
+  mapButton,
+  isSelecting,
   onChangeSearchText,
   ...filterProps
 }: ListToolbarProps): ReactNode {
   const { hasCompactHeight } = useLayout();
+  const { height } = useWindowDimensions();
+  const isSingleLine =
+    hasCompactHeight || (isSelecting && height < MIN_TWO_LINE_SELECTION_HEIGHT);
   const isManager = useIsManager();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const placeholder = useSearchPlaceholder();
   return (
     <View style={styles.toolbar}>
-      <View style={hasCompactHeight && styles.singleLine}>
-        <View style={[styles.search, hasCompactHeight && styles.inlineSearch]}>
+      <View style={isSingleLine && styles.singleLine}>
+        <View style={[styles.search, isSingleLine && styles.inlineSearch]}>
           <SearchBar
             value={searchText}
             placeholder={placeholder}
@@ -56,17 +66,16 @@ export function ListToolbar({
             trailing={<VinScanButton onScan={onChangeSearchText} />}
           />
         </View>
-        <Row
-          gap={SPACING.tiny}
-          fill={hasCompactHeight}
-          style={styles.statusRow}
-        >
-          <IconButton
-            icon={isManager ? "options" : "swap-vertical"}
-            variant="secondary"
-            accessibilityLabel={isManager ? "Filter and sort" : "Sort"}
-            onPress={() => setIsSheetOpen(true)}
-          />
+        <Row gap={SPACING.tiny} fill={isSingleLine} style={styles.statusRow}>
+          <Row gap={0}>
+            {mapButton}
+            <IconButton
+              icon={isManager ? "options" : "swap-vertical"}
+              variant="secondary"
+              accessibilityLabel={isManager ? "Filter and sort" : "Sort"}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </Row>
           <StatusChips
             status={filterProps.filters.status}
             counts={statusCounts}
@@ -91,6 +100,11 @@ const styles = StyleSheet.create({
   toolbar: { paddingTop: SPACING.card, paddingBottom: SPACING.tiny },
   search: { paddingHorizontal: SPACING.screen, paddingBottom: 6 },
   singleLine: { flexDirection: "row", marginTop: -SPACING.small },
-  inlineSearch: { width: "45%", paddingRight: 0, paddingBottom: 0 },
+  inlineSearch: {
+    width: "45%",
+    minWidth: 184,
+    paddingRight: 0,
+    paddingBottom: 0,
+  },
   statusRow: { paddingLeft: SPACING.gap },
 });

@@ -33,7 +33,7 @@ export function AreaActions({
   onChangeArea,
   onSelectAll,
 }: AreaActionsProps): ReactNode {
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isTablet } = useLayout();
   const [openEdit, setOpenEdit] = useState<ZoneEdit>();
   const [isAssigning, setIsAssigning] = useState(false);
   const unassignedAssignments = useMemo(
@@ -42,6 +42,9 @@ export function AreaActions({
   );
   const unassignedCount = formatNumber(unassignedAssignments.length);
   const edit = findZoneEdit(area, zones);
+  const [editLabel, shortEditLabel] = edit?.zone
+    ? ["Edit zone", "Edit"]
+    : ["Save as a zone", "Save"];
   const redrawnZone = edit?.circle && edit.zone;
 
   return (
@@ -65,8 +68,8 @@ export function AreaActions({
         <>
           {edit && (
             <Button
-              label={edit.zone ? "Edit" : "Save"}
-              accessibilityLabel={edit.zone ? "Edit zone" : "Save as a zone"}
+              label={isTablet ? editLabel : shortEditLabel}
+              accessibilityLabel={editLabel}
               variant="secondary"
               fill={hasLargeText}
               onPress={() => setOpenEdit(edit)}

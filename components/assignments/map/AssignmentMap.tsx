@@ -47,6 +47,7 @@ import { filterByArea, findZone, isOutstanding } from "@/lib/zones/matching";
 /** A new circle's radius, as a fraction of the map's diagonal. */
 const INITIAL_RADIUS_FRACTION = 0.07;
 const AGENT_RADIUS_MILES = 5;
+const FIT_PADDING = 32;
 
 interface AssignmentMapProps {
   /** The matches of the search and of every filter but the area. */
@@ -169,7 +170,7 @@ export const AssignmentMap = memo(function AssignmentMap({
         pins={pins}
         circles={circles}
         fittedPoints={lastFittedPoints.length > 0 ? lastFittedPoints : pins}
-        fitPadding={SPACING.large}
+        fitPadding={FIT_PADDING}
         onPress={moveCircle}
         onPinsPress={handlePinsPress}
         onClusterPress={handlePinsPress}

@@ -9,6 +9,7 @@ from dev.server.seed.device import SeedDevice
 from dev.server.seed.history import AssignmentHistory
 from dev.server.seed.lots import store_recovered_vehicles
 from dev.server.seed.run_lists import create_run_lists
+from dev.server.seed.zones import create_zones
 
 
 def seed_database() -> None:
@@ -16,6 +17,7 @@ def seed_database() -> None:
     clock = SeedClock()
     devices = {user.username: SeedDevice(user, clock) for user in create_accounts()}
     create_clients(devices[MANAGER_USERNAME].user)
+    create_zones(devices)
     assignments = load_assignments()
     create_assignments(assignments, devices)
     # A run list accepts only assignments that are still Open or Located.
