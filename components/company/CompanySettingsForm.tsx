@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 
 import { CompanyDetailsSection } from "@/components/company/CompanyDetailsSection";
+import { JurisdictionRulesSection } from "@/components/company/JurisdictionRulesSection";
 import { StorageLotsSection } from "@/components/company/StorageLotsSection";
 import { FormSection } from "@/components/form/FormSection";
 import { SubmitFooter } from "@/components/form/SubmitFooter";
@@ -98,12 +99,13 @@ export function CompanySettingsForm({
           savedTimeZone={initialCompany.time_zone}
         />
         <StorageLotsSection />
+        <JurisdictionRulesSection company={company} />
         <FormSection title="Police notification">
           <TextField
             control={form.control}
             name="police_deadline_minutes"
             label="Deadline in minutes"
-            hint="Counts down from the hook or recovery. States differ, so check yours."
+            hint="For states without rules. Counts down from the hook or recovery."
             icon="alarm"
             inputMode="numeric"
           />

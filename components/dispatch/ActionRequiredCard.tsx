@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { OrphanedAlertsRow } from "@/components/dispatch/OrphanedAlertsRow";
 import { UnseenHoldsRow } from "@/components/holdLinks/UnseenHoldsRow";
+import { OpenNoticesRow } from "@/components/notices/OpenNoticesRow";
 import { DriverNeededRow } from "@/components/towRequests/TowRequestRows";
 import { ListCard } from "@/components/ui/Card";
 import type { IconName } from "@/components/ui/Icon";
@@ -31,6 +32,8 @@ export function ActionRequiredCard({
     actionRequiredItems,
     orphanedAlerts,
     unseenClientHolds,
+    openNotices,
+    serverNowMs,
     agentId,
   },
 }: {
@@ -42,6 +45,7 @@ export function ActionRequiredCard({
     requestsNeedingDriver.length +
     actionRequiredItems.length +
     orphanedAlerts.length +
+    openNotices.length +
     unseenClientHolds.length;
   // "All clear" would contradict the outage banner.
   if (itemCount === 0 && hasTextProblem) return null;
@@ -70,6 +74,9 @@ export function ActionRequiredCard({
           }
         />
       ))}
+      {openNotices.length > 0 && (
+        <OpenNoticesRow notices={openNotices} serverNowMs={serverNowMs} />
+      )}
       {itemCount === 0 && (
         <ListRow
           title="All clear"

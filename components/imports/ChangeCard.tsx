@@ -19,6 +19,7 @@ import {
   CHANGE_KIND_TITLES,
   describeBlocker,
   describeChangeContext,
+  describeClosingWarning,
   describeEdits,
   type EditText,
 } from "@/lib/imports/changeMessages";
@@ -85,7 +86,7 @@ function ChangeRow({ change, control }: ChangeRowProps): ReactNode {
   const isApplicable = control ? !change.blocker : change.is_applied;
   const pill = isApplicable ? getChangePill(change) : null;
   const warning = isApplicable
-    ? ""
+    ? describeClosingWarning(change, assignment)
     : describeBlocker(change) || "Not selected.";
   const accessibilityLabel = joinDetails(
     title,

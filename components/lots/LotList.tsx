@@ -87,7 +87,14 @@ export function LotList({ board, serverNowMs }: LotBoardProps): ReactNode {
         onChangeText={setSearchText}
         trailing={<VinScanButton onScan={setSearchText} />}
       />
-      {!search && <DueCard board={board} view={view} onSelect={selectView} />}
+      {!search && (
+        <DueCard
+          board={board}
+          serverNowMs={serverNowMs}
+          view={view}
+          onSelect={selectView}
+        />
+      )}
       {!search && (
         <LotChips entries={board[view]} lotId={lotId} onChange={setLotId} />
       )}

@@ -7,6 +7,8 @@ import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
 import {
   describePoliceCountdown,
   getCurrentPoliceNotification,
+  getRepossession,
+  isPoliceCallRequired,
 } from "@/lib/assignments/towState";
 import { formatDateTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
@@ -31,6 +33,22 @@ export function PoliceBanner({ assignment }: AssignmentProps): ReactNode {
         action={{
           label: "View",
           accessibilityLabel: "View police notification",
+          variant: "surface",
+          onPress: openPoliceScreen,
+        }}
+      />
+    );
+  }
+  const repossession = getRepossession(assignment);
+  if (repossession && !isPoliceCallRequired(assignment, repossession)) {
+    return (
+      <ActionBanner
+        tone="neutral"
+        icon="shield"
+        title="No police call is due"
+        message="Under your company’s rules for this state"
+        action={{
+          label: "Call anyway",
           variant: "surface",
           onPress: openPoliceScreen,
         }}

@@ -2,11 +2,14 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { RemovalNotice } from "@/components/assignments/RemovalNotice";
+import { PHONE_INPUT_PROPS } from "@/components/form/contactInputProps";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { SuggestionField } from "@/components/form/SuggestionField";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { AgenciesCard } from "@/components/police/AgenciesCard";
+import { PoliceCountdownBanner } from "@/components/police/PoliceCountdownBanner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -33,7 +36,7 @@ export function PoliceNotificationForm({
     listRecentAgencies(session.store.getState().assignments.values()),
   );
   const {
-    form: { control },
+    form: { control, setValue },
     submitForm,
   } = useFormScreen({
     draftKey: getPoliceDraftKey(assignment.id),
@@ -43,6 +46,7 @@ export function PoliceNotificationForm({
     getDefaultValues: () => ({
       id: generateId(),
       agency: "",
+      agency_phone: "",
       officer: "",
       reference: "",
       notified_at: null,
@@ -66,6 +70,11 @@ export function PoliceNotificationForm({
     >
       <ScrollContent>
         <RemovalNotice assignment={assignment} />
+        <PoliceCountdownBanner assignment={assignment} />
+        <AgenciesCard
+          assignment={assignment}
+          onCall={(name) => setValue("agency", name, { shouldDirty: true })}
+        />
         {children}
         <Card>
           <Text variant="title" role="heading">
@@ -79,6 +88,14 @@ export function PoliceNotificationForm({
             placeholder="Police department or sheriff"
             icon="shield"
             autoCapitalize="words"
+          />
+          <TextField
+            control={control}
+            name="agency_phone"
+            label="Number you called"
+            hint="Optional. Gives your team a Call button next time."
+            {...PHONE_INPUT_PROPS}
+            autoComplete="off"
           />
           <TextField
             control={control}

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { PoliceCountdownBanner } from "@/components/police/PoliceCountdownBanner";
 import { PoliceNotificationForm } from "@/components/police/PoliceNotificationForm";
 import { ReadOutCard } from "@/components/police/ReadOutCard";
 import { Banner } from "@/components/ui/Banner";
@@ -63,7 +62,6 @@ export function PoliceNotificationScreen({
   if (isFormOpen) {
     return (
       <PoliceNotificationForm assignment={assignment}>
-        <PoliceCountdownBanner assignment={assignment} />
         {readOutCard}
       </PoliceNotificationForm>
     );

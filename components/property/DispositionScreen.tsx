@@ -43,7 +43,7 @@ export function DispositionScreen({ assignment }: AssignmentProps): ReactNode {
           icon={heldItem ? "hourglass" : "cube"}
           title={
             heldItem
-              ? describeRetention(heldItem, serverNowMs)
+              ? describeRetention(assignment, heldItem, serverNowMs)
               : "No property held"
           }
           message={

@@ -129,7 +129,7 @@ export function PropertyScreen({ assignment }: AssignmentProps): ReactNode {
                 key={item.id}
                 assignment={assignment}
                 item={item}
-                detail={describeRetention(item, serverNowMs)}
+                detail={describeRetention(assignment, item, serverNowMs)}
               />
             ))}
           </ListCard>

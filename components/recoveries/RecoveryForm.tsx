@@ -57,7 +57,7 @@ export function RecoveryForm({ assignment }: AssignmentProps): ReactNode {
       session.enqueueOperations([
         attachRunList(
           buildRecoveryCreation(
-            assignment.id,
+            assignment,
             values,
             evidence,
             session.store.getState().serverClockOffsetMs,

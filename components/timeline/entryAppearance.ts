@@ -35,6 +35,7 @@ export const ENTRY_APPEARANCE: Record<
   photo_withdrawal: { icon: "eye-off", tone: "neutral" },
   custody_event: { icon: "business", tone: "neutral" },
   property: { icon: "cube", tone: "neutral" },
+  notice: { icon: "mail", tone: "neutral" },
   report_submission: { icon: "clipboard", tone: "neutral" },
   police_notification: { icon: "call", tone: "neutral" },
 };

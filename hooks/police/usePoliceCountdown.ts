@@ -4,6 +4,7 @@ import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
 import {
+  getPoliceCallPeriodMs,
   getPoliceDeadlineMs,
   getUnreportedRepossession,
 } from "@/lib/assignments/towState";
@@ -36,7 +37,7 @@ export function usePoliceCountdown(
 
   // For the event's author, the countdown uses the device clock that stamped it.
   const isOwnEvent = repossession.created_by === userId;
-  const durationMs = company.police_deadline_minutes * millisecondsInMinute;
+  const durationMs = getPoliceCallPeriodMs(assignment, repossession, company);
   const deadlineMs = isOwnEvent
     ? Date.parse(repossession.at) + durationMs
     : serverDeadlineMs;

@@ -6,6 +6,7 @@ import { useSession } from "@/context/SessionContext";
 import { useAssignmentConfirmation } from "@/hooks/confirmations/useAssignmentConfirmation";
 import { useSaveOperations } from "@/hooks/useSave";
 import { useToast } from "@/hooks/useToast";
+import { locateTow } from "@/lib/addresses/towLocality";
 import type {
   Assignment,
   AssignmentConfirmation,
@@ -70,8 +71,10 @@ export function useTowStart(assignment: Assignment): TowStart {
     confirmationId: string | null,
     precedingOperations: OperationInput[] = [],
   ): Promise<void> {
+    const timeAndPosition = await capture;
     const operation = buildTowEventCreation(generateId(), {
-      ...(await capture),
+      ...timeAndPosition,
+      ...locateTow(assignment, { ...timeAndPosition, location_text: "" }),
       ...getHookContext(store.getState(), assignment),
       assignment_id: assignment.id,
       event_type: "hooked",

@@ -13,15 +13,14 @@ import {
 import { INVALID_PHONE_MESSAGE } from "@/lib/accounts/users";
 import type { Company, Schemas } from "@/lib/api/types";
 import { sendWriteRequest } from "@/lib/api/writeRequests";
-import { formatNumber, formatPhoneNumber } from "@/lib/format/text";
+import { formatPhoneNumber } from "@/lib/format/text";
 import { pickChangedValues } from "@/lib/forms/changedValues";
 import {
+  createDurationSchema,
   createRequiredTextSchema,
   createTextSchema,
 } from "@/lib/forms/fieldSchemas";
 import type { ServerFieldError } from "@/lib/forms/serverFieldErrors";
-
-const DEADLINE_RANGE_MESSAGE = `Enter whole minutes between 1 and ${formatNumber(MAX_POLICE_DEADLINE_MINUTES)}`;
 
 export const companySettingsSchema = z.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, "Enter your company’s name"),
@@ -31,15 +30,10 @@ export const companySettingsSchema = z.object({
   address: createTextSchema(MAX_ADDRESS_LENGTH),
   licence_number: createTextSchema(MAX_IDENTIFIER_LENGTH),
   time_zone: z.string(),
-  police_deadline_minutes: z
-    .string()
-    .transform((text) => Number(text.replaceAll(",", "")))
-    .pipe(
-      z
-        .int(DEADLINE_RANGE_MESSAGE)
-        .min(1, DEADLINE_RANGE_MESSAGE)
-        .max(MAX_POLICE_DEADLINE_MINUTES, DEADLINE_RANGE_MESSAGE),
-    ),
+  police_deadline_minutes: createDurationSchema(
+    MAX_POLICE_DEADLINE_MINUTES,
+    "minutes",
+  ),
   report_footer_text: createTextSchema(MAX_REPORT_FOOTER_LENGTH),
   surrender_form_text: createTextSchema(MAX_SURRENDER_FORM_TEXT_LENGTH),
 });

@@ -47,7 +47,7 @@ export async function downloadDocument(
   return { name, mimeType, bytes: new Uint8Array(data) };
 }
 
-const PDF_MIME_TYPE = "application/pdf";
+export const PDF_MIME_TYPE = "application/pdf";
 
 /** Whether the recovery report has internal text, and the user may choose to print it. */
 export function canIncludeInternalNotes(

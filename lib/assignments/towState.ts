@@ -12,6 +12,7 @@ import {
   listUnreleasedRecords,
   type CustodyRecord,
 } from "@/lib/rules/custody";
+import { findTowJurisdiction } from "@/lib/rules/notices";
 
 /** The latest `hooked` event that no release has ended, with or without a recovery. */
 function getUnreleasedTowEvent(
@@ -33,7 +34,14 @@ export function getActiveTowEvent(
 
 export type Repossession = Pick<
   TowEvent,
-  "at" | "received_at" | "created_by" | "lat" | "lng" | "location_text"
+  | "id"
+  | "tow_id"
+  | "at"
+  | "received_at"
+  | "created_by"
+  | "lat"
+  | "lng"
+  | "location_text"
 >;
 
 /** When the vehicle was taken, by the clock of the record's author. */
@@ -60,12 +68,38 @@ export function getCurrentPoliceNotification(
   );
 }
 
+/** False if the rule of the tow's state has no police deadline. */
+export function isPoliceCallRequired(
+  assignment: Assignment,
+  repossession: Repossession,
+): boolean {
+  return (
+    findTowJurisdiction(assignment, repossession)?.police_deadline_minutes !==
+    null
+  );
+}
+
+/** The time allowed for a required call: that of the tow's state, or else the company's. */
+export function getPoliceCallPeriodMs(
+  assignment: Assignment,
+  repossession: Repossession,
+  company: Pick<Company, "police_deadline_minutes">,
+): number {
+  const jurisdiction = findTowJurisdiction(assignment, repossession);
+  return (
+    (jurisdiction?.police_deadline_minutes ?? company.police_deadline_minutes) *
+    millisecondsInMinute
+  );
+}
+
 /** A police notification is still required after a hold or close. */
 export function getUnreportedRepossession(
   assignment: Assignment,
 ): Repossession | null {
   const repossession = getRepossession(assignment);
-  return repossession && !getCurrentPoliceNotification(assignment)
+  return repossession &&
+    isPoliceCallRequired(assignment, repossession) &&
+    !getCurrentPoliceNotification(assignment)
     ? repossession
     : null;
 }
@@ -82,7 +116,7 @@ export function getPoliceDeadlineMs(
     Date.parse(repossession.at),
     Date.parse(repossession.received_at),
   );
-  return startMs + company.police_deadline_minutes * millisecondsInMinute;
+  return startMs + getPoliceCallPeriodMs(assignment, repossession, company);
 }
 
 /** "due in 18 min", "due now" or "12 min overdue" */

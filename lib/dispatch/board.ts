@@ -1,4 +1,4 @@
-import type { ClientHold, HoldAlert } from "@/lib/api/types";
+import type { ClientHold, HoldAlert, Notice } from "@/lib/api/types";
 import {
   countByStatus,
   EMPTY_FILTERS,
@@ -21,6 +21,7 @@ import {
   type DailyRecoveryCount,
 } from "@/lib/dispatch/statistics";
 import { listUnseenHolds } from "@/lib/holdLinks/clientHolds";
+import { listOpenNotices } from "@/lib/rules/notices";
 import type { OfflineState } from "@/lib/store/types";
 import {
   listOpenTowRequests,
@@ -49,6 +50,7 @@ export interface Board {
   actionRequiredItems: ActionRequiredItem[];
   orphanedAlerts: HoldAlert[];
   unseenClientHolds: ClientHold[];
+  openNotices: Notice[];
   dailyRecoveries: DailyRecoveryCount[];
   agentWorkloads: AgentWorkload[];
   recentActivity: ActivityItem[];
@@ -79,6 +81,7 @@ export function computeBoard(
       ? listOrphanedAlerts(context)
       : [],
     unseenClientHolds: agentId ? [] : listUnseenHolds(state.clientHolds),
+    openNotices: assignments.flatMap(listOpenNotices),
     dailyRecoveries: countDailyRecoveries(assignments, serverNowMs),
     agentWorkloads: listAgentWorkloads(assignments, state.users),
     recentActivity: listRecentActivity(assignments, state),

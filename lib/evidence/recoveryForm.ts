@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from "@/constants/limits";
+import { locateTow } from "@/lib/addresses/towLocality";
 import type {
   Assignment,
   ConditionReport,
@@ -130,7 +131,7 @@ export function getRecoveryLinks({
 }
 
 export function buildRecoveryCreation(
-  assignmentId: string,
+  assignment: Assignment,
   values: RecoveryFormValues,
   evidence: RecoveryEvidence,
   serverClockOffsetMs: number,
@@ -140,10 +141,11 @@ export function buildRecoveryCreation(
     op: "create",
     record_id: values.id,
     payload: {
-      assignment_id: assignmentId,
+      assignment_id: assignment.id,
       recovered_at: values.recovered_at,
       clock_offset_ms: serverClockOffsetMs,
       ...values.location,
+      ...locateTow(assignment, values.location),
       storage_destination: values.storage_destination,
       tow_reference: values.tow_reference,
       tow_id: evidence.towId,

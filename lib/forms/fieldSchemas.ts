@@ -18,6 +18,18 @@ export function createRequiredTextSchema(
   return createTextSchema(maxLength).min(1, missingMessage);
 }
 
+/** A whole number of `unit`, from 1 to `maximum`. */
+export function createDurationSchema(
+  maximum: number,
+  unit: string,
+): z.ZodType<number, string> {
+  const message = `Enter whole ${unit} between 1 and ${formatNumber(maximum)}`;
+  return z
+    .string()
+    .transform((text) => Number(text.replaceAll(",", "")))
+    .pipe(z.int(message).min(1, message).max(maximum, message));
+}
+
 /** A prefilled time may come from another phone's clock. */
 const CLOCK_SKEW_TOLERANCE_MS = 5 * millisecondsInMinute;
 

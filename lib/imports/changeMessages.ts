@@ -6,7 +6,9 @@ import { STATUS_LABELS } from "@/lib/assignments/labels";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import type { ImportChange } from "@/lib/imports/importRequests";
+import { ANSWER_GROUPS } from "@/lib/imports/statusAnswers";
 import { FIELD_FORMATS } from "@/lib/timeline/describeFields";
+import { describeOpenLegalDuties } from "@/lib/towing/noticeLabels";
 
 export const CHANGE_KIND_TITLES: Record<ImportChange["kind"], string> = {
   stop: "Stop · applied first",
@@ -90,6 +92,20 @@ export function describeChangeContext(
       STATUS_LABELS[assignment.status],
     assignment?.agent_id && `with ${getUserName(users, assignment.agent_id)}`,
   );
+}
+
+/** Empty unless the change closes an assignment with an open police call or notice. */
+export function describeClosingWarning(
+  { kind, statuses }: Pick<ImportChange, "kind" | "statuses">,
+  assignment: Assignment | undefined,
+): string {
+  const isClosing =
+    kind === "missing" ||
+    (kind === "stop" &&
+      statuses.some(
+        ({ answer }) => answer && ANSWER_GROUPS[answer] === "close",
+      ));
+  return isClosing && assignment ? describeOpenLegalDuties(assignment) : "";
 }
 
 export function describeBlocker({ kind, blocker }: ImportChange): string {

@@ -67,7 +67,8 @@ export function listEligibleItems(
   serverNowMs: number,
 ): PropertyItem[] {
   return listHeldItems(assignment).filter(
-    (item) => outcome !== "disposed" || isDisposable(item, serverNowMs),
+    (item) =>
+      outcome !== "disposed" || isDisposable(assignment, item, serverNowMs),
   );
 }
 

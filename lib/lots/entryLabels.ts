@@ -1,7 +1,7 @@
 /** Display text for a towed vehicle's stay and property. */
 import { format } from "date-fns/format";
 
-import type { PropertyItem } from "@/lib/api/types";
+import type { Assignment, PropertyItem } from "@/lib/api/types";
 import { formatTimeAgo } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { formatCount, joinDetails, summarizeNames } from "@/lib/format/text";
@@ -54,10 +54,11 @@ export function describeItemDetails({
 
 /** "Keep until Mar 10" */
 export function describeRetention(
+  assignment: Assignment,
   item: PropertyItem,
   serverNowMs: number,
 ): string {
-  if (isDisposable(item, serverNowMs)) return "May be disposed of";
-  const endDate = toDisplayDate(getPropertyRetentionEndMs(item));
+  if (isDisposable(assignment, item, serverNowMs)) return "May be disposed of";
+  const endDate = toDisplayDate(getPropertyRetentionEndMs(assignment, item));
   return `Keep until ${format(endDate, "MMM d")}`;
 }

@@ -1,11 +1,13 @@
 /** The Lot screen's lists, search and due rows. */
-import type { Assignment, User } from "@/lib/api/types";
+import sortBy from "lodash/sortBy";
+
+import type { Assignment, Notice, User } from "@/lib/api/types";
 import { describeAsset } from "@/lib/assignments/labels";
 import {
   normalizeSearchText,
   searchAssignments,
 } from "@/lib/assignments/search";
-import { formatCount, summarizeNames } from "@/lib/format/text";
+import { formatCount, joinDetails, summarizeNames } from "@/lib/format/text";
 import {
   getLotEntry,
   getLotStatus,
@@ -14,7 +16,9 @@ import {
   type LotEntry,
 } from "@/lib/lots/lotEntries";
 import { canRecordLotWork } from "@/lib/rules/lotState";
+import { listOpenNotices } from "@/lib/rules/notices";
 import { isReleasable } from "@/lib/rules/releaseState";
+import { describeTimeLeft } from "@/lib/towing/noticeLabels";
 
 export type DueView = "inventory_due" | "disposal_due";
 export type LotView =
@@ -23,7 +27,14 @@ export type LotView =
 /** `all` has every towed vehicle, so that a search also finds those that no view lists. */
 export type LotBoard = Record<LotView | "all", LotEntry[]>;
 
-/** Each list starts with the latest tow. */
+/** The inventory must be taken before its notice is due. */
+function findInventoryNotice({ assignment }: LotEntry): Notice | undefined {
+  return listOpenNotices(assignment).find(
+    ({ notice_type }) => notice_type === "inventory",
+  );
+}
+
+/** Each list starts with the earliest deadline, if any, and then the latest tow. */
 export function buildLotBoard(
   assignments: Iterable<Assignment>,
   user: User,
@@ -45,8 +56,9 @@ export function buildLotBoard(
       isReleasable(assignment, serverNowMs),
     ),
     property: entries.filter(({ heldItems }) => heldItems.length > 0),
-    inventory_due: entries.filter((entry) =>
-      isInventoryDue(entry, serverNowMs),
+    inventory_due: sortBy(
+      entries.filter((entry) => isInventoryDue(entry, serverNowMs)),
+      (entry) => findInventoryNotice(entry)?.due_at,
     ),
     disposal_due:
       user.role === "manager"
@@ -104,11 +116,17 @@ const DUE_TITLE_FORMATTERS: Record<DueView, (count: number) => string> = {
 export function describeDueEntries(
   view: DueView,
   entries: LotEntry[],
+  serverNowMs: number,
 ): { title: string; subtitle: string } {
+  const notice =
+    view === "inventory_due" && entries[0] && findInventoryNotice(entries[0]);
   return {
     title: DUE_TITLE_FORMATTERS[view](entries.length),
-    subtitle: summarizeNames(
-      entries.map(({ assignment }) => describeAsset(assignment)),
+    subtitle: joinDetails(
+      summarizeNames(
+        entries.map(({ assignment }) => describeAsset(assignment)),
+      ),
+      notice && describeTimeLeft(notice, serverNowMs),
     ),
   };
 }

@@ -67,7 +67,9 @@ export function isInventoryDue(entry: LotEntry, serverNowMs: number): boolean {
 }
 
 export function isDisposalDue(entry: LotEntry, serverNowMs: number): boolean {
-  return entry.heldItems.some((item) => isDisposable(item, serverNowMs));
+  return entry.heldItems.some((item) =>
+    isDisposable(entry.assignment, item, serverNowMs),
+  );
 }
 
 /** The vehicle's lot. Before its check-in, that is the one that its recovery names. */

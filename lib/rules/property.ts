@@ -1,5 +1,6 @@
 /** The server's rules for the personal property that was found in a vehicle. */
 import { millisecondsInDay } from "date-fns/constants";
+import max from "lodash/max";
 
 import type {
   Assignment,
@@ -8,7 +9,7 @@ import type {
   PropertyItem,
 } from "@/lib/api/types";
 
-const DEFAULT_PROPERTY_RETENTION_DAYS = 60;
+export const DEFAULT_PROPERTY_RETENTION_DAYS = 60;
 
 /** Two phones may both end an item. The first disposition to arrive is its outcome. */
 export function findDisposition(
@@ -31,14 +32,21 @@ export function getPropertyPhotos({ photos }: Assignment): Photo[] {
   return photos.filter(({ photo_type }) => photo_type === "property");
 }
 
-/** When `item` may be disposed of, by the server's clock. */
-export function getPropertyRetentionEndMs(item: PropertyItem): number {
-  return (
-    Date.parse(item.received_at) +
-    DEFAULT_PROPERTY_RETENTION_DAYS * millisecondsInDay
-  );
+/** When `item` may be disposed of, by the server's clock. No correction of the state shortens it. */
+export function getPropertyRetentionEndMs(
+  { tow_jurisdictions }: Assignment,
+  item: PropertyItem,
+): number {
+  const dayCount =
+    max(tow_jurisdictions.map((row) => row.property_retention_days)) ??
+    DEFAULT_PROPERTY_RETENTION_DAYS;
+  return Date.parse(item.received_at) + dayCount * millisecondsInDay;
 }
 
-export function isDisposable(item: PropertyItem, serverNowMs: number): boolean {
-  return getPropertyRetentionEndMs(item) <= serverNowMs;
+export function isDisposable(
+  assignment: Assignment,
+  item: PropertyItem,
+  serverNowMs: number,
+): boolean {
+  return getPropertyRetentionEndMs(assignment, item) <= serverNowMs;
 }

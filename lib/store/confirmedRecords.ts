@@ -14,6 +14,7 @@ import type {
 } from "@/lib/api/types";
 import { hasVehicle } from "@/lib/rules/custody";
 import { hasUnresolvedIncident } from "@/lib/rules/incidents";
+import { listOpenNotices } from "@/lib/rules/notices";
 import { getUnresolvedFlags, isStopped } from "@/lib/rules/statusRules";
 import {
   normalizeAssignment,
@@ -212,6 +213,7 @@ export class ConfirmedRecords {
         isExpired(assignment.closed_at) &&
         getUnresolvedFlags(assignment).length === 0 &&
         !hasUnresolvedIncident(assignment) &&
+        listOpenNotices(assignment).length === 0 &&
         !hasOpenLotStay(assignment),
     );
     this.run_lists.removeMatchingRecords(

@@ -76,6 +76,14 @@ const ENUMS = {
     "complaint",
   ],
   idDocumentType: ["drivers_license", "state_id", "passport", "other"],
+  deliveryMethod: [
+    "first_class_mail",
+    "certified_mail",
+    "in_person",
+    "fax",
+    "email",
+    "other",
+  ],
   noteKind: [
     "conflict",
     "field_edit",
@@ -98,6 +106,8 @@ const ENUMS = {
     "hold_after_handover",
     "hold_after_close",
   ],
+  noticeEventType: ["addressed", "printed", "sent", "waived", "reverted"],
+  noticeType: ["police", "seizure", "inventory"],
   odometerUnit: ["miles", "kilometers", "hours", "none"],
   photoType: ["asset", "signature", "property", "incident"],
   propertyCategory: [
@@ -370,6 +380,17 @@ export function normalizeAssignment(record: Assignment): Assignment {
       ),
     })),
     handovers: assignment.handovers.map(normalizeHandover),
+    notices: assignment.notices.filter(({ notice_type }) =>
+      isKnown(notice_type, ENUMS.noticeType),
+    ),
+    notice_events: assignment.notice_events
+      .filter(({ event_type }) => isKnown(event_type, ENUMS.noticeEventType))
+      .map((event) => ({
+        ...event,
+        delivery_method:
+          event.delivery_method &&
+          replaceUnknown(event.delivery_method, ENUMS.deliveryMethod, "other"),
+      })),
     photos: assignment.photos
       .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
       .map(normalizePhoto),
@@ -459,5 +480,7 @@ export function normalizeCompany(company: Company): Company {
     storage_lots: [],
     surrender_form_text: "",
     lots: [],
+    jurisdiction_rules: [],
+    police_agencies: [],
   });
 }

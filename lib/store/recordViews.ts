@@ -89,6 +89,7 @@ export function computeRecordViews(
   epochs: Epochs,
 ): RecordViews {
   const user = confirmed.users.records.get(previous.user.id) ?? previous.user;
+  const company = confirmed.companies.records.get(user.company_id);
   const { notFoundAssignments } = confirmed;
   const changedIds = {
     assignments: new Set([
@@ -120,6 +121,7 @@ export function computeRecordViews(
       (row, { operation, enqueued_at }) =>
         applyOperation(row, operation, {
           user,
+          company,
           deviceId,
           operationId: operation.id,
           timestamp: enqueued_at,
@@ -190,7 +192,7 @@ export function computeRecordViews(
 
   return {
     user,
-    company: confirmed.companies.records.get(user.company_id) ?? null,
+    company: company ?? null,
     users: updateViews(previous.users, confirmed.users.takeChangedIds(), (id) =>
       confirmed.users.records.get(id),
     ),

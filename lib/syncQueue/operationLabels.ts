@@ -9,6 +9,7 @@ import {
   describeFields,
   TOW_EVENT_LABELS,
 } from "@/lib/timeline/describeFields";
+import { NOTICE_EVENT_LABELS } from "@/lib/towing/noticeLabels";
 import { TOW_REQUEST_ACTION_LABELS } from "@/lib/towing/towRequests";
 
 export const TABLE_ICONS = {
@@ -23,6 +24,7 @@ export const TABLE_ICONS = {
   handovers: "key",
   hold_alerts: "hand-left",
   incidents: "warning",
+  notice_events: "mail",
   photo_withdrawals: "eye-off",
   photos: "camera",
   police_notifications: "call",
@@ -36,6 +38,7 @@ export const TABLE_ICONS = {
   signatures: "pencil",
   timeline_notes: "flag",
   tow_events: "link",
+  tow_jurisdictions: "map",
   tow_requests: "megaphone",
   vin_verifications: "barcode-outline",
 } as const satisfies Record<OperationInput["table"], string>;
@@ -97,6 +100,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return "Reply to a hold alert";
     case "incidents":
       return operation.op === "create" ? "Incident" : "Resolved incident";
+    case "notice_events":
+      return `Notice ${NOTICE_EVENT_LABELS[operation.payload.event_type]}`;
     case "photo_withdrawals":
       return "Photo withdrawal";
     case "photos":
@@ -130,6 +135,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return operation.op === "create"
         ? "Truck request"
         : TOW_REQUEST_ACTION_LABELS[operation.payload.action];
+    case "tow_jurisdictions":
+      return "State of the tow";
     case "vin_verifications":
       return "VIN check";
   }

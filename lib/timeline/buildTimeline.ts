@@ -24,6 +24,7 @@ import {
 } from "@/lib/timeline/describeLifecycle";
 import { describeLotRecords } from "@/lib/timeline/describeLotRecords";
 import { describeNote } from "@/lib/timeline/describeNote";
+import { describeNotices } from "@/lib/timeline/describeNotices";
 import {
   describePaperwork,
   getRemovalEntryId,
@@ -142,6 +143,7 @@ export function buildTimeline(
     ...describeEvidence(assignment),
     ...describeIncidents(assignment),
     ...describeLotRecords(assignment, context),
+    ...describeNotices(assignment),
     ...describePaperwork(assignment),
     ...describeRestrictions(assignment),
     ...describeStatusEvents(assignment),

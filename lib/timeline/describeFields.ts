@@ -31,6 +31,7 @@ import {
   formatPhoneNumber,
   quoteText,
 } from "@/lib/format/text";
+import { getStateName } from "@/lib/location/states";
 import {
   PROPERTY_CATEGORY_LABELS,
   PROPERTY_OUTCOME_LABELS,
@@ -40,6 +41,7 @@ import {
   RECIPIENT_TYPE_LABELS,
   RELEASE_STATE_TEXTS,
 } from "@/lib/releases/labels";
+import { DELIVERY_METHOD_LABELS } from "@/lib/towing/noticeLabels";
 
 type ValueFormatter = (
   value: string,
@@ -144,6 +146,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   },
   surrender_statement: { label: "Statement", formatValue: quoteText },
   agency: { label: "Agency" },
+  agency_phone: { label: "Agency phone", formatValue: formatPhoneNumber },
   officer: { label: "Officer or badge" },
   reference: { label: "Reference" },
   incident_type: {
@@ -195,6 +198,13 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     formatValue: createEnumFormatter(RECIPIENT_TYPE_LABELS),
   },
   recipient_name: { label: "Given to" },
+  recipient_address: { label: "Mailing address" },
+  delivery_method: {
+    label: "Sent by",
+    formatValue: createEnumFormatter(DELIVERY_METHOD_LABELS),
+  },
+  tracking_number: { label: "Tracking number" },
+  state_code: { label: "State", formatValue: getStateName },
   receipt_number: { label: "Receipt" },
   id_document_type: {
     label: "Photo ID",

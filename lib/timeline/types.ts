@@ -30,6 +30,7 @@ export type TimelineEntryKind =
   | "report_submission"
   | "custody_event"
   | "property"
+  | "notice"
   | "police_notification";
 
 /** One timeline entry, formatted for display. */

@@ -3,6 +3,13 @@ import { startOfMinute } from "date-fns/startOfMinute";
 import { z } from "zod";
 
 import { MAX_NAME_LENGTH } from "@/constants/limits";
+import {
+  findNearestAddress,
+  getAddressDistanceMiles,
+  isFarFromAddress,
+  isPoBox,
+} from "@/lib/addresses/addresses";
+import { findTowAddress, findTowLocality } from "@/lib/addresses/towLocality";
 import type {
   Assignment,
   Client,
@@ -10,25 +17,26 @@ import type {
   OperationInput,
 } from "@/lib/api/types";
 import { getLegalOwner } from "@/lib/assignments/clients";
+import { parsePhoneNumber } from "@/lib/assignments/contacts";
 import { describeAsset, getVinSuffix } from "@/lib/assignments/labels";
 import {
   getRepossessionTime,
   type Repossession,
 } from "@/lib/assignments/towState";
 import { formatTimePhrase } from "@/lib/format/dates";
-import { formatPhoneNumber, joinDetails } from "@/lib/format/text";
+import {
+  formatCoordinates,
+  formatPhoneNumber,
+  joinDetails,
+} from "@/lib/format/text";
 import {
   createRequiredTextSchema,
   createTextSchema,
   pastTimestampSchema,
 } from "@/lib/forms/fieldSchemas";
 import { listRecentValues } from "@/lib/forms/options";
-import { getDistanceMiles } from "@/lib/location/distance";
-import {
-  describeLocation,
-  getCoordinates,
-  type LocationValue,
-} from "@/lib/location/position";
+import { formatMiles } from "@/lib/location/distance";
+import { getCoordinates, type LocationValue } from "@/lib/location/position";
 import { listUnreleasedRecords } from "@/lib/rules/custody";
 import type { OfflineState } from "@/lib/store/types";
 
@@ -38,6 +46,16 @@ const policeNotificationSchema = z.object({
     MAX_NAME_LENGTH,
     "Enter the agency you called",
   ),
+  /** Absent from a draft of version 1.0.0. */
+  agency_phone: z
+    .string()
+    .trim()
+    .default("")
+    .refine(
+      (text) => text === "" || parsePhoneNumber(text) !== null,
+      "Enter the number with its area code",
+    )
+    .transform(parsePhoneNumber),
   officer: createTextSchema(MAX_NAME_LENGTH),
   reference: createTextSchema(MAX_NAME_LENGTH),
   /** Null is the time of saving, since the form may be opened long before the call. */
@@ -110,8 +128,6 @@ export function getPoliceDraftKey(assignmentId: string): string {
   return `police_notification:${assignmentId}`;
 }
 
-const MAX_ADDRESS_DISTANCE_MILES = 0.05;
-
 export interface ReadOutItem {
   label: string;
   value: string;
@@ -133,33 +149,38 @@ function formatZonedDateTime(timestamp: string, timeZone: string): string {
   });
 }
 
-/**
- * An asset is often repossessed away from its address, so the address is shown only when it
- * applies.
- */
+/** Leads with an address, and says so when the vehicle was taken away from it. */
 function describeRepossessionLocation(
   location: LocationValue,
   assignment: Assignment,
 ): Omit<ReadOutItem, "label"> {
-  const { address } = assignment;
-  const recordedText = describeLocation(location);
-  if (recordedText === address) return { value: address };
-  if (!recordedText) {
+  const position = getCoordinates(location);
+  const gpsText = position && `GPS ${formatCoordinates(position)}`;
+  if (location.location_text)
+    return { value: location.location_text, detail: joinDetails(gpsText) };
+  const address = position
+    ? findNearestAddress(
+        assignment.assignment_addresses.filter((row) => !isPoBox(row)),
+        position,
+      )
+    : findTowAddress(assignment, "");
+  if (!position || !address?.coordinate_precision) {
     return {
-      value: address,
-      detail: "The address on the order. Correct it if you took it elsewhere.",
+      value: address?.address_text ?? assignment.address,
+      detail:
+        `The address on the order. Correct it if you took it elsewhere. ${gpsText ?? ""}`.trim(),
     };
   }
-  const [position, addressPosition] = [location, assignment].map(
-    getCoordinates,
-  );
-  const isNearAddress =
-    position &&
-    addressPosition &&
-    getDistanceMiles(position, addressPosition) <= MAX_ADDRESS_DISTANCE_MILES;
-  return isNearAddress && !location.location_text
-    ? { value: `Near ${address}`, detail: `GPS ${recordedText}` }
-    : { value: recordedText, detail: `Address on the order: ${address}` };
+  if (!isFarFromAddress(address, position))
+    return {
+      value: `Near ${address.address_text}`,
+      detail: `Correct it if you took it elsewhere. ${gpsText}`,
+    };
+  const distanceText = formatMiles(getAddressDistanceMiles(address, position));
+  return {
+    value: `About ${distanceText} from ${address.address_text}`,
+    detail: `Give the nearest cross streets. ${gpsText}`,
+  };
 }
 
 function getIdentifierItem({ vin, serial_number }: Assignment): ReadOutItem {
@@ -193,7 +214,7 @@ export function listReadOutItems(
       label: "Date and time",
       value: formatZonedDateTime(
         recovery?.recovered_at ?? repossession.at,
-        company.time_zone,
+        (findTowLocality(assignment, repossession) ?? company).time_zone,
       ),
     },
     {

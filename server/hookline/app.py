@@ -16,6 +16,7 @@ from hookline.accounts import (
     companies,
     credentials,
     invitations,
+    jurisdiction_rules,
     password_reset,
     storage_lots,
 )
@@ -31,6 +32,7 @@ from hookline.attachments import routes as attachment_routes
 from hookline.clients import routes as client_routes
 from hookline.commands import COMMANDS
 from hookline.database import ENGINE_OPTIONS, db
+from hookline.documents import notice_routes
 from hookline.documents import routes as document_routes
 from hookline.exports import routes as export_routes
 from hookline.health import routes as health_routes
@@ -69,7 +71,9 @@ BLUEPRINTS = [
     import_routes.blueprint,
     invitations.public_blueprint,
     invitations.blueprint,
+    jurisdiction_rules.blueprint,
     media_routes.blueprint,
+    notice_routes.blueprint,
     password_reset.blueprint,
     shifts.blueprint,
     shifts.manager_blueprint,

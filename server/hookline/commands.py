@@ -5,7 +5,7 @@ import flask_migrate
 from flask.cli import with_appcontext
 from pydantic import ValidationError
 
-from hookline.accounts.companies import TimeZoneName, create_company
+from hookline.accounts.companies import create_company
 from hookline.accounts.field_types import NewPassword, Username
 from hookline.accounts.passwords import hash_password
 from hookline.accounts.restores import finish_restore
@@ -13,6 +13,7 @@ from hookline.accounts.revocation import revoke_all_sessions
 from hookline.accounts.users import ContactDetails, DuplicateValueError
 from hookline.api.errors import convert_validation_error
 from hookline.api.schema_types import RequiredName
+from hookline.assignments.locality_types import TimeZoneName
 from hookline.health.commands import run_send_test_messages
 from hookline.models.accounts import DEFAULT_TIME_ZONE, Company, User
 

@@ -50,6 +50,22 @@ test.each([
     "CustodyEventPayload.properties.space.maxLength",
     limits.MAX_SLOT_LABEL_LENGTH,
   ],
+  [
+    "JurisdictionRuleChanges.properties.police_notice_business_days.anyOf.0.maximum",
+    limits.MAX_NOTICE_BUSINESS_DAYS,
+  ],
+  [
+    "JurisdictionRuleChanges.properties.seizure_notice_hours.anyOf.0.maximum",
+    limits.MAX_NOTICE_HOURS,
+  ],
+  [
+    "JurisdictionRuleChanges.properties.property_retention_days.maximum",
+    limits.MAX_PROPERTY_RETENTION_DAYS,
+  ],
+  [
+    "NoticePrintRequest.properties.notices.maxItems",
+    limits.MAX_NOTICES_PER_PRINT,
+  ],
   ["CustodyEventPayload.properties.key_count.maximum", limits.MAX_KEY_COUNT],
   ["HandoverPayload.properties.photo_ids.maxItems", limits.MAX_HANDOVER_PHOTOS],
   [

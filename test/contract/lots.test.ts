@@ -107,15 +107,19 @@ test.each([
     await createCompanyWithLot();
   await agent.pushOperations([hook, item]);
   const manager = await signInAfter(dayCount);
-  const { property_items } = await manager.getAssignment(id);
+  const assignment = await manager.getAssignment(id);
   const { server_time } = await manager.pullChanges();
 
   const outcome = await manager.pushOperation(buildDisposition("disposed"));
 
   expect(outcome === "ok").toBe(expected);
-  expect(isDisposable(property_items[0]!, Date.parse(server_time))).toBe(
-    expected,
-  );
+  expect(
+    isDisposable(
+      assignment,
+      assignment.property_items[0]!,
+      Date.parse(server_time),
+    ),
+  ).toBe(expected);
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import type {
   Assignment,
   AssignmentAddress,
+  Company,
   OperationInput,
   Schemas,
 } from "@/lib/api/types";
@@ -67,6 +68,7 @@ async function findAssignment({ api }: ContractDevice, id: string) {
 export async function applyOnBothSides(
   device: ContractDevice,
   input: OperationInput & { id?: string },
+  company?: Company,
 ) {
   const operation = { id: randomUUID(), ...input };
   const assignmentId = getAggregateId(operation);
@@ -75,6 +77,7 @@ export async function applyOnBothSides(
     operation,
     {
       user: device.user,
+      company,
       deviceId: device.deviceId,
       operationId: operation.id,
       timestamp: new Date().toISOString(),

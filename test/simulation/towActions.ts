@@ -172,7 +172,7 @@ async function recoverVehicle(context: TowContext) {
     location: { lat: null, lng: null, location_text: user.createMarker() },
   };
   const recovery = buildRecoveryCreation(
-    assignment.id,
+    assignment,
     values,
     evidence,
     state.serverClockOffsetMs,

@@ -52,6 +52,8 @@ export function createCompanyFixture(
     time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     storage_lots: [],
     lots: [],
+    jurisdiction_rules: [],
+    police_agencies: [],
     police_deadline_minutes: 60,
     report_footer_text: "",
     surrender_form_text: "",

@@ -6,6 +6,7 @@ import { BulkUpdateSheet } from "@/components/assignments/actions/BulkUpdateShee
 import { SharedVinField } from "@/components/assignments/actions/SharedVinField";
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { TextField } from "@/components/form/TextField";
+import { OpenDutiesBanner } from "@/components/notices/OpenDutiesBanner";
 import {
   useBulkUpdate,
   type BulkUpdateProps,
@@ -66,6 +67,7 @@ export function CloseSheet(props: BulkUpdateProps): ReactNode {
       overrideLabel="Close anyway"
       onClose={dismissSheet}
     >
+      <OpenDutiesBanner assignments={eligibleAssignments} />
       <SharedVinField sharedVins={sharedVins} />
       {isReasonRequired && (
         <ChoiceField

@@ -19,6 +19,7 @@ import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PositionWatch } from "@/components/location/PositionWatch";
+import { NoticesCard } from "@/components/notices/NoticesCard";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
 import { LotCard } from "@/components/lots/LotCard";
 import { ReleaseCard } from "@/components/releases/ReleaseCard";
@@ -91,6 +92,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       <LotCard assignment={assignment} />
       <ReleaseCard assignment={assignment} />
       {isStored && <TowBanner assignment={assignment} />}
+      {isManager && <NoticesCard assignment={assignment} />}
       {!isPoliceDue && policeBanner}
       {!isFormerAgent && <ConfirmationBanner assignment={assignment} />}
       {(hasFieldActions || hasVehicle(assignment, user.id)) && (

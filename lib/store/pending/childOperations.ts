@@ -32,6 +32,11 @@ import {
   updatePropertyItem,
 } from "@/lib/store/pending/lotOperations";
 import {
+  applyInitialRule,
+  correctJurisdiction,
+  createNoticeEvent,
+} from "@/lib/store/pending/noticeOperations";
+import {
   createPhoto,
   deletePhoto,
   updatePhoto,
@@ -70,6 +75,9 @@ export function createEmptyChildRecords(): ChildRecords {
     assignment_attachments: [],
     incidents: [],
     tow_requests: [],
+    tow_jurisdictions: [],
+    notices: [],
+    notice_events: [],
     custody_events: [],
     property_inventories: [],
     property_items: [],
@@ -117,11 +125,19 @@ export function applyChildOperation(
     case "signatures":
       return createSignature(assignment, operation, context);
     case "recoveries":
-      return createRecovery(assignment, operation, context);
+      return applyInitialRule(
+        createRecovery(assignment, operation, context),
+        operation,
+        context,
+      );
     case "assignment_confirmations":
       return createPhoneConfirmation(assignment, operation, context);
     case "tow_events":
-      return createTowEvent(assignment, operation, context);
+      return applyInitialRule(
+        createTowEvent(assignment, operation, context),
+        operation,
+        context,
+      );
     case "tow_requests":
       if (operation.op === "update")
         return updateTowRequest(assignment, operation, context);
@@ -130,6 +146,10 @@ export function applyChildOperation(
       if (operation.op === "update")
         return resolveIncident(assignment, operation, context);
       return createIncident(assignment, operation, context);
+    case "tow_jurisdictions":
+      return correctJurisdiction(assignment, operation, context);
+    case "notice_events":
+      return createNoticeEvent(assignment, operation, context);
     case "vin_verifications":
       return createVinVerification(assignment, operation, context);
     case "custody_events":

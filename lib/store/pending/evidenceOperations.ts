@@ -105,7 +105,7 @@ function buildAcceptedRecovery(
   const signature = findRecord(assignment.signatures, agent_signature_id);
   if (!signature || !isValidRecoverySigner(context.user, assignment, signature))
     return null;
-  const { clock_offset_ms, ...fields } = payload;
+  const { clock_offset_ms, state_code, time_zone, ...fields } = payload;
   return {
     location_text: "",
     lat: null,
@@ -195,7 +195,7 @@ export function createTowEvent(
     assignment.assignment_confirmations,
     payload.confirmation_id,
   );
-  const { expected_vin, ...fields } = payload;
+  const { expected_vin, state_code, time_zone, ...fields } = payload;
   const defaultTowId =
     payload.event_type === "released"
       ? findOwnTowId(assignment, context.user.id)
@@ -240,13 +240,14 @@ export function createPoliceNotification(
   { record_id, payload }: Schemas["CreatePoliceNotificationOperation"],
   context: OperationContext,
 ): Assignment {
+  const { agency_phone, ...fields } = payload;
   return {
     ...assignment,
     police_notifications: appendIfAbsent(assignment.police_notifications, {
       officer: "",
       reference: "",
       tow_id: null,
-      ...payload,
+      ...fields,
       ...getEvidenceFields(record_id, context),
       position: getNextTowPosition(assignment),
     }),

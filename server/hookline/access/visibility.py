@@ -6,7 +6,7 @@ from hookline.api.errors import ForbiddenError, NotFoundError
 from hookline.api.schema_types import is_record_id
 from hookline.database import db
 from hookline.models.accounts import User
-from hookline.models.assignments import Assignment
+from hookline.models.assignments import Assignment, Child
 from hookline.models.attachments import AssignmentAttachment
 from hookline.models.clients import Client
 from hookline.models.evidence import Photo
@@ -158,6 +158,20 @@ def find_deleted_assignment(user: User, assignment_id: str) -> Assignment | None
             Assignment.deleted_at.is_not(None),
         )
     )
+
+
+def get_visible_child(user: User, model: type[Child], record_id: str) -> Child:
+    if not is_record_id(record_id):
+        raise NotFoundError(model.__tablename__, record_id)
+    is_visible = (
+        select_visible_assignments(user)
+        .where(Assignment.id == model.assignment_id)
+        .exists()
+    )
+    child = db.session.scalar(select(model).where(model.id == record_id, is_visible))
+    if child is None:
+        raise NotFoundError(model.__tablename__, record_id)
+    return child
 
 
 def get_visible_photo(user: User, photo_id: str) -> Photo:

@@ -2,9 +2,7 @@
 
 from collections.abc import Iterable, Mapping
 from datetime import datetime
-from functools import cache
 from typing import Annotated
-from zoneinfo import available_timezones
 
 from flask import Response
 from pydantic import AfterValidator, ConfigDict, Field, RootModel, with_config
@@ -13,6 +11,11 @@ from typing_extensions import TypedDict
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.accounts.field_types import PhoneNumber
+from hookline.accounts.jurisdiction_rules import (
+    JurisdictionRuleRecord,
+    PoliceAgencyRecord,
+    PoliceDeadlineMinutes,
+)
 from hookline.accounts.restores import mark_restore_reviewed
 from hookline.accounts.storage_lots import (
     MAX_STORAGE_LOT_COUNT,
@@ -29,12 +32,12 @@ from hookline.api.schema_types import (
     RequiredName,
     ResponseSchema,
 )
+from hookline.assignments.locality_types import TimeZoneName
 from hookline.changes.transaction import begin_company_transaction
 from hookline.database import db
 from hookline.models.accounts import Company, User
 from hookline.models.change_log import ChangeCounter
 
-MAX_POLICE_DEADLINE_MINUTES = 72 * 60
 MAX_REPORT_FOOTER_LENGTH = 500
 # Leaves room in a signature's `surrender_statement` for the assignment's details.
 MAX_SURRENDER_FORM_TEXT_LENGTH = 3000
@@ -42,24 +45,10 @@ MAX_SURRENDER_FORM_TEXT_LENGTH = 3000
 blueprint = create_manager_blueprint("company")
 
 
-@cache
-def list_time_zone_names() -> set[str]:
-    # The operating system's database has these two entries, which phones do not know.
-    return available_timezones() - {"Factory", "localtime"}
-
-
-def require_known_time_zone(name: str) -> str:
-    if name not in list_time_zone_names():
-        raise ValueError(f"time_zone must be an IANA time zone name, got {name!r}")
-    return name
-
-
 def remove_duplicates(values: list[str]) -> list[str]:
     return list(dict.fromkeys(values))
 
 
-TimeZoneName = Annotated[Identifier, AfterValidator(require_known_time_zone)]
-PoliceDeadlineMinutes = Annotated[int, Field(ge=1, le=MAX_POLICE_DEADLINE_MINUTES)]
 ReportFooterText = Annotated[str, Field(max_length=MAX_REPORT_FOOTER_LENGTH)]
 
 
@@ -106,6 +95,8 @@ class CompanyRecord(ResponseSchema):
     time_zone: str
     storage_lots: list[str] = Field(description="The labels of the active `lots`")
     lots: list[StorageLotRecord]
+    jurisdiction_rules: list[JurisdictionRuleRecord]
+    police_agencies: list[PoliceAgencyRecord]
     police_deadline_minutes: int
     report_footer_text: str
     surrender_form_text: str

@@ -18,6 +18,8 @@ from hookline.lots.property_items import PropertyInventoryRecord, PropertyItemRe
 from hookline.lots.release_authorizations import ReleaseAuthorizationRecord
 from hookline.towing.confirmations import AssignmentConfirmationRecord
 from hookline.towing.incidents import IncidentRecord
+from hookline.towing.jurisdictions import TowJurisdictionRecord
+from hookline.towing.notices import NoticeEventRecord, NoticeRecord
 from hookline.towing.police_notifications import PoliceNotificationRecord
 from hookline.towing.recoveries import RecoveryRecord
 from hookline.towing.tow_events import TowEventRecord
@@ -45,6 +47,9 @@ class AssignmentAggregate(AssignmentRecord):
     assignment_attachments: list[AttachmentRecord]
     incidents: list[IncidentRecord]
     tow_requests: list[TowRequestRecord]
+    tow_jurisdictions: list[TowJurisdictionRecord]
+    notices: list[NoticeRecord]
+    notice_events: list[NoticeEventRecord]
     custody_events: list[CustodyEventRecord]
     property_inventories: list[PropertyInventoryRecord]
     property_items: list[PropertyItemRecord]

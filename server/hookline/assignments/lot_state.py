@@ -8,6 +8,10 @@ from functools import reduce
 from typing import Literal
 
 from hookline.assignments.custody import is_released
+from hookline.assignments.notice_state import (
+    list_open_notices,
+    update_notice_cancellations,
+)
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.assignments import Assignment
@@ -77,9 +81,14 @@ def list_held_items(assignment: Assignment) -> list[PropertyItem]:
 
 
 def update_lot_stay(assignment: Assignment) -> None:
-    """Call after any change to the placement or the held items of `assignment`."""
+    """Call after any change to the tows, placement, held items or notices."""
+    update_notice_cancellations(assignment)
     stay = db.session.get(LotStay, assignment.id)
-    if find_lot_placement(assignment) or list_held_items(assignment):
+    if (
+        find_lot_placement(assignment)
+        or list_held_items(assignment)
+        or list_open_notices(assignment)
+    ):
         stay = stay or LotStay(
             assignment_id=assignment.id, company_id=assignment.company_id
         )

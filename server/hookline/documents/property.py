@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from hookline.accounts.storage_lots import StorageLotRecord
+from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.documents.rendering import render_document
 from hookline.documents.source import DocumentSource
 from hookline.evidence.condition_reports import ConditionReportRecord
+from hookline.models.assignments import Assignment
 
 PROPERTY_TABLES = ("property_inventories", "property_items", "property_dispositions")
 
@@ -72,16 +73,14 @@ def find_property_listing(source: DocumentSource) -> PropertyListing | None:
     return PropertyListing(report.created_by, listed_at, len(reports) > 1, report)
 
 
-def find_inventory_lot(source: DocumentSource) -> StorageLotRecord | None:
+def find_inventory_lot_id(assignment: Assignment | AssignmentAggregate) -> str | None:
     """Return where the vehicle was when its first item was listed, or first arrived."""
-    assignment = source.assignment
     events = [row for row in assignment.custody_events if row.event_type == "check_in"]
     if not events or not assignment.property_items:
         return None
     listed_at = assignment.property_items[0].received_at
     earlier_events = [event for event in events if event.received_at <= listed_at]
-    lot_id = (earlier_events[-1] if earlier_events else events[0]).storage_lot_id
-    return next(lot for lot in source.company.lots if lot.id == lot_id)
+    return (earlier_events[-1] if earlier_events else events[0]).storage_lot_id
 
 
 def render_property_inventory(
@@ -95,6 +94,7 @@ def render_property_inventory(
         for row in dispositions
         if row.outcome == "returned" and row.photo_id
     }
+    lot_id = find_inventory_lot_id(assignment)
     return render_document(
         "property_inventory.html.jinja",
         source,
@@ -104,5 +104,5 @@ def render_property_inventory(
             row for row in assignment.property_items if row.id not in ended_ids
         ],
         dispositions=[row for row in dispositions if row.outcome != "voided"],
-        lot=find_inventory_lot(source),
+        lot=next((lot for lot in source.company.lots if lot.id == lot_id), None),
     )

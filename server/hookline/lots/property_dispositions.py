@@ -24,9 +24,8 @@ from hookline.lots.records import (
     validate_photo_id,
 )
 from hookline.models.assignments import Assignment
+from hookline.models.jurisdictions import DEFAULT_PROPERTY_RETENTION_DAYS
 from hookline.models.lots import PropertyDisposition, PropertyItem, PropertyOutcome
-
-DEFAULT_PROPERTY_RETENTION_DAYS = 60
 
 REQUIRED_FIELDS_BY_OUTCOME: dict[PropertyOutcome, list[str]] = {
     "returned": ["recipient_name", "photo_id"],
@@ -67,8 +66,15 @@ class CreatePropertyDispositionOperation(EvidenceOperation):
 
 
 def get_property_retention_end(item: PropertyItem) -> datetime:
-    """Return when `item` may be disposed of. No phone's clock shortens the period."""
-    return item.received_at + timedelta(days=DEFAULT_PROPERTY_RETENTION_DAYS)
+    """Return when `item` may be disposed of. No phone's clock shortens the period.
+
+    Nor does a correction of the tow's state, since a notice may have named the date.
+    """
+    day_count = max(
+        (row.property_retention_days for row in item.assignment.tow_jurisdictions),
+        default=DEFAULT_PROPERTY_RETENTION_DAYS,
+    )
+    return item.received_at + timedelta(days=day_count)
 
 
 def create_disposition(

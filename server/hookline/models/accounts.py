@@ -23,6 +23,7 @@ from hookline.models.columns import (
     TimestampColumn,
     create_company_foreign_key,
 )
+from hookline.models.jurisdictions import JurisdictionRule, PoliceAgency
 from hookline.models.storage_lots import StorageLot
 
 DEFAULT_TIME_ZONE = "America/New_York"
@@ -40,6 +41,7 @@ class Company(Base):
     address: Mapped[AddressColumn] = mapped_column(default="")
     licence_number: Mapped[IdentifierColumn] = mapped_column(default="")
     time_zone: Mapped[IdentifierColumn] = mapped_column(default=DEFAULT_TIME_ZONE)
+    # The default for states without a rule.
     police_deadline_minutes: Mapped[int] = mapped_column(
         default=DEFAULT_POLICE_DEADLINE_MINUTES
     )
@@ -54,6 +56,12 @@ class Company(Base):
         return self.restored_at is not None and self.restore_reviewed_at is None
 
     lots: Mapped[list[StorageLot]] = relationship(order_by=StorageLot.position)
+    jurisdiction_rules: Mapped[list[JurisdictionRule]] = relationship(
+        order_by=JurisdictionRule.state_code
+    )
+    police_agencies: Mapped[list[PoliceAgency]] = relationship(
+        order_by=PoliceAgency.name, cascade="all, delete-orphan"
+    )
 
     @property
     def storage_lots(self) -> list[str]:

@@ -34,6 +34,7 @@ from hookline.models.lots import (
     PropertyInventory,
     PropertyItem,
 )
+from hookline.models.notices import Notice, NoticeEvent, TowJurisdiction
 from hookline.models.releases import Handover, ReleaseAuthorization
 from hookline.models.restrictions import AssignmentRestriction
 from hookline.models.tow_requests import TowRequest
@@ -273,6 +274,13 @@ class Assignment(Base):
     incidents: Mapped[list[Incident]] = relate_children(Incident, Incident.received_at)
     tow_requests: Mapped[list[TowRequest]] = relate_children(
         TowRequest, TowRequest.received_at
+    )
+    tow_jurisdictions: Mapped[list[TowJurisdiction]] = relate_children(
+        TowJurisdiction, TowJurisdiction.position
+    )
+    notices: Mapped[list[Notice]] = relate_children(Notice, Notice.due_at)
+    notice_events: Mapped[list[NoticeEvent]] = relate_children(
+        NoticeEvent, NoticeEvent.position
     )
     custody_events: Mapped[list[CustodyEvent]] = relate_children(
         CustodyEvent, CustodyEvent.position

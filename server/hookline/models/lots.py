@@ -112,7 +112,7 @@ class PropertyDisposition(LotRecord):
 
 
 class LotStay(Base):
-    """Lets a pull find the Closed assignments whose vehicle or property is in a lot."""
+    """Lets a pull find Closed assignments with a vehicle, property or open notice."""
 
     __tablename__ = "lot_stays"
     __table_args__ = (

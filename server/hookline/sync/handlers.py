@@ -37,6 +37,8 @@ from hookline.models.change_log import INITIAL_EPOCH
 from hookline.towing import (
     confirmations,
     incidents,
+    jurisdictions,
+    notices,
     police_notifications,
     recoveries,
     tow_events,
@@ -114,6 +116,10 @@ HANDLERS = [
         confirmations.CreatePhoneConfirmationOperation,
         confirmations.create_phone_confirmation,
     ),
+    bind_schema(
+        jurisdictions.CreateTowJurisdictionOperation, jurisdictions.correct_jurisdiction
+    ),
+    bind_schema(notices.CreateNoticeEventOperation, notices.create_notice_event),
     bind_schema(tow_events.CreateTowEventOperation, tow_events.create_tow_event),
     bind_schema(tow_requests.CreateTowRequestOperation, tow_requests.create_request),
     bind_schema(tow_requests.UpdateTowRequestOperation, tow_requests.update_request),

@@ -39,6 +39,11 @@ from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment
 from hookline.models.towing import Recovery, TowEvent
+from hookline.towing.jurisdictions import (
+    LOCALITY_FIELDS,
+    TowLocalityPayload,
+    apply_initial_rule,
+)
 from hookline.towing.late_hooks import (
     ClockOffset,
     flag_late_hook,
@@ -54,7 +59,7 @@ from hookline.towing.tow_records import (
 from hookline.towing.tow_requests import complete_open_request
 
 
-class RecoveryPayload(VisitPayload, TowEvidencePayload):
+class RecoveryPayload(VisitPayload, TowEvidencePayload, TowLocalityPayload):
     recovered_at: DeviceTime
     clock_offset_ms: ClockOffset = None
     location_text: Address = ""
@@ -99,7 +104,9 @@ class RejectedRecoveryError(FlaggedRejectionError):
             or db.session.get(TowEvent, operation.record_id) is not None
         ):
             return
-        add_hook(context, assignment, build_implied_hook(context.user, operation))
+        hook = build_implied_hook(context.user, operation)
+        add_hook(context, assignment, hook)
+        apply_initial_rule(context, hook, operation.payload)
 
 
 def build_implied_hook(user: User, operation: CreateRecoveryOperation) -> TowEvent:
@@ -125,10 +132,11 @@ def create_recovery(context: ChangeContext, operation: CreateRecoveryOperation) 
     recovery = Recovery(
         id=operation.record_id,
         created_by=context.user.id,
-        **payload.model_dump(exclude={"clock_offset_ms"}),
+        **payload.model_dump(exclude={"clock_offset_ms", *LOCALITY_FIELDS}),
     )
     recovery.tow_id = payload.tow_id or find_own_tow_id(context, assignment)
     add_tow_record(context, assignment, recovery)
+    apply_initial_rule(context, recovery, payload)
     # A hook has made these checks already.
     if find_child(assignment.tow_events, recovery.tow_id) is None:
         flag_vin_mismatch(context, assignment)

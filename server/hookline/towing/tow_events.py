@@ -36,6 +36,11 @@ from hookline.assignments.withdrawal import alert_new_custodian
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment
 from hookline.models.towing import TowEvent, TowEventType
+from hookline.towing.jurisdictions import (
+    LOCALITY_FIELDS,
+    TowLocalityPayload,
+    apply_initial_rule,
+)
 from hookline.towing.late_hooks import ClockOffset, flag_late_hook
 from hookline.towing.tow_records import (
     TowEvidencePayload,
@@ -46,7 +51,7 @@ from hookline.towing.tow_records import (
 from hookline.towing.tow_requests import complete_open_request
 
 
-class TowEventPayload(VisitPayload, TowEvidencePayload):
+class TowEventPayload(VisitPayload, TowEvidencePayload, TowLocalityPayload):
     event_type: TowEventType
     at: DeviceTime
     lat: Latitude | None = None
@@ -91,7 +96,9 @@ def create_tow_event(
         id=operation.record_id,
         created_by=context.user.id,
         confirmation_id=resolve_confirmation_id(assignment, payload.confirmation_id),
-        **payload.model_dump(exclude={"confirmation_id", "expected_vin"}),
+        **payload.model_dump(
+            exclude={"confirmation_id", "expected_vin", *LOCALITY_FIELDS}
+        ),
     )
     if payload.event_type == "released":
         add_release(context, assignment, tow_event)
@@ -100,6 +107,7 @@ def create_tow_event(
         return
 
     add_hook(context, assignment, tow_event)
+    apply_initial_rule(context, tow_event, payload)
     flag_late_hook(context, assignment, operation, tow_event)
     if payload.expected_vin is not None:
         flag_vin_change(context, assignment, payload.expected_vin)

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from hookline.models.columns import generate_id
 from tests.access.route_cases import UNRELATED_CALLERS, AccessRule
 from tests.access.scenario import AGENTS, MANAGERS
-from tests.support import lots, operations, releases
+from tests.support import lots, notices, operations, releases
 from tests.support.addresses import WORK_ADDRESS, build_address
 from tests.support.contacts import build_contact
 from tests.support.incidents import build_incident
@@ -307,6 +307,21 @@ OPERATION_CASES = {
             records.storage_lot_id,
             records.handover_image_id,
             photo_ids=[records.property_photo_id],
+        ),
+    ),
+    "tow_jurisdictions.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: notices.build_state_correction(
+            records.recovered_assignment_id, records.notice_tow_id, notices.ARIZONA
+        ),
+    ),
+    "notice_events.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: notices.build_notice_event(
+            records.recovered_assignment_id,
+            records.notice_id,
+            "reverted",
+            reverted_event_id=records.printed_event_id,
         ),
     ),
     "hold_alerts.update": OperationCase(

@@ -10,6 +10,7 @@ from tests.support.accounts import NEW_PASSWORD
 from tests.support.factories import USER_PASSWORD
 from tests.support.hold_links import HOLD_FIELDS
 from tests.support.images import create_jpeg
+from tests.support.notices import RULE, build_print_request
 from tests.support.operations import build_attempt
 from tests.support.shifts import SHIFT_REPORT
 from tests.support.spreadsheets import PREVIEW_DEFAULTS, build_csv
@@ -164,6 +165,13 @@ ROUTE_CASES = {
     "PATCH /company": RouteCase(
         ANY_MANAGER, lambda _: COMPANY_SETTINGS | {"surrender_form_text": "Terms"}
     ),
+    "PATCH /jurisdiction-rules/{state_code}": RouteCase(ANY_MANAGER, lambda _: RULE),
+    "DELETE /jurisdiction-rules/{state_code}": RouteCase(ANY_MANAGER),
+    "POST /notices/print": RouteCase(
+        COMPANY_MANAGER,
+        lambda scenario: build_print_request([scenario.records["agent"].notice_id]),
+    ),
+    "GET /notice-events/{notice_event_id}/file": RouteCase(COMPANY_MANAGER),
     "POST /storage-lots": RouteCase(ANY_MANAGER, lambda _: STORAGE_LOT),
     "PATCH /storage-lots/{storage_lot_id}": RouteCase(
         COMPANY_MANAGER, lambda _: STORAGE_LOT

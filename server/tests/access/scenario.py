@@ -13,10 +13,12 @@ from hookline.access.authentication import decode_session_id
 from hookline.access.sessions import SESSION_IDLE_TIMEOUT, create_session_token
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
+from hookline.documents.notice_files import store_file
 from hookline.models.accounts import UserSession
 from hookline.models.assignments import Assignment
 from hookline.models.columns import generate_id
-from tests.support import lots, operations, releases, zones
+from hookline.models.notices import NoticeEvent
+from tests.support import lots, notices, operations, releases, zones
 from tests.support.accounts import (
     extract_invitation_code,
     extract_reset_code,
@@ -84,6 +86,9 @@ class AgentRecords:
     # These belong to the recovered assignment.
     property_photo_id: str
     property_item_id: str
+    notice_tow_id: str
+    notice_id: str
+    printed_event_id: str
     authorization_id: str
     handover_image_id: str
 
@@ -109,6 +114,8 @@ class Scenario:
             manager: lots.create_lot(self.clients[manager])
             for manager in ("manager", "foreign_manager")
         }
+        for manager in ("manager", "foreign_manager"):
+            notices.confirm_rule(self.clients[manager], "AZ")
         self.records = {caller: self._create_records(caller) for caller in AGENTS}
 
         manager_client = self.clients["manager"]
@@ -127,6 +134,8 @@ class Scenario:
         self.clients["hold_link"] = self.hold_link.api_client
         self.zone_id = zones.create_zone(manager_client, name="Target Valley")
         self.path_parameters = {
+            "state_code": "AZ",
+            "notice_event_id": self.records["agent"].printed_event_id,
             "zone_id": self.zone_id,
             "hold_link_id": self.hold_link.id,
             "hold_id": self.hold_id,
@@ -199,6 +208,27 @@ class Scenario:
         with self.app.app_context(), begin_transaction():
             db.session.execute(update(model).filter_by(id=record_id).values(values))
 
+    def _store_notice_print(self, manager, assignment_id):
+        """Store a file without rendering one, which would slow down every test."""
+        notice = notices.fetch_notices(self.clients[manager], assignment_id)["seizure"]
+        event = notices.build_notice_event(
+            assignment_id, notice["id"], "addressed", **notices.RECIPIENT
+        )
+        push_accepted(self.clients[manager], event)
+        with self.app.app_context():
+            file_sha256 = store_file(self.users[manager].company_id, b"%PDF-")
+        self.update_row(
+            NoticeEvent,
+            event["record_id"],
+            event_type="printed",
+            file_sha256=file_sha256,
+        )
+        return {
+            "notice_tow_id": notice["tow_id"],
+            "notice_id": notice["id"],
+            "printed_event_id": event["record_id"],
+        }
+
     def _create_records(self, caller):
         agent, client = self.users[caller], self.clients[caller]
         manager = "manager" if caller in SAME_COMPANY_CALLERS else "foreign_manager"
@@ -247,6 +277,7 @@ class Scenario:
         push_accepted(client, *photos[2:], *creations.values())
         upload_photo(client, photos[0]["record_id"], create_jpeg())
         return AgentRecords(
+            **self._store_notice_print(manager, recovered_id),
             agent_id=agent.id,
             debtor_name=debtor_name,
             assignment_id=open_id,

@@ -1,0 +1,1 @@
+export { JurisdictionRuleScreen as default } from "@/components/company/JurisdictionRuleScreen";
