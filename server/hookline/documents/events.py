@@ -13,14 +13,19 @@ from hookline.towing.recoveries import RecoveryRecord
 from hookline.towing.tow_events import TowEventRecord
 from hookline.towing.vin_verifications import VinVerificationRecord
 
+# Replaces each character of a VIN reading that differs from the assignment's VIN.
+MASK_CHARACTER = "•"
+
+# A class in document.css.
+Tone = Literal["neutral", "success", "warning", "danger"]
+
 
 @dataclass(frozen=True)
 class Event:
     at: datetime
     title: str
     details: list[str]
-    # A class in document.css.
-    tone: Literal["neutral", "success", "warning", "danger"] = "success"
+    tone: Tone = "success"
     internal_note: str = ""
 
 
@@ -47,7 +52,8 @@ def describe_confirmation(confirmation: AssignmentConfirmationRecord) -> Event:
     at = confirmation.confirmed_at
     method = "Checked online against the office's records"
     if confirmation.method == "phone":
-        method = f"By phone with {confirmation.contact_name}"
+        name = confirmation.contact_name
+        method = f"By phone with {name}" if name else "By phone"
     if confirmation.result == "active":
         return Event(at, "Order confirmed active", [method])
     title = f"Order checked: {format_enum(confirmation.result).lower()}"
@@ -56,6 +62,8 @@ def describe_confirmation(confirmation: AssignmentConfirmationRecord) -> Event:
 
 def describe_vin_verification(verification: VinVerificationRecord) -> Event:
     details = [f"{format_enum(verification.method)} {verification.observed_vin}"]
+    if MASK_CHARACTER in verification.observed_vin:
+        details.append(f"Each {MASK_CHARACTER} differs from the order's VIN")
     if verification.is_match:
         return Event(verification.at, "VIN matched", details)
     return Event(verification.at, "VIN did not match", details, "danger")

@@ -15,12 +15,10 @@ from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.documents.property import (
     find_property_listing,
-    omit_property,
     render_property_inventory,
 )
-from hookline.documents.rendering import (
-    render_recovery_report,
-)
+from hookline.documents.redaction import redact_for_client
+from hookline.documents.rendering import render_recovery_report
 from hookline.documents.source import DocumentSource, PhotoFile
 from hookline.media.storage import convert_storage_errors, get_photo_paths
 from hookline.models.accounts import Company, User
@@ -48,7 +46,7 @@ def create_recovery_report(
         raise NothingToReportError(assignment_id, "recovery")
     with convert_storage_errors():
         content = run_in_child_process(
-            render_recovery_report, omit_property(source), recovery
+            render_recovery_report, redact_for_client(source), recovery
         )
     return PdfFile(f"recovery-report-{source.assignment.case_number}.pdf", content)
 

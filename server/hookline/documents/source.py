@@ -43,11 +43,13 @@ class DocumentSource(BaseModel):
             if photo.photo_type == "asset" and photo.withdrawn_at is None
         ]
 
-    def load_jpegs_by_photo_id(self) -> dict[str, bytes]:
+    def load_jpegs_by_photo_id(
+        self, edge_pixels: int = EMBEDDED_EDGE_PIXELS
+    ) -> dict[str, bytes]:
         """Return a print-size copy of each file that matches its SHA-256."""
         return {
             photo_id: resize_jpeg(
-                file.path.read_bytes(), EMBEDDED_EDGE_PIXELS, EMBEDDED_JPEG_QUALITY
+                file.path.read_bytes(), edge_pixels, EMBEDDED_JPEG_QUALITY
             )
             for photo_id, file in self.photo_files_by_id.items()
             if is_file_intact(file.path, file.sha256)

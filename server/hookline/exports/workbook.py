@@ -4,6 +4,7 @@ import io
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from itertools import compress
 from typing import get_args
 from zoneinfo import ZoneInfo
 
@@ -38,6 +39,13 @@ HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#111111"}
 # Keeps a value such as =1+1 or 00123 as text after someone edits the cell, too.
 TEXT_FORMAT = {"quote_prefix": True}
 TIME_FORMAT = {"num_format": "mmm d, yyyy h:mm AM/PM"}
+
+
+@dataclass(frozen=True)
+class SheetColumn:
+    header: str
+    width_characters: int
+    labels: Mapping[str, str] = field(default_factory=dict)
 
 
 @dataclass(frozen=True)
@@ -130,27 +138,39 @@ def build_workbook(
     rows: Sequence[Sequence[object]], time_zone: ZoneInfo, include_internal_notes: bool
 ) -> bytes:
     """Each row has a value for every one of EXPORT_COLUMNS."""
-    columns = [
-        (value_index, column)
-        for value_index, column in enumerate(EXPORT_COLUMNS)
-        if include_internal_notes or not column.is_internal
+    selectors = [
+        include_internal_notes or not column.is_internal for column in EXPORT_COLUMNS
     ]
+    columns = [
+        SheetColumn(column.header, column.width_characters, column.labels)
+        for column in compress(EXPORT_COLUMNS, selectors)
+    ]
+    selected_rows = [list(compress(row, selectors)) for row in rows]
+    return write_workbook("Assignments", columns, selected_rows, time_zone)
+
+
+def write_workbook(
+    sheet_name: str,
+    columns: Sequence[SheetColumn],
+    rows: Sequence[Sequence[object]],
+    time_zone: ZoneInfo,
+) -> bytes:
     output = io.BytesIO()
     # `in_memory` keeps debtor details out of temporary files.
     with Workbook(output, {"in_memory": True, "remove_timezone": True}) as workbook:
         header_format = workbook.add_format(HEADER_FORMAT)
         text_format = workbook.add_format(TEXT_FORMAT)
         time_format = workbook.add_format(TIME_FORMAT)
-        sheet = workbook.add_worksheet("Assignments")
+        sheet = workbook.add_worksheet(sheet_name)
         sheet.freeze_panes(1, 1)
         sheet.autofilter(0, 0, len(rows), len(columns) - 1)
         sheet.ignore_errors({"number_stored_as_text": "A1:XFD1048576"})
 
-        for column_index, (value_index, column) in enumerate(columns):
+        for column_index, column in enumerate(columns):
             sheet.set_column(column_index, column_index, column.width_characters)
             sheet.write_string(0, column_index, column.header, header_format)
             for row_index, row in enumerate(rows, start=1):
-                value = row[value_index]
+                value = row[column_index]
                 if isinstance(value, list):
                     value = "; ".join(sorted(value))
                 if isinstance(value, datetime):

@@ -402,3 +402,46 @@ img {
 .signatures .placeholder {
   height: 72pt;
 }
+
+.verdict {
+  margin: 12pt 0 4pt;
+  padding: 10pt 12pt;
+  border-radius: 8pt;
+  background: var(--background);
+  font-size: 9.5pt;
+}
+.verdict h2,
+.verdict .label {
+  color: var(--foreground);
+}
+.verdict h2 ~ .label {
+  margin-top: 5pt;
+}
+.verdict li {
+  margin-top: 0;
+}
+
+.checks {
+  padding: 4pt 0;
+  border-bottom: 0.75pt solid var(--border);
+  break-inside: avoid;
+}
+.checks + h3 {
+  margin: 6pt 0 0;
+  font-size: 10.5pt;
+  break-after: avoid;
+}
+.check {
+  padding: 1.5pt 0 1.5pt 134pt;
+}
+.check .label {
+  margin: 0 0 -14pt -134pt;
+  line-height: 14pt;
+}
+.check:not(.neutral) .value {
+  color: var(--foreground);
+}
+
+.history {
+  break-before: page;
+}
