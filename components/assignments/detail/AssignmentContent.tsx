@@ -17,6 +17,11 @@ import { ContactsCard } from "@/components/contacts/ContactsCard";
 import { AlertTimesCard } from "@/components/holds/AlertTimesCard";
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
+import {
+  IncidentsCard,
+  UnresolvedIncidentCards,
+} from "@/components/incidents/IncidentCards";
+import { IncidentWarningBanners } from "@/components/incidents/IncidentWarnings";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PositionWatch } from "@/components/location/PositionWatch";
 import { NoticesCard } from "@/components/notices/NoticesCard";
@@ -30,6 +35,7 @@ import { FlaggedNotesCard } from "@/components/timeline/FlaggedNotesCard";
 import { TimelineCard } from "@/components/timeline/TimelineCard";
 import { FormerAgentNotice } from "@/components/towing/FormerAgentNotice";
 import { TowBanner } from "@/components/towing/TowBanner";
+import { TowRequestBanner } from "@/components/towRequests/TowRequestBanner";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
@@ -41,6 +47,7 @@ import {
   isRecoverable,
   isRemoved,
 } from "@/lib/rules/statusRules";
+import { hasHandedOver } from "@/lib/rules/towRequests";
 
 /** Memoized, because the bottom bar's next stop depends on every other assignment. */
 export const AssignmentContent = memo(function AssignmentContent({
@@ -74,10 +81,13 @@ export const AssignmentContent = memo(function AssignmentContent({
   // The order is: warnings, the vehicle, where it is, actions, then the record.
   return (
     <ScrollContent refresh={refresh}>
+      <IncidentWarningBanners assignment={assignment} />
       {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
       {isManager && <RejectedRecoveryBanner assignment={assignment} />}
       {isFormerAgent ? (
-        <FormerAgentNotice assignment={assignment} />
+        !hasHandedOver(assignment, user.id) && (
+          <FormerAgentNotice assignment={assignment} />
+        )
       ) : (
         <DoNotRecoverBanner assignment={assignment} />
       )}
@@ -87,6 +97,10 @@ export const AssignmentContent = memo(function AssignmentContent({
       )}
       <RejectedItemsBanner assignment={assignment} />
       {isPoliceDue && policeBanner}
+      {isStored && <TowRequestBanner assignment={assignment} />}
+      {isManager && isStored && (
+        <UnresolvedIncidentCards assignment={assignment} />
+      )}
       <SummaryCard assignment={assignment} />
       {needsLocating && <DestinationCard assignment={assignment} />}
       <LotCard assignment={assignment} />
@@ -104,6 +118,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       {!isFormerAgent && <AddressesCard assignment={assignment} />}
       {!isManager && fieldActions}
       <PaperworkCard assignment={assignment} />
+      <IncidentsCard assignment={assignment} />
       {/* After a hold or close, the timeline takes priority over the fields. */}
       {!hasFieldActions && historyCards}
       {!isFormerAgent && <FieldsCard assignment={assignment} />}
