@@ -2,14 +2,16 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useOverlayStore } from "@/context/OverlayContext";
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
+import { getRequestHeaders } from "@/lib/api/client";
 import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { RequestFailure } from "@/lib/api/types";
 import {
   downloadDocument,
+  downloadLargeDocument,
   type DocumentDownload,
 } from "@/lib/assignments/documents";
-import type { SharedDocument } from "@/lib/device/adapters";
+import type { SharedDocument, StoredDocument } from "@/lib/device/adapters";
 
 type FailureHandlers = Partial<Record<RequestFailure["code"], () => void>>;
 
@@ -26,7 +28,7 @@ export function useShareDocument(): ShareDocument {
   const overlayStore = useOverlayStore();
   const showToast = useToast();
 
-  function openShareSheet(document: SharedDocument): void {
+  function openShareSheet(document: SharedDocument | StoredDocument): void {
     documents.shareDocument(document).catch((error: unknown) => {
       console.warn(`shareDocument failed for ${document.name}`, error);
       showToast({
@@ -43,7 +45,7 @@ export function useShareDocument(): ShareDocument {
   async function downloadWithProgress(
     download: DocumentDownload,
     abortController: AbortController,
-  ): Promise<SharedDocument> {
+  ): Promise<SharedDocument | StoredDocument> {
     function cancelDownload(): void {
       abortController.abort();
       hideProgress();
@@ -51,6 +53,17 @@ export function useShareDocument(): ShareDocument {
     function showProgress(progress: number | null): void {
       overlayStore.setState({
         download: { name: download.name, progress, cancelDownload },
+      });
+    }
+
+    const { byteCount } = download;
+    if (byteCount !== undefined) {
+      showProgress(0);
+      return downloadLargeDocument(session.api, documents, download, {
+        headers: getRequestHeaders(session.token),
+        signal: abortController.signal,
+        onProgress: (writtenByteCount) =>
+          showProgress(writtenByteCount / byteCount),
       });
     }
 

@@ -13,14 +13,23 @@ export const browserDocuments: DocumentService = {
   pickPdf: pickDocument,
 
   /** Downloads the document, in place of the share sheet. */
-  async shareDocument({ name, mimeType, bytes }) {
+  async shareDocument(file) {
     const link = document.createElement("a");
-    link.download = name;
-    link.href = URL.createObjectURL(
-      new Blob([bytes.slice()], { type: mimeType }),
-    );
+    link.download = file.name;
+    link.href =
+      "uri" in file
+        ? file.uri
+        : URL.createObjectURL(
+            new Blob([file.bytes.slice()], { type: file.mimeType }),
+          );
     link.click();
     URL.revokeObjectURL(link.href);
+  },
+
+  async downloadToFile({ name, mimeType, url, headers, signal }) {
+    const blob = await (await fetch(url, { headers, signal })).blob();
+    const uri = URL.createObjectURL(blob);
+    return { name, mimeType, uri, byteCount: blob.size };
   },
 
   /** Copies the text, in place of the share sheet. */

@@ -89,11 +89,25 @@ export interface SharedDocument {
   bytes: Uint8Array;
 }
 
+/** A document in the cache directory, which may be larger than the app's memory. */
+export interface StoredDocument extends Omit<SharedDocument, "bytes"> {
+  uri: string;
+  byteCount: number;
+}
+
+export interface FileDownload extends Omit<SharedDocument, "bytes"> {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress(writtenByteCount: number): void;
+}
+
 export interface DocumentService {
   /** This and `pickPdf` resolve to null when the user cancels. */
   pickSpreadsheet(): Promise<PickedDocument | null>;
   pickPdf(): Promise<PickedDocument | null>;
-  shareDocument(document: SharedDocument): Promise<void>;
+  shareDocument(document: SharedDocument | StoredDocument): Promise<void>;
+  downloadToFile(download: FileDownload): Promise<StoredDocument>;
   shareText(text: string): Promise<void>;
 }
 

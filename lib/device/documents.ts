@@ -3,7 +3,11 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-import type { DocumentService, PickedDocument } from "@/lib/device/adapters";
+import type {
+  DocumentService,
+  PickedDocument,
+  SharedDocument,
+} from "@/lib/device/adapters";
 
 export const SHARED_DOCUMENTS_DIRECTORY_NAME = "SharedDocuments";
 
@@ -32,21 +36,48 @@ async function pickDocument(type: string[]): Promise<PickedDocument | null> {
   };
 }
 
+function createSharedFile(name: string): File {
+  const file = new File(
+    Paths.cache,
+    SHARED_DOCUMENTS_DIRECTORY_NAME,
+    name.replace(UNSAFE_FILE_NAME_CHARACTERS, "-"),
+  );
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+function writeSharedFile({ name, bytes }: SharedDocument): File {
+  const file = createSharedFile(name);
+  file.write(bytes);
+  return file;
+}
+
 export const documentService: DocumentService = {
   pickSpreadsheet: () => pickDocument(SPREADSHEET_MIME_TYPES),
 
   pickPdf: () => pickDocument(["application/pdf", UNKNOWN_MIME_TYPE]),
 
-  async shareDocument({ name, mimeType, bytes }) {
-    const file = new File(
-      Paths.cache,
-      SHARED_DOCUMENTS_DIRECTORY_NAME,
-      name.replace(UNSAFE_FILE_NAME_CHARACTERS, "-"),
-    );
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+  async shareDocument(document) {
+    const { uri } = "uri" in document ? document : writeSharedFile(document);
     // The file stays until sign-out: on Android the receiving app reads it later.
-    await shareAsync(file.uri, { mimeType });
+    await shareAsync(uri, { mimeType: document.mimeType });
+  },
+
+  async downloadToFile({ name, mimeType, url, headers, signal, onProgress }) {
+    const file = createSharedFile(name);
+    try {
+      await File.downloadFileAsync(url, file, {
+        headers,
+        signal,
+        idempotent: true,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+    } catch (error) {
+      // Android leaves the partial file.
+      if (file.exists) file.delete();
+      throw error;
+    }
+    return { name, mimeType, uri: file.uri, byteCount: file.size };
   },
 
   async shareText(text) {

@@ -65,3 +65,44 @@ test("text is shared as a message, since Android ignores a url", async () => {
 
   expect(share).toHaveBeenCalledWith({ message: "https://example.com/hold" });
 });
+
+describe("downloadToFile", () => {
+  const download = {
+    name: "audit.zip",
+    mimeType: "application/zip",
+    url: "https://example.com/file",
+    headers: { Authorization: "Bearer token" },
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  };
+
+  test("the downloaded file is shared by its URI", async () => {
+    jest
+      .spyOn(File, "downloadFileAsync")
+      .mockImplementation(async (_url, { uri }) => {
+        const file = new File(uri);
+        file.write(Uint8Array.of(1, 2, 3));
+        return file;
+      });
+
+    const document = await documentService.downloadToFile(download);
+    await documentService.shareDocument(document);
+
+    expect(document.byteCount).toBe(3);
+    expect(shareAsync).toHaveBeenLastCalledWith(document.uri, {
+      mimeType: "application/zip",
+    });
+  });
+
+  test("a failed download leaves no file", async () => {
+    const downloadFile = jest
+      .spyOn(File, "downloadFileAsync")
+      .mockRejectedValue(new Error("timeout"));
+
+    await expect(documentService.downloadToFile(download)).rejects.toThrow(
+      "timeout",
+    );
+
+    expect(downloadFile.mock.lastCall![1].exists).toBe(false);
+  });
+});

@@ -5,7 +5,9 @@ import type {
   LocationResult,
   LocationService,
   PickedDocument,
+  FileDownload,
   SharedDocument,
+  StoredDocument,
 } from "@/lib/device/adapters";
 import { createFakeBackgroundAdapters } from "@/test/support/createFakeBackgroundAdapters";
 import {
@@ -62,7 +64,8 @@ class FakeLocationService implements LocationService {
 class FakeDocumentService implements DocumentService {
   /** Null until `selectDocument`: the user cancels the picker. */
   pickedDocument: PickedDocument | null = null;
-  sharedDocuments: SharedDocument[] = [];
+  sharedDocuments: (SharedDocument | StoredDocument)[] = [];
+  downloadToFile = jest.fn<Promise<StoredDocument>, [FileDownload]>();
   shareText = jest.fn(async (_text: string) => {});
 
   selectDocument(name: string, content: BlobPart) {
@@ -78,7 +81,7 @@ class FakeDocumentService implements DocumentService {
     return this.pickedDocument;
   }
 
-  async shareDocument(document: SharedDocument) {
+  async shareDocument(document: SharedDocument | StoredDocument) {
     this.sharedDocuments.push(document);
   }
 }

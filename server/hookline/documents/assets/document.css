@@ -338,9 +338,9 @@ li,
   margin: -2pt 76pt 0 24pt;
 }
 
+/* Not a flex container, which WeasyPrint splits across pages. */
 .diagram {
-  display: flex;
-  align-items: center;
+  position: relative;
   margin-top: 10pt;
   padding: 10pt 0;
   border-radius: 8pt;
@@ -349,10 +349,16 @@ li,
   break-after: avoid;
 }
 .diagram .label {
-  flex: 1;
-  text-align: center;
+  position: absolute;
+  top: 47%;
+  left: 24pt;
+}
+.diagram figure + .label {
+  right: 24pt;
+  left: auto;
 }
 .diagram figure {
+  margin: 0 auto;
   position: relative;
 }
 .diagram .marker {
