@@ -5,7 +5,11 @@ import logging
 from pydantic import BaseModel
 
 from hookline.messaging.delivery import MessageChannel
-from hookline.messaging.senders import DeliveryError
+from hookline.messaging.senders import (
+    DeliveryError,
+    FormattedMail,
+    MessageRejectedError,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -25,6 +29,13 @@ class InMemoryMessageSender:
 
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         self._record_message("email", recipient, body)
+
+    def send_formatted_mail(self, mail: FormattedMail) -> None:
+        if mail.recipient in self.undeliverable_recipients:
+            raise MessageRejectedError(
+                "recipient is in undeliverable_recipients", reply="550 No such user"
+            )
+        self._record_message("email", mail.recipient, mail.text)
 
     def send_sms(self, recipient: str, body: str) -> None:
         self._record_message("mobile", recipient, body)

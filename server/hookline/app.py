@@ -29,6 +29,7 @@ from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
 from hookline.api.responses import prevent_caching
 from hookline.attachments import routes as attachment_routes
+from hookline.client_updates import routes as client_update_routes
 from hookline.clients import routes as client_routes
 from hookline.commands import COMMANDS
 from hookline.database import ENGINE_OPTIONS, db
@@ -59,6 +60,7 @@ BLUEPRINTS = [
     attachment_routes.blueprint,
     attachment_routes.manager_blueprint,
     client_routes.blueprint,
+    client_update_routes.blueprint,
     companies.blueprint,
     credentials.public_blueprint,
     credentials.blueprint,

@@ -145,6 +145,9 @@ def run_in_child_process(
         raise RuntimeError(
             f"db.session must not be in a transaction during {pool.name}"
         )
+    if multiprocessing.current_process().daemon:
+        # A Celery pool process cannot have children, and runs only this job.
+        return function(*args)
     with pool.reserve_process():
         try:
             # multiprocessing's pipes block, so a native thread reads and writes them.

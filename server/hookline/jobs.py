@@ -14,6 +14,13 @@ from hookline.accounts.invitations import purge_expired_invitations
 from hookline.accounts.lockout import purge_unknown_usernames
 from hookline.accounts.password_reset import issue_reset_codes, purge_reset_codes
 from hookline.accounts.revocation import purge_expired_sessions
+from hookline.client_updates.automatic import TOW_EMAIL_SCAN_INTERVAL, scan_tow_emails
+from hookline.client_updates.schedule import DUE_UPDATE_SCAN_INTERVAL, scan_due_updates
+from hookline.client_updates.sending import (
+    QUEUED_EMAIL_SCAN_INTERVAL,
+    scan_queued_emails,
+    send_client_email,
+)
 from hookline.health.texts import (
     HEARTBEAT_INTERVAL,
     record_default_queue_heartbeat,
@@ -73,6 +80,7 @@ QUEUED_JOBS: list[Job] = [
     deliver_invitation,
     deliver_message,
     issue_reset_codes,
+    send_client_email,
     send_hold_alert_sms,
     send_hold_release_sms,
     send_manager_sms,
@@ -90,8 +98,11 @@ SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     record_default_queue_heartbeat: HEARTBEAT_INTERVAL,
     record_hold_queue_heartbeat: HEARTBEAT_INTERVAL,
     scan_client_holds: EMAIL_SCAN_INTERVAL,
+    scan_due_updates: DUE_UPDATE_SCAN_INTERVAL,
     scan_hold_alerts: SCAN_INTERVAL,
     scan_overdue_alerts: MANAGER_SCAN_INTERVAL,
+    scan_queued_emails: QUEUED_EMAIL_SCAN_INTERVAL,
+    scan_tow_emails: TOW_EMAIL_SCAN_INTERVAL,
     scan_tow_requests: TOW_REQUEST_SCAN_INTERVAL,
 }
 

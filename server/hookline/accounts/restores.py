@@ -10,6 +10,7 @@ from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import Company, Invitation
 from hookline.models.change_log import ChangeCounter
+from hookline.models.client_updates import UNSENT_EMAIL_STATUSES, ClientEmail
 from hookline.models.columns import generate_id
 
 
@@ -33,6 +34,13 @@ def start_epoch(company_ids: Iterable[str]) -> None:
                 update(Invitation)
                 .where(Invitation.company_id == company_id, Invitation.expires_at > now)
                 .values(expires_at=now)
+            )
+            # Any e-mail may have been sent since the backup.
+            db.session.execute(
+                update(ClientEmail)
+                .filter_by(company_id=company_id)
+                .where(ClientEmail.status.in_(UNSENT_EMAIL_STATUSES))
+                .values(status="unknown", reason="restored", status_changed_at=now)
             )
 
 

@@ -1,5 +1,7 @@
 """A client's record, and the requests that change it."""
 
+from typing import Annotated
+
 from pydantic import ConfigDict, Field, RootModel, with_config
 from typing_extensions import TypedDict
 
@@ -12,6 +14,8 @@ from hookline.api.schema_types import (
     ResponseSchema,
 )
 
+MAX_UPDATE_INTERVAL_DAYS = 30
+
 
 class ClientRecord(ResponseSchema):
     id: str
@@ -20,6 +24,9 @@ class ClientRecord(ResponseSchema):
     phone: str | None
     email: str | None
     active: bool
+    update_interval_days: int | None
+    gets_hook_emails: bool
+    gets_report_emails: bool
     merged_into_id: str | None = Field(
         description="If set, this record is only a former name of that client"
     )
@@ -44,6 +51,11 @@ class ClientChanges(TypedDict, total=False):
     phone: PhoneNumber | None
     email: EmailAddress | None
     active: bool
+    update_interval_days: (
+        Annotated[int, Field(ge=1, le=MAX_UPDATE_INTERVAL_DAYS)] | None
+    )
+    gets_hook_emails: bool
+    gets_report_emails: bool
 
 
 class ClientPatchRequest(RootModel[ClientChanges]):

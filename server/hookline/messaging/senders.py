@@ -21,9 +21,35 @@ class MessageRejectedError(DeliveryError):
     """The gateway rejected this message, and may accept others."""
 
 
+class UnknownDeliveryError(DeliveryError):
+    """The message was transmitted and got no reply, so it may have been accepted."""
+
+
+@dataclass(frozen=True)
+class PdfAttachment:
+    name: str
+    content: bytes
+
+
+@dataclass(frozen=True)
+class FormattedMail:
+    # Becomes the Message-ID, by which a mailbox can drop a second copy.
+    id: str
+    sender_name: str
+    recipient: str
+    reply_addresses: list[str]
+    subject: str
+    text: str
+    html: str
+    attachment: PdfAttachment | None
+
+
 class MailSender(Protocol):
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         """Send a plain-text e-mail, or raise DeliveryError."""
+
+    def send_formatted_mail(self, mail: FormattedMail) -> None:
+        """Send `mail`, or raise DeliveryError or the subclass that applies."""
 
 
 class SmsSender(Protocol):

@@ -20,6 +20,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
+from hookline.clock import get_current_time
 from hookline.database import Base
 from hookline.models.columns import (
     TABLE_OPTIONS,
@@ -40,6 +41,7 @@ ClientEmailKind = Literal["updates", "hook", "release", "recovery_report"]
 ClientEmailStatus = Literal[
     "waiting", "queued", "sending", "accepted", "failed", "unknown", "canceled"
 ]
+UNSENT_EMAIL_STATUSES: tuple[ClientEmailStatus, ...] = ("waiting", "queued", "failed")
 ClientEmailReason = Literal[
     "flagged",
     "photos_missing",
@@ -88,6 +90,17 @@ class ClientEmail(Base):
     status_changed_at: Mapped[ServerTimeColumn]
     # When the scan next queues a job for it, while its status is `queued`.
     enqueue_at: Mapped[ServerTimeColumn]
+
+    def set_status(
+        self,
+        status: ClientEmailStatus,
+        reason: ClientEmailReason | None = None,
+        smtp_reply: str = "",
+    ) -> None:
+        self.status = status
+        self.reason = reason
+        self.smtp_reply = smtp_reply[:MAX_SMTP_REPLY_LENGTH]
+        self.status_changed_at = get_current_time()
 
 
 class ClientUpdate(Base):

@@ -3,6 +3,7 @@
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from hookline.clock import get_current_time
 from hookline.database import Base
 from hookline.models.columns import (
     TABLE_OPTIONS,
@@ -16,6 +17,19 @@ from hookline.models.columns import (
     TimestampColumn,
     create_company_foreign_key,
 )
+
+
+def create_opt_in_property(column: str) -> property:
+    """Return a boolean that stores in `column` when it last became True."""
+
+    def is_enabled(client: "Client") -> bool:
+        return getattr(client, column) is not None
+
+    def set_enabled(client: "Client", value: bool) -> None:
+        if value != is_enabled(client):
+            setattr(client, column, get_current_time() if value else None)
+
+    return property(is_enabled, set_enabled)
 
 
 class Client(Base):
@@ -49,3 +63,6 @@ class Client(Base):
     # Never names a row that is itself merged.
     merged_into_id: Mapped[IdColumn | None]
     change_sequence: Mapped[SequenceColumn]
+
+    gets_hook_emails = create_opt_in_property("hook_emails_enabled_at")
+    gets_report_emails = create_opt_in_property("report_emails_enabled_at")

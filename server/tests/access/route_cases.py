@@ -7,6 +7,7 @@ from io import BytesIO
 from hookline.models.columns import generate_id
 from tests.access.scenario import AGENTS, FOREIGN_CALLERS
 from tests.support.accounts import NEW_PASSWORD
+from tests.support.client_updates import build_approval
 from tests.support.factories import USER_PASSWORD
 from tests.support.hold_links import HOLD_FIELDS
 from tests.support.images import create_jpeg
@@ -185,6 +186,19 @@ ROUTE_CASES = {
     "PATCH /clients/{client_id}": RouteCase(COMPANY_MANAGER, lambda _: CLIENT),
     "POST /clients/{client_id}/merge": RouteCase(
         COMPANY_MANAGER, lambda scenario: {"target_id": scenario.other_client_id}
+    ),
+    "GET /client-updates": RouteCase(ANY_MANAGER),
+    "GET /client-updates/summary": RouteCase(ANY_MANAGER),
+    "PUT /client-updates/{update_id}/text": RouteCase(
+        COMPANY_MANAGER, lambda scenario: scenario.update_draft
+    ),
+    "POST /client-updates/approvals": RouteCase(
+        ANY_MANAGER, lambda scenario: build_approval([scenario.update_draft])
+    ),
+    "GET /client-emails": RouteCase(ANY_MANAGER),
+    "GET /client-emails/{email_id}/updates": RouteCase(COMPANY_MANAGER),
+    "POST /client-emails/{email_id}/actions": RouteCase(
+        COMPANY_MANAGER, lambda scenario: scenario.client_email | {"action": "cancel"}
     ),
     "GET /clients/{client_id}/hold-links": RouteCase(COMPANY_MANAGER),
     "POST /clients/{client_id}/hold-links": RouteCase(COMPANY_MANAGER),

@@ -18,7 +18,7 @@ from hookline.models.accounts import UserSession
 from hookline.models.assignments import Assignment
 from hookline.models.columns import generate_id
 from hookline.models.notices import NoticeEvent
-from tests.support import lots, notices, operations, releases, zones
+from tests.support import client_updates, lots, notices, operations, releases, zones
 from tests.support.accounts import (
     extract_invitation_code,
     extract_reset_code,
@@ -133,7 +133,13 @@ class Scenario:
         self.hold_id = self.hold_link.place_hold()["id"]
         self.clients["hold_link"] = self.hold_link.api_client
         self.zone_id = zones.create_zone(manager_client, name="Target Valley")
+        client_updates.enable_updates(manager_client)
+        self.update_draft, *other_drafts = client_updates.list_drafts(manager_client)
+        client_updates.approve_drafts(manager_client, other_drafts)
+        [self.client_email] = client_updates.list_emails(manager_client)
         self.path_parameters = {
+            "update_id": self.update_draft["id"],
+            "email_id": self.client_email["id"],
             "state_code": "AZ",
             "notice_event_id": self.records["agent"].printed_event_id,
             "zone_id": self.zone_id,
@@ -162,6 +168,10 @@ class Scenario:
                 [self.invitation["id"], self.invitation["email"]],
             ),
             (["manager", "other_manager"], [self.hold_link.id, self.hold_id]),
+            (
+                ["manager", "other_manager"],
+                [self.update_draft["id"], self.client_email["id"]],
+            ),
             (["manager", "other_manager"], [self.zone_id, "Target Valley"]),
             (
                 ["manager", "other_manager", "agent"],

@@ -23,6 +23,15 @@ class FakeMailbox:
         # While true, each message goes to `unanswered_messages` and gets no reply.
         self.is_hanging = False
         self.unanswered_messages = []
+        self.rejected_recipients = set()
+        # While true, the connection closes after each message is stored, unanswered.
+        self.is_disconnecting = False
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        if address in self.rejected_recipients:
+            return "550 No such user"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.failure_replies:
@@ -33,6 +42,8 @@ class FakeMailbox:
             # aiosmtpd cancels the handler when the client disconnects.
             await asyncio.Event().wait()
         self.messages.append(message)
+        if self.is_disconnecting:
+            server.transport.abort()
         return "250 OK"
 
 
