@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Banner } from "@/components/ui/Banner";
@@ -6,6 +6,7 @@ import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { useOverlayStore } from "@/context/OverlayContext";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import {
   describeWarning,
@@ -16,7 +17,16 @@ export function IncidentWarningBanners({
   assignment,
 }: AssignmentProps): ReactNode {
   const users = useOfflineState((state) => state.users);
-  return listIncidentWarnings(assignment).map((warning) => (
+  const overlayStore = useOverlayStore();
+  const warnings = listIncidentWarnings(assignment);
+  const hasWarning = warnings.length > 0;
+  useEffect(() => {
+    // The previous screen's success toast would cover the warning.
+    const tone = overlayStore.getState().toast?.tone ?? "success";
+    if (hasWarning && tone === "success")
+      overlayStore.setState({ toast: null });
+  }, [hasWarning, overlayStore]);
+  return warnings.map((warning) => (
     <Banner
       key={warning.title}
       tone="danger"

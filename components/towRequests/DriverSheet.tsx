@@ -87,6 +87,7 @@ export function DriverSheet({
       title="Choose a driver"
       subtitle={joinDetails(
         describeAsset(assignment),
+        assignment.case_number,
         getDestination(assignment)?.title,
       )}
       onClose={onClose}

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { usePathname, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { Vibration } from "react-native";
 
@@ -56,6 +56,7 @@ function DriverPrompt({ assignment, request }: OpenTowRequest): ReactNode {
           <Button
             label="Decline"
             variant="secondary"
+            fill
             disabled={isInputDelayed}
             onPress={actions.declineRequest}
           />
@@ -79,8 +80,9 @@ function DriverPrompt({ assignment, request }: OpenTowRequest): ReactNode {
   );
 }
 
-/** Shows one toast in the foreground, after which no notification repeats it. */
+/** Announces once in the foreground, after which no notification repeats it. */
 function SpotterAnnouncement({ request }: OpenTowRequest): ReactNode {
+  const pathname = usePathname();
   const { shiftManager } = useRuntime();
   const showToast = useToast();
   const text = useOwnRequestText(request);
@@ -89,7 +91,9 @@ function SpotterAnnouncement({ request }: OpenTowRequest): ReactNode {
   if (isForeground && !wasForeground) setWasForeground(true);
   const announceUpdate = useEffectEvent(() => {
     shiftManager.muteRecords([getRequestRevisionKey(request)]);
-    showToast(text);
+    Vibration.vibrate();
+    const pathsWithText = ["/", `/assignments/${request.assignment_id}`];
+    if (!pathsWithText.includes(pathname)) showToast(text);
   });
   useEffect(() => {
     if (wasForeground) announceUpdate();

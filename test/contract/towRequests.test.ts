@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { applyAssignmentOperation } from "@/lib/store/pending/applyAssignmentOperation";
 import { buildTowEventCreation } from "@/lib/towing/towEvents";
 import {
   buildTowRequestCreation,
@@ -9,6 +10,7 @@ import {
 import { createContractCompany } from "@/test/contract/contractClient";
 import {
   applyOnBothSides,
+  getPredictableValues,
   updateOnBothSides,
 } from "@/test/contract/predictions";
 
@@ -38,7 +40,7 @@ async function createRequestFixture() {
     driverHook: () => applyOnBothSides(otherAgent, buildHook()),
     spotterHook: () => applyOnBothSides(agent, buildHook()),
   };
-  return { manager, id, steps };
+  return { manager, otherAgent, id, steps, buildAction };
 }
 
 test.each([
@@ -62,3 +64,27 @@ test.each([
     expect(tow_requests[0]?.state).toBe(expectedState);
   },
 );
+
+// The driver can no longer read the assignment, so the manager does.
+test("a decline is predicted as the server applies it", async () => {
+  const { manager, otherAgent, id, steps, buildAction } =
+    await createRequestFixture();
+  await steps.dispatch();
+  const operation = { id: randomUUID(), ...buildAction("decline") };
+  const prediction = applyAssignmentOperation(
+    await manager.getAssignment(id),
+    operation,
+    {
+      user: otherAgent.user,
+      deviceId: otherAgent.deviceId,
+      operationId: operation.id,
+      timestamp: new Date().toISOString(),
+    },
+  );
+
+  await otherAgent.pushOperation(operation);
+
+  expect(getPredictableValues(prediction)).toEqual(
+    getPredictableValues(await manager.getAssignment(id)),
+  );
+});

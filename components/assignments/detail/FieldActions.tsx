@@ -5,6 +5,7 @@ import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { MarkRecoveredButton } from "@/components/assignments/detail/RecoveryButtons";
 import { AddToRunListSheet } from "@/components/runLists/AddToRunListSheet";
 import { ActionTiles, type TileAction } from "@/components/ui/ActionTiles";
+import { Row } from "@/components/ui/Flex";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import { canRequestTow } from "@/lib/rules/towRequests";
@@ -45,7 +46,9 @@ export function FieldActions({ assignment }: AssignmentProps): ReactNode {
       <ActionTiles actions={actions} />
       {/* The bottom bar then has the tow request button instead. */}
       {canRequestTow(user, assignment) && (
-        <MarkRecoveredButton assignment={assignment} />
+        <Row>
+          <MarkRecoveredButton assignment={assignment} />
+        </Row>
       )}
       {isSheetOpen && (
         <AddToRunListSheet
