@@ -66,6 +66,7 @@ function ClientSummary({ client }: { client: Client }): ReactNode {
 }
 
 function ClientActions({ client }: { client: Client }): ReactNode {
+  const router = useRouter();
   const callNumber = usePhoneCall();
   const clients = useOfflineState((state) => state.clients);
   // `client` becomes the target as soon as the merge is pulled, with the sheet still open.
@@ -74,25 +75,34 @@ function ClientActions({ client }: { client: Client }): ReactNode {
   const { phone } = client;
   return (
     <>
-      {(phone !== null || canMerge) && (
-        <ListCard>
-          {phone !== null && (
-            <ListRow
-              title="Call this client"
-              leading={<IconTile icon="call" />}
-              onPress={() => callNumber(phone)}
-            />
-          )}
-          {canMerge && (
-            <ListRow
-              title="Merge into another client"
-              subtitle="For a duplicate or another spelling"
-              leading={<IconTile icon="git-merge" />}
-              onPress={() => setMergeSource(client)}
-            />
-          )}
-        </ListCard>
-      )}
+      <ListCard>
+        <ListRow
+          title="Export an audit"
+          subtitle="Case files for a range of dates, as a ZIP"
+          leading={<IconTile icon="archive" />}
+          onPress={() =>
+            router.push({
+              pathname: "/audit-export",
+              params: { clientId: client.id },
+            })
+          }
+        />
+        {phone !== null && (
+          <ListRow
+            title="Call this client"
+            leading={<IconTile icon="call" />}
+            onPress={() => callNumber(phone)}
+          />
+        )}
+        {canMerge && (
+          <ListRow
+            title="Merge into another client"
+            subtitle="For a duplicate or another spelling"
+            leading={<IconTile icon="git-merge" />}
+            onPress={() => setMergeSource(client)}
+          />
+        )}
+      </ListCard>
       {mergeSource && (
         <MergeSheet client={mergeSource} onClose={() => setMergeSource(null)} />
       )}

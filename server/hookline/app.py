@@ -29,6 +29,8 @@ from hookline.api.errors import ErrorResponse
 from hookline.api.request_limits import MAX_REQUEST_BYTES, LimitedJsonRequest
 from hookline.api.responses import prevent_caching
 from hookline.attachments import routes as attachment_routes
+from hookline.audit_exports import routes as audit_export_routes
+from hookline.case_files import routes as case_file_routes
 from hookline.client_updates import routes as client_update_routes
 from hookline.clients import routes as client_routes
 from hookline.commands import COMMANDS
@@ -59,6 +61,8 @@ BLUEPRINTS = [
     archive.blueprint,
     attachment_routes.blueprint,
     attachment_routes.manager_blueprint,
+    audit_export_routes.blueprint,
+    case_file_routes.blueprint,
     client_routes.blueprint,
     client_update_routes.blueprint,
     companies.blueprint,

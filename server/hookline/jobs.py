@@ -14,6 +14,12 @@ from hookline.accounts.invitations import purge_expired_invitations
 from hookline.accounts.lockout import purge_unknown_usernames
 from hookline.accounts.password_reset import issue_reset_codes, purge_reset_codes
 from hookline.accounts.revocation import purge_expired_sessions
+from hookline.audit_exports.maintenance import (
+    STALL_SCAN_INTERVAL,
+    purge_audit_exports,
+    restart_stalled_audit_exports,
+)
+from hookline.audit_exports.steps import advance_audit_export
 from hookline.client_updates.automatic import TOW_EMAIL_SCAN_INTERVAL, scan_tow_emails
 from hookline.client_updates.schedule import DUE_UPDATE_SCAN_INTERVAL, scan_due_updates
 from hookline.client_updates.sending import (
@@ -61,6 +67,8 @@ QUEUED_JOB_TIMEOUT_SECONDS = 45
 # A killed worker's jobs are queued again after this. It exceeds a retry's delay plus
 # its timeout, or a live worker's job would run twice.
 VISIBILITY_TIMEOUT_SECONDS = 180
+# A pool process grows with each PDF, and is replaced after a job that passes this.
+MAX_POOL_PROCESS_KILOBYTES = 200_000
 
 DEFAULT_QUEUE = "default"
 HOLD_TEXT_QUEUE = "hold_texts"
@@ -77,6 +85,7 @@ HOLD_TEXT_JOBS: list[Job] = [
 ]
 
 QUEUED_JOBS: list[Job] = [
+    advance_audit_export,
     deliver_invitation,
     deliver_message,
     issue_reset_codes,
@@ -89,6 +98,7 @@ QUEUED_JOBS: list[Job] = [
 SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     expire_tow_requests: EXPIRY_SCAN_INTERVAL,
     purge_abandoned_uploads: PURGE_INTERVAL,
+    purge_audit_exports: PURGE_INTERVAL,
     purge_expired_imports: PURGE_INTERVAL,
     purge_expired_invitations: PURGE_INTERVAL,
     purge_expired_sessions: PURGE_INTERVAL,
@@ -97,6 +107,7 @@ SCHEDULED_JOB_INTERVALS: dict[Job, timedelta] = {
     purge_unknown_usernames: PURGE_INTERVAL,
     record_default_queue_heartbeat: HEARTBEAT_INTERVAL,
     record_hold_queue_heartbeat: HEARTBEAT_INTERVAL,
+    restart_stalled_audit_exports: STALL_SCAN_INTERVAL,
     scan_client_holds: EMAIL_SCAN_INTERVAL,
     scan_due_updates: DUE_UPDATE_SCAN_INTERVAL,
     scan_hold_alerts: SCAN_INTERVAL,
@@ -133,6 +144,7 @@ def register_jobs(app: Flask, settings: Settings) -> None:
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         worker_prefetch_multiplier=1,
+        worker_max_memory_per_child=MAX_POOL_PROCESS_KILOBYTES,
         task_ignore_result=True,
     )
     for job in QUEUED_JOBS:

@@ -6,14 +6,20 @@ import { ListCard } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { useIsManager } from "@/hooks/useOfflineState";
 import { useShareDocument } from "@/hooks/useShareDocument";
-import { getPropertyInventoryDownload } from "@/lib/assignments/documents";
+import {
+  getCaseFileDownload,
+  getPropertyInventoryDownload,
+} from "@/lib/assignments/documents";
 
-/** Both documents need a submitted condition report. */
 export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {
   const shareDocument = useShareDocument();
-  if (!assignment.condition_reports.some(({ state }) => state === "submitted"))
-    return null;
+  const isManager = useIsManager();
+  const hasReport = assignment.condition_reports.some(
+    ({ state }) => state === "submitted",
+  );
+  if (!hasReport && !isManager) return null;
   return (
     <ListCard title="Share as PDF">
       {assignment.recovery && (
@@ -29,12 +35,24 @@ export function DocumentsCard({ assignment }: AssignmentProps): ReactNode {
           )}
         />
       )}
-      <DocumentRow
-        icon="briefcase"
-        title="Property inventory"
-        subtitle="For the debtor only"
-        onPress={() => shareDocument(getPropertyInventoryDownload(assignment))}
-      />
+      {isManager && (
+        <DocumentRow
+          icon="shield-checkmark"
+          title="Case file"
+          subtitle="Proof and history, for the client"
+          onPress={() => shareDocument(getCaseFileDownload(assignment))}
+        />
+      )}
+      {hasReport && (
+        <DocumentRow
+          icon="briefcase"
+          title="Property inventory"
+          subtitle="For the debtor only"
+          onPress={() =>
+            shareDocument(getPropertyInventoryDownload(assignment))
+          }
+        />
+      )}
     </ListCard>
   );
 }

@@ -15,6 +15,7 @@ from hookline.clients.assignment_names import update_assignment_names
 from hookline.database import Base, db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
+from hookline.models.audit_exports import AuditExport
 from hookline.models.client_updates import ClientEmail, ClientUpdate
 from hookline.models.clients import Client
 from hookline.models.hold_links import ClientHold, HoldLink
@@ -22,6 +23,7 @@ from hookline.models.imports import SavedStatusAnswer
 
 # Every model with a `client_id`, other than Assignment and ClientUpdate.
 CLIENT_OWNED_MODELS: list[type[Base]] = [
+    AuditExport,
     ClientEmail,
     ClientHold,
     HoldLink,

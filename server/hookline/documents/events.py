@@ -14,7 +14,7 @@ from hookline.towing.tow_events import TowEventRecord
 from hookline.towing.vin_verifications import VinVerificationRecord
 
 # Replaces each character of a VIN reading that differs from the assignment's VIN.
-MASK_CHARACTER = "•"
+MASK_CHARACTER = "*"
 
 # A class in document.css.
 Tone = Literal["neutral", "success", "warning", "danger"]

@@ -7,6 +7,7 @@ from io import BytesIO
 from hookline.models.columns import generate_id
 from tests.access.scenario import AGENTS, FOREIGN_CALLERS
 from tests.support.accounts import NEW_PASSWORD
+from tests.support.audit_exports import ALL_DATES
 from tests.support.client_updates import build_approval
 from tests.support.factories import USER_PASSWORD
 from tests.support.hold_links import HOLD_FIELDS
@@ -229,6 +230,16 @@ ROUTE_CASES = {
             "archive_filter": {"search": "", "client_name": None, "similar_name": None},
         },
     ),
+    "GET /assignments/{assignment_id}/case-file": RouteCase(COMPANY_MANAGER),
+    "GET /audit-exports": RouteCase(ANY_MANAGER),
+    "POST /audit-exports": RouteCase(
+        COMPANY_MANAGER,
+        lambda scenario: (
+            ALL_DATES | {"client_id": scenario.path_parameters["client_id"]}
+        ),
+    ),
+    "GET /audit-exports/{audit_export_id}/file": RouteCase(COMPANY_MANAGER),
+    "DELETE /audit-exports/{audit_export_id}": RouteCase(COMPANY_MANAGER),
     "POST /imports": RouteCase(
         ANY_MANAGER,
         build_form=lambda _: {"file": (BytesIO(build_csv(UPLOADED_ROWS)), "a.csv")},

@@ -27,6 +27,7 @@ from tests.support.accounts import (
 )
 from tests.support.addresses import build_address
 from tests.support.attachments import attach_file
+from tests.support.audit_exports import create_ready_export_fixture
 from tests.support.contacts import build_contact
 from tests.support.documents import recover_assignment
 from tests.support.factories import (
@@ -137,7 +138,11 @@ class Scenario:
         self.update_draft, *other_drafts = client_updates.list_drafts(manager_client)
         client_updates.approve_drafts(manager_client, other_drafts)
         [self.client_email] = client_updates.list_emails(manager_client)
+        self.audit_export_id = create_ready_export_fixture(
+            app, self.users["manager"].company_id, self.other_client_id
+        )
         self.path_parameters = {
+            "audit_export_id": self.audit_export_id,
             "update_id": self.update_draft["id"],
             "email_id": self.client_email["id"],
             "state_code": "AZ",
@@ -172,6 +177,7 @@ class Scenario:
                 ["manager", "other_manager"],
                 [self.update_draft["id"], self.client_email["id"]],
             ),
+            (["manager", "other_manager"], [self.audit_export_id]),
             (["manager", "other_manager"], [self.zone_id, "Target Valley"]),
             (
                 ["manager", "other_manager", "agent"],

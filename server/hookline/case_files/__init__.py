@@ -1,0 +1,1 @@
+"""The PDF that shows a client whether a tow was permitted, and what happened."""
