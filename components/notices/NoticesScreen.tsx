@@ -29,7 +29,6 @@ import {
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { formatCount } from "@/lib/format/text";
 import {
-  isPrintable,
   listOpenNoticeEntries,
   type NoticeEntry,
 } from "@/lib/towing/noticeEntries";
@@ -114,16 +113,18 @@ export function NoticesScreen(): ReactNode {
   const [noticeId, setNoticeId] = useState<string | null>(null);
   const [sheetName, setSheetName] = useState<"print" | "sending" | null>(null);
   const selectedEntry = entries.find(({ notice }) => notice.id === noticeId);
-  const printableEntries = entries
-    .filter(isPrintable)
-    .slice(0, MAX_NOTICES_PER_PRINT);
+  const readyEntries = entries.filter(({ status }) => status === "ready");
   const printedEntries = entries.filter(({ status }) => status === "printed");
-  const isAllPrinted = printedEntries.length >= printableEntries.length;
+  const isAllPrinted = readyEntries.length === 0;
+  const printableEntries = (isAllPrinted ? printedEntries : readyEntries).slice(
+    0,
+    MAX_NOTICES_PER_PRINT,
+  );
 
   const footer = printableEntries.length > 0 && (
     <>
       <Button
-        label={`Print ${printableEntries.length}`}
+        label={isAllPrinted ? "Reprint" : `Print ${printableEntries.length}`}
         icon="print"
         variant={isAllPrinted ? "secondary" : "primary"}
         fill={!isAllPrinted}

@@ -88,9 +88,7 @@ export function buildNoticeEntry(
     )
       return "needs_inventory";
     if (!recipient_address) return "needs_address";
-    const print = events[eventTypes.lastIndexOf("printed")];
-    return print?.recipient_name === recipient_name &&
-      print.recipient_address === recipient_address
+    return eventTypes.lastIndexOf("printed") > addressIndex
       ? "printed"
       : "ready";
   }

@@ -13,6 +13,7 @@ import { getStateName } from "@/lib/location/states";
 import {
   findJurisdictionRule,
   findTowJurisdiction,
+  listNoticeEvents,
   listOpenNotices,
 } from "@/lib/rules/notices";
 import type { OfflineState } from "@/lib/store/types";
@@ -88,7 +89,7 @@ export function describeOpenNotices(
 
 /** What the printed notice will lack, each as a sentence. */
 export function listOmissions(
-  { assignment, notice }: NoticeEntry,
+  { assignment, notice, recipient }: NoticeEntry,
   { company, clients }: Pick<OfflineState, "company" | "clients">,
 ): string[] {
   const { notice_type } = notice;
@@ -98,16 +99,22 @@ export function listOmissions(
   );
   const owner = getLegalOwner(clients, assignment);
   const label = NOTICE_TYPE_LABELS[notice_type].toLowerCase();
+  const print = listNoticeEvents(assignment, notice).findLast(
+    ({ event_type }) => event_type === "printed",
+  );
   return [
+    print &&
+      print.recipient_address !== recipient.recipient_address &&
+      `The address of ${print.recipient_name} has changed since you printed.`,
     rule &&
       notice_type !== "police" &&
       !rule[`${notice_type}_notice_text`] &&
       `Your ${getStateName(rule.state_code)} rules have no wording for the ${label}.`,
     !(company?.address && company.office_phone) &&
-      "Company settings lack your address or office phone.",
+      "Add your address and office phone in Company settings.",
     notice_type !== "inventory" &&
       !(owner.address && owner.phone) &&
-      `Clients lacks the address or phone of ${owner.name}.`,
+      `Add the address and phone of ${owner.name} in Clients.`,
   ].flatMap((text) => text || []);
 }
 

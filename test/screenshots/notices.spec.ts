@@ -12,10 +12,7 @@ import {
   pressButton,
   selectOption,
 } from "@/test/e2e/support/inputActions";
-import {
-  waitForText,
-  waitUntilToastHidden,
-} from "@/test/e2e/support/pageWaits";
+import { waitForText } from "@/test/e2e/support/pageWaits";
 import {
   createTruckAssignment,
   saveCompanySettings,
@@ -142,6 +139,7 @@ test("notices are printed, sent and corrected", async ({
   openPhone,
 }) => {
   const { api } = company.manager;
+  await api.patch("/company", { address: "9 Yard Rd, Mesa, AZ 85201" });
   await saveJurisdictionRule(api, "CA", {
     ...RULE_PRESETS.CA!.values,
     licence_number: "RA 0000",
@@ -176,7 +174,7 @@ test("notices are printed, sent and corrected", async ({
   await captureScreen(page, "notices-print");
   await savePdf(page, /^Two-sided/, "notices");
   await waitForText(page, "Mark 5 as sent");
-  await waitUntilToastHidden(page);
+  await page.getByRole("status").waitFor({ state: "hidden" });
   await captureScreen(page, "notices", { allSizes: true });
   await pressButton(page, /^Seizure notice, Devon/);
   await captureScreen(page, "notices-sheet");

@@ -85,8 +85,8 @@ def load_print_job(manager: User, item: AddressedNotice) -> PrintJob:
     recipient = Party(name=item.recipient_name, address=item.recipient_address)
     letter = build_letter(notice, recipient)
     prints = list_prints(notice)
-    is_unchanged = prints and prints[-1].content_sha256 == letter.compute_sha256()
-    return PrintJob(item, letter, prints[-1].file_sha256 if is_unchanged else None)
+    is_unchanged = prints and prints[0].content_sha256 == letter.compute_sha256()
+    return PrintJob(item, letter, prints[0].file_sha256 if is_unchanged else None)
 
 
 def render_and_store(manager: User, jobs: list[PrintJob]) -> None:

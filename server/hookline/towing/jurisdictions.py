@@ -11,6 +11,7 @@ from pydantic import Field
 from hookline.access.visibility import require_manager
 from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import RecordId
+from hookline.assignments.address_parsing import parse_locality
 from hookline.assignments.children import add_child, find_child, require_child_capacity
 from hookline.assignments.evidence import find_stored_evidence, get_evidence_assignment
 from hookline.assignments.locality_types import StateCode, TimeZoneName
@@ -74,7 +75,7 @@ def apply_initial_rule(
     assignment, tow_id = record.assignment, record.tow_id or record.id
     if list_tow_records(assignment, tow_id) != [record]:
         return
-    state_code = locality.state_code or assignment.primary_address.state
+    state_code = locality.state_code or get_default_state(assignment)
     if db.session.get(JurisdictionRule, (assignment.company_id, state_code)) is None:
         return
     jurisdiction = TowJurisdiction(
@@ -84,6 +85,12 @@ def apply_initial_rule(
         time_zone=locality.time_zone or get_address_time_zone(assignment),
     )
     add_jurisdiction(context, assignment, jurisdiction)
+
+
+def get_default_state(assignment: Assignment) -> str:
+    """The company's own state keeps an unreadable address from hiding the notices."""
+    company = db.session.get_one(Company, assignment.company_id)
+    return assignment.primary_address.state or parse_locality(company.address).state
 
 
 def get_address_time_zone(assignment: Assignment) -> str:

@@ -1,6 +1,7 @@
 """Address a notice, record that it was sent or is not needed, and revert either."""
 
 from datetime import datetime
+from itertools import takewhile
 from typing import Literal
 
 from pydantic import Field
@@ -125,15 +126,17 @@ def validate_event(notice: Notice, payload: NoticeEventPayload) -> None:
 
 
 def list_prints(notice: Notice) -> list[NoticeEvent]:
-    return [row for row in list_notice_events(notice) if row.event_type == "printed"]
+    """Return the prints since the notice was last addressed, newest first."""
+    events = takewhile(
+        lambda row: row.event_type != "addressed", reversed(list_notice_events(notice))
+    )
+    return [row for row in events if row.event_type == "printed"]
 
 
 def attach_printed_file(notice: Notice, sending: NoticeEvent) -> None:
     """Select the last file printed by `sending.at`, or else the first."""
     if prints := list_prints(notice):
-        source = next(
-            (row for row in reversed(prints) if row.at <= sending.at), prints[0]
-        )
+        source = next((row for row in prints if row.at <= sending.at), prints[-1])
         sending.file_sha256 = source.file_sha256
         sending.recipient_name = source.recipient_name
         sending.recipient_address = source.recipient_address

@@ -17,6 +17,7 @@ from tests.support.notices import (
 )
 from tests.support.operations import build_police_notification, build_vehicle_release
 from tests.support.sync import (
+    create_assignment,
     fetch_assignment,
     list_results,
     pull_changes,
@@ -64,6 +65,16 @@ def test_tow_without_a_state_takes_that_of_the_address(manager_client, assignmen
 
     [row] = fetch_assignment(manager_client, assignment_id)["tow_jurisdictions"]
     assert row.items() >= ARIZONA.items()
+
+
+def test_tow_with_an_unreadable_address_takes_the_company_state(manager_client):
+    confirm_rule(manager_client)
+    assignment_id = create_assignment(manager_client, address="Behind the feed store")
+    manager_client.patch("/company", json={"address": "9 Yard Rd, Needles, CA 92363"})
+
+    recover_vehicle(manager_client, assignment_id)
+
+    assert fetch_notices(manager_client, assignment_id).keys() == DUE_TIMES.keys()
 
 
 def test_new_rule_does_not_change_an_earlier_tow(

@@ -89,6 +89,20 @@ def test_notice_sent_without_a_print_has_no_file(manager_client, notice):
     assert download_sent_file(manager_client, sending).status_code == 404
 
 
+def test_print_for_a_replaced_address_is_not_the_sent_file(
+    manager_client, assignment_id, notice
+):
+    print_notices(manager_client, notice, recipient_address="1 Wrong St")
+    addressing = build_notice_event(
+        assignment_id, notice["id"], "addressed", **RECIPIENT
+    )
+    sending = build_sending(notice)
+
+    push_accepted(manager_client, addressing, sending)
+
+    assert download_sent_file(manager_client, sending).status_code == 404
+
+
 def test_repeated_sending_is_stored_once(manager_client, notice):
     sending = build_sending(notice)
 
