@@ -6,7 +6,7 @@ const LIB_LAYERS = [
   ["runLists", "shifts", "timeline"],
   ["releases"],
   ["lots", "zones"],
-  ["evidence", "holdLinks", "towing"],
+  ["clientUpdates", "evidence", "holdLinks", "towing"],
   ["addresses"],
   ["assignments"],
   ["accounts"],

@@ -7,15 +7,20 @@ export interface RefreshState {
   onRefresh(): void;
 }
 
-/** Pull to refresh that syncs. Spread the result onto `ThemedRefreshControl`. */
-export function useSyncRefresh(): RefreshState {
-  const session = useSession();
+/** Spread the result onto `ThemedRefreshControl`. */
+export function useRefresh(refreshData: () => Promise<unknown>): RefreshState {
   const [refreshing, setRefreshing] = useState(false);
 
   function onRefresh(): void {
     setRefreshing(true);
-    void session.syncNow().finally(() => setRefreshing(false));
+    void refreshData().finally(() => setRefreshing(false));
   }
 
   return { refreshing, onRefresh };
+}
+
+/** Pull to refresh that syncs. */
+export function useSyncRefresh(): RefreshState {
+  const session = useSession();
+  return useRefresh(() => session.syncNow());
 }

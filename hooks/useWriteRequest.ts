@@ -1,14 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import type { AxiosInstance } from "axios";
 
+import type { Toast } from "@/context/OverlayContext";
 import { useSession } from "@/context/SessionContext";
 import { useToast } from "@/hooks/useToast";
 import { describeRequestError } from "@/lib/api/failureMessages";
 import { UnknownOutcomeError } from "@/lib/api/writeRequests";
 
-interface WriteRequest {
-  sendRequest(api: AxiosInstance): Promise<void>;
-  successMessage: string;
+interface WriteRequest<Result> {
+  sendRequest(api: AxiosInstance): Promise<Result>;
+  /** A function chooses the toast by the response. */
+  successMessage: string | ((result: Result) => Toast);
   /** Starts the toast after an unsent or rejected request. */
   errorTitle: string;
   /** The toast after a request that may have been applied. */
@@ -16,7 +18,7 @@ interface WriteRequest {
 }
 
 export interface WriteRequestRunner {
-  runRequest(request: WriteRequest): void;
+  runRequest<Result>(request: WriteRequest<Result>): void;
   isPending: boolean;
 }
 
@@ -28,9 +30,9 @@ export function useWriteRequest(
   const { api } = useSession();
   const showToast = useToast();
   const { mutate, isPending } = useMutation({
-    mutationFn: (request: WriteRequest) => request.sendRequest(api),
-    onSuccess: (_result, { successMessage }) =>
-      showToast({ message: successMessage }),
+    mutationFn: (request: Omit<WriteRequest<Toast>, "successMessage">) =>
+      request.sendRequest(api),
+    onSuccess: (toast) => showToast(toast),
     onError: (error, { errorTitle, unknownOutcomeMessage }) =>
       showToast(
         error instanceof UnknownOutcomeError
@@ -42,5 +44,20 @@ export function useWriteRequest(
       ),
     onSettled: refreshData,
   });
-  return { runRequest: mutate, isPending };
+
+  function runRequest<Result>({
+    successMessage,
+    ...request
+  }: WriteRequest<Result>): void {
+    const createToast =
+      typeof successMessage === "string"
+        ? () => ({ message: successMessage })
+        : successMessage;
+    mutate({
+      ...request,
+      sendRequest: () => request.sendRequest(api).then(createToast),
+    });
+  }
+
+  return { runRequest, isPending };
 }

@@ -1,6 +1,10 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import {
+  UnacceptedEmailsRow,
+  UpdatesDueRow,
+} from "@/components/clientUpdates/SummaryRows";
 import { OrphanedAlertsRow } from "@/components/dispatch/OrphanedAlertsRow";
 import { UnseenHoldsRow } from "@/components/holdLinks/UnseenHoldsRow";
 import { OpenNoticesRow } from "@/components/notices/OpenNoticesRow";
@@ -10,6 +14,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Tone } from "@/constants/theme";
+import { useUpdateSummary } from "@/hooks/clientUpdates/useUpdateQueries";
 import { useTextProblems } from "@/hooks/dispatch/useTextProblems";
 import type { ActionRequiredKind } from "@/lib/assignments/actionRequired";
 import type { Board } from "@/lib/dispatch/board";
@@ -41,7 +46,10 @@ export function ActionRequiredCard({
 }): ReactNode {
   const router = useRouter();
   const hasTextProblem = useTextProblems().length > 0;
+  const updateSummary = useUpdateSummary(agentId === undefined);
   const itemCount =
+    updateSummary.draft_count +
+    updateSummary.action_required_email_count +
     requestsNeedingDriver.length +
     actionRequiredItems.length +
     orphanedAlerts.length +
@@ -76,6 +84,14 @@ export function ActionRequiredCard({
       ))}
       {openNotices.length > 0 && (
         <OpenNoticesRow notices={openNotices} serverNowMs={serverNowMs} />
+      )}
+      {updateSummary.action_required_email_count > 0 && (
+        <UnacceptedEmailsRow
+          count={updateSummary.action_required_email_count}
+        />
+      )}
+      {updateSummary.draft_count > 0 && (
+        <UpdatesDueRow summary={updateSummary} />
       )}
       {itemCount === 0 && (
         <ListRow

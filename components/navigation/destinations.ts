@@ -47,6 +47,12 @@ export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
     ASSIGNMENTS_DESTINATION,
     LOT_DESTINATION,
     {
+      label: "Updates due",
+      icon: "mail",
+      pathname: "/updates",
+      route: { name: "(manager)", params: { screen: "updates" } },
+    },
+    {
       label: "Clients",
       icon: "briefcase",
       pathname: "/clients",

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 from datetime import datetime
+from http import HTTPStatus
 
 from sqlalchemy import update
 
-from hookline.api.errors import NotFoundError
+from hookline.api.errors import ApiError
 from hookline.client_updates.drafts import (
     Draft,
     compute_digest,
@@ -29,7 +30,13 @@ def edit_draft(manager: User, update_id: str, request: ClientUpdateEditRequest) 
             .with_for_update()
         )
         if draft_update is None:
-            raise NotFoundError("client_updates", update_id)
+            reason = f"belongs to no visible draft, got update_id {update_id}"
+            raise ApiError(
+                "not_found",
+                f"text {reason}",
+                fields={"text": reason},
+                status=HTTPStatus.NOT_FOUND,
+            )
         draft_update.text = request.text
         draft_update.source_digest = request.source_digest
         clear_unedited_text(draft_update)

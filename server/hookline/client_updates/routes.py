@@ -1,5 +1,6 @@
 """The routes under /client-updates and /client-emails. Phones cache none of it."""
 
+from datetime import datetime
 from http import HTTPStatus
 
 from flask import Response
@@ -12,7 +13,7 @@ from hookline.assignments.asset_description import describe_asset
 from hookline.client_updates import outbox
 from hookline.client_updates.approval import approve_drafts, edit_draft
 from hookline.client_updates.drafts import Draft, load_drafts, select_draft_updates
-from hookline.client_updates.schedule import refresh_updates
+from hookline.client_updates.schedule import get_company_time, refresh_updates
 from hookline.client_updates.schemas import (
     ApprovedUpdatesResponse,
     ClientEmailActionRequest,
@@ -39,11 +40,13 @@ def get_drafts() -> Response:
     """Draft the updates that are due, and list the first 5,000 by client."""
     company_id = get_current_user().company_id
     refresh_updates(company_id)
-    drafts = [build_draft_record(draft) for draft in load_drafts(company_id)]
+    now = get_company_time(company_id)
+    drafts = [build_draft_record(draft, now) for draft in load_drafts(company_id)]
     return create_json_response(ClientUpdateDraftsResponse(drafts=drafts))
 
 
-def build_draft_record(draft: Draft) -> ClientUpdateDraft:
+def build_draft_record(draft: Draft, now: datetime) -> ClientUpdateDraft:
+    due_day = draft.update.due_at.astimezone(now.tzinfo).date()
     return ClientUpdateDraft(
         id=draft.update.id,
         assignment_id=draft.assignment.id,
@@ -52,6 +55,7 @@ def build_draft_record(draft: Draft) -> ClientUpdateDraft:
         debtor_name=draft.assignment.debtor_name,
         asset_description=describe_asset(draft.assignment),
         due_at=draft.update.due_at,
+        due_in_days=(due_day - now.date()).days,
         text=draft.text,
         text_digest=draft.text_digest,
         generated_text=draft.generated_text,

@@ -27,6 +27,11 @@ def compute_due_at(start_day: date, interval_days: int, now: datetime) -> dateti
     return datetime.combine(due_day, time.max, now.tzinfo)
 
 
+def get_company_time(company_id: str) -> datetime:
+    time_zone = ZoneInfo(db.session.get_one(Company, company_id).time_zone)
+    return get_current_time().astimezone(time_zone)
+
+
 def scan_due_updates() -> None:
     subscribed = select(Client.company_id).where(Client.update_interval_days > 0)
     with_open_updates = select(Company.id).where(
@@ -41,8 +46,7 @@ def scan_due_updates() -> None:
 def refresh_updates(company_id: str) -> None:
     with begin_transaction():
         cancel_obsolete_updates(company_id)
-    time_zone = ZoneInfo(db.session.get_one(Company, company_id).time_zone)
-    now = get_current_time().astimezone(time_zone)
+    now = get_company_time(company_id)
     clients = select(Client).filter_by(company_id=company_id, merged_into_id=None)
     for client in db.session.scalars(clients).all():
         if client.update_interval_days:

@@ -25,6 +25,7 @@ class ClientUpdateDraft(ResponseSchema):
     debtor_name: str
     asset_description: str
     due_at: datetime
+    due_in_days: int = Field(description="In the company's time zone; negative if late")
     text: str = Field(description="What the client will read")
     text_digest: str
     generated_text: str

@@ -52,6 +52,7 @@ def test_first_update_is_due_one_interval_after_receipt(manager_client, client_i
     [draft] = list_drafts(manager_client)
 
     assert draft["due_at"] == "2027-01-10T04:59:59.999999Z"
+    assert draft["due_in_days"] == 1
 
 
 def test_opting_in_makes_an_old_assignment_due_today(assignment_id, sign_in_at):

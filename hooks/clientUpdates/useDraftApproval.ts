@@ -1,0 +1,58 @@
+import { useUpdatesRefetch } from "@/hooks/clientUpdates/useUpdateQueries";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useWriteRequest } from "@/hooks/useWriteRequest";
+import {
+  describeApproval,
+  isSendable,
+  type DraftItem,
+} from "@/lib/clientUpdates/drafts";
+import { approveDrafts } from "@/lib/clientUpdates/requests";
+import { formatCount, summarizeNames } from "@/lib/format/text";
+
+export function useDraftApproval(): {
+  /** Asks, then approves those of `drafts` that can be sent. */
+  requestApproval(drafts: DraftItem[], onApproved?: () => void): Promise<void>;
+  isPending: boolean;
+} {
+  const requestConfirmation = useConfirmation();
+  const { runRequest, isPending } = useWriteRequest(useUpdatesRefetch());
+
+  async function requestApproval(
+    drafts: DraftItem[],
+    onApproved?: () => void,
+  ): Promise<void> {
+    const sendableDrafts = drafts.filter(isSendable);
+    const draftCount = sendableDrafts.length;
+    const blockedCount = drafts.length - draftCount;
+    const clients = [...new Set(sendableDrafts.map(({ client }) => client))];
+    const recipients = summarizeNames(
+      clients.map(({ name, email }) => `${name} (${email})`),
+    );
+    const isConfirmed = await requestConfirmation({
+      title: `Send ${formatCount(draftCount, "update")}?`,
+      message:
+        `One e-mail goes to ${clients.length > 1 ? "each of " : ""}${recipients}.` +
+        (blockedCount > 0
+          ? ` This leaves out ${formatCount(blockedCount, "update")} with a warning.`
+          : ""),
+      confirmLabel: "Approve and send",
+    });
+    if (!isConfirmed) return;
+    runRequest({
+      sendRequest: async (api) => {
+        const result = await approveDrafts(api, sendableDrafts);
+        if (result.approved_count === draftCount) onApproved?.();
+        return result;
+      },
+      successMessage: (result) => ({
+        message: describeApproval(result, draftCount),
+        tone: result.approved_count === draftCount ? "success" : "warning",
+      }),
+      errorTitle: "Not sent",
+      unknownOutcomeMessage:
+        "The server didn’t confirm this. Send whatever is still listed: no update goes twice.",
+    });
+  }
+
+  return { requestApproval, isPending };
+}
