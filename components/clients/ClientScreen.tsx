@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
 import { ClientFormSheet } from "@/components/clients/ClientFormSheet";
 import { MergeSheet } from "@/components/clients/MergeSheet";
+import { EmailSettingsCard } from "@/components/clientUpdates/EmailSettingsCard";
 import { HoldLinkCard } from "@/components/holdLinks/HoldLinkCard";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
@@ -166,6 +167,7 @@ export function ClientScreen({ clientId }: { clientId: string }): ReactNode {
     >
       <ScrollContent refresh={refresh}>
         <ClientSummary client={client} />
+        <EmailSettingsCard client={client} />
         <HoldLinkCard client={client} />
         <ClientActions client={client} />
       </ScrollContent>

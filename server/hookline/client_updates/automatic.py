@@ -138,6 +138,11 @@ def get_current_client(client_id: str) -> Client:
 
 def is_outdated(email: ClientEmail) -> bool:
     """Return whether an automatic e-mail has become untrue, or is not this client's."""
+    if email.kind == "recovery_report" and not db.session.get(
+        Recovery, email.source_id
+    ):
+        # Voiding a recovery deletes its row.
+        return True
     source, client = get_source(email), get_current_client(email.client_id)
     assignment = source.assignment
     if get_current_client(assignment.client_id) is not client:
@@ -148,7 +153,7 @@ def is_outdated(email: ClientEmail) -> bool:
         return True
     if email.kind == "hook":
         return not client.gets_hook_emails
-    return not client.gets_report_emails or assignment.recovery is not source
+    return not client.gets_report_emails
 
 
 def find_wait_reason(email: ClientEmail) -> ClientEmailReason | None:

@@ -109,14 +109,27 @@ def describe_updates(email: ClientEmail, time_zone: str) -> EmailContent:
 
 def describe_tow_record(record: TowEvent | Recovery, time_zone: str) -> EmailContent:
     """A release's reason is an internal note, and is left out."""
+    location = record.location_text or format_position(record.lat, record.lng)
+    location_lines = [f"Location: {location}"] if location else []
     if isinstance(record, Recovery):
         heading = "Recovery report"
         introduction = "We have recovered this asset. The report is attached as a PDF."
-        lines = [f"Recovered: {format_time(record.recovered_at, time_zone)}"]
+        lines = [
+            f"Recovered: {format_time(record.recovered_at, time_zone)}",
+            *location_lines,
+            f"Stored at: {record.storage_destination}",
+        ]
     elif record.event_type == "hooked":
         heading = "On hook"
         introduction = "Our agent has this asset on hook."
-        lines = [f"Hooked: {format_time(get_event_time(record), time_zone)}"]
+        lines = [
+            f"Hooked: {format_time(get_event_time(record), time_zone)}",
+            *location_lines,
+        ]
+    elif record.is_implied:
+        heading = "Correction"
+        introduction = "We told you that this asset was on hook. That was a mistake."
+        lines = ["We do not have this asset."]
     else:
         heading = "Released"
         introduction = (
@@ -124,10 +137,6 @@ def describe_tow_record(record: TowEvent | Recovery, time_zone: str) -> EmailCon
             "It has since been released, and that tow has ended."
         )
         lines = [f"Released: {format_time(get_event_time(record), time_zone)}"]
-    if location := record.location_text or format_position(record.lat, record.lng):
-        lines.append(f"Location: {location}")
-    if isinstance(record, Recovery):
-        lines.append(f"Stored at: {record.storage_destination}")
     assignment = record.assignment
     asset = describe_asset(assignment)
     return EmailContent(
