@@ -24,6 +24,8 @@ export function getChangePill({
 }: ImportChange): PillProps | null {
   if (kind === "release")
     return { ...GROUP_APPEARANCE.active, label: "Release" };
+  if (kind === "reopening")
+    return { ...GROUP_APPEARANCE.active, label: "Reopen" };
   if (kind === "missing") return getAnswerPill("close_cancelled");
   const answer = statuses[0]?.answer;
   return kind === "stop" && answer ? getAnswerPill(answer) : null;

@@ -9,6 +9,7 @@ import {
 const STATUS_APPEARANCE: Record<ReportStatus, Omit<PillProps, "label">> = {
   draft: { tone: "warning", icon: "create" },
   submitted: { tone: "success", icon: "lock-closed" },
+  voided: { tone: "neutral", icon: "arrow-undo" },
   replaced: { tone: "neutral", icon: "swap-horizontal" },
 };
 

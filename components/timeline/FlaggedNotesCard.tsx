@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { VoidRecoveryButton } from "@/components/recoveries/VoidRecoveryButton";
 import { TimelineRow } from "@/components/timeline/TimelineRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -34,6 +35,9 @@ export function FlaggedNotesCard({ assignment }: AssignmentProps): ReactNode {
   const visibleNotes = isExpanded
     ? notes
     : notes.slice(0, COLLAPSED_NOTE_COUNT);
+  const suggestsVoid =
+    assignment.recovery !== null &&
+    notes.some(({ kind }) => kind === "released_recovery");
 
   async function resolveFlags(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -60,6 +64,14 @@ export function FlaggedNotesCard({ assignment }: AssignmentProps): ReactNode {
           entry={createTimelineEntry(describeNote(note, context), context)}
         />
       ))}
+      {suggestsVoid && (
+        <>
+          <Text variant="caption">
+            It counts as recovered until you void the recovery.
+          </Text>
+          <VoidRecoveryButton assignment={assignment} />
+        </>
+      )}
       {visibleNotes.length < notes.length ? (
         <Button
           label={`Show all ${notes.length} flags`}
@@ -71,6 +83,7 @@ export function FlaggedNotesCard({ assignment }: AssignmentProps): ReactNode {
         <Button
           label={notes.length === 1 ? "Resolve" : "Resolve all"}
           icon="checkmark"
+          variant={suggestsVoid ? "secondary" : undefined}
           size="small"
           onPress={resolveFlags}
         />

@@ -10,13 +10,16 @@ import { buildTimeline } from "@/lib/timeline/buildTimeline";
 const COLLAPSED_ENTRY_COUNT = 4;
 const PAGE_SIZE = 50;
 
-export function TimelineCard({ assignment }: AssignmentProps): ReactNode {
+export function TimelineCard({
+  assignment,
+  collapsedCount = COLLAPSED_ENTRY_COUNT,
+}: AssignmentProps & { collapsedCount?: number }): ReactNode {
   const context = useTimelineContext(assignment.id);
   const entries = useMemo(
     () => buildTimeline(assignment, context),
     [assignment, context],
   );
-  const [entryLimit, setEntryLimit] = useState(COLLAPSED_ENTRY_COUNT);
+  const [entryLimit, setEntryLimit] = useState(collapsedCount);
   // A single hidden row would be no taller than the expand button, so it is shown.
   const visibleEntries =
     entries.length > entryLimit + 1 ? entries.slice(0, entryLimit) : entries;
@@ -36,7 +39,7 @@ export function TimelineCard({ assignment }: AssignmentProps): ReactNode {
           onPress={() => setEntryLimit(entryLimit + PAGE_SIZE)}
         />
       )}
-      {hiddenCount === 0 && entryLimit > COLLAPSED_ENTRY_COUNT && (
+      {hiddenCount === 0 && entryLimit > collapsedCount && (
         <Button
           label="Show less"
           icon="chevron-up"

@@ -36,6 +36,8 @@ export const ENTRY_APPEARANCE: Record<
   custody_event: { icon: "business", tone: "neutral" },
   property: { icon: "cube", tone: "neutral" },
   notice: { icon: "mail", tone: "neutral" },
+  voided_recovery: { icon: "checkmark", tone: "neutral" },
+  recovery_void: { icon: "arrow-undo", tone: "warning" },
   report_submission: { icon: "clipboard", tone: "neutral" },
   police_notification: { icon: "call", tone: "neutral" },
 };

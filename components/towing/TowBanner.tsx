@@ -18,6 +18,7 @@ import {
 } from "@/lib/rules/custody";
 import { findLotPlacement, findLotTowId } from "@/lib/rules/lotState";
 import { isFieldWorkAllowed, isRecoverable } from "@/lib/rules/statusRules";
+import { findVoidedRecovery } from "@/lib/rules/voidedRecoveries";
 import { describeConfirmation } from "@/lib/towing/confirmationState";
 
 /** Says who has the vehicle and offers its release, whatever the assignment's status. */
@@ -34,6 +35,7 @@ export function TowBanner({ assignment }: AssignmentProps): ReactNode {
 }
 
 function describeHook(hook: TowEvent, assignment: Assignment): string {
+  if (findVoidedRecovery(assignment, hook)) return "Recovery voided";
   if (hook.is_implied) return "Recovery not accepted";
   const confirmation = assignment.assignment_confirmations.find(
     ({ id }) => id === hook.confirmation_id,
@@ -97,7 +99,11 @@ function CustodyBanner({
 function ReleasedBanner({ assignment }: AssignmentProps): ReactNode {
   const release = listReleases(assignment).at(-1);
   if (!release || !isVehicleReleased(assignment)) return null;
-  const title = `Vehicle released ${formatTimePhrase(release.at)}`;
+  const wasNeverTaken =
+    findVoidedRecovery(assignment, release)?.was_vehicle_taken === false;
+  const title = wasNeverTaken
+    ? "The vehicle wasn’t taken"
+    : `Vehicle released ${formatTimePhrase(release.at)}`;
   if (assignment.recovery) {
     return (
       <Banner

@@ -59,6 +59,7 @@ export const FAILURE_MESSAGES: Record<
   upgrade_required:
     "Update Hookline to continue. Your work is safe on this phone.",
   validation_failed: "Some details weren’t accepted. Check them and try again.",
+  vehicle_in_lot: "The vehicle is still in your lot. Hand it over first.",
   vehicle_not_towed: "This vehicle hasn’t been hooked or recovered.",
   vehicle_released:
     "This vehicle was released. If you take it again, record a new hook and recovery.",

@@ -24,6 +24,7 @@ export type Photo = Schemas["PhotoRecord"];
 export type ConditionReport = Schemas["ConditionReportRecord"];
 export type DamageItem = Schemas["DamageItemRecord"];
 export type Signature = Schemas["SignatureRecord"];
+export type VoidedRecovery = Schemas["VoidedRecoveryRecord"];
 export type Recovery = Schemas["RecoveryRecord"];
 export type AssignmentConfirmation = Schemas["AssignmentConfirmationRecord"];
 export type TowEvent = Schemas["TowEventRecord"];

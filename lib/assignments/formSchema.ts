@@ -11,7 +11,9 @@ import { joinDetails } from "@/lib/format/text";
 import { hasValidCheckDigit, normalizeVin } from "@/lib/rules/vin";
 import type { OfflineState } from "@/lib/store/types";
 
-export type AssignmentFields = Required<Schemas["AssignmentPayload"]>;
+export type AssignmentFields = Required<
+  Omit<Schemas["AssignmentPayload"], "previous_assignment_id">
+>;
 
 const formSchema = z.object({
   ...assignmentFieldSchemas,

@@ -3,7 +3,7 @@ import maxBy from "lodash/maxBy";
 
 import { getUserName } from "@/lib/accounts/users";
 import { shortenAddress } from "@/lib/addresses/destination";
-import type { Assignment, Photo, User } from "@/lib/api/types";
+import type { Assignment, Photo, Schemas, User } from "@/lib/api/types";
 import type { Incident } from "@/lib/rules/incidents";
 import { formatDay } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
@@ -30,16 +30,19 @@ const WARNING_TYPES = [
 export interface IncidentWarning {
   title: string;
   /** The latest of `incidentCount` incidents of one type. */
-  incident: Incident;
+  incident: Incident | Schemas["InheritedWarningRecord"];
   incidentCount: number;
 }
 
 /** A resolved incident still warns, since the next agent meets the same people. */
 export function listIncidentWarnings({
+  inherited_warnings,
   incidents,
 }: Assignment): IncidentWarning[] {
   return WARNING_TYPES.flatMap(({ type, title }) => {
-    const matches = incidents.filter((row) => row.incident_type === type);
+    const matches = [...inherited_warnings, ...incidents].filter(
+      (row) => row.incident_type === type,
+    );
     const incident = maxBy(matches, ({ at }) => Date.parse(at));
     return incident ? { title, incident, incidentCount: matches.length } : [];
   });
@@ -64,10 +67,13 @@ export function describeWarning(
   users: ReadonlyMap<string, User>,
 ): string {
   const day = formatDay(toDisplayDate(incident.at), toDisplayDate(Date.now()));
-  const place = getAddressText(assignment, incident) || incident.location_text;
+  const isOwn = "address_id" in incident;
+  const place =
+    (isOwn && getAddressText(assignment, incident)) || incident.location_text;
   return joinDetails(
     place ? `${day} at ${shortenAddress(place)}` : day,
     getUserName(users, incident.created_by),
+    !isOwn && "earlier order",
     incidentCount > 1 && `${incidentCount} times in all`,
   );
 }

@@ -9,10 +9,11 @@ import type {
 import { formatDateTime } from "@/lib/format/dates";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import { getCurrentReport } from "@/lib/rules/recoveryGate";
+import { isVoidedEvidence } from "@/lib/rules/voidedRecoveries";
 
 export type DamageSeverity = DamageItem["severity"];
 export type OdometerUnit = ConditionReport["odometer_unit"];
-export type ReportStatus = ConditionReport["state"] | "replaced";
+export type ReportStatus = ConditionReport["state"] | "replaced" | "voided";
 
 export const UNREADABLE_LABEL = "Can’t read";
 
@@ -20,6 +21,7 @@ export const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
   draft: "Draft",
   submitted: "Submitted",
   replaced: "Replaced",
+  voided: "Void",
 };
 
 export const ODOMETER_UNITS = {
@@ -82,6 +84,7 @@ export function getReportStatus(
   assignment: Assignment,
   { id, state }: ConditionReport,
 ): ReportStatus {
+  if (isVoidedEvidence(assignment, id)) return "voided";
   return state === "submitted" && id !== getCurrentReport(assignment)?.id
     ? "replaced"
     : state;

@@ -3,6 +3,7 @@ import { MAX_ADDRESSES_PER_ASSIGNMENT } from "@/constants/limits";
 import { getUserName } from "@/lib/accounts/users";
 import type { Assignment, User } from "@/lib/api/types";
 import { STATUS_LABELS } from "@/lib/assignments/labels";
+import { describeOutcome } from "@/lib/assignments/reopening";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 import type { ImportChange } from "@/lib/imports/importRequests";
@@ -16,7 +17,7 @@ export const CHANGE_KIND_TITLES: Record<ImportChange["kind"], string> = {
   details: "New details",
   vehicle: "Different vehicle · check each one",
   release: "Active again · check each one",
-  reopening: "Closed here, active in the file",
+  reopening: "Closed, but active in the file · check to reopen",
   second_address: "New addresses",
 };
 
@@ -84,6 +85,8 @@ export function describeChangeContext(
       : `${getUserName(users, hold.by)} held it`;
     return joinDetails(`${subject} ${formatTimePhrase(hold.at)}`, hold.note);
   }
+  if (kind === "reopening")
+    return assignment ? describeOutcome(assignment) : "";
   if (kind !== "stop" && kind !== "missing") return "";
   return joinDetails(
     statuses[0]?.label,
@@ -108,7 +111,7 @@ export function describeClosingWarning(
   return isClosing && assignment ? describeOpenLegalDuties(assignment) : "";
 }
 
-export function describeBlocker({ kind, blocker }: ImportChange): string {
+export function describeBlocker({ blocker }: ImportChange): string {
   switch (blocker) {
     case null:
       return "";
@@ -120,10 +123,12 @@ export function describeBlocker({ kind, blocker }: ImportChange): string {
       return "Stays on hold until a manager clears its restriction.";
     case "history_full":
       return "Not applied: this order’s history is full.";
+    case "already_reopened":
+      return "Not reopened: this account already has a new order.";
+    case "vehicle_in_lot":
+      return "Not reopened: the vehicle is still in your lot.";
     case "unsupported":
-      return kind === "reopening"
-        ? "Stays closed. If the client reopened it, add a new assignment."
-        : `Not added: an order holds ${MAX_ADDRESSES_PER_ASSIGNMENT} addresses at most.`;
+      return `Not added: an order holds ${MAX_ADDRESSES_PER_ASSIGNMENT} addresses at most.`;
   }
 }
 

@@ -15,7 +15,7 @@ import {
   findLotTowId,
   isEventStale,
 } from "@/lib/rules/lotState";
-import { getCurrentReport } from "@/lib/rules/recoveryGate";
+import { getLastSubmittedReport } from "@/lib/rules/recoveryGate";
 
 /** Parses a route parameter, which a deep link can set to anything. */
 export const placementEventTypeSchema = z
@@ -60,7 +60,7 @@ export function createCustodyEventFormValues(
   const lastEvent = entry.placement?.event;
   const lot =
     targetLots.length === 1 ? targetLots[0] : findEntryLot(entry, targetLots);
-  const hasNoKeys = getCurrentReport(assignment)?.keys_present === false;
+  const hasNoKeys = getLastSubmittedReport(assignment)?.keys_present === false;
   return {
     id,
     storage_lot_id: lot?.id ?? null,

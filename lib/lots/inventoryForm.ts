@@ -14,7 +14,7 @@ import { slotLabelSchema } from "@/lib/lots/custodyEventForm";
 import { PROPERTY_CATEGORY_LABELS } from "@/lib/lots/labels";
 import { findInventoryTowId, isInventoryTaken } from "@/lib/rules/lotState";
 import { listHeldItems } from "@/lib/rules/property";
-import { getCurrentReport } from "@/lib/rules/recoveryGate";
+import { getLastSubmittedReport } from "@/lib/rules/recoveryGate";
 import { hasRecord } from "@/lib/store/pending/childRecords";
 
 export const PROPERTY_CATEGORY_OPTIONS = createOptions(
@@ -76,7 +76,7 @@ function convertSavedItem(savedItem: PropertyItem): ItemInput {
 
 /** The lines of the condition report's property list that no item has yet. */
 export function listReportedProperty(assignment: Assignment): string[] {
-  const report = getCurrentReport(assignment);
+  const report = getLastSubmittedReport(assignment);
   if (!report?.personal_property || isInventoryTaken(assignment)) return [];
   const heldItems = listHeldItems(assignment);
   return report.property_list

@@ -10,13 +10,15 @@ import type {
   User,
 } from "@/lib/api/types";
 import { isRecoverable } from "@/lib/rules/statusRules";
+import { isVoidedEvidence } from "@/lib/rules/voidedRecoveries";
 
-/** Every photo but the signature images and the withdrawn ones. */
-export function getAssetPhotos({
-  photos,
-}: Pick<Assignment, "photos">): Photo[] {
-  return photos.filter(
-    ({ photo_type, withdrawn_at }) => photo_type === "asset" && !withdrawn_at,
+/** Every photo but the signature images, the withdrawn ones and a voided recovery's. */
+export function getAssetPhotos(assignment: Assignment): Photo[] {
+  return assignment.photos.filter(
+    ({ id, photo_type, withdrawn_at }) =>
+      photo_type === "asset" &&
+      !withdrawn_at &&
+      !isVoidedEvidence(assignment, id),
   );
 }
 
@@ -37,7 +39,8 @@ export type RecoveryLinks = Pick<
 
 export function getSubmittedReports(assignment: Assignment): ConditionReport[] {
   return assignment.condition_reports.filter(
-    ({ state }) => state === "submitted",
+    ({ id, state }) =>
+      state === "submitted" && !isVoidedEvidence(assignment, id),
   );
 }
 
@@ -48,9 +51,17 @@ export function getCurrentReport(
   return getSubmittedReports(assignment).at(-1);
 }
 
+/** The last report on the vehicle, which the company may still have after a void. */
+export function getLastSubmittedReport({
+  condition_reports,
+}: Assignment): ConditionReport | undefined {
+  return condition_reports.findLast(({ state }) => state === "submitted");
+}
+
 export function getAgentSignatures(assignment: Assignment): Signature[] {
   return assignment.signatures.filter(
-    ({ signer_role }) => signer_role === "agent",
+    ({ id, signer_role }) =>
+      signer_role === "agent" && !isVoidedEvidence(assignment, id),
   );
 }
 

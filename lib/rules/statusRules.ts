@@ -11,6 +11,7 @@ import type {
   User,
 } from "@/lib/api/types";
 import { isRestricted } from "@/lib/rules/restrictions";
+import { isVoidedEvidence } from "@/lib/rules/voidedRecoveries";
 
 export function getUnresolvedFlags({
   timeline_notes,
@@ -113,6 +114,7 @@ export function canDeleteAssignment(
     assignment_attachments,
     assignment_confirmations,
     assignment_contacts,
+    inherited_warnings,
     ...fields
   } = assignment;
   const evidenceLists = Object.values(fields).filter(Array.isArray);
@@ -158,6 +160,7 @@ export function canDeletePhoto(
     photo.created_by === user.id &&
     photo.remote_id === null &&
     assignment.recovery === null &&
+    !isVoidedEvidence(assignment, photo.id) &&
     !isInSignature &&
     !isInPropertyRecord &&
     !isInSubmittedReport

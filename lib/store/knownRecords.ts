@@ -42,7 +42,11 @@ export function isRecoveryLost(
   known: Assignment,
   current: Assignment,
 ): boolean {
-  return known.recovery !== null && current.recovery === null;
+  return (
+    known.recovery !== null &&
+    current.recovery === null &&
+    !hasRecord(current.voided_recoveries, known.recovery.id)
+  );
 }
 
 function getReassignmentTimeMs({ timeline_notes }: Assignment): number {

@@ -55,6 +55,7 @@ export function isWithdrawal(operation: OperationInput): boolean {
   return (
     isHold(operation) ||
     operation.table === "reinstated_holds" ||
+    operation.table === "voided_recoveries" ||
     getRequestedStatus(operation) === "Closed" ||
     (operation.table === "assignments" && operation.op === "delete")
   );

@@ -205,6 +205,7 @@ function applyAssignmentDefaults(record: Assignment): Assignment {
       lienholder_name: null,
       lng: null,
       plate: null,
+      previous_assignment_id: null,
       previous_author_version: 0,
       serial_number: null,
       updated_by_device_id: null,

@@ -41,6 +41,7 @@ export const TABLE_ICONS = {
   tow_jurisdictions: "map",
   tow_requests: "megaphone",
   vin_verifications: "barcode-outline",
+  voided_recoveries: "arrow-undo",
 } as const satisfies Record<OperationInput["table"], string>;
 
 const DELETION_TITLES = {
@@ -139,6 +140,8 @@ export function getOperationTitle(operation: OperationInput): string {
       return "State of the tow";
     case "vin_verifications":
       return "VIN check";
+    case "voided_recoveries":
+      return "Voiding a recovery";
   }
 }
 

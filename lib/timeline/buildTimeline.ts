@@ -13,7 +13,10 @@ import { joinDetails } from "@/lib/format/text";
 import { getAggregateId } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
 import { describeAddedAddresses } from "@/lib/timeline/describeAddresses";
-import { describeEvidence } from "@/lib/timeline/describeEvidence";
+import {
+  describeEvidence,
+  getVoidEntryId,
+} from "@/lib/timeline/describeEvidence";
 import {
   describeIncidents,
   getResolutionEntryId,
@@ -44,6 +47,7 @@ import type {
 function getEntryId({ table, op, id, record_id }: SyncOperation): string {
   if (table === "assignment_contacts" && op !== "create")
     return op === "delete" ? getRemovalEntryId(record_id) : id;
+  if (table === "voided_recoveries") return getVoidEntryId(record_id);
   if (op !== "update") return record_id;
   if (table === "incidents") return getResolutionEntryId(record_id);
   if (table === "assignment_restrictions")

@@ -10,11 +10,14 @@ import type {
   Recovery,
   TowEvent,
   VinVerification,
+  VoidedRecovery,
 } from "@/lib/api/types";
 import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
+import { describeVoidedVehicle } from "@/lib/evidence/recoveryVoid";
 import { describeReport } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
 import { describeLocation } from "@/lib/location/position";
+import { getSubmittedReports } from "@/lib/rules/recoveryGate";
 import { TOW_EVENT_LABELS } from "@/lib/timeline/describeFields";
 import type { RecordDescription } from "@/lib/timeline/types";
 import { describeConfirmation } from "@/lib/towing/confirmationState";
@@ -150,6 +153,34 @@ function describeRecovery(recovery: Recovery): RecordDescription {
   };
 }
 
+export function getVoidEntryId(recoveryId: string): string {
+  return `${recoveryId}:void`;
+}
+
+function describeVoidedRecovery(
+  recovery: VoidedRecovery,
+  reports: ConditionReport[],
+): RecordDescription[] {
+  return [
+    ...reports
+      .filter(({ id }) => recovery.evidence_ids.includes(id))
+      .map(describeReportSubmission),
+    {
+      ...describeRecovery(recovery),
+      kind: "voided_recovery",
+      title: "Marked recovered (void)",
+    },
+    {
+      id: getVoidEntryId(recovery.id),
+      kind: "recovery_void",
+      title: "Recovery voided",
+      details: [recovery.void_reason, describeVoidedVehicle(recovery)],
+      authorId: recovery.voided_by,
+      serverTime: recovery.voided_at,
+    },
+  ];
+}
+
 function describePoliceNotification(
   notification: PoliceNotification,
 ): RecordDescription {
@@ -178,9 +209,10 @@ export function describeEvidence(assignment: Assignment): RecordDescription[] {
       .filter(({ is_implied }) => !is_implied)
       .map((towEvent) => describeTowEvent(towEvent, assignment_confirmations)),
     ...assignment.photos.flatMap(describePhotoWithdrawal),
-    ...condition_reports
-      .filter(({ state }) => state === "submitted")
-      .map(describeReportSubmission),
+    ...assignment.voided_recoveries.flatMap((voided) =>
+      describeVoidedRecovery(voided, condition_reports),
+    ),
+    ...getSubmittedReports(assignment).map(describeReportSubmission),
     ...(recovery ? [describeRecovery(recovery)] : []),
     ...assignment.police_notifications.map(describePoliceNotification),
   ];

@@ -123,6 +123,8 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     label: "Authority to clear the restriction",
     formatValue: quoteText,
   },
+  void_reason: { label: "Reason to void the recovery", formatValue: quoteText },
+  was_vehicle_taken: { label: "Vehicle taken", formatValue: formatBoolean },
   is_deleted: { label: "Change", formatValue: () => "Delete this assignment" },
 
   result: {

@@ -6,7 +6,13 @@ import { quoteText } from "@/lib/format/text";
 import type { RecordDescription, TimelineContext } from "@/lib/timeline/types";
 
 export function describeCreation(
-  { id, agent_id, created_at, timeline_notes }: Assignment,
+  {
+    id,
+    agent_id,
+    created_at,
+    timeline_notes,
+    previous_assignment_id,
+  }: Assignment,
   { users }: TimelineContext,
 ): RecordDescription {
   const firstReassignment = timeline_notes.find(
@@ -15,13 +21,14 @@ export function describeCreation(
   const initialAgentId = firstReassignment
     ? firstReassignment.entries[0]?.previous_value
     : agent_id;
+  const verb = previous_assignment_id ? "Reopened" : "Created";
   return {
     id,
     kind: "creation",
     title:
       typeof initialAgentId === "string"
-        ? `Created and assigned to ${getUserName(users, initialAgentId)}`
-        : "Created",
+        ? `${verb} and assigned to ${getUserName(users, initialAgentId)}`
+        : verb,
     details: [],
     authorId: null,
     serverTime: created_at,
@@ -31,10 +38,13 @@ export function describeCreation(
 /** Whether `event` is already represented by the entry of the attempt or recovery that caused it. */
 function hasEvidenceEntry(
   event: StatusEvent,
-  { attempts, recovery }: Assignment,
+  { attempts, recovery, voided_recoveries }: Assignment,
 ): boolean {
   if (event.to_status === "Recovered")
-    return event.from_status !== "OnHold" && recovery !== null;
+    return (
+      event.from_status !== "OnHold" &&
+      (recovery !== null || voided_recoveries.length > 0)
+    );
   return attempts.some(({ id }) => id === event.attempt_id);
 }
 

@@ -28,6 +28,8 @@ export type TimelineEntryKind =
   | "surrender_form"
   | "photo_withdrawal"
   | "report_submission"
+  | "voided_recovery"
+  | "recovery_void"
   | "custody_event"
   | "property"
   | "notice"

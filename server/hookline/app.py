@@ -20,6 +20,7 @@ from hookline.accounts import (
     password_reset,
     storage_lots,
 )
+from hookline.aggregates import reopening_routes
 from hookline.aggregates import routes as aggregate_routes
 from hookline.api.error_handlers import (
     handle_request_validation_error,
@@ -57,6 +58,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 BLUEPRINTS = [
     aggregate_routes.blueprint,
     aggregate_routes.confirmation_blueprint,
+    reopening_routes.blueprint,
     alert_receipts.blueprint,
     archive.blueprint,
     attachment_routes.blueprint,

@@ -289,10 +289,12 @@ def list_assignment_stops(assignment: Assignment) -> list[tuple[RunList, RunStop
     return list(db.session.execute(statement))
 
 
-def mark_stops_done(context: ChangeContext, assignment: Assignment) -> None:
+def mark_stops_done(
+    context: ChangeContext, assignment: Assignment, *, is_done: bool = True
+) -> None:
     for run_list, stop in list_assignment_stops(assignment):
-        if not stop.done:
-            stop.done = True
+        if stop.done != is_done:
+            stop.done = is_done
             context.transaction.mark_changed(run_list)
 
 

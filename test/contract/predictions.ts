@@ -44,6 +44,8 @@ export function getPredictableValues(records: object | undefined) {
       if (key === "at" || key.endsWith("_at")) return value !== null;
       if (key === "status_events" || key === "assignment_restrictions")
         return value.map((event: object) => ({ ...event, id: undefined }));
+      if (value?.is_implied && value.event_type === "released")
+        return { ...value, id: undefined };
       if (key === "assignment_addresses") return value.map(omitParsedFields);
       if (key === "timeline_notes")
         return value.filter(

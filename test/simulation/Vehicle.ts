@@ -13,6 +13,7 @@ export interface Tow {
 
 export class Vehicle {
   readonly tows: Tow[] = [];
+  readonly voidedRecoveryIds = new Set<string>();
   /** Set during a user's action, so that two users never move it at once. */
   isLocked = false;
 

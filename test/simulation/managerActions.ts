@@ -18,6 +18,7 @@ import {
   releaseAnyVehicle,
   releaseWithdrawnVehicle,
 } from "@/test/simulation/towActions";
+import { voidAnyRecovery } from "@/test/simulation/voidActions";
 import {
   buildAssignmentCreation,
   buildAssignmentDeletion,
@@ -162,6 +163,7 @@ export const MANAGER_ACTION_WEIGHTS: [UserAction, number][] = [
   [recoverHookedVehicle, 1],
   [releaseWithdrawnVehicle, 4],
   [releaseAnyVehicle, 4],
+  [voidAnyRecovery, 6],
   [acknowledgeAlerts, 4],
   [(user) => user.retryRejectedOperation(), 6],
   [(user) => user.discardRejectedOperation(), 8],

@@ -41,14 +41,14 @@ import {
   buildSignatureCreations,
 } from "@/test/support/operationInputs";
 
-interface TowContext {
+export interface TowContext {
   user: SimulatedUser;
   /** As the user's phone shows it. */
   assignment: Assignment;
   vehicle: Vehicle;
 }
 
-function createTowAction(
+export function createTowAction(
   isAvailable: (context: TowContext) => boolean,
   performAction: (context: TowContext) => Promise<unknown>,
 ): UserAction {

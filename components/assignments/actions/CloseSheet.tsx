@@ -85,7 +85,7 @@ export function CloseSheet(props: BulkUpdateProps): ReactNode {
         name="status_note"
         label="Note"
         placeholder="Optional"
-        hint={`${AUDIENCE_HINTS.history} A closed assignment can’t be reopened or edited.`}
+        hint={`${AUDIENCE_HINTS.history} A closed assignment can’t be edited. Reopening it makes a new order.`}
         multiline
       />
     </BulkUpdateSheet>

@@ -28,6 +28,7 @@ import { NoticesCard } from "@/components/notices/NoticesCard";
 import { PoliceBanner } from "@/components/police/PoliceBanner";
 import { LotCard } from "@/components/lots/LotCard";
 import { ReleaseCard } from "@/components/releases/ReleaseCard";
+import { PredecessorCard } from "@/components/reopening/PredecessorCard";
 import { RestrictionBanners } from "@/components/restrictions/RestrictionBanners";
 import { RejectedItemsBanner } from "@/components/syncQueue/RejectedItemsBanner";
 import { RejectedRecoveryBanner } from "@/components/syncQueue/RejectedRecoveryBanner";
@@ -115,6 +116,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       {canManage && (
         <ManagerActions assignment={assignment} onOpenSheet={onOpenSheet} />
       )}
+      {!isFormerAgent && <PredecessorCard assignment={assignment} />}
       {!isFormerAgent && <AddressesCard assignment={assignment} />}
       {!isManager && fieldActions}
       <PaperworkCard assignment={assignment} />

@@ -13,7 +13,7 @@ import { NextStopButton } from "@/components/runLists/NextStopButton";
 import { Button } from "@/components/ui/Button";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
 import { useIsManager } from "@/hooks/useOfflineState";
-import { isRecoverable } from "@/lib/rules/statusRules";
+import { isRecoverable, isStopped } from "@/lib/rules/statusRules";
 import { hasUnsuccessfulAttempt } from "@/lib/runLists/progress";
 
 const MANAGER_SHEETS = {
@@ -62,7 +62,7 @@ export function AssignmentScreen({ assignment }: AssignmentProps): ReactNode {
       );
     }
     if (!isManager) return nextStopButton;
-    if (assignment.status !== "OnHold" && !assignment.recovery) return null;
+    if (!isStopped(assignment) && !assignment.recovery) return null;
     return (
       <ManagerButtons assignment={assignment} onOpenSheet={setSheetName} />
     );

@@ -6,6 +6,8 @@ import { DocumentsCard } from "@/components/assignments/detail/DocumentsCard";
 import { AttemptsCard } from "@/components/attempts/AttemptsCard";
 import { PhotosCard } from "@/components/photos/PhotosCard";
 import { RecoveryCard } from "@/components/recoveries/RecoveryCard";
+import { VoidedRecoveryCards } from "@/components/recoveries/VoidedRecoveryCards";
+import { VoidRecoveryButton } from "@/components/recoveries/VoidRecoveryButton";
 import { ReportsCard } from "@/components/reports/ReportsCard";
 import { SignaturesCard } from "@/components/signatures/SignaturesCard";
 import { Text } from "@/components/ui/Text";
@@ -33,6 +35,11 @@ export function EvidenceSection({
       )}
       {actions}
       <RecoveryCard assignment={assignment} />
+      <VoidRecoveryButton
+        assignment={assignment}
+        variant="destructiveSecondary"
+      />
+      <VoidedRecoveryCards assignment={assignment} />
       <PhotosCard assignment={assignment} />
       <ReportsCard assignment={assignment} />
       <SignaturesCard assignment={assignment} />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import type { ManagerActionProps } from "@/components/assignments/detail/ManagerActions";
 import { RecoveryReportSharing } from "@/components/assignments/detail/RecoveryReportSharing";
+import { ReopenButton } from "@/components/reopening/ReopenButton";
 import { ClearanceSheet } from "@/components/restrictions/ClearanceSheet";
 import { Button } from "@/components/ui/Button";
 import { useHoldRelease } from "@/hooks/assignments/useHoldRelease";
@@ -11,7 +12,7 @@ import type { Restriction } from "@/lib/api/types";
 import { isReleaseBlocked } from "@/lib/assignments/restrictions";
 import { getActiveRestrictions } from "@/lib/rules/restrictions";
 
-/** The manager's bottom bar for an assignment that is on hold or has a recovery. */
+/** The manager's bottom bar for an assignment that is on hold, is closed or has a recovery. */
 export function ManagerButtons({
   assignment,
   onOpenSheet,
@@ -19,7 +20,9 @@ export function ManagerButtons({
   const { status } = assignment;
   return (
     <>
-      {status !== "Closed" && (
+      {status === "Closed" ? (
+        <ReopenButton assignment={assignment} />
+      ) : (
         <Button
           label="Close"
           icon="archive"
@@ -31,7 +34,7 @@ export function ManagerButtons({
       {status === "OnHold" ? (
         <ReleaseHoldButton assignment={assignment} />
       ) : (
-        <ShareReportButton assignment={assignment} />
+        assignment.recovery && <ShareReportButton assignment={assignment} />
       )}
     </>
   );

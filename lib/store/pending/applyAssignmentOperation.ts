@@ -38,6 +38,7 @@ export function createAssignment(
     colour: null,
     notes: "",
     agent_id: null,
+    previous_assignment_id: null,
     ...payload,
     id: assignmentId,
     company_id: user.company_id,

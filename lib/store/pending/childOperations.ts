@@ -49,6 +49,7 @@ import {
   updateTowRequest,
 } from "@/lib/store/pending/towRequestOperations";
 import type { OperationContext } from "@/lib/store/pending/types";
+import { voidRecovery } from "@/lib/store/pending/voidOperations";
 
 type ChildListName = {
   [Name in keyof Assignment]: Assignment[Name] extends unknown[] ? Name : never;
@@ -66,6 +67,7 @@ export function createEmptyChildRecords(): ChildRecords {
     condition_reports: [],
     signatures: [],
     recovery: null,
+    voided_recoveries: [],
     assignment_confirmations: [],
     tow_events: [],
     vin_verifications: [],
@@ -74,6 +76,7 @@ export function createEmptyChildRecords(): ChildRecords {
     assignment_contacts: [],
     assignment_attachments: [],
     incidents: [],
+    inherited_warnings: [],
     tow_requests: [],
     tow_jurisdictions: [],
     notices: [],
@@ -130,6 +133,8 @@ export function applyChildOperation(
         operation,
         context,
       );
+    case "voided_recoveries":
+      return voidRecovery(assignment, operation, context);
     case "assignment_confirmations":
       return createPhoneConfirmation(assignment, operation, context);
     case "tow_events":

@@ -80,14 +80,17 @@ export function createSignature(
   };
 }
 
-function getNextTowPosition({
+export function getNextTowPosition({
+  voided_recoveries,
   tow_events,
   recovery,
   police_notifications,
 }: Assignment): number {
-  const positions = [...tow_events, ...police_notifications].map(
-    ({ position }) => position,
-  );
+  const positions = [
+    ...tow_events,
+    ...police_notifications,
+    ...voided_recoveries,
+  ].map(({ position }) => position);
   return Math.max(recovery?.position ?? 0, ...positions) + 1;
 }
 

@@ -170,9 +170,11 @@ export function reconcileRunStops(
     const assignment = assignments.get(stop.assignment_id);
     if (!assignment) return isDeleted(stop.assignment_id) ? [] : [stop];
     if (assignment.agent_id !== runList.agent_id) return [];
-    return [
-      !stop.done && isRunStopDone(assignment) ? { ...stop, done: true } : stop,
-    ];
+    // A list can be stored before its assignment, so only a void clears `done`.
+    const done =
+      isRunStopDone(assignment) ||
+      (stop.done && assignment.voided_recoveries.length === 0);
+    return [done === stop.done ? stop : { ...stop, done }];
   });
   const isUnchanged = runList.stops.every(
     (stop, index) => stop === stops[index],

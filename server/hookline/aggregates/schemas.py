@@ -2,6 +2,7 @@
 
 from hookline.assignments.address_operations import AddressRecord
 from hookline.assignments.contacts import ContactRecord
+from hookline.assignments.inherited_warnings import InheritedWarningRecord
 from hookline.assignments.restriction_operations import RestrictionRecord
 from hookline.assignments.schemas import AssignmentRecord
 from hookline.assignments.status_transitions import StatusEventRecord
@@ -25,6 +26,7 @@ from hookline.towing.recoveries import RecoveryRecord
 from hookline.towing.tow_events import TowEventRecord
 from hookline.towing.tow_requests import TowRequestRecord
 from hookline.towing.vin_verifications import VinVerificationRecord
+from hookline.towing.voided_recoveries import VoidedRecoveryRecord
 
 
 class AssignmentAggregate(AssignmentRecord):
@@ -38,6 +40,7 @@ class AssignmentAggregate(AssignmentRecord):
     condition_reports: list[ConditionReportRecord]
     signatures: list[SignatureRecord]
     recovery: RecoveryRecord | None
+    voided_recoveries: list[VoidedRecoveryRecord]
     assignment_confirmations: list[AssignmentConfirmationRecord]
     tow_events: list[TowEventRecord]
     vin_verifications: list[VinVerificationRecord]
@@ -46,6 +49,7 @@ class AssignmentAggregate(AssignmentRecord):
     assignment_contacts: list[ContactRecord]
     assignment_attachments: list[AttachmentRecord]
     incidents: list[IncidentRecord]
+    inherited_warnings: list[InheritedWarningRecord]
     tow_requests: list[TowRequestRecord]
     tow_jurisdictions: list[TowJurisdictionRecord]
     notices: list[NoticeRecord]

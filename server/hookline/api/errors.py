@@ -50,6 +50,7 @@ ErrorCode = Literal[
     "unauthenticated",
     "upgrade_required",
     "validation_failed",
+    "vehicle_in_lot",
     "vehicle_not_towed",
     "vehicle_released",
 ]

@@ -5,9 +5,14 @@ from datetime import datetime
 
 from sqlalchemy import insert, select
 
-from hookline.access.visibility import require_manager
+from hookline.access.visibility import get_visible_assignment, require_manager
 from hookline.assignments.addresses import NewAddress, insert_addresses
 from hookline.assignments.client_lookup import find_or_create_clients
+from hookline.assignments.inheritance import (
+    inherit_records,
+    list_inherited_addresses,
+    list_inherited_holds,
+)
 from hookline.assignments.initial_holds import Hold, NewAssignment, hold_new_assignments
 from hookline.assignments.schemas import AssignmentPayload, CreateAssignmentOperation
 from hookline.assignments.validation import (
@@ -25,20 +30,53 @@ from hookline.models.assignments import Assignment, AssignmentRevision
 
 def apply_create(context: ChangeContext, operation: CreateAssignmentOperation) -> None:
     require_manager(context.user)
-    stored_assignment = db.session.get(Assignment, operation.record_id)
+    if not is_repeated_creation(context, operation.record_id):
+        create_assignment(context, operation.record_id, operation.payload)
+
+
+def is_repeated_creation(context: ChangeContext, assignment_id: str) -> bool:
+    """Raises `DuplicateIdError` if `assignment_id` belongs to any other record."""
+    stored_assignment = db.session.get(Assignment, assignment_id)
     if stored_assignment is not None:
         if stored_assignment.revisions[0].created_by != context.user.id:
-            raise DuplicateIdError(operation.table, operation.record_id)
-        return
+            raise DuplicateIdError("assignments", assignment_id)
+        return True
     # The primary address takes the assignment's id.
-    if db.session.get(AssignmentAddress, operation.record_id):
-        raise DuplicateIdError(operation.table, operation.record_id)
+    if db.session.get(AssignmentAddress, assignment_id):
+        raise DuplicateIdError("assignments", assignment_id)
+    return False
 
-    payload = operation.payload
+
+def create_assignment(
+    context: ChangeContext, assignment_id: str, payload: AssignmentPayload
+) -> None:
     validate_coordinates(payload.lat, payload.lng)
-    validate_case_number(context.user, payload.case_number, operation.record_id)
+    validate_case_number(context.user, payload.case_number, assignment_id)
     validate_agent_id(context.user, payload.agent_id)
-    create_assignments(context, {operation.record_id: payload})
+    predecessor_id = payload.previous_assignment_id
+    # A restore may have lost the predecessor too.
+    if predecessor_id and db.session.get(Assignment, predecessor_id):
+        predecessor = get_visible_assignment(context.user, predecessor_id)
+        insert_successor(context, assignment_id, payload, predecessor)
+    else:
+        payload = payload.model_copy(update={"previous_assignment_id": None})
+        create_assignments(context, {assignment_id: payload})
+
+
+def insert_successor(
+    context: ChangeContext,
+    successor_id: str,
+    payload: AssignmentPayload,
+    predecessor: Assignment,
+) -> None:
+    holds = list_inherited_holds(predecessor)
+    create_assignments(
+        context,
+        {successor_id: payload},
+        {successor_id: holds[0]} if holds else None,
+        {successor_id: list_inherited_addresses(predecessor, payload)},
+    )
+    inherit_records(context, predecessor, db.session.get_one(Assignment, successor_id))
 
 
 def create_assignments(

@@ -9,6 +9,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from typing import Protocol
 
+from hookline.assignments.children import find_child
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment
 from hookline.models.towing import TowRecord
@@ -41,6 +42,16 @@ def is_released(record: TowReference, tow_events: Iterable[TowEventReference]) -
     )
 
 
+def get_next_tow_position(assignment: Assignment) -> int:
+    records: list[TowRecord] = [
+        *assignment.tow_events,
+        *assignment.police_notifications,
+        *assignment.voided_recoveries,
+        *filter(None, [assignment.recovery]),
+    ]
+    return max((record.position for record in records), default=0) + 1
+
+
 def list_custody_records(assignment: Assignment) -> list[TowRecord]:
     """Return the hooks and the recovery whose authors have the vehicle, oldest first.
 
@@ -71,6 +82,7 @@ def get_possible_custodian_ids(assignment: Assignment) -> set[str]:
         (note.by, note.at)
         for note in assignment.timeline_notes
         if note.source_table == "recoveries"
+        and not find_child(assignment.voided_recoveries, note.source_record_id)
     ]
     if recovery := assignment.recovery:
         reports.append((recovery.created_by, recovery.received_at))

@@ -1,9 +1,10 @@
 """Delete an assignment, and restore it when an agent's offline work arrives."""
 
-from itertools import chain, count
-
-from hookline import limits
 from hookline.access.visibility import get_visible_assignment, require_manager
+from hookline.assignments.case_numbers import (
+    find_available_case_number,
+    generate_case_numbers,
+)
 from hookline.assignments.children import require_child_capacity
 from hookline.assignments.client_holds import apply_initial_client_holds
 from hookline.assignments.restrictions import apply_vin_restrictions
@@ -11,7 +12,6 @@ from hookline.assignments.revisions import get_last_foreign_version, increment_v
 from hookline.assignments.schemas import DeleteAssignmentOperation
 from hookline.assignments.status_transitions import add_status_event
 from hookline.assignments.timeline import add_note, create_entry, has_unresolved_flag
-from hookline.assignments.validation import is_case_number_reserved
 from hookline.assignments.withdrawal import withdraw_from_agent
 from hookline.changes.operations import Conflict, DeletionNotAllowedError
 from hookline.changes.transaction import ChangeContext
@@ -82,7 +82,8 @@ def restore_assignment(context: ChangeContext, assignment: Assignment) -> None:
 
     The deletion has already alerted the agent, so this hold does not.
     """
-    case_number = find_available_case_number(assignment)
+    candidates = generate_case_numbers(assignment.case_number, "-R", first_number=1)
+    case_number = find_available_case_number(assignment.company_id, candidates)
     entries = []
     if case_number != assignment.case_number:
         entries.append(create_entry("case_number", case_number, assignment.case_number))
@@ -96,17 +97,3 @@ def restore_assignment(context: ChangeContext, assignment: Assignment) -> None:
     apply_vin_restrictions(server_context, assignment)
     apply_initial_client_holds(server_context, [assignment])
     increment_version(server_context, assignment)
-
-
-def find_available_case_number(assignment: Assignment) -> str:
-    """Return the case number, with the suffix -R1, -R2... if it has been reused."""
-    suffixes = chain([""], (f"-R{number}" for number in count(1)))
-    candidates = (
-        assignment.case_number[: limits.MAX_IDENTIFIER_LENGTH - len(suffix)] + suffix
-        for suffix in suffixes
-    )
-    return next(
-        candidate
-        for candidate in candidates
-        if not is_case_number_reserved(assignment.company_id, candidate)
-    )

@@ -15,8 +15,14 @@ def list_tow_records(assignment: Assignment, tow_id: str) -> list[TowEvent | Rec
 
 
 def are_notices_owed(assignment: Assignment, tow_id: str) -> bool:
-    """A release from the hook ends the duty. One after the recovery does not."""
+    """A release from the hook ends the duty. One after the recovery does not.
+
+    Nor does a void, if the vehicle was taken.
+    """
     return any(
+        row.was_vehicle_taken and tow_id in (row.id, row.tow_id)
+        for row in assignment.voided_recoveries
+    ) or any(
         isinstance(record, Recovery) or not is_released(record, assignment.tow_events)
         for record in list_tow_records(assignment, tow_id)
     )

@@ -18,6 +18,7 @@ from hookline.assignments.schemas import (
     EvidencePayload,
     EvidenceRecord,
 )
+from hookline.assignments.successors import list_unclosed_descendants
 from hookline.assignments.timeline import add_note, create_entry
 from hookline.changes.operations import Conflict
 from hookline.changes.transaction import ChangeContext
@@ -81,6 +82,10 @@ def create_restriction(
         restriction_id=operation.record_id,
     )
     increment_version(context, assignment)
+    for successor in list_unclosed_descendants(assignment):
+        if all(row.kind != payload.kind for row in successor.active_restrictions):
+            place_restriction(context, successor, payload.kind, payload.note)
+            increment_version(context, successor)
 
 
 def clear_restriction(

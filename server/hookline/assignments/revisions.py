@@ -42,8 +42,17 @@ def is_recovery_unseen(
     """Return whether another device recovered the asset after `base_version`."""
     if base_version >= get_last_foreign_version(context, assignment):
         return False
+    if assignment.recovery is None:
+        return False
+    voids = assignment.voided_recoveries
+    void_version = voids[-1].assignment_version if voids else 0
     revision = next(
-        (row for row in assignment.revisions if row.status == "Recovered"), None
+        (
+            row
+            for row in assignment.revisions
+            if row.status == "Recovered" and row.version > void_version
+        ),
+        None,
     )
     return (
         revision is not None
@@ -67,6 +76,16 @@ def filter_applicable_changes(
     if base_version >= get_last_foreign_version(context, assignment):
         return changes
     status = changes.get("status")
+    # A close without a reason presumes a recovery, which may have been voided since.
+    if (
+        status == "Closed"
+        and "close_reason" not in changes
+        and any(
+            row.assignment_version > base_version
+            for row in assignment.voided_recoveries
+        )
+    ):
+        return {}
     if status == "OnHold" or (
         status == "Closed" and not is_recovery_unseen(context, assignment, base_version)
     ):

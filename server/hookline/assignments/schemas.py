@@ -73,6 +73,9 @@ class AssignmentPayload(RequestSchema):
     colour: Identifier | None = None
     notes: Note = ""
     agent_id: RecordId | None = None
+    previous_assignment_id: RecordId | None = Field(
+        default=None, description="Only for a successor that a restore has lost"
+    )
 
 
 @with_config(RequestSchema.model_config | ConfigDict(extra="forbid"))
@@ -134,6 +137,9 @@ class AssignmentRecord(ResponseSchema):
     colour: str | None
     notes: str
     agent_id: str | None
+    previous_assignment_id: str | None = Field(
+        description="The closed assignment that this one reopens"
+    )
     status: AssignmentStatus
     close_reason: CloseReason | None
     version: int

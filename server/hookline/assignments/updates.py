@@ -13,6 +13,7 @@ from hookline.assignments.late_holds import flag_hold_after_close
 from hookline.assignments.late_operations import resolve_operation_assignment
 from hookline.assignments.restrictions import apply_vin_restrictions, place_restriction
 from hookline.assignments.revisions import (
+    extract_status_change,
     filter_applicable_changes,
     increment_version,
     is_recovery_unseen,
@@ -23,6 +24,7 @@ from hookline.assignments.schemas import (
     UpdateAssignmentOperation,
 )
 from hookline.assignments.status_transitions import transition_status
+from hookline.assignments.successors import list_unclosed_descendants
 from hookline.assignments.timeline import add_note, create_entry, flag_operation
 from hookline.assignments.tow_request_state import (
     end_open_request,
@@ -51,7 +53,9 @@ AGENT_EDITABLE_FIELDS = {"notes"}
 HOLD_MATCHING_FIELDS = {"client_name", "client_reference", "vin"}
 
 EDITABLE_FIELDS = [
-    name for name in AssignmentPayload.model_fields if name != "agent_id"
+    name
+    for name in AssignmentPayload.model_fields
+    if name not in ("agent_id", "previous_assignment_id")
 ]
 
 
@@ -60,6 +64,15 @@ def apply_update(
 ) -> Conflict | None:
     changes = operation.payload
     assignment = resolve_operation_assignment(context, operation.record_id, operation)
+    if changes.get("status") == "OnHold" and (
+        successors := list_unclosed_descendants(assignment)
+    ):
+        # The account was closed and reopened while this hold was queued.
+        require_editable_fields(context.user, changes)
+        hold = extract_status_change(changes)
+        for successor in successors:
+            update_assignment(context, successor, hold)
+        return note_unapplied_changes(context, successors[0], changes, hold)
     if is_hold_of_closed_lot_vehicle(assignment, changes):
         require_editable_fields(context.user, changes)
         flag_hold_after_close(context, assignment, changes.get("status_note", ""))

@@ -12,6 +12,7 @@ from hookline.towing.police_notifications import PoliceNotificationRecord
 from hookline.towing.recoveries import RecoveryRecord
 from hookline.towing.tow_events import TowEventRecord
 from hookline.towing.vin_verifications import VinVerificationRecord
+from hookline.towing.voided_recoveries import VoidedRecoveryRecord
 
 # Replaces each character of a VIN reading that differs from the assignment's VIN.
 MASK_CHARACTER = "*"
@@ -39,6 +40,7 @@ def list_recovery_events(
         *map(describe_confirmation, assignment.assignment_confirmations),
         *map(describe_vin_verification, assignment.vin_verifications),
         *map(describe_tow_event, tow_events),
+        *map(describe_void, assignment.voided_recoveries),
         Event(recovery.recovered_at, "Recovered", [f"Recorded by {agent_name}"]),
         *map(describe_police_notification, assignment.police_notifications),
     ]
@@ -76,6 +78,12 @@ def describe_tow_event(event: TowEventRecord) -> Event:
     if event.confirmation_id is None:
         return Event(event.at, "On hook, order not confirmed", details, "warning")
     return Event(event.at, "On hook, order confirmed", details)
+
+
+def describe_void(recovery: VoidedRecoveryRecord) -> Event:
+    details = ["Vehicle taken" if recovery.was_vehicle_taken else "Vehicle not taken"]
+    title = "Earlier recovery voided"
+    return Event(recovery.voided_at, title, details, "neutral", recovery.void_reason)
 
 
 def describe_police_notification(notification: PoliceNotificationRecord) -> Event:

@@ -20,6 +20,7 @@ from hookline.documents.property import (
 from hookline.documents.redaction import redact_for_client
 from hookline.documents.rendering import render_recovery_report
 from hookline.documents.source import DocumentSource, PhotoFile
+from hookline.documents.voided_evidence import omit_voided_evidence
 from hookline.media.storage import convert_storage_errors, get_photo_paths
 from hookline.models.accounts import Company, User
 from hookline.models.evidence import Photo
@@ -46,7 +47,9 @@ def create_recovery_report(
         raise NothingToReportError(assignment_id, "recovery")
     with convert_storage_errors():
         content = run_in_child_process(
-            render_recovery_report, redact_for_client(source), recovery
+            render_recovery_report,
+            omit_voided_evidence(redact_for_client(source)),
+            recovery,
         )
     return PdfFile(f"recovery-report-{source.assignment.case_number}.pdf", content)
 

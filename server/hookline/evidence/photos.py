@@ -172,6 +172,8 @@ def require_deletable(assignment: Assignment, photo: Photo) -> None:
         raise DeletionNotAllowedError(f"photo {photo.id} has been uploaded")
     if assignment.recovery is not None:
         raise DeletionNotAllowedError(f"assignment {assignment.id} has a recovery")
+    if photo.id in assignment.voided_evidence_ids:
+        raise DeletionNotAllowedError(f"a voided recovery uses photo {photo.id}")
     signatures = assignment.signatures
     if any(signature.image_photo_id == photo.id for signature in signatures):
         raise DeletionNotAllowedError(f"a signature uses photo {photo.id}")

@@ -112,4 +112,9 @@ def get_vehicle_state(assignment: Assignment) -> VehicleState:
     has_rejected_recovery = not recovery and get_possible_custodian_ids(assignment)
     if assignment.custodian_id or has_rejected_recovery:
         return "on_hook"
-    return "released" if assignment.tow_events else "not_taken"
+    tow_ids = {row.tow_id or row.id for row in assignment.tow_events} - {
+        row.tow_id or row.id
+        for row in assignment.voided_recoveries
+        if not row.was_vehicle_taken
+    }
+    return "released" if tow_ids else "not_taken"

@@ -15,6 +15,7 @@ from hookline.changes.transaction import ChangeContext
 from hookline.database import db
 from hookline.imports.addresses import ADDRESS_ADAPTER, is_known_address
 from hookline.imports.field_edits import CHANGES_ADAPTER
+from hookline.imports.reopening import apply_reopening
 from hookline.imports.schemas import ImportRowStatus
 from hookline.imports.statuses import list_withdrawals
 from hookline.models.assignments import Assignment, AssignmentRevision
@@ -53,7 +54,11 @@ def apply_changes(
     assignments_by_id = {row.id: row for row in assignments}
     for change in changes:
         assignment = assignments_by_id.get(change.assignment_id or "")
-        if assignment is None or is_blocked_by_close(assignment, change):
+        if assignment and change.kind == "reopening":
+            change.blocker = apply_reopening(
+                context, spreadsheet_import, change, assignment
+            )
+        elif assignment is None or is_blocked_by_close(assignment, change):
             change.blocker = "changed_since_upload"
         else:
             change.blocker = apply_change(

@@ -6,7 +6,7 @@ from pydantic import TypeAdapter
 
 from hookline import limits
 from hookline.assignments.addresses import is_same_location
-from hookline.assignments.schemas import AssignmentChanges
+from hookline.assignments.schemas import AssignmentChanges, AssignmentPayload
 from hookline.assignments.timeline import NoteEntry, create_entry
 from hookline.imports.addresses import is_known_address
 from hookline.imports.cell_values import get_match_key
@@ -143,3 +143,19 @@ def split_vehicle_edits(
         return [], edits
     vehicle_edits = [edit for edit in edits if edit["field"] in ASSET_FIELDS]
     return vehicle_edits, [edit for edit in edits if edit not in vehicle_edits]
+
+
+def list_reopening_edits(
+    row: ClassifiedRow, assignment: AssignmentSnapshot
+) -> list[NoteEntry]:
+    """Another vehicle keeps none of the details that `row` omits."""
+    edits = list_edits(row, assignment, additional_texts=[])
+    vehicle_edits, _ = split_vehicle_edits(edits)
+    if not vehicle_edits:
+        return edits
+    omitted_fields = ASSET_FIELDS - get_stated_values(row).keys() - {"asset_type"}
+    return edits + [
+        create_entry(field, AssignmentPayload.model_fields[field].default, value)
+        for field in sorted(omitted_fields)
+        if (value := getattr(assignment, field))
+    ]

@@ -42,6 +42,7 @@ class AssignmentSnapshot(NamedTuple):
     client_reference: str
     case_number: str
     status: AssignmentStatus
+    previous_assignment_id: str | None
     updated_at: datetime
     client_confirmed_hold_at: datetime | None
     debtor_name: str
@@ -117,8 +118,18 @@ class AssignmentIndex:
             for reference in references:
                 rows = rows_by_key.get(get_match_key(reference), [])
                 if matches := [row for row in rows if row.client_id == client_id]:
-                    return matches
+                    return self._find_reopened(matches) or matches
         return []
+
+    def _find_reopened(self, matches: Snapshots) -> Snapshots:
+        """A closed assignment's case number leads to its account's unclosed ones."""
+        if any(row.status != "Closed" for row in matches):
+            return []
+        return [
+            row
+            for row in self._by_reference[get_match_key(matches[0].client_reference)]
+            if row.client_id == matches[0].client_id and row.status != "Closed"
+        ]
 
     def find_unclosed_by_vin(self, vin: str | None) -> Snapshots:
         return self._by_vin.get(vin, [])

@@ -16,6 +16,7 @@ from hookline.imports.field_edits import (
     can_replace_address,
     has_address,
     list_edits,
+    list_reopening_edits,
     split_vehicle_edits,
 )
 from hookline.imports.matching import AssignmentIndex, AssignmentSnapshot, Snapshots
@@ -144,9 +145,7 @@ class ImportPlanner:
             self._plan_existing(rows, unclosed_matches, withdrawals)
         elif matches:
             if not withdrawals and rows[0].is_aligned:
-                self._add(
-                    PlannedChange("reopening", rows[0], matches[0], (), "unsupported")
-                )
+                self._plan_reopening(rows, matches)
             for assignment in matches:
                 self._plan_closed_stop(rows[0], assignment, withdrawals)
             self._plan_vin_restriction(rows[0], withdrawals)
@@ -171,6 +170,20 @@ class ImportPlanner:
             if not is_closing:
                 self._plan_edits(row, unused_rows, assignment)
         mark_existing(rows, matches[0])
+
+    def _plan_reopening(self, rows: RowGroup, matches: Snapshots) -> None:
+        reopened_ids = {match.previous_assignment_id for match in matches}
+        assignment = max(
+            (match for match in matches if match.id not in reopened_ids),
+            key=lambda match: (match.vin == rows[0].vin, match.updated_at),
+        )
+        row = select_closest_row(rows, assignment)
+        edits = list_reopening_edits(row, assignment)
+        is_stale = assignment.updated_at >= self._uploaded_at
+        blocker: ChangeBlocker | None = "changed_since_upload" if is_stale else None
+        self._add(PlannedChange("reopening", row, assignment, edits, blocker))
+        addresses = filter_new_addresses(list_addresses(rows))
+        row.addresses = addresses[: limits.MAX_ADDRESSES_PER_ASSIGNMENT]
 
     def _plan_unmatched_stop(
         self, rows: RowGroup, withdrawals: list[Hold | Close]

@@ -41,9 +41,8 @@ class Preview(NamedTuple):
 
 def serialize_row(row: ClassifiedRow) -> JsonObject:
     address_types = [address.address_type for address in row.addresses]
-    addresses = (
-        row.addresses if row.outcome == "new" and address_types != ["home"] else []
-    )
+    may_create = row.outcome == "new" or row.has_changes
+    addresses = row.addresses if may_create and address_types != ["home"] else []
     return {
         "row_number": row.source.row_number,
         "outcome": row.outcome,

@@ -1,11 +1,10 @@
 """Create the assignments of a batch of new rows."""
 
 from collections.abc import Sequence
-from itertools import chain, count
 
 from sqlalchemy import select, update
 
-from hookline import limits
+from hookline.assignments.case_numbers import generate_case_numbers
 from hookline.assignments.client_lookup import find_client
 from hookline.assignments.creation import create_assignments
 from hookline.assignments.initial_holds import Hold
@@ -141,8 +140,7 @@ def allocate_case_numbers(company_id: str, references: Sequence[str]) -> list[st
     free_references = set() if has_collision else set(references)
     case_numbers_by_key: dict[str, str] = {}
     for reference in references:
-        for suffix in chain([""], (f"-C{number}" for number in count(2))):
-            candidate = reference[: limits.MAX_IDENTIFIER_LENGTH - len(suffix)] + suffix
+        for candidate in generate_case_numbers(reference):
             if get_match_key(candidate) not in case_numbers_by_key and (
                 candidate in free_references
                 or not is_case_number_reserved(company_id, candidate)

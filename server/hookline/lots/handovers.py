@@ -24,6 +24,7 @@ from hookline.assignments.schemas import (
     EvidenceRecord,
 )
 from hookline.assignments.timeline import add_note, create_entry
+from hookline.assignments.voided_tows import end_voided_tows
 from hookline.changes.operations import DuplicateIdError
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.database import db
@@ -125,6 +126,7 @@ def create_handover(context: ChangeContext, operation: CreateHandoverOperation) 
     add_lot_record(context, assignment, event)
     handover_fields = payload.model_dump(exclude=CUSTODY_EVENT_FIELDS)
     add_lot_record(context, assignment, Handover(id=record_id, **handover_fields))
+    end_voided_tows(context, assignment)
 
 
 def validate_handover(

@@ -28,6 +28,7 @@ from hookline.models.columns import (
 from hookline.models.contacts import AssignmentContact
 from hookline.models.evidence import Attempt, ConditionReport, Photo, Signature
 from hookline.models.incidents import Incident
+from hookline.models.inherited_warnings import InheritedWarning
 from hookline.models.lots import (
     CustodyEvent,
     PropertyDisposition,
@@ -44,6 +45,7 @@ from hookline.models.towing import (
     Recovery,
     TowEvent,
     VinVerification,
+    VoidedRecovery,
 )
 
 MAX_SEARCH_TEXT_LENGTH = 600
@@ -216,6 +218,8 @@ class Assignment(Base):
     custodian_id: Mapped[IdColumn | None]
     # The author of the open tow request, who receives the assignment until it ends.
     spotter_id: Mapped[IdColumn | None]
+    # The closed assignment of the same account that this one reopens.
+    previous_assignment_id: Mapped[IdColumn | None] = mapped_column(index=True)
     status: Mapped[AssignmentStatus] = mapped_column(default="Open")
     close_reason: Mapped[CloseReason | None]
     version: Mapped[int] = mapped_column(default=1)
@@ -244,6 +248,12 @@ class Assignment(Base):
         back_populates="assignment", order_by="AssignmentRevision.version"
     )
     recovery: Mapped[Recovery | None] = relationship(back_populates="assignment")
+    voided_recoveries: Mapped[list[VoidedRecovery]] = relate_children(
+        VoidedRecovery, VoidedRecovery.position
+    )
+    inherited_warnings: Mapped[list[InheritedWarning]] = relate_children(
+        InheritedWarning, InheritedWarning.at
+    )
     assignment_addresses: Mapped[list[AssignmentAddress]] = relate_children(
         AssignmentAddress, AssignmentAddress.position
     )
@@ -321,6 +331,10 @@ class Assignment(Base):
     @property
     def current_contacts(self) -> list[AssignmentContact]:
         return [row for row in self.assignment_contacts if row.removed_at is None]
+
+    @property
+    def voided_evidence_ids(self) -> set[str]:
+        return set().union(*(row.evidence_ids for row in self.voided_recoveries))
 
     @property
     def active_restrictions(self) -> list[AssignmentRestriction]:

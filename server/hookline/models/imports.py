@@ -83,6 +83,8 @@ ChangeBlocker = Literal[
     "recovered_since_upload",
     "restricted",
     "history_full",
+    "already_reopened",
+    "vehicle_in_lot",
     "unsupported",
 ]
 

@@ -2,7 +2,7 @@
 
 from typing import TYPE_CHECKING, Literal
 
-from sqlalchemy import BigInteger, String, UniqueConstraint
+from sqlalchemy import JSON, BigInteger, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline import limits
@@ -83,17 +83,12 @@ class TowEvent(Visit, TowRecord):
     release_reason: Mapped[NoteColumn]
     # Server time minus device time, as the phone last measured it.
     clock_offset_ms: Mapped[int | None] = mapped_column(BigInteger)
-    # A hook that the server derived from the rejected recovery with the same id.
+    # The server derived it from a rejected or voided recovery.
     is_implied: Mapped[bool] = mapped_column(default=False)
 
 
-class Recovery(Visit, TowRecord):
-    __tablename__ = "recoveries"
-    __table_args__ = create_child_table_args(
-        UniqueConstraint("assignment_id"),
-        create_company_foreign_key("report_id", "condition_reports"),
-        create_company_foreign_key("agent_signature_id", "signatures"),
-    )
+class BaseRecovery(Visit, TowRecord):
+    __abstract__ = True
 
     recovered_at: Mapped[TimestampColumn]
     location_text: Mapped[AddressColumn] = mapped_column(default="")
@@ -104,7 +99,35 @@ class Recovery(Visit, TowRecord):
     report_id: Mapped[IdColumn]
     agent_signature_id: Mapped[IdColumn]
 
+
+class Recovery(BaseRecovery):
+    __tablename__ = "recoveries"
+    __table_args__ = create_child_table_args(
+        UniqueConstraint("assignment_id"),
+        create_company_foreign_key("report_id", "condition_reports"),
+        create_company_foreign_key("agent_signature_id", "signatures"),
+    )
+
     assignment: Mapped["Assignment"] = relationship(back_populates="recovery")
+
+
+class VoidedRecovery(BaseRecovery):
+    """A row that has moved here from `recoveries`, with its id."""
+
+    __tablename__ = "voided_recoveries"
+    __table_args__ = create_child_table_args(
+        create_company_foreign_key("report_id", "condition_reports"),
+        create_company_foreign_key("agent_signature_id", "signatures"),
+        create_company_foreign_key("voided_by", "users"),
+    )
+
+    voided_at: Mapped[TimestampColumn]
+    voided_by: Mapped[IdColumn]
+    void_reason: Mapped[str] = mapped_column(String(limits.MAX_CAPTION_LENGTH))
+    was_vehicle_taken: Mapped[bool]
+    evidence_ids: Mapped[list[str]] = mapped_column(JSON)
+    # The assignment's version that the void made.
+    assignment_version: Mapped[int]
 
 
 class PoliceNotification(TowRecord):

@@ -44,6 +44,7 @@ from hookline.towing import (
     tow_events,
     tow_requests,
     vin_verifications,
+    voided_recoveries,
 )
 
 OperationType = TypeVar("OperationType", bound=Operation)
@@ -112,6 +113,9 @@ HANDLERS = [
     bind_schema(reports.DeleteConditionReportOperation, reports.delete_report),
     bind_schema(signatures.CreateSignatureOperation, signatures.create_signature),
     bind_schema(recoveries.CreateRecoveryOperation, recoveries.create_recovery),
+    bind_schema(
+        voided_recoveries.VoidRecoveryOperation, voided_recoveries.void_recovery
+    ),
     bind_schema(
         confirmations.CreatePhoneConfirmationOperation,
         confirmations.create_phone_confirmation,

@@ -20,6 +20,7 @@ from hookline.api.schema_types import (
 from hookline.assignments.addresses import find_address
 from hookline.assignments.children import describe_invalid_reference, find_child
 from hookline.assignments.evidence import add_evidence, find_stored_evidence
+from hookline.assignments.inherited_warnings import propagate_warning
 from hookline.assignments.late_operations import resolve_event_assignment
 from hookline.assignments.schemas import (
     EvidenceOperation,
@@ -96,6 +97,7 @@ def create_incident(context: ChangeContext, operation: CreateIncidentOperation) 
     if payload.address_id and not find_address(assignment, payload.address_id):
         incident.address_id = None
     add_evidence(context, assignment, incident)
+    propagate_warning(context, incident)
 
 
 def validate_photo_ids(assignment: Assignment, photo_ids: list[str]) -> None:

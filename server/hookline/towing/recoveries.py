@@ -38,7 +38,7 @@ from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment
-from hookline.models.towing import Recovery, TowEvent
+from hookline.models.towing import Recovery, TowEvent, VoidedRecovery
 from hookline.towing.jurisdictions import (
     LOCALITY_FIELDS,
     TowLocalityPayload,
@@ -126,6 +126,8 @@ def build_implied_hook(user: User, operation: CreateRecoveryOperation) -> TowEve
 
 def create_recovery(context: ChangeContext, operation: CreateRecoveryOperation) -> None:
     if find_stored_evidence(context, Recovery, operation):
+        return
+    if find_stored_evidence(context, VoidedRecovery, operation):
         return
     payload = operation.payload
     assignment = get_recoverable_assignment(context, operation)
@@ -226,8 +228,14 @@ def validate_recovery(
 def find_missing_requirements(
     user: User, assignment: Assignment, payload: RecoveryPayload
 ) -> dict[str, str]:
+    """The evidence of a voided recovery does not count."""
     missing_requirements = {}
-    photos = [photo for photo in assignment.photos if photo.withdrawn_at is None]
+    voided_ids = assignment.voided_evidence_ids
+    photos = [
+        photo
+        for photo in assignment.photos
+        if photo.withdrawn_at is None and photo.id not in voided_ids
+    ]
     photo_count = sum(photo.photo_type == "asset" for photo in photos)
     if photo_count < limits.MIN_RECOVERY_PHOTO_COUNT:
         missing_requirements["photos"] = (
@@ -235,13 +243,14 @@ def find_missing_requirements(
             f"got {photo_count}"
         )
     report = find_child(assignment.condition_reports, payload.report_id)
-    if report is None or report.state != "submitted":
+    if report is None or report.state != "submitted" or report.id in voided_ids:
         missing_requirements["report_id"] = (
             "must name a submitted condition report of the assignment"
         )
     signature = find_child(assignment.signatures, payload.agent_signature_id)
     if (
         signature is None
+        or signature.id in voided_ids
         or signature.signer_role != "agent"
         or signature.created_by not in (user.id, assignment.agent_id)
     ):

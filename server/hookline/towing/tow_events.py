@@ -74,9 +74,7 @@ class TowEventRecord(VisitRecord, TowEvidenceRecord):
     confirmation_id: str | None
     release_reason: str
     clock_offset_ms: int | None
-    is_implied: bool = Field(
-        description="A hook derived from the rejected recovery with the same id"
-    )
+    is_implied: bool = Field(description="Derived from a rejected or voided recovery")
 
 
 class CreateTowEventOperation(EvidenceOperation):

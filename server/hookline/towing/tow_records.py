@@ -3,7 +3,11 @@
 from pydantic import Field
 
 from hookline.api.schema_types import RecordId
-from hookline.assignments.custody import list_custody_records, update_custodian
+from hookline.assignments.custody import (
+    get_next_tow_position,
+    list_custody_records,
+    update_custodian,
+)
 from hookline.assignments.evidence import add_evidence
 from hookline.assignments.schemas import EvidencePayload, EvidenceRecord
 from hookline.changes.transaction import ChangeContext
@@ -39,13 +43,7 @@ def find_own_tow_id(context: ChangeContext, assignment: Assignment) -> str | Non
 def add_tow_record(
     context: ChangeContext, assignment: Assignment, record: TowRecord
 ) -> None:
-    # No tow record is ever deleted.
-    record_count = (
-        len(assignment.tow_events)
-        + len(assignment.police_notifications)
-        + (assignment.recovery is not None)
-    )
-    record.position = record_count + 1
+    record.position = get_next_tow_position(assignment)
     add_evidence(context, assignment, record)
     update_custodian(context, assignment)
     flag_disputed_release(context, assignment, record)

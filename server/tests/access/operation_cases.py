@@ -65,7 +65,10 @@ def convert_to_update(operation, record_id):
 OPERATION_CASES = {
     "assignments.create": OperationCase(
         MANAGER_OF_AGENT,
-        lambda records: operations.build_assignment(agent_id=records.agent_id),
+        lambda records: operations.build_assignment(
+            agent_id=records.agent_id,
+            previous_assignment_id=records.archived_assignment_id,
+        ),
     ),
     "assignments.update": OperationCase(
         AccessRule(
@@ -203,6 +206,12 @@ OPERATION_CASES = {
             agent_signature_id=records.signature_id,
             run_list_id=records.run_list_id,
             tow_id=generate_id(),
+        ),
+    ),
+    "voided_recoveries.create": OperationCase(
+        COMPANY_MANAGER,
+        lambda records: operations.build_recovery_void(
+            records.recovered_assignment_id, records.notice_tow_id
         ),
     ),
     "assignment_confirmations.create": OperationCase(

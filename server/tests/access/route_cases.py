@@ -51,6 +51,7 @@ class RouteCase:
     build_json: Callable = lambda scenario: None
     build_form: Callable = lambda scenario: None
     query: str = ""
+    build_path_parameters: Callable = lambda scenario: {}
 
 
 UPLOADED_ROWS = [["Case", "Debtor", "Address"], ["B-1", "Lee Park", "9 Oak St"]]
@@ -145,6 +146,14 @@ ROUTE_CASES = {
         COMPANY_MANAGER, lambda _: {"authorization_id": generate_id()}
     ),
     "GET /assignments/{assignment_id}/handover-receipt": RouteCase(COMPANY_MANAGER),
+    "POST /assignments/{assignment_id}/successor": RouteCase(
+        COMPANY_MANAGER,
+        lambda _: {"id": generate_id()},
+        build_path_parameters=lambda scenario: {
+            "assignment_id": scenario.records["agent"].archived_assignment_id
+        },
+    ),
+    "GET /assignments/{assignment_id}/predecessor": RouteCase(ASSIGNED_AGENT),
     "GET /assignments/{assignment_id}/surrender-form": RouteCase(ASSIGNED_AGENT),
     "PUT /assignments/{assignment_id}/attachment": RouteCase(
         COMPANY_MANAGER,
@@ -277,7 +286,9 @@ def build_request(scenario, route):
     method, path = route.split()
     return {
         "method": method,
-        "path": path.format(**scenario.path_parameters),
+        "path": path.format(
+            **scenario.path_parameters | case.build_path_parameters(scenario)
+        ),
         "query_string": case.query,
         "json": case.build_json(scenario),
         "data": case.build_form(scenario),

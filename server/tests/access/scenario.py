@@ -266,6 +266,8 @@ class Scenario:
         push_accepted(manager_client, operations.build_close(archived_id), restriction)
         closed_at = get_current_time() - timedelta(days=60)
         self.update_row(Assignment, archived_id, closed_at=closed_at)
+        predecessor_id = create_assignment(manager_client, debtor_name=debtor_name)
+        self.update_row(Assignment, recovered_id, previous_assignment_id=predecessor_id)
 
         push_rejected(client, operations.build_recovery(open_id))
         *photos, image, signature, report, _ = operations.build_recovery_operations(

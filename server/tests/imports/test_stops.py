@@ -220,11 +220,11 @@ def test_restricted_assignment_cannot_be_released(app, manager_client):
     assert driver.find_change("release")["blocker"] == "restricted"
 
 
-def test_reopening_is_only_listed(app, manager_client, assignment_id):
+def test_reopening_is_not_preselected(app, manager_client, assignment_id):
     import_table(manager_client, {"Status": ["Paid"]})
     driver = preview_table(manager_client, {"Status": ["Active"]}).answer_statuses()
 
-    driver.apply_changes("reopening")
+    driver.apply_changes()
 
     assert load_statuses(app) == {"A-1": "Closed"}
 

@@ -166,6 +166,17 @@ def build_recovery_operations(assignment_id, **fields):
     return [*photos, image, signature, report, recovery]
 
 
+def build_recovery_void(assignment_id, recovery_id, **fields):
+    defaults = {
+        "assignment_id": assignment_id,
+        "void_reason": "Wrong order",
+        "was_vehicle_taken": False,
+    }
+    return build_operation(
+        "voided_recoveries", "create", recovery_id, defaults | fields
+    )
+
+
 def build_phone_confirmation(assignment_id, **fields):
     defaults = {"contact_name": "Lena at dispatch", "confirmed_at": DEVICE_TIME}
     return build_evidence("assignment_confirmations", assignment_id, defaults | fields)

@@ -22,7 +22,7 @@ const UNCOMPARED_FIELDS = [
 /** Payload fields that a record may lack. `checkVehicles` checks `confirmation_id`. */
 const UNSTORED_FIELDS_BY_TABLE: Record<string, string[]> = {
   tow_events: ["confirmation_id", "expected_vin"],
-  recoveries: ["clock_offset_ms"],
+  recoveries: ["clock_offset_ms", "state_code", "time_zone"],
 };
 
 export function getAssignmentId(input: OperationInput) {
@@ -60,7 +60,8 @@ function findRecords(
     if (table === "hold_alerts") return [company.holdAlerts.get(record_id)];
     if (table === "assignments" || table === "reinstated_holds")
       return [assignment];
-    if (table === "recoveries") return [assignment?.recovery];
+    if (table === "recoveries")
+      return [assignment?.recovery, ...(assignment?.voided_recoveries ?? [])];
     if (table === "photo_withdrawals") return assignment?.photos ?? [];
     return assignment?.[table] ?? [];
   }

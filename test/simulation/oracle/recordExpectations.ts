@@ -1,4 +1,4 @@
-import type { Assignment, TimelineNote } from "@/lib/api/types";
+import type { Assignment, TimelineNote, VoidedRecovery } from "@/lib/api/types";
 import type { Tow, Vehicle } from "@/test/simulation/Vehicle";
 import type { Expectation } from "@/test/simulation/oracle/types";
 
@@ -21,6 +21,10 @@ export function hasFlag(
       recordIds.includes(source_record_id) &&
       (resolved_at === null || Date.parse(resolved_at) > sinceMs),
   );
+}
+
+export function listRecoveries({ recovery, voided_recoveries }: Assignment) {
+  return recovery ? [...voided_recoveries, recovery] : voided_recoveries;
 }
 
 export function listReleasesOf(
@@ -82,10 +86,23 @@ function expectOpenHook(tow: Tow, assignment: Assignment): Expectation[] {
   return [{ kind: "unrecorded_tow", isMet, message: `hook ${tow.id}` }];
 }
 
+/** The tow of a voided recovery stays open, unless a user has recorded its release. */
+function isVoidedTowRecorded(voided: VoidedRecovery, assignment: Assignment) {
+  return (
+    listPossessionRecords(assignment).some(
+      ({ id }) => id === voided.id || id === voided.tow_id,
+    ) || listReleasesOf(voided, assignment).some((row) => !row.is_implied)
+  );
+}
+
 /** A stored vehicle has its recovery, or a flag about the rejection or release of it. */
 function isStorageRecorded(tow: Tow, assignment: Assignment) {
   const { recovery } = assignment;
   const { recoveryIds, startedAtMs } = tow;
+  const voided = assignment.voided_recoveries.find(({ id }) =>
+    recoveryIds.includes(id),
+  );
+  if (voided) return isVoidedTowRecorded(voided, assignment);
   if (!recovery || !recoveryIds.includes(recovery.id))
     return hasFlag(assignment, REJECTION_FLAG_KINDS, recoveryIds, startedAtMs);
   return listReleasesOf(recovery, assignment).every(({ id }) =>
@@ -105,9 +122,22 @@ function expectRecovery(tow: Tow, assignment: Assignment): Expectation[] {
   return [{ kind: "unrecorded_storage", isMet, message }];
 }
 
+/** A voided recovery no longer counts, and the next one has other evidence. */
+function expectVoid(recoveryId: string, assignment: Assignment): Expectation {
+  const { recovery, voided_recoveries } = assignment;
+  const voided = voided_recoveries.find(({ id }) => id === recoveryId);
+  return {
+    kind: "ineffective_void",
+    message: `recovery ${recoveryId}`,
+    isMet:
+      recovery === null ||
+      (recovery.id !== recoveryId && recovery.report_id !== voided?.report_id),
+  };
+}
+
 /** The record agrees with the vehicle, or a flag names the disagreement. */
 export function listRecordExpectations(
-  { tows }: Vehicle,
+  { tows, voidedRecoveryIds }: Vehicle,
   assignment: Assignment,
 ) {
   return tows.flatMap((tow) => [
@@ -115,5 +145,8 @@ export function listRecordExpectations(
     ...expectReleaseFlags(tow, assignment),
     ...expectOpenHook(tow, assignment),
     ...expectRecovery(tow, assignment),
+    ...tow.recoveryIds
+      .filter((id) => voidedRecoveryIds.has(id))
+      .map((id) => expectVoid(id, assignment)),
   ]);
 }

@@ -13,6 +13,7 @@ export interface Violation {
     | "unstored_hook"
     | "unrecorded_tow"
     | "unrecorded_storage"
+    | "ineffective_void"
     | "unflagged_return"
     | "unflagged_late_tow"
     | "missing_alert"

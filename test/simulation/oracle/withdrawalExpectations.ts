@@ -1,6 +1,7 @@
 import type { Assignment, HoldAlert } from "@/lib/api/types";
 import {
   hasFlag,
+  listRecoveries,
   REJECTION_FLAG_KINDS,
 } from "@/test/simulation/oracle/recordExpectations";
 import type { Expectation } from "@/test/simulation/oracle/types";
@@ -57,8 +58,9 @@ function expectLateTowFlag(
     ...(hook ? [] : REJECTION_FLAG_KINDS),
   ] as const;
   // A phone that missed another user's release records the recovery under its old hook.
-  const { recovery } = assignment;
-  const recordedHookId = recovery?.id === id ? recovery.tow_id : null;
+  const recordedHookId = listRecoveries(assignment).find(
+    (row) => row.id === id,
+  )?.tow_id;
   const isMet = hasFlag(
     assignment,
     kinds,
@@ -79,7 +81,12 @@ function expectAlert(
   const reportedAtMs = getReportTimeMs(tow, assignment);
   const isCompletion =
     reason === "closed" &&
-    tow.recoveryIds.some((id) => id === assignment.recovery?.id);
+    listRecoveries(assignment).some(
+      (row) =>
+        tow.recoveryIds.includes(row.id) &&
+        (!("voided_at" in row) ||
+          Date.parse(String(row.voided_at)) >= startedAtMs),
+    );
   if (managerId === tow.userId || isCompletion || reportedAtMs > endedAtMs)
     return [];
 

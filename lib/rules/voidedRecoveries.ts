@@ -1,0 +1,24 @@
+import type { Assignment, TowEvent, VoidedRecovery } from "@/lib/api/types";
+
+type WithVoids = Pick<Assignment, "voided_recoveries">;
+
+/** Whether the photo, report or signature with `recordId` belongs to a voided recovery. */
+export function isVoidedEvidence(
+  { voided_recoveries }: WithVoids,
+  recordId: string,
+): boolean {
+  return voided_recoveries.some(({ evidence_ids }) =>
+    evidence_ids.includes(recordId),
+  );
+}
+
+/** The latest voided recovery of the tow that `towEvent` began or ended. */
+export function findVoidedRecovery(
+  { voided_recoveries }: WithVoids,
+  towEvent: TowEvent,
+): VoidedRecovery | undefined {
+  const towId = towEvent.tow_id ?? towEvent.id;
+  return voided_recoveries.findLast(
+    ({ id, tow_id }) => (tow_id ?? id) === towId,
+  );
+}
