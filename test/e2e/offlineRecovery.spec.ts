@@ -92,7 +92,9 @@ test("a recovery made offline survives a restart and reaches the manager", async
   await expect(
     page.getByRole("button", { name: /Offline · \d+ pending/ }),
   ).toBeVisible();
-  await expect(page.getByText("Main lot", { exact: true })).toBeVisible();
+  await expect(
+    page.getByText("Main lot", { exact: true }).first(),
+  ).toBeVisible();
   expect((await manager.pullChanges()).assignments).toMatchObject([
     { status: "Open", photos: [] },
   ]);
