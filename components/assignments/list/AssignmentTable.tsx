@@ -163,7 +163,7 @@ const columnStyles = StyleSheet.create({
   vehicle: { flex: 2.2 },
   plate: { width: 66 },
   client: { flex: 1.5 },
-  city: { flex: 1 },
+  city: { flex: 1, minWidth: 76 },
   agent: { width: SIZES.touchTarget },
   age: { width: SIZES.touchTarget },
   lastAttempt: { width: 68 },
