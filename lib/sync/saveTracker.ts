@@ -8,12 +8,13 @@ interface TrackedSave {
   operationIds: Set<string>;
   acceptedIds: Set<string>;
   formatResult: ResultFormatter;
-  timer: ReturnType<typeof setTimeout>;
+  timer?: ReturnType<typeof setTimeout>;
+  hasTimedOut: boolean;
 }
 
 /**
- * Emits `save_result` when all operations of a save have their results. If that takes longer
- * than SAVE_RESULT_TIMEOUT_MS, or the phone is offline, it first emits what is known.
+ * Emits `save_result` when all operations of a save have their results. If none arrives
+ * for SAVE_RESULT_TIMEOUT_MS, or the phone is offline, it first emits what is known.
  */
 export class SaveTracker {
   private readonly saves = new Set<TrackedSave>();
@@ -35,11 +36,9 @@ export class SaveTracker {
       operationIds: new Set(saved.map(({ operation }) => operation.id)),
       acceptedIds: new Set(),
       formatResult,
-      timer: setTimeout(
-        () => this.reportSave(save),
-        isOffline ? 0 : SAVE_RESULT_TIMEOUT_MS,
-      ),
+      hasTimedOut: false,
     };
+    this.restartTimer(save, isOffline ? 0 : SAVE_RESULT_TIMEOUT_MS);
     this.saves.add(save);
   }
 
@@ -50,11 +49,22 @@ export class SaveTracker {
         if (result === "ok" && save.operationIds.has(id))
           save.acceptedIds.add(id);
       }
+      const hasProgress = results.some(({ id }) => save.operationIds.has(id));
+      if (hasProgress && !save.hasTimedOut)
+        this.restartTimer(save, SAVE_RESULT_TIMEOUT_MS);
       if (this.listUnanswered(save).length > 0) continue;
       clearTimeout(save.timer);
       this.saves.delete(save);
       this.reportSave(save);
     }
+  }
+
+  private restartTimer(save: TrackedSave, timeoutMs: number): void {
+    clearTimeout(save.timer);
+    save.timer = setTimeout(() => {
+      save.hasTimedOut = true;
+      this.reportSave(save);
+    }, timeoutMs);
   }
 
   private listUnanswered({ operationIds }: TrackedSave): QueuedOperation[] {

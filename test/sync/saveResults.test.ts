@@ -1,3 +1,6 @@
+import times from "lodash/times";
+
+import { MAX_OPERATIONS_PER_BATCH } from "@/constants/limits";
 import { buildAssignmentUpdate } from "@/test/support/operationInputs";
 import { createSyncedPhone } from "@/test/support/TestPhone";
 
@@ -95,4 +98,26 @@ test("a conflict is kept across restarts until it is dismissed", async () => {
   await phone.restartApp();
 
   expect(phone.state.conflicts.size).toBe(0);
+});
+
+test("a long save whose batches keep being answered is reported only at its end", async () => {
+  const { server, phone, agent, otherAgent } =
+    await createSyncedPhone("manager");
+  const updates = times(3 * MAX_OPERATIONS_PER_BATCH, () =>
+    buildAssignmentUpdate(server.addAssignment(agent), {
+      agent_id: otherAgent.id,
+    }),
+  );
+  await phone.session.syncNow();
+  phone.network.throttleTransfers("/sync/ops", 1);
+
+  await phone.session.enqueueOperations(
+    updates,
+    (acceptedCount) => `${acceptedCount} assigned`,
+  );
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(phone.events).toMatchObject([
+    { acceptedMessage: `${updates.length} assigned`, unanswered: [] },
+  ]);
 });
