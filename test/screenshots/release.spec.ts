@@ -1,5 +1,3 @@
-import { createStorageLot } from "@/lib/accounts/storageLots";
-import type { Schemas } from "@/lib/api/types";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
 import {
@@ -15,53 +13,15 @@ import {
   checkVehicle,
   fillAuthorization,
 } from "@/test/e2e/support/releaseActions";
-import { createTruckAssignment } from "@/test/e2e/support/towRecords";
 import {
-  buildCreation,
-  buildRecoveryWithEvidence,
-} from "@/test/support/operationInputs";
-import type { TestCompany } from "@/test/support/realServer/testCompany";
+  createMainLot,
+  createStoredVehicle,
+} from "@/test/e2e/support/lotRecords";
 import { buildAuthorizationInput } from "@/test/support/releaseInputs";
 
 const SUBMIT_LABEL = "Hand over and share receipt";
 
-async function createStoredVehicle(
-  company: TestCompany,
-  overrides: Partial<Schemas["AssignmentPayload"]> = {},
-) {
-  const lot = await createStorageLot(company.manager.api, {
-    name: "Main lot",
-    address: "2140 E Caliche Ave, Phoenix, AZ 85040",
-  });
-  const { id } = await createTruckAssignment(company, overrides);
-  const { evidence, recovery } = buildRecoveryWithEvidence(id);
-  const references = { assignment_id: id, tow_id: recovery.record_id };
-  const at = new Date().toISOString();
-  await company.agent.pushOperations([
-    ...evidence,
-    recovery,
-    buildCreation("police_notifications", {
-      ...references,
-      agency: "Mesa Police",
-      notified_at: at,
-    }),
-    buildCreation("custody_events", {
-      ...references,
-      event_type: "check_in" as const,
-      at,
-      storage_lot_id: lot.id,
-      space: "B4",
-      key_count: 2,
-    }),
-    buildCreation("property_items", {
-      assignment_id: id,
-      description: "Child car seat",
-      bin: "14",
-    }),
-    buildCreation("property_inventories", { ...references, taken_at: at }),
-  ]);
-  return { id, towId: recovery.record_id };
-}
+test.beforeEach(({ company }) => createMainLot(company));
 
 test("handover to the debtor survives a restart", async ({
   company,
@@ -190,4 +150,23 @@ test("revocation on a second phone stops an open handover", async ({
   ).toBeDisabled();
   await captureScreen(page, "release-revoked");
   await captureScreen(officePage, "release-card-revoked", { height: 1300 });
+});
+
+test("a manager undoes a mistaken check-in", async ({ company, openPhone }) => {
+  const { id } = await createStoredVehicle(company);
+  const { page: agentPage } = await openPhone(
+    company.agent,
+    `/assignments/${id}`,
+  );
+  const towRelease = agentPage.getByRole("button", { name: "Release vehicle" });
+  await waitForText(agentPage, "1 item in bin 14");
+  await expect(towRelease).toBeHidden();
+
+  const { page } = await openPhone(company.manager, `/assignments/${id}`);
+  await pressButton(page, "Undo check-in");
+  await captureScreen(page, "release-undo-check-in");
+  await pressButton(page, "It isn’t in this lot");
+
+  await waitForText(agentPage, "Arriving");
+  await expect(towRelease).toBeVisible();
 });
