@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { UndoCheckInButton } from "@/components/lots/UndoCheckInButton";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { SPACING } from "@/constants/theme";
@@ -59,6 +60,7 @@ export function LotButtons({
           onPress={() => openForm("transfer")}
         />
       )}
+      <UndoCheckInButton assignment={assignment} />
     </Row>
   );
 }

@@ -3,7 +3,12 @@ import { z } from "zod";
 
 import { MAX_NOTE_LENGTH, MAX_SLOT_LABEL_LENGTH } from "@/constants/limits";
 import { getLotName, listActiveLots } from "@/lib/accounts/storageLots";
-import type { Assignment, CreationInput, StorageLot } from "@/lib/api/types";
+import type {
+  Assignment,
+  CreationInput,
+  CustodyEvent,
+  StorageLot,
+} from "@/lib/api/types";
 import { joinDetails } from "@/lib/format/text";
 import {
   createTextSchema,
@@ -99,5 +104,25 @@ export function buildCustodyEventCreation(
     op: "create",
     record_id: id,
     payload: { ...fields, ...values, at: at ?? new Date().toISOString() },
+  };
+}
+
+export function buildCheckInReversal(
+  id: string,
+  { assignment_id, tow_id, storage_lot_id, space, key_count }: CustodyEvent,
+): CreationInput<"custody_events"> {
+  return {
+    table: "custody_events",
+    op: "create",
+    record_id: id,
+    payload: {
+      assignment_id,
+      tow_id,
+      storage_lot_id,
+      space,
+      key_count,
+      event_type: "reversal",
+      at: new Date().toISOString(),
+    },
   };
 }

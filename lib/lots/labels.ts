@@ -11,6 +11,7 @@ export const CUSTODY_EVENT_LABELS: Record<CustodyEvent["event_type"], string> =
     move: "Move in the lot",
     transfer: "Transfer to another lot",
     release: "Handover",
+    reversal: "Undone check-in",
   };
 
 export const PROPERTY_CATEGORY_LABELS: Record<

@@ -26,13 +26,17 @@ function getTowId({ tow_id, id }: CustodyRecord): string {
   return tow_id ?? id;
 }
 
+function listUnhookedTowIds(assignment: Assignment): string[] {
+  const unreleasedRecords = listUnreleasedRecords(assignment);
+  return listHooksAndRecovery(assignment)
+    .filter((record) => !unreleasedRecords.includes(record))
+    .map(getTowId);
+}
+
 /** The tows whose vehicle has left the company, from a hook or a lot. */
 function getEndedTowIds(assignment: Assignment): Set<string> {
-  const unreleasedRecords = listUnreleasedRecords(assignment);
   return new Set([
-    ...listHooksAndRecovery(assignment)
-      .filter((record) => !unreleasedRecords.includes(record))
-      .map(getTowId),
+    ...listUnhookedTowIds(assignment),
     ...assignment.custody_events
       .filter(({ event_type }) => event_type === "release")
       .map(({ tow_id }) => tow_id),
@@ -45,7 +49,7 @@ export function isEventStale(
   eventType: CustodyEvent["event_type"],
   lotId: string | null,
 ): boolean {
-  return eventType === "move"
+  return eventType === "move" || eventType === "reversal"
     ? event.storage_lot_id !== lotId
     : eventType === "check_in" && status === "stored";
 }
@@ -58,6 +62,7 @@ export function applyCustodyEvent(
   if (event_type === "release") return null;
   if (placement && isEventStale(placement, event_type, storage_lot_id))
     return placement;
+  if (event_type === "reversal") return null;
   return {
     status: event_type === "transfer" ? "in_transit" : "stored",
     event,
@@ -68,13 +73,14 @@ export function applyCustodyEvent(
 /** Null before the first check-in and after a release. */
 export function findLotPlacement(assignment: Assignment): LotPlacement | null {
   if (assignment.custody_events.length === 0) return null;
-  const endedTowIds = getEndedTowIds(assignment);
-  return assignment.custody_events
-    .filter(
-      ({ event_type, tow_id }) =>
-        event_type === "release" || !endedTowIds.has(tow_id),
-    )
-    .reduce(applyCustodyEvent, null);
+  const endedTowIds = new Set(listUnhookedTowIds(assignment));
+  let placement: LotPlacement | null = null;
+  for (const event of assignment.custody_events) {
+    if (!endedTowIds.has(event.tow_id))
+      placement = applyCustodyEvent(placement, event);
+    if (event.event_type === "release") endedTowIds.add(event.tow_id);
+  }
+  return placement;
 }
 
 /** The `tow_id` for the next custody event; null if the company has no vehicle. */

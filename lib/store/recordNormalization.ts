@@ -66,7 +66,7 @@ const ENUMS = {
     "reassigned",
   ],
   coordinatePrecision: ["pin", "given", "zip_code", "city"],
-  custodyEventType: ["check_in", "move", "transfer", "release"],
+  custodyEventType: ["check_in", "move", "transfer", "release", "reversal"],
   contactType: ["co_borrower", "employer", "reference"],
   incidentType: [
     "objection",
@@ -103,6 +103,7 @@ const ENUMS = {
     "unconfirmed_handover",
     "unauthorized_handover",
     "duplicate_handover",
+    "duplicate_disposition",
     "hold_after_handover",
     "hold_after_close",
   ],

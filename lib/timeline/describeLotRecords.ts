@@ -28,6 +28,7 @@ const TITLE_PREFIXES: Record<CustodyEvent["event_type"], string> = {
   move: "Moved in",
   transfer: "Sent to",
   release: "Handed over from",
+  reversal: "Check-in undone at",
 };
 
 function describeCustodyEvent(

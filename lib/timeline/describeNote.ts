@@ -24,6 +24,7 @@ const FLAG_TITLES = {
   unconfirmed_handover: "Handed over without the server’s check",
   unauthorized_handover: "Handed over without a valid authorization",
   duplicate_handover: "Handed over on two phones; check who has it",
+  duplicate_disposition: "Property recorded as gone twice; check who has it",
   hold_after_handover: "Stopped too late; the vehicle was already handed over",
   hold_after_close: "Stopped after the close; the vehicle is still in the lot",
 } as const;

@@ -62,6 +62,10 @@ async function createStoredVehicle() {
       ...placement,
       event_type: "transfer" as const,
     }),
+    reversal: buildCreation("custody_events", {
+      ...placement,
+      event_type: "reversal" as const,
+    }),
     handover: buildCreation("handovers", {
       ...placement,
       authorization_id: authorization.record_id,
@@ -99,6 +103,7 @@ test.each([
   ["held", ["authorization", "close", "restriction"]],
   ["held", ["authorization", "close", "hold"]],
   ["not_stored", ["authorization", "transfer"]],
+  ["not_stored", ["authorization", "reversal"]],
   ["handed_over", ["authorization", "handover"]],
 ] as const)(
   "the release state is %s after %j",

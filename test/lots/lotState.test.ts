@@ -15,6 +15,7 @@ const CHECK_IN = { space: "B4" };
 const MOVE = { event_type: "move", space: "C2" } as const;
 const TRANSFER = { event_type: "transfer", storage_lot_id: "north" } as const;
 const RELEASE = { event_type: "release" } as const;
+const REVERSAL = { event_type: "reversal" } as const;
 
 test.each<[string, Partial<CustodyEvent>[], string | null]>([
   ["no event", [], null],
@@ -34,6 +35,14 @@ test.each<[string, Partial<CustodyEvent>[], string | null]>([
     "a check-in after a transfer",
     [CHECK_IN, TRANSFER, { storage_lot_id: "north", space: "7" }],
     "stored north 7",
+  ],
+  ["a reversal", [CHECK_IN, REVERSAL], null],
+  ["a check-in after a reversal", [MOVE, REVERSAL, CHECK_IN], "stored main B4"],
+  ["a late reversal", [CHECK_IN, TRANSFER, REVERSAL], "in_transit north "],
+  [
+    "a late release of an earlier tow",
+    [CHECK_IN, RELEASE, { tow_id: "next", space: "7" }, RELEASE],
+    "stored main 7",
   ],
   ["a release", [CHECK_IN, RELEASE], null],
   ["late events after a release", [CHECK_IN, RELEASE, MOVE, CHECK_IN], null],

@@ -32,24 +32,25 @@ def list_hooks_and_recovery(assignment: Assignment) -> list[TowRecord]:
     return [*hooks, *filter(None, [assignment.recovery])]
 
 
-def get_ended_tow_ids(assignment: Assignment) -> set[str]:
-    """Return the tows whose vehicle has left the company, from a hook or a lot."""
-    return {
+def list_effective_events(assignment: Assignment) -> list[CustodyEvent]:
+    """Omit the events of a tow released from the hook, or earlier from a lot."""
+    ended_tow_ids = {
         record.tow_id or record.id
         for record in list_hooks_and_recovery(assignment)
         if is_released(record, assignment.tow_events)
-    } | {row.tow_id for row in assignment.custody_events if row.event_type == "release"}
+    }
+    events = []
+    for event in assignment.custody_events:
+        if event.tow_id not in ended_tow_ids:
+            events.append(event)
+        if event.event_type == "release":
+            ended_tow_ids.add(event.tow_id)
+    return events
 
 
 def find_lot_placement(assignment: Assignment) -> LotPlacement | None:
     """Return None before the first check-in and after a release."""
-    ended_tow_ids = get_ended_tow_ids(assignment)
-    events = [
-        event
-        for event in assignment.custody_events
-        if event.event_type == "release" or event.tow_id not in ended_tow_ids
-    ]
-    return reduce(apply_custody_event, events, None)
+    return reduce(apply_custody_event, list_effective_events(assignment), None)
 
 
 def apply_custody_event(
@@ -63,12 +64,14 @@ def apply_custody_event(
             return LotPlacement("in_transit", event)
         case "check_in":
             is_stale = placement is not None and placement.status == "stored"
-        case "move":
+        case "move" | "reversal":
             is_stale = (
                 placement is not None
                 and placement.event.storage_lot_id != event.storage_lot_id
             )
-    return placement if is_stale else LotPlacement("stored", event)
+    if is_stale:
+        return placement
+    return None if event.event_type == "reversal" else LotPlacement("stored", event)
 
 
 def list_held_items(assignment: Assignment) -> list[PropertyItem]:

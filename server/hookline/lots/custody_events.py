@@ -22,7 +22,7 @@ SlotLabel = Annotated[str, Field(max_length=limits.MAX_SLOT_LABEL_LENGTH)]
 
 
 class CustodyEventPayload(EvidencePayload):
-    event_type: Literal["check_in", "move", "transfer"]
+    event_type: Literal["check_in", "move", "transfer", "reversal"]
     at: DeviceTime
     tow_id: RecordId = Field(description="The tow that brought the vehicle")
     storage_lot_id: RecordId = Field(description="Of a transfer, the destination")

@@ -11,11 +11,13 @@ from hookline.api.errors import ApiError, InvalidFieldsError, NotFoundError
 from hookline.api.schema_types import DeviceTime, Name, Note, RecordId
 from hookline.assignments.children import find_child
 from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.lot_state import list_held_items
 from hookline.assignments.schemas import (
     EvidenceOperation,
     EvidencePayload,
     EvidenceRecord,
 )
+from hookline.assignments.timeline import flag_operation
 from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.lots.records import (
@@ -80,13 +82,15 @@ def get_property_retention_end(item: PropertyItem) -> datetime:
 def create_disposition(
     context: ChangeContext, operation: CreatePropertyDispositionOperation
 ) -> None:
-    """An item's second disposition is also stored, so that no signature is lost."""
+    """An item's second disposition is stored and flagged, so no signature is lost."""
     require_manager(context.user)
     if find_stored_evidence(context, PropertyDisposition, operation):
         return
     payload = operation.payload
     assignment = get_towed_assignment(context, payload.assignment_id)
     validate_disposition(assignment, payload)
+    if set(payload.item_ids) - {item.id for item in list_held_items(assignment)}:
+        flag_operation(context, assignment, "duplicate_disposition", operation)
     disposition = PropertyDisposition(id=operation.record_id, **dict(payload))
     add_lot_record(context, assignment, disposition)
 

@@ -30,7 +30,8 @@ class LotRecord(Evidence):
     position: Mapped[int]
 
 
-CustodyEventType = Literal["check_in", "move", "transfer", "release"]
+# "reversal" undoes a mistaken check-in.
+CustodyEventType = Literal["check_in", "move", "transfer", "release", "reversal"]
 
 
 class CustodyEvent(LotRecord):

@@ -22,7 +22,7 @@ from hookline.assignments.children import find_child
 from hookline.assignments.custody_flags import flag_vin_change, flag_vin_mismatch
 from hookline.assignments.evidence import find_stored_evidence
 from hookline.assignments.late_operations import resolve_event_assignment
-from hookline.assignments.lot_state import update_lot_stay
+from hookline.assignments.lot_state import find_lot_placement, update_lot_stay
 from hookline.assignments.schemas import (
     EvidenceOperation,
     Vin,
@@ -99,9 +99,12 @@ def create_tow_event(
         ),
     )
     if payload.event_type == "released":
+        placement = find_lot_placement(assignment)
         add_release(context, assignment, tow_event)
         if assignment.recovery is not None:
             flag_operation(context, assignment, "released_recovery", operation)
+        elif placement and placement.event.tow_id == tow_event.tow_id:
+            flag_operation(context, assignment, "unauthorized_handover", operation)
         return
 
     add_hook(context, assignment, tow_event)

@@ -11,7 +11,12 @@ from tests.support.lots import (
     build_return_operations,
 )
 from tests.support.operations import build_photo, build_retry
-from tests.support.sync import fetch_assignment, push_accepted, push_rejected
+from tests.support.sync import (
+    fetch_assignment,
+    list_flag_kinds,
+    push_accepted,
+    push_rejected,
+)
 
 
 def test_inventory_without_items_is_stored(agent_client, assignment_id, tow_id):
@@ -115,3 +120,12 @@ def test_disposal_after_the_retention_period_is_stored(
 
     [disposition] = body["assignments"][0]["property_dispositions"]
     assert disposition["item_ids"] == [item_id]
+
+
+def test_repeated_return_is_flagged(manager_client, assignment_id, item_id):
+    for _ in range(2):
+        push_accepted(
+            manager_client, *build_return_operations(assignment_id, [item_id])
+        )
+
+    assert list_flag_kinds(manager_client, assignment_id) == ["duplicate_disposition"]

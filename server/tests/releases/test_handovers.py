@@ -1,13 +1,21 @@
 import pytest
 
+from hookline.models.columns import generate_id
+from tests.support.lots import build_custody_event
 from tests.support.operations import (
     build_close,
     build_delete,
     build_hold,
     build_restriction,
     build_retry,
+    build_tow_event,
+    build_vehicle_release,
 )
-from tests.support.releases import build_revocation, fetch_release_state
+from tests.support.releases import (
+    build_authorization,
+    build_revocation,
+    fetch_release_state,
+)
 from tests.support.restores import build_resend, start_company_epoch
 from tests.support.sync import (
     fetch_assignment,
@@ -138,3 +146,26 @@ def test_signature_image_cannot_be_deleted(manager_client, build_release):
     error = push_rejected(manager_client, build_delete(image))
 
     assert error["code"] == "deletion_not_allowed"
+
+
+def test_late_handover_of_an_earlier_tow_keeps_the_vehicle_stored(
+    manager_client, assignment_id, lot_id, build_release
+):
+    next_tow_id = generate_id()
+    check_in = build_custody_event(assignment_id, next_tow_id, lot_id)
+    authorization = build_authorization(assignment_id, next_tow_id)
+    push_accepted(manager_client, *build_release(), check_in, authorization)
+
+    push_accepted(manager_client, *build_release())
+
+    assert fetch_release_state(manager_client, authorization) == "valid"
+
+
+def test_release_from_the_hook_after_a_check_in_is_flagged(
+    manager_client, agent_client, assignment_id, lot_id
+):
+    hook = build_tow_event(assignment_id)
+    check_in = build_custody_event(assignment_id, hook["record_id"], lot_id)
+    push_accepted(agent_client, hook, check_in, build_vehicle_release(assignment_id))
+
+    assert list_flag_kinds(manager_client, assignment_id) == ["unauthorized_handover"]
