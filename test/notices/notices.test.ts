@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { locateTow } from "@/lib/addresses/towLocality";
 import type { AssignmentAddress, Notice } from "@/lib/api/types";
 import { getPoliceDeadlineMs } from "@/lib/assignments/towState";
@@ -12,6 +14,7 @@ import {
   createTowEventFixture,
 } from "@/test/support/fixtures";
 import { createPropertyItemFixture } from "@/test/support/lotFixtures";
+import { createSyncedPhone } from "@/test/support/TestPhone";
 
 const at = "2027-01-08T10:00:00Z";
 const hook = createTowEventFixture({ at, received_at: at });
@@ -157,4 +160,20 @@ test.each([
       " ",
     ),
   ).toBe(expected);
+});
+
+test("a Closed order with an open notice is on the phone after 40 days", async () => {
+  const { server, phone, agent, assignment } = await createSyncedPhone();
+  server.addAssignment(agent, {
+    id: assignment.id,
+    status: "Closed",
+    closed_at: new Date().toISOString(),
+    notices: [notice],
+  });
+  await phone.session.syncNow();
+
+  server.clockOffsetMs = 40 * millisecondsInDay;
+  await phone.session.syncNow();
+
+  expect(phone.state.assignments.has(assignment.id)).toBe(true);
 });
