@@ -19,7 +19,7 @@ import { createOptions } from "@/lib/forms/options";
 import { EMPTY_LOCATION, locationSchema } from "@/lib/location/position";
 import { findRecord, hasRecord } from "@/lib/store/pending/childRecords";
 
-const MAX_PHOTOS_PER_INCIDENT = 10;
+export const MAX_PHOTOS_PER_INCIDENT = 10;
 
 export const INCIDENT_TYPE_OPTIONS = createOptions(INCIDENT_TYPE_LABELS);
 

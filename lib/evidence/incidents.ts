@@ -68,10 +68,10 @@ export function describeWarning(
 ): string {
   const day = formatDay(toDisplayDate(incident.at), toDisplayDate(Date.now()));
   const isOwn = "address_id" in incident;
-  const place =
+  const locationText =
     (isOwn && getAddressText(assignment, incident)) || incident.location_text;
   return joinDetails(
-    place ? `${day} at ${shortenAddress(place)}` : day,
+    locationText ? `${day} at ${shortenAddress(locationText)}` : day,
     getUserName(users, incident.created_by),
     !isOwn && "earlier order",
     incidentCount > 1 && `${incidentCount} times in all`,

@@ -54,7 +54,7 @@ const DELETION_TITLES = {
   run_lists: "Run list deletion",
 } as const;
 
-const FIELDS_IN_TITLE = ["event_type", "outcome", "result", "state"];
+const FIELDS_IN_TITLE = ["action", "event_type", "outcome", "result", "state"];
 
 function getUpdateTitle(changes: Schemas["AssignmentChanges"]): string {
   if (changes.status === "OnHold") return "Hold";

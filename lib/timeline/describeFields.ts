@@ -42,6 +42,7 @@ import {
   RELEASE_STATE_TEXTS,
 } from "@/lib/releases/labels";
 import { DELIVERY_METHOD_LABELS } from "@/lib/towing/noticeLabels";
+import { TOW_REQUEST_ACTION_LABELS } from "@/lib/towing/towRequests";
 
 type ValueFormatter = (
   value: string,
@@ -134,6 +135,10 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   event_type: {
     label: "Tow",
     formatValue: createEnumFormatter(TOW_EVENT_LABELS),
+  },
+  action: {
+    label: "Truck request",
+    formatValue: createEnumFormatter(TOW_REQUEST_ACTION_LABELS),
   },
   release_reason: { label: "Reason" },
   caption: { label: "Caption" },
