@@ -11,7 +11,7 @@ import { findLotPlacement, findLotTowId } from "@/lib/rules/lotState";
 
 export type ReleaseState = Schemas["ReleaseCheckResponse"]["state"];
 
-/** Each hold, restriction and revocation, including those that have ended. */
+/** Each hold, restriction, revocation and undone check-in, including those that have ended. */
 export function countHolds(assignment: Assignment): number {
   return [
     ...assignment.status_events.filter(
@@ -22,6 +22,9 @@ export function countHolds(assignment: Assignment): number {
       ({ kind }) => kind === "hold_after_close",
     ),
     ...assignment.release_authorizations.filter(({ revoked_at }) => revoked_at),
+    ...assignment.custody_events.filter(
+      ({ event_type }) => event_type === "reversal",
+    ),
   ].length;
 }
 

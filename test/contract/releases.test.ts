@@ -66,6 +66,10 @@ async function createStoredVehicle() {
       ...placement,
       event_type: "reversal" as const,
     }),
+    checkIn: buildCreation("custody_events", {
+      ...placement,
+      event_type: "check_in" as const,
+    }),
     handover: buildCreation("handovers", {
       ...placement,
       authorization_id: authorization.record_id,
@@ -104,6 +108,7 @@ test.each([
   ["held", ["authorization", "close", "hold"]],
   ["not_stored", ["authorization", "transfer"]],
   ["not_stored", ["authorization", "reversal"]],
+  ["held", ["authorization", "reversal", "checkIn"]],
   ["handed_over", ["authorization", "handover"]],
 ] as const)(
   "the release state is %s after %j",

@@ -18,12 +18,14 @@ def count_holds(assignment: Assignment) -> int:
     """Count each hold, restriction and revocation, including those that have ended.
 
     The count only grows, so it orders them against an authorization without a clock.
+    An undone check-in counts too, since a client's hold finds only a stored vehicle.
     """
     return (
         sum(event.to_status == "OnHold" for event in assignment.status_events)
         + len(assignment.assignment_restrictions)
         + sum(note.kind == "hold_after_close" for note in assignment.timeline_notes)
         + sum(row.revoked_at is not None for row in assignment.release_authorizations)
+        + sum(row.event_type == "reversal" for row in assignment.custody_events)
     )
 
 

@@ -36,7 +36,7 @@ class ReleaseAuthorizationPayload(EvidencePayload):
     known_hold_count: int = Field(
         ge=0,
         description="How many OnHold status events, restrictions, `hold_after_close` "
-        "notes and revoked authorizations the assignment had on the phone",
+        "notes, revoked authorizations and `reversal` custody events the phone had",
     )
 
 
