@@ -43,7 +43,7 @@ function describeResult(
 ): { title: string; message: string } {
   const changeText = `${formatCount(applied_change_count, "change")} applied`;
   if (imported_count === 0)
-    return { title: changeText, message: "No new orders were added." };
+    return { title: changeText, message: "No new accounts were added." };
   return {
     title: `${formatCount(imported_count, "assignment")} imported`,
     message:
