@@ -70,7 +70,6 @@ export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
         label="Update"
         hint={`${draft.client.name} reads this once you send it.`}
         multiline
-        numberOfLines={9}
       />
       {draft.text !== draft.generated_text && (
         <Card title="From the order as it is now">

@@ -138,7 +138,7 @@ export function DraftsScreen({
               {items.length > 0 && (
                 <SearchBar
                   value={searchText}
-                  placeholder="Case, name or vehicle"
+                  placeholder="Case or name"
                   onChangeText={setSearchText}
                 />
               )}

@@ -79,6 +79,19 @@ export function UpdatesScreen({
   ).length;
   const header = (
     <>
+      <ChoiceGroup<UpdatesView>
+        label="View"
+        options={[
+          {
+            value: "drafts",
+            label: `Drafts (${formatNumber(drafts.length)})`,
+            icon: "create",
+          },
+          { value: "emails", label: "E-mails", icon: "mail" },
+        ]}
+        value={view}
+        onChange={setView}
+      />
       {error && (
         <ActionBanner
           tone="warning"
@@ -94,19 +107,6 @@ export function UpdatesScreen({
           action={{ label: "Show", onPress: () => setView("emails") }}
         />
       )}
-      <ChoiceGroup<UpdatesView>
-        label="View"
-        options={[
-          {
-            value: "drafts",
-            label: `Drafts (${formatNumber(drafts.length)})`,
-            icon: "create",
-          },
-          { value: "emails", label: "E-mails", icon: "mail" },
-        ]}
-        value={view}
-        onChange={setView}
-      />
     </>
   );
   if (view === "drafts") {

@@ -8,6 +8,7 @@ import type {
   Assignment,
   AssignmentAddress,
   AssignmentConfirmation,
+  Client,
   Company,
   ConditionReport,
   Handover,
@@ -474,6 +475,17 @@ export function normalizeRunList(runList: RunList): RunList {
 
 export function normalizeUser(user: User): User {
   return { ...user, role: replaceUnknown(user.role, ENUMS.userRole, "agent") };
+}
+
+export function normalizeClient(client: Client): Client {
+  return applyDefaults(client, {
+    email: null,
+    gets_hook_emails: false,
+    gets_report_emails: false,
+    merged_into_id: null,
+    phone: null,
+    update_interval_days: null,
+  });
 }
 
 export function normalizeCompany(company: Company): Company {
