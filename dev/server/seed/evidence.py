@@ -60,6 +60,7 @@ class EvidenceRecorder:
             run_list_id=self.run_list_id,
             event_type=event_type,
             at=self._clock.advance_minutes(3),
+            clock_offset_ms=0,
             location_text=self._fields.address,
             **self._position,
             **fields,

@@ -88,6 +88,13 @@ def find_assignment_contradictions(
         for note in assignment.timeline_notes
     ):
         yield "The VIN read at the handover does not match the VIN on the order."
+    for recovery in assignment.voided_recoveries:
+        time = source.format_time(recovery.voided_at)
+        outcome = "was" if recovery.was_vehicle_taken else "was not"
+        yield (
+            f"A recovery was recorded, and voided on {time}. "
+            f"Our office states that the vehicle {outcome} taken."
+        )
     if sum(tow.release is None for tow in tows) > 1:
         yield "More than one tow is recorded, with no release between them."
     stopped_at, active_at = source.listed_stopped_at, source.listed_active_at

@@ -10,7 +10,7 @@ from datetime import datetime, timedelta
 from hookline.assignments.status_transitions import StatusEventRecord
 from hookline.case_files.checks import describe_hold_author, describe_time
 from hookline.case_files.source import CaseFileSource
-from hookline.case_files.tows import correct_device_time, list_recoveries
+from hookline.case_files.tows import correct_device_time, list_reported_events
 from hookline.documents.events import (
     Event,
     Tone,
@@ -21,6 +21,7 @@ from hookline.documents.events import (
     describe_vin_verification,
 )
 from hookline.documents.formatting import format_enum, format_position
+from hookline.documents.redaction import find_client_correction_time
 from hookline.exports.workbook import CLOSE_REASON_LABELS
 from hookline.lots.handovers import HandoverRecord
 from hookline.lots.release_authorizations import ReleaseAuthorizationRecord
@@ -73,6 +74,7 @@ def list_history_events(source: CaseFileSource) -> list[Event]:
         *list_field_events(source),
         *list_incident_events(source),
         *list_tow_events(source),
+        *list_void_events(source),
         *list_notice_events(source),
         *list_lot_events(source),
         *list_authorization_events(source),
@@ -92,7 +94,12 @@ def add_receipt_time(
 
 def list_order_events(source: CaseFileSource) -> Iterator[Event]:
     assignment, restored_at = source.assignment, source.company.restored_at
-    yield Event(assignment.created_at, "Order received", [], "neutral")
+    # After a correction, the predecessor is another client's.
+    is_reopened = assignment.previous_assignment_id and not find_client_correction_time(
+        assignment
+    )
+    title = "Account reopened" if is_reopened else "Order received"
+    yield Event(assignment.created_at, title, [], "neutral")
     for event in assignment.status_events:
         # An attempt or a recovery stands for each other transition.
         if "OnHold" in (event.from_status, event.to_status) or (
@@ -179,10 +186,10 @@ def list_tow_events(source: CaseFileSource) -> Iterator[Event]:
     for verification in assignment.vin_verifications:
         event = describe_vin_verification(verification)
         yield add_receipt_time(source, event, verification.received_at)
-    for row in assignment.tow_events:
+    for row in list_reported_events(assignment):
         event = describe_hook_or_release(source, row)
         yield add_receipt_time(source, event, row.received_at)
-    for recovery in list_recoveries(assignment):
+    if recovery := assignment.recovery:
         details = [
             names_by_id[recovery.created_by],
             recovery.location_text,
@@ -208,6 +215,17 @@ def describe_hook_or_release(source: CaseFileSource, row: TowEventRecord) -> Eve
     if row.is_implied:
         return Event(at, "Reported taken, with no hook recorded", details, "warning")
     return Event(at, "On hook", details, "neutral")
+
+
+def list_void_events(source: CaseFileSource) -> Iterator[Event]:
+    """A voided recovery's location is omitted, since it may be another order's."""
+    names_by_id = source.user_names_by_id
+    for row in source.assignment.voided_recoveries:
+        title = "Recorded as recovered, later voided"
+        yield Event(row.recovered_at, title, [names_by_id[row.created_by]], "warning")
+        yield Event(
+            row.voided_at, "Recovery voided", [names_by_id[row.voided_by]], "warning"
+        )
 
 
 def list_notice_events(source: CaseFileSource) -> Iterator[Event]:

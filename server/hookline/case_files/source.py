@@ -13,6 +13,7 @@ from hookline.database import begin_transaction, db
 from hookline.documents.redaction import find_client_correction_time, redact_for_client
 from hookline.documents.service import load_document_source
 from hookline.documents.source import DocumentSource
+from hookline.documents.voided_evidence import omit_voided_evidence
 from hookline.hold_alerts.acknowledgement import HoldAlertRecord
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
@@ -34,7 +35,9 @@ class CaseFileSource(DocumentSource):
 
 
 def load_case_file_source(manager: User, assignment_id: str) -> CaseFileSource:
-    source = redact_for_client(load_document_source(manager, assignment_id))
+    source = omit_voided_evidence(
+        redact_for_client(load_document_source(manager, assignment_id))
+    )
     corrected_at = find_client_correction_time(source.assignment)
 
     def omit_before_correction(time: datetime | None) -> datetime | None:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime, timedelta
 
 from hookline.case_files.source import CaseFileSource
-from hookline.case_files.tows import Tow, is_vin_match, list_recoveries
+from hookline.case_files.tows import Tow, is_vin_match
 from hookline.case_files.withdrawals import (
     Withdrawal,
     WithdrawalReason,
@@ -49,7 +49,7 @@ def find_tow_gaps(source: CaseFileSource, tow: Tow) -> Iterator[str]:
         yield "The place of the hook was not recorded."
     if tow.release:
         return
-    if not list_recoveries(assignment):
+    if assignment.recovery is None:
         yield "Neither a completed recovery nor a release of the vehicle is recorded."
     if is_police_call_due(tow) and not is_police_notified(tow):
         yield "No police notification is recorded."

@@ -100,18 +100,27 @@ class Tow:
 
 def list_tows(assignment: AssignmentAggregate) -> list[Tow]:
     """Return the tows in order of arrival."""
-    hooks = [row for row in assignment.tow_events if row.event_type == "hooked"]
-    hook_ids = {hook.id for hook in hooks}
-    recoveries = [
-        row for row in list_recoveries(assignment) if row.tow_id not in hook_ids
+    records: list[TowEventRecord | RecoveryRecord] = [
+        row for row in list_reported_events(assignment) if row.event_type == "hooked"
     ]
-    records: list[TowEventRecord | RecoveryRecord] = [*hooks, *recoveries]
+    recovery = assignment.recovery
+    if recovery and all(hook.id != recovery.tow_id for hook in records):
+        records.append(recovery)
     records.sort(key=lambda record: record.position)
     return [Tow(assignment, record) for record in records]
 
 
-def list_recoveries(assignment: AssignmentAggregate) -> list[RecoveryRecord]:
-    return [assignment.recovery] if assignment.recovery else []
+def list_reported_events(assignment: AssignmentAggregate) -> list[TowEventRecord]:
+    """Omit the releases that a void implies, and its hook if nothing was taken."""
+    untaken_ids = {
+        row.id for row in assignment.voided_recoveries if not row.was_vehicle_taken
+    }
+    return [
+        row
+        for row in assignment.tow_events
+        if row.id not in untaken_ids
+        and not (row.is_implied and row.event_type == "released")
+    ]
 
 
 def correct_device_time(event: TowEventRecord, not_before: datetime) -> datetime | None:

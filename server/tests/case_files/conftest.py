@@ -10,11 +10,14 @@ from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.columns import generate_id
 from tests.support.factories import create_company_fixture
+from tests.support.lots import recover_vehicle
 from tests.support.operations import (
     VALID_VIN,
+    build_recovery_void,
     build_tow_event,
     build_vin_verification,
 )
+from tests.support.reopening import close_and_reopen
 from tests.support.restrictions import build_current_update
 from tests.support.sync import create_assignment, push_accepted
 
@@ -27,6 +30,7 @@ class CaseDriver:
     def __init__(self, manager, manager_client, agent, agent_client, time_machine):
         self.manager, self.time_machine = manager, time_machine
         self.manager_client, self.agent_client = manager_client, agent_client
+        self.agent_id = agent.id
         self.id = create_assignment(manager_client, agent, vin=VALID_VIN)
 
     def advance_clock(self, duration=STEP_DURATION):
@@ -70,6 +74,16 @@ class CaseDriver:
         hook = self.build_hook(**fields)
         push_accepted(self.agent_client, hook)
         return hook["record_id"]
+
+    def void_new_recovery(self, **fields):
+        recovery_id = recover_vehicle(self.agent_client, self.id)
+        self.push_as_manager(build_recovery_void(self.id, recovery_id, **fields))
+
+    def reopen_assignment(self):
+        """Close the assignment, and continue with its successor."""
+        self.id = close_and_reopen(
+            self.manager_client, self.id, agent_id=self.agent_id
+        )["id"]
 
     def update_row(self, model, row_id, **values):
         with self.manager_client.application.app_context(), begin_transaction():

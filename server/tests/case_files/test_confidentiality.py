@@ -95,6 +95,10 @@ def list_text_columns():
 
 
 def create_every_record(case):
+    case.push_as_agent(build_incident(case.id))
+    case.reopen_assignment()
+    case.void_new_recovery(was_vehicle_taken=False)
+    case.update_assignment(status="Open")
     manager_client, assignment_id = case.manager_client, case.id
     notices.confirm_rule(manager_client)
     attach_file(manager_client, assignment_id, create_jpeg())
@@ -135,7 +139,10 @@ def write_markers(case):
     names_by_marker = {"QZ000X": "timeline_notes.entries"}
     for number, column in enumerate(list_text_columns(), start=1):
         marker = f"QZ{number:03}X"
-        result = db.session.execute(update(column.table).values({column: marker}))
+        statement = update(column.table).values({column: marker})
+        if column.table is Assignment.__table__:
+            statement = statement.filter_by(id=case.id)
+        result = db.session.execute(statement)
         assert result.rowcount, f"create_every_record must add to {column.table.name}"
         names_by_marker[marker] = str(column)
     entries = [

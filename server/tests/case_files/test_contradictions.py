@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from hookline.case_files.tows import list_tows
 from hookline.models.assignments import Assignment
 from tests.support.documents import recover_assignment
 from tests.support.hold_alerts import send_alert_receipt
@@ -255,3 +256,17 @@ def test_objection_to_a_tow_that_was_not_released(case):
     case.hook_vehicle()
 
     assert "An objection or threat is recorded" in case.list_contradictions()[0]
+
+
+@pytest.mark.parametrize(
+    ("was_vehicle_taken", "expected_ending", "expected_tow_count"),
+    [(False, "was not taken.", 0), (True, "was taken.", 1)],
+)
+def test_voided_recovery_is_a_tow_only_if_the_vehicle_was_taken(
+    case, was_vehicle_taken, expected_ending, expected_tow_count
+):
+    case.void_new_recovery(was_vehicle_taken=was_vehicle_taken)
+
+    [text] = case.list_contradictions()
+    assert text.endswith(expected_ending)
+    assert len(list_tows(case.load_source().assignment)) == expected_tow_count
