@@ -67,8 +67,9 @@ QUEUED_JOB_TIMEOUT_SECONDS = 45
 # A killed worker's jobs are queued again after this. It exceeds a retry's delay plus
 # its timeout, or a live worker's job would run twice.
 VISIBILITY_TIMEOUT_SECONDS = 180
-# A pool process grows with each PDF, and is replaced after a job that passes this.
-MAX_POOL_PROCESS_KILOBYTES = 200_000
+# A pool process is replaced after a job that leaves it larger. It has about 230 MB
+# after its first PDFs, so a lower limit would replace it after each one.
+MAX_POOL_PROCESS_KILOBYTES = 280_000
 
 DEFAULT_QUEUE = "default"
 HOLD_TEXT_QUEUE = "hold_texts"

@@ -1,5 +1,7 @@
 """The production workers and scheduler: `celery --app hookline.worker worker|beat`."""
 
+import gc
+
 from hookline.app import create_app
 from hookline.health.texts import MonitoredSmsSender
 from hookline.jobs import get_celery_app
@@ -23,3 +25,5 @@ register_message_senders(
 app = get_celery_app(flask_app)
 app.set_default()
 install_log_redaction()
+# Garbage collection would otherwise copy the shared pages into each pool process.
+gc.freeze()
