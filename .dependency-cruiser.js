@@ -3,7 +3,7 @@ const { readdirSync } = require("node:fs");
 /** From top to bottom. A directory of lib/ imports only from itself and from lower layers. */
 const LIB_LAYERS = [
   ["dispatch", "imports", "map", "nearby", "routing", "syncQueue", "team"],
-  ["runLists", "shifts", "timeline"],
+  ["runLists", "shifts", "statistics", "timeline"],
   ["releases"],
   ["lots", "zones"],
   ["clientUpdates", "evidence", "holdLinks", "towing"],

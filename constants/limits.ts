@@ -31,6 +31,9 @@ export const MAX_ATTACHMENT_PAGES = 20;
 export const MAX_IMPORT_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 20_000;
 export const MAX_EXPORT_ROWS = MAX_IMPORT_ROWS;
+export const MAX_STATISTICS_DAY_COUNT = 3653;
+/** A device time further before its receipt is counted as a wrong clock. */
+export const MAX_DEVICE_TIME_AGE_DAYS = 90;
 
 export const MIN_USERNAME_LENGTH = 3;
 export const USERNAME_PATTERN = /^[A-Za-z0-9._-]+$/;

@@ -10,13 +10,13 @@ import { useOfflineState } from "@/hooks/useOfflineState";
 import { useShareDocument } from "@/hooks/useShareDocument";
 import { useToast } from "@/hooks/useToast";
 import {
-  formatDateRange,
   formatFileSize,
   getAuditExportDownload,
   isRunning,
   type AuditExport,
 } from "@/lib/assignments/auditExports";
 import { findClient } from "@/lib/assignments/clients";
+import { formatDateRange } from "@/lib/format/dateRanges";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, formatNumber, joinDetails } from "@/lib/format/text";
 

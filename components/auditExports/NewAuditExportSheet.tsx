@@ -16,9 +16,9 @@ import {
   getPresetRanges,
   startAuditExport,
   type AuditExportRequest,
-  type DateRange,
 } from "@/lib/assignments/auditExports";
 import { listCurrentClients } from "@/lib/assignments/clients";
+import type { DateRange } from "@/lib/format/dateRanges";
 
 interface NewAuditExportSheetProps {
   initialRequest: AuditExportRequest;

@@ -59,6 +59,12 @@ export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
       route: { name: "(manager)", params: { screen: "clients/index" } },
     },
     {
+      label: "Reports",
+      icon: "stats-chart",
+      pathname: "/statistics",
+      route: { name: "(manager)", params: { screen: "statistics/index" } },
+    },
+    {
       label: "Team",
       icon: "people",
       pathname: "/team",

@@ -35,7 +35,7 @@ export async function fetchArchivePage(
   };
 }
 
-const XLSX_MIME_TYPE =
+export const XLSX_MIME_TYPE =
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 export function getExportDownload(

@@ -2,8 +2,6 @@
 import type { AxiosInstance } from "axios";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { endOfQuarter } from "date-fns/endOfQuarter";
-import { formatISO } from "date-fns/formatISO";
-import { parseISO } from "date-fns/parseISO";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { startOfQuarter } from "date-fns/startOfQuarter";
 import { subMonths } from "date-fns/subMonths";
@@ -13,27 +11,23 @@ import { z } from "zod";
 import type { Schemas } from "@/lib/api/types";
 import { sendWriteRequest } from "@/lib/api/writeRequests";
 import type { DocumentDownload } from "@/lib/assignments/documents";
-import { formatDay } from "@/lib/format/dates";
+import {
+  dateRangeSchema,
+  toDateRange,
+  type DateRange,
+} from "@/lib/format/dateRanges";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { formatNumber } from "@/lib/format/text";
 import type { ServerFieldError } from "@/lib/forms/serverFieldErrors";
 
 export type AuditExport = Schemas["AuditExportRecord"];
 export type AuditExportRequest = Schemas["AuditExportRequest"];
-export type DateRange = Pick<AuditExportRequest, "start_date" | "end_date">;
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-export const auditExportSchema = z
-  .object({
-    client_id: z.string().min(1, "Choose a client"),
-    start_date: z.string(),
-    end_date: z.string(),
-  })
-  .refine(({ start_date, end_date }) => start_date <= end_date, {
-    path: ["end_date"],
-    message: "The last day can’t be before the first",
-  });
+export const auditExportSchema = dateRangeSchema.safeExtend({
+  client_id: z.string().min(1, "Choose a client"),
+});
 
 export const AUDIT_EXPORT_FIELD_ERRORS: ServerFieldError<
   keyof AuditExportRequest
@@ -54,13 +48,6 @@ export const AUDIT_EXPORT_FIELD_ERRORS: ServerFieldError<
     message: "Your list of exports is full. Delete one first.",
   },
 ];
-
-function toDateRange(start: Date, end: Date): DateRange {
-  return {
-    start_date: formatISO(start, { representation: "date" }),
-    end_date: formatISO(end, { representation: "date" }),
-  };
-}
 
 export function getPresetRanges(
   today = toDisplayDate(new Date()),
@@ -91,13 +78,6 @@ export function getInitialRequest(
 
 export function isRunning({ state }: AuditExport): boolean {
   return state === "rendering" || state === "packaging";
-}
-
-export function formatDateRange({ start_date, end_date }: DateRange): string {
-  const today = toDisplayDate(new Date());
-  return [...new Set([start_date, end_date])]
-    .map((date) => formatDay(parseISO(date), today))
-    .join(" – ");
 }
 
 export function formatFileSize(byteCount: number): string {

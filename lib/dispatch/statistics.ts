@@ -1,6 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 
+import { MAX_DEVICE_TIME_AGE_DAYS } from "@/constants/limits";
 import { compareUserNames } from "@/lib/accounts/users";
 import type { Assignment, Recovery, User } from "@/lib/api/types";
 import {
@@ -57,9 +59,12 @@ export interface DailyRecoveryCount {
   recoveryCount: number;
 }
 
-/** `received_at` bounds `recovered_at`, since a phone's clock may run ahead. */
+/** `received_at` replaces an implausible `recovered_at`, as in GET /statistics. */
 function getRecoveredAtMs({ recovered_at, received_at }: Recovery): number {
-  return Math.min(Date.parse(recovered_at), Date.parse(received_at));
+  const ageMs = Date.parse(received_at) - Date.parse(recovered_at);
+  const isPlausible =
+    ageMs >= 0 && ageMs <= MAX_DEVICE_TIME_AGE_DAYS * millisecondsInDay;
+  return Date.parse(isPlausible ? recovered_at : received_at);
 }
 
 /** One count per calendar day of the display time zone, ending today. */

@@ -49,6 +49,7 @@ from hookline.jobs import register_jobs
 from hookline.media import routes as media_routes
 from hookline.rate_limits import register_rate_limits, trust_proxies
 from hookline.settings import Settings
+from hookline.statistics import routes as statistics_routes
 from hookline.sync import routes as sync_routes
 from hookline.sync.live_updates import register_live_updates
 from hookline.team import routes as team_routes
@@ -85,6 +86,7 @@ BLUEPRINTS = [
     password_reset.blueprint,
     shifts.blueprint,
     shifts.manager_blueprint,
+    statistics_routes.blueprint,
     storage_lots.blueprint,
     sync_routes.blueprint,
     team_routes.blueprint,

@@ -28,6 +28,11 @@ test.each([
     "2027-01-09T10:00",
     [0, 0, 0, 0, 0, 0, 1],
   ],
+  [
+    "from a clock years behind counts for the day it was received",
+    "2001-01-01T10:00",
+    [0, 0, 0, 0, 0, 0, 1],
+  ],
 ])("a recovery %s", (_description, localTime, expectedCounts) => {
   const recovery = createRecoveryFixture({
     recovered_at: new Date(localTime).toISOString(),

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Hashable
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from functools import cache
 from typing import Annotated
 
@@ -47,6 +47,14 @@ RecordId = Annotated[str, StringConstraints(pattern=RECORD_ID_PATTERN)]
 DeviceTime = Annotated[
     AwareDatetime,
     Field(gt=datetime(1001, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
+]
+RangeDate = Annotated[
+    date,
+    Field(
+        ge=date(1970, 1, 1),
+        lt=date(9999, 1, 1),
+        description="Inclusive, in the company's time zone",
+    ),
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -1,19 +1,9 @@
 from datetime import date, datetime
-from typing import Annotated
 
 from pydantic import Field
 
-from hookline.api.schema_types import RecordId, RequestSchema, ResponseSchema
+from hookline.api.schema_types import RangeDate, RecordId, RequestSchema, ResponseSchema
 from hookline.models.audit_exports import AuditExportState
-
-RangeDate = Annotated[
-    date,
-    Field(
-        ge=date(1970, 1, 1),
-        lt=date(9999, 1, 1),
-        description="Inclusive, in the company's time zone",
-    ),
-]
 
 
 class AuditExportPath(RequestSchema):

@@ -3,7 +3,7 @@
 import io
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import date, datetime
 from itertools import compress
 from typing import get_args
 from zoneinfo import ZoneInfo
@@ -46,6 +46,15 @@ class SheetColumn:
     header: str
     width_characters: int
     labels: Mapping[str, str] = field(default_factory=dict)
+    # For the column's numbers and dates.
+    number_format: str = "General"
+
+
+@dataclass(frozen=True)
+class Sheet:
+    name: str
+    columns: Sequence[SheetColumn]
+    rows: Sequence[Sequence[object]]
 
 
 @dataclass(frozen=True)
@@ -155,30 +164,40 @@ def write_workbook(
     rows: Sequence[Sequence[object]],
     time_zone: ZoneInfo,
 ) -> bytes:
+    return write_sheets([Sheet(sheet_name, columns, rows)], time_zone)
+
+
+def write_sheets(sheets: Sequence[Sheet], time_zone: ZoneInfo) -> bytes:
     output = io.BytesIO()
     # `in_memory` keeps debtor details out of temporary files.
     with Workbook(output, {"in_memory": True, "remove_timezone": True}) as workbook:
-        header_format = workbook.add_format(HEADER_FORMAT)
-        text_format = workbook.add_format(TEXT_FORMAT)
-        time_format = workbook.add_format(TIME_FORMAT)
-        sheet = workbook.add_worksheet(sheet_name)
-        sheet.freeze_panes(1, 1)
-        sheet.autofilter(0, 0, len(rows), len(columns) - 1)
-        sheet.ignore_errors({"number_stored_as_text": "A1:XFD1048576"})
-
-        for column_index, column in enumerate(columns):
-            sheet.set_column(column_index, column_index, column.width_characters)
-            sheet.write_string(0, column_index, column.header, header_format)
-            for row_index, row in enumerate(rows, start=1):
-                value = row[column_index]
-                if isinstance(value, list):
-                    value = "; ".join(sorted(value))
-                if isinstance(value, datetime):
-                    time = value.astimezone(time_zone)
-                    sheet.write_datetime(row_index, column_index, time, time_format)
-                elif isinstance(value, int | float):
-                    sheet.write_number(row_index, column_index, value)
-                elif isinstance(value, str) and value:
-                    text = column.labels.get(value, value)
-                    sheet.write_string(row_index, column_index, text, text_format)
+        for sheet in sheets:
+            add_sheet(workbook, sheet, time_zone)
     return output.getvalue()
+
+
+def add_sheet(workbook: Workbook, sheet: Sheet, time_zone: ZoneInfo) -> None:
+    header_format = workbook.add_format(HEADER_FORMAT)
+    text_format = workbook.add_format(TEXT_FORMAT)
+    time_format = workbook.add_format(TIME_FORMAT)
+    worksheet = workbook.add_worksheet(sheet.name)
+    worksheet.freeze_panes(1, 1)
+    worksheet.autofilter(0, 0, len(sheet.rows), len(sheet.columns) - 1)
+    worksheet.ignore_errors({"number_stored_as_text": "A1:XFD1048576"})
+
+    for column_index, column in enumerate(sheet.columns):
+        number_format = workbook.add_format({"num_format": column.number_format})
+        worksheet.set_column(column_index, column_index, column.width_characters)
+        worksheet.write_string(0, column_index, column.header, header_format)
+        for row_index, row in enumerate(sheet.rows, start=1):
+            value = row[column_index]
+            if isinstance(value, list):
+                value = "; ".join(sorted(value))
+            if isinstance(value, datetime):
+                time = value.astimezone(time_zone)
+                worksheet.write_datetime(row_index, column_index, time, time_format)
+            elif isinstance(value, int | float | date):
+                worksheet.write(row_index, column_index, value, number_format)
+            elif isinstance(value, str) and value:
+                text = column.labels.get(value, value)
+                worksheet.write_string(row_index, column_index, text, text_format)

@@ -35,6 +35,7 @@ class HoldAlert(Base):
         Index(None, "company_id", "agent_id", "change_sequence"),
         Index(None, "acknowledged_at", "created_at"),
         Index(None, "superseded_at"),
+        Index(None, "company_id", "created_at"),
         TABLE_OPTIONS,
     )
 

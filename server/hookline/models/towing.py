@@ -2,7 +2,7 @@
 
 from typing import TYPE_CHECKING, Literal
 
-from sqlalchemy import JSON, BigInteger, String, UniqueConstraint
+from sqlalchemy import JSON, BigInteger, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hookline import limits
@@ -70,7 +70,10 @@ TowEventType = Literal["hooked", "released"]
 class TowEvent(Visit, TowRecord):
     __tablename__ = "tow_events"
     __table_args__ = create_child_table_args(
-        create_company_foreign_key("confirmation_id", "assignment_confirmations")
+        create_company_foreign_key("confirmation_id", "assignment_confirmations"),
+        Index(
+            "ix_tow_events_time", "company_id", "received_at", "at", "clock_offset_ms"
+        ),
     )
 
     event_type: Mapped[TowEventType]
@@ -104,6 +107,7 @@ class Recovery(BaseRecovery):
     __tablename__ = "recoveries"
     __table_args__ = create_child_table_args(
         UniqueConstraint("assignment_id"),
+        Index("ix_recoveries_time", "company_id", "received_at", "recovered_at"),
         create_company_foreign_key("report_id", "condition_reports"),
         create_company_foreign_key("agent_signature_id", "signatures"),
     )

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from io import BytesIO
 
+from hookline.clock import get_current_time
 from hookline.models.columns import generate_id
 from tests.access.scenario import AGENTS, FOREIGN_CALLERS
 from tests.support.accounts import NEW_PASSWORD
@@ -77,6 +78,9 @@ STORAGE_LOT = {
     "phone": "+16025550188",
     "hours": "8 to 5",
 }
+# Includes the scenario's records, which have the current time.
+YEAR = get_current_time().year
+STATISTICS_QUERY = f"start_date={YEAR - 1}-12-31&end_date={YEAR + 1}-01-01"
 
 ROUTE_CASES = {
     "GET /health": RouteCase(PUBLIC),
@@ -232,6 +236,11 @@ ROUTE_CASES = {
     "POST /invitations": RouteCase(ANY_MANAGER, lambda _: CONTACT | {"role": "agent"}),
     "POST /invitations/{invitation_id}/resend": RouteCase(COMPANY_MANAGER),
     "DELETE /invitations/{invitation_id}": RouteCase(COMPANY_MANAGER),
+    "GET /statistics": RouteCase(ANY_MANAGER, query=STATISTICS_QUERY),
+    "GET /statistics/export": RouteCase(ANY_MANAGER, query=STATISTICS_QUERY),
+    "GET /statistics/samples": RouteCase(
+        ANY_MANAGER, query=f"{STATISTICS_QUERY}&figure=received"
+    ),
     "POST /exports/assignments": RouteCase(
         ANY_MANAGER,
         lambda scenario: {

@@ -1,0 +1,62 @@
+/** The date ranges for which statistics can be requested. */
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { endOfQuarter } from "date-fns/endOfQuarter";
+import { endOfYear } from "date-fns/endOfYear";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { startOfQuarter } from "date-fns/startOfQuarter";
+import { startOfYear } from "date-fns/startOfYear";
+import { subDays } from "date-fns/subDays";
+import { subQuarters } from "date-fns/subQuarters";
+import { subYears } from "date-fns/subYears";
+
+import { MAX_STATISTICS_DAY_COUNT } from "@/constants/limits";
+import {
+  dateRangeSchema,
+  formatDateRange,
+  toDateRange,
+  type DateRange,
+} from "@/lib/format/dateRanges";
+
+export const periodSchema = dateRangeSchema.refine(
+  ({ start_date, end_date }) =>
+    differenceInCalendarDays(parseISO(end_date), parseISO(start_date)) <
+    MAX_STATISTICS_DAY_COUNT,
+  { path: ["end_date"], message: "Choose at most 10 years" },
+);
+
+export function getMonthRange(date: Date): DateRange {
+  return toDateRange(startOfMonth(date), endOfMonth(date));
+}
+
+function getYearRange(date: Date): DateRange {
+  return toDateRange(startOfYear(date), endOfYear(date));
+}
+
+export function isSameRange(first: DateRange, second: DateRange): boolean {
+  return (
+    first.start_date === second.start_date && first.end_date === second.end_date
+  );
+}
+
+export function getPresetPeriods(today: Date): Record<string, DateRange> {
+  const quarter = subQuarters(today, 1);
+  return {
+    "Last 7 days": toDateRange(subDays(today, 6), today),
+    "Last quarter": toDateRange(startOfQuarter(quarter), endOfQuarter(quarter)),
+    "This year": getYearRange(today),
+    "Last year": getYearRange(subYears(today, 1)),
+  };
+}
+
+/** "December 2026", "2026" or "Jan 3 – Today" */
+export function formatPeriod(period: DateRange): string {
+  const start = parseISO(period.start_date);
+  if (isSameRange(period, getMonthRange(start)))
+    return format(start, "MMMM yyyy");
+  return isSameRange(period, getYearRange(start))
+    ? format(start, "yyyy")
+    : formatDateRange(period);
+}

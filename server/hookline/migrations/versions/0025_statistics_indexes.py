@@ -1,0 +1,25 @@
+"""Index assignments, tows and hold alerts by time, for statistics."""
+
+from alembic import op
+
+revision = "0025"
+down_revision = "0024"
+
+
+def upgrade() -> None:
+    for table_name in ["assignments", "hold_alerts"]:
+        op.create_index(
+            f"ix_{table_name}_company_id_created_at",
+            table_name,
+            ["company_id", "created_at"],
+        )
+    op.create_index(
+        "ix_recoveries_time",
+        "recoveries",
+        ["company_id", "received_at", "recovered_at"],
+    )
+    op.create_index(
+        "ix_tow_events_time",
+        "tow_events",
+        ["company_id", "received_at", "at", "clock_offset_ms"],
+    )

@@ -1,0 +1,1 @@
+"""The figures of the Reports screen, and the records behind each."""

@@ -1,0 +1,86 @@
+"""Read a figure's samples, one time window at a time."""
+
+from collections.abc import Sequence
+from threading import BoundedSemaphore
+
+from sqlalchemy import Executable, RowMapping, Subquery, select, tuple_
+
+from hookline.database import begin_transaction, db
+from hookline.models.assignments import Assignment
+from hookline.statistics.figures import FIGURES
+from hookline.statistics.schemas import (
+    FigureName,
+    SamplePage,
+    SampleQuery,
+    SampleRecord,
+)
+from hookline.statistics.scope import UNASSIGNED_ID, Scope, TimeWindow, list_windows
+
+SAMPLE_PAGE_SIZE = 50
+# Per worker, so that concurrent requests leave the pool and MySQL's cores to holds.
+QUERY_SLOTS = BoundedSemaphore(2)
+
+
+def read_window(
+    statement: Executable, scope: Scope, window: TimeWindow
+) -> Sequence[RowMapping]:
+    """Hold a connection only while `statement` runs."""
+    parameters = {"company_id": scope.company_id, **window._asdict()}
+    with QUERY_SLOTS, begin_transaction():
+        return db.session.connection().execute(statement, parameters).mappings().all()
+
+
+def select_scoped_samples(scope: Scope, figure_name: FigureName) -> Subquery:
+    samples = FIGURES[figure_name].select_samples().subquery()
+    statement = select(samples)
+    if scope.client_id is not None:
+        client_ids = [
+            client_id
+            for client_id, current_id in scope.current_client_ids.items()
+            if current_id == scope.client_id
+        ]
+        statement = statement.where(samples.c.client_id.in_(client_ids))
+    if scope.agent_id is not None:
+        agent_id = None if scope.agent_id == UNASSIGNED_ID else scope.agent_id
+        statement = statement.where(samples.c.agent_id == agent_id)
+    return statement.subquery()
+
+
+def select_sample_page(scope: Scope, query: SampleQuery) -> Executable:
+    samples = select_scoped_samples(scope, query.figure)
+    statement = (
+        select(
+            samples,
+            Assignment.case_number,
+            Assignment.client_name,
+            Assignment.status,
+            Assignment.asset_type,
+            Assignment.year,
+            Assignment.make,
+            Assignment.model,
+        )
+        .join_from(samples, Assignment, Assignment.id == samples.c.assignment_id)
+        .order_by(samples.c.occurred_at.desc(), samples.c.id.desc())
+        .limit(SAMPLE_PAGE_SIZE + 1)
+    )
+    if query.only_missed:
+        missed_value = FIGURES[query.figure].missed_value
+        statement = statement.where(samples.c.value == missed_value)
+    if query.before_time is not None:
+        sort_key = tuple_(samples.c.occurred_at, samples.c.id)
+        statement = statement.where(sort_key < (query.before_time, query.before_id))
+    return statement
+
+
+def load_sample_page(scope: Scope, query: SampleQuery) -> SamplePage:
+    statement = select_sample_page(scope, query)
+    rows: list[RowMapping] = []
+    for window in reversed(list_windows(scope)):
+        if query.before_time is None or window.start_time <= query.before_time:
+            rows += read_window(statement, scope, window)
+        if len(rows) > SAMPLE_PAGE_SIZE:
+            break
+    return SamplePage(
+        samples=[SampleRecord.model_validate(row) for row in rows[:SAMPLE_PAGE_SIZE]],
+        has_more=len(rows) > SAMPLE_PAGE_SIZE,
+    )

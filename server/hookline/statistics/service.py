@@ -1,0 +1,92 @@
+"""Compute every figure in total, by client and by agent."""
+
+from collections import Counter, defaultdict
+
+from sqlalchemy import func, select
+
+from hookline.clock import get_current_time
+from hookline.statistics.figures import FIGURES, ValueCounts, build_figure_record
+from hookline.statistics.samples import read_window, select_scoped_samples
+from hookline.statistics.schemas import (
+    FigureName,
+    Figures,
+    MonthlyRecoveryCount,
+    Statistics,
+    StatisticsGroup,
+)
+from hookline.statistics.scope import (
+    UNASSIGNED_ID,
+    Scope,
+    convert_to_window,
+    list_months_until,
+    list_windows,
+)
+
+CHART_MONTH_COUNT = 12
+
+CountsByFigure = dict[FigureName, ValueCounts]
+
+
+def create_empty_counts() -> CountsByFigure:
+    return {name: Counter() for name in FIGURES}
+
+
+def compute_statistics(scope: Scope) -> Statistics:
+    totals = create_empty_counts()
+    by_client: dict[str, CountsByFigure] = defaultdict(create_empty_counts)
+    by_agent: dict[str, CountsByFigure] = defaultdict(create_empty_counts)
+    for name in FIGURES:
+        samples = select_scoped_samples(scope, name)
+        keys = [samples.c.client_id, samples.c.agent_id, samples.c.value]
+        statement = select(*keys, func.count().label("row_count")).group_by(*keys)
+        for window in list_windows(scope):
+            for row in read_window(statement, scope, window):
+                client_counts = by_client[scope.get_current_client_id(row["client_id"])]
+                agent_counts = by_agent[row["agent_id"] or UNASSIGNED_ID]
+                for counts in (totals, client_counts, agent_counts):
+                    counts[name][row["value"]] += row["row_count"]
+    return Statistics(
+        time_zone=scope.time_zone.key,
+        figures=build_figures(totals),
+        definitions={name: figure.definition for name, figure in FIGURES.items()},
+        clients=build_groups(by_client, scope.client_names),
+        agents=build_groups(by_agent, scope.agent_names),
+        months=count_monthly_recoveries(scope),
+    )
+
+
+def build_figures(counts: CountsByFigure) -> Figures:
+    return Figures.model_validate(
+        {name: build_figure_record(FIGURES[name], counts[name]) for name in FIGURES}
+    )
+
+
+def build_groups(
+    counts_by_id: dict[str, CountsByFigure], names: dict[str, str]
+) -> list[StatisticsGroup]:
+    """`names` lacks a client or user that was created during the request."""
+    groups = [
+        StatisticsGroup(
+            id=group_id, name=names.get(group_id, "New"), figures=build_figures(counts)
+        )
+        for group_id, counts in counts_by_id.items()
+    ]
+    return sorted(
+        groups,
+        key=lambda group: (-group.figures.recovered.sample_count, group.name.lower()),
+    )
+
+
+def count_monthly_recoveries(scope: Scope) -> list[MonthlyRecoveryCount]:
+    today = get_current_time().astimezone(scope.time_zone).date()
+    months = list_months_until(today, CHART_MONTH_COUNT)
+    if scope.dates.end_date < months[0].start_date:
+        months = list_months_until(scope.dates.end_date, CHART_MONTH_COUNT)
+    statement = select(func.count().label("recovery_count")).select_from(
+        select_scoped_samples(scope, "recovered")
+    )
+    counts = []
+    for month in months:
+        [row] = read_window(statement, scope, convert_to_window(month, scope.time_zone))
+        counts.append(MonthlyRecoveryCount(**month._asdict(), **row))
+    return counts
