@@ -17,11 +17,12 @@ type OperationFilter = (queued: QueuedOperation) => boolean;
 
 const isRejected: OperationFilter = ({ state }) => state === "rejected";
 
-/** No server can learn of a hook, release or recovery that its user erases unsent. */
+/** No server can learn of a hook, release, recovery or void that its user erases unsent. */
 const isPendingWithoutMovement: OperationFilter = ({ state, operation }) =>
   state === "pending" &&
   operation.table !== "tow_events" &&
-  operation.table !== "recoveries";
+  operation.table !== "recoveries" &&
+  operation.table !== "voided_recoveries";
 
 /** Calls the session as the screens do, and logs what the app reported as saved. */
 export class SimulatedUser {

@@ -15,14 +15,16 @@ async function voidRecovery({ user, assignment, vehicle }: TowContext) {
   const endsTow =
     vehicle.currentTow?.id === (recovery.tow_id ?? recovery.id) &&
     user.random.drawBoolean(0.5);
-  const input = buildRecoveryVoid(recovery, {
-    void_reason: user.createMarker(),
-    was_vehicle_taken: !endsTow,
-  });
-  await user.saveMovement([input], (atMs) => {
-    vehicle.voidedRecoveryIds.add(recovery.id);
-    if (endsTow) vehicle.endTow(recovery.id, atMs);
-  });
+  const void_reason = user.createMarker();
+  const { trueTimeMs } = user.phone.environment.clock;
+  const isSaved = await user.saveChanges(
+    buildRecoveryVoid(recovery, { void_reason, was_vehicle_taken: !endsTow }),
+  );
+  // The recovery's id is stored in any case, so the marker shows an interrupted save.
+  if (!isSaved && !user.phone.hasStoredRecord(JSON.stringify(void_reason)))
+    return;
+  vehicle.voidedRecoveryIds.add(recovery.id);
+  if (endsTow) vehicle.endTow(recovery.id, trueTimeMs);
 }
 
 export const voidAnyRecovery = createTowAction(canVoid, voidRecovery);
