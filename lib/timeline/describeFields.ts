@@ -37,6 +37,7 @@ import {
   PROPERTY_OUTCOME_LABELS,
 } from "@/lib/lots/labels";
 import {
+  ASSET_CHECK_LABELS,
   ID_DOCUMENT_LABELS,
   RECIPIENT_TYPE_LABELS,
   RELEASE_STATE_TEXTS,
@@ -221,6 +222,12 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     label: "Good through",
     formatValue: (value) => formatDay(parseISO(value)),
   },
+  asset_check_method: {
+    label: "Vehicle checked",
+    formatValue: createEnumFormatter(ASSET_CHECK_LABELS),
+  },
+  observed_identifier: { label: "On the vehicle" },
+  known_hold_count: { label: "Earlier stops" },
   clerk_name: { label: "Sent by" },
 
   at: { label: "Time", formatValue: formatDateTime },
@@ -233,6 +240,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   withdrawal_started_at: { label: "Stopped", formatValue: formatDateTime },
   withdrawal_ended_at: { label: "Active again", formatValue: formatDateTime },
   location_text: { label: "Location" },
+  time_zone: { label: "Time zone" },
   coordinates: { label: "GPS" },
   lat: { label: "Latitude" },
   lng: { label: "Longitude" },
