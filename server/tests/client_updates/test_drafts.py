@@ -48,8 +48,10 @@ def test_draft_has_status_attempts_and_addresses_but_no_notes(
 
     assert list_drafts(manager_client)[0]["text"].splitlines() == [
         "Located, not yet recovered.",
+        "",
         "Attempts:",
         "• Jan 7, 2027, 10:15 PM EST: Asset located at 410 W Main St, Mesa, AZ 85201",
+        "",
         "Addresses:",
         "• Home: 410 W Main St, Mesa, AZ 85201 (not verified yet)",
         "• Work: 9 Elm St (bad address, moved)",
