@@ -4,7 +4,7 @@ import { formatCount, joinDetails } from "@/lib/format/text";
 
 const KIND_LABELS = {
   hook: "On hook",
-  release: "Vehicle released",
+  release: "Correction",
   recovery_report: "Recovery report",
 };
 

@@ -1,4 +1,4 @@
-"""Decide which hooks, releases and recoveries are e-mailed to their client.
+"""Decide which hooks, recoveries and corrections are e-mailed to their client.
 
 A scheduled scan drives it, so recording a tow runs no extra statement.
 """
@@ -20,11 +20,13 @@ from hookline.models.client_updates import (
     ClientEmailReason,
 )
 from hookline.models.clients import Client
-from hookline.models.towing import Recovery, TowEvent
+from hookline.models.towing import Recovery, TowEvent, VoidedRecovery
 
 TOW_EMAIL_SCAN_INTERVAL = timedelta(seconds=10)
 MAX_TOW_RECORD_AGE = timedelta(days=7)
+POSSIBLY_SENT_STATUSES = ("accepted", "unknown")
 
+EmailSource = TowEvent | Recovery | VoidedRecovery
 Source = TypeVar("Source", TowEvent, Recovery)
 
 
@@ -37,6 +39,7 @@ def scan_tow_emails() -> None:
     )
     for company_id in db.session.scalars(company_ids.distinct()).all():
         create_tow_emails(company_id)
+        create_void_emails(company_id)
     update_waiting_emails()
 
 
@@ -52,7 +55,7 @@ def create_tow_emails(company_id: str) -> None:
             ClientEmail.company_id == TowEvent.company_id,
             ClientEmail.assignment_id == TowEvent.assignment_id,
             ClientEmail.kind == "hook",
-            ClientEmail.status.in_(["accepted", "unknown"]),
+            ClientEmail.status.in_(POSSIBLY_SENT_STATUSES),
             or_(TowEvent.tow_id.is_(None), TowEvent.tow_id == ClientEmail.source_id),
         ),
     )
@@ -64,7 +67,23 @@ def create_tow_emails(company_id: str) -> None:
     for release in db.session.scalars(releases).all():
         create_email("release", release, get_event_time(release))
     for recovery in db.session.scalars(recoveries).all():
-        create_email("recovery_report", recovery, recovery.recovered_at)
+        create_email(
+            "recovery_report",
+            recovery,
+            min(recovery.recovered_at, recovery.received_at),
+        )
+
+
+def create_void_emails(company_id: str) -> None:
+    """A client that was sent a recovery's report must learn that it is void."""
+    emails = exists().where(ClientEmail.source_id == VoidedRecovery.id)
+    voids = select(VoidedRecovery).where(
+        VoidedRecovery.company_id == company_id,
+        emails.where(ClientEmail.status.in_(POSSIBLY_SENT_STATUSES)),
+        ~emails.where(ClientEmail.kind == "release"),
+    )
+    for void in db.session.scalars(voids).all():
+        create_email("release", void, void.voided_at)
 
 
 def select_unmailed_records(model: type[Source], company_id: str) -> Select[Source]:
@@ -96,11 +115,11 @@ def get_event_time(event: TowEvent) -> datetime:
 
 
 def create_email(
-    kind: ClientEmailKind, source: TowEvent | Recovery, occurred_at: datetime
+    kind: ClientEmailKind, source: EmailSource, occurred_at: datetime
 ) -> None:
     restored_at = db.session.get_one(Company, source.company_id).restored_at
     # The restore may have lost the row of an e-mail that was sent.
-    may_be_sent = restored_at and min(occurred_at, source.received_at) < restored_at
+    may_be_sent = restored_at and occurred_at < restored_at
     with begin_transaction():
         db.session.add(
             ClientEmail(
@@ -126,10 +145,11 @@ def update_waiting_emails() -> None:
                     email.enqueue_at = get_current_time()
 
 
-def get_source(email: ClientEmail) -> TowEvent | Recovery:
+def get_source(email: ClientEmail) -> EmailSource:
     if email.kind == "recovery_report":
         return db.session.get_one(Recovery, email.source_id)
-    return db.session.get_one(TowEvent, email.source_id)
+    void = db.session.get(VoidedRecovery, email.source_id)
+    return void or db.session.get_one(TowEvent, email.source_id)
 
 
 def get_current_client(client_id: str) -> Client:
@@ -171,6 +191,7 @@ def find_wait_reason(email: ClientEmail) -> ClientEmailReason | None:
         photo.remote_id is None and photo.withdrawn_at is None
         for photo in assignment.photos
         if photo.photo_type in ("asset", "signature")
+        and photo.id not in assignment.voided_evidence_ids
     ):
         return "photos_missing"
     return None

@@ -6,7 +6,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 from sqlalchemy import select
 
 from hookline.assignments.asset_description import describe_asset
-from hookline.client_updates.automatic import get_event_time, get_source
+from hookline.client_updates.automatic import EmailSource, get_event_time, get_source
 from hookline.client_updates.drafts import LOAD_CLIENT_VISIBLE_COLUMNS
 from hookline.database import db
 from hookline.documents.formatting import (
@@ -20,7 +20,7 @@ from hookline.models.accounts import Company, User
 from hookline.models.assignments import Assignment
 from hookline.models.client_updates import ClientEmail, ClientUpdate
 from hookline.models.clients import Client
-from hookline.models.towing import Recovery, TowEvent
+from hookline.models.towing import Recovery, VoidedRecovery
 
 MAX_REPLY_ADDRESS_COUNT = 5
 
@@ -107,8 +107,8 @@ def describe_updates(email: ClientEmail, time_zone: str) -> EmailContent:
     )
 
 
-def describe_tow_record(record: TowEvent | Recovery, time_zone: str) -> EmailContent:
-    """A release's reason is an internal note, and is left out."""
+def describe_tow_record(record: EmailSource, time_zone: str) -> EmailContent:
+    """The reason for a release or void is an internal note, and is left out."""
     location = record.location_text or format_position(record.lat, record.lng)
     location_lines = [f"Location: {location}"] if location else []
     if isinstance(record, Recovery):
@@ -119,6 +119,10 @@ def describe_tow_record(record: TowEvent | Recovery, time_zone: str) -> EmailCon
             *location_lines,
             f"Stored at: {record.storage_destination}",
         ]
+    elif isinstance(record, VoidedRecovery):
+        heading = "Report withdrawn"
+        introduction = "Please disregard the recovery report that we sent you."
+        lines = [f"Recovery voided: {format_time(record.voided_at, time_zone)}"]
     elif record.event_type == "hooked":
         heading = "On hook"
         introduction = "Our agent has this asset on hook."

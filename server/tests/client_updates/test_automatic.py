@@ -19,12 +19,13 @@ from tests.support.images import create_jpeg, upload_photo
 from tests.support.operations import (
     build_attempt,
     build_hold,
+    build_recovery_void,
     build_tow_event,
     build_vehicle_release,
 )
 from tests.support.restores import start_company_epoch
 from tests.support.restrictions import build_current_update
-from tests.support.sync import push_accepted
+from tests.support.sync import fetch_assignment, push_accepted
 
 pytestmark = pytest.mark.usefixtures("mailbox")
 
@@ -45,6 +46,11 @@ def photo_ids(app, manager_client, agent_client, assignment_id):
     )
     run_mail_scans(app)
     return ids
+
+
+def void_recovery(manager_client, assignment_id):
+    recovery_id = fetch_assignment(manager_client, assignment_id)["recovery"]["id"]
+    push_accepted(manager_client, build_recovery_void(assignment_id, recovery_id))
 
 
 def list_subject_prefixes(mailbox):
@@ -183,3 +189,39 @@ def test_report_of_an_assignment_moved_to_another_client_is_canceled(
     run_mail_scans(app)
 
     assert list_email_states(manager_client) == [("canceled", "outdated")]
+
+
+def test_waiting_report_of_a_void_recovery_is_canceled(
+    app, manager_client, assignment_id, photo_ids
+):
+    void_recovery(manager_client, assignment_id)
+
+    run_mail_scans(app)
+
+    assert list_email_states(manager_client) == [("canceled", "outdated")]
+
+
+def test_void_withdraws_a_mailed_report_once(
+    app, manager_client, assignment_id, photo_ids, mailbox
+):
+    apply_action(manager_client, list_emails(manager_client)[0], "send")
+    run_mail_scans(app)
+
+    void_recovery(manager_client, assignment_id)
+    run_mail_scans(app)
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["Recovery report", "Report withdrawn"]
+
+
+def test_void_without_a_tow_corrects_a_mailed_hook(
+    app, manager_client, agent_client, assignment_id, hook_opt_in, mailbox
+):
+    push_accepted(agent_client, build_tow_event(assignment_id))
+    recover_assignment(agent_client, assignment_id)
+    run_mail_scans(app)
+
+    void_recovery(manager_client, assignment_id)
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["On hook", "Correction"]
