@@ -170,6 +170,7 @@ export const SIZES = {
   touchTarget: 48,
   drawerWidth: 310,
   maxContentWidth: 640,
+  maxTwoColumnWidth: 1280,
 } as const;
 
 export const CARD_SHADOW = "0 2px 6px rgba(0, 0, 0, 0.05)";

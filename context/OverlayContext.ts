@@ -46,6 +46,8 @@ interface OverlayState {
   /** From the lowest to the topmost. */
   overlays: OverlayEntry[];
   toast: Toast | null;
+  /** The `ToastSlot` of the topmost screen or sheet. */
+  toastSlotId: string | null;
   download: ActiveDownload | null;
   shiftPrompt: ShiftPrompt | null;
   confirmation:
@@ -56,10 +58,14 @@ export const OverlayContext = createContext<StoreApi<OverlayState> | null>(
   null,
 );
 
+/** False for the screens, or for an overlay, while another overlay covers them. */
+export const IsTopLayerContext = createContext(true);
+
 export function createOverlayStore(): StoreApi<OverlayState> {
   return createStore<OverlayState>(() => ({
     overlays: [],
     toast: null,
+    toastSlotId: null,
     download: null,
     shiftPrompt: null,
     confirmation: null,

@@ -6,6 +6,7 @@ import { SIZES } from "@/constants/theme";
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const MIN_TABLET_WIDTH = 768;
 const MIN_REGULAR_HEIGHT = 480;
+const MIN_TWO_COLUMN_WIDTH = 700;
 
 interface Layout {
   /** The drawer stays open and lists may use two columns. */
@@ -14,6 +15,8 @@ interface Layout {
   hasLargeText: boolean;
   /** A phone in landscape, where no footer fits above the keyboard. */
   hasCompactHeight: boolean;
+  /** Two columns of cards fit side by side. */
+  hasTwoColumns: boolean;
   isLandscape: boolean;
   /** The width beside the drawer and inside the safe area. */
   contentWidth: number;
@@ -25,11 +28,14 @@ export function useLayout(): Layout {
   const safeWidth = width - insets.left - insets.right;
   const hasCompactHeight = height < MIN_REGULAR_HEIGHT;
   const isTablet = width >= MIN_TABLET_WIDTH && !hasCompactHeight;
+  const hasLargeText = fontScale >= LARGE_TEXT_FONT_SCALE;
+  const contentWidth = isTablet ? safeWidth - SIZES.drawerWidth : safeWidth;
   return {
     isTablet,
-    hasLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+    hasLargeText,
     hasCompactHeight,
+    hasTwoColumns: contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText,
     isLandscape: width > height,
-    contentWidth: isTablet ? safeWidth - SIZES.drawerWidth : safeWidth,
+    contentWidth,
   };
 }

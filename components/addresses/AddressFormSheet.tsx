@@ -107,6 +107,7 @@ export function AddressFormSheet({
           label="Address"
           icon="location"
           placeholder="Street, city, state and ZIP"
+          wrapsText
           autoCapitalize="words"
           autoComplete="off"
           autoFocus={!address}

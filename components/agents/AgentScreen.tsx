@@ -78,6 +78,7 @@ export function AgentScreen({ agentId }: { agentId: string }): ReactNode {
   return (
     <Screen
       title="Agent"
+      contentLayout="twoColumns"
       footer={
         <>
           <Button

@@ -63,6 +63,7 @@ export function AttachmentScreen({ assignment }: AssignmentProps): ReactNode {
           />
         )
       }
+      contentLayout="fullWidth"
       footer={
         canEdit && (
           <>

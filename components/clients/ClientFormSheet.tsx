@@ -110,6 +110,7 @@ export function ClientFormSheet({
         name="address"
         label="Legal owner’s address"
         icon="location"
+        wrapsText
         autoCapitalize="words"
         autoComplete="off"
       />

@@ -41,13 +41,14 @@ export function CompanyDetailsSection({
         name="address"
         label="Address"
         icon="location"
+        wrapsText
         autoCapitalize="words"
         autoComplete="street-address"
       />
       <TextField
         control={control}
         name="licence_number"
-        label="Licence number"
+        label="License number"
         icon="ribbon"
         isIdentifier
       />

@@ -99,6 +99,7 @@ export function StorageLotSheet({
         label="Lot address"
         hint="Include the ZIP code, so that a run list can end here."
         icon="location"
+        wrapsText
         autoCapitalize="words"
         autoComplete="off"
       />

@@ -62,6 +62,7 @@ export function DispatchScreen(): ReactNode {
     <Screen
       title="Dispatch"
       navigationButton="menu"
+      contentLayout="twoColumns"
       footer={
         <>
           <Button

@@ -131,6 +131,7 @@ export function LocationField<Values extends FieldValues, Output>({
           accessibilityLabel={label}
           icon="location"
           placeholder="Address or cross streets"
+          wrapsText
           autoCapitalize="words"
           autoFocus={shouldFocusInput}
           returnKeyType="done"

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import {
   useContext,
   useState,
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Header, type HeaderProps } from "@/components/layout/Header";
 import { FooterHeightContext } from "@/components/layout/ScrollContent";
+import { ToastSlot, ToastView } from "@/components/root/ToastView";
 import { ShiftStrip } from "@/components/shifts/ShiftStrip";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { Row } from "@/components/ui/Flex";
@@ -26,6 +28,13 @@ interface ScreenProps
   headerAction?: ReactNode;
   /** The primary actions: a button row at the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
+  /** How wide `children` grow on a tablet. The footer and the toast line up with them. */
+  contentLayout?: "column" | "twoColumns" | "fullWidth";
+}
+
+/** A separate component, so that a focus change does not render the screen. */
+function FocusedToastSlot({ children }: PropsWithChildren): ReactNode {
+  return useIsFocused() && <ToastSlot>{children}</ToastSlot>;
 }
 
 /** The layout of every screen. `children` is a `ScrollContent` or a list. */
@@ -33,16 +42,25 @@ export function Screen({
   badge,
   headerAction,
   footer,
+  contentLayout = "column",
   children,
   ...headerProps
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { hasCompactHeight } = useLayout();
+  const { hasCompactHeight, hasTwoColumns } = useLayout();
   const isSignedIn = useContext(UserSessionContext) !== null;
   const [footerHeight, setFooterHeight] = useState(0);
   const footerPadding = Math.max(insets.bottom, SPACING.gap);
   const isFooterSticky = Boolean(footer) && !hasCompactHeight;
+  const keyboardOffset = {
+    opened: footer ? footerPadding - SPACING.gap : insets.bottom,
+  };
+  const maxWidth = {
+    column: SIZES.maxContentWidth,
+    twoColumns: hasTwoColumns ? SIZES.maxTwoColumnWidth : SIZES.maxContentWidth,
+    fullWidth: undefined,
+  }[contentLayout];
 
   return (
     <View style={styles.screen}>
@@ -70,16 +88,28 @@ export function Screen({
           ]}
         >
           {children}
+          <FocusedToastSlot>
+            <KeyboardStickyView offset={keyboardOffset} style={styles.toast}>
+              <ToastView variant="bar" maxWidth={maxWidth} />
+            </KeyboardStickyView>
+          </FocusedToastSlot>
         </View>
       </FooterHeightContext>
       {footer ? (
         <KeyboardStickyView
           enabled={isFooterSticky}
-          offset={{ opened: footerPadding - SPACING.gap }}
+          offset={keyboardOffset}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: footerPadding }]}
+          style={[
+            styles.footer,
+            {
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+              paddingBottom: footerPadding,
+            },
+          ]}
         >
-          <Row gap={10} wrap style={styles.footerButtons}>
+          <Row gap={10} wrap style={[styles.footerButtons, { maxWidth }]}>
             {footer}
           </Row>
         </KeyboardStickyView>
@@ -91,6 +121,7 @@ export function Screen({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
+  toast: { marginTop: "auto" },
   footer: {
     alignItems: "center",
     paddingTop: SPACING.gap,
@@ -98,9 +129,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  footerButtons: {
-    width: "100%",
-    maxWidth: SIZES.maxContentWidth,
-    paddingHorizontal: SPACING.screen,
-  },
+  footerButtons: { width: "100%", paddingHorizontal: SPACING.screen },
 }));

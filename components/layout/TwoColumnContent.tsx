@@ -6,8 +6,6 @@ import { Column } from "@/components/ui/Flex";
 import { SIZES } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
 
-const MIN_TWO_COLUMN_WIDTH = 700;
-
 export interface TwoColumnProps {
   header: ReactNode;
   firstColumn: ReactNode;
@@ -22,20 +20,22 @@ export function TwoColumnContent({
   refresh,
 }: TwoColumnProps &
   Pick<ComponentProps<typeof ScrollContent>, "refresh">): ReactNode {
-  const { contentWidth, hasLargeText } = useLayout();
-  const isWide = contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText;
+  const { hasTwoColumns } = useLayout();
   return (
-    <ScrollContent refresh={refresh} style={isWide && styles.wideContent}>
+    <ScrollContent
+      refresh={refresh}
+      style={hasTwoColumns && styles.wideContent}
+    >
       {header}
-      <Column style={isWide && styles.wideColumns}>
-        <Column fill={isWide}>{firstColumn}</Column>
-        <Column fill={isWide}>{secondColumn}</Column>
+      <Column style={hasTwoColumns && styles.wideColumns}>
+        <Column fill={hasTwoColumns}>{firstColumn}</Column>
+        <Column fill={hasTwoColumns}>{secondColumn}</Column>
       </Column>
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  wideContent: { maxWidth: 2 * SIZES.maxContentWidth },
+  wideContent: { maxWidth: SIZES.maxTwoColumnWidth },
   wideColumns: { flexDirection: "row" },
 });

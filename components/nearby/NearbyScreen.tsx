@@ -82,6 +82,7 @@ export function NearbyScreen(): ReactNode {
     <Screen
       title="Nearby"
       navigationButton="menu"
+      contentLayout="fullWidth"
       footer={area.rings && <NearestStopsButton area={area} />}
     >
       <Stack.Screen options={MAP_SCREEN_OPTIONS} />

@@ -163,6 +163,7 @@ export function RecipientSheet({
             : "Use the debtor’s own address, not a workplace or a relative’s."
         }
         icon="location"
+        wrapsText
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="done"

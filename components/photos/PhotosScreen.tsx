@@ -56,6 +56,7 @@ export function PhotosScreen({ assignment }: AssignmentProps): ReactNode {
   return (
     <Screen
       title="Photos"
+      contentLayout="fullWidth"
       footer={
         canAddPhotos && (
           <>

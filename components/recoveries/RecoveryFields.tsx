@@ -67,6 +67,7 @@ export function RecoveryFields({
         label="Storage destination"
         icon="business"
         placeholder="Lot name or address"
+        wrapsText
         autoCapitalize="words"
         suggestions={suggestions.storageDestinations}
       />

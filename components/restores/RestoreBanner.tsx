@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   container: {
     alignSelf: "center",
     width: "100%",
-    maxWidth: 2 * SIZES.maxContentWidth,
+    maxWidth: SIZES.maxTwoColumnWidth,
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.small,
   },

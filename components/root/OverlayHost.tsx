@@ -9,9 +9,10 @@ import { useStore } from "zustand";
 
 import { ConfirmationSheet } from "@/components/root/ConfirmationSheet";
 import { DownloadSheet } from "@/components/root/DownloadSheet";
-import { ToastView } from "@/components/root/ToastView";
+import { ToastHost } from "@/components/root/ToastView";
 import {
   createOverlayStore,
+  IsTopLayerContext,
   OverlayContext,
   useOverlayStore,
 } from "@/context/OverlayContext";
@@ -39,12 +40,12 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     <OverlayContext value={store}>
       {/* Never flattened, so that toggling aria-hidden does not remount native views. */}
       <View style={styles.content} aria-hidden={hasOverlay} collapsable={false}>
-        {children}
+        <IsTopLayerContext value={!hasOverlay}>{children}</IsTopLayerContext>
       </View>
       <ConfirmationSheet />
       <DownloadSheet />
       <OverlayStack />
-      <ToastView />
+      <ToastHost />
     </OverlayContext>
   );
 }
@@ -58,7 +59,9 @@ function OverlayStack(): ReactNode {
       aria-hidden={index < overlays.length - 1}
       collapsable={false}
     >
-      {content}
+      <IsTopLayerContext value={index === overlays.length - 1}>
+        {content}
+      </IsTopLayerContext>
     </View>
   ));
 }

@@ -1,4 +1,11 @@
-import { useEffect, type ReactNode } from "react";
+import {
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -10,7 +17,11 @@ import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useOverlayStore, type Toast } from "@/context/OverlayContext";
+import {
+  IsTopLayerContext,
+  useOverlayStore,
+  type Toast,
+} from "@/context/OverlayContext";
 import { ColorSchemeContext } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
@@ -23,17 +34,45 @@ function isNotice({ tone = "success", action }: Toast): boolean {
   return tone !== "success" || action !== undefined;
 }
 
+/** A toast is deferred while an urgent overlay is open. */
+function useVisibleToast(): Toast | null {
+  return useStore(useOverlayStore(), (state) =>
+    state.overlays.some(({ isUrgent }) => isUrgent) ? null : state.toast,
+  );
+}
+
 /**
- * Renders the toast of `useToast` below the header, clear of the keyboard. It is deferred
- * while an urgent overlay is open.
+ * Renders `children` while a toast is visible and no overlay covers the slot. The toast
+ * thus takes its own space in the layout of a screen or sheet, and covers nothing.
  */
-export function ToastView(): ReactNode {
+export function ToastSlot({ children }: PropsWithChildren): ReactNode {
+  const id = useId();
+  const store = useOverlayStore();
+  const isTopLayer = useContext(IsTopLayerContext);
+  const hasToast = useStore(
+    store,
+    (state) => state.toast !== null && state.toastSlotId === id,
+  );
+
+  useLayoutEffect(() => {
+    if (!isTopLayer) return;
+    store.setState({ toastSlotId: id });
+    return () => {
+      if (store.getState().toastSlotId === id)
+        store.setState({ toastSlotId: null });
+    };
+  }, [id, isTopLayer, store]);
+
+  return hasToast ? children : null;
+}
+
+/** Expires the toast, and floats it over a view that has no `ToastSlot`, such as the camera. */
+export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const store = useOverlayStore();
-  const toast = useStore(store, (state) =>
-    state.overlays.some(({ isUrgent }) => isUrgent) ? null : state.toast,
-  );
+  const toast = useVisibleToast();
+  const hasSlot = useStore(store, (state) => state.toastSlotId !== null);
 
   useEffect(() => {
     if (!toast) return;
@@ -44,10 +83,36 @@ export function ToastView(): ReactNode {
     return () => clearTimeout(timer);
   }, [store, toast]);
 
+  if (!toast || hasSlot) return null;
+  return (
+    <View
+      style={[
+        styles.floating,
+        {
+          top: insets.top + HEADER_CLEARANCE,
+          pointerEvents: isNotice(toast) ? "box-none" : "none",
+        },
+      ]}
+    >
+      <ToastView variant="card" />
+    </View>
+  );
+}
+
+interface ToastViewProps {
+  /** A `bar` spans its screen from edge to edge. */
+  variant: "bar" | "card";
+  /** Aligns the text with the screen's content. */
+  maxWidth?: number;
+}
+
+export function ToastView(props: ToastViewProps): ReactNode {
+  const store = useOverlayStore();
+  const toast = useVisibleToast();
   if (!toast) return null;
   return (
-    <View style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
-      <ColorSchemeContext value="dark">
+    <ColorSchemeContext value="dark">
+      <ToastFrame {...props}>
         {isNotice(toast) ? (
           <NoticeToast
             {...toast}
@@ -56,21 +121,29 @@ export function ToastView(): ReactNode {
         ) : (
           <SuccessToast message={toast.message} />
         )}
-      </ColorSchemeContext>
+      </ToastFrame>
+    </ColorSchemeContext>
+  );
+}
+
+function ToastFrame({
+  variant,
+  maxWidth,
+  children,
+}: PropsWithChildren<ToastViewProps>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="status" style={[styles.frame, styles[variant]]}>
+      <View style={[styles.content, { maxWidth }]}>{children}</View>
     </View>
   );
 }
 
-/** Touches pass through it, so that it never delays the next action. */
 function SuccessToast({ message }: { message: string }): ReactNode {
   const styles = useStyles();
   return (
-    <Row
-      gap={SPACING.small}
-      role="status"
-      style={[styles.card, styles.success]}
-    >
-      <Icon name={TONE_ICONS.success} color="success" />
+    <Row gap={10} style={styles.success}>
+      <Icon name={TONE_ICONS.success} size={22} color="success" />
       <Text variant="bodyStrong">{message}</Text>
     </Row>
   );
@@ -92,7 +165,7 @@ function NoticeToast({
   }
 
   return (
-    <Row gap={0} role="status" style={[styles.card, styles.notice]}>
+    <Row gap={0} style={styles.notice}>
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
       <Row
         gap={SPACING.tiny}
@@ -132,34 +205,27 @@ function NoticeToast({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: {
-    position: "absolute",
-    left: SPACING.gap,
-    right: SPACING.gap,
+  floating: { position: "absolute", left: 0, right: 0, alignItems: "center" },
+  frame: {
     alignItems: "center",
-    pointerEvents: "box-none",
-  },
-  card: {
-    borderWidth: 1,
     borderColor: colors.neutralFill,
-    backgroundColor: colors.background,
-    boxShadow: "0 6px 20px rgba(0, 0, 0, 0.3)",
+    backgroundColor: colors.inset,
   },
-  success: {
-    maxWidth: "100%",
-    paddingVertical: 10,
-    paddingLeft: SPACING.gap,
-    paddingRight: SPACING.screen,
-    borderRadius: RADII.sheet,
-    pointerEvents: "none",
-  },
-  notice: {
-    width: "100%",
+  bar: { borderTopWidth: 1 },
+  card: {
+    width: "94%",
     maxWidth: SIZES.maxContentWidth,
-    padding: SPACING.tiny,
-    paddingLeft: SPACING.card,
+    marginBottom: SPACING.small,
+    borderWidth: 1,
     borderRadius: RADII.card,
   },
+  content: { width: "100%" },
+  success: {
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.small,
+    paddingHorizontal: SPACING.screen,
+  },
+  notice: { padding: SPACING.tiny, paddingLeft: SPACING.screen },
   noticeContent: { marginLeft: 10 },
   stackedContent: { paddingBottom: SPACING.small },
   message: { flexBasis: "55%", flexGrow: 1, paddingVertical: SPACING.small },

@@ -175,6 +175,7 @@ export function StatisticsScreen({
     <Screen
       title="Reports"
       navigationButton={scope.client_id || scope.agent_id ? "back" : "menu"}
+      contentLayout="twoColumns"
       footer={
         <Button
           label="Export"

@@ -11,6 +11,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ToastSlot, ToastView } from "@/components/root/ToastView";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
@@ -108,6 +109,9 @@ function SheetPanel({
         style={StyleSheet.absoluteFill}
         pressedStyle={null}
       />
+      <ToastSlot>
+        <ToastView variant="card" />
+      </ToastSlot>
       <Animated.View
         role="dialog"
         aria-label={title}

@@ -16,7 +16,17 @@ export interface TextInputProps
   accessibilityLabel: string;
   /** A plate, VIN or code: capitals, no autocorrect, and a slashed zero. */
   isIdentifier?: boolean;
+  /** One line of text, such as an address, that wraps instead of scrolling sideways. */
+  wrapsText?: boolean;
   ref?: Ref<NativeTextInput>;
+}
+
+/** A pasted address often has line breaks. */
+function joinLines(text: string): string {
+  return text
+    .split(/,? *[\r\n]+/)
+    .filter(Boolean)
+    .join(", ");
 }
 
 export function TextInput({
@@ -25,6 +35,8 @@ export function TextInput({
   trailing,
   hasError,
   isIdentifier,
+  wrapsText,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
@@ -49,6 +61,14 @@ export function TextInput({
           autoCapitalize: "characters",
           autoCorrect: false,
         })}
+        {...(wrapsText && {
+          multiline: true,
+          scrollEnabled: false,
+          submitBehavior: "blurAndSubmit",
+        })}
+        onChangeText={(text) =>
+          onChangeText?.(wrapsText ? joinLines(text) : text)
+        }
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

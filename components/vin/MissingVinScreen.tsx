@@ -38,7 +38,7 @@ export function MissingVinScreen({ assignment }: AssignmentProps): ReactNode {
             isIdentifier
           />
           <DetailRow label="Plate" value={assignment.plate} isIdentifier />
-          <DetailRow label="Colour" value={assignment.colour} />
+          <DetailRow label="Color" value={assignment.colour} />
         </ListCard>
       </ScrollContent>
     </Screen>

@@ -35,7 +35,7 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   model: "Model",
   vin: "VIN",
   plate: "Plate",
-  colour: "Colour",
+  colour: "Color",
   asset_type: "Asset type",
   serial_number: "Serial number",
   assignment_type: "Assignment type",

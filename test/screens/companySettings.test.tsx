@@ -16,7 +16,7 @@ async function renderEditedSettings() {
     user: server.createCompany().manager,
     initialUrl: "/company",
   });
-  await fillFields({ "Licence number": "RA-2041" });
+  await fillFields({ "License number": "RA-2041" });
   return phone;
 }
 

@@ -59,6 +59,42 @@ test("a sheet scrolls to its focused input once the keyboard is shown", () => {
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 252 });
 });
 
+describe("a sheet's scroll cue", () => {
+  function renderSheet(contentHeight: number) {
+    render(<Sheet title="Invite" onClose={jest.fn()} />, {
+      wrapper: OverlayHost,
+    });
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent(scrollView, "layout", {
+      nativeEvent: { layout: { height: 400 } },
+    });
+    fireEvent(scrollView, "contentSizeChange", 390, contentHeight);
+    return scrollView;
+  }
+
+  test("shows while content lies below", () => {
+    renderSheet(600);
+
+    expect(screen.getByTestId("scroll-cue")).toBeOnTheScreen();
+  });
+
+  test("is absent when the content fits", () => {
+    renderSheet(400);
+
+    expect(screen.queryByTestId("scroll-cue")).not.toBeOnTheScreen();
+  });
+
+  test("hides at the end of the content", () => {
+    const scrollView = renderSheet(600);
+
+    fireEvent.scroll(scrollView, {
+      nativeEvent: { contentOffset: { y: 200 } },
+    });
+
+    expect(screen.queryByTestId("scroll-cue")).not.toBeOnTheScreen();
+  });
+});
+
 describe("a toast", () => {
   function ToastButton({ toast }: { toast: Toast }) {
     const showToast = useToast();
@@ -86,6 +122,30 @@ describe("a toast", () => {
     screen.rerender(<></>);
 
     expect(screen.getByText("Not saved")).toBeVisible();
+  });
+
+  test("shows once, in the topmost sheet", () => {
+    renderToast({ message: "Not saved", tone: "danger" });
+
+    screen.rerender(
+      <>
+        <Sheet title="Invite" onClose={jest.fn()} />
+        <Sheet title="Role" onClose={jest.fn()} />
+      </>,
+    );
+
+    expect(
+      screen.getByText("Not saved", { includeHiddenElements: true }),
+    ).toBeVisible();
+  });
+
+  test("outlasts the sheet that showed it", () => {
+    renderToast({ message: "Saved" });
+    screen.rerender(<Sheet title="Invite" onClose={jest.fn()} />);
+
+    screen.rerender(<></>);
+
+    expect(screen.getByText("Saved")).toBeVisible();
   });
 
   test("is dismissed without running its action", () => {

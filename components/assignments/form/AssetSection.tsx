@@ -103,7 +103,7 @@ export function AssetSection({ form }: AssignmentFormProps): ReactNode {
         <TextField
           control={control}
           name="colour"
-          label="Colour"
+          label="Color"
           autoCapitalize="words"
         />
       </FieldRow>

@@ -30,6 +30,7 @@ export function DebtorSection({ form }: AssignmentFormProps): ReactNode {
         name="address"
         label="Address"
         placeholder="Street, city, state and ZIP"
+        wrapsText
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"

@@ -195,6 +195,7 @@ export function AssignmentListScreen({
           : "Assignments"
       }
       navigationButton={navigationButton}
+      contentLayout="fullWidth"
       footer={
         footer && (
           <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>

@@ -119,7 +119,7 @@ EXPORT_COLUMNS = [
     ExportColumn("Year", 8, Assignment.year),
     ExportColumn("Make", 15, Assignment.make),
     ExportColumn("Model", 18, Assignment.model),
-    ExportColumn("Colour", 11, Assignment.colour),
+    ExportColumn("Color", 11, Assignment.colour),
     ExportColumn("VIN", 22, Assignment.vin),
     ExportColumn("Serial number", 17, Assignment.serial_number),
     ExportColumn("Plate", 11, Assignment.plate),

@@ -37,7 +37,7 @@ def test_has_the_company_heading_and_footer(agent_client, assignment_id):
     text = download_text(agent_client, assignment_id)
 
     assert text.startswith(
-        "Fixture Recovery 12 Depot Rd, Phoenix (602) 555-0100 · Licence RA-1234"
+        "Fixture Recovery 12 Depot Rd, Phoenix (602) 555-0100 · License RA-1234"
     )
     assert "Releases by appointment only." in text
 
