@@ -53,6 +53,7 @@ export const FAILURE_MESSAGES: Record<
   request_too_large: "This is too large to send.",
   restore_unreviewed:
     "The server was restored from a backup, so a hold may be missing.",
+  server_busy: "The server is busy right now. Try again shortly.",
   service_unavailable:
     "The server is unavailable right now. Try again shortly.",
   unauthenticated: "Your session has ended. Sign in again.",

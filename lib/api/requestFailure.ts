@@ -24,6 +24,7 @@ const TRANSIENT_FAILURE_CODES: readonly FailureCode[] = [
   "internal_error",
   "network_error",
   "rate_limited",
+  "server_busy",
   "service_unavailable",
   "unauthenticated",
   "upgrade_required",

@@ -6,6 +6,7 @@ import type { ComponentType } from "react";
 import type { BackgroundAdapters } from "@/lib/device/backgroundAdapters";
 
 export type Unsubscribe = () => void;
+export type LiveUpdateListener = (alerts?: unknown[]) => void;
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -131,7 +132,11 @@ export interface SyncAdapters {
   subscribeToNetworkChanges(listener: () => void): Unsubscribe;
   /** In the background, it also calls `listener` at once. */
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
-  subscribeToLiveUpdates(token: string, listener: () => void): Unsubscribe;
+  /** Calls `listener` with new hold alerts, or without any when a pull is due. */
+  subscribeToLiveUpdates(
+    token: string,
+    listener: LiveUpdateListener,
+  ): Unsubscribe;
 }
 
 export interface Adapters extends SyncAdapters, BackgroundAdapters {

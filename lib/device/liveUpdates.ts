@@ -1,15 +1,14 @@
 import { io } from "socket.io-client";
 
 import { PROTOCOL_HEADERS } from "@/constants/sync";
-import type { Unsubscribe } from "@/lib/device/adapters";
+import type { LiveUpdateListener, Unsubscribe } from "@/lib/device/adapters";
 
 export const CONNECTION_CHECK_INTERVAL_MS = 15_000;
 
-/** Calls `listener` when changes may be available to pull. Events contain no records. */
 export function subscribeToLiveUpdates(
   apiBaseUrl: string,
   token: string,
-  listener: () => void,
+  listener: LiveUpdateListener,
 ): Unsubscribe {
   // socket.io reads a path in its first argument as a namespace.
   const { origin, pathname } = new URL(apiBaseUrl);
@@ -20,6 +19,7 @@ export function subscribeToLiveUpdates(
     extraHeaders: PROTOCOL_HEADERS,
     forceNew: true,
   });
+  socket.on("hold_alerts", listener);
   socket.on("changes_available", listener);
   // Events that were emitted while the socket was down are not replayed.
   socket.on("connect", listener);

@@ -10,6 +10,7 @@ import type {
   HoldAlert,
   RunList,
   Schemas,
+  StatusEvent,
   User,
 } from "@/lib/api/types";
 import { hasVehicle } from "@/lib/rules/custody";
@@ -18,6 +19,7 @@ import { listOpenNotices } from "@/lib/rules/notices";
 import { getUnresolvedFlags, isStopped } from "@/lib/rules/statusRules";
 import {
   normalizeAssignment,
+  normalizeClient,
   normalizeCompany,
   normalizeHoldAlert,
   normalizeRunList,
@@ -29,6 +31,25 @@ import type { KnownAssignment, OperationConflict } from "@/lib/store/types";
 import type { UserStorage } from "@/lib/store/userStorage";
 
 export type ChangeSet = Omit<Schemas["PushResponse"], "results">;
+
+/** An alert does not name the hold's author. */
+function createProvisionalHoldEvent(
+  assignment: Assignment,
+  alert: HoldAlert,
+): StatusEvent {
+  return {
+    id: alert.id,
+    assignment_id: assignment.id,
+    from_status: assignment.status,
+    to_status: "OnHold",
+    at: alert.created_at,
+    by: "",
+    note: alert.note,
+    attempt_id: null,
+    is_automatic: false,
+    clerk_name: null,
+  };
+}
 
 /** What the server has confirmed, and the pull cursor that it corresponds to. */
 export class ConfirmedRecords {
@@ -72,7 +93,7 @@ export class ConfirmedRecords {
     );
     this.users = new RecordTable(storage, "users", normalizeUser);
     this.companies = new RecordTable(storage, "companies", normalizeCompany);
-    this.clients = new RecordTable<Client>(storage, "clients", undefined, [
+    this.clients = new RecordTable(storage, "clients", normalizeClient, [
       "name",
     ]);
     this.client_holds = new RecordTable(storage, "client_holds");
@@ -183,6 +204,24 @@ export class ConfirmedRecords {
       for (const table of this.tables) table.removeStaleRecords();
     }
     this.currentCursor = page.cursor;
+  }
+
+  /** Shows the holds of new `alerts` before the next pull brings their assignments. */
+  markAssignmentsHeld(alerts: HoldAlert[]): void {
+    for (const alert of alerts) {
+      if (alert.reason !== "on_hold" || alert.superseded_at !== null) continue;
+      const assignment = this.assignments.records.get(alert.assignment_id);
+      if (!assignment || assignment.change_sequence > alert.change_sequence)
+        continue;
+      this.assignments.replaceRecord({
+        ...assignment,
+        status: "OnHold",
+        status_events: [
+          ...assignment.status_events,
+          createProvisionalHoldEvent(assignment, alert),
+        ],
+      });
+    }
   }
 
   /** Shows the result of an upload before the next pull brings it. */

@@ -48,15 +48,17 @@ export class ChangePuller {
       async (error: unknown) => {
         if (error instanceof InvalidSyncResponseError)
           await this.database.storeHoldAlerts(error.holdAlerts);
-        return this.reportOffline(getRequestFailure(error).code);
+        return this.reportFailure(getRequestFailure(error).code);
       },
     );
   }
 
-  private reportOffline(pullFailureCode: RequestFailure["code"]): PullResult {
+  private reportFailure(pullFailureCode: RequestFailure["code"]): PullResult {
+    // A busy server sheds only routine pulls, and still answers holds and confirmations.
     if (!this.signal.aborted)
       this.database.publishState({
-        connectionState: "offline",
+        connectionState:
+          pullFailureCode === "server_busy" ? "connecting" : "offline",
         pullFailureCode,
       });
     return "failed";
@@ -73,7 +75,7 @@ export class ChangePuller {
         console.warn("Cannot remove the stored cursor", error),
       );
     // A server that rejects its own cursors must not be polled in a tight loop.
-    if (this.hasRestartedFullSync) return this.reportOffline("internal_error");
+    if (this.hasRestartedFullSync) return this.reportFailure("internal_error");
     this.hasRestartedFullSync = true;
     return "has_more";
   }

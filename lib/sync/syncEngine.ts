@@ -1,6 +1,8 @@
 import type { AxiosInstance } from "axios";
 
 import { PULL_INTERVAL_MS } from "@/constants/sync";
+import { isJsonObject } from "@/lib/api/jsonShape";
+import type { HoldAlert } from "@/lib/api/types";
 import type { SyncAdapters, Unsubscribe } from "@/lib/device/adapters";
 import type { LocalDatabase } from "@/lib/store/localDatabase";
 import { AlertReceiptSender } from "@/lib/sync/alertReceiptSender";
@@ -35,6 +37,10 @@ interface SyncEngine {
   syncInBackground(): Promise<void>;
   retryPhotoUpload(photoId: string): void;
   subscribeToSyncEvents(listener: (event: SyncEvent) => void): Unsubscribe;
+}
+
+function isHoldAlert(record: unknown): record is HoldAlert {
+  return isJsonObject(record) && typeof record.assignment_id === "string";
 }
 
 /** Runs pulls, receipts, urgent pushes, the queue's pushes and photo uploads, each in its own loop. */
@@ -139,6 +145,13 @@ export function startSyncEngine({
     void pullLoop.requestRun();
   }
 
+  function handleLiveUpdate(records?: unknown[]): void {
+    if (!records) return requestPull();
+    const alerts = records.filter(isHoldAlert);
+    database.confirmed.markAssignmentsHeld(alerts);
+    void database.storeHoldAlerts(alerts);
+  }
+
   function requestPush(): Promise<void> {
     void urgentPushLoop.requestRun();
     return pushLoop.requestRun();
@@ -166,7 +179,7 @@ export function startSyncEngine({
   const subscriptions = [
     watchPullTimeout(database, adapters),
     adapters.subscribeToNetworkChanges(requestSync),
-    adapters.subscribeToLiveUpdates(token, requestPull),
+    adapters.subscribeToLiveUpdates(token, handleLiveUpdate),
     adapters.subscribeToAppState((isNowForeground) => {
       isForeground = isNowForeground;
       if (isForeground) requestSync();

@@ -51,6 +51,7 @@ from hookline.rate_limits import register_rate_limits, trust_proxies
 from hookline.settings import Settings
 from hookline.statistics import routes as statistics_routes
 from hookline.sync import routes as sync_routes
+from hookline.sync.admission import register_pull_admission
 from hookline.sync.live_updates import register_live_updates
 from hookline.team import routes as team_routes
 from hookline.zones import routes as zone_routes
@@ -123,6 +124,7 @@ def create_app(settings: Settings) -> OpenAPI:
     Compress(app)
     app.after_request(prevent_caching)
     register_error_handlers(app)
+    register_pull_admission(app)
     register_rate_limits(app, settings)
     register_jobs(app, settings)
     register_live_updates(app, settings)

@@ -11,7 +11,7 @@ from hookline.access.visibility import (
     select_visible_assignments,
 )
 from hookline.aggregates.page_limits import limit_by_byte_count, limit_by_child_count
-from hookline.aggregates.reads import load_assignment_rows, validate_rows
+from hookline.aggregates.reads import load_assignment_documents
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.errors import InvalidFieldsError
 from hookline.api.responses import create_json_response
@@ -112,11 +112,14 @@ def load_archive_page(user: User, query: ArchiveQuery) -> ArchivePage:
         statement = statement.where(build_cursor_condition(user, query, query.cursor))
     matching_ids = db.session.scalars(statement).all()
     loaded_ids = limit_by_child_count(user.company_id, matching_ids[:ARCHIVE_PAGE_SIZE])
-    rows = load_assignment_rows(user, loaded_ids)
-    page_ids = limit_by_byte_count(loaded_ids, rows)
-    aggregates = validate_rows(AssignmentAggregate, rows, page_ids)
+    documents = load_assignment_documents(user, loaded_ids)
+    page_ids = limit_by_byte_count(loaded_ids, documents)
     return ArchivePage(
-        assignments=sorted(aggregates, key=lambda record: page_ids.index(record.id)),
+        assignments=[
+            AssignmentAggregate.model_validate_json(documents[assignment_id])
+            for assignment_id in page_ids
+            if assignment_id in documents
+        ],
         next_cursor=page_ids[-1] if len(matching_ids) > len(page_ids) else None,
     )
 

@@ -5,7 +5,7 @@ from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
 from pydantic import BeforeValidator, Field, with_config
-from sqlalchemy import exists, select, tuple_, update
+from sqlalchemy import exists, select, tuple_
 from typing_extensions import TypedDict
 
 from hookline import limits
@@ -34,7 +34,6 @@ from hookline.models.accounts import Company, User
 from hookline.models.addresses import AssignmentAddress
 from hookline.models.assignments import ACTIVE_STATUSES, Assignment
 from hookline.models.change_log import Tombstone
-from hookline.models.hold_alerts import HoldAlert
 from hookline.models.run_lists import RunList, RunStop
 
 STOP_COUNT_LIMIT = Field(max_length=limits.MAX_STOPS_PER_RUN_LIST)
@@ -278,15 +277,15 @@ def renumber_stops(stops: list[RunStop]) -> None:
 
 
 def list_assignment_stops(assignment: Assignment) -> list[tuple[RunList, RunStop]]:
-    statement = (
-        select(RunList, RunStop)
-        .join(RunList.stops)
-        .where(
-            RunStop.company_id == assignment.company_id,
-            RunStop.assignment_id == assignment.id,
-        )
-    )
-    return list(db.session.execute(statement))
+    run_lists = assignment.run_lists
+    # A view-only relationship would not show a later operation's changes to stops.
+    db.session.expire(assignment, ["run_lists"])
+    return [
+        (run_list, stop)
+        for run_list in run_lists
+        for stop in run_list.stops
+        if stop.assignment_id == assignment.id
+    ]
 
 
 def mark_stops_done(
@@ -309,16 +308,9 @@ def remove_stops(context: ChangeContext, assignment: Assignment) -> None:
 def mark_alerts_of_removed_stop(run_list: RunList, assignment: Assignment) -> None:
     company = db.session.get_one(Company, run_list.company_id)
     if is_run_list_active(run_list, company.time_zone):
-        db.session.execute(
-            update(HoldAlert)
-            .filter_by(
-                company_id=company.id,
-                assignment_id=assignment.id,
-                agent_id=run_list.agent_id,
-                acknowledged_at=None,
-            )
-            .values(was_on_active_run_list=True)
-        )
+        for alert in assignment.hold_alerts:
+            if alert.agent_id == run_list.agent_id and alert.acknowledged_at is None:
+                alert.was_on_active_run_list = True
 
 
 def is_run_list_active(run_list: RunList, time_zone: str) -> bool:

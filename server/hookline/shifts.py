@@ -17,7 +17,7 @@ from hookline.access.blueprints import (
     create_authenticated_blueprint,
     create_manager_blueprint,
 )
-from hookline.access.sessions import SESSION_IDLE_TIMEOUT, LiveSession
+from hookline.access.sessions import LiveSession
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import (
     Latitude,
@@ -28,7 +28,7 @@ from hookline.api.schema_types import (
 )
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
-from hookline.models.accounts import User, UserSession
+from hookline.models.accounts import SESSION_IDLE_TIMEOUT, User, UserSession
 from hookline.models.shifts import Shift
 
 # A phone reports every 30 seconds.

@@ -6,7 +6,7 @@ import { getRealServerUrl } from "@/test/support/realServer/devClient";
 
 const EVENT_TIMEOUT_MS = 20_000;
 
-test("the real server's socket requests a pull on connection and after a hold", async () => {
+test("the real server's socket requests a pull on connection and after a hold's alert", async () => {
   const { manager, agent, id } = await createContractCompany();
   const emitter = new EventEmitter();
   const waitForNotification = () =>
@@ -16,17 +16,19 @@ test("the real server's socket requests a pull on connection and after a hold", 
   const unsubscribe = subscribeToLiveUpdates(
     await getRealServerUrl(),
     agent.login.token,
-    () => emitter.emit("notification"),
+    (alerts) => emitter.emit(alerts ? "alerts" : "notification", alerts),
   );
 
   try {
     await waitForNotification();
     const notifiedPull = waitForNotification().then(() => agent.pullChanges());
+    const alertEvent = once(emitter, "alerts");
     await manager.updateAssignment(id, { status: "OnHold" });
 
     expect((await notifiedPull).assignments).toMatchObject([
       { status: "OnHold" },
     ]);
+    expect(await alertEvent).toMatchObject([[{ assignment_id: id }]]);
   } finally {
     unsubscribe();
   }

@@ -6,6 +6,7 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from "axios";
 
+import type { LiveUpdateListener } from "@/lib/device/adapters";
 import type { ServerConnection } from "@/test/support/createInMemorySyncAdapters";
 import { settleRequest } from "@/test/support/httpResponses";
 
@@ -70,9 +71,9 @@ export class FakeNetwork implements ServerConnection {
       : forwardRequest();
   };
 
-  subscribeToLiveUpdates = (token: string, listener: () => void) =>
-    this.connection.subscribeToLiveUpdates?.(token, () => {
-      if (!this.isOffline) listener();
+  subscribeToLiveUpdates = (token: string, listener: LiveUpdateListener) =>
+    this.connection.subscribeToLiveUpdates?.(token, (alerts) => {
+      if (!this.isOffline) listener(alerts);
     }) ?? (() => {});
 
   /** Handles the requests to `url` until the returned function is called. */

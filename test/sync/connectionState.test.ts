@@ -46,3 +46,28 @@ test("the phone is not online while pages remain", async () => {
 
   expect(phone.state.connectionState).toBe("connecting");
 });
+
+describe("when the server sheds pulls", () => {
+  async function createShedPhone() {
+    const { phone } = await createSyncedPhone();
+    const body = { code: "server_busy", message: "", fields: {} };
+    const endOverload = phone.network.stubResponses("/sync", 503, body);
+    await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
+    return { phone, endOverload };
+  }
+
+  test("the phone is neither online nor offline", async () => {
+    const { phone } = await createShedPhone();
+
+    expect(phone.state.connectionState).toBe("connecting");
+  });
+
+  test("the next admitted pull makes it online", async () => {
+    const { phone, endOverload } = await createShedPhone();
+    endOverload();
+
+    await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
+
+    expect(phone.state.connectionState).toBe("online");
+  });
+});

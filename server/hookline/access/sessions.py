@@ -10,10 +10,9 @@ from sqlalchemy.orm import load_only
 from hookline.api.errors import UnauthenticatedError
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
-from hookline.models.accounts import User, UserSession
+from hookline.models.accounts import SESSION_IDLE_TIMEOUT, User, UserSession
 from hookline.models.change_log import AgentChangeSequence, ChangeCounter
 
-SESSION_IDLE_TIMEOUT = timedelta(hours=12)
 LAST_SEEN_WRITE_INTERVAL = timedelta(minutes=1)
 
 OWN_CHANGE_COLUMN = (

@@ -6,11 +6,10 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, delete, exists, func, or_, select, update
 from sqlalchemy.orm import aliased
 
-from hookline.access.sessions import SESSION_IDLE_TIMEOUT
 from hookline.changes.notifications import disconnect_sessions
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
-from hookline.models.accounts import User, UserSession
+from hookline.models.accounts import SESSION_IDLE_TIMEOUT, User, UserSession
 from hookline.shifts import erase_off_shift_positions
 
 # How long a device's unsent count is shown after its user has moved to another.

@@ -5,13 +5,13 @@ aggregate of any size arrives.
 """
 
 from bisect import bisect_right
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from itertools import accumulate
 
 from sqlalchemy import JSON, func, select
 
 from hookline import limits
-from hookline.aggregates.reads import RowValues, get_byte_count
+from hookline.aggregates.reads import Documents
 from hookline.database import db
 from hookline.models.assignments import Assignment
 
@@ -27,8 +27,12 @@ def limit_by_child_count(company_id: str, ids: Sequence[str]) -> Sequence[str]:
     return take_prefix(ids, counts_by_id or {}, limits.MAX_PAGE_CHILD_COUNT)
 
 
-def limit_by_byte_count(ids: Sequence[str], rows: Iterable[RowValues]) -> Sequence[str]:
-    sizes_by_id = {str(row["id"]): get_byte_count(row) for row in rows}
+def limit_by_byte_count(ids: Sequence[str], *tables: Documents) -> Sequence[str]:
+    sizes_by_id = {
+        record_id: len(document.encode())
+        for documents in tables
+        for record_id, document in documents.items()
+    }
     return take_prefix(ids, sizes_by_id, limits.MAX_PAGE_BYTES)
 
 

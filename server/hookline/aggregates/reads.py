@@ -1,28 +1,28 @@
-"""Read aggregates in bulk, as JSON that MySQL builds.
+"""Read aggregates in bulk, as JSON documents that MySQL builds.
 
-PyMySQL decodes each column in Python, so ORM objects would make a first sync several
-times slower. A schema's fields select the model's columns and relationships of the
-same name, and the result equals `schema.model_validate(orm_object)`.
+Sync sends them unparsed: ORM objects would make a first sync several times slower, and
+pydantic objects nearly twice. A schema's fields select the model's columns and
+relationships of the same name, so it can have no validator or computed field. A
+document equals `schema.model_validate(orm_object).model_dump_json()` as JSON.
 """
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from dataclasses import dataclass
 from functools import cache
-from operator import itemgetter
-from typing import TypeVar, cast, get_args
+from typing import TypeVar, get_args
 
 from pydantic import BaseModel
-from pydantic_core import from_json
 from sqlalchemy import (
     JSON,
+    Boolean,
     ColumnElement,
     CompoundSelect,
-    Executable,
     Select,
     String,
     bindparam,
     func,
+    literal_column,
     select,
     union_all,
 )
@@ -31,16 +31,20 @@ from sqlalchemy.orm import RelationshipProperty
 from hookline.access.visibility import select_synced_assignments
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.errors import NotFoundError
+from hookline.api.responses import add_json_members, join_json_array
 from hookline.api.schema_types import is_record_id
 from hookline.database import Base, db
 from hookline.models.accounts import User
-from hookline.models.assignments import PRIMARY_ADDRESS_COLUMNS
+from hookline.models.addresses import AssignmentAddress
+from hookline.models.assignments import PRIMARY_ADDRESS_COLUMNS, Assignment
 from hookline.models.columns import UUID_TYPE, UtcDateTime
 
 Model = TypeVar("Model", bound=Base)
-Schema = TypeVar("Schema", bound=BaseModel)
-# The fields of a schema, and `byte_count`: the size of all values, children included.
-RowValues = dict[str, object]
+# JSON objects by record id.
+Documents = dict[str, str]
+
+# Padded to the length of an id, integers and timestamps also sort as text.
+SORT_VALUE_LENGTH = 36
 
 
 @dataclass(frozen=True)
@@ -57,115 +61,86 @@ class ChildField:
 
 def get_assignment_aggregate(user: User, assignment_id: str) -> AssignmentAggregate:
     valid_ids = [assignment_id] if is_record_id(assignment_id) else []
-    rows = load_assignment_rows(user, valid_ids)
-    if not rows:
+    documents = load_assignment_documents(user, valid_ids)
+    if not documents:
         raise NotFoundError("assignments", assignment_id)
-    return AssignmentAggregate.model_validate(rows[0])
+    return AssignmentAggregate.model_validate_json(documents[assignment_id])
 
 
-def load_assignment_rows(user: User, ids: Collection[str]) -> list[RowValues]:
-    return load_rows(user, AssignmentAggregate, select_synced_assignments(user), ids)
+def load_assignment_documents(user: User, ids: Collection[str]) -> Documents:
+    visible_rows = select_synced_assignments(user)
+    return load_documents(user, AssignmentAggregate, visible_rows, ids)
 
 
-def validate_rows(
-    schema: type[Schema], rows: list[RowValues], ids: Collection[str]
-) -> list[Schema]:
-    """Convert those of `rows` that `ids` names."""
-    return [schema.model_validate(row) for row in rows if row["id"] in ids]
-
-
-def load_rows(
+def load_documents(
     user: User,
     schema: type[BaseModel],
     visible_rows: Select[Model],
     ids: Collection[str],
-) -> list[RowValues]:
+) -> Documents:
     """Return those of `visible_rows` that `ids` names, in change order.
 
     Parents are read before their children. An aggregate that changes in between
     therefore carries its earlier `change_sequence`, and the next pull replaces it.
     """
     if not ids:
-        return []
+        return {}
     model = visible_rows.column_descriptions[0]["entity"]
-    statement = visible_rows.with_only_columns(build_json_array(model, schema))
-    rows = convert_arrays(
-        model, schema, fetch_arrays(statement.where(model.id.in_(ids)))
+    statement = visible_rows.where(model.id.in_(ids)).with_only_columns(
+        model.change_sequence, model.id, build_json_object(model, schema)
     )
-    rows.sort(key=itemgetter("change_sequence"))
-    attach_children(user.company_id, model, schema, rows)
-    if schema is AssignmentAggregate:
-        copy_primary_addresses(rows)
-    return rows
-
-
-def copy_primary_addresses(assignment_rows: list[RowValues]) -> None:
-    for row in assignment_rows:
-        primary_address = cast(list[RowValues], row["assignment_addresses"])[0]
-        for field, column in PRIMARY_ADDRESS_COLUMNS.items():
-            row[field] = primary_address[column]
+    if model is Assignment:
+        statement = statement.where(AssignmentAddress.id == Assignment.id)
+    rows = sorted(map(tuple, db.session.connection().execute(statement)))
+    documents = {record_id: document for _, record_id, document in rows}
+    return attach_children(user.company_id, model, schema, documents)
 
 
 def attach_children(
-    company_id: str, model: type[Base], schema: type[BaseModel], rows: list[RowValues]
-) -> None:
-    """Fill the child fields of `rows`, with one query for each level of nesting."""
+    company_id: str, model: type[Base], schema: type[BaseModel], documents: Documents
+) -> Documents:
+    """Add the child fields to `documents`, with one query for each level of nesting."""
     fields = list_child_fields(model, schema)
-    if not rows or not fields:
-        return
-    parameters = {"company_id": company_id, "parent_ids": [row["id"] for row in rows]}
-    arrays_by_table = defaultdict(list)
-    for array in fetch_arrays(build_children_statement(model, schema), parameters):
-        arrays_by_table[array[0]].append(array)
+    if not documents or not fields:
+        return documents
+    lines = db.session.connection().scalars(
+        build_children_statement(model, schema),
+        {"company_id": company_id, "parent_ids": list(documents)},
+    )
+    rows_by_field = defaultdict(list)
+    for line in sorted(lines.all()):
+        name, parent_id, _sort_key, child_id, document = line.split("|", 4)
+        rows_by_field[name].append((parent_id, child_id, document))
+
+    empty_members = {field.name: "[]" if field.is_list else "null" for field in fields}
+    members_by_id = {parent_id: empty_members.copy() for parent_id in documents}
     for field in fields:
-        arrays = arrays_by_table[field.model.__tablename__]
-        child_rows = convert_arrays(field.model, field.schema, arrays)
-        attach_children(company_id, field.model, field.schema, child_rows)
-        fill_field(rows, field, child_rows)
+        groups = group_children(company_id, field, rows_by_field[field.name])
+        for parent_id, children in groups.items():
+            value = join_json_array(children) if field.is_list else children[0]
+            members_by_id[parent_id][field.name] = value
+    return {
+        record_id: add_json_members(document, members_by_id[record_id])
+        for record_id, document in documents.items()
+    }
 
 
-def fill_field(
-    rows: list[RowValues], field: ChildField, child_rows: list[RowValues]
-) -> None:
-    if field.is_list:
-        child_rows.sort(key=itemgetter(*field.order_columns))
+def group_children(
+    company_id: str, field: ChildField, rows: list[tuple[str, str, str]]
+) -> dict[str, list[str]]:
+    """Return complete documents by parent id. A row is parent id, id and document."""
+    nested_documents = {}
+    if rows and list_child_fields(field.model, field.schema):
+        documents = {child_id: document for _, child_id, document in rows}
+        nested_documents = attach_children(
+            company_id, field.model, field.schema, documents
+        )
     children_by_parent_id = defaultdict(list)
-    for child_row in child_rows:
-        children_by_parent_id[child_row[field.parent_id_column]].append(child_row)
-    for row in rows:
-        children = children_by_parent_id[row["id"]]
-        row[field.name] = children if field.is_list else next(iter(children), None)
-        if children:
-            row["byte_count"] = sum(map(get_byte_count, [row, *children]))
-
-
-def get_byte_count(row: RowValues) -> int:
-    return cast(int, row["byte_count"])
-
-
-def fetch_arrays(
-    statement: Executable, parameters: Mapping[str, object] | None = None
-) -> list[list[object]]:
-    """Return each row's array, with its size in bytes appended."""
-    documents = db.session.connection().scalars(statement, parameters).all()
-    arrays: list[list[object]] = from_json(f"[{','.join(documents)}]")
-    for array, document in zip(arrays, documents, strict=True):
-        array.append(len(document.encode()))
-    return arrays
-
-
-def convert_arrays(
-    model: type[Base], schema: type[BaseModel], arrays: list[list[object]]
-) -> list[RowValues]:
-    names = ["table", *list_column_names(model, schema), "byte_count"]
-    return [dict(zip(names, array, strict=True)) for array in arrays]
-
-
-@cache
-def list_column_names(model: type[Base], schema: type[BaseModel]) -> list[str]:
-    """`position` orders the rows of a model even where its schema omits it."""
-    names = {*schema.model_fields, "position"}
-    return [column.key for column in model.__table__.c if column.key in names]
+    for parent_id, child_id, document in rows:
+        children_by_parent_id[parent_id].append(
+            nested_documents.get(child_id, document)
+        )
+    return children_by_parent_id
 
 
 @cache
@@ -197,12 +172,12 @@ def describe_child_field(
 @cache
 def build_children_statement(
     model: type[Base], schema: type[BaseModel]
-) -> CompoundSelect[str, str]:
+) -> CompoundSelect[str]:
     company_id = bindparam("company_id", type_=UUID_TYPE)
     parent_ids = bindparam("parent_ids", type_=UUID_TYPE, expanding=True)
     return union_all(
         *(
-            select(build_json_array(field.model, field.schema)).where(
+            select(build_child_line(field)).where(
                 field.model.__table__.c.company_id == company_id,
                 field.model.__table__.c[field.parent_id_column].in_(parent_ids),
             )
@@ -211,20 +186,55 @@ def build_children_statement(
     )
 
 
-@cache
-def build_json_array(model: type[Base], schema: type[BaseModel]) -> ColumnElement[str]:
-    columns = [model.__table__.c[name] for name in list_column_names(model, schema)]
-    return func.json_array(
-        model.__tablename__, *map(build_json_value, columns), type_=String
+def build_child_line(field: ChildField) -> ColumnElement[str]:
+    """One column, because PyMySQL decodes each column in Python."""
+    columns = field.model.__table__.c
+    length = literal_column(str(SORT_VALUE_LENGTH), String)
+    sort_values = [
+        func.lpad(columns[name], length, quote_constant("0"))
+        for name in field.order_columns or ["id"]
+    ]
+    return func.concat_ws(
+        quote_constant("|"),
+        quote_constant(field.name),
+        columns[field.parent_id_column],
+        func.concat(*sort_values),
+        columns.id,
+        build_json_object(field.model, field.schema),
+        type_=String,
     )
+
+
+@cache
+def build_json_object(model: type[Base], schema: type[BaseModel]) -> ColumnElement[str]:
+    columns_by_name = dict(model.__table__.c.items())
+    if model is Assignment:
+        for name, column_name in PRIMARY_ADDRESS_COLUMNS.items():
+            columns_by_name[name] = AssignmentAddress.__table__.c[column_name]
+    arguments = [
+        argument
+        for name in schema.model_fields
+        if name not in model.__mapper__.relationships
+        for argument in (quote_constant(name), build_json_value(columns_by_name[name]))
+    ]
+    return func.json_object(*arguments, type_=String)
 
 
 def build_json_value(
     column: ColumnElement[object],
-) -> ColumnElement[object] | ColumnElement[str]:
+) -> ColumnElement[object] | ColumnElement[bool]:
     if isinstance(column.type, UtcDateTime):
-        return func.concat(column, "Z")
+        text = func.date_format(column, quote_constant("%Y-%m-%dT%H:%i:%s.%fZ"))
+        return func.replace(text, quote_constant(".000000"), quote_constant(""))
+    if isinstance(column.type, Boolean):
+        # The column is an integer; only a predicate becomes a JSON boolean.
+        return column != literal_column("0")
     if isinstance(column.type, JSON):
         # MariaDB stores JSON as text, which it could otherwise quote as a string.
-        return func.json_extract(column, "$")
+        return func.json_extract(column, quote_constant("$"))
     return column
+
+
+def quote_constant(text: str) -> ColumnElement[str]:
+    """Hundreds of bound parameters would be processed at each execution."""
+    return literal_column(f"'{text}'", String)

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_authenticated_blueprint
 from hookline.access.visibility import get_visible_assignment
-from hookline.aggregates.reads import get_assignment_aggregate, load_rows
+from hookline.aggregates.reads import get_assignment_aggregate, load_documents
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.api.errors import ErrorResponse, NotFoundError
 from hookline.api.responses import create_json_response
@@ -57,5 +57,7 @@ def get_predecessor(path: AssignmentPath, query: PredecessorQuery) -> Response:
     predecessor = find_predecessor(assignment, query.depth)
     if predecessor is None:
         raise NotFoundError("predecessors", assignment.id)
-    [row] = load_rows(user, AssignmentAggregate, select(Assignment), [predecessor.id])
-    return create_json_response(AssignmentAggregate.model_validate(row))
+    documents = load_documents(
+        user, AssignmentAggregate, select(Assignment), [predecessor.id]
+    )
+    return create_json_response(documents[predecessor.id])

@@ -46,6 +46,7 @@ ErrorCode = Literal[
     "report_submitted",
     "request_too_large",
     "restore_unreviewed",
+    "server_busy",
     "service_unavailable",
     "unauthenticated",
     "upgrade_required",

@@ -1,5 +1,6 @@
 """Build and describe HTTP responses."""
 
+from collections.abc import Iterable, Mapping
 from http import HTTPStatus
 
 from flask import Response
@@ -7,9 +8,21 @@ from pydantic import BaseModel
 
 
 def create_json_response(
-    body: BaseModel, status: HTTPStatus = HTTPStatus.OK
+    body: BaseModel | str, status: HTTPStatus = HTTPStatus.OK
 ) -> Response:
-    return Response(body.model_dump_json(), status, mimetype="application/json")
+    """A `str` body is already JSON."""
+    text = body if isinstance(body, str) else body.model_dump_json()
+    return Response(text, status, mimetype="application/json")
+
+
+def join_json_array(json_values: Iterable[str]) -> str:
+    return f"[{','.join(json_values)}]"
+
+
+def add_json_members(json_object: str, json_values_by_name: Mapping[str, str]) -> str:
+    """`json_object` must have a member, and the names must need no escaping."""
+    members = [f',"{name}":{value}' for name, value in json_values_by_name.items()]
+    return "".join([json_object[:-1], *members, "}"])
 
 
 def describe_file_response(*media_types: str) -> dict[str, object]:

@@ -62,8 +62,14 @@ EDITABLE_FIELDS = [
 def apply_update(
     context: ChangeContext, operation: UpdateAssignmentOperation
 ) -> Conflict | None:
-    changes = operation.payload
     assignment = resolve_operation_assignment(context, operation.record_id, operation)
+    return apply_resolved_update(context, assignment, operation)
+
+
+def apply_resolved_update(
+    context: ChangeContext, assignment: Assignment, operation: UpdateAssignmentOperation
+) -> Conflict | None:
+    changes = operation.payload
     if changes.get("status") == "OnHold" and (
         successors := list_unclosed_descendants(assignment)
     ):

@@ -2,7 +2,6 @@
 
 from sqlalchemy import select
 
-from hookline.access.visibility import select_visible_users
 from hookline.api.errors import ApiError, InvalidFieldsError
 from hookline.database import db
 from hookline.models.accounts import User
@@ -35,12 +34,13 @@ def validate_case_number(user: User, case_number: str, assignment_id: str) -> No
 def validate_agent_id(user: User, agent_id: str | None) -> None:
     if agent_id is None:
         return
-    statement = (
-        select_visible_users(user)
-        .with_only_columns(User.id)
-        .where(User.id == agent_id, User.role == "agent", User.active)
-    )
-    if db.session.scalar(statement) is None:
+    agent = db.session.get(User, agent_id)
+    if not (
+        agent
+        and agent.company_id == user.company_id
+        and agent.role == "agent"
+        and agent.active
+    ):
         raise InvalidFieldsError(
             {"agent_id": f"must name an active agent of the company, got {agent_id}"}
         )

@@ -1,9 +1,5 @@
 """Alert those who may no longer take or keep a vehicle, and end those alerts."""
 
-from collections.abc import Sequence
-
-from sqlalchemy import select
-
 from hookline.assignments.asset_description import describe_asset
 from hookline.assignments.custody import (
     get_possible_custodian_ids,
@@ -78,27 +74,23 @@ def create_hold_alert(
         id=generate_id(),
         company_id=assignment.company_id,
         agent_id=recipient_id,
-        assignment_id=assignment.id,
+        assignment=assignment,
         reason=reason,
         case_number=assignment.case_number,
         asset_summary=describe_asset(assignment),
         plate=assignment.plate,
         note=note,
     )
-    db.session.add(alert)
-    context.transaction.mark_changed(alert)
+    context.transaction.add_alert(alert)
 
 
-def list_current_alerts(assignment: Assignment) -> Sequence[HoldAlert]:
+def list_current_alerts(assignment: Assignment) -> list[HoldAlert]:
     """Return the alerts of the withdrawals that have not been undone."""
-    return db.session.scalars(
-        select(HoldAlert).where(
-            HoldAlert.company_id == assignment.company_id,
-            HoldAlert.assignment_id == assignment.id,
-            HoldAlert.reason != "vin_changed",
-            HoldAlert.superseded_at.is_(None),
-        )
-    ).all()
+    return [
+        alert
+        for alert in assignment.hold_alerts
+        if alert.reason != "vin_changed" and alert.superseded_at is None
+    ]
 
 
 def supersede_alerts(context: ChangeContext, assignment: Assignment) -> None:

@@ -7,13 +7,13 @@ from hookline.case_files.source import CaseFileSource
 from hookline.case_files.tow_findings import list_overlapping_withdrawals
 from hookline.case_files.tows import Tow, is_vin_match
 from hookline.case_files.withdrawals import Withdrawal, WithdrawalReason
+from hookline.changes.alert_events import HoldAlertRecord
 from hookline.documents.events import (
     Tone,
     describe_confirmation,
     describe_vin_verification,
 )
 from hookline.documents.formatting import format_enum, format_position
-from hookline.hold_alerts.acknowledgement import HoldAlertRecord
 from hookline.towing.late_hooks import CLOCK_TOLERANCE
 
 LABELS_BY_REASON: dict[WithdrawalReason, str] = {

@@ -9,12 +9,12 @@ from hookline.access.visibility import (
     select_visible_hold_alerts,
 )
 from hookline.api.schema_types import ResponseSchema
+from hookline.changes.alert_events import HoldAlertRecord
 from hookline.database import begin_transaction, db
 from hookline.documents.redaction import find_client_correction_time, redact_for_client
 from hookline.documents.service import load_document_source
 from hookline.documents.source import DocumentSource
 from hookline.documents.voided_evidence import omit_voided_evidence
-from hookline.hold_alerts.acknowledgement import HoldAlertRecord
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
 from hookline.models.client_updates import ClientEmail, ClientEmailKind, ClientUpdate

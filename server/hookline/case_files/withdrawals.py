@@ -6,7 +6,7 @@ from typing import Literal
 
 from hookline.assignments.status_transitions import StatusEventRecord
 from hookline.case_files.source import CaseFileSource
-from hookline.hold_alerts.acknowledgement import HoldAlertRecord
+from hookline.changes.alert_events import HoldAlertRecord
 
 WithdrawalReason = Literal["on_hold", "closed", "deleted"]
 

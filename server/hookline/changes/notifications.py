@@ -10,9 +10,11 @@ from collections.abc import Iterable
 from flask import current_app
 from flask_socketio import SocketIO
 
+from hookline.changes.alert_events import AlertEvent
 from hookline.models.accounts import User
 
 CHANGES_AVAILABLE_EVENT = "changes_available"
+HOLD_ALERTS_EVENT = "hold_alerts"
 MANAGER_DELAY_SECONDS = 0.05
 
 
@@ -33,21 +35,32 @@ def notify_managers_and_agents(company_id: str, agent_ids: Iterable[str]) -> Non
     emit_changes_available([*agent_rooms, f"managers:{company_id}"])
 
 
-def notify_agents_before_managers(company_id: str, agent_ids: Iterable[str]) -> None:
-    """Keep the managers' pulls from competing with those that deliver a hold alert."""
-    emit_changes_available([f"agent:{agent_id}" for agent_id in agent_ids])
+def notify_agents_before_managers(
+    company_id: str, agent_ids: Iterable[str], alert_events: Iterable[AlertEvent]
+) -> None:
+    """Keep the managers' pulls from competing with the delivery of a hold."""
+    agent_rooms = [f"agent:{agent_id}" for agent_id in agent_ids]
+    emit_changes_available(agent_rooms, alert_events=alert_events)
     emit_changes_available([f"managers:{company_id}"], MANAGER_DELAY_SECONDS)
 
 
-def emit_changes_available(rooms: list[str], delay_seconds: float = 0) -> None:
-    def emit_event(socketio: SocketIO) -> None:
+def emit_changes_available(
+    rooms: list[str], delay_seconds: float = 0, alert_events: Iterable[AlertEvent] = ()
+) -> None:
+    """`alert_events` are emitted first."""
+
+    def emit_events(socketio: SocketIO) -> None:
+        for session_ids, alerts in alert_events:
+            records = [alert.model_dump(mode="json") for alert in alerts]
+            session_rooms = [f"session:{session_id}" for session_id in session_ids]
+            # The stubs omit that `to` takes a list, which costs one Redis message.
+            socketio.emit(HOLD_ALERTS_EVENT, records, to=session_rooms)  # type: ignore[arg-type]
         if delay_seconds:
             time.sleep(delay_seconds)
-        # The stubs omit that `to` takes a list, which costs one Redis message.
         socketio.emit(CHANGES_AVAILABLE_EVENT, to=rooms)  # type: ignore[arg-type]
 
     if socketio := find_socketio():
-        socketio.start_background_task(emit_event, socketio)
+        socketio.start_background_task(emit_events, socketio)
 
 
 def disconnect_sessions(session_ids: Iterable[str]) -> None:

@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 from sqlalchemy.dialects.mysql import insert
 
+from hookline.changes.alert_events import AlertEvent, create_alert_events
 from hookline.changes.notifications import (
     notify_agents_before_managers,
     notify_company,
@@ -46,6 +47,7 @@ class Change(NamedTuple):
 class CompanyTransaction:
     def __init__(self, counter: ChangeCounter) -> None:
         self.changes: list[Change] = []
+        self.new_alerts: list[HoldAlert] = []
         self.epoch = counter.epoch
         self._counter = counter
 
@@ -58,6 +60,12 @@ class CompanyTransaction:
             agent_ids += [record.custodian_id, record.spotter_id]
         key = AggregateKey(record.__tablename__, record.id)
         record.change_sequence = self.allocate_sequence(key, *agent_ids)
+
+    def add_alert(self, alert: HoldAlert) -> None:
+        """Store `alert`, and send it to its recipient's sockets after the commit."""
+        db.session.add(alert)
+        self.mark_changed(alert)
+        self.new_alerts.append(alert)
 
     def add_tombstone(
         self, record: AggregateRoot, *, is_deletion: bool, agent_id: str | None = None
@@ -87,12 +95,13 @@ class CompanyTransaction:
     @contextmanager
     def begin_savepoint(self) -> Iterator[None]:
         """Roll back the block's rows and changes if it raises."""
-        change_count = len(self.changes)
+        change_count, alert_count = len(self.changes), len(self.new_alerts)
         try:
             with db.session.begin_nested():
                 yield
         except Exception:
             del self.changes[change_count:]
+            del self.new_alerts[alert_count:]
             raise
 
 
@@ -126,7 +135,8 @@ def begin_company_transaction(company_id: str) -> Iterator[CompanyTransaction]:
         transaction = CompanyTransaction(counter)
         yield transaction
         store_sequences(counter, transaction.changes)
-    notify_affected_users(company_id, transaction.changes)
+        alert_events = create_alert_events(company_id, transaction.new_alerts)
+    notify_affected_users(company_id, transaction.changes, alert_events)
 
 
 def store_sequences(counter: ChangeCounter, changes: list[Change]) -> None:
@@ -147,12 +157,14 @@ def store_sequences(counter: ChangeCounter, changes: list[Change]) -> None:
         )
 
 
-def notify_affected_users(company_id: str, changes: list[Change]) -> None:
+def notify_affected_users(
+    company_id: str, changes: list[Change], alert_events: list[AlertEvent]
+) -> None:
     tables = {change.key.table for change in changes}
     agent_ids = {agent_id for change in changes for agent_id in change.agent_ids}
     if tables.intersection(COMPANY_WIDE_TABLES):
         notify_company(company_id)
-    elif "hold_alerts" in tables:
-        notify_agents_before_managers(company_id, agent_ids)
+    elif alert_events:
+        notify_agents_before_managers(company_id, agent_ids, alert_events)
     elif changes:
         notify_managers_and_agents(company_id, agent_ids)

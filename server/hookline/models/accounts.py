@@ -1,5 +1,6 @@
 """Companies, users and their credentials."""
 
+from datetime import timedelta
 from typing import Literal
 
 from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
@@ -67,6 +68,8 @@ class Company(Base):
     def storage_lots(self) -> list[str]:
         return [lot.label for lot in self.lots if lot.active]
 
+
+SESSION_IDLE_TIMEOUT = timedelta(hours=12)
 
 UserRole = Literal["agent", "manager"]
 

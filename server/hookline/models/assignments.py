@@ -27,6 +27,7 @@ from hookline.models.columns import (
 )
 from hookline.models.contacts import AssignmentContact
 from hookline.models.evidence import Attempt, ConditionReport, Photo, Signature
+from hookline.models.hold_alerts import HoldAlert
 from hookline.models.incidents import Incident
 from hookline.models.inherited_warnings import InheritedWarning
 from hookline.models.lots import (
@@ -38,6 +39,7 @@ from hookline.models.lots import (
 from hookline.models.notices import Notice, NoticeEvent, TowJurisdiction
 from hookline.models.releases import Handover, ReleaseAuthorization
 from hookline.models.restrictions import AssignmentRestriction
+from hookline.models.run_lists import RunList
 from hookline.models.tow_requests import TowRequest
 from hookline.models.towing import (
     AssignmentConfirmation,
@@ -248,6 +250,10 @@ class Assignment(Base):
 
     revisions: Mapped[list["AssignmentRevision"]] = relationship(
         back_populates="assignment", order_by="AssignmentRevision.version"
+    )
+    hold_alerts: Mapped[list[HoldAlert]] = relationship(backref="assignment")
+    run_lists: Mapped[list[RunList]] = relationship(
+        secondary="run_stops", viewonly=True
     )
     recovery: Mapped[Recovery | None] = relationship(back_populates="assignment")
     voided_recoveries: Mapped[list[VoidedRecovery]] = relate_children(

@@ -8,13 +8,12 @@ from hookline.access.visibility import (
     select_visible_run_lists,
 )
 from hookline.aggregates.page_limits import limit_by_byte_count, limit_by_child_count
-from hookline.aggregates.reads import load_assignment_rows, load_rows, validate_rows
+from hookline.aggregates.reads import load_assignment_documents, load_documents
 from hookline.aggregates.schemas import AssignmentAggregate
-from hookline.api.schema_types import (
-    ResponseSchema,
-)
+from hookline.api.responses import join_json_array
+from hookline.api.schema_types import ResponseSchema
+from hookline.changes.alert_events import HoldAlertRecord
 from hookline.changes.transaction import AggregateKey
-from hookline.hold_alerts.acknowledgement import HoldAlertRecord
 from hookline.models.accounts import User
 from hookline.models.change_log import SyncedTable
 from hookline.run_lists import RunListAggregate
@@ -34,9 +33,14 @@ class ChangeSet(ResponseSchema):
     tombstones: list[TombstoneRecord]
 
 
+# The JSON of each field of `ChangeSet`.
+ChangeSetMembers = dict[str, str]
+EMPTY_CHANGE_SET: ChangeSetMembers = dict.fromkeys(ChangeSet.model_fields, "[]")
+
+
 def load_change_set(
     user: User, keys: Sequence[AggregateKey]
-) -> tuple[ChangeSet, set[AggregateKey]]:
+) -> tuple[ChangeSetMembers, set[AggregateKey]]:
     """Return a change set for the leading `keys` that fit a page, and the other keys.
 
     It has each aggregate, or a tombstone where `user` cannot see it. The keys of
@@ -55,32 +59,34 @@ def load_change_set(
             if AggregateKey(table, record_id) in distinct_keys
         ]
 
-    assignment_rows = load_assignment_rows(user, list_ids("assignments"))
-    run_list_rows = load_rows(
-        user, RunListAggregate, select_visible_run_lists(user), list_ids("run_lists")
-    )
-    alert_rows = load_rows(
-        user, HoldAlertRecord, select_visible_hold_alerts(user), list_ids("hold_alerts")
-    )
-    page_ids = set(
-        limit_by_byte_count(loaded_ids, assignment_rows + run_list_rows + alert_rows)
-    )
-    assignments = validate_rows(AssignmentAggregate, assignment_rows, page_ids)
-    run_lists = validate_rows(RunListAggregate, run_list_rows, page_ids)
-    hold_alerts = validate_rows(HoldAlertRecord, alert_rows, page_ids)
-    visible_keys = {
-        *(AggregateKey("assignments", record.id) for record in assignments),
-        *(AggregateKey("run_lists", record.id) for record in run_lists),
-        *(AggregateKey("hold_alerts", record.id) for record in hold_alerts),
+    documents_by_table = {
+        "assignments": load_assignment_documents(user, list_ids("assignments")),
+        "run_lists": load_documents(
+            user,
+            RunListAggregate,
+            select_visible_run_lists(user),
+            list_ids("run_lists"),
+        ),
+        "hold_alerts": load_documents(
+            user,
+            HoldAlertRecord,
+            select_visible_hold_alerts(user),
+            list_ids("hold_alerts"),
+        ),
     }
+    page_ids = set(limit_by_byte_count(loaded_ids, *documents_by_table.values()))
     page_keys = {key for key in keys if key.record_id in page_ids}
-    change_set = ChangeSet(
-        assignments=assignments,
-        run_lists=run_lists,
-        hold_alerts=hold_alerts,
-        tombstones=[
-            TombstoneRecord.model_validate(key)
-            for key in sorted(page_keys - visible_keys)
-        ],
+    change_set = {
+        table: join_json_array(
+            document
+            for record_id, document in documents.items()
+            if record_id in page_ids
+        )
+        for table, documents in documents_by_table.items()
+    }
+    change_set["tombstones"] = join_json_array(
+        TombstoneRecord.model_validate(key).model_dump_json()
+        for key in sorted(page_keys)
+        if key.record_id not in documents_by_table[key.table]
     )
     return change_set, distinct_keys - page_keys

@@ -1,4 +1,4 @@
-"""The Socket.IO endpoint that tells phones when to pull."""
+"""The Socket.IO endpoint that delivers hold alerts, and tells phones when to pull."""
 
 import socket
 from collections.abc import Iterable
@@ -89,7 +89,7 @@ def register_authentication_timeout(server: Server) -> None:
 def decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
     """Hide a client's offer of permessage-deflate, which Engine.IO always accepts.
 
-    Its zlib state takes about 100 KB per socket, for events of 23 bytes.
+    Its zlib state takes about 100 KB per socket, and most events have 23 bytes.
     """
 
     def handle_request(

@@ -14,9 +14,11 @@ from hookline.access.visibility import (
 )
 from hookline.accounts.companies import CompanyRecord
 from hookline.accounts.users import UserRecord
+from hookline.api.responses import add_json_members
 from hookline.api.schema_types import (
     QuerySchema,
     RequiredIdentifier,
+    ResponseSchema,
 )
 from hookline.assignments.client_holds import ClientHoldRecord
 from hookline.clients.schemas import ClientRecord
@@ -25,7 +27,7 @@ from hookline.database import db
 from hookline.models.accounts import Company, User
 from hookline.models.clients import Client
 from hookline.models.hold_links import ClientHold
-from hookline.sync.change_sets import ChangeSet, load_change_set
+from hookline.sync.change_sets import EMPTY_CHANGE_SET, ChangeSet, load_change_set
 from hookline.sync.visible_changes import VisibleChange, list_changes
 
 PULL_PAGE_SIZE = 250
@@ -47,9 +49,7 @@ class PullQuery(QuerySchema):
     )
 
 
-class PullResponse(ChangeSet):
-    """`company`, `users` and `clients` are sent only when they changed."""
-
+class PullEnvelope(ResponseSchema):
     epoch: str = Field(description="Changes when the database is restored")
     cursor: int
     has_more: bool
@@ -61,8 +61,12 @@ class PullResponse(ChangeSet):
     client_holds: list[ClientHoldRecord] = Field(description="Only managers get these")
 
 
-def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
-    """Return the changes in `since` < change_sequence <= cursor.
+class PullResponse(PullEnvelope, ChangeSet):
+    """`company`, `users` and `clients` are sent only when they changed."""
+
+
+def pull_page(user: User, sequences: LastSequences, since: int) -> str:
+    """Return `PullResponse` JSON for `since` < change_sequence <= cursor.
 
     `sequences` is read first. A record that changes after that moves past the
     cursor, so a later page has it.
@@ -81,8 +85,7 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
     has_more = len(changes) > len(page)
     cursor = page[-1].sequence if has_more else sequences.any_change
     has_company_wide_change = since < sequences.company_wide_change
-    return PullResponse(
-        **dict(change_set),
+    envelope = PullEnvelope(
         epoch=sequences.epoch,
         cursor=cursor,
         has_more=has_more,
@@ -95,6 +98,7 @@ def pull_page(user: User, sequences: LastSequences, since: int) -> PullResponse:
         ),
         client_holds=load_client_holds(user, page),
     )
+    return add_json_members(envelope.model_dump_json(), change_set)
 
 
 def load_changed_company(user: User, since: int) -> CompanyRecord | None:
@@ -129,14 +133,8 @@ def load_client_holds(user: User, page: list[VisibleChange]) -> list[ClientHoldR
     return [ClientHoldRecord.model_validate(hold) for hold in holds]
 
 
-def create_empty_response(
-    epoch: str, *, cursor: int, requires_full_sync: bool
-) -> PullResponse:
-    return PullResponse(
-        assignments=[],
-        run_lists=[],
-        hold_alerts=[],
-        tombstones=[],
+def create_empty_response(epoch: str, *, cursor: int, requires_full_sync: bool) -> str:
+    envelope = PullEnvelope(
         epoch=epoch,
         cursor=cursor,
         has_more=False,
@@ -147,3 +145,4 @@ def create_empty_response(
         clients=[],
         client_holds=[],
     )
+    return add_json_members(envelope.model_dump_json(), EMPTY_CHANGE_SET)

@@ -4,15 +4,17 @@ from functools import reduce
 from http import HTTPStatus
 from itertools import takewhile
 from operator import or_
-from typing import Annotated, get_args
+from typing import Annotated, NamedTuple, get_args
 
 from pydantic import Field, PlainValidator, TypeAdapter, ValidationError
+from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from typing_extensions import TypeAliasType
 
 from hookline import limits
 from hookline.api.errors import ApiError, ErrorResponse
+from hookline.api.responses import add_json_members
 from hookline.api.schema_types import (
     RecordId,
     RequestSchema,
@@ -28,7 +30,8 @@ from hookline.changes.transaction import (
 from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.change_log import AppliedOperation, OperationOutcome, SyncedTable
-from hookline.sync.change_sets import ChangeSet, load_change_set
+from hookline.sync.bulk_updates import apply_bulk_update
+from hookline.sync.change_sets import ChangeSet, ChangeSetMembers, load_change_set
 from hookline.sync.handlers import HANDLERS, OperationEnvelope, get_handler
 from hookline.sync.other_epoch import apply_from_other_epoch
 
@@ -67,7 +70,17 @@ class PushResponse(ChangeSet):
     results: list[OperationResult]
 
 
-def push_operations(user: User, request: PushRequest) -> PushResponse:
+class PushOutcome(NamedTuple):
+    results: list[OperationResult]
+    change_set: ChangeSetMembers
+
+    def serialize_response(self) -> str:
+        """Return the JSON of a `PushResponse`."""
+        envelope = to_json({"results": self.results}).decode()
+        return add_json_members(envelope, self.change_set)
+
+
+def push_operations(user: User, request: PushRequest) -> PushOutcome:
     try:
         return apply_batch(user, request)
     except IntegrityError:
@@ -76,7 +89,7 @@ def push_operations(user: User, request: PushRequest) -> PushResponse:
         return apply_batch(user, request)
 
 
-def apply_batch(user: User, request: PushRequest) -> PushResponse:
+def apply_batch(user: User, request: PushRequest) -> PushOutcome:
     with begin_company_transaction(user.company_id) as transaction:
         # The phone must first queue its acknowledged operations ahead of these.
         if request.epoch not in (None, transaction.epoch):
@@ -93,7 +106,7 @@ def apply_batch(user: User, request: PushRequest) -> PushResponse:
     # A phone removes an operation once it has the result, and would show the old state
     # without the aggregate. An operation without a result is sent again.
     answered_keys = list(takewhile(lambda key: key not in omitted_keys, named_keys))
-    return PushResponse(**dict(change_set), results=results[: len(answered_keys)])
+    return PushOutcome(results[: len(answered_keys)], change_set)
 
 
 def apply_operations(
@@ -107,13 +120,20 @@ def apply_operations(
         )
     )
     rows_by_id = {row.id: row for row in stored_rows}
-    for envelope in envelopes:
-        if envelope.id not in rows_by_id:
-            rows_by_id[envelope.id] = AppliedOperation(
-                user_id=context.user.id,
-                company_id=context.user.company_id,
-                **apply_operation(context, envelope).model_dump(),
-            )
+    new_envelopes = [item for item in envelopes if item.id not in rows_by_id]
+    bulk_outcomes_by_id = apply_bulk_update(context, new_envelopes)
+    for envelope in new_envelopes:
+        if envelope.id in rows_by_id:
+            continue
+        if outcome := bulk_outcomes_by_id.get(envelope.id):
+            result = OperationResult(id=envelope.id, result=outcome, error=None)
+        else:
+            result = apply_operation(context, envelope)
+        rows_by_id[envelope.id] = AppliedOperation(
+            user_id=context.user.id,
+            company_id=context.user.company_id,
+            **result.model_dump(),
+        )
     db.session.add_all(row for row in rows_by_id.values() if is_result_final(row))
     return [OperationResult.model_validate(rows_by_id[item.id]) for item in envelopes]
 

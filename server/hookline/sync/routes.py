@@ -37,4 +37,5 @@ def pull_changes(query: PullQuery) -> Response:
 @blueprint.post("/sync/ops", responses={200: PushResponse, 409: ErrorResponse})
 def push_operations(body: PushRequest) -> Response:
     """Apply operations in order, each exactly once."""
-    return create_json_response(push.push_operations(get_current_user(), body))
+    outcome = push.push_operations(get_current_user(), body)
+    return create_json_response(outcome.serialize_response())

@@ -1,12 +1,14 @@
 """The JSON that MySQL builds gives the same aggregates as the ORM."""
 
+import json
+
 import pytest
 
 from hookline.access import visibility
-from hookline.aggregates.reads import load_rows
+from hookline.aggregates.reads import load_documents
 from hookline.aggregates.schemas import AssignmentAggregate
+from hookline.changes.alert_events import HoldAlertRecord
 from hookline.database import db
-from hookline.hold_alerts.acknowledgement import HoldAlertRecord
 from hookline.run_lists import RunListAggregate
 from tests.support import operations
 from tests.support.sync import create_assignment, push_accepted
@@ -23,7 +25,7 @@ def records_of_every_table(manager_client, agent_client, agent, assignment_id):
             [create_assignment(manager_client, agent), assignment_id]
         ),
         operations.build_attempt(assignment_id, result="asset_located"),
-        operations.build_assignment_update(assignment_id, notes="Gate code 4471"),
+        operations.build_assignment_update(assignment_id, notes='Gate "4|7"\n\\ 🚗'),
         operations.build_report(assignment_id, damage_items=damage_items),
         operations.build_phone_confirmation(assignment_id),
         operations.build_vin_verification(assignment_id),
@@ -55,7 +57,11 @@ def test_bulk_read_equals_the_orm_result(app, manager, schema, select_visible_ro
             row.id: schema.model_validate(row) for row in db.session.scalars(statement)
         }
 
-        rows = load_rows(manager, schema, statement, list(expected_records))
+        documents = load_documents(manager, schema, statement, list(expected_records))
 
-    records = map(schema.model_validate, rows)
-    assert {record.id: record for record in records} == expected_records != {}
+    assert documents.keys() == expected_records.keys() != set()
+    for record_id, document in documents.items():
+        expected_record = expected_records[record_id]
+        assert json.loads(document) == expected_record.model_dump(mode="json")
+        # Python's equality does not distinguish 1 from true.
+        assert schema.model_validate_json(document, strict=True) == expected_record

@@ -1,19 +1,24 @@
 """Each worker is a real HTTP server on loopback, reached through a real websocket."""
 
+import json
 import logging
 
 import pytest
 from redis import Redis
+from sqlalchemy import update
 
 from hookline.access.authentication import decode_session_id
 from hookline.access.sessions import create_session_token
 from hookline.changes.notifications import disconnect_sessions
+from hookline.clock import get_current_time
+from hookline.database import begin_transaction, db
+from hookline.models.accounts import SESSION_IDLE_TIMEOUT, UserSession
 from tests.support.factories import (
     create_company_fixture,
     create_signed_in_client,
     create_user_fixture,
 )
-from tests.support.operations import build_assignment_update, build_attempt
+from tests.support.operations import build_assignment_update, build_attempt, build_hold
 from tests.support.processes import (
     reserve_closed_port,
     wait_until,
@@ -30,6 +35,7 @@ from tests.support.sync import (
     create_assignment,
     pull_changes,
     push_accepted,
+    push_operations,
     push_rejected,
 )
 
@@ -87,6 +93,12 @@ def create_token(app, user):
         return create_session_token(user)
 
 
+def receive_alerts(connection):
+    event_name, alerts = json.loads(connection.recv().removeprefix("42"))
+    assert event_name == "hold_alerts"
+    return alerts
+
+
 def disconnect_token(app, token):
     with app.app_context():
         disconnect_sessions([decode_session_id(token)])
@@ -114,9 +126,48 @@ def test_reassignment_notifies_managers_and_both_agents(
         manager_client, build_assignment_update(assignment_id, agent_id=other_agent.id)
     )
 
+    assert len(receive_alerts(connections[1])) == 1
     assert [connection.recv() for connection in connections] == [
         CHANGES_AVAILABLE_PACKET
     ] * 3
+
+
+def test_hold_delivers_the_alert_that_a_pull_returns(
+    app, connect_user, agent, agent_client, manager_client, assignment_id
+):
+    connection = connect_user(app, agent)
+
+    push_accepted(manager_client, build_hold(assignment_id, status_note="Paid"))
+
+    assert receive_alerts(connection) == pull_changes(agent_client)["hold_alerts"]
+    assert connection.recv() == CHANGES_AVAILABLE_PACKET
+
+
+def test_each_agent_receives_only_their_own_alerts(
+    app, connect_user, other_agent, manager_client, assignment_id
+):
+    other_id = create_assignment(manager_client, other_agent)
+    connection = connect_user(app, other_agent)
+
+    push_accepted(manager_client, build_hold(assignment_id), build_hold(other_id))
+
+    assert [row["assignment_id"] for row in receive_alerts(connection)] == [other_id]
+
+
+@pytest.mark.parametrize("column", ["revoked_at", "last_seen_at"])
+def test_open_socket_of_an_ended_session_receives_no_alert(
+    app, connect_user, agent, manager_client, assignment_id, column
+):
+    connection = connect_user(app, agent)
+    with app.app_context(), begin_transaction():
+        values = {column: get_current_time() - SESSION_IDLE_TIMEOUT}
+        db.session.execute(
+            update(UserSession).filter_by(user_id=agent.id).values(values)
+        )
+
+    push_accepted(manager_client, build_hold(assignment_id))
+
+    assert connection.recv() == CHANGES_AVAILABLE_PACKET
 
 
 def test_unaffected_users_are_not_notified(
@@ -139,6 +190,18 @@ def test_rejected_operation_emits_no_event(
     push_rejected(agent_client, build_attempt(assignment_id, result="unknown"))
 
     assert_no_packet(app, connection)
+
+
+def test_rolled_back_alerts_are_not_delivered(
+    app, connect_user, agent, agent_client, manager_client, assignment_id
+):
+    holds = [build_hold(create_assignment(manager_client, agent)) for _ in range(2)]
+    invalid_release = build_assignment_update(assignment_id, status="Open")
+    connection = connect_user(app, agent)
+
+    push_operations(manager_client, *holds, invalid_release)
+
+    assert receive_alerts(connection) == pull_changes(agent_client)["hold_alerts"]
 
 
 def test_new_user_notifies_every_agent(app, connect_user, company, agent):

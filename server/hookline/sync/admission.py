@@ -1,0 +1,82 @@
+"""Slow and shed routine pulls under overload, so that other requests stay fast.
+
+A worker's requests share one thread and one connection pool. Without a limit, a hold
+would wait behind every pull at each of its statements.
+"""
+
+import time
+from http import HTTPStatus
+from threading import BoundedSemaphore
+
+from flask import Flask, g, request
+from sqlalchemy import select
+
+from hookline.access.authentication import find_request_session_id
+from hookline.api.errors import ApiError
+from hookline.changes.retention import get_retention_cutoff
+from hookline.database import begin_transaction, db
+from hookline.models.accounts import UserSession
+from hookline.models.hold_alerts import HoldAlert
+
+MAX_CONCURRENT_PULL_COUNT = 4
+ADMISSION_TIMEOUT_SECONDS = 2.0
+ALERT_CHECK_INTERVAL_SECONDS = 0.2
+
+
+class PullAdmission:
+    """Limits one worker's concurrent pulls. One that delivers an alert is exempt."""
+
+    def __init__(self) -> None:
+        self.semaphore = BoundedSemaphore(MAX_CONCURRENT_PULL_COUNT)
+        self._alerted_session_ids: set[str] = set()
+        self._next_alert_check_time = 0.0
+
+    def admit_request(self) -> None:
+        if request.endpoint != "sync.pull_changes" or not find_request_session_id():
+            return
+        deadline = time.monotonic() + ADMISSION_TIMEOUT_SECONDS
+        while not self.semaphore.acquire(timeout=ALERT_CHECK_INTERVAL_SECONDS):
+            if find_request_session_id() in self._get_alerted_session_ids():
+                return
+            if time.monotonic() >= deadline:
+                raise ApiError(
+                    "server_busy",
+                    f"the pull was not admitted within {ADMISSION_TIMEOUT_SECONDS} s",
+                    status=HTTPStatus.SERVICE_UNAVAILABLE,
+                )
+        g.has_pull_permit = True
+
+    def release_permit(self, _error: BaseException | None) -> None:
+        if g.pop("has_pull_permit", False):
+            self.semaphore.release()
+
+    def _get_alerted_session_ids(self) -> set[str]:
+        """All waiting pulls share one statement per interval."""
+        now = time.monotonic()
+        if now >= self._next_alert_check_time:
+            self._next_alert_check_time = now + ALERT_CHECK_INTERVAL_SECONDS
+            self._alerted_session_ids = load_alerted_session_ids()
+        return self._alerted_session_ids
+
+
+def load_alerted_session_ids() -> set[str]:
+    """Return the sessions of the users with an alert that no phone has reported."""
+    statement = select(UserSession.id).where(
+        UserSession.company_id == HoldAlert.company_id,
+        UserSession.user_id == HoldAlert.agent_id,
+        UserSession.revoked_at.is_(None),
+        HoldAlert.acknowledged_at.is_(None),
+        HoldAlert.created_at > get_retention_cutoff(),
+        HoldAlert.stored_at.is_(None),
+        HoldAlert.superseded_at.is_(None),
+    )
+    # The transaction returns its connection to the pool before the pull waits again.
+    with begin_transaction():
+        return set(db.session.scalars(statement.distinct()))
+
+
+def register_pull_admission(app: Flask) -> None:
+    """Call before the rate limits, so that a shed pull costs no Redis command."""
+    admission = app.extensions["pull_admission"] = PullAdmission()
+    app.before_request(admission.admit_request)
+    app.teardown_request(admission.release_permit)
