@@ -52,7 +52,7 @@ export function NewAuditExportSheet({
   return (
     <Sheet
       title="Export an audit"
-      subtitle="Every order that was open or on hold at any time in these dates"
+      subtitle="Every order that you had at any time in these dates"
       onClose={onClose}
       footer={
         <SubmitFooter

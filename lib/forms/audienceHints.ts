@@ -3,7 +3,7 @@ export const AUDIENCE_HINTS = {
   internal:
     "Only your company sees this, unless a manager includes it in a file.",
   history: "Only your company sees this, in the history.",
-  client: "The client sees this on the recovery report.",
+  client: "The client sees this on the recovery report and case file.",
   caseFile: "The client may see this in the case file.",
   debtor: "The debtor sees this on the property inventory. The client doesn’t.",
 } as const;

@@ -18,7 +18,7 @@ from tests.support.sync import create_assignment, push_accepted
 
 def read_index(zip_file):
     workbook = CalamineWorkbook.from_filelike(BytesIO(zip_file.read("Index.xlsx")))
-    headers, *rows = workbook.get_sheet_by_index(0).to_python()
+    headers, *rows = workbook.get_sheet_by_index(0, load_merged_cells=False).to_python()
     return [dict(zip(headers, row, strict=True)) for row in rows]
 
 

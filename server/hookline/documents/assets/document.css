@@ -340,7 +340,8 @@ li,
 
 /* Not a flex container, which WeasyPrint splits across pages. */
 .diagram {
-  position: relative;
+  text-align: center;
+  white-space: nowrap;
   margin-top: 10pt;
   padding: 10pt 0;
   border-radius: 8pt;
@@ -349,16 +350,13 @@ li,
   break-after: avoid;
 }
 .diagram .label {
-  position: absolute;
-  top: 47%;
-  left: 24pt;
+  width: 60pt;
 }
-.diagram figure + .label {
-  right: 24pt;
-  left: auto;
+.diagram > * {
+  display: inline-block;
+  vertical-align: middle;
 }
 .diagram figure {
-  margin: 0 auto;
   position: relative;
 }
 .diagram .marker {
