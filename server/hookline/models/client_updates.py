@@ -113,7 +113,14 @@ class ClientUpdate(Base):
         create_company_foreign_key("client_id", "clients"),
         create_company_foreign_key("email_id", "client_emails"),
         Index(None, "company_id", "assignment_id", "sent_at"),
-        Index(None, "company_id", "due_at"),
+        Index(
+            "ix_client_updates_time",
+            "company_id",
+            "due_at",
+            "assignment_id",
+            "sent_at",
+            "canceled_at",
+        ),
         TABLE_OPTIONS,
     )
 

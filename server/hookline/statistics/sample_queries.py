@@ -5,6 +5,7 @@ Every statement takes the parameters `company_id`, `start_time` and `end_time`.
 """
 
 from datetime import datetime
+from typing import TypeVarTuple
 
 from sqlalchemy import (
     ColumnElement,
@@ -38,6 +39,7 @@ from hookline.models.evidence import Attempt
 from hookline.models.hold_alerts import HoldAlert
 from hookline.models.towing import Recovery, TowEvent, VoidedRecovery
 
+Columns = TypeVarTuple("Columns")
 TimeExpression = SQLColumnExpression[datetime | None]
 VisitModel = type[Attempt | Recovery | TowEvent]
 SampleSelect = Select[str, str, str, str | None, datetime | None, int | None]
@@ -109,23 +111,30 @@ def select_samples(
     )
 
 
+def use_time_index(
+    statement: Select[*Columns], model: type[Recovery | TowEvent]
+) -> Select[*Columns]:
+    """Add conditions that the window implies, and that the index alone evaluates."""
+    return statement.with_hint(
+        model, f"FORCE INDEX (ix_{model.__tablename__}_time)"
+    ).where(
+        model.company_id == COMPANY_ID,
+        model.received_at >= START_TIME,
+        model.received_at < add_days(END_TIME, limits.MAX_DEVICE_TIME_AGE_DAYS),
+        or_(model.received_at < END_TIME, DEVICE_TIMES[model] < END_TIME),
+    )
+
+
 def select_visit_samples(
     model: type[Recovery | TowEvent], value: SQLColumnExpression[int]
 ) -> SampleSelect:
-    return (
-        select_samples(
-            sample_id=model.id,
-            agent_id=model.created_by,
-            occurred_at=build_visit_time(model),
-            value=value,
-        )
-        .join_from(model, Assignment)
-        .with_hint(model, f"FORCE INDEX (ix_{model.__tablename__}_time)")
-        # Implied by the window, and evaluated in the index before any row is read.
-        .where(model.received_at >= START_TIME)
-        .where(model.received_at < add_days(END_TIME, limits.MAX_DEVICE_TIME_AGE_DAYS))
-        .where(or_(model.received_at < END_TIME, DEVICE_TIMES[model] < END_TIME))
+    statement = select_samples(
+        sample_id=model.id,
+        agent_id=model.created_by,
+        occurred_at=build_visit_time(model),
+        value=value,
     )
+    return use_time_index(statement.join_from(model, Assignment), model)
 
 
 def select_received() -> SampleSelect:
@@ -138,6 +147,18 @@ def select_received() -> SampleSelect:
 
 def select_recovered() -> SampleSelect:
     return select_visit_samples(Recovery, literal(1))
+
+
+def select_recovery_authors() -> Select[str]:
+    """Select only the `agent_id` of `select_recovered`, which needs no join.
+
+    An assignment with a recovery cannot be deleted.
+    """
+    time = build_visit_time(Recovery)
+    statement = select(Recovery.created_by.label("agent_id"))
+    return use_time_index(statement, Recovery).where(
+        time >= START_TIME, time < END_TIME
+    )
 
 
 def select_outcomes() -> SelectBase:

@@ -1,15 +1,16 @@
 """Read a figure's samples, one time window at a time."""
 
+import time
 from collections.abc import Sequence
-from threading import BoundedSemaphore
+from threading import Lock
+from typing import Any
 
-from sqlalchemy import Executable, RowMapping, Subquery, select, tuple_
+from sqlalchemy import Executable, Row, SelectBase, Subquery, select, tuple_
 
 from hookline.database import begin_transaction, db
 from hookline.models.assignments import Assignment
 from hookline.statistics.figures import FIGURES
 from hookline.statistics.schemas import (
-    FigureName,
     SamplePage,
     SampleQuery,
     SampleRecord,
@@ -17,21 +18,25 @@ from hookline.statistics.schemas import (
 from hookline.statistics.scope import UNASSIGNED_ID, Scope, TimeWindow, list_windows
 
 SAMPLE_PAGE_SIZE = 50
-# Per worker, so that concurrent requests leave the pool and MySQL's cores to holds.
-QUERY_SLOTS = BoundedSemaphore(2)
+# One query at a time per worker leaves its pool and MySQL's cores to holds.
+QUERY_LOCK = Lock()
+
+ResultRow = Row[*tuple[Any, ...]]
 
 
 def read_window(
     statement: Executable, scope: Scope, window: TimeWindow
-) -> Sequence[RowMapping]:
+) -> Sequence[ResultRow]:
     """Hold a connection only while `statement` runs."""
     parameters = {"company_id": scope.company_id, **window._asdict()}
-    with QUERY_SLOTS, begin_transaction():
-        return db.session.connection().execute(statement, parameters).mappings().all()
+    # gevent's locks are unfair, so a request that is waiting must run first.
+    time.sleep(0)
+    with QUERY_LOCK, begin_transaction():
+        return db.session.connection().execute(statement, parameters).all()
 
 
-def select_scoped_samples(scope: Scope, figure_name: FigureName) -> Subquery:
-    samples = FIGURES[figure_name].select_samples().subquery()
+def select_scoped_samples(scope: Scope, source: SelectBase) -> Subquery:
+    samples = source.subquery()
     statement = select(samples)
     if scope.client_id is not None:
         client_ids = [
@@ -47,7 +52,7 @@ def select_scoped_samples(scope: Scope, figure_name: FigureName) -> Subquery:
 
 
 def select_sample_page(scope: Scope, query: SampleQuery) -> Executable:
-    samples = select_scoped_samples(scope, query.figure)
+    samples = select_scoped_samples(scope, FIGURES[query.figure].select_samples())
     statement = (
         select(
             samples,
@@ -74,7 +79,7 @@ def select_sample_page(scope: Scope, query: SampleQuery) -> Executable:
 
 def load_sample_page(scope: Scope, query: SampleQuery) -> SamplePage:
     statement = select_sample_page(scope, query)
-    rows: list[RowMapping] = []
+    rows: list[ResultRow] = []
     for window in reversed(list_windows(scope)):
         if query.before_time is None or window.start_time <= query.before_time:
             rows += read_window(statement, scope, window)

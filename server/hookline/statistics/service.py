@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 
 from hookline.clock import get_current_time
 from hookline.statistics.figures import FIGURES, ValueCounts, build_figure_record
+from hookline.statistics.sample_queries import select_recovered, select_recovery_authors
 from hookline.statistics.samples import read_window, select_scoped_samples
 from hookline.statistics.schemas import (
     FigureName,
@@ -35,16 +36,17 @@ def compute_statistics(scope: Scope) -> Statistics:
     totals = create_empty_counts()
     by_client: dict[str, CountsByFigure] = defaultdict(create_empty_counts)
     by_agent: dict[str, CountsByFigure] = defaultdict(create_empty_counts)
-    for name in FIGURES:
-        samples = select_scoped_samples(scope, name)
+    for name, figure in FIGURES.items():
+        samples = select_scoped_samples(scope, figure.select_samples())
         keys = [samples.c.client_id, samples.c.agent_id, samples.c.value]
-        statement = select(*keys, func.count().label("row_count")).group_by(*keys)
+        statement = select(*keys, func.count()).group_by(*keys)
         for window in list_windows(scope):
-            for row in read_window(statement, scope, window):
-                client_counts = by_client[scope.get_current_client_id(row["client_id"])]
-                agent_counts = by_agent[row["agent_id"] or UNASSIGNED_ID]
-                for counts in (totals, client_counts, agent_counts):
-                    counts[name][row["value"]] += row["row_count"]
+            for client_id, agent_id, value, count in read_window(
+                statement, scope, window
+            ):
+                totals[name][value] += count
+                by_client[scope.get_current_client_id(client_id)][name][value] += count
+                by_agent[agent_id or UNASSIGNED_ID][name][value] += count
     return Statistics(
         time_zone=scope.time_zone.key,
         figures=build_figures(totals),
@@ -82,11 +84,12 @@ def count_monthly_recoveries(scope: Scope) -> list[MonthlyRecoveryCount]:
     months = list_months_until(today, CHART_MONTH_COUNT)
     if scope.dates.end_date < months[0].start_date:
         months = list_months_until(scope.dates.end_date, CHART_MONTH_COUNT)
-    statement = select(func.count().label("recovery_count")).select_from(
-        select_scoped_samples(scope, "recovered")
-    )
+    source = select_recovered() if scope.client_id else select_recovery_authors()
+    statement = select(func.count()).select_from(select_scoped_samples(scope, source))
     counts = []
     for month in months:
-        [row] = read_window(statement, scope, convert_to_window(month, scope.time_zone))
-        counts.append(MonthlyRecoveryCount(**month._asdict(), **row))
+        [(count,)] = read_window(
+            statement, scope, convert_to_window(month, scope.time_zone)
+        )
+        counts.append(MonthlyRecoveryCount(**month._asdict(), recovery_count=count))
     return counts

@@ -23,3 +23,9 @@ def upgrade() -> None:
         "tow_events",
         ["company_id", "received_at", "at", "clock_offset_ms"],
     )
+    op.create_index(
+        "ix_client_updates_time",
+        "client_updates",
+        ["company_id", "due_at", "assignment_id", "sent_at", "canceled_at"],
+    )
+    op.drop_index("ix_client_updates_company_id_due_at", "client_updates")
