@@ -43,7 +43,7 @@ export function FigureTiles({ statistics, onSelect }: FiguresProps): ReactNode {
             style={[styles.tile, hasLargeText && styles.wideTile]}
           >
             <Text variant="heading">{valueText}</Text>
-            <Text variant="caption" align="center">
+            <Text variant="caption" align="center" style={styles.tileLabel}>
               {label}
             </Text>
           </TouchableCard>
@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: SPACING.gap,
   },
+  tileLabel: { fontSize: 13 },
   wideTile: { flexBasis: "45%" },
   row: {
     gap: 5,

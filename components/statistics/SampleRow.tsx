@@ -1,9 +1,13 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { STATUS_APPEARANCE } from "@/components/assignments/StatusPill";
-import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Flex";
 import { Pill, type PillProps } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/theme";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import { formatDateTime } from "@/lib/format/dates";
@@ -43,12 +47,24 @@ export function SampleRow({ figureName, sample }: SampleRowProps): ReactNode {
     joinDetails(formatDateTime(sample.occurred_at), agentName),
   ];
   return (
-    <ListRow
-      title={title}
-      subtitle={details.join("\n")}
-      trailing={<Pill {...pill} />}
+    <Touchable
       accessibilityLabel={[title, ...details, pill.label].join(", ")}
       onPress={() => router.push(`/assignments/${sample.assignment_id}`)}
-    />
+      style={styles.row}
+    >
+      <Row gap={SPACING.tiny} justify="space-between" wrap>
+        <Text variant="bodyStrong">{title}</Text>
+        <Pill {...pill} />
+      </Row>
+      <Text variant="caption">{details.join("\n")}</Text>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    gap: SPACING.tiny,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+  },
+});

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import { useState, useTransition, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
 import { TwoColumnContent } from "@/components/layout/TwoColumnContent";
@@ -12,7 +12,6 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
-import { Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { RequestErrorState } from "@/components/ui/RequestErrorState";
@@ -198,7 +197,7 @@ export function StatisticsScreen({
                 {joinDetails(...scopeNames)}
               </Text>
             )}
-            <Row gap={0} wrap style={styles.chips}>
+            <View style={styles.chips}>
               <PeriodChip scope={scope} />
               {groupings.length > 1 &&
                 groupings.map((option) => (
@@ -209,7 +208,7 @@ export function StatisticsScreen({
                     onPress={() => setSelectedGrouping(option)}
                   />
                 ))}
-            </Row>
+            </View>
             {renderSummary()}
           </>
         }
@@ -245,5 +244,10 @@ export function StatisticsScreen({
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: 6, marginVertical: -4 },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 6,
+    marginVertical: -4,
+  },
 });

@@ -123,11 +123,11 @@ export function describeSampleCounts(
   );
 }
 
-/** "41% recovered · 98% of updates on time". Without updates, the received count. */
+/** "41% recovery rate · 98% of updates on time". Without updates, the received count. */
 export function summarizeFigures(figures: Figures): string {
   return joinDetails(
     figures.recovery_rate.value !== null &&
-      `${formatFigure(figures, "recovery_rate")} recovered`,
+      `${formatFigure(figures, "recovery_rate")} recovery rate`,
     figures.updates_on_time.value === null
       ? `${formatFigure(figures, "received")} received`
       : `${formatFigure(figures, "updates_on_time")} of updates on time`,

@@ -15,7 +15,9 @@ test("a manager reads the month's figures, then one client's", async ({
   seededCompany: { manager },
   openPhone,
 }) => {
-  const { page } = await openPhone(manager, "/statistics");
+  const { page } = await openPhone(manager);
+  await pressButton(page, "Open menu");
+  await pressButton(page, "Reports");
   await expect(page.getByText("All figures")).toBeVisible();
   await captureScreen(page, "statistics", { allSizes: true });
   await page.getByText("Time to acknowledge a hold").scrollIntoViewIfNeeded();
@@ -38,6 +40,12 @@ test("a manager reads the month's figures, then one client's", async ({
     /^Report Copper State .+\.xlsx$/,
   );
 
+  await pressButton(page, /^Export an audit/);
+  await expect(
+    page.getByRole("heading", { name: "Audit exports" }),
+  ).toBeVisible();
+  await page.goBack();
+
   await pressButton(page, /^Tows confirmed beforehand/);
   await expect(
     page.getByRole("button", { name: /, Confirmed$/ }).first(),
@@ -46,8 +54,7 @@ test("a manager reads the month's figures, then one client's", async ({
 });
 
 test("a figure leads to every archived assignment, page by page", async ({
-  company: { manager },
-  server,
+  company: { manager, server },
   openPhone,
 }) => {
   const assignmentIds: string[] = [];
@@ -86,7 +93,7 @@ test("a figure leads to every archived assignment, page by page", async ({
       "MMM yyyy",
     ),
   );
-  await expect(page.getByText("0% recovered · 60 received")).toBeVisible();
+  await expect(page.getByText("0% recovery rate · 60 received")).toBeVisible();
   await captureScreen(page, "statistics-long-name");
   await pressButton(page, /^Recovery rate/);
   await expect(page.getByText(/^B-29 /)).toBeVisible();
