@@ -50,7 +50,7 @@ export function useDraftApproval(): {
       }),
       errorTitle: "Not sent",
       unknownOutcomeMessage:
-        "The server didn’t confirm this. Send whatever is still listed: no update goes twice.",
+        "Not confirmed. Send what’s still listed: nothing goes twice.",
     });
   }
 

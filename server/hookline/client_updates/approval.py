@@ -95,7 +95,7 @@ def create_updates_email(
                 "id": draft.update.id,
                 "email_id": email.id,
                 "approved_at": approved_at,
-                "text": draft.text,
+                "text": draft.outgoing_text,
                 "source_digest": draft.source_digest,
             }
             for draft in drafts

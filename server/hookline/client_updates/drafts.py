@@ -45,7 +45,7 @@ class Draft:
     generated_text: str
 
     @property
-    def text(self) -> str:
+    def outgoing_text(self) -> str:
         return self.update.text or self.generated_text
 
     @property
@@ -54,7 +54,7 @@ class Draft:
 
     @property
     def text_digest(self) -> str:
-        return compute_digest(self.text)
+        return compute_digest(self.outgoing_text)
 
     @property
     def is_edit_outdated(self) -> bool:

@@ -56,7 +56,7 @@ def build_draft_record(draft: Draft, now: datetime) -> ClientUpdateDraft:
         asset_description=describe_asset(draft.assignment),
         due_at=draft.update.due_at,
         due_in_days=(due_day - now.date()).days,
-        text=draft.text,
+        text=draft.outgoing_text,
         text_digest=draft.text_digest,
         generated_text=draft.generated_text,
         source_digest=draft.source_digest,

@@ -36,6 +36,7 @@ from hookline.models.columns import (
 DIGEST_LENGTH = 16
 MAX_SMTP_REPLY_LENGTH = 300
 
+# `release` corrects a mailed hook or report, after a release or a void.
 ClientEmailKind = Literal["updates", "hook", "release", "recovery_report"]
 # `unknown` may have been delivered, so only a manager sends it again.
 ClientEmailStatus = Literal[
