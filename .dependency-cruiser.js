@@ -2,13 +2,13 @@ const { readdirSync } = require("node:fs");
 
 /** From top to bottom. A directory of lib/ imports only from itself and from lower layers. */
 const LIB_LAYERS = [
-  ["dispatch", "imports", "map", "nearby", "routing", "syncQueue", "team"],
+  ["dispatch", "imports", "nearby", "routing", "syncQueue", "team"],
   ["runLists", "shifts", "statistics", "timeline"],
   ["releases"],
   ["lots", "zones"],
   ["clientUpdates", "evidence", "holdLinks", "towing"],
   ["addresses"],
-  ["assignments"],
+  ["assignments", "map"],
   ["accounts"],
   ["session"],
   ["sync"],

@@ -12,8 +12,8 @@ import { ListRow } from "@/components/ui/ListRow";
 import { MAX_ADDRESSES_PER_ASSIGNMENT } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
 import { isRoutable, listAddressAttempts } from "@/lib/addresses/addresses";
-import { shortenAddress } from "@/lib/addresses/destination";
 import { describeAddress } from "@/lib/addresses/labels";
+import { shortenAddress } from "@/lib/addresses/locationLabels";
 import { canEditNotes } from "@/lib/rules/statusRules";
 
 const COLLAPSED_ADDRESS_COUNT = 3;

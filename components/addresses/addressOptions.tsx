@@ -1,8 +1,8 @@
 import { AddressIcon } from "@/components/addresses/AddressIcon";
 import type { SheetOption } from "@/components/ui/OptionSheet";
 import { listAddressAttempts } from "@/lib/addresses/addresses";
-import { shortenAddress } from "@/lib/addresses/destination";
 import { describeAddress } from "@/lib/addresses/labels";
+import { shortenAddress } from "@/lib/addresses/locationLabels";
 import type { Assignment, AssignmentAddress } from "@/lib/api/types";
 
 export function createAddressOptions(

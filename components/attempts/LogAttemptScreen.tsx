@@ -122,6 +122,7 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
           control={control}
           name="location"
           label="Location"
+          addresses={assignment.assignment_addresses}
           suggestedAddress={address?.address_text ?? assignment.address}
           followsDevice
         />

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { Field, type BoundFieldProps } from "@/components/form/Field";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Column } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { InputFrame } from "@/components/ui/InputFrame";
 import { Pill } from "@/components/ui/Pill";
@@ -16,6 +17,8 @@ import {
   useDeviceLocation,
   type DeviceLocation,
 } from "@/hooks/useDeviceLocation";
+import { describePosition } from "@/lib/addresses/locationLabels";
+import type { AssignmentAddress } from "@/lib/api/types";
 import type { Coordinates } from "@/lib/device/adapters";
 import { openAppSettings } from "@/lib/device/externalLinks";
 import { formatCoordinates } from "@/lib/format/text";
@@ -39,6 +42,8 @@ interface LocationFieldProps<
   Values extends FieldValues,
   Output,
 > extends BoundFieldProps<Values, Output> {
+  /** A GPS position at one of these is named after it. */
+  addresses: AssignmentAddress[];
   /** A suggestion, shown while the field is in text mode and empty. */
   suggestedAddress: string;
   /** Replaces earlier coordinates, such as a restored draft's, with the device's present ones. */
@@ -56,6 +61,7 @@ export function LocationField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  addresses,
   suggestedAddress,
   followsDevice = false,
   isPastLocation = false,
@@ -114,6 +120,7 @@ export function LocationField<Values extends FieldValues, Output>({
       >
         <GpsPosition
           coordinates={storedCoordinates}
+          addresses={addresses}
           onEdit={switchToTextInput}
         />
       </Field>
@@ -172,10 +179,15 @@ export function LocationField<Values extends FieldValues, Output>({
 interface GpsPositionProps {
   /** Null while the lookup runs. */
   coordinates: Coordinates | null;
+  addresses: AssignmentAddress[];
   onEdit(): void;
 }
 
-function GpsPosition({ coordinates, onEdit }: GpsPositionProps): ReactNode {
+function GpsPosition({
+  coordinates,
+  addresses,
+  onEdit,
+}: GpsPositionProps): ReactNode {
   const { colors } = useTheme();
   return (
     <InputFrame
@@ -195,16 +207,20 @@ function GpsPosition({ coordinates, onEdit }: GpsPositionProps): ReactNode {
         </>
       }
     >
-      <Text
-        color={coordinates ? "text" : "secondaryText"}
-        style={styles.position}
-      >
-        {coordinates ? formatCoordinates(coordinates) : LOCATING_TEXT}
-      </Text>
+      <Column gap={0} fill style={styles.position}>
+        {coordinates ? (
+          <>
+            <Text>{describePosition(coordinates, addresses)}</Text>
+            <Text variant="caption">{formatCoordinates(coordinates)}</Text>
+          </>
+        ) : (
+          <Text color="secondaryText">{LOCATING_TEXT}</Text>
+        )}
+      </Column>
     </InputFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  position: { flex: 1, paddingVertical: SPACING.gap },
+  position: { paddingVertical: SPACING.small },
 });

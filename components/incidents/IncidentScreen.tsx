@@ -165,6 +165,7 @@ export function IncidentScreen({ assignment }: AssignmentProps): ReactNode {
           control={control}
           name="location"
           label="Exact place (optional)"
+          addresses={assignment.assignment_addresses}
           suggestedAddress={address?.address_text ?? assignment.address}
           isPastLocation
         />

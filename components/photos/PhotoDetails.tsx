@@ -12,11 +12,12 @@ import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
+import { describeGps, describePosition } from "@/lib/addresses/locationLabels";
 import { describeFailure } from "@/lib/api/failureMessages";
 import type { Photo } from "@/lib/api/types";
 import { CAPTURE_SOURCE_LABELS } from "@/lib/evidence/photoCaptions";
 import { formatDateTime } from "@/lib/format/dates";
-import { formatCoordinates, joinDetails } from "@/lib/format/text";
+import { joinDetails } from "@/lib/format/text";
 import { getCoordinates } from "@/lib/location/position";
 
 interface PhotoDetailsProps {
@@ -37,6 +38,9 @@ export function PhotoDetails({
     const upload = state.photoUploads.get(photo.id);
     return upload?.upload_state === "failed" ? upload.last_error : null;
   });
+  const addresses = useOfflineState(
+    (state) => state.assignments.get(photo.assignment_id)?.assignment_addresses,
+  );
   const coordinates = getCoordinates(photo);
 
   return (
@@ -90,7 +94,10 @@ export function PhotoDetails({
           icon="location"
           text={
             coordinates
-              ? formatCoordinates(coordinates)
+              ? joinDetails(
+                  describePosition(coordinates, addresses),
+                  describeGps(coordinates),
+                )
               : "No location recorded"
           }
         />

@@ -7,8 +7,8 @@ import { DetailRow } from "@/components/ui/DetailRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
+import { describeGps, describeLocation } from "@/lib/addresses/locationLabels";
 import { formatDateTime } from "@/lib/format/dates";
-import { describeLocation } from "@/lib/location/position";
 import { getCurrentReport } from "@/lib/rules/recoveryGate";
 
 export function RecoveryCard({ assignment }: AssignmentProps): ReactNode {
@@ -27,7 +27,11 @@ export function RecoveryCard({ assignment }: AssignmentProps): ReactNode {
         label="Recovered by"
         value={getUserName(users, recovery.created_by)}
       />
-      <DetailRow label="Location" value={describeLocation(recovery)} />
+      <DetailRow
+        label="Location"
+        value={describeLocation(recovery, assignment.assignment_addresses)}
+        detail={describeGps(recovery)}
+      />
       <DetailRow
         label="Storage destination"
         value={recovery.storage_destination}

@@ -3,30 +3,32 @@ import { useWatch, type Control } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { DateTimeField } from "@/components/form/DateTimeField";
-import { getBestAddressText } from "@/lib/addresses/destination";
 import { LocationField } from "@/components/form/LocationField";
 import { SuggestionField } from "@/components/form/SuggestionField";
 import { useSession } from "@/context/SessionContext";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
+import { getBestAddressText } from "@/lib/addresses/destination";
 import type { TowEvent } from "@/lib/api/types";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 import {
   getRecoverySuggestions,
   type RecoveryFormValues,
 } from "@/lib/evidence/recoveryForm";
-import { describeLocation, type LocationValue } from "@/lib/location/position";
+import { hasLocation, type LocationValue } from "@/lib/location/position";
 
 function getLocationHint(
   towEvent: TowEvent | null,
   location: LocationValue,
 ): string | undefined {
   if (!towEvent) return undefined;
-  const towLocation = describeLocation(towEvent);
-  if (!towLocation)
+  if (!hasLocation(towEvent))
     return "Type where it went on hook, or use GPS if you’re still there.";
-  return towLocation === describeLocation(location)
-    ? "Where it went on hook"
-    : undefined;
+  const isTowLocation = location.location_text
+    ? location.location_text === towEvent.location_text
+    : hasLocation(location) &&
+      location.lat === towEvent.lat &&
+      location.lng === towEvent.lng;
+  return isTowLocation ? "Where it went on hook" : undefined;
 }
 
 export function RecoveryFields({
@@ -58,6 +60,7 @@ export function RecoveryFields({
         name="location"
         label="Location"
         hint={getLocationHint(towEvent, location)}
+        addresses={assignment.assignment_addresses}
         suggestedAddress={getBestAddressText(assignment)}
         isPastLocation={towEvent !== null}
       />

@@ -7,10 +7,10 @@ import { DetailRow } from "@/components/ui/DetailRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { getUserName } from "@/lib/accounts/users";
+import { describeGps, describeLocation } from "@/lib/addresses/locationLabels";
 import type { VoidedRecovery } from "@/lib/api/types";
 import { formatDateTime } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/position";
 
 export function VoidedRecoveryCards({
   assignment,
@@ -52,7 +52,11 @@ function VoidedRecoveryCard({
           label="Recorded by"
           value={describeAuthor(recovery.created_by, recovery.recovered_at)}
         />
-        <DetailRow label="Location" value={describeLocation(recovery)} />
+        <DetailRow
+          label="Location"
+          value={describeLocation(recovery, assignment.assignment_addresses)}
+          detail={describeGps(recovery)}
+        />
         {photos.length > 0 && (
           <ListRow
             title={formatCount(photos.length, "photo")}

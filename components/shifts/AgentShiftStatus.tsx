@@ -9,8 +9,8 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useAgentShifts } from "@/hooks/shifts/useAgentShifts";
 import { useMapLink } from "@/hooks/useMapLink";
+import { describePosition } from "@/lib/addresses/locationLabels";
 import { formatTimeAgo, formatTimePhrase } from "@/lib/format/dates";
-import { formatCoordinates } from "@/lib/format/text";
 import type { AgentShift } from "@/lib/shifts/agentShifts";
 
 function formatAge(ageMs: number): string {
@@ -23,7 +23,7 @@ function describePositionAge({ positionAgeMs }: AgentShift): string {
     : `Position from ${formatAge(positionAgeMs)}`;
 }
 
-function describeUnreachablePhone(shift: AgentShift): string {
+export function describeUnreachablePhone(shift: AgentShift): string {
   return shift.can_alert
     ? `Last heard ${formatAge(shift.reportAgeMs)}`
     : "Can’t sound alerts";
@@ -71,7 +71,7 @@ export function AgentShiftCard({ agentId }: { agentId: string }): ReactNode {
         {position && (
           <IconCaption
             icon="location"
-            text={`${formatCoordinates(position)} ${formatTimePhrase(position.located_at)}`}
+            text={`${describePosition(position)} ${formatTimePhrase(position.located_at)}`}
           />
         )}
       </Column>

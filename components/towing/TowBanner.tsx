@@ -8,7 +8,7 @@ import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment, TowEvent } from "@/lib/api/types";
 import { formatTimePhrase } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/position";
+import { hasLocation } from "@/lib/location/position";
 import {
   findCurrentCustodyRecord,
   isVehicleReleased,
@@ -42,7 +42,7 @@ function describeHook(hook: TowEvent, assignment: Assignment): string {
   );
   return joinDetails(
     confirmation ? describeConfirmation(confirmation) : "Order not confirmed",
-    !describeLocation(hook) && "No location",
+    !hasLocation(hook) && "No location",
   );
 }
 

@@ -19,13 +19,19 @@ export function DetailRow({
   label,
   value,
   isIdentifier,
-}: LabelledValue): ReactNode {
+  detail,
+}: LabelledValue & { detail?: string }): ReactNode {
   return (
     <Row gap={2} justify="space-between" wrap style={styles.row} accessible>
       <Text variant="caption">{label}</Text>
       <Text variant={isIdentifier ? "identifier" : "bodyStrong"} selectable>
         {value || MISSING_VALUE_TEXT}
       </Text>
+      {detail ? (
+        <Text variant="caption" selectable style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
     </Row>
   );
 }
@@ -36,4 +42,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
   },
+  detail: { width: "100%", textAlign: "right" },
 });

@@ -2,18 +2,15 @@
 import {
   findAttemptAddress,
   findNearestAddress,
-  getAddressDistanceMiles,
   isPoBox,
   isRoutable,
 } from "@/lib/addresses/addresses";
-import { SAME_SITE_MILES, shortenAddress } from "@/lib/addresses/destination";
-import type { Assignment, AssignmentAddress, Attempt } from "@/lib/api/types";
-import { joinDetails } from "@/lib/format/text";
 import {
-  describeLocation,
-  getCoordinates,
-  type LocationValue,
-} from "@/lib/location/position";
+  describeLocationAtAddress,
+  findAddressOnSite,
+} from "@/lib/addresses/locationLabels";
+import type { Assignment, AssignmentAddress, Attempt } from "@/lib/api/types";
+import { getCoordinates, type LocationValue } from "@/lib/location/position";
 
 /** The address nearest to `location`. `destinationAddress` wins a tie, or if a distance is unknown. */
 export function findDefaultAddress(
@@ -34,13 +31,8 @@ export function findDefaultAddress(
       candidates[0]
     );
   // Another address's centroid can be nearer than the pin at which the agent stands.
-  const addressesOnSite = addresses.filter(
-    (row) =>
-      row.lat !== null &&
-      getAddressDistanceMiles(row, position) <= SAME_SITE_MILES,
-  );
-  if (addressesOnSite.length > 0)
-    return findNearestAddress(addressesOnSite, position);
+  const addressOnSite = findAddressOnSite(addresses, position);
+  if (addressOnSite) return addressOnSite;
   return candidates[0]?.coordinate_precision
     ? findNearestAddress(candidates, position)
     : candidates[0];
@@ -51,13 +43,12 @@ export function describeAttemptLocation(
   assignment: Assignment,
   attempt: Attempt,
 ): string {
-  const addressText =
-    assignment.assignment_addresses.length > 1 &&
-    findAttemptAddress(assignment, attempt)?.address_text;
-  return joinDetails(
-    addressText &&
-      addressText !== attempt.location_text &&
-      shortenAddress(addressText),
-    describeLocation(attempt),
+  const addresses = assignment.assignment_addresses;
+  const address =
+    addresses.length > 1 ? findAttemptAddress(assignment, attempt) : undefined;
+  return describeLocationAtAddress(
+    attempt,
+    addresses,
+    address?.address_text ?? "",
   );
 }

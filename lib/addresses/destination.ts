@@ -12,17 +12,18 @@ import {
   listAddressAttempts,
   type AddressLocation,
 } from "@/lib/addresses/addresses";
+import {
+  describeLocation,
+  SAME_SITE_MILES,
+  shortenAddress,
+} from "@/lib/addresses/locationLabels";
 import type { Assignment, AssignmentAddress, Attempt } from "@/lib/api/types";
 import type { Coordinates } from "@/lib/device/adapters";
 import type { MapDestination } from "@/lib/device/externalLinks";
 import { getDistanceMiles } from "@/lib/location/distance";
-import { describeLocation, getCoordinates } from "@/lib/location/position";
+import { getCoordinates, hasLocation } from "@/lib/location/position";
 import { isPrimaryAddress } from "@/lib/rules/addresses";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
-
-/** Two positions this close are the same site. */
-export const SAME_SITE_MILES = 0.15;
-const STATE_AND_ZIP_PATTERN = /,\s*[A-Z]{2}(\s+\d{5}(-\d{4})?)?$/;
 
 export interface Destination {
   /** "418 Alder Court, Mesa" or "Near 418 Alder Court, Mesa" */
@@ -37,11 +38,6 @@ export interface Destination {
   address: AssignmentAddress | null;
   /** The attempts at `address`. */
   attempts: Attempt[];
-}
-
-/** "418 Alder Court, Mesa" */
-export function shortenAddress(address: string): string {
-  return address.replace(STATE_AND_ZIP_PATTERN, "");
 }
 
 export function getAddressDestination(
@@ -73,7 +69,7 @@ function findSighting({ attempts }: Assignment): Attempt | undefined {
   const sightings = attempts.filter(
     (attempt) =>
       attempt.result === "asset_located" &&
-      (attempt.address_id || describeLocation(attempt)),
+      (attempt.address_id || hasLocation(attempt)),
   );
   // Reversed, so that the later arrival wins a tie.
   const sighting = maxBy(sightings.reverse(), getAttemptTimeMs);

@@ -8,11 +8,8 @@ import {
   isRoutable,
   type AddressLocation,
 } from "@/lib/addresses/addresses";
-import {
-  getDestination,
-  SAME_SITE_MILES,
-  type Destination,
-} from "@/lib/addresses/destination";
+import { getDestination, type Destination } from "@/lib/addresses/destination";
+import { SAME_SITE_MILES } from "@/lib/addresses/locationLabels";
 import type {
   AddressType,
   Assignment,

@@ -2,13 +2,15 @@
 import maxBy from "lodash/maxBy";
 
 import { getUserName } from "@/lib/accounts/users";
-import { shortenAddress } from "@/lib/addresses/destination";
+import {
+  describeLocationAtAddress,
+  shortenAddress,
+} from "@/lib/addresses/locationLabels";
 import type { Assignment, Photo, Schemas, User } from "@/lib/api/types";
 import type { Incident } from "@/lib/rules/incidents";
 import { formatDay } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/position";
 import { findRecord } from "@/lib/store/pending/childRecords";
 
 export type IncidentType = Incident["incident_type"];
@@ -82,10 +84,10 @@ export function describeIncidentLocation(
   assignment: Assignment,
   incident: Incident,
 ): string {
-  const addressText = getAddressText(assignment, incident);
-  return joinDetails(
-    addressText !== incident.location_text && shortenAddress(addressText),
-    describeLocation(incident),
+  return describeLocationAtAddress(
+    incident,
+    assignment.assignment_addresses,
+    getAddressText(assignment, incident),
   );
 }
 

@@ -7,7 +7,6 @@ import type {
   LocationResult,
   LocationService,
 } from "@/lib/device/adapters";
-import { formatCoordinates } from "@/lib/format/text";
 
 export interface LocationValue {
   lat: number | null;
@@ -28,13 +27,8 @@ export function getCoordinates({
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-/** The typed text, else the coordinates, else an empty string. */
-export function describeLocation(location: LocationValue): string {
-  const coordinates = getCoordinates(location);
-  return (
-    location.location_text ||
-    (coordinates ? formatCoordinates(coordinates) : "")
-  );
+export function hasLocation(location: LocationValue): boolean {
+  return location.location_text !== "" || getCoordinates(location) !== null;
 }
 
 /** The rules refine the whole object, so that their errors belong to the one field. */
@@ -50,7 +44,7 @@ export const locationSchema = z
   );
 
 export const requiredLocationSchema = locationSchema.refine(
-  (location) => describeLocation(location) !== "",
+  hasLocation,
   "Enter the address or nearest cross streets",
 );
 

@@ -52,7 +52,7 @@ export function projectCoordinates({ lat, lng }: Coordinates): Point {
   };
 }
 
-function unprojectPoint({ x, y }: Point): Coordinates {
+export function unprojectPoint({ x, y }: Point): Coordinates {
   return {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lng: (clamp(x, 0, 1) - 0.5) * 360,

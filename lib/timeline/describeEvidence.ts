@@ -1,5 +1,6 @@
 /** Timeline entries for evidence records. */
 import { describeAttemptLocation } from "@/lib/addresses/attemptAddress";
+import { describeGps, describeLocation } from "@/lib/addresses/locationLabels";
 import type {
   Assignment,
   AssignmentConfirmation,
@@ -16,7 +17,6 @@ import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
 import { describeVoidedVehicle } from "@/lib/evidence/recoveryVoid";
 import { describeReport } from "@/lib/evidence/reportLabels";
 import { joinDetails } from "@/lib/format/text";
-import { describeLocation } from "@/lib/location/position";
 import { getSubmittedReports } from "@/lib/rules/recoveryGate";
 import { TOW_EVENT_LABELS } from "@/lib/timeline/describeFields";
 import type { RecordDescription } from "@/lib/timeline/types";
@@ -52,7 +52,11 @@ function describeAttempt(
       attempt.result === "other"
         ? "Attempt made"
         : ATTEMPT_RESULT_LABELS[attempt.result],
-    details: [attempt.note, describeAttemptLocation(assignment, attempt)],
+    details: [
+      attempt.note,
+      describeAttemptLocation(assignment, attempt),
+      !attempt.location_text && describeGps(attempt),
+    ],
     authorId: attempt.agent_id,
     deviceTime: attempt.at,
     serverTime: attempt.received_at,
@@ -74,9 +78,9 @@ function describeConfirmationResult(
 
 function describeTowEvent(
   towEvent: TowEvent,
-  confirmations: AssignmentConfirmation[],
+  assignment: Assignment,
 ): RecordDescription {
-  const confirmation = confirmations.find(
+  const confirmation = assignment.assignment_confirmations.find(
     ({ id }) => id === towEvent.confirmation_id,
   );
   const confirmationText = confirmation
@@ -90,7 +94,8 @@ function describeTowEvent(
       towEvent.event_type === "hooked"
         ? confirmationText
         : towEvent.release_reason,
-      describeLocation(towEvent),
+      describeLocation(towEvent, assignment.assignment_addresses),
+      !towEvent.location_text && describeGps(towEvent),
     ],
     position: towEvent.position,
     deviceTime: towEvent.at,
@@ -207,7 +212,7 @@ export function describeEvidence(assignment: Assignment): RecordDescription[] {
     // The flag of its rejected recovery represents an implied hook.
     ...assignment.tow_events
       .filter(({ is_implied }) => !is_implied)
-      .map((towEvent) => describeTowEvent(towEvent, assignment_confirmations)),
+      .map((towEvent) => describeTowEvent(towEvent, assignment)),
     ...assignment.photos.flatMap(describePhotoWithdrawal),
     ...assignment.voided_recoveries.flatMap((voided) =>
       describeVoidedRecovery(voided, condition_reports),

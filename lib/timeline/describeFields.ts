@@ -111,7 +111,7 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   vin: { label: "VIN" },
   serial_number: { label: "Serial number" },
   plate: { label: "Plate" },
-  colour: { label: "Colour" },
+  colour: { label: "Color" },
   agent_id: {
     label: "Agent",
     formatValue: (agentId, users) => getUserName(users, agentId),

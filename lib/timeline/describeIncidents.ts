@@ -1,3 +1,4 @@
+import { describeGps } from "@/lib/addresses/locationLabels";
 import type { Assignment } from "@/lib/api/types";
 import type { Incident } from "@/lib/rules/incidents";
 import {
@@ -32,7 +33,10 @@ export function describeIncidents(assignment: Assignment): RecordDescription[] {
       id: incident.id,
       kind: "incident",
       title: `${INCIDENT_TYPE_LABELS[incident.incident_type]} reported`,
-      details: [describeIncidentLocation(assignment, incident)],
+      details: [
+        describeIncidentLocation(assignment, incident),
+        !incident.location_text && describeGps(incident),
+      ],
       authorId: incident.created_by,
       deviceTime: incident.at,
       serverTime: incident.received_at,

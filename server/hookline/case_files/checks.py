@@ -13,7 +13,8 @@ from hookline.documents.events import (
     describe_confirmation,
     describe_vin_verification,
 )
-from hookline.documents.formatting import format_enum, format_position
+from hookline.documents.formatting import format_enum
+from hookline.documents.locations import list_location_lines
 from hookline.towing.late_hooks import CLOCK_TOLERANCE
 
 LABELS_BY_REASON: dict[WithdrawalReason, str] = {
@@ -59,18 +60,16 @@ def list_restriction_checks(source: CaseFileSource) -> list[Check]:
 
 
 def list_tow_checks(source: CaseFileSource, tow: Tow) -> list[Check]:
-    record = tow.record
-    position = format_position(record.lat, record.lng)
-    location = record.location_text or position
+    lines = list_location_lines(tow.record, source.assignment.assignment_addresses)
     return [
         describe_tow_confirmation(source, tow),
         describe_vin_match(source, tow),
         describe_hook_time(source, tow),
         Check(
             "Hook place",
-            location or "Not recorded",
-            [position] if record.location_text else [],
-            "neutral" if location else "warning",
+            lines[0] if lines else "Not recorded",
+            lines[1:],
+            "neutral" if lines else "warning",
         ),
     ]
 

@@ -20,7 +20,8 @@ from hookline.documents.events import (
     describe_tow_event,
     describe_vin_verification,
 )
-from hookline.documents.formatting import format_enum, format_position
+from hookline.documents.formatting import format_enum
+from hookline.documents.locations import list_location_lines
 from hookline.documents.redaction import find_client_correction_time
 from hookline.exports.workbook import CLOSE_REASON_LABELS
 from hookline.lots.handovers import HandoverRecord
@@ -169,8 +170,7 @@ def list_incident_events(source: CaseFileSource) -> Iterator[Event]:
             "Vehicle on hook" if incident.was_on_hook else "Vehicle not on hook",
             incident.witnesses and f"Witnesses: {incident.witnesses}",
             source.user_names_by_id[incident.created_by],
-            incident.location_text,
-            format_position(incident.lat, incident.lng),
+            *list_location_lines(incident, source.assignment.assignment_addresses),
         ]
         event = Event(incident.at, f"Incident: {kind.lower()}", details, "danger")
         yield add_receipt_time(source, event, incident.received_at)
@@ -192,7 +192,7 @@ def list_tow_events(source: CaseFileSource) -> Iterator[Event]:
     if recovery := assignment.recovery:
         details = [
             names_by_id[recovery.created_by],
-            recovery.location_text,
+            *list_location_lines(recovery, source.assignment.assignment_addresses),
             f"Taken to {recovery.storage_destination}",
             recovery.tow_reference and f"Ref. {recovery.tow_reference}",
         ]
@@ -208,7 +208,7 @@ def describe_hook_or_release(source: CaseFileSource, row: TowEventRecord) -> Eve
     at = correct_device_time(row, source.assignment.created_at) or row.at
     details = [
         source.user_names_by_id[row.created_by],
-        *describe_tow_event(row).details,
+        *describe_tow_event(source, row).details,
     ]
     if row.event_type == "released":
         return Event(at, "Vehicle released", details, "neutral")

@@ -11,10 +11,10 @@ from hookline.client_updates.drafts import LOAD_CLIENT_VISIBLE_COLUMNS
 from hookline.database import db
 from hookline.documents.formatting import (
     format_phone,
-    format_position,
     format_time,
     normalize_text,
 )
+from hookline.documents.locations import list_location_lines
 from hookline.messaging.senders import FormattedMail, PdfAttachment
 from hookline.models.accounts import Company, User
 from hookline.models.assignments import Assignment
@@ -109,8 +109,8 @@ def describe_updates(email: ClientEmail, time_zone: str) -> EmailContent:
 
 def describe_tow_record(record: EmailSource, time_zone: str) -> EmailContent:
     """The reason for a release or void is an internal note, and is left out."""
-    location = record.location_text or format_position(record.lat, record.lng)
-    location_lines = [f"Location: {location}"] if location else []
+    names = list_location_lines(record, addresses=[])
+    location_lines = [f"Location: {names[0]}"] if names else []
     if isinstance(record, Recovery):
         heading = "Recovery report"
         introduction = "We have recovered this asset. The report is attached as a PDF."

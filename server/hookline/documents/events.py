@@ -4,7 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal
 
-from hookline.documents.formatting import format_enum, format_position
+from hookline.documents.formatting import format_enum
+from hookline.documents.locations import list_location_lines
 from hookline.documents.source import DocumentSource
 from hookline.evidence.attempts import AttemptRecord
 from hookline.towing.confirmations import AssignmentConfirmationRecord
@@ -39,7 +40,7 @@ def list_recovery_events(
     return [
         *map(describe_confirmation, assignment.assignment_confirmations),
         *map(describe_vin_verification, assignment.vin_verifications),
-        *map(describe_tow_event, tow_events),
+        *(describe_tow_event(source, event) for event in tow_events),
         *map(describe_void, assignment.voided_recoveries),
         Event(recovery.recovered_at, "Recovered", [f"Recorded by {agent_name}"]),
         *map(describe_police_notification, assignment.police_notifications),
@@ -71,8 +72,8 @@ def describe_vin_verification(verification: VinVerificationRecord) -> Event:
     return Event(verification.at, "VIN did not match", details, "danger")
 
 
-def describe_tow_event(event: TowEventRecord) -> Event:
-    details = [event.location_text, format_position(event.lat, event.lng)]
+def describe_tow_event(source: DocumentSource, event: TowEventRecord) -> Event:
+    details = list_location_lines(event, source.assignment.assignment_addresses)
     if event.event_type == "released":
         return Event(event.at, "Released", details, "neutral", event.release_reason)
     if event.confirmation_id is None:
@@ -103,11 +104,13 @@ def find_additional_address_text(source: DocumentSource, attempt: AttemptRecord)
 
 def describe_attempt(source: DocumentSource, attempt: AttemptRecord) -> Event:
     agent_name = source.user_names_by_id[attempt.agent_id]
-    location = attempt.location_text or find_additional_address_text(source, attempt)
+    text = attempt.location_text or find_additional_address_text(source, attempt)
+    location = attempt.model_copy(update={"location_text": text})
+    addresses = source.assignment.assignment_addresses
     return Event(
         attempt.at,
         format_enum(attempt.result),
-        [agent_name, location, format_position(attempt.lat, attempt.lng)],
+        [agent_name, *list_location_lines(location, addresses)],
         "warning" if attempt.result == "asset_located" else "neutral",
         attempt.note,
     )

@@ -13,6 +13,7 @@ from hookline.assignments.notice_state import get_jurisdiction, list_tow_records
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.documents.formatting import format_phone, format_position, format_time
+from hookline.documents.locations import describe_position
 from hookline.documents.property import find_inventory_lot_id
 from hookline.documents.service import NothingToReportError
 from hookline.lots.property_dispositions import get_property_retention_end
@@ -22,6 +23,7 @@ from hookline.models.lots import PropertyDisposition, PropertyItem
 from hookline.models.notices import Notice, NoticeType
 from hookline.models.storage_lots import StorageLot
 from hookline.towing.jurisdictions import get_effective_rule, get_tow_time
+from hookline.zones.matching import Coordinates
 
 OUTCOME_LABELS = {
     "returned": "Returned to",
@@ -140,9 +142,15 @@ def list_tow_location_lines(notice: Notice) -> list[str]:
     """Return only what was recorded: a vehicle is often taken away from its address."""
     records = list_tow_records(notice.assignment, notice.tow_id)
     text = next((row.location_text for row in records if row.location_text), "")
-    positions = [format_position(row.lat, row.lng) for row in records]
-    position = next(filter(None, positions), "")
-    return list(filter(None, [text, position and f"GPS {position}"]))
+    for row in records:
+        if row.lat is not None and row.lng is not None:
+            name = text or describe_position(
+                Coordinates(row.lat, row.lng), addresses=[]
+            )
+            return list(
+                filter(None, [name, f"GPS {format_position(row.lat, row.lng)}"])
+            )
+    return [text] if text else []
 
 
 def describe_lot(lot_id: str) -> Party:

@@ -8,6 +8,7 @@ from hookline.assignments.asset_description import describe_asset
 from hookline.assignments.custody import is_released
 from hookline.documents import damage_diagram, formatting
 from hookline.documents.events import list_attempt_events, list_recovery_events
+from hookline.documents.locations import list_location_lines
 from hookline.documents.source import DocumentSource
 from hookline.towing.recoveries import RecoveryRecord
 
@@ -34,6 +35,7 @@ environment.globals.update(
     format_phone=formatting.format_phone,
     format_position=formatting.format_position,
     get_text_direction=formatting.get_text_direction,
+    list_location_lines=list_location_lines,
 )
 
 
