@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 
 import { CompanyDetailsSection } from "@/components/company/CompanyDetailsSection";
-import { JurisdictionRulesSection } from "@/components/company/JurisdictionRulesSection";
+import { JurisdictionRuleList } from "@/components/company/JurisdictionRuleList";
 import { StorageLotsSection } from "@/components/company/StorageLotsSection";
 import { FormSection } from "@/components/form/FormSection";
 import { SubmitFooter } from "@/components/form/SubmitFooter";
@@ -98,9 +98,7 @@ export function CompanySettingsForm({
           control={form.control}
           savedTimeZone={initialCompany.time_zone}
         />
-        <StorageLotsSection />
-        <JurisdictionRulesSection company={company} />
-        <FormSection title="Police notification">
+        <FormSection title="Police and notices">
           <TextField
             control={form.control}
             name="police_deadline_minutes"
@@ -109,8 +107,10 @@ export function CompanySettingsForm({
             icon="alarm"
             inputMode="numeric"
           />
+          <JurisdictionRuleList company={company} />
         </FormSection>
-        <FormSection title="Reports">
+        <StorageLotsSection />
+        <FormSection title="Documents" caption="Optional">
           <TextField
             control={form.control}
             name="report_footer_text"
@@ -118,12 +118,10 @@ export function CompanySettingsForm({
             hint="Printed on recovery reports and property inventories."
             multiline
           />
-        </FormSection>
-        <FormSection title="Voluntary surrender" caption="Optional">
           <TextField
             control={form.control}
             name="surrender_form_text"
-            label="Your terms"
+            label="Voluntary surrender terms"
             hint="Added to the form that the debtor signs. Hookline supplies no legal wording, so ask your attorney."
             multiline
           />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { StorageLotSheet } from "@/components/company/StorageLotSheet";
+import { FormSection } from "@/components/form/FormSection";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -14,8 +15,8 @@ export function StorageLotsSection(): ReactNode {
   const lots = useStorageLots();
   const [sheet, setSheet] = useState<{ lot?: StorageLot } | null>(null);
   return (
-    <>
-      <ListCard title="Storage lots">
+    <FormSection title="Storage lots" caption="Optional">
+      <ListCard>
         {lots.map((lot) => (
           <ListRow
             key={lot.id}
@@ -43,6 +44,6 @@ export function StorageLotsSection(): ReactNode {
       {sheet && (
         <StorageLotSheet lot={sheet.lot} onClose={() => setSheet(null)} />
       )}
-    </>
+    </FormSection>
   );
 }

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 
 import {
   UnacceptedEmailsRow,
@@ -8,6 +8,7 @@ import {
 import { OrphanedAlertsRow } from "@/components/dispatch/OrphanedAlertsRow";
 import { UnseenHoldsRow } from "@/components/holdLinks/UnseenHoldsRow";
 import { OpenNoticesRow } from "@/components/notices/OpenNoticesRow";
+import { UnreachableAgentsRow } from "@/components/shifts/UnreachableAgentsRow";
 import { DriverNeededRow } from "@/components/towRequests/TowRequestRows";
 import { ListCard } from "@/components/ui/Card";
 import type { IconName } from "@/components/ui/Icon";
@@ -16,6 +17,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import type { Tone } from "@/constants/theme";
 import { useUpdateSummary } from "@/hooks/clientUpdates/useUpdateQueries";
 import { useTextProblems } from "@/hooks/dispatch/useTextProblems";
+import { useAgentShifts } from "@/hooks/shifts/useAgentShifts";
 import type { ActionRequiredKind } from "@/lib/assignments/actionRequired";
 import type { Board } from "@/lib/dispatch/board";
 
@@ -47,32 +49,22 @@ export function ActionRequiredCard({
   const router = useRouter();
   const hasTextProblem = useTextProblems().length > 0;
   const updateSummary = useUpdateSummary(agentId === undefined);
-  const itemCount =
-    updateSummary.draft_count +
-    updateSummary.action_required_email_count +
-    requestsNeedingDriver.length +
-    actionRequiredItems.length +
-    orphanedAlerts.length +
-    openNotices.length +
-    unseenClientHolds.length;
-  // "All clear" would contradict the outage banner.
-  if (itemCount === 0 && hasTextProblem) return null;
-  return (
-    <ListCard title="Needs you">
-      {requestsNeedingDriver.map((item) => (
-        <DriverNeededRow key={item.request.id} {...item} />
-      ))}
-      {unseenClientHolds.length > 0 && (
-        <UnseenHoldsRow holds={unseenClientHolds} />
-      )}
-      {orphanedAlerts.length > 0 && (
-        <OrphanedAlertsRow alerts={orphanedAlerts} />
-      )}
-      {actionRequiredItems.map(({ kind, title, subtitle }) => (
+  const emailCount = updateSummary.action_required_email_count;
+  const shifts = useAgentShifts();
+  const unreachableShifts = [...(shifts?.values() ?? [])].filter(
+    (shift) => !shift.is_reachable && (!agentId || shift.agent_id === agentId),
+  );
+
+  function renderItem(kind: ActionRequiredKind): ReactNode {
+    const item = actionRequiredItems.find(
+      (candidate) => candidate.kind === kind,
+    );
+    return (
+      item && (
         <ListRow
           key={kind}
-          title={title}
-          subtitle={subtitle}
+          title={item.title}
+          subtitle={item.subtitle}
           leading={<IconTile {...KIND_APPEARANCE[kind]} />}
           onPress={() =>
             router.navigate({
@@ -81,25 +73,56 @@ export function ActionRequiredCard({
             })
           }
         />
-      ))}
-      {openNotices.length > 0 && (
-        <OpenNoticesRow notices={openNotices} serverNowMs={serverNowMs} />
-      )}
-      {updateSummary.action_required_email_count > 0 && (
-        <UnacceptedEmailsRow
-          count={updateSummary.action_required_email_count}
-        />
-      )}
-      {updateSummary.draft_count > 0 && (
-        <UpdatesDueRow summary={updateSummary} />
-      )}
-      {itemCount === 0 && (
-        <ListRow
-          title="All clear"
-          subtitle="Nothing needs you right now"
-          leading={<IconTile icon="checkmark-done" tone="success" />}
-        />
-      )}
+      )
+    );
+  }
+
+  // Ordered by the harm of a delay.
+  const rows = Children.toArray([
+    // Now, in the field: a wrongful tow, or an agent who waits at a vehicle.
+    renderItem("unacknowledged_hold"),
+    orphanedAlerts.length > 0 && (
+      <OrphanedAlertsRow key="deletions" alerts={orphanedAlerts} />
+    ),
+    requestsNeedingDriver.map((item) => (
+      <DriverNeededRow key={item.request.id} {...item} />
+    )),
+    unreachableShifts.length > 0 && (
+      <UnreachableAgentsRow key="shifts" shifts={unreachableShifts} />
+    ),
+    // Legal deadlines and liability.
+    renderItem("police_due"),
+    unseenClientHolds.length > 0 && (
+      <UnseenHoldsRow key="clientHolds" holds={unseenClientHolds} />
+    ),
+    renderItem("flagged"),
+    renderItem("unresolved_incident"),
+    openNotices.length > 0 && (
+      <OpenNoticesRow
+        key="notices"
+        notices={openNotices}
+        serverNowMs={serverNowMs}
+      />
+    ),
+    // Service to clients.
+    emailCount > 0 && <UnacceptedEmailsRow key="emails" count={emailCount} />,
+    renderItem("unassigned"),
+    renderItem("no_recent_attempt"),
+    updateSummary.draft_count > 0 && (
+      <UpdatesDueRow key="updates" summary={updateSummary} />
+    ),
+  ]);
+  if (rows.length > 0) return <ListCard title="Needs you">{rows}</ListCard>;
+
+  // "All clear" would contradict the outage banner, or hide an unreachable agent.
+  if (hasTextProblem || !shifts) return null;
+  return (
+    <ListCard title="Needs you">
+      <ListRow
+        title="All clear"
+        subtitle="Nothing needs you right now"
+        leading={<IconTile icon="checkmark-done" tone="success" />}
+      />
     </ListCard>
   );
 }

@@ -8,6 +8,7 @@ import { BoardLayout } from "@/components/dispatch/BoardLayout";
 import { FirstRunContent } from "@/components/dispatch/FirstRunContent";
 import { RecentActivityCard } from "@/components/dispatch/RecentActivityCard";
 import { RecoveryChart } from "@/components/dispatch/RecoveryChart";
+import { SetupChecklist } from "@/components/dispatch/SetupChecklist";
 import { StatusCountTiles } from "@/components/dispatch/StatusCountTiles";
 import { Screen } from "@/components/layout/Screen";
 import { RestoreBanner } from "@/components/restores/RestoreBanner";
@@ -41,6 +42,7 @@ function DispatchContent(): ReactNode {
       firstColumn={
         <>
           <ActionRequiredCard board={board} />
+          <SetupChecklist agentCount={board.agentWorkloads.length} />
           <RecoveryChart days={board.dailyRecoveries} />
         </>
       }

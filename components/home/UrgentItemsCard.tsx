@@ -1,22 +1,30 @@
 import { useRouter } from "expo-router";
-import { useMemo, type ReactNode } from "react";
+import partition from "lodash/partition";
+import { useMemo, useState, type ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { OwnRequestRow } from "@/components/towRequests/TowRequestRows";
 import { ListCard } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { useLotBoard } from "@/hooks/lots/useLotBoard";
+import { useStorageLots } from "@/hooks/lots/useStorageLots";
 import { usePoliceCountdown } from "@/hooks/police/usePoliceCountdown";
 import { useOwnTowRequests } from "@/hooks/towing/useTowRequests";
+import { useServerTimeMs } from "@/hooks/useCurrentTime";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import { listActiveLots } from "@/lib/accounts/storageLots";
+import type { Assignment } from "@/lib/api/types";
 import { ACTION_REQUIRED_LABELS } from "@/lib/assignments/actionRequired";
 import { describeAsset } from "@/lib/assignments/labels";
 import { describePoliceCountdown } from "@/lib/assignments/towState";
-import { formatCount, joinDetails } from "@/lib/format/text";
+import { formatNumber, joinDetails } from "@/lib/format/text";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import { findUrgentItems } from "@/lib/towing/towEvents";
 
-const MAX_POLICE_ROW_COUNT = 2;
+/** Keeps the next stop in view on a phone. */
+const MAX_COLLAPSED_ROW_COUNT = 4;
 
 function PoliceRow({ assignment }: AssignmentProps): ReactNode {
   const router = useRouter();
@@ -52,45 +60,75 @@ function TowRow({ assignment }: AssignmentProps): ReactNode {
   );
 }
 
+function CheckInRow({ assignment }: AssignmentProps): ReactNode {
+  const router = useRouter();
+  return (
+    <ListRow
+      title="Check in at the lot"
+      subtitle={joinDetails(describeAsset(assignment), assignment.case_number)}
+      leading={<IconTile icon="key" tone="info" />}
+      onPress={() => router.navigate(`/assignments/${assignment.id}/lot`)}
+    />
+  );
+}
+
+/** The recovered vehicles that await a check-in. A company without lots has none. */
+function useArrivingAssignments(): Assignment[] {
+  const hasLots = listActiveLots(useStorageLots()).length > 0;
+  const { arriving } = useLotBoard(useServerTimeMs());
+  return hasLots
+    ? arriving
+        .map(({ assignment }) => assignment)
+        .filter(({ recovery }) => recovery)
+    : [];
+}
+
 /** Renders nothing when there are no urgent items. */
 export function UrgentItemsCard(): ReactNode {
-  const router = useRouter();
+  const [isExpanded, setIsExpanded] = useState(false);
   const assignments = useOfflineState((state) => state.assignments);
   const { towedAssignments, unreportedAssignments } = useMemo(
     () => findUrgentItems([...assignments.values()]),
     [assignments],
   );
   const towRequests = useOwnTowRequests();
-  const hiddenCount = unreportedAssignments.length - MAX_POLICE_ROW_COUNT;
-  if (
-    towRequests.length +
-      towedAssignments.length +
-      unreportedAssignments.length ===
-    0
-  )
-    return null;
+  const arrivingAssignments = useArrivingAssignments();
+  const [activeTows, stoppedTows] = partition(towedAssignments, (assignment) =>
+    isRecoverable(assignment),
+  );
+  const renderTowRow = (assignment: Assignment): ReactNode => (
+    <TowRow key={`tow-${assignment.id}`} assignment={assignment} />
+  );
+  const policeRows = unreportedAssignments.map((assignment) => (
+    <PoliceRow key={`police-${assignment.id}`} assignment={assignment} />
+  ));
+
+  // Ordered by the harm of a delay, except that older police calls do not hide current work.
+  const rows = [
+    ...stoppedTows.map(renderTowRow),
+    ...policeRows.slice(0, 1),
+    ...towRequests.map((item) => (
+      <OwnRequestRow key={item.request.id} {...item} />
+    )),
+    ...activeTows.map(renderTowRow),
+    ...policeRows.slice(1),
+    ...arrivingAssignments.map((assignment) => (
+      <CheckInRow key={`lot-${assignment.id}`} assignment={assignment} />
+    )),
+  ];
+  if (rows.length === 0) return null;
+  if (isExpanded || rows.length <= MAX_COLLAPSED_ROW_COUNT)
+    return <ListCard>{rows}</ListCard>;
+
+  const visibleRows = rows.slice(0, MAX_COLLAPSED_ROW_COUNT - 1);
   return (
     <ListCard>
-      {towRequests.map((item) => (
-        <OwnRequestRow key={item.request.id} {...item} />
-      ))}
-      {unreportedAssignments
-        .slice(0, MAX_POLICE_ROW_COUNT)
-        .map((assignment) => (
-          <PoliceRow key={assignment.id} assignment={assignment} />
-        ))}
-      {hiddenCount > 0 && (
-        <ListRow
-          title={`${formatCount(hiddenCount, "more police call")} to make`}
-          leading={<IconTile icon="alarm" tone="danger" />}
-          onPress={() =>
-            router.navigate("/assignments?actionRequired=police_due")
-          }
-        />
-      )}
-      {towedAssignments.map((assignment) => (
-        <TowRow key={assignment.id} assignment={assignment} />
-      ))}
+      {visibleRows}
+      <ListRow
+        title={`${formatNumber(rows.length - visibleRows.length)} more to do`}
+        trailing={<Icon name="chevron-down" size={16} color="secondaryText" />}
+        onPress={() => setIsExpanded(true)}
+      />
     </ListCard>
   );
 }

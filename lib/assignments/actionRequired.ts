@@ -16,7 +16,6 @@ import type { OfflineState } from "@/lib/store/types";
 
 const MAX_ATTEMPT_INTERVAL_HOURS = 48;
 
-/** Most urgent first. */
 export const ACTION_REQUIRED_KINDS = [
   "flagged",
   "unacknowledged_hold",

@@ -5,6 +5,7 @@ import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import {
   buildAssignmentDeletion,
+  buildAssignmentUpdate,
   buildAttemptCreation,
 } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
@@ -39,6 +40,88 @@ test("an empty company is led to an invitation", async () => {
   await pressButton(/^Invite another agent/);
 
   expect(await screen.findByText("Invite a teammate")).toBeOnTheScreen();
+});
+
+test.each([
+  [null, 1],
+  ["+14805550100", 0],
+])(
+  "with office_phone %s, a working company has %i set-up checklists",
+  async (office_phone, expectedCount) => {
+    const server = new FakeServer();
+    const { manager, agent } = server.createCompany({ office_phone });
+    server.addAssignment(agent);
+
+    await renderApp({ server, user: manager });
+
+    await screen.findByLabelText("1 Open");
+    expect(screen.queryAllByText("Get started")).toHaveLength(expectedCount);
+  },
+);
+
+describe("an agent on shift", () => {
+  async function renderShift(is_reachable: boolean) {
+    const server = new FakeServer();
+    const { manager, agent } = server.createCompany();
+    const assignment = server.addAssignment(agent);
+    const time = new Date().toISOString();
+    server.addRoute("GET /shifts", () => ({
+      server_time: time,
+      shifts: [
+        {
+          agent_id: agent.id,
+          started_at: time,
+          reported_at: time,
+          is_reachable,
+          can_alert: true,
+          position: null,
+        },
+      ],
+    }));
+    await renderApp({ server, user: manager });
+    return { server, manager, agent, assignment };
+  }
+
+  test("leaves Needs you clear while reachable", async () => {
+    await renderShift(true);
+
+    expect(await screen.findByText("All clear")).toBeOnTheScreen();
+  });
+
+  test("replaces All clear while unreachable", async () => {
+    await renderShift(false);
+
+    await screen.findByText("Holds can’t reach 1 agent on shift");
+    expect(screen.queryByText("All clear")).toBeNull();
+  });
+
+  test("can be called while unreachable", async () => {
+    const { agent } = await renderShift(false);
+
+    await pressButton(/^Holds can’t reach/);
+    await pressButton(`Call ${agent.display_name}`);
+
+    expect(fakeLinking.getOpenedUrls()).toEqual([`tel:${agent.phone}`]);
+  });
+
+  test("is listed after an unacknowledged hold and before unassigned work", async () => {
+    const { server, manager, assignment } = await renderShift(false);
+
+    server.addAssignment(manager);
+    server.applyOperations(manager, [
+      buildAssignmentUpdate(assignment, { status: "OnHold" }),
+    ]);
+
+    await screen.findByText("1 hold not acknowledged");
+    const titles = screen.getAllByText(
+      /^(1 hold not|Holds can’t|1 unassigned)/,
+    );
+    expect(titles.map((title) => title.props.children)).toEqual([
+      "1 hold not acknowledged",
+      "Holds can’t reach 1 agent on shift",
+      "1 unassigned",
+    ]);
+  });
 });
 
 test("an agent's attempt reaches the counts and the activity", async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { getLocalDate } from "@/lib/runLists/shifts";
+import { FakeServer } from "@/test/fake-server/FakeServer";
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
 import { DEFAULT_COORDINATES } from "@/test/support/createInMemoryAdapters";
 import {
@@ -8,9 +9,11 @@ import {
   createTowEventFixture,
 } from "@/test/support/fixtures";
 import { logAttempt } from "@/test/support/logAttempt";
+import { createLotFixture } from "@/test/support/lotFixtures";
 import { fakeCamera } from "@/test/support/mocks/camera";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import { pressButton } from "@/test/support/pressButton";
+import { renderApp } from "@/test/support/renderApp";
 import { renderRunList } from "@/test/support/runListScreen";
 
 const renderHome: typeof renderRunList = (stops, options) =>
@@ -140,6 +143,44 @@ test.each([
 
   expect(screen).toHavePathname(`/assignments/${assignmentIds[0]}${subpath}`);
 });
+
+test("a stopped order on hook comes first, and the least urgent rows are collapsed", async () => {
+  await renderHome([
+    { tow_events: [createTowEventFixture()] },
+    { tow_events: [createTowEventFixture()] },
+    { status: "OnHold", tow_events: [createTowEventFixture()] },
+  ]);
+
+  const titles = await screen.findAllByText(
+    /^(On hook,|Police not|\d more to do)/,
+  );
+
+  expect(titles.map((title) => title.props.children)).toEqual([
+    "On hook, but the order is stopped",
+    "Police not notified",
+    "On hook, not marked recovered",
+    "3 more to do",
+  ]);
+});
+
+test.each([0, 1])(
+  "a company with %i lots gets as many check-in rows for a recovery",
+  async (lotCount) => {
+    const server = new FakeServer();
+    const { agent } = server.createCompany({
+      lots: lotCount ? [createLotFixture()] : [],
+    });
+    server.addAssignment(agent, {
+      status: "Recovered",
+      recovery: createRecoveryFixture({ created_by: agent.id }),
+    });
+
+    await renderApp({ server, user: agent });
+
+    await screen.findByText("Police not notified");
+    expect(screen.queryAllByText("Check in at the lot")).toHaveLength(lotCount);
+  },
+);
 
 test("a list with no stop left says how it ended", async () => {
   await renderHome([

@@ -26,6 +26,18 @@ test("dispatch board and agent page", async ({
   await captureScreen(page, "dispatch-offline");
 });
 
+test("a manager's drawer and settings", async ({
+  seededCompany: { manager },
+  openPhone,
+}) => {
+  const { page } = await openPhone(manager, "/company");
+  await page.getByText("Storage lots").waitFor();
+  await captureScreen(page, "company-settings-whole", { height: 1900 });
+
+  await page.getByRole("button", { name: "Open menu" }).last().click();
+  await captureScreen(page, "drawer-every-feature");
+});
+
 test("dispatch board of a new company", async ({ openPhone }) => {
   const { users } = await createCompany({
     users: [

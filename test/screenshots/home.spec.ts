@@ -1,9 +1,16 @@
+import { addHours } from "date-fns/addHours";
+
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { submitSignIn, test } from "@/test/e2e/support/fixtures";
+import { pressButton } from "@/test/e2e/support/inputActions";
+import { createMainLot } from "@/test/e2e/support/lotRecords";
 import { createRunList } from "@/test/e2e/support/runLists";
 import {
+  buildAssignmentUpdate,
   buildAttemptCreation,
   buildCreation,
+  buildHookCreation,
+  buildRecoveryWithEvidence,
 } from "@/test/support/operationInputs";
 
 test("home during a shift", async ({ seededCompany: { agent }, openPhone }) => {
@@ -52,4 +59,42 @@ test("home with a finished list and a vehicle on hook", async ({
   const { page } = await openPhone(company.agent);
   await page.getByText("List finished").waitFor();
   await captureScreen(page, "home-finished");
+});
+
+test("home with every kind of work at once", async ({ company, openPhone }) => {
+  await createMainLot(company);
+  const {
+    assignmentIds: [heldId, recoveredId, locatedId],
+  } = await createRunList(company, [
+    { model: "Pilot" },
+    { model: "Civic" },
+    { model: "Odyssey" },
+    { model: "Ridgeline" },
+    {
+      assignment_type: "voluntary",
+      appointment_at: addHours(Date.now(), 2).toISOString(),
+    },
+  ]);
+  const { evidence, recovery } = buildRecoveryWithEvidence(recoveredId!);
+  await company.agent.pushOperations([
+    ...evidence,
+    recovery,
+    buildHookCreation(heldId!),
+    buildAttemptCreation(locatedId!, { result: "asset_located" }),
+    buildCreation("tow_requests", {
+      assignment_id: locatedId!,
+      at: new Date().toISOString(),
+    }),
+  ]);
+  const { page } = await openPhone(company.agent);
+  await company.manager.pushOperations([
+    buildAssignmentUpdate({ id: heldId!, version: 1 }, { status: "OnHold" }),
+  ]);
+  await pressButton(page, "I understand");
+  await page.goto("/");
+  await page.getByText(/more to do$/).waitFor();
+  await captureScreen(page, "home-everything", { allSizes: true });
+
+  await pressButton(page, /more to do$/);
+  await captureScreen(page, "home-everything-expanded");
 });

@@ -11,7 +11,7 @@ import { getStateName, STATE_OPTIONS } from "@/lib/location/states";
 import { findJurisdictionRule } from "@/lib/rules/notices";
 
 /** Each state is saved from its own screen, apart from the settings form. */
-export function JurisdictionRulesSection({
+export function JurisdictionRuleList({
   company,
 }: {
   company: Company;
