@@ -63,7 +63,7 @@ TITLES_BY_CUSTODY_EVENT: dict[CustodyEventType, str] = {
 TITLES_BY_EMAIL_KIND: dict[ClientEmailKind, str] = {
     "updates": "Update sent to the client",
     "hook": "Client told of the hook",
-    "release": "Client told of the release",
+    "release": "Correction sent to the client",
     "recovery_report": "Recovery report sent to the client",
 }
 
