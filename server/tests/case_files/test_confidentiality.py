@@ -106,6 +106,7 @@ def create_every_record(case):
     case.push_as_manager(build_contact(assignment_id), build_address(assignment_id))
     case.push_as_agent(
         incident,
+        operations.build_run_list([assignment_id]),
         operations.build_attempt(assignment_id, result="asset_located"),
         operations.build_phone_confirmation(assignment_id),
         operations.build_vin_verification(assignment_id),
