@@ -8,7 +8,7 @@ export const getCreatedAtMs = memoizeByRecord(({ created_at }: Assignment) =>
 
 /** ISO timestamps in UTC compare as text, so only the latest is parsed. Null without any. */
 export function findLatestTimeMs(
-  timestamps: (string | undefined)[],
+  timestamps: (string | null | undefined)[],
 ): number | null {
   const latestTimestamp = timestamps.reduce<string>(
     (latest, timestamp) =>

@@ -1,5 +1,7 @@
 import type { Assignment } from "@/lib/api/types";
 import { findLatestTimeMs } from "@/lib/assignments/timestamps";
+import { findSurrenderSignature } from "@/lib/evidence/surrenderForm";
+import { isPrimaryAddress } from "@/lib/rules/addresses";
 import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 import type { OfflineState } from "@/lib/store/types";
 import { buildTimeline, getUnsentIds } from "@/lib/timeline/buildTimeline";
@@ -14,25 +16,51 @@ export interface ActivityItem {
 
 /** The `receivedAtMs` of the newest timeline entry, without building the timeline. */
 const getLastActivityMs = memoizeByRecord((assignment: Assignment) => {
-  const timestamps = [
-    assignment.created_at,
-    assignment.status_events.at(-1)?.at,
-    assignment.timeline_notes.at(-1)?.at,
-    assignment.attempts.at(-1)?.received_at,
-    assignment.vin_verifications.at(-1)?.received_at,
-    assignment.assignment_confirmations.at(-1)?.received_at,
-    assignment.tow_events.at(-1)?.received_at,
-    assignment.police_notifications.at(-1)?.received_at,
-    assignment.recovery?.received_at,
-    assignment.custody_events.at(-1)?.received_at,
-    assignment.property_inventories.at(-1)?.received_at,
-    assignment.property_items.at(-1)?.received_at,
-    assignment.property_dispositions.at(-1)?.received_at,
-  ];
-  for (const { state, received_at } of assignment.condition_reports) {
-    if (state === "submitted") timestamps.push(received_at);
-  }
-  return findLatestTimeMs(timestamps) ?? 0;
+  const latestRecords = [
+    assignment.assignment_confirmations,
+    assignment.assignment_contacts,
+    assignment.assignment_restrictions,
+    assignment.attempts,
+    assignment.custody_events,
+    assignment.incidents,
+    assignment.notice_events,
+    assignment.police_notifications,
+    assignment.property_dispositions,
+    assignment.property_inventories,
+    assignment.property_items,
+    assignment.release_authorizations,
+    assignment.tow_events,
+    assignment.tow_jurisdictions,
+    assignment.tow_requests,
+    assignment.vin_verifications,
+  ].map((records) => records.at(-1));
+  const receiptTimes = [
+    ...latestRecords,
+    ...assignment.condition_reports.filter(
+      ({ state }) => state === "submitted",
+    ),
+    assignment.recovery,
+    findSurrenderSignature(assignment),
+  ].map((record) => record?.received_at);
+  return (
+    findLatestTimeMs([
+      ...receiptTimes,
+      assignment.created_at,
+      assignment.status_events.at(-1)?.at,
+      assignment.timeline_notes.at(-1)?.at,
+      assignment.assignment_addresses.findLast((row) => !isPrimaryAddress(row))
+        ?.created_at,
+      ...assignment.assignment_attachments.map(
+        (row) => row.removed_at ?? row.created_at,
+      ),
+      ...assignment.assignment_contacts.map((row) => row.removed_at),
+      ...assignment.assignment_restrictions.map((row) => row.cleared_at),
+      ...assignment.incidents.map((row) => row.resolved_at),
+      ...assignment.photos.map((row) => row.withdrawn_at),
+      ...assignment.release_authorizations.map((row) => row.revoked_at),
+      ...assignment.voided_recoveries.map((row) => row.voided_at),
+    ]) ?? 0
+  );
 });
 
 /** Only these can own the newest entries. On equal times, the later record comes first. */

@@ -6,10 +6,17 @@ import {
 import { buildTimeline } from "@/lib/timeline/buildTimeline";
 import { createBoardState } from "@/test/dispatch/boardState";
 import * as fixtures from "@/test/support/fixtures";
+import { createIncidentFixture } from "@/test/support/incidentFixture";
+import {
+  createAttachmentFixture,
+  createContactFixture,
+} from "@/test/support/paperworkFixtures";
 import { fc } from "@/test/support/seededFastCheck";
+import { createTowRequestFixture } from "@/test/support/towRequestFixture";
 
 fc.configureGlobal({ seed: 1 });
 
+const PAST_TIME = "2027-01-01T00:00:00.000Z";
 const CHILD_FACTORIES: ((received_at: string) => Partial<Assignment>)[] = [
   () => ({}),
   (received_at) => ({
@@ -46,6 +53,35 @@ const CHILD_FACTORIES: ((received_at: string) => Partial<Assignment>)[] = [
   }),
   (received_at) => ({
     recovery: fixtures.createRecoveryFixture({ received_at }),
+  }),
+  (received_at) => ({ incidents: [createIncidentFixture({ received_at })] }),
+  (resolved_at) => ({
+    incidents: [createIncidentFixture({ received_at: PAST_TIME, resolved_at })],
+  }),
+  (received_at) => ({
+    tow_requests: [createTowRequestFixture({ received_at })],
+  }),
+  (received_at) => ({
+    assignment_contacts: [createContactFixture({ received_at })],
+  }),
+  (created_at) => ({
+    assignment_attachments: [createAttachmentFixture({ created_at })],
+  }),
+  (cleared_at) => ({
+    assignment_restrictions: [
+      fixtures.createRestrictionFixture({ received_at: PAST_TIME, cleared_at }),
+    ],
+  }),
+  (withdrawn_at) => ({
+    photos: [fixtures.createPhotoFixture({ withdrawn_at })],
+  }),
+  (received_at) => ({
+    signatures: [
+      fixtures.createSignatureFixture({
+        received_at,
+        surrender_statement: "Signed",
+      }),
+    ],
   }),
 ];
 

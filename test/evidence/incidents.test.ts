@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import type { Incident } from "@/lib/rules/incidents";
 import { createIncidentFormValues } from "@/lib/evidence/incidentForm";
 import {
@@ -10,32 +8,13 @@ import {
   createAssignmentFixture,
   createAttemptFixture,
 } from "@/test/support/fixtures";
+import { createIncidentFixture } from "@/test/support/incidentFixture";
 
-const EARLIER_TIME = "2027-01-06T06:00:00.000Z";
 const LATER_TIME = "2027-01-08T06:00:00.000Z";
 
 function createAssignmentWithIncidents(overrides: Partial<Incident>[]) {
   return createAssignmentFixture({
-    incidents: overrides.map((fields) => ({
-      id: randomUUID(),
-      assignment_id: randomUUID(),
-      created_by: randomUUID(),
-      incident_type: "threat",
-      description: "",
-      at: EARLIER_TIME,
-      received_at: LATER_TIME,
-      lat: null,
-      lng: null,
-      location_text: "",
-      address_id: null,
-      was_on_hook: false,
-      witnesses: "",
-      photo_ids: [],
-      resolved_at: null,
-      resolved_by: null,
-      resolution_note: "",
-      ...fields,
-    })),
+    incidents: overrides.map(createIncidentFixture),
   });
 }
 
