@@ -32,6 +32,7 @@ import {
   describePaperwork,
   getRemovalEntryId,
 } from "@/lib/timeline/describePaperwork";
+import { getRevocationEntryId } from "@/lib/timeline/describeReleases";
 import {
   describeRestrictions,
   getClearanceEntryId,
@@ -43,18 +44,25 @@ import type {
   TimelineEntry,
 } from "@/lib/timeline/types";
 
-/** A pending status event has its operation's id; any other pending record has its own. */
+/** The id of the entry that a pending operation adds. A status event has the operation's id. */
 function getEntryId({ table, op, id, record_id }: SyncOperation): string {
-  if (table === "assignment_contacts" && op !== "create")
-    return op === "delete" ? getRemovalEntryId(record_id) : id;
   if (table === "voided_recoveries") return getVoidEntryId(record_id);
-  if (op !== "update") return record_id;
-  if (table === "incidents") return getResolutionEntryId(record_id);
-  if (table === "assignment_restrictions")
-    return getClearanceEntryId(record_id);
-  return table === "assignments" || table === "assignment_addresses"
-    ? id
-    : record_id;
+  if (op === "create" && table !== "reinstated_holds") return record_id;
+  switch (table) {
+    case "assignment_contacts":
+      return op === "delete" ? getRemovalEntryId(record_id) : id;
+    case "assignment_restrictions":
+      return getClearanceEntryId(record_id);
+    case "condition_reports":
+    case "timeline_notes":
+      return record_id;
+    case "incidents":
+      return getResolutionEntryId(record_id);
+    case "release_authorizations":
+      return getRevocationEntryId(record_id);
+    default:
+      return id;
+  }
 }
 
 export function getUnsentIds(

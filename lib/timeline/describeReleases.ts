@@ -28,6 +28,10 @@ export function listHandoverDetails(
   ];
 }
 
+export function getRevocationEntryId(authorizationId: string): string {
+  return `${authorizationId}:revocation`;
+}
+
 function describeRevocation(
   authorization: ReleaseAuthorization,
 ): RecordDescription[] {
@@ -36,7 +40,7 @@ function describeRevocation(
   if (!revoked_at || !revoked_by) return [];
   return [
     {
-      id: `${id}:revocation`,
+      id: getRevocationEntryId(id),
       authorId: revoked_by,
       serverTime: revoked_at,
       kind: "custody_event",
