@@ -2,10 +2,10 @@ import { useMemo } from "react";
 
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
-import type { TowRequest } from "@/lib/rules/towRequests";
-import { hasHandedOver } from "@/lib/rules/towRequests";
+import { hasHandedOver, type TowRequest } from "@/lib/rules/towRequests";
 import {
   describeOwnRequest,
+  isRequestStep,
   listOwnTowRequests,
   type OpenTowRequest,
   type RequestText,
@@ -21,12 +21,11 @@ export function useOwnTowRequests(): OpenTowRequest[] {
 }
 
 /** Whether the server lacks this phone's last step, which may be the choice of driver. */
-export function useIsRequestUnsent({ id, assignment_id }: TowRequest): boolean {
+export function useIsRequestUnsent(request: TowRequest): boolean {
   return useOfflineState(({ queuedOperations }) =>
     queuedOperations.some(
       ({ state, operation }) =>
-        state === "pending" &&
-        [id, assignment_id].includes(operation.record_id),
+        state === "pending" && isRequestStep(operation, request),
     ),
   );
 }

@@ -58,6 +58,16 @@ export function buildTowRequestUpdate(
   };
 }
 
+/** Whether `operation` creates or answers the request, or chooses its driver. */
+export function isRequestStep(
+  operation: OperationInput,
+  { id, assignment_id }: TowRequest,
+): boolean {
+  return operation.table === "assignments" && operation.op === "update"
+    ? operation.record_id === assignment_id && "agent_id" in operation.payload
+    : operation.record_id === id;
+}
+
 /** When the spotter asked, which is long before its receipt if they had no signal. */
 function getRequestTimeMs({ at, received_at }: TowRequest): number {
   return Math.min(Date.parse(at), Date.parse(received_at));
