@@ -71,7 +71,7 @@ test("a released vehicle cannot be marked recovered before a new hook", async ()
   expect(screen.getByRole("button", { name: "Mark Recovered" })).toBeDisabled();
 });
 
-test("a former agent who has the vehicle can only release it and notify the police", async () => {
+test("a former agent who has the vehicle can only release it, notify the police and report an incident", async () => {
   const { server, manager, agent, otherAgent } = await connectToRealServer();
   const { id } = await manager.createAssignment({ agent_id: agent.id });
   await agent.pushOperations([buildHookCreation(id)]);
@@ -82,9 +82,10 @@ test("a former agent who has the vehicle can only release it and notify the poli
 
   expect(screen.getByText("No longer yours")).toBeOnTheScreen();
   expect(screen.getByText("Notify police")).toBeOnTheScreen();
+  expect(screen.getByText("Report an incident")).toBeOnTheScreen();
   expect(
     screen.queryAllByRole("button", {
-      name: /Attempt|Photos|Report|Recovered|On hook|Confirm|notes/,
+      name: /Attempt|Photos|Condition|Recovered|On hook|Confirm|notes/,
     }),
   ).toHaveLength(0);
   await releaseVehicle();
