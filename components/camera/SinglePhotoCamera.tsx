@@ -20,6 +20,7 @@ interface SinglePhotoCameraProps extends SinglePhotoRequest {
 export function SinglePhotoCamera({
   assignment,
   caption,
+  photoType,
   draftKey,
   onStored,
   onClose,
@@ -40,10 +41,20 @@ export function SinglePhotoCamera({
       caption={caption}
       isShutterDisabled={isStoring}
       onCaptured={(request) =>
-        importPhoto({ ...request, draftKey, onStored: handlePhotoStored })
+        importPhoto({
+          ...request,
+          payload: { ...request.payload, photo_type: photoType },
+          draftKey,
+          onStored: handlePhotoStored,
+        })
       }
       onOpenGallery={() =>
-        void pickPhotos({ caption, draftKey, onStored: handlePhotoStored })
+        void pickPhotos({
+          caption,
+          photoType,
+          draftKey,
+          onStored: handlePhotoStored,
+        })
       }
       onClose={onClose}
     />

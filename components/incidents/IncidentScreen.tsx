@@ -68,6 +68,7 @@ function IncidentPhotoFields({
           assignment={assignment}
           photos={[]}
           caption="Incident"
+          photoType="incident"
           draftKey={getNestedDraftKey(draftKey, String(index))}
         />
       ),
@@ -94,7 +95,7 @@ export function IncidentScreen({ assignment }: AssignmentProps): ReactNode {
     saveValues: (values) =>
       session.enqueueOperations([
         ...values.photo_ids.flatMap((photoId) =>
-          session.draftPhotos.buildCreations(photoId, "incident"),
+          session.draftPhotos.buildCreations(photoId),
         ),
         buildIncidentCreation(assignment.id, {
           ...values,

@@ -15,7 +15,10 @@ import { InputFrame } from "@/components/ui/InputFrame";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { useGalleryPicker } from "@/hooks/photos/useGalleryPicker";
+import {
+  useGalleryPicker,
+  type SinglePhotoRequest,
+} from "@/hooks/photos/useGalleryPicker";
 import { usePhotoImports } from "@/hooks/photos/usePhotoImports";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment, Photo, Schemas } from "@/lib/api/types";
@@ -24,10 +27,10 @@ import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 import type { DraftPhoto } from "@/lib/store/draftPhotos";
 import { hasRecord } from "@/lib/store/pending/childRecords";
 
-interface PhotoFieldProps<
-  Values extends FieldValues,
-  Output,
-> extends BoundFieldProps<Values, Output> {
+interface PhotoFieldProps<Values extends FieldValues, Output>
+  extends
+    BoundFieldProps<Values, Output>,
+    Pick<SinglePhotoRequest, "photoType"> {
   assignment: Assignment;
   /** The stored photos that the field may link. */
   photos?: Photo[];
@@ -59,6 +62,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   assignment,
   photos = getAssetPhotos(assignment),
   caption,
+  photoType,
   draftKey,
 }: PhotoFieldProps<Values, Output>): ReactNode {
   const {
@@ -93,7 +97,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   function openGallery(): void {
     // Stores the form's draft, since Android may end the process behind the picker.
     onChange(null);
-    void pickPhotos({ caption, draftKey, onStored: onChange });
+    void pickPhotos({ caption, photoType, draftKey, onStored: onChange });
   }
 
   function removePhoto(): void {
@@ -155,6 +159,7 @@ export function PhotoField<Values extends FieldValues, Output>({
         <SinglePhotoCamera
           assignment={assignment}
           caption={caption}
+          photoType={photoType}
           draftKey={draftKey}
           onStored={onChange}
           onClose={closePicker}

@@ -116,6 +116,7 @@ export function DispositionForm(target: DispositionTarget): ReactNode {
               assignment={assignment}
               photos={getPropertyPhotos(assignment)}
               caption="Police receipt"
+              photoType="property"
               draftKey={draftKey}
             />
           </>

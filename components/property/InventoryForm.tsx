@@ -49,7 +49,7 @@ export function InventoryForm({ assignment }: AssignmentProps): ReactNode {
     saveValues: (values) =>
       session.enqueueOperations([
         ...values.items.flatMap(({ photo_id }) =>
-          session.draftPhotos.buildCreations(photo_id, "property"),
+          session.draftPhotos.buildCreations(photo_id),
         ),
         ...buildInventoryOperations(assignment, values),
       ]),

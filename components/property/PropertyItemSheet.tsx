@@ -122,6 +122,7 @@ export function PropertyItemSheet({
         assignment={assignment}
         photos={getPropertyPhotos(assignment)}
         caption="Personal property"
+        photoType="property"
         draftKey={draftKey}
       />
     </Sheet>

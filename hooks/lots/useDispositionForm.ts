@@ -44,7 +44,7 @@ export function useDispositionForm(
         ? await storeSignatureImage(new Date().toISOString())
         : values.photo_id;
     await session.enqueueOperations([
-      ...session.draftPhotos.buildCreations(values.photo_id, "property"),
+      ...session.draftPhotos.buildCreations(values.photo_id),
       buildDispositionCreation(assignment.id, outcome, { ...values, photo_id }),
     ]);
   }

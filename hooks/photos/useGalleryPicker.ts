@@ -1,6 +1,7 @@
 import { useSession } from "@/context/SessionContext";
 import { useImportPhoto } from "@/hooks/photos/usePhotoImports";
 import { useToast } from "@/hooks/useToast";
+import type { Photo } from "@/lib/api/types";
 import { selectGalleryPhotos } from "@/lib/evidence/gallerySelection";
 
 export const GALLERY_FAILURE_TOAST = {
@@ -12,6 +13,8 @@ export const GALLERY_FAILURE_TOAST = {
 /** Asks for exactly one photo, as a form field does. */
 export interface SinglePhotoRequest {
   caption: string;
+  /** Defaults to `asset`, which the client sees. */
+  photoType?: Photo["photo_type"];
   draftKey: string;
   onStored(photoId: string): void;
 }
@@ -31,6 +34,7 @@ export function useGalleryPicker(
         {
           assignment_id: assignmentId,
           caption: singlePhoto?.caption ?? "",
+          photo_type: singlePhoto?.photoType,
           draftKey: singlePhoto?.draftKey,
         },
         { allowsMultipleSelection: !singlePhoto },

@@ -10,7 +10,7 @@ const TARGET_DRAFT_KEY = "gallery_target";
 
 type GalleryTarget = Pick<
   Schemas["PhotoPayload"],
-  "assignment_id" | "caption"
+  "assignment_id" | "caption" | "photo_type"
 > &
   Pick<PhotoImportRequest, "draftKey">;
 

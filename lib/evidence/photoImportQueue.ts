@@ -1,9 +1,11 @@
 import { Mutex } from "async-mutex";
+import partition from "lodash/partition";
 import { createStore } from "zustand/vanilla";
 
 import type { Schemas } from "@/lib/api/types";
 import type { PhotoFileStore } from "@/lib/device/adapters";
 import type { UserSession } from "@/lib/session/types";
+import { isKeyOfForm } from "@/lib/store/draftPhotos";
 import { PHOTO_IMPORTS_DRAFT_KEY } from "@/lib/store/draftStore";
 
 export interface PhotoImportRequest {
@@ -24,7 +26,10 @@ export interface PhotoImport {
 }
 
 interface ImportSession extends Pick<UserSession, "addPhoto" | "drafts"> {
-  draftPhotos: Pick<UserSession["draftPhotos"], "savePhoto" | "deletePhoto">;
+  draftPhotos: Pick<
+    UserSession["draftPhotos"],
+    "savePhoto" | "deleteFormPhotos"
+  >;
 }
 
 /**
@@ -80,18 +85,23 @@ export class PhotoImportQueue {
   }
 
   /** Drops the imports of a form that has been closed. */
-  cancelImports(draftKey: string): void {
-    const { imports } = this.store.getState();
-    const remainingImports = imports.filter(
-      ({ request }) => request.draftKey !== draftKey,
+  cancelImports(formDraftKey: string): void {
+    const [canceledImports, remainingImports] = partition(
+      this.store.getState().imports,
+      ({ request }) => isKeyOfForm(request.draftKey ?? "", formDraftKey),
     );
-    if (remainingImports.length === imports.length) return;
+    if (canceledImports.length === 0) return;
     void this.setImports(remainingImports);
     // A scheduled import cannot be interrupted, so its result is deleted after it.
     this.importMutex
-      .runExclusive(() => this.session.draftPhotos.deletePhoto(draftKey))
+      .runExclusive(() =>
+        this.session.draftPhotos.deleteFormPhotos(formDraftKey),
+      )
       .catch((error: unknown) =>
-        console.warn(`Cannot delete the photo of draft ${draftKey}`, error),
+        console.warn(
+          `Cannot delete the photos of draft ${formDraftKey}`,
+          error,
+        ),
       );
   }
 

@@ -16,6 +16,13 @@ export function getNestedDraftKey(draftKey: string, partId: string): string {
   return `${draftKey}/${partId}`;
 }
 
+/** Whether `key` is `formDraftKey` or one of its nested keys. */
+export function isKeyOfForm(key: string, formDraftKey: string): boolean {
+  return (
+    key === formDraftKey || key.startsWith(getNestedDraftKey(formDraftKey, ""))
+  );
+}
+
 /** The photos of unsaved forms. Their files are stored, and nothing of them is queued. */
 export class DraftPhotos {
   constructor(
@@ -56,25 +63,21 @@ export class DraftPhotos {
 
   /** Deletes the photo of a form, and those under its nested keys. */
   async deleteFormPhotos(draftKey: string): Promise<void> {
-    const prefix = getNestedDraftKey(draftKey, "");
     for (const photo of this.listPhotos()) {
-      if (photo.draftKey === draftKey || photo.draftKey.startsWith(prefix))
+      if (isKeyOfForm(photo.draftKey, draftKey))
         await this.deletePhoto(photo.draftKey);
     }
   }
 
   /** What a saved form queues before the record that links `photoId`. Empty for any other photo. */
-  buildCreations(
-    photoId: string | null,
-    photo_type?: "property" | "incident",
-  ): OperationInput[] {
+  buildCreations(photoId: string | null): OperationInput[] {
     return this.listPhotos()
       .filter(({ id }) => id === photoId)
       .map(({ id, payload }) => ({
         table: "photos",
         op: "create",
         record_id: id,
-        payload: { ...payload, ...(photo_type && { photo_type }) },
+        payload,
       }));
   }
 

@@ -19,7 +19,7 @@ const payloadSchema = z
   .tuple([
     z.string(),
     z.string().transform(Number).pipe(z.coerce.date()),
-    z.enum(["asset", "signature"]),
+    z.enum(["asset", "signature", "property", "incident"]),
     z.enum(["camera", "gallery"]),
     coordinateSchema,
     coordinateSchema,

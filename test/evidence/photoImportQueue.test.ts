@@ -12,7 +12,7 @@ function createQueue() {
     saveDraft: jest.fn(),
     deleteDraft: jest.fn(),
   };
-  const draftPhotos = { savePhoto: jest.fn(), deletePhoto: jest.fn() };
+  const draftPhotos = { savePhoto: jest.fn(), deleteFormPhotos: jest.fn() };
   let idCount = 0;
   const deleteTemporaryFile = jest.fn(async (_uri: string) => {});
   const queue = new PhotoImportQueue(
@@ -96,15 +96,20 @@ test("only a stored photo's temporary file is deleted", async () => {
   expect(deleteTemporaryFile.mock.calls).toEqual([["stored.jpg"]]);
 });
 
-test("a photo that is stored after its form was discarded is deleted", async () => {
-  const { queue, draftPhotos, enqueuePhoto } = createQueue();
-  const events: string[] = [];
-  draftPhotos.savePhoto.mockImplementation(() => events.push("saved"));
-  draftPhotos.deletePhoto.mockImplementation(() => events.push("deleted"));
-  enqueuePhoto("first.jpg", "attempt:assignment-1");
+test.each(["incident:assignment-1", "incident:assignment-1/0"])(
+  "a photo of draft %s that is stored after its form was discarded is deleted",
+  async (draftKey) => {
+    const { queue, draftPhotos, enqueuePhoto } = createQueue();
+    const events: string[] = [];
+    draftPhotos.savePhoto.mockImplementation(() => events.push("saved"));
+    draftPhotos.deleteFormPhotos.mockImplementation(() =>
+      events.push("deleted"),
+    );
+    enqueuePhoto("first.jpg", draftKey);
 
-  queue.cancelImports("attempt:assignment-1");
-  await flushPromises();
+    queue.cancelImports("incident:assignment-1");
+    await flushPromises();
 
-  expect(events).toEqual(["saved", "deleted"]);
-});
+    expect(events).toEqual(["saved", "deleted"]);
+  },
+);

@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createPhotoFile } from "@/lib/store/photoFileNames";
+import { createPhotoFile, parsePhotoFiles } from "@/lib/store/photoFileNames";
+import { createTowEventFixture } from "@/test/support/fixtures";
 import { buildPhotoCreation } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
@@ -38,3 +39,29 @@ test("a file that names no assignment is sent to the one that the user chooses",
 
   await waitForServerAssignment({ photos: [UPLOADED_PHOTO] });
 });
+
+test.each([
+  ["incident", "/incident", []],
+  ["property", "/inventory", ["Add an item"]],
+])(
+  "the file of a form's photo names its type %s, so that no client gets its orphan",
+  async (expectedType, subpath, buttonNames) => {
+    const { phone, agent } = await renderAssignmentScreen(subpath, {
+      getOverrides: ({ id }) => ({
+        tow_events: [createTowEventFixture({ created_by: id })],
+      }),
+    });
+    for (const name of buttonNames) await pressButton(name);
+
+    await pressButton("Take photo");
+    await screen.findByLabelText("Close camera");
+    await pressButton("Take photo");
+    await screen.findByLabelText("Remove photo");
+
+    const directory = `photos/${agent.id}`;
+    const paths = await phone.adapters.photoFiles.listFiles(directory);
+    expect(parsePhotoFiles(directory, paths)).toMatchObject([
+      { payload: { photo_type: expectedType } },
+    ]);
+  },
+);
