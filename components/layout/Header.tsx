@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { DrawerActions } from "expo-router/react-navigation";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Row } from "@/components/ui/Flex";
@@ -32,7 +32,7 @@ function MenuButton(): ReactNode {
   );
 }
 
-function NavigationButton({
+const NavigationButton = memo(function NavigationButton({
   kind,
 }: {
   kind: HeaderProps["navigationButton"];
@@ -58,7 +58,7 @@ function NavigationButton({
       onPress={goBack}
     />
   );
-}
+});
 
 export function Header({
   title,

@@ -3,7 +3,7 @@ import {
   getDrawerStatusFromState,
   type DrawerContentComponentProps,
 } from "expo-router/drawer";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -23,55 +23,66 @@ import { useMainStackReset } from "@/hooks/navigation/useMainStackReset";
 import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { useSignOut } from "@/hooks/useSignOut";
+import { useStableCallback } from "@/hooks/useStableCallback";
 
-export function DrawerMenu({
-  navigation,
-  state,
-}: DrawerContentComponentProps): ReactNode {
+interface DestinationRowProps {
+  destination: Destination;
+  onOpen(destination: Destination): void;
+}
+
+const DestinationRow = memo(function DestinationRow({
+  destination,
+  isCurrent,
+  onOpen,
+}: DestinationRowProps & { isCurrent: boolean }): ReactNode {
+  return (
+    <ListRow
+      title={destination.label}
+      isCurrent={isCurrent}
+      leading={
+        <IconTile
+          icon={destination.icon}
+          size={34}
+          color={isCurrent ? "onPrimary" : "text"}
+          backgroundColor={isCurrent ? "primary" : "surface"}
+        />
+      }
+      onPress={() => onOpen(destination)}
+    />
+  );
+});
+
+/** Reads the pathname for its row, which renders only when it becomes or stops being current. */
+function DestinationItem(props: DestinationRowProps): ReactNode {
+  const pathname = usePathname();
+  const isCurrent =
+    pathname === props.destination.pathname ||
+    pathname.startsWith(`${props.destination.pathname}/`);
+  return <DestinationRow {...props} isCurrent={isCurrent} />;
+}
+
+/** Memoized, because the drawer renders twice for every navigation. */
+const MenuContent = memo(function MenuContent({
+  onOpen,
+}: Pick<DestinationRowProps, "onOpen">): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const resetMainStack = useMainStackReset();
-  const pathname = usePathname();
   const { hasCompactHeight } = useLayout();
-  const isPermanent = useIsDrawerPermanent();
   const user = useCurrentUser();
   const signOut = useSignOut();
-  const isVisible = isPermanent || getDrawerStatusFromState(state) === "open";
-
-  function openDestination(destination: Destination): void {
-    navigation.closeDrawer();
-    if (destination.pathname !== pathname) resetMainStack(destination.route);
-  }
 
   function renderDestination(destination: Destination): ReactNode {
-    const { label, icon } = destination;
-    const isCurrent =
-      pathname === destination.pathname ||
-      pathname.startsWith(`${destination.pathname}/`);
     return (
-      <ListRow
-        key={label}
-        title={label}
-        isCurrent={isCurrent}
-        leading={
-          <IconTile
-            icon={icon}
-            size={34}
-            color={isCurrent ? "onPrimary" : "text"}
-            backgroundColor={isCurrent ? "primary" : "surface"}
-          />
-        }
-        onPress={() => openDestination(destination)}
+      <DestinationItem
+        key={destination.label}
+        destination={destination}
+        onOpen={onOpen}
       />
     );
   }
 
   return (
-    <View
-      role="navigation"
-      aria-hidden={!isVisible}
-      style={[styles.drawer, { paddingLeft: insets.left }]}
-    >
+    <>
       {!hasCompactHeight && (
         <View
           style={[styles.header, { paddingTop: insets.top + SPACING.large }]}
@@ -103,6 +114,32 @@ export function DrawerMenu({
           />
         </ListCard>
       </ScrollView>
+    </>
+  );
+});
+
+export function DrawerMenu({
+  navigation,
+  state,
+}: DrawerContentComponentProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const resetMainStack = useMainStackReset();
+  const pathname = usePathname();
+  const isPermanent = useIsDrawerPermanent();
+  const isVisible = isPermanent || getDrawerStatusFromState(state) === "open";
+  const openDestination = useStableCallback((destination: Destination) => {
+    navigation.closeDrawer();
+    if (destination.pathname !== pathname) resetMainStack(destination.route);
+  });
+
+  return (
+    <View
+      role="navigation"
+      aria-hidden={!isVisible}
+      style={[styles.drawer, { paddingLeft: insets.left }]}
+    >
+      <MenuContent onOpen={openDestination} />
     </View>
   );
 }

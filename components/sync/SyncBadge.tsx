@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
@@ -63,7 +63,7 @@ function selectBadge(state: OfflineState): Badge {
   return { label: "Synced", tone: "success", icon: "cloud-done" };
 }
 
-export function SyncBadge(): ReactNode {
+export const SyncBadge = memo(function SyncBadge(): ReactNode {
   const router = useRouter();
   const { hasLargeText, contentWidth } = useLayout();
   const {
@@ -82,7 +82,7 @@ export function SyncBadge(): ReactNode {
       <Pill {...appearance} label={isCompact ? shortLabel : label} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Column } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
@@ -11,7 +11,7 @@ interface AvatarProps {
   isMuted?: boolean;
 }
 
-export function Avatar({
+export const Avatar = memo(function Avatar({
   name,
   size = 42,
   isMuted = false,
@@ -39,4 +39,4 @@ export function Avatar({
       </Text>
     </Column>
   );
-}
+});

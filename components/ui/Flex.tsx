@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
@@ -11,19 +11,16 @@ interface FlexProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({
-  gap = SPACING.gap,
-  align,
-  justify,
-  fill,
-  style,
-  ...props
-}: FlexProps): ReactNode {
+function renderFlexView(
+  { gap = SPACING.gap, align, justify, fill, style, ...props }: FlexProps,
+  directionStyle?: ViewStyle,
+): ReactNode {
   return (
     <View
       style={[
         { gap, alignItems: align, justifyContent: justify },
-        fill && { flex: 1 },
+        fill && styles.fill,
+        directionStyle,
         style,
       ]}
       {...props}
@@ -31,20 +28,23 @@ export function Column({
   );
 }
 
+export function Column(props: FlexProps): ReactNode {
+  return renderFlexView(props);
+}
+
 export function Row({
   align = "center",
   wrap,
-  style,
   ...props
 }: FlexProps & { wrap?: boolean }): ReactNode {
-  return (
-    <Column
-      align={align}
-      style={[
-        { flexDirection: "row", flexWrap: wrap ? "wrap" : "nowrap" },
-        style,
-      ]}
-      {...props}
-    />
+  return renderFlexView(
+    { align, ...props },
+    wrap ? styles.wrappingRow : styles.row,
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row" },
+  wrappingRow: { flexDirection: "row", flexWrap: "wrap" },
+});

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import type { ColorName } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
@@ -13,11 +13,11 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the adjacent text or control provides the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = "text",
 }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -15,7 +15,7 @@ interface IconTileProps {
   backgroundColor?: ColorName;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = "neutral",
   size = 38,
@@ -42,4 +42,4 @@ export function IconTile({
       />
     </View>
   );
-}
+});

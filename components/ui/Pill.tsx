@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Row } from "@/components/ui/Flex";
@@ -13,7 +13,11 @@ export interface PillProps {
   icon?: IconName;
 }
 
-export function Pill({ label, tone = "neutral", icon }: PillProps): ReactNode {
+export const Pill = memo(function Pill({
+  label,
+  tone = "neutral",
+  icon,
+}: PillProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Row
@@ -26,7 +30,7 @@ export function Pill({ label, tone = "neutral", icon }: PillProps): ReactNode {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { startTransition, useOptimistic, type ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { TextInput, type TextInputProps } from "@/components/ui/TextInput";
@@ -9,14 +9,31 @@ interface SearchBarProps extends Partial<TextInputProps> {
   onChangeText(text: string): void;
 }
 
-/** A clear button replaces `trailing` while the input has text. */
-export function SearchBar({ trailing, ...props }: SearchBarProps): ReactNode {
+/**
+ * Shows a character at once, and calls `onChangeText` in a transition, so that typing never
+ * waits for results. A clear button replaces `trailing` while the input has text.
+ */
+export function SearchBar({
+  value,
+  trailing,
+  onChangeText,
+  ...props
+}: SearchBarProps): ReactNode {
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(newText: string): void {
+    startTransition(() => {
+      setText(newText);
+      onChangeText(newText);
+    });
+  }
+
   const clearButton = (
     <IconButton
       icon="close-circle"
       color="secondaryText"
       accessibilityLabel="Clear search"
-      onPress={() => props.onChangeText("")}
+      onPress={() => changeText("")}
     />
   );
   return (
@@ -27,7 +44,9 @@ export function SearchBar({ trailing, ...props }: SearchBarProps): ReactNode {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
-      trailing={props.value ? clearButton : trailing}
+      value={text}
+      trailing={text ? clearButton : trailing}
+      onChangeText={changeText}
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import {
@@ -10,18 +10,27 @@ import { Text } from "@/components/ui/Text";
 import { RADII } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 
+const ValueCell = memo(function ValueCell({
+  label,
+  value,
+  isIdentifier,
+}: LabelledValue): ReactNode {
+  return (
+    <View style={useStyles().cell}>
+      <Text variant="label">{label}</Text>
+      <Text variant={isIdentifier && value ? "identifier" : "bodyStrong"}>
+        {value || MISSING_VALUE_TEXT}
+      </Text>
+    </View>
+  );
+});
+
 /** Inset label and value cells, which wrap instead of truncating. */
 export function ValueCells({ cells }: { cells: LabelledValue[] }): ReactNode {
-  const styles = useStyles();
   return (
     <Row gap={6} align="stretch" wrap>
-      {cells.map(({ label, value, isIdentifier }) => (
-        <View key={label} style={styles.cell}>
-          <Text variant="label">{label}</Text>
-          <Text variant={isIdentifier && value ? "identifier" : "bodyStrong"}>
-            {value || MISSING_VALUE_TEXT}
-          </Text>
-        </View>
+      {cells.map((cell) => (
+        <ValueCell key={cell.label} {...cell} />
       ))}
     </Row>
   );

@@ -22,6 +22,7 @@ import {
   UnresolvedIncidentCards,
 } from "@/components/incidents/IncidentCards";
 import { IncidentWarningBanners } from "@/components/incidents/IncidentWarnings";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { PositionWatch } from "@/components/location/PositionWatch";
 import { NoticesCard } from "@/components/notices/NoticesCard";
@@ -119,22 +120,24 @@ export const AssignmentContent = memo(function AssignmentContent({
       {!isFormerAgent && <PredecessorCard assignment={assignment} />}
       {!isFormerAgent && <AddressesCard assignment={assignment} />}
       {!isManager && fieldActions}
-      <PaperworkCard assignment={assignment} />
-      <IncidentsCard assignment={assignment} />
-      {/* After a hold or close, the timeline takes priority over the fields. */}
-      {!hasFieldActions && historyCards}
-      {!isFormerAgent && <FieldsCard assignment={assignment} />}
-      {!isFormerAgent && <ContactsCard assignment={assignment} />}
-      {hasFieldActions && historyCards}
-      {!isFormerAgent && (
-        <EvidenceSection
-          assignment={assignment}
-          actions={isManager && fieldActions}
-        />
-      )}
-      {canManage && !assignment.recovery && (
-        <DeleteButton assignment={assignment} onOpenSheet={onOpenSheet} />
-      )}
+      <DeferredContent>
+        <PaperworkCard assignment={assignment} />
+        <IncidentsCard assignment={assignment} />
+        {/* After a hold or close, the timeline takes priority over the fields. */}
+        {!hasFieldActions && historyCards}
+        {!isFormerAgent && <FieldsCard assignment={assignment} />}
+        {!isFormerAgent && <ContactsCard assignment={assignment} />}
+        {hasFieldActions && historyCards}
+        {!isFormerAgent && (
+          <EvidenceSection
+            assignment={assignment}
+            actions={isManager && fieldActions}
+          />
+        )}
+        {canManage && !assignment.recovery && (
+          <DeleteButton assignment={assignment} onOpenSheet={onOpenSheet} />
+        )}
+      </DeferredContent>
     </ScrollContent>
   );
 });

@@ -1,9 +1,17 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import type { AssignmentStatus } from "@/lib/api/types";
 import { STATUS_OPTIONS, type StatusCounts } from "@/lib/assignments/filters";
 import { formatNumber } from "@/lib/format/text";
@@ -11,6 +19,29 @@ import { formatNumber } from "@/lib/format/text";
 const CHIP_OPTIONS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];
 /** Keeps part of the previous chip visible. */
 const SELECTED_CHIP_OFFSET = 96;
+
+interface StatusChipProps {
+  status: AssignmentStatus | null;
+  label: string;
+  isSelected: boolean;
+  onPress(status: AssignmentStatus | null): void;
+  onMeasure(status: AssignmentStatus | null, position: number): void;
+}
+
+const StatusChip = memo(function StatusChip({
+  status,
+  onPress,
+  onMeasure,
+  ...chipProps
+}: StatusChipProps): ReactNode {
+  return (
+    <View
+      onLayout={({ nativeEvent }) => onMeasure(status, nativeEvent.layout.x)}
+    >
+      <Chip {...chipProps} onPress={() => onPress(status)} />
+    </View>
+  );
+});
 
 interface StatusChipsProps {
   status: AssignmentStatus | null;
@@ -46,13 +77,14 @@ export function StatusChips({
     return includesClosed && hasMoreClosed ? `${countText}+` : countText;
   }
 
-  function recordPosition(
-    value: AssignmentStatus | null,
-    position: number,
-  ): void {
-    chipPositionsRef.current.set(value, position);
-    setIsMeasured(chipPositionsRef.current.size === CHIP_OPTIONS.length);
-  }
+  const changeStatus = useStableCallback(onChange);
+  const recordPosition = useCallback(
+    (value: AssignmentStatus | null, position: number) => {
+      chipPositionsRef.current.set(value, position);
+      setIsMeasured(chipPositionsRef.current.size === CHIP_OPTIONS.length);
+    },
+    [],
+  );
 
   return (
     <ScrollView
@@ -65,18 +97,14 @@ export function StatusChips({
       contentContainerStyle={styles.chips}
     >
       {CHIP_OPTIONS.map(({ value, label }) => (
-        <View
+        <StatusChip
           key={label}
-          onLayout={({ nativeEvent }) =>
-            recordPosition(value, nativeEvent.layout.x)
-          }
-        >
-          <Chip
-            label={`${label} ${formatChipCount(value)}`}
-            isSelected={value === status}
-            onPress={() => onChange(value)}
-          />
-        </View>
+          status={value}
+          label={`${label} ${formatChipCount(value)}`}
+          isSelected={value === status}
+          onPress={changeStatus}
+          onMeasure={recordPosition}
+        />
       ))}
     </ScrollView>
   );
