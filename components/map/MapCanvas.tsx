@@ -68,6 +68,7 @@ function getCircleLabelPoint(
 /** What labels avoid besides the markers. They do not move again as the phone does. */
 function listFixedObstacles(
   canvas: Viewport,
+  overscan: number,
   { circles = [], position }: Pick<MapContent, "circles" | "position">,
 ): Box[] {
   const points = [
@@ -75,7 +76,7 @@ function listFixedObstacles(
     ...circles.map((circle) => getCircleLabelPoint(circle, canvas)),
   ];
   return [
-    ...getFrameLines(canvas, OVERSCAN),
+    ...getFrameLines(canvas, overscan),
     ...compact(points).map((point) => ({
       ...point,
       width: POSITION_DIAMETER,
@@ -88,6 +89,7 @@ interface MapCanvasProps extends Omit<MapContent, "pins"> {
   viewport: Viewport;
   liveCamera: SharedValue<Camera>;
   clusters: Cluster<MapPin>[];
+  isStatic?: boolean;
   onMarkerPress?(pins: MapPin[]): void;
 }
 
@@ -102,15 +104,17 @@ export function MapCanvas({
   circles,
   lines,
   position,
+  isStatic,
   onMarkerPress,
 }: MapCanvasProps): ReactNode {
+  const overscan = isStatic ? 0 : OVERSCAN;
   const canvas = useMemo(
     () => ({
       ...viewport,
-      width: viewport.width + 2 * OVERSCAN,
-      height: viewport.height + 2 * OVERSCAN,
+      width: viewport.width + 2 * overscan,
+      height: viewport.height + 2 * overscan,
     }),
-    [viewport],
+    [overscan, viewport],
   );
   const cameraStyle = useAnimatedStyle(() => {
     const { x, y, zoom } = liveCamera.get();
@@ -127,7 +131,7 @@ export function MapCanvas({
   }));
 
   const [fixedObstacles] = useState(() =>
-    listFixedObstacles(canvas, { circles, position }),
+    listFixedObstacles(canvas, overscan, { circles, position }),
   );
   // Memoized as elements, so that a new position renders none of them.
   const { markerViews, labelViews } = useMemo(() => {
@@ -140,7 +144,7 @@ export function MapCanvas({
       }))
       // Markers in the overscan would be two thirds of the cost of a drawing.
       .filter((marker) =>
-        containsPoint(canvas, marker, OVERSCAN - marker.width / 2),
+        containsPoint(canvas, marker, overscan - marker.width / 2),
       );
     const obstacles = [...markers, ...fixedObstacles];
     return {
@@ -148,7 +152,7 @@ export function MapCanvas({
         <Animated.View
           key={marker.pins[0].id}
           aria-hidden={
-            !containsPoint(canvas, marker, OVERSCAN + SIZES.touchTarget / 2)
+            !containsPoint(canvas, marker, overscan + SIZES.touchTarget / 2)
           }
           style={[centreAt(marker), constantSizeStyle]}
         >
@@ -164,10 +168,20 @@ export function MapCanvas({
         </Animated.View>
       )),
     };
-  }, [canvas, clusters, constantSizeStyle, fixedObstacles, onMarkerPress]);
+  }, [
+    canvas,
+    clusters,
+    constantSizeStyle,
+    fixedObstacles,
+    onMarkerPress,
+    overscan,
+  ]);
 
   return (
-    <Animated.View pointerEvents="box-none" style={[styles.canvas, cameraStyle]}>
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.canvas, { inset: -overscan }, cameraStyle]}
+    >
       <View aria-hidden style={styles.drawing}>
         <BaseMap viewport={canvas} />
         <MapShapes circles={circles} lines={lines} viewport={canvas} />
@@ -204,6 +218,6 @@ export function MapCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: "absolute", inset: -OVERSCAN },
+  canvas: { position: "absolute" },
   drawing: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

@@ -141,6 +141,7 @@ function MeasuredMap({
       viewport={viewport}
       liveCamera={liveCamera}
       clusters={clusters}
+      isStatic={isStatic}
       onMarkerPress={isStatic ? undefined : handleMarkerPress}
     />
   );

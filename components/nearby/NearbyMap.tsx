@@ -1,5 +1,5 @@
 import round from "lodash/round";
-import { useDeferredValue, useMemo, type ReactNode } from "react";
+import { memo, useDeferredValue, useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
@@ -9,6 +9,7 @@ import { getNearbyAppearance } from "@/components/nearby/NearbyRow";
 import { SPACING } from "@/constants/theme";
 import type { NearbyArea } from "@/hooks/nearby/useNearbyAssignments";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
+import type { Coordinates } from "@/lib/device/adapters";
 import { getCircleCorners } from "@/lib/map/camera";
 import type { NearbyAssignment } from "@/lib/nearby/nearbyAssignments";
 
@@ -44,15 +45,13 @@ interface NearbyMapProps {
   onSelect(pins: MapPin[]): void;
 }
 
-/** Follows the phone, or fits the pins while there are no rings. */
-export function NearbyMap({
-  area: { items, rings, mapCentre, positionStore },
+const PositionedMap = memo(function PositionedMap({
+  area: { items, rings, mapCentre },
+  position,
   selectedIds,
   isHidden,
   onSelect,
-}: NearbyMapProps): ReactNode {
-  // Deferred, so that the list and the map do not share one frame.
-  const position = useDeferredValue(useStore(positionStore));
+}: NearbyMapProps & { position: Coordinates | null }): ReactNode {
   const pins = useMemo(
     () => createPins(items, selectedIds),
     [items, selectedIds],
@@ -86,6 +85,13 @@ export function NearbyMap({
       style={[styles.map, isHidden && styles.hidden]}
     />
   );
+});
+
+/** Follows the phone, or fits the pins while there are no rings. */
+export function NearbyMap(props: NearbyMapProps): ReactNode {
+  // Deferred, so that the list and the map do not share one frame.
+  const position = useDeferredValue(useStore(props.area.positionStore));
+  return <PositionedMap {...props} position={position} />;
 }
 
 const styles = StyleSheet.create({

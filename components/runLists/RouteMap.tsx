@@ -1,3 +1,5 @@
+import compact from "lodash/compact";
+import partition from "lodash/partition";
 import { memo, useMemo, type ComponentProps, type ReactNode } from "react";
 import { shallow } from "zustand/shallow";
 
@@ -42,41 +44,38 @@ function createEndPin({ lat, lng }: Coordinates): MapPin {
   };
 }
 
-function createRouteContent(
-  stops: ResolvedStop[],
-  origin: Coordinates | null,
+function createPins(
+  waypoints: Waypoint[],
   endPoint: Coordinates | null,
   isStatic = false,
-): MapContent & { fittedPoints: Coordinates[] } {
-  const waypoints = createWaypoints(stops);
-  const remaining = waypoints.filter(({ stop }) => isRemaining(stop));
-  const others = waypoints.filter(({ stop }) => !isRemaining(stop));
+): MapPin[] {
+  const [remaining, others] = partition(waypoints, ({ stop }) =>
+    isRemaining(stop),
+  );
   // A cluster shows its first pin's number, which should be a remaining stop's.
   const pinned =
     isStatic && waypoints.length > MAX_FULLY_PINNED_COUNT
       ? remaining.slice(0, UPCOMING_PIN_COUNT)
       : [...remaining, ...others];
-  return {
-    fittedPoints: endPoint ? [...waypoints, endPoint] : waypoints,
-    pins: [
-      ...pinned.map(createStopPin),
-      ...(endPoint ? [createEndPin(endPoint)] : []),
-    ],
-    lines: [
-      {
-        id: "visited",
-        points: others.filter(({ stop }) => isVisited(stop)),
-        isMuted: true,
-      },
-      {
-        id: "remaining",
-        points: [origin, ...remaining, endPoint].filter(
-          (point) => point !== null,
-        ),
-      },
-    ],
-    position: origin,
-  };
+  return [
+    ...pinned.map(createStopPin),
+    ...(endPoint ? [createEndPin(endPoint)] : []),
+  ];
+}
+
+function createLines(
+  waypoints: Waypoint[],
+  origin: Coordinates | null,
+  endPoint: Coordinates | null,
+): MapContent["lines"] {
+  const [remaining, others] = partition(waypoints, ({ stop }) =>
+    isRemaining(stop),
+  );
+  const visited = others.filter(({ stop }) => isVisited(stop));
+  return [
+    { id: "visited", points: visited, isMuted: true },
+    { id: "remaining", points: compact([origin, ...remaining, endPoint]) },
+  ];
 }
 
 interface RouteMapProps extends Pick<
@@ -106,9 +105,21 @@ export const RouteMap = memo(function RouteMap({
   endPoint = null,
   ...mapProps
 }: RouteMapProps): ReactNode {
+  const waypoints = useMemo(() => createWaypoints(stops), [stops]);
+  // Independent of `origin`, whose arrival would otherwise render every marker again.
   const content = useMemo(
-    () => createRouteContent(stops, origin, endPoint, mapProps.isStatic),
-    [endPoint, mapProps.isStatic, origin, stops],
+    () => ({
+      fittedPoints: compact([...waypoints, endPoint]),
+      pins: createPins(waypoints, endPoint, mapProps.isStatic),
+    }),
+    [endPoint, mapProps.isStatic, waypoints],
   );
-  return <OfflineMap {...content} {...mapProps} />;
+  return (
+    <OfflineMap
+      {...content}
+      {...mapProps}
+      lines={createLines(waypoints, origin, endPoint)}
+      position={origin}
+    />
+  );
 }, arePropsEqual);

@@ -1,5 +1,5 @@
 import { useNavigation } from "expo-router";
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 
 import { usePositionWatch } from "@/hooks/usePositionWatch";
@@ -38,7 +38,9 @@ export function useNearbyPosition(): NearbyPosition {
       if (hasMoved(positionStore.getState(), POSITION_STEP_MILES)) {
         positionStore.setState(fix, true);
       }
-      if (hasMoved(mapCentre, MAP_CENTRE_STEP_MILES)) setMapCentre(fix);
+      if (hasMoved(mapCentre, MAP_CENTRE_STEP_MILES)) {
+        startTransition(() => setMapCentre(fix));
+      }
     },
   });
 
