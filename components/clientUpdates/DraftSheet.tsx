@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
 
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import {
+  SAVE_FAILURE_PROPS,
+  SubmitFooter,
+} from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -55,11 +58,7 @@ export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
       footer={
         <SubmitFooter
           label="Save"
-          errorTitle="Not saved"
-          unknownOutcomeText={{
-            title: "This may have been saved",
-            message: "Save again to be sure.",
-          }}
+          {...SAVE_FAILURE_PROPS}
           submission={submission}
         />
       }

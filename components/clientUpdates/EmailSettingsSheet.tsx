@@ -2,7 +2,10 @@ import { useState, type ReactNode } from "react";
 
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { EMAIL_INPUT_PROPS } from "@/components/form/contactInputProps";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import {
+  SAVE_FAILURE_PROPS,
+  SubmitFooter,
+} from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
@@ -82,11 +85,7 @@ export function EmailSettingsSheet({
       footer={
         <SubmitFooter
           label="Save"
-          errorTitle="Not saved"
-          unknownOutcomeText={{
-            title: "This may have been saved",
-            message: "Save again to be sure.",
-          }}
+          {...SAVE_FAILURE_PROPS}
           submission={submission}
         />
       }

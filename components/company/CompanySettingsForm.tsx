@@ -4,7 +4,10 @@ import { CompanyDetailsSection } from "@/components/company/CompanyDetailsSectio
 import { JurisdictionRuleList } from "@/components/company/JurisdictionRuleList";
 import { StorageLotsSection } from "@/components/company/StorageLotsSection";
 import { FormSection } from "@/components/form/FormSection";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import {
+  SAVE_FAILURE_PROPS,
+  SubmitFooter,
+} from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -73,11 +76,7 @@ export function CompanySettingsForm({
       footer={
         <SubmitFooter
           label="Save"
-          errorTitle="Not saved"
-          unknownOutcomeText={{
-            title: "This may have been saved",
-            message: "The server didn’t confirm it. Save again to be sure.",
-          }}
+          {...SAVE_FAILURE_PROPS}
           submission={submission}
           disabled={!form.formState.isDirty}
         />

@@ -2,7 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { JurisdictionRuleFields } from "@/components/company/JurisdictionRuleFields";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import {
+  SAVE_FAILURE_PROPS,
+  SubmitFooter,
+} from "@/components/form/SubmitFooter";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -134,11 +137,7 @@ function RuleForm({
       footer={
         <SubmitFooter
           label={isConfirmed ? "Save" : "Confirm these rules"}
-          errorTitle="Not saved"
-          unknownOutcomeText={{
-            title: "This may have been saved",
-            message: "The server didn’t confirm it. Save again to be sure.",
-          }}
+          {...SAVE_FAILURE_PROPS}
           submission={submission}
           disabled={isConfirmed && !form.formState.isDirty}
         />

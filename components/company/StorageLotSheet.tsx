@@ -3,7 +3,10 @@ import type { z } from "zod";
 
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { PHONE_INPUT_PROPS } from "@/components/form/contactInputProps";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import {
+  SAVE_FAILURE_PROPS,
+  SubmitFooter,
+} from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
@@ -76,11 +79,7 @@ export function StorageLotSheet({
       footer={
         <SubmitFooter
           label={lot ? "Save lot" : "Add lot"}
-          errorTitle="Not saved"
-          unknownOutcomeText={{
-            title: "This may have been saved",
-            message: "The server didn’t confirm it. Save again to be sure.",
-          }}
+          {...SAVE_FAILURE_PROPS}
           submission={submission}
         />
       }

@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
-import {
-  useController,
-  type FieldPath,
-  type FieldPathValue,
-  type FieldValues,
-} from "react-hook-form";
+import type { FieldPath, FieldPathValue, FieldValues } from "react-hook-form";
 
 import {
   ChoiceGroup,
   type ChoiceGroupProps,
 } from "@/components/form/ChoiceGroup";
-import { Field, type BoundFieldProps } from "@/components/form/Field";
+import {
+  Field,
+  useBoundField,
+  type BoundFieldProps,
+} from "@/components/form/Field";
 
 type ChoiceFieldProps<
   Values extends FieldValues,
@@ -28,28 +27,19 @@ export function ChoiceField<
   Output,
   Name extends FieldPath<Values>,
 >({
-  control,
-  name,
-  label,
-  hint,
-  ...groupProps
+  options,
+  columnCount,
+  ...props
 }: ChoiceFieldProps<Values, Output, Name>): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+  const { value, onChange, fieldProps } = useBoundField(props);
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      focusRef={ref}
-    >
+    <Field {...fieldProps}>
       <ChoiceGroup
-        label={label}
+        label={props.label}
         value={value}
         onChange={onChange}
-        {...groupProps}
+        options={options}
+        columnCount={columnCount}
       />
     </Field>
   );

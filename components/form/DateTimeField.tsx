@@ -1,9 +1,13 @@
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 
-import { Field, type BoundFieldProps } from "@/components/form/Field";
+import {
+  Field,
+  useBoundField,
+  type BoundFieldProps,
+} from "@/components/form/Field";
 import { PickerButton } from "@/components/form/PickerButton";
 import { useAdapters } from "@/context/AdaptersContext";
 import type { DateTimePickerProps } from "@/lib/device/adapters";
@@ -21,19 +25,13 @@ type DateTimeFieldProps<Values extends FieldValues, Output> = BoundFieldProps<
  * Null shows `nullText`: by default "Now", for a form that takes the time when it is saved.
  */
 export function DateTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
   mode,
   maximumDate,
   nullText = "Now",
+  ...props
 }: DateTimeFieldProps<Values, Output>): ReactNode {
   const { DateTimePicker } = useAdapters();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+  const { value, onChange, hasError, fieldProps } = useBoundField(props);
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
   const date = value === null ? null : parseISO(value);
   const isDateOnly = mode === "date";
@@ -54,23 +52,18 @@ export function DateTimeField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      focusRef={ref}
-    >
+    <Field {...fieldProps}>
       <PickerButton
-        label={label}
+        label={props.label}
         icon={isDateOnly ? "calendar" : "time"}
         valueText={date ? formatDate(date) : nullText}
-        hasError={fieldState.invalid}
+        hasError={hasError}
         onPress={() => setPickerDate(date ?? new Date())}
       />
       {pickerDate && (
         <DateTimePicker
           mode={mode}
-          title={label}
+          title={props.label}
           value={toPickerDate(pickerDate)}
           maximumDate={maximumDate && toPickerDate(maximumDate)}
           onConfirm={confirmDate}

@@ -6,7 +6,13 @@ import {
   type ReactNode,
   type Ref,
 } from "react";
-import type { Control, FieldPath, FieldValues } from "react-hook-form";
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldPath,
+  type FieldValues,
+} from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { TONE_ICONS } from "@/components/ui/Banner";
@@ -36,6 +42,32 @@ interface FieldProps extends PropsWithChildren {
   error?: string;
   /** Takes `field.ref`, so that the form scrolls here for its first error. */
   focusRef?: Ref<{ focus(): void }>;
+}
+
+/** Binds an input to its form. Spread `fieldProps` onto the `Field` around it. */
+export function useBoundField<
+  Values extends FieldValues,
+  Output,
+  Name extends FieldPath<Values>,
+>({
+  control,
+  name,
+  label,
+  hint,
+}: BoundFieldProps<Values, Output, Name>): Pick<
+  ControllerRenderProps<Values, Name>,
+  "value" | "onChange"
+> & { hasError: boolean; fieldProps: FieldProps } {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error, invalid },
+  } = useController({ control, name });
+  return {
+    value,
+    onChange,
+    hasError: invalid,
+    fieldProps: { label, hint, error: error?.message, focusRef: ref },
+  };
 }
 
 /** A label above an input, and its error, warning or hint below it. */

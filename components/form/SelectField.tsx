@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import {
-  useController,
-  type FieldPath,
-  type FieldPathValue,
-  type FieldValues,
-} from "react-hook-form";
+import type { FieldPath, FieldPathValue, FieldValues } from "react-hook-form";
 
-import { Field, type BoundFieldProps } from "@/components/form/Field";
+import {
+  Field,
+  useBoundField,
+  type BoundFieldProps,
+} from "@/components/form/Field";
 import { OptionPicker } from "@/components/form/OptionPicker";
 import type { IconName } from "@/components/ui/Icon";
 import type { SheetOption } from "@/components/ui/OptionSheet";
@@ -27,31 +26,22 @@ export function SelectField<
   Output,
   Name extends FieldPath<Values>,
 >({
-  control,
-  name,
-  label,
-  hint,
   options,
-  ...buttonProps
+  icon,
+  placeholder,
+  ...props
 }: SelectFieldProps<Values, Output, Name>): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+  const { value, onChange, hasError, fieldProps } = useBoundField(props);
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      focusRef={ref}
-    >
+    <Field {...fieldProps}>
       <OptionPicker
-        label={label}
+        label={props.label}
         options={options}
         value={value}
         onChange={onChange}
-        hasError={fieldState.invalid}
-        {...buttonProps}
+        hasError={hasError}
+        icon={icon}
+        placeholder={placeholder}
       />
     </Field>
   );

@@ -19,6 +19,15 @@ export interface SubmitFooterProps extends Omit<
   unknownOutcomeText: { title: string; message: string };
 }
 
+/** For a save that is safe to repeat. */
+export const SAVE_FAILURE_PROPS = {
+  errorTitle: "Not saved",
+  unknownOutcomeText: {
+    title: "This may have been saved",
+    message: "The server didn’t confirm it. Save again to be sure.",
+  },
+};
+
 /** The sticky submit button and error banner of a `useRequestForm`. */
 export function SubmitFooter({
   submission,

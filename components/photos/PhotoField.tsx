@@ -1,9 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { SinglePhotoCamera } from "@/components/camera/SinglePhotoCamera";
-import { Field, type BoundFieldProps } from "@/components/form/Field";
+import {
+  Field,
+  useBoundField,
+  type BoundFieldProps,
+} from "@/components/form/Field";
 import { DraftPhotoThumbnail } from "@/components/photos/DraftPhotoThumbnail";
 import { PhotoChooserSheet } from "@/components/photos/PhotoChooserSheet";
 import { PhotoImportStatus } from "@/components/photos/PhotoImportStatus";
@@ -55,20 +59,14 @@ function useDraftPhoto(
  * queues `draftPhotos.buildCreations` when it is saved.
  */
 export function PhotoField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
   assignment,
   photos = getAssetPhotos(assignment),
   caption,
   photoType,
   draftKey,
+  ...props
 }: PhotoFieldProps<Values, Output>): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+  const { value, onChange, fieldProps } = useBoundField(props);
   const [openPicker, setOpenPicker] = useState<"camera" | "chooser" | null>(
     null,
   );
@@ -111,12 +109,7 @@ export function PhotoField<Values extends FieldValues, Output>({
 
   const shownPhoto = draftPhoto?.payload ?? linkedPhoto;
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      focusRef={ref}
-    >
+    <Field {...fieldProps}>
       {shownPhoto ? (
         <LinkedPhoto
           photo={shownPhoto}

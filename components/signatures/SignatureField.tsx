@@ -6,10 +6,14 @@ import {
   type ReactNode,
   type RefObject,
 } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { Keyboard, type View } from "react-native";
 
-import { Field, type BoundFieldProps } from "@/components/form/Field";
+import {
+  Field,
+  useBoundField,
+  type BoundFieldProps,
+} from "@/components/form/Field";
 import { SignaturePad } from "@/components/signatures/SignaturePad";
 import type { Stroke } from "@/lib/evidence/signatures";
 
@@ -28,17 +32,16 @@ interface SignatureFieldProps<
 
 /** Its value is a list of strokes. */
 export function SignatureField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
   canvasRef,
   onDrawingChange,
+  ...props
 }: SignatureFieldProps<Values, Output>): ReactNode {
   const {
-    field: { ref, value: strokes, onChange },
-    fieldState,
-  } = useController({ control, name });
+    value: strokes,
+    onChange,
+    hasError,
+    fieldProps,
+  } = useBoundField(props);
   // Read through a ref, because a new `appendStroke` would restart a stroke in progress.
   const strokesRef = useRef<Stroke[]>(strokes);
   useEffect(() => {
@@ -61,16 +64,11 @@ export function SignatureField<Values extends FieldValues, Output>({
   );
 
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      focusRef={ref}
-    >
+    <Field {...fieldProps}>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <SignaturePad
         strokes={strokes}
-        hasError={fieldState.invalid}
+        hasError={hasError}
         canvasRef={canvasRef}
         onStrokeStart={startStroke}
         onStrokeEnd={appendStroke}

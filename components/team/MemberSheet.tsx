@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { SAVE_FAILURE_PROPS } from "@/components/form/SubmitFooter";
 import { AccessChangeSheet } from "@/components/team/AccessChangeSheet";
 import { ContactDetailsSheet } from "@/components/team/ContactDetailsSheet";
 import { LostPhoneSheet } from "@/components/team/LostPhoneSheet";
@@ -60,11 +61,7 @@ function EditSheet({
       subtitle="Reset codes and hold alerts go to these."
       submitLabel="Save"
       successMessage="Contact details saved"
-      errorTitle="Not saved"
-      unknownOutcomeText={{
-        title: "This may have been saved",
-        message: "The server didn’t confirm it. Save again to be sure.",
-      }}
+      {...SAVE_FAILURE_PROPS}
       defaultValues={initialDetails}
       sendRequest={(details) =>
         updateContactDetails(

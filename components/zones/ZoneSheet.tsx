@@ -2,7 +2,10 @@ import type { ReactNode } from "react";
 
 import { AgentOptionIcon } from "@/components/assignments/actions/AgentRadioList";
 import { SelectField } from "@/components/form/SelectField";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import {
+  SAVE_FAILURE_PROPS,
+  SubmitFooter,
+} from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Banner } from "@/components/ui/Banner";
 import { ListCard } from "@/components/ui/Card";
@@ -155,11 +158,7 @@ export function ZoneSheet({
       footer={
         <SubmitFooter
           label="Save zone"
-          errorTitle="Not saved"
-          unknownOutcomeText={{
-            title: "This may have been saved",
-            message: "The server didn’t confirm it. Save again to be sure.",
-          }}
+          {...SAVE_FAILURE_PROPS}
           submission={submission}
         />
       }
