@@ -11,6 +11,7 @@ import {
   isNightAttempt,
   PRECISION_LABELS,
   truncateHeading,
+  UNLOCATED_LABEL,
   VERIFICATION_STATUS_LABELS,
 } from "@/lib/addresses/labels";
 import type { AssignmentAddress, Attempt } from "@/lib/api/types";
@@ -46,7 +47,7 @@ function AddressNotice({ address }: { address: AssignmentAddress }): ReactNode {
     <Banner
       tone="warning"
       icon="help-circle"
-      title="Not on the map"
+      title={UNLOCATED_LABEL}
       message={
         isUnsent
           ? "Hookline looks it up once it has synced. Your map app can search for it now."

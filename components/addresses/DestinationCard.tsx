@@ -17,6 +17,7 @@ import {
   describeDistance,
   describeSighting,
   NO_DESTINATION_TEXT,
+  UNLOCATED_LABEL,
 } from "@/lib/addresses/labels";
 import { joinDetails } from "@/lib/format/text";
 
@@ -41,7 +42,7 @@ export function DestinationCard({ assignment }: AssignmentProps): ReactNode {
   const title = sighting?.location_text || sighting?.note || destination.title;
   const detail = sighting
     ? describeSighting(sighting, address, users)
-    : joinDetails(!location && "Not on the map", address?.notes);
+    : joinDetails(!location && UNLOCATED_LABEL, address?.notes);
   return (
     <InverseCard>
       <Row>

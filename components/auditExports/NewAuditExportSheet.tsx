@@ -18,7 +18,7 @@ import {
   type AuditExportRequest,
 } from "@/lib/assignments/auditExports";
 import { listCurrentClients } from "@/lib/assignments/clients";
-import type { DateRange } from "@/lib/format/dateRanges";
+import { isSameRange, type DateRange } from "@/lib/format/dateRanges";
 
 interface NewAuditExportSheetProps {
   initialRequest: AuditExportRequest;
@@ -84,10 +84,7 @@ export function NewAuditExportSheet({
             key={label}
             label={label}
             role="radio"
-            isSelected={
-              range.start_date === values.start_date &&
-              range.end_date === values.end_date
-            }
+            isSelected={isSameRange(range, values)}
             onPress={() => selectRange(range)}
           />
         ))}

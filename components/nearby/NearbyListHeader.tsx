@@ -29,7 +29,7 @@ export const NearbyListHeader = memo(function NearbyListHeader({
   onMapToggle,
   onSelect,
 }: NearbyListHeaderProps): ReactNode {
-  const unplacedAssignments = items
+  const unlocatedAssignments = items
     .filter(({ destination }) => !destination?.location)
     .map(({ assignment }) => assignment);
   return (
@@ -41,11 +41,11 @@ export const NearbyListHeader = memo(function NearbyListHeader({
         {hasSelection && (
           <Chip role="button" label="Show all" onPress={() => onSelect([])} />
         )}
-        {!hasSelection && unplacedAssignments.length > 0 && (
+        {!hasSelection && unlocatedAssignments.length > 0 && (
           <Chip
             role="button"
-            label={`${formatNumber(unplacedAssignments.length)} not on the map`}
-            onPress={() => onSelect(unplacedAssignments)}
+            label={`${formatNumber(unlocatedAssignments.length)} not on the map`}
+            onPress={() => onSelect(unlocatedAssignments)}
           />
         )}
       </Row>

@@ -17,6 +17,7 @@ import {
   describeDestination,
   getDestinationIcon,
   NO_DESTINATION_TEXT,
+  UNLOCATED_LABEL,
 } from "@/lib/addresses/labels";
 import { describeAsset } from "@/lib/assignments/labels";
 import { getWarningTitle } from "@/lib/evidence/incidents";
@@ -73,7 +74,7 @@ export const NearbyRow = memo(function NearbyRow({
   const title = describeAsset(assignment);
   const caption = joinDetails(
     isHeld && "On hold · Do not recover",
-    destination?.location ? distanceText : "Not on the map",
+    destination?.location ? distanceText : UNLOCATED_LABEL,
     !isHeld && destination && describeDestination(destination, nowMs),
     !destination && NO_DESTINATION_TEXT,
   );

@@ -18,6 +18,7 @@ import {
   getStateName,
   STATE_OPTIONS,
 } from "@/lib/location/states";
+import { getTowId } from "@/lib/rules/custody";
 import { findJurisdictionRule, findTowJurisdiction } from "@/lib/rules/notices";
 
 interface TowStateProps extends AssignmentProps {
@@ -43,7 +44,7 @@ function TowStateSheet({
     const payload = {
       ...locality,
       assignment_id: assignment.id,
-      tow_id: repossession.tow_id ?? repossession.id,
+      tow_id: getTowId(repossession),
     };
     const isSaved = await saveOperations(
       [

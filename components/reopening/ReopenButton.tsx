@@ -6,7 +6,7 @@ import { ReopenSheet } from "@/components/reopening/ReopenSheet";
 import { Button } from "@/components/ui/Button";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { findUnclosedMatch } from "@/lib/assignments/reopening";
-import { getUnsentIds } from "@/lib/timeline/buildTimeline";
+import { listPendingOperations } from "@/lib/store/operationRules";
 
 /** Reopens a Closed assignment's account, or leads to the order that it already has. */
 export function ReopenButton({ assignment }: AssignmentProps): ReactNode {
@@ -17,7 +17,7 @@ export function ReopenButton({ assignment }: AssignmentProps): ReactNode {
   );
   const hasUnsentWork = useOfflineState(
     ({ queuedOperations }) =>
-      getUnsentIds(queuedOperations, assignment.id).length > 0,
+      listPendingOperations(queuedOperations, assignment.id).length > 0,
   );
   const action = matchId
     ? {

@@ -17,14 +17,13 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
-import type { DateRange } from "@/lib/format/dateRanges";
-import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import {
   getMonthRange,
-  getPresetPeriods,
   isSameRange,
-  periodSchema,
-} from "@/lib/statistics/periods";
+  type DateRange,
+} from "@/lib/format/dateRanges";
+import { toDisplayDate } from "@/lib/format/displayTimeZone";
+import { getPresetPeriods, periodSchema } from "@/lib/statistics/periods";
 
 interface PeriodProps {
   period: DateRange;

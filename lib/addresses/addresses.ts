@@ -2,6 +2,7 @@
 import minBy from "lodash/minBy";
 
 import type { Assignment, AssignmentAddress, Attempt } from "@/lib/api/types";
+import { getEventTimeMs } from "@/lib/assignments/timestamps";
 import type { Coordinates } from "@/lib/device/adapters";
 import { getDistanceMiles } from "@/lib/location/distance";
 
@@ -75,18 +76,13 @@ export function findNearestAddress(
   return minBy(addresses, (row) => getAddressDistanceMiles(row, origin));
 }
 
-/** `received_at` bounds `at`, since a phone's clock may run ahead. */
-export function getAttemptTimeMs({ at, received_at }: Attempt): number {
-  return Math.min(Date.parse(at), Date.parse(received_at));
-}
-
-export function isAttemptAtAddress(
+function isAttemptAtAddress(
   attempt: Attempt,
   { id, replaced_at }: AssignmentAddress,
 ): boolean {
   return (
     attempt.address_id === id &&
-    (!replaced_at || getAttemptTimeMs(attempt) >= Date.parse(replaced_at))
+    (!replaced_at || getEventTimeMs(attempt) >= Date.parse(replaced_at))
   );
 }
 

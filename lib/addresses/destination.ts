@@ -6,7 +6,6 @@ import sortBy from "lodash/sortBy";
 import {
   findAttemptAddress,
   getAddressLocation,
-  getAttemptTimeMs,
   isFarFromAddress,
   isRoutable,
   listAddressAttempts,
@@ -18,6 +17,7 @@ import {
   shortenAddress,
 } from "@/lib/addresses/locationLabels";
 import type { Assignment, AssignmentAddress, Attempt } from "@/lib/api/types";
+import { getEventTimeMs } from "@/lib/assignments/timestamps";
 import type { Coordinates } from "@/lib/device/adapters";
 import type { MapDestination } from "@/lib/device/externalLinks";
 import { getDistanceMiles } from "@/lib/location/distance";
@@ -72,13 +72,13 @@ function findSighting({ attempts }: Assignment): Attempt | undefined {
       (attempt.address_id || hasLocation(attempt)),
   );
   // Reversed, so that the later arrival wins a tie.
-  const sighting = maxBy(sightings.reverse(), getAttemptTimeMs);
+  const sighting = maxBy(sightings.reverse(), getEventTimeMs);
   const isOutdated =
     sighting &&
     attempts.some(
       (attempt) =>
         attempt.result === "asset_not_present" &&
-        getAttemptTimeMs(attempt) > getAttemptTimeMs(sighting) &&
+        getEventTimeMs(attempt) > getEventTimeMs(sighting) &&
         isSameSite(attempt, sighting),
     );
   return isOutdated ? undefined : sighting;

@@ -3,7 +3,6 @@ import truncate from "lodash/truncate";
 
 import { getUserName } from "@/lib/accounts/users";
 import {
-  getAttemptTimeMs,
   isPoBox,
   isRoutable,
   type AddressLocation,
@@ -19,6 +18,7 @@ import type {
   User,
 } from "@/lib/api/types";
 import { splitAddress } from "@/lib/assignments/labels";
+import { getEventTimeMs } from "@/lib/assignments/timestamps";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatTimeAgo, formatTimePhrase } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
@@ -65,6 +65,7 @@ export const PRECISION_LABELS: Record<AddressLocation["precision"], string> = {
   city: "Center of its city",
 };
 
+export const UNLOCATED_LABEL = "Not on the map";
 export const NO_DESTINATION_TEXT = "No address to drive to";
 
 /** A sheet's heading does not scroll. */
@@ -73,7 +74,7 @@ export function truncateHeading(text: string): string {
 }
 
 export function isNightAttempt(attempt: Attempt): boolean {
-  const hour = toDisplayDate(getAttemptTimeMs(attempt)).getHours();
+  const hour = toDisplayDate(getEventTimeMs(attempt)).getHours();
   return hour < DAY_START_HOUR || hour >= NIGHT_START_HOUR;
 }
 
@@ -91,7 +92,7 @@ function describeAttemptCounts(attempts: Attempt[]): string {
 }
 
 function getLatestTimeMs(attempts: Attempt[]): number {
-  return Math.max(...attempts.map(getAttemptTimeMs));
+  return Math.max(...attempts.map(getEventTimeMs));
 }
 
 /** "Once, at 2:10 PM" or "2 tries, last on Jan 6 at 11:40 PM" */
@@ -133,8 +134,7 @@ export function describeDestination(
   { sighting, address, attempts }: Destination,
   nowMs: number,
 ): string {
-  if (sighting)
-    return `Seen ${formatTimeAgo(getAttemptTimeMs(sighting), nowMs)}`;
+  if (sighting) return `Seen ${formatTimeAgo(getEventTimeMs(sighting), nowMs)}`;
   return joinDetails(
     address && ADDRESS_TYPE_LABELS[address.address_type],
     describeLastAttempt(attempts, nowMs),
@@ -148,7 +148,7 @@ export function describeOtherAddresses(assignment: Assignment): string {
   if (!destination) return NO_DESTINATION_TEXT;
   const otherCount = assignment.assignment_addresses.length - 1;
   return joinDetails(
-    !destination.location && "Not on the map",
+    !destination.location && UNLOCATED_LABEL,
     otherCount > 0 && formatCount(otherCount, "more address", "more addresses"),
   );
 }

@@ -1,11 +1,7 @@
 /** The form, requests and labels of an audit export: a ZIP of one client's case files. */
 import type { AxiosInstance } from "axios";
-import { endOfMonth } from "date-fns/endOfMonth";
-import { endOfQuarter } from "date-fns/endOfQuarter";
 import { startOfMonth } from "date-fns/startOfMonth";
-import { startOfQuarter } from "date-fns/startOfQuarter";
 import { subMonths } from "date-fns/subMonths";
-import { subQuarters } from "date-fns/subQuarters";
 import { z } from "zod";
 
 import type { Schemas } from "@/lib/api/types";
@@ -13,6 +9,8 @@ import { sendWriteRequest } from "@/lib/api/writeRequests";
 import type { DocumentDownload } from "@/lib/assignments/documents";
 import {
   dateRangeSchema,
+  getMonthRange,
+  getPreviousQuarterRange,
   toDateRange,
   type DateRange,
 } from "@/lib/format/dateRanges";
@@ -52,12 +50,10 @@ export const AUDIT_EXPORT_FIELD_ERRORS: ServerFieldError<
 export function getPresetRanges(
   today = toDisplayDate(new Date()),
 ): Record<"This month" | "Last month" | "Last quarter", DateRange> {
-  const month = subMonths(today, 1);
-  const quarter = subQuarters(today, 1);
   return {
     "This month": toDateRange(startOfMonth(today), today),
-    "Last month": toDateRange(startOfMonth(month), endOfMonth(month)),
-    "Last quarter": toDateRange(startOfQuarter(quarter), endOfQuarter(quarter)),
+    "Last month": getMonthRange(subMonths(today, 1)),
+    "Last quarter": getPreviousQuarterRange(today),
   };
 }
 

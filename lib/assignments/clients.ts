@@ -43,7 +43,7 @@ export function findClientByName(
 }
 
 /** An assignment that is not synced yet has only the name. */
-export function findAssignmentClient(
+function findAssignmentClient(
   clients: Clients,
   { client_id, client_name }: Assignment,
 ): Client | undefined {

@@ -59,7 +59,7 @@ function formatFields({
 }
 
 /** The entries of `current` whose value differs in `original`. */
-export function pickChanges<Values extends object>(
+function pickChanges<Values extends object>(
   original: Values,
   current: Values,
 ): Partial<Values> {

@@ -6,6 +6,14 @@ export const getCreatedAtMs = memoizeByRecord(({ created_at }: Assignment) =>
   Date.parse(created_at),
 );
 
+/** `received_at` bounds `at`, since a phone's clock may run ahead. */
+export function getEventTimeMs({
+  at,
+  received_at,
+}: Record<"at" | "received_at", string>): number {
+  return Math.min(Date.parse(at), Date.parse(received_at));
+}
+
 /** ISO timestamps in UTC compare as text, so only the latest is parsed. Null without any. */
 export function findLatestTimeMs(
   timestamps: (string | null | undefined)[],
@@ -18,7 +26,7 @@ export function findLatestTimeMs(
   return latestTimestamp ? Date.parse(latestTimestamp) : null;
 }
 
-/** Null without attempts. `received_at` bounds `at`, since a phone's clock may run ahead. */
+/** The latest `getEventTimeMs` of the attempts. Null without any. */
 export const getLastAttemptAtMs = memoizeByRecord(({ attempts }: Assignment) =>
   findLatestTimeMs(
     attempts.map(({ at, received_at }) =>

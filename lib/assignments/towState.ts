@@ -6,6 +6,7 @@ import type {
   PoliceNotification,
   TowEvent,
 } from "@/lib/api/types";
+import { getEventTimeMs } from "@/lib/assignments/timestamps";
 import { formatDuration } from "@/lib/format/dates";
 import {
   isSameTow,
@@ -111,12 +112,10 @@ export function getPoliceDeadlineMs(
 ): number | null {
   const repossession = getUnreportedRepossession(assignment);
   if (!repossession || !company) return null;
-  // `at` is device time, and a fast clock must not extend the deadline.
-  const startMs = Math.min(
-    Date.parse(repossession.at),
-    Date.parse(repossession.received_at),
+  return (
+    getEventTimeMs(repossession) +
+    getPoliceCallPeriodMs(assignment, repossession, company)
   );
-  return startMs + getPoliceCallPeriodMs(assignment, repossession, company);
 }
 
 /** "due in 18 min", "due now" or "12 min overdue" */

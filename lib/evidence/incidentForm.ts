@@ -1,7 +1,7 @@
 /** The forms that report and resolve an incident. */
 import { z } from "zod";
 
-import { MAX_NOTE_LENGTH } from "@/constants/limits";
+import { MAX_NOTE_LENGTH, MAX_PHOTOS_PER_INCIDENT } from "@/constants/limits";
 import type {
   Assignment,
   CreationInput,
@@ -18,8 +18,6 @@ import {
 import { createOptions } from "@/lib/forms/options";
 import { EMPTY_LOCATION, locationSchema } from "@/lib/location/position";
 import { findRecord, hasRecord } from "@/lib/store/pending/childRecords";
-
-export const MAX_PHOTOS_PER_INCIDENT = 10;
 
 export const INCIDENT_TYPE_OPTIONS = createOptions(INCIDENT_TYPE_LABELS);
 

@@ -41,7 +41,7 @@ export const custodyEventFormSchema = z.object({
   note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
-export type CustodyEventFormInput = z.input<typeof custodyEventFormSchema>;
+type CustodyEventFormInput = z.input<typeof custodyEventFormSchema>;
 
 /** The lots that an event of `eventType` may name. */
 export function listTargetLots(

@@ -5,7 +5,7 @@ import type { Coordinates } from "@/lib/device/adapters";
 import { RADIANS_PER_DEGREE } from "@/lib/location/distance";
 
 /** The width of the world at zoom 0, in points. Each zoom level doubles it. */
-export const BASE_WORLD_SIZE = 256;
+const BASE_WORLD_SIZE = 256;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 16;
 /** The data has no streets, so a closer view of one point would often be blank. */

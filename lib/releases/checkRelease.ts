@@ -4,7 +4,7 @@ import type { ReleaseAuthorization, Schemas } from "@/lib/api/types";
 import { RELEASE_STATE_TEXTS } from "@/lib/releases/labels";
 import { getReleaseState, type ReleaseState } from "@/lib/rules/releaseState";
 import type { UserSession } from "@/lib/session/types";
-import { getAggregateId } from "@/lib/store/operationRules";
+import { listPendingOperations } from "@/lib/store/operationRules";
 import { CONFIRMATION_TIMEOUT_MS } from "@/lib/towing/confirmAssignment";
 
 type ReleaseCheck = Omit<Schemas["ReleaseCheckResponse"], "assignment">;
@@ -25,12 +25,8 @@ function hasPendingOperations(
   { store }: UserSession,
   assignmentId: string,
 ): boolean {
-  return store
-    .getState()
-    .queuedOperations.some(
-      ({ state, operation }) =>
-        state === "pending" && getAggregateId(operation) === assignmentId,
-    );
+  const { queuedOperations } = store.getState();
+  return listPendingOperations(queuedOperations, assignmentId).length > 0;
 }
 
 function syncWithTimeout(session: UserSession): Promise<void> {

@@ -15,6 +15,13 @@ export type CustodyRecord = TowEvent | Recovery;
 
 type TowRecords = Pick<Assignment, "tow_events" | "recovery">;
 
+export function getTowId({
+  id,
+  tow_id,
+}: Pick<CustodyRecord, "id" | "tow_id">): string {
+  return tow_id ?? id;
+}
+
 /** A record without `tow_id` belongs to every tow that began before it. */
 export function isSameTow(
   { tow_id, position }: TowEvent | PoliceNotification,
@@ -29,12 +36,18 @@ export function listReleases({ tow_events }: TowRecords): TowEvent[] {
   return tow_events.filter(({ event_type }) => event_type === "released");
 }
 
+export function listHooksAndRecovery({
+  tow_events,
+  recovery,
+}: TowRecords): CustodyRecord[] {
+  const hooks = tow_events.filter(({ event_type }) => event_type === "hooked");
+  return recovery ? [...hooks, recovery] : hooks;
+}
+
 /** The hooks and the recovery that no release has ended, oldest first. */
 export function listUnreleasedRecords(assignment: TowRecords): CustodyRecord[] {
-  const { tow_events, recovery } = assignment;
-  const hooks = tow_events.filter(({ event_type }) => event_type === "hooked");
   const releases = listReleases(assignment);
-  return (recovery ? [...hooks, recovery] : hooks)
+  return listHooksAndRecovery(assignment)
     .filter((record) => !releases.some((release) => isSameTow(release, record)))
     .sort((first, second) => first.position - second.position);
 }
@@ -71,16 +84,13 @@ export function findCurrentCustodyRecord(
   );
 }
 
-function getTowId(record: CustodyRecord | undefined): string | null {
-  return record ? (record.tow_id ?? record.id) : null;
-}
-
 /** The `tow_id` that the server gives a release or recovery without one. */
 export function findOwnTowId(
   assignment: Assignment,
   userId: string,
 ): string | null {
-  return getTowId(findOwnRecord(assignment, userId));
+  const record = findOwnRecord(assignment, userId);
+  return record ? getTowId(record) : null;
 }
 
 /** The `tow_id` for the user's next release, recovery or police notification. */
@@ -88,7 +98,8 @@ export function findCurrentTowId(
   assignment: Assignment,
   userId: string,
 ): string | null {
-  return getTowId(findCurrentCustodyRecord(assignment, userId));
+  const record = findCurrentCustodyRecord(assignment, userId);
+  return record ? getTowId(record) : null;
 }
 
 /** Whether the vehicle was given back, and has not been taken again. */

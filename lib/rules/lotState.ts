@@ -3,7 +3,11 @@
  * lots; custody.ts covers who has the vehicle on the hook.
  */
 import type { Assignment, CustodyEvent, User } from "@/lib/api/types";
-import { listUnreleasedRecords, type CustodyRecord } from "@/lib/rules/custody";
+import {
+  getTowId,
+  listHooksAndRecovery,
+  listUnreleasedRecords,
+} from "@/lib/rules/custody";
 import { listHeldItems } from "@/lib/rules/property";
 
 export interface LotPlacement {
@@ -12,18 +16,6 @@ export interface LotPlacement {
   event: CustodyEvent;
   /** The time of the first check-in, which a move or transfer keeps. */
   storedSince: string;
-}
-
-function listHooksAndRecovery({
-  tow_events,
-  recovery,
-}: Assignment): CustodyRecord[] {
-  const hooks = tow_events.filter(({ event_type }) => event_type === "hooked");
-  return recovery ? [...hooks, recovery] : hooks;
-}
-
-function getTowId({ tow_id, id }: CustodyRecord): string {
-  return tow_id ?? id;
 }
 
 function listUnhookedTowIds(assignment: Assignment): string[] {

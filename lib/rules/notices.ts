@@ -8,6 +8,7 @@ import type {
   TowEvent,
   TowJurisdiction,
 } from "@/lib/api/types";
+import { getTowId } from "@/lib/rules/custody";
 
 export function findJurisdictionRule(
   company: Company | null | undefined,
@@ -23,7 +24,7 @@ export function findTowJurisdiction(
   { tow_jurisdictions }: Assignment,
   record: Pick<TowEvent, "id" | "tow_id">,
 ): TowJurisdiction | undefined {
-  const towId = record.tow_id ?? record.id;
+  const towId = getTowId(record);
   return tow_jurisdictions.findLast(({ tow_id }) => tow_id === towId);
 }
 

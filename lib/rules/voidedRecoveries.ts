@@ -1,4 +1,5 @@
 import type { Assignment, TowEvent, VoidedRecovery } from "@/lib/api/types";
+import { getTowId } from "@/lib/rules/custody";
 
 type WithVoids = Pick<Assignment, "voided_recoveries">;
 
@@ -17,8 +18,7 @@ export function findVoidedRecovery(
   { voided_recoveries }: WithVoids,
   towEvent: TowEvent,
 ): VoidedRecovery | undefined {
-  const towId = towEvent.tow_id ?? towEvent.id;
   return voided_recoveries.findLast(
-    ({ id, tow_id }) => (tow_id ?? id) === towId,
+    (recovery) => getTowId(recovery) === getTowId(towEvent),
   );
 }

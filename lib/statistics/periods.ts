@@ -1,21 +1,19 @@
 /** The date ranges for which statistics can be requested. */
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { endOfMonth } from "date-fns/endOfMonth";
-import { endOfQuarter } from "date-fns/endOfQuarter";
 import { endOfYear } from "date-fns/endOfYear";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { startOfMonth } from "date-fns/startOfMonth";
-import { startOfQuarter } from "date-fns/startOfQuarter";
 import { startOfYear } from "date-fns/startOfYear";
 import { subDays } from "date-fns/subDays";
-import { subQuarters } from "date-fns/subQuarters";
 import { subYears } from "date-fns/subYears";
 
 import { MAX_STATISTICS_DAY_COUNT } from "@/constants/limits";
 import {
   dateRangeSchema,
   formatDateRange,
+  getMonthRange,
+  getPreviousQuarterRange,
+  isSameRange,
   toDateRange,
   type DateRange,
 } from "@/lib/format/dateRanges";
@@ -27,25 +25,14 @@ export const periodSchema = dateRangeSchema.refine(
   { path: ["end_date"], message: "Choose at most 10 years" },
 );
 
-export function getMonthRange(date: Date): DateRange {
-  return toDateRange(startOfMonth(date), endOfMonth(date));
-}
-
 function getYearRange(date: Date): DateRange {
   return toDateRange(startOfYear(date), endOfYear(date));
 }
 
-export function isSameRange(first: DateRange, second: DateRange): boolean {
-  return (
-    first.start_date === second.start_date && first.end_date === second.end_date
-  );
-}
-
 export function getPresetPeriods(today: Date): Record<string, DateRange> {
-  const quarter = subQuarters(today, 1);
   return {
     "Last 7 days": toDateRange(subDays(today, 6), today),
-    "Last quarter": toDateRange(startOfQuarter(quarter), endOfQuarter(quarter)),
+    "Last quarter": getPreviousQuarterRange(today),
     "This year": getYearRange(today),
     "Last year": getYearRange(subYears(today, 1)),
   };

@@ -1,7 +1,7 @@
 /** What a statistics screen covers, as API parameters and as route parameters. */
-import type { DateRange } from "@/lib/format/dateRanges";
+import { getMonthRange, type DateRange } from "@/lib/format/dateRanges";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
-import { getMonthRange, periodSchema } from "@/lib/statistics/periods";
+import { periodSchema } from "@/lib/statistics/periods";
 
 export interface StatisticsScope extends DateRange {
   client_id?: string;

@@ -23,6 +23,16 @@ export function getAggregateId(operation: OperationInput): string {
     : operation.record_id;
 }
 
+export function listPendingOperations(
+  queuedOperations: readonly QueuedOperation[],
+  aggregateId: string,
+): QueuedOperation[] {
+  return queuedOperations.filter(
+    ({ state, operation }) =>
+      state === "pending" && getAggregateId(operation) === aggregateId,
+  );
+}
+
 export function isPhotoCreation({ table, op }: OperationInput): boolean {
   return table === "photos" && op === "create";
 }

@@ -10,7 +10,7 @@ import {
 } from "@/lib/format/dates";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { joinDetails } from "@/lib/format/text";
-import { getAggregateId } from "@/lib/store/operationRules";
+import { listPendingOperations } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
 import { describeAddedAddresses } from "@/lib/timeline/describeAddresses";
 import {
@@ -69,12 +69,9 @@ export function getUnsentIds(
   queuedOperations: readonly QueuedOperation[],
   assignmentId: string,
 ): string[] {
-  return queuedOperations
-    .filter(
-      ({ state, operation }) =>
-        state === "pending" && getAggregateId(operation) === assignmentId,
-    )
-    .map(({ operation }) => getEntryId(operation));
+  return listPendingOperations(queuedOperations, assignmentId).map(
+    ({ operation }) => getEntryId(operation),
+  );
 }
 
 export function createTimelineEntry(

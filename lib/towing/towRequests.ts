@@ -6,6 +6,7 @@ import { z } from "zod";
 import { MAX_CAPTION_LENGTH } from "@/constants/limits";
 import { getUserName } from "@/lib/accounts/users";
 import type { Assignment, OperationInput, Schemas } from "@/lib/api/types";
+import { getEventTimeMs } from "@/lib/assignments/timestamps";
 import type { TowRequest } from "@/lib/rules/towRequests";
 import { formatTimeAgo } from "@/lib/format/dates";
 import { joinDetails, quoteText, summarizeNames } from "@/lib/format/text";
@@ -68,11 +69,6 @@ export function isRequestStep(
     : operation.record_id === id;
 }
 
-/** When the spotter asked, which is long before its receipt if they had no signal. */
-function getRequestTimeMs({ at, received_at }: TowRequest): number {
-  return Math.min(Date.parse(at), Date.parse(received_at));
-}
-
 export interface OpenTowRequest {
   assignment: Assignment;
   request: TowRequest;
@@ -86,7 +82,7 @@ export function listOpenTowRequests(
     const request = findOpenTowRequest(assignment);
     return request ? { assignment, request } : [];
   });
-  return sortBy(items, ({ request }) => getRequestTimeMs(request));
+  return sortBy(items, ({ request }) => getEventTimeMs(request));
 }
 
 /** The open requests whose spotter or driver is the signed-in user. */
@@ -179,7 +175,7 @@ export function describeRequestForManager(
 ): RequestText {
   const { state, driver_id, note, updated_at } = request;
   const summary = joinDetails(
-    `${getUserName(users, request.created_by)} asked ${formatTimeAgo(getRequestTimeMs(request), serverNowMs)}`,
+    `${getUserName(users, request.created_by)} asked ${formatTimeAgo(getEventTimeMs(request), serverNowMs)}`,
     note && quoteText(note),
   );
   if (!driver_id)

@@ -3,11 +3,11 @@ import sortBy from "lodash/sortBy";
 
 import { describeFormerAgent, isActiveAgent } from "@/lib/accounts/users";
 import { getDestination } from "@/lib/addresses/destination";
+import { UNLOCATED_LABEL } from "@/lib/addresses/labels";
 import type { Assignment, User, Zone } from "@/lib/api/types";
 import type { AreaFilter } from "@/lib/assignments/filters";
 import { formatCount } from "@/lib/format/text";
 
-export const UNLOCATED_LABEL = "Not on the map";
 const MAX_LISTED_CITY_COUNT = 3;
 
 export function describeArea(area: AreaFilter, zones: readonly Zone[]): string {

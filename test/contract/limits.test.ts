@@ -1,5 +1,4 @@
 import * as limits from "@/constants/limits";
-import { MAX_PHOTOS_PER_INCIDENT } from "@/lib/evidence/incidentForm";
 import openApiDocument from "@/server/openapi.json";
 
 test.each([
@@ -77,7 +76,10 @@ test.each([
     "PropertyDispositionPayload.properties.item_ids.maxItems",
     limits.MAX_PROPERTY_ITEMS,
   ],
-  ["IncidentPayload.properties.photo_ids.maxItems", MAX_PHOTOS_PER_INCIDENT],
+  [
+    "IncidentPayload.properties.photo_ids.maxItems",
+    limits.MAX_PHOTOS_PER_INCIDENT,
+  ],
   ["RunListPayload.properties.stops.maxItems", limits.MAX_STOPS_PER_RUN_LIST],
   [
     "PushRequest.properties.operations.maxItems",

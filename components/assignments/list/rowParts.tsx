@@ -20,6 +20,7 @@ import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
 import { formatTimeAgo } from "@/lib/format/dates";
+import { isStopped } from "@/lib/rules/statusRules";
 import { describeCity } from "@/lib/zones/labels";
 
 export const ROW_HEIGHT = 50;
@@ -91,8 +92,7 @@ export function RowStatusPill({
 }: {
   assignment: Assignment;
 }): ReactNode {
-  const isStopped = ["OnHold", "Closed"].includes(assignment.status);
-  return getActiveTowEvent(assignment) && !isStopped ? (
+  return getActiveTowEvent(assignment) && !isStopped(assignment) ? (
     <Pill label="On hook" tone="info" icon="link" />
   ) : (
     <StatusPill status={assignment.status} />

@@ -1,5 +1,6 @@
 /** The reducers of jurisdictions and notice events. Only the server schedules notices. */
 import type { Assignment, Company, Schemas } from "@/lib/api/types";
+import { listHooksAndRecovery } from "@/lib/rules/custody";
 import { findJurisdictionRule } from "@/lib/rules/notices";
 import { DEFAULT_PROPERTY_RETENTION_DAYS } from "@/lib/rules/property";
 import {
@@ -47,10 +48,7 @@ export function applyInitialRule(
     company,
     payload.state_code ?? assignment.assignment_addresses[0]?.state,
   );
-  const hooks = assignment.tow_events.filter(
-    ({ event_type }) => event_type === "hooked",
-  );
-  const records = assignment.recovery ? [...hooks, assignment.recovery] : hooks;
+  const records = listHooksAndRecovery(assignment);
   const towId = findRecord(records, record_id)?.tow_id ?? record_id;
   const towRecords = records.filter(
     ({ id, tow_id }) => id === towId || tow_id === towId,

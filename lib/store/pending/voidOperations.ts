@@ -5,7 +5,7 @@ import type {
   TowEvent,
   VoidedRecovery,
 } from "@/lib/api/types";
-import { isSameTow, listReleases } from "@/lib/rules/custody";
+import { getTowId, isSameTow, listReleases } from "@/lib/rules/custody";
 import { isVoidedEvidence } from "@/lib/rules/voidedRecoveries";
 import {
   applyRequestedStatus,
@@ -77,7 +77,7 @@ function endVoidedTow(
   recovery: VoidedRecovery,
   context: OperationContext,
 ): Assignment {
-  const towId = recovery.tow_id ?? recovery.id;
+  const towId = getTowId(recovery);
   const isHandedOver = assignment.custody_events.some(
     ({ event_type, tow_id }) => event_type === "release" && tow_id === towId,
   );
