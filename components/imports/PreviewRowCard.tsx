@@ -55,7 +55,10 @@ export const PreviewRowCard = memo(function PreviewRowCard({
       )}
       {messages.map((message, index) => (
         <Row key={index} gap={SPACING.small} justify="space-between">
-          <Text variant="captionStrong" color={tone}>
+          <Text
+            variant="captionStrong"
+            color={tone === "success" ? "warning" : tone}
+          >
             {message}
           </Text>
           {assignmentId ? (

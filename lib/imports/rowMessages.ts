@@ -46,7 +46,7 @@ export function describeRowIssue({
     case "extra_cells":
       return "This row has more values than there are headings. Look for an extra comma.";
     case "invalid_appointment":
-      return `${subject} needs a date and a time, like 1/12/2027 2:30 PM. Correct it or clear it.`;
+      return `${subject} isn’t set: it needs a date and a time, like 1/12/2027 2:30 PM.`;
     case "invalid_coordinate":
       return `${subject} isn’t a map position. Use decimal degrees, or clear it.`;
     case "invalid_value":
@@ -64,7 +64,7 @@ export function describeRowIssue({
     case "uncalculated_formula":
       return `${label} is a formula with no result. Open the file in Excel and save it.`;
     case "unknown_assignment_type":
-      return `${subject} isn’t known. Use one of: ${Object.values(ASSIGNMENT_TYPE_LABELS).join(", ")}. Or don’t import that column.`;
+      return `${subject} isn’t set: it must be one of ${Object.values(ASSIGNMENT_TYPE_LABELS).join(", ")}.`;
     case "unknown_asset_type":
       return `${subject} isn’t known. Use one of: ${Object.values(ASSET_TYPE_LABELS).join(", ")}.`;
   }

@@ -64,7 +64,9 @@ def list_row_addresses(
     if address_text and invalid_fields.isdisjoint(ADDRESS_PART_FIELDS):
         address_type = parse_address_type(values.get("address_type", ""))
         lat = lng = None
-        if values.get("lat") and values.get("lng") and not issues:
+        if all(
+            values.get(name) and name not in invalid_fields for name in ("lat", "lng")
+        ):
             lat, lng = float(values["lat"]), float(values["lng"])
         addresses.append(NewAddress(address_text, address_type, lat, lng))
     # A single word, such as a lone state or "Same", is no address.

@@ -13,6 +13,7 @@ from hookline.assignments.withdrawal_requests import Close
 from hookline.imports.addresses import filter_new_addresses
 from hookline.imports.cell_values import get_match_key
 from hookline.imports.field_edits import (
+    append_notes,
     can_replace_address,
     has_address,
     list_edits,
@@ -26,6 +27,11 @@ from hookline.imports.statuses import is_active, list_withdrawals, sort_statuses
 from hookline.imports.structure import create_issue
 from hookline.models.imports import ChangeBlocker, ChangeKind
 from hookline.models.restrictions import VIN_RESTRICTION_KINDS
+
+NOTE_LABELS_BY_REASON: dict[IssueReason, str] = {
+    "invalid_appointment": "Appointment",
+    "unknown_assignment_type": "Order type",
+}
 
 # The rows with one client and reference. They share their statuses.
 RowGroup = list[ClassifiedRow]
@@ -77,6 +83,13 @@ def mark_existing(rows: RowGroup, assignment: AssignmentSnapshot) -> None:
                 for issue in row.issues
                 if issue.reason != "missing_value" and issue.field != "case_number"
             ]
+
+
+def copy_unread_cells_to_notes(row: ClassifiedRow) -> None:
+    for issue in row.issues:
+        if label := NOTE_LABELS_BY_REASON.get(issue.reason):
+            notes = row.field_values.get("notes", "")
+            row.field_values["notes"] = append_notes(notes, f"{label}: {issue.value}")
 
 
 def list_addresses(rows: RowGroup) -> list[NewAddress]:
@@ -295,6 +308,7 @@ class ImportPlanner:
                 )
             ]
         if valid_rows:
+            copy_unread_cells_to_notes(valid_rows[0])
             self._merge_addresses(valid_rows)
 
     def _merge_addresses(self, rows: RowGroup) -> None:

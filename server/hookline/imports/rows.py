@@ -52,6 +52,14 @@ REASONS_BY_FIELD: dict[ImportField | None, IssueReason] = {
     "vin": "invalid_vin",
     "year": "invalid_year",
 }
+# An unreadable cell of one of these is reported, and its row is imported without it.
+SUPPLEMENTARY_FIELDS: set[ImportField] = {
+    "address_type",
+    "appointment_at",
+    "appointment_time",
+    "assignment_type",
+    *ADDRESS_TYPES_BY_FIELD,
+}
 
 SKIP_REASONS = {"above_header", "heading", "repeated_header", "total_row"}
 
@@ -124,6 +132,16 @@ def validate_field_values(field_values: dict[str, str]) -> list[ImportRowIssue]:
     return []
 
 
+def remove_invalid_supplements(field_values: dict[str, str]) -> list[ImportRowIssue]:
+    """Return the issues of the removed values, and of the remaining ones."""
+    issues = validate_field_values(field_values)
+    for issue in issues:
+        if issue.field in SUPPLEMENTARY_FIELDS:
+            del field_values[issue.field]
+            return [issue, *remove_invalid_supplements(field_values)]
+    return issues
+
+
 def convert_row(
     cells: list[str],
     headers: list[str],
@@ -144,11 +162,8 @@ def convert_row(
                 create_issue("invalid_appointment", "appointment_at", appointment_text)
             )
     reported_fields = {issue.field for issue in issues}
-    issues += [
-        issue
-        for issue in validate_field_values(field_values) + list_length_issues(values)
-        if issue.field not in reported_fields
-    ]
+    field_issues = remove_invalid_supplements(field_values) + list_length_issues(values)
+    issues += [issue for issue in field_issues if issue.field not in reported_fields]
     addresses = list_row_addresses(values, field_values.get("address", ""), issues)
     return field_values, addresses, issues
 
@@ -215,9 +230,10 @@ def classify_aligned_row(
         row.cells, headers, request, time_zone
     )
     has_client = all(issue.field != "client_name" for issue in issues)
+    is_valid = all(issue.field in SUPPLEMENTARY_FIELDS for issue in issues)
     return ClassifiedRow(
         row,
-        "invalid" if issues else "new",
+        "new" if is_valid else "invalid",
         field_values,
         issues,
         is_aligned=True,

@@ -78,9 +78,44 @@ def test_workbook_date_and_time_cells_are_joined(manager_client):
     ],
 )
 def test_unclear_cell_is_reported(manager_client, header, cell, expected_reason):
-    [row] = preview_table(manager_client, {header: [cell]}).list_rows("invalid")
+    [row] = preview_table(manager_client, {header: [cell]}).list_rows("new")
 
     assert [issue["reason"] for issue in row["issues"]] == [expected_reason]
+
+
+@pytest.mark.parametrize(
+    ("header", "cell", "expected_notes"),
+    [
+        ("Order type", "Skip trace", "Order type: Skip trace"),
+        ("Order type", "#N/A", ""),
+        ("Appointment", "1/12/2027", "Appointment: 1/12/2027"),
+        ("Appointment", "9999-12-31 23:59", ""),
+        ("Employer address", "#REF!", ""),
+    ],
+)
+def test_row_is_imported_without_its_unclear_cell(
+    app, manager_client, header, cell, expected_notes
+):
+    import_table(manager_client, {header: [cell]})
+
+    [row] = load_assignments(app)
+    assert (row.assignment_type, row.appointment_at) == ("involuntary", None)
+    assert row.notes == expected_notes
+
+
+def test_unknown_type_hides_no_missing_coordinate(manager_client):
+    table = {"Order type": ["Field visit"], "Lat": ["33.4"], "Lng": [""]}
+
+    assert len(preview_table(manager_client, table).list_rows("invalid")) == 1
+
+
+def test_unknown_type_keeps_the_stored_one(app, manager_client):
+    import_table(manager_client, {"Order type": ["Vol"]})
+
+    import_table(manager_client, {"Order type": ["Skip trace"]})
+
+    [row] = load_assignments(app)
+    assert (row.assignment_type, row.notes) == ("voluntary", "")
 
 
 def test_second_file_changes_type_and_appointment(app, manager_client):
