@@ -59,6 +59,7 @@ TITLES_BY_CUSTODY_EVENT: dict[CustodyEventType, str] = {
     "move": "Moved within the lot",
     "transfer": "Transferred to another lot",
     "release": "Handed over",
+    "reversal": "Check-in undone",
 }
 TITLES_BY_EMAIL_KIND: dict[ClientEmailKind, str] = {
     "updates": "Update sent to the client",

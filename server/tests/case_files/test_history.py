@@ -5,6 +5,7 @@ import pytest
 from tests.support.client_updates import approve_drafts, enable_updates, run_mail_scans
 from tests.support.factories import create_signed_in_client
 from tests.support.incidents import build_incident
+from tests.support.lots import build_custody_event, create_lot
 from tests.support.notices import (
     build_notice_event,
     build_sending,
@@ -77,4 +78,17 @@ def test_reverted_sending_of_a_notice_is_omitted(case, manager_client, agent_cli
 
     assert [title for title in case.list_history_titles() if "notice" in title] == [
         "Seizure notice sent"
+    ]
+
+
+def test_undone_check_in_is_listed(case):
+    references = case.id, case.hook_vehicle(), create_lot(case.manager_client)
+    case.push_as_manager(
+        build_custody_event(*references),
+        build_custody_event(*references, event_type="reversal"),
+    )
+
+    assert case.list_history_titles()[-2:] == [
+        "Checked in to storage",
+        "Check-in undone",
     ]
