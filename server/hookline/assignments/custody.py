@@ -6,13 +6,14 @@ in any order.
 """
 
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Protocol
 
+from hookline import limits
 from hookline.assignments.children import find_child
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment
-from hookline.models.towing import TowRecord
+from hookline.models.towing import Recovery, TowEvent, TowRecord
 
 
 class TowReference(Protocol):
@@ -40,6 +41,18 @@ def is_released(record: TowReference, tow_events: Iterable[TowEventReference]) -
         for event in tow_events
         if event.event_type == "released"
     )
+
+
+def estimate_server_time(record: TowEvent | Recovery) -> datetime:
+    """Correct the device time by its offset. An implausible one gives `received_at`."""
+    # Durations, since the sum of `at` and the offset can overflow a datetime.
+    if isinstance(record, Recovery):
+        age = record.received_at - record.recovered_at
+    else:
+        clock_offset = timedelta(milliseconds=record.clock_offset_ms or 0)
+        age = record.received_at - record.at - clock_offset
+    is_plausible = timedelta() <= age <= timedelta(days=limits.MAX_DEVICE_TIME_AGE_DAYS)
+    return record.received_at - age if is_plausible else record.received_at
 
 
 def get_next_tow_position(assignment: Assignment) -> int:

@@ -9,7 +9,7 @@ from typing import TypeVar
 from sqlalchemy import Select, exists, or_, select
 
 from hookline.assignments.client_lookup import resolve_merge
-from hookline.assignments.custody import is_released
+from hookline.assignments.custody import estimate_server_time, is_released
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import Company
@@ -63,15 +63,11 @@ def create_tow_emails(company_id: str) -> None:
         Recovery.received_at >= Client.report_emails_enabled_at
     )
     for hook in db.session.scalars(hooks).all():
-        create_email("hook", hook, get_event_time(hook))
+        create_email("hook", hook, estimate_server_time(hook))
     for release in db.session.scalars(releases).all():
-        create_email("release", release, get_event_time(release))
+        create_email("release", release, estimate_server_time(release))
     for recovery in db.session.scalars(recoveries).all():
-        create_email(
-            "recovery_report",
-            recovery,
-            min(recovery.recovered_at, recovery.received_at),
-        )
+        create_email("recovery_report", recovery, estimate_server_time(recovery))
 
 
 def create_void_emails(company_id: str) -> None:
@@ -99,18 +95,6 @@ def select_unmailed_records(model: type[Source], company_id: str) -> Select[Sour
             model.received_at > cutoff,
             ~exists().where(ClientEmail.source_id == model.id),
         )
-    )
-
-
-def get_event_time(event: TowEvent) -> datetime:
-    """Correct the phone's clock by the offset that it measured."""
-    offset = timedelta(milliseconds=event.clock_offset_ms or 0)
-    age = event.received_at - event.at - offset
-    # An implausible offset could leave the range of datetime.
-    return (
-        event.at
-        if age > MAX_TOW_RECORD_AGE
-        else event.received_at - max(age, timedelta())
     )
 
 

@@ -6,7 +6,9 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 from sqlalchemy import select
 
 from hookline.assignments.asset_description import describe_asset
-from hookline.client_updates.automatic import EmailSource, get_event_time, get_source
+from hookline.assignments.custody import estimate_server_time
+from hookline.assignments.voided_tows import NOT_TAKEN_REASON
+from hookline.client_updates.automatic import EmailSource, get_source
 from hookline.client_updates.drafts import LOAD_CLIENT_VISIBLE_COLUMNS
 from hookline.database import db
 from hookline.documents.formatting import (
@@ -127,10 +129,10 @@ def describe_tow_record(record: EmailSource, time_zone: str) -> EmailContent:
         heading = "On hook"
         introduction = "Our agent has this asset on hook."
         lines = [
-            f"Hooked: {format_time(get_event_time(record), time_zone)}",
+            f"Hooked: {format_time(estimate_server_time(record), time_zone)}",
             *location_lines,
         ]
-    elif record.is_implied:
+    elif record.is_implied and record.release_reason == NOT_TAKEN_REASON:
         heading = "Correction"
         introduction = "We told you that this asset was on hook. That was a mistake."
         lines = ["We do not have this asset."]
@@ -140,7 +142,7 @@ def describe_tow_record(record: EmailSource, time_zone: str) -> EmailContent:
             "We told you that this asset was on hook. "
             "It has since been released, and that tow has ended."
         )
-        lines = [f"Released: {format_time(get_event_time(record), time_zone)}"]
+        lines = [f"Released: {format_time(estimate_server_time(record), time_zone)}"]
     assignment = record.assignment
     asset = describe_asset(assignment)
     return EmailContent(

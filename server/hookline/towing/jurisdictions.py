@@ -1,6 +1,6 @@
 """Apply a state's rule to a tow: when the tow arrives, and when a manager asks."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Literal, get_args
 from uuid import UUID, uuid5
 from zoneinfo import ZoneInfo
@@ -13,6 +13,7 @@ from hookline.api.errors import NotFoundError
 from hookline.api.schema_types import RecordId
 from hookline.assignments.address_parsing import parse_locality
 from hookline.assignments.children import add_child, find_child, require_child_capacity
+from hookline.assignments.custody import estimate_server_time
 from hookline.assignments.evidence import find_stored_evidence, get_evidence_assignment
 from hookline.assignments.locality_types import StateCode, TimeZoneName
 from hookline.assignments.lot_state import update_lot_stay
@@ -145,15 +146,9 @@ def get_effective_rule(company_id: str, state_code: str) -> JurisdictionRule:
 
 
 def get_tow_time(jurisdiction: TowJurisdiction) -> datetime:
-    """Return the local time of the tow. A fast phone clock cannot postpone it."""
+    """Return the local time of the tow."""
     record = list_tow_records(jurisdiction.assignment, jurisdiction.tow_id)[0]
-    if isinstance(record, Recovery):
-        delay = record.received_at - record.recovered_at
-    else:
-        clock_offset = timedelta(milliseconds=record.clock_offset_ms or 0)
-        delay = record.received_at - record.at - clock_offset
-    towed_at = record.received_at - max(delay, timedelta())
-    return towed_at.astimezone(ZoneInfo(jurisdiction.time_zone))
+    return estimate_server_time(record).astimezone(ZoneInfo(jurisdiction.time_zone))
 
 
 def schedule_notice(

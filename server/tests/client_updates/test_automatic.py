@@ -16,6 +16,7 @@ from tests.support.client_updates import (
 from tests.support.documents import extract_text, recover_assignment
 from tests.support.factories import create_signed_in_client
 from tests.support.images import create_jpeg, upload_photo
+from tests.support.lots import build_custody_event, create_lot
 from tests.support.operations import (
     build_attempt,
     build_hold,
@@ -23,6 +24,7 @@ from tests.support.operations import (
     build_tow_event,
     build_vehicle_release,
 )
+from tests.support.releases import build_authorization, build_handover_operations
 from tests.support.restores import start_company_epoch
 from tests.support.restrictions import build_current_update
 from tests.support.sync import fetch_assignment, push_accepted
@@ -48,9 +50,11 @@ def photo_ids(app, manager_client, agent_client, assignment_id):
     return ids
 
 
-def void_recovery(manager_client, assignment_id):
+def void_recovery(manager_client, assignment_id, **fields):
     recovery_id = fetch_assignment(manager_client, assignment_id)["recovery"]["id"]
-    push_accepted(manager_client, build_recovery_void(assignment_id, recovery_id))
+    push_accepted(
+        manager_client, build_recovery_void(assignment_id, recovery_id, **fields)
+    )
 
 
 def list_subject_prefixes(mailbox):
@@ -225,3 +229,23 @@ def test_void_without_a_tow_corrects_a_mailed_hook(
     run_mail_scans(app)
 
     assert list_subject_prefixes(mailbox) == ["On hook", "Correction"]
+
+
+def test_handover_after_a_void_does_not_deny_the_hook(
+    app, manager_client, agent_client, assignment_id, hook_opt_in, mailbox
+):
+    hook, lot_id = build_tow_event(assignment_id), create_lot(manager_client)
+    push_accepted(agent_client, hook)
+    recover_assignment(agent_client, assignment_id)
+    run_mail_scans(app)
+    void_recovery(manager_client, assignment_id, was_vehicle_taken=True)
+    authorization = build_authorization(assignment_id, hook["record_id"])
+
+    push_accepted(
+        manager_client,
+        build_custody_event(assignment_id, hook["record_id"], lot_id),
+        *build_handover_operations(authorization, lot_id),
+    )
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["On hook", "Released"]

@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from hookline.towing.late_hooks import MAX_CLOCK_OFFSET_MS
 from tests.support.factories import create_signed_in_client
 from tests.support.lots import build_disposition, build_property_item, recover_vehicle
 from tests.support.notices import (
@@ -159,12 +160,21 @@ def test_clock_offset_corrects_the_time_of_the_hook(
     assert fetch_due_times() == DUE_TIMES
 
 
-def test_fast_clock_postpones_no_deadline(
-    frozen_time, manager_client, assignment_id, fetch_due_times
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"at": "9998-01-01T00:00:00Z"},
+        {"at": "1970-01-01T00:00:00Z"},
+        {"clock_offset_ms": -MAX_CLOCK_OFFSET_MS},
+    ],
+    ids=str,
+)
+def test_deadline_of_a_hook_with_a_wrong_clock_runs_from_its_receipt(
+    frozen_time, manager_client, assignment_id, fetch_due_times, fields
 ):
     confirm_rule(manager_client, has_weekend_extension=False)
 
-    hook_vehicle(manager_client, assignment_id, at="9998-01-01T00:00:00Z")
+    hook_vehicle(manager_client, assignment_id, **fields)
 
     due_at = datetime.fromisoformat(fetch_due_times()["seizure"])
     assert due_at == frozen_time + timedelta(hours=48)
