@@ -1,6 +1,5 @@
 """A company's storage lots. Phones read them from the company's record."""
 
-from http import HTTPStatus
 from typing import Annotated
 
 from flask import Response
@@ -12,7 +11,7 @@ from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint
 from hookline.access.visibility import get_visible_storage_lot
 from hookline.accounts.field_types import PhoneNumber
-from hookline.api.errors import ApiError, ErrorResponse
+from hookline.api.errors import ApiError, DuplicateNameError, ErrorResponse
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import (
     Address,
@@ -122,13 +121,7 @@ def validate_lot_counts(company: Company) -> None:
 def require_unique_name(company: Company, lot: StorageLot) -> None:
     names = [row.name.casefold() for row in company.lots if row.active]
     if names.count(lot.name.casefold()) > 1:
-        reason = f"is the name of another lot, got {lot.name}"
-        raise ApiError(
-            "duplicate_value",
-            f"name {reason}",
-            fields={"name": reason},
-            status=HTTPStatus.CONFLICT,
-        )
+        raise DuplicateNameError(lot.name, "is the name of another lot")
 
 
 def create_lot(manager: User, request: StorageLotCreationRequest) -> StorageLot:

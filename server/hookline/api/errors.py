@@ -108,6 +108,17 @@ class ForbiddenError(ApiError):
         super().__init__("forbidden", message, status=HTTPStatus.FORBIDDEN)
 
 
+class DuplicateNameError(ApiError):
+    def __init__(self, name: str, reason: str) -> None:
+        detail = f"{reason}, got {name}"
+        super().__init__(
+            "duplicate_value",
+            f"name {detail}",
+            fields={"name": detail},
+            status=HTTPStatus.CONFLICT,
+        )
+
+
 class UnauthenticatedError(ApiError):
     def __init__(self, message: str, fields: dict[str, str] | None = None) -> None:
         super().__init__(

@@ -1,9 +1,7 @@
 """Create, edit and rename a client."""
 
-from http import HTTPStatus
-
 from hookline.access.visibility import get_visible_client
-from hookline.api.errors import ApiError
+from hookline.api.errors import DuplicateNameError
 from hookline.assignments.client_lookup import add_client, find_name_owner
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.clients.assignment_names import update_assignment_names
@@ -12,22 +10,13 @@ from hookline.database import db
 from hookline.models.accounts import User
 from hookline.models.clients import Client
 
-
-class DuplicateNameError(ApiError):
-    def __init__(self, name: str) -> None:
-        reason = f"is a current or former name of another client, got {name}"
-        super().__init__(
-            "duplicate_value",
-            f"name {reason}",
-            fields={"name": reason},
-            status=HTTPStatus.CONFLICT,
-        )
+DUPLICATE_NAME_REASON = "is a current or former name of another client"
 
 
 def create_client(manager: User, request: ClientCreationRequest) -> Client:
     with begin_company_transaction(manager.company_id) as transaction:
         if find_name_owner(manager.company_id, request.name):
-            raise DuplicateNameError(request.name)
+            raise DuplicateNameError(request.name, DUPLICATE_NAME_REASON)
         return add_client(ChangeContext(transaction, manager), Client(**dict(request)))
 
 
@@ -59,7 +48,7 @@ def rename_client(context: ChangeContext, client: Client, name: str) -> None:
         store_name(owner, previous_name)
         context.transaction.mark_changed(owner)
     else:
-        raise DuplicateNameError(name)
+        raise DuplicateNameError(name, DUPLICATE_NAME_REASON)
 
 
 def store_name(client: Client, name: str) -> None:

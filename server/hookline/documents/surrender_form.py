@@ -1,6 +1,7 @@
 """The voluntary surrender form: the latest signature that has a statement."""
 
 from hookline.blocking import run_in_child_process
+from hookline.documents.property import select_photo_files
 from hookline.documents.rendering import render_document
 from hookline.documents.service import (
     NothingToReportError,
@@ -25,14 +26,9 @@ def create_surrender_form(user: User, assignment_id: str) -> PdfFile:
 
 
 def render_surrender_form(source: DocumentSource, signature: SignatureRecord) -> bytes:
-    source.photo_files_by_id = {
-        photo_id: file
-        for photo_id, file in source.photo_files_by_id.items()
-        if photo_id == signature.image_photo_id
-    }
     return render_document(
         "surrender_form.html.jinja",
         source,
-        source.load_jpegs_by_photo_id(),
+        select_photo_files(source, {signature.image_photo_id}).load_jpegs_by_photo_id(),
         signature=signature,
     )

@@ -1,10 +1,8 @@
 """Create, change and delete zones, under the company lock."""
 
-from http import HTTPStatus
-
 from hookline import limits
 from hookline.access.visibility import get_visible_zone
-from hookline.api.errors import ApiError
+from hookline.api.errors import ApiError, DuplicateNameError
 from hookline.assignments.validation import validate_agent_id
 from hookline.changes.transaction import begin_company_transaction
 from hookline.database import db
@@ -16,13 +14,7 @@ from hookline.zones.schemas import ZoneChanges, ZoneCreationRequest
 
 def require_unique_name(name: str, other_zones: list[Zone]) -> None:
     if name.casefold() in {zone.name.casefold() for zone in other_zones}:
-        reason = f"is the name of another zone, got {name}"
-        raise ApiError(
-            "duplicate_value",
-            f"name {reason}",
-            fields={"name": reason},
-            status=HTTPStatus.CONFLICT,
-        )
+        raise DuplicateNameError(name, "is the name of another zone")
 
 
 def create_zone(manager: User, request: ZoneCreationRequest) -> Zone:
