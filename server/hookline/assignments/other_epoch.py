@@ -23,10 +23,13 @@ from hookline.assignments.schemas import (
     DeleteAssignmentOperation,
     UpdateAssignmentOperation,
 )
+from hookline.assignments.successors import list_unclosed_descendants
 from hookline.assignments.timeline import add_note, create_entry, flag_operation
 from hookline.assignments.updates import (
+    apply_resolved_update,
     change_status,
     is_bankruptcy_close,
+    is_hold_of_closed_lot_vehicle,
     note_unapplied_changes,
     require_editable_fields,
 )
@@ -49,6 +52,11 @@ def apply_update(
     changes = operation.payload
     assignment = resolve_operation_assignment(context, operation.record_id, operation)
     require_editable_fields(context.user, changes)
+    if is_hold_of_closed_lot_vehicle(assignment, changes) or (
+        changes.get("status") == "OnHold" and list_unclosed_descendants(assignment)
+    ):
+        # It stops the vehicle's release or the successor, whatever its version.
+        return apply_resolved_update(context, assignment, operation)
     status = changes.get("status") if assignment.status != "Closed" else None
     # The app sends `close_reason` exactly when its user sees no recovery.
     is_recovery_unseen = assignment.recovery is not None and (

@@ -180,6 +180,15 @@ class TestAfterClose:
 
         assert fetch_release_state(other_manager_client, authorization) == "held"
 
+    def test_hold_resent_after_a_restore_invalidates_it(
+        self, app, company, manager_client, assignment_id, authorization
+    ):
+        start_company_epoch(app, company)
+
+        push_operations(manager_client, build_resend(build_hold(assignment_id)))
+
+        assert fetch_release_state(manager_client, authorization) == "held"
+
 
 def test_unreviewed_restore_confirms_nothing(
     app, company, manager_client, authorization

@@ -20,6 +20,7 @@ from tests.support.reopening import (
     reopen_assignment,
     request_successor,
 )
+from tests.support.restores import start_company_epoch
 from tests.support.spreadsheets import PREVIEW_DEFAULTS, load_statuses
 from tests.support.sync import (
     create_assignment,
@@ -165,6 +166,17 @@ def test_late_stop_of_the_closed_assignment_holds_the_successor(
 
     assert load_statuses(app) == {"A-1": "Closed", "A-1-C2": "OnHold"}
     assert list_alert_recipients(body) == [(other_agent.id, "on_hold")]
+
+
+def test_hold_from_before_a_restore_holds_the_successor(
+    app, company, manager_client, other_manager_client, assignment_id
+):
+    close_and_reopen(manager_client, assignment_id)
+    start_company_epoch(app, company)
+
+    push_accepted(other_manager_client, build_hold(assignment_id))
+
+    assert load_statuses(app) == {"A-1": "Closed", "A-1-C2": "OnHold"}
 
 
 def test_new_agent_reads_each_predecessor_only_through_the_successor(
