@@ -1,16 +1,18 @@
 """Reopen the account of a closed assignment that a file lists as active."""
 
-from hookline.assignments.addresses import add_address, has_address_capacity
+from hookline.assignments.addresses import NewAddress, add_address, has_address_capacity
 from hookline.assignments.lot_state import find_lot_placement
 from hookline.assignments.reopening import (
     create_successor,
     find_unclosed_match,
     get_last_of_chain,
 )
+from hookline.assignments.schemas import AssignmentChanges
 from hookline.changes.transaction import ChangeContext
 from hookline.database import db
 from hookline.imports.addresses import ADDRESS_ADAPTER, filter_new_addresses
 from hookline.imports.field_edits import CHANGES_ADAPTER
+from hookline.imports.zone_assignment import find_default_agent_ids
 from hookline.models.assignments import Assignment
 from hookline.models.columns import generate_id
 from hookline.models.imports import (
@@ -19,6 +21,7 @@ from hookline.models.imports import (
     ImportPreviewRow,
     SpreadsheetImport,
 )
+from hookline.zones.matching import Coordinates, find_coordinates
 
 
 def apply_reopening(
@@ -39,11 +42,27 @@ def apply_reopening(
     values = {edit["field"]: edit["value"] for edit in change.edits}
     changes = CHANGES_ADAPTER.validate_python(values | {"agent_id": agent_id})
     successor_id = generate_id()
+    if spreadsheet_import.assign_by_zone:
+        coordinates = find_successor_coordinates(predecessor, changes)
+        agent_ids = find_default_agent_ids(context.user, {successor_id: coordinates})
+        changes["agent_id"] = agent_ids.get(successor_id, agent_id)
     create_successor(context, predecessor, successor_id, changes)
     successor = db.session.get_one(Assignment, successor_id)
     successor.client_confirmed_active_at = uploaded_at
     add_row_addresses(context, successor, change)
     return None
+
+
+def find_successor_coordinates(
+    predecessor: Assignment, changes: AssignmentChanges
+) -> Coordinates | None:
+    address = NewAddress(
+        changes.get("address", predecessor.address),
+        "home",
+        changes.get("lat", predecessor.lat),
+        changes.get("lng", predecessor.lng),
+    )
+    return find_coordinates([address])
 
 
 def add_row_addresses(

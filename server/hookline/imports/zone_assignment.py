@@ -1,4 +1,4 @@
-"""Divide an import's new rows by zone."""
+"""Divide an import's new and reopened rows by zone."""
 
 from collections import Counter
 from collections.abc import Mapping, Sequence
@@ -46,7 +46,15 @@ def count_rows_by_zone(user: User, import_id: str) -> ImportZoneCounts:
 def find_zone_agent_ids(
     user: User, rows_by_id: Mapping[str, ImportPreviewRow]
 ) -> dict[str, str]:
-    """Return the agent of each row whose zone has an active one, in two statements."""
+    return find_default_agent_ids(
+        user, {key: find_row_coordinates(row) for key, row in rows_by_id.items()}
+    )
+
+
+def find_default_agent_ids(
+    user: User, coordinates_by_id: Mapping[str, Coordinates | None]
+) -> dict[str, str]:
+    """Return the agent for each id whose zone has an active one, in two statements."""
     zones = list_zones(user)
     active_agent_ids = set(
         db.session.scalars(
@@ -57,8 +65,8 @@ def find_zone_agent_ids(
     )
     return {
         key: zone.agent_id
-        for key, row in rows_by_id.items()
-        if (coordinates := find_row_coordinates(row))
+        for key, coordinates in coordinates_by_id.items()
+        if coordinates
         and (zone := find_zone(zones, coordinates))
         and zone.agent_id in active_agent_ids
     }

@@ -3,6 +3,7 @@ from sqlalchemy import update
 
 from hookline.database import begin_transaction, db
 from hookline.models.accounts import User
+from tests.support.reopening import close_assignment
 from tests.support.spreadsheets import load_assignments, preview_table
 from tests.support.statements import record_statements
 from tests.support.zones import (
@@ -50,6 +51,18 @@ def test_each_row_goes_to_its_zone_agent(app, manager_client, agent, other_agent
     driver.import_rows(assign_by_zone=True)
 
     assert load_agent_ids(app) == [agent.id, other_agent.id, None, None, None]
+
+
+def test_reopened_account_goes_to_its_zone_agent(app, manager_client, agent):
+    table = {"Address": [MESA_ADDRESS]}
+    preview_table(manager_client, table).import_rows()
+    close_assignment(manager_client, load_assignments(app)[0].id)
+    driver = preview_table(manager_client, table)
+    selection = {"selected_numbers": [driver.find_change("reopening")["number"]]}
+
+    driver.import_rows(assign_by_zone=True, selection=selection)
+
+    assert load_agent_ids(app) == [None, agent.id]
 
 
 def test_zones_apply_only_on_request(app, manager_client):
