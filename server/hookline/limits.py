@@ -38,7 +38,6 @@ MAX_ZONE_COUNT = 100
 MAX_ZONE_RADIUS_MILES = 200
 
 # Per pull, push response or archive page. Its first aggregate may exceed both.
-# The bytes are those of the JSON values, without the field names.
 MAX_PAGE_BYTES = 2 * 1024 * 1024
 MAX_PAGE_CHILD_COUNT = 5000
 

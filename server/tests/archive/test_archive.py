@@ -1,3 +1,4 @@
+import json
 from datetime import timedelta
 
 import pytest
@@ -222,7 +223,8 @@ def test_page_ends_at_its_size_limit(monkeypatch, archive_assignments):
     client = archive_assignments(
         *[{"case_number": number, "notes": "a" * 4000} for number in "ABC"]
     )
-    monkeypatch.setattr(limits, "MAX_PAGE_BYTES", 12_000)
+    aggregate_bytes = len(json.dumps(fetch_page(client)["assignments"][0]))
+    monkeypatch.setattr(limits, "MAX_PAGE_BYTES", 2.5 * aggregate_bytes)
 
     first_page = fetch_page(client)
     second_page = fetch_page(client, cursor=first_page["next_cursor"])

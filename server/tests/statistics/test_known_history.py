@@ -216,6 +216,9 @@ def test_each_figure_lists_exactly_its_assignments(history):
         "tows_confirmed": "B3 A3 A2 A1",
         "time_to_acknowledge": "B2 B2 B1",
     }
+
+
+def test_each_figure_lists_exactly_its_missed_assignments(history):
     assert list_case_numbers(history, only_missed=True) == {
         "received": "",
         "recovered": "",
