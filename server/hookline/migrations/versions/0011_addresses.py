@@ -50,7 +50,9 @@ def create_address_table() -> sa.Table:
         sa.Column("assignment_id", ID_TYPE, nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column(
-            "address_type", sa.Enum("home", "work", "relative", "other"), nullable=False
+            "address_type",
+            sa.Enum("home", "work", "relative", "other", native_enum=False),
+            nullable=False,
         ),
         sa.Column("address_text", sa.String(255), nullable=False),
         sa.Column("city", sa.String(64), nullable=False),
@@ -60,16 +62,26 @@ def create_address_table() -> sa.Table:
         sa.Column("lng", sa.Double()),
         sa.Column("centroid_lat", sa.Double()),
         sa.Column("centroid_lng", sa.Double()),
-        sa.Column("coordinate_precision", sa.Enum("pin", "given", "zip_code", "city")),
+        sa.Column(
+            "coordinate_precision",
+            sa.Enum("pin", "given", "zip_code", "city", native_enum=False),
+        ),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column(
             "verification_status",
-            sa.Enum("unverified", "verified", "bad"),
+            sa.Enum("unverified", "verified", "bad", native_enum=False),
             nullable=False,
         ),
         sa.Column(
             "bad_reason",
-            sa.Enum("vacant", "moved", "debtor_unknown", "no_such_address", "other"),
+            sa.Enum(
+                "vacant",
+                "moved",
+                "debtor_unknown",
+                "no_such_address",
+                "other",
+                native_enum=False,
+            ),
         ),
         sa.Column("replaced_at", mysql.DATETIME(fsp=6)),
         sa.Column("created_by", ID_TYPE, nullable=False),

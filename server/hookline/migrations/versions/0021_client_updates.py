@@ -9,9 +9,16 @@ down_revision = "0020"
 
 UUID_TYPE = mysql.CHAR(36, charset="ascii", collation="ascii_bin")
 TIMESTAMP_TYPE = mysql.DATETIME(fsp=6)
-KIND_TYPE = sa.Enum("updates", "hook", "release", "recovery_report")
+KIND_TYPE = sa.Enum("updates", "hook", "release", "recovery_report", native_enum=False)
 STATUS_TYPE = sa.Enum(
-    "waiting", "queued", "sending", "accepted", "failed", "unknown", "canceled"
+    "waiting",
+    "queued",
+    "sending",
+    "accepted",
+    "failed",
+    "unknown",
+    "canceled",
+    native_enum=False,
 )
 REASON_TYPE = sa.Enum(
     "flagged",
@@ -25,6 +32,7 @@ REASON_TYPE = sa.Enum(
     "restored",
     "outdated",
     "dismissed",
+    native_enum=False,
 )
 
 
