@@ -6,8 +6,8 @@ from hookline.case_files.history import list_history_events
 from hookline.case_files.source import CaseFileSource
 from hookline.case_files.tows import list_tows
 from hookline.case_files.withdrawals import list_withdrawals
-from hookline.documents.property import select_photo_files
 from hookline.documents.rendering import render_document
+from hookline.documents.source import select_photo_files
 
 # Prints at 220 dpi. A quarter of the stored size, which a JPEG decodes to directly.
 PHOTO_EDGE_PIXELS = 512

@@ -3,14 +3,14 @@
 from hookline.access.visibility import require_manager
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.blocking import run_in_child_process
-from hookline.documents.property import omit_property, select_photo_files
+from hookline.documents.property import omit_property
 from hookline.documents.rendering import render_document
 from hookline.documents.service import (
     NothingToReportError,
     PdfFile,
     load_document_source,
 )
-from hookline.documents.source import DocumentSource
+from hookline.documents.source import DocumentSource, select_photo_files
 from hookline.lots.handovers import HandoverRecord
 from hookline.media.storage import convert_storage_errors
 from hookline.models.accounts import User

@@ -5,7 +5,7 @@ from datetime import datetime
 
 from hookline.aggregates.schemas import AssignmentAggregate
 from hookline.documents.rendering import render_document
-from hookline.documents.source import DocumentSource
+from hookline.documents.source import DocumentSource, select_photo_files
 from hookline.evidence.condition_reports import ConditionReportRecord
 from hookline.models.assignments import Assignment
 
@@ -46,15 +46,6 @@ def omit_property(source: DocumentSource) -> DocumentSource:
     return select_photo_files(source, {photo.id for photo in photos}).model_copy(
         update={"assignment": assignment.model_copy(update=changes)}
     )
-
-
-def select_photo_files(source: DocumentSource, photo_ids: set[str]) -> DocumentSource:
-    files_by_id = {
-        photo_id: file
-        for photo_id, file in source.photo_files_by_id.items()
-        if photo_id in photo_ids
-    }
-    return source.model_copy(update={"photo_files_by_id": files_by_id})
 
 
 def find_property_listing(source: DocumentSource) -> PropertyListing | None:

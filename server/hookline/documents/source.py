@@ -57,3 +57,12 @@ class DocumentSource(BaseModel):
 
     def format_time(self, time: datetime) -> str:
         return format_time(time, self.company.time_zone)
+
+
+def select_photo_files(source: DocumentSource, photo_ids: set[str]) -> DocumentSource:
+    files_by_id = {
+        photo_id: file
+        for photo_id, file in source.photo_files_by_id.items()
+        if photo_id in photo_ids
+    }
+    return source.model_copy(update={"photo_files_by_id": files_by_id})

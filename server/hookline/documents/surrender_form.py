@@ -1,14 +1,13 @@
 """The voluntary surrender form: the latest signature that has a statement."""
 
 from hookline.blocking import run_in_child_process
-from hookline.documents.property import select_photo_files
 from hookline.documents.rendering import render_document
 from hookline.documents.service import (
     NothingToReportError,
     PdfFile,
     load_document_source,
 )
-from hookline.documents.source import DocumentSource
+from hookline.documents.source import DocumentSource, select_photo_files
 from hookline.evidence.signatures import SignatureRecord
 from hookline.media.storage import convert_storage_errors
 from hookline.models.accounts import User

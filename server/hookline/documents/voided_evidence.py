@@ -1,7 +1,6 @@
 """Keep a voided recovery's evidence out of the next recovery's report."""
 
-from hookline.documents.property import select_photo_files
-from hookline.documents.source import DocumentSource
+from hookline.documents.source import DocumentSource, select_photo_files
 
 EVIDENCE_TABLES = ("photos", "condition_reports", "signatures")
 
