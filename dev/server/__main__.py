@@ -1,9 +1,12 @@
 """Start the development server: `npm run dev:server`."""
 
+import gc
 import sys
 
 # Under PYTHONDONTWRITEBYTECODE, every start would compile every library again.
 sys.dont_write_bytecode = False
+# At the default threshold, collections slow the imports and the seed.
+gc.set_threshold(50_000)
 
 try:
     from gevent import monkey

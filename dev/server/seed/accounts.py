@@ -3,14 +3,17 @@
 import json
 from pathlib import Path
 
+from werkzeug.security import generate_password_hash
+
 from dev.server.seed.data_files import PROFILES
 from hookline.accounts.companies import create_company
-from hookline.accounts.passwords import hash_password
 from hookline.accounts.storage_lots import StorageLotCreationRequest, add_lot
 from hookline.models.accounts import Company, User
 
 ACCOUNTS_PATH = Path(__file__).parents[2] / "accounts.json"
 MANAGER_USERNAME = "d.price"
+# These passwords are public, so a costly hash would only delay the first start.
+HASH_METHOD = "scrypt:1024:8:1"
 
 
 def create_accounts() -> list[User]:
@@ -34,6 +37,6 @@ def build_user(account: dict[str, str]) -> User:
         username=username,
         email=f"{username}@example.com",
         role=account["role"],
-        password_hash=hash_password(account["password"]),
+        password_hash=generate_password_hash(account["password"], HASH_METHOD),
         **PROFILES["users"][username],
     )

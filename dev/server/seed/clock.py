@@ -3,6 +3,8 @@
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
+import time_machine
+
 from hookline.clock import get_current_time
 
 TIME_ZONE = ZoneInfo("America/Phoenix")
@@ -25,3 +27,6 @@ class SeedClock:
     def advance_minutes(self, minute_count: float) -> datetime:
         self.time += timedelta(minutes=minute_count)
         return self.time
+
+    def patch_system_time(self) -> time_machine.travel:
+        return time_machine.travel(self.time.timestamp())

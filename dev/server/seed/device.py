@@ -1,13 +1,27 @@
-"""A simulated client that calls the real push and upload services."""
+"""A simulated client whose operations go through the real handlers."""
 
-import time_machine
+from hashlib import sha256
+
 from pydantic_core import to_jsonable_python
 
 from dev.server.seed.clock import SeedClock
-from hookline.media.upload import store_photo_file
+from hookline.changes.transaction import ChangeContext, begin_company_transaction
+from hookline.database import db
+from hookline.media.images import ProcessedImage
+from hookline.media.storage import get_photo_paths, write_photo_files
 from hookline.models.accounts import User
 from hookline.models.columns import generate_id
-from hookline.sync.push import PushRequest, push_operations
+from hookline.models.evidence import Photo
+from hookline.sync.handlers import OperationEnvelope, get_handler
+
+
+def store_drawn_photo(photo: Photo, jpeg: bytes) -> None:
+    """A drawn `jpeg` needs no validation, and is small enough to be its thumbnail."""
+    image = ProcessedImage(full=jpeg, thumbnail=jpeg, sha256=sha256(jpeg).hexdigest())
+    photo.remote_id = generate_id()
+    photo.sha256 = image.sha256
+    photo.upload_state = "done"
+    write_photo_files(get_photo_paths(photo.company_id, photo.remote_id), image)
 
 
 class SeedDevice:
@@ -15,7 +29,7 @@ class SeedDevice:
         self.user = user
         self.clock = clock
         self.run_list_ids_by_day: dict[str, str] = {}
-        self._operations: list[dict[str, object]] = []
+        self._operations: list[OperationEnvelope] = []
         self._files_by_photo_id: dict[str, bytes] = {}
 
     def enqueue_create(
@@ -42,22 +56,25 @@ class SeedDevice:
         self._files_by_photo_id[photo_id] = content
 
     def flush_queue(self) -> None:
-        """Push the queue with the system time set to `clock.time`."""
+        """Apply the queue with the system time set to `clock.time`."""
         if not self._operations:
             return
-        body = {
-            "device_id": f"seed-{self.user.username}",
-            "operations": self._operations,
-        }
-        request = PushRequest.model_validate(to_jsonable_python(body))
-        with time_machine.travel(self.clock.time.timestamp()):
-            for result in push_operations(self.user, request).results:
-                if result.result == "rejected":
-                    raise RuntimeError(f"seed operation was rejected: {result.error}")
+        with (
+            self.clock.patch_system_time(),
+            begin_company_transaction(self.user.company_id) as transaction,
+        ):
+            context = ChangeContext(
+                transaction, self.user, f"seed-{self.user.username}"
+            )
+            # A rejection ends the seed, so no operation needs a savepoint.
+            for envelope in self._operations:
+                get_handler(envelope).apply_envelope(context, envelope)
+                db.session.flush()
             for photo_id, content in self._files_by_photo_id.items():
-                store_photo_file(self.user, photo_id, content)
+                store_drawn_photo(db.session.get_one(Photo, photo_id), content)
         self._operations.clear()
         self._files_by_photo_id.clear()
 
     def _enqueue_operation(self, **fields: object) -> None:
-        self._operations.append({"id": generate_id(), **fields})
+        operation = to_jsonable_python({"id": generate_id(), **fields})
+        self._operations.append(OperationEnvelope.model_validate(operation))

@@ -1,7 +1,5 @@
 """Enqueue the evidence that an agent records on one assignment."""
 
-import time_machine
-
 from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
 from dev.server.seed.pictures import exterior, interior
@@ -41,9 +39,27 @@ class EvidenceRecorder:
             **self._position,
         )
 
+    def report_incident(self, incident_type: str) -> None:
+        self._add_record(
+            "incidents",
+            incident_type=incident_type,
+            description=TEXTS["incident_descriptions"][incident_type],
+            address_id=self._assignment.id,
+            was_on_hook=False,
+            at=self._clock.advance_minutes(4),
+            **self._position,
+        )
+
+    def request_tow(self) -> None:
+        requested_at = self._clock.advance_minutes(2)
+        self._add_record(
+            "tow_requests", note=TEXTS["tow_request_note"], at=requested_at
+        )
+
     def confirm_and_tow(self) -> None:
         confirmation_id = generate_id()
-        with time_machine.travel(self._clock.advance_minutes(1).timestamp()):
+        self._clock.advance_minutes(1)
+        with self._clock.patch_system_time():
             confirm_assignment(self.device.user, self._assignment.id, confirmation_id)
         self._add_record(
             "vin_verifications",
@@ -71,7 +87,7 @@ class EvidenceRecorder:
         description = f"{fields.year} {fields.make} {fields.model}"
         jpegs_by_caption = {
             "Front": exterior.draw_front_view(vehicle),
-            "Rear": exterior.draw_rear_view(vehicle),
+            "Rear": exterior.draw_rear_view(vehicle, fields.plate or ""),
             "Left side": exterior.draw_side_view(vehicle, "left"),
             "Right side": exterior.draw_side_view(vehicle, "right"),
         }
@@ -170,6 +186,6 @@ class EvidenceRecorder:
 
     def _get_vehicle(self) -> exterior.Vehicle:
         body_style, fields = self._assignment.body_style, self._fields
-        if not (body_style and fields.colour and fields.plate):
-            raise ValueError(f"{fields.case_number} needs body_style, colour and plate")
-        return exterior.Vehicle(body_style, fields.colour, fields.plate)
+        if not (body_style and fields.colour):
+            raise ValueError(f"{fields.case_number} needs body_style and colour")
+        return exterior.Vehicle(body_style, fields.colour)

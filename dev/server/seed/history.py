@@ -11,12 +11,21 @@ from dev.server.seed.clock import NIGHT_SHIFT_HOUR, OFFICE_HOUR
 from dev.server.seed.data_files import TEXTS, SeedAssignment
 from dev.server.seed.device import SeedDevice
 from dev.server.seed.evidence import EvidenceRecorder
+from dev.server.seed.manager_actions import ManagerActions
 from dev.server.seed.run_lists import find_visited_run_list_id
-from hookline.access.visibility import get_visible_assignment
 from hookline.database import db
 from hookline.models.hold_alerts import HoldAlert
 
-OFFICE_ACTIONS = ("close", "reassign", "release_hold")
+OFFICE_ACTIONS = (
+    "attach_order",
+    "close",
+    "reassign",
+    "release_hold",
+    "reopen",
+    "resolve_incident",
+    "restrict",
+    "void",
+)
 STALE_VERSION = 1
 
 
@@ -26,8 +35,8 @@ class AssignmentHistory:
     ) -> None:
         self._assignment = assignment
         self._devices = devices
-        self._manager_device = devices[MANAGER_USERNAME]
-        self._clock = self._manager_device.clock
+        self._manager = ManagerActions(assignment, devices[MANAGER_USERNAME])
+        self._clock = devices[MANAGER_USERNAME].clock
 
     def replay_steps(self) -> None:
         recorder = EvidenceRecorder(
@@ -75,23 +84,48 @@ class AssignmentHistory:
                 recorder.device.enqueue_update(
                     "assignments", self._assignment.id, changes, STALE_VERSION
                 )
-            case "hold":
-                self._hold_assignment()
+            case "incident":
+                recorder.report_incident(argument)
+            case "request_truck":
+                recorder.request_tow()
             case "acknowledge":
                 self._acknowledge_alerts(recorder.device)
+            case attempt_result if attempt_result in TEXTS["attempt_notes"]:
+                recorder.log_attempt(attempt_result)
+            case _:
+                self._apply_manager_action(recorder, action, argument)
+
+    def _apply_manager_action(
+        self, recorder: EvidenceRecorder, action: str, argument: str
+    ) -> None:
+        match action:
+            case "attach_order":
+                self._manager.attach_order()
+            case "hold":
+                self._manager.hold_assignment()
+            case "client_hold":
+                self._manager.place_client_hold()
+            case "restrict":
+                self._manager.add_restriction(argument)
+            case "resolve_incident":
+                self._manager.resolve_incidents()
+            case "void":
+                self._manager.void_recovery()
+            case "reopen":
+                self._manager.create_successor(recorder.device.user.id)
             case "release_hold":
-                self._update_assignment(status="Open")
+                self._manager.update_assignment(status="Open")
             case "close":
                 reason = {"close_reason": argument} if argument else {}
-                self._update_assignment(status="Closed", **reason)
+                self._manager.update_assignment(status="Closed", **reason)
                 self._acknowledge_alerts(recorder.device)
             case "reassign":
                 new_device = self._devices[argument]
-                self._update_assignment(agent_id=new_device.user.id)
+                self._manager.update_assignment(agent_id=new_device.user.id)
                 self._acknowledge_alerts(recorder.device)
                 recorder.device = new_device
-            case attempt_result:
-                recorder.log_attempt(attempt_result)
+            case _:
+                raise ValueError(f"unknown history action {action}")
 
     def _set_time(self, time: str, start_hour: int) -> None:
         count, unit = int(time[:-1]), time[-1]
@@ -101,16 +135,6 @@ class AssignmentHistory:
             self._clock.set_days_ago(
                 count, start_hour + self._assignment.random.uniform(0, 4)
             )
-
-    def _hold_assignment(self) -> None:
-        note = self._assignment.random.choice(TEXTS["hold_notes"])
-        self._update_assignment(status="OnHold", status_note=note)
-
-    def _update_assignment(self, **changes: str) -> None:
-        device = self._manager_device
-        assignment = get_visible_assignment(device.user, self._assignment.id)
-        device.enqueue_update("assignments", assignment.id, changes, assignment.version)
-        device.flush_queue()
 
     def _acknowledge_alerts(self, device: SeedDevice) -> None:
         statement = select(HoldAlert).filter_by(

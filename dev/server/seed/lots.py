@@ -1,12 +1,13 @@
-"""Check some seeded recoveries in, take their inventories and authorize releases."""
+"""Check seeded recoveries in, take their inventories, and release the older ones."""
 
 from datetime import timedelta
 
 from sqlalchemy import select
 
+from dev.server.seed.accounts import MANAGER_USERNAME
 from dev.server.seed.device import SeedDevice
+from dev.server.seed.pictures.signature import draw_signature
 from hookline.assignments.release_state import count_holds
-from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.accounts import Company
 from hookline.models.assignments import Assignment
@@ -24,20 +25,29 @@ SPACES_BY_CASE_NUMBER = {
     "27-01081": "B2",
 }
 RECIPIENT_TYPES_BY_CASE_NUMBER = {"27-01069": "debtor", "27-01074": "transporter"}
+TRANSPORTER_NAME = "Example Transport"
+DRIVER_NAME = "Hollis Crane"
+# A vehicle that was recovered longer ago than this has been handed over.
+MAX_STORED_AGE = timedelta(days=16)
 
 
 def store_recovered_vehicles(devices: dict[str, SeedDevice]) -> None:
     devices_by_user_id = {device.user.id: device for device in devices.values()}
+    manager_device = devices[MANAGER_USERNAME]
     statement = (
-        select(Recovery)
-        .join(Recovery.assignment)
-        .where(Assignment.case_number.in_(SPACES_BY_CASE_NUMBER))
-        .order_by(Assignment.case_number)
+        select(Recovery).join(Recovery.assignment).order_by(Assignment.case_number)
     )
     for bin_number, recovery in enumerate(db.session.scalars(statement).all(), 1):
-        store_vehicle(devices_by_user_id[recovery.created_by], recovery, bin_number)
-        if recovery.assignment.case_number in RECIPIENT_TYPES_BY_CASE_NUMBER:
-            authorize_release(devices, recovery)
+        case_number = recovery.assignment.case_number
+        is_released = (
+            manager_device.clock.seeded_at - recovery.received_at > MAX_STORED_AGE
+        )
+        if is_released or case_number in SPACES_BY_CASE_NUMBER:
+            store_vehicle(devices_by_user_id[recovery.created_by], recovery, bin_number)
+        if is_released:
+            hand_over_vehicle(manager_device, recovery, stay_days=2 + bin_number % 5)
+        elif recipient_type := RECIPIENT_TYPES_BY_CASE_NUMBER.get(case_number):
+            authorize_release(manager_device, recovery, recipient_type)
 
 
 def store_vehicle(device: SeedDevice, recovery: Recovery, bin_number: int) -> None:
@@ -51,7 +61,7 @@ def store_vehicle(device: SeedDevice, recovery: Recovery, bin_number: int) -> No
         "event_type": "check_in",
         "at": device.clock.advance_minutes(50),
         "storage_lot_id": lot.id,
-        "space": SPACES_BY_CASE_NUMBER[assignment.case_number],
+        "space": SPACES_BY_CASE_NUMBER.get(assignment.case_number, "D1"),
         "key_count": 2 if report.keys_present else 0,
     }
     device.enqueue_create("custody_events", references | check_in)
@@ -63,27 +73,55 @@ def store_vehicle(device: SeedDevice, recovery: Recovery, bin_number: int) -> No
     device.flush_queue()
 
 
-def authorize_release(devices: dict[str, SeedDevice], recovery: Recovery) -> None:
+def authorize_release(
+    device: SeedDevice, recovery: Recovery, recipient_type: str
+) -> str:
     assignment = recovery.assignment
-    device = next(
-        device
-        for device in devices.values()
-        if (device.user.company_id, device.user.role)
-        == (recovery.company_id, "manager")
-    )
     device.clock.time = recovery.received_at + timedelta(hours=2)
-    recipient_type = RECIPIENT_TYPES_BY_CASE_NUMBER[assignment.case_number]
     is_debtor = recipient_type == "debtor"
     authorization = {
         "assignment_id": assignment.id,
         "tow_id": recovery.tow_id,
         "recipient_type": recipient_type,
-        "recipient_name": assignment.debtor_name if is_debtor else "Example Transport",
+        "recipient_name": assignment.debtor_name if is_debtor else TRANSPORTER_NAME,
         "reference": f"R-{assignment.case_number[-5:]}",
-        "expires_on": get_current_time().date() + timedelta(weeks=1),
+        "expires_on": device.clock.time.date() + timedelta(weeks=2),
         "known_hold_count": count_holds(assignment),
     }
-    device.enqueue_create(
+    authorization_id = device.enqueue_create(
         "release_authorizations", authorization, version=assignment.version
     )
+    device.flush_queue()
+    return authorization_id
+
+
+def hand_over_vehicle(device: SeedDevice, recovery: Recovery, stay_days: int) -> None:
+    authorization_id = authorize_release(device, recovery, "transporter")
+    assignment = recovery.assignment
+    [check_in] = assignment.custody_events
+    device.clock.time += timedelta(days=stay_days, hours=8)
+    signature = {
+        "assignment_id": assignment.id,
+        "photo_type": "signature",
+        "taken_at": device.clock.time,
+    }
+    signature_photo_id = device.enqueue_create("photos", signature)
+    device.enqueue_upload(signature_photo_id, draw_signature(DRIVER_NAME))
+    handover: dict[str, object] = {
+        "assignment_id": assignment.id,
+        "tow_id": recovery.tow_id,
+        "at": device.clock.time,
+        "confirmed_at": device.clock.time,
+        "storage_lot_id": check_in.storage_lot_id,
+        "key_count": check_in.key_count,
+        "authorization_id": authorization_id,
+        "recipient_type": "transporter",
+        "recipient_name": DRIVER_NAME,
+        "id_document_type": "drivers_license",
+        "asset_check_method": "vin_scanned",
+        "observed_identifier": assignment.vin,
+        "signature_photo_id": signature_photo_id,
+        "photo_ids": [],
+    }
+    device.enqueue_create("handovers", handover)
     device.flush_queue()

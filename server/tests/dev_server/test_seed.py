@@ -15,6 +15,7 @@ from hookline.models.assignments import Assignment, AssignmentStatus, TimelineNo
 from hookline.models.columns import UtcDateTime
 from hookline.models.evidence import Photo
 from hookline.models.hold_alerts import HoldAlert
+from hookline.models.notices import Notice
 from hookline.models.towing import PoliceNotification, Recovery
 from tests.support.database import delete_all_rows
 
@@ -47,6 +48,42 @@ def test_has_every_status(session):
     assert set(session.scalars(select(Assignment.status))) == set(
         get_args(AssignmentStatus)
     )
+
+
+@pytest.mark.parametrize(
+    "table_name",
+    [
+        "assignment_attachments",
+        "assignment_contacts",
+        "assignment_restrictions",
+        "client_holds",
+        "handovers",
+        "hold_links",
+        "incidents",
+        "notices",
+        "property_items",
+        "release_authorizations",
+        "tow_requests",
+        "voided_recoveries",
+        "zones",
+    ],
+)
+def test_feature_has_records(session, table_name):
+    assert session.execute(select(Base.metadata.tables[table_name])).first()
+
+
+def test_has_a_successor(session):
+    assert session.scalar(select(func.count(Assignment.previous_assignment_id))) == 1
+
+
+def test_recoveries_span_five_months(session):
+    times = session.scalars(select(Recovery.recovered_at))
+
+    assert len({time.month for time in times}) >= 5
+
+
+def test_no_notice_is_overdue(session):
+    assert session.scalar(select(func.min(Notice.due_at))) > datetime.now(UTC)
 
 
 def test_has_assignments_closed_over_30_days_ago(session):
@@ -90,6 +127,7 @@ def test_no_history_is_in_the_future(session):
         for table in Base.metadata.tables.values()
         for column in table.columns
         if "assignment_id" in table.columns and isinstance(column.type, UtcDateTime)
+        if not column.name.endswith("due_at")
     ]
 
     assert max(filter(None, latest_times)) <= datetime.now(UTC)

@@ -12,7 +12,7 @@ Box = tuple[float, float, float, float]
 
 WIDTH = 400
 HEIGHT = 300
-PIXELS_PER_UNIT = 4
+PIXELS_PER_UNIT = 3
 # Pillow draws hard edges; reducing an oversized image smooths them.
 SUPERSAMPLING_FACTOR = 2
 CORNER_SEGMENT_COUNT = 8

@@ -64,7 +64,6 @@ BODY_SHAPES: dict[BodyStyle, BodyShape] = {
 class Vehicle:
     body_style: BodyStyle
     colour: str
-    plate: str
 
 
 @cache
@@ -104,6 +103,7 @@ def draw_wheel(canvas: Canvas, center: Point, radius: float) -> None:
     canvas.draw_circle(center, 2.5, "#6C717D")
 
 
+@cache
 def draw_front_view(vehicle: Vehicle) -> bytes:
     canvas = draw_end_view(vehicle, street_variant=1)
     canvas.draw_box((156, 172, 244, 200), TRIM_COLOUR, 7)
@@ -119,7 +119,7 @@ def draw_front_view(vehicle: Vehicle) -> bytes:
     return canvas.encode_jpeg()
 
 
-def draw_rear_view(vehicle: Vehicle) -> bytes:
+def draw_rear_view(vehicle: Vehicle, plate: str) -> bytes:
     canvas = draw_end_view(vehicle, street_variant=0)
     canvas.draw_box((146, 164, 254, 203), "#00000022", 5)
     draw_mirrored_boxes(canvas, (108, 170, 142, 187), TAIL_LAMP_COLOUR, 5)
@@ -128,7 +128,7 @@ def draw_rear_view(vehicle: Vehicle) -> bytes:
     draw_mirrored_boxes(canvas, (128, 180, 139, 184), "#FFE6DA", 2)
     canvas.draw_box((171, 173, 229, 198), "#F6F1E2", 3)
     canvas.draw_text((200, 178.5), "ARIZONA", 4.5, "#8F4A00")
-    canvas.draw_text((200, 189), vehicle.plate, 10.5, "#14402F")
+    canvas.draw_text((200, 189), plate, 10.5, "#14402F")
     draw_mirrored_boxes(canvas, (116, 214, 138, 218), "#A32620", 2)
     return canvas.encode_jpeg()
 
