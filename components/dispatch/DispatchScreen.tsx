@@ -10,6 +10,7 @@ import { RecentActivityCard } from "@/components/dispatch/RecentActivityCard";
 import { RecoveryChart } from "@/components/dispatch/RecoveryChart";
 import { SetupChecklist } from "@/components/dispatch/SetupChecklist";
 import { StatusCountTiles } from "@/components/dispatch/StatusCountTiles";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { Screen } from "@/components/layout/Screen";
 import { RestoreBanner } from "@/components/restores/RestoreBanner";
 import { Button } from "@/components/ui/Button";
@@ -49,7 +50,9 @@ function DispatchContent(): ReactNode {
       secondColumn={
         <>
           <AgentsCard board={board} />
-          <RecentActivityCard items={board.recentActivity} />
+          <DeferredContent>
+            <RecentActivityCard items={board.recentActivity} />
+          </DeferredContent>
         </>
       }
     />

@@ -8,6 +8,7 @@ import { RunListBanner } from "@/components/home/RunListBanner";
 import { SearchShortcut } from "@/components/home/SearchShortcut";
 import { StatusCountGrid } from "@/components/home/StatusCountGrid";
 import { UrgentItemsCard } from "@/components/home/UrgentItemsCard";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StartShiftStrip } from "@/components/shifts/ShiftStrip";
@@ -80,26 +81,28 @@ function HomeContent(): ReactNode {
       <Text variant="title" role="heading" style={{ marginTop: SPACING.tiny }}>
         Your assignments
       </Text>
-      <StatusCountGrid />
-      <ActionTiles
-        actions={[
-          {
-            icon: "car-sport",
-            label: "Assignments",
-            onPress: () => router.navigate("/assignments"),
-          },
-          {
-            icon: "list",
-            label: "Run Lists",
-            onPress: () => router.navigate("/run-lists"),
-          },
-          {
-            icon: "person",
-            label: "Profile",
-            onPress: () => router.navigate("/profile"),
-          },
-        ]}
-      />
+      <DeferredContent>
+        <StatusCountGrid />
+        <ActionTiles
+          actions={[
+            {
+              icon: "car-sport",
+              label: "Assignments",
+              onPress: () => router.navigate("/assignments"),
+            },
+            {
+              icon: "list",
+              label: "Run Lists",
+              onPress: () => router.navigate("/run-lists"),
+            },
+            {
+              icon: "person",
+              label: "Profile",
+              onPress: () => router.navigate("/profile"),
+            },
+          ]}
+        />
+      </DeferredContent>
     </ScrollContent>
   );
 }

@@ -82,7 +82,9 @@ function MarkerDisc({ pins }: { pins: Pins }): ReactNode {
             height: diameter,
             backgroundColor: colors[fill],
             borderColor: colors[outline],
-            borderStyle: isApproximate ? "dashed" : "solid",
+            // Dashes around a solid fill would look like a gear.
+            borderStyle:
+              isApproximate && fill !== "primary" ? "dashed" : "solid",
           },
         ]}
       >

@@ -8,8 +8,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
-  ACCOUNT_DESTINATIONS,
-  WORK_DESTINATIONS,
+  DESTINATION_GROUPS,
   type Destination,
 } from "@/components/navigation/destinations";
 import { CurrentUserSummary } from "@/components/profile/CurrentUserSummary";
@@ -17,7 +16,9 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SPACING } from "@/constants/theme";
+import { useHasEmailSubscriptions } from "@/hooks/clientUpdates/useUpdateQueries";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useStorageLots } from "@/hooks/lots/useStorageLots";
 import { useIsDrawerPermanent } from "@/hooks/navigation/useIsDrawerPermanent";
 import { useMainStackReset } from "@/hooks/navigation/useMainStackReset";
 import { useLayout } from "@/hooks/useLayout";
@@ -69,6 +70,10 @@ const MenuContent = memo(function MenuContent({
   const insets = useSafeAreaInsets();
   const { hasCompactHeight } = useLayout();
   const user = useCurrentUser();
+  const isFeatureUsed = {
+    lots: useStorageLots().length > 0,
+    clientUpdates: useHasEmailSubscriptions(),
+  };
   const signOut = useSignOut();
 
   function renderDestination(destination: Destination): ReactNode {
@@ -97,12 +102,13 @@ const MenuContent = memo(function MenuContent({
           { paddingBottom: insets.bottom + SPACING.gap },
         ]}
       >
-        <ListCard style={styles.group}>
-          {WORK_DESTINATIONS[user.role].map(renderDestination)}
-        </ListCard>
-        <ListCard style={styles.group}>
-          {ACCOUNT_DESTINATIONS.map(renderDestination)}
-        </ListCard>
+        {DESTINATION_GROUPS[user.role].map((destinations, index) => (
+          <ListCard key={index} style={styles.group}>
+            {destinations
+              .filter(({ feature }) => !feature || isFeatureUsed[feature])
+              .map(renderDestination)}
+          </ListCard>
+        ))}
         <ListCard style={styles.group}>
           <ListRow
             title="Sign out"

@@ -8,6 +8,8 @@ export interface Destination {
   pathname: string;
   /** Null for the home screen. */
   route: MainStackRoute | null;
+  /** Hides the destination from a company that does not use this feature. */
+  feature?: "lots" | "clientUpdates";
 }
 
 const ASSIGNMENTS_DESTINATION: Destination = {
@@ -22,9 +24,10 @@ const LOT_DESTINATION: Destination = {
   icon: "key",
   pathname: "/lot",
   route: { name: "lot" },
+  feature: "lots",
 };
 
-export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
+const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
   agent: [
     { label: "Home", icon: "home", pathname: "/", route: null },
     {
@@ -51,35 +54,39 @@ export const WORK_DESTINATIONS: Record<User["role"], Destination[]> = {
       icon: "mail",
       pathname: "/updates",
       route: { name: "(manager)", params: { screen: "updates" } },
-    },
-    {
-      label: "Clients",
-      icon: "briefcase",
-      pathname: "/clients",
-      route: { name: "(manager)", params: { screen: "clients/index" } },
-    },
-    {
-      label: "Reports",
-      icon: "stats-chart",
-      pathname: "/statistics",
-      route: { name: "(manager)", params: { screen: "statistics/index" } },
-    },
-    {
-      label: "Team",
-      icon: "people",
-      pathname: "/team",
-      route: { name: "(manager)", params: { screen: "team" } },
-    },
-    {
-      label: "Company settings",
-      icon: "business",
-      pathname: "/company",
-      route: { name: "(manager)", params: { screen: "company" } },
+      feature: "clientUpdates",
     },
   ],
 };
 
-export const ACCOUNT_DESTINATIONS: Destination[] = [
+const OFFICE_DESTINATIONS: Destination[] = [
+  {
+    label: "Clients",
+    icon: "briefcase",
+    pathname: "/clients",
+    route: { name: "(manager)", params: { screen: "clients/index" } },
+  },
+  {
+    label: "Reports",
+    icon: "stats-chart",
+    pathname: "/statistics",
+    route: { name: "(manager)", params: { screen: "statistics/index" } },
+  },
+  {
+    label: "Team",
+    icon: "people",
+    pathname: "/team",
+    route: { name: "(manager)", params: { screen: "team" } },
+  },
+  {
+    label: "Company settings",
+    icon: "business",
+    pathname: "/company",
+    route: { name: "(manager)", params: { screen: "company" } },
+  },
+];
+
+const ACCOUNT_DESTINATIONS: Destination[] = [
   {
     label: "Sync queue",
     icon: "cloud-upload",
@@ -93,3 +100,12 @@ export const ACCOUNT_DESTINATIONS: Destination[] = [
     route: { name: "profile" },
   },
 ];
+
+export const DESTINATION_GROUPS: Record<User["role"], Destination[][]> = {
+  agent: [WORK_DESTINATIONS.agent, ACCOUNT_DESTINATIONS],
+  manager: [
+    WORK_DESTINATIONS.manager,
+    OFFICE_DESTINATIONS,
+    ACCOUNT_DESTINATIONS,
+  ],
+};

@@ -60,7 +60,7 @@ export function NoticeRow({
           tone={resolution ? "neutral" : dueTone}
         />
       }
-      trailing={<Pill {...STATUS_PILLS[status]} />}
+      titleAccessory={<Pill {...STATUS_PILLS[status]} />}
       onPress={onPress}
     />
   );

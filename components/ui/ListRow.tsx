@@ -14,6 +14,8 @@ interface RowContentProps {
   titleColor?: ColorName;
   isStruckThrough?: boolean;
   leading?: ReactNode;
+  /** Shares the title's line, which leaves the full width to the subtitle. */
+  titleAccessory?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -23,21 +25,32 @@ function RowContent({
   titleColor,
   isStruckThrough,
   leading,
+  titleAccessory,
   trailing,
 }: RowContentProps): ReactNode {
   const { hasLargeText } = useLayout();
+  const titleText = (
+    <Text
+      variant="bodyStrong"
+      color={titleColor}
+      style={isStruckThrough && styles.struckTitle}
+    >
+      {title}
+    </Text>
+  );
   return (
     <>
       {leading}
       <Row fill wrap={hasLargeText} style={styles.content}>
         <Column gap={1} style={[styles.text, hasLargeText && styles.largeText]}>
-          <Text
-            variant="bodyStrong"
-            color={titleColor}
-            style={isStruckThrough && styles.struckTitle}
-          >
-            {title}
-          </Text>
+          {titleAccessory ? (
+            <Row gap={SPACING.tiny} justify="space-between" wrap>
+              {titleText}
+              {titleAccessory}
+            </Row>
+          ) : (
+            titleText
+          )}
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </Column>
         {trailing}
@@ -80,7 +93,7 @@ export function ListRow({
       style={styles.row}
     >
       <RowContent {...content} />
-      {!content.trailing && (
+      {!content.trailing && !content.titleAccessory && (
         <Icon name="chevron-forward" size={16} color="secondaryText" />
       )}
     </Touchable>

@@ -148,3 +148,15 @@ test("a hold alert covers the screen of an unknown link", async () => {
 
   expect(await screen.findByLabelText("Hold alert")).toBeVisible();
 });
+
+test("the drawer omits the features that a company does not use", async () => {
+  const { server, manager } = createCompanyWithAssignment();
+  await renderApp({ server, user: manager });
+
+  await pressButton("Open menu");
+
+  await screen.findByRole("button", { name: "Clients" });
+  expect(
+    screen.queryByRole("button", { name: /^(Lot|Updates due)$/ }),
+  ).toBeNull();
+});
