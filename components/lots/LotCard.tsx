@@ -43,6 +43,8 @@ function LotCardContent({ assignment }: AssignmentProps): ReactNode {
   const lot = findEntryLot(entry, lots);
   // A company without lots only sees where the recovery went.
   const usesLots = lots.length > 0;
+  // An inventory notice leads to an inventory even without lots.
+  const hasPropertyRow = usesLots || assignment.property_items.length > 0;
 
   function renderLocation(): ReactNode {
     if (status === "released")
@@ -70,7 +72,7 @@ function LotCardContent({ assignment }: AssignmentProps): ReactNode {
         )}
         {usesLots && <LotButtons assignment={assignment} status={status} />}
       </Column>
-      {usesLots && (
+      {hasPropertyRow && (
         <ListRow
           title="Personal property"
           subtitle={describeProperty(entry)}

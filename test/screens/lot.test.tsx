@@ -12,6 +12,7 @@ import {
 import { fakeCamera } from "@/test/support/mocks/camera";
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp } from "@/test/support/renderApp";
+import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 import { selectDrawerItem } from "@/test/support/selectDrawerItem";
 import { selectOption } from "@/test/support/selectOption";
 
@@ -69,4 +70,19 @@ test("a disposal covers only the items whose retention has ended", async () => {
   await waitForServerAssignment({
     property_dispositions: [{ outcome: "disposed", item_ids: [oldItem.id] }],
   });
+});
+
+test("a company without lots can return the property that it has listed", async () => {
+  await renderAssignmentScreen("", {
+    role: "manager",
+    getOverrides: () => ({
+      status: "Recovered",
+      recovery: createRecoveryFixture(),
+      property_items: [createPropertyItemFixture()],
+    }),
+  });
+
+  await pressButton(/^Personal property/);
+
+  expect(await screen.findByText("Return property")).toBeOnTheScreen();
 });
