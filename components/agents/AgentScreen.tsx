@@ -33,8 +33,7 @@ function AgentContent({ agent }: { agent: User }): ReactNode {
       }
       firstColumn={
         <>
-          {board.actionRequiredItems.length + board.orphanedAlerts.length >
-            0 && <ActionRequiredCard board={board} />}
+          <ActionRequiredCard board={board} />
           <AgentShiftCard agentId={agent.id} />
           <AgentRunLists agentId={agent.id} />
         </>

@@ -114,8 +114,8 @@ export function ActionRequiredCard({
   ]);
   if (rows.length > 0) return <ListCard title="Needs you">{rows}</ListCard>;
 
-  // "All clear" would contradict the outage banner, or hide an unreachable agent.
-  if (hasTextProblem || !shifts) return null;
+  // Only Dispatch says "All clear", and not during an outage or while shifts are unknown.
+  if (agentId || hasTextProblem || !shifts) return null;
   return (
     <ListCard title="Needs you">
       <ListRow

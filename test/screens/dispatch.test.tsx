@@ -10,6 +10,7 @@ import {
 } from "@/test/support/operationInputs";
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp } from "@/test/support/renderApp";
+import { createTowRequestFixture } from "@/test/support/towRequestFixture";
 
 /** The agent holds an Open Civic, and an Accord is unassigned. */
 async function renderDispatch(initialUrl = "/") {
@@ -195,6 +196,17 @@ test("a count on an agent's page opens only their assignments", async () => {
 
   expect(await screen.findByLabelText(/^2003 Honda Civic/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^2003 Honda Accord/)).toBeNull();
+});
+
+test("an agent's page lists their truck request", async () => {
+  const server = new FakeServer();
+  const { manager, agent } = server.createCompany();
+  const request = createTowRequestFixture({ created_by: agent.id });
+  server.addAssignment(agent, { tow_requests: [request] });
+
+  await renderApp({ server, user: manager, initialUrl: `/agents/${agent.id}` });
+
+  expect(await screen.findByLabelText(/^Truck needed/)).toBeOnTheScreen();
 });
 
 test("an unknown agent is not found", async () => {
