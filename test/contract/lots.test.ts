@@ -4,6 +4,10 @@ import { createStorageLot } from "@/lib/accounts/storageLots";
 import type { Schemas } from "@/lib/api/types";
 import { hasOpenLotStay } from "@/lib/rules/lotState";
 import { isDisposable } from "@/lib/rules/property";
+import {
+  buildFlagResolution,
+  getUnresolvedFlags,
+} from "@/lib/rules/statusRules";
 import { createContractCompany } from "@/test/contract/contractClient";
 import { applyOnBothSides } from "@/test/contract/predictions";
 import {
@@ -54,38 +58,62 @@ async function createCompanyWithLot() {
   };
 }
 
-test("a vehicle is checked in only after its hook, and moved only by a manager", async () => {
-  const { manager, agent, hook, buildEvent } = await createCompanyWithLot();
+test("a vehicle is checked in only after its hook", async () => {
+  const { agent, hook, buildEvent } = await createCompanyWithLot();
 
   expect([
     await applyOnBothSides(agent, buildEvent("check_in")),
     await agent.pushOperation(hook),
     await applyOnBothSides(agent, buildEvent("check_in")),
-    await applyOnBothSides(agent, buildEvent("move")),
-    await applyOnBothSides(manager, buildEvent("move")),
-  ]).toEqual(["vehicle_not_towed", "ok", "ok", "forbidden", "ok"]);
+  ]).toEqual(["vehicle_not_towed", "ok", "ok"]);
 });
 
-test("an item can be edited until it has a disposition", async () => {
-  const { manager, agent, id, hook, item, buildDisposition } =
-    await createCompanyWithLot();
+test("only a manager moves a vehicle", async () => {
+  const { manager, agent, hook, buildEvent } = await createCompanyWithLot();
+  await agent.pushOperations([hook, buildEvent("check_in")]);
+
+  expect([
+    await applyOnBothSides(agent, buildEvent("move")),
+    await applyOnBothSides(manager, buildEvent("move")),
+  ]).toEqual(["forbidden", "ok"]);
+});
+
+test("an agent takes the inventory of their own tow", async () => {
+  const { agent, id, hook, item } = await createCompanyWithLot();
   await agent.pushOperation(hook);
   const inventory = buildCreation("property_inventories", {
     assignment_id: id,
     tow_id: hook.record_id,
     taken_at: at,
   });
-  const buildEdit = (bin: string) =>
-    ({ ...item, op: "update", payload: { assignment_id: id, bin } }) as const;
 
   expect([
     await applyOnBothSides(agent, item),
     await applyOnBothSides(agent, inventory),
+  ]).toEqual(["ok", "ok"]);
+});
+
+test("an agent cannot record a disposition", async () => {
+  const { agent, hook, item, buildDisposition } = await createCompanyWithLot();
+  await agent.pushOperations([hook, item]);
+
+  expect(await applyOnBothSides(agent, buildDisposition("voided"))).toBe(
+    "forbidden",
+  );
+});
+
+test("an item can be edited until it has a disposition", async () => {
+  const { manager, agent, id, hook, item, buildDisposition } =
+    await createCompanyWithLot();
+  await agent.pushOperations([hook, item]);
+  const buildEdit = (bin: string) =>
+    ({ ...item, op: "update", payload: { assignment_id: id, bin } }) as const;
+
+  expect([
     await applyOnBothSides(agent, buildEdit("14")),
-    await applyOnBothSides(agent, buildDisposition("voided")),
     await applyOnBothSides(manager, buildDisposition("voided")),
     await applyOnBothSides(agent, buildEdit("15")),
-  ]).toEqual(["ok", "ok", "ok", "forbidden", "ok", "property_not_held"]);
+  ]).toEqual(["ok", "ok", "property_not_held"]);
 });
 
 test("the photo of an item cannot be deleted", async () => {
@@ -141,6 +169,9 @@ test.each([
       status: "Closed",
       close_reason: "paid",
     });
+    // A release from a lot is flagged, and an unresolved flag also keeps the assignment.
+    for (const flag of getUnresolvedFlags(await manager.getAssignment(id)))
+      await manager.pushOperation(buildFlagResolution(flag));
 
     const laterDevice = await signInAfter(40);
 

@@ -62,17 +62,27 @@ test("a hold raises the notification through the socket", async () => {
   expect(phone.listNotificationTitles()).toEqual(["Do not recover"]);
 });
 
-test("without a socket, the next task raises the notification, and a release removes it", async () => {
+test("without a socket, the next task raises the notification", async () => {
   const company = await createContractCompany();
   const phone = await startShiftPhone(company);
   await leaveApp(phone);
 
   await company.manager.updateAssignment(company.id, { status: "OnHold" });
   await runNextTask(phone);
+
   expect(phone.listNotificationTitles()).toEqual(["Do not recover"]);
+});
+
+test("a release removes the notification", async () => {
+  const company = await createContractCompany();
+  const phone = await startShiftPhone(company);
+  await leaveApp(phone);
+  await company.manager.updateAssignment(company.id, { status: "OnHold" });
+  await runNextTask(phone);
 
   await company.manager.updateAssignment(company.id, { status: "Open" });
   await runNextTask(phone);
+
   expect(phone.listNotificationTitles()).toEqual([]);
 });
 

@@ -49,12 +49,20 @@ test("an unacknowledged hold sounds in every cycle, also offline", async () => {
   expect(notifications.soundedIds).toHaveLength(3);
 });
 
-test("opening the app removes the notification, and leaving it brings it back", async () => {
+test("opening the app removes the notification", async () => {
   const { notifications, emitAppState } = await createNotifiedPhone();
 
   emitAppState(true);
+
   expect(notifications.visible.size).toBe(0);
+});
+
+test("leaving the app without an acknowledgement restores the notification", async () => {
+  const { notifications, emitAppState } = await createNotifiedPhone();
+  emitAppState(true);
+
   emitAppState(false);
+
   expect(notifications.visible.size).toBe(1);
 });
 
