@@ -7,12 +7,12 @@ import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { NextStopButton } from "@/components/runLists/NextStopButton";
-import { HandedOverScreen } from "@/components/towRequests/HandedOverScreen";
+import { RelinquishedScreen } from "@/components/towRequests/RelinquishedScreen";
 import { RequestErrorState } from "@/components/ui/RequestErrorState";
 import { SkeletonCards } from "@/components/ui/Skeleton";
 import { useRemovedAssignment } from "@/hooks/assignments/useRemovedAssignment";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
-import { useIsHandedOver } from "@/hooks/towing/useTowRequests";
+import { useIsRelinquished } from "@/hooks/towing/useTowRequests";
 import { useAssignment } from "@/hooks/useAssignment";
 import { useIsManager } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
@@ -74,14 +74,14 @@ function AssignmentNotFoundScreen({
 }): ReactNode {
   const isManager = useIsManager();
   const nextAssignment = useCurrentRunList()?.nextAssignment;
-  const isHandedOver = useIsHandedOver(removedAssignment);
+  const isRelinquished = useIsRelinquished(removedAssignment);
   const footer = removedAssignment && nextAssignment && (
     <NextStopButton
       nextAssignment={nextAssignment}
       navigationMethod="replace"
     />
   );
-  if (isHandedOver) return <HandedOverScreen footer={footer} />;
+  if (isRelinquished) return <RelinquishedScreen footer={footer} />;
   return (
     <NotFoundScreen
       title="Assignment"

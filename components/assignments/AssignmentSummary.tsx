@@ -9,7 +9,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
-import { useIsHandedOver } from "@/hooks/towing/useTowRequests";
+import { useIsRelinquished } from "@/hooks/towing/useTowRequests";
 import { useLayout } from "@/hooks/useLayout";
 import { getBestAddressText } from "@/lib/addresses/destination";
 import { describeOtherAddresses } from "@/lib/addresses/labels";
@@ -26,7 +26,7 @@ export function AssignmentSummary({
   assignment: Assignment;
 }): ReactNode {
   const { hasLargeText } = useLayout();
-  const isHandedOver = useIsHandedOver(assignment);
+  const isRelinquished = useIsRelinquished(assignment);
   const addressRemark = describeOtherAddresses(assignment);
 
   return (
@@ -51,8 +51,8 @@ export function AssignmentSummary({
           {isRemoved(assignment) ? (
             <Pill
               label="Not yours"
-              tone={isHandedOver ? "neutral" : "danger"}
-              icon={isHandedOver ? "swap-horizontal" : "hand-left"}
+              tone={isRelinquished ? "neutral" : "danger"}
+              icon={isRelinquished ? "swap-horizontal" : "hand-left"}
             />
           ) : (
             <StatusPill status={assignment.status} />

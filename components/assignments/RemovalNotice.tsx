@@ -2,16 +2,16 @@ import type { ReactNode } from "react";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Banner } from "@/components/ui/Banner";
-import { useIsHandedOver } from "@/hooks/towing/useTowRequests";
+import { useIsRelinquished } from "@/hooks/towing/useTowRequests";
 import { useIsManager } from "@/hooks/useOfflineState";
 import { isRemoved } from "@/lib/rules/statusRules";
 
 /** Shown on a form whose assignment was reassigned or deleted while it was open. */
 export function RemovalNotice({ assignment }: AssignmentProps): ReactNode {
   const isManager = useIsManager();
-  const isHandedOver = useIsHandedOver(assignment);
+  const isRelinquished = useIsRelinquished(assignment);
   if (!isRemoved(assignment)) return null;
-  if (isHandedOver)
+  if (isRelinquished)
     return (
       <Banner
         tone="info"

@@ -31,7 +31,7 @@ function MissingSection({
   const users = useOfflineState((state) => state.users);
   const saveOperations = useSaveOperations();
 
-  function addBack(selected: Assignment[]): void {
+  function recreateAssignments(selected: Assignment[]): void {
     void saveOperations(
       selected.flatMap((known) => buildRecreation(known, { user, users })),
       `Adding back ${formatCount(selected.length, "order")}`,
@@ -58,7 +58,7 @@ function MissingSection({
               accessibilityLabel={`Add back ${known.case_number}`}
               variant="secondary"
               size="small"
-              onPress={() => addBack([known])}
+              onPress={() => recreateAssignments([known])}
             />
           }
         />
@@ -68,7 +68,7 @@ function MissingSection({
           <Button
             label="Add all back"
             variant="secondary"
-            onPress={() => addBack(assignments)}
+            onPress={() => recreateAssignments(assignments)}
           />
         )
       }

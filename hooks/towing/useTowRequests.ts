@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment } from "@/lib/api/types";
-import { hasHandedOver, type TowRequest } from "@/lib/rules/towRequests";
+import { hasRelinquished, type TowRequest } from "@/lib/rules/towRequests";
 import {
   describeOwnRequest,
   isRequestStep,
@@ -47,11 +47,11 @@ export function useOwnRequestText(
 }
 
 /** Whether the user gave up the assignment themselves, and has no alert about it. */
-export function useIsHandedOver(assignment: Assignment | undefined): boolean {
+export function useIsRelinquished(assignment: Assignment | undefined): boolean {
   return useOfflineState(
     ({ user, holdAlerts }) =>
       assignment !== undefined &&
-      hasHandedOver(assignment, user.id) &&
+      hasRelinquished(assignment, user.id) &&
       ![...holdAlerts.values()].some(
         (alert) =>
           alert.assignment_id === assignment.id && !alert.superseded_at,

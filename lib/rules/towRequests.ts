@@ -14,7 +14,10 @@ export function findOpenTowRequest({
 }
 
 /** Whether the user lost the assignment by asking for a driver, or by declining to drive. */
-export function hasHandedOver(assignment: Assignment, userId: string): boolean {
+export function hasRelinquished(
+  assignment: Assignment,
+  userId: string,
+): boolean {
   const request = findOpenTowRequest(assignment);
   return (
     request !== undefined &&

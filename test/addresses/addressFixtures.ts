@@ -10,7 +10,7 @@ export const BAD = {
   verification_status: "bad",
   bad_reason: "vacant",
 } as const;
-export const UNPLACED = { lat: null, lng: null, coordinate_precision: null };
+export const UNLOCATED = { lat: null, lng: null, coordinate_precision: null };
 
 /** `localTime` has no offset, so that the tests pass in any time zone. */
 export function createAddressAttempt(

@@ -11,7 +11,7 @@ import {
   createAddressAttempt,
   createTwoAddressAssignment,
   HOME_POSITION,
-  UNPLACED,
+  UNLOCATED,
   WORK_POSITION,
 } from "@/test/addresses/addressFixtures";
 import { createProgress } from "@/test/runLists/runListFixtures";
@@ -27,7 +27,7 @@ test.each([
   ["the primary one", {}, "home"],
   ["a verified one", { work: { verification_status: "verified" } }, "work"],
   ["not a bad one", { home: BAD }, "work"],
-  ["one that is on the map", { home: UNPLACED }, "work"],
+  ["one that is on the map", { home: UNLOCATED }, "work"],
   ["not a PO box", { home: { address_text: "P.O. Box 7, Mesa" } }, "work"],
   [
     "a street that also has a PO box",
@@ -47,7 +47,7 @@ test("an origin selects the nearest address", () => {
 });
 
 test("an address that cannot be placed is searched for by its text", () => {
-  const assignment = createTwoAddressAssignment({ home: BAD, work: UNPLACED });
+  const assignment = createTwoAddressAssignment({ home: BAD, work: UNLOCATED });
 
   expect(getMapDestination(getDestination(assignment)!)).toEqual({
     address: "300 Kiln Rd, Tempe, AZ 85281",

@@ -4,7 +4,7 @@ import {
   BAD,
   createAddressAttempt,
   createTwoAddressAssignment,
-  UNPLACED,
+  UNLOCATED,
 } from "@/test/addresses/addressFixtures";
 
 const NOW_MS = Date.parse("2027-01-08T23:40");
@@ -22,7 +22,7 @@ test.each([
   [[], {}, "Home · not tried yet"],
   [["06:00", "17:59"], {}, "Home · 2 tries, both by day"],
   [["05:59", "12:00", "18:00"], {}, "Home · 3 tries, 1 by day, 2 at night"],
-  [[], UNPLACED, "Home · not tried yet · not on the map"],
+  [[], UNLOCATED, "Home · not tried yet · not on the map"],
   [
     ["12:00", "23:00"],
     { replaced_at: new Date("2027-01-06T13:00").toISOString() },

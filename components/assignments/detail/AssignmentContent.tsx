@@ -49,7 +49,7 @@ import {
   isRecoverable,
   isRemoved,
 } from "@/lib/rules/statusRules";
-import { hasHandedOver } from "@/lib/rules/towRequests";
+import { hasRelinquished } from "@/lib/rules/towRequests";
 
 /** Memoized, because the bottom bar's next stop depends on every other assignment. */
 export const AssignmentContent = memo(function AssignmentContent({
@@ -87,7 +87,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
       {isManager && <RejectedRecoveryBanner assignment={assignment} />}
       {isFormerAgent ? (
-        !hasHandedOver(assignment, user.id) && (
+        !hasRelinquished(assignment, user.id) && (
           <FormerAgentNotice assignment={assignment} />
         )
       ) : (

@@ -7,7 +7,11 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 
 /** Replaces an open assignment that left the phone of its spotter, or of a declining driver. */
-export function HandedOverScreen({ footer }: { footer: ReactNode }): ReactNode {
+export function RelinquishedScreen({
+  footer,
+}: {
+  footer: ReactNode;
+}): ReactNode {
   const router = useRouter();
   return (
     <Screen title="Assignment" footer={footer}>
