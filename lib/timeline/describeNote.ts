@@ -23,6 +23,7 @@ const FLAG_TITLES = {
   vin_change: "VIN changed; the wrong vehicle may have been taken",
   unconfirmed_handover: "Handed over without the server’s check",
   unauthorized_handover: "Handed over without a valid authorization",
+  rejected_handover: "Handover not saved; the vehicle may have left the lot",
   duplicate_handover: "Handed over on two phones; check who has it",
   duplicate_disposition: "Property recorded as gone twice; check who has it",
   hold_after_handover: "Stopped too late; the vehicle was already handed over",

@@ -12,6 +12,7 @@ from hookline.models.accounts import Company, Invitation
 from hookline.models.change_log import ChangeCounter
 from hookline.models.client_updates import UNSENT_EMAIL_STATUSES, ClientEmail
 from hookline.models.columns import generate_id
+from hookline.models.releases import ReleaseAuthorization
 
 
 def finish_restore() -> None:
@@ -34,6 +35,12 @@ def start_epoch(company_ids: Iterable[str]) -> None:
                 update(Invitation)
                 .where(Invitation.company_id == company_id, Invitation.expires_at > now)
                 .values(expires_at=now)
+            )
+            # A client may have stopped any release since the backup.
+            db.session.execute(
+                update(ReleaseAuthorization)
+                .filter_by(company_id=company_id)
+                .values(is_from_other_epoch=True)
             )
             # Any e-mail may have been sent since the backup.
             db.session.execute(

@@ -17,24 +17,34 @@ def select_open_stay_ids(company_id: str) -> Select[str]:
 
 def flag_hold_after_close(
     context: ChangeContext, assignment: Assignment, note: str
-) -> None:
-    """Closed is final, so the flag stands for the hold: `count_holds` includes it."""
+) -> bool:
+    """Return whether a flag was added.
+
+    Closed is final, so the flag stands for the hold: `count_holds` includes it.
+    """
     if find_lot_placement(assignment) is None:
-        flag_hold_after_handover(context, assignment, note)
-        return
+        return flag_hold_after_handover(context, assignment, note)
     known_counts = [row.known_hold_count for row in assignment.release_authorizations]
-    if has_child_capacity(assignment) or count_holds(assignment) in known_counts:
-        add_hold_flag(context, assignment, "hold_after_close", note)
+    if (
+        not has_child_capacity(assignment)
+        and count_holds(assignment) not in known_counts
+    ):
+        return False
+    add_hold_flag(context, assignment, "hold_after_close", note)
+    return True
 
 
 def flag_hold_after_handover(
     context: ChangeContext, assignment: Assignment, note: str
-) -> None:
-    if is_handed_over(assignment) and not any(
+) -> bool:
+    """Return whether a flag was added."""
+    if not is_handed_over(assignment) or any(
         row.kind == "hold_after_handover" and row.resolved_at is None
         for row in assignment.timeline_notes
     ):
-        add_hold_flag(context, assignment, "hold_after_handover", note)
+        return False
+    add_hold_flag(context, assignment, "hold_after_handover", note)
+    return True
 
 
 def add_hold_flag(

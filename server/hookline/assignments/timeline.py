@@ -39,6 +39,7 @@ FLAGGED_KINDS: set[TimelineNoteKind] = {
     "unconfirmed_handover",
     "unauthorized_handover",
     "duplicate_handover",
+    "rejected_handover",
     "duplicate_disposition",
     "hold_after_handover",
     "hold_after_close",

@@ -81,8 +81,8 @@ def apply_resolved_update(
         return note_unapplied_changes(context, successors[0], changes, hold)
     if is_hold_of_closed_lot_vehicle(assignment, changes):
         require_editable_fields(context.user, changes)
-        flag_hold_after_close(context, assignment, changes.get("status_note", ""))
-        return "conflict"
+        if flag_hold_after_close(context, assignment, changes.get("status_note", "")):
+            return "conflict"
     require_not_closed(assignment)
     require_editable_fields(context.user, changes)
 

@@ -22,6 +22,7 @@ CONTRADICTIONS_BY_FLAG: dict[TimelineNoteKind, str] = {
     "disputed_release": "The records disagree on whether the vehicle was released.",
     "vin_change": "The order's VIN was changed, and the tow began under the old one.",
     "unauthorized_handover": "The vehicle was handed over with no valid authorization.",
+    "rejected_handover": "A handover was reported, and its record was rejected.",
     "duplicate_handover": "Two handovers of the vehicle are recorded.",
 }
 GAPS_BY_FLAG: dict[TimelineNoteKind, str] = {

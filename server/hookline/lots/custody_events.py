@@ -14,8 +14,10 @@ from hookline.assignments.schemas import (
     EvidencePayload,
     EvidenceRecord,
 )
+from hookline.assignments.timeline import add_note, create_entry
 from hookline.changes.transaction import ChangeContext
 from hookline.lots.records import add_lot_record, get_towed_assignment
+from hookline.models.assignments import Assignment
 from hookline.models.lots import CustodyEvent, CustodyEventType
 
 SlotLabel = Annotated[str, Field(max_length=limits.MAX_SLOT_LABEL_LENGTH)]
@@ -60,3 +62,20 @@ def create_custody_event(
     get_visible_storage_lot(context.user, payload.storage_lot_id)
     event = CustodyEvent(id=operation.record_id, **dict(payload))
     add_lot_record(context, assignment, event)
+    if payload.event_type == "check_in":
+        flag_earlier_releases(context, assignment, payload.tow_id)
+
+
+def flag_earlier_releases(
+    context: ChangeContext, assignment: Assignment, tow_id: str
+) -> None:
+    """Another phone's release from the hook can arrive before the tow's check-in."""
+    noted_ids = {note.source_record_id for note in assignment.timeline_notes}
+    for row in assignment.tow_events:
+        is_release = (row.event_type, row.tow_id) == ("released", tow_id)
+        if is_release and not row.is_implied and row.id not in noted_ids:
+            entries = [create_entry("release_reason", row.release_reason)]
+            source = (row.__tablename__, row.id)
+            add_note(
+                context, assignment, "unauthorized_handover", entries, source=source
+            )

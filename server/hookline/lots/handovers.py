@@ -17,6 +17,7 @@ from hookline.api.errors import InvalidFieldsError
 from hookline.api.schema_types import DeviceTime, Identifier, RecordId, RequiredName
 from hookline.assignments.children import get_referenced_child
 from hookline.assignments.evidence import find_stored_evidence
+from hookline.assignments.late_operations import FlaggedRejectionError
 from hookline.assignments.release_state import ReleaseState, get_release_state
 from hookline.assignments.schemas import (
     EvidenceOperation,
@@ -118,7 +119,12 @@ def create_handover(context: ChangeContext, operation: CreateHandoverOperation) 
         return
     payload, record_id = operation.payload, operation.record_id
     assignment = get_towed_assignment(context, payload.assignment_id)
-    validate_handover(context.user, assignment, operation)
+    try:
+        validate_handover(context.user, assignment, operation)
+    except InvalidFieldsError as error:
+        raise FlaggedRejectionError(
+            error, assignment, "rejected_handover", operation
+        ) from error
     flag_release_state(context, assignment, operation)
     flag_identifier_mismatch(context, assignment, operation)
     event_fields = payload.model_dump(include=CUSTODY_EVENT_FIELDS)

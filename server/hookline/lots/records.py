@@ -1,11 +1,6 @@
 """What the operations on custody events and property share."""
 
-from hookline.api.errors import (
-    ApiError,
-    ForbiddenError,
-    InvalidFieldsError,
-    NotFoundError,
-)
+from hookline.api.errors import ApiError, ForbiddenError, InvalidFieldsError
 from hookline.assignments.children import get_referenced_child
 from hookline.assignments.evidence import add_evidence
 from hookline.assignments.late_operations import resolve_current_or_former_assignment
@@ -24,9 +19,6 @@ def get_towed_assignment(context: ChangeContext, assignment_id: str) -> Assignme
     user = context.user
     assignment = resolve_current_or_former_assignment(context, assignment_id)
     author_ids = {row.created_by for row in list_hooks_and_recovery(assignment)}
-    if not author_ids and context.was_accepted:
-        # A restore has lost the tow, which another phone will send again.
-        raise NotFoundError("tow_events", assignment_id)
     if not author_ids:
         message = f"assignment {assignment_id} has no hook or recovery"
         raise ApiError("vehicle_not_towed", message)

@@ -81,6 +81,7 @@ TimelineNoteKind = Literal[
     "unconfirmed_handover",
     "unauthorized_handover",
     "duplicate_handover",
+    "rejected_handover",
     "duplicate_disposition",
     "hold_after_handover",
     "hold_after_close",

@@ -80,6 +80,10 @@ def apply_from_other_epoch(
         if find_deleted_assignment(context.user, error.record_id):
             raise
         raise ApiError("missing_after_restore", str(error)) from error
+    except ApiError as error:
+        if error.body.code != "vehicle_not_towed":
+            raise
+        raise ApiError("missing_after_restore", str(error)) from error
 
 
 def run_handler(context: ChangeContext, envelope: OperationEnvelope) -> Conflict | None:

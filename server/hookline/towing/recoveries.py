@@ -211,6 +211,9 @@ def validate_recovery(
         )
     if assignment.status == "OnHold" and not context.was_accepted:
         raise ApiError("assignment_on_hold", f"assignment {assignment.id} is OnHold")
+    if assignment.recovery is not None and context.was_accepted:
+        message = f"the void of recovery {assignment.recovery.id} has not been resent"
+        raise ApiError("missing_after_restore", message)
     if assignment.recovery is not None:
         raise ApiError("already_recovered", f"assignment {assignment.id} is Recovered")
 

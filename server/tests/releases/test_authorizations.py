@@ -191,9 +191,11 @@ class TestAfterClose:
 
 
 def test_unreviewed_restore_confirms_nothing(
-    app, company, manager_client, authorization
+    app, company, manager_client, assignment_id, tow_id
 ):
-    start_company_epoch(app, company)
+    epoch = start_company_epoch(app, company)
+    authorization = build_authorization(assignment_id, tow_id) | {"epoch": epoch}
+    push_accepted(manager_client, authorization)
 
     response = request_release_check(manager_client, authorization)
 
