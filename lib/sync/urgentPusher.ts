@@ -13,14 +13,21 @@ import type { BatchSender } from "@/lib/sync/batchSender";
 /** The failures that an operation may have caused, after which evidence is left out. */
 const MAX_BATCH_ERROR_COUNT = 3;
 
-/** An urgent operation never overtakes its assignment's operations on these tables. */
+/**
+ * An urgent operation never overtakes its assignment's operations on these tables. They
+ * include every table of `isUrgent`.
+ */
 const ORDERED_TABLES: readonly SyncOperation["table"][] = [
   "assignments",
   "assignment_confirmations",
   "assignment_restrictions",
   "hold_alerts",
+  "reinstated_holds",
+  "release_authorizations",
   "tow_events",
+  "tow_requests",
   "vin_verifications",
+  "voided_recoveries",
 ];
 
 /** Returns each of `urgent` after the earlier pending operations of its aggregate. */

@@ -1,5 +1,6 @@
 import { PULL_INTERVAL_MS } from "@/constants/sync";
 import type { OperationInput } from "@/lib/api/types";
+import { buildTowRequestCreation } from "@/lib/towing/towRequests";
 import { settleRequest } from "@/test/support/httpResponses";
 import {
   buildAssignmentDeletion,
@@ -192,3 +193,51 @@ test("a hook overtakes its assignment's attempt that always causes status 500", 
 
   expect(server.getAssignment(assignment.id).tow_events).toHaveLength(1);
 });
+
+test.each<[string, (assignment_id: string) => OperationInput]>([
+  ["tow_requests", (id) => buildTowRequestCreation("request", id, "")],
+  [
+    "voided_recoveries",
+    (assignment_id) =>
+      buildCreation("voided_recoveries", {
+        assignment_id,
+        void_reason: "Wrong order",
+        was_vehicle_taken: false,
+      }),
+  ],
+  [
+    "reinstated_holds",
+    (assignment_id) =>
+      buildCreation("reinstated_holds", {
+        assignment_id,
+        note: "",
+        restriction_kinds: [],
+      }),
+  ],
+  [
+    "release_authorizations",
+    (assignment_id) => ({
+      table: "release_authorizations",
+      op: "update",
+      record_id: "authorization",
+      payload: { assignment_id, reason: "Payment bounced" },
+    }),
+  ],
+])(
+  "an urgent operation on %s is sent without the attempt that always causes status 500",
+  async (table, buildInput) => {
+    const { phone, assignment } = await createSyncedPhone();
+    phone.network.stubResponses("/sync/ops", 500);
+
+    await phone.session.enqueueOperations([
+      buildAttemptCreation(assignment.id),
+      buildInput(assignment.id),
+    ]);
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    const batches = phone.network
+      .getRequests("/sync/ops")
+      .map(({ data }) => JSON.parse(data).operations);
+    expect(batches).toContainEqual([expect.objectContaining({ table })]);
+  },
+);
