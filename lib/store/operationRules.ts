@@ -56,6 +56,8 @@ export function isHoldRelease(operation: OperationInput): boolean {
 function isHold(operation: OperationInput): boolean {
   return (
     getRequestedStatus(operation) === "OnHold" ||
+    operation.table === "reinstated_holds" ||
+    operation.table === "voided_recoveries" ||
     (operation.table === "assignment_restrictions" && operation.op === "create")
   );
 }
@@ -64,8 +66,6 @@ function isHold(operation: OperationInput): boolean {
 export function isWithdrawal(operation: OperationInput): boolean {
   return (
     isHold(operation) ||
-    operation.table === "reinstated_holds" ||
-    operation.table === "voided_recoveries" ||
     getRequestedStatus(operation) === "Closed" ||
     (operation.table === "assignments" && operation.op === "delete")
   );
@@ -162,7 +162,11 @@ function isReplacedBy(earlier: OperationInput, later: OperationInput): boolean {
     return isHold(later) && getAggregateId(later) === earlier.record_id;
   if (later.record_id !== earlier.record_id) return false;
   if (earlier.table === "assignments")
-    return earlier.op === "create" && later.op === "create";
+    return (
+      earlier.op === "create" &&
+      later.table === "assignments" &&
+      later.op === "create"
+    );
   return (
     isReplaceableWrite(earlier) ||
     (earlier.table === "run_lists" && later.op === "delete")
