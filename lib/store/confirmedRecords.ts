@@ -211,7 +211,11 @@ export class ConfirmedRecords {
     for (const alert of alerts) {
       if (alert.reason !== "on_hold" || alert.superseded_at !== null) continue;
       const assignment = this.assignments.records.get(alert.assignment_id);
-      if (!assignment || assignment.change_sequence > alert.change_sequence)
+      if (
+        !assignment ||
+        isStopped(assignment) ||
+        assignment.change_sequence > alert.change_sequence
+      )
         continue;
       this.assignments.replaceRecord({
         ...assignment,

@@ -74,3 +74,12 @@ test("a late alert does not hold a newer version of its assignment", async () =>
 
   expect(getAssignment().status).toBe("Open");
 });
+
+test("an alert adds no hold to an assignment that is already held", async () => {
+  const { getAssignment, deliverAlert } = await createUndeliveredAlert();
+  await deliverAlert();
+
+  await deliverAlert();
+
+  expect(getAssignment().status_events).toHaveLength(1);
+});
