@@ -19,7 +19,7 @@ import type { Assignment } from "@/lib/api/types";
 import { ACTION_REQUIRED_LABELS } from "@/lib/assignments/actionRequired";
 import { describeAsset } from "@/lib/assignments/labels";
 import { describePoliceCountdown } from "@/lib/assignments/towState";
-import { formatNumber, joinDetails } from "@/lib/format/text";
+import { formatNumber, joinDetails, summarizeNames } from "@/lib/format/text";
 import { isRecoverable } from "@/lib/rules/statusRules";
 import { findUrgentItems } from "@/lib/towing/towEvents";
 
@@ -60,14 +60,19 @@ function TowRow({ assignment }: AssignmentProps): ReactNode {
   );
 }
 
-function CheckInRow({ assignment }: AssignmentProps): ReactNode {
+function CheckInRow({ assignments }: { assignments: Assignment[] }): ReactNode {
   const router = useRouter();
+  const onlyId = assignments.length === 1 && assignments[0]?.id;
   return (
     <ListRow
       title="Check in at the lot"
-      subtitle={joinDetails(describeAsset(assignment), assignment.case_number)}
+      subtitle={summarizeNames(
+        assignments.map((assignment) => describeAsset(assignment)),
+      )}
       leading={<IconTile icon="key" tone="info" />}
-      onPress={() => router.navigate(`/assignments/${assignment.id}/lot`)}
+      onPress={() =>
+        router.navigate(onlyId ? `/assignments/${onlyId}/lot` : "/lot")
+      }
     />
   );
 }
@@ -112,10 +117,9 @@ export function UrgentItemsCard(): ReactNode {
     )),
     ...activeTows.map(renderTowRow),
     ...policeRows.slice(1),
-    ...arrivingAssignments.map((assignment) => (
-      <CheckInRow key={`lot-${assignment.id}`} assignment={assignment} />
-    )),
   ];
+  if (arrivingAssignments.length > 0)
+    rows.push(<CheckInRow key="lot" assignments={arrivingAssignments} />);
   if (rows.length === 0) return null;
   if (isExpanded || rows.length <= MAX_COLLAPSED_ROW_COUNT)
     return <ListCard>{rows}</ListCard>;

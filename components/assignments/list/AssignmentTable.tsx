@@ -108,7 +108,7 @@ export const TableRow = memo(function TableRow({
         style={styles.cells}
       >
         <View style={columnStyles.vehicle}>
-          <RowTitle assignment={assignment} />
+          <RowTitle assignment={assignment} numberOfLines={2} />
           <Text variant="caption" numberOfLines={1} style={styles.detail}>
             {joinDetails(
               case_number,

@@ -70,8 +70,10 @@ export function describeRow(
 /** The vehicle, with an icon for each problem that a card shows as a pill. */
 export function RowTitle({
   assignment,
+  numberOfLines = 1,
 }: {
   assignment: Assignment;
+  numberOfLines?: number;
 }): ReactNode {
   return (
     <Row gap={SPACING.tiny} style={styles.title}>
@@ -79,7 +81,7 @@ export function RowTitle({
       {isPoliceNotificationDue(assignment) && (
         <Icon name="alarm" size={13} color="danger" />
       )}
-      <Text variant="captionStrong" color="text" numberOfLines={1}>
+      <Text variant="captionStrong" color="text" numberOfLines={numberOfLines}>
         {describeAsset(assignment)}
       </Text>
     </Row>
