@@ -170,7 +170,15 @@ class Assignment(Base):
         create_company_foreign_key("client_id", "clients"),
         Index(None, "company_id", "client_id", "client_reference"),
         Index(None, "company_id", "vin"),
-        Index(None, "company_id", "created_at"),
+        # Covers the statistics of the assignments received in a range.
+        Index(
+            "ix_assignments_time",
+            "company_id",
+            "created_at",
+            "client_id",
+            "agent_id",
+            "deleted_at",
+        ),
         Index(None, "company_id", "custodian_id", "change_sequence"),
         Index(None, "company_id", "spotter_id"),
         # With closed_at in the index, a pull skips the archive without reading rows.

@@ -7,12 +7,16 @@ down_revision = "0024"
 
 
 def upgrade() -> None:
-    for table_name in ["assignments", "hold_alerts"]:
-        op.create_index(
-            f"ix_{table_name}_company_id_created_at",
-            table_name,
-            ["company_id", "created_at"],
-        )
+    op.create_index(
+        "ix_assignments_time",
+        "assignments",
+        ["company_id", "created_at", "client_id", "agent_id", "deleted_at"],
+    )
+    op.create_index(
+        "ix_hold_alerts_company_id_created_at",
+        "hold_alerts",
+        ["company_id", "created_at"],
+    )
     op.create_index(
         "ix_recoveries_time",
         "recoveries",
