@@ -16,6 +16,7 @@ import { SearchBar } from "@/components/ui/SearchBar";
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { VinScanButton } from "@/components/vin/VinScanButton";
 import { SPACING } from "@/constants/theme";
+import { useSearchIndexing } from "@/hooks/assignments/useSearchIndexing";
 import { useStorageLots } from "@/hooks/lots/useStorageLots";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import {
@@ -38,6 +39,7 @@ export interface LotBoardProps {
 export function LotList({ board, serverNowMs }: LotBoardProps): ReactNode {
   const router = useRouter();
   const refresh = useSyncRefresh();
+  const buildIndex = useSearchIndexing();
   const lots = useStorageLots();
   const [view, setView] = useState<LotView>(
     board.stored.length === 0 && board.arriving.length > 0
@@ -84,6 +86,7 @@ export function LotList({ board, serverNowMs }: LotBoardProps): ReactNode {
       <SearchBar
         value={searchText}
         placeholder="Plate, VIN, name or space"
+        onFocus={buildIndex}
         onChangeText={setSearchText}
         trailing={<VinScanButton onScan={setSearchText} />}
       />

@@ -14,6 +14,7 @@ import { Column } from "@/components/ui/Flex";
 import { SearchBar } from "@/components/ui/SearchBar";
 import { MAX_NAME_LENGTH, MAX_STOPS_PER_RUN_LIST } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
+import { useSearchIndexing } from "@/hooks/assignments/useSearchIndexing";
 import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useStopSelection } from "@/hooks/runLists/useStopSelection";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
@@ -25,6 +26,7 @@ import { formatCount } from "@/lib/format/text";
 export function AddStopsScreen({ runList }: RunListProps): ReactNode {
   const goBack = useGoBack();
   const { hasLargeText } = useLayout();
+  const buildIndex = useSearchIndexing();
   const updateRunList = useRunListUpdate();
   const [search, setSearch] = useState("");
   // Keeps the added rows rendered during the exit transition.
@@ -90,6 +92,7 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
             value={search}
             placeholder={hasLargeText ? "Search" : "Town, ZIP, plate or name"}
             maxLength={MAX_NAME_LENGTH}
+            onFocus={buildIndex}
             onChangeText={setSearch}
           />
           {selection.isFuzzyResult && <SimilarNamesBanner search={search} />}

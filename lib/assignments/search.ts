@@ -61,6 +61,11 @@ const getSearchEntry = memoizeByRecord((assignment: Assignment) => {
   };
 });
 
+/** Does in advance what the first search of `assignments` would otherwise do. */
+export function buildSearchIndex(assignments: Iterable<Assignment>): void {
+  for (const assignment of assignments) getSearchEntry(assignment);
+}
+
 /**
  * Matches if one identifier contains `search`, or `debtor_name` contains all of its words.
  * Then come identifiers that match only through homoglyphs, and last the details.

@@ -13,6 +13,7 @@ import { SearchBar } from "@/components/ui/SearchBar";
 import { VinScanButton } from "@/components/vin/VinScanButton";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
+import { useSearchIndexing } from "@/hooks/assignments/useSearchIndexing";
 import { useSearchPlaceholder } from "@/hooks/assignments/useSearchPlaceholder";
 import { useLayout } from "@/hooks/useLayout";
 import { useIsManager } from "@/hooks/useOfflineState";
@@ -52,6 +53,7 @@ export function ListToolbar({
     hasCompactHeight || (isSelecting && height < MIN_TWO_LINE_SELECTION_HEIGHT);
   const isManager = useIsManager();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const buildIndex = useSearchIndexing();
   const placeholder = useSearchPlaceholder();
   return (
     <View style={styles.toolbar}>
@@ -62,6 +64,7 @@ export function ListToolbar({
             placeholder={placeholder}
             autoFocus={autoFocus}
             maxLength={MAX_NAME_LENGTH}
+            onFocus={buildIndex}
             onChangeText={onChangeSearchText}
             trailing={<VinScanButton onScan={onChangeSearchText} />}
           />
