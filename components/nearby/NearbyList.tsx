@@ -20,8 +20,6 @@ import { openAppSettings } from "@/lib/device/externalLinks";
 import { formatCount, formatNumber } from "@/lib/format/text";
 import { formatMiles } from "@/lib/location/distance";
 
-/** Half the default, because every mounted row can change with a new position. */
-const DRAW_DISTANCE = 125;
 /** Otherwise the list would scroll with its first row when a nearer one precedes it. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
@@ -96,7 +94,6 @@ export function NearbyList({
         // A new selection starts at the top.
         key={selectedIds.values().next().value}
         data={hasSelection ? selectedItems : rankedItems}
-        drawDistance={DRAW_DISTANCE}
         keyExtractor={({ assignment }) => assignment.id}
         renderItem={({ item: { miles, ...item }, index }) => (
           <NearbyRow

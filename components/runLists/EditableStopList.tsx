@@ -24,6 +24,11 @@ import type { ResolvedStop, RunListProgress } from "@/lib/runLists/progress";
 
 /** Reanimated 4 ignores the list's rest thresholds, and a drop is reported only once its spring ends. */
 const DRAG_SPRING_CONFIG = { stiffness: 500 };
+/** What a phone shows below the route card. */
+const ROWS_PER_BATCH = 5;
+/** In screen heights, before and after the first scroll. */
+const INITIAL_WINDOW_SIZE = 2;
+const WINDOW_SIZE = 7;
 
 export function EditableStopList({
   progress,
@@ -43,6 +48,7 @@ export function EditableStopList({
     () => measureRemainingRoute(stops, origin, { endPoint, nowMs }),
     [endPoint, nowMs, origin, stops],
   );
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [menuAssignmentId, setMenuAssignmentId] = useState<string | null>(null);
   const menuStop = stops.find((stop) => stop.assignmentId === menuAssignmentId);
   const [addressSheetStop, setAddressSheetStop] = useState<ResolvedStop | null>(
@@ -95,7 +101,12 @@ export function EditableStopList({
         }
         refreshControl={<ThemedGestureRefreshControl {...refresh} />}
         animationConfig={DRAG_SPRING_CONFIG}
-        windowSize={7}
+        initialNumToRender={ROWS_PER_BATCH}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
+        windowSize={hasScrolled ? WINDOW_SIZE : INITIAL_WINDOW_SIZE}
+        onScrollOffsetChange={(offset) => {
+          if (offset > 0) setHasScrolled(true);
+        }}
         containerStyle={listStyles.container}
         contentContainerStyle={listStyles.content}
       />

@@ -5,8 +5,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
+
+/** FlashList's default on a phone. */
+const DRAW_DISTANCE = 250;
+/** Until the first scroll, a row beyond the screen would only delay each search result. */
+const INITIAL_DRAW_DISTANCE = 40;
 
 /** FlashList 2 throws on the late layout event of a cell that shorter data has removed. */
 function ListCell({
@@ -25,8 +30,20 @@ function ListCell({
   );
 }
 
-export function FlashList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
-  return <BaseFlashList CellRendererComponent={ListCell} {...props} />;
+export function FlashList<Item>({
+  onScroll,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+  const [hasScrolled, setHasScrolled] = useState(false);
+  return (
+    <BaseFlashList
+      CellRendererComponent={ListCell}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={(event) => {
+        if (event.nativeEvent.contentOffset.y > 0) setHasScrolled(true);
+        onScroll?.(event);
+      }}
+      {...props}
+    />
+  );
 }
