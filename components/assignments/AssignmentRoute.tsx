@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ComponentType, ReactNode } from "react";
+import { useMemo, type ComponentType, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DoNotRecoverNotice } from "@/components/holds/DoNotRecoverNotice";
@@ -38,15 +38,18 @@ export function AssignmentRoute({
   const removedAssignment = useRemovedAssignment(id);
   const assignment =
     lookup.status === "found" ? lookup.assignment : removedAssignment;
+  // Memoized, because expo-router renders a route again as soon as it has opened.
+  const screen = useMemo(
+    () => assignment && <AssignmentScreen key={id} assignment={assignment} />,
+    [AssignmentScreen, assignment, id],
+  );
 
   if (assignment) {
     const isHidden = isHiddenOnRemoval && lookup.status !== "found";
     // A hidden screen stays mounted, so that its open sheet keeps its input.
     return (
       <>
-        <View style={isHidden ? styles.hidden : styles.visible}>
-          <AssignmentScreen key={id} assignment={assignment} />
-        </View>
+        <View style={isHidden ? styles.hidden : styles.visible}>{screen}</View>
         {isHidden && (
           <AssignmentNotFoundScreen removedAssignment={assignment} />
         )}

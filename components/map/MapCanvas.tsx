@@ -1,8 +1,9 @@
 import compact from "lodash/compact";
 import { useMemo, useState, type ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
+  type AnimatedStyle,
   type SharedValue,
 } from "react-native-reanimated";
 
@@ -39,19 +40,29 @@ const OVERSCAN = 160;
 const MAX_LABEL_WIDTH = 240;
 const MIN_LABELLED_RADIUS = 28;
 
-function centreAt(
-  { x, y }: Point,
-  width: number = SIZES.touchTarget,
-): ViewStyle {
-  return {
-    position: "absolute",
-    left: x - width / 2,
-    top: y - SIZES.touchTarget / 2,
-    width,
-    height: SIZES.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-  };
+interface MapAnchorProps extends Omit<ViewProps, "style"> {
+  point: Point;
+  width?: number;
+  /** Null on a static map, since an animated view is costlier to mount. */
+  scaleStyle: AnimatedStyle<ViewStyle> | null;
+}
+
+/** Centres its children on `point`. */
+function MapAnchor({
+  point: { x, y },
+  width = SIZES.touchTarget,
+  scaleStyle,
+  ...viewProps
+}: MapAnchorProps): ReactNode {
+  const style = [
+    styles.anchor,
+    { left: x - width / 2, top: y - SIZES.touchTarget / 2, width },
+  ];
+  return scaleStyle ? (
+    <Animated.View {...viewProps} style={[style, scaleStyle]} />
+  ) : (
+    <View {...viewProps} style={style} />
+  );
 }
 
 function getCircleLabelPoint(
@@ -129,6 +140,7 @@ export function MapCanvas({
   const constantSizeStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 2 ** (viewport.zoom - liveCamera.get().zoom) }],
   }));
+  const scaleStyle = isStatic ? null : constantSizeStyle;
 
   const [fixedObstacles] = useState(() =>
     listFixedObstacles(canvas, overscan, { circles, position }),
@@ -149,33 +161,29 @@ export function MapCanvas({
     const obstacles = [...markers, ...fixedObstacles];
     return {
       markerViews: markers.map((marker) => (
-        <Animated.View
+        <MapAnchor
           key={marker.pins[0].id}
           aria-hidden={
             !containsPoint(canvas, marker, overscan + SIZES.touchTarget / 2)
           }
-          style={[centreAt(marker), constantSizeStyle]}
+          point={marker}
+          scaleStyle={scaleStyle}
         >
           <MapMarker pins={marker.pins} onPress={onMarkerPress} />
-        </Animated.View>
+        </MapAnchor>
       )),
       labelViews: positionLabels(findLabels(canvas), obstacles).map((label) => (
-        <Animated.View
+        <MapAnchor
           key={`${label.x},${label.y}`}
-          style={[centreAt(label, MAX_LABEL_WIDTH), constantSizeStyle]}
+          point={label}
+          width={MAX_LABEL_WIDTH}
+          scaleStyle={scaleStyle}
         >
           <MapLabel text={label.text} kind={label.kind} />
-        </Animated.View>
+        </MapAnchor>
       )),
     };
-  }, [
-    canvas,
-    clusters,
-    constantSizeStyle,
-    fixedObstacles,
-    onMarkerPress,
-    overscan,
-  ]);
+  }, [canvas, clusters, fixedObstacles, onMarkerPress, overscan, scaleStyle]);
 
   return (
     <Animated.View
@@ -187,14 +195,13 @@ export function MapCanvas({
         <MapShapes circles={circles} lines={lines} viewport={canvas} />
         {labelViews}
         {position && (
-          <Animated.View
-            style={[
-              centreAt(getScreenPoint(position, canvas), POSITION_DIAMETER),
-              constantSizeStyle,
-            ]}
+          <MapAnchor
+            point={getScreenPoint(position, canvas)}
+            width={POSITION_DIAMETER}
+            scaleStyle={scaleStyle}
           >
             <PositionMarker />
-          </Animated.View>
+          </MapAnchor>
         )}
       </View>
       {markerViews}
@@ -203,12 +210,14 @@ export function MapCanvas({
           const point = getCircleLabelPoint(circle, canvas);
           return (
             point && (
-              <Animated.View
+              <MapAnchor
                 key={circle.id}
-                style={[centreAt(point, MAX_LABEL_WIDTH), constantSizeStyle]}
+                point={point}
+                width={MAX_LABEL_WIDTH}
+                scaleStyle={scaleStyle}
               >
                 <MapLabel text={circle.label} kind={circle.variant} />
-              </Animated.View>
+              </MapAnchor>
             )
           );
         })}
@@ -219,5 +228,11 @@ export function MapCanvas({
 
 const styles = StyleSheet.create({
   canvas: { position: "absolute" },
+  anchor: {
+    position: "absolute",
+    height: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   drawing: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

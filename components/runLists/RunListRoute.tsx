@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ComponentType, ReactNode } from "react";
+import { useMemo, type ComponentType, type ReactNode } from "react";
 
 import { EmptyListContent } from "@/components/assignments/list/EmptyListContent";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -23,8 +23,13 @@ export function RunListRoute({
   const hasCompletedFirstSync = useOfflineState(
     (state) => state.hasCompletedFirstSync,
   );
+  // Memoized, because expo-router renders a route again as soon as it has opened.
+  const screen = useMemo(
+    () => runList && <RunListScreen key={id} runList={runList} />,
+    [RunListScreen, id, runList],
+  );
 
-  if (runList) return <RunListScreen key={id} runList={runList} />;
+  if (screen) return screen;
   if (hasCompletedFirstSync) {
     return (
       <NotFoundScreen

@@ -134,6 +134,17 @@ test.each([
   },
 );
 
+test("a navigation renders only the drawer rows that change", async () => {
+  await renderScreen("agent", "/assignments");
+
+  const texts = await recordRenderedTexts(() =>
+    act(() => router.navigate("/sync-queue")),
+  );
+
+  expect(texts).toContain("Assignments");
+  expect(texts).not.toContain("Run Lists");
+});
+
 test("a covered screen shows the change once it has focus again", async () => {
   const { phone, changeModel } = await renderScreen("agent", "/assignments");
   await phone.openUrl("/profile");

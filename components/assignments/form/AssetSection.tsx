@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { Children, memo, type PropsWithChildren, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
 import { ChoiceField } from "@/components/form/ChoiceField";
@@ -63,7 +63,9 @@ function VinField({
   );
 }
 
-export function AssetSection({ form }: AssignmentFormProps): ReactNode {
+export const AssetSection = memo(function AssetSection({
+  form,
+}: AssignmentFormProps): ReactNode {
   const { control } = form;
   return (
     <FormSection title="Asset" caption="Fill in what you know">
@@ -116,4 +118,4 @@ export function AssetSection({ form }: AssignmentFormProps): ReactNode {
       />
     </FormSection>
   );
-}
+});

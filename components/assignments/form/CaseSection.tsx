@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
 import { AgentOptionIcon } from "@/components/assignments/actions/AgentRadioList";
@@ -89,7 +89,9 @@ function ClientFields({ form }: AssignmentFormProps): ReactNode {
   );
 }
 
-export function CaseSection({ form }: AssignmentFormProps): ReactNode {
+export const CaseSection = memo(function CaseSection({
+  form,
+}: AssignmentFormProps): ReactNode {
   const { control } = form;
   return (
     <FormSection title="Case">
@@ -104,4 +106,4 @@ export function CaseSection({ form }: AssignmentFormProps): ReactNode {
       <AgentField form={form} />
     </FormSection>
   );
-}
+});

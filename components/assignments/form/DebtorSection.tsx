@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
 import { FormSection } from "@/components/form/FormSection";
@@ -8,7 +8,9 @@ import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm"
 import { getCoordinatesWarning } from "@/lib/assignments/formSchema";
 
 /** Autofill is off, since it would offer the manager's own name and address. */
-export function DebtorSection({ form }: AssignmentFormProps): ReactNode {
+export const DebtorSection = memo(function DebtorSection({
+  form,
+}: AssignmentFormProps): ReactNode {
   const { control } = form;
   const coordinatesWarning = useWatch({
     control,
@@ -48,4 +50,4 @@ export function DebtorSection({ form }: AssignmentFormProps): ReactNode {
       <ZoneAgentOffer form={form} />
     </FormSection>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 
 import { ChoiceGroup } from "@/components/form/ChoiceGroup";
@@ -13,7 +13,7 @@ import { createOptions } from "@/lib/forms/options";
 
 const TYPE_OPTIONS = createOptions(ASSIGNMENT_TYPE_LABELS);
 
-export function TypeSection({
+export const TypeSection = memo(function TypeSection({
   form: { control },
 }: AssignmentFormProps): ReactNode {
   const nowMs = useCurrentTimeMs();
@@ -63,4 +63,4 @@ export function TypeSection({
       )}
     </FormSection>
   );
-}
+});

@@ -50,6 +50,7 @@ function setAddressText(
   text: string,
   { timestamp }: OperationContext,
 ): AssignmentAddress {
+  if (text === address.address_text) return address;
   return {
     ...address,
     ...(!isSameLocation(address.address_text, text) && {
