@@ -20,136 +20,9 @@ import type {
   TowEvent,
   User,
 } from "@/lib/api/types";
+import { ENUMS, isKnown, replaceUnknown } from "@/lib/store/knownEnums";
 import { ensurePrimaryAddress } from "@/lib/store/pending/addressOperations";
 import { createEmptyChildRecords } from "@/lib/store/pending/childOperations";
-
-/** A list that lacks a value of the generated type fails to compile where it is used. */
-const ENUMS = {
-  addressType: ["home", "work", "relative", "other"],
-  alertReason: ["on_hold", "closed", "deleted", "reassigned", "vin_changed"],
-  assetCheckMethod: [
-    "vin_scanned",
-    "vin_typed",
-    "serial_number",
-    "description",
-  ],
-  assetType: ["car", "truck", "motorcycle", "boat", "equipment", "other"],
-  assignmentType: ["involuntary", "voluntary", "impound"],
-  attachmentFormat: ["pdf", "jpg"],
-  attemptResult: [
-    "no_contact",
-    "asset_not_present",
-    "asset_located",
-    "refused",
-    "other",
-  ],
-  badAddressReason: [
-    "vacant",
-    "moved",
-    "debtor_unknown",
-    "no_such_address",
-    "other",
-  ],
-  captureSource: ["camera", "gallery"],
-  closeReason: [
-    "cancelled_by_client",
-    "paid",
-    "bankruptcy",
-    "not_found",
-    "other",
-  ],
-  confirmationMethod: ["server", "phone"],
-  confirmationResult: [
-    "active",
-    "on_hold",
-    "closed",
-    "recovered",
-    "reassigned",
-  ],
-  coordinatePrecision: ["pin", "given", "zip_code", "city"],
-  custodyEventType: ["check_in", "move", "transfer", "release", "reversal"],
-  contactType: ["co_borrower", "employer", "reference"],
-  incidentType: [
-    "objection",
-    "threat",
-    "damage",
-    "police_contact",
-    "complaint",
-  ],
-  idDocumentType: ["drivers_license", "state_id", "passport", "other"],
-  deliveryMethod: [
-    "first_class_mail",
-    "certified_mail",
-    "in_person",
-    "fax",
-    "email",
-    "other",
-  ],
-  noteKind: [
-    "conflict",
-    "field_edit",
-    "reassignment",
-    "deleted_attempt",
-    "property_edit",
-    "tow_request",
-    "rejected_recovery",
-    "former_agent_operation",
-    "restored_assignment",
-    "late_tow_event",
-    "unseen_recovery",
-    "released_recovery",
-    "disputed_release",
-    "vin_mismatch",
-    "vin_change",
-    "unconfirmed_handover",
-    "unauthorized_handover",
-    "duplicate_handover",
-    "rejected_handover",
-    "duplicate_disposition",
-    "hold_after_handover",
-    "hold_after_close",
-  ],
-  noticeEventType: ["addressed", "printed", "sent", "waived", "reverted"],
-  noticeType: ["police", "seizure", "inventory"],
-  odometerUnit: ["miles", "kilometers", "hours", "none"],
-  photoType: ["asset", "signature", "property", "incident"],
-  propertyCategory: [
-    "clothing",
-    "documents",
-    "electronics",
-    "tools",
-    "valuables",
-    "medication",
-    "weapon",
-    "other",
-  ],
-  propertyOutcome: ["returned", "handed_to_police", "disposed", "voided"],
-  recipientType: ["debtor", "transporter"],
-  reportState: ["draft", "submitted"],
-  restrictionKind: [
-    "bankruptcy",
-    "military_service",
-    "tribal_land",
-    "other_legal",
-  ],
-  severity: ["minor", "moderate", "severe"],
-  signerRole: ["agent", "debtor", "tow_driver", "storage_lot"],
-  status: ["Open", "Located", "Recovered", "OnHold", "Closed"],
-  towEventType: ["hooked", "released"],
-  towRequestState: [
-    "requested",
-    "dispatched",
-    "accepted",
-    "completed",
-    "canceled",
-    "superseded",
-    "expired",
-  ],
-  uploadState: ["queued", "uploading", "done", "failed"],
-  userRole: ["agent", "manager"],
-  verificationStatus: ["unverified", "verified", "bad"],
-  vinMethod: ["scanned", "typed"],
-} as const;
 
 /**
  * A cache in another format may lack what its build ignored, so a full sync replaces it.
@@ -171,21 +44,6 @@ function applyDefaults<Row>(
   defaults: FieldDefaults<NoInfer<Row>>,
 ): Row {
   return { ...defaults, ...record };
-}
-
-function isKnown<Value>(
-  value: NoInfer<Value>,
-  knownValues: readonly Value[],
-): boolean {
-  return knownValues.includes(value);
-}
-
-function replaceUnknown<Value>(
-  value: NoInfer<Value>,
-  knownValues: readonly Value[],
-  fallback: NoInfer<Value>,
-): Value {
-  return isKnown(value, knownValues) ? value : fallback;
 }
 
 function applyAssignmentDefaults(record: Assignment): Assignment {
