@@ -21,6 +21,7 @@ from hookline.models.children import Evidence, Visit
 from hookline.models.evidence import ConditionReport, Photo, Signature
 from hookline.models.incidents import Incident
 from hookline.models.lots import LotRecord
+from hookline.models.notices import NoticeEvent
 from hookline.models.tow_requests import TowRequest
 from hookline.models.towing import AssignmentConfirmation, TowRecord, VinVerification
 from hookline.run_lists import validate_visited_run_list
@@ -75,7 +76,7 @@ def is_limit_exempt(assignment: Assignment, evidence: Evidence) -> bool:
             peers = [row for row in assignment.signatures if row.signer_role == role]
         case ConditionReport():
             peers = assignment.condition_reports
-        case LotRecord() | Incident() | TowRequest():
+        case LotRecord() | Incident() | NoticeEvent() | TowRequest():
             peers = getattr(assignment, evidence.__tablename__)
         case _:
             return False

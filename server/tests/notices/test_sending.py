@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from hookline import limits
 from tests.support.factories import create_signed_in_client
 from tests.support.notices import (
     RECIPIENT,
@@ -107,6 +108,14 @@ def test_repeated_sending_is_stored_once(manager_client, notice):
     sending = build_sending(notice)
 
     push_accepted(manager_client, sending, build_retry(sending))
+
+    assert list_event_types(manager_client, notice) == ["sent"]
+
+
+def test_sending_is_stored_at_the_child_limit(monkeypatch, manager_client, notice):
+    monkeypatch.setattr(limits, "MAX_CHILDREN_PER_ASSIGNMENT", 0)
+
+    push_accepted(manager_client, build_sending(notice))
 
     assert list_event_types(manager_client, notice) == ["sent"]
 

@@ -2,6 +2,7 @@
 
 import pytest
 
+from hookline import limits
 from hookline.database import db
 from hookline.models.assignments import Assignment
 from hookline.models.lots import LotStay
@@ -72,6 +73,20 @@ def test_void_alerts_the_author_of_the_recovery(agent, manager_client, void):
     body = push_accepted(manager_client, void)
 
     assert list_alert_recipients(body) == [(agent.id, "on_hold")]
+
+
+@pytest.mark.parametrize("was_vehicle_taken", [True, False])
+def test_void_applies_at_the_child_limit(
+    monkeypatch, manager_client, void, was_vehicle_taken
+):
+    monkeypatch.setattr(limits, "MAX_CHILDREN_PER_ASSIGNMENT", 0)
+
+    body = push_accepted(
+        manager_client, build_retry(void, was_vehicle_taken=was_vehicle_taken)
+    )
+
+    [assignment] = body["assignments"]
+    assert (assignment["status"], assignment["recovery"]) == ("OnHold", None)
 
 
 def test_released_hold_leads_to_open(manager_client, assignment_id, void):
