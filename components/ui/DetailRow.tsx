@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
   },
-  detail: { width: "100%", textAlign: "right" },
+  detail: { width: "100%" },
 });
