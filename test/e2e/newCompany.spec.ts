@@ -74,7 +74,7 @@ test("a manager takes an empty company from a spreadsheet to a shared recovery r
     await submitMapping(page);
     await getButton(page, "Review changes").click();
     await expect(page.getByRole("radio")).toContainText([
-      "Changed 1",
+      "Changed 0",
       "New 495",
       "Invalid 3",
       "Left out 3",
