@@ -1,4 +1,9 @@
+import { configure } from "@testing-library/react-native";
+
 import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany";
+
+/** The server's first upload or PDF waits for its fork server, which a busy machine starts slowly. */
+const WAIT_TIMEOUT_MS = 60_000;
 
 /**
  * Creates a company for a screen test, and switches the test to real timers: on fake
@@ -6,5 +11,6 @@ import { createCompanyOnRealServer } from "@/test/support/realServer/testCompany
  */
 export function connectToRealServer() {
   jest.useRealTimers();
+  configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
   return createCompanyOnRealServer();
 }
