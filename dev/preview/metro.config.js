@@ -14,8 +14,5 @@ config.watchFolders = [
   "lib",
   "node_modules",
 ].map((name) => path.resolve(__dirname, "../..", name));
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
 
 module.exports = config;
