@@ -2,18 +2,15 @@ import NativePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import type { PropsWithChildren } from "react";
 import { Platform } from "react-native";
 
 import { DateTimePicker } from "@/components/device/DateTimePicker";
+import { OverlayHost } from "@/components/root/OverlayHost";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: "NativePicker",
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-jest.mock("@/components/ui/Overlay", () => ({
-  Overlay: ({ children }: PropsWithChildren) => children,
 }));
 
 const SELECTED_DATE = new Date("2027-01-07T21:30:00Z");
@@ -28,7 +25,7 @@ const props = {
 
 if (Platform.OS === "ios") {
   test("Done confirms the selected value", () => {
-    render(<DateTimePicker {...props} />);
+    render(<DateTimePicker {...props} />, { wrapper: OverlayHost });
     fireEvent(
       screen.UNSAFE_getByType(NativePicker),
       "valueChange",
@@ -42,7 +39,7 @@ if (Platform.OS === "ios") {
   });
 
   test("closing the sheet cancels", () => {
-    render(<DateTimePicker {...props} />);
+    render(<DateTimePicker {...props} />, { wrapper: OverlayHost });
 
     fireEvent.press(screen.getByRole("button", { name: "Dismiss" }));
 
