@@ -19,10 +19,7 @@ import { InputFrame } from "@/components/ui/InputFrame";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import {
-  useGalleryPicker,
-  type SinglePhotoRequest,
-} from "@/hooks/photos/useGalleryPicker";
+import { useGalleryPicker } from "@/hooks/photos/useGalleryPicker";
 import { usePhotoImports } from "@/hooks/photos/usePhotoImports";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import type { Assignment, Photo, Schemas } from "@/lib/api/types";
@@ -31,15 +28,17 @@ import { getAssetPhotos } from "@/lib/rules/recoveryGate";
 import type { DraftPhoto } from "@/lib/store/draftPhotos";
 import { hasRecord } from "@/lib/store/pending/childRecords";
 
-interface PhotoFieldProps<Values extends FieldValues, Output>
-  extends
-    BoundFieldProps<Values, Output>,
-    Pick<SinglePhotoRequest, "photoType"> {
+interface PhotoFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends BoundFieldProps<Values, Output> {
   assignment: Assignment;
   /** The stored photos that the field may link. */
   photos?: Photo[];
   /** The caption of a photo that is captured or picked here. */
   caption: string;
+  /** The type of such a photo. The client sees an `asset` photo. */
+  photoType?: Photo["photo_type"];
   draftKey: string;
 }
 
@@ -62,7 +61,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   assignment,
   photos = getAssetPhotos(assignment),
   caption,
-  photoType,
+  photoType = "asset",
   draftKey,
   ...props
 }: PhotoFieldProps<Values, Output>): ReactNode {

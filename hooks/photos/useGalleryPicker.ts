@@ -13,8 +13,7 @@ export const GALLERY_FAILURE_TOAST = {
 /** Asks for exactly one photo, as a form field does. */
 export interface SinglePhotoRequest {
   caption: string;
-  /** Defaults to `asset`, which the client sees. */
-  photoType?: Photo["photo_type"];
+  photoType: Photo["photo_type"];
   draftKey: string;
   onStored(photoId: string): void;
 }
@@ -34,7 +33,7 @@ export function useGalleryPicker(
         {
           assignment_id: assignmentId,
           caption: singlePhoto?.caption ?? "",
-          photo_type: singlePhoto?.photoType,
+          photo_type: singlePhoto?.photoType ?? "asset",
           draftKey: singlePhoto?.draftKey,
         },
         { allowsMultipleSelection: !singlePhoto },
