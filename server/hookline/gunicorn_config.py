@@ -13,8 +13,9 @@ wsgi_app = "hookline.wsgi:app"
 # With threaded workers, each websocket would occupy a request thread.
 worker_class = "gevent"
 workers = 2
-# A phone holds one websocket and one HTTP connection.
-worker_connections = 2000
+# A phone holds a websocket and up to two HTTP connections. At this limit a worker would
+# accept no request at all, so it is far above the load at which pulls are shed.
+worker_connections = 15_000
 # Longer than the 60 seconds for which nginx keeps an idle upstream connection.
 keepalive = 75
 # Websockets never finish, so a restart waits this long: the app's request timeout.

@@ -103,9 +103,10 @@ def attach_children(
     fields = list_child_fields(model, schema)
     if not documents or not fields:
         return documents
+    ids = list(documents)
     lines = db.session.connection().scalars(
-        build_children_statement(model, schema),
-        {"company_id": company_id, "parent_ids": list(documents)},
+        build_children_statement(model, schema, has_one_parent=len(ids) == 1),
+        {"company_id": company_id, "parent_ids": ids, "parent_id": ids[0]},
     )
     rows_by_field = defaultdict(list)
     for line in sorted(lines.all()):
@@ -171,19 +172,23 @@ def describe_child_field(
 
 @cache
 def build_children_statement(
-    model: type[Base], schema: type[BaseModel]
+    model: type[Base], schema: type[BaseModel], *, has_one_parent: bool
 ) -> CompoundSelect[str]:
+    """Most reads have one parent, and SQLAlchemy renders an IN list on every run."""
     company_id = bindparam("company_id", type_=UUID_TYPE)
+    parent_id = bindparam("parent_id", type_=UUID_TYPE)
     parent_ids = bindparam("parent_ids", type_=UUID_TYPE, expanding=True)
-    return union_all(
-        *(
+    statements = []
+    for field in list_child_fields(model, schema):
+        columns = field.model.__table__.c
+        column = columns[field.parent_id_column]
+        statements.append(
             select(build_child_line(field)).where(
-                field.model.__table__.c.company_id == company_id,
-                field.model.__table__.c[field.parent_id_column].in_(parent_ids),
+                columns.company_id == company_id,
+                column == parent_id if has_one_parent else column.in_(parent_ids),
             )
-            for field in list_child_fields(model, schema)
         )
-    )
+    return union_all(*statements)
 
 
 def build_child_line(field: ChildField) -> ColumnElement[str]:

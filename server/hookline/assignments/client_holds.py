@@ -56,15 +56,20 @@ def find_new_matches(
     company_id: str, assignments: Sequence[AssignmentIdentifiers]
 ) -> list[tuple[ClientHold, str]]:
     """Pair each effective hold with the ids of the `assignments` it has yet to hold."""
+    client_holds = select(ClientHold).where(
+        ClientHold.company_id == company_id,
+        ClientHold.client_id.in_({row.client_id for row in assignments}),
+    )
+    if not db.session.scalar(select(client_holds.exists())):
+        return []
     ids_by_key = defaultdict(list)
     for row in assignments:
         for match_key in compute_assignment_keys(row.client_reference, row.vin):
             ids_by_key[row.client_id, match_key].append(row.id)
     holds = db.session.scalars(
-        select(ClientHold)
-        .filter_by(company_id=company_id)
-        .where(ClientHold.match_key.in_({match_key for _, match_key in ids_by_key}))
-        .order_by(ClientHold.created_at)
+        client_holds.where(
+            ClientHold.match_key.in_({match_key for _, match_key in ids_by_key})
+        ).order_by(ClientHold.created_at)
     )
     return [
         (hold, assignment_id)

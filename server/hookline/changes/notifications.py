@@ -16,6 +16,9 @@ from hookline.models.accounts import User
 CHANGES_AVAILABLE_EVENT = "changes_available"
 HOLD_ALERTS_EVENT = "hold_alerts"
 MANAGER_DELAY_SECONDS = 0.05
+# A commit with this many alerts is probably one batch of several.
+MIN_BULK_ALERT_COUNT = 25
+BULK_DELAY_SECONDS = 2
 
 
 def list_rooms(user: User, session_id: str) -> list[str]:
@@ -36,12 +39,16 @@ def notify_managers_and_agents(company_id: str, agent_ids: Iterable[str]) -> Non
 
 
 def notify_agents_before_managers(
-    company_id: str, agent_ids: Iterable[str], alert_events: Iterable[AlertEvent]
+    company_id: str, agent_ids: Iterable[str], alert_events: list[AlertEvent]
 ) -> None:
-    """Keep the managers' pulls from competing with the delivery of a hold."""
+    """Keep pulls and receipts from competing with the delivery of holds."""
+    alert_count = sum(len(event.alerts) for event in alert_events)
+    delay_seconds = BULK_DELAY_SECONDS if alert_count >= MIN_BULK_ALERT_COUNT else 0
     agent_rooms = [f"agent:{agent_id}" for agent_id in agent_ids]
-    emit_changes_available(agent_rooms, alert_events=alert_events)
-    emit_changes_available([f"managers:{company_id}"], MANAGER_DELAY_SECONDS)
+    emit_changes_available(agent_rooms, delay_seconds, alert_events)
+    emit_changes_available(
+        [f"managers:{company_id}"], delay_seconds + MANAGER_DELAY_SECONDS
+    )
 
 
 def emit_changes_available(

@@ -1,5 +1,7 @@
 """Count and list a preview's rows and changes."""
 
+from collections import Counter
+
 from sqlalchemy import ColumnElement, Select, and_, case, func, select
 
 from hookline.database import db
@@ -21,30 +23,23 @@ IS_PENDING = and_(
 )
 
 
-def count_matches(
-    model: type[ImportPreviewRow | ImportChange],
+def count_changes(
     import_id: str,
     **conditions: ColumnElement[bool],
 ) -> dict[str, int]:
     columns = [func.count(case((condition, 1))) for condition in conditions.values()]
-    statement = select(*columns).where(model.import_id == import_id)
+    statement = select(*columns).where(ImportChange.import_id == import_id)
     return dict(zip(conditions, db.session.execute(statement).one(), strict=True))
 
 
 def count_outcomes(import_id: str) -> ImportCounts:
     outcome = ImportPreviewRow.outcome
-    row_counts = count_matches(
-        ImportPreviewRow,
-        import_id,
-        new_count=outcome == "new",
-        imported_count=outcome == "imported",
-        duplicate_count=outcome == "duplicate",
-        same_count=and_(outcome == "duplicate", ~ImportPreviewRow.has_changes),
-        invalid_count=outcome == "invalid",
-        skipped_count=outcome == "skipped",
-    )
-    change_counts = count_matches(
-        ImportChange,
+    row_count = select(func.count()).where(ImportPreviewRow.import_id == import_id)
+    # Each batch counts again. Without `has_changes`, this reads only an index.
+    groups = db.session.execute(row_count.add_columns(outcome).group_by(outcome))
+    counts_by_outcome = Counter({name: count for count, name in groups})
+    same_rows = row_count.where(outcome == "duplicate", ~ImportPreviewRow.has_changes)
+    change_counts = count_changes(
         import_id,
         changed_count=ImportChange.kind != "missing",
         missing_count=ImportChange.kind == "missing",
@@ -54,7 +49,15 @@ def count_outcomes(import_id: str) -> ImportCounts:
             ImportChange.is_selected, ImportChange.blocker.is_not(None)
         ),
     )
-    return ImportCounts(**row_counts, **change_counts)
+    return ImportCounts(
+        new_count=counts_by_outcome["new"],
+        imported_count=counts_by_outcome["imported"],
+        duplicate_count=counts_by_outcome["duplicate"],
+        same_count=db.session.execute(same_rows).scalar_one(),
+        invalid_count=counts_by_outcome["invalid"],
+        skipped_count=counts_by_outcome["skipped"],
+        **change_counts,
+    )
 
 
 def select_preview_rows(

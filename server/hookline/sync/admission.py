@@ -1,12 +1,13 @@
-"""Slow and shed routine pulls under overload, so that other requests stay fast.
+"""Slow and shed routine requests under overload, so that the others stay fast.
 
 A worker's requests share one thread and one connection pool. Without a limit, a hold
 would wait behind every pull at each of its statements.
 """
 
 import time
+from contextlib import suppress
 from http import HTTPStatus
-from threading import BoundedSemaphore
+from queue import Empty, SimpleQueue
 
 from flask import Flask, g, request
 from sqlalchemy import select
@@ -18,40 +19,50 @@ from hookline.database import begin_transaction, db
 from hookline.models.accounts import UserSession
 from hookline.models.hold_alerts import HoldAlert
 
-MAX_CONCURRENT_PULL_COUNT = 4
+ROUTINE_ENDPOINTS = {"sync.pull_changes", "shift.report_shift"}
+PERMIT_COUNT = 8
 ADMISSION_TIMEOUT_SECONDS = 2.0
 ALERT_CHECK_INTERVAL_SECONDS = 0.2
 
 
 class PullAdmission:
-    """Limits one worker's concurrent pulls. One that delivers an alert is exempt."""
+    """Limits one worker's routine requests, except those of a phone due an alert."""
 
     def __init__(self) -> None:
-        self.semaphore = BoundedSemaphore(MAX_CONCURRENT_PULL_COUNT)
+        # Under gevent, a `threading.Semaphore` yields while it holds its lock.
+        self.permits: SimpleQueue[None] = SimpleQueue()
+        for _ in range(PERMIT_COUNT):
+            self.permits.put(None)
         self._alerted_session_ids: set[str] = set()
         self._next_alert_check_time = 0.0
 
     def admit_request(self) -> None:
-        if request.endpoint != "sync.pull_changes" or not find_request_session_id():
+        if request.endpoint not in ROUTINE_ENDPOINTS or not find_request_session_id():
             return
         deadline = time.monotonic() + ADMISSION_TIMEOUT_SECONDS
-        while not self.semaphore.acquire(timeout=ALERT_CHECK_INTERVAL_SECONDS):
+        while not self._acquire_permit():
             if find_request_session_id() in self._get_alerted_session_ids():
                 return
             if time.monotonic() >= deadline:
                 raise ApiError(
                     "server_busy",
-                    f"the pull was not admitted within {ADMISSION_TIMEOUT_SECONDS} s",
+                    f"not admitted within {ADMISSION_TIMEOUT_SECONDS} s",
                     status=HTTPStatus.SERVICE_UNAVAILABLE,
                 )
-        g.has_pull_permit = True
+        g.has_permit = True
 
     def release_permit(self, _error: BaseException | None) -> None:
-        if g.pop("has_pull_permit", False):
-            self.semaphore.release()
+        if g.pop("has_permit", False):
+            self.permits.put(None)
+
+    def _acquire_permit(self) -> bool:
+        with suppress(Empty):
+            self.permits.get(timeout=ALERT_CHECK_INTERVAL_SECONDS)
+            return True
+        return False
 
     def _get_alerted_session_ids(self) -> set[str]:
-        """All waiting pulls share one statement per interval."""
+        """All waiting requests share one statement per interval."""
         now = time.monotonic()
         if now >= self._next_alert_check_time:
             self._next_alert_check_time = now + ALERT_CHECK_INTERVAL_SECONDS

@@ -2,6 +2,7 @@
 
 import json
 import logging
+from unittest.mock import Mock
 
 import pytest
 from redis import Redis
@@ -9,6 +10,7 @@ from sqlalchemy import update
 
 from hookline.access.authentication import decode_session_id
 from hookline.access.sessions import create_session_token
+from hookline.changes import notifications
 from hookline.changes.notifications import disconnect_sessions
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
@@ -29,6 +31,7 @@ from tests.support.sockets import (
     CONNECT_ERROR_PREFIX,
     CONNECT_PREFIX,
     DISCONNECT_PACKET,
+    SENTINEL_PACKET,
     assert_no_packet,
 )
 from tests.support.sync import (
@@ -202,6 +205,23 @@ def test_rolled_back_alerts_are_not_delivered(
     push_operations(manager_client, *holds, invalid_release)
 
     assert receive_alerts(connection) == pull_changes(agent_client)["hold_alerts"]
+
+
+def test_bulk_hold_delays_the_pull_but_not_the_alerts(
+    app, connect_user, agent, manager_client, assignment_id, monkeypatch
+):
+    def emit_sentinel(_seconds):
+        app.extensions["socketio"].emit("sentinel")
+
+    monkeypatch.setattr(notifications, "MIN_BULK_ALERT_COUNT", 1)
+    monkeypatch.setattr(notifications, "time", Mock(sleep=emit_sentinel))
+    connection = connect_user(app, agent)
+
+    push_accepted(manager_client, build_hold(assignment_id))
+
+    assert len(receive_alerts(connection)) == 1
+    assert connection.recv() == SENTINEL_PACKET
+    assert connection.recv() == CHANGES_AVAILABLE_PACKET
 
 
 def test_new_user_notifies_every_agent(app, connect_user, company, agent):
