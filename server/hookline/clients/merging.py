@@ -68,6 +68,8 @@ def apply_merge(
     target.update_interval_days = (
         target.update_interval_days or source.update_interval_days
     )
+    target.gets_hook_emails = target.gets_hook_emails or source.gets_hook_emails
+    target.gets_report_emails = target.gets_report_emails or source.gets_report_emails
     transaction.mark_changed(target)
 
 

@@ -147,6 +147,17 @@ def test_merge_fills_only_the_details_that_the_survivor_lacks(manager_client):
     assert (record["address"], record["phone"]) == ("2 Oak St", "+16025550188")
 
 
+@pytest.mark.parametrize("field", ["gets_hook_emails", "gets_report_emails"])
+def test_merge_keeps_an_opt_in_of_the_source(manager_client, field):
+    source_id = create_client(manager_client, "A", email="desk@example.com")
+    edit_client(manager_client, source_id, **{field: True})
+    target_id = create_client(manager_client, "B")
+
+    record = merge_client(manager_client, source_id, target_id).json
+
+    assert record[field] is True
+
+
 def test_repeated_merge_returns_the_same_survivor(manager_client, client_id):
     target_id = create_client(manager_client, "North Bank")
     expected_record = merge_client(manager_client, client_id, target_id).json
