@@ -1,5 +1,6 @@
 import { useNavigationContainerRef } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
+import cloneDeep from "lodash/cloneDeep";
 
 import {
   findMainStackState,
@@ -21,7 +22,8 @@ export function useMainStackReset(): (route: MainStackRoute | null) => void {
     const homeRoute = stackState.routes.find(
       ({ name }) => name === "index",
     ) ?? { name: "index" };
-    const routes = route ? [homeRoute, route] : [homeRoute];
+    // Copied, because a nested stack ignores a `params` object that it has already consumed.
+    const routes = route ? [homeRoute, cloneDeep(route)] : [homeRoute];
     // A nested stack that unmounts overwrites a partial state with the previous one.
     navigationRef.dispatch(
       CommonActions.reset({ ...stackState, index: routes.length - 1, routes }),

@@ -160,3 +160,20 @@ test("the drawer omits the features that a company does not use", async () => {
     screen.queryByRole("button", { name: /^(Lot|Updates due)$/ }),
   ).toBeNull();
 });
+
+test.each([
+  ["agent", "Run Lists", "/run-lists"],
+  ["manager", "Company settings", "/company"],
+] as const)(
+  "the %s's drawer opens %s a second time",
+  async (role, label, expectedPathname) => {
+    const { server, ...users } = createCompanyWithAssignment();
+    await renderApp({ server, user: users[role], initialUrl: "/assignments" });
+    await selectDrawerItem(label);
+    await selectDrawerItem("Assignments");
+
+    await selectDrawerItem(label);
+
+    await waitForPathname(expectedPathname);
+  },
+);
