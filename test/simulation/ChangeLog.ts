@@ -28,6 +28,8 @@ export function getChangeKey(input: OperationInput) {
 
 /** What the users did, recorded outside the app. */
 export class ChangeLog {
+  /** A reopening is a request, not an operation. */
+  readonly agentIdsBySuccessorId = new Map<string, string>();
   private readonly changesByKey = new Map<string, Change>();
   private readonly changesByRecordId = new Map<string, Change[]>();
   private markerCount = 0;

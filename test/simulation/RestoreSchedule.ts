@@ -5,11 +5,11 @@ import {
   isStopped,
   type Restore,
 } from "@/test/simulation/oracle/checkRestores";
+import { listEndedAuthorizations } from "@/test/simulation/oracle/lotExpectations";
 import type { Participant } from "@/test/simulation/runSimulation";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
 import { ServerReader, type ServerView } from "@/test/simulation/ServerReader";
 import type { SimulationEnvironment } from "@/test/simulation/UnreliableNetwork";
-import { buildAssignmentUpdate } from "@/test/support/operationInputs";
 import {
   type Backup,
   createBackup,
@@ -33,7 +33,6 @@ export class RestoreSchedule {
   /** A second restore comes while the phones are still resending after the first. */
   async runCycle(runSteps: () => Promise<void>) {
     const { clock } = this.environment;
-    await this.manager.reader.finishRestoreReview();
     await runSteps();
     const backup = await clock.runIoTask(() =>
       createBackup(this.manager.phone.account.company_id),
@@ -50,7 +49,7 @@ export class RestoreSchedule {
     }
   }
 
-  /** Like a hold link's or an import's, it is in no phone's queue. */
+  /** A client's hold is in no phone's queue. */
   private async placeClientHold() {
     const { reader, user } = this.manager;
     const { assignments } = await reader.fetchView();
@@ -58,10 +57,7 @@ export class RestoreSchedule {
       [...assignments.values()].filter((candidate) => !isStopped(candidate)),
     );
     if (assignment)
-      await reader.pushOperation({
-        ...buildAssignmentUpdate(assignment, { status: "OnHold" }),
-        id: user.generateId(),
-      });
+      await user.client.placeHold(assignment, user.createMarker());
   }
 
   private async restoreServer(backup: Backup, backedUp: ServerView) {
@@ -71,7 +67,8 @@ export class RestoreSchedule {
     await Promise.all(
       phones.map(({ network }) => network.waitForOpenRequests()),
     );
-    const stoppedIds = await this.listStoppedIds(backedUp);
+    const current = await this.manager.reader.fetchView();
+    const stoppedIds = await this.listStoppedIds(current, backedUp);
     const isMediaLost = this.random.drawInteger(0, 3) === 0;
 
     await clock.runIoTask(() =>
@@ -84,6 +81,9 @@ export class RestoreSchedule {
     this.restores.push({
       atMs: clock.trueTimeMs,
       stoppedIds,
+      endedAuthorizations: [...current.assignments.values()].flatMap(
+        listEndedAuthorizations,
+      ),
       statusNotes: this.listStatusNotes(this.changeLog.listChanges()),
     });
     for (const participant of this.participants)
@@ -102,8 +102,10 @@ export class RestoreSchedule {
   }
 
   /** Leaves out a client's hold that neither a manager nor the backup's agent has pulled. */
-  private async listStoppedIds(backedUp: ServerView) {
-    const { assignments } = await this.manager.reader.fetchView();
+  private async listStoppedIds(
+    { assignments }: ServerView,
+    backedUp: ServerView,
+  ) {
     const states = await Promise.all(
       this.participants.map(({ phone }) => phone.getState()),
     );

@@ -87,21 +87,15 @@ export class ServerReader {
     return data;
   }
 
-  pushOperation(operation: Schemas["SyncOperation"]) {
-    return this.postBody("/sync/ops", {
-      device_id: "server-reader",
-      operations: [operation],
-    });
-  }
-
-  finishRestoreReview() {
-    return this.postBody("/company/restore-review");
-  }
-
-  private async postBody(url: string, body?: unknown) {
-    await this.clock.runIoTask(() =>
-      this.api.post(url, body, { headers: this.clock.requestHeaders }),
+  async sendRequest<Body>(
+    method: "post" | "patch",
+    url: string,
+    body?: unknown,
+  ) {
+    const { data } = await this.clock.runIoTask(() =>
+      this.api[method]<Body>(url, body, { headers: this.clock.requestHeaders }),
     );
+    return data;
   }
 
   private async fetchPage(since: number) {

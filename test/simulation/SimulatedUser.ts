@@ -1,8 +1,11 @@
-import type { OperationInput } from "@/lib/api/types";
+import type { OperationInput, ReleaseAuthorization } from "@/lib/api/types";
+import { reopenAssignment } from "@/lib/assignments/reopening";
+import { checkRelease } from "@/lib/releases/checkRelease";
 import type { OfflineState, QueuedOperation } from "@/lib/store/types";
 import { confirmAssignment } from "@/lib/towing/confirmAssignment";
 import type { ChangeLog } from "@/test/simulation/ChangeLog";
 import type { SeededRandom } from "@/test/simulation/SeededRandom";
+import type { SimulatedClient } from "@/test/simulation/SimulatedClient";
 import type { SimulatedPhone } from "@/test/simulation/SimulatedPhone";
 import type { VehicleRegistry } from "@/test/simulation/Vehicle";
 import type { buildPhotoCreation } from "@/test/support/operationInputs";
@@ -17,12 +20,22 @@ type OperationFilter = (queued: QueuedOperation) => boolean;
 
 const isRejected: OperationFilter = ({ state }) => state === "rejected";
 
-/** No server can learn of a hook, release, recovery or void that its user erases unsent. */
+const MOVEMENT_TABLES = [
+  "tow_events",
+  "recoveries",
+  "custody_events",
+  "handovers",
+];
+
+function isMovement(input: OperationInput) {
+  return input.table === "voided_recoveries"
+    ? !input.payload.was_vehicle_taken
+    : MOVEMENT_TABLES.includes(input.table);
+}
+
+/** No server can learn of a vehicle's movement that its user erases unsent. */
 const isPendingWithoutMovement: OperationFilter = ({ state, operation }) =>
-  state === "pending" &&
-  operation.table !== "tow_events" &&
-  operation.table !== "recoveries" &&
-  operation.table !== "voided_recoveries";
+  state === "pending" && !isMovement(operation);
 
 /** Calls the session as the screens do, and logs what the app reported as saved. */
 export class SimulatedUser {
@@ -30,6 +43,7 @@ export class SimulatedUser {
     readonly phone: SimulatedPhone,
     readonly random: SeededRandom,
     readonly vehicles: VehicleRegistry,
+    readonly client: SimulatedClient,
     private readonly changeLog: ChangeLog,
   ) {}
 
@@ -95,6 +109,26 @@ export class SimulatedUser {
     return request?.status === "fulfilled" ? request.value : undefined;
   }
 
+  async requestReleaseCheck(authorization: ReleaseAuthorization) {
+    const session = await this.phone.openSession();
+    const task = await this.phone.process.runTask(() =>
+      checkRelease(session, authorization),
+    );
+    return task?.result;
+  }
+
+  /** The server may create the successor although its response is lost. */
+  async reopenAccount(assignmentId: string, agent_id: string) {
+    const session = await this.phone.openSession();
+    const id = this.generateId();
+    this.changeLog.agentIdsBySuccessorId.set(id, agent_id);
+    await this.phone.process.runTask(() =>
+      Promise.allSettled([
+        reopenAssignment(session, assignmentId, { id, agent_id }),
+      ]),
+    );
+  }
+
   async retryRejectedOperation() {
     const session = await this.phone.openSession();
     const operation = this.pickOperation(session.store.getState(), isRejected);
@@ -124,6 +158,10 @@ export class SimulatedUser {
       session.discardOperation(operation.id),
     );
     if (task?.result === "not_discarded") return;
+    if (operation.table === "voided_recoveries" && !isMovement(operation))
+      this.vehicles
+        .getVehicle(operation.payload.assignment_id)
+        .voidedRecoveryIds.delete(operation.record_id);
     for (const change of discardedChanges) {
       if (change) change.state = task?.result ?? "interrupted";
     }

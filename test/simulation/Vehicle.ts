@@ -1,4 +1,5 @@
 /** What happened to each physical vehicle. Nothing here is read from the server. */
+import type { Assignment } from "@/lib/api/types";
 
 /** From when a user takes the vehicle until it is given back. Times are true times. */
 export interface Tow {
@@ -8,12 +9,18 @@ export interface Tow {
   startedAtMs: number;
   hook?: { confirmationId: string | null };
   recoveryIds: string[];
+  /** Set while the vehicle is checked in to a lot, and kept when it leaves. */
+  checkInId?: string;
   release?: { id: string; atMs: number };
 }
 
 export class Vehicle {
   readonly tows: Tow[] = [];
   readonly voidedRecoveryIds = new Set<string>();
+  /** The assignment as the authorizing manager's phone showed it. */
+  readonly viewsByAuthorizationId = new Map<string, Assignment>();
+  /** Once it is set, no user can reach the vehicle. */
+  handover?: { id: string; authorizationId: string; atMs: number };
   /** Set during a user's action, so that two users never move it at once. */
   isLocked = false;
 

@@ -6,7 +6,7 @@ import { type Clock, install } from "@sinonjs/fake-timers";
 /** The server's background jobs run on real time, and ignore records from the future. */
 const START_TIME = "2090-01-09T18:00:00Z";
 /** The server's clock advances during a request, but by less than this. */
-const IO_DURATION_MS = 1000;
+export const IO_DURATION_MS = 1000;
 
 /**
  * Replaces `setTimeout` and `Date`, and fires one timer at a time. No timer fires during

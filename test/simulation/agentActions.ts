@@ -1,6 +1,12 @@
 import { isRecoverable } from "@/lib/rules/statusRules";
+import {
+  DETAIL_ACTION_WEIGHTS,
+  reportIncident,
+} from "@/test/simulation/detailActions";
 import { FIELD_ACTION_WEIGHTS } from "@/test/simulation/fieldActions";
+import { checkInVehicle } from "@/test/simulation/lotActions";
 import { editNotes } from "@/test/simulation/managerActions";
+import { INVENTORY_ACTION_WEIGHTS } from "@/test/simulation/propertyActions";
 import {
   createRunList,
   deleteRunList,
@@ -16,6 +22,11 @@ import {
   releaseAnyVehicle,
   releaseWithdrawnVehicle,
 } from "@/test/simulation/towActions";
+import {
+  answerTowRequest,
+  cancelTowRequest,
+  requestTow,
+} from "@/test/simulation/towRequestActions";
 
 const performFieldAction: UserAction = async (user, { assignments }) => {
   const assignment = user.random.pickItem(
@@ -34,6 +45,13 @@ export const AGENT_ACTION_WEIGHTS: [UserAction, number][] = [
   [releaseWithdrawnVehicle, 14],
   [releaseAnyVehicle, 10],
   [notifyPolice, 3],
+  ...DETAIL_ACTION_WEIGHTS,
+  [reportIncident, 2],
+  [requestTow, 24],
+  [answerTowRequest, 60],
+  [cancelTowRequest, 2],
+  [checkInVehicle, 6],
+  ...INVENTORY_ACTION_WEIGHTS,
   [createRunList, 2],
   [updateRunList, 5],
   [deleteRunList, 1],

@@ -16,7 +16,7 @@ type FieldAction = (
   assignment: Assignment,
 ) => Promise<unknown>;
 
-const logAttempt: FieldAction = (user, { id }) =>
+export const logAttempt: FieldAction = (user, { id }) =>
   user.saveChanges(
     buildAttemptCreation(id, {
       result: user.random.drawBoolean(0.4) ? "asset_located" : "no_contact",
@@ -24,10 +24,10 @@ const logAttempt: FieldAction = (user, { id }) =>
     }),
   );
 
-const addPhoto: FieldAction = (user, { id }) =>
+export const addPhoto: FieldAction = (user, { id }) =>
   user.savePhoto(buildPhotoCreation(id, { caption: user.createMarker() }));
 
-const editCaption: FieldAction = async (user, { id, photos }) => {
+export const editCaption: FieldAction = async (user, { id, photos }) => {
   const photo = photos.findLast(({ created_by }) => created_by === user.id);
   if (!photo) return;
   await user.saveChanges({
@@ -38,7 +38,7 @@ const editCaption: FieldAction = async (user, { id, photos }) => {
   });
 };
 
-const withdrawPhoto: FieldAction = async (user, { photos }) => {
+export const withdrawPhoto: FieldAction = async (user, { photos }) => {
   const photo = photos.find(
     (candidate) =>
       candidate.remote_id && canWithdrawPhoto(user.phone.account, candidate),
@@ -56,7 +56,7 @@ function findDraftReport(
   );
 }
 
-const saveReport: FieldAction = (user, assignment) => {
+export const saveReport: FieldAction = (user, assignment) => {
   const draft = findDraftReport(user, assignment);
   const creation = buildReportCreation(assignment.id, {
     notes: user.createMarker(),
@@ -67,7 +67,7 @@ const saveReport: FieldAction = (user, assignment) => {
   );
 };
 
-const deleteEvidence: FieldAction = async (user, assignment) => {
+export const deleteEvidence: FieldAction = async (user, assignment) => {
   const table = user.random.pickItem([
     "attempts",
     "photos",
@@ -88,7 +88,7 @@ const deleteEvidence: FieldAction = async (user, assignment) => {
     );
 };
 
-const verifyVin: FieldAction = (user, { id, vin }) =>
+export const verifyVin: FieldAction = (user, { id, vin }) =>
   user.saveChanges(
     buildCreation("vin_verifications", {
       assignment_id: id,
@@ -103,7 +103,7 @@ export const FIELD_ACTION_WEIGHTS: [FieldAction, number][] = [
   [logAttempt, 14],
   [addPhoto, 2],
   [editCaption, 4],
-  [withdrawPhoto, 1],
+  [withdrawPhoto, 3],
   [saveReport, 10],
   [deleteEvidence, 8],
   [verifyVin, 3],

@@ -8,6 +8,7 @@ import sumBy from "lodash/sumBy";
 import { z } from "zod";
 
 import { EventCounter } from "@/test/simulation/EventCounter";
+import { listUserOperations } from "@/test/simulation/operationCoverage";
 import type {
   SimulationOptions,
   SimulationReport,
@@ -16,6 +17,8 @@ import { startTemporaryServer } from "@/test/support/realServer/temporaryServer"
 
 /** Each check reads the whole company, so one company would take quadratic time. */
 const OPERATIONS_PER_COMPANY = 1000;
+/** A run of this length fails unless the server has applied every type of operation. */
+const FULL_COVERAGE_OPERATION_COUNT = 10_000;
 
 const countSchema = z.coerce.number().int().positive();
 const argumentsSchema = z.object({
@@ -94,12 +97,11 @@ function summarizeReports(reports: SimulationReport[]) {
   return {
     durationSeconds: Math.round(process.uptime()),
     operationCount: sumBy(reports, "operationCount"),
+    appliedCounts: sumCounts(reports.map((report) => report.appliedCounts)),
     verifiedPhotoCount: sumBy(reports, "verifiedPhotoCount"),
     faultCounts: sumCounts(reports.map((report) => report.faultCounts)),
     outcomeCounts: sumCounts(reports.map((report) => report.outcomeCounts)),
-    vehicleCheckCounts: sumCounts(
-      reports.map((report) => report.vehicleCheckCounts),
-    ),
+    checkCounts: sumCounts(reports.map((report) => report.checkCounts)),
     violations: reports.flatMap(({ seed, violations }) =>
       violations.map((violation) => ({ seed, ...violation })),
     ),
@@ -135,6 +137,14 @@ async function runCommand() {
   const summary = summarizeReports(reports);
   console.log(JSON.stringify({ seed, ...summary }, null, 2));
   if (summary.violations.length > 0) process.exitCode = 1;
+  const unappliedNames = listUserOperations().filter(
+    (name) => !summary.appliedCounts[name],
+  );
+  if (
+    summary.operationCount >= FULL_COVERAGE_OPERATION_COUNT &&
+    unappliedNames.length > 0
+  )
+    throw new Error(`the server never applied ${unappliedNames.join(", ")}`);
 }
 
 // Catching lets the other workers stop their servers before the process exits.

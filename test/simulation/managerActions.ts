@@ -6,7 +6,35 @@ import {
   canDeleteAssignment,
   getUnresolvedFlags,
 } from "@/lib/rules/statusRules";
+import { findOpenTowRequest } from "@/lib/rules/towRequests";
 import type { OfflineState } from "@/lib/store/types";
+import { CLIENT_NAME } from "@/test/simulation/companySetup";
+import { createAssignmentAction } from "@/test/simulation/createRecordAction";
+import {
+  DETAIL_ACTION_WEIGHTS,
+  resolveIncident,
+} from "@/test/simulation/detailActions";
+import {
+  clearRestriction,
+  placeLinkHold,
+  placeRestriction,
+} from "@/test/simulation/holdActions";
+import {
+  authorizeRelease,
+  checkInVehicle,
+  handOverStoredVehicle,
+  moveStoredVehicle,
+  revokeAuthorization,
+} from "@/test/simulation/lotActions";
+import {
+  correctJurisdiction,
+  recordNoticeEvent,
+  revertNoticeEvent,
+} from "@/test/simulation/noticeActions";
+import {
+  handPropertyToPolice,
+  INVENTORY_ACTION_WEIGHTS,
+} from "@/test/simulation/propertyActions";
 import type {
   SimulatedUser,
   UserAction,
@@ -18,6 +46,7 @@ import {
   releaseAnyVehicle,
   releaseWithdrawnVehicle,
 } from "@/test/simulation/towActions";
+import { cancelTowRequest } from "@/test/simulation/towRequestActions";
 import { voidAnyRecovery } from "@/test/simulation/voidActions";
 import {
   buildAssignmentCreation,
@@ -28,6 +57,8 @@ import {
 /** Few enough that the users often change the same assignment. */
 const MAX_ACTIVE_ASSIGNMENT_COUNT = 8;
 const BULK_HOLD_SIZE = 3;
+/** Few enough that a restriction often reaches another assignment through its VIN. */
+const VIN_COUNT = 20;
 
 function listAssignments(
   { assignments }: OfflineState,
@@ -59,6 +90,8 @@ export const createAssignment: UserAction = async (user, state) => {
   await user.saveChanges(
     buildAssignmentCreation({
       case_number: user.createMarker(),
+      client_name: CLIENT_NAME,
+      vin: `1HGCM82633A${100_000 + user.random.drawInteger(1, VIN_COUNT)}`,
       agent_id: pickOtherAgentId(user, state, null),
     }),
   );
@@ -71,14 +104,12 @@ function createUpdateAction(
     state: OfflineState,
     assignment: Assignment,
   ) => Schemas["AssignmentChanges"],
-): UserAction {
-  return async (user, state) => {
-    const assignment = user.random.pickItem(listAssignments(state, statuses));
-    if (!assignment) return;
-    await user.saveChanges(
+) {
+  return createAssignmentAction(
+    ({ status }) => statuses.includes(status),
+    (assignment, { user, state }) =>
       buildAssignmentUpdate(assignment, buildChanges(user, state, assignment)),
-    );
-  };
+  );
 }
 
 export const editNotes = createUpdateAction(
@@ -88,12 +119,29 @@ export const editNotes = createUpdateAction(
   }),
 );
 
-const reassignAssignment = createUpdateAction(
-  ["Open", "Located"],
-  (user, state, { agent_id }) => ({
+function buildReassignment(
+  user: SimulatedUser,
+  state: OfflineState,
+  { agent_id }: Assignment,
+) {
+  return {
     agent_id: pickOtherAgentId(user, state, agent_id),
     notes: user.createMarker(),
-  }),
+  };
+}
+
+const reassignAssignment = createUpdateAction(
+  ["Open", "Located"],
+  buildReassignment,
+);
+
+const chooseDriver = createAssignmentAction(
+  (assignment) => findOpenTowRequest(assignment)?.state === "requested",
+  (assignment, { user, state }) =>
+    buildAssignmentUpdate(
+      assignment,
+      buildReassignment(user, state, assignment),
+    ),
 );
 
 const holdAssignment = createUpdateAction(
@@ -130,7 +178,7 @@ const holdSeveralAssignments: UserAction = async (user, state) => {
   await user.saveChanges(...holds);
 };
 
-const deleteAssignment: UserAction = async (user, state) => {
+export const deleteAssignment: UserAction = async (user, state) => {
   const assignment = user.random.pickItem(
     listAssignments(state, ["Open"]).filter((candidate) =>
       canDeleteAssignment(state.user, candidate),
@@ -142,11 +190,26 @@ const deleteAssignment: UserAction = async (user, state) => {
     );
 };
 
-const resolveFlag: UserAction = async (user, { assignments }) => {
+export const resolveFlag: UserAction = async (user, { assignments }) => {
   const note = user.random.pickItem(
     [...assignments.values()].flatMap(getUnresolvedFlags),
   );
   if (note) await user.saveChanges(buildFlagResolution(note));
+};
+
+/** Each assignment has its own `Vehicle`, so only one that the company no longer has. */
+const reopenAccount: UserAction = async (user, state) => {
+  const assignment = user.random.pickItem(
+    listAssignments(state, ["Closed"]).filter(({ id }) => {
+      const { currentTow, handover } = user.vehicles.getVehicle(id);
+      return !currentTow || handover;
+    }),
+  );
+  if (assignment)
+    await user.reopenAccount(
+      assignment.id,
+      pickOtherAgentId(user, state, null),
+    );
 };
 
 export const MANAGER_ACTION_WEIGHTS: [UserAction, number][] = [
@@ -164,6 +227,24 @@ export const MANAGER_ACTION_WEIGHTS: [UserAction, number][] = [
   [releaseWithdrawnVehicle, 4],
   [releaseAnyVehicle, 4],
   [voidAnyRecovery, 6],
+  [reopenAccount, 8],
+  [placeRestriction, 1],
+  [clearRestriction, 10],
+  [placeLinkHold, 2],
+  ...DETAIL_ACTION_WEIGHTS,
+  [resolveIncident, 3],
+  [chooseDriver, 60],
+  [cancelTowRequest, 1],
+  [recordNoticeEvent, 4],
+  [revertNoticeEvent, 1],
+  [correctJurisdiction, 1],
+  [checkInVehicle, 8],
+  [moveStoredVehicle, 3],
+  ...INVENTORY_ACTION_WEIGHTS,
+  [handPropertyToPolice, 3],
+  [authorizeRelease, 16],
+  [revokeAuthorization, 3],
+  [handOverStoredVehicle, 45],
   [acknowledgeAlerts, 4],
   [(user) => user.retryRejectedOperation(), 6],
   [(user) => user.discardRejectedOperation(), 8],

@@ -5,11 +5,21 @@ import { millisecondsInMinute } from "date-fns/constants";
 
 import { AGENT_ACTION_WEIGHTS } from "@/test/simulation/agentActions";
 import { ChangeLog } from "@/test/simulation/ChangeLog";
+import { setUpCompany } from "@/test/simulation/companySetup";
 import { EventCounter } from "@/test/simulation/EventCounter";
 import {
   createAssignment,
   MANAGER_ACTION_WEIGHTS,
 } from "@/test/simulation/managerActions";
+import {
+  assertOperationsHaveActions,
+  listUserOperations,
+} from "@/test/simulation/operationCoverage";
+import {
+  checkAssignments,
+  checkRestoredAssignments,
+  checkTowsHaveAssignments,
+} from "@/test/simulation/oracle/checkAssignments";
 import { checkChanges } from "@/test/simulation/oracle/checkChanges";
 import {
   checkConvergence,
@@ -18,10 +28,10 @@ import {
 import { checkHistory } from "@/test/simulation/oracle/checkHistory";
 import {
   checkRestore,
+  checkRestoredAuthorizations,
   type Restore,
 } from "@/test/simulation/oracle/checkRestores";
 import { checkRunStops } from "@/test/simulation/oracle/checkRunStops";
-import { checkVehicles } from "@/test/simulation/oracle/checkVehicles";
 import {
   checkOrphanedFiles,
   PhotoFileChecker,
@@ -30,6 +40,7 @@ import type { UserSnapshot, Violation } from "@/test/simulation/oracle/types";
 import { RestoreSchedule } from "@/test/simulation/RestoreSchedule";
 import { SeededRandom } from "@/test/simulation/SeededRandom";
 import { ServerReader } from "@/test/simulation/ServerReader";
+import { SimulatedClient } from "@/test/simulation/SimulatedClient";
 import { SimulatedPhone } from "@/test/simulation/SimulatedPhone";
 import { SimulatedUser } from "@/test/simulation/SimulatedUser";
 import {
@@ -84,6 +95,10 @@ async function createParticipants(
       ],
     }),
   );
+  const linkToken = await setUpCompany(
+    await ServerReader.signIn(environment, accounts[0]!),
+  );
+  const client = new SimulatedClient(linkToken, environment);
   return Promise.all(
     accounts.map(async (account): Promise<Participant> => {
       const random = new SeededRandom(`${seed}/${account.display_name}`);
@@ -94,6 +109,7 @@ async function createParticipants(
           phone,
           random.createStream("actions"),
           vehicles,
+          client,
           changeLog,
         ),
         reader: await ServerReader.signIn(environment, account),
@@ -179,19 +195,17 @@ async function checkRound(
   await Promise.all(participants.map(({ phone }) => phone.drainQueue()));
   const snapshots = await takeSnapshots(participants);
   const company = snapshots[0]!.server;
-  const { violations, outcomeCounts } = checkChanges(
-    changeLog,
-    snapshots,
-    company,
-  );
-  const vehicleCheck = checkVehicles(vehicles.listVehicles(), company);
+  const { violations, ...counts } = checkChanges(changeLog, snapshots, company);
+  const linkHolds = participants[0]!.user.client.holds;
+  const assignmentCheck = checkAssignments(vehicles, linkHolds, company);
   violations.push(
-    ...vehicleCheck.violations,
+    ...assignmentCheck.violations,
+    ...checkTowsHaveAssignments(vehicles, company),
     ...checkRunStops(changeLog, snapshots, company),
     ...snapshots.flatMap(checkConvergence),
     ...snapshots.flatMap((snapshot) => checkVisibility(snapshot, company)),
     ...[...company.assignments.values()].flatMap((assignment) =>
-      checkHistory(assignment, changeLog),
+      checkHistory(assignment, changeLog, company),
     ),
     ...(await photoChecker.checkFiles(snapshots, company)),
     ...snapshots.flatMap(checkOrphanedFiles),
@@ -199,8 +213,8 @@ async function checkRound(
   );
   return {
     violations,
-    outcomeCounts,
-    vehicleCheckCounts: vehicleCheck.checkCounts,
+    ...counts,
+    checkCounts: assignmentCheck.checkCounts,
   };
 }
 
@@ -213,9 +227,9 @@ async function drainUntilUnchanged(participants: Participant[]) {
     await drainUntilUnchanged(participants);
 }
 
-/** A restore reorders the history and loses flags and alerts, so those are not checked. */
 async function checkRestoredRound(
   participants: Participant[],
+  vehicles: VehicleRegistry,
   changeLog: ChangeLog,
   photoChecker: PhotoFileChecker,
   restores: Restore[],
@@ -223,24 +237,35 @@ async function checkRestoredRound(
   await drainUntilUnchanged(participants);
   const snapshots = await takeSnapshots(participants);
   const company = snapshots[0]!.server;
-  const { violations, outcomeCounts } = checkChanges(
+  const { violations, ...counts } = checkChanges(
     changeLog,
     snapshots,
     company,
     { hasRestores: true },
   );
+  const assignmentCheck = checkRestoredAssignments(vehicles, company);
   violations.push(
+    ...assignmentCheck.violations,
+    ...(await checkRestoredAuthorizations(
+      restores,
+      company,
+      participants[0]!.reader,
+    )),
     ...restores.flatMap((restore) => checkRestore(restore, company)),
     ...snapshots.flatMap(checkConvergence),
     ...snapshots.flatMap((snapshot) => checkVisibility(snapshot, company)),
     ...(await photoChecker.checkFiles(snapshots, company)),
     ...listServerErrors(participants),
   );
-  const vehicleCheckCounts = {
+  const checkCounts: Record<string, number> = {
+    ...assignmentCheck.checkCounts,
+    revived_authorization: restores.flatMap(
+      ({ endedAuthorizations }) => endedAuthorizations,
+    ).length,
     reactivated_assignment: restores.flatMap(({ stoppedIds }) => stoppedIds)
       .length,
   };
-  return { violations, outcomeCounts, vehicleCheckCounts };
+  return { violations, ...counts, checkCounts };
 }
 
 async function runRounds(
@@ -282,6 +307,7 @@ async function runRounds(
         photoChecker = createPhotoChecker();
         round = await checkRestoredRound(
           participants,
+          vehicles,
           changeLog,
           photoChecker,
           schedule.restores,
@@ -320,6 +346,7 @@ async function runRounds(
  * The same `options` give the same sequence of events.
  */
 export async function runSimulation(options: SimulationOptions) {
+  assertOperationsHaveActions(listUserOperations());
   // Each open request listens to its session's AbortSignal, and Node warns at 11.
   setMaxListeners(100);
   const environment: SimulationEnvironment = {

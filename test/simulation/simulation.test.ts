@@ -1,3 +1,4 @@
+import { assertOperationsHaveActions } from "@/test/simulation/operationCoverage";
 import { runSimulation } from "@/test/simulation/runSimulation";
 import { FAULT_WEIGHTS } from "@/test/simulation/UnreliableNetwork";
 
@@ -15,7 +16,7 @@ test(
 
     expect(report.violations).toEqual([]);
     expect(report.outcomeCounts.applied).toBeGreaterThan(OPERATION_COUNT / 3);
-    expect(report.vehicleCheckCounts).toMatchObject({
+    expect(report.checkCounts).toMatchObject({
       unstored_hook: expect.any(Number),
       unflagged_late_tow: expect.any(Number),
       missing_alert: expect.any(Number),
@@ -40,7 +41,13 @@ test(
     });
 
     expect(report.violations).toEqual([]);
-    expect(report.vehicleCheckCounts.reactivated_assignment).toBeGreaterThan(0);
+    expect(report.checkCounts.reactivated_assignment).toBeGreaterThan(0);
   },
   TIMEOUT_MS,
 );
+
+test("an operation without an action fails the simulation", () => {
+  expect(() =>
+    assertOperationsHaveActions(["photos.create", "invoices.create"]),
+  ).toThrow("no weighted action for invoices.create");
+});

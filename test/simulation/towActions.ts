@@ -60,7 +60,8 @@ export function createTowAction(
           assignment,
           vehicle: user.vehicles.getVehicle(assignment.id),
         }))
-        .filter((option) => !option.vehicle.isLocked && isAvailable(option)),
+        .filter(({ vehicle }) => !vehicle.isLocked && !vehicle.handover)
+        .filter(isAvailable),
     );
     if (!context) return;
     context.vehicle.isLocked = true;
@@ -70,7 +71,7 @@ export function createTowAction(
 }
 
 /** A manager also acts for whoever has the vehicle. */
-function controlsVehicle({ user, vehicle: { currentTow } }: TowContext) {
+export function controlsVehicle({ user, vehicle: { currentTow } }: TowContext) {
   return (
     currentTow !== undefined &&
     (currentTow.userId === user.id || user.isManager)
@@ -235,6 +236,7 @@ export const notifyPolice = createTowAction(
         {
           id: user.generateId(),
           agency: user.createMarker(),
+          agency_phone: null,
           officer: "",
           reference: "",
           notified_at: new Date().toISOString(),

@@ -90,14 +90,29 @@ export function checkChanges(
       : reportViolation("lost_change");
   }
 
-  for (const change of changeLog.listChanges())
-    outcomeCounter.incrementCount(classifyChange(change));
-  return { violations, outcomeCounts: outcomeCounter.counts };
+  const appliedCounter = new EventCounter();
+  for (const change of changeLog.listChanges()) {
+    const { table, op } = change.input;
+    const outcome = classifyChange(change);
+    outcomeCounter.incrementCount(outcome);
+    // A deletion leaves no record to find.
+    if (outcome === "applied" || (outcome === "overwritten" && op === "delete"))
+      appliedCounter.incrementCount(`${table}.${op}`);
+  }
+  return {
+    violations,
+    outcomeCounts: outcomeCounter.counts,
+    appliedCounts: appliedCounter.counts,
+  };
 }
 
-/** The alert or flag that it answers gets a new id if a restore loses it. */
+/** A lost alert or flag gets a new id, and a tow request's driver is asked again. */
 function isAnswerToServer({ input }: Change) {
-  return input.table === "hold_alerts" || input.table === "timeline_notes";
+  return (
+    input.table === "hold_alerts" ||
+    input.table === "timeline_notes" ||
+    (input.table === "tow_requests" && input.op === "update")
+  );
 }
 
 /** Discarding a photo queues its deletion, which the server may reject. */
@@ -138,13 +153,24 @@ function getRequestedStatus({ input }: Change) {
     : undefined;
 }
 
+function isHold(change: Change) {
+  const { table, op } = change.input;
+  return (
+    getRequestedStatus(change) === "OnHold" ||
+    (table === "assignment_restrictions" && op === "create")
+  );
+}
+
 /** A later hold drops a rejected hold release, which Retry would apply over it. */
 function isReplacedHoldRelease(change: Change, changeLog: ChangeLog) {
-  return (
-    getRequestedStatus(change) === "Open" &&
-    changeLog
-      .listLaterChanges(change)
-      .map(getRequestedStatus)
-      .includes("OnHold")
-  );
+  if (getRequestedStatus(change) !== "Open") return false;
+  const changes = changeLog.listChanges();
+  return changes
+    .slice(changes.indexOf(change))
+    .some(
+      (later) =>
+        later.userId === change.userId &&
+        isHold(later) &&
+        getAssignmentId(later.input) === change.input.record_id,
+    );
 }

@@ -6,6 +6,7 @@ import {
   listPossessionRecords,
   listReleasesOf,
 } from "@/test/simulation/oracle/recordExpectations";
+import { listOpenTowRequests } from "@/test/simulation/oracle/stateExpectations";
 import type { UserSnapshot, Violation } from "@/test/simulation/oracle/types";
 import type { ServerView } from "@/test/simulation/ServerReader";
 
@@ -70,7 +71,14 @@ function findCustodianId(assignment: Assignment) {
   return maxBy(records, "position")?.created_by;
 }
 
-/** The server shows an agent exactly their own records, and those whose vehicle they have. */
+function isCustodianOrSpotter(assignment: Assignment, userId: string) {
+  return (
+    findCustodianId(assignment) === userId ||
+    listOpenTowRequests(assignment).some((row) => row.created_by === userId)
+  );
+}
+
+/** An agent gets exactly their own records, and those whose vehicle they have or spotted. */
 export function checkVisibility(
   { server, runningState: { user } }: UserSnapshot,
   company: ServerView,
@@ -80,7 +88,7 @@ export function checkVisibility(
     const ownEntries = [...company[table]].filter(
       ([, record]) =>
         record.agent_id === user.id ||
-        ("tow_events" in record && findCustodianId(record) === user.id),
+        ("tow_events" in record && isCustodianOrSpotter(record, user.id)),
     );
     return listDifferingIds(
       server[table],

@@ -1,11 +1,19 @@
-import type { Assignment } from "@/lib/api/types";
+import uniqBy from "lodash/uniqBy";
+
+import type {
+  Assignment,
+  ReleaseAuthorization,
+  Schemas,
+} from "@/lib/api/types";
 import type { Violation } from "@/test/simulation/oracle/types";
-import type { ServerView } from "@/test/simulation/ServerReader";
+import type { ServerReader, ServerView } from "@/test/simulation/ServerReader";
 
 export interface Restore {
   atMs: number;
   /** The assignments that were held, closed or deleted just before it. */
   stoppedIds: string[];
+  /** Those that a hold, restriction or revocation had ended just before it. */
+  endedAuthorizations: ReleaseAuthorization[];
   /** The markers of the status changes that users had made before it. */
   statusNotes: string[];
 }
@@ -48,4 +56,32 @@ export function checkRestore(
         : [];
     },
   );
+}
+
+/** The server confirms no handover under an authorization that had ended before a restore. */
+export async function checkRestoredAuthorizations(
+  restores: Restore[],
+  company: ServerView,
+  manager: ServerReader,
+) {
+  await manager.sendRequest("post", "/company/restore-review");
+  const violations: Violation[] = [];
+  const authorizations = uniqBy(
+    restores.flatMap((restore) => restore.endedAuthorizations),
+    "id",
+  );
+  for (const { id, assignment_id } of authorizations) {
+    if (!company.assignments.has(assignment_id)) continue;
+    const { state } = await manager.sendRequest<
+      Schemas["ReleaseCheckResponse"]
+    >("post", `/assignments/${assignment_id}/release-checks`, {
+      authorization_id: id,
+    });
+    if (state === "valid")
+      violations.push({
+        kind: "revived_authorization",
+        message: `assignment ${assignment_id}: authorization ${id} is valid again`,
+      });
+  }
+  return violations;
 }

@@ -1,12 +1,15 @@
 /** Finds a change in the server's records. It never consults an operation's result. */
+import isEqual from "fast-deep-equal";
 import omit from "lodash/omit";
 
 import type { Assignment, OperationInput } from "@/lib/api/types";
 import type { Change, ChangeLog } from "@/test/simulation/ChangeLog";
+import type { Effect } from "@/test/simulation/oracle/types";
+import {
+  findChildUpdateEffects,
+  findMarkerEffects,
+} from "@/test/simulation/oracle/updateEffects";
 import type { ServerView } from "@/test/simulation/ServerReader";
-
-/** `overwritten` means that a user's later write or deletion hides the change. */
-type Effect = "applied" | "conflict_note" | "overwritten";
 
 type Fields = Record<string, unknown>;
 
@@ -19,11 +22,19 @@ const UNCOMPARED_FIELDS = [
   "moves",
 ];
 
-/** Payload fields that a record may lack. `checkVehicles` checks `confirmation_id`. */
+/** Payload fields that a record may lack. `checkAssignments` checks `confirmation_id`. */
 const UNSTORED_FIELDS_BY_TABLE: Record<string, string[]> = {
   tow_events: ["confirmation_id", "expected_vin"],
   recoveries: ["clock_offset_ms", "state_code", "time_zone"],
+  release_authorizations: ["known_hold_count"],
 };
+
+/** They record no field work, so they are deleted with their assignment. */
+const DELETABLE_CHILD_TABLES = [
+  "assignment_confirmations",
+  "assignment_addresses",
+  "assignment_contacts",
+];
 
 export function getAssignmentId(input: OperationInput) {
   if (input.table === "run_lists" || input.table === "hold_alerts")
@@ -42,10 +53,10 @@ function hasPayloadValues(record: Fields, input: OperationInput) {
     UNSTORED_FIELDS_BY_TABLE[input.table] ?? [],
   );
   return Object.entries(fields).every(([field, value]) =>
-    TIMESTAMP_FIELD_PATTERN.test(field)
+    TIMESTAMP_FIELD_PATTERN.test(field) && value !== null
       ? Date.parse(String(record[field])) === Date.parse(String(value))
       : UNCOMPARED_FIELDS.includes(field) ||
-        record[field] === value ||
+        isEqual(record[field], value) ||
         (field === "tow_id" && value === null),
   );
 }
@@ -62,6 +73,11 @@ function findRecords(
       return [assignment];
     if (table === "recoveries")
       return [assignment?.recovery, ...(assignment?.voided_recoveries ?? [])];
+    if (table === "handovers")
+      return (assignment?.handovers ?? []).map((handover) => ({
+        ...assignment?.custody_events.find(({ id }) => id === handover.id),
+        ...handover,
+      }));
     if (table === "photo_withdrawals") return assignment?.photos ?? [];
     return assignment?.[table] ?? [];
   }
@@ -70,39 +86,29 @@ function findRecords(
   );
 }
 
-/** Each update carries a marker, which every application of it leaves in the history. */
-function findUpdateEffects(
-  marker: unknown,
-  { status_events, timeline_notes }: Assignment,
-) {
-  const markedNotes = timeline_notes.filter(({ entries }) =>
-    entries.some(({ value }) => value === marker),
-  );
-  return [
-    ...status_events
-      .filter(({ note }) => note === marker)
-      .map((): Effect => "applied"),
-    ...markedNotes
-      .filter(({ kind }) => kind === "field_edit")
-      .map((): Effect => "applied"),
-    ...markedNotes
-      .filter(({ kind }) => kind === "conflict")
-      .map((): Effect => "conflict_note"),
-  ];
+function listSuccessors({ id }: Assignment, company: ServerView): Assignment[] {
+  return [...company.assignments.values()]
+    .filter(({ previous_assignment_id }) => previous_assignment_id === id)
+    .flatMap((successor) => [successor, ...listSuccessors(successor, company)]);
 }
 
 function findAssignmentEffects(
   input: Extract<OperationInput, { table: "assignments" }>,
   assignment: Assignment,
+  company: ServerView,
 ): Effect[] {
   if (input.op === "create")
     return assignment.case_number === input.payload.case_number
       ? ["applied"]
       : [];
+  // A queued hold of a closed account applies to the order that has reopened it.
   if (input.op === "update")
-    return findUpdateEffects(
-      input.payload.status_note ?? input.payload.notes,
-      assignment,
+    return [assignment, ...listSuccessors(assignment, company)].flatMap(
+      (target) =>
+        findMarkerEffects(
+          input.payload.status_note ?? input.payload.notes,
+          target,
+        ),
     );
   return assignment.timeline_notes.flatMap(({ kind, entries }): Effect[] => {
     if (kind === "restored_assignment") return ["applied"];
@@ -126,7 +132,7 @@ function findEffectsOnDeletedAssignment(
   }
   // Any other evidence prevents the deletion, or restores the assignment.
   const isDeletable =
-    input.table === "assignment_confirmations" ||
+    DELETABLE_CHILD_TABLES.includes(input.table) ||
     changeLog.hasDeletion(input.record_id);
   return isDeletable ? ["overwritten"] : [];
 }
@@ -177,7 +183,10 @@ export function findEffects(
       : [];
   }
   if (input.table === "assignments")
-    return findAssignmentEffects(input, assignment!);
+    return findAssignmentEffects(input, assignment!, company);
+  const updateEffects =
+    assignment && findChildUpdateEffects(change, assignment);
+  if (updateEffects) return updateEffects;
 
   const records = findRecords(input, company, assignment);
   if (records.length === 0)

@@ -16,14 +16,24 @@ export interface Violation {
     | "ineffective_void"
     | "unflagged_return"
     | "unflagged_late_tow"
+    | "unflagged_departure"
+    | "unflagged_disposition"
+    | "unenforced_restriction"
+    | "inconsistent_tow_request"
+    | "wrong_notices"
+    | "lost_link_hold"
     | "missing_alert"
     | "inconsistent_history"
     | "lost_photo_file"
     | "orphaned_photo_file"
     | "reactivated_assignment"
+    | "revived_authorization"
     | "server_error";
   message: string;
 }
+
+/** `overwritten` means that another write or a deletion hides the change. */
+export type Effect = "applied" | "conflict_note" | "overwritten";
 
 /** A violation unless `isMet`. */
 export interface Expectation extends Violation {
