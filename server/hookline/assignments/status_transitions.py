@@ -43,8 +43,8 @@ def transition_status(
     """The caller has validated the transition, and increments the version."""
     if to_status == "OnHold":
         withdraw_from_agent(context, assignment, "on_hold", note)
-        # An active assignment's hold is on its way to an agent, and loads no more.
-        if assignment.status not in ACTIVE_STATUSES:
+        # The hold of an untowed vehicle is on its way to an agent, and loads no more.
+        if assignment.status not in ACTIVE_STATUSES or assignment.custodian_id:
             flag_hold_after_handover(context, assignment, note)
     if to_status == "Closed":
         withdraw_from_agent(context, assignment, "closed", note)

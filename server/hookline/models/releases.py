@@ -36,7 +36,7 @@ class ReleaseAuthorization(LotRecord):
     expires_on: Mapped[date]
     # `count_holds` of the assignment as its author saw it.
     known_hold_count: Mapped[int]
-    # It was sent from before a restore, which may have lost a later hold.
+    # It was made before a restore, which may have lost a later hold.
     is_from_other_epoch: Mapped[bool]
     revoked_at: Mapped[TimestampColumn | None]
     revoked_by: Mapped[IdColumn | None]

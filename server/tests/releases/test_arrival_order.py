@@ -13,6 +13,7 @@ from tests.support.operations import (
     build_tow_event,
     build_vehicle_release,
 )
+from tests.support.releases import build_authorization, build_handover_operations
 from tests.support.restores import start_company_epoch
 from tests.support.sync import (
     list_flag_kinds,
@@ -53,6 +54,22 @@ def test_second_hold_of_a_closed_order_after_its_handover_is_rejected(
     error = push_rejected(manager_client, build_hold(assignment_id))
 
     assert error["code"] == "assignment_closed"
+
+
+def test_hold_after_the_handover_of_an_unrecovered_vehicle_is_flagged(
+    manager_client, assignment_id, hook_id, lot_id
+):
+    authorization = build_authorization(assignment_id, hook_id)
+    push_accepted(
+        manager_client,
+        build_custody_event(assignment_id, hook_id, lot_id),
+        authorization,
+        *build_handover_operations(authorization, lot_id),
+    )
+
+    push_accepted(manager_client, build_hold(assignment_id))
+
+    assert "hold_after_handover" in list_flag_kinds(manager_client, assignment_id)
 
 
 @pytest.mark.parametrize("release_index", [0, 1, 2])
