@@ -236,7 +236,6 @@ export const notifyPolice = createTowAction(
         {
           id: user.generateId(),
           agency: user.createMarker(),
-          agency_phone: null,
           officer: "",
           reference: "",
           notified_at: new Date().toISOString(),

@@ -89,11 +89,13 @@ function expectStoredHandover(
 
 /** A release from the hook is never authorized. A void says that no vehicle was taken. */
 function expectLotReleaseFlag(
-  { id, checkInId, release, recoveryIds }: Tow,
+  { checkInId, release, recoveryIds }: Tow,
   assignment: Assignment,
 ): Expectation[] {
   if (!checkInId || !release || recoveryIds.includes(release.id)) return [];
-  const storedReleases = listReleasesOf({ id, tow_id: null }, assignment);
+  // An outdated phone names an earlier tow, and that tow's release gets the flag.
+  const checkIn = assignment.custody_events.find(({ id }) => id === checkInId);
+  const storedReleases = checkIn ? listReleasesOf(checkIn, assignment) : [];
   const isMet = hasFlag(
     assignment,
     ["unauthorized_handover", "released_recovery", "disputed_release"],
