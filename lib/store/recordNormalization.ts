@@ -3,7 +3,7 @@
  * absent field gets its default. An unknown enum value is replaced by a safe one, and a
  * child record that has no meaning without it is omitted.
  */
-import { getJsonObjects } from "@/lib/api/jsonShape";
+import { getJsonObjects, isJsonObject } from "@/lib/api/jsonShape";
 import type {
   Assignment,
   AssignmentAddress,
@@ -46,35 +46,52 @@ function applyDefaults<Row>(
   return { ...defaults, ...record };
 }
 
+const ASSIGNMENT_DEFAULTS: FieldDefaults<Assignment> = {
+  recovery: null,
+  agent_id: null,
+  appointment_at: null,
+  client_id: "",
+  client_reference: "",
+  client_confirmed_active_at: null,
+  close_reason: null,
+  closed_at: null,
+  colour: null,
+  lat: null,
+  lienholder_name: null,
+  lng: null,
+  plate: null,
+  previous_assignment_id: null,
+  previous_author_version: 0,
+  serial_number: null,
+  updated_by_device_id: null,
+  vin: null,
+  year: null,
+  zip_lat: null,
+  zip_lng: null,
+};
+
+const CHILD_LIST_NAMES = Object.entries(CACHE_FORMAT.child_records)
+  .filter(([, emptyValue]) => Array.isArray(emptyValue))
+  .map(([name]) => name);
+
+function isJsonObjectList(value: unknown): boolean {
+  return Array.isArray(value) && value.every(isJsonObject);
+}
+
+/** A complete record is not copied, because the app's start normalizes thousands. */
 function applyAssignmentDefaults(record: Assignment): Assignment {
-  const childLists = Object.entries(CACHE_FORMAT.child_records)
-    .filter(([, emptyValue]) => Array.isArray(emptyValue))
-    .map(([name]) => [name, getJsonObjects(Reflect.get(record, name))]);
+  const isComplete =
+    CHILD_LIST_NAMES.every((name) =>
+      isJsonObjectList(Reflect.get(record, name)),
+    ) && Object.keys(ASSIGNMENT_DEFAULTS).every((name) => name in record);
+  if (isComplete) return record;
+  const childLists = CHILD_LIST_NAMES.map((name) => [
+    name,
+    getJsonObjects(Reflect.get(record, name)),
+  ]);
   return applyDefaults<Assignment>(
     { ...record, ...Object.fromEntries(childLists) },
-    {
-      ...createEmptyChildRecords(),
-      agent_id: null,
-      appointment_at: null,
-      client_id: "",
-      client_reference: record.case_number,
-      client_confirmed_active_at: null,
-      close_reason: null,
-      closed_at: null,
-      colour: null,
-      lat: null,
-      lienholder_name: null,
-      lng: null,
-      plate: null,
-      previous_assignment_id: null,
-      previous_author_version: 0,
-      serial_number: null,
-      updated_by_device_id: null,
-      vin: null,
-      year: null,
-      zip_lat: null,
-      zip_lng: null,
-    },
+    { ...ASSIGNMENT_DEFAULTS, client_reference: record.case_number },
   );
 }
 
