@@ -98,7 +98,11 @@ def count_known_holds(
     Such a hold must cover neither a future one nor one that the phone has not seen.
     """
     is_stale = operation.version < get_last_foreign_version(context, assignment)
-    if is_stale and assignment.status == "OnHold":
+    is_closed_on_hold = (
+        assignment.status == "Closed"
+        and assignment.status_events[-1].from_status == "OnHold"
+    )
+    if is_stale and (assignment.status == "OnHold" or is_closed_on_hold):
         return 0
     return min(operation.payload.known_hold_count, count_holds(assignment))
 

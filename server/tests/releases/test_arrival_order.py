@@ -13,7 +13,11 @@ from tests.support.operations import (
     build_tow_event,
     build_vehicle_release,
 )
-from tests.support.releases import build_authorization, build_handover_operations
+from tests.support.releases import (
+    build_authorization,
+    build_handover_operations,
+    fetch_release_state,
+)
 from tests.support.restores import start_company_epoch
 from tests.support.sync import (
     list_flag_kinds,
@@ -70,6 +74,22 @@ def test_hold_after_the_handover_of_an_unrecovered_vehicle_is_flagged(
     push_accepted(manager_client, build_hold(assignment_id))
 
     assert "hold_after_handover" in list_flag_kinds(manager_client, assignment_id)
+
+
+def test_rejected_hold_covers_no_unseen_hold_of_a_closed_order(
+    manager_client, assignment_id, hook_id, lot_id
+):
+    stops = [build_hold(assignment_id), build_close(assignment_id)]
+    push_accepted(manager_client, *stops, device_id="other-device")
+    push_rejected(manager_client, build_hold(assignment_id))
+    check_in = build_custody_event(assignment_id, hook_id, lot_id)
+    authorization = build_authorization(
+        assignment_id, hook_id, version=1, known_hold_count=1
+    )
+
+    push_accepted(manager_client, check_in, authorization)
+
+    assert fetch_release_state(manager_client, authorization) == "held"
 
 
 @pytest.mark.parametrize("release_index", [0, 1, 2])
