@@ -85,6 +85,7 @@ export function checkChanges(
     if (change.state !== "saved") return change.state;
     return isReplacedDraft(change, changeLog) ||
       isReplacedHoldRelease(change, changeLog) ||
+      (hasRestores && isReleaseOfClosedOrder(change, company)) ||
       isReleasedRecovery(change, changeLog)
       ? "overwritten"
       : reportViolation("lost_change");
@@ -157,6 +158,7 @@ function isHold(change: Change) {
   const { table, op } = change.input;
   return (
     getRequestedStatus(change) === "OnHold" ||
+    table === "voided_recoveries" ||
     (table === "assignment_restrictions" && op === "create")
   );
 }
@@ -173,4 +175,12 @@ function isReplacedHoldRelease(change: Change, changeLog: ChangeLog) {
         isHold(later) &&
         getAssignmentId(later.input) === change.input.record_id,
     );
+}
+
+/** The app's own reinstated hold, which is in no change log, also drops a rejected release. */
+function isReleaseOfClosedOrder(change: Change, company: ServerView) {
+  const assignment = company.assignments.get(change.input.record_id);
+  return (
+    getRequestedStatus(change) === "Open" && assignment?.status === "Closed"
+  );
 }
