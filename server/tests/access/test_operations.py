@@ -123,9 +123,12 @@ def test_one_foreign_id_rejects_an_otherwise_valid_operation(scenario, name):
     assert foreign_ids
 
     for caller, token, own_records in list_peers(scenario, name):
-        # A rejected recovery flags the caller's own assignment, by design.
+        # A rejected recovery or handover flags the caller's own assignment, by design.
         flag_texts = [own_records.agent_id, "change_counters"]
-        exempt_texts = flag_texts if name == "recoveries.create" else []
+        exempt_texts = {
+            "recoveries.create": flag_texts,
+            "handovers.create": [*flag_texts, own_records.recovered_assignment_id],
+        }.get(name, [])
         with assert_state_unchanged(scenario.app, exempt_texts):
             # The agents of one company share its storage lot.
             for field, foreign_id in foreign_ids.items() - asdict(own_records).items():
