@@ -52,7 +52,8 @@ async function postReleaseCheck(
     // A captive portal also responds with status 200.
     return isJsonObject(data) && isJsonObject(data.assignment) ? data : null;
   } catch (error) {
-    console.warn(`POST ${url} failed`, error);
+    // The error object holds the request's bearer token.
+    console.warn(`POST ${url} failed: ${String(error)}`);
     return null;
   }
 }
