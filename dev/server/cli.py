@@ -39,7 +39,13 @@ LOOPBACK_HOST = "127.0.0.1"
     help="Serve an empty database on loopback without rate limits; drop it on exit.",
 )
 @click.option("--seed", "needs_seed", is_flag=True, help="Seed a temporary database.")
-def run_dev_server(is_temporary: bool, needs_seed: bool) -> None:
+@click.option(
+    "--jobs/--no-jobs",
+    "runs_jobs",
+    default=True,
+    help="Run background jobs. They use the real clock, not a request's Dev-Time.",
+)
+def run_dev_server(is_temporary: bool, needs_seed: bool, runs_jobs: bool) -> None:
     """Serve the Hookline API for development."""
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dev").setLevel(logging.INFO)
@@ -58,7 +64,8 @@ def run_dev_server(is_temporary: bool, needs_seed: bool) -> None:
             if is_empty and (needs_seed or not is_temporary):
                 click.echo("Seeding the database; a stop request waits for this.")
                 seed_database()
-        start_background_jobs(get_celery_app(app))
+        if runs_jobs:
+            start_background_jobs(get_celery_app(app))
         host = LOOPBACK_HOST if is_temporary else dev_settings.api_host
         serve_requests(app, host, dev_settings.api_port, stop_event)
 

@@ -13,7 +13,7 @@ import type {
   SimulationOptions,
   SimulationReport,
 } from "@/test/simulation/runSimulation";
-import { startTemporaryServer } from "@/test/support/realServer/temporaryServer";
+import { startSimulationServer } from "@/test/support/realServer/temporaryServer";
 
 /** Each check reads the whole company, so one company would take quadratic time. */
 const OPERATIONS_PER_COMPANY = 1000;
@@ -64,7 +64,7 @@ async function runWorker(
 ) {
   const server = process.env.TEST_API_URL
     ? undefined
-    : await startTemporaryServer();
+    : await startSimulationServer();
   const worker = fork(require.resolve("./worker"), {
     env: { TEST_API_URL: server?.url, ...process.env },
   });

@@ -1,10 +1,23 @@
 import { assertOperationsHaveActions } from "@/test/simulation/operationCoverage";
 import { runSimulation } from "@/test/simulation/runSimulation";
 import { FAULT_WEIGHTS } from "@/test/simulation/UnreliableNetwork";
+import {
+  startSimulationServer,
+  type TemporaryServer,
+} from "@/test/support/realServer/temporaryServer";
 
 /** Two rounds, whose requests cover several cycles of FAULT_WEIGHTS. */
 const OPERATION_COUNT = 400;
 const TIMEOUT_MS = 300_000;
+
+let server: TemporaryServer;
+
+beforeAll(async () => {
+  server = await startSimulationServer();
+  process.env.TEST_API_URL = server.url;
+});
+
+afterAll(() => server.stopServer());
 
 test(
   "four phones lose nothing and record every tow under network faults and process kills",

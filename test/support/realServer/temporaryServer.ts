@@ -22,6 +22,11 @@ export function startTemporaryServer({ isSeeded = false } = {}) {
   return startServerModule("dev.server", ["--temporary", ...seedOptions]);
 }
 
+/** Without background jobs, which would write real times among the virtual ones. */
+export function startSimulationServer() {
+  return startServerModule("dev.server", ["--temporary", "--no-jobs"]);
+}
+
 export async function startServerModule(
   moduleName: string,
   options: string[] = [],
