@@ -2,9 +2,11 @@
 
 import time
 from collections.abc import Sequence
-from threading import Lock
+from concurrent.futures import ThreadPoolExecutor
+from threading import BoundedSemaphore
 from typing import Any
 
+from flask import current_app
 from sqlalchemy import Executable, Row, SelectBase, Subquery, select, tuple_
 
 from hookline.database import begin_transaction, db
@@ -18,8 +20,9 @@ from hookline.statistics.schemas import (
 from hookline.statistics.scope import UNASSIGNED_ID, Scope, TimeWindow, list_windows
 
 SAMPLE_PAGE_SIZE = 50
-# One query at a time per worker leaves its pool and MySQL's cores to holds.
-QUERY_LOCK = Lock()
+# Per worker, so that its pool and MySQL's cores remain available to holds.
+MAX_CONCURRENT_QUERY_COUNT = 2
+QUERY_SEMAPHORE = BoundedSemaphore(MAX_CONCURRENT_QUERY_COUNT)
 
 ResultRow = Row[*tuple[Any, ...]]
 
@@ -31,8 +34,22 @@ def read_window(
     parameters = {"company_id": scope.company_id, **window._asdict()}
     # gevent's locks are unfair, so a request that is waiting must run first.
     time.sleep(0)
-    with QUERY_LOCK, begin_transaction():
+    with QUERY_SEMAPHORE, begin_transaction():
         return db.session.connection().execute(statement, parameters).all()
+
+
+def read_concurrently(
+    statements: Sequence[Executable], scope: Scope, window: TimeWindow
+) -> list[Sequence[ResultRow]]:
+    """Each statement runs in its own application context, and so its own session."""
+    create_app_context = current_app.app_context
+
+    def read_rows(statement: Executable) -> Sequence[ResultRow]:
+        with create_app_context():
+            return read_window(statement, scope, window)
+
+    with ThreadPoolExecutor(MAX_CONCURRENT_QUERY_COUNT) as executor:
+        return list(executor.map(read_rows, statements))
 
 
 def select_scoped_samples(scope: Scope, source: SelectBase) -> Subquery:

@@ -2,12 +2,16 @@
 
 from collections import Counter, defaultdict
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, select
 
 from hookline.clock import get_current_time
 from hookline.statistics.figures import FIGURES, ValueCounts, build_figure_record
 from hookline.statistics.sample_queries import select_recovered, select_recovery_authors
-from hookline.statistics.samples import read_window, select_scoped_samples
+from hookline.statistics.samples import (
+    read_concurrently,
+    read_window,
+    select_scoped_samples,
+)
 from hookline.statistics.schemas import (
     FigureName,
     Figures,
@@ -32,18 +36,21 @@ def create_empty_counts() -> CountsByFigure:
     return {name: Counter() for name in FIGURES}
 
 
+def select_value_counts(scope: Scope, name: FigureName) -> Executable:
+    samples = select_scoped_samples(scope, FIGURES[name].select_samples())
+    keys = [samples.c.client_id, samples.c.agent_id, samples.c.value]
+    return select(*keys, func.count()).group_by(*keys)
+
+
 def compute_statistics(scope: Scope) -> Statistics:
     totals = create_empty_counts()
     by_client: dict[str, CountsByFigure] = defaultdict(create_empty_counts)
     by_agent: dict[str, CountsByFigure] = defaultdict(create_empty_counts)
-    for name, figure in FIGURES.items():
-        samples = select_scoped_samples(scope, figure.select_samples())
-        keys = [samples.c.client_id, samples.c.agent_id, samples.c.value]
-        statement = select(*keys, func.count()).group_by(*keys)
-        for window in list_windows(scope):
-            for client_id, agent_id, value, count in read_window(
-                statement, scope, window
-            ):
+    statements = [select_value_counts(scope, name) for name in FIGURES]
+    for window in list_windows(scope):
+        results = read_concurrently(statements, scope, window)
+        for name, rows in zip(FIGURES, results, strict=True):
+            for client_id, agent_id, value, count in rows:
                 totals[name][value] += count
                 by_client[scope.get_current_client_id(client_id)][name][value] += count
                 by_agent[agent_id or UNASSIGNED_ID][name][value] += count
