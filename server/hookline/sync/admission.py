@@ -20,7 +20,8 @@ from hookline.models.accounts import UserSession
 from hookline.models.hold_alerts import HoldAlert
 
 ROUTINE_ENDPOINTS = {"sync.pull_changes", "shift.report_shift"}
-PERMIT_COUNT = 8
+# A write waits for each admitted request at every statement, under its company lock.
+PERMIT_COUNT = 3
 ADMISSION_TIMEOUT_SECONDS = 2.0
 ALERT_CHECK_INTERVAL_SECONDS = 0.2
 
