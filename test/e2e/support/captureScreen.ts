@@ -19,6 +19,7 @@ interface Variant {
   colorScheme?: ColorScheme;
   fontScale?: number;
   insets?: Partial<typeof LANDSCAPE_INSETS>;
+  requiresAllSizes?: boolean;
 }
 
 const VARIANTS: Record<string, Variant> = {
@@ -26,10 +27,22 @@ const VARIANTS: Record<string, Variant> = {
   dark: { colorScheme: "dark" },
   "large-text": { fontScale: 2 },
   small: { size: SMALL_PHONE_SIZE },
-  "small-dark": { size: SMALL_PHONE_SIZE, colorScheme: "dark" },
-  landscape: { size: LANDSCAPE_PHONE_SIZE, insets: LANDSCAPE_INSETS },
+  "small-dark": {
+    size: SMALL_PHONE_SIZE,
+    colorScheme: "dark",
+    requiresAllSizes: true,
+  },
+  landscape: {
+    size: LANDSCAPE_PHONE_SIZE,
+    insets: LANDSCAPE_INSETS,
+    requiresAllSizes: true,
+  },
   tablet: { size: TABLET_SIZE },
-  "tablet-dark": { size: TABLET_SIZE, colorScheme: "dark" },
+  "tablet-dark": {
+    size: TABLET_SIZE,
+    colorScheme: "dark",
+    requiresAllSizes: true,
+  },
 };
 
 const selectedVariants = z
@@ -61,7 +74,7 @@ async function applyVariant(
 }
 
 interface CaptureOptions {
-  /** Adds the small phone, the phone in landscape and the tablet. */
+  /** Adds the phone in landscape, and the small phone and tablet in dark. */
   allSizes?: boolean;
   /** Lengthens the phone, to show all of a screen that scrolls. */
   height?: number;
@@ -80,7 +93,7 @@ export async function captureScreen(
   }: CaptureOptions = {},
 ) {
   for (const variant of selectedVariants) {
-    if (variant.size && !allSizes) continue;
+    if (variant.requiresAllSizes && !allSizes) continue;
     const { size = { ...PHONE_SIZE, height }, colorScheme = "light" } = variant;
     const suffix = variant.fontScale ? "large-text" : colorScheme;
     const path = `${OUTPUT_DIRECTORY}/${name}.${size.width}x${size.height}.${suffix}.png`;
