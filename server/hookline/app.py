@@ -116,6 +116,8 @@ def create_app(settings: Settings) -> OpenAPI:
         SQLALCHEMY_DATABASE_URI=settings.database_url.get_secret_value(),
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
         COMPRESS_ALGORITHM="gzip",
+        # The default of 6 saves a sixth more, but stops the worker 2.5 times as long.
+        COMPRESS_LEVEL=3,
         COMPRESS_MIMETYPES=["application/json"],
     )
     db.init_app(app)

@@ -6,6 +6,7 @@ relationships of the same name, so it can have no validator or computed field. A
 document equals `schema.model_validate(orm_object).model_dump_json()` as JSON.
 """
 
+import json
 from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -45,6 +46,14 @@ Documents = dict[str, str]
 
 # Padded to the length of an id, integers and timestamps also sort as text.
 SORT_VALUE_LENGTH = 36
+# The ids in a JSON array. IN lists would be rendered and parsed once per child table.
+ID_COLUMN_DEFINITION = "id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin PATH '$'"
+PARENT_IDS = select(
+    func.json_table(
+        bindparam("parent_ids"),
+        literal_column(f"'$[*]' COLUMNS ({ID_COLUMN_DEFINITION})"),
+    ).table_valued("id")
+).cte("parent_ids")
 
 
 @dataclass(frozen=True)
@@ -106,7 +115,7 @@ def attach_children(
     ids = list(documents)
     lines = db.session.connection().scalars(
         build_children_statement(model, schema, has_one_parent=len(ids) == 1),
-        {"company_id": company_id, "parent_ids": ids, "parent_id": ids[0]},
+        {"company_id": company_id, "parent_ids": json.dumps(ids), "parent_id": ids[0]},
     )
     rows_by_field = defaultdict(list)
     for line in sorted(lines.all()):
@@ -174,20 +183,22 @@ def describe_child_field(
 def build_children_statement(
     model: type[Base], schema: type[BaseModel], *, has_one_parent: bool
 ) -> CompoundSelect[str]:
-    """Most reads have one parent, and SQLAlchemy renders an IN list on every run."""
+    """Most reads have one parent, which needs no table of ids."""
     company_id = bindparam("company_id", type_=UUID_TYPE)
-    parent_id = bindparam("parent_id", type_=UUID_TYPE)
-    parent_ids = bindparam("parent_ids", type_=UUID_TYPE, expanding=True)
     statements = []
     for field in list_child_fields(model, schema):
-        columns = field.model.__table__.c
-        column = columns[field.parent_id_column]
-        statements.append(
-            select(build_child_line(field)).where(
-                columns.company_id == company_id,
-                column == parent_id if has_one_parent else column.in_(parent_ids),
-            )
+        table = field.model.__table__
+        parent_id = table.c[field.parent_id_column]
+        statement = select(build_child_line(field)).where(
+            table.c.company_id == company_id
         )
+        if has_one_parent:
+            statement = statement.where(parent_id == bindparam("parent_id"))
+        else:
+            statement = statement.join_from(
+                PARENT_IDS, table, parent_id == PARENT_IDS.c.id
+            ).prefix_with("STRAIGHT_JOIN")
+        statements.append(statement)
     return union_all(*statements)
 
 
