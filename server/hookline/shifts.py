@@ -9,7 +9,7 @@ from typing import Annotated
 
 from flask import Response
 from pydantic import Field
-from sqlalchemy import Select, select, update
+from sqlalchemy import Select, bindparam, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from hookline.access.authentication import get_current_session, get_current_user
@@ -37,6 +37,11 @@ POSITION_PURGE_INTERVAL = timedelta(minutes=1)
 MAX_DURATION_MS = 365 * 24 * 60 * 60 * 1000
 
 DurationMs = Annotated[int, Field(ge=0, le=MAX_DURATION_MS)]
+
+# Built once, because each phone on shift runs it twice a minute.
+LOCK_SHIFT_STATEMENT = (
+    select(Shift).where(Shift.user_id == bindparam("user_id")).with_for_update()
+)
 
 blueprint = create_authenticated_blueprint("shift")
 manager_blueprint = create_manager_blueprint("shifts")
@@ -201,7 +206,7 @@ def purge_off_shift_positions() -> None:
 def _lock_shift(session: LiveSession, shift_id: str, started_at: datetime) -> Shift:
     """Return the user's row under a lock, after inserting it if there is none."""
     user = session.user
-    if shift := db.session.get(Shift, user.id, with_for_update=True):
+    if shift := db.session.scalar(LOCK_SHIFT_STATEMENT, {"user_id": user.id}):
         return shift
     db.session.execute(
         insert(Shift)
@@ -214,7 +219,7 @@ def _lock_shift(session: LiveSession, shift_id: str, started_at: datetime) -> Sh
         )
         .on_duplicate_key_update(user_id=user.id)
     )
-    return db.session.get_one(Shift, user.id, with_for_update=True)
+    return db.session.scalars(LOCK_SHIFT_STATEMENT, {"user_id": user.id}).one()
 
 
 def _erase_position(shift: Shift) -> None:
