@@ -18,6 +18,7 @@ from hookline.hold_links import json_routes as hold_routes
 from hookline.hold_links import page as hold_page
 from hookline.hold_links.tokens import find_request_link
 from hookline.settings import REDIS_TIMEOUT_SECONDS, Settings
+from hookline.sync.admission import is_routine_request
 
 # Per session or hold link, or IP address for a request without a valid token.
 REQUEST_RATE = "3000 per minute"
@@ -74,6 +75,8 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
         # those already in flight, and lets them proceed.
         swallow_errors=True,
     )
+    # Admission limits these without Redis, which would add a sixth to their cost.
+    limiter.request_filter(is_routine_request)
     for blueprint, rate in [
         (credentials.public_blueprint, SIGN_IN_RATE),
         (password_reset.blueprint, CODE_RATE),

@@ -19,6 +19,10 @@ def create_limited_app(create_app_variant, monkeypatch):
     return create_app
 
 
+def get_archive_status(client):
+    return client.get("/archive/assignments").status_code
+
+
 @pytest.mark.parametrize(
     ("rate_name", "path"),
     [
@@ -52,19 +56,31 @@ def test_each_session_has_its_own_request_rate(create_limited_app, agent):
     first_client = create_signed_in_client(limited_app, agent)
     second_client = create_signed_in_client(limited_app, agent)
 
-    assert [get_sync_status(first_client) for _ in range(3)] == [200, 200, 429]
-    assert get_sync_status(second_client) == 200
+    assert [get_archive_status(first_client) for _ in range(3)] == [200, 200, 429]
+    assert get_archive_status(second_client) == 200
+
+
+def test_pulls_do_not_count_against_the_request_rate(create_limited_app, agent):
+    client = create_signed_in_client(create_limited_app("REQUEST_RATE"), agent)
+
+    assert [get_sync_status(client) for _ in range(3)] == [200] * 3
+
+
+def test_pulls_without_a_valid_token_count_against_their_address(create_limited_app):
+    client = create_limited_app("REQUEST_RATE").test_client()
+
+    assert [get_sync_status(client) for _ in range(3)] == [401, 401, 429]
 
 
 def test_request_count_restarts_after_the_window(
     create_limited_app, agent, time_machine
 ):
     client = create_signed_in_client(create_limited_app("REQUEST_RATE"), agent)
-    assert [get_sync_status(client) for _ in range(3)][-1] == 429
+    assert [get_archive_status(client) for _ in range(3)][-1] == 429
 
     time_machine.move_to(timedelta(hours=1))
 
-    assert get_sync_status(client) == 200
+    assert get_archive_status(client) == 200
 
 
 def test_invalid_tokens_share_the_rate_of_their_address(create_limited_app):

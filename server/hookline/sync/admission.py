@@ -5,14 +5,19 @@ would wait behind every pull at each of its statements.
 """
 
 import time
+from collections import Counter
 from contextlib import suppress
 from http import HTTPStatus
 from queue import Empty, SimpleQueue
 
 from flask import Flask, g, request
 from sqlalchemy import select
+from werkzeug.exceptions import TooManyRequests
 
-from hookline.access.authentication import find_request_session_id
+from hookline.access.authentication import (
+    find_request_session_id,
+    get_current_session_id,
+)
 from hookline.api.errors import ApiError
 from hookline.changes.retention import get_retention_cutoff
 from hookline.database import begin_transaction, db
@@ -22,8 +27,14 @@ from hookline.models.hold_alerts import HoldAlert
 ROUTINE_ENDPOINTS = {"sync.pull_changes", "shift.report_shift"}
 # A write waits for each admitted request at every statement, under its company lock.
 PERMIT_COUNT = 3
+# Waiting or admitted. A phone sends one pull and one shift report at a time.
+MAX_REQUESTS_PER_SESSION = 4
 ADMISSION_TIMEOUT_SECONDS = 2.0
 ALERT_CHECK_INTERVAL_SECONDS = 0.2
+
+
+def is_routine_request() -> bool:
+    return request.endpoint in ROUTINE_ENDPOINTS and bool(find_request_session_id())
 
 
 class PullAdmission:
@@ -34,15 +45,20 @@ class PullAdmission:
         self.permits: SimpleQueue[None] = SimpleQueue()
         for _ in range(PERMIT_COUNT):
             self.permits.put(None)
+        self.request_counts: Counter[str] = Counter()
         self._alerted_session_ids: set[str] = set()
         self._next_alert_check_time = 0.0
 
     def admit_request(self) -> None:
-        if request.endpoint not in ROUTINE_ENDPOINTS or not find_request_session_id():
+        if not is_routine_request():
             return
+        session_id = g.routine_session_id = get_current_session_id()
+        self.request_counts[session_id] += 1
+        if self.request_counts[session_id] > MAX_REQUESTS_PER_SESSION:
+            raise TooManyRequests(f"{MAX_REQUESTS_PER_SESSION} at a time")
         deadline = time.monotonic() + ADMISSION_TIMEOUT_SECONDS
         while not self._acquire_permit():
-            if find_request_session_id() in self._get_alerted_session_ids():
+            if session_id in self._get_alerted_session_ids():
                 return
             if time.monotonic() >= deadline:
                 raise ApiError(
@@ -52,7 +68,11 @@ class PullAdmission:
                 )
         g.has_permit = True
 
-    def release_permit(self, _error: BaseException | None) -> None:
+    def release_request(self, _error: BaseException | None) -> None:
+        if session_id := g.pop("routine_session_id", None):
+            self.request_counts[session_id] -= 1
+            if not self.request_counts[session_id]:
+                del self.request_counts[session_id]
         if g.pop("has_permit", False):
             self.permits.put(None)
 
@@ -88,7 +108,6 @@ def load_alerted_session_ids() -> set[str]:
 
 
 def register_pull_admission(app: Flask) -> None:
-    """Call before the rate limits, so that a shed pull costs no Redis command."""
     admission = app.extensions["pull_admission"] = PullAdmission()
     app.before_request(admission.admit_request)
-    app.teardown_request(admission.release_permit)
+    app.teardown_request(admission.release_request)

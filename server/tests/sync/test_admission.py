@@ -20,8 +20,22 @@ def exhaust_permits(app, monkeypatch):
 
 @pytest.mark.parametrize(("since", "expected_status"), [("0", 200), ("invalid", 422)])
 def test_each_pull_releases_its_permit(agent_client, since, expected_status):
-    for _ in range(admission.PERMIT_COUNT + 1):
+    for _ in range(admission.PERMIT_COUNT + admission.MAX_REQUESTS_PER_SESSION):
         assert agent_client.get(f"/sync?since={since}").status_code == expected_status
+
+
+def test_session_at_its_concurrency_limit_gets_429(agent_client, monkeypatch):
+    monkeypatch.setattr(admission, "MAX_REQUESTS_PER_SESSION", 0)
+
+    response = agent_client.get("/sync")
+
+    assert (response.status_code, response.json["code"]) == (429, "rate_limited")
+
+
+def test_shed_pull_leaves_no_request_count(app, exhaust_permits, agent_client):
+    agent_client.get("/sync")
+
+    assert app.extensions["pull_admission"].request_counts == {}
 
 
 def test_routine_pull_is_shed(exhaust_permits, agent_client):
