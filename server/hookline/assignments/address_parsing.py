@@ -118,6 +118,14 @@ def get_city_key(words: list[str]) -> str:
     return "".join(CITY_ABBREVIATIONS.get(word, word) for word in words)
 
 
+def find_nearby_localities(
+    lat: float, lng: float, radius_miles: float
+) -> list[Locality]:
+    """Avoids `load_zip_codes`, which each document's process would have to repeat."""
+    entries = zipcodes.filter_by_coordinates(lat, lng, radius_miles)
+    return [convert_entry(entry) for entry in entries]
+
+
 @cache
 def load_zip_codes() -> dict[str, Locality]:
     """The library's own lookup is a linear scan, and `list_all` retains every field."""

@@ -3,29 +3,27 @@
 from collections.abc import Iterable
 from typing import Protocol
 
-from hookline.assignments.address_parsing import load_zip_codes
+from hookline.assignments.address_parsing import find_nearby_localities
 from hookline.documents.formatting import format_position
 from hookline.zones.matching import Coordinates, get_distance_miles
 
 SAME_SITE_MILES = 0.15
-# About 17 miles of latitude.
-CITY_SEARCH_DEGREES = 0.25
+CITY_SEARCH_MILES = 20
 
 
-class RecordedLocation(Protocol):
+class OptionalPosition(Protocol):
     @property
     def lat(self) -> float | None: ...
     @property
     def lng(self) -> float | None: ...
+
+
+class RecordedLocation(OptionalPosition, Protocol):
     @property
     def location_text(self) -> str: ...
 
 
-class KnownAddress(Protocol):
-    @property
-    def lat(self) -> float | None: ...
-    @property
-    def lng(self) -> float | None: ...
+class KnownAddress(OptionalPosition, Protocol):
     @property
     def address_text(self) -> str: ...
 
@@ -34,15 +32,17 @@ def list_location_lines(
     record: RecordedLocation, addresses: Iterable[KnownAddress]
 ) -> list[str]:
     """Return the typed text or else the position's name, and then the coordinates."""
-    if record.lat is None or record.lng is None:
-        return [record.location_text] if record.location_text else []
-    position = Coordinates(record.lat, record.lng)
-    name = record.location_text or describe_position(position, addresses)
+    name = record.location_text or describe_position(record, addresses)
     return list(filter(None, [name, format_position(record.lat, record.lng)]))
 
 
-def describe_position(position: Coordinates, addresses: Iterable[KnownAddress]) -> str:
-    """Return an empty string far from `addresses` and from every US ZIP code."""
+def describe_position(
+    record: OptionalPosition, addresses: Iterable[KnownAddress]
+) -> str:
+    """Return "" without a position, or far from `addresses` and every US ZIP code."""
+    if record.lat is None or record.lng is None:
+        return ""
+    position = Coordinates(record.lat, record.lng)
     name = find_address_on_site(position, addresses) or find_nearest_city(position)
     return name and f"Near {name}"
 
@@ -60,11 +60,11 @@ def find_address_on_site(
 
 
 def find_nearest_city(position: Coordinates) -> str:
+    localities = find_nearby_localities(position.lat, position.lng, CITY_SEARCH_MILES)
     candidates = (
         (get_distance_miles(position, Coordinates(lat, lng)), f"{city}, {state}")
-        for city, state, _, lat, lng in load_zip_codes().values()
-        if lat is not None and abs(lat - position.lat) <= CITY_SEARCH_DEGREES
-        if lng is not None and abs(lng - position.lng) <= CITY_SEARCH_DEGREES
+        for city, state, _, lat, lng in localities
+        if lat is not None and lng is not None
     )
     _, name = min(candidates, default=(0, ""))
     return name

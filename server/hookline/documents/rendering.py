@@ -8,7 +8,7 @@ from hookline.assignments.asset_description import describe_asset
 from hookline.assignments.custody import is_released
 from hookline.documents import damage_diagram, formatting
 from hookline.documents.events import list_attempt_events, list_recovery_events
-from hookline.documents.locations import list_location_lines
+from hookline.documents.locations import describe_position, list_location_lines
 from hookline.documents.source import DocumentSource
 from hookline.towing.recoveries import RecoveryRecord
 
@@ -31,6 +31,7 @@ environment = Environment(
 environment.globals.update(
     damage_diagram=damage_diagram,
     describe_asset=describe_asset,
+    describe_position=describe_position,
     format_enum=formatting.format_enum,
     format_phone=formatting.format_phone,
     format_position=formatting.format_position,

@@ -223,6 +223,15 @@ def test_photo_has_caption_time_source_position_and_sha256(agent_client, assignm
     assert sha256(create_jpeg()).hexdigest() in text.replace(" ", "")
 
 
+def test_photo_names_its_position_before_the_coordinates(agent_client, assignment_id):
+    photo = {"capture_source": "camera", "lat": 33.41, "lng": -111.8}
+    recover_assignment(agent_client, assignment_id, photos=photo)
+
+    text = download_text(agent_client, assignment_id)
+
+    assert "Near Mesa, AZ Camera · 33.41000, -111.80000" in text
+
+
 def test_names_the_photos_that_are_not_uploaded(agent_client, assignment_id):
     photo_ids = recover_assignment(agent_client, assignment_id)
     for photo_id in photo_ids[::2]:
