@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { ToastSlot, ToastView } from "@/components/root/ToastView";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
@@ -47,7 +48,7 @@ interface DarkOverlayHeaderProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** `children` render opposite the title. */
+/** `children` render opposite the title. A toast goes below it, so that no control moves. */
 export function DarkOverlayHeader({
   title,
   closeLabel,
@@ -55,25 +56,30 @@ export function DarkOverlayHeader({
   children,
 }: DarkOverlayHeaderProps): ReactNode {
   return (
-    <Row gap={SPACING.small} style={styles.header}>
-      <IconButton
-        icon="close"
-        variant="secondary"
-        accessibilityLabel={closeLabel}
-        onPress={onClose}
-      />
-      <Column fill>
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-        >
-          {title}
-        </Text>
-      </Column>
-      {children}
-    </Row>
+    <>
+      <Row gap={SPACING.small} style={styles.header}>
+        <IconButton
+          icon="close"
+          variant="secondary"
+          accessibilityLabel={closeLabel}
+          onPress={onClose}
+        />
+        <Column fill>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        </Column>
+        {children}
+      </Row>
+      <ToastSlot>
+        <ToastView variant="card" />
+      </ToastSlot>
+    </>
   );
 }
 

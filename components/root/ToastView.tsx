@@ -66,7 +66,7 @@ export function ToastSlot({ children }: PropsWithChildren): ReactNode {
   return hasToast ? children : null;
 }
 
-/** Expires the toast, and floats it over a view that has no `ToastSlot`, such as the camera. */
+/** Expires the toast, and floats it over a view that has no `ToastSlot`, such as Sign In. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -188,7 +188,7 @@ function NoticeToast({
         {action && (
           <Button
             label={action.label}
-            variant="secondary"
+            variant="surface"
             size="small"
             onPress={runAction}
           />
@@ -205,7 +205,7 @@ function NoticeToast({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  floating: { position: "absolute", left: 0, right: 0, alignItems: "center" },
+  floating: { position: "absolute", left: 0, right: 0 },
   frame: {
     alignItems: "center",
     borderColor: colors.neutralFill,
@@ -213,6 +213,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   bar: { borderTopWidth: 1 },
   card: {
+    alignSelf: "center",
     width: "94%",
     maxWidth: SIZES.maxContentWidth,
     marginBottom: SPACING.small,

@@ -1,7 +1,17 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from "@testing-library/react-native";
 import { ScrollView, TextInput } from "react-native";
 import { KeyboardEvents } from "react-native-keyboard-controller";
 
+import {
+  DarkOverlay,
+  DarkOverlayHeader,
+} from "@/components/layout/DarkOverlay";
 import { OverlayHost } from "@/components/root/OverlayHost";
 import { Button } from "@/components/ui/Button";
 import { Overlay } from "@/components/ui/Overlay";
@@ -136,6 +146,24 @@ describe("a toast", () => {
 
     expect(
       screen.getByText("Not saved", { includeHiddenElements: true }),
+    ).toBeVisible();
+  });
+
+  test("is laid out inside a full-screen overlay", () => {
+    renderToast({ message: "Caption saved" });
+
+    screen.rerender(
+      <DarkOverlay accessibilityLabel="Photo viewer" onClose={jest.fn()}>
+        <DarkOverlayHeader
+          title="1 of 4"
+          closeLabel="Close"
+          onClose={jest.fn()}
+        />
+      </DarkOverlay>,
+    );
+
+    expect(
+      within(screen.getByLabelText("Photo viewer")).getByText("Caption saved"),
     ).toBeVisible();
   });
 

@@ -73,10 +73,6 @@ test("log attempt", async ({ company, openPhone }) => {
   await pressShutter(page);
   await page.getByRole("textbox", { name: "Note" }).fill(LONG_TEXT);
   await captureScreen(page, "attempt-filled");
-
-  await pressButton(page, "Remove photo");
-  await pressButton(page, "Choose photo");
-  await captureScreen(page, "attempt-photo-chooser");
 });
 
 test("denied permissions on a held assignment", async ({
@@ -115,6 +111,21 @@ test("camera", async ({ company, openPhone }) => {
   await captureScreen(page, "camera-not-saved");
 });
 
+test("a toast in the camera", async ({ company, openPhone }) => {
+  const { id } = await createTruck(company);
+  const { page } = await openPhone(company.agent, `/assignments/${id}/camera`);
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.toDataURL = () => {
+      throw new Error("simulated capture failure");
+    };
+  });
+  await pressShutter(page);
+  await expect(page.getByRole("dialog", { name: "Camera" })).toContainText(
+    "That photo wasn’t taken",
+  );
+  await captureScreen(page, "camera-toast", { allSizes: true });
+});
+
 test("uploaded photos", async ({ seededCompany, openPhone }) => {
   const { id } = await findPhotographedAssignment(seededCompany);
   const { page } = await openPhone(
@@ -129,6 +140,11 @@ test("uploaded photos", async ({ seededCompany, openPhone }) => {
 
   await pressButton(page, "Edit caption");
   await captureScreen(page, "photo-caption");
+
+  await page.goto(`/assignments/${id}/attempt`);
+  await pressButton(page, "Choose photo");
+  await page.getByRole("dialog").waitFor();
+  await captureScreen(page, "attempt-photo-chooser");
 });
 
 test("unsent photos", async ({ company, seededCompany, openPhone }) => {
@@ -160,6 +176,13 @@ test("unsent photos", async ({ company, seededCompany, openPhone }) => {
 
   await page.getByRole("button", { name: "Photo · Failed" }).first().click();
   await captureScreen(page, "photo-viewer-failed");
+  await pressButton(page, "Add caption");
+  await page.getByRole("textbox", { name: "Caption" }).fill("Front");
+  await pressButton(page, "Save caption");
+  await expect(
+    page.getByRole("dialog", { name: "Photo viewer" }),
+  ).toContainText("Caption saved");
+  await captureScreen(page, "photo-viewer-toast");
 
   const { photos } = await company.agent.getAssignment(id);
   await company.agent.pushOperations([
