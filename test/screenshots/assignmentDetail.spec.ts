@@ -4,6 +4,7 @@ import { getUnresolvedFlags } from "@/lib/rules/statusRules";
 import { captureScreen } from "@/test/e2e/support/captureScreen";
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
 import { fillField, pressButton } from "@/test/e2e/support/inputActions";
+import { buildCreation } from "@/test/support/operationInputs";
 import { getRealServerUrl } from "@/test/support/realServer/devClient";
 import type { TestUser } from "@/test/support/realServer/signInUser";
 
@@ -160,6 +161,28 @@ test("very long text and the notes sheet", async ({
   await manager.updateAssignment(id, { colour: "Yellow" });
   await expect(page.getByText(/Someone else has updated/)).toBeVisible();
   await captureScreen(page, "detail-sheet-notes");
+});
+
+test("Call hands a contact's number to the dialer", async ({
+  company: { manager, agent },
+  openPhone,
+}) => {
+  const { id } = await manager.createAssignment({ agent_id: agent.id });
+  await manager.pushOperations([
+    buildCreation("assignment_contacts", {
+      assignment_id: id,
+      contact_type: "employer",
+      name: "Kiln Road Tires",
+      phone: "+14805550142",
+    }),
+  ]);
+  const { page } = await openPhone(agent, `/assignments/${id}`);
+  const callRequest = page.waitForRequest(/^tel:/);
+
+  await pressButton(page, "Call Kiln Road Tires");
+
+  expect((await callRequest).url()).toBe("tel:+14805550142");
+  await captureScreen(page, "detail-contact-call");
 });
 
 test("an assignment that is not on the phone", async ({

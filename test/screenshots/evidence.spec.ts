@@ -105,7 +105,8 @@ test("a withdrawn photo leaves the gallery, and a manager can open it", async ({
   await expect(page.getByText("No photos yet")).toBeVisible();
   const office = await openPhone(manager, `/assignments/${id}`);
   await office.page.getByText("Photo withdrawn").waitFor();
-  await captureScreen(office.page, "photo-withdrawn-card", { height: 1500 });
+  await office.page.getByText("1 withdrawn photo").scrollIntoViewIfNeeded();
+  await captureScreen(office.page, "photo-withdrawn-card");
   await pressButton(office.page, "1 withdrawn photo");
   await expect(
     office.page.getByText("Withdrawn: Personal photo"),

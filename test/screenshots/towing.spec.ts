@@ -1,5 +1,5 @@
 import { captureScreen } from "@/test/e2e/support/captureScreen";
-import { expect, test } from "@/test/e2e/support/fixtures";
+import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
 import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import {
   waitForText,
@@ -114,6 +114,7 @@ test("tow after a confirmation by phone", async ({ company, openPhone }) => {
 test("rejected confirmation", async ({ company, openPhone }) => {
   const { id } = await createTruckAssignment(company);
   const { page } = await openPhone(company.agent, `/assignments/${id}`);
+  await waitUntilSynced(page);
   await page.route("**/sync?*", (route) => route.abort());
   await waitForText(page, "Not confirmed");
   await company.manager.updateAssignment(id, { agent_id: null });
