@@ -5,6 +5,8 @@ import type { ScrollToView } from "@/context/ScrollContext";
 
 /** Keeps an input's label visible, at 200% text size too. */
 const TOP_CLEARANCE = 48;
+/** A view this near the start is visible without cutting off the heading above it. */
+const MAX_UNSCROLLED_TOP = 120;
 
 /** `contentRef` goes on a view, never flattened, that holds all of the scroll view's content. */
 export function useScrollToView<Container extends ScrollView>(): {
@@ -17,7 +19,9 @@ export function useScrollToView<Container extends ScrollView>(): {
   const scrollToView = useCallback<ScrollToView>((view) => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - TOP_CLEARANCE }),
+      scrollViewRef.current?.scrollTo({
+        y: top <= MAX_UNSCROLLED_TOP ? 0 : top - TOP_CLEARANCE,
+      }),
     );
   }, []);
   return { scrollViewRef, contentRef, scrollToView };

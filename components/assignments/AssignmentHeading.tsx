@@ -6,24 +6,18 @@ import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { useStopDestination } from "@/hooks/addresses/useStopDestination";
-import { useLayout } from "@/hooks/useLayout";
 import { describeAsset, splitAddress } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 
-/** The asset heading of an assignment's subscreens. `children` is a `Pill`. */
+/** The asset heading of an assignment's subscreens. `children` is a `Pill`, which wraps before the text does. */
 export function AssignmentHeading({
   assignment,
   children,
 }: PropsWithChildren<AssignmentProps>): ReactNode {
-  const { hasLargeText } = useLayout();
   const destination = useStopDestination(assignment);
   return (
-    <Row
-      gap={SPACING.small}
-      align="flex-start"
-      style={hasLargeText && styles.stacked}
-    >
-      <Column gap={0} fill={!hasLargeText}>
+    <Row gap={SPACING.small} align="flex-start" justify="space-between" wrap>
+      <Column gap={0} style={styles.text}>
         <Text variant="heading" numberOfLines={2}>
           {describeAsset(assignment)}
         </Text>
@@ -41,4 +35,4 @@ export function AssignmentHeading({
   );
 }
 
-const styles = StyleSheet.create({ stacked: { flexDirection: "column" } });
+const styles = StyleSheet.create({ text: { maxWidth: "100%" } });

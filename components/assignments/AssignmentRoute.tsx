@@ -84,14 +84,19 @@ function AssignmentNotFoundScreen({
       navigationMethod="replace"
     />
   );
+  const hasWarning = removedAssignment && !isManager;
   if (isRelinquished) return <RelinquishedScreen footer={footer} />;
   return (
     <NotFoundScreen
-      title="Assignment"
-      message="This assignment isn’t in your list. It may have been reassigned or deleted."
+      title={removedAssignment?.case_number ?? "Assignment"}
+      message={
+        hasWarning
+          ? "This assignment isn’t in your list."
+          : "This assignment isn’t in your list. It may have been reassigned or deleted."
+      }
       footer={footer}
     >
-      {removedAssignment && !isManager && (
+      {hasWarning && (
         <DoNotRecoverNotice message={REJECTION_MESSAGES.reassigned} />
       )}
     </NotFoundScreen>

@@ -37,7 +37,7 @@ export function ResolutionSheet({
   return (
     <Sheet
       title="Resolve incident"
-      subtitle="It leaves Needs you. A warning to agents stays on the order."
+      subtitle="Any warning to agents stays on the order."
       onClose={dismissSheet}
       footer={<Button label="Mark resolved" fill onPress={resolveIncident} />}
     >

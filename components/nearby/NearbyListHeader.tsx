@@ -35,7 +35,7 @@ export const NearbyListHeader = memo(function NearbyListHeader({
   return (
     <Row gap={0} style={styles.header}>
       <Row gap={0} justify="space-between" wrap fill>
-        <Text variant="label" role="heading">
+        <Text variant="label" role="heading" style={styles.title}>
           {title}
         </Text>
         {hasSelection && (
@@ -60,4 +60,5 @@ export const NearbyListHeader = memo(function NearbyListHeader({
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.tiny, paddingHorizontal: SPACING.screen },
+  title: { paddingVertical: SPACING.tiny },
 });

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import upperFirst from "lodash/upperFirst";
 import { memo, type ReactNode } from "react";
 
 import { STATUS_APPEARANCE } from "@/components/assignments/StatusPill";
@@ -72,11 +73,13 @@ export const NearbyRow = memo(function NearbyRow({
   const isHeld = assignment.status === "OnHold";
   const warningTitle = getWarningTitle(assignment);
   const title = describeAsset(assignment);
-  const caption = joinDetails(
-    isHeld && "On hold · Do not recover",
-    destination?.location ? distanceText : UNLOCATED_LABEL,
-    !isHeld && destination && describeDestination(destination, nowMs),
-    !destination && NO_DESTINATION_TEXT,
+  const caption = upperFirst(
+    joinDetails(
+      isHeld && "On hold · Do not recover",
+      destination?.location ? distanceText : UNLOCATED_LABEL,
+      !isHeld && destination && describeDestination(destination, nowMs),
+      !destination && NO_DESTINATION_TEXT,
+    ),
   );
   // Without a distance, only the address says where it is.
   const addressText = distanceText ? null : destination?.title;

@@ -94,10 +94,7 @@ export function PhotoDetails({
           icon="location"
           text={
             coordinates
-              ? joinDetails(
-                  describePosition(coordinates, addresses),
-                  describeGps(coordinates),
-                )
+              ? `${describePosition(coordinates, addresses)}\n${describeGps(coordinates)}`
               : "No location recorded"
           }
         />

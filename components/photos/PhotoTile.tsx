@@ -53,9 +53,7 @@ export const PhotoTile = memo(function PhotoTile({
           >
             {photo.caption || "No caption"}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {formatDateTime(photo.taken_at)}
-          </Text>
+          <Text variant="caption">{formatDateTime(photo.taken_at)}</Text>
         </View>
       </Touchable>
       <UploadRetryButton photo={photo} />

@@ -56,7 +56,7 @@ export function PhotosScreen({ assignment }: AssignmentProps): ReactNode {
   return (
     <Screen
       title="Photos"
-      contentLayout="fullWidth"
+      contentLayout={photos.length > 0 ? "fullWidth" : "column"}
       footer={
         canAddPhotos && (
           <>

@@ -53,8 +53,8 @@ export function WithdrawalSheet({
       }
     >
       <Text color="secondaryText">
-        It leaves the gallery, the photo count and every document. Only managers
-        can still open it. This can’t be undone.
+        This removes it from the gallery, the photo count and every document.
+        Only managers can still open it. You can’t undo this.
       </Text>
       <SuggestionField
         control={control}

@@ -17,6 +17,7 @@ import { findReportDraft } from "@/lib/evidence/reportDrafts";
 import { formatDateTime, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount, joinDetails } from "@/lib/format/text";
 import { getAssetPhotos } from "@/lib/rules/recoveryGate";
+import { getVinMismatch } from "@/lib/towing/vinVerifications";
 
 interface RecoveryChecklistProps extends AssignmentProps {
   evidence: RecoveryEvidence;
@@ -29,13 +30,16 @@ export function RecoveryChecklist({
   evidence,
   missingCount,
 }: RecoveryChecklistProps): ReactNode {
+  const completeTitle = getVinMismatch(assignment)
+    ? "Check the VIN again"
+    : "Evidence complete";
   return (
     <ListCard>
       <View>
         <Text variant="title" role="heading" style={styles.heading}>
           {missingCount > 0
             ? `${formatCount(missingCount, "thing")} left to do`
-            : "Evidence complete"}
+            : completeTitle}
         </Text>
         <PhotosRow assignment={assignment} />
       </View>

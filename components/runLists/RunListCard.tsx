@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useRunListProgress } from "@/hooks/runLists/useRunListProgress";
+import { useLayout } from "@/hooks/useLayout";
 import type { RunList } from "@/lib/api/types";
 import { joinDetails } from "@/lib/format/text";
 import {
@@ -45,6 +46,7 @@ export const RunListCard = memo(function RunListCard({
   runList: RunList;
 }): ReactNode {
   const router = useRouter();
+  const { hasLargeText } = useLayout();
   const { stops } = useRunListProgress(runList);
   const summary = joinDetails(
     formatRunListDate(runList),
@@ -59,7 +61,7 @@ export const RunListCard = memo(function RunListCard({
       onPress={() => router.navigate(`/run-lists/${runList.id}`)}
     >
       <Row>
-        <DateTile date={parseISO(runList.date)} />
+        {!hasLargeText && <DateTile date={parseISO(runList.date)} />}
         <Column gap={0} fill>
           <Text variant="title" numberOfLines={2}>
             {runList.name}

@@ -145,7 +145,7 @@ function ShiftSheet({ openMap }: ShiftPrompt): ReactNode {
             onPress={continueToMap}
           />
           {details?.isInAppSettings && (
-            <Button label="Open Settings" fill onPress={openAppSettings} />
+            <Button label="Open settings" fill onPress={openAppSettings} />
           )}
         </>
       }

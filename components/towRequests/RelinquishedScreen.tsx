@@ -24,7 +24,7 @@ export function RelinquishedScreen({
         >
           <Button
             label="Go to Home"
-            variant="secondary"
+            variant={footer ? "secondary" : "primary"}
             onPress={() => router.dismissTo("/")}
           />
         </EmptyState>

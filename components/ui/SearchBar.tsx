@@ -2,9 +2,11 @@ import { startTransition, useOptimistic, type ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { TextInput, type TextInputProps } from "@/components/ui/TextInput";
+import { useLayout } from "@/hooks/useLayout";
 
 interface SearchBarProps extends Partial<TextInputProps> {
   value: string;
+  /** Large text, which would clip it, shows "Search" instead. */
   placeholder: string;
   onChangeText(text: string): void;
 }
@@ -15,10 +17,12 @@ interface SearchBarProps extends Partial<TextInputProps> {
  */
 export function SearchBar({
   value,
+  placeholder,
   trailing,
   onChangeText,
   ...props
 }: SearchBarProps): ReactNode {
+  const { hasLargeText } = useLayout();
   const [text, setText] = useOptimistic(value);
 
   function changeText(newText: string): void {
@@ -44,6 +48,7 @@ export function SearchBar({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      placeholder={hasLargeText ? "Search" : placeholder}
       value={text}
       trailing={text ? clearButton : trailing}
       onChangeText={changeText}

@@ -70,7 +70,11 @@ export const NO_DESTINATION_TEXT = "No address to drive to";
 
 /** A sheet's heading does not scroll. */
 export function truncateHeading(text: string): string {
-  return truncate(text, { length: MAX_HEADING_LENGTH, omission: "…" });
+  return truncate(text, {
+    length: MAX_HEADING_LENGTH,
+    omission: "…",
+    separator: " ",
+  });
 }
 
 export function isNightAttempt(attempt: Attempt): boolean {

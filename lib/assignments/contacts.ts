@@ -101,9 +101,10 @@ export function buildContactDeletion({
 }
 
 /** "Employer · (480) 555-0100" */
+/** The number comes first, so that a narrow row does not break it at its hyphen. */
 export function describeContact({ contact_type, phone }: Contact): string {
   return joinDetails(
-    CONTACT_TYPE_LABELS[contact_type],
     formatPhoneNumber(phone),
+    CONTACT_TYPE_LABELS[contact_type],
   );
 }

@@ -9,7 +9,7 @@ import {
   STATUS_LABELS,
 } from "@/lib/assignments/labels";
 import { ATTEMPT_RESULT_LABELS } from "@/lib/evidence/attempts";
-import { formatDay, formatTime, formatTimePhrase } from "@/lib/format/dates";
+import { formatDay, formatTimePhrase } from "@/lib/format/dates";
 import { formatCount } from "@/lib/format/text";
 import {
   isRemaining,
@@ -70,7 +70,7 @@ export function describeStop({
   if (state === "on_hold") return "Do not recover";
   if (state === "on_hook") return "On hook";
   if (attempt)
-    return `${ATTEMPT_RESULT_LABELS[attempt.result]} at ${formatTime(attempt.at)}`;
+    return `${ATTEMPT_RESULT_LABELS[attempt.result]} ${formatTimePhrase(attempt.at)}`;
   if (state === "attempted") return "Vehicle released";
   if (!destination) return NO_DESTINATION_TEXT;
   return destination.sighting

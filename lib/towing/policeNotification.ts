@@ -168,18 +168,18 @@ function describeRepossessionLocation(
     return {
       value: address?.address_text ?? assignment.address,
       detail:
-        `The address on the order. Correct it if you took it elsewhere. ${gpsText ?? ""}`.trim(),
+        `The address on the order. Say so if you took it elsewhere.\n${gpsText ?? ""}`.trim(),
     };
   }
   if (!isFarFromAddress(address, position))
     return {
       value: `Near ${address.address_text}`,
-      detail: `Correct it if you took it elsewhere. ${gpsText}`,
+      detail: `Say so if you took it elsewhere.\n${gpsText}`,
     };
   const distanceText = formatMiles(getAddressDistanceMiles(address, position));
   return {
     value: `About ${distanceText} from ${address.address_text}`,
-    detail: `Give the nearest cross streets. ${gpsText}`,
+    detail: `Give the nearest cross streets.\n${gpsText}`,
   };
 }
 

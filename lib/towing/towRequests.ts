@@ -145,7 +145,7 @@ function describeForSpotter(request: TowRequest, users: Users): RequestText {
   const name = getUserName(users, request.driver_id);
   return request.state === "accepted"
     ? { title: `${name} is coming`, message: "The order is theirs to hook" }
-    : { title: `The office asked ${name}`, message: "No answer yet" };
+    : { title: `The office asked ${name} to tow it`, message: "No answer yet" };
 }
 
 function describeForDriver(request: TowRequest, users: Users): RequestText {

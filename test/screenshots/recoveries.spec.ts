@@ -23,7 +23,7 @@ test("recovery after a hook, then a hold", async ({
   company: { manager, agent },
   openPhone,
 }) => {
-  const { id } = await manager.createAssignment({ agent_id: agent.id });
+  const { id, vin } = await manager.createAssignment({ agent_id: agent.id });
   await agent.pushOperations([
     ...buildRecoveryWithEvidence(id).evidence,
     buildCreation("tow_events", {
@@ -38,6 +38,17 @@ test("recovery after a hook, then a hold", async ({
   await fillField(page, "Storage destination", "Main lot, Broadway Rd");
   await expect(page.getByText("Evidence complete")).toBeVisible();
   await captureScreen(page, "recover-ready");
+  await agent.pushOperations([
+    buildCreation("vin_verifications", {
+      assignment_id: id,
+      method: "typed" as const,
+      observed_vin: "004353",
+      expected_vin: vin!,
+      at: new Date().toISOString(),
+    }),
+  ]);
+  await expect(page.getByText("Check the VIN again")).toBeVisible();
+  await captureScreen(page, "recover-vin-mismatch");
   await manager.updateAssignment(id, { status: "OnHold" });
   await pressButton(page, "I understand");
   await captureScreen(page, "recover-on-hold");

@@ -56,6 +56,6 @@ test("a contact's addition shows its number before any edit", () => {
   });
 
   expect(describePaperwork(assignment)).toMatchObject([
-    { details: ["Kiln Road Tires", "Employer · (480) 555-0101"] },
+    { details: ["Kiln Road Tires", "(480) 555-0101 · Employer"] },
   ]);
 });

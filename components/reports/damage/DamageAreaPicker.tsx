@@ -118,7 +118,7 @@ const useStyles = createStylesHook((colors) => ({
   promptFirst: { flexDirection: "column-reverse" },
   prompt: { padding: 10 },
   panel: { alignItems: "center", backgroundColor: colors.inset },
-  horizontal: { width: "100%", maxWidth: 1.25 * HORIZONTAL.width },
+  horizontal: { width: "100%" },
   vertical: { width: VERTICAL.width },
   pressedTarget: {
     borderRadius: RADII.cell,

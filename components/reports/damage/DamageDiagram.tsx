@@ -105,7 +105,9 @@ export function DamageDiagram({
 
 const useStyles = createStylesHook((colors) => ({
   diagram: {
+    alignSelf: "center",
     width: "100%",
+    maxWidth: 1.25 * HORIZONTAL.width,
     borderRadius: RADII.cell,
     backgroundColor: colors.inset,
   },

@@ -7,6 +7,7 @@ import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Flex";
 import { TextInput } from "@/components/ui/TextInput";
 import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 import {
   parseOdometer,
   type ReportFormValues,
@@ -23,6 +24,7 @@ export function OdometerField({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: "odometer" });
+  const { hasLargeText } = useLayout();
   const [previousText, setPreviousText] = useState("");
   const unit = useWatch({ control, name: "odometer_unit" });
   const { label: unitLabel, meterLabel } = ODOMETER_UNITS[unit];
@@ -44,7 +46,7 @@ export function OdometerField({
   return (
     <Field label={meterLabel} error={fieldState.error?.message}>
       <Row gap={SPACING.small} wrap>
-        <View style={styles.input}>
+        <View style={[styles.input, hasLargeText && styles.fullLine]}>
           <TextInput
             ref={ref}
             accessibilityLabel={meterLabel}
@@ -69,4 +71,7 @@ export function OdometerField({
   );
 }
 
-const styles = StyleSheet.create({ input: { flexBasis: 140, flexGrow: 1 } });
+const styles = StyleSheet.create({
+  input: { flexBasis: 140, flexGrow: 1 },
+  fullLine: { flexBasis: "100%" },
+});
