@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AssetCells } from "@/components/assignments/AssetCells";
 import { AssignmentTypePill } from "@/components/assignments/AssignmentTypePill";
 import { StatusPill } from "@/components/assignments/StatusPill";
-import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -31,23 +30,16 @@ export function AssignmentSummary({
 
   return (
     <>
-      <Row
-        gap={SPACING.small}
-        align="flex-start"
-        style={hasLargeText && styles.stacked}
-      >
-        <Column gap={0} fill={!hasLargeText}>
+      <View style={[styles.heading, hasLargeText && styles.stacked]}>
+        <View style={!hasLargeText && styles.fill}>
           <Text variant="title" numberOfLines={2}>
             {describeAsset(assignment)}
           </Text>
           <Text variant="caption" numberOfLines={2}>
             {joinDetails(assignment.case_number, assignment.debtor_name)}
           </Text>
-        </Column>
-        <Column
-          gap={SPACING.tiny}
-          align={hasLargeText ? "flex-start" : "flex-end"}
-        >
+        </View>
+        <View style={hasLargeText ? styles.stackedPills : styles.pills}>
           {isRemoved(assignment) ? (
             <Pill
               label="Not yours"
@@ -60,13 +52,13 @@ export function AssignmentSummary({
           {getActiveTowEvent(assignment) && (
             <Pill label="On hook" tone="info" icon="link" />
           )}
-        </Column>
-      </Row>
+        </View>
+      </View>
       <AssignmentTypePill assignment={assignment} />
       <AssetCells assignment={assignment} />
-      <Row gap={6}>
+      <View style={styles.address}>
         <Icon name="location" size={15} color="secondaryText" />
-        <Column gap={0} fill>
+        <View style={styles.fill}>
           <Text variant="caption" numberOfLines={2}>
             {getBestAddressText(assignment)}
           </Text>
@@ -75,10 +67,21 @@ export function AssignmentSummary({
               {addressRemark}
             </Text>
           ) : null}
-        </Column>
-      </Row>
+        </View>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ stacked: { flexDirection: "column" } });
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: SPACING.small,
+  },
+  stacked: { flexDirection: "column" },
+  fill: { flex: 1 },
+  pills: { alignItems: "flex-end", gap: SPACING.tiny },
+  stackedPills: { alignItems: "flex-start", gap: SPACING.tiny },
+  address: { flexDirection: "row", alignItems: "center", gap: 6 },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
-import { Row } from "@/components/ui/Flex";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -34,16 +34,12 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <Row
-        gap={6}
-        justify="center"
-        style={[styles.chip, isSelected && styles.selected]}
-      >
+      <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="captionStrong" color={color}>
           {label}
         </Text>
-      </Row>
+      </View>
     </Touchable>
   );
 }
@@ -56,6 +52,10 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.tiny,
   },
   chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.small,
     borderRadius: RADII.pill,

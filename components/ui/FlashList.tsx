@@ -12,6 +12,8 @@ import { View, type ViewProps } from "react-native";
 const DRAW_DISTANCE = 250;
 /** Until the first scroll, a row beyond the screen would only delay each search result. */
 const INITIAL_DRAW_DISTANCE = 40;
+/** The default of 2 rows a pass would lay out and commit the first screen several times. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
 /** FlashList 2 throws on the late layout event of a cell that shorter data has removed. */
 function ListCell({
@@ -39,6 +41,7 @@ export function FlashList<Item>({
     <BaseFlashList
       CellRendererComponent={ListCell}
       drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       onScroll={(event) => {
         if (event.nativeEvent.contentOffset.y > 0) setHasScrolled(true);
         onScroll?.(event);

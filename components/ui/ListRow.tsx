@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Column, Row } from "@/components/ui/Flex";
+import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -41,8 +41,8 @@ function RowContent({
   return (
     <>
       {leading}
-      <Row fill wrap={hasLargeText} style={styles.content}>
-        <Column gap={1} style={[styles.text, hasLargeText && styles.largeText]}>
+      <View style={[styles.content, hasLargeText && styles.wrapped]}>
+        <View style={[styles.text, hasLargeText && styles.largeText]}>
           {titleAccessory ? (
             <Row gap={SPACING.tiny} justify="space-between" wrap>
               {titleText}
@@ -52,9 +52,9 @@ function RowContent({
             titleText
           )}
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        </Column>
+        </View>
         {trailing}
-      </Row>
+      </View>
     </>
   );
 }
@@ -150,8 +150,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   struckTitle: { textDecorationLine: "line-through" },
-  content: { rowGap: SPACING.small },
-  text: { flexBasis: 0, flexGrow: 1 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    columnGap: SPACING.gap,
+    rowGap: SPACING.small,
+  },
+  wrapped: { flexWrap: "wrap" },
+  text: { flexBasis: 0, flexGrow: 1, gap: 1 },
   // Anything wider than an icon button then wraps below the text.
   largeText: { flexBasis: "70%" },
 });

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Row } from "@/components/ui/Flex";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { RADII, type Tone } from "@/constants/theme";
@@ -20,20 +19,20 @@ export const Pill = memo(function Pill({
 }: PillProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row
-      gap={5}
-      style={[styles.pill, { backgroundColor: colors[`${tone}Surface`] }]}
-    >
+    <View style={[styles.pill, { backgroundColor: colors[`${tone}Surface`] }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       <Text variant="badge" color={tone}>
         {label}
       </Text>
-    </Row>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 5,
     maxWidth: "100%",
     paddingHorizontal: 10,
     paddingVertical: 5,

@@ -1,5 +1,7 @@
+import mapValues from "lodash/mapValues";
 import { createContext, useContext, type ReactNode } from "react";
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
@@ -11,7 +13,7 @@ import {
   type ColorName,
   type TextVariant,
 } from "@/constants/theme";
-import { useTheme } from "@/context/ThemeContext";
+import { createStylesHook } from "@/hooks/createStylesHook";
 
 /** A bar that cannot grow, such as the header, provides a lower limit. */
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
@@ -30,7 +32,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const maxFontScale = Math.min(
     useContext(MaxFontScaleContext),
     MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize,
@@ -41,16 +43,20 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       style={[
-        TYPOGRAPHY[variant],
-        {
-          color: colors[color ?? defaultColor],
-          textAlign: align,
-          flexShrink: 1,
-          minWidth: 0,
-        },
+        variantStyles[variant],
+        colorStyles[color ?? defaultColor],
+        align && { textAlign: align },
         style,
       ]}
       {...props}
     />
   );
 }
+
+// Constant objects, which React Native skips when it compares a style with the previous one.
+const variantStyles = StyleSheet.create(
+  mapValues(TYPOGRAPHY, (font) => ({ ...font, flexShrink: 1, minWidth: 0 })),
+);
+const useColorStyles = createStylesHook((colors) =>
+  mapValues(colors, (color) => ({ color })),
+);

@@ -5,7 +5,6 @@ import {
   MISSING_VALUE_TEXT,
   type LabelledValue,
 } from "@/components/ui/DetailRow";
-import { Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { RADII } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
@@ -28,15 +27,16 @@ const ValueCell = memo(function ValueCell({
 /** Inset label and value cells, which wrap instead of truncating. */
 export function ValueCells({ cells }: { cells: LabelledValue[] }): ReactNode {
   return (
-    <Row gap={6} align="stretch" wrap>
+    <View style={useStyles().row}>
       {cells.map((cell) => (
         <ValueCell key={cell.label} {...cell} />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   cell: {
     flexGrow: 1,
     minWidth: "30%",
