@@ -1,14 +1,14 @@
 import { useNavigation } from "expo-router";
 import { DrawerActions } from "expo-router/react-navigation";
-import { memo, type ReactNode } from "react";
+import { memo, useContext, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { MaxFontScaleContext, Text } from "@/components/ui/Text";
 import { SIZES, SPACING } from "@/constants/theme";
+import { IsDrawerPermanentContext } from "@/context/DrawerContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
-import { useIsDrawerPermanent } from "@/hooks/navigation/useIsDrawerPermanent";
 import { useGoBack } from "@/hooks/useGoBack";
 
 const MAX_HEADER_FONT_SCALE = 1.3;
@@ -22,7 +22,7 @@ export interface HeaderProps {
 
 function MenuButton(): ReactNode {
   const navigation = useNavigation();
-  return useIsDrawerPermanent() ? null : (
+  return useContext(IsDrawerPermanentContext) ? null : (
     <IconButton
       icon="menu"
       variant="secondary"

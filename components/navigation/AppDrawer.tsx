@@ -1,17 +1,19 @@
+import { usePathname } from "expo-router";
 import { Drawer } from "expo-router/drawer";
-import type { ReactNode } from "react";
+import { memo, useContext, type ReactNode } from "react";
 
 import { DrawerMenu } from "@/components/navigation/DrawerMenu";
 import { SIZES } from "@/constants/theme";
+import { IsDrawerPermanentContext } from "@/context/DrawerContext";
 import { useTheme } from "@/context/ThemeContext";
-import { useIsDrawerPermanent } from "@/hooks/navigation/useIsDrawerPermanent";
+import { useHasTableLayout } from "@/hooks/assignmentList/useHasTableLayout";
 import { useLayout } from "@/hooks/useLayout";
 
-/** Wraps the whole stack, so that on a tablet it stays open beside the screens. */
-export function AppDrawer(): ReactNode {
+/** Memoized, so that a new pathname does not render the navigator a second time. */
+const DrawerNavigator = memo(function DrawerNavigator(): ReactNode {
   const { colors } = useTheme();
   const { contentWidth } = useLayout();
-  const isPermanent = useIsDrawerPermanent();
+  const isPermanent = useContext(IsDrawerPermanentContext);
   return (
     <Drawer
       drawerContent={(props) => <DrawerMenu {...props} />}
@@ -29,5 +31,20 @@ export function AppDrawer(): ReactNode {
         swipeEdgeWidth: 0,
       }}
     />
+  );
+});
+
+/** Wraps the whole stack, so that on a tablet it stays open beside the screens. */
+export function AppDrawer(): ReactNode {
+  const { isTablet } = useLayout();
+  const hasTableLayout = useHasTableLayout();
+  const pathname = usePathname();
+  // The table and its map need the whole width.
+  const isPermanent =
+    isTablet && !(hasTableLayout && pathname === "/assignments");
+  return (
+    <IsDrawerPermanentContext value={isPermanent}>
+      <DrawerNavigator />
+    </IsDrawerPermanentContext>
   );
 }

@@ -3,12 +3,19 @@ import {
   getDrawerStatusFromState,
   type DrawerContentComponentProps,
 } from "expo-router/drawer";
-import { memo, type ReactNode } from "react";
+import {
+  createContext,
+  memo,
+  useContext,
+  useDeferredValue,
+  type ReactNode,
+} from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
   DESTINATION_GROUPS,
+  findDestination,
   type Destination,
 } from "@/components/navigation/destinations";
 import { CurrentUserSummary } from "@/components/profile/CurrentUserSummary";
@@ -16,15 +23,19 @@ import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { SPACING } from "@/constants/theme";
+import { IsDrawerPermanentContext } from "@/context/DrawerContext";
 import { useHasEmailSubscriptions } from "@/hooks/clientUpdates/useUpdateQueries";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useStorageLots } from "@/hooks/lots/useStorageLots";
-import { useIsDrawerPermanent } from "@/hooks/navigation/useIsDrawerPermanent";
 import { useMainStackReset } from "@/hooks/navigation/useMainStackReset";
 import { useLayout } from "@/hooks/useLayout";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { useSignOut } from "@/hooks/useSignOut";
 import { useStableCallback } from "@/hooks/useStableCallback";
+
+const CurrentDestinationContext = createContext<Destination | undefined>(
+  undefined,
+);
 
 interface DestinationRowProps {
   destination: Destination;
@@ -53,12 +64,9 @@ const DestinationRow = memo(function DestinationRow({
   );
 });
 
-/** Reads the pathname for its row, which renders only when it becomes or stops being current. */
+/** Reads the context for its row, which renders only when it becomes or stops being current. */
 function DestinationItem(props: DestinationRowProps): ReactNode {
-  const pathname = usePathname();
-  const isCurrent =
-    pathname === props.destination.pathname ||
-    pathname.startsWith(`${props.destination.pathname}/`);
+  const isCurrent = useContext(CurrentDestinationContext) === props.destination;
   return <DestinationRow {...props} isCurrent={isCurrent} />;
 }
 
@@ -132,7 +140,10 @@ export function DrawerMenu({
   const insets = useSafeAreaInsets();
   const resetMainStack = useMainStackReset();
   const pathname = usePathname();
-  const isPermanent = useIsDrawerPermanent();
+  const isPermanent = useContext(IsDrawerPermanentContext);
+  const { role } = useCurrentUser();
+  // Deferred, so that the highlight moves after the new screen's first frame.
+  const currentDestination = useDeferredValue(findDestination(role, pathname));
   const isVisible = isPermanent || getDrawerStatusFromState(state) === "open";
   const openDestination = useStableCallback((destination: Destination) => {
     navigation.closeDrawer();
@@ -145,7 +156,9 @@ export function DrawerMenu({
       aria-hidden={!isVisible}
       style={[styles.drawer, { paddingLeft: insets.left }]}
     >
-      <MenuContent onOpen={openDestination} />
+      <CurrentDestinationContext value={currentDestination}>
+        <MenuContent onOpen={openDestination} />
+      </CurrentDestinationContext>
     </View>
   );
 }

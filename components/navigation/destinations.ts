@@ -109,3 +109,17 @@ export const DESTINATION_GROUPS: Record<User["role"], Destination[][]> = {
     ACCOUNT_DESTINATIONS,
   ],
 };
+
+/** The destination that `pathname` names or lies below. */
+export function findDestination(
+  role: User["role"],
+  pathname: string,
+): Destination | undefined {
+  return DESTINATION_GROUPS[role]
+    .flat()
+    .find(
+      (destination) =>
+        pathname === destination.pathname ||
+        pathname.startsWith(`${destination.pathname}/`),
+    );
+}
