@@ -11,7 +11,10 @@ import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useMapLink } from "@/hooks/useMapLink";
 import { useOfflineState } from "@/hooks/useOfflineState";
-import { getMapDestination } from "@/lib/addresses/destination";
+import {
+  getMapDestination,
+  type Destination,
+} from "@/lib/addresses/destination";
 import {
   describeDestination,
   describeDistance,
@@ -21,11 +24,27 @@ import {
 } from "@/lib/addresses/labels";
 import { joinDetails } from "@/lib/format/text";
 
+/** A separate component, so that a new time or position renders only this line. */
+function DestinationLabel({
+  destination,
+}: {
+  destination: Destination;
+}): ReactNode {
+  const nowMs = useCurrentTimeMs();
+  const { origin } = useRouteOrigin();
+  return (
+    <Text variant="label" color={destination.sighting ? "warning" : undefined}>
+      {joinDetails(
+        describeDestination(destination, nowMs),
+        describeDistance(destination.location, origin),
+      )}
+    </Text>
+  );
+}
+
 /** Where to go: the latest sighting and its age, or else an address. */
 export function DestinationCard({ assignment }: AssignmentProps): ReactNode {
   const openMap = useMapLink();
-  const nowMs = useCurrentTimeMs();
-  const { origin } = useRouteOrigin();
   const users = useOfflineState((state) => state.users);
   const destination = useStopDestination(assignment);
   if (!destination)
@@ -47,12 +66,7 @@ export function DestinationCard({ assignment }: AssignmentProps): ReactNode {
     <InverseCard>
       <Row>
         <Column gap={1} fill>
-          <Text variant="label" color={sighting ? "warning" : undefined}>
-            {joinDetails(
-              describeDestination(destination, nowMs),
-              describeDistance(location, origin),
-            )}
-          </Text>
+          <DestinationLabel destination={destination} />
           <Text variant="title" numberOfLines={3} selectable>
             {title}
           </Text>

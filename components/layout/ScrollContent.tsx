@@ -3,8 +3,16 @@ import {
   useContext,
   type PropsWithChildren,
   type ReactNode,
+  type Ref,
 } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -21,7 +29,25 @@ const FOCUSED_FIELD_CLEARANCE = 48;
 
 export const FooterHeightContext = createContext(0);
 
+function InputScrollView({
+  extraClearance,
+  ...props
+}: ScrollViewProps & {
+  extraClearance: number;
+  ref: Ref<KeyboardAwareScrollViewRef>;
+}): ReactNode {
+  const footerHeight = useContext(FooterHeightContext);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE + extraClearance}
+      {...props}
+    />
+  );
+}
+
 interface ScrollContentProps extends PropsWithChildren {
+  /** False saves the cost of following the keyboard. Inputs in sheets do not count. */
+  hasInputs?: boolean;
   /** The height of a button below the last field, to keep above the keyboard with it. */
   extraKeyboardClearance?: number;
   refresh?: RefreshState;
@@ -31,33 +57,34 @@ interface ScrollContentProps extends PropsWithChildren {
 
 /** A padded column of readable width that keeps the focused field above the keyboard. */
 export function ScrollContent({
+  hasInputs = true,
   extraKeyboardClearance = 0,
   refresh,
   scrollEnabled,
   style,
   children,
 }: ScrollContentProps): ReactNode {
-  const footerHeight = useContext(FooterHeightContext);
   const { scrollViewRef, contentRef, scrollToView } =
     useScrollToView<KeyboardAwareScrollViewRef>();
+  const scrollProps = {
+    ref: scrollViewRef,
+    keyboardShouldPersistTaps: "handled",
+    scrollEnabled,
+    refreshControl: refresh && <ThemedRefreshControl {...refresh} />,
+    contentContainerStyle: styles.container,
+  } as const;
+  const column = (
+    <View ref={contentRef} collapsable={false} style={[styles.column, style]}>
+      <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+    </View>
+  );
 
-  return (
-    <KeyboardAwareScrollView
-      ref={scrollViewRef}
-      bottomOffset={
-        footerHeight + FOCUSED_FIELD_CLEARANCE + extraKeyboardClearance
-      }
-      keyboardShouldPersistTaps="handled"
-      scrollEnabled={scrollEnabled}
-      refreshControl={refresh && <ThemedRefreshControl {...refresh} />}
-      contentContainerStyle={styles.container}
-    >
-      <View ref={contentRef} collapsable={false} style={[styles.column, style]}>
-        <ScrollToViewContext value={scrollToView}>
-          {children}
-        </ScrollToViewContext>
-      </View>
-    </KeyboardAwareScrollView>
+  return hasInputs ? (
+    <InputScrollView {...scrollProps} extraClearance={extraKeyboardClearance}>
+      {column}
+    </InputScrollView>
+  ) : (
+    <ScrollView {...scrollProps}>{column}</ScrollView>
   );
 }
 

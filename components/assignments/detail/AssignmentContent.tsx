@@ -82,7 +82,7 @@ export const AssignmentContent = memo(function AssignmentContent({
 
   // The order is: warnings, the vehicle, where it is, actions, then the record.
   return (
-    <ScrollContent refresh={refresh}>
+    <ScrollContent refresh={refresh} hasInputs={false}>
       <IncidentWarningBanners assignment={assignment} />
       {isManager && isStored && <FlaggedNotesCard assignment={assignment} />}
       {isManager && <RejectedRecoveryBanner assignment={assignment} />}
@@ -120,12 +120,12 @@ export const AssignmentContent = memo(function AssignmentContent({
       {!isFormerAgent && <PredecessorCard assignment={assignment} />}
       {!isFormerAgent && <AddressesCard assignment={assignment} />}
       {!isManager && fieldActions}
+      <PaperworkCard assignment={assignment} />
+      <IncidentsCard assignment={assignment} />
+      {/* After a hold or close, the timeline takes priority over the fields. */}
+      {!hasFieldActions && historyCards}
+      {!isFormerAgent && <FieldsCard assignment={assignment} />}
       <DeferredContent>
-        <PaperworkCard assignment={assignment} />
-        <IncidentsCard assignment={assignment} />
-        {/* After a hold or close, the timeline takes priority over the fields. */}
-        {!hasFieldActions && historyCards}
-        {!isFormerAgent && <FieldsCard assignment={assignment} />}
         {!isFormerAgent && <ContactsCard assignment={assignment} />}
         {hasFieldActions && historyCards}
         {!isFormerAgent && (
