@@ -43,8 +43,8 @@ const MIN_LABELLED_RADIUS = 28;
 interface MapAnchorProps extends Omit<ViewProps, "style"> {
   point: Point;
   width?: number;
-  /** Null on a static map, since an animated view is costlier to mount. */
-  scaleStyle: AnimatedStyle<ViewStyle> | null;
+  /** Omitted on a static map, since an animated view is costlier to mount. */
+  scaleStyle?: AnimatedStyle<ViewStyle>;
 }
 
 /** Centres its children on `point`. */
@@ -96,29 +96,24 @@ function listFixedObstacles(
   ];
 }
 
-interface MapCanvasProps extends Omit<MapContent, "pins"> {
+export interface MapDrawingProps extends Omit<MapContent, "pins"> {
   viewport: Viewport;
-  liveCamera: SharedValue<Camera>;
   clusters: Cluster<MapPin>[];
-  isStatic?: boolean;
   onMarkerPress?(pins: MapPin[]): void;
 }
 
-/**
- * Draws everything for `viewport`, then follows `liveCamera` with a transform. Give it a
- * key per viewport, so that a new drawing and its transform appear in the same frame.
- */
-export function MapCanvas({
+/** Draws everything for `viewport`, and `overscan` beyond each edge. Give it a key per viewport. */
+export function MapDrawing({
   viewport,
-  liveCamera,
   clusters,
   circles,
   lines,
   position,
-  isStatic,
   onMarkerPress,
-}: MapCanvasProps): ReactNode {
-  const overscan = isStatic ? 0 : OVERSCAN;
+  overscan = 0,
+  scaleStyle,
+}: MapDrawingProps &
+  Pick<MapAnchorProps, "scaleStyle"> & { overscan?: number }): ReactNode {
   const canvas = useMemo(
     () => ({
       ...viewport,
@@ -127,20 +122,6 @@ export function MapCanvas({
     }),
     [overscan, viewport],
   );
-  const cameraStyle = useAnimatedStyle(() => {
-    const { x, y, zoom } = liveCamera.get();
-    return {
-      transform: [
-        { translateX: (viewport.x - x) * getWorldSize(zoom) },
-        { translateY: (viewport.y - y) * getWorldSize(zoom) },
-        { scale: 2 ** (zoom - viewport.zoom) },
-      ],
-    };
-  });
-  const constantSizeStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: 2 ** (viewport.zoom - liveCamera.get().zoom) }],
-  }));
-  const scaleStyle = isStatic ? null : constantSizeStyle;
 
   const [fixedObstacles] = useState(() =>
     listFixedObstacles(canvas, overscan, { circles, position }),
@@ -186,10 +167,7 @@ export function MapCanvas({
   }, [canvas, clusters, fixedObstacles, onMarkerPress, overscan, scaleStyle]);
 
   return (
-    <Animated.View
-      pointerEvents="box-none"
-      style={[styles.canvas, { inset: -overscan }, cameraStyle]}
-    >
+    <>
       <View aria-hidden style={styles.drawing}>
         <BaseMap viewport={canvas} />
         <MapShapes circles={circles} lines={lines} viewport={canvas} />
@@ -222,12 +200,48 @@ export function MapCanvas({
           );
         })}
       </View>
+    </>
+  );
+}
+
+/**
+ * A drawing that follows `liveCamera` with a transform. Give it a key per viewport, so
+ * that a new drawing and its transform appear in the same frame.
+ */
+export function MapCanvas({
+  liveCamera,
+  ...drawingProps
+}: MapDrawingProps & { liveCamera: SharedValue<Camera> }): ReactNode {
+  const { viewport } = drawingProps;
+  const cameraStyle = useAnimatedStyle(() => {
+    const { x, y, zoom } = liveCamera.get();
+    return {
+      transform: [
+        { translateX: (viewport.x - x) * getWorldSize(zoom) },
+        { translateY: (viewport.y - y) * getWorldSize(zoom) },
+        { scale: 2 ** (zoom - viewport.zoom) },
+      ],
+    };
+  });
+  const constantSizeStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 2 ** (viewport.zoom - liveCamera.get().zoom) }],
+  }));
+  return (
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.canvas, cameraStyle]}
+    >
+      <MapDrawing
+        {...drawingProps}
+        overscan={OVERSCAN}
+        scaleStyle={constantSizeStyle}
+      />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: "absolute" },
+  canvas: { position: "absolute", inset: -OVERSCAN },
   anchor: {
     position: "absolute",
     height: SIZES.touchTarget,

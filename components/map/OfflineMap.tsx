@@ -11,7 +11,11 @@ import {
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { MapCanvas } from "@/components/map/MapCanvas";
+import {
+  MapCanvas,
+  MapDrawing,
+  type MapDrawingProps,
+} from "@/components/map/MapCanvas";
 import { MapButtons, MapLegend } from "@/components/map/MapControls";
 import type { MapContent, MapPin } from "@/components/map/types";
 import { MAP_COLORS } from "@/constants/theme";
@@ -24,8 +28,10 @@ import {
   getCoordinatesAt,
   getRegion,
   MAX_ZOOM,
+  type Camera,
   type MapRegion,
   type Size,
+  type Viewport,
 } from "@/lib/map/camera";
 import { canSeparatePins, clusterPins } from "@/lib/map/clusters";
 
@@ -84,6 +90,45 @@ export function OfflineMap({ style, ...props }: OfflineMapProps): ReactNode {
   );
 }
 
+function getViewportKey(viewport: Viewport): string {
+  return Object.values(viewport).join();
+}
+
+interface GestureCanvasProps
+  extends MapDrawingProps, Pick<OfflineMapProps, "onPress"> {
+  onMoveCamera(camera: Camera): void;
+}
+
+/** A separate component, so that a static map creates no gesture or shared value. */
+function GestureCanvas({
+  onMoveCamera,
+  onPress,
+  ...drawingProps
+}: GestureCanvasProps): ReactNode {
+  const { viewport } = drawingProps;
+  const { gesture, liveCamera } = useMapGestures(viewport, onMoveCamera);
+  const tapGesture = Gesture.Tap()
+    .withTestId("map-tap")
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart((point) => onPress?.(getCoordinatesAt(point, viewport)));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <GestureDetector gesture={tapGesture}>
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+        <MapCanvas
+          key={getViewportKey(viewport)}
+          {...drawingProps}
+          liveCamera={liveCamera}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
 function MeasuredMap({
   size,
   pins,
@@ -102,7 +147,6 @@ function MeasuredMap({
     size,
     fitPadding,
   );
-  const { gesture, liveCamera } = useMapGestures(viewport, moveCamera);
   const { zoom } = viewport;
   const clusters = useMemo(() => clusterPins(pins, zoom), [pins, zoom]);
 
@@ -134,36 +178,18 @@ function MeasuredMap({
     [moveCamera, onClusterPress, onPinsPress, viewport],
   );
 
-  const canvas = (
-    <MapCanvas
-      key={Object.values(viewport).join()}
-      {...shapes}
-      viewport={viewport}
-      liveCamera={liveCamera}
-      clusters={clusters}
-      isStatic={isStatic}
-      onMarkerPress={isStatic ? undefined : handleMarkerPress}
-    />
-  );
-  if (isStatic) return canvas;
-
-  const tapGesture = Gesture.Tap()
-    .withTestId("map-tap")
-    .runOnJS(true)
-    .maxDistance(MAX_TAP_DISTANCE)
-    .onStart((point) => onPress?.(getCoordinatesAt(point, viewport)));
+  const drawingProps = { ...shapes, viewport, clusters };
+  if (isStatic)
+    return <MapDrawing key={getViewportKey(viewport)} {...drawingProps} />;
 
   return (
     <>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <GestureDetector gesture={tapGesture}>
-            <View collapsable={false} style={StyleSheet.absoluteFill} />
-          </GestureDetector>
-          {canvas}
-        </View>
-      </GestureDetector>
-
+      <GestureCanvas
+        {...drawingProps}
+        onMarkerPress={handleMarkerPress}
+        onMoveCamera={moveCamera}
+        onPress={onPress}
+      />
       <MapLegend viewport={viewport} />
       <MapButtons
         zoom={zoom}

@@ -1,34 +1,68 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ComponentProps, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 
 import { EndPointPicker } from "@/components/runLists/EndPointPicker";
 import { listStyles } from "@/components/runLists/listStyles";
+import {
+  MeasuredRouteProvider,
+  useMeasuredRoute,
+} from "@/components/runLists/MeasuredRoute";
 import { RouteCard } from "@/components/runLists/RouteCard";
+import type { RunListProps } from "@/components/runLists/RunListRoute";
 import { StopAddressSheet } from "@/components/runLists/StopAddressSheet";
 import { StopMenu } from "@/components/runLists/StopMenu";
 import { StopRow, type StopCommands } from "@/components/runLists/StopRow";
 import { ThemedGestureRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { useRouteOptimization } from "@/hooks/runLists/useRouteOptimization";
-import { useRouteOrigin } from "@/hooks/runLists/useRouteOrigin";
 import { useRunListUpdate } from "@/hooks/runLists/useRunListUpdate";
 import { useStopDrag } from "@/hooks/runLists/useStopDrag";
 import { useStopRemoval } from "@/hooks/runLists/useStopRemoval";
-import { useCurrentTimeMs } from "@/hooks/useCurrentTime";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
-import {
-  describeLeg,
-  measureRemainingRoute,
-} from "@/lib/routing/remainingRoute";
+import { describeLeg } from "@/lib/routing/remainingRoute";
 import { formatRunListDate } from "@/lib/runLists/labels";
 import type { ResolvedStop, RunListProgress } from "@/lib/runLists/progress";
 
 /** Reanimated 4 ignores the list's rest thresholds, and a drop is reported only once its spring ends. */
 const DRAG_SPRING_CONFIG = { stiffness: 500 };
-/** What a phone shows below the route card. */
+/** The usual heights of a row, and of the bars and the route card around the rows. */
+const ROW_HEIGHT = 72;
+const NON_ROW_HEIGHT = 560;
 const ROWS_PER_BATCH = 5;
 /** In screen heights, before and after the first scroll. */
 const INITIAL_WINDOW_SIZE = 2;
 const WINDOW_SIZE = 7;
+
+function EditableRouteCard({
+  runList,
+  stops,
+}: RunListProps & { stops: ResolvedStop[] }): ReactNode {
+  const { route, origin, updateOrigin } = useMeasuredRoute();
+  const optimization = useRouteOptimization(runList.id, updateOrigin);
+  return (
+    <RouteCard
+      title={formatRunListDate(runList)}
+      stops={stops}
+      route={route}
+      origin={origin}
+      endPoint={runList.end_point}
+      optimization={optimization}
+    >
+      <EndPointPicker
+        runList={runList}
+        updateOrigin={updateOrigin}
+        onOptimize={optimization.startOptimization}
+      />
+    </RouteCard>
+  );
+}
+
+function MeasuredStopRow(
+  props: Omit<ComponentProps<typeof StopRow>, "legText">,
+): ReactNode {
+  const { route } = useMeasuredRoute();
+  return <StopRow {...props} legText={describeLeg(props, route)} />;
+}
 
 export function EditableStopList({
   progress,
@@ -36,18 +70,13 @@ export function EditableStopList({
   progress: RunListProgress;
 }): ReactNode {
   const { id: runListId, end_point: endPoint } = progress.runList;
-  const nowMs = useCurrentTimeMs();
-  const { origin, updateOrigin } = useRouteOrigin();
-  const optimization = useRouteOptimization(runListId, updateOrigin);
+  const { height } = useWindowDimensions();
+  const visibleRowCount = Math.ceil((height - NON_ROW_HEIGHT) / ROW_HEIGHT);
   const updateRunList = useRunListUpdate();
   const requestRemoval = useStopRemoval(runListId);
   const refresh = useSyncRefresh();
   const { displayedStops: stops, listProps } = useStopDrag(progress);
   const stopCount = stops.length;
-  const route = useMemo(
-    () => measureRemainingRoute(stops, origin, { endPoint, nowMs }),
-    [endPoint, nowMs, origin, stops],
-  );
   const [hasScrolled, setHasScrolled] = useState(false);
   const [menuAssignmentId, setMenuAssignmentId] = useState<string | null>(null);
   const menuStop = stops.find((stop) => stop.assignmentId === menuAssignmentId);
@@ -71,37 +100,24 @@ export function EditableStopList({
   );
 
   return (
-    <>
+    <MeasuredRouteProvider stops={stops} endPoint={endPoint}>
       <DraggableFlatList
         {...listProps}
         renderItem={({ item: { stop }, drag, isActive }) => (
-          <StopRow
+          <MeasuredStopRow
             {...stop}
-            legText={describeLeg(stop, route)}
             commands={commands}
             isDragged={isActive}
             onDragStart={drag}
           />
         )}
         ListHeaderComponent={
-          <RouteCard
-            title={formatRunListDate(progress.runList)}
-            stops={stops}
-            route={route}
-            origin={origin}
-            endPoint={endPoint}
-            optimization={optimization}
-          >
-            <EndPointPicker
-              runList={progress.runList}
-              updateOrigin={updateOrigin}
-              onOptimize={optimization.startOptimization}
-            />
-          </RouteCard>
+          <EditableRouteCard runList={progress.runList} stops={stops} />
         }
         refreshControl={<ThemedGestureRefreshControl {...refresh} />}
         animationConfig={DRAG_SPRING_CONFIG}
-        initialNumToRender={ROWS_PER_BATCH}
+        // Without the extra row, the list would render its next batch before the map.
+        initialNumToRender={Math.max(visibleRowCount, 0) + 1}
         maxToRenderPerBatch={ROWS_PER_BATCH}
         windowSize={hasScrolled ? WINDOW_SIZE : INITIAL_WINDOW_SIZE}
         onScrollOffsetChange={(offset) => {
@@ -129,6 +145,6 @@ export function EditableStopList({
           onClose={() => setAddressSheetStop(null)}
         />
       )}
-    </>
+    </MeasuredRouteProvider>
   );
 }
