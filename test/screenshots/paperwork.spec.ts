@@ -9,6 +9,7 @@ import {
   pressButton,
   selectOption,
 } from "@/test/e2e/support/inputActions";
+import { waitForText } from "@/test/e2e/support/pageWaits";
 import { drawSignature } from "@/test/e2e/support/recoveryActions";
 import { createRunList } from "@/test/e2e/support/runLists";
 import { createTruckAssignment } from "@/test/e2e/support/towRecords";
@@ -104,6 +105,23 @@ test("an agent shows the client's order without signal", async ({
   await expect(agent.page.getByText("No order attached")).toBeVisible();
 });
 
+test("a manager photographs the client's order", async ({
+  browser,
+  company,
+  openPhone,
+}) => {
+  const { id } = await createTruckAssignment(company);
+  const { photo } = await createOrderFiles(browser);
+  const { page } = await openPhone(company.manager, `/assignments/${id}/order`);
+
+  await pressButton(page, "Attach the order");
+  // In a browser, expo-image-picker opens the camera through a file input.
+  await chooseFile(page, "Take a photo", photo);
+
+  await waitForText(page, "Page 1 of 1");
+  await captureScreen(page, "attachment-photographed");
+});
+
 test("a voluntary surrender is signed without signal", async ({
   company,
   openPhone,
@@ -178,10 +196,10 @@ test("an agent adds a contact without signal, and the office finds it", async ({
   await captureScreen(page, "contact-sheet", { allSizes: true });
   await fillField(page, "Phone", "480 555 0142");
   await page.getByRole("button", { name: "Save contact" }).dblclick();
-  await page
-    .getByRole("button", { name: /^Call Kiln/ })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, "contacts", { allSizes: true });
+  await captureScreen(page, "contacts", {
+    allSizes: true,
+    subject: page.getByRole("button", { name: /^Call Kiln/ }),
+  });
   await goOnline();
 
   const manager = await openPhone(company.manager, "/assignments");

@@ -1,4 +1,5 @@
 import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { installFakeBarcodeDetector } from "@/test/e2e/support/fakeBarcodeDetector";
 import { expect, test, waitUntilSynced } from "@/test/e2e/support/fixtures";
 import {
   fillField,
@@ -75,6 +76,64 @@ test("handover to the debtor survives a restart", async ({
   });
 });
 
+test("an authorization's last day comes from the date picker", async ({
+  company,
+  openPhone,
+}) => {
+  const { id } = await createStoredVehicle(company);
+  const { page } = await openPhone(company.manager, `/assignments/${id}`);
+  await pressButton(page, "Record authorization");
+  await fillAuthorization(page);
+  await pressButton(page, /^Good through/);
+  await page.getByLabel("Selected date").fill("2020-01-12");
+  await captureScreen(page, "release-date-picker");
+  await pressButton(page, "Done");
+  await pressButton(page, "Save authorization");
+  await waitForText(page, "Choose today or a later day");
+  await captureScreen(page, "release-date-past");
+
+  await pressButton(page, /^Good through/);
+  await page.getByLabel("Selected date").fill("2040-01-12");
+  await pressButton(page, "Done");
+  await pressButton(page, "Save authorization");
+
+  await expect
+    .poll(() => company.manager.getAssignment(id))
+    .toMatchObject({ release_authorizations: [{ expires_on: "2040-01-12" }] });
+});
+
+test("a held vehicle's barcode is scanned at the handover", async ({
+  company,
+  openPhone,
+}) => {
+  const { id, towId } = await createStoredVehicle(company);
+  await company.manager.updateAssignment(id, { status: "OnHold" });
+  await company.manager.pushOperations([
+    buildAuthorizationInput(id, towId, { known_hold_count: 1 }),
+  ]);
+  const { page } = await openPhone(
+    company.manager,
+    `/assignments/${id}/handover`,
+  );
+  await pressButton(page, "Check the vehicle");
+  await installFakeBarcodeDetector(page, "PART-20418");
+  await pressButton(page, "Scan VIN");
+  await waitForText(page, "That barcode isn’t a VIN");
+  await captureScreen(page, "release-scanner");
+
+  await installFakeBarcodeDetector(page, "1HGCM82633A004352");
+  await waitForText(page, "VIN does not match");
+  await captureScreen(page, "release-scan-mismatch");
+
+  await installFakeBarcodeDetector(page, "1FTEW1EP5KFC41877");
+  await pressButton(page, "Scan VIN");
+  await waitForText(page, /^Scanned at/);
+  await captureScreen(page, "release-held-scanned");
+  await expect(
+    page.getByText(/^(This order is on hold|Client allows)/),
+  ).toHaveText([/on hold/, /Client allows/]);
+});
+
 test("offline handover of equipment meets a hold", async ({
   company,
   openPhone,
@@ -110,6 +169,9 @@ test("offline handover of equipment meets a hold", async ({
   await pressButton(page, "Hand over unconfirmed");
   await waitForText(page, "The PDF receipt needs a connection");
   await captureScreen(page, "release-summary-offline");
+  await expect(page.getByText(/^(Not confirmed with|Handed over$)/)).toHaveText(
+    [/Not confirmed/, "Handed over"],
+  );
 
   const download = page.waitForEvent("download");
   await goOnline();

@@ -149,7 +149,9 @@ test("the agent and the manager are shown how to get a rejected recovery recorde
   await pressButton(page, "Show 2 items");
   await captureScreen(page, "sync-queue-group", { allSizes: true });
   await pressButton(page, "Go back");
-  await captureScreen(page, "recovery-next-step-agent");
+  await captureScreen(page, "recovery-next-step-agent", {
+    subject: page.getByRole("button", { name: "Retry rejected items" }),
+  });
   await pressButton(page, "Retry rejected items");
 
   // The notes edit predates the reassignments, so it conflicts.

@@ -13,7 +13,7 @@ test("a pasted address wraps, and the toast covers nothing", async ({
   const addressInput = page.getByRole("textbox", { name: "Address" });
   await addressInput.fill(`${STREET}\n${CITY}`);
   await expect(addressInput).toHaveValue(`${STREET}, ${CITY}`);
-  await captureScreen(page, "controls-long-address");
+  await captureScreen(page, "controls-long-address", { subject: addressInput });
 
   await page.getByRole("button", { name: /^Save/ }).click();
   await page.getByRole("status").waitFor();

@@ -13,4 +13,8 @@ test("update required", async ({ company, openPhone }) => {
   );
   await expect(page.getByText("Update Hookline")).toBeVisible();
   await captureScreen(page, "update-required", { allSizes: true });
+  await expect(page.getByText(/^(New holds|Your work is safe)/)).toHaveText([
+    /New holds/,
+    "Your work is safe",
+  ]);
 });

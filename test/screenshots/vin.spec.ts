@@ -1,6 +1,5 @@
-import type { Page } from "@playwright/test";
-
 import { captureScreen } from "@/test/e2e/support/captureScreen";
+import { installFakeBarcodeDetector } from "@/test/e2e/support/fakeBarcodeDetector";
 import { test } from "@/test/e2e/support/fixtures";
 import { fillField, pressButton } from "@/test/e2e/support/inputActions";
 import { waitForText } from "@/test/e2e/support/pageWaits";
@@ -8,13 +7,6 @@ import {
   createTruckAssignment,
   saveCompanySettings,
 } from "@/test/e2e/support/towRecords";
-
-/** Without one, expo-camera's web build downloads a decoder from a CDN. */
-function installFakeBarcodeDetector(page: Page) {
-  return page.evaluate(
-    "globalThis.BarcodeDetector = class { async detect() { return []; } }; undefined",
-  );
-}
 
 test.beforeEach(({ company }) => saveCompanySettings(company));
 

@@ -1,4 +1,10 @@
-import { expect, test, type Page, type ViewportSize } from "@playwright/test";
+import {
+  expect,
+  test,
+  type Locator,
+  type Page,
+  type ViewportSize,
+} from "@playwright/test";
 import { z } from "zod";
 
 import { SIZES, type ColorScheme } from "@/constants/theme";
@@ -78,6 +84,8 @@ interface CaptureOptions {
   allSizes?: boolean;
   /** Lengthens the phone, to show all of a screen that scrolls. */
   height?: number;
+  /** Is scrolled into view in each variant, whose layouts differ. */
+  subject?: Locator;
   /** Audit problems that are acceptable on this screen. */
   exemptions?: { problem: RegExp; reason: string }[];
 }
@@ -89,6 +97,7 @@ export async function captureScreen(
   {
     allSizes,
     height = PHONE_SIZE.height,
+    subject,
     exemptions = [],
   }: CaptureOptions = {},
 ) {
@@ -101,6 +110,7 @@ export async function captureScreen(
     test.setTimeout(test.info().timeout + EXTRA_TIMEOUT_PER_PICTURE_MS);
     await applyVariant(page, { ...variant, size });
     await page.waitForTimeout(RENDER_DELAY_MS);
+    await subject?.scrollIntoViewIfNeeded();
     await page.screenshot({ path });
 
     const problems = await page.evaluate(findScreenProblems, SIZES.touchTarget);
