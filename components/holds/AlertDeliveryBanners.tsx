@@ -40,7 +40,7 @@ export function AlertDeliveryBanner({
   if (acknowledgedAt) {
     return (
       <Banner
-        tone="success"
+        tone="neutral"
         icon="checkmark-done"
         title={`${agentName} saw the alert`}
         message={joinDetails(

@@ -21,7 +21,7 @@ import {
   type LotStatus,
 } from "@/lib/lots/lotEntries";
 import { isReleasable } from "@/lib/rules/releaseState";
-import { isRestricted } from "@/lib/rules/restrictions";
+import { isHeld } from "@/lib/rules/restrictions";
 
 const TILE_SIZE = 44;
 
@@ -39,8 +39,7 @@ function getPill(
   serverNowMs: number,
 ): PillProps | null {
   if (isReleasable(assignment, serverNowMs)) return VIEW_APPEARANCE.releasable;
-  const isHeld = assignment.status === "OnHold" || isRestricted(assignment);
-  if (isHeld && status !== "released")
+  if (isHeld(assignment) && status !== "released")
     return { ...STATUS_APPEARANCE.OnHold, label: STATUS_LABELS.OnHold };
   return status === "stored" ? null : LOT_STATUS_PILLS[status];
 }
@@ -90,7 +89,7 @@ export const LotRow = memo(function LotRow({
         pill?.label,
       )}
       leading={<SpaceTile space={space} />}
-      trailing={pill && <Pill {...pill} />}
+      titleAccessory={pill && <Pill {...pill} />}
       onPress={() => onPress(entry)}
     />
   );

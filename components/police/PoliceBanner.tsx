@@ -12,6 +12,7 @@ import {
 } from "@/lib/assignments/towState";
 import { formatDateTime } from "@/lib/format/dates";
 import { joinDetails } from "@/lib/format/text";
+import { isHeld } from "@/lib/rules/restrictions";
 
 /** Counts down to the police deadline, and then shows the recorded notification. */
 export function PoliceBanner({ assignment }: AssignmentProps): ReactNode {
@@ -24,7 +25,8 @@ export function PoliceBanner({ assignment }: AssignmentProps): ReactNode {
   if (notification) {
     return (
       <ActionBanner
-        tone="success"
+        tone={isHeld(assignment) ? "neutral" : "success"}
+        icon="checkmark-circle"
         title="Police notified"
         message={joinDetails(
           notification.agency,

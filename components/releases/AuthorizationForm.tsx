@@ -93,6 +93,7 @@ export function AuthorizationForm({
           name="recipient_name"
           label={recipientType === "transporter" ? "Transport company" : "Name"}
           icon="person"
+          wrapsText
           autoCapitalize="words"
           autoCorrect={false}
         />
@@ -100,7 +101,7 @@ export function AuthorizationForm({
           control={control}
           name="reference"
           label="Client’s reference"
-          placeholder="Their release number, or who approved it"
+          hint="Their release number, or who approved it."
           autoCorrect={false}
           returnKeyType="done"
         />

@@ -50,6 +50,7 @@ export function HandoverForm(props: HandoverFormProps): ReactNode {
   });
   const placement = findLotPlacement(assignment);
   const state = getReleaseState(assignment, authorization.id, serverNowMs);
+  const isValid = state === "valid";
   const [missingStep] = listMissingSteps(assignment, values);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -81,33 +82,37 @@ export function HandoverForm(props: HandoverFormProps): ReactNode {
     closeSheet();
   }
 
+  const releaseBanner = (
+    <ReleaseBanner
+      assignment={assignment}
+      authorization={authorization}
+      state={state}
+    />
+  );
+
   return (
     <Screen
       title="Hand over"
       navigationButton="close"
       footer={
         <Button
-          label={
-            state === "valid"
-              ? "Hand over and share receipt"
-              : "Do not hand over"
-          }
+          label={isValid ? "Hand over and share receipt" : "Do not hand over"}
           fill
-          disabled={state !== "valid"}
+          disabled={!isValid}
           isLoading={formState.isSubmitting || isStoringPhoto}
           onPress={submitOrOpenStep}
         />
       }
     >
       <ScrollContent scrollEnabled={!isDrawing}>
+        {isValid ? <ActiveHoldBanner assignment={assignment} /> : releaseBanner}
         <Card>
           <LotHeading assignment={assignment} />
           {placement && (
             <PlacementCells placement={placement} serverNowMs={serverNowMs} />
           )}
         </Card>
-        <ReleaseBanner authorization={authorization} state={state} />
-        {state === "valid" && <ActiveHoldBanner assignment={assignment} />}
+        {isValid && releaseBanner}
         <HandoverChecklist
           assignment={assignment}
           recipientType={authorization.recipient_type}

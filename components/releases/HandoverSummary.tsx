@@ -60,6 +60,7 @@ export function HandoverSummary({
     ({ source_record_id, resolved_at }) =>
       source_record_id === handover.id && !resolved_at,
   );
+  const hasWarning = isFlagged || !handover.confirmed_at;
 
   function shareReceipt(): void {
     shareDocument(getHandoverReceiptDownload(assignment, handover.id));
@@ -87,12 +88,7 @@ export function HandoverSummary({
       }
     >
       <ScrollContent>
-        <Banner
-          tone="success"
-          title="Handed over"
-          message={describeAsset(assignment)}
-        />
-        {(isFlagged || !handover.confirmed_at) && (
+        {hasWarning && (
           <Banner
             tone="warning"
             title={
@@ -105,6 +101,12 @@ export function HandoverSummary({
             }
           />
         )}
+        <Banner
+          tone={hasWarning ? "neutral" : "success"}
+          icon="checkmark-circle"
+          title="Handed over"
+          message={describeAsset(assignment)}
+        />
         <ReceiptCard assignment={assignment} handover={handover} />
         {!isSent && (
           <Banner

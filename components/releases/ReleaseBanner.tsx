@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { Banner } from "@/components/ui/Banner";
 import type { ReleaseAuthorization } from "@/lib/api/types";
 import {
@@ -8,13 +9,15 @@ import {
   RELEASE_STATE_TEXTS,
 } from "@/lib/releases/labels";
 import type { ReleaseState } from "@/lib/rules/releaseState";
+import { isHeld } from "@/lib/rules/restrictions";
 
-interface ReleaseBannerProps {
+interface ReleaseBannerProps extends AssignmentProps {
   authorization: ReleaseAuthorization;
   state: ReleaseState;
 }
 
 export function ReleaseBanner({
+  assignment,
   authorization,
   state,
 }: ReleaseBannerProps): ReactNode {
@@ -24,7 +27,7 @@ export function ReleaseBanner({
     );
   return (
     <Banner
-      tone="success"
+      tone={isHeld(assignment) ? "neutral" : "success"}
       icon="shield-checkmark"
       title={`${RELEASE_STATE_TEXTS.valid.title} to ${describeVehicleRecipient(authorization)}`}
       message={describeAuthorization(authorization)}

@@ -68,7 +68,11 @@ function AuthorizationCard({ assignment }: AssignmentProps): ReactNode {
   return (
     <Card title="Release">
       {authorization ? (
-        <ReleaseBanner authorization={authorization} state={state} />
+        <ReleaseBanner
+          assignment={assignment}
+          authorization={authorization}
+          state={state}
+        />
       ) : (
         <Text variant="caption">{RELEASE_STATE_TEXTS.missing.message}</Text>
       )}

@@ -52,7 +52,6 @@ function SignedInDetails(): ReactNode {
   const { refreshing, onRefresh } = useSyncRefresh();
   return (
     <>
-      <SavedWorkBanner pendingCount={pendingCount} />
       {isManager ? (
         <Banner
           tone="warning"
@@ -69,6 +68,7 @@ function SignedInDetails(): ReactNode {
           <CallOfficeButton />
         </>
       )}
+      <SavedWorkBanner pendingCount={pendingCount} />
       <Button
         label="Check again"
         icon="refresh"
@@ -91,7 +91,8 @@ function SavedWorkBanner({
       : "Anything pending";
   return (
     <Banner
-      tone="success"
+      tone="neutral"
+      icon="checkmark-circle"
       title="Your work is safe"
       message={`${subject} will be sent after you update. Don’t delete the app first.`}
     />

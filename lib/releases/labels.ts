@@ -40,7 +40,7 @@ export const RELEASE_STATE_TEXTS: Record<
   valid: { title: "Client allows release", message: "You can hand it over." },
   missing: {
     title: "No release authorization",
-    message: "Record whom the client has named before it leaves.",
+    message: "Before it can leave, record who the client says may collect it.",
   },
   revoked: { title: "Authorization revoked", message: REAUTHORIZATION_MESSAGE },
   held: {
@@ -49,7 +49,7 @@ export const RELEASE_STATE_TEXTS: Record<
   },
   replaced: {
     title: "Authorization replaced",
-    message: "Check whom the new one names.",
+    message: "Check the name on the new one.",
   },
   expired: { title: "Authorization expired", message: REAUTHORIZATION_MESSAGE },
   other_epoch: {

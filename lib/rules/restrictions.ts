@@ -33,6 +33,11 @@ export function isRestricted(assignment: Assignment): boolean {
   return getActiveRestrictions(assignment).length > 0;
 }
 
+/** A restriction also holds a Closed assignment, whose status cannot change. */
+export function isHeld(assignment: Assignment): boolean {
+  return assignment.status === "OnHold" || isRestricted(assignment);
+}
+
 /** Restrictions of one kind and VIN are cleared together. */
 export function isSameRestriction(
   first: Restriction,
