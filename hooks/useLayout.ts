@@ -6,6 +6,7 @@ import { SIZES } from "@/constants/theme";
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const MIN_TABLET_WIDTH = 768;
 const MIN_REGULAR_HEIGHT = 480;
+const MIN_ILLUSTRATION_HEIGHT = 600;
 const MIN_TWO_COLUMN_WIDTH = 700;
 
 interface Layout {
@@ -15,6 +16,8 @@ interface Layout {
   hasLargeText: boolean;
   /** A phone in landscape, where no footer fits above the keyboard. */
   hasCompactHeight: boolean;
+  /** A decorative icon fits without pushing fields or actions out of view. */
+  hasIllustrationSpace: boolean;
   /** Two columns of cards fit side by side. */
   hasTwoColumns: boolean;
   isLandscape: boolean;
@@ -34,6 +37,7 @@ export function useLayout(): Layout {
     isTablet,
     hasLargeText,
     hasCompactHeight,
+    hasIllustrationSpace: height >= MIN_ILLUSTRATION_HEIGHT && !hasLargeText,
     hasTwoColumns: contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText,
     isLandscape: width > height,
     contentWidth,

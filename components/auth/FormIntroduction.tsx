@@ -6,6 +6,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 
 interface FormIntroductionProps {
   icon: IconName;
@@ -18,14 +19,17 @@ export function FormIntroduction({
   title,
   message,
 }: FormIntroductionProps): ReactNode {
+  const { hasIllustrationSpace } = useLayout();
   return (
-    <Column align="center" style={styles.container}>
-      <IconTile
-        icon={icon}
-        size={60}
-        color="onPrimary"
-        backgroundColor="primary"
-      />
+    <Column align="center" style={hasIllustrationSpace && styles.container}>
+      {hasIllustrationSpace && (
+        <IconTile
+          icon={icon}
+          size={60}
+          color="onPrimary"
+          backgroundColor="primary"
+        />
+      )}
       <Column gap={SPACING.tiny} style={styles.text}>
         <Text variant="heading" role="heading" align="center">
           {title}

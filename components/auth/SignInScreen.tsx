@@ -5,15 +5,19 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { SignInForm } from "@/components/auth/SignInForm";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Flex";
+import { Column, Row } from "@/components/ui/Flex";
 import { Logo } from "@/components/ui/Logo";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
+import { useLayout } from "@/hooks/useLayout";
+
+const SMALL_LOGO_SIZE = 36;
 
 export function SignInScreen(): ReactNode {
   const styles = useStyles();
+  const { hasIllustrationSpace } = useLayout();
   const router = useRouter();
   const { resetUsername } = useLocalSearchParams<{ resetUsername?: string }>();
 
@@ -23,15 +27,22 @@ export function SignInScreen(): ReactNode {
         extraKeyboardClearance={SIZES.control}
         style={styles.content}
       >
-        <Column align="center">
-          <Logo />
-          <Column gap={2} align="center">
-            <Text variant="display">Hookline</Text>
-            <Text variant="label" style={styles.tagline}>
-              Recovery field app
-            </Text>
+        {hasIllustrationSpace ? (
+          <Column align="center" style={styles.brand}>
+            <Logo />
+            <Column gap={2} align="center">
+              <Text variant="display">Hookline</Text>
+              <Text variant="label" style={styles.tagline}>
+                Recovery field app
+              </Text>
+            </Column>
           </Column>
-        </Column>
+        ) : (
+          <Row justify="center">
+            <Logo size={SMALL_LOGO_SIZE} />
+            <Text variant="heading">Hookline</Text>
+          </Row>
+        )}
 
         <Card style={styles.card}>
           <Text variant="heading" role="heading">
@@ -58,10 +69,10 @@ export function SignInScreen(): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { justifyContent: "center", maxWidth: 440, padding: SPACING.large },
+  brand: { marginBottom: SPACING.screen },
   tagline: { fontSize: 12, letterSpacing: 2.5 },
   card: {
     gap: SPACING.gap,
-    marginTop: SPACING.screen,
     padding: SPACING.large,
     paddingBottom: SPACING.small,
     borderRadius: RADII.sheet,

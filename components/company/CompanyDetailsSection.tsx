@@ -27,6 +27,7 @@ export function CompanyDetailsSection({
         name="name"
         label="Company name"
         icon="business"
+        wrapsText
         autoCapitalize="words"
       />
       <TextField

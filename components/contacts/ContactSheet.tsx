@@ -105,6 +105,7 @@ export function ContactSheet({
         name="name"
         label="Name"
         icon="person"
+        wrapsText
         placeholder="Person or business"
         autoCapitalize="words"
         autoCorrect={false}
@@ -121,7 +122,8 @@ export function ContactSheet({
         control={control}
         name="note"
         label="Note"
-        placeholder="Extension, best time to call (optional)"
+        placeholder="Extension, best time to call"
+        wrapsText
         hint="Only your company sees contacts."
       />
     </Sheet>

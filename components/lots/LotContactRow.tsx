@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 import { useMapLink } from "@/hooks/useMapLink";
 import { usePhoneCall } from "@/hooks/usePhoneCall";
 import type { StorageLot } from "@/lib/api/types";
@@ -13,11 +15,16 @@ export function LotContactRow({
 }: {
   lot: StorageLot;
 }): ReactNode {
+  const { hasLargeText } = useLayout();
   const openMap = useMapLink();
   const callNumber = usePhoneCall();
   return (
-    <Row gap={SPACING.tiny}>
-      <Column gap={1} fill>
+    <Row gap={SPACING.tiny} wrap={hasLargeText}>
+      <Column
+        gap={1}
+        fill={!hasLargeText}
+        style={hasLargeText && styles.fullLine}
+      >
         <Text variant="title">{name}</Text>
         {address && address !== name ? (
           <Text variant="caption">{address}</Text>
@@ -44,3 +51,5 @@ export function LotContactRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ fullLine: { width: "100%" } });

@@ -13,7 +13,7 @@ export function LotHeading({ assignment }: AssignmentProps): ReactNode {
     <Column gap={0}>
       <Text variant="heading">{describeAsset(assignment)}</Text>
       <Text variant="caption">
-        {joinDetails(case_number, debtor_name, plate)}
+        {joinDetails(case_number, plate, debtor_name)}
       </Text>
     </Column>
   );

@@ -85,7 +85,7 @@ export function LotList({ board, serverNowMs }: LotBoardProps): ReactNode {
       />
       <SearchBar
         value={searchText}
-        placeholder="Plate, VIN, name or space"
+        placeholder="Plate, VIN, name, space"
         onFocus={buildIndex}
         onChangeText={setSearchText}
         trailing={<VinScanButton onScan={setSearchText} />}

@@ -24,7 +24,7 @@ export function UndoCheckInButton({ assignment }: AssignmentProps): ReactNode {
     const isConfirmed = await requestConfirmation({
       title: "Undo this check-in?",
       message:
-        "For the wrong vehicle or lot. It shows as arriving again, and the history keeps both. To let it leave, use Hand over.",
+        "Use this if the wrong vehicle or lot was chosen. It shows as arriving again, and the history keeps both entries. To let it leave, use Hand over.",
       confirmLabel: "It isn’t in this lot",
       isDestructive: true,
     });

@@ -14,12 +14,12 @@ import {
 } from "@/lib/towing/noticeLabels";
 
 const STATUS_PILLS: Record<NoticeStatus, PillProps> = {
-  needs_inventory: { label: "No inventory", tone: "warning" },
-  needs_address: { label: "No address", tone: "warning" },
-  ready: { label: "To print", tone: "neutral" },
+  needs_inventory: { label: "No inventory", tone: "warning", icon: "warning" },
+  needs_address: { label: "No address", tone: "warning", icon: "warning" },
+  ready: { label: "To print", tone: "neutral", icon: "print-outline" },
   printed: { label: "Printed", tone: "info", icon: "print" },
   sent: { label: "Sent", tone: "success", icon: "checkmark-circle" },
-  waived: { label: "Not needed", tone: "neutral" },
+  waived: { label: "Not needed", tone: "neutral", icon: "remove-circle" },
 };
 
 const TYPE_ICONS = {

@@ -35,7 +35,11 @@ export function PhotoButton({
       onPress={() => onPress()}
       style={style}
     >
-      <PhotoImage photo={photo} style={styles.image} />
+      <PhotoImage
+        photo={photo}
+        contentFit={photo.photo_type === "signature" ? "contain" : "cover"}
+        style={styles.image}
+      />
       <View style={styles.uploadIcon}>
         <UploadIcon photo={photo} />
       </View>

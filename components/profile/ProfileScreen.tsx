@@ -44,7 +44,7 @@ export function ProfileScreen(): ReactNode {
             title="Sync queue"
             subtitle={
               unsentCount > 0
-                ? `${formatCount(unsentCount, "item")} not synced`
+                ? `${formatCount(unsentCount, "item")} only on this phone`
                 : "Everything is sent"
             }
             leading={

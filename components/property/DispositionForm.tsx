@@ -99,6 +99,7 @@ export function DispositionForm(target: DispositionTarget): ReactNode {
               control={control}
               name="recipient_name"
               label="Agency and officer"
+              wrapsText
               autoCapitalize="words"
             />
             <TextField

@@ -35,7 +35,7 @@ export const OUTCOME_APPEARANCE: Record<PropertyOutcome, OutcomeAppearance> = {
   },
   disposed: {
     icon: "trash",
-    actionLabel: "Dispose of",
+    actionLabel: "Dispose of items",
     description: "Once you no longer have to keep it",
     submitLabel: "Save disposal",
   },

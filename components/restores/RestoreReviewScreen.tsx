@@ -132,10 +132,10 @@ export function RestoreReviewScreen(): ReactNode {
         <Banner
           tone="warning"
           icon="server"
-          title={`Restored from a backup ${formatTimePhrase(restoredAt)}`}
+          title={`Server restored ${formatTimePhrase(restoredAt)}`}
           message={
             hasUnreviewedRestore
-              ? "Changes since that backup were lost. Until you finish this review, agents are told to call the office before they hook."
+              ? "Changes since its backup were lost. Until you finish this review, agents are told to call the office before they hook."
               : "Another manager has reviewed it, but this phone knows of the changes below."
           }
         />

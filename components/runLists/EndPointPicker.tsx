@@ -72,7 +72,7 @@ export function EndPointPicker({
       {isSheetOpen && (
         <Sheet
           title="Where do you finish?"
-          subtitle="Best order works the stops toward it."
+          subtitle="Best order plans the route to end there."
           onClose={() => setIsSheetOpen(false)}
         >
           <EndPointOptions runList={runList} onSelect={saveEndPoint} />

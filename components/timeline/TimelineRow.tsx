@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ENTRY_APPEARANCE } from "@/components/timeline/entryAppearance";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";
+import { getMaxFontScale } from "@/components/ui/longWords";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
@@ -28,7 +29,12 @@ export function TimelineRow({ entry, subject }: TimelineRowProps): ReactNode {
           )}
         </Row>
         {lines.map((line, index) => (
-          <Text key={index} variant="caption" color="text">
+          <Text
+            key={index}
+            variant="caption"
+            color="text"
+            maxFontSizeMultiplier={getMaxFontScale(line)}
+          >
             {line}
           </Text>
         ))}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Row } from "@/components/ui/Flex";
+import { getMaxFontScale } from "@/components/ui/longWords";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 
@@ -24,7 +25,11 @@ export function DetailRow({
   return (
     <Row gap={2} justify="space-between" wrap style={styles.row} accessible>
       <Text variant="caption">{label}</Text>
-      <Text variant={isIdentifier ? "identifier" : "bodyStrong"} selectable>
+      <Text
+        variant={isIdentifier ? "identifier" : "bodyStrong"}
+        maxFontSizeMultiplier={getMaxFontScale(value ?? "")}
+        selectable
+      >
         {value || MISSING_VALUE_TEXT}
       </Text>
       {detail ? (

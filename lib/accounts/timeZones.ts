@@ -55,15 +55,23 @@ const TIME_ZONE_OPTIONS: Option<string>[] = [
   },
 ];
 
-/** The server accepts any IANA zone, so an unlisted current one is offered under its city. */
+/** "Arizona Time". The server accepts any IANA zone, so an unlisted one is named after its city. */
+export function getTimeZoneLabel(timeZone: string): string {
+  const cityName = timeZone.replace(/^.*\//, "").replaceAll("_", " ");
+  return (
+    TIME_ZONE_OPTIONS.find(({ value }) => value === timeZone)?.label ??
+    `${cityName} Time`
+  );
+}
+
+/** Offers `currentTimeZone` too, if it is unlisted. */
 export function createTimeZoneOptions(
   currentTimeZone: string,
 ): Option<string>[] {
   if (TIME_ZONE_OPTIONS.some(({ value }) => value === currentTimeZone))
     return TIME_ZONE_OPTIONS;
-  const cityName = currentTimeZone.replace(/^.*\//, "").replaceAll("_", " ");
   return [
-    { value: currentTimeZone, label: `${cityName} Time` },
+    { value: currentTimeZone, label: getTimeZoneLabel(currentTimeZone) },
     ...TIME_ZONE_OPTIONS,
   ];
 }

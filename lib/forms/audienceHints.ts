@@ -5,5 +5,6 @@ export const AUDIENCE_HINTS = {
   history: "Only your company sees this, in the history.",
   client: "The client sees this on the recovery report and case file.",
   caseFile: "The client may see this in the case file.",
-  debtor: "The debtor sees this on the property inventory. The client doesn’t.",
+  debtor:
+    "The debtor sees these items on the property inventory. The client doesn’t.",
 } as const;

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { AssetCells } from "@/components/assignments/AssetCells";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
@@ -15,10 +14,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { describeAsset } from "@/lib/assignments/labels";
 import { toDisplayDate } from "@/lib/format/displayTimeZone";
 import { formatNumber, joinDetails } from "@/lib/format/text";
-import { isRunStopDone } from "@/lib/rules/statusRules";
-
-/** A longer name takes the card's whole width, and the pill moves below it. */
-const MAX_SHARED_LINE_LENGTH = 36;
+import { isRemoved, isRunStopDone } from "@/lib/rules/statusRules";
 
 /** The asset, whose it is, and the age of an unfinished assignment. */
 export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
@@ -27,21 +23,20 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
     toDisplayDate(useServerTimeMs()),
     toDisplayDate(assignment.created_at),
   );
-  const assetName = describeAsset(assignment);
-  const isFullLine = hasLargeText || assetName.length > MAX_SHARED_LINE_LENGTH;
 
   return (
     <Card>
       <Column gap={2}>
-        <Row gap={SPACING.small} align="flex-start" wrap>
-          <Text
-            variant="heading"
-            role="heading"
-            style={isFullLine ? styles.fullLine : styles.sharedLine}
-          >
-            {assetName}
+        <Row
+          gap={SPACING.small}
+          align="flex-start"
+          justify="space-between"
+          wrap
+        >
+          <Text variant="heading" role="heading">
+            {describeAsset(assignment)}
           </Text>
-          <StatusPill status={assignment.status} />
+          {!isRemoved(assignment) && <StatusPill status={assignment.status} />}
         </Row>
         <Text variant="caption" numberOfLines={hasLargeText ? undefined : 2}>
           {joinDetails(
@@ -57,8 +52,3 @@ export function SummaryCard({ assignment }: AssignmentProps): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  sharedLine: { flex: 1 },
-  fullLine: { width: "100%" },
-});
