@@ -37,6 +37,7 @@ import {
 import { listRecentValues } from "@/lib/forms/options";
 import { formatMiles } from "@/lib/location/distance";
 import { getCoordinates, type LocationValue } from "@/lib/location/position";
+import { describeNearestTown } from "@/lib/map/towns";
 import { listUnreleasedRecords } from "@/lib/rules/custody";
 import type { OfflineState } from "@/lib/store/types";
 
@@ -149,6 +150,9 @@ function formatZonedDateTime(timestamp: string, timeZone: string): string {
   });
 }
 
+/** Beyond this distance, an address no longer tells the police where the vehicle was. */
+const MAX_LANDMARK_MILES = 5;
+
 /** Leads with an address, and says so when the vehicle was taken away from it. */
 function describeRepossessionLocation(
   location: LocationValue,
@@ -176,9 +180,11 @@ function describeRepossessionLocation(
       value: `Near ${address.address_text}`,
       detail: `Say so if you took it elsewhere.\n${gpsText}`,
     };
-  const distanceText = formatMiles(getAddressDistanceMiles(address, position));
+  const miles = getAddressDistanceMiles(address, position);
+  const townText = miles > MAX_LANDMARK_MILES && describeNearestTown(position);
   return {
-    value: `About ${distanceText} from ${address.address_text}`,
+    value:
+      townText || `About ${formatMiles(miles)} from ${address.address_text}`,
     detail: `Give the nearest cross streets.\n${gpsText}`,
   };
 }

@@ -73,6 +73,7 @@ test("a tow event without a position reads out the address, marked as the assign
 test.each([
   [33.4155, "Near 418 Alder Court"],
   [33.45, "About 2.4 mi from 418 Alder Court"],
+  [34.5, "Near Mesa"],
 ])(
   "with the address at latitude %f, the location reads %s",
   (lat, expectedValue) => {
