@@ -175,5 +175,7 @@ export const SIZES = {
 
 export const CARD_SHADOW = "0 2px 6px rgba(0, 0, 0, 0.05)";
 export const MAX_FONT_SCALE = 2;
+/** Toolbars and footers do not scroll, so at 200% they would leave no room for content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 /** Headings grow less than body text, as in both platforms' own type scales. */
 export const MAX_SCALED_FONT_SIZE = 40;

@@ -15,7 +15,8 @@ import { ToastSlot, ToastView } from "@/components/root/ToastView";
 import { ShiftStrip } from "@/components/shifts/ShiftStrip";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { Row } from "@/components/ui/Flex";
-import { SIZES, SPACING } from "@/constants/theme";
+import { MaxFontScaleContext } from "@/components/ui/Text";
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { UserSessionContext } from "@/context/SessionContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
@@ -28,7 +29,10 @@ interface ScreenProps
   headerAction?: ReactNode;
   /** The primary actions: a button row at the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
-  /** How wide `children` grow on a tablet. The footer and the toast line up with them. */
+  /**
+   * How wide `children` grow on a tablet. The footer and the toast line up with them;
+   * under `fullWidth` the footer keeps to the right edge.
+   */
   contentLayout?: "column" | "twoColumns" | "fullWidth";
 }
 
@@ -90,7 +94,9 @@ export function Screen({
           {children}
           <FocusedToastSlot>
             <KeyboardStickyView offset={keyboardOffset} style={styles.toast}>
-              <ToastView variant="bar" maxWidth={maxWidth} />
+              <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+                <ToastView variant="bar" maxWidth={maxWidth} />
+              </MaxFontScaleContext>
             </KeyboardStickyView>
           </FocusedToastSlot>
         </View>
@@ -109,8 +115,17 @@ export function Screen({
             },
           ]}
         >
-          <Row gap={10} wrap style={[styles.footerButtons, { maxWidth }]}>
-            {footer}
+          <Row
+            gap={10}
+            wrap
+            style={[
+              styles.footerButtons,
+              maxWidth ? { maxWidth } : styles.trailingButtons,
+            ]}
+          >
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              {footer}
+            </MaxFontScaleContext>
           </Row>
         </KeyboardStickyView>
       ) : null}
@@ -130,4 +145,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   footerButtons: { width: "100%", paddingHorizontal: SPACING.screen },
+  trailingButtons: { alignSelf: "flex-end", maxWidth: SIZES.maxContentWidth },
 }));

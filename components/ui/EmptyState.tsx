@@ -1,12 +1,14 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Column } from "@/components/ui/Flex";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { SPACING, type Tone } from "@/constants/theme";
-import { useLayout } from "@/hooks/useLayout";
+
+/** In a shorter window, the icon would push the actions out of view. */
+const MIN_ICON_WINDOW_HEIGHT = 600;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -24,10 +26,12 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactNode {
-  const { hasCompactHeight } = useLayout();
+  const { height } = useWindowDimensions();
   return (
     <Column gap={20} align="center" justify="center" style={styles.container}>
-      {!hasCompactHeight && <IconTile icon={icon} tone={tone} size={92} />}
+      {height >= MIN_ICON_WINDOW_HEIGHT && (
+        <IconTile icon={icon} tone={tone} size={92} />
+      )}
       <Column gap={SPACING.small}>
         <Text variant="heading" align="center" role="heading">
           {title}

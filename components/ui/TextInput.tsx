@@ -9,6 +9,9 @@ import { FONTS, MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/context/ThemeContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 
+/** A single line cannot wrap. At this scale a VIN still fits beside the scan button. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.5;
+
 export interface TextInputProps
   extends
     Omit<NativeTextInputProps, "style">,
@@ -54,7 +57,11 @@ export function TextInput({
       <NativeTextInput
         aria-label={accessibilityLabel}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={
+          wrapsText || props.multiline
+            ? MAX_FONT_SCALE
+            : MAX_SINGLE_LINE_FONT_SCALE
+        }
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.text}
         {...(isIdentifier && {

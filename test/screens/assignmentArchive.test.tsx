@@ -119,6 +119,21 @@ test("the archive loads by itself when the signal returns", async () => {
   await waitFor(() => expect(getListedCaseNumbers()).toEqual(["C-1"]));
 });
 
+test("a search without a signal does not rule out the archive", async () => {
+  const { server, manager } = await createArchive();
+  const phone = await renderApp({
+    server,
+    user: manager,
+    initialUrl: "/assignments",
+  });
+  await phone.goOffline();
+
+  await enterSearch("C-2");
+
+  await screen.findByText("Older ones need a signal");
+  expect(screen.getByText("No matches on this phone")).toBeOnTheScreen();
+});
+
 test.each([
   [503, "Couldn’t load older ones"],
   [200, "Older ones need a signal"],

@@ -12,7 +12,7 @@ import { useOfflineWording } from "@/hooks/useOfflineState";
 import { describeFailure } from "@/lib/api/failureMessages";
 import { getRequestFailure } from "@/lib/api/requestFailure";
 
-function ArchiveFailure({ archive }: { archive: Archive }): ReactNode {
+export function ArchiveFailure({ archive }: { archive: Archive }): ReactNode {
   const { requirement } = useOfflineWording();
   const failure = getRequestFailure(archive.error);
   const action = {
@@ -38,8 +38,17 @@ function ArchiveFailure({ archive }: { archive: Archive }): ReactNode {
   );
 }
 
+interface ArchiveStatusProps {
+  archive: Archive;
+  /** `ResultNotices` shows an empty list's failure, above its empty state. */
+  isEmpty: boolean;
+}
+
 /** The list footer while the archive has more pages to load. */
-export function ArchiveStatus({ archive }: { archive: Archive }): ReactNode {
+export function ArchiveStatus({
+  archive,
+  isEmpty,
+}: ArchiveStatusProps): ReactNode {
   const { colors } = useTheme();
   if (archive.status === "disabled" || archive.status === "complete")
     return null;
@@ -70,7 +79,9 @@ export function ArchiveStatus({ archive }: { archive: Archive }): ReactNode {
           onPress={archive.loadMore}
         />
       )}
-      {archive.status === "failed" && <ArchiveFailure archive={archive} />}
+      {archive.status === "failed" && !isEmpty && (
+        <ArchiveFailure archive={archive} />
+      )}
     </View>
   );
 }

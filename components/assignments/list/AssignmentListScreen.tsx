@@ -16,6 +16,7 @@ import { AssignmentMap } from "@/components/assignments/map/AssignmentMap";
 import { Screen } from "@/components/layout/Screen";
 import { IconButton } from "@/components/ui/IconButton";
 import { MaxFontScaleContext } from "@/components/ui/Text";
+import { MAX_BAR_FONT_SCALE } from "@/constants/theme";
 import { useArchive } from "@/hooks/assignmentList/useArchive";
 import { useHasTableLayout } from "@/hooks/assignmentList/useHasTableLayout";
 import { useListExport } from "@/hooks/assignmentList/useListExport";
@@ -39,8 +40,6 @@ import { formatNumber } from "@/lib/format/text";
 import { describeArea } from "@/lib/zones/labels";
 
 const SEARCH_DEBOUNCE_MS = 300;
-/** The toolbar and footer do not scroll, so at 200% they would leave no room for a card. */
-const MAX_BAR_FONT_SCALE = 1.4;
 const DEFAULT_SORT: Pick<ListQuery, "sortOrder" | "columnSort"> = {
   sortOrder: DEFAULT_SORT_ORDER,
   columnSort: null,
@@ -134,7 +133,11 @@ export function AssignmentListScreen({
       </Screen>
     );
   }
-  const footer = renderFooter();
+  const resultCount =
+    results.assignments.length +
+    archive.assignments.length +
+    archive.similarAssignments.length;
+  const isEmpty = resultCount === 0;
   const toolbar = (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <ListToolbar
@@ -151,11 +154,7 @@ export function AssignmentListScreen({
             archive.similarAssignments.length,
         }}
         hasMoreClosed={archive.hasMoreMatches}
-        resultCount={
-          results.assignments.length +
-          archive.assignments.length +
-          archive.similarAssignments.length
-        }
+        resultCount={resultCount}
         mapButton={
           isManager &&
           !hasTable && (
@@ -196,13 +195,7 @@ export function AssignmentListScreen({
       }
       navigationButton={navigationButton}
       contentLayout="fullWidth"
-      footer={
-        footer && (
-          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-            {footer}
-          </MaxFontScaleContext>
-        )
-      }
+      footer={renderFooter()}
     >
       <ListMapLayout toolbar={toolbar} map={map}>
         {hasTable && (
@@ -226,10 +219,11 @@ export function AssignmentListScreen({
               results={results}
               filters={filters}
               archive={archive}
+              isEmpty={isEmpty}
               onClearFilters={() => setFilters(EMPTY_FILTERS)}
             />
           }
-          footer={<ArchiveStatus archive={archive} />}
+          footer={<ArchiveStatus archive={archive} isEmpty={isEmpty} />}
         />
       </ListMapLayout>
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { ArchiveFailure } from "@/components/assignments/list/ArchiveStatus";
 import { ActionBanner } from "@/components/ui/ActionBanner";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -19,6 +20,7 @@ interface ResultNoticesProps {
   results: ListResults;
   archive: Archive;
   filters: ListFilters;
+  isEmpty: boolean;
   onClearFilters(): void;
 }
 
@@ -38,7 +40,7 @@ function describeExcludedMatches({
 }
 
 function NoResultsState(props: ResultNoticesProps): ReactNode {
-  const { search, filters, onClearFilters } = props;
+  const { search, filters, archive, onClearFilters } = props;
   const goBack = useGoBack();
   const excludedMatchesText = describeExcludedMatches(props);
   if (excludedMatchesText) {
@@ -56,7 +58,11 @@ function NoResultsState(props: ResultNoticesProps): ReactNode {
     return (
       <EmptyState
         icon="search"
-        title="No matches"
+        title={
+          archive.status === "failed"
+            ? "No matches on this phone"
+            : "No matches"
+        }
         message={`Nothing for ${quoteText(search)}. Try part of the plate, or the last six of the VIN.`}
       />
     );
@@ -93,13 +99,8 @@ function NoResultsState(props: ResultNoticesProps): ReactNode {
 
 /** Notices above the list that qualify the search results. */
 export function ResultNotices(props: ResultNoticesProps): ReactNode {
-  const { results, archive, onClearFilters } = props;
+  const { archive, isEmpty, onClearFilters } = props;
   const isIncomplete = useOfflineState((state) => !state.hasCompletedFirstSync);
-  const isEmpty =
-    results.assignments.length +
-      archive.assignments.length +
-      archive.similarAssignments.length ===
-    0;
   const excludedMatchesText = describeExcludedMatches(props);
   if (!isIncomplete && !isEmpty && !excludedMatchesText) return null;
 
@@ -123,6 +124,9 @@ export function ResultNotices(props: ResultNoticesProps): ReactNode {
             onPress: onClearFilters,
           }}
         />
+      )}
+      {isEmpty && archive.status === "failed" && (
+        <ArchiveFailure archive={archive} />
       )}
       {isEmpty && <NoResultsState {...props} />}
     </Column>
