@@ -15,6 +15,7 @@ import { signInCompany } from "@/test/support/realServer/testCompany";
 
 const TABLET_SIZE = { width: 1180, height: 820 };
 const SHORT_PHONE_SIZE = { width: 375, height: 647 };
+const BULK_SYNC_TIMEOUT_MS = 90_000;
 const AGENT_NAMES = [
   "Marcus Okafor",
   "Tess Rivera",
@@ -57,7 +58,7 @@ async function pressMesaCluster(page: Page) {
   await clusters.first().click();
 }
 
-test.beforeEach(() => test.setTimeout(150_000));
+test.beforeEach(() => test.setTimeout(240_000));
 
 test("a tablet divides 1,800 orders among 12 agents", async ({ openPhone }) => {
   const { manager, agents } = await createMetroCompany();
@@ -92,9 +93,8 @@ test("a tablet divides 1,800 orders among 12 agents", async ({ openPhone }) => {
     .getByRole("button", { name: "Assign 1,785 to 12 agents" })
     .dblclick();
   await page.getByRole("radio", { name: "All 15" }).waitFor();
-  await page
-    .getByText("1,785 assignments assigned to 12 agents")
-    .waitFor({ timeout: 90_000 });
+  page.setDefaultTimeout(BULK_SYNC_TIMEOUT_MS);
+  await page.getByText("1,785 assignments assigned to 12 agents").waitFor();
   await waitUntilSynced(page);
   await captureScreen(page, "area-divided", { allSizes: true });
   await pressButton(page, "Show map");

@@ -119,14 +119,18 @@ export function AssignmentGrid({
     ({ item, index }) => {
       if (item === ARCHIVE_HEADING) {
         return (
-          <Text variant="label" role="heading" style={styles.heading}>
+          <Text
+            variant="label"
+            role="heading"
+            style={[styles.heading, !hasCards && styles.rowSection]}
+          >
             {item}
           </Text>
         );
       }
       if (item === SIMILAR_NAMES_HEADING) {
         return (
-          <View style={styles.banner}>
+          <View style={[styles.banner, !hasCards && styles.rowSection]}>
             <SimilarNamesBanner search={search} />
           </View>
         );
@@ -160,6 +164,7 @@ export function AssignmentGrid({
       );
     },
     [
+      hasCards,
       isSelectable,
       openAssignment,
       search,
@@ -194,7 +199,7 @@ export function AssignmentGrid({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={hasCards ? styles.section : styles.rowHeader}
       ListFooterComponent={footer}
-      ListFooterComponentStyle={hasCards ? styles.section : styles.rowFooter}
+      ListFooterComponentStyle={hasCards ? styles.section : styles.rowSection}
     />
   );
 }
@@ -207,7 +212,7 @@ const styles = StyleSheet.create({
   },
   section: { paddingHorizontal: SPACING.gap / 2 },
   rowHeader: { paddingHorizontal: SPACING.screen },
-  rowFooter: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap },
+  rowSection: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap },
   banner: { paddingHorizontal: SPACING.gap / 2, paddingBottom: SPACING.gap },
   heading: {
     paddingHorizontal: SPACING.small,

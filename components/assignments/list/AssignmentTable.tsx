@@ -200,6 +200,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     gap: COLUMN_GAP,
     minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.tiny,
   },
   text: { fontSize: 13, lineHeight: 17 },
   detail: { fontSize: 12, lineHeight: 16 },

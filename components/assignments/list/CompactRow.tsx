@@ -51,7 +51,7 @@ export const CompactRow = memo(function CompactRow({
     >
       {isSelecting && <SelectionMark isSelected={isSelected} />}
       <Column gap={0} fill>
-        <Row gap={SPACING.small} justify="space-between" wrap={hasLargeText}>
+        <Row justify="space-between" wrap={hasLargeText} style={styles.line}>
           <RowTitle assignment={assignment} />
           {hasPill ? (
             <RowStatusPill assignment={assignment} />
@@ -61,7 +61,7 @@ export const CompactRow = memo(function CompactRow({
             </Text>
           )}
         </Row>
-        <Row gap={SPACING.small} justify="space-between" wrap={hasLargeText}>
+        <Row justify="space-between" wrap={hasLargeText} style={styles.line}>
           <Text variant="caption" numberOfLines={1}>
             {assignment.client_name}
           </Text>
@@ -100,5 +100,6 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
+  line: { columnGap: SPACING.small, rowGap: 0 },
   trailing: { flexShrink: 0, maxWidth: "70%" },
 }));

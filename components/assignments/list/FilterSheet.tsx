@@ -94,7 +94,7 @@ function ManagerFilterSheet({
       />
       <FilterField
         label="Client"
-        icon="business"
+        icon="briefcase"
         options={clients}
         value={filters.clientName}
         onChange={(clientName) => onChangeFilters({ clientName })}

@@ -1,46 +1,54 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import { SIZES } from "@/constants/theme";
 import { useHasTableLayout } from "@/hooks/assignmentList/useHasTableLayout";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 
 const MIN_TABLE_WIDTH = 700;
+const TABLE_WIDTH_FRACTION = 0.62;
 
 interface ListMapLayoutProps extends PropsWithChildren {
   toolbar: ReactNode;
   map: ReactNode;
 }
 
-/** Puts the map beside the list in landscape, and between toolbar and list in portrait. */
+function getSideMapWidth(contentWidth: number, hasTable: boolean): number {
+  if (!hasTable) return contentWidth / 2;
+  // The drawer is closed beside the table.
+  const width = contentWidth + SIZES.drawerWidth;
+  return width - Math.max(MIN_TABLE_WIDTH, width * TABLE_WIDTH_FRACTION);
+}
+
+/**
+ * Puts the map beside the list in landscape, and between toolbar and list in portrait.
+ * It has one parent in both, so that a rotation keeps its camera and its open sheet.
+ */
 export function ListMapLayout({
   toolbar,
   map,
   children,
 }: ListMapLayoutProps): ReactNode {
   const styles = useStyles();
-  const { isLandscape } = useLayout();
+  const { isLandscape, contentWidth } = useLayout();
   const hasTable = useHasTableLayout();
+  const hasSideMap = Boolean(map) && isLandscape;
+  const mapWidth = getSideMapWidth(contentWidth, hasTable);
+  const mapStyle = hasSideMap
+    ? [styles.sideMap, { width: mapWidth }]
+    : [styles.upperMap, hasTable && styles.tableUpperMap];
   return (
-    <View style={styles.panes}>
-      <View style={[styles.pane, isLandscape && hasTable && styles.tablePane]}>
-        {toolbar}
-        {map && !isLandscape ? (
-          <View style={[styles.upperMap, hasTable && styles.tableUpperMap]}>
-            {map}
-          </View>
-        ) : null}
-        <View style={styles.pane}>{children}</View>
-      </View>
-      {map && isLandscape ? <View style={styles.sideMap}>{map}</View> : null}
+    <View style={[styles.pane, hasSideMap && { paddingRight: mapWidth }]}>
+      {toolbar}
+      {map ? <View style={mapStyle}>{map}</View> : null}
+      <View style={styles.pane}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  panes: { flex: 1, flexDirection: "row" },
   pane: { flex: 1 },
-  tablePane: { flex: 1.6, minWidth: MIN_TABLE_WIDTH },
   upperMap: {
     flexGrow: 1,
     flexShrink: 1,
@@ -50,5 +58,12 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
   },
   tableUpperMap: { flexGrow: 0.4 },
-  sideMap: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
+  sideMap: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
 }));

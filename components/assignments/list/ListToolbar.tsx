@@ -21,6 +21,8 @@ import type { StatusCounts } from "@/lib/assignments/filters";
 
 /** A shorter phone has no room for seven selection rows under two lines. */
 const MIN_TWO_LINE_SELECTION_HEIGHT = 800;
+/** On a narrower line, the map button would leave no room for a status chip. */
+const MIN_INLINE_MAP_BUTTON_WIDTH = 360;
 
 interface ListToolbarProps extends FilterProps {
   searchText: string;
@@ -48,13 +50,14 @@ export function ListToolbar({
   ...filterProps
 }: ListToolbarProps): ReactNode {
   const { hasCompactHeight } = useLayout();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isSingleLine =
     hasCompactHeight || (isSelecting && height < MIN_TWO_LINE_SELECTION_HEIGHT);
+  const fitsMapButton = !isSingleLine || width >= MIN_INLINE_MAP_BUTTON_WIDTH;
   const isManager = useIsManager();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const buildIndex = useSearchIndexing();
-  const placeholder = useSearchPlaceholder();
+  const placeholder = useSearchPlaceholder({ isInline: isSingleLine });
   return (
     <View style={styles.toolbar}>
       <View style={isSingleLine && styles.singleLine}>
@@ -71,7 +74,7 @@ export function ListToolbar({
         </View>
         <Row gap={SPACING.tiny} fill={isSingleLine} style={styles.statusRow}>
           <Row gap={0}>
-            {mapButton}
+            {fitsMapButton && mapButton}
             <IconButton
               icon={isManager ? "options" : "swap-vertical"}
               variant="secondary"
@@ -105,7 +108,7 @@ const styles = StyleSheet.create({
   singleLine: { flexDirection: "row", marginTop: -SPACING.small },
   inlineSearch: {
     width: "45%",
-    minWidth: 184,
+    minWidth: 176,
     paddingRight: 0,
     paddingBottom: 0,
   },
