@@ -16,11 +16,11 @@ import { useOfflineState } from "@/hooks/useOfflineState";
 import { describeAsset } from "@/lib/assignments/labels";
 import { joinDetails } from "@/lib/format/text";
 import {
-  CHANGE_KIND_TITLES,
   describeBlocker,
   describeChangeContext,
   describeClosingWarning,
   describeEdits,
+  getChangeKindTitle,
   type EditText,
 } from "@/lib/imports/changeMessages";
 import { isChangeSelected, toggleChange } from "@/lib/imports/changeSelection";
@@ -158,7 +158,7 @@ export function ChangeCard({
 }: ChangeGroup & Pick<ChangeRowProps, "control">): ReactNode {
   return (
     <ListCard
-      title={CHANGE_KIND_TITLES[kind]}
+      title={getChangeKindTitle(kind, { isApplied: !control })}
       titleColor={kind === "stop" ? "danger" : undefined}
       style={styles.card}
     >

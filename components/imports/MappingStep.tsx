@@ -159,7 +159,7 @@ export function MappingStep({
                 ? "Optional. Used where a row names no client."
                 : undefined
             }
-            icon="business"
+            icon="briefcase"
             placeholder="Who sent this list?"
             autoCapitalize="words"
             autoCorrect={false}

@@ -29,24 +29,26 @@ export const PreviewRowCard = memo(function PreviewRowCard({
   const messages = row.issues.map(describeRowIssue);
   const assignmentId = row.issues[0]?.assignment_id;
   const [status] = row.statuses;
-  const pill = status?.answer && getAnswerPill(status.answer);
+  // An invalid row is not imported, so its answer has no effect.
+  const pill =
+    status?.answer && tone !== "danger" ? getAnswerPill(status.answer) : null;
   const content = (
     <>
-      <Row gap={SPACING.small} align="flex-start">
-        <Column gap={1} fill>
+      <Column gap={1}>
+        <Row gap={SPACING.tiny} justify="space-between" wrap>
           {title ? (
             <Text variant="bodyStrong" numberOfLines={3}>
               {title}
             </Text>
           ) : null}
-          {details.map((detail, index) => (
-            <Text key={index} variant="caption" numberOfLines={3}>
-              {detail}
-            </Text>
-          ))}
-        </Column>
-        <Pill label={rowLabel} tone={tone} />
-      </Row>
+          <Pill label={rowLabel} tone={tone} />
+        </Row>
+        {details.map((detail, index) => (
+          <Text key={index} variant="caption" numberOfLines={3}>
+            {detail}
+          </Text>
+        ))}
+      </Column>
       {status && (
         <Row gap={SPACING.small} wrap>
           {pill && <Pill {...pill} />}

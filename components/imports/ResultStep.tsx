@@ -47,7 +47,7 @@ function describeResult(
   return {
     title: `${formatCount(imported_count, "assignment")} imported`,
     message:
-      applied_change_count > 0 ? `${agentText} ${changeText}.` : agentText,
+      applied_change_count > 0 ? `${agentText}\n${changeText}.` : agentText,
   };
 }
 
@@ -71,6 +71,7 @@ export function ResultStep({
     [...assignments.values()].some(isUnassigned),
   );
   const needsAgents = !agentId && (!assignsByZone || hasUnassigned);
+  const hasBlockedChanges = counts.blocked_change_count > 0;
   const assignLabel = assignsByZone ? "Assign the rest" : "Assign them";
 
   useEffect(() => {
@@ -114,16 +115,16 @@ export function ResultStep({
         counts={counts}
         header={
           <>
-            {counts.blocked_change_count > 0 && (
+            {hasBlockedChanges && (
               <Banner
                 tone="warning"
                 title={`${formatCount(counts.blocked_change_count, "change")} couldn’t be applied`}
-                message="Each one says why, under Changed or Missing."
+                message="See why under Changed or Missing."
               />
             )}
             <EmptyState
               icon="checkmark-circle"
-              tone="success"
+              tone={hasBlockedChanges ? "neutral" : "success"}
               title={title}
               message={message}
             >

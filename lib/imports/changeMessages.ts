@@ -11,14 +11,22 @@ import { ANSWER_GROUPS } from "@/lib/imports/statusAnswers";
 import { FIELD_FORMATS } from "@/lib/timeline/describeFields";
 import { describeOpenLegalDuties } from "@/lib/towing/noticeLabels";
 
-export const CHANGE_KIND_TITLES: Record<ImportChange["kind"], string> = {
+const CHANGE_KIND_TITLES: Record<ImportChange["kind"], string> = {
   stop: "Stop · applied first",
-  missing: "Missing from this file · check to close",
+  missing: "Missing from this file",
   details: "New details",
-  vehicle: "Different vehicle · check each one",
-  release: "Active again · check each one",
-  reopening: "Closed, but active in the file · check to reopen",
+  vehicle: "Different vehicle",
+  release: "Active again",
+  reopening: "Closed, but active in the file",
   second_address: "New addresses",
+};
+
+/** The kinds that apply only if the manager selects them. */
+const CHANGE_KIND_PROMPTS: Partial<Record<ImportChange["kind"], string>> = {
+  missing: "check to close",
+  vehicle: "check each one",
+  release: "check each one",
+  reopening: "check to reopen",
 };
 
 const IDENTIFIER_FIELDS = ["plate", "vin", "serial_number"];
@@ -144,4 +152,14 @@ export function describeImportAction(
   return newCount > 0
     ? `Import ${formatCount(newCount, "assignment")}`
     : "Finish with no changes";
+}
+
+export function getChangeKindTitle(
+  kind: ImportChange["kind"],
+  { isApplied }: { isApplied: boolean },
+): string {
+  return joinDetails(
+    CHANGE_KIND_TITLES[kind],
+    !isApplied && CHANGE_KIND_PROMPTS[kind],
+  );
 }

@@ -59,6 +59,29 @@ test("hold page", async ({ company, page }) => {
   await captureScreen(page, "hold-page-revoked");
 });
 
+test("hold page after the agent and the office respond", async ({
+  company,
+  openPhone,
+  page,
+}) => {
+  const { manager, agent } = company;
+  const { id, client_id } = await createTruckAssignment(company);
+  const agentPhone = await openPhone(agent);
+  await placeHold(
+    page,
+    await createHoldLink(manager.api, client_id),
+    "27-01142",
+  );
+
+  await pressButton(agentPhone.page, "I understand");
+  await waitForText(page, "On hold and acknowledged");
+  await captureScreen(page, "hold-page-acknowledged");
+
+  await manager.updateAssignment(id, { status: "Open" });
+  await waitForText(page, "The office has released this hold");
+  await captureScreen(page, "hold-page-released");
+});
+
 test("hold link creation and revocation", async ({ company, openPhone }) => {
   const { client_id } = await createTruckAssignment(company);
   const { page, context, goOffline } = await openPhone(
@@ -117,6 +140,7 @@ test("holds from clients", async ({ company, openPhone, page: clerkPage }) => {
   await page.getByText("Last used").scrollIntoViewIfNeeded();
   await captureScreen(page, "hold-link-card", { allSizes: true });
   await pressButton(page, /^1 hold waiting for an order/);
+  await captureScreen(page, "hold-link-pending");
   await pressButton(page, "Dismiss the hold on 88-1040");
   await pressButton(page, "Dismiss hold");
   await waitForText(clerkPage, "This hold stops none of your orders");

@@ -47,6 +47,9 @@ test("import steps", async ({ company: { manager }, openPhone }) => {
   await expect(page.getByText("Row 501")).toBeVisible();
   await captureScreen(page, "import-invalid-rows", { allSizes: true });
 
+  await selectOption(page, "Left out 3");
+  await captureScreen(page, "import-left-out");
+
   await page.getByRole("radio", { name: "New 495" }).click();
   await expect(page.getByText("Row 4", { exact: true })).toBeVisible();
   await captureScreen(page, "import-new-rows");
@@ -112,6 +115,9 @@ test("import of a file that changes orders", async ({
   await release.waitFor();
   await captureScreen(page, "import-changes", { allSizes: true });
   await release.click();
+
+  await selectOption(page, "Same 1");
+  await captureScreen(page, "import-same");
 
   await selectOption(page, "Missing 1");
   await expect(page.getByRole("checkbox", { name: /Soul/ })).not.toBeChecked();

@@ -19,9 +19,11 @@
   "released": ("neutral", "Was on hook, and has been released."),
 } %}
 
+{# A row is green only under a green banner, so that it cannot soften a warning. #}
 {% macro render_row(label, tone, text) %}
+  {% set is_stopped = hold.state in ("acknowledged", "held") %}
   <li>
-    {{ ui.render_icon(tone) }}
+    {{ ui.render_icon("neutral" if tone == "success" and not is_stopped else tone) }}
     <p><span class="label">{{ label }}</span> {{ text }}</p>
   </li>
 {% endmacro %}
@@ -80,7 +82,7 @@
     {% endif %}
     {% if hold.is_pending %}
       <ul class="card">
-        {{ render_row("Your hold is kept", "success", "If you send an order with this number, it starts on hold.") }}
+        {{ render_row("Your hold is kept", "neutral", "If you send an order with this number, it starts on hold.") }}
       </ul>
     {% endif %}
     {% for order in hold.orders %}
