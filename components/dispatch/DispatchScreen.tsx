@@ -17,20 +17,21 @@ import { Button } from "@/components/ui/Button";
 import { useBoard } from "@/hooks/dispatch/useBoard";
 import { useLayout } from "@/hooks/useLayout";
 import { useOfflineState } from "@/hooks/useOfflineState";
+import type { Board } from "@/lib/dispatch/board";
 
 /** Below this width, icons would wrap the footer onto two lines. */
 const MIN_FOOTER_ICON_WIDTH = 340;
 
-function DispatchContent(): ReactNode {
-  const board = useBoard();
-  const hasAssignments = useOfflineState((state) => state.assignments.size > 0);
+interface DispatchContentProps {
+  board: Board;
+  isEmpty: boolean;
+}
+
+function DispatchContent({ board, isEmpty }: DispatchContentProps): ReactNode {
   const hasCompletedFirstSync = useOfflineState(
     (state) => state.hasCompletedFirstSync,
   );
-  if (!board) return null;
-  const alertCount =
-    board.orphanedAlerts.length + board.unseenClientHolds.length;
-  if (!hasAssignments && alertCount === 0) {
+  if (isEmpty) {
     return hasCompletedFirstSync ? (
       <FirstRunContent agentCount={board.agentWorkloads.length} />
     ) : (
@@ -61,13 +62,19 @@ function DispatchContent(): ReactNode {
 
 export function DispatchScreen(): ReactNode {
   const router = useRouter();
+  const board = useBoard();
+  const hasAssignments = useOfflineState((state) => state.assignments.size > 0);
+  const isEmpty =
+    !hasAssignments &&
+    !board?.orphanedAlerts.length &&
+    !board?.unseenClientHolds.length;
   const { contentWidth, hasLargeText } = useLayout();
   const hasIcons = contentWidth >= MIN_FOOTER_ICON_WIDTH && !hasLargeText;
   return (
     <Screen
       title="Dispatch"
       navigationButton="menu"
-      contentLayout="twoColumns"
+      contentLayout={isEmpty ? "column" : "twoColumns"}
       footer={
         <>
           <Button
@@ -87,7 +94,7 @@ export function DispatchScreen(): ReactNode {
       }
     >
       <RestoreBanner />
-      <DispatchContent />
+      {board && <DispatchContent board={board} isEmpty={isEmpty} />}
     </Screen>
   );
 }

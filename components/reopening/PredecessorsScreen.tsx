@@ -24,7 +24,7 @@ const COLLAPSED_ENTRY_COUNT = 12;
 /** The closed assignments that this one follows, latest first. They are read online. */
 export function PredecessorsScreen({ assignment }: AssignmentProps): ReactNode {
   return (
-    <Screen title="Earlier Orders">
+    <Screen title="Earlier orders">
       <ScrollContent>
         <PredecessorSection assignmentId={assignment.id} depth={1} />
       </ScrollContent>

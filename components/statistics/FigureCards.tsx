@@ -21,7 +21,7 @@ import type { Statistics } from "@/lib/statistics/requests";
 const TILES: { name: FigureName; label: string }[] = [
   { name: "recovered", label: "Recovered" },
   { name: "recovery_rate", label: "Recovery rate" },
-  { name: "time_to_recover", label: "To recover" },
+  { name: "time_to_recover", label: "Time to recover" },
 ];
 
 interface FiguresProps {
@@ -58,7 +58,7 @@ interface ValueRowProps {
   valueText: string;
   /** From 0 to 1, or null for no bar. */
   progress: number | null;
-  detail?: string;
+  detail?: string | null;
   description: string;
   onPress(): void;
 }
@@ -106,15 +106,14 @@ export function FiguresCard({
   return (
     <ListCard title="All figures">
       {FIGURE_NAMES.map((name) => {
-        const { label, metLabel, isMedian } = FIGURE_FORMATS[name];
-        const isCount = !metLabel && !isMedian;
+        const { label, metLabel } = FIGURE_FORMATS[name];
         return (
           <ValueRow
             key={name}
             title={label}
             valueText={formatFigure(figures, name)}
             progress={metLabel ? figures[name].value : null}
-            detail={isCount ? undefined : describeSampleCounts(figures, name)}
+            detail={describeSampleCounts(figures, name)}
             description={definitions[name] ?? ""}
             onPress={() => onSelect(name)}
           />
@@ -130,7 +129,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     gap: 0,
-    paddingHorizontal: 0,
+    paddingHorizontal: SPACING.tiny,
     paddingVertical: SPACING.gap,
   },
   tileLabel: { fontSize: 13 },

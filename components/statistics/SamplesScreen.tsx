@@ -37,6 +37,8 @@ interface FigureProps {
 function FigureSummary({ scope, figureName }: FigureProps): ReactNode {
   const { data: statistics, isPending } = useStatistics(scope);
   const scopeNames = useScopeNames(scope);
+  const countsText =
+    statistics && describeSampleCounts(statistics.figures, figureName);
   return (
     <Card>
       <Text variant="bodyStrong">
@@ -49,9 +51,7 @@ function FigureSummary({ scope, figureName }: FigureProps): ReactNode {
             <Text variant="display">
               {formatFigure(statistics.figures, figureName)}
             </Text>
-            <Text variant="captionStrong">
-              {describeSampleCounts(statistics.figures, figureName)}
-            </Text>
+            {countsText && <Text variant="captionStrong">{countsText}</Text>}
           </Column>
           <Text variant="caption">{statistics.definitions[figureName]}</Text>
         </>

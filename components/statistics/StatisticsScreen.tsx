@@ -12,6 +12,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { RequestErrorState } from "@/components/ui/RequestErrorState";
@@ -29,6 +30,7 @@ import {
 } from "@/lib/statistics/requests";
 import { toScopeParams, type StatisticsScope } from "@/lib/statistics/scope";
 
+const CHIP_GAP = 6;
 const GROUPINGS = [
   {
     field: "clients",
@@ -199,15 +201,18 @@ export function StatisticsScreen({
             )}
             <View style={styles.chips}>
               <PeriodChip scope={scope} />
-              {groupings.length > 1 &&
-                groupings.map((option) => (
-                  <Chip
-                    key={option.field}
-                    label={option.label}
-                    isSelected={option === grouping}
-                    onPress={() => setSelectedGrouping(option)}
-                  />
-                ))}
+              {groupings.length > 1 && (
+                <Row role="radiogroup" aria-label="Group" gap={CHIP_GAP}>
+                  {groupings.map((option) => (
+                    <Chip
+                      key={option.field}
+                      label={option.label}
+                      isSelected={option === grouping}
+                      onPress={() => setSelectedGrouping(option)}
+                    />
+                  ))}
+                </Row>
+              )}
             </View>
             {renderSummary()}
           </>
@@ -247,7 +252,7 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: 6,
+    columnGap: CHIP_GAP,
     marginVertical: -4,
   },
 });

@@ -7,7 +7,7 @@ import {
   type DraftItem,
 } from "@/lib/clientUpdates/drafts";
 import { approveDrafts } from "@/lib/clientUpdates/requests";
-import { formatCount, summarizeNames } from "@/lib/format/text";
+import { formatCount } from "@/lib/format/text";
 
 export function useDraftApproval(): {
   /** Asks, then approves those of `drafts` that can be sent. */
@@ -25,15 +25,15 @@ export function useDraftApproval(): {
     const draftCount = sendableDrafts.length;
     const blockedCount = drafts.length - draftCount;
     const clients = [...new Set(sendableDrafts.map(({ client }) => client))];
-    const recipients = summarizeNames(
-      clients.map(({ name, email }) => `${name} (${email})`),
-    );
+    const recipients = clients.map(({ name, email }) => `${name} (${email})`);
     const isConfirmed = await requestConfirmation({
       title: `Send ${formatCount(draftCount, "update")}?`,
       message:
-        `One e-mail goes to ${clients.length > 1 ? "each of " : ""}${recipients}.` +
+        (clients.length > 1
+          ? ["Each client gets one e-mail:", ...recipients].join("\n• ")
+          : `One e-mail goes to ${recipients[0]}.`) +
         (blockedCount > 0
-          ? ` This leaves out ${formatCount(blockedCount, "update")} with a warning.`
+          ? `\n\nThis leaves out ${formatCount(blockedCount, "update")} with a warning.`
           : ""),
       confirmLabel: "Approve and send",
     });

@@ -113,9 +113,11 @@ export function formatFigure(figures: Figures, name: FigureName): string {
 export function describeSampleCounts(
   figures: Figures,
   name: FigureName,
-): string {
+): string | null {
   const { sample_count, missed_count } = figures[name];
-  const { sampleNoun, missedLabel } = FIGURE_FORMATS[name];
+  const { sampleNoun, missedLabel, metLabel, isMedian } = FIGURE_FORMATS[name];
+  // The value of a count already is its sample count.
+  if (!metLabel && !isMedian) return null;
   return joinDetails(
     formatCount(sample_count, sampleNoun),
     missed_count > 0 &&

@@ -82,7 +82,7 @@ export function describeOpenNotices(
     subtitle:
       overdueCount > 0
         ? `${formatCount(overdueCount, "is", "are")} overdue`
-        : `First due ${formatTimePhrase(Math.min(...dueTimesMs))}`,
+        : `${notices.length > 1 ? "First due" : "Due"} ${formatTimePhrase(Math.min(...dueTimesMs))}`,
     isUrgent: todayCount > 0,
   };
 }

@@ -111,9 +111,8 @@ test("an order whose VIN was a typo is cleared alone", async ({
   const { page } = await openPhone(manager, `/assignments/${sibling.id}`);
 
   await pressButton(page, "Edit");
-  await expect(
-    page.getByText(/This VIN has a legal restriction/),
-  ).toBeVisible();
+  const vinWarning = page.getByText(/This VIN has a legal restriction/);
+  await vinWarning.scrollIntoViewIfNeeded();
   await captureScreen(page, "assignment-form-client");
   await fillField(page, "VIN", "1HGCM82633A004352");
   await pressButton(page, "Save");

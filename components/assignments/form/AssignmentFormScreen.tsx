@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { AssetSection } from "@/components/assignments/form/AssetSection";
@@ -14,6 +15,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Button } from "@/components/ui/Button";
 import { useAssignmentForm } from "@/hooks/assignments/useAssignmentForm";
 import { useCurrentUser } from "@/hooks/useOfflineState";
+import { isBaselineOutdated } from "@/lib/assignments/formValues";
 import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { canEditAssignment } from "@/lib/rules/statusRules";
 
@@ -28,6 +30,10 @@ function AssignmentForm({
     assignment,
     rejectedOperationId,
   );
+  const baseline = useWatch({ control: form.control, name: "baseline" });
+  const isOutdated =
+    assignment !== undefined &&
+    isBaselineOutdated(baseline, assignment, user.id);
   return (
     <Screen
       title={assignment ? "Edit assignment" : "New assignment"}
@@ -35,10 +41,15 @@ function AssignmentForm({
       footer={
         <>
           {assignment && (
-            <ConcurrentChangeNotice form={form} assignment={assignment} />
+            <ConcurrentChangeNotice
+              form={form}
+              assignment={assignment}
+              isOutdated={isOutdated}
+            />
           )}
           <Button
             label="Save"
+            variant={isOutdated ? "secondary" : "primary"}
             fill
             disabled={assignment && !canEditAssignment(user, assignment)}
             isLoading={form.formState.isSubmitting}

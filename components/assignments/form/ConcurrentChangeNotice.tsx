@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
@@ -8,19 +7,16 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import type { AssignmentFormProps } from "@/hooks/assignments/useAssignmentForm";
 import { useCurrentUser } from "@/hooks/useOfflineState";
-import {
-  isBaselineOutdated,
-  rebaseFormValues,
-} from "@/lib/assignments/formValues";
+import { rebaseFormValues } from "@/lib/assignments/formValues";
 import { canEditAssignment, isRemoved } from "@/lib/rules/statusRules";
 
 /** Warns that saving the edit would be rejected or would conflict. */
 export function ConcurrentChangeNotice({
   form,
   assignment,
-}: AssignmentFormProps & AssignmentProps): ReactNode {
+  isOutdated,
+}: AssignmentFormProps & AssignmentProps & { isOutdated: boolean }): ReactNode {
   const user = useCurrentUser();
-  const baseline = useWatch({ control: form.control, name: "baseline" });
 
   function rebaseForm(): void {
     form.reset(rebaseFormValues(form.getValues(), assignment), {
@@ -46,7 +42,7 @@ export function ConcurrentChangeNotice({
       </View>
     );
   }
-  if (!isBaselineOutdated(baseline, assignment, user.id)) return null;
+  if (!isOutdated) return null;
   return (
     <>
       <View style={styles.notice}>
@@ -55,12 +51,7 @@ export function ConcurrentChangeNotice({
           title="Changed since you started. Merge first, or your edits become a note."
         />
       </View>
-      <Button
-        label="Merge changes"
-        variant="secondary"
-        fill
-        onPress={rebaseForm}
-      />
+      <Button label="Merge changes" fill onPress={rebaseForm} />
     </>
   );
 }
