@@ -138,8 +138,15 @@ export class ConfirmedRecords {
     return this.tables.some((table) => table.hasStaleRecords);
   }
 
+  /**
+   * `storedCursor` must be null unless the cache has this build's format. Records are saved
+   * before their cursor, so it then proves that every stored record is normalized.
+   */
   async loadRecords(storedCursor: number | null): Promise<void> {
     await Promise.all(this.storedTables.map((table) => table.loadRecords()));
+    if (storedCursor === null) {
+      for (const table of this.storedTables) table.normalizeRecords();
+    }
     this.currentCursor = this.savedCursor = storedCursor ?? 0;
     if (storedCursor === null || this.hasStaleRecords)
       await this.startFullSync();

@@ -25,11 +25,11 @@ import { ensurePrimaryAddress } from "@/lib/store/pending/addressOperations";
 import { createEmptyChildRecords } from "@/lib/store/pending/childOperations";
 
 /**
- * A cache in another format may lack what its build ignored, so a full sync replaces it.
- * Raise `version` for a new table, or a new field whose default is not its real value.
+ * A cache in another format is normalized, and then replaced by a full sync, since it may
+ * lack what its build ignored. Raise `version` for a new table, default or fallback.
  */
 export const CACHE_FORMAT = {
-  version: 3,
+  version: 4,
   enums: ENUMS,
   child_records: createEmptyChildRecords(),
 };
@@ -51,7 +51,6 @@ const ASSIGNMENT_DEFAULTS: FieldDefaults<Assignment> = {
   agent_id: null,
   appointment_at: null,
   client_id: "",
-  client_reference: "",
   client_confirmed_active_at: null,
   close_reason: null,
   closed_at: null,
@@ -74,248 +73,238 @@ const CHILD_LIST_NAMES = Object.entries(CACHE_FORMAT.child_records)
   .filter(([, emptyValue]) => Array.isArray(emptyValue))
   .map(([name]) => name);
 
-function isJsonObjectList(value: unknown): boolean {
-  return Array.isArray(value) && value.every(isJsonObject);
+function applyAssignmentDefaults(record: Assignment): void {
+  for (const name of CHILD_LIST_NAMES) {
+    const list: unknown = Reflect.get(record, name);
+    if (!Array.isArray(list)) Reflect.set(record, name, []);
+    else if (list.length > 0 && !list.every(isJsonObject))
+      Reflect.set(record, name, getJsonObjects(list));
+  }
+  record.client_reference ??= record.case_number;
+  for (const name in ASSIGNMENT_DEFAULTS) {
+    if (!(name in record))
+      Reflect.set(record, name, Reflect.get(ASSIGNMENT_DEFAULTS, name));
+  }
 }
 
-/** A complete record is not copied, because the app's start normalizes thousands. */
-function applyAssignmentDefaults(record: Assignment): Assignment {
-  const isComplete =
-    CHILD_LIST_NAMES.every((name) =>
-      isJsonObjectList(Reflect.get(record, name)),
-    ) && Object.keys(ASSIGNMENT_DEFAULTS).every((name) => name in record);
-  if (isComplete) return record;
-  const childLists = CHILD_LIST_NAMES.map((name) => [
-    name,
-    getJsonObjects(Reflect.get(record, name)),
-  ]);
-  return applyDefaults<Assignment>(
-    { ...record, ...Object.fromEntries(childLists) },
-    { ...ASSIGNMENT_DEFAULTS, client_reference: record.case_number },
+function normalizeAddress(address: AssignmentAddress): void {
+  const { address_type, bad_reason, coordinate_precision } = address;
+  address.address_type = replaceUnknown(
+    address_type,
+    ENUMS.addressType,
+    "other",
+  );
+  address.bad_reason =
+    bad_reason && replaceUnknown(bad_reason, ENUMS.badAddressReason, "other");
+  address.coordinate_precision =
+    coordinate_precision &&
+    replaceUnknown(coordinate_precision, ENUMS.coordinatePrecision, "given");
+  address.verification_status = replaceUnknown(
+    address.verification_status,
+    ENUMS.verificationStatus,
+    "unverified",
   );
 }
 
-function normalizeVisit<Visit extends { run_list_id: string | null }>(
-  visit: Visit,
-): Visit {
-  return { ...visit, run_list_id: visit.run_list_id ?? null };
+function normalizePhoto(photo: Photo): void {
+  photo.withdrawn_at ??= null;
+  photo.withdrawn_by ??= null;
+  photo.withdrawal_reason ??= "";
+  photo.capture_source = replaceUnknown(
+    photo.capture_source,
+    ENUMS.captureSource,
+    "gallery",
+  );
+  photo.upload_state = replaceUnknown(
+    photo.upload_state,
+    ENUMS.uploadState,
+    photo.remote_id ? "done" : "queued",
+  );
 }
 
-function normalizeAddress(address: AssignmentAddress): AssignmentAddress {
-  const { address_type, bad_reason, coordinate_precision } = address;
-  return {
-    ...address,
-    address_type: replaceUnknown(address_type, ENUMS.addressType, "other"),
-    bad_reason:
-      bad_reason && replaceUnknown(bad_reason, ENUMS.badAddressReason, "other"),
-    coordinate_precision:
-      coordinate_precision &&
-      replaceUnknown(coordinate_precision, ENUMS.coordinatePrecision, "given"),
-    verification_status: replaceUnknown(
-      address.verification_status,
-      ENUMS.verificationStatus,
-      "unverified",
-    ),
-  };
-}
-
-function normalizePhoto(photo: Photo): Photo {
-  return {
-    ...photo,
-    withdrawn_at: photo.withdrawn_at ?? null,
-    withdrawn_by: photo.withdrawn_by ?? null,
-    withdrawal_reason: photo.withdrawal_reason ?? "",
-    capture_source: replaceUnknown(
-      photo.capture_source,
-      ENUMS.captureSource,
-      "gallery",
-    ),
-    upload_state: replaceUnknown(
-      photo.upload_state,
-      ENUMS.uploadState,
-      photo.remote_id ? "done" : "queued",
-    ),
-  };
-}
-
-function normalizeReport(report: ConditionReport): ConditionReport {
-  return {
-    ...report,
-    odometer_unit: replaceUnknown(
-      report.odometer_unit,
-      ENUMS.odometerUnit,
-      "miles",
-    ),
-    is_odometer_unreadable: report.is_odometer_unreadable ?? false,
-    is_fuel_unreadable: report.is_fuel_unreadable ?? false,
-    damage_items: getJsonObjects(report.damage_items).map((item) => ({
-      ...item,
-      severity: replaceUnknown(item.severity, ENUMS.severity, "moderate"),
-    })),
-  };
+function normalizeReport(report: ConditionReport): void {
+  report.odometer_unit = replaceUnknown(
+    report.odometer_unit,
+    ENUMS.odometerUnit,
+    "miles",
+  );
+  report.is_odometer_unreadable ??= false;
+  report.is_fuel_unreadable ??= false;
+  report.damage_items = getJsonObjects(report.damage_items);
+  for (const item of report.damage_items)
+    item.severity = replaceUnknown(item.severity, ENUMS.severity, "moderate");
 }
 
 /** An unknown recipient is treated as a transporter, who may collect no property. */
-function normalizeRecipient<Row extends Pick<Handover, "recipient_type">>(
-  record: Row,
-): Row {
-  return {
-    ...record,
-    recipient_type: replaceUnknown(
-      record.recipient_type,
-      ENUMS.recipientType,
-      "transporter",
-    ),
-  };
+function normalizeRecipient(record: Pick<Handover, "recipient_type">): void {
+  record.recipient_type = replaceUnknown(
+    record.recipient_type,
+    ENUMS.recipientType,
+    "transporter",
+  );
 }
 
-function normalizeHandover(handover: Handover): Handover {
-  return {
-    ...normalizeRecipient(handover),
-    asset_check_method: replaceUnknown(
-      handover.asset_check_method,
-      ENUMS.assetCheckMethod,
-      "description",
-    ),
-    id_document_type: replaceUnknown(
-      handover.id_document_type,
-      ENUMS.idDocumentType,
-      "other",
-    ),
-  };
+function normalizeHandover(handover: Handover): void {
+  normalizeRecipient(handover);
+  handover.asset_check_method = replaceUnknown(
+    handover.asset_check_method,
+    ENUMS.assetCheckMethod,
+    "description",
+  );
+  handover.id_document_type = replaceUnknown(
+    handover.id_document_type,
+    ENUMS.idDocumentType,
+    "other",
+  );
 }
 
 /** The time of receipt orders the records that were cached without `position`. */
-function normalizeTowRecord<
-  Row extends TowEvent | Recovery | PoliceNotification,
->(record: Row): Row {
-  return {
-    ...record,
-    position: record.position ?? Date.parse(record.received_at),
-    tow_id: record.tow_id ?? null,
-  };
+function normalizeTowRecord(
+  record: TowEvent | Recovery | PoliceNotification,
+): void {
+  record.position ??= Date.parse(record.received_at);
+  record.tow_id ??= null;
 }
 
-/** An unknown status becomes OnHold, so that no screen offers to recover the asset. */
+function normalizeTowVisit(record: TowEvent | Recovery): void {
+  normalizeTowRecord(record);
+  record.run_list_id ??= null;
+}
+
+function removeUnknownChildRecords(record: Assignment): void {
+  record.assignment_attachments = record.assignment_attachments.filter(
+    ({ file_format }) => isKnown(file_format, ENUMS.attachmentFormat),
+  );
+  record.assignment_confirmations = record.assignment_confirmations.filter(
+    ({ method, result }) =>
+      isKnown(method, ENUMS.confirmationMethod) &&
+      isKnown(result, ENUMS.confirmationResult),
+  );
+  record.condition_reports = record.condition_reports.filter(({ state }) =>
+    isKnown(state, ENUMS.reportState),
+  );
+  record.custody_events = record.custody_events.filter(({ event_type }) =>
+    isKnown(event_type, ENUMS.custodyEventType),
+  );
+  record.notice_events = record.notice_events.filter(({ event_type }) =>
+    isKnown(event_type, ENUMS.noticeEventType),
+  );
+  record.notices = record.notices.filter(({ notice_type }) =>
+    isKnown(notice_type, ENUMS.noticeType),
+  );
+  record.photos = record.photos.filter(({ photo_type }) =>
+    isKnown(photo_type, ENUMS.photoType),
+  );
+  record.property_dispositions = record.property_dispositions.filter(
+    ({ outcome }) => isKnown(outcome, ENUMS.propertyOutcome),
+  );
+  record.signatures = record.signatures.filter(({ signer_role }) =>
+    isKnown(signer_role, ENUMS.signerRole),
+  );
+  record.status_events = record.status_events.filter(({ to_status }) =>
+    isKnown(to_status, ENUMS.status),
+  );
+  record.timeline_notes = record.timeline_notes.filter(({ kind }) =>
+    isKnown(kind, ENUMS.noteKind),
+  );
+  record.tow_events = record.tow_events.filter(({ event_type }) =>
+    isKnown(event_type, ENUMS.towEventType),
+  );
+  record.tow_requests = record.tow_requests.filter(({ state }) =>
+    isKnown(state, ENUMS.towRequestState),
+  );
+}
+
+function normalizeChildRecords(record: Assignment): void {
+  record.assignment_addresses.forEach(normalizeAddress);
+  for (const contact of record.assignment_contacts)
+    contact.contact_type = replaceUnknown(
+      contact.contact_type,
+      ENUMS.contactType,
+      "reference",
+    );
+  for (const restriction of record.assignment_restrictions)
+    restriction.kind = replaceUnknown(
+      restriction.kind,
+      ENUMS.restrictionKind,
+      "other_legal",
+    );
+  for (const attempt of record.attempts) {
+    if (attempt.address_id === undefined) attempt.address_id = record.id;
+    attempt.result = replaceUnknown(
+      attempt.result,
+      ENUMS.attemptResult,
+      "other",
+    );
+    attempt.run_list_id ??= null;
+  }
+  record.condition_reports.forEach(normalizeReport);
+  record.handovers.forEach(normalizeHandover);
+  for (const incident of record.incidents)
+    incident.incident_type = replaceUnknown(
+      incident.incident_type,
+      ENUMS.incidentType,
+      "complaint",
+    );
+  for (const event of record.notice_events)
+    event.delivery_method &&= replaceUnknown(
+      event.delivery_method,
+      ENUMS.deliveryMethod,
+      "other",
+    );
+  record.photos.forEach(normalizePhoto);
+  record.police_notifications.forEach(normalizeTowRecord);
+  for (const item of record.property_items)
+    item.category = replaceUnknown(
+      item.category,
+      ENUMS.propertyCategory,
+      "other",
+    );
+  if (record.recovery) normalizeTowVisit(record.recovery);
+  record.release_authorizations.forEach(normalizeRecipient);
+  for (const signature of record.signatures) {
+    signature.is_for_report ??= false;
+    signature.surrender_statement ??= "";
+  }
+  for (const event of record.status_events) {
+    event.attempt_id ??= null;
+    event.from_status = replaceUnknown(event.from_status, ENUMS.status, "Open");
+  }
+  record.tow_events.forEach(normalizeTowVisit);
+  for (const verification of record.vin_verifications)
+    verification.method = replaceUnknown(
+      verification.method,
+      ENUMS.vinMethod,
+      "typed",
+    );
+}
+
+/**
+ * Modifies `record`, which must be newly parsed: a copy of each assignment and child record
+ * would cost as much as the parsing.
+ */
 export function normalizeAssignment(record: Assignment): Assignment {
-  const assignment = ensurePrimaryAddress(applyAssignmentDefaults(record));
-  const { status, asset_type, close_reason } = assignment;
-  return {
-    ...assignment,
-    status: replaceUnknown(status, ENUMS.status, "OnHold"),
-    assignment_type: replaceUnknown(
-      assignment.assignment_type,
-      ENUMS.assignmentType,
-      "involuntary",
-    ),
-    asset_type: replaceUnknown(asset_type, ENUMS.assetType, "other"),
-    close_reason:
-      close_reason && replaceUnknown(close_reason, ENUMS.closeReason, "other"),
-    assignment_addresses: assignment.assignment_addresses.map(normalizeAddress),
-    assignment_confirmations: assignment.assignment_confirmations.filter(
-      ({ method, result }) =>
-        isKnown(method, ENUMS.confirmationMethod) &&
-        isKnown(result, ENUMS.confirmationResult),
-    ),
-    assignment_attachments: assignment.assignment_attachments.filter(
-      ({ file_format }) => isKnown(file_format, ENUMS.attachmentFormat),
-    ),
-    assignment_contacts: assignment.assignment_contacts.map((contact) => ({
-      ...contact,
-      contact_type: replaceUnknown(
-        contact.contact_type,
-        ENUMS.contactType,
-        "reference",
-      ),
-    })),
-    assignment_restrictions: assignment.assignment_restrictions.map(
-      (restriction) => ({
-        ...restriction,
-        kind: replaceUnknown(
-          restriction.kind,
-          ENUMS.restrictionKind,
-          "other_legal",
-        ),
-      }),
-    ),
-    attempts: assignment.attempts.map((attempt) => ({
-      ...normalizeVisit(attempt),
-      address_id:
-        attempt.address_id === undefined ? record.id : attempt.address_id,
-      result: replaceUnknown(attempt.result, ENUMS.attemptResult, "other"),
-    })),
-    condition_reports: assignment.condition_reports
-      .filter(({ state }) => isKnown(state, ENUMS.reportState))
-      .map(normalizeReport),
-    custody_events: assignment.custody_events.filter(({ event_type }) =>
-      isKnown(event_type, ENUMS.custodyEventType),
-    ),
-    incidents: assignment.incidents.map((incident) => ({
-      ...incident,
-      incident_type: replaceUnknown(
-        incident.incident_type,
-        ENUMS.incidentType,
-        "complaint",
-      ),
-    })),
-    handovers: assignment.handovers.map(normalizeHandover),
-    notices: assignment.notices.filter(({ notice_type }) =>
-      isKnown(notice_type, ENUMS.noticeType),
-    ),
-    notice_events: assignment.notice_events
-      .filter(({ event_type }) => isKnown(event_type, ENUMS.noticeEventType))
-      .map((event) => ({
-        ...event,
-        delivery_method:
-          event.delivery_method &&
-          replaceUnknown(event.delivery_method, ENUMS.deliveryMethod, "other"),
-      })),
-    photos: assignment.photos
-      .filter(({ photo_type }) => isKnown(photo_type, ENUMS.photoType))
-      .map(normalizePhoto),
-    police_notifications:
-      assignment.police_notifications.map(normalizeTowRecord),
-    property_dispositions: assignment.property_dispositions.filter(
-      ({ outcome }) => isKnown(outcome, ENUMS.propertyOutcome),
-    ),
-    property_items: assignment.property_items.map((item) => ({
-      ...item,
-      category: replaceUnknown(item.category, ENUMS.propertyCategory, "other"),
-    })),
-    recovery:
-      assignment.recovery &&
-      normalizeTowRecord(normalizeVisit(assignment.recovery)),
-    release_authorizations:
-      assignment.release_authorizations.map(normalizeRecipient),
-    signatures: assignment.signatures
-      .filter(({ signer_role }) => isKnown(signer_role, ENUMS.signerRole))
-      .map((signature) => ({
-        ...signature,
-        is_for_report: signature.is_for_report ?? false,
-        surrender_statement: signature.surrender_statement ?? "",
-      })),
-    status_events: assignment.status_events
-      .filter(({ to_status }) => isKnown(to_status, ENUMS.status))
-      .map((event) => ({
-        ...event,
-        attempt_id: event.attempt_id ?? null,
-        from_status: replaceUnknown(event.from_status, ENUMS.status, "Open"),
-      })),
-    timeline_notes: assignment.timeline_notes.filter(({ kind }) =>
-      isKnown(kind, ENUMS.noteKind),
-    ),
-    tow_events: assignment.tow_events
-      .filter(({ event_type }) => isKnown(event_type, ENUMS.towEventType))
-      .map(normalizeVisit)
-      .map(normalizeTowRecord),
-    tow_requests: assignment.tow_requests.filter(({ state }) =>
-      isKnown(state, ENUMS.towRequestState),
-    ),
-    vin_verifications: assignment.vin_verifications.map((verification) => ({
-      ...verification,
-      method: replaceUnknown(verification.method, ENUMS.vinMethod, "typed"),
-    })),
-  };
+  applyAssignmentDefaults(record);
+  // An unknown status becomes OnHold, so that no screen offers to recover the asset.
+  record.status = replaceUnknown(record.status, ENUMS.status, "OnHold");
+  record.assignment_type = replaceUnknown(
+    record.assignment_type,
+    ENUMS.assignmentType,
+    "involuntary",
+  );
+  record.asset_type = replaceUnknown(
+    record.asset_type,
+    ENUMS.assetType,
+    "other",
+  );
+  record.close_reason &&= replaceUnknown(
+    record.close_reason,
+    ENUMS.closeReason,
+    "other",
+  );
+  removeUnknownChildRecords(record);
+  normalizeChildRecords(record);
+  return ensurePrimaryAddress(record);
 }
 
 export function normalizeConfirmationResult(

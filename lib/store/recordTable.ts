@@ -10,6 +10,16 @@ export interface SyncedRecord {
   change_sequence?: number;
 }
 
+/** Two versions of a record differ, so their child records need no comparison. */
+export function isSameRecord(
+  first: SyncedRecord | undefined,
+  second: SyncedRecord | undefined,
+): boolean {
+  return (
+    first?.change_sequence === second?.change_sequence && isEqual(first, second)
+  );
+}
+
 /**
  * The server's records of one table. A change takes effect in memory and is saved
  * afterwards, so that a hold reaches the screen even when storage is full.
@@ -47,11 +57,16 @@ export class RecordTable<Row extends SyncedRecord> {
     for (const { id, value } of await this.storage.loadEntries(
       this.collection,
     )) {
-      if (this.isRow(value) && value.id === id)
-        this.rows.set(id, this.normalizeRecord(value));
+      if (this.isRow(value) && value.id === id) this.rows.set(id, value);
       else this.staleIds.add(id);
       this.changedIds.add(id);
     }
+  }
+
+  /** Brings loaded records to this build's format, in which the next save stores them. */
+  normalizeRecords(): void {
+    for (const record of this.rows.values())
+      this.replaceRecord(this.normalizeRecord(record));
   }
 
   /** An unreadable version removes the record, whose stored status may be outdated. */
@@ -69,7 +84,7 @@ export class RecordTable<Row extends SyncedRecord> {
     const isOutdated =
       !wasUnordered &&
       (record.change_sequence ?? 0) < (current?.change_sequence ?? 0);
-    if (isOutdated || isEqual(current, record)) return;
+    if (isOutdated || isSameRecord(current, record)) return;
     this.replaceRecord(record);
   }
 

@@ -1,6 +1,4 @@
 /** Derives what screens show, recomputing only the aggregates that changed. */
-import isEqual from "fast-deep-equal";
-
 import type { Assignment, RunList, User } from "@/lib/api/types";
 import type { ConfirmedRecords } from "@/lib/store/confirmedRecords";
 import { hasEpochConflict, type Epochs } from "@/lib/store/epochs";
@@ -13,6 +11,7 @@ import {
   reconcileRunStops,
 } from "@/lib/store/pending/runListOperations";
 import type { DeviceOperationContext } from "@/lib/store/pending/types";
+import { isSameRecord, type SyncedRecord } from "@/lib/store/recordTable";
 import type { OfflineState, QueuedOperation } from "@/lib/store/types";
 
 type RecordViews = Pick<
@@ -31,7 +30,7 @@ type RecordViews = Pick<
 >;
 
 /** Returns `views` itself unless the content of a record differs. */
-function updateViews<Row>(
+function updateViews<Row extends SyncedRecord>(
   views: ReadonlyMap<string, Row>,
   changedIds: Iterable<string>,
   computeView: (id: string) => Row | undefined,
@@ -39,7 +38,7 @@ function updateViews<Row>(
   let updatedViews: Map<string, Row> | undefined;
   for (const id of changedIds) {
     const view = computeView(id);
-    if (isEqual(views.get(id), view)) continue;
+    if (isSameRecord(views.get(id), view)) continue;
     updatedViews ??= new Map(views);
     if (view) updatedViews.set(id, view);
     else updatedViews.delete(id);

@@ -1,3 +1,4 @@
+import { normalizeAssignment } from "@/lib/store/recordNormalization";
 import type { QueuedOperation } from "@/lib/store/types";
 import {
   CAPTURE_TIME,
@@ -77,6 +78,14 @@ describe.each([
         ({ case_number, status }) => [case_number, status],
       );
       expect(Object.fromEntries(entries)).toEqual(statuses);
+    });
+
+    test("has only normalized assignments, which needs a new CACHE_FORMAT after any new default", async () => {
+      const { state } = await startReleasedPhone(role);
+
+      const assignments = [...state.assignments.values()];
+      const copies = JSON.parse(JSON.stringify(assignments));
+      expect(copies.map(normalizeAssignment)).toEqual(assignments);
     });
 
     test("shows every stored value of a recovered assignment", async () => {
