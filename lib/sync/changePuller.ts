@@ -18,6 +18,8 @@ export type PullResult = "complete" | "has_more" | "failed";
 export class ChangePuller {
   private lastRetentionCheckAtMs = -Infinity;
   private hasRestartedFullSync = false;
+  /** The pulls that started before `pullPage` asked for them, oldest first. */
+  private readonly prefetchedPulls: Promise<PullResult>[] = [];
 
   constructor(
     private readonly database: LocalDatabase,
@@ -28,6 +30,10 @@ export class ChangePuller {
   ) {}
 
   pullPage(): Promise<PullResult> {
+    return this.prefetchedPulls.shift() ?? this.startPull();
+  }
+
+  private startPull(): Promise<PullResult> {
     const { cursor, notFoundAssignments } = this.database.confirmed;
     const requestedAtMs = Date.now();
     const priorNotFoundIds = [...notFoundAssignments.records.keys()];
@@ -93,6 +99,8 @@ export class ChangePuller {
       serverNowMs - this.lastRetentionCheckAtMs >= RETENTION_CHECK_INTERVAL_MS;
 
     confirmed.applyPullPage(page);
+    // The next page downloads while this one is rendered and saved.
+    if (!isComplete) this.prefetchedPulls.push(this.startPull());
     if (isComplete) {
       this.hasRestartedFullSync = false;
       if (isRetentionDue) {

@@ -1,10 +1,13 @@
 import chunk from "lodash/chunk";
+import compact from "lodash/compact";
 import groupBy from "lodash/groupBy";
+import times from "lodash/times";
+import uniqBy from "lodash/uniqBy";
 
 import { MAX_OPERATIONS_PER_BATCH } from "@/constants/limits";
 import { URGENT_RETRY_DELAY_MS } from "@/constants/sync";
 import { isTransientFailure } from "@/lib/api/requestFailure";
-import type { SyncOperation } from "@/lib/api/types";
+import type { RequestFailure, SyncOperation } from "@/lib/api/types";
 import type { OperationQueue } from "@/lib/store/operationQueue";
 import { getAggregateId, isUrgent } from "@/lib/store/operationRules";
 import type { QueuedOperation } from "@/lib/store/types";
@@ -12,6 +15,8 @@ import type { BatchSender } from "@/lib/sync/batchSender";
 
 /** The failures that an operation may have caused, after which evidence is left out. */
 const MAX_BATCH_ERROR_COUNT = 3;
+/** The server commits one batch at a time. The others hide the round trip and the save. */
+const MAX_PARALLEL_BATCH_COUNT = 3;
 
 /**
  * An urgent operation never overtakes its assignment's operations on these tables. They
@@ -41,6 +46,19 @@ function addPredecessors(
     return related.filter((queued) => queued.sequence <= sequence);
   });
   return [...new Set(operations)];
+}
+
+/** Whether each operation holds, closes or deletes an assignment that no other names. */
+function isOrderIndependent(operations: QueuedOperation[]): boolean {
+  return (
+    operations.every(({ operation }) => operation.table === "assignments") &&
+    uniqBy(operations, ({ operation }) => operation.record_id).length ===
+      operations.length
+  );
+}
+
+function isBatchError(failure: RequestFailure): boolean {
+  return failure.code === "internal_error" || !isTransientFailure(failure);
 }
 
 /** Sends urgent operations at once, whatever the queue's backoff and the open requests. */
@@ -97,14 +115,29 @@ export class UrgentPusher {
       ({ operation }) =>
         isEvidenceIncluded || ORDERED_TABLES.includes(operation.table),
     );
-    for (const batch of chunk(operations, MAX_OPERATIONS_PER_BATCH)) {
-      const failure = await this.sender.sendBatch(batch);
-      if (!failure) continue;
-      if (failure.code === "internal_error" || !isTransientFailure(failure))
-        this.batchErrorCount += 1;
-      return;
+    const batches = chunk(operations, MAX_OPERATIONS_PER_BATCH);
+    const senderCount = isOrderIndependent(operations)
+      ? MAX_PARALLEL_BATCH_COUNT
+      : 1;
+    const failures = compact(
+      await Promise.all(times(senderCount, () => this.sendBatches(batches))),
+    );
+    if (failures.length === 0) {
+      this.batchErrorCount = 0;
+      this.onSuccess();
+    } else if (failures.some(isBatchError)) {
+      this.batchErrorCount += 1;
     }
-    this.batchErrorCount = 0;
-    this.onSuccess();
+  }
+
+  /** Takes batches from `batches` until none remains or one fails. */
+  private async sendBatches(
+    batches: QueuedOperation[][],
+  ): Promise<RequestFailure | null> {
+    for (let batch = batches.shift(); batch; batch = batches.shift()) {
+      const failure = await this.sender.sendBatch(batch);
+      if (failure) return failure;
+    }
+    return null;
   }
 }

@@ -1,9 +1,16 @@
+import times from "lodash/times";
+
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { settleRequest } from "@/test/support/httpResponses";
 import { buildAttemptCreation } from "@/test/support/operationInputs";
-import { createSyncedPhone, TestPhone } from "@/test/support/TestPhone";
+import {
+  captureWarnings,
+  createSyncedPhone,
+  TestPhone,
+} from "@/test/support/TestPhone";
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
 
 function failPagesAfterFirst(phone: TestPhone) {
   return phone.network.interceptRequests("/sync", (config, forwardRequest) =>
@@ -25,6 +32,46 @@ test("the first sync shows a page before the next one arrives", async () => {
 
   expect([...phone.state.assignments.values()]).toEqual([first]);
   expect(phone.state.hasCompletedFirstSync).toBe(false);
+});
+
+/** Signs in to three pages of one assignment each, and calls `onBeforeWrite` for each key. */
+async function syncThreePages(
+  onBeforeWrite: (phone: TestPhone, key: string) => void,
+) {
+  const server = new FakeServer();
+  const { agent } = server.createCompany();
+  times(3, () => server.addAssignment(agent));
+  server.pullPageSize = 1;
+  const phone = new TestPhone(server);
+  phone.adapters.storage.onBeforeWrite = (key) => onBeforeWrite(phone, key);
+  await phone.signIn(server.createLogin(agent));
+  return phone;
+}
+
+test("the next page is requested before a page is saved", async () => {
+  const requestCounts: number[] = [];
+
+  await syncThreePages(({ network }, key) => {
+    if (key.includes(":assignments:"))
+      requestCounts.push(network.getRequests("/sync").length);
+  });
+
+  expect(requestCounts[0]).toBeGreaterThan(1);
+});
+
+test("no cursor is saved past a page whose save failed", async () => {
+  captureWarnings();
+
+  const phone = await syncThreePages(({ adapters }, key) => {
+    const savedCount = adapters.storage.findKeys(":assignments:").length;
+    if (key.includes(":assignments:") && savedCount === 1)
+      throw new Error("database or disk is full");
+  });
+  phone.adapters.storage.onBeforeWrite = () => {};
+  await phone.restartApp();
+  await phone.session.syncNow();
+
+  expect(phone.state.assignments.size).toBe(3);
 });
 
 test("an interrupted full sync keeps the old records, and replaces them after a restart", async () => {

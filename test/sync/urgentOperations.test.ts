@@ -1,3 +1,6 @@
+import times from "lodash/times";
+import uniq from "lodash/uniq";
+
 import { PULL_INTERVAL_MS } from "@/constants/sync";
 import type { OperationInput } from "@/lib/api/types";
 import { buildTowRequestCreation } from "@/lib/towing/towRequests";
@@ -175,6 +178,50 @@ test("a hook follows all 60 earlier operations of its assignment", async () => {
 
   expect(phone.getBatchSizes()).toEqual([1, 50, 11]);
   expect(phone.getBatches().slice(1).flat()).toMatchObject(inputs);
+});
+
+describe("a hold of 200 assignments", () => {
+  async function createBulkHold() {
+    const { server, phone, agent } = await createSyncedPhone("manager");
+    const assignments = times(200, () => server.addAssignment(agent));
+    await phone.session.syncNow();
+    const holds = assignments.map((assignment) =>
+      buildAssignmentUpdate(assignment, { status: "OnHold" }),
+    );
+    const listStatuses = () =>
+      uniq(assignments.map(({ id }) => server.getAssignment(id).status));
+    return { phone, assignments, holds, listStatuses };
+  }
+
+  test("sends three batches without waiting for a response", async () => {
+    const { phone, holds } = await createBulkHold();
+    phone.network.delayResponses("/sync/ops");
+
+    await saveOperations(phone, ...holds);
+
+    expect(phone.getBatchSizes()).toEqual([50, 50, 50]);
+  });
+
+  test("sends one batch at a time if an assignment has an earlier operation", async () => {
+    const { phone, assignments, holds } = await createBulkHold();
+    phone.network.delayResponses("/sync/ops");
+    const edit = buildAssignmentUpdate(assignments[49]!, { notes: "Paid" });
+
+    await saveOperations(phone, edit, ...holds);
+
+    expect(phone.getBatchSizes()).toEqual([50]);
+  });
+
+  test("completes after one of its responses is lost", async () => {
+    const { phone, holds, listStatuses } = await createBulkHold();
+    phone.network.loseNextResponse("/sync/ops");
+
+    await saveOperations(phone, ...holds);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listStatuses()).toEqual(["OnHold"]);
+    expect(phone.state.queuedOperations).toEqual([]);
+  });
 });
 
 test("a hook overtakes its assignment's attempt that always causes status 500", async () => {
