@@ -12,6 +12,7 @@ import {
 } from "@/lib/assignments/towState";
 import { hasUnresolvedIncident } from "@/lib/rules/incidents";
 import { getUnresolvedFlags, isRecoverable } from "@/lib/rules/statusRules";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 import type { OfflineState } from "@/lib/store/types";
 
 const MAX_ATTEMPT_INTERVAL_HOURS = 48;
@@ -46,13 +47,13 @@ export interface ActionRequiredContext extends Pick<
   agentId?: string | null;
 }
 
-export function isFlagged(assignment: Assignment): boolean {
-  return getUnresolvedFlags(assignment).length > 0;
-}
+export const isFlagged = memoizeByRecord(
+  (assignment: Assignment) => getUnresolvedFlags(assignment).length > 0,
+);
 
-export function isPoliceNotificationDue(assignment: Assignment): boolean {
-  return getUnreportedRepossession(assignment) !== null;
-}
+export const isPoliceNotificationDue = memoizeByRecord(
+  (assignment: Assignment) => getUnreportedRepossession(assignment) !== null,
+);
 
 /** The alerts that await an acknowledgement, which a deactivated agent cannot give. */
 export function listPendingAlerts({
@@ -73,16 +74,19 @@ export function isUnassigned(assignment: Assignment): boolean {
   return assignment.agent_id === null && isRecoverable(assignment);
 }
 
+/** Infinity for an assignment that needs no attempt. */
+const getAttemptDeadlineMs = memoizeByRecord((assignment: Assignment) =>
+  isRecoverable(assignment) && !getActiveTowEvent(assignment)
+    ? (getLastAttemptAtMs(assignment) ?? getCreatedAtMs(assignment)) +
+      MAX_ATTEMPT_INTERVAL_HOURS * millisecondsInHour
+    : Infinity,
+);
+
 export function isAttemptOverdue(
   assignment: Assignment,
   serverNowMs: number,
 ): boolean {
-  return (
-    isRecoverable(assignment) &&
-    (getLastAttemptAtMs(assignment) ?? getCreatedAtMs(assignment)) <=
-      serverNowMs - MAX_ATTEMPT_INTERVAL_HOURS * millisecondsInHour &&
-    !getActiveTowEvent(assignment)
-  );
+  return getAttemptDeadlineMs(assignment) <= serverNowMs;
 }
 
 export function createActionRequiredPredicates({

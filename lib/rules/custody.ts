@@ -46,6 +46,8 @@ export function listHooksAndRecovery({
 
 /** The hooks and the recovery that no release has ended, oldest first. */
 export function listUnreleasedRecords(assignment: TowRecords): CustodyRecord[] {
+  // Dispatch asks this of every assignment, and most have no tow.
+  if (assignment.tow_events.length === 0 && !assignment.recovery) return [];
   const releases = listReleases(assignment);
   return listHooksAndRecovery(assignment)
     .filter((record) => !releases.some((release) => isSameTow(release, record)))
