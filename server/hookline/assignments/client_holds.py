@@ -11,6 +11,7 @@ from sqlalchemy import select
 from hookline.api.schema_types import ResponseSchema
 from hookline.assignments.children import has_child_capacity
 from hookline.assignments.match_keys import compute_assignment_keys
+from hookline.assignments.release_state import has_unheld_authorization
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.status_transitions import add_status_event, transition_status
 from hookline.changes.transaction import ChangeContext
@@ -84,7 +85,11 @@ def apply_client_hold(
 ) -> None:
     """An assignment that is already held gets a version too, so a release conflicts."""
     clerk_context = create_clerk_context(context, hold)
-    if assignment.status != "OnHold" or has_child_capacity(assignment):
+    if (
+        assignment.status != "OnHold"
+        or has_child_capacity(assignment)
+        or has_unheld_authorization(assignment)
+    ):
         transition_status(clerk_context, assignment, "OnHold", hold.reason)
     increment_version(clerk_context, assignment)
     record_match(context, hold, assignment)

@@ -4,7 +4,7 @@ from sqlalchemy import Select, select
 
 from hookline.assignments.children import has_child_capacity
 from hookline.assignments.lot_state import find_lot_placement
-from hookline.assignments.release_state import count_holds, is_handed_over
+from hookline.assignments.release_state import has_unheld_authorization, is_handed_over
 from hookline.assignments.timeline import add_note, create_entry
 from hookline.changes.transaction import ChangeContext
 from hookline.models.assignments import Assignment, TimelineNoteKind
@@ -24,11 +24,7 @@ def flag_hold_after_close(
     """
     if find_lot_placement(assignment) is None:
         return flag_hold_after_handover(context, assignment, note)
-    known_counts = [row.known_hold_count for row in assignment.release_authorizations]
-    if (
-        not has_child_capacity(assignment)
-        and count_holds(assignment) not in known_counts
-    ):
+    if not (has_child_capacity(assignment) or has_unheld_authorization(assignment)):
         return False
     add_hold_flag(context, assignment, "hold_after_close", note)
     return True

@@ -29,6 +29,12 @@ def count_holds(assignment: Assignment) -> int:
     )
 
 
+def has_unheld_authorization(assignment: Assignment) -> bool:
+    """Return whether no hold follows some authorization, so the next one must count."""
+    known_counts = [row.known_hold_count for row in assignment.release_authorizations]
+    return bool(known_counts) and count_holds(assignment) in known_counts
+
+
 def is_handed_over(assignment: Assignment) -> bool:
     return bool(assignment.handovers) and find_lot_placement(assignment) is None
 

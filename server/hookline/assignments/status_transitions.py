@@ -5,6 +5,7 @@ from datetime import datetime
 from hookline.assignments.children import add_child
 from hookline.assignments.custody import update_custodian
 from hookline.assignments.late_holds import flag_hold_after_handover
+from hookline.assignments.release_state import has_unheld_authorization
 from hookline.assignments.schemas import ChildRecord
 from hookline.assignments.search_text import build_search_text
 from hookline.assignments.tow_request_state import end_open_request
@@ -69,10 +70,15 @@ def add_status_event(
 ) -> None:
     """Record the transition from the assignment's current status to `to_status`.
 
-    A second hold changes no status, so a manager's is recorded only for a new note.
+    A second hold changes no status, so a manager's is recorded only for a new note, or
+    to invalidate a release authorization that followed the first.
     """
     is_second_hold = to_status == assignment.status and context.clerk_name is None
-    if is_second_hold and note in ("", assignment.status_events[-1].note):
+    if (
+        is_second_hold
+        and note in ("", assignment.status_events[-1].note)
+        and not has_unheld_authorization(assignment)
+    ):
         return
     event = StatusEvent(
         from_status=assignment.status,

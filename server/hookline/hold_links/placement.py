@@ -12,13 +12,14 @@ from hookline.assignments.client_holds import (
 from hookline.assignments.client_lookup import select_unclosed_assignments
 from hookline.assignments.late_holds import flag_hold_after_close, select_open_stay_ids
 from hookline.assignments.match_keys import compute_match_key, find_matching_assignments
+from hookline.assignments.release_state import has_unheld_authorization
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.hold_links.schemas import HoldRequest
 from hookline.hold_links.tokens import RequestLink, RevokedLinkError
 from hookline.models.accounts import User
-from hookline.models.assignments import Assignment
+from hookline.models.assignments import WITHDRAWN_STATUSES, Assignment
 from hookline.models.clients import Client
 from hookline.models.columns import generate_id
 from hookline.models.hold_links import ClientHold, HoldLink
@@ -38,7 +39,8 @@ def place_hold(request_link: RequestLink, request: HoldRequest) -> ClientHold:
         assignments = find_matching_assignments(
             select_unclosed_assignments(client), match_key
         )
-        is_already_held = all(row.status == "OnHold" for row in assignments)
+        closed_lot_assignments = find_closed_lot_assignments(client, match_key)
+        is_already_held = all(map(is_fully_held, assignments + closed_lot_assignments))
         if is_already_held and (duplicate := find_duplicate(link, request, match_key)):
             return duplicate
 
@@ -58,12 +60,18 @@ def place_hold(request_link: RequestLink, request: HoldRequest) -> ClientHold:
         for assignment in assignments:
             apply_client_hold(context, hold, assignment)
         clerk_context = create_clerk_context(context, hold)
-        for assignment in find_closed_lot_assignments(client, match_key):
+        for assignment in closed_lot_assignments:
             flag_hold_after_close(clerk_context, assignment, hold.reason)
         link.last_used_at = hold.created_at
         transaction.mark_changed(hold)
         db.session.add(hold)
     return hold
+
+
+def is_fully_held(assignment: Assignment) -> bool:
+    """Return whether neither a recovery nor a handover is allowed."""
+    is_withdrawn = assignment.status in WITHDRAWN_STATUSES
+    return is_withdrawn and not has_unheld_authorization(assignment)
 
 
 def find_duplicate(

@@ -113,6 +113,36 @@ def test_authorization_recorded_after_a_hold_counts(
     assert fetch_release_state(manager_client, operation) == "valid"
 
 
+def test_second_hold_without_a_note_invalidates_it(
+    manager_client, other_manager_client, assignment_id, tow_id
+):
+    operation = build_authorization(assignment_id, tow_id, known_hold_count=1)
+    push_accepted(manager_client, build_hold(assignment_id, version=2), operation)
+
+    push_accepted(other_manager_client, build_hold(assignment_id, version=2))
+
+    assert fetch_release_state(manager_client, operation) == "held"
+
+
+@pytest.mark.parametrize("is_closed", [False, True])
+def test_repeated_client_hold_invalidates_it(
+    manager_client, assignment_id, tow_id, is_closed
+):
+    if is_closed:
+        push_accepted(manager_client, build_close(assignment_id, version=2))
+    link = HoldLinkDriver(manager_client)
+    link.place_hold()
+    operation = build_authorization(
+        assignment_id, tow_id, version=3, known_hold_count=1
+    )
+    push_accepted(manager_client, operation)
+    assert fetch_release_state(manager_client, operation) == "valid"
+
+    link.place_hold()
+
+    assert fetch_release_state(manager_client, operation) == "held"
+
+
 @pytest.mark.parametrize("queued_hold_count", [0, 1])
 def test_authorization_received_after_an_unseen_hold_does_not_count(
     manager_client, other_manager_client, assignment_id, tow_id, queued_hold_count
