@@ -24,60 +24,71 @@ from hookline.models.towing import Recovery, TowEvent, VoidedRecovery
 
 TOW_EMAIL_SCAN_INTERVAL = timedelta(seconds=10)
 MAX_TOW_RECORD_AGE = timedelta(days=7)
-POSSIBLY_SENT_STATUSES = ("accepted", "unknown")
+IS_POSSIBLY_SENT = ClientEmail.status.in_(["accepted", "unknown"])
 
 EmailSource = TowEvent | Recovery | VoidedRecovery
 Source = TypeVar("Source", TowEvent, Recovery)
 
 
 def scan_tow_emails() -> None:
-    company_ids = select(Client.company_id).where(
+    subscribed_company_ids = select(Client.company_id).where(
         or_(
             Client.hook_emails_enabled_at.is_not(None),
             Client.report_emails_enabled_at.is_not(None),
         )
     )
-    for company_id in db.session.scalars(company_ids.distinct()).all():
+    for company_id in db.session.scalars(subscribed_company_ids.distinct()).all():
         create_tow_emails(company_id)
-        create_void_emails(company_id)
+    sender_company_ids = select(ClientEmail.company_id).where(IS_POSSIBLY_SENT)
+    for company_id in db.session.scalars(sender_company_ids.distinct()).all():
+        create_correction_emails(company_id)
     update_waiting_emails()
 
 
 def create_tow_emails(company_id: str) -> None:
-    tow_events = select_unmailed_records(TowEvent, company_id).where(
-        TowEvent.received_at >= Client.hook_emails_enabled_at
-    )
-    hooks = tow_events.where(TowEvent.event_type == "hooked", ~TowEvent.is_implied)
-    # A client that was told of a hook must learn that the vehicle was released.
-    releases = tow_events.where(
-        TowEvent.event_type == "released",
-        exists().where(
-            ClientEmail.company_id == TowEvent.company_id,
-            ClientEmail.assignment_id == TowEvent.assignment_id,
-            ClientEmail.kind == "hook",
-            ClientEmail.status.in_(POSSIBLY_SENT_STATUSES),
-            or_(TowEvent.tow_id.is_(None), TowEvent.tow_id == ClientEmail.source_id),
-        ),
+    hooks = select_unmailed_records(TowEvent, company_id).where(
+        TowEvent.received_at >= Client.hook_emails_enabled_at,
+        TowEvent.event_type == "hooked",
+        ~TowEvent.is_implied,
     )
     recoveries = select_unmailed_records(Recovery, company_id).where(
         Recovery.received_at >= Client.report_emails_enabled_at
     )
     for hook in db.session.scalars(hooks).all():
         create_email("hook", hook, estimate_server_time(hook))
-    for release in db.session.scalars(releases).all():
-        create_email("release", release, estimate_server_time(release))
     for recovery in db.session.scalars(recoveries).all():
         create_email("recovery_report", recovery, estimate_server_time(recovery))
 
 
-def create_void_emails(company_id: str) -> None:
-    """A client that was sent a recovery's report must learn that it is void."""
-    emails = exists().where(ClientEmail.source_id == VoidedRecovery.id)
-    voids = select(VoidedRecovery).where(
-        VoidedRecovery.company_id == company_id,
-        emails.where(ClientEmail.status.in_(POSSIBLY_SENT_STATUSES)),
-        ~emails.where(ClientEmail.kind == "release"),
+def create_correction_emails(company_id: str) -> None:
+    """Correct a hook or report for the client that got it, even after an opt-out."""
+    sent_emails = exists().where(
+        ClientEmail.company_id == Assignment.company_id,
+        ClientEmail.assignment_id == Assignment.id,
+        ClientEmail.client_id == Assignment.client_id,
+        IS_POSSIBLY_SENT,
     )
+    releases = select_unmailed_records(TowEvent, company_id).where(
+        TowEvent.event_type == "released",
+        sent_emails.where(
+            ClientEmail.kind == "hook",
+            or_(TowEvent.tow_id.is_(None), TowEvent.tow_id == ClientEmail.source_id),
+        ),
+    )
+    voids = (
+        select(VoidedRecovery)
+        .join(VoidedRecovery.assignment)
+        .where(
+            VoidedRecovery.company_id == company_id,
+            sent_emails.where(ClientEmail.source_id == VoidedRecovery.id),
+            ~exists().where(
+                ClientEmail.source_id == VoidedRecovery.id,
+                ClientEmail.kind == "release",
+            ),
+        )
+    )
+    for release in db.session.scalars(releases).all():
+        create_email("release", release, estimate_server_time(release))
     for void in db.session.scalars(voids).all():
         create_email("release", void, void.voided_at)
 

@@ -57,6 +57,16 @@ def void_recovery(manager_client, assignment_id, **fields):
     )
 
 
+def move_to_other_client(manager_client, assignment_id):
+    push_accepted(
+        manager_client,
+        build_current_update(manager_client, assignment_id, client_name="Other Bank"),
+    )
+    update_client(
+        manager_client, "Other Bank", email="other@example.com", gets_hook_emails=True
+    )
+
+
 def list_subject_prefixes(mailbox):
     return [message["Subject"].split(":")[0] for message in mailbox.messages]
 
@@ -113,6 +123,32 @@ def test_release_of_a_mailed_hook_is_mailed_without_its_reason(
 
     assert list_subject_prefixes(mailbox) == ["On hook", "Released"]
     assert "Internal" not in mailbox.messages[1].get_body().get_content()
+
+
+def test_release_of_a_mailed_hook_is_mailed_after_an_opt_out(
+    app, manager_client, agent_client, assignment_id, hook_opt_in, mailbox
+):
+    push_accepted(agent_client, build_tow_event(assignment_id))
+    run_mail_scans(app)
+    update_client(manager_client, gets_hook_emails=False)
+
+    push_accepted(agent_client, build_vehicle_release(assignment_id))
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["On hook", "Released"]
+
+
+def test_release_is_not_mailed_to_a_client_that_was_not_sent_the_hook(
+    app, manager_client, agent_client, assignment_id, hook_opt_in, mailbox
+):
+    push_accepted(agent_client, build_tow_event(assignment_id))
+    run_mail_scans(app)
+    move_to_other_client(manager_client, assignment_id)
+
+    push_accepted(agent_client, build_vehicle_release(assignment_id))
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["On hook"]
 
 
 def test_flagged_hook_waits(
@@ -185,10 +221,7 @@ def test_oversized_report_fails(app, manager_client, photo_ids, monkeypatch):
 def test_report_of_an_assignment_moved_to_another_client_is_canceled(
     app, manager_client, assignment_id, photo_ids
 ):
-    push_accepted(
-        manager_client,
-        build_current_update(manager_client, assignment_id, client_name="Other Bank"),
-    )
+    move_to_other_client(manager_client, assignment_id)
 
     run_mail_scans(app)
 
@@ -216,6 +249,32 @@ def test_void_withdraws_a_mailed_report_once(
     run_mail_scans(app)
 
     assert list_subject_prefixes(mailbox) == ["Recovery report", "Report withdrawn"]
+
+
+def test_void_withdraws_a_mailed_report_after_an_opt_out(
+    app, manager_client, assignment_id, photo_ids, mailbox
+):
+    apply_action(manager_client, list_emails(manager_client)[0], "send")
+    run_mail_scans(app)
+    update_client(manager_client, gets_report_emails=False)
+
+    void_recovery(manager_client, assignment_id)
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["Recovery report", "Report withdrawn"]
+
+
+def test_void_is_not_mailed_to_a_client_that_was_not_sent_the_report(
+    app, manager_client, assignment_id, photo_ids, mailbox
+):
+    apply_action(manager_client, list_emails(manager_client)[0], "send")
+    run_mail_scans(app)
+    move_to_other_client(manager_client, assignment_id)
+
+    void_recovery(manager_client, assignment_id)
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["Recovery report"]
 
 
 def test_void_without_a_tow_corrects_a_mailed_hook(
