@@ -45,12 +45,9 @@ def create_recovery_report(
     recovery = source.assignment.recovery
     if recovery is None:
         raise NothingToReportError(assignment_id, "recovery")
+    source = omit_voided_evidence(redact_for_client(source))
     with convert_storage_errors():
-        content = run_in_child_process(
-            render_recovery_report,
-            omit_voided_evidence(redact_for_client(source)),
-            recovery,
-        )
+        content = run_in_child_process(render_recovery_report, source, recovery)
     return PdfFile(f"recovery-report-{source.assignment.case_number}.pdf", content)
 
 

@@ -208,6 +208,16 @@ def test_former_client_is_omitted(case, manager_client, name):
     assert [value for value in former_texts if value in text] == []
 
 
+def test_file_name_omits_the_former_clients_account_number(case, name):
+    case.update_assignment(case_number=ACCOUNT_NUMBER, client_reference=ACCOUNT_NUMBER)
+    recover_assignment(case.agent_client, case.id)
+    case.update_assignment(client_name="Copper State Bank", client_reference="CS-9")
+
+    response = case.manager_client.get(f"/assignments/{case.id}/{name}")
+
+    assert response.headers["Content-Disposition"].endswith(f"{name}-CS-9.pdf")
+
+
 def test_inherited_restriction_reveals_nothing_of_its_source(
     case, manager_client, name
 ):
