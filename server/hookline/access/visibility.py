@@ -1,10 +1,12 @@
 """Which records a user may read. Features load records only through this module."""
 
+from typing import TypeVar
+
 from sqlalchemy import Select, or_, select
 
 from hookline.api.errors import ForbiddenError, NotFoundError
 from hookline.api.schema_types import is_record_id
-from hookline.database import db
+from hookline.database import Base, db
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment, Child
 from hookline.models.attachments import AssignmentAttachment
@@ -15,6 +17,19 @@ from hookline.models.hold_links import ClientHold, HoldLink
 from hookline.models.run_lists import RunList
 from hookline.models.storage_lots import StorageLot
 from hookline.models.zones import Zone
+
+Record = TypeVar("Record", bound=Base)
+
+
+def get_record(statement: Select[Record], record_id: str) -> Record:
+    """Return the row of `statement` with `record_id`, or raise NotFoundError."""
+    model = statement.column_descriptions[0]["entity"]
+    record = None
+    if is_record_id(record_id):
+        record = db.session.scalar(statement.where(model.id == record_id))
+    if record is None:
+        raise NotFoundError(model.__tablename__, record_id)
+    return record
 
 
 def require_manager(user: User) -> None:
@@ -27,12 +42,7 @@ def select_visible_users(user: User) -> Select[User]:
 
 
 def get_visible_user(user: User, user_id: str) -> User:
-    visible_user = db.session.scalar(
-        select_visible_users(user).where(User.id == user_id)
-    )
-    if visible_user is None:
-        raise NotFoundError("users", user_id)
-    return visible_user
+    return get_record(select_visible_users(user), user_id)
 
 
 def select_visible_clients(user: User) -> Select[Client]:
@@ -41,22 +51,13 @@ def select_visible_clients(user: User) -> Select[Client]:
 
 def get_visible_client(user: User, client_id: str) -> Client:
     """A merged client is not found."""
-    client = db.session.scalar(
-        select_visible_clients(user).filter_by(id=client_id, merged_into_id=None)
-    )
-    if client is None:
-        raise NotFoundError("clients", client_id)
-    return client
+    clients = select_visible_clients(user).filter_by(merged_into_id=None)
+    return get_record(clients, client_id)
 
 
 def get_visible_storage_lot(user: User, lot_id: str) -> StorageLot:
     """A removed lot is found too."""
-    lot = db.session.scalar(
-        select(StorageLot).filter_by(company_id=user.company_id, id=lot_id)
-    )
-    if lot is None:
-        raise NotFoundError("storage_lots", lot_id)
-    return lot
+    return get_record(select(StorageLot).filter_by(company_id=user.company_id), lot_id)
 
 
 def select_visible_zones(user: User) -> Select[Zone]:
@@ -65,10 +66,7 @@ def select_visible_zones(user: User) -> Select[Zone]:
 
 
 def get_visible_zone(user: User, zone_id: str) -> Zone:
-    zone = db.session.scalar(select_visible_zones(user).filter_by(id=zone_id))
-    if zone is None:
-        raise NotFoundError("zones", zone_id)
-    return zone
+    return get_record(select_visible_zones(user), zone_id)
 
 
 def select_visible_hold_links(user: User) -> Select[HoldLink]:
@@ -82,10 +80,7 @@ def select_visible_client_holds(user: User) -> Select[ClientHold]:
 
 
 def get_visible_client_hold(user: User, hold_id: str) -> ClientHold:
-    hold = db.session.scalar(select_visible_client_holds(user).filter_by(id=hold_id))
-    if hold is None:
-        raise NotFoundError("client_holds", hold_id)
-    return hold
+    return get_record(select_visible_client_holds(user), hold_id)
 
 
 def select_visible_assignments(user: User) -> Select[Assignment]:
@@ -161,29 +156,17 @@ def find_deleted_assignment(user: User, assignment_id: str) -> Assignment | None
 
 
 def get_visible_child(user: User, model: type[Child], record_id: str) -> Child:
-    if not is_record_id(record_id):
-        raise NotFoundError(model.__tablename__, record_id)
     is_visible = (
         select_visible_assignments(user)
         .where(Assignment.id == model.assignment_id)
         .exists()
     )
-    child = db.session.scalar(select(model).where(model.id == record_id, is_visible))
-    if child is None:
-        raise NotFoundError(model.__tablename__, record_id)
-    return child
+    return get_record(select(model).where(is_visible), record_id)
 
 
 def get_visible_photo(user: User, photo_id: str) -> Photo:
-    if not is_record_id(photo_id):
-        raise NotFoundError("photos", photo_id)
-    is_visible = (
-        select_visible_assignments(user)
-        .where(Assignment.id == Photo.assignment_id)
-        .exists()
-    )
-    photo = db.session.scalar(select(Photo).where(Photo.id == photo_id, is_visible))
-    if photo is None or (photo.withdrawn_at and user.role != "manager"):
+    photo = get_visible_child(user, Photo, photo_id)
+    if photo.withdrawn_at and user.role != "manager":
         raise NotFoundError("photos", photo_id)
     return photo
 
@@ -203,17 +186,14 @@ def get_authored_photo(user: User, photo_id: str) -> Photo:
 
 def get_visible_attachment(user: User, attachment_id: str) -> AssignmentAttachment:
     """A former agent who still has the vehicle may be asked to show it."""
-    if not is_record_id(attachment_id):
-        raise NotFoundError("assignment_attachments", attachment_id)
     is_visible = (
         select_synced_assignments(user)
         .where(Assignment.id == AssignmentAttachment.assignment_id)
         .exists()
     )
-    attachment = db.session.scalar(
-        select(AssignmentAttachment).filter_by(id=attachment_id).where(is_visible)
-    )
-    if attachment is None or (attachment.removed_at and user.role != "manager"):
+    statement = select(AssignmentAttachment).where(is_visible)
+    attachment = get_record(statement, attachment_id)
+    if attachment.removed_at and user.role != "manager":
         raise NotFoundError("assignment_attachments", attachment_id)
     return attachment
 
@@ -233,9 +213,4 @@ def select_visible_hold_alerts(user: User) -> Select[HoldAlert]:
 
 
 def get_visible_hold_alert(user: User, alert_id: str) -> HoldAlert:
-    alert = db.session.scalar(
-        select_visible_hold_alerts(user).where(HoldAlert.id == alert_id)
-    )
-    if alert is None:
-        raise NotFoundError("hold_alerts", alert_id)
-    return alert
+    return get_record(select_visible_hold_alerts(user), alert_id)

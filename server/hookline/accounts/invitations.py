@@ -13,6 +13,7 @@ from sqlalchemy.orm import selectinload
 from hookline.access.authentication import get_current_user
 from hookline.access.blueprints import create_manager_blueprint, create_public_blueprint
 from hookline.access.sessions import create_session_token
+from hookline.access.visibility import get_record
 from hookline.accounts.credentials import LoginResponse
 from hookline.accounts.field_types import NewPassword, Username
 from hookline.accounts.invitation_delivery import enqueue_invitation_messages
@@ -23,7 +24,7 @@ from hookline.accounts.users import (
     add_user,
     require_unused_contact_details,
 )
-from hookline.api.errors import ErrorResponse, InvalidCodeError, NotFoundError
+from hookline.api.errors import ErrorResponse, InvalidCodeError
 from hookline.api.responses import create_json_response
 from hookline.api.schema_types import (
     RecordId,
@@ -239,14 +240,8 @@ def select_visible_invitations(manager: User) -> Select[Invitation]:
 
 
 def lock_visible_invitation(manager: User, invitation_id: str) -> Invitation:
-    invitation = db.session.scalar(
-        select_visible_invitations(manager)
-        .where(Invitation.id == invitation_id)
-        .with_for_update()
-    )
-    if invitation is None:
-        raise NotFoundError("invitations", invitation_id)
-    return invitation
+    invitations = select_visible_invitations(manager).with_for_update()
+    return get_record(invitations, invitation_id)
 
 
 def generate_invitation_code() -> str:

@@ -1,7 +1,7 @@
 """Write timeline notes, and resolve the flagged ones."""
 
 from datetime import datetime
-from typing import Literal
+from typing import Literal, get_args
 
 from pydantic_core import to_jsonable_python
 
@@ -21,29 +21,11 @@ from hookline.changes.transaction import ChangeContext
 from hookline.clock import get_current_time
 from hookline.models.assignments import (
     Assignment,
+    FlagKind,
     NoteValue,
     TimelineNote,
     TimelineNoteKind,
 )
-
-FLAGGED_KINDS: set[TimelineNoteKind] = {
-    "rejected_recovery",
-    "former_agent_operation",
-    "restored_assignment",
-    "late_tow_event",
-    "unseen_recovery",
-    "released_recovery",
-    "disputed_release",
-    "vin_mismatch",
-    "vin_change",
-    "unconfirmed_handover",
-    "unauthorized_handover",
-    "duplicate_handover",
-    "rejected_handover",
-    "duplicate_disposition",
-    "hold_after_handover",
-    "hold_after_close",
-}
 
 
 class TimelineNoteEntry(ResponseSchema):
@@ -115,7 +97,7 @@ def add_note(
         entries=entries,
         at=get_current_time(),
         by=context.user.id,
-        is_flagged=kind in FLAGGED_KINDS,
+        is_flagged=kind in get_args(FlagKind),
     )
     add_child(context, assignment, note)
 

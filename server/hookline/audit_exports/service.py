@@ -7,11 +7,14 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, insert, select
 
-from hookline.access.visibility import get_visible_client, select_visible_assignments
+from hookline.access.visibility import (
+    get_record,
+    get_visible_client,
+    select_visible_assignments,
+)
 from hookline.api.errors import (
     ApiError,
     InvalidFieldsError,
-    NotFoundError,
     ServiceUnavailableError,
 )
 from hookline.audit_exports.files import delete_export_files
@@ -39,10 +42,7 @@ def list_exports(manager: User) -> Sequence[AuditExport]:
 
 
 def get_export(manager: User, export_id: str) -> AuditExport:
-    export = db.session.scalar(select_exports(manager).filter_by(id=export_id))
-    if export is None:
-        raise NotFoundError("audit_exports", export_id)
-    return export
+    return get_record(select_exports(manager), export_id)
 
 
 def start_export(manager: User, request: AuditExportRequest) -> AuditExport:

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement, and_, func, or_, select
 
-from hookline.api.errors import NotFoundError
+from hookline.access.visibility import get_record
 from hookline.changes.transaction import begin_company_transaction
 from hookline.client_updates.approval import clear_unedited_text
 from hookline.client_updates.schemas import (
@@ -70,12 +70,8 @@ def list_emails(manager: User) -> list[ClientEmailRecord]:
 
 
 def get_visible_email(manager: User, email_id: str) -> ClientEmail:
-    email = db.session.scalar(
-        select(ClientEmail).filter_by(company_id=manager.company_id, id=email_id)
-    )
-    if email is None:
-        raise NotFoundError("client_emails", email_id)
-    return email
+    emails = select(ClientEmail).filter_by(company_id=manager.company_id)
+    return get_record(emails, email_id)
 
 
 def list_approved_updates(email: ClientEmail) -> list[ApprovedUpdate]:

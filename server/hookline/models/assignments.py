@@ -62,13 +62,8 @@ ACTIVE_STATUSES: tuple[AssignmentStatus, ...] = ("Open", "Located")
 # The statuses in which a manager has forbidden that.
 WITHDRAWN_STATUSES: tuple[AssignmentStatus, ...] = ("OnHold", "Closed")
 
-TimelineNoteKind = Literal[
-    "conflict",
-    "field_edit",
-    "reassignment",
-    "deleted_attempt",
-    "property_edit",
-    "tow_request",
+# The notes that a manager must resolve.
+FlagKind = Literal[
     "rejected_recovery",
     "former_agent_operation",
     "restored_assignment",
@@ -85,6 +80,15 @@ TimelineNoteKind = Literal[
     "duplicate_disposition",
     "hold_after_handover",
     "hold_after_close",
+]
+TimelineNoteKind = Literal[
+    "conflict",
+    "field_edit",
+    "reassignment",
+    "deleted_attempt",
+    "property_edit",
+    "tow_request",
+    FlagKind,
 ]
 NoteValue = str | bool | int | float | None
 

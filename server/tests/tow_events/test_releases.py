@@ -91,7 +91,8 @@ def test_late_release_does_not_end_a_newer_tow(
         manager_client, build_vehicle_release(assignment_id, tow_id=hook["record_id"])
     )
 
-    push_accepted(agent_client, *build_recovery_operations(assignment_id))
+    body = push_accepted(agent_client, *build_recovery_operations(assignment_id))
+    assert body["assignments"][0]["recovery"]["tow_id"] == new_hook["record_id"]
 
 
 def test_release_after_an_accepted_recovery_is_flagged(agent_client, assignment_id):
