@@ -15,12 +15,14 @@ import { getLotStatus, type LotEntry } from "@/lib/lots/lotEntries";
 
 const MAX_ROW_COUNT = 10;
 
-/** Finds the vehicle to check in. One that is already stored or has left opens its assignment. */
-export function CheckInSheet({
+type CheckInSheetProps = LotBoardProps & { onClose(): void };
+
+/** Owns the search text, since a sheet's children get their props one render late. */
+function VehicleSearch({
   board,
   serverNowMs,
   onClose,
-}: LotBoardProps & { onClose(): void }): ReactNode {
+}: CheckInSheetProps): ReactNode {
   const router = useRouter();
   const [searchText, setSearchText] = useState("");
   const search = searchText.trim();
@@ -46,11 +48,7 @@ export function CheckInSheet({
   }
 
   return (
-    <Sheet
-      title="Check a vehicle in"
-      subtitle="Scan its VIN, or choose it."
-      onClose={onClose}
-    >
+    <>
       <SearchBar
         value={searchText}
         placeholder="Plate, VIN or name"
@@ -77,6 +75,19 @@ export function CheckInSheet({
           {formatNumber(entries.length - MAX_ROW_COUNT)}.
         </Text>
       )}
+    </>
+  );
+}
+
+/** Finds the vehicle to check in. One that is already stored or has left opens its assignment. */
+export function CheckInSheet(props: CheckInSheetProps): ReactNode {
+  return (
+    <Sheet
+      title="Check a vehicle in"
+      subtitle="Scan its VIN, or choose it."
+      onClose={props.onClose}
+    >
+      <VehicleSearch {...props} />
     </Sheet>
   );
 }

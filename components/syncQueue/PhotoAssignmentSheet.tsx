@@ -14,6 +14,57 @@ import { formatNumber, joinDetails } from "@/lib/format/text";
 
 const MAX_ROW_COUNT = 5;
 
+interface AssignmentSearchProps {
+  selectedId: string | undefined;
+  onSelect(assignment: Assignment): void;
+}
+
+/** Owns the search text, since a sheet's children get their props one render late. */
+function AssignmentSearch({
+  selectedId,
+  onSelect,
+}: AssignmentSearchProps): ReactNode {
+  const assignments = useOfflineState((state) => state.assignments);
+  const [searchText, setSearchText] = useState("");
+  const matches = useMemo(
+    () => searchAssignments([...assignments.values()], searchText),
+    [assignments, searchText],
+  );
+  return (
+    <>
+      <SearchBar
+        value={searchText}
+        placeholder="Case, name, VIN or plate"
+        onChangeText={setSearchText}
+      />
+      {matches.length === 0 ? (
+        <Text color="secondaryText">No matches. Try another search.</Text>
+      ) : (
+        <ListCard>
+          {matches.slice(0, MAX_ROW_COUNT).map((assignment) => (
+            <SelectableRow
+              key={assignment.id}
+              role="radio"
+              title={describeAsset(assignment)}
+              subtitle={joinDetails(
+                assignment.case_number,
+                assignment.debtor_name,
+              )}
+              isSelected={assignment.id === selectedId}
+              onPress={() => onSelect(assignment)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {matches.length > MAX_ROW_COUNT && (
+        <Text variant="caption">
+          {`Search to find the other ${formatNumber(matches.length - MAX_ROW_COUNT)}.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
 interface PhotoAssignmentSheetProps {
   onSelect(assignmentId: string): void;
   onClose(): void;
@@ -23,13 +74,7 @@ export function PhotoAssignmentSheet({
   onSelect,
   onClose,
 }: PhotoAssignmentSheetProps): ReactNode {
-  const assignments = useOfflineState((state) => state.assignments);
-  const [searchText, setSearchText] = useState("");
   const [selected, setSelected] = useState<Assignment | null>(null);
-  const matches = useMemo(
-    () => searchAssignments([...assignments.values()], searchText),
-    [assignments, searchText],
-  );
 
   function submitSelection(): void {
     onClose();
@@ -49,35 +94,7 @@ export function PhotoAssignmentSheet({
         />
       }
     >
-      <SearchBar
-        value={searchText}
-        placeholder="Case, name, VIN or plate"
-        onChangeText={setSearchText}
-      />
-      {matches.length === 0 ? (
-        <Text color="secondaryText">No matches. Try another search.</Text>
-      ) : (
-        <ListCard>
-          {matches.slice(0, MAX_ROW_COUNT).map((assignment) => (
-            <SelectableRow
-              key={assignment.id}
-              role="radio"
-              title={describeAsset(assignment)}
-              subtitle={joinDetails(
-                assignment.case_number,
-                assignment.debtor_name,
-              )}
-              isSelected={assignment.id === selected?.id}
-              onPress={() => setSelected(assignment)}
-            />
-          ))}
-        </ListCard>
-      )}
-      {matches.length > MAX_ROW_COUNT && (
-        <Text variant="caption">
-          {`Search to find the other ${formatNumber(matches.length - MAX_ROW_COUNT)}.`}
-        </Text>
-      )}
+      <AssignmentSearch selectedId={selected?.id} onSelect={setSelected} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 
+import * as textInput from "@/components/ui/TextInput";
 import type { Assignment } from "@/lib/api/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fillFields } from "@/test/support/fillFields";
@@ -51,6 +52,23 @@ test("a scanned VIN opens the check-in of its vehicle", async () => {
   await waitForServerAssignment({
     custody_events: [{ event_type: "check_in", space: "B4", key_count: 2 }],
   });
+});
+
+test("the search in a sheet never reverts a typed character", async () => {
+  const inputSpy = jest.spyOn(textInput, "TextInput");
+  await renderLotScreen();
+  await pressButton("Check a vehicle in");
+  const placeholder = "Plate, VIN or name";
+  const input = await screen.findByPlaceholderText(placeholder);
+  inputSpy.mockClear();
+
+  fireEvent.changeText(input, "H");
+
+  const renderedValues = inputSpy.mock.calls
+    .filter(([props]) => props.placeholder === placeholder)
+    .map(([props]) => props.value);
+  inputSpy.mockRestore();
+  expect(new Set(renderedValues)).toEqual(new Set(["H"]));
 });
 
 test("a disposal covers only the items whose retention has ended", async () => {
