@@ -1,13 +1,11 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
 
+import { AddressLocationFields } from "@/components/addresses/AddressLocationFields";
 import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
-import { AttemptAddressField } from "@/components/attempts/AttemptAddressField";
 import { AttemptResultField } from "@/components/attempts/AttemptResultField";
-import { LocationField } from "@/components/form/LocationField";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -32,7 +30,6 @@ import {
 import { formatTime } from "@/lib/format/dates";
 import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { attachRunList } from "@/lib/runLists/currentRunList";
-import { findRecord } from "@/lib/store/pending/childRecords";
 
 const INCIDENT_PROMPT = {
   title: "Did anyone object or threaten you?",
@@ -61,7 +58,7 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
   }
 
   const {
-    form: { control, setValue },
+    form: { control },
     submitForm,
   } = useFormScreen({
     draftKey,
@@ -87,12 +84,6 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
       if (result === "refused") void offerIncidentReport(id);
     },
   });
-  const [address_id, location] = useWatch({
-    control,
-    name: ["address_id", "location"],
-  });
-  const addressId = getAddressId({ address_id, location });
-  const address = findRecord(assignment.assignment_addresses, addressId);
 
   return (
     <Screen
@@ -113,17 +104,12 @@ export function LogAttemptScreen({ assignment }: AssignmentProps): ReactNode {
           <Pill label={formatTime(currentTimeMs)} icon="time" />
         </AssignmentHeading>
         <AttemptResultField control={control} status={assignment.status} />
-        <AttemptAddressField
-          assignment={assignment}
-          addressId={addressId}
-          onChange={(id) => setValue("address_id", id)}
-        />
-        <LocationField
+        <AddressLocationFields
           control={control}
           name="location"
           label="Location"
-          addresses={assignment.assignment_addresses}
-          suggestedAddress={address?.address_text ?? assignment.address}
+          addressName="address_id"
+          assignment={assignment}
           followsDevice
         />
         <TextField

@@ -38,7 +38,7 @@ const TEXT_INPUT_HINTS: Record<DeviceLocation["status"], string | undefined> = {
   unavailable: "No GPS signal, so type where you are.",
 };
 
-interface LocationFieldProps<
+export interface LocationFieldProps<
   Values extends FieldValues,
   Output,
 > extends BoundFieldProps<Values, Output> {

@@ -2,13 +2,12 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch, type Control } from "react-hook-form";
 
+import { AddressLocationFields } from "@/components/addresses/AddressLocationFields";
 import { AssignmentHeading } from "@/components/assignments/AssignmentHeading";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
 import { FieldWorkNotice } from "@/components/assignments/FieldWorkNotice";
-import { AttemptAddressField } from "@/components/attempts/AttemptAddressField";
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { DateTimeField } from "@/components/form/DateTimeField";
-import { LocationField } from "@/components/form/LocationField";
 import { TextField } from "@/components/form/TextField";
 import { INCIDENT_ICONS } from "@/components/incidents/IncidentRow";
 import { Screen } from "@/components/layout/Screen";
@@ -32,7 +31,6 @@ import {
 } from "@/lib/evidence/incidentForm";
 import { AUDIENCE_HINTS } from "@/lib/forms/audienceHints";
 import { getNestedDraftKey } from "@/lib/store/draftPhotos";
-import { findRecord } from "@/lib/store/pending/childRecords";
 
 const TYPE_OPTIONS = INCIDENT_TYPE_OPTIONS.map((option) => ({
   ...option,
@@ -83,7 +81,7 @@ export function IncidentScreen({ assignment }: AssignmentProps): ReactNode {
   const getAddressId = useAddressSelection(assignment);
   const draftKey = `incident:${assignment.id}`;
   const {
-    form: { control, setValue },
+    form: { control },
     submitForm,
   } = useFormScreen({
     draftKey,
@@ -104,12 +102,6 @@ export function IncidentScreen({ assignment }: AssignmentProps): ReactNode {
       ]),
     successMessage: "Incident saved",
   });
-  const [address_id, location] = useWatch({
-    control,
-    name: ["address_id", "location"],
-  });
-  const addressId = getAddressId({ address_id, location });
-  const address = findRecord(assignment.assignment_addresses, addressId);
 
   return (
     <Screen
@@ -156,18 +148,13 @@ export function IncidentScreen({ assignment }: AssignmentProps): ReactNode {
           label="When"
           mode="datetime"
         />
-        <AttemptAddressField
-          assignment={assignment}
-          addressId={addressId}
-          onChange={(id) => setValue("address_id", id)}
-        />
         {/* An agent who was threatened drives away before they report it. */}
-        <LocationField
+        <AddressLocationFields
           control={control}
           name="location"
           label="Exact place (optional)"
-          addresses={assignment.assignment_addresses}
-          suggestedAddress={address?.address_text ?? assignment.address}
+          addressName="address_id"
+          assignment={assignment}
           isPastLocation
         />
         <TextField
