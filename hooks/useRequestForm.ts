@@ -48,6 +48,8 @@ export interface Submission {
   error: Error | null;
   /** True from an `UnknownOutcomeError` until a request succeeds. */
   isOutcomeUnknown: boolean;
+  /** The prompt to show before the form's input is discarded. */
+  leavePrompt: ConfirmationPrompt;
 }
 
 /** A form that submits an API request. A failed request keeps the input. */
@@ -64,8 +66,6 @@ export function useRequestForm<
 }: RequestFormOptions<Input, Output, Result>): {
   form: UseFormReturn<Input, unknown, Output>;
   submission: Submission;
-  /** The prompt to show before the form's input is discarded. */
-  leavePrompt: ConfirmationPrompt;
   clearError(): void;
 } {
   // `isPending` changes a render too late to stop a double tap or a second return key.
@@ -116,11 +116,11 @@ export function useRequestForm<
       isPending,
       error: error && findFieldErrors(error).length === 0 ? error : null,
       isOutcomeUnknown,
+      leavePrompt:
+        isPending || isOutcomeUnknown
+          ? UNCONFIRMED_REQUEST_PROMPT
+          : DISCARD_PROMPT,
     },
-    leavePrompt:
-      isPending || isOutcomeUnknown
-        ? UNCONFIRMED_REQUEST_PROMPT
-        : DISCARD_PROMPT,
     clearError: reset,
   };
 }

@@ -23,14 +23,17 @@ export function AcceptInvitationScreen(): ReactNode {
   const router = useRouter();
   const sessionManager = useSessionManager();
   const showToast = useToast();
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: invitationAcceptanceSchema,
     defaultValues: { code: "", username: "", password: "" },
     serverFieldErrors: INVITATION_ACCEPTANCE_FIELD_ERRORS,
     sendRequest: async (values) =>
       startSession(await acceptInvitation(sessionManager.publicApi, values)),
   });
-  const allowLeaving = useLeavePrompt(form.formState.isDirty, leavePrompt);
+  const allowLeaving = useLeavePrompt(
+    form.formState.isDirty,
+    submission.leavePrompt,
+  );
 
   async function startSession(login: Schemas["LoginResponse"]): Promise<void> {
     try {

@@ -23,7 +23,7 @@ export function ChangePasswordScreen(): ReactNode {
   const { api } = useSession();
   const goBack = useGoBack();
   const showToast = useToast();
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: passwordChangeSchema,
     defaultValues: { current_password: "", new_password: "" },
     serverFieldErrors: PASSWORD_CHANGE_FIELD_ERRORS,
@@ -33,7 +33,10 @@ export function ChangePasswordScreen(): ReactNode {
         : changePassword(api, values),
     onSuccess: confirmAndLeave,
   });
-  const allowLeaving = useLeavePrompt(form.formState.isDirty, leavePrompt);
+  const allowLeaving = useLeavePrompt(
+    form.formState.isDirty,
+    submission.leavePrompt,
+  );
 
   function confirmAndLeave(): void {
     showToast({ message: "Password changed" });

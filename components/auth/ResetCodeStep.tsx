@@ -36,7 +36,7 @@ export function ResetCodeStep({
   const router = useRouter();
   const { publicApi } = useSessionManager();
   const isEmail = recipient.channel === "email";
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: passwordResetSchema,
     defaultValues: { code: "", new_password: "" },
     serverFieldErrors: PASSWORD_RESET_FIELD_ERRORS,
@@ -44,7 +44,10 @@ export function ResetCodeStep({
       resetPassword(publicApi, { ...recipient, ...values }),
     onSuccess: returnToSignIn,
   });
-  const allowLeaving = useLeavePrompt(form.formState.isDirty, leavePrompt);
+  const allowLeaving = useLeavePrompt(
+    form.formState.isDirty,
+    submission.leavePrompt,
+  );
 
   function returnToSignIn(resetUsername: string): void {
     allowLeaving();

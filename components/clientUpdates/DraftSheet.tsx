@@ -1,18 +1,13 @@
 import type { ReactNode } from "react";
 
-import {
-  SAVE_FAILURE_PROPS,
-  SubmitFooter,
-} from "@/components/form/SubmitFooter";
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { TextField } from "@/components/form/TextField";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useSession } from "@/context/SessionContext";
 import { useUpdatesRefetch } from "@/hooks/clientUpdates/useUpdateQueries";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import type { DraftItem } from "@/lib/clientUpdates/drafts";
 import { draftSchema, saveDraftText } from "@/lib/clientUpdates/requests";
@@ -27,7 +22,7 @@ export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
   const { api } = useSession();
   const showToast = useToast();
   const refetchUpdates = useUpdatesRefetch();
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: draftSchema,
     defaultValues: { text: draft.text },
     serverFieldErrors: [
@@ -44,24 +39,15 @@ export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(
-    form.formState.isDirty,
-    onClose,
-    leavePrompt,
-  );
 
   return (
-    <Sheet
+    <RequestSheet
       title="Edit update"
       subtitle={joinDetails(draft.case_number, draft.asset_description)}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label="Save"
-          {...SAVE_FAILURE_PROPS}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{ label: "Save" }}
+      hasUnsavedInput={form.formState.isDirty}
+      onClose={onClose}
     >
       <TextField
         control={form.control}
@@ -83,6 +69,6 @@ export function DraftSheet({ draft, onClose }: DraftSheetProps): ReactNode {
           />
         </Card>
       )}
-    </Sheet>
+    </RequestSheet>
   );
 }

@@ -2,15 +2,10 @@ import { useState, type ReactNode } from "react";
 
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { EMAIL_INPUT_PROPS } from "@/components/form/contactInputProps";
-import {
-  SAVE_FAILURE_PROPS,
-  SubmitFooter,
-} from "@/components/form/SubmitFooter";
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { TextField } from "@/components/form/TextField";
-import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import type { Client } from "@/lib/api/types";
 import { updateClient } from "@/lib/assignments/clientForm";
@@ -48,7 +43,6 @@ export function EmailSettingsSheet({
   const {
     form: { control, formState },
     submission,
-    leavePrompt,
   } = useRequestForm({
     schema: emailSettingsSchema,
     defaultValues: { ...initialValues, email: initialValues.email ?? "" },
@@ -71,24 +65,15 @@ export function EmailSettingsSheet({
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(
-    formState.isDirty,
-    onClose,
-    leavePrompt,
-  );
 
   return (
-    <Sheet
+    <RequestSheet
       title="Updates and e-mails"
       subtitle={client.name}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label="Save"
-          {...SAVE_FAILURE_PROPS}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{ label: "Save" }}
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
     >
       <TextField
         control={control}
@@ -119,6 +104,6 @@ export function EmailSettingsSheet({
         hint="For recoveries from now on, once their photos have arrived."
         options={OPT_IN_OPTIONS}
       />
-    </Sheet>
+    </RequestSheet>
   );
 }

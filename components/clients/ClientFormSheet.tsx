@@ -6,12 +6,10 @@ import {
   EMAIL_INPUT_PROPS,
   PHONE_INPUT_PROPS,
 } from "@/components/form/contactInputProps";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { TextField } from "@/components/form/TextField";
-import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import type { Client } from "@/lib/api/types";
 import {
@@ -27,6 +25,14 @@ const ACTIVE_OPTIONS = [
   { value: true, label: "Active" },
   { value: false, label: "Inactive" },
 ];
+
+const CREATION_SUBMIT_PROPS = {
+  label: "Add client",
+  unknownOutcomeText: {
+    title: "This may have been saved",
+    message: "Look for it in the list before you add it again.",
+  },
+};
 
 interface ClientFormSheetProps {
   /** Undefined for a new client. */
@@ -57,7 +63,7 @@ export function ClientFormSheet({
     void session.syncNow();
   }
 
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: clientSchema,
     defaultValues,
     serverFieldErrors: CLIENT_FIELD_ERRORS,
@@ -67,31 +73,16 @@ export function ClientFormSheet({
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(
-    form.formState.isDirty,
-    onClose,
-    leavePrompt,
-  );
   const { control } = form;
 
   // Autofill is off because it would offer the manager's own details.
   return (
-    <Sheet
+    <RequestSheet
       title={client ? "Edit client" : "New client"}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label={client ? "Save" : "Add client"}
-          errorTitle="Not saved"
-          unknownOutcomeText={{
-            title: "This may have been saved",
-            message: client
-              ? "Save again to be sure."
-              : "Look for it in the list before you add it again.",
-          }}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={client ? { label: "Save" } : CREATION_SUBMIT_PROPS}
+      hasUnsavedInput={form.formState.isDirty}
+      onClose={onClose}
     >
       <TextField
         control={control}
@@ -139,6 +130,6 @@ export function ClientFormSheet({
           options={ACTIVE_OPTIONS}
         />
       )}
-    </Sheet>
+    </RequestSheet>
   );
 }

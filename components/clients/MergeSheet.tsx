@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { SelectField } from "@/components/form/SelectField";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { Banner } from "@/components/ui/Banner";
-import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
 import { useClientAssignmentCounts } from "@/hooks/useClientAssignmentCounts";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import type { Client } from "@/lib/api/types";
 import { mergeClient, mergeSchema } from "@/lib/assignments/clientForm";
@@ -25,7 +23,7 @@ export function MergeSheet({ client, onClose }: MergeSheetProps): ReactNode {
   const showToast = useToast();
   const clients = useOfflineState((state) => state.clients);
   const countsByClientId = useClientAssignmentCounts();
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: mergeSchema,
     defaultValues: { target_id: "" },
     sendRequest: (values) =>
@@ -37,11 +35,6 @@ export function MergeSheet({ client, onClose }: MergeSheetProps): ReactNode {
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(
-    submission.isPending || submission.isOutcomeUnknown,
-    onClose,
-    leavePrompt,
-  );
   const options = listCurrentClients(clients)
     .filter(({ id }) => id !== client.id)
     .map(({ id, name, active }) => ({
@@ -54,23 +47,21 @@ export function MergeSheet({ client, onClose }: MergeSheetProps): ReactNode {
     }));
 
   return (
-    <Sheet
+    <RequestSheet
       title="Merge into another client"
       subtitle={client.name}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label="Merge"
-          icon="git-merge"
-          variant="destructive"
-          errorTitle="Not merged"
-          unknownOutcomeText={{
-            title: "They may have been merged",
-            message: "Tap Merge again to be sure.",
-          }}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{
+        label: "Merge",
+        icon: "git-merge",
+        variant: "destructive",
+        errorTitle: "Not merged",
+        unknownOutcomeText: {
+          title: "They may have been merged",
+          message: "Tap Merge again to be sure.",
+        },
+      }}
+      onClose={onClose}
     >
       <SelectField
         control={form.control}
@@ -85,6 +76,6 @@ export function MergeSheet({ client, onClose }: MergeSheetProps): ReactNode {
         title="This can’t be undone"
         message={`Everything that belongs to ${quoteText(client.name)} moves to the client that you keep. Files with the old name still find their orders.`}
       />
-    </Sheet>
+    </RequestSheet>
   );
 }

@@ -36,7 +36,7 @@ export function CompanySettingsForm({
   const { requirement } = useOfflineWording();
   const isOffline = useIsOffline();
   const [initialCompany, setInitialCompany] = useState(company);
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: companySettingsSchema,
     defaultValues: createCompanyFormValues(initialCompany),
     serverFieldErrors: COMPANY_FIELD_ERRORS,
@@ -44,7 +44,7 @@ export function CompanySettingsForm({
       updateCompany(session.api, buildCompanyChanges(settings, initialCompany)),
     onSuccess: showSavedCompany,
   });
-  useLeavePrompt(form.formState.isDirty, leavePrompt);
+  useLeavePrompt(form.formState.isDirty, submission.leavePrompt);
 
   function resetForm(savedCompany: Company): void {
     setInitialCompany(savedCompany);

@@ -103,7 +103,7 @@ function RuleForm({
   const isConfirmed = findJurisdictionRule(company, stateCode) !== undefined;
   const preset = RULE_PRESETS[stateCode];
   const title = `${getStateName(stateCode)} rules`;
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: jurisdictionRuleSchema,
     defaultValues,
     sendRequest: (values) =>
@@ -123,7 +123,10 @@ function RuleForm({
       leaveScreen();
     },
   });
-  const allowLeaving = useLeavePrompt(form.formState.isDirty, leavePrompt);
+  const allowLeaving = useLeavePrompt(
+    form.formState.isDirty,
+    submission.leavePrompt,
+  );
 
   function leaveScreen(): void {
     allowLeaving();

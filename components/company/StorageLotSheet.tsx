@@ -3,15 +3,10 @@ import type { z } from "zod";
 
 import { ChoiceField } from "@/components/form/ChoiceField";
 import { PHONE_INPUT_PROPS } from "@/components/form/contactInputProps";
-import {
-  SAVE_FAILURE_PROPS,
-  SubmitFooter,
-} from "@/components/form/SubmitFooter";
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { TextField } from "@/components/form/TextField";
-import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import {
   createStorageLot,
@@ -55,7 +50,7 @@ export function StorageLotSheet({
     void session.syncNow();
   }
 
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: storageLotSchema,
     defaultValues,
     serverFieldErrors: STORAGE_LOT_FIELD_ERRORS,
@@ -66,23 +61,14 @@ export function StorageLotSheet({
     },
   });
   const { control, formState } = form;
-  const dismissSheet = useSheetDismissal(
-    formState.isDirty,
-    onClose,
-    leavePrompt,
-  );
 
   return (
-    <Sheet
+    <RequestSheet
       title={lot ? "Edit storage lot" : "New storage lot"}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label={lot ? "Save lot" : "Add lot"}
-          {...SAVE_FAILURE_PROPS}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{ label: lot ? "Save lot" : "Add lot" }}
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
     >
       <TextField
         control={control}
@@ -127,6 +113,6 @@ export function StorageLotSheet({
           options={ACTIVE_OPTIONS}
         />
       )}
-    </Sheet>
+    </RequestSheet>
   );
 }

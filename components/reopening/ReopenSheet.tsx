@@ -3,16 +3,14 @@ import { useState, type ReactNode } from "react";
 
 import { AgentOptionIcon } from "@/components/assignments/actions/AgentRadioList";
 import type { AssignmentProps } from "@/components/assignments/AssignmentRoute";
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { SelectField } from "@/components/form/SelectField";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
 import { Banner } from "@/components/ui/Banner";
-import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSession } from "@/context/SessionContext";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import type { Assignment } from "@/lib/api/types";
 import { describeSelection } from "@/lib/assignments/bulkUpdates";
@@ -23,6 +21,16 @@ import {
   reopeningSchema,
 } from "@/lib/assignments/reopening";
 import { findLotPlacement } from "@/lib/rules/lotState";
+
+const SUBMIT_PROPS = {
+  label: "Reopen as a new order",
+  icon: "refresh",
+  errorTitle: "Not reopened",
+  unknownOutcomeText: {
+    title: "It may have been reopened",
+    message: "Tap again to be sure. That never adds a second order.",
+  },
+} as const;
 
 function describeResult(
   { id, case_number, status }: Assignment,
@@ -41,7 +49,7 @@ export function ReopenSheet({
   const showToast = useToast();
   const agentOptions = useAgentOptions();
   const [successorId] = useState(useAdapters().generateId);
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: reopeningSchema,
     defaultValues: {
       agent_id:
@@ -56,32 +64,15 @@ export function ReopenSheet({
       router.replace(`/assignments/${successor.id}`);
     },
   });
-  const dismissSheet = useSheetDismissal(
-    submission.isPending || submission.isOutcomeUnknown,
-    onClose,
-    leavePrompt,
-  );
   const canReopen = findLotPlacement(assignment) === null;
 
   return (
-    <Sheet
+    <RequestSheet
       title="Reopen this account"
       subtitle={describeSelection([assignment])}
-      onClose={dismissSheet}
-      footer={
-        canReopen && (
-          <SubmitFooter
-            label="Reopen as a new order"
-            icon="refresh"
-            errorTitle="Not reopened"
-            unknownOutcomeText={{
-              title: "It may have been reopened",
-              message: "Tap again to be sure. That never adds a second order.",
-            }}
-            submission={submission}
-          />
-        )
-      }
+      submission={submission}
+      submitProps={canReopen ? SUBMIT_PROPS : null}
+      onClose={onClose}
     >
       {listReopeningWarnings(assignment).map((warning) => (
         <Banner key={warning.title} tone="warning" {...warning} />
@@ -102,6 +93,6 @@ export function ReopenSheet({
           }))}
         />
       )}
-    </Sheet>
+    </RequestSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from "react";
 
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { SelectField } from "@/components/form/SelectField";
-import { SubmitFooter } from "@/components/form/SubmitFooter";
 import {
   OpenDutiesBanner,
   SentInvitationsBanner,
@@ -15,7 +15,6 @@ import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useOfflineState } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import { getUserName } from "@/lib/accounts/users";
 import type { Schemas, User } from "@/lib/api/types";
@@ -104,7 +103,7 @@ function AccessChangeForm({
     keepDescription !== undefined && unfinishedCount > 0,
   );
 
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: reassignmentSchema,
     defaultValues: { agentId: isChoiceRequired ? undefined : member.id },
     sendRequest: ({ agentId }) =>
@@ -124,30 +123,21 @@ function AccessChangeForm({
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(
-    submission.isPending,
-    onClose,
-    leavePrompt,
-  );
 
   return (
-    <Sheet
+    <RequestSheet
       title={texts.title}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label={
-            hasOpenWork ? `${texts.submitLabel} anyway` : texts.submitLabel
-          }
-          variant={isDestructive ? "destructive" : "primary"}
-          errorTitle="Couldn’t finish"
-          unknownOutcomeText={{
-            title: texts.unknownOutcomeTitle,
-            message: "The server didn’t confirm it. Try again to be sure.",
-          }}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{
+        label: hasOpenWork ? `${texts.submitLabel} anyway` : texts.submitLabel,
+        variant: isDestructive ? "destructive" : "primary",
+        errorTitle: "Couldn’t finish",
+        unknownOutcomeText: {
+          title: texts.unknownOutcomeTitle,
+          message: "The server didn’t confirm it. Try again to be sure.",
+        },
+      }}
+      onClose={onClose}
     >
       <OpenDutiesBanner duties={duties} />
       <UnsentWorkBanner
@@ -169,6 +159,6 @@ function AccessChangeForm({
           )}
         />
       )}
-    </Sheet>
+    </RequestSheet>
   );
 }

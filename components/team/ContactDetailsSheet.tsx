@@ -4,15 +4,11 @@ import {
   EMAIL_INPUT_PROPS,
   PHONE_INPUT_PROPS,
 } from "@/components/form/contactInputProps";
-import {
-  SubmitFooter,
-  type SubmitFooterProps,
-} from "@/components/form/SubmitFooter";
+import { RequestSheet } from "@/components/form/RequestSheet";
+import type { SubmitFooterProps } from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
-import { Sheet } from "@/components/ui/Sheet";
 import { useTeamRefresh } from "@/hooks/team/useTeamRefresh";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import {
   CONTACT_FIELD_ERRORS,
@@ -46,7 +42,7 @@ export function ContactDetailsSheet({
 }: ContactDetailsSheetProps): ReactNode {
   const showToast = useToast();
   const refreshTeam = useTeamRefresh();
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: contactDetailsSchema,
     defaultValues,
     serverFieldErrors: CONTACT_FIELD_ERRORS,
@@ -57,25 +53,15 @@ export function ContactDetailsSheet({
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(
-    form.formState.isDirty,
-    onClose,
-    leavePrompt,
-  );
 
   // Autofill is off because it would offer the manager's own details.
   return (
-    <Sheet
+    <RequestSheet
       {...sheetProps}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label={submitLabel}
-          errorTitle={errorTitle}
-          unknownOutcomeText={unknownOutcomeText}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{ label: submitLabel, errorTitle, unknownOutcomeText }}
+      hasUnsavedInput={form.formState.isDirty}
+      onClose={onClose}
     >
       <TextField
         control={form.control}
@@ -102,6 +88,6 @@ export function ContactDetailsSheet({
         {...PHONE_INPUT_PROPS}
       />
       {children}
-    </Sheet>
+    </RequestSheet>
   );
 }

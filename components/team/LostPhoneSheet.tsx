@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { z } from "zod";
 
-import { SubmitFooter } from "@/components/form/SubmitFooter";
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { UnsentWorkBanner } from "@/components/team/AccessChangeWarnings";
-import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useSession } from "@/context/SessionContext";
 import { useCurrentUser } from "@/hooks/useOfflineState";
 import { useRequestForm } from "@/hooks/useRequestForm";
-import { useSheetDismissal } from "@/hooks/useSheetDismissal";
 import { useToast } from "@/hooks/useToast";
 import type { User } from "@/lib/api/types";
 import { revokeMemberDevices } from "@/lib/team/teamRequests";
@@ -28,7 +26,7 @@ export function LostPhoneSheet({
   const showToast = useToast();
   const isCurrentUser = useCurrentUser().id === member.id;
   const name = member.display_name;
-  const { submission, leavePrompt } = useRequestForm({
+  const { submission } = useRequestForm({
     schema: emptySchema,
     defaultValues: {},
     sendRequest: () => revokeMemberDevices(api, member.id),
@@ -37,28 +35,21 @@ export function LostPhoneSheet({
       onClose();
     },
   });
-  const dismissSheet = useSheetDismissal(
-    submission.isPending,
-    onClose,
-    leavePrompt,
-  );
 
   return (
-    <Sheet
+    <RequestSheet
       title={`Sign ${isCurrentUser ? "yourself" : name} out of every phone?`}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label="Sign out and erase"
-          variant="destructive"
-          errorTitle="Not signed out"
-          unknownOutcomeText={{
-            title: "The phones may have been signed out",
-            message: "The server didn’t confirm it. Try again to be sure.",
-          }}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{
+        label: "Sign out and erase",
+        variant: "destructive",
+        errorTitle: "Not signed out",
+        unknownOutcomeText: {
+          title: "The phones may have been signed out",
+          message: "The server didn’t confirm it. Try again to be sure.",
+        },
+      }}
+      onClose={onClose}
     >
       <Text>
         Each phone erases its orders, photos and documents the next time
@@ -74,6 +65,6 @@ export function LostPhoneSheet({
           : "They can sign in again at once, and should change their password if the phone had it saved."}{" "}
         If others used that phone, do this for them too.
       </Text>
-    </Sheet>
+    </RequestSheet>
   );
 }

@@ -26,7 +26,7 @@ const ENTRANCE_DURATION_MS = 180;
 const ENTRANCE_DISTANCE = 80;
 const MAX_TITLE_FONT_SCALE = 1.7;
 
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   onClose(): void;

@@ -1,17 +1,13 @@
 import type { ReactNode } from "react";
 
 import { AgentOptionIcon } from "@/components/assignments/actions/AgentRadioList";
+import { RequestSheet } from "@/components/form/RequestSheet";
 import { SelectField } from "@/components/form/SelectField";
-import {
-  SAVE_FAILURE_PROPS,
-  SubmitFooter,
-} from "@/components/form/SubmitFooter";
 import { TextField } from "@/components/form/TextField";
 import { Banner } from "@/components/ui/Banner";
 import { ListCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { Sheet } from "@/components/ui/Sheet";
 import { useSession } from "@/context/SessionContext";
 import { useAgentOptions } from "@/hooks/useAgentOptions";
 import { useConfirmation } from "@/hooks/useConfirmation";
@@ -127,7 +123,7 @@ export function ZoneSheet({
     }
   }
 
-  const { form, submission, leavePrompt } = useRequestForm({
+  const { form, submission } = useRequestForm({
     schema: zoneSchema,
     defaultValues: { name: zone?.name ?? "", agent_id: agent?.id ?? null },
     serverFieldErrors: ZONE_FIELD_ERRORS,
@@ -138,7 +134,6 @@ export function ZoneSheet({
     },
   });
   const { isDirty } = form.formState;
-  const dismissSheet = useSheetDismissal(isDirty, onClose, leavePrompt);
   const startRedraw = useSheetDismissal(
     isDirty,
     () =>
@@ -147,21 +142,17 @@ export function ZoneSheet({
         circle: { lat, lng, radius_miles },
         zoneId: zone?.id,
       }),
-    leavePrompt,
+    submission.leavePrompt,
   );
 
   return (
-    <Sheet
+    <RequestSheet
       title={zone ? "Edit zone" : "New zone"}
       subtitle={`Radius of ${formatCount(radius_miles, "mile")}`}
-      onClose={dismissSheet}
-      footer={
-        <SubmitFooter
-          label="Save zone"
-          {...SAVE_FAILURE_PROPS}
-          submission={submission}
-        />
-      }
+      submission={submission}
+      submitProps={{ label: "Save zone" }}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
     >
       {zone?.agent_id && !agent ? (
         <Banner
@@ -197,6 +188,6 @@ export function ZoneSheet({
           onDeleted={() => showArea(null)}
         />
       )}
-    </Sheet>
+    </RequestSheet>
   );
 }
