@@ -6,7 +6,7 @@ import { getRequestFailure } from "@/lib/api/requestFailure";
 import type { Assignment } from "@/lib/api/types";
 import { fetchAssignment } from "@/lib/assignments/updates";
 
-export type AssignmentLookup =
+type AssignmentLookup =
   | { status: "found"; assignment: Assignment }
   | { status: "loading" }
   | { status: "not_found" }

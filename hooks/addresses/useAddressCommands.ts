@@ -15,7 +15,7 @@ import {
 import type { AssignmentAddress } from "@/lib/api/types";
 import { formatMiles } from "@/lib/location/distance";
 
-export interface AddressCommands {
+interface AddressCommands {
   isLocating: boolean;
   saveChanges(changes: AddressChanges, successMessage: string): Promise<void>;
   setPin(): Promise<void>;

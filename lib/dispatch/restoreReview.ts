@@ -18,7 +18,7 @@ import {
 import { createEmptyChildRecords } from "@/lib/store/pending/childOperations";
 import type { OfflineState } from "@/lib/store/types";
 
-export type ReviewState = Pick<
+type ReviewState = Pick<
   OfflineState,
   "assignments" | "users" | "knownAssignments" | "knownUsers"
 >;

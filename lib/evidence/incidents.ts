@@ -29,7 +29,7 @@ const WARNING_TYPES = [
   { type: "objection", title: "Objected to the repossession" },
 ] as const;
 
-export interface IncidentWarning {
+interface IncidentWarning {
   title: string;
   /** The latest of `incidentCount` incidents of one type. */
   incident: Incident | Schemas["InheritedWarningRecord"];

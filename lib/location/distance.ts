@@ -16,18 +16,6 @@ export function getDistanceMiles(from: Coordinates, to: Coordinates): number {
   return EARTH_DIAMETER_MILES * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
-/** From `origin` through each waypoint in turn, without returning. */
-export function getRouteMiles(
-  origin: Coordinates,
-  waypoints: Coordinates[],
-): number {
-  return waypoints.reduce(
-    (miles, waypoint, index) =>
-      miles + getDistanceMiles(waypoints[index - 1] ?? origin, waypoint),
-    0,
-  );
-}
-
 /** "1.4 mi", "23 mi", or "about 23 mi" when approximate. */
 export function formatMiles(miles: number, isApproximate = false): string {
   const amount =

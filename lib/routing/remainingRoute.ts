@@ -8,7 +8,7 @@ import { getDepartureMinutes, getDriveMinutes } from "@/lib/routing/travelTime";
 import { createWaypoints } from "@/lib/routing/waypoints";
 import { isRemaining, type ResolvedStop } from "@/lib/runLists/progress";
 
-export interface RouteConstraints {
+interface RouteConstraints {
   endPoint?: Coordinates | null;
   /** When the route starts. Without it, appointments are ignored. */
   nowMs?: number;

@@ -9,7 +9,7 @@ import {
 } from "@/lib/syncQueue/queueItems";
 import { CONFLICT_MESSAGE } from "@/lib/timeline/describeNote";
 
-export interface Announcement {
+interface Announcement {
   title: string;
   message: string;
 }

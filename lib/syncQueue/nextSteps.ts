@@ -22,7 +22,7 @@ const NEXT_STEP_MESSAGES = {
   closed: FAILURE_MESSAGES.assignment_closed,
 };
 
-export type NextStep = keyof typeof NEXT_STEP_MESSAGES;
+type NextStep = keyof typeof NEXT_STEP_MESSAGES;
 
 type StepContext = Pick<OfflineState, "assignments" | "user">;
 

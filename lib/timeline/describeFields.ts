@@ -50,7 +50,7 @@ type ValueFormatter = (
   users: ReadonlyMap<string, User>,
 ) => string;
 
-export interface FieldFormat {
+interface FieldFormat {
   label: string;
   formatValue?: ValueFormatter;
 }

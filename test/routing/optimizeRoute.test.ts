@@ -1,10 +1,11 @@
-import { getDistanceMiles, getRouteMiles } from "@/lib/location/distance";
+import { getDistanceMiles } from "@/lib/location/distance";
 import {
   optimizeRoute,
   orderByNearestNeighbour,
   type RouteWaypoint,
 } from "@/lib/routing/optimizeRoute";
 import { getDepartureMinutes, getDriveMinutes } from "@/lib/routing/travelTime";
+import { getRouteMiles } from "@/test/routing/getRouteMiles";
 import { fc } from "@/test/support/seededFastCheck";
 
 fc.configureGlobal({ seed: 1 });
