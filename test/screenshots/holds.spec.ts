@@ -68,4 +68,8 @@ test("held assignment", async ({ company, openPhone }) => {
   await pressButton(page, "I understand");
   await waitForText(managerPage, "saw the alert");
   await captureScreen(managerPage, "hold-acknowledged");
+
+  await page.goto(`/assignments/${id}`);
+  await waitForText(page, "Release vehicle");
+  await captureScreen(page, "hold-on-hook");
 });

@@ -2,6 +2,11 @@ import { defineConfig } from "@playwright/test";
 
 import baseConfig from "@/playwright.config";
 
+const TIME_ZONE = "America/Phoenix";
+
+// The server inherits TZ, in which the seed dates its run lists.
+process.env.TZ = TIME_ZONE;
+
 export default defineConfig({
   ...baseConfig,
   metadata: { isSeeded: true },
@@ -9,7 +14,7 @@ export default defineConfig({
   projects: [
     {
       name: "screenshots",
-      use: { deviceScaleFactor: 2, timezoneId: "America/Phoenix" },
+      use: { deviceScaleFactor: 2, timezoneId: TIME_ZONE },
     },
   ],
 });

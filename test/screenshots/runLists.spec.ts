@@ -19,10 +19,6 @@ test("run lists of a working agent", async ({
   await captureScreen(page, "run-list", { allSizes: true });
   await captureScreen(page, "run-list-whole", { height: 1200 });
 
-  await dragStop(page, 3, 3);
-  await captureScreen(page, "run-list-dragging");
-  await page.mouse.up();
-
   await pressButton(page, "Options for stop 6");
   await captureScreen(page, "run-list-stop-menu");
   await pressButton(page, "Dismiss");
@@ -31,6 +27,11 @@ test("run lists of a working agent", async ({
   await captureScreen(page, "run-list-menu");
   await pressButton(page, /^Carry to a new list/);
   await captureScreen(page, "run-list-carry-over");
+  await pressButton(page, "Dismiss");
+
+  await pressButton(page, "List options");
+  await pressButton(page, /^Rename/);
+  await captureScreen(page, "run-list-edit");
   await pressButton(page, "Dismiss");
 
   await pressButton(page, "Add stops");
@@ -145,4 +146,8 @@ test("a run list of two stops", async ({ company, openPhone }) => {
   const { page } = await openPhone(company.agent, url);
   await page.getByText("Best order").waitFor();
   await captureScreen(page, "run-list-two-stops");
+
+  // Resizing the window moves the dragged stop, so this list must not be the seed's.
+  await dragStop(page, 1, 1);
+  await captureScreen(page, "run-list-dragging");
 });

@@ -103,6 +103,7 @@ test("tow after a confirmation by phone", async ({ company, openPhone }) => {
   await pressButton(page, "Confirm order");
   await pressButton(page, "Confirm by phone");
   await fillField(page, "Who confirmed by phone?", "Dana");
+  await captureScreen(page, "confirmation-by-phone");
   await pressButton(page, "Save confirmation");
   await waitUntilToastHidden(page);
 
@@ -113,9 +114,13 @@ test("tow after a confirmation by phone", async ({ company, openPhone }) => {
 
 test("rejected confirmation", async ({ company, openPhone }) => {
   const { id } = await createTruckAssignment(company);
-  const { page } = await openPhone(company.agent, `/assignments/${id}`);
+  const { page, goOffline } = await openPhone(
+    company.agent,
+    `/assignments/${id}`,
+  );
   await waitUntilSynced(page);
-  await page.route("**/sync?*", (route) => route.abort());
+  await goOffline();
+  await page.route("**/confirmations", (route) => route.continue());
   await waitForText(page, "Not confirmed");
   await company.manager.updateAssignment(id, { agent_id: null });
 
