@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Flex";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 import type { Photo } from "@/lib/api/types";
 import { formatTime } from "@/lib/format/dates";
 
@@ -24,6 +25,8 @@ export function PhotoChooserSheet({
   onOpenGallery,
   onClose,
 }: PhotoChooserSheetProps): ReactNode {
+  const { hasLargeText } = useLayout();
+
   function selectPhoto(photoId: string): void {
     onClose();
     onSelect(photoId);
@@ -51,7 +54,10 @@ export function PhotoChooserSheet({
     >
       <Row gap={0} align="flex-start" wrap style={styles.grid}>
         {[...photos].reverse().map((photo) => (
-          <View key={photo.id} style={styles.cell}>
+          <View
+            key={photo.id}
+            style={[styles.cell, hasLargeText && styles.wideCell]}
+          >
             <PhotoButton
               photo={photo}
               onPress={() => selectPhoto(photo.id)}
@@ -71,5 +77,6 @@ export function PhotoChooserSheet({
 const styles = StyleSheet.create({
   grid: { margin: -SPACING.tiny },
   cell: { width: "33.3%", padding: SPACING.tiny },
+  wideCell: { width: "50%" },
   button: { gap: SPACING.tiny },
 });

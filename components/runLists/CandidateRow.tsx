@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 
 import { AssignmentTypePill } from "@/components/assignments/AssignmentTypePill";
 import { StatusPill } from "@/components/assignments/StatusPill";
+import { IncidentWarningLine } from "@/components/incidents/IncidentWarnings";
 import { TouchableCard } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
 import { SelectionMark } from "@/components/ui/ListRow";
@@ -14,6 +15,7 @@ import type { Assignment } from "@/lib/api/types";
 import { describeAssignmentType } from "@/lib/assignments/assignmentTypes";
 import { describeAsset, STATUS_LABELS } from "@/lib/assignments/labels";
 import type { Coordinates } from "@/lib/device/adapters";
+import { getWarningTitle } from "@/lib/evidence/incidents";
 import { joinDetails } from "@/lib/format/text";
 
 interface CandidateRowProps {
@@ -39,22 +41,27 @@ export const CandidateRow = memo(function CandidateRow({
     : NO_DESTINATION_TEXT;
   const distanceText = describeDistance(destination?.location ?? null, origin);
   const title = describeAsset(assignment);
+  const warningTitle = getWarningTitle(assignment);
   return (
     <TouchableCard
       role="checkbox"
       aria-checked={isSelected}
       accessibilityLabel={[
+        warningTitle,
         title,
         case_number,
         STATUS_LABELS[status],
         joinDetails(address, distanceText, describeAssignmentType(assignment)),
-      ].join(", ")}
+      ]
+        .filter(Boolean)
+        .join(", ")}
       disabled={disabled}
       onPress={() => onToggle(id)}
       style={[styles.card, isSelected && styles.selected]}
     >
       <SelectionMark isSelected={isSelected} />
       <Column gap={1} fill>
+        <IncidentWarningLine title={warningTitle} />
         <Row gap={SPACING.tiny} justify="space-between" wrap>
           <Text variant="button" numberOfLines={2}>
             {title}

@@ -11,7 +11,7 @@ import { formatCount } from "@/lib/format/text";
 import { createWaypoints } from "@/lib/routing/waypoints";
 
 /** A short window gets a short map, which keeps the first stop in view. */
-const WINDOW_HEIGHT_FRACTION = 0.22;
+const WINDOW_HEIGHT_FRACTION = 0.24;
 const MIN_HEIGHT = 120;
 const MAX_HEIGHT = 200;
 

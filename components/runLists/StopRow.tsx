@@ -107,7 +107,7 @@ export const StopRow = memo(function StopRow({
         <StopBadge {...stop} />
         <Column gap={0} fill>
           <IncidentWarningLine title={warningTitle} />
-          <Text variant="button" numberOfLines={2}>
+          <Text variant="button" numberOfLines={3}>
             {title}
           </Text>
           {state === "on_hold" ? (

@@ -263,6 +263,20 @@ test("releasing a held vehicle keeps both records", async () => {
   });
 });
 
+test("an open release sheet keeps its input when a hold arrives", async () => {
+  const { server, manager, assignmentId } = await renderAssignmentScreen("", {
+    getOverrides: () => ({ tow_events: [createTowEventFixture()] }),
+  });
+  await pressButton("Release vehicle");
+  await fillFields({ Details: "Left in the driveway" });
+
+  server.updateAssignment(manager, assignmentId, { status: "OnHold" });
+  await screen.findByRole("button", { name: "I understand", disabled: false });
+  await pressButton("I understand");
+
+  expect(await screen.findByDisplayValue("Left in the driveway")).toBeVisible();
+});
+
 test("a manager sees the tow event arrive, with its agent", async () => {
   const { server, agent, assignmentId } = await renderAssignmentScreen("", {
     role: "manager",

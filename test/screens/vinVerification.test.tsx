@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createVinVerificationFixture } from "@/test/support/fixtures";
 import { fakeCamera } from "@/test/support/mocks/camera";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import { pressButton } from "@/test/support/pressButton";
@@ -103,6 +104,26 @@ test("a mismatch stays visible on the assignment", async () => {
     }),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ["004353", 1],
+  ["004352", 0],
+])(
+  "a reading of %s shows %d warnings above the vehicle",
+  async (observed_vin, expectedCount) => {
+    await renderAssignmentScreen("", {
+      getOverrides: () => ({
+        vin_verifications: [createVinVerificationFixture({ observed_vin })],
+      }),
+    });
+
+    await screen.findByText("On hook");
+
+    expect(screen.queryAllByText("This may be the wrong vehicle")).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test("an assignment without a VIN lists its serial number instead", async () => {
   await renderAssignmentScreen("/vin", {

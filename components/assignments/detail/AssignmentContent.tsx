@@ -38,6 +38,7 @@ import { TimelineCard } from "@/components/timeline/TimelineCard";
 import { FormerAgentNotice } from "@/components/towing/FormerAgentNotice";
 import { TowBanner } from "@/components/towing/TowBanner";
 import { TowRequestBanner } from "@/components/towRequests/TowRequestBanner";
+import { VinMismatchBanner } from "@/components/vin/VinMismatchBanner";
 import { useCurrentUser, useOfflineState } from "@/hooks/useOfflineState";
 import { useSyncRefresh } from "@/hooks/useSyncRefresh";
 import { getActiveTowEvent } from "@/lib/assignments/towState";
@@ -73,6 +74,10 @@ export const AssignmentContent = memo(function AssignmentContent({
     isRecoverable(assignment) && !getActiveTowEvent(assignment);
   const isPoliceDue = isPoliceNotificationDue(assignment);
   const policeBanner = isStored && <PoliceBanner assignment={assignment} />;
+  const isStoppedOnHook =
+    !hasFieldActions && getActiveTowEvent(assignment) !== null;
+  // The key keeps an open release sheet when a hold moves the banner.
+  const towBanner = isStored && <TowBanner key="tow" assignment={assignment} />;
   const historyCards = (
     <>
       {isManager && <AlertTimesCard assignment={assignment} />}
@@ -93,6 +98,8 @@ export const AssignmentContent = memo(function AssignmentContent({
       ) : (
         <DoNotRecoverBanner assignment={assignment} />
       )}
+      {isStoppedOnHook && towBanner}
+      <VinMismatchBanner assignment={assignment} />
       <RestrictionBanners assignment={assignment} />
       {isManager && isStored && !hasFieldActions && (
         <SharedVinBanner assignment={assignment} />
@@ -107,7 +114,7 @@ export const AssignmentContent = memo(function AssignmentContent({
       {needsLocating && <DestinationCard assignment={assignment} />}
       <LotCard assignment={assignment} />
       <ReleaseCard assignment={assignment} />
-      {isStored && <TowBanner assignment={assignment} />}
+      {!isStoppedOnHook && towBanner}
       {isManager && <NoticesCard assignment={assignment} />}
       {!isPoliceDue && policeBanner}
       {!isFormerAgent && <ConfirmationBanner assignment={assignment} />}
