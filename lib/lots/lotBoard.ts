@@ -1,4 +1,5 @@
 /** The Lot screen's lists, search and due rows. */
+import compact from "lodash/compact";
 import sortBy from "lodash/sortBy";
 
 import type { Assignment, Notice, User } from "@/lib/api/types";
@@ -18,6 +19,7 @@ import {
 import { canRecordLotWork } from "@/lib/rules/lotState";
 import { listOpenNotices } from "@/lib/rules/notices";
 import { isReleasable } from "@/lib/rules/releaseState";
+import { memoizeByRecord } from "@/lib/store/memoizeByRecord";
 import { describeTimeLeft } from "@/lib/towing/noticeLabels";
 
 export type DueView = "inventory_due" | "disposal_due";
@@ -67,11 +69,11 @@ export function buildLotBoard(
   };
 }
 
-function isInSlot({ placement, heldItems }: LotEntry, label: string): boolean {
-  return [placement?.event.space, ...heldItems.map(({ bin }) => bin)].some(
-    (slotLabel) => slotLabel && normalizeSearchText(slotLabel) === label,
-  );
-}
+const listSlotLabels = memoizeByRecord(({ placement, heldItems }: LotEntry) =>
+  compact([placement?.event.space, ...heldItems.map(({ bin }) => bin)]).map(
+    (label) => normalizeSearchText(label),
+  ),
+);
 
 /** A whole space or bin label matches first, since "B4" is also part of many VINs. */
 export function searchLotEntries(
@@ -82,7 +84,7 @@ export function searchLotEntries(
   const assignments = entries.map(({ assignment }) => assignment);
   return [
     ...new Set([
-      ...entries.filter((entry) => isInSlot(entry, label)),
+      ...entries.filter((entry) => listSlotLabels(entry).includes(label)),
       ...searchAssignments(assignments, search).map(getLotEntry),
     ]),
   ];
