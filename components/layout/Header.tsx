@@ -17,7 +17,10 @@ export interface HeaderProps {
   title: string;
   /** `menu` for the drawer's destinations, `close` for forms, otherwise `back`. */
   navigationButton?: "menu" | "back" | "close";
-  accessory?: ReactNode;
+  /** Replaces the sync badge. */
+  badge?: ReactNode;
+  /** An `IconButton` after the badge. */
+  headerAction?: ReactNode;
 }
 
 function MenuButton(): ReactNode {
@@ -60,10 +63,11 @@ const NavigationButton = memo(function NavigationButton({
   );
 });
 
-export function Header({
+export const Header = memo(function Header({
   title,
   navigationButton,
-  accessory,
+  badge,
+  headerAction,
 }: HeaderProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -90,12 +94,13 @@ export function Header({
           {title}
         </Text>
         <Row gap={0} style={styles.accessory}>
-          {accessory}
+          {badge}
+          {headerAction}
         </Row>
       </MaxFontScaleContext>
     </Row>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   header: {

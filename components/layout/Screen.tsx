@@ -8,9 +8,13 @@ import {
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStore } from "zustand";
 
 import { Header, type HeaderProps } from "@/components/layout/Header";
-import { FooterHeightContext } from "@/components/layout/ScrollContent";
+import {
+  FooterHeightContext,
+  NO_FOOTER_STORE,
+} from "@/components/layout/ScrollContent";
 import { ToastSlot, ToastView } from "@/components/root/ToastView";
 import { ShiftStrip } from "@/components/shifts/ShiftStrip";
 import { SyncBadge } from "@/components/sync/SyncBadge";
@@ -21,12 +25,10 @@ import { UserSessionContext } from "@/context/SessionContext";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 
-interface ScreenProps
-  extends PropsWithChildren, Omit<HeaderProps, "accessory"> {
-  /** Replaces the sync badge. */
-  badge?: ReactNode;
-  /** An `IconButton` after the badge. */
-  headerAction?: ReactNode;
+/** One element, so that the memoized header receives an unchanged prop. */
+const SYNC_BADGE = <SyncBadge />;
+
+interface ScreenProps extends PropsWithChildren, HeaderProps {
   /** The primary actions: a button row at the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
   /**
@@ -44,7 +46,6 @@ function FocusedToastSlot({ children }: PropsWithChildren): ReactNode {
 /** The layout of every screen. `children` is a `ScrollContent` or a list. */
 export function Screen({
   badge,
-  headerAction,
   footer,
   contentLayout = "column",
   children,
@@ -54,7 +55,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { hasCompactHeight, hasTwoColumns } = useLayout();
   const isSignedIn = useContext(UserSessionContext) !== null;
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeightStore] = useState(() => createStore(() => 0));
   const footerPadding = Math.max(insets.bottom, SPACING.gap);
   const isFooterSticky = Boolean(footer) && !hasCompactHeight;
   const keyboardOffset = {
@@ -68,19 +69,13 @@ export function Screen({
 
   return (
     <View style={styles.screen}>
-      <Header
-        {...headerProps}
-        accessory={
-          <>
-            {badge ?? (isSignedIn && <SyncBadge />)}
-            {headerAction}
-          </>
-        }
-      />
+      <Header {...headerProps} badge={badge ?? (isSignedIn && SYNC_BADGE)} />
       {isSignedIn && (
         <ShiftStrip isWarningOnly={headerProps.navigationButton !== "menu"} />
       )}
-      <FooterHeightContext value={isFooterSticky ? footerHeight : 0}>
+      <FooterHeightContext
+        value={isFooterSticky ? footerHeightStore : NO_FOOTER_STORE}
+      >
         <View
           style={[
             styles.content,
@@ -105,7 +100,9 @@ export function Screen({
         <KeyboardStickyView
           enabled={isFooterSticky}
           offset={keyboardOffset}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) =>
+            footerHeightStore.setState(event.nativeEvent.layout.height)
+          }
           style={[
             styles.footer,
             {

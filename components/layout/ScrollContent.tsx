@@ -17,6 +17,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
+import { createStore, useStore } from "zustand";
 
 import { ThemedRefreshControl } from "@/components/ui/ThemedRefreshControl";
 import { SIZES, SPACING } from "@/constants/theme";
@@ -27,7 +28,9 @@ import type { RefreshState } from "@/hooks/useSyncRefresh";
 /** Reserves space above the footer for the focused field's error. */
 const FOCUSED_FIELD_CLEARANCE = 48;
 
-export const FooterHeightContext = createContext(0);
+export const NO_FOOTER_STORE = createStore(() => 0);
+/** A store, so that measuring the footer does not render the screen. */
+export const FooterHeightContext = createContext(NO_FOOTER_STORE);
 
 function InputScrollView({
   extraClearance,
@@ -36,7 +39,7 @@ function InputScrollView({
   extraClearance: number;
   ref: Ref<KeyboardAwareScrollViewRef>;
 }): ReactNode {
-  const footerHeight = useContext(FooterHeightContext);
+  const footerHeight = useStore(useContext(FooterHeightContext));
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE + extraClearance}
