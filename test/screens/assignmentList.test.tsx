@@ -64,6 +64,27 @@ test("a card opens its assignment", async () => {
   expect(screen).toHavePathname(`/assignments/${assignment.id}`);
 });
 
+test("a pulled top assignment gets a new card, which cancels a press on the old one", async () => {
+  const { server, agent } = await renderList();
+  const topCard = screen.getByRole("button", { name: /, C-3,/ });
+  server.addAssignment(agent, { case_number: "C-4" });
+
+  await pullToRefresh();
+
+  expect(await screen.findByRole("button", { name: /, C-4,/ })).not.toBe(
+    topCard,
+  );
+});
+
+test("a search recycles the top card", async () => {
+  await renderList();
+  const topCard = screen.getByRole("button", { name: /, C-3,/ });
+
+  await enterSearch("Delgado");
+
+  expect(topCard).toHaveAccessibleName(/, C-1,/);
+});
+
 test("a status chip lists that status", async () => {
   await renderList();
 

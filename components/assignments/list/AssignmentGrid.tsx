@@ -5,6 +5,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from "react";
@@ -66,6 +67,19 @@ function getItemKey(item: GridItem, index: number, queryKey: string): string {
   return queryKey + (isHeading(item) ? item : item.id);
 }
 
+/**
+ * Changes when a pull replaces the top item, because remounting its row cancels a press that
+ * began on the previous one. A new query recycles the row, which costs less.
+ */
+function useTopRowKey(item: GridItem | undefined, queryKey: string): number {
+  const itemId = item && !isHeading(item) ? item.id : null;
+  const [top, setTop] = useState({ itemId, queryKey, rowKey: 0 });
+  if (top.queryKey !== queryKey) setTop({ ...top, itemId, queryKey });
+  else if (top.itemId !== itemId)
+    setTop({ ...top, itemId, rowKey: top.rowKey + 1 });
+  return top.rowKey;
+}
+
 function getItemType(item: GridItem): string {
   return isHeading(item) ? item : "card";
 }
@@ -107,6 +121,7 @@ export function AssignmentGrid({
   );
 
   const queryKey = JSON.stringify([search, filters, sortOrder, columnSort]);
+  const topRowKey = useTopRowKey(items[0], queryKey);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [queryKey]);
@@ -136,8 +151,7 @@ export function AssignmentGrid({
         );
       }
       const canSelect = isSelectable(item);
-      // Remounting cancels a press that began on the previous top item.
-      const key = index === 0 ? item.id : undefined;
+      const key = index === 0 ? topRowKey : undefined;
       const isSelected = canSelect ? selectedIds?.has(item.id) : undefined;
       if (variant !== "cards") {
         const AssignmentRow = ROW_COMPONENTS[variant];
@@ -172,6 +186,7 @@ export function AssignmentGrid({
       serverNowMs,
       sortOrder,
       toggleAssignment,
+      topRowKey,
       variant,
     ],
   );
