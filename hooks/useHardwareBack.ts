@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
@@ -7,8 +7,11 @@ import { useOverlayStore } from "@/context/OverlayContext";
 /** While `onBack` is set, Android's back button calls it instead of leaving the screen. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
   const overlayStore = useOverlayStore();
-  const isEnabled = useIsFocused() && onBack !== undefined;
+  // `useIsFocused` would render the caller while it opens another screen.
+  const navigation = useNavigation();
+  const isEnabled = onBack !== undefined;
   const handleBackPress = useEffectEvent(() => {
+    if (!navigation.isFocused()) return false;
     // This listener may be newer than that of an open overlay, and so run first.
     if (overlayStore.getState().overlays.length > 0) return false;
     onBack?.();

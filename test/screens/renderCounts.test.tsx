@@ -145,6 +145,17 @@ test("a navigation renders only the drawer rows that change", async () => {
   expect(texts).not.toContain("Run Lists");
 });
 
+test("covering the list renders none of it", async () => {
+  await renderScreen("manager", "/assignments");
+
+  const texts = await recordRenderedTexts(() =>
+    act(() => router.navigate("/profile")),
+  );
+
+  expect(texts).toContain("Profile");
+  expect(texts).not.toContain("Select");
+});
+
 test("a covered screen shows the change once it has focus again", async () => {
   const { phone, changeModel } = await renderScreen("agent", "/assignments");
   await phone.openUrl("/profile");
