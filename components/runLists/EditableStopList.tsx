@@ -25,9 +25,9 @@ import type { ResolvedStop, RunListProgress } from "@/lib/runLists/progress";
 
 /** Reanimated 4 ignores the list's rest thresholds, and a drop is reported only once its spring ends. */
 const DRAG_SPRING_CONFIG = { stiffness: 500 };
-/** The usual heights of a row, and of the bars and the route card around the rows. */
+/** The smallest usual heights of a row, and of the bars and the route card around the rows. */
 const ROW_HEIGHT = 72;
-const NON_ROW_HEIGHT = 560;
+const NON_ROW_HEIGHT = 520;
 const ROWS_PER_BATCH = 5;
 /** In screen heights, before and after the first scroll. */
 const INITIAL_WINDOW_SIZE = 2;
