@@ -2,6 +2,7 @@
 import { parseISO } from "date-fns/parseISO";
 import mapValues from "lodash/mapValues";
 
+import { getTimeZoneLabel } from "@/lib/accounts/timeZones";
 import { getUserName } from "@/lib/accounts/users";
 import {
   ADDRESS_TYPE_LABELS,
@@ -36,6 +37,7 @@ import {
   PROPERTY_CATEGORY_LABELS,
   PROPERTY_OUTCOME_LABELS,
 } from "@/lib/lots/labels";
+import { describeNearestTown } from "@/lib/map/towns";
 import {
   ASSET_CHECK_LABELS,
   ID_DOCUMENT_LABELS,
@@ -212,7 +214,6 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
     formatValue: createEnumFormatter(DELIVERY_METHOD_LABELS),
   },
   tracking_number: { label: "Tracking number" },
-  state_code: { label: "State", formatValue: getStateName },
   receipt_number: { label: "Receipt" },
   id_document_type: {
     label: "Photo ID",
@@ -240,10 +241,11 @@ export const FIELD_FORMATS: Record<string, FieldFormat> = {
   withdrawal_started_at: { label: "Stopped", formatValue: formatDateTime },
   withdrawal_ended_at: { label: "Active again", formatValue: formatDateTime },
   location_text: { label: "Location" },
-  time_zone: { label: "Time zone" },
   coordinates: { label: "GPS" },
   lat: { label: "Latitude" },
   lng: { label: "Longitude" },
+  state_code: { label: "State", formatValue: getStateName },
+  time_zone: { label: "Time zone", formatValue: getTimeZoneLabel },
   storage_destination: { label: "Taken to" },
   tow_reference: { label: "Tow reference" },
 
@@ -277,9 +279,11 @@ function mergeCoordinates(entriesByField: Map<string, FieldEntry>): void {
   if (typeof lat !== "number" || typeof lng !== "number") return;
   entriesByField.delete("lat");
   entriesByField.delete("lng");
+  const townText = describeNearestTown({ lat, lng });
+  const coordinateText = formatCoordinates({ lat, lng });
   entriesByField.set("coordinates", {
     field: "coordinates",
-    value: formatCoordinates({ lat, lng }),
+    value: townText ? `${townText} (${coordinateText})` : coordinateText,
     previous_value: null,
   });
 }
@@ -306,7 +310,7 @@ function describeEntry(
   return previousText ? `${description} (was ${previousText})` : description;
 }
 
-/** One line per field, such as "Colour: White (was Silver)". */
+/** One line per field, such as "Color: White (was Silver)". */
 export function describeFields(
   entries: FieldEntry[],
   users: ReadonlyMap<string, User>,

@@ -25,6 +25,8 @@ test.each([
   ["agent_id", agent.id, null, "Agent: Alex Agent"],
   ["keys_present", false, null, "Keys: No"],
   ["odometer", 0, null, "Odometer: 0 mi"],
+  ["time_zone", "America/Phoenix", null, "Time zone: Arizona Time"],
+  ["time_zone", "America/Indiana/Tell_City", null, "Time zone: Tell City Time"],
   ["year", 2019, null, "Year: 2019"],
   [
     "recovered_at",
@@ -38,14 +40,20 @@ test.each([
   ]);
 });
 
-test("joins latitude and longitude", () => {
-  const entries = [
-    { field: "lng", value: -111.78402, previous_value: null },
-    { field: "lat", value: 33.39871, previous_value: null },
-  ];
+test.each([
+  [33.39871, -111.78402, "GPS: 2.8 mi SE of Mesa (33.39871, -111.78402)"],
+  [30, -140, "GPS: 30.00000, -140.00000"],
+])(
+  "joins latitude %d and longitude %d after the nearest town",
+  (lat, lng, expectedLine) => {
+    const entries = [
+      { field: "lng", value: lng, previous_value: null },
+      { field: "lat", value: lat, previous_value: null },
+    ];
 
-  expect(describeFields(entries, users)).toEqual(["GPS: 33.39871, -111.78402"]);
-});
+    expect(describeFields(entries, users)).toEqual([expectedLine]);
+  },
+);
 
 test("joins a reading and its unit", () => {
   const entries = [
