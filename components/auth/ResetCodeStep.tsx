@@ -20,6 +20,7 @@ import {
   resetPassword,
   type ResetRecipient,
 } from "@/lib/accounts/passwords";
+import { formatPhoneNumber } from "@/lib/format/text";
 
 interface ResetCodeStepProps {
   recipient: ResetRecipient;
@@ -79,7 +80,7 @@ export function ResetCodeStep({
               ? RESET_CODE_SENT_MESSAGE
               : "Enter the code you have"
           }
-          message={`Look for ${isEmail ? "an e-mail" : "a text"} to ${recipient.address}. The code works for 10 minutes.`}
+          message={`Look for ${isEmail ? "an e-mail" : "a text"} to ${formatPhoneNumber(recipient.address)}. The code works for 10 minutes.`}
         />
         <FormSection>
           <TextField

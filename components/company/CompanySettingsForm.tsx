@@ -101,7 +101,7 @@ export function CompanySettingsForm({
           <TextField
             control={form.control}
             name="police_deadline_minutes"
-            label="Deadline in minutes"
+            label="Police call, in minutes"
             hint="For states without rules. Counts down from the hook or recovery."
             icon="alarm"
             inputMode="numeric"

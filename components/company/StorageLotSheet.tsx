@@ -75,6 +75,7 @@ export function StorageLotSheet({
         name="name"
         label="Lot name"
         placeholder="Main lot"
+        wrapsText
         autoCapitalize="words"
         autoComplete="off"
       />
@@ -100,8 +101,9 @@ export function StorageLotSheet({
         name="hours"
         label="Hours"
         hint="Debtors read the address, phone and hours on their property list."
-        placeholder="Monday to Friday, 8 AM to 5 PM"
+        placeholder="Mon–Fri, 8 AM–5 PM"
         icon="time"
+        wrapsText
         returnKeyType="done"
       />
       {lot && (

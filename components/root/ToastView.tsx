@@ -15,8 +15,8 @@ import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { MaxFontScaleContext, Text } from "@/components/ui/Text";
+import { MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
 import {
   IsTopLayerContext,
   useOverlayStore,
@@ -134,7 +134,11 @@ function ToastFrame({
   const styles = useStyles();
   return (
     <View role="status" style={[styles.frame, styles[variant]]}>
-      <View style={[styles.content, { maxWidth }]}>{children}</View>
+      <View style={[styles.content, { maxWidth }]}>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          {children}
+        </MaxFontScaleContext>
+      </View>
     </View>
   );
 }
@@ -171,10 +175,7 @@ function NoticeToast({
         gap={SPACING.tiny}
         fill
         wrap
-        style={[
-          styles.noticeContent,
-          hasLargeText && action && styles.stackedContent,
-        ]}
+        style={[styles.noticeContent, action && styles.actionContent]}
       >
         <Column
           gap={2}
@@ -228,7 +229,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   notice: { padding: SPACING.tiny, paddingLeft: SPACING.screen },
   noticeContent: { marginLeft: 10 },
-  stackedContent: { paddingBottom: SPACING.small },
-  message: { flexBasis: "55%", flexGrow: 1, paddingVertical: SPACING.small },
+  actionContent: { paddingBottom: SPACING.tiny },
+  // On a small phone, the action wraps below the message.
+  message: { flexBasis: 180, flexGrow: 1, paddingVertical: SPACING.small },
   fullWidthMessage: { flexBasis: "100%" },
 }));

@@ -51,14 +51,14 @@ export function LostPhoneSheet({
       }}
       onClose={onClose}
     >
-      <Text>
-        Each phone erases its orders, photos and documents the next time
-        Hookline connects. Unsent work is kept.
-      </Text>
       <UnsentWorkBanner
         memberId={member.id}
         consequence="It arrives only after a new sign-in on that phone."
       />
+      <Text>
+        Each phone erases its orders, photos and documents the next time
+        Hookline connects. Unsent work is kept.
+      </Text>
       <Text color="secondaryText">
         {isCurrentUser
           ? "That includes this phone, where you can sign in again at once. Change your password if the lost one had it saved."

@@ -1,14 +1,12 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Column } from "@/components/ui/Flex";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { SPACING, type Tone } from "@/constants/theme";
-
-/** In a shorter window, the icon would push the actions out of view. */
-const MIN_ICON_WINDOW_HEIGHT = 600;
+import { useLayout } from "@/hooks/useLayout";
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -26,12 +24,10 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const { hasIllustrationSpace } = useLayout();
   return (
     <Column gap={20} align="center" justify="center" style={styles.container}>
-      {height >= MIN_ICON_WINDOW_HEIGHT && (
-        <IconTile icon={icon} tone={tone} size={92} />
-      )}
+      {hasIllustrationSpace && <IconTile icon={icon} tone={tone} size={92} />}
       <Column gap={SPACING.small}>
         <Text variant="heading" align="center" role="heading">
           {title}

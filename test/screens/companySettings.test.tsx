@@ -27,7 +27,7 @@ test("edited settings reach the server", async () => {
   await selectOption(/^Hawaii Time/);
   await fillFields({
     "Office phone": "808 555 0100",
-    "Deadline in minutes": "120",
+    "Police call, in minutes": "120",
   });
 
   await pressButton("Save");

@@ -124,7 +124,7 @@ test("company settings with invalid input", async ({
 }) => {
   const { page } = await openPhone(manager, "/company");
   await fillField(page, "Company name", "");
-  await fillField(page, "Deadline in minutes", "0");
+  await fillField(page, "Police call, in minutes", "0");
   await pressButton(page, "Save");
   await expect(page.getByText("Enter your company’s name")).toBeVisible();
   await captureScreen(page, "company-errors", { height: 1300 });
