@@ -5,6 +5,7 @@ exits. The processes come from multiprocessing's fork server, a spawned interpre
 holds the application's modules and none of its connections.
 """
 
+import gc
 import logging
 import multiprocessing
 import os
@@ -185,6 +186,8 @@ def _run_process(function: Callable[[], Result], pool: ProcessPool) -> Future[Re
 def _call_in_child(
     function: Callable[[], Result], max_memory_bytes: int | None
 ) -> Result:
+    # A full garbage collection would scan, and thereby copy, the preloaded modules.
+    gc.freeze()
     Thread(target=_exit_with_parent, daemon=True).start()
     _restrict_error_output()
     # Only Linux enforces RLIMIT_AS.

@@ -12,15 +12,15 @@ test("an import that loses a batch's response resumes and adds each assignment o
 }) => {
   const { page } = await openPhone(manager, "/import");
   const { restoreConnection } = await interruptSecondBatch(page);
-  await chooseSpreadsheet(page, "orders.csv", Buffer.from(buildCleanCsv(450)));
+  await chooseSpreadsheet(page, "orders.csv", Buffer.from(buildCleanCsv(550)));
   await submitMapping(page);
 
-  await page.getByRole("button", { name: "Import 450 assignments" }).click();
+  await page.getByRole("button", { name: "Import 550 assignments" }).click();
   await expect(
-    page.getByText("At least 200 of 450 assignments added"),
+    page.getByText("At least 250 of 550 assignments added"),
   ).toBeVisible();
   await restoreConnection();
   await page.getByRole("button", { name: "Assign them" }).click();
 
-  await expect(page.getByRole("radio", { name: "All 450" })).toBeVisible();
+  await expect(page.getByRole("radio", { name: "All 550" })).toBeVisible();
 });

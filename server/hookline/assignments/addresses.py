@@ -5,8 +5,6 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import insert
-
 from hookline import limits
 from hookline.api.errors import ApiError, NotFoundError
 from hookline.assignments.address_parsing import Locality, parse_locality
@@ -21,6 +19,7 @@ from hookline.models.addresses import (
     CoordinatePrecision,
 )
 from hookline.models.assignments import Assignment
+from hookline.models.bulk_inserts import encode_rows, insert_rows
 from hookline.models.columns import generate_id
 
 ABBREVIATIONS = {
@@ -57,11 +56,11 @@ class NewAddress(NamedTuple):
 
 
 def build_address_values(
-    context: ChangeContext, address: NewAddress, default_state: str = ""
+    address: NewAddress, default_state: str = ""
 ) -> Mapping[str, object]:
-    """Return the column values other than the ids, `position` and `created_at`."""
+    """Return the column values that follow from `address`."""
     locality = parse_locality(address.address_text, default_state)
-    values = address._asdict() | locality._asdict() | {"created_by": context.user.id}
+    values = address._asdict() | locality._asdict()
     if address.lat is None:
         values["coordinate_precision"] = get_centroid_precision(locality)
     return values
@@ -85,19 +84,22 @@ def insert_addresses(
     for assignment_id, addresses in addresses_by_assignment_id.items():
         default_state = ""
         for position, address in enumerate(addresses):
-            values = build_address_values(context, address, default_state)
+            values = build_address_values(address, default_state)
             default_state = default_state or str(values["state"])
             rows.append(
                 {
                     **values,
                     "id": generate_id() if position else assignment_id,
-                    "company_id": context.user.company_id,
                     "assignment_id": assignment_id,
                     "position": position,
-                    "created_at": created_at,
                 }
             )
-    db.session.connection().execute(insert(AssignmentAddress), rows)
+    insert_rows(
+        encode_rows(AssignmentAddress, rows),
+        company_id=context.user.company_id,
+        created_by=context.user.id,
+        created_at=created_at,
+    )
 
 
 def find_address(assignment: Assignment, address_id: str) -> AssignmentAddress | None:
@@ -125,7 +127,8 @@ def add_address(
     row = AssignmentAddress(
         id=address_id,
         position=assignment.assignment_addresses[-1].position + 1,
-        **build_address_values(context, address, assignment.primary_address.state),
+        created_by=context.user.id,
+        **build_address_values(address, assignment.primary_address.state),
     )
     add_child(context, assignment, row)
 

@@ -26,6 +26,7 @@ from hookline.clock import get_current_time
 from hookline.database import db
 from hookline.models.addresses import AssignmentAddress
 from hookline.models.assignments import Assignment, AssignmentRevision
+from hookline.models.bulk_inserts import encode_rows, insert_rows
 
 
 def apply_create(context: ChangeContext, operation: CreateAssignmentOperation) -> None:
@@ -114,24 +115,26 @@ def create_assignments(
             {
                 **payload.model_dump(exclude={"address", "lat", "lng"}),
                 "id": assignment_id,
-                "company_id": context.user.company_id,
                 "client_id": client.id,
                 "client_name": client.name,
                 "client_reference": reference,
                 "client_confirmed_active_at": confirmed_times.get(assignment_id),
                 # The primary address is not counted.
                 "child_count": len(addresses_by_id[assignment_id]) - 1,
-                "created_at": now,
-                "updated_at": now,
-                "updated_by": context.user.id,
-                "updated_by_device_id": context.device_id,
                 "change_sequence": context.transaction.allocate_sequence(
                     AggregateKey("assignments", assignment_id), payload.agent_id
                 ),
             }
         )
     db.session.flush()
-    db.session.connection().execute(insert(Assignment), rows)
+    insert_rows(
+        encode_rows(Assignment, rows),
+        company_id=context.user.company_id,
+        created_at=now,
+        updated_at=now,
+        updated_by=context.user.id,
+        updated_by_device_id=context.device_id,
+    )
     insert_addresses(context, addresses_by_id, now)
     hold_new_assignments(context, assignments, holds_by_id or {})
     record_first_revisions(payloads_by_id.keys())

@@ -172,7 +172,9 @@ def join_parts(separator: str, *parts: str | None) -> str:
 def compose_debtor_name(values: Mapping[str, str]) -> str:
     full_name = values.get("debtor_name", "")
     last_name = values.get("debtor_last_name", "")
-    if re.search(rf"\b{re.escape(last_name)}(?!\w)", full_name, re.IGNORECASE):
+    if full_name and re.search(
+        rf"\b{re.escape(last_name)}(?!\w)", full_name, re.IGNORECASE
+    ):
         return full_name
     # With a "Surname" column, a "Name" column holds the first name.
     first_name = values.get("debtor_first_name", full_name)

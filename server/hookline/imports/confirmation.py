@@ -23,7 +23,12 @@ from hookline.imports.schemas import (
 from hookline.imports.staging import MissingStepError, get_visible_import
 from hookline.models.accounts import User
 from hookline.models.assignments import Assignment
-from hookline.models.imports import PRESELECTED_KINDS, ImportChange, SpreadsheetImport
+from hookline.models.imports import (
+    PRESELECTED_KINDS,
+    ImportChange,
+    ImportPreviewRow,
+    SpreadsheetImport,
+)
 
 TIMESTAMP_BATCH_SIZE = 1000
 
@@ -83,8 +88,11 @@ def save_mappings(
     client_names = {request.client_name or ""}
     for outcome in ("new", "duplicate"):
         statement = select_preview_rows(spreadsheet_import.id, outcome)
-        for row in db.session.scalars(statement.limit(limits.IMPORT_BATCH_SIZE)):
-            client_names.add(row.field_values.get("client_name", ""))
+        statement = statement.limit(limits.IMPORT_BATCH_SIZE)
+        for field_values in db.session.scalars(
+            statement.with_only_columns(ImportPreviewRow.field_values)
+        ):
+            client_names.add(field_values.get("client_name", ""))
     layout = get_sheet_layout(spreadsheet_import, request.sheet_index)
     # A fixed order keeps two managers' confirmations from deadlocking.
     for client_name in sorted(client_names):

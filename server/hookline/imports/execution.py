@@ -6,40 +6,33 @@ from hookline import limits
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.database import begin_transaction, db
 from hookline.imports.change_application import apply_changes
-from hookline.imports.results import (
-    IS_PENDING,
-    count_outcomes,
-    select_changes,
-    select_preview_rows,
-)
+from hookline.imports.new_rows import NewRow, load_new_rows
+from hookline.imports.results import IS_PENDING, count_outcomes, select_changes
 from hookline.imports.row_creation import create_batch
 from hookline.imports.schemas import ImportCounts
 from hookline.imports.staging import MissingStepError, get_visible_import
 from hookline.models.accounts import User
-from hookline.models.imports import ImportChange, ImportPreviewRow
+from hookline.models.imports import ImportChange
 
 
-def load_next_batch(
-    import_id: str,
-) -> tuple[Sequence[ImportChange], Sequence[ImportPreviewRow]]:
+def load_next_batch(import_id: str) -> tuple[Sequence[ImportChange], Sequence[NewRow]]:
     """Return changes or new rows: stops, stopped rows, other changes, active rows.
 
     In that order a VIN is restricted before anything with it is released or created,
     wherever the import is interrupted.
     """
-    pending_changes = (
+    changes = db.session.scalars(
         select_changes(import_id)
         .where(IS_PENDING)
         .limit(limits.IMPORT_CHANGE_BATCH_SIZE)
-    )
-    new_rows = select_preview_rows(import_id, "new").limit(limits.IMPORT_BATCH_SIZE)
-    if changes := db.session.scalars(pending_changes.filter_by(kind="stop")).all():
-        return changes, []
-    if rows := db.session.scalars(new_rows.filter_by(is_active=False)).all():
-        return [], rows
-    if changes := db.session.scalars(pending_changes).all():
-        return changes, []
-    return [], db.session.scalars(new_rows).all()
+    ).all()
+    # Stops have the lowest numbers.
+    if stops := [change for change in changes if change.kind == "stop"]:
+        return stops, []
+    rows = load_new_rows(import_id, limits.IMPORT_BATCH_SIZE)
+    if stopped_rows := [row for row in rows if not row.is_active]:
+        return [], stopped_rows
+    return (changes, []) if changes else ([], rows)
 
 
 def import_next_batch(user: User, import_id: str) -> ImportCounts:

@@ -24,6 +24,9 @@ from hookline.models.imports import ImportField, StatusAnswer
 MAX_STATUS_COLUMN_VALUES = 50
 FREE_TEXT_WORD_COUNT = 3
 FLAG_VALUES = YES_VALUES | NO_VALUES
+# The header "State" can name either a part of the address or a status, and an
+# "Order type" can be "Close".
+MARK_FIELDS = {None, "status", "notes", "state", "assignment_type"}
 
 STATUS_HEADER_PATTERN = re.compile(r"status|\b(stat|sts|stage|disposition|action)\b")
 # "Amount paid" and "Last paid" have a stop word, but are filled for active orders.
@@ -95,11 +98,7 @@ def find_column_marks(
     header: str, field: ImportField | None, values: set[str]
 ) -> dict[str, Mark]:
     """Return the mark of each of a column's `values` that is one."""
-    # The header "State" can name either a part of the address or a status, and
-    # an "Order type" can be "Close".
-    if field not in (None, "status", "notes", "state", "assignment_type") or not any(
-        values
-    ):
+    if not any(values):
         return {}
     if has_stop_word(header) and not PAYMENT_HEADER_PATTERN.search(
         normalize_words(header)
@@ -140,6 +139,8 @@ def add_column_marks(
 ) -> None:
     aligned_rows = [row for row in rows if row.is_aligned]
     for index, (header, field) in enumerate(zip(headers, column_fields, strict=True)):
+        if field not in MARK_FIELDS:
+            continue
         cells = [row.source.get_cell(index) for row in aligned_rows]
         marks_by_value = find_column_marks(header, field, set(cells))
         for row, cell in zip(aligned_rows, cells, strict=True):

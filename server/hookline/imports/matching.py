@@ -207,8 +207,13 @@ def load_assignment_index(
     clients_by_key: Mapping[str, Client],
     rows: Sequence[SourceRow],
     request: ImportPreviewRequest,
+    *,
+    can_have_stops: bool,
 ) -> AssignmentIndex:
-    """Load the clients' unclosed assignments, and what the remaining rows may match."""
+    """Load the clients' unclosed assignments, and what the remaining rows may match.
+
+    Only a stop finds an assignment by its VIN.
+    """
     has_client = Assignment.client_id.in_({row.id for row in clients_by_key.values()})
     is_unclosed = Assignment.closed_at.is_(None)
     assignments = load_snapshots(company_id, has_client, is_unclosed)
@@ -216,15 +221,17 @@ def load_assignment_index(
     known_references = {row.client_reference for row in assignments}
     index = request.column_fields.index("case_number")
     other_rows = [row for row in rows if row.get_cell(index) not in known_references]
-    references = read_column(other_rows, request, "case_number")
-    for column in (Assignment.client_reference, Assignment.reserved_case_number):
+    if clients_by_key:
+        references = read_column(other_rows, request, "case_number")
+        for column in (Assignment.client_reference, Assignment.reserved_case_number):
+            assignments += load_snapshots_by_value(
+                company_id, column, references, has_client
+            )
+    if can_have_stops:
+        vins = {vin.upper() for vin in read_column(other_rows, request, "vin")}
         assignments += load_snapshots_by_value(
-            company_id, column, references, has_client
+            company_id, Assignment.vin, vins, is_unclosed
         )
-    vins = {vin.upper() for vin in read_column(other_rows, request, "vin")}
-    assignments += load_snapshots_by_value(
-        company_id, Assignment.vin, vins, is_unclosed
-    )
 
     restrictions = db.session.execute(
         select(

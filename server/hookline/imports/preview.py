@@ -21,13 +21,11 @@ from hookline.imports.schemas import (
     ImportPreviewResponse,
     ImportSheetLayout,
 )
-from hookline.imports.staging import (
-    get_visible_import,
-    insert_staged_rows,
-    load_source_rows,
-)
+from hookline.imports.sheets import decode_source_rows
+from hookline.imports.staging import get_visible_import, load_source_chunks
 from hookline.models.accounts import Company, User
 from hookline.models.assignments import Assignment
+from hookline.models.bulk_inserts import insert_rows
 from hookline.models.imports import ImportChange, ImportPreviewRow, SpreadsheetImport
 
 
@@ -77,7 +75,9 @@ def load_other_sheet_references(
     for sheet_index, layout in enumerate(layouts):
         if sheet_index == request.sheet_index:
             continue
-        rows = load_source_rows(spreadsheet_import.id, sheet_index)
+        rows = decode_source_rows(
+            load_source_chunks(spreadsheet_import.id, sheet_index)
+        )
         headers = layout.get_headers()
         fields = suggest_column_fields(
             headers,
@@ -96,16 +96,22 @@ def load_preview_input(
     layout = get_sheet_layout(spreadsheet_import, request.sheet_index)
     validate_mapping(request, len(layout.columns))
     company_id = spreadsheet_import.company_id
-    rows = load_source_rows(spreadsheet_import.id, request.sheet_index)
+    chunks = load_source_chunks(spreadsheet_import.id, request.sheet_index)
+    rows = decode_source_rows(chunks)
     clients_by_key = load_sheet_clients(company_id, rows, request)
+    saved_answers = load_saved_answers(company_id, clients_by_key.values())
+    answers = {*saved_answers.values(), *(row.answer for row in request.status_answers)}
+    can_have_stops = not answers <= {"active", "skip"}
     return PreviewInput(
         request,
         spreadsheet_import.uploaded_at,
         layout,
-        rows,
+        chunks,
         load_other_sheet_references(spreadsheet_import, request),
-        load_assignment_index(company_id, clients_by_key, rows, request),
-        load_saved_answers(company_id, clients_by_key.values()),
+        load_assignment_index(
+            company_id, clients_by_key, rows, request, can_have_stops=can_have_stops
+        ),
+        saved_answers,
         ZoneInfo(db.session.get_one(Company, company_id).time_zone),
     )
 
@@ -139,8 +145,8 @@ def create_preview(
         spreadsheet_import.is_confirmed = False
         db.session.execute(delete(ImportPreviewRow).filter_by(import_id=import_id))
         db.session.execute(delete(ImportChange).filter_by(import_id=import_id))
-        insert_staged_rows(ImportPreviewRow, import_id, preview.rows)
-        insert_staged_rows(ImportChange, import_id, preview.changes)
+        insert_rows(preview.rows, import_id=import_id)
+        insert_rows(preview.changes, import_id=import_id)
         return ImportPreviewResponse(
             **count_outcomes(import_id).model_dump(),
             statuses=preview.statuses,

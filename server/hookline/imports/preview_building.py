@@ -14,16 +14,22 @@ from hookline.imports.schemas import (
     ImportSheetLayout,
     ImportStatus,
 )
-from hookline.imports.sheets import SourceRow
+from hookline.imports.sheets import decode_source_rows
 from hookline.imports.statuses import SavedAnswers, is_active, resolve_statuses
-from hookline.models.imports import PRESELECTED_KINDS, JsonObject
+from hookline.models.bulk_inserts import EncodedRows, encode_rows
+from hookline.models.imports import (
+    PRESELECTED_KINDS,
+    ImportChange,
+    ImportPreviewRow,
+    JsonObject,
+)
 
 
 class PreviewInput(NamedTuple):
     request: ImportPreviewRequest
     uploaded_at: datetime
     layout: ImportSheetLayout
-    source_rows: Sequence[SourceRow]
+    source_chunks: Sequence[bytes]
     references_by_other_sheet: Mapping[str, set[str]]
     assignment_index: AssignmentIndex
     saved_answers: SavedAnswers
@@ -31,8 +37,8 @@ class PreviewInput(NamedTuple):
 
 
 class Preview(NamedTuple):
-    rows: list[JsonObject]
-    changes: list[JsonObject]
+    rows: EncodedRows
+    changes: EncodedRows
     statuses: list[ImportStatus]
     stop_labels_by_id: dict[str, str]
     active_ids: list[str]
@@ -76,9 +82,8 @@ def serialize_change(number: int, change: PlannedChange) -> JsonObject:
 def build_preview(preview_input: PreviewInput) -> Preview:
     request, layout = preview_input.request, preview_input.layout
     index = preview_input.assignment_index
-    rows = classify_rows(
-        preview_input.source_rows, layout, request, preview_input.time_zone
-    )
+    source_rows = decode_source_rows(preview_input.source_chunks)
+    rows = classify_rows(source_rows, layout, request, preview_input.time_zone)
     add_marks(
         rows, layout, request.column_fields, preview_input.references_by_other_sheet
     )
@@ -92,12 +97,13 @@ def build_preview(preview_input: PreviewInput) -> Preview:
     planner = ImportPlanner(index, preview_input.uploaded_at)
     other_references = preview_input.references_by_other_sheet.values()
     planner.plan_rows(data_rows, set().union(*other_references))
+    changes = [
+        serialize_change(number, change)
+        for number, change in enumerate(planner.changes, start=1)
+    ]
     return Preview(
-        rows=list(map(serialize_row, rows)),
-        changes=[
-            serialize_change(number, change)
-            for number, change in enumerate(planner.changes, start=1)
-        ],
+        rows=encode_rows(ImportPreviewRow, list(map(serialize_row, rows))),
+        changes=encode_rows(ImportChange, changes),
         statuses=statuses,
         stop_labels_by_id={
             change.assignment.id: change.row.statuses[0].label

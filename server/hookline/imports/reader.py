@@ -1,12 +1,16 @@
 """Select the reader by a file's content, ignoring its name and declared type."""
 
 import logging
+from typing import NamedTuple
 
 from hookline.blocking import LARGE_FILE_POOL, ResourceLimitError, run_in_child_process
 from hookline.imports.csv_file import read_csv_sheet
+from hookline.imports.layout import describe_sheet
+from hookline.imports.schemas import ImportSheetLayout
 from hookline.imports.sheets import InvalidSpreadsheetError, Sheet, collect_sheets
 from hookline.imports.xls_file import read_xls_sheets
 from hookline.imports.xlsx_file import read_xlsx_sheets
+from hookline.models.bulk_inserts import encode_json_chunks
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 PDF_SIGNATURE = b"%PDF-"
@@ -15,6 +19,18 @@ OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 
 logger = logging.getLogger(__name__)
+
+
+class EncodedSheet(NamedTuple):
+    name: str
+    # None if the sheet has no header row.
+    layout: ImportSheetLayout | None
+    chunks: list[bytes]
+
+
+def encode_sheet(sheet: Sheet) -> EncodedSheet:
+    chunks = list(encode_json_chunks(sheet.rows))
+    return EncodedSheet(sheet.name, describe_sheet(sheet), chunks)
 
 
 def read_sheets(content: bytes, code_page: str | None) -> list[Sheet]:
@@ -29,9 +45,9 @@ def read_sheets(content: bytes, code_page: str | None) -> list[Sheet]:
     return collect_sheets([read_csv_sheet(content, code_page)])
 
 
-def read_sheets_or_reject(content: bytes, code_page: str | None) -> list[Sheet]:
+def read_sheets_or_reject(content: bytes, code_page: str | None) -> list[EncodedSheet]:
     try:
-        return read_sheets(content, code_page)
+        return list(map(encode_sheet, read_sheets(content, code_page)))
     except (InvalidSpreadsheetError, MemoryError):
         raise
     # A Rust panic in calamine is not a subclass of Exception.
@@ -41,7 +57,7 @@ def read_sheets_or_reject(content: bytes, code_page: str | None) -> list[Sheet]:
         raise InvalidSpreadsheetError("damaged_file", message) from error
 
 
-def read_spreadsheet(content: bytes, code_page: str | None) -> list[Sheet]:
+def read_spreadsheet(content: bytes, code_page: str | None) -> list[EncodedSheet]:
     """Read `content` in a child process with limited memory and time.
 
     calamine allocates the whole rectangle between a sheet's first and last cell, so a

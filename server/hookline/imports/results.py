@@ -34,11 +34,15 @@ def count_changes(
 
 def count_outcomes(import_id: str) -> ImportCounts:
     outcome = ImportPreviewRow.outcome
-    row_count = select(func.count()).where(ImportPreviewRow.import_id == import_id)
-    # Each batch counts again. Without `has_changes`, this reads only an index.
-    groups = db.session.execute(row_count.add_columns(outcome).group_by(outcome))
-    counts_by_outcome = Counter({name: count for count, name in groups})
-    same_rows = row_count.where(outcome == "duplicate", ~ImportPreviewRow.has_changes)
+    groups = db.session.execute(
+        select(
+            outcome, func.count(), func.count(case((~ImportPreviewRow.has_changes, 1)))
+        )
+        .where(ImportPreviewRow.import_id == import_id)
+        .group_by(outcome)
+    ).all()
+    counts_by_outcome = Counter({name: count for name, count, _ in groups})
+    unchanged_counts_by_outcome = Counter({name: count for name, _, count in groups})
     change_counts = count_changes(
         import_id,
         changed_count=ImportChange.kind != "missing",
@@ -53,7 +57,7 @@ def count_outcomes(import_id: str) -> ImportCounts:
         new_count=counts_by_outcome["new"],
         imported_count=counts_by_outcome["imported"],
         duplicate_count=counts_by_outcome["duplicate"],
-        same_count=db.session.execute(same_rows).scalar_one(),
+        same_count=unchanged_counts_by_outcome["duplicate"],
         invalid_count=counts_by_outcome["invalid"],
         skipped_count=counts_by_outcome["skipped"],
         **change_counts,

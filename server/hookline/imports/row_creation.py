@@ -15,27 +15,31 @@ from hookline.database import db
 from hookline.imports.addresses import ADDRESS_ADAPTER
 from hookline.imports.cell_values import get_match_key
 from hookline.imports.change_application import apply_stop, parse_withdrawals
+from hookline.imports.new_rows import NewRow
 from hookline.imports.structure import create_issue
 from hookline.imports.zone_assignment import find_zone_agent_ids
 from hookline.models.assignments import Assignment
-from hookline.models.columns import generate_id
+from hookline.models.columns import generate_adjacent_ids
 from hookline.models.imports import ImportPreviewRow, SpreadsheetImport
 
 
 def create_batch(
     context: ChangeContext,
     spreadsheet_import: SpreadsheetImport,
-    rows: Sequence[ImportPreviewRow],
+    rows: Sequence[NewRow],
 ) -> None:
     validate_agent_id(context.user, spreadsheet_import.agent_id)
+    duplicate_numbers = set()
     for row, assignment in find_late_matches(context.user.company_id, rows):
-        mark_duplicate(row, assignment)
+        duplicate_numbers.add(row.row_number)
+        mark_duplicate(spreadsheet_import.id, row, assignment)
         withdrawals = parse_withdrawals(row.statuses)
         apply_stop(context, spreadsheet_import, assignment, withdrawals)
 
-    rows_by_id = {generate_id(): row for row in rows if row.outcome == "new"}
+    new_rows = [row for row in rows if row.row_number not in duplicate_numbers]
+    rows_by_id = dict(zip(generate_adjacent_ids(len(new_rows)), new_rows, strict=True))
     insert_assignments(context, spreadsheet_import, rows_by_id)
-    row_numbers = [row.row_number for row in rows_by_id.values()]
+    row_numbers = [row.row_number for row in new_rows]
     db.session.connection().execute(
         update(ImportPreviewRow)
         .filter_by(import_id=spreadsheet_import.id)
@@ -45,47 +49,49 @@ def create_batch(
 
 
 def find_late_matches(
-    company_id: str, rows: Sequence[ImportPreviewRow]
-) -> list[tuple[ImportPreviewRow, Assignment]]:
+    company_id: str, rows: Sequence[NewRow]
+) -> list[tuple[NewRow, Assignment]]:
     """Return the assignments that were created for `rows` since the preview."""
     client_names = {row.field_values["client_name"] for row in rows}
     clients_by_name = {name: find_client(company_id, name) for name in client_names}
     rows_by_key = {
-        (client.id, get_match_key(row.field_values["case_number"])): row
+        (client.id, get_match_key(row.reference)): row
         for row in rows
         if (client := clients_by_name[row.field_values["client_name"]])
     }
-    assignments = db.session.scalars(
-        select(Assignment)
+    candidates = db.session.execute(
+        select(Assignment.id, Assignment.client_id, Assignment.client_reference)
         .filter_by(company_id=company_id, deleted_at=None)
         .where(Assignment.client_id.in_({client_id for client_id, _ in rows_by_key}))
-        .where(Assignment.client_reference.in_([row.case_number for row in rows]))
+        .where(Assignment.client_reference.in_([row.reference for row in rows]))
     )
-    matches = []
-    for assignment in assignments:
-        key = (assignment.client_id, get_match_key(assignment.client_reference))
-        if key in rows_by_key:
-            matches.append((rows_by_key[key], assignment))
-    return matches
+    return [
+        (row, db.session.get_one(Assignment, assignment_id))
+        for assignment_id, client_id, reference in candidates.all()
+        if (row := rows_by_key.get((client_id, get_match_key(reference))))
+    ]
 
 
-def mark_duplicate(row: ImportPreviewRow, assignment: Assignment) -> None:
+def mark_duplicate(import_id: str, row: NewRow, assignment: Assignment) -> None:
     issue = create_issue(
         "already_exists",
         "case_number",
         assignment.case_number,
         assignment_id=assignment.id,
     )
-    row.outcome = "duplicate"
-    row.issues = [issue.model_dump()]
+    db.session.connection().execute(
+        update(ImportPreviewRow)
+        .filter_by(import_id=import_id, row_number=row.row_number)
+        .values(outcome="duplicate", issues=[issue.model_dump()])
+    )
 
 
 def insert_assignments(
     context: ChangeContext,
     spreadsheet_import: SpreadsheetImport,
-    rows_by_id: dict[str, ImportPreviewRow],
+    rows_by_id: dict[str, NewRow],
 ) -> None:
-    references = [row.field_values["case_number"] for row in rows_by_id.values()]
+    references = [row.reference for row in rows_by_id.values()]
     case_numbers = allocate_case_numbers(context.user.company_id, references)
     agent_ids = (
         find_zone_agent_ids(context.user, rows_by_id)
@@ -99,7 +105,7 @@ def insert_assignments(
             {
                 **row.field_values,
                 "case_number": case_number,
-                "client_reference": row.case_number,
+                "client_reference": row.reference,
                 "agent_id": agent_ids.get(key, spreadsheet_import.agent_id),
             }
         )
@@ -131,20 +137,31 @@ def insert_assignments(
 
 def allocate_case_numbers(company_id: str, references: Sequence[str]) -> list[str]:
     """Return each reference, with the suffix -C2, -C3... if it is taken."""
-    has_collision = db.session.scalar(
-        select(Assignment.id)
+    generators = dict(enumerate(map(generate_case_numbers, references)))
+    case_numbers = list(references)
+    allocated_keys = set()
+    while generators:
+        candidates = {index: next(numbers) for index, numbers in generators.items()}
+        reserved_numbers = filter_reserved(company_id, list(candidates.values()))
+        for index, candidate in candidates.items():
+            key = get_match_key(candidate)
+            if candidate not in reserved_numbers and key not in allocated_keys:
+                allocated_keys.add(key)
+                case_numbers[index] = candidate
+                del generators[index]
+    return case_numbers
+
+
+def filter_reserved(company_id: str, case_numbers: Sequence[str]) -> set[str]:
+    stored_numbers = db.session.scalars(
+        select(Assignment.case_number)
         .filter_by(company_id=company_id)
-        .where(Assignment.reserved_case_number.in_(references))
-        .limit(1)
+        .where(Assignment.reserved_case_number.in_(case_numbers))
     )
-    free_references = set() if has_collision else set(references)
-    case_numbers_by_key: dict[str, str] = {}
-    for reference in references:
-        for candidate in generate_case_numbers(reference):
-            if get_match_key(candidate) not in case_numbers_by_key and (
-                candidate in free_references
-                or not is_case_number_reserved(company_id, candidate)
-            ):
-                case_numbers_by_key[get_match_key(candidate)] = candidate
-                break
-    return list(case_numbers_by_key.values())
+    keys = set(map(get_match_key, stored_numbers))
+    if keys <= set(map(get_match_key, case_numbers)):
+        return {number for number in case_numbers if get_match_key(number) in keys}
+    # The collation equates more characters than a match key does.
+    return {
+        number for number in case_numbers if is_case_number_reserved(company_id, number)
+    }

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from dataclasses import field as dataclass_field
+from functools import lru_cache
 from typing import NamedTuple, get_args
 from zoneinfo import ZoneInfo
 
@@ -62,6 +63,15 @@ SUPPLEMENTARY_FIELDS: set[ImportField] = {
 }
 
 SKIP_REASONS = {"above_header", "heading", "repeated_header", "total_row"}
+CELL_CACHE_SIZE = 10_000
+
+
+# Columns such as city, make and status repeat a few values. The cache ends with the
+# preview's child process.
+@lru_cache(maxsize=CELL_CACHE_SIZE)
+def read_cell(field: ImportField, cell: str) -> tuple[str, IssueReason | None]:
+    text = normalize_value(field, cell)
+    return text, find_value_issue(field, text)
 
 
 def read_cells(
@@ -73,9 +83,10 @@ def read_cells(
     has_several_note_columns = request.column_fields.count("notes") > 1
     # A CSV row may omit its trailing empty cells.
     for field, header, cell in zip(request.column_fields, headers, cells, strict=False):
-        if not (field and cell and (text := normalize_value(field, cell))):
+        text, reason = read_cell(field, cell) if field and cell else ("", None)
+        if not (field and text):
             continue
-        if reason := find_value_issue(field, text):
+        if reason:
             issues.append(create_issue(reason, field, text))
         if field in ADDRESS_TYPES_BY_FIELD and field in values:
             values[field] = append_address_part(values[field], text)

@@ -5,6 +5,8 @@ import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
 from typing import Literal, NamedTuple
 
+from pydantic_core import from_json
+
 from hookline import limits
 
 CodePage = Literal[
@@ -71,6 +73,10 @@ class SourceRow(NamedTuple):
     def get_cell(self, column_index: int) -> str:
         """A CSV row may omit its trailing empty cells."""
         return self.cells[column_index] if column_index < len(self.cells) else ""
+
+
+def decode_source_rows(chunks: Iterable[bytes]) -> list[SourceRow]:
+    return [SourceRow._make(row) for chunk in chunks for row in from_json(chunk)]
 
 
 class MergedRange(NamedTuple):

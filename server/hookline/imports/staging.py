@@ -6,27 +6,19 @@ from http import HTTPStatus
 
 from sqlalchemy import Select, delete, insert, select
 
-from hookline import limits
 from hookline.api.errors import ApiError, NotFoundError
 from hookline.api.schema_types import is_record_id
 from hookline.clock import get_current_time
 from hookline.database import begin_transaction, db
-from hookline.imports.layout import describe_sheet
 from hookline.imports.reader import read_spreadsheet
 from hookline.imports.schemas import ImportSheetLayout
 from hookline.imports.sheets import (
     CodePage,
     InvalidSpreadsheetError,
-    SourceRow,
     enforce_row_limit,
 )
 from hookline.models.accounts import User
-from hookline.models.imports import (
-    ImportSourceRow,
-    JsonObject,
-    SpreadsheetImport,
-    StagedRecord,
-)
+from hookline.models.imports import ImportSourceChunk, SpreadsheetImport
 
 IMPORT_LIFETIME = timedelta(hours=12)
 MAX_STAGED_IMPORTS_PER_USER = 5
@@ -63,17 +55,6 @@ def get_visible_import(
     return spreadsheet_import
 
 
-def insert_staged_rows(
-    model: type[StagedRecord], import_id: str, rows: Sequence[JsonObject]
-) -> None:
-    """Insert in batches, so that a gevent worker can switch to other requests."""
-    for start in range(0, len(rows), limits.IMPORT_BATCH_SIZE):
-        batch = rows[start : start + limits.IMPORT_BATCH_SIZE]
-        db.session.connection().execute(
-            insert(model), [{"import_id": import_id, **row} for row in batch]
-        )
-
-
 def validate_layouts(layouts: Sequence[ImportSheetLayout]) -> None:
     if not layouts:
         raise InvalidSpreadsheetError("no_header", "no sheet has a header row")
@@ -89,10 +70,8 @@ def stage_file(
     uploaded_at = get_current_time()
     # Releases the connection that authentication used.
     db.session.commit()
-    sheets = [
-        (sheet, describe_sheet(sheet)) for sheet in read_spreadsheet(content, code_page)
-    ]
-    tables = [(sheet, layout) for sheet, layout in sheets if layout]
+    sheets = read_spreadsheet(content, code_page)
+    tables = [(sheet, sheet.layout) for sheet in sheets if sheet.layout]
     validate_layouts([layout for _, layout in tables])
     spreadsheet_import = SpreadsheetImport(
         company_id=user.company_id,
@@ -100,37 +79,35 @@ def stage_file(
         uploaded_at=uploaded_at,
         expires_at=get_current_time() + IMPORT_LIFETIME,
         sheets=[layout.model_dump() for _, layout in tables],
-        headerless_sheet_names=[sheet.name for sheet, layout in sheets if not layout],
+        headerless_sheet_names=[sheet.name for sheet in sheets if not sheet.layout],
     )
     with begin_transaction():
         db.session.add(spreadsheet_import)
     # A second transaction, because the insert above locks the user's row until commit.
     with begin_transaction():
-        insert_staged_rows(
-            ImportSourceRow,
-            spreadsheet_import.id,
+        db.session.execute(
+            insert(ImportSourceChunk),
             [
-                {"sheet_index": sheet_index, **row._asdict()}
+                {
+                    "import_id": spreadsheet_import.id,
+                    "sheet_index": sheet_index,
+                    "position": position,
+                    "content": chunk,
+                }
                 for sheet_index, (sheet, _) in enumerate(tables)
-                for row in sheet.rows
+                for position, chunk in enumerate(sheet.chunks)
             ],
         )
     delete_oldest_imports(user)
     return spreadsheet_import
 
 
-def load_source_rows(import_id: str, sheet_index: int) -> list[SourceRow]:
-    rows = db.session.execute(
-        select(
-            ImportSourceRow.row_number,
-            ImportSourceRow.cells,
-            ImportSourceRow.is_hidden,
-            ImportSourceRow.struck_columns,
-        )
+def load_source_chunks(import_id: str, sheet_index: int) -> Sequence[bytes]:
+    return db.session.scalars(
+        select(ImportSourceChunk.content)
         .filter_by(import_id=import_id, sheet_index=sheet_index)
-        .order_by(ImportSourceRow.row_number)
-    )
-    return [SourceRow(*row) for row in rows]
+        .order_by(ImportSourceChunk.position)
+    ).all()
 
 
 def delete_imports(spreadsheet_imports: Sequence[SpreadsheetImport]) -> None:

@@ -6,11 +6,10 @@ from collections.abc import Mapping, Sequence
 from hookline.access.visibility import select_visible_users
 from hookline.database import db
 from hookline.imports.addresses import ADDRESS_ADAPTER
-from hookline.imports.results import select_preview_rows
+from hookline.imports.new_rows import NewRow, load_new_rows
 from hookline.imports.schemas import ImportZoneCounts
 from hookline.imports.staging import get_visible_import
 from hookline.models.accounts import User
-from hookline.models.imports import ImportPreviewRow
 from hookline.zones.matching import (
     Coordinates,
     find_coordinates,
@@ -19,7 +18,7 @@ from hookline.zones.matching import (
 )
 
 
-def find_row_coordinates(row: ImportPreviewRow) -> Coordinates | None:
+def find_row_coordinates(row: NewRow) -> Coordinates | None:
     values = row.field_values
     home_address = (values["address"], "home", values.get("lat"), values.get("lng"))
     addresses: Sequence[object] = row.addresses or [home_address]
@@ -29,7 +28,7 @@ def find_row_coordinates(row: ImportPreviewRow) -> Coordinates | None:
 def count_rows_by_zone(user: User, import_id: str) -> ImportZoneCounts:
     get_visible_import(user, import_id)
     zones = list_zones(user)
-    rows = db.session.scalars(select_preview_rows(import_id, "new"))
+    rows = load_new_rows(import_id)
     counts_by_coordinates = Counter(map(find_row_coordinates, rows))
     counts_by_zone_id: Counter[str] = Counter()
     for coordinates, row_count in counts_by_coordinates.items():
@@ -43,9 +42,7 @@ def count_rows_by_zone(user: User, import_id: str) -> ImportZoneCounts:
     )
 
 
-def find_zone_agent_ids(
-    user: User, rows_by_id: Mapping[str, ImportPreviewRow]
-) -> dict[str, str]:
+def find_zone_agent_ids(user: User, rows_by_id: Mapping[str, NewRow]) -> dict[str, str]:
     return find_default_agent_ids(
         user, {key: find_row_coordinates(row) for key, row in rows_by_id.items()}
     )

@@ -23,6 +23,12 @@ TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_unicode_c
 
 
 UUID_TYPE = mysql.CHAR(36, charset="ascii", collation="ascii_bin")
+# A UUID's first group. The other groups have 90 random bits.
+ID_PREFIX_LENGTH = 8
+
+
+def convert_to_naive_utc(value: datetime | None) -> datetime | None:
+    return value.astimezone(UTC).replace(tzinfo=None) if value else None
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -34,7 +40,7 @@ class UtcDateTime(TypeDecorator[datetime]):
     def process_bind_param(
         self, value: datetime | None, dialect: Dialect
     ) -> datetime | None:
-        return value.astimezone(UTC).replace(tzinfo=None) if value else None
+        return convert_to_naive_utc(value)
 
     def process_result_value(
         self, value: datetime | None, dialect: Dialect
@@ -44,6 +50,12 @@ class UtcDateTime(TypeDecorator[datetime]):
 
 def generate_id() -> str:
     return str(uuid4())
+
+
+def generate_adjacent_ids(count: int) -> list[str]:
+    """Return ascending ids with one prefix, so that inserts share their index pages."""
+    prefix = generate_id()[:ID_PREFIX_LENGTH]
+    return sorted(prefix + generate_id()[ID_PREFIX_LENGTH:] for _ in range(count))
 
 
 PrimaryKeyColumn = Annotated[

@@ -3,6 +3,7 @@
 from typing import Literal
 
 from sqlalchemy import JSON, ForeignKey, Index, String
+from sqlalchemy.dialects.mysql import MEDIUMBLOB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hookline.database import Base
@@ -128,37 +129,39 @@ class StagedRecord(Base):
     )
 
 
-class StagedRow(StagedRecord):
-    __abstract__ = True
+class ImportSourceChunk(StagedRecord):
+    """Consecutive rows as the file has them."""
 
-    row_number: Mapped[int] = mapped_column(
-        # ROW_NUMBER is a reserved word in MySQL 8.
-        "sheet_row_number",
-        key="row_number",
-        primary_key=True,
-        autoincrement=False,
-        sort_order=1,
-    )
-
-
-class ImportSourceRow(StagedRow):
-    """A row as the file has it."""
-
-    __tablename__ = "import_source_rows"
+    __tablename__ = "import_source_chunks"
     __table_args__ = (TABLE_OPTIONS,)
 
     sheet_index: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
-    cells: Mapped[list[str]] = mapped_column(JSON)
-    is_hidden: Mapped[bool]
-    struck_columns: Mapped[list[int]] = mapped_column(JSON)
+    position: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    # A JSON array of `SourceRow`s, which MySQL need not parse.
+    content: Mapped[bytes] = mapped_column(MEDIUMBLOB)
 
 
-class ImportPreviewRow(StagedRow):
+class ImportPreviewRow(StagedRecord):
     """A row under the previewed mapping, and what the import does with it."""
 
     __tablename__ = "import_preview_rows"
-    __table_args__ = (Index(None, "import_id", "outcome", "row_number"), TABLE_OPTIONS)
+    __table_args__ = (
+        # Finds the next batch, and covers the counts that follow each one.
+        Index(
+            "ix_import_preview_rows_batches",
+            "import_id",
+            "outcome",
+            "is_active",
+            "row_number",
+            "has_changes",
+        ),
+        TABLE_OPTIONS,
+    )
 
+    # ROW_NUMBER is a reserved word in MySQL 8.
+    row_number: Mapped[int] = mapped_column(
+        "sheet_row_number", key="row_number", primary_key=True, autoincrement=False
+    )
     outcome: Mapped[RowOutcome]
     # Set for a new row, so that MySQL can compare it with assignments' case numbers.
     case_number: Mapped[IdentifierColumn | None]

@@ -107,6 +107,18 @@ def test_two_clients_may_use_one_account_number(app, manager_client):
     assert numbers == [("7", "7"), ("7-C2", "7")]
 
 
+@pytest.mark.parametrize("reference", ["7", "\N{ARABIC-INDIC DIGIT SEVEN}"])
+def test_only_a_taken_account_number_gets_the_first_free_suffix(
+    app, manager_client, reference
+):
+    import_table(manager_client, {"Account #": ["7", "7-C2"], "Lender": ["North"] * 2})
+
+    import_table(manager_client, {"Account #": [reference, "8"]})
+
+    case_numbers = [row.case_number for row in load_assignments(app)]
+    assert case_numbers == ["7", "7-C2", f"{reference}-C3", "8"]
+
+
 def test_applying_a_file_twice_changes_nothing(manager_client):
     import_table(manager_client, {"Status": ["Active"] * 4, "Notes": "abcd"})
     columns = {

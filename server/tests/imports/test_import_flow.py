@@ -116,13 +116,13 @@ def test_new_preview_needs_a_new_confirmation(manager_client):
     assert driver.request_batch().status_code == 409
 
 
-def test_each_batch_imports_200_rows(manager_client):
-    driver = preview_rows(manager_client, 450)
+def test_each_batch_imports_250_rows(manager_client):
+    driver = preview_rows(manager_client, 550)
     driver.request_confirmation()
 
     progress = [driver.request_batch().json["imported_count"] for _ in range(4)]
 
-    assert progress == [200, 400, 450, 450]
+    assert progress == [250, 500, 550, 550]
 
 
 def test_chosen_agent_pulls_the_assignments(manager_client, agent, agent_client):

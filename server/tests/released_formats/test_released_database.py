@@ -234,6 +234,25 @@ def test_saved_import_mapping_is_suggested(writable_app):
     ]
 
 
+@pytest.fixture
+def unexpired_imports_app():
+    yield from create_upgraded_app("UPDATE imports SET expires_at = '2999-01-01'")
+
+
+def test_staged_file_can_be_previewed_again(unexpired_imports_app):
+    client = sign_in(unexpired_imports_app, "nora")
+    url = "/imports/b165f2f5-263c-42eb-8410-9f9a539e65af"
+    suggestion = client.get(url).json["sheets"][0]["suggestion"]
+
+    client.put(f"{url}/preview", json=suggestion | {"sheet_index": 0})
+
+    [row] = client.get(f"{url}/rows?outcome=new").json["rows"]
+    assert (row["row_number"], row["field_values"]["debtor_name"]) == (
+        2,
+        "Pam O’Fictional",
+    )
+
+
 def test_invitation_is_not_reported_as_unsent(upgraded_app):
     [invitation] = sign_in(upgraded_app, "nora").get("/invitations").json["invitations"]
 
