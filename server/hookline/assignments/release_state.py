@@ -30,8 +30,12 @@ def count_holds(assignment: Assignment) -> int:
 
 
 def has_unheld_authorization(assignment: Assignment) -> bool:
-    """Return whether no hold follows some authorization, so the next one must count."""
-    known_counts = [row.known_hold_count for row in assignment.release_authorizations]
+    """Return whether an authorization has no later hold or restore to invalidate it."""
+    known_counts = [
+        row.known_hold_count
+        for row in assignment.release_authorizations
+        if not row.is_from_other_epoch
+    ]
     return bool(known_counts) and count_holds(assignment) in known_counts
 
 

@@ -242,6 +242,19 @@ def test_resent_authorization_does_not_count(
     assert fetch_release_state(manager_client, operation) == "other_epoch"
 
 
+def test_resent_authorization_does_not_duplicate_a_repeated_hold(
+    app, company, manager_client, assignment_id, tow_id
+):
+    operation = build_authorization(assignment_id, tow_id, known_hold_count=1)
+    push_accepted(manager_client, build_hold(assignment_id, version=2), operation)
+    start_company_epoch(app, company)
+
+    body = push_accepted(manager_client, build_resend(build_hold(assignment_id)))
+
+    statuses = [row["to_status"] for row in body["assignments"][0]["status_events"]]
+    assert statuses.count("OnHold") == 1
+
+
 def test_resent_revocation_applies(
     app, company, manager_client, assignment_id, authorization
 ):
