@@ -6,7 +6,7 @@ A scheduled scan drives it, so recording a tow runs no extra statement.
 from datetime import datetime, timedelta
 from typing import TypeVar
 
-from sqlalchemy import Select, exists, or_, select
+from sqlalchemy import ColumnElement, Select, exists, or_, select
 
 from hookline.assignments.client_lookup import resolve_merge
 from hookline.assignments.custody import estimate_server_time, is_released
@@ -47,12 +47,14 @@ def scan_tow_emails() -> None:
 
 def create_tow_emails(company_id: str) -> None:
     hooks = select_unmailed_records(TowEvent, company_id).where(
+        build_recent_condition(),
         TowEvent.received_at >= Client.hook_emails_enabled_at,
         TowEvent.event_type == "hooked",
         ~TowEvent.is_implied,
     )
     recoveries = select_unmailed_records(Recovery, company_id).where(
-        Recovery.received_at >= Client.report_emails_enabled_at
+        build_recent_condition(),
+        Recovery.received_at >= Client.report_emails_enabled_at,
     )
     for hook in db.session.scalars(hooks).all():
         create_email("hook", hook, estimate_server_time(hook))
@@ -87,10 +89,21 @@ def create_correction_emails(company_id: str) -> None:
             ),
         )
     )
-    for release in db.session.scalars(releases).all():
-        create_email("release", release, estimate_server_time(release))
+    # A void adds a release to an assignment that may have been closed long ago.
+    is_voided = Assignment.id.in_(
+        select(VoidedRecovery.assignment_id).filter_by(company_id=company_id)
+    )
+    for condition in (build_recent_condition(), is_voided):
+        for release in db.session.scalars(releases.where(condition)).all():
+            create_email("release", release, estimate_server_time(release))
     for void in db.session.scalars(voids).all():
         create_email("release", void, void.voided_at)
+
+
+def build_recent_condition() -> ColumnElement[bool]:
+    """With it, the archive's index bounds a scan."""
+    cutoff = get_current_time() - MAX_TOW_RECORD_AGE
+    return or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff)
 
 
 def select_unmailed_records(model: type[Source], company_id: str) -> Select[Source]:
@@ -100,9 +113,7 @@ def select_unmailed_records(model: type[Source], company_id: str) -> Select[Sour
         .join(model.assignment)
         .join(Client, Client.id == Assignment.client_id)
         .where(
-            # With these, the archive's index bounds the scan.
             Assignment.company_id == company_id,
-            or_(Assignment.closed_at.is_(None), Assignment.closed_at > cutoff),
             model.received_at > cutoff,
             ~exists().where(ClientEmail.source_id == model.id),
         )

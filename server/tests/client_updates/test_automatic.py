@@ -290,6 +290,32 @@ def test_void_without_a_tow_corrects_a_mailed_hook(
     assert list_subject_prefixes(mailbox) == ["On hook", "Correction"]
 
 
+def test_void_long_after_the_close_corrects_a_mailed_hook(
+    app,
+    manager_client,
+    agent_client,
+    assignment_id,
+    hook_opt_in,
+    mailbox,
+    advance_time,
+    manager,
+):
+    push_accepted(agent_client, build_tow_event(assignment_id))
+    recover_assignment(agent_client, assignment_id)
+    run_mail_scans(app)
+    push_accepted(
+        manager_client,
+        build_current_update(manager_client, assignment_id, status="Closed"),
+    )
+    advance_time(timedelta(days=8))
+    later_client = create_signed_in_client(app, manager)
+
+    void_recovery(later_client, assignment_id)
+    run_mail_scans(app)
+
+    assert list_subject_prefixes(mailbox) == ["On hook", "Correction"]
+
+
 def test_handover_after_a_void_does_not_deny_the_hook(
     app, manager_client, agent_client, assignment_id, hook_opt_in, mailbox
 ):
