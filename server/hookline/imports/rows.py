@@ -20,7 +20,12 @@ from hookline.imports.addresses import (
     list_length_issues,
     list_row_addresses,
 )
-from hookline.imports.appointments import join_date_and_time, parse_appointment
+from hookline.imports.appointments import (
+    AppointmentFormat,
+    detect_date_formats,
+    join_date_and_time,
+    parse_appointment,
+)
 from hookline.imports.cell_values import (
     compose_address,
     compose_debtor_name,
@@ -157,7 +162,7 @@ def convert_row(
     cells: list[str],
     headers: list[str],
     request: ImportPreviewRequest,
-    time_zone: ZoneInfo,
+    appointment_format: AppointmentFormat,
 ) -> tuple[dict[str, str], list[NewAddress], list[ImportRowIssue]]:
     """Return the text of each field, the addresses, and at most one issue per cell."""
     values, issues = read_cells(cells, headers, request)
@@ -165,8 +170,10 @@ def convert_row(
     if not (values.get("lat", "") + values.get("lng", "")).strip("0."):
         values |= {"lat": "", "lng": ""}
     field_values = compose_field_values(values, request)
+    # The payload would read an unparsed number as a Unix time.
+    field_values.pop("appointment_at", None)
     if appointment_text := join_date_and_time(values):
-        if appointment := parse_appointment(appointment_text, time_zone):
+        if appointment := parse_appointment(appointment_text, appointment_format):
             field_values["appointment_at"] = appointment.isoformat()
         elif all(issue.field != "appointment_at" for issue in issues):
             issues.append(
@@ -235,10 +242,10 @@ def classify_aligned_row(
     row: SourceRow,
     headers: list[str],
     request: ImportPreviewRequest,
-    time_zone: ZoneInfo,
+    appointment_format: AppointmentFormat,
 ) -> ClassifiedRow:
     field_values, addresses, issues = convert_row(
-        row.cells, headers, request, time_zone
+        row.cells, headers, request, appointment_format
     )
     has_client = all(issue.field != "client_name" for issue in issues)
     is_valid = all(issue.field in SUPPLEMENTARY_FIELDS for issue in issues)
@@ -279,6 +286,10 @@ def classify_rows(
     headers = layout.get_headers()
     header_row = next(row for row in rows if row.row_number == layout.header_row_number)
     structure_issues = find_structure_issues(rows, header_row, request.column_fields)
+    date_cells = (
+        read_field(row, request.column_fields, "appointment_at") for row in rows
+    )
+    appointment_format = AppointmentFormat(detect_date_formats(date_cells), time_zone)
     fields_by_header_row: dict[int | None, ColumnFields] = {None: request.column_fields}
     classified_rows = []
     for row in rows:
@@ -287,7 +298,7 @@ def classify_rows(
         issue = structure_issues.get(row.row_number)
         if issue is None:
             classified_rows.append(
-                classify_aligned_row(row, headers, request, time_zone)
+                classify_aligned_row(row, headers, request, appointment_format)
             )
         elif issue.reason in SKIP_REASONS:
             classified_rows.append(ClassifiedRow(row, "skipped", {}, [issue]))

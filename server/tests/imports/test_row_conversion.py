@@ -2,6 +2,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from hookline.imports.appointments import MONTH_FIRST_DATE_FORMATS, AppointmentFormat
 from hookline.imports.fields import suggest_column_fields
 from hookline.imports.rows import convert_row
 from hookline.imports.schemas import ImportPreviewRequest
@@ -19,7 +20,10 @@ def convert_cells(cells_by_header):
         **PREVIEW_DEFAULTS,
     )
     field_values, _, issues = convert_row(
-        [normalize_cell(cell) for cell in cells], headers, request, ZoneInfo("UTC")
+        [normalize_cell(cell) for cell in cells],
+        headers,
+        request,
+        AppointmentFormat(MONTH_FIRST_DATE_FORMATS, ZoneInfo("UTC")),
     )
     return field_values, issues
 
