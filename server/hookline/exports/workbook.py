@@ -111,6 +111,7 @@ EXPORT_COLUMNS = [
     ExportColumn("Case number", 18, Assignment.case_number),
     ExportColumn("Status", 11, Assignment.status, STATUS_LABELS),
     ExportColumn("Client", 26, Assignment.client_name),
+    ExportColumn("Client's account number", 25, Assignment.client_reference),
     ExportColumn("Debtor", 24, Assignment.debtor_name),
     ExportColumn(
         "Address", 44, select_primary_address_value(AssignmentAddress.address_text)

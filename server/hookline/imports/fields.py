@@ -15,8 +15,9 @@ def join_address_aliases(*prefixes: str) -> str:
 
 # In priority order: if two columns match one field, the earlier alias is mapped.
 HEADER_ALIASES: dict[ImportField, str] = {
-    "case_number": "case, account, client account, loan, contract, order, assignment,"
-    " reference, ref, file, customer account, lender account, client ref, id",
+    "case_number": "client's account, case, account, client account, loan, contract,"
+    " order, assignment, reference, ref, file, customer account, lender account,"
+    " client ref, id",
     "client_name": "client, lender, lienholder, lien holder, creditor,"
     " finance company, legal owner, bank, forwarder",
     "debtor_name": "debtor, borrower, customer, buyer, registered owner, full, name",

@@ -6,7 +6,7 @@ from collections.abc import Mapping, Sequence
 
 from hookline import limits
 from hookline.imports.cell_values import get_match_key
-from hookline.imports.fields import ColumnFields, normalize_header
+from hookline.imports.fields import ColumnFields, match_header, normalize_header
 from hookline.imports.rows import ClassifiedRow, Mark
 from hookline.imports.schemas import ImportSheetLayout, StatusSource
 from hookline.imports.status_words import (
@@ -134,6 +134,20 @@ def find_stop_column_marks(header: str, values: set[str]) -> dict[str, Mark]:
     }
 
 
+def list_column_cells(
+    rows: Sequence[ClassifiedRow], index: int, header: str
+) -> list[str]:
+    """A second number column, as in an export, repeats a reference such as BK-100."""
+    cells = [row.source.get_cell(index) for row in rows]
+    match = match_header(header)
+    if match is None or match[1] != "case_number":
+        return cells
+    return [
+        cell.removeprefix(row.source_reference)
+        for row, cell in zip(rows, cells, strict=True)
+    ]
+
+
 def add_column_marks(
     rows: Sequence[ClassifiedRow], headers: list[str], column_fields: ColumnFields
 ) -> None:
@@ -141,7 +155,7 @@ def add_column_marks(
     for index, (header, field) in enumerate(zip(headers, column_fields, strict=True)):
         if field not in MARK_FIELDS:
             continue
-        cells = [row.source.get_cell(index) for row in aligned_rows]
+        cells = list_column_cells(aligned_rows, index, header)
         marks_by_value = find_column_marks(header, field, set(cells))
         for row, cell in zip(aligned_rows, cells, strict=True):
             if cell in marks_by_value:

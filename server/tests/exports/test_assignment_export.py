@@ -102,6 +102,7 @@ def test_rows_follow_the_requested_order_once_each(manager_client, assignment_id
             "Canceled by client",
         ),
         ({"case_number": "001234567890123456"}, "Case number", "001234567890123456"),
+        ({"client_reference": "0048-2210"}, "Client's account number", "0048-2210"),
         ({"year": 2019}, "Year", 2019),
     ],
 )
@@ -208,12 +209,37 @@ def test_export_imports_as_all_duplicates(app, manager_client, assignment_ids):
 def test_typed_case_number_that_import_would_normalize_is_a_duplicate(
     app, manager_client, assignment_ids, case_number
 ):
-    set_fields(app, assignment_ids[0], case_number=case_number)
+    set_fields(
+        app, assignment_ids[0], case_number=case_number, client_reference=case_number
+    )
     content = request_export(manager_client, assignment_ids[:1]).data
 
     driver = preview_file(manager_client, content).answer_statuses()
 
     assert driver.list_reasons("duplicate") == [(2, "already_exists")]
+
+
+def test_export_matches_by_account_number_where_case_numbers_differ(
+    app, manager_client, assignment_ids
+):
+    set_fields(app, assignment_ids[0], client_reference="A-2", debtor_name="Omar Diaz")
+    set_fields(app, assignment_ids[1], client_reference="A-1")
+    content = request_export(manager_client, assignment_ids).data
+
+    counts = preview_file(manager_client, content).answer_statuses().preview
+
+    assert (counts["same_count"], counts["changed_count"]) == (3, 0)
+
+
+def test_exported_case_number_with_a_stop_word_is_no_status(
+    app, manager_client, assignment_ids
+):
+    set_fields(app, assignment_ids[0], case_number="BK-1-C2", client_reference="BK-1")
+    content = request_export(manager_client, assignment_ids).data
+
+    statuses = preview_file(manager_client, content).preview["statuses"]
+
+    assert [status["header"] for status in statuses] == ["Status", "Assignment type"]
 
 
 def test_deleted_assignment_has_no_row(app, manager_client, assignment_ids):
