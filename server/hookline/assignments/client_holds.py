@@ -10,7 +10,11 @@ from sqlalchemy import select
 
 from hookline.api.schema_types import ResponseSchema
 from hookline.assignments.children import has_child_capacity
-from hookline.assignments.match_keys import compute_assignment_keys
+from hookline.assignments.match_keys import (
+    can_be_short_vin_suffix,
+    compute_assignment_keys,
+    compute_short_vin_key,
+)
 from hookline.assignments.release_state import has_unheld_authorization
 from hookline.assignments.revisions import increment_version
 from hookline.assignments.status_transitions import add_status_event, transition_status
@@ -53,6 +57,26 @@ def is_hold_effective(hold: ClientHold) -> bool:
     )
 
 
+def is_ambiguous(hold: ClientHold) -> bool:
+    """Return whether it can still mean either an account or a short VIN suffix."""
+    assignments = (db.session.get_one(Assignment, key) for key in hold.assignment_ids)
+    return can_be_short_vin_suffix(hold.account_or_vin) and not any(
+        hold.match_key in compute_assignment_keys(row.client_reference, row.vin)
+        for row in assignments
+    )
+
+
+def select_matching_ids(
+    hold: ClientHold, exact_ids: list[str], short_vin_ids: list[str]
+) -> list[str]:
+    if not is_ambiguous(hold):
+        return exact_ids if is_hold_effective(hold) else []
+    if is_hold_effective(hold):
+        return list(dict.fromkeys(exact_ids + short_vin_ids))
+    # The release of a vehicle that matched by chance must not end an account's hold.
+    return exact_ids if hold.dismissed_at is None else []
+
+
 def find_new_matches(
     company_id: str, assignments: Sequence[AssignmentIdentifiers]
 ) -> list[tuple[ClientHold, str]]:
@@ -64,18 +88,26 @@ def find_new_matches(
     if not db.session.scalar(select(client_holds.exists())):
         return []
     ids_by_key = defaultdict(list)
+    ids_by_short_vin_key = defaultdict(list)
     for row in assignments:
         for match_key in compute_assignment_keys(row.client_reference, row.vin):
             ids_by_key[row.client_id, match_key].append(row.id)
+        if short_vin_key := compute_short_vin_key(row.vin):
+            ids_by_short_vin_key[row.client_id, short_vin_key].append(row.id)
+    match_keys = {match_key for _, match_key in [*ids_by_key, *ids_by_short_vin_key]}
     holds = db.session.scalars(
-        client_holds.where(
-            ClientHold.match_key.in_({match_key for _, match_key in ids_by_key})
-        ).order_by(ClientHold.created_at)
+        client_holds.where(ClientHold.match_key.in_(match_keys)).order_by(
+            ClientHold.created_at
+        )
     )
     return [
         (hold, assignment_id)
-        for hold in filter(is_hold_effective, holds.all())
-        for assignment_id in ids_by_key[hold.client_id, hold.match_key]
+        for hold in holds.all()
+        for assignment_id in select_matching_ids(
+            hold,
+            ids_by_key[hold.client_id, hold.match_key],
+            ids_by_short_vin_key[hold.client_id, hold.match_key],
+        )
         if assignment_id not in hold.assignment_ids
     ]
 

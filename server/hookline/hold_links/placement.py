@@ -11,7 +11,11 @@ from hookline.assignments.client_holds import (
 )
 from hookline.assignments.client_lookup import select_unclosed_assignments
 from hookline.assignments.late_holds import flag_hold_after_close, select_open_stay_ids
-from hookline.assignments.match_keys import compute_match_key, find_matching_assignments
+from hookline.assignments.match_keys import (
+    can_be_short_vin_suffix,
+    compute_match_key,
+    find_matching_assignments,
+)
 from hookline.assignments.release_state import has_unheld_authorization
 from hookline.changes.transaction import ChangeContext, begin_company_transaction
 from hookline.clock import get_current_time
@@ -36,10 +40,10 @@ def place_hold(request_link: RequestLink, request: HoldRequest) -> ClientHold:
         if link.revoked_at is not None:
             raise RevokedLinkError(request_link)
         client = db.session.get_one(Client, link.client_id)
-        assignments = find_matching_assignments(
-            select_unclosed_assignments(client), match_key
+        assignments = find_stoppable_assignments(
+            select_unclosed_assignments(client), request
         )
-        closed_lot_assignments = find_closed_lot_assignments(client, match_key)
+        closed_lot_assignments = find_closed_lot_assignments(client, request)
         is_already_held = all(map(is_fully_held, assignments + closed_lot_assignments))
         if is_already_held and (duplicate := find_duplicate(link, request, match_key)):
             return duplicate
@@ -74,6 +78,17 @@ def is_fully_held(assignment: Assignment) -> bool:
     return is_withdrawn and not has_unheld_authorization(assignment)
 
 
+def find_stoppable_assignments(
+    statement: Select[Assignment], request: HoldRequest
+) -> list[Assignment]:
+    """Six characters match both an account number and the end of a VIN."""
+    return find_matching_assignments(
+        statement,
+        compute_match_key(request.account_or_vin),
+        include_short_vin_suffix=can_be_short_vin_suffix(request.account_or_vin),
+    )
+
+
 def find_duplicate(
     link: HoldLink, request: HoldRequest, match_key: str
 ) -> ClientHold | None:
@@ -99,13 +114,18 @@ def select_closed_assignments(client: Client) -> Select[Assignment]:
 
 
 def find_closed_assignment_id(client: Client, match_key: str) -> str | None:
+    """A mistyped account number too often equals a short VIN suffix in the archive."""
     statement = select_closed_assignments(client).order_by(Assignment.closed_at.desc())
-    assignments = find_matching_assignments(statement, match_key)
+    assignments = find_matching_assignments(
+        statement, match_key, include_short_vin_suffix=False
+    )
     return assignments[0].id if assignments else None
 
 
-def find_closed_lot_assignments(client: Client, match_key: str) -> list[Assignment]:
+def find_closed_lot_assignments(
+    client: Client, request: HoldRequest
+) -> list[Assignment]:
     is_in_lot = Assignment.id.in_(select_open_stay_ids(client.company_id))
-    return find_matching_assignments(
-        select_closed_assignments(client).where(is_in_lot), match_key
+    return find_stoppable_assignments(
+        select_closed_assignments(client).where(is_in_lot), request
     )

@@ -12,6 +12,8 @@ from tests.support.sync import (
     push_accepted,
 )
 
+SHORT_VIN_SUFFIX = operations.VALID_VIN[-6:]
+
 
 def test_new_assignment_starts_on_hold(link, create_matching_assignment, agent_client):
     link.place_hold()
@@ -126,6 +128,39 @@ def test_release_or_close_ends_the_hold(
     assert get_status(create_matching_assignment()) == "Open"
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_status"),
+    [({"client_reference": SHORT_VIN_SUFFIX, "vin": None}, "OnHold"), ({}, "Open")],
+    ids=["account", "VIN"],
+)
+def test_release_of_a_short_vin_match_keeps_the_hold_only_for_the_account(
+    link,
+    assignment_id,
+    create_matching_assignment,
+    manager_client,
+    get_status,
+    fields,
+    expected_status,
+):
+    link.place_hold(account_or_vin=SHORT_VIN_SUFFIX)
+
+    push_accepted(
+        manager_client, operations.build_hold_release(assignment_id, version=2)
+    )
+
+    assert get_status(create_matching_assignment(**fields)) == expected_status
+
+
+def test_hold_that_matched_an_account_ignores_a_later_short_vin_match(
+    link, create_matching_assignment, get_status
+):
+    create_matching_assignment(client_reference=SHORT_VIN_SUFFIX, vin=None)
+
+    link.place_hold(account_or_vin=SHORT_VIN_SUFFIX)
+
+    assert get_status(create_matching_assignment()) == "Open"
+
+
 def test_hold_on_a_closed_assignment_holds_its_successor(
     link, assignment_id, create_matching_assignment, manager_client, get_status
 ):
@@ -136,10 +171,11 @@ def test_hold_on_a_closed_assignment_holds_its_successor(
     assert get_status(create_matching_assignment()) == "OnHold"
 
 
+@pytest.mark.parametrize("account_or_vin", [ACCOUNT_NUMBER, "482210", SHORT_VIN_SUFFIX])
 def test_dismissed_hold_holds_nothing(
-    link, create_matching_assignment, manager_client, get_status
+    link, create_matching_assignment, manager_client, get_status, account_or_vin
 ):
-    hold = link.place_hold()
+    hold = link.place_hold(account_or_vin=account_or_vin)
 
     manager_client.post(f"/client-holds/{hold['id']}/dismiss")
 

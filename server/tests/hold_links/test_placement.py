@@ -3,7 +3,12 @@ import pytest
 from hookline.hold_links.placement import DEDUPLICATION_WINDOW
 from tests.support.concurrency import run_concurrently
 from tests.support.hold_links import HoldLinkDriver
-from tests.support.operations import VALID_VIN, build_hold, build_hold_release
+from tests.support.operations import (
+    VALID_VIN,
+    build_close,
+    build_hold,
+    build_hold_release,
+)
 from tests.support.sync import (
     fetch_assignment,
     list_alert_recipients,
@@ -44,7 +49,9 @@ def test_history_names_each_clerk_and_no_author(link, assignment_id, manager_cli
         (f"VIN: {VALID_VIN.lower()}", "OnHold"),
         ("IHG CM826 33A OO4352", "OnHold"),
         (VALID_VIN[-8:], "OnHold"),
-        (VALID_VIN[-6:], "Open"),
+        (VALID_VIN[-6:], "OnHold"),
+        (f"VIN {VALID_VIN[-6:]}", "OnHold"),
+        (VALID_VIN[-6:].lstrip("0"), "Open"),
         ("0048-221", "Open"),
         ("0048-2201", "Open"),
         ("0048-22100", "Open"),
@@ -69,6 +76,25 @@ def test_every_unclosed_match_is_held(link, create_matching_assignment, get_stat
     link.place_hold()
 
     assert list(map(get_status, assignment_ids)) == ["OnHold", "OnHold"]
+
+
+def test_six_digits_hold_both_the_account_and_the_vin_that_they_match(
+    link, assignment_id, create_matching_assignment, get_status
+):
+    other_id = create_matching_assignment(client_reference=VALID_VIN[-6:], vin=None)
+
+    hold = link.place_hold(account_or_vin=VALID_VIN[-6:])
+
+    assert len(hold["orders"]) == 2
+    assert [get_status(assignment_id), get_status(other_id)] == ["OnHold", "OnHold"]
+
+
+def test_short_vin_suffix_of_a_closed_assignment_is_unmatched(
+    link, assignment_id, manager_client
+):
+    push_accepted(manager_client, build_close(assignment_id))
+
+    assert link.place_hold(account_or_vin=VALID_VIN[-6:])["state"] == "unmatched"
 
 
 def test_bankruptcy_reason_holds_no_assignment_of_another_client(

@@ -37,7 +37,7 @@
     {{ render_field(
       "account_or_vin",
       "Account number or VIN",
-      "One at a time. For a VIN, enter all of it or the last 8 characters.",
+      "One at a time. For a VIN, enter all of it or the last 6 or 8 characters.",
     ) }}
     {{ render_field("reason", "Reason", "For example, paid or bankruptcy. The office and the agent read it.") }}
     {{ render_field("clerk_name", "Your name", "It goes in the order’s history.", "name") }}
