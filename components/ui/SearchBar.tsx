@@ -2,11 +2,9 @@ import { startTransition, useOptimistic, type ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { TextInput, type TextInputProps } from "@/components/ui/TextInput";
-import { useLayout } from "@/hooks/useLayout";
 
 interface SearchBarProps extends Partial<TextInputProps> {
   value: string;
-  /** Large text, which would clip it, shows "Search" instead. */
   placeholder: string;
   onChangeText(text: string): void;
 }
@@ -17,12 +15,10 @@ interface SearchBarProps extends Partial<TextInputProps> {
  */
 export function SearchBar({
   value,
-  placeholder,
   trailing,
   onChangeText,
   ...props
 }: SearchBarProps): ReactNode {
-  const { hasLargeText } = useLayout();
   const [text, setText] = useOptimistic(value);
 
   function changeText(newText: string): void {
@@ -48,7 +44,6 @@ export function SearchBar({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
-      placeholder={hasLargeText ? "Search" : placeholder}
       value={text}
       trailing={text ? clearButton : trailing}
       onChangeText={changeText}
