@@ -172,7 +172,7 @@ function NoticeToast({
     <Row gap={0} style={styles.notice}>
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
       <Row
-        gap={SPACING.tiny}
+        gap={SPACING.small}
         fill
         wrap
         style={[styles.noticeContent, action && styles.actionContent]}
