@@ -18,6 +18,7 @@ import type { Tone } from "@/constants/theme";
 import { useUpdateSummary } from "@/hooks/clientUpdates/useUpdateQueries";
 import { useTextProblems } from "@/hooks/dispatch/useTextProblems";
 import { useAgentShifts } from "@/hooks/shifts/useAgentShifts";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import type { ActionRequiredKind } from "@/lib/assignments/actionRequired";
 import type { Board } from "@/lib/dispatch/board";
 
@@ -51,6 +52,9 @@ export function ActionRequiredCard({
   const updateSummary = useUpdateSummary(agentId === undefined);
   const emailCount = updateSummary.action_required_email_count;
   const shifts = useAgentShifts();
+  const hasCompletedFirstSync = useOfflineState(
+    (state) => state.hasCompletedFirstSync,
+  );
   const unreachableShifts = [...(shifts?.values() ?? [])].filter(
     (shift) => !shift.is_reachable && (!agentId || shift.agent_id === agentId),
   );
@@ -114,8 +118,9 @@ export function ActionRequiredCard({
   ]);
   if (rows.length > 0) return <ListCard title="Needs you">{rows}</ListCard>;
 
-  // Only Dispatch says "All clear", and not during an outage or while shifts are unknown.
-  if (agentId || hasTextProblem || !shifts) return null;
+  // Only Dispatch says "All clear", and not during an outage or while shifts or records are unknown.
+  if (agentId || hasTextProblem || !shifts || !hasCompletedFirstSync)
+    return null;
   return (
     <ListCard title="Needs you">
       <ListRow

@@ -13,6 +13,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useCurrentRunList } from "@/hooks/runLists/useCurrentRunList";
+import { useOfflineState } from "@/hooks/useOfflineState";
 import {
   describeOutcomes,
   describeVisitedStops,
@@ -100,6 +101,11 @@ function CurrentRunList(progress: RunListProgress): ReactNode {
 }
 
 function MissingRunList(): ReactNode {
+  const hasCompletedFirstSync = useOfflineState(
+    (state) => state.hasCompletedFirstSync,
+  );
+  if (!hasCompletedFirstSync)
+    return <BannerHeading label="Today’s run list" title="Still downloading" />;
   return (
     <>
       <Column gap={SPACING.tiny}>

@@ -9,6 +9,7 @@ import { MAP_SCREEN_OPTIONS } from "@/components/map/OfflineMap";
 import { NearbyList } from "@/components/nearby/NearbyList";
 import { NearbyMap } from "@/components/nearby/NearbyMap";
 import { NearestStopsButton } from "@/components/nearby/NearestStopsButton";
+import { FirstSyncGuard } from "@/components/sync/FirstSyncGuard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { SPACING } from "@/constants/theme";
@@ -27,11 +28,13 @@ function EmptyContent(): ReactNode {
   if (!hasAssignments) return <EmptyListContent />;
   return (
     <ScrollContent refresh={refresh}>
-      <EmptyState
-        icon="map"
-        title="Nothing left to find"
-        message="New assignments show up here as the office sends them."
-      />
+      <FirstSyncGuard>
+        <EmptyState
+          icon="map"
+          title="Nothing left to find"
+          message="New assignments show up here as the office sends them."
+        />
+      </FirstSyncGuard>
     </ScrollContent>
   );
 }

@@ -7,6 +7,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { CandidateList } from "@/components/runLists/CandidateList";
 import { listStyles } from "@/components/runLists/listStyles";
 import type { RunListProps } from "@/components/runLists/RunListRoute";
+import { FirstSyncGuard } from "@/components/sync/FirstSyncGuard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -61,11 +62,13 @@ export function AddStopsScreen({ runList }: RunListProps): ReactNode {
         footer={<Button label="Back to the list" fill onPress={goBack} />}
       >
         <ScrollContent>
-          <EmptyState
-            icon="checkmark-done"
-            title="Nothing to add"
-            message="You have no more Open or Located assignments. New ones show up here as the office sends them."
-          />
+          <FirstSyncGuard>
+            <EmptyState
+              icon="checkmark-done"
+              title="Nothing to add"
+              message="You have no more Open or Located assignments. New ones show up here as the office sends them."
+            />
+          </FirstSyncGuard>
         </ScrollContent>
       </Screen>
     );

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { CandidateRow } from "@/components/runLists/CandidateRow";
+import { FirstSyncGuard } from "@/components/sync/FirstSyncGuard";
 import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FlashList } from "@/components/ui/FlashList";
@@ -46,11 +47,13 @@ export function CandidateList({
   if (candidates.length === 0) {
     return (
       <ScrollContent>
-        <EmptyState
-          icon="search"
-          title="No matches"
-          message="Try another search. Only Open and Located assignments that aren’t on this list are shown."
-        />
+        <FirstSyncGuard>
+          <EmptyState
+            icon="search"
+            title="No matches"
+            message="Try another search. Only Open and Located assignments that aren’t on this list are shown."
+          />
+        </FirstSyncGuard>
       </ScrollContent>
     );
   }

@@ -126,6 +126,37 @@ test("before the first sync", async ({ company: { manager }, openPhone }) => {
   await captureScreen(page, "assignments-offline");
 });
 
+test("after the first page of the first sync", async ({
+  seededCompany: { manager },
+  openPhone,
+}) => {
+  const { page } = await openPhone(null);
+  await page.route(
+    (url) => url.pathname === "/sync",
+    async (route) => {
+      if (new URL(route.request().url()).searchParams.get("since") !== "0")
+        return;
+      const response = await route.fetch();
+      await route.fulfill({
+        response,
+        json: { ...(await response.json()), has_more: true },
+      });
+    },
+  );
+  await submitSignIn(page, manager);
+  await expect(page.getByText(/^Still downloading/)).toBeVisible();
+  await captureScreen(page, "dispatch-downloading");
+
+  await page
+    .getByRole("button", { name: /^\d+ Open/ })
+    .first()
+    .click();
+  await expect(page.getByText(/still to download/)).toBeVisible();
+  await captureScreen(page, "assignments-downloading");
+  await page.getByRole("searchbox").fill("ZZZ 999");
+  await captureScreen(page, "assignments-downloading-search");
+});
+
 test("500 assignments assigned at once", async ({
   company: { manager, agent },
   openPhone,

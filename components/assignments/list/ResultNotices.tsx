@@ -128,7 +128,9 @@ export function ResultNotices(props: ResultNoticesProps): ReactNode {
       {isEmpty && archive.status === "failed" && (
         <ArchiveFailure archive={archive} />
       )}
-      {isEmpty && <NoResultsState {...props} />}
+      {isEmpty && (!isIncomplete || excludedMatchesText !== null) && (
+        <NoResultsState {...props} />
+      )}
     </Column>
   );
 }
