@@ -70,6 +70,7 @@ export function NewAuditExportSheet({
       <SelectField
         control={control}
         name="client_id"
+        dependentName="end_date"
         label="Client"
         icon="briefcase"
         placeholder="Choose a client"
@@ -92,6 +93,7 @@ export function NewAuditExportSheet({
       <DateTimeField
         control={control}
         name="start_date"
+        dependentName="end_date"
         label="First day"
         mode="date"
       />

@@ -33,6 +33,8 @@ export interface BoundFieldProps<
   name: Name;
   label: string;
   hint?: string;
+  /** Another field whose error depends on this value, and is validated again with it. */
+  dependentName?: FieldPath<Values>;
 }
 
 interface FieldProps extends PropsWithChildren {
@@ -54,6 +56,7 @@ export function useBoundField<
   name,
   label,
   hint,
+  dependentName,
 }: BoundFieldProps<Values, Output, Name>): Pick<
   ControllerRenderProps<Values, Name>,
   "value" | "onChange"
@@ -61,7 +64,7 @@ export function useBoundField<
   const {
     field: { ref, value, onChange },
     fieldState: { error, invalid },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   return {
     value,
     onChange,

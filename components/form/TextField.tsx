@@ -25,12 +25,13 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   hint,
   warning,
+  dependentName,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   const movesToNextField = !inputProps.multiline && !inputProps.returnKeyType;
   return (
     <Field

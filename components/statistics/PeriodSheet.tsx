@@ -135,6 +135,7 @@ export function PeriodSheet({
           <DateTimeField
             control={control}
             name="start_date"
+            dependentName="end_date"
             label="First day"
             mode="date"
           />

@@ -1,8 +1,16 @@
-import { render, renderHook } from "@testing-library/react-native";
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  act,
+  render,
+  renderHook,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { AdaptersContext } from "@/context/AdaptersContext";
+import { dateRangeSchema } from "@/lib/format/dateRanges";
 import { setDisplayTimeZone } from "@/lib/format/displayTimeZone";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { createInMemoryAdapters } from "@/test/support/createInMemoryAdapters";
@@ -64,4 +72,37 @@ test("canceling the picker keeps the value", async () => {
   await cancelDatePicker();
 
   expect(form.getValues("date")).toBe(INITIAL_VALUE);
+});
+
+test("a corrected first day clears the error of the last day", async () => {
+  const { control, handleSubmit } = renderHook(() =>
+    useForm({
+      resolver: zodResolver(dateRangeSchema),
+      defaultValues: { start_date: "2027-02-01", end_date: "2027-01-20" },
+    }),
+  ).result.current;
+  render(
+    <AdaptersContext value={createInMemoryAdapters(new FakeServer())}>
+      <DateTimeField
+        control={control}
+        name="start_date"
+        dependentName="end_date"
+        label="First day"
+        mode="date"
+      />
+      <DateTimeField
+        control={control}
+        name="end_date"
+        label="Last day"
+        mode="date"
+      />
+    </AdaptersContext>,
+  );
+  await act(() => handleSubmit(jest.fn())());
+  await screen.findByText(/can’t be before/);
+
+  await pressButton(/^First day/);
+  await confirmDatePicker(LATE_EVENING);
+
+  await waitFor(() => expect(screen.queryByText(/can’t be before/)).toBeNull());
 });

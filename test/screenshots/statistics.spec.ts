@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { secondsInDay } from "date-fns/constants";
 
@@ -10,6 +11,12 @@ import {
 } from "@/test/support/operationInputs";
 import { shiftTime } from "@/test/support/realServer/devClient";
 import { signInUser } from "@/test/support/realServer/signInUser";
+
+async function pickDate(page: Page, label: string, date: string) {
+  await pressButton(page, new RegExp(`^${label}`));
+  await page.getByLabel("Selected date").fill(date);
+  await pressButton(page, "Done");
+}
 
 test("a manager reads the month's figures, then one client's", async ({
   seededCompany: { manager },
@@ -107,6 +114,28 @@ test("a figure leads to every archived assignment, page by page", async ({
   }).toPass();
   await pressButton(page, /, A-0 /);
   await expect(page.getByText("Closed", { exact: true }).first()).toBeVisible();
+});
+
+test("a manager corrects a report's custom dates", async ({
+  company: { manager },
+  openPhone,
+}) => {
+  const { page } = await openPhone(manager, "/statistics");
+  const orderError = page.getByText("The last day can’t be before the first");
+  await pressButton(page, /^Period/);
+  await pressButton(page, "Choose other dates");
+  await pickDate(page, "Last day", "2025-02-14");
+  await pressButton(page, "Show report");
+  await expect(orderError).toBeVisible();
+  await captureScreen(page, "statistics-dates-error");
+
+  await pickDate(page, "First day", "2024-11-20");
+  await expect(orderError).toBeHidden();
+  await pressButton(page, "Show report");
+
+  await expect(page).toHaveURL(/startDate=2024-11-20&endDate=2025-02-14/);
+  await expect(page.getByText("Nov 20, 2024 – Feb 14, 2025")).toBeVisible();
+  await captureScreen(page, "statistics-custom-period");
 });
 
 test("statistics need a connection", async ({
