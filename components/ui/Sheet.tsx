@@ -16,9 +16,9 @@ import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
 import { SheetContent } from "@/components/ui/SheetContent";
-import { Text } from "@/components/ui/Text";
+import { MaxFontScaleContext, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 
@@ -77,7 +77,11 @@ function SheetPanel({
         >
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       <IconButton
         icon="close"
@@ -89,7 +93,9 @@ function SheetPanel({
   );
   const footerRow = footer ? (
     <Row gap={10} wrap style={styles.footer}>
-      {footer}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        {footer}
+      </MaxFontScaleContext>
     </Row>
   ) : null;
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { getListedCaseNumbers } from "@/test/support/assignmentList";
@@ -63,4 +64,24 @@ test("assignments without a location are listed as such", async () => {
   await pressButton("1 not on the map");
 
   expect(getListedCaseNumbers()).toEqual(["C-4"]);
+});
+
+describe("a rotation", () => {
+  const portrait = Dimensions.get("window");
+  const landscape = {
+    ...portrait,
+    width: portrait.height,
+    height: portrait.width,
+  };
+
+  afterEach(() => act(() => Dimensions.set({ window: portrait })));
+
+  test("keeps the map's sheet open", async () => {
+    await renderMap();
+    await pressButton("Zones");
+
+    act(() => Dimensions.set({ window: landscape }));
+
+    expect(screen.getByRole("heading", { name: "Zones" })).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from "react";
+import { View } from "react-native";
 
 import {
   describeRow,
@@ -10,7 +11,7 @@ import {
   type AssignmentRowProps,
 } from "@/components/assignments/list/rowParts";
 import { Avatar } from "@/components/ui/Avatar";
-import { Column, Row } from "@/components/ui/Flex";
+import { Column } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";
 import { SelectionMark } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
@@ -40,6 +41,7 @@ export const CompactRow = memo(function CompactRow({
   const isSelecting = isSelected !== undefined;
   const typeText = describeAssignmentType(assignment);
   const hasPill = assignment.status !== "Open" || getActiveTowEvent(assignment);
+  const lineStyle = [styles.line, hasLargeText && styles.wrappingLine];
   return (
     <Touchable
       role={isSelecting ? "checkbox" : "button"}
@@ -51,7 +53,7 @@ export const CompactRow = memo(function CompactRow({
     >
       {isSelecting && <SelectionMark isSelected={isSelected} />}
       <Column gap={0} fill>
-        <Row justify="space-between" wrap={hasLargeText} style={styles.line}>
+        <View style={lineStyle}>
           <RowTitle assignment={assignment} />
           {hasPill ? (
             <RowStatusPill assignment={assignment} />
@@ -60,8 +62,8 @@ export const CompactRow = memo(function CompactRow({
               {assignment.case_number}
             </Text>
           )}
-        </Row>
-        <Row justify="space-between" wrap={hasLargeText} style={styles.line}>
+        </View>
+        <View style={lineStyle}>
           <Text variant="caption" numberOfLines={1}>
             {assignment.client_name}
           </Text>
@@ -71,7 +73,7 @@ export const CompactRow = memo(function CompactRow({
               formatShortDuration(serverNowMs - getCreatedAtMs(assignment)),
             )}
           </Text>
-        </Row>
+        </View>
         {typeText && <Text variant="captionStrong">{typeText}</Text>}
       </Column>
       {agentName ? (
@@ -100,6 +102,12 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  line: { columnGap: SPACING.small, rowGap: 0 },
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.small,
+  },
+  wrappingLine: { flexWrap: "wrap" },
   trailing: { flexShrink: 0, maxWidth: "70%" },
 }));

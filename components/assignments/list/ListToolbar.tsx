@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   singleLine: { flexDirection: "row", marginTop: -SPACING.small },
   inlineSearch: {
     width: "45%",
-    minWidth: 176,
+    minWidth: 184,
     paddingRight: 0,
     paddingBottom: 0,
   },
