@@ -68,7 +68,7 @@ function PendingHoldBanner({ hold }: { hold: ClientHold }): ReactNode {
       message="If an order with this number arrives, it starts on hold."
     >
       <Button
-        label="Dismiss"
+        label="Dismiss the hold"
         accessibilityLabel={`Dismiss the hold on ${hold.account_or_vin}`}
         variant="surface"
         size="small"

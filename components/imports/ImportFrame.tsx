@@ -5,6 +5,9 @@ import { Button } from "@/components/ui/Button";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useLayout } from "@/hooks/useLayout";
 
+/** Below this width, a long action can leave Back on a line of its own. */
+const MIN_SINGLE_LINE_FOOTER_WIDTH = 360;
+
 export const IMPORT_STEP_TITLES = [
   "Choose a file",
   "Match the columns",
@@ -25,7 +28,7 @@ export function ImportFrame({
   isBackDisabled,
   children,
 }: ImportFrameProps): ReactNode {
-  const { hasLargeText } = useLayout();
+  const { contentWidth, hasLargeText } = useLayout();
   useHardwareBack(isBackDisabled ? undefined : onBack);
   return (
     <Screen
@@ -37,7 +40,7 @@ export function ImportFrame({
             <Button
               label="Back"
               variant="secondary"
-              fill={hasLargeText}
+              fill={hasLargeText || contentWidth < MIN_SINGLE_LINE_FOOTER_WIDTH}
               disabled={isBackDisabled}
               onPress={onBack}
             />

@@ -32,7 +32,11 @@ export function NewRowsAgentCard({
   const { zones } = useZones();
   const preview = useZonePreview(importId);
   const appliedPreview = assignsByZone ? preview : null;
-  const { outsideCount = 0, unlocatedCount = 0 } = appliedPreview ?? {};
+  const {
+    agentlessCount = 0,
+    outsideCount = 0,
+    unlocatedCount = 0,
+  } = appliedPreview ?? {};
   return (
     <ListCard>
       {(zones.length > 0 || assignsByZone) && (
@@ -53,6 +57,8 @@ export function NewRowsAgentCard({
         title={assignsByZone ? "Agent for the rest" : "Agent for new orders"}
         subtitle={joinDetails(
           agentName ?? "Unassigned",
+          agentlessCount > 0 &&
+            `${formatNumber(agentlessCount)} in a zone with no agent`,
           outsideCount > 0 && `${formatNumber(outsideCount)} in no zone`,
           unlocatedCount > 0 &&
             `${formatNumber(unlocatedCount)} not on the map`,

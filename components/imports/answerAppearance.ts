@@ -21,11 +21,18 @@ export function getAnswerPill(answer: StatusAnswer): PillProps {
 export function getChangePill({
   kind,
   statuses,
+  is_applied,
 }: ImportChange): PillProps | null {
   if (kind === "release")
-    return { ...GROUP_APPEARANCE.active, label: "Release" };
+    return {
+      ...GROUP_APPEARANCE.active,
+      label: is_applied ? "Released" : "Release",
+    };
   if (kind === "reopening")
-    return { ...GROUP_APPEARANCE.active, label: "Reopen" };
+    return {
+      ...GROUP_APPEARANCE.active,
+      label: is_applied ? "Reopened" : "Reopen",
+    };
   if (kind === "missing") return getAnswerPill("close_cancelled");
   const answer = statuses[0]?.answer;
   return kind === "stop" && answer ? getAnswerPill(answer) : null;

@@ -13,6 +13,8 @@ interface ZonePreview {
   zoneCounts: { zone: Zone; rowCount: number }[];
   /** The rows whose zone has an active agent. */
   assignableCount: number;
+  /** The rows whose zone has none. */
+  agentlessCount: number;
   outsideCount: number;
   unlocatedCount: number;
 }
@@ -34,11 +36,13 @@ export function useZonePreview(importId: string): ZonePreview | null {
     const rowCount = data.counts_by_zone_id[zone.id];
     return rowCount ? { zone, rowCount } : [];
   });
+  const assignableCount = sumBy(zoneCounts, ({ zone, rowCount }) =>
+    findZoneAgent(zone, users) ? rowCount : 0,
+  );
   return {
     zoneCounts,
-    assignableCount: sumBy(zoneCounts, ({ zone, rowCount }) =>
-      findZoneAgent(zone, users) ? rowCount : 0,
-    ),
+    assignableCount,
+    agentlessCount: sumBy(zoneCounts, "rowCount") - assignableCount,
     outsideCount: data.outside_count,
     unlocatedCount: data.unlocated_count,
   };

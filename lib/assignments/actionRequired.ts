@@ -29,7 +29,7 @@ export type ActionRequiredKind = (typeof ACTION_REQUIRED_KINDS)[number];
 
 export const ACTION_REQUIRED_LABELS: Record<ActionRequiredKind, string> = {
   flagged: "Flagged",
-  unacknowledged_hold: "Hold not acknowledged",
+  unacknowledged_hold: "Not acknowledged",
   police_due: "Police not notified",
   unresolved_incident: "Incident to resolve",
   unassigned: "Unassigned",

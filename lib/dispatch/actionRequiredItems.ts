@@ -96,8 +96,11 @@ function describeUnacknowledgedHolds(
   const alerts = listPendingAlerts(context).filter(({ assignment_id }) =>
     assignmentIds.has(assignment_id),
   );
+  const noun = alerts.every(({ reason }) => reason === "on_hold")
+    ? "hold"
+    : "alert";
   return {
-    title: `${formatCount(matches.length, "hold")} not acknowledged`,
+    title: `${formatCount(matches.length, noun)} not acknowledged`,
     subtitle: describeAlertedAgents(alerts, context.users),
   };
 }

@@ -83,6 +83,23 @@ test("two alerts of one assignment count once, as its list row does", () => {
   ]);
 });
 
+test("a reassignment's alert is not called a hold", () => {
+  const assignment = createAssignmentFixture({
+    agent_id: createUserFixture().id,
+  });
+  const alert = createHoldAlertFixture({
+    agent_id: agent.id,
+    assignment_id: assignment.id,
+    reason: "reassigned",
+  });
+
+  expect(
+    computeItems({ assignments: [assignment], holdAlerts: [alert] }),
+  ).toContainEqual(
+    expect.objectContaining({ title: "1 alert not acknowledged" }),
+  );
+});
+
 describe("a pending alert whose assignment is absent", () => {
   const alert = createHoldAlertFixture({
     agent_id: agent.id,

@@ -169,6 +169,7 @@ test("a phone draws a zone, then imports by it", async ({ openPhone }) => {
   await page.goto("/import");
   await previewMetroFile(page, 300, "SW");
   await page.getByRole("checkbox", { name: /^Assign by zone/ }).click();
+  await page.getByText(/150 in a zone with no agent/).waitFor();
   await captureScreen(page, "area-import");
   await pressButton(page, "Import 300 assignments");
   await page.getByRole("button", { name: "Assign the rest" }).waitFor();
