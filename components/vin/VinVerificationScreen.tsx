@@ -115,7 +115,7 @@ function VinEntryStep({ assignment, onSubmit }: VinEntryStepProps): ReactNode {
           control={control}
           name="observed_vin"
           label="VIN on the vehicle"
-          placeholder="Last 6 or 8"
+          placeholder="Last 6 or 8 characters"
           hint="Read it through the windshield on the driver’s side, or scan the label on the driver’s door."
           icon="keypad"
           isIdentifier
