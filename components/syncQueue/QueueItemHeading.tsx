@@ -51,6 +51,8 @@ export function QueueItemHeading({
   );
   const queued = source.type === "operation" ? source.queued : null;
   const subtitle = joinDetails(
+    queued?.operation.table === "property_items" &&
+      queued.operation.payload.description,
     subjectLabel,
     queued && formatDateTime(queued.enqueued_at),
   );

@@ -117,9 +117,7 @@ export function getOperationTitle(operation: OperationInput): string {
     case "property_inventories":
       return "Property inventory";
     case "property_items":
-      return operation.op === "create"
-        ? `Property item (${operation.payload.description})`
-        : "Property item edit";
+      return operation.op === "create" ? "Property item" : "Property item edit";
     case "recoveries":
       return "Recovery";
     case "reinstated_holds":

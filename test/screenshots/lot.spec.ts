@@ -10,6 +10,10 @@ import {
   pressButton,
   selectOption,
 } from "@/test/e2e/support/inputActions";
+import {
+  createMainLot,
+  createStoredVehicle,
+} from "@/test/e2e/support/lotRecords";
 import { waitForText } from "@/test/e2e/support/pageWaits";
 import { pressShutter } from "@/test/e2e/support/pressShutter";
 import { drawSignature } from "@/test/e2e/support/recoveryActions";
@@ -156,8 +160,11 @@ test("offline check-in and inventory meet a manager's", async ({
   await page.getByRole("button", { name: "Save inventory" }).dblclick();
 
   await pressButton(page, /^Sync status/);
-  await waitForText(page, "Property inventory");
+  await waitForText(page, /^Child car seat · 27-01142/);
   await captureScreen(page, "lot-sync-queue");
+  await page.getByText(/^Red toolbox, locked · /).hover();
+  await page.mouse.wheel(0, 600);
+  await waitForText(page, "Property inventory");
 
   const { page: managerPage } = await openPhone(company.manager, "/lot");
   await pressButton(managerPage, "Check a vehicle in");
@@ -217,6 +224,7 @@ test("property ends 40 days after the close", async ({
   await selectOption(page, "1 Property");
   await pressButton(page, /^2019 Ford/);
   await pressButton(page, "More");
+  await captureScreen(page, "property-menu");
   await pressButton(page, /^Dispose of/);
   await waitForText(page, /can’t be disposed of yet/);
   await captureScreen(page, "property-retained");
@@ -245,4 +253,35 @@ test("property ends 40 days after the close", async ({
   const download = page.waitForEvent("download");
   await pressButton(page, "Share the list with the debtor");
   await (await download).saveAs("screenshots/property-inventory.pdf");
+});
+
+test("forms of a stored vehicle", async ({ company, openPhone }) => {
+  await createMainLot(company);
+  const { id } = await createStoredVehicle(company);
+  await createStorageLot(company.manager.api, { name: "North lot" });
+  const { page } = await openPhone(company.manager, `/assignments/${id}`);
+
+  await pressButton(page, "Move");
+  await captureScreen(page, "lot-move");
+  await pressButton(page, "Save move");
+  await pressButton(page, "Transfer");
+  await captureScreen(page, "lot-transfer");
+  await page.goto(`/assignments/${id}/property-disposition?outcome=voided`);
+  await waitForText(page, "Child car seat");
+  await captureScreen(page, "property-voided");
+});
+
+test("links to the lot forms of a vehicle that was not towed", async ({
+  company,
+  openPhone,
+}) => {
+  await createMainLot(company);
+  const { id } = await createTruckAssignment(company);
+  const { page } = await openPhone(company.manager, `/assignments/${id}/lot`);
+  await waitForText(page, "Not in your custody");
+  await captureScreen(page, "lot-unavailable");
+
+  await page.goto(`/assignments/${id}/handover`);
+  await waitForText(page, "Not checked in");
+  await captureScreen(page, "release-unavailable");
 });
