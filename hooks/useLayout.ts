@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "@/constants/theme";
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
+const MIN_REGULAR_WIDTH = 360;
 const MIN_TABLET_WIDTH = 768;
 const MIN_REGULAR_HEIGHT = 480;
 const MIN_ILLUSTRATION_HEIGHT = 600;
@@ -14,6 +15,8 @@ interface Layout {
   isTablet: boolean;
   /** Rows of text should stack instead of sharing a line. */
   hasLargeText: boolean;
+  /** A small phone, where a button does not fit beside text. */
+  hasCompactWidth: boolean;
   /** A phone in landscape, where no footer fits above the keyboard. */
   hasCompactHeight: boolean;
   /** A decorative icon fits without pushing fields or actions out of view. */
@@ -36,6 +39,7 @@ export function useLayout(): Layout {
   return {
     isTablet,
     hasLargeText,
+    hasCompactWidth: contentWidth < MIN_REGULAR_WIDTH,
     hasCompactHeight,
     hasIllustrationSpace: height >= MIN_ILLUSTRATION_HEIGHT && !hasLargeText,
     hasTwoColumns: contentWidth >= MIN_TWO_COLUMN_WIDTH && !hasLargeText,

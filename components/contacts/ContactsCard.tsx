@@ -24,10 +24,11 @@ interface ContactRowProps {
 
 function ContactRow({ contact, onEdit }: ContactRowProps): ReactNode {
   const callNumber = usePhoneCall();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, hasCompactWidth } = useLayout();
+  const isStacked = hasLargeText || hasCompactWidth;
   return (
-    <Row gap={0} wrap={hasLargeText}>
-      <Column style={hasLargeText ? styles.fullLine : styles.sharedLine}>
+    <Row gap={0} wrap={isStacked}>
+      <Column style={isStacked ? styles.fullLine : styles.sharedLine}>
         <ListRow
           title={contact.name}
           subtitle={`${describeContact(contact)}\n${contact.note}`.trim()}
@@ -35,8 +36,8 @@ function ContactRow({ contact, onEdit }: ContactRowProps): ReactNode {
         />
       </Column>
       <Column
-        fill={hasLargeText}
-        style={[styles.call, hasLargeText && styles.stackedCall]}
+        fill={isStacked}
+        style={[styles.call, isStacked && styles.stackedCall]}
       >
         <Button
           label="Call"

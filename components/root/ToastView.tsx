@@ -175,7 +175,10 @@ function NoticeToast({
         gap={SPACING.small}
         fill
         wrap
-        style={[styles.noticeContent, action && styles.actionContent]}
+        style={[
+          styles.noticeContent,
+          hasLargeText && action && styles.stackedContent,
+        ]}
       >
         <Column
           gap={2}
@@ -229,8 +232,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   notice: { padding: SPACING.tiny, paddingLeft: SPACING.screen },
   noticeContent: { marginLeft: 10 },
-  actionContent: { paddingBottom: SPACING.tiny },
-  // On a small phone, the action wraps below the message.
-  message: { flexBasis: 180, flexGrow: 1, paddingVertical: SPACING.small },
+  stackedContent: { paddingBottom: SPACING.small },
+  message: { flexBasis: "55%", flexGrow: 1, paddingVertical: SPACING.small },
   fullWidthMessage: { flexBasis: "100%" },
 }));

@@ -12,8 +12,6 @@ import { joinDetails } from "@/lib/format/text";
 import type { OfflineState } from "@/lib/store/types";
 import { countPendingItems, countRejectedItems } from "@/lib/sync/queueCounts";
 
-const MIN_FULL_LABEL_WIDTH = 360;
-
 interface Badge extends PillProps {
   /** Replaces `label` when the header is too narrow for it and the title. */
   shortLabel?: string;
@@ -65,13 +63,13 @@ function selectBadge(state: OfflineState): Badge {
 
 export const SyncBadge = memo(function SyncBadge(): ReactNode {
   const router = useRouter();
-  const { hasLargeText, contentWidth } = useLayout();
+  const { hasLargeText, hasCompactWidth } = useLayout();
   const {
     label,
     shortLabel = label,
     ...appearance
   } = useOfflineState(useShallow(selectBadge));
-  const isCompact = hasLargeText || contentWidth < MIN_FULL_LABEL_WIDTH;
+  const isCompact = hasLargeText || hasCompactWidth;
   return (
     <Touchable
       accessibilityLabel={`Sync status: ${label}`}

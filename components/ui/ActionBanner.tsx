@@ -4,8 +4,6 @@ import { Banner } from "@/components/ui/Banner";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { useLayout } from "@/hooks/useLayout";
 
-const MIN_INLINE_WIDTH = 360;
-
 interface ActionBannerProps extends Omit<
   ComponentProps<typeof Banner>,
   "trailing" | "children"
@@ -18,9 +16,9 @@ export function ActionBanner({
   action,
   ...bannerProps
 }: ActionBannerProps): ReactNode {
-  const { hasLargeText, contentWidth } = useLayout();
+  const { hasLargeText, hasCompactWidth } = useLayout();
   const button = action && <Button size="small" {...action} />;
-  return hasLargeText || contentWidth < MIN_INLINE_WIDTH ? (
+  return hasLargeText || hasCompactWidth ? (
     <Banner {...bannerProps}>{button}</Banner>
   ) : (
     <Banner {...bannerProps} trailing={button} />

@@ -9,7 +9,6 @@ import { createStylesHook } from "@/hooks/createStylesHook";
 import { useLayout } from "@/hooks/useLayout";
 import { formatNumber } from "@/lib/format/text";
 
-const MIN_REGULAR_WIDTH = 360;
 const MIN_COMPACT_COUNT = 1_000;
 
 interface CountTile<Value> {
@@ -34,7 +33,7 @@ export function CountTiles<Value>({
   onSelect,
 }: CountTilesProps<Value>): ReactNode {
   const styles = useStyles();
-  const { hasLargeText, contentWidth } = useLayout();
+  const { hasLargeText, hasCompactWidth } = useLayout();
   const isRadioGroup = selectedValue !== undefined;
   const hasLongCount = tiles.some(({ count }) => count >= MIN_COMPACT_COUNT);
   return (
@@ -72,11 +71,7 @@ export function CountTiles<Value>({
               variant="caption"
               color={color}
               align="center"
-              style={
-                contentWidth < MIN_REGULAR_WIDTH
-                  ? styles.narrowLabel
-                  : styles.label
-              }
+              style={hasCompactWidth ? styles.narrowLabel : styles.label}
             >
               {label}
             </Text>
