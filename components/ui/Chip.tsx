@@ -48,6 +48,7 @@ const useStyles = createStylesHook((colors) => ({
   target: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
+    maxWidth: "100%",
     justifyContent: "center",
     paddingVertical: SPACING.tiny,
   },

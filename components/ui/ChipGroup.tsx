@@ -19,14 +19,13 @@ export function ChipGroup({
   return (
     <View style={styles.group}>
       {labels.map((label) => (
-        <View key={label} style={styles.chip}>
-          <Chip
-            role="checkbox"
-            label={label}
-            isSelected={selectedLabels.includes(label)}
-            onPress={() => onSelect(label)}
-          />
-        </View>
+        <Chip
+          key={label}
+          role="checkbox"
+          label={label}
+          isSelected={selectedLabels.includes(label)}
+          onPress={() => onSelect(label)}
+        />
       ))}
     </View>
   );
@@ -34,5 +33,4 @@ export function ChipGroup({
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.small },
-  chip: { maxWidth: "100%" },
 });
