@@ -1,6 +1,17 @@
 # MySQL for one CI run, on a free loopback port. Sourced by .ci/run.
 
 readonly START_TIMEOUT_SECONDS=60
+# The data is discarded, so MySQL need not survive a crash, encrypt loopback traffic or
+# instrument statements.
+readonly DISPOSABLE_MYSQL_OPTIONS=(
+  --innodb-doublewrite=OFF
+  --innodb-flush-log-at-trx-commit=0
+  --innodb-flush-method=nosync
+  --innodb-log-writer-threads=OFF
+  --performance-schema=OFF
+  --skip-log-bin
+  --tls-version=
+)
 service_pids=()
 
 find_free_port() {
@@ -23,7 +34,7 @@ start_mysql() {
   port=$(find_free_port)
   local mysqld=("$bin_directory/mysqld" --no-defaults --user=root --datadir="$data_directory/mysql")
   "${mysqld[@]}" --initialize-insecure
-  "${mysqld[@]}" --bind-address=127.0.0.1 --port="$port" --mysqlx=OFF --skip-log-bin \
+  "${mysqld[@]}" --bind-address=127.0.0.1 --port="$port" --mysqlx=OFF "${DISPOSABLE_MYSQL_OPTIONS[@]}" \
     --socket="$data_directory/mysql.sock" &>"$data_directory/mysql.log" &
   service_pids+=($!)
   wait_until_listening "$port" "$data_directory/mysql.log"
