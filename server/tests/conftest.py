@@ -35,6 +35,8 @@ from tests.support.sync import create_assignment
 
 # Every child process runs the imports of the main script.
 multiprocessing.set_forkserver_preload([*PRELOADED_MODULES, "pytest"])
+# At the default of 700 allocations, garbage collection takes a twentieth of the run.
+gc.set_threshold(50_000)
 
 
 def pytest_collection_finish():
