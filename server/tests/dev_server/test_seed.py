@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 from typing import get_args
 
 import pytest
+import time_machine
 from sqlalchemy import func, select
 
 from dev.server.seed import seed_database
@@ -20,13 +21,15 @@ from hookline.models.towing import PoliceNotification, Recovery
 from tests.support.database import delete_all_rows
 
 ACCOUNTS = json.loads(ACCOUNTS_PATH.read_text())
+SEED_TIME = datetime(2027, 1, 8, 21, tzinfo=UTC)
 
 
 @pytest.fixture(scope="module")
 def seeded_app(migrated_app):
-    with migrated_app.app_context():
-        seed_database()
-    yield migrated_app
+    with time_machine.travel(SEED_TIME):
+        with migrated_app.app_context():
+            seed_database()
+        yield migrated_app
     with migrated_app.app_context():
         delete_all_rows(db.engine)
 
