@@ -1,6 +1,6 @@
 import { createStorageLot } from "@/lib/accounts/storageLots";
 import type { OperationInput } from "@/lib/api/types";
-import { getReleaseState } from "@/lib/rules/releaseState";
+import { countHolds, getReleaseState } from "@/lib/rules/releaseState";
 import { createContractCompany } from "@/test/contract/contractClient";
 import { applyOnBothSides } from "@/test/contract/predictions";
 import {
@@ -95,6 +95,20 @@ test("only a manager authorizes, revokes and hands over", async () => {
       await applyOnBothSides(manager, operations[name]),
     ]).toEqual(["forbidden", "ok"]);
   }
+});
+
+test("a second hold is recorded if an authorization followed the first", async () => {
+  const { manager, id, operations } = await createStoredVehicle();
+  const { authorization, hold } = operations;
+  await manager.pushOperation(hold);
+  await manager.pushOperation({
+    ...authorization,
+    payload: { ...authorization.payload, known_hold_count: 1 },
+  });
+
+  await applyOnBothSides(manager, hold);
+
+  expect(countHolds(await manager.getAssignment(id))).toBe(2);
 });
 
 test.each([

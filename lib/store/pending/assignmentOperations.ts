@@ -5,6 +5,7 @@ import type {
   Schemas,
   User,
 } from "@/lib/api/types";
+import { countHolds } from "@/lib/rules/releaseState";
 import { getRestrictedVin } from "@/lib/rules/restrictions";
 import {
   canEditAssignment,
@@ -22,6 +23,14 @@ import type {
   OperationContext,
 } from "@/lib/store/pending/types";
 
+/** Whether an authorization has no later hold or restore to invalidate it. */
+function hasUnheldAuthorization(assignment: Assignment): boolean {
+  return assignment.release_authorizations.some(
+    ({ is_from_other_epoch, known_hold_count }) =>
+      !is_from_other_epoch && known_hold_count === countHolds(assignment),
+  );
+}
+
 export function changeStatus(
   assignment: Assignment,
   status: AssignmentStatus,
@@ -29,10 +38,16 @@ export function changeStatus(
   note = "",
   attemptId: string | null = null,
 ): Assignment {
-  // A second hold moves nothing, so it is recorded only to keep a new note.
+  // A second hold moves nothing, so it is recorded only to keep a new note, or to
+  // invalidate a release authorization that followed the first.
   const hasNewNote =
     note !== "" && note !== assignment.status_events.at(-1)?.note;
-  if (status === assignment.status && !hasNewNote) return assignment;
+  if (
+    status === assignment.status &&
+    !hasNewNote &&
+    !hasUnheldAuthorization(assignment)
+  )
+    return assignment;
   const statusEvent = {
     id: operationId,
     assignment_id: assignment.id,
