@@ -146,26 +146,15 @@ export function computeRecordViews(
           ),
   );
 
-  // A stop depends on the status and agent of its assignment.
-  const movedAssignmentIds = new Set(
-    [...changedIds.assignments].filter((id) => {
-      const [before, after] = [
-        previous.assignments.get(id),
-        assignments.get(id),
-      ];
-      return (
-        before?.status !== after?.status || before?.agent_id !== after?.agent_id
-      );
-    }),
-  );
+  // A stop depends on its assignment.
   for (const { id } of findRunListsWithStops(
     confirmed.run_lists.records,
-    movedAssignmentIds,
+    changedIds.assignments,
   )) {
     changedIds.run_lists.add(id);
   }
   for (const { operation } of pendingOperations) {
-    if (operation.table === "run_lists" && movedAssignmentIds.size > 0) {
+    if (operation.table === "run_lists" && changedIds.assignments.size > 0) {
       changedIds.run_lists.add(operation.record_id);
     }
   }

@@ -1,6 +1,7 @@
 import times from "lodash/times";
 
 import { FakeServer } from "@/test/fake-server/FakeServer";
+import { createRecoveryFixture } from "@/test/support/fixtures";
 import { settleRequest } from "@/test/support/httpResponses";
 import { buildAttemptCreation } from "@/test/support/operationInputs";
 import {
@@ -113,6 +114,26 @@ test("after a backup is restored, the phone takes its older records and keeps th
     "From the backup",
   );
   expect(phone.state.queuedOperations).toHaveLength(1);
+});
+
+test("a stop is no longer done once its held assignment has lost its recovery", async () => {
+  const { server, phone, agent } = await createSyncedPhone();
+  const assignment = server.addAssignment(agent);
+  const runList = server.addRunList(agent, [assignment.id]);
+  const database = server.getDatabase(agent);
+  const held = { ...assignment, status: "OnHold" } as const;
+  database.saveAggregate("assignments", {
+    ...held,
+    recovery: createRecoveryFixture(),
+  });
+  await phone.session.syncNow();
+  database.saveAggregate("assignments", held);
+
+  await phone.session.syncNow();
+
+  expect(phone.state.runLists.get(runList.id)?.stops).toMatchObject([
+    { done: false },
+  ]);
 });
 
 test("a restart continues from the stored cursor", async () => {
