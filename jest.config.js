@@ -58,6 +58,7 @@ function createPhoneProject(displayName, preset, testDirectories) {
 module.exports = {
   globalSetup: "<rootDir>/test/support/realServer/globalSetup.ts",
   globalTeardown: "<rootDir>/test/support/realServer/globalTeardown.ts",
+  testSequencer: "<rootDir>/test/support/Sequencer.js",
   // On a cold cache, the first test of a file also transforms the modules that it uses.
   testTimeout: 300_000,
   // The default leaves a core to the main process, which is idle.
