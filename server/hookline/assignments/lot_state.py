@@ -53,6 +53,12 @@ def find_lot_placement(assignment: Assignment) -> LotPlacement | None:
     return reduce(apply_custody_event, list_effective_events(assignment), None)
 
 
+def is_tow_checked_in(assignment: Assignment, tow_id: str | None) -> bool:
+    """Ignore other tows, whose earlier check-in would make this one's stale."""
+    events = [row for row in list_effective_events(assignment) if row.tow_id == tow_id]
+    return reduce(apply_custody_event, events, None) is not None
+
+
 def apply_custody_event(
     placement: LotPlacement | None, event: CustodyEvent
 ) -> LotPlacement | None:

@@ -22,7 +22,7 @@ from hookline.assignments.children import find_child
 from hookline.assignments.custody_flags import flag_vin_change, flag_vin_mismatch
 from hookline.assignments.evidence import find_stored_evidence
 from hookline.assignments.late_operations import resolve_event_assignment
-from hookline.assignments.lot_state import find_lot_placement, update_lot_stay
+from hookline.assignments.lot_state import is_tow_checked_in, update_lot_stay
 from hookline.assignments.schemas import (
     EvidenceOperation,
     Vin,
@@ -99,11 +99,12 @@ def create_tow_event(
         ),
     )
     if payload.event_type == "released":
-        placement = find_lot_placement(assignment)
+        tow_event.tow_id = tow_event.tow_id or find_own_tow_id(context, assignment)
+        was_checked_in = is_tow_checked_in(assignment, tow_event.tow_id)
         add_release(context, assignment, tow_event)
         if assignment.recovery is not None:
             flag_operation(context, assignment, "released_recovery", operation)
-        elif placement and placement.event.tow_id == tow_event.tow_id:
+        elif was_checked_in:
             flag_operation(context, assignment, "unauthorized_handover", operation)
         return
 
@@ -128,7 +129,6 @@ def add_release(
         raise InvalidFieldsError(
             {"release_reason": "is required when event_type is released"}
         )
-    release.tow_id = release.tow_id or find_own_tow_id(context, assignment)
     add_tow_record(context, assignment, release)
     update_lot_stay(assignment)
 

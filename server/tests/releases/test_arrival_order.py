@@ -105,6 +105,22 @@ def test_release_from_the_hook_and_check_ins_get_one_flag_in_any_order(
     assert list_flag_kinds(manager_client, assignment_id) == ["unauthorized_handover"]
 
 
+def test_release_from_the_hook_is_flagged_although_another_tow_was_checked_in_first(
+    manager_client, assignment_id, hook_id, lot_id
+):
+    other_hook = build_tow_event(assignment_id)
+    push_accepted(
+        manager_client,
+        other_hook,
+        build_custody_event(assignment_id, other_hook["record_id"], lot_id),
+        build_custody_event(assignment_id, hook_id, lot_id),
+    )
+
+    push_accepted(manager_client, build_vehicle_release(assignment_id, tow_id=hook_id))
+
+    assert "unauthorized_handover" in list_flag_kinds(manager_client, assignment_id)
+
+
 def test_handover_without_its_signature_is_flagged(
     manager_client, assignment_id, build_release
 ):
