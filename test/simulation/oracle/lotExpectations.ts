@@ -89,19 +89,22 @@ function expectStoredHandover(
 
 /** A release from the hook is never authorized. A void says that no vehicle was taken. */
 function expectLotReleaseFlag(
-  { checkInId, release, recoveryIds }: Tow,
+  { id, checkInId, release, recoveryIds }: Tow,
   assignment: Assignment,
 ): Expectation[] {
   if (!checkInId || !release || recoveryIds.includes(release.id)) return [];
   // An outdated phone names an earlier tow, and that tow's release gets the flag.
-  const checkIn = assignment.custody_events.find(({ id }) => id === checkInId);
+  const checkIn = assignment.custody_events.find((row) => row.id === checkInId);
   const storedReleases = checkIn ? listReleasesOf(checkIn, assignment) : [];
-  const isMet = hasFlag(
-    assignment,
-    ["unauthorized_handover", "released_recovery", "disputed_release"],
-    [release.id, ...storedReleases.map((row) => row.id)],
-    release.atMs,
-  );
+  const isMet =
+    hasFlag(
+      assignment,
+      ["unauthorized_handover", "released_recovery", "disputed_release"],
+      [release.id, ...storedReleases.map((row) => row.id)],
+      release.atMs,
+    ) ||
+    // If such a release arrives before the tow's hook, the hook gets the flag.
+    hasFlag(assignment, ["disputed_release"], [id], release.atMs);
   const message = `release ${release.id} followed check-in ${checkInId}`;
   return [{ kind: "unflagged_departure", isMet, message }];
 }
