@@ -16,6 +16,11 @@ export function getDistanceMiles(from: Coordinates, to: Coordinates): number {
   return EARTH_DIAMETER_MILES * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
+/** Rounds to the precision of `formatMiles`. */
+export function roundMiles(miles: number): number {
+  return Number(miles.toFixed(miles < MAX_FRACTIONAL_MILES ? 1 : 0));
+}
+
 /** "1.4 mi", "23 mi", or "about 23 mi" when approximate. */
 export function formatMiles(miles: number, isApproximate = false): string {
   const amount =

@@ -2,7 +2,11 @@
 import { getAppointmentMinutes } from "@/lib/assignments/assignmentTypes";
 import type { Coordinates } from "@/lib/device/adapters";
 import { formatCount, joinDetails } from "@/lib/format/text";
-import { formatMiles, getDistanceMiles } from "@/lib/location/distance";
+import {
+  formatMiles,
+  getDistanceMiles,
+  roundMiles,
+} from "@/lib/location/distance";
 import { optimizeRoute } from "@/lib/routing/optimizeRoute";
 import { getDepartureMinutes, getDriveMinutes } from "@/lib/routing/travelTime";
 import { createWaypoints } from "@/lib/routing/waypoints";
@@ -164,12 +168,15 @@ export function describeLateness({ lateCount }: RemainingRoute): string {
 }
 
 function describeSavedMiles({ savedMiles, route }: OptimizedStops): string {
-  if (Math.abs(savedMiles) < MIN_DISPLAYED_MILES) return "Stops reordered.";
+  // The user compares the saving with the two totals, which are displayed rounded.
+  const differenceMiles =
+    roundMiles(route.totalMiles + savedMiles) - roundMiles(route.totalMiles);
+  if (differenceMiles === 0) return "Stops reordered.";
   const milesText = formatMiles(
-    Math.abs(savedMiles),
+    Math.abs(differenceMiles),
     route.approximateCount > 0,
   );
-  return savedMiles > 0
+  return differenceMiles > 0
     ? `Saved ${milesText} in a straight line.`
     : `Ordered around your appointments, which adds ${milesText}.`;
 }

@@ -1,5 +1,6 @@
 import {
   describeLeg,
+  describeOptimization,
   measureRemainingRoute,
   optimizeStops,
 } from "@/lib/routing/remainingRoute";
@@ -57,6 +58,27 @@ test("the miles saved count from the origin", () => {
 
   expect(optimizeStops(stops, ORIGIN).savedMiles).toBeCloseTo(13.8, 1);
 });
+
+test.each([
+  [60.4, 40.6, "Saved 19 mi in a straight line."],
+  [60.6, 40.4, "Saved 21 mi in a straight line."],
+  [8.44, 6.16, "Saved 2.2 mi in a straight line."],
+  [40.4, 39.6, "Stops reordered."],
+  [40.6, 60.4, "Ordered around your appointments, which adds 19 mi."],
+])(
+  "a change from %d to %d miles states the difference of the rounded totals",
+  (previousMiles, totalMiles, expectedText) => {
+    const text = describeOptimization({
+      assignmentIds: [],
+      savedMiles: previousMiles - totalMiles,
+      unlocatedCount: 0,
+      route: { ...measureRemainingRoute([], ORIGIN), totalMiles },
+      hasOrigin: true,
+    });
+
+    expect(text).toBe(expectedText);
+  },
+);
 
 test("without an origin, the first remaining stop stays first", () => {
   const { stops } = createProgress({ far: FAR, near: NEAR, middle: MIDDLE });
