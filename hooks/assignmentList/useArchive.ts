@@ -20,6 +20,15 @@ import {
 
 const NO_ASSIGNMENTS: Assignment[] = [];
 
+/** The archive's part of the status chips' counts, whichever status is selected. */
+export interface ArchiveCount {
+  /** The matches loaded so far. Null until the first page arrives. */
+  matchCount: number | null;
+  hasMoreMatches: boolean;
+  /** The list without a status filter also loads the archive. */
+  isIncludedInAll: boolean;
+}
+
 export interface Archive {
   /**
    * `disabled`: the filters exclude the archive. `idle`: it loads at the user's request,
@@ -39,9 +48,7 @@ export interface Archive {
   assignments: Assignment[];
   /** Those with a similar name. Empty if the phone or the archive has an exact match. */
   similarAssignments: Assignment[];
-  /** The matches loaded so far, even if the status filter excludes them. */
-  matchCount: number;
-  hasMoreMatches: boolean;
+  count: ArchiveCount;
   error: unknown;
   /** Fetches the next page, or repeats the request that failed. */
   loadMore(): void;
@@ -91,14 +98,14 @@ export function useArchive(
   const [hasUserRequested, setHasUserRequested] = useState(false);
   const canMatch = !filters.actionRequired && !filters.area;
   const isListed = canMatch && (!filters.status || filters.status === "Closed");
+  const isIncludedInAll =
+    search !== "" ||
+    filters.agentId !== null ||
+    filters.clientName !== null ||
+    isStoreEmpty ||
+    hasUserRequested;
   const isRequested =
-    canMatch &&
-    (search !== "" ||
-      filters.status === "Closed" ||
-      filters.agentId !== null ||
-      filters.clientName !== null ||
-      isStoreEmpty ||
-      hasUserRequested);
+    canMatch && (isIncludedInAll || filters.status === "Closed");
   const isEnabled = isRequested && !isTyping;
 
   const firstPageQuery: ArchiveQuery = {
@@ -128,6 +135,13 @@ export function useArchive(
     return hasUserRequested && assignments.length === 0 ? "empty" : "complete";
   }
 
+  function getMatchCount(): number | null {
+    if (!canMatch) return 0;
+    return isEnabled && exact.query.data
+      ? exact.assignments.length + similar.assignments.length
+      : null;
+  }
+
   function fetchPage(): void {
     void (query.hasNextPage ? query.fetchNextPage() : query.refetch());
   }
@@ -144,8 +158,11 @@ export function useArchive(
     filter: isListed ? firstPageQuery : null,
     assignments: isListed ? exact.assignments : NO_ASSIGNMENTS,
     similarAssignments: similar.assignments,
-    matchCount: exact.assignments.length,
-    hasMoreMatches: isEnabled && exact.query.hasNextPage,
+    count: {
+      matchCount: getMatchCount(),
+      hasMoreMatches: isEnabled && exact.query.hasNextPage,
+      isIncludedInAll,
+    },
     error: query.error,
     loadMore: isRequested ? fetchPage : () => setHasUserRequested(true),
   };

@@ -14,6 +14,7 @@ import { connectToRealServer } from "@/test/support/realServer/connectToRealServ
 import { shiftTime } from "@/test/support/realServer/devClient";
 import { signInUser } from "@/test/support/realServer/signInUser";
 import { renderApp } from "@/test/support/renderApp";
+import { selectOption } from "@/test/support/selectOption";
 
 const ARCHIVE_URL = "/archive/assignments";
 const ARCHIVE_PAGE_SIZE = 25;
@@ -74,6 +75,32 @@ test("a misspelt name finds an archived assignment, labelled as similar", async 
 
   await screen.findByText("Similar names");
   await waitFor(() => expect(getListedCaseNumbers()).toEqual(["C-1"]));
+});
+
+test("a status chip counts the rows that selecting it lists", async () => {
+  const { server, manager } = await createArchive();
+  await manager.pushOperations([
+    buildAssignmentCreation({ case_number: "C-3" }),
+  ]);
+  await renderApp({ server, user: manager, initialUrl: "/assignments" });
+  await screen.findByText("All 1");
+
+  await selectOption("Closed");
+
+  expect(await screen.findByText("Closed 2")).toBeOnTheScreen();
+  expect(screen.getByText("All 1")).toBeOnTheScreen();
+});
+
+test("the All chip counts the archive once the user requests it", async () => {
+  const { server, manager } = await createArchive();
+  await manager.pushOperations([
+    buildAssignmentCreation({ case_number: "C-3" }),
+  ]);
+  await renderApp({ server, user: manager, initialUrl: "/assignments" });
+
+  await pressButton("Show older closed ones");
+
+  expect(await screen.findByText("All 3")).toBeOnTheScreen();
 });
 
 test("the Closed filter loads the archive page by page", async () => {

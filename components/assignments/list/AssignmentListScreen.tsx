@@ -146,14 +146,8 @@ export function AssignmentListScreen({
         filters={filters}
         sortOrder={sort.sortOrder}
         areaLabel={area && !hasMap ? describeArea(area, zones) : null}
-        statusCounts={{
-          ...results.statusCounts,
-          Closed:
-            results.statusCounts.Closed +
-            archive.matchCount +
-            archive.similarAssignments.length,
-        }}
-        hasMoreClosed={archive.hasMoreMatches}
+        statusCounts={results.statusCounts}
+        archiveCount={archive.count}
         resultCount={resultCount}
         mapButton={
           isManager &&

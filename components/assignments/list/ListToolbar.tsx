@@ -13,6 +13,7 @@ import { SearchBar } from "@/components/ui/SearchBar";
 import { VinScanButton } from "@/components/vin/VinScanButton";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
+import type { ArchiveCount } from "@/hooks/assignmentList/useArchive";
 import { useSearchIndexing } from "@/hooks/assignments/useSearchIndexing";
 import { useSearchPlaceholder } from "@/hooks/assignments/useSearchPlaceholder";
 import { useLayout } from "@/hooks/useLayout";
@@ -28,7 +29,7 @@ interface ListToolbarProps extends FilterProps {
   searchText: string;
   autoFocus: boolean;
   statusCounts: StatusCounts;
-  hasMoreClosed: boolean;
+  archiveCount: ArchiveCount;
   resultCount: number;
   /** Null without an area, and while the map shows it. */
   areaLabel: string | null;
@@ -41,7 +42,7 @@ export function ListToolbar({
   searchText,
   autoFocus,
   statusCounts,
-  hasMoreClosed,
+  archiveCount,
   resultCount,
   areaLabel,
   mapButton,
@@ -85,7 +86,7 @@ export function ListToolbar({
           <StatusChips
             status={filterProps.filters.status}
             counts={statusCounts}
-            hasMoreClosed={hasMoreClosed}
+            archiveCount={archiveCount}
             onChange={(status) => filterProps.onChangeFilters({ status })}
           />
         </Row>

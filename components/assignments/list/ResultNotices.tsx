@@ -30,12 +30,14 @@ function describeExcludedMatches({
   results,
   archive,
 }: ResultNoticesProps): string | null {
-  const archivedCount = search
-    ? archive.matchCount - archive.assignments.length
-    : 0;
+  const archivedCount =
+    search && archive.status === "disabled"
+      ? (archive.count.matchCount ?? 0)
+      : 0;
   const matchCount = results.excludedMatchCount + archivedCount;
   if (matchCount === 0) return null;
-  const prefix = archivedCount > 0 && archive.hasMoreMatches ? "Over " : "";
+  const prefix =
+    archivedCount > 0 && archive.count.hasMoreMatches ? "Over " : "";
   return `${prefix}${formatCount(matchCount, "match is", "matches are")} hidden by filters`;
 }
 

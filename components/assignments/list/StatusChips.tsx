@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { SPACING } from "@/constants/theme";
+import type { ArchiveCount } from "@/hooks/assignmentList/useArchive";
 import { useLayout } from "@/hooks/useLayout";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import type { AssignmentStatus } from "@/lib/api/types";
@@ -45,9 +46,9 @@ const StatusChip = memo(function StatusChip({
 
 interface StatusChipsProps {
   status: AssignmentStatus | null;
+  /** Of the local store. */
   counts: StatusCounts;
-  /** The archive has matches that `counts` does not include yet. */
-  hasMoreClosed: boolean;
+  archiveCount: ArchiveCount;
   onChange(status: AssignmentStatus | null): void;
 }
 
@@ -55,7 +56,7 @@ interface StatusChipsProps {
 export function StatusChips({
   status,
   counts,
-  hasMoreClosed,
+  archiveCount,
   onChange,
 }: StatusChipsProps): ReactNode {
   const { contentWidth } = useLayout();
@@ -71,10 +72,18 @@ export function StatusChips({
     });
   }, [contentWidth, isMeasured, status]);
 
-  function formatChipCount(value: AssignmentStatus | null): string {
-    const countText = formatNumber(value ? counts[value] : totalCount);
-    const includesClosed = value === null || value === "Closed";
-    return includesClosed && hasMoreClosed ? `${countText}+` : countText;
+  /** A chip counts the rows that selecting it lists, so Closed has no count before the archive loads. */
+  function formatChipLabel(
+    value: AssignmentStatus | null,
+    label: string,
+  ): string {
+    const { matchCount, hasMoreMatches, isIncludedInAll } = archiveCount;
+    if (value === "Closed" && matchCount === null) return label;
+    const storedCount = value ? counts[value] : totalCount;
+    const includesArchive = value ? value === "Closed" : isIncludedInAll;
+    if (!includesArchive) return `${label} ${formatNumber(storedCount)}`;
+    const countText = formatNumber(storedCount + (matchCount ?? 0));
+    return `${label} ${countText}${hasMoreMatches ? "+" : ""}`;
   }
 
   const changeStatus = useStableCallback(onChange);
@@ -100,7 +109,7 @@ export function StatusChips({
         <StatusChip
           key={label}
           status={value}
-          label={`${label} ${formatChipCount(value)}`}
+          label={formatChipLabel(value, label)}
           isSelected={value === status}
           onPress={changeStatus}
           onMeasure={recordPosition}
