@@ -22,10 +22,23 @@ interface ItemsProps {
   items: QueueItem[];
 }
 
-export function NextStepText({ items }: ItemsProps): ReactNode {
+interface NextStepTextProps extends ItemsProps {
+  /** The enclosing group's items, whose text is not repeated. */
+  groupItems?: QueueItem[];
+}
+
+export function NextStepText({
+  items,
+  groupItems,
+}: NextStepTextProps): ReactNode {
   const nextStep = useOfflineState((state) => getNextStep(items, state));
   const text = describeNextStep(items, nextStep);
-  if (!text) return null;
+  const groupText = useOfflineState(
+    (state) =>
+      groupItems &&
+      describeNextStep(groupItems, getNextStep(groupItems, state)),
+  );
+  if (!text || text === groupText) return null;
   return (
     <Text
       variant="captionStrong"

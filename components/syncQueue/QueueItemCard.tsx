@@ -17,18 +17,20 @@ import { isActionRequired, type QueueItem } from "@/lib/syncQueue/queueItems";
 
 export const QueueItemCard = memo(function QueueItemCard({
   item,
-  isGrouped,
+  groupItems,
 }: {
   item: QueueItem;
-  isGrouped: boolean;
+  /** The items of its group, if it is in one. */
+  groupItems?: QueueItem[];
 }): ReactNode {
   const { hasLargeText } = useLayout();
   const { source, state } = item;
+  const isGrouped = groupItems !== undefined;
 
   return (
     <Card style={isGrouped && styles.groupedCard}>
       <QueueItemHeading item={item} />
-      <NextStepText items={[item]} />
+      <NextStepText items={[item]} groupItems={groupItems} />
       {source.type === "operation" && state === "rejected" && (
         <OperationInputPanel operation={source.queued.operation} />
       )}

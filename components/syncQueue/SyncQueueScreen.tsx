@@ -137,7 +137,9 @@ function QueueList({ entries, onExpand }: QueueListProps): ReactNode {
           />
         );
       case "item":
-        return <QueueItemCard item={entry.item} isGrouped={entry.isGrouped} />;
+        return (
+          <QueueItemCard item={entry.item} groupItems={entry.groupItems} />
+        );
       case "orphan_banner":
         return <OrphanedPhotosBanner photos={entry.photos} />;
       case "orphan":

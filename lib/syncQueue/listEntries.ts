@@ -12,7 +12,7 @@ export type QueueEntry =
   | { type: "section"; key: SectionName; count: number }
   /** The rejected items of one aggregate, which `key` names. */
   | { type: "group"; key: string; items: QueueItem[]; isExpanded: boolean }
-  | { type: "item"; key: string; item: QueueItem; isGrouped: boolean }
+  | { type: "item"; key: string; item: QueueItem; groupItems?: QueueItem[] }
   | { type: "orphan_banner"; key: string; photos: PhotoFile[] }
   | { type: "orphan"; key: string; photo: PhotoFile }
   | { type: "conflict"; key: string; conflict: OperationConflict }
@@ -29,13 +29,13 @@ interface QueueContent {
 
 function createItemEntries(
   items: QueueItem[],
-  isGrouped = false,
+  groupItems?: QueueItem[],
 ): QueueEntry[] {
   return items.map((item) => ({
     type: "item",
     key: item.key,
     item,
-    isGrouped,
+    groupItems,
   }));
 }
 
@@ -49,7 +49,7 @@ function createGroupedEntries(
     const isExpanded = key === expandedKey;
     return [
       { type: "group", key, items: groupItems, isExpanded },
-      ...createItemEntries(isExpanded ? groupItems : [], true),
+      ...createItemEntries(isExpanded ? groupItems : [], groupItems),
     ];
   });
 }

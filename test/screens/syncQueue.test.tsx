@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { FAILURE_MESSAGES } from "@/lib/api/failureMessages";
 import type { Assignment } from "@/lib/api/types";
 import type { UserSession } from "@/lib/session/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
@@ -147,6 +148,52 @@ test("one Retry sends all the rejected items of an assignment", async () => {
 
   await waitFor(() =>
     expect(server.getAssignment(id).attempts).toHaveLength(2),
+  );
+});
+
+test("an expanded group states a reason that its items share once", async () => {
+  await renderQueueAfterReassignment((session, id) =>
+    session.enqueueOperations([
+      buildAttemptCreation(id),
+      buildAttemptCreation(id),
+    ]),
+  );
+
+  await pressButton("Show 2 items");
+
+  expect(
+    await screen.findAllByRole("button", { name: /^Discard Attempt/ }),
+  ).toHaveLength(2);
+  expect(screen.getAllByText(/^This assignment isn’t yours now/)).toHaveLength(
+    1,
+  );
+});
+
+test("an expanded group states the reason of an item that differs", async () => {
+  const { server, phone } = await renderOfflineQueue((session, id) =>
+    session.enqueueOperations([
+      buildAttemptCreation(id),
+      buildRecoveryCreation(id),
+    ]),
+  );
+  server.rejectOperations(
+    { table: "attempts", op: "create" },
+    "assignment_closed",
+  );
+  server.rejectOperations(
+    { table: "recoveries", op: "create" },
+    "already_recovered",
+  );
+  await phone.goOnline();
+  await pressButton("Got it");
+
+  await pressButton("Show 2 items");
+
+  expect(
+    await screen.findByText(FAILURE_MESSAGES.assignment_closed),
+  ).toBeOnTheScreen();
+  expect(screen.getAllByText(FAILURE_MESSAGES.already_recovered)).toHaveLength(
+    1,
   );
 });
 
