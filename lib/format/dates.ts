@@ -15,7 +15,7 @@ import {
   toDisplayDate,
   type Instant,
 } from "@/lib/format/displayTimeZone";
-import { formatCount } from "@/lib/format/text";
+import { formatNumber } from "@/lib/format/text";
 
 /**
  * "11:42 PM", or "10:42 PM CST" when the device's clock reads otherwise. The no-break space
@@ -68,12 +68,12 @@ export function formatTimePhrase(instant: Instant): string {
   return `on ${formatDate(date, today)} ${timePhrase}`;
 }
 
-/** "42 min", "3 hours" or "2 days" */
+/** "42 min", "3 hours" or "2 days", with a no-break space. */
 export function formatDuration(minuteCount: number): string {
-  if (minuteCount < 2 * minutesInHour) return `${minuteCount} min`;
+  if (minuteCount < 2 * minutesInHour) return `${minuteCount}\u00A0min`;
   if (minuteCount < 2 * minutesInDay)
-    return formatCount(Math.floor(minuteCount / minutesInHour), "hour");
-  return formatCount(Math.floor(minuteCount / minutesInDay), "day");
+    return `${Math.floor(minuteCount / minutesInHour)}\u00A0hours`;
+  return `${formatNumber(Math.floor(minuteCount / minutesInDay))}\u00A0days`;
 }
 
 /** "now", "42 min", "33 h" or "6 d", for a table or a map. */

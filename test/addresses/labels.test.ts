@@ -36,7 +36,7 @@ test.each([
 
 test.each([
   [["12:00"], "Home · never tried at night"],
-  [["12:00", "23:00"], "Home · tried 2 days ago"],
+  [["12:00", "23:00"], "Home · tried 2\u00A0days ago"],
 ])("a destination tried at %j reads %s", (times, expectedText) => {
   expect(describeDestination(getHomeDestination(times), NOW_MS)).toBe(
     expectedText,

@@ -119,9 +119,9 @@ test.each<[string, Partial<Assignment>]>([
 });
 
 test.each([
-  [1_050_000, "due in 18 min"],
+  [1_050_000, "due in 18\u00A0min"],
   [-30_000, "due now"],
-  [-720_000, "12 min overdue"],
+  [-720_000, "12\u00A0min overdue"],
 ])("%i ms remaining reads %s", (remainingMs, expectedText) => {
   expect(describePoliceCountdown(remainingMs)).toBe(expectedText);
 });

@@ -40,7 +40,7 @@ test("the unassigned item gives the age of the oldest assignment", () => {
     {
       kind: "unassigned",
       title: "2 unassigned",
-      subtitle: "Oldest came in 3 hours ago",
+      subtitle: "Oldest came in 3\u00A0hours ago",
     },
   ]);
 });
@@ -60,7 +60,7 @@ test("the police item names the earliest deadline", () => {
     {
       kind: "police_due",
       title: "Police not notified on 2 assignments",
-      subtitle: "C-42 · due in 18 min",
+      subtitle: "C-42 · due in 18\u00A0min",
     },
   ]);
 });
