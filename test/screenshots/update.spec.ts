@@ -23,6 +23,8 @@ test("update required at sign-in", async ({ company, openPhone }) => {
   const { page } = await openPhone(null);
   await page.route("**/auth/login", (route) => route.fulfill(UPGRADE_RESPONSE));
   await submitSignIn(page, company.agent);
-  await expect(page.getByText("Update Hookline")).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Update Hookline" }),
+  ).toBeVisible();
   await captureScreen(page, "update-required-signed-out");
 });
