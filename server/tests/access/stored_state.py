@@ -77,9 +77,14 @@ def load_rows(connection, table):
 def build_state_query():
     """One statement with one JSON value per row, which PyMySQL decodes quickly."""
 
+    def build_value(column):
+        # MySQL and MariaDB encode bytes differently in JSON.
+        is_binary = column.type.python_type is bytes
+        return f"LOWER(HEX(`{column.name}`))" if is_binary else f"`{column.name}`"
+
     def build_select(table):
         members = ", ".join(
-            f"'{column.name}', `{column.name}`"
+            f"'{column.name}', {build_value(column)}"
             for column in table.c
             if not column.computed and column.name not in BOOKKEEPING_COLUMNS
         )
