@@ -10,6 +10,8 @@ export const PROTOCOL_HEADERS = { "Hookline-Protocol-Version": "1" };
 export const INITIAL_EPOCH = "00000000-0000-0000-0000-000000000000";
 
 export const PULL_INTERVAL_MS = 3 * SECOND_MS;
+/** After a manager's shed pull. Shedding costs the server too, so overload needs fewer requests. */
+export const BUSY_PULL_INTERVAL_MS = 15 * SECOND_MS;
 /** The age of the last complete pull at which the phone stops counting as online. */
 export const MAX_PULL_AGE_MS = 7 * SECOND_MS;
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;

@@ -114,6 +114,7 @@ export class ChangePuller {
     const hasChanges = confirmed.hasUnsavedChanges;
     publishState({
       connectionState: isComplete ? "online" : "connecting",
+      pullFailureCode: null,
       serverClockOffsetMs: this.estimateClockOffsetMs(
         serverNowMs,
         requestedAtMs,

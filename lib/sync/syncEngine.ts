@@ -1,6 +1,6 @@
 import type { AxiosInstance } from "axios";
 
-import { PULL_INTERVAL_MS } from "@/constants/sync";
+import { BUSY_PULL_INTERVAL_MS, PULL_INTERVAL_MS } from "@/constants/sync";
 import { isJsonObject } from "@/lib/api/jsonShape";
 import type { HoldAlert } from "@/lib/api/types";
 import type { SyncAdapters, Unsubscribe } from "@/lib/device/adapters";
@@ -97,7 +97,7 @@ export function startSyncEngine({
   const pullLoop = createTaskLoop({
     signal,
     runTask: pullChanges,
-    getDelayMs: () => (isForeground ? PULL_INTERVAL_MS : Infinity),
+    getDelayMs: getPullDelayMs,
   });
   const receiptLoop = createTaskLoop({
     signal,
@@ -114,6 +114,15 @@ export function startSyncEngine({
     runTask: pushQueue,
     getDelayMs: () => pusher.getDelayMs(),
   });
+
+  function getPullDelayMs(): number {
+    if (!isForeground) return Infinity;
+    const { user, pullFailureCode } = database.store.getState();
+    // An agent keeps the interval, because the server admits a pull that brings a hold.
+    return pullFailureCode === "server_busy" && user.role === "manager"
+      ? BUSY_PULL_INTERVAL_MS
+      : PULL_INTERVAL_MS;
+  }
 
   async function pullChanges(): Promise<void> {
     let pullResult: PullResult;

@@ -1,4 +1,8 @@
-import { MAX_PULL_AGE_MS, PULL_INTERVAL_MS } from "@/constants/sync";
+import {
+  BUSY_PULL_INTERVAL_MS,
+  MAX_PULL_AGE_MS,
+  PULL_INTERVAL_MS,
+} from "@/constants/sync";
 import { createSyncedPhone } from "@/test/support/TestPhone";
 
 beforeEach(() => jest.useFakeTimers());
@@ -48,8 +52,8 @@ test("the phone is not online while pages remain", async () => {
 });
 
 describe("when the server sheds pulls", () => {
-  async function createShedPhone() {
-    const { phone } = await createSyncedPhone();
+  async function createShedPhone(role: "agent" | "manager" = "agent") {
+    const { phone } = await createSyncedPhone(role);
     const body = { code: "server_busy", message: "", fields: {} };
     const endOverload = phone.network.stubResponses("/sync", 503, body);
     await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
@@ -67,6 +71,26 @@ describe("when the server sheds pulls", () => {
     endOverload();
 
     await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
+
+    expect(phone.state.connectionState).toBe("online");
+  });
+
+  test("a manager's phone skips the usual interval", async () => {
+    const { phone, endOverload } = await createShedPhone("manager");
+    endOverload();
+
+    await jest.advanceTimersByTimeAsync(2 * PULL_INTERVAL_MS);
+
+    expect(phone.state.pullFailureCode).toBe("server_busy");
+  });
+
+  test("an admitted pull restores a manager's interval", async () => {
+    const { phone, endOverload } = await createShedPhone("manager");
+    endOverload();
+
+    await jest.advanceTimersByTimeAsync(
+      BUSY_PULL_INTERVAL_MS + MAX_PULL_AGE_MS,
+    );
 
     expect(phone.state.connectionState).toBe("online");
   });
