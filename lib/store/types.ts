@@ -52,7 +52,7 @@ export interface OfflineState {
    * NetInfo decides neither.
    */
   connectionState: "connecting" | "online" | "offline";
-  /** Why the latest failed pull failed. Read it only while offline. */
+  /** Why the latest pull failed, or null if it succeeded. */
   pullFailureCode: RequestFailure["code"] | null;
   hasCompletedFirstSync: boolean;
   lastSyncedAtMs: number | null;
