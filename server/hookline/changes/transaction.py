@@ -122,11 +122,14 @@ class ChangeContext:
 
 
 @contextmanager
-def begin_company_transaction(company_id: str) -> Iterator[CompanyTransaction]:
+def begin_company_transaction(
+    company_id: str, *, should_notify: bool = True
+) -> Iterator[CompanyTransaction]:
     """Lock the company's change counter, so that sequence order is commit order.
 
     Load the records to change inside the block, and do no file, image or network
-    work in it. The affected users' sockets are notified after the commit.
+    work in it. The affected users' sockets are notified after the commit; without
+    `should_notify`, their next timed pull brings the changes.
     """
     with begin_transaction():
         counter = db.session.get_one(
@@ -136,7 +139,8 @@ def begin_company_transaction(company_id: str) -> Iterator[CompanyTransaction]:
         yield transaction
         store_sequences(counter, transaction.changes)
         alert_events = create_alert_events(company_id, transaction.new_alerts)
-    notify_affected_users(company_id, transaction.changes, alert_events)
+    if should_notify:
+        notify_affected_users(company_id, transaction.changes, alert_events)
 
 
 def store_sequences(counter: ChangeCounter, changes: list[Change]) -> None:

@@ -27,7 +27,8 @@ def record_alert_receipt(body: AlertReceiptRequest) -> Response:
     """Set `stored_at` of the caller's unacknowledged alerts. Other ids are ignored."""
     user = get_current_user()
     received_at = get_current_time()
-    with begin_company_transaction(user.company_id) as transaction:
+    # A notification would make each phone pull a second time for every hold.
+    with begin_company_transaction(user.company_id, should_notify=False) as transaction:
         alerts = db.session.scalars(
             select_visible_hold_alerts(user)
             .filter_by(agent_id=user.id, stored_at=None, acknowledged_at=None)

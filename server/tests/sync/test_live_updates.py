@@ -20,6 +20,7 @@ from tests.support.factories import (
     create_signed_in_client,
     create_user_fixture,
 )
+from tests.support.hold_alerts import send_alert_receipt
 from tests.support.operations import build_assignment_update, build_attempt, build_hold
 from tests.support.processes import (
     reserve_closed_port,
@@ -191,6 +192,19 @@ def test_rejected_operation_emits_no_event(
     connection = connect_user(app, manager)
 
     push_rejected(agent_client, build_attempt(assignment_id, result="unknown"))
+
+    assert_no_packet(app, connection)
+
+
+def test_alert_receipt_emits_no_event(
+    app, connect_user, agent, agent_client, manager_client, assignment_id
+):
+    connection = connect_user(app, agent)
+    push_accepted(manager_client, build_hold(assignment_id))
+    [alert] = receive_alerts(connection)
+    assert connection.recv() == CHANGES_AVAILABLE_PACKET
+
+    send_alert_receipt(agent_client, alert["id"])
 
     assert_no_packet(app, connection)
 
