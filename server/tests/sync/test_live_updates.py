@@ -204,7 +204,7 @@ def test_alert_receipt_emits_no_event(
     [alert] = receive_alerts(connection)
     assert connection.recv() == CHANGES_AVAILABLE_PACKET
 
-    send_alert_receipt(agent_client, alert["id"])
+    send_alert_receipt(agent_client, [alert["id"]])
 
     assert_no_packet(app, connection)
 
