@@ -16,14 +16,22 @@ import {
   listAssignmentAlerts,
 } from "@/lib/towing/holdAlerts";
 
+interface AlertDeliveryBannersProps extends AssignmentProps {
+  /** Selects the alerts. An unacknowledged one is a warning, and precedes the others. */
+  isAcknowledged: boolean;
+}
+
 /** Shows a manager each alerted agent's acknowledgement or SMS status. */
 export function AlertDeliveryBanners({
   assignment,
-}: AssignmentProps): ReactNode {
+  isAcknowledged,
+}: AlertDeliveryBannersProps): ReactNode {
   const holdAlerts = useOfflineState((state) => state.holdAlerts);
-  return listAssignmentAlerts(holdAlerts, assignment).map((alert) => (
-    <AlertDeliveryBanner key={alert.id} alert={alert} />
-  ));
+  return listAssignmentAlerts(holdAlerts, assignment)
+    .filter(
+      (alert) => Boolean(getAcknowledgementTime(alert)) === isAcknowledged,
+    )
+    .map((alert) => <AlertDeliveryBanner key={alert.id} alert={alert} />);
 }
 
 export function AlertDeliveryBanner({

@@ -9,7 +9,7 @@ import { useIsManager } from "@/hooks/useOfflineState";
 import { isFieldWorkAllowed, isRemoved } from "@/lib/rules/statusRules";
 import { describeWithdrawnStatus } from "@/lib/towing/holdAlerts";
 
-/** Shows a hold or close and, to managers, its alerts' delivery status. */
+/** Shows a hold or close and, to managers, its unacknowledged alerts. */
 export function DoNotRecoverBanner({ assignment }: AssignmentProps): ReactNode {
   const isManager = useIsManager();
   if (isRemoved(assignment)) return <RemovalNotice assignment={assignment} />;
@@ -18,7 +18,9 @@ export function DoNotRecoverBanner({ assignment }: AssignmentProps): ReactNode {
       {!isFieldWorkAllowed(assignment) && (
         <WithdrawnStatus assignment={assignment} />
       )}
-      {isManager && <AlertDeliveryBanners assignment={assignment} />}
+      {isManager && (
+        <AlertDeliveryBanners assignment={assignment} isAcknowledged={false} />
+      )}
     </>
   );
 }

@@ -2,7 +2,10 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { acknowledgeHoldAlert } from "@/test/support/acknowledgeHoldAlert";
-import { createTowEventFixture } from "@/test/support/fixtures";
+import {
+  createRestrictionFixture,
+  createTowEventFixture,
+} from "@/test/support/fixtures";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import { pressButton } from "@/test/support/pressButton";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
@@ -198,5 +201,24 @@ describe("a manager", () => {
     expect(
       await screen.findByText("Alex Agent saw the alert"),
     ).toBeOnTheScreen();
+  });
+
+  test("sees a restriction above the agent's acknowledgement", async () => {
+    const { server, agent, assignmentId } = await renderAssignmentScreen("", {
+      role: "manager",
+      getOverrides: () => ({
+        status: "OnHold",
+        assignment_restrictions: [createRestrictionFixture()],
+      }),
+    });
+
+    server.addHoldAlert(agent, {
+      assignment_id: assignmentId,
+      acknowledged_at: new Date().toISOString(),
+    });
+    await screen.findByText("Alex Agent saw the alert");
+
+    const [firstTitle] = screen.getAllByText(/^Bankruptcy|saw the alert$/);
+    expect(firstTitle).toHaveTextContent(/^Bankruptcy/);
   });
 });

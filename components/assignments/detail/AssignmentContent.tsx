@@ -14,6 +14,7 @@ import { PaperworkCard } from "@/components/assignments/detail/PaperworkCard";
 import { SummaryCard } from "@/components/assignments/detail/SummaryCard";
 import { ConfirmationBanner } from "@/components/confirmations/ConfirmationBanner";
 import { ContactsCard } from "@/components/contacts/ContactsCard";
+import { AlertDeliveryBanners } from "@/components/holds/AlertDeliveryBanners";
 import { AlertTimesCard } from "@/components/holds/AlertTimesCard";
 import { DoNotRecoverBanner } from "@/components/holds/DoNotRecoverBanner";
 import { SharedVinBanner } from "@/components/holds/SharedVinBanner";
@@ -109,6 +110,9 @@ export const AssignmentContent = memo(function AssignmentContent({
       {isStored && <TowRequestBanner assignment={assignment} />}
       {isManager && isStored && (
         <UnresolvedIncidentCards assignment={assignment} />
+      )}
+      {isManager && !isFormerAgent && (
+        <AlertDeliveryBanners assignment={assignment} isAcknowledged />
       )}
       <SummaryCard assignment={assignment} />
       {needsLocating && <DestinationCard assignment={assignment} />}
