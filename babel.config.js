@@ -3,21 +3,10 @@ const TEST_OPTIONS = {
   unstable_transformProfile: "hermes-stable",
   // Reanimated is mocked, so no worklet runs.
   reanimated: false,
+  // A test file loads only the modules that it uses.
+  lazyImports: () => true,
 };
 
-const TEST_CONFIG = {
-  presets: [["babel-preset-expo", TEST_OPTIONS]],
-  overrides: [
-    {
-      // A test file loads only the modules that it uses. Modules in test/ load
-      // eagerly, because they register Jest hooks.
-      exclude: "./test",
-      presets: [
-        ["babel-preset-expo", { ...TEST_OPTIONS, lazyImports: () => true }],
-      ],
-    },
-  ],
-};
-
-module.exports = (api) =>
-  api.env("test") ? TEST_CONFIG : { presets: ["babel-preset-expo"] };
+module.exports = (api) => ({
+  presets: [["babel-preset-expo", api.env("test") ? TEST_OPTIONS : {}]],
+});

@@ -7,6 +7,25 @@ const ALIASES = {
   // The package exports only an ES module, which Jest cannot load.
   "^supercluster$": "<rootDir>/node_modules/supercluster/dist/supercluster.js",
 };
+
+function createSwcTransform({ isLazy }) {
+  return [
+    "@swc/jest",
+    {
+      jsc: { target: "es2022", transform: { react: { runtime: "automatic" } } },
+      module: { lazy: isLazy },
+    },
+  ];
+}
+
+// SWC is many times faster than Babel, which remains for React Native's Flow sources.
+const PROJECT_TRANSFORMS = {
+  // A test file loads only the modules that it uses.
+  [`^${__dirname}/(app|components|constants|context|hooks|lib)/.*\\.tsx?$`]:
+    createSwcTransform({ isLazy: true }),
+  // Modules in test/ load eagerly, because they register Jest hooks.
+  "^(?!.*/node_modules/).*\\.tsx?$": createSwcTransform({ isLazy: false }),
+};
 const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist"],
   setupFilesAfterEnv: ["<rootDir>/test/support/raiseListenerLimit.ts"],
@@ -30,6 +49,7 @@ function createPhoneProject(displayName, preset, testDirectories) {
       (directory) => `<rootDir>/test/${directory}/**/*.test.tsx`,
     ),
     moduleNameMapper: { ...preset.moduleNameMapper, ...ALIASES },
+    transform: { ...PROJECT_TRANSFORMS, ...preset.transform },
     transformIgnorePatterns: [
       ...preset.transformIgnorePatterns,
       ...PRECOMPILED_MODULE_PATTERNS,
@@ -73,6 +93,7 @@ module.exports = {
       testMatch: ["<rootDir>/test/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/test/e2e/"],
       moduleNameMapper: ALIASES,
+      transform: PROJECT_TRANSFORMS,
       fakeTimers: { now: new Date("2027-01-08T12:00").getTime() },
     },
     createPhoneProject("ios", getIOSPreset(), ["acceptance", "device"]),

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import * as board from "@/lib/dispatch/board";
+import { computeBoard } from "@/lib/dispatch/board";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fakeLinking } from "@/test/support/mocks/linking";
 import {
@@ -11,6 +11,11 @@ import {
 import { pressButton } from "@/test/support/pressButton";
 import { renderApp } from "@/test/support/renderApp";
 import { createTowRequestFixture } from "@/test/support/towRequestFixture";
+
+jest.mock("@/lib/dispatch/board", () => {
+  const boardModule = jest.requireActual("@/lib/dispatch/board");
+  return { ...boardModule, computeBoard: jest.fn(boardModule.computeBoard) };
+});
 
 /** The agent holds an Open Civic, and an Accord is unassigned. */
 async function renderDispatch(initialUrl = "/") {
@@ -159,7 +164,7 @@ test("the board is not computed under another screen, and is current on return",
   const { server, manager, assignment } = await renderDispatch();
   await pressButton("2 Open");
   await screen.findByLabelText("Open 2");
-  const computeBoard = jest.spyOn(board, "computeBoard");
+  jest.mocked(computeBoard).mockClear();
 
   server.updateAssignment(manager, assignment.id, { status: "OnHold" });
   await screen.findByLabelText("Open 1");

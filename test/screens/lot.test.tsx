@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 
-import * as textInput from "@/components/ui/TextInput";
+import { TextInput } from "@/components/ui/TextInput";
 import type { Assignment } from "@/lib/api/types";
 import { FakeServer } from "@/test/fake-server/FakeServer";
 import { fillFields } from "@/test/support/fillFields";
@@ -16,6 +16,11 @@ import { renderApp } from "@/test/support/renderApp";
 import { renderAssignmentScreen } from "@/test/support/renderAssignmentScreen";
 import { selectDrawerItem } from "@/test/support/selectDrawerItem";
 import { selectOption } from "@/test/support/selectOption";
+
+jest.mock("@/components/ui/TextInput", () => {
+  const inputModule = jest.requireActual("@/components/ui/TextInput");
+  return { ...inputModule, TextInput: jest.fn(inputModule.TextInput) };
+});
 
 async function renderLotScreen(overrides: Partial<Assignment> = {}) {
   const server = new FakeServer();
@@ -55,19 +60,18 @@ test("a scanned VIN opens the check-in of its vehicle", async () => {
 });
 
 test("the search in a sheet never reverts a typed character", async () => {
-  const inputSpy = jest.spyOn(textInput, "TextInput");
   await renderLotScreen();
   await pressButton("Check a vehicle in");
   const placeholder = "Plate, VIN or name";
   const input = await screen.findByPlaceholderText(placeholder);
-  inputSpy.mockClear();
+  jest.mocked(TextInput).mockClear();
 
   fireEvent.changeText(input, "H");
 
-  const renderedValues = inputSpy.mock.calls
-    .filter(([props]) => props.placeholder === placeholder)
+  const renderedValues = jest
+    .mocked(TextInput)
+    .mock.calls.filter(([props]) => props.placeholder === placeholder)
     .map(([props]) => props.value);
-  inputSpy.mockRestore();
   expect(new Set(renderedValues)).toEqual(new Set(["H"]));
 });
 

@@ -64,9 +64,13 @@ async function mountApp(
   }
   // Sync updates the store in the background by design, so React need not warn of it.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  await waitFor(() => screen.getAllByText(/./), {
-    timeout: FIRST_RENDER_TIMEOUT_MS,
-  });
+  // Excluding hidden elements would walk the ancestors and siblings of every text.
+  await waitFor(
+    () => screen.getAllByText(/./, { includeHiddenElements: true }),
+    {
+      timeout: FIRST_RENDER_TIMEOUT_MS,
+    },
+  );
 }
 
 /** Renders the whole app on in-memory adapters, and returns the controls of its phone. */
