@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { getChromiumOptions } from "@/dev/chromiumOptions";
+import { getHeadlessShellOptions } from "@/dev/chromiumOptions";
 
 /**
  * The server runs on the real clock. In the zone where it is now 12:xx, no test crosses
@@ -22,11 +22,13 @@ export default defineConfig({
     {
       name: "e2e",
       testDir: "test/e2e",
-      use: { timezoneId: getNoonTimeZone() },
+      use: {
+        launchOptions: getHeadlessShellOptions(),
+        timezoneId: getNoonTimeZone(),
+      },
     },
   ],
   use: {
-    launchOptions: getChromiumOptions(),
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     geolocation: { latitude: 33.4152, longitude: -111.8315 },

@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
+import { getChromiumOptions } from "@/dev/chromiumOptions";
 import baseConfig from "@/playwright.config";
 
 const TIME_ZONE = "America/Phoenix";
@@ -14,7 +15,11 @@ export default defineConfig({
   projects: [
     {
       name: "screenshots",
-      use: { deviceScaleFactor: 2, timezoneId: TIME_ZONE },
+      use: {
+        launchOptions: getChromiumOptions(),
+        deviceScaleFactor: 2,
+        timezoneId: TIME_ZONE,
+      },
     },
   ],
 });

@@ -1,3 +1,5 @@
+import "@/test/support/raiseListenerLimit";
+
 import {
   test as base,
   type Browser,
