@@ -3,8 +3,9 @@
 import subprocess
 
 CERTIFICATE_COMMAND = (
-    "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=hookline "
-    "-addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem"
+    "openssl req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1 "
+    "-subj /CN=hookline -addext subjectAltName=IP:127.0.0.1 "
+    "-keyout privkey.pem -out fullchain.pem"
 )
 
 
