@@ -13,6 +13,7 @@ from unittest.mock import patch
 
 import flask_migrate
 import pytest
+import time_machine
 from werkzeug.security import generate_password_hash
 
 from dev.server.message_senders import InMemoryMessageSender
@@ -33,6 +34,8 @@ from tests.support.settings import create_test_settings
 from tests.support.sockets import connect_websocket
 from tests.support.sync import create_assignment
 
+START_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
+
 # Every child process runs the imports of the main script.
 multiprocessing.set_forkserver_preload([*PRELOADED_MODULES, "pytest"])
 # At the default of 700 allocations, garbage collection takes a twentieth of the run.
@@ -42,6 +45,20 @@ gc.set_threshold(50_000)
 def pytest_collection_finish():
     """Exclude the imported modules from every later garbage collection."""
     gc.freeze()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def start_clock_at_fixed_time():
+    """Every run has the same date, and none crosses midnight in a US time zone."""
+    with time_machine.travel(START_TIME):
+        yield
+
+
+@pytest.fixture(scope="module")
+def system_clock():
+    """For tests that compare with a timestamp of another process or of a file."""
+    with time_machine.travel(time_machine.escape_hatch.time.time()):
+        yield
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -120,7 +137,7 @@ def open_socket():
 @pytest.fixture
 def frozen_time(time_machine):
     """Stop the clock, so that the duration of the test cannot cross a threshold."""
-    time_machine.move_to(datetime(2027, 1, 8, 12, tzinfo=UTC), tick=False)
+    time_machine.move_to(START_TIME, tick=False)
     return datetime.now(UTC)
 
 

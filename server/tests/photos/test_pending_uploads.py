@@ -15,7 +15,8 @@ from tests.support.images import create_jpeg, list_files, upload_photo
 
 JPEG = create_jpeg()
 
-pytestmark = pytest.mark.usefixtures("media_directory")
+# The purge compares the clock with modification times.
+pytestmark = pytest.mark.usefixtures("media_directory", "system_clock")
 
 
 def interrupt_upload(client, photo_id, module, function_name):

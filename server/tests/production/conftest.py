@@ -4,7 +4,7 @@ from tests.support.deployment import run_deployment
 
 
 @pytest.fixture(scope="module")
-def running_deployment(migrated_app, tmp_path_factory):
+def running_deployment(migrated_app, system_clock, tmp_path_factory):
     settings = migrated_app.extensions["settings"]
     with run_deployment(settings, tmp_path_factory.mktemp("deployment")) as deployment:
         yield deployment

@@ -39,8 +39,8 @@ def mysql_server(tmp_path_factory):
     server.stop_process(signal.SIGTERM)
 
 
-@pytest.fixture(scope="session")
-def deployment(mysql_server, migrated_app, tmp_path_factory):
+@pytest.fixture(scope="module")
+def deployment(mysql_server, migrated_app, system_clock, tmp_path_factory):
     settings = migrated_app.extensions["settings"]
     assert settings.database_url.get_secret_value().startswith(mysql_server.url)
     directory = tmp_path_factory.mktemp("deployment")
@@ -54,7 +54,7 @@ def deployment(mysql_server, migrated_app, tmp_path_factory):
             yield deployment
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="module")
 def proxy(deployment, tmp_path_factory):
     # gunicorn listens before its workers have loaded the application.
     requests.get(f"{deployment.api_url}/health").raise_for_status()
