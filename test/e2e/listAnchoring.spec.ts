@@ -40,6 +40,12 @@ function getLabelsAtCenter(page: Page) {
   );
 }
 
+async function waitForCardAtCenter(page: Page) {
+  await expect
+    .poll(() => getLabelsAtCenter(page))
+    .toContainEqual(expect.stringContaining("C-1"));
+}
+
 test("an assignment added above the viewport moves no visible card", async ({
   company: { manager },
   listPage: page,
@@ -47,9 +53,7 @@ test("an assignment added above the viewport moves no visible card", async ({
   await page
     .getByTestId("assignment-list")
     .evaluate((element) => (element.scrollTop = 3_000));
-  await expect
-    .poll(() => getLabelsAtCenter(page))
-    .toContainEqual(expect.stringContaining("C-1"));
+  await waitForCardAtCenter(page);
   await page.clock.runFor(SCROLL_END_DELAY_MS);
   const expectedLabels = await getLabelsAtCenter(page);
 
@@ -74,13 +78,12 @@ test("clearing a search returns to the top", async ({ listPage: page }) => {
   await page.getByRole("radio", { name: "All 1", exact: true }).waitFor();
 
   await page.getByRole("searchbox").clear();
+  await page.getByRole("radio", { name: "All 50" }).waitFor();
+  await waitForCardAtCenter(page);
   await page.clock.runFor(SCROLL_END_DELAY_MS);
 
   await expect(page.getByTestId("assignment-list")).toHaveJSProperty(
     "scrollTop",
     0,
-  );
-  expect(await getLabelsAtCenter(page)).toContainEqual(
-    expect.stringContaining("C-1"),
   );
 });
