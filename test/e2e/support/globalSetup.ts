@@ -14,6 +14,8 @@ async function serveStaticPreview() {
     "expo",
     "export",
     "--no-minify",
+    // Each worker would warm up Babel again, while the other suites use every core.
+    "--max-workers=1",
     "--platform=web",
     "--output-dir=dist",
     "dev/preview",
