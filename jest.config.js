@@ -20,12 +20,14 @@ function createSwcTransform({ isLazy }) {
 
 // SWC is many times faster than Babel, which remains for React Native's Flow sources.
 const PROJECT_TRANSFORMS = {
-  // A test file loads only the modules that it uses.
-  [`^${__dirname}/(app|components|constants|context|hooks|lib)/.*\\.tsx?$`]:
-    createSwcTransform({ isLazy: true }),
   // Modules in test/ load eagerly, because they register Jest hooks.
-  "^(?!.*/node_modules/).*\\.tsx?$": createSwcTransform({ isLazy: false }),
+  "^(?!.*/node_modules/).*/test/.*\\.tsx?$": createSwcTransform({
+    isLazy: false,
+  }),
+  // A test file loads only the product modules that it uses.
+  "^(?!.*/node_modules/).*\\.tsx?$": createSwcTransform({ isLazy: true }),
 };
+
 const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ["<rootDir>/server/.venv", "<rootDir>/dist"],
   setupFilesAfterEnv: ["<rootDir>/test/support/raiseListenerLimit.ts"],
