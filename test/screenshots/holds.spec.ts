@@ -49,6 +49,27 @@ test("hold alerts", async ({ company, openPhone }) => {
   await captureScreen(page, "hold-alert-batch");
 });
 
+test("restricted assignment with an acknowledged alert", async ({
+  company,
+  openPhone,
+}) => {
+  const { id } = await createTruckAssignment(company);
+  const { page } = await openPhone(company.agent);
+  await company.manager.updateAssignment(id, {
+    status: "Closed",
+    close_reason: "bankruptcy",
+  });
+  await pressButton(page, "I understand");
+
+  const { page: managerPage } = await openPhone(
+    company.manager,
+    `/assignments/${id}`,
+  );
+
+  await waitForText(managerPage, "saw the alert");
+  await captureScreen(managerPage, "closed-restricted");
+});
+
 test("held assignment", async ({ company, openPhone }) => {
   const { id } = await createTruckAssignment(company);
   await createTowEvent(company, id, 4);
