@@ -1,7 +1,9 @@
 """Run the Celery worker and scheduler inside the server's process."""
 
-from threading import Thread
+from collections.abc import Iterator
+from contextlib import contextmanager
 
+import gevent
 from celery import Celery
 from celery.beat import Scheduler, Service
 
@@ -14,8 +16,9 @@ from hookline.job_queue import get_task_name
 BROKER_POLL_INTERVAL_SECONDS = 0.1
 
 
-def start_background_jobs(celery: Celery) -> None:
-    """Start daemon threads, which end with the process, as the in-memory queue does."""
+@contextmanager
+def run_background_jobs(celery: Celery) -> Iterator[None]:
+    """The jobs end with the block, so that none runs on a dropped database."""
     celery.set_default()
     celery.conf.broker_transport_options = {
         "polling_interval": BROKER_POLL_INTERVAL_SECONDS
@@ -30,5 +33,8 @@ def start_background_jobs(celery: Celery) -> None:
         without_mingle=True,
     )
     scheduler = Service(celery, scheduler_cls=Scheduler)
-    Thread(target=worker.start, daemon=True).start()
-    Thread(target=scheduler.start, daemon=True).start()
+    greenlets = [gevent.spawn(worker.start), gevent.spawn(scheduler.start)]
+    try:
+        yield
+    finally:
+        gevent.killall(greenlets)

@@ -19,7 +19,7 @@ from sqlalchemy import make_url, select
 from sqlalchemy.exc import OperationalError
 
 from dev.server.app import create_dev_app
-from dev.server.background_jobs import start_background_jobs
+from dev.server.background_jobs import run_background_jobs
 from dev.server.database import create_database_if_missing, create_temporary_database
 from dev.server.seed import seed_database
 from dev.server.settings import DEV_SECRET_KEY, DevSettings
@@ -65,7 +65,7 @@ def run_dev_server(is_temporary: bool, needs_seed: bool, runs_jobs: bool) -> Non
                 click.echo("Seeding the database; a stop request waits for this.")
                 seed_database()
         if runs_jobs:
-            start_background_jobs(get_celery_app(app))
+            exit_stack.enter_context(run_background_jobs(get_celery_app(app)))
         host = LOOPBACK_HOST if is_temporary else dev_settings.api_host
         serve_requests(app, host, dev_settings.api_port, stop_event)
 
