@@ -33,8 +33,9 @@ def run_background_jobs(celery: Celery) -> Iterator[None]:
         without_mingle=True,
     )
     scheduler = Service(celery, scheduler_cls=Scheduler)
-    greenlets = [gevent.spawn(worker.start), gevent.spawn(scheduler.start)]
+    worker_greenlet = gevent.spawn(worker.start)
+    scheduler_greenlet = gevent.spawn(scheduler.start)
     try:
         yield
     finally:
-        gevent.killall(greenlets)
+        gevent.killall([worker_greenlet, scheduler_greenlet])
