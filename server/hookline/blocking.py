@@ -49,6 +49,9 @@ Result = TypeVar("Result")
 logger = logging.getLogger(__name__)
 process_context = multiprocessing.get_context("forkserver")
 process_context.set_forkserver_preload(PRELOADED_MODULES)
+# A native lock. Under gevent, one of two threads that start processes at once can stall
+# after it has connected to the fork server, which then serves no other request.
+process_start_lock = monkey.get_original("_thread", "allocate_lock")()
 
 
 class ResourceLimitError(ServiceUnavailableError):
@@ -178,7 +181,9 @@ def _run_process(function: Callable[[], Result], pool: ProcessPool) -> Future[Re
     decorate = pebble.concurrent.process(  # type: ignore[call-overload]  # its overload misnames `context`
         timeout=pool.timeout_seconds, context=process_context
     )
-    future: Future[Result] = decorate(_call_in_child)(function, pool.max_memory_bytes)
+    start_process = decorate(_call_in_child)
+    with process_start_lock:
+        future: Future[Result] = start_process(function, pool.max_memory_bytes)
     wait([future])
     return future
 
